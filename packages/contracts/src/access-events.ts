@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { idSchema, instantSchema, pageQuerySchema } from './common';
+
+export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key'] as const;
+export type AccessMethod = (typeof ACCESS_METHODS)[number];
+
+export const ACCESS_RESULTS = ['granted', 'denied'] as const;
+
+export const RELAY_STATUSES = ['unconfirmed', 'pulsed', 'not_pulsed'] as const;
+export type RelayStatus = (typeof RELAY_STATUSES)[number];
+
+export const accessEventSchema = z
+  .object({
+    id: idSchema,
+    doorId: idSchema,
+    userId: idSchema.nullable(),
+    keyId: idSchema.nullable(),
+    method: z.enum(ACCESS_METHODS),
+    result: z.enum(ACCESS_RESULTS).describe('The access decision.'),
+    reason: z.string().nullable().describe('The error code of a denial.'),
+    relayStatus: z.enum(RELAY_STATUSES).describe('What the door did.'),
+    at: instantSchema,
+  })
+  .meta({ id: 'AccessEvent' });
+export type AccessEvent = z.infer<typeof accessEventSchema>;
+
+/** An AccessEvent with the names that the access log shows. */
+export const accessLogEntrySchema = accessEventSchema
+  .extend({
+    doorName: z.string(),
+    userName: z.string().nullable(),
+    unitLabel: z.string().nullable(),
+    unitBuilding: z.string().nullable(),
+  })
+  .meta({ id: 'AccessLogEntry' });
+export type AccessLogEntry = z.infer<typeof accessLogEntrySchema>;
+
+export const accessLogQuerySchema = pageQuerySchema.extend({
+  doorId: idSchema.optional(),
+  unitId: idSchema.optional(),
+  method: z.enum(ACCESS_METHODS).optional(),
+  result: z.enum(ACCESS_RESULTS).optional(),
+  from: instantSchema.optional(),
+  to: instantSchema.optional(),
+});
+export type AccessLogQuery = z.infer<typeof accessLogQuerySchema>;

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema } from './common';
+import { normalizeOneTimeCode } from './one-time-codes';
+import { userSchema } from './users';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_DEVICE_NAME_LENGTH = 100;
+
+export const requestCodeSchema = z.object({
+  identifier: createRequiredTextSchema(254, 'Enter your email or phone number'),
+});
+export type RequestCodeInput = z.infer<typeof requestCodeSchema>;
+
+export const codeDeliverySchema = z
+  .object({
+    channel: z.enum(['email', 'phone']),
+    identifier: z.string().describe('A lowercase email address or an E.164 phone number.'),
+  })
+  .meta({ id: 'CodeDelivery' });
+export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
+
+export const createSessionSchema = requestCodeSchema.extend({
+  code: z
+    .string(`Enter the ${SIGN_IN_CODE_LENGTH}-digit code`)
+    .overwrite(normalizeOneTimeCode)
+    .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`)),
+  deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
+});
+export type CreateSessionInput = z.infer<typeof createSessionSchema>;
+
+export const signInResultSchema = z
+  .object({ token: z.string(), user: userSchema })
+  .meta({ id: 'SignInResult' });
+export type SignInResult = z.infer<typeof signInResultSchema>;
+
+export const sessionSchema = z
+  .object({
+    id: idSchema,
+    deviceName: z.string().nullable(),
+    isCurrent: z.boolean(),
+    createdAt: instantSchema,
+    lastUsedAt: instantSchema,
+  })
+  .meta({ id: 'Session' });
+export type Session = z.infer<typeof sessionSchema>;

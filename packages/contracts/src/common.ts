@@ -1,0 +1,55 @@
+import * as z from 'zod';
+
+export const DEFAULT_PAGE_SIZE = 25;
+export const MAX_PAGE_SIZE = 200;
+export const MAX_NAME_LENGTH = 60;
+
+export const idSchema = z.uuid().toLowerCase();
+
+export const instantSchema = z.iso.datetime({ offset: true });
+
+export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
+export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
+
+/** Trimmed text that may be empty. NUL is refused because PostgreSQL cannot store it. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string('This field is required')
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters`)
+    .refine((text) => !text.includes('\0'), 'This text contains a character that cannot be saved');
+}
+
+export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
+  return createTextSchema(maxLength).min(1, emptyMessage);
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(1000).optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+/** Body of a request that spends or opens something. A repeated requestId returns the first result. */
+export const idempotentRequestSchema = z.object({ requestId: idSchema });
+export type IdempotentRequest = z.infer<typeof idempotentRequestSchema>;
+
+export const errorResponseSchema = z
+  .object({
+    code: z.string(),
+    reason: z.string(),
+    fieldErrors: z.record(z.string(), z.string()).optional(),
+  })
+  .meta({ id: 'ErrorResponse' });
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  MAX_NAME_LENGTH,
+} from './common';
+
+/** Returns the canonical IANA name. Fixed offsets are refused because they ignore daylight saving. */
+function findTimeZoneName(input: string): string | undefined {
+  try {
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: input }).resolvedOptions();
+    return /^[+-]/.test(timeZone) ? undefined : timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+const timeZoneSchema = z
+  .string()
+  .trim()
+  .refine(findTimeZoneName, 'Enter a time zone such as America/Los_Angeles')
+  .overwrite((input) => findTimeZoneName(input) ?? input);
+
+export const communitySchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    address: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    timezone: z.string(),
+    smartHomeEnabled: z.boolean(),
+    smartHomeUrl: z.string().nullable(),
+  })
+  .meta({ id: 'Community' });
+export type Community = z.infer<typeof communitySchema>;
+
+export const communityDetailsSchema = z.object({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the community’s name'),
+  address: createRequiredTextSchema(200, 'Enter the street address'),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  timezone: timeZoneSchema,
+});
+export type CommunityDetails = z.infer<typeof communityDetailsSchema>;
+
+export const smartHomeSettingsSchema = z.object({
+  smartHomeEnabled: z.boolean(),
+  smartHomeUrl: z
+    .url({
+      protocol: /^https$/,
+      normalize: true,
+      error: 'Enter an address that starts with https://',
+    })
+    .max(2000)
+    .nullable(),
+});
+
+export const updateCommunitySchema = communityDetailsSchema
+  .extend(smartHomeSettingsSchema.shape)
+  .partial();
+export type UpdateCommunityInput = z.infer<typeof updateCommunitySchema>;

@@ -1,0 +1,58 @@
+import { TZDate } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+
+/** A Date or an ISO 8601 string. */
+export type Instant = Date | string;
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+export function toZonedDate(instant: Instant, timeZone: string): TZDate {
+  return new TZDate(new Date(instant), timeZone);
+}
+
+/** "3:05 PM" */
+export function formatTime(instant: Instant, timeZone: string): string {
+  return format(toZonedDate(instant, timeZone), 'h:mm a');
+}
+
+/** "Today", "Fri, Mar 5", or "Mar 5, 2026" outside the year of `now`. */
+export function formatDate(instant: Instant, timeZone: string, now: Date = new Date()): string {
+  const date = toZonedDate(instant, timeZone);
+  const today = toZonedDate(now, timeZone);
+  const relativeDayName = RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today));
+  if (relativeDayName) return relativeDayName;
+  return format(date, date.getFullYear() === today.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');
+}
+
+/** "Today at 3:05 PM" */
+export function formatDateTime(instant: Instant, timeZone: string, now: Date = new Date()): string {
+  return `${formatDate(instant, timeZone, now)} at ${formatTime(instant, timeZone)}`;
+}
+
+/** "Today, 10:00 AM – 12:00 PM", or both dates when the range spans several days. */
+export function formatDateTimeRange(
+  range: { startsAt: Instant; endsAt: Instant },
+  timeZone: string,
+  now: Date = new Date(),
+): string {
+  const startDate = formatDate(range.startsAt, timeZone, now);
+  const endDate = formatDate(range.endsAt, timeZone, now);
+  const start = `${startDate}, ${formatTime(range.startsAt, timeZone)}`;
+  const endTime = formatTime(range.endsAt, timeZone);
+  return startDate === endDate ? `${start} – ${endTime}` : `${start} – ${endDate}, ${endTime}`;
+}
+
+/** "Just now", "5 min ago", "3 hr ago", then the date. */
+export function formatTimeAgo(instant: Instant, timeZone: string, now: Date = new Date()): string {
+  const elapsedMinutes = differenceInMinutes(now, instant);
+  if (elapsedMinutes < 1) return 'Just now';
+  if (elapsedMinutes < 60) return `${elapsedMinutes} min ago`;
+  if (elapsedMinutes < 24 * 60) return `${Math.floor(elapsedMinutes / 60)} hr ago`;
+  return formatDate(instant, timeZone, now);
+}

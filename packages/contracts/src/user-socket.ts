@@ -1,0 +1,10 @@
+import type { AccessEvent } from './access-events';
+
+/** Events that the API sends to a signed-in user's devices, on the default namespace. */
+export interface ServerToUserEvents {
+  'door:result': (accessEvent: AccessEvent) => void;
+  /** A community's doors, or who may open them, changed. */
+  'doors:update': (update: { communityId: string }) => void;
+  /** One of the user's memberships, its unit or its community changed. */
+  'memberships:update': () => void;
+}

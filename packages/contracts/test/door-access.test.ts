@@ -1,0 +1,33 @@
+import { describe, expect, it } from 'vitest';
+import { canOpenDoor } from '../src/door-access';
+
+const resident = { communityId: 'a', role: 'resident', building: 'North' };
+const manager = { communityId: 'a', role: 'manager', building: null };
+const sharedDoor = { communityId: 'a', audience: 'all_residents', building: null };
+const northDoor = { communityId: 'a', audience: 'building', building: 'North' };
+const managerDoor = { communityId: 'a', audience: 'managers', building: null };
+
+describe('canOpenDoor', () => {
+  it.each([
+    ['a resident at a door for all residents', resident, sharedDoor],
+    ['a resident at a door of their building', resident, northDoor],
+    [
+      'a resident whose building differs only in case',
+      { ...resident, building: 'NORTH' },
+      northDoor,
+    ],
+    ['a manager at a building door', manager, northDoor],
+    ['a manager at a door for managers', manager, managerDoor],
+  ])('allows %s', (_title, member, door) => {
+    expect(canOpenDoor(member, door)).toBe(true);
+  });
+
+  it.each([
+    ['a resident of another building', { ...resident, building: 'South' }, northDoor],
+    ['a resident without a building at a building door', { ...resident, building: '' }, northDoor],
+    ['a resident at a door for managers', resident, managerDoor],
+    ['a manager of another community', { ...manager, communityId: 'b' }, sharedDoor],
+  ])('refuses %s', (_title, member, door) => {
+    expect(canOpenDoor(member, door)).toBe(false);
+  });
+});
