@@ -1,0 +1,62 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { ApiConnection, type ApiConnectionOptions } from './api-connection';
+import { TokenRejectedError } from './api-socket';
+import { getRetryDelayMs } from './retry-delay';
+
+/** Keeps one ApiConnection open, and replaces it with backoff whenever it ends. */
+export class ApiClient {
+  private readonly abortController = new AbortController();
+  private readonly events = new EventEmitter<{ online: [] }>();
+  private isOnline = false;
+  private failureCount = 0;
+
+  constructor(private readonly options: ApiConnectionOptions) {}
+
+  /** Resolves after close(). Rejects with a TokenRejectedError. */
+  async maintainConnection(): Promise<void> {
+    const { signal } = this.abortController;
+    try {
+      while (!signal.aborted) {
+        await this.runConnection(signal);
+        await setTimeout(getRetryDelayMs(this.failureCount), undefined, { signal });
+        this.failureCount += 1;
+      }
+    } catch (error) {
+      if (signal.aborted) return;
+      this.abortController.abort(error);
+      throw error;
+    }
+  }
+
+  async waitUntilOnline(): Promise<void> {
+    if (this.isOnline) return;
+    await once(this.events, 'online', { signal: this.abortController.signal });
+  }
+
+  close(): void {
+    this.abortController.abort();
+  }
+
+  private async runConnection(signal: AbortSignal): Promise<void> {
+    const { apiUrl, logger } = this.options;
+    const connection = new ApiConnection(this.options);
+    const closeConnection = (): void => connection.close();
+    signal.addEventListener('abort', closeConnection);
+    try {
+      await connection.open();
+      this.isOnline = true;
+      this.failureCount = 0;
+      this.events.emit('online');
+      logger.info({ apiUrl }, 'Controller online');
+      await connection.runHeartbeatLoop();
+    } catch (error) {
+      if (signal.aborted || error instanceof TokenRejectedError) throw error;
+      logger.warn({ err: error, apiUrl }, 'API connection failed; reconnecting');
+    } finally {
+      this.isOnline = false;
+      signal.removeEventListener('abort', closeConnection);
+      connection.close();
+    }
+  }
+}

@@ -1,0 +1,129 @@
+import { setTimeout } from 'node:timers/promises';
+import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
+import {
+  type RelayReport,
+  type UnlockCommand,
+  unlockCommandSchema,
+} from '@foyer/contracts/door-controllers';
+import type { Logger } from 'pino';
+import type { Journal } from '../state/journal';
+import type { CommandExecutor } from '../unlock/command-executor';
+import { type ClockSample, getMonotonicDeadlineMs } from '../unlock/server-clock';
+import {
+  type ApiSocket,
+  classifyHandshakeError,
+  createApiSocket,
+  unwrapAcknowledgement,
+} from './api-socket';
+
+/** A heartbeat's round trip shortens every command's lifetime, so a slow one is repeated early. */
+const SLOW_ROUND_TRIP_MS = 500;
+const RESAMPLE_DELAY_MS = 500;
+
+export interface ApiConnectionOptions {
+  apiUrl: string;
+  token: string;
+  journal: Journal;
+  executor: CommandExecutor;
+  logger: Logger;
+}
+
+/** The protocol on one socket, from its handshake to its disconnect. */
+export class ApiConnection {
+  private readonly socket: ApiSocket;
+  private readonly abortController = new AbortController();
+  private clockSample: ClockSample | null = null;
+  /** Commands that overtook the first heartbeat's reply. They end with this connection. */
+  private readonly earlyCommands: UnlockCommand[] = [];
+
+  constructor(private readonly options: ApiConnectionOptions) {
+    this.socket = createApiSocket(options.apiUrl, options.token);
+    this.socket.on('door:unlock', (payload) => this.receiveCommand(payload));
+    this.socket.on('connect_error', (error) => {
+      this.abortController.abort(classifyHandshakeError(error));
+    });
+    this.socket.on('disconnect', (reason) => {
+      this.abortController.abort(new Error(`Socket disconnected: ${reason}`));
+    });
+  }
+
+  /** Connects, samples the server time, sends the journal, and tells the API that it was sent. */
+  async open(): Promise<void> {
+    await this.connectSocket();
+    this.options.executor.on('report', this.sendReport);
+    await this.sendHeartbeat();
+    await this.sendPendingReports();
+    await this.sendHeartbeat();
+  }
+
+  /** Rejects when the socket disconnects or a heartbeat fails. */
+  async runHeartbeatLoop(): Promise<never> {
+    const { signal } = this.abortController;
+    while (true) {
+      const isSlow = (this.clockSample?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
+      await setTimeout(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS, undefined, { signal });
+      await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
+    }
+  }
+
+  close(): void {
+    this.options.executor.off('report', this.sendReport);
+    this.abortController.abort();
+    this.socket.disconnect();
+  }
+
+  private connectSocket(): Promise<void> {
+    const { signal } = this.abortController;
+    return new Promise((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(signal.reason));
+      this.socket.once('connect', resolve).connect();
+    });
+  }
+
+  private receiveCommand(payload: unknown): void {
+    const { data: command, error } = unlockCommandSchema.safeParse(payload);
+    if (error) {
+      this.options.logger.error({ issues: error.issues }, 'Malformed command dropped');
+    } else if (this.clockSample === null) {
+      this.earlyCommands.push(command);
+    } else {
+      this.submitCommand(command, this.clockSample);
+    }
+  }
+
+  private submitCommand(command: UnlockCommand, clockSample: ClockSample): void {
+    const deadlineMs = getMonotonicDeadlineMs(clockSample, command.expiresAt);
+    this.options.executor.submitCommand(command, deadlineMs);
+  }
+
+  private async sendHeartbeat(): Promise<void> {
+    const { journal } = this.options;
+    const isJournalReported = journal.getUnacknowledgedEntries().length === 0;
+    const reportedThrough = isJournalReported ? (this.clockSample?.serverTime ?? null) : null;
+
+    const requestedAtMs = performance.now();
+    const { serverTime } = unwrapAcknowledgement(
+      await this.socket.emitWithAck('controller:heartbeat', { reportedThrough }),
+    );
+    const roundTripMs = performance.now() - requestedAtMs;
+    this.clockSample = { serverTime, requestedAtMs, roundTripMs };
+
+    for (const command of this.earlyCommands.splice(0)) {
+      this.submitCommand(command, this.clockSample);
+    }
+    journal.pruneEntries(serverTime);
+  }
+
+  private async sendPendingReports(): Promise<void> {
+    await Promise.all(this.options.executor.getPendingReports().map(this.sendReport));
+  }
+
+  private readonly sendReport = async (report: RelayReport): Promise<void> => {
+    try {
+      unwrapAcknowledgement(await this.socket.emitWithAck('relay:report', report));
+      await this.options.journal.recordAcknowledgement(report.eventId);
+    } catch (error) {
+      this.options.logger.warn({ err: error, ...report }, 'Report failed; it will be repeated');
+    }
+  };
+}

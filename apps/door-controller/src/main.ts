@@ -1,0 +1,24 @@
+import { pino } from 'pino';
+import { parseConfig } from './config';
+import { ShellyRelay } from './relay/shelly-relay';
+import { SetupError } from './setup-error';
+import { startController } from './start-controller';
+
+/** EX_CONFIG in sysexits.h. The systemd unit does not restart the service after it. */
+const SETUP_ERROR_EXIT_CODE = 78;
+
+const logger = pino();
+
+try {
+  const config = parseConfig(process.env);
+  const relay = new ShellyRelay({ url: config.relayUrl, password: config.relayPassword });
+  const controller = await startController({ config, adapters: { relay, logger } });
+  process.once('SIGINT', controller.stop);
+  process.once('SIGTERM', controller.stop);
+  await controller.waitUntilStopped();
+  logger.info('Controller stopped');
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  logger.fatal(error.message);
+  process.exitCode = SETUP_ERROR_EXIT_CODE;
+}

@@ -1,0 +1,96 @@
+import { mkdir } from 'node:fs/promises';
+import type { ControllerPairing } from '@foyer/contracts/door-controllers';
+import { type Logger, pino } from 'pino';
+import { ApiClient } from './api/api-client';
+import { TokenRejectedError } from './api/api-socket';
+import { requestPairing } from './api/request-pairing';
+import type { ControllerConfig } from './config';
+import type { Relay } from './relay/relay';
+import { SetupError } from './setup-error';
+import { Journal } from './state/journal';
+import { archivePairing, readPairing, writePairing } from './state/pairing-file';
+import { CommandExecutor } from './unlock/command-executor';
+
+export interface ControllerAdapters {
+  relay: Relay;
+  /** Defaults to a logger that writes nothing. */
+  logger?: Logger;
+}
+
+export interface ControllerHandle {
+  controllerId: string;
+  doorId: string;
+  /** Resolves once the controller is connected and has sent its journal. Rejects if it stops. */
+  waitUntilOnline(): Promise<void>;
+  /** Resolves after stop(). Rejects with a SetupError if the API rejects the token. */
+  waitUntilStopped(): Promise<void>;
+  /** Finishes the commands in progress, then closes the socket and the journal. */
+  stop(): Promise<void>;
+}
+
+/** Resolves once the controller is paired. It connects and reconnects in the background. */
+export async function startController({
+  config,
+  adapters,
+}: {
+  config: ControllerConfig;
+  adapters: ControllerAdapters;
+}): Promise<ControllerHandle> {
+  const { relay, logger = pino({ enabled: false }, process.stdout) } = adapters;
+
+  // Opening the journal first proves that stateDirectory is writable before pairingCode is spent.
+  await mkdir(config.stateDirectory, { recursive: true, mode: 0o700 });
+  const journal = await Journal.open(config.stateDirectory, logger);
+  const { controllerId, doorId, token } = await ensurePairing(config, logger);
+
+  const executor = new CommandExecutor({ journal, relay, logger });
+  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, executor, logger });
+
+  async function runUntilStopped(): Promise<void> {
+    try {
+      await client.maintainConnection();
+    } catch (error) {
+      if (!(error instanceof TokenRejectedError)) throw error;
+      await archivePairing(config.stateDirectory);
+      logger.error(
+        { doorId, unacknowledgedEntries: journal.getUnacknowledgedEntries() },
+        'Token rejected; the journal is kept for the next pairing',
+      );
+      throw new SetupError(
+        `The API at ${config.apiUrl} rejected the token of controller ${controllerId}. ` +
+          'Set PAIRING_CODE to a new code for the door and restart.',
+      );
+    } finally {
+      await executor.close();
+      await journal.close();
+    }
+  }
+
+  const termination = runUntilStopped();
+  const settledTermination = Promise.allSettled([termination]);
+
+  return {
+    controllerId,
+    doorId,
+    waitUntilOnline: (): Promise<void> => client.waitUntilOnline(),
+    waitUntilStopped: (): Promise<void> => termination,
+    stop: async (): Promise<void> => {
+      await executor.close();
+      client.close();
+      await settledTermination;
+    },
+  };
+}
+
+async function ensurePairing(config: ControllerConfig, logger: Logger): Promise<ControllerPairing> {
+  const savedPairing = await readPairing(config.stateDirectory);
+  if (savedPairing) return savedPairing;
+
+  if (config.pairingCode === undefined) {
+    throw new SetupError(`PAIRING_CODE is required: ${config.stateDirectory} holds no pairing`);
+  }
+  const pairing = await requestPairing(config.apiUrl, config.pairingCode, logger);
+  await writePairing(config.stateDirectory, pairing);
+  logger.info({ doorId: pairing.doorId }, 'Controller paired');
+  return pairing;
+}

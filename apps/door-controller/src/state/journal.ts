@@ -1,0 +1,140 @@
+import { copyFile, type FileHandle, open } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { RelayStatus } from '@foyer/contracts/access-events';
+import type { UnlockCommand } from '@foyer/contracts/door-controllers';
+import type { Logger } from 'pino';
+import { SetupError } from '../setup-error';
+import {
+  JOURNAL_FORMAT_VERSION,
+  type JournalEntry,
+  parseJournal,
+  serializeEntry,
+  serializeJournal,
+} from './journal-format';
+import { readStateFile, replaceStateFile } from './state-files';
+
+const FILE_NAME = 'journal.jsonl';
+const APPENDS_PER_COMPACTION = 1000;
+
+/** An entry outlives its command's expiry by this long, in case the API's clock steps back. */
+const RETENTION_MS = 60_000;
+
+/**
+ * The durable record of the commands that the controller accepted. Each record method changes the
+ * in-memory entry synchronously, and rejects if the change could not be written.
+ */
+export class Journal {
+  private readonly entriesByEventId: Map<string, JournalEntry>;
+  private file: FileHandle | null = null;
+  private writeQueue: Promise<void> = Promise.resolve();
+  private appendCount = 0;
+  private hasFailedWrite = false;
+  private isClosed = false;
+
+  private constructor(
+    private readonly path: string,
+    entries: JournalEntry[],
+  ) {
+    this.entriesByEventId = new Map(entries.map((entry) => [entry.eventId, entry]));
+  }
+
+  static async open(stateDirectory: string, logger: Logger): Promise<Journal> {
+    const path = join(stateDirectory, FILE_NAME);
+    const content = (await readStateFile(path)) ?? serializeJournal([]);
+    const { formatVersion, entries, corruptLineCount } = parseJournal(content);
+    if (formatVersion !== JOURNAL_FORMAT_VERSION) {
+      throw new SetupError(
+        `formatVersion of ${path} must be ${JOURNAL_FORMAT_VERSION}, got ${formatVersion}. ` +
+          'Run the release that wrote it, or move it out of STATE_DIRECTORY.',
+      );
+    }
+    if (corruptLineCount > 0) {
+      const backupPath = `${path}.corrupt-${Date.now()}`;
+      await copyFile(path, backupPath);
+      logger.error({ corruptLineCount, backupPath }, 'Corrupt journal lines skipped');
+    }
+
+    const journal = new Journal(path, entries);
+    await journal.compactFile();
+    return journal;
+  }
+
+  hasEntry(eventId: string): boolean {
+    return this.entriesByEventId.has(eventId);
+  }
+
+  getUnacknowledgedEntries(): JournalEntry[] {
+    return [...this.entriesByEventId.values()].filter((entry) => !entry.isAcknowledged);
+  }
+
+  /** The entry starts as "unconfirmed", which is what a crash before the relay's answer leaves. */
+  recordCommand({ eventId, expiresAt }: UnlockCommand): Promise<void> {
+    return this.saveEntry({
+      type: 'command',
+      eventId,
+      expiresAt,
+      relayStatus: 'unconfirmed',
+      isAcknowledged: false,
+    });
+  }
+
+  async recordRelayStatus(eventId: string, relayStatus: RelayStatus): Promise<void> {
+    const entry = this.entriesByEventId.get(eventId);
+    if (entry) await this.saveEntry({ ...entry, relayStatus });
+  }
+
+  async recordAcknowledgement(eventId: string): Promise<void> {
+    const entry = this.entriesByEventId.get(eventId);
+    if (entry) await this.saveEntry({ ...entry, isAcknowledged: true });
+  }
+
+  /** Removes acknowledged entries past their retention. The file shrinks at its next compaction. */
+  pruneEntries(serverTime: string): void {
+    const cutoffMs = Date.parse(serverTime) - RETENTION_MS;
+    for (const { eventId, expiresAt, isAcknowledged } of this.entriesByEventId.values()) {
+      if (isAcknowledged && Date.parse(expiresAt) < cutoffMs) this.entriesByEventId.delete(eventId);
+    }
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.writeQueue;
+    await this.closeFile();
+  }
+
+  private async saveEntry(entry: JournalEntry): Promise<void> {
+    if (this.isClosed) throw new Error(`Journal ${this.path} is closed`);
+    this.entriesByEventId.set(entry.eventId, entry);
+    const write = this.writeQueue.then(() => this.writeEntry(entry));
+    this.writeQueue = write.catch(() => {
+      this.hasFailedWrite = true;
+    });
+    await write;
+  }
+
+  private async writeEntry(entry: JournalEntry): Promise<void> {
+    // A failed write can leave a partial line, which would corrupt the line appended after it.
+    if (this.hasFailedWrite || this.appendCount >= APPENDS_PER_COMPACTION) {
+      await this.compactFile();
+      return;
+    }
+    this.file ??= await open(this.path, 'a');
+    await this.file.appendFile(serializeEntry(entry));
+    this.appendCount += 1;
+    // Losing an acknowledgement only repeats a report, so it is not worth an fsync.
+    if (!entry.isAcknowledged) await this.file.datasync();
+  }
+
+  private async compactFile(): Promise<void> {
+    await this.closeFile();
+    await replaceStateFile(this.path, serializeJournal([...this.entriesByEventId.values()]));
+    this.appendCount = 0;
+    this.hasFailedWrite = false;
+  }
+
+  private async closeFile(): Promise<void> {
+    const { file } = this;
+    this.file = null;
+    await file?.close();
+  }
+}
