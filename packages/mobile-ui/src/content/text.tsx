@@ -1,0 +1,40 @@
+import type { ColorName, TextVariant } from '@foyer/design-tokens';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { getTextStyle, MAX_FONT_SCALE } from '../theme/fonts';
+import { useTheme } from '../theme/theme-provider';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const isLarge = variant === 'title' || variant === 'code';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+      style={[
+        getTextStyle(variant),
+        { color: colors[color], textAlign: align },
+        variant === 'overline' && styles.overline,
+        variant === 'code' && styles.code,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overline: { textTransform: 'uppercase' },
+  code: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,59 @@
+import { RADII, SPACING, type Tone } from '@foyer/design-tokens';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { IconCircle } from '../content/icon';
+import { Text } from '../content/text';
+import { createThemedStyles } from '../theme/themed-styles';
+import { TONE_ICONS } from './tone-icons';
+
+type ToastType = 'success' | 'error' | 'info';
+
+function ToastCard({ tone, message }: { tone: Tone; message?: string }): ReactElement | null {
+  const styles = useStyles();
+  // The library renders its default type off screen before the first toast is shown.
+  if (!message) return null;
+  return (
+    <View style={styles.card}>
+      <IconCircle name={TONE_ICONS[tone]} tone={tone} size={36} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
+  error: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
+  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
+};
+
+/** Mount as the last child of the root layout. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+}
+
+export function showToast(type: ToastType, message: string): void {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.md,
+    padding: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: `0 12px 28px -12px ${colors.scrim}`,
+  },
+  message: { flex: 1 },
+}));

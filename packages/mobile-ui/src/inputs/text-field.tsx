@@ -1,0 +1,74 @@
+import { TYPE_SCALE } from '@foyer/design-tokens';
+import { type ReactElement, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { FONT_FAMILIES, MAX_FONT_SCALE } from '../theme/fonts';
+import { useTheme } from '../theme/theme-provider';
+import { createThemedStyles } from '../theme/themed-styles';
+import { Field, type FieldText } from './field';
+import { useInputStyles } from './input-styles';
+
+export interface TextFieldProps extends TextInputProps, FieldText {
+  label: string;
+  /** Shows "length / counterLimit". Unlike `maxLength`, it never truncates pasted text. */
+  counterLimit?: number;
+  /** Keeps `label` for screen readers only, as in a search box or a comment composer. */
+  isLabelHidden?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  counterLimit,
+  isLabelHidden,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const counter = counterLimit ? `${inputProps.value?.length ?? 0} / ${counterLimit}` : undefined;
+  return (
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} counter={counter}>
+      <TextInput
+        accessibilityLabel={label}
+        accessibilityHint={error || hint}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        keyboardAppearance={scheme}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          inputStyles.input,
+          styles.text,
+          inputProps.multiline && styles.multiline,
+          isFocused && inputStyles.focused,
+          Boolean(error) && inputStyles.invalid,
+          style,
+        ]}
+        {...inputProps}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // No lineHeight: iOS misaligns a single-line TextInput that has one.
+  text: {
+    color: colors.text,
+    fontFamily: FONT_FAMILIES[TYPE_SCALE.body.fontWeight],
+    fontSize: TYPE_SCALE.body.fontSize,
+  },
+  multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,40 @@
+import { SPACING } from '@foyer/design-tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../content/text';
+
+export interface ScreenHeaderProps {
+  /** The small uppercase line above the title. */
+  label?: string;
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ label, title, subtitle, action }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          {label ? (
+            <Text variant="overline" color="accent" numberOfLines={1}>
+              {label}
+            </Text>
+          ) : null}
+          <Text role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </Text>
+        </View>
+        {action ? <View style={styles.actions}>{action}</View> : null}
+      </View>
+      {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xxs, marginBottom: SPACING.xxs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', gap: SPACING.xs },
+});

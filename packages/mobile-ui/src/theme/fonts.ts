@@ -1,0 +1,29 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { type FontWeight, type TextVariant, TYPE_SCALE } from '@foyer/design-tokens';
+import type { TextStyle } from 'react-native';
+
+/** The argument for expo-font's `useFonts`. Subpath imports keep other fonts out of the bundle. */
+export const FONT_ASSETS: Record<string, number> = {
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_600SemiBold,
+  PlusJakartaSans_700Bold,
+  ...Ionicons.font,
+};
+
+/** Each weight is a family: Android ignores a runtime-loaded font when `fontWeight` is bold. */
+export const FONT_FAMILIES: Record<FontWeight, string> = {
+  500: 'PlusJakartaSans_500Medium',
+  600: 'PlusJakartaSans_600SemiBold',
+  700: 'PlusJakartaSans_700Bold',
+};
+
+/** Values for `maxFontSizeMultiplier`. `compact` is for large titles and labels that share a row. */
+export const MAX_FONT_SCALE = { content: 2, compact: 1.4 } as const;
+
+export function getTextStyle(variant: TextVariant): TextStyle {
+  const { fontWeight, ...metrics } = TYPE_SCALE[variant];
+  return { ...metrics, fontFamily: FONT_FAMILIES[fontWeight] };
+}
