@@ -2,7 +2,7 @@ const LIGHT_COLORS = {
   background: '#FFF8F4',
   surface: '#FFFFFF',
   /** Inset panels, skeletons, neutral chips and disabled controls. */
-  surfaceMuted: '#F4EEEA',
+  surfaceMuted: '#F6EFEB',
   border: '#F0E6E0',
   /** Outlines that identify a control, which need a contrast of 3:1. */
   borderStrong: '#968C87',

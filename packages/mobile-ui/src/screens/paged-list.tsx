@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../actions/button';
 import { Banner } from '../feedback/banner';
 import { EmptyState, type EmptyStateProps } from '../feedback/empty-state';
 import { type QueryResult, QueryState } from '../feedback/query-state';

@@ -6,7 +6,7 @@ import { type FontWeight, type TextVariant, TYPE_SCALE } from '@foyer/design-tok
 import type { TextStyle } from 'react-native';
 
 /** The argument for expo-font's `useFonts`. Subpath imports keep other fonts out of the bundle. */
-export const FONT_ASSETS: Record<string, number> = {
+export const FONT_ASSETS = {
   PlusJakartaSans_500Medium,
   PlusJakartaSans_600SemiBold,
   PlusJakartaSans_700Bold,
