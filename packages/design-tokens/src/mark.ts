@@ -1,7 +1,7 @@
-/** An arched doorway with its door ajar, drawn as one filled path. */
+/** An arched doorway, drawn as one filled path: the frame, the door and its knob. */
 export const MARK = {
   viewBox: '0 0 64 64',
-  path: 'M17 47V28a15 15 0 0 1 30 0v19h2a2 2 0 0 1 0 4H15a2 2 0 0 1 0-4ZM21 47l14-3.5V24.5c0-3.2-1.5-5.9-4.2-7.43A11 11 0 0 0 21 28ZM30.5 32a1.75 1.75 0 1 1 0 3.5a1.75 1.75 0 1 1 0-3.5Z',
+  path: 'M16 49V28a16 16 0 0 1 32 0v21a2 2 0 0 1-4 0V28a12 12 0 0 0-24 0v21a2 2 0 0 1-4 0ZM24 49V28a8 8 0 0 1 16 0v21a2 2 0 0 1-2 2H26a2 2 0 0 1-2-2ZM35.5 35.25a1.75 1.75 0 1 0 0 3.5a1.75 1.75 0 1 0 0-3.5Z',
   /** Corner radius of the accent tile behind the path, in `viewBox` units. */
   cornerRadius: 16,
 } as const;
