@@ -1,0 +1,60 @@
+import { Card } from '@foyer/web-ui/card';
+import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
+import { IconCircle } from '@foyer/web-ui/icon-circle';
+import { Building2, KeyRound, Smartphone } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DoorwayIllustration } from './doorway-illustration';
+
+const AUDIENCES = [
+  {
+    icon: Smartphone,
+    title: 'If you live here',
+    description:
+      'Sign in to the Foyer app on your phone, then enter the invite code from your building’s manager.',
+  },
+  {
+    icon: KeyRound,
+    title: 'If you’re visiting',
+    description:
+      'Open the key link your host sent you, or call them from the kiosk at the entrance. You don’t need an app.',
+  },
+  {
+    icon: Building2,
+    title: 'If you manage the building',
+    description:
+      'Sign in with the email address your community was set up with to look after doors and residents.',
+  },
+];
+
+export function HomePage(): ReactElement {
+  return (
+    <div className="mx-auto flex min-h-dvh max-w-5xl flex-col px-5 py-6 sm:px-8">
+      <header className="flex items-center justify-between">
+        <FoyerLogo />
+      </header>
+      <main className="flex flex-1 flex-col justify-center py-10">
+        <div className="flex items-end justify-between gap-12 md:pr-8">
+          <div className="max-w-xl space-y-4 pb-10 md:pb-16">
+            <h1 className="text-balance font-bold text-4xl/tight tracking-tight lg:text-6xl/[1.1]">
+              Your phone is the key to your building
+            </h1>
+            <p className="text-pretty text-lg text-text-muted">
+              With Foyer, residents open their doors with a tap, see who’s at the entrance and send
+              guests a key from anywhere.
+            </p>
+          </div>
+          <DoorwayIllustration className="hidden w-60 shrink-0 md:block" />
+        </div>
+        <div className="grid gap-4 md:grid-cols-3">
+          {AUDIENCES.map(({ icon, title, description }) => (
+            <Card key={title} className="p-6">
+              <IconCircle icon={icon} />
+              <h2 className="mt-4 font-bold text-lg">{title}</h2>
+              <p className="mt-1 text-text-muted">{description}</p>
+            </Card>
+          ))}
+        </div>
+      </main>
+    </div>
+  );
+}
