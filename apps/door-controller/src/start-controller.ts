@@ -76,7 +76,7 @@ export async function startController({
     waitUntilStopped: (): Promise<void> => termination,
     stop: async (): Promise<void> => {
       await executor.close();
-      client.close();
+      await client.close();
       await settledTermination;
     },
   };

@@ -8,7 +8,7 @@ import { getRetryDelayMs } from './retry-delay';
 export class ApiClient {
   private readonly abortController = new AbortController();
   private readonly events = new EventEmitter<{ online: [] }>();
-  private isOnline = false;
+  private onlineConnection: ApiConnection | null = null;
   private failureCount = 0;
 
   constructor(private readonly options: ApiConnectionOptions) {}
@@ -30,11 +30,12 @@ export class ApiClient {
   }
 
   async waitUntilOnline(): Promise<void> {
-    if (this.isOnline) return;
+    if (this.onlineConnection) return;
     await once(this.events, 'online', { signal: this.abortController.signal });
   }
 
-  close(): void {
+  async close(): Promise<void> {
+    await this.onlineConnection?.flushReports();
     this.abortController.abort();
   }
 
@@ -45,7 +46,7 @@ export class ApiClient {
     signal.addEventListener('abort', closeConnection);
     try {
       await connection.open();
-      this.isOnline = true;
+      this.onlineConnection = connection;
       this.failureCount = 0;
       this.events.emit('online');
       logger.info({ apiUrl }, 'Controller online');
@@ -54,7 +55,7 @@ export class ApiClient {
       if (signal.aborted || error instanceof TokenRejectedError) throw error;
       logger.warn({ err: error, apiUrl }, 'API connection failed; reconnecting');
     } finally {
-      this.isOnline = false;
+      this.onlineConnection = null;
       signal.removeEventListener('abort', closeConnection);
       connection.close();
     }

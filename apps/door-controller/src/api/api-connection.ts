@@ -20,6 +20,8 @@ import {
 const SLOW_ROUND_TRIP_MS = 500;
 const RESAMPLE_DELAY_MS = 500;
 
+const FLUSH_TIMEOUT_MS = 2000;
+
 export interface ApiConnectionOptions {
   apiUrl: string;
   token: string;
@@ -64,6 +66,12 @@ export class ApiConnection {
       await setTimeout(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS, undefined, { signal });
       await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
     }
+  }
+
+  /** Call before close(): a Socket.IO server discards an event that arrives with the disconnect. */
+  async flushReports(): Promise<void> {
+    const timeout = setTimeout(FLUSH_TIMEOUT_MS, undefined, { ref: false });
+    await Promise.race([this.sendPendingReports(), timeout]);
   }
 
   close(): void {

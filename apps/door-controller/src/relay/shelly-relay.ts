@@ -18,13 +18,21 @@ export class ShellyRelay implements Relay {
   private readonly password: string | undefined;
   /** Reused across pulses: that saves a round trip, and the firmware rate-limits new nonces. */
   private digestSession: DigestSession | null = null;
+  private previousPulse: Promise<unknown> = Promise.resolve();
 
   constructor({ url, password }: { url: string; password?: string }) {
     this.rpcUrl = new URL('/rpc', url);
     this.password = password;
   }
 
-  async sendPulse(request: PulseRequest): Promise<void> {
+  /** Pulses run in turn, each within its own deadline, because nonce counts must arrive in order. */
+  sendPulse(request: PulseRequest): Promise<void> {
+    const pulse = this.previousPulse.then(() => this.activateSwitch(request));
+    this.previousPulse = Promise.allSettled([pulse]);
+    return pulse;
+  }
+
+  private async activateSwitch(request: PulseRequest): Promise<void> {
     let response = await this.postSwitchSet(request);
     if (response.status === 401) {
       this.digestSession = this.createDigestSession(response.authenticateHeader ?? '');
@@ -41,6 +49,7 @@ export class ShellyRelay implements Relay {
     }
     const body = JSON.stringify({
       id: 1,
+      src: 'foyer',
       method: 'Switch.Set',
       params: { id: SWITCH_ID, on: true, toggle_after: durationMs / 1000 },
     });

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { text } from 'node:stream/consumers';
+import {
+  type ControllerHeartbeat,
+  DOOR_CONTROLLER_NAMESPACE,
+  type RelayReport,
+  type UnlockCommand,
+} from '@foyer/contracts/door-controllers';
+import { Server, type Socket } from 'socket.io';
+import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from './loopback-server';
+
+export const PAIRING_CODE = 'ABCD-EFGH-JKMN';
+
+const INTERNAL_ERROR = { code: 'internal_error', reason: 'Something went wrong' };
+const UNAUTHENTICATED_ERROR = { code: 'unauthenticated', reason: 'Unknown token' };
+
+/** The API's side of the controller protocol, with injectable faults. */
+export class MockApi {
+  url = '';
+  token = randomUUID();
+  readonly doorId = randomUUID();
+  readonly heartbeats: ControllerHeartbeat[] = [];
+  readonly reports: RelayReport[] = [];
+  pairingRequestCount = 0;
+  connectionCount = 0;
+
+  clockOffsetMs = 0;
+  /** Answers to the next pairing requests: an HTTP status, or a connection reset. */
+  pairingFailures: (number | 'reset')[] = [];
+  handshakeFailureCount = 0;
+  isRefusingReports = false;
+  /** Runs after serverTime is read and before the reply is sent. */
+  beforeHeartbeatReply: () => unknown = () => {};
+
+  private readonly httpServer = createServer((request, response) =>
+    this.handlePairing(request, response),
+  );
+  private readonly socketServer = new Server(this.httpServer, { transports: ['websocket'] });
+  private readonly namespace = this.socketServer.of(DOOR_CONTROLLER_NAMESPACE);
+
+  static async start(): Promise<MockApi> {
+    const api = new MockApi();
+    api.namespace.use((socket, next) => next(api.getHandshakeError(socket)));
+    api.namespace.on('connection', (socket) => api.handleConnection(socket));
+    api.url = await listenOnLoopback(api.httpServer);
+    onTestFinished(() => api.socketServer.close());
+    return api;
+  }
+
+  createCommand({ lifetimeMs = 30_000 } = {}): UnlockCommand {
+    return { eventId: randomUUID(), expiresAt: this.getServerTime(lifetimeMs) };
+  }
+
+  sendCommand(command = this.createCommand()): UnlockCommand {
+    this.namespace.emit('door:unlock', command);
+    return command;
+  }
+
+  disconnectSockets(): void {
+    this.namespace.disconnectSockets();
+  }
+
+  closeTransports(): void {
+    for (const socket of this.namespace.sockets.values()) socket.conn.close();
+  }
+
+  private getServerTime(offsetMs = 0): string {
+    return new Date(Date.now() + this.clockOffsetMs + offsetMs).toISOString();
+  }
+
+  private async handlePairing(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const { pairingCode } = JSON.parse(await text(request));
+    this.pairingRequestCount += 1;
+    const failure = this.pairingFailures.shift();
+    if (failure === 'reset') {
+      request.socket.resetAndDestroy();
+    } else if (failure) {
+      response.writeHead(failure).end();
+    } else if (pairingCode === PAIRING_CODE) {
+      const pairing = { controllerId: randomUUID(), doorId: this.doorId, token: this.token };
+      response.writeHead(201).end(JSON.stringify(pairing));
+    } else {
+      const refusal = { code: 'invalid_code', reason: 'This code has expired' };
+      response.writeHead(400).end(JSON.stringify(refusal));
+    }
+  }
+
+  private getHandshakeError(socket: Socket): Error | undefined {
+    if (this.handshakeFailureCount > 0) {
+      this.handshakeFailureCount -= 1;
+      return Object.assign(new Error('Handshake failed'), { data: INTERNAL_ERROR });
+    }
+    if (socket.handshake.auth.token === this.token) return undefined;
+    return Object.assign(new Error('Handshake refused'), { data: UNAUTHENTICATED_ERROR });
+  }
+
+  private handleConnection(socket: Socket): void {
+    this.connectionCount += 1;
+    socket.on('controller:heartbeat', async (heartbeat, acknowledge) => {
+      this.heartbeats.push(heartbeat);
+      const serverTime = this.getServerTime();
+      await this.beforeHeartbeatReply();
+      acknowledge({ ok: true, data: { serverTime } });
+    });
+    socket.on('relay:report', (report, acknowledge) => {
+      this.reports.push(report);
+      acknowledge(
+        this.isRefusingReports ? { ok: false, error: INTERNAL_ERROR } : { ok: true, data: null },
+      );
+    });
+  }
+}
