@@ -3,6 +3,8 @@ const LIGHT_COLORS = {
   surface: '#FFFFFF',
   /** Inset panels, skeletons, neutral chips and disabled controls. */
   surfaceMuted: '#F6EFEB',
+  /** Toasts and the selected segment, which sit on top of another surface. */
+  surfaceRaised: '#FFFFFF',
   border: '#F0E6E0',
   /** Outlines that identify a control, which need a contrast of 3:1. */
   borderStrong: '#968C87',
@@ -42,6 +44,7 @@ const DARK_COLORS: Colors = {
   background: '#0C1626',
   surface: '#152238',
   surfaceMuted: '#1F2E47',
+  surfaceRaised: '#2E3F5C',
   border: '#26354B',
   borderStrong: '#66778F',
   text: '#F4F5F7',

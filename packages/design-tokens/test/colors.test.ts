@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { COLOR_SCHEMES, TONES } from '../src';
 
-const SURFACES = ['background', 'surface', 'surfaceMuted'];
+const SURFACES = ['background', 'surface', 'surfaceMuted', 'surfaceRaised'];
 
 const TEXT_PAIRS = [
   ...SURFACES.map((surface) => ['text', surface]),

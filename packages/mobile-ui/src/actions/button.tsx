@@ -92,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   small: { minHeight: MIN_TOUCH_TARGET, paddingHorizontal: SPACING.md },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  tonal: { backgroundColor: colors.accentSubtle },
+  tonal: { backgroundColor: colors.accentSubtle, borderWidth: 1, borderColor: colors.border },
   ghost: {},
   danger: { backgroundColor: colors.dangerSubtle },
   success: { backgroundColor: colors.success },

@@ -40,14 +40,18 @@ export function CardHeader({ title, subtitle, icon, chip }: CardHeaderProps): Re
     <View style={styles.header}>
       {icon && <IconCircle name={icon} />}
       <View style={styles.headerText}>
-        <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.header}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          {chip && <StateChip {...chip} />}
+        </View>
         {subtitle ? (
           <Text variant="secondary" color="textMuted">
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {chip && <StateChip {...chip} />}
     </View>
   );
 }
@@ -70,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   headerText: { flex: 1, alignSelf: 'center', gap: 2 },
+  title: { flex: 1 },
   insetPanel: {
     gap: SPACING.xs,
     padding: SPACING.md,

@@ -68,7 +68,11 @@ export function Row({
   );
   if (!onPress) {
     return (
-      <View aria-label={accessibilityLabel} style={styles.row}>
+      <View
+        accessible={Boolean(accessibilityLabel)}
+        aria-label={accessibilityLabel}
+        style={styles.row}
+      >
         {content}
       </View>
     );
@@ -122,7 +126,7 @@ export function SwitchRow({
   );
 }
 
-/** Every row draws a top divider. The group clips the first, so a child may render any number of rows. */
+/** Every row draws its own top divider, and the group clips the first one. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (

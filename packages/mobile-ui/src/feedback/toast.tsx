@@ -1,7 +1,8 @@
 import { RADII, SPACING, type Tone } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { IconCircle } from '../content/icon';
 import { Text } from '../content/text';
@@ -33,7 +34,15 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mount as the last child of the root layout. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  const toast = <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  if (Platform.OS !== 'ios') return toast;
+  // iOS presents modals above the root view, where they would cover the toast. The overlay is
+  // modal for VoiceOver by default, which would hide the rest of the app.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
+  );
 }
 
 export function showToast(type: ToastType, message: string): void {
@@ -52,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 12px 28px -12px ${colors.scrim}`,
   },
   message: { flex: 1 },

@@ -2,6 +2,7 @@ import { SPACING } from '@foyer/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/text';
+import { useVoiceOverAnnouncement } from '../feedback/use-voice-over-announcement';
 
 export interface FieldText {
   label?: string;
@@ -16,6 +17,7 @@ interface FieldProps extends FieldText {
 }
 
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactElement {
+  useVoiceOverAnnouncement(error);
   const message = error || hint;
   return (
     <View style={styles.field}>

@@ -60,5 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.panel,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 4px ${colors.shadow}` },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 4px ${colors.shadow}` },
 }));

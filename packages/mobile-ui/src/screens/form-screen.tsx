@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../actions/button';
 import { Banner } from '../feedback/banner';
+import { useVoiceOverAnnouncement } from '../feedback/use-voice-over-announcement';
 import { DetailScreen } from './detail-screen';
 
 interface FormScreenProps {
@@ -25,6 +26,7 @@ export function FormScreen({
   hasNativeHeader,
   children,
 }: FormScreenProps): ReactElement {
+  useVoiceOverAnnouncement(error);
   return (
     <DetailScreen
       hasNativeHeader={hasNativeHeader}

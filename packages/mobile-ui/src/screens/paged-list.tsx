@@ -49,7 +49,7 @@ function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactE
         style={styles.nextPage}
       />
     );
-  // Also covers an onEndReached that fired during a refetch, which FlashList does not repeat.
+  // "Show more" covers an onEndReached that fired during a refetch: FlashList does not repeat it.
   return (
     <View style={styles.nextPage}>
       {query.isFetchNextPageError ? (

@@ -21,7 +21,7 @@ export function ScreenHeader({ label, title, subtitle, action }: ScreenHeaderPro
               {label}
             </Text>
           ) : null}
-          <Text role="heading" variant="title" numberOfLines={3}>
+          <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
         </View>
@@ -34,7 +34,14 @@ export function ScreenHeader({ label, title, subtitle, action }: ScreenHeaderPro
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.xxs, marginBottom: SPACING.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1, gap: 2 },
+  // When both do not fit on one line, wrap-reverse moves the actions above the title.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   actions: { flexDirection: 'row', gap: SPACING.xs },
 });

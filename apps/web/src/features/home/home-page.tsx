@@ -16,7 +16,7 @@ const AUDIENCES = [
     icon: KeyRound,
     title: 'If you’re visiting',
     description:
-      'Open the key link your host sent you, or call them from the kiosk at the entrance. You don’t need an app.',
+      'Open the key link your host sent you, or call them from the kiosk at the entrance. No app needed.',
   },
   {
     icon: Building2,
