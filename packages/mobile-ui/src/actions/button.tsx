@@ -97,5 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
   danger: { backgroundColor: colors.dangerSubtle },
   success: { backgroundColor: colors.success },
   disabled: { backgroundColor: colors.surfaceMuted },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

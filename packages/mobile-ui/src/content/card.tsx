@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   headerText: { flex: 1, alignSelf: 'center', gap: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   insetPanel: {
     gap: SPACING.xs,
     padding: SPACING.md,
