@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+// Expo cannot import the TypeScript of @foyer/design-tokens here. A test keeps these equal to it.
+const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: '#0C1626' };
+
+const VARIANTS = {
+  development: { name: 'Foyer Dev', applicationIdSuffix: '.dev', scheme: 'foyer-dev' },
+  release: { name: 'Foyer', applicationIdSuffix: '', scheme: 'foyer' },
+};
+type VariantName = keyof typeof VARIANTS;
+
+function readVariantName(): VariantName {
+  const value = process.env.FOYER_VARIANT || 'development';
+  if (value === 'development' || value === 'release') return value;
+  throw new Error(`FOYER_VARIANT must be "development" or "release", got "${value}"`);
+}
+
+/** A development build may omit it, because it reads its configuration from Metro at launch. */
+function readApiUrl(variantName: VariantName): string | undefined {
+  const value = process.env.FOYER_API_URL?.trim() ?? '';
+  if (value === '' && variantName === 'development') return undefined;
+
+  const protocols = variantName === 'release' ? ['https:'] : ['http:', 'https:'];
+  const url = URL.canParse(value) ? new URL(value) : undefined;
+  if (url && protocols.includes(url.protocol)) return url.origin;
+  throw new Error(
+    `FOYER_API_URL must be an ${protocols.join(' or ')} URL in a ${variantName} build, got "${value}"`,
+  );
+}
+
+export default function createAppConfig(): ExpoConfig {
+  const variantName = readVariantName();
+  const { name, applicationIdSuffix, scheme } = VARIANTS[variantName];
+  const applicationId = `${process.env.FOYER_APPLICATION_ID || 'app.foyer.mobile'}${applicationIdSuffix}`;
+  const buildNumber = Number(process.env.FOYER_BUILD_NUMBER || 1);
+  if (!Number.isInteger(buildNumber) || buildNumber < 1) {
+    throw new Error(
+      `FOYER_BUILD_NUMBER must be a positive integer, got "${process.env.FOYER_BUILD_NUMBER}"`,
+    );
+  }
+
+  return {
+    name,
+    slug: 'foyer',
+    scheme,
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: applicationId,
+      buildNumber: String(buildNumber),
+    },
+    android: {
+      package: applicationId,
+      versionCode: buildNumber,
+      // A backup would copy the cached profile and doors off the phone.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: COLORS.accent,
+      },
+      blockedPermissions:
+        variantName === 'release' ? ['android.permission.SYSTEM_ALERT_WINDOW'] : [],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 96,
+          backgroundColor: COLORS.lightBackground,
+          dark: {
+            image: './assets/splash-icon.png',
+            backgroundColor: COLORS.darkBackground,
+          },
+        },
+      ],
+    ],
+    extra: {
+      apiUrl: readApiUrl(variantName),
+      bugsnagApiKey: process.env.BUGSNAG_API_KEY || undefined,
+    },
+  };
+}

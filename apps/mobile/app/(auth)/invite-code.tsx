@@ -1,0 +1,1 @@
+export { InviteCodeScreen as default } from '../../src/features/memberships/invite-code-screen';

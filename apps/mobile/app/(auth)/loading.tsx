@@ -1,0 +1,1 @@
+export { AccountLoadingScreen as default } from '../../src/features/auth/account-loading-screen';

@@ -1,0 +1,1 @@
+export { ResidentTabs as default } from '../../../src/navigation/resident-tabs';

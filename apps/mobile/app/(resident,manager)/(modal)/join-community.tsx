@@ -1,0 +1,1 @@
+export { JoinCommunityScreen as default } from '../../../src/features/memberships/join-community-screen';

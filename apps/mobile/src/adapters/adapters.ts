@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import type { ApiTransport } from './api-transport';
+import type { CrashReporter } from './crash-reporter';
+import type { NetworkMonitor } from './network-monitor';
+import type { SecureStorage } from './secure-storage';
+
+/** Device capabilities and outside services. Each entry point passes its own to AppRoot. */
+export interface Adapters {
+  apiTransport: ApiTransport;
+  crashReporter: CrashReporter;
+  networkMonitor: NetworkMonitor;
+  secureStorage: SecureStorage;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters requires an AppRoot ancestor');
+  return adapters;
+}

@@ -1,0 +1,25 @@
+import type { FetchFunction } from '@foyer/api-client/client';
+import {
+  createSocketConnection,
+  type SocketConnection,
+  type SocketOptions,
+} from '@foyer/api-client/socket';
+import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
+
+export type UserSocketConnection = SocketConnection<ServerToUserEvents, Record<never, never>>;
+
+export interface ApiTransport {
+  /** Scheme, host and port of the API. */
+  origin: string;
+  fetch: FetchFunction;
+  createSocketConnection: (options: SocketOptions) => UserSocketConnection;
+}
+
+export function createApiTransport(origin: string): ApiTransport {
+  return {
+    origin,
+    // The app authenticates by bearer token. A stored cookie would outlive sign-out.
+    fetch: (request, init) => fetch(request, { ...init, credentials: 'omit' }),
+    createSocketConnection,
+  };
+}

@@ -1,0 +1,16 @@
+import { readBuildConfig } from '../build-config';
+import type { Adapters } from './adapters';
+import { createApiTransport } from './api-transport';
+import { createNativeCrashReporter } from './crash-reporter';
+import { nativeNetworkMonitor } from './network-monitor';
+import { nativeSecureStorage } from './secure-storage';
+
+export function createNativeAdapters(): Adapters {
+  const config = readBuildConfig();
+  return {
+    apiTransport: createApiTransport(config.apiUrl),
+    crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
+    networkMonitor: nativeNetworkMonitor,
+    secureStorage: nativeSecureStorage,
+  };
+}

@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+import * as z from 'zod';
+
+const buildConfigSchema = z.object({
+  apiUrl: z.string('extra.apiUrl is missing: set FOYER_API_URL for the bundler'),
+  bugsnagApiKey: z.string().optional(),
+});
+
+/** Returns the values that app.config.ts put into `extra`. */
+export function readBuildConfig(): z.infer<typeof buildConfigSchema> {
+  return buildConfigSchema.parse(Constants.expoConfig?.extra);
+}

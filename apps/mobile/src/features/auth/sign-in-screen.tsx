@@ -1,0 +1,42 @@
+import { useRequestCode } from '@foyer/api-client/auth';
+import { requestCodeSchema, SIGN_IN_CODE_LENGTH } from '@foyer/contracts/auth';
+import { FormScreen } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormTextField } from '../../forms/form-text-field';
+import { useApiForm } from '../../forms/use-api-form';
+import { AuthHeader } from './auth-header';
+
+export function SignInScreen(): ReactElement {
+  const requestCode = useRequestCode();
+  const { form, screenProps } = useApiForm({
+    schema: requestCodeSchema,
+    defaultValues: { identifier: '' },
+    errorField: 'identifier',
+    onSubmit: async (input) => {
+      const delivery = await requestCode.mutateAsync(input);
+      router.push({ pathname: '/code', params: delivery });
+    },
+  });
+
+  return (
+    <FormScreen {...screenProps} submitLabel="Continue" hasNativeHeader={false}>
+      <AuthHeader
+        title="Welcome to Foyer"
+        subtitle="Your doors, guests and building, all on your phone."
+      />
+      <FormTextField
+        control={form.control}
+        name="identifier"
+        label="Email or phone number"
+        hint={`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={screenProps.onSubmit}
+      />
+    </FormScreen>
+  );
+}

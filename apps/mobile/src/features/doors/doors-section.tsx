@@ -1,0 +1,57 @@
+import { useDoors } from '@foyer/api-client/doors';
+import { QueryState, RADII, Skeleton, SPACING } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
+
+/** Above this font scale, a word such as "Entrance" no longer fits half of a small phone. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
+
+export function DoorsSection(): ReactElement {
+  const { communityId, role } = useCurrentMembership();
+  const doorsQuery = useDoors(communityId);
+  const { fontScale } = useWindowDimensions();
+  const cellStyle: ViewStyle = {
+    width: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%',
+    padding: SPACING.sm / 2,
+  };
+
+  return (
+    <QueryState
+      query={doorsQuery}
+      empty={{
+        icon: 'lock-closed-outline',
+        title: 'No doors yet',
+        message:
+          role === 'manager'
+            ? 'Add your first door in the management portal.'
+            : 'They’ll appear here once your manager has set them up.',
+      }}
+      skeleton={
+        <View accessible aria-busy aria-label="Loading doors" style={styles.grid}>
+          {SKELETON_KEYS.map((key) => (
+            <View key={key} style={cellStyle}>
+              <Skeleton height={DOOR_TILE_HEIGHT} radius={RADII.card} />
+            </View>
+          ))}
+        </View>
+      }
+    >
+      {(doors) => (
+        <View style={styles.grid}>
+          {doors.map((door) => (
+            <View key={door.id} style={cellStyle}>
+              <DoorTile door={door} />
+            </View>
+          ))}
+        </View>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.sm / 2 },
+});

@@ -1,0 +1,59 @@
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import { Text, useTheme } from '@foyer/mobile-ui';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { useCountdown } from '../../use-countdown';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const SIZE = 40;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 18, strokeWidth: 3, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+/** The seconds until the door relocks, inside a ring that empties. */
+export function RelockCountdown({ relocksAtMs }: { relocksAtMs: number }): ReactElement {
+  const { colors } = useTheme();
+  const remainingSeconds = useCountdown(relocksAtMs);
+  const elapsedFraction = useSharedValue(1 - (relocksAtMs - Date.now()) / DOOR_OPEN_DURATION_MS);
+  const ringProps = useAnimatedProps(() => ({
+    strokeDashoffset: elapsedFraction.get() * CIRCUMFERENCE,
+  }));
+
+  useEffect(() => {
+    elapsedFraction.set(
+      withTiming(1, { duration: relocksAtMs - Date.now(), easing: Easing.linear }),
+    );
+  }, [elapsedFraction, relocksAtMs]);
+
+  return (
+    <View style={styles.countdown}>
+      <View style={styles.ring}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...RING} stroke={colors.onSuccess} opacity={0.25} />
+          <AnimatedCircle
+            {...RING}
+            stroke={colors.onSuccess}
+            strokeLinecap="round"
+            strokeDasharray={CIRCUMFERENCE}
+            animatedProps={ringProps}
+          />
+        </Svg>
+      </View>
+      <Text variant="bodyStrong" color="onSuccess" maxFontSizeMultiplier={1.2}>
+        {remainingSeconds}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,34 @@
+import { useCurrentUser } from '@foyer/api-client/users';
+import { RowGroup, TabScreen } from '@foyer/mobile-ui';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { DoorsSection } from '../doors/doors-section';
+import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
+import { getMembershipLabel } from '../memberships/membership-label';
+import { SettingsButton } from '../settings/settings-button';
+
+export function HomeScreen(): ReactElement {
+  const queryClient = useQueryClient();
+  const membership = useCurrentMembership();
+  const activeRole = useActiveRole();
+  const { data: user } = useCurrentUser();
+  const firstName = user?.displayName.split(' ')[0] ?? '';
+
+  return (
+    <TabScreen
+      label={activeRole === 'manager' ? 'Management' : 'Welcome home'}
+      title={`Hi, ${firstName}`}
+      subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
+      action={<SettingsButton />}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <DoorsSection />
+      {membership.unit && (
+        <RowGroup>
+          <DoNotDisturbRow />
+        </RowGroup>
+      )}
+    </TabScreen>
+  );
+}

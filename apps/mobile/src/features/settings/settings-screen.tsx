@@ -1,0 +1,26 @@
+import { DetailScreen, RowGroup, SectionHeader, Text } from '@foyer/mobile-ui';
+import { nativeApplicationVersion } from 'expo-application';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '../auth/sign-out-controls';
+import { CommunitiesSection } from '../memberships/communities-section';
+import { RoleSection } from '../memberships/role-section';
+import { ProfileSection } from '../users/profile-section';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <DetailScreen>
+      <Stack.Screen options={{ title: 'Settings' }} />
+      <ProfileSection />
+      <RoleSection />
+      <CommunitiesSection />
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <SignOutRow />
+      </RowGroup>
+      <Text variant="caption" color="textMuted" align="center">
+        Foyer {nativeApplicationVersion}
+      </Text>
+    </DetailScreen>
+  );
+}

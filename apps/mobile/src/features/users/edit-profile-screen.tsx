@@ -1,0 +1,24 @@
+import { useCurrentUser, useUpdateUser } from '@foyer/api-client/users';
+import { updateUserSchema } from '@foyer/contracts/users';
+import { FormScreen } from '@foyer/mobile-ui';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useModalForm } from '../../forms/use-modal-form';
+import { NameField } from './name-field';
+
+export function EditProfileScreen(): ReactElement {
+  const { data: user } = useCurrentUser();
+  const updateUser = useUpdateUser();
+  const { form, screenProps } = useModalForm({
+    schema: updateUserSchema,
+    defaultValues: { displayName: user?.displayName },
+    onSubmit: (input) => updateUser.mutateAsync(input),
+  });
+
+  return (
+    <FormScreen {...screenProps} submitLabel="Save">
+      <Stack.Screen options={{ title: 'Edit profile' }} />
+      <NameField control={form.control} onSubmit={screenProps.onSubmit} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { type ApiForm, type ApiFormOptions, useApiForm } from './use-api-form';
+import { useDiscardPrompt } from './use-discard-prompt';
+
+interface ModalFormOptions<Input extends FieldValues, Output, Result>
+  extends ApiFormOptions<Input, Output, Result> {
+  /** Receives the result of `onSubmit` and leaves the form. The default goes back. */
+  onSaved?: (result: Result) => void;
+}
+
+/** useApiForm for a modal: it asks before discarding changes, and closes once they are saved. */
+export function useModalForm<Input extends FieldValues, Output, Result>({
+  onSubmit,
+  onSaved = () => router.back(),
+  ...options
+}: ModalFormOptions<Input, Output, Result>): ApiForm<Input, Output> {
+  const [saved, setSaved] = useState<{ result: Result }>();
+  const apiForm = useApiForm<Input, Output>({
+    ...options,
+    onSubmit: async (values) => setSaved({ result: await onSubmit(values) }),
+  });
+  useDiscardPrompt(apiForm.form.formState.isDirty && !saved);
+
+  // Navigation waits for the render that has turned the prompt off.
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (saved) handleSaved(saved.result);
+  }, [saved]);
+
+  return apiForm;
+}

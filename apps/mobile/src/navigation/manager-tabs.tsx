@@ -1,0 +1,11 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { getTabOptions, TabNavigator } from './tab-navigator';
+
+export function ManagerTabs(): ReactElement {
+  return (
+    <TabNavigator>
+      <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
+    </TabNavigator>
+  );
+}

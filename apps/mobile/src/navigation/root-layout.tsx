@@ -1,0 +1,34 @@
+import { ThemeProvider, ToastHost } from '@foyer/mobile-ui';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ApiProvider } from '../api/api-provider';
+import { QueryProvider } from '../api/query-provider';
+import { MemberServices } from '../member-services';
+import { NavigationThemeProvider } from './navigation-theme-provider';
+import { RootNavigator } from './root-navigator';
+import { StartupLoader } from './startup-loader';
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <QueryProvider>
+            <StartupLoader>
+              <ApiProvider>
+                <NavigationThemeProvider>
+                  <RootNavigator />
+                </NavigationThemeProvider>
+                <MemberServices />
+              </ApiProvider>
+            </StartupLoader>
+          </QueryProvider>
+          <StatusBar style="auto" />
+          <ToastHost />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

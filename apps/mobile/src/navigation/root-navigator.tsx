@@ -1,0 +1,54 @@
+import { useMemberships } from '@foyer/api-client/memberships';
+import { useCurrentUser } from '@foyer/api-client/users';
+import type { Role } from '@foyer/contracts/users';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSessionRevocation } from '../features/auth/session-revocation';
+import { useSessionToken } from '../features/auth/session-store';
+import { useActiveRole } from '../features/memberships/current-membership';
+import { useMembershipUpdates } from '../features/memberships/use-membership-updates';
+
+type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | Role;
+
+function useAccountState(): AccountState {
+  const isSignedIn = useSessionToken() !== null;
+  const { data: user } = useCurrentUser({ enabled: isSignedIn });
+  const { data: memberships } = useMemberships({ enabled: isSignedIn });
+  const activeRole = useActiveRole();
+
+  if (!isSignedIn) return 'signed_out';
+  if (user?.displayName === '') return 'needs_name';
+  if (!user || !memberships) return 'loading';
+  return activeRole ?? 'needs_invite';
+}
+
+/** The account's state alone decides which routes exist, so no screen navigates after changing it. */
+export function RootNavigator(): ReactElement {
+  const accountState = useAccountState();
+  useMembershipUpdates();
+  useSessionRevocation();
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={accountState === 'signed_out'}>
+        <Stack.Screen name="(auth)/sign-in" />
+        <Stack.Screen name="(auth)/code" options={{ animation: 'default' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={accountState === 'loading'}>
+        <Stack.Screen name="(auth)/loading" />
+      </Stack.Protected>
+      <Stack.Protected guard={accountState === 'needs_name'}>
+        <Stack.Screen name="(auth)/name" />
+      </Stack.Protected>
+      <Stack.Protected guard={accountState === 'needs_invite'}>
+        <Stack.Screen name="(auth)/invite-code" />
+      </Stack.Protected>
+      <Stack.Protected guard={accountState === 'resident'}>
+        <Stack.Screen name="(resident)" />
+      </Stack.Protected>
+      <Stack.Protected guard={accountState === 'manager'}>
+        <Stack.Screen name="(manager)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import { FONT_ASSETS } from '@foyer/mobile-ui';
+import { useIsRestoring } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useAdapters } from '../adapters/adapters';
+import { restoreSession, useSessionStore } from '../features/auth/session-store';
+import { FailureScreen } from './failure-screen';
+
+/** Keeps the splash screen until the fonts, session and cache are loaded. None needs the network. */
+export function StartupLoader({ children }: PropsWithChildren): ReactNode {
+  const adapters = useAdapters();
+  const storageStatus = useSessionStore((state) => state.storageStatus);
+  const isRestoringCache = useIsRestoring();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isLoading =
+    storageStatus === 'loading' || isRestoringCache || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    void restoreSession(adapters);
+  }, [adapters]);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (storageStatus === 'unreadable') {
+    return (
+      <FailureScreen
+        title="Foyer couldn’t start"
+        message="Your sign-in couldn’t be read from this phone. You haven’t been signed out."
+        onRetry={() => restoreSession(adapters)}
+      />
+    );
+  }
+  return children;
+}

@@ -1,0 +1,108 @@
+import {
+  createThemedStyles,
+  Icon,
+  type IconName,
+  MIN_TOUCH_TARGET,
+  RADII,
+  SPACING,
+  SpringPressable,
+  Text,
+} from '@foyer/mobile-ui';
+import { type BottomTabBarProps, type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+const ICON_SIZE = 22;
+const MAX_LABEL_SCALE = 1.2;
+
+export function getTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={ICON_SIZE} color={focused ? 'accent' : 'textMuted'} />
+    ),
+  };
+}
+
+/** Tabs are as wide as their labels. Six equal tabs would truncate "Maintenance" at 360 points. */
+function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+
+  function selectTab({ key, name }: { key: string; name: string }): void {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+        const isSelected = index === state.index;
+        return (
+          <SpringPressable
+            key={route.key}
+            accessibilityRole="tab"
+            accessibilityLabel={title}
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            <View style={[styles.icon, isSelected && styles.selectedIcon]}>
+              {tabBarIcon?.({ focused: isSelected, size: ICON_SIZE, color: 'transparent' })}
+            </View>
+            <Text
+              variant="caption"
+              color={isSelected ? 'accent' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.label}
+            >
+              {title}
+            </Text>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function TabNavigator({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {children}
+    </Tabs>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: MIN_TOUCH_TARGET,
+    paddingHorizontal: 2,
+    paddingVertical: 6,
+  },
+  // Without overflow: 'hidden', Android loses the radius when the background appears later.
+  icon: {
+    width: 40,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+    overflow: 'hidden',
+  },
+  selectedIcon: { backgroundColor: colors.accentSubtle },
+  label: { fontSize: 11, letterSpacing: -0.1 },
+}));

@@ -1,0 +1,11 @@
+import type { Adapters } from './adapters/adapters';
+import { clearDoorActivity } from './features/doors/door-activity-store';
+import { resetSelection } from './features/memberships/selection-store';
+
+type SignOutTask = (adapters: Adapters) => void | Promise<void>;
+
+/**
+ * Sign-out empties the query cache and AsyncStorage by itself. A feature that keeps user data
+ * anywhere else (a zustand store, secure storage, files) adds the task that clears it.
+ */
+export const SIGN_OUT_TASKS: SignOutTask[] = [resetSelection, clearDoorActivity];

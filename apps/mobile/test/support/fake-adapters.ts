@@ -1,0 +1,34 @@
+import { act } from '@testing-library/react-native';
+
+function createFakeSecureStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: jest.fn(async (key) => items.get(key) ?? null),
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+function createFakeNetworkMonitor() {
+  const listeners = new Set();
+  return {
+    addListener: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    simulateChange: (hasNetwork) =>
+      act(async () => {
+        for (const listener of listeners) listener(hasNetwork);
+      }),
+  };
+}
+
+/** Every adapter except `apiTransport`, which is fake in screen tests and real in acceptance tests. */
+export function createFakeDeviceAdapters() {
+  return {
+    crashReporter: { reportError: jest.fn() },
+    networkMonitor: createFakeNetworkMonitor(),
+    secureStorage: createFakeSecureStorage(),
+  };
+}

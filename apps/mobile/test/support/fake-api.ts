@@ -1,0 +1,93 @@
+import { waitFor } from '@testing-library/react-native';
+
+const ROUTE_PREFIX = '/api/v1';
+
+class Refusal {
+  constructor(status, body) {
+    this.status = status;
+    this.body = body;
+  }
+}
+
+/** A reply with an ErrorResponse: `createRefusal(409, { code: 'used', reason: 'Already used' })`. */
+export function createRefusal(status, errorResponse) {
+  return new Refusal(status, errorResponse);
+}
+
+export function createPage(items, nextCursor = null) {
+  return { items, nextCursor };
+}
+
+/** Returns the path parameters if `request` matches a route such as 'GET /doors/{doorId}'. */
+function matchRoute(route, request) {
+  const pattern = new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
+  const match = pattern.exec(`${request.method} ${request.path}`);
+  return match && { ...match.groups };
+}
+
+function readBody(request) {
+  const contentType = request.headers.get('Content-Type') ?? '';
+  if (contentType.includes('json')) return request.text().then(JSON.parse);
+  return contentType.includes('multipart') ? request.formData() : undefined;
+}
+
+function createResponse(reply) {
+  if (reply instanceof Refusal) return Response.json(reply.body, { status: reply.status });
+  return reply === undefined ? new Response(null, { status: 204 }) : Response.json(reply);
+}
+
+/** Stands in for the API at the fetch level. A route without a reply answers 404. */
+export class FakeApi {
+  /** Every request so far, as `{ method, path, query, body, token }`. */
+  requests = [];
+  /** While false, every request fails as it does without a network. */
+  isReachable = true;
+  replies = [];
+
+  /**
+   * `reply` is a body, a refusal, undefined for 204, or a function of the request and its `params`
+   * that returns one of these. The latest matching reply is used.
+   */
+  setReply(route, reply) {
+    this.replies.unshift({ route, reply });
+  }
+
+  getRequests(route) {
+    return this.requests.filter((request) => matchRoute(route, request));
+  }
+
+  /** Resolves with the latest request to `route`, once there is one. */
+  async waitForRequest(route) {
+    await waitFor(() => expect(this.getRequests(route)).not.toEqual([]));
+    return this.getRequests(route).at(-1);
+  }
+
+  async getReply(request) {
+    for (const { route, reply } of this.replies) {
+      const params = matchRoute(route, request);
+      if (params) return typeof reply === 'function' ? reply({ ...request, params }) : reply;
+    }
+    return createRefusal(404, {
+      code: 'not_found',
+      reason: `FakeApi has no reply for ${request.method} ${request.path}`,
+    });
+  }
+
+  fetch = async (httpRequest, { signal }) => {
+    if (!this.isReachable) throw new TypeError('fetch failed');
+    const url = new URL(httpRequest.url);
+    const request = {
+      method: httpRequest.method,
+      path: url.pathname.replace(ROUTE_PREFIX, ''),
+      query: Object.fromEntries(url.searchParams),
+      body: await readBody(httpRequest),
+      token: httpRequest.headers.get('Authorization')?.replace('Bearer ', ''),
+    };
+    this.requests.push(request);
+
+    return new Promise((resolve, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('The operation was aborted')));
+      this.getReply(request).then(createResponse).then(resolve, reject);
+    });
+  };
+}

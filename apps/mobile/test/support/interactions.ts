@@ -1,0 +1,35 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Alert, AppState } from 'react-native';
+
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  // The handler's promise is not awaited: it may wait for an alert or a withheld reply.
+  await act(async () => void fireEvent.press(button));
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}
+
+export async function toggleSwitch(label) {
+  const control = await screen.findByRole('switch', { name: label });
+  const isOn = control.props.value ?? control.props.on;
+  await act(async () => void fireEvent(control, 'valueChange', !isOn));
+}
+
+/** Presses a button of the latest native alert. */
+export async function pressAlertButton(text) {
+  await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+  const [, , buttons] = Alert.alert.mock.lastCall;
+  await act(async () => void buttons.find((button) => button.text === text).onPress());
+}
+
+export async function simulateAppState(status) {
+  await act(async () => AppState.emitChange(status));
+}
+
+/** Requires `jest.useFakeTimers()` before the timer starts. Real timers return after each test. */
+export async function advanceTime(durationMs) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

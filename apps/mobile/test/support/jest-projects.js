@@ -1,0 +1,45 @@
+const path = require('node:path');
+
+const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+/** Packages that are published as ES modules only, in addition to those that jest-expo lists. */
+const ES_MODULE_PACKAGES = ['@noble', '@formatjs'];
+
+function createPlatformProject(platform, testDirectory) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: MOBILE_DIRECTORY,
+    roots: [testDirectory],
+    testMatch: ['**/*.test.ts?(x)'],
+    testEnvironment: require.resolve('./jest-environment.js'),
+    setupFiles: [...preset.setupFiles, require.resolve('./native-mocks.js')],
+    setupFilesAfterEnv: [require.resolve('./jest-setup.js')],
+    clearMocks: true,
+    // Node reads Request and Response bodies in microtasks.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+    transform: {
+      ...preset.transform,
+      [SOURCE_PATTERN]: [
+        transformer,
+        { ...babelOptions, configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js') },
+      ],
+    },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+/** Jest projects that run every test under `testDirectory` on the iOS and the Android tree. */
+function createPlatformProjects(testDirectory) {
+  return ['ios', 'android'].map((platform) => createPlatformProject(platform, testDirectory));
+}
+
+module.exports = { createPlatformProjects };

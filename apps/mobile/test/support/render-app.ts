@@ -1,0 +1,48 @@
+import { createDoor, createMembership, createUser } from './factories';
+import { createFakeDeviceAdapters } from './fake-adapters';
+import { createPage, FakeApi } from './fake-api';
+import { FakeSocket } from './fake-socket';
+import { launchApp, openRoute, waitForTabs } from './launch-app';
+
+/**
+ * Renders the whole app against fakes. By default a resident is signed in and connected, on Home.
+ * `replies` maps routes to FakeApi replies, and `adapters` replaces single fakes.
+ */
+export async function renderApp({
+  path,
+  replies = {},
+  adapters: adapterOverrides = {},
+  isSignedIn = true,
+  user = createUser(),
+  memberships = [createMembership()],
+  doors = [createDoor()],
+} = {}) {
+  const api = new FakeApi();
+  api.setReply('GET /users/me', user);
+  api.setReply('GET /memberships', createPage(memberships));
+  api.setReply('GET /communities/{communityId}/doors', ({ params }) =>
+    createPage(doors.filter((door) => door.communityId === params.communityId)),
+  );
+  api.setReply('DELETE /auth/sessions/current', undefined);
+  for (const [route, reply] of Object.entries(replies)) api.setReply(route, reply);
+
+  const socket = new FakeSocket();
+  const adapters = {
+    ...createFakeDeviceAdapters(),
+    apiTransport: {
+      origin: 'https://foyer.test',
+      fetch: api.fetch,
+      createSocketConnection: socket.createConnection,
+    },
+    ...adapterOverrides,
+  };
+
+  await launchApp(adapters, isSignedIn ? 'session-token' : undefined);
+  if (isSignedIn) {
+    if (memberships.length > 0) await waitForTabs();
+    await socket.simulateConnect();
+  }
+  if (path) await openRoute(path);
+
+  return { api, socket, adapters };
+}

@@ -1,0 +1,14 @@
+import type { Adapters } from '@foyer/mobile/src/adapters/adapters';
+import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
+import { readBuildConfig } from '@foyer/mobile/src/build-config';
+import { browserNetworkMonitor } from './network-monitor';
+import { browserSecureStorage } from './secure-storage';
+
+export function createBrowserAdapters(): Adapters {
+  return {
+    apiTransport: createApiTransport(readBuildConfig().apiUrl),
+    crashReporter: { reportError: (error) => console.error(error) },
+    networkMonitor: browserNetworkMonitor,
+    secureStorage: browserSecureStorage,
+  };
+}

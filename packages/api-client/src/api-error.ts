@@ -1,0 +1,33 @@
+import type { ErrorResponse } from '@foyer/contracts/common';
+
+export const NETWORK_ERROR_CODE = 'network_error';
+export const TIMEOUT_ERROR_CODE = 'timeout';
+const UNEXPECTED_ERROR_REASON = 'Something went wrong. Please try again.';
+
+/** A refusal by the API, or a request that got no response. `reason` is shown to users as is. */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly reason: string;
+  /** Messages by field path. Empty unless the input was invalid. */
+  readonly fieldErrors: Record<string, string>;
+  /** The HTTP status, or null when no response arrived. */
+  readonly status: number | null;
+
+  constructor({ code, reason, fieldErrors = {} }: ErrorResponse, status: number | null = null) {
+    super(reason);
+    this.name = 'ApiError';
+    this.code = code;
+    this.reason = reason;
+    this.fieldErrors = fieldErrors;
+    this.status = status;
+  }
+}
+
+/** Returns a sentence for users. Messages of other errors are for programmers and stay hidden. */
+export function getErrorReason(error: unknown): string {
+  return error instanceof ApiError ? error.reason : UNEXPECTED_ERROR_REASON;
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

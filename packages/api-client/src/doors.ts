@@ -1,0 +1,56 @@
+import type { AccessEvent } from '@foyer/contracts/access-events';
+import type { IdempotentRequest } from '@foyer/contracts/common';
+import type { Door } from '@foyer/contracts/doors';
+import { DOOR_TIMEOUT_REASON, UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
+import {
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { getErrorReason, hasErrorCode, TIMEOUT_ERROR_CODE } from './api-error';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+
+export function getDoorsQueryKey(communityId: string): QueryKey {
+  return ['doors', communityId];
+}
+
+/** The doors that the member may open. The API returns all of them in one page. */
+export function useDoors(communityId: string): UseQueryResult<Door[]> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getDoorsQueryKey(communityId),
+    queryFn: async () => {
+      const page = await unwrapResponse(
+        api.GET('/communities/{communityId}/doors', { params: { path: { communityId } } }),
+      );
+      return page.items;
+    },
+    gcTime: Number.POSITIVE_INFINITY,
+    meta: { isPersisted: true },
+  });
+}
+
+/** Succeeds only when the controller has confirmed the relay pulse. */
+export function useUnlockDoor(
+  door: Pick<Door, 'id' | 'communityId'>,
+): UseMutationResult<AccessEvent, Error, IdempotentRequest> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.POST('/communities/{communityId}/doors/{doorId}/unlock', {
+          params: { path: { communityId: door.communityId, doorId: door.id } },
+          body,
+          timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function getUnlockFailureReason(error: unknown): string {
+  return hasErrorCode(error, TIMEOUT_ERROR_CODE) ? DOOR_TIMEOUT_REASON : getErrorReason(error);
+}

@@ -1,0 +1,64 @@
+import type { AcceptInviteInput } from '@foyer/contracts/invites';
+import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
+import {
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+
+export const MEMBERSHIPS_QUERY_KEY = ['memberships'];
+
+async function cacheMembership(queryClient: QueryClient, membership: Membership): Promise<void> {
+  // A list that was requested before the write would overwrite its result.
+  await queryClient.cancelQueries({ queryKey: MEMBERSHIPS_QUERY_KEY });
+  queryClient.setQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY, (memberships) => {
+    if (!memberships) return undefined;
+    if (!memberships.some(({ id }) => id === membership.id)) return [...memberships, membership];
+    return memberships.map((cached) => (cached.id === membership.id ? membership : cached));
+  });
+}
+
+export function useMemberships(options: { enabled?: boolean } = {}): UseQueryResult<Membership[]> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: MEMBERSHIPS_QUERY_KEY,
+    queryFn: async () => (await unwrapResponse(api.GET('/memberships'))).items,
+    gcTime: Number.POSITIVE_INFINITY,
+    meta: { isPersisted: true },
+    ...options,
+  });
+}
+
+export function useAcceptInvite(): UseMutationResult<Membership, Error, AcceptInviteInput> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.POST('/memberships', { body })),
+    onSuccess: (membership) => cacheMembership(queryClient, membership),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useUpdateMembership(
+  communityId: string,
+): UseMutationResult<Membership, Error, UpdateMembershipInput> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.PATCH('/communities/{communityId}/membership', {
+          params: { path: { communityId } },
+          body,
+        }),
+      ),
+    onSuccess: (membership) => cacheMembership(queryClient, membership),
+    // Mutations of one scope run in order, so the last change of a switch is the one that is saved.
+    scope: { id: `membership:${communityId}` },
+  });
+}
