@@ -6,7 +6,13 @@ export const MAX_NAME_LENGTH = 60;
 
 export const idSchema = z.uuid().toLowerCase();
 
-export const instantSchema = z.iso.datetime({ offset: true });
+/** The pattern limits the year to 1900–2999 and the offset to ±15:59, which PostgreSQL accepts. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'Enter a valid date and time' })
+  .refine(
+    (text) => /^(19|2).+(Z|[+-](0\d|1[0-5]):\d\d)$/.test(text),
+    'Enter a valid date and time',
+  );
 
 export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
 export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
@@ -22,6 +28,15 @@ export function createTextSchema(maxLength: number): z.ZodString {
 
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
   return createTextSchema(maxLength).min(1, emptyMessage);
+}
+
+/** Body of a PATCH: any of the fields of `schema`, and at least one. */
+export function createPatchSchema<Shape extends z.ZodRawShape>(
+  schema: z.ZodObject<Shape>,
+): z.ZodObject<{ -readonly [Key in keyof Shape]: z.ZodOptional<Shape[Key]> }> {
+  return schema
+    .partial()
+    .refine((changes) => Object.keys(changes).length > 0, 'There is nothing to change');
 }
 
 export const pageQuerySchema = z.object({

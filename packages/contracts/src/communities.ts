@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  createPatchSchema,
   createRequiredTextSchema,
   idSchema,
   latitudeSchema,
@@ -58,7 +59,7 @@ export const smartHomeSettingsSchema = z.object({
     .nullable(),
 });
 
-export const updateCommunitySchema = communityDetailsSchema
-  .extend(smartHomeSettingsSchema.shape)
-  .partial();
+export const updateCommunitySchema = createPatchSchema(
+  communityDetailsSchema.extend(smartHomeSettingsSchema.shape),
+);
 export type UpdateCommunityInput = z.infer<typeof updateCommunitySchema>;

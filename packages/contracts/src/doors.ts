@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  createPatchSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
@@ -43,5 +44,5 @@ export const createDoorSchema = doorSettingsSchema.extend({
 });
 export type CreateDoorInput = z.infer<typeof createDoorSchema>;
 
-export const updateDoorSchema = doorSettingsSchema.partial();
+export const updateDoorSchema = createPatchSchema(doorSettingsSchema);
 export type UpdateDoorInput = z.infer<typeof updateDoorSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from './common';
+import { createPatchSchema, idSchema } from './common';
 import { communitySchema } from './communities';
 import { unitSchema } from './units';
 import { roleSchema } from './users';
@@ -25,5 +25,5 @@ export const membershipSchema = z
   .meta({ id: 'Membership' });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export const updateMembershipSchema = membershipSettingsSchema.partial();
+export const updateMembershipSchema = createPatchSchema(membershipSettingsSchema);
 export type UpdateMembershipInput = z.infer<typeof updateMembershipSchema>;

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { createRequiredTextSchema, createTextSchema, idSchema, MAX_NAME_LENGTH } from './common';
+import {
+  createPatchSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+} from './common';
 
 export const MAX_UNIT_LABEL_LENGTH = 20;
 
@@ -25,5 +31,5 @@ export const createUnitSchema = z.object({
 });
 export type CreateUnitInput = z.infer<typeof createUnitSchema>;
 
-export const updateUnitSchema = createUnitSchema.partial();
+export const updateUnitSchema = createPatchSchema(createUnitSchema);
 export type UpdateUnitInput = z.infer<typeof updateUnitSchema>;

@@ -1,0 +1,180 @@
+CREATE TYPE "public"."access_method" AS ENUM('tap', 'ble', 'kiosk', 'key');--> statement-breakpoint
+CREATE TYPE "public"."access_result" AS ENUM('granted', 'denied');--> statement-breakpoint
+CREATE TYPE "public"."relay_status" AS ENUM('unconfirmed', 'pulsed', 'not_pulsed');--> statement-breakpoint
+CREATE TYPE "public"."door_audience" AS ENUM('all_residents', 'building', 'managers');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
+CREATE TABLE "access_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"request_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"door_id" uuid NOT NULL,
+	"controller_id" uuid,
+	"user_id" uuid,
+	"membership_id" uuid,
+	"unit_id" uuid,
+	"key_id" uuid,
+	"visit_id" uuid,
+	"method" "access_method" NOT NULL,
+	"result" "access_result" NOT NULL,
+	"reason" text,
+	"reason_text" text,
+	"relay_status" "relay_status" NOT NULL,
+	"is_reported" boolean NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "access_events_request_id_unique" UNIQUE("request_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"identifier" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "communities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"timezone" text NOT NULL,
+	"smart_home_enabled" boolean DEFAULT false NOT NULL,
+	"smart_home_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "door_controllers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"door_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"paired_at" timestamp (3) with time zone NOT NULL,
+	"socket_id" text,
+	"last_seen_at" timestamp (3) with time zone,
+	CONSTRAINT "door_controllers_door_id_unique" UNIQUE("door_id"),
+	CONSTRAINT "door_controllers_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "doors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"audience" "door_audience" NOT NULL,
+	"building" text,
+	"beacon_uuid" uuid NOT NULL,
+	"beacon_major" integer NOT NULL,
+	"beacon_minor" integer NOT NULL,
+	"kiosk_id" uuid,
+	"sort_order" integer GENERATED ALWAYS AS IDENTITY (sequence name "doors_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"retired_at" timestamp (3) with time zone,
+	CONSTRAINT "doors_building_matches_audience" CHECK (("doors"."audience" = 'building') = ("doors"."building" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"role" "role" NOT NULL,
+	"code_hash" text NOT NULL,
+	"max_uses" integer NOT NULL,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"created_by_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "invites_use_count_within_limit" CHECK ("invites"."use_count" <= "invites"."max_uses")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"unit_id" uuid,
+	"role" "role" NOT NULL,
+	"dnd" boolean DEFAULT false NOT NULL,
+	"ble_auto_unlock" boolean DEFAULT false NOT NULL,
+	"listed_in_directory" boolean DEFAULT false NOT NULL,
+	"points_balance" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"ended_by_user_id" uuid,
+	CONSTRAINT "memberships_resident_has_unit" CHECK ("memberships"."role" = 'manager' or "memberships"."unit_id" is not null),
+	CONSTRAINT "memberships_points_balance_not_negative" CHECK ("memberships"."points_balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "pairing_codes" (
+	"target_id" uuid PRIMARY KEY NOT NULL,
+	"target_kind" "pairing_target_kind" NOT NULL,
+	"community_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pairing_codes_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"building" text DEFAULT '' NOT NULL,
+	"floor" integer,
+	"directions_text" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"phone" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "door_controllers" ADD CONSTRAINT "door_controllers_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doors" ADD CONSTRAINT "doors_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ended_by_user_id_users_id_fk" FOREIGN KEY ("ended_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_key_index" ON "access_events" USING btree ("key_id","at","id") WHERE "access_events"."key_id" is not null;--> statement-breakpoint
+CREATE INDEX "access_events_unreported_index" ON "access_events" USING btree ("controller_id") WHERE "access_events"."relay_status" = 'unconfirmed' and not "access_events"."is_reported";--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
+CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","role");--> statement-breakpoint
+CREATE INDEX "memberships_unit_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));

@@ -1,0 +1,145 @@
+import type { AccessLogQuery } from '@foyer/contracts/access-events';
+import type { RelayReport } from '@foyer/contracts/door-controllers';
+import { and, desc, eq, getTableColumns, gte, lt, lte, not, or, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { doors } from '../doors/doors.tables';
+import { units } from '../units/units.tables';
+import { users } from '../users/users.tables';
+import { type AccessEventRow, accessEvents } from './access-events.tables';
+
+export interface AccessLogRow extends AccessEventRow {
+  doorName: string;
+  userName: string | null;
+  unitLabel: string | null;
+  unitBuilding: string | null;
+}
+
+const isUnconfirmed = sql`${accessEvents.relayStatus} = 'unconfirmed'`;
+
+const insertEventQuery = prepareQuery('insert_access_event', (orm) =>
+  orm.insert(accessEvents).values(createRowPlaceholders(accessEvents)).onConflictDoNothing(),
+);
+
+/** Returns false when an event with the same id or requestId exists. */
+export async function insertEvent(executor: Executor, row: AccessEventRow): Promise<boolean> {
+  const { rowCount } = await insertEventQuery(executor).execute(row);
+  return rowCount === 1;
+}
+
+export async function selectEventByRequestId(
+  { orm }: Executor,
+  requestId: string,
+): Promise<AccessEventRow> {
+  return getOnlyRow(
+    await orm.select().from(accessEvents).where(eq(accessEvents.requestId, requestId)),
+  );
+}
+
+export async function updateEvent(
+  { orm }: Executor,
+  eventId: string,
+  changes: Partial<AccessEventRow>,
+): Promise<AccessEventRow> {
+  return getOnlyRow(
+    await orm.update(accessEvents).set(changes).where(eq(accessEvents.id, eventId)).returning(),
+  );
+}
+
+const applyReportQuery = prepareQuery('apply_relay_report', (orm) =>
+  orm
+    .update(accessEvents)
+    .set({ relayStatus: createValuePlaceholder('relayStatus'), isReported: true })
+    .where(
+      and(
+        eq(accessEvents.id, sql.placeholder('eventId')),
+        eq(accessEvents.controllerId, sql.placeholder('controllerId')),
+        or(not(accessEvents.isReported), isUnconfirmed),
+      ),
+    )
+    .returning(),
+);
+
+/** Returns undefined for a repeated report, and for an event that was not sent to this controller. */
+export async function applyReport(
+  executor: Executor,
+  controllerId: string,
+  report: RelayReport,
+): Promise<AccessEventRow | undefined> {
+  const [row] = await applyReportQuery(executor).execute({ ...report, controllerId });
+  return row;
+}
+
+const unreportedEventIdsQuery = prepareQuery('unreported_event_ids', (orm) =>
+  orm
+    .select({ id: accessEvents.id })
+    .from(accessEvents)
+    .where(
+      and(
+        eq(accessEvents.controllerId, sql.placeholder('controllerId')),
+        isUnconfirmed,
+        not(accessEvents.isReported),
+        lte(accessEvents.at, sql.placeholder('sentThrough')),
+      ),
+    ),
+);
+
+export async function selectUnreportedEventIds(
+  executor: Executor,
+  controllerId: string,
+  sentThrough: Date,
+): Promise<string[]> {
+  const rows = await unreportedEventIdsQuery(executor).execute({ controllerId, sentThrough });
+  return rows.map((row) => row.id);
+}
+
+/** Returns undefined when a report has arrived in the meantime. */
+export async function markUnreportedEventNotPulsed(
+  { orm }: Executor,
+  eventId: string,
+): Promise<AccessEventRow | undefined> {
+  const [row] = await orm
+    .update(accessEvents)
+    .set({ relayStatus: 'not_pulsed' })
+    .where(and(eq(accessEvents.id, eventId), isUnconfirmed, not(accessEvents.isReported)))
+    .returning();
+  return row;
+}
+
+export function selectAccessLogPage(
+  { orm }: Executor,
+  communityId: string,
+  query: AccessLogQuery,
+): Promise<AccessLogRow[]> {
+  const { doorId, unitId, method, result, from, to } = query;
+  return orm
+    .select({
+      ...getTableColumns(accessEvents),
+      doorName: doors.name,
+      userName: users.displayName,
+      unitLabel: units.label,
+      unitBuilding: units.building,
+    })
+    .from(accessEvents)
+    .innerJoin(doors, eq(doors.id, accessEvents.doorId))
+    .leftJoin(users, eq(users.id, accessEvents.userId))
+    .leftJoin(units, eq(units.id, accessEvents.unitId))
+    .where(
+      and(
+        eq(accessEvents.communityId, communityId),
+        isBeforeCursor(accessEvents.at, accessEvents.id),
+        doorId ? eq(accessEvents.doorId, doorId) : undefined,
+        unitId ? eq(accessEvents.unitId, unitId) : undefined,
+        method ? eq(accessEvents.method, method) : undefined,
+        result ? eq(accessEvents.result, result) : undefined,
+        from ? gte(accessEvents.at, new Date(from)) : undefined,
+        to ? lt(accessEvents.at, new Date(to)) : undefined,
+      ),
+    )
+    .orderBy(desc(accessEvents.at), desc(accessEvents.id))
+    .limit(sql.placeholder('rowLimit'))
+    .execute(getCursorParameters(query));
+}

@@ -1,0 +1,9 @@
+export abstract class Clock {
+  abstract getNow(): Date;
+}
+
+export class SystemClock implements Clock {
+  getNow(): Date {
+    return new Date();
+  }
+}

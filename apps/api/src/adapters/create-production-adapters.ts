@@ -1,0 +1,15 @@
+import type { Config } from '../config/config';
+import { createLogger } from '../logging/logger';
+import type { Adapters } from './adapters';
+import { SystemClock } from './clock';
+import { SmtpMailer } from './mailer';
+import { WebhookSmsGateway } from './sms-gateway';
+
+export function createProductionAdapters(config: Config): Adapters {
+  return {
+    clock: new SystemClock(),
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    smsGateway: config.SMS_WEBHOOK_URL ? new WebhookSmsGateway(config.SMS_WEBHOOK_URL) : null,
+  };
+}

@@ -1,0 +1,34 @@
+import { createTransport, type Transporter } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export abstract class Mailer {
+  abstract sendMail(message: MailMessage): Promise<void>;
+}
+
+export class SmtpMailer implements Mailer {
+  private readonly transporter: Transporter;
+
+  constructor(
+    smtpUrl: string,
+    private readonly from: string,
+  ) {
+    this.transporter = createTransport({
+      url: smtpUrl,
+      dnsTimeout: SMTP_TIMEOUT_MS,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
+  }
+
+  async sendMail(message: MailMessage): Promise<void> {
+    await this.transporter.sendMail({ from: this.from, ...message });
+  }
+}

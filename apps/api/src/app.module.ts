@@ -1,0 +1,40 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AccessEventsModule } from './access-events/access-events.module';
+import type { Adapters } from './adapters/adapters';
+import { AuthModule } from './auth/auth.module';
+import { CommunitiesModule } from './communities/communities.module';
+import type { Config } from './config/config';
+import { CoreModule } from './core.module';
+import { DoorControllersModule } from './door-controllers/door-controllers.module';
+import { DoorsModule } from './doors/doors.module';
+import { HealthModule } from './health/health.module';
+import { InvitesModule } from './invites/invites.module';
+import { MembershipsModule } from './memberships/memberships.module';
+import { OpenApiModule } from './openapi/openapi.module';
+import { ProvisioningModule } from './provisioning/provisioning.module';
+import { UnitsModule } from './units/units.module';
+import { UnlockModule } from './unlock/unlock.module';
+import { UsersModule } from './users/users.module';
+
+@Module({
+  imports: [
+    AccessEventsModule,
+    AuthModule,
+    CommunitiesModule,
+    DoorControllersModule,
+    DoorsModule,
+    HealthModule,
+    InvitesModule,
+    MembershipsModule,
+    OpenApiModule,
+    ProvisioningModule,
+    UnitsModule,
+    UnlockModule,
+    UsersModule,
+  ],
+})
+export class AppModule {
+  static register(config: Config, adapters: Adapters): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.register(config, adapters)] };
+  }
+}

@@ -1,0 +1,43 @@
+import { parseCookie } from 'cookie';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { CookieOptions, Request, Response } from 'express';
+import { createForbiddenError } from '../http/api-error';
+
+const COOKIE_NAME = 'foyer_session';
+
+// The longest lifetime that browsers accept. The server enforces the idle timeout.
+const COOKIE_LIFETIME_MS = 400 * millisecondsInDay;
+
+function getCookieOptions(publicUrl: string): CookieOptions {
+  return {
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: publicUrl.startsWith('https:'),
+    path: '/api',
+  };
+}
+
+/** Browsers send Origin with every write, and with every read that a script makes across origins. */
+export function assertSameOrigin(request: Request, publicUrl: string): void {
+  const { origin } = request.headers;
+  const isRead = request.method === 'GET' || request.method === 'HEAD';
+  if (origin === publicUrl || (isRead && origin === undefined)) return;
+  throw createForbiddenError('origin_mismatch', `Open the portal at ${publicUrl} and try again`);
+}
+
+export function findCookieToken(request: Request, publicUrl: string): string | undefined {
+  const token = parseCookie(request.headers.cookie ?? '')[COOKIE_NAME];
+  if (token) assertSameOrigin(request, publicUrl);
+  return token;
+}
+
+export function setSessionCookie(response: Response, token: string, publicUrl: string): void {
+  response.cookie(COOKIE_NAME, token, {
+    ...getCookieOptions(publicUrl),
+    maxAge: COOKIE_LIFETIME_MS,
+  });
+}
+
+export function clearSessionCookie(response: Response, publicUrl: string): void {
+  response.clearCookie(COOKIE_NAME, getCookieOptions(publicUrl));
+}

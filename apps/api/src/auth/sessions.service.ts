@@ -1,0 +1,104 @@
+import type { Session } from '@foyer/contracts/auth';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { Clock } from '../adapters/clock';
+import { Database, type Executor } from '../database/database';
+import { createPage } from '../database/pagination';
+import { TransactionalEvent } from '../database/transactional-event';
+import { createNotFoundError, createUnauthenticatedError } from '../http/api-error';
+import { JobsService } from '../jobs/jobs.service';
+import type { MemberPrincipal, UserPrincipal } from '../principals/principals';
+import { UserSockets } from '../realtime/user-sockets';
+import { createToken, hashToken } from '../secrets/tokens';
+import * as repository from './sessions.repository';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
+
+// Writing lastUsedAt on every request would turn each read into a write.
+const LAST_USED_RESOLUTION_MS = 10 * millisecondsInMinute;
+
+export interface AuthenticatedSession {
+  user: UserPrincipal;
+  memberships: MemberPrincipal[];
+}
+
+@Injectable()
+export class SessionsService implements OnModuleInit {
+  readonly sessionRevoked = new TransactionalEvent<UserPrincipal>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
+      repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
+    );
+  }
+
+  async createSession(
+    executor: Executor,
+    userId: string,
+    deviceName: string | null,
+  ): Promise<UserPrincipal & { token: string }> {
+    const token = createToken();
+    const now = this.clock.getNow();
+    const row = await repository.insertSession(executor, {
+      userId,
+      tokenHash: hashToken(token),
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    });
+    return { userId, sessionId: row.id, token };
+  }
+
+  /** Reads the database on every call, so a revocation or a move-out takes effect at once. */
+  async authenticateToken(token: string): Promise<AuthenticatedSession> {
+    const rows = await repository.selectSessionMemberships(this.database, hashToken(token));
+    const [session] = rows;
+    if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
+
+    const now = this.clock.getNow();
+    if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
+      await repository.updateLastUsedAt(this.database, session.sessionId, now);
+    }
+    const user = { userId: session.userId, sessionId: session.sessionId };
+    const memberships = rows.flatMap(({ membership, building }) =>
+      membership ? [{ ...user, ...membership, building }] : [],
+    );
+    return { user, memberships };
+  }
+
+  async listSessions(user: UserPrincipal, query: PageQuery): Promise<Page<Session>> {
+    const filter = { userId: user.userId, idleCutoff: this.getIdleCutoff() };
+    return createPage(await repository.selectSessionPage(this.database, filter, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.createdAt, row.id],
+      toItem: (row) => ({
+        id: row.id,
+        deviceName: row.deviceName,
+        isCurrent: row.id === user.sessionId,
+        createdAt: row.createdAt.toISOString(),
+        lastUsedAt: row.lastUsedAt.toISOString(),
+      }),
+    });
+  }
+
+  revokeSession({ userId, sessionId }: UserPrincipal): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
+      if (!wasDeleted) throw createNotFoundError('device');
+      await this.sessionRevoked.runHandlers(transaction, { userId, sessionId });
+      transaction.onCommit(() => this.userSockets.disconnectSession(sessionId));
+    });
+  }
+
+  private getIdleCutoff(): Date {
+    return new Date(this.clock.getNow().getTime() - SESSION_IDLE_TIMEOUT_MS);
+  }
+}

@@ -1,0 +1,44 @@
+import 'reflect-metadata';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { Adapters } from './adapters/adapters';
+import { AppModule } from './app.module';
+import type { Config } from './config/config';
+import { setSecurityHeaders } from './http/security-headers';
+import { NestLogger } from './logging/nest-logger';
+import { createRequestLogger } from './logging/request-logger';
+import { OpenApiController } from './openapi/openapi.controller';
+import { API_PREFIX, createOpenApiDocument } from './openapi/openapi-document';
+import { PostgresIoAdapter } from './realtime/postgres-io-adapter';
+
+const MAX_JSON_BODY_SIZE = '100kb';
+
+// Longer than a reverse proxy's idle timeout, so that the proxy never reuses a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
+
+export interface AppOptions {
+  config: Config;
+  adapters: Adapters;
+}
+
+export async function createApp({ config, adapters }: AppOptions): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.register(config, adapters),
+    {
+      logger: new NestLogger(adapters.logger),
+      abortOnError: false,
+      bodyParser: false,
+      return503OnClosing: true,
+    },
+  );
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.use(setSecurityHeaders, createRequestLogger(adapters.logger));
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+  app.setGlobalPrefix(API_PREFIX);
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, config.DATABASE_URL, adapters.logger));
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.get(OpenApiController).setDocumentFactory(() => createOpenApiDocument(app));
+  return app;
+}

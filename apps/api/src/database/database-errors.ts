@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
+
+// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+const SOCKET_ERROR_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// node-postgres gives these errors no code.
+const DRIVER_ERROR_MESSAGE =
+  /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function isConstraintViolation(thrown: unknown, constraintName: string): boolean {
+  const error = unwrapQueryError(thrown);
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}
+
+export function isConnectionError(thrown: unknown): boolean {
+  const error = unwrapQueryError(thrown);
+  if (!(error instanceof Error)) return false;
+  const code = 'code' in error ? String(error.code) : '';
+  if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE.test(code);
+  return SOCKET_ERROR_CODE.test(code) || DRIVER_ERROR_MESSAGE.test(error.message);
+}

@@ -1,0 +1,53 @@
+import { idSchema, instantSchema, type Page, type PageQuery } from '@foyer/contracts/common';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { createFieldError } from '../http/api-error';
+
+interface PageOptions<Row, Item> {
+  limit: number;
+  /** The row's sort key, in ORDER BY order. */
+  getSortKey: (row: Row) => (string | number | Date)[];
+  toItem: (row: Row) => Item;
+}
+
+/** Builds a page from up to `limit + 1` rows. The extra row shows that another page exists. */
+export function createPage<Row, Item>(
+  rows: Row[],
+  { limit, getSortKey, toItem }: PageOptions<Row, Item>,
+): Page<Item> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => toItem(row)),
+    nextCursor: lastRow
+      ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
+      : null,
+  };
+}
+
+export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {
+  try {
+    return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw createFieldError('cursor', 'This list has changed. Reload it and try again.');
+  }
+}
+
+const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
+const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
+
+/** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */
+export function isBeforeCursor(timeColumn: Column, idColumn: Column): SQL {
+  return sql`(${timeColumn}, ${idColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
+}
+
+/** Values for the placeholders of isBeforeCursor and of `.limit(sql.placeholder('rowLimit'))`. */
+export function getCursorParameters({ cursor, limit }: PageQuery): {
+  cursorTime: string;
+  cursorId: string;
+  rowLimit: number;
+} {
+  const [cursorTime, cursorId] = cursor
+    ? decodeCursor(cursor, timeSortKeySchema)
+    : FIRST_PAGE_SORT_KEY;
+  return { cursorTime, cursorId, rowLimit: limit + 1 };
+}

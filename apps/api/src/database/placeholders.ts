@@ -1,0 +1,20 @@
+import { getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
+
+/**
+ * A placeholder whose value goes to the driver unchanged. Use it in `.set()`, which accepts no bare
+ * placeholder, and in `.values()`, where Drizzle's timestamp encoder throws on null.
+ */
+export function createValuePlaceholder(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
+/** One placeholder per column, for a prepared INSERT that is executed with a whole row. */
+export function createRowPlaceholders<SourceTable extends Table>(
+  table: SourceTable,
+): Record<keyof SourceTable['$inferSelect'], SQL> {
+  const entries = Object.keys(getTableColumns(table)).map((name) => [
+    name,
+    createValuePlaceholder(name),
+  ]);
+  return Object.fromEntries(entries);
+}

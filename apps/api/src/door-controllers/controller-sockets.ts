@@ -1,0 +1,45 @@
+import {
+  type ControllerToServerEvents,
+  DOOR_CONTROLLER_NAMESPACE,
+  type ServerToControllerEvents,
+  type UnlockCommand,
+} from '@foyer/contracts/door-controllers';
+import { WebSocketGateway, WebSocketServer } from '@nestjs/websockets';
+import type { DefaultEventsMap, Namespace, Socket } from 'socket.io';
+
+export interface ControllerPrincipal {
+  controllerId: string;
+  doorId: string;
+  communityId: string;
+}
+
+export type ControllerSocket = Socket<
+  ControllerToServerEvents,
+  ServerToControllerEvents,
+  DefaultEventsMap,
+  ControllerPrincipal
+>;
+
+export function getControllerRoom(controllerId: string): string {
+  return `controller:${controllerId}`;
+}
+
+/** Reaches door controllers on every API process. */
+@WebSocketGateway({ namespace: DOOR_CONTROLLER_NAMESPACE })
+export class ControllerSockets {
+  @WebSocketServer() private readonly namespace!: Namespace<
+    ControllerToServerEvents,
+    ServerToControllerEvents
+  >;
+
+  sendUnlockCommand(socketId: string, command: UnlockCommand): void {
+    // A socket of this process is reached without a round trip through PostgreSQL.
+    const localSocket = this.namespace.sockets.get(socketId);
+    if (localSocket) localSocket.emit('door:unlock', command);
+    else this.namespace.to(socketId).emit('door:unlock', command);
+  }
+
+  disconnectController(controllerId: string): void {
+    this.namespace.in(getControllerRoom(controllerId)).disconnectSockets(true);
+  }
+}

@@ -1,0 +1,77 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { doors, isDoorInService } from '../doors/doors.tables';
+import type { ControllerPrincipal } from './controller-sockets';
+import { doorControllers } from './door-controllers.tables';
+
+const controllerByTokenQuery = prepareQuery('controller_by_token', (orm) =>
+  orm
+    .select({ controllerId: doorControllers.id, doorId: doors.id, communityId: doors.communityId })
+    .from(doorControllers)
+    .innerJoin(doors, and(eq(doors.id, doorControllers.doorId), isDoorInService))
+    .where(eq(doorControllers.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+export async function findControllerByToken(
+  executor: Executor,
+  tokenHash: string,
+): Promise<ControllerPrincipal | undefined> {
+  const [controller] = await controllerByTokenQuery(executor).execute({ tokenHash });
+  return controller;
+}
+
+/** Returns the new controller's id. */
+export async function insertController(
+  { orm }: Executor,
+  values: typeof doorControllers.$inferInsert,
+): Promise<string> {
+  return getOnlyRow(
+    await orm.insert(doorControllers).values(values).returning({ id: doorControllers.id }),
+  ).id;
+}
+
+/** Returns the deleted controller's id, or undefined when the door had none. */
+export async function deleteController(
+  { orm }: Executor,
+  doorId: string,
+): Promise<string | undefined> {
+  const [row] = await orm
+    .delete(doorControllers)
+    .where(eq(doorControllers.doorId, doorId))
+    .returning({ id: doorControllers.id });
+  return row?.id;
+}
+
+const updatePresenceQuery = prepareQuery('update_controller_presence', (orm) =>
+  orm
+    .update(doorControllers)
+    .set({
+      socketId: createValuePlaceholder('socketId'),
+      lastSeenAt: createValuePlaceholder('now'),
+    })
+    .where(eq(doorControllers.id, sql.placeholder('controllerId'))),
+);
+
+/** Returns false when the controller is no longer paired. */
+export async function updatePresence(
+  executor: Executor,
+  presence: { controllerId: string; socketId: string; now: Date },
+): Promise<boolean> {
+  const { rowCount } = await updatePresenceQuery(executor).execute(presence);
+  return rowCount === 1;
+}
+
+/** Changes nothing when the controller has already reconnected with another socket. */
+export async function clearPresence(
+  { orm }: Executor,
+  controllerId: string,
+  socketId: string,
+): Promise<void> {
+  await orm
+    .update(doorControllers)
+    .set({ socketId: null })
+    .where(and(eq(doorControllers.id, controllerId), eq(doorControllers.socketId, socketId)));
+}

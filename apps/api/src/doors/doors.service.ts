@@ -1,0 +1,112 @@
+import { randomInt } from 'node:crypto';
+import { isDeviceOnline } from '@foyer/contracts/device-presence';
+import {
+  canOpenDoor,
+  type DoorAccessSubject,
+  type DoorAudience,
+} from '@foyer/contracts/door-access';
+import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../adapters/clock';
+import { Database } from '../database/database';
+import { isConstraintViolation } from '../database/database-errors';
+import { TransactionalEvent } from '../database/transactional-event';
+import { createFieldError, createNotFoundError } from '../http/api-error';
+import { UserSockets } from '../realtime/user-sockets';
+import type { DoorWithController } from './doors.repository';
+import * as repository from './doors.repository';
+import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
+
+// Doors share one service UUID by default, so that a phone needs a single BLE scan filter.
+const DEFAULT_BEACON_UUID = '7c1f0e52-6b3a-4d58-9a47-f0e4d00a5b11';
+const BEACON_NUMBER_COUNT = 2 ** 16;
+
+function resolveAudience(
+  audience: DoorAudience,
+  building: string | null | undefined,
+): Pick<DoorRow, 'audience' | 'building'> {
+  if (audience !== 'building') return { audience, building: null };
+  if (!building)
+    throw createFieldError('building', 'Choose the building whose residents may open this door');
+  return { audience, building };
+}
+
+/** Naming a building without an audience limits the door, rather than leaving it open to all. */
+function getRequestedAudience(input: UpdateDoorInput): DoorAudience | undefined {
+  return input.audience ?? (input.building ? 'building' : undefined);
+}
+
+function translateDuplicateBeacon(error: unknown): never {
+  if (!isConstraintViolation(error, DOOR_BEACON_CONSTRAINT)) throw error;
+  throw createFieldError(
+    'beaconMinor',
+    'Another door already uses these beacon numbers',
+    'duplicate_beacon',
+  );
+}
+
+@Injectable()
+export class DoorsService {
+  readonly doorUpdated = new TransactionalEvent<DoorRow>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  async listAllowedDoors(member: DoorAccessSubject): Promise<Door[]> {
+    const doors = await repository.selectDoors(this.database, member.communityId);
+    return doors.filter((door) => canOpenDoor(member, door)).map((door) => this.toDoor(door));
+  }
+
+  async getDoor(communityId: string, doorId: string): Promise<DoorWithController> {
+    const door = await repository.findDoor(this.database, communityId, doorId);
+    if (!door) throw createNotFoundError('door');
+    return door;
+  }
+
+  async createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
+    const row = await repository
+      .insertDoor(this.database, {
+        communityId,
+        name: input.name,
+        ...resolveAudience(getRequestedAudience(input) ?? 'all_residents', input.building),
+        beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
+        beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
+        beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
+      })
+      .catch(translateDuplicateBeacon);
+    this.emitDoorsUpdate(communityId);
+    return this.toDoor({ ...row, controller: null });
+  }
+
+  async updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
+    const door = await this.getDoor(communityId, doorId);
+    const audience = getRequestedAudience(input);
+    const changes = {
+      name: input.name ?? door.name,
+      ...(audience && resolveAudience(audience, input.building ?? door.building)),
+    };
+    return this.database.runTransaction(async (transaction) => {
+      const row = await repository.updateDoor(transaction, doorId, changes);
+      await this.doorUpdated.runHandlers(transaction, row);
+      transaction.onCommit(() => this.emitDoorsUpdate(communityId));
+      return this.toDoor({ ...row, controller: door.controller });
+    });
+  }
+
+  private emitDoorsUpdate(communityId: string): void {
+    this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
+  }
+
+  private toDoor({ controller, ...row }: DoorWithController): Door {
+    return {
+      ...row,
+      controller: controller && {
+        online: isDeviceOnline(controller, this.clock.getNow()),
+        lastSeenAt: controller.lastSeenAt?.toISOString() ?? null,
+      },
+    };
+  }
+}

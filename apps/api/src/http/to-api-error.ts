@@ -1,0 +1,41 @@
+import { HttpException, HttpStatus } from '@nestjs/common';
+import type { Logger } from 'pino';
+import { isConnectionError } from '../database/database-errors';
+import { ApiError, createNotFoundError, createUnavailableError } from './api-error';
+
+/** Reads the status of an error raised by Nest, Express or the body parser. */
+function getFrameworkStatus(error: unknown): number {
+  if (error instanceof HttpException) return error.getStatus();
+  if (error instanceof Error && 'status' in error && typeof error.status === 'number')
+    return error.status;
+  return HttpStatus.INTERNAL_SERVER_ERROR;
+}
+
+/** Converts any thrown value to a refusal, and logs it when the client is not at fault. */
+export function toApiError(error: unknown, logger: Logger): ApiError {
+  if (error instanceof ApiError) return error;
+
+  const status = getFrameworkStatus(error);
+  if (status === HttpStatus.NOT_FOUND) return createNotFoundError('address');
+  if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
+    return new ApiError(status, { code: 'payload_too_large', reason: 'This request is too large' });
+  }
+  if (status < HttpStatus.INTERNAL_SERVER_ERROR) {
+    return new ApiError(status, {
+      code: 'malformed_request',
+      reason: 'This request could not be read',
+    });
+  }
+
+  logger.error({ error }, 'Request failed');
+  if (isConnectionError(error)) {
+    return createUnavailableError(
+      'service_unavailable',
+      'Foyer is unavailable right now. Try again in a moment.',
+    );
+  }
+  return new ApiError(HttpStatus.INTERNAL_SERVER_ERROR, {
+    code: 'internal_error',
+    reason: 'Something went wrong. Try again.',
+  });
+}

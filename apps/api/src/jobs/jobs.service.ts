@@ -1,0 +1,117 @@
+import { type BeforeApplicationShutdown, Inject, Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import {
+  type CronItem,
+  type JobHelpers,
+  parseCronItems,
+  type Runner,
+  type RunnerOptions,
+  run,
+  runOnce,
+  type TaskList,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import * as z from 'zod';
+import { CONFIG, type Config } from '../config/config';
+import { createPool } from '../database/create-pool';
+import type { Executor } from '../database/database';
+import { unwrapQueryError } from '../database/database-errors';
+import { LOGGER } from '../logging/logger';
+import { createWorkerLogger } from './worker-logger';
+
+const WORKER_CONCURRENCY = 4;
+
+export interface JobDefinition<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  /** Jobs that share a queue run one at a time across all processes. */
+  queueName?: string;
+  maxAttempts?: number;
+}
+
+/** Background jobs stored in PostgreSQL. A job runs at least once, so handlers are idempotent. */
+@Injectable()
+export class JobsService implements BeforeApplicationShutdown {
+  private readonly taskList: TaskList = {};
+  private readonly cronItems: CronItem[] = [];
+  private readonly pool: Pool;
+  private runner: Runner | undefined;
+
+  constructor(
+    @Inject(CONFIG) config: Config,
+    @Inject(LOGGER) private readonly logger: Logger,
+  ) {
+    this.pool = createPool({
+      databaseUrl: config.DATABASE_URL,
+      maxConnections: WORKER_CONCURRENCY,
+      logger,
+    });
+  }
+
+  /** Call from onModuleInit. */
+  registerHandler<Payload>(
+    job: JobDefinition<Payload>,
+    handler: (payload: Payload, helpers: JobHelpers) => Promise<void>,
+  ): void {
+    this.taskList[job.name] = async (payload, helpers) => {
+      try {
+        await handler(job.payloadSchema.parse(payload), helpers);
+      } catch (error) {
+        // The worker logs and stores the message, which must not list query parameters.
+        throw unwrapQueryError(error);
+      }
+    };
+  }
+
+  /** Call from onModuleInit. `cronPattern` is in UTC, and one process runs each occurrence. */
+  registerSchedule(name: string, cronPattern: string, handler: () => Promise<void>): void {
+    this.registerHandler({ name, payloadSchema: z.unknown() }, handler);
+    this.cronItems.push({ task: name, match: cronPattern, options: { maxAttempts: 3 } });
+  }
+
+  /** Pass the transaction of the write that the job follows, so that both commit or neither does. */
+  async enqueueJob<Payload>(
+    executor: Executor,
+    job: JobDefinition<Payload>,
+    payload: Payload,
+    { delayMs = 0 }: { delayMs?: number } = {},
+  ): Promise<void> {
+    // The worker compares run_at with the database's clock, so the delay is relative to that clock.
+    await executor.orm.execute(sql`
+      select from graphile_worker.add_job(
+        ${job.name},
+        ${JSON.stringify(payload)}::json,
+        queue_name => ${job.queueName ?? null},
+        run_at => now() + ${delayMs} * interval '1 millisecond',
+        max_attempts => ${job.maxAttempts ?? null}
+      )`);
+  }
+
+  async startWorker(): Promise<void> {
+    this.runner = await run({
+      ...this.getRunnerOptions(),
+      concurrency: WORKER_CONCURRENCY,
+      parsedCronItems: parseCronItems(this.cronItems),
+    });
+  }
+
+  /** Runs every due job and returns, for a process that has not started the worker. */
+  async runDueJobs(): Promise<void> {
+    await runOnce(this.getRunnerOptions());
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  private getRunnerOptions(): RunnerOptions {
+    return {
+      pgPool: this.pool,
+      taskList: this.taskList,
+      logger: createWorkerLogger(this.logger),
+      noHandleSignals: true,
+    };
+  }
+}

@@ -1,0 +1,95 @@
+import type { Membership } from '@foyer/contracts/memberships';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { communities } from '../communities/communities.tables';
+import type { Executor, Transaction } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { prepareQuery } from '../database/prepare-query';
+import { units } from '../units/units.tables';
+import { isCurrentMembership, type MembershipRow, memberships } from './memberships.tables';
+
+const userMembershipsQuery = prepareQuery('user_memberships', (orm) =>
+  orm
+    .select({ ...getTableColumns(memberships), community: communities, unit: units })
+    .from(memberships)
+    .innerJoin(communities, eq(communities.id, memberships.communityId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(and(eq(memberships.userId, sql.placeholder('userId')), isCurrentMembership))
+    .orderBy(memberships.createdAt, memberships.id),
+);
+
+export function selectUserMemberships(executor: Executor, userId: string): Promise<Membership[]> {
+  return userMembershipsQuery(executor).execute({ userId });
+}
+
+export async function lockCommunityMemberships(
+  { orm }: Transaction,
+  communityId: string,
+): Promise<void> {
+  await orm.execute(
+    sql`select pg_advisory_xact_lock(hashtext('memberships'), hashtext(${communityId}))`,
+  );
+}
+
+export async function findMembershipById(
+  { orm }: Executor,
+  communityId: string,
+  membershipId: string,
+): Promise<MembershipRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.id, membershipId),
+        eq(memberships.communityId, communityId),
+        isCurrentMembership,
+      ),
+    );
+  return row;
+}
+
+export async function findMembershipByUser(
+  { orm }: Executor,
+  communityId: string,
+  userId: string,
+): Promise<MembershipRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.userId, userId),
+        eq(memberships.communityId, communityId),
+        isCurrentMembership,
+      ),
+    );
+  return row;
+}
+
+export async function countManagers({ orm }: Executor, communityId: string): Promise<number> {
+  return orm.$count(
+    memberships,
+    and(
+      eq(memberships.communityId, communityId),
+      eq(memberships.role, 'manager'),
+      isCurrentMembership,
+    ),
+  );
+}
+
+export async function insertMembership(
+  { orm }: Executor,
+  values: typeof memberships.$inferInsert,
+): Promise<MembershipRow> {
+  return getOnlyRow(await orm.insert(memberships).values(values).returning());
+}
+
+export async function updateMembership(
+  { orm }: Executor,
+  membershipId: string,
+  changes: Partial<MembershipRow>,
+): Promise<MembershipRow> {
+  return getOnlyRow(
+    await orm.update(memberships).set(changes).where(eq(memberships.id, membershipId)).returning(),
+  );
+}

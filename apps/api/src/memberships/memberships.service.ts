@@ -1,0 +1,107 @@
+import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../adapters/clock';
+import { Database, type Transaction } from '../database/database';
+import { TransactionalEvent } from '../database/transactional-event';
+import { createConflictError, createNotFoundError } from '../http/api-error';
+import type { MemberPrincipal } from '../principals/principals';
+import { UserSockets } from '../realtime/user-sockets';
+import * as repository from './memberships.repository';
+import type { MembershipRow } from './memberships.tables';
+
+type MembershipGrant = Pick<MembershipRow, 'userId' | 'communityId' | 'role' | 'unitId'>;
+
+/** A grant can make a resident a manager or give a manager a unit. It never takes anything away. */
+function mergeGrant(
+  existing: MembershipRow,
+  grant: MembershipGrant,
+): Pick<MembershipRow, 'role' | 'unitId'> {
+  if (existing.unitId && grant.unitId && existing.unitId !== grant.unitId) {
+    throw createConflictError(
+      'already_in_another_unit',
+      'You already belong to another unit here. Ask your manager to move you out of it first.',
+    );
+  }
+  const role = existing.role === 'manager' ? 'manager' : grant.role;
+  const unitId = existing.unitId ?? grant.unitId;
+  if (role === existing.role && unitId === existing.unitId) {
+    throw createConflictError('already_member', 'You already belong to this community');
+  }
+  return { role, unitId };
+}
+
+@Injectable()
+export class MembershipsService {
+  readonly membershipEnded = new TransactionalEvent<MembershipRow>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  listMemberships(userId: string): Promise<Membership[]> {
+    return repository.selectUserMemberships(this.database, userId);
+  }
+
+  async getMembership(userId: string, membershipId: string): Promise<Membership> {
+    const membership = (await this.listMemberships(userId)).find(({ id }) => id === membershipId);
+    if (!membership) throw createNotFoundError('membership');
+    return membership;
+  }
+
+  /** Serializes joins and move-outs in the community, until `transaction` ends. */
+  lockMemberships(transaction: Transaction, communityId: string): Promise<void> {
+    return repository.lockCommunityMemberships(transaction, communityId);
+  }
+
+  async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {
+    const { userId, communityId } = grant;
+    await this.lockMemberships(transaction, communityId);
+    const existing = await repository.findMembershipByUser(transaction, communityId, userId);
+    transaction.onCommit(() => {
+      this.userSockets.joinCommunityRoom(userId, communityId);
+      this.userSockets.emitToUsers([userId], 'memberships:update');
+    });
+    if (existing)
+      return repository.updateMembership(transaction, existing.id, mergeGrant(existing, grant));
+    return repository.insertMembership(transaction, { ...grant, createdAt: this.clock.getNow() });
+  }
+
+  async updateSettings(
+    { userId, membershipId }: MemberPrincipal,
+    input: UpdateMembershipInput,
+  ): Promise<Membership> {
+    await repository.updateMembership(this.database, membershipId, input);
+    this.userSockets.emitToUsers([userId], 'memberships:update');
+    return this.getMembership(userId, membershipId);
+  }
+
+  endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
+    const { communityId } = manager;
+    return this.database.runTransaction(async (transaction) => {
+      await this.lockMemberships(transaction, communityId);
+      const membership = await repository.findMembershipById(
+        transaction,
+        communityId,
+        membershipId,
+      );
+      if (!membership) throw createNotFoundError('membership');
+      if (
+        membership.role === 'manager' &&
+        (await repository.countManagers(transaction, communityId)) === 1
+      ) {
+        throw createConflictError(
+          'last_manager',
+          'A community needs at least one manager. Add another manager first.',
+        );
+      }
+      const endedMembership = await repository.updateMembership(transaction, membershipId, {
+        endedAt: this.clock.getNow(),
+        endedByUserId: manager.userId,
+      });
+      await this.membershipEnded.runHandlers(transaction, endedMembership);
+      transaction.onCommit(() => this.userSockets.disconnectUser(membership.userId));
+    });
+  }
+}

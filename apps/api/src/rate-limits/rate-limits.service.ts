@@ -1,0 +1,70 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { Database } from '../database/database';
+import { ApiError } from '../http/api-error';
+import { hashToken } from '../secrets/tokens';
+import { rateLimits } from './rate-limits.tables';
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+function createRateLimitError(retryAfterMs: number): ApiError {
+  const delay = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' });
+  return new ApiError(
+    HttpStatus.TOO_MANY_REQUESTS,
+    { code: 'rate_limited', reason: `Too many attempts. Try again in ${delay}.` },
+    { 'Retry-After': String(Math.ceil(retryAfterMs / 1000)) },
+  );
+}
+
+/** Counts attempts in PostgreSQL, so limits hold across processes. Call it outside transactions. */
+@Injectable()
+export class RateLimitsService {
+  private readonly limiterByName = new Map<string, RateLimiterPostgres>();
+
+  constructor(private readonly database: Database) {}
+
+  /** Counts one attempt by `subject`, and throws a 429 ApiError past the limit. */
+  async consumeAttempt(limit: RateLimit, subject: string): Promise<void> {
+    try {
+      await this.getLimiter(limit).consume(hashToken(subject));
+    } catch (rejection) {
+      throw rejection instanceof RateLimiterRes
+        ? createRateLimitError(rejection.msBeforeNext)
+        : rejection;
+    }
+  }
+
+  /** Counts `attempt` only if it throws. Counting first keeps concurrent guesses within the limit. */
+  async limitFailures<Result>(
+    limit: RateLimit,
+    subject: string,
+    attempt: () => Promise<Result>,
+  ): Promise<Result> {
+    await this.consumeAttempt(limit, subject);
+    const result = await attempt();
+    await this.getLimiter(limit).reward(hashToken(subject));
+    return result;
+  }
+
+  private getLimiter({ name, maxAttempts, windowSeconds }: RateLimit): RateLimiterPostgres {
+    const limiter =
+      this.limiterByName.get(name) ??
+      new RateLimiterPostgres({
+        storeClient: this.database.pool,
+        storeType: 'pool',
+        tableName: getTableName(rateLimits),
+        tableCreated: true,
+        keyPrefix: name,
+        points: maxAttempts,
+        duration: windowSeconds,
+      });
+    this.limiterByName.set(name, limiter);
+    return limiter;
+  }
+}

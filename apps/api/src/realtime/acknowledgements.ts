@@ -1,0 +1,44 @@
+import type { Acknowledgement } from '@foyer/contracts/sockets';
+import {
+  type ArgumentsHost,
+  applyDecorators,
+  type CallHandler,
+  Catch,
+  type ExecutionContext,
+  Inject,
+  type NestInterceptor,
+  UseFilters,
+  UseInterceptors,
+  type WsExceptionFilter,
+} from '@nestjs/common';
+import { SubscribeMessage } from '@nestjs/websockets';
+import type { Logger } from 'pino';
+import { map, type Observable } from 'rxjs';
+import { toApiError } from '../http/to-api-error';
+import { LOGGER } from '../logging/logger';
+
+const successInterceptor: NestInterceptor = {
+  intercept(_context: ExecutionContext, next: CallHandler): Observable<Acknowledgement<unknown>> {
+    return next.handle().pipe(map((data: unknown) => ({ ok: true, data: data ?? null })));
+  },
+};
+
+@Catch()
+class RefusalFilter implements WsExceptionFilter {
+  constructor(@Inject(LOGGER) private readonly logger: Logger) {}
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const refusal: Acknowledgement = { ok: false, error: toApiError(error, this.logger).body };
+    const acknowledge = host.getArgs().find((argument) => typeof argument === 'function');
+    acknowledge?.(refusal);
+  }
+}
+
+/** Subscribes to a client event, and acknowledges it with the handler's result or refusal. */
+export function SocketEvent(eventName: string): MethodDecorator {
+  return applyDecorators(
+    SubscribeMessage(eventName),
+    UseInterceptors(successInterceptor),
+    UseFilters(RefusalFilter),
+  );
+}

@@ -1,0 +1,28 @@
+import type { INestApplication } from '@nestjs/common';
+import { IoAdapter } from '@nestjs/platform-socket.io';
+import type { Server, ServerOptions } from 'socket.io';
+import { SocketPubSub } from './socket-pub-sub';
+
+const SERVER_OPTIONS: Partial<ServerOptions> = {
+  // HTTP long-polling would need sticky sessions at the reverse proxy.
+  transports: ['websocket'],
+  serveClient: false,
+  pingInterval: 10_000,
+  pingTimeout: 8000,
+  maxHttpBufferSize: 100_000,
+};
+
+export class PostgresIoAdapter extends IoAdapter {
+  private readonly pubSub: SocketPubSub;
+
+  constructor(app: INestApplication) {
+    super(app);
+    this.pubSub = app.get(SocketPubSub);
+  }
+
+  override createIOServer(port: number, options?: ServerOptions): Server {
+    const server = super.createIOServer(port, { ...options, ...SERVER_OPTIONS });
+    this.pubSub.attachServer(server);
+    return server;
+  }
+}

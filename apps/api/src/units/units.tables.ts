@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm';
+import { integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { communities } from '../communities/communities.tables';
+
+export const UNIT_LABEL_CONSTRAINT = 'units_label_unique';
+
+export const units = pgTable(
+  'units',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    label: text().notNull(),
+    building: text().notNull().default(''),
+    floor: integer(),
+    directionsText: text().notNull().default(''),
+  },
+  (table) => [
+    uniqueIndex(UNIT_LABEL_CONSTRAINT).on(
+      table.communityId,
+      sql`lower(${table.building})`,
+      sql`length(${table.label})`,
+      sql`lower(${table.label})`,
+    ),
+  ],
+);
+
+/** The order of the unique index. Sorting by length puts unit 99 before unit 101. */
+export const unitSortKey = sql`lower(${units.building}), length(${units.label}), lower(${units.label})`;

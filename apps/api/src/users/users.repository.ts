@@ -1,0 +1,53 @@
+import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { prepareQuery } from '../database/prepare-query';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import type { Identifier } from './identifier';
+import { type UserRow, users } from './users.tables';
+
+const userQuery = prepareQuery('user', (orm) => {
+  const managerMemberships = orm
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        eq(memberships.role, 'manager'),
+        isCurrentMembership,
+      ),
+    );
+  return orm
+    .select({ ...getTableColumns(users), isManager: exists(managerMemberships).mapWith(Boolean) })
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')));
+});
+
+export async function selectUser(
+  executor: Executor,
+  userId: string,
+): Promise<UserRow & { isManager: boolean }> {
+  return getOnlyRow(await userQuery(executor).execute({ userId }));
+}
+
+/** Returns the id of the user with this identifier, inserting the user if needed. */
+export async function upsertUser(
+  { orm }: Executor,
+  { channel, value }: Identifier,
+  now: Date,
+): Promise<string> {
+  const rows = await orm
+    .insert(users)
+    .values({ [channel]: value, createdAt: now })
+    .onConflictDoUpdate({ target: users[channel], set: { [channel]: value } })
+    .returning({ id: users.id });
+  return getOnlyRow(rows).id;
+}
+
+export async function updateDisplayName(
+  { orm }: Executor,
+  userId: string,
+  displayName: string,
+): Promise<void> {
+  await orm.update(users).set({ displayName }).where(eq(users.id, userId));
+}

@@ -1,0 +1,12 @@
+import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INSTANT } from '../database/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().unique(),
+  phone: text().unique(),
+  displayName: text().notNull().default(''),
+  createdAt: timestamp(INSTANT).notNull(),
+});
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,92 @@
+import { Reflector } from '@nestjs/core';
+import { describe, expect, it } from 'vitest';
+import { PrincipalGuard } from '../src/principals/principal.guard';
+import { PrincipalResolvers } from '../src/principals/principal-resolvers';
+import {
+  createManager,
+  createResident,
+  createTestCommunity,
+  createUser,
+} from './support/factories';
+import { fillPathParameters, listRegisteredRoutes } from './support/registered-routes';
+import { setUpTestApi } from './support/set-up-test-api';
+import { TestClient } from './support/test-client';
+
+const api = await setUpTestApi();
+const routes = await listRegisteredRoutes(api);
+const community = await createTestCommunity(api);
+const otherCommunity = await createTestCommunity(api);
+
+// Each request gets a new caller, because some routes end the caller's session.
+const callerFactories = {
+  anonymous: () => api.anonymous,
+  unknownToken: () => new TestClient(api.url, 'unknown-token'),
+  nonMember: () => createUser(api),
+  otherManager: () => createManager(otherCommunity),
+  resident: () => createResident(community),
+  manager: () => createManager(community),
+};
+
+const expectedCallersByPrincipal = {
+  public: Object.keys(callerFactories),
+  user: ['nonMember', 'otherManager', 'resident', 'manager'],
+  member: ['resident', 'manager'],
+  manager: ['manager'],
+};
+
+function isPrincipalRefusal({ body }) {
+  return (
+    ['unauthenticated', 'managers_only'].includes(body.code) ||
+    body.reason === 'This community could not be found'
+  );
+}
+
+async function listAdmittedCallers({ method, path }) {
+  const admittedCallers = [];
+  for (const [name, createCaller] of Object.entries(callerFactories)) {
+    const caller = await createCaller();
+    const response = await caller.sendRequest(method, fillPathParameters(path, community.id));
+    if (!isPrincipalRefusal(response)) admittedCallers.push(name);
+  }
+  return admittedCallers;
+}
+
+describe('every registered route', () => {
+  it('declares a principal', () => {
+    expect(routes.filter((route) => !route.principal)).toEqual([]);
+  });
+
+  it('requires a membership when its path names a community', () => {
+    const communityRoutes = routes.filter((route) => route.path.includes(':communityId'));
+
+    expect(new Set(communityRoutes.map((route) => route.principal))).toEqual(
+      new Set(['member', 'manager']),
+    );
+  });
+
+  it.each(routes)('$method $path admits only principal $principal', async (route) => {
+    expect(await listAdmittedCallers(route)).toEqual(expectedCallersByPrincipal[route.principal]);
+  });
+});
+
+it('has only the reviewed public routes', () => {
+  const publicRoutes = routes.filter((route) => route.principal === 'public');
+
+  expect(publicRoutes.map(({ method, path }) => `${method} ${path}`).sort()).toEqual([
+    'get /health',
+    'get /openapi.json',
+    'post /auth/codes',
+    'post /auth/cookie-sessions',
+    'post /auth/sessions',
+    'post /door-controllers',
+  ]);
+});
+
+it('refuses a handler that declares no principal', async () => {
+  const guard = new PrincipalGuard(new Reflector(), new PrincipalResolvers(), api.clock);
+  const context = { getType: () => 'http', getHandler: () => () => undefined };
+
+  await expect(guard.canActivate(context)).rejects.toMatchObject({
+    body: { code: 'undeclared_principal' },
+  });
+});

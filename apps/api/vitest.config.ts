@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    globalSetup: './test/support/global-setup.ts',
+    // Each worker holds up to 16 PostgreSQL connections.
+    maxWorkers: 2,
+    // Files share loaded modules. Each one still starts its own API on its own database.
+    isolate: false,
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+  },
+});
