@@ -37,7 +37,7 @@ export async function createApp({ config, adapters }: AppOptions): Promise<NestE
   app.use(setSecurityHeaders, createRequestLogger(adapters.logger));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.setGlobalPrefix(API_PREFIX);
-  app.useWebSocketAdapter(new PostgresIoAdapter(app, config.DATABASE_URL, adapters.logger));
+  app.useWebSocketAdapter(new PostgresIoAdapter(app));
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   app.get(OpenApiController).setDocumentFactory(() => createOpenApiDocument(app));
   return app;
