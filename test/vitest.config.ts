@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['system/**/*.test.ts'],
+    globalSetup: '../apps/api/test/support/global-setup.ts',
+    // Each API holds up to 16 PostgreSQL connections, and a test may run two.
+    maxWorkers: 2,
+    testTimeout: 90_000,
+    hookTimeout: 90_000,
+    expect: { poll: { timeout: 30_000, interval: 25 } },
+  },
+});
