@@ -49,7 +49,7 @@ describe('pairing', () => {
   it("stops with the API's reason when the code is refused", async () => {
     const start = startTestController(await MockApi.start(), { pairingCode: 'ZZZZ-ZZZZ-ZZZZ' });
 
-    await expect(start).rejects.toThrow('The API refused PAIRING_CODE (This code has expired)');
+    await expect(start).rejects.toThrow('The API refused PAIRING_CODE: This code has expired');
   });
 
   it('names PAIRING_CODE when it is unpaired and has no code', async () => {

@@ -46,8 +46,7 @@ async function postPairingCode(apiUrl: string, pairingCode: string): Promise<Con
   const refusal = parseJson(body, errorResponseSchema);
   if (refusal) {
     throw new SetupError(
-      `The API refused PAIRING_CODE (${refusal.fieldErrors?.pairingCode ?? refusal.reason}). ` +
-        'Check it, or create a new code for the door.',
+      `The API refused PAIRING_CODE: ${refusal.fieldErrors?.pairingCode ?? refusal.reason}`,
     );
   }
   throw new SetupError(
