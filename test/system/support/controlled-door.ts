@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { createLogger } from '@foyer/api/logging/logger';
+import { createDoor, createResident, createTestCommunity } from '@foyer/api/test/factories';
+import type { TestApi } from '@foyer/api/test/test-api';
+import type { CreateDoorInput } from '@foyer/contracts/doors';
+import { startController } from '@foyer/door-controller/start-controller';
+import { FakeRelay } from '@foyer/door-controller/test/fake-relay';
+import { createStateDirectory } from '@foyer/door-controller/test/state-directory';
+import { expect, onTestFinished } from 'vitest';
+import { FaultProxy } from './fault-proxy';
+
+/** A door in a new community, with a resident and a real controller behind a FaultProxy. */
+export async function createControlledDoor(api: TestApi, input: Partial<CreateDoorInput> = {}) {
+  const community = await createTestCommunity(api);
+  const resident = await createResident(community);
+  const { id } = await createDoor(community, input);
+  const doorPath = `${community.path}/doors/${id}`;
+  const stateDirectory = await createStateDirectory();
+  const proxy = await FaultProxy.start(api.url);
+  const relay = new FakeRelay();
+  const logMessages: string[] = [];
+  const logger = createLogger('warn', { write: (line) => logMessages.push(JSON.parse(line).msg) });
+
+  async function startOnlineController() {
+    const { pairingCode } = (await community.manager.post(`${doorPath}/pairing-codes`)).body;
+    const handle = await startController({
+      config: { apiUrl: proxy.url, stateDirectory, pairingCode },
+      adapters: { relay, logger },
+    });
+    onTestFinished(handle.stop);
+    await handle.waitUntilOnline();
+    return handle;
+  }
+
+  async function getSocketId() {
+    const [row] = await api.runQuery('select socket_id from door_controllers where door_id = $1', [
+      id,
+    ]);
+    return row.socket_id;
+  }
+
+  let controller = await startOnlineController();
+
+  return {
+    id,
+    resident,
+    stateDirectory,
+    proxy,
+    relay,
+    logMessages,
+    getSocketId,
+    requestUnlock: async (requestId = randomUUID()) =>
+      await resident.post(`${doorPath}/unlock`, { requestId }),
+    listEvents: async () =>
+      (await community.manager.get(`${community.path}/access-events`)).body.items,
+    async disconnectController() {
+      proxy.isRefusingConnections = true;
+      proxy.link.close();
+      await expect.poll(getSocketId).toBeNull();
+    },
+    /** Discards the traffic in transit, and waits until the controller has sent its journal. */
+    async reconnectController() {
+      const { linkCount } = proxy;
+      proxy.link.close();
+      proxy.isRefusingConnections = false;
+      await expect.poll(() => proxy.linkCount).toBeGreaterThan(linkCount);
+      await controller.waitUntilOnline();
+    },
+    async restartController() {
+      proxy.link.close();
+      await controller.stop();
+      proxy.isRefusingConnections = false;
+      controller = await startOnlineController();
+    },
+    /** Revokes the controller's token by spending a new pairing code elsewhere. */
+    async revokeController() {
+      const { pairingCode } = (await community.manager.post(`${doorPath}/pairing-codes`)).body;
+      await api.anonymous.post('/door-controllers', { pairingCode });
+      await Promise.allSettled([controller.waitUntilStopped()]);
+    },
+    /** Waits for the commands in progress, so relay.pulseCount is final afterwards. */
+    stopController: () => controller.stop(),
+  };
+}
