@@ -1,0 +1,38 @@
+import type { ControllerConfig } from '@foyer/door-controller/config';
+import {
+  type ControllerAdapters,
+  type ControllerHandle,
+  startController,
+} from '@foyer/door-controller/start-controller';
+import { FakeRelay } from '@foyer/door-controller/test/fake-relay';
+
+/** A real controller with a fake relay. The relay and the state directory outlast a restart. */
+export class DoorHardware {
+  readonly relay = new FakeRelay();
+  /** Read at each start, so a command can add an adapter and restart the controller. */
+  readonly adapters: ControllerAdapters = { relay: this.relay };
+  private controller: ControllerHandle | undefined;
+
+  constructor(private readonly config: ControllerConfig) {}
+
+  get isRunning(): boolean {
+    return this.controller !== undefined;
+  }
+
+  /** Restarts the controller if it is running. */
+  async startController(pairingCode?: string): Promise<void> {
+    await this.stopController();
+    const config = { ...this.config, pairingCode };
+    this.controller = await startController({ config, adapters: this.adapters });
+  }
+
+  async waitUntilOnline(): Promise<void> {
+    if (!this.controller) throw new Error('The controller is stopped; call startController first');
+    await this.controller.waitUntilOnline();
+  }
+
+  async stopController(): Promise<void> {
+    await this.controller?.stop();
+    this.controller = undefined;
+  }
+}
