@@ -1,0 +1,340 @@
+import {
+  confirmAction,
+  DateTimeField,
+  FormScreen,
+  MultiChipGroup,
+  PagedList,
+  QueryState,
+  showToast,
+  Text,
+  TextField,
+  ToastHost,
+} from '@foyer/mobile-ui';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Alert, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { selectDateTime } from './support/date-time-picker';
+
+function renderWithInsets(element) {
+  render(
+    <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+      {element}
+    </SafeAreaInsetsContext>,
+  );
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
+});
+
+describe('DateTimeField', () => {
+  function renderField(props = {}) {
+    const onChange = jest.fn();
+    render(
+      <DateTimeField
+        label="Starts"
+        value={new Date('2027-03-05T18:30:00Z')}
+        timeZone="Asia/Tokyo"
+        onChange={onChange}
+        {...props}
+      />,
+    );
+    return onChange;
+  }
+
+  it('shows the date and time in timeZone', () => {
+    renderField();
+
+    expect(screen.getByText('Sat, Mar 6 at 3:30 AM')).toBeOnTheScreen();
+  });
+
+  it('shows no date in time mode', () => {
+    renderField({ mode: 'time' });
+
+    expect(screen.getByText('3:30 AM')).toBeOnTheScreen();
+  });
+
+  it('reports the selected instant', () => {
+    const onChange = renderField();
+
+    selectDateTime('Starts', '2027-03-08T01:00:00Z');
+
+    expect(onChange.mock.calls).toEqual([[new Date('2027-03-08T01:00:00Z')]]);
+  });
+
+  if (Platform.OS === 'ios') {
+    it('passes timeZone to the inline picker', () => {
+      renderField();
+
+      pressButton('Starts');
+
+      expect(screen.getByTestId('date-time-picker')).toHaveProp('timeZoneName', 'Asia/Tokyo');
+    });
+  }
+
+  if (Platform.OS === 'android') {
+    const openDialog = jest.mocked(DateTimePickerAndroid.open);
+
+    function confirmDialog(instant) {
+      openDialog.mock.lastCall[0].onValueChange({}, new Date(instant));
+    }
+
+    it('follows the date dialog with a time dialog for the selected date', () => {
+      renderField();
+
+      pressButton('Starts');
+      confirmDialog('2027-03-07T18:30:00Z');
+
+      expect(openDialog.mock.calls).toMatchObject([
+        [{ mode: 'date', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-05T18:30:00Z') }],
+        [{ mode: 'time', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-07T18:30:00Z') }],
+      ]);
+    });
+
+    it('reports only the result of the time dialog', () => {
+      const onChange = renderField();
+      pressButton('Starts');
+
+      confirmDialog('2027-03-07T18:30:00Z');
+      confirmDialog('2027-03-08T01:00:00Z');
+
+      expect(onChange.mock.calls).toEqual([[new Date('2027-03-08T01:00:00Z')]]);
+    });
+
+    it('opens no date dialog in time mode', () => {
+      renderField({ mode: 'time' });
+
+      pressButton('Starts');
+
+      expect(openDialog.mock.calls).toMatchObject([[{ mode: 'time' }]]);
+    });
+  }
+});
+
+describe('QueryState', () => {
+  function renderQueryState(overrides) {
+    const query = { data: undefined, error: null, refetch: jest.fn(), ...overrides };
+    render(
+      <QueryState query={query} empty={{ icon: 'key-outline', title: 'No doors yet' }}>
+        {(doorNames) => <Text>{doorNames.join(', ')}</Text>}
+      </QueryState>,
+    );
+    return query;
+  }
+
+  it('shows a skeleton until the first response', () => {
+    renderQueryState({});
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('shows the empty state for an empty array', () => {
+    renderQueryState({ data: [] });
+
+    expect(screen.getByText('No doors yet')).toBeOnTheScreen();
+  });
+
+  it('shows the offline state for a paused query without data', () => {
+    renderQueryState({ isPaused: true });
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+
+  it('shows the reason of an API error', () => {
+    renderQueryState({ error: { reason: 'Only managers can see this.' } });
+
+    expect(screen.getByText('Only managers can see this.')).toBeOnTheScreen();
+  });
+
+  it('shows a generic message for an error without a reason', () => {
+    renderQueryState({ error: new TypeError('response.items is undefined') });
+
+    expect(screen.getByText('Check your connection and try again.')).toBeOnTheScreen();
+  });
+
+  it('refetches when Retry is pressed', () => {
+    const query = renderQueryState({ error: new Error('Request timed out') });
+
+    pressButton('Retry');
+
+    expect(query.refetch).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps cached data after a failed refetch', () => {
+    renderQueryState({ data: ['Lobby', 'Garage'], error: new Error('Request timed out') });
+
+    expect(screen.getByText('Lobby, Garage')).toBeOnTheScreen();
+  });
+});
+
+describe('PagedList', () => {
+  function renderList(overrides) {
+    const query = {
+      data: { pages: [{ items: [{ id: '1' }, { id: '2' }] }, { items: [{ id: '3' }] }] },
+      error: null,
+      hasNextPage: true,
+      fetchNextPage: jest.fn(),
+      refetch: jest.fn(),
+      ...overrides,
+    };
+    renderWithInsets(
+      <PagedList
+        query={query}
+        tabHeader={{ title: 'Keys' }}
+        empty={{ icon: 'key-outline', title: 'No keys yet' }}
+        renderItem={({ id }) => <Text>Guest {id}</Text>}
+      />,
+    );
+    return query;
+  }
+
+  function getRefreshControlProps() {
+    return screen.getByTestId('paged-list').props.refreshControl.props;
+  }
+
+  it('lists the items of every page', () => {
+    renderList({});
+
+    expect(screen.getAllByText(/^Guest/)).toHaveLength(3);
+  });
+
+  it('shows the empty state when the first page has no items', () => {
+    renderList({ data: { pages: [{ items: [] }] }, hasNextPage: false });
+
+    expect(screen.getByText('No keys yet')).toBeOnTheScreen();
+  });
+
+  it('keeps the header when the first page fails', () => {
+    renderList({ data: undefined, error: new Error('Request timed out'), hasNextPage: false });
+
+    expect(screen.getByText('Keys')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('fetches the next page at the end of the list', () => {
+    const query = renderList({});
+    query.fetchNextPage.mockClear();
+
+    fireEvent(screen.getByTestId('paged-list'), 'endReached');
+
+    expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['after the last page', { hasNextPage: false }],
+    ['during another fetch', { isFetching: true }],
+    ['after a failed page', { isFetchNextPageError: true }],
+  ])('does not fetch at the end of the list %s', (_condition, overrides) => {
+    const query = renderList(overrides);
+
+    fireEvent(screen.getByTestId('paged-list'), 'endReached');
+
+    expect(query.fetchNextPage).not.toHaveBeenCalled();
+  });
+
+  it('fetches a failed page again when Retry is pressed', () => {
+    const query = renderList({ isFetchNextPageError: true });
+
+    pressButton('Retry');
+
+    expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('refetches on pull to refresh', async () => {
+    const query = renderList({});
+
+    await act(() => getRefreshControlProps().onRefresh());
+
+    expect(query.refetch).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [true, 7999],
+    [false, 8000],
+  ])('has refreshing = %s when a refetch has been pending for %i ms', (expected, elapsedMs) => {
+    renderList({ refetch: () => new Promise(() => {}) });
+
+    act(() => {
+      getRefreshControlProps().onRefresh();
+    });
+    act(() => jest.advanceTimersByTime(elapsedMs));
+
+    expect(getRefreshControlProps().refreshing).toBe(expected);
+  });
+});
+
+describe('confirmAction', () => {
+  const showAlert = jest.mocked(Alert.alert);
+
+  it.each([
+    [true, 'Revoke'],
+    [false, 'Cancel'],
+  ])('resolves to %s when %s is pressed', async (expected, label) => {
+    const confirmation = confirmAction({ title: 'Revoke this key?', confirmLabel: 'Revoke' });
+    const [, , buttons] = showAlert.mock.lastCall;
+
+    buttons.find((button) => button.text === label).onPress();
+
+    expect(await confirmation).toBe(expected);
+  });
+
+  it('resolves to false when the alert is dismissed', async () => {
+    const confirmation = confirmAction({ title: 'Revoke this key?', confirmLabel: 'Revoke' });
+    const [, , , options] = showAlert.mock.lastCall;
+
+    options.onDismiss();
+
+    expect(await confirmation).toBe(false);
+  });
+});
+
+describe('FormScreen', () => {
+  it.each([
+    [1, false],
+    [0, true],
+  ])('submits %i times on a press when isSubmitting is %s', (expectedCount, isSubmitting) => {
+    const onSubmit = jest.fn();
+    renderWithInsets(
+      <FormScreen submitLabel="Save" onSubmit={onSubmit} isSubmitting={isSubmitting}>
+        <TextField label="Name" />
+      </FormScreen>,
+    );
+
+    pressButton('Save');
+
+    expect(onSubmit).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
+describe('MultiChipGroup', () => {
+  it.each([
+    ['adds an unselected value', 'Garage', ['lobby', 'garage']],
+    ['removes a selected value', 'Lobby', []],
+  ])('%s on a press', (_behavior, name, expectedValues) => {
+    const onChange = jest.fn();
+    const options = [
+      { value: 'lobby', label: 'Lobby' },
+      { value: 'garage', label: 'Garage' },
+    ];
+    render(<MultiChipGroup options={options} values={['lobby']} onChange={onChange} />);
+
+    fireEvent.press(screen.getByRole('checkbox', { name }));
+
+    expect(onChange).toHaveBeenCalledWith(expectedValues);
+  });
+});
+
+describe('showToast', () => {
+  it('shows the message in ToastHost', () => {
+    renderWithInsets(<ToastHost />);
+
+    act(() => showToast('success', 'Link copied'));
+
+    expect(screen.getByText('Link copied')).toBeOnTheScreen();
+  });
+});

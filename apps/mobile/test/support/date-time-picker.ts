@@ -1,0 +1,24 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+function confirmAndroidDialogs(date) {
+  const [dialog] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+  act(() => dialog.onValueChange({}, date));
+  if (dialog.mode === 'date') confirmAndroidDialogs(date);
+}
+
+/** Sets the DateTimeField named `label` to `instant` through the platform's own picker. */
+export function selectDateTime(label, instant) {
+  const date = new Date(instant);
+  const field = screen.getByRole('button', { name: label });
+  fireEvent.press(field);
+  if (Platform.OS === 'android') {
+    confirmAndroidDialogs(date);
+    return;
+  }
+  fireEvent(screen.getByTestId('date-time-picker'), 'change', {
+    nativeEvent: { timestamp: date.getTime() },
+  });
+  fireEvent.press(field);
+}
