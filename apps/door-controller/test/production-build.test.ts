@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { MockApi, PAIRING_CODE } from './support/mock-api';
-import { MockShelly } from './support/mock-shelly';
+import { startMockShelly } from './support/start-mock-shelly';
 import { createStateDirectory } from './support/state-directory';
 import { waitForReport } from './support/test-controller';
 
@@ -30,7 +30,7 @@ function spawnService(environment: NodeJS.ProcessEnv) {
 
 async function startOnlineService() {
   const api = await MockApi.start();
-  const shelly = await MockShelly.start({ password: RELAY_PASSWORD });
+  const shelly = await startMockShelly({ password: RELAY_PASSWORD });
   const service = spawnService({
     API_URL: api.url,
     STATE_DIRECTORY: await createStateDirectory(),

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { DigestSession, parseDigestChallenge } from '../src/relay/digest-session';
 import { RelayNotPulsedError } from '../src/relay/relay';
 import { ShellyRelay } from '../src/relay/shelly-relay';
-import { MockShelly } from './support/mock-shelly';
+import { startMockShelly } from './support/start-mock-shelly';
 
 function sendPulse(relay: ShellyRelay, { timeoutMs = 20_000 } = {}) {
   return relay.sendPulse({ durationMs: 5000, deadlineMs: performance.now() + timeoutMs });
@@ -10,7 +10,7 @@ function sendPulse(relay: ShellyRelay, { timeoutMs = 20_000 } = {}) {
 
 describe('ShellyRelay', () => {
   it("switches on once and leaves the relock to the relay's timer", async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
 
     await sendPulse(new ShellyRelay({ url: shelly.url }));
 
@@ -20,14 +20,14 @@ describe('ShellyRelay', () => {
   });
 
   it('confirms a pulse of a relay that was already on', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.sendResponse = (response) => response.end('{"id":1,"result":{"was_on":true}}');
 
     await expect(sendPulse(new ShellyRelay({ url: shelly.url }))).resolves.toBeUndefined();
   });
 
   it('treats an error object with status 200 as not pulsed', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.sendResponse = (response) =>
       response.end('{"id":1,"error":{"code":-109,"message":"Overtemperature"}}');
 
@@ -37,7 +37,7 @@ describe('ShellyRelay', () => {
   });
 
   it('treats status 429 as not pulsed, without a retry', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.sendResponse = (response) => response.writeHead(429).end();
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }));
@@ -47,7 +47,7 @@ describe('ShellyRelay', () => {
   });
 
   it('treats a refused connection as not pulsed', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.close();
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }));
@@ -60,7 +60,7 @@ describe('ShellyRelay', () => {
     ['status 500', (response) => response.writeHead(500).end()],
     ['a body that is not an RPC frame', (response) => response.end('<html></html>')],
   ])('leaves the outcome unknown after %s', async (_description, sendResponse) => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.sendResponse = sendResponse;
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }));
@@ -69,7 +69,7 @@ describe('ShellyRelay', () => {
   });
 
   it('sends nothing after the deadline', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }), { timeoutMs: 0 });
 
@@ -78,7 +78,7 @@ describe('ShellyRelay', () => {
   });
 
   it('resets an unanswered connection at the deadline', async () => {
-    const shelly = await MockShelly.start();
+    const shelly = await startMockShelly();
     shelly.sendResponse = () => {};
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }), { timeoutMs: 2000 });
@@ -90,7 +90,7 @@ describe('ShellyRelay', () => {
 
 describe('ShellyRelay with a password', () => {
   it('answers one challenge and reuses its nonce with hexadecimal counts', async () => {
-    const shelly = await MockShelly.start({ password: 'secret' });
+    const shelly = await startMockShelly({ password: 'secret' });
     const relay = new ShellyRelay({ url: shelly.url, password: 'secret' });
 
     for (let index = 0; index < 12; index += 1) await sendPulse(relay);
@@ -99,7 +99,7 @@ describe('ShellyRelay with a password', () => {
   });
 
   it('answers a new challenge after the nonce has expired', async () => {
-    const shelly = await MockShelly.start({ password: 'secret' });
+    const shelly = await startMockShelly({ password: 'secret' });
     const relay = new ShellyRelay({ url: shelly.url, password: 'secret' });
     await sendPulse(relay);
     shelly.expireNonce();
@@ -110,7 +110,7 @@ describe('ShellyRelay with a password', () => {
   });
 
   it('authenticates concurrent pulses', async () => {
-    const shelly = await MockShelly.start({ password: 'secret' });
+    const shelly = await startMockShelly({ password: 'secret' });
     const relay = new ShellyRelay({ url: shelly.url, password: 'secret' });
 
     await Promise.all([sendPulse(relay), sendPulse(relay), sendPulse(relay)]);
@@ -122,7 +122,7 @@ describe('ShellyRelay with a password', () => {
     ['wrong', 'The relay rejected RELAY_PASSWORD'],
     [undefined, 'The relay requires a password, but RELAY_PASSWORD is not set'],
   ])('names RELAY_PASSWORD when it is %s', async (password, expectedMessage) => {
-    const shelly = await MockShelly.start({ password: 'secret' });
+    const shelly = await startMockShelly({ password: 'secret' });
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url, password }));
 

@@ -1,7 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { onTestFinished } from 'vitest';
 import { listenOnLoopback } from './loopback-server';
 
 const REALM = 'shelly1g3-34b7da8c1f20';
@@ -31,7 +30,6 @@ export class MockShelly {
   static async start({ password }: { password?: string } = {}): Promise<MockShelly> {
     const shelly = new MockShelly(password);
     shelly.url = await listenOnLoopback(shelly.server);
-    onTestFinished(() => shelly.close());
     return shelly;
   }
 
