@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import { type Config, parseConfig } from '@foyer/api/config/config';
+import { getDatabaseName } from './database/postgres-server';
+import { LOOPBACK_ADDRESS, type Ports } from './settings';
+
+export interface ApiSettings {
+  databaseUrl: string;
+  /** Holds one subdirectory per database, with its uploads and controller state. */
+  dataDirectory: string;
+  publicUrl: string;
+  ports: Ports;
+}
+
+export function getDatabaseDirectory({ dataDirectory, databaseUrl }: ApiSettings): string {
+  return join(dataDirectory, encodeURIComponent(getDatabaseName(databaseUrl)));
+}
+
+export function createDevConfig(settings: ApiSettings): Config {
+  return parseConfig({
+    DATABASE_URL: settings.databaseUrl,
+    PUBLIC_URL: settings.publicUrl,
+    APP_SECRET: 'development-secret-that-protects-only-seed-data',
+    SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${settings.ports.smtp}`,
+    MAIL_FROM: 'Foyer <no-reply@foyer.test>',
+    STORAGE_DIRECTORY: join(getDatabaseDirectory(settings), 'files'),
+    HOST: LOOPBACK_ADDRESS,
+    PORT: String(settings.ports.api),
+    TRUSTED_PROXY_COUNT: '1',
+    LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
+  });
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { DoorStatus } from '../doors/door-simulator';
+import { formatTime, Panel, Row } from './panel';
+
+const STATE_LABELS: Record<DoorStatus['state'], string> = {
+  locked: 'Locked',
+  open: 'Open',
+  offline: 'Offline',
+  external: 'Not simulated',
+};
+
+function describeDoor({ state, lastOpenedAt }: DoorStatus): string {
+  if (state === 'external') return 'Paired with, or waiting for, your own controller';
+  return lastOpenedAt
+    ? `Last opened at ${formatTime(lastOpenedAt)}`
+    : 'Not opened since the API started';
+}
+
+export function DoorsPanel({ doors }: { doors: DoorStatus[] }): ReactElement {
+  return (
+    <Panel id="doors" title="Doors" emptyText="No doors. Add one as the manager.">
+      {doors.map((door) => (
+        <Row key={door.doorId} title={door.doorName} detail={describeDoor(door)}>
+          <span className={`chip ${door.state}`}>{STATE_LABELS[door.state]}</span>
+        </Row>
+      ))}
+    </Panel>
+  );
+}

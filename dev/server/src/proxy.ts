@@ -1,0 +1,42 @@
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import cors from 'cors';
+import { ProxyServer } from 'http-proxy-3';
+
+const API_PATH = /^\/(api|socket\.io)([/?]|$)/;
+
+interface ProxyOptions {
+  apiUrl: string;
+  webUrl: string;
+  /** Other origins whose pages may call the API. */
+  allowedOrigins: string[];
+}
+
+function sendBadGateway(response: ServerResponse, target: string): void {
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  response.writeHead(502, { 'Content-Type': 'text/plain' });
+  response.end(`${target} is not answering. It may still be starting: check the terminal.`);
+}
+
+/** Serves the API and the web app on one origin, as the reverse proxy does in production. */
+export function createProxyServer({ apiUrl, webUrl, allowedOrigins }: ProxyOptions): Server {
+  const proxy = new ProxyServer({ xfwd: true });
+  const applyCors = cors({ origin: allowedOrigins });
+  const getTarget = ({ url = '' }: IncomingMessage): string =>
+    API_PATH.test(url) ? apiUrl : webUrl;
+
+  const server = createServer((request, response) => {
+    const target = getTarget(request);
+    applyCors(request, response, () =>
+      proxy.web(request, response, { target }, () => sendBadGateway(response, target)),
+    );
+  });
+  server.on('upgrade', (request, socket, head) => {
+    // node:http removes its own error listener from an upgraded socket.
+    socket.on('error', () => socket.destroy());
+    proxy.ws(request, socket, head, { target: getTarget(request) }, () => socket.destroy());
+  });
+  return server;
+}
