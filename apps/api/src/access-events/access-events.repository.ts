@@ -1,6 +1,6 @@
 import type { AccessLogQuery } from '@foyer/contracts/access-events';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
-import { and, desc, eq, getTableColumns, gte, lt, lte, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNotNull, lt, lte, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
@@ -56,20 +56,22 @@ const applyReportQuery = prepareQuery('apply_relay_report', (orm) =>
     .where(
       and(
         eq(accessEvents.id, sql.placeholder('eventId')),
-        eq(accessEvents.controllerId, sql.placeholder('controllerId')),
+        // Matched by door, because a controller that pairs again keeps its journal but not its id.
+        eq(accessEvents.doorId, sql.placeholder('doorId')),
+        isNotNull(accessEvents.controllerId),
         or(not(accessEvents.isReported), isUnconfirmed),
       ),
     )
     .returning(),
 );
 
-/** Returns undefined for a repeated report, and for an event that was not sent to this controller. */
+/** Returns undefined for a repeated report, and for an event that was not sent to this door. */
 export async function applyReport(
   executor: Executor,
-  controllerId: string,
+  doorId: string,
   report: RelayReport,
 ): Promise<AccessEventRow | undefined> {
-  const [row] = await applyReportQuery(executor).execute({ ...report, controllerId });
+  const [row] = await applyReportQuery(executor).execute({ ...report, doorId });
   return row;
 }
 

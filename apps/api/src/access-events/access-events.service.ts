@@ -75,9 +75,9 @@ export class AccessEventsService {
   }
 
   /** Returns whether the report changed an event. */
-  applyRelayReport(controllerId: string, report: RelayReport): Promise<boolean> {
+  applyRelayReport(doorId: string, report: RelayReport): Promise<boolean> {
     return this.database.runTransaction(async (transaction) => {
-      const event = await repository.applyReport(transaction, controllerId, report);
+      const event = await repository.applyReport(transaction, doorId, report);
       if (event) await this.publishRelayStatus(transaction, event);
       return event !== undefined;
     });

@@ -8,6 +8,7 @@ import { Inject } from '@nestjs/common';
 import {
   ConnectedSocket,
   MessageBody,
+  type OnGatewayConnection,
   type OnGatewayDisconnect,
   type OnGatewayInit,
   WebSocketGateway,
@@ -22,7 +23,9 @@ import { DoorControllersService } from './door-controllers.service';
 
 /** Authenticates controllers and tracks their presence. */
 @WebSocketGateway({ namespace: DOOR_CONTROLLER_NAMESPACE })
-export class DoorControllersGateway implements OnGatewayInit, OnGatewayDisconnect {
+export class DoorControllersGateway
+  implements OnGatewayInit, OnGatewayConnection, OnGatewayDisconnect
+{
   constructor(
     @Inject(LOGGER) private readonly logger: Logger,
     private readonly controllers: DoorControllersService,
@@ -33,6 +36,11 @@ export class DoorControllersGateway implements OnGatewayInit, OnGatewayDisconnec
       const principal = await this.controllers.authenticateToken(token);
       return { principal, rooms: [getControllerRoom(principal.controllerId)] };
     });
+  }
+
+  /** A stalled earlier connection could still deliver a heartbeat and take over the presence. */
+  handleConnection(socket: ControllerSocket): void {
+    socket.to(getControllerRoom(socket.data.controllerId)).disconnectSockets(true);
   }
 
   @SocketEvent('controller:heartbeat')

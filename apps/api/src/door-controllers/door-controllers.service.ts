@@ -4,13 +4,15 @@ import type {
   HeartbeatReply,
 } from '@foyer/contracts/door-controllers';
 import type { PairingCode } from '@foyer/contracts/pairing';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { min } from 'date-fns/min';
+import type { Logger } from 'pino';
 import { AccessEventsService } from '../access-events/access-events.service';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { DoorsService } from '../doors/doors.service';
 import { createUnauthenticatedError } from '../http/api-error';
+import { LOGGER } from '../logging/logger';
 import { PairingService } from '../pairing/pairing.service';
 import { createToken, hashToken } from '../secrets/tokens';
 import { type ControllerPrincipal, ControllerSockets } from './controller-sockets';
@@ -21,6 +23,7 @@ const UNPAIRED_REASON = 'This controller is not paired with a door';
 @Injectable()
 export class DoorControllersService {
   constructor(
+    @Inject(LOGGER) private readonly logger: Logger,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly accessEvents: AccessEventsService,
@@ -75,8 +78,14 @@ export class DoorControllersService {
       now,
     });
     if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
-    if (reportedThrough)
-      await this.accessEvents.settleLostCommands(controllerId, min([reportedThrough, now]));
+    if (reportedThrough) {
+      // The next heartbeat retries. Refusing this one would take the door offline.
+      await this.accessEvents
+        .settleLostCommands(controllerId, min([reportedThrough, now]))
+        .catch((error: unknown) =>
+          this.logger.error({ error, controllerId }, 'Lost commands were not settled'),
+        );
+    }
     return { serverTime: now.toISOString() };
   }
 

@@ -41,7 +41,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
-    const wasApplied = await this.accessEvents.applyRelayReport(socket.data.controllerId, report);
+    const wasApplied = await this.accessEvents.applyRelayReport(socket.data.doorId, report);
     if (!wasApplied) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
     if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
