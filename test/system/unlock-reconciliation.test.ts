@@ -1,6 +1,9 @@
+import { AccessEventsService } from '@foyer/api/access-events/access-events.service';
 import { setUpTestApi } from '@foyer/api/test/set-up-test-api';
 import { collectEvents, connectSocket } from '@foyer/api/test/test-sockets';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
+import { readPairing } from '@foyer/door-controller/state/pairing-file';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createControlledDoor } from './support/controlled-door';
 
 const api = await setUpTestApi();
@@ -41,6 +44,15 @@ describe('an unconfirmed access event', () => {
     expect(await door.listEvents()).toMatchObject([{ relayStatus: 'pulsed' }]);
   });
 
+  it('becomes pulsed when a lost report is repeated under a new pairing', async () => {
+    const door = await createDoorWithUnreportedPulse();
+    await door.revokeController();
+
+    await door.restartController();
+
+    expect(await door.listEvents()).toMatchObject([{ relayStatus: 'pulsed' }]);
+  });
+
   it('becomes not_pulsed when a reconnected controller never received the command', async () => {
     const door = await createControlledDoor(api);
     door.proxy.link.pauseToController();
@@ -60,5 +72,34 @@ describe('an unconfirmed access event', () => {
     await door.reconnectController();
 
     expect(await door.listEvents()).toMatchObject([{ relayStatus: 'unconfirmed' }]);
+  });
+});
+
+describe('a reconnecting controller', () => {
+  it('has its previous socket closed, whose delayed heartbeat would misroute commands', async () => {
+    const door = await createControlledDoor(api);
+    const pairing = await readPairing(door.stateDirectory);
+    const previousSocket = await connectSocket(
+      { origin: api.url, token: pairing?.token },
+      DOOR_CONTROLLER_NAMESPACE,
+    );
+    onTestFinished(() => void previousSocket.close());
+
+    await door.restartController();
+
+    await expect.poll(() => previousSocket.connected).toBe(false);
+  });
+
+  it('opens its door although settling a lost command fails', async () => {
+    const door = await createControlledDoor(api);
+    const settleSpy = vi
+      .spyOn(api.app.get(AccessEventsService), 'settleLostCommands')
+      .mockRejectedValue(new Error('Injected failure'));
+    onTestFinished(() => settleSpy.mockRestore());
+    await door.reconnectController();
+
+    const response = await door.requestUnlock();
+
+    expect(response.ok).toBe(true);
   });
 });
