@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { type AddressInfo, createServer, type Server } from 'node:net';
+import { createServer, type Server } from 'node:net';
+import { listenOnPort } from '@foyer/dev-server/listen';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -8,9 +9,8 @@ export function getLoopbackUrl(port: number): string {
 }
 
 /** Returns the bound port. */
-export async function listenOnLoopback(server: Server, port = 0): Promise<number> {
-  await once(server.listen(port, LOOPBACK_HOST), 'listening');
-  return (server.address() as AddressInfo).port;
+export function listenOnLoopback(server: Server, port = 0): Promise<number> {
+  return listenOnPort(server, port, LOOPBACK_HOST);
 }
 
 /** For a server whose URL must be known before it starts. Every other server listens on port 0. */

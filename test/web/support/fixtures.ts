@@ -1,0 +1,61 @@
+import type { TestUser } from '@foyer/api/test/factories';
+import { type BrowserContext, test as baseTest, type Page } from '@playwright/test';
+import { type Backend, startBackend } from '../../support/backend';
+import { Deployment } from '../../support/deployment';
+import { findFreePort, getLoopbackUrl } from '../../support/loopback';
+import { openPreview, signInToPreview, startPreviewServer } from '../../support/preview';
+import { startWebsite } from '../../support/website';
+
+interface WorkerFixtures {
+  services: { backend: Backend; publicUrl: string; previewUrl: string };
+}
+
+interface TestFixtures {
+  /** The backend behind `baseURL`. Its clock and controllers are reset after each test. */
+  backend: Backend;
+  /** Opens the phone app's preview in a new browser context, and signs `user` in. */
+  openPhone(user: Pick<TestUser, 'email'>): Promise<Page>;
+  /** An empty installation for the production entries, separate from `backend` and `baseURL`. */
+  deployment: Deployment;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  services: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright parses this pattern for dependencies.
+    async ({}, use) => {
+      const preview = await startPreviewServer();
+      const publicUrl = getLoopbackUrl(await findFreePort());
+      const backend = await startBackend({ PUBLIC_URL: publicUrl, TRUSTED_PROXY_COUNT: '1' });
+      const previewUrl = preview.url;
+      const website = await startWebsite({ publicUrl, apiUrl: backend.apiUrl, previewUrl });
+      await use({ backend, publicUrl, previewUrl });
+      await Promise.all([website.stop(), backend.stop(), preview.stop()]);
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ services }, use) => use(services.publicUrl),
+
+  backend: async ({ services }, use) => {
+    await use(services.backend);
+    await services.backend.resetState();
+  },
+
+  openPhone: async ({ browser, backend, services }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async ({ email }) => {
+      const page = await openPreview(browser, services);
+      contexts.push(page.context());
+      await signInToPreview(page, email, () => backend.getSignInCode(email));
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright parses this pattern for dependencies.
+  deployment: async ({}, use) => {
+    const deployment = await Deployment.create();
+    await use(deployment);
+    await deployment.stop();
+  },
+});
