@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './src/preview.css';
 import { AppRoot } from '@foyer/mobile/src/app-root';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';

@@ -6,7 +6,10 @@ import { browserSecureStorage } from './secure-storage';
 
 export function createBrowserAdapters(): Adapters {
   return {
-    apiTransport: createApiTransport(readBuildConfig().apiUrl),
+    // Browser tests set this key, so that one export serves an API on any port.
+    apiTransport: createApiTransport(
+      sessionStorage.getItem('foyer.apiUrl') ?? readBuildConfig().apiUrl,
+    ),
     crashReporter: { reportError: (error) => console.error(error) },
     networkMonitor: browserNetworkMonitor,
     secureStorage: browserSecureStorage,

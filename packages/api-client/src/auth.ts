@@ -11,7 +11,7 @@ import { useApiClient } from './context';
 export function useRequestCode(): UseMutationResult<CodeDelivery, Error, RequestCodeInput> {
   const api = useApiClient();
   return useMutation({
-    mutationFn: (body) => unwrapResponse(api.POST('/auth/codes', { body })),
+    mutationFn: (body) => unwrapResponse(api.POST('/api/v1/auth/codes', { body })),
     meta: { hasInlineError: true },
   });
 }
@@ -19,7 +19,7 @@ export function useRequestCode(): UseMutationResult<CodeDelivery, Error, Request
 export function useCreateSession(): UseMutationResult<SignInResult, Error, CreateSessionInput> {
   const api = useApiClient();
   return useMutation({
-    mutationFn: (body) => unwrapResponse(api.POST('/auth/sessions', { body })),
+    mutationFn: (body) => unwrapResponse(api.POST('/api/v1/auth/sessions', { body })),
     meta: { hasInlineError: true },
   });
 }

@@ -66,7 +66,7 @@ async function readApiError(response: Response): Promise<ApiError> {
 /** Every failed request rejects with an ApiError. A request may set its own `timeoutMs` option. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
   return createClient<paths>({
-    baseUrl: `${options.origin}/api/v1`,
+    baseUrl: options.origin,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
     fetch: async (request) => {
       const response = await fetchWithTimeout(options.fetch ?? fetch, request);
@@ -78,7 +78,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   });
 }
 
-/** Resolves with the response body: `await unwrapResponse(api.GET('/users/me'))`. */
+/** Resolves with the response body: `await unwrapResponse(api.GET('/api/v1/users/me'))`. */
 export async function unwrapResponse<Data>(result: Promise<{ data?: Data }>): Promise<Data> {
   // openapi-fetch types `data` as optional for failures, on which this client rejects instead.
   return (await result).data as Data;

@@ -24,7 +24,7 @@ export function useDoors(communityId: string): UseQueryResult<Door[]> {
     queryKey: getDoorsQueryKey(communityId),
     queryFn: async () => {
       const page = await unwrapResponse(
-        api.GET('/communities/{communityId}/doors', { params: { path: { communityId } } }),
+        api.GET('/api/v1/communities/{communityId}/doors', { params: { path: { communityId } } }),
       );
       return page.items;
     },
@@ -41,7 +41,7 @@ export function useUnlockDoor(
   return useMutation({
     mutationFn: (body) =>
       unwrapResponse(
-        api.POST('/communities/{communityId}/doors/{doorId}/unlock', {
+        api.POST('/api/v1/communities/{communityId}/doors/{doorId}/unlock', {
           params: { path: { communityId: door.communityId, doorId: door.id } },
           body,
           timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,

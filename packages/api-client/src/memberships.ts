@@ -27,7 +27,7 @@ export function useMemberships(options: { enabled?: boolean } = {}): UseQueryRes
   const api = useApiClient();
   return useQuery({
     queryKey: MEMBERSHIPS_QUERY_KEY,
-    queryFn: async () => (await unwrapResponse(api.GET('/memberships'))).items,
+    queryFn: async () => (await unwrapResponse(api.GET('/api/v1/memberships'))).items,
     gcTime: Number.POSITIVE_INFINITY,
     meta: { isPersisted: true },
     ...options,
@@ -38,7 +38,7 @@ export function useAcceptInvite(): UseMutationResult<Membership, Error, AcceptIn
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body) => unwrapResponse(api.POST('/memberships', { body })),
+    mutationFn: (body) => unwrapResponse(api.POST('/api/v1/memberships', { body })),
     onSuccess: (membership) => cacheMembership(queryClient, membership),
     meta: { hasInlineError: true },
   });
@@ -52,7 +52,7 @@ export function useUpdateMembership(
   return useMutation({
     mutationFn: (body) =>
       unwrapResponse(
-        api.PATCH('/communities/{communityId}/membership', {
+        api.PATCH('/api/v1/communities/{communityId}/membership', {
           params: { path: { communityId } },
           body,
         }),

@@ -19,7 +19,7 @@ export function useCurrentUser(
   const api = useApiClient();
   return useQuery<User>({
     queryKey: CURRENT_USER_QUERY_KEY,
-    queryFn: () => unwrapResponse(api.GET('/users/me')),
+    queryFn: () => unwrapResponse(api.GET('/api/v1/users/me')),
     staleTime: Number.POSITIVE_INFINITY,
     gcTime: Number.POSITIVE_INFINITY,
     meta: { isPersisted: true },
@@ -31,7 +31,7 @@ export function useUpdateUser(): UseMutationResult<User, Error, UpdateUserInput>
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body) => unwrapResponse(api.PATCH('/users/me', { body })),
+    mutationFn: (body) => unwrapResponse(api.PATCH('/api/v1/users/me', { body })),
     onSuccess: async (user) => {
       await queryClient.cancelQueries({ queryKey: CURRENT_USER_QUERY_KEY });
       // The cache is empty if the user signed out meanwhile, and must stay so.

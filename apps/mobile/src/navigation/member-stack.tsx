@@ -1,7 +1,7 @@
-import { Icon, MIN_TOUCH_TARGET, SpringPressable, ToastHost } from '@foyer/mobile-ui';
+import { Icon, MIN_TOUCH_TARGET, SpringPressable } from '@foyer/mobile-ui';
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MembershipProvider } from '../features/memberships/current-membership';
 
 const DETAIL_OPTIONS: NativeStackNavigationOptions = {
@@ -43,16 +43,7 @@ function getScreenOptions(routeName: string): NativeStackNavigationOptions {
 export function MemberStack(): ReactElement {
   return (
     <MembershipProvider>
-      <Stack
-        screenOptions={({ route }) => getScreenOptions(route.name)}
-        screenLayout={({ route, children }) => (
-          <>
-            {children}
-            {/* iOS presents a modal above the root view, which hides the root's ToastHost. */}
-            {Platform.OS === 'ios' && isModalRoute(route.name) && <ToastHost />}
-          </>
-        )}
-      />
+      <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
     </MembershipProvider>
   );
 }

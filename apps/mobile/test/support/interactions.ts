@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert, AppState } from 'react-native';
 
+const TIME_STEP_MS = 1000;
+
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name, disabled: false });
   // The handler's promise is not awaited: it may wait for an alert or a withheld reply.
@@ -31,5 +33,8 @@ export async function simulateAppState(status) {
 
 /** Requires `jest.useFakeTimers()` before the timer starts. Real timers return after each test. */
 export async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // Promises settle between steps. advanceTimersByTimeAsync would yield after every animation frame.
+  for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TIME_STEP_MS) {
+    await act(async () => jest.advanceTimersByTime(Math.min(remainingMs, TIME_STEP_MS)));
+  }
 }

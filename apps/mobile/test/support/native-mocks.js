@@ -38,3 +38,21 @@ jest.mock('expo-splash-screen', () => ({
   preventAutoHideAsync: async () => true,
   hide: jest.fn(),
 }));
+
+// createURL needs the scheme from a native build's manifest.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `foyer://${path}`,
+  addEventListener: () => ({ remove: () => {} }),
+  openURL: jest.fn(async () => true),
+}));
+
+// The Android picker throws on import without its native modules.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
+// An icon whose font is not loaded yet sets state asynchronously, outside act().
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));

@@ -10,7 +10,7 @@ const RETRY_INTERVAL_MS = 60_000;
 
 async function revokeSession({ origin, fetch }: ApiTransport, token: string): Promise<void> {
   try {
-    await createApiClient({ origin, fetch, token }).DELETE('/auth/sessions/current');
+    await createApiClient({ origin, fetch, token }).DELETE('/api/v1/auth/sessions/current');
   } catch (error) {
     if (!hasErrorCode(error, UNAUTHENTICATED_CODE)) throw error;
   }

@@ -1,0 +1,232 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Alert } from 'react-native';
+import { createCommunity, createDoor, createMembership, createUser } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { openRoute, relaunchApp } from './support/launch-app';
+import { renderApp } from './support/render-app';
+
+const REVOKE_ROUTE = 'DELETE /auth/sessions/current';
+const BIRCH_LOFTS = createCommunity({
+  id: '00000000-0000-4000-8000-0000000000b1',
+  name: 'Birch Lofts',
+});
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressAlertButton('Sign out');
+  await screen.findByText('Welcome to Foyer');
+}
+
+describe('profile', () => {
+  it('refreshes the profile when Settings opens from Home', async () => {
+    const { api } = await renderApp();
+    api.setReply('GET /users/me', createUser({ displayName: 'Ana Ortiz' }));
+
+    await pressButton('Settings');
+
+    expect(await screen.findByText('Ana Ortiz')).toBeOnTheScreen();
+  });
+
+  it('saves a new name and returns to Settings without a prompt', async () => {
+    await renderApp({
+      path: '/settings',
+      replies: { 'PATCH /users/me': ({ body }) => createUser(body) },
+    });
+    await pressButton(/^Edit profile/);
+
+    await enterText('Full name', 'Ana Ortiz');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Edit profile, Ana Ortiz' }),
+    ).toBeOnTheScreen();
+    expect(Alert.alert).not.toHaveBeenCalled();
+  });
+
+  it('keeps the typed name when saving is blocked offline', async () => {
+    const { socket } = await renderApp({ path: '/edit-profile' });
+    await socket.simulateDisconnect();
+
+    await enterText('Full name', 'Ana Ortiz');
+    await pressButton('Save');
+
+    expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Ortiz');
+  });
+
+  it('saves on a second attempt after a failure', async () => {
+    const refusal = createRefusal(500, { code: 'internal_error', reason: 'That didn’t work' });
+    const { api } = await renderApp({
+      path: '/edit-profile',
+      replies: { 'PATCH /users/me': refusal },
+    });
+    await enterText('Full name', 'Noor Haddad');
+    await pressButton('Save');
+    await screen.findByText('That didn’t work');
+    api.setReply('PATCH /users/me', ({ body }) => createUser(body));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Hi, Noor')).toBeOnTheScreen();
+  });
+
+  it('keeps a changed form open when the user declines to discard it', async () => {
+    await renderApp({ path: '/edit-profile' });
+    await enterText('Full name', 'Ana Ortiz');
+
+    await pressButton('Close');
+    await pressAlertButton('Keep editing');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Ortiz');
+  });
+
+  it('closes a changed form when the user discards it', async () => {
+    await renderApp({ path: '/edit-profile' });
+    await enterText('Full name', 'Noor Haddad');
+
+    await pressButton('Close');
+    await pressAlertButton('Discard');
+
+    expect(await screen.findByText('Hi, Ana')).toBeOnTheScreen();
+  });
+});
+
+describe('communities', () => {
+  function renderWithBirchLofts(overrides = {}) {
+    return renderApp({
+      path: '/settings',
+      memberships: [createMembership(), createMembership({ community: BIRCH_LOFTS, ...overrides })],
+      doors: [createDoor(), createDoor({ communityId: BIRCH_LOFTS.id, name: 'Loft lobby' })],
+    });
+  }
+
+  it('shows only the doors of the selected community', async () => {
+    await renderWithBirchLofts();
+
+    await pressButton(/Birch Lofts/);
+
+    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
+    expect(screen.queryByText('Main entrance')).toBeNull();
+  });
+
+  it('shows the manager’s Home in a community that the user manages', async () => {
+    await renderWithBirchLofts({ role: 'manager', unit: null });
+
+    await pressButton(/Birch Lofts/);
+
+    expect(await screen.findByText('Manager · Birch Lofts')).toBeOnTheScreen();
+  });
+
+  it('remembers the selected community across a restart', async () => {
+    const { adapters } = await renderWithBirchLofts();
+    await pressButton(/Birch Lofts/);
+
+    await relaunchApp(adapters);
+
+    expect(await screen.findByText('Unit 4B · Birch Lofts')).toBeOnTheScreen();
+  });
+
+  it('joins another community and switches to it', async () => {
+    await renderApp({
+      path: '/settings',
+      replies: { 'POST /memberships': createMembership({ community: BIRCH_LOFTS }) },
+    });
+    await pressButton('Join another community');
+
+    await enterText('Invite code', 'ABCD-EFGH-2345');
+    await pressButton('Join');
+
+    expect(await screen.findByText('Unit 4B · Birch Lofts')).toBeOnTheScreen();
+  });
+});
+
+describe('roles', () => {
+  it('lets a manager who has a unit switch to the resident’s tabs', async () => {
+    await renderApp({ path: '/settings', memberships: [createMembership({ role: 'manager' })] });
+
+    await pressButton(/Switch to resident view/);
+
+    expect(await screen.findByText('Welcome home')).toBeOnTheScreen();
+  });
+
+  it('offers a resident no other view', async () => {
+    await renderApp({ path: '/settings' });
+
+    expect(await screen.findByText('Communities')).toBeOnTheScreen();
+    expect(screen.queryByText(/Switch to/)).toBeNull();
+  });
+
+  it('keeps a resident away from the manager’s routes', async () => {
+    await renderApp();
+
+    await openRoute('/(manager)/settings');
+
+    expect(screen.getByText('Welcome home')).toBeOnTheScreen();
+  });
+});
+
+describe('sign out', () => {
+  it('revokes the session', async () => {
+    const { api } = await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+
+  it('leaves nothing about the user in storage', async () => {
+    const { adapters } = await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    await waitFor(() => expect(adapters.secureStorage.items.size).toBe(0));
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(storedEntries)).not.toMatch(
+      /Ana|Alder Court|Main entrance|session-token/,
+    );
+  });
+
+  it('revokes an offline sign-out when the network returns', async () => {
+    const { api, adapters } = await renderApp({ path: '/settings' });
+    api.isReachable = false;
+    await signOut();
+    api.isReachable = true;
+
+    await adapters.networkMonitor.simulateChange(true);
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+
+  it('revokes an offline sign-out at the next launch', async () => {
+    const { api, adapters } = await renderApp({ path: '/settings' });
+    api.isReachable = false;
+    await signOut();
+    api.isReachable = true;
+
+    await relaunchApp(adapters);
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+});
+
+describe('fallback screens', () => {
+  it('explains an unknown link', async () => {
+    await renderApp({ path: '/no-such-screen' });
+
+    expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
+  });
+
+  it('reports a render error and shows a screen with Retry', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { api, socket, adapters } = await renderApp();
+    api.setReply('GET /memberships', createPage([{ ...createMembership(), community: null }]));
+
+    await socket.simulateEvent('memberships:update');
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    expect(adapters.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
+    consoleError.mockRestore();
+  });
+});

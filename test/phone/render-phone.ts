@@ -1,0 +1,25 @@
+import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
+import { createFakeDeviceAdapters } from '@foyer/mobile/test/support/fake-adapters';
+import { launchApp, openRoute, waitForTabs } from '@foyer/mobile/test/support/launch-app';
+import { waitFor } from '@testing-library/react-native';
+
+/**
+ * Renders the whole app against `backend`. With `user`, a member that the backend created, it
+ * resolves once that user is on Home (or on `path`) with a connected socket.
+ */
+export async function renderPhone(backend, { user, path, adapters: adapterOverrides } = {}) {
+  const apiTransport = createApiTransport(backend.apiUrl);
+  const createConnection = jest.spyOn(apiTransport, 'createSocketConnection');
+  const adapters = { ...createFakeDeviceAdapters(), apiTransport, ...adapterOverrides };
+
+  await launchApp(adapters, user?.token);
+  if (user) {
+    await waitForTabs();
+    await waitFor(() =>
+      expect(createConnection.mock.results.at(-1).value.socket.connected).toBe(true),
+    );
+  }
+  if (path) await openRoute(path);
+
+  return { adapters };
+}
