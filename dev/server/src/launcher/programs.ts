@@ -23,7 +23,11 @@ export function listPrograms(lanHost: string): Program[] {
       directory: join(ROOT_DIRECTORY, 'dev/server'),
       command: process.execPath,
       arguments: [
-        ...BACKEND_SOURCE_DIRECTORIES.map((path) => `--watch-path=${join(ROOT_DIRECTORY, path)}`),
+        // Node 20 starts nested watchers when a repeated flag is written as --watch-path=<path>.
+        ...BACKEND_SOURCE_DIRECTORIES.flatMap((path) => [
+          '--watch-path',
+          join(ROOT_DIRECTORY, path),
+        ]),
         '--watch-preserve-output',
         '--import=@swc-node/register/esm-register',
         'src/backend-main.ts',
