@@ -23,6 +23,8 @@ function sendBadGateway(response: ServerResponse, target: string): void {
 /** Serves the API and the web app on one origin, as the reverse proxy does in production. */
 export function createProxyServer({ apiUrl, webUrl, allowedOrigins }: ProxyOptions): Server {
   const proxy = new ProxyServer({ xfwd: true });
+  // http-proxy-3 re-emits the errors of a client's WebSocket here, even when a callback is given.
+  proxy.on('error', (_error, _request, socket) => socket.destroy());
   const applyCors = cors({ origin: allowedOrigins });
   const getTarget = ({ url = '' }: IncomingMessage): string =>
     API_PATH.test(url) ? apiUrl : webUrl;
