@@ -4,5 +4,4 @@ module.exports = {
   projects: createPlatformProjects(`${__dirname}/test`),
   testTimeout: 120_000,
   maxWorkers: 2,
-  workerIdleMemoryLimit: '1GB',
 };

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
 
-let backend;
+let backend: Awaited<ReturnType<typeof startBackend>>;
 
 beforeAll(async () => {
   backend = await startBackend();

@@ -13,26 +13,29 @@ import { createMutationCache } from './mutation-cache';
 /** Increment it when the data of a persisted query changes shape. Older caches are discarded. */
 const CACHE_FORMAT_VERSION = '1';
 
-const PERSIST_OPTIONS: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  // A throttled write would be lost when the system suspends the app.
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'foyer.queryCache',
-    throttleTime: 0,
-  }),
-  buster: CACHE_FORMAT_VERSION,
-  maxAge: Number.POSITIVE_INFINITY,
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } },
-  dehydrateOptions: {
-    // The default drops a query whose refetch failed, which would empty the cache while offline.
-    shouldDehydrateQuery: (query) =>
-      query.meta?.isPersisted === true && query.state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-};
+function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    // A throttled write would be lost when the system suspends the app.
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'foyer.queryCache',
+      throttleTime: 0,
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Number.POSITIVE_INFINITY,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } },
+    dehydrateOptions: {
+      // The default drops a query whose refetch failed, which would empty the cache while offline.
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
 
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(() => createQueryClient(createMutationCache()));
+  const [persistOptions] = useState(createPersistOptions);
 
   // Restored data is shown at once, and refreshed at every launch however recent it is. The user
   // rarely changes and is refreshed by Settings, which saves Home a request.
@@ -46,7 +49,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <PersistQueryClientProvider
       client={queryClient}
-      persistOptions={PERSIST_OPTIONS}
+      persistOptions={persistOptions}
       onSuccess={markRestoredQueriesStale}
     >
       {children}

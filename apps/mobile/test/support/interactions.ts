@@ -15,7 +15,8 @@ export async function enterText(label, text) {
 }
 
 export async function toggleSwitch(label) {
-  const control = await screen.findByRole('switch', { name: label });
+  // Testing Library's role queries do not match Android's native switch.
+  const control = await screen.findByLabelText(label);
   const isOn = control.props.value ?? control.props.on;
   await act(async () => void fireEvent(control, 'valueChange', !isOn));
 }

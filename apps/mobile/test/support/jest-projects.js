@@ -21,8 +21,9 @@ function createPlatformProject(platform, testDirectory) {
     setupFiles: [...preset.setupFiles, require.resolve('./native-mocks.js')],
     setupFilesAfterEnv: [require.resolve('./jest-setup.js')],
     clearMocks: true,
-    // Node reads Request and Response bodies in microtasks.
-    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask'] },
+    // Node reads HTTP bodies in microtasks. Its clearImmediate stalls every later act() when it is
+    // given a fake immediate that an earlier test left behind.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     transform: {
       ...preset.transform,
       [SOURCE_PATTERN]: [

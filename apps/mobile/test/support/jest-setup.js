@@ -1,15 +1,12 @@
 const { EventEmitter } = require('node:events');
-const { notifyManager, timeoutManager } = require('@tanstack/react-query');
-const { act, configure } = require('@testing-library/react-native');
+const { timeoutManager } = require('@tanstack/react-query');
+const { configure } = require('@testing-library/react-native');
 const { Alert, AppState } = require('react-native');
 
 // The first query of a file waits while Babel transforms the screen's modules.
 configure({ asyncUtilTimeout: 30_000 });
 
-// TanStack Query notifies components from a timer, outside the test's own act() scopes.
-notifyManager.setNotifyFunction((notify) => void act(notify));
-
-// Its garbage collection timers would keep the process alive for minutes after the last test.
+// TanStack Query's garbage collection timers would keep the process alive after the last test.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
@@ -30,5 +27,7 @@ AppState.emitChange = (status) => {
 };
 
 beforeEach(() => {
+  // Responses and timers update the app outside act(), and tests await them with findBy queries.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
 });

@@ -1,0 +1,208 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { createMembership, createUser } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { advanceTime, enterText, pressButton } from './support/interactions';
+import { relaunchApp } from './support/launch-app';
+import { renderApp } from './support/render-app';
+
+function renderSignedOut({ user = createUser(), replies, ...options } = {}) {
+  return renderApp({
+    ...options,
+    isSignedIn: false,
+    replies: {
+      'POST /auth/codes': { channel: 'email', identifier: 'ana@example.com' },
+      'POST /auth/sessions': { token: 'new-token', user },
+      ...replies,
+    },
+  });
+}
+
+async function requestCode(identifier = 'ana@example.com') {
+  await enterText('Email or phone number', identifier);
+  await pressButton('Continue');
+}
+
+async function signIn() {
+  await requestCode();
+  await enterText('6-digit code', '123456');
+}
+
+describe('sign in', () => {
+  it('opens Home once six digits are entered', async () => {
+    await renderSignedOut();
+
+    await signIn();
+
+    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
+  });
+
+  it('sends the new token with requests and on the socket handshake', async () => {
+    const { api, socket } = await renderSignedOut();
+
+    await signIn();
+
+    expect((await api.waitForRequest('GET /memberships')).token).toBe('new-token');
+    expect(socket.options.token).toBe('new-token');
+  });
+
+  it('refuses an empty identifier without a request', async () => {
+    const { api } = await renderSignedOut();
+
+    await requestCode('  ');
+
+    expect(await screen.findByText('Enter your email or phone number')).toBeOnTheScreen();
+    expect(api.requests).toEqual([]);
+  });
+
+  it('shows the API’s field error and keeps the typed identifier', async () => {
+    const refusal = createRefusal(400, {
+      code: 'invalid_input',
+      reason: 'Check the form',
+      fieldErrors: { identifier: 'Enter a valid email address' },
+    });
+    await renderSignedOut({ replies: { 'POST /auth/codes': refusal } });
+
+    await requestCode('ana@');
+
+    expect(await screen.findByText('Enter a valid email address')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email or phone number')).toHaveDisplayValue('ana@');
+  });
+
+  it('verifies a pasted code against the normalized phone number', async () => {
+    const { api } = await renderSignedOut({
+      replies: { 'POST /auth/codes': { channel: 'phone', identifier: '+14155550134' } },
+    });
+    await requestCode('(415) 555-0134');
+
+    await enterText('6-digit code', '123 456');
+
+    const request = await api.waitForRequest('POST /auth/sessions');
+    expect(request.body).toMatchObject({ identifier: '+14155550134', code: '123456' });
+  });
+
+  it('shows the reason for a wrong code', async () => {
+    const refusal = createRefusal(400, { code: 'invalid_code', reason: 'That code isn’t right' });
+    await renderSignedOut({ replies: { 'POST /auth/sessions': refusal } });
+
+    await signIn();
+
+    expect(await screen.findByText('That code isn’t right')).toBeOnTheScreen();
+  });
+
+  it('offers to resend the code after 30 seconds', async () => {
+    const { api } = await renderSignedOut();
+    jest.useFakeTimers();
+    await requestCode();
+    expect(await screen.findByRole('button', { name: /^Resend code in/ })).toBeDisabled();
+
+    await advanceTime(30_250);
+    await pressButton('Resend code');
+
+    expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
+    expect(api.getRequests('POST /auth/codes')).toHaveLength(2);
+  });
+
+  it('asks for a name on first use', async () => {
+    await renderSignedOut({
+      user: createUser({ displayName: '' }),
+      replies: { 'PATCH /users/me': ({ body }) => createUser(body) },
+    });
+    await signIn();
+
+    await enterText('Full name', ' Noor Haddad ');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Hi, Noor')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the memberships fail to load', async () => {
+    const refusal = createRefusal(429, { code: 'rate_limited', reason: 'Slow down' });
+    const { api } = await renderSignedOut({ replies: { 'GET /memberships': refusal } });
+    await signIn();
+    await screen.findByText('Slow down');
+    api.setReply('GET /memberships', createPage([createMembership()]));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
+  });
+
+  it('keeps a signed-out user away from member routes', async () => {
+    await renderSignedOut({ path: '/settings' });
+
+    expect(screen.getByText('Welcome to Foyer')).toBeOnTheScreen();
+  });
+});
+
+describe('invite code', () => {
+  it('asks a user without a membership for an invite code', async () => {
+    await renderApp({ memberships: [] });
+
+    expect(await screen.findByText('Ask your manager for an invite code')).toBeOnTheScreen();
+  });
+
+  it('joins with a code in any case and spacing', async () => {
+    const { api } = await renderApp({
+      memberships: [],
+      replies: { 'POST /memberships': createMembership() },
+    });
+
+    await enterText('Invite code', 'abcd-efgh 2345');
+    await pressButton('Join');
+
+    expect(await screen.findByText('Unit 4B · Alder Court')).toBeOnTheScreen();
+    expect(api.getRequests('POST /memberships')[0].body).toEqual({ inviteCode: 'ABCDEFGH2345' });
+  });
+
+  it('returns to the invite code from any screen when the last membership ends', async () => {
+    const { api, socket } = await renderApp({ path: '/settings' });
+    api.setReply('GET /memberships', createPage([]));
+
+    await socket.simulateEvent('memberships:update');
+
+    expect(await screen.findByText('Ask your manager for an invite code')).toBeOnTheScreen();
+  });
+});
+
+describe('session', () => {
+  it('signs out when the API rejects the token', async () => {
+    const { api, socket } = await renderApp();
+    api.setReply(
+      'GET /memberships',
+      createRefusal(401, { code: 'unauthenticated', reason: 'Sign in again' }),
+    );
+
+    await socket.simulateEvent('memberships:update');
+
+    expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
+  });
+
+  it('signs out when the socket handshake rejects the token', async () => {
+    const { socket } = await renderApp();
+
+    await socket.simulateRejectedToken();
+
+    expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
+  });
+
+  it('stays signed in after secure storage has failed to read', async () => {
+    const { adapters } = await renderApp();
+    adapters.secureStorage.getItem.mockRejectedValueOnce(new Error('Keychain is locked'));
+    await relaunchApp(adapters);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Hi, Ana')).toBeOnTheScreen();
+  });
+
+  it('revokes a token that the keychain kept across a reinstall', async () => {
+    const { api, adapters } = await renderApp();
+    await AsyncStorage.clear();
+
+    await relaunchApp(adapters);
+
+    expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
+    expect((await api.waitForRequest('DELETE /auth/sessions/current')).token).toBe('session-token');
+  });
+});

@@ -1,0 +1,271 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { COMMUNITY_ID, createAccessEvent, createDoor, createMembership } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
+import { relaunchApp } from './support/launch-app';
+import { renderApp } from './support/render-app';
+
+const DOORS_ROUTE = 'GET /communities/{communityId}/doors';
+const UNLOCK_ROUTE = 'POST /communities/{communityId}/doors/{doorId}/unlock';
+const MEMBERSHIP_ROUTE = 'PATCH /communities/{communityId}/membership';
+
+const withholdReply = () => new Promise(() => {});
+const tapDoor = () => pressButton(/^Main entrance/);
+
+async function renderHome(options = {}) {
+  const app = await renderApp({ replies: { [UNLOCK_ROUTE]: createAccessEvent() }, ...options });
+  await screen.findByText('Main entrance');
+  return app;
+}
+
+describe('door list', () => {
+  it('greets the resident with their unit and community', async () => {
+    await renderHome();
+
+    expect(screen.getByText('Hi, Ana')).toBeOnTheScreen();
+    expect(screen.getByText('Unit 4B · Alder Court')).toBeOnTheScreen();
+  });
+
+  it('shows an empty state without doors', async () => {
+    await renderApp({ doors: [] });
+
+    expect(await screen.findByText('No doors yet')).toBeOnTheScreen();
+  });
+
+  it('loads the doors on Retry after a failure', async () => {
+    const { api } = await renderApp({
+      replies: { [DOORS_ROUTE]: createRefusal(429, { code: 'rate_limited', reason: 'Slow down' }) },
+    });
+    await screen.findByText('Slow down');
+    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Garage')).toBeOnTheScreen();
+  });
+
+  it('refetches the doors on doors:update', async () => {
+    const { api, socket } = await renderHome();
+    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+
+    await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
+
+    expect(await screen.findByText('Garage')).toBeOnTheScreen();
+  });
+});
+
+describe('unlock', () => {
+  it('shows "Open" with a success haptic once the API confirms', async () => {
+    await renderHome();
+
+    await tapDoor();
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+    expect(notificationAsync.mock.calls).toEqual([['success']]);
+  });
+
+  it('keeps "Open" for 5 seconds', async () => {
+    const door = createDoor();
+    const { socket } = await renderHome({ doors: [door] });
+    jest.useFakeTimers();
+    await socket.simulateEvent('door:result', createAccessEvent({ doorId: door.id }));
+
+    await advanceTime(4999);
+    expect(screen.getByText('Open')).toBeOnTheScreen();
+
+    await advanceTime(1);
+    expect(screen.getByText('Tap to unlock')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['an unconfirmed pulse', { relayStatus: 'unconfirmed' }],
+    ['a pulse that is reported late', { at: '2026-01-05T17:00:00.000Z' }],
+  ])('does not show "Open" for %s', async (_description, overrides) => {
+    const door = createDoor();
+    const { socket } = await renderHome({ doors: [door] });
+
+    await socket.simulateEvent('door:result', createAccessEvent({ doorId: door.id, ...overrides }));
+
+    expect(screen.getByText('Tap to unlock')).toBeOnTheScreen();
+  });
+
+  it('sends one request for a double tap', async () => {
+    const { api } = await renderHome();
+
+    await tapDoor();
+    await tapDoor();
+
+    await screen.findByText('Open');
+    expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
+  });
+
+  it('shows the reason of a refusal as is', async () => {
+    const refusal = createRefusal(403, { code: 'forbidden', reason: 'You can’t open this door' });
+    await renderHome({ replies: { [UNLOCK_ROUTE]: refusal } });
+
+    await tapDoor();
+
+    expect(await screen.findByText('You can’t open this door')).toBeOnTheScreen();
+  });
+
+  it('shows "Door did not respond" after 5 seconds without a reply, and does not retry', async () => {
+    const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: withholdReply } });
+    jest.useFakeTimers();
+    await tapDoor();
+    await api.waitForRequest(UNLOCK_ROUTE);
+
+    await advanceTime(5000);
+    expect(screen.getByText('Door did not respond')).toBeOnTheScreen();
+
+    await advanceTime(10_000);
+    expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
+  });
+
+  it('uses a new requestId for a tap after a failure', async () => {
+    const refusal = createRefusal(503, { code: 'door_offline', reason: 'This door is offline' });
+    const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: refusal } });
+    await tapDoor();
+    await screen.findByText('This door is offline');
+    api.setReply(UNLOCK_ROUTE, createAccessEvent());
+
+    await tapDoor();
+
+    await screen.findByText('Open');
+    const [first, second] = api.getRequests(UNLOCK_ROUTE);
+    expect(second.body.requestId).not.toBe(first.body.requestId);
+  });
+});
+
+describe('cold start', () => {
+  it('opens a cached door before any response and before the socket connects', async () => {
+    const { api, adapters } = await renderHome();
+    for (const route of ['GET /users/me', 'GET /memberships', DOORS_ROUTE])
+      api.setReply(route, withholdReply);
+    await relaunchApp(adapters);
+
+    await tapDoor();
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
+  it('requests the memberships and the doors once each, and not the user', async () => {
+    const { api, socket, adapters } = await renderHome();
+    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+    api.requests = [];
+
+    await relaunchApp(adapters);
+    await screen.findByText('Garage');
+    await socket.simulateConnect();
+
+    expect(api.getRequests('GET /memberships')).toHaveLength(1);
+    expect(api.getRequests(DOORS_ROUTE)).toHaveLength(1);
+    expect(api.getRequests('GET /users/me')).toHaveLength(0);
+    expect(api.requests.length).toBeLessThanOrEqual(3);
+  });
+
+  it('keeps the cached doors after a refetch has failed', async () => {
+    const { api, socket, adapters } = await renderHome();
+    api.setReply(DOORS_ROUTE, createRefusal(429, { code: 'rate_limited', reason: 'Slow down' }));
+    await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('foyer.queryCache')).toContain('rate_limited'),
+    );
+
+    await relaunchApp(adapters);
+
+    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
+  });
+});
+
+describe('offline', () => {
+  it('labels the tiles while the socket is down', async () => {
+    const { socket } = await renderHome();
+
+    await socket.simulateDisconnect();
+
+    expect(screen.getByText('Offline – BLE only')).toBeOnTheScreen();
+  });
+
+  it('labels the tiles as soon as the phone loses its network', async () => {
+    const { adapters } = await renderHome();
+
+    await adapters.networkMonitor.simulateChange(false);
+
+    expect(screen.getByText('Offline – BLE only')).toBeOnTheScreen();
+  });
+
+  it('does not send an offline tap after reconnecting', async () => {
+    const { api, socket } = await renderHome();
+    await socket.simulateDisconnect();
+
+    await tapDoor();
+    await socket.simulateConnect();
+
+    await waitFor(() => expect(api.getRequests(DOORS_ROUTE)).toHaveLength(2));
+    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
+  });
+
+  it('blocks a write with a message', async () => {
+    const { api, socket } = await renderHome();
+    await socket.simulateDisconnect();
+
+    await toggleSwitch('Do Not Disturb');
+
+    expect(await screen.findByText('You’re offline. Reconnect and try again.')).toBeOnTheScreen();
+    expect(api.getRequests(MEMBERSHIP_ROUTE)).toEqual([]);
+  });
+
+  it('refetches after a reconnect', async () => {
+    const { api, socket } = await renderHome();
+    await socket.simulateDisconnect();
+    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+
+    await socket.simulateConnect();
+
+    expect(await screen.findByLabelText('Garage, Tap to unlock')).toBeOnTheScreen();
+  });
+
+  it('opens a door on returning to the foreground, before the socket has reconnected', async () => {
+    const { socket } = await renderHome();
+    await simulateAppState('background');
+    await socket.simulateDisconnect();
+    await simulateAppState('active');
+
+    await tapDoor();
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+});
+
+describe('Do Not Disturb', () => {
+  it('saves the switch', async () => {
+    const membership = createMembership();
+    const { api } = await renderHome({
+      memberships: [membership],
+      replies: { [MEMBERSHIP_ROUTE]: { ...membership, dnd: true } },
+    });
+
+    await toggleSwitch('Do Not Disturb');
+
+    expect((await api.waitForRequest(MEMBERSHIP_ROUTE)).body).toEqual({ dnd: true });
+    expect(await screen.findByText('Kiosk calls won’t ring')).toBeOnTheScreen();
+  });
+
+  it('shows the reason and reverts the switch when saving fails', async () => {
+    const refusal = createRefusal(500, { code: 'internal_error', reason: 'That didn’t work' });
+    await renderHome({ replies: { [MEMBERSHIP_ROUTE]: refusal } });
+
+    await toggleSwitch('Do Not Disturb');
+
+    expect(await screen.findByText('That didn’t work')).toBeOnTheScreen();
+    expect(await screen.findByText('Kiosk calls will ring')).toBeOnTheScreen();
+  });
+
+  it('is hidden from a manager without a unit', async () => {
+    await renderHome({ memberships: [createMembership({ role: 'manager', unit: null })] });
+
+    expect(screen.queryByText('Do Not Disturb')).toBeNull();
+  });
+});
