@@ -11,7 +11,12 @@ const SECURITY_HEADERS = [
 
 const nextConfig: NextConfig = {
   agentRules: false,
+  // `next dev` refuses hot reloading for other hosts. The launcher passes the LAN address.
+  allowedDevOrigins: process.env.ALLOWED_DEV_ORIGINS?.split(','),
+  experimental: { agentUpgrade: false },
   poweredByHeader: false,
+  // .ci/check-bundles.ts reads each bundle's modules from its source map.
+  productionBrowserSourceMaps: true,
   headers: async () => [{ source: '/:path*', headers: SECURITY_HEADERS }],
 };
 

@@ -40,7 +40,10 @@ export function getDenialColumns(
 
 @Injectable()
 export class AccessEventsService {
-  /** A controller reported on a command, or the command turned out to be lost. */
+  /**
+   * A controller reported on a command, or the command turned out to be lost. Handlers settle what
+   * UnlockRequest.claimAccess claimed, and may be skipped for an unlock that claimed nothing.
+   */
   readonly relayStatusChanged = new TransactionalEvent<AccessEventRow>();
 
   constructor(
@@ -81,6 +84,13 @@ export class AccessEventsService {
       if (event) await this.publishRelayStatus(transaction, event);
       return event !== undefined;
     });
+  }
+
+  /** Like applyRelayReport, in one statement: without a claim, no handler needs a transaction. */
+  async applyRelayReportWithoutClaim(doorId: string, report: RelayReport): Promise<boolean> {
+    const event = await repository.applyReport(this.database, doorId, report);
+    if (event) this.emitDoorResult(event);
+    return event !== undefined;
   }
 
   /** Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported. */

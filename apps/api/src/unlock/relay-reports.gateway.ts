@@ -27,6 +27,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
+  private readonly eventIdsWithoutClaim = new Set<string>();
 
   constructor(private readonly accessEvents: AccessEventsService) {}
 
@@ -41,25 +42,32 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
-    const wasApplied = await this.accessEvents.applyRelayReport(socket.data.doorId, report);
+    const wasApplied = this.eventIdsWithoutClaim.has(report.eventId)
+      ? await this.accessEvents.applyRelayReportWithoutClaim(socket.data.doorId, report)
+      : await this.accessEvents.applyRelayReport(socket.data.doorId, report);
     if (!wasApplied) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
     if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
   }
 
   /** Resolves with the stored report's status, or with undefined after `timeoutMs`. */
-  waitForReport(eventId: string, timeoutMs: number): Promise<RelayStatus | undefined> {
+  waitForReport(
+    eventId: string,
+    { timeoutMs, hasClaim }: { timeoutMs: number; hasClaim: boolean },
+  ): Promise<RelayStatus | undefined> {
     const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
       const finishWaiting = (relayStatus?: RelayStatus): void => {
         clearTimeout(timer);
         this.reportEmitter.off(eventId, finishWaiting);
         this.pendingReports.delete(pendingReport);
+        this.eventIdsWithoutClaim.delete(eventId);
         resolve(relayStatus);
       };
       const timer = setTimeout(finishWaiting, timeoutMs);
       this.reportEmitter.on(eventId, finishWaiting);
     });
     this.pendingReports.add(pendingReport);
+    if (!hasClaim) this.eventIdsWithoutClaim.add(eventId);
     return pendingReport;
   }
 

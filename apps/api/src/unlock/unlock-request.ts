@@ -23,7 +23,8 @@ export interface UnlockRequest {
   denial: ErrorResponse | null;
   /**
    * Spends a limited right in the AccessEvent's transaction, and returns a refusal if it is already
-   * spent. It runs only when a command is about to be sent.
+   * spent. It runs only when a command is about to be sent, and AccessEventsService then publishes
+   * the command's outcome as relayStatusChanged.
    */
   claimAccess?: (transaction: Transaction, eventId: string) => Promise<ErrorResponse | null>;
 }

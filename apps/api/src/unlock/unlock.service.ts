@@ -69,9 +69,10 @@ export class UnlockService {
   }
 
   private async executeEvent(
-    { door }: UnlockRequest,
+    request: UnlockRequest,
     event: AccessEventRow,
   ): Promise<AccessEventRow> {
+    const { door } = request;
     if (event.controllerId && door.controller?.socketId) {
       const expiresAt = addMilliseconds(event.at, UNLOCK_COMMAND_LIFETIME_MS).toISOString();
       this.controllerSockets.sendUnlockCommand(door.controller.socketId, {
@@ -79,13 +80,14 @@ export class UnlockService {
         expiresAt,
       });
     }
-    const settledEvent = await this.waitForRelayStatus(event);
+    const settledEvent = await this.waitForRelayStatus(request, event);
     // Storing a report emits door:result, also when the report is late.
     if (!settledEvent.isReported) this.accessEvents.emitDoorResult(settledEvent);
     return settledEvent;
   }
 
-  private async getFirstResult({ requestId, door, actor }: UnlockRequest): Promise<AccessEventRow> {
+  private async getFirstResult(request: UnlockRequest): Promise<AccessEventRow> {
+    const { requestId, door, actor } = request;
     const event = await this.accessEvents.getEventByRequestId(requestId);
     const isSameActor =
       event.userId === (actor.userId ?? null) && event.keyId === (actor.keyId ?? null);
@@ -95,13 +97,17 @@ export class UnlockService {
         'This request was already used for something else. Try again.',
       );
     }
-    return this.waitForRelayStatus(event);
+    return this.waitForRelayStatus(request, event);
   }
 
-  private async waitForRelayStatus(event: AccessEventRow): Promise<AccessEventRow> {
+  private async waitForRelayStatus(
+    request: UnlockRequest,
+    event: AccessEventRow,
+  ): Promise<AccessEventRow> {
     const timeoutMs = event.at.getTime() + RELAY_REPORT_TIMEOUT_MS - this.clock.getNow().getTime();
     if (event.relayStatus !== 'unconfirmed' || event.isReported || timeoutMs <= 0) return event;
-    const relayStatus = await this.relayReports.waitForReport(event.id, timeoutMs);
+    const hasClaim = request.claimAccess !== undefined;
+    const relayStatus = await this.relayReports.waitForReport(event.id, { timeoutMs, hasClaim });
     if (relayStatus) return { ...event, relayStatus, isReported: true };
     // Another process may have stored a report whose forwarded copy did not arrive.
     return this.accessEvents.getEventByRequestId(event.requestId);
