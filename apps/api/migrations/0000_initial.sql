@@ -3,6 +3,9 @@ CREATE TYPE "public"."access_result" AS ENUM('granted', 'denied');--> statement-
 CREATE TYPE "public"."relay_status" AS ENUM('unconfirmed', 'pulsed', 'not_pulsed');--> statement-breakpoint
 CREATE TYPE "public"."door_audience" AS ENUM('all_residents', 'building', 'managers');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
+CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TABLE "access_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
@@ -112,6 +115,42 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_points_balance_not_negative" CHECK ("memberships"."points_balance" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid,
+	"community_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" "notice_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"starts_at" timestamp (3) with time zone,
+	"push_sent" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	CONSTRAINT "notices_request_id_unique" UNIQUE("request_id","community_id"),
+	CONSTRAINT "notices_event_has_start" CHECK ("notices"."kind" <> 'event' or "notices"."starts_at" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "muted_notification_types" (
+	"user_id" uuid NOT NULL,
+	"type" "notification_type" NOT NULL,
+	CONSTRAINT "muted_notification_types_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"role" "role" NOT NULL,
+	"type" "notification_type" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject_kind" "notification_subject_kind" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"is_push_pending" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pairing_codes" (
 	"target_id" uuid PRIMARY KEY NOT NULL,
 	"target_kind" "pairing_target_kind" NOT NULL,
@@ -119,6 +158,12 @@ CREATE TABLE "pairing_codes" (
 	"code_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "pairing_codes_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -163,7 +208,12 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_ended_by_user_id_users_id_fk" FOREIGN KEY ("ended_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
@@ -177,4 +227,12 @@ CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> state
 CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","role");--> statement-breakpoint
 CREATE INDEX "memberships_unit_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "notices_community_index" ON "notices" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_event_index" ON "notices" USING btree ("community_id","starts_at","id") WHERE "notices"."kind" = 'event';--> statement-breakpoint
+CREATE INDEX "notices_unsent_index" ON "notices" USING btree ("created_at") WHERE not "notices"."push_sent";--> statement-breakpoint
+CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("membership_id") WHERE not "notifications"."is_read";--> statement-breakpoint
+CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."is_push_pending";--> statement-breakpoint
+CREATE INDEX "push_tokens_user_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));

@@ -1,0 +1,119 @@
+import type { Notification } from '@foyer/contracts/notifications';
+import type { Role } from '@foyer/contracts/users';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
+import { Clock } from '../adapters/clock';
+import { PushGateway } from '../adapters/push-gateway';
+import { Database, type Transaction } from '../database/database';
+import { type JobDefinition, JobsService } from '../jobs/jobs.service';
+import { MembershipsService } from '../memberships/memberships.service';
+import * as repository from './notifications.repository';
+import { toNotification } from './to-notification';
+
+const MAX_BODY_LENGTH = 200;
+const PUSH_BATCH_SIZE = 100;
+
+const SEND_PUSHES_JOB: JobDefinition<unknown> = {
+  name: 'send_pending_pushes',
+  payloadSchema: z.unknown(),
+};
+
+interface Recipients {
+  communityId: string;
+  /** The role in which a tap opens the subject. "resident" includes a manager who has a unit. */
+  role: Role;
+  /** Defaults to every membership of the community that has `role`. */
+  membershipIds?: string[];
+  /** The user whose action is being announced. */
+  excludedUserId?: string;
+}
+
+type NotificationText = Pick<Notification, 'title' | 'body'>;
+type NotificationContent = NotificationText & Pick<Notification, 'type' | 'subject'>;
+
+function truncateBody(body: string): string {
+  const codePoints = [...body];
+  if (codePoints.length <= MAX_BODY_LENGTH) return body;
+  return `${codePoints.slice(0, MAX_BODY_LENGTH - 1).join('')}…`;
+}
+
+@Injectable()
+export class NotificationsService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+    private readonly pushGateway: PushGateway,
+    private readonly memberships: MembershipsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerHandler(SEND_PUSHES_JOB, () => this.sendPendingPushes());
+    // The job of a killed process stays locked for hours, so a schedule picks up what it left.
+    this.jobs.registerSchedule('recover_pending_pushes', '* * * * *', () =>
+      this.sendPendingPushes(),
+    );
+    this.memberships.membershipEnded.addHandler((transaction, membership) =>
+      repository.deleteMembershipNotifications(transaction, membership.id),
+    );
+  }
+
+  /**
+   * Stores one notification per recipient and pushes it after the commit. Ended memberships and
+   * users who muted `content.type` are skipped.
+   */
+  async notifyMembers(
+    transaction: Transaction,
+    { communityId, role, membershipIds, excludedUserId }: Recipients,
+    content: NotificationContent,
+  ): Promise<void> {
+    const hasPendingPush = await repository.insertNotifications(transaction, {
+      communityId,
+      role,
+      membershipIds,
+      excludedUserId: excludedUserId ?? null,
+      type: content.type,
+      title: content.title,
+      body: truncateBody(content.body),
+      subjectKind: content.subject.kind,
+      subjectId: content.subject.id,
+      createdAt: this.clock.getNow(),
+    });
+    if (hasPendingPush) await this.jobs.enqueueJob(transaction, SEND_PUSHES_JOB, {});
+  }
+
+  /** Corrects the inbox items of an edited subject, without a new push. */
+  updateNotifications(
+    transaction: Transaction,
+    subjectId: string,
+    { title, body }: NotificationText,
+  ): Promise<void> {
+    return repository.updateSubjectNotifications(transaction, subjectId, {
+      title,
+      body: truncateBody(body),
+    });
+  }
+
+  /** Removes a deleted subject from every inbox. */
+  deleteNotifications(transaction: Transaction, subjectId: string): Promise<void> {
+    return repository.deleteSubjectNotifications(transaction, subjectId);
+  }
+
+  private async sendPendingPushes(): Promise<void> {
+    let sentCount: number;
+    do {
+      sentCount = await this.database.runTransaction((transaction) =>
+        this.sendPushBatch(transaction),
+      );
+    } while (sentCount === PUSH_BATCH_SIZE);
+  }
+
+  private async sendPushBatch(transaction: Transaction): Promise<number> {
+    const pushes = await repository.claimPendingPushes(transaction, PUSH_BATCH_SIZE);
+    // One at a time, so that unlock commands never queue behind a large fan-out.
+    for (const { notification, userId, communityId } of pushes) {
+      await this.pushGateway.send(userId, toNotification(notification, communityId));
+    }
+    return pushes.length;
+  }
+}
