@@ -10,6 +10,7 @@ import { DoorsModule } from './doors/doors.module';
 import { HealthModule } from './health/health.module';
 import { InvitesModule } from './invites/invites.module';
 import { MembershipsModule } from './memberships/memberships.module';
+import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
 import { UnitsModule } from './units/units.module';
@@ -26,6 +27,7 @@ import { UsersModule } from './users/users.module';
     HealthModule,
     InvitesModule,
     MembershipsModule,
+    NotificationsModule,
     OpenApiModule,
     ProvisioningModule,
     UnitsModule,

@@ -9,6 +9,7 @@ import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import type { Adapters } from './adapters/adapters';
 import { Clock } from './adapters/clock';
 import { Mailer } from './adapters/mailer';
+import { PushGateway } from './adapters/push-gateway';
 import { SmsGateway } from './adapters/sms-gateway';
 import { CONFIG, type Config } from './config/config';
 import { Database } from './database/database';
@@ -18,6 +19,7 @@ import { JobsService } from './jobs/jobs.service';
 import { LOGGER } from './logging/logger';
 import { PrincipalGuard } from './principals/principal.guard';
 import { PrincipalResolvers } from './principals/principal-resolvers';
+import { SocketPushGateway } from './push/socket-push-gateway';
 import { RateLimitsService } from './rate-limits/rate-limits.service';
 import { SocketPubSub } from './realtime/socket-pub-sub';
 import { UserSockets } from './realtime/user-sockets';
@@ -40,6 +42,7 @@ export class CoreModule {
       { provide: LOGGER, useValue: adapters.logger },
       { provide: Clock, useValue: adapters.clock },
       { provide: Mailer, useValue: adapters.mailer },
+      { provide: PushGateway, useFactory: adapters.createPushGateway, inject: [SocketPushGateway] },
       { provide: SmsGateway, useValue: adapters.smsGateway },
       Database,
       JobsService,
@@ -47,6 +50,7 @@ export class CoreModule {
       RateLimitsService,
       SecretsService,
       SocketPubSub,
+      SocketPushGateway,
       UserSockets,
     ];
     return { module: CoreModule, providers, exports: providers };

@@ -1,4 +1,5 @@
 import type { AccessEvent } from './access-events';
+import type { Notification } from './notifications';
 
 /** Events that the API sends to a signed-in user's devices, on the default namespace. */
 export interface ServerToUserEvents {
@@ -7,4 +8,9 @@ export interface ServerToUserEvents {
   'doors:update': (update: { communityId: string }) => void;
   /** One of the user's memberships, its unit or its community changed. */
   'memberships:update': () => void;
+  /** A notice was posted, edited or deleted. */
+  'notices:update': (update: { communityId: string }) => void;
+  'notification:push': (notification: Notification) => void;
+  /** The user read notifications on one of their devices. */
+  'notifications:update': (update: { communityId: string }) => void;
 }

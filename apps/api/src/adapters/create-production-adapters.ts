@@ -8,6 +8,7 @@ import { WebhookSmsGateway } from './sms-gateway';
 export function createProductionAdapters(config: Config): Adapters {
   return {
     clock: new SystemClock(),
+    createPushGateway: (socketGateway) => socketGateway,
     logger: createLogger(config.LOG_LEVEL),
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     smsGateway: config.SMS_WEBHOOK_URL ? new WebhookSmsGateway(config.SMS_WEBHOOK_URL) : null,
