@@ -7,6 +7,8 @@ CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--
 CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
+CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
+CREATE TYPE "public"."ticket_state" AS ENUM('submitted', 'assigned', 'in_progress', 'resolved', 'closed', 'cancelled');--> statement-breakpoint
 CREATE TABLE "access_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"request_id" uuid NOT NULL,
@@ -160,6 +162,13 @@ CREATE TABLE "pairing_codes" (
 	CONSTRAINT "pairing_codes_code_hash_unique" UNIQUE("code_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -176,6 +185,35 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ticket_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_id" uuid,
+	"ticket_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"state" "ticket_state",
+	"body" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ticket_entries_state_or_body" CHECK (num_nonnulls("ticket_entries"."state", "ticket_entries"."body") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"request_id" uuid,
+	"membership_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"category" "ticket_category" NOT NULL,
+	"description" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"permission_to_enter" boolean NOT NULL,
+	"state" "ticket_state" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "units" (
@@ -214,6 +252,10 @@ ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
@@ -234,5 +276,11 @@ CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("member
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("membership_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."is_push_pending";--> statement-breakpoint
+CREATE INDEX "photos_expiry_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "push_tokens_user_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ticket_entries_request_id_unique" ON "ticket_entries" USING btree ("ticket_id","request_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_request_id_unique" ON "tickets" USING btree ("membership_id","request_id");--> statement-breakpoint
+CREATE INDEX "tickets_membership_index" ON "tickets" USING btree ("membership_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_community_index" ON "tickets" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_board_index" ON "tickets" USING btree ("community_id","state","created_at","id","category");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));

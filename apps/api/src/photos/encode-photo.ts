@@ -1,0 +1,48 @@
+import { MAX_PHOTO_MEGAPIXELS, STORED_PHOTO_SIZE } from '@foyer/contracts/photos';
+import { HttpStatus } from '@nestjs/common';
+import sharp from 'sharp';
+import { ApiError, createFieldError } from '../http/api-error';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const THUMBNAIL_SIZE = 480;
+
+interface EncodedPhoto {
+  fullSize: Buffer;
+  thumbnail: Buffer;
+}
+
+function throwInvalidPhotoError(): never {
+  throw createFieldError(
+    'file',
+    'This file could not be read as a photo. Choose a JPEG, PNG or WebP image.',
+    'invalid_photo',
+  );
+}
+
+/** sharp writes no metadata by default, which removes the location. */
+function encodeJpeg(image: Buffer, maxSize: number): Promise<Buffer> {
+  // The default level, "warning", refuses the slightly irregular files of some phone cameras.
+  return sharp(image, { autoOrient: true, failOn: 'error' })
+    .resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Checks the header before it decodes any pixel, so that an oversized image is refused quickly. */
+export async function encodePhoto(image: Buffer): Promise<EncodedPhoto> {
+  if (image.byteLength === 0) throwInvalidPhotoError();
+  const { format, width, height } = await sharp(image, { limitInputPixels: false })
+    .metadata()
+    .catch(throwInvalidPhotoError);
+  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhotoError();
+  if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
+    throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, {
+      code: 'photo_too_large',
+      reason: `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
+    });
+  }
+
+  const fullSize = await encodeJpeg(image, STORED_PHOTO_SIZE).catch(throwInvalidPhotoError);
+  return { fullSize, thumbnail: await encodeJpeg(fullSize, THUMBNAIL_SIZE) };
+}

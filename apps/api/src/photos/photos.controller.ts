@@ -1,0 +1,41 @@
+import { type Photo, photoSchema } from '@foyer/contracts/photos';
+import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
+import type { Request, Response } from 'express';
+import { Endpoint } from '../http/endpoint.decorator';
+import type { MemberPrincipal } from '../principals/principals';
+import { Principal } from '../principals/request.decorators';
+import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
+import { ApiPhotoBody, readPhotoUpload } from './photo-upload';
+import { PhotosService } from './photos.service';
+
+const UPLOADS_PER_MEMBER: RateLimit = {
+  name: 'photo_uploads_per_member',
+  maxAttempts: 60,
+  windowSeconds: 3600,
+};
+
+@Controller('communities/:communityId/photos')
+export class PhotosController {
+  constructor(
+    private readonly photos: PhotosService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
+
+  @Post()
+  @Endpoint({
+    principal: 'member',
+    summary: 'Upload a photo, which is deleted unless a ticket lists its url within 24 hours',
+    response: photoSchema,
+    status: HttpStatus.CREATED,
+  })
+  @ApiPhotoBody()
+  async uploadPhoto(
+    @Principal() { membershipId }: MemberPrincipal,
+    @Req() request: Request,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<Photo> {
+    await this.rateLimits.consumeAttempt(UPLOADS_PER_MEMBER, membershipId);
+    const image = await readPhotoUpload(request, response);
+    return this.photos.signPhoto(await this.photos.storePhoto(membershipId, image));
+  }
+}

@@ -1,0 +1,52 @@
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import { createRowPlaceholders } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { type PhotoRow, photos } from './photos.tables';
+
+const insertPhotoQuery = prepareQuery('insert_photo', (orm) =>
+  orm.insert(photos).values(createRowPlaceholders(photos)),
+);
+
+export async function insertPhoto(executor: Executor, row: PhotoRow): Promise<void> {
+  await insertPhotoQuery(executor).execute(row);
+}
+
+const clearExpiryQuery = prepareQuery('clear_photo_expiry', (orm) =>
+  orm
+    .update(photos)
+    .set({ expiresAt: null })
+    .where(
+      and(
+        sql`${photos.id} = any(${sql.placeholder('photoIds')})`,
+        eq(photos.uploaderId, sql.placeholder('uploaderId')),
+        gt(photos.expiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
+
+/** Returns how many of `photoIds` belong to the uploader and had an expiry after `now`. */
+export async function clearPhotoExpiry(
+  executor: Executor,
+  filter: { photoIds: string[]; uploaderId: string; now: Date },
+): Promise<number> {
+  const { rowCount } = await clearExpiryQuery(executor).execute(filter);
+  return rowCount ?? 0;
+}
+
+export async function selectExpiredPhotoIds(
+  { orm }: Executor,
+  now: Date,
+  rowLimit: number,
+): Promise<string[]> {
+  const rows = await orm
+    .select({ id: photos.id })
+    .from(photos)
+    .where(lte(photos.expiresAt, now))
+    .limit(rowLimit);
+  return rows.map((row) => row.id);
+}
+
+export async function deletePhotos({ orm }: Executor, photoIds: string[]): Promise<void> {
+  await orm.delete(photos).where(inArray(photos.id, photoIds));
+}

@@ -1,0 +1,18 @@
+import { isNotNull } from 'drizzle-orm';
+import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INSTANT } from '../database/columns';
+
+export const photos = pgTable(
+  'photos',
+  {
+    id: uuid().primaryKey(),
+    /** The membership or kiosk that uploaded the photo. */
+    uploaderId: uuid().notNull(),
+    createdAt: timestamp(INSTANT).notNull(),
+    /** When the row and its files are deleted. null keeps them. */
+    expiresAt: timestamp(INSTANT),
+  },
+  (table) => [index('photos_expiry_index').on(table.expiresAt).where(isNotNull(table.expiresAt))],
+);
+
+export type PhotoRow = typeof photos.$inferSelect;

@@ -1,0 +1,55 @@
+/** The forward order, followed by the state of a request that its creator withdrew. */
+export const TICKET_STATES = [
+  'submitted',
+  'assigned',
+  'in_progress',
+  'resolved',
+  'closed',
+  'cancelled',
+] as const;
+export type TicketState = (typeof TICKET_STATES)[number];
+
+export const REOPEN_WINDOW_DAYS = 14;
+const REOPEN_WINDOW_MS = REOPEN_WINDOW_DAYS * 24 * 60 * 60 * 1000;
+
+/** Only `assigned` may be skipped. */
+const FORWARD_STATES: Record<TicketState, TicketState[]> = {
+  submitted: ['assigned', 'in_progress'],
+  assigned: ['in_progress'],
+  in_progress: ['resolved'],
+  resolved: ['closed'],
+  closed: [],
+  cancelled: [],
+};
+
+interface TicketProgress {
+  state: TicketState;
+  resolvedAt: Date | string | null;
+}
+
+export interface TicketActor {
+  isManager: boolean;
+  isCreator: boolean;
+}
+
+function canReopenTicket({ state, resolvedAt }: TicketProgress, now: Date): boolean {
+  if (state !== 'resolved' || resolvedAt === null) return false;
+  return now.getTime() - new Date(resolvedAt).getTime() <= REOPEN_WINDOW_MS;
+}
+
+/** The states to which `actor` may move `ticket` at `now`. */
+export function getAllowedTransitions(
+  ticket: TicketProgress,
+  actor: TicketActor,
+  now: Date,
+): TicketState[] {
+  const states = actor.isManager ? [...FORWARD_STATES[ticket.state]] : [];
+  if (actor.isManager && canReopenTicket(ticket, now)) states.push('in_progress');
+  if (actor.isCreator && ticket.state === 'submitted') states.push('cancelled');
+  return states;
+}
+
+/** An open ticket still needs work from a manager. */
+export function countOpenTickets(counts: Record<TicketState, number>): number {
+  return counts.submitted + counts.assigned + counts.in_progress;
+}
