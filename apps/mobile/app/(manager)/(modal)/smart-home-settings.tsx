@@ -1,0 +1,1 @@
+export { SmartHomeSettingsScreen as default } from '../../../src/features/smart-home/smart-home-settings-screen';

@@ -1,0 +1,1 @@
+export { SmartHomeScreen as default } from '../../../src/features/smart-home/smart-home-screen';

@@ -1,0 +1,49 @@
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
+import { WebView } from 'react-native-webview';
+
+/** Sign-in pages are often served with these statuses. */
+const SIGN_IN_STATUS_CODES = [401, 403];
+
+export interface WebViewHandle {
+  goBack: () => void;
+}
+
+/** There is no prop for headers, cookies or scripts, so a page cannot receive a Foyer token. */
+export interface WebViewProps {
+  ref: Ref<WebViewHandle>;
+  url: string;
+  /** Android also calls it for a page that has failed. */
+  onLoad: () => void;
+  onError: () => void;
+  onHistoryChange: (canGoBack: boolean) => void;
+}
+
+export function NativeWebView({
+  ref,
+  url,
+  onLoad,
+  onError,
+  onHistoryChange,
+}: WebViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ uri: url }}
+      // The library hands a link with any other scheme to the system.
+      originWhitelist={['https://*']}
+      allowsBackForwardNavigationGestures
+      allowsInlineMediaPlayback
+      onLoad={onLoad}
+      onError={onError}
+      onHttpError={({ nativeEvent }) => {
+        if (!SIGN_IN_STATUS_CODES.includes(nativeEvent.statusCode)) onError();
+      }}
+      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      onRenderProcessGone={onError}
+      onNavigationStateChange={({ canGoBack }) => onHistoryChange(canGoBack)}
+    />
+  );
+}

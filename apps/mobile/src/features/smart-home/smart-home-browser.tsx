@@ -1,0 +1,95 @@
+import {
+  createThemedStyles,
+  ErrorState,
+  IconButton,
+  ScreenHeader,
+  type ScreenHeaderProps,
+  SkeletonCards,
+  SPACING,
+} from '@foyer/mobile-ui';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { BackHandler, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAdapters } from '../../adapters/adapters';
+import type { WebViewHandle } from '../../adapters/web-view';
+import { useIsOffline } from '../../api/connectivity';
+
+interface SmartHomeBrowserProps {
+  url: string;
+  header: ScreenHeaderProps;
+  onReload: () => void;
+}
+
+export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProps): ReactElement {
+  const { WebView } = useAdapters();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const webViewRef = useRef<WebViewHandle>(null);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const [hasHistory, setHasHistory] = useState(false);
+  const canGoBack = hasHistory && !hasFailed;
+
+  useEffect(() => {
+    if (!isFocused || !canGoBack) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      webViewRef.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, canGoBack]);
+
+  const actions = (
+    <>
+      {canGoBack && (
+        <IconButton
+          icon="chevron-back"
+          accessibilityLabel="Previous page"
+          onPress={() => webViewRef.current?.goBack()}
+        />
+      )}
+      <IconButton icon="refresh-outline" accessibilityLabel="Reload" onPress={onReload} />
+    </>
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.content}>
+        <ScreenHeader {...header} action={actions} />
+      </View>
+      {hasFailed ? (
+        <ScrollView contentContainerStyle={styles.content}>
+          <ErrorState
+            title={isOffline ? 'You’re offline' : 'The controls didn’t load'}
+            onRetry={onReload}
+          />
+        </ScrollView>
+      ) : (
+        <View style={styles.page}>
+          <WebView
+            ref={webViewRef}
+            url={url}
+            onLoad={() => setHasLoaded(true)}
+            onError={() => setHasFailed(true)}
+            onHistoryChange={setHasHistory}
+          />
+          {!hasLoaded && (
+            <View style={[styles.content, styles.placeholder]}>
+              <SkeletonCards />
+            </View>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  page: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border },
+  placeholder: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+}));

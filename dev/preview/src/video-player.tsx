@@ -1,0 +1,37 @@
+import type { VideoPlayerProps } from '@foyer/mobile/src/adapters/video-player';
+import Hls from 'hls.js';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+
+export function BrowserVideoPlayer({
+  url,
+  startPositionS,
+  onLoad,
+  onProgress,
+  onError,
+}: VideoPlayerProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    const hls = new Hls({ startPosition: startPositionS, enableWorker: false });
+    hls.on(Hls.Events.ERROR, (_event, { fatal }) => {
+      if (fatal) handleError();
+    });
+    hls.loadSource(url);
+    if (videoRef.current) hls.attachMedia(videoRef.current);
+    return () => hls.destroy();
+  }, [url, startPositionS]);
+
+  return (
+    // biome-ignore lint/a11y/useMediaCaption: uploaded videos have no caption track.
+    <video
+      ref={videoRef}
+      autoPlay
+      controls
+      playsInline
+      onLoadedData={onLoad}
+      onTimeUpdate={({ currentTarget }) => onProgress(currentTarget.currentTime)}
+      style={{ position: 'absolute', width: '100%', height: '100%' }}
+    />
+  );
+}

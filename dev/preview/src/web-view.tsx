@@ -1,0 +1,16 @@
+import type { WebViewProps } from '@foyer/mobile/src/adapters/web-view';
+import type { ReactElement } from 'react';
+
+/** A cross-origin frame reports neither its errors nor its history. */
+export function BrowserWebView({ url, onLoad }: WebViewProps): ReactElement {
+  return (
+    <iframe
+      title="Web page"
+      src={url}
+      sandbox="allow-forms allow-same-origin allow-scripts"
+      referrerPolicy="no-referrer"
+      onLoad={onLoad}
+      style={{ flex: 1, border: 0 }}
+    />
+  );
+}
