@@ -175,7 +175,7 @@ describe('QueryState', () => {
 describe('PagedList', () => {
   function renderList(overrides) {
     const query = {
-      data: { pages: [{ items: [{ id: '1' }, { id: '2' }] }, { items: [{ id: '3' }] }] },
+      data: [{ id: '1' }, { id: '2' }, { id: '3' }],
       error: null,
       hasNextPage: true,
       fetchNextPage: jest.fn(),
@@ -204,7 +204,7 @@ describe('PagedList', () => {
   });
 
   it('shows the empty state when the first page has no items', () => {
-    renderList({ data: { pages: [{ items: [] }] }, hasNextPage: false });
+    renderList({ data: [], hasNextPage: false });
 
     expect(screen.getByText('No keys yet')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { SPACING } from '@foyer/design-tokens';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../actions/button';
@@ -15,9 +15,8 @@ import { useRefreshControl } from './use-refresh-control';
 
 const GRID_COLUMN_COUNT = 3;
 
-/** The part of a TanStack infinite query result that PagedList reads. */
-export interface PagedQueryResult<Item>
-  extends QueryResult<{ pages: readonly { items: readonly Item[] }[] }> {
+/** The part of an infinite query result that PagedList reads. `data` holds every loaded item. */
+export interface PagedQueryResult<Item> extends QueryResult<readonly Item[]> {
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchNextPageError: boolean;
@@ -79,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
   const screenStyles = useScreenStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = query.data ?? [];
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
