@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { Adapters } from './adapters/adapters';
 import { AppModule } from './app.module';
 import type { Config } from './config/config';
+import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from './http/body-timeout';
 import { setSecurityHeaders } from './http/security-headers';
 import { NestLogger } from './logging/nest-logger';
 import { createRequestLogger } from './logging/request-logger';
@@ -34,11 +35,12 @@ export async function createApp({ config, adapters }: AppOptions): Promise<NestE
   app.disable('etag');
   app.disable('x-powered-by');
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
-  app.use(setSecurityHeaders, createRequestLogger(adapters.logger));
+  app.use(startBodyTimeout, setSecurityHeaders, createRequestLogger(adapters.logger));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.setGlobalPrefix(API_PREFIX);
   app.useWebSocketAdapter(new PostgresIoAdapter(app));
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  app.getHttpServer().requestTimeout = MAX_REQUEST_DURATION_MS;
   app.get(OpenApiController).setDocumentFactory(() => createOpenApiDocument(app));
   return app;
 }

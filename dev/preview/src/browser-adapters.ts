@@ -3,6 +3,8 @@ import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { readBuildConfig } from '@foyer/mobile/src/build-config';
 import { browserNetworkMonitor } from './network-monitor';
 import { browserSecureStorage } from './secure-storage';
+import { BrowserVideoPlayer } from './video-player';
+import { BrowserWebView } from './web-view';
 
 export function createBrowserAdapters(): Adapters {
   return {
@@ -13,5 +15,7 @@ export function createBrowserAdapters(): Adapters {
     crashReporter: { reportError: (error) => console.error(error) },
     networkMonitor: browserNetworkMonitor,
     secureStorage: browserSecureStorage,
+    VideoPlayer: BrowserVideoPlayer,
+    WebView: BrowserWebView,
   };
 }

@@ -1,4 +1,5 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import { MAX_REQUEST_DURATION_MS } from '@foyer/api/http/body-timeout';
 import cors from 'cors';
 import { ProxyServer } from 'http-proxy-3';
 
@@ -35,6 +36,7 @@ export function createProxyServer({ apiUrl, webUrl, allowedOrigins }: ProxyOptio
       proxy.web(request, response, { target }, () => sendBadGateway(response, target)),
     );
   });
+  server.requestTimeout = MAX_REQUEST_DURATION_MS;
   server.on('upgrade', (request, socket, head) => {
     // node:http removes its own error listener from an upgraded socket.
     socket.on('error', () => socket.destroy());

@@ -13,4 +13,6 @@ export interface ServerToUserEvents {
   'notification:push': (notification: Notification) => void;
   /** The user read notifications on one of their devices. */
   'notifications:update': (update: { communityId: string }) => void;
+  /** A video was uploaded, finished processing or was removed. */
+  'videos:update': (update: { communityId: string }) => void;
 }

@@ -1,8 +1,10 @@
-import { createContext, use } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { CrashReporter } from './crash-reporter';
 import type { NetworkMonitor } from './network-monitor';
 import type { SecureStorage } from './secure-storage';
+import type { VideoPlayerProps } from './video-player';
+import type { WebViewProps } from './web-view';
 
 /** Device capabilities and outside services. Each entry point passes its own to AppRoot. */
 export interface Adapters {
@@ -10,6 +12,8 @@ export interface Adapters {
   crashReporter: CrashReporter;
   networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  WebView: ComponentType<WebViewProps>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -4,6 +4,8 @@ import { createApiTransport } from './api-transport';
 import { createNativeCrashReporter } from './crash-reporter';
 import { nativeNetworkMonitor } from './network-monitor';
 import { nativeSecureStorage } from './secure-storage';
+import { NativeVideoPlayer } from './video-player';
+import { NativeWebView } from './web-view';
 
 export function createNativeAdapters(): Adapters {
   const config = readBuildConfig();
@@ -12,5 +14,7 @@ export function createNativeAdapters(): Adapters {
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
     networkMonitor: nativeNetworkMonitor,
     secureStorage: nativeSecureStorage,
+    VideoPlayer: NativeVideoPlayer,
+    WebView: NativeWebView,
   };
 }

@@ -1,11 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../features/memberships/current-membership';
 import { getTabOptions, TabNavigator } from './tab-navigator';
 
 export function ResidentTabs(): ReactElement {
+  const { community } = useCurrentMembership();
+
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
+      <Tabs.Protected guard={community.smartHomeEnabled}>
+        <Tabs.Screen name="smart-home" options={getTabOptions('Smart home', 'bulb-outline')} />
+      </Tabs.Protected>
     </TabNavigator>
   );
 }

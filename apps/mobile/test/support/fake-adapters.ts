@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
 
 function createFakeSecureStorage() {
   const items = new Map();
@@ -30,5 +31,7 @@ export function createFakeDeviceAdapters() {
     crashReporter: { reportError: jest.fn() },
     networkMonitor: createFakeNetworkMonitor(),
     secureStorage: createFakeSecureStorage(),
+    VideoPlayer: FakeVideoPlayer,
+    WebView: FakeWebView,
   };
 }

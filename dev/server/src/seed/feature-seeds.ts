@@ -1,6 +1,7 @@
 import { seedAccessEvents } from './access-events';
 import { seedInvites } from './invites';
 import type { FeatureSeed } from './seed-context';
+import { seedSmartHome } from './smart-home';
 
 /** Run in this order, once the community, its units, doors and members exist. */
-export const FEATURE_SEEDS: FeatureSeed[] = [seedAccessEvents, seedInvites];
+export const FEATURE_SEEDS: FeatureSeed[] = [seedAccessEvents, seedInvites, seedSmartHome];

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
+import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileSection } from '../users/profile-section';
 
 export function SettingsScreen(): ReactElement {
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Settings' }} />
       <ProfileSection />
       <RoleSection />
+      <SmartHomeSection />
       <CommunitiesSection />
       <SectionHeader title="Account" />
       <RowGroup>
