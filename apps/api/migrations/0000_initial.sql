@@ -9,6 +9,8 @@ CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'vi
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('submitted', 'assigned', 'in_progress', 'resolved', 'closed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."call_state" AS ENUM('ringing', 'answered', 'declined', 'missed', 'dnd_skipped');--> statement-breakpoint
+CREATE TYPE "public"."visit_recipient_state" AS ENUM('called', 'declined', 'skipped');--> statement-breakpoint
 CREATE TABLE "access_events" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"request_id" uuid NOT NULL,
@@ -98,6 +100,25 @@ CREATE TABLE "invites" (
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash"),
 	CONSTRAINT "invites_use_count_within_limit" CHECK ("invites"."use_count" <= "invites"."max_uses")
+);
+--> statement-breakpoint
+CREATE TABLE "kiosk_devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kiosk_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"paired_at" timestamp (3) with time zone NOT NULL,
+	"socket_id" text,
+	"last_seen_at" timestamp (3) with time zone,
+	CONSTRAINT "kiosk_devices_kiosk_id_unique" UNIQUE("kiosk_id"),
+	CONSTRAINT "kiosk_devices_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "kiosks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"door_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"retired_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -235,6 +256,33 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "visit_recipients" (
+	"visit_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"state" "visit_recipient_state" NOT NULL,
+	"is_dismissed" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "visit_recipients_pk" PRIMARY KEY("visit_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"kiosk_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"photo_id" uuid,
+	"call_state" "call_state" NOT NULL,
+	"has_rung" boolean DEFAULT true NOT NULL,
+	"opened_door" boolean DEFAULT false NOT NULL,
+	"answering_membership_id" uuid,
+	"answering_session_id" uuid,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"kiosk_seen_at" timestamp (3) with time zone,
+	"resident_seen_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "door_controllers" ADD CONSTRAINT "door_controllers_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +290,9 @@ ALTER TABLE "doors" ADD CONSTRAINT "doors_community_id_communities_id_fk" FOREIG
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kiosk_devices" ADD CONSTRAINT "kiosk_devices_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -257,6 +308,10 @@ ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_author_id_users_id_f
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id","at","id");--> statement-breakpoint
@@ -266,6 +321,8 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "kiosks_door_unique" ON "kiosks" USING btree ("door_id") WHERE "kiosks"."retired_at" is null;--> statement-breakpoint
+CREATE INDEX "kiosks_community_index" ON "kiosks" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","role");--> statement-breakpoint
 CREATE INDEX "memberships_unit_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
@@ -283,4 +340,8 @@ CREATE UNIQUE INDEX "tickets_request_id_unique" ON "tickets" USING btree ("membe
 CREATE INDEX "tickets_membership_index" ON "tickets" USING btree ("membership_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_community_index" ON "tickets" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_board_index" ON "tickets" USING btree ("community_id","state","created_at","id","category");--> statement-breakpoint
-CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));
+CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));--> statement-breakpoint
+CREATE INDEX "visit_recipients_membership_index" ON "visit_recipients" USING btree ("membership_id","started_at","visit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_open_call_unique" ON "visits" USING btree ("kiosk_id") WHERE "visits"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "visits_kiosk_index" ON "visits" USING btree ("kiosk_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "visits_photo_retention_index" ON "visits" USING btree ("started_at") WHERE "visits"."photo_id" is not null;

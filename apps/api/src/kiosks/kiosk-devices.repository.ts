@@ -1,0 +1,46 @@
+import { eq, sql } from 'drizzle-orm';
+import { communities } from '../communities/communities.tables';
+import type { Executor } from '../database/database';
+import { prepareQuery } from '../database/prepare-query';
+import { createPresenceRepository } from '../realtime/presence-repository';
+import type { KioskPrincipal } from './kiosk-sockets';
+import { kioskDevices, kiosks } from './kiosks.tables';
+
+export const { updatePresence, clearPresence } = createPresenceRepository(kioskDevices);
+
+const kioskByTokenQuery = prepareQuery('kiosk_by_token', (orm) =>
+  orm
+    .select({
+      deviceId: kioskDevices.id,
+      kioskId: kiosks.id,
+      kioskName: kiosks.name,
+      doorId: kiosks.doorId,
+      communityId: kiosks.communityId,
+      communityName: communities.name,
+    })
+    .from(kioskDevices)
+    .innerJoin(kiosks, eq(kiosks.id, kioskDevices.kioskId))
+    .innerJoin(communities, eq(communities.id, kiosks.communityId))
+    .where(eq(kioskDevices.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+export async function findKioskByToken(
+  executor: Executor,
+  tokenHash: string,
+): Promise<KioskPrincipal | undefined> {
+  const [kiosk] = await kioskByTokenQuery(executor).execute({ tokenHash });
+  return kiosk;
+}
+
+export async function insertDevice(
+  { orm }: Executor,
+  values: typeof kioskDevices.$inferInsert,
+): Promise<void> {
+  await orm.insert(kioskDevices).values(values);
+}
+
+/** Returns false when the kiosk had no device. */
+export async function deleteDevice({ orm }: Executor, kioskId: string): Promise<boolean> {
+  const { rowCount } = await orm.delete(kioskDevices).where(eq(kioskDevices.kioskId, kioskId));
+  return rowCount === 1;
+}

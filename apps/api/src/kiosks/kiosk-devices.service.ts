@@ -1,0 +1,81 @@
+import type { KioskPairing } from '@foyer/contracts/kiosks';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../adapters/clock';
+import { Database, type Transaction } from '../database/database';
+import { TransactionalEvent } from '../database/transactional-event';
+import { createFieldError, createUnauthenticatedError } from '../http/api-error';
+import { PairingService } from '../pairing/pairing.service';
+import { findBearerToken } from '../principals/bearer-token';
+import { PrincipalResolvers } from '../principals/principal-resolvers';
+import { createToken, hashToken } from '../secrets/tokens';
+import * as repository from './kiosk-devices.repository';
+import { type KioskPrincipal, KioskSockets } from './kiosk-sockets';
+import { lockKioskInService } from './kiosks.repository';
+
+const UNPAIRED_REASON = 'This kiosk is not paired';
+
+/** Pairs tablets with kiosks, authenticates them and records their presence. */
+@Injectable()
+export class KioskDevicesService implements OnModuleInit {
+  /** A kiosk lost its tablet: it was unpaired, retired, or paired with another one. */
+  readonly kioskUnpaired = new TransactionalEvent<{ kioskId: string }>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly kioskSockets: KioskSockets,
+    private readonly pairing: PairingService,
+    private readonly resolvers: PrincipalResolvers,
+  ) {}
+
+  onModuleInit(): void {
+    this.resolvers.registerResolver('kiosk', (request) =>
+      this.authenticateToken(findBearerToken(request)),
+    );
+  }
+
+  pairDevice(pairingCode: string, ipAddress: string): Promise<KioskPairing> {
+    return this.pairing.redeemCode(
+      { targetKind: 'kiosk', pairingCode, ipAddress },
+      async (transaction, { targetId: kioskId }) => {
+        if (!(await lockKioskInService(transaction, kioskId))) {
+          throw createFieldError(
+            'pairingCode',
+            'That code belongs to a kiosk that was retired. Ask a manager for a new one.',
+            'invalid_pairing_code',
+          );
+        }
+        await this.removeDevice(transaction, kioskId);
+        const token = createToken();
+        await repository.insertDevice(transaction, {
+          kioskId,
+          tokenHash: hashToken(token),
+          pairedAt: this.clock.getNow(),
+        });
+        return { kioskId, token };
+      },
+    );
+  }
+
+  async removeDevice(transaction: Transaction, kioskId: string): Promise<void> {
+    if (!(await repository.deleteDevice(transaction, kioskId))) return;
+    await this.kioskUnpaired.runHandlers(transaction, { kioskId });
+    transaction.onCommit(() => this.kioskSockets.disconnectKiosk(kioskId));
+  }
+
+  async authenticateToken(token: string | undefined): Promise<KioskPrincipal> {
+    const kiosk = token && (await repository.findKioskByToken(this.database, hashToken(token)));
+    if (!kiosk) throw createUnauthenticatedError(UNPAIRED_REASON);
+    return kiosk;
+  }
+
+  async recordHeartbeat(deviceId: string, socketId: string): Promise<void> {
+    const now = this.clock.getNow();
+    const isPaired = await repository.updatePresence(this.database, { deviceId, socketId, now });
+    if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
+  }
+
+  recordDisconnect(deviceId: string, socketId: string): Promise<void> {
+    return repository.clearPresence(this.database, deviceId, socketId);
+  }
+}

@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { DoorsModule } from '../doors/doors.module';
+import { PairingModule } from '../pairing/pairing.module';
+import { KioskDevicesController } from './kiosk-devices.controller';
+import { KioskDevicesService } from './kiosk-devices.service';
+import { KioskSockets } from './kiosk-sockets';
+import { KiosksController } from './kiosks.controller';
+import { KiosksGateway } from './kiosks.gateway';
+import { KiosksService } from './kiosks.service';
+
+@Module({
+  imports: [DoorsModule, PairingModule],
+  controllers: [KiosksController, KioskDevicesController],
+  providers: [KioskDevicesService, KioskSockets, KiosksGateway, KiosksService],
+  exports: [KioskDevicesService, KioskSockets, KiosksService],
+})
+export class KiosksModule {}

@@ -1,0 +1,120 @@
+import { isDeviceOnline } from '@foyer/contracts/device-presence';
+import type {
+  CreateKioskInput,
+  Kiosk,
+  KioskDirectory,
+  KioskListQuery,
+} from '@foyer/contracts/kiosks';
+import type { PairingCode } from '@foyer/contracts/pairing';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../adapters/clock';
+import { Database, type Transaction } from '../database/database';
+import { isConstraintViolation } from '../database/database-errors';
+import { DoorsService } from '../doors/doors.service';
+import { createFieldError, createNotFoundError } from '../http/api-error';
+import { PairingService } from '../pairing/pairing.service';
+import { UserSockets } from '../realtime/user-sockets';
+import { KioskDevicesService } from './kiosk-devices.service';
+import type { KioskPrincipal } from './kiosk-sockets';
+import type { KioskWithDevice } from './kiosks.repository';
+import * as repository from './kiosks.repository';
+import { KIOSK_DOOR_CONSTRAINT } from './kiosks.tables';
+
+function translateDuplicateDoor(error: unknown): never {
+  if (!isConstraintViolation(error, KIOSK_DOOR_CONSTRAINT)) throw error;
+  throw createFieldError('doorId', 'This door already has a kiosk', 'duplicate_kiosk');
+}
+
+@Injectable()
+export class KiosksService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly devices: KioskDevicesService,
+    private readonly doors: DoorsService,
+    private readonly pairing: PairingService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.doors.doorUpdated.addHandler(async (transaction, door) => {
+      if (door.retiredAt) await this.retireAndUnpair(transaction, { doorId: door.id });
+    });
+  }
+
+  async listKiosks(communityId: string, { scope }: KioskListQuery): Promise<Kiosk[]> {
+    const rows = await repository.selectKiosks(this.database, communityId);
+    return rows.filter((row) => scope === 'all' || !row.retiredAt).map((row) => this.toKiosk(row));
+  }
+
+  async createKiosk(communityId: string, { doorId, name }: CreateKioskInput): Promise<Kiosk> {
+    const door = await this.doors.getDoor(communityId, doorId);
+    const row = await repository
+      .insertKiosk(this.database, { communityId, doorId: door.id, name })
+      .catch(translateDuplicateDoor);
+    this.emitDoorsUpdate(communityId);
+    return this.toKiosk({ ...row, device: null });
+  }
+
+  async renameKiosk(communityId: string, kioskId: string, name: string): Promise<Kiosk> {
+    const kiosk = await this.getKiosk(communityId, kioskId);
+    await repository.updateKioskName(this.database, kiosk.id, name);
+    return { ...kiosk, name };
+  }
+
+  async retireKiosk(communityId: string, kioskId: string): Promise<void> {
+    const kiosk = await this.getKiosk(communityId, kioskId);
+    await this.database.runTransaction((transaction) =>
+      this.retireAndUnpair(transaction, { kioskId: kiosk.id }),
+    );
+    this.emitDoorsUpdate(communityId);
+  }
+
+  async createPairingCode(communityId: string, kioskId: string): Promise<PairingCode> {
+    const kiosk = await this.getKiosk(communityId, kioskId);
+    return this.pairing.createCode({ targetKind: 'kiosk', targetId: kiosk.id, communityId });
+  }
+
+  async unpairKiosk(communityId: string, kioskId: string): Promise<void> {
+    const kiosk = await this.getKiosk(communityId, kioskId);
+    await this.database.runTransaction((transaction) =>
+      this.devices.removeDevice(transaction, kiosk.id),
+    );
+  }
+
+  /** Lists vacant units too, so that the directory does not reveal them. */
+  async getDirectory(kiosk: KioskPrincipal): Promise<KioskDirectory> {
+    const units = await repository.selectDirectoryUnits(this.database, kiosk.communityId);
+    return { kioskName: kiosk.kioskName, communityName: kiosk.communityName, units };
+  }
+
+  private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {
+    const kiosks = await this.listKiosks(communityId, { scope: 'in_service' });
+    const kiosk = kiosks.find(({ id }) => id === kioskId);
+    if (!kiosk) throw createNotFoundError('kiosk');
+    return kiosk;
+  }
+
+  private async retireAndUnpair(
+    transaction: Transaction,
+    target: { kioskId: string } | { doorId: string },
+  ): Promise<void> {
+    const kioskId = await repository.retireKiosk(transaction, target, this.clock.getNow());
+    if (kioskId) await this.devices.removeDevice(transaction, kioskId);
+  }
+
+  /** Door.kioskId has changed. */
+  private emitDoorsUpdate(communityId: string): void {
+    this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
+  }
+
+  private toKiosk({ device, retiredAt, ...row }: KioskWithDevice): Kiosk {
+    return {
+      ...row,
+      isPaired: device !== null,
+      online: device !== null && isDeviceOnline(device, this.clock.getNow()),
+      lastSeenAt: device?.lastSeenAt?.toISOString() ?? null,
+      retiredAt: retiredAt?.toISOString() ?? null,
+    };
+  }
+}

@@ -1,0 +1,43 @@
+import { and, eq, getTableName, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Executor } from '../database/database';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+
+type DeviceTable = PgTable & Record<'id' | 'socketId' | 'lastSeenAt', PgColumn>;
+
+interface PresenceRepository {
+  /** Returns false when the device is no longer paired. */
+  updatePresence(
+    executor: Executor,
+    presence: { deviceId: string; socketId: string; now: Date },
+  ): Promise<boolean>;
+  /** Changes nothing when the device has already reconnected with another socket. */
+  clearPresence(executor: Executor, deviceId: string, socketId: string): Promise<void>;
+}
+
+/** Maintains the columns that isDeviceOnline reads, for door controllers and kiosks alike. */
+export function createPresenceRepository(table: DeviceTable): PresenceRepository {
+  const updatePresenceQuery = prepareQuery(`update_${getTableName(table)}_presence`, (orm) =>
+    orm
+      .update(table)
+      .set({
+        socketId: createValuePlaceholder('socketId'),
+        lastSeenAt: createValuePlaceholder('now'),
+      })
+      .where(eq(table.id, sql.placeholder('deviceId'))),
+  );
+
+  return {
+    updatePresence: async (executor, presence) => {
+      const { rowCount } = await updatePresenceQuery(executor).execute(presence);
+      return rowCount === 1;
+    },
+    clearPresence: async ({ orm }, deviceId, socketId) => {
+      await orm
+        .update(table)
+        .set({ socketId: null })
+        .where(and(eq(table.id, deviceId), eq(table.socketId, socketId)));
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { idSchema, instantSchema } from './common';
+
+export const CALL_STATES = ['ringing', 'answered', 'declined', 'missed', 'dnd_skipped'] as const;
+export type CallState = (typeof CALL_STATES)[number];
+
+export const visitSchema = z
+  .object({
+    id: idSchema,
+    communityId: idSchema,
+    kioskId: idSchema,
+    unitId: idSchema,
+    photoUrl: z.string().nullable().describe('null when the kiosk’s camera failed.'),
+    callState: z.enum(CALL_STATES),
+    openedDoor: z.boolean(),
+    startedAt: instantSchema,
+    endedAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'Visit' });
+export type Visit = z.infer<typeof visitSchema>;
+
+const iceServerSchema = z
+  .object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })
+  .meta({ id: 'IceServer' });
+export type IceServer = z.infer<typeof iceServerSchema>;
+
+/** A call in progress, as a resident's device sees it. */
+const incomingCallSchema = z
+  .object({
+    visit: visitSchema,
+    kiosk: z.object({ id: idSchema, doorId: idSchema, name: z.string() }),
+    photoUrl: z.string().nullable(),
+    iceServers: z.array(iceServerSchema),
+    remainingMs: z.int().describe('Time until the server ends the call in its current state.'),
+  })
+  .meta({ id: 'IncomingCall' });
+export type IncomingCall = z.infer<typeof incomingCallSchema>;
+
+const missedCallSchema = z
+  .object({
+    visitId: idSchema,
+    communityId: idSchema,
+    kioskName: z.string(),
+    startedAt: instantSchema,
+  })
+  .meta({ id: 'MissedCall' });
+export type MissedCall = z.infer<typeof missedCallSchema>;
+
+export const userCallsSchema = z
+  .object({
+    activeCalls: z.array(incomingCallSchema).describe('Ringing, or answered by this device.'),
+    missedCalls: z
+      .array(missedCallSchema)
+      .describe('Not dismissed, of the last day, newest first.'),
+  })
+  .meta({ id: 'UserCalls' });
+export type UserCalls = z.infer<typeof userCallsSchema>;
+
+export const placeCallSchema = z.object({ unitId: idSchema });
+export type PlaceCallInput = z.infer<typeof placeCallSchema>;
+
+/** A call as its kiosk sees it. It has no callState, which would reveal Do Not Disturb. */
+export const kioskCallSchema = z
+  .object({
+    visitId: idSchema,
+    status: z.enum(['calling', 'connected', 'unavailable', 'no_answer', 'ended']),
+    answeringPeerId: idSchema.nullable(),
+  })
+  .meta({ id: 'KioskCall' });
+export type KioskCall = z.infer<typeof kioskCallSchema>;
+
+export const placedCallSchema = kioskCallSchema
+  .extend({ iceServers: z.array(iceServerSchema) })
+  .meta({ id: 'PlacedCall' });
+export type PlacedCall = z.infer<typeof placedCallSchema>;
