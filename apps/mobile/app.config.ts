@@ -4,6 +4,14 @@ import { version } from './package.json';
 // Expo cannot import the TypeScript of @foyer/design-tokens here. A test keeps these equal to it.
 const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: '#0C1626' };
 
+// iOS shows one description per permission, so each names every feature that uses it.
+const USAGE_DESCRIPTIONS = {
+  camera: 'Foyer uses the camera to scan invite codes and to take photos for maintenance requests.',
+  microphone: 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
+  photos:
+    'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
+};
+
 const VARIANTS = {
   development: { name: 'Foyer Dev', applicationIdSuffix: '.dev', scheme: 'foyer-dev' },
   release: { name: 'Foyer', applicationIdSuffix: '', scheme: 'foyer' },
@@ -70,6 +78,14 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: USAGE_DESCRIPTIONS.camera,
+          microphonePermission: USAGE_DESCRIPTIONS.microphone,
+          photosPermission: USAGE_DESCRIPTIONS.photos,
+        },
+      ],
       [
         'expo-splash-screen',
         {

@@ -7,11 +7,13 @@ import type { Config } from './config/config';
 import { CoreModule } from './core.module';
 import { DoorControllersModule } from './door-controllers/door-controllers.module';
 import { DoorsModule } from './doors/doors.module';
+import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
 import { InvitesModule } from './invites/invites.module';
 import { MembershipsModule } from './memberships/memberships.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
+import { PhotosModule } from './photos/photos.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
 import { UnitsModule } from './units/units.module';
 import { UnlockModule } from './unlock/unlock.module';
@@ -24,11 +26,13 @@ import { UsersModule } from './users/users.module';
     CommunitiesModule,
     DoorControllersModule,
     DoorsModule,
+    FilesModule,
     HealthModule,
     InvitesModule,
     MembershipsModule,
     NotificationsModule,
     OpenApiModule,
+    PhotosModule,
     ProvisioningModule,
     UnitsModule,
     UnlockModule,

@@ -8,6 +8,7 @@ import {
 import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import type { Adapters } from './adapters/adapters';
 import { Clock } from './adapters/clock';
+import { FileStorage } from './adapters/file-storage';
 import { Mailer } from './adapters/mailer';
 import { PushGateway } from './adapters/push-gateway';
 import { SmsGateway } from './adapters/sms-gateway';
@@ -41,6 +42,7 @@ export class CoreModule {
       { provide: CONFIG, useValue: config },
       { provide: LOGGER, useValue: adapters.logger },
       { provide: Clock, useValue: adapters.clock },
+      { provide: FileStorage, useValue: adapters.fileStorage },
       { provide: Mailer, useValue: adapters.mailer },
       { provide: PushGateway, useFactory: adapters.createPushGateway, inject: [SocketPushGateway] },
       { provide: SmsGateway, useValue: adapters.smsGateway },

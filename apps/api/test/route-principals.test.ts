@@ -73,6 +73,7 @@ it('has only the reviewed public routes', () => {
   const publicRoutes = routes.filter((route) => route.principal === 'public');
 
   expect(publicRoutes.map(({ method, path }) => `${method} ${path}`).sort()).toEqual([
+    'get /files/:grant/*key',
     'get /health',
     'get /openapi.json',
     'post /auth/codes',

@@ -7,7 +7,7 @@ import type { paths } from './generated/openapi';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-const NETWORK_ERROR: ErrorResponse = {
+export const NETWORK_ERROR: ErrorResponse = {
   code: NETWORK_ERROR_CODE,
   reason: 'Can’t reach Foyer. Check your connection and try again.',
 };
@@ -57,7 +57,7 @@ async function fetchWithTimeout(sendRequest: FetchFunction, request: Request): P
 }
 
 /** A reverse proxy answers with its own error page while the API is down. */
-async function readApiError(response: Response): Promise<ApiError> {
+export async function readApiError(response: Response): Promise<ApiError> {
   const body: Partial<ErrorResponse> | null = await response.json().catch(() => null);
   if (!body?.code || !body.reason) return new ApiError(UNAVAILABLE_ERROR, response.status);
   return new ApiError({ ...body, code: body.code, reason: body.reason }, response.status);

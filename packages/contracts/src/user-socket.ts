@@ -1,5 +1,6 @@
 import type { AccessEvent } from './access-events';
 import type { Notification } from './notifications';
+import type { TicketState } from './ticket-states';
 
 /** Events that the API sends to a signed-in user's devices, on the default namespace. */
 export interface ServerToUserEvents {
@@ -15,4 +16,6 @@ export interface ServerToUserEvents {
   'notifications:update': (update: { communityId: string }) => void;
   /** A video was uploaded, finished processing or was removed. */
   'videos:update': (update: { communityId: string }) => void;
+  /** A ticket was created, changed state or got a comment. Sent to its creator and to managers. */
+  'ticket:update': (update: { communityId: string; ticketId: string; state: TicketState }) => void;
 }
