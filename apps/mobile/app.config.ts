@@ -60,6 +60,8 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(buildNumber),
+      // An accepted call continues while the screen is locked.
+      infoPlist: { UIBackgroundModes: ['audio'] },
     },
     android: {
       package: applicationId,
@@ -71,6 +73,7 @@ export default function createAppConfig(): ExpoConfig {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: COLORS.accent,
       },
+      permissions: ['android.permission.VIBRATE'],
       blockedPermissions:
         variantName === 'release' ? ['android.permission.SYSTEM_ALERT_WINDOW'] : [],
     },
@@ -84,6 +87,13 @@ export default function createAppConfig(): ExpoConfig {
           cameraPermission: USAGE_DESCRIPTIONS.camera,
           microphonePermission: USAGE_DESCRIPTIONS.microphone,
           photosPermission: USAGE_DESCRIPTIONS.photos,
+        },
+      ],
+      [
+        '@config-plugins/react-native-webrtc',
+        {
+          cameraPermission: USAGE_DESCRIPTIONS.camera,
+          microphonePermission: USAGE_DESCRIPTIONS.microphone,
         },
       ],
       [

@@ -80,7 +80,6 @@ CREATE TABLE "doors" (
 	"beacon_uuid" uuid NOT NULL,
 	"beacon_major" integer NOT NULL,
 	"beacon_minor" integer NOT NULL,
-	"kiosk_id" uuid,
 	"sort_order" integer GENERATED ALWAYS AS IDENTITY (sequence name "doors_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"retired_at" timestamp (3) with time zone,
 	CONSTRAINT "doors_building_matches_audience" CHECK (("doors"."audience" = 'building') = ("doors"."building" is not null))

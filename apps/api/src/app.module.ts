@@ -10,6 +10,7 @@ import { DoorsModule } from './doors/doors.module';
 import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
 import { InvitesModule } from './invites/invites.module';
+import { KiosksModule } from './kiosks/kiosks.module';
 import { MembershipsModule } from './memberships/memberships.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
@@ -29,6 +30,7 @@ import { UsersModule } from './users/users.module';
     FilesModule,
     HealthModule,
     InvitesModule,
+    KiosksModule,
     MembershipsModule,
     NotificationsModule,
     OpenApiModule,

@@ -80,6 +80,7 @@ it('has only the reviewed public routes', () => {
     'post /auth/cookie-sessions',
     'post /auth/sessions',
     'post /door-controllers',
+    'post /kiosk-devices',
   ]);
 });
 

@@ -1,9 +1,10 @@
 import type { AccessEvent } from './access-events';
+import type { ServerToUserCallEvents } from './call-sockets';
 import type { Notification } from './notifications';
 import type { TicketState } from './ticket-states';
 
 /** Events that the API sends to a signed-in user's devices, on the default namespace. */
-export interface ServerToUserEvents {
+export interface ServerToUserEvents extends ServerToUserCallEvents {
   'door:result': (accessEvent: AccessEvent) => void;
   /** A community's doors, or who may open them, changed. */
   'doors:update': (update: { communityId: string }) => void;

@@ -5,7 +5,18 @@ export const CONFIG = Symbol('Config');
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
-const configSchema = z.object({
+const iceUrlListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((url) => url.trim()))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^(turns?|stun):/, 'must be turn:, turns: or stun: URLs separated by commas'),
+    ),
+  );
+
+const variablesSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin),
   APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
@@ -13,6 +24,8 @@ const configSchema = z.object({
   MAIL_FROM: z.string(),
   STORAGE_DIRECTORY: z.string(),
   SMS_WEBHOOK_URL: httpUrlSchema.optional(),
+  TURN_URLS: iceUrlListSchema.optional(),
+  TURN_SECRET: z.string().optional(),
   DEFAULT_PHONE_COUNTRY: z
     .custom<CountryCode>(
       (code) => isSupportedCountry(String(code)),
@@ -25,6 +38,10 @@ const configSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+const configSchema = variablesSchema
+  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, { path: ['TURN_SECRET'] })
+  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_SECRET || TURN_URLS, { path: ['TURN_URLS'] });
 
 export type Config = z.infer<typeof configSchema>;
 

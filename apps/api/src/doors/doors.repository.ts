@@ -4,10 +4,15 @@ import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
+import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { type DoorRow, doors, isDoorInService } from './doors.tables';
 
 export interface DoorWithController extends DoorRow {
   controller: (DevicePresence & { id: string }) | null;
+}
+
+export interface DoorWithDevices extends DoorWithController {
+  kioskId: string | null;
 }
 
 const doorSelection = {
@@ -22,17 +27,15 @@ const isInCommunity = and(eq(doors.communityId, sql.placeholder('communityId')),
 
 const communityDoorsQuery = prepareQuery('community_doors', (orm) =>
   orm
-    .select(doorSelection)
+    .select({ ...doorSelection, kioskId: kiosks.id })
     .from(doors)
     .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
+    .leftJoin(kiosks, and(eq(kiosks.doorId, doors.id), isKioskInService))
     .where(isInCommunity)
     .orderBy(doors.sortOrder),
 );
 
-export function selectDoors(
-  executor: Executor,
-  communityId: string,
-): Promise<DoorWithController[]> {
+export function selectDoors(executor: Executor, communityId: string): Promise<DoorWithDevices[]> {
   return communityDoorsQuery(executor).execute({ communityId });
 }
 
@@ -51,6 +54,14 @@ export async function findDoor(
 ): Promise<DoorWithController | undefined> {
   const [door] = await doorQuery(executor).execute({ communityId, doorId });
   return door;
+}
+
+export async function findKioskId({ orm }: Executor, doorId: string): Promise<string | null> {
+  const [kiosk] = await orm
+    .select({ id: kiosks.id })
+    .from(kiosks)
+    .where(and(eq(kiosks.doorId, doorId), isKioskInService));
+  return kiosk?.id ?? null;
 }
 
 export async function insertDoor(

@@ -13,7 +13,7 @@ import { isConstraintViolation } from '../database/database-errors';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { UserSockets } from '../realtime/user-sockets';
-import type { DoorWithController } from './doors.repository';
+import type { DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 
@@ -78,7 +78,7 @@ export class DoorsService {
       })
       .catch(translateDuplicateBeacon);
     this.emitDoorsUpdate(communityId);
-    return this.toDoor({ ...row, controller: null });
+    return this.toDoor({ ...row, controller: null, kioskId: null });
   }
 
   async updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
@@ -92,7 +92,8 @@ export class DoorsService {
       const row = await repository.updateDoor(transaction, doorId, changes);
       await this.doorUpdated.runHandlers(transaction, row);
       transaction.onCommit(() => this.emitDoorsUpdate(communityId));
-      return this.toDoor({ ...row, controller: door.controller });
+      const kioskId = await repository.findKioskId(transaction, doorId);
+      return this.toDoor({ ...row, controller: door.controller, kioskId });
     });
   }
 
@@ -100,7 +101,7 @@ export class DoorsService {
     this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
   }
 
-  private toDoor({ controller, ...row }: DoorWithController): Door {
+  private toDoor({ controller, ...row }: DoorWithDevices): Door {
     return {
       ...row,
       controller: controller && {

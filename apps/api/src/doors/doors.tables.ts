@@ -31,7 +31,6 @@ export const doors = pgTable(
     beaconUuid: uuid().notNull(),
     beaconMajor: integer().notNull(),
     beaconMinor: integer().notNull(),
-    kioskId: uuid(),
     sortOrder: integer().generatedAlwaysAsIdentity(),
     retiredAt: timestamp(INSTANT),
   },

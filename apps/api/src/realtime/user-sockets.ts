@@ -46,6 +46,11 @@ export class UserSockets {
     this.emitToRooms([getCommunityRoom(communityId)], eventName, payload);
   }
 
+  /** Whether the session has a socket on this process. */
+  hasLocalSession(sessionId: string): boolean {
+    return this.server.sockets.adapter.rooms.has(getSessionRoom(sessionId));
+  }
+
   joinCommunityRoom(userId: string, communityId: string): void {
     this.server.in(getUserRoom(userId)).socketsJoin(getCommunityRoom(communityId));
   }

@@ -4,9 +4,10 @@ import {
   type SocketConnection,
   type SocketOptions,
 } from '@foyer/api-client/socket';
+import type { UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 
-export type UserSocketConnection = SocketConnection<ServerToUserEvents, Record<never, never>>;
+export type UserSocketConnection = SocketConnection<ServerToUserEvents, UserToServerCallEvents>;
 
 export interface ApiTransport {
   /** Scheme, host and port of the API. */
