@@ -1,0 +1,101 @@
+import { COLOR_SCHEMES } from '@foyer/design-tokens';
+import { IconButton, SPACING, Text, ThemeProvider } from '@foyer/mobile-ui';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SignedImage } from './signed-image';
+import { ZoomableView } from './zoomable-view';
+
+interface PhotoViewerProps {
+  photos: readonly { url: string; thumbnailUrl?: string; caption?: string }[];
+  initialIndex?: number;
+  onClose: () => void;
+}
+
+/** Covers the screen for as long as it is mounted. */
+export function PhotoViewer({
+  photos,
+  initialIndex = 0,
+  onClose,
+}: PhotoViewerProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  const photo = photos[index];
+  if (!photo) return null;
+
+  function moveIndex(offset: number): void {
+    if (photos[index + offset]) setIndex(index + offset);
+  }
+
+  const caption = photo.caption ?? `Photo ${index + 1} of ${photos.length}`;
+  const hasSeveralPhotos = photos.length > 1;
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <ThemeProvider scheme="dark">
+        <StatusBar style="light" />
+        {/* On Android a modal is a separate window, outside the app's gesture root. */}
+        <GestureHandlerRootView style={styles.screen}>
+          <ZoomableView key={index} onSwipe={moveIndex}>
+            <SignedImage
+              path={photo.url}
+              placeholderPath={photo.thumbnailUrl}
+              accessibilityLabel={caption}
+              contentFit="contain"
+              style={StyleSheet.absoluteFill}
+            />
+          </ZoomableView>
+          <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
+            <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
+          </View>
+          <View style={[styles.toolbar, { paddingBottom: insets.bottom + SPACING.md }]}>
+            {hasSeveralPhotos && (
+              <IconButton
+                icon="chevron-back"
+                accessibilityLabel="Previous photo"
+                disabled={index === 0}
+                onPress={() => moveIndex(-1)}
+              />
+            )}
+            <Text variant="label" color="onOverlay" align="center" style={styles.caption}>
+              {caption}
+            </Text>
+            {hasSeveralPhotos && (
+              <IconButton
+                icon="chevron-forward"
+                accessibilityLabel="Next photo"
+                disabled={index === photos.length - 1}
+                onPress={() => moveIndex(1)}
+              />
+            )}
+          </View>
+        </GestureHandlerRootView>
+      </ThemeProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: COLOR_SCHEMES.dark.background,
+  },
+  closeButton: { position: 'absolute', left: SPACING.lg },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: COLOR_SCHEMES.dark.overlay,
+  },
+  caption: { flex: 1 },
+});
