@@ -26,3 +26,20 @@ it('reduces PUBLIC_URL to its origin', () => {
     'https://foyer.test',
   );
 });
+
+it('splits TURN_URLS at commas', () => {
+  const config = parseConfig({
+    ...environment,
+    TURN_URLS: 'turn:turn.foyer.test, turns:turn.foyer.test:5349',
+    TURN_SECRET: 'turn-secret',
+  });
+
+  expect(config.TURN_URLS).toEqual(['turn:turn.foyer.test', 'turns:turn.foyer.test:5349']);
+});
+
+it.each([
+  ['TURN_SECRET', { TURN_URLS: 'turn:turn.foyer.test' }],
+  ['TURN_URLS', { TURN_SECRET: 'turn-secret' }],
+])('requires %s when the other TURN variable is set', (name, variables) => {
+  expect(() => parseConfig({ ...environment, ...variables })).toThrow(`${name} is required`);
+});
