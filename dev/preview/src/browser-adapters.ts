@@ -1,6 +1,8 @@
 import type { Adapters } from '@foyer/mobile/src/adapters/adapters';
 import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { readBuildConfig } from '@foyer/mobile/src/build-config';
+import { browserFileUploader } from './file-uploader';
+import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
 import { browserSecureStorage } from './secure-storage';
 import { BrowserVideoPlayer } from './video-player';
@@ -14,6 +16,8 @@ export function createBrowserAdapters(): Adapters {
     ),
     crashReporter: { reportError: (error) => console.error(error) },
     networkMonitor: browserNetworkMonitor,
+    fileUploader: browserFileUploader,
+    mediaPicker: browserMediaPicker,
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

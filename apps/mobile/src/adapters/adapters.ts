@@ -1,6 +1,8 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { CrashReporter } from './crash-reporter';
+import type { FileUploader } from './file-uploader';
+import type { MediaPicker } from './media-picker';
 import type { NetworkMonitor } from './network-monitor';
 import type { SecureStorage } from './secure-storage';
 import type { VideoPlayerProps } from './video-player';
@@ -11,6 +13,8 @@ export interface Adapters {
   apiTransport: ApiTransport;
   crashReporter: CrashReporter;
   networkMonitor: NetworkMonitor;
+  fileUploader: FileUploader;
+  mediaPicker: MediaPicker;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

@@ -2,6 +2,8 @@ import { readBuildConfig } from '../build-config';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
 import { createNativeCrashReporter } from './crash-reporter';
+import { nativeFileUploader } from './file-uploader';
+import { nativeMediaPicker } from './media-picker';
 import { nativeNetworkMonitor } from './network-monitor';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeVideoPlayer } from './video-player';
@@ -13,6 +15,8 @@ export function createNativeAdapters(): Adapters {
     apiTransport: createApiTransport(config.apiUrl),
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
     networkMonitor: nativeNetworkMonitor,
+    fileUploader: nativeFileUploader,
+    mediaPicker: nativeMediaPicker,
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
 
 function createFakeSecureStorage() {
@@ -30,6 +31,8 @@ export function createFakeDeviceAdapters() {
   return {
     crashReporter: { reportError: jest.fn() },
     networkMonitor: createFakeNetworkMonitor(),
+    fileUploader: createFakeFileUploader(),
+    mediaPicker: createFakeMediaPicker(),
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

@@ -4,6 +4,6 @@ const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvi
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
-    this.global.nodeGlobals = { fetch, Request, Response, Headers, FormData };
+    this.global.nodeGlobals = { fetch, Request, Response, Headers, FormData, Blob, File };
   }
 };

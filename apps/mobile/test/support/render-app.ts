@@ -1,6 +1,7 @@
 import { createDoor, createMembership, createUser } from './factories';
 import { createFakeDeviceAdapters } from './fake-adapters';
 import { createPage, FakeApi } from './fake-api';
+import { createFakeFileUploader } from './fake-media';
 import { FakeSocket } from './fake-socket';
 import { launchApp, openRoute, waitForTabs } from './launch-app';
 
@@ -34,6 +35,7 @@ export async function renderApp({
       fetch: api.fetch,
       createSocketConnection: socket.createConnection,
     },
+    fileUploader: createFakeFileUploader(api.fetch),
     ...adapterOverrides,
   };
 
