@@ -9,6 +9,7 @@ CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'vi
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('submitted', 'assigned', 'in_progress', 'resolved', 'closed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."video_state" AS ENUM('processing', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."call_state" AS ENUM('ringing', 'answered', 'declined', 'missed', 'dnd_skipped');--> statement-breakpoint
 CREATE TYPE "public"."visit_recipient_state" AS ENUM('called', 'declined', 'skipped');--> statement-breakpoint
 CREATE TABLE "access_events" (
@@ -255,6 +256,20 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"playback_id" uuid NOT NULL,
+	"state" "video_state" DEFAULT 'processing' NOT NULL,
+	"failure_reason" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"duration_s" integer,
+	"aspect_ratio" real,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "videos_playback_id_unique" UNIQUE("playback_id")
+);
+--> statement-breakpoint
 CREATE TABLE "visit_recipients" (
 	"visit_id" uuid NOT NULL,
 	"membership_id" uuid NOT NULL,
@@ -307,6 +322,7 @@ ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_author_id_users_id_f
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -340,6 +356,8 @@ CREATE INDEX "tickets_membership_index" ON "tickets" USING btree ("membership_id
 CREATE INDEX "tickets_community_index" ON "tickets" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_board_index" ON "tickets" USING btree ("community_id","state","created_at","id","category");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_label_unique" ON "units" USING btree ("community_id",lower("building"),length("label"),lower("label"));--> statement-breakpoint
+CREATE INDEX "videos_community_index" ON "videos" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "videos_processing_index" ON "videos" USING btree ("attempt_count","created_at") WHERE "videos"."state" = 'processing';--> statement-breakpoint
 CREATE INDEX "visit_recipients_membership_index" ON "visit_recipients" USING btree ("membership_id","started_at","visit_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_open_call_unique" ON "visits" USING btree ("kiosk_id") WHERE "visits"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "visits_kiosk_index" ON "visits" USING btree ("kiosk_id","started_at","id");--> statement-breakpoint

@@ -1,0 +1,100 @@
+import type { PageQuery } from '@foyer/contracts/common';
+import type { VideoState } from '@foyer/contracts/videos';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { prepareQuery } from '../database/prepare-query';
+import { type VideoRow, videos } from './videos.tables';
+
+const isInCommunity = eq(videos.communityId, sql.placeholder('communityId'));
+
+const videoPageQuery = prepareQuery('video_page', (orm) =>
+  orm
+    .select()
+    .from(videos)
+    .where(
+      and(
+        isInCommunity,
+        sql`${videos.state} = any(${sql.placeholder('states')})`,
+        isBeforeCursor(videos.createdAt, videos.id),
+      ),
+    )
+    .orderBy(desc(videos.createdAt), desc(videos.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+export function selectVideoPage(
+  executor: Executor,
+  filter: { communityId: string; states: readonly VideoState[] },
+  query: PageQuery,
+): Promise<VideoRow[]> {
+  return videoPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
+}
+
+const videoQuery = prepareQuery('video_by_id', (orm) =>
+  orm
+    .select()
+    .from(videos)
+    .where(and(isInCommunity, eq(videos.id, sql.placeholder('videoId')))),
+);
+
+export async function findVideo(
+  executor: Executor,
+  communityId: string,
+  videoId: string,
+): Promise<VideoRow | undefined> {
+  const [row] = await videoQuery(executor).execute({ communityId, videoId });
+  return row;
+}
+
+export async function findVideoByPlaybackId(
+  { orm }: Executor,
+  playbackId: string,
+): Promise<VideoRow | undefined> {
+  const [row] = await orm.select().from(videos).where(eq(videos.playbackId, playbackId));
+  return row;
+}
+
+/** Fewest attempts first, so that a video that keeps failing does not delay the others. */
+export async function findNextProcessingVideo({ orm }: Executor): Promise<VideoRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(videos)
+    .where(eq(videos.state, 'processing'))
+    .orderBy(videos.attemptCount, videos.createdAt)
+    .limit(1);
+  return row;
+}
+
+export async function insertVideo(
+  { orm }: Executor,
+  values: typeof videos.$inferInsert,
+): Promise<VideoRow> {
+  return getOnlyRow(await orm.insert(videos).values(values).returning());
+}
+
+/** Returns false if the video has been deleted or is no longer processing. */
+export async function updateProcessingVideo(
+  { orm }: Executor,
+  videoId: string,
+  changes: Partial<VideoRow>,
+): Promise<boolean> {
+  const { rowCount } = await orm
+    .update(videos)
+    .set(changes)
+    .where(and(eq(videos.id, videoId), eq(videos.state, 'processing')));
+  return rowCount === 1;
+}
+
+export async function deleteVideo(
+  { orm }: Executor,
+  communityId: string,
+  videoId: string,
+): Promise<VideoRow | undefined> {
+  const [row] = await orm
+    .delete(videos)
+    .where(and(eq(videos.id, videoId), eq(videos.communityId, communityId)))
+    .returning();
+  return row;
+}

@@ -1,0 +1,34 @@
+import { VIDEO_STATES } from '@foyer/contracts/videos';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgEnum, pgTable, real, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { communities } from '../communities/communities.tables';
+import { INSTANT } from '../database/columns';
+
+export const videoStateEnum = pgEnum('video_state', VIDEO_STATES);
+
+export const videos = pgTable(
+  'videos',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    title: text().notNull(),
+    /** Names the video's files in storage. */
+    playbackId: uuid().notNull().unique('videos_playback_id_unique'),
+    state: videoStateEnum().notNull().default('processing'),
+    failureReason: text(),
+    attemptCount: integer().notNull().default(0),
+    durationS: integer(),
+    aspectRatio: real(),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    index('videos_community_index').on(table.communityId, table.createdAt, table.id),
+    index('videos_processing_index')
+      .on(table.attemptCount, table.createdAt)
+      .where(sql`${table.state} = 'processing'`),
+  ],
+);
+
+export type VideoRow = typeof videos.$inferSelect;
