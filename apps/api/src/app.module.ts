@@ -19,6 +19,7 @@ import { ProvisioningModule } from './provisioning/provisioning.module';
 import { UnitsModule } from './units/units.module';
 import { UnlockModule } from './unlock/unlock.module';
 import { UsersModule } from './users/users.module';
+import { VideosModule } from './videos/videos.module';
 
 @Module({
   imports: [
@@ -39,6 +40,7 @@ import { UsersModule } from './users/users.module';
     UnitsModule,
     UnlockModule,
     UsersModule,
+    VideosModule,
   ],
 })
 export class AppModule {

@@ -2,6 +2,12 @@ import { seedAccessEvents } from './access-events';
 import { seedInvites } from './invites';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
+import { seedVideos } from './videos';
 
 /** Run in this order, once the community, its units, doors and members exist. */
-export const FEATURE_SEEDS: FeatureSeed[] = [seedAccessEvents, seedInvites, seedSmartHome];
+export const FEATURE_SEEDS: FeatureSeed[] = [
+  seedAccessEvents,
+  seedInvites,
+  seedSmartHome,
+  seedVideos,
+];
