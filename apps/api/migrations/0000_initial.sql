@@ -7,6 +7,7 @@ CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--
 CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
+CREATE TYPE "public"."points_reason" AS ENUM('coupon', 'maintenance_feedback', 'event', 'redeem', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('submitted', 'assigned', 'in_progress', 'resolved', 'closed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."video_state" AS ENUM('processing', 'ready', 'failed');--> statement-breakpoint
@@ -61,6 +62,28 @@ CREATE TABLE "communities" (
 	"smart_home_url" text
 );
 --> statement-breakpoint
+CREATE TABLE "coupon_uses" (
+	"coupon_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coupon_uses_pkey" PRIMARY KEY("user_id","coupon_id")
+);
+--> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"business_name" text NOT NULL,
+	"title" text NOT NULL,
+	"details" text DEFAULT '' NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"points_on_use" integer DEFAULT 0 NOT NULL,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "coupons_points_on_use_not_negative" CHECK ("coupons"."points_on_use" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "door_controllers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"door_id" uuid NOT NULL,
@@ -84,6 +107,13 @@ CREATE TABLE "doors" (
 	"sort_order" integer GENERATED ALWAYS AS IDENTITY (sequence name "doors_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"retired_at" timestamp (3) with time zone,
 	CONSTRAINT "doors_building_matches_audience" CHECK (("doors"."audience" = 'building') = ("doors"."building" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "event_check_ins" (
+	"notice_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"checked_in_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "event_check_ins_pkey" PRIMARY KEY("notice_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -190,6 +220,18 @@ CREATE TABLE "photos" (
 	"expires_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "points_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" "points_reason" NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"adjusted_by_user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "points_entries_delta_not_zero" CHECK ("points_entries"."delta" <> 0)
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -206,6 +248,41 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "redemptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"reward_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"request_id" uuid NOT NULL,
+	"reward_title" text NOT NULL,
+	"points_cost" integer NOT NULL,
+	"claim_code" text NOT NULL,
+	"redeemed_at" timestamp (3) with time zone NOT NULL,
+	"handed_over_at" timestamp (3) with time zone,
+	"handed_over_by_user_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "rewards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"points_cost" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"redemption_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone,
+	CONSTRAINT "rewards_stock_not_negative" CHECK ("rewards"."stock" >= 0),
+	CONSTRAINT "rewards_points_cost_positive" CHECK ("rewards"."points_cost" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_ratings" (
+	"ticket_id" uuid PRIMARY KEY NOT NULL,
+	"score" smallint NOT NULL,
+	"comment" text NOT NULL,
+	"rated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ticket_ratings_score_in_range" CHECK ("ticket_ratings"."score" between 1 and 5)
 );
 --> statement-breakpoint
 CREATE TABLE "ticket_entries" (
@@ -299,8 +376,13 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "door_controllers" ADD CONSTRAINT "door_controllers_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doors" ADD CONSTRAINT "doors_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -316,7 +398,15 @@ ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "muted_notification_types" ADD CONSTRAINT "muted_notification_types_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pairing_codes" ADD CONSTRAINT "pairing_codes_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_adjusted_by_user_id_users_id_fk" FOREIGN KEY ("adjusted_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_reward_id_rewards_id_fk" FOREIGN KEY ("reward_id") REFERENCES "public"."rewards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "redemptions" ADD CONSTRAINT "redemptions_handed_over_by_user_id_users_id_fk" FOREIGN KEY ("handed_over_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewards" ADD CONSTRAINT "rewards_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_ratings" ADD CONSTRAINT "ticket_ratings_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ticket_entries" ADD CONSTRAINT "ticket_entries_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,6 +423,7 @@ CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id
 CREATE INDEX "access_events_key_index" ON "access_events" USING btree ("key_id","at","id") WHERE "access_events"."key_id" is not null;--> statement-breakpoint
 CREATE INDEX "access_events_unreported_index" ON "access_events" USING btree ("controller_id") WHERE "access_events"."relay_status" = 'unconfirmed' and not "access_events"."is_reported";--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "coupons_community_index" ON "coupons" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
@@ -349,7 +440,14 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("membe
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."is_push_pending";--> statement-breakpoint
 CREATE INDEX "photos_expiry_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "points_entries_membership_index" ON "points_entries" USING btree ("membership_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "points_entries_ref_unique" ON "points_entries" USING btree ("membership_id","reason","ref_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "redemptions_request_unique" ON "redemptions" USING btree ("membership_id","request_id");--> statement-breakpoint
+CREATE INDEX "redemptions_membership_index" ON "redemptions" USING btree ("membership_id","redeemed_at","id");--> statement-breakpoint
+CREATE INDEX "redemptions_pending_index" ON "redemptions" USING btree ("community_id","redeemed_at","id") WHERE "redemptions"."handed_over_at" is null;--> statement-breakpoint
+CREATE INDEX "redemptions_handed_over_index" ON "redemptions" USING btree ("community_id","redeemed_at","id") WHERE "redemptions"."handed_over_at" is not null;--> statement-breakpoint
+CREATE INDEX "rewards_community_index" ON "rewards" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_entries_request_id_unique" ON "ticket_entries" USING btree ("ticket_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_request_id_unique" ON "tickets" USING btree ("membership_id","request_id");--> statement-breakpoint
 CREATE INDEX "tickets_membership_index" ON "tickets" USING btree ("membership_id","created_at","id");--> statement-breakpoint

@@ -1,0 +1,137 @@
+import { createTextSchema, idSchema, type PageQuery } from '@foyer/contracts/common';
+import type { BalanceQuery, ResidentBalance } from '@foyer/contracts/points';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Executor, Transaction } from '../database/database';
+import { decodeCursor, getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { unitSortKey, units } from '../units/units.tables';
+import { users } from '../users/users.tables';
+import { type PointsEntryRow, pointsEntries } from './points.tables';
+import { getSearchParameters, matchesSearchWords } from './word-search';
+
+export type ResidentBalanceRow = ResidentBalance & { userId: string };
+
+const balanceSortKeySchema = z.tuple([createTextSchema(200), createTextSchema(200), idSchema]);
+const FIRST_BALANCE_SORT_KEY = ['', '', '00000000-0000-0000-0000-000000000000'] as const;
+
+const BALANCE_COLUMNS = {
+  id: memberships.id,
+  userId: memberships.userId,
+  displayName: users.displayName,
+  building: units.building,
+  unitLabel: units.label,
+  pointsBalance: memberships.pointsBalance,
+};
+
+const insertEntryQuery = prepareQuery('insert_points_entry', (orm) =>
+  orm.insert(pointsEntries).values(createRowPlaceholders(pointsEntries)),
+);
+
+export async function insertEntry(transaction: Transaction, row: PointsEntryRow): Promise<void> {
+  await insertEntryQuery(transaction).execute(row);
+}
+
+const entryPageQuery = prepareQuery('points_entry_page', (orm) =>
+  orm
+    .select()
+    .from(pointsEntries)
+    .where(
+      and(
+        eq(pointsEntries.membershipId, sql.placeholder('membershipId')),
+        isBeforeCursor(pointsEntries.at, pointsEntries.id),
+      ),
+    )
+    .orderBy(desc(pointsEntries.at), desc(pointsEntries.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+export function selectEntryPage(
+  executor: Executor,
+  membershipId: string,
+  query: PageQuery,
+): Promise<PointsEntryRow[]> {
+  return entryPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
+}
+
+export async function findAdjustment(
+  { orm }: Executor,
+  request: { membershipId: string; requestId: string },
+): Promise<PointsEntryRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(pointsEntries)
+    .where(
+      and(
+        eq(pointsEntries.membershipId, request.membershipId),
+        eq(pointsEntries.reason, 'adjust'),
+        eq(pointsEntries.refId, request.requestId),
+      ),
+    );
+  return row;
+}
+
+const balancePageQuery = prepareQuery('points_balance_page', (orm) => {
+  const building = sql.placeholder('cursorBuilding');
+  const label = sql.placeholder('cursorLabel');
+  const cursor = sql`lower(${building}), length(${label}), lower(${label}), ${sql.placeholder('cursorId')}`;
+  return orm
+    .select(BALANCE_COLUMNS)
+    .from(units)
+    .innerJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(units.communityId, sql.placeholder('communityId')),
+        sql`(${unitSortKey}, ${memberships.id}) > (${cursor})`,
+        matchesSearchWords([users.displayName, units.building, units.label]),
+      ),
+    )
+    .orderBy(unitSortKey, memberships.id)
+    .limit(sql.placeholder('rowLimit'));
+});
+
+/** Current residents in unit order. The cursor holds [building, unitLabel, id]. */
+export function selectBalancePage(
+  executor: Executor,
+  communityId: string,
+  { cursor, limit, search }: BalanceQuery,
+): Promise<ResidentBalanceRow[]> {
+  const [cursorBuilding, cursorLabel, cursorId] = cursor
+    ? decodeCursor(cursor, balanceSortKeySchema)
+    : FIRST_BALANCE_SORT_KEY;
+  return balancePageQuery(executor).execute({
+    communityId,
+    cursorBuilding,
+    cursorLabel,
+    cursorId,
+    rowLimit: limit + 1,
+    ...getSearchParameters(search),
+  });
+}
+
+const balanceQuery = prepareQuery('points_balance', (orm) =>
+  orm
+    .select(BALANCE_COLUMNS)
+    .from(memberships)
+    .innerJoin(units, eq(units.id, memberships.unitId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.id, sql.placeholder('membershipId')),
+        eq(memberships.communityId, sql.placeholder('communityId')),
+        isCurrentMembership,
+      ),
+    ),
+);
+
+export async function findBalance(
+  executor: Executor,
+  communityId: string,
+  membershipId: string,
+): Promise<ResidentBalanceRow | undefined> {
+  const [row] = await balanceQuery(executor).execute({ communityId, membershipId });
+  return row;
+}

@@ -1,0 +1,175 @@
+import type { PageQuery } from '@foyer/contracts/common';
+import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../database/database';
+import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { memberships } from '../memberships/memberships.tables';
+import { getSearchParameters, matchesSearchWords } from '../points/word-search';
+import { units } from '../units/units.tables';
+import { users } from '../users/users.tables';
+import { type RedemptionRow, redemptions } from './rewards.tables';
+
+const SUMMARY_COLUMNS = {
+  id: redemptions.id,
+  rewardId: redemptions.rewardId,
+  rewardTitle: redemptions.rewardTitle,
+  pointsCost: redemptions.pointsCost,
+  claimCode: redemptions.claimCode,
+  redeemedAt: redemptions.redeemedAt,
+  handedOverAt: redemptions.handedOverAt,
+};
+
+export type RedemptionSummaryRow = Pick<RedemptionRow, keyof typeof SUMMARY_COLUMNS>;
+
+type CommunityRedemptionRow = RedemptionSummaryRow &
+  Pick<CommunityRedemption, 'displayName' | 'building' | 'unitLabel'>;
+
+type RedemptionKey = { communityId: string; redemptionId: string };
+
+interface CommunityPageQuery {
+  execute(parameters: Record<string, unknown>): Promise<CommunityRedemptionRow[]>;
+}
+
+const matchesRedemptionKey = and(
+  eq(redemptions.id, sql.placeholder('redemptionId')),
+  eq(redemptions.communityId, sql.placeholder('communityId')),
+);
+
+const insertRedemptionQuery = prepareQuery('insert_redemption', (orm) =>
+  orm.insert(redemptions).values(createRowPlaceholders(redemptions)),
+);
+
+export async function insertRedemption(
+  transaction: Transaction,
+  row: RedemptionRow,
+): Promise<void> {
+  await insertRedemptionQuery(transaction).execute(row);
+}
+
+export async function findRedemptionByRequest(
+  { orm }: Executor,
+  membershipId: string,
+  requestId: string,
+): Promise<RedemptionSummaryRow | undefined> {
+  const [row] = await orm
+    .select(SUMMARY_COLUMNS)
+    .from(redemptions)
+    .where(and(eq(redemptions.membershipId, membershipId), eq(redemptions.requestId, requestId)));
+  return row;
+}
+
+export async function hasRedemption({ orm }: Executor, key: RedemptionKey): Promise<boolean> {
+  const rows = await orm
+    .select({ id: redemptions.id })
+    .from(redemptions)
+    .where(matchesRedemptionKey)
+    .execute(key);
+  return rows.length > 0;
+}
+
+const ownPageQuery = prepareQuery('own_redemption_page', (orm) =>
+  orm
+    .select(SUMMARY_COLUMNS)
+    .from(redemptions)
+    .where(
+      and(
+        eq(redemptions.membershipId, sql.placeholder('membershipId')),
+        isBeforeCursor(redemptions.redeemedAt, redemptions.id),
+      ),
+    )
+    .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+export function selectOwnPage(
+  executor: Executor,
+  membershipId: string,
+  query: PageQuery,
+): Promise<RedemptionSummaryRow[]> {
+  return ownPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
+}
+
+function prepareCommunityPageQuery(
+  name: string,
+  stateCondition: SQL,
+): (executor: Executor) => CommunityPageQuery {
+  return prepareQuery(name, (orm) =>
+    orm
+      .select({
+        ...SUMMARY_COLUMNS,
+        displayName: users.displayName,
+        building: units.building,
+        unitLabel: units.label,
+      })
+      .from(redemptions)
+      .innerJoin(memberships, eq(memberships.id, redemptions.membershipId))
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .leftJoin(units, eq(units.id, memberships.unitId))
+      .where(
+        and(
+          eq(redemptions.communityId, sql.placeholder('communityId')),
+          stateCondition,
+          isBeforeCursor(redemptions.redeemedAt, redemptions.id),
+          matchesSearchWords([
+            redemptions.claimCode,
+            users.displayName,
+            units.building,
+            units.label,
+          ]),
+        ),
+      )
+      .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
+      .limit(sql.placeholder('rowLimit')),
+  );
+}
+
+// One statement per state, so that each plan uses that state's partial index.
+const COMMUNITY_PAGE_QUERIES = {
+  pending: prepareCommunityPageQuery('pending_redemption_page', isNull(redemptions.handedOverAt)),
+  handed_over: prepareCommunityPageQuery(
+    'handed_over_redemption_page',
+    isNotNull(redemptions.handedOverAt),
+  ),
+};
+
+export function selectCommunityPage(
+  executor: Executor,
+  communityId: string,
+  query: RedemptionQuery,
+): Promise<CommunityRedemptionRow[]> {
+  return COMMUNITY_PAGE_QUERIES[query.state](executor).execute({
+    communityId,
+    ...getCursorParameters(query),
+    ...getSearchParameters(query.search),
+  });
+}
+
+const markHandedOverQuery = prepareQuery('mark_redemption_handed_over', (orm) =>
+  orm
+    .update(redemptions)
+    .set({
+      handedOverAt: createValuePlaceholder('now'),
+      handedOverByUserId: createValuePlaceholder('managerUserId'),
+    })
+    .from(memberships)
+    .where(
+      and(
+        matchesRedemptionKey,
+        isNull(redemptions.handedOverAt),
+        eq(memberships.id, redemptions.membershipId),
+      ),
+    )
+    .returning({ ...SUMMARY_COLUMNS, userId: memberships.userId }),
+);
+
+/** Returns undefined unless the redemption was pending. `userId` is the member who redeemed. */
+export async function markHandedOver(
+  executor: Executor,
+  key: RedemptionKey,
+  handOver: { managerUserId: string; now: Date },
+): Promise<(RedemptionSummaryRow & { userId: string }) | undefined> {
+  const [row] = await markHandedOverQuery(executor).execute({ ...key, ...handOver });
+  return row;
+}

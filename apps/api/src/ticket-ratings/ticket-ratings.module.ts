@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { PointsModule } from '../points/points.module';
+import { TicketRatingsController } from './ticket-ratings.controller';
+import { TicketRatingsService } from './ticket-ratings.service';
+
+@Module({
+  imports: [PointsModule],
+  controllers: [TicketRatingsController],
+  providers: [TicketRatingsService],
+})
+export class TicketRatingsModule {}

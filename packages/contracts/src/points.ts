@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idempotentRequestSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './common';
+
+const MAX_POINTS_PER_ENTRY = 100_000;
+export const MAX_ADJUSTMENT_NOTE_LENGTH = 200;
+export const MAX_PERKS_SEARCH_LENGTH = 100;
+
+export const POINTS_REASONS = [
+  'coupon',
+  'maintenance_feedback',
+  'event',
+  'redeem',
+  'adjust',
+] as const;
+export type PointsReason = (typeof POINTS_REASONS)[number];
+
+/** "1 point", "1,250 points" */
+export function formatPoints(pointCount: number): string {
+  return `${pointCount.toLocaleString('en-US')} ${pointCount === 1 ? 'point' : 'points'}`;
+}
+
+export function createPointCountSchema(minimum: number): z.ZodInt {
+  const [from, to] = [minimum, MAX_POINTS_PER_ENTRY].map((limit) => limit.toLocaleString('en-US'));
+  return z.int(`Enter a whole number from ${from} to ${to}`).min(minimum).max(MAX_POINTS_PER_ENTRY);
+}
+
+export const pointsEntrySchema = z
+  .object({
+    id: idSchema,
+    userId: idSchema,
+    delta: z.int(),
+    reason: z.enum(POINTS_REASONS),
+    refId: idSchema.describe('The coupon, ticket, notice, redemption or adjustment request.'),
+    description: z.string().describe('The subject’s name at the time, or an adjustment’s note.'),
+    at: instantSchema,
+  })
+  .meta({ id: 'PointsEntry' });
+export type PointsEntry = z.infer<typeof pointsEntrySchema>;
+
+export const residentBalanceSchema = z
+  .object({
+    id: idSchema.describe('The membership’s id.'),
+    displayName: z.string(),
+    building: z.string(),
+    unitLabel: z.string(),
+    pointsBalance: z.int(),
+  })
+  .meta({ id: 'ResidentBalance' });
+export type ResidentBalance = z.infer<typeof residentBalanceSchema>;
+
+export const balanceQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+    .default('')
+    .describe('Words of a resident’s name, building or unit.'),
+});
+export type BalanceQuery = z.infer<typeof balanceQuerySchema>;
+
+export const adjustPointsSchema = idempotentRequestSchema.extend({
+  membershipId: idSchema,
+  delta: createPointCountSchema(-MAX_POINTS_PER_ENTRY).refine(
+    (delta) => delta !== 0,
+    'Enter a number other than 0',
+  ),
+  note: createRequiredTextSchema(MAX_ADJUSTMENT_NOTE_LENGTH, 'Say why the points are changing'),
+});
+export type AdjustPointsInput = z.infer<typeof adjustPointsSchema>;

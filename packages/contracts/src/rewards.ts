@@ -1,0 +1,84 @@
+import * as z from 'zod';
+import {
+  createPatchSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idempotentRequestSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './common';
+import { createPointCountSchema, MAX_PERKS_SEARCH_LENGTH } from './points';
+
+export const STOCK_CHANGED_CODE = 'stock_changed';
+const MAX_REWARD_TITLE_LENGTH = 100;
+
+const stockSchema = z.int('Enter a whole number from 0 to 1,000,000').min(0).max(1_000_000);
+
+export const rewardSchema = z
+  .object({
+    id: idSchema,
+    communityId: idSchema,
+    title: z.string(),
+    pointsCost: z.int(),
+    stock: z.int(),
+    redemptionCount: z.int(),
+  })
+  .meta({ id: 'Reward' });
+export type Reward = z.infer<typeof rewardSchema>;
+
+export const createRewardSchema = z.object({
+  title: createRequiredTextSchema(MAX_REWARD_TITLE_LENGTH, 'Name the reward'),
+  pointsCost: createPointCountSchema(1),
+  stock: stockSchema,
+});
+export type CreateRewardInput = z.infer<typeof createRewardSchema>;
+
+export const updateRewardSchema = createPatchSchema(
+  createRewardSchema.extend({
+    expectedStock: stockSchema.describe(
+      'The stock that the caller last read. The update is refused if it has changed since.',
+    ),
+  }),
+).refine(({ stock, expectedStock }) => (stock === undefined) === (expectedStock === undefined), {
+  path: ['expectedStock'],
+  error: 'Send stock together with expectedStock, the stock that you last read',
+});
+export type UpdateRewardInput = z.infer<typeof updateRewardSchema>;
+
+export const redeemRewardSchema = idempotentRequestSchema.extend({
+  expectedPointsCost: createPointCountSchema(1)
+    .optional()
+    .describe('The cost that the member agreed to. Any other cost refuses the redemption.'),
+});
+export type RedeemRewardInput = z.infer<typeof redeemRewardSchema>;
+
+export const redemptionSchema = z
+  .object({
+    id: idSchema,
+    rewardId: idSchema,
+    rewardTitle: z.string(),
+    pointsCost: z.int(),
+    claimCode: z.string(),
+    redeemedAt: instantSchema,
+    handedOverAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'Redemption' });
+export type Redemption = z.infer<typeof redemptionSchema>;
+
+export const communityRedemptionSchema = redemptionSchema
+  .extend({
+    displayName: z.string(),
+    building: z.string().nullable(),
+    unitLabel: z.string().nullable(),
+  })
+  .meta({ id: 'CommunityRedemption' });
+export type CommunityRedemption = z.infer<typeof communityRedemptionSchema>;
+
+export const redemptionQuerySchema = pageQuerySchema.extend({
+  state: z.enum(['pending', 'handed_over']).default('pending'),
+  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+    .default('')
+    .describe('Words of a claim code, or of a resident’s name, building or unit.'),
+});
+export type RedemptionQuery = z.infer<typeof redemptionQuerySchema>;
