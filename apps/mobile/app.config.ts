@@ -6,7 +6,8 @@ const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: 
 
 // iOS shows one description per permission, so each names every feature that uses it.
 const USAGE_DESCRIPTIONS = {
-  camera: 'Foyer uses the camera to scan invite codes and to take photos for maintenance requests.',
+  camera:
+    'Foyer uses the camera to scan invite and event check-in codes, and to take photos for maintenance requests.',
   microphone: 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
   photos:
     'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
@@ -81,6 +82,13 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
       ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: USAGE_DESCRIPTIONS.camera,
+          microphonePermission: USAGE_DESCRIPTIONS.microphone,
+        },
+      ],
       [
         'expo-image-picker',
         {

@@ -5,8 +5,10 @@ import { AuthModule } from './auth/auth.module';
 import { CommunitiesModule } from './communities/communities.module';
 import type { Config } from './config/config';
 import { CoreModule } from './core.module';
+import { CouponsModule } from './coupons/coupons.module';
 import { DoorControllersModule } from './door-controllers/door-controllers.module';
 import { DoorsModule } from './doors/doors.module';
+import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
 import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
 import { InvitesModule } from './invites/invites.module';
@@ -15,7 +17,10 @@ import { MembershipsModule } from './memberships/memberships.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
 import { PhotosModule } from './photos/photos.module';
+import { PointsModule } from './points/points.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
+import { RewardsModule } from './rewards/rewards.module';
+import { TicketRatingsModule } from './ticket-ratings/ticket-ratings.module';
 import { UnitsModule } from './units/units.module';
 import { UnlockModule } from './unlock/unlock.module';
 import { UsersModule } from './users/users.module';
@@ -26,8 +31,10 @@ import { VideosModule } from './videos/videos.module';
     AccessEventsModule,
     AuthModule,
     CommunitiesModule,
+    CouponsModule,
     DoorControllersModule,
     DoorsModule,
+    EventCheckInsModule,
     FilesModule,
     HealthModule,
     InvitesModule,
@@ -36,7 +43,10 @@ import { VideosModule } from './videos/videos.module';
     NotificationsModule,
     OpenApiModule,
     PhotosModule,
+    PointsModule,
     ProvisioningModule,
+    RewardsModule,
+    TicketRatingsModule,
     UnitsModule,
     UnlockModule,
     UsersModule,

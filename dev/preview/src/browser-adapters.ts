@@ -4,6 +4,7 @@ import { readBuildConfig } from '@foyer/mobile/src/build-config';
 import { browserFileUploader } from './file-uploader';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
+import { browserQrScanner } from './qr-scanner';
 import { browserSecureStorage } from './secure-storage';
 import { BrowserVideoPlayer } from './video-player';
 import { BrowserWebView } from './web-view';
@@ -18,6 +19,7 @@ export function createBrowserAdapters(): Adapters {
     networkMonitor: browserNetworkMonitor,
     fileUploader: browserFileUploader,
     mediaPicker: browserMediaPicker,
+    qrScanner: browserQrScanner,
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

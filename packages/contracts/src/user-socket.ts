@@ -19,4 +19,8 @@ export interface ServerToUserEvents extends ServerToUserCallEvents {
   'videos:update': (update: { communityId: string }) => void;
   /** A ticket was created, changed state or got a comment. Sent to its creator and to managers. */
   'ticket:update': (update: { communityId: string; ticketId: string; state: TicketState }) => void;
+  /** A community's coupons or rewards, or one of the user's redemptions, changed. */
+  'perks:update': (update: { communityId: string }) => void;
+  /** The user's points balance in a community changed. */
+  'points:update': (update: { communityId: string }) => void;
 }

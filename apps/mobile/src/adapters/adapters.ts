@@ -4,6 +4,7 @@ import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
 import type { MediaPicker } from './media-picker';
 import type { NetworkMonitor } from './network-monitor';
+import type { QrScanner } from './qr-scanner';
 import type { SecureStorage } from './secure-storage';
 import type { VideoPlayerProps } from './video-player';
 import type { WebViewProps } from './web-view';
@@ -15,6 +16,7 @@ export interface Adapters {
   networkMonitor: NetworkMonitor;
   fileUploader: FileUploader;
   mediaPicker: MediaPicker;
+  qrScanner: QrScanner;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

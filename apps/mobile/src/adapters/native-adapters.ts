@@ -5,6 +5,7 @@ import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
 import { nativeMediaPicker } from './media-picker';
 import { nativeNetworkMonitor } from './network-monitor';
+import { nativeQrScanner } from './qr-scanner';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeVideoPlayer } from './video-player';
 import { NativeWebView } from './web-view';
@@ -17,6 +18,7 @@ export function createNativeAdapters(): Adapters {
     networkMonitor: nativeNetworkMonitor,
     fileUploader: nativeFileUploader,
     mediaPicker: nativeMediaPicker,
+    qrScanner: nativeQrScanner,
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

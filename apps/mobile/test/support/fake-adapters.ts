@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
+import { createFakeQrScanner } from './fake-qr-scanner';
 
 function createFakeSecureStorage() {
   const items = new Map();
@@ -33,6 +34,7 @@ export function createFakeDeviceAdapters() {
     networkMonitor: createFakeNetworkMonitor(),
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
+    qrScanner: createFakeQrScanner(),
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,
