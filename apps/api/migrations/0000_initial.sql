@@ -201,6 +201,7 @@ CREATE TABLE "notifications" (
 	"subject_id" uuid NOT NULL,
 	"is_read" boolean DEFAULT false NOT NULL,
 	"is_push_pending" boolean DEFAULT false NOT NULL,
+	"push_lease_expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

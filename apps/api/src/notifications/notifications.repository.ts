@@ -1,5 +1,18 @@
-import { and, eq, exists, notExists, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  notExists,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { pushTokens } from '../push/push.tables';
@@ -11,7 +24,7 @@ import {
 
 type InsertParameters = Omit<
   NotificationRow,
-  'id' | 'membershipId' | 'isRead' | 'isPushPending'
+  'id' | 'membershipId' | 'isRead' | 'isPushPending' | 'pushLeaseExpiresAt'
 > & {
   communityId: string;
   membershipIds: string[] | undefined;
@@ -58,6 +71,7 @@ function prepareInsertQuery(name: string, isRecipient: SQL): (executor: Executor
         subjectId: sql`${sql.placeholder('subjectId')}::uuid`.as('subject_id'),
         isRead: sql`false`.as('is_read'),
         isPushPending: exists(userTokens).as('is_push_pending'),
+        pushLeaseExpiresAt: sql`null`.as('push_lease_expires_at'),
         createdAt: sql`${sql.placeholder('createdAt')}::timestamptz`.as('created_at'),
       })
       .from(memberships)
@@ -100,13 +114,21 @@ const claimPushesQuery = prepareQuery('claim_pending_pushes', (orm) => {
   const pendingIds = orm
     .select({ id: notifications.id })
     .from(notifications)
-    .where(sql`${notifications.isPushPending}`)
+    .where(
+      and(
+        sql`${notifications.isPushPending}`,
+        or(
+          isNull(notifications.pushLeaseExpiresAt),
+          lte(notifications.pushLeaseExpiresAt, sql.placeholder('now')),
+        ),
+      ),
+    )
     .orderBy(notifications.createdAt)
     .limit(sql.placeholder('batchSize'))
     .for('update', { skipLocked: true });
   return orm
     .update(notifications)
-    .set({ isPushPending: false })
+    .set({ pushLeaseExpiresAt: createValuePlaceholder('leaseExpiresAt') })
     .from(memberships)
     .where(
       and(
@@ -121,9 +143,19 @@ const claimPushesQuery = prepareQuery('claim_pending_pushes', (orm) => {
     });
 });
 
-/** Other workers skip the claimed rows. A rollback makes them pending again. */
-export function claimPendingPushes(executor: Executor, batchSize: number): Promise<PendingPush[]> {
-  return claimPushesQuery(executor).execute({ batchSize });
+/** Other workers skip the claimed rows until `lease.leaseExpiresAt`. */
+export function claimPendingPushes(
+  executor: Executor,
+  lease: { now: Date; leaseExpiresAt: Date; batchSize: number },
+): Promise<PendingPush[]> {
+  return claimPushesQuery(executor).execute(lease);
+}
+
+export async function markPushesSent({ orm }: Executor, notificationIds: string[]): Promise<void> {
+  await orm
+    .update(notifications)
+    .set({ isPushPending: false, pushLeaseExpiresAt: null })
+    .where(inArray(notifications.id, notificationIds));
 }
 
 export async function updateSubjectNotifications(
@@ -146,4 +178,8 @@ export async function deleteMembershipNotifications(
   membershipId: string,
 ): Promise<void> {
   await orm.delete(notifications).where(eq(notifications.membershipId, membershipId));
+}
+
+export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {
+  await orm.delete(notifications).where(lt(notifications.createdAt, cutoff));
 }

@@ -1,22 +1,16 @@
 import type { Notification } from '@foyer/contracts/notifications';
 import type { Role } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import * as z from 'zod';
+import { subDays } from 'date-fns/subDays';
 import { Clock } from '../adapters/clock';
-import { PushGateway } from '../adapters/push-gateway';
 import { Database, type Transaction } from '../database/database';
-import { type JobDefinition, JobsService } from '../jobs/jobs.service';
+import { JobsService } from '../jobs/jobs.service';
 import { MembershipsService } from '../memberships/memberships.service';
 import * as repository from './notifications.repository';
-import { toNotification } from './to-notification';
+import { PushOutboxService } from './push-outbox.service';
 
 const MAX_BODY_LENGTH = 200;
-const PUSH_BATCH_SIZE = 100;
-
-const SEND_PUSHES_JOB: JobDefinition<unknown> = {
-  name: 'send_pending_pushes',
-  payloadSchema: z.unknown(),
-};
+const RETENTION_DAYS = 90;
 
 interface Recipients {
   communityId: string;
@@ -43,15 +37,16 @@ export class NotificationsService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly pushGateway: PushGateway,
+    private readonly pushOutbox: PushOutboxService,
     private readonly memberships: MembershipsService,
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerHandler(SEND_PUSHES_JOB, () => this.sendPendingPushes());
-    // The job of a killed process stays locked for hours, so a schedule picks up what it left.
-    this.jobs.registerSchedule('recover_pending_pushes', '* * * * *', () =>
-      this.sendPendingPushes(),
+    this.jobs.registerSchedule('delete_old_notifications', '40 3 * * *', () =>
+      repository.deleteNotificationsBefore(
+        this.database,
+        subDays(this.clock.getNow(), RETENTION_DAYS),
+      ),
     );
     this.memberships.membershipEnded.addHandler((transaction, membership) =>
       repository.deleteMembershipNotifications(transaction, membership.id),
@@ -79,7 +74,7 @@ export class NotificationsService implements OnModuleInit {
       subjectId: content.subject.id,
       createdAt: this.clock.getNow(),
     });
-    if (hasPendingPush) await this.jobs.enqueueJob(transaction, SEND_PUSHES_JOB, {});
+    if (hasPendingPush) await this.pushOutbox.enqueueDelivery(transaction);
   }
 
   /** Corrects the inbox items of an edited subject, without a new push. */
@@ -97,23 +92,5 @@ export class NotificationsService implements OnModuleInit {
   /** Removes a deleted subject from every inbox. */
   deleteNotifications(transaction: Transaction, subjectId: string): Promise<void> {
     return repository.deleteSubjectNotifications(transaction, subjectId);
-  }
-
-  private async sendPendingPushes(): Promise<void> {
-    let sentCount: number;
-    do {
-      sentCount = await this.database.runTransaction((transaction) =>
-        this.sendPushBatch(transaction),
-      );
-    } while (sentCount === PUSH_BATCH_SIZE);
-  }
-
-  private async sendPushBatch(transaction: Transaction): Promise<number> {
-    const pushes = await repository.claimPendingPushes(transaction, PUSH_BATCH_SIZE);
-    // One at a time, so that unlock commands never queue behind a large fan-out.
-    for (const { notification, userId, communityId } of pushes) {
-      await this.pushGateway.send(userId, toNotification(notification, communityId));
-    }
-    return pushes.length;
   }
 }

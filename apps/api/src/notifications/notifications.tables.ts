@@ -33,6 +33,8 @@ export const notifications = pgTable(
     subjectId: uuid().notNull(),
     isRead: boolean().notNull().default(false),
     isPushPending: boolean().notNull().default(false),
+    /** Set while a worker sends the push. If that worker dies, another takes over afterwards. */
+    pushLeaseExpiresAt: timestamp(INSTANT),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [

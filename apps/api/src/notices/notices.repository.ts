@@ -1,0 +1,149 @@
+import { idSchema, instantSchema, type PageQuery } from '@foyer/contracts/common';
+import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { decodeCursor, getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { type NoticeRow, notices } from './notices.tables';
+
+export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;
+
+interface NoticeFilter {
+  communityId: string;
+  /** An event that starts after this instant is upcoming. */
+  eventCutoff: Date | 'infinity';
+}
+
+const eventSortKeySchema = z.tuple([instantSchema, idSchema]);
+const FIRST_EVENT_SORT_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
+
+const isInCommunity = eq(notices.communityId, sql.placeholder('communityId'));
+const isUpcomingEvent = sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${sql.placeholder('eventCutoff')})`;
+
+function hasKey({ id, communityId }: NoticeKey): SQL | undefined {
+  return and(eq(notices.id, id), eq(notices.communityId, communityId));
+}
+
+const noticePageQuery = prepareQuery('notice_page', (orm) =>
+  orm
+    .select()
+    .from(notices)
+    .where(and(isInCommunity, not(isUpcomingEvent), isBeforeCursor(notices.createdAt, notices.id)))
+    .orderBy(desc(notices.createdAt), desc(notices.id))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+/** Every notice except upcoming events, newest first. */
+export function selectNoticePage(
+  executor: Executor,
+  filter: NoticeFilter,
+  query: PageQuery,
+): Promise<NoticeRow[]> {
+  return noticePageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
+}
+
+const upcomingEventPageQuery = prepareQuery('upcoming_event_page', (orm) =>
+  orm
+    .select()
+    .from(notices)
+    .where(
+      and(
+        isInCommunity,
+        isUpcomingEvent,
+        sql`(${notices.startsAt}, ${notices.id}) > (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+      ),
+    )
+    .orderBy(notices.startsAt, notices.id)
+    .limit(sql.placeholder('rowLimit')),
+);
+
+export function selectUpcomingEventPage(
+  executor: Executor,
+  filter: NoticeFilter,
+  { cursor, limit }: PageQuery,
+): Promise<NoticeRow[]> {
+  const [cursorTime, cursorId] = cursor
+    ? decodeCursor(cursor, eventSortKeySchema)
+    : FIRST_EVENT_SORT_KEY;
+  return upcomingEventPageQuery(executor).execute({
+    ...filter,
+    cursorTime,
+    cursorId,
+    rowLimit: limit + 1,
+  });
+}
+
+const noticeQuery = prepareQuery('notice_by_id', (orm) =>
+  orm
+    .select()
+    .from(notices)
+    .where(and(isInCommunity, eq(notices.id, sql.placeholder('id')))),
+);
+
+export async function findNotice(
+  executor: Executor,
+  key: NoticeKey,
+): Promise<NoticeRow | undefined> {
+  const [row] = await noticeQuery(executor).execute(key);
+  return row;
+}
+
+const insertNoticeQuery = prepareQuery('insert_notice', (orm) =>
+  orm
+    .insert(notices)
+    .values(createRowPlaceholders(notices))
+    // The update changes nothing. Unlike DO NOTHING, it returns the existing row.
+    .onConflictDoUpdate({
+      target: [notices.requestId, notices.communityId],
+      set: { requestId: sql`excluded.request_id` },
+    })
+    .returning(),
+);
+
+/** Returns the earlier notice when `row.requestId` is repeated. */
+export async function insertNotice(executor: Executor, row: NoticeRow): Promise<NoticeRow> {
+  return getOnlyRow(await insertNoticeQuery(executor).execute(row));
+}
+
+export async function updateNotice(
+  { orm }: Executor,
+  key: NoticeKey,
+  changes: Partial<NoticeRow>,
+): Promise<NoticeRow | undefined> {
+  const [row] = await orm.update(notices).set(changes).where(hasKey(key)).returning();
+  return row;
+}
+
+/** Returns whether the community had such a notice. */
+export async function deleteNotice({ orm }: Executor, key: NoticeKey): Promise<boolean> {
+  const { rowCount } = await orm.delete(notices).where(hasKey(key));
+  return rowCount === 1;
+}
+
+const claimNoticeQuery = prepareQuery('claim_unsent_notice', (orm) =>
+  orm
+    .update(notices)
+    .set({ pushSent: true })
+    .where(and(eq(notices.id, sql.placeholder('noticeId')), not(notices.pushSent)))
+    .returning(),
+);
+
+/** Sets pushSent. Returns nothing if it was set already, or if the notice was deleted. */
+export async function claimUnsentNotice(
+  executor: Executor,
+  noticeId: string,
+): Promise<NoticeRow | undefined> {
+  const [row] = await claimNoticeQuery(executor).execute({ noticeId });
+  return row;
+}
+
+export async function selectUnsentNoticeIds({ orm }: Executor): Promise<string[]> {
+  const rows = await orm
+    .select({ id: notices.id })
+    .from(notices)
+    .where(not(notices.pushSent))
+    .orderBy(notices.createdAt);
+  return rows.map((row) => row.id);
+}

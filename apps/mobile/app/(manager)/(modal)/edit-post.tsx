@@ -1,0 +1,1 @@
+export { EditPostScreen as default } from '../../../src/features/notices/edit-post-screen';

@@ -1,0 +1,1 @@
+export { NewPostScreen as default } from '../../../src/features/notices/new-post-screen';

@@ -1,0 +1,1 @@
+export { NoticeScreen as default } from '../../../src/features/notices/notice-screen';

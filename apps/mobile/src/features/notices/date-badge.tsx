@@ -1,0 +1,30 @@
+import { toZonedDate } from '@foyer/contracts/time-format';
+import { createThemedStyles, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTimeZone } from '../memberships/current-membership';
+
+/** Hidden from screen readers: adjacent text states the date in full. */
+export function DateBadge({ instant }: { instant: string }): ReactElement {
+  const styles = useStyles();
+  const date = toZonedDate(instant, useTimeZone());
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Text variant="overline" color="accent">
+        {format(date, 'MMM')}
+      </Text>
+      <Text variant="heading">{format(date, 'd')}</Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    alignItems: 'center',
+    minWidth: 56,
+    padding: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: colors.accentSubtle,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { Notice } from '@foyer/contracts/notices';
+import { formatDateTime, formatTime, toZonedDate } from '@foyer/contracts/time-format';
+import { Card, DetailScreen, SPACING, StateChip, Text } from '@foyer/mobile-ui';
+import { format } from 'date-fns/format';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActiveRole, useTimeZone } from '../memberships/current-membership';
+import { DateBadge } from './date-badge';
+import { NoticeActions } from './notice-actions';
+import { NOTICE_KIND_CHIPS } from './notice-kinds';
+import { NoticeLoader } from './notice-loader';
+
+function StartCard({ startsAt }: { startsAt: string }): ReactElement {
+  const timeZone = useTimeZone();
+  return (
+    <Card style={styles.startCard}>
+      <DateBadge instant={startsAt} />
+      <View style={styles.startText}>
+        <Text variant="bodyStrong">{format(toZonedDate(startsAt, timeZone), 'EEEE, MMMM d')}</Text>
+        <Text variant="secondary" color="textMuted">
+          From {formatTime(startsAt, timeZone)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
+  const timeZone = useTimeZone();
+  const isManager = useActiveRole() === 'manager';
+  return (
+    <DetailScreen>
+      <Stack.Screen options={{ title: notice.kind === 'event' ? 'Event' : 'Notice' }} />
+      <View style={styles.heading}>
+        {notice.kind !== 'event' && <StateChip {...NOTICE_KIND_CHIPS[notice.kind]} />}
+        <Text role="heading" variant="title">
+          {notice.title}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {notice.editedAt ? 'Edited' : 'Posted'} ·{' '}
+          {formatDateTime(notice.editedAt ?? notice.createdAt, timeZone)}
+        </Text>
+      </View>
+      {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
+      <Text selectable>{notice.body}</Text>
+      {isManager && <NoticeActions notice={notice} />}
+    </DetailScreen>
+  );
+}
+
+export function NoticeScreen(): ReactElement {
+  return <NoticeLoader>{(notice) => <NoticeDetails notice={notice} />}</NoticeLoader>;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: SPACING.xs },
+  startCard: { flexDirection: 'row', alignItems: 'center' },
+  startText: { flex: 1, gap: 2 },
+});

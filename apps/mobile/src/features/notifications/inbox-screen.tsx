@@ -1,0 +1,55 @@
+import { useHomeSummary } from '@foyer/api-client/home';
+import { useMarkInboxRead, useNotifications } from '@foyer/api-client/notifications';
+import { Button, PagedList, SPACING, Text } from '@foyer/mobile-ui';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { NotificationRow } from './notification-row';
+
+export function InboxScreen(): ReactElement {
+  const { communityId } = useCurrentMembership();
+  const notifications = useNotifications(communityId);
+  const markInboxRead = useMarkInboxRead(communityId);
+  const unreadCount = useHomeSummary(communityId).data?.unreadNotificationCount ?? 0;
+
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Notifications' }} />
+      <PagedList
+        query={notifications}
+        layout="rows"
+        header={
+          unreadCount > 0 && (
+            <View style={styles.header}>
+              <Text variant="heading">{unreadCount} unread</Text>
+              <Button
+                variant="tonal"
+                size="small"
+                label="Mark all read"
+                isLoading={markInboxRead.isPending}
+                onPress={() => markInboxRead.mutate()}
+              />
+            </View>
+          )
+        }
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={{
+          icon: 'notifications-outline',
+          title: 'No notifications yet',
+          message: 'Updates land here, even when Foyer is closed.',
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,55 @@
+import type { Notification } from '@foyer/contracts/notifications';
+import { formatTimeAgo } from '@foyer/contracts/time-format';
+import { createThemedStyles, IconCircle, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useTimeZone } from '../memberships/current-membership';
+import { NOTIFICATION_APPEARANCES } from './notification-types';
+import { openNotification } from './tap-store';
+
+export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const styles = useStyles();
+  const { title, body, isRead } = notification;
+  const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
+  const timeAgo = formatTimeAgo(notification.createdAt, useTimeZone());
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${isRead ? '' : 'Unread, '}${title}, ${body}, ${timeAgo}`}
+      onPress={() => openNotification(notification)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <IconCircle name={icon} tone={isRead ? 'neutral' : tone} />
+      <View style={styles.text}>
+        <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+          {body}
+        </Text>
+        <Text variant="caption" color={isRead ? 'textMuted' : 'accent'}>
+          {timeAgo}
+        </Text>
+      </View>
+      {!isRead && <View style={styles.unreadDot} />}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  text: { flex: 1, gap: SPACING.xxs },
+  unreadDot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: RADII.full,
+    backgroundColor: colors.accent,
+  },
+}));

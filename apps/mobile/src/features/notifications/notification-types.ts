@@ -1,0 +1,46 @@
+import type { Notification, NotificationType } from '@foyer/contracts/notifications';
+import type { IconName, Tone } from '@foyer/mobile-ui';
+import type { Href } from 'expo-router';
+
+interface TypeAppearance {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  isSentToManagers?: boolean;
+}
+
+export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> = {
+  ticket_update: {
+    label: 'Request updates',
+    icon: 'construct-outline',
+    tone: 'info',
+    isSentToManagers: true,
+  },
+  missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
+  maintenance_notice: { label: 'Building maintenance', icon: 'hammer-outline', tone: 'warning' },
+  event_notice: { label: 'Events', icon: 'calendar-outline', tone: 'accent' },
+  general_notice: { label: 'General notices', icon: 'megaphone-outline', tone: 'info' },
+  video: { label: 'New videos', icon: 'play-outline', tone: 'accent' },
+  reward: {
+    label: 'Points and rewards',
+    icon: 'gift-outline',
+    tone: 'success',
+    isSentToManagers: true,
+  },
+};
+
+export function getSubjectRoute({ subject }: Notification): Href {
+  switch (subject.kind) {
+    case 'ticket':
+      return `/tickets/${subject.id}`;
+    case 'notice':
+      return `/notices/${subject.id}`;
+    case 'video':
+      return `/videos/${subject.id}`;
+    case 'visit':
+      return '/notifications';
+    case 'reward':
+    case 'points':
+      return '/perks';
+  }
+}

@@ -1,0 +1,38 @@
+import { invalidateInbox } from '@foyer/api-client/notifications';
+import { notificationSchema } from '@foyer/contracts/notifications';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useEffect } from 'react';
+import { useAdapters } from '../../adapters/adapters';
+import { useSocketEvent } from '../../api/socket';
+import { showNotificationOnce } from './show-notification-once';
+import { TapNavigator } from './tap-navigator';
+import { openNotification, useTapStore } from './tap-store';
+import { usePushRegistration } from './use-push-registration';
+
+/** The payload may have been stored by another version of the app. */
+function handleTap(payload: unknown): void {
+  const { data: notification } = notificationSchema.safeParse(payload);
+  if (notification) openNotification(notification);
+}
+
+export function NotificationsListener(): ReactElement | null {
+  const adapters = useAdapters();
+  const queryClient = useQueryClient();
+  const tappedNotification = useTapStore((state) => state.notification);
+
+  usePushRegistration();
+  useEffect(() => adapters.notifications.addTapListener(handleTap), [adapters]);
+  useSocketEvent('notification:push', (notification) => {
+    showNotificationOnce(adapters, notification);
+    void invalidateInbox(queryClient, notification.communityId);
+  });
+  useSocketEvent('notifications:update', ({ communityId }) => {
+    void invalidateInbox(queryClient, communityId);
+  });
+
+  return (
+    tappedNotification && (
+      <TapNavigator key={tappedNotification.id} notification={tappedNotification} />
+    )
+  );
+}

@@ -1,0 +1,76 @@
+import { useMemberships } from '@foyer/api-client/memberships';
+import {
+  useNotificationSettings,
+  useUpdateNotificationSetting,
+} from '@foyer/api-client/notifications';
+import { NOTIFICATION_TYPES, type NotificationType } from '@foyer/contracts/notifications';
+import { Banner, QueryState, RowGroup, SectionHeader, SwitchRow } from '@foyer/mobile-ui';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useAdapters } from '../../adapters/adapters';
+import { NOTIFICATION_APPEARANCES } from './notification-types';
+
+function TypeSwitchRow({
+  type,
+  isEnabled,
+}: {
+  type: NotificationType;
+  isEnabled: boolean;
+}): ReactElement {
+  const update = useUpdateNotificationSetting();
+  const { label, icon, tone } = NOTIFICATION_APPEARANCES[type];
+  return (
+    <SwitchRow
+      title={label}
+      icon={icon}
+      tone={tone}
+      value={update.isPending ? update.variables.isEnabled : isEnabled}
+      onValueChange={(value) => update.mutate({ type, isEnabled: value })}
+    />
+  );
+}
+
+function PermissionBanner(): ReactElement | null {
+  const { notifications } = useAdapters();
+  // A stale query is read again when the user returns from the system's settings.
+  const { data: hasPermission = true } = useQuery({
+    queryKey: ['notification-permission'],
+    queryFn: () => notifications.hasPermission(),
+    staleTime: 0,
+  });
+  if (hasPermission) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Alerts are off on this phone"
+      message="Updates still appear under the bell on Home."
+      action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
+    />
+  );
+}
+
+export function NotificationsSection(): ReactElement {
+  const settings = useNotificationSettings();
+  const { data: memberships = [] } = useMemberships();
+  const hasUnit = memberships.some((membership) => membership.unit);
+  const types = NOTIFICATION_TYPES.filter(
+    (type) => hasUnit || NOTIFICATION_APPEARANCES[type].isSentToManagers,
+  );
+
+  return (
+    <>
+      <SectionHeader title="Notifications" />
+      <PermissionBanner />
+      <QueryState query={settings}>
+        {({ mutedTypes }) => (
+          <RowGroup>
+            {types.map((type) => (
+              <TypeSwitchRow key={type} type={type} isEnabled={!mutedTypes.includes(type)} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+    </>
+  );
+}

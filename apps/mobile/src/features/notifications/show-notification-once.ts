@@ -1,0 +1,24 @@
+import type { Notification } from '@foyer/contracts/notifications';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Adapters } from '../../adapters/adapters';
+
+const SHOWN_IDS_KEY = 'foyer.shownNotificationIds';
+const MAX_SHOWN_ID_COUNT = 200;
+
+// Serializes the read-modify-write of SHOWN_IDS_KEY.
+let queueTail = Promise.resolve();
+
+async function showIfNew({ notifications }: Adapters, notification: Notification): Promise<void> {
+  const shownIds = (await AsyncStorage.getItem(SHOWN_IDS_KEY))?.split(',') ?? [];
+  if (shownIds.includes(notification.id)) return;
+  await notifications.showNotification(notification);
+  const recentIds = [notification.id, ...shownIds].slice(0, MAX_SHOWN_ID_COUNT);
+  await AsyncStorage.setItem(SHOWN_IDS_KEY, recentIds.join(','));
+}
+
+/** The API repeats a push when it stopped before recording the delivery. */
+export function showNotificationOnce(adapters: Adapters, notification: Notification): void {
+  queueTail = queueTail
+    .then(() => showIfNew(adapters, notification))
+    .catch((error) => adapters.crashReporter.reportError(error));
+}

@@ -1,0 +1,67 @@
+import { useMemberships } from '@foyer/api-client/memberships';
+import { useMarkNotificationRead } from '@foyer/api-client/notifications';
+import type { Notification } from '@foyer/contracts/notifications';
+import { showToast } from '@foyer/mobile-ui';
+import { router, useNavigationContainerRef, useSegments } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent } from 'react';
+import {
+  canSwitchRole,
+  useActiveRole,
+  useCurrentMembership,
+} from '../memberships/current-membership';
+import { selectCommunity, selectRole } from '../memberships/selection-store';
+import { getSubjectRoute } from './notification-types';
+import { clearTappedNotification } from './tap-store';
+
+type Step =
+  'wait_for_routes' | 'discard_tap' | 'close_screens' | 'switch_selection' | 'open_subject';
+
+function useNextStep({ communityId, role }: Notification): Step {
+  const { data: memberships = [] } = useMemberships();
+  const membership = useCurrentMembership();
+  const activeRole = useActiveRole();
+  const segments: string[] = useSegments();
+
+  if (!segments.includes(`(${activeRole})`)) return 'wait_for_routes';
+  if (!memberships.some((item) => item.communityId === communityId)) return 'discard_tap';
+  const isRoleSelected = activeRole === role || !canSwitchRole(membership);
+  if (membership.communityId === communityId && isRoleSelected) return 'open_subject';
+  // A form that refuses to close delays the switch, so that it never submits to another community.
+  return segments.includes('(tabs)') ? 'switch_selection' : 'close_screens';
+}
+
+/** Opens the subject of `notification`, after selecting its community and role. */
+export function TapNavigator({ notification }: { notification: Notification }): null {
+  const navigation = useNavigationContainerRef();
+  const markRead = useMarkNotificationRead();
+  const nextStep = useNextStep(notification);
+
+  const runStep = useEffectEvent((step: Step): void => {
+    switch (step) {
+      case 'wait_for_routes':
+        break;
+      case 'discard_tap':
+        showToast('error', 'You no longer belong to that community');
+        clearTappedNotification();
+        break;
+      case 'close_screens':
+        router.dismissAll();
+        break;
+      case 'switch_selection':
+        // The reset remounts the tabs, so that no screen keeps state of the previous community.
+        navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+        selectCommunity(notification.communityId);
+        selectRole(notification.role);
+        break;
+      case 'open_subject':
+        if (!notification.isRead) markRead.mutate(notification);
+        router.navigate(getSubjectRoute(notification));
+        clearTappedNotification();
+        break;
+    }
+  });
+
+  useEffect(() => runStep(nextStep), [nextStep]);
+  return null;
+}

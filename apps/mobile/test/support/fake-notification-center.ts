@@ -1,0 +1,24 @@
+import { act } from '@testing-library/react-native';
+
+/** `launchPayload` is the notification whose tap starts the app. */
+export function createFakeNotificationCenter({ launchPayload, isPermitted = true } = {}) {
+  const listeners = new Set();
+  const shownNotifications = [];
+  const undeliveredTaps = launchPayload ? [launchPayload] : [];
+  return {
+    shownNotifications,
+    hasPermission: async () => isPermitted,
+    requestPermission: jest.fn(async () => {}),
+    showNotification: async (notification) => void shownNotifications.push(notification),
+    dismissAllNotifications: async () => void shownNotifications.splice(0),
+    addTapListener: (listener) => {
+      listeners.add(listener);
+      for (const payload of undeliveredTaps.splice(0)) listener(payload);
+      return () => listeners.delete(listener);
+    },
+    simulateTap: (payload) =>
+      act(async () => {
+        for (const listener of listeners) listener(payload);
+      }),
+  };
+}
