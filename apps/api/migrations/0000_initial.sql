@@ -51,6 +51,25 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ble_grants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"door_ids" uuid[] NOT NULL,
+	"serial_number" integer DEFAULT 1 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ble_grants_session_membership_unique" UNIQUE("session_id","membership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ble_revocations" (
+	"door_id" uuid NOT NULL,
+	"grant_id" uuid NOT NULL,
+	"serial_number" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ble_revocations_door_id_grant_id_pk" PRIMARY KEY("door_id","grant_id")
+);
+--> statement-breakpoint
 CREATE TABLE "communities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -377,6 +396,7 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ble_revocations" ADD CONSTRAINT "ble_revocations_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -424,6 +444,7 @@ CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id
 CREATE INDEX "access_events_key_index" ON "access_events" USING btree ("key_id","at","id") WHERE "access_events"."key_id" is not null;--> statement-breakpoint
 CREATE INDEX "access_events_unreported_index" ON "access_events" USING btree ("controller_id") WHERE "access_events"."relay_status" = 'unconfirmed' and not "access_events"."is_reported";--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ble_grants_community_index" ON "ble_grants" USING btree ("community_id","membership_id");--> statement-breakpoint
 CREATE INDEX "coupons_community_index" ON "coupons" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint

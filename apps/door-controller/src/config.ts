@@ -7,6 +7,7 @@ const environmentSchema = z.object({
   RELAY_URL: z.url({ protocol: /^http$/, error: 'must be an http:// origin' }),
   RELAY_PASSWORD: z.string().optional(),
   PAIRING_CODE: z.string().optional(),
+  BLE_ENABLED: z.stringbool('must be true or false').default(false),
 });
 
 export interface ControllerConfig {
@@ -20,6 +21,7 @@ export interface ControllerConfig {
 interface ServiceConfig extends ControllerConfig {
   relayUrl: string;
   relayPassword?: string;
+  isBleEnabled: boolean;
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): ServiceConfig {
@@ -35,5 +37,6 @@ export function parseConfig(environment: NodeJS.ProcessEnv): ServiceConfig {
     pairingCode: data.PAIRING_CODE,
     relayUrl: new URL(data.RELAY_URL).origin,
     relayPassword: data.RELAY_PASSWORD,
+    isBleEnabled: data.BLE_ENABLED,
   };
 }

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { openBlenoPeripheral } from './ble/bleno-peripheral';
 import { parseConfig } from './config';
 import { ShellyRelay } from './relay/shelly-relay';
 import { SetupError } from './setup-error';
@@ -12,8 +13,13 @@ const logger = pino();
 try {
   const config = parseConfig(process.env);
   const relay = new ShellyRelay({ url: config.relayUrl, password: config.relayPassword });
-  const controller = await startController({ config, adapters: { relay, logger } });
-  process.once('SIGINT', controller.stop);
+  const openBlePeripheral = config.isBleEnabled ? () => openBlenoPeripheral(logger) : undefined;
+  const controller = await startController({
+    config,
+    adapters: { relay, openBlePeripheral, logger },
+  });
+  // bleno exits at once on SIGINT unless a later listener is still registered.
+  process.on('SIGINT', controller.stop);
   process.once('SIGTERM', controller.stop);
   await controller.waitUntilStopped();
   logger.info('Controller stopped');

@@ -4,6 +4,8 @@ import { type Logger, pino } from 'pino';
 import { ApiClient } from './api/api-client';
 import { TokenRejectedError } from './api/api-socket';
 import { requestPairing } from './api/request-pairing';
+import type { BlePeripheral } from './ble/ble-peripheral';
+import { startBle } from './ble/start-ble';
 import type { ControllerConfig } from './config';
 import type { Relay } from './relay/relay';
 import { SetupError } from './setup-error';
@@ -13,6 +15,8 @@ import { CommandExecutor } from './unlock/command-executor';
 
 export interface ControllerAdapters {
   relay: Relay;
+  /** Called once the controller is paired. Without a peripheral, the door has no BLE entry. */
+  openBlePeripheral?: () => Promise<BlePeripheral | undefined>;
   /** Defaults to a logger that writes nothing. */
   logger?: Logger;
 }
@@ -20,7 +24,7 @@ export interface ControllerAdapters {
 export interface ControllerHandle {
   controllerId: string;
   doorId: string;
-  /** Resolves once the controller is connected and has sent its journal. Rejects if it stops. */
+  /** Resolves once the controller is connected and has reported its commands. Rejects if it stops. */
   waitUntilOnline(): Promise<void>;
   /** Resolves after stop(). Rejects with a SetupError if the API rejects the token. */
   waitUntilStopped(): Promise<void>;
@@ -44,7 +48,15 @@ export async function startController({
   const { controllerId, doorId, token } = await ensurePairing(config, logger);
 
   const executor = new CommandExecutor({ journal, relay, logger });
-  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, executor, logger });
+  const peripheral = await adapters.openBlePeripheral?.();
+  const ble =
+    peripheral &&
+    (await startBle(peripheral, { ...config, controllerId, doorId, journal, relay, logger }));
+  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, executor, ble, logger });
+
+  async function closeExecutors(): Promise<void> {
+    await Promise.all([executor.close(), ble?.executor.close()]);
+  }
 
   async function runUntilStopped(): Promise<void> {
     try {
@@ -61,7 +73,8 @@ export async function startController({
           'Set PAIRING_CODE to a new code for the door and restart.',
       );
     } finally {
-      await executor.close();
+      await closeExecutors();
+      peripheral?.close();
       await journal.close();
     }
   }
@@ -75,7 +88,7 @@ export async function startController({
     waitUntilOnline: (): Promise<void> => client.waitUntilOnline(),
     waitUntilStopped: (): Promise<void> => termination,
     stop: async (): Promise<void> => {
-      await executor.close();
+      await closeExecutors();
       await client.close();
       await settledTermination;
     },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { RELAY_STATUSES } from './access-events';
+import type { BleAttempt, BleSyncReply, BleSyncRequest } from './ble';
 import { idSchema, instantSchema } from './common';
 import type { Acknowledge } from './sockets';
 
@@ -35,6 +36,8 @@ export interface HeartbeatReply {
 
 export interface ServerToControllerEvents {
   'door:unlock': (command: UnlockCommand) => void;
+  /** The door's BLE configuration changed. The controller answers with ble:sync. */
+  'ble:changed': () => void;
 }
 
 export interface ControllerToServerEvents {
@@ -43,4 +46,6 @@ export interface ControllerToServerEvents {
     acknowledge: Acknowledge<HeartbeatReply>,
   ) => void;
   'relay:report': (report: RelayReport, acknowledge: Acknowledge) => void;
+  'ble:sync': (request: BleSyncRequest, acknowledge: Acknowledge<BleSyncReply>) => void;
+  'ble:attempt': (attempt: BleAttempt, acknowledge: Acknowledge) => void;
 }

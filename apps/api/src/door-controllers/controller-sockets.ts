@@ -24,6 +24,10 @@ export function getControllerRoom(controllerId: string): string {
   return `controller:${controllerId}`;
 }
 
+export function getDoorRoom(doorId: string): string {
+  return `door:${doorId}`;
+}
+
 /** Reaches door controllers on every API process. */
 @WebSocketGateway({ namespace: DOOR_CONTROLLER_NAMESPACE })
 export class ControllerSockets {
@@ -37,6 +41,11 @@ export class ControllerSockets {
     const localSocket = this.namespace.sockets.get(socketId);
     if (localSocket) localSocket.emit('door:unlock', command);
     else this.namespace.to(socketId).emit('door:unlock', command);
+  }
+
+  /** A controller that misses this message syncs with its next heartbeat. */
+  requestBleSync(doorIds: string[]): void {
+    this.namespace.to(doorIds.map(getDoorRoom)).emit('ble:changed');
   }
 
   disconnectController(controllerId: string): void {

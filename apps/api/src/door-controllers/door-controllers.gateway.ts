@@ -18,7 +18,7 @@ import type { Namespace } from 'socket.io';
 import { LOGGER } from '../logging/logger';
 import { SocketEvent } from '../realtime/acknowledgements';
 import { authenticateNamespace } from '../realtime/handshake';
-import { type ControllerSocket, getControllerRoom } from './controller-sockets';
+import { type ControllerSocket, getControllerRoom, getDoorRoom } from './controller-sockets';
 import { DoorControllersService } from './door-controllers.service';
 
 /** Authenticates controllers and tracks their presence. */
@@ -34,7 +34,8 @@ export class DoorControllersGateway
   afterInit(namespace: Namespace): void {
     authenticateNamespace(namespace, this.logger, async (token) => {
       const principal = await this.controllers.authenticateToken(token);
-      return { principal, rooms: [getControllerRoom(principal.controllerId)] };
+      const rooms = [getControllerRoom(principal.controllerId), getDoorRoom(principal.doorId)];
+      return { principal, rooms };
     });
   }
 

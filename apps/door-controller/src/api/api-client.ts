@@ -42,7 +42,7 @@ export class ApiClient {
   private async runConnection(signal: AbortSignal): Promise<void> {
     const { apiUrl, logger } = this.options;
     const connection = new ApiConnection(this.options);
-    const closeConnection = (): void => connection.close();
+    const closeConnection = (): Promise<void> => connection.close();
     signal.addEventListener('abort', closeConnection);
     try {
       await connection.open();
@@ -57,7 +57,7 @@ export class ApiClient {
     } finally {
       this.onlineConnection = null;
       signal.removeEventListener('abort', closeConnection);
-      connection.close();
+      await connection.close();
     }
   }
 }

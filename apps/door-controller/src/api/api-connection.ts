@@ -6,6 +6,7 @@ import {
   unlockCommandSchema,
 } from '@foyer/contracts/door-controllers';
 import type { Logger } from 'pino';
+import type { BleHandle } from '../ble/start-ble';
 import type { Journal } from '../state/journal';
 import type { CommandExecutor } from '../unlock/command-executor';
 import { type ClockSample, getMonotonicDeadlineMs } from '../unlock/server-clock';
@@ -15,6 +16,7 @@ import {
   createApiSocket,
   unwrapAcknowledgement,
 } from './api-socket';
+import { BleSync } from './ble-sync';
 
 /** A heartbeat's round trip shortens every command's lifetime, so a slow one is repeated early. */
 const SLOW_ROUND_TRIP_MS = 500;
@@ -27,12 +29,15 @@ export interface ApiConnectionOptions {
   token: string;
   journal: Journal;
   executor: CommandExecutor;
+  /** undefined on a controller without BLE. */
+  ble: BleHandle | undefined;
   logger: Logger;
 }
 
 /** The protocol on one socket, from its handshake to its disconnect. */
 export class ApiConnection {
   private readonly socket: ApiSocket;
+  private readonly bleSync: BleSync | undefined;
   private readonly abortController = new AbortController();
   private clockSample: ClockSample | null = null;
   /** Commands that overtook the first heartbeat's reply. They end with this connection. */
@@ -40,6 +45,7 @@ export class ApiConnection {
 
   constructor(private readonly options: ApiConnectionOptions) {
     this.socket = createApiSocket(options.apiUrl, options.token);
+    this.bleSync = options.ble && new BleSync(this.socket, options.ble, options.logger);
     this.socket.on('door:unlock', (payload) => this.receiveCommand(payload));
     this.socket.on('connect_error', (error) => {
       this.abortController.abort(classifyHandshakeError(error));
@@ -54,6 +60,7 @@ export class ApiConnection {
     await this.connectSocket();
     this.options.executor.on('report', this.sendReport);
     await this.sendHeartbeat();
+    await this.bleSync?.syncConfiguration();
     await this.sendPendingReports();
     await this.sendHeartbeat();
   }
@@ -61,9 +68,12 @@ export class ApiConnection {
   /** Rejects when the socket disconnects or a heartbeat fails. */
   async runHeartbeatLoop(): Promise<never> {
     const { signal } = this.abortController;
+    // BLE requests are not awaited: a backlog of attempts must not delay a heartbeat.
+    void this.bleSync?.reportAttempts();
     while (true) {
       const isSlow = (this.clockSample?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
       await setTimeout(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS, undefined, { signal });
+      void this.bleSync?.syncAll();
       await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
     }
   }
@@ -74,10 +84,11 @@ export class ApiConnection {
     await Promise.race([this.sendPendingReports(), timeout]);
   }
 
-  close(): void {
+  async close(): Promise<void> {
     this.options.executor.off('report', this.sendReport);
     this.abortController.abort();
     this.socket.disconnect();
+    await this.bleSync?.close();
   }
 
   private connectSocket(): Promise<void> {
@@ -106,8 +117,10 @@ export class ApiConnection {
 
   private async sendHeartbeat(): Promise<void> {
     const { journal } = this.options;
-    const isJournalReported = journal.getUnacknowledgedEntries().length === 0;
-    const reportedThrough = isJournalReported ? (this.clockSample?.serverTime ?? null) : null;
+    const areCommandsReported = !journal
+      .getUnacknowledgedEntries()
+      .some(({ type }) => type === 'command');
+    const reportedThrough = areCommandsReported ? (this.clockSample?.serverTime ?? null) : null;
 
     const requestedAtMs = performance.now();
     const { serverTime } = unwrapAcknowledgement(

@@ -1,3 +1,4 @@
+import { bleAttemptSchema } from '@foyer/contracts/ble';
 import { relayReportSchema, unlockCommandSchema } from '@foyer/contracts/door-controllers';
 import * as z from 'zod';
 import { parseJson } from '../parse-json';
@@ -6,12 +7,20 @@ export const JOURNAL_FORMAT_VERSION = 1;
 
 const headerSchema = z.object({ formatVersion: z.number() });
 
-const entrySchema = z.object({
+const commandEntrySchema = z.object({
   type: z.literal('command'),
   ...unlockCommandSchema.shape,
   ...relayReportSchema.shape,
   isAcknowledged: z.boolean(),
 });
+
+const bleEntrySchema = z.object({
+  type: z.literal('ble'),
+  ...bleAttemptSchema.shape,
+  isAcknowledged: z.boolean(),
+});
+
+const entrySchema = z.discriminatedUnion('type', [commandEntrySchema, bleEntrySchema]);
 export type JournalEntry = z.infer<typeof entrySchema>;
 
 interface ParsedJournal {

@@ -1,6 +1,7 @@
 import { copyFile, type FileHandle, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RelayStatus } from '@foyer/contracts/access-events';
+import type { BleAttempt } from '@foyer/contracts/ble';
 import type { UnlockCommand } from '@foyer/contracts/door-controllers';
 import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
@@ -20,7 +21,7 @@ const APPENDS_PER_COMPACTION = 1000;
 const RETENTION_MS = 60_000;
 
 /**
- * The durable record of the commands that the controller accepted. Each record method changes the
+ * The durable record of accepted commands and BLE attempts. Each record method changes the
  * in-memory entry synchronously, and rejects if the change could not be written.
  */
 export class Journal {
@@ -78,6 +79,10 @@ export class Journal {
     });
   }
 
+  recordBleAttempt(attempt: BleAttempt): Promise<void> {
+    return this.saveEntry({ type: 'ble', ...attempt, isAcknowledged: false });
+  }
+
   async recordRelayStatus(eventId: string, relayStatus: RelayStatus): Promise<void> {
     const entry = this.entriesByEventId.get(eventId);
     if (entry) await this.saveEntry({ ...entry, relayStatus });
@@ -91,8 +96,9 @@ export class Journal {
   /** Removes acknowledged entries past their retention. The file shrinks at its next compaction. */
   pruneEntries(serverTime: string): void {
     const cutoffMs = Date.parse(serverTime) - RETENTION_MS;
-    for (const { eventId, expiresAt, isAcknowledged } of this.entriesByEventId.values()) {
-      if (isAcknowledged && Date.parse(expiresAt) < cutoffMs) this.entriesByEventId.delete(eventId);
+    for (const entry of this.entriesByEventId.values()) {
+      const isPastRetention = entry.type === 'ble' || Date.parse(entry.expiresAt) < cutoffMs;
+      if (entry.isAcknowledged && isPastRetention) this.entriesByEventId.delete(entry.eventId);
     }
   }
 

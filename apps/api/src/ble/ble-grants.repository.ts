@@ -1,0 +1,148 @@
+import type { Beacon } from '@foyer/ble-protocol/advertisement';
+import type { DoorAccessPolicy, DoorAccessSubject } from '@foyer/contracts/door-access';
+import { and, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { sessions } from '../auth/auth.tables';
+import type { Executor, Transaction } from '../database/database';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { doors, isDoorInService } from '../doors/doors.tables';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { units } from '../units/units.tables';
+import { type BleRevocationRow, bleGrants } from './ble.tables';
+
+/** One door of a grant, with the current state of everything that decides access to it. */
+export interface GrantedDoor extends BleRevocationRow {
+  /** Whether the session, the membership and the door all still exist. */
+  isActive: boolean;
+  member: DoorAccessSubject;
+  policy: DoorAccessPolicy;
+  beacon: Beacon;
+}
+
+/** The credentials that a change can affect. */
+export type GrantScope =
+  | { sessionId: string }
+  | { communityId: string; membershipId: string }
+  | { communityId: string; unitId: string }
+  | { communityId: string; doorId: string };
+
+interface GrantedDoorsQuery {
+  execute(parameters: Record<string, unknown>): Promise<GrantedDoor[]>;
+}
+
+export const beaconSelection = {
+  beaconUuid: doors.beaconUuid,
+  beaconMajor: doors.beaconMajor,
+  beaconMinor: doors.beaconMinor,
+};
+
+function getLockKey(scopeId: unknown): SQL {
+  return sql`hashtext('ble_grants'), hashtext(${scopeId}::text)`;
+}
+
+/** Waits for every upsertGrant of the session or community, and blocks new ones until the commit. */
+export async function lockGrants({ orm }: Transaction, scope: GrantScope): Promise<void> {
+  const scopeId = 'sessionId' in scope ? scope.sessionId : scope.communityId;
+  await orm.execute(sql`select pg_advisory_xact_lock(${getLockKey(sql`${scopeId}::uuid`)})`);
+}
+
+const upsertGrantQuery = prepareQuery('upsert_ble_grant', (orm) =>
+  orm
+    .insert(bleGrants)
+    .values({
+      sessionId: createValuePlaceholder('sessionId'),
+      membershipId: createValuePlaceholder('membershipId'),
+      communityId: createValuePlaceholder('communityId'),
+      doorIds: createValuePlaceholder('doorIds'),
+      expiresAt: createValuePlaceholder('expiresAt'),
+    })
+    .onConflictDoUpdate({
+      target: [bleGrants.sessionId, bleGrants.membershipId],
+      set: {
+        doorIds: sql`array(select distinct unnest(${bleGrants.doorIds} || excluded.door_ids))`,
+        serialNumber: sql`${bleGrants.serialNumber} + 1`,
+        expiresAt: sql`greatest(${bleGrants.expiresAt}, excluded.expires_at)`,
+      },
+    })
+    .returning({
+      communityLock: sql`pg_advisory_xact_lock_shared(${getLockKey(bleGrants.communityId)})`,
+      sessionLock: sql`pg_advisory_xact_lock_shared(${getLockKey(bleGrants.sessionId)})`,
+    }),
+);
+
+/** Commits either before a concurrent lockGrants returns, or after that transaction has ended. */
+export async function upsertGrant(
+  executor: Executor,
+  grant: typeof bleGrants.$inferInsert,
+): Promise<void> {
+  await upsertGrantQuery(executor).execute(grant);
+}
+
+function prepareGrantedDoorsQuery(
+  name: string,
+  ...conditions: SQL[]
+): (executor: Executor) => GrantedDoorsQuery {
+  return prepareQuery(name, (orm) =>
+    orm
+      .select({
+        grantId: bleGrants.id,
+        doorId: doors.id,
+        serialNumber: bleGrants.serialNumber,
+        expiresAt: bleGrants.expiresAt,
+        isActive: sql<boolean>`${and(isNotNull(sessions.id), isCurrentMembership, isDoorInService)}`,
+        member: {
+          communityId: memberships.communityId,
+          role: memberships.role,
+          building: units.building,
+        },
+        policy: {
+          communityId: doors.communityId,
+          audience: doors.audience,
+          building: doors.building,
+        },
+        beacon: beaconSelection,
+      })
+      .from(bleGrants)
+      .innerJoin(doors, sql`${doors.id} = any(${bleGrants.doorIds})`)
+      .innerJoin(memberships, eq(memberships.id, bleGrants.membershipId))
+      .leftJoin(units, eq(units.id, memberships.unitId))
+      .leftJoin(sessions, eq(sessions.id, bleGrants.sessionId))
+      .where(and(gt(bleGrants.expiresAt, sql.placeholder('now')), ...conditions)),
+  );
+}
+
+const isOfSession = eq(bleGrants.sessionId, sql.placeholder('sessionId'));
+const isOfCommunity = eq(bleGrants.communityId, sql.placeholder('communityId'));
+const isOfMembership = eq(bleGrants.membershipId, sql.placeholder('membershipId'));
+const isOfUnit = eq(memberships.unitId, sql.placeholder('unitId'));
+const isOfDoor = eq(doors.id, sql.placeholder('doorId'));
+
+const grantQuery = prepareGrantedDoorsQuery('ble_doors_by_grant', isOfSession, isOfMembership);
+const sessionQuery = prepareGrantedDoorsQuery('ble_doors_by_session', isOfSession);
+const memberQuery = prepareGrantedDoorsQuery('ble_doors_by_member', isOfCommunity, isOfMembership);
+const unitQuery = prepareGrantedDoorsQuery('ble_doors_by_unit', isOfCommunity, isOfUnit);
+const doorQuery = prepareGrantedDoorsQuery('ble_doors_by_door', isOfCommunity, isOfDoor);
+
+export function selectDoorsOfGrant(
+  executor: Executor,
+  grant: { sessionId: string; membershipId: string },
+  now: Date,
+): Promise<GrantedDoor[]> {
+  return grantQuery(executor).execute({ ...grant, now });
+}
+
+export function selectDoorsInScope(
+  executor: Executor,
+  scope: GrantScope,
+  now: Date,
+): Promise<GrantedDoor[]> {
+  const parameters = { ...scope, now };
+  if ('sessionId' in scope) return sessionQuery(executor).execute(parameters);
+  if ('membershipId' in scope) return memberQuery(executor).execute(parameters);
+  if ('unitId' in scope) return unitQuery(executor).execute(parameters);
+  return doorQuery(executor).execute(parameters);
+}
+
+export async function deleteExpiredGrants({ orm }: Executor, now: Date): Promise<void> {
+  await orm.delete(bleGrants).where(lte(bleGrants.expiresAt, now));
+}

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { RELAY_STATUSES } from './access-events';
+import { idSchema, instantSchema } from './common';
+import { doorSchema } from './doors';
+
+const publicKeySchema = z
+  .string('This field is required')
+  .regex(/^[A-Za-z0-9+/]{43}=$/, 'Send a 32-byte Ed25519 public key in base64');
+
+const beaconSchema = z.object({
+  beaconUuid: doorSchema.shape.beaconUuid,
+  beaconMajor: doorSchema.shape.beaconMajor,
+  beaconMinor: doorSchema.shape.beaconMinor,
+});
+
+export const issueBleCredentialsSchema = z.object({ publicKey: publicKeySchema });
+export type IssueBleCredentialsInput = z.infer<typeof issueBleCredentialsSchema>;
+
+export const bleCredentialSchema = z
+  .object({
+    doorId: idSchema,
+    beacon: beaconSchema,
+    credential: z.string().describe('The signed credential, in base64.'),
+  })
+  .meta({ id: 'BleCredential' });
+export type BleCredential = z.infer<typeof bleCredentialSchema>;
+
+/** Everything that a controller needs to verify credentials without a network. */
+export const bleConfigurationSchema = z.object({
+  /** A hash of the other fields. */
+  digest: z.string(),
+  issuerPublicKey: publicKeySchema,
+  beacon: beaconSchema,
+  /** Each revokes the grant's credentials up to and including serialNumber. */
+  revocations: z.array(z.object({ grantId: idSchema, serialNumber: z.int() })),
+});
+export type BleConfiguration = z.infer<typeof bleConfigurationSchema>;
+
+export const bleSyncRequestSchema = z.object({ digest: z.string().max(100).nullable() });
+export type BleSyncRequest = z.infer<typeof bleSyncRequestSchema>;
+
+export interface BleSyncReply {
+  serverTime: string;
+  /** null when the request's digest is current. */
+  configuration: BleConfiguration | null;
+}
+
+const bleDenialCodeSchema = z.enum(['wrong_door', 'revoked', 'expired', 'clock_behind']);
+export type BleDenialCode = z.infer<typeof bleDenialCodeSchema>;
+
+/** An exchange in which a phone proved that it holds a credential that the API signed. */
+export const bleAttemptSchema = z.object({
+  eventId: idSchema,
+  doorId: idSchema,
+  membershipId: idSchema,
+  /** null when access was granted. */
+  denialCode: bleDenialCodeSchema.nullable(),
+  relayStatus: z.enum(RELAY_STATUSES),
+  at: instantSchema,
+});
+export type BleAttempt = z.infer<typeof bleAttemptSchema>;
