@@ -81,6 +81,7 @@ export default function createAppConfig(): ExpoConfig {
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-camera',

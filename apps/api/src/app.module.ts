@@ -11,9 +11,11 @@ import { DoorsModule } from './doors/doors.module';
 import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
 import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
+import { HomeModule } from './home/home.module';
 import { InvitesModule } from './invites/invites.module';
 import { KiosksModule } from './kiosks/kiosks.module';
 import { MembershipsModule } from './memberships/memberships.module';
+import { NoticesModule } from './notices/notices.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
 import { PhotosModule } from './photos/photos.module';
@@ -37,9 +39,11 @@ import { VideosModule } from './videos/videos.module';
     EventCheckInsModule,
     FilesModule,
     HealthModule,
+    HomeModule,
     InvitesModule,
     KiosksModule,
     MembershipsModule,
+    NoticesModule,
     NotificationsModule,
     OpenApiModule,
     PhotosModule,

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { DoorUpdatesListener } from './features/doors/door-updates-listener';
 import { MembershipProvider } from './features/memberships/current-membership';
+import { NoticeUpdatesListener } from './features/notices/notice-updates-listener';
+import { NotificationsListener } from './features/notifications/notifications-listener';
 
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
 export function MemberServices(): ReactElement {
   return (
     <MembershipProvider>
       <DoorUpdatesListener />
+      <NoticeUpdatesListener />
+      <NotificationsListener />
     </MembershipProvider>
   );
 }

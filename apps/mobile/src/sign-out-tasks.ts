@@ -1,6 +1,7 @@
 import type { Adapters } from './adapters/adapters';
 import { clearDoorActivity } from './features/doors/door-activity-store';
 import { resetSelection } from './features/memberships/selection-store';
+import { clearNotifications } from './features/notifications/clear-notifications';
 
 type SignOutTask = (adapters: Adapters) => void | Promise<void>;
 
@@ -8,4 +9,8 @@ type SignOutTask = (adapters: Adapters) => void | Promise<void>;
  * Sign-out empties the query cache and AsyncStorage by itself. A feature that keeps user data
  * anywhere else (a zustand store, secure storage, files) adds the task that clears it.
  */
-export const SIGN_OUT_TASKS: SignOutTask[] = [resetSelection, clearDoorActivity];
+export const SIGN_OUT_TASKS: SignOutTask[] = [
+  resetSelection,
+  clearDoorActivity,
+  clearNotifications,
+];

@@ -4,6 +4,7 @@ import { readBuildConfig } from '@foyer/mobile/src/build-config';
 import { browserFileUploader } from './file-uploader';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
+import { browserNotificationCenter } from './notification-center';
 import { browserQrScanner } from './qr-scanner';
 import { browserSecureStorage } from './secure-storage';
 import { BrowserVideoPlayer } from './video-player';
@@ -20,6 +21,7 @@ export function createBrowserAdapters(): Adapters {
     fileUploader: browserFileUploader,
     mediaPicker: browserMediaPicker,
     qrScanner: browserQrScanner,
+    notifications: browserNotificationCenter,
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

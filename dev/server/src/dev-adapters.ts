@@ -1,12 +1,14 @@
 import type { Adapters } from '@foyer/api/adapters/adapters';
 import { createProductionAdapters } from '@foyer/api/adapters/create-production-adapters';
 import type { Config } from '@foyer/api/config/config';
+import { createLoggingPushGateway } from './logging-push-gateway';
 import type { MessageLog } from './message-log';
 
 /** The mailer is the production one: `config.SMTP_URL` names the local inbox. */
 export function createDevAdapters(config: Config, messageLog: MessageLog): Adapters {
   return {
     ...createProductionAdapters(config),
+    createPushGateway: createLoggingPushGateway,
     smsGateway: {
       sendSms: async (message) => messageLog.recordMessage({ channel: 'SMS', ...message }),
     },

@@ -4,6 +4,7 @@ import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
 import type { MediaPicker } from './media-picker';
 import type { NetworkMonitor } from './network-monitor';
+import type { NotificationCenter } from './notification-center';
 import type { QrScanner } from './qr-scanner';
 import type { SecureStorage } from './secure-storage';
 import type { VideoPlayerProps } from './video-player';
@@ -17,6 +18,7 @@ export interface Adapters {
   fileUploader: FileUploader;
   mediaPicker: MediaPicker;
   qrScanner: QrScanner;
+  notifications: NotificationCenter;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

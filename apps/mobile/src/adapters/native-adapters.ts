@@ -5,6 +5,7 @@ import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
 import { nativeMediaPicker } from './media-picker';
 import { nativeNetworkMonitor } from './network-monitor';
+import { createNativeNotificationCenter } from './notification-center';
 import { nativeQrScanner } from './qr-scanner';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeVideoPlayer } from './video-player';
@@ -19,6 +20,7 @@ export function createNativeAdapters(): Adapters {
     fileUploader: nativeFileUploader,
     mediaPicker: nativeMediaPicker,
     qrScanner: nativeQrScanner,
+    notifications: createNativeNotificationCenter(),
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
+import { createFakeNotificationCenter } from './fake-notification-center';
 import { createFakeQrScanner } from './fake-qr-scanner';
 
 function createFakeSecureStorage() {
@@ -35,6 +36,7 @@ export function createFakeDeviceAdapters() {
     fileUploader: createFakeFileUploader(),
     mediaPicker: createFakeMediaPicker(),
     qrScanner: createFakeQrScanner(),
+    notifications: createFakeNotificationCenter(),
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

@@ -24,6 +24,12 @@ export async function renderApp({
   api.setReply('GET /communities/{communityId}/doors', ({ params }) =>
     createPage(doors.filter((door) => door.communityId === params.communityId)),
   );
+  api.setReply('GET /communities/{communityId}/home', {
+    latestNotice: null,
+    unreadNotificationCount: 0,
+  });
+  api.setReply('GET /notification-settings', { mutedTypes: [] });
+  api.setReply('PUT /push-token', undefined);
   api.setReply('DELETE /auth/sessions/current', undefined);
   for (const [route, reply] of Object.entries(replies)) api.setReply(route, reply);
 

@@ -1,5 +1,6 @@
 import { seedAccessEvents } from './access-events';
 import { seedInvites } from './invites';
+import { seedNotices } from './notices';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
 import { seedVideos } from './videos';
@@ -10,4 +11,5 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedInvites,
   seedSmartHome,
   seedVideos,
+  seedNotices,
 ];

@@ -6,6 +6,8 @@ import { DoorsSection } from '../doors/doors-section';
 import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
+import { LatestNoticeSection } from '../notices/latest-notice-section';
+import { NotificationsButton } from '../notifications/notifications-button';
 import { SettingsButton } from '../settings/settings-button';
 
 export function HomeScreen(): ReactElement {
@@ -20,7 +22,12 @@ export function HomeScreen(): ReactElement {
       label={activeRole === 'manager' ? 'Management' : 'Welcome home'}
       title={`Hi, ${firstName}`}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
-      action={<SettingsButton />}
+      action={
+        <>
+          <NotificationsButton />
+          <SettingsButton />
+        </>
+      }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <DoorsSection />
@@ -29,6 +36,7 @@ export function HomeScreen(): ReactElement {
           <DoNotDisturbRow />
         </RowGroup>
       )}
+      <LatestNoticeSection />
     </TabScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
+import { NotificationsSection } from '../notifications/notifications-section';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileSection } from '../users/profile-section';
 
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Settings' }} />
       <ProfileSection />
       <RoleSection />
+      <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />
       <SectionHeader title="Account" />
