@@ -319,7 +319,7 @@ CREATE TABLE "ticket_entries" (
 --> statement-breakpoint
 CREATE TABLE "tickets" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"request_id" uuid,
+	"request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"membership_id" uuid NOT NULL,
 	"community_id" uuid NOT NULL,
 	"creator_id" uuid NOT NULL,
@@ -329,6 +329,7 @@ CREATE TABLE "tickets" (
 	"photo_ids" uuid[] NOT NULL,
 	"permission_to_enter" boolean NOT NULL,
 	"state" "ticket_state" NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"resolved_at" timestamp (3) with time zone

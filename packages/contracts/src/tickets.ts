@@ -13,7 +13,7 @@ export type TicketCategory = (typeof TICKET_CATEGORIES)[number];
 
 const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_DESCRIPTION_LENGTH = 1000;
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 export const MAX_TICKET_PHOTOS = 3;
 
 const categorySchema = z.enum(TICKET_CATEGORIES, 'Choose a category');

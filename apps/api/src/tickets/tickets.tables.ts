@@ -6,6 +6,7 @@ import {
   boolean,
   check,
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
@@ -18,6 +19,8 @@ import { memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 
+export const ENTRY_REQUEST_ID_CONSTRAINT = 'ticket_entries_request_id_unique';
+
 export const ticketCategoryEnum = pgEnum('ticket_category', TICKET_CATEGORIES);
 export const ticketStateEnum = pgEnum('ticket_state', TICKET_STATES);
 
@@ -25,7 +28,7 @@ export const tickets = pgTable(
   'tickets',
   {
     id: uuid().primaryKey(),
-    requestId: uuid(),
+    requestId: uuid().notNull().defaultRandom(),
     /** The creator's membership. communityId and creatorId are copied from it. */
     membershipId: uuid()
       .notNull()
@@ -40,6 +43,7 @@ export const tickets = pgTable(
     photoIds: uuid().array().notNull(),
     permissionToEnter: boolean().notNull(),
     state: ticketStateEnum().notNull(),
+    commentCount: integer().notNull().default(0),
     createdAt: timestamp(INSTANT).notNull(),
     updatedAt: timestamp(INSTANT).notNull(),
     resolvedAt: timestamp(INSTANT),
@@ -78,7 +82,7 @@ export const ticketEntries = pgTable(
     at: timestamp(INSTANT).notNull(),
   },
   (table) => [
-    uniqueIndex('ticket_entries_request_id_unique').on(table.ticketId, table.requestId),
+    uniqueIndex(ENTRY_REQUEST_ID_CONSTRAINT).on(table.ticketId, table.requestId),
     check('ticket_entries_state_or_body', sql`num_nonnulls(${table.state}, ${table.body}) = 1`),
   ],
 );

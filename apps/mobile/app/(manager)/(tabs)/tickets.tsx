@@ -1,0 +1,1 @@
+export { TicketBoardScreen as default } from '../../../src/features/tickets/ticket-board-screen';

@@ -1,0 +1,99 @@
+import {
+  createThemedStyles,
+  Icon,
+  IconButton,
+  ProgressBar,
+  RADII,
+  SPACING,
+  SpringPressable,
+} from '@foyer/mobile-ui';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { UploadStatus } from './use-photo-uploads';
+
+interface DraftPhotoTileProps {
+  uri: string;
+  /** Starts at 1. */
+  photoNumber: number;
+  status: UploadStatus | undefined;
+  disabled: boolean;
+  onRetry: () => void;
+  onRemove: () => void;
+}
+
+export function DraftPhotoTile({
+  uri,
+  photoNumber,
+  status,
+  disabled,
+  onRetry,
+  onRemove,
+}: DraftPhotoTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <Image
+        accessible
+        accessibilityLabel={`Photo ${photoNumber}`}
+        source={{ uri }}
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+      {status?.state === 'uploading' && (
+        <View style={styles.scrim}>
+          <ProgressBar
+            progress={status.progress}
+            accessibilityLabel={`Uploading photo ${photoNumber}`}
+          />
+        </View>
+      )}
+      {status?.state === 'failed' && (
+        <View style={styles.scrim}>
+          <IconButton
+            variant="primary"
+            icon="refresh"
+            accessibilityLabel={`Retry photo ${photoNumber}`}
+            onPress={onRetry}
+          />
+        </View>
+      )}
+      <SpringPressable
+        accessibilityLabel={`Remove photo ${photoNumber}`}
+        disabled={disabled}
+        onPress={onRemove}
+        style={styles.removeButton}
+      >
+        <View style={styles.removeIcon}>
+          <Icon name="close" size={18} color="onOverlay" />
+        </View>
+      </SpringPressable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    maxWidth: '32%',
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    padding: SPACING.xs,
+    backgroundColor: colors.scrim,
+  },
+  removeButton: { position: 'absolute', top: 0, right: 0, padding: SPACING.xs },
+  removeIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    borderRadius: RADII.full,
+    backgroundColor: colors.overlay,
+  },
+}));

@@ -1,0 +1,27 @@
+import { useTickets } from '@foyer/api-client/tickets';
+import { Button, PagedList } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { ResidentTicketCard } from './ticket-card';
+
+export function MaintenanceScreen(): ReactElement {
+  const { communityId } = useCurrentMembership();
+  const ticketsQuery = useTickets(communityId, { scope: 'own' });
+
+  return (
+    <PagedList
+      query={ticketsQuery}
+      tabHeader={{ label: 'Your requests', title: 'Maintenance' }}
+      header={
+        <Button label="New request" icon="add" onPress={() => router.navigate('/new-request')} />
+      }
+      renderItem={(ticket) => <ResidentTicketCard ticket={ticket} />}
+      empty={{
+        icon: 'construct-outline',
+        title: 'No requests yet',
+        message: 'When something needs fixing, send a request and follow its progress here.',
+      }}
+    />
+  );
+}

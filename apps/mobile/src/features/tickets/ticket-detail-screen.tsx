@@ -1,0 +1,73 @@
+import { useTicket } from '@foyer/api-client/tickets';
+import { formatTicketUnit, TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import type { TicketDetail } from '@foyer/contracts/tickets';
+import { Card, CardHeader, DetailScreen, QueryState, SectionHeader, Text } from '@foyer/mobile-ui';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { PhotoThumbnails } from '../photos/photo-thumbnails';
+import { CommentComposer } from './comment-composer';
+import { TicketActions } from './ticket-actions';
+import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
+import { PermissionFact, TicketFact, TicketFacts } from './ticket-facts';
+import { TicketTimeline } from './ticket-timeline';
+
+function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
+  const { userId } = useCurrentMembership();
+  const photos = ticket.photoUrls.map((url, index) => ({
+    url,
+    thumbnailUrl: ticket.thumbnailUrls[index],
+  }));
+  const showsCreator = ticket.creatorId !== userId && ticket.creatorName !== '';
+  return (
+    <Card>
+      <CardHeader
+        icon={CATEGORY_ICONS[ticket.category]}
+        title={TICKET_CATEGORY_LABELS[ticket.category]}
+        subtitle={formatTicketUnit(ticket.unit)}
+        chip={getStateChip(ticket.state)}
+      />
+      <Text selectable>{ticket.description}</Text>
+      {photos.length > 0 && <PhotoThumbnails photos={photos} />}
+      <TicketFacts>
+        {showsCreator && <TicketFact icon="person-outline" text={ticket.creatorName} />}
+        <PermissionFact isGranted={ticket.permissionToEnter} />
+      </TicketFacts>
+    </Card>
+  );
+}
+
+export function TicketDetailScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { communityId } = useCurrentMembership();
+  const ticketQuery = useTicket(communityId, id);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  function scrollToLatestEntry(): void {
+    // The entry is laid out by the next frame.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+  }
+
+  return (
+    <DetailScreen
+      scrollRef={scrollRef}
+      onRefresh={ticketQuery.refetch}
+      footer={
+        ticketQuery.data && <CommentComposer key={id} ticketId={id} onSent={scrollToLatestEntry} />
+      }
+    >
+      <Stack.Screen options={{ title: 'Request' }} />
+      <QueryState query={ticketQuery}>
+        {(ticket) => (
+          <>
+            <TicketSummary ticket={ticket} />
+            <TicketActions ticket={ticket} />
+            <SectionHeader title="Timeline" />
+            <TicketTimeline entries={ticket.timeline} />
+          </>
+        )}
+      </QueryState>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { TicketState } from './ticket-states';
+import type { Ticket, TicketCategory } from './tickets';
+
+export const TICKET_STATE_LABELS: Record<TicketState, string> = {
+  submitted: 'Submitted',
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  resolved: 'Resolved',
+  closed: 'Closed',
+  cancelled: 'Cancelled',
+};
+
+export const TICKET_CATEGORY_LABELS: Record<TicketCategory, string> = {
+  plumbing: 'Plumbing',
+  electrical: 'Electrical',
+  appliance: 'Appliance',
+  hvac: 'Heat & AC',
+  other: 'Other',
+};
+
+/** "Alder 204", or "Unit 204" in a community without named buildings. */
+export function formatTicketUnit({ building, label }: Ticket['unit']): string {
+  return `${building || 'Unit'} ${label}`;
+}
