@@ -1,7 +1,12 @@
 import { SPACING } from '@foyer/design-tokens';
+import type { Ref } from 'react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/themed-styles';
 import { useScreenStyles } from './screen-styles';
@@ -14,6 +19,7 @@ interface DetailScreenProps {
   /** Set to false on a route without a native header, to clear the status bar. */
   hasNativeHeader?: boolean;
   children: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function DetailScreen({
@@ -21,6 +27,7 @@ export function DetailScreen({
   footer,
   hasNativeHeader = true,
   children,
+  scrollRef,
 }: DetailScreenProps): ReactElement {
   const screenStyles = useScreenStyles();
   const styles = useStyles();
@@ -30,6 +37,7 @@ export function DetailScreen({
   return (
     <View style={[screenStyles.screen, !hasNativeHeader && { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + SPACING.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
