@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { AccessEventsModule } from './access-events/access-events.module';
 import type { Adapters } from './adapters/adapters';
 import { AuthModule } from './auth/auth.module';
+import { BleModule } from './ble/ble.module';
 import { CommunitiesModule } from './communities/communities.module';
 import type { Config } from './config/config';
 import { CoreModule } from './core.module';
@@ -32,6 +33,7 @@ import { VideosModule } from './videos/videos.module';
   imports: [
     AccessEventsModule,
     AuthModule,
+    BleModule,
     CommunitiesModule,
     CouponsModule,
     DoorControllersModule,

@@ -10,6 +10,7 @@ const BACKEND_SOURCE_DIRECTORIES = [
   'apps/api/src',
   'apps/door-controller/src',
   'dev/server/src',
+  'packages/ble-protocol/src',
   'packages/contracts/src',
 ];
 
