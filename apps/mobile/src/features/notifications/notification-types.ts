@@ -40,7 +40,8 @@ export function getSubjectRoute({ subject }: Notification): Href {
     case 'visit':
       return '/notifications';
     case 'reward':
+      return '/perks?segment=hand-over';
     case 'points':
-      return '/perks';
+      return '/perks?segment=history';
   }
 }

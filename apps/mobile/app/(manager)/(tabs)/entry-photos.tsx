@@ -1,0 +1,1 @@
+export { EntryPhotosScreen as default } from '../../../src/features/entry-photos/entry-photos-screen';

@@ -1,0 +1,1 @@
+export { RecallLogScreen as default } from '../../src/features/entry-photos/recall-log-screen';

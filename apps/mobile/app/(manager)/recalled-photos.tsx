@@ -1,0 +1,1 @@
+export { RecalledPhotosScreen as default } from '../../src/features/entry-photos/recalled-photos-screen';

@@ -1,0 +1,61 @@
+import { useEntryPhotos } from '@foyer/api-client/entry-photos';
+import { useKiosks } from '@foyer/api-client/kiosks';
+import type { EntryPhoto, RecallFilter } from '@foyer/contracts/entry-photos';
+import { formatDateTimeRange } from '@foyer/contracts/time-format';
+import { PagedList, Text } from '@foyer/mobile-ui';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { Alert } from 'react-native';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { PhotoViewer } from '../photos/photo-viewer';
+import { describeVisit } from './entry-photo-text';
+import { EntryPhotoTile } from './entry-photo-tile';
+
+export function RecalledPhotosScreen(): ReactElement {
+  const { id: communityId, timezone } = useCurrentMembership().community;
+  const { kioskId, from, to } = useLocalSearchParams<RecallFilter>();
+  const kiosk = useKiosks(communityId, 'all').data?.find(({ id }) => id === kioskId);
+  const photos = useEntryPhotos(communityId, { kioskId, from, to });
+  const [openPhotoId, setOpenPhotoId] = useState<string>();
+
+  const viewerPhotos = (photos.data ?? []).flatMap((photo) => {
+    const { id, photoUrl: url, thumbnailUrl } = photo;
+    return url && thumbnailUrl
+      ? [{ id, url, thumbnailUrl, caption: describeVisit(photo, timezone) }]
+      : [];
+  });
+  const openIndex = viewerPhotos.findIndex(({ id }) => id === openPhotoId);
+
+  function openPhoto(photo: EntryPhoto): void {
+    if (photo.photoUrl) setOpenPhotoId(photo.id);
+    else Alert.alert('The kiosk couldn’t take a photo', describeVisit(photo, timezone));
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: kiosk?.name ?? 'Entry photos' }} />
+      <PagedList
+        query={photos}
+        layout="grid"
+        header={
+          <Text variant="secondary" color="textMuted" align="center">
+            {formatDateTimeRange({ startsAt: from, endsAt: to }, timezone)}
+          </Text>
+        }
+        renderItem={(photo) => <EntryPhotoTile photo={photo} onPress={() => openPhoto(photo)} />}
+        empty={{
+          icon: 'images-outline',
+          title: 'No visits in this range',
+          message: 'Go back and try other dates or another kiosk.',
+        }}
+      />
+      {openIndex >= 0 && (
+        <PhotoViewer
+          photos={viewerPhotos}
+          initialIndex={openIndex}
+          onClose={() => setOpenPhotoId(undefined)}
+        />
+      )}
+    </>
+  );
+}

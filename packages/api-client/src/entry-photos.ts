@@ -1,0 +1,38 @@
+import type { EntryPhoto, PhotoRecall, RecallFilter } from '@foyer/contracts/entry-photos';
+import { useState } from 'react';
+import { useApiClient } from './context';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+
+const PAGE_SIZE = 24;
+
+/** Each refetch is logged as a recall, so results are kept for most of their URLs' lifetime. */
+const STALE_TIME_MS = 10 * 60_000;
+
+export function useEntryPhotos(
+  communityId: string,
+  filter: RecallFilter,
+): PagedQueryResult<EntryPhoto> {
+  const api = useApiClient();
+  // Part of the key, because a result cached by an earlier mount would bypass the recall log.
+  const [mountedAt] = useState(Date.now);
+  return usePagedQuery({
+    queryKey: ['entry-photos', communityId, filter, mountedAt],
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/entry-photos', {
+        params: { path: { communityId }, query: { ...filter, cursor, limit: PAGE_SIZE } },
+      }),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+export function usePhotoRecalls(communityId: string): PagedQueryResult<PhotoRecall> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: ['photo-recalls', communityId],
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/photo-recalls', {
+        params: { path: { communityId }, query: { cursor } },
+      }),
+    staleTime: 0,
+  });
+}

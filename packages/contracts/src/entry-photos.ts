@@ -1,0 +1,60 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import * as z from 'zod';
+import { idSchema, instantSchema, pageQuerySchema } from './common';
+import { CALL_STATES } from './visits';
+
+export const MAX_RECALL_DAYS = 7;
+
+function getDurationMs({ from, to }: { from: string; to: string }): number {
+  return Date.parse(to) - Date.parse(from);
+}
+
+/** The range includes both `from` and `to`. */
+export const recallFilterSchema = z
+  .object({ kioskId: idSchema, from: instantSchema, to: instantSchema })
+  .superRefine((range, context) => {
+    const durationMs = getDurationMs(range);
+    if (durationMs <= 0) {
+      context.addIssue({
+        code: 'custom',
+        path: ['to'],
+        message: 'The end must be after the start',
+      });
+    }
+    if (durationMs > MAX_RECALL_DAYS * millisecondsInDay) {
+      context.addIssue({
+        code: 'custom',
+        path: ['to'],
+        message: `Choose a range of at most ${MAX_RECALL_DAYS} days`,
+      });
+    }
+  });
+export type RecallFilter = z.infer<typeof recallFilterSchema>;
+
+export const entryPhotoQuerySchema = recallFilterSchema.safeExtend(pageQuerySchema.shape);
+export type EntryPhotoQuery = z.infer<typeof entryPhotoQuerySchema>;
+
+export const entryPhotoSchema = z
+  .object({
+    id: idSchema.describe('The id of the visit.'),
+    photoUrl: z.string().nullable().describe('null when the kiosk’s camera failed.'),
+    thumbnailUrl: z.string().nullable(),
+    unit: z.object({ label: z.string(), building: z.string() }),
+    callState: z.enum(CALL_STATES),
+    openedDoor: z.boolean(),
+    startedAt: instantSchema,
+  })
+  .meta({ id: 'EntryPhoto' });
+export type EntryPhoto = z.infer<typeof entryPhotoSchema>;
+
+export const photoRecallSchema = z
+  .object({
+    id: idSchema,
+    managerName: z.string(),
+    kioskName: z.string(),
+    from: instantSchema,
+    to: instantSchema,
+    recalledAt: instantSchema,
+  })
+  .meta({ id: 'PhotoRecall' });
+export type PhotoRecall = z.infer<typeof photoRecallSchema>;
