@@ -128,6 +128,16 @@ CREATE TABLE "doors" (
 	CONSTRAINT "doors_building_matches_audience" CHECK (("doors"."audience" = 'building') = ("doors"."building" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "photo_recalls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"kiosk_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"range_start" timestamp (3) with time zone NOT NULL,
+	"range_end" timestamp (3) with time zone NOT NULL,
+	"recalled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "event_check_ins" (
 	"notice_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -403,6 +413,8 @@ ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_user_id_users_id_fk" FOREI
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "door_controllers" ADD CONSTRAINT "door_controllers_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doors" ADD CONSTRAINT "doors_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +460,7 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created
 CREATE INDEX "ble_grants_community_index" ON "ble_grants" USING btree ("community_id","membership_id");--> statement-breakpoint
 CREATE INDEX "coupons_community_index" ON "coupons" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
+CREATE INDEX "photo_recalls_community_index" ON "photo_recalls" USING btree ("community_id","recalled_at","id");--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "kiosks_door_unique" ON "kiosks" USING btree ("door_id") WHERE "kiosks"."retired_at" is null;--> statement-breakpoint

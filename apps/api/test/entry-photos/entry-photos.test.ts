@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -32,7 +31,6 @@ async function createKioskFixture() {
       communityId: community.id,
       kioskId: kiosk.id,
       unitId: unit.id,
-      photoId: randomUUID(),
       callState: 'missed',
       startedAt,
       expiresAt: startedAt,
