@@ -103,6 +103,20 @@ CREATE TABLE "coupons" (
 	CONSTRAINT "coupons_points_on_use_not_negative" CHECK ("coupons"."points_on_use" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "building_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"building" text NOT NULL,
+	"lowercase_building" text GENERATED ALWAYS AS (lower(building)) STORED NOT NULL,
+	"points" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "entrances" (
+	"door_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "door_controllers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"door_id" uuid NOT NULL,
@@ -159,6 +173,28 @@ CREATE TABLE "invites" (
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "invites_code_hash_unique" UNIQUE("code_hash"),
 	CONSTRAINT "invites_use_count_within_limit" CHECK ("invites"."use_count" <= "invites"."max_uses")
+);
+--> statement-breakpoint
+CREATE TABLE "shared_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"issuer_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"holder_name" text NOT NULL,
+	"door_ids" uuid[] NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"single_use" boolean NOT NULL,
+	"token_hash" text NOT NULL,
+	"encrypted_token" text NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"pending_event_id" uuid,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"valid_until" timestamp (3) with time zone GENERATED ALWAYS AS (least(ends_at, revoked_at, case when pending_event_id is null then used_at end)) STORED NOT NULL,
+	CONSTRAINT "shared_keys_token_hash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "shared_keys_window_is_ordered" CHECK ("shared_keys"."starts_at" < "shared_keys"."ends_at")
 );
 --> statement-breakpoint
 CREATE TABLE "kiosk_devices" (
@@ -411,6 +447,8 @@ ALTER TABLE "ble_revocations" ADD CONSTRAINT "ble_revocations_door_id_doors_id_f
 ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_coupon_id_coupons_id_fk" FOREIGN KEY ("coupon_id") REFERENCES "public"."coupons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupon_uses" ADD CONSTRAINT "coupon_uses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coupons" ADD CONSTRAINT "coupons_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "building_routes" ADD CONSTRAINT "building_routes_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entrances" ADD CONSTRAINT "entrances_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "door_controllers" ADD CONSTRAINT "door_controllers_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doors" ADD CONSTRAINT "doors_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,6 +458,7 @@ ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_user_id_users_id_f
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_keys" ADD CONSTRAINT "shared_keys_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosk_devices" ADD CONSTRAINT "kiosk_devices_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -459,10 +498,13 @@ CREATE INDEX "access_events_unreported_index" ON "access_events" USING btree ("c
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ble_grants_community_index" ON "ble_grants" USING btree ("community_id","membership_id");--> statement-breakpoint
 CREATE INDEX "coupons_community_index" ON "coupons" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "building_routes_building_unique" ON "building_routes" USING btree ("community_id","lowercase_building");--> statement-breakpoint
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "photo_recalls_community_index" ON "photo_recalls" USING btree ("community_id","recalled_at","id");--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "shared_keys_membership_index" ON "shared_keys" USING btree ("membership_id","valid_until","id");--> statement-breakpoint
+CREATE INDEX "shared_keys_community_index" ON "shared_keys" USING btree ("community_id","valid_until","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "kiosks_door_unique" ON "kiosks" USING btree ("door_id") WHERE "kiosks"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "kiosks_community_index" ON "kiosks" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint

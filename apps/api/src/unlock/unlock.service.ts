@@ -18,7 +18,7 @@ import { RelayReportsGateway } from './relay-reports.gateway';
 import { createUnlockError } from './unlock-error';
 import { createAccessEventRow, DOOR_NOT_ALLOWED, type UnlockRequest } from './unlock-request';
 
-interface DoorTap {
+export interface DoorTap {
   doorId: string;
   requestId: string;
   receivedAt: Date;

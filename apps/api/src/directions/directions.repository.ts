@@ -1,0 +1,149 @@
+import type { Community } from '@foyer/contracts/communities';
+import type { BuildingRoute, Coordinates, Entrance } from '@foyer/contracts/directions';
+import type { DoorAccessPolicy } from '@foyer/contracts/door-access';
+import type { Unit } from '@foyer/contracts/units';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { communities } from '../communities/communities.tables';
+import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { prepareQuery } from '../database/prepare-query';
+import { doors, isDoorInService } from '../doors/doors.tables';
+import { units } from '../units/units.tables';
+import { buildingRoutes, entrances } from './directions.tables';
+
+interface SiteDoor extends DoorAccessPolicy {
+  id: string;
+  name: string;
+  entrance: Coordinates | null;
+}
+
+/** A unit with its community, the route to its building and the community's doors. */
+export interface UnitSite {
+  unit: Unit;
+  community: Pick<Community, 'name' | 'address' | 'timezone'>;
+  route: Coordinates[] | null;
+  doors: SiteDoor[];
+}
+
+const siteDoors = sql<SiteDoor[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', ${doors.id},
+    'name', ${doors.name},
+    'communityId', ${doors.communityId},
+    'audience', ${doors.audience},
+    'building', ${doors.building},
+    'entrance', (
+      select json_build_object('lat', ${entrances.lat}, 'lng', ${entrances.lng})
+      from ${entrances} where ${entrances.doorId} = ${doors.id}
+    )
+  ) order by ${doors.sortOrder}), '[]')
+  from ${doors} where ${doors.communityId} = ${units.communityId} and ${isDoorInService}
+)`;
+
+const unitSiteQuery = prepareQuery('unit_site', (orm) =>
+  orm
+    .select({
+      unit: units,
+      community: {
+        name: communities.name,
+        address: communities.address,
+        timezone: communities.timezone,
+      },
+      route: buildingRoutes.points,
+      doors: siteDoors,
+    })
+    .from(units)
+    .innerJoin(communities, eq(communities.id, units.communityId))
+    .leftJoin(
+      buildingRoutes,
+      and(
+        eq(buildingRoutes.communityId, units.communityId),
+        eq(buildingRoutes.lowercaseBuilding, sql`lower(${units.building})`),
+      ),
+    )
+    .where(eq(units.id, sql.placeholder('unitId'))),
+);
+
+export async function selectUnitSite(executor: Executor, unitId: string): Promise<UnitSite> {
+  return getOnlyRow(await unitSiteQuery(executor).execute({ unitId }));
+}
+
+const entrancesQuery = prepareQuery('community_entrances', (orm) =>
+  orm
+    .select(getTableColumns(entrances))
+    .from(entrances)
+    .innerJoin(doors, eq(doors.id, entrances.doorId))
+    .where(and(eq(doors.communityId, sql.placeholder('communityId')), isDoorInService))
+    .orderBy(doors.sortOrder),
+);
+
+export function selectEntrances(executor: Executor, communityId: string): Promise<Entrance[]> {
+  return entrancesQuery(executor).execute({ communityId });
+}
+
+export async function upsertEntrance({ orm }: Executor, entrance: Entrance): Promise<void> {
+  await orm
+    .insert(entrances)
+    .values(entrance)
+    .onConflictDoUpdate({ target: entrances.doorId, set: entrance });
+}
+
+export async function deleteEntrance({ orm }: Executor, doorId: string): Promise<void> {
+  await orm.delete(entrances).where(eq(entrances.doorId, doorId));
+}
+
+const routesQuery = prepareQuery('community_building_routes', (orm) =>
+  orm
+    .select()
+    .from(buildingRoutes)
+    .where(eq(buildingRoutes.communityId, sql.placeholder('communityId')))
+    .orderBy(buildingRoutes.lowercaseBuilding),
+);
+
+export function selectRoutes(executor: Executor, communityId: string): Promise<BuildingRoute[]> {
+  return routesQuery(executor).execute({ communityId });
+}
+
+/** Returns the building's name as its units spell it. */
+export async function findBuildingName(
+  { orm }: Executor,
+  communityId: string,
+  building: string,
+): Promise<string | undefined> {
+  const [row] = await orm
+    .select({ building: units.building })
+    .from(units)
+    .where(
+      and(eq(units.communityId, communityId), sql`lower(${units.building}) = lower(${building})`),
+    )
+    .limit(1);
+  return row?.building;
+}
+
+export async function upsertRoute(
+  { orm }: Executor,
+  values: typeof buildingRoutes.$inferInsert,
+): Promise<BuildingRoute> {
+  return getOnlyRow(
+    await orm
+      .insert(buildingRoutes)
+      .values(values)
+      .onConflictDoUpdate({
+        target: [buildingRoutes.communityId, buildingRoutes.lowercaseBuilding],
+        set: values,
+      })
+      .returning(),
+  );
+}
+
+/** Returns whether the route existed. */
+export async function deleteRoute(
+  { orm }: Executor,
+  communityId: string,
+  routeId: string,
+): Promise<boolean> {
+  const { rowCount } = await orm
+    .delete(buildingRoutes)
+    .where(and(eq(buildingRoutes.id, routeId), eq(buildingRoutes.communityId, communityId)));
+  return rowCount === 1;
+}

@@ -1,0 +1,22 @@
+import { getKeyState } from '@foyer/contracts/key-state';
+import type { KeyFields } from '@foyer/contracts/keys';
+import type { KeyRow } from './keys.tables';
+
+export function toKeyFields(row: KeyRow, now: Date): KeyFields {
+  return {
+    id: row.id,
+    issuerId: row.issuerId,
+    communityId: row.communityId,
+    unitId: row.unitId,
+    holderName: row.holderName,
+    doorIds: row.doorIds,
+    startsAt: row.startsAt.toISOString(),
+    endsAt: row.endsAt.toISOString(),
+    singleUse: row.singleUse,
+    state: getKeyState(row, now),
+    usedAt: row.usedAt?.toISOString() ?? null,
+    isUsePending: row.pendingEventId !== null && row.validUntil > now,
+    revokedAt: row.revokedAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

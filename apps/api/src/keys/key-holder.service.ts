@@ -1,0 +1,60 @@
+import { getKeyState, isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
+import type { GuestKey } from '@foyer/contracts/keys';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Request } from 'express';
+import { Clock } from '../adapters/clock';
+import { CONFIG, type Config } from '../config/config';
+import { Database } from '../database/database';
+import { createDirections } from '../directions/create-directions';
+import { DirectionsService } from '../directions/directions.service';
+import { createUnauthenticatedError } from '../http/api-error';
+import { findBearerToken } from '../principals/bearer-token';
+import { PrincipalResolvers } from '../principals/principal-resolvers';
+import { hashToken } from '../secrets/tokens';
+import { findKeyHolder, type KeyHolderPrincipal } from './key-holder.repository';
+
+/** Authenticates a key's token and decides what its holder may see. */
+@Injectable()
+export class KeyHolderService implements OnModuleInit {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly directions: DirectionsService,
+    private readonly resolvers: PrincipalResolvers,
+  ) {}
+
+  onModuleInit(): void {
+    this.resolvers.registerResolver('key_holder', (request) => this.resolveKeyHolder(request));
+  }
+
+  async getGuestKey({ key, issuer }: KeyHolderPrincipal): Promise<GuestKey> {
+    const now = this.clock.getNow();
+    const state = getKeyState(key, now);
+    if (!isValidKeyState(state)) return { state };
+
+    const site = await this.directions.getMemberSite(issuer);
+    const doors = site.doors.filter((door) => key.doorIds.includes(door.id));
+    return {
+      state,
+      holderName: key.holderName,
+      issuerName: issuer.displayName,
+      community: site.community,
+      startsAt: key.startsAt.toISOString(),
+      endsAt: key.endsAt.toISOString(),
+      singleUse: key.singleUse,
+      doors,
+      directions: state === 'active' ? createDirections({ ...site, doors }) : null,
+      mapboxToken: this.config.MAPBOX_TOKEN ?? null,
+      serverTime: now.toISOString(),
+    };
+  }
+
+  /** An ended key resolves too, so that its denied attempts reach the access log. */
+  private async resolveKeyHolder(request: Request): Promise<KeyHolderPrincipal> {
+    const token = findBearerToken(request);
+    const holder = token && (await findKeyHolder(this.database, hashToken(token)));
+    if (!holder) throw createUnauthenticatedError(KEY_INVALID_REASON);
+    return holder;
+  }
+}

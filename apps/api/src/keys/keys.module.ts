@@ -1,0 +1,20 @@
+import { Module } from '@nestjs/common';
+import { AccessEventsModule } from '../access-events/access-events.module';
+import { DirectionsModule } from '../directions/directions.module';
+import { DoorsModule } from '../doors/doors.module';
+import { MembershipsModule } from '../memberships/memberships.module';
+import { UnlockModule } from '../unlock/unlock.module';
+import { CommunityKeysController } from './community-keys.controller';
+import { KeyHolderController } from './key-holder.controller';
+import { KeyHolderService } from './key-holder.service';
+import { KeyLinksService } from './key-links.service';
+import { KeyUnlockService } from './key-unlock.service';
+import { KeysController } from './keys.controller';
+import { KeysService } from './keys.service';
+
+@Module({
+  imports: [AccessEventsModule, DirectionsModule, DoorsModule, MembershipsModule, UnlockModule],
+  controllers: [CommunityKeysController, KeyHolderController, KeysController],
+  providers: [KeyHolderService, KeyLinksService, KeysService, KeyUnlockService],
+})
+export class KeysModule {}

@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import { isValidKeyState, MAX_VALID_KEY_COUNT } from '@foyer/contracts/key-state';
+import { findKeyWindowError } from '@foyer/contracts/key-window';
+import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../adapters/clock';
+import { Database } from '../database/database';
+import { createPage } from '../database/pagination';
+import { DirectionsService } from '../directions/directions.service';
+import { createConflictError, createFieldError, createNotFoundError } from '../http/api-error';
+import { MembershipsService } from '../memberships/memberships.service';
+import type { MemberPrincipal } from '../principals/principals';
+import { UserSockets } from '../realtime/user-sockets';
+import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
+import { toKeyFields } from './key-fields';
+import { KeyLinksService } from './key-links.service';
+import * as repository from './keys.repository';
+import type { KeyRow } from './keys.tables';
+
+/** What issuers and managers do with keys. KeyHolderService serves the holder. */
+@Injectable()
+export class KeysService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly directions: DirectionsService,
+    private readonly keyLinks: KeyLinksService,
+    private readonly memberships: MembershipsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.memberships.membershipEnded.addHandler((transaction, membership) =>
+      repository.revokeMembershipKeys(transaction, membership.id, this.clock.getNow()),
+    );
+  }
+
+  async createKey(member: MemberPrincipal, input: CreateKeyInput): Promise<SharedKey> {
+    const now = this.clock.getNow();
+    const { unit, community, doors } = await this.directions.getMemberSite(member);
+    const window = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
+    const windowError = findKeyWindowError(window, community.timezone, now);
+    if (windowError) throw createFieldError('endsAt', windowError);
+    if (!input.doorIds.every((doorId) => doors.some((door) => door.id === doorId))) {
+      throw createFieldError(
+        'doorIds',
+        'Choose only doors that you can open',
+        DOOR_NOT_ALLOWED.code,
+      );
+    }
+
+    const row = await this.insertWithinLimit({
+      id: randomUUID(),
+      membershipId: member.membershipId,
+      issuerId: member.userId,
+      communityId: member.communityId,
+      unitId: unit.id,
+      holderName: input.holderName,
+      doorIds: [...new Set(input.doorIds)],
+      ...window,
+      singleUse: input.singleUse,
+      ...this.keyLinks.createStoredToken(),
+      usedAt: null,
+      pendingEventId: null,
+      revokedAt: null,
+      createdAt: now,
+    });
+    this.emitKeysUpdate(row);
+    return this.toSharedKey(row);
+  }
+
+  async listKeys(member: MemberPrincipal, query: PageQuery): Promise<Page<SharedKey>> {
+    const rows = await repository.selectMemberKeyPage(this.database, member.membershipId, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.validUntil, row.id],
+      toItem: (row) => this.toSharedKey(row),
+    });
+  }
+
+  async getKey(member: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    return this.toSharedKey(await this.getMemberKey(member, keyId));
+  }
+
+  async listOpenings(
+    member: MemberPrincipal,
+    keyId: string,
+    query: PageQuery,
+  ): Promise<Page<KeyOpening>> {
+    const { membershipId } = member;
+    const rows = await repository.selectOpeningPage(this.database, { membershipId, keyId }, query);
+    // No rows means an unused key or another member's, and the latter is a 404.
+    if (rows.length === 0) await this.getMemberKey(member, keyId);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.at, row.id],
+      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
+    });
+  }
+
+  async revokeMemberKey(member: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    const key = await this.getMemberKey(member, keyId);
+    return this.toSharedKey(await this.revokeKey(key));
+  }
+
+  async listCommunityKeys(communityId: string, query: PageQuery): Promise<Page<CommunityKey>> {
+    const now = this.clock.getNow();
+    const rows = await repository.selectCommunityKeyPage(
+      this.database,
+      { communityId, now },
+      query,
+    );
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.validUntil, row.id],
+      toItem: (row) => ({
+        ...toKeyFields(row, now),
+        issuerName: row.issuerName,
+        unitLabel: row.unitLabel,
+        unitBuilding: row.unitBuilding,
+      }),
+    });
+  }
+
+  async revokeCommunityKey(communityId: string, keyId: string): Promise<void> {
+    const key = await repository.findCommunityKey(this.database, communityId, keyId);
+    if (!key) throw createNotFoundError('key');
+    await this.revokeKey(key);
+  }
+
+  emitKeysUpdate({ issuerId, communityId }: KeyRow): void {
+    this.userSockets.emitToUsers([issuerId], 'keys:update', { communityId });
+  }
+
+  private async getMemberKey(member: MemberPrincipal, keyId: string): Promise<KeyRow> {
+    const row = await repository.findMemberKey(this.database, member.membershipId, keyId);
+    if (!row) throw createNotFoundError('key');
+    return row;
+  }
+
+  private insertWithinLimit(values: Omit<KeyRow, 'validUntil'>): Promise<KeyRow> {
+    const { membershipId, createdAt } = values;
+    return this.database.runTransaction(async (transaction) => {
+      const isMember = await repository.lockMembership(transaction, membershipId);
+      if (!isMember) throw createNotFoundError('community');
+      const keyCount = await repository.countValidKeys(transaction, membershipId, createdAt);
+      if (keyCount >= MAX_VALID_KEY_COUNT) {
+        throw createConflictError(
+          'key_limit_reached',
+          `You can have ${MAX_VALID_KEY_COUNT} active or scheduled keys. Revoke one to make another.`,
+        );
+      }
+      return repository.insertKey(transaction, values);
+    });
+  }
+
+  /** Revoking twice succeeds, so that a request whose response was lost can be repeated. */
+  private async revokeKey(key: KeyRow): Promise<KeyRow> {
+    const row = await repository.revokeKey(this.database, key.id, this.clock.getNow());
+    if (!row.revokedAt) throw createConflictError('key_ended', 'This key has already ended');
+    this.emitKeysUpdate(row);
+    return row;
+  }
+
+  private toSharedKey(row: KeyRow): SharedKey {
+    const fields = toKeyFields(row, this.clock.getNow());
+    return { ...fields, url: isValidKeyState(fields.state) ? this.keyLinks.getKeyUrl(row) : null };
+  }
+}

@@ -1,0 +1,1 @@
+export { NewKeyScreen as default } from '../../../src/features/keys/new-key-screen';

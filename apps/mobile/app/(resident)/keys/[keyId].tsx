@@ -1,0 +1,1 @@
+export { KeyDetailScreen as default } from '../../../src/features/keys/key-detail-screen';

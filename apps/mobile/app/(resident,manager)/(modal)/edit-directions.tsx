@@ -1,0 +1,1 @@
+export { EditDirectionsScreen as default } from '../../../src/features/directions/edit-directions-screen';

@@ -1,0 +1,1 @@
+export { DirectionsScreen as default } from '../../src/features/directions/directions-screen';

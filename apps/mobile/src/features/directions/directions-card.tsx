@@ -1,0 +1,68 @@
+import type { Directions } from '@foyer/contracts/directions';
+import { listDestinationFields } from '@foyer/contracts/directions-text';
+import { hasCoordinates } from '@foyer/contracts/route-geometry';
+import { Card, createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RouteMap } from './route-map';
+
+export function DirectionsCard({ directions }: { directions: Directions }): ReactElement {
+  const styles = useStyles();
+  const { entrance, route, steps } = directions;
+  return (
+    <Card style={styles.card}>
+      {hasCoordinates(directions) && <RouteMap entrance={entrance} route={route} />}
+      {entrance && (
+        <View style={styles.entrance}>
+          <Icon name="location-outline" color="accent" />
+          <Text variant="bodyStrong" style={styles.rowText}>
+            Start at {entrance.name}
+          </Text>
+        </View>
+      )}
+      <View style={styles.fields}>
+        {listDestinationFields(directions).map(({ label, value }) => (
+          <View key={label} accessible style={styles.field}>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+            <Text variant="heading">{value}</Text>
+          </View>
+        ))}
+      </View>
+      {steps.map((step) => (
+        <View key={step.number} accessible style={styles.step}>
+          <View style={styles.stepNumber}>
+            <Text variant="label" color="accent">
+              {step.number}
+            </Text>
+          </View>
+          <Text style={styles.rowText}>{step.text}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: SPACING.md },
+  entrance: { flexDirection: 'row', gap: SPACING.xs },
+  rowText: { flex: 1, alignSelf: 'center' },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  field: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    padding: SPACING.sm,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  stepNumber: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+    backgroundColor: colors.accentSubtle,
+  },
+}));

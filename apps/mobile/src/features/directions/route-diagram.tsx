@@ -1,0 +1,52 @@
+import { DIAGRAM, projectOntoDiagram, type RouteGeometry } from '@foyer/contracts/route-geometry';
+import { useTheme } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+
+export function RouteDiagram(geometry: RouteGeometry): ReactElement {
+  const { colors } = useTheme();
+  const { pin, destination, polylinePoints } = projectOntoDiagram(geometry);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Diagram of the entrance and route"
+      style={StyleSheet.absoluteFill}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${DIAGRAM.width} ${DIAGRAM.height}`}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Path d={DIAGRAM.gridPath} stroke={colors.borderStrong} strokeOpacity={0.15} />
+        <Path d={DIAGRAM.compassPath} stroke={colors.textMuted} strokeWidth={1.5} />
+        {destination && (
+          <>
+            <Polyline points={polylinePoints} stroke={colors.surface} strokeWidth={13} />
+            <Polyline points={polylinePoints} stroke={colors.info} strokeWidth={5} />
+            <Circle
+              cx={destination.x}
+              cy={destination.y}
+              r={8}
+              fill={colors.surface}
+              stroke={colors.info}
+              strokeWidth={5}
+            />
+          </>
+        )}
+        {pin && (
+          <Path
+            d={DIAGRAM.pinPath}
+            transform={`translate(${pin.x} ${pin.y})`}
+            fill={colors.accent}
+            fillRule="evenodd"
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { SharedKey } from '@foyer/contracts/keys';
+import { Card, createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { KeySummary } from './key-summary';
+import { useKeyRevocation } from './use-key-revocation';
+
+const REVOKE_ACTIONS = [{ name: 'revoke', label: 'Revoke' }];
+
+function RevokePanel(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.revokePanel}>
+      <Icon name="close-circle-outline" color="onDanger" />
+      <Text variant="label" color="onDanger">
+        Revoke
+      </Text>
+    </View>
+  );
+}
+
+export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { canRevoke, requestRevocation } = useKeyRevocation(sharedKey);
+
+  // The row never stays open, so a recycled cell cannot inherit that state.
+  async function handleSwipe(): Promise<void> {
+    await requestRevocation();
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={canRevoke}
+      overshootRight={false}
+      renderRightActions={() => <RevokePanel />}
+      onSwipeableOpen={handleSwipe}
+      containerStyle={styles.swipeContainer}
+    >
+      <Card
+        onPress={() => router.navigate(`/keys/${sharedKey.id}`)}
+        accessibilityActions={canRevoke ? REVOKE_ACTIONS : []}
+        onAccessibilityAction={requestRevocation}
+      >
+        <KeySummary sharedKey={sharedKey} />
+      </Card>
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The default would clip the card's shadow.
+  swipeContainer: { overflow: 'visible' },
+  revokePanel: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    marginLeft: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,51 @@
+import { useKeyOpenings, useSharedKey } from '@foyer/api-client/keys';
+import { Card, DetailScreen, PagedList, QueryState, SectionHeader } from '@foyer/mobile-ui';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { KeyActions } from './key-actions';
+import { KeyOpeningRow } from './key-opening-row';
+import { KeySummary } from './key-summary';
+
+export function KeyDetailScreen(): ReactElement {
+  const { keyId } = useLocalSearchParams<{ keyId: string }>();
+  const { communityId } = useCurrentMembership();
+  const keyQuery = useSharedKey(communityId, keyId);
+  const openingsQuery = useKeyOpenings(communityId, keyId);
+  const sharedKey = keyQuery.data;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([keyQuery.refetch(), openingsQuery.refetch()]);
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Key' }} />
+      {sharedKey ? (
+        <PagedList
+          query={{ ...openingsQuery, refetch: refetchQueries }}
+          layout="rows"
+          header={
+            <>
+              <Card>
+                <KeySummary sharedKey={sharedKey} />
+              </Card>
+              <KeyActions sharedKey={sharedKey} />
+              <SectionHeader title="Openings" />
+            </>
+          }
+          renderItem={(opening) => <KeyOpeningRow opening={opening} />}
+          empty={{
+            icon: 'footsteps-outline',
+            title: 'No openings',
+            message: 'Each use of this key is listed here.',
+          }}
+        />
+      ) : (
+        <DetailScreen>
+          <QueryState query={keyQuery}>{() => null}</QueryState>
+        </DetailScreen>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useDoors } from '@foyer/api-client/doors';
+import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
+import type { SharedKey } from '@foyer/contracts/keys';
+import { formatDateTimeRange } from '@foyer/contracts/time-format';
+import { CardHeader, Icon, type IconName, SPACING, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTimeZone } from '../memberships/current-membership';
+import { useKeyState } from './use-key-state';
+
+function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={18} color="textMuted" />
+      <Text variant="secondary" color="textMuted" style={styles.lineText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The content of a key's card, in the list and on the detail screen. */
+export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const timeZone = useTimeZone();
+  const state = useKeyState(sharedKey);
+  const { data: doors } = useDoors(sharedKey.communityId);
+  const doorNames = doors
+    ?.filter((door) => sharedKey.doorIds.includes(door.id))
+    .map((door) => door.name);
+
+  return (
+    <>
+      <CardHeader title={sharedKey.holderName} chip={KEY_STATE_CHIPS[state]} />
+      <View style={styles.lines}>
+        <SummaryLine icon="time-outline" text={formatDateTimeRange(sharedKey, timeZone)} />
+        {doorNames && (
+          <SummaryLine
+            icon="lock-open-outline"
+            text={doorNames.join(', ') || 'Its doors are no longer available'}
+          />
+        )}
+        {sharedKey.singleUse && <SummaryLine icon="flash-outline" text="Single use" />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  lineText: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { useSharedKeys } from '@foyer/api-client/keys';
+import { Banner, Button, PagedList } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useIsOffline } from '../../api/connectivity';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { KeyCard } from './key-card';
+
+function openNewKey(): void {
+  router.navigate('/new-key');
+}
+
+export function KeysScreen(): ReactElement {
+  const keysQuery = useSharedKeys(useCurrentMembership().communityId);
+  const isOffline = useIsOffline();
+
+  return (
+    <PagedList
+      query={keysQuery}
+      tabHeader={{
+        label: 'Guests',
+        title: 'Keys',
+        action: <Button label="New key" icon="add" size="small" onPress={openNewKey} />,
+      }}
+      header={
+        isOffline && (
+          <Banner
+            tone="warning"
+            icon="cloud-offline-outline"
+            message="You’re offline. Keys you’ve shared keep working. Reconnect to create or revoke one."
+          />
+        )
+      }
+      renderItem={(sharedKey) => <KeyCard sharedKey={sharedKey} />}
+      empty={{
+        icon: 'key-outline',
+        title: 'No keys yet',
+        message: 'Send a guest or courier a link that opens your doors. They don’t need the app.',
+        action: { label: 'Share a key', onPress: openNewKey },
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useRevokeKey } from '@foyer/api-client/keys';
+import { isValidKeyState } from '@foyer/contracts/key-state';
+import type { SharedKey } from '@foyer/contracts/keys';
+import { confirmAction, showToast } from '@foyer/mobile-ui';
+import { useKeyState } from './use-key-state';
+
+interface KeyRevocation {
+  canRevoke: boolean;
+  isRevoking: boolean;
+  /** Asks first. Resolves once the user has answered. */
+  requestRevocation: () => Promise<void>;
+}
+
+export function useKeyRevocation(sharedKey: SharedKey): KeyRevocation {
+  const state = useKeyState(sharedKey);
+  const revokeKey = useRevokeKey(sharedKey.communityId);
+
+  async function requestRevocation(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Revoke this key?',
+      message: `${sharedKey.holderName} won’t be able to open any door with it. This can’t be undone.`,
+      confirmLabel: 'Revoke',
+    });
+    if (!isConfirmed) return;
+    revokeKey.mutate(sharedKey.id, { onSuccess: () => showToast('success', 'Key revoked') });
+  }
+
+  return {
+    canRevoke: isValidKeyState(state) || sharedKey.isUsePending,
+    isRevoking: revokeKey.isPending,
+    requestRevocation,
+  };
+}

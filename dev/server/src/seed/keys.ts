@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { AccessEventsService } from '@foyer/api/access-events/access-events.service';
+import type { AccessEventRow } from '@foyer/api/access-events/access-events.tables';
+import { Database } from '@foyer/api/database/database';
+import { DoorsService } from '@foyer/api/doors/doors.service';
+import { KeysService } from '@foyer/api/keys/keys.service';
+import { createAccessEventRow } from '@foyer/api/unlock/unlock-request';
+import type { Door } from '@foyer/contracts/doors';
+import type { SharedKey } from '@foyer/contracts/keys';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+import { startOfHour } from 'date-fns/startOfHour';
+import type { SeedContext } from './seed-context';
+
+interface KeySeed {
+  holderName: string;
+  doors: Door[];
+  /** Relative to the current hour. */
+  startOffsetHours: number;
+  durationHours: number;
+  singleUse?: boolean;
+}
+
+function createKey({ app, clock, members }: SeedContext, seed: KeySeed): Promise<SharedKey> {
+  const startsAt = addHours(startOfHour(new Date()), seed.startOffsetHours);
+  clock.setTime(min([startsAt, new Date()]));
+  return app.get(KeysService).createKey(members.ana, {
+    holderName: seed.holderName,
+    doorIds: seed.doors.map((door) => door.id),
+    startsAt: startsAt.toISOString(),
+    endsAt: addHours(startsAt, seed.durationHours).toISOString(),
+    singleUse: seed.singleUse ?? false,
+  });
+}
+
+/** Records a confirmed opening of each of the key's doors, shortly after its start. */
+async function recordOpenings({ app, members }: SeedContext, key: SharedKey): Promise<void> {
+  const accessEvents = app.get(AccessEventsService);
+  for (const [index, doorId] of key.doorIds.entries()) {
+    const event: AccessEventRow = {
+      ...createAccessEventRow({
+        requestId: randomUUID(),
+        receivedAt: addMinutes(key.startsAt, 24 + 2 * index),
+        door: await app.get(DoorsService).getDoor(key.communityId, doorId),
+        method: 'key',
+        actor: { keyId: key.id, membershipId: members.ana.membershipId, unitId: key.unitId },
+        denial: null,
+      }),
+      relayStatus: 'pulsed',
+      isReported: true,
+    };
+    await app.get(Database).runTransaction(async (transaction) => {
+      await accessEvents.recordEvent(transaction, event);
+      await accessEvents.relayStatusChanged.runHandlers(transaction, event);
+    });
+  }
+}
+
+function addKeyShortcut({ addShortcut }: SeedContext, label: string, key: SharedKey): void {
+  if (!key.url) throw new Error(`key.url must be set, got null in state "${key.state}"`);
+  const { pathname, hash } = new URL(key.url);
+  addShortcut({ label, description: `Ana’s key for ${key.holderName}`, path: pathname + hash });
+}
+
+/** Gives Ana a key in each state. */
+export async function seedKeys(context: SeedContext): Promise<void> {
+  const { mainEntrance, alderLobby, garage, packageRoom } = context.doors;
+
+  const activeKey = await createKey(context, {
+    holderName: 'Jordan (dog walker)',
+    doors: [mainEntrance, alderLobby],
+    startOffsetHours: -26,
+    durationHours: 29 * 24,
+  });
+  await recordOpenings(context, activeKey);
+  addKeyShortcut(context, 'Key page', activeKey);
+
+  const scheduledKey = await createKey(context, {
+    holderName: 'Mom and Dad',
+    doors: [mainEntrance, alderLobby, garage],
+    startOffsetHours: 72,
+    durationHours: 48,
+  });
+  addKeyShortcut(context, 'Scheduled key page', scheduledKey);
+
+  const usedKey = await createKey(context, {
+    holderName: 'Grocery delivery',
+    doors: [packageRoom],
+    startOffsetHours: -5,
+    durationHours: 2,
+    singleUse: true,
+  });
+  await recordOpenings(context, usedKey);
+
+  const revokedKey = await createKey(context, {
+    holderName: 'Sofa movers',
+    doors: [garage],
+    startOffsetHours: -52,
+    durationHours: 4,
+  });
+  await context.app.get(KeysService).revokeMemberKey(context.members.ana, revokedKey.id);
+
+  const expiredKey = await createKey(context, {
+    holderName: 'Sam Okafor',
+    doors: [mainEntrance, alderLobby],
+    startOffsetHours: -120,
+    durationHours: 5,
+  });
+  await recordOpenings(context, expiredKey);
+}
