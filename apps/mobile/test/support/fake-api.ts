@@ -2,6 +2,13 @@ import { waitFor } from '@testing-library/react-native';
 
 const ROUTE_PREFIX = '/api/v1';
 
+const abortCallbacks = [];
+
+// A reply that a test withholds leaves the app's request timeout running, which keeps Jest alive.
+afterAll(() => {
+  for (const abortRequest of abortCallbacks) abortRequest();
+});
+
 class Refusal {
   constructor(status, body) {
     this.status = status;
@@ -86,7 +93,9 @@ export class FakeApi {
     this.requests.push(request);
 
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new Error('The operation was aborted')));
+      const abortRequest = () => reject(new Error('The operation was aborted'));
+      signal.addEventListener('abort', abortRequest);
+      abortCallbacks.push(abortRequest);
       this.getReply(request).then(createResponse).then(resolve, reject);
     });
   };
