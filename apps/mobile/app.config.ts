@@ -38,6 +38,13 @@ function readApiUrl(variantName: VariantName): string | undefined {
   );
 }
 
+/** The token ships inside the app. The error omits its value, which may be a secret token. */
+function readMapboxToken(): string | undefined {
+  const value = process.env.MAPBOX_TOKEN?.trim() || undefined;
+  if (value === undefined || value.startsWith('pk.')) return value;
+  throw new Error('MAPBOX_TOKEN must be a public token, which starts with "pk."');
+}
+
 export default function createAppConfig(): ExpoConfig {
   const variantName = readVariantName();
   const { name, applicationIdSuffix, scheme } = VARIANTS[variantName];
@@ -105,6 +112,7 @@ export default function createAppConfig(): ExpoConfig {
           microphonePermission: USAGE_DESCRIPTIONS.microphone,
         },
       ],
+      '@rnmapbox/maps',
       [
         'expo-splash-screen',
         {
@@ -121,6 +129,7 @@ export default function createAppConfig(): ExpoConfig {
     extra: {
       apiUrl: readApiUrl(variantName),
       bugsnagApiKey: process.env.BUGSNAG_API_KEY || undefined,
+      mapboxToken: readMapboxToken(),
     },
   };
 }

@@ -7,6 +7,7 @@ import { CommunitiesModule } from './communities/communities.module';
 import type { Config } from './config/config';
 import { CoreModule } from './core.module';
 import { CouponsModule } from './coupons/coupons.module';
+import { DirectionsModule } from './directions/directions.module';
 import { DoorControllersModule } from './door-controllers/door-controllers.module';
 import { DoorsModule } from './doors/doors.module';
 import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
@@ -14,6 +15,7 @@ import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
 import { HomeModule } from './home/home.module';
 import { InvitesModule } from './invites/invites.module';
+import { KeysModule } from './keys/keys.module';
 import { KiosksModule } from './kiosks/kiosks.module';
 import { MembershipsModule } from './memberships/memberships.module';
 import { NoticesModule } from './notices/notices.module';
@@ -24,6 +26,7 @@ import { PointsModule } from './points/points.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
 import { RewardsModule } from './rewards/rewards.module';
 import { TicketRatingsModule } from './ticket-ratings/ticket-ratings.module';
+import { TicketsModule } from './tickets/tickets.module';
 import { UnitsModule } from './units/units.module';
 import { UnlockModule } from './unlock/unlock.module';
 import { UsersModule } from './users/users.module';
@@ -36,6 +39,7 @@ import { VideosModule } from './videos/videos.module';
     BleModule,
     CommunitiesModule,
     CouponsModule,
+    DirectionsModule,
     DoorControllersModule,
     DoorsModule,
     EventCheckInsModule,
@@ -43,6 +47,7 @@ import { VideosModule } from './videos/videos.module';
     HealthModule,
     HomeModule,
     InvitesModule,
+    KeysModule,
     KiosksModule,
     MembershipsModule,
     NoticesModule,
@@ -53,6 +58,7 @@ import { VideosModule } from './videos/videos.module';
     ProvisioningModule,
     RewardsModule,
     TicketRatingsModule,
+    TicketsModule,
     UnitsModule,
     UnlockModule,
     UsersModule,

@@ -4,6 +4,7 @@ import * as z from 'zod';
 const buildConfigSchema = z.object({
   apiUrl: z.string('extra.apiUrl is missing: set FOYER_API_URL for the bundler'),
   bugsnagApiKey: z.string().optional(),
+  mapboxToken: z.string().optional(),
 });
 
 /** Returns the values that app.config.ts put into `extra`. */

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { DoorUpdatesListener } from './features/doors/door-updates-listener';
+import { KeyUpdatesListener } from './features/keys/key-updates-listener';
 import { MembershipProvider } from './features/memberships/current-membership';
 import { NoticeUpdatesListener } from './features/notices/notice-updates-listener';
 import { NotificationsListener } from './features/notifications/notifications-listener';
+import { TicketUpdatesListener } from './features/tickets/ticket-updates-listener';
 
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
 export function MemberServices(): ReactElement {
@@ -11,6 +13,8 @@ export function MemberServices(): ReactElement {
       <DoorUpdatesListener />
       <NoticeUpdatesListener />
       <NotificationsListener />
+      <TicketUpdatesListener />
+      <KeyUpdatesListener />
     </MembershipProvider>
   );
 }

@@ -22,6 +22,7 @@ export function createBrowserAdapters(): Adapters {
     mediaPicker: browserMediaPicker,
     qrScanner: browserQrScanner,
     notifications: browserNotificationCenter,
+    mapRenderer: { TileMap: null },
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

@@ -26,6 +26,7 @@ export function createDevConfig(settings: ApiSettings): Config {
     HOST: LOOPBACK_ADDRESS,
     PORT: String(settings.ports.api),
     TRUSTED_PROXY_COUNT: '1',
+    MAPBOX_TOKEN: process.env.MAPBOX_TOKEN,
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });
 }

@@ -23,4 +23,6 @@ export interface ServerToUserEvents extends ServerToUserCallEvents {
   'perks:update': (update: { communityId: string }) => void;
   /** The user's points balance in a community changed. */
   'points:update': (update: { communityId: string }) => void;
+  /** One of the user's keys was created, tried at a door or revoked. */
+  'keys:update': (update: { communityId: string }) => void;
 }

@@ -24,6 +24,10 @@ const variablesSchema = z.object({
   MAIL_FROM: z.string(),
   STORAGE_DIRECTORY: z.string(),
   SMS_WEBHOOK_URL: httpUrlSchema.optional(),
+  MAPBOX_TOKEN: z
+    .string()
+    .startsWith('pk.', 'must be a public token, which starts with pk.')
+    .optional(),
   TURN_URLS: iceUrlListSchema.optional(),
   TURN_SECRET: z.string().optional(),
   DEFAULT_PHONE_COUNTRY: z

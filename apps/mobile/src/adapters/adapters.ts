@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
+import type { MapRenderer } from './map-renderer';
 import type { MediaPicker } from './media-picker';
 import type { NetworkMonitor } from './network-monitor';
 import type { NotificationCenter } from './notification-center';
@@ -19,6 +20,7 @@ export interface Adapters {
   mediaPicker: MediaPicker;
   qrScanner: QrScanner;
   notifications: NotificationCenter;
+  mapRenderer: MapRenderer;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

@@ -3,6 +3,7 @@ import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
 import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
+import { createNativeMapRenderer } from './map-renderer';
 import { nativeMediaPicker } from './media-picker';
 import { nativeNetworkMonitor } from './network-monitor';
 import { createNativeNotificationCenter } from './notification-center';
@@ -21,6 +22,7 @@ export function createNativeAdapters(): Adapters {
     mediaPicker: nativeMediaPicker,
     qrScanner: nativeQrScanner,
     notifications: createNativeNotificationCenter(),
+    mapRenderer: createNativeMapRenderer(config.mapboxToken),
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

@@ -6,6 +6,7 @@ export function ManagerTabs(): ReactElement {
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
+      <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
       <Tabs.Screen name="posts" options={getTabOptions('Posts', 'megaphone-outline')} />
     </TabNavigator>
   );

@@ -9,6 +9,8 @@ export function ResidentTabs(): ReactElement {
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
+      <Tabs.Screen name="keys" options={getTabOptions('Keys', 'key-outline')} />
+      <Tabs.Screen name="maintenance" options={getTabOptions('Maintenance', 'construct-outline')} />
       <Tabs.Screen name="community" options={getTabOptions('Community', 'people-outline')} />
       <Tabs.Protected guard={community.smartHomeEnabled}>
         <Tabs.Screen name="smart-home" options={getTabOptions('Smart home', 'bulb-outline')} />

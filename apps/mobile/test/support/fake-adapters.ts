@@ -37,6 +37,7 @@ export function createFakeDeviceAdapters() {
     mediaPicker: createFakeMediaPicker(),
     qrScanner: createFakeQrScanner(),
     notifications: createFakeNotificationCenter(),
+    mapRenderer: { TileMap: null },
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

@@ -1,5 +1,7 @@
 import { seedAccessEvents } from './access-events';
+import { seedDirections } from './directions';
 import { seedInvites } from './invites';
+import { seedKeys } from './keys';
 import { seedNotices } from './notices';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
@@ -12,4 +14,6 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedSmartHome,
   seedVideos,
   seedNotices,
+  seedDirections,
+  seedKeys,
 ];

@@ -1,6 +1,5 @@
 import { SPACING } from '@foyer/design-tokens';
-import type { Ref } from 'react';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,

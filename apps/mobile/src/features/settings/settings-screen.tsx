@@ -3,6 +3,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
+import { DirectionsSection } from '../directions/directions-section';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
 import { NotificationsSection } from '../notifications/notifications-section';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Settings' }} />
       <ProfileSection />
       <RoleSection />
+      <DirectionsSection />
       <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />
