@@ -1,0 +1,1 @@
+export { AdjustPointsScreen as default } from '../../../../src/features/points/adjust-points-screen';

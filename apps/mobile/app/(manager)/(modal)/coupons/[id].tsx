@@ -1,0 +1,1 @@
+export { EditCouponScreen as default } from '../../../../src/features/coupons/edit-coupon-screen';

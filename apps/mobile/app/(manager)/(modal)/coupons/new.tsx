@@ -1,0 +1,1 @@
+export { NewCouponScreen as default } from '../../../../src/features/coupons/new-coupon-screen';

@@ -1,0 +1,1 @@
+export { EditRewardScreen as default } from '../../../../src/features/rewards/edit-reward-screen';

@@ -1,0 +1,1 @@
+export { NewRewardScreen as default } from '../../../../src/features/rewards/new-reward-screen';

@@ -1,0 +1,1 @@
+export { ManagerPerksScreen as default } from '../../../src/features/perks/manager-perks-screen';

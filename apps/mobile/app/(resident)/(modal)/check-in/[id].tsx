@@ -1,0 +1,1 @@
+export { CheckInScreen as default } from '../../../../src/features/event-check-ins/check-in-screen';

@@ -1,0 +1,1 @@
+export { ResidentPerksScreen as default } from '../../../src/features/perks/resident-perks-screen';

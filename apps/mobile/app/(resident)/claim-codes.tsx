@@ -1,0 +1,1 @@
+export { ClaimCodesScreen as default } from '../../src/features/rewards/claim-codes-screen';

@@ -1,0 +1,46 @@
+import { toZonedDate } from '@foyer/contracts/time-format';
+import { ChipGroup, DateTimeField, SPACING } from '@foyer/mobile-ui';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTimeZone } from '../memberships/current-membership';
+
+const PRESET_DAY_COUNTS = [7, 30, 90];
+
+interface ExpiryFieldProps {
+  /** An ISO 8601 instant. */
+  value: string;
+  onChange: (value: string) => void;
+  error: string | undefined;
+}
+
+/** The end of the day that is `dayCount` days from today in `timeZone`. */
+export function getPresetExpiry(dayCount: number, timeZone: string): string {
+  const expiresAt = endOfDay(addDays(toZonedDate(new Date(), timeZone), dayCount));
+  return new Date(expiresAt.getTime()).toISOString();
+}
+
+export function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactElement {
+  const timeZone = useTimeZone();
+  const presets = PRESET_DAY_COUNTS.map((dayCount) => ({
+    value: getPresetExpiry(dayCount, timeZone),
+    label: `${dayCount} days`,
+  }));
+  return (
+    <View style={styles.field}>
+      <DateTimeField
+        label="Expires"
+        value={new Date(value)}
+        onChange={(expiresAt) => onChange(expiresAt.toISOString())}
+        timeZone={timeZone}
+        error={error}
+      />
+      <ChipGroup options={presets} value={value} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+});

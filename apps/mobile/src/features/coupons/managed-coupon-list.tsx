@@ -1,0 +1,66 @@
+import { useCoupons, useRemoveCoupon } from '@foyer/api-client/coupons';
+import { type Coupon, isCouponExpired } from '@foyer/contracts/coupons';
+import { Button, confirmAction, PagedList, type StateChipProps, showToast } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
+import { ManagedPerkCard } from '../perks/managed-perk-card';
+import type { SegmentLayout } from '../perks/segment-layout';
+import { formatExpiry } from './format-expiry';
+
+function getChip(coupon: Coupon): StateChipProps {
+  return isCouponExpired(coupon, new Date())
+    ? { label: 'Expired' }
+    : { label: 'Active', tone: 'success' };
+}
+
+export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactElement {
+  const { communityId } = useCurrentMembership();
+  const timeZone = useTimeZone();
+  const coupons = useCoupons(communityId, 'all');
+  const removeCoupon = useRemoveCoupon(communityId);
+
+  async function confirmRemoval(coupon: Coupon): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Remove “${coupon.title}”?`,
+      message: 'Residents won’t see it any more. They keep the points that they earned with it.',
+      confirmLabel: 'Remove',
+    });
+    if (!isConfirmed) return;
+    removeCoupon.mutate(coupon.id, { onSuccess: () => showToast('success', 'Coupon removed') });
+  }
+
+  const action = (
+    <Button
+      size="small"
+      icon="add"
+      label="New coupon"
+      onPress={() => router.navigate('/coupons/new')}
+    />
+  );
+  return (
+    <PagedList
+      tabHeader={{ ...tabHeader, action }}
+      header={header}
+      query={coupons}
+      renderItem={(coupon) => (
+        <ManagedPerkCard
+          title={coupon.title}
+          subtitle={`${coupon.businessName}\n${formatExpiry(coupon, timeZone)}`}
+          chip={getChip(coupon)}
+          statistics={[
+            { label: 'Used', value: coupon.useCount },
+            { label: 'Points each', value: coupon.pointsOnUse },
+          ]}
+          onEdit={() => router.navigate(`/coupons/${coupon.id}`)}
+          onRemove={() => confirmRemoval(coupon)}
+        />
+      )}
+      empty={{
+        icon: 'pricetags-outline',
+        title: 'No coupons yet',
+        message: 'Tap New coupon to add an offer from a local business.',
+      }}
+    />
+  );
+}

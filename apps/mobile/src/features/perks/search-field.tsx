@@ -1,0 +1,36 @@
+import { MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
+import { TextField } from '@foyer/mobile-ui';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+interface SearchFieldProps {
+  label: string;
+  /** Called once typing has paused. */
+  onSearch: (search: string) => void;
+}
+
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
+  const [text, setText] = useState('');
+  const handleSearch = useEffectEvent(onSearch);
+
+  useEffect(() => {
+    const timer = setTimeout(() => handleSearch(text.trim()), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <TextField
+      label={label}
+      placeholder={label}
+      isLabelHidden
+      value={text}
+      onChangeText={setText}
+      maxLength={MAX_PERKS_SEARCH_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      returnKeyType="search"
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { formatPoints } from '@foyer/contracts/points';
+import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCurrentMembership } from '../memberships/current-membership';
+
+export function BalancePanel(): ReactElement {
+  const styles = useStyles();
+  const balanceText = formatPoints(useCurrentMembership().pointsBalance);
+  return (
+    <View accessible aria-label={`Your balance: ${balanceText}`} style={styles.panel}>
+      <View style={styles.text}>
+        <Text variant="label" color="onAccent">
+          Your balance
+        </Text>
+        <Text variant="title" color="onAccent">
+          {balanceText}
+        </Text>
+      </View>
+      <Icon name="sparkles-outline" size={32} color="onAccent" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.card,
+    borderCurve: 'continuous',
+    backgroundColor: colors.accent,
+  },
+  text: { flex: 1 },
+}));

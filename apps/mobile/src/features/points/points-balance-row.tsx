@@ -1,0 +1,19 @@
+import { formatPoints } from '@foyer/contracts/points';
+import { Row } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+
+export function PointsBalanceRow(): ReactElement | null {
+  const { pointsBalance } = useCurrentMembership();
+  if (useActiveRole() !== 'resident') return null;
+  const hasPoints = pointsBalance > 0;
+  return (
+    <Row
+      title={formatPoints(pointsBalance)}
+      subtitle={hasPoints ? 'Spend them on rewards' : 'Use a coupon to earn some'}
+      icon="sparkles-outline"
+      onPress={() => router.navigate(`/perks?segment=${hasPoints ? 'rewards' : 'coupons'}`)}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { useResidentBalances } from '@foyer/api-client/points';
+import { formatPoints } from '@foyer/contracts/points';
+import { type EmptyStateProps, PagedList, Row } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { SearchField } from '../perks/search-field';
+import type { SegmentLayout } from '../perks/segment-layout';
+import { getResidentName, getResidentUnit } from './resident-label';
+
+const NO_RESIDENTS: EmptyStateProps = {
+  icon: 'people-outline',
+  title: 'No residents yet',
+  message: 'Their balances appear here once they join.',
+};
+const NO_MATCHES: EmptyStateProps = {
+  icon: 'search-outline',
+  title: 'No matching residents',
+  message: 'Try another name or unit.',
+};
+
+export function ResidentBalanceList({ tabHeader, header }: SegmentLayout): ReactElement {
+  const [search, setSearch] = useState('');
+  const balances = useResidentBalances(useCurrentMembership().communityId, search);
+  return (
+    <PagedList
+      tabHeader={tabHeader}
+      header={
+        <>
+          {header}
+          <SearchField label="Search by name or unit" onSearch={setSearch} />
+        </>
+      }
+      layout="rows"
+      query={balances}
+      renderItem={(resident) => (
+        <Row
+          title={getResidentName(resident)}
+          subtitle={getResidentUnit(resident)}
+          value={formatPoints(resident.pointsBalance)}
+          onPress={() => router.navigate(`/adjust-points/${resident.id}`)}
+        />
+      )}
+      empty={search ? NO_MATCHES : NO_RESIDENTS}
+    />
+  );
+}

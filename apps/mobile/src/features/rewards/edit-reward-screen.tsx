@@ -1,0 +1,45 @@
+import { hasErrorCode } from '@foyer/api-client/api-error';
+import { useReward, useUpdateReward } from '@foyer/api-client/rewards';
+import { type CreateRewardInput, type Reward, STOCK_CHANGED_CODE } from '@foyer/contracts/rewards';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { FormLoader } from '../perks/form-loader';
+import { RewardForm } from './reward-form';
+
+interface RewardEditorProps {
+  reward: Reward;
+  refetchReward: () => Promise<{ data: Reward | undefined }>;
+}
+
+function RewardEditor({ reward, refetchReward }: RewardEditorProps): ReactElement {
+  const updateReward = useUpdateReward(reward.communityId, reward.id);
+  // The stock that the manager was last shown. Background refetches must not change it.
+  const [expectedStock, setExpectedStock] = useState(reward.stock);
+
+  async function saveReward({ stock, ...fields }: CreateRewardInput): Promise<Reward> {
+    // An unedited stock is left out, so that redemptions made during the edit stay counted.
+    const changes = stock === expectedStock ? fields : { ...fields, stock, expectedStock };
+    try {
+      return await updateReward.mutateAsync(changes);
+    } catch (error) {
+      if (hasErrorCode(error, STOCK_CHANGED_CODE)) {
+        const { data: currentReward } = await refetchReward();
+        if (currentReward) setExpectedStock(currentReward.stock);
+      }
+      throw error;
+    }
+  }
+
+  return <RewardForm reward={reward} onSubmit={saveReward} />;
+}
+
+export function EditRewardScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useReward(useCurrentMembership().communityId, id);
+  return (
+    <FormLoader title="Edit reward" query={query}>
+      {(reward) => <RewardEditor reward={reward} refetchReward={query.refetch} />}
+    </FormLoader>
+  );
+}

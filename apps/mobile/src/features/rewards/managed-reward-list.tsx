@@ -1,0 +1,60 @@
+import { useRemoveReward, useRewards } from '@foyer/api-client/rewards';
+import { formatPoints } from '@foyer/contracts/points';
+import type { Reward } from '@foyer/contracts/rewards';
+import { Button, confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { ManagedPerkCard } from '../perks/managed-perk-card';
+import type { SegmentLayout } from '../perks/segment-layout';
+import { getStockChip } from './stock-chip';
+
+export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactElement {
+  const { communityId } = useCurrentMembership();
+  const rewards = useRewards(communityId);
+  const removeReward = useRemoveReward(communityId);
+
+  async function confirmRemoval(reward: Reward): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Remove “${reward.title}”?`,
+      message: 'Residents won’t see it any more. Claim codes that they already have stay valid.',
+      confirmLabel: 'Remove',
+    });
+    if (!isConfirmed) return;
+    removeReward.mutate(reward.id, { onSuccess: () => showToast('success', 'Reward removed') });
+  }
+
+  const action = (
+    <Button
+      size="small"
+      icon="add"
+      label="New reward"
+      onPress={() => router.navigate('/rewards/new')}
+    />
+  );
+  return (
+    <PagedList
+      tabHeader={{ ...tabHeader, action }}
+      header={header}
+      query={rewards}
+      renderItem={(reward) => (
+        <ManagedPerkCard
+          title={reward.title}
+          subtitle={formatPoints(reward.pointsCost)}
+          chip={getStockChip(reward.stock)}
+          statistics={[
+            { label: 'In stock', value: reward.stock },
+            { label: 'Redeemed', value: reward.redemptionCount },
+          ]}
+          onEdit={() => router.navigate(`/rewards/${reward.id}`)}
+          onRemove={() => confirmRemoval(reward)}
+        />
+      )}
+      empty={{
+        icon: 'gift-outline',
+        title: 'No rewards yet',
+        message: 'Tap New reward to add something that residents can get with points.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useRewards } from '@foyer/api-client/rewards';
+import { PagedList, Row, RowGroup } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import type { SegmentLayout } from '../perks/segment-layout';
+import { RewardCard } from './reward-card';
+import { useRedeemPrompt } from './use-redeem-prompt';
+
+export function RewardList({ tabHeader, header }: SegmentLayout): ReactElement {
+  const rewards = useRewards(useCurrentMembership().communityId);
+  const { confirmRedemption, pendingRewardId } = useRedeemPrompt();
+  return (
+    <PagedList
+      tabHeader={tabHeader}
+      header={
+        <>
+          {header}
+          <RowGroup>
+            <Row
+              title="My claim codes"
+              icon="ticket-outline"
+              onPress={() => router.navigate('/claim-codes')}
+            />
+          </RowGroup>
+        </>
+      }
+      query={rewards}
+      renderItem={(reward) => (
+        <RewardCard
+          reward={reward}
+          isRedeeming={pendingRewardId === reward.id}
+          onRedeem={() => confirmRedemption(reward)}
+        />
+      )}
+      empty={{
+        icon: 'gift-outline',
+        title: 'No rewards yet',
+        message: 'Your points don’t expire, so keep earning until your manager adds some.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useRateTicket } from '@foyer/api-client/ticket-ratings';
+import { formatPoints } from '@foyer/contracts/points';
+import {
+  MAX_RATING_COMMENT_LENGTH,
+  rateTicketSchema,
+  TICKET_RATING_POINTS,
+} from '@foyer/contracts/ticket-ratings';
+import { Banner, Button, Card, CardHeader, showToast } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormTextField } from '../../forms/form-text-field';
+import { useApiForm } from '../../forms/use-api-form';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { StarInput } from './stars';
+
+export function RatingForm({ ticketId }: { ticketId: string }): ReactElement {
+  const rateTicket = useRateTicket(useCurrentMembership().communityId, ticketId);
+  const { form, screenProps } = useApiForm({
+    schema: rateTicketSchema,
+    defaultValues: { score: 0, comment: '' },
+    onSubmit: async (input) => {
+      await rateTicket.mutateAsync(input);
+      showToast('success', `Thank you. You earned ${formatPoints(TICKET_RATING_POINTS)}.`);
+    },
+  });
+  const { field: scoreField } = useController({ control: form.control, name: 'score' });
+
+  return (
+    <Card>
+      <CardHeader
+        title="How was the repair?"
+        chip={{ label: `+${formatPoints(TICKET_RATING_POINTS)}`, tone: 'accent' }}
+      />
+      <StarInput value={scoreField.value} onChange={scoreField.onChange} />
+      {scoreField.value > 0 && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="comment"
+            label="Feedback (optional)"
+            counterLimit={MAX_RATING_COMMENT_LENGTH}
+            multiline
+          />
+          {screenProps.error ? <Banner tone="danger" message={screenProps.error} /> : null}
+          <Button
+            label="Send rating"
+            isLoading={screenProps.isSubmitting}
+            onPress={screenProps.onSubmit}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTicketRatingStatus } from '@foyer/api-client/ticket-ratings';
+import { Banner, Card, CardHeader, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { RatingForm } from './rating-form';
+import { StarScore } from './stars';
+
+/** For a resolved or closed ticket: its rating, or the rating form if the caller may rate it. */
+export function TicketRatingCard({ ticketId }: { ticketId: string }): ReactElement | null {
+  const activeRole = useActiveRole();
+  const {
+    data: status,
+    error,
+    refetch,
+  } = useTicketRatingStatus(useCurrentMembership().communityId, ticketId);
+
+  if (!status && error) {
+    return (
+      <Banner
+        tone="warning"
+        message="The rating didn’t load."
+        action={{ label: 'Retry', onPress: refetch }}
+      />
+    );
+  }
+  if (status?.canRate) return <RatingForm ticketId={ticketId} />;
+  if (!status?.rating) return null;
+  return (
+    <Card>
+      <CardHeader title={activeRole === 'manager' ? 'Resident’s rating' : 'Your rating'} />
+      <StarScore score={status.rating.score} />
+      {status.rating.comment ? <Text>{status.rating.comment}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import type {
+  Coupon,
+  CouponQuery,
+  CouponUse,
+  CreateCouponInput,
+  UpdateCouponInput,
+} from '@foyer/contracts/coupons';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+
+export function useCoupons(
+  communityId: string,
+  scope: CouponQuery['scope'],
+): PagedQueryResult<Coupon> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getPerksQueryKey(communityId, 'coupons', scope),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/coupons', {
+        params: { path: { communityId }, query: { cursor, scope } },
+      }),
+    // Other members' uses change useCount without a socket event.
+    staleTime: 0,
+  });
+}
+
+/** Not cached between mounts, because a form takes its initial values from it. */
+export function useCoupon(communityId: string, couponId: string): UseQueryResult<Coupon> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getPerksQueryKey(communityId, 'coupon', couponId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/coupons/{couponId}', {
+          params: { path: { communityId, couponId } },
+        }),
+      ),
+    gcTime: 0,
+  });
+}
+
+export function useCreateCoupon(
+  communityId: string,
+): UseMutationResult<Coupon, Error, CreateCouponInput> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/coupons', {
+          params: { path: { communityId } },
+          body,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useUpdateCoupon(
+  communityId: string,
+  couponId: string,
+): UseMutationResult<Coupon, Error, UpdateCouponInput> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.PATCH('/api/v1/communities/{communityId}/coupons/{couponId}', {
+          params: { path: { communityId, couponId } },
+          body,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useRemoveCoupon(communityId: string): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (couponId) =>
+      api.DELETE('/api/v1/communities/{communityId}/coupons/{couponId}', {
+        params: { path: { communityId, couponId } },
+      }),
+  });
+}
+
+export function useMarkCouponUsed(
+  communityId: string,
+): UseMutationResult<CouponUse, Error, string> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (couponId) =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/coupons/{couponId}/use', {
+          params: { path: { communityId, couponId } },
+        }),
+      ),
+  });
+}

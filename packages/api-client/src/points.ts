@@ -1,0 +1,65 @@
+import type { AdjustPointsInput, PointsEntry, ResidentBalance } from '@foyer/contracts/points';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+
+export function usePointsEntries(communityId: string): PagedQueryResult<PointsEntry> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getPerksQueryKey(communityId, 'entries'),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/points/entries', {
+        params: { path: { communityId }, query: { cursor } },
+      }),
+  });
+}
+
+export function useResidentBalances(
+  communityId: string,
+  search: string,
+): PagedQueryResult<ResidentBalance> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getPerksQueryKey(communityId, 'balances', search),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/points/balances', {
+        params: { path: { communityId }, query: { cursor, search } },
+      }),
+    staleTime: 0,
+  });
+}
+
+export function useResidentBalance(
+  communityId: string,
+  membershipId: string,
+): UseQueryResult<ResidentBalance> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getPerksQueryKey(communityId, 'balance', membershipId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/points/balances/{membershipId}', {
+          params: { path: { communityId, membershipId } },
+        }),
+      ),
+    staleTime: 0,
+  });
+}
+
+export function useAdjustPoints(
+  communityId: string,
+): UseMutationResult<PointsEntry, Error, AdjustPointsInput> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/points/adjustments', {
+          params: { path: { communityId } },
+          body,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}

@@ -1,0 +1,42 @@
+import type {
+  RateTicketInput,
+  TicketRating,
+  TicketRatingStatus,
+} from '@foyer/contracts/ticket-ratings';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+
+export function useTicketRatingStatus(
+  communityId: string,
+  ticketId: string,
+): UseQueryResult<TicketRatingStatus> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getPerksQueryKey(communityId, 'rating', ticketId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {
+          params: { path: { communityId, ticketId } },
+        }),
+      ),
+  });
+}
+
+export function useRateTicket(
+  communityId: string,
+  ticketId: string,
+): UseMutationResult<TicketRating, Error, RateTicketInput> {
+  const api = useApiClient();
+  return usePerksMutation(communityId, {
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {
+          params: { path: { communityId, ticketId } },
+          body,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
