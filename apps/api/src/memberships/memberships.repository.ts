@@ -66,6 +66,14 @@ export async function findMembershipByUser(
   return row;
 }
 
+export async function selectUnitUserIds({ orm }: Executor, unitId: string): Promise<string[]> {
+  const rows = await orm
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.unitId, unitId), isCurrentMembership));
+  return rows.map((row) => row.userId);
+}
+
 export async function countManagers({ orm }: Executor, communityId: string): Promise<number> {
   return orm.$count(
     memberships,

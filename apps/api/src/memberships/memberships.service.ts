@@ -1,11 +1,12 @@
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createConflictError, createNotFoundError } from '../http/api-error';
 import type { MemberPrincipal } from '../principals/principals';
 import { UserSockets } from '../realtime/user-sockets';
+import { UnitsService } from '../units/units.service';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
 
@@ -31,14 +32,22 @@ function mergeGrant(
 }
 
 @Injectable()
-export class MembershipsService {
+export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly units: UnitsService,
     private readonly userSockets: UserSockets,
   ) {}
+
+  onModuleInit(): void {
+    this.units.unitUpdated.addHandler(async (transaction, unit) => {
+      const userIds = await repository.selectUnitUserIds(transaction, unit.id);
+      transaction.onCommit(() => this.userSockets.emitToUsers(userIds, 'memberships:update'));
+    });
+  }
 
   listMemberships(userId: string): Promise<Membership[]> {
     return repository.selectUserMemberships(this.database, userId);

@@ -43,6 +43,15 @@ describe('settings', () => {
   });
 });
 
+it('tells a resident’s devices when their unit changes', async () => {
+  const resident = await createResident(community);
+  const updates = collectEvents(await connectSocket(resident), 'memberships:update');
+
+  await community.manager.patch(`${community.path}/units/${resident.unit.id}`, { floor: 7 });
+
+  await expect.poll(() => updates.length).toBeGreaterThan(0);
+});
+
 describe('a move-out', () => {
   it('ends unlocks at once', async () => {
     const resident = await createResident(community);
