@@ -4,6 +4,7 @@ import { KeyUpdatesListener } from './features/keys/key-updates-listener';
 import { MembershipProvider } from './features/memberships/current-membership';
 import { NoticeUpdatesListener } from './features/notices/notice-updates-listener';
 import { NotificationsListener } from './features/notifications/notifications-listener';
+import { PerksUpdatesListener } from './features/perks/perks-updates-listener';
 import { TicketUpdatesListener } from './features/tickets/ticket-updates-listener';
 
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
@@ -15,6 +16,7 @@ export function MemberServices(): ReactElement {
       <NotificationsListener />
       <TicketUpdatesListener />
       <KeyUpdatesListener />
+      <PerksUpdatesListener />
     </MembershipProvider>
   );
 }

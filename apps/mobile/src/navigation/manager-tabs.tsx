@@ -8,6 +8,7 @@ export function ManagerTabs(): ReactElement {
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
       <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
       <Tabs.Screen name="posts" options={getTabOptions('Posts', 'megaphone-outline')} />
+      <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
     </TabNavigator>
   );
 }

@@ -10,6 +10,7 @@ export function ResidentTabs(): ReactElement {
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
       <Tabs.Screen name="keys" options={getTabOptions('Keys', 'key-outline')} />
+      <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
       <Tabs.Screen name="maintenance" options={getTabOptions('Maintenance', 'construct-outline')} />
       <Tabs.Screen name="community" options={getTabOptions('Community', 'people-outline')} />
       <Tabs.Protected guard={community.smartHomeEnabled}>

@@ -8,6 +8,7 @@ import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
+import { PointsBalanceRow } from '../points/points-balance-row';
 import { SettingsButton } from '../settings/settings-button';
 
 export function HomeScreen(): ReactElement {
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
       {membership.unit && (
         <RowGroup>
           <DoNotDisturbRow />
+          <PointsBalanceRow />
         </RowGroup>
       )}
       <LatestNoticeSection />
