@@ -78,8 +78,8 @@ export class PhotosService implements OnModuleInit {
   }
 
   /** Does no I/O and no access check: call it only for a principal who may see the photo. */
-  signPhoto(photoId: string): Photo {
-    const path = this.signedUrls.signPath(getPhotoPrefix(photoId), URL_LIFETIME_SECONDS);
+  signPhoto(photoId: string, minLifetimeSeconds: number = URL_LIFETIME_SECONDS): Photo {
+    const path = this.signedUrls.signPath(getPhotoPrefix(photoId), minLifetimeSeconds);
     return { id: photoId, url: `${path}/full.jpg`, thumbnailUrl: `${path}/thumbnail.jpg` };
   }
 
