@@ -2,7 +2,7 @@ import type { Config } from '../config/config';
 import { createLogger } from '../logging/logger';
 import type { Adapters } from './adapters';
 import { SystemClock } from './clock';
-import { DirectoryFileStorage } from './directory-file-storage';
+import { createFileStorage } from './create-file-storage';
 import { SmtpMailer } from './mailer';
 import { WebhookSmsGateway } from './sms-gateway';
 
@@ -10,7 +10,7 @@ export function createProductionAdapters(config: Config): Adapters {
   return {
     clock: new SystemClock(),
     createPushGateway: (socketGateway) => socketGateway,
-    fileStorage: new DirectoryFileStorage(config.STORAGE_DIRECTORY),
+    fileStorage: createFileStorage(config),
     logger: createLogger(config.LOG_LEVEL),
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     smsGateway: config.SMS_WEBHOOK_URL ? new WebhookSmsGateway(config.SMS_WEBHOOK_URL) : null,

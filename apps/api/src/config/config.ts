@@ -3,6 +3,9 @@ import * as z from 'zod';
 
 export const CONFIG = Symbol('Config');
 
+const S3_VARIABLES = ['S3_BUCKET', 'S3_REGION', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
+const TURN_VARIABLES = ['TURN_URLS', 'TURN_SECRET'];
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 
 const iceUrlListSchema = z
@@ -16,13 +19,18 @@ const iceUrlListSchema = z
     ),
   );
 
-const variablesSchema = z.object({
+const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin),
   APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string(),
-  STORAGE_DIRECTORY: z.string(),
+  STORAGE_DIRECTORY: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().optional(),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_ENDPOINT: httpUrlSchema.optional(),
   SMS_WEBHOOK_URL: httpUrlSchema.optional(),
   MAPBOX_TOKEN: z
     .string()
@@ -43,20 +51,27 @@ const variablesSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-const configSchema = variablesSchema
-  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS || TURN_SECRET, { path: ['TURN_SECRET'] })
-  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_SECRET || TURN_URLS, { path: ['TURN_URLS'] });
-
 export type Config = z.infer<typeof configSchema>;
+
+/** Lists the unset variables that are optional in the schema, but that the other settings need. */
+function listMissingVariables(variables: NodeJS.ProcessEnv): string[] {
+  const isSet = (name: string): boolean => name in variables;
+  const usesS3 = [...S3_VARIABLES, 'S3_ENDPOINT'].some(isSet);
+  const storageNames = usesS3 ? S3_VARIABLES : ['STORAGE_DIRECTORY'];
+  const turnNames = TURN_VARIABLES.some(isSet) ? TURN_VARIABLES : [];
+  return [...storageNames, ...turnNames].filter((name) => !isSet(name));
+}
 
 /** Validates environment variables. The error names each invalid variable but never its value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = configSchema.safeParse(variables);
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => {
+  const missingNames = listMissingVariables(variables);
+  if (result.success && missingNames.length === 0) return result.data;
+  const problems = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
     return name in variables ? `${name}: ${message}` : `${name} is required`;
   });
+  problems.push(...missingNames.map((name) => `${name} is required`));
   throw new Error(`Invalid configuration:\n  ${problems.join('\n  ')}`);
 }

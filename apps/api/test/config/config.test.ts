@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { parseConfig } from '../../src/config/config';
 import { TEST_ENVIRONMENT } from '../support/test-api';
 
@@ -42,4 +42,31 @@ it.each([
   ['TURN_URLS', { TURN_SECRET: 'turn-secret' }],
 ])('requires %s when the other TURN variable is set', (name, variables) => {
   expect(() => parseConfig({ ...environment, ...variables })).toThrow(`${name} is required`);
+});
+
+describe('with S3 storage', () => {
+  const s3Variables = {
+    S3_BUCKET: 'foyer',
+    S3_REGION: 'us-west-1',
+    S3_ACCESS_KEY_ID: 'key-id',
+    S3_SECRET_ACCESS_KEY: 'secret-key',
+  };
+
+  it('does not require STORAGE_DIRECTORY', () => {
+    const config = parseConfig({ ...environment, ...s3Variables, STORAGE_DIRECTORY: '' });
+
+    expect(config.S3_BUCKET).toBe('foyer');
+  });
+
+  it.each(Object.keys(s3Variables))('names %s when it is missing', (name) => {
+    expect(() => parseConfig({ ...environment, ...s3Variables, [name]: '' })).toThrow(
+      `${name} is required`,
+    );
+  });
+
+  it('requires S3_BUCKET when only S3_ENDPOINT is set', () => {
+    expect(() => parseConfig({ ...environment, S3_ENDPOINT: 'https://s3.foyer.test' })).toThrow(
+      'S3_BUCKET is required',
+    );
+  });
 });
