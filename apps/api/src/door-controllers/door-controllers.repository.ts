@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
-import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
+import { createPresenceRepository } from '../realtime/presence-repository';
 import type { ControllerPrincipal } from './controller-sockets';
 import { doorControllers } from './door-controllers.tables';
 
@@ -45,33 +45,4 @@ export async function deleteController(
   return row?.id;
 }
 
-const updatePresenceQuery = prepareQuery('update_controller_presence', (orm) =>
-  orm
-    .update(doorControllers)
-    .set({
-      socketId: createValuePlaceholder('socketId'),
-      lastSeenAt: createValuePlaceholder('now'),
-    })
-    .where(eq(doorControllers.id, sql.placeholder('controllerId'))),
-);
-
-/** Returns false when the controller is no longer paired. */
-export async function updatePresence(
-  executor: Executor,
-  presence: { controllerId: string; socketId: string; now: Date },
-): Promise<boolean> {
-  const { rowCount } = await updatePresenceQuery(executor).execute(presence);
-  return rowCount === 1;
-}
-
-/** Changes nothing when the controller has already reconnected with another socket. */
-export async function clearPresence(
-  { orm }: Executor,
-  controllerId: string,
-  socketId: string,
-): Promise<void> {
-  await orm
-    .update(doorControllers)
-    .set({ socketId: null })
-    .where(and(eq(doorControllers.id, controllerId), eq(doorControllers.socketId, socketId)));
-}
+export const { updatePresence, clearPresence } = createPresenceRepository(doorControllers);

@@ -73,7 +73,7 @@ export class DoorControllersService {
   ): Promise<HeartbeatReply> {
     const now = this.clock.getNow();
     const isPaired = await repository.updatePresence(this.database, {
-      controllerId,
+      deviceId: controllerId,
       socketId,
       now,
     });

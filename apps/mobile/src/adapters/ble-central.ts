@@ -1,0 +1,42 @@
+import type { AdvertisementFields } from '@foyer/ble-protocol/advertisement';
+import type { GattClient } from '@foyer/ble-protocol/exchange';
+
+/** Only iOS reports "unauthorized". */
+export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported';
+
+/** "nearbyDevices" exists on Android 12 and later. */
+export type BlePermission = 'nearbyDevices' | 'location';
+
+export interface ScanResult extends AdvertisementFields {
+  /** Valid for connecting. It does not identify a door. */
+  deviceId: string;
+  rssi: number;
+}
+
+export interface ScanListener {
+  onResult: (result: ScanResult) => void;
+  /** The scan has ended. */
+  onError: (error: unknown) => void;
+}
+
+export interface BleConnection extends GattClient {
+  readRssi: () => Promise<number>;
+  /** Does nothing if the connection has already ended. */
+  disconnect: () => void;
+}
+
+export interface BleCentral {
+  /** On iOS, the first call shows the Bluetooth permission prompt and waits for its answer. */
+  getState: () => Promise<BluetoothState>;
+  /** Returns a function that removes `listener`. */
+  addStateListener: (listener: () => void) => () => void;
+  hasPermission: (permission: BlePermission) => Promise<boolean>;
+  requestPermission: (permission: BlePermission) => Promise<boolean>;
+  isLocationEnabled: () => Promise<boolean>;
+  startScan: (serviceUuids: string[], listener: ScanListener) => Promise<void>;
+  stopScan: () => Promise<void>;
+  connectDevice: (deviceId: string, serviceUuid: string) => Promise<BleConnection>;
+  /** Android only. Does nothing if the service is running. */
+  startForegroundService: (types: ('connectedDevice' | 'location')[]) => Promise<void>;
+  stopForegroundService: () => Promise<void>;
+}

@@ -1,0 +1,80 @@
+import { type Beacon, decodeBeacon } from '@foyer/ble-protocol/advertisement';
+import type { BleCentral, ScanResult } from '../../adapters/ble-central';
+
+/** Android lowers the duty cycle of a scan that has run for long. */
+const RESTART_INTERVAL_MS = 4 * 60_000;
+/** Android refuses a sixth scan start within 30 s, which both delays stay clear of. */
+const STOP_DELAY_MS = 10_000;
+const RETRY_DELAY_MS = 10_000;
+
+export interface BeaconReading {
+  beacon: Beacon;
+  deviceId: string;
+  rssi: number;
+}
+
+type ReadingListener = (reading: BeaconReading) => void;
+
+/** Shares the phone's one scan between auto-unlock and taps. */
+export class BeaconScanner {
+  private readonly serviceUuidsByListener = new Map<ReadingListener, string[]>();
+  private scannedServiceUuids: string[] = [];
+  private operationQueue: Promise<void> = Promise.resolve();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly central: BleCentral) {}
+
+  /** Adding a listener again replaces its `serviceUuids`. */
+  addListener(listener: ReadingListener, serviceUuids: string[]): void {
+    this.serviceUuidsByListener.set(listener, serviceUuids);
+    if (serviceUuids.some((uuid) => !this.scannedServiceUuids.includes(uuid))) this.restartScan();
+  }
+
+  removeListener(listener: ReadingListener): void {
+    const wasRemoved = this.serviceUuidsByListener.delete(listener);
+    if (wasRemoved && this.serviceUuidsByListener.size === 0) this.scheduleRestart(STOP_DELAY_MS);
+  }
+
+  /** Without listeners, it only stops the scan. */
+  restartScan(): void {
+    const serviceUuids = [...new Set([...this.serviceUuidsByListener.values()].flat())];
+    this.scannedServiceUuids = serviceUuids;
+    clearTimeout(this.timer);
+    if (serviceUuids.length > 0) this.scheduleRestart(RESTART_INTERVAL_MS);
+    this.operationQueue = this.operationQueue
+      .then(() => this.replaceScan(serviceUuids))
+      .catch(this.handleScanFailure);
+  }
+
+  close(): void {
+    this.serviceUuidsByListener.clear();
+    clearTimeout(this.timer);
+    if (this.scannedServiceUuids.length > 0) this.restartScan();
+  }
+
+  private async replaceScan(serviceUuids: string[]): Promise<void> {
+    await this.central.stopScan();
+    if (serviceUuids.length === 0) return;
+    await this.central.startScan(serviceUuids, {
+      onResult: this.handleScanResult,
+      onError: this.handleScanFailure,
+    });
+  }
+
+  private scheduleRestart(delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.restartScan(), delayMs);
+  }
+
+  private readonly handleScanResult = (result: ScanResult): void => {
+    const beacon = decodeBeacon(result);
+    if (!beacon) return;
+    const reading = { beacon, deviceId: result.deviceId, rssi: result.rssi };
+    for (const listener of this.serviceUuidsByListener.keys()) listener(reading);
+  };
+
+  private readonly handleScanFailure = (): void => {
+    this.scannedServiceUuids = [];
+    if (this.serviceUuidsByListener.size > 0) this.scheduleRestart(RETRY_DELAY_MS);
+  };
+}

@@ -1,0 +1,169 @@
+import { ApiError, hasErrorCode } from '@foyer/api-client/api-error';
+import { requestBleCredentials } from '@foyer/api-client/ble';
+import { createApiClient } from '@foyer/api-client/client';
+import { decodeBase64, encodeBase64 } from '@foyer/ble-protocol/bytes';
+import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
+import { derivePublicKey, KEY_BYTE_LENGTH } from '@foyer/ble-protocol/signatures';
+import type { BleCredential } from '@foyer/contracts/ble';
+import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
+import { getRandomBytes } from 'expo-crypto';
+import type { Adapters } from '../../adapters/adapters';
+import {
+  readCredentials,
+  readKeyPair,
+  type StoredCredential,
+  type StoredKeyPair,
+  writeCredentials,
+} from './credential-storage';
+
+const FRESH_DURATION_MS = 60 * 60 * 1000;
+const TOKEN_SUFFIX_LENGTH = 8;
+
+export interface UnlockCredential {
+  credential: Uint8Array;
+  secretKey: Uint8Array;
+}
+
+function isFresh(requestedAtMs: number): boolean {
+  return Math.abs(Date.now() - requestedAtMs) < FRESH_DURATION_MS;
+}
+
+/** One session's key pair and credentials, for all of its communities. */
+export class CredentialCache {
+  credentials: StoredCredential[] = [];
+  private keyPair: StoredKeyPair | undefined;
+  /** Also covers a community in which the member has no door. */
+  private readonly requestTimesByCommunityId = new Map<string, number>();
+  private storageRead: Promise<void> | undefined;
+  private storageWrite: Promise<void> = Promise.resolve();
+  private updateQueue: Promise<void> = Promise.resolve();
+  private isClosed = false;
+
+  constructor(
+    private readonly adapters: Adapters,
+    private readonly token: string,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Reads secure storage once. A failed read is repeated by the next call. */
+  loadCredentials(): Promise<void> {
+    this.storageRead ??= this.readStorage().catch((error: unknown) => {
+      this.storageRead = undefined;
+      throw error;
+    });
+    return this.storageRead;
+  }
+
+  getUnlockCredential(doorId: string): UnlockCredential | 'no_credential' | 'expired' {
+    const stored = this.credentials.find((candidate) => candidate.doorId === doorId);
+    if (!stored || !this.keyPair) return 'no_credential';
+    if (Date.now() - stored.requestedAtMs >= CREDENTIAL_LIFETIME_MS) return 'expired';
+    return {
+      credential: decodeBase64(stored.credential),
+      secretKey: decodeBase64(this.keyPair.secretKey),
+    };
+  }
+
+  /** Sends no request while the credentials are fresh and, if given, for exactly `doorIds`. */
+  refreshIfStale(communityId: string, doorIds?: string[]): Promise<void> {
+    return this.enqueueUpdate(async () => {
+      const isCurrent =
+        isFresh(this.requestTimesByCommunityId.get(communityId) ?? 0) &&
+        (!doorIds || this.hasExactDoors(communityId, doorIds));
+      if (!isCurrent) await this.replaceCredentials(communityId);
+    });
+  }
+
+  forceRefresh(communityId: string): Promise<void> {
+    // If the request fails, the credentials stay stale until one succeeds.
+    this.requestTimesByCommunityId.delete(communityId);
+    return this.refreshIfStale(communityId);
+  }
+
+  retainCommunities(communityIds: string[]): Promise<void> {
+    return this.enqueueUpdate(async () => {
+      const retained = this.credentials.filter(({ communityId }) => communityIds.includes(communityId));
+      if (retained.length < this.credentials.length) await this.saveCredentials(retained);
+    });
+  }
+
+  /** Resolves once nothing more will be written to secure storage. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    this.credentials = [];
+    await Promise.allSettled([this.storageWrite]);
+  }
+
+  /** Never rejects. After an ApiError, such as being offline, the stored credentials stay in use. */
+  private enqueueUpdate(applyUpdate: () => Promise<void>): Promise<void> {
+    this.updateQueue = this.updateQueue.then(async () => {
+      try {
+        await this.loadCredentials();
+        if (!this.isClosed) await applyUpdate();
+      } catch (error) {
+        if (!(error instanceof ApiError)) this.adapters.crashReporter.reportError(error);
+      }
+    });
+    return this.updateQueue;
+  }
+
+  private async readStorage(): Promise<void> {
+    const { secureStorage } = this.adapters;
+    const keyPair = await readKeyPair(secureStorage);
+    // The iOS keychain survives a reinstall, so it can hold another session's credentials.
+    if (!keyPair || !this.token.endsWith(keyPair.tokenSuffix)) return;
+    this.credentials = await readCredentials(secureStorage);
+    this.keyPair = keyPair;
+    for (const { communityId, requestedAtMs } of this.credentials) {
+      const otherTimeMs = this.requestTimesByCommunityId.get(communityId) ?? requestedAtMs;
+      this.requestTimesByCommunityId.set(communityId, Math.min(requestedAtMs, otherTimeMs));
+    }
+  }
+
+  private hasExactDoors(communityId: string, doorIds: string[]): boolean {
+    const stored = this.credentials.filter((credential) => credential.communityId === communityId);
+    return stored.length === doorIds.length && stored.every(({ doorId }) => doorIds.includes(doorId));
+  }
+
+  private getOrCreateKeyPair(): StoredKeyPair {
+    if (this.keyPair) return this.keyPair;
+    const secretKey = getRandomBytes(KEY_BYTE_LENGTH);
+    this.keyPair = {
+      tokenSuffix: this.token.slice(-TOKEN_SUFFIX_LENGTH),
+      secretKey: encodeBase64(secretKey),
+      publicKey: encodeBase64(derivePublicKey(secretKey)),
+    };
+    return this.keyPair;
+  }
+
+  private async requestCredentials(communityId: string): Promise<BleCredential[]> {
+    const { origin, fetch } = this.adapters.apiTransport;
+    const api = createApiClient({ origin, fetch, token: this.token });
+    try {
+      return await requestBleCredentials(api, communityId, this.getOrCreateKeyPair().publicKey);
+    } catch (error) {
+      // The session or the membership has ended.
+      if (hasErrorCode(error, UNAUTHENTICATED_CODE) || hasErrorCode(error, 'not_found')) return [];
+      throw error;
+    }
+  }
+
+  private async replaceCredentials(communityId: string): Promise<void> {
+    const requestedAtMs = Date.now();
+    const issuedCredentials = await this.requestCredentials(communityId);
+    await this.saveCredentials([
+      ...this.credentials.filter((credential) => credential.communityId !== communityId),
+      ...issuedCredentials.map((credential) => ({ ...credential, communityId, requestedAtMs })),
+    ]);
+    this.requestTimesByCommunityId.set(communityId, requestedAtMs);
+  }
+
+  private async saveCredentials(credentials: StoredCredential[]): Promise<void> {
+    if (this.isClosed) return;
+    this.credentials = credentials;
+    this.onChange();
+    const { secureStorage } = this.adapters;
+    this.storageWrite = writeCredentials(secureStorage, this.getOrCreateKeyPair(), credentials);
+    await this.storageWrite;
+  }
+}
