@@ -8,7 +8,8 @@ function getPermissionKey(permission: BlePermission): string {
 export const browserBleCentral: BleCentral = {
   getState: async () => 'on',
   addStateListener: () => () => {},
-  hasPermission: async (permission) => sessionStorage.getItem(getPermissionKey(permission)) !== null,
+  hasPermission: async (permission) =>
+    sessionStorage.getItem(getPermissionKey(permission)) !== null,
   requestPermission: async (permission) => {
     const isGranted = window.confirm(`Give Foyer the ${permission} permission?`);
     if (isGranted) sessionStorage.setItem(getPermissionKey(permission), 'granted');

@@ -88,7 +88,11 @@ async function connectDevice(deviceId: string, serviceUuid: string): Promise<Ble
     },
     writeCharacteristic: async (name, bytes) => {
       const uuid = CHARACTERISTIC_UUIDS[name];
-      await device.writeCharacteristicWithResponseForService(serviceUuid, uuid, encodeBase64(bytes));
+      await device.writeCharacteristicWithResponseForService(
+        serviceUuid,
+        uuid,
+        encodeBase64(bytes),
+      );
     },
     readRssi: async () => (await device.readRSSI()).rssi ?? 0,
     disconnect: () => disconnectDevice(device),

@@ -54,7 +54,7 @@ export function BlockerBanner({ blocker }: { blocker: BleBlocker }): ReactElemen
   }
 
   const action = {
-    title: 'Open phone settings',
+    label: 'Open phone settings',
     onPress: () => resolveBlocker().catch(adapters.crashReporter.reportError),
   };
   return (

@@ -1,11 +1,21 @@
 import { isSameBeacon } from '@foyer/ble-protocol/advertisement';
-import { AppState, type AppStateStatus, type NativeEventSubscription, Platform } from 'react-native';
+import {
+  AppState,
+  type AppStateStatus,
+  type NativeEventSubscription,
+  Platform,
+} from 'react-native';
 import { create } from 'zustand';
 import type { Adapters } from '../../adapters/adapters';
 import { readEnabledCommunityIds, writeEnabledCommunityIds } from './auto-unlock-storage';
 import { AutoUnlocker } from './auto-unlocker';
 import type { BeaconReading, BeaconScanner } from './beacon-scanner';
-import { type BleBlocker, findBleBlocker, isScanLocationAccess, isTransientBlocker } from './ble-requirements';
+import {
+  type BleBlocker,
+  findBleBlocker,
+  isScanLocationAccess,
+  isTransientBlocker,
+} from './ble-requirements';
 import type { CredentialCache } from './credential-cache';
 import type { StoredCredential } from './credential-storage';
 import { ProximityTracker } from './proximity-tracker';
@@ -36,7 +46,12 @@ export class AutoUnlockService {
   ) {
     const tracker = new ProximityTracker(adapters.crashReporter);
     this.tracker = tracker;
-    this.unlocker = new AutoUnlocker({ central: adapters.bleCentral, credentialCache, scanner, tracker });
+    this.unlocker = new AutoUnlocker({
+      central: adapters.bleCentral,
+      credentialCache,
+      scanner,
+      tracker,
+    });
     this.appStateSubscription = AppState.addEventListener('change', this.handleAppStateChange);
   }
 
@@ -96,7 +111,9 @@ export class AutoUnlockService {
 
     await this.checkRequirements({ shouldPrompt: false });
     await Promise.all([this.credentialCache.loadCredentials(), this.tracker.restoreCooldowns()]);
-    return this.credentialCache.credentials.filter((door) => communityIds.includes(door.communityId));
+    return this.credentialCache.credentials.filter((door) =>
+      communityIds.includes(door.communityId),
+    );
   }
 
   private async monitorDoors(doors: StoredCredential[]): Promise<void> {
@@ -105,7 +122,10 @@ export class AutoUnlockService {
     const wasMonitoring = this.monitoredDoors.length > 0;
     this.monitoredDoors = blocker ? [] : doors;
     if (this.monitoredDoors.length > 0) {
-      this.scanner.addListener(this.handleReading, doors.map(({ beacon }) => beacon.beaconUuid));
+      this.scanner.addListener(
+        this.handleReading,
+        doors.map(({ beacon }) => beacon.beaconUuid),
+      );
     } else if (wasMonitoring) {
       this.scanner.removeListener(this.handleReading);
       this.scanner.restartScan();

@@ -97,7 +97,10 @@ export class AutoUnlocker {
     }
   }
 
-  private async unlockDoor(door: Door, openConnection: () => Promise<BleConnection>): Promise<void> {
+  private async unlockDoor(
+    door: Door,
+    openConnection: () => Promise<BleConnection>,
+  ): Promise<void> {
     const { credentialCache, tracker } = this.options;
     const { doorId } = door;
     markDoorUnlocking(doorId);

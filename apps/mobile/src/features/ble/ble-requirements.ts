@@ -4,11 +4,7 @@ import type { BleCentral, BlePermission } from '../../adapters/ble-central';
 const ANDROID_12_API_LEVEL = 31;
 
 export type BleBlocker =
-  | 'bluetooth_permission'
-  | 'location_permission'
-  | 'bluetooth_off'
-  | 'location_off'
-  | 'unsupported';
+  'bluetooth_permission' | 'location_permission' | 'bluetooth_off' | 'location_off' | 'unsupported';
 
 interface RequirementOptions {
   purpose: 'tap' | 'autoUnlock';

@@ -45,6 +45,9 @@ export async function clearBleData({ secureStorage }: Adapters): Promise<void> {
   const endedRuntime = runtime;
   runtime = undefined;
   endedRuntime?.scanner.close();
-  await Promise.allSettled([endedRuntime?.autoUnlock.close(), endedRuntime?.credentialCache.close()]);
+  await Promise.allSettled([
+    endedRuntime?.autoUnlock.close(),
+    endedRuntime?.credentialCache.close(),
+  ]);
   await deleteCredentials(secureStorage);
 }

@@ -6,7 +6,7 @@ import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
 import { derivePublicKey, KEY_BYTE_LENGTH } from '@foyer/ble-protocol/signatures';
 import type { BleCredential } from '@foyer/contracts/ble';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import type { Adapters } from '../../adapters/adapters';
 import {
   readCredentials,
@@ -82,7 +82,9 @@ export class CredentialCache {
 
   retainCommunities(communityIds: string[]): Promise<void> {
     return this.enqueueUpdate(async () => {
-      const retained = this.credentials.filter(({ communityId }) => communityIds.includes(communityId));
+      const retained = this.credentials.filter(({ communityId }) =>
+        communityIds.includes(communityId),
+      );
       if (retained.length < this.credentials.length) await this.saveCredentials(retained);
     });
   }
@@ -122,12 +124,15 @@ export class CredentialCache {
 
   private hasExactDoors(communityId: string, doorIds: string[]): boolean {
     const stored = this.credentials.filter((credential) => credential.communityId === communityId);
-    return stored.length === doorIds.length && stored.every(({ doorId }) => doorIds.includes(doorId));
+    return (
+      stored.length === doorIds.length && stored.every(({ doorId }) => doorIds.includes(doorId))
+    );
   }
 
   private getOrCreateKeyPair(): StoredKeyPair {
     if (this.keyPair) return this.keyPair;
-    const secretKey = getRandomBytes(KEY_BYTE_LENGTH);
+    // getRandomBytes falls back to Math.random in a development build.
+    const secretKey = getRandomValues(new Uint8Array(KEY_BYTE_LENGTH));
     this.keyPair = {
       tokenSuffix: this.token.slice(-TOKEN_SUFFIX_LENGTH),
       secretKey: encodeBase64(secretKey),

@@ -45,7 +45,9 @@ export function readKeyPair(storage: SecureStorage): Promise<StoredKeyPair | und
 
 export async function readCredentials(storage: SecureStorage): Promise<StoredCredential[]> {
   const keys = await listCredentialKeys(storage);
-  const items = await Promise.all(keys.map((key) => readItem(storage, key, storedCredentialSchema)));
+  const items = await Promise.all(
+    keys.map((key) => readItem(storage, key, storedCredentialSchema)),
+  );
   return items.filter((item) => item !== undefined);
 }
 

@@ -9,11 +9,14 @@ export class ProximityTracker {
   private state = rule.INITIAL_PROXIMITY_STATE;
   private savedCooldowns = this.state.cooldowns;
   private savedAtMs = 0;
+  private isRestored = false;
 
   constructor(private readonly crashReporter: CrashReporter) {}
 
   async restoreCooldowns(): Promise<void> {
+    if (this.isRestored) return;
     const storedCooldowns = await readCooldowns();
+    this.isRestored = true;
     this.state = { ...this.state, cooldowns: { ...storedCooldowns, ...this.state.cooldowns } };
   }
 

@@ -46,7 +46,9 @@ export async function unlockOverBle(adapters: Adapters, door: Door): Promise<Ble
 
   const deviceId = await findDeviceId(scanner, door);
   if (deviceId === null) return 'out_of_range';
-  return presentCredential(credentialCache, { doorId: door.id, communityId: door.communityId }, () =>
-    bleCentral.connectDevice(deviceId, door.beaconUuid),
+  return presentCredential(
+    credentialCache,
+    { doorId: door.id, communityId: door.communityId },
+    () => bleCentral.connectDevice(deviceId, door.beaconUuid),
   );
 }
