@@ -113,6 +113,7 @@ export default function createAppConfig(): ExpoConfig {
         },
       ],
       '@rnmapbox/maps',
+      './plugins/with-ble',
       [
         'expo-splash-screen',
         {

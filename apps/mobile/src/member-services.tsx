@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BleServices } from './features/ble/ble-services';
 import { DoorUpdatesListener } from './features/doors/door-updates-listener';
 import { KeyUpdatesListener } from './features/keys/key-updates-listener';
 import { MembershipProvider } from './features/memberships/current-membership';
@@ -10,13 +11,17 @@ import { TicketUpdatesListener } from './features/tickets/ticket-updates-listene
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
 export function MemberServices(): ReactElement {
   return (
-    <MembershipProvider>
-      <DoorUpdatesListener />
-      <NoticeUpdatesListener />
-      <NotificationsListener />
-      <TicketUpdatesListener />
-      <KeyUpdatesListener />
-      <PerksUpdatesListener />
-    </MembershipProvider>
+    <>
+      {/* Outside MembershipProvider, so that it stays mounted after the last membership ends. */}
+      <BleServices />
+      <MembershipProvider>
+        <DoorUpdatesListener />
+        <NoticeUpdatesListener />
+        <NotificationsListener />
+        <TicketUpdatesListener />
+        <KeyUpdatesListener />
+        <PerksUpdatesListener />
+      </MembershipProvider>
+    </>
   );
 }

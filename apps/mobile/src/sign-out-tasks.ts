@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters/adapters';
+import { clearBleData } from './features/ble/ble-runtime';
 import { clearDoorActivity } from './features/doors/door-activity-store';
 import { resetSelection } from './features/memberships/selection-store';
 import { clearNotifications } from './features/notifications/clear-notifications';
@@ -13,4 +14,5 @@ export const SIGN_OUT_TASKS: SignOutTask[] = [
   resetSelection,
   clearDoorActivity,
   clearNotifications,
+  clearBleData,
 ];

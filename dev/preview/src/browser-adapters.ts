@@ -1,6 +1,7 @@
 import type { Adapters } from '@foyer/mobile/src/adapters/adapters';
 import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { readBuildConfig } from '@foyer/mobile/src/build-config';
+import { browserBleCentral } from './ble-central';
 import { browserFileUploader } from './file-uploader';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
@@ -23,6 +24,7 @@ export function createBrowserAdapters(): Adapters {
     qrScanner: browserQrScanner,
     notifications: browserNotificationCenter,
     mapRenderer: { TileMap: null },
+    bleCentral: browserBleCentral,
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
+import type { BleCentral } from './ble-central';
 import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
 import type { MapRenderer } from './map-renderer';
@@ -21,6 +22,7 @@ export interface Adapters {
   qrScanner: QrScanner;
   notifications: NotificationCenter;
   mapRenderer: MapRenderer;
+  bleCentral: BleCentral;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

@@ -5,6 +5,7 @@ import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
 import { createNativeMapRenderer } from './map-renderer';
 import { nativeMediaPicker } from './media-picker';
+import { nativeBleCentral } from './native-ble-central';
 import { nativeNetworkMonitor } from './network-monitor';
 import { createNativeNotificationCenter } from './notification-center';
 import { nativeQrScanner } from './qr-scanner';
@@ -23,6 +24,7 @@ export function createNativeAdapters(): Adapters {
     qrScanner: nativeQrScanner,
     notifications: createNativeNotificationCenter(),
     mapRenderer: createNativeMapRenderer(config.mapboxToken),
+    bleCentral: nativeBleCentral,
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { FakeBleCentral } from './fake-ble-central';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
 import { createFakeNotificationCenter } from './fake-notification-center';
@@ -38,6 +39,7 @@ export function createFakeDeviceAdapters() {
     qrScanner: createFakeQrScanner(),
     notifications: createFakeNotificationCenter(),
     mapRenderer: { TileMap: null },
+    bleCentral: new FakeBleCentral(),
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

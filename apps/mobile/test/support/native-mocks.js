@@ -25,8 +25,12 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID } = require('node:crypto');
-  return { randomUUID, getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)) };
+  const { randomBytes, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    getRandomValues: randomFillSync,
+    getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
+  };
 });
 
 jest.mock('expo-haptics', () => ({

@@ -2,6 +2,7 @@ import { useCurrentUser } from '@foyer/api-client/users';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
 import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <DoorsSection />
+      <AutoUnlockBanner />
       {membership.unit && (
         <RowGroup>
           <DoNotDisturbRow />

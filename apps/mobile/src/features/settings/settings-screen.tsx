@@ -3,6 +3,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
+import { AutoUnlockSection } from '../ble/auto-unlock-section';
 import { DirectionsSection } from '../directions/directions-section';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Settings' }} />
       <ProfileSection />
       <RoleSection />
+      <AutoUnlockSection />
       <DirectionsSection />
       <NotificationsSection />
       <SmartHomeSection />
