@@ -18,19 +18,17 @@ afterEach(async () => {
 });
 
 function notifyInTransaction(transaction, recipients, content = {}) {
-  return api.app
-    .get(NotificationsService)
-    .notifyMembers(
-      transaction,
-      { communityId: community.id, role: 'resident', ...recipients },
-      {
-        type: 'ticket_update',
-        title: 'Request updated',
-        body: 'Work has started',
-        subject: { kind: 'ticket', id: randomUUID() },
-        ...content,
-      },
-    );
+  return api.app.get(NotificationsService).notifyMembers(
+    transaction,
+    { communityId: community.id, role: 'resident', ...recipients },
+    {
+      type: 'ticket_update',
+      title: 'Request updated',
+      body: 'Work has started',
+      subject: { kind: 'ticket', id: randomUUID() },
+      ...content,
+    },
+  );
 }
 
 function notifyRecipients(recipients, content = {}) {

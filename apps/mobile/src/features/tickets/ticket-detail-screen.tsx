@@ -7,6 +7,7 @@ import { type ReactElement, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoThumbnails } from '../photos/photo-thumbnails';
+import { TicketRatingCard } from '../ticket-ratings/ticket-rating-card';
 import { CommentComposer } from './comment-composer';
 import { TicketActions } from './ticket-actions';
 import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
@@ -63,6 +64,7 @@ export function TicketDetailScreen(): ReactElement {
           <>
             <TicketSummary ticket={ticket} />
             <TicketActions ticket={ticket} />
+            {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
             <SectionHeader title="Timeline" />
             <TicketTimeline entries={ticket.timeline} />
           </>

@@ -1,0 +1,189 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { COMMUNITY_ID, createMembership } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { renderApp } from './support/render-app';
+import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
+
+const LIST_ROUTE = 'GET /communities/{communityId}/tickets';
+const COUNTS_ROUTE = 'GET /communities/{communityId}/ticket-counts';
+const DETAIL_ROUTE = 'GET /communities/{communityId}/tickets/{ticketId}';
+const TRANSITION_ROUTE = 'POST /communities/{communityId}/tickets/{ticketId}/transitions';
+const COMMENT_ROUTE = 'POST /communities/{communityId}/tickets/{ticketId}/comments';
+const COUNTS = { submitted: 1, assigned: 0, in_progress: 4, resolved: 0, closed: 9, cancelled: 0 };
+const UPDATE = { communityId: COMMUNITY_ID, ticketId: TICKET_ID, state: 'in_progress' };
+const ACTION_LABELS = [
+  'Mark assigned',
+  'Start work',
+  'Mark resolved',
+  'Close request',
+  'Reopen',
+  'Cancel request',
+];
+
+const getInstantDaysAgo = (dayCount) => new Date(Date.now() - dayCount * 86_400_000).toISOString();
+
+function renderTickets(role, path, ticketOverrides = {}) {
+  const creator = role === 'manager' ? { creatorId: 'another-user' } : {};
+  const ticket = createTicket({ ...creator, ...ticketOverrides });
+  return renderApp({
+    path,
+    memberships: [createMembership(role === 'manager' ? { role, unit: null } : {})],
+    replies: {
+      [LIST_ROUTE]: createPage([ticket]),
+      [COUNTS_ROUTE]: COUNTS,
+      [DETAIL_ROUTE]: ticket,
+      [`${DETAIL_ROUTE}/rating`]: { rating: null, canRate: false },
+      [TRANSITION_ROUTE]: ticket,
+      [COMMENT_ROUTE]: {},
+    },
+  });
+}
+
+const renderDetail = (role, ticket) => renderTickets(role, `/tickets/${TICKET_ID}`, ticket);
+
+describe('the Maintenance tab', () => {
+  it('has an empty state', async () => {
+    await renderApp({ path: '/maintenance', replies: { [LIST_ROUTE]: createPage([]) } });
+
+    expect(await screen.findByText('No requests yet')).toBeOnTheScreen();
+  });
+
+  it('opens a ticket’s timeline, in the community’s time zone', async () => {
+    await renderTickets('resident', '/maintenance');
+
+    await pressButton(/The kitchen faucet drips/);
+
+    expect(await screen.findByText(/Mar 5.* at 10:30 AM/)).toBeOnTheScreen();
+  });
+});
+
+describe('the board', () => {
+  it('shows the unit, age and permission to enter on a card', async () => {
+    await renderTickets('manager', '/tickets', { createdAt: getInstantDaysAgo(3.5) });
+
+    expect(await screen.findByRole('button', { name: /North 4B/ })).toHaveTextContent(
+      /Plumbing · 3 days ago.*Permission to enter/,
+    );
+  });
+
+  it('lists the selected state and category', async () => {
+    const { api } = await renderTickets('manager', '/tickets');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'In progress, 4' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Heat & AC' }));
+
+    await screen.findByText('North 4B');
+    expect(api.getRequests(LIST_ROUTE).at(-1).query).toEqual({
+      scope: 'community',
+      state: 'in_progress',
+      category: 'hvac',
+    });
+  });
+
+  it('updates its counts on ticket:update', async () => {
+    const { api, socket } = await renderTickets('manager', '/tickets');
+    await screen.findByRole('radio', { name: 'In progress, 4' });
+    api.setReply(COUNTS_ROUTE, { ...COUNTS, in_progress: 5 });
+
+    await socket.simulateEvent('ticket:update', UPDATE);
+
+    expect(await screen.findByRole('radio', { name: 'In progress, 5' })).toBeOnTheScreen();
+  });
+});
+
+describe('transitions', () => {
+  it.each([
+    ['resident', 'submitted', ['Cancel request'], null],
+    ['resident', 'assigned', [], null],
+    ['manager', 'submitted', ['Mark assigned', 'Start work'], null],
+    ['manager', 'in_progress', ['Mark resolved'], null],
+    ['manager', 'resolved', ['Close request', 'Reopen'], getInstantDaysAgo(13)],
+    ['manager', 'resolved', ['Close request'], getInstantDaysAgo(15)],
+  ])('for a %s in state %s can be %j', async (role, state, expectedLabels, resolvedAt) => {
+    await renderDetail(role, { state, resolvedAt });
+    await screen.findByText('Timeline');
+
+    expect(ACTION_LABELS.filter((label) => screen.queryByText(label))).toEqual(expectedLabels);
+  });
+
+  it('cancel a ticket after a confirmation', async () => {
+    const { api } = await renderDetail('resident');
+
+    await pressButton('Cancel request');
+    await pressAlertButton('Cancel request');
+
+    const { body } = await api.waitForRequest(TRANSITION_ROUTE);
+    expect(body).toEqual({ state: 'cancelled', fromState: 'submitted' });
+  });
+
+  it('show the reason and the current state after a conflict', async () => {
+    const { api } = await renderDetail('manager');
+    await screen.findByText('Timeline');
+    api.setReply(
+      TRANSITION_ROUTE,
+      createRefusal(409, { code: 'ticket_changed', reason: 'Just updated' }),
+    );
+    api.setReply(DETAIL_ROUTE, createTicket({ state: 'cancelled' }));
+
+    await pressButton('Start work');
+
+    expect(await screen.findByText('Just updated')).toBeOnTheScreen();
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  it('shows a new comment on ticket:update', async () => {
+    const { api, socket } = await renderDetail('resident');
+    await screen.findByText('Timeline');
+    const timeline = [createTimelineEntry({ body: 'Tuesday at 9' })];
+    api.setReply(DETAIL_ROUTE, createTicket({ timeline }));
+
+    await socket.simulateEvent('ticket:update', UPDATE);
+
+    expect(await screen.findByText('Tuesday at 9')).toBeOnTheScreen();
+  });
+
+  it('labels in_progress after a resolution as "Reopened"', async () => {
+    const states = ['in_progress', 'resolved', 'in_progress'];
+
+    await renderDetail('resident', {
+      timeline: states.map((state) => createTimelineEntry({ state })),
+    });
+
+    expect(await screen.findByText('Reopened · Morgan Lee')).toBeOnTheScreen();
+  });
+
+  it('sends a comment and clears the field', async () => {
+    const { api } = await renderDetail('resident');
+    await enterText('Comment', 'Mornings are best ');
+
+    await pressButton('Send comment');
+
+    expect((await api.waitForRequest(COMMENT_ROUTE)).body.body).toBe('Mornings are best');
+    await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue(''));
+  });
+
+  it('keeps a comment that failed to send', async () => {
+    const { api } = await renderDetail('resident');
+    await enterText('Comment', 'Mornings are best');
+    api.isReachable = false;
+
+    await pressButton('Send comment');
+
+    expect(await screen.findByText(/Can’t reach Foyer/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Mornings are best');
+  });
+
+  it('pages through full-size photos from the API’s origin', async () => {
+    await renderDetail('resident', { photoUrls: ['/a/full.jpg', '/b/full.jpg'] });
+
+    await pressButton('Open photo 1');
+    await pressButton('Next photo');
+
+    expect(screen.getByLabelText('Photo 2 of 2').props.source).toMatchObject([
+      { uri: 'https://foyer.test/b/full.jpg' },
+    ]);
+  });
+});
