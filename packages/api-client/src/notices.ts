@@ -20,11 +20,16 @@ import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const NOTICES_PATH = '/api/v1/communities/{communityId}/notices';
 const NOTICE_PATH = '/api/v1/communities/{communityId}/notices/{noticeId}';
+const CONTENT_FIELDS = ['kind', 'title', 'body', 'startsAt'] as const;
 
 type NoticeKey = Pick<Notice, 'id' | 'communityId'>;
 
 function getNoticeQueryKey({ id, communityId }: NoticeKey): QueryKey {
   return ['notices', communityId, 'detail', id];
+}
+
+function hasContent(notice: Notice, input: CreateNoticeInput): boolean {
+  return CONTENT_FIELDS.every((name) => notice[name] === (input[name] ?? null));
 }
 
 /** Refreshes the lists, details, inbox items and Home, all of which show notices. */
@@ -60,8 +65,16 @@ export function useCreateNotice(
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(api.POST(NOTICES_PATH, { params: { path: { communityId } }, body })),
+    mutationFn: async (body) => {
+      const notice = await unwrapResponse(
+        api.POST(NOTICES_PATH, { params: { path: { communityId } }, body }),
+      );
+      if (hasContent(notice, body)) return notice;
+      // An attempt whose response was lost has posted it, and the text was changed before this retry.
+      return unwrapResponse(
+        api.PATCH(NOTICE_PATH, { params: { path: { communityId, noticeId: notice.id } }, body }),
+      );
+    },
     onSuccess: () => invalidateNotices(queryClient, communityId),
     meta: { hasInlineError: true },
   });

@@ -1,0 +1,159 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { selectDateTime } from './support/date-time-picker';
+import { COMMUNITY_ID, createMembership } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { createNotice, NOTICE_ID } from './support/notice-factories';
+import { renderApp } from './support/render-app';
+
+const LIST_PATH = '/communities/{communityId}/notices';
+const NOTICE_PATH = `${LIST_PATH}/{noticeId}`;
+const EVENT = createNotice({
+  kind: 'event',
+  title: 'Potluck',
+  startsAt: '2040-03-06T02:00:00.000Z',
+});
+
+const REPLIES = {
+  [`GET ${LIST_PATH}`]: ({ query }) =>
+    createPage([query.section === 'upcoming_events' ? EVENT : createNotice()]),
+  [`POST ${LIST_PATH}`]: ({ body }) => createNotice(body),
+  [`GET ${NOTICE_PATH}`]: createNotice(),
+  [`PATCH ${NOTICE_PATH}`]: ({ body }) => createNotice(body),
+  [`DELETE ${NOTICE_PATH}`]: undefined,
+};
+
+function renderAsManager(path) {
+  return renderApp({
+    path,
+    replies: REPLIES,
+    memberships: [createMembership({ role: 'manager', unit: null })],
+  });
+}
+
+async function writePost() {
+  await enterText('Title', 'Potluck');
+  await enterText('Message', 'Bring a dish.');
+}
+
+describe('a resident', () => {
+  it('opens the latest notice from Home', async () => {
+    const home = { latestNotice: createNotice(), unreadNotificationCount: 0 };
+    await renderApp({ replies: { ...REPLIES, 'GET /communities/{communityId}/home': home } });
+
+    await pressButton(/Water off/);
+
+    expect(await screen.findByRole('heading', { name: 'Water off' })).toBeOnTheScreen();
+  });
+
+  it('sees upcoming events apart from notices, in the community’s time zone', async () => {
+    await renderApp({ path: '/community', replies: REPLIES });
+    await screen.findByText('Water off');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Events' }));
+
+    expect(await screen.findByText('Mar 5, 2040 at 6:00 PM')).toBeOnTheScreen();
+    expect(screen.queryByText('Water off')).not.toBeOnTheScreen();
+  });
+
+  it('is told when the open notice is deleted', async () => {
+    const { api, socket } = await renderApp({ path: `/notices/${NOTICE_ID}`, replies: REPLIES });
+    await screen.findByText('Water off');
+    api.setReply(
+      `GET ${NOTICE_PATH}`,
+      createRefusal(404, { code: 'not_found', reason: 'This post could not be found' }),
+    );
+
+    await socket.simulateEvent('notices:update', { communityId: COMMUNITY_ID });
+
+    expect(await screen.findByText('This post was removed')).toBeOnTheScreen();
+  });
+});
+
+describe('a manager', () => {
+  it('posts an event with its start time', async () => {
+    const { api } = await renderAsManager('/posts');
+    await pressButton('New notice');
+    await writePost();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Event' }));
+    selectDateTime('Starts', '2040-03-06T02:00:00.000Z');
+    await pressButton('Post');
+
+    expect((await api.waitForRequest(`POST ${LIST_PATH}`)).body).toMatchObject({
+      kind: 'event',
+      title: 'Potluck',
+      body: 'Bring a dish.',
+      startsAt: '2040-03-06T02:00:00.000Z',
+    });
+  });
+
+  it('sees what is missing from an empty post', async () => {
+    await renderAsManager('/new-post');
+
+    await pressButton('Post');
+
+    expect(await screen.findByText('Enter a title')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a message')).toBeOnTheScreen();
+  });
+
+  it('retries a failed post with the same text and requestId', async () => {
+    const { api } = await renderAsManager('/new-post');
+    api.setReply(
+      `POST ${LIST_PATH}`,
+      createRefusal(503, { code: 'unavailable', reason: 'Try again shortly' }),
+    );
+    await writePost();
+    await pressButton('Post');
+    await screen.findByText('Try again shortly');
+    api.setReply(`POST ${LIST_PATH}`, ({ body }) => createNotice(body));
+
+    await pressButton('Post');
+
+    await screen.findByText('Posted to Notices');
+    const [failedRequest, retriedRequest] = api.getRequests(`POST ${LIST_PATH}`);
+    expect(retriedRequest.body).toEqual(failedRequest.body);
+  });
+
+  it('saves a correction when an earlier attempt turns out to have been posted', async () => {
+    const { api } = await renderAsManager('/new-post');
+    api.setReply(`POST ${LIST_PATH}`, ({ body }) => createNotice({ ...body, title: 'Potluk' }));
+    await writePost();
+
+    await pressButton('Post');
+
+    expect((await api.waitForRequest(`PATCH ${NOTICE_PATH}`)).body).toMatchObject({
+      title: 'Potluck',
+    });
+  });
+
+  it('edits a post', async () => {
+    const { api } = await renderAsManager(`/notices/${NOTICE_ID}`);
+    await pressButton('Edit post');
+
+    await enterText('Title', 'Water off on Monday');
+    await pressButton('Save');
+
+    expect((await api.waitForRequest(`PATCH ${NOTICE_PATH}`)).body).toEqual({
+      kind: 'maintenance',
+      title: 'Water off on Monday',
+      body: 'From nine until noon.',
+      startsAt: null,
+    });
+  });
+
+  it.each([
+    ['Delete', 1],
+    ['Cancel', 0],
+  ])(
+    'answers %s to the deletion prompt, which sends %i requests',
+    async (answer, expectedCount) => {
+      const { api } = await renderAsManager(`/notices/${NOTICE_ID}`);
+
+      await pressButton('Delete post');
+      await pressAlertButton(answer);
+
+      expect(api.getRequests(`DELETE ${NOTICE_PATH}`)).toHaveLength(expectedCount);
+    },
+  );
+});
