@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EventCheckInCard } from '../event-check-ins/event-check-in-card';
 import { useActiveRole, useTimeZone } from '../memberships/current-membership';
 import { DateBadge } from './date-badge';
 import { NoticeActions } from './notice-actions';
@@ -44,6 +45,7 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
       </View>
       {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
       <Text selectable>{notice.body}</Text>
+      {notice.kind === 'event' && <EventCheckInCard noticeId={notice.id} />}
       {isManager && <NoticeActions notice={notice} />}
     </DetailScreen>
   );
