@@ -112,6 +112,8 @@ export class JobsService implements BeforeApplicationShutdown {
       taskList: this.taskList,
       logger: createWorkerLogger(this.logger),
       noHandleSignals: true,
+      // Only with batching does the worker wait for a job's result to be saved before it stops.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
   }
 }
