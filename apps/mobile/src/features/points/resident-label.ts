@@ -1,3 +1,5 @@
+import { formatTicketUnit } from '@foyer/contracts/ticket-labels';
+
 interface Resident {
   displayName: string;
   building: string | null;
@@ -10,5 +12,6 @@ export function getResidentName({ displayName }: Resident): string {
 }
 
 export function getResidentUnit({ building, unitLabel }: Resident): string {
-  return unitLabel === null ? 'Manager' : `${building || 'Unit'} ${unitLabel}`;
+  if (unitLabel === null) return 'Manager';
+  return formatTicketUnit({ building: building ?? '', label: unitLabel });
 }

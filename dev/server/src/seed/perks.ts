@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { CouponsService } from '@foyer/api/coupons/coupons.service';
+import { AdjustmentsService } from '@foyer/api/points/adjustments.service';
+import { RedemptionsService } from '@foyer/api/rewards/redemptions.service';
+import { RewardsService } from '@foyer/api/rewards/rewards.service';
+import type { CreateCouponInput } from '@foyer/contracts/coupons';
+import type { CreateRewardInput } from '@foyer/contracts/rewards';
+import { toZonedDate } from '@foyer/contracts/time-format';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { subDays } from 'date-fns/subDays';
+import type { SeedContext } from './seed-context';
+
+const RESIDENT_NAMES = ['ana', 'marco', 'priya'] as const;
+type ResidentName = (typeof RESIDENT_NAMES)[number];
+
+interface SeededCoupon extends Omit<CreateCouponInput, 'expiresAt'> {
+  expiryDayOffset: number;
+  usedBy: ResidentName[];
+}
+
+interface SeededReward extends CreateRewardInput {
+  redeemedBy: ResidentName[];
+  isHandedOver?: boolean;
+}
+
+const COUPONS: SeededCoupon[] = [
+  {
+    businessName: 'Lakeside Cinema',
+    title: 'Two tickets for the price of one',
+    pointsOnUse: 30,
+    expiryDayOffset: -2,
+    usedBy: ['ana', 'priya'],
+  },
+  {
+    businessName: 'Spoke & Chain',
+    title: 'Free bike safety check',
+    pointsOnUse: 40,
+    expiryDayOffset: 60,
+    usedBy: ['ana'],
+  },
+  {
+    businessName: 'Fold Laundry',
+    title: '$10 off your first pickup',
+    details: 'For orders of $25 or more.',
+    code: 'FOLD10',
+    pointsOnUse: 20,
+    expiryDayOffset: 30,
+    usedBy: ['marco'],
+  },
+  {
+    businessName: 'Juniper Coffee',
+    title: '20% off any drink',
+    details: 'Weekdays before 11 AM, at the shop on the corner.',
+    code: 'JUNIPER20',
+    pointsOnUse: 50,
+    expiryDayOffset: 14,
+    usedBy: ['marco', 'priya'],
+  },
+];
+
+const REWARDS: SeededReward[] = [
+  {
+    title: 'Canvas tote bag',
+    pointsCost: 40,
+    stock: 2,
+    redeemedBy: ['ana', 'marco'],
+    isHandedOver: true,
+  },
+  { title: 'Rooftop lounge for an evening', pointsCost: 500, stock: 8, redeemedBy: [] },
+  { title: 'Guest parking for a weekend', pointsCost: 150, stock: 4, redeemedBy: ['priya'] },
+  { title: '$10 Juniper Coffee gift card', pointsCost: 100, stock: 25, redeemedBy: ['ana'] },
+];
+
+async function seedWelcomePoints({ app, members }: SeedContext): Promise<void> {
+  for (const name of RESIDENT_NAMES) {
+    await app.get(AdjustmentsService).adjustPoints(members.manager, {
+      requestId: randomUUID(),
+      membershipId: members[name].membershipId,
+      delta: 200,
+      note: 'Welcome gift',
+    });
+  }
+}
+
+async function seedCoupons(
+  { app, clock, community, members }: SeedContext,
+  now: Date,
+): Promise<void> {
+  const coupons = app.get(CouponsService);
+  const endOfToday = endOfDay(toZonedDate(now, community.timezone));
+  for (const { expiryDayOffset, usedBy, ...fields } of COUPONS) {
+    clock.advanceBy({ days: 2 });
+    const expiresAt = addDays(endOfToday, expiryDayOffset).toISOString();
+    const { id } = await coupons.createCoupon(community.id, { ...fields, expiresAt });
+    for (const name of usedBy) await coupons.markCouponUsed(members[name], id);
+  }
+}
+
+async function seedRewards({ app, clock, community, members }: SeedContext): Promise<void> {
+  const redemptions = app.get(RedemptionsService);
+  for (const { redeemedBy, isHandedOver, ...fields } of REWARDS) {
+    clock.advanceBy({ days: 1 });
+    const reward = await app.get(RewardsService).createReward(community.id, fields);
+    for (const name of redeemedBy) {
+      const request = { requestId: randomUUID() };
+      const { id } = await redemptions.redeemReward(members[name], reward.id, request);
+      if (isHandedOver) await redemptions.markHandedOver(members.manager, id);
+    }
+  }
+}
+
+export async function seedPerks(context: SeedContext): Promise<void> {
+  const now = context.clock.getNow();
+  context.clock.setTime(subDays(now, 13));
+  await seedWelcomePoints(context);
+  await seedCoupons(context, now);
+  await seedRewards(context);
+}
