@@ -5,6 +5,7 @@ import { seedKeys } from './keys';
 import { seedNotices } from './notices';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
+import { seedTickets } from './tickets';
 import { seedVideos } from './videos';
 
 /** Run in this order, once the community, its units, doors and members exist. */
@@ -16,4 +17,5 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedNotices,
   seedDirections,
   seedKeys,
+  seedTickets,
 ];
