@@ -1,8 +1,10 @@
 import { seedAccessEvents } from './access-events';
 import { seedDirections } from './directions';
+import { seedEventCheckIn } from './event-check-ins';
 import { seedInvites } from './invites';
 import { seedKeys } from './keys';
 import { seedNotices } from './notices';
+import { seedPerks } from './perks';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
 import { seedTickets } from './tickets';
@@ -18,4 +20,6 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedDirections,
   seedKeys,
   seedTickets,
+  seedPerks,
+  seedEventCheckIn,
 ];
