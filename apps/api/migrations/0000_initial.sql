@@ -490,6 +490,7 @@ ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_visit_id_visits_
 ALTER TABLE "visit_recipients" ADD CONSTRAINT "visit_recipients_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id","at","id");--> statement-breakpoint
@@ -537,4 +538,4 @@ CREATE INDEX "videos_processing_index" ON "videos" USING btree ("attempt_count",
 CREATE INDEX "visit_recipients_membership_index" ON "visit_recipients" USING btree ("membership_id","started_at","visit_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_open_call_unique" ON "visits" USING btree ("kiosk_id") WHERE "visits"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "visits_kiosk_index" ON "visits" USING btree ("kiosk_id","started_at","id");--> statement-breakpoint
-CREATE INDEX "visits_photo_retention_index" ON "visits" USING btree ("started_at") WHERE "visits"."photo_id" is not null;
+CREATE INDEX "visits_photo_index" ON "visits" USING btree ("photo_id") WHERE "visits"."photo_id" is not null;

@@ -4,6 +4,8 @@ import { idSchema, instantSchema } from './common';
 export const CALL_STATES = ['ringing', 'answered', 'declined', 'missed', 'dnd_skipped'] as const;
 export type CallState = (typeof CALL_STATES)[number];
 
+export const ENTRY_PHOTO_RETENTION_DAYS = 90;
+
 export const visitSchema = z
   .object({
     id: idSchema,
@@ -56,9 +58,6 @@ export const userCallsSchema = z
   .meta({ id: 'UserCalls' });
 export type UserCalls = z.infer<typeof userCallsSchema>;
 
-export const placeCallSchema = z.object({ unitId: idSchema });
-export type PlaceCallInput = z.infer<typeof placeCallSchema>;
-
 /** A call as its kiosk sees it. It has no callState, which would reveal Do Not Disturb. */
 export const kioskCallSchema = z
   .object({
@@ -73,3 +72,8 @@ export const placedCallSchema = kioskCallSchema
   .extend({ iceServers: z.array(iceServerSchema) })
   .meta({ id: 'PlacedCall' });
 export type PlacedCall = z.infer<typeof placedCallSchema>;
+
+export const latestCallSchema = z
+  .object({ call: kioskCallSchema.nullable() })
+  .meta({ id: 'LatestCall' });
+export type LatestCall = z.infer<typeof latestCallSchema>;

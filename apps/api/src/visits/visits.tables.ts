@@ -13,6 +13,7 @@ import {
 import { INSTANT } from '../database/columns';
 import { kiosks } from '../kiosks/kiosks.tables';
 import { memberships } from '../memberships/memberships.tables';
+import { photos } from '../photos/photos.tables';
 import { units } from '../units/units.tables';
 
 export const callStateEnum = pgEnum('call_state', CALL_STATES);
@@ -29,7 +30,7 @@ export const visits = pgTable(
       .notNull()
       .references(() => units.id),
     /** null when the camera failed, and after the photo's retention period. */
-    photoId: uuid(),
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     callState: callStateEnum().notNull(),
     /** false when nobody could be called: the unit is vacant, or all have Do Not Disturb on. */
     hasRung: boolean().notNull().default(true),
@@ -49,7 +50,7 @@ export const visits = pgTable(
   (table) => [
     uniqueIndex('visits_open_call_unique').on(table.kioskId).where(isNull(table.endedAt)),
     index('visits_kiosk_index').on(table.kioskId, table.startedAt, table.id),
-    index('visits_photo_retention_index').on(table.startedAt).where(isNotNull(table.photoId)),
+    index('visits_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
   ],
 );
 

@@ -1,0 +1,81 @@
+import type { AccessEvent } from '@foyer/contracts/access-events';
+import { canOpenDoor } from '@foyer/contracts/door-access';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AccessEventsService } from '../access-events/access-events.service';
+import type { AccessEventRow } from '../access-events/access-events.tables';
+import { Clock } from '../adapters/clock';
+import { Database, type Transaction } from '../database/database';
+import { DoorsService } from '../doors/doors.service';
+import { createNotFoundError } from '../http/api-error';
+import { KioskSockets } from '../kiosks/kiosk-sockets';
+import type { MemberPrincipal } from '../principals/principals';
+import { UnlockService } from '../unlock/unlock.service';
+import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
+import { findAnswerRefusal } from './call-rules';
+import { CallsService } from './calls.service';
+import { markDoorOpened } from './visits.repository';
+
+interface CallUnlock {
+  visitId: string;
+  requestId: string;
+  receivedAt: Date;
+}
+
+/** Opens a kiosk's door for the visitor who is calling. */
+@Injectable()
+export class CallUnlockService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly accessEvents: AccessEventsService,
+    private readonly calls: CallsService,
+    private readonly doors: DoorsService,
+    private readonly kioskSockets: KioskSockets,
+    private readonly unlock: UnlockService,
+  ) {}
+
+  onModuleInit(): void {
+    this.accessEvents.relayStatusChanged.addHandler((transaction, event) =>
+      this.recordDoorOpening(transaction, event),
+    );
+  }
+
+  async unlockDoor(
+    member: MemberPrincipal,
+    { visitId, requestId, receivedAt }: CallUnlock,
+  ): Promise<AccessEvent> {
+    const call = await this.calls.lockCall(this.database, visitId);
+    if (call.visit.communityId !== member.communityId) throw createNotFoundError('call');
+    const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
+    const callDenial = findAnswerRefusal(call, member, receivedAt)?.body;
+    return this.unlock.unlockDoor({
+      requestId,
+      receivedAt,
+      door,
+      method: 'kiosk',
+      actor: { ...member, visitId },
+      denial: callDenial ?? (canOpenDoor(member, door) ? null : DOOR_NOT_ALLOWED),
+      // Opening the door answers the call, so another device's answer may still win here.
+      claimAccess: async (transaction) => {
+        const lockedCall = await this.calls.lockCall(transaction, visitId);
+        const refusal = await this.calls.answerCall(transaction, lockedCall, member);
+        return refusal?.body ?? null;
+      },
+    });
+  }
+
+  private async recordDoorOpening(
+    transaction: Transaction,
+    { visitId, relayStatus, at }: AccessEventRow,
+  ): Promise<void> {
+    if (!visitId || relayStatus !== 'pulsed') return;
+    const kioskId = await markDoorOpened(transaction, visitId);
+    // A controller may report a pulse long after the door has relocked.
+    const isStillOpen = this.clock.getNow().getTime() - at.getTime() < DOOR_OPEN_DURATION_MS;
+    if (!kioskId || !isStillOpen) return;
+    transaction.onCommit(() =>
+      this.kioskSockets.emitToKiosk(kioskId, 'call:door-opened', { visitId }),
+    );
+  }
+}

@@ -1,0 +1,143 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import {
+  type CallState,
+  ENTRY_PHOTO_RETENTION_DAYS,
+  type LatestCall,
+  type PlacedCall,
+} from '@foyer/contracts/visits';
+import { Inject, Injectable } from '@nestjs/common';
+import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Logger } from 'pino';
+import { Clock } from '../adapters/clock';
+import { CONFIG, type Config } from '../config/config';
+import { Database, type Transaction } from '../database/database';
+import { createNotFoundError } from '../http/api-error';
+import type { KioskPrincipal } from '../kiosks/kiosk-sockets';
+import { lockKioskInService } from '../kiosks/kiosks.repository';
+import { LOGGER } from '../logging/logger';
+import { PhotosService } from '../photos/photos.service';
+import { UserSockets } from '../realtime/user-sockets';
+import { toKioskCall } from './call-rules';
+import { CallsService } from './calls.service';
+import { createIceServers } from './ice-servers';
+import { findUnitResidents, insertRecipients, type UnitResident } from './recipients.repository';
+import { ResidentCallsService } from './resident-calls.service';
+import type { VisitWithKiosk } from './visits.repository';
+import * as repository from './visits.repository';
+
+// A call that rings nobody lasts as long as a decline takes, so that timing does not reveal it.
+const MIN_SILENT_CALL_MS = 2500;
+const MAX_SILENT_CALL_MS = 6000;
+
+function getInitialCallState(residents: UnitResident[]): CallState {
+  if (residents.length === 0) return 'missed';
+  return residents.every((resident) => resident.dnd) ? 'dnd_skipped' : 'ringing';
+}
+
+function createVisit(
+  { communityId, kioskId, kioskName, doorId }: KioskPrincipal,
+  details: Pick<VisitWithKiosk, 'unitId' | 'photoId' | 'callState' | 'startedAt'>,
+): VisitWithKiosk {
+  const hasRung = details.callState === 'ringing';
+  const timeoutMs = hasRung ? RING_TIMEOUT_MS : randomInt(MIN_SILENT_CALL_MS, MAX_SILENT_CALL_MS);
+  return {
+    ...details,
+    id: randomUUID(),
+    communityId,
+    kioskId,
+    kioskName,
+    doorId,
+    hasRung,
+    openedDoor: false,
+    answeringMembershipId: null,
+    answeringSessionId: null,
+    expiresAt: addMilliseconds(details.startedAt, timeoutMs),
+    kioskSeenAt: details.startedAt,
+    residentSeenAt: null,
+    endedAt: null,
+  };
+}
+
+/** The kiosk's side of a call. */
+@Injectable()
+export class KioskCallsService {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    @Inject(LOGGER) private readonly logger: Logger,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly calls: CallsService,
+    private readonly photos: PhotosService,
+    private readonly residentCalls: ResidentCallsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  async placeCall(
+    kiosk: KioskPrincipal,
+    unitId: string,
+    image: Buffer | null,
+  ): Promise<PlacedCall> {
+    const residents = await findUnitResidents(this.database, kiosk.communityId, unitId);
+    if (!residents) throw createNotFoundError('unit');
+    const visit = createVisit(kiosk, {
+      unitId,
+      photoId: image && (await this.storeEntryPhoto(kiosk.kioskId, image)),
+      callState: getInitialCallState(residents),
+      startedAt: this.clock.getNow(),
+    });
+
+    await this.database.runTransaction(async (transaction) => {
+      if (!(await lockKioskInService(transaction, kiosk.kioskId)))
+        throw createNotFoundError('kiosk');
+      await this.endOpenCall(transaction, kiosk.kioskId);
+      await repository.insertVisit(transaction, visit);
+      await insertRecipients(
+        transaction,
+        residents.map(({ membershipId, dnd }) => ({
+          visitId: visit.id,
+          membershipId,
+          state: dnd ? 'skipped' : 'called',
+          startedAt: visit.startedAt,
+        })),
+      );
+    });
+    const calledUserIds = residents.filter(({ dnd }) => !dnd).map(({ userId }) => userId);
+    this.userSockets.emitToUsers(
+      calledUserIds,
+      'call:ring',
+      this.residentCalls.toIncomingCall(visit),
+    );
+    return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
+  }
+
+  async getLatestCall({ kioskId }: KioskPrincipal): Promise<LatestCall> {
+    const visit = await repository.findLatestKioskVisit(this.database, kioskId);
+    return { call: visit ? toKioskCall(visit) : null };
+  }
+
+  endCall({ kioskId }: KioskPrincipal, visitId: string): Promise<void> {
+    return this.calls.changeCall(visitId, (transaction, call) => {
+      if (call.visit.kioskId !== kioskId) throw createNotFoundError('call');
+      return this.calls.endCall(transaction, call);
+    });
+  }
+
+  async endOpenCall(transaction: Transaction, kioskId: string): Promise<void> {
+    const visitId = await repository.findOpenVisitId(transaction, kioskId);
+    if (!visitId) return;
+    await this.calls.endCall(transaction, await this.calls.lockCall(transaction, visitId));
+  }
+
+  /** Returns null for an unreadable image or a storage failure, which must not stop the call. */
+  private async storeEntryPhoto(kioskId: string, image: Buffer): Promise<string | null> {
+    const expiresAt = addDays(this.clock.getNow(), ENTRY_PHOTO_RETENTION_DAYS);
+    try {
+      return await this.photos.storePhoto(kioskId, image, expiresAt);
+    } catch (error) {
+      this.logger.warn({ error, kioskId }, 'Entry photo was not stored');
+      return null;
+    }
+  }
+}

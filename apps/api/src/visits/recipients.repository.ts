@@ -1,0 +1,181 @@
+import { and, desc, eq, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
+import { sessions } from '../auth/auth.tables';
+import type { Executor } from '../database/database';
+import { prepareQuery } from '../database/prepare-query';
+import { kiosks } from '../kiosks/kiosks.tables';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { units } from '../units/units.tables';
+import { type VisitWithKiosk, visitSelection } from './visits.repository';
+import { type VisitRecipientRow, type VisitRow, visitRecipients, visits } from './visits.tables';
+
+export interface UnitResident {
+  membershipId: string;
+  userId: string;
+  dnd: boolean;
+}
+
+export interface Recipient extends Pick<VisitRecipientRow, 'membershipId' | 'state'> {
+  userId: string;
+  sessionIds: string[];
+}
+
+const isCalled = eq(visitRecipients.state, 'called');
+const isRecipientMembership = eq(memberships.id, visitRecipients.membershipId);
+
+const unitResidentsQuery = prepareQuery('call_unit_residents', (orm) =>
+  orm
+    .select({
+      resident: { membershipId: memberships.id, userId: memberships.userId, dnd: memberships.dnd },
+    })
+    .from(units)
+    .leftJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
+    .where(
+      and(
+        eq(units.id, sql.placeholder('unitId')),
+        eq(units.communityId, sql.placeholder('communityId')),
+      ),
+    ),
+);
+
+/** Returns undefined when the community has no such unit, and [] for a vacant one. */
+export async function findUnitResidents(
+  executor: Executor,
+  communityId: string,
+  unitId: string,
+): Promise<UnitResident[] | undefined> {
+  const rows = await unitResidentsQuery(executor).execute({ communityId, unitId });
+  return rows.length === 0 ? undefined : rows.flatMap((row) => row.resident ?? []);
+}
+
+export async function insertRecipients(
+  { orm }: Executor,
+  rows: (typeof visitRecipients.$inferInsert)[],
+): Promise<void> {
+  if (rows.length > 0) await orm.insert(visitRecipients).values(rows);
+}
+
+const recipientsQuery = prepareQuery('visit_recipients', (orm) =>
+  orm
+    .select({
+      membershipId: visitRecipients.membershipId,
+      state: visitRecipients.state,
+      userId: memberships.userId,
+      sessionIds: sql<string[]>`array(
+        select ${sessions.id} from ${sessions} where ${sessions.userId} = ${memberships.userId})`,
+    })
+    .from(visitRecipients)
+    .innerJoin(memberships, isRecipientMembership)
+    .where(eq(visitRecipients.visitId, sql.placeholder('visitId'))),
+);
+
+export function selectRecipients(executor: Executor, visitId: string): Promise<Recipient[]> {
+  return recipientsQuery(executor).execute({ visitId });
+}
+
+const markDeclinedQuery = prepareQuery('mark_recipient_declined', (orm) =>
+  orm
+    .update(visitRecipients)
+    .set({ state: 'declined' })
+    .where(
+      and(
+        eq(visitRecipients.visitId, sql.placeholder('visitId')),
+        eq(visitRecipients.membershipId, sql.placeholder('membershipId')),
+      ),
+    ),
+);
+
+export async function markDeclined(
+  executor: Executor,
+  visitId: string,
+  membershipId: string,
+): Promise<void> {
+  await markDeclinedQuery(executor).execute({ visitId, membershipId });
+}
+
+const sessionVisitQuery = prepareQuery('session_visit', (orm) =>
+  orm
+    .select({ visit: visits })
+    .from(visits)
+    .innerJoin(visitRecipients, and(eq(visitRecipients.visitId, visits.id), isCalled))
+    .innerJoin(memberships, and(isRecipientMembership, isCurrentMembership))
+    .innerJoin(sessions, eq(sessions.userId, memberships.userId))
+    .where(
+      and(eq(visits.id, sql.placeholder('visitId')), eq(sessions.id, sql.placeholder('sessionId'))),
+    ),
+);
+
+/** Returns the visit only if it called the session's user, who has not declined or moved out. */
+export async function findSessionVisit(
+  executor: Executor,
+  visitId: string,
+  sessionId: string,
+): Promise<VisitRow | undefined> {
+  const [row] = await sessionVisitQuery(executor).execute({ visitId, sessionId });
+  return row?.visit;
+}
+
+const userVisitsQuery = prepareQuery('user_visits', (orm) =>
+  orm
+    .select(visitSelection)
+    .from(memberships)
+    .innerJoin(visitRecipients, and(isRecipientMembership, isCalled))
+    .innerJoin(visits, eq(visits.id, visitRecipients.visitId))
+    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        isCurrentMembership,
+        gte(visitRecipients.startedAt, sql.placeholder('since')),
+        or(
+          isNull(visits.endedAt),
+          and(eq(visits.callState, 'missed'), not(visitRecipients.isDismissed)),
+        ),
+      ),
+    )
+    .orderBy(desc(visitRecipients.startedAt))
+    .limit(sql.placeholder('rowLimit')),
+);
+
+/** The user's calls in progress and undismissed missed calls, in all their communities. */
+export function selectUserVisits(
+  executor: Executor,
+  filter: { userId: string; since: Date; rowLimit: number },
+): Promise<VisitWithKiosk[]> {
+  return userVisitsQuery(executor).execute(filter);
+}
+
+export async function selectOpenVisitIds(
+  { orm }: Executor,
+  membershipId: string,
+): Promise<string[]> {
+  const rows = await orm
+    .select({ id: visits.id })
+    .from(visits)
+    .innerJoin(visitRecipients, eq(visitRecipients.visitId, visits.id))
+    .where(and(eq(visitRecipients.membershipId, membershipId), isNull(visits.endedAt)));
+  return rows.map((row) => row.id);
+}
+
+const dismissVisitsQuery = prepareQuery('dismiss_visits', (orm) =>
+  orm
+    .update(visitRecipients)
+    .set({ isDismissed: true })
+    .from(visits)
+    .where(
+      and(
+        eq(visits.id, sql.placeholder('visitId')),
+        eq(visitRecipients.membershipId, sql.placeholder('membershipId')),
+        lte(visitRecipients.startedAt, visits.startedAt),
+        not(visitRecipients.isDismissed),
+      ),
+    ),
+);
+
+/** Dismisses the visit and the member's earlier ones. */
+export async function dismissVisits(
+  executor: Executor,
+  membershipId: string,
+  visitId: string,
+): Promise<void> {
+  await dismissVisitsQuery(executor).execute({ membershipId, visitId });
+}

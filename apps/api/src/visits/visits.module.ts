@@ -1,0 +1,45 @@
+import { Module } from '@nestjs/common';
+import { AccessEventsModule } from '../access-events/access-events.module';
+import { AuthModule } from '../auth/auth.module';
+import { DoorsModule } from '../doors/doors.module';
+import { KiosksModule } from '../kiosks/kiosks.module';
+import { MembershipsModule } from '../memberships/memberships.module';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { PhotosModule } from '../photos/photos.module';
+import { UnlockModule } from '../unlock/unlock.module';
+import { CallRevocationsService } from './call-revocations.service';
+import { KioskSignalsGateway, ResidentSignalsGateway } from './call-signals.gateways';
+import { CallSignalsService } from './call-signals.service';
+import { CallTimeoutsService } from './call-timeouts.service';
+import { CallUnlockService } from './call-unlock.service';
+import { CallsService } from './calls.service';
+import { KioskCallsController } from './kiosk-calls.controller';
+import { KioskCallsService } from './kiosk-calls.service';
+import { ResidentCallsController } from './resident-calls.controller';
+import { ResidentCallsService } from './resident-calls.service';
+
+@Module({
+  imports: [
+    AccessEventsModule,
+    AuthModule,
+    DoorsModule,
+    KiosksModule,
+    MembershipsModule,
+    NotificationsModule,
+    PhotosModule,
+    UnlockModule,
+  ],
+  controllers: [KioskCallsController, ResidentCallsController],
+  providers: [
+    CallRevocationsService,
+    CallSignalsService,
+    CallTimeoutsService,
+    CallUnlockService,
+    CallsService,
+    KioskCallsService,
+    KioskSignalsGateway,
+    ResidentCallsService,
+    ResidentSignalsGateway,
+  ],
+})
+export class VisitsModule {}

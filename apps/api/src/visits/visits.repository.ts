@@ -1,0 +1,132 @@
+import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../database/database';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { kiosks } from '../kiosks/kiosks.tables';
+import { type VisitRow, visits } from './visits.tables';
+
+export interface VisitWithKiosk extends VisitRow {
+  kioskName: string;
+  doorId: string;
+}
+
+export const visitSelection = {
+  ...getTableColumns(visits),
+  kioskName: kiosks.name,
+  doorId: kiosks.doorId,
+};
+const hasVisitId = eq(visits.id, sql.placeholder('id'));
+
+const insertVisitQuery = prepareQuery('insert_visit', (orm) =>
+  orm.insert(visits).values(createRowPlaceholders(visits)),
+);
+
+export async function insertVisit(executor: Executor, row: VisitRow): Promise<void> {
+  await insertVisitQuery(executor).execute(row);
+}
+
+// The lock makes concurrent answers, declines and timeouts of one call take turns.
+const lockVisitQuery = prepareQuery('lock_visit', (orm) =>
+  orm
+    .select(visitSelection)
+    .from(visits)
+    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
+    .where(hasVisitId)
+    .for('no key update', { of: visits }),
+);
+
+/** Outside a transaction the lock ends with the statement. */
+export async function lockVisit(
+  executor: Executor,
+  visitId: string,
+): Promise<VisitWithKiosk | undefined> {
+  const [visit] = await lockVisitQuery(executor).execute({ id: visitId });
+  return visit;
+}
+
+const updateCallQuery = prepareQuery('update_call', (orm) =>
+  orm
+    .update(visits)
+    .set({
+      callState: createValuePlaceholder('callState'),
+      answeringMembershipId: createValuePlaceholder('answeringMembershipId'),
+      answeringSessionId: createValuePlaceholder('answeringSessionId'),
+      expiresAt: createValuePlaceholder('expiresAt'),
+      residentSeenAt: createValuePlaceholder('residentSeenAt'),
+      endedAt: createValuePlaceholder('endedAt'),
+    })
+    .where(hasVisitId),
+);
+
+/** Stores the call's state. `transaction` must hold the visit's lock. */
+export async function updateCall(transaction: Transaction, row: VisitRow): Promise<void> {
+  await updateCallQuery(transaction).execute(row);
+}
+
+const markDoorOpenedQuery = prepareQuery('mark_visit_door_opened', (orm) =>
+  orm
+    .update(visits)
+    .set({ openedDoor: true })
+    .where(hasVisitId)
+    .returning({ kioskId: visits.kioskId }),
+);
+
+/** Returns the id of the visit's kiosk. */
+export async function markDoorOpened(
+  executor: Executor,
+  visitId: string,
+): Promise<string | undefined> {
+  const [row] = await markDoorOpenedQuery(executor).execute({ id: visitId });
+  return row?.kioskId;
+}
+
+const latestKioskVisitQuery = prepareQuery('latest_kiosk_visit', (orm) =>
+  orm
+    .select()
+    .from(visits)
+    .where(eq(visits.kioskId, sql.placeholder('kioskId')))
+    .orderBy(desc(visits.startedAt), desc(visits.id))
+    .limit(1),
+);
+
+export async function findLatestKioskVisit(
+  executor: Executor,
+  kioskId: string,
+): Promise<VisitRow | undefined> {
+  const [visit] = await latestKioskVisitQuery(executor).execute({ kioskId });
+  return visit;
+}
+
+const openKioskVisitQuery = prepareQuery('open_kiosk_visit', (orm) =>
+  orm
+    .select({ id: visits.id })
+    .from(visits)
+    .where(and(eq(visits.kioskId, sql.placeholder('kioskId')), isNull(visits.endedAt))),
+);
+
+export async function findOpenVisitId(
+  executor: Executor,
+  kioskId: string,
+): Promise<string | undefined> {
+  const [visit] = await openKioskVisitQuery(executor).execute({ kioskId });
+  return visit?.id;
+}
+
+const openVisitsQuery = prepareQuery('open_visits', (orm) =>
+  orm.select().from(visits).where(isNull(visits.endedAt)),
+);
+
+/** The calls in progress in every community: at most one per kiosk. */
+export function selectOpenVisits(executor: Executor): Promise<VisitRow[]> {
+  return openVisitsQuery(executor).execute();
+}
+
+export async function updateSeenAt(
+  { orm }: Executor,
+  seenVisits: VisitRow[],
+  changes: { kioskSeenAt: Date } | { residentSeenAt: Date },
+): Promise<void> {
+  const visitIds = seenVisits.map((visit) => visit.id);
+  if (visitIds.length > 0)
+    await orm.update(visits).set(changes).where(inArray(visits.id, visitIds));
+}
