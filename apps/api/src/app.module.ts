@@ -31,6 +31,7 @@ import { UnitsModule } from './units/units.module';
 import { UnlockModule } from './unlock/unlock.module';
 import { UsersModule } from './users/users.module';
 import { VideosModule } from './videos/videos.module';
+import { VisitsModule } from './visits/visits.module';
 
 @Module({
   imports: [
@@ -63,6 +64,7 @@ import { VideosModule } from './videos/videos.module';
     UnlockModule,
     UsersModule,
     VideosModule,
+    VisitsModule,
   ],
 })
 export class AppModule {

@@ -3,21 +3,27 @@ import { describe, expect, it } from 'vitest';
 import { PrincipalGuard } from '../src/principals/principal.guard';
 import { PrincipalResolvers } from '../src/principals/principal-resolvers';
 import {
+  createDoor,
   createManager,
   createResident,
   createTestCommunity,
   createUser,
 } from './support/factories';
+import { issueKey } from './support/key-factories';
 import { fillPathParameters, listRegisteredRoutes } from './support/registered-routes';
 import { setUpTestApi } from './support/set-up-test-api';
 import { TestClient } from './support/test-client';
+import { createPairedKiosk } from './support/test-kiosks';
 
 const api = await setUpTestApi();
 const routes = await listRegisteredRoutes(api);
 const community = await createTestCommunity(api);
 const otherCommunity = await createTestCommunity(api);
+const door = await createDoor(community);
+const key = await issueKey(await createResident(community), [door]);
+const kiosk = await createPairedKiosk(community.manager, door);
 
-// Each request gets a new caller, because some routes end the caller's session.
+// Each request gets a new user, because some routes end the caller's session.
 const callerFactories = {
   anonymous: () => api.anonymous,
   unknownToken: () => new TestClient(api.url, 'unknown-token'),
@@ -25,6 +31,8 @@ const callerFactories = {
   otherManager: () => createManager(otherCommunity),
   resident: () => createResident(community),
   manager: () => createManager(community),
+  keyHolder: () => key.holder,
+  kiosk: () => kiosk,
 };
 
 const expectedCallersByPrincipal = {
@@ -32,6 +40,8 @@ const expectedCallersByPrincipal = {
   user: ['nonMember', 'otherManager', 'resident', 'manager'],
   member: ['resident', 'manager'],
   manager: ['manager'],
+  key_holder: ['keyHolder'],
+  kiosk: ['kiosk'],
 };
 
 function isPrincipalRefusal({ body }) {

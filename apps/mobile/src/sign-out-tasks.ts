@@ -3,6 +3,7 @@ import { clearBleData } from './features/ble/ble-runtime';
 import { clearDoorActivity } from './features/doors/door-activity-store';
 import { resetSelection } from './features/memberships/selection-store';
 import { clearNotifications } from './features/notifications/clear-notifications';
+import { clearCalls } from './features/visits/call-store';
 
 type SignOutTask = (adapters: Adapters) => void | Promise<void>;
 
@@ -15,4 +16,5 @@ export const SIGN_OUT_TASKS: SignOutTask[] = [
   clearDoorActivity,
   clearNotifications,
   clearBleData,
+  clearCalls,
 ];

@@ -31,6 +31,7 @@ export async function renderApp({
   api.setReply('GET /notification-settings', { mutedTypes: [] });
   api.setReply('PUT /push-token', undefined);
   api.setReply('POST /communities/{communityId}/ble-credentials', createPage([]));
+  api.setReply('GET /calls', { activeCalls: [], missedCalls: [] });
   api.setReply('DELETE /auth/sessions/current', undefined);
   for (const [route, reply] of Object.entries(replies)) api.setReply(route, reply);
 
