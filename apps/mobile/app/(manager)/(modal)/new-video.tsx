@@ -1,0 +1,1 @@
+export { NewVideoScreen as default } from '../../../src/features/videos/new-video-screen';

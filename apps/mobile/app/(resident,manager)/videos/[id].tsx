@@ -1,0 +1,1 @@
+export { VideoScreen as default } from '../../../src/features/videos/video-screen';

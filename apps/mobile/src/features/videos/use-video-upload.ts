@@ -1,0 +1,54 @@
+import { ApiError } from '@foyer/api-client/api-error';
+import { getVideosQueryKey } from '@foyer/api-client/videos';
+import type { UploadVideoInput, Video } from '@foyer/contracts/videos';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import type { LocalVideo } from '../../adapters/media-picker';
+import { useFileUpload } from '../../api/use-file-upload';
+
+const CANCELLED_UPLOAD = { code: 'upload_cancelled', reason: 'The upload was cancelled.' };
+
+interface VideoUploadInput extends UploadVideoInput {
+  file: LocalVideo;
+}
+
+interface VideoUpload {
+  uploadVideo: (input: VideoUploadInput) => Promise<Video>;
+  cancelUpload: () => void;
+  /** A fraction from 0 to 1, or null while nothing is being uploaded. */
+  progress: number | null;
+}
+
+/** Unmounting cancels the upload. */
+export function useVideoUpload(communityId: string): VideoUpload {
+  const uploadFile = useFileUpload();
+  const queryClient = useQueryClient();
+  const abortControllerRef = useRef<AbortController>(null);
+  const [progress, setProgress] = useState(0);
+
+  async function sendVideo({ title, file }: VideoUploadInput): Promise<Video> {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    const path = `/api/v1/communities/${communityId}/videos?${new URLSearchParams({ title })}`;
+    setProgress(0);
+    try {
+      return await uploadFile({ path, file, encoding: 'raw', onProgress: setProgress, signal });
+    } catch (error) {
+      throw signal.aborted ? new ApiError(CANCELLED_UPLOAD) : error;
+    }
+  }
+
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: sendVideo,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getVideosQueryKey(communityId) }),
+    meta: { hasInlineError: true },
+  });
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  return {
+    uploadVideo: mutateAsync,
+    cancelUpload: () => abortControllerRef.current?.abort(),
+    progress: isPending ? progress : null,
+  };
+}

@@ -1,0 +1,113 @@
+import { formatDate } from '@foyer/contracts/time-format';
+import type { Video, VideoState } from '@foyer/contracts/videos';
+import {
+  Card,
+  createThemedStyles,
+  Icon,
+  IconButton,
+  RADII,
+  SPACING,
+  SpringPressable,
+  StateChip,
+  type StateChipProps,
+  Text,
+} from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTimeZone } from '../memberships/current-membership';
+import { SignedImage } from '../photos/signed-image';
+import { formatVideoDuration } from './video-format';
+
+const CHIP_BY_STATE: Record<VideoState, StateChipProps> = {
+  processing: { label: 'Processing', tone: 'info', icon: 'hourglass-outline' },
+  ready: { label: 'Ready', tone: 'success', icon: 'checkmark-circle-outline' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
+};
+const PROCESSING_NOTE = 'Residents are notified when it’s ready.';
+
+function VideoSummary({ video }: { video: Video }): ReactElement {
+  const styles = useStyles();
+  const date = formatDate(video.createdAt, useTimeZone());
+
+  return (
+    <View style={styles.summary}>
+      {video.posterUrl ? (
+        <SignedImage path={video.posterUrl} style={styles.thumbnail} />
+      ) : (
+        <View style={styles.thumbnail}>
+          <Icon name="film-outline" color="textMuted" />
+        </View>
+      )}
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{video.title}</Text>
+        <Text variant="secondary" color="textMuted">
+          {video.durationS === null ? date : `${date} · ${formatVideoDuration(video.durationS)}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface VideoUploadCardProps {
+  video: Video;
+  onDelete: () => void;
+}
+
+export function VideoUploadCard({ video, onDelete }: VideoUploadCardProps): ReactElement {
+  const styles = useStyles();
+  const note = video.state === 'processing' ? PROCESSING_NOTE : video.failureReason;
+
+  return (
+    <Card style={styles.card}>
+      {video.state === 'ready' ? (
+        <SpringPressable
+          accessibilityLabel={`Play ${video.title}`}
+          onPress={() => router.navigate(`/videos/${video.id}`)}
+        >
+          <VideoSummary video={video} />
+        </SpringPressable>
+      ) : (
+        <VideoSummary video={video} />
+      )}
+      {note ? (
+        <Text variant="secondary" color="textMuted">
+          {note}
+        </Text>
+      ) : null}
+      <View style={styles.footer}>
+        <View>
+          <StateChip {...CHIP_BY_STATE[video.state]} />
+        </View>
+        <IconButton
+          icon="trash-outline"
+          variant="ghost"
+          accessibilityLabel={`Delete ${video.title}`}
+          onPress={onDelete}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingBottom: SPACING.xxs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  thumbnail: {
+    width: 88,
+    height: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  text: { flex: 1, gap: 2 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: SPACING.xxs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
