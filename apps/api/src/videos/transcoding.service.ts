@@ -83,6 +83,8 @@ export class TranscodingService implements OnModuleInit, OnModuleDestroy {
       if (this.shutdown.signal.aborted) {
         await repository.updateProcessingVideo(this.database, id, { attemptCount });
       }
+      // The attempt may have stored output after a manager deleted the video.
+      await this.videoFiles.enqueueCleanup(this.database, playbackId);
       throw error;
     }
   }

@@ -3,6 +3,8 @@ import { InvalidVideoError } from './invalid-video-error';
 
 /** FFmpeg's exit code after SIGINT or SIGTERM, which a service manager sends to every process. */
 const INTERRUPTED_EXIT_CODE = 255;
+/** About a tenth of a contended core. At 19, a busy host would starve the transcode. */
+const NICENESS = '10';
 const MAX_LOGGED_STDERR_LENGTH = 2000;
 
 /**
@@ -26,14 +28,14 @@ export async function isFfmpegInstalled(): Promise<boolean> {
   return results.every(({ failed }) => !failed);
 }
 
-/** Runs `program` at the lowest CPU priority, so that it delays no unlock. Returns its stdout. */
+/** Runs `program` at a low CPU priority, so that it delays no unlock. Returns its stdout. */
 export async function runFfmpegProgram(
   program: 'ffmpeg' | 'ffprobe',
   outputArguments: string[],
   { sourcePath, signal, timeoutMs, outputDirectory }: RunOptions,
 ): Promise<string> {
   const inputArguments = ['-loglevel', 'error', ...INPUT_RESTRICTIONS, '-i', sourcePath];
-  const result = await execa('nice', ['-n', '19', program, ...inputArguments, ...outputArguments], {
+  const result = await execa('nice', ['-n', NICENESS, program, ...inputArguments, ...outputArguments], {
     cwd: outputDirectory,
     stdin: 'ignore',
     cancelSignal: signal,

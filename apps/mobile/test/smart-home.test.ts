@@ -1,0 +1,113 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createCommunity, createMembership } from './support/factories';
+import { createPage } from './support/fake-api';
+import { enterText, pressButton, toggleSwitch } from './support/interactions';
+import { renderApp } from './support/render-app';
+
+const SMART_HOME_URL = 'https://home.example.com/alder';
+const UPDATE_ROUTE = 'PATCH /communities/{communityId}';
+
+function createMemberships(settings = {}) {
+  const defaults = { smartHomeEnabled: true, smartHomeUrl: SMART_HOME_URL };
+  return [createMembership({ community: createCommunity({ ...defaults, ...settings }) })];
+}
+
+function openSmartHome(settings?) {
+  return renderApp({ path: '/smart-home', memberships: createMemberships(settings) });
+}
+
+async function fireWebViewEvent(eventName, ...payload) {
+  const webView = await screen.findByTestId('web-view');
+  await act(async () => fireEvent(webView, eventName, ...payload));
+}
+
+describe('the Smart home tab', () => {
+  it('opens exactly the community’s address', async () => {
+    await openSmartHome();
+
+    expect(await screen.findByTestId('web-view')).toHaveProp('url', SMART_HOME_URL);
+  });
+
+  it('cannot be reached by a link while it is off', async () => {
+    await openSmartHome({ smartHomeEnabled: false });
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.queryByTestId('web-view')).toBeNull();
+  });
+
+  it('closes when a manager turns it off', async () => {
+    const { api, socket } = await openSmartHome();
+    api.setReply('GET /memberships', createPage(createMemberships({ smartHomeEnabled: false })));
+
+    await socket.simulateEvent('memberships:update');
+
+    await screen.findByRole('tab', { name: 'Home', selected: true });
+    expect(screen.queryByTestId('web-view', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows a placeholder until the page has loaded', async () => {
+    await openSmartHome();
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+
+    await fireWebViewEvent('load');
+
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
+
+  it('loads the page again on Retry', async () => {
+    await openSmartHome();
+    await fireWebViewEvent('error');
+    await screen.findByText('The controls didn’t load');
+
+    await pressButton('Retry');
+
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
+  it('goes back in the page’s history', async () => {
+    await openSmartHome();
+    await fireWebViewEvent('historyChange', true);
+
+    await pressButton('Previous page');
+
+    expect(screen.getByTestId('web-view').props.goBack).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains a missing address', async () => {
+    await openSmartHome({ smartHomeUrl: null });
+
+    expect(await screen.findByText('Not connected yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a manager who turns the tab on', () => {
+  async function saveAddress(address) {
+    const app = await renderApp({
+      path: '/smart-home-settings',
+      memberships: [createMembership({ role: 'manager', unit: null })],
+      replies: { [UPDATE_ROUTE]: ({ body }) => createCommunity(body) },
+    });
+    await toggleSwitch('Show the tab');
+    await enterText('Web address', address);
+    await pressButton('Save');
+    return app;
+  }
+
+  it('may leave out https://', async () => {
+    const { api } = await saveAddress(' Home.example.com/alder ');
+
+    expect((await api.waitForRequest(UPDATE_ROUTE)).body).toEqual({
+      smartHomeEnabled: true,
+      smartHomeUrl: 'https://home.example.com/alder',
+    });
+  });
+
+  it.each([
+    ['', 'Enter the address that the tab opens'],
+    ['http://home.example.com', 'Enter an address that starts with https://'],
+  ])('cannot save the address "%s"', async (address, expectedError) => {
+    await saveAddress(address);
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  });
+});
