@@ -43,5 +43,7 @@ it('acceptance 11: after a restart, a resident no longer sees the Smart home tab
   await relaunchApp(adapters);
 
   await waitForTabs();
-  await waitFor(() => expect(screen.queryByRole('tab', { name: 'Smart home' })).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByRole('tab', { name: 'Smart home' })).not.toBeOnTheScreen(),
+  );
 });

@@ -20,7 +20,10 @@ async function publishFullHdVideo(backend) {
   return (await fetchVideo()).body;
 }
 
-test('hls.js plays an upload at 1080p and steps down on a slow network', async ({ backend, page }) => {
+test('hls.js plays an upload at 1080p and steps down on a slow network', async ({
+  backend,
+  page,
+}) => {
   test.slow();
   const { playbackUrl } = await publishFullHdVideo(backend);
   await page.route('/player', (route) =>

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { create } from 'zustand';
+import * as callStore from '../src/features/visits/call-store';
 import { COMMUNITY_ID, createMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
@@ -22,7 +24,11 @@ const VIDEO = {
   playbackUrl: '/api/v1/files/first/master.m3u8',
   createdAt: '2020-03-05T20:00:00.000Z',
 };
-const RENEWED_VIDEO = { ...VIDEO, title: 'Renewed', playbackUrl: '/api/v1/files/second/master.m3u8' };
+const RENEWED_VIDEO = {
+  ...VIDEO,
+  title: 'Renewed',
+  playbackUrl: '/api/v1/files/second/master.m3u8',
+};
 const PROCESSING_VIDEO = { ...VIDEO, state: 'processing', durationS: null, posterUrl: null };
 
 async function selectVideosSegment() {
@@ -90,6 +96,44 @@ describe('the player', () => {
     expect((await screen.findByTestId('video-player')).props).toMatchObject({
       url: 'https://foyer.test/api/v1/files/second/master.m3u8',
       startPositionS: 12,
+    });
+  });
+
+  describe('during a kiosk call', () => {
+    const useIsCallActive = create(() => false);
+    const setCallActive = (isActive) => act(async () => useIsCallActive.setState(isActive));
+    let hookSpy: jest.SpyInstance;
+
+    beforeEach(async () => {
+      useIsCallActive.setState(false);
+      hookSpy = jest.spyOn(callStore, 'useIsCallActive').mockImplementation(useIsCallActive);
+      await openPlayer();
+      await firePlayerEvent('progress', 12);
+    });
+
+    afterAll(() => hookSpy.mockRestore());
+
+    it('is unmounted', async () => {
+      await setCallActive(true);
+
+      expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
+    });
+
+    it('is told to leave full screen first', async () => {
+      await firePlayerEvent('fullScreenChange', true);
+
+      await setCallActive(true);
+
+      const player = screen.getByTestId('video-player', { includeHiddenElements: true });
+      expect(player).toHaveProp('isInterrupted', true);
+    });
+
+    it('resumes from its position afterwards', async () => {
+      await setCallActive(true);
+
+      await setCallActive(false);
+
+      expect(screen.getByTestId('video-player')).toHaveProp('startPositionS', 12);
     });
   });
 

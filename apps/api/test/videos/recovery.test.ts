@@ -55,7 +55,10 @@ async function startStalledTranscode() {
 
 /** Leaves what a killed process would: a counted attempt, a locked job and temporary files. */
 async function simulateCrash(video, attemptCount) {
-  await api.runQuery('update videos set attempt_count = $2 where id = $1', [video.id, attemptCount]);
+  await api.runQuery('update videos set attempt_count = $2 where id = $1', [
+    video.id,
+    attemptCount,
+  ]);
   await api.runQuery(
     "update graphile_worker._private_jobs set locked_at = now(), locked_by = 'killed' where run_at <= now()",
   );

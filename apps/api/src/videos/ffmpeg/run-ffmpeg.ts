@@ -35,14 +35,18 @@ export async function runFfmpegProgram(
   { sourcePath, signal, timeoutMs, outputDirectory }: RunOptions,
 ): Promise<string> {
   const inputArguments = ['-loglevel', 'error', ...INPUT_RESTRICTIONS, '-i', sourcePath];
-  const result = await execa('nice', ['-n', NICENESS, program, ...inputArguments, ...outputArguments], {
-    cwd: outputDirectory,
-    stdin: 'ignore',
-    cancelSignal: signal,
-    timeout: timeoutMs,
-    killSignal: 'SIGKILL',
-    reject: false,
-  });
+  const result = await execa(
+    'nice',
+    ['-n', NICENESS, program, ...inputArguments, ...outputArguments],
+    {
+      cwd: outputDirectory,
+      stdin: 'ignore',
+      cancelSignal: signal,
+      timeout: timeoutMs,
+      killSignal: 'SIGKILL',
+      reject: false,
+    },
+  );
   if (!result.failed) return result.stdout;
 
   const { exitCode, stderr } = result;

@@ -56,7 +56,11 @@ export function VideoField({ value, error, disabled, onChange }: VideoFieldProps
         accessibilityLabel={value ? `Change video, ${title}, ${details}` : title}
         disabled={disabled || isPicking}
         onPress={pickVideo}
-        style={[styles.picker, !value && styles.emptyPicker, Boolean(error) && styles.invalidPicker]}
+        style={[
+          styles.picker,
+          !value && styles.emptyPicker,
+          Boolean(error) && styles.invalidPicker,
+        ]}
       >
         <IconCircle name={value ? 'film-outline' : 'add-outline'} size={48} />
         <View style={styles.text}>

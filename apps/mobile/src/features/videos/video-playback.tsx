@@ -16,7 +16,11 @@ interface PlayerSessionProps extends Omit<VideoPlayerProps, 'url' | 'onLoad'> {
 }
 
 /** Keeps its first URL and position, so that a refetch with a new signature restarts nothing. */
-function PlayerSession({ video, startPositionS, ...playerProps }: PlayerSessionProps): ReactElement {
+function PlayerSession({
+  video,
+  startPositionS,
+  ...playerProps
+}: PlayerSessionProps): ReactElement {
   const { VideoPlayer, apiTransport } = useAdapters();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -31,7 +35,11 @@ function PlayerSession({ video, startPositionS, ...playerProps }: PlayerSessionP
       ) : null}
       {!hasLoaded && (
         <View style={styles.loadingOverlay}>
-          <ActivityIndicator accessibilityLabel="Loading video" size="large" color={colors.onOverlay} />
+          <ActivityIndicator
+            accessibilityLabel="Loading video"
+            size="large"
+            color={colors.onOverlay}
+          />
         </View>
       )}
     </>
