@@ -150,19 +150,22 @@ describe('cold start', () => {
     expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
 
-  it('requests the memberships and the doors once each, and not the user', async () => {
-    const { api, socket, adapters } = await renderHome();
-    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+  it('requests only the memberships, the doors and the Home summary, once each', async () => {
+    const door = createDoor();
+    const { api, socket, adapters } = await renderHome({ doors: [door] });
+    await api.waitForRequest('POST /communities/{communityId}/ble-credentials');
+    api.setReply(DOORS_ROUTE, createPage([{ ...door, name: 'Garage' }]));
     api.requests = [];
 
     await relaunchApp(adapters);
     await screen.findByText('Garage');
     await socket.simulateConnect();
 
-    expect(api.getRequests('GET /memberships')).toHaveLength(1);
-    expect(api.getRequests(DOORS_ROUTE)).toHaveLength(1);
-    expect(api.getRequests('GET /users/me')).toHaveLength(0);
-    expect(api.requests.length).toBeLessThanOrEqual(3);
+    expect(api.requests.map((request) => request.path).sort()).toEqual([
+      `/communities/${COMMUNITY_ID}/doors`,
+      `/communities/${COMMUNITY_ID}/home`,
+      '/memberships',
+    ]);
   });
 
   it('keeps the cached doors after a refetch has failed', async () => {

@@ -72,6 +72,11 @@ export function createDoor(overrides = {}) {
   };
 }
 
+/** The app stores it like a real credential, but no controller would accept it. */
+export function createBleCredential({ id, beaconUuid, beaconMajor, beaconMinor }) {
+  return { doorId: id, beacon: { beaconUuid, beaconMajor, beaconMinor }, credential: 'AAAA' };
+}
+
 export function createAccessEvent(overrides = {}) {
   return {
     id: randomUUID(),

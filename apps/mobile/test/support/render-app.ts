@@ -1,4 +1,4 @@
-import { createDoor, createMembership, createUser } from './factories';
+import { createBleCredential, createDoor, createMembership, createUser } from './factories';
 import { createFakeDeviceAdapters } from './fake-adapters';
 import { createPage, FakeApi } from './fake-api';
 import { createFakeFileUploader } from './fake-media';
@@ -18,19 +18,20 @@ export async function renderApp({
   memberships = [createMembership()],
   doors = [createDoor()],
 } = {}) {
+  const listDoors = ({ params }) => doors.filter((door) => door.communityId === params.communityId);
   const api = new FakeApi();
   api.setReply('GET /users/me', user);
   api.setReply('GET /memberships', createPage(memberships));
-  api.setReply('GET /communities/{communityId}/doors', ({ params }) =>
-    createPage(doors.filter((door) => door.communityId === params.communityId)),
-  );
+  api.setReply('GET /communities/{communityId}/doors', (request) => createPage(listDoors(request)));
   api.setReply('GET /communities/{communityId}/home', {
     latestNotice: null,
     unreadNotificationCount: 0,
   });
   api.setReply('GET /notification-settings', { mutedTypes: [] });
   api.setReply('PUT /push-token', undefined);
-  api.setReply('POST /communities/{communityId}/ble-credentials', createPage([]));
+  api.setReply('POST /communities/{communityId}/ble-credentials', (request) =>
+    createPage(listDoors(request).map(createBleCredential)),
+  );
   api.setReply('GET /calls', { activeCalls: [], missedCalls: [] });
   api.setReply('DELETE /auth/sessions/current', undefined);
   for (const [route, reply] of Object.entries(replies)) api.setReply(route, reply);
