@@ -10,6 +10,7 @@ import { CouponsModule } from './coupons/coupons.module';
 import { DirectionsModule } from './directions/directions.module';
 import { DoorControllersModule } from './door-controllers/door-controllers.module';
 import { DoorsModule } from './doors/doors.module';
+import { EntryPhotosModule } from './entry-photos/entry-photos.module';
 import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
 import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
@@ -43,6 +44,7 @@ import { VisitsModule } from './visits/visits.module';
     DirectionsModule,
     DoorControllersModule,
     DoorsModule,
+    EntryPhotosModule,
     EventCheckInsModule,
     FilesModule,
     HealthModule,

@@ -9,6 +9,7 @@ export function ManagerTabs(): ReactElement {
       <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
       <Tabs.Screen name="posts" options={getTabOptions('Posts', 'megaphone-outline')} />
       <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
+      <Tabs.Screen name="entry-photos" options={getTabOptions('Entry photos', 'images-outline')} />
     </TabNavigator>
   );
 }
