@@ -7,6 +7,7 @@ import { NoticeUpdatesListener } from './features/notices/notice-updates-listene
 import { NotificationsListener } from './features/notifications/notifications-listener';
 import { PerksUpdatesListener } from './features/perks/perks-updates-listener';
 import { TicketUpdatesListener } from './features/tickets/ticket-updates-listener';
+import { VideoUpdatesListener } from './features/videos/video-updates-listener';
 
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
 export function MemberServices(): ReactElement {
@@ -21,6 +22,7 @@ export function MemberServices(): ReactElement {
         <TicketUpdatesListener />
         <KeyUpdatesListener />
         <PerksUpdatesListener />
+        <VideoUpdatesListener />
       </MembershipProvider>
     </>
   );
