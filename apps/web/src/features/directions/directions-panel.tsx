@@ -1,0 +1,48 @@
+import type { Directions } from '@foyer/contracts/directions';
+import { listDestinationFields } from '@foyer/contracts/directions-text';
+import { hasCoordinates } from '@foyer/contracts/route-geometry';
+import { MapPin } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { RouteMap } from './route-map';
+
+export interface DirectionsPanelProps {
+  directions: Directions;
+  mapboxToken: string | null;
+}
+
+export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProps): ReactElement {
+  const { entrance, route, steps } = directions;
+  return (
+    <div className="space-y-4">
+      {hasCoordinates(directions) && (
+        <RouteMap geometry={{ entrance, route }} mapboxToken={mapboxToken} />
+      )}
+      {entrance && (
+        <p className="flex gap-2 font-semibold">
+          <MapPin aria-hidden className="mt-0.5 size-5 shrink-0 text-accent" />
+          <span className="min-w-0">Start at {entrance.name}</span>
+        </p>
+      )}
+      <dl className="flex flex-wrap gap-2">
+        {listDestinationFields(directions).map(({ label, value }) => (
+          <div key={label} className="min-w-0 grow rounded-control bg-surface-muted p-3">
+            <dt className="font-semibold text-text-muted text-xs">{label}</dt>
+            <dd className="font-bold text-xl">{value}</dd>
+          </div>
+        ))}
+      </dl>
+      {steps.length > 0 && (
+        <ol className="space-y-3">
+          {steps.map((step) => (
+            <li key={step.number} className="flex gap-3">
+              <span className="flex size-7 shrink-0 items-center justify-center rounded-full bg-accent-subtle font-semibold text-accent text-sm">
+                {step.number}
+              </span>
+              <span className="min-w-0 pt-0.5">{step.text}</span>
+            </li>
+          ))}
+        </ol>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,108 @@
+import { KEY_INVALID_REASON } from '@foyer/contracts/key-state';
+import type { ValidGuestKey } from '@foyer/contracts/keys';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import type { Tone } from '@foyer/design-tokens';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
+import { Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import { CARD_CLASSES } from './card-classes';
+
+const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
+
+interface MessageCardProps {
+  icon: LucideIcon;
+  tone: Tone;
+  children: ReactNode;
+}
+
+function MessageCard({ icon: Icon, tone, children }: MessageCardProps): ReactElement {
+  return (
+    <div
+      role="status"
+      className={`${CARD_CLASSES} space-y-2 text-pretty px-5 py-8 text-center text-text-muted`}
+    >
+      <span
+        className={`mx-auto mb-4 flex size-16 items-center justify-center rounded-full ${TONE_CLASSES[tone]}`}
+      >
+        <Icon aria-hidden className="size-8" strokeWidth={1.75} />
+      </span>
+      {children}
+    </div>
+  );
+}
+
+export function KeySkeleton(): ReactElement {
+  return (
+    <div role="status" aria-label="Loading your key" className="mt-4 space-y-4 motion-safe:animate-pulse">
+      <div className="h-4 w-32 rounded-small bg-border" />
+      <div className="h-9 w-64 rounded-small bg-border" />
+      <div className="h-20 w-56 rounded-small bg-border" />
+      <div className="h-17 rounded-control bg-border" />
+    </div>
+  );
+}
+
+export function ScheduledKeyMessage({ guestKey }: { guestKey: ValidGuestKey }): ReactElement {
+  const { startsAt, community, serverTime } = guestKey;
+  return (
+    <MessageCard icon={Clock} tone="info">
+      <p>This key starts working</p>
+      <h2 className={TITLE_CLASSES}>
+        {formatDateTime(startsAt, community.timezone, new Date(serverTime))}
+      </h2>
+      <p className="text-sm">Keep this link. Your doors will appear here at that time.</p>
+    </MessageCard>
+  );
+}
+
+export function EndedKeyMessage({ isUsed }: { isUsed: boolean }): ReactElement {
+  return (
+    <MessageCard icon={KeyRound} tone="neutral">
+      <h1 className={TITLE_CLASSES}>{KEY_INVALID_REASON}</h1>
+      <p>
+        {isUsed && 'It worked once and has been used. '}
+        If you still need to get in, ask the person who sent it for a new one.
+      </p>
+    </MessageCard>
+  );
+}
+
+export function NoDoorsMessage(): ReactElement {
+  return (
+    <MessageCard icon={KeyRound} tone="warning">
+      <h2 className={TITLE_CLASSES}>This key’s doors are no longer available</h2>
+      <p>Ask the person who sent it for a new one.</p>
+    </MessageCard>
+  );
+}
+
+export function IncompleteLinkMessage(): ReactElement {
+  return (
+    <MessageCard icon={KeyRound} tone="warning">
+      <h1 className={TITLE_CLASSES}>This link is incomplete</h1>
+      <p>Open it again from the message you received, or copy the whole link.</p>
+    </MessageCard>
+  );
+}
+
+interface LoadFailureMessageProps {
+  reason: string;
+  onRetry: () => void;
+}
+
+export function LoadFailureMessage({ reason, onRetry }: LoadFailureMessageProps): ReactElement {
+  return (
+    <MessageCard icon={WifiOff} tone="warning">
+      <h1 className={TITLE_CLASSES}>Your key didn’t load</h1>
+      <p>{reason}</p>
+      <button
+        type="button"
+        onClick={onRetry}
+        className={getButtonClasses({ size: 'large', className: 'mt-3' })}
+      >
+        Try again
+      </button>
+    </MessageCard>
+  );
+}
