@@ -100,7 +100,11 @@ describe('the community’s map', () => {
   it.each([
     [{ building: 'No unit is in a building with this name' }, 'Nroth', [GATE, LOBBY]],
     [{ points: 'A route needs at least 2 points' }, 'North', [GATE]],
-    [{ 'points.1.lat': 'Enter a latitude from -90 to 90' }, 'North', [GATE, { lat: -122, lng: 37 }]],
+    [
+      { 'points.1.lat': 'Enter a latitude from -90 to 90' },
+      'North',
+      [GATE, { lat: -122, lng: 37 }],
+    ],
   ])('refuses a route with %j', async (expectedErrors, building, points) => {
     const { manager, path } = await createMappedCommunity();
 

@@ -16,7 +16,10 @@ async function createCommunityWithKey() {
 
 it('lists scheduled and active keys with their issuer', async () => {
   const { manager, path, resident, door } = await createCommunityWithKey();
-  await issueKey(resident, [door], { startsAt: '2100-01-01T10:00:00Z', endsAt: '2100-01-01T12:00:00Z' });
+  await issueKey(resident, [door], {
+    startsAt: '2100-01-01T10:00:00Z',
+    endsAt: '2100-01-01T12:00:00Z',
+  });
 
   const response = await manager.get(path);
 

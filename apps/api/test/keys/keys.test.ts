@@ -136,7 +136,8 @@ describe('the list of keys', () => {
     await resident.post(`${(await issueKey(resident, [door], FUTURE_WINDOW)).path}/revoke`);
 
     const firstPage = (await resident.get(`${community.path}/keys?limit=1`)).body;
-    const nextPage = (await resident.get(`${community.path}/keys?cursor=${firstPage.nextCursor}`)).body;
+    const nextPage = (await resident.get(`${community.path}/keys?cursor=${firstPage.nextCursor}`))
+      .body;
 
     expect(firstPage.items).toMatchObject([{ state: 'active' }]);
     expect(nextPage).toMatchObject({ items: [{ state: 'revoked' }], nextCursor: null });

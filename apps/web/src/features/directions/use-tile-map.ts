@@ -9,7 +9,10 @@ interface TileMapState {
 }
 
 /** Downloads Mapbox GL on mount, and creates a map whose initial view fits `initialGeometry`. */
-export function useTileMap(accessToken: string | null, initialGeometry: RouteGeometry): TileMapState {
+export function useTileMap(
+  accessToken: string | null,
+  initialGeometry: RouteGeometry,
+): TileMapState {
   const containerRef = useRef<HTMLDivElement>(null);
   const [tileMap, setTileMap] = useState<TileMap>();
   const getInitialGeometry = useEffectEvent(() => initialGeometry);

@@ -3,7 +3,12 @@ import { DirectionsDisclosure } from './directions-disclosure';
 import { DoorButtons } from './door-buttons';
 import type { LoadedKey } from './guest-key-api';
 import { KeyHeader } from './key-header';
-import { EndedKeyMessage, KeySkeleton, LoadFailureMessage, ScheduledKeyMessage } from './key-messages';
+import {
+  EndedKeyMessage,
+  KeySkeleton,
+  LoadFailureMessage,
+  ScheduledKeyMessage,
+} from './key-messages';
 import { useGuestKey } from './use-guest-key';
 import { type UnlockAttempt, useUnlockAttempt } from './use-unlock-attempt';
 

@@ -18,7 +18,8 @@ function formatWindow(guestKey: ValidGuestKey): string {
   const { timezone } = guestKey.community;
   const now = new Date(guestKey.serverTime);
   const range = formatDateTimeRange(guestKey, timezone, now);
-  const hasDeviceOffset = toZonedDate(now, timezone).getTimezoneOffset() === now.getTimezoneOffset();
+  const hasDeviceOffset =
+    toZonedDate(now, timezone).getTimezoneOffset() === now.getTimezoneOffset();
   return hasDeviceOffset ? range : `${range} (building’s local time)`;
 }
 
@@ -30,16 +31,22 @@ export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactEleme
         <p className="min-w-0 font-bold text-accent text-xs uppercase tracking-widest">
           Key for {guestKey.holderName}
         </p>
-        <span className={`shrink-0 rounded-full px-3 py-1 font-semibold text-xs ${TONE_CLASSES[tone]}`}>
+        <span
+          className={`shrink-0 rounded-full px-3 py-1 font-semibold text-xs ${TONE_CLASSES[tone]}`}
+        >
           {label}
         </span>
       </div>
       <h1 className="mt-1 font-bold text-3xl tracking-tight">{guestKey.community.name}</h1>
-      {guestKey.issuerName && <p className="mt-1 text-text-muted">Shared by {guestKey.issuerName}</p>}
+      {guestKey.issuerName && (
+        <p className="mt-1 text-text-muted">Shared by {guestKey.issuerName}</p>
+      )}
       <ul className="mt-4 space-y-2 text-sm">
         <DetailLine icon={Clock} text={formatWindow(guestKey)} />
         <DetailLine icon={MapPin} text={guestKey.community.address} />
-        {guestKey.singleUse && <DetailLine icon={Zap} text="Works once. Tap when you’re at the door." />}
+        {guestKey.singleUse && (
+          <DetailLine icon={Zap} text="Works once. Tap when you’re at the door." />
+        )}
       </ul>
     </header>
   );

@@ -34,7 +34,11 @@ function MessageCard({ icon: Icon, tone, children }: MessageCardProps): ReactEle
 
 export function KeySkeleton(): ReactElement {
   return (
-    <div role="status" aria-label="Loading your key" className="mt-4 space-y-4 motion-safe:animate-pulse">
+    <div
+      role="status"
+      aria-label="Loading your key"
+      className="mt-4 space-y-4 motion-safe:animate-pulse"
+    >
       <div className="h-4 w-32 rounded-small bg-border" />
       <div className="h-9 w-64 rounded-small bg-border" />
       <div className="h-20 w-56 rounded-small bg-border" />

@@ -1,0 +1,227 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { Share } from 'react-native';
+import { getPresetWindow } from '../src/features/keys/key-presets';
+import { selectDateTime } from './support/date-time-picker';
+import { COMMUNITY_ID, createDoor } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import {
+  advanceTime,
+  enterText,
+  pressAlertButton,
+  pressButton,
+  toggleSwitch,
+} from './support/interactions';
+import { openRoute } from './support/launch-app';
+import { renderApp } from './support/render-app';
+
+const KEYS_PATH = '/communities/{communityId}/keys';
+const CREATE_ROUTE = `POST ${KEYS_PATH}`;
+const REVOKE_ROUTE = `POST ${KEYS_PATH}/{keyId}/revoke`;
+const KEY_ID = '00000000-0000-4000-8000-0000000000c1';
+const KEY_URL = 'https://foyer.test/key#secret';
+const DOORS = [createDoor(), createDoor({ name: 'Garage' })];
+
+jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+function renderWithKey(path, overrides = {}) {
+  const key = {
+    id: KEY_ID,
+    communityId: COMMUNITY_ID,
+    holderName: 'Jordan',
+    doorIds: [DOORS[0].id],
+    startsAt: '2100-06-04T17:00:00.000Z',
+    endsAt: '2100-06-04T19:00:00.000Z',
+    singleUse: false,
+    usedAt: null,
+    isUsePending: false,
+    revokedAt: null,
+    url: KEY_URL,
+    ...overrides,
+  };
+  return renderApp({
+    path,
+    doors: DOORS,
+    replies: {
+      [`GET ${KEYS_PATH}`]: createPage([key]),
+      [`GET ${KEYS_PATH}/{keyId}`]: key,
+      [`GET ${KEYS_PATH}/{keyId}/openings`]: createPage([]),
+      [CREATE_ROUTE]: key,
+      [REVOKE_ROUTE]: () => Object.assign(key, { revokedAt: new Date().toISOString(), url: null }),
+    },
+  });
+}
+
+describe('presets', () => {
+  it.each([
+    ['two_hours', '2027-03-10T18:20:45-08:00', '2027-03-10T18:20-08:00', '2027-03-10T20:20-08:00'],
+    ['today', '2027-03-10T18:20-08:00', '2027-03-10T18:20-08:00', '2027-03-10T23:59:59.999-08:00'],
+    [
+      'weekend',
+      '2027-03-10T18:20-08:00',
+      '2027-03-13T00:00-08:00',
+      '2027-03-14T23:59:59.999-07:00',
+    ],
+    [
+      'weekend',
+      '2027-03-14T18:20-07:00',
+      '2027-03-14T18:20-07:00',
+      '2027-03-14T23:59:59.999-07:00',
+    ],
+  ])('%s at %s runs from %s to %s', (preset, now, startsAt, endsAt) => {
+    expect(getPresetWindow(preset, 'America/Los_Angeles', new Date(now))).toEqual({
+      startsAt: new Date(startsAt),
+      endsAt: new Date(endsAt),
+    });
+  });
+});
+
+describe('the Keys tab', () => {
+  it('shows "No keys yet" without keys', async () => {
+    await renderApp({ path: '/keys', replies: { [`GET ${KEYS_PATH}`]: createPage([]) } });
+
+    expect(await screen.findByText('No keys yet')).toBeOnTheScreen();
+  });
+
+  it('shows the window in the community’s time zone', async () => {
+    await renderWithKey('/keys');
+
+    expect(await screen.findByText('Jun 4, 2100, 10:00 AM – 12:00 PM')).toBeOnTheScreen();
+  });
+
+  it('changes the chip from Scheduled to Active at startsAt', async () => {
+    await renderWithKey();
+    jest.useFakeTimers();
+    await openRoute('/keys');
+    await screen.findByText('Scheduled');
+
+    jest.setSystemTime(new Date('2100-06-04T16:59:59Z'));
+    await advanceTime(2000);
+
+    expect(screen.getByText('Active')).toBeOnTheScreen();
+  });
+
+  it('revokes a key after a swipe and a confirmation', async () => {
+    await renderWithKey('/keys');
+    const card = await screen.findByText('Jordan');
+
+    await act(async () => void fireEvent(card, 'swipeableOpen'));
+    await pressAlertButton('Revoke');
+
+    expect(await screen.findByText('Revoked')).toBeOnTheScreen();
+  });
+});
+
+describe('New key', () => {
+  it('sends the name, doors, window and single use', async () => {
+    const { api } = await renderWithKey('/new-key');
+    await enterText('Who is it for?', ' Jordan ');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Garage' }));
+    selectDateTime('Starts', '2100-06-04T10:00:00-07:00');
+    await toggleSwitch('Single use');
+
+    await pressButton('Create and share');
+
+    expect((await api.waitForRequest(CREATE_ROUTE)).body).toEqual({
+      holderName: 'Jordan',
+      doorIds: [DOORS[0].id, DOORS[1].id],
+      startsAt: '2100-06-04T17:00:00.000Z',
+      endsAt: '2100-06-04T19:00:00.000Z',
+      singleUse: true,
+    });
+  });
+
+  it('opens the share sheet with the link in the message', async () => {
+    await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+
+    await pressButton('Create and share');
+
+    await waitFor(() => expect(Share.share).toHaveBeenCalled());
+    expect(Share.share.mock.lastCall[0].message.split('\n')).toEqual([
+      'Here’s your key to Alder Court, 120 Alder Street, Oakland, CA.',
+      'It works from Fri, Jun 4 at 10:00 AM until Fri, Jun 4 at 12:00 PM.',
+      KEY_URL,
+    ]);
+  });
+
+  it('refuses a window of more than 30 days', async () => {
+    await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+    selectDateTime('Ends', '2100-06-04T10:00:00-07:00');
+
+    await pressButton('Create and share');
+
+    expect(await screen.findByText('A key can last at most 30 days')).toBeOnTheScreen();
+  });
+
+  it('keeps the name after a refusal', async () => {
+    const { api } = await renderWithKey('/new-key');
+    api.setReply(
+      CREATE_ROUTE,
+      createRefusal(409, { code: 'key_limit_reached', reason: 'Too many' }),
+    );
+    await enterText('Who is it for?', 'Jordan');
+
+    await pressButton('Create and share');
+
+    expect(await screen.findByText('Too many')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Jordan')).toBeOnTheScreen();
+  });
+});
+
+describe('a key’s detail screen', () => {
+  it('shares the link again', async () => {
+    await renderWithKey(`/keys/${KEY_ID}`);
+
+    await pressButton('Share again');
+
+    expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining(KEY_URL) });
+  });
+
+  it('copies the link', async () => {
+    await renderWithKey(`/keys/${KEY_ID}`);
+
+    await pressButton('Copy link');
+
+    expect(setStringAsync).toHaveBeenCalledWith(KEY_URL);
+  });
+
+  it('opens the link for View as guest', async () => {
+    await renderWithKey(`/keys/${KEY_ID}`);
+
+    await pressButton('View as guest');
+
+    expect(openURL).toHaveBeenCalledWith(KEY_URL);
+  });
+
+  it('reports no crash that quotes the link when the browser does not open', async () => {
+    const { adapters } = await renderWithKey(`/keys/${KEY_ID}`);
+    openURL.mockRejectedValueOnce(new Error(`Unable to open URL: ${KEY_URL}`));
+
+    await pressButton('View as guest');
+
+    expect(await screen.findByText(/^Your browser didn’t open/)).toBeOnTheScreen();
+    expect(adapters.crashReporter.reportError).not.toHaveBeenCalled();
+  });
+
+  it('stops offering the link after Revoke', async () => {
+    await renderWithKey(`/keys/${KEY_ID}`);
+
+    await pressButton('Revoke');
+    await pressAlertButton('Revoke');
+
+    expect(await screen.findByText('Revoked')).toBeOnTheScreen();
+    expect(screen.queryByText('Share again')).toBeNull();
+  });
+
+  it('keeps the key when the confirmation is cancelled', async () => {
+    const { api } = await renderWithKey(`/keys/${KEY_ID}`);
+
+    await pressButton('Revoke');
+    await pressAlertButton('Cancel');
+
+    expect(api.getRequests(REVOKE_ROUTE)).toEqual([]);
+  });
+});

@@ -1,0 +1,85 @@
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
+import { createKeyWithDirections } from './support/key-fixtures';
+
+const MAPBOX_URL = /^https:\/\/[^/]*mapbox\.com\//;
+const MAPBOX_TOKEN = `pk.${btoa('{"u":"test","a":"test"}')}.test`;
+const MAP_STYLE = {
+  version: 8,
+  sources: {
+    streets: { type: 'vector', tiles: ['https://api.mapbox.com/v4/test/{z}/{x}/{y}.pbf'] },
+  },
+  layers: [{ id: 'roads', type: 'line', source: 'streets', 'source-layer': 'road' }],
+};
+
+function getDiagram(page) {
+  return page.getByRole('img', { name: 'Diagram of the entrance and route' });
+}
+
+function expandDirections(page) {
+  return page.getByRole('button', { name: 'Directions to unit' }).click();
+}
+
+/** Opens a key page that has a Mapbox token. Requests to Mapbox are answered locally. */
+async function openKeyWithMap(page, backend, tileStatus = 200) {
+  const { key } = await createKeyWithDirections(backend);
+  const json = { ...(await key.holder.get('/key')).body, mapboxToken: MAPBOX_TOKEN };
+  await page.route('**/api/v1/key', (route) => route.fulfill({ json }));
+  const mapRequests = [];
+  await page.context().route(MAPBOX_URL, async (route, request) => {
+    const url = request.url();
+    mapRequests.push({ url, headers: await request.allHeaders(), body: request.postData() });
+    if (url.includes('/styles/')) return route.fulfill({ json: MAP_STYLE });
+    return route.fulfill({ status: url.includes('.pbf') ? tileStatus : 200, body: '' });
+  });
+  await page.goto(key.url);
+  return { key, mapRequests };
+}
+
+test('shows the diagram and the text without a Mapbox token', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await page.goto(key.url);
+
+  await expandDirections(page);
+
+  await expect(getDiagram(page)).toBeVisible();
+  await expect(page.getByRole('definition')).toHaveText(['North', '4', '4B']);
+  await expect(page.locator('ol > li')).toHaveText(['1Take the elevator', '2Turn left']);
+});
+
+test('replaces the diagram with a map and its pin once the tiles load', async ({
+  page,
+  backend,
+}) => {
+  await openKeyWithMap(page, backend);
+
+  await expandDirections(page);
+
+  await expect(page.getByLabel('Map marker')).toBeVisible();
+  await expect(getDiagram(page)).toBeHidden();
+});
+
+test('keeps the diagram and the text when the tiles fail', async ({ page, backend }) => {
+  await openKeyWithMap(page, backend, 500);
+  const pendingWarning = page.waitForEvent('console', (message) =>
+    message.text().startsWith('Mapbox GL failed to load'),
+  );
+
+  await expandDirections(page);
+  await pendingWarning;
+
+  await expect(getDiagram(page)).toBeVisible();
+  await expect(page.getByText('Take the elevator')).toBeVisible();
+});
+
+test('sends the key’s token in no style, tile or telemetry request', async ({ page, backend }) => {
+  const { key, mapRequests } = await openKeyWithMap(page, backend);
+
+  await expandDirections(page);
+  await page.getByLabel('Map marker').waitFor();
+
+  for (const expectedText of ['/styles/', '.pbf', 'map.load']) {
+    await expect.poll(() => JSON.stringify(mapRequests)).toContain(expectedText);
+  }
+  expect(JSON.stringify(mapRequests)).not.toContain(key.holder.token);
+});

@@ -1,0 +1,205 @@
+import { expect } from '@playwright/test';
+import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureKeyPageLoad } from '../support/key-page-load';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { createKeyWithDirections } from './support/key-fixtures';
+
+const INVALID_TEXT = 'This key is no longer valid';
+const TODAY = '2030-06-03T18:00:00-07:00';
+const TOMORROW_WINDOW = {
+  startsAt: '2030-06-04T10:00:00-07:00',
+  endsAt: '2030-06-04T12:00:00-07:00',
+};
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+function getOpenButton(page) {
+  return page.getByRole('button', { name: 'Open Gate' });
+}
+
+test('acceptance 2: a key for tomorrow shows its start time and no Open button', async ({
+  page,
+  backend,
+}) => {
+  await backend.setTime(TODAY);
+  const { key } = await createKeyWithDirections(backend, TOMORROW_WINDOW);
+
+  await page.goto(key.url);
+
+  await expect(page.getByText('Scheduled')).toBeVisible();
+  await expect(page.getByText('Tomorrow at 10:00 AM')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(0);
+});
+
+test('acceptance 3: a single-use key opens once, and a second attempt is no longer valid', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { key, door } = await createKeyWithDirections(backend, { singleUse: true });
+  const secondPage = await context.newPage();
+  await secondPage.goto(key.url);
+  await getOpenButton(secondPage).waitFor();
+  // Without this, polling could remove the button before the second attempt.
+  await secondPage.route('**/api/v1/key', (route) => route.abort());
+  await page.goto(key.url);
+
+  await getOpenButton(page).click();
+  await expect(page.getByText('Gate is open')).toBeVisible();
+  await getOpenButton(secondPage).click();
+
+  await expect(secondPage.getByText(INVALID_TEXT)).toBeVisible();
+  expect(await door.getPulseCount()).toBe(1);
+});
+
+test('acceptance 4: the next open after a revocation is denied as revoked', async ({
+  page,
+  backend,
+}) => {
+  const { key, resident, community } = await createKeyWithDirections(backend);
+  await page.route('**/unlock', async (route) => {
+    await resident.post(`${key.path}/revoke`).expect(200);
+    await route.continue();
+  });
+  await page.goto(key.url);
+  const pendingResponse = page.waitForResponse('**/unlock');
+
+  await getOpenButton(page).click();
+
+  expect(await (await pendingResponse).json()).toEqual({ code: 'revoked', reason: INVALID_TEXT });
+  await expect(page.getByRole('heading', { name: INVALID_TEXT })).toBeVisible();
+  const accessLog = await community.manager.get(`${community.path}/access-events`);
+  expect(accessLog.body.items).toMatchObject([{ result: 'denied', reason: 'revoked' }]);
+});
+
+test.describe('on a phone with another time zone and a wrong clock', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+  test.beforeEach(({ page }) => page.clock.install({ time: '2041-01-01T00:00:00Z' }));
+
+  test('shows the window in the community’s time', async ({ page, backend }) => {
+    await backend.setTime(TODAY);
+    const { key } = await createKeyWithDirections(backend, TOMORROW_WINDOW);
+
+    await page.goto(key.url);
+
+    await expect(
+      page.getByText('Tomorrow, 10:00 AM – 12:00 PM (building’s local time)'),
+    ).toBeVisible();
+  });
+
+  test('shows the Open button by itself at startsAt', async ({ page, backend }) => {
+    await backend.setTime(TODAY);
+    const { key } = await createKeyWithDirections(backend, TOMORROW_WINDOW);
+    const { body } = await key.holder.get('/key');
+    const json = { ...body, serverTime: '2030-06-04T09:59:58-07:00' };
+    await page.route('**/api/v1/key', (route) => route.fulfill({ json }), { times: 1 });
+    await backend.setTime(TOMORROW_WINDOW.startsAt);
+
+    await page.goto(key.url);
+    await page.getByText('Shared by Ana Silva').waitFor();
+
+    // The timeout is below the polling interval, so that polling cannot satisfy the assertion.
+    await expect(getOpenButton(page)).toBeVisible({ timeout: 12_000 });
+  });
+});
+
+test('loading the link leaves a single-use key unused', async ({ page, backend }) => {
+  const { key, door, resident } = await createKeyWithDirections(backend, { singleUse: true });
+
+  await page.goto(key.url);
+  await getOpenButton(page).waitFor();
+
+  expect((await resident.get(key.path)).body.state).toBe('active');
+  expect(await door.getPulseCount()).toBe(0);
+});
+
+test('keeps the directions on screen after a single-use key is used', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend, { singleUse: true });
+  await page.goto(key.url);
+  await page.getByRole('button', { name: 'Directions to unit' }).click();
+
+  await getOpenButton(page).click();
+
+  await expect(page.getByText(INVALID_TEXT)).toBeVisible();
+  await expect(page.getByText('Take the elevator')).toBeVisible();
+});
+
+test('keeps a single-use key usable while its door is offline', async ({ page, backend }) => {
+  const { key, door } = await createKeyWithDirections(backend, { singleUse: true });
+  await door.stopController();
+  await page.goto(key.url);
+  await getOpenButton(page).click();
+  await page.getByText('Door did not respond').waitFor();
+  await door.startController();
+  await door.waitUntilOnline();
+
+  await getOpenButton(page).click();
+
+  await expect(page.getByText('Gate is open')).toBeVisible();
+});
+
+test('shows nothing about the resident or unit for an expired key', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await backend.setTime(key.endsAt);
+
+  await page.goto(key.url);
+
+  await expect(page.getByText(INVALID_TEXT)).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText(/Ana|4B|Maple/);
+});
+
+test('loads by itself after a failed request', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await page.route('**/api/v1/key', (route) => route.abort());
+  await page.goto(key.url);
+  await page.getByText('Your key didn’t load').waitFor();
+
+  await page.unrouteAll();
+
+  await expect(getOpenButton(page)).toBeVisible();
+});
+
+test('accepts a link with trailing punctuation', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+
+  await page.goto(`${key.url}).`);
+
+  await expect(getOpenButton(page)).toBeVisible();
+});
+
+test('explains a link without a token', async ({ page }) => {
+  await page.goto('/key');
+
+  await expect(page.getByText('This link is incomplete')).toBeVisible();
+});
+
+test('replaces the key when another link opens in the same tab', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await page.goto(key.url);
+  await getOpenButton(page).waitFor();
+
+  await page.goto('/key#unknown-token');
+
+  await expect(page.getByText(INVALID_TEXT)).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`has no axe violation in ${colorScheme} mode`, async ({ page, backend }) => {
+    const { key } = await createKeyWithDirections(backend);
+    await page.emulateMedia({ colorScheme });
+
+    await page.goto(key.url);
+    await page.getByRole('button', { name: 'Directions to unit' }).click();
+
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
+}
+
+test('stays within its JavaScript budget until Open works', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+
+  const { scriptKilobytes } = await measureKeyPageLoad(page, key.url);
+
+  expect(scriptKilobytes).toBeGreaterThan(0);
+  expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
+});
