@@ -11,6 +11,7 @@ const api = await setUpTestApi({ environment: { MAPBOX_TOKEN: 'pk.test' } });
 async function createMappedCommunity() {
   const community = await createTestCommunity(api);
   const { manager, path } = community;
+  const unit = await createUnit(community, { label: '4B', floor: 4, directionsText: 'Turn left' });
   const lobby = await createDoor(community, { name: 'Lobby' });
   const gate = await createDoor(community, { name: 'Gate' });
   await manager.put(`${path}/doors/${lobby.id}/entrance`, LOBBY).expect(200);
@@ -18,7 +19,6 @@ async function createMappedCommunity() {
   const { body: route } = await manager
     .put(`${path}/building-routes`, { building: 'North', points: [GATE, LOBBY] })
     .expect(200);
-  const unit = await createUnit(community, { label: '4B', floor: 4, directionsText: 'Turn left' });
   return { manager, path, lobby, gate, route, resident: await createResident(community, { unit }) };
 }
 
