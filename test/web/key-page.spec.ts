@@ -13,6 +13,16 @@ const TOMORROW_WINDOW = {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
+/** Runs in the page. Playwright's own clock breaks subclasses of Date, such as TZDate. */
+function setDeviceTime(timeMs) {
+  globalThis.Date = class extends Date {
+    constructor(...dateArguments) {
+      super(...(dateArguments.length > 0 ? dateArguments : [timeMs]));
+    }
+  };
+  Date.now = () => timeMs;
+}
+
 function getOpenButton(page) {
   return page.getByRole('button', { name: 'Open Gate' });
 }
@@ -74,7 +84,7 @@ test('acceptance 4: the next open after a revocation is denied as revoked', asyn
 
 test.describe('on a phone with another time zone and a wrong clock', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
-  test.beforeEach(({ page }) => page.clock.install({ time: '2041-01-01T00:00:00Z' }));
+  test.beforeEach(({ page }) => page.addInitScript(setDeviceTime, Date.UTC(2041, 0)));
 
   test('shows the window in the community’s time', async ({ page, backend }) => {
     await backend.setTime(TODAY);
