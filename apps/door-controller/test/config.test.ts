@@ -24,6 +24,15 @@ describe('parseConfig', () => {
     expect(config.apiUrl).toBe('https://foyer.example');
   });
 
+  it.each([
+    [undefined, false],
+    ['false', false],
+    ['TRUE', true],
+    ['1', true],
+  ])('reads BLE_ENABLED=%s as %s', (value, expectedValue) => {
+    expect(parseConfig({ ...environment, BLE_ENABLED: value }).isBleEnabled).toBe(expectedValue);
+  });
+
   it('treats an empty variable as unset', () => {
     const config = parseConfig({ ...environment, PAIRING_CODE: '' });
 

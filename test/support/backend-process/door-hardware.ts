@@ -5,12 +5,17 @@ import {
   startController,
 } from '@foyer/door-controller/start-controller';
 import { FakeRelay } from '@foyer/door-controller/test/fake-relay';
+import { InMemoryPeripheral } from '@foyer/door-controller/test/in-memory-peripheral';
 
-/** A real controller with a fake relay. The relay and the state directory outlast a restart. */
+/** A real controller with a fake relay and radio. They and the state directory outlast a restart. */
 export class DoorHardware {
   readonly relay = new FakeRelay();
+  readonly blePeripheral = new InMemoryPeripheral();
   /** Read at each start, so a command can add an adapter and restart the controller. */
-  readonly adapters: ControllerAdapters = { relay: this.relay };
+  readonly adapters: ControllerAdapters = {
+    relay: this.relay,
+    openBlePeripheral: async () => this.blePeripheral,
+  };
   private controller: ControllerHandle | undefined;
 
   constructor(private readonly config: ControllerConfig) {}

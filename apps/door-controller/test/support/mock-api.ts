@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
+import type { BleAttempt, BleConfiguration } from '@foyer/contracts/ble';
 import {
   type ControllerHeartbeat,
   DOOR_CONTROLLER_NAMESPACE,
@@ -8,7 +9,8 @@ import {
   type UnlockCommand,
 } from '@foyer/contracts/door-controllers';
 import { Server, type Socket } from 'socket.io';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { ISSUER_PUBLIC_KEY } from './ble-credentials';
 import { listenOnLoopback } from './loopback-server';
 
 export const PAIRING_CODE = 'ABCD-EFGH-JKMN';
@@ -23,6 +25,8 @@ export class MockApi {
   readonly doorId = randomUUID();
   readonly heartbeats: ControllerHeartbeat[] = [];
   readonly reports: RelayReport[] = [];
+  readonly beacon = { beaconUuid: randomUUID(), beaconMajor: 1, beaconMinor: 2 };
+  readonly bleAttempts: BleAttempt[] = [];
   pairingRequestCount = 0;
   connectionCount = 0;
 
@@ -34,6 +38,8 @@ export class MockApi {
   /** Runs after serverTime is read and before the reply is sent. */
   beforeHeartbeatReply: () => unknown = () => {};
 
+  private readonly revocations: BleConfiguration['revocations'] = [];
+  private bleSyncCount = 0;
   private readonly httpServer = createServer((request, response) =>
     this.handlePairing(request, response),
   );
@@ -58,12 +64,30 @@ export class MockApi {
     return command;
   }
 
+  /** Resolves once the controller has applied the revocation. */
+  async revokeGrant(
+    revocation: BleConfiguration['revocations'][number],
+    { isMessageLost = false } = {},
+  ): Promise<void> {
+    this.revocations.push(revocation);
+    if (!isMessageLost) this.namespace.emit('ble:changed');
+    await this.waitForBleSync();
+    // The controller sends a second request only after it has applied the first reply.
+    this.namespace.emit('ble:changed');
+    await this.waitForBleSync();
+  }
+
   disconnectSockets(): void {
     this.namespace.disconnectSockets();
   }
 
   closeTransports(): void {
     for (const socket of this.namespace.sockets.values()) socket.conn.close();
+  }
+
+  private async waitForBleSync(): Promise<void> {
+    const { bleSyncCount } = this;
+    await expect.poll(() => this.bleSyncCount, { timeout: 30_000 }).toBeGreaterThan(bleSyncCount);
   }
 
   private getServerTime(offsetMs = 0): string {
@@ -103,6 +127,17 @@ export class MockApi {
       const serverTime = this.getServerTime();
       await this.beforeHeartbeatReply();
       acknowledge({ ok: true, data: { serverTime } });
+    });
+    socket.on('ble:sync', (_request, acknowledge) => {
+      this.bleSyncCount += 1;
+      const { beacon, revocations } = this;
+      const digest = String(revocations.length);
+      const configuration = { digest, issuerPublicKey: ISSUER_PUBLIC_KEY, beacon, revocations };
+      acknowledge({ ok: true, data: { serverTime: this.getServerTime(), configuration } });
+    });
+    socket.on('ble:attempt', (attempt, acknowledge) => {
+      this.bleAttempts.push(attempt);
+      acknowledge({ ok: true, data: null });
     });
     socket.on('relay:report', (report, acknowledge) => {
       this.reports.push(report);

@@ -1,4 +1,5 @@
 import { expect, onTestFinished } from 'vitest';
+import type { BlePeripheral } from '../../src/ble/ble-peripheral';
 import { type ControllerHandle, startController } from '../../src/start-controller';
 import { FakeRelay } from './fake-relay';
 import { type MockApi, PAIRING_CODE } from './mock-api';
@@ -7,6 +8,7 @@ import { createStateDirectory } from './state-directory';
 interface TestControllerOptions {
   stateDirectory?: string;
   pairingCode?: string;
+  peripheral?: BlePeripheral;
 }
 
 export async function startTestController(api: MockApi, options: TestControllerOptions = {}) {
@@ -14,7 +16,7 @@ export async function startTestController(api: MockApi, options: TestControllerO
   const relay = new FakeRelay();
   const controller = await startController({
     config: { apiUrl: api.url, pairingCode: PAIRING_CODE, ...options, stateDirectory },
-    adapters: { relay },
+    adapters: { relay, openBlePeripheral: async () => options.peripheral },
   });
   onTestFinished(controller.stop);
   return { controller, relay, stateDirectory };
