@@ -61,6 +61,8 @@ module.exports = function withBle(config) {
           'Auto-unlock needs this to notice when you’re at a door. Foyer never records where you are.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never shown. expo-location links CoreMotion, for which the App Store expects a description.
+        motionUsagePermission: 'Foyer doesn’t use your motion activity.',
       },
     ],
   ]);

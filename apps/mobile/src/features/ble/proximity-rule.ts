@@ -10,7 +10,8 @@ export const RANGE_THRESHOLD_DBM = -85;
 /** The phone has left a door's range after this long without a sample above RANGE_THRESHOLD_DBM. */
 const OUT_OF_RANGE_DURATION_MS = 45_000;
 
-/** Another door counts in the comparison of signals for this long after its last sample. */
+/** Doors are compared by the mean of their latest samples, so that one fade decides nothing. */
+const COMPARISON_SAMPLE_COUNT = 15;
 const COMPARISON_WINDOW_MS = 10_000;
 /** The lead needed over a door that has just opened. Without it, noise would open its neighbour. */
 const HYSTERESIS_DB = 10;
@@ -22,7 +23,6 @@ export interface RssiSample {
 }
 
 interface DoorSignal {
-  /** The samples of the DWELL_DURATION_MS that end at lastSampleAtMs. */
   samples: RssiSample[];
   lastSampleAtMs: number;
   dwellStartedAtMs: number | null;
@@ -72,10 +72,10 @@ function extendSignal(signal: DoorSignal | undefined, sample: RssiSample): DoorS
   const isContinuous = signal && Math.abs(atMs - signal.lastSampleAtMs) <= MAX_SAMPLE_GAP_MS;
   const dwellStartedAtMs = isContinuous ? (signal.dwellStartedAtMs ?? atMs) : atMs;
   const recentSamples = (signal?.samples ?? []).filter(
-    (earlierSample) => Math.abs(atMs - earlierSample.atMs) <= DWELL_DURATION_MS,
+    (earlierSample) => Math.abs(atMs - earlierSample.atMs) <= COMPARISON_WINDOW_MS,
   );
   return {
-    samples: [...recentSamples, sample],
+    samples: [...recentSamples, sample].slice(-COMPARISON_SAMPLE_COUNT),
     lastSampleAtMs: atMs,
     dwellStartedAtMs: rssi > UNLOCK_THRESHOLD_DBM ? dwellStartedAtMs : null,
   };

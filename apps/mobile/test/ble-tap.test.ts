@@ -1,0 +1,168 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { writeSessionToken } from '../src/features/auth/session-storage';
+import { COMMUNITY_ID, createDoor } from './support/factories';
+import { createPage, createRefusal } from './support/fake-api';
+import { createFakeBleDoor } from './support/fake-ble-door';
+import { advanceTime, pressButton, simulateAppState } from './support/interactions';
+import { relaunchApp } from './support/launch-app';
+import { CREDENTIALS_ROUTE, renderBleApp, UNLOCK_ROUTE } from './support/render-ble-app';
+
+const HOUR_MS = 3_600_000;
+const tapDoor = () => pressButton(/^Main entrance/);
+
+async function renderOfflineApp(options) {
+  const app = await renderBleApp(options);
+  app.api.isReachable = false;
+  await app.socket.simulateDisconnect();
+  return app;
+}
+
+describe('an offline tap', () => {
+  it('opens the door after a cold start, with auto-unlock off', async () => {
+    const { adapters, peripheral } = await renderOfflineApp();
+    await relaunchApp(adapters);
+    await adapters.networkMonitor.simulateChange(false);
+
+    await pressButton('Main entrance, Offline – BLE only');
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+    expect(peripheral.pulseCount).toBe(1);
+  });
+
+  it('says that the door is out of range when only another door is heard', async () => {
+    const { central } = await renderOfflineApp();
+    central.peripherals = [createFakeBleDoor(createDoor({ beaconMinor: 2 }))];
+    jest.useFakeTimers();
+
+    await tapDoor();
+    await advanceTime(3000);
+
+    expect(screen.getByText('Out of range. Move closer to the door.')).toBeOnTheScreen();
+  });
+
+  it('says that Bluetooth permission is missing', async () => {
+    await renderOfflineApp({ permissions: { bluetooth: 'denied' } });
+
+    await tapDoor();
+
+    expect(await screen.findByText('Allow Bluetooth in your phone’s settings')).toBeOnTheScreen();
+  });
+
+  it('says that the credential expired after 24 hours', async () => {
+    await renderOfflineApp();
+    jest.useFakeTimers({ now: Date.now() + 24 * HOUR_MS });
+
+    await tapDoor();
+
+    expect(await screen.findByText(/^Bluetooth access expired/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['revoked', 'Your access to this door was removed'],
+    ['unconfirmed', 'Door did not respond'],
+  ])('shows the reason when the door answers %s', async (result, expectedReason) => {
+    const { peripheral } = await renderOfflineApp();
+    peripheral.result = result;
+
+    await tapDoor();
+
+    expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
+  });
+
+  it('sends no proof when the app was suspended while connecting', async () => {
+    const { peripheral } = await renderOfflineApp();
+    jest.useFakeTimers();
+    const { openConnection } = peripheral;
+    peripheral.openConnection = () => {
+      jest.setSystemTime(Date.now() + 60_000);
+      return openConnection();
+    };
+
+    await tapDoor();
+
+    expect(await screen.findByText(/^Couldn’t connect/)).toBeOnTheScreen();
+    expect(peripheral.pulseCount).toBe(0);
+  });
+});
+
+describe('an online tap', () => {
+  const createUnlockRefusal = (code) =>
+    createRefusal(503, { code, reason: 'Door did not respond' });
+
+  it('uses BLE when the door’s controller is offline', async () => {
+    const { api } = await renderBleApp();
+    api.setReply(UNLOCK_ROUTE, createUnlockRefusal('door_offline'));
+
+    await tapDoor();
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
+  it('does not use BLE after a command was sent', async () => {
+    const { api, peripheral } = await renderBleApp();
+    api.setReply(UNLOCK_ROUTE, createUnlockRefusal('door_timeout'));
+
+    await tapDoor();
+
+    await screen.findByText('Door did not respond');
+    expect(peripheral.pulseCount).toBe(0);
+  });
+});
+
+describe('credentials', () => {
+  it('are stored without touching Bluetooth, which would show its prompt', async () => {
+    const { central } = await renderBleApp();
+
+    expect(central.getState).not.toHaveBeenCalled();
+    expect(central.stateListeners.size).toBe(0);
+  });
+
+  it('are not requested again while they are fresh', async () => {
+    const { api, adapters } = await renderBleApp();
+
+    await relaunchApp(adapters);
+    await screen.findByText('Main entrance');
+    await simulateAppState('active');
+
+    expect(api.getRequests(CREDENTIALS_ROUTE)).toHaveLength(1);
+  });
+
+  it('are refreshed with the same key after an hour', async () => {
+    const { api } = await renderBleApp();
+    jest.useFakeTimers({ now: Date.now() + HOUR_MS });
+
+    await simulateAppState('active');
+
+    await waitFor(() => expect(api.getRequests(CREDENTIALS_ROUTE)).toHaveLength(2));
+    const [first, second] = api.getRequests(CREDENTIALS_ROUTE);
+    expect(second.body).toEqual(first.body);
+  });
+
+  it('are refreshed when a door is added', async () => {
+    const { api, socket, door } = await renderBleApp();
+    api.setReply('GET /communities/{communityId}/doors', createPage([door, createDoor()]));
+
+    await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
+
+    await waitFor(() => expect(api.getRequests(CREDENTIALS_ROUTE)).toHaveLength(2));
+  });
+
+  it('are deleted when the session ends', async () => {
+    const { adapters, socket } = await renderBleApp();
+
+    await socket.simulateRejectedToken();
+
+    await waitFor(() => expect([...adapters.secureStorage.items.keys()]).toEqual([]));
+  });
+
+  it('are not used by another session that finds them in the keychain', async () => {
+    const { adapters } = await renderOfflineApp();
+    await writeSessionToken(adapters.secureStorage, 'token-after-reinstall');
+    await relaunchApp(adapters);
+    await adapters.networkMonitor.simulateChange(false);
+
+    await tapDoor();
+
+    expect(await screen.findByText('Go online once to set up Bluetooth entry')).toBeOnTheScreen();
+  });
+});
