@@ -1,11 +1,12 @@
-import type { IncomingCall } from '@foyer/contracts/visits';
+import type { IncomingCall, MissedCall } from '@foyer/contracts/visits';
 import { create } from 'zustand';
 
-/** Calls that ring on this device or that it answered. The first is on screen; the rest wait. */
 const useCallStore = create(() => ({
+  /** Calls that ring on this device or that it answered. The first is on screen; the rest wait. */
   calls: [] as IncomingCall[],
   /** Keeps a late ring or a stale response from bringing back a call that has left the screen. */
   removedVisitIds: [] as string[],
+  missedCalls: [] as MissedCall[],
 }));
 
 export function useCurrentCall(): IncomingCall | undefined {
@@ -25,10 +26,13 @@ function findCall(visitId: string): IncomingCall | undefined {
   return getCalls().find((call) => call.visit.id === visitId);
 }
 
+export function wasCallRemoved(visitId: string): boolean {
+  return useCallStore.getState().removedVisitIds.includes(visitId);
+}
+
 export function addCall(call: IncomingCall): void {
-  const { calls, removedVisitIds } = useCallStore.getState();
-  if (findCall(call.visit.id) || removedVisitIds.includes(call.visit.id)) return;
-  useCallStore.setState({ calls: [...calls, call] });
+  if (findCall(call.visit.id) || wasCallRemoved(call.visit.id)) return;
+  useCallStore.setState({ calls: [...getCalls(), call] });
 }
 
 export function markCallAnswered(visitId: string): void {
@@ -49,6 +53,19 @@ export function removeCall(visitId: string): IncomingCall | undefined {
     removedVisitIds: [...removedVisitIds, visitId],
   }));
   return removedCall;
+}
+
+export function useMissedCalls(): MissedCall[] {
+  return useCallStore((state) => state.missedCalls);
+}
+
+export function setMissedCalls(missedCalls: MissedCall[]): void {
+  useCallStore.setState({ missedCalls });
+}
+
+export function removeMissedCalls(visitIds: string[]): void {
+  const { missedCalls } = useCallStore.getState();
+  setMissedCalls(missedCalls.filter((call) => !visitIds.includes(call.visitId)));
 }
 
 export function clearCalls(): void {

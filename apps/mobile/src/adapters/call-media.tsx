@@ -1,0 +1,80 @@
+import type { PeerConnection } from '@foyer/api-client/peer-link';
+import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import type { IceServer } from '@foyer/contracts/visits';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { type MediaStream, mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+
+export interface MediaConnection {
+  peerConnection: PeerConnection;
+  /** Adds audio to the next offer: two-way if the microphone is open, otherwise receive-only. */
+  addAudio(): void;
+}
+
+/** WebRTC and call audio. It offers no access to the camera. */
+export interface CallMedia {
+  /** The connection only receives video until addAudio is called. */
+  createConnection(iceServers: IceServer[], onVideo: (streamUrl: string) => void): MediaConnection;
+  /** Fills its parent with the stream that onVideo reported. */
+  RemoteVideo: ComponentType<{ streamUrl: string }>;
+  startRinging(): void;
+  stopRinging(): void;
+  /** Starts call audio and opens the microphone. Rejects when only the microphone fails. */
+  startAudio(): Promise<void>;
+  stopAudio(): void;
+  setMuted(isMuted: boolean): void;
+  setSpeakerOn(isSpeakerOn: boolean): void;
+}
+
+const RING_SECONDS = RING_TIMEOUT_MS / 1000;
+// The library does not repeat a pattern on iOS, so this one spans the whole ring.
+const VIBRATION_PATTERN_MS = [0, ...Array.from({ length: RING_SECONDS }, () => 1000)];
+
+let microphoneStream: MediaStream | undefined;
+
+function createConnection(
+  iceServers: IceServer[],
+  onVideo: (streamUrl: string) => void,
+): MediaConnection {
+  const peerConnection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+  // Even a receive-only audio transceiver would turn on the iOS microphone.
+  peerConnection.addTransceiver('video', { direction: 'recvonly' });
+  peerConnection.addEventListener('track', ({ track, streams: [stream] }) => {
+    if (track?.kind === 'video' && stream) onVideo(stream.toURL());
+  });
+  return {
+    peerConnection,
+    addAudio: () => {
+      const track = microphoneStream?.getAudioTracks()[0];
+      if (microphoneStream && track) peerConnection.addTrack(track, microphoneStream);
+      else peerConnection.addTransceiver('audio', { direction: 'recvonly' });
+    },
+  };
+}
+
+function RemoteVideo({ streamUrl }: { streamUrl: string }): ReactElement {
+  return <RTCView streamURL={streamUrl} objectFit="cover" style={StyleSheet.absoluteFill} />;
+}
+
+export const nativeCallMedia: CallMedia = {
+  createConnection,
+  RemoteVideo,
+  startRinging: () =>
+    InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_SECONDS),
+  stopRinging: () => InCallManager.stopRingtone(),
+  startAudio: async () => {
+    // "video" routes to the speaker, since the resident is looking at the screen.
+    InCallManager.start({ media: 'video' });
+    microphoneStream = await mediaDevices.getUserMedia({ audio: true });
+  },
+  stopAudio: () => {
+    microphoneStream?.release();
+    microphoneStream = undefined;
+    InCallManager.stop();
+  },
+  setMuted: (isMuted) => {
+    for (const track of microphoneStream?.getAudioTracks() ?? []) track.enabled = !isMuted;
+  },
+  setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+};

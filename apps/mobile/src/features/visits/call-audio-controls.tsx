@@ -1,0 +1,46 @@
+import { Button } from '@foyer/mobile-ui';
+import { type ReactElement, useState } from 'react';
+import { useAdapters } from '../../adapters/adapters';
+import { CallButton } from './call-button';
+import type { CallMediaState } from './call-media-session';
+
+export function MuteButton({ audio }: Pick<CallMediaState, 'audio'>): ReactElement {
+  const { callMedia } = useAdapters();
+  const [isMuted, setMuted] = useState(false);
+  const isSilent = isMuted || audio === 'receive_only';
+
+  function toggleMute(): void {
+    callMedia.setMuted(!isMuted);
+    setMuted(!isMuted);
+  }
+
+  return (
+    <CallButton
+      label={isSilent ? 'Unmute' : 'Mute'}
+      icon={isSilent ? 'mic-off-outline' : 'mic-outline'}
+      tone={isSilent ? 'warning' : 'neutral'}
+      isBusy={audio === 'starting'}
+      disabled={audio === 'receive_only'}
+      onPress={toggleMute}
+    />
+  );
+}
+
+export function SpeakerButton(): ReactElement {
+  const { callMedia } = useAdapters();
+  const [isSpeakerOn, setSpeakerOn] = useState(true);
+
+  function toggleSpeaker(): void {
+    callMedia.setSpeakerOn(!isSpeakerOn);
+    setSpeakerOn(!isSpeakerOn);
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      label={isSpeakerOn ? 'Speaker on' : 'Speaker off'}
+      icon={isSpeakerOn ? 'volume-high-outline' : 'ear-outline'}
+      onPress={toggleSpeaker}
+    />
+  );
+}

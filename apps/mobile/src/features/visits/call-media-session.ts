@@ -1,0 +1,111 @@
+import { PeerLink } from '@foyer/api-client/peer-link';
+import type { CallSignal } from '@foyer/contracts/call-signals';
+import type { IceServer } from '@foyer/contracts/visits';
+import { randomUUID } from 'expo-crypto';
+import type { CallMedia, MediaConnection } from '../../adapters/call-media';
+
+const CONNECTION_CHECK_INTERVAL_MS = 8000;
+
+export interface CallMediaState {
+  connection: 'connecting' | 'connected' | 'failed';
+  /** null until video is negotiated, and when the kiosk has no camera. */
+  streamUrl: string | null;
+  audio: 'off' | 'starting' | 'on' | 'receive_only';
+}
+
+interface CallMediaSessionOptions {
+  callMedia: CallMedia;
+  visitId: string;
+  iceServers: IceServer[];
+  sendSignal: (message: CallSignal) => void;
+  onChange: (changes: Partial<CallMediaState>) => void;
+  onError: (error: unknown) => void;
+}
+
+/** One call's media. It replaces a connection that fails, for as long as the call lasts. */
+export class CallMediaSession {
+  private current?: { connectionId: string; connection: MediaConnection; link: PeerLink };
+  private checkTimer: ReturnType<typeof setInterval> | undefined;
+  private audio: CallMediaState['audio'] = 'off';
+  private isClosed = false;
+
+  constructor(private readonly options: CallMediaSessionOptions) {}
+
+  openConnection(): void {
+    const { callMedia, visitId, iceServers, sendSignal, onChange, onError } = this.options;
+    this.current?.link.closeConnection();
+    onChange({ streamUrl: null });
+
+    const connectionId = randomUUID();
+    const connection = callMedia.createConnection(iceServers, (streamUrl) =>
+      onChange({ streamUrl }),
+    );
+    const { peerConnection } = connection;
+    peerConnection.addEventListener('connectionstatechange', () => {
+      const state = peerConnection.connectionState;
+      if (state === 'connected') onChange({ connection: 'connected' });
+      // A frozen frame must not pass for live video.
+      if (state === 'disconnected' || state === 'failed') onChange({ connection: 'failed' });
+    });
+    const link = new PeerLink(peerConnection, {
+      sendSignal: (signal) => sendSignal({ visitId, connectionId, signal }),
+      onError,
+    });
+    this.current = { connectionId, connection, link };
+    this.sendOffer();
+  }
+
+  /** Call it after a socket reconnect, because signals sent in between were lost. */
+  restoreConnection(): void {
+    if (!this.current?.link.isEstablished) this.openConnection();
+  }
+
+  receiveSignal({ connectionId, signal }: CallSignal): void {
+    if (connectionId === this.current?.connectionId) this.current.link.receiveSignal(signal);
+  }
+
+  /** Call it only after Accept has won the call. */
+  async startAudio(): Promise<void> {
+    if (this.isClosed || this.audio !== 'off') return;
+    const { callMedia } = this.options;
+    this.setAudio('starting');
+    // Stopping the ringtone later would deactivate the call's audio session on iOS.
+    callMedia.stopRinging();
+    try {
+      await callMedia.startAudio();
+      this.setAudio('on');
+    } catch {
+      this.setAudio('receive_only');
+    }
+
+    // The call may have ended while the permission prompt was open.
+    if (this.isClosed) callMedia.stopAudio();
+    else if (this.current?.link.isEstablished) this.sendOffer();
+    else this.openConnection();
+  }
+
+  closeSession(): void {
+    this.isClosed = true;
+    clearInterval(this.checkTimer);
+    this.current?.link.closeConnection();
+    if (this.audio !== 'off') this.options.callMedia.stopAudio();
+  }
+
+  private setAudio(audio: CallMediaState['audio']): void {
+    this.audio = audio;
+    this.options.onChange({ audio });
+  }
+
+  private sendOffer(): void {
+    if (this.audio === 'on' || this.audio === 'receive_only') this.current?.connection.addAudio();
+    this.current?.link.sendOffer();
+    clearInterval(this.checkTimer);
+    this.checkTimer = setInterval(() => this.checkConnection(), CONNECTION_CHECK_INTERVAL_MS);
+  }
+
+  private checkConnection(): void {
+    if (this.current?.link.isEstablished) return;
+    this.options.onChange({ connection: 'failed' });
+    this.openConnection();
+  }
+}

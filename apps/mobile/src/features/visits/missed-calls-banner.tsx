@@ -1,0 +1,30 @@
+import { useDismissMissedCalls } from '@foyer/api-client/visits';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { Banner } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { removeMissedCalls, useMissedCalls } from './call-store';
+
+export function MissedCallsBanner(): ReactElement | null {
+  const { communityId, community } = useCurrentMembership();
+  const missedCalls = useMissedCalls().filter((call) => call.communityId === communityId);
+  const dismissMissedCalls = useDismissMissedCalls();
+  const [latestCall] = missedCalls;
+  if (!latestCall) return null;
+
+  return (
+    <Banner
+      tone="accent"
+      icon="call-outline"
+      title={missedCalls.length === 1 ? 'Missed call' : `${missedCalls.length} missed calls`}
+      message={`${latestCall.kioskName} · ${formatDateTime(latestCall.startedAt, community.timezone)}`}
+      action={{
+        label: 'Dismiss',
+        onPress: () =>
+          dismissMissedCalls.mutate(latestCall, {
+            onSuccess: () => removeMissedCalls(missedCalls.map((call) => call.visitId)),
+          }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { IncomingCall } from '@foyer/contracts/visits';
+import { useEffect, useRef, useState } from 'react';
+import { useAdapters } from '../../adapters/adapters';
+import { useSocket, useSocketEvent } from '../../api/socket';
+import { CallMediaSession, type CallMediaState } from './call-media-session';
+
+const INITIAL_STATE: CallMediaState = { connection: 'connecting', streamUrl: null, audio: 'off' };
+
+/** Rings and receives the kiosk's video while mounted. Audio stays off until `startAudio`. */
+export function useCallMedia({ visit, iceServers }: IncomingCall): {
+  media: CallMediaState;
+  startAudio: () => void;
+} {
+  const { callMedia, crashReporter } = useAdapters();
+  const socket = useSocket();
+  const [media, setMedia] = useState(INITIAL_STATE);
+  const sessionRef = useRef<CallMediaSession>(null);
+  const isRinging = visit.callState === 'ringing';
+
+  useEffect(() => {
+    const session = new CallMediaSession({
+      callMedia,
+      visitId: visit.id,
+      iceServers,
+      sendSignal: (message) => {
+        // A buffered signal would arrive after its connection was replaced.
+        if (socket.connected) socket.emit('call:signal', message);
+      },
+      onChange: (changes) => setMedia((state) => ({ ...state, ...changes })),
+      onError: (cause) =>
+        crashReporter.reportError(new Error('WebRTC negotiation failed', { cause })),
+    });
+    sessionRef.current = session;
+    session.openConnection();
+    return () => session.closeSession();
+  }, [callMedia, crashReporter, socket, visit.id, iceServers]);
+
+  useEffect(() => {
+    if (!isRinging) return;
+    callMedia.startRinging();
+    return () => callMedia.stopRinging();
+  }, [callMedia, isRinging]);
+
+  useSocketEvent('call:signal', (message) => sessionRef.current?.receiveSignal(message));
+  useSocketEvent('connect', () => sessionRef.current?.restoreConnection());
+
+  return { media, startAudio: () => void sessionRef.current?.startAudio() };
+}

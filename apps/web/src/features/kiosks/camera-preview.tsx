@@ -1,0 +1,27 @@
+import { mergeClassNames } from '@foyer/web-ui/class-names';
+import { type ReactElement, useEffect, useRef } from 'react';
+
+interface CameraPreviewProps {
+  stream: MediaStream;
+  className: string;
+}
+
+/** The visitor's own picture, mirrored. */
+export function CameraPreview({ stream, className }: CameraPreviewProps): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    if (videoRef.current) videoRef.current.srcObject = stream;
+  }, [stream]);
+
+  return (
+    <video
+      ref={videoRef}
+      aria-label="Your camera picture"
+      autoPlay
+      muted
+      playsInline
+      disablePictureInPicture
+      className={mergeClassNames('shrink-0 -scale-x-100 bg-surface-muted object-cover', className)}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Button } from '@foyer/web-ui/button';
+import { Delete } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+const KEY_CLASSES = 'min-h-18 rounded-card px-0 active:bg-accent-subtle';
+
+interface KeypadProps {
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function Keypad({ value, onChange }: KeypadProps): ReactElement {
+  function renderDigitKey(digit: string): ReactElement {
+    return (
+      <Button
+        key={digit}
+        variant="secondary"
+        size="extraLarge"
+        className={`${KEY_CLASSES} text-4xl shadow-card`}
+        onClick={() => onChange(value + digit)}
+      >
+        {digit}
+      </Button>
+    );
+  }
+
+  return (
+    <fieldset aria-label="Keypad" className="grid auto-rows-fr grid-cols-3 gap-3">
+      {[...'123456789'].map(renderDigitKey)}
+      <Button
+        variant="ghost"
+        size="extraLarge"
+        className={KEY_CLASSES}
+        disabled={value === ''}
+        onClick={() => onChange('')}
+      >
+        Clear
+      </Button>
+      {renderDigitKey('0')}
+      <Button
+        variant="ghost"
+        size="extraLarge"
+        className={`${KEY_CLASSES} [&_svg]:size-8`}
+        aria-label="Delete"
+        icon={<Delete aria-hidden />}
+        disabled={value === ''}
+        onClick={() => onChange(value.slice(0, -1))}
+      />
+    </fieldset>
+  );
+}

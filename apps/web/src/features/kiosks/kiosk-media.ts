@@ -1,0 +1,82 @@
+const VIDEO_CONSTRAINTS: MediaTrackConstraints = { facingMode: 'user', width: 960, height: 720 };
+/** In order of preference, so that one failed device does not disable the other. */
+const CAPTURE_CONSTRAINTS: MediaStreamConstraints[] = [
+  { video: VIDEO_CONSTRAINTS, audio: true },
+  { video: VIDEO_CONSTRAINTS },
+  { audio: true },
+];
+const RETRY_INTERVAL_MS = 15_000;
+const PHOTO_QUALITY = 0.85;
+
+async function openStream(): Promise<MediaStream> {
+  for (const constraints of CAPTURE_CONSTRAINTS) {
+    // navigator.mediaDevices is undefined on a page that is not served over HTTPS.
+    const stream = await navigator.mediaDevices?.getUserMedia(constraints).catch(() => undefined);
+    if (stream) return stream;
+  }
+  return new MediaStream();
+}
+
+function stopTracks(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
+/** Keeps the camera and microphone open, so that a call waits for neither, and reopens a failed one. */
+export class KioskMedia {
+  /** It lacks the track of a device that has failed. */
+  stream = new MediaStream();
+  /** Reopening replaces every track, so it waits while a call uses them. */
+  isInUse = false;
+  private readonly video = Object.assign(document.createElement('video'), {
+    muted: true,
+    playsInline: true,
+  });
+  private retryTimer: ReturnType<typeof setInterval> | undefined;
+  private isOpening = false;
+
+  constructor(private readonly onCameraChange: (stream: MediaStream | null) => void) {}
+
+  startCapture(): void {
+    this.retryTimer = setInterval(() => void this.openFailedDevices(), RETRY_INTERVAL_MS);
+    void this.openFailedDevices();
+  }
+
+  stopCapture(): void {
+    clearInterval(this.retryTimer);
+    this.retryTimer = undefined;
+    stopTracks(this.stream);
+  }
+
+  /** Resolves with null when the camera has no current frame. */
+  async takePhoto(): Promise<Blob | null> {
+    const [track] = this.stream.getVideoTracks();
+    const { videoWidth, videoHeight, paused } = this.video;
+    // A stopped camera keeps its last frame, which may show an earlier visitor.
+    if (track?.readyState !== 'live' || track.muted || paused || videoWidth === 0) return null;
+    const canvas = new OffscreenCanvas(videoWidth, videoHeight);
+    canvas.getContext('2d')?.drawImage(this.video, 0, 0);
+    return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
+  }
+
+  private async openFailedDevices(): Promise<void> {
+    const liveTracks = this.stream.getTracks().filter((track) => track.readyState === 'live');
+    const isWorking = liveTracks.length === 2 && !this.video.paused;
+    if (isWorking || this.isOpening || this.isInUse) return;
+
+    this.isOpening = true;
+    const stream = await openStream();
+    this.isOpening = false;
+    const isCaptureStopped = this.retryTimer === undefined;
+    if (isCaptureStopped || (this.isInUse && this.stream.active)) stopTracks(stream);
+    else this.replaceStream(stream);
+  }
+
+  private replaceStream(stream: MediaStream): void {
+    stopTracks(this.stream);
+    this.stream = stream;
+    this.video.srcObject = stream;
+    // A refusal leaves the element paused, which the next retry detects.
+    this.video.play().catch(() => undefined);
+    this.onCameraChange(stream.getVideoTracks().length > 0 ? stream : null);
+  }
+}

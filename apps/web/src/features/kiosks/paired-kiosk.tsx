@@ -1,0 +1,53 @@
+import { WifiOff } from 'lucide-react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { CallScreen } from '../visits/call-screen';
+import { DirectoryScreen } from './directory-screen';
+import { KioskSession } from './kiosk-session';
+import { StartingScreen, StatusScreen } from './status-screen';
+import { useWakeLock } from './use-wake-lock';
+
+interface PairedKioskProps {
+  token: string;
+  onUnpaired: () => void;
+}
+
+export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactElement {
+  const [session] = useState(() => new KioskSession(token, onUnpaired));
+  const { call, directory, isOffline, cameraStream } = useStore(session.store);
+  useWakeLock();
+  useEffect(() => {
+    session.startSession();
+    return () => session.stopSession();
+  }, [session]);
+
+  if (call) {
+    return (
+      <CallScreen
+        call={call}
+        cameraStream={cameraStream}
+        onClose={() => session.closeCall()}
+        onCallAgain={() => session.startCall(call.unit)}
+      />
+    );
+  }
+  if (isOffline) {
+    return (
+      <StatusScreen
+        icon={WifiOff}
+        tone="warning"
+        title="Out of service"
+        message="This kiosk can’t place calls right now. Please phone the person you are visiting."
+      />
+    );
+  }
+  if (!directory) return <StartingScreen />;
+  return (
+    <DirectoryScreen
+      directory={directory}
+      cameraStream={cameraStream}
+      onSearchStart={() => void session.refreshDirectory()}
+      onCall={(unit) => session.startCall(unit)}
+    />
+  );
+}

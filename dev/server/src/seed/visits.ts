@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { Database } from '@foyer/api/database/database';
+import { KioskDevicesService } from '@foyer/api/kiosks/kiosk-devices.service';
+import { KiosksService } from '@foyer/api/kiosks/kiosks.service';
+import { MembershipsService } from '@foyer/api/memberships/memberships.service';
+import { PhotosService } from '@foyer/api/photos/photos.service';
+import { visitRecipients, visits } from '@foyer/api/visits/visits.tables';
+import type { Door } from '@foyer/contracts/doors';
+import type { Kiosk } from '@foyer/contracts/kiosks';
+import { normalizeOneTimeCode } from '@foyer/contracts/one-time-codes';
+import { toZonedDate } from '@foyer/contracts/time-format';
+import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subMinutes } from 'date-fns/subMinutes';
+import type { SeedContext, SeededResident } from './seed-context';
+import { drawVisitorPicture } from './visitor-pictures';
+
+const VISIT_INTERVAL_MINUTES = 163;
+const LET_IN = { callState: 'answered', openedDoor: true, state: 'called' } as const;
+const OUTCOMES = [
+  LET_IN,
+  LET_IN,
+  { callState: 'missed', openedDoor: false, state: 'called' },
+  LET_IN,
+  { callState: 'declined', openedDoor: false, state: 'declined' },
+  { callState: 'answered', openedDoor: false, state: 'called' },
+  { callState: 'dnd_skipped', openedDoor: false, state: 'skipped' },
+] as const;
+
+async function createPairedKiosk({ app, addShortcut }: SeedContext, door: Door): Promise<Kiosk> {
+  const kiosks = app.get(KiosksService);
+  const kiosk = await kiosks.createKiosk(door.communityId, { doorId: door.id, name: door.name });
+  const { pairingCode } = await kiosks.createPairingCode(door.communityId, kiosk.id);
+  // The link carries the token, because a pairing code works once and for an hour.
+  const { token } = await app
+    .get(KioskDevicesService)
+    .pairDevice(normalizeOneTimeCode(pairingCode), '127.0.0.1');
+  addShortcut({
+    label: `Kiosk: ${door.name}`,
+    description: 'Call Alder 204 to ring Ana and Marco in the preview',
+    path: `/kiosk#token=${token}`,
+  });
+  return kiosk;
+}
+
+/** `index` counts visits back from now, and selects the outcome and the picture. */
+async function insertPastVisit(
+  { app, clock, community }: SeedContext,
+  {
+    index,
+    kiosk,
+    unitId,
+    residents,
+  }: { index: number; kiosk: Kiosk; unitId: string; residents: SeededResident[] },
+): Promise<void> {
+  const { orm } = app.get(Database);
+  const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? LET_IN;
+  const visitId = randomUUID();
+  const startedAt = subMinutes(clock.getNow(), 20 + index * VISIT_INTERVAL_MINUTES);
+  const endedAt = addSeconds(startedAt, 30);
+  const hour = toZonedDate(startedAt, community.timezone).getHours();
+  const picture = await drawVisitorPicture(index, hour < 7 || hour >= 19);
+  const photoId = await app
+    .get(PhotosService)
+    .storePhoto(kiosk.id, picture, addDays(startedAt, ENTRY_PHOTO_RETENTION_DAYS));
+
+  await orm.insert(visits).values({
+    id: visitId,
+    communityId: community.id,
+    kioskId: kiosk.id,
+    unitId,
+    photoId,
+    callState,
+    hasRung: state !== 'skipped',
+    openedDoor,
+    startedAt,
+    expiresAt: endedAt,
+    endedAt,
+  });
+  await orm
+    .insert(visitRecipients)
+    .values(
+      residents.map(({ membershipId }) => ({
+        visitId,
+        membershipId,
+        state,
+        isDismissed: true,
+        startedAt,
+      })),
+    );
+}
+
+/** Two paired kiosks, and three visits per resident over the last four days. */
+export async function seedVisits(context: SeedContext): Promise<void> {
+  const { app, doors, members } = context;
+  const entranceKiosk = await createPairedKiosk(context, doors.mainEntrance);
+  const garageKiosk = await createPairedKiosk(context, doors.garage);
+  const residents = [members.ana, members.priya, ...members.neighbors, members.marco];
+
+  // The last three keep the default, so the directory also shows units without a name.
+  for (const resident of residents.slice(0, -3))
+    await app.get(MembershipsService).updateSettings(resident, { listedInDirectory: true });
+
+  await Promise.all(
+    [...residents, ...residents, ...residents].map(({ unitId }, index) =>
+      insertPastVisit(context, {
+        index,
+        kiosk: index % 4 === 3 ? garageKiosk : entranceKiosk,
+        unitId,
+        residents: residents.filter((resident) => resident.unitId === unitId),
+      }),
+    ),
+  );
+}
