@@ -13,7 +13,7 @@ import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
 import { LOGGER } from '../logging/logger';
 
-const PROBE_INTERVAL_MS = 25;
+const POLL_INTERVAL_MS = 25;
 
 /** Carries Socket.IO traffic between API processes over PostgreSQL's LISTEN and NOTIFY. */
 @Injectable()
@@ -58,11 +58,13 @@ export class SocketPubSub implements OnApplicationBootstrap, OnApplicationShutdo
       // Fails the start when PostgreSQL is unreachable, instead of probing forever.
       await this.pool.query('select 1');
       for (const namespace of this.namespaces) namespace.serverSideEmit('pub-sub:probe');
-      await setTimeout(PROBE_INTERVAL_MS);
+      await setTimeout(POLL_INTERVAL_MS);
     }
   }
 
   async onApplicationShutdown(): Promise<void> {
+    // Pool.end() abandons the messages that are still waiting for a connection.
+    while (this.pool.waitingCount > 0) await setTimeout(POLL_INTERVAL_MS);
     await this.pool.end();
   }
 
