@@ -1,6 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { LOOPBACK_HOST } from './loopback';
+import { getLoopbackWebRtcArgs } from './loopback-webrtc';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -28,6 +29,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
+      ...getLoopbackWebRtcArgs(),
     ],
   };
 }

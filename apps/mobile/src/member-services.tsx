@@ -8,6 +8,7 @@ import { NotificationsListener } from './features/notifications/notifications-li
 import { PerksUpdatesListener } from './features/perks/perks-updates-listener';
 import { TicketUpdatesListener } from './features/tickets/ticket-updates-listener';
 import { VideoUpdatesListener } from './features/videos/video-updates-listener';
+import { CallOverlay } from './features/visits/call-overlay';
 
 /** App-wide listeners and overlays. They stay mounted above every screen while a member is signed in. */
 export function MemberServices(): ReactElement {
@@ -23,6 +24,7 @@ export function MemberServices(): ReactElement {
         <KeyUpdatesListener />
         <PerksUpdatesListener />
         <VideoUpdatesListener />
+        <CallOverlay />
       </MembershipProvider>
     </>
   );

@@ -2,6 +2,7 @@ import type { Adapters } from '@foyer/mobile/src/adapters/adapters';
 import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { readBuildConfig } from '@foyer/mobile/src/build-config';
 import { browserBleCentral } from './ble-central';
+import { browserCallMedia } from './call-media';
 import { browserFileUploader } from './file-uploader';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
@@ -17,14 +18,15 @@ export function createBrowserAdapters(): Adapters {
     apiTransport: createApiTransport(
       sessionStorage.getItem('foyer.apiUrl') ?? readBuildConfig().apiUrl,
     ),
-    crashReporter: { reportError: (error) => console.error(error) },
-    networkMonitor: browserNetworkMonitor,
-    fileUploader: browserFileUploader,
-    mediaPicker: browserMediaPicker,
-    qrScanner: browserQrScanner,
-    notifications: browserNotificationCenter,
-    mapRenderer: { TileMap: null },
     bleCentral: browserBleCentral,
+    callMedia: browserCallMedia,
+    crashReporter: { reportError: (error) => console.error(error) },
+    fileUploader: browserFileUploader,
+    mapRenderer: { TileMap: null },
+    mediaPicker: browserMediaPicker,
+    networkMonitor: browserNetworkMonitor,
+    notifications: browserNotificationCenter,
+    qrScanner: browserQrScanner,
     secureStorage: browserSecureStorage,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,

@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { BleCentral } from './ble-central';
+import type { CallMedia } from './call-media';
 import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
 import type { MapRenderer } from './map-renderer';
@@ -15,14 +16,15 @@ import type { WebViewProps } from './web-view';
 /** Device capabilities and outside services. Each entry point passes its own to AppRoot. */
 export interface Adapters {
   apiTransport: ApiTransport;
-  crashReporter: CrashReporter;
-  networkMonitor: NetworkMonitor;
-  fileUploader: FileUploader;
-  mediaPicker: MediaPicker;
-  qrScanner: QrScanner;
-  notifications: NotificationCenter;
-  mapRenderer: MapRenderer;
   bleCentral: BleCentral;
+  callMedia: CallMedia;
+  crashReporter: CrashReporter;
+  fileUploader: FileUploader;
+  mapRenderer: MapRenderer;
+  mediaPicker: MediaPicker;
+  networkMonitor: NetworkMonitor;
+  notifications: NotificationCenter;
+  qrScanner: QrScanner;
   secureStorage: SecureStorage;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;

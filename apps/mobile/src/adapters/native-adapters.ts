@@ -1,6 +1,7 @@
 import { readBuildConfig } from '../build-config';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
+import { nativeCallMedia } from './call-media';
 import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
 import { createNativeMapRenderer } from './map-renderer';
@@ -17,14 +18,15 @@ export function createNativeAdapters(): Adapters {
   const config = readBuildConfig();
   return {
     apiTransport: createApiTransport(config.apiUrl),
-    crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
-    networkMonitor: nativeNetworkMonitor,
-    fileUploader: nativeFileUploader,
-    mediaPicker: nativeMediaPicker,
-    qrScanner: nativeQrScanner,
-    notifications: createNativeNotificationCenter(),
-    mapRenderer: createNativeMapRenderer(config.mapboxToken),
     bleCentral: nativeBleCentral,
+    callMedia: nativeCallMedia,
+    crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
+    fileUploader: nativeFileUploader,
+    mapRenderer: createNativeMapRenderer(config.mapboxToken),
+    mediaPicker: nativeMediaPicker,
+    networkMonitor: nativeNetworkMonitor,
+    notifications: createNativeNotificationCenter(),
+    qrScanner: nativeQrScanner,
     secureStorage: nativeSecureStorage,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { FakeBleCentral } from './fake-ble-central';
+import { createFakeCallMedia } from './fake-call-media';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
 import { createFakeNotificationCenter } from './fake-notification-center';
@@ -32,14 +33,15 @@ function createFakeNetworkMonitor() {
 /** Every adapter except `apiTransport`, which is fake in screen tests and real in acceptance tests. */
 export function createFakeDeviceAdapters() {
   return {
-    crashReporter: { reportError: jest.fn() },
-    networkMonitor: createFakeNetworkMonitor(),
-    fileUploader: createFakeFileUploader(),
-    mediaPicker: createFakeMediaPicker(),
-    qrScanner: createFakeQrScanner(),
-    notifications: createFakeNotificationCenter(),
-    mapRenderer: { TileMap: null },
     bleCentral: new FakeBleCentral(),
+    callMedia: createFakeCallMedia(),
+    crashReporter: { reportError: jest.fn() },
+    fileUploader: createFakeFileUploader(),
+    mapRenderer: { TileMap: null },
+    mediaPicker: createFakeMediaPicker(),
+    networkMonitor: createFakeNetworkMonitor(),
+    notifications: createFakeNotificationCenter(),
+    qrScanner: createFakeQrScanner(),
     secureStorage: createFakeSecureStorage(),
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

@@ -9,10 +9,12 @@ import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
 import { seedTickets } from './tickets';
 import { seedVideos } from './videos';
+import { seedVisits } from './visits';
 
 /** Run in this order, once the community, its units, doors and members exist. */
 export const FEATURE_SEEDS: FeatureSeed[] = [
   seedAccessEvents,
+  seedVisits,
   seedInvites,
   seedSmartHome,
   seedVideos,

@@ -11,6 +11,7 @@ import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PointsBalanceRow } from '../points/points-balance-row';
 import { SettingsButton } from '../settings/settings-button';
+import { MissedCallsBanner } from '../visits/missed-calls-banner';
 
 export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <DoorsSection />
+      <MissedCallsBanner />
       <AutoUnlockBanner />
       {membership.unit && (
         <RowGroup>

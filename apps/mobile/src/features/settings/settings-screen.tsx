@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
 import { AutoUnlockSection } from '../ble/auto-unlock-section';
 import { DirectionsSection } from '../directions/directions-section';
+import { DirectoryListingSection } from '../kiosks/directory-listing-section';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
 import { NotificationsSection } from '../notifications/notifications-section';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <RoleSection />
       <AutoUnlockSection />
       <DirectionsSection />
+      <DirectoryListingSection />
       <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />
