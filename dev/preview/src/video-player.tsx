@@ -13,7 +13,8 @@ export function BrowserVideoPlayer({
   const handleError = useEffectEvent(onError);
 
   useEffect(() => {
-    const hls = new Hls({ startPosition: startPositionS, enableWorker: false });
+    // startLevel -1 measures the bandwidth first. The default starts at the lowest quality.
+    const hls = new Hls({ startLevel: -1, startPosition: startPositionS, enableWorker: false });
     hls.on(Hls.Events.ERROR, (_event, { fatal }) => {
       if (fatal) handleError();
     });

@@ -1,5 +1,6 @@
 import type { SourceProperties } from './probe-source';
 import { fitFrameSize, selectRenditions } from './renditions';
+import { THREAD_COUNT } from './run-ffmpeg';
 
 export const MASTER_PLAYLIST_NAME = 'master.m3u8';
 export const POSTER_NAME = 'poster.jpg';
@@ -53,6 +54,7 @@ export function buildHlsArguments(source: SourceProperties): string[] {
 
   return [
     ['-filter_complex', filterGraph.join(';')],
+    ['-filter_complex_threads', THREAD_COUNT, '-threads', THREAD_COUNT],
     ...streamArguments,
     ['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23'],
     // Players switch quality at segment boundaries, so keyframes must align across renditions.

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import { InvalidVideoError } from './invalid-video-error';
 
@@ -12,6 +13,9 @@ const MAX_LOGGED_STDERR_LENGTH = 2000;
  * and the MP4 and MOV demuxer ignores external references unless `enable_drefs` is set.
  */
 const INPUT_RESTRICTIONS = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'];
+
+/** Per decoder, filter graph and encoder. By default each of them uses every core. */
+export const THREAD_COUNT = String(Math.ceil(availableParallelism() / 3));
 
 interface RunOptions {
   /** An untrusted file. */
@@ -34,7 +38,10 @@ export async function runFfmpegProgram(
   outputArguments: string[],
   { sourcePath, signal, timeoutMs, outputDirectory }: RunOptions,
 ): Promise<string> {
-  const inputArguments = ['-loglevel', 'error', ...INPUT_RESTRICTIONS, '-i', sourcePath];
+  const inputArguments = [
+    ['-loglevel', 'error', '-threads', THREAD_COUNT],
+    [...INPUT_RESTRICTIONS, '-i', sourcePath],
+  ].flat();
   const result = await execa(
     'nice',
     ['-n', NICENESS, program, ...inputArguments, ...outputArguments],
