@@ -524,6 +524,7 @@ CREATE UNIQUE INDEX "points_entries_ref_unique" ON "points_entries" USING btree 
 CREATE INDEX "push_tokens_user_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "redemptions_request_unique" ON "redemptions" USING btree ("membership_id","request_id");--> statement-breakpoint
 CREATE INDEX "redemptions_membership_index" ON "redemptions" USING btree ("membership_id","redeemed_at","id");--> statement-breakpoint
+CREATE INDEX "redemptions_claim_code_index" ON "redemptions" USING btree ("community_id","claim_code" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "redemptions_pending_index" ON "redemptions" USING btree ("community_id","redeemed_at","id") WHERE "redemptions"."handed_over_at" is null;--> statement-breakpoint
 CREATE INDEX "redemptions_handed_over_index" ON "redemptions" USING btree ("community_id","redeemed_at","id") WHERE "redemptions"."handed_over_at" is not null;--> statement-breakpoint
 CREATE INDEX "rewards_community_index" ON "rewards" USING btree ("community_id","created_at","id");--> statement-breakpoint

@@ -29,6 +29,7 @@ export function useCheckInStatus(
           params: { path: { communityId, noticeId } },
         }),
       ),
+    staleTime: 0,
     refetchInterval: ({ state }) => getPollInterval(state.data),
   });
 }
@@ -43,6 +44,7 @@ export function useCheckInCode(communityId: string, noticeId: string): UseQueryR
           params: { path: { communityId, noticeId } },
         }),
       ),
+    staleTime: 0,
     refetchInterval: ({ state }) => getPollInterval(state.data),
   });
 }

@@ -23,7 +23,7 @@ export function useOwnRedemptions(communityId: string): PagedQueryResult<Redempt
 
 export function useCommunityRedemptions(
   communityId: string,
-  filter: Pick<RedemptionQuery, 'state' | 'search'>,
+  filter: Pick<RedemptionQuery, 'state' | 'claimCode'>,
 ): PagedQueryResult<CommunityRedemption> {
   const api = useApiClient();
   return usePagedQuery({

@@ -8,6 +8,7 @@ import {
   instantSchema,
   pageQuerySchema,
 } from './common';
+import { normalizeOneTimeCode } from './one-time-codes';
 import { createPointCountSchema, MAX_PERKS_SEARCH_LENGTH } from './points';
 
 export const STOCK_CHANGED_CODE = 'stock_changed';
@@ -77,8 +78,9 @@ export type CommunityRedemption = z.infer<typeof communityRedemptionSchema>;
 
 export const redemptionQuerySchema = pageQuerySchema.extend({
   state: z.enum(['pending', 'handed_over']).default('pending'),
-  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+  claimCode: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+    .overwrite(normalizeOneTimeCode)
     .default('')
-    .describe('Words of a claim code, or of a resident’s name, building or unit.'),
+    .describe('The start of a claim code. It matches redemptions in either state.'),
 });
 export type RedemptionQuery = z.infer<typeof redemptionQuerySchema>;

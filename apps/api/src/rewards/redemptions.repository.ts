@@ -6,7 +6,6 @@ import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { memberships } from '../memberships/memberships.tables';
-import { getSearchParameters, matchesSearchWords } from '../points/word-search';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { type RedemptionRow, redemptions } from './rewards.tables';
@@ -93,7 +92,7 @@ export function selectOwnPage(
 
 function prepareCommunityPageQuery(
   name: string,
-  stateCondition: SQL,
+  condition: SQL,
 ): (executor: Executor) => CommunityPageQuery {
   return prepareQuery(name, (orm) =>
     orm
@@ -110,14 +109,8 @@ function prepareCommunityPageQuery(
       .where(
         and(
           eq(redemptions.communityId, sql.placeholder('communityId')),
-          stateCondition,
+          condition,
           isBeforeCursor(redemptions.redeemedAt, redemptions.id),
-          matchesSearchWords([
-            redemptions.claimCode,
-            users.displayName,
-            units.building,
-            units.label,
-          ]),
         ),
       )
       .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
@@ -125,8 +118,12 @@ function prepareCommunityPageQuery(
   );
 }
 
-// One statement per state, so that each plan uses that state's partial index.
+// One statement per filter, so that each plan uses that filter's index.
 const COMMUNITY_PAGE_QUERIES = {
+  claim_code: prepareCommunityPageQuery(
+    'claim_code_redemption_page',
+    sql`starts_with(${redemptions.claimCode}, ${sql.placeholder('claimCode')})`,
+  ),
   pending: prepareCommunityPageQuery('pending_redemption_page', isNull(redemptions.handedOverAt)),
   handed_over: prepareCommunityPageQuery(
     'handed_over_redemption_page',
@@ -139,11 +136,9 @@ export function selectCommunityPage(
   communityId: string,
   query: RedemptionQuery,
 ): Promise<CommunityRedemptionRow[]> {
-  return COMMUNITY_PAGE_QUERIES[query.state](executor).execute({
-    communityId,
-    ...getCursorParameters(query),
-    ...getSearchParameters(query.search),
-  });
+  const { claimCode, state } = query;
+  const pageQuery = COMMUNITY_PAGE_QUERIES[claimCode ? 'claim_code' : state];
+  return pageQuery(executor).execute({ communityId, claimCode, ...getCursorParameters(query) });
 }
 
 const markHandedOverQuery = prepareQuery('mark_redemption_handed_over', (orm) =>

@@ -63,6 +63,10 @@ export const redemptions = pgTable(
   (table) => [
     uniqueIndex('redemptions_request_unique').on(table.membershipId, table.requestId),
     index('redemptions_membership_index').on(table.membershipId, table.redeemedAt, table.id),
+    index('redemptions_claim_code_index').on(
+      table.communityId,
+      table.claimCode.op('text_pattern_ops'),
+    ),
     index('redemptions_pending_index')
       .on(table.communityId, table.redeemedAt, table.id)
       .where(isNull(table.handedOverAt)),

@@ -137,9 +137,20 @@ describe('a redemption', () => {
     const { community, resident, reward, redemption } = await createRedemptionFixture();
     await redeemReward(resident, reward);
 
-    const items = await listRedemptions(community, { search: redemption.claimCode.toLowerCase() });
+    const items = await listRedemptions(community, {
+      claimCode: redemption.claimCode.toLowerCase(),
+    });
 
     expect(items).toMatchObject([{ id: redemption.id, displayName: 'Ana Silva' }]);
+  });
+
+  it('is found by the start of its claim code after the hand-over', async () => {
+    const { community, redemption } = await createRedemptionFixture();
+    await markHandedOver(community, redemption);
+
+    const items = await listRedemptions(community, { claimCode: redemption.claimCode.slice(0, 3) });
+
+    expect(items).toMatchObject([{ id: redemption.id, handedOverAt: expect.any(String) }]);
   });
 
   it('is hidden from another resident of the unit', async () => {

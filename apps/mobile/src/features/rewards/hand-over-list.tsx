@@ -36,15 +36,15 @@ const EMPTY_STATES: Record<RedemptionState | 'search', EmptyStateProps> = {
   search: {
     icon: 'search-outline',
     title: 'No matching claims',
-    message: 'Check the code, or look in the other list.',
+    message: 'Check the code on the resident’s phone.',
   },
 };
 
 export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement {
   const { communityId } = useCurrentMembership();
   const [state, setState] = useState<RedemptionState>('pending');
-  const [search, setSearch] = useState('');
-  const redemptions = useCommunityRedemptions(communityId, { state, search });
+  const [claimCode, setClaimCode] = useState('');
+  const redemptions = useCommunityRedemptions(communityId, { state, claimCode });
   const markHandedOver = useMarkHandedOver(communityId);
 
   async function confirmHandOver(redemption: CommunityRedemption): Promise<void> {
@@ -66,8 +66,10 @@ export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement
       header={
         <>
           {header}
-          <SearchField label="Search by code, name or unit" onSearch={setSearch} />
-          <ChipGroup options={STATE_OPTIONS} value={state} onChange={setState} />
+          <SearchField label="Find a claim code" onSearch={setClaimCode} />
+          {claimCode === '' && (
+            <ChipGroup options={STATE_OPTIONS} value={state} onChange={setState} />
+          )}
         </>
       }
       query={redemptions}
@@ -78,7 +80,7 @@ export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement
           onHandOver={() => confirmHandOver(redemption)}
         />
       )}
-      empty={EMPTY_STATES[search ? 'search' : state]}
+      empty={EMPTY_STATES[claimCode ? 'search' : state]}
     />
   );
 }

@@ -30,15 +30,18 @@ export function useRedeemPrompt(): RedeemPrompt {
 
     const requestId = requestIdByRewardId.get(reward.id) ?? randomUUID();
     requestIdByRewardId.set(reward.id, requestId);
-    redeemReward.mutate(
-      { rewardId: reward.id, requestId, expectedPointsCost: reward.pointsCost },
-      {
-        onSuccess: () => {
-          requestIdByRewardId.delete(reward.id);
-          router.navigate('/claim-codes');
-        },
-      },
-    );
+    try {
+      await redeemReward.mutateAsync({
+        rewardId: reward.id,
+        requestId,
+        expectedPointsCost: reward.pointsCost,
+      });
+    } catch {
+      // The mutation cache has shown the reason in a toast.
+      return;
+    }
+    requestIdByRewardId.delete(reward.id);
+    router.navigate('/claim-codes');
   }
 
   return {
