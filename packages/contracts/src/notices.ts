@@ -8,7 +8,7 @@ import {
 } from './common';
 
 export const NOTICE_KINDS = ['maintenance', 'event', 'general'] as const;
-export const MAX_NOTICE_TITLE_LENGTH = 100;
+const MAX_NOTICE_TITLE_LENGTH = 100;
 export const MAX_NOTICE_BODY_LENGTH = 4000;
 
 /** An event has no end time, so it stays among the upcoming ones for this long after its start. */

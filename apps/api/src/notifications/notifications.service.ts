@@ -43,10 +43,7 @@ export class NotificationsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.registerSchedule('delete_old_notifications', '40 3 * * *', () =>
-      repository.deleteNotificationsBefore(
-        this.database,
-        subDays(this.clock.getNow(), RETENTION_DAYS),
-      ),
+      this.deleteOldNotifications(),
     );
     this.memberships.membershipEnded.addHandler((transaction, membership) =>
       repository.deleteMembershipNotifications(transaction, membership.id),
@@ -92,5 +89,10 @@ export class NotificationsService implements OnModuleInit {
   /** Removes a deleted subject from every inbox. */
   deleteNotifications(transaction: Transaction, subjectId: string): Promise<void> {
     return repository.deleteSubjectNotifications(transaction, subjectId);
+  }
+
+  deleteOldNotifications(): Promise<void> {
+    const cutoff = subDays(this.clock.getNow(), RETENTION_DAYS);
+    return repository.deleteNotificationsBefore(this.database, cutoff);
   }
 }

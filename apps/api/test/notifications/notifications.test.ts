@@ -117,6 +117,20 @@ describe('the inbox', () => {
     expect(response.status).toBe(404);
   });
 
+  it('keeps 90 days', async () => {
+    const resident = await createResident(community);
+    await notifyMember(resident, { title: '91 days old' });
+    api.clock.advanceBy({ days: 2 });
+    await notifyMember(resident, { title: '89 days old' });
+    api.clock.advanceBy({ days: 89 });
+
+    await api.app.get(NotificationsService).deleteOldNotifications();
+
+    expect(await api.runQuery('select title from notifications')).toEqual([
+      { title: '89 days old' },
+    ]);
+  });
+
   it('is deleted at move-out and receives nothing afterwards', async () => {
     const resident = await createResident(community);
     await notifyMember(resident);
