@@ -4,6 +4,7 @@ import { seedEventCheckIn } from './event-check-ins';
 import { seedInvites } from './invites';
 import { seedKeys } from './keys';
 import { seedNotices } from './notices';
+import { seedReadNotifications } from './notifications';
 import { seedPerks } from './perks';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
@@ -24,4 +25,6 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedTickets,
   seedPerks,
   seedEventCheckIn,
+  // Stays last, because the seeds above create the notifications.
+  seedReadNotifications,
 ];
