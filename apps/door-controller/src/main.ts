@@ -28,3 +28,6 @@ try {
   logger.fatal(error.message);
   process.exitCode = SETUP_ERROR_EXIT_CODE;
 }
+
+// bleno polls the adapter on a timer that its stop() does not clear.
+process.exit();

@@ -58,7 +58,7 @@ module.exports = function withBle(config) {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Auto-unlock needs this to notice when you’re at a door. Foyer never records where you are.',
+          'Auto-unlock needs this to notice when you’re at a door. Foyer never reads your position.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // Never shown. expo-location links CoreMotion, for which the App Store expects a description.

@@ -17,7 +17,7 @@ const BANNER_TEXTS: Record<BleBlocker, { title: string; message: string }> = {
   location_permission: {
     title: 'Auto-unlock needs location permission',
     message:
-      'It lets your phone notice a nearby door. Foyer never records where you are. Allow Location for Foyer in your phone’s settings.',
+      'It lets your phone notice a nearby door. Foyer never reads your position. Allow Location for Foyer in your phone’s settings.',
   },
   bluetooth_off: {
     title: 'Bluetooth is off',
