@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -11,6 +12,7 @@ import {
   createUnit,
 } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
+import { createPairedKiosk, placeCall } from '../support/test-kiosks';
 
 const THREE_DAYS = { from: '2027-03-01T00:00:00.000Z', to: '2027-03-04T00:00:00.000Z' };
 
@@ -213,5 +215,24 @@ describe('the recall log', () => {
     await recallPhotos({ cursor });
 
     expect(await listRecalls()).toHaveLength(2);
+  });
+});
+
+describe('retention', () => {
+  it.each([
+    [89, 2],
+    [91, 0],
+  ])('after %i days leaves %i files of a kiosk’s photo', async (days, expectedFileCount) => {
+    const community = await createTestCommunity(api);
+    const kiosk = await createPairedKiosk(community.manager, await createDoor(community));
+    const { body: call } = await placeCall(kiosk, (await createUnit(community)).id);
+    const [visit] = await api.runQuery('select photo_id from visits where id = $1', [call.visitId]);
+    api.clock.advanceBy({ days });
+
+    await api.app.get(PhotosService).deleteExpiredPhotos();
+
+    const paths = await readdir(api.config.STORAGE_DIRECTORY, { recursive: true });
+    const photoPaths = paths.filter((path) => path.includes(`${visit.photo_id}/`));
+    expect(photoPaths).toHaveLength(expectedFileCount);
   });
 });

@@ -37,8 +37,8 @@ async function showNotification(notification: Notification): Promise<void> {
       data: notification,
       sound: true,
     },
-    // Either trigger presents at once.
-    trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
+    // A trigger that names only a channel presents at once, on iOS too.
+    trigger: { channelId: ANDROID_CHANNEL_ID },
   });
 }
 

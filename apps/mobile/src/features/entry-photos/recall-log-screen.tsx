@@ -1,6 +1,6 @@
 import { usePhotoRecalls } from '@foyer/api-client/entry-photos';
 import type { PhotoRecall } from '@foyer/contracts/entry-photos';
-import { formatDateTime, formatDateTimeRange } from '@foyer/contracts/time-format';
+import { formatDateTime } from '@foyer/contracts/time-format';
 import { Card, CardHeader, InsetPanel, PagedList, Text } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ function RecallCard({ recall }: { recall: PhotoRecall }): ReactElement {
       <InsetPanel>
         <Text variant="label">{recall.kioskName}</Text>
         <Text variant="secondary" color="textMuted">
-          {formatDateTimeRange({ startsAt: recall.from, endsAt: recall.to }, timeZone)}
+          {`From: ${formatDateTime(recall.from, timeZone)}\nTo: ${formatDateTime(recall.to, timeZone)}`}
         </Text>
       </InsetPanel>
     </Card>
