@@ -32,7 +32,7 @@ export function DraftPhotoTile({
 }: DraftPhotoTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, status?.state === 'failed' && styles.failed]}>
       <Image
         accessible
         accessibilityLabel={`Photo ${photoNumber}`}
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,
   },
+  failed: { borderWidth: 1, borderColor: colors.danger },
   scrim: {
     flex: 1,
     justifyContent: 'flex-end',
