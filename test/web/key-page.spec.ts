@@ -148,6 +148,20 @@ test('keeps a single-use key usable while its door is offline', async ({ page, b
   await expect(page.getByText('Gate is open')).toBeVisible();
 });
 
+test('says that the door did not respond when a single-use opening times out', async ({
+  page,
+  backend,
+}) => {
+  const { key } = await createKeyWithDirections(backend, { singleUse: true });
+  // The request reaches the API, and its response is withheld from the page.
+  await page.route('**/unlock', (route) => route.fetch());
+  await page.goto(key.url);
+
+  await getOpenButton(page).click();
+
+  await expect(page.getByRole('heading', { name: 'Door did not respond' })).toBeVisible();
+});
+
 test('shows nothing about the resident or unit for an expired key', async ({ page, backend }) => {
   const { key } = await createKeyWithDirections(backend);
   await backend.setTime(key.endsAt);

@@ -55,7 +55,7 @@ export class KeyUnlockService implements OnModuleInit {
     const denial = findKeyDenial(holder, door, receivedAt);
     if (denial) await this.limitRecordedDenials(key.id, denial);
     try {
-      return await this.unlock.unlockDoor({
+      const event = await this.unlock.unlockDoor({
         requestId,
         receivedAt,
         door,
@@ -64,8 +64,13 @@ export class KeyUnlockService implements OnModuleInit {
         denial,
         claimAccess: key.singleUse ? createSingleUseClaim(key.id, receivedAt) : undefined,
       });
-    } finally {
+      // For a single-use key, settleClaim has emitted the update.
+      if (!key.singleUse) this.keys.emitKeysUpdate(key);
+      return event;
+    } catch (error) {
+      // The issuer's list of openings includes failed attempts.
       this.keys.emitKeysUpdate(key);
+      throw error;
     }
   }
 

@@ -24,6 +24,7 @@ function RevokePanel(): ReactElement {
 export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
   const { canRevoke, requestRevocation } = useKeyRevocation(sharedKey);
 
   // The row never stays open, so a recycled cell cannot inherit that state.
@@ -32,17 +33,27 @@ export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
     swipeableRef.current?.close();
   }
 
+  function setIsSwiping(isSwiping: boolean): void {
+    isSwipingRef.current = isSwiping;
+  }
+
+  function handlePress(): void {
+    if (!isSwipingRef.current) router.navigate(`/keys/${sharedKey.id}`);
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
       enabled={canRevoke}
       overshootRight={false}
       renderRightActions={() => <RevokePanel />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableOpen={handleSwipe}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.swipeContainer}
     >
       <Card
-        onPress={() => router.navigate(`/keys/${sharedKey.id}`)}
+        onPress={handlePress}
         accessibilityActions={canRevoke ? REVOKE_ACTIONS : []}
         onAccessibilityAction={requestRevocation}
       >

@@ -1,12 +1,20 @@
 import { useDoors } from '@foyer/api-client/doors';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { formatDateTimeRange } from '@foyer/contracts/time-format';
+import { formatDate, formatDateTime, formatDateTimeRange } from '@foyer/contracts/time-format';
 import { CardHeader, Icon, type IconName, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
 import { useKeyState } from './use-key-state';
+
+/** A window that spans several days takes two lines. */
+function formatWindow({ startsAt, endsAt }: SharedKey, timeZone: string): string {
+  if (formatDate(startsAt, timeZone) === formatDate(endsAt, timeZone)) {
+    return formatDateTimeRange({ startsAt, endsAt }, timeZone);
+  }
+  return `${formatDateTime(startsAt, timeZone)} –\n${formatDateTime(endsAt, timeZone)}`;
+}
 
 function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
@@ -32,7 +40,7 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
     <>
       <CardHeader title={sharedKey.holderName} chip={KEY_STATE_CHIPS[state]} />
       <View style={styles.lines}>
-        <SummaryLine icon="time-outline" text={formatDateTimeRange(sharedKey, timeZone)} />
+        <SummaryLine icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
         {doorNames && (
           <SummaryLine
             icon="lock-open-outline"

@@ -40,7 +40,10 @@ export function KeyContent({ token }: { token: string }): ReactElement {
       {validKey ? (
         <KeyHeader guestKey={validKey} />
       ) : (
-        <EndedKeyMessage isUsed={displayedKey.state === 'used'} />
+        <EndedKeyMessage
+          isUsed={displayedKey.state === 'used'}
+          failureReason={attempt?.failureReason}
+        />
       )}
       {validKey?.state === 'scheduled' && <ScheduledKeyMessage guestKey={validKey} />}
       {validKey?.state === 'active' && (

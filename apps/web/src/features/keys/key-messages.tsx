@@ -1,6 +1,7 @@
 import { KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { formatDateTime } from '@foyer/contracts/time-format';
+import { DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
 import type { Tone } from '@foyer/design-tokens';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
@@ -60,7 +61,24 @@ export function ScheduledKeyMessage({ guestKey }: { guestKey: ValidGuestKey }): 
   );
 }
 
-export function EndedKeyMessage({ isUsed }: { isUsed: boolean }): ReactElement {
+interface EndedKeyMessageProps {
+  isUsed: boolean;
+  /** Why the latest attempt on this page failed, if it did. */
+  failureReason: string | undefined;
+}
+
+export function EndedKeyMessage({ isUsed, failureReason }: EndedKeyMessageProps): ReactElement {
+  if (isUsed && failureReason === DOOR_TIMEOUT_REASON) {
+    return (
+      <MessageCard icon={Clock} tone="warning">
+        <h1 className={TITLE_CLASSES}>{DOOR_TIMEOUT_REASON}</h1>
+        <p>
+          Your key will come back here if the door reports that it didn’t open. If you can’t wait,
+          ask the person who sent it for a new one.
+        </p>
+      </MessageCard>
+    );
+  }
   return (
     <MessageCard icon={KeyRound} tone="neutral">
       <h1 className={TITLE_CLASSES}>{KEY_INVALID_REASON}</h1>
