@@ -11,8 +11,8 @@ import {
 } from '@foyer/api/test/perks-factories';
 import { scanQrCode } from '@foyer/mobile/test/support/fake-qr-scanner';
 import { enterText, pressAlertButton, pressButton } from '@foyer/mobile/test/support/interactions';
+import { findQrCodeValue } from '@foyer/mobile/test/support/qr-codes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import SvgQrCode from 'react-native-qrcode-svg';
 import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
 
@@ -34,10 +34,6 @@ afterAll(() => backend.stop());
 async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
   await act(async () => void fireEvent.press(control));
-}
-
-async function findQrCodeValue(label) {
-  return (await screen.findByLabelText(label)).findByType(SvgQrCode).props.value;
 }
 
 describe('a resident', () => {
@@ -209,8 +205,10 @@ describe('a manager', () => {
 
     await enterText('Search by name or unit', 'priya');
 
-    await waitFor(() => expect(screen.queryAllByText('Ana Silva').length).toBe(0));
-    expect(await screen.findByText('Priya Shah')).toBeOnTheScreen();
+    await waitFor(() => {
+      const nameElements = screen.getAllByText(/^(Ana Silva|Priya Shah)$/);
+      expect(nameElements.map(({ props }) => props.children)).toEqual(['Priya Shah']);
+    });
   });
 
   it('deducts points with a note', async () => {
