@@ -48,8 +48,3 @@ export function getAllowedTransitions(
   if (actor.isCreator && ticket.state === 'submitted') states.push('cancelled');
   return states;
 }
-
-/** An open ticket still needs work from a manager. */
-export function countOpenTickets(counts: Record<TicketState, number>): number {
-  return counts.submitted + counts.assigned + counts.in_progress;
-}

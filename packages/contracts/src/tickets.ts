@@ -118,6 +118,8 @@ export type TicketListQuery = z.infer<typeof ticketListQuerySchema>;
 
 export const ticketCountsSchema = z
   .object({
+    /** Tickets that still need work: submitted, assigned or in progress. */
+    open: z.int(),
     submitted: z.int(),
     assigned: z.int(),
     in_progress: z.int(),

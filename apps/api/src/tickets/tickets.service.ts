@@ -59,7 +59,7 @@ export class TicketsService {
       cancelled: 0,
     };
     for (const { state, ticketCount } of rows) counts[state] = ticketCount;
-    return counts;
+    return { ...counts, open: counts.submitted + counts.assigned + counts.in_progress };
   }
 
   async getTicketDetail(member: MemberPrincipal, ticketId: string): Promise<TicketDetail> {

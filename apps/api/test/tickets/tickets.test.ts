@@ -151,6 +151,7 @@ describe('the manager’s list', () => {
     const response = await community.manager.get(`${community.path}/ticket-counts`).query(query);
 
     expect(response.body).toEqual({
+      open: expectedSubmittedCount,
       submitted: expectedSubmittedCount,
       assigned: 0,
       in_progress: 0,
