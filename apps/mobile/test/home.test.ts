@@ -20,6 +20,18 @@ async function renderHome(options = {}) {
   return app;
 }
 
+/** Resolves once a cold start shows refetched doors. `api.requests` holds only that start's. */
+async function relaunchHome() {
+  const door = createDoor();
+  const app = await renderHome({ doors: [door] });
+  await app.api.waitForRequest('POST /communities/{communityId}/ble-credentials');
+  app.api.setReply(DOORS_ROUTE, createPage([{ ...door, name: 'Garage' }]));
+  app.api.requests = [];
+  await relaunchApp(app.adapters);
+  await screen.findByText('Garage');
+  return app;
+}
+
 describe('door list', () => {
   it('greets the resident with their unit and community', async () => {
     await renderHome();
@@ -151,21 +163,23 @@ describe('cold start', () => {
   });
 
   it('requests only the memberships, the doors and the Home summary, once each', async () => {
-    const door = createDoor();
-    const { api, socket, adapters } = await renderHome({ doors: [door] });
-    await api.waitForRequest('POST /communities/{communityId}/ble-credentials');
-    api.setReply(DOORS_ROUTE, createPage([{ ...door, name: 'Garage' }]));
-    api.requests = [];
-
-    await relaunchApp(adapters);
-    await screen.findByText('Garage');
-    await socket.simulateConnect();
+    const { api } = await relaunchHome();
 
     expect(api.requests.map((request) => request.path).sort()).toEqual([
       `/communities/${COMMUNITY_ID}/doors`,
       `/communities/${COMMUNITY_ID}/home`,
       '/memberships',
     ]);
+  });
+
+  it('requests only the calls when the socket first connects', async () => {
+    const { api, socket } = await relaunchHome();
+    api.requests = [];
+
+    await socket.simulateConnect();
+
+    await api.waitForRequest('GET /calls');
+    expect(api.requests.map((request) => request.path)).toEqual(['/calls']);
   });
 
   it('keeps the cached doors after a refetch has failed', async () => {
