@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 function confirmAndroidDialogs(date) {
   const [dialog] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
-  act(() => dialog.onValueChange({}, date));
+  act(() => void dialog.onValueChange({}, date));
   if (dialog.mode === 'date') confirmAndroidDialogs(date);
 }
 
