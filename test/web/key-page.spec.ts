@@ -15,11 +15,10 @@ test.use({ viewport: { width: 360, height: 640 } });
 
 /** Runs in the page. Playwright's own clock breaks subclasses of Date, such as TZDate. */
 function setDeviceTime(timeMs) {
-  globalThis.Date = class extends Date {
-    constructor(...dateArguments) {
-      super(...(dateArguments.length > 0 ? dateArguments : [timeMs]));
-    }
-  };
+  globalThis.Date = new Proxy(Date, {
+    construct: (target, dateArguments, newTarget) =>
+      Reflect.construct(target, dateArguments.length > 0 ? dateArguments : [timeMs], newTarget),
+  });
   Date.now = () => timeMs;
 }
 
