@@ -159,6 +159,18 @@ CREATE TABLE "event_check_ins" (
 	CONSTRAINT "event_check_ins_pkey" PRIMARY KEY("notice_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "expected_residents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"membership_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "expected_residents_membership_unique" UNIQUE("membership_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,
@@ -455,6 +467,9 @@ ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_kiosk_id_kiosks_id_fk"
 ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -502,6 +517,8 @@ CREATE INDEX "coupons_community_index" ON "coupons" USING btree ("community_id",
 CREATE UNIQUE INDEX "building_routes_building_unique" ON "building_routes" USING btree ("community_id","lowercase_building");--> statement-breakpoint
 CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id","beacon_uuid","beacon_major","beacon_minor") WHERE "doors"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "photo_recalls_community_index" ON "photo_recalls" USING btree ("community_id","recalled_at","id");--> statement-breakpoint
+CREATE INDEX "expected_residents_community_index" ON "expected_residents" USING btree ("community_id");--> statement-breakpoint
+CREATE INDEX "expected_residents_unit_index" ON "expected_residents" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "shared_keys_membership_index" ON "shared_keys" USING btree ("membership_id","valid_until","id");--> statement-breakpoint

@@ -62,6 +62,26 @@ export async function insertUnit(
   return getOnlyRow(await orm.insert(units).values(values).returning());
 }
 
+export type NewUnit = Pick<Unit, 'building' | 'label' | 'floor'>;
+
+/** Passes the rows as one JSON parameter, so their number is not bound by the parameter limit. */
+export async function insertMissingUnits(
+  { orm }: Executor,
+  communityId: string,
+  newUnits: NewUnit[],
+): Promise<number> {
+  const { rowCount } = await orm.execute(sql`
+    insert into ${units} (community_id, building, label, floor)
+    select ${communityId}, building, label, floor
+    from json_to_recordset(${JSON.stringify(newUnits)}) as unit(building text, label text, floor int)
+    on conflict do nothing`);
+  return rowCount ?? 0;
+}
+
+export function selectAllUnits({ orm }: Executor, communityId: string): Promise<Unit[]> {
+  return orm.select().from(units).where(eq(units.communityId, communityId)).orderBy(unitSortKey);
+}
+
 export async function updateUnit(
   { orm }: Executor,
   communityId: string,

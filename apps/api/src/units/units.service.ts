@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type { CreateUnitInput, Unit, UpdateUnitInput } from '@foyer/contracts/units';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
 import { isConstraintViolation } from '../database/database-errors';
 import { createPage } from '../database/pagination';
 import { TransactionalEvent } from '../database/transactional-event';
@@ -42,6 +42,19 @@ export class UnitsService {
     return repository
       .insertUnit(this.database, { ...input, communityId })
       .catch(translateDuplicateLabel);
+  }
+
+  /** Skips units that exist, ignoring letter case. Returns the number of inserted units. */
+  addUnits(
+    transaction: Transaction,
+    communityId: string,
+    newUnits: repository.NewUnit[],
+  ): Promise<number> {
+    return repository.insertMissingUnits(transaction, communityId, newUnits);
+  }
+
+  listAllUnits(executor: Executor, communityId: string): Promise<Unit[]> {
+    return repository.selectAllUnits(executor, communityId);
   }
 
   updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {

@@ -1,0 +1,35 @@
+import { isNull } from 'drizzle-orm';
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { communities } from '../communities/communities.tables';
+import { INSTANT } from '../database/columns';
+import { memberships } from '../memberships/memberships.tables';
+import { units } from '../units/units.tables';
+
+/** A person whom management lists for a unit. The row stays after they join and move out. */
+export const expectedResidents = pgTable(
+  'expected_residents',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    displayName: text().notNull(),
+    email: text(),
+    phone: text(),
+    membershipId: uuid()
+      .unique('expected_residents_membership_unique')
+      .references(() => memberships.id),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    index('expected_residents_community_index').on(table.communityId),
+    index('expected_residents_unit_index').on(table.unitId),
+  ],
+);
+
+export type ExpectedResidentRow = typeof expectedResidents.$inferSelect;
+
+export const hasNotJoined = isNull(expectedResidents.membershipId);
