@@ -1,0 +1,293 @@
+import { randomUUID } from 'node:crypto';
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  COMMUNITY_ID,
+  createAccessEvent,
+  createCommunity,
+  createMembership,
+} from './support/factories';
+import { createRefusal } from './support/fake-api';
+import { advanceTime, pressButton, toggleSwitch } from './support/interactions';
+import { renderApp } from './support/render-app';
+
+const VISIT_ROUTE = 'POST /communities/{communityId}/visits/{visitId}';
+const ANSWER_ROUTE = `${VISIT_ROUTE}/answer`;
+const HANG_UP_ROUTE = `${VISIT_ROUTE}/hang-up`;
+const UNLOCK_ROUTE = `${VISIT_ROUTE}/unlock`;
+
+function createCall({ communityId = COMMUNITY_ID, kioskName = 'Front gate' } = {}) {
+  return {
+    visit: { id: randomUUID(), communityId, callState: 'ringing' },
+    kiosk: { id: randomUUID(), doorId: randomUUID(), name: kioskName },
+    photoUrl: '/api/v1/files/grant/full.jpg',
+    iceServers: [],
+    remainingMs: 30_000,
+  };
+}
+
+function createMissedCall(visitId = randomUUID()) {
+  return {
+    visitId,
+    communityId: COMMUNITY_ID,
+    kioskName: 'Front gate',
+    startedAt: '2020-03-05T23:05:00.000Z',
+  };
+}
+
+async function renderRingingApp({ call = createCall(), replies, ...options } = {}) {
+  const { api, socket, adapters } = await renderApp({
+    ...options,
+    replies: {
+      [ANSWER_ROUTE]: undefined,
+      [HANG_UP_ROUTE]: undefined,
+      [UNLOCK_ROUTE]: createAccessEvent(),
+      ...replies,
+    },
+  });
+  await socket.simulateEvent('call:ring', call);
+  await screen.findByText('Visitor calling');
+
+  const visitId = call.visit.id;
+  const listSignals = () => socket.emit.mock.calls.map(([, message]) => message);
+  return {
+    api,
+    socket,
+    call,
+    visitId,
+    callMedia: adapters.callMedia,
+    listOffers: () => listSignals().map(({ signal }) => signal.sdp),
+    sendKioskSignal: (signal = { type: 'answer', sdp: 'video' }) =>
+      socket.simulateEvent('call:signal', { ...listSignals().at(-1), signal }),
+  };
+}
+
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+describe('a ringing call', () => {
+  it('rings over a modal form, with the kiosk’s name and photo', async () => {
+    const { callMedia } = await renderRingingApp({ path: '/edit-profile' });
+
+    expect(screen.getByText('Front gate')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Entry photo')).toBeOnTheScreen();
+    expect(callMedia.isRinging).toBe(true);
+  });
+
+  it('shows live video without opening the microphone', async () => {
+    const { callMedia, listOffers, sendKioskSignal } = await renderRingingApp();
+
+    await sendKioskSignal();
+
+    expect(await screen.findByTestId('remote-video')).toBeOnTheScreen();
+    expect(listOffers()).toEqual(['video']);
+    expect(callMedia.startAudio).not.toHaveBeenCalled();
+  });
+
+  it('keeps a candidate that overtakes the kiosk’s answer', async () => {
+    const { callMedia, sendKioskSignal } = await renderRingingApp();
+
+    await sendKioskSignal({ type: 'candidate', candidate: 'early' });
+    await sendKioskSignal();
+
+    await waitFor(() => expect(callMedia.peerConnections[0].candidates).toEqual(['early']));
+  });
+
+  it('rings for a community other than the selected one', async () => {
+    const community = createCommunity({ id: randomUUID(), name: 'Cedar Flats' });
+
+    await renderRingingApp({
+      memberships: [createMembership(), createMembership({ community })],
+      call: createCall({ communityId: community.id }),
+    });
+
+    expect(screen.getByText('Unit 4B · Cedar Flats')).toBeOnTheScreen();
+  });
+
+  it('stops at Decline', async () => {
+    const { api, callMedia } = await renderRingingApp();
+
+    await pressButton('Decline');
+
+    await api.waitForRequest(HANG_UP_ROUTE);
+    expect(callMedia.isRinging).toBe(false);
+    expect(callMedia.peerConnections).toMatchObject([{ connectionState: 'closed' }]);
+  });
+
+  it('stops when another device answers', async () => {
+    const { socket, visitId } = await renderRingingApp();
+
+    await socket.simulateEvent('call:answered', { visitId, isAnsweringDevice: false });
+
+    expect(await screen.findByText('Answered on another device')).toBeOnTheScreen();
+    expect(queryButton('Accept')).toBeNull();
+  });
+
+  it('shows a second kiosk’s call after the first', async () => {
+    const { socket } = await renderRingingApp();
+    await socket.simulateEvent('call:ring', createCall({ kioskName: 'Garage gate' }));
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText('Garage gate')).toBeOnTheScreen();
+  });
+});
+
+describe('Accept', () => {
+  it('adds audio to the established connection', async () => {
+    const { callMedia, listOffers, sendKioskSignal } = await renderRingingApp();
+    await sendKioskSignal();
+
+    await pressButton('Accept');
+
+    await waitFor(() => expect(listOffers()).toEqual(['video', 'video audio']));
+    expect(callMedia.peerConnections).toHaveLength(1);
+  });
+
+  it('keeps the microphone closed when another device wins', async () => {
+    const refusal = createRefusal(409, { code: 'answered_elsewhere', reason: 'Already answered' });
+    const { callMedia } = await renderRingingApp({ replies: { [ANSWER_ROUTE]: refusal } });
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('Already answered')).toBeOnTheScreen();
+    expect(callMedia.startAudio).not.toHaveBeenCalled();
+  });
+
+  it('explains a denied microphone', async () => {
+    const { callMedia } = await renderRingingApp();
+    callMedia.startAudio.mockRejectedValue(new Error('Permission denied'));
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText(/^The visitor can’t hear you/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Mute', 'setMuted', [true]],
+    ['Speaker on', 'setSpeakerOn', [false]],
+    ['Hang up', 'stopAudio', []],
+  ])('offers "%s", which calls %s', async (label, method, expectedArguments) => {
+    const { callMedia } = await renderRingingApp();
+    await pressButton('Accept');
+
+    await pressButton(label);
+
+    expect(callMedia[method]).toHaveBeenCalledWith(...expectedArguments);
+  });
+
+  it('closes a microphone that opens after the call has ended', async () => {
+    const { callMedia } = await renderRingingApp();
+    let grantPermission = () => {};
+    callMedia.startAudio.mockReturnValue(
+      new Promise((resolve) => {
+        grantPermission = resolve;
+      }),
+    );
+    await pressButton('Accept');
+    await pressButton('Hang up');
+    callMedia.stopAudio.mockClear();
+
+    grantPermission();
+
+    await waitFor(() => expect(callMedia.stopAudio).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('Open door', () => {
+  it('works while ringing, and leaves the microphone closed', async () => {
+    const { socket, visitId, callMedia } = await renderRingingApp();
+
+    await pressButton('Open door');
+    await socket.simulateEvent('call:answered', { visitId, isAnsweringDevice: true });
+
+    expect(await screen.findByText('Door open')).toBeOnTheScreen();
+    expect(callMedia.isRinging).toBe(false);
+    expect(callMedia.startAudio).not.toHaveBeenCalled();
+  });
+
+  it('works after video has failed', async () => {
+    const { callMedia } = await renderRingingApp();
+    await callMedia.peerConnections[0].simulateFailure();
+    await screen.findByText('No live video. You can still open the door.');
+
+    await pressButton('Open door');
+
+    expect(await screen.findByText('Door open')).toBeOnTheScreen();
+  });
+
+  it('shows why the door stayed shut', async () => {
+    const refusal = createRefusal(503, { code: 'door_offline', reason: 'Door did not respond' });
+    await renderRingingApp({ replies: { [UNLOCK_ROUTE]: refusal } });
+
+    await pressButton('Open door');
+
+    expect(await screen.findByText('Door did not respond')).toBeOnTheScreen();
+  });
+});
+
+describe('a connection loss', () => {
+  it('rings after the reconnect for a call that is still ringing', async () => {
+    const { api, socket } = await renderApp();
+    await socket.simulateDisconnect();
+    api.setReply('GET /calls', { activeCalls: [createCall()], missedCalls: [] });
+
+    await socket.simulateConnect();
+
+    expect(await screen.findByText('Visitor calling')).toBeOnTheScreen();
+  });
+
+  it('shows a missed call after the reconnect for a call that ended', async () => {
+    const { api, socket, visitId } = await renderRingingApp();
+    await socket.simulateDisconnect();
+    api.setReply('GET /calls', { activeCalls: [], missedCalls: [createMissedCall(visitId)] });
+
+    await socket.simulateConnect();
+
+    expect(await screen.findByText('Front gate · Mar 5, 2020 at 3:05 PM')).toBeOnTheScreen();
+    expect(queryButton('Accept')).toBeNull();
+  });
+
+  it('sends a decline that was made offline after the reconnect', async () => {
+    const { api, socket, call } = await renderRingingApp();
+    await socket.simulateDisconnect();
+    await pressButton('Decline');
+    api.setReply('GET /calls', { activeCalls: [call], missedCalls: [] });
+
+    await socket.simulateConnect();
+
+    await api.waitForRequest(HANG_UP_ROUTE);
+    expect(queryButton('Accept')).toBeNull();
+  });
+
+  it('stops ringing by itself when no end event arrives', async () => {
+    const { socket, adapters } = await renderApp();
+    jest.useFakeTimers();
+    await socket.simulateEvent('call:ring', { ...createCall(), remainingMs: 1000 });
+    expect(adapters.callMedia.isRinging).toBe(true);
+
+    await advanceTime(3000);
+
+    expect(adapters.callMedia.isRinging).toBe(false);
+  });
+});
+
+it('dismisses a missed call on Home', async () => {
+  await renderApp({
+    replies: {
+      'GET /calls': { activeCalls: [], missedCalls: [createMissedCall()] },
+      [`${VISIT_ROUTE}/dismiss`]: undefined,
+    },
+  });
+
+  await pressButton('Dismiss');
+
+  await waitFor(() => expect(screen.queryByText('Missed call')).toBeNull());
+});
+
+it('lists the resident’s name at the kiosk from Settings', async () => {
+  const route = 'PATCH /communities/{communityId}/membership';
+  const { api } = await renderApp({ path: '/settings', replies: { [route]: createMembership() } });
+
+  await toggleSwitch('Show my name');
+
+  expect((await api.waitForRequest(route)).body).toEqual({ listedInDirectory: true });
+});

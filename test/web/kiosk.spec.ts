@@ -1,0 +1,196 @@
+import { createPairedKiosk, createUnpairedKiosk } from '@foyer/api/test/test-kiosks';
+import { expect } from '@playwright/test';
+import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+
+const getHeading = (page, name) => page.getByRole('heading', { name });
+const getStartHeading = (page) => getHeading(page, 'Welcome to Maple Court');
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Opens a paired kiosk in `page`. The resident lives in North 204. */
+async function openKiosk(backend, page) {
+  const community = await backend.createCommunity();
+  const door = await community.createOnlineDoor();
+  const unit = await community.createUnit({ label: '204' });
+  await community.createUnit({ label: '1204', building: 'East' });
+  await community.createUnit({ label: '3-B' });
+  const resident = await community.createResident({ unit, displayName: 'José O’Neill' });
+  const kiosk = await createPairedKiosk(community.manager, door);
+  await page.addInitScript(confineWebRtc);
+  await page.goto(`/kiosk#token=${kiosk.token}`);
+  await getStartHeading(page).waitFor();
+  return {
+    community,
+    door,
+    kiosk,
+    resident,
+    updateSettings: (settings) => resident.patch(`${community.path}/membership`, settings),
+    listCalls: async () => (await resident.get('/calls')).body,
+  };
+}
+
+test('pairs with a manager’s code and stays paired after a reload', async ({ backend, page }) => {
+  const community = await backend.createCommunity();
+  const { pairingCode } = await createUnpairedKiosk(
+    community.manager,
+    await community.createDoor(),
+  );
+  await page.goto('/kiosk');
+  await page.getByLabel('Pairing code').fill(pairingCode.toLowerCase());
+  await clickButton(page, 'Pair kiosk');
+  await getStartHeading(page).waitFor();
+
+  await page.reload();
+
+  await expect(getStartHeading(page)).toBeVisible();
+});
+
+test('explains a wrong pairing code', async ({ page }) => {
+  await page.goto('/kiosk');
+  await page.getByLabel('Pairing code').fill('AAAA-AAAA-AAAA');
+
+  await clickButton(page, 'Pair kiosk');
+
+  await expect(page.getByText('That pairing code is wrong, used or expired.')).toBeVisible();
+});
+
+test('asks for a code again once it is unpaired', async ({ backend, page }) => {
+  const { community, kiosk } = await openKiosk(backend, page);
+
+  await community.manager.delete(`${community.path}/kiosks/${kiosk.id}/device`);
+
+  await expect(getHeading(page, 'Set up this kiosk')).toBeVisible();
+});
+
+test('is out of service during an outage, and recovers by itself', async ({ backend, page }) => {
+  await openKiosk(backend, page);
+
+  await backend.stopApi();
+  await expect(getHeading(page, 'Out of service')).toBeVisible();
+  await backend.startApi();
+
+  await expect(getStartHeading(page)).toBeVisible();
+});
+
+test('the keypad lists the exact unit first', async ({ backend, page }) => {
+  await openKiosk(backend, page);
+
+  for (const digit of '204') await clickButton(page, digit);
+
+  await expect(page.getByRole('listitem')).toHaveText([/North 204/, /East 1204/]);
+});
+
+test('search ignores case, accents and punctuation', async ({ backend, page }) => {
+  const { updateSettings } = await openKiosk(backend, page);
+  await updateSettings({ listedInDirectory: true });
+  const expectedUnitByQuery = { "jose o'neill": /North 204/, 'Apt #3b': /North 3-B/ };
+
+  for (const [query, expectedUnit] of Object.entries(expectedUnitByQuery)) {
+    await page.getByLabel('Who are you visiting?').fill(query);
+
+    await expect(page.getByRole('listitem')).toHaveText([expectedUnit]);
+  }
+});
+
+test('the directory and calling screens have no axe violation', async ({ backend, page }) => {
+  await openKiosk(backend, page);
+  expect(await findAxeViolations(page)).toEqual([]);
+
+  await clickButton(page, 'Call North 204');
+
+  await expect(getHeading(page, 'Calling North 204')).toBeVisible();
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('a call has video before Accept, and audio both ways after it', async ({
+  backend,
+  page,
+  openPhone,
+}) => {
+  const { resident } = await openKiosk(backend, page);
+  const phone = await openPhone(resident);
+  await phone.evaluate(confineWebRtc);
+
+  await clickButton(page, 'Call North 204');
+
+  await expect.poll(() => getInboundStatistic(phone, 'video', 'framesDecoded')).toBeGreaterThan(5);
+  await expect(phone.locator('video')).toBeVisible();
+  expect(await getInboundStatistic(page, 'audio', 'packetsReceived')).toBe(0);
+  expect(await getInboundStatistic(phone, 'audio', 'packetsReceived')).toBe(0);
+
+  await clickButton(phone, 'Accept');
+
+  await expect(getHeading(page, 'Connected to North 204')).toBeVisible();
+  await expect
+    .poll(() => getInboundStatistic(page, 'audio', 'totalAudioEnergy'))
+    .toBeGreaterThan(0);
+  await expect
+    .poll(() => getInboundStatistic(phone, 'audio', 'totalAudioEnergy'))
+    .toBeGreaterThan(0);
+  expect(await getInboundStatistic(page, 'video', 'packetsReceived')).toBe(0);
+});
+
+test('a visitor is let in although the camera has failed', async ({ backend, page, openPhone }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('No device'));
+  });
+  const { resident, door } = await openKiosk(backend, page);
+  const phone = await openPhone(resident);
+  await phone.evaluate(confineWebRtc);
+  await clickButton(page, 'Call North 204');
+
+  await clickButton(phone, 'Open door');
+
+  await expect(getHeading(page, 'The door is open')).toBeVisible();
+  expect(await door.getPulseCount()).toBe(1);
+});
+
+test('says "unavailable" for Do Not Disturb, then returns to the start', async ({
+  backend,
+  page,
+}) => {
+  await page.clock.install();
+  const { updateSettings } = await openKiosk(backend, page);
+  await updateSettings({ dnd: true });
+
+  await clickButton(page, 'Call North 204');
+  await expect(getHeading(page, 'The resident is unavailable')).toBeVisible();
+  await page.clock.fastForward(8000);
+
+  await expect(getStartHeading(page)).toBeVisible();
+});
+
+test('says "No answer" after 30 seconds', async ({ backend, page }) => {
+  const { listCalls } = await openKiosk(backend, page);
+  await clickButton(page, 'Call North 204');
+  await expect.poll(listCalls).toMatchObject({ activeCalls: [{}] });
+
+  await backend.setTime(Date.now() + 30_000);
+
+  await expect(getHeading(page, 'No answer')).toBeVisible();
+});
+
+test('a call carries the camera’s photo', async ({ backend, page }) => {
+  const { listCalls } = await openKiosk(backend, page);
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.5);
+
+  await clickButton(page, 'Call North 204');
+
+  await expect.poll(listCalls).toMatchObject({ activeCalls: [{ photoUrl: expect.any(String) }] });
+});
+
+for (const [action, interruptCall] of Object.entries({
+  Cancel: (page) => clickButton(page, 'Cancel call'),
+  'a reload': (page) => page.reload(),
+})) {
+  test(`${action} ends a ringing call as missed`, async ({ backend, page }) => {
+    const { listCalls } = await openKiosk(backend, page);
+    await clickButton(page, 'Call North 204');
+    await expect.poll(listCalls).toMatchObject({ activeCalls: [{}] });
+
+    await interruptCall(page);
+
+    await expect.poll(listCalls).toMatchObject({ activeCalls: [], missedCalls: [{}] });
+  });
+}
