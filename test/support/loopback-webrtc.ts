@@ -22,10 +22,12 @@ export function getLoopbackWebRtcArgs(): string[] {
     : [];
 }
 
-/** Runs in the page. Points every remote ICE candidate at 127.0.0.1. */
+/** Runs in the page. Points remote IPv4 candidates at 127.0.0.1, and drops IPv6 ones. */
 export function confineWebRtc(): void {
   function replaceAddresses(text = ''): string {
-    return text.replace(/(candidate:\S+ \d+ \w+ \d+) \S+/g, '$1 127.0.0.1');
+    return text
+      .replace(/^(a=)?candidate:\S+ \d+ \w+ \d+ \S*:.*(\r\n)?/gm, '')
+      .replace(/(candidate:\S+ \d+ \w+ \d+) \S+/g, '$1 127.0.0.1');
   }
 
   window.RTCPeerConnection = class extends RTCPeerConnection {
