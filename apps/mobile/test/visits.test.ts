@@ -193,6 +193,15 @@ describe('Accept', () => {
 });
 
 describe('Open door', () => {
+  it('ignores a tap that was meant for the previous screen', async () => {
+    const { socket } = await renderApp();
+    jest.useFakeTimers();
+
+    await socket.simulateEvent('call:ring', createCall());
+
+    expect(queryButton('Open door')).toBeDisabled();
+  });
+
   it('works while ringing, and leaves the microphone closed', async () => {
     const { socket, visitId, callMedia } = await renderRingingApp();
 

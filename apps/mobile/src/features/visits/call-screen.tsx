@@ -4,7 +4,7 @@ import type { IncomingCall } from '@foyer/contracts/visits';
 import { Banner, createThemedStyles, RADII, SPACING } from '@foyer/mobile-ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/adapters';
@@ -17,6 +17,9 @@ import { CallPhoto } from './call-photo';
 import { markCallAnswered, removeCall } from './call-store';
 import { useCallExpiry } from './use-call-expiry';
 import { useCallMedia } from './use-call-media';
+
+// The screen can appear under a moving thumb, whose tap must not let a stranger in.
+const OPEN_DOOR_ENABLE_DELAY_MS = 700;
 
 const MICROPHONE_MESSAGE =
   'The visitor can’t hear you. Allow the microphone for Foyer in your phone’s settings.';
@@ -32,11 +35,16 @@ export function CallScreen({ call }: { call: IncomingCall }): ReactElement {
   const hangUpCall = useHangUpCall();
   const unlockDoor = useUnlockKioskDoor(visitPath);
   const door = useDoorActivity(kiosk.doorId);
+  const [isOpenDoorEnabled, setOpenDoorEnabled] = useState(false);
   const liveStreamUrl = media.connection === 'connected' ? media.streamUrl : null;
 
   useCallExpiry(call);
   useKeepAwake(visit.id, { suppressDeactivateWarnings: true });
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const timer = setTimeout(() => setOpenDoorEnabled(true), OPEN_DOOR_ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function handleAccept(): void {
     answerCall.mutate(undefined, {
@@ -85,6 +93,7 @@ export function CallScreen({ call }: { call: IncomingCall }): ReactElement {
             icon={door?.status === 'open' ? 'checkmark' : 'lock-open-outline'}
             tone="info"
             isBusy={door?.status === 'unlocking'}
+            disabled={!isOpenDoorEnabled}
             onPress={handleOpenDoor}
           />
           {/* Mute takes Accept's position, so that a second tap never lands on Open door. */}

@@ -35,7 +35,7 @@ export function DirectoryScreen({
         </div>
         {cameraStream && (
           <div className="flex items-center gap-4">
-            <p className="text-sm text-text-muted sm:w-36 sm:text-right">
+            <p className="text-sm text-text-muted sm:w-44 sm:text-right">
               Calling takes your photo and shares live video
             </p>
             <CameraPreview

@@ -29,7 +29,7 @@ function getStatusContent({ unit, phase }: CallView): StatusContent {
       icon: Mic,
       tone: 'success',
       title: `Connected to ${unitName}`,
-      message: 'Go ahead and speak.',
+      message: 'The resident has answered your call.',
     },
     door_open: {
       icon: DoorOpen,

@@ -18,7 +18,7 @@ export interface CallView {
   phase: CallPhase;
 }
 
-/** The server ends a call first. Its two limits appear here in case that event is lost. */
+/** The server ends `calling` and `connected` sooner. Their durations cover a lost event. */
 const PHASE_DURATIONS_MS: Record<CallPhase, number> = {
   calling: 2 * RING_TIMEOUT_MS,
   connected: MAX_CALL_DURATION_MS,
