@@ -180,6 +180,16 @@ test('a call carries the camera’s photo', async ({ backend, page }) => {
   await expect.poll(listCalls).toMatchObject({ activeCalls: [{ photoUrl: expect.any(String) }] });
 });
 
+test('a removed camera preview releases the stream', async ({ backend, page }) => {
+  await openKiosk(backend, page);
+  const preview = await page.locator('video').elementHandle();
+  await expect.poll(() => preview.evaluate((video) => video.srcObject !== null)).toBe(true);
+
+  await clickButton(page, 'Call North 204');
+
+  await expect.poll(() => preview.evaluate((video) => video.srcObject)).toBeNull();
+});
+
 for (const [action, interruptCall] of Object.entries({
   Cancel: (page) => clickButton(page, 'Cancel call'),
   'a reload': (page) => page.reload(),

@@ -2,7 +2,7 @@ import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { KioskCall } from '@foyer/contracts/visits';
 import { type ApiError, createConflictError, createNotFoundError } from '../http/api-error';
 import type { MemberPrincipal } from '../principals/principals';
-import type { Recipient } from './recipients.repository';
+import type { MemberVisit, Recipient } from './recipients.repository';
 import type { VisitWithKiosk } from './visits.repository';
 import type { VisitRow } from './visits.tables';
 
@@ -38,12 +38,15 @@ export function findRecipient({ recipients }: Call, membershipId: string): Recip
 }
 
 /** Why the member's device may not answer the call or open its door, or null if it may. */
-export function findAnswerRefusal(call: Call, member: MemberPrincipal, now: Date): ApiError | null {
-  const recipient = findRecipient(call, member.membershipId);
-  if (!recipient) return createNotFoundError('call');
-  if (recipient.state !== 'called' || !isCallInProgress(call.visit, now))
+export function findAnswerRefusal(
+  { visit, recipientState }: MemberVisit,
+  member: MemberPrincipal,
+  now: Date,
+): ApiError | null {
+  if (!recipientState) return createNotFoundError('call');
+  if (recipientState !== 'called' || !isCallInProgress(visit, now))
     return createConflictError('call_ended', 'This call has ended');
-  if (!isSessionInCall(call.visit, member.sessionId, now))
+  if (!isSessionInCall(visit, member.sessionId, now))
     return createConflictError('answered_elsewhere', 'This call was answered on another device');
   return null;
 }

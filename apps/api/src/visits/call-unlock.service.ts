@@ -14,6 +14,7 @@ import { UnlockService } from '../unlock/unlock.service';
 import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
 import { findAnswerRefusal } from './call-rules';
 import { CallsService } from './calls.service';
+import { findMemberVisit } from './recipients.repository';
 import { markDoorOpened } from './visits.repository';
 
 interface CallUnlock {
@@ -45,8 +46,8 @@ export class CallUnlockService implements OnModuleInit {
     member: MemberPrincipal,
     { visitId, requestId, receivedAt }: CallUnlock,
   ): Promise<AccessEvent> {
-    const call = await this.calls.lockCall(this.database, visitId);
-    if (call.visit.communityId !== member.communityId) throw createNotFoundError('call');
+    const call = await findMemberVisit(this.database, { ...member, visitId });
+    if (!call) throw createNotFoundError('call');
     const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
     const callDenial = findAnswerRefusal(call, member, receivedAt)?.body;
     return this.unlock.unlockDoor({

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
 import { Clock } from '../adapters/clock';
-import { Database, type Executor, type Transaction } from '../database/database';
+import { Database, type Transaction } from '../database/database';
 import { type ApiError, createNotFoundError } from '../http/api-error';
 import { KioskSockets } from '../kiosks/kiosk-sockets';
 import { NotificationsService } from '../notifications/notifications.service';
@@ -12,6 +12,7 @@ import { UserSockets } from '../realtime/user-sockets';
 import {
   type Call,
   findAnswerRefusal,
+  findRecipient,
   getCalledRecipients,
   isCallInProgress,
   toKioskCall,
@@ -30,10 +31,10 @@ export class CallsService {
     private readonly userSockets: UserSockets,
   ) {}
 
-  async lockCall(executor: Executor, visitId: string): Promise<Call> {
-    const visit = await lockVisit(executor, visitId);
+  async lockCall(transaction: Transaction, visitId: string): Promise<Call> {
+    const visit = await lockVisit(transaction, visitId);
     if (!visit) throw createNotFoundError('call');
-    return { visit, recipients: await selectRecipients(executor, visitId) };
+    return { visit, recipients: await selectRecipients(transaction, visitId) };
   }
 
   changeCall(
@@ -52,7 +53,8 @@ export class CallsService {
     member: MemberPrincipal,
   ): Promise<ApiError | null> {
     const now = this.clock.getNow();
-    const refusal = findAnswerRefusal(call, member, now);
+    const recipientState = findRecipient(call, member.membershipId)?.state ?? null;
+    const refusal = findAnswerRefusal({ visit: call.visit, recipientState }, member, now);
     if (refusal || call.visit.callState === 'answered') return refusal;
 
     const visit: VisitWithKiosk = {

@@ -19,6 +19,12 @@ export interface Recipient extends Pick<VisitRecipientRow, 'membershipId' | 'sta
   sessionIds: string[];
 }
 
+export interface MemberVisit {
+  visit: VisitWithKiosk;
+  /** null when the member did not live in the visited unit. */
+  recipientState: VisitRecipientRow['state'] | null;
+}
+
 const isCalled = eq(visitRecipients.state, 'called');
 const isRecipientMembership = eq(memberships.id, visitRecipients.membershipId);
 
@@ -90,6 +96,34 @@ export async function markDeclined(
   membershipId: string,
 ): Promise<void> {
   await markDeclinedQuery(executor).execute({ visitId, membershipId });
+}
+
+const memberVisitQuery = prepareQuery('member_visit', (orm) =>
+  orm
+    .select({ visit: visitSelection, recipientState: visitRecipients.state })
+    .from(visits)
+    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
+    .leftJoin(
+      visitRecipients,
+      and(
+        eq(visitRecipients.visitId, visits.id),
+        eq(visitRecipients.membershipId, sql.placeholder('membershipId')),
+      ),
+    )
+    .where(
+      and(
+        eq(visits.id, sql.placeholder('visitId')),
+        eq(visits.communityId, sql.placeholder('communityId')),
+      ),
+    ),
+);
+
+export async function findMemberVisit(
+  executor: Executor,
+  filter: { visitId: string; communityId: string; membershipId: string },
+): Promise<MemberVisit | undefined> {
+  const [row] = await memberVisitQuery(executor).execute(filter);
+  return row;
 }
 
 const sessionVisitQuery = prepareQuery('session_visit', (orm) =>

@@ -35,12 +35,11 @@ const lockVisitQuery = prepareQuery('lock_visit', (orm) =>
     .for('no key update', { of: visits }),
 );
 
-/** Outside a transaction the lock ends with the statement. */
 export async function lockVisit(
-  executor: Executor,
+  transaction: Transaction,
   visitId: string,
 ): Promise<VisitWithKiosk | undefined> {
-  const [visit] = await lockVisitQuery(executor).execute({ id: visitId });
+  const [visit] = await lockVisitQuery(transaction).execute({ id: visitId });
   return visit;
 }
 

@@ -10,7 +10,13 @@ interface CameraPreviewProps {
 export function CameraPreview({ stream, className }: CameraPreviewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
-    if (videoRef.current) videoRef.current.srcObject = stream;
+    const video = videoRef.current;
+    if (!video) return;
+    video.srcObject = stream;
+    // A removed element holds capture buffers until it is garbage collected, which stalls the camera.
+    return () => {
+      video.srcObject = null;
+    };
   }, [stream]);
 
   return (

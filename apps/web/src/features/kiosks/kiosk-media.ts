@@ -6,6 +6,8 @@ const CAPTURE_CONSTRAINTS: MediaStreamConstraints[] = [
   { audio: true },
 ];
 const RETRY_INTERVAL_MS = 15_000;
+/** The longer side of an entry photo, in pixels. */
+const PHOTO_SIZE = 720;
 const PHOTO_QUALITY = 0.85;
 
 async function openStream(): Promise<MediaStream> {
@@ -15,6 +17,13 @@ async function openStream(): Promise<MediaStream> {
     if (stream) return stream;
   }
   return new MediaStream();
+}
+
+/** Chromium's toBlob encodes in idle time, which would delay the ring until the screen has changed. */
+function encodeJpeg(canvas: HTMLCanvasElement): Blob {
+  const [, base64 = ''] = canvas.toDataURL('image/jpeg', PHOTO_QUALITY).split(',');
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return new Blob([bytes], { type: 'image/jpeg' });
 }
 
 function stopTracks(stream: MediaStream): void {
@@ -47,15 +56,18 @@ export class KioskMedia {
     stopTracks(this.stream);
   }
 
-  /** Resolves with null when the camera has no current frame. */
-  async takePhoto(): Promise<Blob | null> {
+  /** Returns null when the camera has no current frame. */
+  takePhoto(): Blob | null {
     const [track] = this.stream.getVideoTracks();
     const { videoWidth, videoHeight, paused } = this.video;
     // A stopped camera keeps its last frame, which may show an earlier visitor.
     if (track?.readyState !== 'live' || track.muted || paused || videoWidth === 0) return null;
-    const canvas = new OffscreenCanvas(videoWidth, videoHeight);
-    canvas.getContext('2d')?.drawImage(this.video, 0, 0);
-    return canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
+    const scale = Math.min(1, PHOTO_SIZE / Math.max(videoWidth, videoHeight));
+    const canvas = document.createElement('canvas');
+    canvas.width = Math.round(videoWidth * scale);
+    canvas.height = Math.round(videoHeight * scale);
+    canvas.getContext('2d')?.drawImage(this.video, 0, 0, canvas.width, canvas.height);
+    return encodeJpeg(canvas);
   }
 
   private async openFailedDevices(): Promise<void> {

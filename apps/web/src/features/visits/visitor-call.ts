@@ -50,8 +50,8 @@ export class VisitorCall {
   constructor(private readonly options: VisitorCallOptions) {
     this.peers = new CallPeers(options.media, options.sendSignal);
     options.media.isInUse = true;
-    this.placement = this.placeCall();
     this.setPhase('calling');
+    this.placement = this.placeCall();
   }
 
   async applyUpdate({ visitId, status, answeringPeerId }: KioskCall): Promise<void> {
@@ -87,9 +87,8 @@ export class VisitorCall {
 
   private async placeCall(): Promise<PlacedCall | null> {
     const { api, media, unit } = this.options;
-    const photo = await media.takePhoto().catch(() => null);
     try {
-      return await requestCall(api, unit.id, photo);
+      return await requestCall(api, unit.id, media.takePhoto());
     } catch (error) {
       if (this.isEnded) return null;
       this.endMedia();
