@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Linking } from 'react-native';
 import { AppRoot } from '../../src/app-root';
 import { writeSessionToken } from '../../src/features/auth/session-storage';
 import { useSessionStore } from '../../src/features/auth/session-store';
@@ -35,6 +37,18 @@ export async function launchApp(adapters, token) {
 export async function relaunchApp(adapters) {
   await terminateApp();
   await launchApp(adapters);
+}
+
+/** A cold start by a link. expo-router reads it from expo-linking on iOS and from Linking on Android. */
+export async function relaunchAppWithLink(adapters, url) {
+  getLinkingURL.mockReturnValue(url);
+  Linking.getInitialURL.mockResolvedValue(url);
+  try {
+    await relaunchApp(adapters);
+  } finally {
+    getLinkingURL.mockReturnValue(null);
+    Linking.getInitialURL.mockResolvedValue(null);
+  }
 }
 
 export async function waitForTabs() {

@@ -54,6 +54,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `foyer://${path}`,
   addEventListener: () => ({ remove: () => {} }),
+  getLinkingURL: jest.fn(() => null),
   openURL: jest.fn(async () => true),
 }));
 
