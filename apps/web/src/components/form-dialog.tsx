@@ -1,0 +1,62 @@
+import { Button } from '@foyer/web-ui/button';
+import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
+import { Dialog } from '@foyer/web-ui/dialog';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { Form } from './form';
+import type { FormStatus } from './use-api-form';
+
+interface FormDialogProps extends FormStatus {
+  title: string;
+  description?: ReactNode;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog with Cancel and submit buttons. It asks before discarding edited values. */
+export function FormDialog({
+  title,
+  description,
+  submitLabel,
+  onClose,
+  ...formProps
+}: FormDialogProps): ReactElement {
+  const formId = useId();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (formProps.isSubmitting) return;
+    if (formProps.isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      description={description}
+      onClose={requestClose}
+      footer={
+        <>
+          <Button variant="secondary" onClick={requestClose}>
+            Cancel
+          </Button>
+          <Button type="submit" form={formId} isLoading={formProps.isSubmitting}>
+            {submitLabel}
+          </Button>
+        </>
+      }
+    >
+      <Form id={formId} {...formProps} />
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          description="What you entered hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,48 @@
+import { Button } from '@foyer/web-ui/button';
+import { Card } from '@foyer/web-ui/card';
+import { EmptyState, type EmptyStateProps } from '@foyer/web-ui/empty-state';
+import { Table, type TableProps } from '@foyer/web-ui/table';
+import type { ReactElement } from 'react';
+import { type QueryState, QueryView } from './query-view';
+
+interface ListQueryState<Row> extends QueryState<readonly Row[]> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface QueryTableProps<Row> extends Pick<TableProps<Row>, 'label' | 'columns' | 'onRowSelect'> {
+  /** The result of useQuery or usePagedQuery. */
+  query: ListQueryState<Row>;
+  empty: EmptyStateProps;
+}
+
+export function QueryTable<Row extends { id: string }>({
+  query,
+  empty,
+  ...tableProps
+}: QueryTableProps<Row>): ReactElement {
+  const loadMoreButton = query.hasNextPage && (
+    <Button
+      variant="ghost"
+      isLoading={query.isFetchingNextPage}
+      onClick={() => query.fetchNextPage?.()}
+    >
+      Load more
+    </Button>
+  );
+
+  return (
+    <QueryView query={query}>
+      {(rows) =>
+        rows.length === 0 && !query.hasNextPage ? (
+          <Card variant="panel" className="p-0">
+            <EmptyState {...empty} />
+          </Card>
+        ) : (
+          <Table rows={rows} getRowKey={(row) => row.id} footer={loadMoreButton} {...tableProps} />
+        )
+      }
+    </QueryView>
+  );
+}

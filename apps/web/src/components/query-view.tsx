@@ -1,0 +1,66 @@
+import { getErrorReason } from '@foyer/api-client/api-error';
+import { Banner } from '@foyer/web-ui/banner';
+import { Button } from '@foyer/web-ui/button';
+import { Card } from '@foyer/web-ui/card';
+import { EmptyState } from '@foyer/web-ui/empty-state';
+import { Skeleton } from '@foyer/web-ui/skeleton';
+import { CloudOff } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+
+const SKELETON_WIDTH_CLASSES = ['w-1/4', 'w-full', 'w-5/6', 'w-11/12', 'w-2/3'];
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+function LoadingCard(): ReactElement {
+  return (
+    <Card variant="panel" role="status" aria-label="Loading" aria-busy className="space-y-6">
+      {SKELETON_WIDTH_CLASSES.map((widthClass) => (
+        <Skeleton key={widthClass} className={widthClass} />
+      ))}
+    </Card>
+  );
+}
+
+/** Renders a skeleton, an error with Retry, or the data. A failed refetch keeps the last data. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+  const { data, error } = query;
+  const retryButton = (
+    <Button variant="secondary" onClick={() => query.refetch()}>
+      Retry
+    </Button>
+  );
+
+  if (data !== undefined) {
+    return (
+      <>
+        {error && (
+          <Banner tone="warning" title="This may be out of date" action={retryButton}>
+            {getErrorReason(error)}
+          </Banner>
+        )}
+        {children(data)}
+      </>
+    );
+  }
+  if (!error) return <LoadingCard />;
+  return (
+    <Card variant="panel">
+      <EmptyState
+        icon={CloudOff}
+        tone="danger"
+        title="This didn’t load"
+        message={getErrorReason(error)}
+        action={retryButton}
+      />
+    </Card>
+  );
+}

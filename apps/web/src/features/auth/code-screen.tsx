@@ -1,0 +1,77 @@
+import { getErrorReason } from '@foyer/api-client/api-error';
+import { useRequestCode } from '@foyer/api-client/auth';
+import { useCreateCookieSession } from '@foyer/api-client/cookie-sessions';
+import {
+  createSessionSchema,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@foyer/contracts/auth';
+import { Button } from '@foyer/web-ui/button';
+import { TextField } from '@foyer/web-ui/text-field';
+import { toast } from '@foyer/web-ui/toaster';
+import type { ReactElement } from 'react';
+import { Form } from '../../components/form';
+import { useApiForm } from '../../components/use-api-form';
+import { AuthLayout } from './auth-layout';
+
+const DEVICE_NAME = 'Management portal';
+const codeFormSchema = createSessionSchema.pick({ code: true });
+
+interface CodeScreenProps {
+  identifier: string;
+  onSignedIn: () => void;
+  onBack: () => void;
+}
+
+export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps): ReactElement {
+  const createSession = useCreateCookieSession();
+  const requestCode = useRequestCode();
+  const { formProps, registerField } = useApiForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    errorField: 'code',
+    onSubmit: async ({ code }) => {
+      await createSession.mutateAsync({ identifier, code, deviceName: DEVICE_NAME });
+      onSignedIn();
+    },
+  });
+
+  function resendCode(): void {
+    requestCode.mutate(
+      { identifier },
+      {
+        onSuccess: () => toast.success('We sent a new code'),
+        onError: (error) => toast.error(getErrorReason(error)),
+      },
+    );
+  }
+
+  return (
+    <AuthLayout
+      title="Enter your code"
+      message={`We sent it to ${identifier}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+    >
+      <Form {...formProps}>
+        <TextField
+          label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          inputClassName="min-h-13 font-bold text-xl tracking-[0.3em]"
+          {...registerField('code')}
+        />
+        <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
+          Sign in
+        </Button>
+      </Form>
+      <div className="-my-2 flex flex-wrap justify-center gap-2">
+        <Button variant="ghost" isLoading={requestCode.isPending} onClick={resendCode}>
+          Send a new code
+        </Button>
+        <Button variant="ghost" onClick={onBack}>
+          Use another account
+        </Button>
+      </div>
+    </AuthLayout>
+  );
+}

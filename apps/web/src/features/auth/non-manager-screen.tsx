@@ -1,0 +1,53 @@
+import { useAcceptInvite } from '@foyer/api-client/memberships';
+import { acceptInviteSchema } from '@foyer/contracts/invites';
+import type { User } from '@foyer/contracts/users';
+import { Banner } from '@foyer/web-ui/banner';
+import { Button } from '@foyer/web-ui/button';
+import { TextField } from '@foyer/web-ui/text-field';
+import type { ReactElement } from 'react';
+import { Form } from '../../components/form';
+import { useApiForm } from '../../components/use-api-form';
+import { AuthLayout } from './auth-layout';
+
+interface NonManagerScreenProps {
+  user: User;
+  onSignOut: () => void;
+}
+
+export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): ReactElement {
+  const acceptInvite = useAcceptInvite();
+  const { formProps, registerField } = useApiForm({
+    schema: acceptInviteSchema,
+    defaultValues: { inviteCode: '' },
+    errorField: 'inviteCode',
+    onSubmit: acceptInvite.mutateAsync,
+  });
+
+  return (
+    <AuthLayout
+      title="This portal is for managers"
+      message={`You’re signed in as ${user.email ?? user.phone}, which doesn’t manage a community. Residents use the Foyer app on their phone.`}
+    >
+      {acceptInvite.data?.role === 'resident' && (
+        <Banner tone="success" title={`You joined ${acceptInvite.data.community.name}`}>
+          That was a resident’s code. Sign in to the Foyer app to open your doors.
+        </Banner>
+      )}
+      <Form {...formProps}>
+        <TextField
+          label="Manager invite code"
+          hint="A manager of your community can send you one."
+          autoComplete="off"
+          spellCheck={false}
+          {...registerField('inviteCode')}
+        />
+        <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
+          Join
+        </Button>
+      </Form>
+      <Button variant="ghost" className="-my-2" onClick={onSignOut}>
+        Sign out
+      </Button>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,72 @@
+import { getErrorReason } from '@foyer/api-client/api-error';
+import { useDeleteCookieSession } from '@foyer/api-client/cookie-sessions';
+import { useMemberships } from '@foyer/api-client/memberships';
+import { useCurrentUser } from '@foyer/api-client/users';
+import { Button } from '@foyer/web-ui/button';
+import { FoyerMark } from '@foyer/web-ui/foyer-mark';
+import type { ReactElement, ReactNode } from 'react';
+import { MessagePage } from '../../components/message-page';
+import { NameScreen } from '../auth/name-screen';
+import { NonManagerScreen } from '../auth/non-manager-screen';
+import { CommunityContext } from './community-context';
+import { PortalShell } from './portal-shell';
+import { useSelectedCommunity } from './selected-community';
+
+interface ManagerGuardProps {
+  onSignedOut: () => void;
+  children: ReactNode;
+}
+
+function LoadingScreen(): ReactElement {
+  return (
+    <main aria-busy className="grid min-h-dvh place-items-center motion-safe:animate-pulse">
+      <h1 className="sr-only">Loading</h1>
+      <FoyerMark size={64} />
+    </main>
+  );
+}
+
+/** Renders `children` in the shell once the user is known to manage a community. */
+export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): ReactElement {
+  const userQuery = useCurrentUser();
+  const membershipsQuery = useMemberships();
+  const deleteSession = useDeleteCookieSession();
+  const { communityId } = useSelectedCommunity();
+
+  function signOut(): void {
+    deleteSession.mutate(undefined, { onSuccess: onSignedOut });
+  }
+
+  function refetchAccount(): void {
+    userQuery.refetch();
+    membershipsQuery.refetch();
+  }
+
+  const user = userQuery.data;
+  if (!user || !membershipsQuery.data) {
+    const error = userQuery.error ?? membershipsQuery.error;
+    if (!error) return <LoadingScreen />;
+    return (
+      <MessagePage title="The portal didn’t load" message={getErrorReason(error)}>
+        <Button size="large" onClick={refetchAccount}>
+          Retry
+        </Button>
+      </MessagePage>
+    );
+  }
+
+  const communities = membershipsQuery.data
+    .filter((membership) => membership.role === 'manager')
+    .map((membership) => membership.community);
+  const community = communities.find(({ id }) => id === communityId) ?? communities[0];
+  if (!community) return <NonManagerScreen user={user} onSignOut={signOut} />;
+  if (!user.displayName) return <NameScreen />;
+
+  return (
+    <CommunityContext value={community}>
+      <PortalShell user={user} communities={communities} onSignOut={signOut}>
+        {children}
+      </PortalShell>
+    </CommunityContext>
+  );
+}

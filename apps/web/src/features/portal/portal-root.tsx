@@ -1,0 +1,53 @@
+'use client';
+
+import { getErrorReason } from '@foyer/api-client/api-error';
+import { createApiClient } from '@foyer/api-client/client';
+import { ApiClientContext } from '@foyer/api-client/context';
+import { createQueryClient } from '@foyer/api-client/query-client';
+import { Toaster, toast } from '@foyer/web-ui/toaster';
+import { MutationCache, type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { ThemeProvider } from 'next-themes';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { SignInScreen } from '../auth/sign-in-screen';
+import { ManagerGuard } from './manager-guard';
+
+function createPortalQueryClient(): QueryClient {
+  return createQueryClient(
+    new MutationCache({
+      onError: (error, _variables, _context, mutation) => {
+        if (!mutation.meta?.hasInlineError) toast.error(getErrorReason(error));
+      },
+    }),
+  );
+}
+
+/** Sign-in replaces the requested page without navigating, so a deep link survives it. */
+export function PortalRoot({ children }: { children: ReactNode }): ReactElement {
+  // The session cookie is HttpOnly, so the portal assumes a session until the API refuses one.
+  const [isSignedOut, setIsSignedOut] = useState(false);
+  const [queryClient, setQueryClient] = useState(createPortalQueryClient);
+  const [apiClient] = useState(() =>
+    createApiClient({ origin: '', onUnauthenticated: () => setIsSignedOut(true) }),
+  );
+
+  function startSession(): void {
+    // A new cache, so that the next user sees nothing of the previous one.
+    setQueryClient(createPortalQueryClient());
+    setIsSignedOut(false);
+  }
+
+  return (
+    <ThemeProvider storageKey="foyer.theme" enableColorScheme={false} disableTransitionOnChange>
+      <ApiClientContext value={apiClient}>
+        <QueryClientProvider client={queryClient}>
+          {isSignedOut ? (
+            <SignInScreen onSignedIn={startSession} />
+          ) : (
+            <ManagerGuard onSignedOut={() => setIsSignedOut(true)}>{children}</ManagerGuard>
+          )}
+        </QueryClientProvider>
+      </ApiClientContext>
+      <Toaster />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Community } from '@foyer/contracts/communities';
+import type { User } from '@foyer/contracts/users';
+import { Button } from '@foyer/web-ui/button';
+import { Select } from '@foyer/web-ui/select';
+import { LogOut } from 'lucide-react';
+import Link from 'next/link';
+import { useSelectedLayoutSegment } from 'next/navigation';
+import type { ReactElement } from 'react';
+import { useCommunity } from './community-context';
+import { NAVIGATION_GROUPS } from './navigation-groups';
+import { selectCommunity } from './selected-community';
+import { ThemeSwitch } from './theme-switch';
+
+export interface SidebarProps {
+  user: User;
+  /** Every community that `user` manages. */
+  communities: Community[];
+  onSignOut: () => void;
+  onNavigate?: () => void;
+}
+
+export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarProps): ReactElement {
+  const community = useCommunity();
+  const segment = useSelectedLayoutSegment();
+  const currentHref = segment ? `/manage/${segment}` : '/manage';
+
+  return (
+    <div className="flex flex-1 flex-col gap-4">
+      {communities.length > 1 ? (
+        <Select
+          label="Switch community"
+          isLabelHidden
+          value={community.id}
+          options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+          onChange={(event) => selectCommunity(event.target.value)}
+        />
+      ) : (
+        <p className="rounded-panel bg-background px-3 py-2.5 font-semibold text-sm">
+          {community.name}
+        </p>
+      )}
+      <nav aria-label="Portal" className="flex-1 space-y-4">
+        {NAVIGATION_GROUPS.map(({ title, links }) => (
+          <div key={title}>
+            <p className="px-3 pb-1 font-bold text-[11px] text-text-muted uppercase tracking-wider">
+              {title}
+            </p>
+            <ul>
+              {links.map(({ href, label, icon: Icon }) => (
+                <li key={href}>
+                  <Link
+                    href={href}
+                    aria-current={href === currentHref ? 'page' : undefined}
+                    className="flex min-h-9 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
+                    onNavigate={onNavigate}
+                  >
+                    <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />
+                    {label}
+                  </Link>
+                </li>
+              ))}
+            </ul>
+          </div>
+        ))}
+      </nav>
+      <ThemeSwitch />
+      <div className="flex items-center gap-2 border-t pt-3 pl-3">
+        <div className="min-w-0 flex-1">
+          <p className="truncate font-semibold text-sm">{user.displayName}</p>
+          <p className="truncate text-text-muted text-xs">{user.email ?? user.phone}</p>
+        </div>
+        <Button
+          variant="ghost"
+          size="icon"
+          aria-label="Sign out"
+          title="Sign out"
+          icon={<LogOut aria-hidden />}
+          onClick={onSignOut}
+        />
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from './button';
+import { Dialog } from './dialog';
+
+interface ConfirmDialogProps {
+  title: string;
+  /** States the consequences of confirming. */
+  description: ReactNode;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: 'danger' | 'primary';
+  isLoading?: boolean;
+  /** Does not close the dialog. The caller unmounts it after the action succeeds. */
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  variant = 'danger',
+  isLoading,
+  onConfirm,
+  ...dialogProps
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Dialog
+      role="alertdialog"
+      className="max-w-md"
+      footer={
+        <>
+          <Button variant="secondary" onClick={() => dialogProps.onClose()}>
+            {cancelLabel}
+          </Button>
+          <Button variant={variant} isLoading={isLoading} onClick={() => onConfirm()}>
+            {confirmLabel}
+          </Button>
+        </>
+      }
+      {...dialogProps}
+    />
+  );
+}

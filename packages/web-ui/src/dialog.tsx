@@ -1,0 +1,98 @@
+import { X } from 'lucide-react';
+import { Dialog as RadixDialog } from 'radix-ui';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Button } from './button';
+import { mergeClassNames } from './class-names';
+
+const PLACEMENT_CLASSES = {
+  center: 'inset-0 m-auto h-fit max-h-[92dvh] w-[92vw] max-w-lg rounded-control border',
+  right: 'inset-y-0 right-0 w-full max-w-lg border-l',
+  left: 'inset-y-0 left-0 w-80 max-w-full border-r',
+};
+
+export interface DialogProps {
+  title: string;
+  description?: ReactNode;
+  /** Buttons that stay visible while `children` scroll. */
+  footer?: ReactNode;
+  placement?: keyof typeof PLACEMENT_CLASSES;
+  role?: 'dialog' | 'alertdialog';
+  className?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A modal that is open while it is mounted: `{isEditing && <Dialog … />}`. */
+export function Dialog({
+  title,
+  description,
+  footer,
+  placement = 'center',
+  role = 'dialog',
+  className,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  // Radix restores focus only to its own Trigger component, which a mounted-on-demand dialog lacks.
+  const [opener] = useState(() => document.activeElement);
+  const contentRef = useRef<HTMLDivElement>(null);
+
+  /** The default target is the first button, where a repeated Enter could run a destructive action. */
+  function setInitialFocus(event: Event): void {
+    event.preventDefault();
+    const firstField = contentRef.current?.querySelector<HTMLElement>(
+      ':is(input, select, textarea):enabled:not([aria-hidden])',
+    );
+    (firstField ?? contentRef.current)?.focus();
+  }
+
+  function restoreFocus(): void {
+    if (opener instanceof HTMLElement) opener.focus();
+  }
+
+  return (
+    <RadixDialog.Root open onOpenChange={() => onClose()}>
+      <RadixDialog.Portal>
+        <RadixDialog.Overlay className="fixed inset-0 z-40 bg-scrim starting:opacity-0 motion-safe:transition-opacity print:hidden" />
+        <RadixDialog.Content
+          ref={contentRef}
+          role={role}
+          aria-modal
+          {...(description ? {} : { 'aria-describedby': undefined })}
+          onOpenAutoFocus={setInitialFocus}
+          onCloseAutoFocus={restoreFocus}
+          className={mergeClassNames(
+            'fixed z-40 flex flex-col bg-surface starting:opacity-0 shadow-card outline-none motion-safe:transition-opacity print:hidden',
+            PLACEMENT_CLASSES[placement],
+            className,
+          )}
+        >
+          <div className="space-y-1.5 p-6 pr-16 pb-4">
+            <RadixDialog.Title className="font-bold text-xl tracking-tight">
+              {title}
+            </RadixDialog.Title>
+            {description && (
+              <RadixDialog.Description asChild>
+                <div className="text-sm text-text-muted">{description}</div>
+              </RadixDialog.Description>
+            )}
+          </div>
+          <div className="relative min-h-0 grow space-y-6 overflow-y-auto px-6 pt-1 pb-6 empty:pb-1">
+            {children}
+          </div>
+          {footer && (
+            <div className="flex flex-wrap justify-end gap-3 border-t px-6 py-4">{footer}</div>
+          )}
+          <Button
+            variant="ghost"
+            size="icon"
+            aria-label="Close"
+            icon={<X aria-hidden />}
+            className="absolute top-4 right-4 text-text-muted hover:bg-surface-muted"
+            onClick={() => onClose()}
+          />
+        </RadixDialog.Content>
+      </RadixDialog.Portal>
+    </RadixDialog.Root>
+  );
+}

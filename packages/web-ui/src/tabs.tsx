@@ -1,0 +1,31 @@
+import { Tabs as RadixTabs } from 'radix-ui';
+import type { ReactElement, ReactNode } from 'react';
+
+interface TabsProps {
+  label: string;
+  /** The first is selected initially. Only the selected tab's content is mounted. */
+  tabs: { label: string; content: ReactNode }[];
+}
+
+export function Tabs({ label, tabs }: TabsProps): ReactElement {
+  return (
+    <RadixTabs.Root defaultValue="0" className="space-y-6">
+      <RadixTabs.List aria-label={label} className="flex flex-wrap gap-x-6 border-b print:hidden">
+        {tabs.map((tab, index) => (
+          <RadixTabs.Trigger
+            key={tab.label}
+            value={String(index)}
+            className="-mb-px min-h-11 border-transparent border-b-2 font-semibold text-sm text-text-muted hover:text-text aria-selected:border-accent aria-selected:text-accent"
+          >
+            {tab.label}
+          </RadixTabs.Trigger>
+        ))}
+      </RadixTabs.List>
+      {tabs.map((tab, index) => (
+        <RadixTabs.Content key={tab.label} value={String(index)} className="space-y-6">
+          {tab.content}
+        </RadixTabs.Content>
+      ))}
+    </RadixTabs.Root>
+  );
+}
