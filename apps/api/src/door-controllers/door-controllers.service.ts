@@ -4,7 +4,7 @@ import type {
   HeartbeatReply,
 } from '@foyer/contracts/door-controllers';
 import type { PairingCode } from '@foyer/contracts/pairing';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import type { Logger } from 'pino';
 import { AccessEventsService } from '../access-events/access-events.service';
@@ -21,7 +21,7 @@ import * as repository from './door-controllers.repository';
 const UNPAIRED_REASON = 'This controller is not paired with a door';
 
 @Injectable()
-export class DoorControllersService {
+export class DoorControllersService implements OnModuleInit {
   constructor(
     @Inject(LOGGER) private readonly logger: Logger,
     private readonly database: Database,
@@ -31,6 +31,15 @@ export class DoorControllersService {
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
   ) {}
+
+  onModuleInit(): void {
+    this.doors.doorUpdated.addHandler(async (transaction, door) => {
+      if (!door.retiredAt) return;
+      // The code's row lock waits for a concurrent pairing, whose controller is then removed too.
+      await this.pairing.deleteCode(transaction, door.id);
+      await this.removeController(transaction, door.id);
+    });
+  }
 
   async createPairingCode(communityId: string, doorId: string): Promise<PairingCode> {
     const door = await this.doors.getDoor(communityId, doorId);

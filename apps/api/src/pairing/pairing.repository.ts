@@ -27,3 +27,7 @@ export async function claimCode(
     .returning();
   return row;
 }
+
+export async function deleteCode({ orm }: Executor, targetId: string): Promise<void> {
+  await orm.delete(pairingCodes).where(eq(pairingCodes.targetId, targetId));
+}

@@ -46,6 +46,10 @@ export class PairingService {
     return { pairingCode: formatOneTimeCode(code), expiresAt: expiresAt.toISOString() };
   }
 
+  deleteCode(transaction: Transaction, targetId: string): Promise<void> {
+    return repository.deleteCode(transaction, targetId);
+  }
+
   /** Spends the code and runs `pairDevice` in one transaction. */
   redeemCode<Result>(
     { targetKind, pairingCode, ipAddress }: PairingAttempt,
