@@ -1,71 +1,24 @@
-import { ApiError, getErrorReason } from '@foyer/api-client/api-error';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import {
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-  useForm,
-} from 'react-hook-form';
-import type * as z from 'zod';
+  type ApiFormOptions,
+  type FormSubmission,
+  useValidatedForm,
+} from '@foyer/api-client/api-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAdapters } from '../adapters/adapters';
-
-export interface ApiFormOptions<Input extends FieldValues, Output, Result = unknown> {
-  /** The contract's schema, so that the form and the API apply the same rules. */
-  schema: z.ZodType<Output, Input>;
-  /** Must name every field that the form shows. */
-  defaultValues: NoInfer<DefaultValues<Input>>;
-  onSubmit: (values: Output) => Promise<Result>;
-  /** Shows a failure without fieldErrors under this field. For a form that has only one. */
-  errorField?: NoInfer<Path<Input>>;
-}
 
 export interface ApiForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** Spread onto FormScreen. */
-  screenProps: { onSubmit: () => Promise<void>; isSubmitting: boolean; error: string | undefined };
+  screenProps: FormSubmission;
 }
 
-/** Validates, submits once at a time, and shows a failure on its fields. Typed values are kept. */
-export function useApiForm<Input extends FieldValues, Output>({
-  schema,
-  defaultValues,
-  onSubmit,
-  errorField,
-}: ApiFormOptions<Input, Output>): ApiForm<Input, Output> {
+/** useValidatedForm for a screen. It sends unexpected errors to the crash reporter. */
+export function useApiForm<Input extends FieldValues, Output>(
+  options: ApiFormOptions<Input, Output>,
+): ApiForm<Input, Output> {
   const { crashReporter } = useAdapters();
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  // formState.isSubmitting changes only at the next render, which a double tap can precede.
-  const isSubmittingRef = useRef(false);
-
-  function isFormField(name: string): name is Path<Input> {
-    return name in defaultValues;
-  }
-
-  function showFailure(error: unknown): void {
-    if (!(error instanceof ApiError)) crashReporter.reportError(error);
-    const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
-    if (fieldErrors.length === 0) {
-      form.setError(errorField ?? 'root', { message: getErrorReason(error) });
-    }
-    for (const [name, message] of fieldErrors) {
-      form.setError(isFormField(name) ? name : 'root', { message });
-    }
-  }
-
-  async function submitForm(): Promise<void> {
-    if (isSubmittingRef.current) return;
-    isSubmittingRef.current = true;
-    try {
-      await form.handleSubmit((values) => onSubmit(values))();
-    } catch (error) {
-      showFailure(error);
-    } finally {
-      isSubmittingRef.current = false;
-    }
-  }
-
-  const { isSubmitting, errors } = form.formState;
-  return { form, screenProps: { onSubmit: submitForm, isSubmitting, error: errors.root?.message } };
+  const { form, submission } = useValidatedForm(options, (error) =>
+    crashReporter.reportError(error),
+  );
+  return { form, screenProps: submission };
 }

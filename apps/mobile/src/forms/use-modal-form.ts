@@ -1,7 +1,8 @@
+import type { ApiFormOptions } from '@foyer/api-client/api-form';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { type ApiForm, type ApiFormOptions, useApiForm } from './use-api-form';
+import { type ApiForm, useApiForm } from './use-api-form';
 import { useDiscardPrompt } from './use-discard-prompt';
 
 interface ModalFormOptions<Input extends FieldValues, Output, Result>
