@@ -4,8 +4,8 @@ CREATE TYPE "public"."relay_status" AS ENUM('unconfirmed', 'pulsed', 'not_pulsed
 CREATE TYPE "public"."door_audience" AS ENUM('all_residents', 'building', 'managers');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--> statement-breakpoint
-CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward');--> statement-breakpoint
-CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'device_offline');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points', 'door');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TYPE "public"."points_reason" AS ENUM('coupon', 'maintenance_feedback', 'event', 'redeem', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint

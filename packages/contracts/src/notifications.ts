@@ -11,12 +11,21 @@ export const NOTIFICATION_TYPES = [
   'general_notice',
   'video',
   'reward',
+  'device_offline',
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
 /** The phone app maps each kind to the route that a tap opens. */
-export const SUBJECT_KINDS = ['ticket', 'notice', 'visit', 'video', 'reward', 'points'] as const;
+export const SUBJECT_KINDS = [
+  'ticket',
+  'notice',
+  'visit',
+  'video',
+  'reward',
+  'points',
+  'door',
+] as const;
 const notificationSubjectSchema = z.object({ kind: z.enum(SUBJECT_KINDS), id: idSchema });
 export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 

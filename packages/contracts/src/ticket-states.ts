@@ -9,6 +9,9 @@ export const TICKET_STATES = [
 ] as const;
 export type TicketState = (typeof TICKET_STATES)[number];
 
+/** States in which a ticket still needs work. */
+export const OPEN_TICKET_STATES = ['submitted', 'assigned', 'in_progress'] as const;
+
 export const REOPEN_WINDOW_DAYS = 14;
 const REOPEN_WINDOW_MS = REOPEN_WINDOW_DAYS * 24 * 60 * 60 * 1000;
 

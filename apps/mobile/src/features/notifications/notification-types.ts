@@ -1,4 +1,5 @@
 import type { Notification, NotificationType } from '@foyer/contracts/notifications';
+import type { Role } from '@foyer/contracts/users';
 import type { IconName, Tone } from '@foyer/mobile-ui';
 import type { Href } from 'expo-router';
 
@@ -6,7 +7,8 @@ interface TypeAppearance {
   label: string;
   icon: IconName;
   tone: Tone;
-  isSentToManagers?: boolean;
+  /** The roles that receive the type. The default is residents only. */
+  recipientRoles?: Role[];
 }
 
 export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> = {
@@ -14,7 +16,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     label: 'Request updates',
     icon: 'construct-outline',
     tone: 'info',
-    isSentToManagers: true,
+    recipientRoles: ['resident', 'manager'],
   },
   missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
   maintenance_notice: { label: 'Building maintenance', icon: 'hammer-outline', tone: 'warning' },
@@ -25,7 +27,13 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     label: 'Points and rewards',
     icon: 'gift-outline',
     tone: 'success',
-    isSentToManagers: true,
+    recipientRoles: ['resident', 'manager'],
+  },
+  device_offline: {
+    label: 'Offline doors and kiosks',
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    recipientRoles: ['manager'],
   },
 };
 
@@ -43,5 +51,7 @@ export function getSubjectRoute({ subject }: Notification): Href {
       return '/perks?segment=hand-over';
     case 'points':
       return '/perks?segment=history';
+    case 'door':
+      return '/';
   }
 }

@@ -53,10 +53,14 @@ function PermissionBanner(): ReactElement | null {
 export function NotificationsSection(): ReactElement {
   const settings = useNotificationSettings();
   const { data: memberships = [] } = useMemberships();
-  const hasUnit = memberships.some((membership) => membership.unit);
-  const types = NOTIFICATION_TYPES.filter(
-    (type) => hasUnit || NOTIFICATION_APPEARANCES[type].isSentToManagers,
-  );
+  const hasRole = {
+    resident: memberships.some((membership) => membership.unit),
+    manager: memberships.some((membership) => membership.role === 'manager'),
+  };
+  const types = NOTIFICATION_TYPES.filter((type) => {
+    const { recipientRoles = ['resident'] } = NOTIFICATION_APPEARANCES[type];
+    return recipientRoles.some((role) => hasRole[role]);
+  });
 
   return (
     <>
