@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
+import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
 import type {
   CreateTicketInput,
   Ticket,
@@ -59,7 +60,8 @@ export class TicketsService {
       cancelled: 0,
     };
     for (const { state, ticketCount } of rows) counts[state] = ticketCount;
-    return { ...counts, open: counts.submitted + counts.assigned + counts.in_progress };
+    const open = OPEN_TICKET_STATES.reduce((total, state) => total + counts[state], 0);
+    return { ...counts, open };
   }
 
   async getTicketDetail(member: MemberPrincipal, ticketId: string): Promise<TicketDetail> {
