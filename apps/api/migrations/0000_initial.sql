@@ -103,6 +103,18 @@ CREATE TABLE "coupons" (
 	CONSTRAINT "coupons_points_on_use_not_negative" CHECK ("coupons"."points_on_use" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "api_uptime" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"last_checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "api_uptime_single_row" CHECK ("api_uptime"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "device_alerts" (
+	"target_id" uuid PRIMARY KEY NOT NULL,
+	"offline_since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "building_routes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,

@@ -7,7 +7,7 @@ import {
   type UpdateDoorInput,
   updateDoorSchema,
 } from '@foyer/contracts/doors';
-import { Body, Controller, Get, HttpStatus, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
 import { Endpoint } from '../http/endpoint.decorator';
 import { IdParam } from '../http/id-param.decorator';
 import type { MemberPrincipal } from '../principals/principals';
@@ -54,5 +54,17 @@ export class DoorsController {
     @Body({ schema: updateDoorSchema }) input: UpdateDoorInput,
   ): Promise<Door> {
     return this.doors.updateDoor(manager.communityId, doorId, input);
+  }
+
+  @Delete(':doorId')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Retire a door and its kiosk, unpair their devices and keep their history',
+  })
+  retireDoor(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('doorId') doorId: string,
+  ): Promise<void> {
+    return this.doors.retireDoor(manager.communityId, doorId);
   }
 }

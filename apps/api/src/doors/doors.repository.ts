@@ -15,6 +15,8 @@ export interface DoorWithDevices extends DoorWithController {
   kioskId: string | null;
 }
 
+export type DoorChanges = Partial<typeof doors.$inferInsert>;
+
 const doorSelection = {
   ...getTableColumns(doors),
   controller: {
@@ -71,10 +73,16 @@ export async function insertDoor(
   return getOnlyRow(await orm.insert(doors).values(values).returning());
 }
 
+/** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
   { orm }: Executor,
-  doorId: string,
-  changes: Partial<typeof doors.$inferInsert>,
-): Promise<DoorRow> {
-  return getOnlyRow(await orm.update(doors).set(changes).where(eq(doors.id, doorId)).returning());
+  { id, communityId }: Pick<DoorRow, 'id' | 'communityId'>,
+  changes: DoorChanges,
+): Promise<DoorRow | undefined> {
+  const [row] = await orm
+    .update(doors)
+    .set(changes)
+    .where(and(eq(doors.id, id), eq(doors.communityId, communityId), isDoorInService))
+    .returning();
+  return row;
 }

@@ -8,12 +8,12 @@ import {
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import { Database } from '../database/database';
+import { Database, type Transaction } from '../database/database';
 import { isConstraintViolation } from '../database/database-errors';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { UserSockets } from '../realtime/user-sockets';
-import type { DoorWithController, DoorWithDevices } from './doors.repository';
+import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 
@@ -89,12 +89,29 @@ export class DoorsService {
       ...(audience && resolveAudience(audience, input.building ?? door.building)),
     };
     return this.database.runTransaction(async (transaction) => {
-      const row = await repository.updateDoor(transaction, doorId, changes);
-      await this.doorUpdated.runHandlers(transaction, row);
-      transaction.onCommit(() => this.emitDoorsUpdate(communityId));
+      const row = await this.applyChanges(transaction, door, changes);
       const kioskId = await repository.findKioskId(transaction, doorId);
       return this.toDoor({ ...row, controller: door.controller, kioskId });
     });
+  }
+
+  async retireDoor(communityId: string, doorId: string): Promise<void> {
+    const changes = { retiredAt: this.clock.getNow() };
+    await this.database.runTransaction((transaction) =>
+      this.applyChanges(transaction, { id: doorId, communityId }, changes),
+    );
+  }
+
+  private async applyChanges(
+    transaction: Transaction,
+    door: Pick<DoorRow, 'id' | 'communityId'>,
+    changes: DoorChanges,
+  ): Promise<DoorRow> {
+    const row = await repository.updateDoor(transaction, door, changes);
+    if (!row) throw createNotFoundError('door');
+    await this.doorUpdated.runHandlers(transaction, row);
+    transaction.onCommit(() => this.emitDoorsUpdate(row.communityId));
+    return row;
   }
 
   private emitDoorsUpdate(communityId: string): void {
