@@ -7,9 +7,11 @@ import { useApiClient } from './context';
 export function useKiosks(
   communityId: string,
   scope: KioskListQuery['scope'] = 'in_service',
+  options: { refetchInterval?: number; staleTime?: number } = {},
 ): UseQueryResult<Kiosk[]> {
   const api = useApiClient();
   return useQuery({
+    ...options,
     queryKey: ['kiosks', communityId, scope],
     queryFn: async () => {
       const page = await unwrapResponse(

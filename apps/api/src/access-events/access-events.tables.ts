@@ -44,6 +44,10 @@ export const accessEvents = pgTable(
     index('access_events_key_index')
       .on(table.keyId, table.at, table.id)
       .where(isNotNull(table.keyId)),
+    // Lets the entries per day be counted from the index alone.
+    index('access_events_pulsed_index')
+      .on(table.communityId, table.at)
+      .where(sql`${table.relayStatus} = 'pulsed'`),
     index('access_events_unreported_index')
       .on(table.controllerId)
       .where(sql`${table.relayStatus} = 'unconfirmed' and not ${table.isReported}`),
