@@ -3,10 +3,12 @@ import { AccessEventsModule } from './access-events/access-events.module';
 import type { Adapters } from './adapters/adapters';
 import { AuthModule } from './auth/auth.module';
 import { BleModule } from './ble/ble.module';
+import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
 import type { Config } from './config/config';
 import { CoreModule } from './core.module';
 import { CouponsModule } from './coupons/coupons.module';
+import { DeviceAlertsModule } from './device-alerts/device-alerts.module';
 import { DirectionsModule } from './directions/directions.module';
 import { DoorControllersModule } from './door-controllers/door-controllers.module';
 import { DoorsModule } from './doors/doors.module';
@@ -22,6 +24,7 @@ import { MembershipsModule } from './memberships/memberships.module';
 import { NoticesModule } from './notices/notices.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { OpenApiModule } from './openapi/openapi.module';
+import { OverviewModule } from './overview/overview.module';
 import { PhotosModule } from './photos/photos.module';
 import { PointsModule } from './points/points.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
@@ -39,8 +42,10 @@ import { VisitsModule } from './visits/visits.module';
     AccessEventsModule,
     AuthModule,
     BleModule,
+    BuildingsModule,
     CommunitiesModule,
     CouponsModule,
+    DeviceAlertsModule,
     DirectionsModule,
     DoorControllersModule,
     DoorsModule,
@@ -56,6 +61,7 @@ import { VisitsModule } from './visits/visits.module';
     NoticesModule,
     NotificationsModule,
     OpenApiModule,
+    OverviewModule,
     PhotosModule,
     PointsModule,
     ProvisioningModule,
