@@ -294,7 +294,12 @@ it('dismisses a missed call on Home', async () => {
 
 it('lists the resident’s name at the kiosk from Settings', async () => {
   const route = 'PATCH /communities/{communityId}/membership';
-  const { api } = await renderApp({ path: '/settings', replies: { [route]: createMembership() } });
+  const membership = createMembership();
+  const { api } = await renderApp({
+    path: '/settings',
+    memberships: [membership],
+    replies: { [route]: membership },
+  });
 
   await toggleSwitch('Show my name');
 
