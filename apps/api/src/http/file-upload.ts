@@ -1,0 +1,60 @@
+import { promisify } from 'node:util';
+import type { ErrorResponse } from '@foyer/contracts/common';
+import { applyDecorators, HttpStatus } from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import { ApiError, createFieldError } from './api-error';
+
+const MAX_FIELD_BYTES = 32 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTES = 2 * MAX_FIELD_BYTES;
+
+interface FileReaderOptions {
+  maxBytes: number;
+  tooLargeResponse: ErrorResponse;
+  missingFileReason: string;
+}
+
+/** Documents a multipart body with the part `file` and optional text fields. */
+export function ApiFileBody(
+  textFields: Record<string, { type: 'string'; description: string }> = {},
+): MethodDecorator {
+  return applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiBody({
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: { file: { type: 'string', format: 'binary' }, ...textFields },
+      },
+    }),
+  );
+}
+
+/**
+ * The returned function reads the multipart part `file`, and puts text fields in `request.body`. It
+ * refuses an excessive Content-Length before any byte is read.
+ */
+export function createFileReader({
+  maxBytes,
+  tooLargeResponse,
+  missingFileReason,
+}: FileReaderOptions): (request: Request, response: Response) => Promise<Buffer> {
+  const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: MAX_FIELD_BYTES };
+  const parseMultipartBody = promisify(multer({ limits }).single('file'));
+
+  return async (request, response) => {
+    if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
+      throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, tooLargeResponse);
+    }
+    try {
+      await parseMultipartBody(request, response);
+    } catch (error) {
+      const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
+      if (isTooLarge) throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, tooLargeResponse);
+      throw createFieldError('file', missingFileReason);
+    }
+    if (!request.file) throw createFieldError('file', missingFileReason);
+    return request.file.buffer;
+  };
+}

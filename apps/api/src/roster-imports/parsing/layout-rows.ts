@@ -1,0 +1,67 @@
+import type { FieldValues } from './map-columns';
+import { type Occupancy, parseOccupancy } from './occupancy';
+import { parseFloor, parseUnitName } from './parse-unit';
+
+const TOTAL =
+  /^(grand |sub ?-?)?totals?\b|\btotals?:?$|^[\d,]+ (unit|resident|tenant|record|row)s?$/i;
+const FOOTNOTE =
+  /^((page|printed|generated|exported|created|source|notes?|as of|end of)\b|[*(]|# \D)/i;
+const UNIT_LABEL = /^(\S*\d\S*( \S{1,5})?|\S{1,2}|\S+ (\S*\d\S*|\S)|penthouse|basement|office)$/i;
+
+const BUILDING_HEADINGS = [
+  /^-> ?(.+?)(?: - .*)?$/,
+  /^(?:building|bldg|property)(?: name)? ?[:=] ?(?!all\b)(.+)$/i,
+  /^((?:building|bldg\.?|block|tower) (?:\w{1,2}|\d+|north|south|east|west))$/i,
+];
+const BUILDING_WORD = /\b(building|bldg|block|tower|house|hall|court|wing)\b/i;
+
+/** What a heading says about the rows below it. */
+export interface Section {
+  building?: string;
+  floor?: number;
+  occupancy?: Occupancy;
+  isSummary?: boolean;
+}
+
+export function hasBuildingWord(text: string): boolean {
+  return BUILDING_WORD.test(text);
+}
+
+export function isTotalRow(filledCells: string[], values: FieldValues): boolean {
+  const unitCells = values.buildingAndUnit ?? values.unit;
+  if (!unitCells) return filledCells.some((cell) => TOTAL.test(cell));
+  const [firstCell = ''] = filledCells;
+  return unitCells.some((cell) => TOTAL.test(cell)) || /^(grand |sub)?totals?:?$/i.test(firstCell);
+}
+
+/** A rent roll closes each property with a row such as "Total | Cedar House(cedar)". */
+export function findTotalBuilding(filledCells: string[]): string | undefined {
+  return /^(.+?) ?\(\w+\)$/.exec(filledCells[1] ?? '')?.[1];
+}
+
+/** Whether a row's only cell is a vacant unit's label rather than a heading. */
+export function isLoneUnitLabel(text: string, values: FieldValues): boolean {
+  const isHeading = FOOTNOTE.test(text) || /\b(floor|level)\b/i.test(text);
+  return !isHeading && !findLabelledBuilding(text) && UNIT_LABEL.test(parseUnitName(values).label);
+}
+
+/** A building that the text marks as one, which is safe to accept even among title rows. */
+export function findLabelledBuilding(text: string): string | undefined {
+  return BUILDING_HEADINGS.find((pattern) => pattern.test(text))?.exec(text)?.[1];
+}
+
+/** With `isGroupedByBuilding`, a heading that means nothing else is a building's name. */
+export function parseHeading(text: string, isGroupedByBuilding: boolean): Section {
+  const building = findLabelledBuilding(text);
+  if (building) return { building };
+  if (FOOTNOTE.test(text)) return {};
+  if (/\bsummary\b/i.test(text)) return { isSummary: true };
+  const floor = /floor|level/i.test(text) ? parseFloor(text) : null;
+  if (floor !== null) return { floor };
+  const occupancy = parseOccupancy(text);
+  if (occupancy) return { occupancy };
+  if (/[:=]|\b(residents|tenants|units|floor|roll|roster|report|directory|list)\b/i.test(text)) {
+    return {};
+  }
+  return isGroupedByBuilding || hasBuildingWord(text) ? { building: text } : {};
+}

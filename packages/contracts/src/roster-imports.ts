@@ -1,0 +1,122 @@
+import * as z from 'zod';
+import { createTextSchema, MAX_NAME_LENGTH } from './common';
+
+export const MAX_ROSTER_MEGABYTES = 10;
+export const MAX_ROSTER_BYTES = MAX_ROSTER_MEGABYTES * 1024 * 1024;
+export const MAX_ROSTER_ROWS = 20_000;
+export const MAX_ROSTER_COLUMNS = 200;
+export const ROSTER_TOO_LARGE_REASON = `This file is over ${MAX_ROSTER_MEGABYTES} MB. Export fewer columns, or one building at a time.`;
+
+export const ROSTER_FIELDS = [
+  'unit',
+  'building',
+  'buildingAndUnit',
+  'floor',
+  'name',
+  'firstName',
+  'lastName',
+  'email',
+  'mobilePhone',
+  'phone',
+  'status',
+  'residentType',
+  'moveIn',
+  'moveOut',
+] as const;
+export type RosterField = (typeof ROSTER_FIELDS)[number];
+
+export const DATE_ORDERS = ['month_first', 'day_first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const columnMappingSchema = z.object({
+  title: z.string(),
+  field: z.enum(ROSTER_FIELDS).nullable().describe('Null for a column that is not imported.'),
+});
+
+export const rosterOptionsSchema = z.object({
+  columns: z.array(columnMappingSchema).max(MAX_ROSTER_COLUMNS).optional(),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  /** The building of every row that names none. */
+  defaultBuilding: createTextSchema(MAX_NAME_LENGTH).optional(),
+  /** Whether a row that names no building means the existing unit with its label. */
+  matchByLabel: z.boolean().optional(),
+});
+export type RosterOptions = z.infer<typeof rosterOptionsSchema>;
+
+const rosterColumnSchema = columnMappingSchema.extend({ example: z.string() });
+export type RosterColumn = z.infer<typeof rosterColumnSchema>;
+
+const rosterUnitSchema = z.object({
+  building: z.string(),
+  label: z.string(),
+  floor: z.int().nullable(),
+});
+export type RosterUnit = z.infer<typeof rosterUnitSchema>;
+
+const rosterResidentSchema = z.object({
+  building: z.string(),
+  unitLabel: z.string(),
+  displayName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+export type RosterResident = z.infer<typeof rosterResidentSchema>;
+
+const rowLocationSchema = z.object({
+  sheetName: z.string().describe('Empty unless the file has several sheets.'),
+  rowNumber: z.int(),
+});
+export type RowLocation = z.infer<typeof rowLocationSchema>;
+
+const rowNoteSchema = rowLocationSchema.extend({ summary: z.string(), reason: z.string() });
+export type RowNote = z.infer<typeof rowNoteSchema>;
+
+const skippedRowSchema = rowNoteSchema.extend({
+  code: z.enum([
+    'layout',
+    'extra_cells',
+    'invalid_unit',
+    'ambiguous_unit',
+    'invalid_name',
+    'vacant',
+    'non_resident',
+    'past_resident',
+    'future_resident',
+    'ambiguous_date',
+    'duplicate',
+    'moved_out',
+  ]),
+});
+export type SkippedRow = z.infer<typeof skippedRowSchema>;
+export type SkipReason = Pick<SkippedRow, 'code' | 'reason'>;
+
+const rosterQuestionSchema = z.object({
+  code: z.enum(['unit_column_required', 'date_order_required', 'building_required']),
+  reason: z.string(),
+});
+export type RosterQuestion = z.infer<typeof rosterQuestionSchema>;
+
+export const rosterPreviewSchema = z
+  .object({
+    columns: z.array(rosterColumnSchema),
+    units: z.array(rosterUnitSchema.extend({ isNew: z.boolean() })),
+    residents: z.array(rosterResidentSchema.extend({ isNew: z.boolean() })),
+    skippedRows: z.array(skippedRowSchema),
+    warnings: z.array(rowNoteSchema).describe('Rows that are imported, with a value to check.'),
+    questions: z.array(rosterQuestionSchema).describe('An import is refused while any is open.'),
+  })
+  .meta({ id: 'RosterPreview' });
+export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
+
+export const rosterImportResultSchema = z
+  .object({
+    addedUnitCount: z.int(),
+    addedResidentCount: z.int(),
+    addedEmailCount: z.int().describe('How many of the added residents have an email address.'),
+  })
+  .meta({ id: 'RosterImportResult' });
+export type RosterImportResult = z.infer<typeof rosterImportResultSchema>;
+
+export function formatRowLocation({ sheetName, rowNumber }: RowLocation): string {
+  return sheetName ? `${sheetName}, row ${rowNumber}` : `Row ${rowNumber}`;
+}
