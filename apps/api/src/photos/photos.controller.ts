@@ -2,10 +2,11 @@ import { type Photo, photoSchema } from '@foyer/contracts/photos';
 import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { Endpoint } from '../http/endpoint.decorator';
+import { ApiFileBody } from '../http/file-upload';
 import type { MemberPrincipal } from '../principals/principals';
 import { Principal } from '../principals/request.decorators';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
-import { ApiPhotoBody, readPhotoUpload } from './photo-upload';
+import { readPhotoUpload } from './photo-upload';
 import { PhotosService } from './photos.service';
 
 const UPLOADS_PER_MEMBER: RateLimit = {
@@ -28,7 +29,7 @@ export class PhotosController {
     response: photoSchema,
     status: HttpStatus.CREATED,
   })
-  @ApiPhotoBody()
+  @ApiFileBody()
   async uploadPhoto(
     @Principal() { membershipId }: MemberPrincipal,
     @Req() request: Request,
