@@ -7,7 +7,12 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 );
 
 export default defineConfig({
-  input: ['src/main.ts', 'src/cli.ts', 'src/write-openapi.ts'],
+  input: [
+    'src/main.ts',
+    'src/cli.ts',
+    'src/write-openapi.ts',
+    'src/roster-imports/roster-worker.ts',
+  ],
   platform: 'node',
   external: (id) => externalPackages.some((name) => id === name || id.startsWith(`${name}/`)),
   output: { dir: 'dist', cleanDir: true, sourcemap: true },

@@ -7,6 +7,8 @@ export default defineConfig({
     maxWorkers: 2,
     // Files share loaded modules. Each one still starts its own API on its own database.
     isolate: false,
+    // Worker threads bypass Vitest's transform, so the roster worker needs a TypeScript loader.
+    execArgv: ['--import', '@swc-node/register/esm-register'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000, interval: 20 } },

@@ -29,6 +29,7 @@ import { PhotosModule } from './photos/photos.module';
 import { PointsModule } from './points/points.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
 import { RewardsModule } from './rewards/rewards.module';
+import { RosterImportsModule } from './roster-imports/roster-imports.module';
 import { TicketRatingsModule } from './ticket-ratings/ticket-ratings.module';
 import { TicketsModule } from './tickets/tickets.module';
 import { UnitsModule } from './units/units.module';
@@ -66,6 +67,7 @@ import { VisitsModule } from './visits/visits.module';
     PointsModule,
     ProvisioningModule,
     RewardsModule,
+    RosterImportsModule,
     TicketRatingsModule,
     TicketsModule,
     UnitsModule,
