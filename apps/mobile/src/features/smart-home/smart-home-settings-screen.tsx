@@ -1,4 +1,5 @@
-import { useUpdateSmartHome } from '@foyer/api-client/smart-home';
+import { useUpdateCommunity } from '@foyer/api-client/communities';
+import { smartHomeFormSchema } from '@foyer/contracts/smart-home-form';
 import { FormScreen, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,18 +7,17 @@ import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { smartHomeFormSchema } from './smart-home-form-schema';
 
 export function SmartHomeSettingsScreen(): ReactElement {
   const { community } = useCurrentMembership();
-  const updateSmartHome = useUpdateSmartHome(community.id);
+  const updateCommunity = useUpdateCommunity(community.id);
   const { form, screenProps } = useModalForm({
     schema: smartHomeFormSchema,
     defaultValues: {
       smartHomeEnabled: community.smartHomeEnabled,
       smartHomeUrl: community.smartHomeUrl ?? '',
     },
-    onSubmit: (settings) => updateSmartHome.mutateAsync(settings),
+    onSubmit: (settings) => updateCommunity.mutateAsync(settings),
   });
   const { field } = useController({ control: form.control, name: 'smartHomeEnabled' });
 

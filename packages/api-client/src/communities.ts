@@ -1,12 +1,12 @@
-import type { Community } from '@foyer/contracts/communities';
+import type { Community, UpdateCommunityInput } from '@foyer/contracts/communities';
 import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 
-export function useUpdateSmartHome(
+export function useUpdateCommunity(
   communityId: string,
-): UseMutationResult<Community, Error, Pick<Community, 'smartHomeEnabled' | 'smartHomeUrl'>> {
+): UseMutationResult<Community, Error, UpdateCommunityInput> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,5 +1,5 @@
-import { smartHomeSettingsSchema } from '@foyer/contracts/communities';
 import * as z from 'zod';
+import { smartHomeSettingsSchema } from './communities';
 
 /** People leave the scheme out when they type an address. */
 function completeAddress(address: string): string | null {
