@@ -18,7 +18,10 @@ export function getDoorsQueryKey(communityId: string): QueryKey {
 }
 
 /** The doors that the member may open. The API returns all of them in one page. */
-export function useDoors(communityId: string): UseQueryResult<Door[]> {
+export function useDoors(
+  communityId: string,
+  options: { refetchInterval?: number; staleTime?: number } = {},
+): UseQueryResult<Door[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: getDoorsQueryKey(communityId),
@@ -30,6 +33,7 @@ export function useDoors(communityId: string): UseQueryResult<Door[]> {
     },
     gcTime: Number.POSITIVE_INFINITY,
     meta: { isPersisted: true },
+    ...options,
   });
 }
 

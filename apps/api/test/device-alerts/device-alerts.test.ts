@@ -156,7 +156,7 @@ describe('alert mail', () => {
   it('is not sent to a manager who muted the alert', async () => {
     const { community } = await createFixture();
     await community.manager
-      .patch('/users/me/notification-settings', { type: 'device_offline', isEnabled: false })
+      .patch('/notification-settings', { type: 'device_offline', isEnabled: false })
       .expect(200);
 
     await runChecks({ seconds: 120 });

@@ -1,0 +1,41 @@
+import type { Door } from '@foyer/contracts/doors';
+import type { Kiosk } from '@foyer/contracts/kiosks';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { StateChip } from '@foyer/web-ui/state-chip';
+import { Unplug, Wifi, WifiOff } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+/** null while no controller or tablet is paired. */
+export type DeviceStatus = Door['controller'];
+
+export function getKioskStatus(kiosk: Kiosk): DeviceStatus {
+  return kiosk.isPaired ? kiosk : null;
+}
+
+export function formatLastSeen(status: DeviceStatus, timeZone: string): string {
+  if (!status) return '—';
+  if (status.online) return 'Just now';
+  return status.lastSeenAt ? formatDateTime(status.lastSeenAt, timeZone) : 'Never';
+}
+
+export function DeviceStatusChip({ status }: { status: DeviceStatus }): ReactElement {
+  if (!status) {
+    return (
+      <StateChip>
+        <Unplug aria-hidden />
+        Not paired
+      </StateChip>
+    );
+  }
+  return status.online ? (
+    <StateChip tone="success">
+      <Wifi aria-hidden />
+      Online
+    </StateChip>
+  ) : (
+    <StateChip tone="danger">
+      <WifiOff aria-hidden />
+      Offline
+    </StateChip>
+  );
+}

@@ -1,0 +1,127 @@
+import { Card } from '@foyer/web-ui/card';
+import { EmptyState } from '@foyer/web-ui/empty-state';
+import { IconCircle } from '@foyer/web-ui/icon-circle';
+import { Table, type TableColumn } from '@foyer/web-ui/table';
+import { DoorOpen, type LucideIcon, Tablet } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useCommunity } from '../portal/community-context';
+import {
+  type DeviceStatus,
+  DeviceStatusChip,
+  formatLastSeen,
+  getKioskStatus,
+} from './device-status';
+import { formatAudience } from './door-audience';
+import type { Devices } from './use-devices';
+
+interface DeviceRow {
+  id: string;
+  name: string;
+}
+
+interface DeviceTableProps<Row> {
+  title: string;
+  icon: LucideIcon;
+  rows: Row[];
+  detailColumn: TableColumn<Row>;
+  empty: { title: string; message: string };
+  getStatus: (row: Row) => DeviceStatus;
+  onSelect: (row: Row) => void;
+}
+
+function DeviceTable<Row extends DeviceRow>({
+  title,
+  icon,
+  rows,
+  detailColumn,
+  empty,
+  getStatus,
+  onSelect,
+}: DeviceTableProps<Row>): ReactElement {
+  const { timezone } = useCommunity();
+  const columns: TableColumn<Row>[] = [
+    {
+      header: 'Name',
+      className: 'md:w-1/3',
+      renderCell: (row) => (
+        <span className="wrap-anywhere flex items-center gap-3">
+          <IconCircle icon={icon} className="size-9 max-sm:hidden" />
+          {row.name}
+        </span>
+      ),
+    },
+    { ...detailColumn, className: 'w-1/4 max-md:hidden' },
+    {
+      header: 'Status',
+      className: 'w-1/6',
+      renderCell: (row) => <DeviceStatusChip status={getStatus(row)} />,
+    },
+    {
+      header: 'Last seen',
+      className: 'text-text-muted max-sm:hidden',
+      renderCell: (row) => formatLastSeen(getStatus(row), timezone),
+    },
+  ];
+
+  return (
+    <section className="space-y-3">
+      <h2 className="font-bold text-xl tracking-tight">{title}</h2>
+      {rows.length === 0 ? (
+        <Card variant="panel" className="p-0">
+          <EmptyState icon={icon} {...empty} />
+        </Card>
+      ) : (
+        <Table
+          label={title}
+          columns={columns}
+          rows={rows}
+          getRowKey={(row) => row.id}
+          onRowSelect={onSelect}
+        />
+      )}
+    </section>
+  );
+}
+
+interface DevicesProps extends Devices {
+  onSelect: (row: DeviceRow) => void;
+}
+
+export function DoorsTable({ doors, onSelect }: DevicesProps): ReactElement {
+  return (
+    <DeviceTable
+      title="Doors"
+      icon={DoorOpen}
+      rows={doors}
+      detailColumn={{ header: 'Who may open it', renderCell: formatAudience }}
+      empty={{
+        title: 'No doors yet',
+        message:
+          'Add each entrance, gate and garage, then pair the controller that works its lock.',
+      }}
+      getStatus={(door) => door.controller}
+      onSelect={onSelect}
+    />
+  );
+}
+
+export function KiosksTable({ doors, kiosks, onSelect }: DevicesProps): ReactElement {
+  return (
+    <DeviceTable
+      title="Kiosks"
+      icon={Tablet}
+      rows={kiosks}
+      detailColumn={{
+        header: 'Door',
+        renderCell: (kiosk) => doors.find(({ id }) => id === kiosk.doorId)?.name,
+      }}
+      empty={{
+        title: 'No kiosks yet',
+        message:
+          'A kiosk is a tablet from which visitors call residents. Each door you add can have one.',
+      }}
+      getStatus={getKioskStatus}
+      onSelect={onSelect}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+'use client';
+
+import { useCreateDoor } from '@foyer/api-client/door-management';
+import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
+import { Button } from '@foyer/web-ui/button';
+import { PageHeader } from '@foyer/web-ui/page-header';
+import { Plus } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { QueryView } from '../../components/query-view';
+import { useCommunity } from '../portal/community-context';
+import { DoorsTable, KiosksTable } from './device-tables';
+import { DoorFormDialog } from './door-form-dialog';
+import { DoorPanel } from './door-panel';
+import { AddKioskDialog } from './kiosk-form-dialogs';
+import { KioskPanel } from './kiosk-panel';
+import { useDevices } from './use-devices';
+
+export function DevicesPage(): ReactElement {
+  const devicesQuery = useDevices();
+  const createDoor = useCreateDoor(useCommunity().id);
+  const [openForm, setOpenForm] = useState<'door' | 'kiosk' | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const { doors = [], kiosks = [] } = devicesQuery.data ?? {};
+  const doorsWithoutKiosk = doors.filter((door) => door.kioskId === null);
+  const selectedDoor = doors.find(({ id }) => id === selectedId);
+  const selectedKiosk = kiosks.find(({ id }) => id === selectedId);
+
+  function selectDevice({ id }: { id: string }): void {
+    setOpenForm(null);
+    setSelectedId(id);
+  }
+
+  return (
+    <>
+      <PageHeader
+        title="Doors and kiosks"
+        description={`Status is live. Managers are notified when a device has been offline for ${OFFLINE_ALERT_DELAY_MINUTES} minutes.`}
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              icon={<Plus aria-hidden />}
+              disabled={doorsWithoutKiosk.length === 0}
+              onClick={() => setOpenForm('kiosk')}
+            >
+              Add kiosk
+            </Button>
+            <Button icon={<Plus aria-hidden />} onClick={() => setOpenForm('door')}>
+              Add door
+            </Button>
+          </>
+        }
+      />
+      <QueryView query={devicesQuery}>
+        {(devices) => (
+          <>
+            <DoorsTable {...devices} onSelect={selectDevice} />
+            <KiosksTable {...devices} onSelect={selectDevice} />
+          </>
+        )}
+      </QueryView>
+      {openForm === 'door' && (
+        <DoorFormDialog
+          onSubmit={async (input) => selectDevice(await createDoor.mutateAsync(input))}
+          onClose={() => setOpenForm(null)}
+        />
+      )}
+      {openForm === 'kiosk' && (
+        <AddKioskDialog
+          doors={doorsWithoutKiosk}
+          onCreated={selectDevice}
+          onClose={() => setOpenForm(null)}
+        />
+      )}
+      {selectedDoor && <DoorPanel door={selectedDoor} onClose={() => setSelectedId(null)} />}
+      {selectedKiosk && (
+        <KioskPanel
+          kiosk={selectedKiosk}
+          door={doors.find(({ id }) => id === selectedKiosk.doorId)}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { DoorAudience } from '@foyer/contracts/door-access';
+import type { Door } from '@foyer/contracts/doors';
+
+export const AUDIENCE_LABELS: Record<DoorAudience, string> = {
+  all_residents: 'All residents',
+  building: 'Residents of one building',
+  managers: 'Managers only',
+};
+
+export function formatAudience({ audience, building }: Door): string {
+  return building ? `Residents of ${building}` : AUDIENCE_LABELS[audience];
+}

@@ -1,0 +1,85 @@
+import {
+  useCreateDoorPairingCode,
+  useRetireDoor,
+  useUnpairController,
+  useUpdateDoor,
+} from '@foyer/api-client/door-management';
+import type { Door, UpdateDoorInput } from '@foyer/contracts/doors';
+import { Banner } from '@foyer/web-ui/banner';
+import { Button } from '@foyer/web-ui/button';
+import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
+import { toast } from '@foyer/web-ui/toaster';
+import { type ReactElement, useState } from 'react';
+import { ConfirmedActionButton } from './confirmed-action-button';
+import { formatAudience } from './door-audience';
+import { DoorFormDialog } from './door-form-dialog';
+import { PairingSection } from './pairing-section';
+import { TestUnlockSection } from './test-unlock-section';
+
+function RetireDoorButton({ door }: { door: Door }): ReactElement {
+  const retireDoor = useRetireDoor(door);
+  const kioskConsequence = door.kioskId ? ' Its kiosk is retired too.' : '';
+  return (
+    <ConfirmedActionButton
+      label="Retire door"
+      variant="danger"
+      title={`Retire ${door.name}?`}
+      description={`Nobody will be able to open it with Foyer, and its controller is unpaired.${kioskConsequence} Its history stays in the access log. This can’t be undone.`}
+      successMessage={`${door.name} retired`}
+      mutation={retireDoor}
+    >
+      {door.controller?.online === false && (
+        <Banner tone="warning" title="Its controller is offline">
+          Until it reconnects, phones can still open this door by Bluetooth for up to a day.
+        </Banner>
+      )}
+    </ConfirmedActionButton>
+  );
+}
+
+export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }): ReactElement {
+  const updateDoor = useUpdateDoor(door);
+  const createCode = useCreateDoorPairingCode(door);
+  const unpair = useUnpairController(door);
+  const [isEditing, setIsEditing] = useState(false);
+
+  async function saveDoor(input: UpdateDoorInput): Promise<void> {
+    await updateDoor.mutateAsync(input);
+    toast.success('Door saved');
+    setIsEditing(false);
+  }
+
+  return (
+    <DetailPanel
+      title={door.name}
+      onClose={onClose}
+      footer={
+        <>
+          <RetireDoorButton door={door} />
+          <Button variant="secondary" onClick={() => setIsEditing(true)}>
+            Edit door
+          </Button>
+        </>
+      }
+    >
+      <DetailList items={[{ label: 'Who may open it', value: formatAudience(door) }]} />
+      <PairingSection
+        title="Controller"
+        status={door.controller}
+        instructions={
+          <p>
+            In the controller’s settings, set <b>PAIRING_CODE</b> to this code and <b>API_URL</b> to{' '}
+            <b>{window.location.origin}</b>, then start it.
+          </p>
+        }
+        unpairConsequence={`Nobody can open ${door.name} with Foyer until you pair a controller again.`}
+        createCode={createCode}
+        unpair={unpair}
+      />
+      {door.controller && <TestUnlockSection door={door} />}
+      {isEditing && (
+        <DoorFormDialog door={door} onSubmit={saveDoor} onClose={() => setIsEditing(false)} />
+      )}
+    </DetailPanel>
+  );
+}

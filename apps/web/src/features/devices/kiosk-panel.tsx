@@ -1,0 +1,64 @@
+import {
+  useCreateKioskPairingCode,
+  useRetireKiosk,
+  useUnpairKiosk,
+} from '@foyer/api-client/kiosk-management';
+import type { Door } from '@foyer/contracts/doors';
+import type { Kiosk } from '@foyer/contracts/kiosks';
+import { Button } from '@foyer/web-ui/button';
+import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
+import { type ReactElement, useState } from 'react';
+import { ConfirmedActionButton } from './confirmed-action-button';
+import { getKioskStatus } from './device-status';
+import { RenameKioskDialog } from './kiosk-form-dialogs';
+import { PairingSection } from './pairing-section';
+
+interface KioskPanelProps {
+  kiosk: Kiosk;
+  door: Door | undefined;
+  onClose: () => void;
+}
+
+export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElement {
+  const retireKiosk = useRetireKiosk(kiosk);
+  const createCode = useCreateKioskPairingCode(kiosk);
+  const unpair = useUnpairKiosk(kiosk);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <DetailPanel
+      title={kiosk.name}
+      onClose={onClose}
+      footer={
+        <>
+          <ConfirmedActionButton
+            label="Retire kiosk"
+            variant="danger"
+            title={`Retire ${kiosk.name}?`}
+            description="Visitors can no longer call from it, and its tablet is unpaired. Its entry photos stay available. This can’t be undone."
+            successMessage={`${kiosk.name} retired`}
+            mutation={retireKiosk}
+          />
+          <Button variant="secondary" onClick={() => setIsRenaming(true)}>
+            Rename
+          </Button>
+        </>
+      }
+    >
+      <DetailList items={[{ label: 'Door', value: door?.name }]} />
+      <PairingSection
+        title="Tablet"
+        status={getKioskStatus(kiosk)}
+        instructions={
+          <p>
+            On the tablet, open <b>{window.location.origin}/kiosk</b> and enter this code.
+          </p>
+        }
+        unpairConsequence={`Visitors can’t call from ${kiosk.name} until you pair a tablet again.`}
+        createCode={createCode}
+        unpair={unpair}
+      />
+      {isRenaming && <RenameKioskDialog kiosk={kiosk} onClose={() => setIsRenaming(false)} />}
+    </DetailPanel>
+  );
+}

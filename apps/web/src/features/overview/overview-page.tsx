@@ -1,0 +1,44 @@
+'use client';
+
+import { useOverview } from '@foyer/api-client/overview';
+import { PageHeader } from '@foyer/web-ui/page-header';
+import type { ReactElement } from 'react';
+import { QueryView } from '../../components/query-view';
+import { useDevices } from '../devices/use-devices';
+import { useCommunity } from '../portal/community-context';
+import { EntriesChart } from './entries-chart';
+import { OfflineDevices } from './offline-devices';
+import { listPairedDevices } from './paired-devices';
+import { SetupChecklist } from './setup-checklist';
+import { SummaryCards } from './summary-cards';
+
+export function OverviewPage(): ReactElement {
+  const community = useCommunity();
+  const overviewQuery = useOverview(community.id);
+  const devicesQuery = useDevices();
+  const query = {
+    data: overviewQuery.data &&
+      devicesQuery.data && { overview: overviewQuery.data, devices: devicesQuery.data },
+    error: overviewQuery.error ?? devicesQuery.error,
+    refetch: () => Promise.all([overviewQuery.refetch(), devicesQuery.refetch()]),
+  };
+
+  return (
+    <>
+      <PageHeader title="Overview" description={`${community.name} · ${community.address}`} />
+      <QueryView query={query}>
+        {({ overview, devices }) => {
+          const pairedDevices = listPairedDevices(devices);
+          return (
+            <>
+              <SetupChecklist overview={overview} devices={devices} />
+              <SummaryCards overview={overview} pairedDevices={pairedDevices} />
+              <OfflineDevices pairedDevices={pairedDevices} />
+              <EntriesChart days={overview.dailyEntries} />
+            </>
+          );
+        }}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useUpdateCommunity } from '@foyer/api-client/communities';
+import {
+  type Community,
+  type CommunityDetails,
+  communityDetailsSchema,
+} from '@foyer/contracts/communities';
+import { Select } from '@foyer/web-ui/select';
+import { TextField } from '@foyer/web-ui/text-field';
+import { toast } from '@foyer/web-ui/toaster';
+import type { ReactElement } from 'react';
+import { useApiForm } from '../../components/use-api-form';
+import { useCommunity } from '../portal/community-context';
+import { SettingsForm } from './settings-form';
+
+function getFormValues({ name, address, lat, lng, timezone }: Community): CommunityDetails {
+  return { name, address, lat, lng, timezone };
+}
+
+/** Labels start with the city, which is what a user types to find an option. */
+function getTimeZoneOptions(currentTimeZone: string): { value: string; label: string }[] {
+  const names = new Set([currentTimeZone, ...Intl.supportedValuesOf('timeZone')]);
+  return [...names]
+    .map((name) => ({
+      value: name,
+      label: name.replaceAll('_', ' ').split('/').reverse().join(', '),
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+}
+
+export function CommunityDetailsForm(): ReactElement {
+  const community = useCommunity();
+  const updateCommunity = useUpdateCommunity(community.id);
+  const { form, formProps, registerField } = useApiForm({
+    schema: communityDetailsSchema,
+    defaultValues: getFormValues(community),
+    onSubmit: async (details) => {
+      form.reset(getFormValues(await updateCommunity.mutateAsync(details)));
+      toast.success('Community details saved');
+    },
+  });
+
+  return (
+    <SettingsForm
+      title="Community"
+      description="Residents and their guests see these details in the app and on shared keys."
+      submitLabel="Save details"
+      {...formProps}
+    >
+      <TextField label="Name" autoComplete="off" {...registerField('name')} />
+      <TextField label="Street address" autoComplete="off" {...registerField('address')} />
+      <div className="grid gap-5 sm:grid-cols-2">
+        <TextField
+          label="Latitude"
+          type="number"
+          step="any"
+          {...registerField('lat', { valueAsNumber: true })}
+        />
+        <TextField
+          label="Longitude"
+          type="number"
+          step="any"
+          {...registerField('lng', { valueAsNumber: true })}
+        />
+      </div>
+      <Select
+        label="Time zone"
+        hint="Every time in Foyer is entered and shown in this zone."
+        options={getTimeZoneOptions(community.timezone)}
+        {...registerField('timezone')}
+      />
+    </SettingsForm>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Overview } from '@foyer/contracts/overview';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+
+const REFETCH_INTERVAL_MS = 60_000;
+
+export function useOverview(communityId: string): UseQueryResult<Overview> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['overview', communityId],
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/overview', {
+          params: { path: { communityId } },
+        }),
+      ),
+    // Writes on most other pages change these counts.
+    staleTime: 0,
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
+}
