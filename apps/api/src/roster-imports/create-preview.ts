@@ -31,7 +31,7 @@ function listBuildingQuestions({ units }: ParsedRoster, unitIndex: UnitIndex): R
   for (const { building, label } of units) {
     const [candidate] = unitIndex.findCandidates(building, label);
     if (!candidate || unitIndex.hasExactMatch(building, label)) continue;
-    const reason = `The file gives no building for unit ${label}, and ${candidate.building} already has a unit with that number.`;
+    const reason = `The file gives no building for unit ${label}, and ${candidate.building} already has a unit with that number. Enter the building’s name, or confirm that these are the same units.`;
     return [{ code: 'building_required', reason }];
   }
   return [];

@@ -1,0 +1,13 @@
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "2 units and 1 resident", without a part that is zero. Empty if both are. */
+export function formatAdditions(unitCount: number, residentCount: number): string {
+  return [
+    unitCount > 0 && formatCount(unitCount, 'unit'),
+    residentCount > 0 && formatCount(residentCount, 'resident'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}

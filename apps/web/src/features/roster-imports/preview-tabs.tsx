@@ -1,0 +1,126 @@
+import {
+  formatRowLocation,
+  type RosterPreview,
+  type RowNote,
+} from '@foyer/contracts/roster-imports';
+import { StateChip } from '@foyer/web-ui/state-chip';
+import type { TableColumn } from '@foyer/web-ui/table';
+import { Tabs } from '@foyer/web-ui/tabs';
+import { Building2, CircleCheck, Users } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { PreviewTable } from './preview-table';
+
+const NOT_GIVEN = <span className="text-text-muted">Not given</span>;
+
+const RESULT_COLUMN: TableColumn<{ isNew: boolean }> = {
+  header: 'Result',
+  renderCell: ({ isNew }) => (
+    <StateChip tone={isNew ? 'success' : 'neutral'}>{isNew ? 'New' : 'In Foyer'}</StateChip>
+  ),
+};
+
+const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
+  { header: 'Name', renderCell: (row) => <span className="font-semibold">{row.displayName}</span> },
+  { header: 'Unit', renderCell: (row) => `${row.building} ${row.unitLabel}` },
+  {
+    header: 'Contact',
+    renderCell: ({ email, phone }) => (
+      <>
+        <p className="wrap-anywhere min-w-40">{email ?? phone}</p>
+        <p className="text-text-muted text-xs">{email ? phone : 'No email, so invite by letter'}</p>
+      </>
+    ),
+  },
+  RESULT_COLUMN,
+];
+
+const UNIT_COLUMNS: TableColumn<RosterPreview['units'][number]>[] = [
+  { header: 'Unit', renderCell: (row) => <span className="font-semibold">{row.label}</span> },
+  { header: 'Building', renderCell: (row) => row.building || NOT_GIVEN },
+  { header: 'Floor', renderCell: (row) => row.floor ?? NOT_GIVEN },
+  RESULT_COLUMN,
+];
+
+const NOTE_COLUMNS: TableColumn<RowNote>[] = [
+  { header: 'Row', className: 'whitespace-nowrap text-text-muted', renderCell: formatRowLocation },
+  { header: 'Contents', className: 'wrap-anywhere min-w-40', renderCell: (row) => row.summary },
+  { header: 'Reason', className: 'wrap-anywhere min-w-40', renderCell: (row) => row.reason },
+];
+
+function sortNewFirst<Row extends { isNew: boolean }>(rows: Row[]): Row[] {
+  return [...rows].sort((first, second) => Number(second.isNew) - Number(first.isNew));
+}
+
+function formatTabLabel(title: string, rows: unknown[]): string {
+  return `${title} (${rows.length.toLocaleString('en-US')})`;
+}
+
+export function PreviewTabs({ preview }: { preview: RosterPreview }): ReactElement {
+  const { residents, units, skippedRows, warnings } = preview;
+  const tabs = [
+    {
+      label: formatTabLabel('Residents', residents),
+      content: (
+        <PreviewTable
+          label="Residents"
+          columns={RESIDENT_COLUMNS}
+          rows={sortNewFirst(residents)}
+          empty={{
+            icon: Users,
+            title: 'No residents found',
+            message:
+              'Check that the unit and name columns are right, and look at the skipped rows.',
+          }}
+        />
+      ),
+    },
+    {
+      label: formatTabLabel('Units', units),
+      content: (
+        <PreviewTable
+          label="Units"
+          columns={UNIT_COLUMNS}
+          rows={sortNewFirst(units)}
+          empty={{
+            icon: Building2,
+            title: 'No units found',
+            message: 'Under Columns, choose the one with the unit numbers.',
+          }}
+        />
+      ),
+    },
+    {
+      label: formatTabLabel('Skipped', skippedRows),
+      content: (
+        <PreviewTable
+          label="Skipped rows"
+          columns={NOTE_COLUMNS}
+          rows={skippedRows}
+          empty={{
+            icon: CircleCheck,
+            tone: 'success',
+            title: 'No rows skipped',
+            message: 'Every row is a unit or a resident.',
+          }}
+        />
+      ),
+    },
+    {
+      label: formatTabLabel('To check', warnings),
+      content: (
+        <PreviewTable
+          label="Rows to check"
+          columns={NOTE_COLUMNS}
+          rows={warnings}
+          empty={{
+            icon: CircleCheck,
+            tone: 'success',
+            title: 'Nothing to check',
+            message: 'An email, phone number or floor that looks wrong would be listed here.',
+          }}
+        />
+      ),
+    },
+  ];
+  return <Tabs label="Preview" tabs={tabs} />;
+}
