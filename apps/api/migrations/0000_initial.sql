@@ -2,6 +2,8 @@ CREATE TYPE "public"."access_method" AS ENUM('tap', 'ble', 'kiosk', 'key');--> s
 CREATE TYPE "public"."access_result" AS ENUM('granted', 'denied');--> statement-breakpoint
 CREATE TYPE "public"."relay_status" AS ENUM('unconfirmed', 'pulsed', 'not_pulsed');--> statement-breakpoint
 CREATE TYPE "public"."door_audience" AS ENUM('all_residents', 'building', 'managers');--> statement-breakpoint
+CREATE TYPE "public"."household_request_state" AS ENUM('pending', 'approved', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."invite_delivery" AS ENUM('code', 'email', 'letter');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'device_offline');--> statement-breakpoint
@@ -171,6 +173,12 @@ CREATE TABLE "event_check_ins" (
 	CONSTRAINT "event_check_ins_pkey" PRIMARY KEY("notice_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_resident_hashes" (
+	"unit_id" uuid NOT NULL,
+	"identity_hash" text NOT NULL,
+	CONSTRAINT "deleted_resident_hashes_unit_id_identity_hash_pk" PRIMARY KEY("unit_id","identity_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "expected_residents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,
@@ -183,12 +191,30 @@ CREATE TABLE "expected_residents" (
 	CONSTRAINT "expected_residents_membership_unique" UNIQUE("membership_id")
 );
 --> statement-breakpoint
+CREATE TABLE "household_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"membership_id" uuid NOT NULL,
+	"community_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text NOT NULL,
+	"state" "household_request_state" DEFAULT 'pending' NOT NULL,
+	"expected_resident_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"community_id" uuid NOT NULL,
 	"unit_id" uuid,
 	"role" "role" NOT NULL,
-	"code_hash" text NOT NULL,
+	"code_hash" text,
+	"delivery" "invite_delivery" DEFAULT 'code' NOT NULL,
+	"expected_resident_id" uuid,
+	"email" text,
+	"next_send_at" timestamp (3) with time zone,
+	"send_attempt_count" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp (3) with time zone,
 	"max_uses" integer NOT NULL,
 	"use_count" integer DEFAULT 0 NOT NULL,
 	"created_by_user_id" uuid NOT NULL,
@@ -411,7 +437,9 @@ CREATE TABLE "units" (
 	"label" text NOT NULL,
 	"building" text DEFAULT '' NOT NULL,
 	"floor" integer,
-	"directions_text" text DEFAULT '' NOT NULL
+	"directions_text" text DEFAULT '' NOT NULL,
+	"management_directions_text" text,
+	"directions_author_ids" uuid[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -479,11 +507,15 @@ ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_kiosk_id_kiosks_id_fk"
 ALTER TABLE "photo_recalls" ADD CONSTRAINT "photo_recalls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_check_ins" ADD CONSTRAINT "event_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_resident_hashes" ADD CONSTRAINT "deleted_resident_hashes_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expected_residents" ADD CONSTRAINT "expected_residents_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_requests" ADD CONSTRAINT "household_requests_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_requests" ADD CONSTRAINT "household_requests_expected_resident_id_expected_residents_id_fk" FOREIGN KEY ("expected_resident_id") REFERENCES "public"."expected_residents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_expected_resident_id_expected_residents_id_fk" FOREIGN KEY ("expected_resident_id") REFERENCES "public"."expected_residents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_created_by_user_id_users_id_fk" FOREIGN KEY ("created_by_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_keys" ADD CONSTRAINT "shared_keys_membership_id_memberships_id_fk" FOREIGN KEY ("membership_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kiosk_devices" ADD CONSTRAINT "kiosk_devices_kiosk_id_kiosks_id_fk" FOREIGN KEY ("kiosk_id") REFERENCES "public"."kiosks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -532,14 +564,21 @@ CREATE UNIQUE INDEX "doors_beacon_unique" ON "doors" USING btree ("community_id"
 CREATE INDEX "photo_recalls_community_index" ON "photo_recalls" USING btree ("community_id","recalled_at","id");--> statement-breakpoint
 CREATE INDEX "expected_residents_community_index" ON "expected_residents" USING btree ("community_id");--> statement-breakpoint
 CREATE INDEX "expected_residents_unit_index" ON "expected_residents" USING btree ("unit_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "household_requests_pending_unique" ON "household_requests" USING btree ("membership_id","email") WHERE "household_requests"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "household_requests_membership_index" ON "household_requests" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "household_requests_resident_index" ON "household_requests" USING btree ("expected_resident_id");--> statement-breakpoint
+CREATE INDEX "household_requests_community_index" ON "household_requests" USING btree ("community_id","state","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_community_index" ON "invites" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_unit_index" ON "invites" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "invites_resident_index" ON "invites" USING btree ("expected_resident_id");--> statement-breakpoint
+CREATE INDEX "invites_unsent_index" ON "invites" USING btree ("next_send_at") WHERE "invites"."next_send_at" is not null;--> statement-breakpoint
 CREATE INDEX "shared_keys_membership_index" ON "shared_keys" USING btree ("membership_id","valid_until","id");--> statement-breakpoint
 CREATE INDEX "shared_keys_community_index" ON "shared_keys" USING btree ("community_id","valid_until","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "kiosks_door_unique" ON "kiosks" USING btree ("door_id") WHERE "kiosks"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "kiosks_community_index" ON "kiosks" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","role");--> statement-breakpoint
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_unit_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "notices_community_index" ON "notices" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_event_index" ON "notices" USING btree ("community_id","starts_at","id") WHERE "notices"."kind" = 'event';--> statement-breakpoint

@@ -1,9 +1,12 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from './common';
+import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { oneTimeCodeSchema } from './one-time-codes';
-import { roleSchema } from './users';
+import { unitSchema } from './units';
+import { emailSchema, roleSchema } from './users';
 
 export const INVITE_LIFETIME_DAYS = 30;
+
+export const INVITE_DELIVERIES = ['code', 'email', 'letter'] as const;
 
 export const inviteSchema = z
   .object({
@@ -11,6 +14,9 @@ export const inviteSchema = z
     communityId: idSchema,
     role: roleSchema,
     unitId: idSchema.nullable(),
+    delivery: z.enum(INVITE_DELIVERIES),
+    email: z.string().nullable(),
+    emailState: z.enum(['queued', 'sent', 'failed']).nullable(),
     maxUses: z.int(),
     useCount: z.int(),
     expiresAt: instantSchema,
@@ -39,3 +45,42 @@ export type CreateInviteInput = z.infer<typeof createInviteSchema>;
 
 export const acceptInviteSchema = z.object({ inviteCode: oneTimeCodeSchema });
 export type AcceptInviteInput = z.infer<typeof acceptInviteSchema>;
+
+export const inviteQuerySchema = pageQuerySchema.extend({
+  unitId: idSchema.optional(),
+  role: roleSchema.optional(),
+});
+export type InviteQuery = z.infer<typeof inviteQuerySchema>;
+
+export const inviteManagerSchema = z.object({ email: emailSchema });
+export type InviteManagerInput = z.infer<typeof inviteManagerSchema>;
+
+export const inviteCountsSchema = z
+  .object({
+    emailCount: z.int().describe('Residents with an email address and no invite.'),
+    letterCount: z.int().describe('Units with a resident who has no invite.'),
+    printedLetterCount: z.int().describe('Units with a resident whose only invite is a letter.'),
+  })
+  .meta({ id: 'InviteCounts' });
+export type InviteCounts = z.infer<typeof inviteCountsSchema>;
+
+export const emailBatchSchema = z.object({ emailCount: z.int() }).meta({ id: 'EmailBatch' });
+export type EmailBatch = z.infer<typeof emailBatchSchema>;
+
+export const createLettersSchema = z.object({
+  unitId: idSchema.optional().describe('Defaults to every unit with a resident who has no invite.'),
+  includesPrinted: z.boolean().optional().describe('Also replaces letters that are still needed.'),
+});
+export type CreateLettersInput = z.infer<typeof createLettersSchema>;
+
+/** A letter names no resident, because anyone may pick it up. */
+export const inviteLetterSchema = z
+  .object({
+    unit: unitSchema.pick({ id: true, building: true, label: true }),
+    inviteCode: z.string(),
+    url: z.string(),
+    maxUses: z.int(),
+    expiresAt: instantSchema,
+  })
+  .meta({ id: 'InviteLetter' });
+export type InviteLetter = z.infer<typeof inviteLetterSchema>;

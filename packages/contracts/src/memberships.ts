@@ -27,3 +27,6 @@ export type Membership = z.infer<typeof membershipSchema>;
 
 export const updateMembershipSchema = createPatchSchema(membershipSettingsSchema);
 export type UpdateMembershipInput = z.infer<typeof updateMembershipSchema>;
+
+export const changeRoleSchema = z.object({ role: roleSchema });
+export type ChangeRoleInput = z.infer<typeof changeRoleSchema>;

@@ -1,9 +1,23 @@
 import * as z from 'zod';
-import { createRequiredTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+} from './common';
 
 export const ROLES = ['resident', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
+
+export const MAX_EMAIL_LENGTH = 254;
+export const INVALID_EMAIL_MESSAGE = 'Enter a valid email address';
+
+/** Accepts any letter case and surrounding spaces, and outputs the lowercase address. */
+export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
+  .toLowerCase()
+  .refine((email) => z.regexes.email.test(email), INVALID_EMAIL_MESSAGE);
 
 export const userSchema = z
   .object({

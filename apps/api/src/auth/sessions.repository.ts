@@ -100,6 +100,12 @@ export async function deleteSession(
   return rowCount === 1;
 }
 
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions({ orm }: Executor, userId: string): Promise<string[]> {
+  const rows = await orm.delete(sessions).where(eq(sessions.userId, userId)).returning();
+  return rows.map((row) => row.id);
+}
+
 export async function deleteIdleSessions({ orm }: Executor, idleCutoff: Date): Promise<void> {
   await orm.delete(sessions).where(lte(sessions.lastUsedAt, idleCutoff));
 }

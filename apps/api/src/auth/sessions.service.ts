@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@foyer/contracts/common';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { Clock } from '../adapters/clock';
-import { Database, type Executor } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
 import { createPage } from '../database/pagination';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createNotFoundError, createUnauthenticatedError } from '../http/api-error';
@@ -11,6 +11,7 @@ import { JobsService } from '../jobs/jobs.service';
 import type { MemberPrincipal, UserPrincipal } from '../principals/principals';
 import { UserSockets } from '../realtime/user-sockets';
 import { createToken, hashToken } from '../secrets/tokens';
+import { UsersService } from '../users/users.service';
 import * as repository from './sessions.repository';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
@@ -32,9 +33,15 @@ export class SessionsService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly jobs: JobsService,
     private readonly userSockets: UserSockets,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
+    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
+      for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
+        await this.publishRevocation(transaction, { userId, sessionId });
+      }
+    });
     this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
       repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
     );
@@ -93,9 +100,13 @@ export class SessionsService implements OnModuleInit {
     return this.database.runTransaction(async (transaction) => {
       const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
       if (!wasDeleted) throw createNotFoundError('device');
-      await this.sessionRevoked.runHandlers(transaction, { userId, sessionId });
-      transaction.onCommit(() => this.userSockets.disconnectSession(sessionId));
+      await this.publishRevocation(transaction, { userId, sessionId });
     });
+  }
+
+  private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {
+    await this.sessionRevoked.runHandlers(transaction, user);
+    transaction.onCommit(() => this.userSockets.disconnectSession(user.sessionId));
   }
 
   private getIdleCutoff(): Date {

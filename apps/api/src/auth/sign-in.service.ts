@@ -43,6 +43,10 @@ export class SignInService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.users.accountDeleted.addHandler(async (transaction, { email, phone }) => {
+      if (email) await repository.deleteCode(transaction, email);
+      if (phone) await repository.deleteCode(transaction, phone);
+    });
     this.jobs.registerSchedule('delete_expired_sign_in_codes', '5 * * * *', () =>
       repository.deleteExpiredCodes(this.database, this.clock.getNow()),
     );

@@ -1,10 +1,12 @@
-import { eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { memberships } from '../memberships/memberships.tables';
-import { units } from '../units/units.tables';
-import { users } from '../users/users.tables';
-import { expectedResidents } from './expected-residents.tables';
-import type { KnownResident, ResidentIdentity } from './resident-matching';
+import { getOnlyRow } from '../database/get-only-row';
+import {
+  type ExpectedResidentRow,
+  expectedResidents,
+  hasNotJoined,
+} from './expected-residents.tables';
+import type { ResidentIdentity } from './resident-matching';
 
 /** Passes the rows as one JSON parameter, so their number is not bound by the parameter limit. */
 export async function insertExpectedResidents(
@@ -20,37 +22,55 @@ export async function insertExpectedResidents(
       as resident("unitId" uuid, "displayName" text, email text, phone text)`);
 }
 
-/**
- * Only an account's email address and phone number identify a person: a household often gives
- * management one address for all of its members.
- */
-export function selectKnownResidents(
+export async function insertResident(
+  { orm }: Executor,
+  values: typeof expectedResidents.$inferInsert,
+): Promise<ExpectedResidentRow> {
+  return getOnlyRow(await orm.insert(expectedResidents).values(values).returning());
+}
+
+/** Finds only a person who has not joined. */
+export async function findResident(
   { orm }: Executor,
   communityId: string,
-): Promise<KnownResident[]> {
-  const hasMovedOut = isNotNull(memberships.endedAt).mapWith(Boolean);
-  const listedNames = orm
-    .select({
-      unitId: expectedResidents.unitId,
-      displayName: expectedResidents.displayName,
-      email: sql<string | null>`null`,
-      phone: sql<string | null>`null`,
-      hasMovedOut,
-    })
+  residentId: string,
+): Promise<ExpectedResidentRow | undefined> {
+  const isInCommunity = eq(expectedResidents.communityId, communityId);
+  const [row] = await orm
+    .select()
     .from(expectedResidents)
-    .leftJoin(memberships, eq(memberships.id, expectedResidents.membershipId))
-    .where(eq(expectedResidents.communityId, communityId));
+    .where(and(eq(expectedResidents.id, residentId), isInCommunity, hasNotJoined));
+  return row;
+}
+
+/** Selects only the people who have not joined. */
+export function selectUnitResidents(
+  { orm }: Executor,
+  unitId: string,
+): Promise<ExpectedResidentRow[]> {
   return orm
-    .select({
-      unitId: units.id,
-      displayName: users.displayName,
-      email: users.email,
-      phone: users.phone,
-      hasMovedOut,
-    })
-    .from(memberships)
-    .innerJoin(units, eq(units.id, memberships.unitId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.communityId, communityId))
-    .unionAll(listedNames);
+    .select()
+    .from(expectedResidents)
+    .where(and(eq(expectedResidents.unitId, unitId), hasNotJoined));
+}
+
+export async function isMembershipLinked(
+  { orm }: Executor,
+  membershipId: string,
+): Promise<boolean> {
+  const isLinked = eq(expectedResidents.membershipId, membershipId);
+  return (await orm.$count(expectedResidents, isLinked)) > 0;
+}
+
+export async function updateResident(
+  { orm }: Executor,
+  residentId: string,
+  changes: Partial<ExpectedResidentRow>,
+): Promise<ExpectedResidentRow> {
+  const isResident = eq(expectedResidents.id, residentId);
+  return getOnlyRow(await orm.update(expectedResidents).set(changes).where(isResident).returning());
+}
+
+export async function deleteResident({ orm }: Executor, residentId: string): Promise<void> {
+  await orm.delete(expectedResidents).where(eq(expectedResidents.id, residentId));
 }

@@ -1,5 +1,5 @@
 import { isNull } from 'drizzle-orm';
-import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { INSTANT } from '../database/columns';
 import { memberships } from '../memberships/memberships.tables';
@@ -33,3 +33,15 @@ export const expectedResidents = pgTable(
 export type ExpectedResidentRow = typeof expectedResidents.$inferSelect;
 
 export const hasNotJoined = isNull(expectedResidents.membershipId);
+
+/** Keyed hashes by which an import still recognises a former resident whose account is deleted. */
+export const deletedResidentHashes = pgTable(
+  'deleted_resident_hashes',
+  {
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    identityHash: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.unitId, table.identityHash] })],
+);

@@ -1,13 +1,12 @@
 /** `email` is lowercase and `phone` is E.164, as `users/identifier.ts` returns them. */
-export interface ResidentIdentity {
-  unitId: string;
+export interface ContactDetails {
   displayName: string;
   email: string | null;
   phone: string | null;
 }
 
-export interface KnownResident extends ResidentIdentity {
-  hasMovedOut: boolean;
+export interface ResidentIdentity extends ContactDetails {
+  unitId: string;
 }
 
 export type ResidentStatus = 'new' | 'listed' | 'moved_out';
@@ -19,19 +18,30 @@ export function normalizeName(name: string): string {
   return words.sort().join(' ');
 }
 
-/** `unitResidents` are the known residents of the unit of `person`. */
-export function getResidentStatus(
-  person: ResidentIdentity,
-  unitResidents: KnownResident[],
-): ResidentStatus {
-  if (unitResidents.length === 0) return 'new';
-  const name = normalizeName(person.displayName);
-  const matches = unitResidents.filter(
-    (known) =>
-      normalizeName(known.displayName) === name ||
-      (known.email !== null && known.email === person.email) ||
-      (known.phone !== null && known.phone === person.phone),
+export function hasSameName(first: ContactDetails, second: ContactDetails): boolean {
+  return normalizeName(first.displayName) === normalizeName(second.displayName);
+}
+
+/** Two records that share a key are the same resident of the same unit. */
+export function listIdentityKeys({
+  unitId,
+  displayName,
+  email,
+  phone,
+}: ResidentIdentity): string[] {
+  return [normalizeName(displayName), email, phone]
+    .filter(Boolean)
+    .map((value) => `${unitId}:${value}`);
+}
+
+/** Matches by name, or else by an email address or phone number that only one candidate has. */
+export function findSamePerson<Candidate extends ContactDetails>(
+  person: ContactDetails,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const nameMatch = candidates.find((candidate) => hasSameName(candidate, person));
+  const contactMatches = candidates.filter(
+    ({ email, phone }) => (email && email === person.email) || (phone && phone === person.phone),
   );
-  if (matches.length === 0) return 'new';
-  return matches.every((known) => known.hasMovedOut) ? 'moved_out' : 'listed';
+  return nameMatch ?? (contactMatches.length === 1 ? contactMatches[0] : undefined);
 }

@@ -1,9 +1,4 @@
-import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '@foyer/contracts/common';
+import { createPageSchema, type Page } from '@foyer/contracts/common';
 import {
   type AcceptInviteInput,
   acceptInviteSchema,
@@ -12,6 +7,8 @@ import {
   createdInviteSchema,
   createInviteSchema,
   type Invite,
+  type InviteQuery,
+  inviteQuerySchema,
   inviteSchema,
 } from '@foyer/contracts/invites';
 import { type Membership, membershipSchema } from '@foyer/contracts/memberships';
@@ -34,7 +31,7 @@ export class InvitesController {
   })
   listInvites(
     @Principal() manager: MemberPrincipal,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: inviteQuerySchema }) query: InviteQuery,
   ): Promise<Page<Invite>> {
     return this.invites.listInvites(manager.communityId, query);
   }

@@ -1,17 +1,19 @@
-import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { Page } from '@foyer/contracts/common';
 import {
   type CreatedInvite,
   type CreateInviteInput,
   INVITE_LIFETIME_DAYS,
   type Invite,
+  type InviteQuery,
 } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
 import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
 import { Clock } from '../adapters/clock';
-import { Database, type Transaction } from '../database/database';
+import { Database } from '../database/database';
 import { createPage } from '../database/pagination';
+import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { type ApiError, createFieldError, createNotFoundError } from '../http/api-error';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MembershipRow } from '../memberships/memberships.tables';
@@ -34,8 +36,19 @@ const ATTEMPTS_PER_ADDRESS: RateLimit = {
   windowSeconds: 3600,
 };
 
+function getEmailState({ delivery, sentAt, nextSendAt }: InviteRow): Invite['emailState'] {
+  if (delivery !== 'email') return null;
+  if (sentAt) return 'sent';
+  return nextSendAt ? 'queued' : 'failed';
+}
+
 function toInvite(row: InviteRow): Invite {
-  return { ...row, expiresAt: row.expiresAt.toISOString(), createdAt: row.createdAt.toISOString() };
+  return {
+    ...row,
+    emailState: getEmailState(row),
+    expiresAt: row.expiresAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 function createInvalidCodeError(): ApiError {
@@ -47,23 +60,18 @@ function createInvalidCodeError(): ApiError {
 }
 
 @Injectable()
-export class InvitesService implements OnModuleInit {
+export class InvitesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly rateLimits: RateLimitsService,
     private readonly secrets: SecretsService,
+    private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
   ) {}
 
-  onModuleInit(): void {
-    this.memberships.membershipEnded.addHandler((transaction, membership) =>
-      this.revokeFormerMemberInvites(transaction, membership),
-    );
-  }
-
-  async listInvites(communityId: string, query: PageQuery): Promise<Page<Invite>> {
+  async listInvites(communityId: string, query: InviteQuery): Promise<Page<Invite>> {
     const rows = await repository.selectUsableInvitePage(
       this.database,
       { communityId, now: this.clock.getNow() },
@@ -76,24 +84,24 @@ export class InvitesService implements OnModuleInit {
     });
   }
 
-  async createInvite(
-    { communityId, userId }: MemberPrincipal,
-    input: CreateInviteInput,
-  ): Promise<CreatedInvite> {
-    const unit = input.unitId ? await this.units.getUnit(communityId, input.unitId) : undefined;
+  async createInvite(manager: MemberPrincipal, input: CreateInviteInput): Promise<CreatedInvite> {
+    if (input.unitId) await this.units.getUnit(manager.communityId, input.unitId);
+    const { inviteCode, codeHash } = this.createCode();
+    const values = { ...this.createOrigin(manager), ...input, codeHash };
+    return { ...toInvite(await repository.insertInvite(this.database, values)), inviteCode };
+  }
+
+  /** Only `codeHash` may be stored. */
+  createCode(): { inviteCode: string; codeHash: string } {
     const code = createOneTimeCode();
-    const now = this.clock.getNow();
-    const row = await repository.insertInvite(this.database, {
-      communityId,
-      unitId: unit?.id,
-      role: input.role,
-      maxUses: input.maxUses,
-      codeHash: this.hashCode(code),
-      createdByUserId: userId,
-      createdAt: now,
-      expiresAt: addHours(now, INVITE_LIFETIME_DAYS * 24),
-    });
-    return { ...toInvite(row), inviteCode: formatOneTimeCode(code) };
+    return { inviteCode: formatOneTimeCode(code), codeHash: this.hashCode(code) };
+  }
+
+  /** The columns shared by every invite that the manager creates now. */
+  createOrigin({ communityId, userId }: MemberPrincipal): repository.InviteOrigin {
+    const createdAt = this.clock.getNow();
+    const expiresAt = addHours(createdAt, INVITE_LIFETIME_DAYS * 24);
+    return { communityId, createdByUserId: userId, createdAt, expiresAt };
   }
 
   async revokeInvite(communityId: string, inviteId: string): Promise<void> {
@@ -117,24 +125,17 @@ export class InvitesService implements OnModuleInit {
   private async redeemCode(userId: string, inviteCode: string): Promise<MembershipRow> {
     const invite = await repository.findInviteByCode(this.database, this.hashCode(inviteCode));
     if (!invite) throw createInvalidCodeError();
-    const { communityId, role, unitId } = invite;
+    const { communityId, role, unitId, expectedResidentId } = invite;
     return this.database.runTransaction(async (transaction) => {
       // A move-out takes this lock before it revokes invites. The same order prevents a deadlock.
       await this.memberships.lockMemberships(transaction, communityId);
       const wasClaimed = await repository.claimInvite(transaction, invite.id, this.clock.getNow());
       if (!wasClaimed) throw createInvalidCodeError();
-      return this.memberships.grantMembership(transaction, { userId, communityId, role, unitId });
+      const grant = { userId, communityId, role, unitId };
+      const membership = await this.memberships.grantMembership(transaction, grant);
+      await this.expectedResidents.linkMembership(transaction, membership, expectedResidentId);
+      return membership;
     });
-  }
-
-  /** Revokes the codes with which a former member could join again. */
-  private async revokeFormerMemberInvites(
-    transaction: Transaction,
-    membership: MembershipRow,
-  ): Promise<void> {
-    const now = this.clock.getNow();
-    if (membership.unitId) await repository.revokeUnitInvites(transaction, membership.unitId, now);
-    await repository.revokeManagerInvitesByCreator(transaction, membership, now);
   }
 
   private hashCode(code: string): string {

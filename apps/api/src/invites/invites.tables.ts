@@ -1,10 +1,14 @@
-import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INVITE_DELIVERIES } from '@foyer/contracts/invites';
+import { isNotNull, sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { INSTANT } from '../database/columns';
+import { expectedResidents } from '../expected-residents/expected-residents.tables';
 import { roleEnum } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
+
+export const inviteDeliveryEnum = pgEnum('invite_delivery', INVITE_DELIVERIES);
 
 export const invites = pgTable(
   'invites',
@@ -15,7 +19,15 @@ export const invites = pgTable(
       .references(() => communities.id),
     unitId: uuid().references(() => units.id),
     role: roleEnum().notNull(),
-    codeHash: text().notNull().unique('invites_code_hash_unique'),
+    /** null until the first attempt to send an email invite. */
+    codeHash: text().unique('invites_code_hash_unique'),
+    delivery: inviteDeliveryEnum().notNull().default('code'),
+    expectedResidentId: uuid().references(() => expectedResidents.id, { onDelete: 'cascade' }),
+    email: text(),
+    /** null once the email is sent, or its last attempt has started. */
+    nextSendAt: timestamp(INSTANT),
+    sendAttemptCount: integer().notNull().default(0),
+    sentAt: timestamp(INSTANT),
     maxUses: integer().notNull(),
     useCount: integer().notNull().default(0),
     createdByUserId: uuid()
@@ -28,6 +40,8 @@ export const invites = pgTable(
   (table) => [
     index('invites_community_index').on(table.communityId, table.createdAt, table.id),
     index('invites_unit_index').on(table.unitId),
+    index('invites_resident_index').on(table.expectedResidentId),
+    index('invites_unsent_index').on(table.nextSendAt).where(isNotNull(table.nextSendAt)),
     check('invites_use_count_within_limit', sql`${table.useCount} <= ${table.maxUses}`),
   ],
 );

@@ -1,5 +1,7 @@
 import { createPageSchema, type Page } from '@foyer/contracts/common';
 import {
+  type ChangeRoleInput,
+  changeRoleSchema,
   type Membership,
   membershipSchema,
   type UpdateMembershipInput,
@@ -37,6 +39,16 @@ export class MembershipsController {
     @Body({ schema: updateMembershipSchema }) input: UpdateMembershipInput,
   ): Promise<Membership> {
     return this.memberships.updateSettings(member, input);
+  }
+
+  @Patch('communities/:communityId/memberships/:membershipId')
+  @Endpoint({ principal: 'manager', summary: 'Promote a resident or demote a manager' })
+  changeRole(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('membershipId') membershipId: string,
+    @Body({ schema: changeRoleSchema }) input: ChangeRoleInput,
+  ): Promise<void> {
+    return this.memberships.changeRole(manager.communityId, membershipId, input.role);
   }
 
   @Delete('communities/:communityId/memberships/:membershipId')

@@ -66,6 +66,23 @@ export async function findMembershipByUser(
   return row;
 }
 
+/** Includes ended memberships. The order by community is the order in which to take locks. */
+export function selectMembershipHistory(
+  { orm }: Executor,
+  userId: string,
+): Promise<MembershipRow[]> {
+  return orm
+    .select()
+    .from(memberships)
+    .where(eq(memberships.userId, userId))
+    .orderBy(memberships.communityId);
+}
+
+export async function selectCommunityName({ orm }: Executor, communityId: string): Promise<string> {
+  return getOnlyRow(await orm.select().from(communities).where(eq(communities.id, communityId)))
+    .name;
+}
+
 export async function selectUnitUserIds({ orm }: Executor, unitId: string): Promise<string[]> {
   const rows = await orm
     .select({ userId: memberships.userId })

@@ -1,4 +1,5 @@
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
+import type { Role } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
@@ -34,6 +35,8 @@ function mergeGrant(
 @Injectable()
 export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
+  /** Published after a change of role. */
+  readonly membershipUpdated = new TransactionalEvent<MembershipRow>();
 
   constructor(
     private readonly database: Database,
@@ -86,31 +89,82 @@ export class MembershipsService implements OnModuleInit {
     return this.getMembership(userId, membershipId);
   }
 
-  endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
-    const { communityId } = manager;
+  changeRole(communityId: string, membershipId: string, role: Role): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      await this.lockMemberships(transaction, communityId);
-      const membership = await repository.findMembershipById(
-        transaction,
-        communityId,
-        membershipId,
-      );
-      if (!membership) throw createNotFoundError('membership');
-      if (
-        membership.role === 'manager' &&
-        (await repository.countManagers(transaction, communityId)) === 1
-      ) {
+      const membership = await this.lockMembership(transaction, communityId, membershipId);
+      if (membership.role === role) return;
+      await this.assertNotLastManager(transaction, membership);
+      if (!membership.unitId) {
         throw createConflictError(
-          'last_manager',
-          'A community needs at least one manager. Add another manager first.',
+          'unit_required',
+          'This manager has no unit here, so they cannot stay as a resident. Remove them instead.',
         );
       }
-      const endedMembership = await repository.updateMembership(transaction, membershipId, {
-        endedAt: this.clock.getNow(),
-        endedByUserId: manager.userId,
+      const updatedMembership = await repository.updateMembership(transaction, membershipId, {
+        role,
       });
-      await this.membershipEnded.runHandlers(transaction, endedMembership);
-      transaction.onCommit(() => this.userSockets.disconnectUser(membership.userId));
+      await this.membershipUpdated.runHandlers(transaction, updatedMembership);
+      transaction.onCommit(() =>
+        this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
+      );
     });
+  }
+
+  endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const membership = await this.lockMembership(transaction, manager.communityId, membershipId);
+      await this.endLockedMembership(transaction, membership, manager.userId);
+    });
+  }
+
+  /** Ends the user's current memberships, and returns all that they ever had. */
+  async endUserMemberships(transaction: Transaction, userId: string): Promise<MembershipRow[]> {
+    const history = await repository.selectMembershipHistory(transaction, userId);
+    const communityIds = new Set(history.map(({ communityId }) => communityId));
+    // All locks come first, because the handlers of membershipEnded take further ones.
+    for (const communityId of communityIds) await this.lockMemberships(transaction, communityId);
+    for (const communityId of communityIds) {
+      const membership = await repository.findMembershipByUser(transaction, communityId, userId);
+      if (membership) await this.endLockedMembership(transaction, membership, userId);
+    }
+    return history;
+  }
+
+  private async lockMembership(
+    transaction: Transaction,
+    communityId: string,
+    membershipId: string,
+  ): Promise<MembershipRow> {
+    await this.lockMemberships(transaction, communityId);
+    const membership = await repository.findMembershipById(transaction, communityId, membershipId);
+    if (!membership) throw createNotFoundError('membership');
+    return membership;
+  }
+
+  private async endLockedMembership(
+    transaction: Transaction,
+    membership: MembershipRow,
+    endedByUserId: string,
+  ): Promise<void> {
+    const { id, unitId, userId } = membership;
+    await this.assertNotLastManager(transaction, membership);
+    const changes = { endedAt: this.clock.getNow(), endedByUserId };
+    const endedMembership = await repository.updateMembership(transaction, id, changes);
+    if (unitId) await this.units.discardResidentDirections(transaction, unitId, id);
+    await this.membershipEnded.runHandlers(transaction, endedMembership);
+    transaction.onCommit(() => this.userSockets.disconnectUser(userId));
+  }
+
+  private async assertNotLastManager(
+    transaction: Transaction,
+    { role, communityId }: MembershipRow,
+  ): Promise<void> {
+    if (role !== 'manager' || (await repository.countManagers(transaction, communityId)) > 1)
+      return;
+    const communityName = await repository.selectCommunityName(transaction, communityId);
+    throw createConflictError(
+      'last_manager',
+      `${communityName} needs at least one manager. Add another manager first.`,
+    );
   }
 }

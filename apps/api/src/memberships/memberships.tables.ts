@@ -44,6 +44,7 @@ export const memberships = pgTable(
       .on(table.userId, table.communityId)
       .where(isNull(table.endedAt)),
     index('memberships_community_index').on(table.communityId, table.role),
+    index('memberships_user_index').on(table.userId),
     index('memberships_unit_index').on(table.unitId),
     check(
       'memberships_resident_has_unit',

@@ -1,6 +1,6 @@
 import { createTextSchema, MAX_NAME_LENGTH, type PageQuery } from '@foyer/contracts/common';
 import type { Unit, UpdateUnitInput } from '@foyer/contracts/units';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
@@ -13,25 +13,36 @@ const sortKeySchema = z.tuple([
   createTextSchema(MAX_NAME_LENGTH),
 ]);
 
-const unitPageQuery = prepareQuery('unit_page', (orm) => {
-  const building = sql.placeholder('building');
-  const label = sql.placeholder('label');
-  const isAfterCursor = sql`(${unitSortKey}) > (lower(${building}), length(${label}), lower(${label}))`;
-  return orm
+const cursorLabel = sql.placeholder('cursorLabel');
+
+/** Keyset condition of a list ordered by unitSortKey. */
+export const isAfterUnitCursor = sql`(${unitSortKey}) >
+  (lower(${sql.placeholder('cursorBuilding')}), length(${cursorLabel}), lower(${cursorLabel}))`;
+
+export function getUnitCursorParameters({ cursor, limit }: PageQuery): {
+  cursorBuilding: string;
+  cursorLabel: string;
+  rowLimit: number;
+} {
+  const [building, label] = cursor ? decodeCursor(cursor, sortKeySchema) : ['', ''];
+  return { cursorBuilding: building, cursorLabel: label, rowLimit: limit + 1 };
+}
+
+const unitPageQuery = prepareQuery('unit_page', (orm) =>
+  orm
     .select()
     .from(units)
-    .where(and(eq(units.communityId, sql.placeholder('communityId')), isAfterCursor))
+    .where(and(eq(units.communityId, sql.placeholder('communityId')), isAfterUnitCursor))
     .orderBy(unitSortKey)
-    .limit(sql.placeholder('rowLimit'));
-});
+    .limit(sql.placeholder('rowLimit')),
+);
 
 export function selectUnitPage(
   executor: Executor,
   communityId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Unit[]> {
-  const [building, label] = cursor ? decodeCursor(cursor, sortKeySchema) : ['', ''];
-  return unitPageQuery(executor).execute({ communityId, building, label, rowLimit: limit + 1 });
+  return unitPageQuery(executor).execute({ communityId, ...getUnitCursorParameters(query) });
 }
 
 const unitQuery = prepareQuery('unit', (orm) =>
@@ -92,6 +103,51 @@ export async function updateUnit(
     .update(units)
     .set(changes)
     .where(and(eq(units.id, unitId), eq(units.communityId, communityId)))
+    .returning();
+  return unit;
+}
+
+/** Call before a resident's text replaces directionsText. */
+export async function addDirectionsAuthor(
+  { orm }: Executor,
+  unitId: string,
+  membershipId: string,
+): Promise<void> {
+  await orm
+    .update(units)
+    .set({
+      managementDirectionsText: sql`coalesce(${units.managementDirectionsText}, ${units.directionsText})`,
+      directionsAuthorIds: sql`array_remove(${units.directionsAuthorIds}, ${membershipId}) || ${membershipId}::uuid`,
+    })
+    .where(eq(units.id, unitId));
+}
+
+/** Call before management's `newText` replaces directionsText. Unchanged text keeps its authors. */
+export async function clearDirectionsAuthors(
+  { orm }: Executor,
+  unitId: string,
+  newText: string,
+): Promise<void> {
+  await orm
+    .update(units)
+    .set({ managementDirectionsText: null, directionsAuthorIds: [] })
+    .where(and(eq(units.id, unitId), ne(units.directionsText, newText)));
+}
+
+/** Returns the unit if `authorId` had edited its directions. */
+export async function restoreManagementDirections(
+  { orm }: Executor,
+  unitId: string,
+  authorId: string,
+): Promise<Unit | undefined> {
+  const [unit] = await orm
+    .update(units)
+    .set({
+      directionsText: sql`${units.managementDirectionsText}`,
+      managementDirectionsText: null,
+      directionsAuthorIds: [],
+    })
+    .where(and(eq(units.id, unitId), arrayContains(units.directionsAuthorIds, [authorId])))
     .returning();
   return unit;
 }

@@ -57,8 +57,19 @@ export class UnitsService {
     return repository.selectAllUnits(executor, communityId);
   }
 
-  updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {
+  /** `residentMembershipId` is given when a resident, not management, writes the directions. */
+  updateUnit(
+    communityId: string,
+    unitId: string,
+    input: UpdateUnitInput,
+    residentMembershipId?: string,
+  ): Promise<Unit> {
     return this.database.runTransaction(async (transaction) => {
+      if (residentMembershipId) {
+        await repository.addDirectionsAuthor(transaction, unitId, residentMembershipId);
+      } else if (input.directionsText !== undefined) {
+        await repository.clearDirectionsAuthors(transaction, unitId, input.directionsText);
+      }
       const unit = await repository
         .updateUnit(transaction, communityId, unitId, input)
         .catch(translateDuplicateLabel);
@@ -66,5 +77,15 @@ export class UnitsService {
       await this.unitUpdated.runHandlers(transaction, unit);
       return unit;
     });
+  }
+
+  /** Restores management's directions if the member edited them, since they may be personal. */
+  async discardResidentDirections(
+    transaction: Transaction,
+    unitId: string,
+    membershipId: string,
+  ): Promise<void> {
+    const unit = await repository.restoreManagementDirections(transaction, unitId, membershipId);
+    if (unit) await this.unitUpdated.runHandlers(transaction, unit);
   }
 }

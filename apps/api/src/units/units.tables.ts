@@ -15,6 +15,10 @@ export const units = pgTable(
     building: text().notNull().default(''),
     floor: integer(),
     directionsText: text().notNull().default(''),
+    /** Management's text while residents have replaced it, and otherwise null. */
+    managementDirectionsText: text(),
+    /** The memberships that have edited directionsText since management wrote it. */
+    directionsAuthorIds: uuid().array().notNull().default([]),
   },
   (table) => [
     uniqueIndex(UNIT_LABEL_CONSTRAINT).on(

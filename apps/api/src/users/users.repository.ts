@@ -51,3 +51,11 @@ export async function updateDisplayName(
 ): Promise<void> {
   await orm.update(users).set({ displayName }).where(eq(users.id, userId));
 }
+
+/** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */
+export async function anonymizeUser({ orm }: Executor, userId: string): Promise<void> {
+  await orm
+    .update(users)
+    .set({ displayName: 'Deleted account', email: null, phone: null })
+    .where(eq(users.id, userId));
+}

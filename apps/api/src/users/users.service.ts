@@ -1,12 +1,26 @@
 import type { UpdateUserInput, User } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import { Database, type Executor } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
+import { TransactionalEvent } from '../database/transactional-event';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 
+/** The ids cover current and ended memberships. */
+interface AccountScope {
+  userId: string;
+  membershipIds: string[];
+  communityIds: string[];
+  unitIds: string[];
+}
+
+export type DeletedAccount = AccountScope & Pick<User, 'displayName' | 'email' | 'phone'>;
+
 @Injectable()
 export class UsersService {
+  /** Every module that stores a user's text, files or contact details must handle this event. */
+  readonly accountDeleted = new TransactionalEvent<DeletedAccount>();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -23,6 +37,13 @@ export class UsersService {
 
   getOrCreateUserId(executor: Executor, identifier: Identifier): Promise<string> {
     return repository.upsertUser(executor, identifier, this.clock.getNow());
+  }
+
+  /** The caller has ended the user's memberships in `transaction`. */
+  async eraseUser(transaction: Transaction, scope: AccountScope): Promise<void> {
+    const { displayName, email, phone } = await repository.selectUser(transaction, scope.userId);
+    await this.accountDeleted.runHandlers(transaction, { ...scope, displayName, email, phone });
+    await repository.anonymizeUser(transaction, scope.userId);
   }
 
   async updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {

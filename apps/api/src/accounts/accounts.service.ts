@@ -1,0 +1,25 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { MembershipsService } from '../memberships/memberships.service';
+import { UsersService } from '../users/users.service';
+
+@Injectable()
+export class AccountsService {
+  constructor(
+    private readonly database: Database,
+    private readonly memberships: MembershipsService,
+    private readonly users: UsersService,
+  ) {}
+
+  deleteAccount(userId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const memberships = await this.memberships.endUserMemberships(transaction, userId);
+      await this.users.eraseUser(transaction, {
+        userId,
+        membershipIds: memberships.map(({ id }) => id),
+        communityIds: memberships.map(({ communityId }) => communityId),
+        unitIds: memberships.flatMap(({ unitId }) => unitId ?? []),
+      });
+    });
+  }
+}

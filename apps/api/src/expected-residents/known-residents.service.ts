@@ -1,0 +1,67 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Executor, Transaction } from '../database/database';
+import { SecretsService } from '../secrets/secrets.service';
+import { type DeletedAccount, UsersService } from '../users/users.service';
+import * as repository from './known-residents.repository';
+import { listIdentityKeys, type ResidentIdentity, type ResidentStatus } from './resident-matching';
+
+export type StatusLookup = (person: ResidentIdentity) => ResidentStatus;
+
+/** Recognises a unit's present and former residents, including those who deleted their account. */
+@Injectable()
+export class KnownResidentsService implements OnModuleInit {
+  constructor(
+    private readonly secrets: SecretsService,
+    private readonly users: UsersService,
+  ) {}
+
+  onModuleInit(): void {
+    this.users.accountDeleted.addHandler((transaction, account) =>
+      this.replaceWithHashes(transaction, account),
+    );
+  }
+
+  async loadStatusLookup(executor: Executor, scope: repository.UnitScope): Promise<StatusLookup> {
+    const listedKeys = new Set<string>();
+    const movedOutKeys = new Set<string>();
+    for (const resident of await repository.selectKnownResidents(executor, scope)) {
+      const keys = resident.hasMovedOut ? movedOutKeys : listedKeys;
+      for (const key of listIdentityKeys(resident)) keys.add(key);
+    }
+    const hashRows = await repository.selectIdentityHashes(executor, scope);
+    const hashes = new Set(hashRows.map((row) => row.identityHash));
+    const hashedUnitIds = new Set(hashRows.map((row) => row.unitId));
+
+    return (person) => {
+      const keys = listIdentityKeys(person);
+      if (keys.some((key) => listedKeys.has(key))) return 'listed';
+      if (keys.some((key) => movedOutKeys.has(key))) return 'moved_out';
+      const isDeleted =
+        hashedUnitIds.has(person.unitId) && keys.some((key) => hashes.has(this.hashKey(key)));
+      return isDeleted ? 'moved_out' : 'new';
+    };
+  }
+
+  private async replaceWithHashes(
+    transaction: Transaction,
+    account: DeletedAccount,
+  ): Promise<void> {
+    const listings = await repository.deleteAccountListings(transaction, account);
+    await repository.clearAccountContacts(transaction, account);
+    const identities: ResidentIdentity[] = [
+      ...listings.map((listing) => ({ ...listing, email: null, phone: null })),
+      ...account.unitIds.map((unitId) => ({ ...account, unitId })),
+    ];
+    const rows = identities.flatMap((identity) =>
+      listIdentityKeys(identity).map((key) => ({
+        unitId: identity.unitId,
+        identityHash: this.hashKey(key),
+      })),
+    );
+    if (rows.length > 0) await repository.insertIdentityHashes(transaction, rows);
+  }
+
+  private hashKey(identityKey: string): string {
+    return this.secrets.hashCode('resident_identity', identityKey);
+  }
+}

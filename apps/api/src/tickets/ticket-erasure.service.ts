@@ -1,0 +1,23 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { NotificationsService } from '../notifications/notifications.service';
+import { UsersService } from '../users/users.service';
+import { deleteAccountComments, redactAccountTickets } from './ticket-erasure.repository';
+
+/** A deleted account's tickets stay as the unit's repair history, without text or photos. */
+@Injectable()
+export class TicketErasureService implements OnModuleInit {
+  constructor(
+    private readonly notifications: NotificationsService,
+    private readonly users: UsersService,
+  ) {}
+
+  onModuleInit(): void {
+    this.users.accountDeleted.addHandler(async (transaction, account) => {
+      const ticketIds = new Set([
+        ...(await redactAccountTickets(transaction, account)),
+        ...(await deleteAccountComments(transaction, account)),
+      ]);
+      for (const id of ticketIds) await this.notifications.deleteNotifications(transaction, id);
+    });
+  }
+}

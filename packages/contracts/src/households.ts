@@ -1,0 +1,88 @@
+import * as z from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+  pageQuerySchema,
+} from './common';
+import { unitSchema } from './units';
+import { emailSchema, INVALID_EMAIL_MESSAGE, MAX_EMAIL_LENGTH, roleSchema } from './users';
+
+export const MAX_HOUSEHOLD_SEARCH_LENGTH = 100;
+
+const joinStatusSchema = z
+  .enum(['joined', 'invited', 'not_invited', 'unconfirmed'])
+  .describe(
+    'unconfirmed: listed before a move-out from the unit, and so left out of bulk invites.',
+  );
+export type JoinStatus = z.infer<typeof joinStatusSchema>;
+
+export const HOUSEHOLD_FILTERS = ['all', 'joined', 'not_joined', 'vacant'] as const;
+export type HouseholdFilter = (typeof HOUSEHOLD_FILTERS)[number];
+
+export const householdQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_HOUSEHOLD_SEARCH_LENGTH).default(''),
+  filter: z.enum(HOUSEHOLD_FILTERS).default('all'),
+});
+export type HouseholdQuery = z.infer<typeof householdQuerySchema>;
+
+export const householdSummarySchema = unitSchema
+  .pick({ id: true, building: true, label: true, floor: true })
+  .extend({ residents: z.array(z.object({ displayName: z.string(), status: joinStatusSchema })) })
+  .meta({ id: 'HouseholdSummary' });
+export type HouseholdSummary = z.infer<typeof householdSummarySchema>;
+
+const contactSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+});
+
+/** `id` is that of the membership. */
+const memberSchema = contactSchema
+  .extend({ role: roleSchema, joinedAt: instantSchema })
+  .meta({ id: 'Member' });
+export type Member = z.infer<typeof memberSchema>;
+
+export const managerSchema = memberSchema
+  .extend({ unit: unitSchema.pick({ building: true, label: true }).nullable() })
+  .meta({ id: 'Manager' });
+export type Manager = z.infer<typeof managerSchema>;
+
+const expectedResidentSchema = contactSchema.extend({ status: joinStatusSchema });
+export type ExpectedResident = z.infer<typeof expectedResidentSchema>;
+
+const moveOutSchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  endedAt: instantSchema,
+  endedByName: z.string().nullable().describe('null when the member left by themselves.'),
+});
+export type MoveOut = z.infer<typeof moveOutSchema>;
+
+export const householdSchema = z
+  .object({
+    unit: unitSchema,
+    members: z.array(memberSchema),
+    expectedResidents: z.array(expectedResidentSchema),
+    moveOuts: z.array(moveOutSchema),
+  })
+  .meta({ id: 'Household' });
+export type Household = z.infer<typeof householdSchema>;
+
+/** An empty `email` or `phone` means that the person has none. */
+export const expectedResidentInputSchema = z.object({
+  displayName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the resident’s name'),
+  email: createTextSchema(MAX_EMAIL_LENGTH)
+    .toLowerCase()
+    .refine((email) => email === '' || emailSchema.safeParse(email).success, INVALID_EMAIL_MESSAGE)
+    .optional(),
+  phone: createTextSchema(40).optional(),
+});
+export type ExpectedResidentInput = z.infer<typeof expectedResidentInputSchema>;
+
+export const savedResidentSchema = contactSchema.meta({ id: 'SavedResident' });
+export type SavedResident = z.infer<typeof savedResidentSchema>;
