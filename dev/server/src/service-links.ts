@@ -13,6 +13,11 @@ export function getServiceLinks(publicUrl: string, lanHost: string, ports: Ports
       description: 'The phone app in a browser',
       url: `http://localhost:${ports.preview}`,
     },
+    {
+      label: 'Management portal',
+      description: 'Sign in as the manager',
+      url: new URL('/manage', publicUrl).href,
+    },
     { label: 'Web app', description: 'Pages and API on one origin', url: publicUrl },
     {
       label: 'API',

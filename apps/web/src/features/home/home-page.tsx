@@ -1,3 +1,4 @@
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
@@ -31,6 +32,9 @@ export function HomePage(): ReactElement {
     <div className="mx-auto flex min-h-dvh max-w-5xl flex-col px-5 py-6 sm:px-8">
       <header className="flex items-center justify-between">
         <FoyerLogo />
+        <a href="/manage" className={getButtonClasses({ variant: 'secondary' })}>
+          Management portal
+        </a>
       </header>
       <main className="flex flex-1 flex-col justify-center py-10">
         <div className="flex items-end justify-between gap-12 md:pr-8">
