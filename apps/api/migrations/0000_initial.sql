@@ -6,8 +6,8 @@ CREATE TYPE "public"."household_request_state" AS ENUM('pending', 'approved', 'd
 CREATE TYPE "public"."invite_delivery" AS ENUM('code', 'email', 'letter');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--> statement-breakpoint
-CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'device_offline');--> statement-breakpoint
-CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points', 'door');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'household_request', 'device_offline');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points', 'door', 'household_request');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TYPE "public"."points_reason" AS ENUM('coupon', 'maintenance_feedback', 'event', 'redeem', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
@@ -587,6 +587,7 @@ CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("member
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("membership_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."is_push_pending";--> statement-breakpoint
+CREATE INDEX "photos_uploader_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_expiry_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "points_entries_membership_index" ON "points_entries" USING btree ("membership_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "points_entries_ref_unique" ON "points_entries" USING btree ("membership_id","reason","ref_id");--> statement-breakpoint

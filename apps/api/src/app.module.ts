@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccessEventsModule } from './access-events/access-events.module';
+import { AccountsModule } from './accounts/accounts.module';
 import type { Adapters } from './adapters/adapters';
 import { AuthModule } from './auth/auth.module';
 import { BleModule } from './ble/ble.module';
@@ -14,9 +15,12 @@ import { DoorControllersModule } from './door-controllers/door-controllers.modul
 import { DoorsModule } from './doors/doors.module';
 import { EntryPhotosModule } from './entry-photos/entry-photos.module';
 import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
+import { ExpectedResidentsModule } from './expected-residents/expected-residents.module';
 import { FilesModule } from './files/files.module';
 import { HealthModule } from './health/health.module';
 import { HomeModule } from './home/home.module';
+import { HouseholdRequestsModule } from './household-requests/household-requests.module';
+import { HouseholdsModule } from './households/households.module';
 import { InvitesModule } from './invites/invites.module';
 import { KeysModule } from './keys/keys.module';
 import { KiosksModule } from './kiosks/kiosks.module';
@@ -41,6 +45,7 @@ import { VisitsModule } from './visits/visits.module';
 @Module({
   imports: [
     AccessEventsModule,
+    AccountsModule,
     AuthModule,
     BleModule,
     BuildingsModule,
@@ -52,9 +57,12 @@ import { VisitsModule } from './visits/visits.module';
     DoorsModule,
     EntryPhotosModule,
     EventCheckInsModule,
+    ExpectedResidentsModule,
     FilesModule,
     HealthModule,
     HomeModule,
+    HouseholdRequestsModule,
+    HouseholdsModule,
     InvitesModule,
     KeysModule,
     KiosksModule,

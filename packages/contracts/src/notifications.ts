@@ -11,6 +11,7 @@ export const NOTIFICATION_TYPES = [
   'general_notice',
   'video',
   'reward',
+  'household_request',
   'device_offline',
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
@@ -25,6 +26,7 @@ export const SUBJECT_KINDS = [
   'reward',
   'points',
   'door',
+  'household_request',
 ] as const;
 const notificationSubjectSchema = z.object({ kind: z.enum(SUBJECT_KINDS), id: idSchema });
 export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;

@@ -43,6 +43,9 @@ export class BleCredentialsService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
+    this.memberships.membershipUpdated.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, membershipId: id }),
+    );
     this.units.unitUpdated.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, unitId: id }),
     );

@@ -33,8 +33,11 @@ export class DirectionsService {
     return createDirections(await this.getMemberSite(member));
   }
 
-  async updateDirections(member: SiteMember, input: UpdateDirectionsInput): Promise<Directions> {
-    await this.units.updateUnit(member.communityId, getUnitId(member), input);
+  async updateDirections(
+    member: SiteMember & { membershipId: string },
+    input: UpdateDirectionsInput,
+  ): Promise<Directions> {
+    await this.units.updateUnit(member.communityId, getUnitId(member), input, member.membershipId);
     return this.getDirections(member);
   }
 }

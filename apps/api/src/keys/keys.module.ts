@@ -4,7 +4,9 @@ import { DirectionsModule } from '../directions/directions.module';
 import { DoorsModule } from '../doors/doors.module';
 import { MembershipsModule } from '../memberships/memberships.module';
 import { UnlockModule } from '../unlock/unlock.module';
+import { UsersModule } from '../users/users.module';
 import { CommunityKeysController } from './community-keys.controller';
+import { KeyErasureService } from './key-erasure.service';
 import { KeyHolderController } from './key-holder.controller';
 import { KeyHolderService } from './key-holder.service';
 import { KeyLinksService } from './key-links.service';
@@ -13,8 +15,15 @@ import { KeysController } from './keys.controller';
 import { KeysService } from './keys.service';
 
 @Module({
-  imports: [AccessEventsModule, DirectionsModule, DoorsModule, MembershipsModule, UnlockModule],
+  imports: [
+    AccessEventsModule,
+    DirectionsModule,
+    DoorsModule,
+    MembershipsModule,
+    UnlockModule,
+    UsersModule,
+  ],
   controllers: [CommunityKeysController, KeyHolderController, KeysController],
-  providers: [KeyHolderService, KeyLinksService, KeysService, KeyUnlockService],
+  providers: [KeyErasureService, KeyHolderService, KeyLinksService, KeyUnlockService, KeysService],
 })
 export class KeysModule {}

@@ -12,7 +12,10 @@ export const photos = pgTable(
     /** When the row and its files are deleted. null keeps them. */
     expiresAt: timestamp(INSTANT),
   },
-  (table) => [index('photos_expiry_index').on(table.expiresAt).where(isNotNull(table.expiresAt))],
+  (table) => [
+    index('photos_uploader_index').on(table.uploaderId),
+    index('photos_expiry_index').on(table.expiresAt).where(isNotNull(table.expiresAt)),
+  ],
 );
 
 export type PhotoRow = typeof photos.$inferSelect;

@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
 import { PointsModule } from '../points/points.module';
+import { UsersModule } from '../users/users.module';
+import { RatingErasureService } from './rating-erasure.service';
 import { TicketRatingsController } from './ticket-ratings.controller';
 import { TicketRatingsService } from './ticket-ratings.service';
 
 @Module({
-  imports: [PointsModule],
+  imports: [PointsModule, UsersModule],
   controllers: [TicketRatingsController],
-  providers: [TicketRatingsService],
+  providers: [RatingErasureService, TicketRatingsService],
 })
 export class TicketRatingsModule {}

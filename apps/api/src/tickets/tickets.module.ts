@@ -1,15 +1,17 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { PhotosModule } from '../photos/photos.module';
+import { UsersModule } from '../users/users.module';
 import { TicketCommentsService } from './ticket-comments.service';
+import { TicketErasureService } from './ticket-erasure.service';
 import { TicketUpdatesService } from './ticket-updates.service';
 import { TicketsController } from './tickets.controller';
 import { TicketsService } from './tickets.service';
 
 @Module({
-  imports: [NotificationsModule, PhotosModule],
+  imports: [NotificationsModule, PhotosModule, UsersModule],
   controllers: [TicketsController],
-  providers: [TicketCommentsService, TicketUpdatesService, TicketsService],
+  providers: [TicketCommentsService, TicketErasureService, TicketUpdatesService, TicketsService],
   exports: [TicketsService],
 })
 export class TicketsModule {}

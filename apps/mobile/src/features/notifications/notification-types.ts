@@ -29,6 +29,12 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     tone: 'success',
     recipientRoles: ['resident', 'manager'],
   },
+  household_request: {
+    label: 'Household requests',
+    icon: 'people-outline',
+    tone: 'info',
+    recipientRoles: ['resident', 'manager'],
+  },
   device_offline: {
     label: 'Offline doors and kiosks',
     icon: 'cloud-offline-outline',
@@ -37,7 +43,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
   },
 };
 
-export function getSubjectRoute({ subject }: Notification): Href {
+export function getSubjectRoute({ role, subject }: Notification): Href {
   switch (subject.kind) {
     case 'ticket':
       return `/tickets/${subject.id}`;
@@ -53,5 +59,7 @@ export function getSubjectRoute({ subject }: Notification): Href {
       return '/perks?segment=history';
     case 'door':
       return '/';
+    case 'household_request':
+      return role === 'manager' ? `/household-requests/${subject.id}` : '/household';
   }
 }
