@@ -1,5 +1,5 @@
 import type { TicketState } from './ticket-states';
-import type { Ticket, TicketCategory } from './tickets';
+import type { TicketCategory } from './tickets';
 
 export const TICKET_STATE_LABELS: Record<TicketState, string> = {
   submitted: 'Submitted',
@@ -19,6 +19,3 @@ export const TICKET_CATEGORY_LABELS: Record<TicketCategory, string> = {
 };
 
 /** "Alder 204", or "Unit 204" in a community without named buildings. */
-export function formatTicketUnit({ building, label }: Ticket['unit']): string {
-  return `${building || 'Unit'} ${label}`;
-}

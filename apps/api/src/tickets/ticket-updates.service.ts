@@ -1,5 +1,5 @@
-import { formatTicketUnit } from '@foyer/contracts/ticket-labels';
 import type { TicketState } from '@foyer/contracts/ticket-states';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '../database/database';
 import { NotificationsService } from '../notifications/notifications.service';
@@ -30,7 +30,7 @@ export class TicketUpdatesService {
   ) {}
 
   async publishSubmission(transaction: Transaction, ticket: ChangedTicket): Promise<void> {
-    const title = `New request from ${formatTicketUnit(ticket.unit)}`;
+    const title = `New request from ${formatUnitName(ticket.unit)}`;
     await this.notifyManagers(transaction, ticket, { title, body: ticket.description });
     this.emitOnCommit(transaction, ticket);
   }
@@ -39,7 +39,7 @@ export class TicketUpdatesService {
     const body = ticket.description;
     await this.notifyCreator(transaction, ticket, { title: TITLE_BY_STATE[ticket.state], body });
     if (ticket.state === 'cancelled') {
-      const title = `${formatTicketUnit(ticket.unit)} cancelled a request`;
+      const title = `${formatUnitName(ticket.unit)} cancelled a request`;
       await this.notifyManagers(transaction, ticket, { title, body });
     }
     this.emitOnCommit(transaction, ticket);
@@ -52,7 +52,7 @@ export class TicketUpdatesService {
     body: string,
   ): Promise<void> {
     if (author.membershipId === ticket.membershipId) {
-      const title = `New comment from ${formatTicketUnit(ticket.unit)}`;
+      const title = `New comment from ${formatUnitName(ticket.unit)}`;
       await this.notifyManagers(transaction, ticket, { title, body });
     } else {
       await this.notifyCreator(transaction, ticket, { title: 'New comment on your request', body });

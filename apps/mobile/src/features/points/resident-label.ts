@@ -1,5 +1,3 @@
-import { formatTicketUnit } from '@foyer/contracts/ticket-labels';
-
 interface Resident {
   displayName: string;
   building: string | null;
@@ -13,5 +11,5 @@ export function getResidentName({ displayName }: Resident): string {
 
 export function getResidentUnit({ building, unitLabel }: Resident): string {
   if (unitLabel === null) return 'Manager';
-  return formatTicketUnit({ building: building ?? '', label: unitLabel });
+  return formatUnitName({ building: building ?? '', label: unitLabel });
 }

@@ -1,6 +1,7 @@
-import { formatTicketUnit, TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card, CardHeader, Text } from '@foyer/mobile-ui';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { router } from 'expo-router';
@@ -49,7 +50,7 @@ export function BoardTicketCard({ ticket }: TicketCardProps): ReactElement {
     <Card onPress={() => router.navigate(`/tickets/${ticket.id}`)}>
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
-        title={formatTicketUnit(ticket.unit)}
+        title={formatUnitName(ticket.unit)}
         subtitle={`${TICKET_CATEGORY_LABELS[ticket.category]} · ${formatTicketAge(ticket, timeZone)}`}
         chip={getStateChip(ticket.state)}
       />

@@ -1,6 +1,7 @@
 import { useTicket } from '@foyer/api-client/tickets';
-import { formatTicketUnit, TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
 import type { TicketDetail } from '@foyer/contracts/tickets';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card, CardHeader, DetailScreen, QueryState, SectionHeader, Text } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
@@ -26,7 +27,7 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
         title={TICKET_CATEGORY_LABELS[ticket.category]}
-        subtitle={formatTicketUnit(ticket.unit)}
+        subtitle={formatUnitName(ticket.unit)}
         chip={getStateChip(ticket.state)}
       />
       <Text selectable>{ticket.description}</Text>

@@ -10,10 +10,6 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-export function getUnitName({ building, label }: DirectoryUnit): string {
-  return `${building || 'Unit'} ${label}`;
-}
-
 /** Returns a search for units that contain every word of a query. Label matches come first. */
 export function createDirectorySearch(units: DirectoryUnit[]): (query: string) => DirectoryUnit[] {
   const entries = units.map((unit) => ({

@@ -1,9 +1,9 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Phone, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { getUnitName } from './search-directory';
 
 const MAX_LISTED_UNITS = 100;
 
@@ -25,7 +25,7 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
         Call
       </span>
       <span className="flex min-w-0 flex-1 flex-col">
-        <span className="font-bold text-2xl">{getUnitName(unit)}</span>
+        <span className="font-bold text-2xl">{formatUnitName(unit)}</span>
         {unit.residentNames.length > 0 && (
           <span className="text-lg text-text-muted">{unit.residentNames.join(', ')}</span>
         )}

@@ -1,3 +1,4 @@
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import {
@@ -11,13 +12,12 @@ import {
 } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from '../kiosks/camera-preview';
-import { getUnitName } from '../kiosks/search-directory';
 import { type StatusContent, StatusScreen } from '../kiosks/status-screen';
 import { useCallTones } from './use-call-tones';
 import type { CallPhase, CallView } from './visitor-call';
 
 function getStatusContent({ unit, phase }: CallView): StatusContent {
-  const unitName = getUnitName(unit);
+  const unitName = formatUnitName(unit);
   const contentByPhase: Record<CallPhase, StatusContent> = {
     calling: {
       icon: PhoneCall,
