@@ -17,5 +17,3 @@ export const TICKET_CATEGORY_LABELS: Record<TicketCategory, string> = {
   hvac: 'Heat & AC',
   other: 'Other',
 };
-
-/** "Alder 204", or "Unit 204" in a community without named buildings. */

@@ -1,3 +1,5 @@
+import { formatUnitName } from '@foyer/contracts/unit-name';
+
 interface Resident {
   displayName: string;
   building: string | null;
