@@ -29,6 +29,7 @@ export function assignUnits(sheets: ScannedSheet[], defaultBuilding = ''): UnitR
   const buildingSheetNames = findBuildingSheetNames(sheets);
   // A single total names the whole community rather than one of its buildings.
   const hasSeveralTotals = new Set(rows.flatMap((row) => row.totalBuilding ?? [])).size > 1;
+  const spellingByKey = new Map<string, string>();
 
   return rows.map((row) => {
     const { building, label } = parseUnitName(row.values);
@@ -38,7 +39,11 @@ export function assignUnits(sheets: ScannedSheet[], defaultBuilding = ''): UnitR
       hasSeveralTotals ? row.totalBuilding : undefined,
       buildingSheetNames.find((name) => name === row.location.sheetName),
     ];
-    return { ...row, unit: { building: candidates.find(Boolean) ?? defaultBuilding, label } };
+    const name = candidates.find(Boolean) ?? defaultBuilding;
+    const key = name.toLowerCase().replace(/\.$/, '');
+    const firstSpelling = spellingByKey.get(key) ?? name;
+    spellingByKey.set(key, firstSpelling);
+    return { ...row, unit: { building: firstSpelling, label } };
   });
 }
 

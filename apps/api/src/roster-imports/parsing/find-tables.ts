@@ -53,7 +53,11 @@ function countFilledCells(row: SheetRow): number {
 /** With unfamiliar titles, the header is the first of the fullest rows, unless that holds data. */
 function findHeaders(rows: SheetRow[]): SheetRow[] {
   const headers = rows.filter(({ cells }) => hasUnitTitle(cells) && countKnownTitles(cells) > 1);
-  if (headers.length > 0) return headers;
+  if (headers.length > 0) {
+    // A data row can hold words such as "Apartment" and "Mobile" too.
+    const firstTitles = headers[0]?.cells.join();
+    return headers.filter((row) => !hasDataValue(row) || row.cells.join() === firstTitles);
+  }
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const [fullestRow] = candidates.toSorted((a, b) => countFilledCells(b) - countFilledCells(a));
   const header = candidates.find((row) => hasUnitTitle(row.cells)) ?? fullestRow;

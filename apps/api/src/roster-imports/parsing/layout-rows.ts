@@ -5,7 +5,7 @@ import { parseFloor, parseUnitName } from './parse-unit';
 const TOTAL =
   /^(grand |sub ?-?)?totals?\b|\btotals?:?$|^[\d,]+ (unit|resident|tenant|record|row)s?$/i;
 const FOOTNOTE =
-  /^((page|printed|generated|exported|created|source|notes?|as of|end of)\b|[*(]|# \D)/i;
+  /^((page|printed|generated|exported|created|source|notes?|as of|end of)\b|[*(#] ?[a-z]{3})|:$/i;
 const UNIT_LABEL = /^(\S*\d\S*( \S{1,5})?|\S{1,2}|\S+ (\S*\d\S*|\S)|penthouse|basement|office)$/i;
 
 const BUILDING_HEADINGS = [
@@ -41,8 +41,13 @@ export function findTotalBuilding(filledCells: string[]): string | undefined {
 
 /** Whether a row's only cell is a vacant unit's label rather than a heading. */
 export function isLoneUnitLabel(text: string, values: FieldValues): boolean {
-  const isHeading = FOOTNOTE.test(text) || /\b(floor|level)\b/i.test(text);
+  const isHeading = FOOTNOTE.test(text) || /\b(floor|level)\b|:/i.test(text);
   return !isHeading && !findLabelledBuilding(text) && UNIT_LABEL.test(parseUnitName(values).label);
+}
+
+/** Whether the text is a heading or a note even if its row has other cells. */
+export function isExplicitHeading(text: string): boolean {
+  return FOOTNOTE.test(text) || /^->|\b(summary|residents|tenants|applicants)\b/i.test(text);
 }
 
 /** A building that the text marks as one, which is safe to accept even among title rows. */

@@ -26,8 +26,20 @@ function detectFields(titles: string[]): (RosterField | null)[] {
   });
 }
 
+/** Several properties can each have a building "A", so the property then joins the building's name. */
+function findVaryingPropertyIndex({ titles, rows }: Table, buildingIndex: number): number {
+  const buildingRows = rows.filter(({ cells }) => cells[buildingIndex]);
+  return titles.findIndex(
+    (title, index) =>
+      /^property( name)?$/i.test(title) &&
+      new Set(buildingRows.map(({ cells }) => cells[index]).filter(Boolean)).size > 1,
+  );
+}
+
 export function mapColumns(table: Table, corrections: RosterOptions['columns']): RosterColumn[] {
   const detectedFields = detectFields(table.titles);
+  const propertyIndex = findVaryingPropertyIndex(table, detectedFields.indexOf('building'));
+  if (propertyIndex >= 0) detectedFields[propertyIndex] = 'building';
   const mappings = createUniqueTitles(table.titles).map(
     (title, index) =>
       corrections?.find((correction) => correction.title === title) ?? {

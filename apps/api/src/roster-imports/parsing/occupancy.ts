@@ -1,5 +1,7 @@
 export type Occupancy = 'current' | 'past' | 'future' | 'vacant' | 'non_resident';
 
+const MIXED_OCCUPANCY = /\bcurrent (and )?(past(?! due)|former|future)\b|\bpast (and )?current\b/;
+
 /** The first match wins, so "Past due" is current, and "Evicted" is past while "Evict" is not. */
 const OCCUPANCY_PATTERNS: [Occupancy, RegExp][] = [
   ['non_resident', /\b(co ?sign[eo]r|guarantor|non ?(resident|occupant)|emergency contact)s?\b/],
@@ -23,5 +25,6 @@ const OCCUPANCY_PATTERNS: [Occupancy, RegExp][] = [
 /** Interprets a status, a resident type or a section's heading. */
 export function parseOccupancy(text: string): Occupancy | undefined {
   const words = text.toLowerCase().replace(/[^a-z]+/g, ' ');
+  if (MIXED_OCCUPANCY.test(words)) return undefined;
   return OCCUPANCY_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
 }

@@ -41,7 +41,7 @@ export function hasAmbiguousComma(values: FieldValues): boolean {
 /** The display name of each person in a row. A vacant unit has none. */
 export function parseNames(values: FieldValues): string[] {
   const text = getNameText(values);
-  if (text === '' || VACANCY_PLACEHOLDER.test(text)) return [];
+  if (!/[\p{L}\d]/u.test(text) || VACANCY_PLACEHOLDER.test(text)) return [];
   if (COMPANY_SUFFIX.test(text)) return [text.replaceAll('\n', ' ')];
 
   const names = text.split(PERSON_SEPARATOR).filter(Boolean);

@@ -30,7 +30,11 @@ export function parseUnitName(values: FieldValues): UnitName {
 /** Returns a sentence for the manager if the unit cannot be created. */
 export function findUnitProblem({ building, label }: UnitName): string | undefined {
   if (label === '') return 'No unit number';
-  if (/^\d{4}-\d\d-\d\d$|^\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/i.test(label)) {
+  if (
+    /^\d{4}-\d\d-\d\d$|^\d\d?\/\d\d?\/\d{4}\b|^\d\d?-(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)$/i.test(
+      label,
+    )
+  ) {
     return 'The unit number was saved as a date. Format its column as text.';
   }
   if (label.length > MAX_UNIT_LABEL_LENGTH) {

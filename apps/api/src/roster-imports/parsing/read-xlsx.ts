@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import readXlsxFile from 'read-excel-file/node';
 import { type Entry, Parse } from 'unzipper-esm';
 import {
@@ -13,16 +14,20 @@ const MAX_EXPANDED_BYTES = 100 * 1024 * 1024;
  * read-excel-file inflates into Buffers, which a worker's heap limit does not cover. An archive's
  * declared sizes can be false, so this counts the inflated bytes and discards them.
  */
-function assertExpandedSize(archive: Buffer): Promise<void> {
+function assertExpandedSize(archive: Buffer): Promise<unknown> {
   return new Promise((resolve, reject) => {
     let byteCount = 0;
-    const parser = Parse().on('error', reject).on('finish', resolve);
+    const entryCompletions: Promise<void>[] = [];
+    const parser = Parse().on('error', reject);
     parser.on('entry', (entry: Entry) => {
-      entry.on('error', reject).on('data', (chunk: Buffer) => {
+      entryCompletions.push(finished(entry).catch(reject));
+      entry.on('data', (chunk: Buffer) => {
         byteCount += chunk.length;
         if (byteCount > MAX_EXPANDED_BYTES) entry.destroy(createContentLimitError());
       });
     });
+    // "finish" means that the input is consumed, while the last entry may still be inflating.
+    parser.on('finish', () => Promise.all(entryCompletions).then(resolve));
     parser.end(archive);
   });
 }

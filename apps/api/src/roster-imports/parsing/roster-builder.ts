@@ -6,6 +6,7 @@ import type {
   SkippedRow,
   SkipReason,
 } from '@foyer/contracts/roster-imports';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import type { CountryCode } from 'libphonenumber-js';
 import { normalizeName } from '../../expected-residents/resident-matching';
 import type { UnitRow } from './assign-units';
@@ -26,8 +27,8 @@ type Contact = Pick<RosterResident, 'email' | 'phone'>;
 
 const NO_CONTACT: Contact = { email: null, phone: null };
 
-export function summarizeRow({ building, label }: UnitName, names: string[]): string {
-  return [`${building} ${label}`.trim(), names.join(', ')].filter(Boolean).join(' · ');
+export function summarizeRow(unit: UnitName, names: string[]): string {
+  return [unit.label && formatUnitName(unit), names.join(', ')].filter(Boolean).join(' · ');
 }
 
 /** Turns each data row into a unit, residents or a skipped row, and removes duplicates. */

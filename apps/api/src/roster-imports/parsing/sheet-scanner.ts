@@ -9,6 +9,7 @@ import { findTables, type Table } from './find-tables';
 import {
   findLabelledBuilding,
   findTotalBuilding,
+  isExplicitHeading,
   isLoneUnitLabel,
   isTotalRow,
   parseHeading,
@@ -102,6 +103,7 @@ export class SheetScanner {
     const values = getFieldValues(row.cells, columns);
     const filledCells = row.cells.filter(Boolean);
     const loneCell = getLoneCell(row);
+    const [leadingCell] = values.buildingAndUnit ?? values.unit ?? filledCells;
     if (isTotalRow(filledCells, values)) {
       this.scanTotal(row, findTotalBuilding(filledCells));
     } else if (loneCell && this.titleTexts.has(loneCell)) {
@@ -110,6 +112,8 @@ export class SheetScanner {
       this.scanHeading(row, loneCell);
     } else if (this.section.isSummary) {
       this.skipRow(row, 'Part of the summary');
+    } else if (leadingCell && isExplicitHeading(leadingCell)) {
+      this.scanHeading(row, leadingCell);
     } else {
       const dataRow = {
         location: this.getLocation(row),
@@ -127,7 +131,7 @@ export class SheetScanner {
     if (values.building || findLabelledBuilding(text)) return true;
     // A lone cell in a name column is usually a person without a unit.
     const isName = values.name || values.firstName || values.lastName;
-    return isName ? /\b(residents|tenants|applicants)\b/i.test(text) : row.cells[0] === text;
+    return isName ? isExplicitHeading(text) : row.cells[0] === text;
   }
 
   private scanHeading(row: SheetRow, text: string): void {

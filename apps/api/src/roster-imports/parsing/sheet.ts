@@ -2,6 +2,7 @@ import { MAX_ROSTER_COLUMNS, MAX_ROSTER_ROWS } from '@foyer/contracts/roster-imp
 import { createContentLimitError } from './roster-file-error';
 
 const MAX_CELL_LENGTH = 500;
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
 
 /** Allows a heading and a subtotal beside every data row. */
 export const MAX_SHEET_ROWS = MAX_ROSTER_ROWS * 3;
@@ -25,6 +26,7 @@ function normalizeCell(text: string): string {
       .trim()
       .slice(0, MAX_CELL_LENGTH)
       .normalize('NFC')
+      .replace(FULL_WIDTH_CHARACTERS, (characters) => characters.normalize('NFKC'))
       .replace(/[^\S\n]+/g, ' ')
       .replace(/(?!\n)[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e]/gu, '')
       // Exports write ="0101" or '0101 to keep leading zeros.

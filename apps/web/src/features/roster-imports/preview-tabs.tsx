@@ -3,6 +3,7 @@ import {
   type RosterPreview,
   type RowNote,
 } from '@foyer/contracts/roster-imports';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { Tabs } from '@foyer/web-ui/tabs';
@@ -21,7 +22,10 @@ const RESULT_COLUMN: TableColumn<{ isNew: boolean }> = {
 
 const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
   { header: 'Name', renderCell: (row) => <span className="font-semibold">{row.displayName}</span> },
-  { header: 'Unit', renderCell: (row) => `${row.building} ${row.unitLabel}` },
+  {
+    header: 'Unit',
+    renderCell: ({ building, unitLabel }) => formatUnitName({ building, label: unitLabel }),
+  },
   {
     header: 'Contact',
     renderCell: ({ email, phone }) => (

@@ -1,0 +1,110 @@
+import { deflateRawSync } from 'node:zlib';
+import iconv from 'iconv-lite';
+import { describe, expect, it } from 'vitest';
+import {
+  createWorkbook,
+  listResidents,
+  listSkippedRows,
+  parseBytes,
+  parseLines,
+} from './roster-files';
+
+const TEXT = 'Unit,Name,Email\n007,Renée Dupré,renee@example.com\n008,Jürgen Weiß,\n';
+const EXPECTED_RESIDENTS = ['/007/Renée Dupré', '/008/Jürgen Weiß'];
+
+function createZipEntry({ content, declaredSize }) {
+  const name = Buffer.from('xl/worksheets/sheet1.xml');
+  const compressedContent = deflateRawSync(content, { level: 1 });
+  const header = Buffer.alloc(30);
+  header.write('PK\x03\x04');
+  header.writeUInt16LE(8, 8);
+  header.writeUInt32LE(compressedContent.length, 18);
+  header.writeUInt32LE(declaredSize, 22);
+  header.writeUInt16LE(name.length, 26);
+  return Buffer.concat([header, name, compressedContent]);
+}
+
+describe('a text file', () => {
+  it.each([
+    ['semicolons', TEXT.replaceAll(',', ';')],
+    ['tabs', TEXT.replaceAll(',', '\t')],
+    ['vertical bars', TEXT.replaceAll(',', '|')],
+    ['spaces around cells', TEXT.replaceAll(',', ' , ')],
+    ['mixed line endings', TEXT.replace('\n', '\r\n')],
+    ['blank rows', TEXT.replaceAll('\n', '\n,,\n\n')],
+    ['uppercase titles', TEXT.replace('Unit,Name,Email', 'UNIT,NAME,EMAIL')],
+    ['commas in a title row', `Residents, June 1, 2027\n${TEXT.replaceAll(',', ';')}`],
+    ['a formula that keeps leading zeros', TEXT.replace('007', '="007"')],
+    ['full-width digits', TEXT.replace('007', '００７')],
+    ['a space before a quoted cell', TEXT.replace('Renée Dupré', ' "Dupré, Renée"')],
+  ])('gives the same residents with %s', async (_description, text) => {
+    expect(listResidents(await parseBytes(Buffer.from(text)))).toEqual(EXPECTED_RESIDENTS);
+  });
+
+  it.each(['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'])('is decoded from %s', async (name) => {
+    const roster = await parseBytes(iconv.encode(TEXT, name, { addBOM: true }));
+
+    expect(listResidents(roster)).toEqual(EXPECTED_RESIDENTS);
+  });
+
+  it('is refused with the row of an unclosed quote, which would hide later rows', async () => {
+    const result = parseLines(['Unit,Name', '1,Ada Obi', '2,"Bo Park', '3,Cy Roy']);
+
+    await expect(result).rejects.toThrow('Row 3 has a stray quotation mark');
+  });
+
+  it('skips a row whose cells an unquoted comma has shifted', async () => {
+    const roster = await parseLines(['Name,Unit', 'Obi, Ada,1']);
+
+    expect(listSkippedRows(roster)).toEqual([[2, 'extra_cells']]);
+  });
+});
+
+describe('a workbook', () => {
+  it('may hold labels, floors and phone numbers as numbers', async () => {
+    const rows = [
+      ['Unit', 'Floor', 'Name', 'Phone'],
+      [305, 3, 'Ada Obi', 2125550142],
+    ];
+
+    const roster = await parseBytes(await createWorkbook({ Sheet1: rows }));
+
+    expect(roster.units).toMatchObject([{ label: '305', floor: 3 }]);
+    expect(roster.residents).toMatchObject([{ phone: '+12125550142' }]);
+  });
+
+  it('is refused when it inflates past the limit, whatever size it declares', async () => {
+    const archive = createZipEntry({ content: Buffer.alloc(101 * 1024 ** 2), declaredSize: 10 });
+
+    await expect(parseBytes(archive)).rejects.toMatchObject({ code: 'roster_too_large' });
+  });
+
+  it('is refused when truncated', async () => {
+    const workbook = await createWorkbook({ Sheet1: [['Unit'], ['1']] });
+
+    const result = parseBytes(workbook.subarray(0, 900));
+
+    await expect(result).rejects.toMatchObject({ code: 'roster_unreadable' });
+  });
+});
+
+it.each([
+  ['an empty file', Buffer.alloc(0)],
+  ['a header without rows', Buffer.from('Unit,Name\n')],
+  ['an Excel 97 file', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],
+  ['a PDF', Buffer.from('%PDF-1.7\n1, 0 obj\n2, 0 obj')],
+])('refuses %s', async (_description, bytes) => {
+  await expect(parseBytes(bytes)).rejects.toMatchObject({ code: 'roster_unreadable' });
+});
+
+describe('the row limit', () => {
+  const createLines = (length) => ['Unit', ...Array.from({ length }, (_, index) => `${index}`)];
+
+  it('allows 20,000 rows', async () => {
+    expect((await parseLines(createLines(20_000))).units).toHaveLength(20_000);
+  });
+
+  it('refuses 20,001 rows', async () => {
+    await expect(parseLines(createLines(20_001))).rejects.toThrow('up to 20,000 rows');
+  });
+});

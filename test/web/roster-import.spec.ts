@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { openPortal } from './support/portal';
+
+const LINES = ['Unit,Name,Status', '1,Ada Obi,Current', '2,Bo Park,Past'];
+
+const chooseFile = (page, lines) =>
+  page.getByLabel('Roster file').setInputFiles({
+    name: 'roster.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
+const getImportButton = (page) => page.getByRole('button', { name: /^Import/ });
+
+test.beforeEach(async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await openPortal(page, community.manager, '/manage/import');
+});
+
+test('the review lists a skipped row with its reason', async ({ page }) => {
+  await chooseFile(page, LINES);
+
+  await page.getByRole('tab', { name: 'Skipped (1)' }).click();
+
+  await expect(page.getByRole('cell')).toHaveText(['Row 3', 'Unit 2 · Bo Park', 'Past resident']);
+});
+
+test('a corrected column is used by the import', async ({ page }) => {
+  await chooseFile(page, ['Door,Name', '7,Ada Obi']);
+
+  await page.getByLabel('Read “Door” as').selectOption('Unit');
+  await getImportButton(page).click();
+
+  await expect(page.getByText('Added 1 unit and 1 resident.')).toBeVisible();
+});
+
+test('an ambiguous date disables the import until its order is chosen', async ({
+  page,
+  backend,
+}) => {
+  await backend.setTime('2020-06-15T12:00:00Z');
+  await chooseFile(page, ['Unit,Name,Move in', '1,Ada Obi,01/12/2020']);
+  await expect(getImportButton(page)).toBeDisabled();
+
+  await page.getByLabel('Date order').selectOption('month_first');
+
+  await expect(getImportButton(page)).toHaveText('Import 1 unit and 1 resident');
+  await expect(getImportButton(page)).toBeEnabled();
+});
+
+test('an unusable file shows the reason', async ({ page }) => {
+  await chooseFile(page, ['Unit,Name']);
+
+  await expect(page.getByText('This file lists no units.')).toBeVisible();
+});
+
+test('the review is confirmed by keyboard, and the focus follows each step', async ({ page }) => {
+  await chooseFile(page, LINES);
+  await expect(page.getByRole('heading', { name: 'roster.csv' })).toBeFocused();
+
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+
+  await expect(page.getByRole('heading', { name: 'Roster imported' })).toBeFocused();
+});
+
+test('the review and the result have no axe violation', async ({ page }) => {
+  await chooseFile(page, LINES);
+  await expect(getImportButton(page)).toBeEnabled();
+  const reviewViolations = await findAxeViolations(page);
+
+  await getImportButton(page).click();
+  await page.getByRole('heading', { name: 'Roster imported' }).waitFor();
+
+  expect([...reviewViolations, ...(await findAxeViolations(page))]).toEqual([]);
+});
