@@ -13,7 +13,7 @@ CREATE TYPE "public"."points_reason" AS ENUM('coupon', 'maintenance_feedback', '
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('submitted', 'assigned', 'in_progress', 'resolved', 'closed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."video_state" AS ENUM('processing', 'ready', 'failed');--> statement-breakpoint
-CREATE TYPE "public"."call_state" AS ENUM('ringing', 'answered', 'declined', 'missed', 'dnd_skipped');--> statement-breakpoint
+CREATE TYPE "public"."call_state" AS ENUM('ringing', 'answered', 'declined', 'missed', 'dnd_skipped', 'pin');--> statement-breakpoint
 CREATE TYPE "public"."visit_recipient_state" AS ENUM('called', 'declined', 'skipped');--> statement-breakpoint
 CREATE TABLE "access_events" (
 	"id" uuid PRIMARY KEY NOT NULL,

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from './common';
 
-export const CALL_STATES = ['ringing', 'answered', 'declined', 'missed', 'dnd_skipped'] as const;
+/** "pin" marks a visit without a call: the visitor entered a key's PIN. */
+export const CALL_STATES = [
+  'ringing',
+  'answered',
+  'declined',
+  'missed',
+  'dnd_skipped',
+  'pin',
+] as const;
 export type CallState = (typeof CALL_STATES)[number];
 
 export const ENTRY_PHOTO_RETENTION_DAYS = 90;
