@@ -6,8 +6,8 @@ CREATE TYPE "public"."household_request_state" AS ENUM('pending', 'approved', 'd
 CREATE TYPE "public"."invite_delivery" AS ENUM('code', 'email', 'letter');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('resident', 'manager');--> statement-breakpoint
 CREATE TYPE "public"."notice_kind" AS ENUM('maintenance', 'event', 'general');--> statement-breakpoint
-CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'household_request', 'device_offline');--> statement-breakpoint
-CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points', 'door', 'household_request');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('ticket_update', 'missed_call', 'guest_arrival', 'maintenance_notice', 'event_notice', 'general_notice', 'video', 'reward', 'household_request', 'device_offline', 'pin_failures');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_kind" AS ENUM('ticket', 'notice', 'visit', 'video', 'reward', 'points', 'door', 'key', 'kiosk', 'household_request');--> statement-breakpoint
 CREATE TYPE "public"."pairing_target_kind" AS ENUM('door', 'kiosk');--> statement-breakpoint
 CREATE TYPE "public"."points_reason" AS ENUM('coupon', 'maintenance_feedback', 'event', 'redeem', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."ticket_category" AS ENUM('plumbing', 'electrical', 'appliance', 'hvac', 'other');--> statement-breakpoint

@@ -6,6 +6,7 @@ import { ROLES } from './users';
 export const NOTIFICATION_TYPES = [
   'ticket_update',
   'missed_call',
+  'guest_arrival',
   'maintenance_notice',
   'event_notice',
   'general_notice',
@@ -13,6 +14,7 @@ export const NOTIFICATION_TYPES = [
   'reward',
   'household_request',
   'device_offline',
+  'pin_failures',
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
@@ -26,6 +28,8 @@ export const SUBJECT_KINDS = [
   'reward',
   'points',
   'door',
+  'key',
+  'kiosk',
   'household_request',
 ] as const;
 const notificationSubjectSchema = z.object({ kind: z.enum(SUBJECT_KINDS), id: idSchema });

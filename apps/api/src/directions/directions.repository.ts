@@ -8,12 +8,14 @@ import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
+import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { units } from '../units/units.tables';
 import { buildingRoutes, entrances } from './directions.tables';
 
 interface SiteDoor extends DoorAccessPolicy {
   id: string;
   name: string;
+  hasKiosk: boolean;
   entrance: Coordinates | null;
 }
 
@@ -32,6 +34,9 @@ const siteDoors = sql<SiteDoor[]>`(
     'communityId', ${doors.communityId},
     'audience', ${doors.audience},
     'building', ${doors.building},
+    'hasKiosk', exists (
+      select from ${kiosks} where ${kiosks.doorId} = ${doors.id} and ${isKioskInService}
+    ),
     'entrance', (
       select json_build_object('lat', ${entrances.lat}, 'lng', ${entrances.lng})
       from ${entrances} where ${entrances.doorId} = ${doors.id}

@@ -31,13 +31,13 @@ export class RateLimitsService {
 
   /** Counts one attempt by `subject`, and throws a 429 ApiError past the limit. */
   async consumeAttempt(limit: RateLimit, subject: string): Promise<void> {
-    try {
-      await this.getLimiter(limit).consume(hashToken(subject));
-    } catch (rejection) {
-      throw rejection instanceof RateLimiterRes
-        ? createRateLimitError(rejection.msBeforeNext)
-        : rejection;
-    }
+    const refusal = await this.countAttempt(limit, subject);
+    if (refusal) throw createRateLimitError(refusal.msBeforeNext);
+  }
+
+  /** Counts one attempt by `subject`, and returns false past the limit. */
+  async tryConsumeAttempt(limit: RateLimit, subject: string): Promise<boolean> {
+    return (await this.countAttempt(limit, subject)) === undefined;
   }
 
   /** Counts `attempt` only if it throws. Counting first keeps concurrent guesses within the limit. */
@@ -50,6 +50,20 @@ export class RateLimitsService {
     const result = await attempt();
     await this.getLimiter(limit).reward(hashToken(subject));
     return result;
+  }
+
+  /** Returns the limiter's refusal, or undefined within the limit. */
+  private async countAttempt(
+    limit: RateLimit,
+    subject: string,
+  ): Promise<RateLimiterRes | undefined> {
+    try {
+      await this.getLimiter(limit).consume(hashToken(subject));
+      return undefined;
+    } catch (rejection) {
+      if (rejection instanceof RateLimiterRes) return rejection;
+      throw rejection;
+    }
   }
 
   private getLimiter({ name, maxAttempts, windowSeconds }: RateLimit): RateLimiterPostgres {

@@ -19,6 +19,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     recipientRoles: ['resident', 'manager'],
   },
   missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
+  guest_arrival: { label: 'Guest arrivals', icon: 'key-outline', tone: 'success' },
   maintenance_notice: { label: 'Building maintenance', icon: 'hammer-outline', tone: 'warning' },
   event_notice: { label: 'Events', icon: 'calendar-outline', tone: 'accent' },
   general_notice: { label: 'General notices', icon: 'megaphone-outline', tone: 'info' },
@@ -41,6 +42,12 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     tone: 'warning',
     recipientRoles: ['manager'],
   },
+  pin_failures: {
+    label: 'Wrong PINs at a kiosk',
+    icon: 'keypad-outline',
+    tone: 'warning',
+    recipientRoles: ['manager'],
+  },
 };
 
 export function getSubjectRoute({ role, subject }: Notification): Href {
@@ -59,6 +66,10 @@ export function getSubjectRoute({ role, subject }: Notification): Href {
       return '/perks?segment=history';
     case 'door':
       return '/';
+    case 'key':
+      return `/keys/${subject.id}`;
+    case 'kiosk':
+      return '/entry-photos';
     case 'household_request':
       return role === 'manager' ? `/household-requests/${subject.id}` : '/household';
   }
