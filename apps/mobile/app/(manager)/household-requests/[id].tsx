@@ -1,0 +1,1 @@
+export { HouseholdRequestScreen as default } from '../../../src/features/household-requests/household-request-screen';

@@ -1,0 +1,1 @@
+export { AddHousemateScreen as default } from '../../../src/features/household-requests/add-housemate-screen';

@@ -1,0 +1,1 @@
+export { HouseholdScreen as default } from '../../src/features/household-requests/household-screen';

@@ -1,0 +1,27 @@
+import { Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '../auth/sign-out-controls';
+
+export function AccountSection(): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <Row
+          title="Signed-in devices"
+          subtitle="Sign out a lost phone"
+          icon="phone-portrait-outline"
+          onPress={() => router.navigate('/devices')}
+        />
+        <Row
+          title="Delete account"
+          icon="trash-outline"
+          tone="neutral"
+          onPress={() => router.navigate('/delete-account')}
+        />
+        <SignOutRow />
+      </RowGroup>
+    </>
+  );
+}

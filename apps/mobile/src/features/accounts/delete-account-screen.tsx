@@ -1,0 +1,40 @@
+import { Banner, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DeleteAccountButton } from './delete-account-button';
+
+export function DeleteAccountScreen(): ReactElement {
+  return (
+    <DetailScreen footer={<DeleteAccountButton variant="danger" />}>
+      <Stack.Screen options={{ title: 'Delete account' }} />
+      <Banner
+        tone="warning"
+        title="Your phone will stop opening doors"
+        message="To come back, you’ll need a new invite from your manager."
+      />
+      <SectionHeader title="What you lose" />
+      <RowGroup>
+        <Row title="Your profile" subtitle="Name, email and phone number" icon="person-outline" />
+        <Row
+          title="Keys and points"
+          subtitle="Your guests’ links stop working"
+          icon="key-outline"
+        />
+        <Row
+          title="What you wrote"
+          subtitle="Request details, comments and photos"
+          icon="chatbubble-outline"
+        />
+      </RowGroup>
+      <SectionHeader title="What stays" />
+      <RowGroup>
+        <Row
+          title="The building’s records"
+          subtitle="Door entries, repairs and community posts, without your name"
+          icon="business-outline"
+          tone="neutral"
+        />
+      </RowGroup>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  useDecideHouseholdRequest,
+  useHouseholdRequest,
+} from '@foyer/api-client/household-requests';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import {
+  Button,
+  Card,
+  CardHeader,
+  confirmAction,
+  DetailScreen,
+  QueryState,
+  Row,
+  RowGroup,
+  Text,
+} from '@foyer/mobile-ui';
+import { Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { REQUEST_CHIPS } from './request-chips';
+
+function DecisionButtons({ requestId }: { requestId: string }): ReactElement {
+  const decision = useDecideHouseholdRequest(useCurrentMembership().communityId, requestId);
+  const pendingState = decision.isPending ? decision.variables : undefined;
+
+  async function declineRequest(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Decline this request?',
+      message: 'The resident is told, and no invite is sent.',
+      confirmLabel: 'Decline',
+    });
+    if (isConfirmed) decision.mutate('declined');
+  }
+
+  return (
+    <>
+      <Button
+        label="Approve and invite"
+        isLoading={pendingState === 'approved'}
+        disabled={pendingState === 'declined'}
+        onPress={() => decision.mutate('approved')}
+      />
+      <Button
+        label="Decline"
+        variant="secondary"
+        isLoading={pendingState === 'declined'}
+        disabled={pendingState === 'approved'}
+        onPress={declineRequest}
+      />
+    </>
+  );
+}
+
+export function HouseholdRequestScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { community } = useCurrentMembership();
+  const query = useHouseholdRequest(community.id, id);
+  const isPending = query.data?.state === 'pending';
+
+  return (
+    <DetailScreen
+      onRefresh={query.refetch}
+      footer={isPending && <DecisionButtons requestId={id} />}
+    >
+      <Stack.Screen options={{ title: 'Household request' }} />
+      <QueryState query={query}>
+        {(request) => (
+          <>
+            <Card>
+              <CardHeader
+                title={request.displayName}
+                subtitle={request.email}
+                chip={REQUEST_CHIPS[request.state]}
+              />
+            </Card>
+            <RowGroup>
+              <Row
+                title={formatUnitName(request.unit)}
+                subtitle={community.name}
+                icon="home-outline"
+              />
+              <Row
+                title={`Asked by ${request.requesterName}`}
+                subtitle={formatDateTime(request.createdAt, community.timezone)}
+                icon="person-outline"
+              />
+            </RowGroup>
+            {isPending && (
+              <Text variant="secondary" color="textMuted">
+                Approving emails them an invite. Once they join, they open the same doors as the
+                rest of the household.
+              </Text>
+            )}
+          </>
+        )}
+      </QueryState>
+    </DetailScreen>
+  );
+}

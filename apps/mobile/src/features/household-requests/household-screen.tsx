@@ -1,0 +1,78 @@
+import { useOwnHousehold } from '@foyer/api-client/household-requests';
+import type { HouseholdRequestState } from '@foyer/contracts/household-requests';
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import {
+  Button,
+  Card,
+  CardHeader,
+  DetailScreen,
+  QueryState,
+  Row,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '@foyer/mobile-ui';
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSocketEvent } from '../../api/socket';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { REQUEST_CHIPS } from './request-chips';
+
+const STATE_EXPLANATIONS: Record<HouseholdRequestState, string> = {
+  pending: 'Your manager hasn’t answered yet.',
+  approved: 'They can join with the code in their email.',
+  declined: 'Ask your manager for details.',
+};
+
+export function HouseholdScreen(): ReactElement {
+  const { id: membershipId, communityId, unit } = useCurrentMembership();
+  const query = useOwnHousehold(communityId);
+  useSocketEvent('notification:push', ({ subject }) => {
+    if (subject.kind === 'household_request') void query.refetch();
+  });
+
+  return (
+    <DetailScreen
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          label="Add someone"
+          icon="person-add-outline"
+          onPress={() => router.navigate('/add-housemate')}
+        />
+      }
+    >
+      <Stack.Screen options={{ title: 'Household' }} />
+      <QueryState query={query}>
+        {({ members, requests }) => (
+          <>
+            {unit && <SectionHeader title={formatUnitName(unit)} />}
+            <RowGroup>
+              {members.map(({ id, displayName }) => (
+                <Row
+                  key={id}
+                  title={displayName}
+                  icon="person-outline"
+                  value={id === membershipId ? 'You' : undefined}
+                />
+              ))}
+            </RowGroup>
+            <Text variant="secondary" color="textMuted">
+              Everyone here opens the doors and gets your unit’s calls. If someone has left, tell
+              your manager.
+            </Text>
+            {requests.length > 0 && <SectionHeader title="Your requests" />}
+            {requests.map(({ id, displayName, email, state }) => (
+              <Card key={id}>
+                <CardHeader title={displayName} subtitle={email} chip={REQUEST_CHIPS[state]} />
+                <Text variant="secondary" color="textMuted">
+                  {STATE_EXPLANATIONS[state]}
+                </Text>
+              </Card>
+            ))}
+          </>
+        )}
+      </QueryState>
+    </DetailScreen>
+  );
+}

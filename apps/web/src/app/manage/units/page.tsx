@@ -1,0 +1,5 @@
+import type { Metadata } from 'next';
+
+export { UnitsPage as default } from '../../../features/households/units-page';
+
+export const metadata: Metadata = { title: 'Units and residents' };

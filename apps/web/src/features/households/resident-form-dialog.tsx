@@ -1,0 +1,62 @@
+import { useSaveExpectedResident } from '@foyer/api-client/households';
+import { type ExpectedResident, expectedResidentInputSchema } from '@foyer/contracts/households';
+import { TextField } from '@foyer/web-ui/text-field';
+import type { ReactElement } from 'react';
+import { FormDialog } from '../../components/form-dialog';
+import { useApiForm } from '../../components/use-api-form';
+import { useCommunity } from '../portal/community-context';
+
+interface ResidentFormDialogProps {
+  unitId: string;
+  /** Omitted for a new resident. */
+  resident?: ExpectedResident;
+  onClose: () => void;
+}
+
+export function ResidentFormDialog({
+  unitId,
+  resident,
+  onClose,
+}: ResidentFormDialogProps): ReactElement {
+  const saveResident = useSaveExpectedResident(useCommunity().id, unitId, resident?.id);
+  const { formProps, registerField } = useApiForm({
+    schema: expectedResidentInputSchema,
+    defaultValues: {
+      displayName: resident?.displayName ?? '',
+      email: resident?.email ?? '',
+      phone: resident?.phone ?? '',
+    },
+    onSubmit: async (input) => {
+      await saveResident.mutateAsync(input);
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      title={resident ? 'Edit resident' : 'Add a resident'}
+      description={
+        resident
+          ? 'Changing the email revokes an invite sent to the old address.'
+          : 'Nothing is sent until you invite them.'
+      }
+      submitLabel={resident ? 'Save' : 'Add resident'}
+      onClose={onClose}
+      {...formProps}
+    >
+      <TextField label="Name" autoComplete="off" {...registerField('displayName')} />
+      <TextField
+        label="Email (optional)"
+        type="email"
+        autoComplete="off"
+        {...registerField('email')}
+      />
+      <TextField
+        label="Phone (optional)"
+        type="tel"
+        autoComplete="off"
+        {...registerField('phone')}
+      />
+    </FormDialog>
+  );
+}

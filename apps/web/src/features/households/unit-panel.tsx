@@ -1,0 +1,132 @@
+import { useHousehold } from '@foyer/api-client/households';
+import { useCreateLetters } from '@foyer/api-client/invites';
+import type { Household, MoveOut } from '@foyer/contracts/households';
+import type { InviteLetter } from '@foyer/contracts/invites';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import type { Unit } from '@foyer/contracts/units';
+import { Button } from '@foyer/web-ui/button';
+import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
+import { Pencil, Plus, Printer } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { QueryView } from '../../components/query-view';
+import { InviteList } from '../invites/invite-list';
+import { useCommunity } from '../portal/community-context';
+import { getPersonName } from './person-labels';
+import { ResidentFormDialog } from './resident-form-dialog';
+import { ExpectedResidentItem, MemberItem } from './resident-items';
+import { UnitFormDialog } from './unit-form-dialog';
+
+function ResidentsSection({ unit, members, expectedResidents }: Household): ReactElement {
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <DetailSection
+      title="Residents"
+      action={
+        <Button variant="ghost" icon={<Plus aria-hidden />} onClick={() => setIsAdding(true)}>
+          Add resident
+        </Button>
+      }
+    >
+      {members.length + expectedResidents.length === 0 && (
+        <p className="text-text-muted">Nobody is listed for this unit.</p>
+      )}
+      <ul className="space-y-3 empty:hidden">
+        {members.map((member) => (
+          <MemberItem key={member.id} member={member} />
+        ))}
+        {expectedResidents.map((resident) => (
+          <ExpectedResidentItem key={resident.id} unitId={unit.id} resident={resident} />
+        ))}
+      </ul>
+      {isAdding && <ResidentFormDialog unitId={unit.id} onClose={() => setIsAdding(false)} />}
+    </DetailSection>
+  );
+}
+
+function DetailsSection({ unit }: { unit: Unit }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const closeForm = (): void => setIsEditing(false);
+  const directions = (
+    <span className="whitespace-pre-line">{unit.directionsText || 'Not set'}</span>
+  );
+  return (
+    <DetailSection
+      title="Details"
+      action={
+        <Button variant="ghost" icon={<Pencil aria-hidden />} onClick={() => setIsEditing(true)}>
+          Edit unit
+        </Button>
+      }
+    >
+      <DetailList
+        items={[
+          { label: 'Floor', value: unit.floor ?? 'Not set' },
+          { label: 'Directions', value: directions },
+        ]}
+      />
+      {isEditing && <UnitFormDialog unit={unit} onSaved={closeForm} onClose={closeForm} />}
+    </DetailSection>
+  );
+}
+
+function MoveOutsSection({ moveOuts }: { moveOuts: MoveOut[] }): ReactElement {
+  const { timezone } = useCommunity();
+  return (
+    <DetailSection title="Move-outs">
+      <ul className="space-y-3">
+        {moveOuts.map((moveOut) => (
+          <li key={moveOut.id}>
+            <p className="font-semibold">{getPersonName(moveOut)}</p>
+            <p className="text-text-muted">
+              {formatDateTime(moveOut.endedAt, timezone)}
+              {moveOut.endedByName && ` · Moved out by ${moveOut.endedByName}`}
+            </p>
+          </li>
+        ))}
+      </ul>
+    </DetailSection>
+  );
+}
+
+interface UnitPanelProps {
+  unit: Pick<Unit, 'id' | 'building' | 'label'>;
+  onLettersCreated: (letters: InviteLetter[]) => void;
+  onClose: () => void;
+}
+
+export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): ReactElement {
+  const community = useCommunity();
+  const query = useHousehold(community.id, unit.id);
+  const createLetters = useCreateLetters(community.id);
+  const printButton = (
+    <Button
+      variant="ghost"
+      icon={<Printer aria-hidden />}
+      isLoading={createLetters.isPending}
+      onClick={() => createLetters.mutate({ unitId: unit.id }, { onSuccess: onLettersCreated })}
+    >
+      Print letter
+    </Button>
+  );
+
+  return (
+    <DetailPanel title={formatUnitName(query.data?.unit ?? unit)} onClose={onClose}>
+      <QueryView query={query}>
+        {(household) => (
+          <>
+            <ResidentsSection {...household} />
+            <DetailSection title="Invites" action={printButton}>
+              <InviteList filter={{ unitId: unit.id }} />
+              <p className="text-text-muted text-xs">
+                A new letter replaces the unit’s earlier one.
+              </p>
+            </DetailSection>
+            <DetailsSection unit={household.unit} />
+            {household.moveOuts.length > 0 && <MoveOutsSection moveOuts={household.moveOuts} />}
+          </>
+        )}
+      </QueryView>
+    </DetailPanel>
+  );
+}

@@ -1,0 +1,68 @@
+'use client';
+
+import type { InviteLetter } from '@foyer/contracts/invites';
+import type { Unit } from '@foyer/contracts/units';
+import { Button } from '@foyer/web-ui/button';
+import { PageHeader } from '@foyer/web-ui/page-header';
+import { Mail, Plus, Printer } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { PendingRequests } from '../household-requests/pending-requests';
+import { EmailAllDialog, PrintLettersDialog } from '../invites/bulk-invite-dialogs';
+import { LettersView } from '../invites/letters-view';
+import { UnitFormDialog } from './unit-form-dialog';
+import { UnitPanel } from './unit-panel';
+import { UnitsTable } from './units-table';
+
+type View =
+  | { name: 'list' | 'new_unit' | 'email_all' | 'print_letters' }
+  | { name: 'unit'; unit: Pick<Unit, 'id' | 'building' | 'label'> }
+  | { name: 'letters'; letters: InviteLetter[] };
+
+export function UnitsPage(): ReactElement {
+  const [view, setView] = useState<View>({ name: 'list' });
+  const showList = (): void => setView({ name: 'list' });
+  const showLetters = (letters: InviteLetter[]): void => setView({ name: 'letters', letters });
+
+  if (view.name === 'letters') return <LettersView letters={view.letters} onClose={showList} />;
+  return (
+    <>
+      <PageHeader
+        title="Units and residents"
+        description="Who lives where, and who has joined."
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              icon={<Plus aria-hidden />}
+              onClick={() => setView({ name: 'new_unit' })}
+            >
+              Add unit
+            </Button>
+            <Button
+              variant="secondary"
+              icon={<Printer aria-hidden />}
+              onClick={() => setView({ name: 'print_letters' })}
+            >
+              Print letters
+            </Button>
+            <Button icon={<Mail aria-hidden />} onClick={() => setView({ name: 'email_all' })}>
+              Invite by email
+            </Button>
+          </>
+        }
+      />
+      <PendingRequests />
+      <UnitsTable onSelect={(unit) => setView({ name: 'unit', unit })} />
+      {view.name === 'new_unit' && (
+        <UnitFormDialog onSaved={(unit) => setView({ name: 'unit', unit })} onClose={showList} />
+      )}
+      {view.name === 'email_all' && <EmailAllDialog onClose={showList} />}
+      {view.name === 'print_letters' && (
+        <PrintLettersDialog onCreated={showLetters} onClose={showList} />
+      )}
+      {view.name === 'unit' && (
+        <UnitPanel unit={view.unit} onLettersCreated={showLetters} onClose={showList} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useHouseholds } from '@foyer/api-client/households';
+import {
+  HOUSEHOLD_FILTERS,
+  type HouseholdFilter,
+  type HouseholdSummary,
+  householdQuerySchema,
+  MAX_HOUSEHOLD_SEARCH_LENGTH,
+} from '@foyer/contracts/households';
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import type { EmptyStateProps } from '@foyer/web-ui/empty-state';
+import { FilterBar } from '@foyer/web-ui/filter-bar';
+import { SearchField } from '@foyer/web-ui/search-field';
+import { Select } from '@foyer/web-ui/select';
+import type { TableColumn } from '@foyer/web-ui/table';
+import { Building2, SearchX } from 'lucide-react';
+import Link from 'next/link';
+import { type ReactElement, useState } from 'react';
+import { QueryTable } from '../../components/query-table';
+import { useCommunity } from '../portal/community-context';
+import { UnitStatusChip } from './join-status-chip';
+import { getPersonName } from './person-labels';
+
+const FILTER_LABELS: Record<HouseholdFilter, string> = {
+  all: 'All units',
+  joined: 'Someone has joined',
+  not_joined: 'Someone hasn’t joined',
+  vacant: 'Vacant',
+};
+
+const COLUMNS: TableColumn<HouseholdSummary>[] = [
+  { header: 'Unit', className: 'md:w-48', renderCell: formatUnitName },
+  { header: 'Floor', className: 'w-24 max-md:hidden', renderCell: (unit) => unit.floor ?? '–' },
+  {
+    header: 'Residents',
+    renderCell: (unit) => unit.residents.map(getPersonName).join(', ') || '–',
+  },
+  {
+    header: 'Status',
+    className: 'md:w-40',
+    renderCell: (unit) => <UnitStatusChip statuses={unit.residents.map(({ status }) => status)} />,
+  },
+];
+
+const NO_MATCHES: EmptyStateProps = {
+  icon: SearchX,
+  title: 'No matching units',
+  message: 'Try another unit, name, email or phone number, or show all units.',
+};
+const NO_UNITS: EmptyStateProps = {
+  icon: Building2,
+  title: 'No units yet',
+  message: 'Import the roster from your property system, or add units one by one.',
+  action: (
+    <Link href="/manage/import" className={getButtonClasses()}>
+      Import a roster
+    </Link>
+  ),
+};
+
+export function UnitsTable({
+  onSelect,
+}: {
+  onSelect: (unit: HouseholdSummary) => void;
+}): ReactElement {
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<HouseholdFilter>('all');
+  const query = useHouseholds(useCommunity().id, { search, filter });
+
+  return (
+    <>
+      <FilterBar>
+        <SearchField
+          label="Search units and residents"
+          placeholder="Unit, name, email or phone"
+          maxLength={MAX_HOUSEHOLD_SEARCH_LENGTH}
+          onSearch={setSearch}
+        />
+        <Select
+          label="Show"
+          isLabelHidden
+          options={HOUSEHOLD_FILTERS.map((value) => ({ value, label: FILTER_LABELS[value] }))}
+          value={filter}
+          onChange={(event) =>
+            setFilter(householdQuerySchema.shape.filter.parse(event.target.value))
+          }
+        />
+      </FilterBar>
+      <QueryTable
+        label="Units"
+        query={query}
+        columns={COLUMNS}
+        empty={search || filter !== 'all' ? NO_MATCHES : NO_UNITS}
+        onRowSelect={onSelect}
+      />
+    </>
+  );
+}

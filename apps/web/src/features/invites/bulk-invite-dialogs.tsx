@@ -1,0 +1,114 @@
+import {
+  useCreateLetters,
+  useInviteAllResidents,
+  useInviteCounts,
+} from '@foyer/api-client/invites';
+import { INVITE_LIFETIME_DAYS, type InviteLetter } from '@foyer/contracts/invites';
+import { Button } from '@foyer/web-ui/button';
+import { Checkbox } from '@foyer/web-ui/checkbox';
+import { Dialog } from '@foyer/web-ui/dialog';
+import { toast } from '@foyer/web-ui/toaster';
+import { type ReactElement, useState } from 'react';
+import { QueryView } from '../../components/query-view';
+import { useCommunity } from '../portal/community-context';
+import { formatCount } from '../roster-imports/format-count';
+
+export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const community = useCommunity();
+  const countsQuery = useInviteCounts(community.id);
+  const inviteAll = useInviteAllResidents(community.id);
+
+  function sendInvites(): void {
+    inviteAll.mutate(undefined, {
+      onSuccess: ({ emailCount }) => {
+        toast.success(`Sending ${formatCount(emailCount, 'invite')}`);
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <Dialog
+      title="Invite by email"
+      description={`Each person gets their own code, which works for ${INVITE_LIFETIME_DAYS} days.`}
+      onClose={onClose}
+      footer={
+        <>
+          <Button variant="secondary" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button
+            disabled={!countsQuery.data?.emailCount}
+            isLoading={inviteAll.isPending}
+            onClick={sendInvites}
+          >
+            Send invites
+          </Button>
+        </>
+      }
+    >
+      <QueryView query={countsQuery}>
+        {({ emailCount }) => (
+          <p>
+            {emailCount > 0
+              ? `This goes to ${formatCount(emailCount, 'resident')} with an email address and no invite yet.`
+              : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'}
+          </p>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}
+
+interface PrintLettersDialogProps {
+  onCreated: (letters: InviteLetter[]) => void;
+  onClose: () => void;
+}
+
+export function PrintLettersDialog({ onCreated, onClose }: PrintLettersDialogProps): ReactElement {
+  const community = useCommunity();
+  const countsQuery = useInviteCounts(community.id);
+  const createLetters = useCreateLetters(community.id);
+  const [includesPrinted, setIncludesPrinted] = useState(false);
+
+  return (
+    <Dialog
+      title="Print letters"
+      description="One page per unit, with a code for its household and no names."
+      onClose={onClose}
+      footer={
+        <>
+          <Button variant="secondary" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button
+            disabled={!countsQuery.data?.letterCount && !includesPrinted}
+            isLoading={createLetters.isPending}
+            onClick={() => createLetters.mutate({ includesPrinted }, { onSuccess: onCreated })}
+          >
+            Create letters
+          </Button>
+        </>
+      }
+    >
+      <QueryView query={countsQuery}>
+        {({ letterCount, printedLetterCount }) => (
+          <div className="space-y-2">
+            <p>
+              {letterCount > 0
+                ? `This covers ${formatCount(letterCount, 'unit')} where someone has no invite yet.`
+                : 'No unit is waiting for a letter. To print one anyway, open the unit.'}
+            </p>
+            {printedLetterCount > 0 && (
+              <Checkbox
+                label={`Also replace ${formatCount(printedLetterCount, 'earlier letter')}. The old codes stop working.`}
+                checked={includesPrinted}
+                onChange={(event) => setIncludesPrinted(event.target.checked)}
+              />
+            )}
+          </div>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}

@@ -1,0 +1,76 @@
+'use client';
+
+import { parseInviteCode } from '@foyer/contracts/invite-links';
+import { Button } from '@foyer/web-ui/button';
+import { Card } from '@foyer/web-ui/card';
+import { Copy } from 'lucide-react';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { MessagePage } from '../../components/message-page';
+import { JoinSteps } from './join-steps';
+
+function subscribeToHash(onChange: () => void): () => void {
+  window.addEventListener('hashchange', onChange);
+  return () => window.removeEventListener('hashchange', onChange);
+}
+
+/** undefined on the server, which never receives the fragment, and null for an invalid code. */
+function useInviteCode(): string | null | undefined {
+  return useSyncExternalStore(
+    subscribeToHash,
+    () => parseInviteCode(window.location.hash.slice(1)),
+    () => undefined,
+  );
+}
+
+export function JoinPage(): ReactElement {
+  const inviteCode = useInviteCode();
+  const [copyStatus, setCopyStatus] = useState('');
+
+  async function copyCode(code: string): Promise<void> {
+    try {
+      await navigator.clipboard.writeText(code);
+      setCopyStatus('Copied');
+    } catch {
+      setCopyStatus('Press and hold the code to copy it');
+    }
+  }
+
+  if (inviteCode === null) {
+    return (
+      <MessagePage
+        title="This invite link is incomplete"
+        message="Open the Foyer app and type the code from your email or letter, or ask your manager for a new one."
+      />
+    );
+  }
+  return (
+    <MessagePage
+      title="You’re invited"
+      message="Join your community and open its doors from your phone."
+    >
+      <Card className="w-full space-y-5">
+        <div className="rounded-control bg-surface-muted px-2 py-4">
+          <p className="text-sm text-text-muted">Your invite code</p>
+          <p className="min-h-8 select-all font-bold text-2xl tracking-wider">{inviteCode}</p>
+        </div>
+        <div>
+          <Button
+            size="large"
+            className="w-full"
+            icon={<Copy aria-hidden />}
+            onClick={() => inviteCode && copyCode(inviteCode)}
+          >
+            Copy code
+          </Button>
+          <p role="status" className="text-sm text-text-muted not-empty:pt-2">
+            {copyStatus}
+          </p>
+        </div>
+        <JoinSteps lastStep="Paste the code when the app asks." />
+      </Card>
+      <p className="text-sm text-text-muted">
+        Keep the code to yourself: it gives access to the doors.
+      </p>
+    </MessagePage>
+  );
+}

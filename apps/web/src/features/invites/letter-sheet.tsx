@@ -1,0 +1,64 @@
+import type { InviteLetter } from '@foyer/contracts/invites';
+import { toZonedDate } from '@foyer/contracts/time-format';
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
+import { format } from 'date-fns/format';
+import { QRCodeSVG } from 'qrcode.react';
+import type { ReactElement } from 'react';
+import { useCommunity } from '../portal/community-context';
+import { JoinSteps } from './join-steps';
+
+/** Fits one page of Letter or A4 paper. */
+export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement {
+  const community = useCommunity();
+  const unitName = formatUnitName(letter.unit);
+  const expiryDate = format(toZonedDate(letter.expiresAt, community.timezone), 'MMMM d, yyyy');
+
+  return (
+    <article
+      aria-label={`Letter for ${unitName}`}
+      data-theme="light"
+      className="mx-auto w-full max-w-2xl break-inside-avoid not-last:break-after-page space-y-8 rounded-panel border bg-surface p-6 text-text shadow-card [print-color-adjust:exact] sm:p-12 print:border-0 print:shadow-none"
+    >
+      <div className="flex items-center justify-between gap-6 border-b pb-6">
+        <FoyerLogo />
+        <p className="min-w-0 text-right text-sm text-text-muted">
+          <strong className="block text-text">{community.name}</strong>
+          {community.address}
+        </p>
+      </div>
+      <div className="space-y-3">
+        <p className="font-bold text-accent text-sm uppercase tracking-wider">
+          To the residents of {unitName}
+        </p>
+        <h2 className="font-bold text-4xl tracking-tight">Your phone is your key</h2>
+        <p className="text-text-muted">
+          {community.name} uses Foyer. With it you open the doors, see who is visiting, share keys
+          with guests and request repairs.
+        </p>
+      </div>
+      <div className="flex flex-wrap items-center gap-6 rounded-panel border p-4">
+        <QRCodeSVG
+          value={letter.url}
+          size={176}
+          marginSize={4}
+          level="M"
+          title={`Invite QR code for ${unitName}`}
+        />
+        <div className="min-w-0 flex-1 basis-60 space-y-1">
+          <p className="text-sm text-text-muted">Your invite code</p>
+          <p className="font-bold text-2xl tracking-wider">{letter.inviteCode}</p>
+          <p className="text-sm text-text-muted">
+            For {letter.maxUses === 1 ? 'one person' : `${letter.maxUses} people`}. Use it before{' '}
+            {expiryDate}.
+          </p>
+        </div>
+      </div>
+      <JoinSteps lastStep="Scan the QR code in the app, or type the invite code." />
+      <p className="border-t pt-6 text-sm text-text-muted">
+        Keep this letter as you would a key. If it gets lost, tell management. To add someone to
+        your unit later, open Settings in the app and choose Household.
+      </p>
+    </article>
+  );
+}

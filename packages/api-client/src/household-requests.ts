@@ -1,0 +1,91 @@
+import type {
+  CreateHouseholdRequestInput,
+  HouseholdDecision,
+  HouseholdRequest,
+  OwnHousehold,
+} from '@foyer/contracts/household-requests';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+
+export function useOwnHousehold(communityId: string): UseQueryResult<OwnHousehold> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'own'),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/household', {
+          params: { path: { communityId } },
+        }),
+      ),
+    staleTime: 0,
+  });
+}
+
+export function usePendingHouseholdRequests(
+  communityId: string,
+): PagedQueryResult<HouseholdRequest> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'requests'),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/household-requests', {
+        params: { path: { communityId }, query: { cursor } },
+      }),
+    staleTime: 0,
+  });
+}
+
+export function useHouseholdRequest(
+  communityId: string,
+  householdRequestId: string,
+): UseQueryResult<HouseholdRequest> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'request', householdRequestId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/household-requests/{householdRequestId}', {
+          params: { path: { communityId, householdRequestId } },
+        }),
+      ),
+    staleTime: 0,
+  });
+}
+
+export function useCreateHouseholdRequest(
+  communityId: string,
+): UseMutationResult<unknown, Error, CreateHouseholdRequestInput> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/household-requests', {
+        params: { path: { communityId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useDecideHouseholdRequest(
+  communityId: string,
+  householdRequestId: string,
+  onDecided?: (request: HouseholdRequest) => void,
+): UseMutationResult<HouseholdRequest, Error, HouseholdDecision['state']> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: (state) =>
+      unwrapResponse(
+        api.POST(
+          '/api/v1/communities/{communityId}/household-requests/{householdRequestId}/decision',
+          {
+            params: { path: { communityId, householdRequestId } },
+            body: { state },
+          },
+        ),
+      ),
+    onSuccess: onDecided,
+  });
+}

@@ -1,0 +1,99 @@
+import type {
+  ExpectedResidentInput,
+  Household,
+  HouseholdFilter,
+  HouseholdSummary,
+} from '@foyer/contracts/households';
+import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+
+export function useHouseholds(
+  communityId: string,
+  query: { search: string; filter: HouseholdFilter },
+): PagedQueryResult<HouseholdSummary> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'list', query),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/households', {
+        params: { path: { communityId }, query: { ...query, cursor } },
+      }),
+    staleTime: 0,
+  });
+}
+
+export function useHousehold(communityId: string, unitId: string): UseQueryResult<Household> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'unit', unitId),
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/households/{unitId}', {
+          params: { path: { communityId, unitId } },
+        }),
+      ),
+    staleTime: 0,
+  });
+}
+
+/** Creates a unit when `unitId` is undefined. */
+export function useSaveUnit(
+  communityId: string,
+  unitId: string | undefined,
+): UseMutationResult<Unit, Error, CreateUnitInput> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: (body) =>
+      unwrapResponse<Unit>(
+        unitId
+          ? api.PATCH('/api/v1/communities/{communityId}/units/{unitId}', {
+              params: { path: { communityId, unitId } },
+              body,
+            })
+          : api.POST('/api/v1/communities/{communityId}/units', {
+              params: { path: { communityId } },
+              body,
+            }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
+
+/** Adds a person to the unit when `residentId` is undefined. */
+export function useSaveExpectedResident(
+  communityId: string,
+  unitId: string,
+  residentId: string | undefined,
+): UseMutationResult<unknown, Error, ExpectedResidentInput> {
+  const api = useApiClient();
+  return useHouseholdsMutation<unknown, ExpectedResidentInput>(communityId, {
+    mutationFn: (body) =>
+      residentId
+        ? api.PUT('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
+            params: { path: { communityId, residentId } },
+            body,
+          })
+        : api.POST('/api/v1/communities/{communityId}/units/{unitId}/expected-residents', {
+            params: { path: { communityId, unitId } },
+            body,
+          }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useRemoveExpectedResident(
+  communityId: string,
+  residentId: string,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
+        params: { path: { communityId, residentId } },
+      }),
+  });
+}

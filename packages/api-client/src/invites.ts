@@ -1,0 +1,117 @@
+import type {
+  CreateLettersInput,
+  EmailBatch,
+  Invite,
+  InviteCounts,
+  InviteLetter,
+  InviteManagerInput,
+  InviteQuery,
+} from '@foyer/contracts/invites';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+
+/** A job sends the emails, so `emailState` changes after the write that queued them. */
+const EMAIL_STATE_POLL_INTERVAL_MS = 5000;
+
+export function useInvites(
+  communityId: string,
+  filter: Pick<InviteQuery, 'unitId' | 'role'>,
+): PagedQueryResult<Invite> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getHouseholdsQueryKey(communityId, 'invites', filter),
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/invites', {
+        params: { path: { communityId }, query: { ...filter, cursor } },
+      }),
+    staleTime: 0,
+    refetchInterval: EMAIL_STATE_POLL_INTERVAL_MS,
+  });
+}
+
+/** Not cached between mounts, because the manager confirms a bulk invite by these numbers. */
+export function useInviteCounts(communityId: string): UseQueryResult<InviteCounts> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['invite-counts', communityId],
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/invite-counts', {
+          params: { path: { communityId } },
+        }),
+      ),
+    gcTime: 0,
+  });
+}
+
+export function useInviteManager(
+  communityId: string,
+): UseMutationResult<unknown, Error, InviteManagerInput> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/manager-invites', {
+        params: { path: { communityId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useInviteResident(
+  communityId: string,
+  residentId: string,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: () =>
+      api.POST('/api/v1/communities/{communityId}/expected-residents/{residentId}/invite', {
+        params: { path: { communityId, residentId } },
+      }),
+  });
+}
+
+export function useInviteAllResidents(
+  communityId: string,
+): UseMutationResult<EmailBatch, Error, void> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: () =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/invite-emails', {
+          params: { path: { communityId } },
+        }),
+      ),
+  });
+}
+
+export function useCreateLetters(
+  communityId: string,
+): UseMutationResult<InviteLetter[], Error, CreateLettersInput> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: async (body) => {
+      const response = api.POST('/api/v1/communities/{communityId}/invite-letters', {
+        params: { path: { communityId } },
+        body,
+      });
+      return (await unwrapResponse(response)).items;
+    },
+  });
+}
+
+export function useRevokeInvite(
+  communityId: string,
+  inviteId: string,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useHouseholdsMutation(communityId, {
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/invites/{inviteId}', {
+        params: { path: { communityId, inviteId } },
+      }),
+  });
+}
