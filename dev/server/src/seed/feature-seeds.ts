@@ -1,6 +1,7 @@
 import { seedAccessEvents } from './access-events';
 import { seedDirections } from './directions';
 import { seedEventCheckIn } from './event-check-ins';
+import { seedHouseholds } from './households';
 import { seedInvites } from './invites';
 import { seedKeys } from './keys';
 import { seedNotices } from './notices';
@@ -25,6 +26,7 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedTickets,
   seedPerks,
   seedEventCheckIn,
+  seedHouseholds,
   // Stays last, because the seeds above create the notifications.
   seedReadNotifications,
 ];

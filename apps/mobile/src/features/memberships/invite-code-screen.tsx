@@ -4,6 +4,7 @@ import { acceptInviteSchema } from '@foyer/contracts/invites';
 import { FormScreen, Row, RowGroup } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useApiForm } from '../../forms/use-api-form';
+import { DeleteAccountButton } from '../accounts/delete-account-button';
 import { AuthHeader } from '../auth/auth-header';
 import { SignOutButton } from '../auth/sign-out-controls';
 import { InviteCodeField } from './invite-code-field';
@@ -36,6 +37,7 @@ export function InviteCodeScreen(): ReactElement {
           />
         </RowGroup>
       )}
+      <DeleteAccountButton variant="ghost" />
     </FormScreen>
   );
 }

@@ -1,10 +1,11 @@
-import { DetailScreen, RowGroup, SectionHeader, Text } from '@foyer/mobile-ui';
+import { DetailScreen, Text } from '@foyer/mobile-ui';
 import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SignOutRow } from '../auth/sign-out-controls';
+import { AccountSection } from '../accounts/account-section';
 import { AutoUnlockSection } from '../ble/auto-unlock-section';
 import { DirectionsSection } from '../directions/directions-section';
+import { HouseholdSection } from '../household-requests/household-section';
 import { DirectoryListingSection } from '../kiosks/directory-listing-section';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { RoleSection } from '../memberships/role-section';
@@ -18,16 +19,14 @@ export function SettingsScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Settings' }} />
       <ProfileSection />
       <RoleSection />
+      <HouseholdSection />
       <AutoUnlockSection />
       <DirectionsSection />
       <DirectoryListingSection />
       <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />
-      <SectionHeader title="Account" />
-      <RowGroup>
-        <SignOutRow />
-      </RowGroup>
+      <AccountSection />
       <Text variant="caption" color="textMuted" align="center">
         Foyer {nativeApplicationVersion}
       </Text>
