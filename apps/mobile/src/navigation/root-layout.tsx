@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ApiProvider } from '../api/api-provider';
 import { QueryProvider } from '../api/query-provider';
 import { MemberServices } from '../member-services';
+import { LaunchLinkNavigator } from './launch-link-navigator';
 import { NavigationThemeProvider } from './navigation-theme-provider';
 import { RootNavigator } from './root-navigator';
 import { StartupLoader } from './startup-loader';
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement {
                 <NavigationThemeProvider>
                   <RootNavigator />
                 </NavigationThemeProvider>
+                <LaunchLinkNavigator />
                 <MemberServices />
               </ApiProvider>
             </StartupLoader>
