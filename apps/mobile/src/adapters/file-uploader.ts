@@ -32,6 +32,9 @@ export const nativeFileUploader: FileUploader = {
       // Android defaults to the file's name.
       fieldName: 'file',
       mimeType: file.mimeType,
+      // An iOS background session outlasts a locked screen, which a video needs. It also waits for
+      // an unreachable server instead of failing, so a photo in it would never offer Retry.
+      sessionType: file.mimeType.startsWith('image/') ? 'foreground' : 'background',
       onProgress: ({ bytesSent, totalBytes }) => {
         if (totalBytes > 0) onProgress?.(bytesSent / totalBytes);
       },

@@ -7,7 +7,7 @@ export interface VideoPlayerProps {
   /** An HLS master playlist, from which the player picks a quality that suits the network. */
   url: string;
   startPositionS: number;
-  /** Pauses playback and leaves full screen. */
+  /** Pauses playback and releases the audio session. On Android it also leaves full screen. */
   isInterrupted: boolean;
   onFullScreenChange: (isFullScreen: boolean) => void;
   onLoad: () => void;
@@ -40,6 +40,9 @@ export function NativeVideoPlayer({
       source={source}
       controls
       paused={isInterrupted}
+      // On iOS, setFullScreen cannot close a full screen that the controls opened. A player that
+      // stays mounted would restore its playback category and so turn off a call's microphone.
+      disableAudioSessionManagement={isInterrupted}
       resizeMode="contain"
       ignoreSilentSwitch="ignore"
       onLoad={onLoad}
