@@ -8,6 +8,7 @@ const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: 
 const USAGE_DESCRIPTIONS = {
   camera:
     'Foyer uses the camera to scan invite and event check-in codes, and to take photos for maintenance requests.',
+  localNetwork: 'Foyer connects directly to the entrance kiosk when you’re on the same network.',
   microphone: 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
   photos:
     'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
@@ -68,8 +69,12 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(buildNumber),
-      // An accepted call continues while the screen is locked.
-      infoPlist: { UIBackgroundModes: ['audio'] },
+      infoPlist: {
+        // An accepted call continues while the screen is locked.
+        UIBackgroundModes: ['audio'],
+        // WebRTC tries the kiosk's local address first.
+        NSLocalNetworkUsageDescription: USAGE_DESCRIPTIONS.localNetwork,
+      },
     },
     android: {
       package: applicationId,
@@ -88,6 +93,8 @@ export default function createAppConfig(): ExpoConfig {
     plugins: [
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
+      // Changes run in reverse order, so this plugin must precede expo-notifications.
+      './plugins/without-push-entitlement',
       ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],
       ['expo-secure-store', { faceIDPermission: false }],
       [

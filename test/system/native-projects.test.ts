@@ -63,6 +63,15 @@ describe('the prebuilt Info.plist', () => {
     },
   );
 
+  // A release build deletes the description that expo-dev-client adds by default.
+  it('explains a call’s use of the local network', () => {
+    expect(infoPlist).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>[^<]*kiosk/);
+  });
+
+  it('refuses plain HTTP outside the local network', () => {
+    expect(infoPlist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
+  });
+
   it('does not ask for location in the background', () => {
     expect(infoPlist).not.toContain('NSLocationAlways');
   });
@@ -71,6 +80,14 @@ describe('the prebuilt Info.plist', () => {
     const pattern = /(\w+UsageDescription)<\/key>\s*<string>[^<]*PRODUCT_NAME/g;
 
     expect(listMatches(infoPlist, pattern)).toEqual([]);
+  });
+});
+
+describe('the prebuilt iOS project', () => {
+  it('needs no entitlement', async () => {
+    const path = join(projectDirectory, 'ios/Foyer/Foyer.entitlements');
+
+    expect(listMatches(await readFile(path, 'utf8'), /<key>(.*?)</g)).toEqual([]);
   });
 });
 
@@ -96,6 +113,11 @@ describe('the prebuilt Android project', () => {
   it('scans without access to the location in the background', () => {
     expect(androidManifest).toMatch(/BLUETOOTH_SCAN"[^>]*usesPermissionFlags="neverForLocation"/);
     expect(listPermissions()).not.toContain('ACCESS_BACKGROUND_LOCATION');
+  });
+
+  it('allows neither plain HTTP nor drawing over other apps', () => {
+    expect(androidManifest).not.toContain('usesCleartextTraffic');
+    expect(listPermissions()).not.toContain('SYSTEM_ALERT_WINDOW');
   });
 
   it('declares the types of the auto-unlock service', () => {
