@@ -12,7 +12,7 @@ import type { UnitIndex } from './unit-index';
 const MOVED_OUT: SkipReason = { code: 'moved_out', reason: 'Already moved out in Foyer' };
 const AMBIGUOUS_UNIT: SkipReason = {
   code: 'ambiguous_unit',
-  reason: 'Several buildings have this unit number. Add a Building column to the file.',
+  reason: 'Several buildings have this unit number, and the row names none',
 };
 
 export interface CommunityRoster {

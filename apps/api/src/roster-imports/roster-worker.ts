@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@foyer/contracts/common';
 import { type ParsedRoster, type ParseRequest, parseRoster } from './parsing/parse-roster';
 import { RosterFileError } from './parsing/roster-file-error';
 
-/** An error loses its class between threads, so a refusal is returned as data. */
+/** An error loses its class between processes, so a refusal is returned as data. */
 export type WorkerResult = { roster: ParsedRoster } | { refusal: ErrorResponse };
 
 export default async function runParseTask(request: ParseRequest): Promise<WorkerResult> {

@@ -1,8 +1,8 @@
-import { deflateRawSync } from 'node:zlib';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import {
   createWorkbook,
+  createZipEntry,
   listResidents,
   listSkippedRows,
   parseBytes,
@@ -11,18 +11,6 @@ import {
 
 const TEXT = 'Unit,Name,Email\n007,Renée Dupré,renee@example.com\n008,Jürgen Weiß,\n';
 const EXPECTED_RESIDENTS = ['/007/Renée Dupré', '/008/Jürgen Weiß'];
-
-function createZipEntry({ content, declaredSize }) {
-  const name = Buffer.from('xl/worksheets/sheet1.xml');
-  const compressedContent = deflateRawSync(content, { level: 1 });
-  const header = Buffer.alloc(30);
-  header.write('PK\x03\x04');
-  header.writeUInt16LE(8, 8);
-  header.writeUInt32LE(compressedContent.length, 18);
-  header.writeUInt32LE(declaredSize, 22);
-  header.writeUInt16LE(name.length, 26);
-  return Buffer.concat([header, name, compressedContent]);
-}
 
 describe('a text file', () => {
   it.each([
@@ -74,7 +62,7 @@ describe('a workbook', () => {
   });
 
   it('is refused when it inflates past the limit, whatever size it declares', async () => {
-    const archive = createZipEntry({ content: Buffer.alloc(101 * 1024 ** 2), declaredSize: 10 });
+    const archive = createZipEntry('xl/workbook.xml', Buffer.alloc(101 * 1024 ** 2), 10);
 
     await expect(parseBytes(archive)).rejects.toMatchObject({ code: 'roster_too_large' });
   });

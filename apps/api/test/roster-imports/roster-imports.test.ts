@@ -4,7 +4,7 @@ import { ExpectedResidentsService } from '../../src/expected-residents/expected-
 import { expectedResidents } from '../../src/expected-residents/expected-residents.tables';
 import { createResident, createTestCommunity, createUnit } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
-import { createCsv, listSkippedRows, listUnits } from './roster-files';
+import { createCsv, createWorkbookFromXml, listSkippedRows, listUnits } from './roster-files';
 
 const LINES = [
   'Building,Unit,Floor,Name,Email,Phone',
@@ -68,6 +68,17 @@ describe('a preview', () => {
     const { body } = await previewRoster(['x'.repeat(10 * 1024 ** 2 + 1)]).expect(413);
 
     expect(body.code).toBe('roster_too_large');
+  });
+
+  it('refuses a workbook that exhausts the heap, and still reads the next file', async () => {
+    const workbook = await createWorkbookFromXml('<row r="1"><c r="ZZZZZZ1"><v>1</v></c></row>');
+
+    const refusal = await community.manager
+      .post(`${community.path}/roster-imports/preview`)
+      .attach('file', workbook, 'roster.xlsx');
+    const nextResponse = await previewRoster(LINES);
+
+    expect([refusal.status, nextResponse.status]).toEqual([413, 200]);
   });
 
   it('gives the reason that a file is unreadable', async () => {

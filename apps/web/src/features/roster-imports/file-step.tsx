@@ -125,7 +125,7 @@ export function FileStep({ onPreview }: FileStepProps): ReactElement {
             <IconCircle icon={icon} tone="neutral" className="size-9" />
             <div className="space-y-1">
               <p className="font-semibold">{title}</p>
-              <p className="text-text-muted">{text}</p>
+              <p className="text-pretty text-text-muted">{text}</p>
             </div>
           </li>
         ))}

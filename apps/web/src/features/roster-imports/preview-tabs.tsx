@@ -24,13 +24,14 @@ const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
   { header: 'Name', renderCell: (row) => <span className="font-semibold">{row.displayName}</span> },
   {
     header: 'Unit',
+    className: 'min-w-28',
     renderCell: ({ building, unitLabel }) => formatUnitName({ building, label: unitLabel }),
   },
   {
     header: 'Contact',
     renderCell: ({ email, phone }) => (
       <>
-        <p className="wrap-anywhere min-w-40">{email ?? phone}</p>
+        <p>{email ?? phone}</p>
         <p className="text-text-muted text-xs">{email ? phone : 'No email, so invite by letter'}</p>
       </>
     ),

@@ -101,7 +101,10 @@ export function ReviewStep({
       )}
       <div className="grid grid-cols-1 items-start gap-6 xl:grid-cols-[minmax(0,1fr)_21rem]">
         <PreviewTabs preview={preview} />
-        <fieldset disabled={importRoster.isPending} className="min-w-0 space-y-6">
+        <fieldset
+          disabled={importRoster.isPending}
+          className="min-w-0 space-y-6 max-xl:order-first"
+        >
           <OptionsPanel preview={preview} options={options} onChange={updateOptions} />
           <ColumnsPanel
             columns={preview.columns}
