@@ -553,8 +553,11 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_photo_id_photos_id_fk" FOREIGN KEY (
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_method_index" ON "access_events" USING btree ("community_id","method","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_denied_index" ON "access_events" USING btree ("community_id","at","id") WHERE "access_events"."result" = 'denied';--> statement-breakpoint
 CREATE INDEX "access_events_key_index" ON "access_events" USING btree ("key_id","at","id") WHERE "access_events"."key_id" is not null;--> statement-breakpoint
 CREATE INDEX "access_events_pulsed_index" ON "access_events" USING btree ("community_id","at") WHERE "access_events"."relay_status" = 'pulsed';--> statement-breakpoint
+CREATE INDEX "access_events_membership_index" ON "access_events" USING btree ("membership_id","at","id") WHERE "access_events"."relay_status" = 'pulsed';--> statement-breakpoint
 CREATE INDEX "access_events_unreported_index" ON "access_events" USING btree ("controller_id") WHERE "access_events"."relay_status" = 'unconfirmed' and not "access_events"."is_reported";--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ble_grants_community_index" ON "ble_grants" USING btree ("community_id","membership_id");--> statement-breakpoint

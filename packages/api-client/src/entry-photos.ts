@@ -1,4 +1,5 @@
 import type { EntryPhoto, PhotoRecall, RecallFilter } from '@foyer/contracts/entry-photos';
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApiClient } from './context';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
@@ -8,27 +9,36 @@ const PAGE_SIZE = 24;
 /** Each refetch is logged as a recall, so results are kept for most of their URLs' lifetime. */
 const STALE_TIME_MS = 10 * 60_000;
 
+function getRecallsQueryKey(communityId: string): QueryKey {
+  return ['photo-recalls', communityId];
+}
+
 export function useEntryPhotos(
   communityId: string,
   filter: RecallFilter,
+  { staleTime = STALE_TIME_MS }: { staleTime?: number } = {},
 ): PagedQueryResult<EntryPhoto> {
   const api = useApiClient();
+  const queryClient = useQueryClient();
   // Part of the key, because a result cached by an earlier mount would bypass the recall log.
   const [mountedAt] = useState(Date.now);
   return usePagedQuery({
     queryKey: ['entry-photos', communityId, filter, mountedAt],
-    fetchPage: (cursor) =>
-      api.GET('/api/v1/communities/{communityId}/entry-photos', {
+    fetchPage: async (cursor) => {
+      const response = await api.GET('/api/v1/communities/{communityId}/entry-photos', {
         params: { path: { communityId }, query: { ...filter, cursor, limit: PAGE_SIZE } },
-      }),
-    staleTime: STALE_TIME_MS,
+      });
+      void queryClient.invalidateQueries({ queryKey: getRecallsQueryKey(communityId) });
+      return response;
+    },
+    staleTime,
   });
 }
 
 export function usePhotoRecalls(communityId: string): PagedQueryResult<PhotoRecall> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: ['photo-recalls', communityId],
+    queryKey: getRecallsQueryKey(communityId),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/photo-recalls', {
         params: { path: { communityId }, query: { cursor } },

@@ -27,15 +27,19 @@ export type AccessEvent = z.infer<typeof accessEventSchema>;
 /** An AccessEvent with the names that the access log shows. */
 export const accessLogEntrySchema = accessEventSchema
   .extend({
+    visitId: idSchema.nullable().describe('Set for a kiosk call, and for a key’s PIN.'),
     doorName: z.string(),
     userName: z.string().nullable(),
+    holderName: z.string().nullable().describe('The guest whose key was used.'),
+    reasonText: z.string().nullable().describe('The sentence that accompanied `reason`.'),
     unitLabel: z.string().nullable(),
     unitBuilding: z.string().nullable(),
   })
   .meta({ id: 'AccessLogEntry' });
 export type AccessLogEntry = z.infer<typeof accessLogEntrySchema>;
 
-export const accessLogQuerySchema = pageQuerySchema.extend({
+/** The range includes `from` and excludes `to`. */
+export const accessLogFilterSchema = z.object({
   doorId: idSchema.optional(),
   unitId: idSchema.optional(),
   method: z.enum(ACCESS_METHODS).optional(),
@@ -43,4 +47,15 @@ export const accessLogQuerySchema = pageQuerySchema.extend({
   from: instantSchema.optional(),
   to: instantSchema.optional(),
 });
+export type AccessLogFilter = z.infer<typeof accessLogFilterSchema>;
+
+export const accessLogQuerySchema = pageQuerySchema.extend(accessLogFilterSchema.shape);
 export type AccessLogQuery = z.infer<typeof accessLogQuerySchema>;
+
+export const accessLogOptionsSchema = z
+  .object({
+    doors: z.array(z.object({ id: idSchema, name: z.string(), isRetired: z.boolean() })),
+    units: z.array(z.object({ id: idSchema, label: z.string(), building: z.string() })),
+  })
+  .meta({ id: 'AccessLogOptions' });
+export type AccessLogOptions = z.infer<typeof accessLogOptionsSchema>;

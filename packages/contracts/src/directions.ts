@@ -57,6 +57,7 @@ export const communityMapSchema = z
   .object({
     entrances: z.array(entranceSchema),
     routes: z.array(buildingRouteSchema),
+    hasUnitsWithoutBuilding: z.boolean().describe('Their route has an empty building name.'),
     mapboxToken: mapboxTokenSchema,
   })
   .meta({ id: 'CommunityMap' });

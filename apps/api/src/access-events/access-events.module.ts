@@ -1,10 +1,13 @@
 import { Module } from '@nestjs/common';
-import { AccessEventsController } from './access-events.controller';
+import { CommunitiesModule } from '../communities/communities.module';
 import { AccessEventsService } from './access-events.service';
+import { AccessLogController } from './access-log.controller';
+import { AccessLogService } from './access-log.service';
 
 @Module({
-  controllers: [AccessEventsController],
-  providers: [AccessEventsService],
+  imports: [CommunitiesModule],
+  controllers: [AccessLogController],
+  providers: [AccessEventsService, AccessLogService],
   exports: [AccessEventsService],
 })
 export class AccessEventsModule {}

@@ -1,22 +1,10 @@
-import type { AccessLogQuery } from '@foyer/contracts/access-events';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
-import { and, desc, eq, getTableColumns, gte, isNotNull, lt, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
-import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
-import { doors } from '../doors/doors.tables';
-import { units } from '../units/units.tables';
-import { users } from '../users/users.tables';
 import { type AccessEventRow, accessEvents } from './access-events.tables';
-
-export interface AccessLogRow extends AccessEventRow {
-  doorName: string;
-  userName: string | null;
-  unitLabel: string | null;
-  unitBuilding: string | null;
-}
 
 const isUnconfirmed = sql`${accessEvents.relayStatus} = 'unconfirmed'`;
 
@@ -109,39 +97,4 @@ export async function markUnreportedEventNotPulsed(
     .where(and(eq(accessEvents.id, eventId), isUnconfirmed, not(accessEvents.isReported)))
     .returning();
   return row;
-}
-
-export function selectAccessLogPage(
-  { orm }: Executor,
-  communityId: string,
-  query: AccessLogQuery,
-): Promise<AccessLogRow[]> {
-  const { doorId, unitId, method, result, from, to } = query;
-  return orm
-    .select({
-      ...getTableColumns(accessEvents),
-      doorName: doors.name,
-      userName: users.displayName,
-      unitLabel: units.label,
-      unitBuilding: units.building,
-    })
-    .from(accessEvents)
-    .innerJoin(doors, eq(doors.id, accessEvents.doorId))
-    .leftJoin(users, eq(users.id, accessEvents.userId))
-    .leftJoin(units, eq(units.id, accessEvents.unitId))
-    .where(
-      and(
-        eq(accessEvents.communityId, communityId),
-        isBeforeCursor(accessEvents.at, accessEvents.id),
-        doorId ? eq(accessEvents.doorId, doorId) : undefined,
-        unitId ? eq(accessEvents.unitId, unitId) : undefined,
-        method ? eq(accessEvents.method, method) : undefined,
-        result ? eq(accessEvents.result, result) : undefined,
-        from ? gte(accessEvents.at, new Date(from)) : undefined,
-        to ? lt(accessEvents.at, new Date(to)) : undefined,
-      ),
-    )
-    .orderBy(desc(accessEvents.at), desc(accessEvents.id))
-    .limit(sql.placeholder('rowLimit'))
-    .execute(getCursorParameters(query));
 }

@@ -1,11 +1,10 @@
-import type { AccessEvent, AccessLogEntry, AccessLogQuery } from '@foyer/contracts/access-events';
-import type { ErrorResponse, Page } from '@foyer/contracts/common';
+import type { AccessEvent } from '@foyer/contracts/access-events';
+import type { ErrorResponse } from '@foyer/contracts/common';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
 import { UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
 import { Injectable } from '@nestjs/common';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { Database, type Executor, type Transaction } from '../database/database';
-import { createPage } from '../database/pagination';
 import { TransactionalEvent } from '../database/transactional-event';
 import { UserSockets } from '../realtime/user-sockets';
 import * as repository from './access-events.repository';
@@ -50,14 +49,6 @@ export class AccessEventsService {
     private readonly database: Database,
     private readonly userSockets: UserSockets,
   ) {}
-
-  async listAccessLog(communityId: string, query: AccessLogQuery): Promise<Page<AccessLogEntry>> {
-    return createPage(await repository.selectAccessLogPage(this.database, communityId, query), {
-      limit: query.limit,
-      getSortKey: (row) => [row.at, row.id],
-      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
-    });
-  }
 
   /** Returns false, and writes nothing, when the event's id or requestId is already recorded. */
   recordEvent(executor: Executor, event: AccessEventRow): Promise<boolean> {

@@ -41,12 +41,19 @@ export const accessEvents = pgTable(
     index('access_events_community_index').on(table.communityId, table.at, table.id),
     index('access_events_door_index').on(table.doorId, table.at, table.id),
     index('access_events_unit_index').on(table.unitId, table.at, table.id),
+    index('access_events_method_index').on(table.communityId, table.method, table.at, table.id),
+    index('access_events_denied_index')
+      .on(table.communityId, table.at, table.id)
+      .where(sql`${table.result} = 'denied'`),
     index('access_events_key_index')
       .on(table.keyId, table.at, table.id)
       .where(isNotNull(table.keyId)),
     // Lets the entries per day be counted from the index alone.
     index('access_events_pulsed_index')
       .on(table.communityId, table.at)
+      .where(sql`${table.relayStatus} = 'pulsed'`),
+    index('access_events_membership_index')
+      .on(table.membershipId, table.at, table.id)
       .where(sql`${table.relayStatus} = 'pulsed'`),
     index('access_events_unreported_index')
       .on(table.controllerId)

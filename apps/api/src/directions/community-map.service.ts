@@ -21,11 +21,17 @@ export class CommunityMapService {
   ) {}
 
   async getCommunityMap(communityId: string): Promise<CommunityMap> {
-    const [entrances, routes] = await Promise.all([
+    const [entrances, routes, unnamedBuilding] = await Promise.all([
       repository.selectEntrances(this.database, communityId),
       repository.selectRoutes(this.database, communityId),
+      repository.findBuildingName(this.database, communityId, ''),
     ]);
-    return { entrances, routes, mapboxToken: this.config.MAPBOX_TOKEN ?? null };
+    return {
+      entrances,
+      routes,
+      hasUnitsWithoutBuilding: unnamedBuilding !== undefined,
+      mapboxToken: this.config.MAPBOX_TOKEN ?? null,
+    };
   }
 
   async setEntrance(communityId: string, entrance: Entrance): Promise<Entrance> {

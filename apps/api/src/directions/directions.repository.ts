@@ -109,19 +109,26 @@ export function selectRoutes(executor: Executor, communityId: string): Promise<B
   return routesQuery(executor).execute({ communityId });
 }
 
-/** Returns the building's name as its units spell it. */
-export async function findBuildingName(
-  { orm }: Executor,
-  communityId: string,
-  building: string,
-): Promise<string | undefined> {
-  const [row] = await orm
+const buildingNameQuery = prepareQuery('building_name_spelling', (orm) =>
+  orm
     .select({ building: units.building })
     .from(units)
     .where(
-      and(eq(units.communityId, communityId), sql`lower(${units.building}) = lower(${building})`),
+      and(
+        eq(units.communityId, sql.placeholder('communityId')),
+        sql`lower(${units.building}) = lower(${sql.placeholder('building')})`,
+      ),
     )
-    .limit(1);
+    .limit(1),
+);
+
+/** Returns the building's name as its units spell it. */
+export async function findBuildingName(
+  executor: Executor,
+  communityId: string,
+  building: string,
+): Promise<string | undefined> {
+  const [row] = await buildingNameQuery(executor).execute({ communityId, building });
   return row?.building;
 }
 

@@ -82,6 +82,7 @@ describe('the community’s map', () => {
         { doorId: gate.id, ...GATE },
       ],
       routes: [{ id: route.id, building: 'North', points: [GATE, LOBBY] }],
+      hasUnitsWithoutBuilding: false,
       mapboxToken: 'pk.test',
     });
   });

@@ -1,0 +1,41 @@
+import type { CommunityKey } from '@foyer/contracts/keys';
+import {
+  type QueryKey,
+  type UseMutationResult,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApiClient } from './context';
+import { type PagedQueryResult, usePagedQuery } from './paged-query';
+
+const KEYS_PATH = '/api/v1/communities/{communityId}/active-keys';
+
+function getCommunityKeysQueryKey(communityId: string): QueryKey {
+  return ['community-keys', communityId];
+}
+
+/** Every resident's active and scheduled keys, for a manager. */
+export function useCommunityKeys(communityId: string): PagedQueryResult<CommunityKey> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: getCommunityKeysQueryKey(communityId),
+    fetchPage: (cursor) =>
+      api.GET(KEYS_PATH, { params: { path: { communityId }, query: { cursor } } }),
+    staleTime: 0,
+  });
+}
+
+export function useRevokeCommunityKey({
+  communityId,
+  id,
+}: CommunityKey): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.POST(`${KEYS_PATH}/{keyId}/revoke`, { params: { path: { communityId, keyId: id } } }),
+    // A refusal also outdates the list: the key has ended in the meantime.
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: getCommunityKeysQueryKey(communityId) }),
+  });
+}

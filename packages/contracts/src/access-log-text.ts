@@ -1,0 +1,53 @@
+import type { AccessLogEntry, AccessMethod, RelayStatus } from './access-events';
+
+export const ACCESS_METHOD_LABELS: Record<AccessMethod, string> = {
+  tap: 'App',
+  ble: 'Bluetooth',
+  kiosk: 'Kiosk call',
+  key: 'Shared key',
+};
+
+export const ACCESS_RESULT_LABELS: Record<AccessLogEntry['result'], string> = {
+  granted: 'Allowed',
+  denied: 'Denied',
+};
+
+export const RELAY_STATUS_LABELS: Record<RelayStatus, string> = {
+  pulsed: 'Opened',
+  not_pulsed: 'Not opened',
+  unconfirmed: 'Unconfirmed',
+};
+
+const GRANT_DESCRIPTIONS: Record<RelayStatus, string | null> = {
+  pulsed: null,
+  not_pulsed: 'Allowed, but the door did not respond',
+  unconfirmed: 'Allowed, but the door has not reported back',
+};
+
+/** Replaces a reasonText that addresses the person at the door, or withholds the cause from them. */
+const DENIAL_DESCRIPTIONS: Record<string, string> = {
+  door_not_allowed: 'No access to this door',
+  scheduled: 'The key was not active yet',
+  outside_hours: 'Outside the key’s hours',
+  used: 'The key was already used',
+  expired: 'The key had expired',
+  revoked: 'The key was revoked',
+  call_ended: 'The call had ended',
+  answered_elsewhere: 'The call was answered on another device',
+  not_found: 'The call was not for this resident',
+};
+
+export function describeAccessMethod({ method, visitId }: AccessLogEntry): string {
+  if (method !== 'key') return ACCESS_METHOD_LABELS[method];
+  return visitId ? 'Key PIN' : 'Key link';
+}
+
+/** Why the door did not open, in a manager's words. null when it opened. */
+export function describeAccessOutcome(
+  entry: Pick<AccessLogEntry, 'method' | 'reason' | 'reasonText' | 'relayStatus'>,
+): string | null {
+  if (!entry.reason) return GRANT_DESCRIPTIONS[entry.relayStatus];
+  // For BLE, "expired" and "revoked" refer to the phone's credential, as reasonText states.
+  if (entry.method === 'ble') return entry.reasonText;
+  return DENIAL_DESCRIPTIONS[entry.reason] ?? entry.reasonText;
+}

@@ -1,0 +1,24 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import * as z from 'zod';
+import { instantSchema } from './common';
+import { type Instant, toZonedDate } from './time-format';
+
+/** Converts the value of a datetime-local input, read in `timeZone`, to an ISO 8601 instant. */
+export function createLocalTimeSchema(timeZone: string): z.ZodType<string, string> {
+  return z.iso
+    .datetime({ local: true, error: 'Enter a date and a time' })
+    .transform((text) => new Date(parseISO(text, { in: tz(timeZone) })).toISOString())
+    .pipe(instantSchema);
+}
+
+/** "2027-03-05T15:05", the value of a datetime-local input. */
+export function formatLocalTime(instant: Instant, timeZone: string): string {
+  return format(toZonedDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
+}
+
+/** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
+export function formatTimestamp(instant: Instant, timeZone: string): string {
+  return format(toZonedDate(instant, timeZone), 'yyyy-MM-dd HH:mm:ss xxx');
+}
