@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { AccessEventsService } from '@foyer/api/access-events/access-events.service';
+import {
+  AccessEventsService,
+  getDenialColumns,
+} from '@foyer/api/access-events/access-events.service';
+import type { AccessEventRow } from '@foyer/api/access-events/access-events.tables';
 import { Database } from '@foyer/api/database/database';
+import { DOOR_NOT_ALLOWED } from '@foyer/api/unlock/unlock-request';
 import type { Door } from '@foyer/contracts/doors';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -8,11 +13,12 @@ import type { ApiApp, SeedContext, SeededResident } from './seed-context';
 
 const ARRIVAL_INTERVAL_MINUTES = 137;
 
-async function recordTap(
+async function recordAttempt(
   app: ApiApp,
   resident: SeededResident,
   door: Door,
   at: Date,
+  overrides: Partial<AccessEventRow> = {},
 ): Promise<void> {
   await app.get(AccessEventsService).recordEvent(app.get(Database), {
     id: randomUUID(),
@@ -32,17 +38,39 @@ async function recordTap(
     relayStatus: 'pulsed',
     isReported: true,
     at,
+    ...overrides,
   });
 }
 
 /** Each resident came home once: through an outer door, then through their building's lobby. */
-export async function seedAccessEvents({ app, clock, doors, members }: SeedContext): Promise<void> {
+async function seedArrivals({ app, clock, doors, members }: SeedContext): Promise<void> {
   const residents = [members.ana, members.marco, members.priya, ...members.neighbors];
   for (const [index, resident] of residents.entries()) {
     const arrivedAt = subMinutes(clock.getNow(), (index + 1) * ARRIVAL_INTERVAL_MINUTES);
     const outerDoor = index % 2 === 0 ? doors.mainEntrance : doors.garage;
     const lobbyDoor = resident.building === 'Alder' ? doors.alderLobby : doors.birchLobby;
-    await recordTap(app, resident, outerDoor, arrivedAt);
-    await recordTap(app, resident, lobbyDoor, addMinutes(arrivedAt, 2));
+    await recordAttempt(app, resident, outerDoor, arrivedAt);
+    await recordAttempt(app, resident, lobbyDoor, addMinutes(arrivedAt, 2), { method: 'ble' });
   }
+}
+
+async function seedFailures({ app, clock, doors, members }: SeedContext): Promise<void> {
+  const { marco, priya } = members;
+  const now = clock.getNow();
+  const otherLobby = marco.building === 'Alder' ? doors.birchLobby : doors.alderLobby;
+  await recordAttempt(
+    app,
+    marco,
+    otherLobby,
+    subMinutes(now, 95),
+    getDenialColumns(DOOR_NOT_ALLOWED),
+  );
+  await recordAttempt(app, priya, doors.garage, subMinutes(now, 200), {
+    relayStatus: 'not_pulsed',
+  });
+}
+
+export async function seedAccessEvents(context: SeedContext): Promise<void> {
+  await seedArrivals(context);
+  await seedFailures(context);
 }
