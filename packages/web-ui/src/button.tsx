@@ -15,7 +15,7 @@ export function Button({
   size,
   icon,
   isLoading,
-  disabled,
+  onClick,
   type = 'button',
   className,
   children,
@@ -24,7 +24,9 @@ export function Button({
   return (
     <button
       type={type}
-      disabled={disabled || isLoading}
+      // Unlike `disabled`, this keeps the keyboard focus on the button while its action runs.
+      aria-disabled={isLoading}
+      onClick={isLoading ? (event) => event.preventDefault() : onClick}
       aria-busy={isLoading}
       className={mergeClassNames(getButtonClasses({ variant, size }), className)}
       {...buttonProps}

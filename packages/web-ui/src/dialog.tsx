@@ -47,7 +47,9 @@ export function Dialog({
   }
 
   function restoreFocus(): void {
-    if (opener instanceof HTMLElement) opener.focus();
+    // The opener is gone when it was in a previous dialog, or in a row that has been removed.
+    const target = opener?.isConnected ? opener : document.querySelector('main');
+    if (target instanceof HTMLElement) target.focus({ preventScroll: true });
   }
 
   return (

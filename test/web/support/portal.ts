@@ -1,5 +1,5 @@
 import type { TestUser } from '@foyer/api/test/factories';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { LOOPBACK_HOST } from '../../support/loopback';
 
 /** Resolves when the page shows its heading and no loading indicator. */
@@ -25,5 +25,28 @@ export async function openPortal(
     },
   ]);
   await page.goto(path);
+  await waitForPortalPage(page);
+}
+
+/** Completes the sign-in screen that `page` shows, using only the keyboard. */
+export async function signInToPortal(
+  page: Page,
+  email: string,
+  getSignInCode: () => Promise<string> | string,
+): Promise<void> {
+  await expect(page.getByLabel('Email or phone number')).toBeFocused();
+  await page.keyboard.type(`${email}\n`);
+  await expect(page.getByLabel('6-digit code')).toBeFocused();
+  await page.keyboard.type(`${await getSignInCode()}\n`);
+}
+
+export function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export async function followSidebarLink(page: Page, name: string): Promise<void> {
+  const link = page.getByRole('navigation', { name: 'Portal' }).getByRole('link', { name });
+  await link.press('Enter');
+  await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
   await waitForPortalPage(page);
 }

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { issueKey } from '@foyer/api/test/key-factories';
+import { createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { followSidebarLink, openPortal } from './support/portal';
+
+const PAGE_COUNT = 10;
+const MAX_TAB_PRESS_COUNT = 200;
+const LONG_NAME = 'The Residences at North Maple Court and Lakeshore Promenade';
+
+test.beforeEach(async ({ page, backend }) => {
+  const community = await backend.createCommunity({ name: LONG_NAME });
+  const resident = await community.createResident({ displayName: LONG_NAME });
+  const door = await community.createOnlineDoor({ name: LONG_NAME });
+  await resident.post(`${community.path}/doors/${door.id}/unlock`, { requestId: randomUUID() });
+  await issueKey(resident, [door]);
+  await placeCall(await createPairedKiosk(community.manager, door), resident.unit.id);
+  await openPortal(page, community.manager);
+});
+
+/** Opens each page of the sidebar, and returns the results of `findProblems` with the page's name. */
+async function collectProblems(page, findProblems) {
+  const links = page.getByRole('navigation', { name: 'Portal' }).getByRole('link');
+  await expect(links).toHaveCount(PAGE_COUNT);
+  const problems = [];
+  for (const pageName of await links.allInnerTexts()) {
+    await followSidebarLink(page, pageName);
+    problems.push(...(await findProblems(page)).map((problem) => `${pageName}: ${problem}`));
+  }
+  return problems;
+}
+
+/** Presses Tab from the skip link to the end of the page, and returns the controls that it missed. */
+async function findUnreachableControls(page) {
+  const pendingControls = await page.locator('main').evaluateHandle((main) => {
+    // Arrow keys, not Tab, reach the unselected members of a tab list or radio group.
+    const selector =
+      ':is(a[href], button, input, select, textarea):not(:disabled, [aria-hidden], [role=tab][aria-selected=false], [type=radio]:not(:checked))';
+    const controls = new Set(
+      [...main.querySelectorAll(selector)].filter((control) => control.checkVisibility()),
+    );
+    main.addEventListener('focusin', (event) => controls.delete(event.target));
+    return controls;
+  });
+
+  await page.getByRole('link', { name: 'Skip to content' }).press('Enter');
+  await expect(page.locator('main')).toBeFocused();
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount++) {
+    if (await pendingControls.evaluate((controls) => controls.size === 0)) break;
+    await page.keyboard.press('Tab');
+  }
+  return pendingControls.evaluate((controls) => [...controls].map((control) => control.outerHTML));
+}
+
+async function findHorizontalOverflow(page) {
+  const originalSize = page.viewportSize();
+  await page.setViewportSize({ width: 360, height: 640 });
+  const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+  await page.setViewportSize(originalSize);
+  return scrollWidth > 360 ? [`scrollWidth is ${scrollWidth}`] : [];
+}
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`no portal page has an axe violation in the ${colorScheme} scheme`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveAttribute('data-theme', colorScheme);
+
+    expect(await collectProblems(page, findAxeViolations)).toEqual([]);
+  });
+}
+
+test('Tab reaches every control of every portal page', async ({ page }) => {
+  expect(await collectProblems(page, findUnreachableControls)).toEqual([]);
+});
+
+test('every portal page fits a window of 360 px', async ({ page }) => {
+  expect(await collectProblems(page, findHorizontalOverflow)).toEqual([]);
+});

@@ -1,0 +1,180 @@
+import { createPairedKiosk } from '@foyer/api/test/test-kiosks';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { clickButton, openPortal } from './support/portal';
+
+async function openDevicePanel(page, community, deviceName) {
+  await openPortal(page, community.manager, '/manage/doors');
+  await clickButton(page, deviceName);
+  return page.getByRole('dialog', { name: deviceName });
+}
+
+async function openDoorForm(page, community) {
+  await openPortal(page, community.manager, '/manage/doors');
+  await page.getByRole('button', { name: 'Add door' }).press('Enter');
+  const dialog = page.getByRole('dialog', { name: 'Add a door' });
+  await expect(dialog.getByLabel('Name')).toBeFocused();
+  return dialog;
+}
+
+async function confirmAction(page, label) {
+  await clickButton(page, label);
+  await clickButton(page.getByRole('alertdialog'), label);
+}
+
+test('a door is added by keyboard, and focus returns to the page', async ({ page, backend }) => {
+  await openDoorForm(page, await backend.createCommunity());
+
+  await page.keyboard.type('Garage\n');
+  await expect(page.getByRole('dialog', { name: 'Garage' })).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('row', { name: 'Garage' })).toContainText('Not paired');
+  await expect(page.locator('main:focus-within')).toBeVisible();
+});
+
+test('closing a panel returns focus to its row', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Garage' });
+  await expect(await openDevicePanel(page, community, 'Garage')).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('button', { name: 'Garage' })).toBeFocused();
+});
+
+test('a refused door form keeps its values and marks the field', async ({ page, backend }) => {
+  const dialog = await openDoorForm(page, await backend.createCommunity());
+
+  await dialog.getByLabel('Name').fill('Lobby');
+  await dialog.getByLabel('Who may open it').selectOption('Residents of one building');
+  await clickButton(dialog, 'Add door');
+
+  await expect(dialog.getByLabel('Building')).toHaveAccessibleDescription(/Choose the building/);
+  await expect(dialog.getByLabel('Name')).toHaveValue('Lobby');
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('closing an edited form asks before discarding it', async ({ page, backend }) => {
+  const dialog = await openDoorForm(page, await backend.createCommunity());
+  await page.keyboard.type('Lobby');
+
+  await page.keyboard.press('Escape');
+  await clickButton(page, 'Keep editing');
+
+  await expect(dialog.getByLabel('Name')).toHaveValue('Lobby');
+});
+
+test('limiting a door to one building removes it for other residents', async ({
+  page,
+  backend,
+}) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Lobby' });
+  await community.createUnit({ building: 'South' });
+  const northResident = await community.createResident();
+  const panel = await openDevicePanel(page, community, 'Lobby');
+
+  await clickButton(page, 'Edit door');
+  await page.getByLabel('Who may open it').selectOption('Residents of one building');
+  await page.getByLabel('Building').selectOption('South');
+  await clickButton(page, 'Save');
+
+  await expect(panel).toContainText('Residents of South');
+  expect((await northResident.get(`${community.path}/doors`)).body.items).toEqual([]);
+});
+
+test('a test unlock pulses the relay and keeps the focus', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const door = await community.createOnlineDoor({ name: 'Garage' });
+  const panel = await openDevicePanel(page, community, 'Garage');
+  const button = panel.getByRole('button', { name: 'Test unlock' });
+
+  await button.press('Enter');
+
+  await expect(panel).toContainText('The door opened');
+  expect(await door.getPulseCount()).toBe(1);
+  await expect(button).toBeFocused();
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('a door’s status follows its controller without a reload', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const door = await community.createOnlineDoor({ name: 'Garage' });
+  await openPortal(page, community.manager, '/manage/doors');
+  const row = page.getByRole('row', { name: 'Garage' });
+  await expect(row).toContainText('Online');
+
+  await door.stopController();
+
+  await expect(row).toContainText(/Offline(Today|Yesterday) at/);
+});
+
+test('a controller is unpaired after confirmation', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createOnlineDoor({ name: 'Garage' });
+  const panel = await openDevicePanel(page, community, 'Garage');
+
+  await confirmAction(page, 'Unpair');
+
+  await expect(panel).toContainText('Not paired');
+});
+
+test('retiring a door removes it and its kiosk', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await createPairedKiosk(community.manager, await community.createDoor({ name: 'Garage' }));
+  await openDevicePanel(page, community, 'Garage');
+
+  await confirmAction(page, 'Retire door');
+
+  await expect(page.getByText('Garage retired')).toBeVisible();
+  await expect(page.getByRole('main')).toContainText(/No doors yet.*No kiosks yet/);
+});
+
+test('a new kiosk comes online with the code that the portal shows', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor();
+  await openPortal(page, community.manager, '/manage/doors');
+  await clickButton(page, 'Add kiosk');
+  await page.getByLabel('Name').fill('Front gate');
+  await clickButton(page.getByRole('dialog'), 'Add kiosk');
+  await clickButton(page, 'Pair tablet');
+  const pairingCode = await page.getByLabel('Pairing code').innerText();
+
+  const tablet = await page.context().newPage();
+  await tablet.goto('/kiosk');
+  await tablet.getByLabel('Pairing code').fill(pairingCode);
+  await clickButton(tablet, 'Pair kiosk');
+
+  await expect(page.getByRole('dialog', { name: 'Front gate' })).toContainText('Online');
+  await expect(page.getByLabel('Pairing code')).toBeHidden();
+});
+
+test.describe('a paired kiosk', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    await createPairedKiosk(community.manager, await community.createDoor(), 'Front gate');
+    await openDevicePanel(page, community, 'Front gate');
+  });
+
+  test('is renamed', async ({ page }) => {
+    await clickButton(page, 'Rename');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Side gate');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('dialog', { name: 'Side gate' })).toBeVisible();
+  });
+
+  test('is unpaired', async ({ page }) => {
+    await confirmAction(page, 'Unpair');
+
+    await expect(page.getByRole('dialog')).toContainText('Not paired');
+  });
+
+  test('is retired', async ({ page }) => {
+    await confirmAction(page, 'Retire kiosk');
+
+    await expect(page.getByText('No kiosks yet')).toBeVisible();
+  });
+});

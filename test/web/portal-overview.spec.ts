@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
+import { openPortal } from './support/portal';
+
+function getList(page, name) {
+  return page.getByRole('list', { name });
+}
+
+test('the checklist marks the steps that are done', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor();
+
+  await openPortal(page, community.manager);
+
+  const steps = getList(page, 'Set-up checklist').getByRole('listitem');
+  await expect(steps.filter({ hasText: 'Done' })).toHaveText([/Add your doors/]);
+});
+
+test('a live community has no checklist', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await Promise.all([community.createOnlineDoor(), community.createResident()]);
+
+  await openPortal(page, community.manager);
+
+  await expect(page.getByRole('group', { name: 'Devices online' })).toContainText('1 of 1');
+  await expect(getList(page, 'Set-up checklist')).toBeHidden();
+});
+
+test('the share of joined units is rounded down', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await Promise.all([
+    community.createResident(),
+    community.createResident(),
+    community.createUnit(),
+  ]);
+
+  await openPortal(page, community.manager);
+
+  await expect(page.getByRole('group', { name: 'Units joined' })).toContainText('66%');
+});
+
+test('only paired devices are listed as offline', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Lobby' });
+  const door = await community.createOnlineDoor({ name: 'Garage' });
+  await openPortal(page, community.manager);
+
+  await door.stopController();
+
+  await expect(getList(page, 'Offline devices').getByRole('listitem')).toHaveText([/Garage/]);
+});
+
+test.describe('in a browser in another time zone', () => {
+  test.use({ timezoneId: 'Pacific/Honolulu' });
+
+  test('the chart counts an entry on the community’s day', async ({ page, backend }) => {
+    await backend.setTime('2030-03-05T08:00:00+09:00');
+    const community = await backend.createCommunity({ timezone: 'Asia/Tokyo' });
+    const door = await community.createOnlineDoor();
+    await community.manager.post(`${community.path}/doors/${door.id}/unlock`, {
+      requestId: randomUUID(),
+    });
+
+    await openPortal(page, community.manager);
+
+    const days = getList(page, 'Entries per day').getByRole('listitem');
+    await expect(days.last()).toHaveText('Tue Mar 5 1');
+  });
+});

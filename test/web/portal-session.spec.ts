@@ -1,0 +1,165 @@
+import { createServer } from 'node:http';
+import { expect } from '@playwright/test';
+import { getLoopbackUrl, listenOnLoopback } from '../support/loopback';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { clickButton, followSidebarLink, openPortal, signInToPortal } from './support/portal';
+
+function signIn(page, backend, { email }) {
+  return signInToPortal(page, email, () => backend.getSignInCode(email));
+}
+
+function getTitle(page) {
+  return page.getByRole('heading', { level: 1 });
+}
+
+test('signing in shows the page that was requested', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  await page.goto('/manage/settings');
+
+  await signIn(page, backend, manager);
+
+  await expect(getTitle(page)).toHaveText('Settings');
+});
+
+test('a wrong code is explained at its field', async ({ page, backend }) => {
+  const { email } = (await backend.createCommunity()).manager;
+  await page.goto('/manage');
+
+  await signInToPortal(page, email, async () =>
+    (await backend.getSignInCode(email)) === '000000' ? '111111' : '000000',
+  );
+
+  await expect(page.getByLabel('6-digit code')).toHaveAccessibleDescription(/code/);
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('signing out revokes the session', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  await openPortal(page, manager);
+
+  await clickButton(page, 'Sign out');
+
+  await expect(getTitle(page)).toHaveText('Sign in');
+  expect((await manager.get('/users/me')).status).toBe(401);
+});
+
+test('a session that is revoked elsewhere returns to sign-in', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  await openPortal(page, manager);
+
+  await manager.delete('/auth/sessions/current').expect(204);
+
+  await expect(getTitle(page)).toHaveText('Sign in');
+});
+
+test('a resident who signs in after a manager sees no portal', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await openPortal(page, community.manager);
+  await clickButton(page, 'Sign out');
+
+  await signIn(page, backend, await community.createResident());
+
+  await expect(getTitle(page)).toHaveText('This portal is for managers');
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('a manager invite code opens the portal', async ({ page, backend }) => {
+  const { manager, path } = await backend.createCommunity();
+  const { body: invite } = await manager.post(`${path}/invites`, { role: 'manager' }).expect(201);
+  await openPortal(page, await backend.createUser());
+
+  await page.getByLabel('Manager invite code').fill(invite.inviteCode);
+  await clickButton(page, 'Join');
+
+  await expect(getTitle(page)).toHaveText('Overview');
+});
+
+test('the selected community survives a reload', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  const otherCommunity = await backend.createCommunity({ name: 'Willow Yard' });
+  await otherCommunity.createManager({ email: manager.email });
+  await openPortal(page, manager, '/manage/settings');
+  const nameField = page.getByLabel('Name', { exact: true });
+
+  await page.getByLabel('Switch community').selectOption('Willow Yard');
+  await expect(nameField).toHaveValue('Willow Yard');
+  await page.reload();
+
+  await expect(nameField).toHaveValue('Willow Yard');
+});
+
+test('the selected theme survives a reload', async ({ page, backend }) => {
+  await openPortal(page, (await backend.createCommunity()).manager);
+
+  await page.getByRole('radio', { name: 'Dark' }).check();
+  await page.reload();
+
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(12, 22, 38)');
+});
+
+test('a narrow window navigates through the menu', async ({ page, backend }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openPortal(page, (await backend.createCommunity()).manager);
+
+  await clickButton(page, 'Menu');
+  await followSidebarLink(page, 'Settings');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('printing omits the sidebar', async ({ page, backend }) => {
+  await openPortal(page, (await backend.createCommunity()).manager);
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(page.getByRole('navigation')).toBeHidden();
+});
+
+test('Retry loads the portal after an API outage', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  await backend.stopApi();
+  await openPortal(page, manager);
+  await backend.startApi();
+
+  await clickButton(page, 'Retry');
+
+  await expect(getTitle(page)).toHaveText('Overview');
+});
+
+test.describe('a page on another origin', () => {
+  // Another port of the same host is same-site, so the browser attaches the cookie despite SameSite.
+  const server = createServer((_request, response) => response.end('Another origin'));
+  let otherOrigin;
+
+  test.beforeAll(async () => {
+    otherOrigin = getLoopbackUrl(await listenOnLoopback(server));
+  });
+
+  test.afterAll(() => server.close().closeAllConnections());
+
+  test('cannot write with the cookie', async ({ page, backend, baseURL }) => {
+    const community = await backend.createCommunity();
+    const door = await community.createDoor();
+    const url = `${baseURL}/api/v1${community.path}/doors/${door.id}/pairing-codes`;
+    await openPortal(page, community.manager);
+    await page.goto(otherOrigin);
+    await page.setContent(`<form method="post" action="${url}"><button>Send</button></form>`);
+
+    await clickButton(page, 'Send');
+
+    await expect(page.locator('body')).toContainText('"code":"origin_mismatch"');
+  });
+
+  test('cannot read with the cookie', async ({ page, backend, baseURL }) => {
+    await openPortal(page, (await backend.createCommunity()).manager);
+    await page.goto(otherOrigin);
+
+    const request = page.evaluate(
+      async (url) => (await fetch(url, { credentials: 'include' })).text(),
+      `${baseURL}/api/v1/users/me`,
+    );
+
+    await expect(request).rejects.toThrow('Failed to fetch');
+  });
+});
