@@ -130,7 +130,7 @@ test('Retry loads the portal after an API outage', async ({ page, backend }) => 
 test.describe('a page on another origin', () => {
   // Another port of the same host is same-site, so the browser attaches the cookie despite SameSite.
   const server = createServer((_request, response) => response.end('Another origin'));
-  let otherOrigin;
+  let otherOrigin: string;
 
   test.beforeAll(async () => {
     otherOrigin = getLoopbackUrl(await listenOnLoopback(server));
