@@ -15,6 +15,7 @@ export interface DoorWithDevices extends DoorWithController {
   kioskId: string | null;
 }
 
+export type DoorKey = Pick<DoorRow, 'id' | 'communityId'>;
 export type DoorChanges = Partial<typeof doors.$inferInsert>;
 
 const doorSelection = {
@@ -58,11 +59,15 @@ export async function findDoor(
   return door;
 }
 
-export async function findKioskId({ orm }: Executor, doorId: string): Promise<string | null> {
-  const [kiosk] = await orm
+const doorKioskQuery = prepareQuery('door_kiosk', (orm) =>
+  orm
     .select({ id: kiosks.id })
     .from(kiosks)
-    .where(and(eq(kiosks.doorId, doorId), isKioskInService));
+    .where(and(eq(kiosks.doorId, sql.placeholder('doorId')), isKioskInService)),
+);
+
+export async function findKioskId(executor: Executor, doorId: string): Promise<string | null> {
+  const [kiosk] = await doorKioskQuery(executor).execute({ doorId });
   return kiosk?.id ?? null;
 }
 
@@ -76,7 +81,7 @@ export async function insertDoor(
 /** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
   { orm }: Executor,
-  { id, communityId }: Pick<DoorRow, 'id' | 'communityId'>,
+  { id, communityId }: DoorKey,
   changes: DoorChanges,
 ): Promise<DoorRow | undefined> {
   const [row] = await orm

@@ -8,12 +8,12 @@ import {
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import { Database, type Transaction } from '../database/database';
+import { Database, type Executor } from '../database/database';
 import { isConstraintViolation } from '../database/database-errors';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { UserSockets } from '../realtime/user-sockets';
-import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
+import type { DoorChanges, DoorKey, DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 
@@ -45,8 +45,19 @@ function translateDuplicateBeacon(error: unknown): never {
   );
 }
 
+async function saveChanges(
+  executor: Executor,
+  door: DoorKey,
+  changes: DoorChanges,
+): Promise<DoorRow> {
+  const row = await repository.updateDoor(executor, door, changes);
+  if (!row) throw createNotFoundError('door');
+  return row;
+}
+
 @Injectable()
 export class DoorsService {
+  /** A door was retired, or the rule for who may open it changed. */
   readonly doorUpdated = new TransactionalEvent<DoorRow>();
 
   constructor(
@@ -83,35 +94,29 @@ export class DoorsService {
 
   async updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
     const door = await this.getDoor(communityId, doorId);
-    const audience = getRequestedAudience(input);
-    const changes = {
-      name: input.name ?? door.name,
-      ...(audience && resolveAudience(audience, input.building ?? door.building)),
-    };
-    return this.database.runTransaction(async (transaction) => {
-      const row = await this.applyChanges(transaction, door, changes);
-      const kioskId = await repository.findKioskId(transaction, doorId);
-      return this.toDoor({ ...row, controller: door.controller, kioskId });
-    });
+    const audience = getRequestedAudience(input) ?? door.audience;
+    const policy = resolveAudience(audience, input.building ?? door.building);
+    const name = input.name ?? door.name;
+    const isSamePolicy = policy.audience === door.audience && policy.building === door.building;
+    const row = isSamePolicy
+      ? await saveChanges(this.database, door, { name })
+      : await this.saveAccessChanges(door, { name, ...policy });
+    this.emitDoorsUpdate(communityId);
+    const kioskId = await repository.findKioskId(this.database, doorId);
+    return this.toDoor({ ...row, controller: door.controller, kioskId });
   }
 
   async retireDoor(communityId: string, doorId: string): Promise<void> {
-    const changes = { retiredAt: this.clock.getNow() };
-    await this.database.runTransaction((transaction) =>
-      this.applyChanges(transaction, { id: doorId, communityId }, changes),
-    );
+    await this.saveAccessChanges({ id: doorId, communityId }, { retiredAt: this.clock.getNow() });
+    this.emitDoorsUpdate(communityId);
   }
 
-  private async applyChanges(
-    transaction: Transaction,
-    door: Pick<DoorRow, 'id' | 'communityId'>,
-    changes: DoorChanges,
-  ): Promise<DoorRow> {
-    const row = await repository.updateDoor(transaction, door, changes);
-    if (!row) throw createNotFoundError('door');
-    await this.doorUpdated.runHandlers(transaction, row);
-    transaction.onCommit(() => this.emitDoorsUpdate(row.communityId));
-    return row;
+  private saveAccessChanges(door: DoorKey, changes: DoorChanges): Promise<DoorRow> {
+    return this.database.runTransaction(async (transaction) => {
+      const row = await saveChanges(transaction, door, changes);
+      await this.doorUpdated.runHandlers(transaction, row);
+      return row;
+    });
   }
 
   private emitDoorsUpdate(communityId: string): void {
