@@ -151,6 +151,16 @@ test.describe('a page on another origin', () => {
     await expect(page.locator('body')).toContainText('"code":"origin_mismatch"');
   });
 
+  test('cannot use the cookie through a link', async ({ page, backend, baseURL }) => {
+    await openPortal(page, (await backend.createCommunity()).manager);
+    await page.goto(otherOrigin);
+    await page.setContent(`<a href="${baseURL}/api/v1/users/me">Open</a>`);
+
+    await page.getByRole('link').click();
+
+    await expect(page.locator('body')).toContainText('"code":"origin_mismatch"');
+  });
+
   test('cannot read with the cookie', async ({ page, backend, baseURL }) => {
     await openPortal(page, (await backend.createCommunity()).manager);
     await page.goto(otherOrigin);

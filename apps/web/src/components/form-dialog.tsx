@@ -9,6 +9,7 @@ interface FormDialogProps extends FormStatus {
   title: string;
   description?: ReactNode;
   submitLabel: string;
+  isWide?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ export function FormDialog({
   title,
   description,
   submitLabel,
+  isWide,
   onClose,
   ...formProps
 }: FormDialogProps): ReactElement {
@@ -34,6 +36,7 @@ export function FormDialog({
     <Dialog
       title={title}
       description={description}
+      className={isWide ? 'max-w-4xl' : undefined}
       onClose={requestClose}
       footer={
         <>

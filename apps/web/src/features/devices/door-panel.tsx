@@ -10,7 +10,7 @@ import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, useState } from 'react';
-import { ConfirmedActionButton } from './confirmed-action-button';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { formatAudience } from './door-audience';
 import { DoorFormDialog } from './door-form-dialog';
 import { PairingSection } from './pairing-section';

@@ -8,7 +8,7 @@ import type { Kiosk } from '@foyer/contracts/kiosks';
 import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
 import { type ReactElement, useState } from 'react';
-import { ConfirmedActionButton } from './confirmed-action-button';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { getKioskStatus } from './device-status';
 import { RenameKioskDialog } from './kiosk-form-dialogs';
 import { PairingSection } from './pairing-section';

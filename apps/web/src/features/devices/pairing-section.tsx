@@ -4,8 +4,8 @@ import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailSection } from '@foyer/web-ui/detail-panel';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { useCommunity } from '../portal/community-context';
-import { ConfirmedActionButton } from './confirmed-action-button';
 import { type DeviceStatus, DeviceStatusChip, formatLastSeen } from './device-status';
 
 interface PairingSectionProps {

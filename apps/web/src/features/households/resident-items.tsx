@@ -5,7 +5,7 @@ import type { ExpectedResident, JoinStatus, Member } from '@foyer/contracts/hous
 import { Button } from '@foyer/web-ui/button';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ConfirmedActionButton } from '../devices/confirmed-action-button';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { useCommunity } from '../portal/community-context';
 import { JoinStatusChip } from './join-status-chip';
 import { formatContact, getPersonName } from './person-labels';

@@ -5,8 +5,8 @@ import { Button } from '@foyer/web-ui/button';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { FileText, KeyRound, Mail } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { QueryView } from '../../components/query-view';
-import { ConfirmedActionButton } from '../devices/confirmed-action-button';
 import { useCommunity } from '../portal/community-context';
 import { formatCount } from '../roster-imports/format-count';
 

@@ -19,7 +19,7 @@ function DayBar({ date, entryCount, maxEntryCount }: DayBarProps): ReactElement 
       <time dateTime={date} className="whitespace-nowrap max-md:w-20 md:text-center">
         <span className="md:block">{format(day, 'EEE')}</span> {format(day, 'MMM d')}
       </time>{' '}
-      <div className="flex flex-1 items-center gap-1.5 md:h-56 md:w-full md:flex-none md:flex-col-reverse md:border-b">
+      <div className="flex flex-1 items-center gap-1.5 md:h-44 md:w-full md:flex-none md:flex-col-reverse md:border-b">
         <div
           className="shrink-0 bg-accent/75 forced-color-adjust-none group-last:bg-accent max-md:h-4 max-md:rounded-r-sm md:w-3/5 md:rounded-t-md"
           style={{ flexBasis: `calc((100% - 2rem) * ${entryCount / maxEntryCount})` }}
