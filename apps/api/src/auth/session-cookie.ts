@@ -20,8 +20,13 @@ function getCookieOptions(publicUrl: string): CookieOptions {
 /** Browsers send Origin with every write, and with every read that a script makes across origins. */
 export function assertSameOrigin(request: Request, publicUrl: string): void {
   const { origin } = request.headers;
+  if (origin === publicUrl) return;
   const isRead = request.method === 'GET' || request.method === 'HEAD';
-  if (origin === publicUrl || (isRead && origin === undefined)) return;
+  // Links and images send no Origin, only Sec-Fetch-Site.
+  const fetchSite = request.headers['sec-fetch-site'];
+  const isFromOtherOrigin =
+    origin !== undefined || fetchSite === 'same-site' || fetchSite === 'cross-site';
+  if (isRead && !isFromOtherOrigin) return;
   throw createForbiddenError('origin_mismatch', `Open the portal at ${publicUrl} and try again`);
 }
 

@@ -99,4 +99,19 @@ describe('a cookie session', () => {
 
     expect(response.status).toBe(expectedStatus);
   });
+
+  it.each([
+    [{}, 200],
+    [{ 'Sec-Fetch-Site': 'same-origin' }, 200],
+    [{ 'Sec-Fetch-Site': 'none' }, 200],
+    [{ 'Sec-Fetch-Site': 'same-site' }, 403],
+    [{ 'Sec-Fetch-Site': 'cross-site' }, 403],
+    [{ Origin: 'https://other.test' }, 403],
+  ])('answers a read with headers %j with status %i', async (headers, expectedStatus) => {
+    const [cookie] = (await signInWithCookie()).headers['set-cookie'][0].split(';');
+
+    const response = await api.anonymous.get('/users/me').set({ Cookie: cookie, ...headers });
+
+    expect(response.status).toBe(expectedStatus);
+  });
 });
