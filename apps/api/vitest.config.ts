@@ -7,7 +7,7 @@ export default defineConfig({
     maxWorkers: 2,
     // Files share loaded modules. Each one still starts its own API on its own database.
     isolate: false,
-    // Worker threads bypass Vitest's transform, so the roster worker needs a TypeScript loader.
+    // The roster worker is a child process, which inherits this TypeScript loader.
     execArgv: ['--import', '@swc-node/register/esm-register'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
