@@ -4,6 +4,7 @@ import { Controller, Get, HttpStatus, Param, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import type { ByteRange } from '../adapters/file-storage';
 import { ApiError, createNotFoundError } from '../http/api-error';
+import { ignoreClientDisconnect } from '../http/client-disconnect';
 import { Endpoint } from '../http/endpoint.decorator';
 import { FilesService } from './files.service';
 import { SignedUrlsService } from './signed-urls.service';
@@ -15,12 +16,6 @@ const CONTENT_TYPE_BY_EXTENSION: Record<string, string> = {
   '.mp4': 'video/mp4',
   '.ts': 'video/mp2t',
 };
-
-/** Players and image views routinely close a response that they no longer need. */
-function ignoreClientDisconnect(error: NodeJS.ErrnoException): void {
-  const disconnectCodes = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
-  if (!disconnectCodes.includes(error.code ?? '')) throw error;
-}
 
 @Controller('files')
 export class FilesController {
