@@ -3,8 +3,17 @@ import { accessEventSchema } from './access-events';
 import { createRequiredTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
 import { directionsSchema, mapboxTokenSchema } from './directions';
 import { ENDED_KEY_STATES, KEY_STATES, VALID_KEY_STATES } from './key-state';
+import { WEEKDAYS } from './weekly-hours';
 
 const MAX_KEY_DOOR_COUNT = 200;
+
+const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Enter a time such as 14:30' });
+
+const weeklyHoursSchema = z.object({
+  weekdays: z.array(z.enum(WEEKDAYS, 'Choose days of the week')).max(WEEKDAYS.length),
+  startTime: timeOfDaySchema.describe('HH:mm in the community’s time zone.'),
+  endTime: timeOfDaySchema.describe('On the next day if it is not after startTime.'),
+});
 
 const keyFieldsSchema = z.object({
   id: idSchema,
@@ -16,8 +25,10 @@ const keyFieldsSchema = z.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   singleUse: z.boolean(),
+  delivery: z.boolean(),
+  weeklyHours: weeklyHoursSchema.nullable(),
   state: z.enum(KEY_STATES),
-  usedAt: instantSchema.nullable(),
+  usedAt: instantSchema.nullable().describe('When the key became used, or a delivery key will.'),
   isUsePending: z
     .boolean()
     .describe('The door has not confirmed the use, so the key may become active again.'),
@@ -29,27 +40,35 @@ export type KeyFields = z.infer<typeof keyFieldsSchema>;
 export const sharedKeySchema = keyFieldsSchema
   .extend({
     url: z.string().nullable().describe('The link to share. null once the key has ended.'),
+    pin: z.string().nullable().describe('null without a kiosk’s door, and once the key has ended.'),
   })
   .meta({ id: 'SharedKey' });
 export type SharedKey = z.infer<typeof sharedKeySchema>;
 
-/** A key as managers see it: with its issuer, and without its link. */
+/** A key as managers see it: with its issuer, and without its link or PIN. */
 export const communityKeySchema = keyFieldsSchema
   .extend({ issuerName: z.string(), unitLabel: z.string(), unitBuilding: z.string() })
   .meta({ id: 'CommunityKey' });
 export type CommunityKey = z.infer<typeof communityKeySchema>;
 
-/** The window's rules depend on the community's time zone: see findKeyWindowError. */
-export const createKeySchema = z.object({
-  holderName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter who the key is for'),
-  doorIds: z
-    .array(idSchema, 'Choose at least one door')
-    .min(1)
-    .max(MAX_KEY_DOOR_COUNT, `Choose at most ${MAX_KEY_DOOR_COUNT} doors`),
-  startsAt: instantSchema,
-  endsAt: instantSchema,
-  singleUse: z.boolean().default(false),
-});
+/** findKeyWindowError and findWeeklyHoursError hold the rules that depend on the time zone. */
+export const createKeySchema = z
+  .object({
+    holderName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter who the key is for'),
+    doorIds: z
+      .array(idSchema, 'Choose at least one door')
+      .min(1)
+      .max(MAX_KEY_DOOR_COUNT, `Choose at most ${MAX_KEY_DOOR_COUNT} doors`),
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    singleUse: z.boolean().default(false),
+    delivery: z.boolean().optional(),
+    weeklyHours: weeklyHoursSchema.nullish(),
+  })
+  .refine(({ singleUse, delivery }) => !(singleUse && delivery), {
+    path: ['delivery'],
+    error: 'Choose either single use or delivery',
+  });
 export type CreateKeyInput = z.infer<typeof createKeySchema>;
 
 export const keyOpeningSchema = accessEventSchema
@@ -59,14 +78,21 @@ export const keyOpeningSchema = accessEventSchema
 export type KeyOpening = z.infer<typeof keyOpeningSchema>;
 
 const validGuestKeySchema = z.object({
-  state: z.enum(VALID_KEY_STATES),
+  state: z.enum(VALID_KEY_STATES).describe('"scheduled" also between a key’s weekly hours.'),
   holderName: z.string(),
   issuerName: z.string(),
   community: z.object({ name: z.string(), address: z.string(), timezone: z.string() }),
   startsAt: instantSchema,
   endsAt: instantSchema,
   singleUse: z.boolean(),
-  doors: z.array(z.object({ id: idSchema, name: z.string() })),
+  delivery: z.boolean(),
+  weeklyHours: weeklyHoursSchema.nullable(),
+  usedAt: instantSchema.nullable().describe('When a delivery key that has opened a door ends.'),
+  period: z
+    .object({ startsAt: instantSchema, endsAt: instantSchema })
+    .describe('The current or next interval in which the key opens doors.'),
+  pin: z.string().nullable(),
+  doors: z.array(z.object({ id: idSchema, name: z.string(), hasKiosk: z.boolean() })),
   directions: directionsSchema.nullable().describe('null until the key is active.'),
   mapboxToken: mapboxTokenSchema,
   serverTime: instantSchema,

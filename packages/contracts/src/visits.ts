@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { idSchema, instantSchema } from './common';
+import { idempotentRequestSchema, idSchema, instantSchema } from './common';
+import { PIN_LENGTH } from './key-pin';
 
 /** "pin" marks a visit without a call: the visitor entered a key's PIN. */
 export const CALL_STATES = [
@@ -85,3 +86,13 @@ export const latestCallSchema = z
   .object({ call: kioskCallSchema.nullable() })
   .meta({ id: 'LatestCall' });
 export type LatestCall = z.infer<typeof latestCallSchema>;
+
+const PIN_FORMAT_MESSAGE = `Enter the ${PIN_LENGTH}-digit PIN`;
+
+export const pinEntrySchema = idempotentRequestSchema.extend({
+  pin: z
+    .string(PIN_FORMAT_MESSAGE)
+    .overwrite((pin) => pin.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), PIN_FORMAT_MESSAGE),
+});
+export type PinEntryInput = z.infer<typeof pinEntrySchema>;

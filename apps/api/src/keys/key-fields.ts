@@ -3,6 +3,7 @@ import type { KeyFields } from '@foyer/contracts/keys';
 import type { KeyRow } from './keys.tables';
 
 export function toKeyFields(row: KeyRow, now: Date): KeyFields {
+  const state = getKeyState(row, now);
   return {
     id: row.id,
     issuerId: row.issuerId,
@@ -13,9 +14,11 @@ export function toKeyFields(row: KeyRow, now: Date): KeyFields {
     startsAt: row.startsAt.toISOString(),
     endsAt: row.endsAt.toISOString(),
     singleUse: row.singleUse,
-    state: getKeyState(row, now),
+    delivery: row.delivery,
+    weeklyHours: row.weeklyHours,
+    state,
     usedAt: row.usedAt?.toISOString() ?? null,
-    isUsePending: row.pendingEventId !== null && row.validUntil > now,
+    isUsePending: state === 'used' && row.pendingEventId !== null && row.validUntil > now,
     revokedAt: row.revokedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };

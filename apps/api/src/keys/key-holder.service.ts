@@ -12,6 +12,8 @@ import { findBearerToken } from '../principals/bearer-token';
 import { PrincipalResolvers } from '../principals/principal-resolvers';
 import { hashToken } from '../secrets/tokens';
 import { findKeyHolder, type KeyHolderPrincipal } from './key-holder.repository';
+import { findKeyPeriod } from './key-period';
+import { KeyPinsService } from './key-pins.service';
 
 /** Authenticates a key's token and decides what its holder may see. */
 @Injectable()
@@ -21,6 +23,7 @@ export class KeyHolderService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly directions: DirectionsService,
+    private readonly keyPins: KeyPinsService,
     private readonly resolvers: PrincipalResolvers,
   ) {}
 
@@ -28,11 +31,14 @@ export class KeyHolderService implements OnModuleInit {
     this.resolvers.registerResolver('key_holder', (request) => this.resolveKeyHolder(request));
   }
 
-  async getGuestKey({ key, issuer }: KeyHolderPrincipal): Promise<GuestKey> {
+  async getGuestKey({ key, issuer, timeZone }: KeyHolderPrincipal): Promise<GuestKey> {
     const now = this.clock.getNow();
-    const state = getKeyState(key, now);
-    if (!isValidKeyState(state)) return { state };
+    const keyState = getKeyState(key, now);
+    if (!isValidKeyState(keyState)) return { state: keyState };
+    const period = findKeyPeriod(key, timeZone, now);
+    if (!period) return { state: 'expired' };
 
+    const state = now < period.startsAt ? 'scheduled' : 'active';
     const site = await this.directions.getMemberSite(issuer);
     const doors = site.doors.filter((door) => key.doorIds.includes(door.id));
     return {
@@ -43,6 +49,11 @@ export class KeyHolderService implements OnModuleInit {
       startsAt: key.startsAt.toISOString(),
       endsAt: key.endsAt.toISOString(),
       singleUse: key.singleUse,
+      delivery: key.delivery,
+      weeklyHours: key.weeklyHours,
+      usedAt: key.usedAt?.toISOString() ?? null,
+      period: { startsAt: period.startsAt.toISOString(), endsAt: period.endsAt.toISOString() },
+      pin: doors.some((door) => door.hasKiosk) ? this.keyPins.getPin(key) : null,
       doors,
       directions: state === 'active' ? createDirections({ ...site, doors }) : null,
       mapboxToken: this.config.MAPBOX_TOKEN ?? null,

@@ -3,6 +3,7 @@ import { AccessEventsModule } from '../access-events/access-events.module';
 import { DirectionsModule } from '../directions/directions.module';
 import { DoorsModule } from '../doors/doors.module';
 import { MembershipsModule } from '../memberships/memberships.module';
+import { NotificationsModule } from '../notifications/notifications.module';
 import { UnlockModule } from '../unlock/unlock.module';
 import { UsersModule } from '../users/users.module';
 import { CommunityKeysController } from './community-keys.controller';
@@ -10,6 +11,8 @@ import { KeyErasureService } from './key-erasure.service';
 import { KeyHolderController } from './key-holder.controller';
 import { KeyHolderService } from './key-holder.service';
 import { KeyLinksService } from './key-links.service';
+import { KeyOutcomesService } from './key-outcomes.service';
+import { KeyPinsService } from './key-pins.service';
 import { KeyUnlockService } from './key-unlock.service';
 import { KeysController } from './keys.controller';
 import { KeysService } from './keys.service';
@@ -20,10 +23,20 @@ import { KeysService } from './keys.service';
     DirectionsModule,
     DoorsModule,
     MembershipsModule,
+    NotificationsModule,
     UnlockModule,
     UsersModule,
   ],
   controllers: [CommunityKeysController, KeyHolderController, KeysController],
-  providers: [KeyErasureService, KeyHolderService, KeyLinksService, KeyUnlockService, KeysService],
+  providers: [
+    KeyErasureService,
+    KeyHolderService,
+    KeyLinksService,
+    KeyOutcomesService,
+    KeyPinsService,
+    KeyUnlockService,
+    KeysService,
+  ],
+  exports: [KeyPinsService, KeyUnlockService],
 })
 export class KeysModule {}

@@ -3,9 +3,11 @@ import type { Page, PageQuery } from '@foyer/contracts/common';
 import { isValidKeyState, MAX_VALID_KEY_COUNT } from '@foyer/contracts/key-state';
 import { findKeyWindowError } from '@foyer/contracts/key-window';
 import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
+import { findWeeklyHoursError } from '@foyer/contracts/weekly-hours';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database } from '../database/database';
+import { isConstraintViolation } from '../database/database-errors';
 import { createPage } from '../database/pagination';
 import { DirectionsService } from '../directions/directions.service';
 import { createConflictError, createFieldError, createNotFoundError } from '../http/api-error';
@@ -15,8 +17,11 @@ import { UserSockets } from '../realtime/user-sockets';
 import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
 import { toKeyFields } from './key-fields';
 import { KeyLinksService } from './key-links.service';
+import { KeyPinsService } from './key-pins.service';
 import * as repository from './keys.repository';
-import type { KeyRow } from './keys.tables';
+import { KEY_PIN_CONSTRAINT, type KeyRow } from './keys.tables';
+
+type NewKey = Omit<KeyRow, 'validUntil'>;
 
 /** What issuers and managers do with keys. KeyHolderService serves the holder. */
 @Injectable()
@@ -26,6 +31,7 @@ export class KeysService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly directions: DirectionsService,
     private readonly keyLinks: KeyLinksService,
+    private readonly keyPins: KeyPinsService,
     private readonly memberships: MembershipsService,
     private readonly userSockets: UserSockets,
   ) {}
@@ -42,6 +48,8 @@ export class KeysService implements OnModuleInit {
     const window = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
     const windowError = findKeyWindowError(window, community.timezone, now);
     if (windowError) throw createFieldError('endsAt', windowError);
+    const hoursError = findWeeklyHoursError(input.weeklyHours, window, community.timezone, now);
+    if (hoursError) throw createFieldError('weeklyHours', hoursError);
     if (!input.doorIds.every((doorId) => doors.some((door) => door.id === doorId))) {
       throw createFieldError(
         'doorIds',
@@ -50,7 +58,7 @@ export class KeysService implements OnModuleInit {
       );
     }
 
-    const row = await this.insertWithinLimit({
+    const newKey: NewKey = {
       id: randomUUID(),
       membershipId: member.membershipId,
       issuerId: member.userId,
@@ -60,12 +68,19 @@ export class KeysService implements OnModuleInit {
       doorIds: [...new Set(input.doorIds)],
       ...window,
       singleUse: input.singleUse,
+      delivery: input.delivery ?? false,
+      weeklyHours: input.weeklyHours ?? null,
       ...this.keyLinks.createStoredToken(),
+      pinHash: null,
+      encryptedPin: null,
       usedAt: null,
       pendingEventId: null,
+      arrivedAt: null,
       revokedAt: null,
       createdAt: now,
-    });
+    };
+    const hasKioskDoor = doors.some((door) => door.hasKiosk && input.doorIds.includes(door.id));
+    const row = await (hasKioskDoor ? this.insertWithPin(newKey) : this.insertWithinLimit(newKey));
     this.emitKeysUpdate(row);
     return this.toSharedKey(row);
   }
@@ -139,7 +154,18 @@ export class KeysService implements OnModuleInit {
     return row;
   }
 
-  private insertWithinLimit(values: Omit<KeyRow, 'validUntil'>): Promise<KeyRow> {
+  /** Generates another PIN when the community has already issued this one. */
+  private async insertWithPin(newKey: NewKey): Promise<KeyRow> {
+    const storedPin = this.keyPins.createStoredPin(newKey.communityId);
+    try {
+      return await this.insertWithinLimit({ ...newKey, ...storedPin });
+    } catch (error) {
+      if (isConstraintViolation(error, KEY_PIN_CONSTRAINT)) return this.insertWithPin(newKey);
+      throw error;
+    }
+  }
+
+  private insertWithinLimit(values: NewKey): Promise<KeyRow> {
     const { membershipId, createdAt } = values;
     return this.database.runTransaction(async (transaction) => {
       const isMember = await repository.lockMembership(transaction, membershipId);
@@ -165,6 +191,7 @@ export class KeysService implements OnModuleInit {
 
   private toSharedKey(row: KeyRow): SharedKey {
     const fields = toKeyFields(row, this.clock.getNow());
-    return { ...fields, url: isValidKeyState(fields.state) ? this.keyLinks.getKeyUrl(row) : null };
+    if (!isValidKeyState(fields.state)) return { ...fields, url: null, pin: null };
+    return { ...fields, url: this.keyLinks.getKeyUrl(row), pin: this.keyPins.getPin(row) };
   }
 }

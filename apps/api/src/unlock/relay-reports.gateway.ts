@@ -27,7 +27,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
-  private readonly eventIdsWithoutClaim = new Set<string>();
+  private readonly unpublishedEventIds = new Set<string>();
 
   constructor(private readonly accessEvents: AccessEventsService) {}
 
@@ -42,7 +42,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
-    const wasApplied = this.eventIdsWithoutClaim.has(report.eventId)
+    const wasApplied = this.unpublishedEventIds.has(report.eventId)
       ? await this.accessEvents.applyRelayReportWithoutClaim(socket.data.doorId, report)
       : await this.accessEvents.applyRelayReport(socket.data.doorId, report);
     if (!wasApplied) return;
@@ -53,21 +53,21 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
   /** Resolves with the stored report's status, or with undefined after `timeoutMs`. */
   waitForReport(
     eventId: string,
-    { timeoutMs, hasClaim }: { timeoutMs: number; hasClaim: boolean },
+    { timeoutMs, isPublished }: { timeoutMs: number; isPublished: boolean },
   ): Promise<RelayStatus | undefined> {
     const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
       const finishWaiting = (relayStatus?: RelayStatus): void => {
         clearTimeout(timer);
         this.reportEmitter.off(eventId, finishWaiting);
         this.pendingReports.delete(pendingReport);
-        this.eventIdsWithoutClaim.delete(eventId);
+        this.unpublishedEventIds.delete(eventId);
         resolve(relayStatus);
       };
       const timer = setTimeout(finishWaiting, timeoutMs);
       this.reportEmitter.on(eventId, finishWaiting);
     });
     this.pendingReports.add(pendingReport);
-    if (!hasClaim) this.eventIdsWithoutClaim.add(eventId);
+    if (!isPublished) this.unpublishedEventIds.add(eventId);
     return pendingReport;
   }
 

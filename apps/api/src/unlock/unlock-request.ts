@@ -27,6 +27,15 @@ export interface UnlockRequest {
    * the command's outcome as relayStatusChanged.
    */
   claimAccess?: (transaction: Transaction, eventId: string) => Promise<ErrorResponse | null>;
+  /** Publishes relayStatusChanged even without claimAccess, at the cost of a transaction. */
+  publishesOutcome?: boolean;
+}
+
+export function isOutcomePublished({
+  claimAccess,
+  publishesOutcome = false,
+}: UnlockRequest): boolean {
+  return claimAccess !== undefined || publishesOutcome;
 }
 
 export function createAccessEventRow(request: UnlockRequest): AccessEventRow {

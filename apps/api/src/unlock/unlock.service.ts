@@ -16,7 +16,12 @@ import { createConflictError } from '../http/api-error';
 import type { MemberPrincipal } from '../principals/principals';
 import { RelayReportsGateway } from './relay-reports.gateway';
 import { createUnlockError } from './unlock-error';
-import { createAccessEventRow, DOOR_NOT_ALLOWED, type UnlockRequest } from './unlock-request';
+import {
+  createAccessEventRow,
+  DOOR_NOT_ALLOWED,
+  isOutcomePublished,
+  type UnlockRequest,
+} from './unlock-request';
 
 export interface DoorTap {
   doorId: string;
@@ -106,8 +111,8 @@ export class UnlockService {
   ): Promise<AccessEventRow> {
     const timeoutMs = event.at.getTime() + RELAY_REPORT_TIMEOUT_MS - this.clock.getNow().getTime();
     if (event.relayStatus !== 'unconfirmed' || event.isReported || timeoutMs <= 0) return event;
-    const hasClaim = request.claimAccess !== undefined;
-    const relayStatus = await this.relayReports.waitForReport(event.id, { timeoutMs, hasClaim });
+    const isPublished = isOutcomePublished(request);
+    const relayStatus = await this.relayReports.waitForReport(event.id, { timeoutMs, isPublished });
     if (relayStatus) return { ...event, relayStatus, isReported: true };
     // Another process may have stored a report whose forwarded copy did not arrive.
     return this.accessEvents.getEventByRequestId(event.requestId);

@@ -1,29 +1,21 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
-import {
-  type CallState,
-  ENTRY_PHOTO_RETENTION_DAYS,
-  type LatestCall,
-  type PlacedCall,
-} from '@foyer/contracts/visits';
+import { type CallState, type LatestCall, type PlacedCall } from '@foyer/contracts/visits';
 import { Inject, Injectable } from '@nestjs/common';
-import { addDays } from 'date-fns/addDays';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import type { Logger } from 'pino';
 import { Clock } from '../adapters/clock';
 import { CONFIG, type Config } from '../config/config';
 import { Database, type Transaction } from '../database/database';
 import { createNotFoundError } from '../http/api-error';
 import type { KioskPrincipal } from '../kiosks/kiosk-sockets';
 import { lockKioskInService } from '../kiosks/kiosks.repository';
-import { LOGGER } from '../logging/logger';
-import { PhotosService } from '../photos/photos.service';
 import { UserSockets } from '../realtime/user-sockets';
 import { toKioskCall } from './call-rules';
 import { CallsService } from './calls.service';
 import { createIceServers } from './ice-servers';
 import { findUnitResidents, insertRecipients, type UnitResident } from './recipients.repository';
 import { ResidentCallsService } from './resident-calls.service';
+import { VisitPhotosService } from './visit-photos.service';
 import type { VisitWithKiosk } from './visits.repository';
 import * as repository from './visits.repository';
 
@@ -49,6 +41,7 @@ function createVisit(
     kioskId,
     kioskName,
     doorId,
+    requestId: null,
     hasRung,
     openedDoor: false,
     answeringMembershipId: null,
@@ -65,13 +58,12 @@ function createVisit(
 export class KioskCallsService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
-    @Inject(LOGGER) private readonly logger: Logger,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly calls: CallsService,
-    private readonly photos: PhotosService,
     private readonly residentCalls: ResidentCallsService,
     private readonly userSockets: UserSockets,
+    private readonly visitPhotos: VisitPhotosService,
   ) {}
 
   async placeCall(
@@ -83,7 +75,7 @@ export class KioskCallsService {
     if (!residents) throw createNotFoundError('unit');
     const visit = createVisit(kiosk, {
       unitId,
-      photoId: image && (await this.storeEntryPhoto(kiosk.kioskId, image)),
+      photoId: image && (await this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image)),
       callState: getInitialCallState(residents),
       startedAt: this.clock.getNow(),
     });
@@ -128,16 +120,5 @@ export class KioskCallsService {
     const visitId = await repository.findOpenVisitId(transaction, kioskId);
     if (!visitId) return;
     await this.calls.endCall(transaction, await this.calls.lockCall(transaction, visitId));
-  }
-
-  /** Returns null for an unreadable image or a storage failure, which must not stop the call. */
-  private async storeEntryPhoto(kioskId: string, image: Buffer): Promise<string | null> {
-    const expiresAt = addDays(this.clock.getNow(), ENTRY_PHOTO_RETENTION_DAYS);
-    try {
-      return await this.photos.storePhoto(kioskId, image, expiresAt);
-    } catch (error) {
-      this.logger.warn({ error, kioskId }, 'Entry photo was not stored');
-      return null;
-    }
   }
 }

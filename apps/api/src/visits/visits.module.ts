@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccessEventsModule } from '../access-events/access-events.module';
 import { AuthModule } from '../auth/auth.module';
 import { DoorsModule } from '../doors/doors.module';
+import { KeysModule } from '../keys/keys.module';
 import { KiosksModule } from '../kiosks/kiosks.module';
 import { MembershipsModule } from '../memberships/memberships.module';
 import { NotificationsModule } from '../notifications/notifications.module';
@@ -15,21 +16,26 @@ import { CallUnlockService } from './call-unlock.service';
 import { CallsService } from './calls.service';
 import { KioskCallsController } from './kiosk-calls.controller';
 import { KioskCallsService } from './kiosk-calls.service';
+import { PinEntryController } from './pin-entry.controller';
+import { PinEntryService } from './pin-entry.service';
+import { PinFailuresService } from './pin-failures.service';
 import { ResidentCallsController } from './resident-calls.controller';
 import { ResidentCallsService } from './resident-calls.service';
+import { VisitPhotosService } from './visit-photos.service';
 
 @Module({
   imports: [
     AccessEventsModule,
     AuthModule,
     DoorsModule,
+    KeysModule,
     KiosksModule,
     MembershipsModule,
     NotificationsModule,
     PhotosModule,
     UnlockModule,
   ],
-  controllers: [KioskCallsController, ResidentCallsController],
+  controllers: [KioskCallsController, PinEntryController, ResidentCallsController],
   providers: [
     CallRevocationsService,
     CallSignalsService,
@@ -38,8 +44,11 @@ import { ResidentCallsService } from './resident-calls.service';
     CallsService,
     KioskCallsService,
     KioskSignalsGateway,
+    PinEntryService,
+    PinFailuresService,
     ResidentCallsService,
     ResidentSignalsGateway,
+    VisitPhotosService,
   ],
 })
 export class VisitsModule {}

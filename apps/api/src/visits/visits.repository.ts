@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
@@ -83,7 +83,7 @@ const latestKioskVisitQuery = prepareQuery('latest_kiosk_visit', (orm) =>
   orm
     .select()
     .from(visits)
-    .where(eq(visits.kioskId, sql.placeholder('kioskId')))
+    .where(and(eq(visits.kioskId, sql.placeholder('kioskId')), ne(visits.callState, 'pin')))
     .orderBy(desc(visits.startedAt), desc(visits.id))
     .limit(1),
 );

@@ -32,6 +32,8 @@ export const visits = pgTable(
     /** null when the camera failed, and after the photo's retention period. */
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     callState: callStateEnum().notNull(),
+    /** The kiosk's id for a PIN entry, so that a repeated request adds no visit. null for a call. */
+    requestId: uuid(),
     /** false when nobody could be called: the unit is vacant, or all have Do Not Disturb on. */
     hasRung: boolean().notNull().default(true),
     openedDoor: boolean().notNull().default(false),
@@ -49,6 +51,9 @@ export const visits = pgTable(
   },
   (table) => [
     uniqueIndex('visits_open_call_unique').on(table.kioskId).where(isNull(table.endedAt)),
+    uniqueIndex('visits_request_unique')
+      .on(table.kioskId, table.requestId)
+      .where(isNotNull(table.requestId)),
     index('visits_kiosk_index').on(table.kioskId, table.startedAt, table.id),
     index('visits_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
   ],

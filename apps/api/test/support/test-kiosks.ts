@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
 import type { Door } from '@foyer/contracts/doors';
 import { TestClient } from './test-client';
@@ -41,4 +42,11 @@ export async function connectKiosk(kiosk: TestKiosk) {
 export function placeCall(kiosk: TestClient, unitId: string, photo: Buffer | null = ENTRY_PHOTO) {
   const request = kiosk.post(`/kiosk/units/${unitId}/calls`);
   return photo ? request.attach('file', photo, 'entry-photo') : request;
+}
+
+export function enterPin(kiosk: TestClient, pin: string, requestId: string = randomUUID()) {
+  return kiosk
+    .post('/kiosk/unlock')
+    .field({ pin, requestId })
+    .attach('file', ENTRY_PHOTO, 'entry-photo');
 }

@@ -1,0 +1,56 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AccessEventsService } from '../access-events/access-events.service';
+import type { AccessEventRow } from '../access-events/access-events.tables';
+import type { Transaction } from '../database/database';
+import { NotificationsService } from '../notifications/notifications.service';
+import { isNewArrival } from './key-arrival';
+import { settleUse } from './key-use';
+import { lockKey, recordArrival } from './key-use.repository';
+import { KeysService } from './keys.service';
+import type { KeyRow } from './keys.tables';
+
+/** Applies a door's relay status to the key that was used: its claim and its guest's arrival. */
+@Injectable()
+export class KeyOutcomesService implements OnModuleInit {
+  constructor(
+    private readonly accessEvents: AccessEventsService,
+    private readonly keys: KeysService,
+    private readonly notifications: NotificationsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.accessEvents.relayStatusChanged.addHandler((transaction, event) =>
+      this.applyOutcome(transaction, event),
+    );
+  }
+
+  private async applyOutcome(transaction: Transaction, event: AccessEventRow): Promise<void> {
+    // An unconfirmed relay may have pulsed, so the claim stays.
+    if (!event.keyId || event.relayStatus === 'unconfirmed') return;
+    const zonedKey = await lockKey(transaction, event.keyId);
+    if (!zonedKey) return;
+    await settleUse(transaction, zonedKey.key, event);
+    if (event.relayStatus === 'pulsed' && isNewArrival(zonedKey, event.at)) {
+      await this.announceArrival(transaction, zonedKey.key, event);
+    }
+    transaction.onCommit(() => this.keys.emitKeysUpdate(zonedKey.key));
+  }
+
+  private async announceArrival(
+    transaction: Transaction,
+    { id: keyId, communityId, membershipId, holderName }: KeyRow,
+    { doorId, at }: AccessEventRow,
+  ): Promise<void> {
+    const { doorName } = await recordArrival(transaction, { keyId, doorId, arrivedAt: at });
+    await this.notifications.notifyMembers(
+      transaction,
+      { communityId, role: 'resident', membershipIds: [membershipId] },
+      {
+        type: 'guest_arrival',
+        title: `${holderName} has arrived`,
+        body: `They opened ${doorName} with your key.`,
+        subject: { kind: 'key', id: keyId },
+      },
+    );
+  }
+}

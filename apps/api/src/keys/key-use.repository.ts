@@ -1,0 +1,102 @@
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { type AccessEventRow, accessEvents } from '../access-events/access-events.tables';
+import { communities } from '../communities/communities.tables';
+import type { Executor, Transaction } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { doors } from '../doors/doors.tables';
+import { type KeyRow, sharedKeys } from './keys.tables';
+
+export interface ZonedKey {
+  key: KeyRow;
+  /** The community's time zone, in which the key's weekly hours apply. */
+  timeZone: string;
+}
+
+type KeyUse = { keyId: string; eventId: string | null; usedAt: Date | null };
+
+const hasKeyId = eq(sharedKeys.id, sql.placeholder('keyId'));
+const keyUseColumns = {
+  usedAt: createValuePlaceholder('usedAt'),
+  pendingEventId: createValuePlaceholder('eventId'),
+};
+
+const lockKeyQuery = prepareQuery('lock_shared_key', (orm) =>
+  orm
+    .select({ key: sharedKeys, timeZone: communities.timezone })
+    .from(sharedKeys)
+    .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
+    .where(hasKeyId)
+    .for('no key update', { of: sharedKeys }),
+);
+
+/** Returns undefined for a key that was deleted with its issuer's account. */
+export async function lockKey(
+  transaction: Transaction,
+  keyId: string,
+): Promise<ZonedKey | undefined> {
+  const [row] = await lockKeyQuery(transaction).execute({ keyId });
+  return row;
+}
+
+const claimSingleUseQuery = prepareQuery('claim_key_use', (orm) =>
+  orm
+    .update(sharedKeys)
+    .set(keyUseColumns)
+    .where(and(hasKeyId, isNull(sharedKeys.usedAt), isNull(sharedKeys.revokedAt))),
+);
+
+/** Returns false when the key is already used or revoked. */
+export async function claimSingleUse(executor: Executor, keyUse: KeyUse): Promise<boolean> {
+  const { rowCount } = await claimSingleUseQuery(executor).execute(keyUse);
+  return rowCount === 1;
+}
+
+const updateUseQuery = prepareQuery('update_key_use', (orm) =>
+  orm.update(sharedKeys).set(keyUseColumns).where(hasKeyId),
+);
+
+/** `transaction` must hold the key's lock. */
+export async function updateUse(transaction: Transaction, keyUse: KeyUse): Promise<void> {
+  await updateUseQuery(transaction).execute(keyUse);
+}
+
+const firstOpeningQuery = prepareQuery('first_key_opening', (orm) =>
+  orm
+    .select()
+    .from(accessEvents)
+    .where(
+      and(
+        eq(accessEvents.keyId, sql.placeholder('keyId')),
+        ne(accessEvents.relayStatus, 'not_pulsed'),
+      ),
+    )
+    .orderBy(accessEvents.at, accessEvents.id)
+    .limit(1),
+);
+
+/** The key's earliest event whose relay pulsed or may have. */
+export async function findFirstOpening(
+  executor: Executor,
+  keyId: string,
+): Promise<AccessEventRow | undefined> {
+  const [event] = await firstOpeningQuery(executor).execute({ keyId });
+  return event;
+}
+
+const recordArrivalQuery = prepareQuery('record_key_arrival', (orm) =>
+  orm
+    .update(sharedKeys)
+    .set({ arrivedAt: createValuePlaceholder('arrivedAt') })
+    .from(doors)
+    .where(and(hasKeyId, eq(doors.id, sql.placeholder('doorId'))))
+    .returning({ doorName: doors.name }),
+);
+
+export async function recordArrival(
+  transaction: Transaction,
+  arrival: { keyId: string; doorId: string; arrivedAt: Date },
+): Promise<{ doorName: string }> {
+  return getOnlyRow(await recordArrivalQuery(transaction).execute(arrival));
+}
