@@ -6,7 +6,9 @@ import { DoorsService } from '@foyer/api/doors/doors.service';
 import { KeysService } from '@foyer/api/keys/keys.service';
 import { createAccessEventRow } from '@foyer/api/unlock/unlock-request';
 import type { Door } from '@foyer/contracts/doors';
+import { formatPin } from '@foyer/contracts/key-pin';
 import type { SharedKey } from '@foyer/contracts/keys';
+import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
@@ -20,6 +22,8 @@ interface KeySeed {
   startOffsetHours: number;
   durationHours: number;
   singleUse?: boolean;
+  delivery?: boolean;
+  weeklyHours?: WeeklyHours;
 }
 
 function createKey({ app, clock, members }: SeedContext, seed: KeySeed): Promise<SharedKey> {
@@ -31,11 +35,13 @@ function createKey({ app, clock, members }: SeedContext, seed: KeySeed): Promise
     startsAt: startsAt.toISOString(),
     endsAt: addHours(startsAt, seed.durationHours).toISOString(),
     singleUse: seed.singleUse ?? false,
+    delivery: seed.delivery,
+    weeklyHours: seed.weeklyHours,
   });
 }
 
 /** Records a confirmed opening of each of the key's doors, shortly after its start. */
-async function recordOpenings({ app, members }: SeedContext, key: SharedKey): Promise<void> {
+async function recordOpenings({ app, clock, members }: SeedContext, key: SharedKey): Promise<void> {
   const accessEvents = app.get(AccessEventsService);
   for (const [index, doorId] of key.doorIds.entries()) {
     const event: AccessEventRow = {
@@ -50,6 +56,7 @@ async function recordOpenings({ app, members }: SeedContext, key: SharedKey): Pr
       relayStatus: 'pulsed',
       isReported: true,
     };
+    clock.setTime(event.at);
     await app.get(Database).runTransaction(async (transaction) => {
       await accessEvents.recordEvent(transaction, event);
       await accessEvents.relayStatusChanged.runHandlers(transaction, event);
@@ -63,18 +70,44 @@ function addKeyShortcut({ addShortcut }: SeedContext, label: string, key: Shared
   addShortcut({ label, description: `Ana’s key for ${key.holderName}`, path: pathname + hash });
 }
 
-/** Gives Ana a key in each state. */
+/** Gives Ana a key in each state and of each kind. */
 export async function seedKeys(context: SeedContext): Promise<void> {
   const { mainEntrance, alderLobby, garage, packageRoom } = context.doors;
 
   const activeKey = await createKey(context, {
-    holderName: 'Jordan (dog walker)',
+    holderName: 'Lucia (sister)',
     doors: [mainEntrance, alderLobby],
     startOffsetHours: -26,
     durationHours: 29 * 24,
   });
   await recordOpenings(context, activeKey);
   addKeyShortcut(context, 'Key page', activeKey);
+
+  if (activeKey.pin) {
+    context.addShortcut({
+      label: 'Kiosk PIN',
+      description: `Opens ${mainEntrance.name} from its kiosk`,
+      code: formatPin(activeKey.pin),
+    });
+  }
+
+  const weeklyKey = await createKey(context, {
+    holderName: 'Jordan (dog walker)',
+    doors: [mainEntrance, alderLobby],
+    startOffsetHours: -2,
+    durationHours: 28 * 24,
+    weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
+  });
+  addKeyShortcut(context, 'Weekly key page', weeklyKey);
+
+  const deliveryKey = await createKey(context, {
+    holderName: 'Parcel courier',
+    doors: [mainEntrance, alderLobby],
+    startOffsetHours: -1,
+    durationHours: 7 * 24,
+    delivery: true,
+  });
+  addKeyShortcut(context, 'Delivery key page', deliveryKey);
 
   const scheduledKey = await createKey(context, {
     holderName: 'Mom and Dad',

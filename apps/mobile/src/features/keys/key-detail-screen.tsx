@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { KeyActions } from './key-actions';
 import { KeyOpeningRow } from './key-opening-row';
+import { KeyPinPanel } from './key-pin-panel';
 import { KeySummary } from './key-summary';
 
 export function KeyDetailScreen(): ReactElement {
@@ -29,6 +30,7 @@ export function KeyDetailScreen(): ReactElement {
             <>
               <Card>
                 <KeySummary sharedKey={sharedKey} />
+                <KeyPinPanel sharedKey={sharedKey} />
               </Card>
               <KeyActions sharedKey={sharedKey} />
               <SectionHeader title="Openings" />

@@ -1,4 +1,7 @@
 import type { Community } from '@foyer/contracts/communities';
+import { formatPin } from '@foyer/contracts/key-pin';
+import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
+import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
 import { toZonedDate } from '@foyer/contracts/time-format';
 import { showToast } from '@foyer/mobile-ui';
@@ -15,19 +18,27 @@ function formatAbsoluteTime(instant: string, timeZone: string): string {
   return format(toZonedDate(instant, timeZone), "EEE, MMM d 'at' h:mm a");
 }
 
-export async function shareKeyLink(sharedKey: SharedKey, community: Community): Promise<void> {
+function createShareMessage(sharedKey: SharedKey, community: Community): string {
+  const { singleUse, delivery, weeklyHours, pin, url } = sharedKey;
   const start = formatAbsoluteTime(sharedKey.startsAt, community.timezone);
   const end = formatAbsoluteTime(sharedKey.endsAt, community.timezone);
-  const message = [
+  const lines = [
     `Here’s your key to ${community.name}, ${community.address}.`,
-    sharedKey.singleUse
+    singleUse
       ? `It works once, between ${start} and ${end}.`
       : `It works from ${start} until ${end}.`,
+    weeklyHours && `Hours: ${formatWeeklyHours(weeklyHours)}.`,
+    delivery && `Once you open a door, you have ${DELIVERY_DURATION_MINUTES} minutes for the rest.`,
+    pin && `No signal? Enter PIN ${formatPin(pin)} at the kiosk.`,
     // Android drops Share's `url` option, so the link is part of the message.
-    sharedKey.url,
-  ].join('\n');
+    url,
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+export async function shareKeyLink(sharedKey: SharedKey, community: Community): Promise<void> {
   try {
-    await Share.share({ message });
+    await Share.share({ message: createShareMessage(sharedKey, community) });
   } catch {
     showToast('error', 'Sharing didn’t open. Copy the link instead.');
   }

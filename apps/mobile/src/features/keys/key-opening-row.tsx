@@ -15,6 +15,7 @@ const RELAY_STATUS_CHIPS: Record<RelayStatus, StateChipProps> = {
 
 const DENIAL_DESCRIPTIONS: Record<string, string> = {
   scheduled: 'Key wasn’t active yet',
+  outside_hours: 'Outside the key’s hours',
   used: 'Key was already used',
   expired: 'Key had expired',
   revoked: 'Key was revoked',

@@ -1,7 +1,13 @@
 import { useDoors } from '@foyer/api-client/doors';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
+import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { formatDate, formatDateTime, formatDateTimeRange } from '@foyer/contracts/time-format';
+import {
+  formatDate,
+  formatDateTime,
+  formatDateTimeRange,
+  formatTime,
+} from '@foyer/contracts/time-format';
 import { CardHeader, Icon, type IconName, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,12 +41,19 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
   const doorNames = doors
     ?.filter((door) => sharedKey.doorIds.includes(door.id))
     .map((door) => door.name);
+  const deliveryText =
+    state === 'active' && sharedKey.usedAt
+      ? `Delivery, works until ${formatTime(sharedKey.usedAt, timeZone)}`
+      : 'Delivery';
 
   return (
     <>
       <CardHeader title={sharedKey.holderName} chip={KEY_STATE_CHIPS[state]} />
       <View style={styles.lines}>
         <SummaryLine icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
+        {sharedKey.weeklyHours && (
+          <SummaryLine icon="repeat-outline" text={formatWeeklyHours(sharedKey.weeklyHours)} />
+        )}
         {doorNames && (
           <SummaryLine
             icon="lock-open-outline"
@@ -48,6 +61,7 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
           />
         )}
         {sharedKey.singleUse && <SummaryLine icon="flash-outline" text="Single use" />}
+        {sharedKey.delivery && <SummaryLine icon="cube-outline" text={deliveryText} />}
       </View>
     </>
   );

@@ -1,46 +1,47 @@
 import { getLatestKeyEnd, type KeyWindow, MAX_KEY_WINDOW_DAYS } from '@foyer/contracts/key-window';
 import { ChipGroup, DateTimeField } from '@foyer/mobile-ui';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { getPresetWindow, KEY_PRESETS, type KeyPreset } from './key-presets';
 
 interface KeyWindowFieldsProps {
   value: KeyWindow;
-  onChange: (value: KeyWindow) => void;
-  initialPreset: KeyPreset;
+  /** The preset that `value` came from, if any. */
+  preset: KeyPreset | null;
+  onChange: (value: KeyWindow, preset: KeyPreset | null) => void;
+  hasPresets: boolean;
   error: string | undefined;
 }
 
 export function KeyWindowFields({
   value,
+  preset,
   onChange,
-  initialPreset,
+  hasPresets,
   error,
 }: KeyWindowFieldsProps): ReactElement {
   const { name: communityName, timezone } = useCurrentMembership().community;
-  const [selectedPreset, setSelectedPreset] = useState<KeyPreset | null>(initialPreset);
 
-  function applyPreset(preset: KeyPreset): void {
-    setSelectedPreset(preset);
-    onChange(getPresetWindow(preset, timezone, new Date()));
+  function applyPreset(newPreset: KeyPreset): void {
+    onChange(getPresetWindow(newPreset, timezone, new Date()), newPreset);
   }
 
   /** Keeps the window's duration, as calendar apps do. */
   function changeStart(startsAt: Date): void {
     const durationMs = value.endsAt.getTime() - value.startsAt.getTime();
     const endsAt = durationMs > 0 ? new Date(startsAt.getTime() + durationMs) : value.endsAt;
-    setSelectedPreset(null);
-    onChange({ startsAt, endsAt });
+    onChange({ startsAt, endsAt }, null);
   }
 
   function changeEnd(endsAt: Date): void {
-    setSelectedPreset(null);
-    onChange({ startsAt: value.startsAt, endsAt });
+    onChange({ startsAt: value.startsAt, endsAt }, null);
   }
 
   return (
     <>
-      <ChipGroup label="When" options={KEY_PRESETS} value={selectedPreset} onChange={applyPreset} />
+      {hasPresets && (
+        <ChipGroup label="When" options={KEY_PRESETS} value={preset} onChange={applyPreset} />
+      )}
       <DateTimeField
         label="Starts"
         value={value.startsAt}

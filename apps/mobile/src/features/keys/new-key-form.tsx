@@ -1,7 +1,9 @@
 import { useCreateKey } from '@foyer/api-client/keys';
 import type { Door } from '@foyer/contracts/doors';
-import { findKeyWindowError, type KeyWindow } from '@foyer/contracts/key-window';
+import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
+import { findKeyWindowError, getLatestKeyEnd, type KeyWindow } from '@foyer/contracts/key-window';
 import { createKeySchema } from '@foyer/contracts/keys';
+import { findWeeklyHoursError, type WeeklyHours } from '@foyer/contracts/weekly-hours';
 import { FormScreen, MultiChipGroup, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -11,23 +13,32 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { shareKeyLink } from './key-link-actions';
 import { getPresetWindow, type KeyPreset } from './key-presets';
 import { KeyWindowFields } from './key-window-fields';
+import { WeeklyHoursFields } from './weekly-hours-fields';
 
 const INITIAL_PRESET: KeyPreset = 'two_hours';
+const INITIAL_WEEKLY_HOURS: WeeklyHours = { weekdays: [], startTime: '09:00', endTime: '17:00' };
 
 function parseWindow(startsAt: string, endsAt: string): KeyWindow {
   return { startsAt: new Date(startsAt), endsAt: new Date(endsAt) };
 }
 
 function createFormSchema(timeZone: string): typeof createKeySchema {
-  return createKeySchema.superRefine(({ startsAt, endsAt }, context) => {
-    const message = findKeyWindowError(parseWindow(startsAt, endsAt), timeZone, new Date());
-    if (message) context.addIssue({ code: 'custom', path: ['endsAt'], message });
+  return createKeySchema.superRefine(({ startsAt, endsAt, weeklyHours }, context) => {
+    const keyWindow = parseWindow(startsAt, endsAt);
+    const messageByField = {
+      endsAt: findKeyWindowError(keyWindow, timeZone, new Date()),
+      weeklyHours: findWeeklyHoursError(weeklyHours, keyWindow, timeZone, new Date()),
+    };
+    for (const [fieldName, message] of Object.entries(messageByField)) {
+      if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
+    }
   });
 }
 
 export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
   const { community } = useCurrentMembership();
   const createKey = useCreateKey(community.id);
+  const [preset, setPreset] = useState<KeyPreset | null>(INITIAL_PRESET);
   const [initialWindow] = useState(() =>
     getPresetWindow(INITIAL_PRESET, community.timezone, new Date()),
   );
@@ -51,10 +62,33 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
   const startsAt = useController({ control, name: 'startsAt' });
   const endsAt = useController({ control, name: 'endsAt' });
   const singleUse = useController({ control, name: 'singleUse' });
+  const delivery = useController({ control, name: 'delivery' });
+  const weeklyHours = useController({ control, name: 'weeklyHours' });
+  const keyWindow = parseWindow(startsAt.field.value, endsAt.field.value);
 
-  function changeWindow(keyWindow: KeyWindow): void {
-    startsAt.field.onChange(keyWindow.startsAt.toISOString());
-    endsAt.field.onChange(keyWindow.endsAt.toISOString());
+  function changeWindow(newWindow: KeyWindow, newPreset: KeyPreset | null): void {
+    setPreset(newPreset);
+    startsAt.field.onChange(newWindow.startsAt.toISOString());
+    endsAt.field.onChange(newWindow.endsAt.toISOString());
+  }
+
+  function toggleSingleUse(isOn: boolean): void {
+    if (delivery.field.value) delivery.field.onChange(false);
+    singleUse.field.onChange(isOn);
+  }
+
+  function toggleDelivery(isOn: boolean): void {
+    if (singleUse.field.value) singleUse.field.onChange(false);
+    delivery.field.onChange(isOn);
+  }
+
+  function toggleWeeklyHours(isOn: boolean): void {
+    weeklyHours.field.onChange(isOn ? INITIAL_WEEKLY_HOURS : null);
+    if (!preset) return;
+    // No preset lasts a week, so weekly hours extend its window for as long as they are on.
+    const presetWindow = getPresetWindow(preset, community.timezone, new Date());
+    const latestEnd = getLatestKeyEnd(presetWindow.startsAt, community.timezone);
+    changeWindow(isOn ? { ...presetWindow, endsAt: latestEnd } : presetWindow, preset);
   }
 
   return (
@@ -76,9 +110,10 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
         error={doorIds.fieldState.error?.message}
       />
       <KeyWindowFields
-        value={parseWindow(startsAt.field.value, endsAt.field.value)}
+        value={keyWindow}
         onChange={changeWindow}
-        initialPreset={INITIAL_PRESET}
+        preset={preset}
+        hasPresets={!weeklyHours.field.value}
         error={endsAt.fieldState.error?.message}
       />
       <RowGroup>
@@ -87,9 +122,30 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
           subtitle="Opens one door, one time"
           icon="flash-outline"
           value={singleUse.field.value ?? false}
-          onValueChange={singleUse.field.onChange}
+          onValueChange={toggleSingleUse}
+        />
+        <SwitchRow
+          title="Delivery"
+          subtitle={`Ends ${DELIVERY_DURATION_MINUTES} minutes after the first door opens`}
+          icon="cube-outline"
+          value={delivery.field.value ?? false}
+          onValueChange={toggleDelivery}
+        />
+        <SwitchRow
+          title="Weekly hours"
+          subtitle="Works only on the days and hours you choose"
+          icon="repeat-outline"
+          value={Boolean(weeklyHours.field.value)}
+          onValueChange={toggleWeeklyHours}
         />
       </RowGroup>
+      {weeklyHours.field.value && (
+        <WeeklyHoursFields
+          value={weeklyHours.field.value}
+          onChange={weeklyHours.field.onChange}
+          error={weeklyHours.fieldState.error?.message}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import {
   LoadFailureMessage,
   ScheduledKeyMessage,
 } from './key-messages';
+import { PinCard } from './pin-card';
 import { useGuestKey } from './use-guest-key';
 import { type UnlockAttempt, useUnlockAttempt } from './use-unlock-attempt';
 
@@ -55,7 +56,7 @@ export function KeyContent({ token }: { token: string }): ReactElement {
       )}
       {validKey && errorReason && (
         <p role="status" className="rounded-control bg-warning-subtle p-4 text-sm">
-          Your connection is weak or offline. Opening a door needs a signal.
+          Your connection is weak or offline. Opening a door from this page needs a signal.
         </p>
       )}
       {directionsKey?.directions && (
@@ -64,6 +65,7 @@ export function KeyContent({ token }: { token: string }): ReactElement {
           mapboxToken={directionsKey.mapboxToken}
         />
       )}
+      {validKey && <PinCard guestKey={validKey} />}
     </>
   );
 }

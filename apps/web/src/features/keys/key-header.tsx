@@ -1,8 +1,9 @@
-import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
+import { DELIVERY_DURATION_MINUTES, KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
+import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
-import { formatDateTimeRange, toZonedDate } from '@foyer/contracts/time-format';
+import { formatDateTimeRange, formatTime, toZonedDate } from '@foyer/contracts/time-format';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
-import { Clock, type LucideIcon, MapPin, Zap } from 'lucide-react';
+import { Clock, type LucideIcon, MapPin, Package, Repeat, Zap } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 function DetailLine({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactElement {
@@ -21,6 +22,12 @@ function formatWindow(guestKey: ValidGuestKey): string {
   const hasDeviceOffset =
     toZonedDate(now, timezone).getTimezoneOffset() === now.getTimezoneOffset();
   return hasDeviceOffset ? range : `${range} (building’s local time)`;
+}
+
+function describeDelivery({ usedAt, community }: ValidGuestKey): string {
+  return usedAt
+    ? `Delivery under way. Works until ${formatTime(usedAt, community.timezone)}.`
+    : `Works for ${DELIVERY_DURATION_MINUTES} minutes after you open the first door.`;
 }
 
 export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactElement {
@@ -43,10 +50,14 @@ export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactEleme
       )}
       <ul className="mt-4 space-y-2 text-sm">
         <DetailLine icon={Clock} text={formatWindow(guestKey)} />
+        {guestKey.weeklyHours && (
+          <DetailLine icon={Repeat} text={formatWeeklyHours(guestKey.weeklyHours)} />
+        )}
         <DetailLine icon={MapPin} text={guestKey.community.address} />
         {guestKey.singleUse && (
           <DetailLine icon={Zap} text="Works once. Tap when you’re at the door." />
         )}
+        {guestKey.delivery && <DetailLine icon={Package} text={describeDelivery(guestKey)} />}
       </ul>
     </header>
   );

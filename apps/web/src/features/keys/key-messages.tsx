@@ -49,12 +49,12 @@ export function KeySkeleton(): ReactElement {
 }
 
 export function ScheduledKeyMessage({ guestKey }: { guestKey: ValidGuestKey }): ReactElement {
-  const { startsAt, community, serverTime } = guestKey;
+  const { period, weeklyHours, community, serverTime } = guestKey;
   return (
     <MessageCard icon={Clock} tone="info">
-      <p>This key starts working</p>
+      <p>{weeklyHours ? 'This key next works' : 'This key starts working'}</p>
       <h2 className={TITLE_CLASSES}>
-        {formatDateTime(startsAt, community.timezone, new Date(serverTime))}
+        {formatDateTime(period.startsAt, community.timezone, new Date(serverTime))}
       </h2>
       <p className="text-sm">Keep this link. Your doors will appear here at that time.</p>
     </MessageCard>
@@ -83,7 +83,7 @@ export function EndedKeyMessage({ isUsed, failureReason }: EndedKeyMessageProps)
     <MessageCard icon={KeyRound} tone="neutral">
       <h1 className={TITLE_CLASSES}>{KEY_INVALID_REASON}</h1>
       <p>
-        {isUsed && 'It worked once and has been used. '}
+        {isUsed && 'It has been used. '}
         If you still need to get in, ask the person who sent it for a new one.
       </p>
     </MessageCard>

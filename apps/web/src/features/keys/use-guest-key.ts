@@ -17,7 +17,8 @@ function getRefetchDelayMs({ guestKey, errorReason }: GuestKeyResult): number | 
   // A used key becomes active again if its door reports that it did not open.
   if (guestKey?.state === 'used') return POLL_INTERVAL_MS;
   if (guestKey?.state !== 'scheduled' && guestKey?.state !== 'active') return undefined;
-  const nextChangeAt = guestKey.state === 'scheduled' ? guestKey.startsAt : guestKey.endsAt;
+  const { startsAt, endsAt } = guestKey.period;
+  const nextChangeAt = guestKey.state === 'scheduled' ? startsAt : endsAt;
   return Math.min(Date.parse(nextChangeAt) - Date.parse(guestKey.serverTime), POLL_INTERVAL_MS);
 }
 

@@ -1,7 +1,7 @@
 import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import type { ReactElement } from 'react';
-import { CameraPreview } from './camera-preview';
+import { CameraNotice } from './camera-notice';
 import { UnitFinder } from './unit-finder';
 import { useIdleCount } from './use-idle-count';
 
@@ -10,6 +10,7 @@ interface DirectoryScreenProps {
   cameraStream: MediaStream | null;
   onSearchStart: () => void;
   onCall: (unit: DirectoryUnit) => void;
+  onPinEntryStart: () => void;
 }
 
 export function DirectoryScreen({
@@ -17,6 +18,7 @@ export function DirectoryScreen({
   cameraStream,
   onSearchStart,
   onCall,
+  onPinEntryStart,
 }: DirectoryScreenProps): ReactElement {
   // As a key, it clears the search, the scroll position and the keyboard for the next visitor.
   const idleCount = useIdleCount();
@@ -33,23 +35,14 @@ export function DirectoryScreen({
             Welcome to {directory.communityName}
           </h1>
         </div>
-        {cameraStream && (
-          <div className="flex items-center gap-4">
-            <p className="text-sm text-text-muted sm:w-44 sm:text-right">
-              Calling takes your photo and shares live video
-            </p>
-            <CameraPreview
-              stream={cameraStream}
-              className="h-20 w-16 rounded-t-4xl rounded-b-small"
-            />
-          </div>
-        )}
+        <CameraNotice stream={cameraStream} text="Calling takes your photo and shares live video" />
       </header>
       <UnitFinder
         key={idleCount}
         units={directory.units}
         onSearchStart={onSearchStart}
         onCall={onCall}
+        onPinEntryStart={onPinEntryStart}
       />
     </main>
   );

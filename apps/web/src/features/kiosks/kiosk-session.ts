@@ -10,6 +10,7 @@ import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
 import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { createStore } from 'zustand';
 import { fetchLatestCall, requestHangUp } from '../visits/call-requests';
+import { requestPinUnlock } from '../visits/pin-request';
 import { type CallView, VisitorCall } from '../visits/visitor-call';
 import { KioskMedia } from './kiosk-media';
 
@@ -84,6 +85,10 @@ export class KioskSession {
   closeCall(): void {
     this.call?.closeCall();
     this.call = undefined;
+  }
+
+  unlockWithPin(pin: string): Promise<void> {
+    return requestPinUnlock(this.api, pin, this.media.takePhoto());
   }
 
   async refreshDirectory(): Promise<void> {

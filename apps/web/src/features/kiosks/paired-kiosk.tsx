@@ -2,6 +2,7 @@ import { WifiOff } from 'lucide-react';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { CallScreen } from '../visits/call-screen';
+import { PinScreen } from '../visits/pin-screen';
 import { DirectoryScreen } from './directory-screen';
 import { KioskSession } from './kiosk-session';
 import { StartingScreen, StatusScreen } from './status-screen';
@@ -15,6 +16,7 @@ interface PairedKioskProps {
 export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactElement {
   const [session] = useState(() => new KioskSession(token, onUnpaired));
   const { call, directory, isOffline, cameraStream } = useStore(session.store);
+  const [isEnteringPin, setIsEnteringPin] = useState(false);
   useWakeLock();
   useEffect(() => {
     session.startSession();
@@ -28,6 +30,15 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
         cameraStream={cameraStream}
         onClose={() => session.closeCall()}
         onCallAgain={() => session.startCall(call.unit)}
+      />
+    );
+  }
+  if (isEnteringPin) {
+    return (
+      <PinScreen
+        cameraStream={cameraStream}
+        onUnlock={(pin) => session.unlockWithPin(pin)}
+        onClose={() => setIsEnteringPin(false)}
       />
     );
   }
@@ -48,6 +59,7 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
       cameraStream={cameraStream}
       onSearchStart={() => void session.refreshDirectory()}
       onCall={(unit) => session.startCall(unit)}
+      onPinEntryStart={() => setIsEnteringPin(true)}
     />
   );
 }

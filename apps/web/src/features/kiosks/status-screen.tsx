@@ -1,7 +1,7 @@
 import type { Tone } from '@foyer/design-tokens';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Spinner } from '@foyer/web-ui/spinner';
-import type { LucideIcon } from 'lucide-react';
+import { DoorOpen, type LucideIcon } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { MessagePage } from '../../components/message-page';
 
@@ -11,6 +11,13 @@ export interface StatusContent {
   title: string;
   message: string;
 }
+
+export const DOOR_OPEN_CONTENT: StatusContent = {
+  icon: DoorOpen,
+  tone: 'success',
+  title: 'The door is open',
+  message: 'Come on in. It locks again in a few seconds.',
+};
 
 interface StatusScreenProps extends StatusContent {
   /** Replaces the icon. */

@@ -1,5 +1,7 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
+import { KeyRound } from 'lucide-react';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keypad } from './keypad';
 import { createDirectorySearch } from './search-directory';
@@ -12,9 +14,15 @@ interface UnitFinderProps {
   /** A visitor has entered the first character of a search. */
   onSearchStart: () => void;
   onCall: (unit: DirectoryUnit) => void;
+  onPinEntryStart: () => void;
 }
 
-export function UnitFinder({ units, onSearchStart, onCall }: UnitFinderProps): ReactElement {
+export function UnitFinder({
+  units,
+  onSearchStart,
+  onCall,
+  onPinEntryStart,
+}: UnitFinderProps): ReactElement {
   const [query, setQuery] = useState('');
   const searchDirectory = useMemo(() => createDirectorySearch(units), [units]);
 
@@ -39,7 +47,12 @@ export function UnitFinder({ units, onSearchStart, onCall }: UnitFinderProps): R
         inputClassName="min-h-20 rounded-card px-6 font-bold text-3xl placeholder:font-medium placeholder:text-2xl"
       />
       <UnitList key={query} units={searchDirectory(query)} query={query} onCall={onCall} />
-      <Keypad value={query} onChange={changeQuery} />
+      <div className="grid grid-rows-[1fr_auto] gap-4">
+        <Keypad value={query} onChange={changeQuery} />
+        <Button size="extraLarge" icon={<KeyRound aria-hidden />} onClick={onPinEntryStart}>
+          I have a PIN
+        </Button>
+      </div>
     </div>
   );
 }

@@ -1,18 +1,10 @@
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
-import {
-  DoorOpen,
-  Hourglass,
-  Mic,
-  PhoneCall,
-  PhoneMissed,
-  PhoneOff,
-  TriangleAlert,
-} from 'lucide-react';
+import { Hourglass, Mic, PhoneCall, PhoneMissed, PhoneOff, TriangleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from '../kiosks/camera-preview';
-import { type StatusContent, StatusScreen } from '../kiosks/status-screen';
+import { DOOR_OPEN_CONTENT, type StatusContent, StatusScreen } from '../kiosks/status-screen';
 import { useCallTones } from './use-call-tones';
 import type { CallPhase, CallView } from './visitor-call';
 
@@ -31,12 +23,7 @@ function getStatusContent({ unit, phase }: CallView): StatusContent {
       title: `Connected to ${unitName}`,
       message: 'The resident has answered your call.',
     },
-    door_open: {
-      icon: DoorOpen,
-      tone: 'success',
-      title: 'The door is open',
-      message: 'Come on in. It locks again in a few seconds.',
-    },
+    door_open: DOOR_OPEN_CONTENT,
     ended: {
       icon: PhoneOff,
       tone: 'neutral',

@@ -1,0 +1,40 @@
+import { useActivity } from '@foyer/api-client/activity';
+import { PagedList, Text } from '@foyer/mobile-ui';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSocketEvent } from '../../api/socket';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { ActivityRow } from './activity-row';
+
+export function ActivityScreen(): ReactElement {
+  const activityQuery = useActivity(useCurrentMembership().communityId);
+
+  function refetchActivity(): void {
+    void activityQuery.refetch();
+  }
+
+  useSocketEvent('door:result', refetchActivity);
+  useSocketEvent('keys:update', refetchActivity);
+  useSocketEvent('call:ended', refetchActivity);
+
+  return (
+    <>
+      <Stack.Screen options={{ title: 'Activity' }} />
+      <PagedList
+        query={activityQuery}
+        layout="rows"
+        header={
+          <Text variant="secondary" color="textMuted">
+            The people you live with see the same calls, but never your entries or your guests’.
+          </Text>
+        }
+        renderItem={(item) => <ActivityRow item={item} />}
+        empty={{
+          icon: 'footsteps-outline',
+          title: 'No activity yet',
+          message: 'Doors that you or your guests open, and calls to your unit, are listed here.',
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { WEEKDAY_LABELS } from '@foyer/contracts/key-text';
+import { toZonedDate } from '@foyer/contracts/time-format';
+import {
+  isOvernight,
+  parseTimeOfDay,
+  WEEKDAYS,
+  type WeeklyHours,
+} from '@foyer/contracts/weekly-hours';
+import { DateTimeField, MultiChipGroup } from '@foyer/mobile-ui';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
+const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: WEEKDAY_LABELS[value] }));
+// The picker needs a date. A day in UTC has every time of day exactly once.
+const PICKER_TIME_ZONE = 'UTC';
+const PICKER_MIDNIGHT_MS = Date.UTC(2001, 0, 1);
+
+function toPickerDate(time: string): Date {
+  return new Date(PICKER_MIDNIGHT_MS + parseTimeOfDay(time));
+}
+
+function toTimeOfDay(pickerDate: Date): string {
+  return format(toZonedDate(pickerDate, PICKER_TIME_ZONE), 'HH:mm');
+}
+
+interface WeeklyHoursFieldsProps {
+  value: WeeklyHours;
+  onChange: (value: WeeklyHours) => void;
+  error: string | undefined;
+}
+
+export function WeeklyHoursFields({
+  value,
+  onChange,
+  error,
+}: WeeklyHoursFieldsProps): ReactElement {
+  return (
+    <>
+      <MultiChipGroup
+        label="Days"
+        options={WEEKDAY_OPTIONS}
+        values={value.weekdays}
+        onChange={(weekdays) => onChange({ ...value, weekdays })}
+        error={error}
+      />
+      <DateTimeField
+        label="From"
+        mode="time"
+        value={toPickerDate(value.startTime)}
+        onChange={(date) => onChange({ ...value, startTime: toTimeOfDay(date) })}
+        timeZone={PICKER_TIME_ZONE}
+      />
+      <DateTimeField
+        label="Until"
+        mode="time"
+        value={toPickerDate(value.endTime)}
+        onChange={(date) => onChange({ ...value, endTime: toTimeOfDay(date) })}
+        timeZone={PICKER_TIME_ZONE}
+        hint={isOvernight(value) ? 'On the next day.' : undefined}
+      />
+    </>
+  );
+}
