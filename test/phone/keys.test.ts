@@ -45,3 +45,15 @@ it('shows a guest’s opening as it happens', async () => {
   expect(await screen.findByText('Opened')).toBeOnTheScreen();
   expect(await screen.findByText('Used')).toBeOnTheScreen();
 });
+
+it('lists a guest’s entry in Activity as it happens', async () => {
+  const { resident, door } = await createResidentWithDoor();
+  const key = await issueKey(resident, [door]);
+  await renderPhone(backend, { user: resident });
+  await pressButton(/Activity/);
+  await screen.findByText('No activity yet');
+
+  await unlockWithKey(key, door);
+
+  expect(await screen.findByText('Jordan Lee came in')).toBeOnTheScreen();
+});

@@ -146,6 +146,44 @@ describe('New key', () => {
     ]);
   });
 
+  it('turns Single use off when Delivery is turned on', async () => {
+    const { api } = await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+    await toggleSwitch('Single use');
+    await toggleSwitch('Delivery');
+
+    await pressButton('Create and share');
+
+    expect((await api.waitForRequest(CREATE_ROUTE)).body).toMatchObject({
+      singleUse: false,
+      delivery: true,
+    });
+  });
+
+  it('sends weekly hours, in a window of 30 days', async () => {
+    const { api } = await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+    await toggleSwitch('Weekly hours');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Tue' }));
+    selectDateTime('Until', '2001-01-01T14:00:00Z');
+
+    await pressButton('Create and share');
+
+    const { weeklyHours, startsAt, endsAt } = (await api.waitForRequest(CREATE_ROUTE)).body;
+    expect(weeklyHours).toEqual({ weekdays: ['tue'], startTime: '09:00', endTime: '14:00' });
+    expect(Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / 86_400_000)).toBe(30);
+  });
+
+  it('asks for a day when weekly hours have none', async () => {
+    await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+    await toggleSwitch('Weekly hours');
+
+    await pressButton('Create and share');
+
+    expect(await screen.findByText('Choose at least one day')).toBeOnTheScreen();
+  });
+
   it('refuses a window of more than 30 days', async () => {
     await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
@@ -178,6 +216,21 @@ describe('a key’s detail screen', () => {
     await pressButton('Share again');
 
     expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining(KEY_URL) });
+  });
+
+  it.each([
+    ['No signal? Enter PIN 0123 4567 at the kiosk.', { pin: '01234567' }],
+    ['Once you open a door, you have 15 minutes for the rest.', { delivery: true }],
+    [
+      'Hours: Tue, Thu, 10:00 PM – 6:00 AM next day.',
+      { weeklyHours: { weekdays: ['thu', 'tue'], startTime: '22:00', endTime: '06:00' } },
+    ],
+  ])('shares "%s"', async (expectedLine, overrides) => {
+    await renderWithKey(`/keys/${KEY_ID}`, overrides);
+
+    await pressButton('Share again');
+
+    expect(Share.share.mock.lastCall[0].message.split('\n')).toContain(expectedLine);
   });
 
   it('copies the link', async () => {

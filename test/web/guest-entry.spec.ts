@@ -1,0 +1,89 @@
+import { issueKey } from '@foyer/api/test/key-factories';
+import { createPairedKiosk } from '@foyer/api/test/test-kiosks';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+
+const MINUTE_MS = 60 * 1000;
+
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** A key to two online doors: Gate, which has a kiosk, and Lobby. */
+async function createGuestKey(backend, input) {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident();
+  const gate = await community.createOnlineDoor({ name: 'Gate' });
+  const lobby = await community.createOnlineDoor({ name: 'Lobby' });
+  const kiosk = await createPairedKiosk(community.manager, gate);
+  const key = await issueKey(resident, [gate, lobby], input);
+  return { community, resident, gate, lobby, kiosk, key };
+}
+
+async function enterPinAtKiosk(page, kiosk, pin) {
+  await page.goto(`/kiosk#token=${kiosk.token}`);
+  await clickButton(page, 'I have a PIN');
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  for (const digit of pin.replace(' ', '')) await clickButton(page, digit);
+  await clickButton(page, 'Open door');
+}
+
+test('the key page’s PIN opens the kiosk’s door and leaves a photo', async ({ backend, page }) => {
+  const { community, gate, kiosk, key } = await createGuestKey(backend);
+  await page.goto(key.url);
+  const pin = await page.getByText(/^\d{4} \d{4}$/).innerText();
+
+  await enterPinAtKiosk(page, kiosk, pin);
+
+  await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
+  expect(await gate.getPulseCount()).toBe(1);
+  const { body } = await community.manager
+    .get(`${community.path}/entry-photos`)
+    .query({ kioskId: kiosk.id, from: key.startsAt, to: key.endsAt });
+  expect(body.items).toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
+});
+
+test('the kiosk refuses a revoked key’s PIN accessibly', async ({ backend, page }) => {
+  const { resident, kiosk, key } = await createGuestKey(backend);
+  await resident.post(`${key.path}/revoke`).expect(200);
+
+  await enterPinAtKiosk(page, kiosk, key.pin);
+
+  await expect(page.getByText('That PIN doesn’t open this door right now')).toBeVisible();
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('a delivery key opens the gate and the lobby, and ends 15 minutes later', async ({
+  backend,
+  page,
+}) => {
+  const { key } = await createGuestKey(backend, { delivery: true });
+  await page.goto(key.url);
+
+  await clickButton(page, 'Open Gate');
+  await expect(page.getByText(/^Delivery under way/)).toBeVisible();
+  await clickButton(page, 'Open Lobby');
+  await expect(page.getByText('Lobby is open')).toBeVisible();
+  await backend.setTime(new Date(Date.now() + 15 * MINUTE_MS).toISOString());
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'This key is no longer valid' })).toBeVisible();
+});
+
+test('a weekly key says when it next works, and offers its doors then', async ({
+  backend,
+  page,
+}) => {
+  await backend.setTime('2030-06-04T11:59:59-07:00');
+  const { key } = await createGuestKey(backend, {
+    startsAt: '2030-06-01T00:00:00-07:00',
+    endsAt: '2030-06-30T00:00:00-07:00',
+    weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
+  });
+  await page.goto(key.url);
+  await expect(page.getByRole('status')).toContainText('This key next worksToday at 12:00 PM');
+  await expect(page.getByRole('button')).toHaveCount(0);
+
+  await backend.setTime('2030-06-04T12:00:00-07:00');
+
+  await expect(page.getByRole('button', { name: 'Open Gate' })).toBeVisible();
+});
