@@ -236,10 +236,15 @@ CREATE TABLE "shared_keys" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"single_use" boolean NOT NULL,
+	"delivery" boolean DEFAULT false NOT NULL,
+	"weekly_hours" jsonb,
 	"token_hash" text NOT NULL,
 	"encrypted_token" text NOT NULL,
+	"pin_hash" text,
+	"encrypted_pin" text,
 	"used_at" timestamp (3) with time zone,
 	"pending_event_id" uuid,
+	"arrived_at" timestamp (3) with time zone,
 	"revoked_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"valid_until" timestamp (3) with time zone GENERATED ALWAYS AS (least(ends_at, revoked_at, case when pending_event_id is null then used_at end)) STORED NOT NULL,
@@ -482,6 +487,7 @@ CREATE TABLE "visits" (
 	"unit_id" uuid NOT NULL,
 	"photo_id" uuid,
 	"call_state" "call_state" NOT NULL,
+	"request_id" uuid,
 	"has_rung" boolean DEFAULT true NOT NULL,
 	"opened_door" boolean DEFAULT false NOT NULL,
 	"answering_membership_id" uuid,
@@ -577,6 +583,7 @@ CREATE INDEX "invites_resident_index" ON "invites" USING btree ("expected_reside
 CREATE INDEX "invites_unsent_index" ON "invites" USING btree ("next_send_at") WHERE "invites"."next_send_at" is not null;--> statement-breakpoint
 CREATE INDEX "shared_keys_membership_index" ON "shared_keys" USING btree ("membership_id","valid_until","id");--> statement-breakpoint
 CREATE INDEX "shared_keys_community_index" ON "shared_keys" USING btree ("community_id","valid_until","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shared_keys_pin_hash_unique" ON "shared_keys" USING btree ("pin_hash") WHERE "shared_keys"."pin_hash" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "kiosks_door_unique" ON "kiosks" USING btree ("door_id") WHERE "kiosks"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "kiosks_community_index" ON "kiosks" USING btree ("community_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("user_id","community_id") WHERE "memberships"."ended_at" is null;--> statement-breakpoint
@@ -611,5 +618,6 @@ CREATE INDEX "videos_community_index" ON "videos" USING btree ("community_id","c
 CREATE INDEX "videos_processing_index" ON "videos" USING btree ("attempt_count","created_at") WHERE "videos"."state" = 'processing';--> statement-breakpoint
 CREATE INDEX "visit_recipients_membership_index" ON "visit_recipients" USING btree ("membership_id","started_at","visit_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_open_call_unique" ON "visits" USING btree ("kiosk_id") WHERE "visits"."ended_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_request_unique" ON "visits" USING btree ("kiosk_id","request_id") WHERE "visits"."request_id" is not null;--> statement-breakpoint
 CREATE INDEX "visits_kiosk_index" ON "visits" USING btree ("kiosk_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "visits_photo_index" ON "visits" USING btree ("photo_id") WHERE "visits"."photo_id" is not null;

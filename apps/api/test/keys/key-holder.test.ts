@@ -23,13 +23,13 @@ function restrictToManagers(door) {
 }
 
 describe('reading a key', () => {
-  it('lists only the key’s doors, by id and name', async () => {
+  it('lists only the key’s doors, without their access policy', async () => {
     const { key, door } = await createKeyWithDoor();
     await createDoor(community, { name: 'Garage' });
 
     const response = await key.holder.get('/key');
 
-    expect(response.body.doors).toEqual([{ id: door.id, name: 'Main entrance' }]);
+    expect(response.body.doors).toEqual([{ id: door.id, name: 'Main entrance', hasKiosk: false }]);
   });
 
   it('omits a door that the issuer may no longer open', async () => {
