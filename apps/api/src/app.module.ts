@@ -1,6 +1,7 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccessEventsModule } from './access-events/access-events.module';
 import { AccountsModule } from './accounts/accounts.module';
+import { ActivityModule } from './activity/activity.module';
 import type { Adapters } from './adapters/adapters';
 import { AuthModule } from './auth/auth.module';
 import { BleModule } from './ble/ble.module';
@@ -46,6 +47,7 @@ import { VisitsModule } from './visits/visits.module';
   imports: [
     AccessEventsModule,
     AccountsModule,
+    ActivityModule,
     AuthModule,
     BleModule,
     BuildingsModule,

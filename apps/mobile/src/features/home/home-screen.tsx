@@ -2,6 +2,7 @@ import { useCurrentUser } from '@foyer/api-client/users';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { ActivityLinkRow } from '../activity/activity-link-row';
 import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
 import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactElement {
         <RowGroup>
           <DoNotDisturbRow />
           <PointsBalanceRow />
+          <ActivityLinkRow />
         </RowGroup>
       )}
       <LatestNoticeSection />
