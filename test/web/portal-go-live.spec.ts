@@ -9,8 +9,7 @@ import { clickButton, followSidebarLink, signInToPortal } from './support/portal
 const MANAGER_EMAIL = 'morgan@example.com';
 const RESIDENT_EMAIL = 'ana@example.com';
 
-// This spec runs its own deployment, so it does not start the shared backend behind baseURL.
-test.use({ baseURL: null });
+test.use({ baseURL: ({ deployment }, use) => use(deployment.publicUrl) });
 
 /** Units 101 to 350. Ana Silva lives in the last one. */
 function createRosterFile() {
@@ -46,7 +45,7 @@ test('a 250-unit building goes live from an empty database', async ({
   cleanup.addCallback(() => phone.context().close());
 
   await test.step('the manager signs in', async () => {
-    await page.goto(`${publicUrl}/manage`);
+    await page.goto('/manage');
     await signInToPortal(page, MANAGER_EMAIL, () => outbox.findSignInCode(MANAGER_EMAIL));
     await page.getByLabel('Your name').fill('Morgan Reyes');
     await clickButton(page, 'Continue');
