@@ -1,4 +1,5 @@
-import { tz } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
+import { addMinutes } from 'date-fns/addMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
@@ -18,7 +19,15 @@ export function formatLocalTime(instant: Instant, timeZone: string): string {
   return format(toZonedDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
 }
 
+function formatOffset(offsetMinutes: number): string {
+  const hoursAndMinutes = addMinutes(0, Math.abs(offsetMinutes)).toISOString().slice(11, 16);
+  return `${offsetMinutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
+}
+
 /** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
 export function formatTimestamp(instant: Instant, timeZone: string): string {
-  return format(toZonedDate(instant, timeZone), 'yyyy-MM-dd HH:mm:ss xxx');
+  // An export calls this for each row, and a TZDate would look the offset up several times.
+  const offsetMinutes = tzOffset(timeZone, new Date(instant));
+  const localTime = addMinutes(instant, offsetMinutes).toISOString().slice(0, 19);
+  return `${localTime.replace('T', ' ')} ${formatOffset(offsetMinutes)}`;
 }
