@@ -1,0 +1,5 @@
+import type { Metadata } from 'next';
+
+export { DirectionsPage as default } from '../../../features/directions/directions-page';
+
+export const metadata: Metadata = { title: 'Directions' };

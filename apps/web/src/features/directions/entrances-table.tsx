@@ -1,0 +1,82 @@
+import { useDeleteEntrance } from '@foyer/api-client/community-map';
+import { formatCoordinates } from '@foyer/contracts/coordinates-text';
+import { Button } from '@foyer/web-ui/button';
+import { IconCircle } from '@foyer/web-ui/icon-circle';
+import { StateChip } from '@foyer/web-ui/state-chip';
+import { Table } from '@foyer/web-ui/table';
+import { MapPin } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { EntranceDialog } from './entrance-dialog';
+import { RemoveButton } from './remove-button';
+import type { SiteDoor, SitePlan } from './site-plan';
+
+interface EntranceActionsProps {
+  door: SiteDoor;
+  mapboxToken: string | null;
+}
+
+function EntranceActions({ door, mapboxToken }: EntranceActionsProps): ReactElement {
+  const deleteEntrance = useDeleteEntrance(door.communityId);
+  const [isEditing, setIsEditing] = useState(false);
+  const editLabel = door.entrance ? 'Edit location' : 'Set location';
+  return (
+    <div className="flex gap-1">
+      <Button
+        variant="ghost"
+        aria-label={`${editLabel} of ${door.name}`}
+        onClick={() => setIsEditing(true)}
+      >
+        {editLabel}
+      </Button>
+      {door.entrance && (
+        <RemoveButton
+          subject={`the location of ${door.name}`}
+          description="Directions will no longer start at this door. The door itself keeps working."
+          isLoading={deleteEntrance.isPending}
+          onConfirm={() => deleteEntrance.mutate(door.id)}
+        />
+      )}
+      {isEditing && (
+        <EntranceDialog door={door} mapboxToken={mapboxToken} onClose={() => setIsEditing(false)} />
+      )}
+    </div>
+  );
+}
+
+export function EntrancesTable({ plan }: { plan: SitePlan }): ReactElement {
+  return (
+    <Table
+      label="Entrances"
+      rows={plan.doors}
+      getRowKey={(door) => door.id}
+      columns={[
+        {
+          header: 'Door',
+          className: 'font-semibold',
+          renderCell: ({ name, entrance }) => (
+            <span className="flex items-center gap-3">
+              <IconCircle
+                icon={MapPin}
+                tone={entrance ? 'accent' : 'neutral'}
+                className="size-9 max-sm:hidden"
+              />
+              {name}
+            </span>
+          ),
+        },
+        {
+          header: 'Coordinates',
+          className: 'text-text-muted tabular-nums max-sm:hidden',
+          renderCell: ({ entrance }) =>
+            entrance ? formatCoordinates(entrance) : <StateChip>Not set</StateChip>,
+        },
+        {
+          header: 'Actions',
+          isHeaderHidden: true,
+          className: 'w-0 whitespace-nowrap',
+          renderCell: (door) => <EntranceActions door={door} mapboxToken={plan.mapboxToken} />,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+'use client';
+
+import { useKiosks } from '@foyer/api-client/kiosks';
+import type { RecallFilter } from '@foyer/contracts/entry-photos';
+import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import { Card } from '@foyer/web-ui/card';
+import { EmptyState } from '@foyer/web-ui/empty-state';
+import { PageHeader } from '@foyer/web-ui/page-header';
+import { Tablet } from 'lucide-react';
+import Link from 'next/link';
+import { type ReactElement, useState } from 'react';
+import { QueryView } from '../../components/query-view';
+import { useCommunity } from '../portal/community-context';
+import { formatTimeZoneNote } from '../portal/time-zone-note';
+import { PhotoGrid } from './photo-grid';
+import { RecallForm } from './recall-form';
+import { RecallLog } from './recall-log';
+
+export function EntryPhotosPage(): ReactElement {
+  const community = useCommunity();
+  const kiosksQuery = useKiosks(community.id, 'all', { staleTime: 0 });
+  const [recall, setRecall] = useState<{ filter: RecallFilter; submittedAtMs: number }>();
+
+  return (
+    <>
+      <PageHeader
+        title="Entry photos"
+        description={`Kiosks take a photo at each visit, which is kept for ${ENTRY_PHOTO_RETENTION_DAYS} days. ${formatTimeZoneNote(community.timezone)}`}
+      />
+      <QueryView query={kiosksQuery}>
+        {(kiosks) => (
+          <Card variant="panel">
+            {kiosks.length > 0 ? (
+              <RecallForm
+                kiosks={kiosks}
+                onSubmit={(filter) => setRecall({ filter, submittedAtMs: Date.now() })}
+              />
+            ) : (
+              <EmptyState
+                icon={Tablet}
+                title="No kiosks yet"
+                message="Once a kiosk is set up, you can look up its photos here."
+                action={
+                  <Link href="/manage/doors" className={getButtonClasses({ variant: 'secondary' })}>
+                    Add a kiosk
+                  </Link>
+                }
+              />
+            )}
+          </Card>
+        )}
+      </QueryView>
+      {recall && <PhotoGrid key={recall.submittedAtMs} filter={recall.filter} />}
+      <RecallLog />
+    </>
+  );
+}

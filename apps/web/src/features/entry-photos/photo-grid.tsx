@@ -1,0 +1,55 @@
+import { useEntryPhotos } from '@foyer/api-client/entry-photos';
+import type { RecallFilter } from '@foyer/contracts/entry-photos';
+import { Button } from '@foyer/web-ui/button';
+import { Card } from '@foyer/web-ui/card';
+import { EmptyState } from '@foyer/web-ui/empty-state';
+import { Camera } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { QueryView } from '../../components/query-view';
+import { useCommunity } from '../portal/community-context';
+import { PhotoTile } from './photo-tile';
+
+/** Each mount is logged as a recall. */
+export function PhotoGrid({ filter }: { filter: RecallFilter }): ReactElement {
+  // A refetch on window focus would log a recall that the manager did not request.
+  const photosQuery = useEntryPhotos(useCommunity().id, filter, { staleTime: Infinity });
+  return (
+    <section className="flex flex-col gap-3">
+      <h2 className="font-bold text-xl tracking-tight">Photos</h2>
+      <QueryView query={photosQuery}>
+        {(photos) =>
+          photos.length > 0 ? (
+            <ul
+              aria-label="Photos"
+              className="grid grid-cols-[repeat(auto-fill,minmax(13rem,1fr))] gap-4"
+            >
+              {photos.map((photo) => (
+                <li key={photo.id}>
+                  <PhotoTile photo={photo} />
+                </li>
+              ))}
+            </ul>
+          ) : (
+            <Card variant="panel" className="p-0">
+              <EmptyState
+                icon={Camera}
+                title="No visits in this range"
+                message="Try other times or another kiosk."
+              />
+            </Card>
+          )
+        }
+      </QueryView>
+      {photosQuery.hasNextPage && (
+        <Button
+          variant="ghost"
+          className="self-center"
+          isLoading={photosQuery.isFetchingNextPage}
+          onClick={() => photosQuery.fetchNextPage()}
+        >
+          Load more photos
+        </Button>
+      )}
+    </section>
+  );
+}

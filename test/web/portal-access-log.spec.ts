@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { openPortal } from './support/portal';
+
+// The community is in America/Los_Angeles.
+test.use({ timezoneId: 'Asia/Tokyo' });
+
+/** Jordan opened the gate with a key just now. Marco was denied on 1 March 2021 at 9:30 AM. */
+test.beforeEach(async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const gate = await community.createOnlineDoor({ name: 'Gate' });
+  const office = await community.createDoor({ name: 'Office', audience: 'managers' });
+  const ana = await community.createResident({ unit: await community.createUnit({ label: '4B' }) });
+  const marco = await community.createResident({
+    displayName: 'Marco Díaz',
+    unit: await community.createUnit({ label: '007' }),
+  });
+  await unlockWithKey(await issueKey(ana, [gate]), gate).expect(200);
+  await marco.post(`${community.path}/doors/${office.id}/unlock`, { requestId: randomUUID() });
+  await backend.runQuery('update access_events set at = $1 where door_id = $2', [
+    '2021-03-01T17:30:00Z',
+    office.id,
+  ]);
+  await openPortal(page, community.manager, '/manage/access-log');
+});
+
+function getPersonCells(page) {
+  return page.locator('tbody td:nth-child(2)');
+}
+
+function getSelect(page, name) {
+  return page.getByRole('combobox', { name, exact: true });
+}
+
+test('describes a denial in words', async ({ page }) => {
+  await expect(page.getByRole('row', { name: /Marco/ }).getByRole('cell')).toHaveText([
+    'Mar 1, 2021 at 9:30 AM',
+    'Marco Díaz',
+    'North 007',
+    'Office',
+    'App',
+    'DeniedNo access to this door',
+  ]);
+});
+
+for (const [name, label, expectedPerson] of [
+  ['Door', 'Gate', 'Jordan Lee'],
+  ['Unit', 'North 007', 'Marco Díaz'],
+  ['Method', 'Shared key', 'Jordan Lee'],
+  ['Result', 'Denied', 'Marco Díaz'],
+]) {
+  test(`filters by ${name} with the keyboard`, async ({ page }) => {
+    await expect(getSelect(page, name)).toContainText(label);
+
+    await getSelect(page, name).pressSequentially(label);
+
+    await expect(getPersonCells(page)).toHaveText([expectedPerson]);
+  });
+}
+
+test('reads the time range in the community’s time zone', async ({ page }) => {
+  await page.getByLabel('From').fill('2021-03-01T09:00');
+  await page.getByLabel('Until').fill('2021-03-01T10:00');
+
+  await expect(getPersonCells(page)).toHaveText(['Marco Díaz']);
+});
+
+test('explains a range that ends before it starts', async ({ page }) => {
+  await page.getByLabel('From').fill('2021-03-02T09:00');
+  await page.getByLabel('Until').fill('2021-03-01T09:00');
+
+  await expect(page.getByLabel('Until')).toHaveAccessibleDescription(
+    'The end must be after the start',
+  );
+});
+
+test('reports a partly typed time instead of ignoring it', async ({ page }) => {
+  await page.getByLabel('From').pressSequentially('03012021');
+  await page.getByLabel('Until').focus();
+
+  await expect(page.getByLabel('From')).toHaveAccessibleDescription('Enter a date and a time');
+});
+
+test('clears the filters', async ({ page }) => {
+  await getSelect(page, 'Method').selectOption('Bluetooth');
+  await page.getByText('No entries match').waitFor();
+
+  await page.getByRole('button', { name: 'Clear filters' }).press('Enter');
+
+  await expect(getPersonCells(page)).toHaveText(['Jordan Lee', 'Marco Díaz']);
+  await expect(getSelect(page, 'Method')).toHaveValue('');
+});
+
+test('downloads the filtered log', async ({ page }) => {
+  await getSelect(page, 'Result').selectOption('Denied');
+  const pendingDownload = page.waitForEvent('download');
+
+  await page.getByRole('link', { name: 'Export CSV' }).press('Enter');
+
+  const csv = await readFile(await (await pendingDownload).path(), 'utf8');
+  expect(csv.trimEnd().split('\r\n').slice(1)).toEqual([
+    `"2021-03-01 09:30:00 -08:00","Office","Marco Díaz","North","'007","App","Denied","Not opened","No access to this door"`,
+  ]);
+});
+
+test('has no axe violation with rows and a filter', async ({ page }) => {
+  await page.getByLabel('From').fill('2021-01-01T00:00');
+  await expect(getPersonCells(page)).toHaveCount(2);
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});

@@ -1,0 +1,82 @@
+import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { test } from './support/fixtures';
+import { openPortal } from './support/portal';
+
+async function openActiveKeys(page, backend, keyInput = {}) {
+  const community = await backend.createCommunity();
+  const door = await community.createDoor({ name: 'Gate' });
+  const resident = await community.createResident({
+    unit: await community.createUnit({ label: '4B' }),
+  });
+  const key = await issueKey(resident, [door], keyInput);
+  await openPortal(page, community.manager, '/manage/keys');
+  return { key, door };
+}
+
+async function openKeyPanel(page) {
+  await page.getByRole('button', { name: 'Jordan Lee' }).press('Enter');
+  await page.getByRole('dialog').getByText('Gate').waitFor();
+}
+
+async function openConfirmation(page) {
+  await openKeyPanel(page);
+  await page.getByRole('button', { name: 'Revoke key' }).press('Enter');
+  await page.getByRole('alertdialog').waitFor();
+}
+
+test('lists a key with its issuer, unit, limits and state', async ({ page, backend }) => {
+  await openActiveKeys(page, backend, { singleUse: true });
+
+  await expect(page.locator('tbody').getByRole('cell')).toHaveText([
+    'Jordan Lee',
+    'Ana Silva',
+    'North 4B',
+    /Single use$/,
+    'Active',
+  ]);
+});
+
+test('marks a delivery key', async ({ page, backend }) => {
+  await openActiveKeys(page, backend, { delivery: true });
+
+  await expect(page.getByRole('row', { name: /Jordan Lee/ })).toContainText('Delivery');
+});
+
+test('receives no link for a key', async ({ page, backend }) => {
+  const pendingResponse = page.waitForResponse('**/active-keys');
+
+  const { key } = await openActiveKeys(page, backend);
+
+  expect(await (await pendingResponse).text()).not.toContain(key.holder.token);
+});
+
+test('revokes a key with the keyboard, so that its holder is refused', async ({
+  page,
+  backend,
+}) => {
+  const { key, door } = await openActiveKeys(page, backend);
+  await openConfirmation(page);
+
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke key' }).press('Enter');
+
+  await expect(page.getByText('No active keys')).toBeVisible();
+  expect((await unlockWithKey(key, door)).body.code).toBe('revoked');
+});
+
+test('has no axe violation in the key panel', async ({ page, backend }) => {
+  await openActiveKeys(page, backend);
+
+  await openKeyPanel(page);
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('has no axe violation in the confirmation', async ({ page, backend }) => {
+  await openActiveKeys(page, backend);
+
+  await openConfirmation(page);
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
