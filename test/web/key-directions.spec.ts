@@ -1,16 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
-
-const MAPBOX_URL = /^https:\/\/[^/]*mapbox\.com\//;
-const MAPBOX_TOKEN = `pk.${btoa('{"u":"test","a":"test"}')}.test`;
-const MAP_STYLE = {
-  version: 8,
-  sources: {
-    streets: { type: 'vector', tiles: ['https://api.mapbox.com/v4/test/{z}/{x}/{y}.pbf'] },
-  },
-  layers: [{ id: 'roads', type: 'line', source: 'streets', 'source-layer': 'road' }],
-};
+import { interceptMapbox, MAPBOX_TOKEN } from './support/mapbox';
 
 function getDiagram(page) {
   return page.getByRole('img', { name: 'Diagram of the entrance and route' });
@@ -25,13 +16,7 @@ async function openKeyWithMap(page, backend, tileStatus = 200) {
   const { key } = await createKeyWithDirections(backend);
   const json = { ...(await key.holder.get('/key')).body, mapboxToken: MAPBOX_TOKEN };
   await page.route('**/api/v1/key', (route) => route.fulfill({ json }));
-  const mapRequests = [];
-  await page.context().route(MAPBOX_URL, async (route, request) => {
-    const url = request.url();
-    mapRequests.push({ url, headers: await request.allHeaders(), body: request.postData() });
-    if (url.includes('/styles/')) return route.fulfill({ json: MAP_STYLE });
-    return route.fulfill({ status: url.includes('.pbf') ? tileStatus : 200, body: '' });
-  });
+  const mapRequests = await interceptMapbox(page, tileStatus);
   await page.goto(key.url);
   return { key, mapRequests };
 }
