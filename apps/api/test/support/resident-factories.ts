@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { createUser } from './factories';
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Returns the expected resident with their `path`. */
+export async function addResident(community, unit, fields = {}) {
+  const input = { displayName: 'Hannah Weiss', email: createEmail(), ...fields };
+  const { body } = await community.manager
+    .post(`${community.path}/units/${unit.id}/expected-residents`, input)
+    .expect(201);
+  return { ...body, path: `${community.path}/expected-residents/${body.id}` };
+}
+
+/** Runs the due jobs, and returns the code in the last message to `email`. */
+export async function receiveInviteCode(api, email) {
+  await api.runDueJobs();
+  return api.outbox.findLastMessage(email)?.text.match(/invite code: (\S+)/)?.[1];
+}
+
+export async function emailResident(community, resident) {
+  await community.manager.post(`${resident.path}/invite`).expect(204);
+  return receiveInviteCode(community.api, resident.email);
+}
+
+export async function createLetters(community, input = {}) {
+  const response = await community.manager
+    .post(`${community.path}/invite-letters`, input)
+    .expect(201);
+  return response.body.items;
+}
+
+/** Enters the code as a new user, and returns the response. */
+export async function joinWithCode(api, inviteCode, userOptions = {}) {
+  return (await createUser(api, userOptions)).post('/memberships', { inviteCode });
+}
+
+export async function getHousehold(community, unit) {
+  return (await community.manager.get(`${community.path}/households/${unit.id}`).expect(200)).body;
+}
+
+export function moveOut(community, { membershipId }) {
+  return community.manager.delete(`${community.path}/memberships/${membershipId}`).expect(204);
+}

@@ -1,0 +1,122 @@
+import { enterText, pressAlertButton, pressButton } from '@foyer/mobile/test/support/interactions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { startBackend } from '../support/backend';
+import { renderPhone } from './render-phone';
+
+let backend: Awaited<ReturnType<typeof startBackend>>;
+
+beforeAll(async () => {
+  backend = await startBackend();
+});
+
+afterAll(() => backend.stop());
+
+function waitForInviteCode(email) {
+  return waitFor(async () => {
+    const [message] = await backend.listMessages(email);
+    return message.text.match(/invite code: (\S+)/)[1];
+  });
+}
+
+describe('a partner moving in', () => {
+  it('is requested by the resident, who sees the approval arrive', async () => {
+    const { manager, path, createResident } = await backend.createCommunity();
+    await renderPhone(backend, { user: await createResident(), path: '/settings' });
+    await pressButton(/^Household/);
+    await pressButton('Add someone');
+    await enterText('Their name', 'Jo Park');
+    await enterText('Their email', ' Jo@Example.com ');
+    await pressButton('Send request');
+    await screen.findByText('Waiting');
+    const [request] = (await manager.get(`${path}/household-requests`)).body.items;
+
+    await manager.post(`${path}/household-requests/${request.id}/decision`, { state: 'approved' });
+
+    expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  });
+
+  it('is approved from the manager’s notification, and the partner joins the unit', async () => {
+    const community = await backend.createCommunity();
+    const resident = await community.createResident();
+    const partner = await backend.createUser();
+    const { adapters } = await renderPhone(backend, { user: community.manager });
+    const { shownNotifications, simulateTap } = adapters.notifications;
+    await waitFor(async () =>
+      expect(
+        await backend.runQuery('select 1 from push_tokens where user_id = $1', [
+          community.manager.userId,
+        ]),
+      ).toHaveLength(1),
+    );
+    await resident.post(`${community.path}/household-requests`, {
+      displayName: 'Jo Park',
+      email: partner.email,
+    });
+    await waitFor(() => expect(shownNotifications).toHaveLength(1));
+
+    await simulateTap(shownNotifications[0]);
+    await pressButton('Approve and invite');
+
+    await screen.findByText('Invited');
+    const inviteCode = await waitForInviteCode(partner.email);
+    expect((await partner.post('/memberships', { inviteCode })).body.unitId).toBe(resident.unit.id);
+  });
+});
+
+it('signs out a lost phone from Settings', async () => {
+  const resident = await (await backend.createCommunity()).createResident();
+  const lostPhone = await backend.createUser({ email: resident.email });
+  await renderPhone(backend, { user: resident, path: '/settings' });
+  await pressButton(/^Signed-in devices/);
+
+  await pressButton('Sign out Test phone');
+  await pressAlertButton('Sign out');
+
+  await screen.findByText('Test phone was signed out');
+  expect((await lostPhone.get('/users/me')).status).toBe(401);
+});
+
+describe('Delete account', () => {
+  async function confirmDeletion() {
+    await pressButton('Delete my account');
+    await pressAlertButton('Delete');
+  }
+
+  function findUsers({ email }) {
+    return backend.runQuery('select id from users where email = $1', [email]);
+  }
+
+  it('works from Settings', async () => {
+    const resident = await (await backend.createCommunity()).createResident();
+    await renderPhone(backend, { user: resident, path: '/settings' });
+    await pressButton('Delete account');
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+    expect(await findUsers(resident)).toEqual([]);
+  });
+
+  it('works after a move-out, when Settings is gone', async () => {
+    const community = await backend.createCommunity();
+    const resident = await community.createResident();
+    await renderPhone(backend, { user: resident });
+    await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
+
+    await confirmDeletion();
+
+    await screen.findByText('Your account was deleted');
+    expect(await findUsers(resident)).toEqual([]);
+  });
+
+  it('tells the last manager what to do first', async () => {
+    const { manager } = await backend.createCommunity();
+    await renderPhone(backend, { user: manager, path: '/delete-account' });
+
+    await confirmDeletion();
+
+    expect(
+      await screen.findByText('Maple Court needs at least one manager. Add another manager first.'),
+    ).toBeOnTheScreen();
+  });
+});
