@@ -47,6 +47,27 @@ test('a partner who is approved in the portal joins and opens the door', async (
   expect(await door.getPulseCount()).toBe(1);
 });
 
+test('a request that is declined in the portal shows as declined to the resident', async ({
+  page,
+  backend,
+}) => {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident();
+  await resident.post(`${community.path}/household-requests`, {
+    displayName: 'Jo Park',
+    email: 'jo@example.com',
+  });
+  await openPortal(page, community.manager, '/manage/units');
+
+  await page.getByRole('button', { name: 'Decline' }).click();
+  await confirmAction(page, 'Decline');
+
+  await expect(page.getByText('Request declined')).toBeVisible();
+  expect((await resident.get(`${community.path}/household`)).body.requests).toMatchObject([
+    { state: 'declined' },
+  ]);
+});
+
 test('a manager adds a unit and a resident, then sends and revokes an invite', async ({
   page,
   backend,

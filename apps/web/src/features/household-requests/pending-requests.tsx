@@ -7,10 +7,11 @@ import { formatTimeAgo } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
+import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { toast } from '@foyer/web-ui/toaster';
 import { UserPlus } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useCommunity } from '../portal/community-context';
 
 function showDecision({ state, email }: HouseholdRequest): void {
@@ -20,6 +21,7 @@ function showDecision({ state, email }: HouseholdRequest): void {
 function RequestItem({ request }: { request: HouseholdRequest }): ReactElement {
   const community = useCommunity();
   const decision = useDecideHouseholdRequest(community.id, request.id, showDecision);
+  const [isDeclining, setIsDeclining] = useState(false);
   return (
     <li className="flex flex-wrap items-center gap-3 text-sm">
       <IconCircle icon={UserPlus} />
@@ -35,7 +37,7 @@ function RequestItem({ request }: { request: HouseholdRequest }): ReactElement {
       <Button
         variant="secondary"
         disabled={decision.isPending}
-        onClick={() => decision.mutate('declined')}
+        onClick={() => setIsDeclining(true)}
       >
         Decline
       </Button>
@@ -46,6 +48,16 @@ function RequestItem({ request }: { request: HouseholdRequest }): ReactElement {
       >
         Approve and invite
       </Button>
+      {isDeclining && (
+        <ConfirmDialog
+          title="Decline this request?"
+          description="The resident is told, and no invite is sent."
+          confirmLabel="Decline"
+          isLoading={decision.isPending}
+          onConfirm={() => decision.mutate('declined')}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
     </li>
   );
 }

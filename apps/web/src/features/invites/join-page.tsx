@@ -51,7 +51,9 @@ export function JoinPage(): ReactElement {
       <Card className="w-full space-y-5">
         <div className="rounded-control bg-surface-muted px-2 py-4">
           <p className="text-sm text-text-muted">Your invite code</p>
-          <p className="min-h-8 select-all font-bold text-2xl tracking-wider">{inviteCode}</p>
+          <p className="min-h-lh select-all font-bold text-xl tracking-wider sm:text-2xl">
+            {inviteCode}
+          </p>
         </div>
         <div>
           <Button
@@ -66,11 +68,9 @@ export function JoinPage(): ReactElement {
             {copyStatus}
           </p>
         </div>
-        <JoinSteps lastStep="Paste the code when the app asks." />
+        <JoinSteps lastStep="Paste your invite code." />
       </Card>
-      <p className="text-sm text-text-muted">
-        Keep the code to yourself: it gives access to the doors.
-      </p>
+      <p className="text-sm text-text-muted">Keep this code as you would a key.</p>
     </MessagePage>
   );
 }

@@ -2,11 +2,7 @@ import type { ReactElement } from 'react';
 
 /** `lastStep` says how to enter the code, which differs between paper and screen. */
 export function JoinSteps({ lastStep }: { lastStep: string }): ReactElement {
-  const steps = [
-    'Install the Foyer app on your phone.',
-    'Sign in with your email address.',
-    lastStep,
-  ];
+  const steps = ['Install the Foyer app.', 'Sign in with your email.', lastStep];
   return (
     <ol className="space-y-4 text-left">
       {steps.map((step, index) => (
