@@ -118,20 +118,6 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
       />
       <RowGroup>
         <SwitchRow
-          title="Single use"
-          subtitle="Opens one door, one time"
-          icon="flash-outline"
-          value={singleUse.field.value ?? false}
-          onValueChange={toggleSingleUse}
-        />
-        <SwitchRow
-          title="Delivery"
-          subtitle={`Ends ${DELIVERY_DURATION_MINUTES} minutes after the first door opens`}
-          icon="cube-outline"
-          value={delivery.field.value ?? false}
-          onValueChange={toggleDelivery}
-        />
-        <SwitchRow
           title="Weekly hours"
           subtitle="Works only on the days and hours you choose"
           icon="repeat-outline"
@@ -146,6 +132,22 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
           error={weeklyHours.fieldState.error?.message}
         />
       )}
+      <RowGroup>
+        <SwitchRow
+          title="Single use"
+          subtitle="Opens one door, one time"
+          icon="flash-outline"
+          value={singleUse.field.value ?? false}
+          onValueChange={toggleSingleUse}
+        />
+        <SwitchRow
+          title="Delivery"
+          subtitle={`Ends ${DELIVERY_DURATION_MINUTES} minutes after the first door opens`}
+          icon="cube-outline"
+          value={delivery.field.value ?? false}
+          onValueChange={toggleDelivery}
+        />
+      </RowGroup>
     </FormScreen>
   );
 }

@@ -46,13 +46,13 @@ export function UnitFinder({
         className="gap-3 text-xl"
         inputClassName="min-h-20 rounded-card px-6 font-bold text-3xl placeholder:font-medium placeholder:text-2xl"
       />
-      <UnitList key={query} units={searchDirectory(query)} query={query} onCall={onCall} />
-      <div className="grid grid-rows-[1fr_auto] gap-4">
-        <Keypad value={query} onChange={changeQuery} />
+      <div className="grid grid-cols-1 grid-rows-[minmax(0,1fr)_auto] gap-4 landscape:row-span-2">
+        <UnitList key={query} units={searchDirectory(query)} query={query} onCall={onCall} />
         <Button size="extraLarge" icon={<KeyRound aria-hidden />} onClick={onPinEntryStart}>
           I have a PIN
         </Button>
       </div>
+      <Keypad value={query} onChange={changeQuery} />
     </div>
   );
 }

@@ -36,7 +36,7 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
 
 export function UnitList({ units, query, onCall }: UnitListProps): ReactElement {
   return (
-    <Card className="overflow-y-auto overscroll-contain p-0 landscape:row-span-2">
+    <Card className="overflow-y-auto overscroll-contain p-0">
       {units.length === 0 && (
         <div
           role="status"

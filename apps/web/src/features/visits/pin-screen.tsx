@@ -14,6 +14,8 @@ interface PinScreenProps extends PinEntryOptions {
 export function PinScreen({ cameraStream, onUnlock, onClose }: PinScreenProps): ReactElement {
   const { pin, status, failureReason, changePin, submitPin } = usePinEntry({ onUnlock, onClose });
   if (status === 'open') return <StatusScreen {...DOOR_OPEN_CONTENT} />;
+  const enteredText = formatPin(pin);
+  const placeholderText = formatPin(pin.padEnd(PIN_LENGTH, '–')).slice(enteredText.length);
 
   return (
     <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220">
@@ -36,9 +38,12 @@ export function PinScreen({ cameraStream, onUnlock, onClose }: PinScreenProps): 
           </p>
           <output
             aria-label="PIN"
-            className="mt-4 flex min-h-24 items-center justify-center whitespace-nowrap rounded-card border bg-surface font-bold text-4xl tabular-nums tracking-widest lg:text-5xl"
+            className="mt-4 flex min-h-24 items-center justify-center whitespace-pre rounded-card border bg-surface font-bold text-4xl tabular-nums tracking-widest lg:text-5xl"
           >
-            {formatPin(pin.padEnd(PIN_LENGTH, '•'))}
+            {enteredText}
+            <span aria-hidden className="font-medium text-text-muted">
+              {placeholderText}
+            </span>
           </output>
           <p role="alert" className="min-h-14 font-semibold text-danger text-xl">
             {failureReason}
