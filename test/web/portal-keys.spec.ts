@@ -4,6 +4,8 @@ import { findAxeViolations } from './support/axe';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
+const TWO_WEEKS_MS = 14 * 24 * 3_600_000;
+
 async function openActiveKeys(page, backend, keyInput = {}) {
   const community = await backend.createCommunity();
   const door = await community.createDoor({ name: 'Gate' });
@@ -42,6 +44,15 @@ test('marks a delivery key', async ({ page, backend }) => {
   await openActiveKeys(page, backend, { delivery: true });
 
   await expect(page.getByRole('row', { name: /Jordan Lee/ })).toContainText('Delivery');
+});
+
+test('shows a key’s weekly hours', async ({ page, backend }) => {
+  await openActiveKeys(page, backend, {
+    endsAt: new Date(Date.now() + TWO_WEEKS_MS).toISOString(),
+    weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
+  });
+
+  await expect(page.getByText('Tue, Thu, 12:00 PM – 2:00 PM')).toBeVisible();
 });
 
 test('receives no link for a key', async ({ page, backend }) => {
