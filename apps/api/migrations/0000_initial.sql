@@ -186,6 +186,7 @@ CREATE TABLE "expected_residents" (
 	"display_name" text NOT NULL,
 	"email" text,
 	"phone" text,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(display_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''), NFKD), '[\u0300-\u036f\u0027\u2019]', '', 'g'))) STORED NOT NULL,
 	"membership_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "expected_residents_membership_unique" UNIQUE("membership_id")
@@ -452,6 +453,7 @@ CREATE TABLE "users" (
 	"email" text,
 	"phone" text,
 	"display_name" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(display_name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''), NFKD), '[\u0300-\u036f\u0027\u2019]', '', 'g'))) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")

@@ -2,6 +2,7 @@ import { isNull } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { INSTANT } from '../database/columns';
+import { contactSearchExpression } from '../database/search-text';
 import { memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 
@@ -19,6 +20,7 @@ export const expectedResidents = pgTable(
     displayName: text().notNull(),
     email: text(),
     phone: text(),
+    searchText: text().notNull().generatedAlwaysAs(contactSearchExpression),
     membershipId: uuid()
       .unique('expected_residents_membership_unique')
       .references(() => memberships.id),

@@ -7,17 +7,16 @@ import type {
   Member,
   MoveOut,
 } from '@foyer/contracts/households';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { prepareQuery } from '../database/prepare-query';
 import { expectedResidents, hasNotJoined } from '../expected-residents/expected-residents.tables';
 import { joinStatus } from '../invites/join-status';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
-import { matchesSearchWords } from '../points/word-search';
 import { getUnitCursorParameters, isAfterUnitCursor } from '../units/units.repository';
 import { unitSortKey, units } from '../units/units.tables';
 import { users } from '../users/users.tables';
-import { foldText, getHouseholdSearchParameters } from './household-search';
+import { listSearchPatterns, matchesSearch } from './household-search';
 
 // FROM clauses of subqueries that are correlated with the enclosing query's `units` row.
 const fromUnitMemberships = sql`from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
@@ -31,15 +30,6 @@ const residentSummaries = sql`
     select ${users.displayName} as "displayName", 'joined' as status ${fromMembers}
     union all select ${expectedResidents.displayName}, ${joinStatus} ${fromExpected}) resident`;
 
-const searchedText = sql`concat_ws(' ', ${units.building}, ${units.label},
-  (select string_agg(concat_ws(' ', ${users.displayName}, ${users.email}, ${users.phone}), ' ')
-    ${fromMembers}),
-  (select string_agg(concat_ws(' ', ${expectedResidents.displayName}, ${expectedResidents.email},
-    ${expectedResidents.phone}), ' ') ${fromExpected}))`;
-
-const matchesSearch = sql`(cardinality(${sql.placeholder('searchPatterns')}::text[]) = 0
-  or ${matchesSearchWords([foldText(searchedText)])})`;
-
 const matchesFilter = sql`case ${sql.placeholder('filter')}::text
   when 'joined' then exists (select ${fromMembers})
   when 'not_joined' then exists (select ${fromExpected})
@@ -48,30 +38,41 @@ const matchesFilter = sql`case ${sql.placeholder('filter')}::text
 
 const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
 
-const pageQuery = prepareQuery('household_page', (orm) =>
-  orm
-    .select({
-      id: units.id,
-      building: units.building,
-      label: units.label,
-      floor: units.floor,
-      residents: sql<HouseholdSummary['residents']>`(${residentSummaries})`,
-    })
-    .from(units)
-    .where(and(isInCommunity, isAfterUnitCursor, matchesFilter, matchesSearch))
-    .orderBy(unitSortKey)
-    .limit(sql.placeholder('rowLimit')),
-);
+type HouseholdPageQuery = (executor: Executor) => {
+  execute(parameters: Record<string, unknown>): Promise<HouseholdSummary[]>;
+};
+
+function preparePageQuery(name: string, condition?: SQL): HouseholdPageQuery {
+  return prepareQuery(name, (orm) =>
+    orm
+      .select({
+        id: units.id,
+        building: units.building,
+        label: units.label,
+        floor: units.floor,
+        residents: sql<HouseholdSummary['residents']>`(${residentSummaries})`,
+      })
+      .from(units)
+      .where(and(isInCommunity, isAfterUnitCursor, matchesFilter, condition))
+      .orderBy(unitSortKey)
+      .limit(sql.placeholder('rowLimit')),
+  );
+}
+
+const listPageQuery = preparePageQuery('household_page');
+const searchPageQuery = preparePageQuery('household_search_page', matchesSearch);
 
 export function selectHouseholdPage(
   executor: Executor,
   scope: { communityId: string; now: Date },
   query: HouseholdQuery,
 ): Promise<HouseholdSummary[]> {
+  const searchPatterns = listSearchPatterns(query.search);
+  const pageQuery = searchPatterns.length > 0 ? searchPageQuery : listPageQuery;
   return pageQuery(executor).execute({
     ...scope,
     ...getUnitCursorParameters(query),
-    ...getHouseholdSearchParameters(query.search),
+    searchPatterns,
     filter: query.filter,
   });
 }

@@ -1,11 +1,13 @@
 import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '../database/columns';
+import { contactSearchExpression } from '../database/search-text';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().unique(),
   phone: text().unique(),
   displayName: text().notNull().default(''),
+  searchText: text().notNull().generatedAlwaysAs(contactSearchExpression),
   createdAt: timestamp(INSTANT).notNull(),
 });
 

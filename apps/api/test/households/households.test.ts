@@ -40,6 +40,8 @@ describe('the list of units', async () => {
     ["  O'NEILL, lucia ", ['204']],
     ['Lu.On@Example.com', ['204']],
     ['weiss', ['301']],
+    ['birch weiss', ['301']],
+    ['alder weiss', []],
     ['(510) 555-0142', ['301']],
     ['+1 510.555.0142', ['301']],
     ['0015105550142', ['301']],
