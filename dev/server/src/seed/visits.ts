@@ -78,17 +78,15 @@ async function insertPastVisit(
     expiresAt: endedAt,
     endedAt,
   });
-  await orm
-    .insert(visitRecipients)
-    .values(
-      residents.map(({ membershipId }) => ({
-        visitId,
-        membershipId,
-        state,
-        isDismissed: true,
-        startedAt,
-      })),
-    );
+  await orm.insert(visitRecipients).values(
+    residents.map(({ membershipId }) => ({
+      visitId,
+      membershipId,
+      state,
+      isDismissed: true,
+      startedAt,
+    })),
+  );
 }
 
 /** Two paired kiosks, and three visits per resident over the last four days. */
