@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { LOOPBACK_HOST } from '../../support/loopback';
 
 /** Resolves when the page shows its heading and no loading indicator. */
-export async function waitForPortalPage(page: Page): Promise<void> {
+async function waitForPortalPage(page: Page): Promise<void> {
   await expect(page.locator('main:not([aria-busy]) h1').first()).toBeAttached();
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 }
