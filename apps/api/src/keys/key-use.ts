@@ -34,9 +34,12 @@ async function claimDelivery(
   return denial;
 }
 
-/** Returns undefined for a key that an opening does not use up. */
+/** Returns undefined when an opening cannot change the key's usedAt. */
 export function createUseClaim(key: KeyRow, receivedAt: Date): UnlockRequest['claimAccess'] {
-  if (key.delivery) return (transaction) => claimDelivery(transaction, key.id, receivedAt);
+  const hasConfirmedOpening = key.usedAt !== null && key.pendingEventId === null;
+  if (key.delivery && !hasConfirmedOpening) {
+    return (transaction) => claimDelivery(transaction, key.id, receivedAt);
+  }
   if (!key.singleUse) return undefined;
   return async (transaction, eventId) => {
     const keyUse = { keyId: key.id, eventId, usedAt: receivedAt };
