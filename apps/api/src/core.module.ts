@@ -1,11 +1,5 @@
-import {
-  type DynamicModule,
-  Global,
-  Module,
-  type Provider,
-  StandardSchemaSerializerInterceptor,
-} from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { type DynamicModule, Global, Module, type Provider } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import type { Adapters } from './adapters/adapters';
 import { Clock } from './adapters/clock';
 import { FileStorage } from './adapters/file-storage';
@@ -32,7 +26,6 @@ import { SecretsService } from './secrets/secrets.service';
   providers: [
     { provide: APP_GUARD, useClass: PrincipalGuard },
     { provide: APP_PIPE, useValue: validationPipe },
-    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
 })

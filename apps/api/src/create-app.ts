@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import type { Config } from './config/config';
 import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from './http/body-timeout';
 import { setSecurityHeaders } from './http/security-headers';
+import { StablePrototypeAdapter } from './http/stable-prototype-adapter';
 import { NestLogger } from './logging/nest-logger';
 import { createRequestLogger } from './logging/request-logger';
 import { OpenApiController } from './openapi/openapi.controller';
@@ -25,6 +26,7 @@ export interface AppOptions {
 export async function createApp({ config, adapters }: AppOptions): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(config, adapters),
+    new StablePrototypeAdapter(),
     {
       logger: new NestLogger(adapters.logger),
       abortOnError: false,
