@@ -2,6 +2,8 @@ const { createPlatformProjects } = require('./test/support/jest-projects');
 
 module.exports = {
   projects: createPlatformProjects(`${__dirname}/test`),
-  testTimeout: 120_000,
+  // With an empty cache, a worker's first test waits while Babel transforms the whole app.
+  testTimeout: 300_000,
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
 };

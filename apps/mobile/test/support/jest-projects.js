@@ -8,11 +8,13 @@ const ES_MODULE_PACKAGES = ['@noble', '@scure', '@formatjs'];
 
 function createPlatformProject(platform, testDirectory) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = preset.transform[SOURCE_PATTERN];
+  const [, babelOptions] = preset.transform[SOURCE_PATTERN];
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
 
   return {
     ...preset,
+    // Names the transform cache's directory. The default differs for each configuration file.
+    id: `foyer-${platform}`,
     displayName: platform,
     rootDir: MOBILE_DIRECTORY,
     roots: [testDirectory],
@@ -21,13 +23,15 @@ function createPlatformProject(platform, testDirectory) {
     setupFiles: [...preset.setupFiles, require.resolve('./native-mocks.js')],
     setupFilesAfterEnv: [require.resolve('./jest-setup.js')],
     clearMocks: true,
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
     // Node reads HTTP bodies in microtasks. Its clearImmediate stalls every later act() when it is
     // given a fake immediate that an earlier test left behind.
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     transform: {
       ...preset.transform,
       [SOURCE_PATTERN]: [
-        transformer,
+        require.resolve('./jest-transformer.js'),
         { ...babelOptions, configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js') },
       ],
     },
