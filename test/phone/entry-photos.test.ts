@@ -3,19 +3,11 @@ import { selectDateTime } from '@foyer/mobile/test/support/date-time-picker';
 import { pressButton } from '@foyer/mobile/test/support/interactions';
 import { openRoute } from '@foyer/mobile/test/support/launch-app';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
+import { backend } from './support/shared-backend';
 
 const HOUR_MS = 3_600_000;
 const VISIT_AGE_HOURS_BY_UNIT = { 101: 1, 102: 30, 103: 90, 104: 100 };
-
-let backend: Awaited<ReturnType<typeof startBackend>>;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
-
-afterAll(() => backend.stop());
 
 function getHoursAgo(hours) {
   return new Date(Date.now() - hours * HOUR_MS).toISOString();

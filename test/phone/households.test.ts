@@ -1,15 +1,7 @@
 import { enterText, pressAlertButton, pressButton } from '@foyer/mobile/test/support/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
-import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
-
-let backend: Awaited<ReturnType<typeof startBackend>>;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
-
-afterAll(() => backend.stop());
+import { backend } from './support/shared-backend';
 
 function waitForInviteCode(email) {
   return waitFor(async () => {

@@ -1,4 +1,9 @@
 const mobileConfig = require('@foyer/mobile/jest.config');
 const { createPlatformProjects } = require('@foyer/mobile/test/support/jest-projects');
 
-module.exports = { ...mobileConfig, projects: createPlatformProjects(__dirname) };
+module.exports = {
+  ...mobileConfig,
+  projects: createPlatformProjects(__dirname),
+  globalSetup: require.resolve('./support/global-setup.ts'),
+  globalTeardown: require.resolve('./support/global-teardown.ts'),
+};

@@ -3,16 +3,8 @@ import { TestClient } from '@foyer/api/test/test-client';
 import { enterText, pressButton } from '@foyer/mobile/test/support/interactions';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
-
-let backend: Awaited<ReturnType<typeof startBackend>>;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
-
-afterAll(() => backend.stop());
+import { backend } from './support/shared-backend';
 
 async function createResidentWithDoor() {
   const community = await backend.createCommunity();

@@ -1,16 +1,8 @@
 import { pressButton, toggleSwitch } from '@foyer/mobile/test/support/interactions';
 import { relaunchApp, waitForTabs } from '@foyer/mobile/test/support/launch-app';
 import { screen, waitFor } from '@testing-library/react-native';
-import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
-
-let backend: Awaited<ReturnType<typeof startBackend>>;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
-
-afterAll(() => backend.stop());
+import { backend } from './support/shared-backend';
 
 async function createSmartHomeCommunity() {
   const community = await backend.createCommunity();

@@ -1,17 +1,9 @@
 import { enterText, pressButton } from '@foyer/mobile/test/support/interactions';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
+import { backend } from './support/shared-backend';
 
 const DESCRIPTION = 'The kitchen faucet drips';
-
-let backend: Awaited<ReturnType<typeof startBackend>>;
-
-beforeAll(async () => {
-  backend = await startBackend();
-});
-
-afterAll(() => backend.stop());
 
 it('acceptance 10: a request with a photo gets a push and a timeline entry when work starts', async () => {
   const community = await backend.createCommunity();
