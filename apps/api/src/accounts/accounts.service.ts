@@ -13,6 +13,7 @@ export class AccountsService {
 
   deleteAccount(userId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
+      await this.users.lockAccount(transaction, userId);
       const memberships = await this.memberships.endUserMemberships(transaction, userId);
       await this.users.eraseUser(transaction, {
         userId,

@@ -1,12 +1,9 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Request } from 'express';
 import { CONFIG, type Config } from '../config/config';
-import {
-  createForbiddenError,
-  createNotFoundError,
-  createUnauthenticatedError,
-} from '../http/api-error';
+import { createNotFoundError, createUnauthenticatedError } from '../http/api-error';
 import { findBearerToken } from '../principals/bearer-token';
+import { assertManager } from '../principals/member-requirements';
 import { PrincipalResolvers } from '../principals/principal-resolvers';
 import type { MemberPrincipal } from '../principals/principals';
 import { findCookieToken } from './session-cookie';
@@ -46,8 +43,7 @@ export class SessionPrincipalsService implements OnModuleInit {
 
   private async resolveManager(request: Request): Promise<MemberPrincipal> {
     const member = await this.resolveMember(request);
-    if (member.role !== 'manager')
-      throw createForbiddenError('managers_only', 'Only managers can do this');
+    assertManager(member);
     return member;
   }
 }

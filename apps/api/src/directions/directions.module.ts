@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { DoorsModule } from '../doors/doors.module';
+import { MembershipsModule } from '../memberships/memberships.module';
 import { UnitsModule } from '../units/units.module';
 import { CommunityMapController } from './community-map.controller';
 import { CommunityMapService } from './community-map.service';
@@ -7,7 +8,7 @@ import { DirectionsController } from './directions.controller';
 import { DirectionsService } from './directions.service';
 
 @Module({
-  imports: [DoorsModule, UnitsModule],
+  imports: [DoorsModule, MembershipsModule, UnitsModule],
   controllers: [CommunityMapController, DirectionsController],
   providers: [CommunityMapService, DirectionsService],
   exports: [DirectionsService],

@@ -2,7 +2,9 @@ import type { Directions, UpdateDirectionsInput } from '@foyer/contracts/directi
 import { canOpenDoor, type DoorAccessSubject } from '@foyer/contracts/door-access';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { createForbiddenError } from '../http/api-error';
+import { MembershipsService } from '../memberships/memberships.service';
+import { getUnitId } from '../principals/member-requirements';
+import type { MemberPrincipal } from '../principals/principals';
 import { UnitsService } from '../units/units.service';
 import { createDirections } from './create-directions';
 import { selectUnitSite, type UnitSite } from './directions.repository';
@@ -11,15 +13,11 @@ interface SiteMember extends DoorAccessSubject {
   unitId: string | null;
 }
 
-function getUnitId({ unitId }: SiteMember): string {
-  if (!unitId) throw createForbiddenError('unit_required', 'Only residents of a unit can do this');
-  return unitId;
-}
-
 @Injectable()
 export class DirectionsService {
   constructor(
     private readonly database: Database,
+    private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
   ) {}
 
@@ -34,10 +32,14 @@ export class DirectionsService {
   }
 
   async updateDirections(
-    member: SiteMember & { membershipId: string },
+    member: MemberPrincipal,
     input: UpdateDirectionsInput,
   ): Promise<Directions> {
-    await this.units.updateUnit(member.communityId, getUnitId(member), input, member.membershipId);
+    const author = { ...member, unitId: getUnitId(member) };
+    await this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsMember(transaction, member);
+      await this.units.saveResidentDirections(transaction, author, input.directionsText);
+    });
     return this.getDirections(member);
   }
 }

@@ -13,15 +13,11 @@ import { Clock } from '../adapters/clock';
 import { Database, type Executor, type Transaction } from '../database/database';
 import { createPage } from '../database/pagination';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
-import {
-  createConflictError,
-  createFieldError,
-  createForbiddenError,
-  createNotFoundError,
-} from '../http/api-error';
+import { createConflictError, createFieldError, createNotFoundError } from '../http/api-error';
 import { InviteDeliveriesService } from '../invites/invite-deliveries.service';
 import { MembershipsService } from '../memberships/memberships.service';
 import { NotificationsService } from '../notifications/notifications.service';
+import { getUnitId } from '../principals/member-requirements';
 import type { MemberPrincipal } from '../principals/principals';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
 import type { DetailedRequestRow } from './household-requests.repository';
@@ -35,11 +31,6 @@ const REQUESTS_PER_MEMBER: RateLimit = {
 
 function toHouseholdRequest(row: DetailedRequestRow): HouseholdRequest {
   return { ...row, createdAt: row.createdAt.toISOString() };
-}
-
-function getUnitId({ unitId }: MemberPrincipal): string {
-  if (!unitId) throw createForbiddenError('unit_required', 'Only residents have a household');
-  return unitId;
 }
 
 @Injectable()

@@ -44,7 +44,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt } = origin;
     await this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, communityId);
+      await this.memberships.lockAsManager(transaction, manager);
       await repository.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
       const batch = { ...origin, role: 'manager', delivery: 'email' } as const;
       await repository.insertInvites(transaction, batch, [{ email, maxUses: 1 }]);
@@ -72,7 +72,7 @@ export class InviteDeliveriesService {
   emailAllResidents(manager: MemberPrincipal): Promise<number> {
     const filter = { communityId: manager.communityId, now: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, manager.communityId);
+      await this.memberships.lockAsManager(transaction, manager);
       const residents = await recipients.selectEmailRecipients(transaction, filter);
       await this.queueResidentEmails(transaction, manager, residents);
       return residents.length;
@@ -106,7 +106,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt: now } = origin;
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, communityId);
+      await this.memberships.lockAsManager(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
       const letters = units.map(({ residentCount, ...unit }) => ({

@@ -23,10 +23,11 @@ export class InviteRevocationsService implements OnModuleInit {
       const now = this.clock.getNow();
       if (membership.unitId)
         await repository.revokeUnitInvites(transaction, membership.unitId, now);
-      await this.revokeManagerInvites(transaction, membership);
+      await this.revokeFormerManagerInvites(transaction, membership);
     });
     this.memberships.membershipUpdated.addHandler(async (transaction, membership) => {
-      if (membership.role !== 'manager') await this.revokeManagerInvites(transaction, membership);
+      if (membership.role !== 'manager')
+        await this.revokeFormerManagerInvites(transaction, membership);
     });
     this.expectedResidents.residentJoined.addHandler((transaction, { id }) =>
       repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
@@ -43,14 +44,14 @@ export class InviteRevocationsService implements OnModuleInit {
     });
   }
 
-  /** Revokes the manager invites that the member created or received. */
-  private async revokeManagerInvites(
+  /** Revokes the codes that the member created, and the manager invites that they sent or received. */
+  private async revokeFormerManagerInvites(
     transaction: Transaction,
     { communityId, userId }: MembershipRow,
   ): Promise<void> {
     const now = this.clock.getNow();
     const { email } = await selectUser(transaction, userId);
-    await repository.revokeManagerInvitesByCreator(transaction, { communityId, userId }, now);
+    await repository.revokeInvitesByCreator(transaction, { communityId, userId }, now);
     if (email)
       await repository.revokeManagerInvitesByEmail(transaction, { communityId, email }, now);
   }

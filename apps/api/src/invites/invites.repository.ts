@@ -159,7 +159,8 @@ export function revokeResidentInvites(
   ]);
 }
 
-export function revokeManagerInvitesByCreator(
+/** Residents' emails and letters stay valid, because they are addressed to other people. */
+export function revokeInvitesByCreator(
   executor: Executor,
   creator: { communityId: string; userId: string },
   now: Date,
@@ -167,7 +168,7 @@ export function revokeManagerInvitesByCreator(
   return revokeUsableInvites(executor, now, [
     eq(invites.communityId, creator.communityId),
     eq(invites.createdByUserId, creator.userId),
-    eq(invites.role, 'manager'),
+    sql`(${invites.role} = 'manager' or ${invites.delivery} = 'code')`,
   ]);
 }
 

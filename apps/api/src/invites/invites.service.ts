@@ -22,6 +22,7 @@ import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.se
 import { SecretsService } from '../secrets/secrets.service';
 import { createOneTimeCode } from '../secrets/tokens';
 import { UnitsService } from '../units/units.service';
+import { UsersService } from '../users/users.service';
 import * as repository from './invites.repository';
 import type { InviteRow } from './invites.tables';
 
@@ -69,6 +70,7 @@ export class InvitesService {
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
+    private readonly users: UsersService,
   ) {}
 
   async listInvites(communityId: string, query: InviteQuery): Promise<Page<Invite>> {
@@ -88,7 +90,10 @@ export class InvitesService {
     if (input.unitId) await this.units.getUnit(manager.communityId, input.unitId);
     const { inviteCode, codeHash } = this.createCode();
     const values = { ...this.createOrigin(manager), ...input, codeHash };
-    return { ...toInvite(await repository.insertInvite(this.database, values)), inviteCode };
+    return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsManager(transaction, manager);
+      return { ...toInvite(await repository.insertInvite(transaction, values)), inviteCode };
+    });
   }
 
   /** Only `codeHash` may be stored. */
@@ -127,6 +132,7 @@ export class InvitesService {
     if (!invite) throw createInvalidCodeError();
     const { communityId, role, unitId, expectedResidentId } = invite;
     return this.database.runTransaction(async (transaction) => {
+      await this.users.lockAccount(transaction, userId);
       // A move-out takes this lock before it revokes invites. The same order prevents a deadlock.
       await this.memberships.lockMemberships(transaction, communityId);
       const wasClaimed = await repository.claimInvite(transaction, invite.id, this.clock.getNow());

@@ -5,6 +5,7 @@ import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createConflictError, createNotFoundError } from '../http/api-error';
+import { assertManager } from '../principals/member-requirements';
 import type { MemberPrincipal } from '../principals/principals';
 import { UserSockets } from '../realtime/user-sockets';
 import { UnitsService } from '../units/units.service';
@@ -65,6 +66,18 @@ export class MembershipsService implements OnModuleInit {
   /** Serializes joins and move-outs in the community, until `transaction` ends. */
   lockMemberships(transaction: Transaction, communityId: string): Promise<void> {
     return repository.lockCommunityMemberships(transaction, communityId);
+  }
+
+  /** lockMemberships for a write by `member`. Throws if they moved out during their request. */
+  async lockAsMember(transaction: Transaction, member: MemberPrincipal): Promise<void> {
+    await this.lockMembership(transaction, member.communityId, member.membershipId);
+  }
+
+  /** Like lockAsMember, and also throws if `manager` was demoted during their request. */
+  async lockAsManager(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
+    assertManager(
+      await this.lockMembership(transaction, manager.communityId, manager.membershipId),
+    );
   }
 
   async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {

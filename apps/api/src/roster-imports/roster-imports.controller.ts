@@ -51,11 +51,11 @@ export class RosterImportsController {
   })
   @ApiRosterBody()
   async importRoster(
-    @Principal() { communityId, membershipId }: MemberPrincipal,
+    @Principal() manager: MemberPrincipal,
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<RosterImportResult> {
-    await this.rateLimits.consumeAttempt(UPLOADS_PER_MANAGER, membershipId);
-    return this.rosterImports.importRoster(communityId, await readRosterUpload(request, response));
+    await this.rateLimits.consumeAttempt(UPLOADS_PER_MANAGER, manager.membershipId);
+    return this.rosterImports.importRoster(manager, await readRosterUpload(request, response));
   }
 }

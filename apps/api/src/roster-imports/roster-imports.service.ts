@@ -9,6 +9,7 @@ import { Database, type Executor, type Transaction } from '../database/database'
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { createConflictError } from '../http/api-error';
 import { MembershipsService } from '../memberships/memberships.service';
+import type { MemberPrincipal } from '../principals/principals';
 import { UnitsService } from '../units/units.service';
 import { type CommunityRoster, createPreview } from './create-preview';
 import type { ParsedRoster } from './parsing/parse-roster';
@@ -35,11 +36,12 @@ export class RosterImportsService {
     return createPreview(roster, communityRoster, upload.options.matchByLabel);
   }
 
-  async importRoster(communityId: string, upload: RosterUpload): Promise<RosterImportResult> {
+  async importRoster(manager: MemberPrincipal, upload: RosterUpload): Promise<RosterImportResult> {
+    const { communityId } = manager;
     const roster = await this.parseUpload(communityId, upload);
     return this.database.runTransaction(async (transaction) => {
       // The lock serializes imports and move-outs, so each compares against the last one's result.
-      await this.memberships.lockMemberships(transaction, communityId);
+      await this.memberships.lockAsManager(transaction, manager);
       const communityRoster = await this.loadCommunityRoster(transaction, communityId);
       const preview = createPreview(roster, communityRoster, upload.options.matchByLabel);
       const [question] = preview.questions;

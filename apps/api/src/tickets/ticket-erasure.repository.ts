@@ -5,6 +5,16 @@ import { ticketEntries, tickets } from './tickets.tables';
 
 const REDACTED_DESCRIPTION = 'Removed when the resident deleted their account.';
 
+export async function clearPermissionToEnter(
+  { orm }: Executor,
+  membershipId: string,
+): Promise<void> {
+  await orm
+    .update(tickets)
+    .set({ permissionToEnter: false })
+    .where(eq(tickets.membershipId, membershipId));
+}
+
 /** Returns the ids of the changed tickets. */
 export async function redactAccountTickets(
   { orm }: Executor,
@@ -12,7 +22,7 @@ export async function redactAccountTickets(
 ): Promise<string[]> {
   const rows = await orm
     .update(tickets)
-    .set({ description: REDACTED_DESCRIPTION, photoIds: [], permissionToEnter: false })
+    .set({ description: REDACTED_DESCRIPTION, photoIds: [] })
     .where(inArray(tickets.membershipId, account.membershipIds))
     .returning({ id: tickets.id });
   return rows.map((row) => row.id);

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MembershipsModule } from '../memberships/memberships.module';
 import { NotificationsModule } from '../notifications/notifications.module';
 import { PhotosModule } from '../photos/photos.module';
 import { UsersModule } from '../users/users.module';
@@ -9,7 +10,7 @@ import { TicketsController } from './tickets.controller';
 import { TicketsService } from './tickets.service';
 
 @Module({
-  imports: [NotificationsModule, PhotosModule, UsersModule],
+  imports: [MembershipsModule, NotificationsModule, PhotosModule, UsersModule],
   controllers: [TicketsController],
   providers: [TicketCommentsService, TicketErasureService, TicketUpdatesService, TicketsService],
   exports: [TicketsService],

@@ -15,8 +15,9 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database } from '../database/database';
 import { createPage } from '../database/pagination';
-import { createFieldError, createForbiddenError, createNotFoundError } from '../http/api-error';
+import { createFieldError, createNotFoundError } from '../http/api-error';
 import { findPhotoId, PhotosService } from '../photos/photos.service';
+import { getUnitId } from '../principals/member-requirements';
 import type { MemberPrincipal } from '../principals/principals';
 import { insertEntry } from './ticket-entries.repository';
 import { TicketUpdatesService } from './ticket-updates.service';
@@ -137,9 +138,7 @@ export class TicketsService {
   }
 
   private createTicketRow(member: MemberPrincipal, input: CreateTicketInput): TicketRow {
-    if (!member.unitId) {
-      throw createForbiddenError('unit_required', 'Only a member with a unit can make a request');
-    }
+    const unitId = getUnitId(member);
     const now = this.clock.getNow();
     const photoIds = input.photoUrls.map((url) => findPhotoId(url) ?? throwUnavailablePhotoError());
     return {
@@ -148,7 +147,7 @@ export class TicketsService {
       membershipId: member.membershipId,
       communityId: member.communityId,
       creatorId: member.userId,
-      unitId: member.unitId,
+      unitId,
       category: input.category,
       description: input.description,
       photoIds: [...new Set(photoIds)],

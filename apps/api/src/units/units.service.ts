@@ -57,26 +57,23 @@ export class UnitsService {
     return repository.selectAllUnits(executor, communityId);
   }
 
-  /** `residentMembershipId` is given when a resident, not management, writes the directions. */
-  updateUnit(
-    communityId: string,
-    unitId: string,
-    input: UpdateUnitInput,
-    residentMembershipId?: string,
-  ): Promise<Unit> {
+  updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {
     return this.database.runTransaction(async (transaction) => {
-      if (residentMembershipId) {
-        await repository.addDirectionsAuthor(transaction, unitId, residentMembershipId);
-      } else if (input.directionsText !== undefined) {
+      if (input.directionsText !== undefined) {
         await repository.clearDirectionsAuthors(transaction, unitId, input.directionsText);
       }
-      const unit = await repository
-        .updateUnit(transaction, communityId, unitId, input)
-        .catch(translateDuplicateLabel);
-      if (!unit) throw createNotFoundError('unit');
-      await this.unitUpdated.runHandlers(transaction, unit);
-      return unit;
+      return this.saveChanges(transaction, communityId, unitId, input);
     });
+  }
+
+  /** Records the author, so that discardResidentDirections can undo the edit. */
+  async saveResidentDirections(
+    transaction: Transaction,
+    author: { communityId: string; unitId: string; membershipId: string },
+    directionsText: string,
+  ): Promise<void> {
+    await repository.addDirectionsAuthor(transaction, author.unitId, author.membershipId);
+    await this.saveChanges(transaction, author.communityId, author.unitId, { directionsText });
   }
 
   /** Restores management's directions if the member edited them, since they may be personal. */
@@ -87,5 +84,19 @@ export class UnitsService {
   ): Promise<void> {
     const unit = await repository.restoreManagementDirections(transaction, unitId, membershipId);
     if (unit) await this.unitUpdated.runHandlers(transaction, unit);
+  }
+
+  private async saveChanges(
+    transaction: Transaction,
+    communityId: string,
+    unitId: string,
+    changes: UpdateUnitInput,
+  ): Promise<Unit> {
+    const unit = await repository
+      .updateUnit(transaction, communityId, unitId, changes)
+      .catch(translateDuplicateLabel);
+    if (!unit) throw createNotFoundError('unit');
+    await this.unitUpdated.runHandlers(transaction, unit);
+    return unit;
   }
 }

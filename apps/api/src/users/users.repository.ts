@@ -1,10 +1,12 @@
 import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
-import type { Executor } from '../database/database';
+import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
 import { type UserRow, users } from './users.tables';
+
+const isNotDeleted = sql`coalesce(${users.email}, ${users.phone}) is not null`;
 
 const userQuery = prepareQuery('user', (orm) => {
   const managerMemberships = orm
@@ -30,6 +32,15 @@ export async function selectUser(
   return getOnlyRow(await userQuery(executor).execute({ userId }));
 }
 
+/**
+ * Returns false for a deleted account. The lock is advisory because a sign-in locks its code's row
+ * before the user's, and a deletion would lock them in the opposite order.
+ */
+export async function lockAccount({ orm }: Transaction, userId: string): Promise<boolean> {
+  await orm.execute(sql`select pg_advisory_xact_lock(hashtext('accounts'), hashtext(${userId}))`);
+  return (await orm.$count(users, and(eq(users.id, userId), isNotDeleted))) === 1;
+}
+
 /** Returns the id of the user with this identifier, inserting the user if needed. */
 export async function upsertUser(
   { orm }: Executor,
@@ -49,7 +60,10 @@ export async function updateDisplayName(
   userId: string,
   displayName: string,
 ): Promise<void> {
-  await orm.update(users).set({ displayName }).where(eq(users.id, userId));
+  await orm
+    .update(users)
+    .set({ displayName })
+    .where(and(eq(users.id, userId), isNotDeleted));
 }
 
 /** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database, type Executor, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
+import { createUnauthenticatedError } from '../http/api-error';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 
@@ -37,6 +38,11 @@ export class UsersService {
 
   getOrCreateUserId(executor: Executor, identifier: Identifier): Promise<string> {
     return repository.upsertUser(executor, identifier, this.clock.getNow());
+  }
+
+  /** Serializes a user's joins with their account's deletion. Take it before lockMemberships. */
+  async lockAccount(transaction: Transaction, userId: string): Promise<void> {
+    if (!(await repository.lockAccount(transaction, userId))) throw createUnauthenticatedError();
   }
 
   /** The caller has ended the user's memberships in `transaction`. */

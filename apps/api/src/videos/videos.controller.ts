@@ -72,7 +72,7 @@ export class VideosController {
     validateUploadHeaders(request);
     allowSlowBody(request);
     try {
-      return await this.videos.uploadVideo(manager.communityId, input, request);
+      return await this.videos.uploadVideo(manager, input, request);
     } catch (error) {
       if (error instanceof ApiError || !request.readableAborted) throw error;
       throw createInterruptedUploadError();

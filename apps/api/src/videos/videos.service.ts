@@ -8,7 +8,9 @@ import { Database, type Transaction } from '../database/database';
 import { createPage } from '../database/pagination';
 import { createNotFoundError, createUnavailableError } from '../http/api-error';
 import { JobsService } from '../jobs/jobs.service';
+import { MembershipsService } from '../memberships/memberships.service';
 import { NotificationsService } from '../notifications/notifications.service';
+import type { MemberPrincipal } from '../principals/principals';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
 import { UserSockets } from '../realtime/user-sockets';
 import { isFfmpegInstalled } from './ffmpeg/run-ffmpeg';
@@ -30,6 +32,7 @@ export class VideosService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly memberships: MembershipsService,
     private readonly rateLimits: RateLimitsService,
     private readonly userSockets: UserSockets,
     private readonly notifications: NotificationsService,
@@ -60,10 +63,11 @@ export class VideosService {
   }
 
   async uploadVideo(
-    communityId: string,
+    manager: MemberPrincipal,
     { title }: UploadVideoInput,
     content: Readable,
   ): Promise<Video> {
+    const { communityId } = manager;
     await this.rateLimits.consumeAttempt(UPLOADS_PER_COMMUNITY, communityId);
     if (!(await isFfmpegInstalled())) {
       throw createUnavailableError(
@@ -74,6 +78,7 @@ export class VideosService {
     const playbackId = randomUUID();
     await this.videoFiles.storeSource(playbackId, content);
     return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsManager(transaction, manager);
       const row = await repository.insertVideo(transaction, {
         communityId,
         title,

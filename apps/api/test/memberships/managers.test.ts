@@ -7,7 +7,13 @@ import {
   createUnit,
 } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
-import { createEmail, joinWithCode, receiveInviteCode } from '../support/resident-factories';
+import {
+  createEmail,
+  createLetters,
+  joinWithCode,
+  moveOut,
+  receiveInviteCode,
+} from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { createTicket } from '../support/ticket-factories';
 
@@ -85,6 +91,25 @@ it.each([
   await changeRole(community, sam, 'resident').expect(204);
 
   expect((await sam.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
+});
+
+it('keeps a removed manager from rejoining with a resident code that they created', async () => {
+  const { community, sam } = await createFixture();
+  const input = { role: 'resident', unitId: (await createUnit(community)).id };
+  const { inviteCode } = (await sam.post(`${community.path}/invites`, input).expect(201)).body;
+
+  await moveOut(community, sam);
+
+  expect((await sam.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
+});
+
+it('keeps the letters of a removed manager valid', async () => {
+  const { community } = await createFixture();
+  const [letter] = await createLetters(community, { unitId: (await createUnit(community)).id });
+
+  await moveOut(community, community.manager);
+
+  expect((await joinWithCode(api, letter.inviteCode)).status).toBe(201);
 });
 
 it('removes other residents’ tickets from a demoted manager’s inbox', async () => {

@@ -43,6 +43,15 @@ describe('a move-out', () => {
     expect(controller.commands).toEqual([]);
   });
 
+  it('withdraws a ticket’s permission to enter', async () => {
+    const ana = await createResident(community);
+    const ticket = await createTicket(community, ana, { permissionToEnter: true });
+
+    await moveOut(community, ana);
+
+    expect((await manager.get(ticket.path)).body.permissionToEnter).toBe(false);
+  });
+
   it('revokes shared keys', async () => {
     const ana = await createResident(community);
     const { door } = await createOnlineDoor(community);

@@ -28,7 +28,7 @@ async function renderWelcomeVideo(outputPath: string): Promise<void> {
   await execa('ffmpeg', ffmpegArguments, { input: image });
 }
 
-export async function seedVideos({ app, community }: SeedContext): Promise<void> {
+export async function seedVideos({ app, community, members }: SeedContext): Promise<void> {
   if (!(await isFfmpegInstalled())) {
     console.warn('FFmpeg is not installed, so the sample data has no video.');
     return;
@@ -38,7 +38,7 @@ export async function seedVideos({ app, community }: SeedContext): Promise<void>
   try {
     await renderWelcomeVideo(path);
     const title = `Welcome to ${community.name}`;
-    await app.get(VideosService).uploadVideo(community.id, { title }, createReadStream(path));
+    await app.get(VideosService).uploadVideo(members.manager, { title }, createReadStream(path));
   } finally {
     await rm(directory, { recursive: true });
   }
