@@ -32,7 +32,11 @@ function createPlatformProject(platform, testDirectory) {
       ...preset.transform,
       [SOURCE_PATTERN]: [
         require.resolve('./jest-transformer.js'),
-        { ...babelOptions, configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js') },
+        {
+          ...babelOptions,
+          cwd: MOBILE_DIRECTORY,
+          configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js'),
+        },
       ],
     },
     transformIgnorePatterns: [
