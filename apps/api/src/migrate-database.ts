@@ -11,7 +11,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.
 
 /** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  const pool = createPool({ databaseUrl, maxConnections: 2, logger });
+  const pool = createPool({ databaseUrl, maxConnections: 2, logger, hasStatementTimeouts: false });
   const lockClient = await pool.connect();
   try {
     await lockClient.query("select pg_advisory_lock(hashtext('foyer_migrations'))");

@@ -4,9 +4,7 @@ import {
   type CronItem,
   type JobHelpers,
   parseCronItems,
-  type Runner,
   type RunnerOptions,
-  run,
   runOnce,
   type TaskList,
 } from 'graphile-worker';
@@ -18,6 +16,7 @@ import { createPool } from '../database/create-pool';
 import type { Executor } from '../database/database';
 import { unwrapQueryError } from '../database/database-errors';
 import { LOGGER } from '../logging/logger';
+import { JobWorker } from './job-worker';
 import { createWorkerLogger } from './worker-logger';
 
 const WORKER_CONCURRENCY = 4;
@@ -25,8 +24,6 @@ const WORKER_CONCURRENCY = 4;
 export interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
-  /** Jobs that share a queue run one at a time across all processes. */
-  queueName?: string;
   maxAttempts?: number;
 }
 
@@ -35,19 +32,12 @@ export interface JobDefinition<Payload> {
 export class JobsService implements BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
   private readonly cronItems: CronItem[] = [];
-  private readonly pool: Pool;
-  private runner: Runner | undefined;
+  private worker: JobWorker | undefined;
 
   constructor(
-    @Inject(CONFIG) config: Config,
+    @Inject(CONFIG) private readonly config: Config,
     @Inject(LOGGER) private readonly logger: Logger,
-  ) {
-    this.pool = createPool({
-      databaseUrl: config.DATABASE_URL,
-      maxConnections: WORKER_CONCURRENCY,
-      logger,
-    });
-  }
+  ) {}
 
   /** Call from onModuleInit. */
   registerHandler<Payload>(
@@ -82,33 +72,47 @@ export class JobsService implements BeforeApplicationShutdown {
       select from graphile_worker.add_job(
         ${job.name},
         ${JSON.stringify(payload)}::json,
-        queue_name => ${job.queueName ?? null},
         run_at => now() + ${delayMs} * interval '1 millisecond',
         max_attempts => ${job.maxAttempts ?? null}
       )`);
   }
 
   async startWorker(): Promise<void> {
-    this.runner = await run({
-      ...this.getRunnerOptions(),
-      concurrency: WORKER_CONCURRENCY,
-      parsedCronItems: parseCronItems(this.cronItems),
+    this.worker = new JobWorker({
+      runnerOptions: {
+        ...this.getRunnerOptions(),
+        concurrency: WORKER_CONCURRENCY,
+        parsedCronItems: parseCronItems(this.cronItems),
+      },
+      createPool: () => this.createWorkerPool(),
+      logger: this.logger,
     });
   }
 
   /** Runs every due job and returns, for a process that has not started the worker. */
   async runDueJobs(): Promise<void> {
-    await runOnce(this.getRunnerOptions());
+    const pgPool = this.createWorkerPool();
+    try {
+      await runOnce({ ...this.getRunnerOptions(), pgPool });
+    } finally {
+      await pgPool.end();
+    }
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool.end();
+    await this.worker?.stopWorker();
+  }
+
+  private createWorkerPool(): Pool {
+    return createPool({
+      databaseUrl: this.config.DATABASE_URL,
+      maxConnections: WORKER_CONCURRENCY,
+      logger: this.logger,
+    });
   }
 
   private getRunnerOptions(): RunnerOptions {
     return {
-      pgPool: this.pool,
       taskList: this.taskList,
       logger: createWorkerLogger(this.logger),
       noHandleSignals: true,

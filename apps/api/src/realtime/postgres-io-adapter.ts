@@ -1,6 +1,8 @@
 import type { INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import type { Server, ServerOptions } from 'socket.io';
+import { createClusterAdapter } from './cluster-adapter';
+import { requireSubscription } from './handshake';
 import { SocketPubSub } from './socket-pub-sub';
 
 const SERVER_OPTIONS: Partial<ServerOptions> = {
@@ -21,8 +23,10 @@ export class PostgresIoAdapter extends IoAdapter {
   }
 
   override createIOServer(port: number, options?: ServerOptions): Server {
-    const server = super.createIOServer(port, { ...options, ...SERVER_OPTIONS });
-    this.pubSub.attachServer(server);
+    const server: Server = super.createIOServer(port, { ...options, ...SERVER_OPTIONS });
+    server.adapter(createClusterAdapter(this.pubSub));
+    requireSubscription(server.sockets, this.pubSub);
+    server.on('new_namespace', (namespace) => requireSubscription(namespace, this.pubSub));
     return server;
   }
 }

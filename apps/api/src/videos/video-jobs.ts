@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import type { JobDefinition } from '../jobs/jobs.service';
 
-/** It has no queueName: a queue stays locked for hours after its worker's process is killed. */
 export const TRANSCODE_VIDEOS_JOB: JobDefinition<object> = {
   name: 'transcode_videos',
   payloadSchema: z.object({}),
