@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { RELAY_STATUSES } from './access-events';
-import { idSchema, instantSchema } from './common';
+import { createVerbatimTextSchema, idSchema, instantSchema } from './common';
 import { doorSchema } from './doors';
 
 const publicKeySchema = z
@@ -36,7 +36,7 @@ export const bleConfigurationSchema = z.object({
 });
 export type BleConfiguration = z.infer<typeof bleConfigurationSchema>;
 
-export const bleSyncRequestSchema = z.object({ digest: z.string().max(100).nullable() });
+export const bleSyncRequestSchema = z.object({ digest: createVerbatimTextSchema(100).nullable() });
 export type BleSyncRequest = z.infer<typeof bleSyncRequestSchema>;
 
 export interface BleSyncReply {

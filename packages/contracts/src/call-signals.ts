@@ -1,15 +1,15 @@
 import * as z from 'zod';
-import { idSchema } from './common';
+import { createVerbatimTextSchema, idSchema } from './common';
 
 const MAX_SDP_LENGTH = 50_000;
 const MAX_CANDIDATE_LENGTH = 1000;
 
 const signalSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['offer', 'answer']), sdp: z.string().max(MAX_SDP_LENGTH) }),
+  z.object({ type: z.enum(['offer', 'answer']), sdp: createVerbatimTextSchema(MAX_SDP_LENGTH) }),
   z.object({
     type: z.literal('candidate'),
-    candidate: z.string().max(MAX_CANDIDATE_LENGTH),
-    sdpMid: z.string().max(MAX_CANDIDATE_LENGTH).nullable(),
+    candidate: createVerbatimTextSchema(MAX_CANDIDATE_LENGTH),
+    sdpMid: createVerbatimTextSchema(MAX_CANDIDATE_LENGTH).nullable(),
     sdpMLineIndex: z.int().min(0).nullable(),
   }),
 ]);

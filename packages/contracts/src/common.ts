@@ -17,13 +17,24 @@ export const instantSchema = z.iso
 export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
 export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
 
-/** Trimmed text that may be empty. NUL is refused because PostgreSQL cannot store it. */
+// PostgreSQL cannot store NUL.
+const noNulCheck = z.refine<string>(
+  (text) => !text.includes('\0'),
+  'This text contains a character that cannot be saved',
+);
+
+/** Text that a program wrote, such as SDP, and that must not be trimmed. */
+export function createVerbatimTextSchema(maxLength: number): z.ZodString {
+  return z.string().max(maxLength).check(noNulCheck);
+}
+
+/** Trimmed text that may be empty. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string('This field is required')
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine((text) => !text.includes('\0'), 'This text contains a character that cannot be saved');
+    .check(noNulCheck);
 }
 
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {

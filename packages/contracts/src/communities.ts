@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   createPatchSchema,
   createRequiredTextSchema,
+  createTextSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -49,13 +50,14 @@ export type CommunityDetails = z.infer<typeof communityDetailsSchema>;
 
 export const smartHomeSettingsSchema = z.object({
   smartHomeEnabled: z.boolean(),
-  smartHomeUrl: z
-    .url({
-      protocol: /^https$/,
-      normalize: true,
-      error: 'Enter an address that starts with https://',
-    })
-    .max(2000)
+  smartHomeUrl: createTextSchema(2000)
+    .check(
+      z.url({
+        protocol: /^https$/,
+        normalize: true,
+        error: 'Enter an address that starts with https://',
+      }),
+    )
     .nullable(),
 });
 
