@@ -101,7 +101,7 @@ describe('no success without a confirmed pulse', () => {
 
   it('fails when the report of a pulse does not arrive', async () => {
     const door = await createControlledDoor(api);
-    door.proxy.link.pauseToApi();
+    door.proxy.link.pauseToServer();
 
     const response = await door.requestUnlock();
 
@@ -133,10 +133,10 @@ describe('no door opens late', () => {
 
   it('drops a command that the network delayed past its expiry', async () => {
     const door = await createControlledDoor(api);
-    door.proxy.link.pauseToController();
+    door.proxy.link.pauseToClient();
     await door.requestUnlock();
 
-    door.proxy.link.resumeToController();
+    door.proxy.link.resumeToClient();
 
     await expect.poll(() => door.logMessages).toContain('Expired command dropped');
     expect(door.relay.pulseCount).toBe(0);
@@ -200,12 +200,12 @@ describe('starting, restarting and reconnecting never pulse', () => {
   it('does not repeat a pulse when its API process is replaced', async () => {
     const door = await createControlledDoor(api);
     const oldApi = await startTestApi(api.config.DATABASE_URL);
-    door.proxy.apiUrl = oldApi.url;
+    door.proxy.serverUrl = oldApi.url;
     await door.reconnectController();
     await door.requestUnlock();
 
     await oldApi.stop();
-    door.proxy.apiUrl = api.url;
+    door.proxy.serverUrl = api.url;
     await door.reconnectController();
     await door.stopController();
 

@@ -10,7 +10,7 @@ const api = await setUpTestApi();
 
 async function createDoorWithUnreportedPulse() {
   const door = await createControlledDoor(api);
-  door.proxy.link.pauseToApi();
+  door.proxy.link.pauseToServer();
   await door.requestUnlock();
   return door;
 }
@@ -22,7 +22,7 @@ describe('an unconfirmed access event', () => {
     onTestFinished(() => void phone.close());
     const doorResults = collectEvents(phone, 'door:result');
 
-    door.proxy.link.resumeToApi();
+    door.proxy.link.resumeToServer();
 
     await expect.poll(() => doorResults.at(-1)).toMatchObject({ relayStatus: 'pulsed' });
     expect(await door.listEvents()).toMatchObject([{ relayStatus: 'pulsed' }]);
@@ -55,7 +55,7 @@ describe('an unconfirmed access event', () => {
 
   it('becomes not_pulsed when a reconnected controller never received the command', async () => {
     const door = await createControlledDoor(api);
-    door.proxy.link.pauseToController();
+    door.proxy.link.pauseToClient();
     await door.requestUnlock();
 
     await door.reconnectController();
@@ -66,7 +66,7 @@ describe('an unconfirmed access event', () => {
   it('stays unconfirmed after a reconnect when the relay never answered', async () => {
     const door = await createControlledDoor(api);
     door.relay.mode = 'stall';
-    door.proxy.link.pauseToApi();
+    door.proxy.link.pauseToServer();
     await door.requestUnlock();
 
     await door.reconnectController();

@@ -1,56 +1,70 @@
-import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
+import { LOOPBACK_HOST, listenOnLoopback } from '../../support/loopback';
+
+const DEFAULT_POSTGRES_PORT = 5432;
 
 /** One TCP connection. Traffic in a paused direction is delayed, and lost if the link is closed. */
 class ProxyLink {
   constructor(
-    private readonly controllerSocket: Socket,
-    private readonly apiSocket: Socket,
+    private readonly clientSocket: Socket,
+    private readonly serverSocket: Socket,
   ) {
-    for (const socket of [controllerSocket, apiSocket]) socket.on('error', () => this.close());
-    this.resumeToApi();
-    this.resumeToController();
+    for (const socket of [clientSocket, serverSocket]) socket.on('error', () => this.close());
+    this.resumeToServer();
+    this.resumeToClient();
   }
 
-  pauseToApi(): void {
-    this.controllerSocket.unpipe();
+  pauseToServer(): void {
+    this.clientSocket.unpipe();
   }
 
-  resumeToApi(): void {
-    this.controllerSocket.pipe(this.apiSocket);
+  resumeToServer(): void {
+    this.clientSocket.unpipe().pipe(this.serverSocket);
   }
 
-  pauseToController(): void {
-    this.apiSocket.unpipe();
+  pauseToClient(): void {
+    this.serverSocket.unpipe();
   }
 
-  resumeToController(): void {
-    this.apiSocket.pipe(this.controllerSocket);
+  resumeToClient(): void {
+    this.serverSocket.unpipe().pipe(this.clientSocket);
+  }
+
+  pauseTraffic(): void {
+    this.pauseToServer();
+    this.pauseToClient();
   }
 
   close(): void {
-    this.controllerSocket.destroy();
-    this.apiSocket.destroy();
+    this.clientSocket.destroy();
+    this.serverSocket.destroy();
   }
 }
 
-/** A loopback TCP proxy that injects network faults between a controller and the API. */
+/** A loopback TCP proxy that injects network faults in front of the API, PostgreSQL or SMTP. */
 export class FaultProxy {
+  /** serverUrl with the proxy's host and port. */
   url = '';
   isRefusingConnections = false;
+  private isStallingConnections = false;
   private readonly links: ProxyLink[] = [];
   private readonly server = createServer({ noDelay: true }, (socket) => this.openLink(socket));
 
-  private constructor(public apiUrl: string) {}
+  private constructor(public serverUrl: string) {}
 
-  static async start(apiUrl: string): Promise<FaultProxy> {
-    const proxy = new FaultProxy(apiUrl);
-    await once(proxy.server.listen(0, '127.0.0.1'), 'listening');
-    proxy.url = `http://127.0.0.1:${(proxy.server.address() as AddressInfo).port}`;
-    onTestFinished(() => {
+  /** By default the proxy closes when the current test finishes. */
+  static async start(
+    serverUrl: string,
+    addCleanupCallback: (callback: () => void) => void = onTestFinished,
+  ): Promise<FaultProxy> {
+    const proxy = new FaultProxy(serverUrl);
+    const url = new URL(serverUrl);
+    url.host = `${LOOPBACK_HOST}:${await listenOnLoopback(proxy.server)}`;
+    proxy.url = url.href.replace(/\/$/, '');
+    addCleanupCallback(() => {
       proxy.server.close();
-      for (const link of proxy.links) link.close();
+      proxy.cutConnections();
     });
     return proxy;
   }
@@ -66,13 +80,46 @@ export class FaultProxy {
     return link;
   }
 
-  private openLink(controllerSocket: Socket): void {
+  /** Closes every connection and refuses new ones. */
+  cutConnections(): void {
+    this.isRefusingConnections = true;
+    for (const link of this.links) link.close();
+  }
+
+  /** Keeps every connection open, new ones too, and forwards nothing. */
+  stallConnections(): void {
+    this.isStallingConnections = true;
+    for (const link of this.links) link.pauseTraffic();
+  }
+
+  /** New connections work again. Stalled ones stay stalled, as after a failover. */
+  acceptConnections(): void {
+    this.isRefusingConnections = false;
+    this.isStallingConnections = false;
+  }
+
+  /** Ends every fault, and delivers the traffic that a stall delayed. */
+  restoreConnections(): void {
+    this.acceptConnections();
+    for (const link of this.links) {
+      link.resumeToServer();
+      link.resumeToClient();
+    }
+  }
+
+  private openLink(clientSocket: Socket): void {
     if (this.isRefusingConnections) {
-      controllerSocket.destroy();
+      clientSocket.destroy();
       return;
     }
-    const { hostname, port } = new URL(this.apiUrl);
-    const apiSocket = connect({ host: hostname, port: Number(port), noDelay: true });
-    this.links.push(new ProxyLink(controllerSocket, apiSocket));
+    const { hostname, port } = new URL(this.serverUrl);
+    const serverSocket = connect({
+      host: hostname,
+      port: Number(port || DEFAULT_POSTGRES_PORT),
+      noDelay: true,
+    });
+    const link = new ProxyLink(clientSocket, serverSocket);
+    if (this.isStallingConnections) link.pauseTraffic();
+    this.links.push(link);
   }
 }

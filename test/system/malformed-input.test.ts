@@ -1,0 +1,175 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import type { TestClient } from '@foyer/api/test/test-client';
+import { placeCall } from '@foyer/api/test/test-kiosks';
+import { connectSocket, waitForEvent } from '@foyer/api/test/test-sockets';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { connectClient, connectKioskClient } from './support/client-socket';
+import { setUpCluster } from './support/cluster';
+import { listInputCases } from './support/input-cases';
+import { createInputSamples } from './support/input-samples';
+import { fetchRoutes, type Route } from './support/openapi-routes';
+import { createValidRequest, listRequestCases } from './support/request-cases';
+import { sendRouteRequest } from './support/send-route-request';
+import { listSocketEvents } from './support/socket-events';
+
+const socketEvents = listSocketEvents();
+const cluster = await setUpCluster();
+let inputs: Awaited<ReturnType<typeof createInputSamples>>;
+let routes: Route[];
+
+beforeAll(async () => {
+  inputs = await createInputSamples(cluster);
+  routes = await fetchRoutes(cluster.nodeA.url);
+});
+
+/** Repeats a request that a rate limit or the sender's role kept from the route's own handling. */
+async function sendRequest(route, request) {
+  const client = inputs.clientByPrincipal[route.principal];
+  let response = await sendRouteRequest(client, route, request);
+  if (response.status === 429) {
+    await cluster.runQuery('delete from rate_limits');
+    response = await sendRouteRequest(client, route, request);
+  }
+  if (response.text.includes('"code":"managers_only"')) {
+    response = await sendRouteRequest(inputs.clientByPrincipal.manager, route, request);
+  }
+  if (response.status < 300) cluster.logAudit.addResponseSecrets(response.text);
+  return response;
+}
+
+describe('HTTP', () => {
+  // A failure here means that a new field needs a value in support/input-samples.ts.
+  it('passes validation with the request from which each route’s cases derive', async () => {
+    const failures: string[] = [];
+
+    for (const route of routes.filter(({ method }) => method !== 'DELETE')) {
+      const response = await sendRequest(
+        route,
+        createValidRequest(route, inputs.getRouteSamples(route)),
+      );
+      if (response.text.includes('"code":"invalid_input"')) {
+        failures.push(`${route.name}: ${response.text}`);
+      }
+    }
+
+    expect(failures).toEqual([]);
+  });
+
+  // In this order, reads meet the boundary values that writes have stored.
+  it.each(['POST', 'PUT', 'PATCH', 'GET', 'DELETE'])(
+    'refuses malformed input on every %s route, and never answers with 500',
+    async (method) => {
+      const failures: string[] = [];
+
+      for (const route of routes.filter((candidate) => candidate.method === method)) {
+        for (const requestCase of listRequestCases(route, inputs.getRouteSamples(route))) {
+          const { status } = await sendRequest(route, requestCase.value);
+          if (status === 500 || (requestCase.isInvalid && status < 400)) {
+            failures.push(`${route.name} with ${requestCase.description}: ${status}`);
+          }
+        }
+      }
+
+      expect(failures).toEqual([]);
+    },
+  );
+
+  it.each([
+    { name: 'a NUL in a header', target: '/health', header: 'X-Name: a\0b' },
+    { name: 'a negative length', target: '/health', header: 'Content-Length: -1' },
+    { name: 'broken percent-encoding', target: '/files/%E0%A4%A/a', header: 'A: b' },
+  ])('refuses a request with $name', async ({ target, header }) => {
+    const { hostname, port } = new URL(cluster.nodeA.url);
+    const socket = connect(Number(port), hostname);
+
+    socket.write(
+      `GET /api/v1${target} HTTP/1.1\r\nHost: ${hostname}\r\nConnection: close\r\n${header}\r\n\r\n`,
+    );
+
+    expect(await text(socket)).toContain('HTTP/1.1 400');
+  });
+});
+
+describe('socket events', () => {
+  /** Ids that let a signal pass the check that its sender is in the call. */
+  async function startCall() {
+    await connectKioskClient(inputs.clientByPrincipal.kiosk);
+    await connectClient(inputs.clientByPrincipal.user);
+    await cluster.runQuery('delete from rate_limits');
+    const call = await placeCall(inputs.clientByPrincipal.kiosk, inputs.samples.unitId).expect(201);
+    const [session] = (await inputs.clientByPrincipal.user.get('/auth/sessions')).body.items;
+    return { visitId: call.body.visitId, peerId: session.id };
+  }
+
+  it('are discovered, with a schema, in every namespace', () => {
+    const namespaces = socketEvents.filter(({ schema }) => schema).map((event) => event.namespace);
+
+    expect(new Set(namespaces)).toEqual(new Set(Object.keys(inputs.clientByNamespace)));
+  });
+
+  it.each(socketEvents)(
+    '$eventName in $namespace refuses malformed input, and never with an internal error',
+    async ({ namespace, eventName, schema }) => {
+      const eventSamples = { ...inputs.samples, ...(await startCall()) };
+      const { socket } = await connectClient(inputs.clientByNamespace[namespace], namespace);
+      const failures: string[] = [];
+
+      for (const inputCase of listInputCases(schema ?? {}, 'payload', eventSamples)) {
+        const { ok, error } = await socket.emitWithAck(eventName, inputCase.value);
+        const isWronglyAccepted = ok && inputCase.isInvalid && schema !== undefined;
+        if (isWronglyAccepted || error?.code === 'internal_error') {
+          failures.push(`${inputCase.description}: ${error?.code ?? 'accepted'}`);
+        }
+      }
+
+      expect(failures).toEqual([]);
+    },
+  );
+});
+
+describe.each([...new Set(socketEvents.map((event) => event.namespace))])(
+  'namespace %s',
+  (namespace) => {
+    let client: TestClient;
+
+    beforeAll(() => {
+      client = inputs.clientByNamespace[namespace];
+    });
+
+    it.each([
+      { name: 'no token', token: undefined },
+      { name: 'an object as token', token: { length: 1 } },
+      { name: 'a NUL in the token', token: 'a\0b' },
+      { name: 'an oversized token', token: 'x'.repeat(60_000) },
+    ])('refuses a handshake with $name', async ({ token }) => {
+      const connection = connectSocket({ origin: client.origin, token }, namespace);
+
+      await expect(connection).rejects.toMatchObject({ data: { code: 'unauthenticated' } });
+    });
+
+    it.each([
+      { name: 'an oversized packet', packet: `2${namespace},["a","${'x'.repeat(200_000)}"]` },
+      { name: 'truncated JSON', packet: `2${namespace},["a",` },
+      { name: 'an object as event name', packet: `2${namespace},[{"toString":1}]` },
+      { name: 'a reserved event name', packet: `2${namespace},["disconnect"]` },
+      { name: 'unannounced binary data', packet: Buffer.alloc(16) },
+    ])('closes the connection that sends $name, and keeps running', async ({ packet }) => {
+      const socket = await connectSocket(client, namespace);
+
+      socket.io.engine.write(packet);
+
+      expect(await waitForEvent(socket, 'disconnect')).toMatch(/^transport (close|error)$/);
+      await client.get('/health').expect(200);
+    });
+
+    it.each(['unknown', 'error', '__proto__'])('ignores an event named %s', async (name) => {
+      const { socket } = await connectClient(client, namespace);
+      const { eventName } = socketEvents.find((event) => event.namespace === namespace);
+
+      socket.emit(name, 'a\0b');
+
+      expect(await socket.emitWithAck(eventName)).toHaveProperty('ok');
+    });
+  },
+);

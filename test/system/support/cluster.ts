@@ -1,0 +1,87 @@
+import { join } from 'node:path';
+import { createPool } from '@foyer/api/database/create-pool';
+import { createLogger } from '@foyer/api/logging/logger';
+import { TestClient } from '@foyer/api/test/test-client';
+import { startSmtpInbox } from '@foyer/dev-server/smtp-inbox';
+import { afterAll, afterEach, expect } from 'vitest';
+import { Deployment } from '../../support/deployment';
+import { FaultProxy } from './fault-proxy';
+import { LogAudit } from './log-audit';
+
+export type Cluster = Awaited<ReturnType<typeof setUpCluster>>;
+export type ApiNode = Cluster['nodeA'];
+
+/**
+ * Starts two production API processes on one database, for all tests of a file. Every test fails
+ * if a log then holds a secret that was added to `logAudit`.
+ */
+export async function setUpCluster() {
+  const deployment = await Deployment.create();
+  afterAll(() => deployment.stop());
+  const logAudit = new LogAudit();
+  const addCleanupCallback = (callback) => deployment.cleanup.addCallback(callback);
+
+  const inbox = await startSmtpInbox({
+    port: 0,
+    onMessage: (mail) => {
+      logAudit.addMailSecrets(mail.text);
+      return deployment.outbox.sendMail(mail);
+    },
+  });
+  addCleanupCallback(inbox.stop);
+  const smtpProxy = await FaultProxy.start(inbox.url, addCleanupCallback);
+  const storageDirectory = join(deployment.directory, 'storage');
+
+  async function startNode() {
+    const databaseProxy = await FaultProxy.start(deployment.databaseUrl, addCleanupCallback);
+    const startProcess = async (port: string) =>
+      logAudit.addProcess(
+        await deployment.startApi({
+          PORT: port,
+          DATABASE_URL: databaseProxy.url,
+          DATABASE_POOL_SIZE: '4',
+          SMTP_URL: smtpProxy.url,
+          STORAGE_DIRECTORY: storageDirectory,
+          LOG_LEVEL: 'debug',
+        }),
+      );
+    let api = await startProcess('0');
+    return {
+      url: api.url,
+      databaseProxy,
+      /** A client of this process, with the token of `principal`. */
+      createClient: (principal?: { token?: string }) => new TestClient(api.url, principal?.token),
+      waitForOutput: (pattern: RegExp) => api.waitForOutput(pattern),
+      killProcess: () => api.stop('SIGKILL'),
+      async restartProcess() {
+        api = await startProcess(new URL(api.url).port);
+      },
+    };
+  }
+
+  const [nodeA, nodeB] = await Promise.all([startNode(), startNode()]);
+  const pool = createPool({
+    databaseUrl: deployment.databaseUrl,
+    maxConnections: 1,
+    logger: createLogger('silent'),
+  });
+  addCleanupCallback(() => pool.end());
+
+  afterEach(() => {
+    for (const proxy of [smtpProxy, nodeA.databaseProxy, nodeB.databaseProxy]) {
+      proxy.restoreConnections();
+    }
+    expect(logAudit.findLoggedSecrets(), 'secrets in the logs').toEqual([]);
+  });
+
+  return {
+    deployment,
+    nodeA,
+    nodeB,
+    smtpProxy,
+    storageDirectory,
+    logAudit,
+    /** Bypasses the database proxies. */
+    runQuery: async (text: string, values?: unknown[]) => (await pool.query(text, values)).rows,
+  };
+}
