@@ -152,10 +152,10 @@ describe('a rate limit', () => {
   });
 
   it('counts a kiosk’s wrong PINs on both processes', async () => {
-    const kiosk = await community.createKiosk(nodeA, await community.createOnlineDoor(nodeA));
+    const kiosk = await community.createKiosk(nodeA, await community.createDoor());
 
     const responses = await Promise.all(
-      nodes.map((node) => enterPin(node.createClient(kiosk), '000000')),
+      nodes.map((node) => enterPin(node.createClient(kiosk), '00000000')),
     );
 
     expect(responses.filter((response) => response.status === 429)).toHaveLength(3);
