@@ -133,7 +133,7 @@ describe('the list of balances', async () => {
   const birch99 = await createUnit(listedCommunity, { building: 'Birch', label: '99' });
   await createResident(listedCommunity, { displayName: 'Priya Shah', unit: birch99 });
   await createResident(listedCommunity, { displayName: 'Marco Ruiz', unit: alder101 });
-  await createResident(listedCommunity, { displayName: 'Zoe Ruiz', unit: alder99 });
+  await createResident(listedCommunity, { displayName: 'Zoë Ruiz', unit: alder99 });
   const formerResident = await createResident(listedCommunity, { unit: alder99 });
   await manager.delete(`${path}/memberships/${formerResident.membershipId}`);
 
@@ -146,12 +146,14 @@ describe('the list of balances', async () => {
     const firstPage = await getPage({ limit: 2 });
     const secondPage = await getPage({ limit: 2, cursor: firstPage.nextCursor });
 
-    expect(firstPage.names).toEqual(['Zoe Ruiz', 'Marco Ruiz']);
+    expect(firstPage.names).toEqual(['Zoë Ruiz', 'Marco Ruiz']);
     expect(secondPage).toEqual({ names: ['Priya Shah'], nextCursor: null });
   });
 
   it.each([
     [' RUIZ, marco ', ['Marco Ruiz']],
+    ['zoe', ['Zoë Ruiz']],
+    ['Zoë', ['Zoë Ruiz']],
     ['birch-99', ['Priya Shah']],
     ['%', []],
     ['\\', []],
