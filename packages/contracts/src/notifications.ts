@@ -33,7 +33,6 @@ export const SUBJECT_KINDS = [
   'household_request',
 ] as const;
 const notificationSubjectSchema = z.object({ kind: z.enum(SUBJECT_KINDS), id: idSchema });
-export type NotificationSubject = z.infer<typeof notificationSubjectSchema>;
 
 /** An inbox item, and the payload of its push. */
 export const notificationSchema = z

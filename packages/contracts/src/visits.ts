@@ -15,7 +15,7 @@ export type CallState = (typeof CALL_STATES)[number];
 
 export const ENTRY_PHOTO_RETENTION_DAYS = 90;
 
-export const visitSchema = z
+const visitSchema = z
   .object({
     id: idSchema,
     communityId: idSchema,
@@ -28,7 +28,6 @@ export const visitSchema = z
     endedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Visit' });
-export type Visit = z.infer<typeof visitSchema>;
 
 const iceServerSchema = z
   .object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })
@@ -68,7 +67,7 @@ export const userCallsSchema = z
 export type UserCalls = z.infer<typeof userCallsSchema>;
 
 /** A call as its kiosk sees it. It has no callState, which would reveal Do Not Disturb. */
-export const kioskCallSchema = z
+const kioskCallSchema = z
   .object({
     visitId: idSchema,
     status: z.enum(['calling', 'connected', 'unavailable', 'no_answer', 'ended']),

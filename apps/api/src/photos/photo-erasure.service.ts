@@ -1,23 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { inArray } from 'drizzle-orm';
 import * as z from 'zod';
-import type { Executor } from '../database/database';
 import { type JobDefinition, JobsService } from '../jobs/jobs.service';
 import { UsersService } from '../users/users.service';
+import { expireUploads } from './photo-erasure.repository';
 import { PhotosService } from './photos.service';
-import { photos } from './photos.tables';
 
 const DELETE_PHOTOS_JOB: JobDefinition<unknown> = {
   name: 'delete_account_photos',
   payloadSchema: z.unknown(),
 };
-
-async function expireUploads({ orm }: Executor, uploaderIds: string[]): Promise<void> {
-  await orm
-    .update(photos)
-    .set({ expiresAt: new Date(0) })
-    .where(inArray(photos.uploaderId, uploaderIds));
-}
 
 /** Storage cannot roll back, so a job deletes a deleted account's files after the commit. */
 @Injectable()

@@ -1,21 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { and, eq, inArray } from 'drizzle-orm';
-import type { Executor } from '../database/database';
-import { type DeletedAccount, UsersService } from '../users/users.service';
-import { pointsEntries } from './points.tables';
-
-/** A manager's note may name the resident. The deltas stay, so that they sum to the balance. */
-async function redactAdjustmentNotes(
-  { orm }: Executor,
-  { membershipIds }: DeletedAccount,
-): Promise<void> {
-  await orm
-    .update(pointsEntries)
-    .set({ description: '' })
-    .where(
-      and(inArray(pointsEntries.membershipId, membershipIds), eq(pointsEntries.reason, 'adjust')),
-    );
-}
+import { UsersService } from '../users/users.service';
+import { redactAdjustmentNotes } from './points-erasure.repository';
 
 @Injectable()
 export class PointsErasureService implements OnModuleInit {

@@ -1,23 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { inArray } from 'drizzle-orm';
-import type { Executor } from '../database/database';
-import { tickets } from '../tickets/tickets.tables';
-import { type DeletedAccount, UsersService } from '../users/users.service';
-import { ticketRatings } from './ticket-ratings.tables';
-
-async function redactRatingComments(
-  { orm }: Executor,
-  { membershipIds }: DeletedAccount,
-): Promise<void> {
-  const ticketIds = orm
-    .select({ id: tickets.id })
-    .from(tickets)
-    .where(inArray(tickets.membershipId, membershipIds));
-  await orm
-    .update(ticketRatings)
-    .set({ comment: '' })
-    .where(inArray(ticketRatings.ticketId, ticketIds));
-}
+import { UsersService } from '../users/users.service';
+import { redactRatingComments } from './rating-erasure.repository';
 
 @Injectable()
 export class RatingErasureService implements OnModuleInit {

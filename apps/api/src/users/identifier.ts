@@ -1,5 +1,5 @@
+import { emailSchema } from '@foyer/contracts/users';
 import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js';
-import * as z from 'zod';
 
 /** A lowercase email address or an E.164 phone number. `channel` is also the column in `users`. */
 export interface Identifier {
@@ -7,10 +7,8 @@ export interface Identifier {
   value: string;
 }
 
-const emailSchema = z.email();
-
 export function normalizeEmail(input: string): string | undefined {
-  return emailSchema.safeParse(input.trim().toLowerCase()).data;
+  return emailSchema.safeParse(input).data;
 }
 
 /** `defaultCountry` applies to a number without a country calling code. */

@@ -1,0 +1,17 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Executor } from '../database/database';
+import type { DeletedAccount } from '../users/users.service';
+import { pointsEntries } from './points.tables';
+
+/** A manager's note may name the resident. The deltas stay, so that they sum to the balance. */
+export async function redactAdjustmentNotes(
+  { orm }: Executor,
+  { membershipIds }: DeletedAccount,
+): Promise<void> {
+  await orm
+    .update(pointsEntries)
+    .set({ description: '' })
+    .where(
+      and(inArray(pointsEntries.membershipId, membershipIds), eq(pointsEntries.reason, 'adjust')),
+    );
+}
