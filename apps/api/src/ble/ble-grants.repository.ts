@@ -2,6 +2,7 @@ import type { Beacon } from '@foyer/ble-protocol/advertisement';
 import type { DoorAccessPolicy, DoorAccessSubject } from '@foyer/contracts/door-access';
 import { and, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 import { sessions } from '../auth/auth.tables';
+import { acquireAdvisoryLock, getLockKey } from '../database/advisory-lock';
 import type { Executor, Transaction } from '../database/database';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
@@ -36,14 +37,12 @@ export const beaconSelection = {
   beaconMinor: doors.beaconMinor,
 };
 
-function getLockKey(scopeId: unknown): SQL {
-  return sql`hashtext('ble_grants'), hashtext(${scopeId}::text)`;
-}
+const GRANTS_LOCK_NAME = 'ble_grants';
 
 /** Waits for every upsertGrant of the session or community, and blocks new ones until the commit. */
-export async function lockGrants({ orm }: Transaction, scope: GrantScope): Promise<void> {
+export function lockGrants(transaction: Transaction, scope: GrantScope): Promise<void> {
   const scopeId = 'sessionId' in scope ? scope.sessionId : scope.communityId;
-  await orm.execute(sql`select pg_advisory_xact_lock(${getLockKey(sql`${scopeId}::uuid`)})`);
+  return acquireAdvisoryLock(transaction, GRANTS_LOCK_NAME, scopeId);
 }
 
 const upsertGrantQuery = prepareQuery('upsert_ble_grant', (orm) =>
@@ -65,8 +64,8 @@ const upsertGrantQuery = prepareQuery('upsert_ble_grant', (orm) =>
       },
     })
     .returning({
-      communityLock: sql`pg_advisory_xact_lock_shared(${getLockKey(bleGrants.communityId)})`,
-      sessionLock: sql`pg_advisory_xact_lock_shared(${getLockKey(bleGrants.sessionId)})`,
+      communityLock: sql`pg_advisory_xact_lock_shared(${getLockKey(GRANTS_LOCK_NAME, bleGrants.communityId)})`,
+      sessionLock: sql`pg_advisory_xact_lock_shared(${getLockKey(GRANTS_LOCK_NAME, bleGrants.sessionId)})`,
     }),
 );
 

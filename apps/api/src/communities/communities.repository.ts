@@ -6,7 +6,7 @@ import type {
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
-import { prepareQuery } from '../database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { communities } from './communities.tables';
 
 const communityQuery = prepareQuery('community', (orm) =>
@@ -27,12 +27,19 @@ export async function insertCommunity(
   return getOnlyRow(await orm.insert(communities).values(details).returning());
 }
 
+const updateCommunityQuery = preparePartialUpdate('update_community', (orm, placeholders) =>
+  orm
+    .update(communities)
+    .set(placeholders)
+    .where(eq(communities.id, sql.placeholder('communityId')))
+    .returning(),
+);
+
 export async function updateCommunity(
-  { orm }: Executor,
+  executor: Executor,
   communityId: string,
   changes: UpdateCommunityInput,
 ): Promise<Community> {
-  return getOnlyRow(
-    await orm.update(communities).set(changes).where(eq(communities.id, communityId)).returning(),
-  );
+  const parameters = { ...changes, communityId };
+  return getOnlyRow(await updateCommunityQuery(executor, changes).execute(parameters));
 }

@@ -33,15 +33,19 @@ export async function insertController(
   ).id;
 }
 
+const deleteControllerQuery = prepareQuery('delete_controller', (orm) =>
+  orm
+    .delete(doorControllers)
+    .where(eq(doorControllers.doorId, sql.placeholder('doorId')))
+    .returning({ id: doorControllers.id }),
+);
+
 /** Returns the deleted controller's id, or undefined when the door had none. */
 export async function deleteController(
-  { orm }: Executor,
+  executor: Executor,
   doorId: string,
 ): Promise<string | undefined> {
-  const [row] = await orm
-    .delete(doorControllers)
-    .where(eq(doorControllers.doorId, doorId))
-    .returning({ id: doorControllers.id });
+  const [row] = await deleteControllerQuery(executor).execute({ doorId });
   return row?.id;
 }
 

@@ -2,7 +2,8 @@ import type { DevicePresence } from '@foyer/contracts/device-presence';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
-import { prepareQuery } from '../database/prepare-query';
+import { createRowPlaceholders } from '../database/placeholders';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { type DoorRow, doors, isDoorInService } from './doors.tables';
@@ -71,23 +72,32 @@ export async function findKioskId(executor: Executor, doorId: string): Promise<s
   return kiosk?.id ?? null;
 }
 
+const insertDoorQuery = prepareQuery('insert_door', (orm) => {
+  const { sortOrder: _generated, ...placeholders } = createRowPlaceholders(doors);
+  return orm.insert(doors).values(placeholders).returning();
+});
+
 export async function insertDoor(
-  { orm }: Executor,
-  values: typeof doors.$inferInsert,
+  executor: Executor,
+  row: Omit<DoorRow, 'sortOrder'>,
 ): Promise<DoorRow> {
-  return getOnlyRow(await orm.insert(doors).values(values).returning());
+  return getOnlyRow(await insertDoorQuery(executor).execute(row));
 }
+
+const updateDoorQuery = preparePartialUpdate('update_door', (orm, placeholders) =>
+  orm
+    .update(doors)
+    .set(placeholders)
+    .where(and(eq(doors.id, sql.placeholder('id')), isInCommunity))
+    .returning(),
+);
 
 /** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
-  { orm }: Executor,
+  executor: Executor,
   { id, communityId }: DoorKey,
   changes: DoorChanges,
 ): Promise<DoorRow | undefined> {
-  const [row] = await orm
-    .update(doors)
-    .set(changes)
-    .where(and(eq(doors.id, id), eq(doors.communityId, communityId), isDoorInService))
-    .returning();
+  const [row] = await updateDoorQuery(executor, changes).execute({ ...changes, id, communityId });
   return row;
 }

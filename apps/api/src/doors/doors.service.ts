@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import {
   canOpenDoor,
@@ -80,12 +80,14 @@ export class DoorsService {
   async createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
     const row = await repository
       .insertDoor(this.database, {
+        id: randomUUID(),
         communityId,
         name: input.name,
         ...resolveAudience(getRequestedAudience(input) ?? 'all_residents', input.building),
         beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
         beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
         beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
+        retiredAt: null,
       })
       .catch(translateDuplicateBeacon);
     this.emitDoorsUpdate(communityId);
@@ -123,7 +125,8 @@ export class DoorsService {
     this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
   }
 
-  private toDoor({ controller, ...row }: DoorWithDevices): Door {
+  private toDoor(row: DoorWithDevices): Door {
+    const { controller } = row;
     return {
       ...row,
       controller: controller && {

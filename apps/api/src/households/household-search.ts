@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { foldSearchExpression, foldSearchText } from '../database/search-text';
+import { foldSearchText } from '../database/search-text';
 import { expectedResidents, hasNotJoined } from '../expected-residents/expected-residents.tables';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { getSearchParameters } from '../points/word-search';
@@ -13,7 +13,7 @@ const communityId = sql.placeholder('communityId');
 const searchPatterns = sql`array(select lower(unnest(${sql.placeholder('searchPatterns')}::text[])))`;
 
 const searchEntries = sql`
-  select ${units.id}, ${foldSearchExpression(sql`${units.building} || ' ' || ${units.label}`)}
+  select ${units.id}, ${units.searchText}
   from ${units} where ${units.communityId} = ${communityId}
   union all
   select ${memberships.unitId}, ${users.searchText}

@@ -1,6 +1,6 @@
 import type { InviteCounts } from '@foyer/contracts/invites';
 import type { Unit } from '@foyer/contracts/units';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
@@ -23,17 +23,21 @@ const isWaitingInCommunity = and(
 const isNotInvited = sql`(${joinStatus}) = 'not_invited'`;
 const needsEmail = sql`${expectedResidents.email} is not null and ${isNotInvited}`;
 const reliesOnLetter = sql`(${hasLetter} and not ${hasEmailInvite})`;
-const countUnits = sql`count(distinct ${expectedResidents.unitId})`;
 
 const countsQuery = prepareQuery('invite_counts', (orm) =>
   orm
     .select({
-      emailCount: sql`count(*) filter (where ${needsEmail})`.mapWith(Number),
-      letterCount: sql`${countUnits} filter (where ${isNotInvited})`.mapWith(Number),
-      printedLetterCount: sql`${countUnits} filter (where ${reliesOnLetter})`.mapWith(Number),
+      emailCount: sql`count(email) filter (where is_not_invited)`.mapWith(Number),
+      letterCount: sql`count(distinct unit_id) filter (where is_not_invited)`.mapWith(Number),
+      printedLetterCount: sql`count(distinct unit_id) filter (where relies_on_letter)`.mapWith(
+        Number,
+      ),
     })
-    .from(expectedResidents)
-    .where(isWaitingInCommunity),
+    // OFFSET 0 prevents inlining, which would evaluate is_not_invited once per count.
+    .from(sql`(
+      select ${expectedResidents.unitId}, ${expectedResidents.email},
+        ${isNotInvited} as is_not_invited, ${reliesOnLetter} as relies_on_letter
+      from ${expectedResidents} where ${isWaitingInCommunity} offset 0) as residents`),
 );
 
 export async function selectInviteCounts(
@@ -54,26 +58,49 @@ export function selectEmailRecipients(
     .execute(filter);
 }
 
+type LetterUnitsQuery = (executor: Executor) => {
+  execute(filter: RecipientFilter): Promise<LetterUnit[]>;
+};
+
+/** `isSelected` is a HAVING condition on a unit and its waiting residents. */
+function prepareLetterUnitsQuery(name: string, isSelected: SQL): LetterUnitsQuery {
+  return prepareQuery(name, (orm) =>
+    orm
+      .select({
+        id: units.id,
+        building: units.building,
+        label: units.label,
+        residentCount: count(expectedResidents.id),
+      })
+      .from(units)
+      .leftJoin(expectedResidents, and(eq(expectedResidents.unitId, units.id), hasNotJoined))
+      .where(eq(units.communityId, sql.placeholder('communityId')))
+      .groupBy(units.id)
+      .having(isSelected)
+      .orderBy(unitSortKey),
+  );
+}
+
+function hasResident(condition: SQL): SQL {
+  return sql`bool_or(${expectedResidents.id} is not null and (${condition}))`;
+}
+
+const letterUnitQuery = prepareLetterUnitsQuery(
+  'letter_unit',
+  eq(units.id, sql.placeholder('unitId')),
+);
+const uninvitedUnitsQuery = prepareLetterUnitsQuery('uninvited_units', hasResident(isNotInvited));
+const uninvitedOrPrintedUnitsQuery = prepareLetterUnitsQuery(
+  'uninvited_or_printed_units',
+  hasResident(sql`${isNotInvited} or ${reliesOnLetter}`),
+);
+
 /** `residentCount` is the number of people in the unit who have not joined. */
 export function selectLetterUnits(
-  { orm }: Executor,
+  executor: Executor,
   filter: RecipientFilter & { unitId?: string; includesPrinted?: boolean },
 ): Promise<LetterUnit[]> {
-  const { communityId, unitId, includesPrinted } = filter;
-  const needsLetter = includesPrinted ? sql`(${isNotInvited} or ${reliesOnLetter})` : isNotInvited;
-  const hasRecipient = sql`bool_or(${expectedResidents.id} is not null and ${needsLetter})`;
-  return orm
-    .select({
-      id: units.id,
-      building: units.building,
-      label: units.label,
-      residentCount: count(expectedResidents.id),
-    })
-    .from(units)
-    .leftJoin(expectedResidents, and(eq(expectedResidents.unitId, units.id), hasNotJoined))
-    .where(and(eq(units.communityId, communityId), unitId ? eq(units.id, unitId) : undefined))
-    .groupBy(units.id)
-    .having(unitId ? undefined : hasRecipient)
-    .orderBy(unitSortKey)
-    .execute(filter);
+  if (filter.unitId) return letterUnitQuery(executor).execute(filter);
+  const unitsQuery = filter.includesPrinted ? uninvitedOrPrintedUnitsQuery : uninvitedUnitsQuery;
+  return unitsQuery(executor).execute(filter);
 }

@@ -39,8 +39,12 @@ export async function insertDevice(
   await orm.insert(kioskDevices).values(values);
 }
 
+const deleteDeviceQuery = prepareQuery('delete_kiosk_device', (orm) =>
+  orm.delete(kioskDevices).where(eq(kioskDevices.kioskId, sql.placeholder('kioskId'))),
+);
+
 /** Returns false when the kiosk had no device. */
-export async function deleteDevice({ orm }: Executor, kioskId: string): Promise<boolean> {
-  const { rowCount } = await orm.delete(kioskDevices).where(eq(kioskDevices.kioskId, kioskId));
+export async function deleteDevice(executor: Executor, kioskId: string): Promise<boolean> {
+  const { rowCount } = await deleteDeviceQuery(executor).execute({ kioskId });
   return rowCount === 1;
 }

@@ -1,8 +1,9 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { unitSortKey, units } from '../units/units.tables';
@@ -13,19 +14,23 @@ export interface KioskWithDevice extends KioskRow {
   device: (DevicePresence & { id: string }) | null;
 }
 
+const kioskSelection = {
+  ...getTableColumns(kiosks),
+  device: {
+    id: kioskDevices.id,
+    socketId: kioskDevices.socketId,
+    lastSeenAt: kioskDevices.lastSeenAt,
+  },
+};
+const hasKioskId = eq(kiosks.id, sql.placeholder('kioskId'));
+const isInCommunity = eq(kiosks.communityId, sql.placeholder('communityId'));
+
 const communityKiosksQuery = prepareQuery('community_kiosks', (orm) =>
   orm
-    .select({
-      ...getTableColumns(kiosks),
-      device: {
-        id: kioskDevices.id,
-        socketId: kioskDevices.socketId,
-        lastSeenAt: kioskDevices.lastSeenAt,
-      },
-    })
+    .select(kioskSelection)
     .from(kiosks)
     .leftJoin(kioskDevices, eq(kioskDevices.kioskId, kiosks.id))
-    .where(eq(kiosks.communityId, sql.placeholder('communityId')))
+    .where(isInCommunity)
     .orderBy(sql`${kiosks.retiredAt} desc nulls first`, kiosks.name, kiosks.id),
 );
 
@@ -34,44 +39,89 @@ export function selectKiosks(executor: Executor, communityId: string): Promise<K
   return communityKiosksQuery(executor).execute({ communityId });
 }
 
-export async function insertKiosk(
-  { orm }: Executor,
-  values: typeof kiosks.$inferInsert,
-): Promise<KioskRow> {
-  return getOnlyRow(await orm.insert(kiosks).values(values).returning());
+const kioskQuery = prepareQuery('kiosk', (orm) =>
+  orm
+    .select(kioskSelection)
+    .from(kiosks)
+    .leftJoin(kioskDevices, eq(kioskDevices.kioskId, kiosks.id))
+    .where(and(hasKioskId, isInCommunity, isKioskInService)),
+);
+
+export async function findKioskInService(
+  executor: Executor,
+  communityId: string,
+  kioskId: string,
+): Promise<KioskWithDevice | undefined> {
+  const [kiosk] = await kioskQuery(executor).execute({ communityId, kioskId });
+  return kiosk;
 }
 
+const insertKioskQuery = prepareQuery('insert_kiosk', (orm) =>
+  orm
+    .insert(kiosks)
+    .values({
+      communityId: createValuePlaceholder('communityId'),
+      doorId: createValuePlaceholder('doorId'),
+      name: createValuePlaceholder('name'),
+    })
+    .returning(),
+);
+
+export async function insertKiosk(
+  executor: Executor,
+  values: Pick<KioskRow, 'communityId' | 'doorId' | 'name'>,
+): Promise<KioskRow> {
+  return getOnlyRow(await insertKioskQuery(executor).execute(values));
+}
+
+const updateNameQuery = prepareQuery('update_kiosk_name', (orm) =>
+  orm
+    .update(kiosks)
+    .set({ name: createValuePlaceholder('name') })
+    .where(hasKioskId),
+);
+
 export async function updateKioskName(
-  { orm }: Executor,
+  executor: Executor,
   kioskId: string,
   name: string,
 ): Promise<void> {
-  await orm.update(kiosks).set({ name }).where(eq(kiosks.id, kioskId));
+  await updateNameQuery(executor).execute({ kioskId, name });
 }
+
+const retireKioskQuery = prepareQuery('retire_kiosk', (orm) =>
+  orm
+    .update(kiosks)
+    .set({ retiredAt: createValuePlaceholder('retiredAt') })
+    .where(and(or(hasKioskId, eq(kiosks.doorId, sql.placeholder('doorId'))), isKioskInService))
+    .returning({ id: kiosks.id }),
+);
 
 /** Returns the retired kiosk's id, or undefined when no kiosk in service matches `target`. */
 export async function retireKiosk(
-  { orm }: Executor,
+  executor: Executor,
   target: { kioskId: string } | { doorId: string },
   retiredAt: Date,
 ): Promise<string | undefined> {
-  const isTarget =
-    'kioskId' in target ? eq(kiosks.id, target.kioskId) : eq(kiosks.doorId, target.doorId);
-  const [row] = await orm
-    .update(kiosks)
-    .set({ retiredAt })
-    .where(and(isTarget, isKioskInService))
-    .returning({ id: kiosks.id });
+  const parameters = { kioskId: null, doorId: null, ...target, retiredAt };
+  const [row] = await retireKioskQuery(executor).execute(parameters);
   return row?.id;
 }
 
-/** Blocks a concurrent retirement. Returns false when the kiosk is already retired. */
-export async function lockKioskInService({ orm }: Transaction, kioskId: string): Promise<boolean> {
-  const rows = await orm
+const lockKioskQuery = prepareQuery('lock_kiosk', (orm) =>
+  orm
     .select({ id: kiosks.id })
     .from(kiosks)
-    .where(and(eq(kiosks.id, kioskId), isKioskInService))
-    .for('no key update');
+    .where(and(hasKioskId, isKioskInService))
+    .for('no key update'),
+);
+
+/** Blocks a concurrent retirement. Returns false when the kiosk is already retired. */
+export async function lockKioskInService(
+  transaction: Transaction,
+  kioskId: string,
+): Promise<boolean> {
+  const rows = await lockKioskQuery(transaction).execute({ kioskId });
   return rows.length === 1;
 }
 

@@ -89,10 +89,9 @@ export class KiosksService implements OnModuleInit {
   }
 
   private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {
-    const kiosks = await this.listKiosks(communityId, { scope: 'in_service' });
-    const kiosk = kiosks.find(({ id }) => id === kioskId);
-    if (!kiosk) throw createNotFoundError('kiosk');
-    return kiosk;
+    const row = await repository.findKioskInService(this.database, communityId, kioskId);
+    if (!row) throw createNotFoundError('kiosk');
+    return this.toKiosk(row);
   }
 
   private async retireAndUnpair(
@@ -108,9 +107,12 @@ export class KiosksService implements OnModuleInit {
     this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
   }
 
-  private toKiosk({ device, retiredAt, ...row }: KioskWithDevice): Kiosk {
+  private toKiosk({ id, communityId, doorId, name, device, retiredAt }: KioskWithDevice): Kiosk {
     return {
-      ...row,
+      id,
+      communityId,
+      doorId,
+      name,
       isPaired: device !== null,
       online: device !== null && isDeviceOnline(device, this.clock.getNow()),
       lastSeenAt: device?.lastSeenAt?.toISOString() ?? null,

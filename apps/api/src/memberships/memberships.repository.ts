@@ -1,6 +1,7 @@
 import type { Membership } from '@foyer/contracts/memberships';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
@@ -21,13 +22,11 @@ export function selectUserMemberships(executor: Executor, userId: string): Promi
   return userMembershipsQuery(executor).execute({ userId });
 }
 
-export async function lockCommunityMemberships(
-  { orm }: Transaction,
+export function lockCommunityMemberships(
+  transaction: Transaction,
   communityId: string,
 ): Promise<void> {
-  await orm.execute(
-    sql`select pg_advisory_xact_lock(hashtext('memberships'), hashtext(${communityId}))`,
-  );
+  return acquireAdvisoryLock(transaction, 'memberships', communityId);
 }
 
 export async function findMembershipById(

@@ -1,11 +1,11 @@
 import { idSchema, instantSchema, type PageQuery } from '@foyer/contracts/common';
-import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, not, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { decodeCursor, getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { type NoticeRow, notices } from './notices.tables';
 
 export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;
@@ -21,10 +21,7 @@ const FIRST_EVENT_SORT_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000
 
 const isInCommunity = eq(notices.communityId, sql.placeholder('communityId'));
 const isUpcomingEvent = sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${sql.placeholder('eventCutoff')})`;
-
-function hasKey({ id, communityId }: NoticeKey): SQL | undefined {
-  return and(eq(notices.id, id), eq(notices.communityId, communityId));
-}
+const hasKey = and(isInCommunity, eq(notices.id, sql.placeholder('id')));
 
 const noticePageQuery = prepareQuery('notice_page', (orm) =>
   orm
@@ -75,12 +72,7 @@ export function selectUpcomingEventPage(
   });
 }
 
-const noticeQuery = prepareQuery('notice_by_id', (orm) =>
-  orm
-    .select()
-    .from(notices)
-    .where(and(isInCommunity, eq(notices.id, sql.placeholder('id')))),
-);
+const noticeQuery = prepareQuery('notice_by_id', (orm) => orm.select().from(notices).where(hasKey));
 
 export async function findNotice(
   executor: Executor,
@@ -107,18 +99,24 @@ export async function insertNotice(executor: Executor, row: NoticeRow): Promise<
   return getOnlyRow(await insertNoticeQuery(executor).execute(row));
 }
 
+const updateNoticeQuery = preparePartialUpdate('update_notice', (orm, placeholders) =>
+  orm.update(notices).set(placeholders).where(hasKey).returning(),
+);
+
 export async function updateNotice(
-  { orm }: Executor,
+  executor: Executor,
   key: NoticeKey,
   changes: Partial<NoticeRow>,
 ): Promise<NoticeRow | undefined> {
-  const [row] = await orm.update(notices).set(changes).where(hasKey(key)).returning();
+  const [row] = await updateNoticeQuery(executor, changes).execute({ ...changes, ...key });
   return row;
 }
 
+const deleteNoticeQuery = prepareQuery('delete_notice', (orm) => orm.delete(notices).where(hasKey));
+
 /** Returns whether the community had such a notice. */
-export async function deleteNotice({ orm }: Executor, key: NoticeKey): Promise<boolean> {
-  const { rowCount } = await orm.delete(notices).where(hasKey(key));
+export async function deleteNotice(executor: Executor, key: NoticeKey): Promise<boolean> {
+  const { rowCount } = await deleteNoticeQuery(executor).execute(key);
   return rowCount === 1;
 }
 

@@ -6,6 +6,7 @@ import {
   isNull,
   lt,
   lte,
+  ne,
   notExists,
   or,
   type SQL,
@@ -158,12 +159,26 @@ export async function markPushesSent({ orm }: Executor, notificationIds: string[
     .where(inArray(notifications.id, notificationIds));
 }
 
+const updateTextQuery = prepareQuery('update_notification_text', (orm) => {
+  const title = createValuePlaceholder('title');
+  const body = createValuePlaceholder('body');
+  return orm
+    .update(notifications)
+    .set({ title, body })
+    .where(
+      and(
+        eq(notifications.subjectId, sql.placeholder('subjectId')),
+        or(ne(notifications.title, title), ne(notifications.body, body)),
+      ),
+    );
+});
+
 export async function updateSubjectNotifications(
-  { orm }: Executor,
+  executor: Executor,
   subjectId: string,
   text: Pick<NotificationRow, 'title' | 'body'>,
 ): Promise<void> {
-  await orm.update(notifications).set(text).where(eq(notifications.subjectId, subjectId));
+  await updateTextQuery(executor).execute({ ...text, subjectId });
 }
 
 export async function deleteSubjectNotifications(

@@ -41,6 +41,7 @@ export const notifications = pgTable(
     index('notifications_inbox_index').on(table.membershipId, table.createdAt, table.id),
     index('notifications_unread_index').on(table.membershipId).where(sql`not ${table.isRead}`),
     index('notifications_subject_index').on(table.subjectId),
+    index('notifications_created_at_index').on(table.createdAt),
     index('notifications_pending_index').on(table.createdAt).where(sql`${table.isPushPending}`),
   ],
 );

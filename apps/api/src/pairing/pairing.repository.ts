@@ -1,12 +1,19 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { createRowPlaceholders } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
 import { type PairingCodeRow, pairingCodes } from './pairing.tables';
 
-export async function upsertCode({ orm }: Executor, values: PairingCodeRow): Promise<void> {
-  await orm
+const upsertCodeQuery = prepareQuery('upsert_pairing_code', (orm) => {
+  const placeholders = createRowPlaceholders(pairingCodes);
+  return orm
     .insert(pairingCodes)
-    .values(values)
-    .onConflictDoUpdate({ target: pairingCodes.targetId, set: values });
+    .values(placeholders)
+    .onConflictDoUpdate({ target: pairingCodes.targetId, set: placeholders });
+});
+
+export async function upsertCode(executor: Executor, row: PairingCodeRow): Promise<void> {
+  await upsertCodeQuery(executor).execute(row);
 }
 
 /** Deletes and returns the code, unless it is missing or expired. */
@@ -28,6 +35,10 @@ export async function claimCode(
   return row;
 }
 
-export async function deleteCode({ orm }: Executor, targetId: string): Promise<void> {
-  await orm.delete(pairingCodes).where(eq(pairingCodes.targetId, targetId));
+const deleteCodeQuery = prepareQuery('delete_pairing_code', (orm) =>
+  orm.delete(pairingCodes).where(eq(pairingCodes.targetId, sql.placeholder('targetId'))),
+);
+
+export async function deleteCode(executor: Executor, targetId: string): Promise<void> {
+  await deleteCodeQuery(executor).execute({ targetId });
 }

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { decodeCursor } from '../database/pagination';
-import { prepareQuery } from '../database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { unitSortKey, units } from './units.tables';
 
 const sortKeySchema = z.tuple([
@@ -45,17 +45,12 @@ export function selectUnitPage(
   return unitPageQuery(executor).execute({ communityId, ...getUnitCursorParameters(query) });
 }
 
-const unitQuery = prepareQuery('unit', (orm) =>
-  orm
-    .select()
-    .from(units)
-    .where(
-      and(
-        eq(units.id, sql.placeholder('unitId')),
-        eq(units.communityId, sql.placeholder('communityId')),
-      ),
-    ),
+const hasUnitKey = and(
+  eq(units.id, sql.placeholder('unitId')),
+  eq(units.communityId, sql.placeholder('communityId')),
 );
+
+const unitQuery = prepareQuery('unit', (orm) => orm.select().from(units).where(hasUnitKey));
 
 export async function findUnit(
   executor: Executor,
@@ -93,17 +88,18 @@ export function selectAllUnits({ orm }: Executor, communityId: string): Promise<
   return orm.select().from(units).where(eq(units.communityId, communityId)).orderBy(unitSortKey);
 }
 
+const updateUnitQuery = preparePartialUpdate('update_unit', (orm, placeholders) =>
+  orm.update(units).set(placeholders).where(hasUnitKey).returning(),
+);
+
 export async function updateUnit(
-  { orm }: Executor,
+  executor: Executor,
   communityId: string,
   unitId: string,
   changes: UpdateUnitInput,
 ): Promise<Unit | undefined> {
-  const [unit] = await orm
-    .update(units)
-    .set(changes)
-    .where(and(eq(units.id, unitId), eq(units.communityId, communityId)))
-    .returning();
+  const parameters = { ...changes, communityId, unitId };
+  const [unit] = await updateUnitQuery(executor, changes).execute(parameters);
   return unit;
 }
 

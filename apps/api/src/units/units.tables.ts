@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
+import { foldSearchExpression } from '../database/search-text';
 
 export const UNIT_LABEL_CONSTRAINT = 'units_label_unique';
 
@@ -14,6 +15,9 @@ export const units = pgTable(
     label: text().notNull(),
     building: text().notNull().default(''),
     floor: integer(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(foldSearchExpression(sql`building || ' ' || label`)),
     directionsText: text().notNull().default(''),
     /** Management's text while residents have replaced it, and otherwise null. */
     managementDirectionsText: text(),

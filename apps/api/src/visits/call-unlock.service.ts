@@ -1,4 +1,5 @@
 import type { AccessEvent } from '@foyer/contracts/access-events';
+import type { ErrorResponse } from '@foyer/contracts/common';
 import { canOpenDoor } from '@foyer/contracts/door-access';
 import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -50,6 +51,7 @@ export class CallUnlockService implements OnModuleInit {
     if (!call) throw createNotFoundError('call');
     const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
     const callDenial = findAnswerRefusal(call, member, receivedAt)?.body;
+    const isRinging = call.visit.callState === 'ringing';
     return this.unlock.unlockDoor({
       requestId,
       receivedAt,
@@ -57,13 +59,22 @@ export class CallUnlockService implements OnModuleInit {
       method: 'kiosk',
       actor: { ...member, visitId },
       denial: callDenial ?? (canOpenDoor(member, door) ? null : DOOR_NOT_ALLOWED),
-      // Opening the door answers the call, so another device's answer may still win here.
-      claimAccess: async (transaction) => {
-        const lockedCall = await this.calls.lockCall(transaction, visitId);
-        const refusal = await this.calls.answerCall(transaction, lockedCall, member);
-        return refusal?.body ?? null;
-      },
+      claimAccess: isRinging
+        ? (transaction) => this.claimCall(transaction, member, visitId)
+        : undefined,
+      publishesOutcome: true,
     });
+  }
+
+  /** Opening the door answers a ringing call, so another device's answer may still win here. */
+  private async claimCall(
+    transaction: Transaction,
+    member: MemberPrincipal,
+    visitId: string,
+  ): Promise<ErrorResponse | null> {
+    const call = await this.calls.lockCall(transaction, visitId);
+    const refusal = await this.calls.answerCall(transaction, call, member);
+    return refusal?.body ?? null;
   }
 
   private async recordDoorOpening(
