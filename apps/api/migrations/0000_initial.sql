@@ -437,6 +437,7 @@ CREATE TABLE "units" (
 	"label" text NOT NULL,
 	"building" text DEFAULT '' NOT NULL,
 	"floor" integer,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(building || ' ' || label, NFKD), '[\u0300-\u036f\u0027\u2019]', '', 'g'))) STORED NOT NULL,
 	"directions_text" text DEFAULT '' NOT NULL,
 	"management_directions_text" text,
 	"directions_author_ids" uuid[] DEFAULT '{}' NOT NULL
@@ -586,12 +587,14 @@ CREATE UNIQUE INDEX "memberships_current_unique" ON "memberships" USING btree ("
 CREATE INDEX "memberships_community_index" ON "memberships" USING btree ("community_id","role");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_unit_index" ON "memberships" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "memberships_ended_index" ON "memberships" USING btree ("unit_id","ended_at") WHERE "memberships"."ended_at" is not null;--> statement-breakpoint
 CREATE INDEX "notices_community_index" ON "notices" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_event_index" ON "notices" USING btree ("community_id","starts_at","id") WHERE "notices"."kind" = 'event';--> statement-breakpoint
 CREATE INDEX "notices_unsent_index" ON "notices" USING btree ("created_at") WHERE not "notices"."push_sent";--> statement-breakpoint
 CREATE INDEX "notifications_inbox_index" ON "notifications" USING btree ("membership_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("membership_id") WHERE not "notifications"."is_read";--> statement-breakpoint
 CREATE INDEX "notifications_subject_index" ON "notifications" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_pending_index" ON "notifications" USING btree ("created_at") WHERE "notifications"."is_push_pending";--> statement-breakpoint
 CREATE INDEX "photos_uploader_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "photos_expiry_index" ON "photos" USING btree ("expires_at") WHERE "photos"."expires_at" is not null;--> statement-breakpoint

@@ -98,11 +98,10 @@ export class DoorsService {
     const door = await this.getDoor(communityId, doorId);
     const audience = getRequestedAudience(input) ?? door.audience;
     const policy = resolveAudience(audience, input.building ?? door.building);
-    const name = input.name ?? door.name;
     const isSamePolicy = policy.audience === door.audience && policy.building === door.building;
     const row = isSamePolicy
-      ? await saveChanges(this.database, door, { name })
-      : await this.saveAccessChanges(door, { name, ...policy });
+      ? await this.saveName(door, input.name)
+      : await this.saveAccessChanges(door, { name: input.name, ...policy });
     this.emitDoorsUpdate(communityId);
     const kioskId = await repository.findKioskId(this.database, doorId);
     return this.toDoor({ ...row, controller: door.controller, kioskId });
@@ -111,6 +110,10 @@ export class DoorsService {
   async retireDoor(communityId: string, doorId: string): Promise<void> {
     await this.saveAccessChanges({ id: doorId, communityId }, { retiredAt: this.clock.getNow() });
     this.emitDoorsUpdate(communityId);
+  }
+
+  private async saveName(door: DoorRow, name: string | undefined): Promise<DoorRow> {
+    return name === undefined ? door : saveChanges(this.database, door, { name });
   }
 
   private saveAccessChanges(door: DoorKey, changes: DoorChanges): Promise<DoorRow> {

@@ -7,7 +7,6 @@ import type { Transaction } from '../database/database';
 import type { UnlockRequest } from '../unlock/unlock-request';
 import { findStateDenial } from './key-denial';
 import * as repository from './key-use.repository';
-import { selectKey } from './keys.repository';
 import type { KeyRow } from './keys.tables';
 
 /** Derives usedAt from the key's events, so that relay reports may arrive in any order. */
@@ -44,8 +43,9 @@ export function createUseClaim(key: KeyRow, receivedAt: Date): UnlockRequest['cl
   return async (transaction, eventId) => {
     const keyUse = { keyId: key.id, eventId, usedAt: receivedAt };
     if (await repository.claimSingleUse(transaction, keyUse)) return null;
-    const { revokedAt } = await selectKey(transaction, key.id);
-    return { code: revokedAt ? 'revoked' : 'used', reason: KEY_INVALID_REASON };
+    const zonedKey = await repository.lockKey(transaction, key.id);
+    const isRevoked = !zonedKey || zonedKey.key.revokedAt !== null;
+    return { code: isRevoked ? 'revoked' : 'used', reason: KEY_INVALID_REASON };
   };
 }
 

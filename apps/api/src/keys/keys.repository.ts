@@ -173,7 +173,7 @@ function revokeValidKeys({ orm }: Executor, condition: SQL, now: Date): Promise<
     .execute({ now });
 }
 
-export async function selectKey({ orm }: Executor, keyId: string): Promise<KeyRow> {
+async function selectKey({ orm }: Executor, keyId: string): Promise<KeyRow> {
   return getOnlyRow(await orm.select().from(sharedKeys).where(eq(sharedKeys.id, keyId)));
 }
 

@@ -71,11 +71,13 @@ export class KioskCallsService {
     unitId: string,
     image: Buffer | null,
   ): Promise<PlacedCall> {
+    const photoId = image && (await this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image));
+    // Storage can take seconds, during which a resident may move out or turn on Do not disturb.
     const residents = await findUnitResidents(this.database, kiosk.communityId, unitId);
     if (!residents) throw createNotFoundError('unit');
     const visit = createVisit(kiosk, {
       unitId,
-      photoId: image && (await this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image)),
+      photoId,
       callState: getInitialCallState(residents),
       startedAt: this.clock.getNow(),
     });

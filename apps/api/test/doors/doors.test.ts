@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+import { DoorsService } from '../../src/doors/doors.service';
 import { createDoor, createResident, createTestCommunity } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { collectEvents, connectSocket } from '../support/test-sockets';
@@ -52,4 +53,18 @@ it('tells members’ devices when a door is added', async () => {
   await createDoor(community);
 
   await expect.poll(() => updates).toEqual([{ communityId: community.id }]);
+});
+
+it('keeps a concurrent rename when only the audience is changed', async () => {
+  const community = await createTestCommunity(api);
+  const door = await createDoor(community, { name: 'Gate' });
+  const doorPath = `${community.path}/doors/${door.id}`;
+  const doors = api.app.get(DoorsService);
+  const staleDoor = await doors.getDoor(community.id, door.id);
+  await community.manager.patch(doorPath, { name: 'Office' }).expect(200);
+  vi.spyOn(doors, 'getDoor').mockResolvedValueOnce(staleDoor);
+
+  const response = await community.manager.patch(doorPath, { audience: 'managers' });
+
+  expect(response.body).toMatchObject({ name: 'Office', audience: 'managers' });
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { DoorsService } from '../../src/doors/doors.service';
 import { createDoor, createResident, createTestCommunity } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../support/key-factories';
@@ -76,6 +77,19 @@ it('cannot be revoked after a confirmed use', async () => {
   await unlockWithKey(key, door);
 
   expect((await resident.post(`${key.path}/revoke`)).body.code).toBe('key_ended');
+});
+
+it('is denied as revoked when its issuer’s account is deleted during the request', async () => {
+  const { resident, key, door } = await createSingleUseKey();
+  const doors = api.app.get(DoorsService);
+  vi.spyOn(doors, 'getDoor').mockImplementationOnce(async () => {
+    await resident.delete('/users/me').expect(204);
+    return doors.getDoor(community.id, door.id);
+  });
+
+  const response = await unlockWithKey(key, door);
+
+  expect(response.body.code).toBe('revoked');
 });
 
 describe('a use that the door has not confirmed', () => {

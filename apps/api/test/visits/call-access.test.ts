@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { FileStorage } from '../../src/adapters/file-storage';
 import { createResident, createTestCommunity } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { connectDevice, createCallFixture } from './call-fixture';
@@ -160,6 +161,21 @@ describe('signalling', () => {
 });
 
 describe('revocation', () => {
+  it('does not call a resident who moves out while the entry photo is stored', async () => {
+    const { ana, ben, startCall } = await createCallFixture(community);
+    vi.spyOn(api.app.get(FileStorage), 'writeFile').mockImplementationOnce(async () => {
+      await community.manager.delete(`${community.path}/memberships/${ben.membershipId}`);
+    });
+
+    const { visitId } = await startCall();
+
+    expect(
+      await api.runQuery('select membership_id from visit_recipients where visit_id = $1', [
+        visitId,
+      ]),
+    ).toEqual([{ membership_id: ana.membershipId }]);
+  });
+
   const moveOut = ({ membershipId }) =>
     community.manager.delete(`${community.path}/memberships/${membershipId}`).expect(204);
   const signOut = (device) => device.delete('/auth/sessions/current').expect(204);
