@@ -5,6 +5,7 @@ export * from './actions/spring-pressable';
 export * from './content/card';
 export * from './content/foyer-mark';
 export * from './content/icon';
+export * from './content/icon-text';
 export * from './content/row';
 export * from './content/section-header';
 export * from './content/state-chip';

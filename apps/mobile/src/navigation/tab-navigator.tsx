@@ -10,10 +10,13 @@ import {
 } from '@foyer/mobile-ui';
 import { type BottomTabBarProps, type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { OfflineNotice } from './offline-notice';
 
 const ICON_SIZE = 22;
 const MAX_LABEL_SCALE = 1.2;
+/** Fits "Maintenance". Where equal tabs would be narrower, each is as wide as its label. */
+const MIN_EQUAL_TAB_WIDTH = 71;
 
 export function getTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -24,9 +27,11 @@ export function getTabOptions(title: string, icon: IconName): BottomTabNavigatio
   };
 }
 
-/** Tabs are as wide as their labels. Six equal tabs would truncate "Maintenance" at 360 points. */
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualTabs =
+    width / state.routes.length >= MIN_EQUAL_TAB_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -47,7 +52,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={title}
             onPress={() => selectTab(route)}
-            style={styles.tab}
+            style={[styles.tab, hasEqualTabs ? styles.equalTab : styles.fittedTab]}
           >
             <View style={[styles.icon, isSelected && styles.selectedIcon]}>
               {tabBarIcon?.({ focused: isSelected, size: ICON_SIZE, color: 'transparent' })}
@@ -71,7 +76,15 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
 
 export function TabNavigator({ children }: PropsWithChildren): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <OfflineNotice />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       {children}
     </Tabs>
   );
@@ -80,7 +93,6 @@ export function TabNavigator({ children }: PropsWithChildren): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: SPACING.xxs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
@@ -91,12 +103,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 2,
     minWidth: MIN_TOUCH_TARGET,
-    paddingHorizontal: 2,
     paddingVertical: 6,
   },
+  equalTab: { flexBasis: 0 },
+  fittedTab: { paddingHorizontal: SPACING.xxs },
   // Without overflow: 'hidden', Android loses the radius when the background appears later.
   icon: {
     width: 40,
+    marginHorizontal: -SPACING.xxs,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
 import { SpringPressable } from './spring-pressable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'ghost' | 'danger' | 'success';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'ghost' | 'danger';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
@@ -16,7 +16,6 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   tonal: 'accent',
   ghost: 'accent',
   danger: 'danger',
-  success: 'onSuccess',
 };
 
 export interface ButtonAction {
@@ -95,7 +94,6 @@ const useStyles = createThemedStyles((colors) => ({
   tonal: { backgroundColor: colors.accentSubtle, borderWidth: 1, borderColor: colors.border },
   ghost: {},
   danger: { backgroundColor: colors.dangerSubtle },
-  success: { backgroundColor: colors.success },
   disabled: { backgroundColor: colors.surfaceMuted },
   label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -6,7 +6,7 @@ import { Text } from '../content/text';
 import { createThemedStyles } from '../theme/themed-styles';
 import { SpringPressable } from './spring-pressable';
 
-type IconButtonVariant = 'secondary' | 'primary' | 'ghost' | 'overlay';
+type IconButtonVariant = 'secondary' | 'primary' | 'ghost';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -14,7 +14,6 @@ const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
   secondary: 'text',
   primary: 'onAccent',
   ghost: 'text',
-  overlay: 'onOverlay',
 };
 
 interface IconButtonProps {
@@ -66,7 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   primary: { backgroundColor: colors.accent },
   ghost: {},
-  overlay: { backgroundColor: colors.overlay },
   disabled: { backgroundColor: colors.surfaceMuted },
   badge: {
     position: 'absolute',

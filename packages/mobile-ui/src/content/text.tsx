@@ -10,11 +10,17 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Joins "3:00" and "PM" with a no-break space. */
+function preventTimeWrapping(text: string): string {
+  return text.replace(/(:\d\d) ([AP]M)/g, '$1\u00a0$2');
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -30,7 +36,9 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? preventTimeWrapping(children) : children}
+    </NativeText>
   );
 }
 

@@ -1,4 +1,4 @@
-import { RADII, TONES, type Tone } from '@foyer/design-tokens';
+import { RADII } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme-provider';
@@ -7,14 +7,9 @@ interface ProgressBarProps {
   /** A fraction from 0 to 1. */
   progress: number;
   accessibilityLabel: string;
-  tone?: Tone;
 }
 
-export function ProgressBar({
-  progress,
-  accessibilityLabel,
-  tone = 'accent',
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ progress, accessibilityLabel }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percentage = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
   return (
@@ -27,12 +22,7 @@ export function ProgressBar({
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: colors.border }]}
     >
-      <View
-        style={[
-          styles.bar,
-          { width: `${percentage}%`, backgroundColor: colors[TONES[tone].solid] },
-        ]}
-      />
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
     </View>
   );
 }

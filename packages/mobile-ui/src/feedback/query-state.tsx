@@ -15,8 +15,6 @@ interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton?: ReactNode;
   empty?: EmptyStateProps;
-  /** Defaults to a check for an empty array. */
-  isEmpty?: (data: Data) => boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -34,11 +32,10 @@ export function QueryState<Data>({
   query,
   skeleton = <SkeletonCards />,
   empty,
-  isEmpty = isEmptyArray,
   children,
 }: QueryStateProps<Data>): ReactNode {
   if (query.data !== undefined) {
-    return empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data);
+    return empty && isEmptyArray(query.data) ? <EmptyState {...empty} /> : children(query.data);
   }
   if (query.isPaused) return <ErrorState title="You’re offline" onRetry={query.refetch} />;
   if (query.error)

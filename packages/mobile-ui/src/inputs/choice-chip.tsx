@@ -21,7 +21,7 @@ interface ChoiceChipProps {
   accessibilityRole?: 'radio' | 'checkbox';
 }
 
-export function ChoiceChip({
+function ChoiceChip({
   label,
   icon,
   isSelected,

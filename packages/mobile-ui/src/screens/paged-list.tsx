@@ -34,7 +34,6 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays visible in the loading, empty and error states. */
   header?: ReactNode;
   skeleton?: ReactNode;
-  testID?: string;
 }
 
 function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactElement | null {
@@ -73,7 +72,6 @@ export function PagedList<Item extends { id: string }>({
   tabHeader,
   header,
   skeleton,
-  testID = 'paged-list',
 }: PagedListProps<Item>): ReactElement {
   const screenStyles = useScreenStyles();
   const insets = useSafeAreaInsets();
@@ -88,7 +86,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <View style={[screenStyles.screen, tabHeader && { paddingTop: insets.top }]}>
       <FlashList
-        testID={testID}
+        testID="paged-list"
         data={items}
         keyExtractor={(item) => item.id}
         numColumns={layout === 'grid' ? GRID_COLUMN_COUNT : 1}

@@ -7,39 +7,23 @@ import { useRefreshControl } from './use-refresh-control';
 
 interface TabScreenProps extends ScreenHeaderProps {
   onRefresh?: () => unknown;
-  /** Set to false when a child with `flex: 1` scrolls by itself. */
-  isScrollable?: boolean;
   children: ReactNode;
 }
 
-export function TabScreen({
-  onRefresh,
-  isScrollable = true,
-  children,
-  ...headerProps
-}: TabScreenProps): ReactElement {
+export function TabScreen({ onRefresh, children, ...headerProps }: TabScreenProps): ReactElement {
   const styles = useScreenStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const content = (
-    <>
-      <ScreenHeader {...headerProps} />
-      {children}
-    </>
-  );
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {isScrollable ? (
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.screen, styles.content]}>{content}</View>
-      )}
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      >
+        <ScreenHeader {...headerProps} />
+        {children}
+      </ScrollView>
     </View>
   );
 }

@@ -3,8 +3,8 @@ import type { Coupon, CouponUse } from '@foyer/contracts/coupons';
 import { formatPoints } from '@foyer/contracts/points';
 import { confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { CouponCard } from './coupon-card';
 
 function showUseToast({ pointsEarned }: CouponUse): void {

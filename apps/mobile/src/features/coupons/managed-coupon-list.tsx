@@ -3,9 +3,9 @@ import { type Coupon, isCouponExpired } from '@foyer/contracts/coupons';
 import { Button, confirmAction, PagedList, type StateChipProps, showToast } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
 import { ManagedPerkCard } from '../perks/managed-perk-card';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { formatExpiry } from './format-expiry';
 
 function getChip(coupon: Coupon): StateChipProps {
@@ -31,12 +31,7 @@ export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactEl
   }
 
   const action = (
-    <Button
-      size="small"
-      icon="add"
-      label="New coupon"
-      onPress={() => router.navigate('/coupons/new')}
-    />
+    <Button size="small" label="New coupon" onPress={() => router.navigate('/coupons/new')} />
   );
   return (
     <PagedList

@@ -1,7 +1,8 @@
 import { useKeyOpenings, useSharedKey } from '@foyer/api-client/keys';
-import { Card, DetailScreen, PagedList, QueryState, SectionHeader } from '@foyer/mobile-ui';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Card, PagedList, SectionHeader } from '@foyer/mobile-ui';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { KeyActions } from './key-actions';
 import { KeyOpeningRow } from './key-opening-row';
@@ -13,16 +14,14 @@ export function KeyDetailScreen(): ReactElement {
   const { communityId } = useCurrentMembership();
   const keyQuery = useSharedKey(communityId, keyId);
   const openingsQuery = useKeyOpenings(communityId, keyId);
-  const sharedKey = keyQuery.data;
 
   function refetchQueries(): Promise<unknown> {
     return Promise.all([keyQuery.refetch(), openingsQuery.refetch()]);
   }
 
   return (
-    <>
-      <Stack.Screen options={{ title: 'Key' }} />
-      {sharedKey ? (
+    <ScreenLoader title="Key" query={keyQuery}>
+      {(sharedKey) => (
         <PagedList
           query={{ ...openingsQuery, refetch: refetchQueries }}
           layout="rows"
@@ -43,11 +42,7 @@ export function KeyDetailScreen(): ReactElement {
             message: 'Each use of this key is listed here.',
           }}
         />
-      ) : (
-        <DetailScreen>
-          <QueryState query={keyQuery}>{() => null}</QueryState>
-        </DetailScreen>
       )}
-    </>
+    </ScreenLoader>
   );
 }

@@ -8,7 +8,7 @@ import {
   formatDateTimeRange,
   formatTime,
 } from '@foyer/contracts/time-format';
-import { CardHeader, Icon, type IconName, SPACING, Text } from '@foyer/mobile-ui';
+import { CardHeader, IconText, SPACING } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -20,17 +20,6 @@ function formatWindow({ startsAt, endsAt }: SharedKey, timeZone: string): string
     return formatDateTimeRange({ startsAt, endsAt }, timeZone);
   }
   return `${formatDateTime(startsAt, timeZone)} –\n${formatDateTime(endsAt, timeZone)}`;
-}
-
-function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <View style={styles.line}>
-      <Icon name={icon} size={18} color="textMuted" />
-      <Text variant="secondary" color="textMuted" style={styles.lineText}>
-        {text}
-      </Text>
-    </View>
-  );
 }
 
 /** The content of a key's card, in the list and on the detail screen. */
@@ -50,18 +39,18 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
     <>
       <CardHeader title={sharedKey.holderName} chip={KEY_STATE_CHIPS[state]} />
       <View style={styles.lines}>
-        <SummaryLine icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
+        <IconText icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
         {sharedKey.weeklyHours && (
-          <SummaryLine icon="repeat-outline" text={formatWeeklyHours(sharedKey.weeklyHours)} />
+          <IconText icon="repeat-outline" text={formatWeeklyHours(sharedKey.weeklyHours)} />
         )}
         {doorNames && (
-          <SummaryLine
+          <IconText
             icon="lock-open-outline"
             text={doorNames.join(', ') || 'Its doors are no longer available'}
           />
         )}
-        {sharedKey.singleUse && <SummaryLine icon="flash-outline" text="Single use" />}
-        {sharedKey.delivery && <SummaryLine icon="cube-outline" text={deliveryText} />}
+        {sharedKey.singleUse && <IconText icon="flash-outline" text="Single use" />}
+        {sharedKey.delivery && <IconText icon="cube-outline" text={deliveryText} />}
       </View>
     </>
   );
@@ -69,6 +58,4 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
 
 const styles = StyleSheet.create({
   lines: { gap: SPACING.xs },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  lineText: { flex: 1 },
 });

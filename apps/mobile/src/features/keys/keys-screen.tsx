@@ -20,7 +20,7 @@ export function KeysScreen(): ReactElement {
       tabHeader={{
         label: 'Guests',
         title: 'Keys',
-        action: <Button label="New key" icon="add" size="small" onPress={openNewKey} />,
+        action: <Button label="New key" size="small" onPress={openNewKey} />,
       }}
       header={
         isOffline && (

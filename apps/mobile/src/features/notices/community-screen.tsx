@@ -1,25 +1,24 @@
-import { SegmentedControl } from '@foyer/mobile-ui';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { SegmentedTabScreen, type Segments } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { MediaCenter } from '../videos/media-center';
-import { NoticeList, type NoticeSection } from './notice-list';
+import { NoticeList } from './notice-list';
 
-type Segment = NoticeSection | 'videos';
-
-const SEGMENTS: { value: Segment; label: string }[] = [
-  { value: 'notices', label: 'Notices' },
-  { value: 'upcoming_events', label: 'Events' },
-  { value: 'videos', label: 'Media Center' },
+const SEGMENTS: Segments = [
+  {
+    value: 'notices',
+    label: 'Notices',
+    List: (layout) => <NoticeList {...layout} section="notices" />,
+  },
+  {
+    value: 'events',
+    label: 'Events',
+    List: (layout) => <NoticeList {...layout} section="upcoming_events" />,
+  },
+  { value: 'videos', label: 'Media Center', List: MediaCenter },
 ];
 
 export function CommunityScreen(): ReactElement {
   const { community } = useCurrentMembership();
-  const [segment, setSegment] = useState<Segment>('notices');
-  const headerProps = {
-    tabHeader: { label: community.name, title: 'Community' },
-    header: <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />,
-  };
-
-  if (segment === 'videos') return <MediaCenter {...headerProps} />;
-  return <NoticeList {...headerProps} section={segment} />;
+  return <SegmentedTabScreen label={community.name} title="Community" segments={SEGMENTS} />;
 }

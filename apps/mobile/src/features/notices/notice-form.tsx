@@ -60,6 +60,7 @@ export function NoticeForm({
         name="title"
         label="Title"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('body')}
       />
       <FormTextField

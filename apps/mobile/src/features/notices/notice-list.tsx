@@ -1,10 +1,11 @@
 import { useNotices } from '@foyer/api-client/notices';
-import { type EmptyStateProps, PagedList, type ScreenHeaderProps } from '@foyer/mobile-ui';
-import type { ReactElement, ReactNode } from 'react';
+import { Button, type ButtonAction, type EmptyStateProps, PagedList } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { NoticeCard } from './notice-card';
 
-export type NoticeSection = 'notices' | 'upcoming_events';
+type NoticeSection = 'notices' | 'upcoming_events';
 
 const EMPTY_STATES: Record<NoticeSection, EmptyStateProps> = {
   notices: {
@@ -19,27 +20,32 @@ const EMPTY_STATES: Record<NoticeSection, EmptyStateProps> = {
   },
 };
 
-interface NoticeListProps {
+interface NoticeListProps extends SegmentLayout {
   section: NoticeSection;
-  tabHeader: ScreenHeaderProps;
-  header: ReactNode;
-  emptyAction?: EmptyStateProps['action'];
+  /** Given to managers only. */
+  createAction?: ButtonAction;
 }
 
 export function NoticeList({
   section,
-  emptyAction,
-  ...headerProps
+  createAction,
+  tabHeader,
+  header,
 }: NoticeListProps): ReactElement {
   const notices = useNotices(useCurrentMembership().communityId, section);
+  const action = createAction && <Button size="small" {...createAction} />;
   return (
     <PagedList
-      {...headerProps}
+      tabHeader={{ ...tabHeader, action }}
+      header={header}
       query={notices}
       renderItem={(notice) => (
         <NoticeCard notice={notice} isKindHidden={section === 'upcoming_events'} />
       )}
-      empty={{ ...EMPTY_STATES[section], action: emptyAction }}
+      empty={{
+        ...EMPTY_STATES[section],
+        action: createAction && { ...createAction, label: 'Write a post' },
+      }}
     />
   );
 }

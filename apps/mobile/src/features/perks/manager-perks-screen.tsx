@@ -1,10 +1,9 @@
-import { SegmentedControl } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
+import { SegmentedTabScreen, type Segments } from '../../navigation/segmented-tab-screen';
 import { ManagedCouponList } from '../coupons/managed-coupon-list';
 import { ResidentBalanceList } from '../points/resident-balance-list';
 import { HandOverList } from '../rewards/hand-over-list';
 import { ManagedRewardList } from '../rewards/managed-reward-list';
-import { type Segments, useSegment } from './use-segment';
 
 const SEGMENTS: Segments = [
   { value: 'coupons', label: 'Coupons', List: ManagedCouponList },
@@ -14,13 +13,5 @@ const SEGMENTS: Segments = [
 ];
 
 export function ManagerPerksScreen(): ReactElement {
-  const { segment, selectSegment } = useSegment(SEGMENTS);
-  return (
-    <segment.List
-      tabHeader={{ label: 'Management', title: 'Perks' }}
-      header={
-        <SegmentedControl options={SEGMENTS} value={segment.value} onChange={selectSegment} />
-      }
-    />
-  );
+  return <SegmentedTabScreen label="Management" title="Perks" segments={SEGMENTS} />;
 }

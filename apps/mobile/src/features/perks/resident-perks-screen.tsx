@@ -1,10 +1,9 @@
-import { SegmentedControl } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
+import { SegmentedTabScreen, type Segments } from '../../navigation/segmented-tab-screen';
 import { CouponList } from '../coupons/coupon-list';
 import { BalancePanel } from '../points/balance-panel';
 import { PointsHistoryList } from '../points/points-history-list';
 import { RewardList } from '../rewards/reward-list';
-import { type Segments, useSegment } from './use-segment';
 
 const SEGMENTS: Segments = [
   { value: 'coupons', label: 'Coupons', List: CouponList },
@@ -13,16 +12,9 @@ const SEGMENTS: Segments = [
 ];
 
 export function ResidentPerksScreen(): ReactElement {
-  const { segment, selectSegment } = useSegment(SEGMENTS);
   return (
-    <segment.List
-      tabHeader={{ label: 'For residents', title: 'Perks' }}
-      header={
-        <>
-          <BalancePanel />
-          <SegmentedControl options={SEGMENTS} value={segment.value} onChange={selectSegment} />
-        </>
-      }
-    />
+    <SegmentedTabScreen label="For residents" title="Perks" segments={SEGMENTS}>
+      <BalancePanel />
+    </SegmentedTabScreen>
   );
 }

@@ -114,8 +114,8 @@ export function PhotosField({
       {isCameraDenied && (
         <Banner
           tone="warning"
-          message="Foyer isn’t allowed to use the camera. Allow it in Settings, or choose a photo instead."
-          action={{ label: 'Open Settings', onPress: openSettings }}
+          message="Foyer isn’t allowed to use the camera. Allow it in your phone’s settings, or choose a photo instead."
+          action={{ label: 'Open phone settings', onPress: openSettings }}
         />
       )}
     </Field>

@@ -13,8 +13,8 @@ import { type ReactElement, useState } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
 import { createIntegerTextSchema } from '../../forms/integer-text-schema';
 import { useModalForm } from '../../forms/use-modal-form';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { FormLoader } from '../perks/form-loader';
 import { getResidentName, getResidentUnit } from './resident-label';
 
 const DIRECTIONS = [
@@ -75,8 +75,8 @@ export function AdjustPointsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useResidentBalance(useCurrentMembership().communityId, id);
   return (
-    <FormLoader title="Adjust points" query={query}>
+    <ScreenLoader title="Adjust points" query={query}>
       {(resident) => <AdjustmentForm resident={resident} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -3,8 +3,8 @@ import { formatPoints, type PointsEntry, type PointsReason } from '@foyer/contra
 import { formatDate } from '@foyer/contracts/time-format';
 import { type IconName, PagedList, Row, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
-import type { SegmentLayout } from '../perks/segment-layout';
 
 const REASON_DISPLAY: Record<PointsReason, { label: string; icon: IconName }> = {
   coupon: { label: 'Coupon', icon: 'pricetag-outline' },

@@ -3,9 +3,9 @@ import { formatPoints } from '@foyer/contracts/points';
 import { type EmptyStateProps, PagedList, Row } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { SearchField } from '../perks/search-field';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { getResidentName, getResidentUnit } from './resident-label';
 
 const NO_RESIDENTS: EmptyStateProps = {

@@ -44,7 +44,7 @@ export function ScannerPanel({
         icon="camera-outline"
         title="Camera access is off"
         message="Allow Foyer to use the camera to scan a QR code."
-        action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
       />
     );
   }

@@ -3,8 +3,8 @@ import { useReward, useUpdateReward } from '@foyer/api-client/rewards';
 import { type CreateRewardInput, type Reward, STOCK_CHANGED_CODE } from '@foyer/contracts/rewards';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { FormLoader } from '../perks/form-loader';
 import { RewardForm } from './reward-form';
 
 interface RewardEditorProps {
@@ -38,8 +38,8 @@ export function EditRewardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useReward(useCurrentMembership().communityId, id);
   return (
-    <FormLoader title="Edit reward" query={query}>
+    <ScreenLoader title="Edit reward" query={query}>
       {(reward) => <RewardEditor reward={reward} refetchReward={query.refetch} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -9,9 +9,9 @@ import {
   showToast,
 } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { SearchField } from '../perks/search-field';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { getResidentName } from '../points/resident-label';
 import { HandOverCard } from './hand-over-card';
 

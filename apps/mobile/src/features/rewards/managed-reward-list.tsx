@@ -4,9 +4,9 @@ import type { Reward } from '@foyer/contracts/rewards';
 import { Button, confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { ManagedPerkCard } from '../perks/managed-perk-card';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { getStockChip } from './stock-chip';
 
 export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactElement {
@@ -25,12 +25,7 @@ export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactEl
   }
 
   const action = (
-    <Button
-      size="small"
-      icon="add"
-      label="New reward"
-      onPress={() => router.navigate('/rewards/new')}
-    />
+    <Button size="small" label="New reward" onPress={() => router.navigate('/rewards/new')} />
   );
   return (
     <PagedList

@@ -2,8 +2,8 @@ import { useRewards } from '@foyer/api-client/rewards';
 import { PagedList, Row, RowGroup } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
-import type { SegmentLayout } from '../perks/segment-layout';
 import { RewardCard } from './reward-card';
 import { useRedeemPrompt } from './use-redeem-prompt';
 

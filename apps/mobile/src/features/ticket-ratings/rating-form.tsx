@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
+import { useDiscardPrompt } from '../../forms/use-discard-prompt';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { StarInput } from './stars';
 
@@ -24,6 +25,7 @@ export function RatingForm({ ticketId }: { ticketId: string }): ReactElement {
     },
   });
   const { field: scoreField } = useController({ control: form.control, name: 'score' });
+  useDiscardPrompt(Boolean(form.formState.dirtyFields.comment));
 
   return (
     <Card>

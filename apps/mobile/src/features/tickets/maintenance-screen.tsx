@@ -12,10 +12,17 @@ export function MaintenanceScreen(): ReactElement {
   return (
     <PagedList
       query={ticketsQuery}
-      tabHeader={{ label: 'Your requests', title: 'Maintenance' }}
-      header={
-        <Button label="New request" icon="add" onPress={() => router.navigate('/new-request')} />
-      }
+      tabHeader={{
+        label: 'Your requests',
+        title: 'Maintenance',
+        action: (
+          <Button
+            size="small"
+            label="New request"
+            onPress={() => router.navigate('/new-request')}
+          />
+        ),
+      }}
       renderItem={(ticket) => <ResidentTicketCard ticket={ticket} />}
       empty={{
         icon: 'construct-outline',

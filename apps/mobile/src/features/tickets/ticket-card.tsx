@@ -2,13 +2,13 @@ import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
-import { Card, CardHeader, Text } from '@foyer/mobile-ui';
+import { Card, CardHeader, IconText, Text } from '@foyer/mobile-ui';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
 import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
-import { PermissionFact, TicketFact, TicketFacts } from './ticket-facts';
+import { PermissionFact, TicketFacts } from './ticket-facts';
 
 interface TicketCardProps {
   ticket: Ticket;
@@ -24,7 +24,7 @@ function PhotoCountFact({ ticket }: TicketCardProps): ReactElement | null {
   const photoCount = ticket.photoUrls.length;
   if (photoCount === 0) return null;
   return (
-    <TicketFact icon="image-outline" text={photoCount === 1 ? '1 photo' : `${photoCount} photos`} />
+    <IconText icon="image-outline" text={photoCount === 1 ? '1 photo' : `${photoCount} photos`} />
   );
 }
 

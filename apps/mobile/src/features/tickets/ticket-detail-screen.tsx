@@ -2,7 +2,15 @@ import { useTicket } from '@foyer/api-client/tickets';
 import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
 import type { TicketDetail } from '@foyer/contracts/tickets';
 import { formatUnitName } from '@foyer/contracts/unit-name';
-import { Card, CardHeader, DetailScreen, QueryState, SectionHeader, Text } from '@foyer/mobile-ui';
+import {
+  Card,
+  CardHeader,
+  DetailScreen,
+  IconText,
+  QueryState,
+  SectionHeader,
+  Text,
+} from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -12,7 +20,7 @@ import { TicketRatingCard } from '../ticket-ratings/ticket-rating-card';
 import { CommentComposer } from './comment-composer';
 import { TicketActions } from './ticket-actions';
 import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
-import { PermissionFact, TicketFact, TicketFacts } from './ticket-facts';
+import { PermissionFact, TicketFacts } from './ticket-facts';
 import { TicketTimeline } from './ticket-timeline';
 
 function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
@@ -33,7 +41,7 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
       <Text selectable>{ticket.description}</Text>
       {photos.length > 0 && <PhotoThumbnails photos={photos} />}
       <TicketFacts>
-        {showsCreator && <TicketFact icon="person-outline" text={ticket.creatorName} />}
+        {showsCreator && <IconText icon="person-outline" text={ticket.creatorName} />}
         <PermissionFact isGranted={ticket.permissionToEnter} />
       </TicketFacts>
     </Card>

@@ -1,13 +1,17 @@
 import { useDeleteVideo, useVideoUploads } from '@foyer/api-client/videos';
 import type { Video } from '@foyer/contracts/videos';
-import { confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
+import { Button, confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
-import type { VideoListProps } from './media-center';
 import { VideoUploadCard } from './video-upload-card';
 
-export function ManagerVideoList(listProps: VideoListProps): ReactElement {
+function openNewVideo(): void {
+  router.navigate('/new-video');
+}
+
+export function ManagerVideoList({ tabHeader, header }: SegmentLayout): ReactElement {
   const { communityId } = useCurrentMembership();
   const videos = useVideoUploads(communityId);
   const deleteVideo = useDeleteVideo(communityId);
@@ -24,7 +28,11 @@ export function ManagerVideoList(listProps: VideoListProps): ReactElement {
 
   return (
     <PagedList
-      {...listProps}
+      tabHeader={{
+        ...tabHeader,
+        action: <Button size="small" label="New video" onPress={openNewVideo} />,
+      }}
+      header={header}
       query={videos}
       renderItem={(video) => (
         <VideoUploadCard video={video} onDelete={() => confirmDeletion(video)} />
@@ -33,7 +41,7 @@ export function ManagerVideoList(listProps: VideoListProps): ReactElement {
         icon: 'videocam-outline',
         title: 'No videos yet',
         message: 'Share a tour, a how-to or an update in the residents’ Media Center.',
-        action: { label: 'Upload a video', onPress: () => router.navigate('/new-video') },
+        action: { label: 'Upload a video', onPress: openNewVideo },
       }}
     />
   );

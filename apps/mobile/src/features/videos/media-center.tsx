@@ -1,20 +1,16 @@
 import { useVideos } from '@foyer/api-client/videos';
-import { PagedList, type ScreenHeaderProps } from '@foyer/mobile-ui';
-import type { ReactElement, ReactNode } from 'react';
+import { PagedList } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { VideoCard, VideoCardSkeleton } from './video-card';
 
-export interface VideoListProps {
-  tabHeader: ScreenHeaderProps;
-  header: ReactNode;
-}
-
-export function MediaCenter(listProps: VideoListProps): ReactElement {
+export function MediaCenter(layout: SegmentLayout): ReactElement {
   const videos = useVideos(useCurrentMembership().communityId);
 
   return (
     <PagedList
-      {...listProps}
+      {...layout}
       query={videos}
       renderItem={(video) => <VideoCard video={video} />}
       skeleton={<VideoCardSkeleton />}

@@ -2,14 +2,18 @@ import { DetailScreen, type QueryResult, QueryState } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-interface FormLoaderProps<Data> {
+interface ScreenLoaderProps<Data> {
   title: string;
   query: QueryResult<Data>;
   children: (data: Data) => ReactElement;
 }
 
-/** Mounts a form once the data for its initial values has loaded. */
-export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Data>): ReactElement {
+/** Shows the loading, error and offline states of `query`, then the screen that needs its data. */
+export function ScreenLoader<Data>({
+  title,
+  query,
+  children,
+}: ScreenLoaderProps<Data>): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title }} />
