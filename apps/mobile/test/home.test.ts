@@ -197,6 +197,14 @@ describe('cold start', () => {
 });
 
 describe('offline', () => {
+  it('shows a notice above the tabs', async () => {
+    const { socket } = await renderHome();
+
+    await socket.simulateDisconnect();
+
+    expect(screen.getByText('No connection. Reconnecting…')).toBeOnTheScreen();
+  });
+
   it('labels the tiles while the socket is down', async () => {
     const { socket } = await renderHome();
 

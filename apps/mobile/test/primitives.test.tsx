@@ -32,6 +32,14 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
 });
 
+describe('Text', () => {
+  it('keeps a time of day on one line', () => {
+    render(<Text>Today at 3:00 PM</Text>);
+
+    expect(screen.toJSON().children).toEqual(['Today at 3:00\u00a0PM']);
+  });
+});
+
 describe('DateTimeField', () => {
   function renderField(props = {}) {
     const onChange = jest.fn();

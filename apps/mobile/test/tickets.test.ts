@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Alert } from 'react-native';
 import { COMMUNITY_ID, createMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
@@ -134,6 +136,23 @@ describe('transitions', () => {
 });
 
 describe('the detail', () => {
+  it('asks before discarding the feedback of a rating', async () => {
+    const ticket = createTicket({ state: 'resolved', resolvedAt: getInstantDaysAgo(1) });
+    await renderApp({
+      path: `/tickets/${TICKET_ID}`,
+      replies: {
+        [DETAIL_ROUTE]: ticket,
+        [`${DETAIL_ROUTE}/rating`]: { rating: null, canRate: true },
+      },
+    });
+    fireEvent.press(await screen.findByLabelText('4 of 5 stars'));
+    await enterText('Feedback (optional)', 'Quick and tidy');
+
+    await act(async () => router.back());
+
+    await waitFor(() => expect(Alert.alert.mock.lastCall[0]).toBe('Discard changes?'));
+  });
+
   it('shows a new comment on ticket:update', async () => {
     const { api, socket } = await renderDetail('resident');
     await screen.findByText('Timeline');

@@ -31,3 +31,4 @@ export * from './screens/tab-screen';
 export * from './theme/fonts';
 export * from './theme/theme-provider';
 export * from './theme/themed-styles';
+export * from './theme/use-has-large-text';

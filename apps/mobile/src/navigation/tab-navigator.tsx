@@ -118,5 +118,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   selectedIcon: { backgroundColor: colors.accentSubtle },
-  label: { fontSize: 11, letterSpacing: -0.1 },
+  label: { fontSize: 11, letterSpacing: 0 },
 }));

@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SpringPressable } from '../actions/spring-pressable';
 import { createThemedStyles } from '../theme/themed-styles';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { IconCircle, type IconName } from './icon';
 import { StateChip, type StateChipProps } from './state-chip';
 import { Text } from './text';
@@ -36,12 +37,13 @@ interface CardHeaderProps {
 
 export function CardHeader({ title, subtitle, icon, chip }: CardHeaderProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
-      {icon && <IconCircle name={icon} />}
+      {icon && !hasLargeText && <IconCircle name={icon} />}
       <View style={styles.headerText}>
-        <View style={styles.header}>
-          <Text variant="bodyStrong" style={styles.title}>
+        <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+          <Text variant="bodyStrong" style={!hasLargeText && styles.title}>
             {title}
           </Text>
           {chip && <StateChip {...chip} />}
@@ -73,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  stackedHeader: { gap: SPACING.xxs },
   headerText: { flex: 1, alignSelf: 'center', gap: 2 },
   title: { flex: 1, minWidth: 0 },
   insetPanel: {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
+import { useHasLargeText } from '../theme/use-has-large-text';
 import { Card } from './card';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -17,9 +18,10 @@ interface RowContentProps {
 
 function RowContent({ title, subtitle, icon, tone }: RowContentProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <IconCircle name={icon} tone={tone} />}
+      {icon && !hasLargeText && <IconCircle name={icon} tone={tone} />}
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -2,22 +2,35 @@ import { SPACING } from '@foyer/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/text';
+import { MAX_FONT_SCALE } from '../theme/fonts';
 
 export interface ScreenHeaderProps {
   /** The small uppercase line above the title. */
   label?: string;
   title: string;
   subtitle?: string;
+  maxSubtitleLineCount?: number;
   action?: ReactNode;
 }
 
-export function ScreenHeader({ label, title, subtitle, action }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  label,
+  title,
+  subtitle,
+  maxSubtitleLineCount,
+  action,
+}: ScreenHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {label ? (
-            <Text variant="overline" color="accent" numberOfLines={1}>
+            <Text
+              variant="overline"
+              color="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {label}
             </Text>
           ) : null}
@@ -27,7 +40,11 @@ export function ScreenHeader({ label, title, subtitle, action }: ScreenHeaderPro
         </View>
         {action ? <View style={styles.actions}>{action}</View> : null}
       </View>
-      {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
+      {subtitle ? (
+        <Text color="textMuted" numberOfLines={maxSubtitleLineCount}>
+          {subtitle}
+        </Text>
+      ) : null}
     </View>
   );
 }

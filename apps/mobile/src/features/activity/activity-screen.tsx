@@ -24,7 +24,7 @@ export function ActivityScreen(): ReactElement {
         query={activityQuery}
         layout="rows"
         header={
-          <Text variant="secondary" color="textMuted">
+          <Text color="textMuted">
             The people you live with see the same calls, but never your entries or your guests’.
           </Text>
         }

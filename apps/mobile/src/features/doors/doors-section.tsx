@@ -1,20 +1,18 @@
 import { useDoors } from '@foyer/api-client/doors';
-import { QueryState, RADII, Skeleton, SPACING } from '@foyer/mobile-ui';
+import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
 
-/** Above this font scale, a word such as "Entrance" no longer fits half of a small phone. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
 
 export function DoorsSection(): ReactElement {
   const { communityId, role } = useCurrentMembership();
   const doorsQuery = useDoors(communityId);
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const cellStyle: ViewStyle = {
-    width: fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%',
+    width: hasLargeText ? '100%' : '50%',
     padding: SPACING.sm / 2,
   };
 

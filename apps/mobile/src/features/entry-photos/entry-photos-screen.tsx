@@ -12,7 +12,7 @@ export function EntryPhotosScreen(): ReactElement {
 
   return (
     <TabScreen
-      label={community.name}
+      label="Security"
       title="Entry photos"
       subtitle={`See who called from a kiosk. Photos are kept for ${ENTRY_PHOTO_RETENTION_DAYS} days.`}
       onRefresh={kiosks.refetch}

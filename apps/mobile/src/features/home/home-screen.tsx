@@ -26,6 +26,7 @@ export function HomeScreen(): ReactElement {
       label={activeRole === 'manager' ? 'Management' : 'Welcome home'}
       title={`Hi, ${firstName}`}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
+      maxSubtitleLineCount={2}
       action={
         <>
           <NotificationsButton />

@@ -34,5 +34,5 @@ const SEGMENTS: Segments = [
 ];
 
 export function PostsScreen(): ReactElement {
-  return <SegmentedTabScreen label="Management" title="Posts" segments={SEGMENTS} />;
+  return <SegmentedTabScreen label="Community" title="Posts" segments={SEGMENTS} />;
 }

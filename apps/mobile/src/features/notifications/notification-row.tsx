@@ -1,6 +1,13 @@
 import type { Notification } from '@foyer/contracts/notifications';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
-import { createThemedStyles, IconCircle, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import {
+  createThemedStyles,
+  IconCircle,
+  RADII,
+  SPACING,
+  Text,
+  useHasLargeText,
+} from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -9,6 +16,7 @@ import { openNotification } from './tap-store';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { title, body, isRead } = notification;
   const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
   const timeAgo = formatTimeAgo(notification.createdAt, useTimeZone());
@@ -20,7 +28,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       onPress={() => openNotification(notification)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <IconCircle name={icon} tone={isRead ? 'neutral' : tone} />
+      {!hasLargeText && <IconCircle name={icon} tone={isRead ? 'neutral' : tone} />}
       <View style={styles.text}>
         <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
         <Text variant="secondary" color="textMuted" numberOfLines={2}>

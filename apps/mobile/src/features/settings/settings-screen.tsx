@@ -1,28 +1,40 @@
-import { DetailScreen, Text } from '@foyer/mobile-ui';
+import { DetailScreen, RowGroup, SectionHeader, Text } from '@foyer/mobile-ui';
 import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountSection } from '../accounts/account-section';
 import { AutoUnlockSection } from '../ble/auto-unlock-section';
-import { DirectionsSection } from '../directions/directions-section';
-import { HouseholdSection } from '../household-requests/household-section';
-import { DirectoryListingSection } from '../kiosks/directory-listing-section';
+import { DirectionsRows } from '../directions/directions-rows';
+import { HouseholdRow } from '../household-requests/household-row';
+import { DirectoryListingRow } from '../kiosks/directory-listing-row';
 import { CommunitiesSection } from '../memberships/communities-section';
-import { RoleSection } from '../memberships/role-section';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { RoleRow } from '../memberships/role-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
-import { ProfileSection } from '../users/profile-section';
+import { ProfileRow } from '../users/profile-row';
 
 export function SettingsScreen(): ReactElement {
+  const { unit } = useCurrentMembership();
+
   return (
     <DetailScreen>
       <Stack.Screen options={{ title: 'Settings' }} />
-      <ProfileSection />
-      <RoleSection />
-      <HouseholdSection />
+      <RowGroup>
+        <ProfileRow />
+        <HouseholdRow />
+        <RoleRow />
+      </RowGroup>
       <AutoUnlockSection />
-      <DirectionsSection />
-      <DirectoryListingSection />
+      {unit && (
+        <>
+          <SectionHeader title="Guests" />
+          <RowGroup>
+            <DirectionsRows />
+            <DirectoryListingRow />
+          </RowGroup>
+        </>
+      )}
       <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />

@@ -4,9 +4,9 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { SmartHomeBrowser } from './smart-home-browser';
 
 export function SmartHomeScreen(): ReactElement {
-  const { name, smartHomeUrl } = useCurrentMembership().community;
+  const { smartHomeUrl } = useCurrentMembership().community;
   const [reloadCount, setReloadCount] = useState(0);
-  const header = { label: name, title: 'Smart home' };
+  const header = { label: 'Your unit', title: 'Smart home' };
 
   if (!smartHomeUrl) {
     return (
