@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
-import { clickButton, openPortal } from './support/portal';
+import { clickButton, followSidebarLink, openPortal } from './support/portal';
 
 test('the details and time zone are saved', async ({ page, backend }) => {
   const { manager, path } = await backend.createCommunity();
@@ -27,6 +27,53 @@ test('a failed save keeps the typed values', async ({ page, backend }) => {
 
   await expect(page.getByRole('main').getByRole('alert')).toContainText('Foyer is unavailable');
   await expect(page.getByLabel('Street address')).toHaveValue('7 Willow Lane');
+});
+
+test.describe('with unsaved edits', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    await openPortal(page, (await backend.createCommunity()).manager, '/manage/managers');
+    await followSidebarLink(page, 'Settings');
+    await page.getByLabel('Street address').click();
+    await page.getByLabel('Street address').fill('7 Willow Lane');
+  });
+
+  test('Keep editing cancels a navigation and keeps the edits', async ({ page }) => {
+    await page.getByRole('link', { name: 'Access log' }).click();
+    await clickButton(page, 'Keep editing');
+
+    await expect(page.getByLabel('Street address')).toHaveValue('7 Willow Lane');
+  });
+
+  test('Discard follows the link', async ({ page }) => {
+    await page.getByRole('link', { name: 'Access log' }).click();
+    await clickButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Access log');
+  });
+
+  test('Back leaves the page after a confirmation', async ({ page }) => {
+    await page.evaluate(() => history.back());
+    await clickButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Managers');
+  });
+
+  test('closing the tab opens the browser’s confirmation', async ({ page }) => {
+    const dialog = page.waitForEvent('dialog');
+
+    await page.close({ runBeforeUnload: true });
+
+    expect((await dialog).type()).toBe('beforeunload');
+  });
+
+  test('a link needs no confirmation after a save', async ({ page }) => {
+    await clickButton(page, 'Save details');
+    await expect(page.getByText('Community details saved')).toBeVisible();
+
+    await page.getByRole('link', { name: 'Access log' }).click();
+
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Access log');
+  });
 });
 
 test('the smart-home tab needs an address', async ({ page, backend }) => {

@@ -33,7 +33,7 @@ export function DetailList({ items }: DetailListProps): ReactElement {
     <dl className="space-y-3 text-sm">
       {items.map(({ label, value }) => (
         <div key={label} className="flex items-baseline gap-4">
-          <dt className="w-32 shrink-0 text-text-muted">{label}</dt>
+          <dt className="w-24 shrink-0 text-text-muted sm:w-32">{label}</dt>
           <dd className="min-w-0 flex-1">{value}</dd>
         </div>
       ))}

@@ -63,7 +63,7 @@ export function Table<Row>({
                   key={header}
                   scope="col"
                   className={mergeClassNames(
-                    'whitespace-nowrap px-4 py-3 font-semibold first:pl-5',
+                    'whitespace-nowrap px-2 py-3 font-semibold first:pl-4 last:pr-4 sm:px-4 sm:first:pl-5',
                     className,
                   )}
                 >
@@ -85,7 +85,10 @@ export function Table<Row>({
                 {columns.map((column, columnIndex) => (
                   <td
                     key={column.header}
-                    className={mergeClassNames('h-14 px-4 py-2 first:pl-5', column.className)}
+                    className={mergeClassNames(
+                      'h-14 p-2 first:pl-4 last:pr-4 sm:px-4 sm:first:pl-5',
+                      column.className,
+                    )}
                   >
                     {renderCell(row, column, columnIndex)}
                   </td>

@@ -1,7 +1,7 @@
 import { Button } from '@foyer/web-ui/button';
-import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { Dialog } from '@foyer/web-ui/dialog';
 import { type ReactElement, type ReactNode, useId, useState } from 'react';
+import { DiscardDialog } from './discard-dialog';
 import { Form } from './form';
 import type { FormStatus } from './use-api-form';
 
@@ -51,14 +51,7 @@ export function FormDialog({
     >
       <Form id={formId} {...formProps} />
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          description="What you entered hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </Dialog>
   );

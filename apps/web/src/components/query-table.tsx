@@ -1,19 +1,13 @@
-import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { EmptyState, type EmptyStateProps } from '@foyer/web-ui/empty-state';
 import { Table, type TableProps } from '@foyer/web-ui/table';
 import type { ReactElement } from 'react';
+import { LoadMoreButton, type PagingState } from './load-more-button';
 import { type QueryState, QueryView } from './query-view';
-
-interface ListQueryState<Row> extends QueryState<readonly Row[]> {
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  fetchNextPage?: () => unknown;
-}
 
 interface QueryTableProps<Row> extends Pick<TableProps<Row>, 'label' | 'columns' | 'onRowSelect'> {
   /** The result of useQuery or usePagedQuery. */
-  query: ListQueryState<Row>;
+  query: QueryState<readonly Row[]> & PagingState;
   empty: EmptyStateProps;
 }
 
@@ -22,15 +16,7 @@ export function QueryTable<Row extends { id: string }>({
   empty,
   ...tableProps
 }: QueryTableProps<Row>): ReactElement {
-  const loadMoreButton = query.hasNextPage && (
-    <Button
-      variant="ghost"
-      isLoading={query.isFetchingNextPage}
-      onClick={() => query.fetchNextPage?.()}
-    >
-      Load more
-    </Button>
-  );
+  const loadMoreButton = query.hasNextPage && <LoadMoreButton query={query} />;
 
   return (
     <QueryView query={query}>

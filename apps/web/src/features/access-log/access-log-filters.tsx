@@ -85,7 +85,7 @@ export function AccessLogFilters({
         </Banner>
       )}
       <FilterBar>
-        <div className="grid w-full grid-cols-1 items-start gap-3 sm:grid-cols-2 xl:grid-cols-[repeat(2,minmax(16rem,1fr))_1fr_1fr]">
+        <div className="grid w-full grid-cols-2 items-start gap-3 xl:grid-cols-[repeat(2,minmax(16rem,1fr))_1fr_1fr]">
           {selectFields.map(({ name, label, emptyLabel, options }) => (
             <Select
               key={name}
@@ -98,6 +98,7 @@ export function AccessLogFilters({
             <LocalTimeField
               key={name}
               label={label}
+              className="max-sm:col-span-2"
               error={errors[name]?.[0]}
               onChange={(event) => updateValue(name, event.target)}
               // Typing part of a time fires no change event.

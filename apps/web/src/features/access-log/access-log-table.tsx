@@ -53,21 +53,26 @@ export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactEl
       columns={[
         {
           header: 'Time',
-          className: 'whitespace-nowrap',
+          className: 'min-w-22 sm:whitespace-nowrap',
           renderCell: (entry) => formatDateTime(entry.at, community.timezone),
         },
         {
           header: 'Person',
-          className: 'font-semibold',
+          className: 'wrap-anywhere min-w-28 font-semibold',
           // Deleting an account also deletes its keys, and with them their holders' names.
           renderCell: (entry) => entry.userName ?? entry.holderName ?? 'Guest',
         },
         {
           header: 'Unit',
+          className: 'sm:min-w-28',
           renderCell: ({ unitLabel, unitBuilding }) =>
             unitLabel && formatUnitName({ label: unitLabel, building: unitBuilding ?? '' }),
         },
-        { header: 'Door', renderCell: (entry) => entry.doorName },
+        {
+          header: 'Door',
+          className: 'wrap-anywhere min-w-28',
+          renderCell: (entry) => entry.doorName,
+        },
         { header: 'Method', className: 'whitespace-nowrap', renderCell: describeAccessMethod },
         {
           header: 'Result',

@@ -36,16 +36,21 @@ export function ActiveKeysPage(): ReactElement {
         }}
         onRowSelect={(key) => setSelectedId(key.id)}
         columns={[
-          { header: 'Guest', renderCell: (key) => key.holderName },
-          { header: 'Shared by', renderCell: (key) => key.issuerName },
+          { header: 'Guest', className: 'wrap-anywhere', renderCell: (key) => key.holderName },
+          {
+            header: 'Shared by',
+            className: 'wrap-anywhere max-sm:hidden',
+            renderCell: (key) => key.issuerName,
+          },
           {
             header: 'Unit',
+            className: 'sm:min-w-28',
             renderCell: (key) =>
               formatUnitName({ label: key.unitLabel, building: key.unitBuilding }),
           },
           {
             header: 'Valid',
-            className: 'max-md:hidden',
+            className: 'min-w-52 max-md:hidden',
             renderCell: (key) => (
               <>
                 <p>{formatDateTimeRange(key, community.timezone)}</p>

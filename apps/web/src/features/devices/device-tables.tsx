@@ -42,7 +42,7 @@ function DeviceTable<Row extends DeviceRow>({
   const columns: TableColumn<Row>[] = [
     {
       header: 'Name',
-      className: 'md:w-1/3',
+      className: 'wrap-anywhere md:w-1/3',
       renderCell: (row) => (
         <span className="wrap-anywhere flex items-center gap-3">
           <IconCircle icon={icon} className="size-9 max-sm:hidden" />

@@ -52,7 +52,7 @@ export function EntrancesTable({ plan }: { plan: SitePlan }): ReactElement {
       columns={[
         {
           header: 'Door',
-          className: 'font-semibold',
+          className: 'wrap-anywhere font-semibold',
           renderCell: ({ name, entrance }) => (
             <span className="flex items-center gap-3">
               <IconCircle

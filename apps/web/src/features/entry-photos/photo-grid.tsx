@@ -1,10 +1,10 @@
 import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import type { RecallFilter } from '@foyer/contracts/entry-photos';
-import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { EmptyState } from '@foyer/web-ui/empty-state';
 import { Camera } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { LoadMoreButton } from '../../components/load-more-button';
 import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
 import { PhotoTile } from './photo-tile';
@@ -41,14 +41,7 @@ export function PhotoGrid({ filter }: { filter: RecallFilter }): ReactElement {
         }
       </QueryView>
       {photosQuery.hasNextPage && (
-        <Button
-          variant="ghost"
-          className="self-center"
-          isLoading={photosQuery.isFetchingNextPage}
-          onClick={() => photosQuery.fetchNextPage()}
-        >
-          Load more photos
-        </Button>
+        <LoadMoreButton query={photosQuery} label="Load more photos" className="self-center" />
       )}
     </section>
   );

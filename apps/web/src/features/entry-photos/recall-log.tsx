@@ -26,7 +26,7 @@ export function RecallLog(): ReactElement {
           },
           {
             header: 'Manager',
-            className: 'font-semibold',
+            className: 'wrap-anywhere min-w-28 font-semibold',
             renderCell: (recall) => recall.managerName,
           },
           { header: 'Kiosk', renderCell: (recall) => recall.kioskName },

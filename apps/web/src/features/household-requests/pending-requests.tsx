@@ -12,6 +12,7 @@ import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { toast } from '@foyer/web-ui/toaster';
 import { UserPlus } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
+import { LoadMoreButton } from '../../components/load-more-button';
 import { useCommunity } from '../portal/community-context';
 
 function showDecision({ state, email }: HouseholdRequest): void {
@@ -73,15 +74,7 @@ export function PendingRequests(): ReactElement | null {
           <RequestItem key={request.id} request={request} />
         ))}
       </ul>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          isLoading={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}
-        >
-          Load more
-        </Button>
-      )}
+      {query.hasNextPage && <LoadMoreButton query={query} />}
     </Card>
   );
 }

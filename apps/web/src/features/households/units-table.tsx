@@ -33,6 +33,7 @@ const COLUMNS: TableColumn<HouseholdSummary>[] = [
   { header: 'Floor', className: 'w-24 max-md:hidden', renderCell: (unit) => unit.floor ?? '–' },
   {
     header: 'Residents',
+    className: 'wrap-anywhere',
     renderCell: (unit) => unit.residents.map(getPersonName).join(', ') || '–',
   },
   {

@@ -1,11 +1,11 @@
 import { useInvites, useRevokeInvite } from '@foyer/api-client/invites';
 import type { Invite, InviteQuery } from '@foyer/contracts/invites';
 import { formatDate } from '@foyer/contracts/time-format';
-import { Button } from '@foyer/web-ui/button';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { FileText, KeyRound, Mail } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { LoadMoreButton } from '../../components/load-more-button';
 import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
 import { formatCount } from '../roster-imports/format-count';
@@ -62,15 +62,7 @@ export function InviteList({
               <InviteItem key={invite.id} invite={invite} />
             ))}
           </ul>
-          {query.hasNextPage && (
-            <Button
-              variant="ghost"
-              isLoading={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            >
-              Load more
-            </Button>
-          )}
+          {query.hasNextPage && <LoadMoreButton query={query} />}
         </div>
       )}
     </QueryView>

@@ -4,26 +4,14 @@ import { parseInviteCode } from '@foyer/contracts/invite-links';
 import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { Copy } from 'lucide-react';
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useState } from 'react';
 import { MessagePage } from '../../components/message-page';
+import { useUrlFragment } from '../../components/use-url-fragment';
 import { JoinSteps } from './join-steps';
 
-function subscribeToHash(onChange: () => void): () => void {
-  window.addEventListener('hashchange', onChange);
-  return () => window.removeEventListener('hashchange', onChange);
-}
-
-/** undefined on the server, which never receives the fragment, and null for an invalid code. */
-function useInviteCode(): string | null | undefined {
-  return useSyncExternalStore(
-    subscribeToHash,
-    () => parseInviteCode(window.location.hash.slice(1)),
-    () => undefined,
-  );
-}
-
 export function JoinPage(): ReactElement {
-  const inviteCode = useInviteCode();
+  const fragment = useUrlFragment();
+  const inviteCode = fragment === undefined ? undefined : parseInviteCode(fragment);
   const [copyStatus, setCopyStatus] = useState('');
 
   async function copyCode(code: string): Promise<void> {

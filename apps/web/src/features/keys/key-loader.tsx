@@ -1,23 +1,19 @@
 'use client';
 
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
+import { useUrlFragment } from '../../components/use-url-fragment';
 import { KeyContent } from './key-content';
 import { IncompleteLinkMessage, KeySkeleton } from './key-messages';
 
-function subscribeToFragment(onChange: () => void): () => void {
-  window.addEventListener('hashchange', onChange);
-  return () => window.removeEventListener('hashchange', onChange);
-}
-
 /** Ignores punctuation that a messaging app has included at the end of the link. */
-function readToken(): string {
-  return window.location.hash.match(/^#([\w-]+)/)?.[1] ?? '';
+function parseToken(fragment: string): string | undefined {
+  return fragment.match(/^[\w-]+/)?.[0];
 }
 
 export function KeyLoader(): ReactElement {
-  // The token is null while prerendering and hydrating.
-  const token = useSyncExternalStore(subscribeToFragment, readToken, () => null);
-  if (token === null) return <KeySkeleton />;
-  if (token === '') return <IncompleteLinkMessage />;
+  const fragment = useUrlFragment();
+  if (fragment === undefined) return <KeySkeleton />;
+  const token = parseToken(fragment);
+  if (!token) return <IncompleteLinkMessage />;
   return <KeyContent key={token} token={token} />;
 }

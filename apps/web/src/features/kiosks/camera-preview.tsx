@@ -6,7 +6,7 @@ interface CameraPreviewProps {
   className: string;
 }
 
-/** The visitor's own picture, mirrored. */
+/** The local camera stream, mirrored. */
 export function CameraPreview({ stream, className }: CameraPreviewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {

@@ -24,7 +24,7 @@ export function DirectoryScreen({
   const idleCount = useIdleCount();
 
   return (
-    <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220">
+    <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220 max-sm:portrait:min-h-250">
       <header className="flex flex-wrap items-center gap-5">
         <FoyerMark size={64} />
         <div className="min-w-0 flex-1 basis-56">

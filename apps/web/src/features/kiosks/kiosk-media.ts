@@ -72,8 +72,8 @@ export class KioskMedia {
 
   private async openFailedDevices(): Promise<void> {
     const liveTracks = this.stream.getTracks().filter((track) => track.readyState === 'live');
-    const isWorking = liveTracks.length === 2 && !this.video.paused;
-    if (isWorking || this.isOpening || this.isInUse) return;
+    const isCapturing = liveTracks.length === 2 && !this.video.paused;
+    if (isCapturing || this.isOpening || this.isInUse) return;
 
     this.isOpening = true;
     const stream = await openStream();

@@ -21,7 +21,7 @@ export const DOOR_OPEN_CONTENT: StatusContent = {
 
 interface StatusScreenProps extends StatusContent {
   /** Replaces the icon. */
-  picture?: ReactNode;
+  graphic?: ReactNode;
   /** The screen's buttons. */
   children?: ReactNode;
 }
@@ -31,12 +31,12 @@ export function StatusScreen({
   tone,
   title,
   message,
-  picture,
+  graphic,
   children,
 }: StatusScreenProps): ReactElement {
   return (
     <main className="flex min-h-dvh select-none flex-col items-center justify-center gap-9 p-8 text-center">
-      {picture || <IconCircle icon={icon} tone={tone} className="size-44" />}
+      {graphic || <IconCircle icon={icon} tone={tone} className="size-44" />}
       <div aria-live="assertive" aria-atomic className="w-full max-w-3xl space-y-4">
         <h1 className="text-balance font-bold text-4xl leading-tight tracking-tight md:text-6xl">
           {title}

@@ -47,8 +47,8 @@ export function ManagersPage(): ReactElement {
   const hasOneManager = query.data?.length === 1;
 
   const columns: TableColumn<Manager>[] = [
-    { header: 'Name', className: 'font-semibold', renderCell: getPersonName },
-    { header: 'Contact', renderCell: formatContact },
+    { header: 'Name', className: 'wrap-anywhere font-semibold', renderCell: getPersonName },
+    { header: 'Contact', className: 'wrap-anywhere max-sm:hidden', renderCell: formatContact },
     {
       header: 'Unit',
       className: 'max-md:hidden',

@@ -8,6 +8,7 @@ import { Check } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactElement } from 'react';
 import type { Devices } from '../devices/use-devices';
+import { formatCount } from '../roster-imports/format-count';
 import { getSetupSteps } from './setup-steps';
 
 interface SetupChecklistProps {
@@ -25,9 +26,7 @@ export function SetupChecklist({ overview, devices }: SetupChecklistProps): Reac
     <Card variant="panel" className="p-0">
       <div className="flex flex-wrap items-center justify-between gap-3 p-5">
         <h2 className="font-bold text-xl tracking-tight">Bring your building live</h2>
-        <StateChip tone="accent">
-          {remainingSteps.length === 1 ? '1 step' : `${remainingSteps.length} steps`} to go
-        </StateChip>
+        <StateChip tone="accent">{formatCount(remainingSteps.length, 'step')} to go</StateChip>
       </div>
       <ol aria-label="Set-up checklist">
         {steps.map((step, index) => (

@@ -5,6 +5,7 @@ import { FoyerLogo, FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { Menu } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useCommunity } from './community-context';
+import { NavigationGuardDialog } from './navigation-guard';
 import { Sidebar, type SidebarProps } from './sidebar';
 
 const MAIN_ELEMENT_ID = 'content';
@@ -47,6 +48,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           <Sidebar {...sidebarProps} onNavigate={() => setIsMenuOpen(false)} />
         </Dialog>
       )}
+      <NavigationGuardDialog />
       <main id={MAIN_ELEMENT_ID} tabIndex={-1} className="outline-none lg:pl-64 print:pl-0">
         <div
           key={community.id}

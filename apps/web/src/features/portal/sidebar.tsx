@@ -4,10 +4,11 @@ import { Button } from '@foyer/web-ui/button';
 import { Select } from '@foyer/web-ui/select';
 import { LogOut } from 'lucide-react';
 import Link from 'next/link';
-import { useSelectedLayoutSegment } from 'next/navigation';
+import { useRouter, useSelectedLayoutSegment } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { useCommunity } from './community-context';
 import { NAVIGATION_GROUPS } from './navigation-groups';
+import { confirmNavigation, hasUnsavedEdits } from './navigation-guard';
 import { selectCommunity } from './selected-community';
 import { ThemeSwitch } from './theme-switch';
 
@@ -21,8 +22,16 @@ export interface SidebarProps {
 
 export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarProps): ReactElement {
   const community = useCommunity();
+  const router = useRouter();
   const segment = useSelectedLayoutSegment();
   const currentHref = segment ? `/manage/${segment}` : '/manage';
+
+  function handleNavigate(event: { preventDefault: () => void }, href: string): void {
+    onNavigate?.();
+    if (href === currentHref || !hasUnsavedEdits()) return;
+    event.preventDefault();
+    confirmNavigation(() => router.push(href));
+  }
 
   return (
     <div className="flex flex-1 flex-col gap-4">
@@ -32,7 +41,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
           isLabelHidden
           value={community.id}
           options={communities.map(({ id, name }) => ({ value: id, label: name }))}
-          onChange={(event) => selectCommunity(event.target.value)}
+          onChange={({ target: { value } }) => confirmNavigation(() => selectCommunity(value))}
         />
       ) : (
         <p className="rounded-panel bg-background px-3 py-2.5 font-semibold text-sm">
@@ -52,7 +61,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
                     href={href}
                     aria-current={href === currentHref ? 'page' : undefined}
                     className="flex min-h-9 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
-                    onNavigate={onNavigate}
+                    onNavigate={(event) => handleNavigate(event, href)}
                   >
                     <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />
                     {label}
@@ -75,7 +84,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
           aria-label="Sign out"
           title="Sign out"
           icon={<LogOut aria-hidden />}
-          onClick={onSignOut}
+          onClick={() => confirmNavigation(onSignOut)}
         />
       </div>
     </div>

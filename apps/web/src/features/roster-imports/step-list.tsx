@@ -22,7 +22,9 @@ export function StepList({ currentStep }: StepListProps): ReactElement {
           aria-current={index === currentIndex ? 'step' : undefined}
           className="flex items-center gap-2 text-text-muted aria-[current]:text-text"
         >
-          {index > 0 && <span aria-hidden className="mr-1 h-px w-4 bg-text-muted/40 sm:w-10" />}
+          {index > 0 && (
+            <span aria-hidden className="mr-1 h-px w-10 bg-text-muted/40 max-sm:hidden" />
+          )}
           <span
             className={mergeClassNames(
               'flex size-7 items-center justify-center rounded-full border bg-surface text-xs',

@@ -3,6 +3,7 @@ import { Card } from '@foyer/web-ui/card';
 import type { ReactElement, ReactNode } from 'react';
 import { Form } from '../../components/form';
 import type { FormStatus } from '../../components/use-api-form';
+import { useNavigationGuard } from '../portal/navigation-guard';
 
 interface SettingsFormProps extends FormStatus {
   title: string;
@@ -18,6 +19,7 @@ export function SettingsForm({
   children,
   ...formProps
 }: SettingsFormProps): ReactElement {
+  useNavigationGuard(formProps.isDirty);
   return (
     <Card variant="panel" className="grid grid-cols-1 gap-x-10 gap-y-5 md:grid-cols-3 md:p-6">
       <div className="space-y-1">

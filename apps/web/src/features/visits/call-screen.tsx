@@ -75,7 +75,7 @@ export function CallScreen({
   useCallTones(phase);
 
   if (phase === 'calling' || phase === 'connected') {
-    const picture = cameraStream && (
+    const cameraPreview = cameraStream && (
       <div className="relative p-4">
         <div
           className={mergeClassNames(
@@ -90,7 +90,7 @@ export function CallScreen({
       </div>
     );
     return (
-      <StatusScreen {...getStatusContent(call)} picture={picture}>
+      <StatusScreen {...getStatusContent(call)} graphic={cameraPreview}>
         <Button
           variant="danger"
           size="extraLarge"

@@ -18,8 +18,8 @@ export function PinScreen({ cameraStream, onUnlock, onClose }: PinScreenProps): 
   const placeholderText = formatPin(pin.padEnd(PIN_LENGTH, '–')).slice(enteredText.length);
 
   return (
-    <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220">
-      <header className="flex min-h-20 items-center justify-between gap-5">
+    <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220 max-sm:portrait:min-h-250">
+      <header className="flex min-h-20 shrink-0 flex-wrap items-center justify-between gap-5">
         <Button
           variant="secondary"
           size="extraLarge"

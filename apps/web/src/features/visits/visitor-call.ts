@@ -117,8 +117,8 @@ export class VisitorCall {
   }
 
   private finishPhase(): void {
-    const isStillTalking = this.phase === 'door_open' && !this.isEnded && this.peers.hasRemoteAudio;
-    if (isStillTalking) this.setPhase('connected');
+    const isAudioActive = this.phase === 'door_open' && !this.isEnded && this.peers.hasRemoteAudio;
+    if (isAudioActive) this.setPhase('connected');
     else this.closeCall();
   }
 }

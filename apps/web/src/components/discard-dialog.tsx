@@ -1,0 +1,19 @@
+import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
+import type { ReactElement } from 'react';
+
+interface DiscardDialogProps {
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function DiscardDialog(props: DiscardDialogProps): ReactElement {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      description="What you entered hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      {...props}
+    />
+  );
+}

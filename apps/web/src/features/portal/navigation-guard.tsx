@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect } from 'react';
+import { create } from 'zustand';
+import { DiscardDialog } from '../../components/discard-dialog';
+
+const CONFIRMED_TRAVERSAL = 'confirmed';
+
+interface GuardState {
+  dirtyFormCount: number;
+  /** Runs if the user agrees to discard the edits. */
+  pendingNavigation: (() => void) | null;
+}
+
+const useGuardState = create<GuardState>(() => ({ dirtyFormCount: 0, pendingNavigation: null }));
+
+export function hasUnsavedEdits(): boolean {
+  return useGuardState.getState().dirtyFormCount > 0;
+}
+
+/** Runs `navigate` at once, or after a confirmation if the page has unsaved edits. */
+export function confirmNavigation(navigate: () => void): void {
+  if (hasUnsavedEdits()) useGuardState.setState({ pendingNavigation: navigate });
+  else navigate();
+}
+
+function changeDirtyFormCount(delta: number): void {
+  useGuardState.setState(({ dirtyFormCount }) => ({
+    dirtyFormCount: dirtyFormCount + delta,
+    pendingNavigation: null,
+  }));
+}
+
+function confirmTraversal(event: NavigateEvent): void {
+  const isCancelableTraversal = event.navigationType === 'traverse' && event.cancelable;
+  if (!isCancelableTraversal || event.hashChange || event.info === CONFIRMED_TRAVERSAL) return;
+  event.preventDefault();
+  const { key } = event.destination;
+  confirmNavigation(() => window.navigation.traverseTo(key, { info: CONFIRMED_TRAVERSAL }));
+}
+
+/** While `isDirty` is true, leaving the page needs a confirmation. */
+export function useNavigationGuard(isDirty: boolean): void {
+  useEffect(() => {
+    if (!isDirty) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    changeDirtyFormCount(1);
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    // A browser without the Navigation API cannot cancel Back or Forward.
+    window.navigation?.addEventListener('navigate', confirmTraversal, { signal });
+    return () => {
+      controller.abort();
+      changeDirtyFormCount(-1);
+    };
+  }, [isDirty]);
+}
+
+export function NavigationGuardDialog(): ReactElement | null {
+  const { pendingNavigation } = useGuardState();
+  if (!pendingNavigation) return null;
+  const closeDialog = (): void => useGuardState.setState({ pendingNavigation: null });
+  return (
+    <DiscardDialog
+      onConfirm={() => {
+        closeDialog();
+        pendingNavigation();
+      }}
+      onClose={closeDialog}
+    />
+  );
+}
