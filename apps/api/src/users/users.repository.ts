@@ -1,4 +1,5 @@
 import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
@@ -36,9 +37,9 @@ export async function selectUser(
  * Returns false for a deleted account. The lock is advisory because a sign-in locks its code's row
  * before the user's, and a deletion would lock them in the opposite order.
  */
-export async function lockAccount({ orm }: Transaction, userId: string): Promise<boolean> {
-  await orm.execute(sql`select pg_advisory_xact_lock(hashtext('accounts'), hashtext(${userId}))`);
-  return (await orm.$count(users, and(eq(users.id, userId), isNotDeleted))) === 1;
+export async function lockAccount(transaction: Transaction, userId: string): Promise<boolean> {
+  await acquireAdvisoryLock(transaction, 'accounts', userId);
+  return (await transaction.orm.$count(users, and(eq(users.id, userId), isNotDeleted))) === 1;
 }
 
 /** Returns the id of the user with this identifier, inserting the user if needed. */
