@@ -46,7 +46,9 @@ export const memberships = pgTable(
     index('memberships_community_index').on(table.communityId, table.role),
     index('memberships_user_index').on(table.userId),
     index('memberships_unit_index').on(table.unitId),
-    index('memberships_ended_index').on(table.unitId, table.endedAt).where(isNotNull(table.endedAt)),
+    index('memberships_ended_index')
+      .on(table.unitId, table.endedAt)
+      .where(isNotNull(table.endedAt)),
     check(
       'memberships_resident_has_unit',
       sql`${table.role} = 'manager' or ${table.unitId} is not null`,
