@@ -15,8 +15,8 @@ import { OfflineNotice } from './offline-notice';
 
 const ICON_SIZE = 22;
 const MAX_LABEL_SCALE = 1.2;
-/** Fits "Maintenance". Where equal tabs would be narrower, each is as wide as its label. */
-const MIN_EQUAL_TAB_WIDTH = 71;
+/** Fits the longest label and a margin. Below it, each tab is as wide as its own label. */
+const MIN_EQUAL_TAB_WIDTH = 77;
 
 export function getTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
