@@ -69,7 +69,8 @@ it('runs FFmpeg at a low priority', async () => {
   const { otherApi, ffmpegPid } = await startStalledTranscode();
   onTestFinished(otherApi.stop);
 
-  expect(getPriority(ffmpegPid)).toBeGreaterThanOrEqual(10);
+  // `nice` adds to the niceness of this process, up to 19.
+  expect(getPriority(ffmpegPid)).toBe(Math.min(getPriority() + 10, 19));
 });
 
 it('runs one transcode at a time across API processes', async () => {
