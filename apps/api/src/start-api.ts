@@ -1,20 +1,37 @@
+import { once } from 'node:events';
+import { type AddressInfo, isIPv6 } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { type AppOptions, createApp } from './create-app';
 import { JobsService } from './jobs/jobs.service';
 import { migrateDatabase } from './migrate-database';
+
+// Every device reconnects after a restart, which overflows Node's default backlog of 511.
+const LISTEN_BACKLOG = 4096;
 
 export interface RunningApi {
   app: NestExpressApplication;
   url: string;
 }
 
+/** Returns the server's URL. Nest's own `listen` has no parameter for the backlog. */
+async function listenOnPort(
+  app: NestExpressApplication,
+  port: number,
+  host: string,
+): Promise<string> {
+  const server = app.getHttpServer().listen({ port, host, backlog: LISTEN_BACKLOG });
+  await once(server, 'listening');
+  const address = server.address() as AddressInfo;
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
+}
+
 /** Migrates the database, then serves requests and runs jobs until `app.close()`. */
 export async function startApi({ config, adapters }: AppOptions): Promise<RunningApi> {
   await migrateDatabase(config.DATABASE_URL, adapters.logger);
   const app = await createApp({ config, adapters });
-  await app.listen(config.PORT, config.HOST);
+  await app.init();
+  const url = await listenOnPort(app, config.PORT, config.HOST);
   await app.get(JobsService).startWorker();
-  const url = await app.getUrl();
   adapters.logger.info({ url }, 'API is listening');
   return { app, url };
 }

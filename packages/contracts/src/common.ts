@@ -17,15 +17,15 @@ export const instantSchema = z.iso
 export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
 export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
 
-// PostgreSQL cannot store NUL.
-const noNulCheck = z.refine<string>(
-  (text) => !text.includes('\0'),
+// PostgreSQL stores neither NUL nor an unpaired UTF-16 surrogate.
+const storableTextCheck = z.refine<string>(
+  (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text),
   'This text contains a character that cannot be saved',
 );
 
 /** Text that a program wrote, such as SDP, and that must not be trimmed. */
 export function createVerbatimTextSchema(maxLength: number): z.ZodString {
-  return z.string().max(maxLength).check(noNulCheck);
+  return z.string().max(maxLength).check(storableTextCheck);
 }
 
 /** Trimmed text that may be empty. */
@@ -34,7 +34,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string('This field is required')
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters`)
-    .check(noNulCheck);
+    .check(storableTextCheck);
 }
 
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
