@@ -35,6 +35,12 @@ describe('a text file', () => {
     expect(listResidents(roster)).toEqual(EXPECTED_RESIDENTS);
   });
 
+  it('is decoded from windows-1252 whatever language its names suggest', async () => {
+    const bytes = iconv.encode('Apt,Name\n101,Ana Muñoz\n102,Jan Kowalski\n', 'windows-1252');
+
+    expect(listResidents(await parseBytes(bytes))).toEqual(['/101/Ana Muñoz', '/102/Jan Kowalski']);
+  });
+
   it('is refused with the row of an unclosed quote, which would hide later rows', async () => {
     const result = parseLines(['Unit,Name', '1,Ada Obi', '2,"Bo Park', '3,Cy Roy']);
 

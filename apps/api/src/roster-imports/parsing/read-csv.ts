@@ -8,6 +8,9 @@ import { createSheetRow, MAX_SHEET_ROWS, type Sheet, type SheetRow } from './she
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 
+// chardet ranks single-byte encodings by language, so one Polish surname would select ISO-8859-2.
+const SUPPORTED_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
+
 /**
  * The delimiter that reveals the most column titles. Papa Parse's own guess, which undefined
  * selects, is misled by title rows and by cells that list several values.
@@ -24,8 +27,9 @@ function findHeaderDelimiter(text: string): string | undefined {
 }
 
 export function readCsv(bytes: Buffer): Sheet {
+  const match = chardet.analyse(bytes).find(({ name }) => SUPPORTED_ENCODINGS.includes(name));
   const text = iconv
-    .decode(bytes, chardet.detect(bytes) ?? 'utf-8')
+    .decode(bytes, match?.name ?? 'windows-1252')
     .replace(/\r\n?/g, '\n')
     // Papa Parse recognizes an opening quote only directly after the delimiter.
     .replace(/([,;\t|\n]) +"/g, '$1"');
