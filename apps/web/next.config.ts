@@ -13,6 +13,8 @@ const nextConfig: NextConfig = {
   agentRules: false,
   // `next dev` refuses hot reloading for other hosts. The launcher passes the LAN address.
   allowedDevOrigins: process.env.ALLOWED_DEV_ORIGINS?.split(','),
+  // The indicator would cover the account menu in the portal's sidebar.
+  devIndicators: false,
   experimental: { agentUpgrade: false },
   poweredByHeader: false,
   // .ci/check-bundles.ts reads each bundle's modules from its source map.
