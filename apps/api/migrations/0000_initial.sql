@@ -554,8 +554,8 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_kiosk_id_kiosks_id_fk" FOREIGN KEY (
 ALTER TABLE "visits" ADD CONSTRAINT "visits_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_community_index" ON "access_events" USING btree ("community_id","at","id");--> statement-breakpoint
-CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("door_id","at","id");--> statement-breakpoint
-CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("unit_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_door_index" ON "access_events" USING btree ("community_id","door_id","at","id");--> statement-breakpoint
+CREATE INDEX "access_events_unit_index" ON "access_events" USING btree ("community_id","unit_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_method_index" ON "access_events" USING btree ("community_id","method","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_denied_index" ON "access_events" USING btree ("community_id","at","id") WHERE "access_events"."result" = 'denied';--> statement-breakpoint
 CREATE INDEX "access_events_key_index" ON "access_events" USING btree ("key_id","at","id") WHERE "access_events"."key_id" is not null;--> statement-breakpoint

@@ -39,8 +39,10 @@ export const accessEvents = pgTable(
   },
   (table) => [
     index('access_events_community_index').on(table.communityId, table.at, table.id),
-    index('access_events_door_index').on(table.doorId, table.at, table.id),
-    index('access_events_unit_index').on(table.unitId, table.at, table.id),
+    // Without communityId in front, the planner takes it and the filter as independent conditions,
+    // expects one row, and sorts all of the door's or unit's events.
+    index('access_events_door_index').on(table.communityId, table.doorId, table.at, table.id),
+    index('access_events_unit_index').on(table.communityId, table.unitId, table.at, table.id),
     index('access_events_method_index').on(table.communityId, table.method, table.at, table.id),
     index('access_events_denied_index')
       .on(table.communityId, table.at, table.id)
