@@ -14,8 +14,8 @@ const MAX_LOGGED_STDERR_LENGTH = 2000;
  */
 const INPUT_RESTRICTIONS = ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska'];
 
-/** Per decoder, filter graph and encoder. By default each of them uses every core. */
-export const THREAD_COUNT = String(Math.ceil(availableParallelism() / 3));
+/** For each of the decoder, the filter graph and three encoders, so that unlocks keep free cores. */
+export const THREAD_COUNT = String(Math.ceil(availableParallelism() / 8));
 
 interface RunOptions {
   /** An untrusted file. */
