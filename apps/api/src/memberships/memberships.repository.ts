@@ -1,5 +1,5 @@
 import type { Membership } from '@foyer/contracts/memberships';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
 import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Executor, Transaction } from '../database/database';
@@ -29,40 +29,32 @@ export function lockCommunityMemberships(
   return acquireAdvisoryLock(transaction, 'memberships', communityId);
 }
 
-export async function findMembershipById(
+async function findCurrentMembership(
   { orm }: Executor,
   communityId: string,
-  membershipId: string,
+  condition: SQL,
 ): Promise<MembershipRow | undefined> {
   const [row] = await orm
     .select()
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.id, membershipId),
-        eq(memberships.communityId, communityId),
-        isCurrentMembership,
-      ),
-    );
+    .where(and(condition, eq(memberships.communityId, communityId), isCurrentMembership));
   return row;
 }
 
-export async function findMembershipByUser(
-  { orm }: Executor,
+export function findMembershipById(
+  executor: Executor,
+  communityId: string,
+  membershipId: string,
+): Promise<MembershipRow | undefined> {
+  return findCurrentMembership(executor, communityId, eq(memberships.id, membershipId));
+}
+
+export function findMembershipByUser(
+  executor: Executor,
   communityId: string,
   userId: string,
 ): Promise<MembershipRow | undefined> {
-  const [row] = await orm
-    .select()
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.userId, userId),
-        eq(memberships.communityId, communityId),
-        isCurrentMembership,
-      ),
-    );
-  return row;
+  return findCurrentMembership(executor, communityId, eq(memberships.userId, userId));
 }
 
 /** Includes ended memberships. The order by community is the order in which to take locks. */
