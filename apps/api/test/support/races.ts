@@ -1,0 +1,35 @@
+import type { Response } from 'supertest';
+import { vi } from 'vitest';
+
+async function hasBlockedStatement(api) {
+  const rows = await api.runQuery(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rows.length > 0;
+}
+
+/**
+ * Pauses the first request's transaction just before its commit, until the second request has
+ * finished or waits for a lock. Resolves with both responses.
+ */
+export async function sendBeforeCommit(api, sendFirstRequest, sendSecondRequest) {
+  const runTransaction = api.database.runTransaction.bind(api.database);
+  let secondResponse: Promise<Response> | undefined;
+  vi.spyOn(api.database, 'runTransaction').mockImplementationOnce((callback) =>
+    runTransaction(async (transaction) => {
+      const result = await callback(transaction);
+      let hasFinished = false;
+      secondResponse = Promise.resolve(sendSecondRequest()).finally(() => {
+        hasFinished = true;
+      });
+      await vi.waitUntil(() => hasFinished || hasBlockedStatement(api), {
+        timeout: 60_000,
+        interval: 10,
+      });
+      return result;
+    }),
+  );
+  const firstResponse = await sendFirstRequest();
+  if (!secondResponse) throw new Error('sendFirstRequest completed no transaction');
+  return [firstResponse, await secondResponse];
+}
