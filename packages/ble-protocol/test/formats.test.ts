@@ -18,8 +18,20 @@ const claims = {
   expiresAtMs: 1_800_000_000_000,
   phonePublicKey: derivePublicKey(phoneSecretKey),
 };
-const credential = await createCredential(claims, async (message) =>
-  signMessage(message, issuerSecretKey),
+// Format 1, as release 0.1.0 encodes `claims`. A field per line, and the signature in two.
+const credential = hex.decode(
+  [
+    '01',
+    '0000000000004000800000000000000a',
+    '00000007',
+    '0000000000004000800000000000000b',
+    '0000000000004000800000000000000c',
+    '0000000000004000800000000000000d',
+    '6b49d200',
+    '8139770ea87d175f56a35466c34c7ecccb8d8a91b4ee37a25df60f5b8fc9b394',
+    'ded0c081813cf808060d2a1507f42b87cad109e5861cf72af0638176c88c60c0',
+    'b7c330f152a75ec8b9a1a6a7e16e275605b7c49bb7474b0dc0c0e2479fa8370a',
+  ].join(''),
 );
 const nonce = new Uint8Array(16).fill(3);
 
@@ -51,8 +63,10 @@ describe('advertisement', () => {
 });
 
 describe('credential', () => {
-  it('is 169 bytes', () => {
-    expect(credential.byteLength).toBe(169);
+  it('is issued in format 1', async () => {
+    const signAsIssuer = async (message) => signMessage(message, issuerSecretKey);
+
+    expect(await createCredential(claims, signAsIssuer)).toEqual(credential);
   });
 
   it('decodes to its claims from the middle of a larger buffer', () => {
@@ -74,7 +88,31 @@ describe('credential', () => {
   });
 });
 
+describe('result', () => {
+  it('keeps the codes of release 0.1.0', () => {
+    const results = [0, 1, 2, 3, 4, 5, 6, 7].map((code) => decodeResult(Uint8Array.of(code)));
+
+    expect(results).toEqual([
+      'unauthenticated',
+      'pulsed',
+      'not_pulsed',
+      'unconfirmed',
+      'wrong_door',
+      'revoked',
+      'expired',
+      'clock_behind',
+    ]);
+  });
+});
+
 describe('proof', () => {
+  it('is the signature that release 0.1.0 creates', async () => {
+    expect(hex.encode(await createProof(nonce))).toBe(
+      '14d3cd877ec4084a6fa3fff4cd3ce9b3c4ab302d40a04031ab6fa3d50c8807a0' +
+        '5269d537c9542dfd9191793ef379bd626d7adc2018b2188cdfc3d21c91164d05',
+    );
+  });
+
   it('verifies for its nonce', async () => {
     const proof = await createProof(nonce);
 

@@ -5,7 +5,8 @@ import { answerChallenge, submitProof } from '@foyer/ble-protocol/exchange';
 import { derivePublicKey, signMessage } from '@foyer/ble-protocol/signatures';
 import type { InMemoryPeripheral } from './in-memory-peripheral';
 
-const ISSUER_SECRET_KEY = randomBytes(32);
+// fixtures/state-1/ble.json holds the matching public key.
+const ISSUER_SECRET_KEY = new Uint8Array(32).fill(1);
 export const ISSUER_PUBLIC_KEY = encodeBase64(derivePublicKey(ISSUER_SECRET_KEY));
 export const PHONE_SECRET_KEY = randomBytes(32);
 
