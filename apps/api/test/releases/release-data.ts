@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { DeviceAlertsService } from '../../src/device-alerts/device-alerts.service';
+import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
+import { createOnlineDoor, createPairingCode, tapDoor } from '../support/fake-door-controller';
+import { issueKey, unlockWithKey } from '../support/key-factories';
+import {
+  createCoupon,
+  createEvent,
+  createReward,
+  markCouponUsed,
+  redeemReward,
+} from '../support/perks-factories';
+import { addResident, moveOut } from '../support/resident-factories';
+import { createPairedKiosk, enterPin, placeCall } from '../support/test-kiosks';
+import { createTicket, uploadPhoto } from '../support/ticket-factories';
+import { createClip, uploadClip } from '../support/video-clips';
+
+const PHONE_PUBLIC_KEY = Buffer.alloc(32, 1).toString('base64');
+const ENTRANCE = { lat: 37.81, lng: -122.26 };
+
+function requestBleCredentials({ path }, member) {
+  return member.post(`${path}/ble-credentials`, { publicKey: PHONE_PUBLIC_KEY });
+}
+
+async function createEntryData(community, resident) {
+  const { manager, path } = community;
+  const { door, controller } = await createOnlineDoor(community);
+  const kiosk = await createPairedKiosk(manager, door);
+  const key = await issueKey(resident, [door]);
+  await tapDoor(resident, door).expect(200);
+  await unlockWithKey(key, door).expect(200);
+  await enterPin(kiosk, key.pin).expect(204);
+  await resident.post(`${(await issueKey(resident, [door])).path}/revoke`).expect(200);
+
+  const { visitId } = (await placeCall(kiosk, resident.unit.id).expect(201)).body;
+  await kiosk.post(`/kiosk/calls/${visitId}/hang-up`);
+  await manager
+    .get(`${path}/entry-photos`)
+    .query({ kioskId: kiosk.id, from: key.startsAt, to: key.endsAt });
+  await manager.put(`${path}/doors/${door.id}/entrance`, ENTRANCE);
+  await manager.put(`${path}/building-routes`, {
+    building: 'North',
+    points: [ENTRANCE, { lat: 37.811, lng: -122.261 }],
+  });
+  const [{ credential }] = (await requestBleCredentials(community, resident)).body.items;
+  const unpairedDoor = await createDoor(community, { name: 'Garage' });
+
+  return {
+    doorId: door.id,
+    controllerToken: controller.token,
+    kioskToken: kiosk.token,
+    keyId: key.id,
+    keyUrl: key.url,
+    keyPin: key.pin,
+    bleCredential: credential,
+    pairingCode: await createPairingCode(community, unpairedDoor),
+  };
+}
+
+async function createHouseholdData(community, resident) {
+  const { manager, path } = community;
+  const formerResident = await createResident(community);
+  await requestBleCredentials(community, formerResident);
+  await moveOut(community, formerResident);
+
+  const unit = await createUnit(community);
+  const { email } = await addResident(community, unit);
+  const deletedResident = await createResident(community, { unit, email });
+  await deletedResident.delete('/users/me').expect(204);
+
+  await resident.post(`${path}/household-requests`, {
+    displayName: 'Noor Haddad',
+    email: 'noor@example.com',
+  });
+  await resident.put('/push-token', { token: randomUUID() });
+  await resident.patch('/notification-settings', { type: 'reward', isEnabled: false });
+  const invite = await manager.post(`${path}/invites`, { role: 'resident', unitId: unit.id });
+  return { inviteCode: invite.body.inviteCode };
+}
+
+async function createServiceData(community, resident) {
+  await markCouponUsed(resident, await createCoupon(community));
+  await redeemReward(resident, await createReward(community));
+  const event = await createEvent(community);
+  await resident.post(`${event.path}/check-in`, { code: event.code });
+
+  const photoUrls = [(await uploadPhoto(community, resident)).body.url];
+  const ticket = await createTicket(community, resident, { state: 'resolved', photoUrls });
+  await resident.post(`${ticket.path}/comments`, { body: 'It’s dry now. Merci! 🚰' }).expect(201);
+  await resident.post(`${ticket.path}/rating`, { score: 5, comment: 'Quick' });
+
+  const video = await uploadClip(community, await createClip({ size: '64x36' })).expect(201);
+  return { ticketId: ticket.id, videoId: video.body.id };
+}
+
+/** Devices count as offline only while checks run without a gap. */
+async function createDeviceAlerts(api) {
+  while ((await api.runQuery('select from device_alerts')).length === 0) {
+    api.clock.advanceBy({ seconds: 30 });
+    await api.app.get(DeviceAlertsService).checkDevices();
+  }
+}
+
+async function enqueueJobs(community, resident) {
+  const { api, manager, path } = community;
+  const invitee = await addResident(community, resident.unit, { email: 'invitee@example.com' });
+  await manager.post(`${invitee.path}/invite`).expect(204);
+  const notice = { kind: 'maintenance', title: 'Water shut-off', body: 'From 9 to 11' };
+  await manager.post(`${path}/notices`, notice).expect(201);
+  await uploadClip(community, await createClip({ size: '64x36' }), 'Pool rules').expect(201);
+  await createDeviceAlerts(api);
+}
+
+/** Writes to every table and leaves jobs queued. Returns what users and devices then hold. */
+export async function createReleaseData(api) {
+  const community = await createTestCommunity(api, { name: 'Harbor View' });
+  const resident = await createResident(community, { displayName: 'Zoë O’Neill' });
+  const clientState = {
+    communityId: community.id,
+    managerToken: community.manager.token,
+    residentToken: resident.token,
+    ...(await createEntryData(community, resident)),
+    ...(await createHouseholdData(community, resident)),
+    ...(await createServiceData(community, resident)),
+  };
+  await api.runDueJobs();
+  await enqueueJobs(community, resident);
+  await api.anonymous.post('/auth/codes', { identifier: resident.email }).expect(200);
+
+  return {
+    recordedAt: api.clock.getNow().toISOString(),
+    appSecret: api.config.APP_SECRET,
+    ...clientState,
+    signIn: { identifier: resident.email, code: api.outbox.findSignInCode(resident.email) },
+  };
+}

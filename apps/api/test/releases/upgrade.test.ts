@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { decodeBase64 } from '@foyer/ble-protocol/bytes';
+import { verifyCredential } from '@foyer/ble-protocol/credential';
+import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { FakeDoorController } from '../support/fake-door-controller';
+import { joinWithCode } from '../support/resident-factories';
+import { TestClient } from '../support/test-client';
+import { enterPin } from '../support/test-kiosks';
+import { connectSocket } from '../support/test-sockets';
+import { RELEASE_VERSIONS, setUpUpgradedApi } from './set-up-upgraded-api';
+
+describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (version) => {
+  const { api, clientState, storedTables, migratedTables } = await setUpUpgradedApi(version);
+  const resident = new TestClient(api.url, clientState.residentToken);
+  const path = `/communities/${clientState.communityId}`;
+  let controller: FakeDoorController;
+
+  beforeAll(async () => {
+    const token = clientState.controllerToken;
+    const socket = await connectSocket({ origin: api.url, token }, DOOR_CONTROLLER_NAMESPACE);
+    controller = new FakeDoorController(socket, token);
+    await controller.sendHeartbeat();
+  });
+
+  it('every stored row has the same values', () => {
+    for (const [tableName, rows] of Object.entries(storedTables)) {
+      const expectedRows = rows.map((row) => expect.objectContaining(row));
+
+      expect(migratedTables[tableName], tableName).toEqual(expect.arrayContaining(expectedRows));
+    }
+  });
+
+  it('a stored session opens a door through its paired controller', async () => {
+    const response = await resident.post(`${path}/doors/${clientState.doorId}/unlock`, {
+      requestId: randomUUID(),
+    });
+
+    expect(response.body).toMatchObject({ result: 'granted', relayStatus: 'pulsed' });
+  });
+
+  it('a key link opens its door', async () => {
+    const holder = new TestClient(api.url, new URL(clientState.keyUrl).hash.slice(1));
+
+    const response = await holder.post(`/key/doors/${clientState.doorId}/unlock`, {
+      requestId: randomUUID(),
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('a paired kiosk accepts a key’s PIN', async () => {
+    const kiosk = new TestClient(api.url, clientState.kioskToken);
+
+    expect((await enterPin(kiosk, clientState.keyPin)).status).toBe(204);
+  });
+
+  it('a key’s link and PIN decrypt for its issuer', async () => {
+    const response = await resident.get(`${path}/keys/${clientState.keyId}`);
+
+    expect(response.body).toMatchObject({ url: clientState.keyUrl, pin: clientState.keyPin });
+  });
+
+  it('a Bluetooth credential verifies with the key that controllers receive', async () => {
+    const { data } = await controller.socket.emitWithAck('ble:sync', { digest: null });
+
+    const claims = verifyCredential(
+      decodeBase64(clientState.bleCredential),
+      decodeBase64(data.configuration.issuerPublicKey),
+    );
+
+    expect(claims).toMatchObject({ doorId: clientState.doorId });
+  });
+
+  it('a sign-in code is accepted', async () => {
+    const response = await api.anonymous.post('/auth/sessions', clientState.signIn);
+
+    expect(response.body.user).toMatchObject({ displayName: 'Zoë O’Neill' });
+  });
+
+  it('an invite code is accepted', async () => {
+    expect((await joinWithCode(api, clientState.inviteCode)).status).toBe(201);
+  });
+
+  it('a pairing code is accepted', async () => {
+    const { pairingCode } = clientState;
+
+    expect((await api.anonymous.post('/door-controllers', { pairingCode })).status).toBe(201);
+  });
+
+  it.each(['access-events', 'household-requests', 'households', 'photo-recalls', 'redemptions'])(
+    'a manager lists %s',
+    async (listName) => {
+      const manager = new TestClient(api.url, clientState.managerToken);
+
+      const response = await manager.get(`${path}/${listName}`).expect(200);
+
+      expect(response.body.items).not.toHaveLength(0);
+    },
+  );
+
+  it.each(['activity', 'keys', 'notices', 'notifications', 'points/entries', 'tickets'])(
+    'a resident lists %s',
+    async (listName) => {
+      const response = await resident.get(`${path}/${listName}`).expect(200);
+
+      expect(response.body.items).not.toHaveLength(0);
+    },
+  );
+
+  it('a ticket’s photo downloads', async () => {
+    const { body: ticket } = await resident.get(`${path}/tickets/${clientState.ticketId}`);
+
+    const response = await fetch(new URL(ticket.photoUrls[0], api.url));
+
+    expect(response.headers.get('content-type')).toBe('image/jpeg');
+  });
+
+  it('a video’s playlist downloads', async () => {
+    const { body: video } = await resident.get(`${path}/videos/${clientState.videoId}`);
+
+    const response = await fetch(new URL(video.playbackUrl, api.url));
+
+    expect(await response.text()).toContain('#EXTM3U');
+  });
+
+  it('every queued job completes', async () => {
+    await api.runQuery(`
+      select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+      from graphile_worker.jobs`);
+
+    await api.runDueJobs();
+
+    expect(
+      await api.runQuery('select task_identifier, last_error from graphile_worker.jobs'),
+    ).toEqual([]);
+  });
+});
