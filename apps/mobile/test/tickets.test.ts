@@ -135,24 +135,42 @@ describe('transitions', () => {
   });
 });
 
-describe('the detail', () => {
-  it('asks before discarding the feedback of a rating', async () => {
-    const ticket = createTicket({ state: 'resolved', resolvedAt: getInstantDaysAgo(1) });
+describe('leaving a rating’s unsent feedback', () => {
+  async function writeFeedback() {
     await renderApp({
       path: `/tickets/${TICKET_ID}`,
       replies: {
-        [DETAIL_ROUTE]: ticket,
+        [DETAIL_ROUTE]: createTicket({ state: 'resolved', resolvedAt: getInstantDaysAgo(1) }),
         [`${DETAIL_ROUTE}/rating`]: { rating: null, canRate: true },
       },
     });
     fireEvent.press(await screen.findByLabelText('4 of 5 stars'));
     await enterText('Feedback (optional)', 'Quick and tidy');
+  }
+
+  const listAlertTitles = () => Alert.alert.mock.calls.map(([title]) => title);
+
+  it('asks first', async () => {
+    await writeFeedback();
 
     await act(async () => router.back());
 
-    await waitFor(() => expect(Alert.alert.mock.lastCall[0]).toBe('Discard changes?'));
+    expect(listAlertTitles()).toEqual(['Discard changes?']);
   });
 
+  it('asks only once when a comment is unsent too', async () => {
+    await writeFeedback();
+    await enterText('Comment', 'Thank you');
+
+    await act(async () => router.back());
+    await pressAlertButton('Discard');
+
+    await screen.findByText('Hi, Ana');
+    expect(listAlertTitles()).toEqual(['Discard changes?']);
+  });
+});
+
+describe('the detail', () => {
   it('shows a new comment on ticket:update', async () => {
     const { api, socket } = await renderDetail('resident');
     await screen.findByText('Timeline');

@@ -2,15 +2,17 @@ import type { ActivityItem } from '@foyer/contracts/activity';
 import { useApiClient } from './context';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
+export const ACTIVITY_QUERY_KEY = ['activity'];
+
 export function useActivity(communityId: string): PagedQueryResult<ActivityItem> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: ['activity', communityId],
+    queryKey: [...ACTIVITY_QUERY_KEY, communityId],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/activity', {
         params: { path: { communityId }, query: { cursor } },
       }),
-    // Nothing invalidates the list while its screen is closed.
+    // No socket event announces a call that Do Not Disturb skipped.
     staleTime: 0,
   });
 }

@@ -1,11 +1,7 @@
 import type { CommunityKey } from '@foyer/contracts/keys';
-import {
-  type QueryKey,
-  type UseMutationResult,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const KEYS_PATH = '/api/v1/communities/{communityId}/active-keys';
@@ -30,12 +26,8 @@ export function useRevokeCommunityKey({
   id,
 }: CommunityKey): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([getCommunityKeysQueryKey(communityId)], {
     mutationFn: () =>
       api.POST(`${KEYS_PATH}/{keyId}/revoke`, { params: { path: { communityId, keyId: id } } }),
-    // A refusal also outdates the list: the key has ended in the meantime.
-    onSettled: () =>
-      queryClient.invalidateQueries({ queryKey: getCommunityKeysQueryKey(communityId) }),
   });
 }

@@ -1,20 +1,16 @@
 import type { CommunityMap, Entrance, SetBuildingRouteInput } from '@foyer/contracts/directions';
 import {
-  type MutationMeta,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
-import { type ApiClient, unwrapResponse } from './client';
+import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 
 const ENTRANCE_PATH = '/api/v1/communities/{communityId}/doors/{doorId}/entrance';
 const ROUTES_PATH = '/api/v1/communities/{communityId}/building-routes';
-
-type MapMutation<Input> = UseMutationResult<unknown, Error, Input>;
 
 function getMapQueryKey(communityId: string): QueryKey {
   return ['community-map', communityId];
@@ -32,45 +28,39 @@ export function useCommunityMap(communityId: string): UseQueryResult<CommunityMa
   });
 }
 
-function useMapMutation<Input>(
-  communityId: string,
-  sendRequest: (api: ApiClient, input: Input) => Promise<unknown>,
-  meta?: MutationMeta,
-): MapMutation<Input> {
+export function useSetEntrance(communityId: string): UseMutationResult<unknown, Error, Entrance> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input: Input) => sendRequest(api, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getMapQueryKey(communityId) }),
-    meta,
+  return useInvalidatingMutation([getMapQueryKey(communityId)], {
+    mutationFn: ({ doorId, ...body }) =>
+      api.PUT(ENTRANCE_PATH, { params: { path: { communityId, doorId } }, body }),
+    meta: { hasInlineError: true },
   });
 }
 
-export function useSetEntrance(communityId: string): MapMutation<Entrance> {
-  return useMapMutation(
-    communityId,
-    (api, { doorId, ...body }) =>
-      api.PUT(ENTRANCE_PATH, { params: { path: { communityId, doorId } }, body }),
-    { hasInlineError: true },
-  );
+export function useDeleteEntrance(communityId: string): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getMapQueryKey(communityId)], {
+    mutationFn: (doorId) =>
+      api.DELETE(ENTRANCE_PATH, { params: { path: { communityId, doorId } } }),
+  });
 }
 
-export function useDeleteEntrance(communityId: string): MapMutation<string> {
-  return useMapMutation(communityId, (api, doorId) =>
-    api.DELETE(ENTRANCE_PATH, { params: { path: { communityId, doorId } } }),
-  );
+export function useSetBuildingRoute(
+  communityId: string,
+): UseMutationResult<unknown, Error, SetBuildingRouteInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getMapQueryKey(communityId)], {
+    mutationFn: (body) => api.PUT(ROUTES_PATH, { params: { path: { communityId } }, body }),
+    meta: { hasInlineError: true },
+  });
 }
 
-export function useSetBuildingRoute(communityId: string): MapMutation<SetBuildingRouteInput> {
-  return useMapMutation(
-    communityId,
-    (api, body) => api.PUT(ROUTES_PATH, { params: { path: { communityId } }, body }),
-    { hasInlineError: true },
-  );
-}
-
-export function useDeleteBuildingRoute(communityId: string): MapMutation<string> {
-  return useMapMutation(communityId, (api, routeId) =>
-    api.DELETE(`${ROUTES_PATH}/{routeId}`, { params: { path: { communityId, routeId } } }),
-  );
+export function useDeleteBuildingRoute(
+  communityId: string,
+): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getMapQueryKey(communityId)], {
+    mutationFn: (routeId) =>
+      api.DELETE(`${ROUTES_PATH}/{routeId}`, { params: { path: { communityId, routeId } } }),
+  });
 }

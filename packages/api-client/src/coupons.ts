@@ -8,8 +8,9 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 export function useCoupons(
   communityId: string,
@@ -46,7 +47,7 @@ export function useCreateCoupon(
   communityId: string,
 ): UseMutationResult<Coupon, Error, CreateCouponInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/coupons', {
@@ -63,7 +64,7 @@ export function useUpdateCoupon(
   couponId: string,
 ): UseMutationResult<Coupon, Error, UpdateCouponInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.PATCH('/api/v1/communities/{communityId}/coupons/{couponId}', {
@@ -77,7 +78,7 @@ export function useUpdateCoupon(
 
 export function useRemoveCoupon(communityId: string): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (couponId) =>
       api.DELETE('/api/v1/communities/{communityId}/coupons/{couponId}', {
         params: { path: { communityId, couponId } },
@@ -89,7 +90,7 @@ export function useMarkCouponUsed(
   communityId: string,
 ): UseMutationResult<CouponUse, Error, string> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (couponId) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/coupons/{couponId}/use', {

@@ -3,12 +3,12 @@ import {
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 
 function getDirectionsQueryKey(communityId: string): QueryKey {
@@ -34,7 +34,8 @@ export function useUpdateDirections(
 ): UseMutationResult<Directions, Error, UpdateDirectionsInput> {
   const api = useApiClient();
   const queryClient = useQueryClient();
-  return useMutation({
+  // The membership's unit holds directionsText.
+  return useInvalidatingMutation([MEMBERSHIPS_QUERY_KEY], {
     mutationFn: (body) =>
       unwrapResponse(
         api.PATCH('/api/v1/communities/{communityId}/directions', {
@@ -42,11 +43,8 @@ export function useUpdateDirections(
           body,
         }),
       ),
-    onSuccess: async (directions) => {
-      queryClient.setQueryData(getDirectionsQueryKey(communityId), directions);
-      // The membership's unit holds directionsText.
-      await queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY });
-    },
+    onSuccess: (directions) =>
+      queryClient.setQueryData(getDirectionsQueryKey(communityId), directions),
     meta: { hasInlineError: true },
   });
 }

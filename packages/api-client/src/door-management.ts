@@ -1,9 +1,13 @@
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import type { PairingCode } from '@foyer/contracts/pairing';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useDeviceMutation } from './device-mutation';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
+import { getDeviceQueryKeys } from './kiosks';
 
-const DOOR_PATH = '/api/v1/communities/{communityId}/doors/{doorId}';
+const DOORS_PATH = '/api/v1/communities/{communityId}/doors';
+const DOOR_PATH = `${DOORS_PATH}/{doorId}`;
 
 function getParameters(door: Door): { path: { communityId: string; doorId: string } } {
   return { path: { communityId: door.communityId, doorId: door.id } };
@@ -12,39 +16,41 @@ function getParameters(door: Door): { path: { communityId: string; doorId: strin
 export function useCreateDoor(
   communityId: string,
 ): UseMutationResult<Door, Error, CreateDoorInput> {
-  return useDeviceMutation(
-    communityId,
-    (api, body) =>
-      api.POST('/api/v1/communities/{communityId}/doors', {
-        params: { path: { communityId } },
-        body,
-      }),
-    { hasInlineError: true },
-  );
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(communityId), {
+    mutationFn: (body) =>
+      unwrapResponse(api.POST(DOORS_PATH, { params: { path: { communityId } }, body })),
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useUpdateDoor(door: Door): UseMutationResult<Door, Error, UpdateDoorInput> {
-  return useDeviceMutation(
-    door.communityId,
-    (api, body) => api.PATCH(DOOR_PATH, { params: getParameters(door), body }),
-    { hasInlineError: true },
-  );
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(door.communityId), {
+    mutationFn: (body) =>
+      unwrapResponse(api.PATCH(DOOR_PATH, { params: getParameters(door), body })),
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useRetireDoor(door: Door): UseMutationResult<unknown, Error, void> {
-  return useDeviceMutation(door.communityId, (api) =>
-    api.DELETE(DOOR_PATH, { params: getParameters(door) }),
-  );
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(door.communityId), {
+    mutationFn: () => api.DELETE(DOOR_PATH, { params: getParameters(door) }),
+  });
 }
 
 export function useCreateDoorPairingCode(door: Door): UseMutationResult<PairingCode, Error, void> {
-  return useDeviceMutation(door.communityId, (api) =>
-    api.POST(`${DOOR_PATH}/pairing-codes`, { params: getParameters(door) }),
-  );
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(door.communityId), {
+    mutationFn: () =>
+      unwrapResponse(api.POST(`${DOOR_PATH}/pairing-codes`, { params: getParameters(door) })),
+  });
 }
 
 export function useUnpairController(door: Door): UseMutationResult<unknown, Error, void> {
-  return useDeviceMutation(door.communityId, (api) =>
-    api.DELETE(`${DOOR_PATH}/controller`, { params: getParameters(door) }),
-  );
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(door.communityId), {
+    mutationFn: () => api.DELETE(`${DOOR_PATH}/controller`, { params: getParameters(door) }),
+  });
 }

@@ -13,8 +13,10 @@ import { getErrorReason, hasErrorCode, TIMEOUT_ERROR_CODE } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 
+export const DOORS_QUERY_KEY = ['doors'];
+
 export function getDoorsQueryKey(communityId: string): QueryKey {
-  return ['doors', communityId];
+  return [...DOORS_QUERY_KEY, communityId];
 }
 
 /** The doors that the member may open. The API returns all of them in one page. */

@@ -7,7 +7,8 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { useInvalidatingMutation } from './invalidation';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -54,7 +55,7 @@ export function useCreateCheckIn(
   noticeId: string,
 ): UseMutationResult<CheckInStatus, Error, CreateCheckInInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/notices/{noticeId}/check-in', {

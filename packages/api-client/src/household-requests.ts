@@ -7,7 +7,8 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { getHouseholdsQueryKey } from './households-cache';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 export function useOwnHousehold(communityId: string): UseQueryResult<OwnHousehold> {
@@ -59,7 +60,7 @@ export function useCreateHouseholdRequest(
   communityId: string,
 ): UseMutationResult<unknown, Error, CreateHouseholdRequestInput> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (body) =>
       api.POST('/api/v1/communities/{communityId}/household-requests', {
         params: { path: { communityId } },
@@ -75,7 +76,7 @@ export function useDecideHouseholdRequest(
   onDecided?: (request: HouseholdRequest) => void,
 ): UseMutationResult<HouseholdRequest, Error, HouseholdDecision['state']> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (state) =>
       unwrapResponse(
         api.POST(

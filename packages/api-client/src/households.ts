@@ -8,7 +8,8 @@ import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { getHouseholdsQueryKey } from './households-cache';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 export function useHouseholds(
@@ -46,7 +47,7 @@ export function useSaveUnit(
   unitId: string | undefined,
 ): UseMutationResult<Unit, Error, CreateUnitInput> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (body) =>
       unwrapResponse<Unit>(
         unitId
@@ -70,19 +71,22 @@ export function useSaveExpectedResident(
   residentId: string | undefined,
 ): UseMutationResult<unknown, Error, ExpectedResidentInput> {
   const api = useApiClient();
-  return useHouseholdsMutation<unknown, ExpectedResidentInput>(communityId, {
-    mutationFn: (body) =>
-      residentId
-        ? api.PUT('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
-            params: { path: { communityId, residentId } },
-            body,
-          })
-        : api.POST('/api/v1/communities/{communityId}/units/{unitId}/expected-residents', {
-            params: { path: { communityId, unitId } },
-            body,
-          }),
-    meta: { hasInlineError: true },
-  });
+  return useInvalidatingMutation<unknown, ExpectedResidentInput>(
+    [getHouseholdsQueryKey(communityId)],
+    {
+      mutationFn: (body) =>
+        residentId
+          ? api.PUT('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
+              params: { path: { communityId, residentId } },
+              body,
+            })
+          : api.POST('/api/v1/communities/{communityId}/units/{unitId}/expected-residents', {
+              params: { path: { communityId, unitId } },
+              body,
+            }),
+      meta: { hasInlineError: true },
+    },
+  );
 }
 
 export function useRemoveExpectedResident(
@@ -90,7 +94,7 @@ export function useRemoveExpectedResident(
   residentId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: () =>
       api.DELETE('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
         params: { path: { communityId, residentId } },

@@ -10,7 +10,8 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { getHouseholdsQueryKey } from './households-cache';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 /** A job sends the emails, so `emailState` changes after the write that queued them. */
@@ -51,7 +52,7 @@ export function useInviteManager(
   communityId: string,
 ): UseMutationResult<unknown, Error, InviteManagerInput> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (body) =>
       api.POST('/api/v1/communities/{communityId}/manager-invites', {
         params: { path: { communityId } },
@@ -66,7 +67,7 @@ export function useInviteResident(
   residentId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: () =>
       api.POST('/api/v1/communities/{communityId}/expected-residents/{residentId}/invite', {
         params: { path: { communityId, residentId } },
@@ -78,7 +79,7 @@ export function useInviteAllResidents(
   communityId: string,
 ): UseMutationResult<EmailBatch, Error, void> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: () =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/invite-emails', {
@@ -92,7 +93,7 @@ export function useCreateLetters(
   communityId: string,
 ): UseMutationResult<InviteLetter[], Error, CreateLettersInput> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: async (body) => {
       const response = api.POST('/api/v1/communities/{communityId}/invite-letters', {
         params: { path: { communityId } },
@@ -108,7 +109,7 @@ export function useRevokeInvite(
   inviteId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useHouseholdsMutation(communityId, {
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: () =>
       api.DELETE('/api/v1/communities/{communityId}/invites/{inviteId}', {
         params: { path: { communityId, inviteId } },

@@ -1,15 +1,13 @@
 import type { CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
 import {
-  type QueryClient,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 /** The prefix of every query about a community's keys. */
@@ -17,23 +15,10 @@ export function getKeysQueryKey(communityId: string): QueryKey {
   return ['keys', communityId];
 }
 
-function getListQueryKey(communityId: string): QueryKey {
-  return [...getKeysQueryKey(communityId), 'list'];
-}
-
-function getDetailQueryKey(communityId: string, keyId: string): QueryKey {
-  return [...getKeysQueryKey(communityId), 'detail', keyId];
-}
-
-function cacheSharedKey(queryClient: QueryClient, sharedKey: SharedKey): void {
-  queryClient.setQueryData(getDetailQueryKey(sharedKey.communityId, sharedKey.id), sharedKey);
-  void queryClient.invalidateQueries({ queryKey: getListQueryKey(sharedKey.communityId) });
-}
-
 export function useSharedKeys(communityId: string): PagedQueryResult<SharedKey> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: getListQueryKey(communityId),
+    queryKey: [...getKeysQueryKey(communityId), 'list'],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/keys', {
         params: { path: { communityId }, query: { cursor } },
@@ -44,7 +29,7 @@ export function useSharedKeys(communityId: string): PagedQueryResult<SharedKey> 
 export function useSharedKey(communityId: string, keyId: string): UseQueryResult<SharedKey> {
   const api = useApiClient();
   return useQuery({
-    queryKey: getDetailQueryKey(communityId, keyId),
+    queryKey: [...getKeysQueryKey(communityId), 'detail', keyId],
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/keys/{keyId}', {
@@ -69,8 +54,7 @@ export function useCreateKey(
   communityId: string,
 ): UseMutationResult<SharedKey, Error, CreateKeyInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([getKeysQueryKey(communityId)], {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/keys', {
@@ -78,7 +62,6 @@ export function useCreateKey(
           body,
         }),
       ),
-    onSuccess: (sharedKey) => cacheSharedKey(queryClient, sharedKey),
     meta: { hasInlineError: true },
   });
 }
@@ -86,14 +69,12 @@ export function useCreateKey(
 /** The mutation's variable is the key's id. */
 export function useRevokeKey(communityId: string): UseMutationResult<SharedKey, Error, string> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([getKeysQueryKey(communityId)], {
     mutationFn: (keyId) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/keys/{keyId}/revoke', {
           params: { path: { communityId, keyId } },
         }),
       ),
-    onSuccess: (sharedKey) => cacheSharedKey(queryClient, sharedKey),
   });
 }

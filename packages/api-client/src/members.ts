@@ -1,8 +1,9 @@
 import type { Manager } from '@foyer/contracts/households';
 import type { Role } from '@foyer/contracts/users';
-import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
-import { getHouseholdsQueryKey, useHouseholdsMutation } from './households-cache';
+import { getHouseholdsQueryKey } from './households-cache';
+import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
@@ -16,16 +17,9 @@ export function useManagers(communityId: string): PagedQueryResult<Manager> {
   });
 }
 
-/** Also refetches the caller's memberships, since the changed one may be their own. */
-function useMemberMutation(
-  communityId: string,
-  mutationFn: () => Promise<unknown>,
-): UseMutationResult<unknown, Error, void> {
-  const queryClient = useQueryClient();
-  return useHouseholdsMutation(communityId, {
-    mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY }),
-  });
+/** Includes the caller's memberships, since the changed one may be their own. */
+function getMemberQueryKeys(communityId: string): QueryKey[] {
+  return [getHouseholdsQueryKey(communityId), MEMBERSHIPS_QUERY_KEY];
 }
 
 export function useChangeRole(
@@ -34,12 +28,13 @@ export function useChangeRole(
   role: Role,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useMemberMutation(communityId, () =>
-    api.PATCH('/api/v1/communities/{communityId}/memberships/{membershipId}', {
-      params: { path: { communityId, membershipId } },
-      body: { role },
-    }),
-  );
+  return useInvalidatingMutation(getMemberQueryKeys(communityId), {
+    mutationFn: () =>
+      api.PATCH('/api/v1/communities/{communityId}/memberships/{membershipId}', {
+        params: { path: { communityId, membershipId } },
+        body: { role },
+      }),
+  });
 }
 
 export function useEndMembership(
@@ -47,9 +42,10 @@ export function useEndMembership(
   membershipId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useMemberMutation(communityId, () =>
-    api.DELETE('/api/v1/communities/{communityId}/memberships/{membershipId}', {
-      params: { path: { communityId, membershipId } },
-    }),
-  );
+  return useInvalidatingMutation(getMemberQueryKeys(communityId), {
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/memberships/{membershipId}', {
+        params: { path: { communityId, membershipId } },
+      }),
+  });
 }

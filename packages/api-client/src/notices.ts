@@ -5,17 +5,15 @@ import type {
   UpdateNoticeInput,
 } from '@foyer/contracts/notices';
 import {
-  type QueryClient,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { invalidateInbox } from './notifications';
+import { useInvalidatingMutation } from './invalidation';
+import { getInboxQueryKeys } from './notifications';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const NOTICES_PATH = '/api/v1/communities/{communityId}/notices';
@@ -24,18 +22,17 @@ const CONTENT_FIELDS = ['kind', 'title', 'body', 'startsAt'] as const;
 
 type NoticeKey = Pick<Notice, 'id' | 'communityId'>;
 
-function getNoticeQueryKey({ id, communityId }: NoticeKey): QueryKey {
-  return ['notices', communityId, 'detail', id];
+function getListsQueryKey(communityId: string): QueryKey {
+  return ['notices', communityId, 'list'];
 }
 
 function hasContent(notice: Notice, input: CreateNoticeInput): boolean {
   return CONTENT_FIELDS.every((name) => notice[name] === (input[name] ?? null));
 }
 
-/** Refreshes the lists, details, inbox items and Home, all of which show notices. */
-export function invalidateNotices(queryClient: QueryClient, communityId: string): void {
-  void queryClient.invalidateQueries({ queryKey: ['notices', communityId] });
-  void invalidateInbox(queryClient, communityId);
+/** Lists, details, the inbox and Home, all of which show notices. */
+export function getNoticeQueryKeys(communityId: string): QueryKey[] {
+  return [['notices', communityId], ...getInboxQueryKeys(communityId)];
 }
 
 export function useNotices(
@@ -44,7 +41,7 @@ export function useNotices(
 ): PagedQueryResult<Notice> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: ['notices', communityId, 'list', section],
+    queryKey: [...getListsQueryKey(communityId), section],
     fetchPage: (cursor) =>
       api.GET(NOTICES_PATH, { params: { path: { communityId }, query: { section, cursor } } }),
   });
@@ -53,7 +50,7 @@ export function useNotices(
 export function useNotice({ id, communityId }: NoticeKey): UseQueryResult<Notice> {
   const api = useApiClient();
   return useQuery({
-    queryKey: getNoticeQueryKey({ id, communityId }),
+    queryKey: ['notices', communityId, 'detail', id],
     queryFn: () =>
       unwrapResponse(api.GET(NOTICE_PATH, { params: { path: { communityId, noticeId: id } } })),
   });
@@ -63,8 +60,7 @@ export function useCreateNotice(
   communityId: string,
 ): UseMutationResult<Notice, Error, CreateNoticeInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
     mutationFn: async (body) => {
       const notice = await unwrapResponse(
         api.POST(NOTICES_PATH, { params: { path: { communityId } }, body }),
@@ -75,7 +71,6 @@ export function useCreateNotice(
         api.PATCH(NOTICE_PATH, { params: { path: { communityId, noticeId: notice.id } }, body }),
       );
     },
-    onSuccess: () => invalidateNotices(queryClient, communityId),
     meta: { hasInlineError: true },
   });
 }
@@ -85,16 +80,11 @@ export function useUpdateNotice({
   communityId,
 }: NoticeKey): UseMutationResult<Notice, Error, UpdateNoticeInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.PATCH(NOTICE_PATH, { params: { path: { communityId, noticeId: id } }, body }),
       ),
-    onSuccess: (notice) => {
-      queryClient.setQueryData(getNoticeQueryKey(notice), notice);
-      invalidateNotices(queryClient, communityId);
-    },
     meta: { hasInlineError: true },
   });
 }
@@ -104,9 +94,9 @@ export function useDeleteNotice({
   communityId,
 }: NoticeKey): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  // Refetching the detail would unmount the caller before its onSuccess has run.
+  const staleQueryKeys = [getListsQueryKey(communityId), ...getInboxQueryKeys(communityId)];
+  return useInvalidatingMutation(staleQueryKeys, {
     mutationFn: () => api.DELETE(NOTICE_PATH, { params: { path: { communityId, noticeId: id } } }),
-    onSuccess: () => invalidateNotices(queryClient, communityId),
   });
 }

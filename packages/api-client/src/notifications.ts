@@ -4,7 +4,6 @@ import type {
   UpdateNotificationSettingInput,
 } from '@foyer/contracts/notifications';
 import {
-  type QueryClient,
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
@@ -15,29 +14,24 @@ import {
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { getHomeQueryKey } from './home';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const SETTINGS_QUERY_KEY = ['notification-settings'];
 
-function getInboxQueryKey(communityId: string): QueryKey {
+function getListQueryKey(communityId: string): QueryKey {
   return ['notifications', communityId];
 }
 
-/** Refreshes the inbox and Home's unread count. */
-export async function invalidateInbox(
-  queryClient: QueryClient,
-  communityId: string,
-): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: getInboxQueryKey(communityId) }),
-    queryClient.invalidateQueries({ queryKey: getHomeQueryKey(communityId) }),
-  ]);
+/** The inbox, and Home for its unread count. */
+export function getInboxQueryKeys(communityId: string): QueryKey[] {
+  return [getListQueryKey(communityId), getHomeQueryKey(communityId)];
 }
 
 export function useNotifications(communityId: string): PagedQueryResult<Notification> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: getInboxQueryKey(communityId),
+    queryKey: getListQueryKey(communityId),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/notifications', {
         params: { path: { communityId }, query: { cursor } },
@@ -45,15 +39,16 @@ export function useNotifications(communityId: string): PagedQueryResult<Notifica
   });
 }
 
-export function useMarkNotificationRead(): UseMutationResult<unknown, Error, Notification> {
+export function useMarkNotificationRead({
+  id,
+  communityId,
+}: Notification): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ id, communityId }) =>
+  return useInvalidatingMutation(getInboxQueryKeys(communityId), {
+    mutationFn: () =>
       api.POST('/api/v1/communities/{communityId}/notifications/{notificationId}/read', {
         params: { path: { communityId, notificationId: id } },
       }),
-    onSuccess: (_response, { communityId }) => invalidateInbox(queryClient, communityId),
     // A failure shows as the item staying unread.
     meta: { hasInlineError: true },
   });
@@ -61,13 +56,11 @@ export function useMarkNotificationRead(): UseMutationResult<unknown, Error, Not
 
 export function useMarkInboxRead(communityId: string): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(getInboxQueryKeys(communityId), {
     mutationFn: () =>
       api.POST('/api/v1/communities/{communityId}/notifications/read', {
         params: { path: { communityId } },
       }),
-    onSuccess: () => invalidateInbox(queryClient, communityId),
   });
 }
 

@@ -2,8 +2,9 @@ import type { AdjustPointsInput, PointsEntry, ResidentBalance } from '@foyer/con
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 export function usePointsEntries(communityId: string): PagedQueryResult<PointsEntry> {
   const api = useApiClient();
@@ -52,7 +53,7 @@ export function useAdjustPoints(
   communityId: string,
 ): UseMutationResult<PointsEntry, Error, AdjustPointsInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/points/adjustments', {

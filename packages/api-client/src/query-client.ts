@@ -10,8 +10,6 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** The caller renders the failure, so the app shows no toast for it. */
       hasInlineError?: boolean;
-      /** The mutation does not need the API, so the phone app runs it while offline. */
-      isAllowedOffline?: boolean;
     };
   }
 }

@@ -7,8 +7,9 @@ import type {
 import type { UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 export function useOwnRedemptions(communityId: string): PagedQueryResult<Redemption> {
   const api = useApiClient();
@@ -40,7 +41,7 @@ export function useRedeemReward(
   communityId: string,
 ): UseMutationResult<Redemption, Error, RedeemRewardInput & { rewardId: string }> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: ({ rewardId, ...body }) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/rewards/{rewardId}/redeem', {
@@ -55,7 +56,7 @@ export function useMarkHandedOver(
   communityId: string,
 ): UseMutationResult<Redemption, Error, string> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (redemptionId) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/redemptions/{redemptionId}/hand-over', {

@@ -2,8 +2,9 @@ import type { CreateRewardInput, Reward, UpdateRewardInput } from '@foyer/contra
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 export function useRewards(communityId: string): PagedQueryResult<Reward> {
   const api = useApiClient();
@@ -37,7 +38,7 @@ export function useCreateReward(
   communityId: string,
 ): UseMutationResult<Reward, Error, CreateRewardInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/rewards', {
@@ -54,7 +55,7 @@ export function useUpdateReward(
   rewardId: string,
 ): UseMutationResult<Reward, Error, UpdateRewardInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.PATCH('/api/v1/communities/{communityId}/rewards/{rewardId}', {
@@ -68,7 +69,7 @@ export function useUpdateReward(
 
 export function useRemoveReward(communityId: string): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (rewardId) =>
       api.DELETE('/api/v1/communities/{communityId}/rewards/{rewardId}', {
         params: { path: { communityId, rewardId } },

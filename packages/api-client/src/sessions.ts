@@ -1,6 +1,7 @@
 import type { Session } from '@foyer/contracts/auth';
-import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const SESSIONS_QUERY_KEY = ['sessions'];
@@ -16,10 +17,8 @@ export function useSessions(): PagedQueryResult<Session> {
 
 export function useRevokeSession(): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([SESSIONS_QUERY_KEY], {
     mutationFn: (sessionId) =>
       api.DELETE('/api/v1/auth/sessions/{sessionId}', { params: { path: { sessionId } } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SESSIONS_QUERY_KEY }),
   });
 }

@@ -6,7 +6,8 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getPerksQueryKey, usePerksMutation } from './perks-cache';
+import { useInvalidatingMutation } from './invalidation';
+import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
 export function useTicketRatingStatus(
   communityId: string,
@@ -29,7 +30,7 @@ export function useRateTicket(
   ticketId: string,
 ): UseMutationResult<TicketRating, Error, RateTicketInput> {
   const api = useApiClient();
-  return usePerksMutation(communityId, {
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {

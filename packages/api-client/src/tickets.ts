@@ -10,29 +10,31 @@ import type {
   TicketTransitionInput,
 } from '@foyer/contracts/tickets';
 import {
-  type QueryClient,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 /** Shorter than the lifetime of the photos' signed URLs. */
 const DETAIL_REFETCH_INTERVAL_MS = 10 * 60_000;
 
-/** Refetches the community's lists and counts, and the detail of one ticket. */
-export async function invalidateTicket(
-  queryClient: QueryClient,
-  { communityId, ticketId }: { communityId: string; ticketId: string },
-): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['tickets', communityId] }),
-    queryClient.invalidateQueries({ queryKey: ['ticket', communityId, ticketId] }),
-  ]);
+/** The prefix of a community's lists and counts. */
+function getListsQueryKey(communityId: string): QueryKey {
+  return ['tickets', communityId];
+}
+
+function getDetailQueryKey(communityId: string, ticketId: string): QueryKey {
+  return ['ticket', communityId, ticketId];
+}
+
+/** Every query that depends on the ticket. */
+export function getTicketQueryKeys(communityId: string, ticketId: string): QueryKey[] {
+  return [getListsQueryKey(communityId), getDetailQueryKey(communityId, ticketId)];
 }
 
 export function useTickets(
@@ -41,7 +43,7 @@ export function useTickets(
 ): PagedQueryResult<Ticket> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: ['tickets', communityId, 'list', filter],
+    queryKey: [...getListsQueryKey(communityId), 'list', filter],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/tickets', {
         params: { path: { communityId }, query: { ...filter, cursor } },
@@ -56,7 +58,7 @@ export function useTicketCounts(
 ): UseQueryResult<TicketCounts> {
   const api = useApiClient();
   return useQuery({
-    queryKey: ['tickets', communityId, 'counts', category],
+    queryKey: [...getListsQueryKey(communityId), 'counts', category],
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/ticket-counts', {
@@ -69,7 +71,7 @@ export function useTicketCounts(
 export function useTicket(communityId: string, ticketId: string): UseQueryResult<TicketDetail> {
   const api = useApiClient();
   return useQuery({
-    queryKey: ['ticket', communityId, ticketId],
+    queryKey: getDetailQueryKey(communityId, ticketId),
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/tickets/{ticketId}', {
@@ -84,8 +86,7 @@ export function useCreateTicket(
   communityId: string,
 ): UseMutationResult<Ticket, Error, CreateTicketInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([getListsQueryKey(communityId)], {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/tickets', {
@@ -93,7 +94,6 @@ export function useCreateTicket(
           body,
         }),
       ),
-    onSuccess: ({ id }) => invalidateTicket(queryClient, { communityId, ticketId: id }),
     meta: { hasInlineError: true },
   });
 }
@@ -103,8 +103,7 @@ export function useTransitionTicket(
   ticketId: string,
 ): UseMutationResult<Ticket, Error, TicketTransitionInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(getTicketQueryKeys(communityId, ticketId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/transitions', {
@@ -112,8 +111,6 @@ export function useTransitionTicket(
           body,
         }),
       ),
-    // A refusal usually means that the cached state is out of date.
-    onSettled: () => invalidateTicket(queryClient, { communityId, ticketId }),
   });
 }
 
@@ -122,8 +119,7 @@ export function useCreateTicketComment(
   ticketId: string,
 ): UseMutationResult<TicketComment, Error, CreateTicketCommentInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation(getTicketQueryKeys(communityId, ticketId), {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/comments', {
@@ -131,7 +127,6 @@ export function useCreateTicketComment(
           body,
         }),
       ),
-    onSuccess: () => invalidateTicket(queryClient, { communityId, ticketId }),
     meta: { hasInlineError: true },
   });
 }

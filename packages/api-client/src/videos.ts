@@ -3,12 +3,11 @@ import {
   type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 /** The prefix of every video query of a community. */
@@ -60,12 +59,10 @@ export function usePlayableVideo(
 
 export function useDeleteVideo(communityId: string): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  return useInvalidatingMutation([getVideosQueryKey(communityId)], {
     mutationFn: (videoId) =>
       api.DELETE('/api/v1/communities/{communityId}/videos/{videoId}', {
         params: { path: { communityId, videoId } },
       }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getVideosQueryKey(communityId) }),
   });
 }

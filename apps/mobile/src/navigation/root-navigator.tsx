@@ -3,10 +3,10 @@ import { useCurrentUser } from '@foyer/api-client/users';
 import type { Role } from '@foyer/contracts/users';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useLiveUpdates } from '../api/use-live-updates';
 import { useSessionRevocation } from '../features/auth/session-revocation';
 import { useSessionToken } from '../features/auth/session-store';
 import { useActiveRole } from '../features/memberships/current-membership';
-import { useMembershipUpdates } from '../features/memberships/use-membership-updates';
 
 type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | Role;
 
@@ -25,7 +25,7 @@ function useAccountState(): AccountState {
 /** The account's state alone decides which routes exist, so no screen navigates after changing it. */
 export function RootNavigator(): ReactElement {
   const accountState = useAccountState();
-  useMembershipUpdates();
+  useLiveUpdates();
   useSessionRevocation();
 
   return (

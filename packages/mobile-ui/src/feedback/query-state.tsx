@@ -7,7 +7,6 @@ import { SkeletonCards } from './skeleton';
 export interface QueryResult<Data> {
   data: Data | undefined;
   error: Error | null;
-  isPaused?: boolean;
   refetch: () => unknown;
 }
 
@@ -37,7 +36,6 @@ export function QueryState<Data>({
   if (query.data !== undefined) {
     return empty && isEmptyArray(query.data) ? <EmptyState {...empty} /> : children(query.data);
   }
-  if (query.isPaused) return <ErrorState title="You’re offline" onRetry={query.refetch} />;
   if (query.error)
     return <ErrorState message={getErrorReason(query.error)} onRetry={query.refetch} />;
   return skeleton;

@@ -2,20 +2,11 @@ import { useActivity } from '@foyer/api-client/activity';
 import { PagedList, Text } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSocketEvent } from '../../api/socket';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { ActivityRow } from './activity-row';
 
 export function ActivityScreen(): ReactElement {
   const activityQuery = useActivity(useCurrentMembership().communityId);
-
-  function refetchActivity(): void {
-    void activityQuery.refetch();
-  }
-
-  useSocketEvent('door:result', refetchActivity);
-  useSocketEvent('keys:update', refetchActivity);
-  useSocketEvent('call:ended', refetchActivity);
 
   return (
     <>

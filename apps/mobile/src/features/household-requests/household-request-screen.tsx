@@ -20,8 +20,11 @@ import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { REQUEST_CHIPS } from './request-chips';
 
-function DecisionButtons({ requestId }: { requestId: string }): ReactElement {
-  const decision = useDecideHouseholdRequest(useCurrentMembership().communityId, requestId);
+function DecisionButtons({ householdRequestId }: { householdRequestId: string }): ReactElement {
+  const decision = useDecideHouseholdRequest(
+    useCurrentMembership().communityId,
+    householdRequestId,
+  );
   const pendingState = decision.isPending ? decision.variables : undefined;
 
   async function declineRequest(): Promise<void> {
@@ -61,7 +64,7 @@ export function HouseholdRequestScreen(): ReactElement {
   return (
     <DetailScreen
       onRefresh={query.refetch}
-      footer={isPending && <DecisionButtons requestId={id} />}
+      footer={isPending && <DecisionButtons householdRequestId={id} />}
     >
       <Stack.Screen options={{ title: 'Household request' }} />
       <QueryState query={query}>

@@ -14,7 +14,6 @@ import {
 } from '@foyer/mobile-ui';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSocketEvent } from '../../api/socket';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { REQUEST_CHIPS } from './request-chips';
 
@@ -27,9 +26,6 @@ const STATE_EXPLANATIONS: Record<HouseholdRequestState, string> = {
 export function HouseholdScreen(): ReactElement {
   const { id: membershipId, communityId, unit } = useCurrentMembership();
   const query = useOwnHousehold(communityId);
-  useSocketEvent('notification:push', ({ subject }) => {
-    if (subject.kind === 'household_request') void query.refetch();
-  });
 
   return (
     <DetailScreen

@@ -10,10 +10,10 @@ import { KeyPinPanel } from './key-pin-panel';
 import { KeySummary } from './key-summary';
 
 export function KeyDetailScreen(): ReactElement {
-  const { keyId } = useLocalSearchParams<{ keyId: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { communityId } = useCurrentMembership();
-  const keyQuery = useSharedKey(communityId, keyId);
-  const openingsQuery = useKeyOpenings(communityId, keyId);
+  const keyQuery = useSharedKey(communityId, id);
+  const openingsQuery = useKeyOpenings(communityId, id);
 
   function refetchQueries(): Promise<unknown> {
     return Promise.all([keyQuery.refetch(), openingsQuery.refetch()]);

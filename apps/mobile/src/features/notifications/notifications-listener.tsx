@@ -1,6 +1,4 @@
-import { invalidateInbox } from '@foyer/api-client/notifications';
 import { notificationSchema } from '@foyer/contracts/notifications';
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useSocketEvent } from '../../api/socket';
@@ -17,18 +15,13 @@ function handleTap(payload: unknown): void {
 
 export function NotificationsListener(): ReactElement | null {
   const adapters = useAdapters();
-  const queryClient = useQueryClient();
   const tappedNotification = useTapStore((state) => state.notification);
 
   usePushRegistration();
   useEffect(() => adapters.notifications.addTapListener(handleTap), [adapters]);
-  useSocketEvent('notification:push', (notification) => {
-    showNotificationOnce(adapters, notification);
-    void invalidateInbox(queryClient, notification.communityId);
-  });
-  useSocketEvent('notifications:update', ({ communityId }) => {
-    void invalidateInbox(queryClient, communityId);
-  });
+  useSocketEvent('notification:push', (notification) =>
+    showNotificationOnce(adapters, notification),
+  );
 
   return (
     tappedNotification && (

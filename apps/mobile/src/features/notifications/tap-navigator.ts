@@ -34,7 +34,7 @@ function useNextStep({ communityId, role }: Notification): Step {
 /** Opens the subject of `notification`, after selecting its community and role. */
 export function TapNavigator({ notification }: { notification: Notification }): null {
   const navigation = useNavigationContainerRef();
-  const markRead = useMarkNotificationRead();
+  const markRead = useMarkNotificationRead(notification);
   const nextStep = useNextStep(notification);
 
   const runStep = useEffectEvent((step: Step): void => {
@@ -55,7 +55,7 @@ export function TapNavigator({ notification }: { notification: Notification }): 
         selectRole(notification.role);
         break;
       case 'open_subject':
-        if (!notification.isRead) markRead.mutate(notification);
+        if (!notification.isRead) markRead.mutate();
         router.navigate(getSubjectRoute(notification));
         clearTappedNotification();
         break;

@@ -3,6 +3,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
+import { removeSignature } from './signed-path';
 
 interface SignedImageProps {
   /** A signed path from the API. */
@@ -17,7 +18,7 @@ interface SignedImageProps {
 
 /** The cache key omits the signature, so a file that is signed again is not downloaded again. */
 function createSource(origin: string, path: string): ImageSource {
-  return { uri: `${origin}${path}`, cacheKey: path.replace(/\/files\/[^/]+/, '') };
+  return { uri: `${origin}${path}`, cacheKey: removeSignature(path) };
 }
 
 export function SignedImage({

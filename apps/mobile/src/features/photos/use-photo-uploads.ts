@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import type { FileUpload, LocalFile } from '../../adapters/file-uploader';
 import { useFileUpload } from '../../api/use-file-upload';
 
-/** iOS would otherwise wait days for a lost connection to return. */
+/** A stalled upload must fail, so that its photo offers Retry. */
 const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface DraftPhoto {

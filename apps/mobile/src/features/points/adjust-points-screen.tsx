@@ -7,9 +7,9 @@ import {
   type ResidentBalance,
 } from '@foyer/contracts/points';
 import { FormScreen, Row, RowGroup, SegmentedControl, showToast } from '@foyer/mobile-ui';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { createIntegerTextSchema } from '../../forms/integer-text-schema';
 import { useModalForm } from '../../forms/use-modal-form';
@@ -27,9 +27,10 @@ const adjustmentFormSchema = adjustPointsSchema
   .extend({ pointCount: createIntegerTextSchema(createPointCountSchema(1)) });
 
 function AdjustmentForm({ resident }: { resident: ResidentBalance }): ReactElement {
-  const adjustPoints = useAdjustPoints(useCurrentMembership().communityId);
-  // One id per form, so that a retry after a lost response does not adjust twice.
-  const [requestId] = useState(randomUUID);
+  const adjustPoints = useIdempotentRequest({
+    sendRequest: useAdjustPoints(useCurrentMembership().communityId).mutateAsync,
+    matchesInput: (entry, { delta, note }) => entry.delta === delta && entry.description === note,
+  });
   const [direction, setDirection] = useState<'credit' | 'debit'>('credit');
   const isCredit = direction === 'credit';
   const { form, screenProps } = useModalForm({
@@ -37,7 +38,7 @@ function AdjustmentForm({ resident }: { resident: ResidentBalance }): ReactEleme
     defaultValues: { pointCount: '', note: '' },
     onSubmit: async ({ pointCount, note }) => {
       const delta = isCredit ? pointCount : -pointCount;
-      await adjustPoints.mutateAsync({ requestId, membershipId: resident.id, delta, note });
+      await adjustPoints({ membershipId: resident.id, delta, note });
       showToast('success', `${formatPoints(pointCount)} ${isCredit ? 'added' : 'deducted'}`);
     },
   });

@@ -2,9 +2,8 @@ import { useRedeemReward } from '@foyer/api-client/redemptions';
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
 import { confirmAction } from '@foyer/mobile-ui';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { useCurrentMembership } from '../memberships/current-membership';
 
 interface RedeemPrompt {
@@ -16,8 +15,10 @@ interface RedeemPrompt {
 export function useRedeemPrompt(): RedeemPrompt {
   const { communityId, pointsBalance } = useCurrentMembership();
   const redeemReward = useRedeemReward(communityId);
-  // An id is reused until it succeeds, so that a retry after a lost response does not spend twice.
-  const [requestIdByRewardId] = useState(() => new Map<string, string>());
+  const sendRedemption = useIdempotentRequest({
+    sendRequest: redeemReward.mutateAsync,
+    getItemId: ({ rewardId }) => rewardId,
+  });
 
   async function confirmRedemption(reward: Reward): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -28,19 +29,12 @@ export function useRedeemPrompt(): RedeemPrompt {
     });
     if (!isConfirmed) return;
 
-    const requestId = requestIdByRewardId.get(reward.id) ?? randomUUID();
-    requestIdByRewardId.set(reward.id, requestId);
     try {
-      await redeemReward.mutateAsync({
-        rewardId: reward.id,
-        requestId,
-        expectedPointsCost: reward.pointsCost,
-      });
+      await sendRedemption({ rewardId: reward.id, expectedPointsCost: reward.pointsCost });
     } catch {
       // The mutation cache has shown the reason in a toast.
       return;
     }
-    requestIdByRewardId.delete(reward.id);
     router.navigate('/claim-codes');
   }
 

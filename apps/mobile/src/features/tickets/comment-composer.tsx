@@ -4,11 +4,11 @@ import { IconButton, SPACING } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
 import { useDiscardPrompt } from '../../forms/use-discard-prompt';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { useRequestId } from './use-request-id';
 
 const INPUT_HEIGHT = 52;
 
@@ -19,7 +19,10 @@ interface CommentComposerProps {
 
 export function CommentComposer({ ticketId, onSent }: CommentComposerProps): ReactElement {
   const { communityId } = useCurrentMembership();
-  const createComment = useRequestId(useCreateTicketComment(communityId, ticketId).mutateAsync);
+  const createComment = useIdempotentRequest({
+    sendRequest: useCreateTicketComment(communityId, ticketId).mutateAsync,
+    matchesInput: (comment, { body }) => comment.body === body,
+  });
   const { form, screenProps } = useApiForm({
     schema: createTicketCommentSchema,
     defaultValues: { body: '' },

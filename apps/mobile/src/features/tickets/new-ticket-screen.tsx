@@ -1,4 +1,3 @@
-import { useCreateTicket } from '@foyer/api-client/tickets';
 import {
   createTicketSchema,
   MAX_DESCRIPTION_LENGTH,
@@ -15,7 +14,7 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { type PhotoSource, PhotosField } from '../photos/photos-field';
 import { type DraftPhoto, usePhotoUploads } from '../photos/use-photo-uploads';
 import { CATEGORY_OPTIONS } from './ticket-appearance';
-import { useRequestId } from './use-request-id';
+import { useTicketSubmission } from './use-ticket-submission';
 
 const draftSchema = createTicketSchema
   .omit({ photoUrls: true })
@@ -23,7 +22,7 @@ const draftSchema = createTicketSchema
 
 export function NewTicketScreen(): ReactElement {
   const { communityId } = useCurrentMembership();
-  const createTicket = useRequestId(useCreateTicket(communityId).mutateAsync);
+  const createTicket = useTicketSubmission(communityId);
   const uploads = usePhotoUploads(communityId);
   const [pendingSource, setPendingSource] = useState<PhotoSource | null>(null);
   const { form, screenProps } = useModalForm({

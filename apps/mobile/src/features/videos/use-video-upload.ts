@@ -1,7 +1,7 @@
 import { ApiError } from '@foyer/api-client/api-error';
+import { useInvalidatingMutation } from '@foyer/api-client/invalidation';
 import { getVideosQueryKey } from '@foyer/api-client/videos';
 import type { UploadVideoInput, Video } from '@foyer/contracts/videos';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { LocalVideo } from '../../adapters/media-picker';
 import { useFileUpload } from '../../api/use-file-upload';
@@ -22,7 +22,6 @@ interface VideoUpload {
 /** Unmounting cancels the upload. */
 export function useVideoUpload(communityId: string): VideoUpload {
   const uploadFile = useFileUpload();
-  const queryClient = useQueryClient();
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
 
@@ -38,9 +37,8 @@ export function useVideoUpload(communityId: string): VideoUpload {
     }
   }
 
-  const { mutateAsync, isPending } = useMutation({
+  const { mutateAsync, isPending } = useInvalidatingMutation([getVideosQueryKey(communityId)], {
     mutationFn: sendVideo,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: getVideosQueryKey(communityId) }),
     meta: { hasInlineError: true },
   });
 

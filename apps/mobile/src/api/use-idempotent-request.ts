@@ -1,0 +1,48 @@
+import { ApiError, hasErrorCode } from '@foyer/api-client/api-error';
+import type { IdempotentRequest } from '@foyer/contracts/common';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+const EDIT_NOT_SAVED_ERROR = {
+  code: 'request_id_reused',
+  reason: 'Your earlier attempt went through, without these changes. Sending again adds another.',
+};
+
+type Input<Request> = Omit<Request, 'requestId'>;
+
+interface IdempotentRequestOptions<Request, Result> {
+  sendRequest: (request: Request) => Promise<Result>;
+  /** Whether `result` holds `input`. Required unless `sendRequest` itself applies an edit. */
+  matchesInput?: (result: Result, input: Input<Request>) => boolean;
+  /** For a list, in which each item has its own requestId. */
+  getItemId?: (input: Input<Request>) => string;
+}
+
+/**
+ * Adds a requestId to `sendRequest`, and repeats it until the API has confirmed a write. A retry
+ * after a lost response therefore creates no duplicate. If its input was edited, the API returns
+ * the earlier attempt's result: the retry then fails with that reason, and the next is a new write.
+ */
+export function useIdempotentRequest<Request extends Partial<IdempotentRequest>, Result>({
+  sendRequest,
+  matchesInput = () => true,
+  getItemId = () => '',
+}: IdempotentRequestOptions<Request, Result>): (input: Input<Request>) => Promise<Result> {
+  const [requestIdsByItemId] = useState(() => new Map<string, string>());
+
+  return async (input) => {
+    const itemId = getItemId(input);
+    const earlierRequestId = requestIdsByItemId.get(itemId);
+    const requestId = earlierRequestId ?? randomUUID();
+    requestIdsByItemId.set(itemId, requestId);
+    try {
+      const result = await sendRequest({ ...input, requestId } as Request);
+      requestIdsByItemId.delete(itemId);
+      if (!earlierRequestId || matchesInput(result, input)) return result;
+    } catch (error) {
+      if (!hasErrorCode(error, EDIT_NOT_SAVED_ERROR.code)) throw error;
+      requestIdsByItemId.delete(itemId);
+    }
+    throw new ApiError(EDIT_NOT_SAVED_ERROR);
+  };
+}
