@@ -15,6 +15,7 @@ import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
 import type { Executor } from '../database/database';
 import { unwrapQueryError } from '../database/database-errors';
+import { prepareQuery } from '../database/prepare-query';
 import { LOGGER } from '../logging/logger';
 import { JobWorker } from './job-worker';
 import { createWorkerLogger } from './worker-logger';
@@ -26,6 +27,17 @@ export interface JobDefinition<Payload> {
   payloadSchema: z.ZodType<Payload>;
   maxAttempts?: number;
 }
+
+// The worker compares run_at with the database's clock, so the delay is relative to that clock.
+const addJobQuery = prepareQuery('add_job', (orm) =>
+  orm.select({ id: sql`id` }).from(sql`
+    graphile_worker.add_job(
+      ${sql.placeholder('name')},
+      ${sql.placeholder('payload')}::json,
+      run_at => now() + ${sql.placeholder('delayMs')} * interval '1 millisecond',
+      max_attempts => ${sql.placeholder('maxAttempts')}
+    )`),
+);
 
 /** Background jobs stored in PostgreSQL. A job runs at least once, so handlers are idempotent. */
 @Injectable()
@@ -67,14 +79,12 @@ export class JobsService implements BeforeApplicationShutdown {
     payload: Payload,
     { delayMs = 0 }: { delayMs?: number } = {},
   ): Promise<void> {
-    // The worker compares run_at with the database's clock, so the delay is relative to that clock.
-    await executor.orm.execute(sql`
-      select from graphile_worker.add_job(
-        ${job.name},
-        ${JSON.stringify(payload)}::json,
-        run_at => now() + ${delayMs} * interval '1 millisecond',
-        max_attempts => ${job.maxAttempts ?? null}
-      )`);
+    await addJobQuery(executor).execute({
+      name: job.name,
+      payload: JSON.stringify(payload),
+      delayMs,
+      maxAttempts: job.maxAttempts ?? null,
+    });
   }
 
   async startWorker(): Promise<void> {

@@ -27,17 +27,25 @@ export function createPresenceRepository(table: DeviceTable): PresenceRepository
       })
       .where(eq(table.id, sql.placeholder('deviceId'))),
   );
+  const clearPresenceQuery = prepareQuery(`clear_${getTableName(table)}_presence`, (orm) =>
+    orm
+      .update(table)
+      .set({ socketId: null })
+      .where(
+        and(
+          eq(table.id, sql.placeholder('deviceId')),
+          eq(table.socketId, sql.placeholder('socketId')),
+        ),
+      ),
+  );
 
   return {
     updatePresence: async (executor, presence) => {
       const { rowCount } = await updatePresenceQuery(executor).execute(presence);
       return rowCount === 1;
     },
-    clearPresence: async ({ orm }, deviceId, socketId) => {
-      await orm
-        .update(table)
-        .set({ socketId: null })
-        .where(and(eq(table.id, deviceId), eq(table.socketId, socketId)));
+    clearPresence: async (executor, deviceId, socketId) => {
+      await clearPresenceQuery(executor).execute({ deviceId, socketId });
     },
   };
 }
