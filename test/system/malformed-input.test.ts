@@ -1,17 +1,15 @@
 import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { TestClient } from '@foyer/api/test/test-client';
-import { placeCall } from '@foyer/api/test/test-kiosks';
 import { connectSocket, waitForEvent } from '@foyer/api/test/test-sockets';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { connectClient, connectKioskClient } from './support/client-socket';
 import { setUpCluster } from './support/cluster';
-import { listInputCases } from './support/input-cases';
 import { createInputSamples } from './support/input-samples';
 import { fetchRoutes, type Route } from './support/openapi-routes';
-import { createValidRequest, listRequestCases } from './support/request-cases';
+import { listRequestCases } from './support/request-cases';
 import { sendRouteRequest } from './support/send-route-request';
-import { listSocketEvents } from './support/socket-events';
+import { listPayloadCases, listSocketEvents } from './support/socket-events';
 
 const socketEvents = listSocketEvents();
 const cluster = await setUpCluster();
@@ -23,12 +21,15 @@ beforeAll(async () => {
   routes = await fetchRoutes(cluster.nodeA.url);
 });
 
+function resetRateLimits() {
+  return cluster.runQuery('delete from rate_limits');
+}
+
 /** Repeats a request that a rate limit or the sender's role kept from the route's own handling. */
-async function sendRequest(route, request) {
-  const client = inputs.clientByPrincipal[route.principal];
+async function sendRequest(route, request, client = inputs.clientByPrincipal[route.principal]) {
   let response = await sendRouteRequest(client, route, request);
   if (response.status === 429) {
-    await cluster.runQuery('delete from rate_limits');
+    await resetRateLimits();
     response = await sendRouteRequest(client, route, request);
   }
   if (response.text.includes('"code":"managers_only"')) {
@@ -38,37 +39,45 @@ async function sendRequest(route, request) {
   return response;
 }
 
-describe('HTTP', () => {
-  // A failure here means that a new field needs a value in support/input-samples.ts.
-  it('passes validation with the request from which each route’s cases derive', async () => {
-    const failures: string[] = [];
+async function createRouteCases(route) {
+  await resetRateLimits();
+  const samples = await inputs.createRouteSamples(route);
+  return { sender: samples.sender, cases: listRequestCases(route, samples) };
+}
 
-    for (const route of routes.filter(({ method }) => method !== 'DELETE')) {
-      const response = await sendRequest(
-        route,
-        createValidRequest(route, inputs.getRouteSamples(route)),
+function isExpectedStatus({ expectedOutcome }, status) {
+  if (expectedOutcome === 'acceptance') return status < 300;
+  return status < 500 && (expectedOutcome === 'any' || status >= 400);
+}
+
+async function findRouteFailures(route) {
+  const failures: string[] = [];
+  let { sender, cases } = await createRouteCases(route);
+  for (const index of cases.keys()) {
+    const response = await sendRequest(route, cases[index].value, sender);
+    if (!isExpectedStatus(cases[index], response.status)) {
+      failures.push(
+        `${route.name} with ${cases[index].description}: ${response.status} ${response.text}`,
       );
-      if (response.text.includes('"code":"invalid_input"')) {
-        failures.push(`${route.name}: ${response.text}`);
-      }
     }
+    // An accepted request may have used up the route's row, which the remaining cases need.
+    if (response.status < 300 && inputs.hasOwnSamples(route)) {
+      ({ sender, cases } = await createRouteCases(route));
+    }
+  }
+  return failures;
+}
 
-    expect(failures).toEqual([]);
-  });
-
-  // In this order, reads meet the boundary values that writes have stored.
+describe('HTTP', () => {
+  // In this order, reads meet the boundary values that writes have stored. A failure "with valid
+  // input" means that the route needs a value or a row in support/input-samples.ts.
   it.each(['POST', 'PUT', 'PATCH', 'GET', 'DELETE'])(
-    'refuses malformed input on every %s route, and never answers with 500',
+    'refuses malformed input on every %s route, and never with a server error',
     async (method) => {
       const failures: string[] = [];
 
       for (const route of routes.filter((candidate) => candidate.method === method)) {
-        for (const requestCase of listRequestCases(route, inputs.getRouteSamples(route))) {
-          const { status } = await sendRequest(route, requestCase.value);
-          if (status === 500 || (requestCase.isInvalid && status < 400)) {
-            failures.push(`${route.name} with ${requestCase.description}: ${status}`);
-          }
-        }
+        failures.push(...(await findRouteFailures(route)));
       }
 
       expect(failures).toEqual([]);
@@ -92,14 +101,14 @@ describe('HTTP', () => {
 });
 
 describe('socket events', () => {
-  /** Ids that let a signal pass the check that its sender is in the call. */
-  async function startCall() {
+  /** Ids of a call that both senders are in, and of the controller's own door. */
+  async function createEventSamples() {
     await connectKioskClient(inputs.clientByPrincipal.kiosk);
     await connectClient(inputs.clientByPrincipal.user);
-    await cluster.runQuery('delete from rate_limits');
-    const call = await placeCall(inputs.clientByPrincipal.kiosk, inputs.samples.unitId).expect(201);
+    await resetRateLimits();
     const [session] = (await inputs.clientByPrincipal.user.get('/auth/sessions')).body.items;
-    return { visitId: call.body.visitId, peerId: session.id };
+    const { visitId } = await inputs.createVisit();
+    return { ...inputs.samples, visitId, peerId: session.id, doorId: inputs.controllerDoorId };
   }
 
   it('are discovered, with a schema, in every namespace', () => {
@@ -111,15 +120,15 @@ describe('socket events', () => {
   it.each(socketEvents)(
     '$eventName in $namespace refuses malformed input, and never with an internal error',
     async ({ namespace, eventName, schema }) => {
-      const eventSamples = { ...inputs.samples, ...(await startCall()) };
+      const samples = await createEventSamples();
       const { socket } = await connectClient(inputs.clientByNamespace[namespace], namespace);
       const failures: string[] = [];
 
-      for (const inputCase of listInputCases(schema ?? {}, 'payload', eventSamples)) {
-        const { ok, error } = await socket.emitWithAck(eventName, inputCase.value);
-        const isWronglyAccepted = ok && inputCase.isInvalid && schema !== undefined;
-        if (isWronglyAccepted || error?.code === 'internal_error') {
-          failures.push(`${inputCase.description}: ${error?.code ?? 'accepted'}`);
+      for (const { description, value, expectedOutcome } of listPayloadCases(schema, samples)) {
+        const { ok, error } = await socket.emitWithAck(eventName, value);
+        const isExpected = ['any', ok ? 'acceptance' : 'refusal'].includes(expectedOutcome);
+        if (!isExpected || error?.code === 'internal_error') {
+          failures.push(`${description}: ${error?.code ?? 'accepted'}`);
         }
       }
 

@@ -16,11 +16,13 @@ export interface JsonSchema {
   oneOf?: JsonSchema[];
 }
 
+/** The API may accept or refuse a boundary value, so its outcome is "any". */
+export type ExpectedOutcome = 'acceptance' | 'refusal' | 'any';
+
 export interface InputCase<Value = unknown> {
   description: string;
   value: Value;
-  /** false for a boundary value, which the API may accept or refuse. */
-  isInvalid: boolean;
+  expectedOutcome: ExpectedOutcome;
 }
 
 /** Valid values by field name, for the rules that a schema does not state. */
@@ -104,19 +106,19 @@ export function listInputCases(
   name: string,
   samples: SampleValues,
 ): InputCase[] {
-  const createCase = (value: unknown, isInvalid: boolean): InputCase => ({
+  const createCase = (value: unknown, expectedOutcome: ExpectedOutcome): InputCase => ({
     description: `${name} = ${JSON.stringify(value).slice(0, 48)}`,
     value,
-    isInvalid,
+    expectedOutcome,
   });
   return listVariants(anySchema).flatMap((schema) => {
     const invalidValues = listInvalidValues(schema, createValidValue(schema, name, samples));
     const boundaryValues = BOUNDARY_VALUES[schema.format] ?? BOUNDARY_VALUES[schema.type] ?? [];
     const limits = [schema.minimum, schema.maximum].filter((limit) => limit !== undefined);
     return [
-      ...invalidValues.map((value) => createCase(value, true)),
+      ...invalidValues.map((value) => createCase(value, 'refusal')),
       ...[null, ...limits, ...(schema.enum ?? boundaryValues)].map((value) =>
-        createCase(value, false),
+        createCase(value, 'any'),
       ),
       ...listNestedCases(schema, name, samples),
     ];

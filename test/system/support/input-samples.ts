@@ -2,22 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
 import { KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
 import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
+import { vi } from 'vitest';
 import type { Cluster } from './cluster';
 import { createClusterCommunity } from './cluster-community';
 import type { SampleValues } from './input-cases';
 import type { Route } from './openapi-routes';
+import { createRowFactories, getInstant, ROUTE_POINTS } from './sample-rows';
 
-const HOUR_MS = 60 * 60 * 1000;
-
-function getInstant(offsetHours: number): string {
-  return new Date(Date.now() + offsetHours * HOUR_MS).toISOString();
-}
+const TRANSCODE_TIMEOUT_MS = 120_000;
 
 const CONSTANT_SAMPLES: SampleValues = {
   audience: 'building',
   building: 'North',
   claimCode: 'ABCD23',
-  code: '123456',
   cursor: undefined,
   email: 'sample@example.com',
   endTime: '23:59',
@@ -26,15 +23,10 @@ const CONSTANT_SAMPLES: SampleValues = {
   file: new Blob([ENTRY_PHOTO]),
   from: getInstant(-0.5),
   identifier: 'sample@example.com',
-  inviteCode: 'ABCD-EFGH-2345',
   options: '{}',
-  pairingCode: 'ABCD-EFGH-2345',
   phone: '+14155552671',
   photoUrls: [],
-  points: [
-    { lat: 37.81, lng: -122.26 },
-    { lat: 37.811, lng: -122.261 },
-  ],
+  points: ROUTE_POINTS,
   publicKey: Buffer.alloc(32, 1).toString('base64'),
   smartHomeUrl: 'https://example.com/home',
   startTime: '00:00',
@@ -44,71 +36,116 @@ const CONSTANT_SAMPLES: SampleValues = {
 
 const ROSTER_FILE = new Blob(['Unit,Name,Email\n101,Ana Silva,ana@example.com\n']);
 
-/** Creates a principal of each kind and real resources, so that generated input reaches SQL. */
+/** For the routes that use up their row, or need other values than the shared ones. */
+function listRouteFactories(factories): Record<string, () => Promise<SampleValues>> {
+  const getRosterSamples = async () => ({ file: ROSTER_FILE });
+  return {
+    'POST /auth/sessions': factories.createSignInCode,
+    'POST /auth/cookie-sessions': factories.createSignInCode,
+    'POST /memberships': async () => ({
+      ...(await factories.createResidentAsSender()),
+      ...(await factories.createInvite()),
+    }),
+    'POST /door-controllers': factories.createDoorPairingCode,
+    'POST /kiosk-devices': factories.createKioskPairingCode,
+    'POST /kiosk/calls/{visitId}/hang-up': factories.createVisit,
+    'POST …/active-keys/{keyId}/revoke': factories.createKey,
+    'POST …/coupons/{couponId}/use': factories.createCoupon,
+    'POST …/household-requests': factories.createResidentAsSender,
+    'POST …/household-requests/{householdRequestId}/decision': factories.createHouseholdRequest,
+    'POST …/kiosks': factories.createDoor,
+    'POST …/notices/{noticeId}/check-in': factories.createEvent,
+    'POST …/roster-imports': getRosterSamples,
+    'POST …/roster-imports/preview': getRosterSamples,
+    'POST …/tickets/{ticketId}/rating': () => factories.createTicket(['in_progress', 'resolved']),
+    'POST …/tickets/{ticketId}/transitions': async () => ({
+      ...(await factories.createTicket()),
+      state: 'cancelled',
+    }),
+    'POST …/visits/{visitId}/answer': factories.createVisit,
+    'POST …/visits/{visitId}/hang-up': factories.createVisit,
+    'POST …/visits/{visitId}/unlock': factories.createVisit,
+    'PATCH …/notices/{noticeId}': factories.createEvent,
+    'PATCH …/rewards/{rewardId}': factories.createReward,
+    'DELETE /auth/sessions/current': factories.createResidentAsSender,
+    'DELETE /auth/sessions/{sessionId}': factories.createResidentAsSender,
+    'DELETE /users/me': factories.createResidentAsSender,
+    'DELETE …/building-routes/{routeId}': factories.createBuildingRoute,
+    'DELETE …/coupons/{couponId}': factories.createCoupon,
+    'DELETE …/doors/{doorId}': factories.createDoor,
+    'DELETE …/doors/{doorId}/controller': factories.createPairedEntrance,
+    'DELETE …/doors/{doorId}/entrance': factories.createPairedEntrance,
+    'DELETE …/expected-residents/{residentId}': factories.createExpectedResident,
+    'DELETE …/invites/{inviteId}': factories.createInvite,
+    'DELETE …/kiosks/{kioskId}': factories.createKiosk,
+    'DELETE …/kiosks/{kioskId}/device': factories.createKiosk,
+    'DELETE …/memberships/{membershipId}': factories.createMembership,
+    'DELETE …/notices/{noticeId}': factories.createEvent,
+    'DELETE …/videos/{videoId}': factories.createVideo,
+  };
+}
+
+/** Creates a principal of each kind and real rows, so that generated input reaches SQL. */
 export async function createInputSamples(cluster: Cluster) {
   const { nodeA, nodeB } = cluster;
   const community = await createClusterCommunity(cluster);
-  const { manager, createResource } = community;
+  const { manager, path } = community;
   const resident = await community.createResident(nodeB);
   const door = await community.createOnlineDoor(nodeA);
   const kiosk = await community.createKiosk(nodeA, door);
   const key = await community.createKey(resident, door);
-  const createId = async (...args) => (await createResource(...args)).id;
+  const factories = await createRowFactories(cluster, community, { resident, kiosk, door });
+  const routeFactories = listRouteFactories(factories);
 
-  // Unpairing, revoking or promoting these spare resources leaves the principals intact.
-  const spareDoorId = await createId('/doors', { name: 'Spare door' });
-  const { pairingCode } = await createResource(`/doors/${spareDoorId}/pairing-codes`);
-  const pairing = await nodeB.createClient().post('/door-controllers', { pairingCode }).expect(201);
-  const spareResident = await community.createResident(nodeA);
-  await createResource('/units', { label: '900', building: 'North' });
-  await createResource('/points/adjustments', {
+  const { videoId } = await factories.createVideo();
+  const { controllerToken, doorId: controllerDoorId } = await factories.createPairedEntrance();
+  await community.createResource('/units', { label: '900', building: 'North' });
+  await community.createResource('/points/adjustments', {
     requestId: randomUUID(),
     membershipId: resident.membershipId,
     delta: 1000,
     note: 'Welcome',
   });
+  const photo = await resident.post(`${path}/photos`).attach('file', ENTRY_PHOTO, 'photo.png');
+  const [, grant, fileKey] = photo.body.url.match(/\/files\/([^/]+)\/(.+)/);
+  await vi.waitFor(() => resident.get(`${path}/videos/${videoId}`).expect(200), {
+    timeout: TRANSCODE_TIMEOUT_MS,
+  });
 
   const samples: SampleValues = {
     ...CONSTANT_SAMPLES,
+    origin: cluster.deployment.publicUrl,
     communityId: community.id,
     doorId: door.id,
     'doorIds[]': door.id,
     unitId: resident.unitId,
-    membershipId: spareResident.membershipId,
     kioskId: kiosk.id,
     pin: key.pin,
-    keyId: (await community.createKey(resident, door)).id,
-    couponId: await createId('/coupons', {
-      businessName: 'Corner Cafe',
-      title: 'Free coffee',
-      expiresAt: getInstant(24),
-    }),
-    rewardId: await createId('/rewards', { title: 'Gift card', pointsCost: 1, stock: 100 }),
-    noticeId: await createId('/notices', {
-      kind: 'event',
-      title: 'Barbecue',
-      body: 'In the courtyard',
-      startsAt: getInstant(0.1),
-    }),
-    residentId: await createId(`/units/${resident.unitId}/expected-residents`, {
-      displayName: 'Ben Okafor',
-    }),
-    ticketId: await createId(
-      '/tickets',
-      { category: 'plumbing', description: 'The kitchen tap leaks' },
-      resident,
-    ),
-    householdRequestId: await createId(
-      '/household-requests',
-      { displayName: 'Cam Silva', email: 'cam@example.com' },
-      resident,
-    ),
+    grant,
+    key: fileKey,
+    videoId,
+    notificationId: (await resident.get(`${path}/notifications`)).body.items[0].id,
+    ...(await factories.createCoupon()),
+    ...(await factories.createEvent()),
+    ...(await factories.createExpectedResident()),
+    ...(await factories.createHouseholdRequest()),
+    ...(await factories.createKey()),
+    ...(await factories.createMembership()),
+    ...(await factories.createRedemption()),
+    ...(await factories.createReward()),
+    ...(await factories.createTicket()),
+    ...(await factories.createVisit()),
   };
 
   return {
     samples,
-    getRouteSamples: (route: Route): SampleValues =>
-      route.pathTemplate.includes('/roster-imports') ? { ...samples, file: ROSTER_FILE } : samples,
+    controllerDoorId,
+    createVisit: factories.createVisit,
+    hasOwnSamples: (route: Route) => route.name in routeFactories,
+    createRouteSamples: async (route: Route): Promise<SampleValues> => ({
+      ...samples,
+      ...(await routeFactories[route.name]?.()),
+    }),
     clientByPrincipal: {
       public: nodeB.createClient(),
       user: resident,
@@ -120,7 +157,7 @@ export async function createInputSamples(cluster: Cluster) {
     clientByNamespace: {
       '/': resident,
       [KIOSK_NAMESPACE]: kiosk,
-      [DOOR_CONTROLLER_NAMESPACE]: nodeB.createClient(pairing.body),
+      [DOOR_CONTROLLER_NAMESPACE]: nodeB.createClient({ token: controllerToken }),
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { JsonSchema } from './input-cases';
 
 export interface Route {
-  /** Such as `POST /api/v1/memberships`. */
+  /** Such as `POST /memberships` or, within a community, `GET …/doors`. */
   name: string;
   method: string;
   pathTemplate: string;
@@ -32,8 +32,11 @@ export async function fetchRoutes(origin: string): Promise<Route[]> {
       const [contentType, content] = Object.entries(operation.requestBody?.content ?? {})[0] ?? [];
       const declaredSchemas = getParameterSchemas(operation, 'path');
       const pathNames = pathTemplate.match(/(?<={)\w+/g) ?? [];
+      const shortPath = pathTemplate
+        .replace('/api/v1', '')
+        .replace('/communities/{communityId}', '…');
       return {
-        name: `${method.toUpperCase()} ${pathTemplate}`,
+        name: `${method.toUpperCase()} ${shortPath}`,
         method: method.toUpperCase(),
         pathTemplate,
         principal: operation.description.match(/Principal: (\w+)/)[1],

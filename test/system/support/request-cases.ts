@@ -1,5 +1,11 @@
 import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
-import { createValidValue, type InputCase, listInputCases, type SampleValues } from './input-cases';
+import {
+  createValidValue,
+  type ExpectedOutcome,
+  type InputCase,
+  listInputCases,
+  type SampleValues,
+} from './input-cases';
 import type { Route } from './openapi-routes';
 
 const JSON_TYPE = 'application/json';
@@ -11,6 +17,8 @@ const SAMPLE_ID = '00000000-0000-4000-8000-000000000000';
 export interface RouteRequest {
   path: Record<string, unknown>;
   query: Record<string, unknown>;
+  /** The Origin header, without which the API refuses a write that uses or sets a cookie. */
+  origin: string;
   headers?: Record<string, string>;
   /** A Buffer is sent as is. Anything else is encoded in the route's content type. */
   body?: unknown;
@@ -18,17 +26,25 @@ export interface RouteRequest {
 
 type RequestCase = InputCase<Partial<RouteRequest>>;
 
-function createCases(isInvalid: boolean, changes: Record<string, Partial<RouteRequest>>) {
-  return Object.entries(changes).map(([description, value]) => ({ description, value, isInvalid }));
+function createCases(
+  expectedOutcome: ExpectedOutcome,
+  changes: Record<string, Partial<RouteRequest>>,
+) {
+  return Object.entries(changes).map(([description, value]) => ({
+    description,
+    value,
+    expectedOutcome,
+  }));
 }
 
-export function createValidRequest(route: Route, samples: SampleValues): RouteRequest {
+function createValidRequest(route: Route, samples: SampleValues): RouteRequest {
   const createObject = (properties) =>
     createValidValue({ type: 'object', properties }, '', samples);
   const isBinary = route.bodySchema?.format === 'binary';
   return {
     path: createObject(route.pathSchemas),
     query: createObject(route.querySchemas),
+    origin: samples.origin,
     body: isBinary
       ? ENTRY_PHOTO
       : route.bodySchema && createValidValue(route.bodySchema, 'request body', samples),
@@ -56,34 +72,32 @@ function listCursorCases({ query }: RouteRequest): RequestCase[] {
     .map((sortKey) => ({
       description: `cursor of ${sortKey}`,
       value: { query: { ...query, cursor: Buffer.from(sortKey).toString('base64url') } },
-      isInvalid: sortKey.includes('\\u0000'),
+      expectedOutcome: sortKey.includes('\\u0000') ? 'refusal' : 'any',
     }));
 }
 
 function listHeaderCases(route: Route): RequestCase[] {
-  const credentialCases = createCases(route.principal !== 'public', {
+  const credentialCases = createCases(route.principal === 'public' ? 'any' : 'refusal', {
     'empty bearer token': { headers: { authorization: 'Bearer' } },
     'long non-ASCII bearer token': { headers: { authorization: `Bearer ${'ÿ'.repeat(4000)}` } },
     'malformed cookie': { headers: { authorization: '', cookie: '=;;foyer_session=%00%E0%A4%A' } },
   });
-  // The API may ignore the headers below, and an accepted DELETE would remove a sample resource.
-  if (route.method === 'DELETE') return credentialCases;
   const names = ['accept', 'if-none-match', 'origin', 'range', 'user-agent', 'x-forwarded-for'];
   const headers = Object.fromEntries(names.map((name) => [name, '%00;=-,ÿ'.repeat(100)]));
-  return [...credentialCases, ...createCases(false, { 'malformed headers': { headers } })];
+  return [...credentialCases, ...createCases('any', { 'malformed headers': { headers } })];
 }
 
 function listJsonCases(route: Route, samples: SampleValues): RequestCase[] {
   const fieldCases = listInputCases(route.bodySchema, 'request body', samples);
   return [
     ...fieldCases.map((inputCase) => ({ ...inputCase, value: { body: inputCase.value } })),
-    ...createCases(true, {
+    ...createCases('refusal', {
       'truncated JSON': { body: Buffer.from('{"name":') },
       'NUL bytes': { body: Buffer.alloc(16) },
       'deeply nested JSON': { body: Buffer.from('['.repeat(20_000) + ']'.repeat(20_000)) },
       'oversized JSON': { body: { name: 'x'.repeat(110_000) } },
     }),
-    ...createCases(false, {
+    ...createCases('any', {
       'empty body': { body: Buffer.alloc(0) },
       'prototype keys': { body: Buffer.from('{"__proto__":{"a":1},"constructor":null}') },
       'wrong content type': { headers: { 'content-type': 'text/plain' } },
@@ -102,7 +116,7 @@ function listMultipartCases(route: Route, request: RouteRequest, samples: Sample
   const isFileRequired = route.bodySchema.required?.includes('file') ?? false;
   return [
     ...listTextCases(textSchemas, 'body', request, samples),
-    ...createCases(isFileRequired, {
+    ...createCases(isFileRequired ? 'refusal' : 'any', {
       'empty file': replaceFile(new Blob([])),
       'file of NUL bytes': replaceFile(new Blob([Buffer.alloc(1024)])),
       'truncated image': replaceFile(new Blob([ENTRY_PHOTO.subarray(0, 40)])),
@@ -121,17 +135,18 @@ function listBodyCases(route: Route, request: RouteRequest, samples: SampleValue
   if (route.contentType === undefined) return [];
   if (route.contentType === JSON_TYPE) return listJsonCases(route, samples);
   if (route.contentType === MULTIPART_TYPE) return listMultipartCases(route, request, samples);
-  return createCases(false, {
+  return createCases('any', {
     'empty body': { body: Buffer.alloc(0) },
     'NUL bytes': { body: Buffer.alloc(1024) },
     'JSON body': { headers: { 'content-type': JSON_TYPE }, body: Buffer.from('{}') },
   });
 }
 
-/** Each case is a valid request to `route` with one part replaced. */
+/** The first case is a valid request to `route`. Each of the others replaces one part of it. */
 export function listRequestCases(route: Route, samples: SampleValues): InputCase<RouteRequest>[] {
   const request = createValidRequest(route, samples);
   return [
+    ...createCases('acceptance', { 'valid input': {} }),
     ...listBodyCases(route, request, samples),
     ...listTextCases(route.pathSchemas, 'path', request, samples),
     ...listTextCases(route.querySchemas, 'query', request, samples),

@@ -36,6 +36,7 @@ export async function sendRouteRequest(
   const url = `${origin}${path}?${new URLSearchParams(listDefinedEntries(request.query))}`;
   const { contentType, content } = await encodeBody(route, request.body);
   const headers = {
+    origin: request.origin,
     ...(token && { authorization: `Bearer ${token}` }),
     ...(contentType && { 'content-type': contentType }),
     ...request.headers,

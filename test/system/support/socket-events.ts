@@ -1,4 +1,10 @@
-import type { JsonSchema } from './input-cases';
+import {
+  createValidValue,
+  type InputCase,
+  type JsonSchema,
+  listInputCases,
+  type SampleValues,
+} from './input-cases';
 
 export interface SocketEvent {
   namespace: string;
@@ -35,4 +41,15 @@ export function listSocketEvents(): SocketEvent[] {
     .filter((value) => typeof value === 'function')
     .filter((value) => Reflect.hasMetadata(GATEWAY_OPTIONS_KEY, value))
     .flatMap(listGatewayEvents);
+}
+
+/** An event without a schema ignores its payload, so it accepts every one. */
+export function listPayloadCases(
+  schema: JsonSchema | undefined,
+  samples: SampleValues,
+): InputCase[] {
+  const cases = listInputCases(schema ?? {}, 'payload', samples);
+  if (!schema) return cases.map((inputCase) => ({ ...inputCase, expectedOutcome: 'acceptance' }));
+  const value = createValidValue(schema, 'payload', samples);
+  return [{ description: 'valid input', value, expectedOutcome: 'acceptance' }, ...cases];
 }

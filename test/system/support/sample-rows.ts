@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { placeCall } from '@foyer/api/test/test-kiosks';
+import { createClip, uploadClip } from '@foyer/api/test/video-clips';
+import type { Cluster } from './cluster';
+import type { ClusterCommunity } from './cluster-community';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+export const ROUTE_POINTS = [
+  { lat: 37.81, lng: -122.26 },
+  { lat: 37.811, lng: -122.261 },
+];
+
+export function getInstant(offsetHours: number): string {
+  return new Date(Date.now() + offsetHours * HOUR_MS).toISOString();
+}
+
+/** Each factory creates a row through the API, and returns the sample values that name it. */
+export async function createRowFactories(
+  { nodeA, deployment }: Cluster,
+  community: ClusterCommunity,
+  { resident, kiosk, door },
+) {
+  const { manager, path, createResource } = community;
+  const createId = async (...args) => (await createResource(...args)).id;
+  const createEmail = () => `${randomUUID()}@example.com`;
+  const clip = await createClip({ size: '64x36' });
+
+  const factories = {
+    async createBuildingRoute() {
+      await manager.put(`${path}/building-routes`, { building: 'North', points: ROUTE_POINTS });
+      return { routeId: (await manager.get(`${path}/map`)).body.routes[0].id };
+    },
+    async createCoupon() {
+      const input = { businessName: 'Corner Cafe', title: 'Coffee', expiresAt: getInstant(24) };
+      return { couponId: await createId('/coupons', input) };
+    },
+    async createDoor() {
+      return { doorId: (await community.createDoor()).id };
+    },
+    async createDoorPairingCode() {
+      const { doorId } = await factories.createDoor();
+      const { pairingCode } = await createResource(`/doors/${doorId}/pairing-codes`);
+      return { doorId, pairingCode };
+    },
+    async createPairedEntrance() {
+      const { doorId, pairingCode } = await factories.createDoorPairingCode();
+      await manager.put(`${path}/doors/${doorId}/entrance`, ROUTE_POINTS[0]);
+      const { body } = await nodeA.createClient().post('/door-controllers', { pairingCode });
+      return { doorId, controllerToken: body.token };
+    },
+    async createEvent() {
+      const input = { kind: 'event', title: 'Picnic', body: 'Outside', startsAt: getInstant(0) };
+      const noticeId = await createId('/notices', input);
+      const { code } = (await manager.get(`${path}/notices/${noticeId}/check-in-code`)).body;
+      return { noticeId, code };
+    },
+    async createExpectedResident() {
+      const input = { displayName: `Ben ${randomUUID()}`, email: createEmail() };
+      const unitId = await createId('/units', { label: randomUUID().slice(0, 8) });
+      return { residentId: await createId(`/units/${unitId}/expected-residents`, input) };
+    },
+    async createHouseholdRequest() {
+      const input = { displayName: 'Cam Silva', email: createEmail() };
+      const requester = await community.createResident(nodeA);
+      return { householdRequestId: await createId('/household-requests', input, requester) };
+    },
+    async createInvite() {
+      const { id, inviteCode } = await createResource('/invites', { role: 'manager' });
+      return { inviteId: id, inviteCode };
+    },
+    async createKey() {
+      return { keyId: (await community.createKey(resident, door)).id };
+    },
+    async createKiosk() {
+      return { kioskId: (await community.createKiosk(nodeA, await community.createDoor())).id };
+    },
+    async createKioskPairingCode() {
+      const { kioskId } = await factories.createKiosk();
+      const { pairingCode } = await createResource(`/kiosks/${kioskId}/pairing-codes`);
+      return { pairingCode };
+    },
+    async createRedemption() {
+      const { rewardId } = await factories.createReward();
+      const input = { requestId: randomUUID() };
+      return { redemptionId: await createId(`/rewards/${rewardId}/redeem`, input, resident) };
+    },
+    /** `sender` replaces the client of the route's principal. */
+    async createResidentAsSender() {
+      const sender = await community.createResident(nodeA);
+      return { sender, sessionId: (await sender.get('/auth/sessions')).body.items[0].id };
+    },
+    async createMembership() {
+      return { membershipId: (await community.createResident(nodeA)).membershipId };
+    },
+    async createReward() {
+      const input = { title: 'Mug', pointsCost: 1, stock: 100 };
+      return { rewardId: await createId('/rewards', input), expectedStock: input.stock };
+    },
+    async createSignInCode() {
+      const identifier = createEmail();
+      await nodeA.createClient().post('/auth/codes', { identifier }).expect(200);
+      return { identifier, code: deployment.outbox.findSignInCode(identifier) };
+    },
+    async createTicket(states: string[] = []) {
+      const input = { category: 'plumbing', description: 'The kitchen tap leaks' };
+      const ticketId = await createId('/tickets', input, resident);
+      for (const state of states) {
+        await createResource(`/tickets/${ticketId}/transitions`, { state });
+      }
+      return { ticketId };
+    },
+    async createVideo() {
+      return { videoId: (await uploadClip(community, clip).expect(201)).body.id };
+    },
+    async createVisit() {
+      return { visitId: (await placeCall(kiosk, resident.unitId).expect(201)).body.visitId };
+    },
+  };
+  return factories;
+}
