@@ -6,6 +6,7 @@ import type { NodeProcess } from './node-process';
 
 interface InstalledController {
   shelly: MockShelly;
+  stateDirectory: string;
   /** Resolves once the controller is online. A later call reuses the pairing and the journal. */
   startProcess(environment?: NodeJS.ProcessEnv): Promise<NodeProcess>;
 }
@@ -31,5 +32,5 @@ export async function installController(
     return controller;
   }
 
-  return { shelly, startProcess };
+  return { shelly, stateDirectory, startProcess };
 }

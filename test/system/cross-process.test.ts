@@ -50,7 +50,7 @@ describe('a call from a kiosk on the other process', () => {
     const phone = await connectClient(resident);
     const kiosk = await connectKioskClient(kioskDevice);
     const { visitId } = (await placeCall(kioskDevice, resident.unitId).expect(201)).body;
-    return { resident, phone, kiosk, visitId };
+    return { resident, phone, kioskDevice, kiosk, visitId };
   }
 
   it('rings the phone', async () => {
@@ -76,6 +76,26 @@ describe('a call from a kiosk on the other process', () => {
     await expect
       .poll(() => kiosk.listEvents('call:signal').map((message) => message.signal))
       .toEqual(signals);
+  });
+
+  it('delivers the kiosk’s signal to the phone', async () => {
+    const { resident, phone, kiosk, visitId } = await startCall(await community.createDoor());
+    const [session] = (await resident.get('/auth/sessions')).body.items;
+    const message = { visitId, connectionId: randomUUID(), signal: { type: 'answer', sdp: 'v=0' } };
+
+    await kiosk.socket.emitWithAck('call:signal', { ...message, peerId: session.id });
+
+    await expect.poll(() => phone.listEvents('call:signal')).toEqual([message]);
+  });
+
+  it('stops ringing when the visitor hangs up', async () => {
+    const { phone, kioskDevice, visitId } = await startCall(await community.createDoor());
+
+    await kioskDevice.post(`/kiosk/calls/${visitId}/hang-up`);
+
+    await expect
+      .poll(() => phone.listEvents('call:ended'))
+      .toEqual([{ visitId, callState: 'missed' }]);
   });
 
   it('tells the kiosk that the resident opened the door', async () => {

@@ -3,6 +3,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { type TestKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import type { TestClient } from '@foyer/api/test/test-client';
 import { ENTRY_PHOTO, enterPin, placeCall } from '@foyer/api/test/test-kiosks';
+import { uploadClip } from '@foyer/api/test/video-clips';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { connectClient, connectKioskClient } from './support/client-socket';
 import { setUpCluster } from './support/cluster';
@@ -76,6 +77,12 @@ describe('while storage is down', () => {
       code: 'storage_unavailable',
       reason: 'Photos and videos are unavailable right now. Try again in a moment.',
     });
+  });
+
+  it('a video upload gets the reason', async () => {
+    const response = await uploadClip(community, Buffer.alloc(1024));
+
+    expect(response.body.code).toBe('storage_unavailable');
   });
 
   it('a tap opens the door', async () => {

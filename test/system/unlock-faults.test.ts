@@ -42,17 +42,21 @@ async function expectReconnection(clients) {
   }
 }
 
-/** Every door opens again, the unaffected one never failed, and pulses and AccessEvents match. */
+/** Every door opens again, and pulses and AccessEvents match. */
 async function expectRecovery(streams) {
   await Promise.all(Object.values(streams).map((stream) => stream.waitForOutcome('opened')));
   for (const stream of Object.values(streams)) {
     await stream.stopStream();
     expect(stream.listDistinctOutcomes()).not.toContain('internal_error');
   }
-  expect(streams.unaffected.listDistinctOutcomes()).toEqual(['opened']);
   for (const door of [unaffectedDoor, healthyNodeDoor, faultyNodeDoor]) {
     await expect.poll(() => findPulseViolations(cluster, door)).toEqual([]);
   }
+}
+
+async function expectIsolatedRecovery(streams) {
+  await expectRecovery(streams);
+  expect(streams.unaffected.listDistinctOutcomes()).toEqual(['opened']);
 }
 
 describe('a stream of unlocks', () => {
@@ -64,7 +68,7 @@ describe('a stream of unlocks', () => {
     await streams.unaffected.waitForOutcome('opened');
     await faultyNode.restartProcess();
 
-    await expectRecovery(streams);
+    await expectIsolatedRecovery(streams);
     await expectReconnection(clients);
   });
 
@@ -75,6 +79,20 @@ describe('a stream of unlocks', () => {
     faultyNode.databaseProxy.cutConnections();
     await streams.fromFaultyNode.waitForOutcome('service_unavailable');
     faultyNode.databaseProxy.acceptConnections();
+
+    await expectIsolatedRecovery(streams);
+    await expectReconnection(clients);
+  });
+
+  it('recovers when both processes lose the database', async () => {
+    const clients = await connectPhoneAndKiosk();
+    const streams = await startStreams();
+    const databaseProxies = [healthyNode.databaseProxy, faultyNode.databaseProxy];
+
+    for (const proxy of databaseProxies) proxy.cutConnections();
+    await streams.unaffected.waitForOutcome('service_unavailable');
+    await streams.fromFaultyNode.waitForOutcome('service_unavailable');
+    for (const proxy of databaseProxies) proxy.acceptConnections();
 
     await expectRecovery(streams);
     await expectReconnection(clients);
@@ -89,7 +107,7 @@ describe('a stream of unlocks', () => {
     await streams.fromFaultyNode.waitForOutcome('service_unavailable');
 
     await expectReconnection(clients);
-    await expectRecovery(streams);
+    await expectIsolatedRecovery(streams);
   });
 
   it('opens no door late when delayed database traffic arrives', async () => {
@@ -99,7 +117,7 @@ describe('a stream of unlocks', () => {
     await streams.toFaultyNode.waitForOutcome('door_timeout');
     faultyNode.databaseProxy.restoreConnections();
 
-    await expectRecovery(streams);
+    await expectIsolatedRecovery(streams);
   });
 
   it('opens no door late when a stalled controller continues', async () => {
@@ -109,7 +127,7 @@ describe('a stream of unlocks', () => {
     await streams.toFaultyNode.waitForOutcome('door_timeout');
     faultyNodeDoor.controller.child.kill('SIGCONT');
 
-    await expectRecovery(streams);
+    await expectIsolatedRecovery(streams);
   });
 
   it('recovers from SIGKILL of a controller', async () => {
@@ -118,6 +136,6 @@ describe('a stream of unlocks', () => {
     await faultyNodeDoor.controller.stop('SIGKILL');
     await faultyNodeDoor.restartController();
 
-    await expectRecovery(streams);
+    await expectIsolatedRecovery(streams);
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { issueKey } from '@foyer/api/test/key-factories';
 import { createUnpairedKiosk } from '@foyer/api/test/test-kiosks';
+import { readPairing } from '@foyer/door-controller/state/pairing-file';
 import { installController } from '../../support/controller-process';
 import type { ApiNode, Cluster } from './cluster';
 
@@ -46,7 +47,7 @@ export async function createClusterCommunity({ deployment, nodeA, logAudit }: Cl
   async function createOnlineDoor(node: ApiNode) {
     const door = await createDoor();
     const { pairingCode } = await createResource(`/doors/${door.id}/pairing-codes`);
-    const { shelly, startProcess } = await installController(deployment, {
+    const { shelly, stateDirectory, startProcess } = await installController(deployment, {
       apiUrl: node.url,
       pairingCode,
     });
@@ -56,10 +57,12 @@ export async function createClusterCommunity({ deployment, nodeA, logAudit }: Cl
       pulseTimesMs.push(Date.now());
       sendResponse(response);
     };
+    const controller = logAudit.addProcess(await startProcess());
+    logAudit.addSecrets((await readPairing(stateDirectory)).token);
     return {
       ...door,
       pulseTimesMs,
-      controller: logAudit.addProcess(await startProcess()),
+      controller,
       async restartController() {
         this.controller = logAudit.addProcess(await startProcess());
       },
