@@ -64,6 +64,8 @@ export const createKeySchema = z
     singleUse: z.boolean().default(false),
     delivery: z.boolean().optional(),
     weeklyHours: weeklyHoursSchema.nullish(),
+    /** A repeated requestId returns the key that it created first. */
+    requestId: idSchema.optional(),
   })
   .refine(({ singleUse, delivery }) => !(singleUse && delivery), {
     path: ['delivery'],

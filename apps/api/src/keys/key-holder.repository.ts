@@ -1,8 +1,8 @@
 import type { DoorAccessSubject } from '@foyer/contracts/door-access';
-import { type Column, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
 import type { Executor } from '../database/database';
-import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
@@ -14,34 +14,37 @@ export interface KeyHolderPrincipal extends ZonedKey {
   issuer: DoorAccessSubject & { unitId: string; displayName: string };
 }
 
-type HolderLookup = (executor: Executor, hash: string) => Promise<KeyHolderPrincipal | undefined>;
+const HASH_CONDITIONS = {
+  token: eq(sharedKeys.tokenHash, sql.placeholder('hash')),
+  pin: eq(sharedKeys.pinHash, sql.placeholder('hash')),
+};
 
-function createHolderLookup(queryName: string, hashColumn: Column): HolderLookup {
-  const holderQuery = prepareQuery(queryName, (orm) =>
-    orm
-      .select({
-        key: sharedKeys,
-        timeZone: communities.timezone,
-        issuer: {
-          communityId: memberships.communityId,
-          role: memberships.role,
-          unitId: units.id,
-          building: units.building,
-          displayName: users.displayName,
-        },
-      })
-      .from(sharedKeys)
-      .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
-      .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
-      .innerJoin(units, eq(units.id, sharedKeys.unitId))
-      .innerJoin(users, eq(users.id, sharedKeys.issuerId))
-      .where(eq(hashColumn, sql.placeholder('hash'))),
-  );
-  return async (executor, hash) => {
-    const [holder] = await holderQuery(executor).execute({ hash });
-    return holder;
-  };
+const holderQuery = prepareQueryVariants('key_holder', HASH_CONDITIONS, (orm, condition) =>
+  orm
+    .select({
+      key: sharedKeys,
+      timeZone: communities.timezone,
+      issuer: {
+        communityId: memberships.communityId,
+        role: memberships.role,
+        unitId: units.id,
+        building: units.building,
+        displayName: users.displayName,
+      },
+    })
+    .from(sharedKeys)
+    .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
+    .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
+    .innerJoin(units, eq(units.id, sharedKeys.unitId))
+    .innerJoin(users, eq(users.id, sharedKeys.issuerId))
+    .where(condition),
+);
+
+export async function findKeyHolder(
+  executor: Executor,
+  secretKind: keyof typeof HASH_CONDITIONS,
+  hash: string,
+): Promise<KeyHolderPrincipal | undefined> {
+  const [holder] = await holderQuery(executor, secretKind).execute({ hash });
+  return holder;
 }
-
-export const findKeyHolder = createHolderLookup('key_holder', sharedKeys.tokenHash);
-export const findPinHolder = createHolderLookup('pin_holder', sharedKeys.pinHash);

@@ -64,7 +64,7 @@ export class KeyHolderService implements OnModuleInit {
   /** An ended key resolves too, so that its denied attempts reach the access log. */
   private async resolveKeyHolder(request: Request): Promise<KeyHolderPrincipal> {
     const token = findBearerToken(request);
-    const holder = token && (await findKeyHolder(this.database, hashToken(token)));
+    const holder = token && (await findKeyHolder(this.database, 'token', hashToken(token)));
     if (!holder) throw createUnauthenticatedError(KEY_INVALID_REASON);
     return holder;
   }

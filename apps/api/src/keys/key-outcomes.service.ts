@@ -4,8 +4,8 @@ import type { AccessEventRow } from '../access-events/access-events.tables';
 import type { Transaction } from '../database/database';
 import { NotificationsService } from '../notifications/notifications.service';
 import { isNewArrival } from './key-arrival';
-import { settleUse } from './key-use';
-import { lockKey, recordArrival } from './key-use.repository';
+import { findSettledUse } from './key-use';
+import { lockEventKey, updateUse } from './key-use.repository';
 import { KeysService } from './keys.service';
 import type { KeyRow } from './keys.tables';
 
@@ -27,22 +27,26 @@ export class KeyOutcomesService implements OnModuleInit {
   private async applyOutcome(transaction: Transaction, event: AccessEventRow): Promise<void> {
     // An unconfirmed relay may have pulsed, so the claim stays.
     if (!event.keyId || event.relayStatus === 'unconfirmed') return;
-    const zonedKey = await lockKey(transaction, event.keyId);
-    if (!zonedKey) return;
-    await settleUse(transaction, zonedKey.key, event);
-    if (event.relayStatus === 'pulsed' && isNewArrival(zonedKey, event.at)) {
-      await this.announceArrival(transaction, zonedKey.key, event);
+    const eventKey = await lockEventKey(transaction, event);
+    if (!eventKey) return;
+
+    const { key, doorName } = eventKey;
+    const use = await findSettledUse(transaction, key, event);
+    if (event.relayStatus === 'pulsed' && isNewArrival(eventKey, event.at)) {
+      await updateUse(transaction, { ...key, ...use, arrivedAt: event.at });
+      await this.notifyArrival(transaction, key, doorName);
+    } else if (use) {
+      await updateUse(transaction, { ...key, ...use });
     }
-    transaction.onCommit(() => this.keys.emitKeysUpdate(zonedKey.key));
+    transaction.onCommit(() => this.keys.emitKeysUpdate(key));
   }
 
-  private async announceArrival(
+  private notifyArrival(
     transaction: Transaction,
     { id: keyId, communityId, membershipId, holderName }: KeyRow,
-    { doorId, at }: AccessEventRow,
+    doorName: string,
   ): Promise<void> {
-    const { doorName } = await recordArrival(transaction, { keyId, doorId, arrivedAt: at });
-    await this.notifications.notifyMembers(
+    return this.notifications.notifyMembers(
       transaction,
       { communityId, role: 'resident', membershipIds: [membershipId] },
       {

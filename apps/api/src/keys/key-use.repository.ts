@@ -2,7 +2,6 @@ import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { type AccessEventRow, accessEvents } from '../access-events/access-events.tables';
 import { communities } from '../communities/communities.tables';
 import type { Executor, Transaction } from '../database/database';
-import { getOnlyRow } from '../database/get-only-row';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { doors } from '../doors/doors.tables';
@@ -14,29 +13,43 @@ export interface ZonedKey {
   timeZone: string;
 }
 
-type KeyUse = { keyId: string; eventId: string | null; usedAt: Date | null };
+export type KeyUse = Pick<KeyRow, 'usedAt' | 'pendingEventId'>;
 
 const hasKeyId = eq(sharedKeys.id, sql.placeholder('keyId'));
 const keyUseColumns = {
   usedAt: createValuePlaceholder('usedAt'),
-  pendingEventId: createValuePlaceholder('eventId'),
+  pendingEventId: createValuePlaceholder('pendingEventId'),
 };
 
 const lockKeyQuery = prepareQuery('lock_shared_key', (orm) =>
-  orm
-    .select({ key: sharedKeys, timeZone: communities.timezone })
-    .from(sharedKeys)
-    .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
-    .where(hasKeyId)
-    .for('no key update', { of: sharedKeys }),
+  orm.select().from(sharedKeys).where(hasKeyId).for('no key update'),
 );
 
 /** Returns undefined for a key that was deleted with its issuer's account. */
 export async function lockKey(
   transaction: Transaction,
   keyId: string,
-): Promise<ZonedKey | undefined> {
+): Promise<KeyRow | undefined> {
   const [row] = await lockKeyQuery(transaction).execute({ keyId });
+  return row;
+}
+
+const lockEventKeyQuery = prepareQuery('lock_event_key', (orm) =>
+  orm
+    .select({ key: sharedKeys, timeZone: communities.timezone, doorName: doors.name })
+    .from(sharedKeys)
+    .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
+    .innerJoin(doors, eq(doors.id, sql.placeholder('doorId')))
+    .where(hasKeyId)
+    .for('no key update', { of: sharedKeys }),
+);
+
+/** Returns undefined for a key that was deleted with its issuer's account. */
+export async function lockEventKey(
+  transaction: Transaction,
+  event: AccessEventRow,
+): Promise<(ZonedKey & { doorName: string }) | undefined> {
+  const [row] = await lockEventKeyQuery(transaction).execute(event);
   return row;
 }
 
@@ -48,18 +61,25 @@ const claimSingleUseQuery = prepareQuery('claim_key_use', (orm) =>
 );
 
 /** Returns false when the key is already used or revoked. */
-export async function claimSingleUse(executor: Executor, keyUse: KeyUse): Promise<boolean> {
-  const { rowCount } = await claimSingleUseQuery(executor).execute(keyUse);
+export async function claimSingleUse(
+  executor: Executor,
+  keyId: string,
+  use: KeyUse,
+): Promise<boolean> {
+  const { rowCount } = await claimSingleUseQuery(executor).execute({ ...use, keyId });
   return rowCount === 1;
 }
 
 const updateUseQuery = prepareQuery('update_key_use', (orm) =>
-  orm.update(sharedKeys).set(keyUseColumns).where(hasKeyId),
+  orm
+    .update(sharedKeys)
+    .set({ ...keyUseColumns, arrivedAt: createValuePlaceholder('arrivedAt') })
+    .where(hasKeyId),
 );
 
-/** `transaction` must hold the key's lock. */
-export async function updateUse(transaction: Transaction, keyUse: KeyUse): Promise<void> {
-  await updateUseQuery(transaction).execute(keyUse);
+/** Stores the key's use and arrival. `transaction` must hold the key's lock. */
+export async function updateUse(transaction: Transaction, key: KeyRow): Promise<void> {
+  await updateUseQuery(transaction).execute({ ...key, keyId: key.id });
 }
 
 const firstOpeningQuery = prepareQuery('first_key_opening', (orm) =>
@@ -83,20 +103,4 @@ export async function findFirstOpening(
 ): Promise<AccessEventRow | undefined> {
   const [event] = await firstOpeningQuery(executor).execute({ keyId });
   return event;
-}
-
-const recordArrivalQuery = prepareQuery('record_key_arrival', (orm) =>
-  orm
-    .update(sharedKeys)
-    .set({ arrivedAt: createValuePlaceholder('arrivedAt') })
-    .from(doors)
-    .where(and(hasKeyId, eq(doors.id, sql.placeholder('doorId'))))
-    .returning({ doorName: doors.name }),
-);
-
-export async function recordArrival(
-  transaction: Transaction,
-  arrival: { keyId: string; doorId: string; arrivedAt: Date },
-): Promise<{ doorName: string }> {
-  return getOnlyRow(await recordArrivalQuery(transaction).execute(arrival));
 }

@@ -1,22 +1,39 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { accessEvents } from '../access-events/access-events.tables';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
-import { createRowPlaceholders } from '../database/placeholders';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { doors } from '../doors/doors.tables';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { isKeyValid, type KeyRow, sharedKeys } from './keys.tables';
 
+export type NewKey = Omit<KeyRow, 'validUntil'>;
+
+/** A key as its issuer or as a manager of its community may address it. */
+export type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
+
 type CommunityKeyRow = KeyRow & Pick<CommunityKey, 'issuerName' | 'unitLabel' | 'unitBuilding'>;
 type KeyOpeningRow = Omit<KeyOpening, 'at'> & { at: Date };
 
 const isOfMembership = eq(sharedKeys.membershipId, sql.placeholder('membershipId'));
+const isOfCommunity = eq(sharedKeys.communityId, sql.placeholder('communityId'));
+
+const KEY_CONDITIONS = {
+  key: eq(sharedKeys.id, sql.placeholder('keyId')),
+  membership: isOfMembership,
+  community: isOfCommunity,
+};
+
+function getConditionNames(filter: KeyFilter): (keyof typeof KEY_CONDITIONS)[] {
+  return ['key', 'membershipId' in filter ? 'membership' : 'community'];
+}
 
 const lockMembershipQuery = prepareQuery('lock_key_issuer', (orm) =>
   orm
@@ -35,54 +52,36 @@ export async function lockMembership(
   return rows.length === 1;
 }
 
-const validKeyCountQuery = prepareQuery('valid_key_count', (orm) =>
-  orm.select({ keyCount: count() }).from(sharedKeys).where(and(isOfMembership, isKeyValid)),
-);
-
-export async function countValidKeys(
-  executor: Executor,
-  membershipId: string,
-  now: Date,
-): Promise<number> {
-  return getOnlyRow(await validKeyCountQuery(executor).execute({ membershipId, now })).keyCount;
-}
-
 const insertKeyQuery = prepareQuery('insert_shared_key', (orm) =>
-  orm.insert(sharedKeys).values(createRowPlaceholders(sharedKeys)).returning(),
+  orm
+    .insert(sharedKeys)
+    .values(createRowPlaceholders(sharedKeys))
+    // The update changes nothing, but unlike DO NOTHING it returns the existing row.
+    .onConflictDoUpdate({
+      target: [sharedKeys.membershipId, sharedKeys.requestId],
+      targetWhere: isNotNull(sharedKeys.requestId),
+      set: { requestId: sql`excluded.request_id` },
+    })
+    .returning({
+      ...getTableColumns(sharedKeys),
+      previousValidKeyCount: orm.$count(sharedKeys, and(isOfMembership, isKeyValid)),
+    }),
 );
 
+/** Returns the earlier key when `newKey.requestId` is repeated. */
 export async function insertKey(
   executor: Executor,
-  values: Omit<KeyRow, 'validUntil'>,
-): Promise<KeyRow> {
-  return getOnlyRow(await insertKeyQuery(executor).execute(values));
+  newKey: NewKey,
+): Promise<KeyRow & { previousValidKeyCount: number }> {
+  return getOnlyRow(await insertKeyQuery(executor).execute({ ...newKey, now: newKey.createdAt }));
 }
 
-const memberKeyQuery = prepareQuery('member_key', (orm) =>
-  orm
-    .select()
-    .from(sharedKeys)
-    .where(and(eq(sharedKeys.id, sql.placeholder('keyId')), isOfMembership)),
+const keyQuery = prepareQueryVariants('shared_key', KEY_CONDITIONS, (orm, condition) =>
+  orm.select().from(sharedKeys).where(condition),
 );
 
-export async function findMemberKey(
-  executor: Executor,
-  membershipId: string,
-  keyId: string,
-): Promise<KeyRow | undefined> {
-  const [row] = await memberKeyQuery(executor).execute({ membershipId, keyId });
-  return row;
-}
-
-export async function findCommunityKey(
-  { orm }: Executor,
-  communityId: string,
-  keyId: string,
-): Promise<KeyRow | undefined> {
-  const [row] = await orm
-    .select()
-    .from(sharedKeys)
-    .where(and(eq(sharedKeys.id, keyId), eq(sharedKeys.communityId, communityId)));
+export async function findKey(executor: Executor, filter: KeyFilter): Promise<KeyRow | undefined> {
+  const [row] = await keyQuery(executor, ...getConditionNames(filter)).execute(filter);
   return row;
 }
 
@@ -114,13 +113,7 @@ const communityKeyPageQuery = prepareQuery('community_key_page', (orm) =>
     .from(sharedKeys)
     .innerJoin(users, eq(users.id, sharedKeys.issuerId))
     .innerJoin(units, eq(units.id, sharedKeys.unitId))
-    .where(
-      and(
-        eq(sharedKeys.communityId, sql.placeholder('communityId')),
-        isKeyValid,
-        isBeforeCursor(sharedKeys.validUntil, sharedKeys.id),
-      ),
-    )
+    .where(and(isOfCommunity, isKeyValid, isBeforeCursor(sharedKeys.validUntil, sharedKeys.id)))
     .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
     .limit(sql.placeholder('rowLimit')),
 );
@@ -164,23 +157,23 @@ export function selectOpeningPage(
   return openingPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
 }
 
-function revokeValidKeys({ orm }: Executor, condition: SQL, now: Date): Promise<KeyRow[]> {
-  return orm
+const revokeKeysQuery = prepareQueryVariants('revoke_keys', KEY_CONDITIONS, (orm, condition) =>
+  orm
     .update(sharedKeys)
-    .set({ revokedAt: now })
+    .set({ revokedAt: createValuePlaceholder('now') })
     .where(and(condition, isKeyValid))
-    .returning()
-    .execute({ now });
-}
+    .returning(),
+);
 
-async function selectKey({ orm }: Executor, keyId: string): Promise<KeyRow> {
-  return getOnlyRow(await orm.select().from(sharedKeys).where(eq(sharedKeys.id, keyId)));
-}
-
-/** Returns the key's row, which is unchanged if the key had already ended. */
-export async function revokeKey(executor: Executor, keyId: string, now: Date): Promise<KeyRow> {
-  const [revokedRow] = await revokeValidKeys(executor, eq(sharedKeys.id, keyId), now);
-  return revokedRow ?? selectKey(executor, keyId);
+/** Returns undefined when no valid key matches `filter`. */
+export async function revokeKey(
+  executor: Executor,
+  filter: KeyFilter,
+  now: Date,
+): Promise<KeyRow | undefined> {
+  const query = revokeKeysQuery(executor, ...getConditionNames(filter));
+  const [row] = await query.execute({ ...filter, now });
+  return row;
 }
 
 export async function revokeMembershipKeys(
@@ -188,5 +181,5 @@ export async function revokeMembershipKeys(
   membershipId: string,
   now: Date,
 ): Promise<void> {
-  await revokeValidKeys(executor, eq(sharedKeys.membershipId, membershipId), now);
+  await revokeKeysQuery(executor, 'membership').execute({ membershipId, now });
 }

@@ -18,10 +18,9 @@ import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
 import { toKeyFields } from './key-fields';
 import { KeyLinksService } from './key-links.service';
 import { KeyPinsService } from './key-pins.service';
+import type { KeyFilter, NewKey } from './keys.repository';
 import * as repository from './keys.repository';
 import { KEY_PIN_CONSTRAINT, type KeyRow } from './keys.tables';
-
-type NewKey = Omit<KeyRow, 'validUntil'>;
 
 /** What issuers and managers do with keys. KeyHolderService serves the holder. */
 @Injectable()
@@ -61,6 +60,7 @@ export class KeysService implements OnModuleInit {
     const newKey: NewKey = {
       id: randomUUID(),
       membershipId: member.membershipId,
+      requestId: input.requestId ?? null,
       issuerId: member.userId,
       communityId: member.communityId,
       unitId: unit.id,
@@ -94,19 +94,18 @@ export class KeysService implements OnModuleInit {
     });
   }
 
-  async getKey(member: MemberPrincipal, keyId: string): Promise<SharedKey> {
-    return this.toSharedKey(await this.getMemberKey(member, keyId));
+  async getKey({ membershipId }: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    return this.toSharedKey(await this.getKeyRow({ membershipId, keyId }));
   }
 
   async listOpenings(
-    member: MemberPrincipal,
+    { membershipId }: MemberPrincipal,
     keyId: string,
     query: PageQuery,
   ): Promise<Page<KeyOpening>> {
-    const { membershipId } = member;
     const rows = await repository.selectOpeningPage(this.database, { membershipId, keyId }, query);
     // No rows means an unused key or another member's, and the latter is a 404.
-    if (rows.length === 0) await this.getMemberKey(member, keyId);
+    if (rows.length === 0) await this.getKeyRow({ membershipId, keyId });
     return createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.at, row.id],
@@ -114,9 +113,8 @@ export class KeysService implements OnModuleInit {
     });
   }
 
-  async revokeMemberKey(member: MemberPrincipal, keyId: string): Promise<SharedKey> {
-    const key = await this.getMemberKey(member, keyId);
-    return this.toSharedKey(await this.revokeKey(key));
+  async revokeMemberKey({ membershipId }: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    return this.toSharedKey(await this.revokeKey({ membershipId, keyId }));
   }
 
   async listCommunityKeys(communityId: string, query: PageQuery): Promise<Page<CommunityKey>> {
@@ -139,17 +137,15 @@ export class KeysService implements OnModuleInit {
   }
 
   async revokeCommunityKey(communityId: string, keyId: string): Promise<void> {
-    const key = await repository.findCommunityKey(this.database, communityId, keyId);
-    if (!key) throw createNotFoundError('key');
-    await this.revokeKey(key);
+    await this.revokeKey({ communityId, keyId });
   }
 
   emitKeysUpdate({ issuerId, communityId }: KeyRow): void {
     this.userSockets.emitToUsers([issuerId], 'keys:update', { communityId });
   }
 
-  private async getMemberKey(member: MemberPrincipal, keyId: string): Promise<KeyRow> {
-    const row = await repository.findMemberKey(this.database, member.membershipId, keyId);
+  private async getKeyRow(filter: KeyFilter): Promise<KeyRow> {
+    const row = await repository.findKey(this.database, filter);
     if (!row) throw createNotFoundError('key');
     return row;
   }
@@ -165,25 +161,26 @@ export class KeysService implements OnModuleInit {
     }
   }
 
-  private insertWithinLimit(values: NewKey): Promise<KeyRow> {
-    const { membershipId, createdAt } = values;
+  private insertWithinLimit(newKey: NewKey): Promise<KeyRow> {
     return this.database.runTransaction(async (transaction) => {
-      const isMember = await repository.lockMembership(transaction, membershipId);
+      const isMember = await repository.lockMembership(transaction, newKey.membershipId);
       if (!isMember) throw createNotFoundError('community');
-      const keyCount = await repository.countValidKeys(transaction, membershipId, createdAt);
-      if (keyCount >= MAX_VALID_KEY_COUNT) {
+      const row = await repository.insertKey(transaction, newKey);
+      const isRepeatedRequest = row.id !== newKey.id;
+      if (!isRepeatedRequest && row.previousValidKeyCount >= MAX_VALID_KEY_COUNT) {
         throw createConflictError(
           'key_limit_reached',
           `You can have ${MAX_VALID_KEY_COUNT} active or scheduled keys. Revoke one to make another.`,
         );
       }
-      return repository.insertKey(transaction, values);
+      return row;
     });
   }
 
   /** Revoking twice succeeds, so that a request whose response was lost can be repeated. */
-  private async revokeKey(key: KeyRow): Promise<KeyRow> {
-    const row = await repository.revokeKey(this.database, key.id, this.clock.getNow());
+  private async revokeKey(filter: KeyFilter): Promise<KeyRow> {
+    const revokedRow = await repository.revokeKey(this.database, filter, this.clock.getNow());
+    const row = revokedRow ?? (await this.getKeyRow(filter));
     if (!row.revokedAt) throw createConflictError('key_ended', 'This key has already ended');
     this.emitKeysUpdate(row);
     return row;

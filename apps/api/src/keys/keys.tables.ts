@@ -24,6 +24,8 @@ export const sharedKeys = pgTable(
     membershipId: uuid()
       .notNull()
       .references(() => memberships.id),
+    /** The client's id for the creation, so that a repeated request adds no key. */
+    requestId: uuid(),
     issuerId: uuid().notNull(),
     communityId: uuid().notNull(),
     unitId: uuid().notNull(),
@@ -59,6 +61,9 @@ export const sharedKeys = pgTable(
     index('shared_keys_membership_index').on(table.membershipId, table.validUntil, table.id),
     index('shared_keys_community_index').on(table.communityId, table.validUntil, table.id),
     uniqueIndex(KEY_PIN_CONSTRAINT).on(table.pinHash).where(isNotNull(table.pinHash)),
+    uniqueIndex('shared_keys_request_id_unique')
+      .on(table.membershipId, table.requestId)
+      .where(isNotNull(table.requestId)),
     check('shared_keys_window_is_ordered', sql`${table.startsAt} < ${table.endsAt}`),
   ],
 );

@@ -36,12 +36,12 @@ it('omits an expired key', async () => {
   expect((await manager.get(path)).body.items).toEqual([]);
 });
 
-it('shows managers neither the link nor the token', async () => {
+it('shows managers no link, token or PIN', async () => {
   const { manager, path } = await createCommunityWithKey();
 
   const [listedKey] = (await manager.get(path)).body.items;
 
-  expect(Object.keys(listedKey).join()).not.toMatch(/url|token/i);
+  expect(Object.keys(listedKey).join()).not.toMatch(/url|token|pin/i);
 });
 
 it('lets a manager revoke a resident’s key', async () => {

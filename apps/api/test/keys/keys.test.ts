@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createDoor, createResident, createTestCommunity } from '../support/factories';
 import { issueKey, requestKey } from '../support/key-factories';
+import { sendBeforeCommit } from '../support/races';
+import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { startTestApi } from '../support/test-api';
 import { TestClient } from '../support/test-client';
@@ -39,13 +41,25 @@ describe('creating a key', () => {
   });
 
   it.each([
-    [{ holderName: '  ' }, { holderName: 'Enter who the key is for' }],
-    [{ doorIds: [] }, { doorIds: 'Choose at least one door' }],
-    [{ doorIds: [randomUUID()] }, { doorIds: 'Choose only doors that you can open' }],
-    [{ startsAt: 'tomorrow' }, { startsAt: 'Enter a valid date and time' }],
-    [{ startsAt: FUTURE_WINDOW.startsAt }, { endsAt: 'The end must be after the start' }],
-    [{ endsAt: FUTURE_WINDOW.endsAt }, { endsAt: 'A key can last at most 30 days' }],
-  ])('refuses invalid input %#', async (overrides, expectedErrors) => {
+    ['a blank name', { holderName: '  ' }, { holderName: 'Enter who the key is for' }],
+    ['no door', { doorIds: [] }, { doorIds: 'Choose at least one door' }],
+    [
+      'an unknown door',
+      { doorIds: [randomUUID()] },
+      { doorIds: 'Choose only doors that you can open' },
+    ],
+    ['a malformed start', { startsAt: 'tomorrow' }, { startsAt: 'Enter a valid date and time' }],
+    [
+      'a start after the end',
+      { startsAt: FUTURE_WINDOW.startsAt },
+      { endsAt: 'The end must be after the start' },
+    ],
+    [
+      'over 30 days',
+      { endsAt: FUTURE_WINDOW.endsAt },
+      { endsAt: 'A key can last at most 30 days' },
+    ],
+  ])('refuses a key with %s', async (_name, overrides, expectedErrors) => {
     const response = await requestKey(await createResident(community), [door], overrides);
 
     expect(response.body.fieldErrors).toEqual(expectedErrors);
@@ -63,6 +77,36 @@ describe('creating a key', () => {
     const response = await requestKey(community.manager, [door]);
 
     expect(response.body.code).toBe('unit_required');
+  });
+
+  it('returns the first key for a repeated requestId', async () => {
+    const requestId = randomUUID();
+    const { resident, key } = await createResidentWithKey({ requestId });
+
+    const response = await requestKey(resident, [door], { requestId });
+
+    expect(response.body).toMatchObject({ id: key.id, url: key.url });
+  });
+
+  it('does not return another resident’s key for the same requestId', async () => {
+    const requestId = randomUUID();
+    await createResidentWithKey({ requestId });
+
+    const { resident, key } = await createResidentWithKey({ requestId });
+
+    expect(key.issuerId).toBe(resident.userId);
+  });
+
+  it('refuses a resident whose move-out has not committed', async () => {
+    const resident = await createResident(community);
+
+    const [, response] = await sendBeforeCommit(
+      api,
+      () => moveOut(community, resident),
+      () => requestKey(resident, [door]),
+    );
+
+    expect(response.status).toBe(404);
   });
 });
 
@@ -84,6 +128,14 @@ describe('the limit of 20 keys', () => {
     expect(response.body.code).toBe('key_limit_reached');
   });
 
+  it('does not refuse a repeated requestId', async () => {
+    const requestId = randomUUID();
+    const { resident } = await createResidentWithKey({ requestId });
+    await issueKeys(resident, 19);
+
+    expect((await requestKey(resident, [door], { requestId })).status).toBe(201);
+  });
+
   it('does not count a revoked key', async () => {
     const resident = await createResident(community);
     const [key] = await issueKeys(resident, 20);
@@ -102,13 +154,21 @@ describe('the limit of 20 keys', () => {
 });
 
 describe('the stored token', () => {
-  it('is not usable from a database dump', async () => {
-    const { key } = await createResidentWithKey();
+  async function selectKeyRow(key) {
     const [row] = await api.runQuery('select * from shared_keys where id = $1', [key.id]);
+    return row;
+  }
 
-    expect(JSON.stringify(row)).not.toContain(key.holder.token);
-    await new TestClient(api.url, row.token_hash).get('/key').expect(401);
-    await new TestClient(api.url, row.encrypted_token).get('/key').expect(401);
+  it('is not readable in its row', async () => {
+    const { key } = await createResidentWithKey();
+
+    expect(JSON.stringify(await selectKeyRow(key))).not.toContain(key.holder.token);
+  });
+
+  it.each(['token_hash', 'encrypted_token'])('cannot be replaced by its %s', async (columnName) => {
+    const row = await selectKeyRow((await createResidentWithKey()).key);
+
+    expect((await new TestClient(api.url, row[columnName]).get('/key')).status).toBe(401);
   });
 
   it('gives the issuer the same link again', async () => {
@@ -194,7 +254,7 @@ describe('revocation', () => {
   it('follows the issuer’s move-out', async () => {
     const { resident, key } = await createResidentWithKey();
 
-    await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
+    await moveOut(community, resident);
 
     expect((await key.holder.get('/key')).body).toEqual({ state: 'revoked' });
   });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DoorsService } from '../../src/doors/doors.service';
 import { createDoor, createResident, createTestCommunity } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../support/key-factories';
+import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { waitForEvent } from '../support/test-sockets';
 
@@ -101,10 +102,18 @@ describe('a use that the door has not confirmed', () => {
     expect(await getKeyState(key)).toBe('used');
   });
 
-  it('is released when its command is lost, and used again by a late report of a pulse', async () => {
+  it('is released when its command is lost', async () => {
+    const { key, sendReport, declareCommandLost } = await startUnreportedUse();
+    onTestFinished(() => sendReport('not_pulsed'));
+
+    await declareCommandLost();
+
+    expect(await getKeyState(key)).toBe('active');
+  });
+
+  it('counts after its release when a late report confirms a pulse', async () => {
     const { key, sendReport, declareCommandLost } = await startUnreportedUse();
     await declareCommandLost();
-    expect(await getKeyState(key)).toBe('active');
 
     await sendReport('pulsed');
 
@@ -122,7 +131,7 @@ describe('a use that the door has not confirmed', () => {
 
   it('is not restored after the issuer’s move-out', async () => {
     const { resident, key, sendReport } = await startUnreportedUse();
-    await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
+    await moveOut(community, resident);
 
     await sendReport('not_pulsed');
 

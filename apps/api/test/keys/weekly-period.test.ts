@@ -55,7 +55,7 @@ function isWithinHours({ weekdays, startTime, endTime }, { weekdayIndex, time })
 }
 
 it.each(OFFSET_CHANGES)(
-  'next works when the wall clock of %s says so, around %s',
+  'finds the same next period as the wall clock of %s, around %s',
   (timeZone, date) => {
     const window = {
       startsAt: new Date(Date.parse(date) - 2 * DAY_MS),
