@@ -35,6 +35,7 @@ const DENIAL_DESCRIPTIONS: Record<string, string> = {
   call_ended: 'The call had ended',
   answered_elsewhere: 'The call was answered on another device',
   not_found: 'The call was not for this resident',
+  unauthenticated: 'The device had signed out',
 };
 
 export function describeAccessMethod({ method, visitId }: AccessLogEntry): string {

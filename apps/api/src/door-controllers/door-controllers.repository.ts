@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { createPresenceRepository } from '../realtime/presence-repository';
@@ -23,14 +24,23 @@ export async function findControllerByToken(
   return controller;
 }
 
+const insertControllerQuery = prepareQuery('insert_controller', (orm) =>
+  orm
+    .insert(doorControllers)
+    .values({
+      doorId: createValuePlaceholder('doorId'),
+      tokenHash: createValuePlaceholder('tokenHash'),
+      pairedAt: createValuePlaceholder('pairedAt'),
+    })
+    .returning({ id: doorControllers.id }),
+);
+
 /** Returns the new controller's id. */
 export async function insertController(
-  { orm }: Executor,
-  values: typeof doorControllers.$inferInsert,
+  executor: Executor,
+  values: { doorId: string; tokenHash: string; pairedAt: Date },
 ): Promise<string> {
-  return getOnlyRow(
-    await orm.insert(doorControllers).values(values).returning({ id: doorControllers.id }),
-  ).id;
+  return getOnlyRow(await insertControllerQuery(executor).execute(values)).id;
 }
 
 const deleteControllerQuery = prepareQuery('delete_controller', (orm) =>

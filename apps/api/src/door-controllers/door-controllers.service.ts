@@ -34,10 +34,7 @@ export class DoorControllersService implements OnModuleInit {
 
   onModuleInit(): void {
     this.doors.doorUpdated.addHandler(async (transaction, door) => {
-      if (!door.retiredAt) return;
-      // The code's row lock waits for a concurrent pairing, whose controller is then removed too.
-      await this.pairing.deleteCode(transaction, door.id);
-      await this.removeController(transaction, door.id);
+      if (door.retiredAt) await this.removeController(transaction, door.id);
     });
   }
 
@@ -49,15 +46,10 @@ export class DoorControllersService implements OnModuleInit {
   pairController(pairingCode: string, ipAddress: string): Promise<ControllerPairing> {
     return this.pairing.redeemCode(
       { targetKind: 'door', pairingCode, ipAddress },
-      async (transaction, { targetId: doorId }) => {
-        await this.removeController(transaction, doorId);
-        const token = createToken();
-        const controllerId = await repository.insertController(transaction, {
-          doorId,
-          tokenHash: hashToken(token),
-          pairedAt: this.clock.getNow(),
-        });
-        return { controllerId, doorId, token };
+      {
+        lockTarget: (transaction, { communityId, targetId }) =>
+          this.doors.lockDoorInService(transaction, communityId, targetId),
+        replaceDevice: (transaction, doorId) => this.replaceController(transaction, doorId),
       },
     );
   }
@@ -102,9 +94,24 @@ export class DoorControllersService implements OnModuleInit {
     return repository.clearPresence(this.database, controllerId, socketId);
   }
 
+  private async replaceController(
+    transaction: Transaction,
+    doorId: string,
+  ): Promise<ControllerPairing> {
+    await this.removeController(transaction, doorId);
+    const token = createToken();
+    const controllerId = await repository.insertController(transaction, {
+      doorId,
+      tokenHash: hashToken(token),
+      pairedAt: this.clock.getNow(),
+    });
+    return { controllerId, doorId, token };
+  }
+
   private async removeController(transaction: Transaction, doorId: string): Promise<void> {
     const controllerId = await repository.deleteController(transaction, doorId);
-    if (controllerId)
+    if (controllerId) {
       transaction.onCommit(() => this.controllerSockets.disconnectController(controllerId));
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { Executor } from '../database/database';
+import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { createRowPlaceholders } from '../database/placeholders';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
@@ -16,7 +16,7 @@ export interface DoorWithDevices extends DoorWithController {
   kioskId: string | null;
 }
 
-export type DoorKey = Pick<DoorRow, 'id' | 'communityId'>;
+export type DoorReference = Pick<DoorRow, 'id' | 'communityId'>;
 export type DoorChanges = Partial<typeof doors.$inferInsert>;
 
 const doorSelection = {
@@ -60,6 +60,23 @@ export async function findDoor(
   return door;
 }
 
+const lockDoorQuery = prepareQuery('lock_door', (orm) =>
+  orm
+    .select({ id: doors.id })
+    .from(doors)
+    .where(and(eq(doors.id, sql.placeholder('doorId')), isInCommunity))
+    .for('share'),
+);
+
+export async function lockDoorInService(
+  transaction: Transaction,
+  communityId: string,
+  doorId: string,
+): Promise<boolean> {
+  const rows = await lockDoorQuery(transaction).execute({ communityId, doorId });
+  return rows.length === 1;
+}
+
 const doorKioskQuery = prepareQuery('door_kiosk', (orm) =>
   orm
     .select({ id: kiosks.id })
@@ -95,7 +112,7 @@ const updateDoorQuery = preparePartialUpdate('update_door', (orm, placeholders) 
 /** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
   executor: Executor,
-  { id, communityId }: DoorKey,
+  { id, communityId }: DoorReference,
   changes: DoorChanges,
 ): Promise<DoorRow | undefined> {
   const [row] = await updateDoorQuery(executor, changes).execute({ ...changes, id, communityId });

@@ -8,12 +8,17 @@ import {
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import { Database, type Executor } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
 import { isConstraintViolation } from '../database/database-errors';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { UserSockets } from '../realtime/user-sockets';
-import type { DoorChanges, DoorKey, DoorWithController, DoorWithDevices } from './doors.repository';
+import type {
+  DoorChanges,
+  DoorReference,
+  DoorWithController,
+  DoorWithDevices,
+} from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 
@@ -26,8 +31,9 @@ function resolveAudience(
   building: string | null | undefined,
 ): Pick<DoorRow, 'audience' | 'building'> {
   if (audience !== 'building') return { audience, building: null };
-  if (!building)
+  if (!building) {
     throw createFieldError('building', 'Choose the building whose residents may open this door');
+  }
   return { audience, building };
 }
 
@@ -47,7 +53,7 @@ function translateDuplicateBeacon(error: unknown): never {
 
 async function saveChanges(
   executor: Executor,
-  door: DoorKey,
+  door: DoorReference,
   changes: DoorChanges,
 ): Promise<DoorRow> {
   const row = await repository.updateDoor(executor, door, changes);
@@ -75,6 +81,15 @@ export class DoorsService {
     const door = await repository.findDoor(this.database, communityId, doorId);
     if (!door) throw createNotFoundError('door');
     return door;
+  }
+
+  /** Blocks a concurrent retirement. Returns false when the community has no such door in service. */
+  lockDoorInService(
+    transaction: Transaction,
+    communityId: string,
+    doorId: string,
+  ): Promise<boolean> {
+    return repository.lockDoorInService(transaction, communityId, doorId);
   }
 
   async createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
@@ -112,20 +127,20 @@ export class DoorsService {
     this.emitDoorsUpdate(communityId);
   }
 
+  emitDoorsUpdate(communityId: string): void {
+    this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
+  }
+
   private async saveName(door: DoorRow, name: string | undefined): Promise<DoorRow> {
     return name === undefined ? door : saveChanges(this.database, door, { name });
   }
 
-  private saveAccessChanges(door: DoorKey, changes: DoorChanges): Promise<DoorRow> {
+  private saveAccessChanges(door: DoorReference, changes: DoorChanges): Promise<DoorRow> {
     return this.database.runTransaction(async (transaction) => {
       const row = await saveChanges(transaction, door, changes);
       await this.doorUpdated.runHandlers(transaction, row);
       return row;
     });
-  }
-
-  private emitDoorsUpdate(communityId: string): void {
-    this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
   }
 
   private toDoor(row: DoorWithDevices): Door {

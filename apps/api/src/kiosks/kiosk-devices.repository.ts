@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
-import type { Executor } from '../database/database';
+import type { Executor, Transaction } from '../database/database';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { createPresenceRepository } from '../realtime/presence-repository';
 import type { KioskPrincipal } from './kiosk-sockets';
@@ -32,11 +33,33 @@ export async function findKioskByToken(
   return kiosk;
 }
 
+const lockDeviceQuery = prepareQuery('lock_kiosk_device', (orm) =>
+  orm
+    .select({ id: kioskDevices.id })
+    .from(kioskDevices)
+    .where(eq(kioskDevices.id, sql.placeholder('deviceId')))
+    .for('no key update'),
+);
+
+/** Returns false when the device is no longer paired. */
+export async function lockDevice(transaction: Transaction, deviceId: string): Promise<boolean> {
+  const rows = await lockDeviceQuery(transaction).execute({ deviceId });
+  return rows.length === 1;
+}
+
+const insertDeviceQuery = prepareQuery('insert_kiosk_device', (orm) =>
+  orm.insert(kioskDevices).values({
+    kioskId: createValuePlaceholder('kioskId'),
+    tokenHash: createValuePlaceholder('tokenHash'),
+    pairedAt: createValuePlaceholder('pairedAt'),
+  }),
+);
+
 export async function insertDevice(
-  { orm }: Executor,
-  values: typeof kioskDevices.$inferInsert,
+  executor: Executor,
+  values: { kioskId: string; tokenHash: string; pairedAt: Date },
 ): Promise<void> {
-  await orm.insert(kioskDevices).values(values);
+  await insertDeviceQuery(executor).execute(values);
 }
 
 const deleteDeviceQuery = prepareQuery('delete_kiosk_device', (orm) =>

@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
-import { createFieldError, createUnauthenticatedError } from '../http/api-error';
+import { createUnauthenticatedError } from '../http/api-error';
 import { PairingService } from '../pairing/pairing.service';
 import { findBearerToken } from '../principals/bearer-token';
 import { PrincipalResolvers } from '../principals/principal-resolvers';
@@ -37,24 +37,17 @@ export class KioskDevicesService implements OnModuleInit {
   pairDevice(pairingCode: string, ipAddress: string): Promise<KioskPairing> {
     return this.pairing.redeemCode(
       { targetKind: 'kiosk', pairingCode, ipAddress },
-      async (transaction, { targetId: kioskId }) => {
-        if (!(await lockKioskInService(transaction, kioskId))) {
-          throw createFieldError(
-            'pairingCode',
-            'That code belongs to a kiosk that was retired. Ask a manager for a new one.',
-            'invalid_pairing_code',
-          );
-        }
-        await this.removeDevice(transaction, kioskId);
-        const token = createToken();
-        await repository.insertDevice(transaction, {
-          kioskId,
-          tokenHash: hashToken(token),
-          pairedAt: this.clock.getNow(),
-        });
-        return { kioskId, token };
+      {
+        lockTarget: (transaction, { targetId }) => lockKioskInService(transaction, targetId),
+        replaceDevice: (transaction, kioskId) => this.replaceDevice(transaction, kioskId),
       },
     );
+  }
+
+  /** Serializes a tablet's writes and its unpairing. Throws if it was unpaired during its request. */
+  async lockDevice(transaction: Transaction, deviceId: string): Promise<void> {
+    const isPaired = await repository.lockDevice(transaction, deviceId);
+    if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
   }
 
   async removeDevice(transaction: Transaction, kioskId: string): Promise<void> {
@@ -77,5 +70,16 @@ export class KioskDevicesService implements OnModuleInit {
 
   recordDisconnect(deviceId: string, socketId: string): Promise<void> {
     return repository.clearPresence(this.database, deviceId, socketId);
+  }
+
+  private async replaceDevice(transaction: Transaction, kioskId: string): Promise<KioskPairing> {
+    await this.removeDevice(transaction, kioskId);
+    const token = createToken();
+    await repository.insertDevice(transaction, {
+      kioskId,
+      tokenHash: hashToken(token),
+      pairedAt: this.clock.getNow(),
+    });
+    return { kioskId, token };
   }
 }

@@ -1,10 +1,11 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
-import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { unitSortKey, units } from '../units/units.tables';
 import { users } from '../users/users.tables';
@@ -13,6 +14,8 @@ import { isKioskInService, type KioskRow, kioskDevices, kiosks } from './kiosks.
 export interface KioskWithDevice extends KioskRow {
   device: (DevicePresence & { id: string }) | null;
 }
+
+export type KioskFilter = { communityId: string } & ({ kioskId: string } | { doorId: string });
 
 const kioskSelection = {
   ...getTableColumns(kiosks),
@@ -89,31 +92,30 @@ export async function updateKioskName(
   await updateNameQuery(executor).execute({ kioskId, name });
 }
 
-const retireKioskQuery = prepareQuery('retire_kiosk', (orm) =>
-  orm
-    .update(kiosks)
-    .set({ retiredAt: createValuePlaceholder('retiredAt') })
-    .where(and(or(hasKioskId, eq(kiosks.doorId, sql.placeholder('doorId'))), isKioskInService))
-    .returning({ id: kiosks.id }),
+const retireKioskQuery = prepareQueryVariants(
+  'retire_kiosk',
+  { kiosk: hasKioskId, door: eq(kiosks.doorId, sql.placeholder('doorId')) },
+  (orm, condition) =>
+    orm
+      .update(kiosks)
+      .set({ retiredAt: createValuePlaceholder('retiredAt') })
+      .where(and(condition, isInCommunity, isKioskInService))
+      .returning({ id: kiosks.id }),
 );
 
-/** Returns the retired kiosk's id, or undefined when no kiosk in service matches `target`. */
+/** Returns the retired kiosk's id, or undefined when no kiosk in service matches `filter`. */
 export async function retireKiosk(
   executor: Executor,
-  target: { kioskId: string } | { doorId: string },
+  filter: KioskFilter,
   retiredAt: Date,
 ): Promise<string | undefined> {
-  const parameters = { kioskId: null, doorId: null, ...target, retiredAt };
-  const [row] = await retireKioskQuery(executor).execute(parameters);
+  const query = retireKioskQuery(executor, 'kioskId' in filter ? 'kiosk' : 'door');
+  const [row] = await query.execute({ ...filter, retiredAt });
   return row?.id;
 }
 
 const lockKioskQuery = prepareQuery('lock_kiosk', (orm) =>
-  orm
-    .select({ id: kiosks.id })
-    .from(kiosks)
-    .where(and(hasKioskId, isKioskInService))
-    .for('no key update'),
+  orm.select({ id: kiosks.id }).from(kiosks).where(and(hasKioskId, isKioskInService)).for('share'),
 );
 
 /** Blocks a concurrent retirement. Returns false when the kiosk is already retired. */

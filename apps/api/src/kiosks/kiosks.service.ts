@@ -13,10 +13,9 @@ import { isConstraintViolation } from '../database/database-errors';
 import { DoorsService } from '../doors/doors.service';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { PairingService } from '../pairing/pairing.service';
-import { UserSockets } from '../realtime/user-sockets';
 import { KioskDevicesService } from './kiosk-devices.service';
 import type { KioskPrincipal } from './kiosk-sockets';
-import type { KioskWithDevice } from './kiosks.repository';
+import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
 import * as repository from './kiosks.repository';
 import { KIOSK_DOOR_CONSTRAINT } from './kiosks.tables';
 
@@ -33,12 +32,11 @@ export class KiosksService implements OnModuleInit {
     private readonly devices: KioskDevicesService,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
-    private readonly userSockets: UserSockets,
   ) {}
 
   onModuleInit(): void {
-    this.doors.doorUpdated.addHandler(async (transaction, door) => {
-      if (door.retiredAt) await this.retireAndUnpair(transaction, { doorId: door.id });
+    this.doors.doorUpdated.addHandler(async (transaction, { id, communityId, retiredAt }) => {
+      if (retiredAt) await this.retireAndUnpair(transaction, { communityId, doorId: id });
     });
   }
 
@@ -48,11 +46,14 @@ export class KiosksService implements OnModuleInit {
   }
 
   async createKiosk(communityId: string, { doorId, name }: CreateKioskInput): Promise<Kiosk> {
-    const door = await this.doors.getDoor(communityId, doorId);
-    const row = await repository
-      .insertKiosk(this.database, { communityId, doorId: door.id, name })
-      .catch(translateDuplicateDoor);
-    this.emitDoorsUpdate(communityId);
+    const row = await this.database.runTransaction(async (transaction) => {
+      const isInService = await this.doors.lockDoorInService(transaction, communityId, doorId);
+      if (!isInService) throw createNotFoundError('door');
+      return repository
+        .insertKiosk(transaction, { communityId, doorId, name })
+        .catch(translateDuplicateDoor);
+    });
+    this.doors.emitDoorsUpdate(communityId);
     return this.toKiosk({ ...row, device: null });
   }
 
@@ -63,11 +64,11 @@ export class KiosksService implements OnModuleInit {
   }
 
   async retireKiosk(communityId: string, kioskId: string): Promise<void> {
-    const kiosk = await this.getKiosk(communityId, kioskId);
-    await this.database.runTransaction((transaction) =>
-      this.retireAndUnpair(transaction, { kioskId: kiosk.id }),
+    const wasRetired = await this.database.runTransaction((transaction) =>
+      this.retireAndUnpair(transaction, { communityId, kioskId }),
     );
-    this.emitDoorsUpdate(communityId);
+    if (!wasRetired) throw createNotFoundError('kiosk');
+    this.doors.emitDoorsUpdate(communityId);
   }
 
   async createPairingCode(communityId: string, kioskId: string): Promise<PairingCode> {
@@ -94,17 +95,11 @@ export class KiosksService implements OnModuleInit {
     return this.toKiosk(row);
   }
 
-  private async retireAndUnpair(
-    transaction: Transaction,
-    target: { kioskId: string } | { doorId: string },
-  ): Promise<void> {
-    const kioskId = await repository.retireKiosk(transaction, target, this.clock.getNow());
+  /** Returns false when no kiosk in service matches `filter`. */
+  private async retireAndUnpair(transaction: Transaction, filter: KioskFilter): Promise<boolean> {
+    const kioskId = await repository.retireKiosk(transaction, filter, this.clock.getNow());
     if (kioskId) await this.devices.removeDevice(transaction, kioskId);
-  }
-
-  /** Door.kioskId has changed. */
-  private emitDoorsUpdate(communityId: string): void {
-    this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
+    return kioskId !== undefined;
   }
 
   private toKiosk({ id, communityId, doorId, name, device, retiredAt }: KioskWithDevice): Kiosk {

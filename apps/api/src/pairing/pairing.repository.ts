@@ -16,29 +16,25 @@ export async function upsertCode(executor: Executor, row: PairingCodeRow): Promi
   await upsertCodeQuery(executor).execute(row);
 }
 
-/** Deletes and returns the code, unless it is missing or expired. */
-export async function claimCode(
-  { orm }: Executor,
-  code: Pick<PairingCodeRow, 'targetKind' | 'codeHash'>,
-  now: Date,
-): Promise<PairingCodeRow | undefined> {
-  const [row] = await orm
+const claimCodeQuery = prepareQuery('claim_pairing_code', (orm) =>
+  orm
     .delete(pairingCodes)
     .where(
       and(
-        eq(pairingCodes.codeHash, code.codeHash),
-        eq(pairingCodes.targetKind, code.targetKind),
-        gt(pairingCodes.expiresAt, now),
+        eq(pairingCodes.codeHash, sql.placeholder('codeHash')),
+        eq(pairingCodes.targetKind, sql.placeholder('targetKind')),
+        gt(pairingCodes.expiresAt, sql.placeholder('now')),
       ),
     )
-    .returning();
-  return row;
-}
-
-const deleteCodeQuery = prepareQuery('delete_pairing_code', (orm) =>
-  orm.delete(pairingCodes).where(eq(pairingCodes.targetId, sql.placeholder('targetId'))),
+    .returning(),
 );
 
-export async function deleteCode(executor: Executor, targetId: string): Promise<void> {
-  await deleteCodeQuery(executor).execute({ targetId });
+/** Deletes and returns the code, unless it is missing or expired. */
+export async function claimCode(
+  executor: Executor,
+  code: Pick<PairingCodeRow, 'targetKind' | 'codeHash'>,
+  now: Date,
+): Promise<PairingCodeRow | undefined> {
+  const [row] = await claimCodeQuery(executor).execute({ ...code, now });
+  return row;
 }

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
-import { createFieldError } from '../http/api-error';
+import { type ApiError, createFieldError } from '../http/api-error';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
 import { SecretsService } from '../secrets/secrets.service';
 import { createOneTimeCode } from '../secrets/tokens';
@@ -17,12 +17,26 @@ const FAILURES_PER_ADDRESS: RateLimit = {
   windowSeconds: 900,
 };
 
-export type PairingTarget = Pick<PairingCodeRow, 'targetKind' | 'targetId' | 'communityId'>;
+type PairingTarget = Pick<PairingCodeRow, 'targetKind' | 'targetId' | 'communityId'>;
 
 interface PairingAttempt {
   targetKind: PairingTarget['targetKind'];
   pairingCode: string;
   ipAddress: string;
+}
+
+interface PairingSteps<Result> {
+  /** Blocks the target's retirement. Returns false when it is already retired. */
+  lockTarget(transaction: Transaction, target: PairingTarget): Promise<boolean>;
+  replaceDevice(transaction: Transaction, targetId: string): Promise<Result>;
+}
+
+function createInvalidCodeError(cause: string): ApiError {
+  return createFieldError(
+    'pairingCode',
+    `${cause} Ask a manager for a new one.`,
+    'invalid_pairing_code',
+  );
 }
 
 /** Single-use codes with which a door controller or a kiosk obtains its token. */
@@ -46,27 +60,20 @@ export class PairingService {
     return { pairingCode: formatOneTimeCode(code), expiresAt: expiresAt.toISOString() };
   }
 
-  deleteCode(transaction: Transaction, targetId: string): Promise<void> {
-    return repository.deleteCode(transaction, targetId);
-  }
-
-  /** Spends the code and runs `pairDevice` in one transaction. */
+  /** Spends the code and runs `steps` in one transaction. */
   redeemCode<Result>(
     { targetKind, pairingCode, ipAddress }: PairingAttempt,
-    pairDevice: (transaction: Transaction, target: PairingTarget) => Promise<Result>,
+    steps: PairingSteps<Result>,
   ): Promise<Result> {
     const code = { targetKind, codeHash: this.hashCode(pairingCode) };
     return this.rateLimits.limitFailures(FAILURES_PER_ADDRESS, ipAddress, () =>
       this.database.runTransaction(async (transaction) => {
         const target = await repository.claimCode(transaction, code, this.clock.getNow());
-        if (!target) {
-          throw createFieldError(
-            'pairingCode',
-            'That pairing code is wrong, used or expired. Ask a manager for a new one.',
-            'invalid_pairing_code',
-          );
+        if (!target) throw createInvalidCodeError('That pairing code is wrong, used or expired.');
+        if (!(await steps.lockTarget(transaction, target))) {
+          throw createInvalidCodeError(`That code belongs to a ${targetKind} that was retired.`);
         }
-        return pairDevice(transaction, target);
+        return steps.replaceDevice(transaction, target.targetId);
       }),
     );
   }

@@ -3,7 +3,6 @@ import { SessionsService } from '../auth/sessions.service';
 import type { Transaction } from '../database/database';
 import { KioskDevicesService } from '../kiosks/kiosk-devices.service';
 import { KioskSockets } from '../kiosks/kiosk-sockets';
-import { selectUserMemberships } from '../memberships/memberships.repository';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { UserPrincipal } from '../principals/principals';
 import { type Call, findRecipient } from './call-rules';
@@ -36,7 +35,7 @@ export class CallRevocationsService implements OnModuleInit {
   }
 
   private async removeMember(transaction: Transaction, membershipId: string): Promise<void> {
-    for (const visitId of await selectOpenVisitIds(transaction, membershipId)) {
+    for (const visitId of await selectOpenVisitIds(transaction, { membershipId })) {
       const call = await this.calls.lockCall(transaction, visitId);
       const recipient = findRecipient(call, membershipId);
       if (call.visit.answeringMembershipId === membershipId) {
@@ -48,14 +47,14 @@ export class CallRevocationsService implements OnModuleInit {
     }
   }
 
-  private async removeSession(transaction: Transaction, user: UserPrincipal): Promise<void> {
-    for (const membership of await selectUserMemberships(transaction, user.userId)) {
-      for (const visitId of await selectOpenVisitIds(transaction, membership.id)) {
-        const call = await this.calls.lockCall(transaction, visitId);
-        if (call.visit.answeringSessionId === user.sessionId)
-          await this.calls.endCall(transaction, call);
-        else this.removePeers(transaction, call, [user.sessionId]);
-      }
+  private async removeSession(
+    transaction: Transaction,
+    { userId, sessionId }: UserPrincipal,
+  ): Promise<void> {
+    for (const visitId of await selectOpenVisitIds(transaction, { userId })) {
+      const call = await this.calls.lockCall(transaction, visitId);
+      if (call.visit.answeringSessionId === sessionId) await this.calls.endCall(transaction, call);
+      else this.removePeers(transaction, call, [sessionId]);
     }
   }
 

@@ -44,10 +44,12 @@ export function findAnswerRefusal(
   now: Date,
 ): ApiError | null {
   if (!recipientState) return createNotFoundError('call');
-  if (recipientState !== 'called' || !isCallInProgress(visit, now))
+  if (recipientState !== 'called' || !isCallInProgress(visit, now)) {
     return createConflictError('call_ended', 'This call has ended');
-  if (!isSessionInCall(visit, member.sessionId, now))
+  }
+  if (!isSessionInCall(visit, member.sessionId, now)) {
     return createConflictError('answered_elsewhere', 'This call was answered on another device');
+  }
   return null;
 }
 

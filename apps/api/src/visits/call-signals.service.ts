@@ -36,8 +36,9 @@ export class CallSignalsService {
 
   private async getSessionVisit(visitId: string, sessionId: string): Promise<VisitRow> {
     const visit = await findSessionVisit(this.database, visitId, sessionId);
-    if (!visit || !isSessionInCall(visit, sessionId, this.clock.getNow()))
+    if (!visit || !isSessionInCall(visit, sessionId, this.clock.getNow())) {
       throw createNotFoundError('call');
+    }
     return visit;
   }
 }

@@ -4,7 +4,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
-import { type ApiError, createNotFoundError } from '../http/api-error';
+import { type ApiError, createNotFoundError, createUnauthenticatedError } from '../http/api-error';
 import { KioskSockets } from '../kiosks/kiosk-sockets';
 import { NotificationsService } from '../notifications/notifications.service';
 import type { MemberPrincipal } from '../principals/principals';
@@ -34,6 +34,7 @@ export class CallsService {
   async lockCall(transaction: Transaction, visitId: string): Promise<Call> {
     const visit = await lockVisit(transaction, visitId);
     if (!visit) throw createNotFoundError('call');
+    // A second statement, because the first one's snapshot predates its wait for the lock.
     return { visit, recipients: await selectRecipients(transaction, visitId) };
   }
 
@@ -53,7 +54,12 @@ export class CallsService {
     member: MemberPrincipal,
   ): Promise<ApiError | null> {
     const now = this.clock.getNow();
-    const recipientState = findRecipient(call, member.membershipId)?.state ?? null;
+    const recipient = findRecipient(call, member.membershipId);
+    // A device that signed out during its request would take the call and never connect.
+    if (recipient && !recipient.sessionIds.includes(member.sessionId)) {
+      return createUnauthenticatedError();
+    }
+    const recipientState = recipient?.state ?? null;
     const refusal = findAnswerRefusal({ visit: call.visit, recipientState }, member, now);
     if (refusal || call.visit.callState === 'answered') return refusal;
 

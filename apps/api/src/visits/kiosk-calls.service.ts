@@ -1,23 +1,23 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
-import { type CallState, type LatestCall, type PlacedCall } from '@foyer/contracts/visits';
+import type { CallState, LatestCall, PlacedCall } from '@foyer/contracts/visits';
 import { Inject, Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { Clock } from '../adapters/clock';
 import { CONFIG, type Config } from '../config/config';
 import { Database, type Transaction } from '../database/database';
 import { createNotFoundError } from '../http/api-error';
+import { KioskDevicesService } from '../kiosks/kiosk-devices.service';
 import type { KioskPrincipal } from '../kiosks/kiosk-sockets';
-import { lockKioskInService } from '../kiosks/kiosks.repository';
 import { UserSockets } from '../realtime/user-sockets';
 import { toKioskCall } from './call-rules';
 import { CallsService } from './calls.service';
 import { createIceServers } from './ice-servers';
-import { findUnitResidents, insertRecipients, type UnitResident } from './recipients.repository';
+import type { UnitResident } from './kiosk-calls.repository';
+import * as repository from './kiosk-calls.repository';
 import { ResidentCallsService } from './resident-calls.service';
 import { VisitPhotosService } from './visit-photos.service';
 import type { VisitWithKiosk } from './visits.repository';
-import * as repository from './visits.repository';
 
 // A call that rings nobody lasts as long as a decline takes, so that timing does not reveal it.
 const MIN_SILENT_CALL_MS = 2500;
@@ -61,6 +61,7 @@ export class KioskCallsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly calls: CallsService,
+    private readonly kioskDevices: KioskDevicesService,
     private readonly residentCalls: ResidentCallsService,
     private readonly userSockets: UserSockets,
     private readonly visitPhotos: VisitPhotosService,
@@ -72,38 +73,22 @@ export class KioskCallsService {
     image: Buffer | null,
   ): Promise<PlacedCall> {
     const photoId = image && (await this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image));
-    // Storage can take seconds, during which a resident may move out or turn on Do not disturb.
-    const residents = await findUnitResidents(this.database, kiosk.communityId, unitId);
-    if (!residents) throw createNotFoundError('unit');
-    const visit = createVisit(kiosk, {
-      unitId,
-      photoId,
-      callState: getInitialCallState(residents),
-      startedAt: this.clock.getNow(),
-    });
-
-    await this.database.runTransaction(async (transaction) => {
-      if (!(await lockKioskInService(transaction, kiosk.kioskId)))
-        throw createNotFoundError('kiosk');
+    return this.database.runTransaction(async (transaction) => {
+      const residents = await repository.lockUnitResidents(transaction, kiosk.communityId, unitId);
+      if (!residents) throw createNotFoundError('unit');
+      await this.kioskDevices.lockDevice(transaction, kiosk.deviceId);
       await this.endOpenCall(transaction, kiosk.kioskId);
-      await repository.insertVisit(transaction, visit);
-      await insertRecipients(
-        transaction,
-        residents.map(({ membershipId, dnd }) => ({
-          visitId: visit.id,
-          membershipId,
-          state: dnd ? 'skipped' : 'called',
-          startedAt: visit.startedAt,
-        })),
-      );
+
+      const visit = createVisit(kiosk, {
+        unitId,
+        photoId,
+        callState: getInitialCallState(residents),
+        startedAt: this.clock.getNow(),
+      });
+      await repository.insertCall(transaction, visit, residents);
+      transaction.onCommit(() => this.emitRing(visit, residents));
+      return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
     });
-    const calledUserIds = residents.filter(({ dnd }) => !dnd).map(({ userId }) => userId);
-    this.userSockets.emitToUsers(
-      calledUserIds,
-      'call:ring',
-      this.residentCalls.toIncomingCall(visit),
-    );
-    return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
   }
 
   async getLatestCall({ kioskId }: KioskPrincipal): Promise<LatestCall> {
@@ -122,5 +107,10 @@ export class KioskCallsService {
     const visitId = await repository.findOpenVisitId(transaction, kioskId);
     if (!visitId) return;
     await this.calls.endCall(transaction, await this.calls.lockCall(transaction, visitId));
+  }
+
+  private emitRing(visit: VisitWithKiosk, residents: UnitResident[]): void {
+    const userIds = residents.filter(({ dnd }) => !dnd).map(({ userId }) => userId);
+    this.userSockets.emitToUsers(userIds, 'call:ring', this.residentCalls.toIncomingCall(visit));
   }
 }

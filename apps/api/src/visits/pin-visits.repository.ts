@@ -14,11 +14,11 @@ const insertPinVisitQuery = prepareQuery('insert_pin_visit', (orm) =>
   orm
     .insert(visits)
     .values({
-      id: sql.placeholder('id'),
-      communityId: sql.placeholder('communityId'),
-      kioskId: sql.placeholder('kioskId'),
-      unitId: sql.placeholder('unitId'),
-      requestId: sql.placeholder('requestId'),
+      id: createValuePlaceholder('id'),
+      communityId: createValuePlaceholder('communityId'),
+      kioskId: createValuePlaceholder('kioskId'),
+      unitId: createValuePlaceholder('unitId'),
+      requestId: createValuePlaceholder('requestId'),
       callState: 'pin',
       hasRung: false,
       startedAt: createValuePlaceholder('startedAt'),

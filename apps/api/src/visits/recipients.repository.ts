@@ -2,17 +2,11 @@ import { and, desc, eq, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
 import { sessions } from '../auth/auth.tables';
 import type { Executor } from '../database/database';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { kiosks } from '../kiosks/kiosks.tables';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
-import { units } from '../units/units.tables';
 import { type VisitWithKiosk, visitSelection } from './visits.repository';
 import { type VisitRecipientRow, type VisitRow, visitRecipients, visits } from './visits.tables';
-
-export interface UnitResident {
-  membershipId: string;
-  userId: string;
-  dnd: boolean;
-}
 
 export interface Recipient extends Pick<VisitRecipientRow, 'membershipId' | 'state'> {
   userId: string;
@@ -27,38 +21,6 @@ export interface MemberVisit {
 
 const isCalled = eq(visitRecipients.state, 'called');
 const isRecipientMembership = eq(memberships.id, visitRecipients.membershipId);
-
-const unitResidentsQuery = prepareQuery('call_unit_residents', (orm) =>
-  orm
-    .select({
-      resident: { membershipId: memberships.id, userId: memberships.userId, dnd: memberships.dnd },
-    })
-    .from(units)
-    .leftJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
-    .where(
-      and(
-        eq(units.id, sql.placeholder('unitId')),
-        eq(units.communityId, sql.placeholder('communityId')),
-      ),
-    ),
-);
-
-/** Returns undefined when the community has no such unit, and [] for a vacant one. */
-export async function findUnitResidents(
-  executor: Executor,
-  communityId: string,
-  unitId: string,
-): Promise<UnitResident[] | undefined> {
-  const rows = await unitResidentsQuery(executor).execute({ communityId, unitId });
-  return rows.length === 0 ? undefined : rows.flatMap((row) => row.resident ?? []);
-}
-
-export async function insertRecipients(
-  { orm }: Executor,
-  rows: (typeof visitRecipients.$inferInsert)[],
-): Promise<void> {
-  if (rows.length > 0) await orm.insert(visitRecipients).values(rows);
-}
 
 const recipientsQuery = prepareQuery('visit_recipients', (orm) =>
   orm
@@ -178,16 +140,29 @@ export function selectUserVisits(
   return userVisitsQuery(executor).execute(filter);
 }
 
+const openVisitIdsQuery = prepareQueryVariants(
+  'recipient_open_visit_ids',
+  {
+    membership: eq(memberships.id, sql.placeholder('membershipId')),
+    user: eq(memberships.userId, sql.placeholder('userId')),
+  },
+  (orm, condition) =>
+    orm
+      .select({ id: visits.id })
+      .from(memberships)
+      .innerJoin(visitRecipients, isRecipientMembership)
+      .innerJoin(visits, and(eq(visits.id, visitRecipients.visitId), isNull(visits.endedAt)))
+      .where(condition)
+      .orderBy(visits.id),
+);
+
+/** In the order in which to lock them. */
 export async function selectOpenVisitIds(
-  { orm }: Executor,
-  membershipId: string,
+  executor: Executor,
+  recipient: { membershipId: string } | { userId: string },
 ): Promise<string[]> {
-  const rows = await orm
-    .select({ id: visits.id })
-    .from(visits)
-    .innerJoin(visitRecipients, eq(visitRecipients.visitId, visits.id))
-    .where(and(eq(visitRecipients.membershipId, membershipId), isNull(visits.endedAt)));
-  return rows.map((row) => row.id);
+  const query = openVisitIdsQuery(executor, 'userId' in recipient ? 'user' : 'membership');
+  return (await query.execute(recipient)).map((row) => row.id);
 }
 
 const dismissVisitsQuery = prepareQuery('dismiss_visits', (orm) =>

@@ -1,6 +1,6 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
-import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { kiosks } from '../kiosks/kiosks.tables';
 import { type VisitRow, visits } from './visits.tables';
@@ -17,15 +17,7 @@ export const visitSelection = {
 };
 const hasVisitId = eq(visits.id, sql.placeholder('id'));
 
-const insertVisitQuery = prepareQuery('insert_visit', (orm) =>
-  orm.insert(visits).values(createRowPlaceholders(visits)),
-);
-
-export async function insertVisit(executor: Executor, row: VisitRow): Promise<void> {
-  await insertVisitQuery(executor).execute(row);
-}
-
-// The lock makes concurrent answers, declines and timeouts of one call take turns.
+// The lock serializes the answers, declines and timeouts of one call.
 const lockVisitQuery = prepareQuery('lock_visit', (orm) =>
   orm
     .select(visitSelection)
@@ -79,38 +71,6 @@ export async function markDoorOpened(
   return row?.kioskId;
 }
 
-const latestKioskVisitQuery = prepareQuery('latest_kiosk_visit', (orm) =>
-  orm
-    .select()
-    .from(visits)
-    .where(and(eq(visits.kioskId, sql.placeholder('kioskId')), ne(visits.callState, 'pin')))
-    .orderBy(desc(visits.startedAt), desc(visits.id))
-    .limit(1),
-);
-
-export async function findLatestKioskVisit(
-  executor: Executor,
-  kioskId: string,
-): Promise<VisitRow | undefined> {
-  const [visit] = await latestKioskVisitQuery(executor).execute({ kioskId });
-  return visit;
-}
-
-const openKioskVisitQuery = prepareQuery('open_kiosk_visit', (orm) =>
-  orm
-    .select({ id: visits.id })
-    .from(visits)
-    .where(and(eq(visits.kioskId, sql.placeholder('kioskId')), isNull(visits.endedAt))),
-);
-
-export async function findOpenVisitId(
-  executor: Executor,
-  kioskId: string,
-): Promise<string | undefined> {
-  const [visit] = await openKioskVisitQuery(executor).execute({ kioskId });
-  return visit?.id;
-}
-
 const openVisitsQuery = prepareQuery('open_visits', (orm) =>
   orm.select().from(visits).where(isNull(visits.endedAt)),
 );
@@ -126,6 +86,13 @@ export async function updateSeenAt(
   changes: { kioskSeenAt: Date } | { residentSeenAt: Date },
 ): Promise<void> {
   const visitIds = seenVisits.map((visit) => visit.id);
-  if (visitIds.length > 0)
-    await orm.update(visits).set(changes).where(inArray(visits.id, visitIds));
+  if (visitIds.length === 0) return;
+  // Locking in id order prevents a deadlock with the sweep of another process.
+  const lockedIds = orm
+    .select({ id: visits.id })
+    .from(visits)
+    .where(inArray(visits.id, visitIds))
+    .orderBy(visits.id)
+    .for('no key update');
+  await orm.update(visits).set(changes).where(inArray(visits.id, lockedIds));
 }

@@ -10,13 +10,22 @@ it.each([
   [{}, { audience: 'all_residents', building: null }],
   [{ building: 'North' }, { audience: 'building', building: 'North' }],
   [{ audience: 'managers' }, { audience: 'managers', building: null }],
-  [{ audience: 'building' }, { code: 'invalid_input' }],
-])('answers a new door with %j with %j', async (input, expectedBody) => {
+])('creates a door from %j with the policy %j', async (input, expectedBody) => {
   const { manager, path } = await createTestCommunity(api);
 
   const response = await manager.post(`${path}/doors`, { name: 'Lobby', ...input });
 
   expect(response.body).toMatchObject(expectedBody);
+});
+
+it('refuses the audience "building" without a building', async () => {
+  const { manager, path } = await createTestCommunity(api);
+
+  const response = await manager.post(`${path}/doors`, { name: 'Lobby', audience: 'building' });
+
+  expect(response.body.fieldErrors).toEqual({
+    building: 'Choose the building whose residents may open this door',
+  });
 });
 
 it('lists only the doors that a resident may open', async () => {

@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { FileStorage } from '../../src/adapters/file-storage';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, createTestCommunity } from '../support/factories';
+import { sendBeforeCommit } from '../support/races';
+import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
+import { placeCall } from '../support/test-kiosks';
 import { connectDevice, createCallFixture } from './call-fixture';
 
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
 
-beforeEach(() => api.clock.setTime(new Date()));
+beforeEach(async () => {
+  // sendBeforeCommit must not pause the transaction in which an earlier test's call times out.
+  await api.runQuery('update visits set ended_at = now() where ended_at is null');
+  api.clock.setTime(new Date());
+});
 
 function sendSignal(sender, { visitId }, fields = {}) {
   return sender.socket.emitWithAck('call:signal', {
@@ -20,7 +26,7 @@ function sendSignal(sender, { visitId }, fields = {}) {
 }
 
 describe('Open door', () => {
-  it('answers a ringing call and sets openedDoor', async () => {
+  it('opens the kiosk’s door', async () => {
     const { door, ana, startCall } = await createCallFixture(community);
     const call = await startCall();
 
@@ -31,6 +37,14 @@ describe('Open door', () => {
       method: 'kiosk',
       relayStatus: 'pulsed',
     });
+  });
+
+  it('records a ringing call as answered, with openedDoor', async () => {
+    const { ana, startCall } = await createCallFixture(community);
+    const call = await startCall();
+
+    await call.unlockAs(ana);
+
     expect(await call.getVisit()).toMatchObject({ callState: 'answered', openedDoor: true });
   });
 
@@ -128,17 +142,21 @@ describe('signalling', () => {
     expect(anaTablet.listEvents('call:signal')).toEqual([]);
   });
 
-  it('is refused from and to a resident of another unit', async () => {
-    const { kiosk, startCall } = await createCallFixture(community);
+  it('is refused from a resident of another unit', async () => {
+    const call = await (await createCallFixture(community)).startCall();
     const neighbor = await connectDevice(await createResident(community));
+
+    expect((await sendSignal(neighbor, call)).error.code).toBe('not_found');
+  });
+
+  it('is refused when it addresses a resident of another unit', async () => {
+    const { kiosk, startCall } = await createCallFixture(community);
+    const neighbor = await createResident(community);
     const call = await startCall();
 
-    const replies = [
-      await sendSignal(neighbor, call),
-      await sendSignal(kiosk, call, { peerId: neighbor.sessionId }),
-    ];
+    const reply = await sendSignal(kiosk, call, { peerId: neighbor.sessionId });
 
-    expect(replies.map((reply) => reply.error.code)).toEqual(['not_found', 'not_found']);
+    expect(reply.error.code).toBe('not_found');
   });
 
   it('is refused from another kiosk', async () => {
@@ -161,26 +179,11 @@ describe('signalling', () => {
 });
 
 describe('revocation', () => {
-  it('does not call a resident who moves out while the entry photo is stored', async () => {
-    const { ana, ben, startCall } = await createCallFixture(community);
-    vi.spyOn(api.app.get(FileStorage), 'writeFile').mockImplementationOnce(async () => {
-      await community.manager.delete(`${community.path}/memberships/${ben.membershipId}`);
-    });
-
-    const { visitId } = await startCall();
-
-    expect(
-      await api.runQuery('select membership_id from visit_recipients where visit_id = $1', [
-        visitId,
-      ]),
-    ).toEqual([{ membership_id: ana.membershipId }]);
-  });
-
-  const moveOut = ({ membershipId }) =>
-    community.manager.delete(`${community.path}/memberships/${membershipId}`).expect(204);
   const signOut = (device) => device.delete('/auth/sessions/current').expect(204);
+  const unpairKiosk = (kiosk) =>
+    community.manager.delete(`${community.path}/kiosks/${kiosk.id}/device`).expect(204);
   const revocations = [
-    ['a move-out', moveOut],
+    ['a move-out', (resident) => moveOut(community, resident)],
     ['a sign-out', signOut],
   ];
 
@@ -213,8 +216,45 @@ describe('revocation', () => {
     const { kiosk, startCall } = await createCallFixture(community);
     const call = await startCall();
 
-    await community.manager.delete(`${community.path}/kiosks/${kiosk.id}/device`);
+    await unpairKiosk(kiosk);
 
     expect(await call.getVisit()).toMatchObject({ callState: 'missed', isEnded: true });
+  });
+
+  it('does not call a resident whose move-out has not committed', async () => {
+    const { ana, ben, startCall } = await createCallFixture(community);
+
+    const [, { visitId }] = await sendBeforeCommit(api, () => moveOut(community, ben), startCall);
+
+    expect(
+      await api.runQuery('select membership_id from visit_recipients where visit_id = $1', [
+        visitId,
+      ]),
+    ).toEqual([{ membership_id: ana.membershipId }]);
+  });
+
+  it('refuses a call from a kiosk whose unpairing has not committed', async () => {
+    const { kiosk, ana } = await createCallFixture(community);
+
+    const [, response] = await sendBeforeCommit(
+      api,
+      () => unpairKiosk(kiosk),
+      () => placeCall(kiosk, ana.unit.id),
+    );
+
+    expect(response.status).toBe(401);
+  });
+
+  it.each(revocations)('keeps ringing after an answer during %s', async (_name, revokeAccess) => {
+    const { ben, startCall } = await createCallFixture(community);
+    const call = await startCall();
+
+    await sendBeforeCommit(
+      api,
+      () => revokeAccess(ben),
+      () => call.answerAs(ben),
+    );
+
+    expect(await call.getVisit()).toMatchObject({ callState: 'ringing' });
   });
 });

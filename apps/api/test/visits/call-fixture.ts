@@ -32,7 +32,7 @@ export async function createCallFixture(community, doorInput) {
   const anaTablet = await connectDevice(await createUser(api, { email: ana.email }));
   const ben = await connectDevice(await createResident(community, { unit: ana.unit }));
 
-  async function startCall({ unitId = ana.unit.id, photo } = {}) {
+  async function startCall({ unitId = ana.unit.id, photo = null } = {}) {
     const { body } = await placeCall(kiosk, unitId, photo).expect(201);
     const { visitId } = body;
     const visitPath = `${path}/visits/${visitId}`;

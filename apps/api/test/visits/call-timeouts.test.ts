@@ -49,9 +49,9 @@ it('ends a call that was placed before a restart', async () => {
 });
 
 it.each([
-  [299, false],
-  [300, true],
-])('an answered call after %i seconds has isEnded = %s', async (seconds, isEnded) => {
+  ['keeps', 299, false],
+  ['ends', 300, true],
+])('%s an answered call after %i seconds', async (_verb, seconds, isEnded) => {
   const { ana, startCall } = await createCallFixture(community);
   const call = await startCall();
   await call.answerAs(ana);
@@ -73,19 +73,16 @@ it('ends a call whose kiosk stays disconnected for 15 seconds', async () => {
 });
 
 it.each([
-  [14, false],
-  [15, true],
-])(
-  'a call whose resident is disconnected for %i seconds has isEnded = %s',
-  async (seconds, isEnded) => {
-    const { ana, startCall } = await createCallFixture(community);
-    const call = await startCall();
-    await call.answerAs(ana);
-    ana.socket.disconnect();
-    await expect.poll(() => api.app.get(UserSockets).hasLocalSession(ana.sessionId)).toBe(false);
+  ['keeps', 14, false],
+  ['ends', 15, true],
+])('%s a call whose resident is disconnected for %i seconds', async (_verb, seconds, isEnded) => {
+  const { ana, startCall } = await createCallFixture(community);
+  const call = await startCall();
+  await call.answerAs(ana);
+  ana.socket.disconnect();
+  await expect.poll(() => api.app.get(UserSockets).hasLocalSession(ana.sessionId)).toBe(false);
 
-    await advanceAndSweep(api, { seconds });
+  await advanceAndSweep(api, { seconds });
 
-    expect(await call.getVisit()).toMatchObject({ isEnded });
-  },
-);
+  expect(await call.getVisit()).toMatchObject({ isEnded });
+});

@@ -3,7 +3,7 @@ import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
-import { createPairedKiosk, placeCall } from '../support/test-kiosks';
+import { createPairedKiosk, ENTRY_PHOTO, placeCall } from '../support/test-kiosks';
 import { advanceAndSweep, connectDevice, createCallFixture, enableDnd } from './call-fixture';
 
 const api = await setUpTestApi({
@@ -53,7 +53,7 @@ describe('placing a call', () => {
 
   it('gives the resident a photo URL that expires within 4 minutes', async () => {
     const { ana, startCall } = await createCallFixture(community);
-    await startCall();
+    await startCall({ photo: ENTRY_PHOTO });
     const [{ photoUrl }] = (await ana.get('/calls')).body.activeCalls;
     await request(api.url).get(photoUrl).expect(200);
 
@@ -93,15 +93,16 @@ describe('placing a call', () => {
 
   it('refuses the 11th call to one unit', async () => {
     const { kiosk, ana, startCall } = await createCallFixture(community);
-    for (let callCount = 0; callCount < 10; callCount++) await startCall({ photo: null });
+    for (let callCount = 0; callCount < 10; callCount++) await startCall();
 
     expect((await placeCall(kiosk, ana.unit.id, null)).status).toBe(429);
   });
 
   it('refuses a kiosk’s 16th call in a minute', async () => {
     const { kiosk, ana, startCall } = await createCallFixture(community);
-    for (let callCount = 0; callCount < 15; callCount++)
-      await startCall({ unitId: (await createUnit(community)).id, photo: null });
+    for (let callCount = 0; callCount < 15; callCount++) {
+      await startCall({ unitId: (await createUnit(community)).id });
+    }
 
     expect((await placeCall(kiosk, ana.unit.id, null)).status).toBe(429);
   });
@@ -124,30 +125,46 @@ describe('Do Not Disturb', () => {
     await enableDnd(community, ana);
     await enableDnd(community, ben);
 
-    const call = await startCall();
+    const call = await startCall({ photo: ENTRY_PHOTO });
 
     expect(await call.getVisit()).toMatchObject({ callState: 'dnd_skipped', hasPhoto: true });
   });
+});
 
-  it.each(['Do Not Disturb', 'a decline', 'a vacant unit'])(
-    'shows the kiosk "calling" and then "unavailable" for %s',
-    async (cause) => {
-      const { kiosk, ana, ben, startCall } = await createCallFixture(community);
-      const unit = cause === 'a vacant unit' ? await createUnit(community) : ana.unit;
-      await enableDnd(community, ben);
-      if (cause === 'Do Not Disturb') await enableDnd(community, ana);
+describe('the kiosk cannot tell why nobody answers', () => {
+  async function callWithDnd({ ana, ben, startCall }) {
+    await enableDnd(community, ana);
+    await enableDnd(community, ben);
+    return startCall();
+  }
 
-      const { body, visitId, hangUpAs } = await startCall({ unitId: unit.id });
-      if (cause === 'a decline') await hangUpAs(ana);
-      await advanceAndSweep(api, { seconds: 6 });
+  async function callAndDecline({ ana, ben, startCall }) {
+    const call = await startCall();
+    await call.hangUpAs(ana);
+    await call.hangUpAs(ben);
+    return call;
+  }
 
-      const call = { visitId, answeringPeerId: null };
-      expect(body).toEqual({ ...call, status: 'calling', iceServers: [expect.any(Object)] });
-      await expect
-        .poll(() => kiosk.listEvents('call:update'))
-        .toEqual([{ ...call, status: 'unavailable' }]);
-    },
-  );
+  async function callVacantUnit({ startCall }) {
+    return startCall({ unitId: (await createUnit(community)).id });
+  }
+
+  it.each([
+    ['Do Not Disturb', callWithDnd],
+    ['a decline', callAndDecline],
+    ['a vacant unit', callVacantUnit],
+  ])('it sees "calling" and then "unavailable" for %s', async (_cause, placeUnansweredCall) => {
+    const fixture = await createCallFixture(community);
+
+    const { body, visitId } = await placeUnansweredCall(fixture);
+    await advanceAndSweep(api, { seconds: 6 });
+
+    const call = { visitId, answeringPeerId: null };
+    expect(body).toEqual({ ...call, status: 'calling', iceServers: [expect.any(Object)] });
+    await expect
+      .poll(() => fixture.kiosk.listEvents('call:update'))
+      .toEqual([{ ...call, status: 'unavailable' }]);
+  });
 });
 
 describe('answering', () => {
@@ -171,7 +188,10 @@ describe('answering', () => {
       .toMatchObject([true, false, false].map((isAnsweringDevice) => ({ isAnsweringDevice })));
   });
 
-  it.each(['answerAs', 'hangUpAs'])('refuses %s a resident of another unit', async (action) => {
+  it.each([
+    ['an answer', 'answerAs'],
+    ['a decline', 'hangUpAs'],
+  ])('refuses %s by a resident of another unit', async (_name, action) => {
     const call = await (await createCallFixture(community)).startCall();
 
     const response = await call[action](await createResident(community));
@@ -273,7 +293,7 @@ describe('a missed call', () => {
 
     await call.dismissAs(ana);
 
-    expect((await ana.get('/calls')).body.missedCalls).toHaveLength(0);
+    expect((await ana.get('/calls')).body.missedCalls).toEqual([]);
     expect((await ben.get('/calls')).body.missedCalls).toHaveLength(1);
   });
 
