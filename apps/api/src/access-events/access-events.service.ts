@@ -100,8 +100,9 @@ export class AccessEventsService {
   }
 
   emitDoorResult(event: AccessEventRow): void {
-    if (event.userId)
+    if (event.userId) {
       this.userSockets.emitToUsers([event.userId], 'door:result', toAccessEvent(event));
+    }
   }
 
   private async publishRelayStatus(transaction: Transaction, event: AccessEventRow): Promise<void> {

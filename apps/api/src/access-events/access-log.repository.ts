@@ -4,10 +4,11 @@ import type {
   AccessLogOptions,
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
-import { and, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { doors } from '../doors/doors.tables';
 import { sharedKeys } from '../keys/keys.tables';
 import { unitSortKey, units } from '../units/units.tables';
@@ -15,10 +16,6 @@ import { users } from '../users/users.tables';
 import { accessEvents } from './access-events.tables';
 
 type AccessLogRow = Omit<AccessLogEntry, 'at'> & { at: Date };
-
-type LogPageQuery = (executor: Executor) => {
-  execute(parameters: Record<string, unknown>): Promise<AccessLogRow[]>;
-};
 
 const FILTER_CONDITIONS = {
   door: eq(accessEvents.doorId, sql.placeholder('doorId')),
@@ -28,61 +25,52 @@ const FILTER_CONDITIONS = {
   granted: sql`${accessEvents.result} = 'granted'`,
   denied: sql`${accessEvents.result} = 'denied'`,
 };
+type ConditionName = keyof typeof FILTER_CONDITIONS;
 
-const pageQueryByName = new Map<string, LogPageQuery>();
+const logPageQuery = prepareQueryVariants('access_log_page', FILTER_CONDITIONS, (orm, condition) =>
+  orm
+    .select({
+      id: accessEvents.id,
+      doorId: accessEvents.doorId,
+      userId: accessEvents.userId,
+      keyId: accessEvents.keyId,
+      visitId: accessEvents.visitId,
+      method: accessEvents.method,
+      result: accessEvents.result,
+      reason: accessEvents.reason,
+      reasonText: accessEvents.reasonText,
+      relayStatus: accessEvents.relayStatus,
+      at: accessEvents.at,
+      doorName: doors.name,
+      userName: users.displayName,
+      holderName: sharedKeys.holderName,
+      unitLabel: units.label,
+      unitBuilding: units.building,
+    })
+    .from(accessEvents)
+    .innerJoin(doors, eq(doors.id, accessEvents.doorId))
+    .leftJoin(users, eq(users.id, accessEvents.userId))
+    .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
+    .leftJoin(units, eq(units.id, accessEvents.unitId))
+    .where(
+      and(
+        eq(accessEvents.communityId, sql.placeholder('communityId')),
+        gte(accessEvents.at, sql.placeholder('from')),
+        isBeforeCursor(accessEvents.at, accessEvents.id),
+        condition,
+      ),
+    )
+    .orderBy(desc(accessEvents.at), desc(accessEvents.id))
+    .limit(sql.placeholder('rowLimit')),
+);
 
-function preparePageQuery(name: string, conditions: SQL[]): LogPageQuery {
-  return prepareQuery(name, (orm) =>
-    orm
-      .select({
-        id: accessEvents.id,
-        doorId: accessEvents.doorId,
-        userId: accessEvents.userId,
-        keyId: accessEvents.keyId,
-        visitId: accessEvents.visitId,
-        method: accessEvents.method,
-        result: accessEvents.result,
-        reason: accessEvents.reason,
-        reasonText: accessEvents.reasonText,
-        relayStatus: accessEvents.relayStatus,
-        at: accessEvents.at,
-        doorName: doors.name,
-        userName: users.displayName,
-        holderName: sharedKeys.holderName,
-        unitLabel: units.label,
-        unitBuilding: units.building,
-      })
-      .from(accessEvents)
-      .innerJoin(doors, eq(doors.id, accessEvents.doorId))
-      .leftJoin(users, eq(users.id, accessEvents.userId))
-      .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
-      .leftJoin(units, eq(units.id, accessEvents.unitId))
-      .where(
-        and(
-          eq(accessEvents.communityId, sql.placeholder('communityId')),
-          gte(accessEvents.at, sql.placeholder('from')),
-          isBeforeCursor(accessEvents.at, accessEvents.id),
-          ...conditions,
-        ),
-      )
-      .orderBy(desc(accessEvents.at), desc(accessEvents.id))
-      .limit(sql.placeholder('rowLimit')),
-  );
-}
-
-/** Each combination of filters is a statement of its own, so that its plan uses their index. */
-function getPageQuery({ doorId, unitId, method, result }: AccessLogFilter): LogPageQuery {
-  const conditionNames: (keyof typeof FILTER_CONDITIONS)[] = [];
+function getConditionNames({ doorId, unitId, method, result }: AccessLogFilter): ConditionName[] {
+  const conditionNames: ConditionName[] = [];
   if (doorId) conditionNames.push('door');
   if (unitId) conditionNames.push('unit');
   if (method) conditionNames.push('method');
   if (result) conditionNames.push(result);
-
-  const queryName = ['access_log_page', ...conditionNames].join('_');
-  const conditions = conditionNames.map((name) => FILTER_CONDITIONS[name]);
-  const query = pageQueryByName.get(queryName) ?? preparePageQuery(queryName, conditions);
-  pageQueryByName.set(queryName, query);
-  return query;
+  return conditionNames;
 }
 
 export function selectLogPage(
@@ -94,7 +82,7 @@ export function selectLogPage(
   const parameters = { communityId, doorId, unitId, method, from, ...getCursorParameters(query) };
   // An index scan starts at only one upper bound, so `to` serves as the first page's cursor.
   if (to && !cursor) parameters.cursorTime = to;
-  return getPageQuery(query)(executor).execute(parameters);
+  return logPageQuery(executor, ...getConditionNames(query)).execute(parameters);
 }
 
 const doorOptionsQuery = prepareQuery('access_log_door_options', (orm) => {

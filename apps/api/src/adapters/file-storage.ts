@@ -33,7 +33,8 @@ export function isStorageKey(key: string): boolean {
 }
 
 export function validateStorageKey(key: string): string {
-  if (!isStorageKey(key))
+  if (!isStorageKey(key)) {
     throw new RangeError(`key must match ${STORAGE_KEY_PATTERN}, got "${key}"`);
+  }
   return key;
 }

@@ -7,22 +7,32 @@ import { memberships } from '../memberships/memberships.tables';
 import { type BleRevocationRow, bleRevocations } from './ble.tables';
 import { beaconSelection } from './ble-grants.repository';
 
-/** Keeps an INSERT below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
+const upsertRevocationsQuery = prepareQuery('upsert_ble_revocations', (orm) =>
+  orm
+    .insert(bleRevocations)
+    .select(
+      sql`select * from unnest(
+        ${sql.placeholder('doorIds')}::uuid[],
+        ${sql.placeholder('grantIds')}::uuid[],
+        ${sql.placeholder('serialNumbers')}::int[],
+        ${sql.placeholder('expiryTimes')}::timestamptz[])`,
+    )
+    .onConflictDoUpdate({
+      target: [bleRevocations.doorId, bleRevocations.grantId],
+      set: { serialNumber: sql`excluded.serial_number`, expiresAt: sql`excluded.expires_at` },
+    }),
+);
 
 export async function upsertRevocations(
-  { orm }: Executor,
+  executor: Executor,
   rows: BleRevocationRow[],
 ): Promise<void> {
-  for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-    await orm
-      .insert(bleRevocations)
-      .values(rows.slice(index, index + INSERT_BATCH_SIZE))
-      .onConflictDoUpdate({
-        target: [bleRevocations.doorId, bleRevocations.grantId],
-        set: { serialNumber: sql`excluded.serial_number`, expiresAt: sql`excluded.expires_at` },
-      });
-  }
+  await upsertRevocationsQuery(executor).execute({
+    doorIds: rows.map((row) => row.doorId),
+    grantIds: rows.map((row) => row.grantId),
+    serialNumbers: rows.map((row) => row.serialNumber),
+    expiryTimes: rows.map((row) => row.expiresAt),
+  });
 }
 
 export async function deleteExpiredRevocations({ orm }: Executor, now: Date): Promise<void> {

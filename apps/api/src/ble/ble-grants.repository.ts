@@ -1,11 +1,12 @@
 import type { Beacon } from '@foyer/ble-protocol/advertisement';
 import type { DoorAccessPolicy, DoorAccessSubject } from '@foyer/contracts/door-access';
-import { and, eq, gt, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import { sessions } from '../auth/auth.tables';
 import { acquireAdvisoryLock, getLockKey } from '../database/advisory-lock';
 import type { Executor, Transaction } from '../database/database';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
@@ -26,10 +27,6 @@ export type GrantScope =
   | { communityId: string; membershipId: string }
   | { communityId: string; unitId: string }
   | { communityId: string; doorId: string };
-
-interface GrantedDoorsQuery {
-  execute(parameters: Record<string, unknown>): Promise<GrantedDoor[]>;
-}
 
 export const beaconSelection = {
   beaconUuid: doors.beaconUuid,
@@ -77,57 +74,54 @@ export async function upsertGrant(
   await upsertGrantQuery(executor).execute(grant);
 }
 
-function prepareGrantedDoorsQuery(
-  name: string,
-  ...conditions: SQL[]
-): (executor: Executor) => GrantedDoorsQuery {
-  return prepareQuery(name, (orm) =>
-    orm
-      .select({
-        grantId: bleGrants.id,
-        doorId: doors.id,
-        serialNumber: bleGrants.serialNumber,
-        expiresAt: bleGrants.expiresAt,
-        isActive: sql<boolean>`${and(isNotNull(sessions.id), isCurrentMembership, isDoorInService)}`,
-        member: {
-          communityId: memberships.communityId,
-          role: memberships.role,
-          building: units.building,
-        },
-        policy: {
-          communityId: doors.communityId,
-          audience: doors.audience,
-          building: doors.building,
-        },
-        beacon: beaconSelection,
-      })
-      .from(bleGrants)
-      .innerJoin(doors, sql`${doors.id} = any(${bleGrants.doorIds})`)
-      .innerJoin(memberships, eq(memberships.id, bleGrants.membershipId))
-      .leftJoin(units, eq(units.id, memberships.unitId))
-      .leftJoin(sessions, eq(sessions.id, bleGrants.sessionId))
-      .where(and(gt(bleGrants.expiresAt, sql.placeholder('now')), ...conditions)),
-  );
-}
+const SCOPE_CONDITIONS = {
+  session: eq(bleGrants.sessionId, sql.placeholder('sessionId')),
+  community: eq(bleGrants.communityId, sql.placeholder('communityId')),
+  membership: eq(bleGrants.membershipId, sql.placeholder('membershipId')),
+  unit: eq(memberships.unitId, sql.placeholder('unitId')),
+  door: eq(doors.id, sql.placeholder('doorId')),
+};
 
-const isOfSession = eq(bleGrants.sessionId, sql.placeholder('sessionId'));
-const isOfCommunity = eq(bleGrants.communityId, sql.placeholder('communityId'));
-const isOfMembership = eq(bleGrants.membershipId, sql.placeholder('membershipId'));
-const isOfUnit = eq(memberships.unitId, sql.placeholder('unitId'));
-const isOfDoor = eq(doors.id, sql.placeholder('doorId'));
-
-const grantQuery = prepareGrantedDoorsQuery('ble_doors_by_grant', isOfSession, isOfMembership);
-const sessionQuery = prepareGrantedDoorsQuery('ble_doors_by_session', isOfSession);
-const memberQuery = prepareGrantedDoorsQuery('ble_doors_by_member', isOfCommunity, isOfMembership);
-const unitQuery = prepareGrantedDoorsQuery('ble_doors_by_unit', isOfCommunity, isOfUnit);
-const doorQuery = prepareGrantedDoorsQuery('ble_doors_by_door', isOfCommunity, isOfDoor);
+const grantedDoorsQuery = prepareQueryVariants('ble_doors', SCOPE_CONDITIONS, (orm, condition) =>
+  orm
+    .select({
+      grantId: bleGrants.id,
+      doorId: doors.id,
+      serialNumber: bleGrants.serialNumber,
+      expiresAt: bleGrants.expiresAt,
+      isActive: sql<boolean>`${and(isNotNull(sessions.id), isCurrentMembership, isDoorInService)}`,
+      member: {
+        communityId: memberships.communityId,
+        role: memberships.role,
+        building: units.building,
+      },
+      policy: {
+        communityId: doors.communityId,
+        audience: doors.audience,
+        building: doors.building,
+      },
+      beacon: beaconSelection,
+    })
+    .from(bleGrants)
+    .innerJoin(doors, sql`${doors.id} = any(${bleGrants.doorIds})`)
+    .innerJoin(memberships, eq(memberships.id, bleGrants.membershipId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(sessions, eq(sessions.id, bleGrants.sessionId))
+    .where(and(gt(bleGrants.expiresAt, sql.placeholder('now')), condition)),
+);
 
 export function selectDoorsOfGrant(
   executor: Executor,
   grant: { sessionId: string; membershipId: string },
   now: Date,
 ): Promise<GrantedDoor[]> {
-  return grantQuery(executor).execute({ ...grant, now });
+  return grantedDoorsQuery(executor, 'session', 'membership').execute({ ...grant, now });
+}
+
+function getConditionNames(scope: GrantScope): (keyof typeof SCOPE_CONDITIONS)[] {
+  if ('sessionId' in scope) return ['session'];
+  if ('membershipId' in scope) return ['community', 'membership'];
+  return ['community', 'unitId' in scope ? 'unit' : 'door'];
 }
 
 export function selectDoorsInScope(
@@ -135,11 +129,7 @@ export function selectDoorsInScope(
   scope: GrantScope,
   now: Date,
 ): Promise<GrantedDoor[]> {
-  const parameters = { ...scope, now };
-  if ('sessionId' in scope) return sessionQuery(executor).execute(parameters);
-  if ('membershipId' in scope) return memberQuery(executor).execute(parameters);
-  if ('unitId' in scope) return unitQuery(executor).execute(parameters);
-  return doorQuery(executor).execute(parameters);
+  return grantedDoorsQuery(executor, ...getConditionNames(scope)).execute({ ...scope, now });
 }
 
 export async function deleteExpiredGrants({ orm }: Executor, now: Date): Promise<void> {

@@ -1,10 +1,15 @@
-import { inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { prepareQuery } from '../database/prepare-query';
 import { photos } from './photos.tables';
 
-export async function expireUploads({ orm }: Executor, uploaderIds: string[]): Promise<void> {
-  await orm
+const expireUploadsQuery = prepareQuery('expire_photo_uploads', (orm) =>
+  orm
     .update(photos)
     .set({ expiresAt: new Date(0) })
-    .where(inArray(photos.uploaderId, uploaderIds));
+    .where(sql`${photos.uploaderId} = any(${sql.placeholder('uploaderIds')})`),
+);
+
+export async function expireUploads(executor: Executor, uploaderIds: string[]): Promise<void> {
+  await expireUploadsQuery(executor).execute({ uploaderIds });
 }

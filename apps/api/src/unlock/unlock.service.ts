@@ -85,7 +85,9 @@ export class UnlockService {
         expiresAt,
       });
     }
-    const settledEvent = await this.waitForRelayStatus(request, event);
+    const settledEvent = await this.waitForRelayStatus(event, {
+      isPublished: isOutcomePublished(request),
+    });
     // Storing a report emits door:result, also when the report is late.
     if (!settledEvent.isReported) this.accessEvents.emitDoorResult(settledEvent);
     return settledEvent;
@@ -102,16 +104,16 @@ export class UnlockService {
         'This request was already used for something else. Try again.',
       );
     }
-    return this.waitForRelayStatus(request, event);
+    // Only the first request knows whether the outcome may go unpublished.
+    return this.waitForRelayStatus(event, { isPublished: true });
   }
 
   private async waitForRelayStatus(
-    request: UnlockRequest,
     event: AccessEventRow,
+    { isPublished }: { isPublished: boolean },
   ): Promise<AccessEventRow> {
     const timeoutMs = event.at.getTime() + RELAY_REPORT_TIMEOUT_MS - this.clock.getNow().getTime();
     if (event.relayStatus !== 'unconfirmed' || event.isReported || timeoutMs <= 0) return event;
-    const isPublished = isOutcomePublished(request);
     const relayStatus = await this.relayReports.waitForReport(event.id, { timeoutMs, isPublished });
     if (relayStatus) return { ...event, relayStatus, isReported: true };
     // Another process may have stored a report whose forwarded copy did not arrive.

@@ -98,10 +98,10 @@ export class VideoFilesService implements OnModuleInit, OnModuleDestroy {
   }
 
   private async deleteUnusedFiles(playbackId: string): Promise<void> {
-    const video = await repository.findVideoByPlaybackId(this.database, playbackId);
-    if (video?.state === 'processing') return;
+    const state = await repository.findVideoState(this.database, playbackId);
+    if (state === 'processing') return;
     await this.deleteTemporaryFiles(playbackId);
-    if (video?.state === 'ready') await this.files.deleteFile(getSourceKey(playbackId));
+    if (state === 'ready') await this.files.deleteFile(getSourceKey(playbackId));
     else await this.files.deletePrefix(getVideoPrefix(playbackId));
   }
 

@@ -8,6 +8,7 @@ import { prepareQuery } from '../database/prepare-query';
 import { type VideoRow, videos } from './videos.tables';
 
 const isInCommunity = eq(videos.communityId, sql.placeholder('communityId'));
+const isCommunityVideo = and(isInCommunity, eq(videos.id, sql.placeholder('videoId')));
 
 const videoPageQuery = prepareQuery('video_page', (orm) =>
   orm
@@ -33,10 +34,7 @@ export function selectVideoPage(
 }
 
 const videoQuery = prepareQuery('video_by_id', (orm) =>
-  orm
-    .select()
-    .from(videos)
-    .where(and(isInCommunity, eq(videos.id, sql.placeholder('videoId')))),
+  orm.select().from(videos).where(isCommunityVideo),
 );
 
 export async function findVideo(
@@ -48,12 +46,19 @@ export async function findVideo(
   return row;
 }
 
-export async function findVideoByPlaybackId(
-  { orm }: Executor,
+const videoStateQuery = prepareQuery('video_state', (orm) =>
+  orm
+    .select({ state: videos.state })
+    .from(videos)
+    .where(eq(videos.playbackId, sql.placeholder('playbackId'))),
+);
+
+export async function findVideoState(
+  executor: Executor,
   playbackId: string,
-): Promise<VideoRow | undefined> {
-  const [row] = await orm.select().from(videos).where(eq(videos.playbackId, playbackId));
-  return row;
+): Promise<VideoState | undefined> {
+  const [row] = await videoStateQuery(executor).execute({ playbackId });
+  return row?.state;
 }
 
 /** Fewest attempts first, so that a video that keeps failing does not delay the others. */
@@ -87,14 +92,15 @@ export async function updateProcessingVideo(
   return rowCount === 1;
 }
 
+const deleteVideoQuery = prepareQuery('delete_video', (orm) =>
+  orm.delete(videos).where(isCommunityVideo).returning(),
+);
+
 export async function deleteVideo(
-  { orm }: Executor,
+  executor: Executor,
   communityId: string,
   videoId: string,
 ): Promise<VideoRow | undefined> {
-  const [row] = await orm
-    .delete(videos)
-    .where(and(eq(videos.id, videoId), eq(videos.communityId, communityId)))
-    .returning();
+  const [row] = await deleteVideoQuery(executor).execute({ communityId, videoId });
   return row;
 }

@@ -28,6 +28,8 @@ const UPLOADS_PER_COMMUNITY: RateLimit = {
 
 @Injectable()
 export class VideosService {
+  private hasFoundFfmpeg = false;
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -69,7 +71,9 @@ export class VideosService {
   ): Promise<Video> {
     const { communityId } = manager;
     await this.rateLimits.consumeAttempt(UPLOADS_PER_COMMUNITY, communityId);
-    if (!(await isFfmpegInstalled())) {
+    // The check starts two processes, so it is repeated only until it succeeds.
+    this.hasFoundFfmpeg ||= await isFfmpegInstalled();
+    if (!this.hasFoundFfmpeg) {
       throw createUnavailableError(
         'ffmpeg_missing',
         'Videos can’t be uploaded until FFmpeg is installed on the Foyer server',

@@ -1,11 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { verifyCredential } from '@foyer/ble-protocol/credential';
-import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { SessionsService } from '../../src/auth/sessions.service';
-import { DoorsService } from '../../src/doors/doors.service';
 import { createDoor, createResident, createTestCommunity, createUser } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
+import { sendBeforeCommit } from '../support/races';
+import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { waitForEvent } from '../support/test-sockets';
 
@@ -36,19 +35,33 @@ async function issueClaims({ resident, community, controller }) {
   );
 }
 
-async function deleteSession(transaction, { resident }) {
-  await transaction.orm.execute(sql`delete from sessions where id = ${resident.sessionId}`);
-  await api.app.get(SessionsService).sessionRevoked.runHandlers(transaction, resident);
+function signOut({ resident }) {
+  return resident.delete('/auth/sessions/current').expect(204);
 }
 
-async function retireDoor(transaction, { door }) {
-  await transaction.orm.execute(sql`update doors set retired_at = now() where id = ${door.id}`);
-  await api.app.get(DoorsService).doorUpdated.runHandlers(transaction, door);
+function retireDoor({ manager, community, door }) {
+  return manager.delete(`${community.path}/doors/${door.id}`).expect(204);
 }
 
 function updateDoor({ manager, community, door }, changes) {
   return manager.patch(`${community.path}/doors/${door.id}`, changes).expect(200);
 }
+
+const ACCESS_LOSSES = [
+  ['a sign-out', signOut],
+  [
+    'a session’s revocation from another device',
+    async ({ resident }) =>
+      (await createUser(api, resident)).delete(`/auth/sessions/${resident.sessionId}`),
+  ],
+  ['a move-out', ({ community, resident }) => moveOut(community, resident)],
+  [
+    'a change of the unit’s building',
+    ({ manager, community, resident }) =>
+      manager.patch(`${community.path}/units/${resident.unit.id}`, { building: 'South' }),
+  ],
+  ['a change to a narrower audience', (fixture) => updateDoor(fixture, { audience: 'managers' })],
+];
 
 describe('issuing', () => {
   it('binds a credential to the door, membership, session and key for 24 hours', async () => {
@@ -89,53 +102,24 @@ describe('issuing', () => {
     });
   });
 
-  it.each([
-    ['sign-out', deleteSession],
-    ['door retirement', retireDoor],
-  ])('signs nothing when a %s commits during the request', async (_name, applyChange) => {
-    const fixture = await createFixture();
-    const listBlockedQueries = () =>
-      api.runQuery(
-        "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'",
+  it.each([...ACCESS_LOSSES, ['the door’s retirement', retireDoor]])(
+    'signs nothing during %s',
+    async (_name, applyChange) => {
+      const fixture = await createFixture();
+
+      const [, response] = await sendBeforeCommit(
+        api,
+        () => applyChange(fixture),
+        () => requestCredentials(fixture.resident, fixture.community),
       );
 
-    const { items } = await api.database.runTransaction(async (transaction) => {
-      await applyChange(transaction, fixture);
-      const items = requestCredentials(fixture.resident, fixture.community).then(
-        ({ body }) => body.items,
-      );
-      await expect.poll(listBlockedQueries).toHaveLength(1);
-      return { items };
-    });
-
-    expect(await items).toEqual([]);
-  });
+      expect(response.body.items).toEqual([]);
+    },
+  );
 });
 
 describe('revocation', () => {
-  it.each([
-    ['sign-out', ({ resident }) => resident.delete('/auth/sessions/current')],
-    [
-      'a session revoked from another device',
-      async ({ resident }) =>
-        (await createUser(api, resident)).delete(`/auth/sessions/${resident.sessionId}`),
-    ],
-    [
-      'a move-out',
-      ({ manager, community, resident }) =>
-        manager.delete(`${community.path}/memberships/${resident.membershipId}`),
-    ],
-    [
-      'a change of the unit’s building',
-      ({ manager, community, resident }) =>
-        manager.patch(`${community.path}/units/${resident.unit.id}`, { building: 'South' }),
-    ],
-    ['a narrower audience', (fixture) => updateDoor(fixture, { audience: 'managers' })],
-    [
-      'the door’s retirement',
-      (fixture) => api.database.runTransaction((transaction) => retireDoor(transaction, fixture)),
-    ],
-  ])('reaches a connected controller after %s', async (_name, applyChange) => {
+  it.each(ACCESS_LOSSES)('reaches a connected controller after %s', async (_name, applyChange) => {
     const fixture = await createFixture();
     const { grantId } = await issueClaims(fixture);
     const changeMessage = waitForEvent(fixture.controller.socket, 'ble:changed');
@@ -147,26 +131,39 @@ describe('revocation', () => {
     expect(revocations).toEqual([{ grantId, serialNumber: 1 }]);
   });
 
+  it('is stored for a retired door', async () => {
+    const fixture = await createFixture();
+    const { grantId } = await issueClaims(fixture);
+
+    await retireDoor(fixture);
+
+    expect(
+      await api.runQuery('select grant_id from ble_revocations where door_id = $1', [
+        fixture.door.id,
+      ]),
+    ).toEqual([{ grant_id: grantId }]);
+  });
+
   it('covers every refresh of a session with one entry', async () => {
     const fixture = await createFixture();
     await Promise.all([issueClaims(fixture), issueClaims(fixture), issueClaims(fixture)]);
 
-    await fixture.resident.delete('/auth/sessions/current');
+    await signOut(fixture);
 
     const { revocations } = await getConfiguration(fixture.controller);
     expect(revocations).toMatchObject([{ serialNumber: 3 }]);
   });
 
-  it('spares the member’s other device', async () => {
+  it('excludes the member’s other device', async () => {
     const fixture = await createFixture();
     await issueClaims({ ...fixture, resident: await createUser(api, fixture.resident) });
 
-    await fixture.resident.delete('/auth/sessions/current');
+    await signOut(fixture);
 
     expect((await getConfiguration(fixture.controller)).revocations).toEqual([]);
   });
 
-  it('spares a credential issued after access was restored', async () => {
+  it('excludes a credential issued after access was restored', async () => {
     const fixture = await createFixture();
     await issueClaims(fixture);
     await updateDoor(fixture, { audience: 'managers' });
@@ -191,7 +188,7 @@ describe('revocation', () => {
   it('is dropped once its credentials have expired', async () => {
     const fixture = await createFixture();
     await issueClaims(fixture);
-    await fixture.resident.delete('/auth/sessions/current');
+    await signOut(fixture);
 
     api.clock.advanceBy({ hours: 24 });
 

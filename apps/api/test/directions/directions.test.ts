@@ -114,16 +114,14 @@ describe('the community’s map', () => {
     expect(response.body.fieldErrors).toEqual(expectedErrors);
   });
 
-  it('cannot be changed by another community’s manager', async () => {
-    const { gate, route } = await createMappedCommunity();
+  it.each([
+    ['set an entrance', 'put', ({ gate }) => `doors/${gate.id}/entrance`, LOBBY],
+    ['remove an entrance', 'delete', ({ gate }) => `doors/${gate.id}/entrance`, undefined],
+    ['remove a route', 'delete', ({ route }) => `building-routes/${route.id}`, undefined],
+  ])('does not let another community’s manager %s', async (_action, method, getSubpath, body) => {
+    const subpath = getSubpath(await createMappedCommunity());
     const { manager, path } = await createTestCommunity(api);
 
-    const responses = await Promise.all([
-      manager.put(`${path}/doors/${gate.id}/entrance`, LOBBY),
-      manager.delete(`${path}/doors/${gate.id}/entrance`),
-      manager.delete(`${path}/building-routes/${route.id}`),
-    ]);
-
-    expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
+    expect((await manager.sendRequest(method, `${path}/${subpath}`, body)).status).toBe(404);
   });
 });

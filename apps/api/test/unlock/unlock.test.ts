@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { DoorsService } from '../../src/doors/doors.service';
 import { createDoor, createResident, createTestCommunity } from '../support/factories';
 import { createOnlineDoor, tapDoor } from '../support/fake-door-controller';
 import { setUpTestApi } from '../support/set-up-test-api';
@@ -22,7 +23,26 @@ async function startUnreportedUnlock() {
   controller.reportedStatus = null;
   const pendingResponse = Promise.resolve(tapDoor(resident, door));
   const command = await waitForEvent(controller.socket, 'door:unlock');
-  return { door, controller, command, pendingResponse };
+  onTestFinished(async () => {
+    await controller.sendReport(command.eventId, 'not_pulsed');
+    await pendingResponse;
+  });
+  return { door, controller, command };
+}
+
+/** Advances the clock during the request, so that 10 ms of the wait for a report remain. */
+async function tapUntilTimeout() {
+  api.clock.setTime(new Date());
+  const doors = api.app.get(DoorsService);
+  const { door, controller } = await createOnlineDoor(community);
+  controller.reportedStatus = null;
+  const pendingCommand = waitForEvent(controller.socket, 'door:unlock');
+  vi.spyOn(doors, 'getDoor').mockImplementationOnce((communityId, doorId) => {
+    api.clock.advanceBy({ seconds: 3.99 });
+    return doors.getDoor(communityId, doorId);
+  });
+  const response = await tapDoor(resident, door);
+  return { door, controller, command: await pendingCommand, response };
 }
 
 describe('a tap', () => {
@@ -143,9 +163,14 @@ describe('a repeated requestId', () => {
 });
 
 describe('a command without a report', () => {
-  it('times out, and a late report corrects its event', async () => {
-    const { door, controller, command, pendingResponse } = await startUnreportedUnlock();
-    expect((await pendingResponse).body.code).toBe('door_timeout');
+  it('times out', async () => {
+    const { response } = await tapUntilTimeout();
+
+    expect(response.body.code).toBe('door_timeout');
+  });
+
+  it('is corrected by a report after the timeout', async () => {
+    const { door, controller, command } = await tapUntilTimeout();
 
     await controller.sendReport(command.eventId, 'pulsed');
 
@@ -162,9 +187,9 @@ describe('a command without a report', () => {
   });
 
   it.each([
-    [2, 'unconfirmed'],
-    [3, 'not_pulsed'],
-  ])('is, when the journal is complete through second %i, %s', async (seconds, expectedStatus) => {
+    ['unconfirmed', 2],
+    ['not_pulsed', 3],
+  ])('is %s when the journal is complete through second %i', async (expectedStatus, seconds) => {
     api.clock.setTime(new Date());
     const { door, controller } = await startUnreportedUnlock();
     api.clock.advanceBy({ seconds });

@@ -3,6 +3,7 @@ import { json } from 'node:stream/consumers';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createResident, createTestCommunity, type TestCommunity } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
+import { startTestApi } from '../support/test-api';
 import { connectSocket, waitForEvent } from '../support/test-sockets';
 import { createClip, uploadClip } from '../support/video-clips';
 import { getLatestVideo, listStoredPaths, publishClip, startUpload } from './video-helpers';
@@ -61,8 +62,10 @@ describe('uploading', () => {
 
   it('is refused without FFmpeg', async () => {
     vi.stubEnv('PATH', api.config.STORAGE_DIRECTORY);
+    const otherApi = await startTestApi(api.config.DATABASE_URL);
+    onTestFinished(otherApi.stop);
 
-    const response = await uploadClip(community, clip);
+    const response = await uploadClip(await createTestCommunity(otherApi), clip);
 
     expect(response.body).toEqual({
       code: 'ffmpeg_missing',
