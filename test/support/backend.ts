@@ -19,14 +19,10 @@ const MAIN_PATH = 'support/backend-process/main.ts';
  * controllers. Jest and Playwright use it, because their compilers cannot load NestJS source.
  */
 export class Backend {
-  readonly anonymous: TestClient;
-
   constructor(
     readonly apiUrl: string,
     readonly controlUrl: string,
-  ) {
-    this.anonymous = new TestClient(apiUrl);
-  }
+  ) {}
 
   /** Calls a function that a file in backend-process/commands/ exports. Values travel as JSON. */
   async runCommand<Result = void>(name: string, ...args: unknown[]): Promise<Result> {

@@ -8,7 +8,7 @@ interface InstalledController {
   shelly: MockShelly;
   stateDirectory: string;
   /** Resolves once the controller is online. A later call reuses the pairing and the journal. */
-  startProcess(environment?: NodeJS.ProcessEnv): Promise<NodeProcess>;
+  startProcess(): Promise<NodeProcess>;
 }
 
 /** Prepares a state directory and a mock relay for the door controller's production build. */
@@ -20,13 +20,12 @@ export async function installController(
   const shelly = await MockShelly.start();
   deployment.cleanup.addCallback(() => shelly.close());
 
-  async function startProcess(environment: NodeJS.ProcessEnv = {}): Promise<NodeProcess> {
+  async function startProcess(): Promise<NodeProcess> {
     const controller = deployment.spawnBuild('apps/door-controller/dist/main.js', [], {
       API_URL: apiUrl,
       STATE_DIRECTORY: stateDirectory,
       RELAY_URL: shelly.url,
       PAIRING_CODE: pairingCode,
-      ...environment,
     });
     await controller.waitForOutput(/Controller online/);
     return controller;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { unlockWithKey } from '@foyer/api/test/key-factories';
+import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import { enterPin, placeCall } from '@foyer/api/test/test-kiosks';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { connectClient, connectKioskClient } from './support/client-socket';
@@ -40,6 +40,22 @@ describe('an unlock', () => {
 
     await expect.poll(() => phone.listEvents('door:result')).toEqual([event]);
     await expect.poll(() => tablet.listEvents('door:result')).toEqual([event]);
+  });
+
+  it('pulses once for 50 concurrent opens of a single-use key at two doors', async () => {
+    const doors = [await community.createOnlineDoor(nodeA), door];
+    const key = await issueKey(await community.createResident(nodeA), doors, { singleUse: true });
+    const keyPerNode = [key, { ...key, holder: nodeB.createClient(key.holder) }];
+    const initialPulseCount = door.pulseTimesMs.length;
+
+    const responses = await Promise.all(
+      Array.from({ length: 50 }, (_, index) =>
+        unlockWithKey(keyPerNode[index % 2], doors[Math.floor(index / 2) % 2]),
+      ),
+    );
+
+    expect(doors.flatMap(({ pulseTimesMs }) => pulseTimesMs)).toHaveLength(initialPulseCount + 1);
+    expect(responses.filter(({ body }) => body.code === 'used')).toHaveLength(49);
   });
 });
 

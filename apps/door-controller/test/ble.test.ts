@@ -3,7 +3,7 @@ import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { decodeBeacon } from '@foyer/ble-protocol/advertisement';
 import { answerChallenge, submitProof } from '@foyer/ble-protocol/exchange';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { issueCredential, PHONE_SECRET_KEY, presentCredential } from './support/ble-credentials';
 import { getFileHandlePrototype } from './support/file-handle-prototype';
 import { InMemoryPeripheral } from './support/in-memory-peripheral';
@@ -32,10 +32,6 @@ function shiftBoardClock(offsetMs) {
   const getSystemTimeMs = Date.now;
   vi.spyOn(Date, 'now').mockImplementation(() => getSystemTimeMs() + offsetMs);
 }
-
-afterEach(() => {
-  vi.restoreAllMocks();
-});
 
 it('advertises the beacon of its door', async () => {
   const { api, peripheral } = await startBleDoor();
@@ -209,8 +205,7 @@ describe('an unpaired controller', () => {
   it('stops advertising and refuses an exchange in progress', async () => {
     const { api, controller, peripheral, credential, relay } = await startBleDoor();
     const phone = peripheral.openConnection();
-    api.token = randomUUID();
-    api.disconnectSockets();
+    api.revokeToken();
     await Promise.allSettled([controller.waitUntilStopped()]);
 
     await presentCredential({ openConnection: () => phone }, credential);

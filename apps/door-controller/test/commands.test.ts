@@ -1,6 +1,6 @@
 import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { ControllerHandle } from '../src/start-controller';
 import { getFileHandlePrototype } from './support/file-handle-prototype';
 import { MockApi } from './support/mock-api';
@@ -19,10 +19,6 @@ async function drainCommands(api: MockApi, controller: ControllerHandle) {
   await forceReconnect(api, controller);
   await controller.stop();
 }
-
-afterEach(() => {
-  vi.restoreAllMocks();
-});
 
 describe('a command', () => {
   it('pulses the relay for 5 s', async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { appendFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pino } from 'pino';
-import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Journal } from '../src/state/journal';
 import { getFileHandlePrototype } from './support/file-handle-prototype';
 import { createStateDirectory } from './support/state-directory';
@@ -22,10 +22,6 @@ async function createJournal() {
   const journal = await openJournal(stateDirectory);
   return { journal, stateDirectory, path: join(stateDirectory, 'journal.jsonl') };
 }
-
-afterEach(() => {
-  vi.restoreAllMocks();
-});
 
 describe('recovery', () => {
   it('restores the last relayStatus of a command', async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
@@ -87,16 +86,11 @@ describe('pairing', () => {
 });
 
 describe('a rejected token', () => {
-  function revokeToken(api: MockApi) {
-    api.token = randomUUID();
-    api.disconnectSockets();
-  }
-
   it('stops the controller and says how to pair again', async () => {
     const api = await MockApi.start();
     const { controller } = await startOnlineController(api);
 
-    revokeToken(api);
+    api.revokeToken();
 
     await expect(controller.waitUntilStopped()).rejects.toThrow('Set PAIRING_CODE to a new code');
   });
@@ -106,7 +100,7 @@ describe('a rejected token', () => {
     const { controller, stateDirectory } = await startOnlineController(api);
     api.isRefusingReports = true;
     const report = await waitForReport(api, api.sendCommand());
-    revokeToken(api);
+    api.revokeToken();
     await Promise.allSettled([controller.waitUntilStopped()]);
 
     await startOnlineController(api, { stateDirectory });

@@ -1,9 +1,5 @@
 import type { ControllerConfig } from '@foyer/door-controller/config';
-import {
-  type ControllerAdapters,
-  type ControllerHandle,
-  startController,
-} from '@foyer/door-controller/start-controller';
+import { type ControllerHandle, startController } from '@foyer/door-controller/start-controller';
 import { FakeRelay } from '@foyer/door-controller/test/fake-relay';
 import { InMemoryPeripheral } from '@foyer/door-controller/test/in-memory-peripheral';
 
@@ -11,11 +7,6 @@ import { InMemoryPeripheral } from '@foyer/door-controller/test/in-memory-periph
 export class DoorHardware {
   readonly relay = new FakeRelay();
   readonly blePeripheral = new InMemoryPeripheral();
-  /** Read at each start, so a command can add an adapter and restart the controller. */
-  readonly adapters: ControllerAdapters = {
-    relay: this.relay,
-    openBlePeripheral: async () => this.blePeripheral,
-  };
   private controller: ControllerHandle | undefined;
 
   constructor(private readonly config: ControllerConfig) {}
@@ -28,7 +19,8 @@ export class DoorHardware {
   async startController(pairingCode?: string): Promise<void> {
     await this.stopController();
     const config = { ...this.config, pairingCode };
-    this.controller = await startController({ config, adapters: this.adapters });
+    const adapters = { relay: this.relay, openBlePeripheral: async () => this.blePeripheral };
+    this.controller = await startController({ config, adapters });
   }
 
   async waitUntilOnline(): Promise<void> {

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { createLogger } from '@foyer/api/logging/logger';
 import { createDoor, createResident, createTestCommunity } from '@foyer/api/test/factories';
+import { createPairingCode, tapDoor } from '@foyer/api/test/fake-door-controller';
 import type { TestApi } from '@foyer/api/test/test-api';
 import type { CreateDoorInput } from '@foyer/contracts/doors';
 import { startController } from '@foyer/door-controller/start-controller';
@@ -13,8 +13,8 @@ import { FaultProxy } from './fault-proxy';
 export async function createControlledDoor(api: TestApi, input: Partial<CreateDoorInput> = {}) {
   const community = await createTestCommunity(api);
   const resident = await createResident(community);
-  const { id } = await createDoor(community, input);
-  const doorPath = `${community.path}/doors/${id}`;
+  const door = await createDoor(community, input);
+  const { id } = door;
   const stateDirectory = await createStateDirectory();
   const proxy = await FaultProxy.start(api.url);
   const relay = new FakeRelay();
@@ -22,7 +22,7 @@ export async function createControlledDoor(api: TestApi, input: Partial<CreateDo
   const logger = createLogger('warn', { write: (line) => logMessages.push(JSON.parse(line).msg) });
 
   async function startOnlineController() {
-    const { pairingCode } = (await community.manager.post(`${doorPath}/pairing-codes`)).body;
+    const pairingCode = await createPairingCode(community, door);
     const handle = await startController({
       config: { apiUrl: proxy.url, stateDirectory, pairingCode },
       adapters: { relay, logger },
@@ -49,8 +49,7 @@ export async function createControlledDoor(api: TestApi, input: Partial<CreateDo
     relay,
     logMessages,
     getSocketId,
-    requestUnlock: async (requestId = randomUUID()) =>
-      await resident.post(`${doorPath}/unlock`, { requestId }),
+    requestUnlock: async (requestId?: string) => await tapDoor(resident, door, requestId),
     listEvents: async () =>
       (await community.manager.get(`${community.path}/access-events`)).body.items,
     async disconnectController() {
@@ -74,7 +73,7 @@ export async function createControlledDoor(api: TestApi, input: Partial<CreateDo
     },
     /** Revokes the controller's token by spending a new pairing code elsewhere. */
     async revokeController() {
-      const { pairingCode } = (await community.manager.post(`${doorPath}/pairing-codes`)).body;
+      const pairingCode = await createPairingCode(community, door);
       await api.anonymous.post('/door-controllers', { pairingCode });
       await Promise.allSettled([controller.waitUntilStopped()]);
     },

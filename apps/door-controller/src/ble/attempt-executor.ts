@@ -88,8 +88,9 @@ export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
     const { eventId, denialCode } = attempt;
     const deadlineMs = performance.now() + UNLOCK_COMMAND_LIFETIME_MS;
     const journalWrite = journal.recordBleAttempt(attempt);
-    if (!denialCode)
+    if (!denialCode) {
       return pulseAfterJournalWrite({ eventId, deadlineMs, journalWrite }, this.options);
+    }
 
     await journalWrite.catch((error: unknown) =>
       logger.error({ err: error, eventId }, 'Journal write failed; the denial is in memory only'),

@@ -77,6 +77,11 @@ export class MockApi {
     await this.waitForBleSync();
   }
 
+  revokeToken(): void {
+    this.token = randomUUID();
+    this.disconnectSockets();
+  }
+
   disconnectSockets(): void {
     this.namespace.disconnectSockets();
   }
@@ -87,7 +92,7 @@ export class MockApi {
 
   private async waitForBleSync(): Promise<void> {
     const { bleSyncCount } = this;
-    await expect.poll(() => this.bleSyncCount, { timeout: 30_000 }).toBeGreaterThan(bleSyncCount);
+    await expect.poll(() => this.bleSyncCount).toBeGreaterThan(bleSyncCount);
   }
 
   private getServerTime(offsetMs = 0): string {

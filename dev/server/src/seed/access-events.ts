@@ -57,11 +57,10 @@ async function seedArrivals({ app, clock, doors, members }: SeedContext): Promis
 async function seedFailures({ app, clock, doors, members }: SeedContext): Promise<void> {
   const { marco, priya } = members;
   const now = clock.getNow();
-  const otherLobby = marco.building === 'Alder' ? doors.birchLobby : doors.alderLobby;
   await recordAttempt(
     app,
     marco,
-    otherLobby,
+    doors.birchLobby,
     subMinutes(now, 95),
     getDenialColumns(DOOR_NOT_ALLOWED),
   );

@@ -17,12 +17,12 @@ import type { SeedContext, SeededResident } from './seed-context';
 import { drawVisitorPicture } from './visitor-pictures';
 
 const VISIT_INTERVAL_MINUTES = 163;
-const LET_IN = { callState: 'answered', openedDoor: true, state: 'called' } as const;
+const ADMITTED = { callState: 'answered', openedDoor: true, state: 'called' } as const;
 const OUTCOMES = [
-  LET_IN,
-  LET_IN,
+  ADMITTED,
+  ADMITTED,
   { callState: 'missed', openedDoor: false, state: 'called' },
-  LET_IN,
+  ADMITTED,
   { callState: 'declined', openedDoor: false, state: 'declined' },
   { callState: 'answered', openedDoor: false, state: 'called' },
   { callState: 'dnd_skipped', openedDoor: false, state: 'skipped' },
@@ -44,18 +44,20 @@ async function createPairedKiosk({ app, addShortcut }: SeedContext, door: Door):
   return kiosk;
 }
 
-/** `index` counts visits back from now, and selects the outcome and the picture. */
+interface PastVisit {
+  /** Counts visits back from now, and selects the outcome and the picture. */
+  index: number;
+  kiosk: Kiosk;
+  unitId: string;
+  residents: SeededResident[];
+}
+
 async function insertPastVisit(
   { app, clock, community }: SeedContext,
-  {
-    index,
-    kiosk,
-    unitId,
-    residents,
-  }: { index: number; kiosk: Kiosk; unitId: string; residents: SeededResident[] },
+  { index, kiosk, unitId, residents }: PastVisit,
 ): Promise<void> {
   const { orm } = app.get(Database);
-  const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? LET_IN;
+  const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? ADMITTED;
   const visitId = randomUUID();
   const startedAt = subMinutes(clock.getNow(), 20 + index * VISIT_INTERVAL_MINUTES);
   const endedAt = addSeconds(startedAt, 30);
