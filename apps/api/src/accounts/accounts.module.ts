@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
 import { MembershipsModule } from '../memberships/memberships.module';
 import { UsersModule } from '../users/users.module';
 import { AccountsController } from './accounts.controller';
 import { AccountsService } from './accounts.service';
+import { MemberSignOutService } from './member-sign-out.service';
 
 @Module({
-  imports: [MembershipsModule, UsersModule],
+  imports: [AuthModule, MembershipsModule, UsersModule],
   controllers: [AccountsController],
-  providers: [AccountsService],
+  providers: [AccountsService, MemberSignOutService],
 })
 export class AccountsModule {}

@@ -13,10 +13,13 @@ export class AccountsService {
 
   deleteAccount(userId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      await this.users.lockAccount(transaction, userId);
+      const { displayName, email, phone } = await this.users.lockAccount(transaction, userId);
       const memberships = await this.memberships.endUserMemberships(transaction, userId);
       await this.users.eraseUser(transaction, {
         userId,
+        displayName,
+        email,
+        phone,
         membershipIds: memberships.map(({ id }) => id),
         communityIds: memberships.map(({ communityId }) => communityId),
         unitIds: memberships.flatMap(({ unitId }) => unitId ?? []),

@@ -2,11 +2,13 @@ import type { PageQuery } from '@foyer/contracts/common';
 import type { Role } from '@foyer/contracts/users';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
+import { locksAccount } from '../users/account-lock';
 import { type SessionRow, sessions } from './auth.tables';
 
 export interface SessionMembershipRow {
@@ -21,6 +23,9 @@ export interface SessionMembershipRow {
   } | null;
   building: string | null;
 }
+
+const hasId = eq(sessions.id, sql.placeholder('sessionId'));
+const isOfUser = eq(sessions.userId, sql.placeholder('userId'));
 
 const sessionMembershipsQuery = prepareQuery('session_memberships', (orm) =>
   orm
@@ -56,7 +61,7 @@ const sessionPageQuery = prepareQuery('session_page', (orm) =>
     .from(sessions)
     .where(
       and(
-        eq(sessions.userId, sql.placeholder('userId')),
+        isOfUser,
         gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
         isBeforeCursor(sessions.createdAt, sessions.id),
       ),
@@ -73,36 +78,54 @@ export function selectSessionPage(
   return sessionPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
 }
 
-export async function insertSession(
-  { orm }: Executor,
-  values: typeof sessions.$inferInsert,
-): Promise<SessionRow> {
-  return getOnlyRow(await orm.insert(sessions).values(values).returning());
+const insertSessionQuery = prepareQuery('insert_session', (orm) =>
+  orm.insert(sessions).values(createRowPlaceholders(sessions)),
+);
+
+export async function insertSession(executor: Executor, row: SessionRow): Promise<void> {
+  await insertSessionQuery(executor).execute(row);
 }
 
+const updateLastUsedQuery = prepareQuery('update_session_last_used', (orm) =>
+  orm
+    .update(sessions)
+    .set({ lastUsedAt: createValuePlaceholder('now') })
+    .where(hasId),
+);
+
 export async function updateLastUsedAt(
-  { orm }: Executor,
+  executor: Executor,
   sessionId: string,
   now: Date,
 ): Promise<void> {
-  await orm.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, sessionId));
+  await updateLastUsedQuery(executor).execute({ sessionId, now });
 }
+
+// An account's deletion locks its calls before its sessions, and a sign-out does the opposite.
+// locksAccount keeps the two from overlapping.
+const deleteSessionsQuery = prepareQueryVariants(
+  'delete_sessions',
+  { byId: hasId },
+  (orm, condition) =>
+    orm
+      .delete(sessions)
+      .where(and(locksAccount, isOfUser, condition))
+      .returning({ id: sessions.id }),
+);
 
 /** Returns whether the user had such a session. */
 export async function deleteSession(
-  { orm }: Executor,
+  executor: Executor,
   userId: string,
   sessionId: string,
 ): Promise<boolean> {
-  const { rowCount } = await orm
-    .delete(sessions)
-    .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)));
-  return rowCount === 1;
+  const rows = await deleteSessionsQuery(executor, 'byId').execute({ userId, sessionId });
+  return rows.length === 1;
 }
 
 /** Returns the ids of the deleted sessions. */
-export async function deleteUserSessions({ orm }: Executor, userId: string): Promise<string[]> {
-  const rows = await orm.delete(sessions).where(eq(sessions.userId, userId)).returning();
+export async function deleteUserSessions(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await deleteSessionsQuery(executor).execute({ userId });
   return rows.map((row) => row.id);
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Session } from '@foyer/contracts/auth';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -37,11 +38,9 @@ export class SessionsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
-      for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
-        await this.publishRevocation(transaction, { userId, sessionId });
-      }
-    });
+    this.users.accountDeleted.addHandler((transaction, { userId }) =>
+      this.revokeUserSessions(transaction, userId),
+    );
     this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
       repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
     );
@@ -54,14 +53,16 @@ export class SessionsService implements OnModuleInit {
   ): Promise<UserPrincipal & { token: string }> {
     const token = createToken();
     const now = this.clock.getNow();
-    const row = await repository.insertSession(executor, {
+    const sessionId = randomUUID();
+    await repository.insertSession(executor, {
+      id: sessionId,
       userId,
       tokenHash: hashToken(token),
       deviceName,
       createdAt: now,
       lastUsedAt: now,
     });
-    return { userId, sessionId: row.id, token };
+    return { userId, sessionId, token };
   }
 
   /** Reads the database on every call, so a revocation or a move-out takes effect at once. */
@@ -102,6 +103,12 @@ export class SessionsService implements OnModuleInit {
       if (!wasDeleted) throw createNotFoundError('device');
       await this.publishRevocation(transaction, { userId, sessionId });
     });
+  }
+
+  async revokeUserSessions(transaction: Transaction, userId: string): Promise<void> {
+    for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
+      await this.publishRevocation(transaction, { userId, sessionId });
+    }
   }
 
   private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {

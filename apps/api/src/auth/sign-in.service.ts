@@ -43,10 +43,7 @@ export class SignInService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(async (transaction, { email, phone }) => {
-      if (email) await repository.deleteCode(transaction, email);
-      if (phone) await repository.deleteCode(transaction, phone);
-    });
+    this.users.accountDeleted.addHandler(repository.deleteAccountCodes);
     this.jobs.registerSchedule('delete_expired_sign_in_codes', '5 * * * *', () =>
       repository.deleteExpiredCodes(this.database, this.clock.getNow()),
     );
@@ -74,26 +71,26 @@ export class SignInService implements OnModuleInit {
     const identifier = this.validateIdentifier(input.identifier);
     await this.rateLimits.consumeAttempt(limits.ATTEMPTS_PER_ADDRESS, ipAddress);
 
-    // A wrong code returns instead of throwing, so that the attempt count is committed.
-    const session = await this.database.runTransaction(async (transaction) => {
-      const expectedHash = await repository.claimAttempt(transaction, {
-        identifier: identifier.value,
-        maxAttempts: limits.MAX_ATTEMPTS_PER_CODE,
-        now: this.clock.getNow(),
-      });
-      if (expectedHash !== this.hashCode(identifier, input.code)) return undefined;
-      await repository.deleteCode(transaction, identifier.value);
-      const userId = await this.users.getOrCreateUserId(transaction, identifier);
-      return this.sessions.createSession(transaction, userId, input.deviceName || null);
+    // Outside the transaction, so that a wrong attempt stays counted, and so that the code's row is
+    // unlocked before the account's is locked.
+    const isValid = await repository.consumeCode(this.database, {
+      identifier: identifier.value,
+      codeHash: this.hashCode(identifier, input.code),
+      now: this.clock.getNow(),
     });
-    if (!session) {
+    if (!isValid) {
       throw createFieldError(
         'code',
         'That code is wrong or has expired. Check it, or request a new one.',
         'invalid_code',
       );
     }
-    return { token: session.token, user: await this.users.getUser(session.userId) };
+    return this.database.runTransaction(async (transaction) => {
+      const user = await this.users.getOrCreateUser(transaction, identifier);
+      const deviceName = input.deviceName || null;
+      const { token } = await this.sessions.createSession(transaction, user.id, deviceName);
+      return { token, user };
+    });
   }
 
   private validateIdentifier(input: string): Identifier {

@@ -3,7 +3,8 @@ import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
+import { locksAccount } from '../users/account-lock';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
 type CouponKey = { communityId: string; couponId: string };
@@ -75,16 +76,16 @@ export async function insertCoupon(executor: Executor, row: CouponRow): Promise<
   await insertCouponQuery(executor).execute(row);
 }
 
+const updateCouponQuery = preparePartialUpdate('update_coupon', (orm, placeholders) =>
+  orm.update(coupons).set(placeholders).where(matchesCouponKey),
+);
+
 export async function updateCoupon(
-  { orm }: Executor,
+  executor: Executor,
   key: CouponKey,
-  { expiresAt, ...changes }: UpdateCouponInput,
+  changes: UpdateCouponInput,
 ): Promise<void> {
-  await orm
-    .update(coupons)
-    .set({ ...changes, expiresAt: expiresAt ? new Date(expiresAt) : undefined })
-    .where(matchesCouponKey)
-    .execute(key);
+  await updateCouponQuery(executor, changes).execute({ ...changes, ...key });
 }
 
 const removeCouponQuery = prepareQuery('remove_coupon', (orm) =>
@@ -108,7 +109,7 @@ const incrementUseCountQuery = prepareQuery('increment_coupon_use_count', (orm) 
   orm
     .update(coupons)
     .set({ useCount: sql`${coupons.useCount} + 1` })
-    .where(matchesCouponKey)
+    .where(and(locksAccount, matchesCouponKey))
     .returning(),
 );
 
@@ -116,8 +117,9 @@ const incrementUseCountQuery = prepareQuery('increment_coupon_use_count', (orm) 
 export async function incrementUseCount(
   transaction: Transaction,
   key: CouponKey,
+  userId: string,
 ): Promise<CouponRow | undefined> {
-  const [row] = await incrementUseCountQuery(transaction).execute(key);
+  const [row] = await incrementUseCountQuery(transaction).execute({ ...key, userId });
   return row;
 }
 

@@ -99,7 +99,8 @@ export class CouponsService {
     const { communityId, userId } = member;
     const usedAt = this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
-      const coupon = await repository.incrementUseCount(transaction, { communityId, couponId });
+      const key = { communityId, couponId };
+      const coupon = await repository.incrementUseCount(transaction, key, userId);
       if (!coupon) throw createNotFoundError('coupon');
       if (isCouponExpired(coupon, usedAt)) {
         throw createConflictError('coupon_expired', 'This coupon has expired');

@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
 
 /**
  * A placeholder whose value goes to the driver unchanged. Use it in `.set()`, which accepts no bare
@@ -17,4 +17,14 @@ export function createRowPlaceholders<SourceTable extends Table>(
     createValuePlaceholder(name),
   ]);
   return Object.fromEntries(entries);
+}
+
+/** inArray for a prepared statement, whose placeholder `name` takes an array of any length. */
+export function isAnyOf(column: Column, name: string): SQL {
+  return sql`${column} = any(${sql.placeholder(name)})`;
+}
+
+/** Compares `column` with the placeholder `name`. A null or undefined value matches every row. */
+export function matchesOptionalValue(column: Column, name: string): SQL {
+  return sql`(${column} = ${sql.placeholder(name)}) is not false`;
 }

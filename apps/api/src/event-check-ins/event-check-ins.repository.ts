@@ -3,6 +3,7 @@ import type { Executor, Transaction } from '../database/database';
 import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { notices } from '../notices/notices.tables';
+import { locksAccount } from '../users/account-lock';
 import { type EventCheckInRow, eventCheckIns } from './event-check-ins.tables';
 
 type EventKey = { communityId: string; noticeId: string };
@@ -60,7 +61,7 @@ const lockEventQuery = prepareQuery('lock_check_in_event', (orm) =>
   orm
     .select({ startsAt, title: notices.title })
     .from(notices)
-    .where(matchesEventKey)
+    .where(and(locksAccount, matchesEventKey))
     .for('key share'),
 );
 
@@ -68,8 +69,9 @@ const lockEventQuery = prepareQuery('lock_check_in_event', (orm) =>
 export async function lockEvent(
   transaction: Transaction,
   key: EventKey,
+  userId: string,
 ): Promise<{ startsAt: Date; title: string } | undefined> {
-  const [row] = await lockEventQuery(transaction).execute(key);
+  const [row] = await lockEventQuery(transaction).execute({ ...key, userId });
   return row;
 }
 

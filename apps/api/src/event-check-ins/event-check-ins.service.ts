@@ -76,7 +76,7 @@ export class EventCheckInsService {
     const { communityId, userId } = member;
     const checkedInAt = this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
-      const event = await repository.lockEvent(transaction, { communityId, noticeId });
+      const event = await repository.lockEvent(transaction, { communityId, noticeId }, userId);
       if (!event) throw createNotFoundError('event');
       const checkInWindow = getCheckInWindow(event.startsAt, checkedInAt);
       assertWindowIsOpen(checkInWindow);

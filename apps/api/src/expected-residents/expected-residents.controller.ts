@@ -27,7 +27,7 @@ export class ExpectedResidentsController {
     @IdParam('unitId') unitId: string,
     @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
   ): Promise<SavedResident> {
-    return this.residents.addResident(manager.communityId, unitId, input);
+    return this.residents.addResident(manager, unitId, input);
   }
 
   @Put('expected-residents/:residentId')
@@ -41,7 +41,7 @@ export class ExpectedResidentsController {
     @IdParam('residentId') residentId: string,
     @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
   ): Promise<SavedResident> {
-    return this.residents.updateResident(manager.communityId, residentId, input);
+    return this.residents.updateResident(manager, residentId, input);
   }
 
   @Delete('expected-residents/:residentId')
@@ -50,6 +50,6 @@ export class ExpectedResidentsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('residentId') residentId: string,
   ): Promise<void> {
-    return this.residents.removeResident(manager.communityId, residentId);
+    return this.residents.removeResident(manager, residentId);
   }
 }

@@ -10,6 +10,6 @@ import { KnownResidentsService } from './known-residents.service';
   imports: [MembershipsModule, UnitsModule, UsersModule],
   controllers: [ExpectedResidentsController],
   providers: [ExpectedResidentsService, KnownResidentsService],
-  exports: [ExpectedResidentsService],
+  exports: [ExpectedResidentsService, KnownResidentsService],
 })
 export class ExpectedResidentsModule {}

@@ -1,76 +1,112 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { getOnlyRow } from '../database/get-only-row';
+import { selectJsonRows } from '../database/json-rows';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
 import {
   type ExpectedResidentRow,
   expectedResidents,
   hasNotJoined,
 } from './expected-residents.tables';
-import type { ResidentIdentity } from './resident-matching';
+import type { ContactDetails } from './resident-matching';
 
-/** Passes the rows as one JSON parameter, so their number is not bound by the parameter limit. */
-export async function insertExpectedResidents(
-  { orm }: Executor,
-  communityId: string,
-  residents: ResidentIdentity[],
-  now: Date,
+export type ResidentKey = { communityId: string; residentId: string };
+
+const hasId = eq(expectedResidents.id, sql.placeholder('residentId'));
+
+/** Matches only a person who has not joined. */
+const matchesResidentKey = and(
+  hasId,
+  eq(expectedResidents.communityId, sql.placeholder('communityId')),
+  hasNotJoined,
+);
+
+const insertResidentsQuery = prepareQuery('insert_expected_residents', (orm) =>
+  orm.insert(expectedResidents).select(selectJsonRows(expectedResidents)),
+);
+
+export async function insertResidents(
+  executor: Executor,
+  rows: (typeof expectedResidents.$inferInsert)[],
 ): Promise<void> {
-  await orm.execute(sql`
-    insert into ${expectedResidents} (community_id, unit_id, display_name, email, phone, created_at)
-    select ${communityId}, "unitId", "displayName", email, phone, ${now}
-    from json_to_recordset(${JSON.stringify(residents)})
-      as resident("unitId" uuid, "displayName" text, email text, phone text)`);
+  await insertResidentsQuery(executor).execute({ rows: JSON.stringify(rows) });
 }
 
-export async function insertResident(
-  { orm }: Executor,
-  values: typeof expectedResidents.$inferInsert,
-): Promise<ExpectedResidentRow> {
-  return getOnlyRow(await orm.insert(expectedResidents).values(values).returning());
-}
+const residentQuery = prepareQuery('expected_resident', (orm) =>
+  orm.select().from(expectedResidents).where(matchesResidentKey),
+);
 
-/** Finds only a person who has not joined. */
 export async function findResident(
-  { orm }: Executor,
-  communityId: string,
-  residentId: string,
+  executor: Executor,
+  key: ResidentKey,
 ): Promise<ExpectedResidentRow | undefined> {
-  const isInCommunity = eq(expectedResidents.communityId, communityId);
-  const [row] = await orm
-    .select()
-    .from(expectedResidents)
-    .where(and(eq(expectedResidents.id, residentId), isInCommunity, hasNotJoined));
+  const [row] = await residentQuery(executor).execute(key);
   return row;
 }
 
-/** Selects only the people who have not joined. */
-export function selectUnitResidents(
-  { orm }: Executor,
-  unitId: string,
-): Promise<ExpectedResidentRow[]> {
-  return orm
+const unitResidentsQuery = prepareQuery('unit_expected_residents', (orm) =>
+  orm
     .select()
     .from(expectedResidents)
-    .where(and(eq(expectedResidents.unitId, unitId), hasNotJoined));
+    .where(and(eq(expectedResidents.unitId, sql.placeholder('unitId')), hasNotJoined)),
+);
+
+/** Selects only the people who have not joined. */
+export function selectUnitResidents(
+  executor: Executor,
+  unitId: string,
+): Promise<ExpectedResidentRow[]> {
+  return unitResidentsQuery(executor).execute({ unitId });
 }
 
-export async function isMembershipLinked(
-  { orm }: Executor,
-  membershipId: string,
+const linkMembershipQuery = prepareQuery('link_expected_resident', (orm) => {
+  const membershipId = createValuePlaceholder('membershipId');
+  const linkedResidents = orm
+    .select({ id: expectedResidents.id })
+    .from(expectedResidents)
+    .where(eq(expectedResidents.membershipId, membershipId));
+  return orm
+    .update(expectedResidents)
+    .set({ membershipId })
+    .where(and(hasId, notExists(linkedResidents)));
+});
+
+/** Returns false if the membership is already linked to another expected resident. */
+export async function linkMembership(
+  executor: Executor,
+  link: { residentId: string; membershipId: string },
 ): Promise<boolean> {
-  const isLinked = eq(expectedResidents.membershipId, membershipId);
-  return (await orm.$count(expectedResidents, isLinked)) > 0;
+  const { rowCount } = await linkMembershipQuery(executor).execute(link);
+  return rowCount === 1;
 }
 
-export async function updateResident(
-  { orm }: Executor,
+const updateDetailsQuery = prepareQuery('update_expected_resident', (orm) =>
+  orm
+    .update(expectedResidents)
+    .set({
+      displayName: createValuePlaceholder('displayName'),
+      email: createValuePlaceholder('email'),
+      phone: createValuePlaceholder('phone'),
+    })
+    .where(hasId),
+);
+
+export async function updateContactDetails(
+  executor: Executor,
   residentId: string,
-  changes: Partial<ExpectedResidentRow>,
-): Promise<ExpectedResidentRow> {
-  const isResident = eq(expectedResidents.id, residentId);
-  return getOnlyRow(await orm.update(expectedResidents).set(changes).where(isResident).returning());
+  details: ContactDetails,
+): Promise<void> {
+  await updateDetailsQuery(executor).execute({ ...details, residentId });
 }
 
-export async function deleteResident({ orm }: Executor, residentId: string): Promise<void> {
-  await orm.delete(expectedResidents).where(eq(expectedResidents.id, residentId));
+const deleteResidentQuery = prepareQuery('delete_expected_resident', (orm) =>
+  orm.delete(expectedResidents).where(matchesResidentKey).returning(),
+);
+
+export async function deleteResident(
+  executor: Executor,
+  key: ResidentKey,
+): Promise<ExpectedResidentRow | undefined> {
+  const [row] = await deleteResidentQuery(executor).execute(key);
+  return row;
 }

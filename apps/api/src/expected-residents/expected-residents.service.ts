@@ -1,18 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import type { ExpectedResidentInput } from '@foyer/contracts/households';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { CONFIG, type Config } from '../config/config';
-import { Database, type Executor, type Transaction } from '../database/database';
+import { Database, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MembershipRow } from '../memberships/memberships.tables';
+import type { MemberPrincipal } from '../principals/principals';
 import { UnitsService } from '../units/units.service';
 import { normalizePhoneNumber } from '../users/identifier';
-import { selectUser } from '../users/users.repository';
 import * as repository from './expected-residents.repository';
-import type { ExpectedResidentRow } from './expected-residents.tables';
-import { KnownResidentsService, type StatusLookup } from './known-residents.service';
+import { KnownResidentsService } from './known-residents.service';
 import {
   type ContactDetails,
   findSamePerson,
@@ -20,11 +20,14 @@ import {
   type ResidentIdentity,
 } from './resident-matching';
 
+export type ListedResident = ResidentIdentity & { id: string };
+
+/** A method that takes a transaction requires its caller to have locked the community. */
 @Injectable()
 export class ExpectedResidentsService {
-  readonly residentJoined = new TransactionalEvent<ExpectedResidentRow>();
-  readonly residentRemoved = new TransactionalEvent<ExpectedResidentRow>();
-  readonly emailChanged = new TransactionalEvent<ExpectedResidentRow>();
+  readonly residentJoined = new TransactionalEvent<ListedResident>();
+  readonly residentRemoved = new TransactionalEvent<ListedResident>();
+  readonly emailChanged = new TransactionalEvent<ListedResident>();
 
   constructor(
     @Inject(CONFIG) private readonly config: Config,
@@ -35,31 +38,27 @@ export class ExpectedResidentsService {
     private readonly units: UnitsService,
   ) {}
 
-  /** Inserts every row. The caller holds `lockMemberships` and has left out known residents. */
+  /** Inserts every row, so the caller must have left out known residents. */
   addExpectedResidents(
     transaction: Transaction,
     communityId: string,
-    residents: ResidentIdentity[],
+    residents: (ResidentIdentity | ListedResident)[],
   ): Promise<void> {
-    const now = this.clock.getNow();
-    return repository.insertExpectedResidents(transaction, communityId, residents, now);
-  }
-
-  /** Returns a function that compares a person with their unit's present and former residents. */
-  loadStatusLookup(executor: Executor, communityId: string): Promise<StatusLookup> {
-    return this.knownResidents.loadStatusLookup(executor, { communityId });
+    const createdAt = this.clock.getNow();
+    const rows = residents.map((resident) => ({ ...resident, communityId, createdAt }));
+    return repository.insertResidents(transaction, rows);
   }
 
   async addResident(
-    communityId: string,
+    manager: MemberPrincipal,
     unitId: string,
     input: ExpectedResidentInput,
-  ): Promise<ExpectedResidentRow> {
+  ): Promise<ListedResident> {
     const person = { ...this.toContactDetails(input), unitId };
-    await this.units.getUnit(communityId, unitId);
+    await this.units.getUnit(manager.communityId, unitId);
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, communityId);
-      return this.insertUnlessListed(transaction, communityId, person);
+      await this.memberships.lockCommunity(transaction, manager);
+      return this.insertUnlessListed(transaction, manager.communityId, person);
     });
   }
 
@@ -68,44 +67,49 @@ export class ExpectedResidentsService {
     transaction: Transaction,
     communityId: string,
     person: ResidentIdentity,
-  ): Promise<ExpectedResidentRow> {
+  ): Promise<ListedResident> {
     const residents = await repository.selectUnitResidents(transaction, person.unitId);
     const existing = residents.find((resident) => hasSameName(resident, person));
     if (!existing) return this.insertUnlessListed(transaction, communityId, person);
-    return repository.updateResident(transaction, existing.id, { email: person.email });
+    const resident = { ...existing, email: person.email };
+    await repository.updateContactDetails(transaction, resident.id, resident);
+    return resident;
   }
 
   updateResident(
-    communityId: string,
+    manager: MemberPrincipal,
     residentId: string,
     input: ExpectedResidentInput,
-  ): Promise<ExpectedResidentRow> {
+  ): Promise<ListedResident> {
+    const key = { communityId: manager.communityId, residentId };
     const details = this.toContactDetails(input);
     return this.database.runTransaction(async (transaction) => {
-      const previous = await this.lockResident(transaction, communityId, residentId);
-      const resident = await repository.updateResident(transaction, residentId, details);
+      await this.memberships.lockCommunity(transaction, manager);
+      const previous = await this.getResident(transaction, key);
+      await repository.updateContactDetails(transaction, residentId, details);
+      const resident = { ...previous, ...details };
       if (resident.email !== previous.email)
         await this.emailChanged.runHandlers(transaction, resident);
       return resident;
     });
   }
 
-  removeResident(communityId: string, residentId: string): Promise<void> {
+  removeResident(manager: MemberPrincipal, residentId: string): Promise<void> {
+    const key = { communityId: manager.communityId, residentId };
     return this.database.runTransaction(async (transaction) => {
-      const resident = await this.lockResident(transaction, communityId, residentId);
-      await repository.deleteResident(transaction, residentId);
+      await this.memberships.lockCommunity(transaction, manager);
+      const resident = await repository.deleteResident(transaction, key);
+      if (!resident) throw createNotFoundError('resident');
       await this.residentRemoved.runHandlers(transaction, resident);
     });
   }
 
-  /** Returns a person who has not joined, and keeps them from joining until `transaction` ends. */
-  async lockResident(
+  /** Finds only a person who has not joined. */
+  async getResident(
     transaction: Transaction,
-    communityId: string,
-    residentId: string,
-  ): Promise<ExpectedResidentRow> {
-    await this.memberships.lockMemberships(transaction, communityId);
-    const resident = await repository.findResident(transaction, communityId, residentId);
+    key: repository.ResidentKey,
+  ): Promise<ListedResident> {
+    const resident = await repository.findResident(transaction, key);
     if (!resident) throw createNotFoundError('resident');
     return resident;
   }
@@ -113,32 +117,32 @@ export class ExpectedResidentsService {
   /** `invitedResidentId` is null for a code that was not addressed to one person. */
   async linkMembership(
     transaction: Transaction,
-    { id: membershipId, userId, unitId }: MembershipRow,
+    { id: membershipId, unitId }: MembershipRow,
+    user: ContactDetails,
     invitedResidentId: string | null,
   ): Promise<void> {
     if (!unitId) return;
     const residents = await repository.selectUnitResidents(transaction, unitId);
     const resident =
-      residents.find(({ id }) => id === invitedResidentId) ??
-      findSamePerson(await selectUser(transaction, userId), residents);
-    if (!resident || (await repository.isMembershipLinked(transaction, membershipId))) return;
-    await repository.updateResident(transaction, resident.id, { membershipId });
-    await this.residentJoined.runHandlers(transaction, resident);
+      residents.find(({ id }) => id === invitedResidentId) ?? findSamePerson(user, residents);
+    if (!resident) return;
+    const link = { residentId: resident.id, membershipId };
+    const isLinked = await repository.linkMembership(transaction, link);
+    if (isLinked) await this.residentJoined.runHandlers(transaction, resident);
   }
 
   private async insertUnlessListed(
     transaction: Transaction,
     communityId: string,
     person: ResidentIdentity,
-  ): Promise<ExpectedResidentRow> {
-    const scope = { communityId, unitId: person.unitId };
-    const getStatus = await this.knownResidents.loadStatusLookup(transaction, scope);
-    if (getStatus(person) === 'listed') {
+  ): Promise<ListedResident> {
+    if (await this.knownResidents.isListed(transaction, person)) {
       const reason = 'This unit already has a resident with that name, email or phone number';
       throw createFieldError('displayName', reason, 'already_listed');
     }
-    const createdAt = this.clock.getNow();
-    return repository.insertResident(transaction, { ...person, communityId, createdAt });
+    const resident = { ...person, id: randomUUID() };
+    await this.addExpectedResidents(transaction, communityId, [resident]);
+    return resident;
   }
 
   private toContactDetails({ displayName, email, phone }: ExpectedResidentInput): ContactDetails {

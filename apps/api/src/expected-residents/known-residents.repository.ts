@@ -1,5 +1,9 @@
-import { and, eq, inArray, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { selectJsonRows } from '../database/json-rows';
+import { isAnyOf } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import type { DeletedAccount } from '../users/users.service';
@@ -12,98 +16,119 @@ import {
 } from './expected-residents.tables';
 import type { ResidentIdentity } from './resident-matching';
 
-/** One unit, or without `unitId` all units of the community. */
-export interface UnitScope {
-  communityId: string;
-  unitId?: string;
-}
-
 type HashRow = typeof deletedResidentHashes.$inferSelect;
 
-function isInScope({ communityId, unitId }: UnitScope): SQL | undefined {
-  return and(eq(units.communityId, communityId), unitId ? eq(units.id, unitId) : undefined);
-}
+const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
+
+const knownResidentsQuery = prepareQueryVariants(
+  'known_residents',
+  { community: isInCommunity, unit: eq(units.id, sql.placeholder('unitId')) },
+  (orm, isInScope) => {
+    const hasMovedOut = isNotNull(memberships.endedAt).mapWith(Boolean);
+    const listedNames = orm
+      .select({
+        unitId: units.id,
+        displayName: expectedResidents.displayName,
+        email: sql<string | null>`null`,
+        phone: sql<string | null>`null`,
+        hasMovedOut,
+      })
+      .from(expectedResidents)
+      .innerJoin(units, eq(units.id, expectedResidents.unitId))
+      .leftJoin(memberships, eq(memberships.id, expectedResidents.membershipId))
+      .where(isInScope);
+    return orm
+      .select({
+        unitId: units.id,
+        displayName: users.displayName,
+        email: users.email,
+        phone: users.phone,
+        hasMovedOut,
+      })
+      .from(memberships)
+      .innerJoin(units, eq(units.id, memberships.unitId))
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(isInScope)
+      .unionAll(listedNames);
+  },
+);
 
 /**
  * Only an account's email address and phone number identify a person: a household often gives
  * management one address for all of its members.
  */
 export function selectKnownResidents(
-  { orm }: Executor,
-  scope: UnitScope,
+  executor: Executor,
+  scope: { communityId: string } | { unitId: string },
 ): Promise<(ResidentIdentity & { hasMovedOut: boolean })[]> {
-  const hasMovedOut = isNotNull(memberships.endedAt).mapWith(Boolean);
-  const listedNames = orm
-    .select({
-      unitId: units.id,
-      displayName: expectedResidents.displayName,
-      email: sql<string | null>`null`,
-      phone: sql<string | null>`null`,
-      hasMovedOut,
-    })
-    .from(expectedResidents)
-    .innerJoin(units, eq(units.id, expectedResidents.unitId))
-    .leftJoin(memberships, eq(memberships.id, expectedResidents.membershipId))
-    .where(isInScope(scope));
-  return orm
-    .select({
-      unitId: units.id,
-      displayName: users.displayName,
-      email: users.email,
-      phone: users.phone,
-      hasMovedOut,
-    })
-    .from(memberships)
-    .innerJoin(units, eq(units.id, memberships.unitId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isInScope(scope))
-    .unionAll(listedNames);
+  return knownResidentsQuery(executor, 'unitId' in scope ? 'unit' : 'community').execute(scope);
 }
 
-export function selectIdentityHashes({ orm }: Executor, scope: UnitScope): Promise<HashRow[]> {
-  return orm
+const identityHashesQuery = prepareQuery('deleted_resident_hashes', (orm) =>
+  orm
     .select({ unitId: units.id, identityHash: deletedResidentHashes.identityHash })
     .from(deletedResidentHashes)
     .innerJoin(units, eq(units.id, deletedResidentHashes.unitId))
-    .where(isInScope(scope));
+    .where(isInCommunity),
+);
+
+export function selectIdentityHashes(executor: Executor, communityId: string): Promise<HashRow[]> {
+  return identityHashesQuery(executor).execute({ communityId });
 }
 
-export async function insertIdentityHashes({ orm }: Executor, rows: HashRow[]): Promise<void> {
-  await orm.insert(deletedResidentHashes).values(rows).onConflictDoNothing();
+const insertHashesQuery = prepareQuery('insert_deleted_resident_hashes', (orm) =>
+  orm
+    .insert(deletedResidentHashes)
+    .select(selectJsonRows(deletedResidentHashes))
+    .onConflictDoNothing(),
+);
+
+export async function insertIdentityHashes(executor: Executor, rows: HashRow[]): Promise<void> {
+  await insertHashesQuery(executor).execute({ rows: JSON.stringify(rows) });
 }
 
-/** Deletes the rows linked to the account, and unlinked rows with its name in one of its units. */
-export function deleteAccountListings(
-  { orm }: Executor,
-  account: DeletedAccount,
-): Promise<ExpectedResidentRow[]> {
-  const isNamesake = and(
+const deleteListingsQuery = prepareQuery('delete_account_listings', (orm) => {
+  const hasAccountName = and(
     hasNotJoined,
-    inArray(expectedResidents.unitId, account.unitIds),
-    sql`lower(${expectedResidents.displayName}) = lower(${account.displayName})`,
+    isAnyOf(expectedResidents.unitId, 'unitIds'),
+    sql`lower(${expectedResidents.displayName}) = lower(${sql.placeholder('displayName')})`,
   );
   return orm
     .delete(expectedResidents)
-    .where(or(inArray(expectedResidents.membershipId, account.membershipIds), isNamesake))
+    .where(or(isAnyOf(expectedResidents.membershipId, 'membershipIds'), hasAccountName))
     .returning();
+});
+
+/** Deletes the rows linked to the account, and unlinked rows with its name in one of its units. */
+export function deleteAccountListings(
+  executor: Executor,
+  account: DeletedAccount,
+): Promise<ExpectedResidentRow[]> {
+  return deleteListingsQuery(executor).execute(account);
 }
 
-/** A housemate's row may hold the account's email address or phone number. */
-export async function clearAccountContacts(
-  { orm }: Executor,
-  account: DeletedAccount,
-): Promise<void> {
+const clearContactsQuery = prepareQuery('clear_account_contacts', (orm) => {
   const { communityId, email, phone } = expectedResidents;
-  await orm
+  const accountEmail = sql.placeholder('email');
+  const accountPhone = sql.placeholder('phone');
+  return orm
     .update(expectedResidents)
     .set({
-      email: sql`nullif(${email}, ${account.email})`,
-      phone: sql`nullif(${phone}, ${account.phone})`,
+      email: sql`nullif(${email}, ${accountEmail})`,
+      phone: sql`nullif(${phone}, ${accountPhone})`,
     })
     .where(
       and(
-        inArray(communityId, account.communityIds),
-        sql`(${email} = ${account.email} or ${phone} = ${account.phone})`,
+        isAnyOf(communityId, 'communityIds'),
+        or(eq(email, accountEmail), eq(phone, accountPhone)),
       ),
     );
+});
+
+/** A housemate's row may hold the account's email address or phone number. */
+export async function clearAccountContacts(
+  executor: Executor,
+  account: DeletedAccount,
+): Promise<void> {
+  await clearContactsQuery(executor).execute(account);
 }

@@ -21,14 +21,24 @@ export class KnownResidentsService implements OnModuleInit {
     );
   }
 
-  async loadStatusLookup(executor: Executor, scope: repository.UnitScope): Promise<StatusLookup> {
+  /** Whether `person` is a member or an expected resident of their unit. */
+  async isListed(executor: Executor, person: ResidentIdentity): Promise<boolean> {
+    const residents = await repository.selectKnownResidents(executor, { unitId: person.unitId });
+    const listedKeys = residents
+      .filter(({ hasMovedOut }) => !hasMovedOut)
+      .flatMap(listIdentityKeys);
+    return listIdentityKeys(person).some((key) => listedKeys.includes(key));
+  }
+
+  /** Returns a function that compares a person with their unit's present and former residents. */
+  async loadStatusLookup(executor: Executor, communityId: string): Promise<StatusLookup> {
     const listedKeys = new Set<string>();
     const movedOutKeys = new Set<string>();
-    for (const resident of await repository.selectKnownResidents(executor, scope)) {
+    for (const resident of await repository.selectKnownResidents(executor, { communityId })) {
       const keys = resident.hasMovedOut ? movedOutKeys : listedKeys;
       for (const key of listIdentityKeys(resident)) keys.add(key);
     }
-    const hashRows = await repository.selectIdentityHashes(executor, scope);
+    const hashRows = await repository.selectIdentityHashes(executor, communityId);
     const hashes = new Set(hashRows.map((row) => row.identityHash));
     const hashedUnitIds = new Set(hashRows.map((row) => row.unitId));
 

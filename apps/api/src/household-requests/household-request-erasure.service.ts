@@ -4,8 +4,7 @@ import { ExpectedResidentsService } from '../expected-residents/expected-residen
 import { MembershipsService } from '../memberships/memberships.service';
 import { NotificationsService } from '../notifications/notifications.service';
 import { UsersService } from '../users/users.service';
-import * as repository from './household-requests.repository';
-import type { HouseholdRequestRow } from './household-requests.tables';
+import * as repository from './household-request-erasure.repository';
 
 /** Deletes requests that are no longer needed, with the notifications that repeat their names. */
 @Injectable()
@@ -23,20 +22,19 @@ export class HouseholdRequestErasureService implements OnModuleInit {
       await this.deleteNotifications(transaction, requests);
     });
     this.expectedResidents.residentJoined.addHandler(async (transaction, { id }) => {
-      const requests = await repository.deleteRequestsByResident(transaction, id);
+      const requests = await repository.deleteRequestsForResident(transaction, id);
       await this.deleteNotifications(transaction, requests);
     });
-    this.users.accountDeleted.addHandler(async (transaction, { communityIds, email }) => {
-      if (!email) return;
-      const requests = await repository.deleteRequestsByEmail(transaction, communityIds, email);
+    this.users.accountDeleted.addHandler(async (transaction, account) => {
+      const requests = await repository.deleteRequestsForAccount(transaction, account);
       await this.deleteNotifications(transaction, requests);
     });
   }
 
-  private async deleteNotifications(
+  private deleteNotifications(
     transaction: Transaction,
-    requests: HouseholdRequestRow[],
+    requests: repository.DeletedRequest[],
   ): Promise<void> {
-    for (const { id } of requests) await this.notifications.deleteNotifications(transaction, id);
+    return this.notifications.deleteNotifications(transaction, ...requests.map(({ id }) => id));
   }
 }

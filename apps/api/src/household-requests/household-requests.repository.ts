@@ -1,10 +1,13 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { HouseholdRequest, OwnHousehold } from '@foyer/contracts/household-requests';
-import { and, desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
+import { locksMembership } from '../memberships/membership-locks';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
@@ -13,40 +16,33 @@ import {
   householdRequests as requests,
 } from './household-requests.tables';
 
-export type DetailedRequestRow = HouseholdRequestRow &
-  Pick<HouseholdRequest, 'requesterName' | 'unit'>;
+type Requester = Pick<HouseholdRequest, 'requesterName' | 'unit'>;
 
-type RequestQuery = (executor: Executor) => {
-  execute(parameters: Record<string, unknown>): Promise<DetailedRequestRow[]>;
+export type DetailedRequestRow = HouseholdRequestRow & Requester;
+
+const REQUESTER_COLUMNS = {
+  requesterName: users.displayName,
+  unit: { id: units.id, building: units.building, label: units.label },
 };
 
-function prepareRequestQuery(name: string, condition: SQL | undefined): RequestQuery {
-  return prepareQuery(name, (orm) =>
+const hasId = eq(requests.id, sql.placeholder('id'));
+
+const requestsQuery = prepareQueryVariants(
+  'household_requests',
+  {
+    byId: hasId,
+    pendingPage: sql`${requests.state} = 'pending' and ${isBeforeCursor(requests.createdAt, requests.id)}`,
+  },
+  (orm, condition) =>
     orm
-      .select({
-        ...getTableColumns(requests),
-        requesterName: users.displayName,
-        unit: { id: units.id, building: units.building, label: units.label },
-      })
+      .select({ ...getTableColumns(requests), ...REQUESTER_COLUMNS })
       .from(requests)
       .innerJoin(memberships, eq(memberships.id, requests.membershipId))
       .innerJoin(users, eq(users.id, memberships.userId))
       .innerJoin(units, eq(units.id, memberships.unitId))
-      .where(
-        and(
-          eq(requests.communityId, sql.placeholder('communityId')),
-          isCurrentMembership,
-          condition,
-        ),
-      )
+      .where(and(eq(requests.communityId, sql.placeholder('communityId')), condition))
       .orderBy(desc(requests.createdAt), desc(requests.id))
       .limit(sql.placeholder('rowLimit')),
-  );
-}
-
-const requestQuery = prepareRequestQuery(
-  'household_request',
-  eq(requests.id, sql.placeholder('id')),
 );
 
 export async function findRequest(
@@ -54,29 +50,28 @@ export async function findRequest(
   communityId: string,
   id: string,
 ): Promise<DetailedRequestRow | undefined> {
-  const [row] = await requestQuery(executor).execute({ communityId, id, rowLimit: 1 });
+  const [row] = await requestsQuery(executor, 'byId').execute({ communityId, id, rowLimit: 1 });
   return row;
 }
-
-const pendingPageQuery = prepareRequestQuery(
-  'pending_household_request_page',
-  and(eq(requests.state, 'pending'), isBeforeCursor(requests.createdAt, requests.id)),
-);
 
 export function selectPendingPage(
   executor: Executor,
   communityId: string,
   query: PageQuery,
 ): Promise<DetailedRequestRow[]> {
-  return pendingPageQuery(executor).execute({ communityId, ...getCursorParameters(query) });
+  const parameters = { communityId, ...getCursorParameters(query) };
+  return requestsQuery(executor, 'pendingPage').execute(parameters);
 }
+
+/** The FROM clause of a subquery that is correlated with the enclosing query's `units` row. */
+const fromUnitMembers = sql`
+  from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
+  where ${memberships.unitId} = ${units.id} and ${isCurrentMembership}`;
 
 const memberList = sql`
   select coalesce(json_agg(json_build_object(
     'id', ${memberships.id}, 'displayName', ${users.displayName}
-  ) order by ${memberships.createdAt}), '[]')
-  from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
-  where ${memberships.unitId} = ${units.id} and ${isCurrentMembership}`;
+  ) order by ${memberships.createdAt}), '[]') ${fromUnitMembers}`;
 
 // An approved request without an expected resident is one whose person management has removed.
 const ownRequestList = sql`
@@ -106,57 +101,56 @@ export async function selectOwnHousehold(
   return getOnlyRow(await ownHouseholdQuery(executor).execute(filter));
 }
 
-/** Returns the new id, or undefined if the requester has a pending request for the address. */
+const requesterQuery = prepareQuery('household_requester', (orm) =>
+  orm
+    .select({
+      ...REQUESTER_COLUMNS,
+      isEmailInUnit: sql<boolean>`exists (select ${fromUnitMembers} and ${users.email} = ${sql.placeholder('email')})`,
+    })
+    .from(units)
+    .innerJoin(users, eq(users.id, sql.placeholder('userId')))
+    .where(eq(units.id, sql.placeholder('unitId'))),
+);
+
+/** `isEmailInUnit` says whether a member of the requester's unit has the address `email`. */
+export async function selectRequester(
+  executor: Executor,
+  filter: { userId: string; unitId: string; email: string },
+): Promise<Requester & { isEmailInUnit: boolean }> {
+  return getOnlyRow(await requesterQuery(executor).execute(filter));
+}
+
+const insertRequestQuery = prepareQuery('insert_household_request', (orm) =>
+  orm
+    .insert(requests)
+    .values(createRowPlaceholders(requests))
+    .onConflictDoNothing()
+    .returning({ isCurrentMember: locksMembership }),
+);
+
+/** Returns undefined if the requester has a pending request for the address. */
 export async function insertRequest(
-  { orm }: Executor,
-  values: typeof requests.$inferInsert,
-): Promise<string | undefined> {
-  const [row] = await orm.insert(requests).values(values).onConflictDoNothing().returning();
-  return row?.id;
+  executor: Executor,
+  row: HouseholdRequestRow,
+): Promise<{ isCurrentMember: boolean } | undefined> {
+  const [result] = await insertRequestQuery(executor).execute(row);
+  return result;
 }
 
-export async function hasUnitMember(
-  { orm }: Executor,
-  unitId: string,
-  email: string,
-): Promise<boolean> {
-  const rows = await orm
-    .select({ id: memberships.id })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.unitId, unitId), eq(users.email, email), isCurrentMembership));
-  return rows.length > 0;
-}
+const saveDecisionQuery = prepareQuery('decide_household_request', (orm) =>
+  orm
+    .update(requests)
+    .set({
+      state: createValuePlaceholder('state'),
+      expectedResidentId: createValuePlaceholder('expectedResidentId'),
+      decidedAt: createValuePlaceholder('decidedAt'),
+    })
+    .where(hasId),
+);
 
-export async function updateRequest(
-  { orm }: Executor,
-  id: string,
-  changes: Partial<HouseholdRequestRow>,
+export async function saveDecision(
+  executor: Executor,
+  decision: Pick<HouseholdRequestRow, 'id' | 'state' | 'expectedResidentId' | 'decidedAt'>,
 ): Promise<void> {
-  await orm.update(requests).set(changes).where(eq(requests.id, id));
-}
-
-export function deleteRequestsByRequester(
-  { orm }: Executor,
-  membershipId: string,
-): Promise<HouseholdRequestRow[]> {
-  return orm.delete(requests).where(eq(requests.membershipId, membershipId)).returning();
-}
-
-export function deleteRequestsByResident(
-  { orm }: Executor,
-  residentId: string,
-): Promise<HouseholdRequestRow[]> {
-  return orm.delete(requests).where(eq(requests.expectedResidentId, residentId)).returning();
-}
-
-export function deleteRequestsByEmail(
-  { orm }: Executor,
-  communityIds: string[],
-  email: string,
-): Promise<HouseholdRequestRow[]> {
-  return orm
-    .delete(requests)
-    .where(and(inArray(requests.communityId, communityIds), eq(requests.email, email)))
-    .returning();
+  await saveDecisionQuery(executor).execute(decision);
 }

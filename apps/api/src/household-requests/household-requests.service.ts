@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type {
   CreateHouseholdRequestInput,
@@ -73,21 +74,16 @@ export class HouseholdRequestsService {
     member: MemberPrincipal,
     input: CreateHouseholdRequestInput,
   ): Promise<HouseholdRequest> {
-    const { communityId, membershipId } = member;
-    if (await repository.hasUnitMember(this.database, getUnitId(member), input.email)) {
-      const reason = 'Someone in your household already uses this address';
-      throw createFieldError('email', reason, 'already_member');
-    }
+    const row = await this.createRequestRow(member, input);
+    const { id, communityId, membershipId } = row;
     await this.rateLimits.consumeAttempt(REQUESTS_PER_MEMBER, membershipId);
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, communityId);
-      const values = { ...input, communityId, membershipId, createdAt: this.clock.getNow() };
-      const id = await repository.insertRequest(transaction, values);
-      if (!id) {
+      const insertion = await repository.insertRequest(transaction, row);
+      if (!insertion) {
         const reason = 'You have already asked to add this person';
         throw createFieldError('email', reason, 'already_requested');
       }
-      const row = await this.getRow(transaction, communityId, id);
+      if (!insertion.isCurrentMember) throw createNotFoundError('membership');
       await this.notifications.notifyMembers(
         transaction,
         { communityId, role: 'manager' },
@@ -109,7 +105,7 @@ export class HouseholdRequestsService {
   ): Promise<HouseholdRequest> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockMemberships(transaction, communityId);
+      await this.memberships.lockCommunity(transaction, manager);
       const row = await this.getRow(transaction, communityId, id);
       if (row.state === state) return toHouseholdRequest(row);
       if (row.state !== 'pending') {
@@ -118,10 +114,34 @@ export class HouseholdRequestsService {
       const expectedResidentId =
         state === 'approved' ? await this.invitePerson(transaction, manager, row) : null;
       const decidedAt = this.clock.getNow();
-      await repository.updateRequest(transaction, id, { state, expectedResidentId, decidedAt });
+      await repository.saveDecision(transaction, { id, state, expectedResidentId, decidedAt });
       await this.notifyRequester(transaction, { ...row, state });
       return toHouseholdRequest({ ...row, state });
     });
+  }
+
+  private async createRequestRow(
+    member: MemberPrincipal,
+    input: CreateHouseholdRequestInput,
+  ): Promise<DetailedRequestRow> {
+    const { communityId, membershipId, userId } = member;
+    const filter = { userId, unitId: getUnitId(member), email: input.email };
+    const { isEmailInUnit, ...requester } = await repository.selectRequester(this.database, filter);
+    if (isEmailInUnit) {
+      const reason = 'Someone in your household already uses this address';
+      throw createFieldError('email', reason, 'already_member');
+    }
+    return {
+      ...input,
+      ...requester,
+      id: randomUUID(),
+      communityId,
+      membershipId,
+      state: 'pending',
+      expectedResidentId: null,
+      createdAt: this.clock.getNow(),
+      decidedAt: null,
+    };
   }
 
   /** Returns the id of the expected resident. */

@@ -4,15 +4,16 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { CONFIG, type Config } from '../config/config';
 import { Database, type Transaction } from '../database/database';
+import type { ListedResident } from '../expected-residents/expected-residents.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
-import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
 import { createConflictError, createNotFoundError } from '../http/api-error';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MemberPrincipal } from '../principals/principals';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
 import { InviteOutboxService } from './invite-outbox.service';
 import * as recipients from './invite-recipients.repository';
-import * as repository from './invites.repository';
+import * as revocations from './invite-revocations.repository';
+import { insertInvites } from './invites.repository';
 import { InvitesService } from './invites.service';
 
 const EMAILS_PER_MANAGER: RateLimit = {
@@ -44,10 +45,11 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt } = origin;
     await this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsManager(transaction, manager);
-      await repository.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
-      const batch = { ...origin, role: 'manager', delivery: 'email' } as const;
-      await repository.insertInvites(transaction, batch, [{ email, maxUses: 1 }]);
+      await this.memberships.lockCommunity(transaction, manager);
+      await revocations.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
+      await insertInvites(transaction, [
+        { ...origin, role: 'manager', delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
+      ]);
       await this.outbox.enqueueDelivery(transaction);
     });
   }
@@ -55,12 +57,9 @@ export class InviteDeliveriesService {
   async emailResident(manager: MemberPrincipal, residentId: string): Promise<void> {
     await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
     await this.database.runTransaction(async (transaction) => {
-      const { communityId } = manager;
-      const resident = await this.expectedResidents.lockResident(
-        transaction,
-        communityId,
-        residentId,
-      );
+      await this.memberships.lockCommunity(transaction, manager);
+      const key = { communityId: manager.communityId, residentId };
+      const resident = await this.expectedResidents.getResident(transaction, key);
       if (!resident.email) {
         throw createConflictError('email_required', 'Add an email address, or print a letter');
       }
@@ -72,26 +71,29 @@ export class InviteDeliveriesService {
   emailAllResidents(manager: MemberPrincipal): Promise<number> {
     const filter = { communityId: manager.communityId, now: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsManager(transaction, manager);
+      await this.memberships.lockCommunity(transaction, manager);
       const residents = await recipients.selectEmailRecipients(transaction, filter);
-      await this.queueResidentEmails(transaction, manager, residents);
+      if (residents.length > 0) await this.queueResidentEmails(transaction, manager, residents);
       return residents.length;
     });
   }
 
-  /** Replaces each resident's earlier invite. The caller holds `lockMemberships`. */
+  /** Replaces each resident's earlier invite. The caller has locked the community. */
   async queueResidentEmails(
     transaction: Transaction,
     manager: MemberPrincipal,
-    residents: ExpectedResidentRow[],
+    residents: Pick<ListedResident, 'id' | 'unitId' | 'email'>[],
   ): Promise<void> {
     const origin = this.invites.createOrigin(manager);
     const residentIds = residents.map(({ id }) => id);
-    await repository.revokeResidentInvites(transaction, residentIds, origin.createdAt);
-    await repository.insertInvites(
+    await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
+    await insertInvites(
       transaction,
-      { ...origin, role: 'resident', delivery: 'email' },
       residents.map(({ id, unitId, email }) => ({
+        ...origin,
+        role: 'resident',
+        delivery: 'email',
+        nextSendAt: origin.createdAt,
         expectedResidentId: id,
         unitId,
         email,
@@ -106,7 +108,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt: now } = origin;
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsManager(transaction, manager);
+      await this.memberships.lockCommunity(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
       const letters = units.map(({ residentCount, ...unit }) => ({
@@ -115,11 +117,17 @@ export class InviteDeliveriesService {
         maxUses: Math.max(residentCount, 1),
       }));
       const unitIds = units.map(({ id }) => id);
-      await repository.revokeLetters(transaction, unitIds, now);
-      await repository.insertInvites(
+      await revocations.revokeLetters(transaction, unitIds, now);
+      await insertInvites(
         transaction,
-        { ...origin, role: 'resident', delivery: 'letter' },
-        letters.map(({ unit, codeHash, maxUses }) => ({ unitId: unit.id, codeHash, maxUses })),
+        letters.map(({ unit, codeHash, maxUses }) => ({
+          ...origin,
+          role: 'resident',
+          delivery: 'letter',
+          unitId: unit.id,
+          codeHash,
+          maxUses,
+        })),
       );
       return letters.map(({ unit, inviteCode, maxUses }) => ({
         unit,

@@ -1,43 +1,65 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
-import type { Executor, Transaction } from '../database/database';
-import { units } from '../units/units.tables';
-import { isUsableAt } from './invites.repository';
-import { type InviteRow, invites } from './invites.tables';
+import type { Executor } from '../database/database';
+import { createValuePlaceholder } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { buildUnitNameField, type UnitName } from '../units/units.repository';
+import { invites, isUsableInvite } from './invites.tables';
 
-export interface UnsentInvite extends Pick<InviteRow, 'id' | 'role' | 'sendAttemptCount'> {
+export interface UnsentInvite {
+  id: string;
   email: string;
   communityName: string;
-  unit: { building: string; label: string } | null;
+  unit: UnitName | null;
 }
 
-export async function lockNextUnsentInvite(
-  { orm }: Transaction,
-  now: Date,
-): Promise<UnsentInvite | undefined> {
-  const [invite] = await orm
-    .select({
-      id: invites.id,
-      role: invites.role,
-      sendAttemptCount: invites.sendAttemptCount,
-      email: sql<string>`${invites.email}`,
-      communityName: communities.name,
-      unit: { building: units.building, label: units.label },
-    })
+const claimUnsentQuery = prepareQuery('claim_unsent_invite', (orm) => {
+  const nextInviteId = orm
+    .select({ id: invites.id })
     .from(invites)
-    .innerJoin(communities, eq(communities.id, invites.communityId))
-    .leftJoin(units, eq(units.id, invites.unitId))
-    .where(and(lte(invites.nextSendAt, now), isUsableAt(now)))
+    .where(and(lte(invites.nextSendAt, sql.placeholder('now')), isUsableInvite))
     .orderBy(invites.nextSendAt)
     .limit(1)
-    .for('update', { of: invites, skipLocked: true });
+    .for('update', { skipLocked: true });
+  const sendAttemptCount = sql`${invites.sendAttemptCount} + 1`;
+  return orm
+    .update(invites)
+    .set({
+      codeHash: createValuePlaceholder('codeHash'),
+      sendAttemptCount,
+      nextSendAt: sql`case when ${sendAttemptCount} < ${sql.placeholder('maxAttempts')}
+        then ${sql.placeholder('retryAt')}::timestamptz end`,
+    })
+    .from(communities)
+    .where(and(eq(invites.id, nextInviteId), eq(communities.id, invites.communityId)))
+    .returning({
+      id: invites.id,
+      email: sql<string>`${invites.email}`,
+      communityName: communities.name,
+      unit: buildUnitNameField(invites.unitId),
+    });
+});
+
+/** Schedules the retry before the attempt, which also covers a process that dies during it. */
+export async function claimUnsentInvite(
+  executor: Executor,
+  attempt: { codeHash: string; now: Date; retryAt: Date; maxAttempts: number },
+): Promise<UnsentInvite | undefined> {
+  const [invite] = await claimUnsentQuery(executor).execute(attempt);
   return invite;
 }
 
-export async function updateInvite(
-  { orm }: Executor,
+const markSentQuery = prepareQuery('mark_invite_sent', (orm) =>
+  orm
+    .update(invites)
+    .set({ sentAt: createValuePlaceholder('now'), nextSendAt: null })
+    .where(eq(invites.id, sql.placeholder('inviteId'))),
+);
+
+export async function markInviteSent(
+  executor: Executor,
   inviteId: string,
-  changes: Partial<InviteRow>,
+  now: Date,
 ): Promise<void> {
-  await orm.update(invites).set(changes).where(eq(invites.id, inviteId));
+  await markSentQuery(executor).execute({ inviteId, now });
 }

@@ -45,30 +45,20 @@ export class InviteOutboxService implements OnModuleInit {
   /** Each attempt gives the invite a new code, so no code is stored while it waits. */
   async sendNextInvite(): Promise<void> {
     const { inviteCode, codeHash } = this.invites.createCode();
-    const invite = await this.claimNextInvite(codeHash);
+    const now = this.clock.getNow();
+    const invite = await repository.claimUnsentInvite(this.database, {
+      codeHash,
+      now,
+      retryAt: addMinutes(now, RETRY_DELAY_MINUTES),
+      maxAttempts: MAX_SEND_ATTEMPTS,
+    });
     if (!invite) return;
     try {
       await this.mailer.sendMail(createInviteMail(invite, inviteCode, this.config.PUBLIC_URL));
-      const sentAt = this.clock.getNow();
-      await repository.updateInvite(this.database, invite.id, { sentAt, nextSendAt: null });
+      await repository.markInviteSent(this.database, invite.id, this.clock.getNow());
     } catch (error) {
       this.logger.warn({ error, inviteId: invite.id }, 'Invite email was not sent');
     }
     await this.enqueueDelivery(this.database);
-  }
-
-  /** Schedules the retry before the attempt, which also covers a process that dies during it. */
-  private claimNextInvite(codeHash: string): Promise<repository.UnsentInvite | undefined> {
-    const now = this.clock.getNow();
-    return this.database.runTransaction(async (transaction) => {
-      const invite = await repository.lockNextUnsentInvite(transaction, now);
-      if (!invite) return undefined;
-      const sendAttemptCount = invite.sendAttemptCount + 1;
-      const nextSendAt =
-        sendAttemptCount < MAX_SEND_ATTEMPTS ? addMinutes(now, RETRY_DELAY_MINUTES) : null;
-      const changes = { codeHash, sendAttemptCount, nextSendAt };
-      await repository.updateInvite(transaction, invite.id, changes);
-      return invite;
-    });
   }
 }

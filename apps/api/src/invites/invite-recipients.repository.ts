@@ -4,6 +4,7 @@ import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import {
   type ExpectedResidentRow,
   expectedResidents,
@@ -14,7 +15,7 @@ import { hasEmailInvite, hasLetter, joinStatus } from './join-status';
 
 type RecipientFilter = { communityId: string; now: Date };
 
-export type LetterUnit = Pick<Unit, 'id' | 'building' | 'label'> & { residentCount: number };
+type LetterUnit = Pick<Unit, 'id' | 'building' | 'label'> & { residentCount: number };
 
 const isWaitingInCommunity = and(
   eq(expectedResidents.communityId, sql.placeholder('communityId')),
@@ -47,24 +48,36 @@ export async function selectInviteCounts(
   return getOnlyRow(await countsQuery(executor).execute(filter));
 }
 
-export function selectEmailRecipients(
-  { orm }: Executor,
-  filter: RecipientFilter,
-): Promise<ExpectedResidentRow[]> {
-  return orm
-    .select()
+const emailRecipientsQuery = prepareQuery('invite_email_recipients', (orm) =>
+  orm
+    .select({
+      id: expectedResidents.id,
+      unitId: expectedResidents.unitId,
+      email: expectedResidents.email,
+    })
     .from(expectedResidents)
-    .where(and(isWaitingInCommunity, needsEmail))
-    .execute(filter);
+    .where(and(isWaitingInCommunity, needsEmail)),
+);
+
+export function selectEmailRecipients(
+  executor: Executor,
+  filter: RecipientFilter,
+): Promise<Pick<ExpectedResidentRow, 'id' | 'unitId' | 'email'>[]> {
+  return emailRecipientsQuery(executor).execute(filter);
 }
 
-type LetterUnitsQuery = (executor: Executor) => {
-  execute(filter: RecipientFilter): Promise<LetterUnit[]>;
-};
+function hasResident(condition: SQL): SQL {
+  return sql`bool_or(${expectedResidents.id} is not null and (${condition}))`;
+}
 
-/** `isSelected` is a HAVING condition on a unit and its waiting residents. */
-function prepareLetterUnitsQuery(name: string, isSelected: SQL): LetterUnitsQuery {
-  return prepareQuery(name, (orm) =>
+const letterUnitsQuery = prepareQueryVariants(
+  'letter_units',
+  {
+    byId: eq(units.id, sql.placeholder('unitId')),
+    uninvited: hasResident(isNotInvited),
+    uninvitedOrPrinted: hasResident(sql`${isNotInvited} or ${reliesOnLetter}`),
+  },
+  (orm, condition) =>
     orm
       .select({
         id: units.id,
@@ -76,23 +89,8 @@ function prepareLetterUnitsQuery(name: string, isSelected: SQL): LetterUnitsQuer
       .leftJoin(expectedResidents, and(eq(expectedResidents.unitId, units.id), hasNotJoined))
       .where(eq(units.communityId, sql.placeholder('communityId')))
       .groupBy(units.id)
-      .having(isSelected)
+      .having(condition)
       .orderBy(unitSortKey),
-  );
-}
-
-function hasResident(condition: SQL): SQL {
-  return sql`bool_or(${expectedResidents.id} is not null and (${condition}))`;
-}
-
-const letterUnitQuery = prepareLetterUnitsQuery(
-  'letter_unit',
-  eq(units.id, sql.placeholder('unitId')),
-);
-const uninvitedUnitsQuery = prepareLetterUnitsQuery('uninvited_units', hasResident(isNotInvited));
-const uninvitedOrPrintedUnitsQuery = prepareLetterUnitsQuery(
-  'uninvited_or_printed_units',
-  hasResident(sql`${isNotInvited} or ${reliesOnLetter}`),
 );
 
 /** `residentCount` is the number of people in the unit who have not joined. */
@@ -100,7 +98,7 @@ export function selectLetterUnits(
   executor: Executor,
   filter: RecipientFilter & { unitId?: string; includesPrinted?: boolean },
 ): Promise<LetterUnit[]> {
-  if (filter.unitId) return letterUnitQuery(executor).execute(filter);
-  const unitsQuery = filter.includesPrinted ? uninvitedOrPrintedUnitsQuery : uninvitedUnitsQuery;
-  return unitsQuery(executor).execute(filter);
+  if (filter.unitId) return letterUnitsQuery(executor, 'byId').execute(filter);
+  const conditionName = filter.includesPrinted ? 'uninvitedOrPrinted' : 'uninvited';
+  return letterUnitsQuery(executor, conditionName).execute(filter);
 }

@@ -1,14 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import type { Transaction } from '../database/database';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { MembershipsService } from '../memberships/memberships.service';
-import type { MembershipRow } from '../memberships/memberships.tables';
-import { selectUser } from '../users/users.repository';
 import { UsersService } from '../users/users.service';
-import * as repository from './invites.repository';
+import * as repository from './invite-revocations.repository';
 
-/** Revokes the codes that are in the hands of someone who should no longer use them. */
+/** Revokes the codes known to a person who may no longer join with them. */
 @Injectable()
 export class InviteRevocationsService implements OnModuleInit {
   constructor(
@@ -23,11 +20,11 @@ export class InviteRevocationsService implements OnModuleInit {
       const now = this.clock.getNow();
       if (membership.unitId)
         await repository.revokeUnitInvites(transaction, membership.unitId, now);
-      await this.revokeFormerManagerInvites(transaction, membership);
+      await repository.revokeFormerManagerInvites(transaction, membership, now);
     });
     this.memberships.membershipUpdated.addHandler(async (transaction, membership) => {
       if (membership.role !== 'manager')
-        await this.revokeFormerManagerInvites(transaction, membership);
+        await repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow());
     });
     this.expectedResidents.residentJoined.addHandler((transaction, { id }) =>
       repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
@@ -39,20 +36,6 @@ export class InviteRevocationsService implements OnModuleInit {
     this.expectedResidents.residentRemoved.addHandler((transaction, { unitId }) =>
       repository.revokeLetters(transaction, [unitId], this.clock.getNow()),
     );
-    this.users.accountDeleted.addHandler(async (transaction, { email, communityIds }) => {
-      if (email) await repository.deleteInvitesByEmail(transaction, communityIds, email);
-    });
-  }
-
-  /** Revokes the codes that the member created, and the manager invites that they sent or received. */
-  private async revokeFormerManagerInvites(
-    transaction: Transaction,
-    { communityId, userId }: MembershipRow,
-  ): Promise<void> {
-    const now = this.clock.getNow();
-    const { email } = await selectUser(transaction, userId);
-    await repository.revokeInvitesByCreator(transaction, { communityId, userId }, now);
-    if (email)
-      await repository.revokeManagerInvitesByEmail(transaction, { communityId, email }, now);
+    this.users.accountDeleted.addHandler(repository.deleteAccountInvites);
   }
 }

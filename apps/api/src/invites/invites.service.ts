@@ -23,6 +23,7 @@ import { SecretsService } from '../secrets/secrets.service';
 import { createOneTimeCode } from '../secrets/tokens';
 import { UnitsService } from '../units/units.service';
 import { UsersService } from '../users/users.service';
+import { revokeInvite } from './invite-revocations.repository';
 import * as repository from './invites.repository';
 import type { InviteRow } from './invites.tables';
 
@@ -36,6 +37,8 @@ const ATTEMPTS_PER_ADDRESS: RateLimit = {
   maxAttempts: 2000,
   windowSeconds: 3600,
 };
+
+type InviteOrigin = Pick<InviteRow, 'communityId' | 'createdByUserId' | 'createdAt' | 'expiresAt'>;
 
 function getEmailState({ delivery, sentAt, nextSendAt }: InviteRow): Invite['emailState'] {
   if (delivery !== 'email') return null;
@@ -103,19 +106,15 @@ export class InvitesService {
   }
 
   /** The columns shared by every invite that the manager creates now. */
-  createOrigin({ communityId, userId }: MemberPrincipal): repository.InviteOrigin {
+  createOrigin({ communityId, userId }: MemberPrincipal): InviteOrigin {
     const createdAt = this.clock.getNow();
     const expiresAt = addHours(createdAt, INVITE_LIFETIME_DAYS * 24);
     return { communityId, createdByUserId: userId, createdAt, expiresAt };
   }
 
   async revokeInvite(communityId: string, inviteId: string): Promise<void> {
-    const wasFound = await repository.revokeInvite(
-      this.database,
-      communityId,
-      inviteId,
-      this.clock.getNow(),
-    );
+    const key = { communityId, inviteId };
+    const wasFound = await revokeInvite(this.database, key, this.clock.getNow());
     if (!wasFound) throw createNotFoundError('invite');
   }
 
@@ -127,19 +126,21 @@ export class InvitesService {
     return this.memberships.getMembership(userId, id);
   }
 
-  private async redeemCode(userId: string, inviteCode: string): Promise<MembershipRow> {
-    const invite = await repository.findInviteByCode(this.database, this.hashCode(inviteCode));
-    if (!invite) throw createInvalidCodeError();
-    const { communityId, role, unitId, expectedResidentId } = invite;
+  private redeemCode(userId: string, inviteCode: string): Promise<MembershipRow> {
+    const codeHash = this.hashCode(inviteCode);
     return this.database.runTransaction(async (transaction) => {
-      await this.users.lockAccount(transaction, userId);
-      // A move-out takes this lock before it revokes invites. The same order prevents a deadlock.
-      await this.memberships.lockMemberships(transaction, communityId);
-      const wasClaimed = await repository.claimInvite(transaction, invite.id, this.clock.getNow());
-      if (!wasClaimed) throw createInvalidCodeError();
+      const user = await this.users.lockAccount(transaction, userId);
+      const invite = await repository.claimInvite(transaction, codeHash, this.clock.getNow());
+      if (!invite) throw createInvalidCodeError();
+      const { communityId, role, unitId, expectedResidentId } = invite;
       const grant = { userId, communityId, role, unitId };
       const membership = await this.memberships.grantMembership(transaction, grant);
-      await this.expectedResidents.linkMembership(transaction, membership, expectedResidentId);
+      await this.expectedResidents.linkMembership(
+        transaction,
+        membership,
+        user,
+        expectedResidentId,
+      );
       return membership;
     });
   }

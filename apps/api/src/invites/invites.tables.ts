@@ -47,3 +47,7 @@ export const invites = pgTable(
 );
 
 export type InviteRow = typeof invites.$inferSelect;
+
+/** Whether an invite can still be used at the placeholder `now`. */
+export const isUsableInvite = sql`${invites.revokedAt} is null
+  and ${invites.useCount} < ${invites.maxUses} and ${invites.expiresAt} > ${sql.placeholder('now')}`;

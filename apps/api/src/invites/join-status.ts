@@ -2,14 +2,13 @@ import type { JoinStatus } from '@foyer/contracts/households';
 import { sql } from 'drizzle-orm';
 import { expectedResidents } from '../expected-residents/expected-residents.tables';
 import { memberships } from '../memberships/memberships.tables';
-import { isUsableAt } from './invites.repository';
-import { invites } from './invites.tables';
+import { invites, isUsableInvite } from './invites.tables';
 
 // These fragments describe the enclosing query's `expected_residents` row at the placeholder `now`.
 
 const usableUnitInvites = sql`
   select from ${invites}
-  where ${invites.unitId} = ${expectedResidents.unitId} and ${isUsableAt(sql.placeholder('now'))}`;
+  where ${invites.unitId} = ${expectedResidents.unitId} and ${isUsableInvite}`;
 
 /** An invite whose delivery failed for good does not count. */
 export const hasEmailInvite = sql`exists (${usableUnitInvites}

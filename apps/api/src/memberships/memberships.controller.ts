@@ -48,7 +48,7 @@ export class MembershipsController {
     @IdParam('membershipId') membershipId: string,
     @Body({ schema: changeRoleSchema }) input: ChangeRoleInput,
   ): Promise<void> {
-    return this.memberships.changeRole(manager.communityId, membershipId, input.role);
+    return this.memberships.changeRole(manager, membershipId, input.role);
   }
 
   @Delete('communities/:communityId/memberships/:membershipId')

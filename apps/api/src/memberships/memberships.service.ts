@@ -2,17 +2,16 @@ import type { Membership, UpdateMembershipInput } from '@foyer/contracts/members
 import type { Role } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
-import { Database, type Transaction } from '../database/database';
+import { Database, type Executor, type Transaction } from '../database/database';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createConflictError, createNotFoundError } from '../http/api-error';
 import { assertManager } from '../principals/member-requirements';
 import type { MemberPrincipal } from '../principals/principals';
 import { UserSockets } from '../realtime/user-sockets';
 import { UnitsService } from '../units/units.service';
+import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
-
-type MembershipGrant = Pick<MembershipRow, 'userId' | 'communityId' | 'role' | 'unitId'>;
 
 /** A grant can make a resident a manager or give a manager a unit. It never takes anything away. */
 function mergeGrant(
@@ -31,6 +30,11 @@ function mergeGrant(
     throw createConflictError('already_member', 'You already belong to this community');
   }
   return { role, unitId };
+}
+
+function assertCurrentManager(membership: Pick<MembershipRow, 'role'> | undefined): void {
+  if (!membership) throw createNotFoundError('membership');
+  assertManager(membership);
 }
 
 @Injectable()
@@ -63,34 +67,42 @@ export class MembershipsService implements OnModuleInit {
     return membership;
   }
 
-  /** Serializes joins and move-outs in the community, until `transaction` ends. */
-  lockMemberships(transaction: Transaction, communityId: string): Promise<void> {
-    return repository.lockCommunityMemberships(transaction, communityId);
+  async getCurrentMembership(
+    executor: Executor,
+    key: { communityId: string; membershipId: string },
+  ): Promise<MembershipRow> {
+    const membership = await repository.findCurrentMembership(executor, key);
+    if (!membership) throw createNotFoundError('membership');
+    return membership;
   }
 
-  /** lockMemberships for a write by `member`. Throws if they moved out during their request. */
-  async lockAsMember(transaction: Transaction, member: MemberPrincipal): Promise<void> {
-    await this.lockMembership(transaction, member.communityId, member.membershipId);
+  /** Serializes the member's writes and move-out. Throws if they moved out during their request. */
+  async lockAsMember(transaction: Transaction, { membershipId }: MemberPrincipal): Promise<void> {
+    const isCurrent = await repository.lockMembership(transaction, membershipId);
+    if (!isCurrent) throw createNotFoundError('membership');
   }
 
-  /** Like lockAsMember, and also throws if `manager` was demoted during their request. */
+  /** Delays the manager's demotion or removal. Throws if either happened during their request. */
   async lockAsManager(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
-    assertManager(
-      await this.lockMembership(transaction, manager.communityId, manager.membershipId),
-    );
+    assertCurrentManager(await repository.lockRole(transaction, manager, 'membership'));
   }
 
+  /** lockAsManager that first takes the lock of buildCommunityLock. */
+  async lockCommunity(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
+    assertCurrentManager(await repository.lockRole(transaction, manager, 'community'));
+  }
+
+  /** The caller has locked the account, and the community unless it is new. */
   async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {
     const { userId, communityId } = grant;
-    await this.lockMemberships(transaction, communityId);
-    const existing = await repository.findMembershipByUser(transaction, communityId, userId);
+    const existing = await repository.findCurrentMembership(transaction, { communityId, userId });
     transaction.onCommit(() => {
       this.userSockets.joinCommunityRoom(userId, communityId);
       this.userSockets.emitToUsers([userId], 'memberships:update');
     });
     if (existing)
       return repository.updateMembership(transaction, existing.id, mergeGrant(existing, grant));
-    return repository.insertMembership(transaction, { ...grant, createdAt: this.clock.getNow() });
+    return repository.insertMembership(transaction, grant, this.clock.getNow());
   }
 
   async updateSettings(
@@ -102,9 +114,9 @@ export class MembershipsService implements OnModuleInit {
     return this.getMembership(userId, membershipId);
   }
 
-  changeRole(communityId: string, membershipId: string, role: Role): Promise<void> {
+  changeRole(manager: MemberPrincipal, membershipId: string, role: Role): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      const membership = await this.lockMembership(transaction, communityId, membershipId);
+      const membership = await this.lockForChange(transaction, manager, membershipId);
       if (membership.role === role) return;
       await this.assertNotLastManager(transaction, membership);
       if (!membership.unitId) {
@@ -125,33 +137,33 @@ export class MembershipsService implements OnModuleInit {
 
   endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      const membership = await this.lockMembership(transaction, manager.communityId, membershipId);
+      const membership = await this.lockForChange(transaction, manager, membershipId);
       await this.endLockedMembership(transaction, membership, manager.userId);
     });
   }
 
   /** Ends the user's current memberships, and returns all that they ever had. */
-  async endUserMemberships(transaction: Transaction, userId: string): Promise<MembershipRow[]> {
-    const history = await repository.selectMembershipHistory(transaction, userId);
-    const communityIds = new Set(history.map(({ communityId }) => communityId));
-    // All locks come first, because the handlers of membershipEnded take further ones.
-    for (const communityId of communityIds) await this.lockMemberships(transaction, communityId);
-    for (const communityId of communityIds) {
-      const membership = await repository.findMembershipByUser(transaction, communityId, userId);
+  async endUserMemberships(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<Pick<MembershipRow, 'id' | 'communityId' | 'unitId'>[]> {
+    const history = await repository.lockUserCommunities(transaction, userId);
+    for (const { id: membershipId, communityId } of history) {
+      const key = { communityId, membershipId };
+      const membership = await repository.findCurrentMembership(transaction, key);
       if (membership) await this.endLockedMembership(transaction, membership, userId);
     }
     return history;
   }
 
-  private async lockMembership(
+  private async lockForChange(
     transaction: Transaction,
-    communityId: string,
+    manager: MemberPrincipal,
     membershipId: string,
   ): Promise<MembershipRow> {
-    await this.lockMemberships(transaction, communityId);
-    const membership = await repository.findMembershipById(transaction, communityId, membershipId);
-    if (!membership) throw createNotFoundError('membership');
-    return membership;
+    await this.lockCommunity(transaction, manager);
+    const key = { communityId: manager.communityId, membershipId };
+    return this.getCurrentMembership(transaction, key);
   }
 
   private async endLockedMembership(
@@ -172,9 +184,12 @@ export class MembershipsService implements OnModuleInit {
     transaction: Transaction,
     { role, communityId }: MembershipRow,
   ): Promise<void> {
-    if (role !== 'manager' || (await repository.countManagers(transaction, communityId)) > 1)
-      return;
-    const communityName = await repository.selectCommunityName(transaction, communityId);
+    if (role !== 'manager') return;
+    const { communityName, managerCount } = await repository.countManagers(
+      transaction,
+      communityId,
+    );
+    if (managerCount > 1) return;
     throw createConflictError(
       'last_manager',
       `${communityName} needs at least one manager. Add another manager first.`,

@@ -60,3 +60,5 @@ export const memberships = pgTable(
 export type MembershipRow = typeof memberships.$inferSelect;
 
 export const isCurrentMembership = isNull(memberships.endedAt);
+
+export const isCurrentManager = sql`${memberships.role} = 'manager' and ${isCurrentMembership}`;

@@ -1,7 +1,7 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/database';
 import { prepareQuery } from '../database/prepare-query';
-import { memberships } from './memberships.tables';
+import { isCurrentMembership, memberships } from './memberships.tables';
 
 const updateBalanceQuery = prepareQuery('update_points_balance', (orm) => {
   const newBalance = sql`${memberships.pointsBalance} + ${sql.placeholder('delta')}`;
@@ -11,12 +11,13 @@ const updateBalanceQuery = prepareQuery('update_points_balance', (orm) => {
     .where(
       and(
         eq(memberships.id, sql.placeholder('membershipId')),
+        isCurrentMembership,
         between(newBalance, 0, sql.placeholder('maxBalance')),
       ),
     );
 });
 
-/** Returns false, and changes nothing, if the balance would leave the range 0 to `maxBalance`. */
+/** Returns false if the membership has ended, or if the balance would leave 0 to `maxBalance`. */
 export async function updatePointsBalance(
   transaction: Transaction,
   change: { membershipId: string; delta: number; maxBalance: number },

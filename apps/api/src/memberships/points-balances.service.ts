@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '../database/database';
-import { createConflictError } from '../http/api-error';
+import { createConflictError, createNotFoundError } from '../http/api-error';
+import { lockMembership } from './memberships.repository';
 import { updatePointsBalance } from './points-balances.repository';
 
 /** Keeps pointsBalance + delta within PostgreSQL's integer type. */
@@ -16,6 +17,7 @@ export class PointsBalancesService {
   ): Promise<void> {
     const change = { membershipId, delta, maxBalance: MAX_POINTS_BALANCE };
     if (await updatePointsBalance(transaction, change)) return;
+    if (!(await lockMembership(transaction, membershipId))) throw createNotFoundError('membership');
     throw delta < 0
       ? createConflictError('insufficient_points', 'Not enough points')
       : createConflictError('points_limit', 'This balance can’t hold any more points');

@@ -22,7 +22,7 @@ export class NoticeFanOutService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.registerHandler(FAN_OUT_JOB, ({ noticeId }) => this.notifyResidents(noticeId));
-    // The job of a killed process stays locked for hours.
+    // A failed job is retried with exponential backoff. This limits a notice's delay to a minute.
     this.jobs.registerSchedule('send_unsent_notices', '* * * * *', () => this.sendUnsentNotices());
   }
 

@@ -1,9 +1,8 @@
-import { idSchema, instantSchema, type PageQuery } from '@foyer/contracts/common';
+import { type PageQuery } from '@foyer/contracts/common';
 import { and, desc, eq, not, sql } from 'drizzle-orm';
-import * as z from 'zod';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
-import { decodeCursor, getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders } from '../database/placeholders';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { type NoticeRow, notices } from './notices.tables';
@@ -16,12 +15,9 @@ interface NoticeFilter {
   eventCutoff: Date | 'infinity';
 }
 
-const eventSortKeySchema = z.tuple([instantSchema, idSchema]);
-const FIRST_EVENT_SORT_KEY = ['-infinity', '00000000-0000-0000-0000-000000000000'];
-
 const isInCommunity = eq(notices.communityId, sql.placeholder('communityId'));
 const isUpcomingEvent = sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${sql.placeholder('eventCutoff')})`;
-const hasKey = and(isInCommunity, eq(notices.id, sql.placeholder('id')));
+const matchesNoticeKey = and(isInCommunity, eq(notices.id, sql.placeholder('id')));
 
 const noticePageQuery = prepareQuery('notice_page', (orm) =>
   orm
@@ -59,20 +55,17 @@ const upcomingEventPageQuery = prepareQuery('upcoming_event_page', (orm) =>
 export function selectUpcomingEventPage(
   executor: Executor,
   filter: NoticeFilter,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<NoticeRow[]> {
-  const [cursorTime, cursorId] = cursor
-    ? decodeCursor(cursor, eventSortKeySchema)
-    : FIRST_EVENT_SORT_KEY;
-  return upcomingEventPageQuery(executor).execute({
-    ...filter,
-    cursorTime,
-    cursorId,
-    rowLimit: limit + 1,
-  });
+  const parameters = { ...filter, ...getCursorParameters(query) };
+  // This list ascends, so its first page starts at the earliest time instead of the latest.
+  if (!query.cursor) parameters.cursorTime = '-infinity';
+  return upcomingEventPageQuery(executor).execute(parameters);
 }
 
-const noticeQuery = prepareQuery('notice_by_id', (orm) => orm.select().from(notices).where(hasKey));
+const noticeQuery = prepareQuery('notice_by_id', (orm) =>
+  orm.select().from(notices).where(matchesNoticeKey),
+);
 
 export async function findNotice(
   executor: Executor,
@@ -100,7 +93,7 @@ export async function insertNotice(executor: Executor, row: NoticeRow): Promise<
 }
 
 const updateNoticeQuery = preparePartialUpdate('update_notice', (orm, placeholders) =>
-  orm.update(notices).set(placeholders).where(hasKey).returning(),
+  orm.update(notices).set(placeholders).where(matchesNoticeKey).returning(),
 );
 
 export async function updateNotice(
@@ -112,7 +105,9 @@ export async function updateNotice(
   return row;
 }
 
-const deleteNoticeQuery = prepareQuery('delete_notice', (orm) => orm.delete(notices).where(hasKey));
+const deleteNoticeQuery = prepareQuery('delete_notice', (orm) =>
+  orm.delete(notices).where(matchesNoticeKey),
+);
 
 /** Returns whether the community had such a notice. */
 export async function deleteNotice(executor: Executor, key: NoticeKey): Promise<boolean> {

@@ -1,23 +1,45 @@
-import { and, eq } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import type { MembershipRow } from '../memberships/memberships.tables';
-import type { DeletedAccount } from '../users/users.service';
+import { isAnyOf } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 
-export async function deleteMutedTypes(
-  { orm }: Executor,
-  { userId }: DeletedAccount,
-): Promise<void> {
-  await orm.delete(mutedNotificationTypes).where(eq(mutedNotificationTypes.userId, userId));
+const deleteMutedTypesQuery = prepareQuery('delete_muted_notification_types', (orm) =>
+  orm
+    .delete(mutedNotificationTypes)
+    .where(eq(mutedNotificationTypes.userId, sql.placeholder('userId'))),
+);
+
+export async function deleteMutedTypes(executor: Executor, userId: string): Promise<void> {
+  await deleteMutedTypesQuery(executor).execute({ userId });
 }
 
-/** A manager's notifications quote other residents, so they end with the role. */
-export async function deleteFormerManagerInbox(
-  { orm }: Executor,
-  { id, role }: MembershipRow,
+const deleteNotificationsQuery = prepareQueryVariants(
+  'delete_notifications',
+  {
+    inInbox: eq(notifications.membershipId, sql.placeholder('membershipId')),
+    forManagers: eq(notifications.role, 'manager'),
+    ofSubjects: isAnyOf(notifications.subjectId, 'subjectIds'),
+  },
+  (orm, condition) => orm.delete(notifications).where(condition),
+);
+
+export async function deleteInbox(executor: Executor, membershipId: string): Promise<void> {
+  await deleteNotificationsQuery(executor, 'inInbox').execute({ membershipId });
+}
+
+export async function deleteManagerInbox(executor: Executor, membershipId: string): Promise<void> {
+  await deleteNotificationsQuery(executor, 'inInbox', 'forManagers').execute({ membershipId });
+}
+
+export async function deleteSubjectNotifications(
+  executor: Executor,
+  subjectIds: string[],
 ): Promise<void> {
-  if (role === 'manager') return;
-  await orm
-    .delete(notifications)
-    .where(and(eq(notifications.membershipId, id), eq(notifications.role, 'manager')));
+  await deleteNotificationsQuery(executor, 'ofSubjects').execute({ subjectIds });
+}
+
+export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {
+  await orm.delete(notifications).where(lt(notifications.createdAt, cutoff));
 }

@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MembershipsService } from '../memberships/memberships.service';
 import { UsersService } from '../users/users.service';
-import { deleteFormerManagerInbox, deleteMutedTypes } from './notification-erasure.repository';
+import * as repository from './notification-erasure.repository';
 
 @Injectable()
 export class NotificationErasureService implements OnModuleInit {
@@ -11,7 +11,15 @@ export class NotificationErasureService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(deleteMutedTypes);
-    this.memberships.membershipUpdated.addHandler(deleteFormerManagerInbox);
+    this.users.accountDeleted.addHandler((transaction, { userId }) =>
+      repository.deleteMutedTypes(transaction, userId),
+    );
+    this.memberships.membershipEnded.addHandler((transaction, { id }) =>
+      repository.deleteInbox(transaction, id),
+    );
+    // A manager's notifications quote other residents, so they end with the role.
+    this.memberships.membershipUpdated.addHandler(async (transaction, { id, role }) => {
+      if (role !== 'manager') await repository.deleteManagerInbox(transaction, id);
+    });
   }
 }

@@ -1,8 +1,8 @@
 import type { NotificationType } from '@foyer/contracts/notifications';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { locksAccount } from '../users/account-lock';
 import { mutedNotificationTypes } from './notifications.tables';
 
 type MutedTypeRow = typeof mutedNotificationTypes.$inferSelect;
@@ -24,7 +24,9 @@ export async function selectMutedTypes(
 const insertMutedTypeQuery = prepareQuery('mute_notification_type', (orm) =>
   orm
     .insert(mutedNotificationTypes)
-    .values(createRowPlaceholders(mutedNotificationTypes))
+    .select(
+      sql`select ${sql.placeholder('userId')}, ${sql.placeholder('type')} where ${locksAccount}`,
+    )
     .onConflictDoNothing(),
 );
 

@@ -1,20 +1,8 @@
-import {
-  and,
-  eq,
-  exists,
-  inArray,
-  isNull,
-  lt,
-  lte,
-  ne,
-  notExists,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, exists, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { createValuePlaceholder } from '../database/placeholders';
+import { createValuePlaceholder, isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { pushTokens } from '../push/push.tables';
 import {
@@ -32,19 +20,21 @@ type InsertParameters = Omit<
   excludedUserId: string | null;
 };
 
-interface InsertQuery {
-  execute(parameters: InsertParameters): Promise<{ isPushPending: boolean }[]>;
-}
-
 interface PendingPush {
   notification: NotificationRow;
   userId: string;
   communityId: string;
 }
 
-function prepareInsertQuery(name: string, isRecipient: SQL): (executor: Executor) => InsertQuery {
-  const type = sql`${sql.placeholder('type')}::notification_type`;
-  return prepareQuery(name, (orm) => {
+const insertQuery = prepareQueryVariants(
+  'notify_members',
+  {
+    memberships: isAnyOf(memberships.id, 'membershipIds'),
+    manager: sql`${memberships.role} = 'manager'`,
+    resident: sql`${memberships.unitId} is not null`,
+  },
+  (orm, isRecipient) => {
+    const type = sql`${sql.placeholder('type')}::notification_type`;
     const userTokens = orm
       .select()
       .from(pushTokens)
@@ -89,25 +79,16 @@ function prepareInsertQuery(name: string, isRecipient: SQL): (executor: Executor
       .insert(notifications)
       .select(rows)
       .returning({ isPushPending: notifications.isPushPending });
-  });
-}
-
-const insertQueries = {
-  memberships: prepareInsertQuery(
-    'notify_memberships',
-    sql`${memberships.id} = any(${sql.placeholder('membershipIds')})`,
-  ),
-  manager: prepareInsertQuery('notify_managers', sql`${memberships.role} = 'manager'`),
-  resident: prepareInsertQuery('notify_residents', sql`${memberships.unitId} is not null`),
-};
+  },
+);
 
 /** Returns whether any recipient has a push token. */
 export async function insertNotifications(
   executor: Executor,
   parameters: InsertParameters,
 ): Promise<boolean> {
-  const insertQuery = insertQueries[parameters.membershipIds ? 'memberships' : parameters.role];
-  const rows = await insertQuery(executor).execute(parameters);
+  const conditionName = parameters.membershipIds ? 'memberships' : parameters.role;
+  const rows = await insertQuery(executor, conditionName).execute(parameters);
   return rows.some((row) => row.isPushPending);
 }
 
@@ -152,11 +133,15 @@ export function claimPendingPushes(
   return claimPushesQuery(executor).execute(lease);
 }
 
-export async function markPushesSent({ orm }: Executor, notificationIds: string[]): Promise<void> {
-  await orm
+const markSentQuery = prepareQuery('mark_pushes_sent', (orm) =>
+  orm
     .update(notifications)
     .set({ isPushPending: false, pushLeaseExpiresAt: null })
-    .where(inArray(notifications.id, notificationIds));
+    .where(isAnyOf(notifications.id, 'notificationIds')),
+);
+
+export async function markPushesSent(executor: Executor, notificationIds: string[]): Promise<void> {
+  await markSentQuery(executor).execute({ notificationIds });
 }
 
 const updateTextQuery = prepareQuery('update_notification_text', (orm) => {
@@ -179,22 +164,4 @@ export async function updateSubjectNotifications(
   text: Pick<NotificationRow, 'title' | 'body'>,
 ): Promise<void> {
   await updateTextQuery(executor).execute({ ...text, subjectId });
-}
-
-export async function deleteSubjectNotifications(
-  { orm }: Executor,
-  subjectId: string,
-): Promise<void> {
-  await orm.delete(notifications).where(eq(notifications.subjectId, subjectId));
-}
-
-export async function deleteMembershipNotifications(
-  { orm }: Executor,
-  membershipId: string,
-): Promise<void> {
-  await orm.delete(notifications).where(eq(notifications.membershipId, membershipId));
-}
-
-export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {
-  await orm.delete(notifications).where(lt(notifications.createdAt, cutoff));
 }

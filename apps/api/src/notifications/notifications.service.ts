@@ -5,7 +5,10 @@ import { subDays } from 'date-fns/subDays';
 import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { JobsService } from '../jobs/jobs.service';
-import { MembershipsService } from '../memberships/memberships.service';
+import {
+  deleteNotificationsBefore,
+  deleteSubjectNotifications,
+} from './notification-erasure.repository';
 import * as repository from './notifications.repository';
 import { PushOutboxService } from './push-outbox.service';
 
@@ -38,15 +41,11 @@ export class NotificationsService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly jobs: JobsService,
     private readonly pushOutbox: PushOutboxService,
-    private readonly memberships: MembershipsService,
   ) {}
 
   onModuleInit(): void {
     this.jobs.registerSchedule('delete_old_notifications', '40 3 * * *', () =>
       this.deleteOldNotifications(),
-    );
-    this.memberships.membershipEnded.addHandler((transaction, membership) =>
-      repository.deleteMembershipNotifications(transaction, membership.id),
     );
   }
 
@@ -86,13 +85,13 @@ export class NotificationsService implements OnModuleInit {
     });
   }
 
-  /** Removes a deleted subject from every inbox. */
-  deleteNotifications(transaction: Transaction, subjectId: string): Promise<void> {
-    return repository.deleteSubjectNotifications(transaction, subjectId);
+  /** Removes deleted subjects from every inbox. */
+  async deleteNotifications(transaction: Transaction, ...subjectIds: string[]): Promise<void> {
+    if (subjectIds.length > 0) await deleteSubjectNotifications(transaction, subjectIds);
   }
 
   deleteOldNotifications(): Promise<void> {
     const cutoff = subDays(this.clock.getNow(), RETENTION_DAYS);
-    return repository.deleteNotificationsBefore(this.database, cutoff);
+    return deleteNotificationsBefore(this.database, cutoff);
   }
 }

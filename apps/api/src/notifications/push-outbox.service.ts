@@ -31,7 +31,7 @@ export class PushOutboxService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.registerHandler(SEND_PUSHES_JOB, () => this.sendPendingPushes());
-    // Retries failed pushes, and those of a killed process, whose job stays locked for hours.
+    // Retries the pushes whose lease expired, because the gateway failed or the process was killed.
     this.jobs.registerSchedule('retry_pending_pushes', '* * * * *', () => this.sendPendingPushes());
   }
 

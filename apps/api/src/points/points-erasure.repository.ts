@@ -1,17 +1,23 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { isAnyOf } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
 import type { DeletedAccount } from '../users/users.service';
 import { pointsEntries } from './points.tables';
 
-/** A manager's note may name the resident. The deltas stay, so that they sum to the balance. */
-export async function redactAdjustmentNotes(
-  { orm }: Executor,
-  { membershipIds }: DeletedAccount,
-): Promise<void> {
-  await orm
+const redactNotesQuery = prepareQuery('redact_adjustment_notes', (orm) =>
+  orm
     .update(pointsEntries)
     .set({ description: '' })
     .where(
-      and(inArray(pointsEntries.membershipId, membershipIds), eq(pointsEntries.reason, 'adjust')),
-    );
+      and(isAnyOf(pointsEntries.membershipId, 'membershipIds'), eq(pointsEntries.reason, 'adjust')),
+    ),
+);
+
+/** A manager's note may name the resident. The deltas stay, so that they sum to the balance. */
+export async function redactAdjustmentNotes(
+  executor: Executor,
+  account: DeletedAccount,
+): Promise<void> {
+  await redactNotesQuery(executor).execute(account);
 }

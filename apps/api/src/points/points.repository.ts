@@ -26,6 +26,8 @@ const BALANCE_COLUMNS = {
   pointsBalance: memberships.pointsBalance,
 };
 
+const isOfMembership = eq(pointsEntries.membershipId, sql.placeholder('membershipId'));
+
 const insertEntryQuery = prepareQuery('insert_points_entry', (orm) =>
   orm.insert(pointsEntries).values(createRowPlaceholders(pointsEntries)),
 );
@@ -38,12 +40,7 @@ const entryPageQuery = prepareQuery('points_entry_page', (orm) =>
   orm
     .select()
     .from(pointsEntries)
-    .where(
-      and(
-        eq(pointsEntries.membershipId, sql.placeholder('membershipId')),
-        isBeforeCursor(pointsEntries.at, pointsEntries.id),
-      ),
-    )
+    .where(and(isOfMembership, isBeforeCursor(pointsEntries.at, pointsEntries.id)))
     .orderBy(desc(pointsEntries.at), desc(pointsEntries.id))
     .limit(sql.placeholder('rowLimit')),
 );
@@ -56,20 +53,24 @@ export function selectEntryPage(
   return entryPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
 }
 
-export async function findAdjustment(
-  { orm }: Executor,
-  request: { membershipId: string; requestId: string },
-): Promise<PointsEntryRow | undefined> {
-  const [row] = await orm
+const adjustmentQuery = prepareQuery('points_adjustment', (orm) =>
+  orm
     .select()
     .from(pointsEntries)
     .where(
       and(
-        eq(pointsEntries.membershipId, request.membershipId),
+        isOfMembership,
         eq(pointsEntries.reason, 'adjust'),
-        eq(pointsEntries.refId, request.requestId),
+        eq(pointsEntries.refId, sql.placeholder('requestId')),
       ),
-    );
+    ),
+);
+
+export async function findAdjustment(
+  executor: Executor,
+  request: { membershipId: string; requestId: string },
+): Promise<PointsEntryRow | undefined> {
+  const [row] = await adjustmentQuery(executor).execute(request);
   return row;
 }
 

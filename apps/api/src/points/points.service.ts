@@ -31,7 +31,10 @@ export class PointsService {
     private readonly balances: PointsBalancesService,
   ) {}
 
-  /** The only way to change a balance. Throws insufficient_points if it would become negative. */
+  /**
+   * The only way to change a balance. It locks the membership, and throws if that has ended or if
+   * the balance would become negative.
+   */
   async addEntry(
     transaction: Transaction,
     { userId, membershipId, communityId }: PointsOwner,

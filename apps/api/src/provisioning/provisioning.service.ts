@@ -18,7 +18,7 @@ export class ProvisioningService {
   provisionCommunity(details: CommunityDetails, managerEmail: string): Promise<Community> {
     return this.database.runTransaction(async (transaction) => {
       const community = await this.communities.createCommunity(transaction, details);
-      const userId = await this.users.getOrCreateUserId(transaction, {
+      const { id: userId } = await this.users.getOrCreateUser(transaction, {
         channel: 'email',
         value: managerEmail,
       });

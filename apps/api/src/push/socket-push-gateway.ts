@@ -2,16 +2,22 @@ import type { Notification } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import type { PushGateway, PushToken } from '../adapters/push-gateway';
+import { sessions } from '../auth/auth.tables';
 import { Database } from '../database/database';
-import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { UserSockets } from '../realtime/user-sockets';
 import { pushTokens } from './push.tables';
 
+// Selects no row for a session that was revoked during the request.
+const sessionToken = sql`
+  select ${sessions.id}, ${sessions.userId}, ${sql.placeholder('installationId')}::uuid
+  from ${sessions} where ${sessions.id} = ${sql.placeholder('sessionId')} for key share`;
+
 const upsertTokenQuery = prepareQuery('upsert_push_token', (orm) =>
   orm
     .insert(pushTokens)
-    .values(createRowPlaceholders(pushTokens))
+    .select(sessionToken)
     .onConflictDoUpdate({
       target: pushTokens.sessionId,
       set: { installationId: createValuePlaceholder('installationId') },

@@ -1,10 +1,11 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
-import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
@@ -27,10 +28,7 @@ type CommunityRedemptionRow = RedemptionSummaryRow &
 
 type RedemptionKey = { communityId: string; redemptionId: string };
 
-interface CommunityPageQuery {
-  execute(parameters: Record<string, unknown>): Promise<CommunityRedemptionRow[]>;
-}
-
+const isOfMembership = eq(redemptions.membershipId, sql.placeholder('membershipId'));
 const matchesRedemptionKey = and(
   eq(redemptions.id, sql.placeholder('redemptionId')),
   eq(redemptions.communityId, sql.placeholder('communityId')),
@@ -47,24 +45,28 @@ export async function insertRedemption(
   await insertRedemptionQuery(transaction).execute(row);
 }
 
+const requestRedemptionQuery = prepareQuery('redemption_by_request', (orm) =>
+  orm
+    .select(SUMMARY_COLUMNS)
+    .from(redemptions)
+    .where(and(isOfMembership, eq(redemptions.requestId, sql.placeholder('requestId')))),
+);
+
 export async function findRedemptionByRequest(
-  { orm }: Executor,
+  executor: Executor,
   membershipId: string,
   requestId: string,
 ): Promise<RedemptionSummaryRow | undefined> {
-  const [row] = await orm
-    .select(SUMMARY_COLUMNS)
-    .from(redemptions)
-    .where(and(eq(redemptions.membershipId, membershipId), eq(redemptions.requestId, requestId)));
+  const [row] = await requestRedemptionQuery(executor).execute({ membershipId, requestId });
   return row;
 }
 
-export async function hasRedemption({ orm }: Executor, key: RedemptionKey): Promise<boolean> {
-  const rows = await orm
-    .select({ id: redemptions.id })
-    .from(redemptions)
-    .where(matchesRedemptionKey)
-    .execute(key);
+const redemptionIdQuery = prepareQuery('redemption_id', (orm) =>
+  orm.select({ id: redemptions.id }).from(redemptions).where(matchesRedemptionKey),
+);
+
+export async function hasRedemption(executor: Executor, key: RedemptionKey): Promise<boolean> {
+  const rows = await redemptionIdQuery(executor).execute(key);
   return rows.length > 0;
 }
 
@@ -72,12 +74,7 @@ const ownPageQuery = prepareQuery('own_redemption_page', (orm) =>
   orm
     .select(SUMMARY_COLUMNS)
     .from(redemptions)
-    .where(
-      and(
-        eq(redemptions.membershipId, sql.placeholder('membershipId')),
-        isBeforeCursor(redemptions.redeemedAt, redemptions.id),
-      ),
-    )
+    .where(and(isOfMembership, isBeforeCursor(redemptions.redeemedAt, redemptions.id)))
     .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
     .limit(sql.placeholder('rowLimit')),
 );
@@ -90,11 +87,14 @@ export function selectOwnPage(
   return ownPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
 }
 
-function prepareCommunityPageQuery(
-  name: string,
-  condition: SQL,
-): (executor: Executor) => CommunityPageQuery {
-  return prepareQuery(name, (orm) =>
+const communityPageQuery = prepareQueryVariants(
+  'community_redemption_page',
+  {
+    claim_code: sql`starts_with(${redemptions.claimCode}, ${sql.placeholder('claimCode')})`,
+    pending: isNull(redemptions.handedOverAt),
+    handed_over: isNotNull(redemptions.handedOverAt),
+  },
+  (orm, condition) =>
     orm
       .select({
         ...SUMMARY_COLUMNS,
@@ -115,21 +115,7 @@ function prepareCommunityPageQuery(
       )
       .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
       .limit(sql.placeholder('rowLimit')),
-  );
-}
-
-// One statement per filter, so that each plan uses that filter's index.
-const COMMUNITY_PAGE_QUERIES = {
-  claim_code: prepareCommunityPageQuery(
-    'claim_code_redemption_page',
-    sql`starts_with(${redemptions.claimCode}, ${sql.placeholder('claimCode')})`,
-  ),
-  pending: prepareCommunityPageQuery('pending_redemption_page', isNull(redemptions.handedOverAt)),
-  handed_over: prepareCommunityPageQuery(
-    'handed_over_redemption_page',
-    isNotNull(redemptions.handedOverAt),
-  ),
-};
+);
 
 export function selectCommunityPage(
   executor: Executor,
@@ -137,8 +123,8 @@ export function selectCommunityPage(
   query: RedemptionQuery,
 ): Promise<CommunityRedemptionRow[]> {
   const { claimCode, state } = query;
-  const pageQuery = COMMUNITY_PAGE_QUERIES[claimCode ? 'claim_code' : state];
-  return pageQuery(executor).execute({ communityId, claimCode, ...getCursorParameters(query) });
+  const pageQuery = communityPageQuery(executor, claimCode ? 'claim_code' : state);
+  return pageQuery.execute({ communityId, claimCode, ...getCursorParameters(query) });
 }
 
 const markHandedOverQuery = prepareQuery('mark_redemption_handed_over', (orm) =>

@@ -3,8 +3,12 @@ import type { UpdateRewardInput } from '@foyer/contracts/rewards';
 import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+  matchesOptionalValue,
+} from '../database/placeholders';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { type RewardRow, rewards } from './rewards.tables';
 
 export type RewardKey = { communityId: string; rewardId: string };
@@ -52,20 +56,22 @@ export async function insertReward(executor: Executor, row: RewardRow): Promise<
   await insertRewardQuery(executor).execute(row);
 }
 
+const updateRewardQuery = preparePartialUpdate('update_reward', (orm, placeholders) =>
+  orm
+    .update(rewards)
+    .set(placeholders)
+    .where(and(matchesRewardKey, matchesOptionalValue(rewards.stock, 'expectedStock')))
+    .returning(),
+);
+
 /** Returns undefined if there is no such reward, or if its stock differs from `expectedStock`. */
 export async function updateReward(
-  { orm }: Executor,
+  executor: Executor,
   key: RewardKey,
   { expectedStock, ...changes }: UpdateRewardInput,
 ): Promise<RewardRow | undefined> {
-  const hasExpectedStock =
-    expectedStock === undefined ? undefined : eq(rewards.stock, expectedStock);
-  const [row] = await orm
-    .update(rewards)
-    .set(changes)
-    .where(and(matchesRewardKey, hasExpectedStock))
-    .returning()
-    .execute(key);
+  const parameters = { ...changes, ...key, expectedStock };
+  const [row] = await updateRewardQuery(executor, changes).execute(parameters);
   return row;
 }
 

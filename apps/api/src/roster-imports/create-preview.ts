@@ -1,10 +1,10 @@
 import type {
   RosterPreview,
   RosterQuestion,
-  RosterResident,
   SkippedRow,
   SkipReason,
 } from '@foyer/contracts/roster-imports';
+import type { StatusLookup } from '../expected-residents/known-residents.service';
 import type { ParsedRoster } from './parsing/parse-roster';
 import { type ParsedResident, summarizeRow } from './parsing/roster-builder';
 import type { UnitIndex } from './unit-index';
@@ -17,7 +17,7 @@ const AMBIGUOUS_UNIT: SkipReason = {
 
 export interface CommunityRoster {
   unitIndex: UnitIndex;
-  getStatus: (resident: RosterResident & { unitId: string }) => 'new' | 'listed' | 'moved_out';
+  getStatus: StatusLookup;
 }
 
 function createSkippedRow(resident: ParsedResident, skipReason: SkipReason): SkippedRow {

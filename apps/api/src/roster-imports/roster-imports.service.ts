@@ -7,6 +7,7 @@ import { CommunitiesService } from '../communities/communities.service';
 import { CONFIG, type Config } from '../config/config';
 import { Database, type Executor, type Transaction } from '../database/database';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { KnownResidentsService } from '../expected-residents/known-residents.service';
 import { createConflictError } from '../http/api-error';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MemberPrincipal } from '../principals/principals';
@@ -25,6 +26,7 @@ export class RosterImportsService {
     private readonly communities: CommunitiesService,
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
+    private readonly knownResidents: KnownResidentsService,
     private readonly memberships: MembershipsService,
     private readonly parser: RosterParserService,
     private readonly units: UnitsService,
@@ -41,7 +43,7 @@ export class RosterImportsService {
     const roster = await this.parseUpload(communityId, upload);
     return this.database.runTransaction(async (transaction) => {
       // The lock serializes imports and move-outs, so each compares against the last one's result.
-      await this.memberships.lockAsManager(transaction, manager);
+      await this.memberships.lockCommunity(transaction, manager);
       const communityRoster = await this.loadCommunityRoster(transaction, communityId);
       const preview = createPreview(roster, communityRoster, upload.options.matchByLabel);
       const [question] = preview.questions;
@@ -64,8 +66,8 @@ export class RosterImportsService {
     communityId: string,
   ): Promise<CommunityRoster> {
     return {
-      unitIndex: new UnitIndex(await this.units.listAllUnits(executor, communityId)),
-      getStatus: await this.expectedResidents.loadStatusLookup(executor, communityId),
+      unitIndex: new UnitIndex(await this.units.listUnitNames(executor, communityId)),
+      getStatus: await this.knownResidents.loadStatusLookup(executor, communityId),
     };
   }
 
@@ -76,7 +78,7 @@ export class RosterImportsService {
   ): Promise<RosterImportResult> {
     const newUnits = units.filter((unit) => unit.isNew);
     const addedUnitCount = await this.units.addUnits(transaction, communityId, newUnits);
-    const unitIndex = new UnitIndex(await this.units.listAllUnits(transaction, communityId));
+    const unitIndex = new UnitIndex(await this.units.listUnitNames(transaction, communityId));
     const newResidents = residents
       .filter((resident) => resident.isNew)
       .map(({ building, unitLabel, displayName, email, phone }) => {

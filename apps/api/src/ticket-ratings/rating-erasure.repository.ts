@@ -1,19 +1,24 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { isAnyOf } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
 import { tickets } from '../tickets/tickets.tables';
 import type { DeletedAccount } from '../users/users.service';
 import { ticketRatings } from './ticket-ratings.tables';
 
-export async function redactRatingComments(
-  { orm }: Executor,
-  { membershipIds }: DeletedAccount,
-): Promise<void> {
-  const ticketIds = orm
-    .select({ id: tickets.id })
-    .from(tickets)
-    .where(inArray(tickets.membershipId, membershipIds));
-  await orm
+const redactCommentsQuery = prepareQuery('redact_rating_comments', (orm) =>
+  orm
     .update(ticketRatings)
     .set({ comment: '' })
-    .where(inArray(ticketRatings.ticketId, ticketIds));
+    .from(tickets)
+    .where(
+      and(eq(tickets.id, ticketRatings.ticketId), isAnyOf(tickets.membershipId, 'membershipIds')),
+    ),
+);
+
+export async function redactRatingComments(
+  executor: Executor,
+  account: DeletedAccount,
+): Promise<void> {
+  await redactCommentsQuery(executor).execute(account);
 }

@@ -1,7 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import type { MemberPrincipal } from '../principals/principals';
+import { isVisibleTicket } from '../tickets/tickets.repository';
 import { type TicketRow, tickets } from '../tickets/tickets.tables';
 import { type TicketRatingRow, ticketRatings } from './ticket-ratings.tables';
 
@@ -18,20 +20,15 @@ const ticketWithRatingQuery = prepareQuery('ticket_with_rating', (orm) =>
     })
     .from(tickets)
     .leftJoin(ticketRatings, eq(ticketRatings.ticketId, tickets.id))
-    .where(
-      and(
-        eq(tickets.id, sql.placeholder('ticketId')),
-        eq(tickets.communityId, sql.placeholder('communityId')),
-      ),
-    ),
+    .where(isVisibleTicket),
 );
 
 export async function findTicketWithRating(
   executor: Executor,
-  communityId: string,
+  member: MemberPrincipal,
   ticketId: string,
 ): Promise<TicketWithRatingRow | undefined> {
-  const [row] = await ticketWithRatingQuery(executor).execute({ communityId, ticketId });
+  const [row] = await ticketWithRatingQuery(executor).execute({ ...member, ticketId });
   return row;
 }
 

@@ -70,13 +70,8 @@ export class TicketRatingsService {
     member: MemberPrincipal,
     ticketId: string,
   ): Promise<repository.TicketWithRatingRow> {
-    const ticket = await repository.findTicketWithRating(
-      this.database,
-      member.communityId,
-      ticketId,
-    );
-    const isVisible = member.role === 'manager' || ticket?.membershipId === member.membershipId;
-    if (!ticket || !isVisible) throw createNotFoundError('request');
+    const ticket = await repository.findTicketWithRating(this.database, member, ticketId);
+    if (!ticket) throw createNotFoundError('request');
     return ticket;
   }
 }

@@ -34,15 +34,22 @@ export async function insertEntry(executor: Executor, row: TicketEntryRow): Prom
   await insertEntryQuery(executor).execute(row);
 }
 
+const requestEntryQuery = prepareQuery('ticket_entry_by_request', (orm) =>
+  orm
+    .select()
+    .from(ticketEntries)
+    .where(
+      and(
+        eq(ticketEntries.ticketId, sql.placeholder('ticketId')),
+        eq(ticketEntries.requestId, sql.placeholder('requestId')),
+      ),
+    ),
+);
+
 export async function selectEntryByRequestId(
-  { orm }: Executor,
+  executor: Executor,
   ticketId: string,
   requestId: string,
 ): Promise<TicketEntryRow> {
-  return getOnlyRow(
-    await orm
-      .select()
-      .from(ticketEntries)
-      .where(and(eq(ticketEntries.ticketId, ticketId), eq(ticketEntries.requestId, requestId))),
-  );
+  return getOnlyRow(await requestEntryQuery(executor).execute({ ticketId, requestId }));
 }

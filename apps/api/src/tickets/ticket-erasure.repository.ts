@@ -1,55 +1,67 @@
-import { and, eq, exists, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import type { DeletedAccount } from '../users/users.service';
+import { isAnyOf } from '../database/placeholders';
+import { prepareQuery } from '../database/prepare-query';
 import { ticketEntries, tickets } from './tickets.tables';
 
 const REDACTED_DESCRIPTION = 'Removed when the resident deleted their account.';
 
-export async function clearPermissionToEnter(
-  { orm }: Executor,
-  membershipId: string,
-): Promise<void> {
-  await orm
+const isComment = isNotNull(ticketEntries.body);
+
+const clearPermissionQuery = prepareQuery('clear_permission_to_enter', (orm) =>
+  orm
     .update(tickets)
     .set({ permissionToEnter: false })
-    .where(eq(tickets.membershipId, membershipId));
+    .where(eq(tickets.membershipId, sql.placeholder('membershipId'))),
+);
+
+export async function clearPermissionToEnter(
+  executor: Executor,
+  membershipId: string,
+): Promise<void> {
+  await clearPermissionQuery(executor).execute({ membershipId });
 }
 
-/** Returns the ids of the changed tickets. */
-export async function redactAccountTickets(
-  { orm }: Executor,
-  account: DeletedAccount,
-): Promise<string[]> {
-  const rows = await orm
+const redactTicketsQuery = prepareQuery('redact_tickets', (orm) =>
+  orm
     .update(tickets)
     .set({ description: REDACTED_DESCRIPTION, photoIds: [] })
-    .where(inArray(tickets.membershipId, account.membershipIds))
-    .returning({ id: tickets.id });
+    .where(isAnyOf(tickets.membershipId, 'membershipIds'))
+    .returning({ id: tickets.id }),
+);
+
+/** Returns the ids of the changed tickets. */
+export async function redactTickets(
+  executor: Executor,
+  membershipIds: string[],
+): Promise<string[]> {
+  const rows = await redactTicketsQuery(executor).execute({ membershipIds });
   return rows.map((row) => row.id);
 }
 
-/** Deletes the account's comments and the replies on its tickets. Returns those tickets' ids. */
-export async function deleteAccountComments(
-  { orm }: Executor,
-  { userId, communityIds }: DeletedAccount,
-): Promise<string[]> {
-  const isTicketComment = and(
-    eq(ticketEntries.ticketId, tickets.id),
-    isNotNull(ticketEntries.body),
-  );
-  const involvesUser = or(eq(tickets.creatorId, userId), eq(ticketEntries.authorId, userId));
-  const parentTicket = orm
-    .select({ id: tickets.id })
-    .from(tickets)
-    .where(and(isTicketComment, inArray(tickets.communityId, communityIds), involvesUser));
-  const rows = await orm
+const deleteCommentsQuery = prepareQuery('delete_account_comments', (orm) => {
+  const isByUser = eq(ticketEntries.authorId, sql.placeholder('userId'));
+  return orm
     .delete(ticketEntries)
-    .where(exists(parentTicket))
+    .where(and(isComment, or(isByUser, isAnyOf(ticketEntries.ticketId, 'ownTicketIds'))))
     .returning({ ticketId: ticketEntries.ticketId });
-  const ticketIds = [...new Set(rows.map((row) => row.ticketId))];
-  await orm
+});
+
+const recountCommentsQuery = prepareQuery('recount_ticket_comments', (orm) => {
+  const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isComment);
+  return orm
     .update(tickets)
     .set({ commentCount: orm.$count(ticketEntries, isTicketComment) })
-    .where(inArray(tickets.id, ticketIds));
+    .where(isAnyOf(tickets.id, 'ticketIds'));
+});
+
+/** Deletes the user's comments and the replies on their tickets. Returns the affected tickets' ids. */
+export async function deleteAccountComments(
+  executor: Executor,
+  account: { userId: string; ownTicketIds: string[] },
+): Promise<string[]> {
+  const rows = await deleteCommentsQuery(executor).execute(account);
+  const ticketIds = [...new Set(rows.map((row) => row.ticketId))];
+  await recountCommentsQuery(executor).execute({ ticketIds });
   return ticketIds;
 }

@@ -5,7 +5,7 @@ import { UsersService } from '../users/users.service';
 import {
   clearPermissionToEnter,
   deleteAccountComments,
-  redactAccountTickets,
+  redactTickets,
 } from './ticket-erasure.repository';
 
 /** A deleted account's tickets stay as the unit's repair history, without text or photos. */
@@ -22,12 +22,10 @@ export class TicketErasureService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id }) =>
       clearPermissionToEnter(transaction, id),
     );
-    this.users.accountDeleted.addHandler(async (transaction, account) => {
-      const ticketIds = new Set([
-        ...(await redactAccountTickets(transaction, account)),
-        ...(await deleteAccountComments(transaction, account)),
-      ]);
-      for (const id of ticketIds) await this.notifications.deleteNotifications(transaction, id);
+    this.users.accountDeleted.addHandler(async (transaction, { userId, membershipIds }) => {
+      const ownTicketIds = await redactTickets(transaction, membershipIds);
+      const commentedIds = await deleteAccountComments(transaction, { userId, ownTicketIds });
+      await this.notifications.deleteNotifications(transaction, ...ownTicketIds, ...commentedIds);
     });
   }
 }

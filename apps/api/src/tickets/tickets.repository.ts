@@ -5,20 +5,24 @@ import type {
   TicketListQuery,
   TicketTimelineEntry,
 } from '@foyer/contracts/tickets';
-import { and, type Column, count, desc, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+  matchesOptionalValue,
+} from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
+import { locksMembership } from '../memberships/membership-locks';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import type { MemberPrincipal } from '../principals/principals';
-import { units } from '../units/units.tables';
+import { buildUnitNameField } from '../units/units.repository';
 import { users } from '../users/users.tables';
 import { buildEntriesField } from './ticket-entries.repository';
 import { type TicketRow, tickets } from './tickets.tables';
-
-type Orm = Executor['orm'];
 
 export interface TicketWithUnit extends TicketRow {
   unit: Ticket['unit'];
@@ -34,75 +38,53 @@ interface TicketWithEntries extends TicketWithUnit {
   entries: TicketTimelineEntry[];
 }
 
-interface TicketPageQuery {
-  execute(parameters: Record<string, unknown>): Promise<TicketWithUnit[]>;
-}
+const TICKET_WITH_UNIT_COLUMNS = {
+  ...getTableColumns(tickets),
+  unit: buildUnitNameField(tickets.unitId),
+};
 
-const ticketColumns = getTableColumns(tickets);
-
-/** Takes `ticketId` and the fields of a MemberPrincipal as parameters. */
-const isVisibleTicket = and(
-  eq(tickets.id, sql.placeholder('ticketId')),
-  eq(tickets.communityId, sql.placeholder('communityId')),
-  sql`(${sql.placeholder('role')} = 'manager' or ${tickets.membershipId} = ${sql.placeholder('membershipId')})`,
-);
-
-/** A null parameter matches every row. */
-function matchesOptionalFilter(column: Column, parameterName: string): SQL {
-  return sql`(${column} = ${sql.placeholder(parameterName)}) is not false`;
-}
-
-function buildUnitField(orm: Orm): SQL<Ticket['unit']> {
-  const unit = sql`json_build_object('label', ${units.label}, 'building', ${units.building})`;
-  return sql`${orm.select({ unit }).from(units).where(eq(units.id, tickets.unitId))}`;
-}
+const viewerUserIds = sql`
+  select ${memberships.userId} from ${memberships}
+  where ${isCurrentMembership} and (${memberships.id} = ${tickets.membershipId}
+    or ${memberships.communityId} = ${tickets.communityId} and ${memberships.role} = 'manager')`;
 
 /** A write returns the recipients of its socket event, which saves a statement. */
-function buildChangedTicketFields(
-  orm: Orm,
-): typeof ticketColumns & { unit: SQL<Ticket['unit']>; viewerUserIds: SQL<string[]> } {
-  const isManager = and(
-    eq(memberships.communityId, tickets.communityId),
-    sql`${memberships.role} = 'manager'`,
-  );
-  const viewers = orm
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(and(or(isManager, eq(memberships.id, tickets.membershipId)), isCurrentMembership));
-  return { ...ticketColumns, unit: buildUnitField(orm), viewerUserIds: sql`array${viewers}` };
-}
+const CHANGED_TICKET_COLUMNS = {
+  ...TICKET_WITH_UNIT_COLUMNS,
+  viewerUserIds: sql<string[]>`array(${viewerUserIds})`,
+};
 
-function preparePageQuery(
-  name: string,
-  ...conditions: SQL[]
-): (executor: Executor) => TicketPageQuery {
-  return prepareQuery(name, (orm) =>
+const hasId = eq(tickets.id, sql.placeholder('ticketId'));
+const isInCommunity = eq(tickets.communityId, sql.placeholder('communityId'));
+const isOfMembership = eq(tickets.membershipId, sql.placeholder('membershipId'));
+
+/** Takes `ticketId` and the fields of a MemberPrincipal as parameters. */
+export const isVisibleTicket = and(
+  hasId,
+  isInCommunity,
+  sql`(${sql.placeholder('role')} = 'manager' or ${isOfMembership})`,
+);
+
+const ticketPageQuery = prepareQueryVariants(
+  'ticket_page',
+  {
+    own: sql`${isOfMembership} and ${matchesOptionalValue(tickets.state, 'state')}`,
+    community: isInCommunity,
+    communityState: sql`${isInCommunity} and ${tickets.state} = ${sql.placeholder('state')}`,
+  },
+  (orm, condition) =>
     orm
-      .select({ ...ticketColumns, unit: buildUnitField(orm) })
+      .select(TICKET_WITH_UNIT_COLUMNS)
       .from(tickets)
       .where(
         and(
-          ...conditions,
-          matchesOptionalFilter(tickets.category, 'category'),
+          condition,
+          matchesOptionalValue(tickets.category, 'category'),
           isBeforeCursor(tickets.createdAt, tickets.id),
         ),
       )
       .orderBy(desc(tickets.createdAt), desc(tickets.id))
       .limit(sql.placeholder('rowLimit')),
-  );
-}
-
-const isInCommunity = eq(tickets.communityId, sql.placeholder('communityId'));
-const communityPageQuery = preparePageQuery('community_ticket_page', isInCommunity);
-const statePageQuery = preparePageQuery(
-  'state_ticket_page',
-  isInCommunity,
-  eq(tickets.state, sql.placeholder('state')),
-);
-const ownPageQuery = preparePageQuery(
-  'own_ticket_page',
-  eq(tickets.membershipId, sql.placeholder('membershipId')),
-  matchesOptionalFilter(tickets.state, 'state'),
 );
 
 export function selectTicketPage(
@@ -112,15 +94,16 @@ export function selectTicketPage(
 ): Promise<TicketWithUnit[]> {
   const { scope, state = null, category = null } = query;
   const parameters = { communityId, membershipId, state, category, ...getCursorParameters(query) };
-  if (role !== 'manager' || scope === 'own') return ownPageQuery(executor).execute(parameters);
-  return (state ? statePageQuery : communityPageQuery)(executor).execute(parameters);
+  if (role !== 'manager' || scope === 'own')
+    return ticketPageQuery(executor, 'own').execute(parameters);
+  return ticketPageQuery(executor, state ? 'communityState' : 'community').execute(parameters);
 }
 
 const stateCountsQuery = prepareQuery('ticket_state_counts', (orm) =>
   orm
     .select({ state: tickets.state, ticketCount: count() })
     .from(tickets)
-    .where(and(isInCommunity, matchesOptionalFilter(tickets.category, 'category')))
+    .where(and(isInCommunity, matchesOptionalValue(tickets.category, 'category')))
     .groupBy(tickets.state),
 );
 
@@ -148,8 +131,7 @@ export async function findVisibleTicket(
 const ticketDetailQuery = prepareQuery('ticket_detail', (orm) =>
   orm
     .select({
-      ...ticketColumns,
-      unit: buildUnitField(orm),
+      ...TICKET_WITH_UNIT_COLUMNS,
       creatorName: users.displayName,
       entries: buildEntriesField(orm),
     })
@@ -167,16 +149,18 @@ export async function findVisibleTicketWithEntries(
   return row;
 }
 
+const requestTicketQuery = prepareQuery('ticket_by_request', (orm) =>
+  orm
+    .select(TICKET_WITH_UNIT_COLUMNS)
+    .from(tickets)
+    .where(and(isOfMembership, eq(tickets.requestId, sql.placeholder('requestId')))),
+);
+
 export async function selectTicketByRequestId(
-  { orm }: Executor,
-  { membershipId, requestId }: Pick<TicketRow, 'membershipId' | 'requestId'>,
+  executor: Executor,
+  request: Pick<TicketRow, 'membershipId' | 'requestId'>,
 ): Promise<TicketWithUnit> {
-  return getOnlyRow(
-    await orm
-      .select({ ...ticketColumns, unit: buildUnitField(orm) })
-      .from(tickets)
-      .where(and(eq(tickets.membershipId, membershipId), eq(tickets.requestId, requestId))),
-  );
+  return getOnlyRow(await requestTicketQuery(executor).execute(request));
 }
 
 const insertTicketQuery = prepareQuery('insert_ticket', (orm) =>
@@ -184,14 +168,14 @@ const insertTicketQuery = prepareQuery('insert_ticket', (orm) =>
     .insert(tickets)
     .values(createRowPlaceholders(tickets))
     .onConflictDoNothing()
-    .returning(buildChangedTicketFields(orm)),
+    .returning({ ...CHANGED_TICKET_COLUMNS, isCurrentMember: locksMembership }),
 );
 
 /** Returns undefined when the membership has a ticket with the same requestId. */
 export async function insertTicket(
   executor: Executor,
   row: TicketRow,
-): Promise<ChangedTicket | undefined> {
+): Promise<(ChangedTicket & { isCurrentMember: boolean }) | undefined> {
   const [ticket] = await insertTicketQuery(executor).execute(row);
   return ticket;
 }
@@ -204,19 +188,18 @@ const updateStateQuery = prepareQuery('update_ticket_state', (orm) =>
       updatedAt: createValuePlaceholder('updatedAt'),
       resolvedAt: createValuePlaceholder('resolvedAt'),
     })
-    .where(
-      and(eq(tickets.id, sql.placeholder('id')), eq(tickets.state, sql.placeholder('fromState'))),
-    )
-    .returning(buildChangedTicketFields(orm)),
+    .where(and(locksMembership, hasId, eq(tickets.state, sql.placeholder('fromState'))))
+    .returning(CHANGED_TICKET_COLUMNS),
 );
 
-/** Returns undefined when the stored state is no longer `ticket.state`. */
+/** Returns undefined when the stored state is no longer `ticket.state`, or `member` has moved out. */
 export async function updateTicketState(
   executor: Executor,
+  member: MemberPrincipal,
   ticket: TicketRow,
   changes: Pick<TicketRow, 'state' | 'updatedAt' | 'resolvedAt'>,
 ): Promise<ChangedTicket | undefined> {
-  const parameters = { ...changes, id: ticket.id, fromState: ticket.state };
+  const parameters = { ...member, ...changes, ticketId: ticket.id, fromState: ticket.state };
   const [row] = await updateStateQuery(executor).execute(parameters);
   return row;
 }
@@ -228,8 +211,8 @@ const incrementCommentCountQuery = prepareQuery('increment_ticket_comment_count'
       commentCount: sql`${tickets.commentCount} + 1`,
       updatedAt: createValuePlaceholder('now'),
     })
-    .where(isVisibleTicket)
-    .returning(buildChangedTicketFields(orm)),
+    .where(and(locksMembership, isVisibleTicket))
+    .returning(CHANGED_TICKET_COLUMNS),
 );
 
 /** Returns undefined unless `member` may see the ticket. */

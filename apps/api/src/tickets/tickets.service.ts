@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
-import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
+import { OPEN_TICKET_STATES, type TicketState } from '@foyer/contracts/ticket-states';
 import type {
   CreateTicketInput,
   Ticket,
@@ -31,6 +31,11 @@ function throwUnavailablePhotoError(): never {
     'A photo is no longer available. Remove the photos and add them again.',
     'photo_unavailable',
   );
+}
+
+function getResolvedAt(ticket: TicketRow, nextState: TicketState, now: Date): Date | null {
+  if (nextState === 'resolved') return now;
+  return nextState === 'closed' ? ticket.resolvedAt : null;
 }
 
 @Injectable()
@@ -91,6 +96,7 @@ export class TicketsService {
     const savedTicket = await this.database.runTransaction(async (transaction) => {
       const ticket = await repository.insertTicket(transaction, row);
       if (!ticket) return repository.selectTicketByRequestId(transaction, row);
+      if (!ticket.isCurrentMember) throw createNotFoundError('membership');
       const isAttached = await this.photos.attachPhotos(
         transaction,
         row.membershipId,
@@ -114,14 +120,14 @@ export class TicketsService {
     validateTransition(ticket, member, input, now);
 
     const { state } = input;
-    const changes = {
-      state,
-      updatedAt: now,
-      resolvedAt: state === 'closed' ? ticket.resolvedAt : null,
-    };
-    if (state === 'resolved') changes.resolvedAt = now;
+    const changes = { state, updatedAt: now, resolvedAt: getResolvedAt(ticket, state, now) };
     return this.database.runTransaction(async (transaction) => {
-      const changedTicket = await repository.updateTicketState(transaction, ticket, changes);
+      const changedTicket = await repository.updateTicketState(
+        transaction,
+        member,
+        ticket,
+        changes,
+      );
       if (!changedTicket) throw createTicketChangedError();
       await insertEntry(transaction, {
         id: randomUUID(),

@@ -1,12 +1,21 @@
 import { createTextSchema, MAX_NAME_LENGTH, type PageQuery } from '@foyer/contracts/common';
 import type { Unit, UpdateUnitInput } from '@foyer/contracts/units';
-import { and, arrayContains, eq, ne, sql } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
+import { selectJsonRows } from '../database/json-rows';
 import { decodeCursor } from '../database/pagination';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { unitSortKey, units } from './units.tables';
+
+export type UnitName = Pick<Unit, 'building' | 'label'>;
+
+/** A subquery for the name of the unit that `unitId` refers to. RETURNING allows no join. */
+export function buildUnitNameField(unitId: Column): SQL<UnitName> {
+  const unitName = sql`json_build_object('building', ${units.building}, 'label', ${units.label})`;
+  return sql`(select ${unitName} from ${units} where ${eq(units.id, unitId)})`;
+}
 
 const sortKeySchema = z.tuple([
   createTextSchema(MAX_NAME_LENGTH),
@@ -28,11 +37,14 @@ export function getUnitCursorParameters({ cursor, limit }: PageQuery): {
   return { cursorBuilding: building, cursorLabel: label, rowLimit: limit + 1 };
 }
 
+const hasId = eq(units.id, sql.placeholder('unitId'));
+const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
+
 const unitPageQuery = prepareQuery('unit_page', (orm) =>
   orm
     .select()
     .from(units)
-    .where(and(eq(units.communityId, sql.placeholder('communityId')), isAfterUnitCursor))
+    .where(and(isInCommunity, isAfterUnitCursor))
     .orderBy(unitSortKey)
     .limit(sql.placeholder('rowLimit')),
 );
@@ -45,12 +57,9 @@ export function selectUnitPage(
   return unitPageQuery(executor).execute({ communityId, ...getUnitCursorParameters(query) });
 }
 
-const hasUnitKey = and(
-  eq(units.id, sql.placeholder('unitId')),
-  eq(units.communityId, sql.placeholder('communityId')),
-);
+const matchesUnitKey = and(hasId, isInCommunity);
 
-const unitQuery = prepareQuery('unit', (orm) => orm.select().from(units).where(hasUnitKey));
+const unitQuery = prepareQuery('unit', (orm) => orm.select().from(units).where(matchesUnitKey));
 
 export async function findUnit(
   executor: Executor,
@@ -61,35 +70,48 @@ export async function findUnit(
   return unit;
 }
 
+const insertUnitQuery = prepareQuery('insert_unit', (orm) =>
+  orm.insert(units).select(selectJsonRows(units)).returning(),
+);
+
 export async function insertUnit(
-  { orm }: Executor,
-  values: typeof units.$inferInsert,
+  executor: Executor,
+  row: typeof units.$inferInsert,
 ): Promise<Unit> {
-  return getOnlyRow(await orm.insert(units).values(values).returning());
+  return getOnlyRow(await insertUnitQuery(executor).execute({ rows: JSON.stringify([row]) }));
 }
 
-export type NewUnit = Pick<Unit, 'building' | 'label' | 'floor'>;
+const insertMissingUnitsQuery = prepareQuery('insert_missing_units', (orm) =>
+  orm.insert(units).select(selectJsonRows(units)).onConflictDoNothing(),
+);
 
-/** Passes the rows as one JSON parameter, so their number is not bound by the parameter limit. */
+/** Returns the number of inserted units. */
 export async function insertMissingUnits(
-  { orm }: Executor,
-  communityId: string,
-  newUnits: NewUnit[],
+  executor: Executor,
+  rows: (typeof units.$inferInsert)[],
 ): Promise<number> {
-  const { rowCount } = await orm.execute(sql`
-    insert into ${units} (community_id, building, label, floor)
-    select ${communityId}, building, label, floor
-    from json_to_recordset(${JSON.stringify(newUnits)}) as unit(building text, label text, floor int)
-    on conflict do nothing`);
+  const parameters = { rows: JSON.stringify(rows) };
+  const { rowCount } = await insertMissingUnitsQuery(executor).execute(parameters);
   return rowCount ?? 0;
 }
 
-export function selectAllUnits({ orm }: Executor, communityId: string): Promise<Unit[]> {
-  return orm.select().from(units).where(eq(units.communityId, communityId)).orderBy(unitSortKey);
+const unitNamesQuery = prepareQuery('unit_names', (orm) =>
+  orm
+    .select({ id: units.id, building: units.building, label: units.label })
+    .from(units)
+    .where(isInCommunity)
+    .orderBy(unitSortKey),
+);
+
+export function selectUnitNames(
+  executor: Executor,
+  communityId: string,
+): Promise<(UnitName & { id: string })[]> {
+  return unitNamesQuery(executor).execute({ communityId });
 }
 
 const updateUnitQuery = preparePartialUpdate('update_unit', (orm, placeholders) =>
-  orm.update(units).set(placeholders).where(hasUnitKey).returning(),
+  orm.update(units).set(placeholders).where(matchesUnitKey).returning(),
 );
 
 export async function updateUnit(
@@ -100,50 +122,5 @@ export async function updateUnit(
 ): Promise<Unit | undefined> {
   const parameters = { ...changes, communityId, unitId };
   const [unit] = await updateUnitQuery(executor, changes).execute(parameters);
-  return unit;
-}
-
-/** Call before a resident's text replaces directionsText. */
-export async function addDirectionsAuthor(
-  { orm }: Executor,
-  unitId: string,
-  membershipId: string,
-): Promise<void> {
-  await orm
-    .update(units)
-    .set({
-      managementDirectionsText: sql`coalesce(${units.managementDirectionsText}, ${units.directionsText})`,
-      directionsAuthorIds: sql`array_remove(${units.directionsAuthorIds}, ${membershipId}) || ${membershipId}::uuid`,
-    })
-    .where(eq(units.id, unitId));
-}
-
-/** Call before management's `newText` replaces directionsText. Unchanged text keeps its authors. */
-export async function clearDirectionsAuthors(
-  { orm }: Executor,
-  unitId: string,
-  newText: string,
-): Promise<void> {
-  await orm
-    .update(units)
-    .set({ managementDirectionsText: null, directionsAuthorIds: [] })
-    .where(and(eq(units.id, unitId), ne(units.directionsText, newText)));
-}
-
-/** Returns the unit if `authorId` had edited its directions. */
-export async function restoreManagementDirections(
-  { orm }: Executor,
-  unitId: string,
-  authorId: string,
-): Promise<Unit | undefined> {
-  const [unit] = await orm
-    .update(units)
-    .set({
-      directionsText: sql`${units.managementDirectionsText}`,
-      managementDirectionsText: null,
-      directionsAuthorIds: [],
-    })
-    .where(and(eq(units.id, unitId), arrayContains(units.directionsAuthorIds, [authorId])))
-    .returning();
   return unit;
 }

@@ -6,6 +6,7 @@ import { isConstraintViolation } from '../database/database-errors';
 import { createPage } from '../database/pagination';
 import { TransactionalEvent } from '../database/transactional-event';
 import { createFieldError, createNotFoundError } from '../http/api-error';
+import * as directionsRepository from './unit-directions.repository';
 import * as repository from './units.repository';
 import { UNIT_LABEL_CONSTRAINT } from './units.tables';
 
@@ -21,6 +22,8 @@ function translateDuplicateLabel(error: unknown): never {
 @Injectable()
 export class UnitsService {
   readonly unitUpdated = new TransactionalEvent<Unit>();
+  /** Published after an update that sets `building`, which decides the doors that residents open. */
+  readonly buildingChanged = new TransactionalEvent<Unit>();
 
   constructor(private readonly database: Database) {}
 
@@ -48,32 +51,47 @@ export class UnitsService {
   addUnits(
     transaction: Transaction,
     communityId: string,
-    newUnits: repository.NewUnit[],
+    newUnits: CreateUnitInput[],
   ): Promise<number> {
-    return repository.insertMissingUnits(transaction, communityId, newUnits);
+    const rows = newUnits.map((unit) => ({ ...unit, communityId }));
+    return repository.insertMissingUnits(transaction, rows);
   }
 
-  listAllUnits(executor: Executor, communityId: string): Promise<Unit[]> {
-    return repository.selectAllUnits(executor, communityId);
+  listUnitNames(
+    executor: Executor,
+    communityId: string,
+  ): Promise<Pick<Unit, 'id' | 'building' | 'label'>[]> {
+    return repository.selectUnitNames(executor, communityId);
   }
 
   updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {
     return this.database.runTransaction(async (transaction) => {
       if (input.directionsText !== undefined) {
-        await repository.clearDirectionsAuthors(transaction, unitId, input.directionsText);
+        await directionsRepository.clearDirectionsAuthors(
+          transaction,
+          unitId,
+          input.directionsText,
+        );
       }
-      return this.saveChanges(transaction, communityId, unitId, input);
+      const unit = await repository
+        .updateUnit(transaction, communityId, unitId, input)
+        .catch(translateDuplicateLabel);
+      if (!unit) throw createNotFoundError('unit');
+      await this.unitUpdated.runHandlers(transaction, unit);
+      if (input.building !== undefined) await this.buildingChanged.runHandlers(transaction, unit);
+      return unit;
     });
   }
 
   /** Records the author, so that discardResidentDirections can undo the edit. */
   async saveResidentDirections(
     transaction: Transaction,
-    author: { communityId: string; unitId: string; membershipId: string },
+    author: { unitId: string; membershipId: string },
     directionsText: string,
   ): Promise<void> {
-    await repository.addDirectionsAuthor(transaction, author.unitId, author.membershipId);
-    await this.saveChanges(transaction, author.communityId, author.unitId, { directionsText });
+    const edit = { ...author, directionsText };
+    const unit = await directionsRepository.updateResidentDirections(transaction, edit);
+    await this.unitUpdated.runHandlers(transaction, unit);
   }
 
   /** Restores management's directions if the member edited them, since they may be personal. */
@@ -82,21 +100,11 @@ export class UnitsService {
     unitId: string,
     membershipId: string,
   ): Promise<void> {
-    const unit = await repository.restoreManagementDirections(transaction, unitId, membershipId);
+    const unit = await directionsRepository.restoreManagementDirections(
+      transaction,
+      unitId,
+      membershipId,
+    );
     if (unit) await this.unitUpdated.runHandlers(transaction, unit);
-  }
-
-  private async saveChanges(
-    transaction: Transaction,
-    communityId: string,
-    unitId: string,
-    changes: UpdateUnitInput,
-  ): Promise<Unit> {
-    const unit = await repository
-      .updateUnit(transaction, communityId, unitId, changes)
-      .catch(translateDuplicateLabel);
-    if (!unit) throw createNotFoundError('unit');
-    await this.unitUpdated.runHandlers(transaction, unit);
-    return unit;
   }
 }

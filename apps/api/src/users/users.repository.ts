@@ -1,76 +1,108 @@
-import { and, eq, exists, getTableColumns, sql } from 'drizzle-orm';
-import { acquireAdvisoryLock } from '../database/advisory-lock';
+import type { Role, User } from '@foyer/contracts/users';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
+import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { isCurrentManager, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
-import { type UserRow, users } from './users.tables';
+import { isActiveAccount, users } from './users.tables';
 
-const isNotDeleted = sql`coalesce(${users.email}, ${users.phone}) is not null`;
+export type ProfileRow = Omit<User, 'createdAt'> & { createdAt: Date };
 
-const userQuery = prepareQuery('user', (orm) => {
-  const managerMemberships = orm
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.userId, sql.placeholder('userId')),
-        eq(memberships.role, 'manager'),
-        isCurrentMembership,
-      ),
-    );
-  return orm
-    .select({ ...getTableColumns(users), isManager: exists(managerMemberships).mapWith(Boolean) })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('userId')));
-});
+const managesCommunity = sql`exists (
+  select from ${memberships} where ${memberships.userId} = ${users.id} and ${isCurrentManager})`;
 
-export async function selectUser(
+const PROFILE_COLUMNS = {
+  id: users.id,
+  email: users.email,
+  phone: users.phone,
+  displayName: users.displayName,
+  role: sql<Role>`case when ${managesCommunity} then 'manager' else 'resident' end`,
+  createdAt: users.createdAt,
+};
+
+const matchesActiveUser = and(eq(users.id, sql.placeholder('userId')), isActiveAccount);
+
+const userQuery = prepareQuery('user', (orm) =>
+  orm.select(PROFILE_COLUMNS).from(users).where(matchesActiveUser),
+);
+
+export async function findUser(
   executor: Executor,
   userId: string,
-): Promise<UserRow & { isManager: boolean }> {
-  return getOnlyRow(await userQuery(executor).execute({ userId }));
+): Promise<ProfileRow | undefined> {
+  const [row] = await userQuery(executor).execute({ userId });
+  return row;
 }
 
-/**
- * Returns false for a deleted account. The lock is advisory because a sign-in locks its code's row
- * before the user's, and a deletion would lock them in the opposite order.
- */
-export async function lockAccount(transaction: Transaction, userId: string): Promise<boolean> {
-  await acquireAdvisoryLock(transaction, 'accounts', userId);
-  return (await transaction.orm.$count(users, and(eq(users.id, userId), isNotDeleted))) === 1;
+const lockUserQuery = prepareQuery('lock_user', (orm) =>
+  orm.select(PROFILE_COLUMNS).from(users).where(matchesActiveUser).for('no key update'),
+);
+
+export async function lockUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<ProfileRow | undefined> {
+  const [row] = await lockUserQuery(transaction).execute({ userId });
+  return row;
 }
 
-/** Returns the id of the user with this identifier, inserting the user if needed. */
+const identifierValue = createValuePlaceholder('value');
+const createdAt = createValuePlaceholder('now');
+// Unlike DO NOTHING, this update locks and returns the existing row.
+const NO_CHANGE = { createdAt: users.createdAt };
+
+const upsertQueryByChannel = {
+  email: prepareQuery('upsert_user_by_email', (orm) =>
+    orm
+      .insert(users)
+      .values({ email: identifierValue, createdAt })
+      .onConflictDoUpdate({ target: users.email, set: NO_CHANGE })
+      .returning(PROFILE_COLUMNS),
+  ),
+  phone: prepareQuery('upsert_user_by_phone', (orm) =>
+    orm
+      .insert(users)
+      .values({ phone: identifierValue, createdAt })
+      .onConflictDoUpdate({ target: users.phone, set: NO_CHANGE })
+      .returning(PROFILE_COLUMNS),
+  ),
+};
+
 export async function upsertUser(
-  { orm }: Executor,
+  executor: Executor,
   { channel, value }: Identifier,
   now: Date,
-): Promise<string> {
-  const rows = await orm
-    .insert(users)
-    .values({ [channel]: value, createdAt: now })
-    .onConflictDoUpdate({ target: users[channel], set: { [channel]: value } })
-    .returning({ id: users.id });
-  return getOnlyRow(rows).id;
+): Promise<ProfileRow> {
+  return getOnlyRow(await upsertQueryByChannel[channel](executor).execute({ value, now }));
 }
+
+const updateNameQuery = prepareQuery('update_display_name', (orm) =>
+  orm
+    .update(users)
+    .set({ displayName: createValuePlaceholder('displayName') })
+    .where(matchesActiveUser)
+    .returning(PROFILE_COLUMNS),
+);
 
 export async function updateDisplayName(
-  { orm }: Executor,
+  executor: Executor,
   userId: string,
   displayName: string,
-): Promise<void> {
-  await orm
-    .update(users)
-    .set({ displayName })
-    .where(and(eq(users.id, userId), isNotDeleted));
+): Promise<ProfileRow | undefined> {
+  const [row] = await updateNameQuery(executor).execute({ userId, displayName });
+  return row;
 }
 
-/** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */
-export async function anonymizeUser({ orm }: Executor, userId: string): Promise<void> {
-  await orm
+const anonymizeQuery = prepareQuery('anonymize_user', (orm) =>
+  orm
     .update(users)
     .set({ displayName: 'Deleted account', email: null, phone: null })
-    .where(eq(users.id, userId));
+    .where(matchesActiveUser),
+);
+
+/** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */
+export async function anonymizeUser(transaction: Transaction, userId: string): Promise<void> {
+  await anonymizeQuery(transaction).execute({ userId });
 }

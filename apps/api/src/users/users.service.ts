@@ -8,14 +8,18 @@ import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 
 /** The ids cover current and ended memberships. */
-interface AccountScope {
+export type DeletedAccount = Pick<User, 'displayName' | 'email' | 'phone'> & {
   userId: string;
   membershipIds: string[];
   communityIds: string[];
   unitIds: string[];
-}
+};
 
-export type DeletedAccount = AccountScope & Pick<User, 'displayName' | 'email' | 'phone'>;
+/** `row` is undefined if the account was deleted during the request. */
+function toSignedInUser(row: repository.ProfileRow | undefined): User {
+  if (!row) throw createUnauthenticatedError();
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
 
 @Injectable()
 export class UsersService {
@@ -28,32 +32,26 @@ export class UsersService {
   ) {}
 
   async getUser(userId: string): Promise<User> {
-    const { isManager, ...row } = await repository.selectUser(this.database, userId);
-    return {
-      ...row,
-      role: isManager ? 'manager' : 'resident',
-      createdAt: row.createdAt.toISOString(),
-    };
+    return toSignedInUser(await repository.findUser(this.database, userId));
   }
 
-  getOrCreateUserId(executor: Executor, identifier: Identifier): Promise<string> {
-    return repository.upsertUser(executor, identifier, this.clock.getNow());
+  /** In a transaction, this also has the effect of lockAccount. */
+  async getOrCreateUser(executor: Executor, identifier: Identifier): Promise<User> {
+    return toSignedInUser(await repository.upsertUser(executor, identifier, this.clock.getNow()));
   }
 
-  /** Serializes a user's joins with their account's deletion. Take it before lockMemberships. */
-  async lockAccount(transaction: Transaction, userId: string): Promise<void> {
-    if (!(await repository.lockAccount(transaction, userId))) throw createUnauthenticatedError();
+  /** Serializes a user's sign-ins, joins and account deletion. Take it before any other lock. */
+  async lockAccount(transaction: Transaction, userId: string): Promise<User> {
+    return toSignedInUser(await repository.lockUser(transaction, userId));
   }
 
-  /** The caller has ended the user's memberships in `transaction`. */
-  async eraseUser(transaction: Transaction, scope: AccountScope): Promise<void> {
-    const { displayName, email, phone } = await repository.selectUser(transaction, scope.userId);
-    await this.accountDeleted.runHandlers(transaction, { ...scope, displayName, email, phone });
-    await repository.anonymizeUser(transaction, scope.userId);
+  /** The caller has locked the account and ended its memberships in `transaction`. */
+  async eraseUser(transaction: Transaction, account: DeletedAccount): Promise<void> {
+    await this.accountDeleted.runHandlers(transaction, account);
+    await repository.anonymizeUser(transaction, account.userId);
   }
 
   async updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {
-    await repository.updateDisplayName(this.database, userId, displayName);
-    return this.getUser(userId);
+    return toSignedInUser(await repository.updateDisplayName(this.database, userId, displayName));
   }
 }

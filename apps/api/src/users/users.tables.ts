@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '../database/columns';
 import { contactSearchExpression } from '../database/search-text';
@@ -11,4 +12,5 @@ export const users = pgTable('users', {
   createdAt: timestamp(INSTANT).notNull(),
 });
 
-export type UserRow = typeof users.$inferSelect;
+/** A deleted account keeps its row, without an email address or phone number. */
+export const isActiveAccount = sql`coalesce(${users.email}, ${users.phone}) is not null`;

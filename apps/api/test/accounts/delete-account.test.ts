@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { expect, it } from 'vitest';
-import { ExpectedResidentsService } from '../../src/expected-residents/expected-residents.service';
+import { KnownResidentsService } from '../../src/expected-residents/known-residents.service';
 import { findTablesContaining } from '../support/database-search';
 import {
   createManager,
@@ -159,7 +159,7 @@ it('still lets an import recognise the person as moved out', async () => {
   await deleteAccount(ana);
 
   const getStatus = await api.app
-    .get(ExpectedResidentsService)
+    .get(KnownResidentsService)
     .loadStatusLookup(api.database, community.id);
   const person = { unitId: ana.unit.id, displayName: 'Silva, Ana', email: null, phone: null };
   expect(getStatus(person)).toBe('moved_out');

@@ -49,7 +49,7 @@ export async function createUser(
 ): Promise<TestUser> {
   const { email = `${randomUUID()}@example.com`, displayName = 'Ana Silva' } = options;
   const users = app.get(UsersService);
-  const userId = await users.getOrCreateUserId(database, { channel: 'email', value: email });
+  const { id: userId } = await users.getOrCreateUser(database, { channel: 'email', value: email });
   await users.updateUser(userId, { displayName });
   const session = await app.get(SessionsService).createSession(database, userId, 'Test phone');
   return Object.assign(new TestClient(url, session.token), session, { email });

@@ -8,6 +8,19 @@ async function hasBlockedStatement(api) {
   return rows.length > 0;
 }
 
+/** Resolves once the request has finished or waits for a lock. `response` is a promise. */
+export async function sendUntilBlocked(api, sendRequest) {
+  let hasFinished = false;
+  const response = Promise.resolve(sendRequest()).finally(() => {
+    hasFinished = true;
+  });
+  await vi.waitUntil(() => hasFinished || hasBlockedStatement(api), {
+    timeout: 60_000,
+    interval: 10,
+  });
+  return { response };
+}
+
 /**
  * Pauses the first request's transaction just before its commit, until the second request has
  * finished or waits for a lock. Resolves with both responses.
@@ -18,14 +31,7 @@ export async function sendBeforeCommit(api, sendFirstRequest, sendSecondRequest)
   vi.spyOn(api.database, 'runTransaction').mockImplementationOnce((callback) =>
     runTransaction(async (transaction) => {
       const result = await callback(transaction);
-      let hasFinished = false;
-      secondResponse = Promise.resolve(sendSecondRequest()).finally(() => {
-        hasFinished = true;
-      });
-      await vi.waitUntil(() => hasFinished || hasBlockedStatement(api), {
-        timeout: 60_000,
-        interval: 10,
-      });
+      secondResponse = (await sendUntilBlocked(api, sendSecondRequest)).response;
       return result;
     }),
   );

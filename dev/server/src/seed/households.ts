@@ -14,15 +14,10 @@ const EXPECTED_RESIDENTS: (ExpectedResidentInput & { unitName: string })[] = [
   { unitName: 'Birch 304', displayName: 'Harold Finch' },
 ];
 
-export async function seedHouseholds({
-  app,
-  community,
-  members,
-  units,
-}: SeedContext): Promise<void> {
+export async function seedHouseholds({ app, members, units }: SeedContext): Promise<void> {
   const residents = app.get(ExpectedResidentsService);
   for (const { unitName, ...input } of EXPECTED_RESIDENTS) {
-    await residents.addResident(community.id, getUnit(units, unitName).id, input);
+    await residents.addResident(members.manager, getUnit(units, unitName).id, input);
   }
   await app
     .get(HouseholdRequestsService)

@@ -30,7 +30,7 @@ async function createMember(
   const identifier = parseIdentifier(login.identifier, 'US');
   if (!identifier) throw new RangeError(`login.identifier is invalid: "${login.identifier}"`);
   const database = app.get(Database);
-  const userId = await app.get(UsersService).getOrCreateUserId(database, identifier);
+  const { id: userId } = await app.get(UsersService).getOrCreateUser(database, identifier);
   await app.get(UsersService).updateUser(userId, { displayName: login.displayName });
   const membership = await database.runTransaction((transaction) =>
     app.get(MembershipsService).grantMembership(transaction, { ...grant, userId }),
