@@ -39,11 +39,13 @@ export const couponFieldsSchema = z.object({
   pointsOnUse: createPointCountSchema(0),
 });
 
-export const createCouponSchema = couponFieldsSchema.partial({
-  details: true,
-  code: true,
-  pointsOnUse: true,
-});
+export const createCouponSchema = couponFieldsSchema
+  .partial({
+    details: true,
+    code: true,
+    pointsOnUse: true,
+  })
+  .extend({ requestId: idSchema.optional().describe('A repeat returns the first coupon.') });
 export type CreateCouponInput = z.infer<typeof createCouponSchema>;
 
 export const updateCouponSchema = createPatchSchema(couponFieldsSchema);

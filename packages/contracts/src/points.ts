@@ -58,7 +58,7 @@ export type ResidentBalance = z.infer<typeof residentBalanceSchema>;
 export const balanceQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .default('')
-    .describe('Words of a resident’s name, building or unit.'),
+    .describe('Words of a resident’s name, email address, phone number, building or unit.'),
 });
 export type BalanceQuery = z.infer<typeof balanceQuerySchema>;
 

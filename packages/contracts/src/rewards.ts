@@ -28,15 +28,19 @@ export const rewardSchema = z
   .meta({ id: 'Reward' });
 export type Reward = z.infer<typeof rewardSchema>;
 
-export const createRewardSchema = z.object({
+const rewardFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_REWARD_TITLE_LENGTH, 'Name the reward'),
   pointsCost: createPointCountSchema(1),
   stock: stockSchema,
 });
+
+export const createRewardSchema = rewardFieldsSchema.extend({
+  requestId: idSchema.optional().describe('A repeat returns the first reward.'),
+});
 export type CreateRewardInput = z.infer<typeof createRewardSchema>;
 
 export const updateRewardSchema = createPatchSchema(
-  createRewardSchema.extend({
+  rewardFieldsSchema.extend({
     expectedStock: stockSchema.describe(
       'The stock that the caller last read. The update is refused if it has changed since.',
     ),

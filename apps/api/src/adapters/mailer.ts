@@ -1,6 +1,8 @@
 import { createTransport, type Transporter } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 8000;
+/** Long enough to span a batch of messages, and too short to delay the process's exit. */
+const IDLE_TIMEOUT_MS = 1000;
 
 export interface MailMessage {
   to: string;
@@ -21,6 +23,11 @@ export class SmtpMailer implements Mailer {
   ) {
     this.transporter = createTransport({
       url: smtpUrl,
+      pool: true,
+      // A message that queued for a connection would learn of an outage several timeouts late.
+      maxConnections: Number.POSITIVE_INFINITY,
+      maxRequeues: 1,
+      idleTimeout: IDLE_TIMEOUT_MS,
       dnsTimeout: SMTP_TIMEOUT_MS,
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,

@@ -1,9 +1,11 @@
 import type { CouponQuery, UpdateCouponInput } from '@foyer/contracts/coupons';
 import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
+import { buildRepeatedRequestClause } from '../database/repeated-request';
 import { locksAccount } from '../users/account-lock';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
@@ -69,11 +71,16 @@ export async function findCoupon(
 }
 
 const insertCouponQuery = prepareQuery('insert_coupon', (orm) =>
-  orm.insert(coupons).values(createRowPlaceholders(coupons)),
+  orm
+    .insert(coupons)
+    .values(createRowPlaceholders(coupons))
+    .onConflictDoUpdate(buildRepeatedRequestClause(coupons))
+    .returning(),
 );
 
-export async function insertCoupon(executor: Executor, row: CouponRow): Promise<void> {
-  await insertCouponQuery(executor).execute(row);
+/** Returns the earlier coupon when `row.requestId` is repeated. */
+export async function insertCoupon(executor: Executor, row: CouponRow): Promise<CouponRow> {
+  return getOnlyRow(await insertCouponQuery(executor).execute(row));
 }
 
 const updateCouponQuery = preparePartialUpdate('update_coupon', (orm, placeholders) =>

@@ -58,9 +58,10 @@ export class CouponsService {
     const now = this.clock.getNow();
     if (isCouponExpired(input, now))
       throw createFieldError('expiresAt', 'Choose a time in the future');
-    const row = {
+    const row = await repository.insertCoupon(this.database, {
       ...input,
       id: randomUUID(),
+      requestId: input.requestId ?? null,
       communityId,
       details: input.details ?? '',
       code: input.code || createShortCode(),
@@ -69,8 +70,7 @@ export class CouponsService {
       useCount: 0,
       createdAt: now,
       removedAt: null,
-    };
-    await repository.insertCoupon(this.database, row);
+    });
     this.emitUpdate(communityId);
     return toCoupon({ ...row, usedAt: null });
   }

@@ -7,6 +7,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
@@ -18,6 +19,7 @@ export const coupons = pgTable(
   'coupons',
   {
     id: uuid().primaryKey().defaultRandom(),
+    requestId: uuid(),
     communityId: uuid()
       .notNull()
       .references(() => communities.id),
@@ -32,6 +34,7 @@ export const coupons = pgTable(
     removedAt: timestamp(INSTANT),
   },
   (table) => [
+    unique('coupons_request_id_unique').on(table.requestId, table.communityId),
     index('coupons_community_index').on(table.communityId, table.createdAt, table.id),
     check('coupons_points_on_use_not_negative', sql`${table.pointsOnUse} >= 0`),
   ],

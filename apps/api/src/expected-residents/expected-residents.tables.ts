@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { INSTANT } from '../database/columns';
@@ -29,12 +29,20 @@ export const expectedResidents = pgTable(
   (table) => [
     index('expected_residents_community_index').on(table.communityId),
     index('expected_residents_unit_index').on(table.unitId),
+    // Covers the search and the invite counts.
+    index('expected_residents_waiting_index')
+      .on(table.communityId, table.unitId, table.id, table.createdAt, table.email, table.searchText)
+      .where(isNull(table.membershipId)),
   ],
 );
 
 export type ExpectedResidentRow = typeof expectedResidents.$inferSelect;
 
 export const hasNotJoined = isNull(expectedResidents.membershipId);
+
+/** A person who has not joined the community in the placeholder `communityId`. */
+export const isExpectedInCommunity = sql`${expectedResidents.communityId} = ${sql.placeholder('communityId')}
+  and ${hasNotJoined}`;
 
 /** Keyed hashes by which an import still recognises a former resident whose account is deleted. */
 export const deletedResidentHashes = pgTable(

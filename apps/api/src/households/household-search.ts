@@ -1,42 +1,74 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { foldSearchText } from '../database/search-text';
-import { expectedResidents, hasNotJoined } from '../expected-residents/expected-residents.tables';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
-import { getSearchParameters } from '../points/word-search';
+import {
+  expectedResidents,
+  isExpectedInCommunity,
+} from '../expected-residents/expected-residents.tables';
+import { isCommunityMember, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 
 const PHONE_NUMBER_PATTERN = /^[\d\s()+.\p{Pd}]+$/u;
 const MIN_PHONE_DIGIT_COUNT = 7;
+/** Such a word is not compared with people: unit 212 would match every number of that area code. */
+const UNIT_NUMBER_PATTERN = /^\d{1,3}$/;
 
-const communityId = sql.placeholder('communityId');
-const searchPatterns = sql`array(select lower(unnest(${sql.placeholder('searchPatterns')}::text[])))`;
+/** LIKE patterns for the placeholders of this file's conditions. */
+type SearchParameters = {
+  wordPatterns: string[];
+  unitNumberPatterns: string[];
+  longestPattern: string;
+};
 
-const searchEntries = sql`
-  select ${units.id}, ${units.searchText}
-  from ${units} where ${units.communityId} = ${communityId}
+function buildPatternArray(name: keyof SearchParameters): SQL {
+  return sql`array(select lower(unnest(${sql.placeholder(name)}::text[])))`;
+}
+
+const longestPattern = sql`(select lower(${sql.placeholder('longestPattern')}))`;
+
+// Reads only indexes, and spares most units the lookup of their residents.
+const candidateUnitIds = sql`
+  select ${memberships.unitId} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
+  where ${isCommunityMember} and ${users.searchText} like ${longestPattern}
   union all
-  select ${memberships.unitId}, ${users.searchText}
-  from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
-  where ${memberships.communityId} = ${communityId} and ${isCurrentMembership}
-  union all
-  select ${expectedResidents.unitId}, ${expectedResidents.searchText}
-  from ${expectedResidents} where ${expectedResidents.communityId} = ${communityId} and ${hasNotJoined}`;
+  select ${expectedResidents.unitId} from ${expectedResidents}
+  where ${isExpectedInCommunity} and ${expectedResidents.searchText} like ${longestPattern}`;
 
-/** True for a unit if every pattern matches the unit itself or one of its residents. */
-export const matchesSearch = sql`${units.id} in (
-  with entries (unit_id, search_text) as materialized (${searchEntries})
-  select unit_id from entries where search_text like any(${searchPatterns})
-  group by unit_id having string_agg(search_text, ' ') like all(${searchPatterns}))`;
+/** True if every word occurs in the enclosing query's `units` row or in `residentText`. */
+export function buildSearchCondition(residentText: SQL): SQL {
+  return sql`${units.searchText} like all(${buildPatternArray('unitNumberPatterns')})
+    and (${units.searchText} like ${longestPattern} or ${units.id} in (${candidateUnitIds}))
+    and concat_ws(' ', ${units.searchText}, ${residentText}) like all(${buildPatternArray('wordPatterns')})`;
+}
 
-/** Accepts "Apt. #204", "lucia" for "Lucía", and a phone number in national or international form. */
-export function listSearchPatterns(search: string): string[] {
-  const digitCount = search.replace(/\D/g, '').length;
-  const isPhoneNumber = PHONE_NUMBER_PATTERN.test(search) && digitCount >= MIN_PHONE_DIGIT_COUNT;
-  // E.164 has neither a trunk prefix (0) nor an international prefix (00).
-  const text = isPhoneNumber ? search.replace(/^[\s(]*0+/, '') : search;
-  const words = foldSearchText(text)
+function splitSearchWords(search: string): string[] {
+  const digits = search.replace(/\D/g, '');
+  if (PHONE_NUMBER_PATTERN.test(search) && digits.length >= MIN_PHONE_DIGIT_COUNT) {
+    // E.164 has neither a trunk prefix (0) nor an international prefix (00).
+    return [digits.replace(/^00?/, '')];
+  }
+  return foldSearchText(search)
     .replace(/[#().]/g, ' ')
-    .replace(/(^|\s)(unit|apt|apartment)\s/gi, ' ');
-  return getSearchParameters(words).searchPatterns;
+    .replace(/(^|\s)(unit|apt|apartment)\s/gi, ' ')
+    .split(/[\s,\p{Pd}]+/u)
+    .filter(Boolean);
+}
+
+function toLikePattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/**
+ * Accepts "Apt. #204", "lucia" for "Lucía", and a phone number in national or international form.
+ * Returns undefined if `search` has no word.
+ */
+export function parseSearch(search: string): SearchParameters | undefined {
+  const words = splitSearchWords(search);
+  const [longestWord] = words.toSorted((first, second) => second.length - first.length);
+  if (!longestWord) return undefined;
+  return {
+    wordPatterns: words.map(toLikePattern),
+    unitNumberPatterns: words.filter((word) => UNIT_NUMBER_PATTERN.test(word)).map(toLikePattern),
+    longestPattern: toLikePattern(longestWord),
+  };
 }

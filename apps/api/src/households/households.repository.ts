@@ -7,16 +7,25 @@ import type {
   Member,
   MoveOut,
 } from '@foyer/contracts/households';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { prepareQuery } from '../database/prepare-query';
-import { expectedResidents, hasNotJoined } from '../expected-residents/expected-residents.tables';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
+import {
+  expectedResidents,
+  hasNotJoined,
+  isExpectedInCommunity,
+} from '../expected-residents/expected-residents.tables';
 import { joinStatus } from '../invites/join-status';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import {
+  isCommunityMember,
+  isCurrentMembership,
+  memberships,
+} from '../memberships/memberships.tables';
 import { getUnitCursorParameters, isAfterUnitCursor } from '../units/units.repository';
 import { unitSortKey, units } from '../units/units.tables';
 import { users } from '../users/users.tables';
-import { listSearchPatterns, matchesSearch } from './household-search';
+import { buildSearchCondition, parseSearch } from './household-search';
 
 // FROM clauses of subqueries that are correlated with the enclosing query's `units` row.
 const fromUnitMemberships = sql`from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
@@ -30,20 +39,28 @@ const residentSummaries = sql`
     select ${users.displayName} as "displayName", 'joined' as status ${fromMembers}
     union all select ${expectedResidents.displayName}, ${joinStatus} ${fromExpected}) resident`;
 
-const matchesFilter = sql`case ${sql.placeholder('filter')}::text
-  when 'joined' then exists (select ${fromMembers})
-  when 'not_joined' then exists (select ${fromExpected})
-  when 'vacant' then not exists (select ${fromMembers} union all select ${fromExpected})
-  else true end`;
+const residentSearchText = sql`(select string_agg(search_text, ' ') from (
+  select ${users.searchText} ${fromMembers}
+  union all select ${expectedResidents.searchText} ${fromExpected}) resident)`;
+
+// IS TRUE makes PostgreSQL hash the subquery once. As a join, it may be rescanned for each unit.
+const hasMember = sql`(${units.id} in (
+  select ${memberships.unitId} from ${memberships} where ${isCommunityMember})) is true`;
+const hasExpectedResident = sql`(${units.id} in (
+  select ${expectedResidents.unitId} from ${expectedResidents} where ${isExpectedInCommunity})) is true`;
 
 const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
 
-type HouseholdPageQuery = (executor: Executor) => {
-  execute(parameters: Record<string, unknown>): Promise<HouseholdSummary[]>;
-};
-
-function preparePageQuery(name: string, condition?: SQL): HouseholdPageQuery {
-  return prepareQuery(name, (orm) =>
+const householdPageQuery = prepareQueryVariants(
+  'household_page',
+  {
+    all: sql`true`,
+    joined: hasMember,
+    not_joined: hasExpectedResident,
+    vacant: sql`not ${hasMember} and not ${hasExpectedResident}`,
+    search: buildSearchCondition(residentSearchText),
+  },
+  (orm, condition) =>
     orm
       .select({
         id: units.id,
@@ -53,28 +70,21 @@ function preparePageQuery(name: string, condition?: SQL): HouseholdPageQuery {
         residents: sql<HouseholdSummary['residents']>`(${residentSummaries})`,
       })
       .from(units)
-      .where(and(isInCommunity, isAfterUnitCursor, matchesFilter, condition))
+      .where(and(isInCommunity, isAfterUnitCursor, condition))
       .orderBy(unitSortKey)
       .limit(sql.placeholder('rowLimit')),
-  );
-}
-
-const listPageQuery = preparePageQuery('household_page');
-const searchPageQuery = preparePageQuery('household_search_page', matchesSearch);
+);
 
 export function selectHouseholdPage(
   executor: Executor,
   scope: { communityId: string; now: Date },
   query: HouseholdQuery,
 ): Promise<HouseholdSummary[]> {
-  const searchPatterns = listSearchPatterns(query.search);
-  const pageQuery = searchPatterns.length > 0 ? searchPageQuery : listPageQuery;
-  return pageQuery(executor).execute({
-    ...scope,
-    ...getUnitCursorParameters(query),
-    searchPatterns,
-    filter: query.filter,
-  });
+  const search = parseSearch(query.search);
+  const pageQuery = search
+    ? householdPageQuery(executor, query.filter, 'search')
+    : householdPageQuery(executor, query.filter);
+  return pageQuery.execute({ ...scope, ...getUnitCursorParameters(query), ...search });
 }
 
 const memberList = sql`select coalesce(json_agg(json_build_object(
@@ -128,13 +138,7 @@ const managersQuery = prepareQuery('community_managers', (orm) =>
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(
-      and(
-        eq(memberships.communityId, sql.placeholder('communityId')),
-        eq(memberships.role, 'manager'),
-        isCurrentMembership,
-      ),
-    )
+    .where(and(isCommunityMember, eq(memberships.role, 'manager')))
     .orderBy(memberships.createdAt, memberships.id),
 );
 

@@ -9,6 +9,7 @@ import {
   type ExpectedResidentRow,
   expectedResidents,
   hasNotJoined,
+  isExpectedInCommunity,
 } from '../expected-residents/expected-residents.tables';
 import { unitSortKey, units } from '../units/units.tables';
 import { hasEmailInvite, hasLetter, joinStatus } from './join-status';
@@ -17,28 +18,28 @@ type RecipientFilter = { communityId: string; now: Date };
 
 type LetterUnit = Pick<Unit, 'id' | 'building' | 'label'> & { residentCount: number };
 
-const isWaitingInCommunity = and(
-  eq(expectedResidents.communityId, sql.placeholder('communityId')),
-  hasNotJoined,
-);
 const isNotInvited = sql`(${joinStatus}) = 'not_invited'`;
 const needsEmail = sql`${expectedResidents.email} is not null and ${isNotInvited}`;
 const reliesOnLetter = sql`(${hasLetter} and not ${hasEmailInvite})`;
 
+// OFFSET 0 prevents inlining, which would evaluate is_not_invited once per aggregate.
+const residentStatuses = sql`
+  select ${expectedResidents.unitId}, ${expectedResidents.email},
+    ${isNotInvited} as is_not_invited, ${reliesOnLetter} as relies_on_letter
+  from ${expectedResidents} where ${isExpectedInCommunity}
+  order by ${expectedResidents.unitId} offset 0`;
+
 const countsQuery = prepareQuery('invite_counts', (orm) =>
   orm
     .select({
-      emailCount: sql`count(email) filter (where is_not_invited)`.mapWith(Number),
-      letterCount: sql`count(distinct unit_id) filter (where is_not_invited)`.mapWith(Number),
-      printedLetterCount: sql`count(distinct unit_id) filter (where relies_on_letter)`.mapWith(
-        Number,
-      ),
+      emailCount: sql`coalesce(sum(email_count), 0)`.mapWith(Number),
+      letterCount: sql`count(*) filter (where needs_letter)`.mapWith(Number),
+      printedLetterCount: sql`count(*) filter (where relies_on_letter)`.mapWith(Number),
     })
-    // OFFSET 0 prevents inlining, which would evaluate is_not_invited once per count.
     .from(sql`(
-      select ${expectedResidents.unitId}, ${expectedResidents.email},
-        ${isNotInvited} as is_not_invited, ${reliesOnLetter} as relies_on_letter
-      from ${expectedResidents} where ${isWaitingInCommunity} offset 0) as residents`),
+      select count(email) filter (where is_not_invited) as email_count,
+        bool_or(is_not_invited) as needs_letter, bool_or(relies_on_letter) as relies_on_letter
+      from (${residentStatuses}) as residents group by unit_id) as households`),
 );
 
 export async function selectInviteCounts(
@@ -56,7 +57,7 @@ const emailRecipientsQuery = prepareQuery('invite_email_recipients', (orm) =>
       email: expectedResidents.email,
     })
     .from(expectedResidents)
-    .where(and(isWaitingInCommunity, needsEmail)),
+    .where(and(isExpectedInCommunity, needsEmail)),
 );
 
 export function selectEmailRecipients(

@@ -10,6 +10,8 @@ import { users } from '../users/users.tables';
 
 export const inviteDeliveryEnum = pgEnum('invite_delivery', INVITE_DELIVERIES);
 
+const hasUsesLeft = sql`invites.revoked_at is null and invites.use_count < invites.max_uses`;
+
 export const invites = pgTable(
   'invites',
   {
@@ -42,6 +44,13 @@ export const invites = pgTable(
     index('invites_unit_index').on(table.unitId),
     index('invites_resident_index').on(table.expectedResidentId),
     index('invites_unsent_index').on(table.nextSendAt).where(isNotNull(table.nextSendAt)),
+    // These two cover the conditions in join-status.ts.
+    index('invites_letter_index')
+      .on(table.communityId, table.unitId, table.expiresAt)
+      .where(sql`${hasUsesLeft} and ${table.delivery} = 'letter'`),
+    index('invites_email_index')
+      .on(table.communityId, table.expectedResidentId, table.expiresAt)
+      .where(sql`${hasUsesLeft} and coalesce(${table.sentAt}, ${table.nextSendAt}) is not null`),
     check('invites_use_count_within_limit', sql`${table.useCount} <= ${table.maxUses}`),
   ],
 );
@@ -49,5 +58,4 @@ export const invites = pgTable(
 export type InviteRow = typeof invites.$inferSelect;
 
 /** Whether an invite can still be used at the placeholder `now`. */
-export const isUsableInvite = sql`${invites.revokedAt} is null
-  and ${invites.useCount} < ${invites.maxUses} and ${invites.expiresAt} > ${sql.placeholder('now')}`;
+export const isUsableInvite = sql`${hasUsesLeft} and ${invites.expiresAt} > ${sql.placeholder('now')}`;

@@ -44,6 +44,12 @@ export const memberships = pgTable(
       .on(table.userId, table.communityId)
       .where(isNull(table.endedAt)),
     index('memberships_community_index').on(table.communityId, table.role),
+    index('memberships_occupancy_index').on(
+      table.communityId,
+      table.endedAt,
+      table.unitId,
+      table.userId,
+    ),
     index('memberships_user_index').on(table.userId),
     index('memberships_unit_index').on(table.unitId),
     index('memberships_ended_index')
@@ -62,3 +68,7 @@ export type MembershipRow = typeof memberships.$inferSelect;
 export const isCurrentMembership = isNull(memberships.endedAt);
 
 export const isCurrentManager = sql`${memberships.role} = 'manager' and ${isCurrentMembership}`;
+
+/** A current member of the community in the placeholder `communityId`. */
+export const isCommunityMember = sql`${memberships.communityId} = ${sql.placeholder('communityId')}
+  and ${isCurrentMembership}`;

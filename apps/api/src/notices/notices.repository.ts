@@ -5,6 +5,7 @@ import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders } from '../database/placeholders';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
+import { buildRepeatedRequestClause } from '../database/repeated-request';
 import { type NoticeRow, notices } from './notices.tables';
 
 export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;
@@ -79,11 +80,7 @@ const insertNoticeQuery = prepareQuery('insert_notice', (orm) =>
   orm
     .insert(notices)
     .values(createRowPlaceholders(notices))
-    // The update changes nothing. Unlike DO NOTHING, it returns the existing row.
-    .onConflictDoUpdate({
-      target: [notices.requestId, notices.communityId],
-      set: { requestId: sql`excluded.request_id` },
-    })
+    .onConflictDoUpdate(buildRepeatedRequestClause(notices))
     .returning(),
 );
 

@@ -6,11 +6,16 @@ import type { Executor, Transaction } from '../database/database';
 import { decodeCursor, getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { prepareQueryVariants } from '../database/prepare-query-variants';
+import { buildSearchCondition, parseSearch } from '../households/household-search';
+import {
+  isCommunityMember,
+  isCurrentMembership,
+  memberships,
+} from '../memberships/memberships.tables';
 import { unitSortKey, units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
-import { getSearchParameters, matchesSearchWords } from './word-search';
 
 export type ResidentBalanceRow = ResidentBalance & { userId: string };
 
@@ -74,25 +79,29 @@ export async function findAdjustment(
   return row;
 }
 
-const balancePageQuery = prepareQuery('points_balance_page', (orm) => {
-  const building = sql.placeholder('cursorBuilding');
-  const label = sql.placeholder('cursorLabel');
-  const cursor = sql`lower(${building}), length(${label}), lower(${label}), ${sql.placeholder('cursorId')}`;
-  return orm
-    .select(BALANCE_COLUMNS)
-    .from(units)
-    .innerJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(units.communityId, sql.placeholder('communityId')),
-        sql`(${unitSortKey}, ${memberships.id}) > (${cursor})`,
-        matchesSearchWords([users.displayName, units.building, units.label]),
-      ),
-    )
-    .orderBy(unitSortKey, memberships.id)
-    .limit(sql.placeholder('rowLimit'));
-});
+const balancePageQuery = prepareQueryVariants(
+  'points_balance_page',
+  { search: buildSearchCondition(sql`${users.searchText}`) },
+  (orm, condition) => {
+    const building = sql.placeholder('cursorBuilding');
+    const label = sql.placeholder('cursorLabel');
+    const cursor = sql`lower(${building}), length(${label}), lower(${label}), ${sql.placeholder('cursorId')}`;
+    return orm
+      .select(BALANCE_COLUMNS)
+      .from(units)
+      .innerJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
+      .innerJoin(users, eq(users.id, memberships.userId))
+      .where(
+        and(
+          eq(units.communityId, sql.placeholder('communityId')),
+          sql`(${unitSortKey}, ${memberships.id}) > (${cursor})`,
+          condition,
+        ),
+      )
+      .orderBy(unitSortKey, memberships.id)
+      .limit(sql.placeholder('rowLimit'));
+  },
+);
 
 /** Current residents in unit order. The cursor holds [building, unitLabel, id]. */
 export function selectBalancePage(
@@ -103,13 +112,17 @@ export function selectBalancePage(
   const [cursorBuilding, cursorLabel, cursorId] = cursor
     ? decodeCursor(cursor, balanceSortKeySchema)
     : FIRST_BALANCE_SORT_KEY;
-  return balancePageQuery(executor).execute({
+  const searchParameters = parseSearch(search);
+  const pageQuery = searchParameters
+    ? balancePageQuery(executor, 'search')
+    : balancePageQuery(executor);
+  return pageQuery.execute({
     communityId,
     cursorBuilding,
     cursorLabel,
     cursorId,
     rowLimit: limit + 1,
-    ...getSearchParameters(search),
+    ...searchParameters,
   });
 }
 
@@ -119,13 +132,7 @@ const balanceQuery = prepareQuery('points_balance', (orm) =>
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.id, sql.placeholder('membershipId')),
-        eq(memberships.communityId, sql.placeholder('communityId')),
-        isCurrentMembership,
-      ),
-    ),
+    .where(and(eq(memberships.id, sql.placeholder('membershipId')), isCommunityMember)),
 );
 
 export async function findBalance(

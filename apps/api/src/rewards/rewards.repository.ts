@@ -2,6 +2,7 @@ import type { PageQuery } from '@foyer/contracts/common';
 import type { UpdateRewardInput } from '@foyer/contracts/rewards';
 import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import {
   createRowPlaceholders,
@@ -9,6 +10,7 @@ import {
   matchesOptionalValue,
 } from '../database/placeholders';
 import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
+import { buildRepeatedRequestClause } from '../database/repeated-request';
 import { type RewardRow, rewards } from './rewards.tables';
 
 export type RewardKey = { communityId: string; rewardId: string };
@@ -49,11 +51,16 @@ export async function findReward(
 }
 
 const insertRewardQuery = prepareQuery('insert_reward', (orm) =>
-  orm.insert(rewards).values(createRowPlaceholders(rewards)),
+  orm
+    .insert(rewards)
+    .values(createRowPlaceholders(rewards))
+    .onConflictDoUpdate(buildRepeatedRequestClause(rewards))
+    .returning(),
 );
 
-export async function insertReward(executor: Executor, row: RewardRow): Promise<void> {
-  await insertRewardQuery(executor).execute(row);
+/** Returns the earlier reward when `row.requestId` is repeated. */
+export async function insertReward(executor: Executor, row: RewardRow): Promise<RewardRow> {
+  return getOnlyRow(await insertRewardQuery(executor).execute(row));
 }
 
 const updateRewardQuery = preparePartialUpdate('update_reward', (orm, placeholders) =>

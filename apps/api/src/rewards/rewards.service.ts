@@ -37,15 +37,15 @@ export class RewardsService {
   }
 
   async createReward(communityId: string, input: CreateRewardInput): Promise<Reward> {
-    const row = {
+    const row = await repository.insertReward(this.database, {
       ...input,
       id: randomUUID(),
+      requestId: input.requestId ?? null,
       communityId,
       redemptionCount: 0,
       createdAt: this.clock.getNow(),
       removedAt: null,
-    };
-    await repository.insertReward(this.database, row);
+    });
     this.emitUpdate(communityId);
     return row;
   }

@@ -6,6 +6,7 @@ import {
   pgTable,
   text,
   timestamp,
+  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -19,6 +20,7 @@ export const rewards = pgTable(
   'rewards',
   {
     id: uuid().primaryKey().defaultRandom(),
+    requestId: uuid(),
     communityId: uuid()
       .notNull()
       .references(() => communities.id),
@@ -30,6 +32,7 @@ export const rewards = pgTable(
     removedAt: timestamp(INSTANT),
   },
   (table) => [
+    unique('rewards_request_id_unique').on(table.requestId, table.communityId),
     index('rewards_community_index').on(table.communityId, table.createdAt, table.id),
     check('rewards_stock_not_negative', sql`${table.stock} >= 0`),
     check('rewards_points_cost_positive', sql`${table.pointsCost} > 0`),

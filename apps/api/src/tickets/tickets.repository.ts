@@ -24,7 +24,7 @@ import { users } from '../users/users.tables';
 import { buildEntriesField } from './ticket-entries.repository';
 import { type TicketRow, tickets } from './tickets.tables';
 
-export interface TicketWithUnit extends TicketRow {
+interface TicketWithUnit extends TicketRow {
   unit: Ticket['unit'];
 }
 
@@ -42,6 +42,22 @@ const TICKET_WITH_UNIT_COLUMNS = {
   ...getTableColumns(tickets),
   unit: buildUnitNameField(tickets.unitId),
 };
+
+const LIST_COLUMNS = {
+  id: tickets.id,
+  unitId: tickets.unitId,
+  unit: TICKET_WITH_UNIT_COLUMNS.unit,
+  creatorId: tickets.creatorId,
+  category: tickets.category,
+  description: tickets.description,
+  photoIds: tickets.photoIds,
+  permissionToEnter: tickets.permissionToEnter,
+  state: tickets.state,
+  createdAt: tickets.createdAt,
+  updatedAt: tickets.updatedAt,
+};
+
+export type ListedTicket = Pick<TicketWithUnit, keyof typeof LIST_COLUMNS>;
 
 const viewerUserIds = sql`
   select ${memberships.userId} from ${memberships}
@@ -74,7 +90,7 @@ const ticketPageQuery = prepareQueryVariants(
   },
   (orm, condition) =>
     orm
-      .select(TICKET_WITH_UNIT_COLUMNS)
+      .select(LIST_COLUMNS)
       .from(tickets)
       .where(
         and(
@@ -91,7 +107,7 @@ export function selectTicketPage(
   executor: Executor,
   { communityId, membershipId, role }: MemberPrincipal,
   query: TicketListQuery,
-): Promise<TicketWithUnit[]> {
+): Promise<ListedTicket[]> {
   const { scope, state = null, category = null } = query;
   const parameters = { communityId, membershipId, state, category, ...getCursorParameters(query) };
   if (role !== 'manager' || scope === 'own')

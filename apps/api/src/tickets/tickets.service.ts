@@ -166,7 +166,7 @@ export class TicketsService {
     };
   }
 
-  private toTicket(row: repository.TicketWithUnit): Ticket {
+  private toTicket(row: repository.ListedTicket): Ticket {
     return {
       id: row.id,
       unitId: row.unitId,

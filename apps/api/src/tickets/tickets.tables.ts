@@ -1,6 +1,6 @@
 import { TICKET_STATES } from '@foyer/contracts/ticket-states';
 import { TICKET_CATEGORIES } from '@foyer/contracts/tickets';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -83,6 +83,7 @@ export const ticketEntries = pgTable(
   },
   (table) => [
     uniqueIndex(ENTRY_REQUEST_ID_CONSTRAINT).on(table.ticketId, table.requestId),
+    index('ticket_entries_author_index').on(table.authorId).where(isNotNull(table.body)),
     check('ticket_entries_state_or_body', sql`num_nonnulls(${table.state}, ${table.body}) = 1`),
   ],
 );

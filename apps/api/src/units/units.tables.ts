@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { foldSearchExpression } from '../database/search-text';
 
@@ -30,6 +30,18 @@ export const units = pgTable(
       sql`lower(${table.building})`,
       sql`length(${table.label})`,
       sql`lower(${table.label})`,
+    ),
+    // Covers the search and the lists in unitSortKey order.
+    index('units_list_index').on(
+      table.communityId,
+      sql`lower(${table.building})`,
+      sql`length(${table.label})`,
+      sql`lower(${table.label})`,
+      table.id,
+      table.building,
+      table.label,
+      table.floor,
+      table.searchText,
     ),
   ],
 );

@@ -7,6 +7,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { SmtpMailer } from '../../src/adapters/mailer';
 import { WebhookSmsGateway } from '../../src/adapters/sms-gateway';
 
+const MESSAGE = { to: 'ana@example.com', subject: 'Hi', text: 'Hello' };
+
 async function listenOnLoopback(server) {
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -25,25 +27,35 @@ async function startWebhook(statusCode) {
   return { gateway: new WebhookSmsGateway(`http://${address}`), bodies };
 }
 
-it('delivers mail over SMTP', async () => {
+async function startMailServer() {
   const mails = [];
-  const onData = async (stream, _session, callback) => {
-    mails.push(await simpleParser(stream));
+  const onData = async (stream, session, callback) => {
+    mails.push({ ...(await simpleParser(stream)), connectionId: session.id });
     callback();
   };
   const address = await listenOnLoopback(
     new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'], disableReverseLookup: true, onData }),
   );
+  return { mailer: new SmtpMailer(`smtp://${address}`, 'foyer@example.com'), mails };
+}
 
-  await new SmtpMailer(`smtp://${address}`, 'foyer@example.com').sendMail({
-    to: 'ana@example.com',
-    subject: 'Hi',
-    text: 'Hello',
-  });
+it('delivers mail over SMTP', async () => {
+  const { mailer, mails } = await startMailServer();
+
+  await mailer.sendMail(MESSAGE);
 
   expect(mails).toMatchObject([
     { from: { text: 'foyer@example.com' }, to: { text: 'ana@example.com' }, subject: 'Hi' },
   ]);
+});
+
+it('sends consecutive messages over one connection', async () => {
+  const { mailer, mails } = await startMailServer();
+
+  await mailer.sendMail(MESSAGE);
+  await mailer.sendMail(MESSAGE);
+
+  expect(mails[1].connectionId).toBe(mails[0].connectionId);
 });
 
 it('posts a text message to the webhook as JSON', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createResident, createTestCommunity } from '../support/factories';
 import {
@@ -85,6 +86,13 @@ describe('creating a coupon', () => {
       code: expect.stringMatching(/^[2-9A-Z]{8}$/),
       pointsOnUse: 0,
     });
+  });
+
+  it('returns the first coupon for a repeated requestId', async () => {
+    const requestId = randomUUID();
+    const { community, coupon } = await createFixture({ requestId });
+
+    expect(await createCoupon(community, { requestId })).toEqual(coupon);
   });
 
   it.each([

@@ -45,9 +45,11 @@ describe('the list of units', async () => {
     ['(510) 555-0142', ['301']],
     ['+1 510.555.0142', ['301']],
     ['0015105550142', ['301']],
+    ['0142', ['301']],
+    ['510', []],
     ['%', []],
     ['\\', []],
-  ])('finds "%s"', async (search, expectedLabels) => {
+  ])('matches the search %j with %j', async (search, expectedLabels) => {
     expect(await listLabels({ search })).toEqual(expectedLabels);
   });
 

@@ -155,6 +155,7 @@ describe('the list of balances', async () => {
     ['zoe', ['Zoë Ruiz']],
     ['Zoë', ['Zoë Ruiz']],
     ['birch-99', ['Priya Shah']],
+    ['Apt. #101', ['Marco Ruiz']],
     ['%', []],
     ['\\', []],
   ])('matches the search %j with %j', async (search, expectedNames) => {

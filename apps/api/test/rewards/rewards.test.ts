@@ -194,6 +194,14 @@ describe('a redemption', () => {
   });
 });
 
+it('returns the first reward for a repeated requestId', async () => {
+  const community = await createTestCommunity(api);
+  const requestId = randomUUID();
+  const reward = await createReward(community, { requestId });
+
+  expect(await createReward(community, { requestId })).toEqual(reward);
+});
+
 describe('editing the stock', () => {
   it('succeeds when expectedStock is current', async () => {
     const { manager, reward } = await createFixture();
