@@ -9,6 +9,9 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 /** PostgreSQL may not notice an abandoned connection, which would keep awaiting or holding locks. */
 const SERVER_TIMEOUTS = { lock_timeout: 9000, idle_in_transaction_session_timeout: 60_000 };
 
+/** JIT compiles a costly plan anew for each execution, which takes longer than any query here runs. */
+const SERVER_OPTIONS = '-c jit=off';
+
 interface PoolOptions {
   databaseUrl: string;
   maxConnections: number;
@@ -47,6 +50,7 @@ export function createPool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    options: SERVER_OPTIONS,
     ...(hasStatementTimeouts && SERVER_TIMEOUTS),
   });
   // Without both listeners, a dropped connection is an unhandled error that ends the process.
