@@ -38,8 +38,8 @@ export function Banner({
         className,
       )}
     >
-      <div className="flex min-w-0 flex-1 basis-44 gap-3">
-        <Icon aria-hidden className="size-5 shrink-0" />
+      <div className="flex min-w-0 flex-1 basis-[12em] gap-3">
+        <Icon aria-hidden className="h-lh w-5 shrink-0" />
         <div className="min-w-0 space-y-0.5">
           {title && <p className="font-semibold">{title}</p>}
           <div className="text-text">{children}</div>

@@ -1,26 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { mergeClassNames } from './class-names';
 
-interface CheckboxProps extends Omit<ComponentProps<'input'>, 'type'> {
+interface CheckboxProps extends Omit<ComponentProps<'input'>, 'type' | 'className'> {
   label: string;
-  isLabelHidden?: boolean;
 }
 
-export function Checkbox({
-  label,
-  isLabelHidden,
-  className,
-  ...inputProps
-}: CheckboxProps): ReactElement {
+export function Checkbox({ label, ...inputProps }: CheckboxProps): ReactElement {
   return (
-    <label
-      className={mergeClassNames(
-        'relative flex min-h-11 w-fit min-w-11 cursor-pointer items-center gap-3 text-sm',
-        className,
-      )}
-    >
+    <label className="flex min-h-11 w-fit cursor-pointer items-center gap-3 text-sm">
       <input type="checkbox" className="size-5 shrink-0 accent-accent" {...inputProps} />
-      <span className={isLabelHidden ? 'sr-only' : undefined}>{label}</span>
+      <span className="min-w-0">{label}</span>
     </label>
   );
 }

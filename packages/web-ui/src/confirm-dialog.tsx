@@ -8,7 +8,9 @@ interface ConfirmDialogProps {
   description: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;
-  variant?: 'danger' | 'primary';
+  /** Defaults to true. */
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   isLoading?: boolean;
   /** Does not close the dialog. The caller unmounts it after the action succeeds. */
   onConfirm: () => void;
@@ -19,7 +21,8 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
-  variant = 'danger',
+  isDestructive = true,
+  isConfirmDisabled,
   isLoading,
   onConfirm,
   ...dialogProps
@@ -27,13 +30,18 @@ export function ConfirmDialog({
   return (
     <Dialog
       role="alertdialog"
-      className="max-w-md"
+      className="sm:max-w-md"
       footer={
         <>
           <Button variant="secondary" onClick={() => dialogProps.onClose()}>
             {cancelLabel}
           </Button>
-          <Button variant={variant} isLoading={isLoading} onClick={() => onConfirm()}>
+          <Button
+            variant={isDestructive ? 'solidDanger' : 'primary'}
+            disabled={isConfirmDisabled}
+            isLoading={isLoading}
+            onClick={() => onConfirm()}
+          >
             {confirmLabel}
           </Button>
         </>

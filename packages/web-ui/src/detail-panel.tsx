@@ -32,9 +32,9 @@ export function DetailList({ items }: DetailListProps): ReactElement {
   return (
     <dl className="space-y-3 text-sm">
       {items.map(({ label, value }) => (
-        <div key={label} className="flex items-baseline gap-4">
-          <dt className="w-24 shrink-0 text-text-muted sm:w-32">{label}</dt>
-          <dd className="min-w-0 flex-1">{value}</dd>
+        <div key={label} className="flex flex-wrap items-baseline gap-x-4">
+          <dt className="w-[8.5em] shrink-0 text-text-muted">{label}</dt>
+          <dd className="min-w-0 flex-1 basis-[10em]">{value}</dd>
         </div>
       ))}
     </dl>

@@ -5,9 +5,11 @@ import { Button } from './button';
 import { mergeClassNames } from './class-names';
 
 const PLACEMENT_CLASSES = {
-  center: 'inset-0 m-auto h-fit max-h-[92dvh] w-[92vw] max-w-lg rounded-control border',
+  // A narrow window shows it as a bottom sheet.
+  center:
+    'inset-0 mt-auto h-fit max-h-[92dvh] rounded-t-card border-t sm:m-auto sm:w-[92vw] sm:max-w-lg sm:rounded-control sm:border',
   right: 'inset-y-0 right-0 w-full max-w-lg border-l',
-  left: 'inset-y-0 left-0 w-80 max-w-full border-r',
+  left: 'inset-y-0 left-0 w-[20rem] max-w-full border-r',
 };
 
 export interface DialogProps {
@@ -64,7 +66,7 @@ export function Dialog({
           onOpenAutoFocus={setInitialFocus}
           onCloseAutoFocus={restoreFocus}
           className={mergeClassNames(
-            'fixed z-40 flex flex-col bg-surface starting:opacity-0 shadow-card outline-none motion-safe:transition-opacity print:hidden',
+            'fixed z-40 flex flex-col overflow-y-auto bg-surface starting:opacity-0 shadow-card outline-none motion-safe:transition-opacity print:hidden',
             PLACEMENT_CLASSES[placement],
             className,
           )}
@@ -79,11 +81,13 @@ export function Dialog({
               </RadixDialog.Description>
             )}
           </div>
-          <div className="relative min-h-0 grow space-y-6 overflow-y-auto px-6 pt-1 pb-6 empty:pb-1">
+          <div className="relative min-h-0 grow short:shrink-0 space-y-6 overflow-y-auto px-6 pt-1 pb-6 empty:pb-1">
             {children}
           </div>
           {footer && (
-            <div className="flex flex-wrap justify-end gap-3 border-t px-6 py-4">{footer}</div>
+            <div className="flex flex-wrap justify-end gap-3 border-t px-6 py-4 max-sm:*:grow">
+              {footer}
+            </div>
           )}
           <Button
             variant="ghost"

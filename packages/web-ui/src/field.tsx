@@ -40,7 +40,7 @@ export function Field({
   const messageId = useId();
   const message = error || hint;
   return (
-    <div className={mergeClassNames('flex flex-col gap-2 text-left text-sm', className)}>
+    <div className={mergeClassNames('flex min-w-0 flex-col gap-2 text-left text-sm', className)}>
       <label htmlFor={controlId} className={isLabelHidden ? 'sr-only' : 'font-semibold'}>
         {label}
       </label>

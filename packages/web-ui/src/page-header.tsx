@@ -14,7 +14,7 @@ export function PageHeader({ title, description, actions }: PageHeaderProps): Re
         <h1 className="font-bold text-3xl tracking-tight">{title}</h1>
         {description && <p className="text-sm text-text-muted">{description}</p>}
       </div>
-      {actions && <div className="flex flex-wrap gap-3">{actions}</div>}
+      {actions && <div className="flex flex-wrap gap-3 max-sm:w-full max-sm:*:grow">{actions}</div>}
     </div>
   );
 }

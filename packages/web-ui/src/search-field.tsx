@@ -1,24 +1,21 @@
 import { Search } from 'lucide-react';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { mergeClassNames } from './class-names';
 import { TextField } from './text-field';
 
 const DEBOUNCE_MS = 250;
 
 interface SearchFieldProps {
   label: string;
-  placeholder?: string;
-  maxLength?: number;
-  className?: string;
-  /** Receives the trimmed text, debounced. To clear the field, change its `key`. */
+  placeholder: string;
+  maxLength: number;
+  /** Receives the trimmed text, debounced. */
   onSearch: (searchText: string) => void;
 }
 
 export function SearchField({
   label,
-  placeholder = label,
-  maxLength = 60,
-  className,
+  placeholder,
+  maxLength,
   onSearch,
 }: SearchFieldProps): ReactElement {
   const [typedText, setTypedText] = useState<string>();
@@ -31,19 +28,19 @@ export function SearchField({
   }, [typedText]);
 
   return (
-    <div className={mergeClassNames('relative w-full sm:w-80', className)}>
+    <div className="relative w-full sm:w-80">
       <TextField
         type="search"
         label={label}
         isLabelHidden
         placeholder={placeholder}
         maxLength={maxLength}
-        inputClassName="pl-10"
+        inputClassName="text-ellipsis pl-10"
         onChange={(event) => setTypedText(event.target.value)}
       />
       <Search
         aria-hidden
-        className="pointer-events-none absolute top-3.5 left-3.5 size-4 text-text-muted"
+        className="pointer-events-none absolute inset-y-0 my-auto left-3.5 size-4 text-text-muted"
       />
     </div>
   );

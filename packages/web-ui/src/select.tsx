@@ -33,7 +33,7 @@ export function Select({
           </select>
           <ChevronDown
             aria-hidden
-            className="pointer-events-none absolute top-3.5 right-3.5 size-4 text-text-muted"
+            className="pointer-events-none absolute inset-y-0 my-auto right-3.5 size-4 text-text-muted"
           />
         </div>
       )}

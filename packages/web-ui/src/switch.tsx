@@ -5,7 +5,7 @@ interface SwitchProps {
   label: string;
   hint?: string;
   checked: boolean;
-  disabled?: boolean;
+
   onCheckedChange: (isChecked: boolean) => void;
 }
 
@@ -27,7 +27,7 @@ export function Switch({ label, hint, ...switchProps }: SwitchProps): ReactEleme
       <RadixSwitch.Root
         id={switchId}
         aria-describedby={hint ? hintId : undefined}
-        className="relative h-7 w-12 shrink-0 rounded-full bg-border-strong p-1 transition-colors after:absolute after:inset-x-0 after:-inset-y-2 disabled:opacity-50 aria-checked:bg-accent"
+        className="relative h-7 w-12 shrink-0 rounded-full bg-border-strong p-1 transition-colors after:absolute after:inset-x-0 after:-inset-y-2 aria-checked:bg-accent"
         {...switchProps}
       >
         <RadixSwitch.Thumb className="block size-5 rounded-full bg-surface data-[state=checked]:translate-x-5 motion-safe:transition-transform" />

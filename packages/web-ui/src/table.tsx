@@ -3,12 +3,30 @@ import type { Key, ReactElement, ReactNode } from 'react';
 import { Card } from './card';
 import { mergeClassNames } from './class-names';
 
+const CELL_PADDING_CLASSES = 'px-3 first:pl-5 last:pr-4';
+
+const STACKED_CELL_CLASSES = {
+  title: 'font-semibold stacked:order-first stacked:flex-1 stacked:basis-[8em]',
+  status: 'stacked:contents',
+  // The row clips the separator of a detail that starts a line.
+  detail:
+    'stacked:pointer-events-none stacked:relative stacked:order-2 stacked:text-text-muted stacked:before:absolute stacked:before:-left-[0.7em] stacked:before:content-["·"]',
+  line: 'stacked:order-2 stacked:basis-full stacked:text-text-muted',
+  hidden: 'stacked:hidden',
+};
+
 export interface TableColumn<Row> {
   header: string;
   /** Keeps `header` for screen readers only, as above a column of buttons. */
   isHeaderHidden?: boolean;
-  /** Applies to the header and every cell, such as `text-right` or `max-md:hidden`. */
+  /**
+   * A narrow table stacks each row: `title` and `status` on top, then each `detail`, the default,
+   * as running text and each `line` on its own.
+   */
+  stackedAs?: keyof typeof STACKED_CELL_CLASSES;
+  /** Applies to every cell, such as `w-1/4`. */
   className?: string;
+  /** A cell without content shows a dash. */
   renderCell: (row: Row) => ReactNode;
 }
 
@@ -16,10 +34,62 @@ export interface TableProps<Row> {
   label: string;
   columns: TableColumn<Row>[];
   rows: readonly Row[];
-  getRowKey: (row: Row) => Key;
+  getRowKey: (row: Row, index: number) => Key;
   /** Turns the first cell into a button whose click target covers the row. */
   onRowSelect?: (row: Row) => void;
   footer?: ReactNode;
+}
+
+interface TableRowProps<Row> extends Pick<TableProps<Row>, 'columns' | 'onRowSelect'> {
+  row: Row;
+}
+
+function TableRow<Row>({ row, columns, onRowSelect }: TableRowProps<Row>): ReactElement {
+  return (
+    <tr
+      className={mergeClassNames(
+        'relative border-t',
+        'stacked:mx-3 stacked:flex stacked:min-h-14 stacked:flex-wrap stacked:content-center stacked:items-center stacked:gap-x-[1.15em] stacked:gap-y-0.5 stacked:overflow-hidden stacked:px-1 stacked:py-3 stacked:first:border-t-0',
+        // The pseudo-element breaks the line between the status and the details.
+        'stacked:after:order-1 stacked:after:basis-full',
+        onRowSelect && 'stacked:pr-7 not-stacked:hover:bg-background active:opacity-70',
+      )}
+    >
+      {columns.map(({ header, stackedAs = 'detail', className, renderCell }, columnIndex) => (
+        <td
+          key={header}
+          className={mergeClassNames(
+            'wrap-anywhere h-14 min-w-22 py-2 empty:after:text-text-muted empty:after:content-["–"]',
+            'stacked:size-auto stacked:min-w-0 stacked:p-0! stacked:empty:hidden',
+            CELL_PADDING_CLASSES,
+            STACKED_CELL_CLASSES[stackedAs],
+            className,
+          )}
+        >
+          {columnIndex === 0 && onRowSelect ? (
+            <button
+              type="button"
+              aria-haspopup="dialog"
+              className="text-left outline-none after:absolute after:inset-0 focus-visible:after:inset-ring-2"
+              onClick={() => onRowSelect(row)}
+            >
+              {renderCell(row)}
+            </button>
+          ) : (
+            renderCell(row)
+          )}
+        </td>
+      ))}
+      {onRowSelect && (
+        <td
+          aria-hidden
+          className="pointer-events-none stacked:absolute stacked:inset-y-0 stacked:right-0 stacked:flex stacked:w-auto w-8 stacked:items-center"
+        >
+          <ChevronRight className="size-4 text-text-muted" />
+        </td>
+      )}
+    </tr>
+  );
 }
 
 export function Table<Row>({
@@ -30,79 +100,38 @@ export function Table<Row>({
   onRowSelect,
   footer,
 }: TableProps<Row>): ReactElement {
-  function renderCell(row: Row, column: TableColumn<Row>, columnIndex: number): ReactNode {
-    if (columnIndex > 0 || !onRowSelect) {
-      // Positioned controls stay clickable above the first cell's row-wide click target.
-      return <div className="[&_:is(a,button)]:relative">{column.renderCell(row)}</div>;
-    }
-    return (
-      <button
-        type="button"
-        aria-haspopup="dialog"
-        className="text-left font-semibold outline-none after:absolute after:inset-0 focus-visible:after:inset-ring-2"
-        onClick={() => onRowSelect(row)}
-      >
-        {column.renderCell(row)}
-      </button>
-    );
-  }
-
   return (
-    <Card variant="panel" className="overflow-hidden p-0">
-      <section
-        aria-label={`${label} table`}
-        // biome-ignore lint/a11y/noNoninteractiveTabindex: Safari scrolls only a focusable region by keyboard.
-        tabIndex={0}
-        className="relative overflow-x-auto focus-visible:rounded-panel focus-visible:-outline-offset-2"
-      >
-        <table aria-label={label} className="w-full text-left text-sm">
-          <thead className="text-text-muted text-xs">
-            <tr>
-              {columns.map(({ header, isHeaderHidden, className }) => (
-                <th
-                  key={header}
-                  scope="col"
-                  className={mergeClassNames(
-                    'whitespace-nowrap px-2 py-3 font-semibold first:pl-4 last:pr-4 sm:px-4 sm:first:pl-5',
-                    className,
-                  )}
-                >
-                  <span className={isHeaderHidden ? 'sr-only' : undefined}>{header}</span>
-                </th>
-              ))}
-              {onRowSelect && <td aria-hidden />}
-            </tr>
-          </thead>
-          <tbody>
-            {rows.map((row) => (
-              <tr
-                key={getRowKey(row)}
+    <Card variant="panel" className="@container overflow-hidden p-0">
+      <table aria-label={label} className="stacked:block w-full text-left text-sm">
+        <thead className="stacked:sr-only text-text-muted text-xs">
+          <tr>
+            {columns.map(({ header, isHeaderHidden, stackedAs }) => (
+              <th
+                key={header}
+                scope="col"
                 className={mergeClassNames(
-                  'relative border-t',
-                  onRowSelect && 'hover:bg-background',
+                  'whitespace-nowrap py-3 font-semibold',
+                  CELL_PADDING_CLASSES,
+                  stackedAs === 'hidden' && STACKED_CELL_CLASSES.hidden,
                 )}
               >
-                {columns.map((column, columnIndex) => (
-                  <td
-                    key={column.header}
-                    className={mergeClassNames(
-                      'h-14 p-2 first:pl-4 last:pr-4 sm:px-4 sm:first:pl-5',
-                      column.className,
-                    )}
-                  >
-                    {renderCell(row, column, columnIndex)}
-                  </td>
-                ))}
-                {onRowSelect && (
-                  <td aria-hidden className="w-8 pr-4">
-                    <ChevronRight className="size-4 text-text-muted" />
-                  </td>
-                )}
-              </tr>
+                <span className={isHeaderHidden ? 'sr-only' : undefined}>{header}</span>
+              </th>
             ))}
-          </tbody>
-        </table>
-      </section>
+            {onRowSelect && <td aria-hidden className="min-w-8" />}
+          </tr>
+        </thead>
+        <tbody className="stacked:block">
+          {rows.map((row, index) => (
+            <TableRow
+              key={getRowKey(row, index)}
+              row={row}
+              columns={columns}
+              onRowSelect={onRowSelect}
+            />
+          ))}
+        </tbody>
+      </table>
       {footer && <div className="flex justify-center border-t p-3">{footer}</div>}
     </Card>
   );

@@ -1,49 +1,55 @@
 import { Button } from '@foyer/web-ui/button';
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { toast } from '@foyer/web-ui/toaster';
-import type { UseMutationResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 
 interface ConfirmedActionButtonProps {
+  /** The text of this button, and of the dialog's confirming one. */
   label: string;
-  variant: 'secondary' | 'danger';
+  /** Overrides this button's defaults, which are `label` on the secondary variant. */
+  buttonProps?: ComponentProps<typeof Button>;
   title: string;
   description: string;
+  isDestructive?: boolean;
   successMessage: string;
-  mutation: UseMutationResult<unknown, Error, void>;
+  /** Runs a mutation. The query client shows its failure in a toast. */
+  onConfirm: () => Promise<unknown>;
   /** Shown in the dialog, below `description`. */
   children?: ReactNode;
 }
 
 export function ConfirmedActionButton({
   label,
-  variant,
+  buttonProps,
   successMessage,
-  mutation,
+  onConfirm,
   ...dialogProps
 }: ConfirmedActionButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isRunning, setIsRunning] = useState(false);
 
-  // The callbacks of mutate() would not run: a retirement unmounts this button before it settles.
+  // The callbacks of mutate() would not run: a removal unmounts this button before it settles.
   async function runAction(): Promise<void> {
+    setIsRunning(true);
     try {
-      await mutation.mutateAsync();
+      await onConfirm();
       toast.success(successMessage);
       setIsConfirming(false);
     } catch {
-      // The query client shows the failure in a toast, and the dialog stays open for a retry.
+      // The dialog stays open for a retry.
     }
+    setIsRunning(false);
   }
 
   return (
     <>
-      <Button variant={variant} onClick={() => setIsConfirming(true)}>
-        {label}
+      <Button variant="secondary" {...buttonProps} onClick={() => setIsConfirming(true)}>
+        {buttonProps?.children ?? label}
       </Button>
       {isConfirming && (
         <ConfirmDialog
           confirmLabel={label}
-          isLoading={mutation.isPending}
+          isLoading={isRunning}
           onConfirm={runAction}
           onClose={() => setIsConfirming(false)}
           {...dialogProps}

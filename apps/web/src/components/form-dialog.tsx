@@ -36,7 +36,7 @@ export function FormDialog({
     <Dialog
       title={title}
       description={description}
-      className={isWide ? 'max-w-4xl' : undefined}
+      className={isWide ? 'sm:max-w-4xl' : undefined}
       onClose={requestClose}
       footer={
         <>

@@ -10,8 +10,8 @@ interface MessagePageProps {
 export function MessagePage({ title, message, children }: MessagePageProps): ReactElement {
   return (
     <main className="mx-auto flex min-h-dvh max-w-md flex-col items-center justify-center gap-6 px-5 py-12 text-center">
-      <FoyerMark size={64} />
-      <div className="space-y-2">
+      <FoyerMark className="size-16" />
+      <div className="max-w-full space-y-2">
         <h1 className="text-balance font-bold text-3xl tracking-tight">{title}</h1>
         <p className="text-pretty text-text-muted">{message}</p>
       </div>

@@ -1,5 +1,4 @@
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState, type EmptyStateProps } from '@foyer/web-ui/empty-state';
+import { EmptyCard, type EmptyStateProps } from '@foyer/web-ui/empty-state';
 import { Table, type TableProps } from '@foyer/web-ui/table';
 import type { ReactElement } from 'react';
 import { LoadMoreButton, type PagingState } from './load-more-button';
@@ -22,9 +21,7 @@ export function QueryTable<Row extends { id: string }>({
     <QueryView query={query}>
       {(rows) =>
         rows.length === 0 && !query.hasNextPage ? (
-          <Card variant="panel" className="p-0">
-            <EmptyState {...empty} />
-          </Card>
+          <EmptyCard {...empty} />
         ) : (
           <Table rows={rows} getRowKey={(row) => row.id} footer={loadMoreButton} {...tableProps} />
         )

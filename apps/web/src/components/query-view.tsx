@@ -1,11 +1,11 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
 import { Banner } from '@foyer/web-ui/banner';
-import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
-import { EmptyState } from '@foyer/web-ui/empty-state';
+import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { Skeleton } from '@foyer/web-ui/skeleton';
 import { CloudOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
+import { RetryButton } from './retry-button';
 
 const SKELETON_WIDTH_CLASSES = ['w-1/4', 'w-full', 'w-5/6', 'w-11/12', 'w-2/3'];
 
@@ -33,11 +33,7 @@ function LoadingCard(): ReactElement {
 /** Renders a skeleton, an error with Retry, or the data. A failed refetch keeps the last data. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
   const { data, error } = query;
-  const retryButton = (
-    <Button variant="secondary" onClick={() => query.refetch()}>
-      Retry
-    </Button>
-  );
+  const retryButton = <RetryButton query={query} />;
 
   if (data !== undefined) {
     return (
@@ -53,14 +49,12 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   }
   if (!error) return <LoadingCard />;
   return (
-    <Card variant="panel">
-      <EmptyState
-        icon={CloudOff}
-        tone="danger"
-        title="This didn’t load"
-        message={getErrorReason(error)}
-        action={retryButton}
-      />
-    </Card>
+    <EmptyCard
+      icon={CloudOff}
+      tone="danger"
+      title="This didn’t load"
+      message={getErrorReason(error)}
+      action={retryButton}
+    />
   );
 }

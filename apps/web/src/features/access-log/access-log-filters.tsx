@@ -3,12 +3,15 @@ import { ACCESS_METHOD_LABELS, ACCESS_RESULT_LABELS } from '@foyer/contracts/acc
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
+import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { FilterBar } from '@foyer/web-ui/filter-bar';
 import { Select } from '@foyer/web-ui/select';
-import type { ReactElement } from 'react';
+import { ListFilter } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
 import { LocalTimeField } from '../../components/local-time-field';
+import { RetryButton } from '../../components/retry-button';
 import { useCommunity } from '../portal/community-context';
-import { type FilterErrors, type FilterValues, hasFilterValues } from './filter-form';
+import { countFilterValues, type FilterErrors, type FilterValues } from './filter-form';
 
 const TIME_FIELDS = [
   { name: 'from', label: 'From' },
@@ -39,6 +42,8 @@ export function AccessLogFilters({
   onChange,
 }: AccessLogFiltersProps): ReactElement {
   const optionsQuery = useAccessLogOptions(useCommunity().id);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const filterCount = countFilterValues(values);
   const { doors = [], units = [] } = optionsQuery.data ?? {};
   const doorOptions = doors.map(({ id, name, isRetired }) => ({
     value: id,
@@ -73,19 +78,27 @@ export function AccessLogFilters({
   return (
     <form className="space-y-4" onReset={() => onChange({})}>
       {optionsQuery.isLoadingError && (
-        <Banner
-          tone="warning"
-          action={
-            <Button variant="secondary" onClick={() => optionsQuery.refetch()}>
-              Retry
-            </Button>
-          }
-        >
+        <Banner tone="warning" action={<RetryButton query={optionsQuery} />}>
           The lists of doors and units didn’t load.
         </Banner>
       )}
       <FilterBar>
-        <div className="grid w-full grid-cols-2 items-start gap-3 xl:grid-cols-[repeat(2,minmax(16rem,1fr))_1fr_1fr]">
+        <Button
+          variant="secondary"
+          className="sm:hidden"
+          aria-expanded={isExpanded}
+          icon={<ListFilter aria-hidden />}
+          onClick={() => setIsExpanded(!isExpanded)}
+        >
+          {isExpanded ? 'Hide filters' : 'Show filters'}
+          {filterCount > 0 && ` (${filterCount})`}
+        </Button>
+        <div
+          className={mergeClassNames(
+            'grid w-full items-start gap-3 min-[22rem]:grid-cols-2 xl:grid-cols-[repeat(2,minmax(16rem,1fr))_1fr_1fr]',
+            !isExpanded && 'max-sm:hidden',
+          )}
+        >
           {selectFields.map(({ name, label, emptyLabel, options }) => (
             <Select
               key={name}
@@ -98,14 +111,15 @@ export function AccessLogFilters({
             <LocalTimeField
               key={name}
               label={label}
-              className="max-sm:col-span-2"
+              className="max-sm:col-span-full"
+              inputClassName={values[name] === undefined ? 'not-focus:text-text-muted' : undefined}
               error={errors[name]?.[0]}
               onChange={(event) => updateValue(name, event.target)}
               // Typing part of a time fires no change event.
               onBlur={(event) => updateValue(name, event.target)}
             />
           ))}
-          {hasFilterValues(values) && (
+          {filterCount > 0 && (
             <Button type="reset" variant="ghost" className="justify-self-start xl:mt-7">
               Clear filters
             </Button>

@@ -2,8 +2,7 @@
 
 import { getAccessLogExportPath } from '@foyer/api-client/access-log';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState } from '@foyer/web-ui/empty-state';
+import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { CalendarClock, Download } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
@@ -40,13 +39,11 @@ export function AccessLogPage(): ReactElement {
       {filter ? (
         <AccessLogTable filter={filter} />
       ) : (
-        <Card variant="panel" className="p-0">
-          <EmptyState
-            icon={CalendarClock}
-            title="Check the time range"
-            message="Correct the times above, or clear the filters."
-          />
-        </Card>
+        <EmptyCard
+          icon={CalendarClock}
+          title="Check the time range"
+          message="Correct the times above, or clear the filters."
+        />
       )}
     </>
   );

@@ -13,7 +13,7 @@ import { ScrollText, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { QueryTable } from '../../components/query-table';
 import { useCommunity } from '../portal/community-context';
-import { hasFilterValues } from './filter-form';
+import { countFilterValues } from './filter-form';
 
 const EMPTY_LOG = {
   icon: ScrollText,
@@ -29,7 +29,7 @@ const EMPTY_RESULT = {
 
 function ResultCell({ entry }: { entry: AccessLogEntry }): ReactElement {
   return (
-    <div className="flex flex-col gap-1">
+    <>
       {entry.result === 'denied' ? (
         <StateChip tone="danger">{ACCESS_RESULT_LABELS.denied}</StateChip>
       ) : (
@@ -37,8 +37,10 @@ function ResultCell({ entry }: { entry: AccessLogEntry }): ReactElement {
           {RELAY_STATUS_LABELS[entry.relayStatus]}
         </StateChip>
       )}
-      <span className="text-text-muted text-xs empty:hidden">{describeAccessOutcome(entry)}</span>
-    </div>
+      <p className="stacked:order-last mt-1 stacked:basis-full text-text-muted text-xs empty:hidden">
+        {describeAccessOutcome(entry)}
+      </p>
+    </>
   );
 }
 
@@ -49,33 +51,36 @@ export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactEl
     <QueryTable
       label="Access log"
       query={logQuery}
-      empty={hasFilterValues(filter) ? EMPTY_RESULT : EMPTY_LOG}
+      empty={countFilterValues(filter) > 0 ? EMPTY_RESULT : EMPTY_LOG}
       columns={[
         {
           header: 'Time',
-          className: 'min-w-22 sm:whitespace-nowrap',
+          stackedAs: 'line',
+          className: 'wrap-normal @3xl:whitespace-nowrap',
           renderCell: (entry) => formatDateTime(entry.at, community.timezone),
         },
         {
           header: 'Person',
-          className: 'wrap-anywhere min-w-28 font-semibold',
+          stackedAs: 'title',
           // Deleting an account also deletes its keys, and with them their holders' names.
           renderCell: (entry) => entry.userName ?? entry.holderName ?? 'Guest',
         },
         {
           header: 'Unit',
-          className: 'sm:min-w-28',
+
           renderCell: ({ unitLabel, unitBuilding }) =>
             unitLabel && formatUnitName({ label: unitLabel, building: unitBuilding ?? '' }),
         },
         {
           header: 'Door',
-          className: 'wrap-anywhere min-w-28',
+
           renderCell: (entry) => entry.doorName,
         },
         { header: 'Method', className: 'whitespace-nowrap', renderCell: describeAccessMethod },
         {
           header: 'Result',
+          stackedAs: 'status',
+          className: '@3xl:w-44',
           renderCell: (entry) => <ResultCell entry={entry} />,
         },
       ]}

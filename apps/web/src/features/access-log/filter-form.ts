@@ -22,6 +22,6 @@ export function parseFilterValues(
   return { filter: data, errors: error ? z.flattenError(error).fieldErrors : {} };
 }
 
-export function hasFilterValues(values: FilterValues): boolean {
-  return Object.values(values).some((value) => value !== undefined);
+export function countFilterValues(values: FilterValues): number {
+  return Object.values(values).filter((value) => value !== undefined).length;
 }

@@ -36,21 +36,22 @@ export function ActiveKeysPage(): ReactElement {
         }}
         onRowSelect={(key) => setSelectedId(key.id)}
         columns={[
-          { header: 'Guest', className: 'wrap-anywhere', renderCell: (key) => key.holderName },
+          { header: 'Guest', stackedAs: 'title', renderCell: (key) => key.holderName },
           {
             header: 'Shared by',
-            className: 'wrap-anywhere max-sm:hidden',
+
             renderCell: (key) => key.issuerName,
           },
           {
             header: 'Unit',
-            className: 'sm:min-w-28',
+
             renderCell: (key) =>
               formatUnitName({ label: key.unitLabel, building: key.unitBuilding }),
           },
           {
             header: 'Valid',
-            className: 'min-w-52 max-md:hidden',
+            stackedAs: 'line',
+            className: '@3xl:min-w-52 text-balance',
             renderCell: (key) => (
               <>
                 <p>{formatDateTimeRange(key, community.timezone)}</p>
@@ -60,6 +61,7 @@ export function ActiveKeysPage(): ReactElement {
           },
           {
             header: 'Status',
+            stackedAs: 'status',
             renderCell: ({ state }) => (
               <StateChip tone={KEY_STATE_CHIPS[state].tone}>
                 {KEY_STATE_CHIPS[state].label}

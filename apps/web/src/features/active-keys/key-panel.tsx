@@ -33,11 +33,11 @@ export function KeyPanel({ sharedKey, onClose }: KeyPanelProps): ReactElement {
       footer={
         <ConfirmedActionButton
           label="Revoke key"
-          variant="danger"
+          buttonProps={{ variant: 'danger' }}
           title={`Revoke the key for ${holderName}?`}
           description={`It stops working at once and can’t be restored. ${issuerName} can share a new one.`}
           successMessage="Key revoked"
-          mutation={revokeKey}
+          onConfirm={revokeKey.mutateAsync}
         />
       }
     >

@@ -12,8 +12,8 @@ export function getKioskStatus(kiosk: Kiosk): DeviceStatus {
   return kiosk.isPaired ? kiosk : null;
 }
 
-export function formatLastSeen(status: DeviceStatus, timeZone: string): string {
-  if (!status) return '—';
+export function formatLastSeen(status: DeviceStatus, timeZone: string): string | null {
+  if (!status) return null;
   if (status.online) return 'Just now';
   return status.lastSeenAt ? formatDateTime(status.lastSeenAt, timeZone) : 'Never';
 }

@@ -1,6 +1,6 @@
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState } from '@foyer/web-ui/empty-state';
+import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
+import { PageSection } from '@foyer/web-ui/page-section';
 import { Table, type TableColumn } from '@foyer/web-ui/table';
 import { DoorOpen, type LucideIcon, Tablet } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -42,34 +42,34 @@ function DeviceTable<Row extends DeviceRow>({
   const columns: TableColumn<Row>[] = [
     {
       header: 'Name',
-      className: 'wrap-anywhere md:w-1/3',
+      stackedAs: 'title',
+      className: 'w-1/3',
       renderCell: (row) => (
-        <span className="wrap-anywhere flex items-center gap-3">
-          <IconCircle icon={icon} className="size-9 max-sm:hidden" />
+        <span className="flex items-center gap-3">
+          <IconCircle icon={icon} className="size-9 stacked:hidden" />
           {row.name}
         </span>
       ),
     },
-    { ...detailColumn, className: 'w-1/4 max-md:hidden' },
+    { ...detailColumn, stackedAs: 'line', className: 'w-1/4' },
     {
       header: 'Status',
+      stackedAs: 'status',
       className: 'w-1/6',
       renderCell: (row) => <DeviceStatusChip status={getStatus(row)} />,
     },
     {
       header: 'Last seen',
-      className: 'text-text-muted max-sm:hidden',
+      stackedAs: 'hidden',
+      className: 'text-text-muted',
       renderCell: (row) => formatLastSeen(getStatus(row), timezone),
     },
   ];
 
   return (
-    <section className="space-y-3">
-      <h2 className="font-bold text-xl tracking-tight">{title}</h2>
+    <PageSection title={title}>
       {rows.length === 0 ? (
-        <Card variant="panel" className="p-0">
-          <EmptyState icon={icon} {...empty} />
-        </Card>
+        <EmptyCard icon={icon} {...empty} />
       ) : (
         <Table
           label={title}
@@ -79,7 +79,7 @@ function DeviceTable<Row extends DeviceRow>({
           onRowSelect={onSelect}
         />
       )}
-    </section>
+    </PageSection>
   );
 }
 

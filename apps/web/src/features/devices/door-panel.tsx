@@ -22,11 +22,11 @@ function RetireDoorButton({ door }: { door: Door }): ReactElement {
   return (
     <ConfirmedActionButton
       label="Retire door"
-      variant="danger"
+      buttonProps={{ variant: 'danger' }}
       title={`Retire ${door.name}?`}
       description={`Nobody will be able to open it with Foyer, and its controller is unpaired.${kioskConsequence} Its history stays in the access log. This can’t be undone.`}
       successMessage={`${door.name} retired`}
-      mutation={retireDoor}
+      onConfirm={retireDoor.mutateAsync}
     >
       {door.controller?.online === false && (
         <Banner tone="warning" title="Its controller is offline">

@@ -33,11 +33,11 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
         <>
           <ConfirmedActionButton
             label="Retire kiosk"
-            variant="danger"
+            buttonProps={{ variant: 'danger' }}
             title={`Retire ${kiosk.name}?`}
             description="Visitors can no longer call from it, and its tablet is unpaired. Its entry photos stay available. This can’t be undone."
             successMessage={`${kiosk.name} retired`}
-            mutation={retireKiosk}
+            onConfirm={retireKiosk.mutateAsync}
           />
           <Button variant="secondary" onClick={() => setIsRenaming(true)}>
             Rename

@@ -41,7 +41,7 @@ export function PairingSection({
         <DetailList
           items={[
             { label: 'Status', value: <DeviceStatusChip status={status} /> },
-            { label: 'Last seen', value: formatLastSeen(status, timezone) },
+            { label: 'Last seen', value: formatLastSeen(status, timezone) ?? 'Never' },
           ]}
         />
         {code && (
@@ -71,11 +71,10 @@ export function PairingSection({
         {status && (
           <ConfirmedActionButton
             label="Unpair"
-            variant="secondary"
             title={`Unpair this ${deviceNoun}?`}
             description={unpairConsequence}
             successMessage={`${title} unpaired`}
-            mutation={unpair}
+            onConfirm={unpair.mutateAsync}
           />
         )}
       </div>

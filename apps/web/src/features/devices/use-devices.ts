@@ -2,6 +2,7 @@ import { useDoors } from '@foyer/api-client/doors';
 import { useKiosks } from '@foyer/api-client/kiosks';
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
+import { combineQueries } from '../../components/combine-queries';
 import type { QueryState } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
 
@@ -18,9 +19,8 @@ export function useDevices(): QueryState<Devices> {
   const community = useCommunity();
   const doors = useDoors(community.id, POLLING_OPTIONS);
   const kiosks = useKiosks(community.id, 'in_service', POLLING_OPTIONS);
-  return {
-    data: doors.data && kiosks.data && { doors: doors.data, kiosks: kiosks.data },
-    error: doors.error ?? kiosks.error,
-    refetch: () => Promise.all([doors.refetch(), kiosks.refetch()]),
-  };
+  return combineQueries(
+    [doors, kiosks],
+    doors.data && kiosks.data && { doors: doors.data, kiosks: kiosks.data },
+  );
 }

@@ -1,9 +1,9 @@
 'use client';
 
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState } from '@foyer/web-ui/empty-state';
+import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { PageHeader } from '@foyer/web-ui/page-header';
+import { PageSection } from '@foyer/web-ui/page-section';
 import { Building2, DoorOpen } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactElement } from 'react';
@@ -16,32 +16,28 @@ const LINK_CLASSES = getButtonClasses({ variant: 'secondary' });
 
 function EntrancesSection({ plan }: { plan: SitePlan }): ReactElement {
   return (
-    <section className="space-y-3">
-      <h2 className="font-bold text-xl tracking-tight">Entrances</h2>
+    <PageSection title="Entrances">
       {plan.doors.length > 0 ? (
         <EntrancesTable plan={plan} />
       ) : (
-        <Card variant="panel" className="p-0">
-          <EmptyState
-            icon={DoorOpen}
-            title="No doors yet"
-            message="Add a door first, then mark where it is."
-            action={
-              <Link href="/manage/doors" className={LINK_CLASSES}>
-                Add a door
-              </Link>
-            }
-          />
-        </Card>
+        <EmptyCard
+          icon={DoorOpen}
+          title="No doors yet"
+          message="Add a door first, then mark where it is."
+          action={
+            <Link href="/manage/doors" className={LINK_CLASSES}>
+              Add a door
+            </Link>
+          }
+        />
       )}
-    </section>
+    </PageSection>
   );
 }
 
 function RoutesSection({ plan }: { plan: SitePlan }): ReactElement {
   return (
-    <section className="space-y-3">
-      <h2 className="font-bold text-xl tracking-tight">Routes</h2>
+    <PageSection title="Routes">
       {plan.buildings.length > 0 ? (
         <ul
           aria-label="Routes"
@@ -54,20 +50,18 @@ function RoutesSection({ plan }: { plan: SitePlan }): ReactElement {
           ))}
         </ul>
       ) : (
-        <Card variant="panel" className="p-0">
-          <EmptyState
-            icon={Building2}
-            title="No buildings yet"
-            message="Add your units first. Each of their buildings can then have a route."
-            action={
-              <Link href="/manage/import" className={LINK_CLASSES}>
-                Import a roster
-              </Link>
-            }
-          />
-        </Card>
+        <EmptyCard
+          icon={Building2}
+          title="No buildings yet"
+          message="Add your units first. Each of their buildings can then have a route."
+          action={
+            <Link href="/manage/import" className={LINK_CLASSES}>
+              Import a roster
+            </Link>
+          }
+        />
       )}
-    </section>
+    </PageSection>
   );
 }
 

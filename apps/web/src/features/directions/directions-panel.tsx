@@ -19,7 +19,7 @@ export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProp
       )}
       {entrance && (
         <p className="flex gap-2 font-semibold">
-          <MapPin aria-hidden className="mt-0.5 size-5 shrink-0 text-accent" />
+          <MapPin aria-hidden className="h-lh w-5 shrink-0 text-accent" />
           <span className="min-w-0">Start at {entrance.name}</span>
         </p>
       )}
@@ -35,7 +35,7 @@ export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProp
         <ol className="space-y-3">
           {steps.map((step) => (
             <li key={step.number} className="flex gap-3">
-              <span className="flex size-7 shrink-0 items-center justify-center rounded-full bg-accent-subtle font-semibold text-accent text-sm">
+              <span className="flex size-[1.75rem] shrink-0 items-center justify-center rounded-full bg-accent-subtle font-semibold text-accent text-sm">
                 {step.number}
               </span>
               <span className="min-w-0 pt-0.5">{step.text}</span>

@@ -41,7 +41,7 @@ export function EntranceDialog({ door, mapboxToken, onClose }: EntranceDialogPro
       onClose={onClose}
       {...formProps}
     >
-      <div className="grid items-start gap-6 md:grid-cols-[18rem_1fr]">
+      <div className="grid grid-cols-1 items-start gap-6 md:grid-cols-[18rem_1fr]">
         <TextField
           label="Coordinates"
           hint="Paste a latitude and longitude, or a link from a map site. In Google Maps, right-click the spot to copy them."

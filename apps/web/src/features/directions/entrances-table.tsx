@@ -2,7 +2,6 @@ import { useDeleteEntrance } from '@foyer/api-client/community-map';
 import { formatCoordinates } from '@foyer/contracts/coordinates-text';
 import { Button } from '@foyer/web-ui/button';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
-import { StateChip } from '@foyer/web-ui/state-chip';
 import { Table } from '@foyer/web-ui/table';
 import { MapPin } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
@@ -20,9 +19,10 @@ function EntranceActions({ door, mapboxToken }: EntranceActionsProps): ReactElem
   const [isEditing, setIsEditing] = useState(false);
   const editLabel = door.entrance ? 'Edit location' : 'Set location';
   return (
-    <div className="flex gap-1">
+    <div className="flex gap-1 stacked:-mx-1 stacked:-my-2.5">
       <Button
         variant="ghost"
+        className="stacked:px-1"
         aria-label={`${editLabel} of ${door.name}`}
         onClick={() => setIsEditing(true)}
       >
@@ -32,8 +32,7 @@ function EntranceActions({ door, mapboxToken }: EntranceActionsProps): ReactElem
         <RemoveButton
           subject={`the location of ${door.name}`}
           description="Directions will no longer start at this door. The door itself keeps working."
-          isLoading={deleteEntrance.isPending}
-          onConfirm={() => deleteEntrance.mutate(door.id)}
+          onConfirm={() => deleteEntrance.mutateAsync(door.id)}
         />
       )}
       {isEditing && (
@@ -52,13 +51,14 @@ export function EntrancesTable({ plan }: { plan: SitePlan }): ReactElement {
       columns={[
         {
           header: 'Door',
-          className: 'wrap-anywhere font-semibold',
+          stackedAs: 'title',
+          className: 'stacked:basis-auto',
           renderCell: ({ name, entrance }) => (
             <span className="flex items-center gap-3">
               <IconCircle
                 icon={MapPin}
                 tone={entrance ? 'accent' : 'neutral'}
-                className="size-9 max-sm:hidden"
+                className="size-9 stacked:hidden"
               />
               {name}
             </span>
@@ -66,13 +66,13 @@ export function EntrancesTable({ plan }: { plan: SitePlan }): ReactElement {
         },
         {
           header: 'Coordinates',
-          className: 'text-text-muted tabular-nums max-sm:hidden',
-          renderCell: ({ entrance }) =>
-            entrance ? formatCoordinates(entrance) : <StateChip>Not set</StateChip>,
+          className: 'text-text-muted tabular-nums not-stacked:whitespace-nowrap',
+          renderCell: ({ entrance }) => (entrance ? formatCoordinates(entrance) : 'Not set'),
         },
         {
           header: 'Actions',
           isHeaderHidden: true,
+          stackedAs: 'status',
           className: 'w-0 whitespace-nowrap',
           renderCell: (door) => <EntranceActions door={door} mapboxToken={plan.mapboxToken} />,
         },

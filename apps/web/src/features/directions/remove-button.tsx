@@ -1,37 +1,28 @@
-import { Button } from '@foyer/web-ui/button';
-import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { Trash2 } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 
 interface RemoveButtonProps {
   /** "the route to Alder" */
   subject: string;
   description: string;
-  isLoading: boolean;
-  /** A successful removal is expected to unmount this button, and with it the dialog. */
-  onConfirm: () => void;
+  onConfirm: () => Promise<unknown>;
 }
 
-export function RemoveButton({ subject, ...dialogProps }: RemoveButtonProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+export function RemoveButton({ subject, ...actionProps }: RemoveButtonProps): ReactElement {
   return (
-    <>
-      <Button
-        variant="ghost"
-        size="icon"
-        aria-label={`Remove ${subject}`}
-        icon={<Trash2 aria-hidden />}
-        className="text-text-muted hover:bg-danger-subtle hover:text-danger [&_svg]:size-4"
-        onClick={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={`Remove ${subject}?`}
-          confirmLabel="Remove"
-          onClose={() => setIsConfirming(false)}
-          {...dialogProps}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      label="Remove"
+      buttonProps={{
+        variant: 'ghost',
+        size: 'icon',
+        'aria-label': `Remove ${subject}`,
+        className: 'text-text-muted hover:bg-danger-subtle hover:text-danger [&_svg]:size-[1em]',
+        children: <Trash2 aria-hidden />,
+      }}
+      title={`Remove ${subject}?`}
+      successMessage={`Removed ${subject}`}
+      {...actionProps}
+    />
   );
 }

@@ -34,7 +34,7 @@ export function RouteCard({ building, plan }: RouteCardProps): ReactElement {
           <RouteOff aria-hidden className="m-auto size-8 text-text-muted" />
         )}
       </div>
-      <div className="flex items-center gap-1 py-3 pr-3 pl-5">
+      <div className="flex flex-wrap items-center justify-end gap-1 py-3 pr-3 pl-5">
         <div className="min-w-0 grow">
           <h3 className="font-bold">{title}</h3>
           <p className="text-sm text-text-muted">{describeRoute(building)}</p>
@@ -53,8 +53,7 @@ export function RouteCard({ building, plan }: RouteCardProps): ReactElement {
           <RemoveButton
             subject={`the route to ${title}`}
             description="Guests will still see the entrance and the unit’s indoor steps."
-            isLoading={deleteRoute.isPending}
-            onConfirm={() => deleteRoute.mutate(route.id)}
+            onConfirm={() => deleteRoute.mutateAsync(route.id)}
           />
         )}
       </div>

@@ -63,7 +63,7 @@ export function RouteDialog({ building, plan, onClose }: RouteDialogProps): Reac
       onClose={onClose}
       {...formProps}
     >
-      <div className="grid items-start gap-6 md:grid-cols-[18rem_1fr]">
+      <div className="grid grid-cols-1 items-start gap-6 md:grid-cols-[18rem_1fr]">
         <div className="space-y-3">
           <TextArea
             label="Points, in walking order"
@@ -88,7 +88,7 @@ export function RouteDialog({ building, plan, onClose }: RouteDialogProps): Reac
         />
       </div>
       {entrances.length > 0 && (
-        <fieldset className="flex flex-wrap gap-2">
+        <fieldset className="min-w-0 flex flex-wrap gap-2">
           <legend className="mb-2 font-semibold text-sm">Add a door as the next point</legend>
           {entrances.map(({ id, name, point }) => (
             <Button

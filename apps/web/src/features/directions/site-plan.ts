@@ -3,6 +3,7 @@ import { useCommunityMap } from '@foyer/api-client/community-map';
 import { useDoors } from '@foyer/api-client/doors';
 import type { BuildingRoute, CommunityMap, Coordinates } from '@foyer/contracts/directions';
 import type { Door } from '@foyer/contracts/doors';
+import { combineQueries } from '../../components/combine-queries';
 import type { QueryState } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
 
@@ -59,13 +60,11 @@ export function useSitePlan(): QueryState<SitePlan> {
   const map = useCommunityMap(community.id);
   const doors = useDoors(community.id, { staleTime: 0 });
   const buildings = useBuildings(community.id);
-  return {
-    data:
-      map.data &&
+  return combineQueries(
+    [map, doors, buildings],
+    map.data &&
       doors.data &&
       buildings.data &&
       createSitePlan(map.data, doors.data, buildings.data),
-    error: map.error ?? doors.error ?? buildings.error,
-    refetch: () => Promise.all([map.refetch(), doors.refetch(), buildings.refetch()]),
-  };
+  );
 }

@@ -1,7 +1,7 @@
 import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import type { RecallFilter } from '@foyer/contracts/entry-photos';
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState } from '@foyer/web-ui/empty-state';
+import { EmptyCard } from '@foyer/web-ui/empty-state';
+import { PageSection } from '@foyer/web-ui/page-section';
 import { Camera } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { LoadMoreButton } from '../../components/load-more-button';
@@ -14,14 +14,13 @@ export function PhotoGrid({ filter }: { filter: RecallFilter }): ReactElement {
   // A refetch on window focus would log a recall that the manager did not request.
   const photosQuery = useEntryPhotos(useCommunity().id, filter, { staleTime: Infinity });
   return (
-    <section className="flex flex-col gap-3">
-      <h2 className="font-bold text-xl tracking-tight">Photos</h2>
+    <PageSection title="Photos">
       <QueryView query={photosQuery}>
         {(photos) =>
           photos.length > 0 ? (
             <ul
               aria-label="Photos"
-              className="grid grid-cols-[repeat(auto-fill,minmax(13rem,1fr))] gap-4"
+              className="grid grid-cols-[repeat(auto-fill,minmax(8.5rem,1fr))] gap-4 sm:grid-cols-[repeat(auto-fill,minmax(13rem,1fr))]"
             >
               {photos.map((photo) => (
                 <li key={photo.id}>
@@ -30,19 +29,17 @@ export function PhotoGrid({ filter }: { filter: RecallFilter }): ReactElement {
               ))}
             </ul>
           ) : (
-            <Card variant="panel" className="p-0">
-              <EmptyState
-                icon={Camera}
-                title="No visits in this range"
-                message="Try other times or another kiosk."
-              />
-            </Card>
+            <EmptyCard
+              icon={Camera}
+              title="No visits in this range"
+              message="Try other times or another kiosk."
+            />
           )
         }
       </QueryView>
       {photosQuery.hasNextPage && (
         <LoadMoreButton query={photosQuery} label="Load more photos" className="self-center" />
       )}
-    </section>
+    </PageSection>
   );
 }

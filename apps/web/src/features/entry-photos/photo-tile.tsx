@@ -28,7 +28,7 @@ export function PhotoTile({ photo }: { photo: EntryPhoto }): ReactElement {
         <Dialog
           title={time}
           description={summary}
-          className="max-w-[min(56rem,90dvh)]"
+          className="sm:max-w-[min(56rem,90dvh)]"
           onClose={() => setIsOpen(false)}
         >
           <div className="overflow-hidden rounded-panel">

@@ -56,7 +56,9 @@ export function RecallForm({ kiosks, onSubmit }: RecallFormProps): ReactElement 
           <ShieldCheck aria-hidden className="mt-0.5 size-4 shrink-0" />
           Up to {MAX_RECALL_DAYS} days at a time. Each recall is logged with your name.
         </p>
-        <Button type="submit">Show photos</Button>
+        <Button type="submit" className="max-sm:w-full">
+          Show photos
+        </Button>
       </div>
     </Form>
   );

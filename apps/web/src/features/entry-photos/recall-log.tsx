@@ -1,5 +1,6 @@
 import { usePhotoRecalls } from '@foyer/api-client/entry-photos';
 import { formatDateTime, formatDateTimeRange } from '@foyer/contracts/time-format';
+import { PageSection } from '@foyer/web-ui/page-section';
 import { History } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { QueryTable } from '../../components/query-table';
@@ -9,8 +10,7 @@ export function RecallLog(): ReactElement {
   const { id, timezone } = useCommunity();
   const recallsQuery = usePhotoRecalls(id);
   return (
-    <section className="space-y-3">
-      <h2 className="font-bold text-xl tracking-tight">Recall log</h2>
+    <PageSection title="Recall log">
       <QueryTable
         label="Recall log"
         query={recallsQuery}
@@ -22,21 +22,25 @@ export function RecallLog(): ReactElement {
         columns={[
           {
             header: 'Recalled',
+            stackedAs: 'status',
+            className: 'min-w-40',
             renderCell: (recall) => formatDateTime(recall.recalledAt, timezone),
           },
           {
             header: 'Manager',
-            className: 'wrap-anywhere min-w-28 font-semibold',
+            stackedAs: 'title',
             renderCell: (recall) => recall.managerName,
           },
           { header: 'Kiosk', renderCell: (recall) => recall.kioskName },
           {
             header: 'Time range',
+            stackedAs: 'line',
+            className: 'min-w-44',
             renderCell: ({ from, to }) =>
               formatDateTimeRange({ startsAt: from, endsAt: to }, timezone),
           },
         ]}
       />
-    </section>
+    </PageSection>
   );
 }

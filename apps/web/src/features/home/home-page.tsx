@@ -30,7 +30,7 @@ const AUDIENCES = [
 export function HomePage(): ReactElement {
   return (
     <div className="mx-auto flex min-h-dvh max-w-5xl flex-col px-5 py-6 sm:px-8">
-      <header className="flex items-center justify-between">
+      <header className="flex flex-wrap items-center justify-between gap-4">
         <FoyerLogo />
         <a href="/manage" className={getButtonClasses({ variant: 'secondary' })}>
           Management portal
@@ -49,7 +49,7 @@ export function HomePage(): ReactElement {
           </div>
           <DoorwayIllustration className="hidden w-60 shrink-0 md:block" />
         </div>
-        <div className="grid gap-4 md:grid-cols-3">
+        <div className="grid grid-cols-1 gap-4 md:grid-cols-3">
           {AUDIENCES.map(({ icon, title, description }) => (
             <Card key={title} className="p-6">
               <IconCircle icon={icon} />

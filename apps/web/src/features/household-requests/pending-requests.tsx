@@ -7,25 +7,26 @@ import { formatTimeAgo } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
-import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { toast } from '@foyer/web-ui/toaster';
 import { UserPlus } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { LoadMoreButton } from '../../components/load-more-button';
 import { useCommunity } from '../portal/community-context';
 
-function showDecision({ state, email }: HouseholdRequest): void {
-  toast.success(state === 'approved' ? `Sending an invite to ${email}` : 'Request declined');
+function showApproval({ state, email }: HouseholdRequest): void {
+  if (state === 'approved') toast.success(`Sending an invite to ${email}`);
 }
 
 function RequestItem({ request }: { request: HouseholdRequest }): ReactElement {
   const community = useCommunity();
-  const decision = useDecideHouseholdRequest(community.id, request.id, showDecision);
-  const [isDeclining, setIsDeclining] = useState(false);
+  const decision = useDecideHouseholdRequest(community.id, request.id, showApproval);
+  const isApproving = decision.isPending && decision.variables === 'approved';
+
   return (
     <li className="flex flex-wrap items-center gap-3 text-sm">
-      <IconCircle icon={UserPlus} />
+      <IconCircle icon={UserPlus} className="max-sm:hidden" />
       <div className="min-w-0 flex-1 basis-60">
         <p className="font-semibold">
           {request.requesterName} asks to add {request.displayName} to{' '}
@@ -35,30 +36,19 @@ function RequestItem({ request }: { request: HouseholdRequest }): ReactElement {
           {request.email} · {formatTimeAgo(request.createdAt, community.timezone)}
         </p>
       </div>
-      <Button
-        variant="secondary"
-        disabled={decision.isPending}
-        onClick={() => setIsDeclining(true)}
-      >
-        Decline
-      </Button>
-      <Button
-        variant="tonal"
-        disabled={decision.isPending}
-        onClick={() => decision.mutate('approved')}
-      >
-        Approve and invite
-      </Button>
-      {isDeclining && (
-        <ConfirmDialog
+      <div className="flex flex-wrap gap-3 max-sm:w-full max-sm:*:grow">
+        <ConfirmedActionButton
+          label="Decline"
+          buttonProps={{ disabled: isApproving }}
           title="Decline this request?"
           description="The resident is told, and no invite is sent."
-          confirmLabel="Decline"
-          isLoading={decision.isPending}
-          onConfirm={() => decision.mutate('declined')}
-          onClose={() => setIsDeclining(false)}
+          successMessage="Request declined"
+          onConfirm={() => decision.mutateAsync('declined')}
         />
-      )}
+        <Button variant="tonal" isLoading={isApproving} onClick={() => decision.mutate('approved')}>
+          Approve and invite
+        </Button>
+      </div>
     </li>
   );
 }

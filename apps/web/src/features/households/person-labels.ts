@@ -1,4 +1,5 @@
 import type { Member } from '@foyer/contracts/households';
+import { formatPhone } from '../../components/text-format';
 
 /** A community's first manager has no name until they sign in. */
 export function getPersonName({ displayName }: Pick<Member, 'displayName'>): string {
@@ -6,5 +7,5 @@ export function getPersonName({ displayName }: Pick<Member, 'displayName'>): str
 }
 
 export function formatContact({ email, phone }: Pick<Member, 'email' | 'phone'>): string {
-  return [email, phone].filter(Boolean).join(' · ') || 'No email or phone';
+  return [email, formatPhone(phone)].filter(Boolean).join(' · ') || 'No email or phone';
 }

@@ -22,15 +22,15 @@ interface PersonItemProps {
 function PersonItem({ person, status, note, children }: PersonItemProps): ReactElement {
   return (
     <li aria-label={getPersonName(person)} className="space-y-3 rounded-panel border p-4">
-      <div className="flex items-start justify-between gap-3">
-        <div className="min-w-0">
-          <p className="font-semibold text-base">{getPersonName(person)}</p>
-          <p className="text-text-muted">{formatContact(person)}</p>
-        </div>
+      <div className="flex flex-wrap items-start gap-x-3 gap-y-0.5">
+        <p className="min-w-0 flex-1 basis-[8em] font-semibold text-base">
+          {getPersonName(person)}
+        </p>
         <JoinStatusChip status={status} />
+        <p className="w-full text-text-muted">{formatContact(person)}</p>
       </div>
       {note && <p className="text-text-muted">{note}</p>}
-      <div className="flex flex-wrap gap-2">{children}</div>
+      <div className="flex flex-wrap gap-2 max-sm:*:grow">{children}</div>
     </li>
   );
 }
@@ -51,20 +51,20 @@ export function MemberItem({ member }: { member: Member }): ReactElement {
       {!isManager && (
         <ConfirmedActionButton
           label="Make manager"
-          variant="secondary"
           title={`Make ${name} a manager?`}
           description="Managers open every door, see the access log and entry photos, and add or remove anyone."
+          isDestructive={false}
           successMessage={`${name} is now a manager`}
-          mutation={promoteMember}
+          onConfirm={promoteMember.mutateAsync}
         />
       )}
       <ConfirmedActionButton
         label="Move out"
-        variant="danger"
+        buttonProps={{ variant: 'danger' }}
         title={`Move ${name} out?`}
         description="Their door access, shared keys and kiosk calls end at once, and the unit’s unused invites stop working. The move-out is logged and can’t be undone."
         successMessage={`${name} has moved out`}
-        mutation={endMembership}
+        onConfirm={endMembership.mutateAsync}
       />
     </PersonItem>
   );
@@ -110,11 +110,10 @@ export function ExpectedResidentItem({
       </Button>
       <ConfirmedActionButton
         label="Remove"
-        variant="secondary"
         title={`Remove ${displayName}?`}
         description="Their invite and the unit’s printed letter stop working."
         successMessage={`${displayName} was removed`}
-        mutation={removeResident}
+        onConfirm={removeResident.mutateAsync}
       />
       {isEditing && (
         <ResidentFormDialog

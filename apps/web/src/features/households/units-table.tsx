@@ -29,16 +29,17 @@ const FILTER_LABELS: Record<HouseholdFilter, string> = {
 };
 
 const COLUMNS: TableColumn<HouseholdSummary>[] = [
-  { header: 'Unit', className: 'md:w-48', renderCell: formatUnitName },
-  { header: 'Floor', className: 'w-24 max-md:hidden', renderCell: (unit) => unit.floor ?? '–' },
+  { header: 'Unit', stackedAs: 'title', className: 'w-1/4', renderCell: formatUnitName },
+  { header: 'Floor', stackedAs: 'hidden', className: 'w-24', renderCell: (unit) => unit.floor },
   {
     header: 'Residents',
-    className: 'wrap-anywhere',
-    renderCell: (unit) => unit.residents.map(getPersonName).join(', ') || '–',
+
+    renderCell: (unit) => unit.residents.map(getPersonName).join(', '),
   },
   {
     header: 'Status',
-    className: 'md:w-40',
+    stackedAs: 'status',
+    className: 'w-36',
     renderCell: (unit) => <UnitStatusChip statuses={unit.residents.map(({ status }) => status)} />,
   },
 ];

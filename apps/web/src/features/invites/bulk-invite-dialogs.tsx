@@ -4,14 +4,13 @@ import {
   useInviteCounts,
 } from '@foyer/api-client/invites';
 import { INVITE_LIFETIME_DAYS, type InviteLetter } from '@foyer/contracts/invites';
-import { Button } from '@foyer/web-ui/button';
 import { Checkbox } from '@foyer/web-ui/checkbox';
-import { Dialog } from '@foyer/web-ui/dialog';
+import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
+import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
-import { formatCount } from '../roster-imports/format-count';
 
 export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const community = useCommunity();
@@ -28,35 +27,26 @@ export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactEleme
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       title="Invite by email"
       description={`Each person gets their own code, which works for ${INVITE_LIFETIME_DAYS} days.`}
       onClose={onClose}
-      footer={
-        <>
-          <Button variant="secondary" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button
-            disabled={!countsQuery.data?.emailCount}
-            isLoading={inviteAll.isPending}
-            onClick={sendInvites}
-          >
-            Send invites
-          </Button>
-        </>
-      }
+      confirmLabel="Send invites"
+      isDestructive={false}
+      isConfirmDisabled={!countsQuery.data?.emailCount}
+      isLoading={inviteAll.isPending}
+      onConfirm={sendInvites}
     >
       <QueryView query={countsQuery}>
         {({ emailCount }) => (
-          <p>
+          <p className="font-semibold text-sm">
             {emailCount > 0
               ? `This goes to ${formatCount(emailCount, 'resident')} with an email address and no invite yet.`
               : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'}
           </p>
         )}
       </QueryView>
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 
@@ -72,29 +62,20 @@ export function PrintLettersDialog({ onCreated, onClose }: PrintLettersDialogPro
   const [includesPrinted, setIncludesPrinted] = useState(false);
 
   return (
-    <Dialog
+    <ConfirmDialog
       title="Print letters"
       description="One page per unit, with a code for its household and no names."
       onClose={onClose}
-      footer={
-        <>
-          <Button variant="secondary" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button
-            disabled={!countsQuery.data?.letterCount && !includesPrinted}
-            isLoading={createLetters.isPending}
-            onClick={() => createLetters.mutate({ includesPrinted }, { onSuccess: onCreated })}
-          >
-            Create letters
-          </Button>
-        </>
-      }
+      confirmLabel="Create letters"
+      isDestructive={false}
+      isConfirmDisabled={!countsQuery.data?.letterCount && !includesPrinted}
+      isLoading={createLetters.isPending}
+      onConfirm={() => createLetters.mutate({ includesPrinted }, { onSuccess: onCreated })}
     >
       <QueryView query={countsQuery}>
         {({ letterCount, printedLetterCount }) => (
           <div className="space-y-2">
-            <p>
+            <p className="font-semibold text-sm">
               {letterCount > 0
                 ? `This covers ${formatCount(letterCount, 'unit')} where someone has no invite yet.`
                 : 'No unit is waiting for a letter. To print one anyway, open the unit.'}
@@ -109,6 +90,6 @@ export function PrintLettersDialog({ onCreated, onClose }: PrintLettersDialogPro
           </div>
         )}
       </QueryView>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

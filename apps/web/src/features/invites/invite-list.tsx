@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { LoadMoreButton } from '../../components/load-more-button';
 import { QueryView } from '../../components/query-view';
+import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
-import { formatCount } from '../roster-imports/format-count';
 
 const DELIVERIES = {
   code: { icon: KeyRound, label: 'Invite code' },
@@ -26,9 +26,9 @@ function InviteItem({ invite }: { invite: Invite }): ReactElement {
     : `${formatCount(invite.maxUses - invite.useCount, 'use')} left`;
 
   return (
-    <li className="flex items-center gap-3">
+    <li className="flex flex-wrap items-center gap-3">
       <IconCircle icon={icon} tone={invite.emailState === 'failed' ? 'danger' : 'neutral'} />
-      <div className="min-w-0 flex-1">
+      <div className="min-w-0 flex-1 basis-[7em]">
         <p className="font-semibold">{invite.email ?? label}</p>
         <p className="text-text-muted">
           {status} · Expires {formatDate(invite.expiresAt, community.timezone)}
@@ -36,11 +36,10 @@ function InviteItem({ invite }: { invite: Invite }): ReactElement {
       </div>
       <ConfirmedActionButton
         label="Revoke"
-        variant="secondary"
         title="Revoke this invite?"
         description="Its code stops working at once. Anyone who has already joined stays."
         successMessage="Invite revoked"
-        mutation={revokeInvite}
+        onConfirm={revokeInvite.mutateAsync}
       />
     </li>
   );

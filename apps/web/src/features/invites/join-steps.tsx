@@ -9,7 +9,7 @@ export function JoinSteps({ lastStep }: { lastStep: string }): ReactElement {
         <li key={step} className="flex items-center gap-3">
           <span
             aria-hidden
-            className="grid size-8 shrink-0 place-items-center rounded-full bg-accent-subtle font-bold text-accent text-sm"
+            className="grid size-[2rem] shrink-0 place-items-center rounded-full bg-accent-subtle font-bold text-accent text-sm"
           >
             {index + 1}
           </span>

@@ -20,9 +20,9 @@ export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement 
       data-theme="light"
       className="mx-auto w-full max-w-2xl break-inside-avoid not-last:break-after-page space-y-8 rounded-panel border bg-surface p-6 text-text shadow-card [print-color-adjust:exact] sm:p-12 print:border-0 print:shadow-none"
     >
-      <div className="flex items-center justify-between gap-6 border-b pb-6">
+      <div className="flex flex-wrap items-center gap-6 border-b pb-6">
         <FoyerLogo />
-        <p className="min-w-0 text-right text-sm text-text-muted">
+        <p className="min-w-0 flex-1 basis-[9em] text-right text-sm text-text-muted">
           <strong className="block text-text">{community.name}</strong>
           {community.address}
         </p>

@@ -3,7 +3,7 @@ import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Printer } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { formatCount } from '../roster-imports/format-count';
+import { formatCount } from '../../components/text-format';
 import { LetterSheet } from './letter-sheet';
 
 interface LettersViewProps {

@@ -1,9 +1,19 @@
 import type { ValidGuestKey } from '@foyer/contracts/keys';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
-import { Check, LoaderCircle, LockOpen } from 'lucide-react';
+import { Check, CircleAlert, LoaderCircle, LockOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { NoDoorsMessage } from './key-messages';
 import type { UnlockAttempt } from './use-unlock-attempt';
+
+function RelockCountdown(): ReactElement {
+  return (
+    <span
+      style={{ transitionDuration: `${DOOR_OPEN_DURATION_MS}ms` }}
+      className="absolute bottom-0 left-0 h-1.5 w-0 starting:w-full bg-current opacity-60 ease-linear transition-[width] motion-reduce:hidden"
+    />
+  );
+}
 
 interface DoorLabelProps {
   doorName: string;
@@ -15,15 +25,17 @@ function DoorLabel({ doorName, status }: DoorLabelProps): ReactElement {
     return (
       <>
         <LoaderCircle aria-hidden className="motion-safe:animate-spin" />
-        Opening…
+        <span className="min-w-0">Opening {doorName}…</span>
       </>
     );
   }
+
   const isOpen = status === 'open';
   return (
     <>
       {isOpen ? <Check aria-hidden /> : <LockOpen aria-hidden />}
       <span className="min-w-0">{isOpen ? `${doorName} is open` : `Open ${doorName}`}</span>
+      {isOpen && <RelockCountdown />}
     </>
   );
 }
@@ -54,16 +66,20 @@ export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): 
               className={getButtonClasses({
                 variant: doorAttempt?.status === 'open' ? 'success' : 'primary',
                 size: 'large',
-                className: 'w-full',
+                className: 'relative w-full overflow-hidden',
               })}
             >
-              <span className="flex min-h-13 min-w-0 items-center gap-2.5 text-lg">
+              <span className="flex min-h-13 min-w-0 items-center gap-2.5 text-left text-lg/snug">
                 <DoorLabel doorName={door.name} status={doorAttempt?.status} />
               </span>
             </button>
             {doorAttempt?.failureReason && (
-              <p role="alert" className="mt-2 text-center font-semibold text-danger">
-                {doorAttempt.failureReason}
+              <p
+                role="alert"
+                className="mt-2 flex gap-2.5 rounded-control bg-danger-subtle px-4 py-3 font-semibold text-danger"
+              >
+                <CircleAlert aria-hidden className="h-lh w-5 shrink-0" />
+                <span className="min-w-0">{doorAttempt.failureReason}</span>
               </p>
             )}
           </li>

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 function DetailLine({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   return (
     <li className="flex gap-2.5">
-      <Icon aria-hidden className="mt-px size-4.5 shrink-0 text-text-muted" />
+      <Icon aria-hidden className="h-lh w-4.5 shrink-0 text-text-muted" />
       <span className="min-w-0">{text}</span>
     </li>
   );
@@ -34,8 +34,8 @@ export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactEleme
   const { label, tone } = KEY_STATE_CHIPS[guestKey.state];
   return (
     <header className="mt-3 mb-1">
-      <div className="flex items-center justify-between gap-3">
-        <p className="min-w-0 font-bold text-accent text-xs uppercase tracking-widest">
+      <div className="flex flex-wrap-reverse items-center gap-x-3 gap-y-2">
+        <p className="min-w-0 flex-1 basis-[12em] font-bold text-accent text-xs uppercase tracking-wider">
           Key for {guestKey.holderName}
         </p>
         <span

@@ -6,7 +6,7 @@ import type { Tone } from '@foyer/design-tokens';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
 import { Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useTransition } from 'react';
 import { CARD_CLASSES } from './card-classes';
 
 const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
@@ -35,15 +35,17 @@ function MessageCard({ icon: Icon, tone, children }: MessageCardProps): ReactEle
 
 export function KeySkeleton(): ReactElement {
   return (
-    <div
-      role="status"
-      aria-label="Loading your key"
-      className="mt-4 space-y-4 motion-safe:animate-pulse"
-    >
-      <div className="h-4 w-32 rounded-small bg-border" />
-      <div className="h-9 w-64 rounded-small bg-border" />
-      <div className="h-20 w-56 rounded-small bg-border" />
-      <div className="h-17 rounded-control bg-border" />
+    <div role="status" aria-label="Loading your key" className="mt-4 space-y-6">
+      <div className="space-y-4 motion-safe:animate-pulse">
+        <div className="h-4 w-32 rounded-small bg-border" />
+        <div className="h-9 w-64 rounded-small bg-border" />
+        <div className="h-20 w-56 rounded-small bg-border" />
+        <div className="h-17 rounded-control bg-border" />
+      </div>
+      {/* The delay is in CSS, so the hint also appears when the scripts fail to download. */}
+      <p className="starting:invisible text-balance text-center text-sm text-text-muted transition-[visibility] delay-6000">
+        This is taking longer than usual. Check your signal, then reload the page.
+      </p>
     </div>
   );
 }
@@ -110,20 +112,22 @@ export function IncompleteLinkMessage(): ReactElement {
 
 interface LoadFailureMessageProps {
   reason: string;
-  onRetry: () => void;
+  onRetry: () => Promise<void>;
 }
 
 export function LoadFailureMessage({ reason, onRetry }: LoadFailureMessageProps): ReactElement {
+  const [isRetrying, startRetry] = useTransition();
+
   return (
     <MessageCard icon={WifiOff} tone="warning">
       <h1 className={TITLE_CLASSES}>Your key didn’t load</h1>
       <p>{reason}</p>
       <button
         type="button"
-        onClick={onRetry}
+        onClick={() => startRetry(onRetry)}
         className={getButtonClasses({ size: 'large', className: 'mt-3' })}
       >
-        Try again
+        {isRetrying ? 'Trying…' : 'Try again'}
       </button>
     </MessageCard>
   );

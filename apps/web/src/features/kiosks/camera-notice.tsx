@@ -1,17 +1,29 @@
+import { VideoOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from './camera-preview';
+import type { CameraStream } from './kiosk-media';
+
+const FRAME_CLASSES =
+  'aspect-4/5 h-20 small-kiosk:h-16 shrink-0 rounded-t-[3rem] rounded-b-small bg-surface-muted';
 
 interface CameraNoticeProps {
-  stream: MediaStream | null;
+  stream: CameraStream;
   text: string;
 }
 
-export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement | null {
-  if (!stream) return null;
+export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement {
   return (
-    <div className="flex items-center gap-4">
-      <p className="text-sm text-text-muted sm:w-44 sm:text-right">{text}</p>
-      <CameraPreview stream={stream} className="h-20 w-16 rounded-t-4xl rounded-b-small" />
+    <div className="flex min-w-0 items-center justify-between gap-4 small-kiosk:portrait:grow">
+      <p className="max-w-[13em] text-balance text-right text-base text-text-muted small-kiosk:portrait:max-w-none small-kiosk:portrait:text-left leading-snug">
+        {stream === null ? 'The camera is off. Calls and PINs still work.' : text}
+      </p>
+      {stream ? (
+        <CameraPreview stream={stream} className={FRAME_CLASSES} />
+      ) : (
+        <span className={`${FRAME_CLASSES} grid place-items-center text-text-muted`}>
+          {stream === null && <VideoOff aria-hidden className="size-6" />}
+        </span>
+      )}
     </div>
   );
 }

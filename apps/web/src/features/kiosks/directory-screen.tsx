@@ -2,12 +2,15 @@ import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import type { ReactElement } from 'react';
 import { CameraNotice } from './camera-notice';
+import { KioskLayout } from './kiosk-layout';
+import type { CameraStream } from './kiosk-media';
 import { UnitFinder } from './unit-finder';
-import { useIdleCount } from './use-idle-count';
+import { useAutoUpdate } from './use-auto-update';
+import { useIdleState } from './use-idle-state';
 
 interface DirectoryScreenProps {
   directory: KioskDirectory;
-  cameraStream: MediaStream | null;
+  cameraStream: CameraStream;
   onSearchStart: () => void;
   onCall: (unit: DirectoryUnit) => void;
   onPinEntryStart: () => void;
@@ -16,34 +19,27 @@ interface DirectoryScreenProps {
 export function DirectoryScreen({
   directory,
   cameraStream,
-  onSearchStart,
-  onCall,
-  onPinEntryStart,
+  ...finderProps
 }: DirectoryScreenProps): ReactElement {
-  // As a key, it clears the search, the scroll position and the keyboard for the next visitor.
-  const idleCount = useIdleCount();
+  const { isIdle, idleCount } = useIdleState();
+  useAutoUpdate(isIdle);
 
   return (
-    <main className="mx-auto flex h-dvh min-h-150 max-w-7xl select-none flex-col gap-6 p-5 md:p-8 portrait:min-h-220 max-sm:portrait:min-h-250">
-      <header className="flex flex-wrap items-center gap-5">
-        <FoyerMark size={64} />
+    <KioskLayout>
+      <header className="flex flex-wrap items-center gap-x-5 small-kiosk:gap-x-3">
+        <FoyerMark className="size-16 small-kiosk:size-12" />
         <div className="min-w-0 flex-1 basis-56">
           <p className="truncate font-bold text-accent text-sm uppercase tracking-widest">
             {directory.kioskName}
           </p>
-          <h1 className="line-clamp-2 font-bold text-3xl leading-tight tracking-tight lg:text-4xl">
+          <h1 className="line-clamp-2 font-bold text-3xl small-kiosk:text-2xl leading-tight tracking-tight landscape:text-4xl">
             Welcome to {directory.communityName}
           </h1>
         </div>
         <CameraNotice stream={cameraStream} text="Calling takes your photo and shares live video" />
       </header>
-      <UnitFinder
-        key={idleCount}
-        units={directory.units}
-        onSearchStart={onSearchStart}
-        onCall={onCall}
-        onPinEntryStart={onPinEntryStart}
-      />
-    </main>
+      {/* The key clears the search, the scroll position and the keyboard for the next visitor. */}
+      <UnitFinder key={idleCount} units={directory.units} {...finderProps} />
+    </KioskLayout>
   );
 }

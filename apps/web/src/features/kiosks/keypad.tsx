@@ -1,15 +1,17 @@
 import { Button } from '@foyer/web-ui/button';
+import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { Delete } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-const KEY_CLASSES = 'min-h-18 rounded-card px-0 active:bg-accent-subtle';
+const KEY_CLASSES = 'rounded-card px-0 active:bg-accent-subtle';
 
 interface KeypadProps {
   value: string;
+  className?: string;
   onChange: (value: string) => void;
 }
 
-export function Keypad({ value, onChange }: KeypadProps): ReactElement {
+export function Keypad({ value, className, onChange }: KeypadProps): ReactElement {
   function renderDigitKey(digit: string): ReactElement {
     return (
       <Button
@@ -25,7 +27,13 @@ export function Keypad({ value, onChange }: KeypadProps): ReactElement {
   }
 
   return (
-    <fieldset aria-label="Keypad" className="grid auto-rows-fr grid-cols-3 gap-3">
+    <fieldset
+      aria-label="Keypad"
+      className={mergeClassNames(
+        'grid auto-rows-fr grid-cols-3 gap-3 small-kiosk:gap-2',
+        className,
+      )}
+    >
       {[...'123456789'].map(renderDigitKey)}
       <Button
         variant="ghost"

@@ -10,6 +10,9 @@ const RETRY_INTERVAL_MS = 15_000;
 const PHOTO_SIZE = 720;
 const PHOTO_QUALITY = 0.85;
 
+/** undefined until the first attempt to open the camera has settled, and null after a failure. */
+export type CameraStream = MediaStream | null | undefined;
+
 async function openStream(): Promise<MediaStream> {
   for (const constraints of CAPTURE_CONSTRAINTS) {
     // navigator.mediaDevices is undefined on a page that is not served over HTTPS.
@@ -24,6 +27,11 @@ function encodeJpeg(canvas: HTMLCanvasElement): Blob {
   const [, base64 = ''] = canvas.toDataURL('image/jpeg', PHOTO_QUALITY).split(',');
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   return new Blob([bytes], { type: 'image/jpeg' });
+}
+
+/** The system mutes a track when it takes the device away, as iPadOS does for another app. */
+function isDelivering(track: MediaStreamTrack): boolean {
+  return track.readyState === 'live' && !track.muted;
 }
 
 function stopTracks(stream: MediaStream): void {
@@ -43,7 +51,7 @@ export class KioskMedia {
   private retryTimer: ReturnType<typeof setInterval> | undefined;
   private isOpening = false;
 
-  constructor(private readonly onCameraChange: (stream: MediaStream | null) => void) {}
+  constructor(private readonly onCameraChange: (stream: CameraStream) => void) {}
 
   startCapture(): void {
     this.retryTimer = setInterval(() => void this.openFailedDevices(), RETRY_INTERVAL_MS);
@@ -58,10 +66,10 @@ export class KioskMedia {
 
   /** Returns null when the camera has no current frame. */
   takePhoto(): Blob | null {
-    const [track] = this.stream.getVideoTracks();
+    const hasCamera = this.stream.getVideoTracks().some(isDelivering);
     const { videoWidth, videoHeight, paused } = this.video;
     // A stopped camera keeps its last frame, which may show an earlier visitor.
-    if (track?.readyState !== 'live' || track.muted || paused || videoWidth === 0) return null;
+    if (!hasCamera || paused || videoWidth === 0) return null;
     const scale = Math.min(1, PHOTO_SIZE / Math.max(videoWidth, videoHeight));
     const canvas = document.createElement('canvas');
     canvas.width = Math.round(videoWidth * scale);
@@ -71,7 +79,7 @@ export class KioskMedia {
   }
 
   private async openFailedDevices(): Promise<void> {
-    const liveTracks = this.stream.getTracks().filter((track) => track.readyState === 'live');
+    const liveTracks = this.stream.getTracks().filter(isDelivering);
     const isCapturing = liveTracks.length === 2 && !this.video.paused;
     if (isCapturing || this.isOpening || this.isInUse) return;
 
@@ -89,6 +97,9 @@ export class KioskMedia {
     this.video.srcObject = stream;
     // A refusal leaves the element paused, which the next retry detects.
     this.video.play().catch(() => undefined);
-    this.onCameraChange(stream.getVideoTracks().length > 0 ? stream : null);
+    const [cameraTrack] = stream.getVideoTracks();
+    // Without this, the preview would keep showing the last frame until the next retry.
+    cameraTrack?.addEventListener('ended', () => this.onCameraChange(null));
+    this.onCameraChange(cameraTrack ? stream : null);
   }
 }

@@ -12,14 +12,14 @@ import { createStore } from 'zustand';
 import { fetchLatestCall, requestHangUp } from '../visits/call-requests';
 import { requestPinUnlock } from '../visits/pin-request';
 import { type CallView, VisitorCall } from '../visits/visitor-call';
-import { KioskMedia } from './kiosk-media';
+import { type CameraStream, KioskMedia } from './kiosk-media';
 
 const DIRECTORY_MAX_AGE_MS = 60_000;
 
 interface KioskState {
   isOffline: boolean;
   directory: KioskDirectory | null;
-  cameraStream: MediaStream | null;
+  cameraStream: CameraStream;
   call: CallView | null;
 }
 
@@ -28,7 +28,7 @@ export class KioskSession {
   readonly store = createStore<KioskState>(() => ({
     isOffline: false,
     directory: null,
-    cameraStream: null,
+    cameraStream: undefined,
     call: null,
   }));
   private readonly media = new KioskMedia((cameraStream) => this.store.setState({ cameraStream }));

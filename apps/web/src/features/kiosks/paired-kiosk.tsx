@@ -1,11 +1,10 @@
-import { WifiOff } from 'lucide-react';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { CallScreen } from '../visits/call-screen';
 import { PinScreen } from '../visits/pin-screen';
 import { DirectoryScreen } from './directory-screen';
 import { KioskSession } from './kiosk-session';
-import { StartingScreen, StatusScreen } from './status-screen';
+import { OUT_OF_SERVICE_CONTENT, StartingScreen, StatusScreen } from './status-screen';
 import { useWakeLock } from './use-wake-lock';
 
 interface PairedKioskProps {
@@ -42,16 +41,7 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
       />
     );
   }
-  if (isOffline) {
-    return (
-      <StatusScreen
-        icon={WifiOff}
-        tone="warning"
-        title="Out of service"
-        message="This kiosk can’t place calls right now. Please phone the person you are visiting."
-      />
-    );
-  }
+  if (isOffline) return <StatusScreen {...OUT_OF_SERVICE_CONTENT} />;
   if (!directory) return <StartingScreen />;
   return (
     <DirectoryScreen

@@ -8,11 +8,11 @@ import { MessagePage } from '../../components/message-page';
 export function PairingScreen({ onPaired }: { onPaired: (token: string) => void }): ReactElement {
   const [pairingCode, setPairingCode] = useState('');
   const [failureReason, setFailureReason] = useState<string>();
-  const [isPairing, setPairing] = useState(false);
+  const [isPairing, setIsPairing] = useState(false);
 
   async function handleSubmit(event: FormEvent): Promise<void> {
     event.preventDefault();
-    setPairing(true);
+    setIsPairing(true);
     try {
       const { token } = await unwrapResponse(
         createApiClient({ origin: '' }).POST('/api/v1/kiosk-devices', { body: { pairingCode } }),
@@ -21,7 +21,7 @@ export function PairingScreen({ onPaired }: { onPaired: (token: string) => void 
     } catch (error) {
       const fieldError = error instanceof ApiError ? error.fieldErrors.pairingCode : undefined;
       setFailureReason(fieldError ?? getErrorReason(error));
-      setPairing(false);
+      setIsPairing(false);
     }
   }
 
@@ -41,7 +41,7 @@ export function PairingScreen({ onPaired }: { onPaired: (token: string) => void 
           value={pairingCode}
           error={failureReason}
           onChange={(event) => setPairingCode(event.target.value)}
-          inputClassName="min-h-16 rounded-control text-center font-bold text-2xl uppercase tracking-widest"
+          inputClassName="min-h-16 rounded-control text-center font-bold text-[length:min(1.5rem,6.6vw)] uppercase tracking-widest"
         />
         <Button type="submit" size="extraLarge" isLoading={isPairing}>
           Pair kiosk

@@ -1,15 +1,19 @@
 import type { Tone } from '@foyer/design-tokens';
+import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Spinner } from '@foyer/web-ui/spinner';
-import { DoorOpen, type LucideIcon } from 'lucide-react';
+import { DoorOpen, type LucideIcon, WifiOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { MessagePage } from '../../components/message-page';
+import { KioskLayout } from './kiosk-layout';
 
 export interface StatusContent {
   icon: LucideIcon;
   tone: Tone;
   title: string;
   message: string;
+  /** Fills the display with the success colour, which a visitor sees from the door. */
+  hasSuccessBackground?: boolean;
 }
 
 export const DOOR_OPEN_CONTENT: StatusContent = {
@@ -17,6 +21,14 @@ export const DOOR_OPEN_CONTENT: StatusContent = {
   tone: 'success',
   title: 'The door is open',
   message: 'Come on in. It locks again in a few seconds.',
+  hasSuccessBackground: true,
+};
+
+export const OUT_OF_SERVICE_CONTENT: StatusContent = {
+  icon: WifiOff,
+  tone: 'warning',
+  title: 'Out of service',
+  message: 'This kiosk can’t place calls right now. Please phone the person you are visiting.',
 };
 
 interface StatusScreenProps extends StatusContent {
@@ -31,20 +43,33 @@ export function StatusScreen({
   tone,
   title,
   message,
+  hasSuccessBackground,
   graphic,
   children,
 }: StatusScreenProps): ReactElement {
   return (
-    <main className="flex min-h-dvh select-none flex-col items-center justify-center gap-9 p-8 text-center">
-      {graphic || <IconCircle icon={icon} tone={tone} className="size-44" />}
-      <div aria-live="assertive" aria-atomic className="w-full max-w-3xl space-y-4">
-        <h1 className="text-balance font-bold text-4xl leading-tight tracking-tight md:text-6xl">
+    <KioskLayout
+      className={mergeClassNames(
+        'items-center justify-center-safe gap-9 small-kiosk:gap-5 text-center',
+        hasSuccessBackground && 'bg-success text-on-success',
+      )}
+    >
+      {graphic || <IconCircle icon={icon} tone={tone} className="size-44 small-kiosk:size-28" />}
+      <div aria-live="assertive" aria-atomic className="w-full max-w-6xl space-y-4">
+        <h1 className="text-balance font-bold text-5xl small-kiosk:text-4xl leading-tight tracking-tight">
           {title}
         </h1>
-        <p className="text-balance text-2xl text-text-muted">{message}</p>
+        <p
+          className={mergeClassNames(
+            'mx-auto max-w-3xl text-balance text-2xl',
+            !hasSuccessBackground && 'text-text-muted',
+          )}
+        >
+          {message}
+        </p>
       </div>
       {children && <div className="flex flex-wrap justify-center gap-4 *:min-w-56">{children}</div>}
-    </main>
+    </KioskLayout>
   );
 }
 

@@ -32,7 +32,7 @@ export function UnitFinder({
   }
 
   return (
-    <div className="grid min-h-0 flex-1 grid-cols-1 gap-x-8 gap-y-4 portrait:grid-rows-[auto_minmax(0,1fr)_auto] landscape:grid-cols-[minmax(0,2fr)_minmax(0,3fr)] landscape:grid-rows-[auto_minmax(0,1fr)]">
+    <div className="grid min-h-0 flex-1 grid-cols-1 grid-rows-[auto_minmax(0,1fr)_auto] gap-x-8 gap-y-4 small-kiosk:gap-3 landscape:grid-cols-[minmax(0,2fr)_minmax(0,3fr)]">
       <TextField
         label="Who are you visiting?"
         placeholder="Unit number or name"
@@ -44,15 +44,23 @@ export function UnitFinder({
         onChange={(event) => changeQuery(event.target.value)}
         onKeyDown={(event) => event.key === 'Enter' && event.currentTarget.blur()}
         className="gap-3 text-xl"
-        inputClassName="min-h-20 rounded-card px-6 font-bold text-3xl placeholder:font-medium placeholder:text-2xl"
+        inputClassName="min-h-20 small-kiosk:min-h-16 rounded-card px-6 font-bold text-3xl placeholder:font-medium placeholder:text-2xl"
       />
-      <div className="grid grid-cols-1 grid-rows-[minmax(0,1fr)_auto] gap-4 landscape:row-span-2">
-        <UnitList key={query} units={searchDirectory(query)} query={query} onCall={onCall} />
-        <Button size="extraLarge" icon={<KeyRound aria-hidden />} onClick={onPinEntryStart}>
-          I have a PIN
-        </Button>
-      </div>
-      <Keypad value={query} onChange={changeQuery} />
+      <UnitList key={query} units={searchDirectory(query)} query={query} onCall={onCall} />
+      <Keypad
+        value={query}
+        className="portrait:h-84 small-kiosk:portrait:hidden landscape:row-span-2"
+        onChange={changeQuery}
+      />
+      <Button
+        variant="secondary"
+        size="extraLarge"
+        className="rounded-card border-accent text-accent"
+        icon={<KeyRound aria-hidden />}
+        onClick={onPinEntryStart}
+      >
+        I have a PIN
+      </Button>
     </div>
   );
 }

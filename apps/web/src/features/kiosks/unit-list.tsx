@@ -18,9 +18,9 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
     <button
       type="button"
       onClick={onClick}
-      className="flex min-h-22 w-full touch-manipulation flex-row-reverse items-center gap-4 px-6 py-3 text-left -outline-offset-4 transition hover:bg-surface-muted active:bg-surface-muted"
+      className="flex min-h-22 small-kiosk:min-h-18 small-kiosk:px-4 w-full flex-row-reverse items-center gap-4 px-6 py-3 text-left -outline-offset-4 transition hover:bg-surface-muted active:bg-surface-muted"
     >
-      <span className="flex h-14 shrink-0 items-center gap-2.5 rounded-full bg-accent-subtle px-6 font-semibold text-accent text-lg">
+      <span className="flex h-14 small-kiosk:h-11 small-kiosk:px-4 shrink-0 items-center gap-2.5 rounded-full bg-accent px-6 font-semibold text-on-accent text-lg">
         <Phone aria-hidden className="size-5" />
         Call
       </span>
@@ -36,13 +36,13 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
 
 export function UnitList({ units, query, onCall }: UnitListProps): ReactElement {
   return (
-    <Card className="overflow-y-auto overscroll-contain p-0">
+    <Card className="overflow-y-auto overscroll-contain p-0 landscape:row-span-2">
       {units.length === 0 && (
         <div
           role="status"
-          className="flex h-full flex-col items-center justify-center gap-2 p-8 text-center"
+          className="flex min-h-full flex-col small-kiosk:p-4 items-center justify-center gap-2 p-8 text-center"
         >
-          <IconCircle icon={SearchX} tone="neutral" className="mb-3 size-20" />
+          <IconCircle icon={SearchX} tone="neutral" className="mb-3 size-20 small-kiosk:size-12" />
           <p className="max-w-full font-bold text-2xl">
             {query ? `No match for “${query}”` : 'No units are listed yet'}
           </p>

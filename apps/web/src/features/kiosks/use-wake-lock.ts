@@ -1,20 +1,28 @@
 import { useEffect } from 'react';
 
-/** Keeps the screen on. The browser releases the lock whenever the page is hidden. */
+/** Safari grants the first lock only after a tap. */
+const RETRY_EVENTS = ['visibilitychange', 'click'];
+
+/** Keeps the screen on. The browser releases the lock in a hidden page and in power-saving mode. */
 export function useWakeLock(): void {
   useEffect(() => {
+    const controller = new AbortController();
     let pendingLock: Promise<WakeLockSentinel | undefined> | undefined;
 
-    function requestLock(): void {
-      if (document.visibilityState !== 'visible') return;
-      // A browser refuses in power-saving mode, and the kiosk works without the lock.
+    function renewLock(): void {
+      if (document.hidden) return;
+      const previousLock = pendingLock;
+      // The kiosk works without the lock, so a refusal is ignored.
       pendingLock = navigator.wakeLock?.request('screen').catch(() => undefined);
+      void previousLock?.then((lock) => lock?.release());
     }
 
-    requestLock();
-    document.addEventListener('visibilitychange', requestLock);
+    renewLock();
+    for (const eventName of RETRY_EVENTS) {
+      document.addEventListener(eventName, renewLock, { signal: controller.signal });
+    }
     return () => {
-      document.removeEventListener('visibilitychange', requestLock);
+      controller.abort();
       void pendingLock?.then((lock) => lock?.release());
     };
   }, []);

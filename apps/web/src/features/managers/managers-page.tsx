@@ -7,6 +7,7 @@ import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { PageHeader } from '@foyer/web-ui/page-header';
+import { PageSection } from '@foyer/web-ui/page-section';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { ShieldCheck, UserPlus } from 'lucide-react';
@@ -31,11 +32,10 @@ function RemoveManagerButton({ manager }: { manager: Manager }): ReactElement {
   return (
     <ConfirmedActionButton
       label="Remove"
-      variant="secondary"
       title={`Remove ${name} as a manager?`}
       description={`${consequence} Manager invites that they sent stop working.`}
       successMessage={`${name} is no longer a manager`}
-      mutation={manager.unit ? demoteManager : endMembership}
+      onConfirm={manager.unit ? demoteManager.mutateAsync : endMembership.mutateAsync}
     />
   );
 }
@@ -47,21 +47,22 @@ export function ManagersPage(): ReactElement {
   const hasOneManager = query.data?.length === 1;
 
   const columns: TableColumn<Manager>[] = [
-    { header: 'Name', className: 'wrap-anywhere font-semibold', renderCell: getPersonName },
-    { header: 'Contact', className: 'wrap-anywhere max-sm:hidden', renderCell: formatContact },
+    { header: 'Name', stackedAs: 'title', renderCell: getPersonName },
+    { header: 'Contact', renderCell: formatContact },
     {
       header: 'Unit',
-      className: 'max-md:hidden',
-      renderCell: ({ unit }) => (unit ? formatUnitName(unit) : '–'),
+      renderCell: ({ unit }) => unit && formatUnitName(unit),
     },
     {
       header: 'Joined',
-      className: 'max-md:hidden',
+      stackedAs: 'hidden',
+      className: 'whitespace-nowrap',
       renderCell: ({ joinedAt }) => formatDate(joinedAt, community.timezone),
     },
     {
       header: 'Actions',
       isHeaderHidden: true,
+      stackedAs: 'status',
       className: 'text-right',
       renderCell: (manager) =>
         hasOneManager ? (
@@ -89,10 +90,11 @@ export function ManagersPage(): ReactElement {
         columns={columns}
         empty={{ icon: ShieldCheck, title: 'No managers', message: 'Invite one by email.' }}
       />
-      <Card variant="panel" className="space-y-3">
-        <h2 className="font-bold">Open invites</h2>
-        <InviteList filter={{ role: 'manager' }} />
-      </Card>
+      <PageSection title="Open invites">
+        <Card variant="panel">
+          <InviteList filter={{ role: 'manager' }} />
+        </Card>
+      </PageSection>
       {isInviting && <InviteManagerDialog onClose={() => setIsInviting(false)} />}
     </>
   );

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { ChartColumn } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { formatNumber } from '../../components/text-format';
 
 interface DayBarProps extends DailyEntries {
   maxEntryCount: number;
@@ -16,7 +17,7 @@ function DayBar({ date, entryCount, maxEntryCount }: DayBarProps): ReactElement 
   const day = parseISO(date);
   return (
     <li className="group flex flex-1 items-center gap-2 text-text-muted text-xs last:font-bold last:text-text md:flex-col-reverse">
-      <time dateTime={date} className="whitespace-nowrap max-md:w-20 md:text-center">
+      <time dateTime={date} className="whitespace-nowrap max-md:w-[5rem] md:text-center">
         <span className="md:block">{format(day, 'EEE')}</span> {format(day, 'MMM d')}
       </time>{' '}
       <div className="flex flex-1 items-center gap-1.5 md:h-44 md:w-full md:flex-none md:flex-col-reverse md:border-b">
@@ -24,7 +25,7 @@ function DayBar({ date, entryCount, maxEntryCount }: DayBarProps): ReactElement 
           className="shrink-0 bg-accent/75 forced-color-adjust-none group-last:bg-accent max-md:h-4 max-md:rounded-r-sm md:w-3/5 md:rounded-t-md"
           style={{ flexBasis: `calc((100% - 2rem) * ${entryCount / maxEntryCount})` }}
         />
-        <span className="whitespace-nowrap tabular-nums">{entryCount.toLocaleString()}</span>
+        <span className="whitespace-nowrap tabular-nums">{formatNumber(entryCount)}</span>
       </div>
     </li>
   );
@@ -41,7 +42,7 @@ export function EntriesChart({ days }: { days: DailyEntries[] }): ReactElement {
       <div className="flex flex-wrap items-baseline justify-between gap-x-4">
         <h2 className="font-bold text-xl tracking-tight">Entries per day</h2>
         <p className="text-sm text-text-muted">
-          {totalCount.toLocaleString()} in the last {days.length} days
+          {formatNumber(totalCount)} in the last {days.length} days
         </p>
       </div>
       {totalCount === 0 ? (

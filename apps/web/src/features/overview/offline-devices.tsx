@@ -32,7 +32,10 @@ export function OfflineDevices({
             <div className="min-w-0">
               <p className="font-semibold">{name}</p>
               <p className="text-text-muted">
-                {kindLabel} · Last seen: {formatLastSeen(status, timezone)}
+                {kindLabel} ·{' '}
+                {status.lastSeenAt
+                  ? `Last seen: ${formatLastSeen(status, timezone)}`
+                  : 'Has never connected'}
               </p>
             </div>
           </li>

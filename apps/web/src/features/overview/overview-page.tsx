@@ -3,6 +3,7 @@
 import { useOverview } from '@foyer/api-client/overview';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import type { ReactElement } from 'react';
+import { combineQueries } from '../../components/combine-queries';
 import { QueryView } from '../../components/query-view';
 import { useDevices } from '../devices/use-devices';
 import { useCommunity } from '../portal/community-context';
@@ -16,12 +17,11 @@ export function OverviewPage(): ReactElement {
   const community = useCommunity();
   const overviewQuery = useOverview(community.id);
   const devicesQuery = useDevices();
-  const query = {
-    data: overviewQuery.data &&
+  const query = combineQueries(
+    [overviewQuery, devicesQuery],
+    overviewQuery.data &&
       devicesQuery.data && { overview: overviewQuery.data, devices: devicesQuery.data },
-    error: overviewQuery.error ?? devicesQuery.error,
-    refetch: () => Promise.all([overviewQuery.refetch(), devicesQuery.refetch()]),
-  };
+  );
 
   return (
     <>

@@ -7,8 +7,8 @@ import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
 import { Check } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../components/text-format';
 import type { Devices } from '../devices/use-devices';
-import { formatCount } from '../roster-imports/format-count';
 import { getSetupSteps } from './setup-steps';
 
 interface SetupChecklistProps {
@@ -37,13 +37,13 @@ export function SetupChecklist({ overview, devices }: SetupChecklistProps): Reac
             <span
               aria-hidden
               className={mergeClassNames(
-                'grid size-8 shrink-0 place-items-center rounded-full font-bold',
+                'grid size-[2rem] shrink-0 place-items-center rounded-full font-bold',
                 TONE_CLASSES[step.isDone ? 'success' : 'neutral'],
               )}
             >
               {step.isDone ? <Check className="size-4" /> : index + 1}
             </span>
-            <div className="min-w-0 flex-1 basis-52">
+            <div className="min-w-0 flex-1 basis-48">
               <p className="font-semibold">
                 {step.title}
                 {step.isOptional && (

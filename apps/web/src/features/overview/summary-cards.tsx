@@ -4,6 +4,7 @@ import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { type LucideIcon, UsersRound, Wifi, WifiOff, Wrench } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { formatNumber } from '../../components/text-format';
 import type { PairedDevice } from './paired-devices';
 
 interface Summary {
@@ -19,7 +20,7 @@ function getUnitSummary({ unitCount, joinedUnitCount }: Overview): Summary {
   const detail =
     unitCount === 0
       ? 'No units yet'
-      : `${joinedUnitCount.toLocaleString()} of ${unitCount.toLocaleString()} with a resident in Foyer`;
+      : `${formatNumber(joinedUnitCount)} of ${formatNumber(unitCount)} with a resident in Foyer`;
   return { value: `${percentage}%`, detail, icon: UsersRound, tone: 'accent' };
 }
 
@@ -65,7 +66,7 @@ export function SummaryCards({ overview, pairedDevices }: SummaryCardsProps): Re
       <SummaryCard title="Devices online" {...getDeviceSummary(pairedDevices)} />
       <SummaryCard
         title="Open tickets"
-        value={overview.openTicketCount.toLocaleString()}
+        value={formatNumber(overview.openTicketCount)}
         detail={
           overview.openTicketCount === 0 ? 'Nothing is waiting' : 'Work on them in the phone app'
         }

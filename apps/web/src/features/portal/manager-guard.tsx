@@ -2,10 +2,11 @@ import { getErrorReason } from '@foyer/api-client/api-error';
 import { useDeleteCookieSession } from '@foyer/api-client/cookie-sessions';
 import { useMemberships } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
-import { Button } from '@foyer/web-ui/button';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import type { ReactElement, ReactNode } from 'react';
+import { combineQueries } from '../../components/combine-queries';
 import { MessagePage } from '../../components/message-page';
+import { RetryButton } from '../../components/retry-button';
 import { NameScreen } from '../auth/name-screen';
 import { NonManagerScreen } from '../auth/non-manager-screen';
 import { CommunityContext } from './community-context';
@@ -21,7 +22,7 @@ function LoadingScreen(): ReactElement {
   return (
     <main aria-busy className="grid min-h-dvh place-items-center motion-safe:animate-pulse">
       <h1 className="sr-only">Loading</h1>
-      <FoyerMark size={64} />
+      <FoyerMark className="size-16" />
     </main>
   );
 }
@@ -37,25 +38,22 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
     deleteSession.mutate(undefined, { onSuccess: onSignedOut });
   }
 
-  function refetchAccount(): void {
-    userQuery.refetch();
-    membershipsQuery.refetch();
-  }
-
-  const user = userQuery.data;
-  if (!user || !membershipsQuery.data) {
-    const error = userQuery.error ?? membershipsQuery.error;
-    if (!error) return <LoadingScreen />;
+  const accountQuery = combineQueries(
+    [userQuery, membershipsQuery],
+    userQuery.data &&
+      membershipsQuery.data && { user: userQuery.data, memberships: membershipsQuery.data },
+  );
+  if (!accountQuery.data) {
+    if (!accountQuery.error) return <LoadingScreen />;
     return (
-      <MessagePage title="The portal didn’t load" message={getErrorReason(error)}>
-        <Button size="large" onClick={refetchAccount}>
-          Retry
-        </Button>
+      <MessagePage title="The portal didn’t load" message={getErrorReason(accountQuery.error)}>
+        <RetryButton query={accountQuery} variant="primary" size="large" />
       </MessagePage>
     );
   }
 
-  const communities = membershipsQuery.data
+  const { user, memberships } = accountQuery.data;
+  const communities = memberships
     .filter((membership) => membership.role === 'manager')
     .map((membership) => membership.community);
   const community = communities.find(({ id }) => id === communityId) ?? communities[0];

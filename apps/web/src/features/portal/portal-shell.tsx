@@ -20,7 +20,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
 
   return (
     <>
-      <header className="print:hidden">
+      <header className="sticky short:static top-0 z-30 print:hidden">
         <a
           href={`#${MAIN_ELEMENT_ID}`}
           className={getButtonClasses({ className: 'fixed -top-16 left-3 z-30 focus:top-3' })}
@@ -32,7 +32,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           <Sidebar {...sidebarProps} />
         </div>
         <div className="flex items-center gap-3 border-b bg-surface px-5 py-2 lg:hidden">
-          <FoyerMark size={32} />
+          <FoyerMark className="size-8" />
           <p className="min-w-0 flex-1 truncate font-bold">{community.name}</p>
           <Button
             variant="secondary"
@@ -49,7 +49,11 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
         </Dialog>
       )}
       <NavigationGuardDialog />
-      <main id={MAIN_ELEMENT_ID} tabIndex={-1} className="outline-none lg:pl-64 print:pl-0">
+      <main
+        id={MAIN_ELEMENT_ID}
+        tabIndex={-1}
+        className="outline-none max-lg:**:scroll-mt-20 lg:pl-64 print:pl-0"
+      >
         <div
           key={community.id}
           className="mx-auto flex max-w-7xl flex-col gap-6 p-5 lg:p-8 print:block print:max-w-none print:p-0"

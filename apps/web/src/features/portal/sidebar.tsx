@@ -51,7 +51,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
       <nav aria-label="Portal" className="flex-1 space-y-4">
         {NAVIGATION_GROUPS.map(({ title, links }) => (
           <div key={title}>
-            <p className="px-3 pb-1 font-bold text-[11px] text-text-muted uppercase tracking-wider">
+            <p className="px-3 pb-1 font-bold text-[0.6875rem] text-text-muted uppercase tracking-wider">
               {title}
             </p>
             <ul>
@@ -60,7 +60,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
                   <Link
                     href={href}
                     aria-current={href === currentHref ? 'page' : undefined}
-                    className="flex min-h-9 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
+                    className="flex min-h-9 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 py-2 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
                     onNavigate={(event) => handleNavigate(event, href)}
                   >
                     <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />

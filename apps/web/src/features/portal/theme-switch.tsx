@@ -12,7 +12,7 @@ export function ThemeSwitch(): ReactElement {
   const { theme, setTheme } = useTheme();
   const groupName = useId();
   return (
-    <fieldset className="flex rounded-panel bg-surface-muted p-1">
+    <fieldset className="flex flex-wrap rounded-panel bg-surface-muted p-1">
       <legend className="sr-only">Theme</legend>
       {THEME_OPTIONS.map(({ value, label, icon: Icon }) => (
         <label

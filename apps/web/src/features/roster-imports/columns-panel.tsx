@@ -57,8 +57,8 @@ export function ColumnsPanel({
           const { title, field } =
             corrections.find((item) => item.title === column.title) ?? column;
           return (
-            <li key={title} className="flex items-center gap-3">
-              <div className="min-w-0 flex-1">
+            <li key={title} className="flex flex-wrap items-center gap-x-3 gap-y-1">
+              <div className="min-w-0 flex-1 basis-[5rem]">
                 <p className="wrap-anywhere font-semibold text-sm">{title}</p>
                 <p title={column.example} className="truncate text-text-muted text-xs">
                   {column.example}
@@ -67,7 +67,7 @@ export function ColumnsPanel({
               <Select
                 label={`Read “${title}” as`}
                 isLabelHidden
-                className={`w-44 shrink-0 ${field ? '' : '[&_select]:text-text-muted'}`}
+                className={`w-[11rem] ${field ? '' : '[&_select]:text-text-muted'}`}
                 options={FIELD_OPTIONS}
                 value={field ?? ''}
                 onChange={(event) => correctColumn(title, event.target.value)}

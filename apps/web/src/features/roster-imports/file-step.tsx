@@ -15,8 +15,8 @@ import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Spinner } from '@foyer/web-ui/spinner';
 import { Columns3, Download, FileUp, RefreshCw, ShieldCheck } from 'lucide-react';
 import { type ChangeEvent, type ReactElement, useState } from 'react';
+import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
-import { formatCount } from './format-count';
 
 const TEMPLATE_URL = `data:text/csv,${encodeURIComponent('Unit,Building,Floor,Name,Email,Phone\r\n')}`;
 

@@ -6,7 +6,8 @@ import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { ArrowRight, Check, Mail, Printer } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactElement } from 'react';
-import { formatAdditions, formatCount } from './format-count';
+import { formatCount } from '../../components/text-format';
+import { formatAdditions } from './format-additions';
 import { StepHeading } from './step-heading';
 
 interface InviteStepProps {
@@ -33,11 +34,11 @@ export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement
             : 'Everything in the file was already in Foyer.'}
         </p>
       </div>
-      <ul className="flex flex-wrap justify-center gap-3 empty:hidden">
+      <ul className="flex max-w-full flex-wrap justify-center gap-3 empty:hidden">
         {channels.map(({ icon, count, text }) => (
           <li
             key={text}
-            className="flex w-56 items-center gap-3 rounded-panel border p-4 text-left"
+            className="flex w-[14rem] max-w-full items-center gap-3 rounded-panel border p-4 text-left"
           >
             <IconCircle icon={icon} />
             <p className="text-sm text-text-muted">

@@ -1,8 +1,8 @@
 import { Button } from '@foyer/web-ui/button';
-import { Card } from '@foyer/web-ui/card';
-import { EmptyState, type EmptyStateProps } from '@foyer/web-ui/empty-state';
+import { EmptyCard, type EmptyStateProps } from '@foyer/web-ui/empty-state';
 import { Table, type TableColumn } from '@foyer/web-ui/table';
 import { type ReactElement, useState } from 'react';
+import { formatNumber } from '../../components/text-format';
 
 const INITIAL_ROW_COUNT = 25;
 const ADDITIONAL_ROW_COUNT = 250;
@@ -14,7 +14,7 @@ interface PreviewTableProps<Row> {
   empty: EmptyStateProps;
 }
 
-/** Renders rows in portions, because a preview can have tens of thousands. */
+/** Renders rows in batches, because a preview can have tens of thousands. */
 export function PreviewTable<Row>({
   label,
   columns,
@@ -23,11 +23,7 @@ export function PreviewTable<Row>({
 }: PreviewTableProps<Row>): ReactElement {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   if (rows.length === 0) {
-    return (
-      <Card variant="panel">
-        <EmptyState {...empty} />
-      </Card>
-    );
+    return <EmptyCard {...empty} />;
   }
 
   const hiddenCount = rows.length - visibleCount;
@@ -36,14 +32,14 @@ export function PreviewTable<Row>({
       label={label}
       columns={columns}
       rows={rows.slice(0, visibleCount)}
-      getRowKey={(row) => rows.indexOf(row)}
+      getRowKey={(_row, index) => index}
       footer={
         hiddenCount > 0 && (
           <Button
             variant="ghost"
             onClick={() => setVisibleCount(visibleCount + ADDITIONAL_ROW_COUNT)}
           >
-            Show more ({hiddenCount.toLocaleString('en-US')} left)
+            Show more ({formatNumber(hiddenCount)} left)
           </Button>
         )
       }

@@ -9,30 +9,33 @@ import type { TableColumn } from '@foyer/web-ui/table';
 import { Tabs } from '@foyer/web-ui/tabs';
 import { Building2, CircleCheck, Users } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { formatNumber, formatPhone } from '../../components/text-format';
 import { PreviewTable } from './preview-table';
-
-const NOT_GIVEN = <span className="text-text-muted">Not given</span>;
 
 const RESULT_COLUMN: TableColumn<{ isNew: boolean }> = {
   header: 'Result',
+  stackedAs: 'status',
   renderCell: ({ isNew }) => (
     <StateChip tone={isNew ? 'success' : 'neutral'}>{isNew ? 'New' : 'In Foyer'}</StateChip>
   ),
 };
 
 const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
-  { header: 'Name', renderCell: (row) => <span className="font-semibold">{row.displayName}</span> },
+  { header: 'Name', stackedAs: 'title', renderCell: (row) => row.displayName },
   {
     header: 'Unit',
-    className: 'min-w-28',
+
     renderCell: ({ building, unitLabel }) => formatUnitName({ building, label: unitLabel }),
   },
   {
     header: 'Contact',
+    stackedAs: 'line',
     renderCell: ({ email, phone }) => (
       <>
-        <p>{email ?? phone}</p>
-        <p className="text-text-muted text-xs">{email ? phone : 'No email, so invite by letter'}</p>
+        <p>{email ?? formatPhone(phone)}</p>
+        <p className="text-text-muted text-xs">
+          {email ? formatPhone(phone) : 'No email, so invite by letter'}
+        </p>
       </>
     ),
   },
@@ -40,16 +43,16 @@ const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
 ];
 
 const UNIT_COLUMNS: TableColumn<RosterPreview['units'][number]>[] = [
-  { header: 'Unit', renderCell: (row) => <span className="font-semibold">{row.label}</span> },
-  { header: 'Building', renderCell: (row) => row.building || NOT_GIVEN },
-  { header: 'Floor', renderCell: (row) => row.floor ?? NOT_GIVEN },
+  { header: 'Unit', stackedAs: 'title', renderCell: (row) => row.label },
+  { header: 'Building', renderCell: (row) => row.building },
+  { header: 'Floor', renderCell: (row) => row.floor },
   RESULT_COLUMN,
 ];
 
 const NOTE_COLUMNS: TableColumn<RowNote>[] = [
-  { header: 'Row', className: 'whitespace-nowrap text-text-muted', renderCell: formatRowLocation },
-  { header: 'Contents', className: 'wrap-anywhere min-w-40', renderCell: (row) => row.summary },
-  { header: 'Reason', className: 'wrap-anywhere min-w-40', renderCell: (row) => row.reason },
+  { header: 'Row', className: 'text-text-muted', renderCell: formatRowLocation },
+  { header: 'Contents', stackedAs: 'title', renderCell: (row) => row.summary },
+  { header: 'Reason', className: 'min-w-40', renderCell: (row) => row.reason },
 ];
 
 function sortNewFirst<Row extends { isNew: boolean }>(rows: Row[]): Row[] {
@@ -57,7 +60,7 @@ function sortNewFirst<Row extends { isNew: boolean }>(rows: Row[]): Row[] {
 }
 
 function formatTabLabel(title: string, rows: unknown[]): string {
-  return `${title} (${rows.length.toLocaleString('en-US')})`;
+  return `${title} (${formatNumber(rows.length)})`;
 }
 
 export function PreviewTabs({ preview }: { preview: RosterPreview }): ReactElement {

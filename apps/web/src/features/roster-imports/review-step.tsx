@@ -11,9 +11,10 @@ import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { FileSpreadsheet } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
+import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
 import { ColumnsPanel } from './columns-panel';
-import { formatAdditions, formatCount } from './format-count';
+import { formatAdditions } from './format-additions';
 import { OptionsPanel } from './options-panel';
 import { PreviewTabs } from './preview-tabs';
 import { StepHeading } from './step-heading';
@@ -52,7 +53,7 @@ export function ReviewStep({
 
   return (
     <>
-      <Card variant="panel" className="flex flex-wrap items-center gap-3">
+      <Card variant="panel" className="flex flex-wrap items-center gap-3 max-sm:[&>button]:grow">
         <IconCircle icon={FileSpreadsheet} />
         <div className="min-w-0 flex-1 basis-48">
           <StepHeading className="truncate">{file.name}</StepHeading>

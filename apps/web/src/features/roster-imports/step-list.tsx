@@ -27,7 +27,7 @@ export function StepList({ currentStep }: StepListProps): ReactElement {
           )}
           <span
             className={mergeClassNames(
-              'flex size-7 items-center justify-center rounded-full border bg-surface text-xs',
+              'flex size-[1.75rem] items-center justify-center rounded-full border bg-surface text-xs',
               index < currentIndex && 'border-0 bg-success-subtle text-success',
               index === currentIndex && 'border-0 bg-accent text-on-accent',
             )}

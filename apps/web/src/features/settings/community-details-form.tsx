@@ -48,7 +48,7 @@ export function CommunityDetailsForm(): ReactElement {
     >
       <TextField label="Name" autoComplete="off" {...registerField('name')} />
       <TextField label="Street address" autoComplete="off" {...registerField('address')} />
-      <div className="grid gap-5 sm:grid-cols-2">
+      <div className="grid grid-cols-1 gap-5 sm:grid-cols-2">
         <TextField
           label="Latitude"
           type="number"

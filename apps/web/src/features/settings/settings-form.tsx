@@ -28,7 +28,7 @@ export function SettingsForm({
       </div>
       <Form className="md:col-span-2" {...formProps}>
         {children}
-        <div className="flex items-center justify-end gap-4">
+        <div className="flex flex-wrap items-center justify-end gap-4">
           {formProps.isDirty && <p className="text-sm text-warning">Not saved yet</p>}
           <Button
             type="submit"

@@ -47,9 +47,14 @@ export class CallPeers {
     }
   }
 
-  /** null closes every connection. */
   keepOnlyPeer(keptPeerId: string | null): void {
     this.removePeers([...this.peerById.keys()].filter((peerId) => peerId !== keptPeerId));
+  }
+
+  closeConnections(): void {
+    this.removePeers([...this.peerById.keys()]);
+    // A playing element keeps its audio output open, and a kiosk creates one for every call.
+    this.speaker.srcObject = null;
   }
 
   private replacePeer(

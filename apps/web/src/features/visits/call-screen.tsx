@@ -1,9 +1,11 @@
+import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { Hourglass, Mic, PhoneCall, PhoneMissed, PhoneOff, TriangleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from '../kiosks/camera-preview';
+import type { CameraStream } from '../kiosks/kiosk-media';
 import { DOOR_OPEN_CONTENT, type StatusContent, StatusScreen } from '../kiosks/status-screen';
 import { useCallTones } from './use-call-tones';
 import type { CallPhase, CallView } from './visitor-call';
@@ -15,7 +17,7 @@ function getStatusContent({ unit, phase }: CallView): StatusContent {
       icon: PhoneCall,
       tone: 'accent',
       title: `Calling ${unitName}`,
-      message: 'Please wait here. This can take up to 30 seconds.',
+      message: `Please wait here. This can take up to ${RING_TIMEOUT_MS / 1000} seconds.`,
     },
     connected: {
       icon: Mic,
@@ -60,7 +62,7 @@ function getStatusContent({ unit, phase }: CallView): StatusContent {
 
 interface CallScreenProps {
   call: CallView;
-  cameraStream: MediaStream | null;
+  cameraStream: CameraStream;
   onClose: () => void;
   onCallAgain: () => void;
 }
@@ -76,23 +78,23 @@ export function CallScreen({
 
   if (phase === 'calling' || phase === 'connected') {
     const cameraPreview = cameraStream && (
-      <div className="relative p-4">
+      <div className="relative aspect-4/5 h-[38dvh] max-h-[32rem] shrink-0">
         <div
           className={mergeClassNames(
-            'absolute inset-0 rounded-t-[9rem] rounded-b-[2.5rem] border-4',
+            'absolute inset-0 rounded-t-[50%_40%] rounded-b-[36px] border-4',
             phase === 'calling' ? 'border-accent motion-safe:animate-pulse' : 'border-success',
           )}
         />
         <CameraPreview
           stream={cameraStream}
-          className="h-80 w-64 rounded-t-[8rem] rounded-b-card"
+          className="absolute inset-3 size-[calc(100%-var(--spacing)*6)] rounded-t-[50%_39%] rounded-b-card"
         />
       </div>
     );
     return (
       <StatusScreen {...getStatusContent(call)} graphic={cameraPreview}>
         <Button
-          variant="danger"
+          variant="solidDanger"
           size="extraLarge"
           icon={<PhoneOff aria-hidden />}
           onClick={onClose}

@@ -105,7 +105,7 @@ export class VisitorCall {
 
   private endMedia(): void {
     this.isEnded = true;
-    this.peers.keepOnlyPeer(null);
+    this.peers.closeConnections();
     this.options.media.isInUse = false;
   }
 

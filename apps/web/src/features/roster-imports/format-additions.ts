@@ -1,6 +1,4 @@
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount } from '../../components/text-format';
 
 /** "2 units and 1 resident", without a part that is zero. Empty if both are. */
 export function formatAdditions(unitCount: number, residentCount: number): string {
