@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
 import { interceptMapbox, MAPBOX_TOKEN } from './support/mapbox';
@@ -8,7 +9,7 @@ function getDiagram(page) {
 }
 
 function expandDirections(page) {
-  return page.getByRole('button', { name: 'Directions to unit' }).click();
+  return clickButton(page, 'Directions to unit');
 }
 
 /** Opens a key page that has a Mapbox token. Requests to Mapbox are answered locally. */

@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureKeyPageLoad } from '../support/key-page-load';
 import { findAxeViolations } from './support/axe';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
+import { findHorizontalOverflow } from './support/overflow';
 
 const INVALID_TEXT = 'This key is no longer valid';
 const TODAY = '2030-06-03T18:00:00-07:00';
@@ -125,7 +127,7 @@ test('loading the link leaves a single-use key unused', async ({ page, backend }
 test('keeps the directions on screen after a single-use key is used', async ({ page, backend }) => {
   const { key } = await createKeyWithDirections(backend, { singleUse: true });
   await page.goto(key.url);
-  await page.getByRole('button', { name: 'Directions to unit' }).click();
+  await clickButton(page, 'Directions to unit');
 
   await getOpenButton(page).click();
 
@@ -212,11 +214,23 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
 
     await page.goto(key.url);
-    await page.getByRole('button', { name: 'Directions to unit' }).click();
+    await clickButton(page, 'Directions to unit');
 
     expect(await findAxeViolations(page)).toEqual([]);
   });
 }
+
+test('fits its window at 200% text size', async ({ page, context, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await page.goto(key.url);
+  await clickButton(page, 'Directions to unit');
+
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+
+  await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+  expect(await findHorizontalOverflow(page)).toEqual([]);
+});
 
 test('stays within its JavaScript budget until Open works', async ({ page, backend }) => {
   const { key } = await createKeyWithDirections(backend);

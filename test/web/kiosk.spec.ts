@@ -1,34 +1,10 @@
-import { createPairedKiosk, createUnpairedKiosk } from '@foyer/api/test/test-kiosks';
+import { createUnpairedKiosk } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
 import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
 import { findAxeViolations } from './support/axe';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
-
-const getHeading = (page, name) => page.getByRole('heading', { name });
-const getStartHeading = (page) => getHeading(page, 'Welcome to Maple Court');
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** Opens a paired kiosk in `page`. The resident lives in North 204. */
-async function openKiosk(backend, page) {
-  const community = await backend.createCommunity();
-  const door = await community.createOnlineDoor();
-  const unit = await community.createUnit({ label: '204' });
-  await community.createUnit({ label: '1204', building: 'East' });
-  await community.createUnit({ label: '3-B' });
-  const resident = await community.createResident({ unit, displayName: 'José O’Neill' });
-  const kiosk = await createPairedKiosk(community.manager, door);
-  await page.addInitScript(confineWebRtc);
-  await page.goto(`/kiosk#token=${kiosk.token}`);
-  await getStartHeading(page).waitFor();
-  return {
-    community,
-    door,
-    kiosk,
-    resident,
-    updateSettings: (settings) => resident.patch(`${community.path}/membership`, settings),
-    listCalls: async () => (await resident.get('/calls')).body,
-  };
-}
+import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
 
 test('pairs with a manager’s code and stays paired after a reload', async ({ backend, page }) => {
   const community = await backend.createCommunity();
@@ -63,16 +39,6 @@ test('asks for a code again once it is unpaired', async ({ backend, page }) => {
   await expect(getHeading(page, 'Set up this kiosk')).toBeVisible();
 });
 
-test('is out of service during an outage, and recovers by itself', async ({ backend, page }) => {
-  await openKiosk(backend, page);
-
-  await backend.stopApi();
-  await expect(getHeading(page, 'Out of service')).toBeVisible();
-  await backend.startApi();
-
-  await expect(getStartHeading(page)).toBeVisible();
-});
-
 test('the keypad lists the exact unit first', async ({ backend, page }) => {
   await openKiosk(backend, page);
 
@@ -93,14 +59,28 @@ test('search ignores case, accents and punctuation', async ({ backend, page }) =
   }
 });
 
-test('the directory and calling screens have no axe violation', async ({ backend, page }) => {
+test('the directory has no axe violation', async ({ backend, page }) => {
   await openKiosk(backend, page);
+
   expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the calling screen has no axe violation', async ({ backend, page }) => {
+  await openKiosk(backend, page);
 
   await clickButton(page, 'Call North 204');
+  await getHeading(page, 'Calling North 204').waitFor();
 
-  await expect(getHeading(page, 'Calling North 204')).toBeVisible();
   expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the PIN screen fits a display of 360 × 640', async ({ backend, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openKiosk(backend, page);
+
+  await clickButton(page, 'I have a PIN');
+
+  await expect(page.getByRole('button', { name: 'Open door' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a call has video before Accept, and audio both ways after it', async ({

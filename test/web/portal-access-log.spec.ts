@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { pressButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
@@ -89,7 +90,7 @@ test('clears the filters', async ({ page }) => {
   await getSelect(page, 'Method').selectOption('Bluetooth');
   await page.getByText('No entries match').waitFor();
 
-  await page.getByRole('button', { name: 'Clear filters' }).press('Enter');
+  await pressButton(page, 'Clear filters');
 
   await expect(getPersonCells(page)).toHaveText(['Jordan Lee', 'Marco Díaz']);
   await expect(getSelect(page, 'Method')).toHaveValue('');

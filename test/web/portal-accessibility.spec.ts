@@ -4,6 +4,7 @@ import { createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
 import { test } from './support/fixtures';
+import { findHorizontalOverflow } from './support/overflow';
 import { followSidebarLink, openPortal } from './support/portal';
 
 const PAGE_COUNT = 10;
@@ -54,12 +55,12 @@ async function findUnreachableControls(page) {
   return pendingControls.evaluate((controls) => [...controls].map((control) => control.outerHTML));
 }
 
-async function findHorizontalOverflow(page) {
+async function findNarrowWindowOverflow(page) {
   const originalSize = page.viewportSize();
   await page.setViewportSize({ width: 360, height: 640 });
-  const scrollWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+  const problems = await findHorizontalOverflow(page);
   await page.setViewportSize(originalSize);
-  return scrollWidth > 360 ? [`scrollWidth is ${scrollWidth}`] : [];
+  return problems;
 }
 
 for (const colorScheme of ['light', 'dark']) {
@@ -76,5 +77,5 @@ test('Tab reaches every control of every portal page', async ({ page }) => {
 });
 
 test('every portal page fits a window of 360 px', async ({ page }) => {
-  expect(await collectProblems(page, findHorizontalOverflow)).toEqual([]);
+  expect(await collectProblems(page, findNarrowWindowOverflow)).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { createPairedKiosk } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { clickButton, confirmAction, pressButton } from './support/buttons';
 import { test } from './support/fixtures';
-import { clickButton, openPortal } from './support/portal';
+import { openPortal } from './support/portal';
 
 async function openDevicePanel(page, community, deviceName) {
   await openPortal(page, community.manager, '/manage/doors');
@@ -12,15 +13,10 @@ async function openDevicePanel(page, community, deviceName) {
 
 async function openDoorForm(page, community) {
   await openPortal(page, community.manager, '/manage/doors');
-  await page.getByRole('button', { name: 'Add door' }).press('Enter');
+  await pressButton(page, 'Add door');
   const dialog = page.getByRole('dialog', { name: 'Add a door' });
   await expect(dialog.getByLabel('Name')).toBeFocused();
   return dialog;
-}
-
-async function confirmAction(page, label) {
-  await clickButton(page, label);
-  await clickButton(page.getByRole('alertdialog'), label);
 }
 
 test('a door is added by keyboard, and focus returns to the page', async ({ page, backend }) => {
@@ -44,16 +40,23 @@ test('closing a panel returns focus to its row', async ({ page, backend }) => {
   await expect(page.getByRole('button', { name: 'Garage' })).toBeFocused();
 });
 
-test('a refused door form keeps its values and marks the field', async ({ page, backend }) => {
-  const dialog = await openDoorForm(page, await backend.createCommunity());
+test.describe('a door form that lacks its building', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const dialog = await openDoorForm(page, await backend.createCommunity());
+    await dialog.getByLabel('Name').fill('Lobby');
+    await dialog.getByLabel('Who may open it').selectOption('Residents of one building');
+    await clickButton(dialog, 'Add door');
+    await dialog.getByRole('alert').waitFor();
+  });
 
-  await dialog.getByLabel('Name').fill('Lobby');
-  await dialog.getByLabel('Who may open it').selectOption('Residents of one building');
-  await clickButton(dialog, 'Add door');
+  test('marks that field and keeps the others', async ({ page }) => {
+    await expect(page.getByLabel('Building')).toHaveAccessibleDescription(/Choose the building/);
+    await expect(page.getByLabel('Name')).toHaveValue('Lobby');
+  });
 
-  await expect(dialog.getByLabel('Building')).toHaveAccessibleDescription(/Choose the building/);
-  await expect(dialog.getByLabel('Name')).toHaveValue('Lobby');
-  expect(await findAxeViolations(page)).toEqual([]);
+  test('has no axe violation', async ({ page }) => {
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('closing an edited form asks before discarding it', async ({ page, backend }) => {
@@ -85,17 +88,31 @@ test('limiting a door to one building removes it for other residents', async ({
   expect((await northResident.get(`${community.path}/doors`)).body.items).toEqual([]);
 });
 
-test('a test unlock pulses the relay and keeps the focus', async ({ page, backend }) => {
+/** Resolves with the door once its panel reports the opening. */
+async function runTestUnlock(page, backend) {
   const community = await backend.createCommunity();
   const door = await community.createOnlineDoor({ name: 'Garage' });
-  const panel = await openDevicePanel(page, community, 'Garage');
-  const button = panel.getByRole('button', { name: 'Test unlock' });
+  await openDevicePanel(page, community, 'Garage');
+  await pressButton(page, 'Test unlock');
+  await page.getByText('The door opened').waitFor();
+  return door;
+}
 
-  await button.press('Enter');
+test('a test unlock pulses the relay', async ({ page, backend }) => {
+  const door = await runTestUnlock(page, backend);
 
-  await expect(panel).toContainText('The door opened');
   expect(await door.getPulseCount()).toBe(1);
-  await expect(button).toBeFocused();
+});
+
+test('a button keeps the focus while its action runs', async ({ page, backend }) => {
+  await runTestUnlock(page, backend);
+
+  await expect(page.getByRole('button', { name: 'Test unlock' })).toBeFocused();
+});
+
+test('a door’s panel has no axe violation', async ({ page, backend }) => {
+  await runTestUnlock(page, backend);
+
   expect(await findAxeViolations(page)).toEqual([]);
 });
 

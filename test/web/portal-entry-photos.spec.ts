@@ -1,6 +1,7 @@
 import { connectKiosk, createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { pressButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
@@ -22,7 +23,7 @@ test.beforeEach(async ({ page, backend }) => {
 });
 
 function submitRecall(page) {
-  return page.getByRole('button', { name: 'Show photos', exact: true }).press('Enter');
+  return pressButton(page, 'Show photos');
 }
 
 function getTiles(page) {

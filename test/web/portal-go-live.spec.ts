@@ -3,8 +3,9 @@ import { expect } from '@playwright/test';
 import { installController } from '../support/controller-process';
 import { openPreview, signInToPreview, startPreviewServer } from '../support/preview';
 import { startWebsite } from '../support/website';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
-import { clickButton, followSidebarLink, signInToPortal } from './support/portal';
+import { followSidebarLink, signInToPortal } from './support/portal';
 
 const MANAGER_EMAIL = 'morgan@example.com';
 const RESIDENT_EMAIL = 'ana@example.com';

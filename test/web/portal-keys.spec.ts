@@ -1,6 +1,7 @@
 import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { pressButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
@@ -18,13 +19,13 @@ async function openActiveKeys(page, backend, keyInput = {}) {
 }
 
 async function openKeyPanel(page) {
-  await page.getByRole('button', { name: 'Jordan Lee' }).press('Enter');
+  await pressButton(page, 'Jordan Lee');
   await page.getByRole('dialog').getByText('Gate').waitFor();
 }
 
 async function openConfirmation(page) {
   await openKeyPanel(page);
-  await page.getByRole('button', { name: 'Revoke key' }).press('Enter');
+  await pressButton(page, 'Revoke key');
   await page.getByRole('alertdialog').waitFor();
 }
 
@@ -70,7 +71,7 @@ test('revokes a key with the keyboard, so that its holder is refused', async ({
   const { key, door } = await openActiveKeys(page, backend);
   await openConfirmation(page);
 
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Revoke key' }).press('Enter');
+  await pressButton(page.getByRole('alertdialog'), 'Revoke key');
 
   await expect(page.getByText('No active keys')).toBeVisible();
   expect((await unlockWithKey(key, door)).body.code).toBe('revoked');

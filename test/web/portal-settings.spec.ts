@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
-import { clickButton, followSidebarLink, openPortal } from './support/portal';
+import { followSidebarLink, openPortal } from './support/portal';
 
 test('the details and time zone are saved', async ({ page, backend }) => {
   const { manager, path } = await backend.createCommunity();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { clickButton, confirmAction } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
@@ -20,10 +21,6 @@ async function createListedUnit(community, label, email = '') {
     .expect(201);
 }
 
-function confirmAction(page, name) {
-  return page.getByRole('alertdialog').getByRole('button', { name }).click();
-}
-
 test('a partner who is approved in the portal joins and opens the door', async ({
   page,
   backend,
@@ -38,7 +35,7 @@ test('a partner who is approved in the portal joins and opens the door', async (
   });
   await openPortal(page, community.manager, '/manage/units');
 
-  await page.getByRole('button', { name: 'Approve and invite' }).click();
+  await clickButton(page, 'Approve and invite');
   await partner.post('/memberships', {
     inviteCode: await waitForInviteCode(backend, partner.email),
   });
@@ -59,7 +56,6 @@ test('a request that is declined in the portal shows as declined to the resident
   });
   await openPortal(page, community.manager, '/manage/units');
 
-  await page.getByRole('button', { name: 'Decline' }).click();
   await confirmAction(page, 'Decline');
 
   await expect(page.getByText('Request declined')).toBeVisible();
@@ -75,17 +71,16 @@ test('a manager adds a unit and a resident, then sends and revokes an invite', a
   const community = await backend.createCommunity();
   const hannah = await backend.createUser();
   await openPortal(page, community.manager, '/manage/units');
-  await page.getByRole('button', { name: 'Add unit' }).click();
+  await clickButton(page, 'Add unit');
   await page.getByLabel('Unit number').fill('007');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Add resident' }).click();
+  await clickButton(page, 'Add resident');
   await page.getByLabel('Name', { exact: true }).fill('Hannah Weiss');
   await page.getByLabel('Email (optional)').fill(hannah.email);
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Send invite' }).click();
+  await clickButton(page, 'Send invite');
   const inviteCode = await waitForInviteCode(backend, hannah.email);
 
-  await page.getByRole('button', { name: 'Revoke' }).click();
   await confirmAction(page, 'Revoke');
 
   await expect(page.getByText('No open invites.')).toBeVisible();
@@ -102,9 +97,8 @@ test('a resident found by search is moved out and appears in the unit’s log', 
   await openPortal(page, community.manager, '/manage/units');
   await page.getByRole('searchbox').fill('silva');
   await expect(page.getByRole('row')).toHaveCount(2);
-  await page.getByRole('button', { name: 'North 204' }).click();
+  await clickButton(page, 'North 204');
 
-  await page.getByRole('button', { name: 'Move out' }).click();
   await confirmAction(page, 'Move out');
 
   await expect(page.getByText('Moved out by Morgan Reyes')).toBeVisible();
@@ -116,7 +110,7 @@ test('a unit’s panel has no axe violation', async ({ page, backend }) => {
   await community.manager.post(`${community.path}/invite-letters`, {});
   await openPortal(page, community.manager, '/manage/units');
 
-  await page.getByRole('button', { name: 'North 101' }).click();
+  await clickButton(page, 'North 101');
 
   await expect(page.getByText('Printed letter')).toBeVisible();
   await expect.poll(() => findAxeViolations(page)).toEqual([]);
@@ -128,28 +122,34 @@ test('Invite by email says how many it will send, and sends them', async ({ page
   await createListedUnit(community, '101', email);
   await createListedUnit(community, '102');
   await openPortal(page, community.manager, '/manage/units');
-  await page.getByRole('button', { name: 'Invite by email' }).click();
+  await clickButton(page, 'Invite by email');
   await expect(page.getByText('This goes to 1 resident')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Send invites' }).click();
+  await clickButton(page, 'Send invites');
 
   await expect.poll(() => backend.listMessages(email)).toHaveLength(1);
 });
 
-test('letters print on one page each', async ({ page, backend }) => {
-  const community = await backend.createCommunity();
-  for (const label of ['101', '102', '103']) await createListedUnit(community, label);
-  await openPortal(page, community.manager, '/manage/units');
-  await page.getByRole('button', { name: 'Print letters' }).click();
-  await page.getByRole('button', { name: 'Create letters' }).click();
-  await expect(page.getByRole('article')).toHaveCount(3);
+test.describe('three invite letters', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    for (const label of ['101', '102', '103']) await createListedUnit(community, label);
+    await openPortal(page, community.manager, '/manage/units');
+    await clickButton(page, 'Print letters');
+    await clickButton(page, 'Create letters');
+    await page.getByRole('heading', { name: '3 invite letters' }).waitFor();
+  });
 
-  for (const format of ['Letter', 'A4']) {
-    const pdf = await page.pdf({ format });
+  test('print on one page each', async ({ page }) => {
+    for (const format of ['Letter', 'A4']) {
+      const pdf = await page.pdf({ format });
+      expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
+    }
+  });
 
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
-  }
-  expect(await findAxeViolations(page)).toEqual([]);
+  test('have no axe violation', async ({ page }) => {
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('the last manager cannot be removed', async ({ page, backend }) => {
@@ -157,22 +157,8 @@ test('the last manager cannot be removed', async ({ page, backend }) => {
   await community.createManager({ displayName: 'Sam Ito' });
   await openPortal(page, community.manager, '/manage/managers');
 
-  await page.getByRole('row', { name: 'Sam Ito' }).getByRole('button', { name: 'Remove' }).click();
-  await confirmAction(page, 'Remove');
+  await confirmAction(page, 'Remove', page.getByRole('row', { name: 'Sam Ito' }));
 
   await expect(page.getByText('Only manager')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Remove' })).toHaveCount(0);
-});
-
-test('the join page shows the code of its link', async ({ page }) => {
-  await page.goto('/join#abcd-efgh-jkmn');
-
-  await expect(page.getByText('ABCD-EFGH-JKMN')).toBeVisible();
-  expect(await findAxeViolations(page)).toEqual([]);
-});
-
-test('the join page explains a truncated link', async ({ page }) => {
-  await page.goto('/join#ABCD-EF');
-
-  await expect(page.getByRole('heading', { name: 'This invite link is incomplete' })).toBeVisible();
 });

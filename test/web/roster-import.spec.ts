@@ -5,13 +5,16 @@ import { openPortal } from './support/portal';
 
 const LINES = ['Unit,Name,Status', '1,Ada Obi,Current', '2,Bo Park,Past'];
 
-const chooseFile = (page, lines) =>
-  page.getByLabel('Roster file').setInputFiles({
+function chooseFile(page, lines) {
+  return page.getByLabel('Roster file').setInputFiles({
     name: 'roster.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\n')),
   });
-const getImportButton = (page) => page.getByRole('button', { name: /^Import/ });
+}
+function getImportButton(page) {
+  return page.getByRole('button', { name: /^Import/ });
+}
 
 test.beforeEach(async ({ page, backend }) => {
   const community = await backend.createCommunity();

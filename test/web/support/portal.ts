@@ -1,5 +1,5 @@
 import type { TestUser } from '@foyer/api/test/factories';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { LOOPBACK_HOST } from '../../support/loopback';
 
 /** Resolves when the page shows its heading and no loading indicator. */
@@ -38,10 +38,6 @@ export async function signInToPortal(
   await page.keyboard.type(`${email}\n`);
   await expect(page.getByLabel('6-digit code')).toBeFocused();
   await page.keyboard.type(`${await getSignInCode()}\n`);
-}
-
-export function clickButton(scope: Page | Locator, name: string | RegExp): Promise<void> {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 export async function followSidebarLink(page: Page, name: string): Promise<void> {
