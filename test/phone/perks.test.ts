@@ -2,13 +2,13 @@ import {
   adjustPoints,
   createCoupon,
   createEvent,
-  createResolvedTicket,
   createReward,
   getBalance,
   getRewardPath,
   markCouponUsed,
   redeemReward,
 } from '@foyer/api/test/perks-factories';
+import { createTicket } from '@foyer/api/test/ticket-factories';
 import { scanQrCode } from '@foyer/mobile/test/support/fake-qr-scanner';
 import { enterText, pressAlertButton, pressButton } from '@foyer/mobile/test/support/interactions';
 import { findQrCodeValue } from '@foyer/mobile/test/support/qr-codes';
@@ -90,7 +90,7 @@ describe('a resident', () => {
   });
 
   it('earns points by rating a resolved request', async () => {
-    const ticket = await createResolvedTicket(community, resident);
+    const ticket = await createTicket(community, resident, { state: 'resolved' });
     await renderPhone(backend, { user: resident, path: `/tickets/${ticket.id}` });
 
     await pressControl('radio', '4 of 5 stars');

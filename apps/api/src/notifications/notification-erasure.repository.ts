@@ -1,8 +1,8 @@
-import { eq, lt, sql } from 'drizzle-orm';
+import { and, eq, exists, lt, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
-import { prepareQueryVariants } from '../database/prepare-query-variants';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 
 const deleteMutedTypesQuery = prepareQuery('delete_muted_notification_types', (orm) =>
@@ -15,29 +15,47 @@ export async function deleteMutedTypes(executor: Executor, userId: string): Prom
   await deleteMutedTypesQuery(executor).execute({ userId });
 }
 
-const deleteNotificationsQuery = prepareQueryVariants(
-  'delete_notifications',
-  {
-    inInbox: eq(notifications.membershipId, sql.placeholder('membershipId')),
-    forManagers: eq(notifications.role, 'manager'),
-    ofSubjects: isAnyOf(notifications.subjectId, 'subjectIds'),
-  },
-  (orm, condition) => orm.delete(notifications).where(condition),
+const deleteUnauthorizedQuery = prepareQuery('delete_unauthorized_notifications', (orm) => {
+  const isForFormerRole = and(eq(notifications.role, 'manager'), eq(memberships.role, 'resident'));
+  const unauthorizedRecipient = orm
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.id, notifications.membershipId),
+        or(not(isCurrentMembership), isForFormerRole),
+      ),
+    );
+  return orm
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.membershipId, sql.placeholder('membershipId')),
+        exists(unauthorizedRecipient),
+      ),
+    );
+});
+
+/**
+ * Deletes all notifications of an ended membership. For a resident, it deletes those that they
+ * received as a manager, which quote other residents.
+ */
+export async function deleteUnauthorizedNotifications(
+  executor: Executor,
+  membershipId: string,
+): Promise<void> {
+  await deleteUnauthorizedQuery(executor).execute({ membershipId });
+}
+
+const deleteBySubjectQuery = prepareQuery('delete_subject_notifications', (orm) =>
+  orm.delete(notifications).where(isAnyOf(notifications.subjectId, 'subjectIds')),
 );
-
-export async function deleteInbox(executor: Executor, membershipId: string): Promise<void> {
-  await deleteNotificationsQuery(executor, 'inInbox').execute({ membershipId });
-}
-
-export async function deleteManagerInbox(executor: Executor, membershipId: string): Promise<void> {
-  await deleteNotificationsQuery(executor, 'inInbox', 'forManagers').execute({ membershipId });
-}
 
 export async function deleteSubjectNotifications(
   executor: Executor,
   subjectIds: string[],
 ): Promise<void> {
-  await deleteNotificationsQuery(executor, 'ofSubjects').execute({ subjectIds });
+  await deleteBySubjectQuery(executor).execute({ subjectIds });
 }
 
 export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {

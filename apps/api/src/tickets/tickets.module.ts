@@ -13,6 +13,5 @@ import { TicketsService } from './tickets.service';
   imports: [MembershipsModule, NotificationsModule, PhotosModule, UsersModule],
   controllers: [TicketsController],
   providers: [TicketCommentsService, TicketErasureService, TicketUpdatesService, TicketsService],
-  exports: [TicketsService],
 })
 export class TicketsModule {}

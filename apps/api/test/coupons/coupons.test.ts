@@ -120,6 +120,16 @@ it('changes only the fields of a PATCH', async () => {
   expect(response.body).toEqual({ ...coupon, title: 'Free refill' });
 });
 
+it('changes expiresAt to a time with an offset', async () => {
+  const { manager, coupon } = await createFixture();
+
+  const response = await manager.patch(getCouponPath(coupon), {
+    expiresAt: '2099-03-05T09:00:00-08:00',
+  });
+
+  expect(response.body.expiresAt).toBe('2099-03-05T17:00:00.000Z');
+});
+
 it.each([
   ['current', 0],
   ['all', 1],
@@ -133,12 +143,19 @@ it.each([
 });
 
 describe('a removed coupon', () => {
-  it('can be neither listed nor used', async () => {
+  it('is not listed', async () => {
     const { community, manager, resident, coupon } = await createFixture();
 
     await manager.delete(getCouponPath(coupon));
 
     expect((await resident.get(`${community.path}/coupons`)).body.items).toEqual([]);
+  });
+
+  it('cannot be used', async () => {
+    const { manager, resident, coupon } = await createFixture();
+
+    await manager.delete(getCouponPath(coupon));
+
     expect((await markCouponUsed(resident, coupon)).status).toBe(404);
   });
 

@@ -5,6 +5,7 @@ import {
   createEmail,
   getHousehold,
   joinWithCode,
+  listNotifications,
   moveOut,
   receiveInviteCode,
 } from '../support/resident-factories';
@@ -29,15 +30,14 @@ async function createFixture() {
     decideRequest: (state) =>
       manager.post(`${path}/household-requests/${request.id}/decision`, { state }),
     getOwnHousehold: async (member) => (await member.get(`${path}/household`)).body,
-    listInbox: async (member) => (await member.get(`${path}/notifications`)).body.items,
   };
 }
 
 describe('a request', () => {
   it('notifies the managers', async () => {
-    const { community, request, listInbox } = await createFixture();
+    const { community, request } = await createFixture();
 
-    expect(await listInbox(community.manager)).toMatchObject([
+    expect(await listNotifications(community, community.manager)).toMatchObject([
       {
         body: 'Ana Silva asks to add Jo Park',
         subject: { kind: 'household_request', id: request.id },
@@ -135,11 +135,13 @@ describe('an approval', () => {
 
 describe('a declined request', () => {
   it('notifies the requester', async () => {
-    const { ana, decideRequest, listInbox } = await createFixture();
+    const { community, ana, decideRequest } = await createFixture();
 
     await decideRequest('declined').expect(200);
 
-    expect(await listInbox(ana)).toMatchObject([{ title: 'Household request declined' }]);
+    expect(await listNotifications(community, ana)).toMatchObject([
+      { title: 'Household request declined' },
+    ]);
   });
 
   it('cannot be approved afterwards', async () => {

@@ -6,6 +6,7 @@ import {
   createUnit,
   createUser,
 } from '../support/factories';
+import { joinWithCode } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 
 const api = await setUpTestApi();
@@ -21,8 +22,8 @@ async function createInvite(input = {}) {
   return response.body;
 }
 
-async function acceptInvite(inviteCode, user?) {
-  return (user ?? (await createUser(api))).post('/memberships', { inviteCode });
+function acceptInvite(inviteCode, user) {
+  return user.post('/memberships', { inviteCode });
 }
 
 describe('creating an invite', () => {
@@ -43,7 +44,7 @@ describe('an invite code', () => {
   it('joins the unit whatever its case, spaces and dashes', async () => {
     const { inviteCode } = await createInvite();
 
-    const response = await acceptInvite(` ${inviteCode.toLowerCase().replace('-', ' ')} `);
+    const response = await joinWithCode(api, ` ${inviteCode.toLowerCase().replace('-', ' ')} `);
 
     expect(response.body).toMatchObject({
       role: 'resident',
@@ -58,7 +59,9 @@ describe('an invite code', () => {
   ])('created with %j admits %i of 10 concurrent users', async (input, expectedCount) => {
     const { inviteCode } = await createInvite(input);
 
-    const responses = await Promise.all(Array.from({ length: 10 }, () => acceptInvite(inviteCode)));
+    const responses = await Promise.all(
+      Array.from({ length: 10 }, () => joinWithCode(api, inviteCode)),
+    );
 
     expect(responses.filter((response) => response.ok)).toHaveLength(expectedCount);
   });
@@ -68,7 +71,7 @@ describe('an invite code', () => {
 
     api.clock.advanceBy({ days: 30 });
 
-    expect((await acceptInvite(inviteCode)).body.code).toBe('invalid_invite_code');
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
   });
 
   it('stops working when it is revoked', async () => {
@@ -76,7 +79,7 @@ describe('an invite code', () => {
 
     await community.manager.delete(`${community.path}/invites/${id}`).expect(204);
 
-    expect((await acceptInvite(inviteCode)).body.code).toBe('invalid_invite_code');
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
   });
 
   it('is refused after the user has entered 10 wrong codes', async () => {
@@ -118,6 +121,6 @@ describe('an invite code', () => {
     const refusal = await acceptInvite(inviteCode, await createResident(community));
 
     expect(refusal.body.code).toBe('already_in_another_unit');
-    expect((await acceptInvite(inviteCode)).status).toBe(201);
+    expect((await joinWithCode(api, inviteCode)).status).toBe(201);
   });
 });

@@ -7,10 +7,12 @@ import {
   createUnit,
 } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
+import { sendBeforeCommit } from '../support/races';
 import {
   createEmail,
   createLetters,
   joinWithCode,
+  listNotifications,
   moveOut,
   receiveInviteCode,
 } from '../support/resident-factories';
@@ -93,15 +95,18 @@ it.each([
   expect((await sam.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
 });
 
-it('keeps a removed manager from rejoining with a resident code that they created', async () => {
-  const { community, sam } = await createFixture();
-  const input = { role: 'resident', unitId: (await createUnit(community)).id };
-  const { inviteCode } = (await sam.post(`${community.path}/invites`, input).expect(201)).body;
+it.each(['resident', 'manager'])(
+  'revokes a %s code that a removed manager created',
+  async (role) => {
+    const { community, sam } = await createFixture();
+    const input = { role, unitId: (await createUnit(community)).id };
+    const { inviteCode } = (await sam.post(`${community.path}/invites`, input).expect(201)).body;
 
-  await moveOut(community, sam);
+    await moveOut(community, sam);
 
-  expect((await sam.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
-});
+    expect((await sam.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
+  },
+);
 
 it('keeps the letters of a removed manager valid', async () => {
   const { community } = await createFixture();
@@ -114,13 +119,12 @@ it('keeps the letters of a removed manager valid', async () => {
 
 it('removes other residents’ tickets from a demoted manager’s inbox', async () => {
   const { community, sam } = await createFixture();
-  const listInbox = async () => (await sam.get(`${community.path}/notifications`)).body.items;
   await createTicket(community, await createResident(community));
-  expect(await listInbox()).toHaveLength(1);
+  expect(await listNotifications(community, sam)).toHaveLength(1);
 
   await changeRole(community, sam, 'resident').expect(204);
 
-  expect(await listInbox()).toEqual([]);
+  expect(await listNotifications(community, sam)).toEqual([]);
 });
 
 it('refuses to demote a manager who has no unit', async () => {
@@ -131,13 +135,14 @@ it('refuses to demote a manager who has no unit', async () => {
   );
 });
 
-it('keeps one manager when a demotion races a removal', async () => {
+it('keeps one manager when two give up the role at once', async () => {
   const { community, sam } = await createFixture();
 
-  const responses = await Promise.all([
-    changeRole(community, sam, 'resident', sam),
-    community.manager.delete(`${community.path}/memberships/${community.manager.membershipId}`),
-  ]);
+  const [, response] = await sendBeforeCommit(
+    api,
+    () => moveOut(community, community.manager),
+    () => changeRole(community, sam, 'resident', sam),
+  );
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([204, 409]);
+  expect(response.body.code).toBe('last_manager');
 });

@@ -10,7 +10,13 @@ import {
 } from '../support/factories';
 import { adjustPoints, createReward, redeemReward } from '../support/perks-factories';
 import { sendBeforeCommit } from '../support/races';
-import { addResident, createEmail, createLetters, moveOut } from '../support/resident-factories';
+import {
+  addResident,
+  createEmail,
+  createLetters,
+  listNotifications,
+  moveOut,
+} from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { createTicket, TICKET_INPUT } from '../support/ticket-factories';
 
@@ -19,6 +25,13 @@ const JO = { displayName: 'Jo Park', email: 'jo@example.com' };
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
 const { manager, path } = community;
+
+async function runDelayedJobs() {
+  await api.runQuery(
+    'select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs',
+  );
+  await api.runDueJobs();
+}
 
 describe('a resident whose move-out is committing', () => {
   async function createFixture() {
@@ -77,6 +90,21 @@ it('withdraws the permission to enter of a ticket that commits during the move-o
   );
 
   expect((await manager.get(ticket.path)).body.permissionToEnter).toBe(false);
+});
+
+it('deletes a notification that was stored while its recipient’s move-out committed', async () => {
+  const [sam, ana] = [await createManager(community), await createResident(community)];
+  await sendBeforeCommit(
+    api,
+    () => moveOut(community, sam),
+    () => createTicket(community, ana),
+  );
+
+  await runDelayedJobs();
+
+  expect(
+    await api.runQuery('select from notifications where membership_id = $1', [sam.membershipId]),
+  ).toEqual([]);
 });
 
 describe('a manager who is being demoted', () => {
@@ -138,6 +166,20 @@ describe('a manager who is being demoted', () => {
     );
 
     expect((await sam.post('/memberships', invite.body)).body.code).toBe('invalid_invite_code');
+  });
+
+  it('loses the notification of a ticket that was submitted meanwhile', async () => {
+    const { sam } = await createFixture();
+    const ana = await createResident(community);
+    await sendBeforeCommit(
+      api,
+      () => demoteManager(sam),
+      () => createTicket(community, ana),
+    );
+
+    await runDelayedJobs();
+
+    expect(await listNotifications(community, sam)).toEqual([]);
   });
 
   it('cannot publish a video whose upload began earlier', async () => {

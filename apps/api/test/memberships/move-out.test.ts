@@ -110,6 +110,11 @@ describe('a move-out', () => {
   it.each([
     ['letter', async (unit) => (await createLetters(community, { unitId: unit.id }))[0].inviteCode],
     ['email invite', async (unit) => emailResident(community, await addResident(community, unit))],
+    [
+      'code',
+      async ({ id }) =>
+        (await manager.post(`${path}/invites`, { role: 'resident', unitId: id })).body.inviteCode,
+    ],
   ])('revokes the unit’s unused %s', async (_name, createCode) => {
     const ana = await createResident(community);
     const inviteCode = await createCode(ana.unit);
@@ -117,6 +122,12 @@ describe('a move-out', () => {
     await moveOut(community, ana);
 
     expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
+  });
+
+  it('gives 404 for another community’s member', async () => {
+    const { membershipId } = await createResident(await createTestCommunity(api));
+
+    expect((await manager.delete(`${path}/memberships/${membershipId}`)).status).toBe(404);
   });
 
   it('leaves a housemate’s key working', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { NoticeFanOutService } from '../../src/notices/notice-fan-out.service';
 import { NotificationsService } from '../../src/notifications/notifications.service';
 import { createResident, createTestCommunity } from '../support/factories';
+import { listNotifications } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 
 const WATER_NOTICE = { kind: 'maintenance', title: 'Water off', body: 'From nine until noon.' };
@@ -23,7 +24,7 @@ async function createNoticeFixture() {
       return (await manager.post(`${path}/notices`, { ...WATER_NOTICE, ...input })).body;
     },
     listNotices: async (query = {}) => (await resident.get(`${path}/notices`).query(query)).body,
-    listInbox: async () => (await resident.get(`${path}/notifications`)).body.items,
+    listInbox: () => listNotifications(community, resident),
   };
 }
 
@@ -32,8 +33,8 @@ function getTitles(page) {
 }
 
 describe('posting', () => {
-  it('notifies residents and sets pushSent', async () => {
-    const { postNotice, listNotices, listInbox } = await createNoticeFixture();
+  it('notifies residents', async () => {
+    const { postNotice, listInbox } = await createNoticeFixture();
 
     const notice = await postNotice();
     await api.runDueJobs();
@@ -45,6 +46,14 @@ describe('posting', () => {
         subject: { kind: 'notice', id: notice.id },
       },
     ]);
+  });
+
+  it('sets pushSent once residents are notified', async () => {
+    const { postNotice, listNotices } = await createNoticeFixture();
+
+    await postNotice();
+    await api.runDueJobs();
+
     expect((await listNotices()).items).toMatchObject([{ pushSent: true }]);
   });
 
@@ -84,10 +93,14 @@ describe('posting', () => {
   });
 
   it.each([
-    [{ kind: 'event' }, { startsAt: 'Choose when the event starts' }],
-    [{ title: '  ' }, { title: 'Enter a title' }],
-    [{ body: 'a'.repeat(4001) }, { body: 'Use at most 4000 characters' }],
-  ])('refuses invalid input %# with a field error', async (input, expectedErrors) => {
+    ['an event without a start', { kind: 'event' }, { startsAt: 'Choose when the event starts' }],
+    ['a blank title', { title: '  ' }, { title: 'Enter a title' }],
+    [
+      'a body of 4,001 characters',
+      { body: 'a'.repeat(4001) },
+      { body: 'Use at most 4000 characters' },
+    ],
+  ])('refuses %s', async (_description, input, expectedErrors) => {
     const { postNotice } = await createNoticeFixture();
 
     expect((await postNotice(input)).fieldErrors).toEqual(expectedErrors);
@@ -126,14 +139,22 @@ describe('editing and deleting', () => {
     expect(response.body.fieldErrors).toEqual({ startsAt: 'Choose when the event starts' });
   });
 
-  it('removes a deleted notice from the list and the inbox', async () => {
-    const { manager, path, postNotice, listNotices, listInbox } = await createNoticeFixture();
+  it('removes a deleted notice from the list', async () => {
+    const { manager, path, postNotice, listNotices } = await createNoticeFixture();
+    const notice = await postNotice();
+
+    await manager.delete(`${path}/notices/${notice.id}`).expect(204);
+
+    expect((await listNotices()).items).toEqual([]);
+  });
+
+  it('removes a deleted notice from the inbox', async () => {
+    const { manager, path, postNotice, listInbox } = await createNoticeFixture();
     const notice = await postNotice();
     await api.runDueJobs();
 
     await manager.delete(`${path}/notices/${notice.id}`);
 
-    expect(getTitles(await listNotices())).toEqual([]);
     expect(await listInbox()).toEqual([]);
   });
 

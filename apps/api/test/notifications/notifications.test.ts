@@ -4,6 +4,7 @@ import { PushGateway } from '../../src/adapters/push-gateway';
 import { NotificationsService } from '../../src/notifications/notifications.service';
 import { PushOutboxService } from '../../src/notifications/push-outbox.service';
 import { createManager, createResident, createTestCommunity } from '../support/factories';
+import { listNotifications, moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { connectSocket, waitForEvent } from '../support/test-sockets';
 
@@ -41,10 +42,6 @@ function notifyMember(member, content = {}) {
   return notifyRecipients({ membershipIds: [member.membershipId] }, content);
 }
 
-async function listInbox(member) {
-  return (await member.get(`${community.path}/notifications`)).body.items;
-}
-
 async function getUnreadCount(member) {
   return (await member.get(`${community.path}/home`)).body.unreadNotificationCount;
 }
@@ -63,7 +60,10 @@ describe('the inbox', () => {
     api.clock.advanceBy({ minutes: 1 });
     await notifyMember(resident, { title: 'Second' });
 
-    expect(await listInbox(resident)).toMatchObject([{ title: 'Second' }, { title: 'First' }]);
+    expect(await listNotifications(community, resident)).toMatchObject([
+      { title: 'Second' },
+      { title: 'First' },
+    ]);
   });
 
   it('stores nothing when the write that it announces rolls back', async () => {
@@ -75,7 +75,7 @@ describe('the inbox', () => {
     });
 
     await expect(write).rejects.toThrow('Write failed');
-    expect(await listInbox(resident)).toEqual([]);
+    expect(await listNotifications(community, resident)).toEqual([]);
   });
 
   it('truncates a long body between code points', async () => {
@@ -83,13 +83,15 @@ describe('the inbox', () => {
 
     await notifyMember(resident, { body: '🔧'.repeat(201) });
 
-    expect(await listInbox(resident)).toMatchObject([{ body: `${'🔧'.repeat(199)}…` }]);
+    expect(await listNotifications(community, resident)).toMatchObject([
+      { body: `${'🔧'.repeat(199)}…` },
+    ]);
   });
 
   it('lowers the unread count when one notification is read', async () => {
     const resident = await createResident(community);
     await Promise.all([notifyMember(resident), notifyMember(resident)]);
-    const [notification] = await listInbox(resident);
+    const [notification] = await listNotifications(community, resident);
 
     await resident.post(`${community.path}/notifications/${notification.id}/read`);
 
@@ -110,7 +112,7 @@ describe('the inbox', () => {
     const resident = await createResident(community);
     const neighbor = await createResident(community);
     await notifyMember(resident);
-    const [notification] = await listInbox(resident);
+    const [notification] = await listNotifications(community, resident);
 
     const response = await neighbor.post(`${community.path}/notifications/${notification.id}/read`);
 
@@ -131,11 +133,19 @@ describe('the inbox', () => {
     ]);
   });
 
-  it('is deleted at move-out and receives nothing afterwards', async () => {
+  it('is deleted at move-out', async () => {
     const resident = await createResident(community);
     await notifyMember(resident);
 
-    await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
+    await moveOut(community, resident);
+
+    expect(await api.runQuery('select id from notifications')).toEqual([]);
+  });
+
+  it('receives nothing after a move-out', async () => {
+    const resident = await createResident(community);
+    await moveOut(community, resident);
+
     await notifyMember(resident);
 
     expect(await api.runQuery('select id from notifications')).toEqual([]);
@@ -175,7 +185,7 @@ describe('settings', () => {
     await notifyMember(resident, { type: 'reward' });
     await api.runDueJobs();
 
-    expect(await listInbox(resident)).toMatchObject([{ type: 'reward' }]);
+    expect(await listNotifications(community, resident)).toMatchObject([{ type: 'reward' }]);
     expect(sendPush.mock.calls).toMatchObject([[resident.userId, { type: 'reward' }]]);
   });
 
@@ -200,7 +210,7 @@ describe('push', () => {
     await notifyMember(resident);
     await api.runDueJobs();
 
-    expect([await push]).toEqual(await listInbox(resident));
+    expect([await push]).toEqual(await listNotifications(community, resident));
   });
 
   it('stops at sign-out', async () => {

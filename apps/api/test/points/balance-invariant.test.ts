@@ -5,7 +5,6 @@ import {
   adjustPoints,
   createCoupon,
   createEvent,
-  createResolvedTicket,
   createReward,
   getBalance,
   listEntries,
@@ -13,6 +12,7 @@ import {
   redeemReward,
 } from '../support/perks-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
+import { createTicket } from '../support/ticket-factories';
 
 const PROPERTY_OPTIONS = { seed: 80_950, numRuns: 20 };
 const TEST_TIMEOUT_MS = 120_000;
@@ -40,7 +40,7 @@ async function createFixture() {
     residents,
     event: await createEvent(community),
     tickets: await Promise.all(
-      residents.map((resident) => createResolvedTicket(community, resident)),
+      residents.map((resident) => createTicket(community, resident, { state: 'resolved' })),
     ),
     coupons: await Promise.all(
       [0, 20, 50].map((pointsOnUse) => createCoupon(community, { pointsOnUse })),

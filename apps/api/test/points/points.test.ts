@@ -8,6 +8,7 @@ import {
   listEntries,
   sendConcurrently,
 } from '../support/perks-factories';
+import { listNotifications } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { connectSocket, waitForEvent } from '../support/test-sockets';
 
@@ -15,7 +16,7 @@ const api = await setUpTestApi();
 const community = await createTestCommunity(api);
 
 function setBalance({ membershipId }, pointsBalance) {
-  return api.database.pool.query('update memberships set points_balance = $2 where id = $1', [
+  return api.runQuery('update memberships set points_balance = $2 where id = $1', [
     membershipId,
     pointsBalance,
   ]);
@@ -37,7 +38,7 @@ describe('an adjustment', () => {
 
     await adjustPoints(community, resident, 1500, { note: 'Lease renewal' });
 
-    expect((await resident.get(`${community.path}/notifications`)).body.items).toMatchObject([
+    expect(await listNotifications(community, resident)).toMatchObject([
       { title: '1,500 points added to your balance', body: 'Lease renewal' },
     ]);
   });

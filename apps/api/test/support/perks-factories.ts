@@ -33,18 +33,6 @@ export async function createEvent(community, fields = {}) {
   return { id, code, path: `${path}/notices/${id}` };
 }
 
-export async function createTicketInStates(community, resident, states) {
-  const body = { category: 'plumbing', description: 'The kitchen tap drips' };
-  const { id } = (await resident.post(`${community.path}/tickets`, body).expect(201)).body;
-  const path = `${community.path}/tickets/${id}`;
-  for (const state of states) await community.manager.post(`${path}/transitions`, { state });
-  return { id, path };
-}
-
-export function createResolvedTicket(community, resident) {
-  return createTicketInStates(community, resident, ['in_progress', 'resolved']);
-}
-
 export function getCouponPath(coupon) {
   return `/communities/${coupon.communityId}/coupons/${coupon.id}`;
 }

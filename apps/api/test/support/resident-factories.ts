@@ -44,3 +44,7 @@ export async function getHousehold(community, unit) {
 export function moveOut(community, { membershipId }) {
   return community.manager.delete(`${community.path}/memberships/${membershipId}`).expect(204);
 }
+
+export async function listNotifications(community, member) {
+  return (await member.get(`${community.path}/notifications`).expect(200)).body.items;
+}

@@ -1,20 +1,15 @@
 import { expect, it } from 'vitest';
 import { createResident, createTestCommunity } from '../support/factories';
-import {
-  countOutcomes,
-  createResolvedTicket,
-  createTicketInStates,
-  listEntries,
-  sendConcurrently,
-} from '../support/perks-factories';
+import { countOutcomes, listEntries, sendConcurrently } from '../support/perks-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
+import { createTicket } from '../support/ticket-factories';
 
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
 
 async function createFixture() {
   const resident = await createResident(community);
-  return { resident, ticket: await createResolvedTicket(community, resident) };
+  return { resident, ticket: await createTicket(community, resident, { state: 'resolved' }) };
 }
 
 function rateTicket(member, ticket, fields = {}) {
@@ -34,24 +29,24 @@ it('credits once for concurrent ratings of a resolved ticket', async () => {
 
 it('accepts a rating of a closed ticket', async () => {
   const resident = await createResident(community);
-  const ticket = await createTicketInStates(community, resident, [
-    'in_progress',
-    'resolved',
-    'closed',
-  ]);
+  const ticket = await createTicket(community, resident, { state: 'closed' });
 
   expect((await rateTicket(resident, ticket)).status).toBe(201);
 });
 
-it.each([[[]], [['in_progress']], [['in_progress', 'resolved', 'in_progress']]])(
-  'refuses a rating after the transitions %j',
-  async (states) => {
-    const resident = await createResident(community);
-    const ticket = await createTicketInStates(community, resident, states);
+it.each(['submitted', 'in_progress'])('refuses a rating of a ticket that is %s', async (state) => {
+  const resident = await createResident(community);
+  const ticket = await createTicket(community, resident, { state });
 
-    expect((await rateTicket(resident, ticket)).body.code).toBe('ticket_not_resolved');
-  },
-);
+  expect((await rateTicket(resident, ticket)).body.code).toBe('ticket_not_resolved');
+});
+
+it('refuses a rating of a reopened ticket', async () => {
+  const { resident, ticket } = await createFixture();
+  await community.manager.post(`${ticket.path}/transitions`, { state: 'in_progress' }).expect(200);
+
+  expect((await rateTicket(resident, ticket)).body.code).toBe('ticket_not_resolved');
+});
 
 it('refuses a second rating after the ticket is reopened and resolved again', async () => {
   const { resident, ticket } = await createFixture();

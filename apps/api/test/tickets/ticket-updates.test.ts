@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createResident, createTestCommunity, createUnit } from '../support/factories';
+import { listNotifications } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { collectEvents, connectSocket } from '../support/test-sockets';
 import { createTicket } from '../support/ticket-factories';
@@ -17,7 +18,7 @@ beforeEach(async () => {
 
 describe('notifications', () => {
   async function listTitles(member) {
-    const { items } = (await member.get(`${community.path}/notifications`)).body;
+    const items = await listNotifications(community, member);
     return items.map((notification) => notification.title).sort();
   }
 

@@ -4,7 +4,7 @@ import { setUpTestApi } from '../support/set-up-test-api';
 
 const api = await setUpTestApi();
 
-it('needs only a label, and keeps its leading zeros', async () => {
+it('creates a unit from a label alone', async () => {
   const { manager, path } = await createTestCommunity(api);
 
   const response = await manager.post(`${path}/units`, { label: ' 007 ' });
