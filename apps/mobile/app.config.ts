@@ -121,6 +121,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
       '@rnmapbox/maps',
       './plugins/with-ble',
+      './plugins/with-foreground-service',
       [
         'expo-splash-screen',
         {

@@ -103,6 +103,7 @@ describe('the prebuilt Android project', () => {
     'ACCESS_FINE_LOCATION',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+    'FOREGROUND_SERVICE_MICROPHONE',
     'WAKE_LOCK',
     'CAMERA',
     'RECORD_AUDIO',
@@ -120,10 +121,10 @@ describe('the prebuilt Android project', () => {
     expect(listPermissions()).not.toContain('SYSTEM_ALERT_WINDOW');
   });
 
-  it('declares the types of the auto-unlock service', () => {
+  it('declares the types of the foreground service', () => {
     const pattern = /RNBackgroundActionsTask"[^>]*foregroundServiceType="([^"]*)"/g;
 
-    expect(listMatches(androidManifest, pattern)).toEqual(['connectedDevice|location']);
+    expect(listMatches(androidManifest, pattern)).toEqual(['connectedDevice|location|microphone']);
   });
 
   it('has the icon of the service’s notification', async () => {

@@ -1,33 +1,12 @@
-const { AndroidConfig, withAndroidManifest, withPlugins } = require('expo/config-plugins');
-
-const SERVICE_NAME = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
-
-/** react-native-background-actions declares its service without the type that Android 14 requires. */
-function declareForegroundService(androidManifest) {
-  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(androidManifest);
-  const otherServices = (application.service ?? []).filter(
-    (service) => service.$['android:name'] !== SERVICE_NAME,
-  );
-  const attributes = {
-    'android:name': SERVICE_NAME,
-    'android:exported': 'false',
-    // The app uses "location" only on Android 11 and earlier, where a scan is a location access.
-    'android:foregroundServiceType': 'connectedDevice|location',
-  };
-  application.service = [...otherServices, { $: attributes }];
-}
+const { withAndroidManifest, withPlugins } = require('expo/config-plugins');
 
 /** react-native-ble-plx repeats expo-location's permissions with a conflicting maxSdkVersion. */
-function removeDuplicateLocationPermissions({ manifest }) {
-  manifest['uses-permission-sdk-23'] = (manifest['uses-permission-sdk-23'] ?? []).filter(
-    (permission) => !permission.$['android:name'].endsWith('_LOCATION'),
-  );
-}
-
-function withBleManifest(config) {
+function withoutDuplicateLocationPermissions(config) {
   return withAndroidManifest(config, (manifestConfig) => {
-    declareForegroundService(manifestConfig.modResults);
-    removeDuplicateLocationPermissions(manifestConfig.modResults);
+    const { manifest } = manifestConfig.modResults;
+    manifest['uses-permission-sdk-23'] = (manifest['uses-permission-sdk-23'] ?? []).filter(
+      (permission) => !permission.$['android:name'].endsWith('_LOCATION'),
+    );
     return manifestConfig;
   });
 }
@@ -36,15 +15,7 @@ function withBleManifest(config) {
 module.exports = function withBle(config) {
   return withPlugins(config, [
     // Manifest changes run in reverse order, so this one sees those of the libraries.
-    withBleManifest,
-    [
-      AndroidConfig.Permissions.withPermissions,
-      [
-        'android.permission.FOREGROUND_SERVICE',
-        'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
-        'android.permission.WAKE_LOCK',
-      ],
-    ],
+    withoutDuplicateLocationPermissions,
     [
       'react-native-ble-plx',
       {

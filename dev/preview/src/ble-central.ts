@@ -21,6 +21,4 @@ export const browserBleCentral: BleCentral = {
   connectDevice: async (deviceId) => {
     throw new Error(`The preview has no radio, so it cannot connect to deviceId ${deviceId}`);
   },
-  startForegroundService: async () => {},
-  stopForegroundService: async () => {},
 };

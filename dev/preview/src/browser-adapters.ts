@@ -22,6 +22,11 @@ export function createBrowserAdapters(): Adapters {
     callMedia: browserCallMedia,
     crashReporter: { reportError: (error) => console.error(error) },
     fileUploader: browserFileUploader,
+    foregroundService: {
+      startService: async () => {},
+      updateNotification: async () => {},
+      stopService: async () => {},
+    },
     mapRenderer: { TileMap: null },
     mediaPicker: browserMediaPicker,
     networkMonitor: browserNetworkMonitor,

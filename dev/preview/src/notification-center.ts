@@ -19,6 +19,7 @@ function removeBanner(): void {
 export const browserNotificationCenter: NotificationCenter = {
   hasPermission: async () => true,
   requestPermission: async () => {},
+  dismissNotification: async () => removeBanner(),
   dismissAllNotifications: async () => removeBanner(),
   showNotification: async (notification) => {
     const title = document.createElement('strong');

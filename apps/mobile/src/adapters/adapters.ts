@@ -4,6 +4,7 @@ import type { BleCentral } from './ble-central';
 import type { CallMedia } from './call-media';
 import type { CrashReporter } from './crash-reporter';
 import type { FileUploader } from './file-uploader';
+import type { ForegroundService } from './foreground-service';
 import type { MapRenderer } from './map-renderer';
 import type { MediaPicker } from './media-picker';
 import type { NetworkMonitor } from './network-monitor';
@@ -20,6 +21,7 @@ export interface Adapters {
   callMedia: CallMedia;
   crashReporter: CrashReporter;
   fileUploader: FileUploader;
+  foregroundService: ForegroundService;
   mapRenderer: MapRenderer;
   mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;

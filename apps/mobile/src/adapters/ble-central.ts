@@ -36,7 +36,4 @@ export interface BleCentral {
   startScan: (serviceUuids: string[], listener: ScanListener) => Promise<void>;
   stopScan: () => Promise<void>;
   connectDevice: (deviceId: string, serviceUuid: string) => Promise<BleConnection>;
-  /** Android only. Does nothing if the service is running. */
-  startForegroundService: (types: ('connectedDevice' | 'location')[]) => Promise<void>;
-  stopForegroundService: () => Promise<void>;
 }

@@ -4,6 +4,7 @@ import { createApiTransport } from './api-transport';
 import { nativeCallMedia } from './call-media';
 import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
+import { nativeForegroundService } from './foreground-service';
 import { createNativeMapRenderer } from './map-renderer';
 import { nativeMediaPicker } from './media-picker';
 import { nativeBleCentral } from './native-ble-central';
@@ -22,6 +23,7 @@ export function createNativeAdapters(): Adapters {
     callMedia: nativeCallMedia,
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
     fileUploader: nativeFileUploader,
+    foregroundService: nativeForegroundService,
     mapRenderer: createNativeMapRenderer(config.mapboxToken),
     mediaPicker: nativeMediaPicker,
     networkMonitor: nativeNetworkMonitor,

@@ -1,9 +1,7 @@
 import { decodeBase64, encodeBase64 } from '@foyer/ble-protocol/bytes';
 import { CHARACTERISTIC_UUIDS } from '@foyer/ble-protocol/exchange';
-import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import * as Location from 'expo-location';
 import { PermissionsAndroid } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
 import { BleManager, type Device, ScanMode, State } from 'react-native-ble-plx';
 import type { BleCentral, BleConnection, BluetoothState, ScanListener } from './ble-central';
 
@@ -121,19 +119,4 @@ export const nativeBleCentral: BleCentral = {
   startScan,
   stopScan: () => getManager().stopDeviceScan(),
   connectDevice,
-  startForegroundService: async (foregroundServiceType) => {
-    if (BackgroundService.isRunning()) return;
-    // The service only keeps the process alive, so its task lasts until stop().
-    await BackgroundService.start(() => new Promise(() => {}), {
-      taskName: 'AutoUnlock',
-      taskTitle: 'Auto-unlock is on',
-      taskDesc: 'Doors open as you walk up to them.',
-      taskIcon: { name: 'ic_launcher_monochrome', type: 'mipmap' },
-      color: COLOR_SCHEMES.light.accent,
-      foregroundServiceType,
-    });
-  },
-  stopForegroundService: async () => {
-    if (BackgroundService.isRunning()) await BackgroundService.stop();
-  },
 };

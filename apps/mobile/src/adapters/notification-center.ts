@@ -1,14 +1,21 @@
-import type { Notification } from '@foyer/contracts/notifications';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const ANDROID_CHANNEL_ID = 'updates';
 
+/** A tap's payload is the whole object, with any further properties. */
+interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+}
+
 /** The system's notification banners and list. */
 export interface NotificationCenter {
   hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<void>;
-  showNotification: (notification: Notification) => Promise<void>;
+  showNotification: (notification: LocalNotification) => Promise<void>;
+  dismissNotification: (id: string) => Promise<void>;
   dismissAllNotifications: () => Promise<void>;
   /**
    * `listener` receives the payload of each tapped notification, starting with the one that
@@ -28,7 +35,7 @@ async function requestPermission(): Promise<void> {
   await ExpoNotifications.requestPermissionsAsync();
 }
 
-async function showNotification(notification: Notification): Promise<void> {
+async function showNotification(notification: LocalNotification): Promise<void> {
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: notification.id,
     content: {
@@ -69,6 +76,7 @@ export function createNativeNotificationCenter(): NotificationCenter {
     hasPermission: async () => (await ExpoNotifications.getPermissionsAsync()).granted,
     requestPermission,
     showNotification,
+    dismissNotification: ExpoNotifications.dismissNotificationAsync,
     dismissAllNotifications: ExpoNotifications.dismissAllNotificationsAsync,
     addTapListener,
   };

@@ -7,6 +7,8 @@ import {
 } from 'react-native';
 import { create } from 'zustand';
 import type { Adapters } from '../../adapters/adapters';
+import type { ForegroundServiceType } from '../../adapters/foreground-service';
+import { setBackgroundTask } from '../../background-tasks';
 import { readEnabledCommunityIds, writeEnabledCommunityIds } from './auto-unlock-storage';
 import { AutoUnlocker } from './auto-unlocker';
 import type { BeaconReading, BeaconScanner } from './beacon-scanner';
@@ -25,6 +27,10 @@ const useBlockerStore = create<{ blocker: BleBlocker | null }>(() => ({ blocker:
 /** What keeps auto-unlock from running, or kept it from being turned on. */
 export function useAutoUnlockBlocker(): BleBlocker | null {
   return useBlockerStore((state) => state.blocker);
+}
+
+function getServiceTypes(): ForegroundServiceType[] {
+  return isScanLocationAccess() ? ['connectedDevice', 'location'] : ['connectedDevice'];
 }
 
 /** Scans for as long as auto-unlock is on in a community and the phone allows it. */
@@ -82,13 +88,13 @@ export class AutoUnlockService {
     return this.updateQueue;
   };
 
-  async close(): Promise<void> {
+  async closeService(): Promise<void> {
     this.setBlocker(null);
     this.isClosed = true;
     this.appStateSubscription.remove();
     this.removeStateListener?.();
     this.scanner.removeListener(this.handleReading);
-    await this.adapters.bleCentral.stopForegroundService();
+    await setBackgroundTask(this.adapters, 'autoUnlock', []);
   }
 
   private setBlocker(blocker: BleBlocker | null): void {
@@ -133,18 +139,7 @@ export class AutoUnlockService {
 
     // The service outlasts a switched-off radio, since it cannot be started from the background.
     const needsService = doors.length > 0 && (blocker === null || isTransientBlocker(blocker));
-    if (Platform.OS === 'android') await this.updateForegroundService(needsService);
-  }
-
-  private async updateForegroundService(needsService: boolean): Promise<void> {
-    const { bleCentral } = this.adapters;
-    if (!needsService) {
-      await bleCentral.stopForegroundService();
-    } else if (AppState.currentState === 'active') {
-      await bleCentral.startForegroundService(
-        isScanLocationAccess() ? ['connectedDevice', 'location'] : ['connectedDevice'],
-      );
-    }
+    await setBackgroundTask(this.adapters, 'autoUnlock', needsService ? getServiceTypes() : []);
   }
 
   private readonly handleAppStateChange = (status: AppStateStatus): void => {

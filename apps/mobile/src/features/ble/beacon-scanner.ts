@@ -46,7 +46,7 @@ export class BeaconScanner {
       .catch(this.handleScanFailure);
   }
 
-  close(): void {
+  closeScanner(): void {
     this.serviceUuidsByListener.clear();
     clearTimeout(this.timer);
     if (this.scannedServiceUuids.length > 0) this.restartScan();

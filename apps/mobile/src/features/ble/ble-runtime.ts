@@ -44,10 +44,10 @@ export async function resumeAutoUnlock(adapters: Adapters): Promise<void> {
 export async function clearBleData({ secureStorage }: Adapters): Promise<void> {
   const endedRuntime = runtime;
   runtime = undefined;
-  endedRuntime?.scanner.close();
+  endedRuntime?.scanner.closeScanner();
   await Promise.allSettled([
-    endedRuntime?.autoUnlock.close(),
-    endedRuntime?.credentialCache.close(),
+    endedRuntime?.autoUnlock.closeService(),
+    endedRuntime?.credentialCache.closeCache(),
   ]);
   await deleteCredentials(secureStorage);
 }

@@ -90,7 +90,7 @@ export class CredentialCache {
   }
 
   /** Resolves once nothing more will be written to secure storage. */
-  async close(): Promise<void> {
+  async closeCache(): Promise<void> {
     this.isClosed = true;
     this.credentials = [];
     await Promise.allSettled([this.storageWrite]);

@@ -5,11 +5,13 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { CallScreen } from './call-screen';
 import { useCurrentCall } from './call-store';
 import { useCallEvents } from './use-call-events';
+import { useRingNotification } from './use-ring-notification';
 
 /** Listens for kiosk calls, and shows the current one above every screen and modal. */
 export function CallOverlay(): ReactElement | null {
   useCallEvents();
   const call = useCurrentCall();
+  useRingNotification(call);
   if (!call) return null;
 
   const screen = (

@@ -2,6 +2,7 @@ import type { IncomingCall } from '@foyer/contracts/visits';
 import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useSocket, useSocketEvent } from '../../api/socket';
+import { setBackgroundTask } from '../../background-tasks';
 import { CallMediaSession, type CallMediaState } from './call-media-session';
 
 const INITIAL_STATE: CallMediaState = { connection: 'connecting', streamUrl: null, audio: 'off' };
@@ -11,7 +12,8 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
   media: CallMediaState;
   startAudio: () => void;
 } {
-  const { callMedia, crashReporter } = useAdapters();
+  const adapters = useAdapters();
+  const { callMedia, crashReporter } = adapters;
   const socket = useSocket();
   const [media, setMedia] = useState(INITIAL_STATE);
   const sessionRef = useRef<CallMediaSession>(null);
@@ -40,6 +42,12 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
     callMedia.startRinging();
     return () => callMedia.stopRinging();
   }, [callMedia, isRinging]);
+
+  useEffect(() => {
+    if (media.audio !== 'on') return;
+    void setBackgroundTask(adapters, 'call', ['microphone']);
+    return () => void setBackgroundTask(adapters, 'call', []);
+  }, [adapters, media.audio]);
 
   useSocketEvent('call:signal', (message) => sessionRef.current?.receiveSignal(message));
   useSocketEvent('connect', () => sessionRef.current?.restoreConnection());
