@@ -1,5 +1,5 @@
 import { FakeBleCentral } from '@foyer/mobile/test/support/fake-ble-central';
-import { pressButton, toggleSwitch } from '@foyer/mobile/test/support/interactions';
+import { isSwitchOn, pressButton, toggleSwitch } from '@foyer/mobile/test/support/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { startBackend } from '../support/backend';
 import { renderPhone } from './render-phone';
@@ -55,8 +55,7 @@ it('acceptance 12: without Bluetooth permission, auto-unlock shows the banner an
   await toggleSwitch('Auto-unlock');
 
   expect(await screen.findByText('Auto-unlock needs Bluetooth permission')).toBeOnTheScreen();
-  const { props } = screen.getByLabelText('Auto-unlock');
-  expect(props.value ?? props.on).toBe(false);
+  expect(isSwitchOn('Auto-unlock')).toBe(false);
   expect((await resident.get('/memberships')).body.items).toMatchObject([{ bleAutoUnlock: false }]);
 });
 

@@ -1,8 +1,8 @@
 import { connectKiosk, createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
 import { selectDateTime } from '@foyer/mobile/test/support/date-time-picker';
-import { pressButton } from '@foyer/mobile/test/support/interactions';
+import { pressButton, pressControl } from '@foyer/mobile/test/support/interactions';
 import { openRoute } from '@foyer/mobile/test/support/launch-app';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderPhone } from './render-phone';
 import { backend } from './support/shared-backend';
 
@@ -32,11 +32,11 @@ async function createCommunityWithVisits() {
 async function openEntryPhotosAsManager() {
   const { community } = await createCommunityWithVisits();
   await renderPhone(backend, { user: community.manager });
-  fireEvent.press(screen.getByRole('tab', { name: 'Entry photos' }));
+  await pressControl('tab', 'Entry photos');
 }
 
 async function chooseRange(from, to) {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Choose dates' }));
+  await pressControl('radio', 'Choose dates');
   selectDateTime('From', from);
   selectDateTime('To', to);
 }

@@ -10,10 +10,15 @@ import {
 } from '@foyer/api/test/perks-factories';
 import { createTicket } from '@foyer/api/test/ticket-factories';
 import { scanQrCode } from '@foyer/mobile/test/support/fake-qr-scanner';
-import { enterText, pressAlertButton, pressButton } from '@foyer/mobile/test/support/interactions';
+import {
+  enterText,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+} from '@foyer/mobile/test/support/interactions';
 import { findQrCodeValue } from '@foyer/mobile/test/support/qr-codes';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderPhone } from './render-phone';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { loseNextWriteResponse, renderPhone } from './render-phone';
 import { backend } from './support/shared-backend';
 
 let community: Awaited<ReturnType<typeof backend.createCommunity>>;
@@ -23,11 +28,6 @@ beforeEach(async () => {
   community = await backend.createCommunity();
   resident = await community.createResident();
 });
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
 
 describe('a resident', () => {
   it('acceptance 8: marking a 50-point coupon used makes the balance 50 and disables "Mark used"', async () => {
@@ -216,6 +216,25 @@ describe('a manager', () => {
 
     await screen.findByText('20 points deducted');
     expect(await getBalance(resident)).toBe(30);
+  });
+
+  it.each([
+    ['Number of points', '30'],
+    ['Note', 'Pool party'],
+  ])('is told that an edit of "%s" after a lost response was not saved', async (label, text) => {
+    const path = `/adjust-points/${resident.membershipId}`;
+    const { adapters } = await renderPhone(backend, { user: community.manager, path });
+    await enterText('Number of points', '20');
+    await enterText('Note', 'Garden day');
+    loseNextWriteResponse(adapters);
+    await pressButton('Add points');
+    await screen.findByText(/^Can’t reach Foyer/);
+
+    await enterText(label, text);
+    await pressButton('Add points');
+
+    expect(await screen.findByText(/^Your earlier attempt went through/)).toBeOnTheScreen();
+    expect(await getBalance(resident)).toBe(20);
   });
 
   it('shows an event’s check-in QR code', async () => {

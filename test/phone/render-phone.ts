@@ -10,6 +10,7 @@ import { waitFor } from '@testing-library/react-native';
 export async function renderPhone(backend, { user, path, adapters: adapterOverrides } = {}) {
   const apiTransport = createApiTransport(backend.apiUrl);
   const createConnection = jest.spyOn(apiTransport, 'createSocketConnection');
+  jest.spyOn(apiTransport, 'fetch');
   const adapters = { ...createFakeDeviceAdapters(), apiTransport, ...adapterOverrides };
 
   await launchApp(adapters, user?.token);
@@ -22,4 +23,16 @@ export async function renderPhone(backend, { user, path, adapters: adapterOverri
   if (path) await openRoute(path);
 
   return { adapters };
+}
+
+/** The API receives the app's next write that has a requestId, and its response is lost. */
+export function loseNextWriteResponse({ apiTransport }) {
+  let isLossPending = true;
+  apiTransport.fetch.mockImplementation(async (request, init) => {
+    const isLost = isLossPending && (await request.clone().text()).includes('"requestId"');
+    if (isLost) isLossPending = false;
+    const response = await fetch(request, init);
+    if (isLost) throw new TypeError('fetch failed');
+    return response;
+  });
 }

@@ -2,9 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createMembership, createUser } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
-import { advanceTime, enterText, pressButton } from './support/interactions';
-import { relaunchApp } from './support/launch-app';
+import { createFakeQrScanner, scanQrCode } from './support/fake-qr-scanner';
+import { advanceTime, enterText, pressButton, simulateAppState } from './support/interactions';
+import { relaunchApp, waitForTabs } from './support/launch-app';
 import { renderApp } from './support/render-app';
+
+const INVITE_LINK = 'https://foyer.test/join#ABCD-2345-WXYZ';
+const JOIN_ROUTE = 'POST /memberships';
 
 function renderSignedOut({ user = createUser(), replies, ...options } = {}) {
   return renderApp({
@@ -145,14 +149,14 @@ describe('invite code', () => {
   it('joins with a code in any case and spacing', async () => {
     const { api } = await renderApp({
       memberships: [],
-      replies: { 'POST /memberships': createMembership() },
+      replies: { [JOIN_ROUTE]: createMembership() },
     });
 
     await enterText('Invite code', 'abcd-efgh 2345');
     await pressButton('Join');
 
     expect(await screen.findByText('Unit 4B · Alder Court')).toBeOnTheScreen();
-    expect(api.getRequests('POST /memberships')[0].body).toEqual({ inviteCode: 'ABCDEFGH2345' });
+    expect(api.getRequests(JOIN_ROUTE)[0].body).toEqual({ inviteCode: 'ABCDEFGH2345' });
   });
 
   it('returns to the invite code from any screen when the last membership ends', async () => {
@@ -162,6 +166,52 @@ describe('invite code', () => {
     await socket.simulateEvent('memberships:update');
 
     expect(await screen.findByText('Ask your manager for an invite code')).toBeOnTheScreen();
+  });
+});
+
+describe('an invite’s link or QR code', () => {
+  function renderInviteScreen(adapters?) {
+    return renderApp({ memberships: [], replies: { [JOIN_ROUTE]: createMembership() }, adapters });
+  }
+
+  it('joins once with a scanned invite link', async () => {
+    const { api } = await renderInviteScreen();
+
+    await pressButton('Scan QR code');
+    await scanQrCode(INVITE_LINK);
+
+    await waitForTabs();
+    expect(api.getRequests(JOIN_ROUTE)).toMatchObject([{ body: { inviteCode: 'ABCD2345WXYZ' } }]);
+  });
+
+  it('keeps scanning after a QR code of another kind', async () => {
+    await renderInviteScreen();
+
+    await pressButton('Scan QR code');
+    await scanQrCode('https://example.com/menu');
+
+    expect(screen.getByText('That QR code isn’t a Foyer invite.')).toBeOnTheScreen();
+    expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
+  });
+
+  it('extracts the code of a pasted invite link', async () => {
+    await renderInviteScreen();
+
+    await enterText('Invite code', INVITE_LINK);
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD-2345-WXYZ');
+  });
+
+  it('starts the camera once a denied permission is granted in Settings', async () => {
+    const qrScanner = createFakeQrScanner({ isPermissionGranted: false });
+    await renderInviteScreen({ qrScanner });
+    await pressButton('Scan QR code');
+    await screen.findByText('Camera access is off');
+
+    qrScanner.isPermissionGranted = true;
+    await simulateAppState('active');
+
+    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
   });
 });
 

@@ -5,10 +5,10 @@ import { createPage, createRefusal } from './support/fake-api';
 import { createFakeBleDoor } from './support/fake-ble-door';
 import { advanceTime, pressButton, simulateAppState } from './support/interactions';
 import { relaunchApp } from './support/launch-app';
-import { CREDENTIALS_ROUTE, renderBleApp, UNLOCK_ROUTE } from './support/render-ble-app';
+import { CREDENTIALS_ROUTE, renderBleApp } from './support/render-ble-app';
+import { tapDoor, UNLOCK_ROUTE } from './support/render-home';
 
 const HOUR_MS = 3_600_000;
-const tapDoor = () => pressButton(/^Main entrance/);
 
 async function renderOfflineApp(options) {
   const app = await renderBleApp(options);

@@ -1,36 +1,22 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
-import { COMMUNITY_ID, createAccessEvent, createDoor, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import {
+  COMMUNITY_ID,
+  createAccessEvent,
+  createDoor,
+  createManagerMembership,
+  createMembership,
+} from './support/factories';
+import { createPage, createRefusal, withholdReply } from './support/fake-api';
 import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
-import { relaunchApp } from './support/launch-app';
 import { renderApp } from './support/render-app';
-
-const DOORS_ROUTE = 'GET /communities/{communityId}/doors';
-const UNLOCK_ROUTE = 'POST /communities/{communityId}/doors/{doorId}/unlock';
-const MEMBERSHIP_ROUTE = 'PATCH /communities/{communityId}/membership';
-
-const withholdReply = () => new Promise(() => {});
-const tapDoor = () => pressButton(/^Main entrance/);
-
-async function renderHome(options = {}) {
-  const app = await renderApp({ replies: { [UNLOCK_ROUTE]: createAccessEvent() }, ...options });
-  await screen.findByText('Main entrance');
-  return app;
-}
-
-/** Resolves once a cold start shows refetched doors. `api.requests` holds only that start's. */
-async function relaunchHome() {
-  const door = createDoor();
-  const app = await renderHome({ doors: [door] });
-  await app.api.waitForRequest('POST /communities/{communityId}/ble-credentials');
-  app.api.setReply(DOORS_ROUTE, createPage([{ ...door, name: 'Garage' }]));
-  app.api.requests = [];
-  await relaunchApp(app.adapters);
-  await screen.findByText('Garage');
-  return app;
-}
+import {
+  DOORS_ROUTE,
+  MEMBERSHIP_ROUTE,
+  renderHome,
+  tapDoor,
+  UNLOCK_ROUTE,
+} from './support/render-home';
 
 describe('door list', () => {
   it('greets the resident with their unit and community', async () => {
@@ -122,17 +108,30 @@ describe('unlock', () => {
     expect(await screen.findByText('You can’t open this door')).toBeOnTheScreen();
   });
 
-  it('shows "Door did not respond" after 5 seconds without a reply, and does not retry', async () => {
-    const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: withholdReply } });
-    jest.useFakeTimers();
-    await tapDoor();
-    await api.waitForRequest(UNLOCK_ROUTE);
+  describe('without a reply', () => {
+    async function tapDoorWithoutReply() {
+      const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: withholdReply } });
+      jest.useFakeTimers();
+      await tapDoor();
+      await api.waitForRequest(UNLOCK_ROUTE);
+      return api;
+    }
 
-    await advanceTime(5000);
-    expect(screen.getByText('Door did not respond')).toBeOnTheScreen();
+    it('shows "Door did not respond" after 5 seconds', async () => {
+      await tapDoorWithoutReply();
 
-    await advanceTime(10_000);
-    expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
+      await advanceTime(5000);
+
+      expect(screen.getByText('Door did not respond')).toBeOnTheScreen();
+    });
+
+    it('does not retry', async () => {
+      const api = await tapDoorWithoutReply();
+
+      await advanceTime(15_000);
+
+      expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
+    });
   });
 
   it('uses a new requestId for a tap after a failure', async () => {
@@ -147,52 +146,6 @@ describe('unlock', () => {
     await screen.findByText('Open');
     const [first, second] = api.getRequests(UNLOCK_ROUTE);
     expect(second.body.requestId).not.toBe(first.body.requestId);
-  });
-});
-
-describe('cold start', () => {
-  it('opens a cached door before any response and before the socket connects', async () => {
-    const { api, adapters } = await renderHome();
-    for (const route of ['GET /users/me', 'GET /memberships', DOORS_ROUTE])
-      api.setReply(route, withholdReply);
-    await relaunchApp(adapters);
-
-    await tapDoor();
-
-    expect(await screen.findByText('Open')).toBeOnTheScreen();
-  });
-
-  it('requests only the memberships, the doors and the Home summary, once each', async () => {
-    const { api } = await relaunchHome();
-
-    expect(api.requests.map((request) => request.path).sort()).toEqual([
-      `/communities/${COMMUNITY_ID}/doors`,
-      `/communities/${COMMUNITY_ID}/home`,
-      '/memberships',
-    ]);
-  });
-
-  it('requests only the calls when the socket first connects', async () => {
-    const { api, socket } = await relaunchHome();
-    api.requests = [];
-
-    await socket.simulateConnect();
-
-    await api.waitForRequest('GET /calls');
-    expect(api.requests.map((request) => request.path)).toEqual(['/calls']);
-  });
-
-  it('keeps the cached doors after a refetch has failed', async () => {
-    const { api, socket, adapters } = await renderHome();
-    api.setReply(DOORS_ROUTE, createRefusal(429, { code: 'rate_limited', reason: 'Slow down' }));
-    await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
-    await waitFor(async () =>
-      expect(await AsyncStorage.getItem('foyer.queryCache')).toContain('rate_limited'),
-    );
-
-    await relaunchApp(adapters);
-
-    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
   });
 });
 
@@ -289,7 +242,7 @@ describe('Do Not Disturb', () => {
   });
 
   it('is hidden from a manager without a unit', async () => {
-    await renderHome({ memberships: [createMembership({ role: 'manager', unit: null })] });
+    await renderHome({ memberships: [createManagerMembership()] });
 
     expect(screen.queryByText('Do Not Disturb')).toBeNull();
   });

@@ -11,6 +11,7 @@ import {
   enterText,
   pressAlertButton,
   pressButton,
+  pressControl,
   toggleSwitch,
 } from './support/interactions';
 import { openRoute } from './support/launch-app';
@@ -117,7 +118,7 @@ describe('New key', () => {
   it('sends the name, doors, window and single use', async () => {
     const { api } = await renderWithKey('/new-key');
     await enterText('Who is it for?', ' Jordan ');
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Garage' }));
+    await pressControl('checkbox', 'Garage');
     selectDateTime('Starts', '2100-06-04T10:00:00-07:00');
     await toggleSwitch('Single use');
 
@@ -164,7 +165,7 @@ describe('New key', () => {
     const { api } = await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
     await toggleSwitch('Weekly hours');
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Tue' }));
+    await pressControl('checkbox', 'Tue');
     selectDateTime('Until', '2001-01-01T14:00:00Z');
 
     await pressButton('Create and share');

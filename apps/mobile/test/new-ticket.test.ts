@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
-import { createPage, createRefusal } from './support/fake-api';
+import { createPage, createRefusal, withholdReply } from './support/fake-api';
 import { createLocalPhoto } from './support/fake-media';
-import { enterText, pressButton, toggleSwitch } from './support/interactions';
+import { enterText, pressButton, pressControl, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTicket } from './support/ticket-factories';
 
@@ -29,7 +29,7 @@ async function openForm(replies = {}) {
 
 async function fillForm(replies) {
   const app = await openForm(replies);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Plumbing' }));
+  await pressControl('radio', 'Plumbing');
   await enterText('Description', 'The kitchen faucet drips');
   return app;
 }
@@ -119,7 +119,7 @@ describe('the form', () => {
 
 describe('photos', () => {
   it('show their upload progress', async () => {
-    await openForm({ [UPLOAD_ROUTE]: () => new Promise(() => {}) });
+    await openForm({ [UPLOAD_ROUTE]: withholdReply });
 
     await pressButton('Choose photos');
 

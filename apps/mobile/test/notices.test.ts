@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectDateTime } from './support/date-time-picker';
-import { COMMUNITY_ID, createMembership } from './support/factories';
+import { COMMUNITY_ID, createManagerMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
 import { createNotice, NOTICE_ID } from './support/notice-factories';
 import { renderApp } from './support/render-app';
 
@@ -27,7 +27,7 @@ function renderAsManager(path) {
   return renderApp({
     path,
     replies: REPLIES,
-    memberships: [createMembership({ role: 'manager', unit: null })],
+    memberships: [createManagerMembership()],
   });
 }
 
@@ -50,7 +50,7 @@ describe('a resident', () => {
     await renderApp({ path: '/community', replies: REPLIES });
     await screen.findByText('Water off');
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Events' }));
+    await pressControl('tab', 'Events');
 
     expect(await screen.findByText('Mar 5, 2040 at 6:00 PM')).toBeOnTheScreen();
     expect(screen.queryByText('Water off')).not.toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('a manager', () => {
     await pressButton('New notice');
     await writePost();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Event' }));
+    await pressControl('radio', 'Event');
     selectDateTime('Starts', '2040-03-06T02:00:00.000Z');
     await pressButton('Post');
 

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { COMMUNITY_ID, createMembership } from './support/factories';
+import { COMMUNITY_ID, createManagerMembership, createMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
-import { createFakeQrScanner, scanQrCode } from './support/fake-qr-scanner';
-import { enterText, pressAlertButton, pressButton, simulateAppState } from './support/interactions';
-import { waitForTabs } from './support/launch-app';
+import { scanQrCode } from './support/fake-qr-scanner';
+import { enterText, pressAlertButton, pressButton } from './support/interactions';
 import { renderApp } from './support/render-app';
 
-const INVITE_LINK = 'https://foyer.test/join#ABCD-2345-WXYZ';
-const JOIN_ROUTE = 'POST /memberships';
 const REDEEM_ROUTE = 'POST /communities/{communityId}/rewards/{rewardId}/redeem';
 const CREATE_REWARD_ROUTE = 'POST /communities/{communityId}/rewards';
 const CHECK_IN_ROUTE = 'POST /communities/{communityId}/notices/{noticeId}/check-in';
@@ -75,7 +72,7 @@ describe('the reward form', () => {
   async function submitReward(costText) {
     const app = await renderApp({
       path: '/rewards/new',
-      memberships: [createMembership({ role: 'manager', unit: null })],
+      memberships: [createManagerMembership()],
       replies: { [CREATE_REWARD_ROUTE]: REWARD },
     });
     await enterText('Reward', 'Tote bag');
@@ -99,52 +96,6 @@ describe('the reward form', () => {
     await submitReward(costText);
 
     expect(await screen.findByText('Enter a whole number from 1 to 100,000')).toBeOnTheScreen();
-  });
-});
-
-describe('the invite-code screen', () => {
-  function renderInviteScreen(adapters?) {
-    return renderApp({ memberships: [], replies: { [JOIN_ROUTE]: createMembership() }, adapters });
-  }
-
-  it('joins once with a scanned invite link', async () => {
-    const { api } = await renderInviteScreen();
-
-    await pressButton('Scan QR code');
-    await scanQrCode(INVITE_LINK);
-
-    await waitForTabs();
-    expect(api.getRequests(JOIN_ROUTE)).toMatchObject([{ body: { inviteCode: 'ABCD2345WXYZ' } }]);
-  });
-
-  it('keeps scanning after a QR code of another kind', async () => {
-    await renderInviteScreen();
-
-    await pressButton('Scan QR code');
-    await scanQrCode('https://example.com/menu');
-
-    expect(screen.getByText('That QR code isn’t a Foyer invite.')).toBeOnTheScreen();
-    expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
-  });
-
-  it('extracts the code of a pasted invite link', async () => {
-    await renderInviteScreen();
-
-    await enterText('Invite code', INVITE_LINK);
-
-    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD-2345-WXYZ');
-  });
-
-  it('starts the camera once a denied permission is granted in Settings', async () => {
-    const qrScanner = createFakeQrScanner({ isPermissionGranted: false });
-    await renderInviteScreen({ qrScanner });
-    await pressButton('Scan QR code');
-    await screen.findByText('Camera access is off');
-
-    qrScanner.isPermissionGranted = true;
-    await simulateAppState('active');
-
-    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,6 @@
 import {
   confirmAction,
-  DateTimeField,
   FormScreen,
-  MultiChipGroup,
   PagedList,
   QueryState,
   showToast,
@@ -10,11 +8,9 @@ import {
   TextField,
   ToastHost,
 } from '@foyer/mobile-ui';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Alert, Platform } from 'react-native';
+import { Alert } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { selectDateTime } from './support/date-time-picker';
 
 function renderWithInsets(element) {
   render(
@@ -29,7 +25,7 @@ function pressButton(name) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') });
+  jest.useFakeTimers();
 });
 
 describe('Text', () => {
@@ -38,90 +34,6 @@ describe('Text', () => {
 
     expect(screen.toJSON().children).toEqual(['Today at 3:00\u00a0PM']);
   });
-});
-
-describe('DateTimeField', () => {
-  function renderField(props = {}) {
-    const onChange = jest.fn();
-    render(
-      <DateTimeField
-        label="Starts"
-        value={new Date('2027-03-05T18:30:00Z')}
-        timeZone="Asia/Tokyo"
-        onChange={onChange}
-        {...props}
-      />,
-    );
-    return onChange;
-  }
-
-  it('shows the date and time in timeZone', () => {
-    renderField();
-
-    expect(screen.getByText('Sat, Mar 6 at 3:30 AM')).toBeOnTheScreen();
-  });
-
-  it('shows no date in time mode', () => {
-    renderField({ mode: 'time' });
-
-    expect(screen.getByText('3:30 AM')).toBeOnTheScreen();
-  });
-
-  it('reports the selected instant', () => {
-    const onChange = renderField();
-
-    selectDateTime('Starts', '2027-03-08T01:00:00Z');
-
-    expect(onChange.mock.calls).toEqual([[new Date('2027-03-08T01:00:00Z')]]);
-  });
-
-  if (Platform.OS === 'ios') {
-    it('passes timeZone to the inline picker', () => {
-      renderField();
-
-      pressButton('Starts');
-
-      expect(screen.getByTestId('date-time-picker')).toHaveProp('timeZoneName', 'Asia/Tokyo');
-    });
-  }
-
-  if (Platform.OS === 'android') {
-    const openDialog = jest.mocked(DateTimePickerAndroid.open);
-
-    function confirmDialog(instant) {
-      openDialog.mock.lastCall[0].onValueChange({}, new Date(instant));
-    }
-
-    it('follows the date dialog with a time dialog for the selected date', () => {
-      renderField();
-
-      pressButton('Starts');
-      confirmDialog('2027-03-07T18:30:00Z');
-
-      expect(openDialog.mock.calls).toMatchObject([
-        [{ mode: 'date', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-05T18:30:00Z') }],
-        [{ mode: 'time', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-07T18:30:00Z') }],
-      ]);
-    });
-
-    it('reports only the result of the time dialog', () => {
-      const onChange = renderField();
-      pressButton('Starts');
-
-      confirmDialog('2027-03-07T18:30:00Z');
-      confirmDialog('2027-03-08T01:00:00Z');
-
-      expect(onChange.mock.calls).toEqual([[new Date('2027-03-08T01:00:00Z')]]);
-    });
-
-    it('opens no date dialog in time mode', () => {
-      renderField({ mode: 'time' });
-
-      pressButton('Starts');
-
-      expect(openDialog.mock.calls).toMatchObject([[{ mode: 'time' }]]);
-    });
-  }
 });
 
 describe('QueryState', () => {
@@ -304,24 +216,6 @@ describe('FormScreen', () => {
     pressButton('Save');
 
     expect(onSubmit).toHaveBeenCalledTimes(expectedCount);
-  });
-});
-
-describe('MultiChipGroup', () => {
-  it.each([
-    ['adds an unselected value', 'Garage', ['lobby', 'garage']],
-    ['removes a selected value', 'Lobby', []],
-  ])('%s on a press', (_behavior, name, expectedValues) => {
-    const onChange = jest.fn();
-    const options = [
-      { value: 'lobby', label: 'Lobby' },
-      { value: 'garage', label: 'Garage' },
-    ];
-    render(<MultiChipGroup options={options} values={['lobby']} onChange={onChange} />);
-
-    fireEvent.press(screen.getByRole('checkbox', { name }));
-
-    expect(onChange).toHaveBeenCalledWith(expectedValues);
   });
 });
 

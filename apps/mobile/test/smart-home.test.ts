@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createCommunity, createMembership } from './support/factories';
+import { screen } from '@testing-library/react-native';
+import { createCommunity, createManagerMembership, createMembership } from './support/factories';
 import { createPage } from './support/fake-api';
-import { enterText, pressButton, toggleSwitch } from './support/interactions';
+import { enterText, fireViewEvent, pressButton, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
 
 const SMART_HOME_URL = 'https://home.example.com/alder';
@@ -14,11 +14,6 @@ function createMemberships(settings = {}) {
 
 function openSmartHome(settings?) {
   return renderApp({ path: '/smart-home', memberships: createMemberships(settings) });
-}
-
-async function fireWebViewEvent(eventName, ...payload) {
-  const webView = await screen.findByTestId('web-view');
-  await act(async () => fireEvent(webView, eventName, ...payload));
 }
 
 describe('the Smart home tab', () => {
@@ -49,14 +44,14 @@ describe('the Smart home tab', () => {
     await openSmartHome();
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
 
-    await fireWebViewEvent('load');
+    await fireViewEvent('web-view', 'load');
 
     expect(screen.queryByLabelText('Loading')).toBeNull();
   });
 
   it('loads the page again on Retry', async () => {
     await openSmartHome();
-    await fireWebViewEvent('error');
+    await fireViewEvent('web-view', 'error');
     await screen.findByText('The controls didn’t load');
 
     await pressButton('Retry');
@@ -66,7 +61,7 @@ describe('the Smart home tab', () => {
 
   it('goes back in the page’s history', async () => {
     await openSmartHome();
-    await fireWebViewEvent('historyChange', true);
+    await fireViewEvent('web-view', 'historyChange', true);
 
     await pressButton('Previous page');
 
@@ -84,7 +79,7 @@ describe('a manager who turns the tab on', () => {
   async function saveAddress(address) {
     const app = await renderApp({
       path: '/smart-home-settings',
-      memberships: [createMembership({ role: 'manager', unit: null })],
+      memberships: [createManagerMembership()],
       replies: { [UPDATE_ROUTE]: ({ body }) => createCommunity(body) },
     });
     await toggleSwitch('Show the tab');

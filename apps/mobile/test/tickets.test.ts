@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Alert } from 'react-native';
 import { COMMUNITY_ID, createMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
 
@@ -72,8 +72,8 @@ describe('the board', () => {
   it('lists the selected state and category', async () => {
     const { api } = await renderTickets('manager', '/tickets');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'In progress, 4' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Heat & AC' }));
+    await pressControl('radio', 'In progress, 4');
+    await pressControl('radio', 'Heat & AC');
 
     await screen.findByText('North 4B');
     expect(api.getRequests(LIST_ROUTE).at(-1).query).toEqual({

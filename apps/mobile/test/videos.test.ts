@@ -1,10 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { create } from 'zustand';
-import * as callStore from '../src/features/visits/call-store';
-import { COMMUNITY_ID, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import { screen } from '@testing-library/react-native';
+import { COMMUNITY_ID, createManagerMembership } from './support/factories';
+import { createPage, createRefusal, withholdReply } from './support/fake-api';
+import {
+  enterText,
+  fireViewEvent,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+} from './support/interactions';
 import { renderApp } from './support/render-app';
+import { createCall } from './support/render-ringing-app';
 
 const LIST_ROUTE = 'GET /communities/{communityId}/videos';
 const VIDEO_ROUTE = 'GET /communities/{communityId}/videos/{videoId}';
@@ -31,16 +36,11 @@ const RENEWED_VIDEO = {
 };
 const PROCESSING_VIDEO = { ...VIDEO, state: 'processing', durationS: null, posterUrl: null };
 
-async function selectVideosSegment() {
-  const segment = await screen.findByRole('tab', { name: /^(Media|Videos)/ });
-  await act(async () => fireEvent.press(segment));
-}
-
 describe('the Media Center', () => {
   async function openMediaCenter(videos) {
     const replies = { [LIST_ROUTE]: createPage(videos), [VIDEO_ROUTE]: VIDEO };
     await renderApp({ path: '/community', replies });
-    await selectVideosSegment();
+    await pressControl('tab', /^Media/);
   }
 
   it('has an empty state', async () => {
@@ -66,14 +66,9 @@ describe('the player', () => {
     return renderApp({ path: `/videos/${VIDEO.id}`, replies: { [VIDEO_ROUTE]: reply } });
   }
 
-  async function firePlayerEvent(eventName, ...payload) {
-    const player = await screen.findByTestId('video-player');
-    await act(async () => fireEvent(player, eventName, ...payload));
-  }
-
   it('keeps its address when the video is refetched', async () => {
     const { api, socket } = await openPlayer();
-    await firePlayerEvent('progress', 12);
+    await fireViewEvent('video-player', 'progress', 12);
     api.setReply(VIDEO_ROUTE, RENEWED_VIDEO);
 
     await socket.simulateEvent('videos:update', { communityId: COMMUNITY_ID });
@@ -87,8 +82,8 @@ describe('the player', () => {
 
   it('retries from the same position with a renewed address', async () => {
     const { api } = await openPlayer();
-    await firePlayerEvent('progress', 12);
-    await firePlayerEvent('error');
+    await fireViewEvent('video-player', 'progress', 12);
+    await fireViewEvent('video-player', 'error');
     api.setReply(VIDEO_ROUTE, RENEWED_VIDEO);
 
     await pressButton('Retry');
@@ -100,38 +95,33 @@ describe('the player', () => {
   });
 
   describe('during a kiosk call', () => {
-    const useIsCallActive = create(() => false);
-    const setCallActive = (isActive) => act(async () => useIsCallActive.setState(isActive));
-    let hookSpy: jest.SpyInstance;
-
-    beforeEach(async () => {
-      useIsCallActive.setState(false);
-      hookSpy = jest.spyOn(callStore, 'useIsCallActive').mockImplementation(useIsCallActive);
-      await openPlayer();
-      await firePlayerEvent('progress', 12);
-    });
-
-    afterAll(() => hookSpy.mockRestore());
+    const call = createCall();
 
     it('is unmounted', async () => {
-      await setCallActive(true);
+      const { socket } = await openPlayer();
+      await screen.findByTestId('video-player');
+
+      await socket.simulateEvent('call:ring', call);
 
       expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
     });
 
     it('is told to leave full screen first', async () => {
-      await firePlayerEvent('fullScreenChange', true);
+      const { socket } = await openPlayer();
+      await fireViewEvent('video-player', 'fullScreenChange', true);
 
-      await setCallActive(true);
+      await socket.simulateEvent('call:ring', call);
 
       const player = screen.getByTestId('video-player', { includeHiddenElements: true });
       expect(player).toHaveProp('isInterrupted', true);
     });
 
     it('resumes from its position afterwards', async () => {
-      await setCallActive(true);
+      const { socket } = await openPlayer();
+      await fireViewEvent('video-player', 'progress', 12);
+      await socket.simulateEvent('call:ring', call);
 
-      await setCallActive(false);
+      await socket.simulateEvent('call:ended', { visitId: call.visit.id, callState: 'declined' });
 
       expect(screen.getByTestId('video-player')).toHaveProp('startPositionS', 12);
     });
@@ -148,14 +138,14 @@ describe('a manager', () => {
   async function openVideoList(videos, replies = {}) {
     const app = await renderApp({
       path: '/posts',
-      memberships: [createMembership({ role: 'manager', unit: null })],
+      memberships: [createManagerMembership()],
       replies: { [UPLOADS_ROUTE]: createPage(videos), ...replies },
     });
-    await selectVideosSegment();
+    await pressControl('tab', 'Videos');
     return app;
   }
 
-  async function openUploadForm(uploadReply = () => new Promise(() => {})) {
+  async function openUploadForm(uploadReply = withholdReply) {
     const app = await openVideoList([], { [UPLOAD_ROUTE]: uploadReply });
     await pressButton('Upload a video');
     return app;

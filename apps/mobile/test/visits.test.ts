@@ -1,29 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  COMMUNITY_ID,
-  createAccessEvent,
-  createCommunity,
-  createMembership,
-} from './support/factories';
+import { COMMUNITY_ID, createCommunity, createMembership } from './support/factories';
 import { createRefusal } from './support/fake-api';
-import { advanceTime, pressButton, toggleSwitch } from './support/interactions';
+import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
-
-const VISIT_ROUTE = 'POST /communities/{communityId}/visits/{visitId}';
-const ANSWER_ROUTE = `${VISIT_ROUTE}/answer`;
-const HANG_UP_ROUTE = `${VISIT_ROUTE}/hang-up`;
-const UNLOCK_ROUTE = `${VISIT_ROUTE}/unlock`;
-
-function createCall({ communityId = COMMUNITY_ID, kioskName = 'Front gate' } = {}) {
-  return {
-    visit: { id: randomUUID(), communityId, callState: 'ringing' },
-    kiosk: { id: randomUUID(), doorId: randomUUID(), name: kioskName },
-    photoUrl: '/api/v1/files/grant/full.jpg',
-    iceServers: [],
-    remainingMs: 30_000,
-  };
-}
+import {
+  createCall,
+  HANG_UP_ROUTE,
+  renderRingingApp,
+  UNLOCK_ROUTE,
+  VISIT_ROUTE,
+} from './support/render-ringing-app';
 
 function createMissedCall(visitId = randomUUID()) {
   return {
@@ -31,33 +18,6 @@ function createMissedCall(visitId = randomUUID()) {
     communityId: COMMUNITY_ID,
     kioskName: 'Front gate',
     startedAt: '2020-03-05T23:05:00.000Z',
-  };
-}
-
-async function renderRingingApp({ call = createCall(), replies, ...options } = {}) {
-  const { api, socket, adapters } = await renderApp({
-    ...options,
-    replies: {
-      [ANSWER_ROUTE]: undefined,
-      [HANG_UP_ROUTE]: undefined,
-      [UNLOCK_ROUTE]: createAccessEvent(),
-      ...replies,
-    },
-  });
-  await socket.simulateEvent('call:ring', call);
-  await screen.findByText('Visitor calling');
-
-  const visitId = call.visit.id;
-  const listSignals = () => socket.emit.mock.calls.map(([, message]) => message);
-  return {
-    api,
-    socket,
-    call,
-    visitId,
-    callMedia: adapters.callMedia,
-    listOffers: () => listSignals().map(({ signal }) => signal.sdp),
-    sendKioskSignal: (signal = { type: 'answer', sdp: 'video' }) =>
-      socket.simulateEvent('call:signal', { ...listSignals().at(-1), signal }),
   };
 }
 
@@ -131,64 +91,33 @@ describe('a ringing call', () => {
   });
 });
 
-describe('Accept', () => {
-  it('adds audio to the established connection', async () => {
-    const { callMedia, listOffers, sendKioskSignal } = await renderRingingApp();
-    await sendKioskSignal();
+describe('a call’s notification', () => {
+  async function ringInAppState(status) {
+    const { socket, adapters } = await renderApp();
+    const call = createCall();
+    await simulateAppState(status);
+    await socket.simulateEvent('call:ring', call);
+    return { socket, visitId: call.visit.id, ...adapters.notifications };
+  }
 
-    await pressButton('Accept');
+  it('is shown while the app is in the background', async () => {
+    const { shownNotifications } = await ringInAppState('background');
 
-    await waitFor(() => expect(listOffers()).toEqual(['video', 'video audio']));
-    expect(callMedia.peerConnections).toHaveLength(1);
+    expect(shownNotifications).toMatchObject([{ title: 'Visitor calling', body: 'Front gate' }]);
   });
 
-  it('keeps the microphone closed when another device wins', async () => {
-    const refusal = createRefusal(409, { code: 'answered_elsewhere', reason: 'Already answered' });
-    const { callMedia } = await renderRingingApp({ replies: { [ANSWER_ROUTE]: refusal } });
+  it('is not shown over the call screen', async () => {
+    const { shownNotifications } = await ringInAppState('active');
 
-    await pressButton('Accept');
-
-    expect(await screen.findByText('Already answered')).toBeOnTheScreen();
-    expect(callMedia.startAudio).not.toHaveBeenCalled();
+    expect(shownNotifications).toEqual([]);
   });
 
-  it('explains a denied microphone', async () => {
-    const { callMedia } = await renderRingingApp();
-    callMedia.startAudio.mockRejectedValue(new Error('Permission denied'));
+  it('is dismissed when the ringing ends', async () => {
+    const { socket, visitId, shownNotifications } = await ringInAppState('background');
 
-    await pressButton('Accept');
+    await socket.simulateEvent('call:ended', { visitId, callState: 'missed' });
 
-    expect(await screen.findByText(/^The visitor can’t hear you/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Mute', 'setMuted', [true]],
-    ['Speaker on', 'setSpeakerOn', [false]],
-    ['Hang up', 'stopAudio', []],
-  ])('offers "%s", which calls %s', async (label, method, expectedArguments) => {
-    const { callMedia } = await renderRingingApp();
-    await pressButton('Accept');
-
-    await pressButton(label);
-
-    expect(callMedia[method]).toHaveBeenCalledWith(...expectedArguments);
-  });
-
-  it('closes a microphone that opens after the call has ended', async () => {
-    const { callMedia } = await renderRingingApp();
-    let grantPermission = () => {};
-    callMedia.startAudio.mockReturnValue(
-      new Promise((resolve) => {
-        grantPermission = resolve;
-      }),
-    );
-    await pressButton('Accept');
-    await pressButton('Hang up');
-    callMedia.stopAudio.mockClear();
-
-    grantPermission();
-
-    await waitFor(() => expect(callMedia.stopAudio).toHaveBeenCalledTimes(1));
+    expect(shownNotifications).toEqual([]);
   });
 });
 
@@ -223,7 +152,7 @@ describe('Open door', () => {
     expect(await screen.findByText('Door open')).toBeOnTheScreen();
   });
 
-  it('shows why the door stayed shut', async () => {
+  it('shows the reason of a refusal', async () => {
     const refusal = createRefusal(503, { code: 'door_offline', reason: 'Door did not respond' });
     await renderRingingApp({ replies: { [UNLOCK_ROUTE]: refusal } });
 

@@ -34,7 +34,6 @@ function createUnit(communityId) {
   return { id: UNIT_ID, communityId, label: '4B', building: 'North', floor: 4, directionsText: '' };
 }
 
-/** A manager without a unit is `createMembership({ role: 'manager', unit: null })`. */
 export function createMembership({
   community = createCommunity(),
   unit = createUnit(community.id),
@@ -54,6 +53,10 @@ export function createMembership({
     unit,
     ...overrides,
   };
+}
+
+export function createManagerMembership() {
+  return createMembership({ role: 'manager', unit: null });
 }
 
 export function createDoor(overrides = {}) {

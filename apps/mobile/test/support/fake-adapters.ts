@@ -30,6 +30,23 @@ function createFakeNetworkMonitor() {
   };
 }
 
+function createFakeForegroundService() {
+  const service = {
+    /** `{ types, title }`, or null while the service is stopped. */
+    status: null,
+    startService: async (types, { title }) => {
+      service.status = { types, title };
+    },
+    updateNotification: async ({ title }) => {
+      service.status.title = title;
+    },
+    stopService: async () => {
+      service.status = null;
+    },
+  };
+  return service;
+}
+
 /** Every adapter except `apiTransport`, which is fake in screen tests and real in acceptance tests. */
 export function createFakeDeviceAdapters() {
   return {
@@ -37,6 +54,7 @@ export function createFakeDeviceAdapters() {
     callMedia: createFakeCallMedia(),
     crashReporter: { reportError: jest.fn() },
     fileUploader: createFakeFileUploader(),
+    foregroundService: createFakeForegroundService(),
     mapRenderer: { TileMap: null },
     mediaPicker: createFakeMediaPicker(),
     networkMonitor: createFakeNetworkMonitor(),

@@ -21,6 +21,11 @@ export function createRefusal(status, errorResponse) {
   return new Refusal(status, errorResponse);
 }
 
+/** A reply that never arrives. */
+export function withholdReply() {
+  return new Promise(() => {});
+}
+
 export function createPage(items, nextCursor = null) {
   return { items, nextCursor };
 }

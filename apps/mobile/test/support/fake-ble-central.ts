@@ -7,7 +7,6 @@ export class FakeBleCentral {
   /** "granted", "denied", or "undetermined", which a request turns into "granted". */
   permissions = { bluetooth: 'granted', location: 'granted' };
   requestedPermissions = [];
-  foregroundServiceTypes = null;
   scanStartCount = 0;
   scan = null;
   stateListeners = new Set();
@@ -53,14 +52,6 @@ export class FakeBleCentral {
     const peripheral = this.peripherals.find((candidate) => candidate.deviceId === deviceId);
     const client = await peripheral.openConnection();
     return { ...client, readRssi: async () => peripheral.rssi, disconnect: () => {} };
-  }
-
-  async startForegroundService(types) {
-    this.foregroundServiceTypes = types;
-  }
-
-  async stopForegroundService() {
-    this.foregroundServiceTypes = null;
   }
 
   simulateAdvertisements() {

@@ -10,6 +10,10 @@ export function createFakeNotificationCenter({ launchPayload, isPermitted = true
     hasPermission: async () => isPermitted,
     requestPermission: jest.fn(async () => {}),
     showNotification: async (notification) => void shownNotifications.push(notification),
+    dismissNotification: async (id) => {
+      const index = shownNotifications.findIndex((notification) => notification.id === id);
+      if (index !== -1) shownNotifications.splice(index, 1);
+    },
     dismissAllNotifications: async () => void shownNotifications.splice(0),
     addTapListener: (listener) => {
       listeners.add(listener);

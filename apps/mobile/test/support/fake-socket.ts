@@ -9,11 +9,6 @@ export class FakeSocket {
   emitter = new EventEmitter().setMaxListeners(0);
 
   emit = jest.fn();
-  emitWithAck = jest.fn(async () => ({ ok: true, data: null }));
-
-  timeout() {
-    return this;
-  }
 
   on(event, listener) {
     this.emitter.on(event, listener);

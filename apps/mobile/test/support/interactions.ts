@@ -3,10 +3,20 @@ import { Alert, AppState } from 'react-native';
 
 const TIME_STEP_MS = 1000;
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
   // The handler's promise is not awaited: it may wait for an alert or a withheld reply.
-  await act(async () => void fireEvent.press(button));
+  await act(async () => void fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Calls an event handler of a fake native view. */
+export async function fireViewEvent(testId, eventName, ...payload) {
+  const view = await screen.findByTestId(testId);
+  await act(async () => fireEvent(view, eventName, ...payload));
 }
 
 export async function enterText(label, text) {
@@ -14,11 +24,15 @@ export async function enterText(label, text) {
   await act(async () => void fireEvent.changeText(input, text));
 }
 
+export function isSwitchOn(label) {
+  const { props } = screen.getByLabelText(label);
+  return props.value ?? props.on;
+}
+
 export async function toggleSwitch(label) {
   // Testing Library's role queries do not match Android's native switch.
   const control = await screen.findByLabelText(label);
-  const isOn = control.props.value ?? control.props.on;
-  await act(async () => void fireEvent(control, 'valueChange', !isOn));
+  await act(async () => void fireEvent(control, 'valueChange', !isSwitchOn(label)));
 }
 
 /** Presses a button of the latest native alert. */

@@ -36,6 +36,16 @@ function createPlatformProject(platform, testDirectory) {
           ...babelOptions,
           cwd: MOBILE_DIRECTORY,
           configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js'),
+          // Every test file reads and compiles each dependency again, with its inline source map.
+          overrides: [
+            {
+              test: path.resolve(MOBILE_DIRECTORY, '../../node_modules'),
+              inputSourceMap: false,
+              sourceMaps: false,
+              comments: false,
+              retainLines: true,
+            },
+          ],
         },
       ],
     },

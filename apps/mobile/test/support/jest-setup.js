@@ -6,6 +6,10 @@ const { Alert, AppState } = require('react-native');
 // The first query of a file waits while Babel transforms the screen's modules.
 configure({ asyncUtilTimeout: 60_000 });
 
+// React captures a stack for each element and Reanimated for each worklet, which is slow at Jest's
+// limit of 100 frames. jest-expo finds a native module's mock by the stack, so it needs some.
+Error.stackTraceLimit = 10;
+
 // React Native's preset wraps Date.now in a mock that records each of the scheduler's calls.
 performance.now = Date.now;
 

@@ -52,7 +52,8 @@ export async function relaunchAppWithLink(adapters, url) {
 }
 
 export async function waitForTabs() {
-  await screen.findByRole('tab', { name: 'Home' });
+  // Every test waits here, and a role query costs many times as much.
+  await screen.findByLabelText('Home', { includeHiddenElements: true });
 }
 
 export async function openRoute(path) {

@@ -25,11 +25,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 jest.mock('expo-crypto', () => {
-  const { randomBytes, randomFillSync, randomUUID } = require('node:crypto');
+  const { randomFillSync, randomUUID } = require('node:crypto');
   return {
     randomUUID,
     getRandomValues: randomFillSync,
-    getRandomBytes: (byteCount) => Uint8Array.from(randomBytes(byteCount)),
   };
 });
 

@@ -5,15 +5,10 @@ import { createFakeFileUploader } from './fake-media';
 import { FakeSocket } from './fake-socket';
 import { launchApp, openRoute, waitForTabs } from './launch-app';
 
-/**
- * Renders the whole app against fakes. By default a resident is signed in and connected, on Home.
- * `replies` maps routes to FakeApi replies, and `adapters` replaces single fakes.
- */
-export async function renderApp({
-  path,
+/** `replies` maps routes to FakeApi replies, and `adapters` replaces single fakes. */
+export function createFakeApp({
   replies = {},
   adapters: adapterOverrides = {},
-  isSignedIn = true,
   user = createUser(),
   memberships = [createMembership()],
   doors = [createDoor()],
@@ -47,13 +42,19 @@ export async function renderApp({
     fileUploader: createFakeFileUploader(api.fetch),
     ...adapterOverrides,
   };
+  return { api, socket, adapters };
+}
 
-  await launchApp(adapters, isSignedIn ? 'session-token' : undefined);
+/** Renders the whole app against fakes. By default a resident is signed in and connected, on Home. */
+export async function renderApp({ path, isSignedIn = true, ...fakeOptions } = {}) {
+  const app = createFakeApp(fakeOptions);
+
+  await launchApp(app.adapters, isSignedIn ? 'session-token' : undefined);
   if (isSignedIn) {
-    if (memberships.length > 0) await waitForTabs();
-    await socket.simulateConnect();
+    if (fakeOptions.memberships?.length !== 0) await waitForTabs();
+    await app.socket.simulateConnect();
   }
   if (path) await openRoute(path);
 
-  return { api, socket, adapters };
+  return app;
 }

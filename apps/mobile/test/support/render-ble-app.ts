@@ -5,10 +5,9 @@ import { createPage } from './fake-api';
 import { FakeBleCentral } from './fake-ble-central';
 import { createBleCredential, createFakeBleDoor } from './fake-ble-door';
 import { renderApp } from './render-app';
+import { MEMBERSHIP_ROUTE } from './render-home';
 
 export const CREDENTIALS_ROUTE = 'POST /communities/{communityId}/ble-credentials';
-export const MEMBERSHIP_ROUTE = 'PATCH /communities/{communityId}/membership';
-export const UNLOCK_ROUTE = 'POST /communities/{communityId}/doors/{doorId}/unlock';
 
 /** Renders the app beside one door, and resolves once that door's credential is stored. */
 export async function renderBleApp({
