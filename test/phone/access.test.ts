@@ -1,10 +1,15 @@
 import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import { TestClient } from '@foyer/api/test/test-client';
 import { createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
-import { enterText, pressButton, toggleSwitch } from '@foyer/mobile/test/support/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  toggleSwitch,
+} from '@foyer/mobile/test/support/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { renderPhone } from './render-phone';
+import { renderPhone, submitWithLostResponse } from './render-phone';
 import { backend } from './support/shared-backend';
 
 async function createResidentWithDoor() {
@@ -51,8 +56,9 @@ it('shows "Door did not respond" when the relay stalls', async () => {
 });
 
 describe('a shared key', () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
   it('shares a link that opens the door', async () => {
-    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     const { resident, door } = await createResidentWithDoor();
     await renderPhone(backend, { user: resident, path: '/keys' });
     await pressButton('New key');
@@ -64,6 +70,38 @@ describe('a shared key', () => {
     const holder = new TestClient(backend.apiUrl, share.mock.lastCall[0].message.split('#')[1]);
     await unlockWithKey({ holder }, door);
     expect(await door.getPulseCount()).toBe(1);
+  });
+
+  describe('whose response was lost', () => {
+    async function createKeyWithLostResponse() {
+      const { community, resident } = await createResidentWithDoor();
+      const { adapters } = await renderPhone(backend, { user: resident, path: '/new-key' });
+      await enterText('Who is it for?', 'Jordan');
+      await toggleSwitch('Weekly hours');
+      await pressControl('checkbox', 'Thu');
+      await pressControl('checkbox', 'Tue');
+      await submitWithLostResponse(adapters, 'Create and share');
+      return { community, resident };
+    }
+
+    it('is shared by a retry, which creates no second key', async () => {
+      const { community, resident } = await createKeyWithLostResponse();
+
+      await pressButton('Create and share');
+
+      await waitFor(() => expect(share).toHaveBeenCalled());
+      expect((await resident.get(`${community.path}/keys`)).body.items).toHaveLength(1);
+    });
+
+    it('is not shared in place of an edited one', async () => {
+      await createKeyWithLostResponse();
+      await toggleSwitch('Single use');
+
+      await pressButton('Create and share');
+
+      await screen.findByText(/^Your earlier attempt went through/);
+      expect(share).not.toHaveBeenCalled();
+    });
   });
 
   it('shows a guest’s opening as it happens', async () => {

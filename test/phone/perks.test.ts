@@ -18,7 +18,7 @@ import {
 } from '@foyer/mobile/test/support/interactions';
 import { findQrCodeValue } from '@foyer/mobile/test/support/qr-codes';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { loseNextWriteResponse, renderPhone } from './render-phone';
+import { renderPhone, submitWithLostResponse } from './render-phone';
 import { backend } from './support/shared-backend';
 
 let community: Awaited<ReturnType<typeof backend.createCommunity>>;
@@ -136,6 +136,21 @@ describe('a manager', () => {
     expect(await screen.findByLabelText('Points each: 1000')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['coupon', { Business: 'Fold Laundry', Offer: '$10 off' }],
+    ['reward', { Reward: 'Tote bag', 'Cost in points': '50', Stock: '9' }],
+  ])('adds one %s by a retry after a lost response', async (kind, textsByLabel) => {
+    const { manager, path } = community;
+    const { adapters } = await renderPhone(backend, { user: manager, path: `/${kind}s/new` });
+    for (const [label, text] of Object.entries(textsByLabel)) await enterText(label, text);
+    await submitWithLostResponse(adapters, `Add ${kind}`);
+
+    await pressButton(`Add ${kind}`);
+
+    await screen.findByText('Hi, Morgan');
+    expect((await manager.get(`${path}/${kind}s`)).body.items).toHaveLength(1);
+  });
+
   it('edits a coupon and keeps its use count', async () => {
     await markCouponUsed(resident, await createCoupon(community));
     await renderPhone(backend, { user: community.manager, path: '/perks' });
@@ -226,9 +241,7 @@ describe('a manager', () => {
     const { adapters } = await renderPhone(backend, { user: community.manager, path });
     await enterText('Number of points', '20');
     await enterText('Note', 'Garden day');
-    loseNextWriteResponse(adapters);
-    await pressButton('Add points');
-    await screen.findByText(/^Can’t reach Foyer/);
+    await submitWithLostResponse(adapters, 'Add points');
 
     await enterText(label, text);
     await pressButton('Add points');

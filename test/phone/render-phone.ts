@@ -1,7 +1,8 @@
 import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { createFakeDeviceAdapters } from '@foyer/mobile/test/support/fake-adapters';
+import { pressButton } from '@foyer/mobile/test/support/interactions';
 import { launchApp, openRoute, waitForTabs } from '@foyer/mobile/test/support/launch-app';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /**
  * Renders the whole app against `backend`. With `user`, a member that the backend created, it
@@ -25,8 +26,8 @@ export async function renderPhone(backend, { user, path, adapters: adapterOverri
   return { adapters };
 }
 
-/** The API receives the app's next write that has a requestId, and its response is lost. */
-export function loseNextWriteResponse({ apiTransport }) {
+/** Presses a form's button. The API saves the write, and the app never receives the response. */
+export async function submitWithLostResponse({ apiTransport }, buttonName) {
   let isLossPending = true;
   apiTransport.fetch.mockImplementation(async (request, init) => {
     const isLost = isLossPending && (await request.clone().text()).includes('"requestId"');
@@ -35,4 +36,6 @@ export function loseNextWriteResponse({ apiTransport }) {
     if (isLost) throw new TypeError('fetch failed');
     return response;
   });
+  await pressButton(buttonName);
+  await screen.findByText(/^Can’t reach Foyer/);
 }

@@ -1,6 +1,6 @@
 import { enterText, pressButton, pressControl } from '@foyer/mobile/test/support/interactions';
 import { screen, waitFor } from '@testing-library/react-native';
-import { loseNextWriteResponse, renderPhone } from './render-phone';
+import { renderPhone, submitWithLostResponse } from './render-phone';
 import { backend } from './support/shared-backend';
 
 const DESCRIPTION = 'The kitchen faucet drips';
@@ -49,18 +49,12 @@ it('lets a manager start work on a ticket that arrives while the board is open',
 });
 
 describe('a retry after a lost response', () => {
-  async function sendWithLostResponse(adapters, buttonName) {
-    loseNextWriteResponse(adapters);
-    await pressButton(buttonName);
-    await screen.findByText(/^Can’t reach Foyer/);
-  }
-
   async function sendTicketWithLostResponse() {
     const community = await backend.createCommunity();
     const resident = await community.createResident();
     const { adapters } = await renderPhone(backend, { user: resident, path: '/new-request' });
     await fillTicketForm();
-    await sendWithLostResponse(adapters, 'Send request');
+    await submitWithLostResponse(adapters, 'Send request');
     return community;
   }
 
@@ -91,7 +85,7 @@ describe('a retry after a lost response', () => {
       path: `/tickets/${ticket.id}`,
     });
     await enterText('Comment', 'Come on Monday');
-    await sendWithLostResponse(adapters, 'Send comment');
+    await submitWithLostResponse(adapters, 'Send comment');
     await enterText('Comment', 'Come on Tuesday');
 
     await pressButton('Send comment');

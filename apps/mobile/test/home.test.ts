@@ -135,10 +135,10 @@ describe('unlock', () => {
   });
 
   it('uses a new requestId for a tap after a failure', async () => {
-    const refusal = createRefusal(503, { code: 'door_offline', reason: 'This door is offline' });
+    const refusal = createRefusal(503, { code: 'door_timeout', reason: 'Door did not respond' });
     const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: refusal } });
     await tapDoor();
-    await screen.findByText('This door is offline');
+    await screen.findByText('Door did not respond');
     api.setReply(UNLOCK_ROUTE, createAccessEvent());
 
     await tapDoor();

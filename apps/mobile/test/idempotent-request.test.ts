@@ -1,5 +1,6 @@
 import { ApiError } from '@foyer/api-client/api-error';
 import { renderHook } from '@testing-library/react-native';
+import { hasFieldValues } from '../src/api/has-field-values';
 import { useIdempotentRequest } from '../src/api/use-idempotent-request';
 
 /** The API saves each requestId once, and answers a repeat with its first result. */
@@ -84,5 +85,19 @@ describe('after a lost response', () => {
     await sendText('Tote bag');
 
     expect(listSavedTexts()).toEqual(['Tote bag', 'Mug']);
+  });
+});
+
+describe('hasFieldValues', () => {
+  const savedKey = { id: '1', doorIds: ['a', 'b'], weeklyHours: { startTime: '09:00' } };
+
+  it.each([
+    [true, { doorIds: ['a', 'b'], weeklyHours: undefined }],
+    [true, { weeklyHours: { startTime: '09:00' } }],
+    [false, { doorIds: ['a'] }],
+    [false, { weeklyHours: { startTime: '10:00' } }],
+    [false, { weeklyHours: null }],
+  ])('is %s for %j', (expected, input) => {
+    expect(hasFieldValues(savedKey, input)).toBe(expected);
   });
 });

@@ -125,6 +125,7 @@ describe('New key', () => {
     await pressButton('Create and share');
 
     expect((await api.waitForRequest(CREATE_ROUTE)).body).toEqual({
+      requestId: expect.any(String),
       holderName: 'Jordan',
       doorIds: [DOORS[0].id, DOORS[1].id],
       startsAt: '2100-06-04T17:00:00.000Z',

@@ -87,7 +87,7 @@ describe('the form', () => {
     await pressButton('Choose photos');
     await pressButton('Send request');
     await screen.findByText('Try again in a moment.');
-    api.setReply(CREATE_ROUTE, createTicket());
+    api.setReply(CREATE_ROUTE, ({ body }) => createTicket(body));
 
     await pressButton('Send request');
 

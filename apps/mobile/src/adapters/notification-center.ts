@@ -41,7 +41,7 @@ async function showNotification(notification: LocalNotification): Promise<void> 
     content: {
       title: notification.title,
       body: notification.body,
-      data: notification,
+      data: { ...notification },
       sound: true,
     },
     // A trigger that names only a channel presents at once, on iOS too.

@@ -12,7 +12,7 @@ type Input<Request> = Omit<Request, 'requestId'>;
 
 interface IdempotentRequestOptions<Request, Result> {
   sendRequest: (request: Request) => Promise<Result>;
-  /** Whether `result` holds `input`. Required unless `sendRequest` itself applies an edit. */
+  /** Whether `result` holds `input`. Omit it only if no edit is possible, or `sendRequest` applies it. */
   matchesInput?: (result: Result, input: Input<Request>) => boolean;
   /** For a list, in which each item has its own requestId. */
   getItemId?: (input: Input<Request>) => string;

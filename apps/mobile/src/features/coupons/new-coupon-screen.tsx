@@ -1,15 +1,22 @@
 import { useCreateCoupon } from '@foyer/api-client/coupons';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { hasFieldValues } from '../../api/has-field-values';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { CouponForm } from './coupon-form';
 
 export function NewCouponScreen(): ReactElement {
-  const createCoupon = useCreateCoupon(useCurrentMembership().communityId);
+  const createCoupon = useIdempotentRequest({
+    sendRequest: useCreateCoupon(useCurrentMembership().communityId).mutateAsync,
+    // The API replaces an empty code with a generated one.
+    matchesInput: (coupon, input) =>
+      hasFieldValues(coupon, { ...input, code: input.code || coupon.code }),
+  });
   return (
     <>
       <Stack.Screen options={{ title: 'New coupon' }} />
-      <CouponForm onSubmit={createCoupon.mutateAsync} />
+      <CouponForm onSubmit={createCoupon} />
     </>
   );
 }

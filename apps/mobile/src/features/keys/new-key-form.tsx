@@ -7,6 +7,8 @@ import { findWeeklyHoursError, type WeeklyHours } from '@foyer/contracts/weekly-
 import { FormScreen, MultiChipGroup, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { hasFieldValues } from '../../api/has-field-values';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -37,7 +39,10 @@ function createFormSchema(timeZone: string): typeof createKeySchema {
 
 export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
   const { community } = useCurrentMembership();
-  const createKey = useCreateKey(community.id);
+  const createKey = useIdempotentRequest({
+    sendRequest: useCreateKey(community.id).mutateAsync,
+    matchesInput: hasFieldValues,
+  });
   const [preset, setPreset] = useState<KeyPreset | null>(INITIAL_PRESET);
   const [initialWindow] = useState(() =>
     getPresetWindow(INITIAL_PRESET, community.timezone, new Date()),
@@ -52,7 +57,7 @@ export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
       singleUse: false,
     },
     onSubmit: async (input) => {
-      const sharedKey = await createKey.mutateAsync(input);
+      const sharedKey = await createKey(input);
       // iOS presents the share sheet from this modal, and closing the modal would dismiss both.
       await shareKeyLink(sharedKey, community);
     },

@@ -1,14 +1,13 @@
 import { useCreateTicket } from '@foyer/api-client/tickets';
 import type { CreateTicketInput, Ticket } from '@foyer/contracts/tickets';
+import { hasFieldValues } from '../../api/has-field-values';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { removeSignature } from '../photos/signed-path';
 
-function matchesInput(ticket: Ticket, input: CreateTicketInput): boolean {
+function matchesInput(ticket: Ticket, { photoUrls, ...fields }: CreateTicketInput): boolean {
   return (
-    ticket.category === input.category &&
-    ticket.description === input.description &&
-    ticket.permissionToEnter === input.permissionToEnter &&
-    ticket.photoUrls.map(removeSignature).join() === input.photoUrls.map(removeSignature).join()
+    hasFieldValues(ticket, fields) &&
+    ticket.photoUrls.map(removeSignature).join() === photoUrls.map(removeSignature).join()
   );
 }
 
