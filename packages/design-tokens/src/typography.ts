@@ -16,6 +16,7 @@ export const TYPE_SCALE = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: 600, letterSpacing: 0 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: 600, letterSpacing: 0.1 },
   overline: { fontSize: 12, lineHeight: 16, fontWeight: 700, letterSpacing: 1 },
+  tab: { fontSize: 11, lineHeight: 16, fontWeight: 600, letterSpacing: 0 },
   code: { fontSize: 24, lineHeight: 32, fontWeight: 700, letterSpacing: 2 },
 } as const satisfies Record<string, TypeStyle>;
 

@@ -1,4 +1,4 @@
-import { createThemedStyles, IconText, SPACING } from '@foyer/mobile-ui';
+import { CompactTextProvider, createThemedStyles, IconText, SPACING } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../api/connectivity';
@@ -10,7 +10,13 @@ export function OfflineNotice(): ReactElement | null {
 
   return (
     <View aria-live="polite" style={styles.notice}>
-      <IconText icon="cloud-offline-outline" text="No connection. Reconnecting…" color="warning" />
+      <CompactTextProvider>
+        <IconText
+          icon="cloud-offline-outline"
+          text="No connection. Reconnecting…"
+          color="warning"
+        />
+      </CompactTextProvider>
     </View>
   );
 }

@@ -1,29 +1,59 @@
-import { DetailScreen, type QueryResult, QueryState } from '@foyer/mobile-ui';
-import { Stack } from 'expo-router';
+import { hasErrorCode } from '@foyer/api-client/api-error';
+import {
+  DetailScreen,
+  EmptyState,
+  type QueryResult,
+  QueryState,
+  SkeletonDetail,
+} from '@foyer/mobile-ui';
+import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-interface ScreenLoaderProps<Data> {
-  title: string;
+interface ScreenContentProps<Data> {
   query: QueryResult<Data>;
+  /** Replaces the screen, and any cached data, once the API answers `not_found`. */
+  notFoundTitle: string;
+  skeleton?: ReactElement;
   children: (data: Data) => ReactElement;
 }
 
-/** Shows the loading, error and offline states of `query`, then the screen that needs its data. */
+function ScreenContent<Data>({
+  query,
+  notFoundTitle,
+  skeleton = <SkeletonDetail />,
+  children,
+}: ScreenContentProps<Data>): ReactElement {
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <DetailScreen>
+        <EmptyState
+          icon="file-tray-outline"
+          tone="neutral"
+          title={notFoundTitle}
+          action={{ label: 'Go back', onPress: () => router.back() }}
+        />
+      </DetailScreen>
+    );
+  }
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <DetailScreen>
+      <QueryState query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryState>
+    </DetailScreen>
+  );
+}
+
+/** Shows the loading, error and not-found states of `query`, or the screen that needs its data. */
 export function ScreenLoader<Data>({
   title,
-  query,
-  children,
-}: ScreenLoaderProps<Data>): ReactElement {
+  ...contentProps
+}: ScreenContentProps<Data> & { title: string }): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title }} />
-      {query.data === undefined ? (
-        <DetailScreen>
-          <QueryState query={query}>{() => null}</QueryState>
-        </DetailScreen>
-      ) : (
-        children(query.data)
-      )}
+      <ScreenContent {...contentProps} />
     </>
   );
 }

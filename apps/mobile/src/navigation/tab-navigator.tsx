@@ -15,6 +15,8 @@ import { OfflineNotice } from './offline-notice';
 
 const ICON_SIZE = 22;
 const MAX_LABEL_SCALE = 1.2;
+/** The mean tab width that the labels need at a font scale of 1. */
+const MIN_MEAN_TAB_WIDTH = 60;
 /** Fits the longest label and a margin. Below it, each tab is as wide as its own label. */
 const MIN_EQUAL_TAB_WIDTH = 77;
 
@@ -30,8 +32,9 @@ export function getTabOptions(title: string, icon: IconName): BottomTabNavigatio
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasEqualTabs =
-    width / state.routes.length >= MIN_EQUAL_TAB_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
+  const meanTabWidth = width / state.routes.length;
+  const maxLabelScale = Math.max(1, Math.min(meanTabWidth / MIN_MEAN_TAB_WIDTH, MAX_LABEL_SCALE));
+  const hasEqualTabs = meanTabWidth >= MIN_EQUAL_TAB_WIDTH * Math.min(fontScale, maxLabelScale);
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -58,12 +61,11 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
               {tabBarIcon?.({ focused: isSelected, size: ICON_SIZE, color: 'transparent' })}
             </View>
             <Text
-              variant="caption"
+              variant="tab"
               color={isSelected ? 'accent' : 'textMuted'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              style={styles.label}
+              maxFontSizeMultiplier={maxLabelScale}
             >
               {title}
             </Text>
@@ -118,5 +120,4 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   selectedIcon: { backgroundColor: colors.accentSubtle },
-  label: { fontSize: 11, letterSpacing: 0 },
 }));

@@ -40,12 +40,12 @@ export function IconButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], disabled && styles.disabled]}
+      style={[styles.button, styles[variant], disabled && variant === 'primary' && styles.disabled]}
     >
-      <Icon name={icon} color={disabled ? 'textMuted' : ICON_COLORS[variant]} />
+      <Icon name={icon} color={disabled ? 'borderStrong' : ICON_COLORS[variant]} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <Text variant="caption" color="onAccent" allowFontScaling={false}>
+          <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>
         </View>

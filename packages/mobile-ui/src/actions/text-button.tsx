@@ -9,16 +9,23 @@ import { SpringPressable } from './spring-pressable';
 
 interface TextButtonProps extends ButtonAction {
   color?: ColorName;
+  /** Marks a link to another screen. */
+  hasChevron?: boolean;
 }
 
 /** An action without horizontal padding, so that its label aligns with adjacent text. */
-export function TextButton({ label, onPress, color = 'accent' }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  color = 'accent',
+  hasChevron,
+}: TextButtonProps): ReactElement {
   return (
     <SpringPressable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
         {label}
       </Text>
-      <Icon name="chevron-forward" size={14} color={color} />
+      {hasChevron && <Icon name="chevron-forward" size={14} color={color} />}
     </SpringPressable>
   );
 }

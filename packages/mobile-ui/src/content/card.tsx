@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SpringPressable } from '../actions/spring-pressable';
+import { useHasLargeText } from '../theme/font-scale';
 import { createThemedStyles } from '../theme/themed-styles';
-import { useHasLargeText } from '../theme/use-has-large-text';
 import { IconCircle, type IconName } from './icon';
 import { StateChip, type StateChipProps } from './state-chip';
 import { Text } from './text';
 
 // Reanimated skips entering animations when the system's reduced-motion setting is on.
 const FADE_IN = FadeIn.duration(200);
+
+/** A longer title needs the card's full width, so its chip moves above it. */
+const MAX_INLINE_TITLE_LENGTH = 36;
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
@@ -38,12 +41,13 @@ interface CardHeaderProps {
 export function CardHeader({ title, subtitle, icon, chip }: CardHeaderProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const isStacked = hasLargeText || title.length > MAX_INLINE_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       {icon && !hasLargeText && <IconCircle name={icon} />}
       <View style={styles.headerText}>
-        <View style={hasLargeText ? styles.stackedHeader : styles.header}>
-          <Text variant="bodyStrong" style={!hasLargeText && styles.title}>
+        <View style={isStacked ? styles.stackedHeader : styles.header}>
+          <Text variant="bodyStrong" style={!isStacked && styles.title}>
             {title}
           </Text>
           {chip && <StateChip {...chip} />}
@@ -75,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 4px 14px ${colors.shadow}`,
   },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  stackedHeader: { gap: SPACING.xxs },
+  stackedHeader: { flexDirection: 'column-reverse', gap: SPACING.xs },
   headerText: { flex: 1, alignSelf: 'center', gap: 2 },
   title: { flex: 1, minWidth: 0 },
   insetPanel: {

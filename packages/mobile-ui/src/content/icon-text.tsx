@@ -1,20 +1,27 @@
 import { type ColorName, SPACING } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { InlineIcon } from './inline-icon';
 import { Text } from './text';
 
 interface IconTextProps {
   icon: IconName;
   text: string;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
-export function IconText({ icon, text, color = 'textMuted' }: IconTextProps): ReactElement {
+export function IconText({
+  icon,
+  text,
+  color = 'textMuted',
+  numberOfLines,
+}: IconTextProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color={color} />
-      <Text variant="secondary" color={color} style={styles.text}>
+      <InlineIcon name={icon} color={color} />
+      <Text variant="secondary" color={color} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -1,9 +1,9 @@
 import { RADII, SPACING, type Tone } from '@foyer/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Switch, View } from 'react-native';
+import { useHasLargeText } from '../theme/font-scale';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
-import { useHasLargeText } from '../theme/use-has-large-text';
 import { Card } from './card';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -16,9 +16,20 @@ interface RowContentProps {
   tone?: Tone;
 }
 
-function RowContent({ title, subtitle, icon, tone }: RowContentProps): ReactElement {
+function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+}: RowContentProps & Pick<RowProps, 'value'>): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <Text variant="secondary" color="textMuted">
+      {value}
+    </Text>
+  ) : null;
   return (
     <>
       {icon && !hasLargeText && <IconCircle name={icon} tone={tone} />}
@@ -31,13 +42,15 @@ function RowContent({ title, subtitle, icon, tone }: RowContentProps): ReactElem
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
       </View>
+      {!hasLargeText && valueText}
     </>
   );
 }
 
 interface RowProps extends RowContentProps {
-  /** Short text at the end of the row. */
+  /** Short text at the end of the row, or below the title at large font sizes. */
   value?: string;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
@@ -48,7 +61,6 @@ interface RowProps extends RowContentProps {
 }
 
 export function Row({
-  value,
   trailing,
   onPress,
   isSelected,
@@ -60,11 +72,7 @@ export function Row({
   const content = (
     <>
       <RowContent {...contentProps} />
-      {value ? (
-        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+
       {trailing ? <View>{trailing}</View> : null}
     </>
   );
@@ -157,7 +165,6 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceMuted },
   disabled: { opacity: 0.5 },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%' },
   // Switch defaults to alignSelf: 'flex-start' on iOS.
   switch: { alignSelf: 'center' },
 }));

@@ -16,7 +16,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} hasChevron />}
     </View>
   );
 }
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     // Offsets the screen's gap, so that the header sits closer to its own section.
     marginBottom: -SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
 });

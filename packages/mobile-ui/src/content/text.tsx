@@ -1,13 +1,27 @@
 import type { ColorName, TextVariant } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { useMaxFontScale } from '../theme/font-scale';
 import { getTextStyle, MAX_FONT_SCALE } from '../theme/fonts';
 import { useTheme } from '../theme/theme-provider';
 
-interface TextProps extends NativeTextProps {
+/** Large styles grow less than body text, as they do in both systems' own type scales. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: MAX_FONT_SCALE.compact,
+  code: MAX_FONT_SCALE.compact,
+  heading: MAX_FONT_SCALE.heading,
+};
+
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 /** Joins "3:00" and "PM" with a no-break space. */
@@ -19,17 +33,22 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE.content,
   style,
   children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const isLarge = variant === 'title' || variant === 'code';
+  const maxFontScale = Math.min(maxFontSizeMultiplier, useMaxFontScale());
+  // Android applies maxFontSizeMultiplier to fontSize but not to lineHeight, so capped text is
+  // scaled here instead.
+  const isCapped = useWindowDimensions().fontScale > maxFontScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.content}
+      allowFontScaling={!isCapped}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
-        getTextStyle(variant),
+        getTextStyle(variant, isCapped ? maxFontScale : 1),
         { color: colors[color], textAlign: align },
         variant === 'overline' && styles.overline,
         variant === 'code' && styles.code,

@@ -2,8 +2,10 @@ import { RADII, SPACING, TONES, type Tone } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ButtonAction } from '../actions/button';
+import { IconButton } from '../actions/icon-button';
 import { TextButton } from '../actions/text-button';
-import { Icon, type IconName } from '../content/icon';
+import type { IconName } from '../content/icon';
+import { InlineIcon } from '../content/inline-icon';
 import { Text } from '../content/text';
 import { useTheme } from '../theme/theme-provider';
 import { TONE_ICONS } from './tone-icons';
@@ -14,14 +16,23 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
-export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { solid, subtle } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[subtle] }]}>
-      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={solid} />
+      <InlineIcon name={icon ?? TONE_ICONS[tone]} color={solid} />
       <View style={styles.body}>
         <View accessible role="alert" aria-live="polite" style={styles.text}>
           {title ? (
@@ -37,6 +48,16 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
           </View>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismissButton}>
+          <IconButton
+            variant="ghost"
+            icon="close"
+            accessibilityLabel="Dismiss"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -50,5 +71,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   text: { gap: 2 },
+  dismissButton: { margin: -SPACING.sm },
   action: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
 });

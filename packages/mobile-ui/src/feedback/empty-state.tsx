@@ -11,9 +11,18 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonAction;
+  /** `tonal` on a screen that already has a primary button. */
+  actionVariant?: 'primary' | 'tonal';
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  actionVariant,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <IconCircle name={icon} tone={tone} size={72} />
@@ -27,7 +36,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} variant={actionVariant} style={styles.action} />}
     </View>
   );
 }

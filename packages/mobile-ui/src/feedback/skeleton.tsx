@@ -43,17 +43,37 @@ export function Skeleton({
   );
 }
 
+export function SkeletonRow(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Skeleton width={40} height={40} radius={RADII.full} />
+      <View style={styles.lines}>
+        <Skeleton width="55%" />
+        <Skeleton width="85%" height={12} />
+      </View>
+    </View>
+  );
+}
+
+/** One card with a heading and a paragraph. */
+export function SkeletonDetail(): ReactElement {
+  return (
+    <Card accessible aria-busy aria-label="Loading" style={styles.card}>
+      <SkeletonRow />
+      <Skeleton height={12} />
+      <Skeleton height={12} />
+      <Skeleton width="60%" height={12} />
+    </Card>
+  );
+}
+
 export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
   const cardKeys = Array.from({ length: count }, (_, index) => `skeleton-${index}`);
   return (
     <View accessible aria-busy aria-label="Loading" style={styles.cards}>
       {cardKeys.map((cardKey) => (
         <Card key={cardKey} style={styles.card}>
-          <Skeleton width={40} height={40} radius={RADII.full} />
-          <View style={styles.lines}>
-            <Skeleton width="55%" />
-            <Skeleton width="85%" height={12} />
-          </View>
+          <SkeletonRow />
         </Card>
       ))}
     </View>
@@ -62,6 +82,7 @@ export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.md },
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xl },
+  card: { gap: SPACING.md, paddingVertical: SPACING.xl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   lines: { flex: 1, gap: SPACING.xs },
 });

@@ -1,11 +1,12 @@
-import { RADII, SPACING, type Tone } from '@foyer/design-tokens';
+import { RADII, SPACING, TONES, type Tone } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { IconCircle } from '../content/icon';
+import { Icon } from '../content/icon';
 import { Text } from '../content/text';
+import { ThemeProvider } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
 import { TONE_ICONS } from './tone-icons';
 
@@ -17,7 +18,7 @@ function ToastCard({ tone, message }: { tone: Tone; message?: string }): ReactEl
   if (!message) return null;
   return (
     <View style={styles.card}>
-      <IconCircle name={TONE_ICONS[tone]} tone={tone} size={36} />
+      <Icon name={TONE_ICONS[tone]} size={24} color={TONES[tone].solid} />
       <Text variant="label" style={styles.message}>
         {message}
       </Text>
@@ -34,7 +35,12 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mount as the last child of the root layout. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const toast = <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />;
+  // A light toast would blend into the white cards beneath it.
+  const toast = (
+    <ThemeProvider scheme="dark">
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.xs} />
+    </ThemeProvider>
+  );
   if (Platform.OS !== 'ios') return toast;
   // iOS presents modals above the root view, where they would cover the toast. The overlay is
   // modal for VoiceOver by default, which would hide the rest of the app.
@@ -57,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'stretch',
     gap: SPACING.sm,
     marginHorizontal: SPACING.md,
-    padding: SPACING.sm,
+    padding: SPACING.md,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/text';
 import { useVoiceOverAnnouncement } from '../feedback/use-voice-over-announcement';
+import { useHasLargeText } from '../theme/font-scale';
 
 export interface FieldText {
   label?: string;
@@ -18,24 +19,25 @@ interface FieldProps extends FieldText {
 
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactElement {
   useVoiceOverAnnouncement(error);
+  const hasLargeText = useHasLargeText();
   const message = error || hint;
   return (
     <View style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {message || counter ? (
-        <View style={styles.footer}>
+        <View style={!hasLargeText && styles.footer}>
           <Text
             role={error ? 'alert' : undefined}
             accessibilityLiveRegion="polite"
             variant="secondary"
             color={error ? 'danger' : 'textMuted'}
-            style={styles.message}
+            style={!hasLargeText && styles.message}
           >
             {message}
           </Text>
           {counter ? (
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" align="right">
               {counter}
             </Text>
           ) : null}

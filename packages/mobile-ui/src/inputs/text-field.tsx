@@ -1,6 +1,7 @@
-import { TYPE_SCALE } from '@foyer/design-tokens';
+import { SPACING, TYPE_SCALE } from '@foyer/design-tokens';
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { Icon, type IconName } from '../content/icon';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '../theme/fonts';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
@@ -13,6 +14,8 @@ export interface TextFieldProps extends TextInputProps, FieldText {
   counterLimit?: number;
   /** Keeps `label` for screen readers only, as in a search box or a comment composer. */
   isLabelHidden?: boolean;
+  /** Shown inside the input, before its text. */
+  icon?: IconName;
   ref?: Ref<TextInput>;
 }
 
@@ -22,6 +25,7 @@ export function TextField({
   error,
   counterLimit,
   isLabelHidden,
+  icon,
   style,
   onFocus,
   onBlur,
@@ -34,31 +38,39 @@ export function TextField({
   const counter = counterLimit ? `${inputProps.value?.length ?? 0} / ${counterLimit}` : undefined;
   return (
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} counter={counter}>
-      <TextInput
-        accessibilityLabel={label}
-        accessibilityHint={error || hint}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.content}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.accent}
-        keyboardAppearance={scheme}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          inputStyles.input,
-          styles.text,
-          inputProps.multiline && styles.multiline,
-          isFocused && inputStyles.focused,
-          Boolean(error) && inputStyles.invalid,
-          style,
-        ]}
-        {...inputProps}
-      />
+      <View>
+        <TextInput
+          accessibilityLabel={label}
+          accessibilityHint={error || hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          keyboardAppearance={scheme}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            inputStyles.input,
+            styles.text,
+            inputProps.multiline && styles.multiline,
+            icon && styles.textAfterIcon,
+            isFocused && inputStyles.focused,
+            Boolean(error) && inputStyles.invalid,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={20} color="textMuted" />
+          </View>
+        )}
+      </View>
     </Field>
   );
 }
@@ -69,6 +81,15 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: FONT_FAMILIES[TYPE_SCALE.body.fontWeight],
     fontSize: TYPE_SCALE.body.fontSize,
+  },
+  textAfterIcon: { paddingLeft: SPACING.xxxl },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: SPACING.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
 }));

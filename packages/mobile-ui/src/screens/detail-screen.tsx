@@ -7,6 +7,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactTextProvider } from '../theme/font-scale';
 import { createThemedStyles } from '../theme/themed-styles';
 import { useScreenStyles } from './screen-styles';
 import { useRefreshControl } from './use-refresh-control';
@@ -54,7 +55,7 @@ export function DetailScreen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footerContent}
           >
-            {footer}
+            <CompactTextProvider>{footer}</CompactTextProvider>
           </View>
         </KeyboardStickyView>
       ) : null}

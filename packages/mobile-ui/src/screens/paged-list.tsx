@@ -4,16 +4,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../actions/button';
+import { Text } from '../content/text';
 import { Banner } from '../feedback/banner';
 import { EmptyState, type EmptyStateProps } from '../feedback/empty-state';
 import { type QueryResult, QueryState } from '../feedback/query-state';
+import { useHasLargeText } from '../theme/font-scale';
 import { useTheme } from '../theme/theme-provider';
 import { CELL_PADDING, PagedListCell, type PagedListLayout } from './paged-list-cell';
+import { createListEntries, type PagedListEntry } from './paged-list-entries';
+import { PagedListSkeleton } from './paged-list-skeleton';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useScreenStyles } from './screen-styles';
 import { useRefreshControl } from './use-refresh-control';
 
 const GRID_COLUMN_COUNT = 3;
+const LARGE_TEXT_GRID_COLUMN_COUNT = 2;
 
 /** The part of an infinite query result that PagedList reads. `data` holds every loaded item. */
 export interface PagedQueryResult<Item> extends QueryResult<readonly Item[]> {
@@ -25,9 +30,11 @@ export interface PagedQueryResult<Item> extends QueryResult<readonly Item[]> {
 
 interface PagedListProps<Item> {
   query: PagedQueryResult<Item>;
-  renderItem: (item: Item, index: number) => ReactNode;
+  renderItem: (item: Item) => ReactNode;
+  /** Groups consecutive items under a heading, such as their day. */
+  getSectionTitle?: (item: Item) => string;
   empty: EmptyStateProps;
-  /** `cards` spaces the items, `rows` joins Row items in one card, and `grid` has three columns. */
+  /** `cards` spaces the items, `rows` joins Row items in one card, and `grid` has columns. */
   layout?: PagedListLayout;
   /** Makes the list a tab screen. Omit it under a native stack header. */
   tabHeader?: ScreenHeaderProps;
@@ -67,16 +74,36 @@ function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactE
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
+  getSectionTitle,
   empty,
   layout = 'cards',
   tabHeader,
   header,
-  skeleton,
+  skeleton = <PagedListSkeleton layout={layout} />,
 }: PagedListProps<Item>): ReactElement {
   const screenStyles = useScreenStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
-  const items = query.data ?? [];
+  const gridColumnCount = useHasLargeText() ? LARGE_TEXT_GRID_COLUMN_COUNT : GRID_COLUMN_COUNT;
+
+  function renderEntry(entry: PagedListEntry<Item>, index: number): ReactElement {
+    if (entry.type === 'title') {
+      return (
+        <Text
+          role="heading"
+          variant="heading"
+          style={[styles.sectionTitle, index > 0 && styles.laterSectionTitle]}
+        >
+          {entry.title}
+        </Text>
+      );
+    }
+    return (
+      <PagedListCell layout={layout} isFirst={entry.isFirst} isLast={entry.isLast}>
+        {renderItem(entry.item)}
+      </PagedListCell>
+    );
+  }
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
@@ -87,14 +114,14 @@ export function PagedList<Item extends { id: string }>({
     <View style={[screenStyles.screen, tabHeader && { paddingTop: insets.top }]}>
       <FlashList
         testID="paged-list"
-        data={items}
-        keyExtractor={(item) => item.id}
-        numColumns={layout === 'grid' ? GRID_COLUMN_COUNT : 1}
-        renderItem={({ item, index }) => (
-          <PagedListCell layout={layout} isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderItem(item, index)}
-          </PagedListCell>
-        )}
+        data={createListEntries(query.data ?? [], getSectionTitle)}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.type}
+        numColumns={layout === 'grid' ? gridColumnCount : 1}
+        overrideItemLayout={(entryLayout, entry, _index, columnCount) => {
+          entryLayout.span = entry.type === 'title' ? columnCount : 1;
+        }}
+        renderItem={({ item, index }) => renderEntry(item, index)}
         ListHeaderComponent={
           <View style={[styles.header, Boolean(tabHeader || header) && styles.filledHeader]}>
             {tabHeader && <ScreenHeader {...tabHeader} />}
@@ -104,7 +131,9 @@ export function PagedList<Item extends { id: string }>({
         ListEmptyComponent={
           <View style={styles.placeholder}>
             <QueryState query={query} skeleton={skeleton}>
-              {() => <EmptyState {...empty} />}
+              {() => (
+                <EmptyState {...empty} actionVariant={tabHeader?.action ? 'tonal' : 'primary'} />
+              )}
             </QueryState>
           </View>
         }
@@ -128,6 +157,8 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: CELL_PADDING, paddingTop: SPACING.md },
   filledHeader: { paddingBottom: SPACING.md },
+  sectionTitle: { paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.sm },
+  laterSectionTitle: { paddingTop: SPACING.lg },
   placeholder: { paddingHorizontal: CELL_PADDING },
   nextPage: { paddingHorizontal: CELL_PADDING, paddingTop: SPACING.md },
 });

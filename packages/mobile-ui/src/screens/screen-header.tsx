@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../content/text';
 import { MAX_FONT_SCALE } from '../theme/fonts';
 
+const COMPACT_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.compact };
+
 export interface ScreenHeaderProps {
   /** The small uppercase line above the title. */
   label?: string;
   title: string;
   subtitle?: string;
-  maxSubtitleLineCount?: number;
+  /** Keeps the subtitle to one line, so that it never pushes the content off the screen. */
+  isSubtitleCompact?: boolean;
   action?: ReactNode;
 }
 
@@ -17,7 +20,7 @@ export function ScreenHeader({
   label,
   title,
   subtitle,
-  maxSubtitleLineCount,
+  isSubtitleCompact,
   action,
 }: ScreenHeaderProps): ReactElement {
   return (
@@ -25,12 +28,7 @@ export function ScreenHeader({
       <View style={styles.titleRow}>
         <View style={styles.titles}>
           {label ? (
-            <Text
-              variant="overline"
-              color="accent"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-            >
+            <Text variant="overline" color="accent" {...COMPACT_LINE_PROPS}>
               {label}
             </Text>
           ) : null}
@@ -41,7 +39,7 @@ export function ScreenHeader({
         {action ? <View style={styles.actions}>{action}</View> : null}
       </View>
       {subtitle ? (
-        <Text color="textMuted" numberOfLines={maxSubtitleLineCount}>
+        <Text color="textMuted" {...(isSubtitleCompact && COMPACT_LINE_PROPS)}>
           {subtitle}
         </Text>
       ) : null}

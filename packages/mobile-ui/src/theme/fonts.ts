@@ -21,9 +21,14 @@ export const FONT_FAMILIES: Record<FontWeight, string> = {
 };
 
 /** Values for `maxFontSizeMultiplier`. `compact` is for large titles and labels that share a row. */
-export const MAX_FONT_SCALE = { content: 2, compact: 1.4 } as const;
+export const MAX_FONT_SCALE = { content: 2, heading: 1.7, compact: 1.4 } as const;
 
-export function getTextStyle(variant: TextVariant): TextStyle {
-  const { fontWeight, ...metrics } = TYPE_SCALE[variant];
-  return { ...metrics, fontFamily: FONT_FAMILIES[fontWeight] };
+export function getTextStyle(variant: TextVariant, fontScale = 1): TextStyle {
+  const { fontWeight, fontSize, lineHeight, letterSpacing } = TYPE_SCALE[variant];
+  return {
+    fontFamily: FONT_FAMILIES[fontWeight],
+    fontSize: fontSize * fontScale,
+    lineHeight: lineHeight * fontScale,
+    letterSpacing,
+  };
 }

@@ -50,13 +50,11 @@ export function DevicesScreen(): ReactElement {
         renderItem={(session) => (
           <Card>
             <CardHeader
+              icon="phone-portrait-outline"
               title={getDeviceName(session)}
+              subtitle={`Last active: ${formatTimeAgo(session.lastUsedAt, timeZone)}\nSigned in: ${formatDate(session.createdAt, timeZone)}`}
               chip={session.isCurrent ? { label: 'This device', tone: 'success' } : undefined}
             />
-            <Text variant="secondary" color="textMuted">
-              Last active: {formatTimeAgo(session.lastUsedAt, timeZone)}
-              {'\n'}Signed in: {formatDate(session.createdAt, timeZone)}
-            </Text>
             {!session.isCurrent && (
               <Button
                 label="Sign out"

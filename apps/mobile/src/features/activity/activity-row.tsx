@@ -1,5 +1,5 @@
 import type { ActivityItem } from '@foyer/contracts/activity';
-import { formatDateTime } from '@foyer/contracts/time-format';
+import { formatTime } from '@foyer/contracts/time-format';
 import type { CallState } from '@foyer/contracts/visits';
 import { type IconName, Row, type Tone } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
@@ -37,12 +37,12 @@ function getTitle({ kind, holderName, callState, openedDoor }: ActivityItem): st
 }
 
 export function ActivityRow({ item }: { item: ActivityItem }): ReactElement {
-  const time = formatDateTime(item.at, useTimeZone());
+  const time = formatTime(item.at, useTimeZone());
   return (
     <Row
       {...KIND_APPEARANCES[item.kind]}
       title={getTitle(item)}
-      subtitle={`${item.locationName}\n${time}`}
+      subtitle={`${time} · ${item.locationName}`}
     />
   );
 }

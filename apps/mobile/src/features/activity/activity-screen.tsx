@@ -1,12 +1,14 @@
 import { useActivity } from '@foyer/api-client/activity';
-import { PagedList, Text } from '@foyer/mobile-ui';
+import { formatDate } from '@foyer/contracts/time-format';
+import { IconText, PagedList } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { ActivityRow } from './activity-row';
 
 export function ActivityScreen(): ReactElement {
-  const activityQuery = useActivity(useCurrentMembership().communityId);
+  const { community } = useCurrentMembership();
+  const activityQuery = useActivity(community.id);
 
   return (
     <>
@@ -15,10 +17,12 @@ export function ActivityScreen(): ReactElement {
         query={activityQuery}
         layout="rows"
         header={
-          <Text color="textMuted">
-            The people you live with see the same calls, but never your entries or your guests’.
-          </Text>
+          <IconText
+            icon="eye-off-outline"
+            text="The people you live with see these calls, but not your entries or guests."
+          />
         }
+        getSectionTitle={(item) => formatDate(item.at, community.timezone)}
         renderItem={(item) => <ActivityRow item={item} />}
         empty={{
           icon: 'footsteps-outline',

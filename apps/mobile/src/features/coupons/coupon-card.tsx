@@ -1,22 +1,11 @@
 import { type Coupon, isCouponExpired } from '@foyer/contracts/coupons';
 import { formatPoints } from '@foyer/contracts/points';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import {
-  Button,
-  Card,
-  CardHeader,
-  InsetPanel,
-  SPACING,
-  type StateChipProps,
-  Text,
-} from '@foyer/mobile-ui';
+import { Button, Card, CardHeader, IconText, type StateChipProps, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
-import { QrCode } from '../qr-codes/qr-code';
+import { CouponCodePanel } from './coupon-code-panel';
 import { formatExpiry } from './format-expiry';
-
-const QR_CODE_SIZE = 112;
 
 interface CouponCardProps {
   coupon: Coupon;
@@ -42,29 +31,16 @@ export function CouponCard({ coupon, isMarking, onMarkUsed }: CouponCardProps): 
         subtitle={coupon.businessName}
         chip={getChip(coupon, isExpired)}
       />
+      {isUsable && <CouponCodePanel coupon={coupon} />}
       {coupon.details ? <Text variant="secondary">{coupon.details}</Text> : null}
-      {isUsable && (
-        <InsetPanel style={styles.codePanel}>
-          <QrCode
-            value={coupon.code}
-            size={QR_CODE_SIZE}
-            accessibilityLabel={`QR code for ${coupon.title}`}
-          />
-          <View style={styles.codeText}>
-            <Text variant="caption" color="textMuted">
-              Show at checkout
-            </Text>
-            <Text variant="heading" selectable>
-              {coupon.code}
-            </Text>
-          </View>
-        </InsetPanel>
-      )}
-      <Text variant="secondary" color="textMuted">
-        {coupon.usedAt
-          ? `Used: ${formatDateTime(coupon.usedAt, timeZone)}`
-          : formatExpiry(coupon, timeZone)}
-      </Text>
+      <IconText
+        icon="time-outline"
+        text={
+          coupon.usedAt
+            ? `Used: ${formatDateTime(coupon.usedAt, timeZone)}`
+            : formatExpiry(coupon, timeZone)
+        }
+      />
       <Button
         variant="tonal"
         size="small"
@@ -77,8 +53,3 @@ export function CouponCard({ coupon, isMarking, onMarkUsed }: CouponCardProps): 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  codePanel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.xs },
-  codeText: { flex: 1, gap: 2 },
-});

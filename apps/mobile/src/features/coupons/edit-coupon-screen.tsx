@@ -11,7 +11,7 @@ export function EditCouponScreen(): ReactElement {
   const query = useCoupon(communityId, id);
   const updateCoupon = useUpdateCoupon(communityId, id);
   return (
-    <ScreenLoader title="Edit coupon" query={query}>
+    <ScreenLoader title="Edit coupon" notFoundTitle="This coupon was removed" query={query}>
       {(coupon) => <CouponForm coupon={coupon} onSubmit={updateCoupon.mutateAsync} />}
     </ScreenLoader>
   );

@@ -14,6 +14,10 @@ function getChip(coupon: Coupon): StateChipProps {
     : { label: 'Active', tone: 'success' };
 }
 
+function openNewCoupon(): void {
+  router.navigate('/coupons/new');
+}
+
 export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactElement {
   const { communityId } = useCurrentMembership();
   const timeZone = useTimeZone();
@@ -30,12 +34,12 @@ export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactEl
     removeCoupon.mutate(coupon.id, { onSuccess: () => showToast('success', 'Coupon removed') });
   }
 
-  const action = (
-    <Button size="small" label="New coupon" onPress={() => router.navigate('/coupons/new')} />
-  );
   return (
     <PagedList
-      tabHeader={{ ...tabHeader, action }}
+      tabHeader={{
+        ...tabHeader,
+        action: <Button size="small" label="New coupon" onPress={openNewCoupon} />,
+      }}
       header={header}
       query={coupons}
       renderItem={(coupon) => (
@@ -54,7 +58,8 @@ export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactEl
       empty={{
         icon: 'pricetags-outline',
         title: 'No coupons yet',
-        message: 'Tap New coupon to add an offer from a local business.',
+        message: 'Share an offer from a local business with your residents.',
+        action: { label: 'Add a coupon', onPress: openNewCoupon },
       }}
     />
   );

@@ -1,7 +1,15 @@
 import type { Directions } from '@foyer/contracts/directions';
 import { listDestinationFields } from '@foyer/contracts/directions-text';
 import { hasCoordinates } from '@foyer/contracts/route-geometry';
-import { Card, createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import {
+  Card,
+  createThemedStyles,
+  Icon,
+  MAX_FONT_SCALE,
+  RADII,
+  SPACING,
+  Text,
+} from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RouteMap } from './route-map';
@@ -33,7 +41,7 @@ export function DirectionsCard({ directions }: { directions: Directions }): Reac
       {steps.map((step) => (
         <View key={step.number} accessible style={styles.step}>
           <View style={styles.stepNumber}>
-            <Text variant="label" color="accent">
+            <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
               {step.number}
             </Text>
           </View>

@@ -1,5 +1,6 @@
 import type { EntryPhoto } from '@foyer/contracts/entry-photos';
-import { formatDate, formatTime } from '@foyer/contracts/time-format';
+import { formatTime } from '@foyer/contracts/time-format';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { createThemedStyles, Icon, RADII, SPACING, SpringPressable, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -37,8 +38,8 @@ export function EntryPhotoTile({ photo, onPress }: EntryPhotoTileProps): ReactEl
         </View>
       )}
       <Text variant="label">{formatTime(photo.startedAt, timeZone)}</Text>
-      <Text variant="caption" color="textMuted">
-        {formatDate(photo.startedAt, timeZone)}
+      <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+        {formatUnitName(photo.unit)}
       </Text>
     </SpringPressable>
   );

@@ -1,11 +1,11 @@
 import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import { useKiosks } from '@foyer/api-client/kiosks';
 import type { EntryPhoto, RecallFilter } from '@foyer/contracts/entry-photos';
-import { formatDateTimeRange } from '@foyer/contracts/time-format';
-import { PagedList, Text } from '@foyer/mobile-ui';
+import { formatDate, formatDateTimeRange } from '@foyer/contracts/time-format';
+import { IconText, PagedList, SPACING } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Alert } from 'react-native';
+import { Alert, StyleSheet, View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { describeVisit } from './entry-photo-text';
@@ -33,15 +33,25 @@ export function RecalledPhotosScreen(): ReactElement {
 
   return (
     <>
-      <Stack.Screen options={{ title: kiosk?.name ?? 'Entry photos' }} />
+      <Stack.Screen options={{ title: 'Entry photos' }} />
       <PagedList
         query={photos}
         layout="grid"
         header={
-          <Text variant="secondary" color="textMuted" align="center">
-            {formatDateTimeRange({ startsAt: from, endsAt: to }, timezone)}
-          </Text>
+          <View style={styles.summary}>
+            {kiosk && <IconText icon="location-outline" text={kiosk.name} color="text" />}
+            <IconText
+              icon="time-outline"
+              text={formatDateTimeRange({ startsAt: from, endsAt: to }, timezone)}
+            />
+            <IconText
+              icon="lock-open-outline"
+              text="Marks a visitor who was let in"
+              color="success"
+            />
+          </View>
         }
+        getSectionTitle={(photo) => formatDate(photo.startedAt, timezone)}
         renderItem={(photo) => <EntryPhotoTile photo={photo} onPress={() => openPhoto(photo)} />}
         empty={{
           icon: 'images-outline',
@@ -59,3 +69,7 @@ export function RecalledPhotosScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.xxs },
+});

@@ -26,7 +26,7 @@ export function HomeScreen(): ReactElement {
       label={activeRole === 'manager' ? 'Management' : 'Welcome home'}
       title={`Hi, ${firstName}`}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
-      maxSubtitleLineCount={2}
+      isSubtitleCompact
       action={
         <>
           <NotificationsButton />

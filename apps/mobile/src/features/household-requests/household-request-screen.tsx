@@ -2,6 +2,7 @@ import {
   useDecideHouseholdRequest,
   useHouseholdRequest,
 } from '@foyer/api-client/household-requests';
+import type { HouseholdRequestState } from '@foyer/contracts/household-requests';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import {
@@ -10,15 +11,22 @@ import {
   CardHeader,
   confirmAction,
   DetailScreen,
-  QueryState,
   Row,
   RowGroup,
   Text,
 } from '@foyer/mobile-ui';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { REQUEST_CHIPS } from './request-chips';
+
+const STATE_EXPLANATIONS: Record<HouseholdRequestState, string> = {
+  pending:
+    'Approving emails them an invite. Once they join, they open the same doors as the rest of the household.',
+  approved: 'This request was approved. They can join with the code in their email.',
+  declined: 'This request was declined, and no invite was sent.',
+};
 
 function DecisionButtons({ householdRequestId }: { householdRequestId: string }): ReactElement {
   const decision = useDecideHouseholdRequest(
@@ -59,45 +67,42 @@ export function HouseholdRequestScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { community } = useCurrentMembership();
   const query = useHouseholdRequest(community.id, id);
-  const isPending = query.data?.state === 'pending';
 
   return (
-    <DetailScreen
-      onRefresh={query.refetch}
-      footer={isPending && <DecisionButtons householdRequestId={id} />}
+    <ScreenLoader
+      title="Household request"
+      notFoundTitle="This request is no longer available"
+      query={query}
     >
-      <Stack.Screen options={{ title: 'Household request' }} />
-      <QueryState query={query}>
-        {(request) => (
-          <>
-            <Card>
-              <CardHeader
-                title={request.displayName}
-                subtitle={request.email}
-                chip={REQUEST_CHIPS[request.state]}
-              />
-            </Card>
-            <RowGroup>
-              <Row
-                title={formatUnitName(request.unit)}
-                subtitle={community.name}
-                icon="home-outline"
-              />
-              <Row
-                title={`Asked by ${request.requesterName}`}
-                subtitle={formatDateTime(request.createdAt, community.timezone)}
-                icon="person-outline"
-              />
-            </RowGroup>
-            {isPending && (
-              <Text variant="secondary" color="textMuted">
-                Approving emails them an invite. Once they join, they open the same doors as the
-                rest of the household.
-              </Text>
-            )}
-          </>
-        )}
-      </QueryState>
-    </DetailScreen>
+      {(request) => (
+        <DetailScreen
+          onRefresh={query.refetch}
+          footer={request.state === 'pending' && <DecisionButtons householdRequestId={id} />}
+        >
+          <Card>
+            <CardHeader
+              title={request.displayName}
+              subtitle={request.email}
+              chip={REQUEST_CHIPS[request.state]}
+            />
+          </Card>
+          <RowGroup>
+            <Row
+              title={formatUnitName(request.unit)}
+              subtitle={community.name}
+              icon="home-outline"
+            />
+            <Row
+              title={`Asked by ${request.requesterName}`}
+              subtitle={formatDateTime(request.createdAt, community.timezone)}
+              icon="person-outline"
+            />
+          </RowGroup>
+          <Text variant="secondary" color="textMuted">
+            {STATE_EXPLANATIONS[request.state]}
+          </Text>
+        </DetailScreen>
+      )}
+    </ScreenLoader>
   );
 }

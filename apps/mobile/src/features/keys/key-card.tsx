@@ -57,7 +57,7 @@ export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
         accessibilityActions={canRevoke ? REVOKE_ACTIONS : []}
         onAccessibilityAction={requestRevocation}
       >
-        <KeySummary sharedKey={sharedKey} />
+        <KeySummary sharedKey={sharedKey} maxDoorLineCount={2} />
       </Card>
     </Swipeable>
   );

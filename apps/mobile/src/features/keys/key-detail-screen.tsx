@@ -20,7 +20,7 @@ export function KeyDetailScreen(): ReactElement {
   }
 
   return (
-    <ScreenLoader title="Key" query={keyQuery}>
+    <ScreenLoader title="Key" notFoundTitle="This key is no longer available" query={keyQuery}>
       {(sharedKey) => (
         <PagedList
           query={{ ...openingsQuery, refetch: refetchQueries }}

@@ -22,8 +22,13 @@ function formatWindow({ startsAt, endsAt }: SharedKey, timeZone: string): string
   return `${formatDateTime(startsAt, timeZone)} –\n${formatDateTime(endsAt, timeZone)}`;
 }
 
+interface KeySummaryProps {
+  sharedKey: SharedKey;
+  maxDoorLineCount?: number;
+}
+
 /** The content of a key's card, in the list and on the detail screen. */
-export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): ReactElement {
   const timeZone = useTimeZone();
   const state = useKeyState(sharedKey);
   const { data: doors } = useDoors(sharedKey.communityId);
@@ -46,6 +51,7 @@ export function KeySummary({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
         {doorNames && (
           <IconText
             icon="lock-open-outline"
+            numberOfLines={maxDoorLineCount}
             text={doorNames.join(', ') || 'Its doors are no longer available'}
           />
         )}

@@ -8,7 +8,7 @@ import { NewKeyForm } from './new-key-form';
 export function NewKeyScreen(): ReactElement {
   const doorsQuery = useDoors(useCurrentMembership().communityId);
   return (
-    <ScreenLoader title="New key" query={doorsQuery}>
+    <ScreenLoader title="New key" notFoundTitle="No doors to share" query={doorsQuery}>
       {(doors) =>
         doors.length > 0 ? (
           <NewKeyForm doors={doors} />

@@ -1,8 +1,10 @@
-import { useUpdateNotice } from '@foyer/api-client/notices';
+import { useNotice, useUpdateNotice } from '@foyer/api-client/notices';
 import type { Notice } from '@foyer/contracts/notices';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ScreenLoader } from '../../navigation/screen-loader';
+import { useCurrentMembership } from '../memberships/current-membership';
 import { NoticeForm } from './notice-form';
-import { NoticeLoader } from './notice-loader';
 
 function EditPostForm({ notice }: { notice: Notice }): ReactElement {
   const updateNotice = useUpdateNotice(notice);
@@ -19,5 +21,11 @@ function EditPostForm({ notice }: { notice: Notice }): ReactElement {
 }
 
 export function EditPostScreen(): ReactElement {
-  return <NoticeLoader>{(notice) => <EditPostForm notice={notice} />}</NoticeLoader>;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useNotice({ id, communityId: useCurrentMembership().communityId });
+  return (
+    <ScreenLoader title="Edit post" notFoundTitle="This post was removed" query={query}>
+      {(notice) => <EditPostForm notice={notice} />}
+    </ScreenLoader>
+  );
 }

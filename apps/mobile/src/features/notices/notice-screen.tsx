@@ -1,16 +1,24 @@
+import { useNotice } from '@foyer/api-client/notices';
 import type { Notice } from '@foyer/contracts/notices';
 import { formatDateTime, formatTime, toZonedDate } from '@foyer/contracts/time-format';
 import { Card, DetailScreen, SPACING, StateChip, Text } from '@foyer/mobile-ui';
 import { format } from 'date-fns/format';
-import { Stack } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { EventCheckInCard } from '../event-check-ins/event-check-in-card';
-import { useActiveRole, useTimeZone } from '../memberships/current-membership';
+import {
+  useActiveRole,
+  useCurrentMembership,
+  useTimeZone,
+} from '../memberships/current-membership';
 import { DateBadge } from './date-badge';
 import { NoticeActions } from './notice-actions';
 import { NOTICE_KIND_CHIPS } from './notice-kinds';
-import { NoticeLoader } from './notice-loader';
+
+/** A longer title would fill half of a small screen in the large style. */
+const MAX_LARGE_TITLE_LENGTH = 50;
 
 function StartCard({ startsAt }: { startsAt: string }): ReactElement {
   const timeZone = useTimeZone();
@@ -32,15 +40,16 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
   const isManager = useActiveRole() === 'manager';
   return (
     <DetailScreen>
-      <Stack.Screen options={{ title: notice.kind === 'event' ? 'Event' : 'Notice' }} />
       <View style={styles.heading}>
         {notice.kind !== 'event' && <StateChip {...NOTICE_KIND_CHIPS[notice.kind]} />}
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={notice.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {notice.title}
         </Text>
         <Text variant="secondary" color="textMuted">
-          {notice.editedAt ? 'Edited' : 'Posted'} ·{' '}
-          {formatDateTime(notice.editedAt ?? notice.createdAt, timeZone)}
+          {`${notice.editedAt ? 'Edited' : 'Posted'} · ${formatDateTime(notice.editedAt ?? notice.createdAt, timeZone)}`}
         </Text>
       </View>
       {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
@@ -52,7 +61,17 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
 }
 
 export function NoticeScreen(): ReactElement {
-  return <NoticeLoader>{(notice) => <NoticeDetails notice={notice} />}</NoticeLoader>;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useNotice({ id, communityId: useCurrentMembership().communityId });
+  return (
+    <ScreenLoader
+      title={query.data?.kind === 'event' ? 'Event' : 'Notice'}
+      notFoundTitle="This post was removed"
+      query={query}
+    >
+      {(notice) => <NoticeDetails notice={notice} />}
+    </ScreenLoader>
+  );
 }
 
 const styles = StyleSheet.create({

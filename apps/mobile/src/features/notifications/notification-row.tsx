@@ -30,7 +30,9 @@ export function NotificationRow({ notification }: { notification: Notification }
     >
       {!hasLargeText && <IconCircle name={icon} tone={isRead ? 'neutral' : tone} />}
       <View style={styles.text}>
-        <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
+        <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
+          {title}
+        </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {body}
         </Text>

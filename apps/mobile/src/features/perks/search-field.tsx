@@ -24,6 +24,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
       label={label}
       placeholder={label}
       isLabelHidden
+      icon="search-outline"
       value={text}
       onChangeText={setText}
       maxLength={MAX_PERKS_SEARCH_LENGTH}

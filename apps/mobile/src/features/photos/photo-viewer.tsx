@@ -1,5 +1,5 @@
 import { COLOR_SCHEMES } from '@foyer/design-tokens';
-import { IconButton, SPACING, Text, ThemeProvider } from '@foyer/mobile-ui';
+import { IconButton, MAX_FONT_SCALE, SPACING, Text, ThemeProvider } from '@foyer/mobile-ui';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -30,7 +30,7 @@ export function PhotoViewer({
   }
 
   const caption = photo.caption ?? `Photo ${index + 1} of ${photos.length}`;
-  const hasSeveralPhotos = photos.length > 1;
+
   return (
     <Modal
       animationType="fade"
@@ -55,24 +55,29 @@ export function PhotoViewer({
             <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
           </View>
           <View style={[styles.toolbar, { paddingBottom: insets.bottom + SPACING.md }]}>
-            {hasSeveralPhotos && (
-              <IconButton
-                icon="chevron-back"
-                accessibilityLabel="Previous photo"
-                disabled={index === 0}
-                onPress={() => moveIndex(-1)}
-              />
-            )}
-            <Text variant="label" color="onOverlay" align="center" style={styles.caption}>
+            <Text
+              variant="label"
+              color="onOverlay"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {caption}
             </Text>
-            {hasSeveralPhotos && (
-              <IconButton
-                icon="chevron-forward"
-                accessibilityLabel="Next photo"
-                disabled={index === photos.length - 1}
-                onPress={() => moveIndex(1)}
-              />
+            {photos.length > 1 && (
+              <View style={styles.arrows}>
+                <IconButton
+                  icon="chevron-back"
+                  accessibilityLabel="Previous photo"
+                  disabled={index === 0}
+                  onPress={() => moveIndex(-1)}
+                />
+                <IconButton
+                  icon="chevron-forward"
+                  accessibilityLabel="Next photo"
+                  disabled={index === photos.length - 1}
+                  onPress={() => moveIndex(1)}
+                />
+              </View>
             )}
           </View>
         </GestureHandlerRootView>
@@ -90,12 +95,10 @@ const styles = StyleSheet.create({
   },
   closeButton: { position: 'absolute', left: SPACING.lg },
   toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     backgroundColor: COLOR_SCHEMES.dark.overlay,
   },
-  caption: { flex: 1 },
+  arrows: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
 });

@@ -76,7 +76,7 @@ export function AdjustPointsScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useResidentBalance(useCurrentMembership().communityId, id);
   return (
-    <ScreenLoader title="Adjust points" query={query}>
+    <ScreenLoader title="Adjust points" notFoundTitle="This resident has moved out" query={query}>
       {(resident) => <AdjustmentForm resident={resident} />}
     </ScreenLoader>
   );

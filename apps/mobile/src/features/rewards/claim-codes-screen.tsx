@@ -2,11 +2,10 @@ import { useOwnRedemptions } from '@foyer/api-client/redemptions';
 import { formatPoints } from '@foyer/contracts/points';
 import type { Redemption } from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { Card, CardHeader, PagedList, Text } from '@foyer/mobile-ui';
+import { Card, CardHeader, CodePanel, PagedList, Text } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
-import { ClaimCodePanel } from './claim-code-panel';
 
 function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElement {
   const timeZone = useTimeZone();
@@ -20,7 +19,7 @@ function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElemen
       />
       {isPending && (
         <>
-          <ClaimCodePanel claimCode={redemption.claimCode} />
+          <CodePanel label="Claim code" code={redemption.claimCode} />
           <Text variant="secondary" color="textMuted" align="center">
             Show this to your manager to collect it.
           </Text>

@@ -38,7 +38,7 @@ export function EditRewardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useReward(useCurrentMembership().communityId, id);
   return (
-    <ScreenLoader title="Edit reward" query={query}>
+    <ScreenLoader title="Edit reward" notFoundTitle="This reward was removed" query={query}>
       {(reward) => <RewardEditor reward={reward} refetchReward={query.refetch} />}
     </ScreenLoader>
   );

@@ -1,10 +1,9 @@
 import type { CommunityRedemption } from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { Button, Card, CardHeader, Text } from '@foyer/mobile-ui';
+import { Button, Card, CardHeader, CodePanel, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
 import { getResidentName, getResidentUnit } from '../points/resident-label';
-import { ClaimCodePanel } from './claim-code-panel';
 
 interface HandOverCardProps {
   redemption: CommunityRedemption;
@@ -26,7 +25,7 @@ export function HandOverCard({
         title={rewardTitle}
         subtitle={`${resident}\nRedeemed: ${formatDateTime(redeemedAt, timeZone)}`}
       />
-      <ClaimCodePanel claimCode={claimCode} />
+      <CodePanel label="Claim code" code={claimCode} />
       {handedOverAt ? (
         <Text
           variant="label"

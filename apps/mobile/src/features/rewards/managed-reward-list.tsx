@@ -9,6 +9,10 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { ManagedPerkCard } from '../perks/managed-perk-card';
 import { getStockChip } from './stock-chip';
 
+function openNewReward(): void {
+  router.navigate('/rewards/new');
+}
+
 export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactElement {
   const { communityId } = useCurrentMembership();
   const rewards = useRewards(communityId);
@@ -24,12 +28,12 @@ export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactEl
     removeReward.mutate(reward.id, { onSuccess: () => showToast('success', 'Reward removed') });
   }
 
-  const action = (
-    <Button size="small" label="New reward" onPress={() => router.navigate('/rewards/new')} />
-  );
   return (
     <PagedList
-      tabHeader={{ ...tabHeader, action }}
+      tabHeader={{
+        ...tabHeader,
+        action: <Button size="small" label="New reward" onPress={openNewReward} />,
+      }}
       header={header}
       query={rewards}
       renderItem={(reward) => (
@@ -48,7 +52,8 @@ export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactEl
       empty={{
         icon: 'gift-outline',
         title: 'No rewards yet',
-        message: 'Tap New reward to add something that residents can get with points.',
+        message: 'Give residents something to spend their points on.',
+        action: { label: 'Add a reward', onPress: openNewReward },
       }}
     />
   );

@@ -1,6 +1,6 @@
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
-import { Button, Card, CardHeader, SPACING, Text } from '@foyer/mobile-ui';
+import { Button, Card, CardHeader, ProgressBar, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -13,11 +13,18 @@ interface RewardCardProps {
 }
 
 export function RewardCard({ reward, isRedeeming, onRedeem }: RewardCardProps): ReactElement {
-  const missingPointCount = reward.pointsCost - useCurrentMembership().pointsBalance;
+  const { pointsBalance } = useCurrentMembership();
+  const missingPointCount = reward.pointsCost - pointsBalance;
   const isAffordable = missingPointCount <= 0;
   return (
     <Card>
       <CardHeader title={reward.title} chip={getStockChip(reward.stock)} />
+      {!isAffordable && reward.stock > 0 && (
+        <ProgressBar
+          progress={pointsBalance / reward.pointsCost}
+          accessibilityLabel={`Points toward ${reward.title}`}
+        />
+      )}
       <View style={styles.footer}>
         <View style={styles.cost}>
           <Text variant="heading">{formatPoints(reward.pointsCost)}</Text>
@@ -43,6 +50,6 @@ export function RewardCard({ reward, isRedeeming, onRedeem }: RewardCardProps): 
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  cost: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  cost: { flexGrow: 1 },
 });

@@ -1,5 +1,9 @@
 import { useTransitionTicket } from '@foyer/api-client/tickets';
-import { getAllowedTransitions, type TicketState } from '@foyer/contracts/ticket-states';
+import {
+  getAllowedTransitions,
+  TICKET_STATES,
+  type TicketState,
+} from '@foyer/contracts/ticket-states';
 import type { TicketDetail } from '@foyer/contracts/tickets';
 import { Button, confirmAction, SPACING } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
@@ -35,7 +39,9 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
     isCreator: ticket.creatorId === userId,
   };
   const transition = useTransitionTicket(communityId, ticket.id);
-  const allowedStates = getAllowedTransitions(ticket, actor, new Date());
+  const transitionStates = getAllowedTransitions(ticket, actor, new Date());
+  // Workflow order puts the step back before the step forward.
+  const allowedStates = TICKET_STATES.filter((state) => transitionStates.includes(state));
   if (allowedStates.length === 0) return null;
 
   async function requestTransition(state: TicketState): Promise<void> {

@@ -2,18 +2,11 @@ import { useTicket } from '@foyer/api-client/tickets';
 import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
 import type { TicketDetail } from '@foyer/contracts/tickets';
 import { formatUnitName } from '@foyer/contracts/unit-name';
-import {
-  Card,
-  CardHeader,
-  DetailScreen,
-  IconText,
-  QueryState,
-  SectionHeader,
-  Text,
-} from '@foyer/mobile-ui';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Card, CardHeader, DetailScreen, IconText, SectionHeader, Text } from '@foyer/mobile-ui';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoThumbnails } from '../photos/photo-thumbnails';
 import { TicketRatingCard } from '../ticket-ratings/ticket-rating-card';
@@ -60,25 +53,24 @@ export function TicketDetailScreen(): ReactElement {
   }
 
   return (
-    <DetailScreen
-      scrollRef={scrollRef}
-      onRefresh={ticketQuery.refetch}
-      footer={
-        ticketQuery.data && <CommentComposer key={id} ticketId={id} onSent={scrollToLatestEntry} />
-      }
+    <ScreenLoader
+      title="Request"
+      notFoundTitle="This request is no longer available"
+      query={ticketQuery}
     >
-      <Stack.Screen options={{ title: 'Request' }} />
-      <QueryState query={ticketQuery}>
-        {(ticket) => (
-          <>
-            <TicketSummary ticket={ticket} />
-            <TicketActions ticket={ticket} />
-            {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
-            <SectionHeader title="Timeline" />
-            <TicketTimeline entries={ticket.timeline} />
-          </>
-        )}
-      </QueryState>
-    </DetailScreen>
+      {(ticket) => (
+        <DetailScreen
+          scrollRef={scrollRef}
+          onRefresh={ticketQuery.refetch}
+          footer={<CommentComposer key={id} ticketId={id} onSent={scrollToLatestEntry} />}
+        >
+          <TicketSummary ticket={ticket} />
+          <TicketActions ticket={ticket} />
+          {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
+          <SectionHeader title="Timeline" />
+          <TicketTimeline entries={ticket.timeline} />
+        </DetailScreen>
+      )}
+    </ScreenLoader>
   );
 }

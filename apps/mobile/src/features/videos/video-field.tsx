@@ -7,6 +7,7 @@ import {
   SpringPressable,
   showToast,
   Text,
+  useHasLargeText,
 } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -33,6 +34,7 @@ function describeSelection(video: LocalVideo | undefined): { title: string; deta
 export function VideoField({ value, error, disabled, onChange }: VideoFieldProps): ReactElement {
   const { mediaPicker, crashReporter } = useAdapters();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   // After its sheet has closed, the picker still has to download or copy a large video.
   const [isPicking, setIsPicking] = useState(false);
   const { title, details } = describeSelection(value);
@@ -62,7 +64,7 @@ export function VideoField({ value, error, disabled, onChange }: VideoFieldProps
           Boolean(error) && styles.invalidPicker,
         ]}
       >
-        <IconCircle name={value ? 'film-outline' : 'add-outline'} size={48} />
+        {!hasLargeText && <IconCircle name={value ? 'film-outline' : 'add-outline'} size={48} />}
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {isPicking ? 'Getting your video…' : title}

@@ -1,10 +1,10 @@
-import { hasErrorCode } from '@foyer/api-client/api-error';
 import { usePlayableVideo } from '@foyer/api-client/videos';
 import { formatDate } from '@foyer/contracts/time-format';
-import { DetailScreen, EmptyState, QueryState, SPACING, Text } from '@foyer/mobile-ui';
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { DetailScreen, SPACING, Text } from '@foyer/mobile-ui';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { VideoCardSkeleton } from './video-card';
 import { VideoPlayback } from './video-playback';
@@ -15,37 +15,30 @@ export function VideoScreen(): ReactElement {
   const query = usePlayableVideo(community.id, id);
 
   return (
-    <DetailScreen>
-      <Stack.Screen options={{ title: 'Media Center' }} />
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          icon="videocam-off-outline"
-          tone="neutral"
-          title="This video is no longer available"
-          action={{ label: 'Go back', onPress: () => router.back() }}
-        />
-      ) : (
-        <QueryState query={query} skeleton={<VideoCardSkeleton />}>
-          {(video) => (
-            <>
-              <VideoPlayback
-                key={video.id}
-                video={video}
-                refetchVideo={async () => (await query.refetch()).data ?? video}
-              />
-              <View style={styles.details}>
-                <Text role="heading" variant="heading">
-                  {video.title}
-                </Text>
-                <Text variant="secondary" color="textMuted">
-                  {community.name} · {formatDate(video.createdAt, community.timezone)}
-                </Text>
-              </View>
-            </>
-          )}
-        </QueryState>
+    <ScreenLoader
+      title="Media Center"
+      notFoundTitle="This video is no longer available"
+      query={query}
+      skeleton={<VideoCardSkeleton />}
+    >
+      {(video) => (
+        <DetailScreen>
+          <VideoPlayback
+            key={video.id}
+            video={video}
+            refetchVideo={async () => (await query.refetch()).data ?? video}
+          />
+          <View style={styles.details}>
+            <Text role="heading" variant="heading">
+              {video.title}
+            </Text>
+            <Text variant="secondary" color="textMuted">
+              {community.name} · {formatDate(video.createdAt, community.timezone)}
+            </Text>
+          </View>
+        </DetailScreen>
       )}
-    </DetailScreen>
+    </ScreenLoader>
   );
 }
 

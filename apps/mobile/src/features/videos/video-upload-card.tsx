@@ -11,6 +11,7 @@ import {
   StateChip,
   type StateChipProps,
   Text,
+  useHasLargeText,
 } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -28,10 +29,11 @@ const PROCESSING_NOTE = 'Residents are notified when it’s ready.';
 
 function VideoSummary({ video }: { video: Video }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const date = formatDate(video.createdAt, useTimeZone());
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !hasLargeText && styles.inlineSummary]}>
       {video.posterUrl ? (
         <SignedImage path={video.posterUrl} style={styles.thumbnail} />
       ) : (
@@ -40,7 +42,9 @@ function VideoSummary({ video }: { video: Video }): ReactElement {
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="bodyStrong">{video.title}</Text>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {video.title}
+        </Text>
         <Text variant="secondary" color="textMuted">
           {video.durationS === null ? date : `${date} · ${formatVideoDuration(video.durationS)}`}
         </Text>
@@ -92,7 +96,8 @@ export function VideoUploadCard({ video, onDelete }: VideoUploadCardProps): Reac
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingBottom: SPACING.xxs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  summary: { gap: SPACING.sm },
+  inlineSummary: { flexDirection: 'row', alignItems: 'center' },
   thumbnail: {
     width: 88,
     height: 66,
@@ -101,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexShrink: 1, gap: 2 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
