@@ -1,12 +1,11 @@
 import type { Door } from '@foyer/contracts/doors';
-import type { ColorName } from '@foyer/design-tokens';
 import {
   Icon,
-  type IconName,
   RADII,
   SPACING,
   SpringPressable,
   Text,
+  useHasLargeText,
   useTheme,
 } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
@@ -14,73 +13,24 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useIsOffline } from '../../api/connectivity';
 import { useDoorActivity } from './door-activity-store';
+import { STATUS_TEXTS, TILE_COLORS, TILE_ICONS } from './door-tile-appearance';
 import { RelockCountdown } from './relock-countdown';
 import { useDoorTap } from './use-door-tap';
 
 export const DOOR_TILE_HEIGHT = 128;
 
-type TileState = 'idle' | 'unlocking' | 'open' | 'failed' | 'offline';
+/** The characters of a name that fit one line of a tile, and three lines. */
+const MAX_SINGLE_LINE_NAME_LENGTH = 14;
+const MAX_FULL_SIZE_NAME_LENGTH = 32;
 
-const STATUS_TEXTS: Record<Exclude<TileState, 'failed'>, string> = {
-  idle: 'Tap to unlock',
-  unlocking: 'Unlocking…',
-  open: 'Open',
-  offline: 'Offline – BLE only',
-};
+interface DoorTileProps {
+  door: Door;
+  /** The length of the grid's longest name, so that all of its tiles have the same layout. */
+  maxNameLength: number;
+}
 
-const ICONS: Record<Exclude<TileState, 'unlocking'>, IconName> = {
-  idle: 'lock-closed-outline',
-  open: 'lock-open-outline',
-  failed: 'alert-outline',
-  offline: 'bluetooth-outline',
-};
-
-type TileColors = Record<'fill' | 'border' | 'name' | 'status' | 'iconFill' | 'icon', ColorName>;
-
-const TILE_COLORS: Record<TileState, TileColors> = {
-  idle: {
-    fill: 'surface',
-    border: 'border',
-    name: 'text',
-    status: 'textMuted',
-    iconFill: 'accentSubtle',
-    icon: 'accent',
-  },
-  unlocking: {
-    fill: 'accentSubtle',
-    border: 'accent',
-    name: 'text',
-    status: 'accent',
-    iconFill: 'accent',
-    icon: 'onAccent',
-  },
-  open: {
-    fill: 'success',
-    border: 'success',
-    name: 'onSuccess',
-    status: 'onSuccess',
-    iconFill: 'onSuccess',
-    icon: 'success',
-  },
-  failed: {
-    fill: 'dangerSubtle',
-    border: 'danger',
-    name: 'text',
-    status: 'danger',
-    iconFill: 'danger',
-    icon: 'onDanger',
-  },
-  offline: {
-    fill: 'surfaceMuted',
-    border: 'border',
-    name: 'textMuted',
-    status: 'textMuted',
-    iconFill: 'surface',
-    icon: 'textMuted',
-  },
-};
-
-export function DoorTile({ door }: { door: Door }): ReactElement {
+/** A name is never truncated, since two doors may differ only in their last word. */
+export function DoorTile({ door, maxNameLength }: DoorTileProps): ReactElement {
   const { colors } = useTheme();
   const activity = useDoorActivity(door.id);
   const handleTap = useDoorTap(door);
@@ -99,6 +49,10 @@ export function DoorTile({ door }: { door: Door }): ReactElement {
     borderColor: withTiming(borderColor, { duration: 150 }),
   }));
 
+  // A compact tile has its status beside the icon, which leaves the remaining height to the name.
+  const isCompact = useHasLargeText() || maxNameLength > MAX_SINGLE_LINE_NAME_LENGTH;
+  const iconSize = isCompact ? 28 : 40;
+
   return (
     <SpringPressable
       accessibilityLabel={`${door.name}, ${statusText}`}
@@ -106,24 +60,41 @@ export function DoorTile({ door }: { door: Door }): ReactElement {
       onPress={handleTap}
       style={styles.pressable}
     >
-      <Animated.View style={[styles.tile, animatedColors]}>
+      <Animated.View style={[styles.tile, isCompact && styles.compactTile, animatedColors]}>
         <View style={styles.topRow}>
-          <View style={[styles.icon, { backgroundColor: colors[tileColors.iconFill] }]}>
+          <View
+            style={[
+              styles.icon,
+              { width: iconSize, height: iconSize, backgroundColor: colors[tileColors.iconFill] },
+            ]}
+          >
             {state === 'unlocking' ? (
               <ActivityIndicator color={colors[tileColors.icon]} />
             ) : (
-              <Icon name={ICONS[state]} size={20} color={tileColors.icon} />
+              <Icon name={TILE_ICONS[state]} size={isCompact ? 16 : 20} color={tileColors.icon} />
             )}
           </View>
-          {activity?.status === 'open' && <RelockCountdown relocksAtMs={activity.relocksAtMs} />}
+          {isCompact && (
+            <Text variant="caption" color={tileColors.status} style={styles.compactStatus}>
+              {statusText}
+            </Text>
+          )}
+          {activity?.status === 'open' && (
+            <RelockCountdown relocksAtMs={activity.relocksAtMs} size={iconSize} />
+          )}
         </View>
         <View>
-          <Text variant="bodyStrong" color={tileColors.name}>
+          <Text
+            variant={maxNameLength > MAX_FULL_SIZE_NAME_LENGTH ? 'label' : 'bodyStrong'}
+            color={tileColors.name}
+          >
             {door.name}
           </Text>
-          <Text variant={activity ? 'label' : 'secondary'} color={tileColors.status}>
-            {statusText}
-          </Text>
+          {!isCompact && (
+            <Text variant={activity ? 'label' : 'secondary'} color={tileColors.status}>
+              {statusText}
+            </Text>
+          )}
         </View>
       </Animated.View>
     </SpringPressable>
@@ -134,17 +105,21 @@ const styles = StyleSheet.create({
   pressable: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: SPACING.sm,
     minHeight: DOOR_TILE_HEIGHT,
     padding: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
   },
-  topRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  compactTile: { justifyContent: 'space-between', gap: SPACING.xxs, padding: SPACING.sm },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  compactStatus: { flex: 1 },
   icon: {
-    width: 40,
-    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,

@@ -1,4 +1,5 @@
 import { useDoors } from '@foyer/api-client/doors';
+import type { Door } from '@foyer/contracts/doors';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -6,6 +7,10 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
 
 const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
+
+function getMaxNameLength(doors: Door[]): number {
+  return Math.max(...doors.map((door) => door.name.length));
+}
 
 export function DoorsSection(): ReactElement {
   const { communityId, role } = useCurrentMembership();
@@ -41,7 +46,7 @@ export function DoorsSection(): ReactElement {
         <View style={styles.grid}>
           {doors.map((door) => (
             <View key={door.id} style={cellStyle}>
-              <DoorTile door={door} />
+              <DoorTile door={door} maxNameLength={getMaxNameLength(doors)} />
             </View>
           ))}
         </View>

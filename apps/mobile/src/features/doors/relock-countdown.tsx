@@ -13,12 +13,17 @@ import { useCountdown } from '../../use-countdown';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const SIZE = 40;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 18, strokeWidth: 3, fill: 'none' };
+const VIEW_BOX = '0 0 40 40';
+const RING = { cx: 20, cy: 20, r: 18, strokeWidth: 3, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
+interface RelockCountdownProps {
+  relocksAtMs: number;
+  size: number;
+}
+
 /** The seconds until the door relocks, inside a ring that empties. */
-export function RelockCountdown({ relocksAtMs }: { relocksAtMs: number }): ReactElement {
+export function RelockCountdown({ relocksAtMs, size }: RelockCountdownProps): ReactElement {
   const { colors } = useTheme();
   const remainingSeconds = useCountdown(relocksAtMs);
   const elapsedFraction = useSharedValue(1 - (relocksAtMs - Date.now()) / DOOR_OPEN_DURATION_MS);
@@ -33,9 +38,9 @@ export function RelockCountdown({ relocksAtMs }: { relocksAtMs: number }): React
   }, [elapsedFraction, relocksAtMs]);
 
   return (
-    <View style={styles.countdown}>
+    <View style={[styles.countdown, { width: size, height: size }]}>
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={VIEW_BOX}>
           <Circle {...RING} stroke={colors.onSuccess} opacity={0.25} />
           <AnimatedCircle
             {...RING}
@@ -46,7 +51,7 @@ export function RelockCountdown({ relocksAtMs }: { relocksAtMs: number }): React
           />
         </Svg>
       </View>
-      <Text variant="bodyStrong" color="onSuccess" maxFontSizeMultiplier={1.2}>
+      <Text variant="bodyStrong" color="onSuccess" maxFontSizeMultiplier={1}>
         {remainingSeconds}
       </Text>
     </View>
@@ -54,6 +59,6 @@ export function RelockCountdown({ relocksAtMs }: { relocksAtMs: number }): React
 }
 
 const styles = StyleSheet.create({
-  countdown: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  countdown: { alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -38,6 +38,7 @@ export function SpeakerButton(): ReactElement {
   return (
     <Button
       variant="secondary"
+      size="small"
       label={isSpeakerOn ? 'Speaker on' : 'Speaker off'}
       icon={isSpeakerOn ? 'volume-high-outline' : 'ear-outline'}
       onPress={toggleSpeaker}

@@ -13,10 +13,19 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 const CIRCLE_SIZE = 72;
+const ICON_SIZE = 32;
+
+export function HangUpIcon(): ReactElement {
+  return (
+    <View style={styles.hangUpIcon}>
+      <Icon name="call-outline" size={ICON_SIZE} color="onDanger" />
+    </View>
+  );
+}
 
 interface CallButtonProps {
   label: string;
-  icon: IconName;
+  icon: IconName | ReactElement;
   tone: Tone;
   isBusy?: boolean;
   disabled?: boolean;
@@ -34,6 +43,8 @@ export function CallButton({
   const { colors } = useTheme();
   const { solid, onSolid } =
     tone === 'neutral' ? ({ solid: 'surfaceRaised', onSolid: 'text' } as const) : TONES[tone];
+  const symbol =
+    typeof icon === 'string' ? <Icon name={icon} size={ICON_SIZE} color={onSolid} /> : icon;
   return (
     <SpringPressable
       accessibilityLabel={label}
@@ -43,13 +54,9 @@ export function CallButton({
       style={styles.button}
     >
       <View style={[styles.circle, { backgroundColor: colors[solid] }]}>
-        {isBusy ? (
-          <ActivityIndicator color={colors[onSolid]} />
-        ) : (
-          <Icon name={icon} size={32} color={onSolid} />
-        )}
+        {isBusy ? <ActivityIndicator color={colors[onSolid]} /> : symbol}
       </View>
-      <Text variant="label" color="onOverlay" align="center" maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color="onOverlay" align="center">
         {label}
       </Text>
     </SpringPressable>
@@ -58,6 +65,7 @@ export function CallButton({
 
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  hangUpIcon: { transform: [{ rotate: '135deg' }] },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -1,11 +1,14 @@
 import { useMemberships } from '@foyer/api-client/memberships';
 import type { IncomingCall } from '@foyer/contracts/visits';
-import { createThemedStyles, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
 import { getMembershipLabel } from '../memberships/membership-label';
 import type { CallMediaState } from './call-media-session';
+
+/** A longer kiosk name is set smaller, so that it is shown in full without covering the visitor. */
+const MAX_TITLE_NAME_LENGTH = 18;
 
 interface CallHeaderProps {
   call: IncomingCall;
@@ -19,7 +22,6 @@ function getStatusLabel({ call, media }: CallHeaderProps): string {
 }
 
 export function CallHeader({ call, media }: CallHeaderProps): ReactElement {
-  const styles = useStyles();
   const isOffline = useIsOffline();
   // The call may be for another community than the selected one.
   const membership = useMemberships().data?.find(
@@ -31,11 +33,17 @@ export function CallHeader({ call, media }: CallHeaderProps): ReactElement {
       <Text variant="overline" color="onOverlay" align="center" aria-live="polite">
         {isOffline ? 'Reconnecting…' : getStatusLabel({ call, media })}
       </Text>
-      <Text role="heading" variant="title" color="onOverlay" align="center" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={call.kiosk.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+        color="onOverlay"
+        align="center"
+        numberOfLines={3}
+      >
         {call.kiosk.name}
       </Text>
       {membership && (
-        <Text variant="secondary" color="onOverlay" align="center" numberOfLines={2}>
+        <Text variant="secondary" color="onOverlay" align="center" numberOfLines={1}>
           {getMembershipLabel(membership)} · {membership.community.name}
         </Text>
       )}
@@ -43,11 +51,6 @@ export function CallHeader({ call, media }: CallHeaderProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  header: {
-    gap: 2,
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    backgroundColor: colors.overlay,
-  },
-}));
+const styles = StyleSheet.create({
+  header: { gap: 2 },
+});

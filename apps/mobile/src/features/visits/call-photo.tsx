@@ -1,48 +1,64 @@
-import { createThemedStyles, IconCircle, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SignedImage } from '../photos/signed-image';
 import type { CallMediaState } from './call-media-session';
 
-interface CallPhotoProps {
-  photoUrl: string | null;
-  media: CallMediaState;
-  hasLiveVideo: boolean;
+const PHOTO_ASPECT_RATIO = 4 / 3;
+
+/** The entry photo over live video. */
+export function CallPhotoInset({ photoUrl }: { photoUrl: string }): ReactElement {
+  const styles = useStyles();
+  return <SignedImage path={photoUrl} accessibilityLabel="Entry photo" style={styles.inset} />;
 }
 
-/** The entry photo: an inset over live video, and the main picture without it. */
-export function CallPhoto({ photoUrl, media, hasLiveVideo }: CallPhotoProps): ReactElement {
+interface CallPhotoProps extends Pick<CallMediaState, 'connection'> {
+  photoUrl: string | null;
+}
+
+/** The entry photo in place of live video. It shrinks to the height that the controls leave. */
+export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElement {
   const styles = useStyles();
+  const frameWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const frameStyle = [styles.frame, { height: frameWidth / PHOTO_ASPECT_RATIO }];
   return (
-    <View style={hasLiveVideo ? styles.insetArea : styles.mainArea}>
-      {photoUrl && (
+    <View style={styles.area}>
+      {photoUrl ? (
         <SignedImage
           path={photoUrl}
           accessibilityLabel="Entry photo"
-          style={hasLiveVideo ? styles.insetPhoto : styles.mainPhoto}
+          contentFit="contain"
+          style={frameStyle}
         />
+      ) : (
+        <View style={frameStyle}>
+          <Icon name="person-outline" size={64} color="textMuted" />
+        </View>
       )}
-      {!photoUrl && !hasLiveVideo && <IconCircle name="person-outline" tone="neutral" size={128} />}
-      {!hasLiveVideo && (
-        <Text variant="secondary" color="textMuted" align="center" aria-live="polite">
-          {media.connection === 'connecting'
-            ? 'Starting live video…'
-            : 'No live video. You can still open the door.'}
-        </Text>
-      )}
+      <Text variant="secondary" color="textMuted" align="center" aria-live="polite">
+        {connection === 'connecting'
+          ? 'Starting live video…'
+          : 'No live video. You can still open the door.'}
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  insetArea: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
-  insetPhoto: {
+  inset: {
     width: 112,
-    height: 84,
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    marginLeft: 'auto',
     borderRadius: RADII.control,
     borderWidth: 2,
     borderColor: colors.onOverlay,
   },
-  mainArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-  mainPhoto: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADII.card },
+  area: { flex: 1, justifyContent: 'center', gap: SPACING.xs, overflow: 'hidden' },
+  frame: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.card,
+    backgroundColor: colors.surface,
+  },
 }));

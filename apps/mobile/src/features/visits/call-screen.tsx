@@ -1,19 +1,20 @@
-import { getErrorReason } from '@foyer/api-client/api-error';
 import { useAnswerCall, useHangUpCall, useUnlockKioskDoor } from '@foyer/api-client/visits';
 import type { IncomingCall } from '@foyer/contracts/visits';
-import { Banner, createThemedStyles, RADII, SPACING } from '@foyer/mobile-ui';
+import { CompactTextProvider, createThemedStyles, SPACING } from '@foyer/mobile-ui';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { useDoorActivity } from '../doors/door-activity-store';
+import { RelockCountdown } from '../doors/relock-countdown';
 import { runDoorUnlock } from '../doors/run-door-unlock';
 import { MuteButton, SpeakerButton } from './call-audio-controls';
-import { CallButton } from './call-button';
+import { CallBanner } from './call-banner';
+import { CallButton, HangUpIcon } from './call-button';
 import { CallHeader } from './call-header';
-import { CallPhoto } from './call-photo';
+import { CallPhoto, CallPhotoInset } from './call-photo';
+import { CallScrim } from './call-scrim';
 import { markCallAnswered, removeCall } from './call-store';
 import { useCallExpiry } from './use-call-expiry';
 import { useCallMedia } from './use-call-media';
@@ -21,14 +22,12 @@ import { useCallMedia } from './use-call-media';
 // The screen can appear under a moving thumb, whose tap must not let a stranger in.
 const OPEN_DOOR_ENABLE_DELAY_MS = 700;
 
-const MICROPHONE_MESSAGE =
-  'The visitor can’t hear you. Allow the microphone for Foyer in your phone’s settings.';
+const COUNTDOWN_SIZE = 52;
 
 export function CallScreen({ call }: { call: IncomingCall }): ReactElement {
   const { visit, kiosk } = call;
   const visitPath = { communityId: visit.communityId, visitId: visit.id };
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { RemoteVideo } = useAdapters().callMedia;
   const { media, startAudio } = useCallMedia(call);
   const answerCall = useAnswerCall(visitPath);
@@ -37,6 +36,7 @@ export function CallScreen({ call }: { call: IncomingCall }): ReactElement {
   const door = useDoorActivity(kiosk.doorId);
   const [isOpenDoorEnabled, setOpenDoorEnabled] = useState(false);
   const liveStreamUrl = media.connection === 'connected' ? media.streamUrl : null;
+  const hasLiveVideo = liveStreamUrl !== null;
 
   useCallExpiry(call);
   useKeepAwake(visit.id, { suppressDeactivateWarnings: true });
@@ -65,64 +65,73 @@ export function CallScreen({ call }: { call: IncomingCall }): ReactElement {
   }
 
   return (
-    <View style={styles.screen}>
-      <StatusBar style="light" />
-      {liveStreamUrl && <RemoteVideo streamUrl={liveStreamUrl} />}
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={{ marginTop: insets.top }}
-        contentContainerStyle={styles.content}
-      >
-        <CallHeader call={call} media={media} />
-        <CallPhoto photoUrl={call.photoUrl} media={media} hasLiveVideo={liveStreamUrl !== null} />
-      </ScrollView>
-      <View style={[styles.controls, { marginBottom: insets.bottom + SPACING.sm }]}>
-        {door?.status === 'failed' && <Banner tone="danger" message={door.reason} />}
-        {answerCall.error && <Banner tone="danger" message={getErrorReason(answerCall.error)} />}
-        {media.audio === 'receive_only' && <Banner tone="warning" message={MICROPHONE_MESSAGE} />}
-        {media.audio !== 'off' && <SpeakerButton />}
-        <View style={styles.buttons}>
-          <CallButton
-            label={visit.callState === 'ringing' ? 'Decline' : 'Hang up'}
-            icon="close"
-            tone="danger"
-            onPress={handleHangUp}
-          />
-          <CallButton
-            label={door?.status === 'open' ? 'Door open' : 'Open door'}
-            icon={door?.status === 'open' ? 'checkmark' : 'lock-open-outline'}
-            tone="info"
-            isBusy={door?.status === 'unlocking'}
-            disabled={!isOpenDoorEnabled}
-            onPress={handleOpenDoor}
-          />
-          {/* Mute takes Accept's position, so that a second tap never lands on Open door. */}
-          {media.audio === 'off' ? (
-            <CallButton
-              label="Accept"
-              icon="call-outline"
-              tone="success"
-              isBusy={answerCall.isPending}
-              onPress={handleAccept}
-            />
-          ) : (
-            <MuteButton audio={media.audio} />
-          )}
+    <CompactTextProvider>
+      <View style={styles.screen}>
+        <StatusBar style="light" />
+        {liveStreamUrl && <RemoteVideo streamUrl={liveStreamUrl} />}
+        <CallScrim edge="top" hasFade={hasLiveVideo}>
+          <CallHeader call={call} media={media} />
+        </CallScrim>
+        <View style={styles.content}>
+          {!hasLiveVideo && <CallPhoto photoUrl={call.photoUrl} connection={media.connection} />}
+          <View style={styles.accessories}>
+            {media.audio !== 'off' && <SpeakerButton />}
+            {hasLiveVideo && call.photoUrl ? <CallPhotoInset photoUrl={call.photoUrl} /> : null}
+          </View>
+          <CallBanner door={door} answerError={answerCall.error} audio={media.audio} />
         </View>
+        <CallScrim edge="bottom" hasFade={hasLiveVideo}>
+          <View style={styles.buttons}>
+            <CallButton
+              label={visit.callState === 'ringing' ? 'Decline' : 'Hang up'}
+              icon={<HangUpIcon />}
+              tone="danger"
+              onPress={handleHangUp}
+            />
+            <CallButton
+              label={door?.status === 'open' ? 'Door open' : 'Open door'}
+              icon={
+                door?.status === 'open' ? (
+                  <RelockCountdown relocksAtMs={door.relocksAtMs} size={COUNTDOWN_SIZE} />
+                ) : (
+                  'lock-open-outline'
+                )
+              }
+              tone={door?.status === 'open' ? 'success' : 'info'}
+              isBusy={door?.status === 'unlocking'}
+              disabled={!isOpenDoorEnabled}
+              onPress={handleOpenDoor}
+            />
+            {/* Mute takes Accept's position, so that a second tap never lands on Open door. */}
+            {media.audio === 'off' ? (
+              <CallButton
+                label="Accept"
+                icon="call-outline"
+                tone="success"
+                isBusy={answerCall.isPending}
+                onPress={handleAccept}
+              />
+            ) : (
+              <MuteButton audio={media.audio} />
+            )}
+          </View>
+        </CallScrim>
       </View>
-    </View>
+    </CompactTextProvider>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.sm },
-  controls: {
-    gap: SPACING.md,
-    marginHorizontal: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADII.card,
-    backgroundColor: colors.overlay,
+  // zIndex draws it above the fade of the bottom scrim.
+  content: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    zIndex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
   },
+  accessories: { flexDirection: 'row', alignItems: 'flex-end' },
   buttons: { flexDirection: 'row' },
 }));

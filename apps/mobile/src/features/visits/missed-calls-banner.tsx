@@ -18,13 +18,11 @@ export function MissedCallsBanner(): ReactElement | null {
       icon="call-outline"
       title={missedCalls.length === 1 ? 'Missed call' : `${missedCalls.length} missed calls`}
       message={`${latestCall.kioskName} · ${formatDateTime(latestCall.startedAt, community.timezone)}`}
-      action={{
-        label: 'Dismiss',
-        onPress: () =>
-          dismissMissedCalls.mutate(latestCall, {
-            onSuccess: () => removeMissedCalls(missedCalls.map((call) => call.visitId)),
-          }),
-      }}
+      onDismiss={() =>
+        dismissMissedCalls.mutate(latestCall, {
+          onSuccess: () => removeMissedCalls(missedCalls.map((call) => call.visitId)),
+        })
+      }
     />
   );
 }
