@@ -1,11 +1,21 @@
-import { Banner, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { Banner, Button, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DeleteAccountButton } from './delete-account-button';
+import { useAccountDeletion } from './use-account-deletion';
 
 export function DeleteAccountScreen(): ReactElement {
+  const { confirmDeletion, isDeleting } = useAccountDeletion();
   return (
-    <DetailScreen footer={<DeleteAccountButton variant="danger" />}>
+    <DetailScreen
+      footer={
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isLoading={isDeleting}
+          onPress={confirmDeletion}
+        />
+      }
+    >
       <Stack.Screen options={{ title: 'Delete account' }} />
       <Banner
         tone="warning"

@@ -1,15 +1,38 @@
-import { FoyerMark, ScreenHeader, type ScreenHeaderProps, SPACING } from '@foyer/mobile-ui';
+import {
+  CompactTextProvider,
+  FoyerMark,
+  ScreenHeader,
+  type ScreenHeaderProps,
+  SPACING,
+  useHasLargeText,
+} from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export function AuthHeader({ action, ...headerProps }: ScreenHeaderProps): ReactElement {
+interface AuthHeaderProps extends ScreenHeaderProps {
+  /** Replaces the mark, except at large font sizes, where the form needs the height. */
+  illustration?: ReactElement;
+}
+
+export function AuthHeader({
+  action,
+  illustration,
+  ...headerProps
+}: AuthHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
-      <View style={styles.markRow}>
-        <FoyerMark />
-        {action}
-      </View>
-      <ScreenHeader {...headerProps} />
+      {illustration && !hasLargeText ? (
+        illustration
+      ) : (
+        <View style={styles.markRow}>
+          <FoyerMark />
+          {action}
+        </View>
+      )}
+      <CompactTextProvider>
+        <ScreenHeader {...headerProps} />
+      </CompactTextProvider>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
 import { AuthHeader } from './auth-header';
+import { WelcomeIllustration } from './welcome-illustration';
 
 export function SignInScreen(): ReactElement {
   const requestCode = useRequestCode();
@@ -22,6 +23,7 @@ export function SignInScreen(): ReactElement {
   return (
     <FormScreen {...screenProps} submitLabel="Continue" hasNativeHeader={false}>
       <AuthHeader
+        illustration={<WelcomeIllustration />}
         title="Welcome to Foyer"
         subtitle="Your doors, guests and building, all on your phone."
       />

@@ -59,6 +59,8 @@ export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): Re
         returnKeyType="go"
         onChangeText={extractCodeFromLink}
         onSubmitEditing={onSubmit}
+        // At a font scale of 1, the code already fills a small phone's width.
+        maxFontSizeMultiplier={1}
         style={CODE_INPUT_STYLE}
       />
       <Button

@@ -1,16 +1,17 @@
 import { useAcceptInvite } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
 import { acceptInviteSchema } from '@foyer/contracts/invites';
-import { FormScreen, Row, RowGroup } from '@foyer/mobile-ui';
+import { FormScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useApiForm } from '../../forms/use-api-form';
-import { DeleteAccountButton } from '../accounts/delete-account-button';
+import { useAccountDeletion } from '../accounts/use-account-deletion';
 import { AuthHeader } from '../auth/auth-header';
 import { SignOutButton } from '../auth/sign-out-controls';
 import { InviteCodeField } from './invite-code-field';
 
 export function InviteCodeScreen(): ReactElement {
   const { data: user } = useCurrentUser();
+  const { confirmDeletion, isDeleting } = useAccountDeletion();
   const acceptInvite = useAcceptInvite();
   const { form, screenProps } = useApiForm({
     schema: acceptInviteSchema,
@@ -27,17 +28,25 @@ export function InviteCodeScreen(): ReactElement {
         action={<SignOutButton />}
       />
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
-      {user && (
-        <RowGroup>
+      <SectionHeader title="Your account" />
+      <RowGroup>
+        {user && (
           <Row
             title={user.displayName}
             subtitle={user.email ?? user.phone ?? undefined}
             icon="person-outline"
             tone="neutral"
           />
-        </RowGroup>
-      )}
-      <DeleteAccountButton variant="ghost" />
+        )}
+        <Row
+          title="Delete my account"
+          icon="trash-outline"
+          tone="neutral"
+          trailing={null}
+          disabled={isDeleting}
+          onPress={confirmDeletion}
+        />
+      </RowGroup>
     </FormScreen>
   );
 }

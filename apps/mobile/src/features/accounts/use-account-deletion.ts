@@ -1,10 +1,14 @@
 import { useDeleteAccount } from '@foyer/api-client/accounts';
-import { Button, confirmAction, showToast } from '@foyer/mobile-ui';
-import type { ReactElement } from 'react';
+import { confirmAction, showToast } from '@foyer/mobile-ui';
 import { useSignOut } from '../auth/session';
 
+interface AccountDeletion {
+  confirmDeletion: () => Promise<void>;
+  isDeleting: boolean;
+}
+
 /** Needs no membership, so that someone who has moved out can delete their account too. */
-export function DeleteAccountButton({ variant }: { variant: 'danger' | 'ghost' }): ReactElement {
+export function useAccountDeletion(): AccountDeletion {
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount(() => {
     showToast('success', 'Your account was deleted');
@@ -21,12 +25,5 @@ export function DeleteAccountButton({ variant }: { variant: 'danger' | 'ghost' }
     if (isConfirmed) deleteAccount.mutate();
   }
 
-  return (
-    <Button
-      label="Delete my account"
-      variant={variant}
-      isLoading={deleteAccount.isPending}
-      onPress={confirmDeletion}
-    />
-  );
+  return { confirmDeletion, isDeleting: deleteAccount.isPending };
 }
