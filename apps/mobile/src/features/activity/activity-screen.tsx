@@ -1,14 +1,15 @@
 import { useActivity } from '@foyer/api-client/activity';
-import { formatDate } from '@foyer/contracts/time-format';
 import { IconText, PagedList } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { createDayFormatter } from '../../day-formatter';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { ActivityRow } from './activity-row';
 
 export function ActivityScreen(): ReactElement {
   const { community } = useCurrentMembership();
   const activityQuery = useActivity(community.id);
+  const formatDay = createDayFormatter(community.timezone);
 
   return (
     <>
@@ -22,7 +23,7 @@ export function ActivityScreen(): ReactElement {
             text="The people you live with see these calls, but not your entries or guests."
           />
         }
-        getSectionTitle={(item) => formatDate(item.at, community.timezone)}
+        getSectionTitle={(item) => formatDay(item.at)}
         renderItem={(item) => <ActivityRow item={item} />}
         empty={{
           icon: 'footsteps-outline',

@@ -1,11 +1,12 @@
 import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import { useKiosks } from '@foyer/api-client/kiosks';
 import type { EntryPhoto, RecallFilter } from '@foyer/contracts/entry-photos';
-import { formatDate, formatDateTimeRange } from '@foyer/contracts/time-format';
+import { formatDateTimeRange } from '@foyer/contracts/time-format';
 import { IconText, PagedList, SPACING } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Alert, StyleSheet, View } from 'react-native';
+import { createDayFormatter } from '../../day-formatter';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { describeVisit } from './entry-photo-text';
@@ -17,6 +18,7 @@ export function RecalledPhotosScreen(): ReactElement {
   const kiosk = useKiosks(communityId, 'all').data?.find(({ id }) => id === kioskId);
   const photos = useEntryPhotos(communityId, { kioskId, from, to });
   const [openPhotoId, setOpenPhotoId] = useState<string>();
+  const formatDay = createDayFormatter(timezone);
 
   const viewerPhotos = (photos.data ?? []).flatMap((photo) => {
     const { id, photoUrl: url, thumbnailUrl } = photo;
@@ -51,7 +53,7 @@ export function RecalledPhotosScreen(): ReactElement {
             />
           </View>
         }
-        getSectionTitle={(photo) => formatDate(photo.startedAt, timezone)}
+        getSectionTitle={(photo) => formatDay(photo.startedAt)}
         renderItem={(photo) => <EntryPhotoTile photo={photo} onPress={() => openPhoto(photo)} />}
         empty={{
           icon: 'images-outline',
