@@ -43,10 +43,10 @@ export class BleCredentialsService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
-    this.memberships.membershipUpdated.addHandler((transaction, { id, communityId }) =>
+    this.memberships.managerDemoted.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
-    this.units.unitUpdated.addHandler((transaction, { id, communityId }) =>
+    this.units.buildingChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, unitId: id }),
     );
     this.doors.doorUpdated.addHandler((transaction, { id, communityId }) =>

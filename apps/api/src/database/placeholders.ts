@@ -1,4 +1,11 @@
-import { type Column, getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
+import {
+  type AnyColumn,
+  type Column,
+  getTableColumns,
+  type SQL,
+  sql,
+  type Table,
+} from 'drizzle-orm';
 
 /**
  * A placeholder whose value goes to the driver unchanged. Use it in `.set()`, which accepts no bare
@@ -25,6 +32,6 @@ export function isAnyOf(column: Column, name: string): SQL {
 }
 
 /** Compares `column` with the placeholder `name`. A null or undefined value matches every row. */
-export function matchesOptionalValue(column: Column, name: string): SQL {
+export function matchesOptionalValue(column: AnyColumn<{ notNull: true }>, name: string): SQL {
   return sql`(${column} = ${sql.placeholder(name)}) is not false`;
 }

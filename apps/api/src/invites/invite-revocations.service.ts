@@ -22,10 +22,9 @@ export class InviteRevocationsService implements OnModuleInit {
         await repository.revokeUnitInvites(transaction, membership.unitId, now);
       await repository.revokeFormerManagerInvites(transaction, membership, now);
     });
-    this.memberships.membershipUpdated.addHandler(async (transaction, membership) => {
-      if (membership.role !== 'manager')
-        await repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow());
-    });
+    this.memberships.managerDemoted.addHandler((transaction, membership) =>
+      repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow()),
+    );
     this.expectedResidents.residentJoined.addHandler((transaction, { id }) =>
       repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
     );

@@ -48,8 +48,8 @@ function getEmailState({ delivery, sentAt, nextSendAt }: InviteRow): Invite['ema
 
 function toInvite(row: InviteRow): Invite {
   return {
-    ...row,
     emailState: getEmailState(row),
+    ...row,
     expiresAt: row.expiresAt.toISOString(),
     createdAt: row.createdAt.toISOString(),
   };

@@ -40,8 +40,7 @@ function assertCurrentManager(membership: Pick<MembershipRow, 'role'> | undefine
 @Injectable()
 export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
-  /** Published after a change of role. */
-  readonly membershipUpdated = new TransactionalEvent<MembershipRow>();
+  readonly managerDemoted = new TransactionalEvent<MembershipRow>();
 
   constructor(
     private readonly database: Database,
@@ -128,7 +127,8 @@ export class MembershipsService implements OnModuleInit {
       const updatedMembership = await repository.updateMembership(transaction, membershipId, {
         role,
       });
-      await this.membershipUpdated.runHandlers(transaction, updatedMembership);
+      if (role === 'resident')
+        await this.managerDemoted.runHandlers(transaction, updatedMembership);
       transaction.onCommit(() =>
         this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
       );

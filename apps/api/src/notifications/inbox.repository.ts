@@ -4,6 +4,7 @@ import type { Executor } from '../database/database';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { prepareQuery } from '../database/prepare-query';
 import { type NotificationRow, notifications } from './notifications.tables';
+import { skipLockedNotifications } from './skip-locked';
 
 const isInInbox = eq(notifications.membershipId, sql.placeholder('membershipId'));
 
@@ -45,7 +46,7 @@ const markInboxReadQuery = prepareQuery('mark_inbox_read', (orm) =>
   orm
     .update(notifications)
     .set({ isRead: true })
-    .where(and(isInInbox, not(notifications.isRead))),
+    .where(skipLockedNotifications(and(isInInbox, not(notifications.isRead)))),
 );
 
 export async function markInboxRead(executor: Executor, membershipId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
+import { skipLockedNotifications } from './skip-locked';
 
 const deleteMutedTypesQuery = prepareQuery('delete_muted_notification_types', (orm) =>
   orm
@@ -59,5 +60,7 @@ export async function deleteSubjectNotifications(
 }
 
 export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {
-  await orm.delete(notifications).where(lt(notifications.createdAt, cutoff));
+  await orm
+    .delete(notifications)
+    .where(skipLockedNotifications(lt(notifications.createdAt, cutoff)));
 }

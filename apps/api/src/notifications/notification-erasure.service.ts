@@ -33,9 +33,9 @@ export class NotificationErasureService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id }) =>
       this.purgeInbox(transaction, id),
     );
-    this.memberships.membershipUpdated.addHandler(async (transaction, { id, role }) => {
-      if (role !== 'manager') await this.purgeInbox(transaction, id);
-    });
+    this.memberships.managerDemoted.addHandler((transaction, { id }) =>
+      this.purgeInbox(transaction, id),
+    );
     this.jobs.registerHandler(PURGE_INBOX_JOB, ({ membershipId }) =>
       deleteUnauthorizedNotifications(this.database, membershipId),
     );

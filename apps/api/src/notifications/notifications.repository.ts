@@ -10,6 +10,7 @@ import {
   type NotificationRow,
   notifications,
 } from './notifications.tables';
+import { skipLockedNotifications } from './skip-locked';
 
 type InsertParameters = Omit<
   NotificationRow,
@@ -137,7 +138,7 @@ const markSentQuery = prepareQuery('mark_pushes_sent', (orm) =>
   orm
     .update(notifications)
     .set({ isPushPending: false, pushLeaseExpiresAt: null })
-    .where(isAnyOf(notifications.id, 'notificationIds')),
+    .where(skipLockedNotifications(isAnyOf(notifications.id, 'notificationIds'))),
 );
 
 export async function markPushesSent(executor: Executor, notificationIds: string[]): Promise<void> {

@@ -19,7 +19,7 @@ interface NewEntry extends Pick<PointsEntryRow, 'delta' | 'reason' | 'refId' | '
 }
 
 export function toPointsEntry(row: PointsEntryRow, userId: string): PointsEntry {
-  return { ...row, userId, at: row.at.toISOString() };
+  return { userId, ...row, at: row.at.toISOString() };
 }
 
 @Injectable()

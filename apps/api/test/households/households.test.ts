@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createResident, createTestCommunity, createUnit } from '../support/factories';
 import { addResident, getHousehold, moveOut } from '../support/resident-factories';
@@ -94,6 +95,21 @@ describe('an expected resident', async () => {
     });
 
     expect(response.body.fieldErrors).toEqual(expectedErrors);
+  });
+
+  it('fits the search indexes with the longest name, address and unit name', async () => {
+    // NFKD expands U+FDFA to 33 bytes, more than any other character.
+    const name = '\ufdfa'.repeat(60);
+    const unit = await createUnit(community, { building: name, label: name.slice(0, 20) });
+    const email = `${randomBytes(121).toString('hex')}@example.com`;
+
+    const resident = await addResident(community, unit, {
+      displayName: name,
+      email,
+      phone: '5105550142',
+    });
+
+    expect(resident).toMatchObject({ displayName: name, email });
   });
 
   it('cannot be listed twice in a unit', async () => {

@@ -108,6 +108,19 @@ describe('the inbox', () => {
     expect([await getUnreadCount(resident), await getUnreadCount(roommate)]).toEqual([0, 2]);
   });
 
+  it('marks all as read without waiting for a deletion in progress', async () => {
+    const resident = await createResident(community);
+    const subject = { kind: 'ticket', id: randomUUID() };
+    await Promise.all([notifyMember(resident), notifyMember(resident, { subject })]);
+
+    await api.database.runTransaction(async (transaction) => {
+      await api.app.get(NotificationsService).deleteNotifications(transaction, subject.id);
+      await resident.post(`${community.path}/notifications/read`).expect(204);
+    });
+
+    expect(await getUnreadCount(resident)).toBe(0);
+  });
+
   it('answers 404 for a neighbor’s notification', async () => {
     const resident = await createResident(community);
     const neighbor = await createResident(community);
