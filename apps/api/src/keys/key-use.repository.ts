@@ -5,6 +5,7 @@ import type { Executor, Transaction } from '../database/database';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { doors } from '../doors/doors.tables';
+import { locksMembership } from '../memberships/membership-locks';
 import { type KeyRow, sharedKeys } from './keys.tables';
 
 export interface ZonedKey {
@@ -40,11 +41,11 @@ const lockEventKeyQuery = prepareQuery('lock_event_key', (orm) =>
     .from(sharedKeys)
     .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
     .innerJoin(doors, eq(doors.id, sql.placeholder('doorId')))
-    .where(hasKeyId)
+    .where(and(locksMembership, hasKeyId))
     .for('no key update', { of: sharedKeys }),
 );
 
-/** Returns undefined for a key that was deleted with its issuer's account. */
+/** Returns undefined when the issuer's membership has ended, which also ended the key. */
 export async function lockEventKey(
   transaction: Transaction,
   event: AccessEventRow,

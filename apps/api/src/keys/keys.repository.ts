@@ -2,14 +2,13 @@ import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
 import { and, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { accessEvents } from '../access-events/access-events.tables';
-import type { Executor, Transaction } from '../database/database';
+import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { doors } from '../doors/doors.tables';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { isKeyValid, type KeyRow, sharedKeys } from './keys.tables';
@@ -33,23 +32,6 @@ const KEY_CONDITIONS = {
 
 function getConditionNames(filter: KeyFilter): (keyof typeof KEY_CONDITIONS)[] {
   return ['key', 'membershipId' in filter ? 'membership' : 'community'];
-}
-
-const lockMembershipQuery = prepareQuery('lock_key_issuer', (orm) =>
-  orm
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(and(eq(memberships.id, sql.placeholder('membershipId')), isCurrentMembership))
-    .for('no key update'),
-);
-
-/** Serializes a member's key creations and move-out. Returns false if the membership has ended. */
-export async function lockMembership(
-  transaction: Transaction,
-  membershipId: string,
-): Promise<boolean> {
-  const rows = await lockMembershipQuery(transaction).execute({ membershipId });
-  return rows.length === 1;
 }
 
 const insertKeyQuery = prepareQuery('insert_shared_key', (orm) =>

@@ -80,7 +80,9 @@ export class KeysService implements OnModuleInit {
       createdAt: now,
     };
     const hasKioskDoor = doors.some((door) => door.hasKiosk && input.doorIds.includes(door.id));
-    const row = await (hasKioskDoor ? this.insertWithPin(newKey) : this.insertWithinLimit(newKey));
+    const row = await (hasKioskDoor
+      ? this.insertWithPin(member, newKey)
+      : this.insertWithinLimit(member, newKey));
     this.emitKeysUpdate(row);
     return this.toSharedKey(row);
   }
@@ -151,20 +153,20 @@ export class KeysService implements OnModuleInit {
   }
 
   /** Generates another PIN when the community has already issued this one. */
-  private async insertWithPin(newKey: NewKey): Promise<KeyRow> {
+  private async insertWithPin(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
     const storedPin = this.keyPins.createStoredPin(newKey.communityId);
     try {
-      return await this.insertWithinLimit({ ...newKey, ...storedPin });
+      return await this.insertWithinLimit(member, { ...newKey, ...storedPin });
     } catch (error) {
-      if (isConstraintViolation(error, KEY_PIN_CONSTRAINT)) return this.insertWithPin(newKey);
-      throw error;
+      if (!isConstraintViolation(error, KEY_PIN_CONSTRAINT)) throw error;
+      return this.insertWithPin(member, newKey);
     }
   }
 
-  private insertWithinLimit(newKey: NewKey): Promise<KeyRow> {
+  /** The membership's lock serializes the member's key creations, which keeps the count exact. */
+  private insertWithinLimit(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
     return this.database.runTransaction(async (transaction) => {
-      const isMember = await repository.lockMembership(transaction, newKey.membershipId);
-      if (!isMember) throw createNotFoundError('community');
+      await this.memberships.lockAsMember(transaction, member);
       const row = await repository.insertKey(transaction, newKey);
       const isRepeatedRequest = row.id !== newKey.id;
       if (!isRepeatedRequest && row.previousValidKeyCount >= MAX_VALID_KEY_COUNT) {

@@ -37,6 +37,6 @@ export class PhotosController {
   ): Promise<Photo> {
     await this.rateLimits.consumeAttempt(UPLOADS_PER_MEMBER, membershipId);
     const image = await readPhotoUpload(request, response);
-    return this.photos.signPhoto(await this.photos.storePhoto(membershipId, image));
+    return this.photos.storeMemberPhoto(membershipId, image);
   }
 }

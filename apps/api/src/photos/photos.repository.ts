@@ -2,6 +2,7 @@ import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { locksMembership } from '../memberships/membership-locks';
 import { type PhotoRow, photos } from './photos.tables';
 
 const insertPhotoQuery = prepareQuery('insert_photo', (orm) =>
@@ -10,6 +11,22 @@ const insertPhotoQuery = prepareQuery('insert_photo', (orm) =>
 
 export async function insertPhoto(executor: Executor, row: PhotoRow): Promise<void> {
   await insertPhotoQuery(executor).execute(row);
+}
+
+const memberUploadQuery = prepareQuery('current_member_upload', (orm) =>
+  orm
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(locksMembership, eq(photos.id, sql.placeholder('photoId')))),
+);
+
+/** Waits for a move-out or an account's deletion that is in progress. */
+export async function isUploadOfCurrentMember(
+  executor: Executor,
+  upload: { photoId: string; membershipId: string },
+): Promise<boolean> {
+  const rows = await memberUploadQuery(executor).execute(upload);
+  return rows.length === 1;
 }
 
 const clearExpiryQuery = prepareQuery('clear_photo_expiry', (orm) =>

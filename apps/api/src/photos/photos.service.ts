@@ -7,6 +7,7 @@ import { Clock } from '../adapters/clock';
 import { Database, type Transaction } from '../database/database';
 import { FilesService } from '../files/files.service';
 import { SignedUrlsService } from '../files/signed-urls.service';
+import { createNotFoundError } from '../http/api-error';
 import { JobsService } from '../jobs/jobs.service';
 import { encodePhoto } from './encode-photo';
 import * as repository from './photos.repository';
@@ -63,6 +64,16 @@ export class PhotosService implements OnModuleInit {
     return id;
   }
 
+  /** Checks the membership last, because an account's deletion erases only the files stored so far. */
+  async storeMemberPhoto(membershipId: string, image: Buffer): Promise<Photo> {
+    const photoId = await this.storePhoto(membershipId, image);
+    if (await repository.isUploadOfCurrentMember(this.database, { photoId, membershipId })) {
+      return this.signPhoto(photoId);
+    }
+    await this.deletePhotos([photoId]);
+    throw createNotFoundError('membership');
+  }
+
   /**
    * Keeps photos permanently. Returns false unless all are unexpired, unattached uploads of
    * `uploaderId`, in which case the caller must roll `transaction` back.
@@ -88,9 +99,13 @@ export class PhotosService implements OnModuleInit {
     let photoIds: string[];
     do {
       photoIds = await repository.selectExpiredPhotoIds(this.database, now, DELETION_BATCH_SIZE);
-      // The files go first, so that a failed run leaves rows for the next one to find.
-      await Promise.all(photoIds.map((id) => this.files.deletePrefix(getPhotoPrefix(id))));
-      await repository.deletePhotos(this.database, photoIds);
+      await this.deletePhotos(photoIds);
     } while (photoIds.length === DELETION_BATCH_SIZE);
+  }
+
+  private async deletePhotos(photoIds: string[]): Promise<void> {
+    // Files are deleted first, so that a failure leaves rows for deleteExpiredPhotos to find.
+    await Promise.all(photoIds.map((id) => this.files.deletePrefix(getPhotoPrefix(id))));
+    await repository.deletePhotos(this.database, photoIds);
   }
 }

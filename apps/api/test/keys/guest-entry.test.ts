@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident } from '../support/factories';
 import { requestKey, unlockWithKey } from '../support/key-factories';
+import { sendBeforeCommit } from '../support/races';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { waitForEvent } from '../support/test-sockets';
 import { createGuestFixture } from './guest-fixture';
@@ -159,6 +160,20 @@ describe('the arrival notification', () => {
     await unlockWithKey(key, gate.door).expect(200);
 
     expect(await listItems(housemate, 'notifications')).toEqual([]);
+  });
+
+  it('is erased by a concurrent deletion of the issuer’s account', async () => {
+    const { resident, key, gate } = await createGuestFixture(api, WINDOW);
+
+    await sendBeforeCommit(
+      api,
+      () => unlockWithKey(key, gate.door),
+      () => resident.delete('/users/me').expect(204),
+    );
+
+    expect(await api.runQuery('select from notifications where subject_id = $1', [key.id])).toEqual(
+      [],
+    );
   });
 
   it('waits for a relay that pulses', async () => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
 import sharp from 'sharp';
 import request from 'supertest';
@@ -6,6 +7,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { FileStorage } from '../../src/adapters/file-storage';
 import { PhotosService } from '../../src/photos/photos.service';
 import { createResident, createTestCommunity } from '../support/factories';
+import { sendBeforeCommit } from '../support/races';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { createImage, createTicket, TICKET_INPUT, uploadPhoto } from '../support/ticket-factories';
 
@@ -18,6 +20,11 @@ const readMetadata = async (path) => sharp((await downloadFile(path)).body).meta
 const createPhoto = async (content) => (await uploadPhoto(community, resident, content)).body;
 const submitTicket = (member, photoUrls) =>
   member.post(`${community.path}/tickets`, { ...TICKET_INPUT, photoUrls });
+
+async function listStoredPhotos() {
+  const paths = await readdir(api.config.STORAGE_DIRECTORY, { recursive: true });
+  return paths.filter((path) => path.endsWith('.jpg')).sort();
+}
 
 describe('an uploaded photo', () => {
   it('loses its location data', async () => {
@@ -163,6 +170,19 @@ it('refuses a neighbor who puts another photo’s id into their own signed URL',
   const [, photoKey] = photo.url.split('/photos/');
 
   expect((await downloadFile(`${neighborGrant}/photos/${photoKey}`)).status).toBe(404);
+});
+
+it('keeps no file of an upload that overlaps the deletion of its account', async () => {
+  const uploader = await createResident(community);
+  const initialPaths = await listStoredPhotos();
+
+  await sendBeforeCommit(
+    api,
+    () => uploader.delete('/users/me').expect(204),
+    () => uploadPhoto(community, uploader),
+  );
+
+  expect(await listStoredPhotos()).toEqual(initialPaths);
 });
 
 describe('deleting expired photos', () => {
