@@ -20,14 +20,16 @@ export function formatLocalTime(instant: Instant, timeZone: string): string {
 }
 
 function formatOffset(offsetMinutes: number): string {
-  const hoursAndMinutes = addMinutes(0, Math.abs(offsetMinutes)).toISOString().slice(11, 16);
-  return `${offsetMinutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
+  const hours = String(Math.trunc(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.trunc(Math.abs(offsetMinutes) % 60)).padStart(2, '0');
+  return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
 /** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
 export function formatTimestamp(instant: Instant, timeZone: string): string {
   // An export calls this for each row, and a TZDate would look the offset up several times.
-  const offsetMinutes = tzOffset(timeZone, new Date(instant));
-  const localTime = addMinutes(instant, offsetMinutes).toISOString().slice(0, 19);
+  const date = new Date(instant);
+  const offsetMinutes = tzOffset(timeZone, date);
+  const localTime = addMinutes(date, offsetMinutes).toISOString().slice(0, 19);
   return `${localTime.replace('T', ' ')} ${formatOffset(offsetMinutes)}`;
 }

@@ -3,9 +3,10 @@ import { and, eq, isNotNull, lte, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '../database/prepare-query';
 import { type AccessEventRow, accessEvents } from './access-events.tables';
 
+const hasEventId = eq(accessEvents.id, sql.placeholder('eventId'));
 const isUnconfirmed = sql`${accessEvents.relayStatus} = 'unconfirmed'`;
 
 const insertEventQuery = prepareQuery('insert_access_event', (orm) =>
@@ -18,23 +19,30 @@ export async function insertEvent(executor: Executor, row: AccessEventRow): Prom
   return rowCount === 1;
 }
 
+const eventByRequestIdQuery = prepareQuery('access_event_by_request_id', (orm) =>
+  orm
+    .select()
+    .from(accessEvents)
+    .where(eq(accessEvents.requestId, sql.placeholder('requestId'))),
+);
+
 export async function selectEventByRequestId(
-  { orm }: Executor,
+  executor: Executor,
   requestId: string,
 ): Promise<AccessEventRow> {
-  return getOnlyRow(
-    await orm.select().from(accessEvents).where(eq(accessEvents.requestId, requestId)),
-  );
+  return getOnlyRow(await eventByRequestIdQuery(executor).execute({ requestId }));
 }
 
+const updateEventQuery = preparePartialUpdate('update_access_event', (orm, placeholders) =>
+  orm.update(accessEvents).set(placeholders).where(hasEventId).returning(),
+);
+
 export async function updateEvent(
-  { orm }: Executor,
+  executor: Executor,
   eventId: string,
   changes: Partial<AccessEventRow>,
 ): Promise<AccessEventRow> {
-  return getOnlyRow(
-    await orm.update(accessEvents).set(changes).where(eq(accessEvents.id, eventId)).returning(),
-  );
+  return getOnlyRow(await updateEventQuery(executor, changes).execute({ eventId, ...changes }));
 }
 
 const applyReportQuery = prepareQuery('apply_relay_report', (orm) =>
@@ -43,7 +51,7 @@ const applyReportQuery = prepareQuery('apply_relay_report', (orm) =>
     .set({ relayStatus: createValuePlaceholder('relayStatus'), isReported: true })
     .where(
       and(
-        eq(accessEvents.id, sql.placeholder('eventId')),
+        hasEventId,
         // Matched by door, because a controller that pairs again keeps its journal but not its id.
         eq(accessEvents.doorId, sql.placeholder('doorId')),
         isNotNull(accessEvents.controllerId),

@@ -40,8 +40,8 @@ export function getDenialColumns(
 @Injectable()
 export class AccessEventsService {
   /**
-   * A controller reported on a command, or the command turned out to be lost. Handlers settle what
-   * UnlockRequest.claimAccess claimed, and may be skipped for an unlock that claimed nothing.
+   * A controller reported on a command, or the command turned out to be lost. Handlers may be
+   * skipped for an UnlockRequest with neither claimAccess nor publishesOutcome.
    */
   readonly relayStatusChanged = new TransactionalEvent<AccessEventRow>();
 
@@ -77,8 +77,8 @@ export class AccessEventsService {
     });
   }
 
-  /** Like applyRelayReport, in one statement: without a claim, no handler needs a transaction. */
-  async applyRelayReportWithoutClaim(doorId: string, report: RelayReport): Promise<boolean> {
+  /** applyRelayReport without relayStatusChanged, and so in one statement. */
+  async applyUnpublishedRelayReport(doorId: string, report: RelayReport): Promise<boolean> {
     const event = await repository.applyReport(this.database, doorId, report);
     if (event) this.emitDoorResult(event);
     return event !== undefined;
@@ -87,11 +87,12 @@ export class AccessEventsService {
   /** Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported. */
   async settleLostCommands(controllerId: string, reportedThrough: Date): Promise<void> {
     const sentThrough = subMilliseconds(reportedThrough, UNLOCK_COMMAND_LIFETIME_MS);
-    for (const eventId of await repository.selectUnreportedEventIds(
+    const eventIds = await repository.selectUnreportedEventIds(
       this.database,
       controllerId,
       sentThrough,
-    )) {
+    );
+    for (const eventId of eventIds) {
       await this.database.runTransaction(async (transaction) => {
         const event = await repository.markUnreportedEventNotPulsed(transaction, eventId);
         if (event) await this.publishRelayStatus(transaction, event);

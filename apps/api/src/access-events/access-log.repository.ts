@@ -5,7 +5,10 @@ import type {
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
 import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { communities } from '../communities/communities.tables';
+import { aggregateRows } from '../database/aggregate-rows';
 import type { Executor } from '../database/database';
+import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { prepareQuery } from '../database/prepare-query';
 import { prepareQueryVariants } from '../database/prepare-query-variants';
@@ -85,33 +88,28 @@ export function selectLogPage(
   return logPageQuery(executor, ...getConditionNames(query)).execute(parameters);
 }
 
-const doorOptionsQuery = prepareQuery('access_log_door_options', (orm) => {
+const filterOptionsQuery = prepareQuery('access_log_filter_options', (orm) => {
+  const communityId = sql.placeholder('communityId');
   const isRetired = sql<boolean>`${doors.retiredAt} is not null`;
-  return orm
-    .select({ id: doors.id, name: doors.name, isRetired })
+  const doorOptions = orm
+    .select({ id: doors.id, name: doors.name, isRetired: isRetired.as('isRetired') })
     .from(doors)
-    .where(eq(doors.communityId, sql.placeholder('communityId')))
+    .where(eq(doors.communityId, communityId))
     .orderBy(isRetired, doors.sortOrder);
-});
-
-export function selectDoorOptions(
-  executor: Executor,
-  communityId: string,
-): Promise<AccessLogOptions['doors']> {
-  return doorOptionsQuery(executor).execute({ communityId });
-}
-
-const unitOptionsQuery = prepareQuery('access_log_unit_options', (orm) =>
-  orm
+  const unitOptions = orm
     .select({ id: units.id, label: units.label, building: units.building })
     .from(units)
-    .where(eq(units.communityId, sql.placeholder('communityId')))
-    .orderBy(unitSortKey),
-);
+    .where(eq(units.communityId, communityId))
+    .orderBy(unitSortKey);
+  return orm
+    .select({ doors: aggregateRows(doorOptions), units: aggregateRows(unitOptions) })
+    .from(communities)
+    .where(eq(communities.id, communityId));
+});
 
-export function selectUnitOptions(
+export async function selectFilterOptions(
   executor: Executor,
   communityId: string,
-): Promise<AccessLogOptions['units']> {
-  return unitOptionsQuery(executor).execute({ communityId });
+): Promise<AccessLogOptions> {
+  return getOnlyRow(await filterOptionsQuery(executor).execute({ communityId }));
 }

@@ -39,12 +39,8 @@ export class AccessLogService {
     });
   }
 
-  async getFilterOptions(communityId: string): Promise<AccessLogOptions> {
-    const [doors, units] = await Promise.all([
-      repository.selectDoorOptions(this.database, communityId),
-      repository.selectUnitOptions(this.database, communityId),
-    ]);
-    return { doors, units };
+  getFilterOptions(communityId: string): Promise<AccessLogOptions> {
+    return repository.selectFilterOptions(this.database, communityId);
   }
 
   async createExport(communityId: string, filter: AccessLogFilter): Promise<AccessLogExport> {

@@ -1,6 +1,7 @@
 import type { BleConfiguration } from '@foyer/contracts/ble';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { selectJsonRows } from '../database/json-rows';
 import { prepareQuery } from '../database/prepare-query';
 import { doors } from '../doors/doors.tables';
 import { memberships } from '../memberships/memberships.tables';
@@ -10,13 +11,7 @@ import { beaconSelection } from './ble-grants.repository';
 const upsertRevocationsQuery = prepareQuery('upsert_ble_revocations', (orm) =>
   orm
     .insert(bleRevocations)
-    .select(
-      sql`select * from unnest(
-        ${sql.placeholder('doorIds')}::uuid[],
-        ${sql.placeholder('grantIds')}::uuid[],
-        ${sql.placeholder('serialNumbers')}::int[],
-        ${sql.placeholder('expiryTimes')}::timestamptz[])`,
-    )
+    .select(selectJsonRows(bleRevocations))
     .onConflictDoUpdate({
       target: [bleRevocations.doorId, bleRevocations.grantId],
       set: { serialNumber: sql`excluded.serial_number`, expiresAt: sql`excluded.expires_at` },
@@ -27,12 +22,7 @@ export async function upsertRevocations(
   executor: Executor,
   rows: BleRevocationRow[],
 ): Promise<void> {
-  await upsertRevocationsQuery(executor).execute({
-    doorIds: rows.map((row) => row.doorId),
-    grantIds: rows.map((row) => row.grantId),
-    serialNumbers: rows.map((row) => row.serialNumber),
-    expiryTimes: rows.map((row) => row.expiresAt),
-  });
+  await upsertRevocationsQuery(executor).execute({ rows: JSON.stringify(rows) });
 }
 
 export async function deleteExpiredRevocations({ orm }: Executor, now: Date): Promise<void> {

@@ -77,10 +77,10 @@ export class BleCredentialsService implements OnModuleInit {
           doorId,
           beacon,
           credential: await this.signer.signCredential({
-            ...claims,
             grantId,
             serialNumber,
             doorId,
+            ...claims,
           }),
         })),
     );

@@ -6,6 +6,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
+import { createRowPlaceholders, createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
@@ -86,22 +87,33 @@ export function selectEntrances(executor: Executor, communityId: string): Promis
   return entrancesQuery(executor).execute({ communityId });
 }
 
-export async function upsertEntrance({ orm }: Executor, entrance: Entrance): Promise<void> {
-  await orm
+const upsertEntranceQuery = prepareQuery('upsert_entrance', (orm) => {
+  const placeholders = createRowPlaceholders(entrances);
+  return orm
     .insert(entrances)
-    .values(entrance)
-    .onConflictDoUpdate({ target: entrances.doorId, set: entrance });
+    .values(placeholders)
+    .onConflictDoUpdate({ target: entrances.doorId, set: placeholders });
+});
+
+export async function upsertEntrance(executor: Executor, entrance: Entrance): Promise<void> {
+  await upsertEntranceQuery(executor).execute(entrance);
 }
 
-export async function deleteEntrance({ orm }: Executor, doorId: string): Promise<void> {
-  await orm.delete(entrances).where(eq(entrances.doorId, doorId));
+const deleteEntranceQuery = prepareQuery('delete_entrance', (orm) =>
+  orm.delete(entrances).where(eq(entrances.doorId, sql.placeholder('doorId'))),
+);
+
+export async function deleteEntrance(executor: Executor, doorId: string): Promise<void> {
+  await deleteEntranceQuery(executor).execute({ doorId });
 }
+
+const isCommunityRoute = eq(buildingRoutes.communityId, sql.placeholder('communityId'));
 
 const routesQuery = prepareQuery('community_building_routes', (orm) =>
   orm
     .select()
     .from(buildingRoutes)
-    .where(eq(buildingRoutes.communityId, sql.placeholder('communityId')))
+    .where(isCommunityRoute)
     .orderBy(buildingRoutes.lowercaseBuilding),
 );
 
@@ -132,30 +144,42 @@ export async function findBuildingName(
   return row?.building;
 }
 
+const upsertRouteQuery = prepareQuery('upsert_building_route', (orm) => {
+  const placeholders = {
+    communityId: createValuePlaceholder('communityId'),
+    building: createValuePlaceholder('building'),
+    points: createValuePlaceholder('points'),
+  };
+  return orm
+    .insert(buildingRoutes)
+    .values(placeholders)
+    .onConflictDoUpdate({
+      target: [buildingRoutes.communityId, buildingRoutes.lowercaseBuilding],
+      set: placeholders,
+    })
+    .returning();
+});
+
 export async function upsertRoute(
-  { orm }: Executor,
-  values: typeof buildingRoutes.$inferInsert,
+  executor: Executor,
+  values: { communityId: string; building: string; points: Coordinates[] },
 ): Promise<BuildingRoute> {
-  return getOnlyRow(
-    await orm
-      .insert(buildingRoutes)
-      .values(values)
-      .onConflictDoUpdate({
-        target: [buildingRoutes.communityId, buildingRoutes.lowercaseBuilding],
-        set: values,
-      })
-      .returning(),
-  );
+  const points = JSON.stringify(values.points);
+  return getOnlyRow(await upsertRouteQuery(executor).execute({ ...values, points }));
 }
+
+const deleteRouteQuery = prepareQuery('delete_building_route', (orm) =>
+  orm
+    .delete(buildingRoutes)
+    .where(and(eq(buildingRoutes.id, sql.placeholder('routeId')), isCommunityRoute)),
+);
 
 /** Returns whether the route existed. */
 export async function deleteRoute(
-  { orm }: Executor,
+  executor: Executor,
   communityId: string,
   routeId: string,
 ): Promise<boolean> {
-  const { rowCount } = await orm
-    .delete(buildingRoutes)
-    .where(and(eq(buildingRoutes.id, routeId), eq(buildingRoutes.communityId, communityId)));
+  const { rowCount } = await deleteRouteQuery(executor).execute({ communityId, routeId });
   return rowCount === 1;
 }

@@ -2,6 +2,7 @@ import { DOOR_AUDIENCES } from '@foyer/contracts/door-access';
 import { isNull, sql } from 'drizzle-orm';
 import {
   check,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -38,6 +39,7 @@ export const doors = pgTable(
     uniqueIndex(DOOR_BEACON_CONSTRAINT)
       .on(table.communityId, table.beaconUuid, table.beaconMajor, table.beaconMinor)
       .where(isNull(table.retiredAt)),
+    index('doors_community_index').on(table.communityId, table.sortOrder),
     check(
       'doors_building_matches_audience',
       sql`(${table.audience} = 'building') = (${table.building} is not null)`,

@@ -62,10 +62,10 @@ export class EntryPhotosService {
       limit: query.limit,
       getSortKey: (row) => [row.recalledAt, row.id],
       toItem: ({ rangeStart, rangeEnd, recalledAt, ...row }) => ({
-        ...row,
         from: rangeStart.toISOString(),
         to: rangeEnd.toISOString(),
         recalledAt: recalledAt.toISOString(),
+        ...row,
       }),
     });
   }
@@ -79,10 +79,10 @@ export class EntryPhotosService {
   private toEntryPhoto({ photoId, startedAt, ...visit }: repository.RecalledVisit): EntryPhoto {
     const photo = photoId ? this.photos.signPhoto(photoId) : null;
     return {
-      ...visit,
       photoUrl: photo?.url ?? null,
       thumbnailUrl: photo?.thumbnailUrl ?? null,
       startedAt: startedAt.toISOString(),
+      ...visit,
     };
   }
 }

@@ -1,8 +1,8 @@
 import { getKeyState } from '@foyer/contracts/key-state';
 import type { KeyFields } from '@foyer/contracts/keys';
-import type { KeyRow } from './keys.tables';
+import type { KeyWithoutSecrets } from './keys.tables';
 
-export function toKeyFields(row: KeyRow, now: Date): KeyFields {
+export function toKeyFields(row: KeyWithoutSecrets, now: Date): KeyFields {
   const state = getKeyState(row, now);
   return {
     id: row.id,

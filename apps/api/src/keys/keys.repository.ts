@@ -11,14 +11,15 @@ import { prepareQueryVariants } from '../database/prepare-query-variants';
 import { doors } from '../doors/doors.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
-import { isKeyValid, type KeyRow, sharedKeys } from './keys.tables';
+import { isKeyValid, type KeyRow, type KeyWithoutSecrets, sharedKeys } from './keys.tables';
 
 export type NewKey = Omit<KeyRow, 'validUntil'>;
 
 /** A key as its issuer or as a manager of its community may address it. */
 export type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
 
-type CommunityKeyRow = KeyRow & Pick<CommunityKey, 'issuerName' | 'unitLabel' | 'unitBuilding'>;
+type CommunityKeyRow = KeyWithoutSecrets &
+  Pick<CommunityKey, 'issuerName' | 'unitLabel' | 'unitBuilding'>;
 type KeyOpeningRow = Omit<KeyOpening, 'at'> & { at: Date };
 
 const isOfMembership = eq(sharedKeys.membershipId, sql.placeholder('membershipId'));
@@ -84,10 +85,12 @@ export function selectMemberKeyPage(
   return memberKeyPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
 }
 
-const communityKeyPageQuery = prepareQuery('community_key_page', (orm) =>
-  orm
+const communityKeyPageQuery = prepareQuery('community_key_page', (orm) => {
+  const { tokenHash, encryptedToken, pinHash, encryptedPin, ...columns } =
+    getTableColumns(sharedKeys);
+  return orm
     .select({
-      ...getTableColumns(sharedKeys),
+      ...columns,
       issuerName: users.displayName,
       unitLabel: units.label,
       unitBuilding: units.building,
@@ -97,8 +100,8 @@ const communityKeyPageQuery = prepareQuery('community_key_page', (orm) =>
     .innerJoin(units, eq(units.id, sharedKeys.unitId))
     .where(and(isOfCommunity, isKeyValid, isBeforeCursor(sharedKeys.validUntil, sharedKeys.id)))
     .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
-    .limit(sql.placeholder('rowLimit')),
-);
+    .limit(sql.placeholder('rowLimit'));
+});
 
 export function selectCommunityKeyPage(
   executor: Executor,

@@ -130,10 +130,10 @@ export class KeysService implements OnModuleInit {
       limit: query.limit,
       getSortKey: (row) => [row.validUntil, row.id],
       toItem: (row) => ({
-        ...toKeyFields(row, now),
         issuerName: row.issuerName,
         unitLabel: row.unitLabel,
         unitBuilding: row.unitBuilding,
+        ...toKeyFields(row, now),
       }),
     });
   }
@@ -190,7 +190,7 @@ export class KeysService implements OnModuleInit {
 
   private toSharedKey(row: KeyRow): SharedKey {
     const fields = toKeyFields(row, this.clock.getNow());
-    if (!isValidKeyState(fields.state)) return { ...fields, url: null, pin: null };
-    return { ...fields, url: this.keyLinks.getKeyUrl(row), pin: this.keyPins.getPin(row) };
+    if (!isValidKeyState(fields.state)) return { url: null, pin: null, ...fields };
+    return { url: this.keyLinks.getKeyUrl(row), pin: this.keyPins.getPin(row), ...fields };
   }
 }

@@ -69,6 +69,10 @@ export const sharedKeys = pgTable(
 );
 
 export type KeyRow = typeof sharedKeys.$inferSelect;
+export type KeyWithoutSecrets = Omit<
+  KeyRow,
+  'tokenHash' | 'encryptedToken' | 'pinHash' | 'encryptedPin'
+>;
 
 /** Scheduled, active, or used pending confirmation, at the placeholder `now`. */
 export const isKeyValid = sql`(${sharedKeys.validUntil} > ${sql.placeholder('now')} and ${sharedKeys.revokedAt} is null)`;

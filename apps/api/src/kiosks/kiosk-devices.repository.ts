@@ -1,5 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-import { communities } from '../communities/communities.tables';
 import type { Executor, Transaction } from '../database/database';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
@@ -17,11 +16,9 @@ const kioskByTokenQuery = prepareQuery('kiosk_by_token', (orm) =>
       kioskName: kiosks.name,
       doorId: kiosks.doorId,
       communityId: kiosks.communityId,
-      communityName: communities.name,
     })
     .from(kioskDevices)
     .innerJoin(kiosks, eq(kiosks.id, kioskDevices.kioskId))
-    .innerJoin(communities, eq(communities.id, kiosks.communityId))
     .where(eq(kioskDevices.tokenHash, sql.placeholder('tokenHash'))),
 );
 

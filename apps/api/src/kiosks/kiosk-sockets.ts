@@ -12,7 +12,6 @@ export interface KioskPrincipal {
   kioskName: string;
   doorId: string;
   communityId: string;
-  communityName: string;
 }
 
 export type KioskSocket = Socket<

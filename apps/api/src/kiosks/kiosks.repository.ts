@@ -1,14 +1,10 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
-import type { DirectoryUnit } from '@foyer/contracts/kiosks';
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { createValuePlaceholder } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { prepareQueryVariants } from '../database/prepare-query-variants';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
-import { unitSortKey, units } from '../units/units.tables';
-import { users } from '../users/users.tables';
 import { isKioskInService, type KioskRow, kioskDevices, kiosks } from './kiosks.tables';
 
 export interface KioskWithDevice extends KioskRow {
@@ -125,42 +121,4 @@ export async function lockKioskInService(
 ): Promise<boolean> {
   const rows = await lockKioskQuery(transaction).execute({ kioskId });
   return rows.length === 1;
-}
-
-const directoryUnitsQuery = prepareQuery('directory_units', (orm) => {
-  const communityId = sql.placeholder('communityId');
-  const listedNames = orm
-    .select({
-      unitId: memberships.unitId,
-      names: sql`json_agg(${users.displayName} order by ${users.displayName})`.as('names'),
-    })
-    .from(memberships)
-    .innerJoin(users, and(eq(users.id, memberships.userId), ne(users.displayName, '')))
-    .where(
-      and(
-        eq(memberships.communityId, communityId),
-        eq(memberships.listedInDirectory, true),
-        isCurrentMembership,
-      ),
-    )
-    .groupBy(memberships.unitId)
-    .as('listed_names');
-  return orm
-    .select({
-      id: units.id,
-      label: units.label,
-      building: units.building,
-      residentNames: sql<string[]>`coalesce(${listedNames.names}, '[]')`,
-    })
-    .from(units)
-    .leftJoin(listedNames, eq(listedNames.unitId, units.id))
-    .where(eq(units.communityId, communityId))
-    .orderBy(unitSortKey);
-});
-
-export function selectDirectoryUnits(
-  executor: Executor,
-  communityId: string,
-): Promise<DirectoryUnit[]> {
-  return directoryUnitsQuery(executor).execute({ communityId });
 }

@@ -13,6 +13,7 @@ import { isConstraintViolation } from '../database/database-errors';
 import { DoorsService } from '../doors/doors.service';
 import { createFieldError, createNotFoundError } from '../http/api-error';
 import { PairingService } from '../pairing/pairing.service';
+import { selectDirectory } from './directory.repository';
 import { KioskDevicesService } from './kiosk-devices.service';
 import type { KioskPrincipal } from './kiosk-sockets';
 import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
@@ -84,9 +85,8 @@ export class KiosksService implements OnModuleInit {
   }
 
   /** Lists vacant units too, so that the directory does not reveal them. */
-  async getDirectory(kiosk: KioskPrincipal): Promise<KioskDirectory> {
-    const units = await repository.selectDirectoryUnits(this.database, kiosk.communityId);
-    return { kioskName: kiosk.kioskName, communityName: kiosk.communityName, units };
+  async getDirectory({ kioskName, communityId }: KioskPrincipal): Promise<KioskDirectory> {
+    return { kioskName, ...(await selectDirectory(this.database, communityId)) };
   }
 
   private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {

@@ -9,7 +9,7 @@ import { prepareQuery } from '../database/prepare-query';
 import { entrances } from '../directions/directions.tables';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { invites } from '../invites/invites.tables';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
+import { isCommunityMember, memberships } from '../memberships/memberships.tables';
 import { tickets } from '../tickets/tickets.tables';
 import { units } from '../units/units.tables';
 import type { CalendarDay } from './recent-days';
@@ -24,7 +24,7 @@ const overviewQuery = prepareQuery('overview', (orm) => {
   const joinedUnitCount = orm
     .select({ unitCount: countDistinct(memberships.unitId) })
     .from(memberships)
-    .where(and(eq(memberships.communityId, communityId), isCurrentMembership));
+    .where(isCommunityMember);
   const residentInvites = orm
     .select({ id: invites.id })
     .from(invites)

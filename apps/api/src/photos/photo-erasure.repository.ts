@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
+import { isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { photos } from './photos.tables';
 
@@ -7,7 +7,7 @@ const expireUploadsQuery = prepareQuery('expire_photo_uploads', (orm) =>
   orm
     .update(photos)
     .set({ expiresAt: new Date(0) })
-    .where(sql`${photos.uploaderId} = any(${sql.placeholder('uploaderIds')})`),
+    .where(isAnyOf(photos.uploaderId, 'uploaderIds')),
 );
 
 export async function expireUploads(executor: Executor, uploaderIds: string[]): Promise<void> {

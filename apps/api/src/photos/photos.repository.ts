@@ -1,6 +1,6 @@
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { createRowPlaceholders } from '../database/placeholders';
+import { createRowPlaceholders, isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { locksMembership } from '../memberships/membership-locks';
 import { type PhotoRow, photos } from './photos.tables';
@@ -35,7 +35,7 @@ const clearExpiryQuery = prepareQuery('clear_photo_expiry', (orm) =>
     .set({ expiresAt: null })
     .where(
       and(
-        sql`${photos.id} = any(${sql.placeholder('photoIds')})`,
+        isAnyOf(photos.id, 'photoIds'),
         eq(photos.uploaderId, sql.placeholder('uploaderId')),
         gt(photos.expiresAt, sql.placeholder('now')),
       ),
@@ -64,6 +64,10 @@ export async function selectExpiredPhotoIds(
   return rows.map((row) => row.id);
 }
 
-export async function deletePhotos({ orm }: Executor, photoIds: string[]): Promise<void> {
-  await orm.delete(photos).where(inArray(photos.id, photoIds));
+const deletePhotosQuery = prepareQuery('delete_photos', (orm) =>
+  orm.delete(photos).where(isAnyOf(photos.id, 'photoIds')),
+);
+
+export async function deletePhotos(executor: Executor, photoIds: string[]): Promise<void> {
+  await deletePhotosQuery(executor).execute({ photoIds });
 }

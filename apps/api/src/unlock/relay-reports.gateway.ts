@@ -27,6 +27,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
+  /** The awaited events whose reports no handler of relayStatusChanged needs. */
   private readonly unpublishedEventIds = new Set<string>();
 
   constructor(private readonly accessEvents: AccessEventsService) {}
@@ -43,7 +44,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
     const wasApplied = this.unpublishedEventIds.has(report.eventId)
-      ? await this.accessEvents.applyRelayReportWithoutClaim(socket.data.doorId, report)
+      ? await this.accessEvents.applyUnpublishedRelayReport(socket.data.doorId, report)
       : await this.accessEvents.applyRelayReport(socket.data.doorId, report);
     if (!wasApplied) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);

@@ -4,6 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
+import { createValuePlaceholder, isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { type VideoRow, videos } from './videos.tables';
 
@@ -17,7 +18,7 @@ const videoPageQuery = prepareQuery('video_page', (orm) =>
     .where(
       and(
         isInCommunity,
-        sql`${videos.state} = any(${sql.placeholder('states')})`,
+        isAnyOf(videos.state, 'states'),
         isBeforeCursor(videos.createdAt, videos.id),
       ),
     )
@@ -72,11 +73,23 @@ export async function findNextProcessingVideo({ orm }: Executor): Promise<VideoR
   return row;
 }
 
+const insertVideoQuery = prepareQuery('insert_video', (orm) =>
+  orm
+    .insert(videos)
+    .values({
+      communityId: createValuePlaceholder('communityId'),
+      title: createValuePlaceholder('title'),
+      playbackId: createValuePlaceholder('playbackId'),
+      createdAt: createValuePlaceholder('createdAt'),
+    })
+    .returning(),
+);
+
 export async function insertVideo(
-  { orm }: Executor,
-  values: typeof videos.$inferInsert,
+  executor: Executor,
+  values: Pick<VideoRow, 'communityId' | 'title' | 'playbackId' | 'createdAt'>,
 ): Promise<VideoRow> {
-  return getOnlyRow(await orm.insert(videos).values(values).returning());
+  return getOnlyRow(await insertVideoQuery(executor).execute(values));
 }
 
 /** Returns false if the video has been deleted or is no longer processing. */

@@ -130,7 +130,13 @@ export class VideosService {
 
   private toVideo(row: VideoRow): Video {
     return {
-      ...row,
+      id: row.id,
+      communityId: row.communityId,
+      title: row.title,
+      playbackId: row.playbackId,
+      state: row.state,
+      failureReason: row.failureReason,
+      durationS: row.durationS,
       createdAt: row.createdAt.toISOString(),
       posterUrl: row.state === 'ready' ? this.videoFiles.signPosterUrl(row.playbackId) : null,
     };

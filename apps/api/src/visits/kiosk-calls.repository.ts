@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/database';
+import { selectJsonRows } from '../database/json-rows';
 import { createRowPlaceholders } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
@@ -47,17 +48,8 @@ export async function lockUnitResidents(
 const insertCallQuery = prepareQuery('insert_call', (orm) => {
   const newVisit = orm
     .$with('new_visit')
-    .as(orm.insert(visits).values(createRowPlaceholders(visits)).returning());
-  return orm
-    .with(newVisit)
-    .insert(visitRecipients)
-    .select(
-      sql`select ${newVisit.id}, membership_id, state, false as is_dismissed, ${newVisit.startedAt}
-        from ${newVisit}, unnest(
-          ${sql.placeholder('membershipIds')}::uuid[],
-          ${sql.placeholder('states')}::visit_recipient_state[]
-        ) as recipient (membership_id, state)`,
-    );
+    .as(orm.insert(visits).values(createRowPlaceholders(visits)));
+  return orm.with(newVisit).insert(visitRecipients).select(selectJsonRows(visitRecipients));
 });
 
 /** Inserts the visit, and a recipient per resident. */
@@ -66,11 +58,13 @@ export async function insertCall(
   visit: VisitRow,
   residents: UnitResident[],
 ): Promise<void> {
-  await insertCallQuery(executor).execute({
-    ...visit,
-    membershipIds: residents.map((resident) => resident.membershipId),
-    states: residents.map((resident) => (resident.dnd ? 'skipped' : 'called')),
-  });
+  const recipients: (typeof visitRecipients.$inferInsert)[] = residents.map((resident) => ({
+    visitId: visit.id,
+    membershipId: resident.membershipId,
+    state: resident.dnd ? 'skipped' : 'called',
+    startedAt: visit.startedAt,
+  }));
+  await insertCallQuery(executor).execute({ rows: JSON.stringify(recipients), ...visit });
 }
 
 const latestKioskVisitQuery = prepareQuery('latest_kiosk_visit', (orm) =>

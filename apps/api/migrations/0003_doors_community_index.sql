@@ -1,0 +1,1 @@
+CREATE INDEX "doors_community_index" ON "doors" USING btree ("community_id","sort_order");
