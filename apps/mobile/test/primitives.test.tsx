@@ -1,4 +1,5 @@
 import {
+  CompactTextProvider,
   confirmAction,
   FormScreen,
   PagedList,
@@ -9,8 +10,9 @@ import {
   ToastHost,
 } from '@foyer/mobile-ui';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Alert } from 'react-native';
+import { Alert, Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { createDayFormatter } from '../src/day-formatter';
 
 function renderWithInsets(element) {
   render(
@@ -24,8 +26,13 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
+  setFontScale(1);
 });
 
 describe('Text', () => {
@@ -33,6 +40,32 @@ describe('Text', () => {
     render(<Text>Today at 3:00 PM</Text>);
 
     expect(screen.toJSON().children).toEqual(['Today at 3:00\u00a0PM']);
+  });
+
+  it('leaves a font scale below its cap to the system', () => {
+    setFontScale(1.3);
+
+    render(<Text variant="title">Keys</Text>);
+
+    expect(screen.getByText('Keys')).toHaveProp('allowFontScaling', true);
+    expect(screen.getByText('Keys')).toHaveStyle({ fontSize: 30, lineHeight: 38 });
+  });
+
+  it('caps the line height together with the font size', () => {
+    setFontScale(2);
+
+    render(<Text maxFontSizeMultiplier={1.5}>Keys</Text>);
+
+    expect(screen.getByText('Keys')).toHaveProp('allowFontScaling', false);
+    expect(screen.getByText('Keys')).toHaveStyle({ fontSize: 24, lineHeight: 34.5 });
+  });
+
+  it('caps the font scale at 1.4 inside CompactTextProvider', () => {
+    setFontScale(2);
+
+    render(<Text variant="heading">Keys</Text>, { wrapper: CompactTextProvider });
+
+    expect(screen.getByText('Keys')).toHaveStyle({ fontSize: 28 });
   });
 });
 
@@ -87,7 +120,7 @@ describe('QueryState', () => {
 });
 
 describe('PagedList', () => {
-  function renderList(overrides) {
+  function renderList(overrides, listProps = {}) {
     const query = {
       data: [{ id: '1' }, { id: '2' }, { id: '3' }],
       error: null,
@@ -102,6 +135,7 @@ describe('PagedList', () => {
         tabHeader={{ title: 'Keys' }}
         empty={{ icon: 'key-outline', title: 'No keys yet' }}
         renderItem={({ id }) => <Text>Guest {id}</Text>}
+        {...listProps}
       />,
     );
     return query;
@@ -115,6 +149,27 @@ describe('PagedList', () => {
     renderList({});
 
     expect(screen.getAllByText(/^Guest/)).toHaveLength(3);
+  });
+
+  it('groups items under their day in the given time zone', () => {
+    jest.setSystemTime(new Date('2027-03-05T03:00:00Z'));
+    const formatDay = createDayFormatter('Asia/Tokyo');
+    const data = [
+      { id: '1', at: '2027-03-05T01:00:00Z' },
+      { id: '2', at: '2027-03-04T15:00:00Z' },
+      { id: '3', at: '2027-03-04T14:59:59Z' },
+    ];
+
+    renderList({ data }, { getSectionTitle: ({ at }) => formatDay(at) });
+
+    const lines = screen.getAllByText(/^(Today|Yesterday|Guest)/);
+    expect(lines.map((line) => line.children.join(''))).toEqual([
+      'Today',
+      'Guest 1',
+      'Guest 2',
+      'Yesterday',
+      'Guest 3',
+    ]);
   });
 
   it('shows the empty state when the first page has no items', () => {

@@ -192,6 +192,17 @@ describe('the detail', () => {
     expect(await screen.findByText('Reopened · Morgan Lee')).toBeOnTheScreen();
   });
 
+  it('replaces the screen once the API no longer has the ticket', async () => {
+    const { api, socket } = await renderDetail('resident');
+    await screen.findByText('Timeline');
+    api.setReply(DETAIL_ROUTE, createRefusal(404, { code: 'not_found', reason: 'Not found' }));
+
+    await socket.simulateEvent('ticket:update', UPDATE);
+
+    expect(await screen.findByText('This request is no longer available')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Comment')).toBeNull();
+  });
+
   it('sends a comment and clears the field', async () => {
     const { api } = await renderDetail('resident');
     await enterText('Comment', 'Mornings are best ');
