@@ -86,6 +86,7 @@ describe('the reward form', () => {
     const { api } = await submitReward(' 1,500 ');
 
     expect((await api.waitForRequest(CREATE_REWARD_ROUTE)).body).toEqual({
+      requestId: expect.any(String),
       title: 'Tote bag',
       pointsCost: 1500,
       stock: 9,

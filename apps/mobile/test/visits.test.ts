@@ -91,6 +91,25 @@ describe('a ringing call', () => {
   });
 });
 
+describe('the end of a call', () => {
+  it('leads from another tab to Home', async () => {
+    await renderRingingApp({ path: '/keys' });
+
+    await pressButton('Decline');
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+
+  it('leaves a form open', async () => {
+    const { api } = await renderRingingApp({ path: '/edit-profile' });
+
+    await pressButton('Decline');
+
+    await api.waitForRequest(HANG_UP_ROUTE);
+    expect(screen.getByLabelText('Full name')).toBeOnTheScreen();
+  });
+});
+
 describe('a call’s notification', () => {
   async function ringInAppState(status) {
     const { socket, adapters } = await renderApp();
