@@ -104,6 +104,29 @@ test('a resident found by search is moved out and appears in the unit’s log', 
   await expect(page.getByText('Moved out by Morgan Reyes')).toBeVisible();
 });
 
+test('a manager signs a resident out of a lost phone', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident({
+    unit: await community.createUnit({ label: '204' }),
+  });
+  await openPortal(page, community.manager, '/manage/units');
+  await clickButton(page, 'North 204');
+
+  await confirmAction(page, 'Sign out devices');
+  await page.getByText('Ana Silva is signed out of every device').waitFor();
+
+  expect((await resident.get('/users/me')).status).toBe(401);
+});
+
+test('only the rows of other managers offer Sign out devices', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createManager({ displayName: 'Sam Ito' });
+
+  await openPortal(page, community.manager, '/manage/managers');
+
+  await expect(page.getByRole('row', { name: 'Sign out devices' })).toHaveText([/^Sam Ito/]);
+});
+
 test('a unit’s panel has no axe violation', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await createListedUnit(community, '101', 'hannah@example.com');

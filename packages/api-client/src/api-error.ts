@@ -1,4 +1,5 @@
 import type { ErrorResponse } from '@foyer/contracts/common';
+import { DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
 
 export const NETWORK_ERROR_CODE = 'network_error';
 export const TIMEOUT_ERROR_CODE = 'timeout';
@@ -30,4 +31,8 @@ export function getErrorReason(error: unknown): string {
 
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+export function getUnlockFailureReason(error: unknown): string {
+  return hasErrorCode(error, TIMEOUT_ERROR_CODE) ? DOOR_TIMEOUT_REASON : getErrorReason(error);
 }

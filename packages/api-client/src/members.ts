@@ -1,6 +1,6 @@
 import type { Manager } from '@foyer/contracts/households';
 import type { Role } from '@foyer/contracts/users';
-import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
+import { type QueryKey, type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { useApiClient } from './context';
 import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
@@ -45,6 +45,19 @@ export function useEndMembership(
   return useInvalidatingMutation(getMemberQueryKeys(communityId), {
     mutationFn: () =>
       api.DELETE('/api/v1/communities/{communityId}/memberships/{membershipId}', {
+        params: { path: { communityId, membershipId } },
+      }),
+  });
+}
+
+export function useRevokeMemberSessions(
+  communityId: string,
+  membershipId: string,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/memberships/{membershipId}/sessions', {
         params: { path: { communityId, membershipId } },
       }),
   });

@@ -15,6 +15,14 @@
   --text-2xl: min(1.5rem, 11vw);
   --text-3xl: min(1.875rem, 13vw);
   --text-4xl: min(2.25rem, 13vw);
+
+  --animate-delayed-reveal: delayed-reveal 6s step-end;
+
+  @keyframes delayed-reveal {
+    from {
+      visibility: hidden;
+    }
+  }
 }
 
 @theme inline {

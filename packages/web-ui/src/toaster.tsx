@@ -8,6 +8,8 @@ export function Toaster(): ReactElement {
   return (
     <SonnerToaster
       position="bottom-center"
+      // Clears the buttons of a bottom sheet.
+      mobileOffset={{ bottom: 88 }}
       className="font-sans! print:hidden"
       icons={{
         success: <CircleCheck aria-hidden className="size-5 text-success" />,

@@ -1,4 +1,5 @@
-import { getUnlockFailureReason, useUnlockDoor } from '@foyer/api-client/doors';
+import { getUnlockFailureReason } from '@foyer/api-client/api-error';
+import { useUnlockDoor } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
 import { formatTime } from '@foyer/contracts/time-format';
 import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';

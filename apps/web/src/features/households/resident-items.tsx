@@ -10,6 +10,7 @@ import { useCommunity } from '../portal/community-context';
 import { JoinStatusChip } from './join-status-chip';
 import { formatContact, getPersonName } from './person-labels';
 import { ResidentFormDialog } from './resident-form-dialog';
+import { SignOutDevicesButton } from './sign-out-devices-button';
 
 interface PersonItemProps {
   person: Member | ExpectedResident;
@@ -58,6 +59,7 @@ export function MemberItem({ member }: { member: Member }): ReactElement {
           onConfirm={promoteMember.mutateAsync}
         />
       )}
+      <SignOutDevicesButton member={member} />
       <ConfirmedActionButton
         label="Move out"
         buttonProps={{ variant: 'danger' }}

@@ -54,7 +54,7 @@ export function InviteList({
   return (
     <QueryView query={query}>
       {(invites) => (
-        <div className="space-y-3 text-sm">
+        <div className="flex flex-col gap-3 text-sm">
           {invites.length === 0 && <p className="text-text-muted">No open invites.</p>}
           <ul className="space-y-3 empty:hidden">
             {invites.map((invite) => (

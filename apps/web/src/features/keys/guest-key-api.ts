@@ -1,8 +1,8 @@
-import { ApiError, hasErrorCode, TIMEOUT_ERROR_CODE } from '@foyer/api-client/api-error';
+import { hasErrorCode } from '@foyer/api-client/api-error';
 import { createApiClient, unwrapResponse } from '@foyer/api-client/client';
 import type { GuestKey } from '@foyer/contracts/keys';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
-import { DOOR_TIMEOUT_REASON, UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
+import { UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
 import { v4 as createUuid } from 'uuid';
 
 export type LoadedKey = GuestKey | { state: 'unknown' };
@@ -18,15 +18,10 @@ export async function fetchGuestKey(token: string): Promise<LoadedKey> {
 
 /** Resolves only when the controller has confirmed the relay pulse. */
 export async function requestUnlock(token: string, doorId: string): Promise<void> {
-  try {
-    await createApiClient({ origin: '', token }).POST('/api/v1/key/doors/{doorId}/unlock', {
-      params: { path: { doorId } },
-      // crypto.randomUUID is missing on plain-HTTP origins, such as a server on the local network.
-      body: { requestId: createUuid() },
-      timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,
-    });
-  } catch (error) {
-    if (!hasErrorCode(error, TIMEOUT_ERROR_CODE)) throw error;
-    throw new ApiError({ code: TIMEOUT_ERROR_CODE, reason: DOOR_TIMEOUT_REASON });
-  }
+  await createApiClient({ origin: '', token }).POST('/api/v1/key/doors/{doorId}/unlock', {
+    params: { path: { doorId } },
+    // crypto.randomUUID is missing on plain-HTTP origins, such as a server on the local network.
+    body: { requestId: createUuid() },
+    timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,
+  });
 }

@@ -43,7 +43,7 @@ export function KeySkeleton(): ReactElement {
         <div className="h-17 rounded-control bg-border" />
       </div>
       {/* The delay is in CSS, so the hint also appears when the scripts fail to download. */}
-      <p className="starting:invisible text-balance text-center text-sm text-text-muted transition-[visibility] delay-6000">
+      <p className="animate-delayed-reveal text-balance text-center text-sm text-text-muted">
         This is taking longer than usual. Check your signal, then reload the page.
       </p>
     </div>

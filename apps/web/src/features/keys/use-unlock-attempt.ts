@@ -1,4 +1,4 @@
-import { getErrorReason } from '@foyer/api-client/api-error';
+import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { useEffect, useState } from 'react';
@@ -36,7 +36,12 @@ export function useUnlockAttempt(token: string, onSettled: () => void): UnlockCo
       await requestUnlock(token, doorId);
       setAttempt({ guestKey, doorId, status: 'open' });
     } catch (error) {
-      setAttempt({ guestKey, doorId, status: 'failed', failureReason: getErrorReason(error) });
+      setAttempt({
+        guestKey,
+        doorId,
+        status: 'failed',
+        failureReason: getUnlockFailureReason(error),
+      });
     }
     onSettled();
   }

@@ -15,6 +15,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { QueryTable } from '../../components/query-table';
 import { formatContact, getPersonName } from '../households/person-labels';
+import { SignOutDevicesButton } from '../households/sign-out-devices-button';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity } from '../portal/community-context';
 import { InviteManagerDialog } from './invite-manager-dialog';
@@ -48,7 +49,7 @@ export function ManagersPage(): ReactElement {
 
   const columns: TableColumn<Manager>[] = [
     { header: 'Name', stackedAs: 'title', renderCell: getPersonName },
-    { header: 'Contact', renderCell: formatContact },
+    { header: 'Contact', className: 'w-1/3', renderCell: formatContact },
     {
       header: 'Unit',
       renderCell: ({ unit }) => unit && formatUnitName(unit),
@@ -63,12 +64,15 @@ export function ManagersPage(): ReactElement {
       header: 'Actions',
       isHeaderHidden: true,
       stackedAs: 'status',
-      className: 'text-right',
+      className: 'w-0 not-stacked:whitespace-nowrap',
       renderCell: (manager) =>
         hasOneManager ? (
           <StateChip>Only manager</StateChip>
         ) : (
-          <RemoveManagerButton manager={manager} />
+          <div className="flex stacked:order-last stacked:mt-2 stacked:w-full stacked:flex-wrap justify-end not-stacked:@max-3xl:flex-col gap-2 stacked:*:grow">
+            <SignOutDevicesButton member={manager} />
+            <RemoveManagerButton manager={manager} />
+          </div>
         ),
     },
   ];

@@ -1,9 +1,8 @@
-import { getErrorReason, hasErrorCode, TIMEOUT_ERROR_CODE } from '@foyer/api-client/api-error';
+import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import { PIN_LENGTH } from '@foyer/contracts/key-pin';
-import { DOOR_OPEN_DURATION_MS, DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { useEffect, useEffectEvent, useState } from 'react';
-
-const IDLE_TIMEOUT_MS = 30_000;
+import { IDLE_TIMEOUT_MS } from '../kiosks/use-idle-state';
 
 interface PinEntry {
   pin: string;
@@ -44,10 +43,8 @@ export function usePinEntry({ onUnlock, onClose }: PinEntryOptions): PinEntryCon
       await onUnlock(entry.pin);
       setEntry({ pin: '', status: 'open' });
     } catch (error) {
-      const isTimeout = hasErrorCode(error, TIMEOUT_ERROR_CODE);
-      const failureReason = isTimeout ? DOOR_TIMEOUT_REASON : getErrorReason(error);
       // The PIN may work later, so it must not stay on screen for the next visitor.
-      setEntry({ pin: '', status: 'typing', failureReason });
+      setEntry({ pin: '', status: 'typing', failureReason: getUnlockFailureReason(error) });
     }
   }
 
