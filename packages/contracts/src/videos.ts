@@ -33,5 +33,7 @@ export type PlayableVideo = z.infer<typeof playableVideoSchema>;
 
 export const uploadVideoSchema = z.object({
   title: createRequiredTextSchema(MAX_VIDEO_TITLE_LENGTH, 'Enter a title'),
+  /** A repeated requestId returns the video that it created first. */
+  requestId: idSchema.optional(),
 });
 export type UploadVideoInput = z.infer<typeof uploadVideoSchema>;

@@ -78,16 +78,23 @@ const insertVideoQuery = prepareQuery('insert_video', (orm) =>
     .insert(videos)
     .values({
       communityId: createValuePlaceholder('communityId'),
+      requestId: createValuePlaceholder('requestId'),
       title: createValuePlaceholder('title'),
       playbackId: createValuePlaceholder('playbackId'),
       createdAt: createValuePlaceholder('createdAt'),
     })
+    // The update changes nothing, but unlike DO NOTHING it returns the existing row.
+    .onConflictDoUpdate({
+      target: [videos.requestId, videos.communityId],
+      set: { requestId: sql`excluded.request_id` },
+    })
     .returning(),
 );
 
+/** Returns the earlier video when `values.requestId` is repeated. */
 export async function insertVideo(
   executor: Executor,
-  values: Pick<VideoRow, 'communityId' | 'title' | 'playbackId' | 'createdAt'>,
+  values: Pick<VideoRow, 'communityId' | 'requestId' | 'title' | 'playbackId' | 'createdAt'>,
 ): Promise<VideoRow> {
   return getOnlyRow(await insertVideoQuery(executor).execute(values));
 }

@@ -66,7 +66,7 @@ export class VideosService {
 
   async uploadVideo(
     manager: MemberPrincipal,
-    { title }: UploadVideoInput,
+    { title, requestId }: UploadVideoInput,
     content: Readable,
   ): Promise<Video> {
     const { communityId } = manager;
@@ -85,11 +85,14 @@ export class VideosService {
       await this.memberships.lockAsManager(transaction, manager);
       const row = await repository.insertVideo(transaction, {
         communityId,
+        requestId: requestId ?? null,
         title,
         playbackId,
         createdAt: this.clock.getNow(),
       });
-      await this.jobs.enqueueJob(transaction, TRANSCODE_VIDEOS_JOB, {});
+      const isRepeatedRequest = row.playbackId !== playbackId;
+      if (isRepeatedRequest) await this.videoFiles.enqueueCleanup(transaction, playbackId);
+      else await this.jobs.enqueueJob(transaction, TRANSCODE_VIDEOS_JOB, {});
       this.emitUpdateOnCommit(transaction, communityId);
       return this.toVideo(row);
     });

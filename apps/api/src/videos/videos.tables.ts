@@ -1,6 +1,16 @@
 import { VIDEO_STATES } from '@foyer/contracts/videos';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, real, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  real,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { communities } from '../communities/communities.tables';
 import { INSTANT } from '../database/columns';
 
@@ -13,6 +23,8 @@ export const videos = pgTable(
     communityId: uuid()
       .notNull()
       .references(() => communities.id),
+    /** The client's id for the upload, so that a repeated request adds no video. */
+    requestId: uuid(),
     title: text().notNull(),
     /** Names the video's files in storage. */
     playbackId: uuid().notNull().unique('videos_playback_id_unique'),
@@ -24,6 +36,7 @@ export const videos = pgTable(
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
+    unique('videos_request_id_unique').on(table.requestId, table.communityId),
     index('videos_community_index').on(table.communityId, table.createdAt, table.id),
     index('videos_processing_index')
       .on(table.attemptCount, table.createdAt)

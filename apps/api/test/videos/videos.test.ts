@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { json } from 'node:stream/consumers';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -83,6 +84,27 @@ describe('uploading', () => {
 
     await expect.poll(() => listStoredPaths(api)).toEqual(initialPaths);
     expect(await getLatestVideo(community)).toBeUndefined();
+  });
+});
+
+describe('an upload with a repeated requestId', () => {
+  it('returns the first video', async () => {
+    const requestId = randomUUID();
+    const firstResponse = await uploadClip(community, clip).query({ requestId }).expect(201);
+
+    const response = await uploadClip(community, clip).query({ requestId });
+
+    expect(response.body).toEqual(firstResponse.body);
+  });
+
+  it('leaves no source file', async () => {
+    const requestId = randomUUID();
+    await uploadClip(community, clip).query({ requestId }).expect(201);
+
+    await uploadClip(community, clip).query({ requestId }).expect(201);
+    await api.runDueJobs();
+
+    expect((await listStoredPaths(api)).filter((path) => path.endsWith('source'))).toEqual([]);
   });
 });
 
