@@ -24,7 +24,7 @@ export function OfflineNotice(): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
   notice: {
     alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xxs,
     backgroundColor: colors.warningSubtle,
   },

@@ -2,7 +2,8 @@ import { SPACING, TYPE_SCALE } from '@foyer/design-tokens';
 import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '../content/icon';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '../theme/fonts';
+import { useMaxFontScale } from '../theme/font-scale';
+import { FONT_FAMILIES } from '../theme/fonts';
 import { useTheme } from '../theme/theme-provider';
 import { createThemedStyles } from '../theme/themed-styles';
 import { Field, type FieldText } from './field';
@@ -34,6 +35,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const counter = counterLimit ? `${inputProps.value?.length ?? 0} / ${counterLimit}` : undefined;
   return (
@@ -42,7 +44,7 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error || hint}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}

@@ -27,7 +27,7 @@ export function KeysScreen(): ReactElement {
           <Banner
             tone="warning"
             icon="cloud-offline-outline"
-            message="You’re offline. Keys you’ve shared keep working. Reconnect to create or revoke one."
+            message="Keys you’ve shared keep working while you’re offline."
           />
         )
       }

@@ -1,5 +1,5 @@
 import { MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
-import { TextField } from '@foyer/mobile-ui';
+import { MAX_FONT_SCALE, TextField } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 const DEBOUNCE_DELAY_MS = 250;
@@ -25,6 +25,8 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
       placeholder={label}
       isLabelHidden
       icon="search-outline"
+      // The placeholder is the only visible label, so it has to fit.
+      maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       value={text}
       onChangeText={setText}
       maxLength={MAX_PERKS_SEARCH_LENGTH}
