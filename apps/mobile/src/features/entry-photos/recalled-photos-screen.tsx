@@ -46,11 +46,13 @@ export function RecalledPhotosScreen(): ReactElement {
               icon="time-outline"
               text={formatDateTimeRange({ startsAt: from, endsAt: to }, timezone)}
             />
-            <IconText
-              icon="lock-open-outline"
-              text="Marks a visitor who was let in"
-              color="success"
-            />
+            {photos.data?.some((photo) => photo.openedDoor) && (
+              <IconText
+                icon="lock-open-outline"
+                text="Marks a visitor who was let in"
+                color="success"
+              />
+            )}
           </View>
         }
         getSectionTitle={(photo) => formatDay(photo.startedAt)}

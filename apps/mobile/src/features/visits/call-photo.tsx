@@ -1,6 +1,7 @@
 import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsOffline } from '../../api/connectivity';
 import { SignedImage } from '../photos/signed-image';
 import type { CallMediaState } from './call-media-session';
 
@@ -16,9 +17,17 @@ interface CallPhotoProps extends Pick<CallMediaState, 'connection'> {
   photoUrl: string | null;
 }
 
+function getCaption(connection: CallMediaState['connection'], isOffline: boolean): string {
+  if (isOffline) return 'You need a connection to talk or open the door.';
+  return connection === 'connecting'
+    ? 'Starting live video…'
+    : 'No live video. You can still open the door.';
+}
+
 /** The entry photo in place of live video. It shrinks to the height that the controls leave. */
 export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElement {
   const styles = useStyles();
+  const isOffline = useIsOffline();
   const frameWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const frameStyle = [styles.frame, { height: frameWidth / PHOTO_ASPECT_RATIO }];
   return (
@@ -36,9 +45,7 @@ export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElemen
         </View>
       )}
       <Text variant="secondary" color="textMuted" align="center" aria-live="polite">
-        {connection === 'connecting'
-          ? 'Starting live video…'
-          : 'No live video. You can still open the door.'}
+        {getCaption(connection, isOffline)}
       </Text>
     </View>
   );
