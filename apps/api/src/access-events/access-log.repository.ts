@@ -4,7 +4,7 @@ import type {
   AccessLogOptions,
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, type Column, desc, eq, gte, type SQL, sql, type Table } from 'drizzle-orm';
 import { communities } from '../communities/communities.tables';
 import { aggregateRows } from '../database/aggregate-rows';
 import type { Executor } from '../database/database';
@@ -30,6 +30,11 @@ const FILTER_CONDITIONS = {
 };
 type ConditionName = keyof typeof FILTER_CONDITIONS;
 
+/** PostgreSQL plans a page of a long log anew each time, and joins take longer to plan than to run. */
+function selectById<Value>(table: Table & { id: Column }, column: Column, id: Column): SQL<Value> {
+  return sql`(select ${column} from ${table} where ${eq(table.id, id)})`;
+}
+
 const logPageQuery = prepareQueryVariants('access_log_page', FILTER_CONDITIONS, (orm, condition) =>
   orm
     .select({
@@ -44,17 +49,13 @@ const logPageQuery = prepareQueryVariants('access_log_page', FILTER_CONDITIONS, 
       reasonText: accessEvents.reasonText,
       relayStatus: accessEvents.relayStatus,
       at: accessEvents.at,
-      doorName: doors.name,
-      userName: users.displayName,
-      holderName: sharedKeys.holderName,
-      unitLabel: units.label,
-      unitBuilding: units.building,
+      doorName: selectById<string>(doors, doors.name, accessEvents.doorId),
+      userName: selectById<string | null>(users, users.displayName, accessEvents.userId),
+      holderName: selectById<string | null>(sharedKeys, sharedKeys.holderName, accessEvents.keyId),
+      unitLabel: selectById<string | null>(units, units.label, accessEvents.unitId),
+      unitBuilding: selectById<string | null>(units, units.building, accessEvents.unitId),
     })
     .from(accessEvents)
-    .innerJoin(doors, eq(doors.id, accessEvents.doorId))
-    .leftJoin(users, eq(users.id, accessEvents.userId))
-    .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
-    .leftJoin(units, eq(units.id, accessEvents.unitId))
     .where(
       and(
         eq(accessEvents.communityId, sql.placeholder('communityId')),
