@@ -1,7 +1,7 @@
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { IdempotentRequest } from '@foyer/contracts/common';
 import type { Door } from '@foyer/contracts/doors';
-import { DOOR_TIMEOUT_REASON, UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
+import { UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
 import {
   type QueryKey,
   type UseMutationResult,
@@ -9,7 +9,6 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { getErrorReason, hasErrorCode, TIMEOUT_ERROR_CODE } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 
@@ -55,8 +54,4 @@ export function useUnlockDoor(
       ),
     meta: { hasInlineError: true },
   });
-}
-
-export function getUnlockFailureReason(error: unknown): string {
-  return hasErrorCode(error, TIMEOUT_ERROR_CODE) ? DOOR_TIMEOUT_REASON : getErrorReason(error);
 }

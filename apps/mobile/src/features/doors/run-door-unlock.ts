@@ -1,4 +1,4 @@
-import { getUnlockFailureReason } from '@foyer/api-client/doors';
+import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import type { IdempotentRequest } from '@foyer/contracts/common';
 import type { Door } from '@foyer/contracts/doors';
 import { randomUUID } from 'expo-crypto';
