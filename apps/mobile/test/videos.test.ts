@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
 import { createPage, createRefusal, withholdReply } from './support/fake-api';
 import {
@@ -183,6 +183,19 @@ describe('a manager', () => {
 
     await screen.findByText('The upload was cancelled.');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pool & spa');
+  });
+
+  it('repeats the requestId when the same video is uploaded again', async () => {
+    const { api } = await openUploadForm();
+    await submitVideo();
+    await pressButton('Cancel upload');
+
+    await pressButton('Upload');
+
+    await waitFor(() => expect(api.getRequests(UPLOAD_ROUTE)).toHaveLength(2));
+    const [firstUpload, secondUpload] = api.getRequests(UPLOAD_ROUTE);
+    expect(firstUpload.query).toEqual({ title: 'Pool & spa', requestId: expect.any(String) });
+    expect(secondUpload.query).toEqual(firstUpload.query);
   });
 
   it('must choose a video', async () => {

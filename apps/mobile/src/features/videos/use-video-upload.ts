@@ -1,10 +1,12 @@
 import { ApiError } from '@foyer/api-client/api-error';
 import { useInvalidatingMutation } from '@foyer/api-client/invalidation';
 import { getVideosQueryKey } from '@foyer/api-client/videos';
+import type { IdempotentRequest } from '@foyer/contracts/common';
 import type { UploadVideoInput, Video } from '@foyer/contracts/videos';
 import { useEffect, useRef, useState } from 'react';
 import type { LocalVideo } from '../../adapters/media-picker';
 import { useFileUpload } from '../../api/use-file-upload';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 
 const CANCELLED_UPLOAD = { code: 'upload_cancelled', reason: 'The upload was cancelled.' };
 
@@ -25,10 +27,14 @@ export function useVideoUpload(communityId: string): VideoUpload {
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
 
-  async function sendVideo({ title, file }: VideoUploadInput): Promise<Video> {
+  async function sendVideo({
+    title,
+    file,
+    requestId,
+  }: VideoUploadInput & IdempotentRequest): Promise<Video> {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    const path = `/api/v1/communities/${communityId}/videos?${new URLSearchParams({ title })}`;
+    const path = `/api/v1/communities/${communityId}/videos?${new URLSearchParams({ title, requestId })}`;
     setProgress(0);
     try {
       return await uploadFile({ path, file, encoding: 'raw', onProgress: setProgress, signal });
@@ -42,10 +48,17 @@ export function useVideoUpload(communityId: string): VideoUpload {
     meta: { hasInlineError: true },
   });
 
+  const uploadVideo = useIdempotentRequest({
+    sendRequest: mutateAsync,
+    matchesInput: (video, { title }) => video.title === title,
+    // The picker copies a video to a new uri each time, so its size identifies it better.
+    getItemId: ({ file }) => String(file.byteCount),
+  });
+
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   return {
-    uploadVideo: mutateAsync,
+    uploadVideo,
     cancelUpload: () => abortControllerRef.current?.abort(),
     progress: isPending ? progress : null,
   };
