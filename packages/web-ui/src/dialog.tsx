@@ -71,8 +71,8 @@ export function Dialog({
             className,
           )}
         >
-          <div className="space-y-1.5 p-6 pr-16 pb-4">
-            <RadixDialog.Title className="font-bold text-xl tracking-tight">
+          <div className="space-y-1.5 p-6 pb-4">
+            <RadixDialog.Title className="pr-10 font-bold text-xl tracking-tight">
               {title}
             </RadixDialog.Title>
             {description && (

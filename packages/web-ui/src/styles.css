@@ -2,8 +2,8 @@
 @plugin "./theme-plugin.ts";
 @source "./";
 
-/* A Table that is too narrow for its columns. */
-@custom-variant stacked (@container (width < 37rem));
+/* A Table that is too narrow for its columns. The unit is the container's font size. */
+@custom-variant stacked (@container (width < 37em));
 /* A window with no room for a fixed header or footer. Large text makes any window so. */
 @custom-variant short (@media (height < 30rem));
 /* A kiosk with a display of about 7 inches or less. */

@@ -100,8 +100,11 @@ export function Table<Row>({
   onRowSelect,
   footer,
 }: TableProps<Row>): ReactElement {
+  // The container's font size sets the width below which rows stack, and no text inherits it.
+  const breakpointClass = columns.length > 4 ? 'text-xl' : 'text-base';
+
   return (
-    <Card variant="panel" className="@container overflow-hidden p-0">
+    <Card variant="panel" className={`@container overflow-hidden p-0 ${breakpointClass}`}>
       <table aria-label={label} className="stacked:block w-full text-left text-sm">
         <thead className="stacked:sr-only text-text-muted text-xs">
           <tr>

@@ -19,7 +19,7 @@ function EntranceActions({ door, mapboxToken }: EntranceActionsProps): ReactElem
   const [isEditing, setIsEditing] = useState(false);
   const editLabel = door.entrance ? 'Edit location' : 'Set location';
   return (
-    <div className="flex gap-1 stacked:-mx-1 stacked:-my-2.5">
+    <div className="flex items-center gap-1 stacked:-mx-1 stacked:-my-2.5">
       <Button
         variant="ghost"
         className="stacked:px-1"

@@ -32,7 +32,7 @@ export function DirectoryScreen({
           <p className="truncate font-bold text-accent text-sm uppercase tracking-widest">
             {directory.kioskName}
           </p>
-          <h1 className="line-clamp-2 font-bold text-3xl small-kiosk:text-2xl leading-tight tracking-tight landscape:text-4xl">
+          <h1 className="line-clamp-3 small-kiosk:line-clamp-2 font-bold text-3xl small-kiosk:text-2xl leading-tight tracking-tight landscape:text-4xl">
             Welcome to {directory.communityName}
           </h1>
         </div>

@@ -49,7 +49,7 @@ export function ManagersPage(): ReactElement {
 
   const columns: TableColumn<Manager>[] = [
     { header: 'Name', stackedAs: 'title', renderCell: getPersonName },
-    { header: 'Contact', className: 'w-1/3', renderCell: formatContact },
+    { header: 'Contact', renderCell: formatContact },
     {
       header: 'Unit',
       renderCell: ({ unit }) => unit && formatUnitName(unit),
@@ -69,7 +69,7 @@ export function ManagersPage(): ReactElement {
         hasOneManager ? (
           <StateChip>Only manager</StateChip>
         ) : (
-          <div className="flex stacked:order-last stacked:mt-2 stacked:w-full stacked:flex-wrap justify-end not-stacked:@max-3xl:flex-col gap-2 stacked:*:grow">
+          <div className="flex stacked:order-last stacked:mt-2 stacked:w-full stacked:flex-wrap justify-end  gap-2 stacked:*:grow">
             <SignOutDevicesButton member={manager} />
             <RemoveManagerButton manager={manager} />
           </div>

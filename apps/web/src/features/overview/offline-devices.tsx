@@ -22,7 +22,7 @@ export function OfflineDevices({
       <div className="flex flex-wrap items-center justify-between gap-3 py-3 pr-3 pl-5">
         <h2 className="font-bold text-xl tracking-tight">Offline devices</h2>
         <Link href="/manage/doors" className={getButtonClasses({ variant: 'ghost' })}>
-          See all devices
+          See all<span className="sr-only"> devices</span>
         </Link>
       </div>
       <ul aria-label="Offline devices">

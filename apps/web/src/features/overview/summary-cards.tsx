@@ -43,13 +43,18 @@ function SummaryCard({
   tone,
 }: Summary & { title: string }): ReactElement {
   return (
-    <Card variant="panel" role="group" aria-label={title} className="flex justify-between gap-3">
-      <div className="min-w-0 space-y-1">
+    <Card
+      variant="panel"
+      role="group"
+      aria-label={title}
+      className="grid grid-cols-[minmax(0,1fr)_auto] content-start gap-x-3 gap-y-1"
+    >
+      <div className="space-y-1">
         <h2 className="font-semibold text-sm">{title}</h2>
         <p className="font-bold text-3xl tracking-tight">{value}</p>
-        <p className="text-sm text-text-muted">{detail}</p>
       </div>
       <IconCircle icon={icon} tone={tone} />
+      <p className="col-span-full text-sm text-text-muted">{detail}</p>
     </Card>
   );
 }
