@@ -1,5 +1,4 @@
 import { readdir } from 'node:fs/promises';
-import sharp from 'sharp';
 import request from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { PhotosService } from '../../src/photos/photos.service';
@@ -12,7 +11,7 @@ import {
   createUnit,
 } from '../support/factories';
 import { setUpTestApi } from '../support/set-up-test-api';
-import { createPairedKiosk, placeCall } from '../support/test-kiosks';
+import { createPairedKiosk, ENTRY_PHOTO, placeCall } from '../support/test-kiosks';
 
 const THREE_DAYS = { from: '2027-03-01T00:00:00.000Z', to: '2027-03-04T00:00:00.000Z' };
 
@@ -69,6 +68,17 @@ describe('recalling entry photos', () => {
     ]);
   });
 
+  it('continues with older visits on the next page', async () => {
+    const { insertVisit, recallPhotos } = await createKioskFixture();
+    await insertVisit('2027-03-02T00:00:00Z');
+    await insertVisit('2027-03-03T00:00:00Z');
+    const { nextCursor } = (await recallPhotos({ limit: 1 })).body;
+
+    const response = await recallPhotos({ cursor: nextCursor });
+
+    expect(getStartTimes(response)).toEqual(['2027-03-02T00:00:00.000Z']);
+  });
+
   it('leaves out the visits of another kiosk', async () => {
     const { insertVisit, recallPhotos } = await createKioskFixture();
     const { kiosk: otherKiosk } = await createKioskFixture();
@@ -97,12 +107,7 @@ describe('recalling entry photos', () => {
 
   it.each(['photoUrl', 'thumbnailUrl'])('returns a %s that serves a JPEG', async (fieldName) => {
     const { kiosk, insertVisit, recallPhotos } = await createKioskFixture();
-    const image = await sharp({
-      create: { width: 64, height: 48, channels: 3, background: 'gray' },
-    })
-      .png()
-      .toBuffer();
-    const photoId = await api.app.get(PhotosService).storePhoto(kiosk.id, image);
+    const photoId = await api.app.get(PhotosService).storePhoto(kiosk.id, ENTRY_PHOTO);
     await insertVisit('2027-03-02T00:00:00Z', { photoId });
 
     const [photo] = (await recallPhotos()).body.items;
@@ -186,9 +191,8 @@ describe('the recall log', () => {
   it('counts the next page as part of the same recall', async () => {
     const { recallPhotos, listRecalls, cursor } = await recallFirstPage();
 
-    const response = await recallPhotos({ cursor });
+    await recallPhotos({ cursor }).expect(200);
 
-    expect(getStartTimes(response)).toEqual(['2027-03-02T00:00:00.000Z']);
     expect(await listRecalls()).toHaveLength(1);
   });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { createOnlineDoor, tapDoor } from '../support/fake-door-controller';
+import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { createTicket } from '../support/ticket-factories';
 
@@ -31,8 +32,7 @@ describe('totals', () => {
     const community = await createTestCommunity(api);
     const { unit } = await createResident(community);
     await createResident(community, { unit });
-    const { membershipId } = await createResident(community);
-    await community.manager.delete(`${community.path}/memberships/${membershipId}`).expect(204);
+    await moveOut(community, await createResident(community));
 
     expect(await getOverview(community)).toMatchObject({ unitCount: 2, joinedUnitCount: 1 });
   });

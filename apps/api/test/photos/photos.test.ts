@@ -163,7 +163,7 @@ describe('attaching a photo', () => {
   });
 });
 
-it('refuses a neighbor who puts another photo’s id into their own signed URL', async () => {
+it('does not serve a photo with the signature of another one', async () => {
   const photo = await createPhoto();
   const neighborPhoto = (await uploadPhoto(community, await createResident(community))).body;
   const [neighborGrant] = neighborPhoto.url.split('/photos/');

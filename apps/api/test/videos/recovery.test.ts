@@ -84,7 +84,7 @@ it('runs one transcode at a time across API processes', async () => {
   expect(rows).toEqual([{ attempt_count: 0 }]);
 });
 
-it('kills FFmpeg and deletes its files at shutdown', async () => {
+it('leaves no FFmpeg process or temporary file after a shutdown', async () => {
   const { otherApi, ffmpegPid, video } = await startStalledTranscode();
 
   await otherApi.stop();
@@ -112,13 +112,21 @@ it('ends an upload in progress at shutdown', async () => {
   await expect.poll(() => upload.destroyed).toBe(true);
 });
 
-it('resumes a transcode after a crash, and deletes the crashed attempt’s files', async () => {
+it('resumes a transcode after a crash', async () => {
   const { community, video } = await uploadToNewCommunity();
   await simulateCrash(video, 1);
 
   await runScheduledJob();
 
   expect((await getLatestVideo(community)).state).toBe('ready');
+});
+
+it('deletes the temporary files of a crashed attempt', async () => {
+  const { video } = await uploadToNewCommunity();
+  await simulateCrash(video, 1);
+
+  await runScheduledJob();
+
   expect(existsSync(getTemporaryDirectory(video))).toBe(false);
 });
 
