@@ -36,7 +36,7 @@ export function RewardList({ tabHeader, header }: SegmentLayout): ReactElement {
       empty={{
         icon: 'gift-outline',
         title: 'No rewards yet',
-        message: 'Your points don’t expire, so keep earning until your manager adds some.',
+        message: 'Your points don’t expire, so keep earning them.',
       }}
     />
   );
