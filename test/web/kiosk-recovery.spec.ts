@@ -2,16 +2,14 @@ import { expect } from '@playwright/test';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
+import { shortenIntervals } from './support/timers';
 
 const NEW_ETAG = '"new-build"';
+const UPDATE_CHECK_INTERVAL_MS = 60_000;
+const RECOVERY_INTERVAL_MS = 15_000;
 
-// Advancing the page's clock would also time out its socket, so long intervals are shortened instead.
 test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    const setRealInterval = setInterval;
-    globalThis.setInterval = (callback, intervalMs) =>
-      setRealInterval(callback, intervalMs >= 15_000 ? 200 : intervalMs);
-  }),
+  shortenIntervals(page, [UPDATE_CHECK_INTERVAL_MS, RECOVERY_INTERVAL_MS]),
 );
 
 async function waitForVersionChecks(page, checkCount) {
@@ -59,8 +57,10 @@ test('does not reload for a new build once a visitor has started a search', asyn
   await openKiosk(backend, page);
   const pendingResponse = page.waitForResponse((response) => response.headers().etag === NEW_ETAG);
 
+  let pendingSearch: Promise<void> | undefined;
   await interceptVersionChecks(page, async (route) => {
-    await page.getByLabel('Who are you visiting?').fill('20');
+    pendingSearch ??= page.getByLabel('Who are you visiting?').fill('20');
+    await pendingSearch;
     await route.fulfill({ headers: { ETag: NEW_ETAG } });
   });
   await pendingResponse;

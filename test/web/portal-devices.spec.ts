@@ -4,6 +4,7 @@ import { findAxeViolations } from './support/axe';
 import { clickButton, confirmAction, pressButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
+import { PORTAL_POLL_INTERVAL_MS, shortenIntervals } from './support/timers';
 
 async function openDevicePanel(page, community, deviceName) {
   await openPortal(page, community.manager, '/manage/doors');
@@ -117,6 +118,7 @@ test('a door’s panel has no axe violation', async ({ page, backend }) => {
 });
 
 test('a door’s status follows its controller without a reload', async ({ page, backend }) => {
+  await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
   const community = await backend.createCommunity();
   const door = await community.createOnlineDoor({ name: 'Garage' });
   await openPortal(page, community.manager, '/manage/doors');
@@ -150,6 +152,7 @@ test('retiring a door removes it and its kiosk', async ({ page, backend }) => {
 });
 
 test('a new kiosk comes online with the code that the portal shows', async ({ page, backend }) => {
+  await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
   const community = await backend.createCommunity();
   await community.createDoor();
   await openPortal(page, community.manager, '/manage/doors');

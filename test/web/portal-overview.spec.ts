@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
+import { PORTAL_POLL_INTERVAL_MS, shortenIntervals } from './support/timers';
 
 function getList(page, name) {
   return page.getByRole('list', { name });
@@ -41,6 +42,7 @@ test('the share of joined units is rounded down', async ({ page, backend }) => {
 });
 
 test('only paired devices are listed as offline', async ({ page, backend }) => {
+  await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
   const community = await backend.createCommunity();
   await community.createDoor({ name: 'Lobby' });
   const door = await community.createOnlineDoor({ name: 'Garage' });

@@ -5,6 +5,7 @@ import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { followSidebarLink, openPortal, signInToPortal } from './support/portal';
+import { PORTAL_POLL_INTERVAL_MS, shortenIntervals } from './support/timers';
 
 function signIn(page, backend, { email }) {
   return signInToPortal(page, email, () => backend.getSignInCode(email));
@@ -52,6 +53,7 @@ test('signing out revokes the session', async ({ page, backend }) => {
 });
 
 test('a session that is revoked elsewhere returns to sign-in', async ({ page, backend }) => {
+  await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
   const { manager } = await backend.createCommunity();
   await openPortal(page, manager);
 
