@@ -10,12 +10,15 @@ interface TabsProps {
 export function Tabs({ label, tabs }: TabsProps): ReactElement {
   return (
     <RadixTabs.Root defaultValue="0" className="space-y-6">
-      <RadixTabs.List aria-label={label} className="flex flex-wrap gap-x-6 border-b print:hidden">
+      <RadixTabs.List
+        aria-label={label}
+        className="grid grid-cols-2 sm:flex sm:flex-wrap sm:gap-x-6 sm:border-b print:hidden"
+      >
         {tabs.map((tab, index) => (
           <RadixTabs.Trigger
             key={tab.label}
             value={String(index)}
-            className="-mb-px min-h-11 border-transparent border-b-2 font-semibold text-sm text-text-muted hover:text-text aria-selected:border-accent aria-selected:text-accent"
+            className="-mb-px min-h-11 sm:not-aria-selected:border-transparent border-b-2 font-semibold text-sm text-text-muted hover:text-text aria-selected:border-accent aria-selected:text-accent"
           >
             {tab.label}
           </RadixTabs.Trigger>

@@ -35,7 +35,7 @@ export function RecallLog(): ReactElement {
           {
             header: 'Time range',
             stackedAs: 'line',
-            className: 'min-w-44',
+            className: 'min-w-44 text-balance',
             renderCell: ({ from, to }) =>
               formatDateTimeRange({ startsAt: from, endsAt: to }, timezone),
           },

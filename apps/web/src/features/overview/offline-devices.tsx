@@ -31,7 +31,7 @@ export function OfflineDevices({
             <IconCircle icon={WifiOff} tone="danger" className="size-9" />
             <div className="min-w-0">
               <p className="font-semibold">{name}</p>
-              <p className="text-text-muted">
+              <p className="text-balance text-text-muted">
                 {kindLabel} ·{' '}
                 {status.lastSeenAt
                   ? `Last seen: ${formatLastSeen(status, timezone)}`
