@@ -12,12 +12,7 @@ import { useCurrentMembership } from '../memberships/current-membership';
 
 const INPUT_HEIGHT = 52;
 
-interface CommentComposerProps {
-  ticketId: string;
-  onSent: () => void;
-}
-
-export function CommentComposer({ ticketId, onSent }: CommentComposerProps): ReactElement {
+export function CommentComposer({ ticketId }: { ticketId: string }): ReactElement {
   const { communityId } = useCurrentMembership();
   const createComment = useIdempotentRequest({
     sendRequest: useCreateTicketComment(communityId, ticketId).mutateAsync,
@@ -31,7 +26,6 @@ export function CommentComposer({ ticketId, onSent }: CommentComposerProps): Rea
       await createComment({ body });
       // Keeps whatever was typed while the request was in flight.
       form.reset({ body: form.getValues('body').replace(body, '').trimStart() });
-      onSent();
     },
   });
   const hasText = useWatch({ control: form.control, name: 'body' }).trim() !== '';

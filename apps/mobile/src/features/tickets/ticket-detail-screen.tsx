@@ -5,6 +5,7 @@ import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card, CardHeader, DetailScreen, IconText, SectionHeader, Text } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -43,12 +44,16 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
 
 export function TicketDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { communityId } = useCurrentMembership();
+  const { communityId, userId } = useCurrentMembership();
   const ticketQuery = useTicket(communityId, id);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const entryCountRef = useRef(Number.POSITIVE_INFINITY);
 
-  function scrollToLatestEntry(): void {
-    // The entry is laid out by the next frame.
+  function revealOwnNewComment({ timeline }: TicketDetail): void {
+    const newEntries = timeline.slice(entryCountRef.current);
+    entryCountRef.current = timeline.length;
+    if (!newEntries.some((entry) => entry.authorId === userId && !entry.state)) return;
+    // The scroll view has its new content size by the next frame.
     requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
   }
 
@@ -62,13 +67,15 @@ export function TicketDetailScreen(): ReactElement {
         <DetailScreen
           scrollRef={scrollRef}
           onRefresh={ticketQuery.refetch}
-          footer={<CommentComposer key={id} ticketId={id} onSent={scrollToLatestEntry} />}
+          footer={<CommentComposer key={id} ticketId={id} />}
         >
           <TicketSummary ticket={ticket} />
           <TicketActions ticket={ticket} />
           {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
           <SectionHeader title="Timeline" />
-          <TicketTimeline entries={ticket.timeline} />
+          <View onLayout={() => revealOwnNewComment(ticket)}>
+            <TicketTimeline entries={ticket.timeline} />
+          </View>
         </DetailScreen>
       )}
     </ScreenLoader>
