@@ -77,7 +77,7 @@ export class SessionsService implements OnModuleInit {
     }
     const user = { userId: session.userId, sessionId: session.sessionId };
     const memberships = rows.flatMap(({ membership, building }) =>
-      membership ? [{ ...user, ...membership, building }] : [],
+      membership ? [{ building, ...user, ...membership }] : [],
     );
     return { user, memberships };
   }
