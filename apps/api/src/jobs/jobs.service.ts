@@ -1,5 +1,4 @@
 import { type BeforeApplicationShutdown, Inject, Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 import {
   type CronItem,
   type JobHelpers,
@@ -15,9 +14,9 @@ import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
 import type { Executor } from '../database/database';
 import { unwrapQueryError } from '../database/database-errors';
-import { prepareQuery } from '../database/prepare-query';
 import { LOGGER } from '../logging/logger';
 import { JobWorker } from './job-worker';
+import { insertJob } from './jobs.repository';
 import { createWorkerLogger } from './worker-logger';
 
 const WORKER_CONCURRENCY = 4;
@@ -27,17 +26,6 @@ export interface JobDefinition<Payload> {
   payloadSchema: z.ZodType<Payload>;
   maxAttempts?: number;
 }
-
-// The worker compares run_at with the database's clock, so the delay is relative to that clock.
-const addJobQuery = prepareQuery('add_job', (orm) =>
-  orm.select({ id: sql`id` }).from(sql`
-    graphile_worker.add_job(
-      ${sql.placeholder('name')},
-      ${sql.placeholder('payload')}::json,
-      run_at => now() + ${sql.placeholder('delayMs')} * interval '1 millisecond',
-      max_attempts => ${sql.placeholder('maxAttempts')}
-    )`),
-);
 
 /** Background jobs stored in PostgreSQL. A job runs at least once, so handlers are idempotent. */
 @Injectable()
@@ -79,9 +67,9 @@ export class JobsService implements BeforeApplicationShutdown {
     payload: Payload,
     { delayMs = 0 }: { delayMs?: number } = {},
   ): Promise<void> {
-    await addJobQuery(executor).execute({
+    await insertJob(executor, {
       name: job.name,
-      payload: JSON.stringify(payload),
+      payloadJson: JSON.stringify(payload),
       delayMs,
       maxAttempts: job.maxAttempts ?? null,
     });

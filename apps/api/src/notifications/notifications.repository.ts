@@ -3,6 +3,7 @@ import type { Executor } from '../database/database';
 import { createValuePlaceholder, isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
 import { prepareQueryVariants } from '../database/prepare-query-variants';
+import { buildAddJobCall } from '../jobs/jobs.repository';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import { pushTokens } from '../push/push.tables';
 import {
@@ -10,6 +11,7 @@ import {
   type NotificationRow,
   notifications,
 } from './notifications.tables';
+import { SEND_PUSHES_JOB } from './push-job';
 import { skipLockedNotifications } from './skip-locked';
 
 type InsertParameters = Omit<
@@ -26,6 +28,13 @@ interface PendingPush {
   userId: string;
   communityId: string;
 }
+
+const addPushJobCall = buildAddJobCall({
+  name: SEND_PUSHES_JOB.name,
+  payloadJson: '{}',
+  delayMs: 0,
+  maxAttempts: null,
+});
 
 const insertQuery = prepareQueryVariants(
   'notify_members',
@@ -76,21 +85,30 @@ const insertQuery = prepareQueryVariants(
           notExists(userMutes),
         ),
       );
+    const inserted = orm
+      .$with('inserted')
+      .as(
+        orm
+          .insert(notifications)
+          .select(rows)
+          .returning({ isPushPending: notifications.isPushPending }),
+      );
     return orm
-      .insert(notifications)
-      .select(rows)
-      .returning({ isPushPending: notifications.isPushPending });
+      .with(inserted)
+      .select({ job: addPushJobCall })
+      .from(inserted)
+      .where(sql`${inserted.isPushPending}`)
+      .limit(1);
   },
 );
 
-/** Returns whether any recipient has a push token. */
+/** The same statement enqueues SEND_PUSHES_JOB if any recipient has a push token. */
 export async function insertNotifications(
   executor: Executor,
   parameters: InsertParameters,
-): Promise<boolean> {
+): Promise<void> {
   const conditionName = parameters.membershipIds ? 'memberships' : parameters.role;
-  const rows = await insertQuery(executor, conditionName).execute(parameters);
-  return rows.some((row) => row.isPushPending);
+  await insertQuery(executor, conditionName).execute(parameters);
 }
 
 const claimPushesQuery = prepareQuery('claim_pending_pushes', (orm) => {

@@ -10,7 +10,6 @@ import {
   deleteSubjectNotifications,
 } from './notification-erasure.repository';
 import * as repository from './notifications.repository';
-import { PushOutboxService } from './push-outbox.service';
 
 const MAX_BODY_LENGTH = 200;
 const RETENTION_DAYS = 90;
@@ -40,7 +39,6 @@ export class NotificationsService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly pushOutbox: PushOutboxService,
   ) {}
 
   onModuleInit(): void {
@@ -58,7 +56,7 @@ export class NotificationsService implements OnModuleInit {
     { communityId, role, membershipIds, excludedUserId }: Recipients,
     content: NotificationContent,
   ): Promise<void> {
-    const hasPendingPush = await repository.insertNotifications(transaction, {
+    await repository.insertNotifications(transaction, {
       communityId,
       role,
       membershipIds,
@@ -70,7 +68,6 @@ export class NotificationsService implements OnModuleInit {
       subjectId: content.subject.id,
       createdAt: this.clock.getNow(),
     });
-    if (hasPendingPush) await this.pushOutbox.enqueueDelivery(transaction);
   }
 
   /** Corrects the inbox items of an edited subject, without a new push. */

@@ -1,22 +1,17 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { addSeconds } from 'date-fns/addSeconds';
 import type { Logger } from 'pino';
-import * as z from 'zod';
 import { Clock } from '../adapters/clock';
 import { PushGateway } from '../adapters/push-gateway';
-import { Database, type Transaction } from '../database/database';
-import { type JobDefinition, JobsService } from '../jobs/jobs.service';
+import { Database } from '../database/database';
+import { JobsService } from '../jobs/jobs.service';
 import { LOGGER } from '../logging/logger';
 import * as repository from './notifications.repository';
+import { SEND_PUSHES_JOB } from './push-job';
 import { toNotification } from './to-notification';
 
 const BATCH_SIZE = 100;
 const LEASE_SECONDS = 30;
-
-const SEND_PUSHES_JOB: JobDefinition<unknown> = {
-  name: 'send_pending_pushes',
-  payloadSchema: z.unknown(),
-};
 
 /** Hands each stored notification to PushGateway at least once. */
 @Injectable()
@@ -33,10 +28,6 @@ export class PushOutboxService implements OnModuleInit {
     this.jobs.registerHandler(SEND_PUSHES_JOB, () => this.sendPendingPushes());
     // Retries the pushes whose lease expired, because the gateway failed or the process was killed.
     this.jobs.registerSchedule('retry_pending_pushes', '* * * * *', () => this.sendPendingPushes());
-  }
-
-  enqueueDelivery(transaction: Transaction): Promise<void> {
-    return this.jobs.enqueueJob(transaction, SEND_PUSHES_JOB, {});
   }
 
   async sendPendingPushes(): Promise<void> {
