@@ -1,2 +1,0 @@
-ALTER TABLE "shared_keys" ADD COLUMN "request_id" uuid;--> statement-breakpoint
-CREATE UNIQUE INDEX "shared_keys_request_id_unique" ON "shared_keys" USING btree ("membership_id","request_id") WHERE "shared_keys"."request_id" is not null;

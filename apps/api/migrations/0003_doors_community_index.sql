@@ -1,1 +1,0 @@
-CREATE INDEX "doors_community_index" ON "doors" USING btree ("community_id","sort_order");
