@@ -10,6 +10,8 @@ import { users } from '../users/users.tables';
 
 const PHONE_NUMBER_PATTERN = /^[\d\s()+.\p{Pd}]+$/u;
 const MIN_PHONE_DIGIT_COUNT = 7;
+/** E.164 has neither a trunk prefix (0) nor an international prefix (00). */
+const DIALING_PREFIX_PATTERN = /^[\s(]*0+/;
 /** Such a word is not compared with people: unit 212 would match every number of that area code. */
 const UNIT_NUMBER_PATTERN = /^\d{1,3}$/;
 
@@ -41,12 +43,12 @@ export function buildSearchCondition(residentText: SQL): SQL {
     and concat_ws(' ', ${units.searchText}, ${residentText}) like all(${buildPatternArray('wordPatterns')})`;
 }
 
+function resemblesPhoneNumber(search: string): boolean {
+  const digitCount = search.replace(/\D/g, '').length;
+  return PHONE_NUMBER_PATTERN.test(search) && digitCount >= MIN_PHONE_DIGIT_COUNT;
+}
+
 function splitSearchWords(search: string): string[] {
-  const digits = search.replace(/\D/g, '');
-  if (PHONE_NUMBER_PATTERN.test(search) && digits.length >= MIN_PHONE_DIGIT_COUNT) {
-    // E.164 has neither a trunk prefix (0) nor an international prefix (00).
-    return [digits.replace(/^00?/, '')];
-  }
   return foldSearchText(search)
     .replace(/[#().]/g, ' ')
     .replace(/(^|\s)(unit|apt|apartment)\s/gi, ' ')
@@ -63,12 +65,17 @@ function toLikePattern(word: string): string {
  * Returns undefined if `search` has no word.
  */
 export function parseSearch(search: string): SearchParameters | undefined {
-  const words = splitSearchWords(search);
+  // Digit groups stay separate words, because "1200 304" may also be a building and a unit.
+  const isPhoneNumber = resemblesPhoneNumber(search);
+  const words = splitSearchWords(
+    isPhoneNumber ? search.replace(DIALING_PREFIX_PATTERN, '') : search,
+  );
+  const unitNumbers = isPhoneNumber ? [] : words.filter((word) => UNIT_NUMBER_PATTERN.test(word));
   const [longestWord] = words.toSorted((first, second) => second.length - first.length);
   if (!longestWord) return undefined;
   return {
     wordPatterns: words.map(toLikePattern),
-    unitNumberPatterns: words.filter((word) => UNIT_NUMBER_PATTERN.test(word)).map(toLikePattern),
+    unitNumberPatterns: unitNumbers.map(toLikePattern),
     longestPattern: toLikePattern(longestWord),
   };
 }

@@ -69,6 +69,34 @@ describe('the list of units', async () => {
   });
 });
 
+describe('a search of seven or more digits', async () => {
+  const community = await createTestCommunity(api);
+
+  async function searchUnitIds(search) {
+    const response = await community.manager.get(`${community.path}/households`).query({ search });
+    return response.body.items.map((unit) => unit.id);
+  }
+
+  it('finds a unit in a building that is named by its street number', async () => {
+    const unit = await createUnit(community, { building: '1200', label: '304' });
+
+    expect(await searchUnitIds('1200 304')).toEqual([unit.id]);
+  });
+
+  it('finds a unit whose label has a dash', async () => {
+    const unit = await createUnit(community, { label: '1401-1402' });
+
+    expect(await searchUnitIds('1401-1402')).toEqual([unit.id]);
+  });
+
+  it('finds a phone number typed with a trunk prefix after its country code', async () => {
+    const unit = await createUnit(community);
+    await addResident(community, unit, { phone: '+442079460958' });
+
+    expect(await searchUnitIds('+44 (0)20 7946 0958')).toEqual([unit.id]);
+  });
+});
+
 describe('an expected resident', async () => {
   const community = await createTestCommunity(api);
   const { manager, path } = community;
