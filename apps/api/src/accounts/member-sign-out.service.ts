@@ -31,9 +31,7 @@ export class MemberSignOutService {
     const { userId } = await this.memberships.getCurrentMembership(this.database, key);
     await this.assertAuthority(manager, userId);
     await this.rateLimits.consumeAttempt(SIGN_OUTS_PER_MEMBER, membershipId);
-    await this.database.runTransaction((transaction) =>
-      this.sessions.revokeUserSessions(transaction, userId),
-    );
+    await this.sessions.revokeUserSessions(userId);
   }
 
   /** `manager` must manage every community that the user manages. */

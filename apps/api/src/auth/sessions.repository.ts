@@ -78,6 +78,15 @@ export function selectSessionPage(
   return sessionPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
 }
 
+const sessionIdsQuery = prepareQuery('user_session_ids', (orm) =>
+  orm.select({ id: sessions.id }).from(sessions).where(isOfUser),
+);
+
+export async function selectSessionIds(executor: Executor, userId: string): Promise<string[]> {
+  const rows = await sessionIdsQuery(executor).execute({ userId });
+  return rows.map((row) => row.id);
+}
+
 const insertSessionQuery = prepareQuery('insert_session', (orm) =>
   orm.insert(sessions).values(createRowPlaceholders(sessions)),
 );

@@ -38,9 +38,11 @@ export class SessionsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler((transaction, { userId }) =>
-      this.revokeUserSessions(transaction, userId),
-    );
+    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
+      for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
+        await this.publishRevocation(transaction, { userId, sessionId });
+      }
+    });
     this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
       repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
     );
@@ -97,18 +99,28 @@ export class SessionsService implements OnModuleInit {
     });
   }
 
-  revokeSession({ userId, sessionId }: UserPrincipal): Promise<void> {
-    return this.database.runTransaction(async (transaction) => {
-      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
-      if (!wasDeleted) throw createNotFoundError('device');
-      await this.publishRevocation(transaction, { userId, sessionId });
-    });
+  async revokeSession(user: UserPrincipal): Promise<void> {
+    const wasDeleted = await this.deleteSession(user);
+    if (!wasDeleted) throw createNotFoundError('device');
   }
 
-  async revokeUserSessions(transaction: Transaction, userId: string): Promise<void> {
-    for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
-      await this.publishRevocation(transaction, { userId, sessionId });
+  /**
+   * One transaction per session. A single one would lock BLE revocations session by session, and
+   * could deadlock with a move-out or a door update that locks them in another order.
+   */
+  async revokeUserSessions(userId: string): Promise<void> {
+    for (const sessionId of await repository.selectSessionIds(this.database, userId)) {
+      await this.deleteSession({ userId, sessionId });
     }
+  }
+
+  /** Returns whether the user had such a session. */
+  private deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
+    return this.database.runTransaction(async (transaction) => {
+      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
+      if (wasDeleted) await this.publishRevocation(transaction, { userId, sessionId });
+      return wasDeleted;
+    });
   }
 
   private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { SessionsService } from '../../src/auth/sessions.service';
 import {
   createManager,
   createResident,
@@ -7,6 +8,7 @@ import {
   createUser,
 } from '../support/factories';
 import { createOnlineDoor } from '../support/fake-door-controller';
+import { sendUntilBlocked } from '../support/races';
 import { moveOut } from '../support/resident-factories';
 import { setUpTestApi } from '../support/set-up-test-api';
 import { connectSocket, waitForEvent } from '../support/test-sockets';
@@ -17,6 +19,11 @@ const otherCommunity = await createTestCommunity(api);
 
 function signOutMember({ membershipId }, manager = community.manager) {
   return manager.delete(`${community.path}/memberships/${membershipId}/sessions`);
+}
+
+function requestCredentials(device, { path } = community) {
+  const publicKey = randomBytes(32).toString('base64');
+  return device.post(`${path}/ble-credentials`, { publicKey }).expect(200);
 }
 
 async function isSignedIn(device) {
@@ -49,8 +56,7 @@ describe('a manager’s sign-out of a resident', () => {
     const ana = await createResident(community);
     await createResident(otherCommunity, { email: ana.email });
     const { controller } = await createOnlineDoor(doorCommunity);
-    const publicKey = randomBytes(32).toString('base64');
-    await ana.post(`${doorCommunity.path}/ble-credentials`, { publicKey }).expect(200);
+    await requestCredentials(ana, doorCommunity);
 
     await signOutMember(ana).expect(204);
 
@@ -94,6 +100,35 @@ describe('a manager’s sign-out of a resident', () => {
 
   it('gives 404 for another community’s membership', async () => {
     expect((await signOutMember(await createResident(otherCommunity))).status).toBe(404);
+  });
+});
+
+describe('a move-out between the sign-outs of two devices', () => {
+  function sendAfterFirstRevocation(sendRequest) {
+    const { sessionRevoked } = api.app.get(SessionsService);
+    const runHandlers = sessionRevoked.runHandlers.bind(sessionRevoked);
+    return new Promise((resolve) => {
+      vi.spyOn(sessionRevoked, 'runHandlers').mockImplementationOnce(async (transaction, user) => {
+        await runHandlers(transaction, user);
+        resolve((await sendUntilBlocked(api, sendRequest)).response);
+      });
+    });
+  }
+
+  it('does not deadlock on their BLE credentials', async () => {
+    await createOnlineDoor(community);
+    const phone = await createResident(community);
+    const tablet = await createUser(api, { email: phone.email });
+    // The move-out then revokes the credentials in the opposite order to the sign-out.
+    await requestCredentials(tablet);
+    await requestCredentials(phone);
+    const moveOutResponse = sendAfterFirstRevocation(() =>
+      community.manager.delete(`${community.path}/memberships/${phone.membershipId}`),
+    );
+
+    const responses = await Promise.all([signOutMember(phone), moveOutResponse]);
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204]);
   });
 });
 
