@@ -6,6 +6,7 @@ import { getOnlyRow } from '../database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '../database/pagination';
 import { createValuePlaceholder, isAnyOf } from '../database/placeholders';
 import { prepareQuery } from '../database/prepare-query';
+import { buildRepeatedRequestClause } from '../database/repeated-request';
 import { type VideoRow, videos } from './videos.tables';
 
 const isInCommunity = eq(videos.communityId, sql.placeholder('communityId'));
@@ -83,11 +84,7 @@ const insertVideoQuery = prepareQuery('insert_video', (orm) =>
       playbackId: createValuePlaceholder('playbackId'),
       createdAt: createValuePlaceholder('createdAt'),
     })
-    // The update changes nothing, but unlike DO NOTHING it returns the existing row.
-    .onConflictDoUpdate({
-      target: [videos.requestId, videos.communityId],
-      set: { requestId: sql`excluded.request_id` },
-    })
+    .onConflictDoUpdate(buildRepeatedRequestClause(videos))
     .returning(),
 );
 
