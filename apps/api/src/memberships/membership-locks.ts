@@ -3,6 +3,7 @@ import { getLockKey } from '../database/advisory-lock';
 import { isCurrentMembership, memberships } from './memberships.tables';
 
 // Every transaction takes its locks in this order: account, community, membership, any other row.
+// A change of points is the exception: it locks its coupon, reward or event before the membership.
 // FOR UPDATE is never used on a membership, because foreign key checks would wait for it.
 
 /**
