@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
@@ -13,6 +13,8 @@ const EVENT = createNotice({
   title: 'Potluck',
   startsAt: '2040-03-06T02:00:00.000Z',
 });
+
+const NOT_FOUND = createRefusal(404, { code: 'not_found', reason: 'This post could not be found' });
 
 const REPLIES = {
   [`GET ${LIST_PATH}`]: ({ query }) =>
@@ -59,10 +61,7 @@ describe('a resident', () => {
   it('is told when the open notice is deleted', async () => {
     const { api, socket } = await renderApp({ path: `/notices/${NOTICE_ID}`, replies: REPLIES });
     await screen.findByText('Water off');
-    api.setReply(
-      `GET ${NOTICE_PATH}`,
-      createRefusal(404, { code: 'not_found', reason: 'This post could not be found' }),
-    );
+    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND);
 
     await socket.simulateEvent('notices:update', { communityId: COMMUNITY_ID });
 
@@ -156,4 +155,26 @@ describe('a manager', () => {
       expect(api.getRequests(`DELETE ${NOTICE_PATH}`)).toHaveLength(expectedCount);
     },
   );
+
+  it('leaves a deleted post whose notices:update arrives before the response', async () => {
+    const { api, socket } = await renderAsManager(`/notices/${NOTICE_ID}`);
+    let sendResponse = () => {};
+    api.setReply(
+      `DELETE ${NOTICE_PATH}`,
+      () =>
+        new Promise((resolve) => {
+          sendResponse = resolve;
+        }),
+    );
+    await pressButton('Delete post');
+    await pressAlertButton('Delete');
+    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND);
+    await socket.simulateEvent('notices:update', { communityId: COMMUNITY_ID });
+    await screen.findByText('This post was removed');
+
+    await act(async () => sendResponse());
+
+    await screen.findByText('Post deleted');
+    expect(screen.queryByText('This post was removed')).toBeNull();
+  });
 });

@@ -22,10 +22,6 @@ const CONTENT_FIELDS = ['kind', 'title', 'body', 'startsAt'] as const;
 
 type NoticeKey = Pick<Notice, 'id' | 'communityId'>;
 
-function getListsQueryKey(communityId: string): QueryKey {
-  return ['notices', communityId, 'list'];
-}
-
 function hasContent(notice: Notice, input: CreateNoticeInput): boolean {
   return CONTENT_FIELDS.every((name) => notice[name] === (input[name] ?? null));
 }
@@ -41,7 +37,7 @@ export function useNotices(
 ): PagedQueryResult<Notice> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: [...getListsQueryKey(communityId), section],
+    queryKey: ['notices', communityId, 'list', section],
     fetchPage: (cursor) =>
       api.GET(NOTICES_PATH, { params: { path: { communityId }, query: { section, cursor } } }),
   });
@@ -89,14 +85,14 @@ export function useUpdateNotice({
   });
 }
 
-export function useDeleteNotice({
-  id,
-  communityId,
-}: NoticeKey): UseMutationResult<unknown, Error, void> {
+/** `onDeleted` runs even if a refetch of the deleted notice has unmounted the caller. */
+export function useDeleteNotice(
+  { id, communityId }: NoticeKey,
+  onDeleted: () => void,
+): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  // Refetching the detail would unmount the caller before its onSuccess has run.
-  const staleQueryKeys = [getListsQueryKey(communityId), ...getInboxQueryKeys(communityId)];
-  return useInvalidatingMutation(staleQueryKeys, {
+  return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
     mutationFn: () => api.DELETE(NOTICE_PATH, { params: { path: { communityId, noticeId: id } } }),
+    onSuccess: onDeleted,
   });
 }

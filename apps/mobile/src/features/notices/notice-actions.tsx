@@ -1,11 +1,15 @@
 import { useDeleteNotice } from '@foyer/api-client/notices';
 import type { Notice } from '@foyer/contracts/notices';
 import { confirmAction, Row, RowGroup, showToast } from '@foyer/mobile-ui';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 export function NoticeActions({ notice }: { notice: Notice }): ReactElement {
-  const deleteNotice = useDeleteNotice(notice);
+  const navigation = useNavigation();
+  const deleteNotice = useDeleteNotice(notice, () => {
+    showToast('success', 'Post deleted');
+    if (navigation.isFocused()) router.back();
+  });
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -13,13 +17,7 @@ export function NoticeActions({ notice }: { notice: Notice }): ReactElement {
       message: 'It disappears from Community and from residents’ notifications.',
       confirmLabel: 'Delete',
     });
-    if (!isConfirmed) return;
-    deleteNotice.mutate(undefined, {
-      onSuccess: () => {
-        showToast('success', 'Post deleted');
-        router.back();
-      },
-    });
+    if (isConfirmed) deleteNotice.mutate();
   }
 
   return (
