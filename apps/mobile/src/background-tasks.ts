@@ -33,15 +33,16 @@ async function updateService(adapters: Adapters): Promise<void> {
 
   if (!taskName) {
     await stopService(service);
-  } else if (requiredTypes.every((type) => runningTypes.includes(type))) {
-    // A surplus type stays: dropping it takes a restart, which Android refuses in the background.
+  } else if (requiredTypes.join() === runningTypes.join()) {
     await service.updateNotification(NOTIFICATIONS[taskName]);
   } else if (AppState.currentState === 'active') {
     await stopService(service);
     await service.startService(requiredTypes, NOTIFICATIONS[taskName]);
     runningTypes = requiredTypes;
   } else {
+    // Changing the types takes a restart, which Android refuses in the background.
     appStateSubscription = AppState.addEventListener('change', () => enqueueUpdate(adapters));
+    if (runningTypes.length > 0) await service.updateNotification(NOTIFICATIONS[taskName]);
   }
 }
 

@@ -140,5 +140,25 @@ describe('the foreground service', () => {
       expect(service.status.title).toBe('Auto-unlock is on');
       expect(stopService).not.toHaveBeenCalled();
     });
+
+    it('drops the microphone type when a call ends with auto-unlock on', async () => {
+      const { service } = await renderAcceptedCall({ bleAutoUnlock: true });
+      await waitFor(() => expect(service.status.title).toBe('Talking to a visitor'));
+
+      await pressButton('Hang up');
+
+      expect(service.status.types).toEqual(['connectedDevice']);
+    });
+
+    it('drops it on return to the foreground when the call ended in the background', async () => {
+      const { service, socket, visitId } = await renderAcceptedCall({ bleAutoUnlock: true });
+      await waitFor(() => expect(service.status.title).toBe('Talking to a visitor'));
+      await simulateAppState('background');
+      await socket.simulateEvent('call:ended', { visitId, callState: 'answered' });
+
+      await simulateAppState('active');
+
+      expect(service.status.types).toEqual(['connectedDevice']);
+    });
   }
 });
