@@ -92,8 +92,11 @@ describe('a ringing call', () => {
 });
 
 describe('the end of a call', () => {
-  it('leads from another tab to Home', async () => {
-    await renderRingingApp({ path: '/keys' });
+  it.each([
+    ['resident', '/keys'],
+    ['manager', '/posts'],
+  ])('leads a %s from %s to Home', async (role, path) => {
+    await renderRingingApp({ path, memberships: [createMembership({ role })] });
 
     await pressButton('Decline');
 
