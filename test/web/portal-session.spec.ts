@@ -11,6 +11,14 @@ function signIn(page, backend, { email }) {
   return signInToPortal(page, email, () => backend.getSignInCode(email));
 }
 
+async function submitWrongCode(page, backend) {
+  const { email } = (await backend.createCommunity()).manager;
+  await page.goto('/manage');
+  await signInToPortal(page, email, async () =>
+    (await backend.getSignInCode(email)) === '000000' ? '111111' : '000000',
+  );
+}
+
 function getTitle(page) {
   return page.getByRole('heading', { level: 1 });
 }
@@ -25,12 +33,7 @@ test('signing in shows the page that was requested', async ({ page, backend }) =
 });
 
 test('a wrong code is explained at its field', async ({ page, backend }) => {
-  const { email } = (await backend.createCommunity()).manager;
-  await page.goto('/manage');
-
-  await signInToPortal(page, email, async () =>
-    (await backend.getSignInCode(email)) === '000000' ? '111111' : '000000',
-  );
+  await submitWrongCode(page, backend);
 
   await expect(page.getByLabel('6-digit code')).toHaveAccessibleDescription(/code/);
 });
@@ -38,6 +41,20 @@ test('a wrong code is explained at its field', async ({ page, backend }) => {
 test('the sign-in screen has no axe violation', async ({ page }) => {
   await page.goto('/manage');
   await page.getByLabel('Email or phone number').waitFor();
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the code screen has no axe violation with its error', async ({ page, backend }) => {
+  await submitWrongCode(page, backend);
+  await page.getByText('That code is wrong').waitFor();
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the screen for non-managers has no axe violation', async ({ page, backend }) => {
+  await openPortal(page, await backend.createUser());
+  await page.getByLabel('Manager invite code').waitFor();
 
   expect(await findAxeViolations(page)).toEqual([]);
 });

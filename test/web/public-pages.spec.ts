@@ -25,7 +25,7 @@ test('the join page explains a truncated link', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'This invite link is incomplete' })).toBeVisible();
 });
 
-for (const path of ['/', '/join#abcd-efgh-jkmn']) {
+for (const path of ['/', '/join#abcd-efgh-jkmn', '/no-such-page']) {
   for (const colorScheme of ['light', 'dark'] as const) {
     test(`${path} has no axe violation in the ${colorScheme} theme`, async ({ page }) => {
       await page.emulateMedia({ colorScheme });
