@@ -11,7 +11,7 @@ export default defineConfig({
     'src/main.ts',
     'src/cli.ts',
     'src/write-openapi.ts',
-    'src/roster-imports/roster-worker.ts',
+    'src/occupancy/roster-imports/roster-worker.ts',
   ],
   platform: 'node',
   external: (id) => externalPackages.some((name) => id === name || id.startsWith(`${name}/`)),

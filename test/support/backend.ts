@@ -1,5 +1,5 @@
-import type { MailMessage } from '@foyer/api/adapters/mailer';
-import type { SmsMessage } from '@foyer/api/adapters/sms-gateway';
+import type { MailMessage } from '@foyer/api/platform/adapters/mailer';
+import type { SmsMessage } from '@foyer/api/platform/adapters/sms-gateway';
 import type { TestUser } from '@foyer/api/test/factories';
 import { TestClient } from '@foyer/api/test/test-client';
 import type { CommunityDetails } from '@foyer/contracts/communities';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ControllerSockets } from '@foyer/api/door-controllers/controller-sockets';
+import { ControllerSockets } from '@foyer/api/access/door-controllers/controller-sockets';
 import { setUpTestApi } from '@foyer/api/test/set-up-test-api';
 import { startTestApi } from '@foyer/api/test/test-api';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';

@@ -1,4 +1,4 @@
-import { AccessEventsService } from '@foyer/api/access-events/access-events.service';
+import { AccessEventsService } from '@foyer/api/access/access-events/access-events.service';
 import { setUpTestApi } from '@foyer/api/test/set-up-test-api';
 import { collectEvents, connectSocket } from '@foyer/api/test/test-sockets';
 import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';

@@ -1,10 +1,10 @@
-import { createProductionAdapters } from './adapters/create-production-adapters';
-import { parseConfig } from './config/config';
+import { parseCreateCommunityArguments } from '#identity/provisioning/create-community-arguments';
+import { ProvisioningService } from '#identity/provisioning/provisioning.service';
+import { createProductionAdapters } from '#platform/adapters/create-production-adapters';
+import { parseConfig } from '#platform/config/config';
+import { exitWithError } from '#platform/logging/exit-with-error';
 import { createApp } from './create-app';
-import { exitWithError } from './logging/exit-with-error';
 import { migrateDatabase } from './migrate-database';
-import { parseCreateCommunityArguments } from './provisioning/create-community-arguments';
-import { ProvisioningService } from './provisioning/provisioning.service';
 
 async function main(): Promise<void> {
   const { details, managerEmail } = parseCreateCommunityArguments(process.argv.slice(2));

@@ -1,24 +1,24 @@
 import { type DynamicModule, Global, Module, type Provider } from '@nestjs/common';
 import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
-import type { Adapters } from './adapters/adapters';
-import { Clock } from './adapters/clock';
-import { FileStorage } from './adapters/file-storage';
-import { Mailer } from './adapters/mailer';
-import { PushGateway } from './adapters/push-gateway';
-import { SmsGateway } from './adapters/sms-gateway';
-import { CONFIG, type Config } from './config/config';
-import { Database } from './database/database';
-import { ErrorFilter } from './http/error.filter';
-import { validationPipe } from './http/validation';
-import { JobsService } from './jobs/jobs.service';
-import { LOGGER } from './logging/logger';
-import { PrincipalGuard } from './principals/principal.guard';
-import { PrincipalResolvers } from './principals/principal-resolvers';
-import { SocketPushGateway } from './push/socket-push-gateway';
-import { RateLimitsService } from './rate-limits/rate-limits.service';
-import { SocketPubSub } from './realtime/socket-pub-sub';
-import { UserSockets } from './realtime/user-sockets';
-import { SecretsService } from './secrets/secrets.service';
+import { SocketPushGateway } from '#messaging/push/socket-push-gateway';
+import type { Adapters } from '#platform/adapters/adapters';
+import { Clock } from '#platform/adapters/clock';
+import { FileStorage } from '#platform/adapters/file-storage';
+import { Mailer } from '#platform/adapters/mailer';
+import { PushGateway } from '#platform/adapters/push-gateway';
+import { SmsGateway } from '#platform/adapters/sms-gateway';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database } from '#platform/database/database';
+import { ErrorFilter } from '#platform/http/error.filter';
+import { validationPipe } from '#platform/http/validation';
+import { JobsService } from '#platform/jobs/jobs.service';
+import { LOGGER } from '#platform/logging/logger';
+import { PrincipalGuard } from '#platform/principals/principal.guard';
+import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
+import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { SocketPubSub } from '#platform/realtime/socket-pub-sub';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { SecretsService } from '#platform/secrets/secrets.service';
 
 /** Configuration, adapters and infrastructure, injectable in every feature module. */
 @Global()

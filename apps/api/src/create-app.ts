@@ -1,17 +1,17 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import type { Adapters } from './adapters/adapters';
+import type { Adapters } from '#platform/adapters/adapters';
+import type { Config } from '#platform/config/config';
+import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from '#platform/http/body-timeout';
+import { setSecurityHeaders } from '#platform/http/security-headers';
+import { StablePrototypeAdapter } from '#platform/http/stable-prototype-adapter';
+import { NestLogger } from '#platform/logging/nest-logger';
+import { createRequestLogger } from '#platform/logging/request-logger';
+import { OpenApiController } from '#platform/openapi/openapi.controller';
+import { API_PREFIX, createOpenApiDocument } from '#platform/openapi/openapi-document';
+import { PostgresIoAdapter } from '#platform/realtime/postgres-io-adapter';
 import { AppModule } from './app.module';
-import type { Config } from './config/config';
-import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from './http/body-timeout';
-import { setSecurityHeaders } from './http/security-headers';
-import { StablePrototypeAdapter } from './http/stable-prototype-adapter';
-import { NestLogger } from './logging/nest-logger';
-import { createRequestLogger } from './logging/request-logger';
-import { OpenApiController } from './openapi/openapi.controller';
-import { API_PREFIX, createOpenApiDocument } from './openapi/openapi-document';
-import { PostgresIoAdapter } from './realtime/postgres-io-adapter';
 
 const MAX_JSON_BODY_SIZE = '100kb';
 

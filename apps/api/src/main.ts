@@ -1,6 +1,6 @@
-import { createProductionAdapters } from './adapters/create-production-adapters';
-import { parseConfig } from './config/config';
-import { exitWithError } from './logging/exit-with-error';
+import { createProductionAdapters } from '#platform/adapters/create-production-adapters';
+import { parseConfig } from '#platform/config/config';
+import { exitWithError } from '#platform/logging/exit-with-error';
 import { startApi } from './start-api';
 
 async function main(): Promise<void> {

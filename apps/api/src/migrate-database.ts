@@ -3,8 +3,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import type { Logger } from 'pino';
-import { createPool } from './database/create-pool';
-import { createWorkerLogger } from './jobs/worker-logger';
+import { createPool } from '#platform/database/create-pool';
+import { createWorkerLogger } from '#platform/jobs/worker-logger';
 
 // src/ and dist/ are both siblings of migrations/.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { JobsService } from '#platform/jobs/jobs.service';
 import { type AppOptions, createApp } from './create-app';
-import { JobsService } from './jobs/jobs.service';
 import { migrateDatabase } from './migrate-database';
 
 // Every device reconnects after a restart, which overflows Node's default backlog of 511.

@@ -1,10 +1,10 @@
 import { writeFile } from 'node:fs/promises';
-import { createProductionAdapters } from './adapters/create-production-adapters';
-import { parseConfig } from './config/config';
+import { createProductionAdapters } from '#platform/adapters/create-production-adapters';
+import { parseConfig } from '#platform/config/config';
+import { exitWithError } from '#platform/logging/exit-with-error';
+import { createOpenApiDocument } from '#platform/openapi/openapi-document';
+import { createToken } from '#platform/secrets/tokens';
 import { createApp } from './create-app';
-import { exitWithError } from './logging/exit-with-error';
-import { createOpenApiDocument } from './openapi/openapi-document';
-import { createToken } from './secrets/tokens';
 
 // The app is never initialized, so it connects to none of these addresses.
 const config = parseConfig({

@@ -1,7 +1,7 @@
 import { Reflector } from '@nestjs/core';
 import { describe, expect, it } from 'vitest';
-import { PrincipalGuard } from '../src/principals/principal.guard';
-import { PrincipalResolvers } from '../src/principals/principal-resolvers';
+import { PrincipalGuard } from '#platform/principals/principal.guard';
+import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import {
   createDoor,
   createManager,

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { type Config, parseConfig } from '@foyer/api/config/config';
+import { type Config, parseConfig } from '@foyer/api/platform/config/config';
 import { getDatabaseName } from './database/postgres-server';
 import { LOOPBACK_ADDRESS, type Ports } from './settings';
 

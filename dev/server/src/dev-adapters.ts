@@ -1,6 +1,6 @@
-import type { Adapters } from '@foyer/api/adapters/adapters';
-import { createProductionAdapters } from '@foyer/api/adapters/create-production-adapters';
-import type { Config } from '@foyer/api/config/config';
+import type { Adapters } from '@foyer/api/platform/adapters/adapters';
+import { createProductionAdapters } from '@foyer/api/platform/adapters/create-production-adapters';
+import type { Config } from '@foyer/api/platform/config/config';
 import { createLoggingPushGateway } from './logging-push-gateway';
 import type { MessageLog } from './message-log';
 

@@ -1,4 +1,4 @@
-import type { PushGateway } from '@foyer/api/adapters/push-gateway';
+import type { PushGateway } from '@foyer/api/platform/adapters/push-gateway';
 
 /** Prints each push, and still delivers it through `socketGateway`. */
 export function createLoggingPushGateway(socketGateway: PushGateway): PushGateway {

@@ -1,5 +1,5 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
-import { MAX_REQUEST_DURATION_MS } from '@foyer/api/http/body-timeout';
+import { MAX_REQUEST_DURATION_MS } from '@foyer/api/platform/http/body-timeout';
 import cors from 'cors';
 import { ProxyServer } from 'http-proxy-3';
 

@@ -1,4 +1,4 @@
-import type { MailMessage } from '@foyer/api/adapters/mailer';
+import type { MailMessage } from '@foyer/api/platform/adapters/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { listenOnPort } from './listen';

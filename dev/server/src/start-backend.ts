@@ -1,7 +1,7 @@
 import type { Server } from 'node:http';
 import { join } from 'node:path';
-import { Database } from '@foyer/api/database/database';
-import { getOnlyRow } from '@foyer/api/database/get-only-row';
+import { Database } from '@foyer/api/platform/database/database';
+import { getOnlyRow } from '@foyer/api/platform/database/get-only-row';
 import { startApi } from '@foyer/api/start-api';
 import { type ApiSettings, createDevConfig, getDatabaseDirectory } from './api-config';
 import { createDashboardServer } from './dashboard/dashboard-server';

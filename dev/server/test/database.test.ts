@@ -1,5 +1,5 @@
-import { createLogger } from '@foyer/api/logging/logger';
 import { migrateDatabase } from '@foyer/api/migrate-database';
+import { createLogger } from '@foyer/api/platform/logging/logger';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { dropDatabase } from '../src/database/postgres-server';
 import { prepareDatabase, resetDatabase } from '../src/database/prepare-database';

@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { JobsService } from '@foyer/api/jobs/jobs.service';
-import { createLogger } from '@foyer/api/logging/logger';
 import { migrateDatabase } from '@foyer/api/migrate-database';
+import { JobsService } from '@foyer/api/platform/jobs/jobs.service';
+import { createLogger } from '@foyer/api/platform/logging/logger';
 import { createTestDatabase, type TestDatabase } from '@foyer/api/test/databases';
 import { startTestApi, type TestApi } from '@foyer/api/test/test-api';
 import { findFreePort, getLoopbackUrl } from '../loopback';

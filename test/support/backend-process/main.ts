@@ -1,5 +1,5 @@
 // Entry point of the child process that startBackend spawns.
-import { exitWithError } from '@foyer/api/logging/exit-with-error';
+import { exitWithError } from '@foyer/api/platform/logging/exit-with-error';
 import { getLoopbackUrl, listenOnLoopback } from '../loopback';
 import { BackendState } from './backend-state';
 import { createControlServer } from './control-server';

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import { createPool } from '@foyer/api/database/create-pool';
-import { createLogger } from '@foyer/api/logging/logger';
+import { createPool } from '@foyer/api/platform/database/create-pool';
+import { createLogger } from '@foyer/api/platform/logging/logger';
 import { TestClient } from '@foyer/api/test/test-client';
 import { startSmtpInbox } from '@foyer/dev-server/smtp-inbox';
 import { afterAll, afterEach, expect } from 'vitest';

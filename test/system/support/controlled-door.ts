@@ -1,4 +1,4 @@
-import { createLogger } from '@foyer/api/logging/logger';
+import { createLogger } from '@foyer/api/platform/logging/logger';
 import { createDoor, createResident, createTestCommunity } from '@foyer/api/test/factories';
 import { createPairingCode, tapDoor } from '@foyer/api/test/fake-door-controller';
 import type { TestApi } from '@foyer/api/test/test-api';

@@ -1,6 +1,6 @@
-import type { Executor } from '../database/database';
-import { isAnyOf } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import type { Executor } from '#platform/database/database';
+import { isAnyOf } from '#platform/database/placeholders';
+import { prepareQuery } from '#platform/database/prepare-query';
 import { photos } from './photos.tables';
 
 const expireUploadsQuery = prepareQuery('expire_photo_uploads', (orm) =>

@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
-import { type JobDefinition, JobsService } from '../jobs/jobs.service';
-import { UsersService } from '../users/users.service';
+import { UsersService } from '#identity/users/users.service';
+import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import { expireUploads } from './photo-erasure.repository';
 import { PhotosService } from './photos.service';
 

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_MEGABYTES } from '@foyer/contracts/photos';
-import { createFileReader } from '../http/file-upload';
+import { createFileReader } from '#platform/http/file-upload';
 
 export const readPhotoUpload = createFileReader({
   maxBytes: MAX_PHOTO_MEGABYTES * 1024 * 1024,

@@ -1,11 +1,11 @@
 import { type Photo, photoSchema } from '@foyer/contracts/photos';
 import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
-import { Endpoint } from '../http/endpoint.decorator';
-import { ApiFileBody } from '../http/file-upload';
-import type { MemberPrincipal } from '../principals/principals';
-import { Principal } from '../principals/request.decorators';
-import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { ApiFileBody } from '#platform/http/file-upload';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { readPhotoUpload } from './photo-upload';
 import { PhotosService } from './photos.service';
 

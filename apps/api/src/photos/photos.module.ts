@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { FilesModule } from '../files/files.module';
-import { UsersModule } from '../users/users.module';
+import { UsersModule } from '#identity/users/users.module';
+import { FilesModule } from '#platform/files/files.module';
 import { PhotoErasureService } from './photo-erasure.service';
 import { PhotosController } from './photos.controller';
 import { PhotosService } from './photos.service';

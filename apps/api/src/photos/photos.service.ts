@@ -3,12 +3,12 @@ import { idSchema } from '@foyer/contracts/common';
 import type { Photo } from '@foyer/contracts/photos';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
-import { Clock } from '../adapters/clock';
-import { Database, type Transaction } from '../database/database';
-import { FilesService } from '../files/files.service';
-import { SignedUrlsService } from '../files/signed-urls.service';
-import { createNotFoundError } from '../http/api-error';
-import { JobsService } from '../jobs/jobs.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { FilesService } from '#platform/files/files.service';
+import { SignedUrlsService } from '#platform/files/signed-urls.service';
+import { createNotFoundError } from '#platform/http/api-error';
+import { JobsService } from '#platform/jobs/jobs.service';
 import { encodePhoto } from './encode-photo';
 import * as repository from './photos.repository';
 

@@ -1,6 +1,6 @@
 import { isNotNull } from 'drizzle-orm';
 import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { INSTANT } from '../database/columns';
+import { INSTANT } from '#platform/database/columns';
 
 export const photos = pgTable(
   'photos',

@@ -2,7 +2,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
-import { createLogger } from '../../src/logging/logger';
+import { createLogger } from '#platform/logging/logger';
 import { migrateDatabase } from '../../src/migrate-database';
 import { readAllTables } from '../support/database-search';
 import { createTestDatabase } from '../support/databases';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DeviceAlertsService } from '../../src/device-alerts/device-alerts.service';
+import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { createOnlineDoor, createPairingCode, tapDoor } from '../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../support/key-factories';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { execa } from 'execa';
 import { Client } from 'pg';
 import { afterAll } from 'vitest';
-import { createLogger } from '../../src/logging/logger';
+import { createLogger } from '#platform/logging/logger';
 import { migrateDatabase } from '../../src/migrate-database';
 import { readAllTables } from '../support/database-search';
 import { createTestDatabase } from '../support/databases';

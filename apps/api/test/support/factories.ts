@@ -3,12 +3,12 @@ import type { Community, CommunityDetails } from '@foyer/contracts/communities';
 import type { CreateDoorInput, Door } from '@foyer/contracts/doors';
 import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
 import type { Role } from '@foyer/contracts/users';
-import { SessionsService } from '../../src/auth/sessions.service';
-import { CommunitiesService } from '../../src/communities/communities.service';
-import { DoorsService } from '../../src/doors/doors.service';
-import { MembershipsService } from '../../src/memberships/memberships.service';
-import { UnitsService } from '../../src/units/units.service';
-import { UsersService } from '../../src/users/users.service';
+import { DoorsService } from '#access/doors/doors.service';
+import { SessionsService } from '#identity/auth/sessions.service';
+import { CommunitiesService } from '#identity/communities/communities.service';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { UnitsService } from '#identity/units/units.service';
+import { UsersService } from '#identity/users/users.service';
 import type { TestApi } from './test-api';
 import { TestClient } from './test-client';
 

@@ -1,6 +1,6 @@
-import type { Clock } from '../../src/adapters/clock';
-import type { Mailer, MailMessage } from '../../src/adapters/mailer';
-import type { SmsGateway, SmsMessage } from '../../src/adapters/sms-gateway';
+import type { Clock } from '#platform/adapters/clock';
+import type { Mailer, MailMessage } from '#platform/adapters/mailer';
+import type { SmsGateway, SmsMessage } from '#platform/adapters/sms-gateway';
 
 /** Follows system time until setTime or advanceBy freezes it. */
 export class FakeClock implements Clock {

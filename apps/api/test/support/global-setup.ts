@@ -1,4 +1,4 @@
-import { createLogger } from '../../src/logging/logger';
+import { createLogger } from '#platform/logging/logger';
 import { migrateDatabase } from '../../src/migrate-database';
 import { createTestDatabase } from './databases';
 

@@ -1,13 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Adapters } from '../../src/adapters/adapters';
-import { createProductionAdapters } from '../../src/adapters/create-production-adapters';
-import { parseConfig } from '../../src/config/config';
+import type { Adapters } from '#platform/adapters/adapters';
+import { createProductionAdapters } from '#platform/adapters/create-production-adapters';
+import { parseConfig } from '#platform/config/config';
+import { Database } from '#platform/database/database';
+import { JobsService } from '#platform/jobs/jobs.service';
+import { createLogger } from '#platform/logging/logger';
 import { createApp } from '../../src/create-app';
-import { Database } from '../../src/database/database';
-import { JobsService } from '../../src/jobs/jobs.service';
-import { createLogger } from '../../src/logging/logger';
 import { FakeClock, FakeOutbox } from './fake-adapters';
 import { TestClient } from './test-client';
 

@@ -1,4 +1,4 @@
-import type { Executor } from '@foyer/api/database/database';
+import type { Executor } from '@foyer/api/platform/database/database';
 import { sql } from 'drizzle-orm';
 import { boolean, jsonb, pgSchema, uuid } from 'drizzle-orm/pg-core';
 import type { Shortcut } from '../seed/seed-context';

@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
-import { createLogger } from '@foyer/api/logging/logger';
 import { migrateDatabase } from '@foyer/api/migrate-database';
+import { createLogger } from '@foyer/api/platform/logging/logger';
 import { type ApiSettings, createDevConfig, getDatabaseDirectory } from '../api-config';
 import { FEATURE_SEEDS } from '../seed/feature-seeds';
 import { runSeed } from '../seed/run-seed';

@@ -1,7 +1,7 @@
-import type { Executor } from '@foyer/api/database/database';
-import { doorControllers } from '@foyer/api/door-controllers/door-controllers.tables';
-import { doors, isDoorInService } from '@foyer/api/doors/doors.tables';
-import { pairingCodes } from '@foyer/api/pairing/pairing.tables';
+import { doorControllers } from '@foyer/api/access/door-controllers/door-controllers.tables';
+import { doors, isDoorInService } from '@foyer/api/access/doors/doors.tables';
+import { pairingCodes } from '@foyer/api/access/pairing/pairing.tables';
+import type { Executor } from '@foyer/api/platform/database/database';
 import type { DevicePresence } from '@foyer/contracts/device-presence';
 import { and, eq, gt } from 'drizzle-orm';
 import { simulatedControllers } from '../database/dev-schema';

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Database } from '@foyer/api/database/database';
-import { DoorControllersService } from '@foyer/api/door-controllers/door-controllers.service';
+import { DoorControllersService } from '@foyer/api/access/door-controllers/door-controllers.service';
+import { Database } from '@foyer/api/platform/database/database';
 import type { RunningApi } from '@foyer/api/start-api';
 import { type ControllerHandle, startController } from '@foyer/door-controller/start-controller';
 import { readPairing } from '@foyer/door-controller/state/pairing-file';

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import {
   AccessEventsService,
   getDenialColumns,
-} from '@foyer/api/access-events/access-events.service';
-import type { AccessEventRow } from '@foyer/api/access-events/access-events.tables';
-import { Database } from '@foyer/api/database/database';
-import { DOOR_NOT_ALLOWED } from '@foyer/api/unlock/unlock-request';
+} from '@foyer/api/access/access-events/access-events.service';
+import type { AccessEventRow } from '@foyer/api/access/access-events/access-events.tables';
+import { DOOR_NOT_ALLOWED } from '@foyer/api/access/unlock/unlock-request';
+import { Database } from '@foyer/api/platform/database/database';
 import type { Door } from '@foyer/contracts/doors';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';

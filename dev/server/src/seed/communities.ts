@@ -1,5 +1,5 @@
-import { CommunitiesService } from '@foyer/api/communities/communities.service';
-import { Database } from '@foyer/api/database/database';
+import { CommunitiesService } from '@foyer/api/identity/communities/communities.service';
+import { Database } from '@foyer/api/platform/database/database';
 import type { Community } from '@foyer/contracts/communities';
 import { createDevSchema, seeds } from '../database/dev-schema';
 import type { ApiApp } from './seed-context';

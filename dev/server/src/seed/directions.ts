@@ -1,4 +1,4 @@
-import { CommunityMapService } from '@foyer/api/directions/community-map.service';
+import { CommunityMapService } from '@foyer/api/access/directions/community-map.service';
 import type { SeedContext } from './seed-context';
 
 const MAIN_ENTRANCE = { lat: 37.81218, lng: -122.25578 };

@@ -1,4 +1,4 @@
-import { DoorsService } from '@foyer/api/doors/doors.service';
+import { DoorsService } from '@foyer/api/access/doors/doors.service';
 import type { ApiApp, SeededDoors } from './seed-context';
 
 export async function seedDoors(app: ApiApp, communityId: string): Promise<SeededDoors> {

@@ -1,6 +1,6 @@
-import { EventCheckInsService } from '@foyer/api/event-check-ins/event-check-ins.service';
-import { NoticeFanOutService } from '@foyer/api/notices/notice-fan-out.service';
-import { NoticesService } from '@foyer/api/notices/notices.service';
+import { EventCheckInsService } from '@foyer/api/resident-services/event-check-ins/event-check-ins.service';
+import { NoticeFanOutService } from '@foyer/api/resident-services/notices/notice-fan-out.service';
+import { NoticesService } from '@foyer/api/resident-services/notices/notices.service';
 import { startOfHour } from 'date-fns/startOfHour';
 import { subDays } from 'date-fns/subDays';
 import type { SeedContext } from './seed-context';

@@ -1,5 +1,5 @@
-import { ExpectedResidentsService } from '@foyer/api/expected-residents/expected-residents.service';
-import { HouseholdRequestsService } from '@foyer/api/household-requests/household-requests.service';
+import { ExpectedResidentsService } from '@foyer/api/occupancy/expected-residents/expected-residents.service';
+import { HouseholdRequestsService } from '@foyer/api/occupancy/household-requests/household-requests.service';
 import type { ExpectedResidentInput } from '@foyer/contracts/households';
 import type { SeedContext } from './seed-context';
 import { getUnit } from './units';

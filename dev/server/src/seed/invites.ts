@@ -1,4 +1,4 @@
-import { InvitesService } from '@foyer/api/invites/invites.service';
+import { InvitesService } from '@foyer/api/occupancy/invites/invites.service';
 import type { SeedContext } from './seed-context';
 import { getUnit } from './units';
 

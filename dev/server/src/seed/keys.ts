@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { AccessEventsService } from '@foyer/api/access-events/access-events.service';
-import type { AccessEventRow } from '@foyer/api/access-events/access-events.tables';
-import { Database } from '@foyer/api/database/database';
-import { DoorsService } from '@foyer/api/doors/doors.service';
-import { KeysService } from '@foyer/api/keys/keys.service';
-import { createAccessEventRow } from '@foyer/api/unlock/unlock-request';
+import { AccessEventsService } from '@foyer/api/access/access-events/access-events.service';
+import type { AccessEventRow } from '@foyer/api/access/access-events/access-events.tables';
+import { DoorsService } from '@foyer/api/access/doors/doors.service';
+import { KeysService } from '@foyer/api/access/keys/keys.service';
+import { createAccessEventRow } from '@foyer/api/access/unlock/unlock-request';
+import { Database } from '@foyer/api/platform/database/database';
 import type { Door } from '@foyer/contracts/doors';
 import { formatPin } from '@foyer/contracts/key-pin';
 import type { SharedKey } from '@foyer/contracts/keys';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Database } from '@foyer/api/database/database';
-import { MembershipsService } from '@foyer/api/memberships/memberships.service';
-import type { MemberPrincipal } from '@foyer/api/principals/principals';
-import { parseIdentifier } from '@foyer/api/users/identifier';
-import { UsersService } from '@foyer/api/users/users.service';
+import { MembershipsService } from '@foyer/api/identity/memberships/memberships.service';
+import { parseIdentifier } from '@foyer/api/identity/users/identifier';
+import { UsersService } from '@foyer/api/identity/users/users.service';
+import { Database } from '@foyer/api/platform/database/database';
+import type { MemberPrincipal } from '@foyer/api/platform/principals/principals';
 import type { Unit } from '@foyer/contracts/units';
 import type { ApiApp, SeededMembers, SeededResident } from './seed-context';
 import { TEST_LOGINS, type TestLogin } from './test-logins';

@@ -1,5 +1,5 @@
-import { NoticeFanOutService } from '@foyer/api/notices/notice-fan-out.service';
-import { NoticesService } from '@foyer/api/notices/notices.service';
+import { NoticeFanOutService } from '@foyer/api/resident-services/notices/notice-fan-out.service';
+import { NoticesService } from '@foyer/api/resident-services/notices/notices.service';
 import type { CreateNoticeInput } from '@foyer/contracts/notices';
 import { toZonedDate } from '@foyer/contracts/time-format';
 import { addDays } from 'date-fns/addDays';

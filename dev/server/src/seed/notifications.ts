@@ -1,4 +1,4 @@
-import { InboxService } from '@foyer/api/notifications/inbox.service';
+import { InboxService } from '@foyer/api/messaging/notifications/inbox.service';
 import { MAX_PAGE_SIZE } from '@foyer/contracts/common';
 import type { SeedContext } from './seed-context';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { CouponsService } from '@foyer/api/coupons/coupons.service';
-import { AdjustmentsService } from '@foyer/api/points/adjustments.service';
-import { RedemptionsService } from '@foyer/api/rewards/redemptions.service';
-import { RewardsService } from '@foyer/api/rewards/rewards.service';
+import { CouponsService } from '@foyer/api/resident-services/coupons/coupons.service';
+import { AdjustmentsService } from '@foyer/api/resident-services/points/adjustments.service';
+import { RedemptionsService } from '@foyer/api/resident-services/rewards/redemptions.service';
+import { RewardsService } from '@foyer/api/resident-services/rewards/rewards.service';
 import type { CreateCouponInput } from '@foyer/contracts/coupons';
 import type { CreateRewardInput } from '@foyer/contracts/rewards';
 import { toZonedDate } from '@foyer/contracts/time-format';

@@ -1,7 +1,7 @@
-import { createProductionAdapters } from '@foyer/api/adapters/create-production-adapters';
-import type { Config } from '@foyer/api/config/config';
 import { createApp } from '@foyer/api/create-app';
-import { Database } from '@foyer/api/database/database';
+import { createProductionAdapters } from '@foyer/api/platform/adapters/create-production-adapters';
+import type { Config } from '@foyer/api/platform/config/config';
+import { Database } from '@foyer/api/platform/database/database';
 import { FakeClock, FakeOutbox } from '@foyer/api/test/fake-adapters';
 import { seeds } from '../database/dev-schema';
 import { seedCommunity } from './communities';

@@ -1,4 +1,4 @@
-import type { MemberPrincipal } from '@foyer/api/principals/principals';
+import type { MemberPrincipal } from '@foyer/api/platform/principals/principals';
 import type { RunningApi } from '@foyer/api/start-api';
 import type { FakeClock } from '@foyer/api/test/fake-adapters';
 import type { Community } from '@foyer/contracts/communities';

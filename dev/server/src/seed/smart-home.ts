@@ -1,4 +1,4 @@
-import { CommunitiesService } from '@foyer/api/communities/communities.service';
+import { CommunitiesService } from '@foyer/api/identity/communities/communities.service';
 import type { SeedContext } from './seed-context';
 
 export async function seedSmartHome({ app, community }: SeedContext): Promise<void> {

@@ -1,6 +1,6 @@
 import { PhotosService } from '@foyer/api/photos/photos.service';
-import { TicketCommentsService } from '@foyer/api/tickets/ticket-comments.service';
-import { TicketsService } from '@foyer/api/tickets/tickets.service';
+import { TicketCommentsService } from '@foyer/api/resident-services/tickets/ticket-comments.service';
+import { TicketsService } from '@foyer/api/resident-services/tickets/tickets.service';
 import type { TicketState } from '@foyer/contracts/ticket-states';
 import type { TicketCategory } from '@foyer/contracts/tickets';
 import { subHours } from 'date-fns/subHours';

@@ -1,4 +1,4 @@
-import { UnitsService } from '@foyer/api/units/units.service';
+import { UnitsService } from '@foyer/api/identity/units/units.service';
 import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
 import type { ApiApp } from './seed-context';
 

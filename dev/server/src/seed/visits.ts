@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { Database } from '@foyer/api/database/database';
-import { KioskDevicesService } from '@foyer/api/kiosks/kiosk-devices.service';
-import { KiosksService } from '@foyer/api/kiosks/kiosks.service';
-import { MembershipsService } from '@foyer/api/memberships/memberships.service';
+import { KioskDevicesService } from '@foyer/api/access/kiosks/kiosk-devices.service';
+import { KiosksService } from '@foyer/api/access/kiosks/kiosks.service';
+import { MembershipsService } from '@foyer/api/identity/memberships/memberships.service';
+import { visitRecipients, visits } from '@foyer/api/intercom/visits/visits.tables';
 import { PhotosService } from '@foyer/api/photos/photos.service';
-import { visitRecipients, visits } from '@foyer/api/visits/visits.tables';
+import { Database } from '@foyer/api/platform/database/database';
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { normalizeOneTimeCode } from '@foyer/contracts/one-time-codes';

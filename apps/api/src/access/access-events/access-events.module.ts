@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { CommunitiesModule } from '#identity/communities/communities.module';
+import { AccessEventsService } from './access-events.service';
+import { AccessLogController } from './access-log.controller';
+import { AccessLogService } from './access-log.service';
+
+@Module({
+  imports: [CommunitiesModule],
+  controllers: [AccessLogController],
+  providers: [AccessEventsService, AccessLogService],
+  exports: [AccessEventsService],
+})
+export class AccessEventsModule {}

@@ -1,0 +1,66 @@
+import { ACCESS_METHODS, ACCESS_RESULTS, RELAY_STATUSES } from '@foyer/contracts/access-events';
+import { isNotNull, sql } from 'drizzle-orm';
+import { boolean, index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INSTANT } from '#platform/database/columns';
+import { doors } from '../doors/doors.tables';
+
+export const accessMethodEnum = pgEnum('access_method', ACCESS_METHODS);
+export const accessResultEnum = pgEnum('access_result', ACCESS_RESULTS);
+export const relayStatusEnum = pgEnum('relay_status', RELAY_STATUSES);
+
+/** Only doorId is a foreign key: the log outlives the controllers, keys and visits that it names. */
+export const accessEvents = pgTable(
+  'access_events',
+  {
+    id: uuid().primaryKey(),
+    requestId: uuid().notNull().unique('access_events_request_id_unique'),
+    communityId: uuid().notNull(),
+    doorId: uuid()
+      .notNull()
+      .references(() => doors.id),
+    /** The controller that was sent the command. null when no command was sent. */
+    controllerId: uuid(),
+    /** The user who acted. null for a key holder. */
+    userId: uuid(),
+    /** The membership whose rights were used: the user's own, or that of a key's issuer. */
+    membershipId: uuid(),
+    unitId: uuid(),
+    keyId: uuid(),
+    visitId: uuid(),
+    method: accessMethodEnum().notNull(),
+    result: accessResultEnum().notNull(),
+    reason: text(),
+    /** The sentence that accompanied `reason`, returned again when requestId is repeated. */
+    reasonText: text(),
+    relayStatus: relayStatusEnum().notNull(),
+    /** Whether relayStatus came from the controller. */
+    isReported: boolean().notNull(),
+    at: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    index('access_events_community_index').on(table.communityId, table.at, table.id),
+    // Without communityId in front, the planner takes it and the filter as independent conditions,
+    // expects one row, and sorts all of the door's or unit's events.
+    index('access_events_door_index').on(table.communityId, table.doorId, table.at, table.id),
+    index('access_events_unit_index').on(table.communityId, table.unitId, table.at, table.id),
+    index('access_events_method_index').on(table.communityId, table.method, table.at, table.id),
+    index('access_events_denied_index')
+      .on(table.communityId, table.at, table.id)
+      .where(sql`${table.result} = 'denied'`),
+    index('access_events_key_index')
+      .on(table.keyId, table.at, table.id)
+      .where(isNotNull(table.keyId)),
+    // Lets the entries per day be counted from the index alone.
+    index('access_events_pulsed_index')
+      .on(table.communityId, table.at)
+      .where(sql`${table.relayStatus} = 'pulsed'`),
+    index('access_events_membership_index')
+      .on(table.membershipId, table.at, table.id)
+      .where(sql`${table.relayStatus} = 'pulsed'`),
+    index('access_events_unreported_index')
+      .on(table.controllerId)
+      .where(sql`${table.relayStatus} = 'unconfirmed' and not ${table.isReported}`),
+  ],
+);
+
+export type AccessEventRow = typeof accessEvents.$inferSelect;

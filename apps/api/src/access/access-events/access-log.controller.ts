@@ -1,0 +1,63 @@
+import { pipeline } from 'node:stream/promises';
+import {
+  type AccessLogEntry,
+  type AccessLogFilter,
+  type AccessLogOptions,
+  type AccessLogQuery,
+  accessLogEntrySchema,
+  accessLogFilterSchema,
+  accessLogOptionsSchema,
+  accessLogQuerySchema,
+} from '@foyer/contracts/access-events';
+import { createPageSchema, type Page } from '@foyer/contracts/common';
+import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
+import type { Response } from 'express';
+import { ignoreClientDisconnect } from '#platform/http/client-disconnect';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { AccessLogService } from './access-log.service';
+
+@Controller('communities/:communityId/access-events')
+export class AccessLogController {
+  constructor(private readonly accessLog: AccessLogService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List access events, newest first',
+    response: createPageSchema(accessLogEntrySchema),
+  })
+  listAccessLog(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: accessLogQuerySchema }) query: AccessLogQuery,
+  ): Promise<Page<AccessLogEntry>> {
+    return this.accessLog.listEntries(manager.communityId, query);
+  }
+
+  @Get('filter-options')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List the units and the doors, retired ones included, that events can be filtered by',
+    response: accessLogOptionsSchema,
+  })
+  getFilterOptions(@Principal() manager: MemberPrincipal): Promise<AccessLogOptions> {
+    return this.accessLog.getFilterOptions(manager.communityId);
+  }
+
+  @Get('export')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Download every matching access event as CSV, newest first',
+    status: HttpStatus.OK,
+  })
+  async exportAccessLog(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: accessLogFilterSchema }) filter: AccessLogFilter,
+    @Res() response: Response,
+  ): Promise<void> {
+    const { fileName, chunks } = await this.accessLog.createExport(manager.communityId, filter);
+    response.attachment(fileName);
+    await pipeline(chunks, response).catch(ignoreClientDisconnect);
+  }
+}

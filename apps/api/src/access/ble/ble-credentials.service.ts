@@ -1,0 +1,104 @@
+import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
+import type { BleCredential } from '@foyer/contracts/ble';
+import { canOpenDoor } from '@foyer/contracts/door-access';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { SessionsService } from '#identity/auth/sessions.service';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { UnitsService } from '#identity/units/units.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { JobsService } from '#platform/jobs/jobs.service';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { ControllerSockets } from '../door-controllers/controller-sockets';
+import { DoorsService } from '../doors/doors.service';
+import { deleteExpiredRevocations, upsertRevocations } from './ble-controllers.repository';
+import type { GrantedDoor, GrantScope } from './ble-grants.repository';
+import * as repository from './ble-grants.repository';
+import { CredentialSigner } from './credential-signer';
+
+function isAccessAllowed({ isActive, member, policy }: GrantedDoor): boolean {
+  return isActive && canOpenDoor(member, policy);
+}
+
+/** Issues credentials, and revokes those whose holder loses access. */
+@Injectable()
+export class BleCredentialsService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly controllerSockets: ControllerSockets,
+    private readonly doors: DoorsService,
+    private readonly jobs: JobsService,
+    private readonly memberships: MembershipsService,
+    private readonly sessions: SessionsService,
+    private readonly signer: CredentialSigner,
+    private readonly units: UnitsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.sessions.sessionRevoked.addHandler((transaction, { sessionId }) =>
+      this.recheckCredentials(transaction, { sessionId }),
+    );
+    this.memberships.membershipEnded.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, membershipId: id }),
+    );
+    this.memberships.managerDemoted.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, membershipId: id }),
+    );
+    this.units.buildingChanged.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, unitId: id }),
+    );
+    this.doors.doorUpdated.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, doorId: id }),
+    );
+    this.jobs.registerSchedule('delete_expired_ble_grants', '25 3 * * *', async () => {
+      await repository.deleteExpiredGrants(this.database, this.clock.getNow());
+      await deleteExpiredRevocations(this.database, this.clock.getNow());
+    });
+  }
+
+  async issueCredentials(member: MemberPrincipal, publicKey: string): Promise<BleCredential[]> {
+    const { sessionId, membershipId } = member;
+    const now = this.clock.getNow();
+    const expiresAt = addMilliseconds(now, CREDENTIAL_LIFETIME_MS);
+    const doorIds = (await this.doors.listAllowedDoors(member)).map((door) => door.id);
+    await repository.upsertGrant(this.database, { ...member, doorIds, expiresAt });
+
+    // Access is read again after the write. A concurrent change has either committed by now, or
+    // its recheckCredentials will find the grant and revoke it.
+    const grantedDoors = await repository.selectDoorsOfGrant(this.database, member, now);
+    const phonePublicKey = Buffer.from(publicKey, 'base64');
+    const claims = { sessionId, membershipId, phonePublicKey, expiresAtMs: expiresAt.getTime() };
+    return Promise.all(
+      grantedDoors
+        .filter(isAccessAllowed)
+        .map(async ({ grantId, serialNumber, doorId, beacon }) => ({
+          doorId,
+          beacon,
+          credential: await this.signer.signCredential({
+            grantId,
+            serialNumber,
+            doorId,
+            ...claims,
+          }),
+        })),
+    );
+  }
+
+  /** Revokes every credential in `scope` that would not be issued after `transaction`'s change. */
+  private async recheckCredentials(transaction: Transaction, scope: GrantScope): Promise<void> {
+    await repository.lockGrants(transaction, scope);
+    const grantedDoors = await repository.selectDoorsInScope(
+      transaction,
+      scope,
+      this.clock.getNow(),
+    );
+    const revocations = grantedDoors.filter((grantedDoor) => !isAccessAllowed(grantedDoor));
+    if (revocations.length === 0) return;
+
+    await upsertRevocations(transaction, revocations);
+    const doorIds = new Set(revocations.map(({ doorId }) => doorId));
+    transaction.onCommit(() => this.controllerSockets.requestBleSync([...doorIds]));
+  }
+}

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { AlertMailService } from './alert-mail.service';
+import { DeviceAlertsService } from './device-alerts.service';
+
+@Module({ imports: [NotificationsModule], providers: [AlertMailService, DeviceAlertsService] })
+export class DeviceAlertsModule {}

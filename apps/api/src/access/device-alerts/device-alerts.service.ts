@@ -1,0 +1,95 @@
+import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import { subMinutes } from 'date-fns/subMinutes';
+import * as z from 'zod';
+import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
+import { AlertMailService, type AlertText } from './alert-mail.service';
+import type { Outage } from './device-alerts.repository';
+import * as repository from './device-alerts.repository';
+
+/** Cron's resolution is one minute, so each occurrence enqueues several checks. */
+const CHECK_DELAYS_MS = [0, 20_000, 40_000];
+
+/** A longer gap between two checks means that no API process was running. */
+const MAX_CHECK_GAP_MS = 60_000;
+
+const CHECK_DEVICES_JOB: JobDefinition<object> = {
+  name: 'check_devices',
+  payloadSchema: z.object({}),
+  maxAttempts: 3,
+};
+
+function getAlertText({ targetKind, name }: Outage): AlertText {
+  if (targetKind === 'kiosk') {
+    return {
+      title: `Kiosk offline: ${name}`,
+      body: 'Visitors can’t call from it. Check the tablet’s power and network, and that the kiosk page is open.',
+    };
+  }
+  return {
+    title: `Door offline: ${name}`,
+    body: 'It can’t be opened over the internet. Check its controller’s power and network.',
+  };
+}
+
+/** Notifies managers once per outage of a paired door controller or kiosk. */
+@Injectable()
+export class DeviceAlertsService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly alertMail: AlertMailService,
+    private readonly jobs: JobsService,
+    private readonly notifications: NotificationsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerHandler(CHECK_DEVICES_JOB, () => this.checkDevices());
+    this.jobs.registerSchedule('enqueue_device_checks', '* * * * *', async () => {
+      for (const delayMs of CHECK_DELAYS_MS) {
+        await this.jobs.enqueueJob(this.database, CHECK_DEVICES_JOB, {}, { delayMs });
+      }
+    });
+  }
+
+  checkDevices(): Promise<void> {
+    const now = this.clock.getNow();
+    const offlineCutoff = subMinutes(now, OFFLINE_ALERT_DELAY_MINUTES);
+    const downtimeCutoff = subMilliseconds(now, MAX_CHECK_GAP_MS);
+    return this.database.runTransaction(async (transaction) => {
+      const uptimeStartedAt = await repository.recordCheck(transaction, now, downtimeCutoff);
+      // No heartbeat is recorded while the API is down, so only its uptime counts as an outage.
+      if (uptimeStartedAt > offlineCutoff) return;
+
+      const outages = await repository.selectUnreportedOutages(transaction, offlineCutoff);
+      for (const communityId of new Set(outages.map((outage) => outage.communityId))) {
+        const communityOutages = outages.filter((outage) => outage.communityId === communityId);
+        await this.reportOutages(transaction, communityId, communityOutages);
+      }
+    });
+  }
+
+  private async reportOutages(
+    transaction: Transaction,
+    communityId: string,
+    outages: Outage[],
+  ): Promise<void> {
+    for (const outage of outages) {
+      await repository.upsertAlert(transaction, outage);
+      await this.notifications.notifyMembers(
+        transaction,
+        { communityId, role: 'manager' },
+        {
+          type: 'device_offline',
+          subject: { kind: 'door', id: outage.doorId },
+          ...getAlertText(outage),
+        },
+      );
+    }
+    await this.alertMail.enqueueMail(transaction, communityId, outages.map(getAlertText));
+  }
+}

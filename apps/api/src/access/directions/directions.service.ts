@@ -1,0 +1,45 @@
+import type { Directions, UpdateDirectionsInput } from '@foyer/contracts/directions';
+import { canOpenDoor, type DoorAccessSubject } from '@foyer/contracts/door-access';
+import { Injectable } from '@nestjs/common';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { UnitsService } from '#identity/units/units.service';
+import { Database } from '#platform/database/database';
+import { getUnitId } from '#platform/principals/member-requirements';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { createDirections } from './create-directions';
+import { selectUnitSite, type UnitSite } from './directions.repository';
+
+interface SiteMember extends DoorAccessSubject {
+  unitId: string | null;
+}
+
+@Injectable()
+export class DirectionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly memberships: MembershipsService,
+    private readonly units: UnitsService,
+  ) {}
+
+  /** The site of the member's unit, with only the doors that the member may open. */
+  async getMemberSite(member: SiteMember): Promise<UnitSite> {
+    const site = await selectUnitSite(this.database, getUnitId(member));
+    return { ...site, doors: site.doors.filter((door) => canOpenDoor(member, door)) };
+  }
+
+  async getDirections(member: SiteMember): Promise<Directions> {
+    return createDirections(await this.getMemberSite(member));
+  }
+
+  async updateDirections(
+    member: MemberPrincipal,
+    input: UpdateDirectionsInput,
+  ): Promise<Directions> {
+    const author = { ...member, unitId: getUnitId(member) };
+    await this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsMember(transaction, member);
+      await this.units.saveResidentDirections(transaction, author, input.directionsText);
+    });
+    return this.getDirections(member);
+  }
+}

@@ -1,0 +1,117 @@
+import type {
+  ControllerHeartbeat,
+  ControllerPairing,
+  HeartbeatReply,
+} from '@foyer/contracts/door-controllers';
+import type { PairingCode } from '@foyer/contracts/pairing';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { min } from 'date-fns/min';
+import type { Logger } from 'pino';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { createUnauthenticatedError } from '#platform/http/api-error';
+import { LOGGER } from '#platform/logging/logger';
+import { createToken, hashToken } from '#platform/secrets/tokens';
+import { AccessEventsService } from '../access-events/access-events.service';
+import { DoorsService } from '../doors/doors.service';
+import { PairingService } from '../pairing/pairing.service';
+import { type ControllerPrincipal, ControllerSockets } from './controller-sockets';
+import * as repository from './door-controllers.repository';
+
+const UNPAIRED_REASON = 'This controller is not paired with a door';
+
+@Injectable()
+export class DoorControllersService implements OnModuleInit {
+  constructor(
+    @Inject(LOGGER) private readonly logger: Logger,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly accessEvents: AccessEventsService,
+    private readonly controllerSockets: ControllerSockets,
+    private readonly doors: DoorsService,
+    private readonly pairing: PairingService,
+  ) {}
+
+  onModuleInit(): void {
+    this.doors.doorUpdated.addHandler(async (transaction, door) => {
+      if (door.retiredAt) await this.removeController(transaction, door.id);
+    });
+  }
+
+  async createPairingCode(communityId: string, doorId: string): Promise<PairingCode> {
+    const door = await this.doors.getDoor(communityId, doorId);
+    return this.pairing.createCode({ targetKind: 'door', targetId: door.id, communityId });
+  }
+
+  pairController(pairingCode: string, ipAddress: string): Promise<ControllerPairing> {
+    return this.pairing.redeemCode(
+      { targetKind: 'door', pairingCode, ipAddress },
+      {
+        lockTarget: (transaction, { communityId, targetId }) =>
+          this.doors.lockDoorInService(transaction, communityId, targetId),
+        replaceDevice: (transaction, doorId) => this.replaceController(transaction, doorId),
+      },
+    );
+  }
+
+  async unpairController(communityId: string, doorId: string): Promise<void> {
+    const door = await this.doors.getDoor(communityId, doorId);
+    await this.database.runTransaction((transaction) =>
+      this.removeController(transaction, door.id),
+    );
+  }
+
+  async authenticateToken(token: string): Promise<ControllerPrincipal> {
+    const controller = await repository.findControllerByToken(this.database, hashToken(token));
+    if (!controller) throw createUnauthenticatedError(UNPAIRED_REASON);
+    return controller;
+  }
+
+  async recordHeartbeat(
+    controllerId: string,
+    socketId: string,
+    { reportedThrough }: ControllerHeartbeat,
+  ): Promise<HeartbeatReply> {
+    const now = this.clock.getNow();
+    const isPaired = await repository.updatePresence(this.database, {
+      deviceId: controllerId,
+      socketId,
+      now,
+    });
+    if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
+    if (reportedThrough) {
+      // The next heartbeat retries. Refusing this one would take the door offline.
+      await this.accessEvents
+        .settleLostCommands(controllerId, min([reportedThrough, now]))
+        .catch((error: unknown) =>
+          this.logger.error({ error, controllerId }, 'Lost commands were not settled'),
+        );
+    }
+    return { serverTime: now.toISOString() };
+  }
+
+  recordDisconnect(controllerId: string, socketId: string): Promise<void> {
+    return repository.clearPresence(this.database, controllerId, socketId);
+  }
+
+  private async replaceController(
+    transaction: Transaction,
+    doorId: string,
+  ): Promise<ControllerPairing> {
+    await this.removeController(transaction, doorId);
+    const token = createToken();
+    const controllerId = await repository.insertController(transaction, {
+      doorId,
+      tokenHash: hashToken(token),
+      pairedAt: this.clock.getNow(),
+    });
+    return { controllerId, doorId, token };
+  }
+
+  private async removeController(transaction: Transaction, doorId: string): Promise<void> {
+    const controllerId = await repository.deleteController(transaction, doorId);
+    if (controllerId) {
+      transaction.onCommit(() => this.controllerSockets.disconnectController(controllerId));
+    }
+  }
+}

@@ -1,0 +1,37 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import { type CommunityKey, communityKeySchema } from '@foyer/contracts/keys';
+import { Controller, Get, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { KeysService } from './keys.service';
+
+@Controller('communities/:communityId/active-keys')
+export class CommunityKeysController {
+  constructor(private readonly keys: KeysService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List the community’s active and scheduled keys, without their links',
+    response: createPageSchema(communityKeySchema),
+  })
+  listKeys(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<CommunityKey>> {
+    return this.keys.listCommunityKeys(manager.communityId, query);
+  }
+
+  @Post(':keyId/revoke')
+  @Endpoint({ principal: 'manager', summary: 'Revoke any resident’s key' })
+  revokeKey(@Principal() manager: MemberPrincipal, @IdParam('keyId') keyId: string): Promise<void> {
+    return this.keys.revokeCommunityKey(manager.communityId, keyId);
+  }
+}

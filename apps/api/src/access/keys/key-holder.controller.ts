@@ -1,0 +1,43 @@
+import { type AccessEvent, accessEventSchema } from '@foyer/contracts/access-events';
+import { type IdempotentRequest, idempotentRequestSchema } from '@foyer/contracts/common';
+import { type GuestKey, guestKeySchema } from '@foyer/contracts/keys';
+import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import { Principal, ReceivedAt } from '#platform/principals/request.decorators';
+import type { KeyHolderPrincipal } from './key-holder.repository';
+import { KeyHolderService } from './key-holder.service';
+import { KeyUnlockService } from './key-unlock.service';
+
+@Controller('key')
+export class KeyHolderController {
+  constructor(
+    private readonly keyHolders: KeyHolderService,
+    private readonly keyUnlock: KeyUnlockService,
+  ) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'key_holder',
+    summary: 'Read the key whose token is the bearer; changes nothing',
+    response: guestKeySchema,
+  })
+  getGuestKey(@Principal() holder: KeyHolderPrincipal): Promise<GuestKey> {
+    return this.keyHolders.getGuestKey(holder);
+  }
+
+  @Post('doors/:doorId/unlock')
+  @Endpoint({
+    principal: 'key_holder',
+    summary: 'Open a door with a shared key; succeeds only if its relay pulsed',
+    response: accessEventSchema,
+  })
+  unlockDoor(
+    @Principal() holder: KeyHolderPrincipal,
+    @IdParam('doorId') doorId: string,
+    @Body({ schema: idempotentRequestSchema }) { requestId }: IdempotentRequest,
+    @ReceivedAt() receivedAt: Date,
+  ): Promise<AccessEvent> {
+    return this.keyUnlock.unlockWithKey(holder, { doorId, requestId, receivedAt });
+  }
+}

@@ -1,0 +1,71 @@
+import { getKeyState, isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
+import type { GuestKey } from '@foyer/contracts/keys';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Request } from 'express';
+import { Clock } from '#platform/adapters/clock';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database } from '#platform/database/database';
+import { createUnauthenticatedError } from '#platform/http/api-error';
+import { findBearerToken } from '#platform/principals/bearer-token';
+import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
+import { hashToken } from '#platform/secrets/tokens';
+import { createDirections } from '../directions/create-directions';
+import { DirectionsService } from '../directions/directions.service';
+import { findKeyHolder, type KeyHolderPrincipal } from './key-holder.repository';
+import { findKeyPeriod } from './key-period';
+import { KeyPinsService } from './key-pins.service';
+
+/** Authenticates a key's token and decides what its holder may see. */
+@Injectable()
+export class KeyHolderService implements OnModuleInit {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly directions: DirectionsService,
+    private readonly keyPins: KeyPinsService,
+    private readonly resolvers: PrincipalResolvers,
+  ) {}
+
+  onModuleInit(): void {
+    this.resolvers.registerResolver('key_holder', (request) => this.resolveKeyHolder(request));
+  }
+
+  async getGuestKey({ key, issuer, timeZone }: KeyHolderPrincipal): Promise<GuestKey> {
+    const now = this.clock.getNow();
+    const keyState = getKeyState(key, now);
+    if (!isValidKeyState(keyState)) return { state: keyState };
+    const period = findKeyPeriod(key, timeZone, now);
+    if (!period) return { state: 'expired' };
+
+    const state = now < period.startsAt ? 'scheduled' : 'active';
+    const site = await this.directions.getMemberSite(issuer);
+    const doors = site.doors.filter((door) => key.doorIds.includes(door.id));
+    return {
+      state,
+      holderName: key.holderName,
+      issuerName: issuer.displayName,
+      community: site.community,
+      startsAt: key.startsAt.toISOString(),
+      endsAt: key.endsAt.toISOString(),
+      singleUse: key.singleUse,
+      delivery: key.delivery,
+      weeklyHours: key.weeklyHours,
+      usedAt: key.usedAt?.toISOString() ?? null,
+      period: { startsAt: period.startsAt.toISOString(), endsAt: period.endsAt.toISOString() },
+      pin: doors.some((door) => door.hasKiosk) ? this.keyPins.getPin(key) : null,
+      doors,
+      directions: state === 'active' ? createDirections({ ...site, doors }) : null,
+      mapboxToken: this.config.MAPBOX_TOKEN ?? null,
+      serverTime: now.toISOString(),
+    };
+  }
+
+  /** An ended key resolves too, so that its denied attempts reach the access log. */
+  private async resolveKeyHolder(request: Request): Promise<KeyHolderPrincipal> {
+    const token = findBearerToken(request);
+    const holder = token && (await findKeyHolder(this.database, 'token', hashToken(token)));
+    if (!holder) throw createUnauthenticatedError(KEY_INVALID_REASON);
+    return holder;
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type CreateKeyInput,
+  createKeySchema,
+  type KeyOpening,
+  keyOpeningSchema,
+  type SharedKey,
+  sharedKeySchema,
+} from '@foyer/contracts/keys';
+import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { KeysService } from './keys.service';
+
+@Controller('communities/:communityId/keys')
+export class KeysController {
+  constructor(private readonly keys: KeysService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'member',
+    summary: 'List the member’s keys: valid ones first, then the most recently ended',
+    response: createPageSchema(sharedKeySchema),
+  })
+  listKeys(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<SharedKey>> {
+    return this.keys.listKeys(member, query);
+  }
+
+  @Post()
+  @Endpoint({
+    principal: 'member',
+    summary: 'Create a key and its link',
+    response: sharedKeySchema,
+    status: HttpStatus.CREATED,
+  })
+  createKey(
+    @Principal() member: MemberPrincipal,
+    @Body({ schema: createKeySchema }) input: CreateKeyInput,
+  ): Promise<SharedKey> {
+    return this.keys.createKey(member, input);
+  }
+
+  @Get(':keyId')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Read one of the member’s keys',
+    response: sharedKeySchema,
+  })
+  getKey(
+    @Principal() member: MemberPrincipal,
+    @IdParam('keyId') keyId: string,
+  ): Promise<SharedKey> {
+    return this.keys.getKey(member, keyId);
+  }
+
+  @Get(':keyId/openings')
+  @Endpoint({
+    principal: 'member',
+    summary: 'List a key’s granted and denied attempts, newest first',
+    response: createPageSchema(keyOpeningSchema),
+  })
+  listOpenings(
+    @Principal() member: MemberPrincipal,
+    @IdParam('keyId') keyId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<KeyOpening>> {
+    return this.keys.listOpenings(member, keyId, query);
+  }
+
+  @Post(':keyId/revoke')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Revoke one of the member’s keys',
+    response: sharedKeySchema,
+  })
+  revokeKey(
+    @Principal() member: MemberPrincipal,
+    @IdParam('keyId') keyId: string,
+  ): Promise<SharedKey> {
+    return this.keys.revokeMemberKey(member, keyId);
+  }
+}

@@ -1,0 +1,200 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import { isValidKeyState, MAX_VALID_KEY_COUNT } from '@foyer/contracts/key-state';
+import { findKeyWindowError } from '@foyer/contracts/key-window';
+import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
+import { findWeeklyHoursError } from '@foyer/contracts/weekly-hours';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import { isConstraintViolation } from '#platform/database/database-errors';
+import { createPage } from '#platform/database/pagination';
+import {
+  createConflictError,
+  createFieldError,
+  createNotFoundError,
+} from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { DirectionsService } from '../directions/directions.service';
+import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
+import { toKeyFields } from './key-fields';
+import { KeyLinksService } from './key-links.service';
+import { KeyPinsService } from './key-pins.service';
+import type { KeyFilter, NewKey } from './keys.repository';
+import * as repository from './keys.repository';
+import { KEY_PIN_CONSTRAINT, type KeyRow } from './keys.tables';
+
+/** What issuers and managers do with keys. KeyHolderService serves the holder. */
+@Injectable()
+export class KeysService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly directions: DirectionsService,
+    private readonly keyLinks: KeyLinksService,
+    private readonly keyPins: KeyPinsService,
+    private readonly memberships: MembershipsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.memberships.membershipEnded.addHandler((transaction, membership) =>
+      repository.revokeMembershipKeys(transaction, membership.id, this.clock.getNow()),
+    );
+  }
+
+  async createKey(member: MemberPrincipal, input: CreateKeyInput): Promise<SharedKey> {
+    const now = this.clock.getNow();
+    const { unit, community, doors } = await this.directions.getMemberSite(member);
+    const window = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
+    const windowError = findKeyWindowError(window, community.timezone, now);
+    if (windowError) throw createFieldError('endsAt', windowError);
+    const hoursError = findWeeklyHoursError(input.weeklyHours, window, community.timezone, now);
+    if (hoursError) throw createFieldError('weeklyHours', hoursError);
+    if (!input.doorIds.every((doorId) => doors.some((door) => door.id === doorId))) {
+      throw createFieldError(
+        'doorIds',
+        'Choose only doors that you can open',
+        DOOR_NOT_ALLOWED.code,
+      );
+    }
+
+    const newKey: NewKey = {
+      id: randomUUID(),
+      membershipId: member.membershipId,
+      requestId: input.requestId ?? null,
+      issuerId: member.userId,
+      communityId: member.communityId,
+      unitId: unit.id,
+      holderName: input.holderName,
+      doorIds: [...new Set(input.doorIds)],
+      ...window,
+      singleUse: input.singleUse,
+      delivery: input.delivery ?? false,
+      weeklyHours: input.weeklyHours ?? null,
+      ...this.keyLinks.createStoredToken(),
+      pinHash: null,
+      encryptedPin: null,
+      usedAt: null,
+      pendingEventId: null,
+      arrivedAt: null,
+      revokedAt: null,
+      createdAt: now,
+    };
+    const hasKioskDoor = doors.some((door) => door.hasKiosk && input.doorIds.includes(door.id));
+    const row = await (hasKioskDoor
+      ? this.insertWithPin(member, newKey)
+      : this.insertWithinLimit(member, newKey));
+    this.emitKeysUpdate(row);
+    return this.toSharedKey(row);
+  }
+
+  async listKeys(member: MemberPrincipal, query: PageQuery): Promise<Page<SharedKey>> {
+    const rows = await repository.selectMemberKeyPage(this.database, member.membershipId, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.validUntil, row.id],
+      toItem: (row) => this.toSharedKey(row),
+    });
+  }
+
+  async getKey({ membershipId }: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    return this.toSharedKey(await this.getKeyRow({ membershipId, keyId }));
+  }
+
+  async listOpenings(
+    { membershipId }: MemberPrincipal,
+    keyId: string,
+    query: PageQuery,
+  ): Promise<Page<KeyOpening>> {
+    const rows = await repository.selectOpeningPage(this.database, { membershipId, keyId }, query);
+    // No rows means an unused key or another member's, and the latter is a 404.
+    if (rows.length === 0) await this.getKeyRow({ membershipId, keyId });
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.at, row.id],
+      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
+    });
+  }
+
+  async revokeMemberKey({ membershipId }: MemberPrincipal, keyId: string): Promise<SharedKey> {
+    return this.toSharedKey(await this.revokeKey({ membershipId, keyId }));
+  }
+
+  async listCommunityKeys(communityId: string, query: PageQuery): Promise<Page<CommunityKey>> {
+    const now = this.clock.getNow();
+    const rows = await repository.selectCommunityKeyPage(
+      this.database,
+      { communityId, now },
+      query,
+    );
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.validUntil, row.id],
+      toItem: (row) => ({
+        issuerName: row.issuerName,
+        unitLabel: row.unitLabel,
+        unitBuilding: row.unitBuilding,
+        ...toKeyFields(row, now),
+      }),
+    });
+  }
+
+  async revokeCommunityKey(communityId: string, keyId: string): Promise<void> {
+    await this.revokeKey({ communityId, keyId });
+  }
+
+  emitKeysUpdate({ issuerId, communityId }: KeyRow): void {
+    this.userSockets.emitToUsers([issuerId], 'keys:update', { communityId });
+  }
+
+  private async getKeyRow(filter: KeyFilter): Promise<KeyRow> {
+    const row = await repository.findKey(this.database, filter);
+    if (!row) throw createNotFoundError('key');
+    return row;
+  }
+
+  /** Generates another PIN when the community has already issued this one. */
+  private async insertWithPin(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
+    const storedPin = this.keyPins.createStoredPin(newKey.communityId);
+    try {
+      return await this.insertWithinLimit(member, { ...newKey, ...storedPin });
+    } catch (error) {
+      if (!isConstraintViolation(error, KEY_PIN_CONSTRAINT)) throw error;
+      return this.insertWithPin(member, newKey);
+    }
+  }
+
+  /** The membership's lock serializes the member's key creations, which keeps the count exact. */
+  private insertWithinLimit(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
+    return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsMember(transaction, member);
+      const row = await repository.insertKey(transaction, newKey);
+      const isRepeatedRequest = row.id !== newKey.id;
+      if (!isRepeatedRequest && row.previousValidKeyCount >= MAX_VALID_KEY_COUNT) {
+        throw createConflictError(
+          'key_limit_reached',
+          `You can have ${MAX_VALID_KEY_COUNT} active or scheduled keys. Revoke one to make another.`,
+        );
+      }
+      return row;
+    });
+  }
+
+  /** Revoking twice succeeds, so that a request whose response was lost can be repeated. */
+  private async revokeKey(filter: KeyFilter): Promise<KeyRow> {
+    const revokedRow = await repository.revokeKey(this.database, filter, this.clock.getNow());
+    const row = revokedRow ?? (await this.getKeyRow(filter));
+    if (!row.revokedAt) throw createConflictError('key_ended', 'This key has already ended');
+    this.emitKeysUpdate(row);
+    return row;
+  }
+
+  private toSharedKey(row: KeyRow): SharedKey {
+    const fields = toKeyFields(row, this.clock.getNow());
+    if (!isValidKeyState(fields.state)) return { url: null, pin: null, ...fields };
+    return { url: this.keyLinks.getKeyUrl(row), pin: this.keyPins.getPin(row), ...fields };
+  }
+}

@@ -1,0 +1,84 @@
+import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
+import { PAIRING_CODE_LIFETIME_MINUTES, type PairingCode } from '@foyer/contracts/pairing';
+import { Injectable } from '@nestjs/common';
+import { addMinutes } from 'date-fns/addMinutes';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { type ApiError, createFieldError } from '#platform/http/api-error';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { SecretsService } from '#platform/secrets/secrets.service';
+import { createOneTimeCode } from '#platform/secrets/tokens';
+import * as repository from './pairing.repository';
+import type { PairingCodeRow } from './pairing.tables';
+
+const FAILURES_PER_ADDRESS: RateLimit = {
+  name: 'pairing_failures_per_address',
+  maxAttempts: 50,
+  windowSeconds: 900,
+};
+
+type PairingTarget = Pick<PairingCodeRow, 'targetKind' | 'targetId' | 'communityId'>;
+
+interface PairingAttempt {
+  targetKind: PairingTarget['targetKind'];
+  pairingCode: string;
+  ipAddress: string;
+}
+
+interface PairingSteps<Result> {
+  /** Blocks the target's retirement. Returns false when it is already retired. */
+  lockTarget(transaction: Transaction, target: PairingTarget): Promise<boolean>;
+  replaceDevice(transaction: Transaction, targetId: string): Promise<Result>;
+}
+
+function createInvalidCodeError(cause: string): ApiError {
+  return createFieldError(
+    'pairingCode',
+    `${cause} Ask a manager for a new one.`,
+    'invalid_pairing_code',
+  );
+}
+
+/** Single-use codes with which a door controller or a kiosk obtains its token. */
+@Injectable()
+export class PairingService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly rateLimits: RateLimitsService,
+    private readonly secrets: SecretsService,
+  ) {}
+
+  async createCode(target: PairingTarget): Promise<PairingCode> {
+    const code = createOneTimeCode();
+    const expiresAt = addMinutes(this.clock.getNow(), PAIRING_CODE_LIFETIME_MINUTES);
+    await repository.upsertCode(this.database, {
+      ...target,
+      codeHash: this.hashCode(code),
+      expiresAt,
+    });
+    return { pairingCode: formatOneTimeCode(code), expiresAt: expiresAt.toISOString() };
+  }
+
+  /** Spends the code and runs `steps` in one transaction. */
+  redeemCode<Result>(
+    { targetKind, pairingCode, ipAddress }: PairingAttempt,
+    steps: PairingSteps<Result>,
+  ): Promise<Result> {
+    const code = { targetKind, codeHash: this.hashCode(pairingCode) };
+    return this.rateLimits.limitFailures(FAILURES_PER_ADDRESS, ipAddress, () =>
+      this.database.runTransaction(async (transaction) => {
+        const target = await repository.claimCode(transaction, code, this.clock.getNow());
+        if (!target) throw createInvalidCodeError('That pairing code is wrong, used or expired.');
+        if (!(await steps.lockTarget(transaction, target))) {
+          throw createInvalidCodeError(`That code belongs to a ${targetKind} that was retired.`);
+        }
+        return steps.replaceDevice(transaction, target.targetId);
+      }),
+    );
+  }
+
+  private hashCode(code: string): string {
+    return this.secrets.hashCode('pairing_code', code);
+  }
+}

@@ -1,0 +1,79 @@
+import { EventEmitter } from 'node:events';
+import type { RelayStatus } from '@foyer/contracts/access-events';
+import {
+  DOOR_CONTROLLER_NAMESPACE,
+  type RelayReport,
+  relayReportSchema,
+} from '@foyer/contracts/door-controllers';
+import type { BeforeApplicationShutdown } from '@nestjs/common';
+import {
+  ConnectedSocket,
+  MessageBody,
+  type OnGatewayInit,
+  WebSocketGateway,
+} from '@nestjs/websockets';
+import type { Namespace } from 'socket.io';
+import { SocketEvent } from '#platform/realtime/acknowledgements';
+import { AccessEventsService } from '../access-events/access-events.service';
+import type { ControllerSocket } from '../door-controllers/controller-sockets';
+
+const FORWARDED_REPORT_EVENT = 'relay:forwarded-report';
+
+/** Stores controllers' relay reports and hands each to the request that waits for it. */
+@WebSocketGateway({ namespace: DOOR_CONTROLLER_NAMESPACE })
+export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShutdown {
+  /** Event names are AccessEvent ids. */
+  private readonly reportEmitter = new EventEmitter<
+    Record<string, [RelayStatus]>
+  >().setMaxListeners(0);
+  private readonly pendingReports = new Set<Promise<unknown>>();
+  /** The awaited events whose reports no handler of relayStatusChanged needs. */
+  private readonly unpublishedEventIds = new Set<string>();
+
+  constructor(private readonly accessEvents: AccessEventsService) {}
+
+  afterInit(namespace: Namespace): void {
+    namespace.on(FORWARDED_REPORT_EVENT, (report: RelayReport) =>
+      this.reportEmitter.emit(report.eventId, report.relayStatus),
+    );
+  }
+
+  @SocketEvent('relay:report')
+  async handleReport(
+    @ConnectedSocket() socket: ControllerSocket,
+    @MessageBody({ schema: relayReportSchema }) report: RelayReport,
+  ): Promise<void> {
+    const wasApplied = this.unpublishedEventIds.has(report.eventId)
+      ? await this.accessEvents.applyUnpublishedRelayReport(socket.data.doorId, report)
+      : await this.accessEvents.applyRelayReport(socket.data.doorId, report);
+    if (!wasApplied) return;
+    const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
+    if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
+  }
+
+  /** Resolves with the stored report's status, or with undefined after `timeoutMs`. */
+  waitForReport(
+    eventId: string,
+    { timeoutMs, isPublished }: { timeoutMs: number; isPublished: boolean },
+  ): Promise<RelayStatus | undefined> {
+    const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
+      const finishWaiting = (relayStatus?: RelayStatus): void => {
+        clearTimeout(timer);
+        this.reportEmitter.off(eventId, finishWaiting);
+        this.pendingReports.delete(pendingReport);
+        this.unpublishedEventIds.delete(eventId);
+        resolve(relayStatus);
+      };
+      const timer = setTimeout(finishWaiting, timeoutMs);
+      this.reportEmitter.on(eventId, finishWaiting);
+    });
+    this.pendingReports.add(pendingReport);
+    if (!isPublished) this.unpublishedEventIds.add(eventId);
+    return pendingReport;
+  }
+
+  /** Keeps controllers connected until the unlocks in progress have their reports. */
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all(this.pendingReports);
+  }
+}

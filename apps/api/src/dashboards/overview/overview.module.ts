@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { CommunitiesModule } from '#identity/communities/communities.module';
+import { OverviewController } from './overview.controller';
+import { OverviewService } from './overview.service';
+
+@Module({
+  imports: [CommunitiesModule],
+  controllers: [OverviewController],
+  providers: [OverviewService],
+})
+export class OverviewModule {}

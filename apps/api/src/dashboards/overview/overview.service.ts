@@ -1,0 +1,26 @@
+import type { Overview } from '@foyer/contracts/overview';
+import { Injectable } from '@nestjs/common';
+import { CommunitiesService } from '#identity/communities/communities.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import { selectOverview } from './overview.repository';
+import { getRecentDays } from './recent-days';
+
+@Injectable()
+export class OverviewService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly communities: CommunitiesService,
+  ) {}
+
+  async getOverview(communityId: string): Promise<Overview> {
+    const { timezone } = await this.communities.getCommunity(communityId);
+    const days = getRecentDays(this.clock.getNow(), timezone);
+    const { entryCounts, ...totals } = await selectOverview(this.database, communityId, days);
+    return {
+      ...totals,
+      dailyEntries: days.map(({ date }, index) => ({ date, entryCount: entryCounts[index] ?? 0 })),
+    };
+  }
+}

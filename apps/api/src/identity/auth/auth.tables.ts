@@ -1,0 +1,29 @@
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INSTANT } from '#platform/database/columns';
+import { users } from '../users/users.tables';
+
+/** An identifier has at most one code: a new request replaces the previous one. */
+export const signInCodes = pgTable('sign_in_codes', {
+  identifier: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: timestamp(INSTANT).notNull(),
+});
+
+/** Revoking a session deletes its row. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    deviceName: text(),
+    createdAt: timestamp(INSTANT).notNull(),
+    lastUsedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index('sessions_user_index').on(table.userId, table.createdAt, table.id)],
+);
+
+export type SessionRow = typeof sessions.$inferSelect;

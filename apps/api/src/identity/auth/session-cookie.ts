@@ -1,0 +1,48 @@
+import { parseCookie } from 'cookie';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { CookieOptions, Request, Response } from 'express';
+import { createForbiddenError } from '#platform/http/api-error';
+
+const COOKIE_NAME = 'foyer_session';
+
+// The longest lifetime that browsers accept. The server enforces the idle timeout.
+const COOKIE_LIFETIME_MS = 400 * millisecondsInDay;
+
+function getCookieOptions(publicUrl: string): CookieOptions {
+  return {
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: publicUrl.startsWith('https:'),
+    path: '/api',
+  };
+}
+
+/** Browsers send Origin with every write, and with every read that a script makes across origins. */
+export function assertSameOrigin(request: Request, publicUrl: string): void {
+  const { origin } = request.headers;
+  if (origin === publicUrl) return;
+  const isRead = request.method === 'GET' || request.method === 'HEAD';
+  // Links and images send no Origin, only Sec-Fetch-Site.
+  const fetchSite = request.headers['sec-fetch-site'];
+  const isFromOtherOrigin =
+    origin !== undefined || fetchSite === 'same-site' || fetchSite === 'cross-site';
+  if (isRead && !isFromOtherOrigin) return;
+  throw createForbiddenError('origin_mismatch', `Open the portal at ${publicUrl} and try again`);
+}
+
+export function findCookieToken(request: Request, publicUrl: string): string | undefined {
+  const token = parseCookie(request.headers.cookie ?? '')[COOKIE_NAME];
+  if (token) assertSameOrigin(request, publicUrl);
+  return token;
+}
+
+export function setSessionCookie(response: Response, token: string, publicUrl: string): void {
+  response.cookie(COOKIE_NAME, token, {
+    ...getCookieOptions(publicUrl),
+    maxAge: COOKIE_LIFETIME_MS,
+  });
+}
+
+export function clearSessionCookie(response: Response, publicUrl: string): void {
+  response.clearCookie(COOKIE_NAME, getCookieOptions(publicUrl));
+}

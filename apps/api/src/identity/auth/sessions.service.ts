@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import type { Session } from '@foyer/contracts/auth';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Executor, type Transaction } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { TransactionalEvent } from '#platform/database/transactional-event';
+import { createNotFoundError, createUnauthenticatedError } from '#platform/http/api-error';
+import { JobsService } from '#platform/jobs/jobs.service';
+import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { createToken, hashToken } from '#platform/secrets/tokens';
+import { UsersService } from '../users/users.service';
+import * as repository from './sessions.repository';
+
+const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
+
+// Writing lastUsedAt on every request would turn each read into a write.
+const LAST_USED_RESOLUTION_MS = 10 * millisecondsInMinute;
+
+export interface AuthenticatedSession {
+  user: UserPrincipal;
+  memberships: MemberPrincipal[];
+}
+
+@Injectable()
+export class SessionsService implements OnModuleInit {
+  readonly sessionRevoked = new TransactionalEvent<UserPrincipal>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+    private readonly userSockets: UserSockets,
+    private readonly users: UsersService,
+  ) {}
+
+  onModuleInit(): void {
+    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
+      for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
+        await this.publishRevocation(transaction, { userId, sessionId });
+      }
+    });
+    this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
+      repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
+    );
+  }
+
+  async createSession(
+    executor: Executor,
+    userId: string,
+    deviceName: string | null,
+  ): Promise<UserPrincipal & { token: string }> {
+    const token = createToken();
+    const now = this.clock.getNow();
+    const sessionId = randomUUID();
+    await repository.insertSession(executor, {
+      id: sessionId,
+      userId,
+      tokenHash: hashToken(token),
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    });
+    return { userId, sessionId, token };
+  }
+
+  /** Reads the database on every call, so a revocation or a move-out takes effect at once. */
+  async authenticateToken(token: string): Promise<AuthenticatedSession> {
+    const rows = await repository.selectSessionMemberships(this.database, hashToken(token));
+    const [session] = rows;
+    if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
+
+    const now = this.clock.getNow();
+    if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
+      await repository.updateLastUsedAt(this.database, session.sessionId, now);
+    }
+    const user = { userId: session.userId, sessionId: session.sessionId };
+    const memberships = rows.flatMap(({ membership, building }) =>
+      membership ? [{ building, ...user, ...membership }] : [],
+    );
+    return { user, memberships };
+  }
+
+  async listSessions(user: UserPrincipal, query: PageQuery): Promise<Page<Session>> {
+    const filter = { userId: user.userId, idleCutoff: this.getIdleCutoff() };
+    return createPage(await repository.selectSessionPage(this.database, filter, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.createdAt, row.id],
+      toItem: (row) => ({
+        id: row.id,
+        deviceName: row.deviceName,
+        isCurrent: row.id === user.sessionId,
+        createdAt: row.createdAt.toISOString(),
+        lastUsedAt: row.lastUsedAt.toISOString(),
+      }),
+    });
+  }
+
+  async revokeSession(user: UserPrincipal): Promise<void> {
+    const wasDeleted = await this.deleteSession(user);
+    if (!wasDeleted) throw createNotFoundError('device');
+  }
+
+  /**
+   * One transaction per session. A single one would lock BLE revocations session by session, and
+   * could deadlock with a move-out or a door update that locks them in another order.
+   */
+  async revokeUserSessions(userId: string): Promise<void> {
+    for (const sessionId of await repository.selectSessionIds(this.database, userId)) {
+      await this.deleteSession({ userId, sessionId });
+    }
+  }
+
+  /** Returns whether the user had such a session. */
+  private deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
+    return this.database.runTransaction(async (transaction) => {
+      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
+      if (wasDeleted) await this.publishRevocation(transaction, { userId, sessionId });
+      return wasDeleted;
+    });
+  }
+
+  private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {
+    await this.sessionRevoked.runHandlers(transaction, user);
+    transaction.onCommit(() => this.userSockets.disconnectSession(user.sessionId));
+  }
+
+  private getIdleCutoff(): Date {
+    return new Date(this.clock.getNow().getTime() - SESSION_IDLE_TIMEOUT_MS);
+  }
+}

@@ -1,0 +1,35 @@
+import {
+  type Community,
+  communitySchema,
+  type UpdateCommunityInput,
+  updateCommunitySchema,
+} from '@foyer/contracts/communities';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { CommunitiesService } from './communities.service';
+
+@Controller('communities/:communityId')
+export class CommunitiesController {
+  constructor(private readonly communities: CommunitiesService) {}
+
+  @Get()
+  @Endpoint({ principal: 'member', summary: 'Get the community', response: communitySchema })
+  getCommunity(@Principal() member: MemberPrincipal): Promise<Community> {
+    return this.communities.getCommunity(member.communityId);
+  }
+
+  @Patch()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Change the community’s details or smart-home settings',
+    response: communitySchema,
+  })
+  updateCommunity(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: updateCommunitySchema }) input: UpdateCommunityInput,
+  ): Promise<Community> {
+    return this.communities.updateCommunity(manager.communityId, input);
+  }
+}

@@ -1,0 +1,62 @@
+import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type ChangeRoleInput,
+  changeRoleSchema,
+  type Membership,
+  membershipSchema,
+  type UpdateMembershipInput,
+  updateMembershipSchema,
+} from '@foyer/contracts/memberships';
+import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { MembershipsService } from './memberships.service';
+
+@Controller()
+export class MembershipsController {
+  constructor(private readonly memberships: MembershipsService) {}
+
+  @Get('memberships')
+  @Endpoint({
+    principal: 'user',
+    summary: 'List the user’s memberships, all in one page',
+    response: createPageSchema(membershipSchema),
+  })
+  async listMemberships(@Principal() user: UserPrincipal): Promise<Page<Membership>> {
+    return { items: await this.memberships.listMemberships(user.userId), nextCursor: null };
+  }
+
+  @Patch('communities/:communityId/membership')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Change the member’s own settings',
+    response: membershipSchema,
+  })
+  updateSettings(
+    @Principal() member: MemberPrincipal,
+    @Body({ schema: updateMembershipSchema }) input: UpdateMembershipInput,
+  ): Promise<Membership> {
+    return this.memberships.updateSettings(member, input);
+  }
+
+  @Patch('communities/:communityId/memberships/:membershipId')
+  @Endpoint({ principal: 'manager', summary: 'Promote a resident or demote a manager' })
+  changeRole(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('membershipId') membershipId: string,
+    @Body({ schema: changeRoleSchema }) input: ChangeRoleInput,
+  ): Promise<void> {
+    return this.memberships.changeRole(manager, membershipId, input.role);
+  }
+
+  @Delete('communities/:communityId/memberships/:membershipId')
+  @Endpoint({ principal: 'manager', summary: 'Move a member out' })
+  endMembership(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('membershipId') membershipId: string,
+  ): Promise<void> {
+    return this.memberships.endMembership(manager, membershipId);
+  }
+}

@@ -1,0 +1,198 @@
+import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
+import type { Role } from '@foyer/contracts/users';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Executor, type Transaction } from '#platform/database/database';
+import { TransactionalEvent } from '#platform/database/transactional-event';
+import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { assertManager } from '#platform/principals/member-requirements';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { UnitsService } from '../units/units.service';
+import type { MembershipGrant } from './memberships.repository';
+import * as repository from './memberships.repository';
+import type { MembershipRow } from './memberships.tables';
+
+/** A grant can make a resident a manager or give a manager a unit. It never takes anything away. */
+function mergeGrant(
+  existing: MembershipRow,
+  grant: MembershipGrant,
+): Pick<MembershipRow, 'role' | 'unitId'> {
+  if (existing.unitId && grant.unitId && existing.unitId !== grant.unitId) {
+    throw createConflictError(
+      'already_in_another_unit',
+      'You already belong to another unit here. Ask your manager to move you out of it first.',
+    );
+  }
+  const role = existing.role === 'manager' ? 'manager' : grant.role;
+  const unitId = existing.unitId ?? grant.unitId;
+  if (role === existing.role && unitId === existing.unitId) {
+    throw createConflictError('already_member', 'You already belong to this community');
+  }
+  return { role, unitId };
+}
+
+function assertCurrentManager(membership: Pick<MembershipRow, 'role'> | undefined): void {
+  if (!membership) throw createNotFoundError('membership');
+  assertManager(membership);
+}
+
+@Injectable()
+export class MembershipsService implements OnModuleInit {
+  readonly membershipEnded = new TransactionalEvent<MembershipRow>();
+  readonly managerDemoted = new TransactionalEvent<MembershipRow>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly units: UnitsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.units.unitUpdated.addHandler(async (transaction, unit) => {
+      const userIds = await repository.selectUnitUserIds(transaction, unit.id);
+      transaction.onCommit(() => this.userSockets.emitToUsers(userIds, 'memberships:update'));
+    });
+  }
+
+  listMemberships(userId: string): Promise<Membership[]> {
+    return repository.selectUserMemberships(this.database, userId);
+  }
+
+  async getMembership(userId: string, membershipId: string): Promise<Membership> {
+    const membership = (await this.listMemberships(userId)).find(({ id }) => id === membershipId);
+    if (!membership) throw createNotFoundError('membership');
+    return membership;
+  }
+
+  async getCurrentMembership(
+    executor: Executor,
+    key: { communityId: string; membershipId: string },
+  ): Promise<MembershipRow> {
+    const membership = await repository.findCurrentMembership(executor, key);
+    if (!membership) throw createNotFoundError('membership');
+    return membership;
+  }
+
+  /** Serializes the member's writes and move-out. Throws if they moved out during their request. */
+  async lockAsMember(transaction: Transaction, { membershipId }: MemberPrincipal): Promise<void> {
+    const isCurrent = await repository.lockMembership(transaction, membershipId);
+    if (!isCurrent) throw createNotFoundError('membership');
+  }
+
+  /** Delays the manager's demotion or removal. Throws if either happened during their request. */
+  async lockAsManager(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
+    assertCurrentManager(await repository.lockRole(transaction, manager, 'membership'));
+  }
+
+  /** lockAsManager that first takes the lock of buildCommunityLock. */
+  async lockCommunity(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
+    assertCurrentManager(await repository.lockRole(transaction, manager, 'community'));
+  }
+
+  /** The caller has locked the account, and the community unless it is new. */
+  async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {
+    const { userId, communityId } = grant;
+    const existing = await repository.findCurrentMembership(transaction, { communityId, userId });
+    transaction.onCommit(() => {
+      this.userSockets.joinCommunityRoom(userId, communityId);
+      this.userSockets.emitToUsers([userId], 'memberships:update');
+    });
+    if (existing)
+      return repository.updateMembership(transaction, existing.id, mergeGrant(existing, grant));
+    return repository.insertMembership(transaction, grant, this.clock.getNow());
+  }
+
+  async updateSettings(
+    { userId, membershipId }: MemberPrincipal,
+    input: UpdateMembershipInput,
+  ): Promise<Membership> {
+    await repository.updateMembership(this.database, membershipId, input);
+    this.userSockets.emitToUsers([userId], 'memberships:update');
+    return this.getMembership(userId, membershipId);
+  }
+
+  changeRole(manager: MemberPrincipal, membershipId: string, role: Role): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const membership = await this.lockForChange(transaction, manager, membershipId);
+      if (membership.role === role) return;
+      await this.assertNotLastManager(transaction, membership);
+      if (!membership.unitId) {
+        throw createConflictError(
+          'unit_required',
+          'This manager has no unit here, so they cannot stay as a resident. Remove them instead.',
+        );
+      }
+      const updatedMembership = await repository.updateMembership(transaction, membershipId, {
+        role,
+      });
+      if (role === 'resident')
+        await this.managerDemoted.runHandlers(transaction, updatedMembership);
+      transaction.onCommit(() =>
+        this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
+      );
+    });
+  }
+
+  endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const membership = await this.lockForChange(transaction, manager, membershipId);
+      await this.endLockedMembership(transaction, membership, manager.userId);
+    });
+  }
+
+  /** Ends the user's current memberships, and returns all that they ever had. */
+  async endUserMemberships(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<Pick<MembershipRow, 'id' | 'communityId' | 'unitId'>[]> {
+    const history = await repository.lockUserCommunities(transaction, userId);
+    for (const { id: membershipId, communityId } of history) {
+      const key = { communityId, membershipId };
+      const membership = await repository.findCurrentMembership(transaction, key);
+      if (membership) await this.endLockedMembership(transaction, membership, userId);
+    }
+    return history;
+  }
+
+  private async lockForChange(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    membershipId: string,
+  ): Promise<MembershipRow> {
+    await this.lockCommunity(transaction, manager);
+    const key = { communityId: manager.communityId, membershipId };
+    return this.getCurrentMembership(transaction, key);
+  }
+
+  private async endLockedMembership(
+    transaction: Transaction,
+    membership: MembershipRow,
+    endedByUserId: string,
+  ): Promise<void> {
+    const { id, unitId, userId } = membership;
+    await this.assertNotLastManager(transaction, membership);
+    const changes = { endedAt: this.clock.getNow(), endedByUserId };
+    const endedMembership = await repository.updateMembership(transaction, id, changes);
+    if (unitId) await this.units.discardResidentDirections(transaction, unitId, id);
+    await this.membershipEnded.runHandlers(transaction, endedMembership);
+    transaction.onCommit(() => this.userSockets.disconnectUser(userId));
+  }
+
+  private async assertNotLastManager(
+    transaction: Transaction,
+    { role, communityId }: MembershipRow,
+  ): Promise<void> {
+    if (role !== 'manager') return;
+    const { communityName, managerCount } = await repository.countManagers(
+      transaction,
+      communityId,
+    );
+    if (managerCount > 1) return;
+    throw createConflictError(
+      'last_manager',
+      `${communityName} needs at least one manager. Add another manager first.`,
+    );
+  }
+}

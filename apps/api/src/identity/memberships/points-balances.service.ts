@@ -1,0 +1,25 @@
+import { Injectable } from '@nestjs/common';
+import type { Transaction } from '#platform/database/database';
+import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { lockMembership } from './memberships.repository';
+import { updatePointsBalance } from './points-balances.repository';
+
+/** Keeps pointsBalance + delta within PostgreSQL's integer type. */
+const MAX_POINTS_BALANCE = 1_000_000_000;
+
+@Injectable()
+export class PointsBalancesService {
+  /** Only PointsService calls this, because it inserts the matching entry in `transaction`. */
+  async changeBalance(
+    transaction: Transaction,
+    membershipId: string,
+    delta: number,
+  ): Promise<void> {
+    const change = { membershipId, delta, maxBalance: MAX_POINTS_BALANCE };
+    if (await updatePointsBalance(transaction, change)) return;
+    if (!(await lockMembership(transaction, membershipId))) throw createNotFoundError('membership');
+    throw delta < 0
+      ? createConflictError('insufficient_points', 'Not enough points')
+      : createConflictError('points_limit', 'This balance can’t hold any more points');
+  }
+}

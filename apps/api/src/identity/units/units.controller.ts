@@ -1,0 +1,62 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type CreateUnitInput,
+  createUnitSchema,
+  type Unit,
+  type UpdateUnitInput,
+  unitSchema,
+  updateUnitSchema,
+} from '@foyer/contracts/units';
+import { Body, Controller, Get, HttpStatus, Patch, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { UnitsService } from './units.service';
+
+@Controller('communities/:communityId/units')
+export class UnitsController {
+  constructor(private readonly units: UnitsService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List units by building and label',
+    response: createPageSchema(unitSchema),
+  })
+  listUnits(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Unit>> {
+    return this.units.listUnits(manager.communityId, query);
+  }
+
+  @Post()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Add a unit',
+    response: unitSchema,
+    status: HttpStatus.CREATED,
+  })
+  createUnit(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: createUnitSchema }) input: CreateUnitInput,
+  ): Promise<Unit> {
+    return this.units.createUnit(manager.communityId, input);
+  }
+
+  @Patch(':unitId')
+  @Endpoint({ principal: 'manager', summary: 'Change a unit', response: unitSchema })
+  updateUnit(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('unitId') unitId: string,
+    @Body({ schema: updateUnitSchema }) input: UpdateUnitInput,
+  ): Promise<Unit> {
+    return this.units.updateUnit(manager.communityId, unitId, input);
+  }
+}

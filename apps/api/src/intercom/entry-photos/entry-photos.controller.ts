@@ -1,0 +1,50 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type EntryPhoto,
+  type EntryPhotoQuery,
+  entryPhotoQuerySchema,
+  entryPhotoSchema,
+  type PhotoRecall,
+  photoRecallSchema,
+} from '@foyer/contracts/entry-photos';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { EntryPhotosService } from './entry-photos.service';
+
+@Controller('communities/:communityId')
+export class EntryPhotosController {
+  constructor(private readonly entryPhotos: EntryPhotosService) {}
+
+  @Get('entry-photos')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Recall a kiosk’s entry photos, newest first. The recall is logged',
+    response: createPageSchema(entryPhotoSchema),
+  })
+  recallEntryPhotos(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: entryPhotoQuerySchema }) query: EntryPhotoQuery,
+  ): Promise<Page<EntryPhoto>> {
+    return this.entryPhotos.recallEntryPhotos(manager, query);
+  }
+
+  @Get('photo-recalls')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List recalls of entry photos, newest first',
+    response: createPageSchema(photoRecallSchema),
+  })
+  listRecalls(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<PhotoRecall>> {
+    return this.entryPhotos.listRecalls(manager.communityId, query);
+  }
+}

@@ -1,0 +1,88 @@
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { EntryPhoto, EntryPhotoQuery, PhotoRecall } from '@foyer/contracts/entry-photos';
+import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
+import { Injectable } from '@nestjs/common';
+import { max } from 'date-fns/max';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
+import { PhotosService } from '#photos/photos.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import * as repository from './entry-photos.repository';
+
+/** For this long after a recall, its later pages are part of it. */
+const PAGING_WINDOW_MINUTES = 15;
+
+@Injectable()
+export class EntryPhotosService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly photos: PhotosService,
+  ) {}
+
+  async recallEntryPhotos(
+    manager: MemberPrincipal,
+    query: EntryPhotoQuery,
+  ): Promise<Page<EntryPhoto>> {
+    const now = this.clock.getNow();
+    const recall = {
+      communityId: manager.communityId,
+      userId: manager.userId,
+      kioskId: query.kioskId,
+      rangeStart: new Date(query.from),
+      rangeEnd: new Date(query.to),
+      recalledAt: now,
+    };
+    // Any caller can construct a cursor, so only the log can show that a request continues a recall.
+    const isContinuation =
+      Boolean(query.cursor) &&
+      (await repository.hasEqualRecall(
+        this.database,
+        recall,
+        subMinutes(now, PAGING_WINDOW_MINUTES),
+      ));
+    if (!isContinuation) await this.logRecall(recall);
+
+    // The deletion job runs hourly, and a photo past its retention must not be returned before it.
+    const rangeStart = max([recall.rangeStart, subDays(now, ENTRY_PHOTO_RETENTION_DAYS)]);
+    const rows = await repository.selectVisitPage(this.database, { ...recall, rangeStart }, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.startedAt, row.id],
+      toItem: (row) => this.toEntryPhoto(row),
+    });
+  }
+
+  async listRecalls(communityId: string, query: PageQuery): Promise<Page<PhotoRecall>> {
+    return createPage(await repository.selectRecallPage(this.database, communityId, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.recalledAt, row.id],
+      toItem: ({ rangeStart, rangeEnd, recalledAt, ...row }) => ({
+        from: rangeStart.toISOString(),
+        to: rangeEnd.toISOString(),
+        recalledAt: recalledAt.toISOString(),
+        ...row,
+      }),
+    });
+  }
+
+  /** Also the access check: it refuses a kiosk of another community. */
+  private async logRecall(recall: repository.NewRecall): Promise<void> {
+    const wasInserted = await repository.insertRecall(this.database, recall);
+    if (!wasInserted) throw createNotFoundError('kiosk');
+  }
+
+  private toEntryPhoto({ photoId, startedAt, ...visit }: repository.RecalledVisit): EntryPhoto {
+    const photo = photoId ? this.photos.signPhoto(photoId) : null;
+    return {
+      photoUrl: photo?.url ?? null,
+      thumbnailUrl: photo?.thumbnailUrl ?? null,
+      startedAt: startedAt.toISOString(),
+      ...visit,
+    };
+  }
+}

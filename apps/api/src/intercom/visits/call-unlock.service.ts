@@ -1,0 +1,93 @@
+import type { AccessEvent } from '@foyer/contracts/access-events';
+import type { ErrorResponse } from '@foyer/contracts/common';
+import { canOpenDoor } from '@foyer/contracts/door-access';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AccessEventsService } from '#access/access-events/access-events.service';
+import type { AccessEventRow } from '#access/access-events/access-events.tables';
+import { DoorsService } from '#access/doors/doors.service';
+import { KioskSockets } from '#access/kiosks/kiosk-sockets';
+import { UnlockService } from '#access/unlock/unlock.service';
+import { DOOR_NOT_ALLOWED } from '#access/unlock/unlock-request';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { findAnswerRefusal } from './call-rules';
+import { CallsService } from './calls.service';
+import { findMemberVisit } from './recipients.repository';
+import { markDoorOpened } from './visits.repository';
+
+interface CallUnlock {
+  visitId: string;
+  requestId: string;
+  receivedAt: Date;
+}
+
+/** Opens a kiosk's door for the visitor who is calling. */
+@Injectable()
+export class CallUnlockService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly accessEvents: AccessEventsService,
+    private readonly calls: CallsService,
+    private readonly doors: DoorsService,
+    private readonly kioskSockets: KioskSockets,
+    private readonly unlock: UnlockService,
+  ) {}
+
+  onModuleInit(): void {
+    this.accessEvents.relayStatusChanged.addHandler((transaction, event) =>
+      this.recordDoorOpening(transaction, event),
+    );
+  }
+
+  async unlockDoor(
+    member: MemberPrincipal,
+    { visitId, requestId, receivedAt }: CallUnlock,
+  ): Promise<AccessEvent> {
+    const call = await findMemberVisit(this.database, { ...member, visitId });
+    if (!call) throw createNotFoundError('call');
+    const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
+    const callDenial = findAnswerRefusal(call, member, receivedAt)?.body;
+    const isRinging = call.visit.callState === 'ringing';
+    return this.unlock.unlockDoor({
+      requestId,
+      receivedAt,
+      door,
+      method: 'kiosk',
+      actor: { ...member, visitId },
+      denial: callDenial ?? (canOpenDoor(member, door) ? null : DOOR_NOT_ALLOWED),
+      claimAccess: isRinging
+        ? (transaction) => this.claimCall(transaction, member, visitId)
+        : undefined,
+      publishesOutcome: true,
+    });
+  }
+
+  /** Opening the door answers a ringing call, so another device's answer may still win here. */
+  private async claimCall(
+    transaction: Transaction,
+    member: MemberPrincipal,
+    visitId: string,
+  ): Promise<ErrorResponse | null> {
+    const call = await this.calls.lockCall(transaction, visitId);
+    const refusal = await this.calls.answerCall(transaction, call, member);
+    return refusal?.body ?? null;
+  }
+
+  private async recordDoorOpening(
+    transaction: Transaction,
+    { visitId, relayStatus, at }: AccessEventRow,
+  ): Promise<void> {
+    if (!visitId || relayStatus !== 'pulsed') return;
+    const kioskId = await markDoorOpened(transaction, visitId);
+    // A controller may report a pulse long after the door has relocked.
+    const isStillOpen = this.clock.getNow().getTime() - at.getTime() < DOOR_OPEN_DURATION_MS;
+    if (!kioskId || !isStillOpen) return;
+    transaction.onCommit(() =>
+      this.kioskSockets.emitToKiosk(kioskId, 'call:door-opened', { visitId }),
+    );
+  }
+}

@@ -1,0 +1,97 @@
+import { CALL_STATES } from '@foyer/contracts/visits';
+import { isNotNull, isNull } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { kiosks } from '#access/kiosks/kiosks.tables';
+import { memberships } from '#identity/memberships/memberships.tables';
+import { units } from '#identity/units/units.tables';
+import { photos } from '#photos/photos.tables';
+import { INSTANT } from '#platform/database/columns';
+
+export const callStateEnum = pgEnum('call_state', CALL_STATES);
+
+export const visits = pgTable(
+  'visits',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    communityId: uuid().notNull(),
+    kioskId: uuid()
+      .notNull()
+      .references(() => kiosks.id),
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    /** null when the camera failed, and after the photo's retention period. */
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
+    callState: callStateEnum().notNull(),
+    /** The kiosk's id for a PIN entry, so that a repeated request adds no visit. null for a call. */
+    requestId: uuid(),
+    /** false when nobody could be called: the unit is vacant, or all have Do Not Disturb on. */
+    hasRung: boolean().notNull().default(true),
+    openedDoor: boolean().notNull().default(false),
+    answeringMembershipId: uuid(),
+    /** Not a foreign key, because revoking a session deletes its row. */
+    answeringSessionId: uuid(),
+    startedAt: timestamp(INSTANT).notNull(),
+    /** The call ends at this time unless it is answered or ended earlier. */
+    expiresAt: timestamp(INSTANT).notNull(),
+    /** When an API process last held the kiosk's socket during the call. */
+    kioskSeenAt: timestamp(INSTANT),
+    /** When an API process last held the answering device's socket. */
+    residentSeenAt: timestamp(INSTANT),
+    endedAt: timestamp(INSTANT),
+  },
+  (table) => [
+    uniqueIndex('visits_open_call_unique').on(table.kioskId).where(isNull(table.endedAt)),
+    uniqueIndex('visits_request_unique')
+      .on(table.kioskId, table.requestId)
+      .where(isNotNull(table.requestId)),
+    index('visits_kiosk_index').on(table.kioskId, table.startedAt, table.id),
+    index('visits_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
+  ],
+);
+
+export type VisitRow = typeof visits.$inferSelect;
+
+export const recipientStateEnum = pgEnum('visit_recipient_state', [
+  'called',
+  'declined',
+  'skipped',
+]);
+
+/** The unit's residents at the time of a visit. A later resident of the unit has no row. */
+export const visitRecipients = pgTable(
+  'visit_recipients',
+  {
+    visitId: uuid()
+      .notNull()
+      .references(() => visits.id),
+    membershipId: uuid()
+      .notNull()
+      .references(() => memberships.id),
+    /** "skipped" stands for Do Not Disturb. */
+    state: recipientStateEnum().notNull(),
+    /** Whether the resident has dismissed the visit as a missed call. */
+    isDismissed: boolean().notNull().default(false),
+    /** A copy of visits.startedAt, so that one index serves a member's calls in order. */
+    startedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    primaryKey({ name: 'visit_recipients_pk', columns: [table.visitId, table.membershipId] }),
+    index('visit_recipients_membership_index').on(
+      table.membershipId,
+      table.startedAt,
+      table.visitId,
+    ),
+  ],
+);
+
+export type VisitRecipientRow = typeof visitRecipients.$inferSelect;

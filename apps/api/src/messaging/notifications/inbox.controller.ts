@@ -1,0 +1,46 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import { type Notification, notificationSchema } from '@foyer/contracts/notifications';
+import { Controller, Get, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { InboxService } from './inbox.service';
+
+@Controller('communities/:communityId/notifications')
+export class InboxController {
+  constructor(private readonly inbox: InboxService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'member',
+    summary: 'List the caller’s notifications, newest first',
+    response: createPageSchema(notificationSchema),
+  })
+  listNotifications(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Notification>> {
+    return this.inbox.listNotifications(member, query);
+  }
+
+  @Post('read')
+  @Endpoint({ principal: 'member', summary: 'Mark every notification as read' })
+  markInboxRead(@Principal() member: MemberPrincipal): Promise<void> {
+    return this.inbox.markInboxRead(member);
+  }
+
+  @Post(':notificationId/read')
+  @Endpoint({ principal: 'member', summary: 'Mark a notification as read' })
+  markNotificationRead(
+    @Principal() member: MemberPrincipal,
+    @IdParam('notificationId') notificationId: string,
+  ): Promise<void> {
+    return this.inbox.markNotificationRead(member, notificationId);
+  }
+}

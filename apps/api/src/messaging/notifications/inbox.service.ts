@@ -1,0 +1,45 @@
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { Notification } from '@foyer/contracts/notifications';
+import { Injectable } from '@nestjs/common';
+import { Database } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import * as repository from './inbox.repository';
+import { toNotification } from './to-notification';
+
+@Injectable()
+export class InboxService {
+  constructor(
+    private readonly database: Database,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  async listNotifications(member: MemberPrincipal, query: PageQuery): Promise<Page<Notification>> {
+    return createPage(await repository.selectInboxPage(this.database, member.membershipId, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.createdAt, row.id],
+      toItem: (row) => toNotification(row, member.communityId),
+    });
+  }
+
+  async markNotificationRead(member: MemberPrincipal, notificationId: string): Promise<void> {
+    const isFound = await repository.markNotificationRead(
+      this.database,
+      member.membershipId,
+      notificationId,
+    );
+    if (!isFound) throw createNotFoundError('notification');
+    this.emitInboxUpdate(member);
+  }
+
+  async markInboxRead(member: MemberPrincipal): Promise<void> {
+    await repository.markInboxRead(this.database, member.membershipId);
+    this.emitInboxUpdate(member);
+  }
+
+  private emitInboxUpdate({ userId, communityId }: MemberPrincipal): void {
+    this.userSockets.emitToUsers([userId], 'notifications:update', { communityId });
+  }
+}

@@ -1,0 +1,25 @@
+import type {
+  NotificationSettings,
+  UpdateNotificationSettingInput,
+} from '@foyer/contracts/notifications';
+import { Injectable } from '@nestjs/common';
+import { Database } from '#platform/database/database';
+import * as repository from './notification-settings.repository';
+
+@Injectable()
+export class NotificationSettingsService {
+  constructor(private readonly database: Database) {}
+
+  async getSettings(userId: string): Promise<NotificationSettings> {
+    return { mutedTypes: await repository.selectMutedTypes(this.database, userId) };
+  }
+
+  async updateSetting(
+    userId: string,
+    { type, isEnabled }: UpdateNotificationSettingInput,
+  ): Promise<NotificationSettings> {
+    if (isEnabled) await repository.deleteMutedType(this.database, { userId, type });
+    else await repository.insertMutedType(this.database, { userId, type });
+    return this.getSettings(userId);
+  }
+}

@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { MembershipsModule } from '#identity/memberships/memberships.module';
+import { UsersModule } from '#identity/users/users.module';
+import { InboxController } from './inbox.controller';
+import { InboxService } from './inbox.service';
+import { NotificationErasureService } from './notification-erasure.service';
+import { NotificationSettingsController } from './notification-settings.controller';
+import { NotificationSettingsService } from './notification-settings.service';
+import { NotificationsService } from './notifications.service';
+import { PushOutboxService } from './push-outbox.service';
+
+@Module({
+  imports: [MembershipsModule, UsersModule],
+  controllers: [InboxController, NotificationSettingsController],
+  providers: [
+    InboxService,
+    NotificationErasureService,
+    NotificationSettingsService,
+    NotificationsService,
+    PushOutboxService,
+  ],
+  exports: [NotificationsService],
+})
+export class NotificationsModule {}

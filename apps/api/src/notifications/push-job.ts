@@ -1,7 +1,0 @@
-import * as z from 'zod';
-import type { JobDefinition } from '../jobs/jobs.service';
-
-export const SEND_PUSHES_JOB: JobDefinition<unknown> = {
-  name: 'send_pending_pushes',
-  payloadSchema: z.unknown(),
-};

@@ -1,0 +1,55 @@
+import {
+  type ExpectedResidentInput,
+  expectedResidentInputSchema,
+  type SavedResident,
+  savedResidentSchema,
+} from '@foyer/contracts/households';
+import { Body, Controller, Delete, HttpStatus, Post, Put } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { ExpectedResidentsService } from './expected-residents.service';
+
+@Controller('communities/:communityId')
+export class ExpectedResidentsController {
+  constructor(private readonly residents: ExpectedResidentsService) {}
+
+  @Post('units/:unitId/expected-residents')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List a person for a unit, without inviting them',
+    response: savedResidentSchema,
+    status: HttpStatus.CREATED,
+  })
+  addResident(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('unitId') unitId: string,
+    @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
+  ): Promise<SavedResident> {
+    return this.residents.addResident(manager, unitId, input);
+  }
+
+  @Put('expected-residents/:residentId')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Replace the details of a person who has not joined',
+    response: savedResidentSchema,
+  })
+  updateResident(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('residentId') residentId: string,
+    @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
+  ): Promise<SavedResident> {
+    return this.residents.updateResident(manager, residentId, input);
+  }
+
+  @Delete('expected-residents/:residentId')
+  @Endpoint({ principal: 'manager', summary: 'Remove a person who has not joined' })
+  removeResident(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('residentId') residentId: string,
+  ): Promise<void> {
+    return this.residents.removeResident(manager, residentId);
+  }
+}

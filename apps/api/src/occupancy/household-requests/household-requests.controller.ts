@@ -1,0 +1,91 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type CreateHouseholdRequestInput,
+  createHouseholdRequestSchema,
+  type HouseholdDecision,
+  type HouseholdRequest,
+  householdDecisionSchema,
+  householdRequestSchema,
+  type OwnHousehold,
+  ownHouseholdSchema,
+} from '@foyer/contracts/household-requests';
+import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { HouseholdRequestsService } from './household-requests.service';
+
+@Controller('communities/:communityId')
+export class HouseholdRequestsController {
+  constructor(private readonly requests: HouseholdRequestsService) {}
+
+  @Get('household')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Get the members of the caller’s unit, and the caller’s requests',
+    response: ownHouseholdSchema,
+  })
+  getOwnHousehold(@Principal() member: MemberPrincipal): Promise<OwnHousehold> {
+    return this.requests.getOwnHousehold(member);
+  }
+
+  @Post('household-requests')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Ask to add a person to the caller’s unit',
+    response: householdRequestSchema,
+    status: HttpStatus.CREATED,
+  })
+  createRequest(
+    @Principal() member: MemberPrincipal,
+    @Body({ schema: createHouseholdRequestSchema }) input: CreateHouseholdRequestInput,
+  ): Promise<HouseholdRequest> {
+    return this.requests.createRequest(member, input);
+  }
+
+  @Get('household-requests')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List pending household requests',
+    response: createPageSchema(householdRequestSchema),
+  })
+  listPendingRequests(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<HouseholdRequest>> {
+    return this.requests.listPendingRequests(manager.communityId, query);
+  }
+
+  @Get('household-requests/:householdRequestId')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Get a household request',
+    response: householdRequestSchema,
+  })
+  getRequest(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('householdRequestId') id: string,
+  ): Promise<HouseholdRequest> {
+    return this.requests.getRequest(manager.communityId, id);
+  }
+
+  @Post('household-requests/:householdRequestId/decision')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Decline a household request, or approve it and send the invite',
+    response: householdRequestSchema,
+  })
+  decideRequest(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('householdRequestId') id: string,
+    @Body({ schema: householdDecisionSchema }) decision: HouseholdDecision,
+  ): Promise<HouseholdRequest> {
+    return this.requests.decideRequest(manager, id, decision);
+  }
+}

@@ -1,0 +1,141 @@
+import { buildInviteLink } from '@foyer/contracts/invite-links';
+import type { CreateLettersInput, InviteCounts, InviteLetter } from '@foyer/contracts/invites';
+import { Inject, Injectable } from '@nestjs/common';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { Clock } from '#platform/adapters/clock';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database, type Transaction } from '#platform/database/database';
+import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import type { ListedResident } from '../expected-residents/expected-residents.service';
+import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { InviteOutboxService } from './invite-outbox.service';
+import * as recipients from './invite-recipients.repository';
+import * as revocations from './invite-revocations.repository';
+import { insertInvites } from './invites.repository';
+import { InvitesService } from './invites.service';
+
+const EMAILS_PER_MANAGER: RateLimit = {
+  name: 'invite_emails_per_manager',
+  maxAttempts: 300,
+  windowSeconds: 3600,
+};
+
+/** Creates the invites that reach people by email or by letter. */
+@Injectable()
+export class InviteDeliveriesService {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly expectedResidents: ExpectedResidentsService,
+    private readonly invites: InvitesService,
+    private readonly memberships: MembershipsService,
+    private readonly outbox: InviteOutboxService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
+
+  getCounts(communityId: string): Promise<InviteCounts> {
+    return recipients.selectInviteCounts(this.database, { communityId, now: this.clock.getNow() });
+  }
+
+  async emailManager(manager: MemberPrincipal, email: string): Promise<void> {
+    await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
+    const origin = this.invites.createOrigin(manager);
+    const { communityId, createdAt } = origin;
+    await this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockCommunity(transaction, manager);
+      await revocations.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
+      await insertInvites(transaction, [
+        { ...origin, role: 'manager', delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
+      ]);
+      await this.outbox.enqueueDelivery(transaction);
+    });
+  }
+
+  async emailResident(manager: MemberPrincipal, residentId: string): Promise<void> {
+    await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
+    await this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockCommunity(transaction, manager);
+      const key = { communityId: manager.communityId, residentId };
+      const resident = await this.expectedResidents.getResident(transaction, key);
+      if (!resident.email) {
+        throw createConflictError('email_required', 'Add an email address, or print a letter');
+      }
+      await this.queueResidentEmails(transaction, manager, [resident]);
+    });
+  }
+
+  /** Returns the number of people invited. A repeated call invites nobody twice. */
+  emailAllResidents(manager: MemberPrincipal): Promise<number> {
+    const filter = { communityId: manager.communityId, now: this.clock.getNow() };
+    return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockCommunity(transaction, manager);
+      const residents = await recipients.selectEmailRecipients(transaction, filter);
+      if (residents.length > 0) await this.queueResidentEmails(transaction, manager, residents);
+      return residents.length;
+    });
+  }
+
+  /** Replaces each resident's earlier invite. The caller has locked the community. */
+  async queueResidentEmails(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    residents: Pick<ListedResident, 'id' | 'unitId' | 'email'>[],
+  ): Promise<void> {
+    const origin = this.invites.createOrigin(manager);
+    const residentIds = residents.map(({ id }) => id);
+    await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
+    await insertInvites(
+      transaction,
+      residents.map(({ id, unitId, email }) => ({
+        ...origin,
+        role: 'resident',
+        delivery: 'email',
+        nextSendAt: origin.createdAt,
+        expectedResidentId: id,
+        unitId,
+        email,
+        maxUses: 1,
+      })),
+    );
+    await this.outbox.enqueueDelivery(transaction);
+  }
+
+  /** Each letter replaces its unit's earlier one. */
+  createLetters(manager: MemberPrincipal, input: CreateLettersInput): Promise<InviteLetter[]> {
+    const origin = this.invites.createOrigin(manager);
+    const { communityId, createdAt: now } = origin;
+    return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockCommunity(transaction, manager);
+      const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
+      if (input.unitId && units.length === 0) throw createNotFoundError('unit');
+      const letters = units.map(({ residentCount, ...unit }) => ({
+        ...this.invites.createCode(),
+        unit,
+        maxUses: Math.max(residentCount, 1),
+      }));
+      const unitIds = units.map(({ id }) => id);
+      await revocations.revokeLetters(transaction, unitIds, now);
+      await insertInvites(
+        transaction,
+        letters.map(({ unit, codeHash, maxUses }) => ({
+          ...origin,
+          role: 'resident',
+          delivery: 'letter',
+          unitId: unit.id,
+          codeHash,
+          maxUses,
+        })),
+      );
+      return letters.map(({ unit, inviteCode, maxUses }) => ({
+        unit,
+        inviteCode,
+        maxUses,
+        url: buildInviteLink(this.config.PUBLIC_URL, inviteCode),
+        expiresAt: origin.expiresAt.toISOString(),
+      }));
+    });
+  }
+}

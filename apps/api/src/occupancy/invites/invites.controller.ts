@@ -1,0 +1,76 @@
+import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type AcceptInviteInput,
+  acceptInviteSchema,
+  type CreatedInvite,
+  type CreateInviteInput,
+  createdInviteSchema,
+  createInviteSchema,
+  type Invite,
+  type InviteQuery,
+  inviteQuerySchema,
+  inviteSchema,
+} from '@foyer/contracts/invites';
+import { type Membership, membershipSchema } from '@foyer/contracts/memberships';
+import { Body, Controller, Delete, Get, HttpStatus, Ip, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { InvitesService } from './invites.service';
+
+@Controller()
+export class InvitesController {
+  constructor(private readonly invites: InvitesService) {}
+
+  @Get('communities/:communityId/invites')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List invites that can still be used',
+    response: createPageSchema(inviteSchema),
+  })
+  listInvites(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: inviteQuerySchema }) query: InviteQuery,
+  ): Promise<Page<Invite>> {
+    return this.invites.listInvites(manager.communityId, query);
+  }
+
+  @Post('communities/:communityId/invites')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Create an invite code',
+    response: createdInviteSchema,
+    status: HttpStatus.CREATED,
+  })
+  createInvite(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: createInviteSchema }) input: CreateInviteInput,
+  ): Promise<CreatedInvite> {
+    return this.invites.createInvite(manager, input);
+  }
+
+  @Delete('communities/:communityId/invites/:inviteId')
+  @Endpoint({ principal: 'manager', summary: 'Revoke an invite' })
+  revokeInvite(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('inviteId') inviteId: string,
+  ): Promise<void> {
+    return this.invites.revokeInvite(manager.communityId, inviteId);
+  }
+
+  @Post('memberships')
+  @Endpoint({
+    principal: 'user',
+    summary: 'Join a community with an invite code',
+    response: membershipSchema,
+    status: HttpStatus.CREATED,
+  })
+  acceptInvite(
+    @Principal() user: UserPrincipal,
+    @Body({ schema: acceptInviteSchema }) input: AcceptInviteInput,
+    @Ip() ipAddress: string,
+  ): Promise<Membership> {
+    return this.invites.acceptInvite(user.userId, input.inviteCode, ipAddress);
+  }
+}

@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { MembershipsModule } from '#identity/memberships/memberships.module';
+import { UnitsModule } from '#identity/units/units.module';
+import { UsersModule } from '#identity/users/users.module';
+import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
+import { InviteDeliveriesController } from './invite-deliveries.controller';
+import { InviteDeliveriesService } from './invite-deliveries.service';
+import { InviteOutboxService } from './invite-outbox.service';
+import { InviteRevocationsService } from './invite-revocations.service';
+import { InvitesController } from './invites.controller';
+import { InvitesService } from './invites.service';
+
+@Module({
+  imports: [ExpectedResidentsModule, MembershipsModule, UnitsModule, UsersModule],
+  controllers: [InviteDeliveriesController, InvitesController],
+  providers: [
+    InviteDeliveriesService,
+    InviteOutboxService,
+    InviteRevocationsService,
+    InvitesService,
+  ],
+  exports: [InviteDeliveriesService, InvitesService],
+})
+export class InvitesModule {}

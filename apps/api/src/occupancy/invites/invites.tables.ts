@@ -1,0 +1,61 @@
+import { INVITE_DELIVERIES } from '@foyer/contracts/invites';
+import { isNotNull, sql } from 'drizzle-orm';
+import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { communities } from '#identity/communities/communities.tables';
+import { roleEnum } from '#identity/memberships/memberships.tables';
+import { units } from '#identity/units/units.tables';
+import { users } from '#identity/users/users.tables';
+import { INSTANT } from '#platform/database/columns';
+import { expectedResidents } from '../expected-residents/expected-residents.tables';
+
+export const inviteDeliveryEnum = pgEnum('invite_delivery', INVITE_DELIVERIES);
+
+const hasUsesLeft = sql`invites.revoked_at is null and invites.use_count < invites.max_uses`;
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    communityId: uuid()
+      .notNull()
+      .references(() => communities.id),
+    unitId: uuid().references(() => units.id),
+    role: roleEnum().notNull(),
+    /** null until the first attempt to send an email invite. */
+    codeHash: text().unique('invites_code_hash_unique'),
+    delivery: inviteDeliveryEnum().notNull().default('code'),
+    expectedResidentId: uuid().references(() => expectedResidents.id, { onDelete: 'cascade' }),
+    email: text(),
+    /** null once the email is sent, or its last attempt has started. */
+    nextSendAt: timestamp(INSTANT),
+    sendAttemptCount: integer().notNull().default(0),
+    sentAt: timestamp(INSTANT),
+    maxUses: integer().notNull(),
+    useCount: integer().notNull().default(0),
+    createdByUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: timestamp(INSTANT).notNull(),
+    expiresAt: timestamp(INSTANT).notNull(),
+    revokedAt: timestamp(INSTANT),
+  },
+  (table) => [
+    index('invites_community_index').on(table.communityId, table.createdAt, table.id),
+    index('invites_unit_index').on(table.unitId),
+    index('invites_resident_index').on(table.expectedResidentId),
+    index('invites_unsent_index').on(table.nextSendAt).where(isNotNull(table.nextSendAt)),
+    // These two cover the conditions in join-status.ts.
+    index('invites_letter_index')
+      .on(table.communityId, table.unitId, table.expiresAt)
+      .where(sql`${hasUsesLeft} and ${table.delivery} = 'letter'`),
+    index('invites_email_index')
+      .on(table.communityId, table.expectedResidentId, table.expiresAt)
+      .where(sql`${hasUsesLeft} and coalesce(${table.sentAt}, ${table.nextSendAt}) is not null`),
+    check('invites_use_count_within_limit', sql`${table.useCount} <= ${table.maxUses}`),
+  ],
+);
+
+export type InviteRow = typeof invites.$inferSelect;
+
+/** Whether an invite can still be used at the placeholder `now`. */
+export const isUsableInvite = sql`${hasUsesLeft} and ${invites.expiresAt} > ${sql.placeholder('now')}`;

@@ -1,0 +1,46 @@
+import {
+  MAX_ROSTER_BYTES,
+  ROSTER_TOO_LARGE_REASON,
+  type RosterOptions,
+  rosterOptionsSchema,
+} from '@foyer/contracts/roster-imports';
+import type { Request, Response } from 'express';
+import { createFieldError } from '#platform/http/api-error';
+import { ApiFileBody, createFileReader } from '#platform/http/file-upload';
+
+export interface RosterUpload {
+  bytes: Buffer;
+  options: RosterOptions;
+}
+
+const readRosterFile = createFileReader({
+  maxBytes: MAX_ROSTER_BYTES,
+  tooLargeResponse: { code: 'roster_too_large', reason: ROSTER_TOO_LARGE_REASON },
+  missingFileReason: 'The file did not arrive. Choose it again.',
+});
+
+/** Documents the body that readRosterUpload reads. */
+export function ApiRosterBody(): MethodDecorator {
+  return ApiFileBody({
+    options: {
+      type: 'string',
+      description: 'JSON with any of columns, dateOrder, defaultBuilding and matchByLabel.',
+    },
+  });
+}
+
+function parseOptions(json = '{}'): RosterOptions {
+  try {
+    return rosterOptionsSchema.parse(JSON.parse(json));
+  } catch {
+    throw createFieldError('options', 'The import’s options could not be read');
+  }
+}
+
+export async function readRosterUpload(
+  request: Request,
+  response: Response,
+): Promise<RosterUpload> {
+  const bytes = await readRosterFile(request, response);
+  return { bytes, options: parseOptions(request.body.options) };
+}

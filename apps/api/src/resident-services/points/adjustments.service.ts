@@ -1,0 +1,76 @@
+import { type AdjustPointsInput, formatPoints, type PointsEntry } from '@foyer/contracts/points';
+import { Injectable } from '@nestjs/common';
+import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { Database } from '#platform/database/database';
+import { createConflictError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { findAdjustment } from './points.repository';
+import { PointsService, toPointsEntry } from './points.service';
+
+function getNotificationTitle(delta: number): string {
+  return `${formatPoints(Math.abs(delta))} ${delta > 0 ? 'added to' : 'deducted from'} your balance`;
+}
+
+@Injectable()
+export class AdjustmentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly notifications: NotificationsService,
+    private readonly points: PointsService,
+  ) {}
+
+  async adjustPoints(manager: MemberPrincipal, input: AdjustPointsInput): Promise<PointsEntry> {
+    const { userId } = await this.points.getBalance(manager.communityId, input.membershipId);
+    try {
+      return await this.createAdjustment(manager, userId, input);
+    } catch (error) {
+      // A repeated requestId always fails: on the balance, or on points_entries_ref_unique.
+      const firstEntry = await findAdjustment(this.database, input);
+      if (!firstEntry) throw error;
+      if (firstEntry.delta !== input.delta) {
+        throw createConflictError(
+          'request_id_reused',
+          'This adjustment was already saved with a different number of points',
+        );
+      }
+      return toPointsEntry(firstEntry, userId);
+    }
+  }
+
+  private createAdjustment(
+    manager: MemberPrincipal,
+    userId: string,
+    { requestId, membershipId, delta, note }: AdjustPointsInput,
+  ): Promise<PointsEntry> {
+    const { communityId } = manager;
+    return this.database.runTransaction(async (transaction) => {
+      const entry = await this.points.addEntry(
+        transaction,
+        { userId, membershipId, communityId },
+        {
+          delta,
+          reason: 'adjust',
+          refId: requestId,
+          description: note,
+          adjustedByUserId: manager.userId,
+        },
+      );
+      await this.notifications.notifyMembers(
+        transaction,
+        {
+          communityId,
+          role: 'resident',
+          membershipIds: [membershipId],
+          excludedUserId: manager.userId,
+        },
+        {
+          type: 'reward',
+          title: getNotificationTitle(delta),
+          body: note,
+          subject: { kind: 'points', id: entry.id },
+        },
+      );
+      return entry;
+    });
+  }
+}

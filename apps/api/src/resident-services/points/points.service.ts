@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { BalanceQuery, PointsEntry, ResidentBalance } from '@foyer/contracts/points';
+import { Injectable } from '@nestjs/common';
+import { PointsBalancesService } from '#identity/memberships/points-balances.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import * as repository from './points.repository';
+import type { PointsEntryRow } from './points.tables';
+
+type PointsOwner = Pick<MemberPrincipal, 'userId' | 'membershipId' | 'communityId'>;
+
+interface NewEntry extends Pick<PointsEntryRow, 'delta' | 'reason' | 'refId' | 'description'> {
+  adjustedByUserId?: string;
+}
+
+export function toPointsEntry(row: PointsEntryRow, userId: string): PointsEntry {
+  return { userId, ...row, at: row.at.toISOString() };
+}
+
+@Injectable()
+export class PointsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly userSockets: UserSockets,
+    private readonly balances: PointsBalancesService,
+  ) {}
+
+  /**
+   * The only way to change a balance. It locks the membership, and throws if that has ended or if
+   * the balance would become negative.
+   */
+  async addEntry(
+    transaction: Transaction,
+    { userId, membershipId, communityId }: PointsOwner,
+    entry: NewEntry,
+  ): Promise<PointsEntry> {
+    const at = this.clock.getNow();
+    const row = { id: randomUUID(), membershipId, adjustedByUserId: null, at, ...entry };
+    await this.balances.changeBalance(transaction, membershipId, entry.delta);
+    await repository.insertEntry(transaction, row);
+    transaction.onCommit(() =>
+      this.userSockets.emitToUsers([userId], 'points:update', { communityId }),
+    );
+    return toPointsEntry(row, userId);
+  }
+
+  async listEntries(member: MemberPrincipal, query: PageQuery): Promise<Page<PointsEntry>> {
+    const rows = await repository.selectEntryPage(this.database, member.membershipId, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.at, row.id],
+      toItem: (row) => toPointsEntry(row, member.userId),
+    });
+  }
+
+  async listBalances(communityId: string, query: BalanceQuery): Promise<Page<ResidentBalance>> {
+    const rows = await repository.selectBalancePage(this.database, communityId, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.building, row.unitLabel, row.id],
+      toItem: (row) => row,
+    });
+  }
+
+  async getBalance(
+    communityId: string,
+    membershipId: string,
+  ): Promise<repository.ResidentBalanceRow> {
+    const row = await repository.findBalance(this.database, communityId, membershipId);
+    if (!row) throw createNotFoundError('resident');
+    return row;
+  }
+}

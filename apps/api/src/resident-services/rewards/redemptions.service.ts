@@ -1,0 +1,167 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
+import { formatPoints } from '@foyer/contracts/points';
+import type {
+  CommunityRedemption,
+  RedeemRewardInput,
+  Redemption,
+  RedemptionQuery,
+} from '@foyer/contracts/rewards';
+import { Injectable } from '@nestjs/common';
+import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { PointsService } from '../points/points.service';
+import { createShortCode } from '../points/short-code';
+import * as repository from './redemptions.repository';
+import { decrementStock, findReward, type RewardKey } from './rewards.repository';
+import type { RewardRow } from './rewards.tables';
+
+function toRedemption(row: repository.RedemptionSummaryRow): Redemption {
+  return {
+    ...row,
+    claimCode: formatOneTimeCode(row.claimCode),
+    redeemedAt: row.redeemedAt.toISOString(),
+    handedOverAt: row.handedOverAt?.toISOString() ?? null,
+  };
+}
+
+async function reserveReward(
+  transaction: Transaction,
+  key: RewardKey,
+  expectedPointsCost: number | undefined,
+): Promise<RewardRow> {
+  const reward = await decrementStock(transaction, key);
+  if (!reward) {
+    throw (await findReward(transaction, key))
+      ? createConflictError('out_of_stock', 'This reward is out of stock')
+      : createNotFoundError('reward');
+  }
+  if (expectedPointsCost !== undefined && expectedPointsCost !== reward.pointsCost) {
+    throw createConflictError(
+      'cost_changed',
+      `This reward now costs ${formatPoints(reward.pointsCost)}`,
+    );
+  }
+  return reward;
+}
+
+@Injectable()
+export class RedemptionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly userSockets: UserSockets,
+    private readonly notifications: NotificationsService,
+    private readonly points: PointsService,
+  ) {}
+
+  async redeemReward(
+    member: MemberPrincipal,
+    rewardId: string,
+    input: RedeemRewardInput,
+  ): Promise<Redemption> {
+    try {
+      return await this.database.runTransaction((transaction) =>
+        this.createRedemption(transaction, member, rewardId, input),
+      );
+    } catch (error) {
+      // A repeated requestId always fails: on the reward's state, or on redemptions_request_unique.
+      const firstRedemption = await repository.findRedemptionByRequest(
+        this.database,
+        member.membershipId,
+        input.requestId,
+      );
+      if (!firstRedemption) throw error;
+      if (firstRedemption.rewardId !== rewardId) {
+        throw createConflictError(
+          'request_id_reused',
+          'This request already redeemed another reward',
+        );
+      }
+      return toRedemption(firstRedemption);
+    }
+  }
+
+  async listOwnRedemptions(membershipId: string, query: PageQuery): Promise<Page<Redemption>> {
+    return createPage(await repository.selectOwnPage(this.database, membershipId, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.redeemedAt, row.id],
+      toItem: toRedemption,
+    });
+  }
+
+  async listCommunityRedemptions(
+    communityId: string,
+    query: RedemptionQuery,
+  ): Promise<Page<CommunityRedemption>> {
+    return createPage(await repository.selectCommunityPage(this.database, communityId, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.redeemedAt, row.id],
+      toItem: (row) => ({ ...row, ...toRedemption(row) }),
+    });
+  }
+
+  async markHandedOver(
+    { communityId, userId }: MemberPrincipal,
+    redemptionId: string,
+  ): Promise<Redemption> {
+    const key = { communityId, redemptionId };
+    const handOver = { managerUserId: userId, now: this.clock.getNow() };
+    const row = await repository.markHandedOver(this.database, key, handOver);
+    if (!row) {
+      throw (await repository.hasRedemption(this.database, key))
+        ? createConflictError('already_handed_over', 'This reward was already handed over')
+        : createNotFoundError('claim');
+    }
+    this.userSockets.emitToUsers([row.userId], 'perks:update', { communityId });
+    return toRedemption(row);
+  }
+
+  private async createRedemption(
+    transaction: Transaction,
+    member: MemberPrincipal,
+    rewardId: string,
+    { requestId, expectedPointsCost }: RedeemRewardInput,
+  ): Promise<Redemption> {
+    const { communityId, membershipId, userId } = member;
+    const reward = await reserveReward(transaction, { communityId, rewardId }, expectedPointsCost);
+    const row = {
+      id: randomUUID(),
+      communityId,
+      rewardId,
+      membershipId,
+      requestId,
+      rewardTitle: reward.title,
+      pointsCost: reward.pointsCost,
+      claimCode: createShortCode(),
+      redeemedAt: this.clock.getNow(),
+      handedOverAt: null,
+      handedOverByUserId: null,
+    };
+    await repository.insertRedemption(transaction, row);
+    await this.points.addEntry(transaction, member, {
+      delta: -reward.pointsCost,
+      reason: 'redeem',
+      refId: row.id,
+      description: reward.title,
+    });
+    const redemption = toRedemption(row);
+    await this.notifications.notifyMembers(
+      transaction,
+      { communityId, role: 'manager', excludedUserId: userId },
+      {
+        type: 'reward',
+        title: 'Reward to hand over',
+        body: `${reward.title}, claim code ${redemption.claimCode}`,
+        subject: { kind: 'reward', id: row.id },
+      },
+    );
+    return redemption;
+  }
+}

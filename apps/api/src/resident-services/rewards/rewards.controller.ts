@@ -1,0 +1,80 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type CreateRewardInput,
+  createRewardSchema,
+  type Reward,
+  rewardSchema,
+  type UpdateRewardInput,
+  updateRewardSchema,
+} from '@foyer/contracts/rewards';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { RewardsService } from './rewards.service';
+
+@Controller('communities/:communityId/rewards')
+export class RewardsController {
+  constructor(private readonly rewards: RewardsService) {}
+
+  @Get()
+  @Endpoint({
+    principal: 'member',
+    summary: 'List rewards, newest first',
+    response: createPageSchema(rewardSchema),
+  })
+  listRewards(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Reward>> {
+    return this.rewards.listRewards(member.communityId, query);
+  }
+
+  @Post()
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Add a reward',
+    response: rewardSchema,
+    status: HttpStatus.CREATED,
+  })
+  createReward(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: createRewardSchema }) input: CreateRewardInput,
+  ): Promise<Reward> {
+    return this.rewards.createReward(manager.communityId, input);
+  }
+
+  @Get(':rewardId')
+  @Endpoint({ principal: 'member', summary: 'Get a reward', response: rewardSchema })
+  getReward(
+    @Principal() member: MemberPrincipal,
+    @IdParam('rewardId') rewardId: string,
+  ): Promise<Reward> {
+    return this.rewards.getReward(member.communityId, rewardId);
+  }
+
+  @Patch(':rewardId')
+  @Endpoint({ principal: 'manager', summary: 'Change a reward', response: rewardSchema })
+  updateReward(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('rewardId') rewardId: string,
+    @Body({ schema: updateRewardSchema }) input: UpdateRewardInput,
+  ): Promise<Reward> {
+    return this.rewards.updateReward(manager.communityId, rewardId, input);
+  }
+
+  @Delete(':rewardId')
+  @Endpoint({ principal: 'manager', summary: 'Remove a reward and keep its redemptions' })
+  removeReward(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('rewardId') rewardId: string,
+  ): Promise<void> {
+    return this.rewards.removeReward(manager.communityId, rewardId);
+  }
+}

@@ -1,0 +1,118 @@
+import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type CreateTicketCommentInput,
+  type CreateTicketInput,
+  createTicketCommentSchema,
+  createTicketSchema,
+  type Ticket,
+  type TicketComment,
+  type TicketCounts,
+  type TicketCountsQuery,
+  type TicketDetail,
+  type TicketListQuery,
+  type TicketTransitionInput,
+  ticketCommentSchema,
+  ticketCountsQuerySchema,
+  ticketCountsSchema,
+  ticketDetailSchema,
+  ticketListQuerySchema,
+  ticketSchema,
+  ticketTransitionSchema,
+} from '@foyer/contracts/tickets';
+import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { TicketCommentsService } from './ticket-comments.service';
+import { TicketsService } from './tickets.service';
+
+@Controller('communities/:communityId')
+export class TicketsController {
+  constructor(
+    private readonly tickets: TicketsService,
+    private readonly comments: TicketCommentsService,
+  ) {}
+
+  @Get('tickets')
+  @Endpoint({
+    principal: 'member',
+    summary: 'List tickets, newest first. A resident gets only their own',
+    response: createPageSchema(ticketSchema),
+  })
+  listTickets(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: ticketListQuerySchema }) query: TicketListQuery,
+  ): Promise<Page<Ticket>> {
+    return this.tickets.listTickets(member, query);
+  }
+
+  @Get('ticket-counts')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Count tickets by state',
+    response: ticketCountsSchema,
+  })
+  countTickets(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: ticketCountsQuerySchema }) query: TicketCountsQuery,
+  ): Promise<TicketCounts> {
+    return this.tickets.countTickets(manager.communityId, query);
+  }
+
+  @Post('tickets')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Submit a maintenance request for the caller’s unit',
+    response: ticketSchema,
+    status: HttpStatus.CREATED,
+  })
+  createTicket(
+    @Principal() member: MemberPrincipal,
+    @Body({ schema: createTicketSchema }) input: CreateTicketInput,
+  ): Promise<Ticket> {
+    return this.tickets.createTicket(member, input);
+  }
+
+  @Get('tickets/:ticketId')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Read a ticket and its timeline, as its creator or a manager',
+    response: ticketDetailSchema,
+  })
+  getTicketDetail(
+    @Principal() member: MemberPrincipal,
+    @IdParam('ticketId') ticketId: string,
+  ): Promise<TicketDetail> {
+    return this.tickets.getTicketDetail(member, ticketId);
+  }
+
+  @Post('tickets/:ticketId/transitions')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Change a ticket’s state. Its creator cancels, and a manager does the rest',
+    response: ticketSchema,
+  })
+  transitionTicket(
+    @Principal() member: MemberPrincipal,
+    @IdParam('ticketId') ticketId: string,
+    @Body({ schema: ticketTransitionSchema }) input: TicketTransitionInput,
+  ): Promise<Ticket> {
+    return this.tickets.transitionTicket(member, ticketId, input);
+  }
+
+  @Post('tickets/:ticketId/comments')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Comment on a ticket, as its creator or a manager',
+    response: ticketCommentSchema,
+    status: HttpStatus.CREATED,
+  })
+  createComment(
+    @Principal() member: MemberPrincipal,
+    @IdParam('ticketId') ticketId: string,
+    @Body({ schema: createTicketCommentSchema }) input: CreateTicketCommentInput,
+  ): Promise<TicketComment> {
+    return this.comments.createComment(member, ticketId, input);
+  }
+}

@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { MembershipsModule } from '#identity/memberships/memberships.module';
+import { UsersModule } from '#identity/users/users.module';
+import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { PhotosModule } from '#photos/photos.module';
+import { TicketCommentsService } from './ticket-comments.service';
+import { TicketErasureService } from './ticket-erasure.service';
+import { TicketUpdatesService } from './ticket-updates.service';
+import { TicketsController } from './tickets.controller';
+import { TicketsService } from './tickets.service';
+
+@Module({
+  imports: [MembershipsModule, NotificationsModule, PhotosModule, UsersModule],
+  controllers: [TicketsController],
+  providers: [TicketCommentsService, TicketErasureService, TicketUpdatesService, TicketsService],
+})
+export class TicketsModule {}

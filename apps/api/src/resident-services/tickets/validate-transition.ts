@@ -1,0 +1,50 @@
+import { TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
+import { getAllowedTransitions, REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
+import type { TicketTransitionInput } from '@foyer/contracts/tickets';
+import { type ApiError, createConflictError, createForbiddenError } from '#platform/http/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import type { TicketRow } from './tickets.tables';
+
+export function createTicketChangedError(): ApiError {
+  return createConflictError(
+    'ticket_changed',
+    'Someone else just updated this request. Check it and try again.',
+  );
+}
+
+/** getAllowedTransitions decides. The rest of this function only chooses the refusal's reason. */
+export function validateTransition(
+  ticket: TicketRow,
+  member: MemberPrincipal,
+  { state, fromState = ticket.state }: TicketTransitionInput,
+  now: Date,
+): void {
+  if (fromState !== ticket.state) throw createTicketChangedError();
+  const isManager = member.role === 'manager';
+  const isCreator = member.membershipId === ticket.membershipId;
+  if (getAllowedTransitions(ticket, { isManager, isCreator }, now).includes(state)) return;
+
+  if (state === 'cancelled' && !isCreator) {
+    throw createForbiddenError(
+      'creator_only',
+      'Only the resident who made a request can cancel it',
+    );
+  }
+  if (state !== 'cancelled' && !isManager) {
+    throw createForbiddenError('managers_only', 'Only a manager can update a request');
+  }
+  if (ticket.state === 'resolved' && state === 'in_progress') {
+    throw createConflictError(
+      'reopen_window_expired',
+      `A request can be reopened only within ${REOPEN_WINDOW_DAYS} days of being resolved`,
+    );
+  }
+  const currentLabel = TICKET_STATE_LABELS[ticket.state].toLowerCase();
+  const requestedLabel = TICKET_STATE_LABELS[state].toLowerCase();
+  throw createConflictError(
+    'invalid_transition',
+    state === ticket.state
+      ? `This request is already ${currentLabel}`
+      : `This request is ${currentLabel}, so it can’t be marked ${requestedLabel}`,
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type PlayableVideo,
+  playableVideoSchema,
+  type UploadVideoInput,
+  uploadVideoSchema,
+  VIDEO_STATES,
+  type Video,
+  videoSchema,
+} from '@foyer/contracts/videos';
+import { Controller, Delete, Get, HttpStatus, Post, Query, Req } from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import type { Request } from 'express';
+import { ApiError } from '#platform/http/api-error';
+import { allowSlowBody } from '#platform/http/body-timeout';
+import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { Principal } from '#platform/principals/request.decorators';
+import { createInterruptedUploadError, validateUploadHeaders } from './upload-request';
+import { VideosService } from './videos.service';
+
+@Controller('communities/:communityId')
+export class VideosController {
+  constructor(private readonly videos: VideosService) {}
+
+  @Get('videos')
+  @Endpoint({
+    principal: 'member',
+    summary: 'List the videos that are ready to play',
+    response: createPageSchema(videoSchema),
+  })
+  listVideos(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Video>> {
+    return this.videos.listVideos(member.communityId, ['ready'], query);
+  }
+
+  @Get('video-uploads')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'List all videos, including those that are processing or have failed',
+    response: createPageSchema(videoSchema),
+  })
+  listVideoUploads(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Video>> {
+    return this.videos.listVideos(manager.communityId, VIDEO_STATES, query);
+  }
+
+  @Post('videos')
+  @Endpoint({
+    principal: 'manager',
+    summary: 'Upload a video of up to 2 GB as the request body',
+    response: videoSchema,
+    status: HttpStatus.CREATED,
+  })
+  @ApiConsumes('application/octet-stream', 'video/*')
+  @ApiBody({ schema: { type: 'string', format: 'binary' } })
+  async uploadVideo(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: uploadVideoSchema }) input: UploadVideoInput,
+    @Req() request: Request,
+  ): Promise<Video> {
+    validateUploadHeaders(request);
+    allowSlowBody(request);
+    try {
+      return await this.videos.uploadVideo(manager, input, request);
+    } catch (error) {
+      if (error instanceof ApiError || !request.readableAborted) throw error;
+      throw createInterruptedUploadError();
+    }
+  }
+
+  @Get('videos/:videoId')
+  @Endpoint({
+    principal: 'member',
+    summary: 'Get a ready video with its HLS address',
+    response: playableVideoSchema,
+  })
+  getPlayableVideo(
+    @Principal() member: MemberPrincipal,
+    @IdParam('videoId') videoId: string,
+  ): Promise<PlayableVideo> {
+    return this.videos.getPlayableVideo(member.communityId, videoId);
+  }
+
+  @Delete('videos/:videoId')
+  @Endpoint({ principal: 'manager', summary: 'Delete a video and its files' })
+  deleteVideo(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('videoId') videoId: string,
+  ): Promise<void> {
+    return this.videos.deleteVideo(manager.communityId, videoId);
+  }
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { PlayableVideo, UploadVideoInput, Video, VideoState } from '@foyer/contracts/videos';
+import { Injectable } from '@nestjs/common';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError, createUnavailableError } from '#platform/http/api-error';
+import { JobsService } from '#platform/jobs/jobs.service';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { isFfmpegInstalled } from './ffmpeg/run-ffmpeg';
+import type { TranscodeResult } from './ffmpeg/transcode-video';
+import { VideoFilesService } from './video-files.service';
+import { TRANSCODE_VIDEOS_JOB } from './video-jobs';
+import * as repository from './videos.repository';
+import type { VideoRow } from './videos.tables';
+
+const UPLOADS_PER_COMMUNITY: RateLimit = {
+  name: 'video_uploads_per_community',
+  maxAttempts: 60,
+  windowSeconds: 3600,
+};
+
+@Injectable()
+export class VideosService {
+  private hasFoundFfmpeg = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+    private readonly memberships: MembershipsService,
+    private readonly rateLimits: RateLimitsService,
+    private readonly userSockets: UserSockets,
+    private readonly notifications: NotificationsService,
+    private readonly videoFiles: VideoFilesService,
+  ) {}
+
+  async listVideos(
+    communityId: string,
+    states: readonly VideoState[],
+    query: PageQuery,
+  ): Promise<Page<Video>> {
+    const rows = await repository.selectVideoPage(this.database, { communityId, states }, query);
+    return createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.createdAt, row.id],
+      toItem: (row) => this.toVideo(row),
+    });
+  }
+
+  async getPlayableVideo(communityId: string, videoId: string): Promise<PlayableVideo> {
+    const row = await repository.findVideo(this.database, communityId, videoId);
+    if (row?.state !== 'ready' || row.aspectRatio === null) throw createNotFoundError('video');
+    return {
+      ...this.toVideo(row),
+      aspectRatio: row.aspectRatio,
+      playbackUrl: this.videoFiles.signPlaybackUrl(row.playbackId),
+    };
+  }
+
+  async uploadVideo(
+    manager: MemberPrincipal,
+    { title, requestId }: UploadVideoInput,
+    content: Readable,
+  ): Promise<Video> {
+    const { communityId } = manager;
+    await this.rateLimits.consumeAttempt(UPLOADS_PER_COMMUNITY, communityId);
+    // The check starts two processes, so it is repeated only until it succeeds.
+    this.hasFoundFfmpeg ||= await isFfmpegInstalled();
+    if (!this.hasFoundFfmpeg) {
+      throw createUnavailableError(
+        'ffmpeg_missing',
+        'Videos can’t be uploaded until FFmpeg is installed on the Foyer server',
+      );
+    }
+    const playbackId = randomUUID();
+    await this.videoFiles.storeSource(playbackId, content);
+    return this.database.runTransaction(async (transaction) => {
+      await this.memberships.lockAsManager(transaction, manager);
+      const row = await repository.insertVideo(transaction, {
+        communityId,
+        requestId: requestId ?? null,
+        title,
+        playbackId,
+        createdAt: this.clock.getNow(),
+      });
+      const isRepeatedRequest = row.playbackId !== playbackId;
+      if (isRepeatedRequest) await this.videoFiles.enqueueCleanup(transaction, playbackId);
+      else await this.jobs.enqueueJob(transaction, TRANSCODE_VIDEOS_JOB, {});
+      this.emitUpdateOnCommit(transaction, communityId);
+      return this.toVideo(row);
+    });
+  }
+
+  /** Files are cleaned up even if a manager has deleted the video during its transcode. */
+  async saveTranscodeResult(video: VideoRow, result: TranscodeResult): Promise<void> {
+    const { id, communityId, playbackId, title } = video;
+    await this.database.runTransaction(async (transaction) => {
+      const wasUpdated = await repository.updateProcessingVideo(transaction, id, result);
+      if (wasUpdated && result.state === 'ready') {
+        await this.notifications.notifyMembers(
+          transaction,
+          { communityId, role: 'resident' },
+          { type: 'video', title: 'New video', body: title, subject: { kind: 'video', id } },
+        );
+      }
+      await this.videoFiles.enqueueCleanup(transaction, playbackId);
+      this.emitUpdateOnCommit(transaction, communityId);
+    });
+  }
+
+  async deleteVideo(communityId: string, videoId: string): Promise<void> {
+    await this.database.runTransaction(async (transaction) => {
+      const row = await repository.deleteVideo(transaction, communityId, videoId);
+      if (!row) throw createNotFoundError('video');
+      await this.notifications.deleteNotifications(transaction, videoId);
+      await this.videoFiles.enqueueCleanup(transaction, row.playbackId);
+      this.emitUpdateOnCommit(transaction, communityId);
+    });
+  }
+
+  private emitUpdateOnCommit(transaction: Transaction, communityId: string): void {
+    transaction.onCommit(() =>
+      this.userSockets.emitToCommunity(communityId, 'videos:update', { communityId }),
+    );
+  }
+
+  private toVideo(row: VideoRow): Video {
+    return {
+      id: row.id,
+      communityId: row.communityId,
+      title: row.title,
+      playbackId: row.playbackId,
+      state: row.state,
+      failureReason: row.failureReason,
+      durationS: row.durationS,
+      createdAt: row.createdAt.toISOString(),
+      posterUrl: row.state === 'ready' ? this.videoFiles.signPosterUrl(row.playbackId) : null,
+    };
+  }
+}

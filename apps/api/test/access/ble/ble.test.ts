@@ -1,0 +1,258 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { verifyCredential } from '@foyer/ble-protocol/credential';
+import { describe, expect, it } from 'vitest';
+import {
+  createDoor,
+  createResident,
+  createTestCommunity,
+  createUser,
+} from '../../support/factories';
+import { createOnlineDoor } from '../../support/fake-door-controller';
+import { sendBeforeCommit } from '../../support/races';
+import { moveOut } from '../../support/resident-factories';
+import { setUpTestApi } from '../../support/set-up-test-api';
+import { waitForEvent } from '../../support/test-sockets';
+
+const api = await setUpTestApi();
+const phonePublicKey = randomBytes(32);
+
+function requestCredentials(member, community, publicKey = phonePublicKey.toString('base64')) {
+  return member.post(`${community.path}/ble-credentials`, { publicKey });
+}
+
+async function getConfiguration(controller, digest = null) {
+  return (await controller.socket.emitWithAck('ble:sync', { digest })).data.configuration;
+}
+
+async function createFixture() {
+  const community = await createTestCommunity(api);
+  const resident = await createResident(community);
+  const { door, controller } = await createOnlineDoor(community, { building: 'North' });
+  return { community, manager: community.manager, resident, door, controller };
+}
+
+async function issueClaims({ resident, community, controller }) {
+  const [{ credential }] = (await requestCredentials(resident, community).expect(200)).body.items;
+  const { issuerPublicKey } = await getConfiguration(controller);
+  return verifyCredential(
+    Buffer.from(credential, 'base64'),
+    Buffer.from(issuerPublicKey, 'base64'),
+  );
+}
+
+function signOut({ resident }) {
+  return resident.delete('/auth/sessions/current').expect(204);
+}
+
+function retireDoor({ manager, community, door }) {
+  return manager.delete(`${community.path}/doors/${door.id}`).expect(204);
+}
+
+function updateDoor({ manager, community, door }, changes) {
+  return manager.patch(`${community.path}/doors/${door.id}`, changes).expect(200);
+}
+
+const ACCESS_LOSSES = [
+  ['a sign-out', signOut],
+  [
+    'a session’s revocation from another device',
+    async ({ resident }) =>
+      (await createUser(api, resident)).delete(`/auth/sessions/${resident.sessionId}`),
+  ],
+  ['a move-out', ({ community, resident }) => moveOut(community, resident)],
+  [
+    'a change of the unit’s building',
+    ({ manager, community, resident }) =>
+      manager.patch(`${community.path}/units/${resident.unit.id}`, { building: 'South' }),
+  ],
+  ['a change to a narrower audience', (fixture) => updateDoor(fixture, { audience: 'managers' })],
+];
+
+describe('issuing', () => {
+  it('binds a credential to the door, membership, session and key for 24 hours', async () => {
+    api.clock.setTime('2027-03-01T12:00:00Z');
+    const fixture = await createFixture();
+
+    expect(await issueClaims(fixture)).toMatchObject({
+      doorId: fixture.door.id,
+      membershipId: fixture.resident.membershipId,
+      sessionId: fixture.resident.sessionId,
+      phonePublicKey,
+      expiresAtMs: Date.parse('2027-03-02T12:00:00Z'),
+    });
+  });
+
+  it('leaves out the doors that the member may not open', async () => {
+    const { community, resident, door } = await createFixture();
+    await createDoor(community, { audience: 'managers' });
+
+    const response = await requestCredentials(resident, community);
+
+    expect(response.body.items).toMatchObject([{ doorId: door.id }]);
+  });
+
+  it('returns no credential in a community without doors', async () => {
+    const community = await createTestCommunity(api);
+
+    expect((await requestCredentials(community.manager, community)).body.items).toEqual([]);
+  });
+
+  it('refuses a public key of the wrong length', async () => {
+    const { community, resident } = await createFixture();
+
+    const response = await requestCredentials(resident, community, 'AAAA');
+
+    expect(response.body.fieldErrors).toEqual({
+      publicKey: 'Send a 32-byte Ed25519 public key in base64',
+    });
+  });
+
+  it.each([...ACCESS_LOSSES, ['the door’s retirement', retireDoor]])(
+    'signs nothing during %s',
+    async (_name, applyChange) => {
+      const fixture = await createFixture();
+
+      const [, response] = await sendBeforeCommit(
+        api,
+        () => applyChange(fixture),
+        () => requestCredentials(fixture.resident, fixture.community),
+      );
+
+      expect(response.body.items).toEqual([]);
+    },
+  );
+});
+
+describe('revocation', () => {
+  it.each(ACCESS_LOSSES)('reaches a connected controller after %s', async (_name, applyChange) => {
+    const fixture = await createFixture();
+    const { grantId } = await issueClaims(fixture);
+    const changeMessage = waitForEvent(fixture.controller.socket, 'ble:changed');
+
+    await applyChange(fixture);
+
+    await changeMessage;
+    const { revocations } = await getConfiguration(fixture.controller);
+    expect(revocations).toEqual([{ grantId, serialNumber: 1 }]);
+  });
+
+  it('is stored for a retired door', async () => {
+    const fixture = await createFixture();
+    const { grantId } = await issueClaims(fixture);
+
+    await retireDoor(fixture);
+
+    expect(
+      await api.runQuery('select grant_id from ble_revocations where door_id = $1', [
+        fixture.door.id,
+      ]),
+    ).toEqual([{ grant_id: grantId }]);
+  });
+
+  it('covers every refresh of a session with one entry', async () => {
+    const fixture = await createFixture();
+    await Promise.all([issueClaims(fixture), issueClaims(fixture), issueClaims(fixture)]);
+
+    await signOut(fixture);
+
+    const { revocations } = await getConfiguration(fixture.controller);
+    expect(revocations).toMatchObject([{ serialNumber: 3 }]);
+  });
+
+  it('excludes the member’s other device', async () => {
+    const fixture = await createFixture();
+    await issueClaims({ ...fixture, resident: await createUser(api, fixture.resident) });
+
+    await signOut(fixture);
+
+    expect((await getConfiguration(fixture.controller)).revocations).toEqual([]);
+  });
+
+  it('excludes a credential issued after access was restored', async () => {
+    const fixture = await createFixture();
+    await issueClaims(fixture);
+    await updateDoor(fixture, { audience: 'managers' });
+    await updateDoor(fixture, { audience: 'all_residents' });
+
+    const claims = await issueClaims(fixture);
+
+    const [revocation] = (await getConfiguration(fixture.controller)).revocations;
+    expect([revocation.serialNumber, claims.serialNumber]).toEqual([1, 2]);
+  });
+
+  it('leaves the configuration unchanged after a door is renamed', async () => {
+    const fixture = await createFixture();
+    await issueClaims(fixture);
+    const { digest } = await getConfiguration(fixture.controller);
+
+    await updateDoor(fixture, { name: 'Lobby' });
+
+    expect(await getConfiguration(fixture.controller, digest)).toBeNull();
+  });
+
+  it('is dropped once its credentials have expired', async () => {
+    const fixture = await createFixture();
+    await issueClaims(fixture);
+    await signOut(fixture);
+
+    api.clock.advanceBy({ hours: 24 });
+
+    expect((await getConfiguration(fixture.controller)).revocations).toEqual([]);
+  });
+});
+
+describe('a reported attempt', () => {
+  function reportAttempt({ controller, door, resident }, overrides = {}) {
+    return controller.socket.emitWithAck('ble:attempt', {
+      eventId: randomUUID(),
+      doorId: door.id,
+      membershipId: resident.membershipId,
+      denialCode: null,
+      relayStatus: 'pulsed',
+      at: '2024-05-01T08:30:00.000Z',
+      ...overrides,
+    });
+  }
+
+  async function listEvents({ manager, community }) {
+    return (await manager.get(`${community.path}/access-events`)).body.items;
+  }
+
+  it('becomes one event with its own time, however often it is sent', async () => {
+    const fixture = await createFixture();
+    const eventId = randomUUID();
+
+    await Promise.all([reportAttempt(fixture, { eventId }), reportAttempt(fixture, { eventId })]);
+
+    expect(await listEvents(fixture)).toMatchObject([
+      { method: 'ble', result: 'granted', userName: 'Ana Silva', at: '2024-05-01T08:30:00.000Z' },
+    ]);
+  });
+
+  it('is logged as denied with its reason', async () => {
+    const fixture = await createFixture();
+
+    await reportAttempt(fixture, { denialCode: 'revoked', relayStatus: 'not_pulsed' });
+
+    expect(await listEvents(fixture)).toMatchObject([{ result: 'denied', reason: 'revoked' }]);
+  });
+
+  it('is refused for a door that is not the controller’s', async () => {
+    const fixture = await createFixture();
+    const otherDoor = await createDoor(fixture.community);
+
+    const acknowledgement = await reportAttempt(fixture, { doorId: otherDoor.id });
+
+    expect(acknowledgement.error.code).toBe('wrong_door');
+    expect(await listEvents(fixture)).toEqual([]);
+  });
+
+  it('names no member of another community', async () => {
+    const fixture = await createFixture();
+    const { membershipId } = await createResident(await createTestCommunity(api));
+
+    await reportAttempt(fixture, { membershipId });
+
+    expect(await listEvents(fixture)).toMatchObject([{ userId: null, unitLabel: null }]);
+  });
+});

@@ -1,0 +1,219 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it, vi } from 'vitest';
+import { KeyPinsService } from '#access/keys/key-pins.service';
+import { issueKey, unlockWithKey } from '../../support/key-factories';
+import { sendBeforeCommit } from '../../support/races';
+import { setUpTestApi } from '../../support/set-up-test-api';
+import { createPairedKiosk, enterPin, placeCall } from '../../support/test-kiosks';
+import { createGuestFixture } from './guest-fixture';
+
+const api = await setUpTestApi();
+
+const REFUSAL = { code: 'invalid_pin', reason: 'That PIN doesn’t open this door right now' };
+
+function enterWrongPins({ kiosk, key }, count) {
+  const wrongPin = key.pin === '00000000' ? '11111111' : '00000000';
+  return Promise.all(Array.from({ length: count }, () => enterPin(kiosk, wrongPin)));
+}
+
+function listEntryPhotos({ community, kiosk, key, listItems }) {
+  return listItems(
+    community.manager,
+    `entry-photos?kioskId=${kiosk.id}&from=${key.startsAt}&to=${key.endsAt}`,
+  );
+}
+
+describe('issuing', () => {
+  it('gives a key with a kiosk’s door 8 digits', async () => {
+    const { key } = await createGuestFixture(api);
+
+    expect(key.pin).toMatch(/^\d{8}$/);
+  });
+
+  it('gives a key without a kiosk’s door no PIN', async () => {
+    const { resident, lobby } = await createGuestFixture(api);
+
+    expect((await issueKey(resident, [lobby.door])).pin).toBeNull();
+  });
+
+  it('stores no readable PIN', async () => {
+    const { key } = await createGuestFixture(api);
+
+    const rows = await api.runQuery('select * from shared_keys where id = $1', [key.id]);
+
+    expect(JSON.stringify(rows)).not.toContain(key.pin);
+  });
+
+  it('generates another PIN after a collision', async () => {
+    const createStoredPin = vi.spyOn(api.app.get(KeyPinsService), 'createStoredPin');
+    const { resident, gate, key } = await createGuestFixture(api);
+    createStoredPin.mockReturnValueOnce(createStoredPin.mock.results[0].value);
+
+    const secondKey = await issueKey(resident, [gate.door]);
+
+    expect(secondKey.pin).not.toBe(key.pin);
+  });
+});
+
+describe('a valid PIN', () => {
+  it('sends one command for a repeated requestId', async () => {
+    const { kiosk, key, gate } = await createGuestFixture(api);
+    const requestId = randomUUID();
+    await enterPin(kiosk, key.pin, requestId).expect(204);
+
+    await enterPin(kiosk, key.pin, requestId).expect(204);
+
+    expect(gate.controller.commands).toHaveLength(1);
+  });
+
+  it('leaves one entry photo for a repeated requestId', async () => {
+    const fixture = await createGuestFixture(api);
+    const requestId = randomUUID();
+    await enterPin(fixture.kiosk, fixture.key.pin, requestId).expect(204);
+
+    await enterPin(fixture.kiosk, fixture.key.pin, requestId).expect(204);
+
+    expect(await listEntryPhotos(fixture)).toMatchObject([
+      { callState: 'pin', openedDoor: true, photoUrl: expect.any(String) },
+    ]);
+  });
+
+  it('opens without a photo when the camera has failed', async () => {
+    const fixture = await createGuestFixture(api);
+
+    await fixture.kiosk.post('/kiosk/unlock', { pin: fixture.key.pin, requestId: randomUUID() });
+
+    expect(await listEntryPhotos(fixture)).toMatchObject([{ openedDoor: true, photoUrl: null }]);
+  });
+
+  it('is accepted with its separator', async () => {
+    const { kiosk, key } = await createGuestFixture(api);
+
+    const response = await enterPin(kiosk, `${key.pin.slice(0, 4)} ${key.pin.slice(4)}`);
+
+    expect(response.status).toBe(204);
+  });
+
+  it('is not rate-limited by a door that fails', async () => {
+    const { kiosk, key, gate } = await createGuestFixture(api);
+    gate.controller.reportedStatus = 'not_pulsed';
+    for (let index = 0; index < 5; index++) await enterPin(kiosk, key.pin).expect(503);
+    gate.controller.reportedStatus = 'pulsed';
+
+    expect((await enterPin(kiosk, key.pin)).status).toBe(204);
+  });
+});
+
+describe('a revoked key’s PIN', () => {
+  it('is refused like a wrong one', async () => {
+    const { resident, kiosk, key } = await createGuestFixture(api);
+
+    await resident.post(`${key.path}/revoke`).expect(200);
+
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+  });
+
+  it('is logged as revoked', async () => {
+    const { resident, kiosk, key, listItems } = await createGuestFixture(api);
+    await resident.post(`${key.path}/revoke`).expect(200);
+
+    await enterPin(kiosk, key.pin);
+
+    expect(await listItems(resident, `keys/${key.id}/openings`)).toMatchObject([
+      { reason: 'revoked' },
+    ]);
+  });
+});
+
+describe('a single-use key', () => {
+  it('refuses its PIN after a use of its link', async () => {
+    const { kiosk, key, gate } = await createGuestFixture(api, { singleUse: true });
+
+    await unlockWithKey(key, gate.door).expect(200);
+
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+  });
+
+  it('refuses its link after a use of its PIN', async () => {
+    const { kiosk, key, gate } = await createGuestFixture(api, { singleUse: true });
+
+    await enterPin(kiosk, key.pin).expect(204);
+
+    expect((await unlockWithKey(key, gate.door)).body.code).toBe('used');
+  });
+
+  it('refuses its link while the use of its PIN has not committed', async () => {
+    const { kiosk, key, lobby } = await createGuestFixture(api, { singleUse: true });
+
+    const [, response] = await sendBeforeCommit(
+      api,
+      () => enterPin(kiosk, key.pin),
+      () => unlockWithKey(key, lobby.door),
+    );
+
+    expect(response.body.code).toBe('used');
+  });
+});
+
+describe('wrong PINs', () => {
+  it('include a PIN of another community', async () => {
+    const { kiosk } = await createGuestFixture(api);
+    const { key } = await createGuestFixture(api);
+
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+  });
+
+  it('include a PIN at a door outside its key', async () => {
+    const { community, resident, gate, lobby } = await createGuestFixture(api);
+    const lobbyKiosk = await createPairedKiosk(community.manager, lobby.door);
+    const key = await issueKey(resident, [gate.door]);
+
+    expect((await enterPin(lobbyKiosk, key.pin)).body).toEqual(REFUSAL);
+  });
+
+  it('exclude a malformed one, which gets a field error', async () => {
+    const { kiosk } = await createGuestFixture(api);
+
+    expect((await enterPin(kiosk, '123')).body.fieldErrors).toEqual({
+      pin: 'Enter the 8-digit PIN',
+    });
+  });
+
+  it('block even a valid PIN after five', async () => {
+    const fixture = await createGuestFixture(api);
+
+    await enterWrongPins(fixture, 5);
+
+    expect((await enterPin(fixture.kiosk, fixture.key.pin)).status).toBe(429);
+  });
+
+  it('do not block calls', async () => {
+    const fixture = await createGuestFixture(api);
+
+    await enterWrongPins(fixture, 20);
+
+    expect((await placeCall(fixture.kiosk, fixture.resident.unit.id)).status).toBe(201);
+  });
+
+  it('do not block another kiosk', async () => {
+    const fixture = await createGuestFixture(api);
+    const lobbyKiosk = await createPairedKiosk(fixture.community.manager, fixture.lobby.door);
+
+    await enterWrongPins(fixture, 6);
+
+    expect((await enterPin(lobbyKiosk, fixture.key.pin)).status).toBe(204);
+  });
+
+  it.each([
+    [4, []],
+    [12, [{ type: 'pin_failures', title: 'Wrong PINs at Front gate' }]],
+  ])('after %i give managers the alerts %j', async (count, expectedAlerts) => {
+    const fixture = await createGuestFixture(api);
+
+    await enterWrongPins(fixture, count);
+
+    expect(await fixture.listItems(fixture.community.manager, 'notifications')).toMatchObject(
+      expectedAlerts,
+    );
+  });
+});
