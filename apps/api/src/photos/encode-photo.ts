@@ -1,7 +1,7 @@
 import { MAX_PHOTO_MEGAPIXELS, STORED_PHOTO_SIZE } from '@foyer/contracts/photos';
 import { HttpStatus } from '@nestjs/common';
 import sharp from 'sharp';
-import { ApiError, createFieldError } from '#platform/http/api-error';
+import { ApiError, createFieldError } from '#platform/errors/api-error';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_SIZE = 480;

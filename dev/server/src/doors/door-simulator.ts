@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { Database } from '@foyer/api/platform/database/database';
-import { unwrapQueryError } from '@foyer/api/platform/database/database-errors';
+import { unwrapQueryError } from '@foyer/api/platform/errors/database-errors';
 import type { RunningApi } from '@foyer/api/start-api';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import { type DoorPairing, selectDoorPairings } from './door-pairings';

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createForbiddenError, createNotFoundError } from '#platform/http/api-error';
+import { createForbiddenError, createNotFoundError } from '#platform/errors/api-error';
 import { AccessEventsService, getDenialColumns } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
 import type { ControllerPrincipal } from '../door-controllers/controller-sockets';

@@ -7,7 +7,7 @@ import type {
 import { Inject, Injectable } from '@nestjs/common';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
-import { createFieldError, createNotFoundError } from '#platform/http/api-error';
+import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { DoorsService } from '../doors/doors.service';
 import * as repository from './directions.repository';
 

@@ -9,7 +9,7 @@ import { min } from 'date-fns/min';
 import type { Logger } from 'pino';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createUnauthenticatedError } from '#platform/http/api-error';
+import { createUnauthenticatedError } from '#platform/errors/api-error';
 import { LOGGER } from '#platform/logging/logger';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { AccessEventsService } from '../access-events/access-events.service';

@@ -9,9 +9,9 @@ import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/do
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
-import { isConstraintViolation } from '#platform/database/database-errors';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createFieldError, createNotFoundError } from '#platform/http/api-error';
+import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import type {
   DoorChanges,

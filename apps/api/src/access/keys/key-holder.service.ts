@@ -5,7 +5,7 @@ import type { Request } from 'express';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
-import { createUnauthenticatedError } from '#platform/http/api-error';
+import { createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import { hashToken } from '#platform/secrets/tokens';

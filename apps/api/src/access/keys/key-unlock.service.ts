@@ -1,7 +1,7 @@
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { Injectable } from '@nestjs/common';
-import { createForbiddenError } from '#platform/http/api-error';
+import { createForbiddenError } from '#platform/errors/api-error';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { DoorsService } from '../doors/doors.service';
 import { type DoorTap, UnlockService } from '../unlock/unlock.service';

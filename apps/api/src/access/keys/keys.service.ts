@@ -8,13 +8,13 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { isConstraintViolation } from '#platform/database/database-errors';
 import { createPage } from '#platform/database/pagination';
 import {
   createConflictError,
   createFieldError,
   createNotFoundError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
+import { isConstraintViolation } from '#platform/errors/database-errors';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { DirectionsService } from '../directions/directions.service';

@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createUnauthenticatedError } from '#platform/http/api-error';
+import { createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import { createToken, hashToken } from '#platform/secrets/tokens';

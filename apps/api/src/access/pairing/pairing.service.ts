@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { type ApiError, createFieldError } from '#platform/http/api-error';
+import { type ApiError, createFieldError } from '#platform/errors/api-error';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createOneTimeCode } from '#platform/secrets/tokens';

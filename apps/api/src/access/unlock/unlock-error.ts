@@ -3,7 +3,7 @@ import {
   type ApiError,
   createForbiddenError,
   createUnavailableError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import type { AccessEventRow } from '../access-events/access-events.tables';
 
 /** The refusal for an event whose relay is not known to have pulsed. */

@@ -8,7 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createConflictError } from '#platform/http/api-error';
+import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AccessEventsService, toAccessEvent } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';

@@ -1,7 +1,7 @@
 import { parseCookie } from 'cookie';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CookieOptions, Request, Response } from 'express';
-import { createForbiddenError } from '#platform/http/api-error';
+import { createForbiddenError } from '#platform/errors/api-error';
 
 const COOKIE_NAME = 'foyer_session';
 

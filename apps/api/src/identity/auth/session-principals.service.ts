@@ -1,7 +1,7 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Request } from 'express';
 import { CONFIG, type Config } from '#platform/config/config';
-import { createNotFoundError, createUnauthenticatedError } from '#platform/http/api-error';
+import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
 import { assertManager } from '#platform/principals/member-requirements';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';

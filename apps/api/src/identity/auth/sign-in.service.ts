@@ -14,7 +14,7 @@ import { Mailer } from '#platform/adapters/mailer';
 import { SmsGateway } from '#platform/adapters/sms-gateway';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
-import { createFieldError, createUnavailableError } from '#platform/http/api-error';
+import { createFieldError, createUnavailableError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import { LOGGER } from '#platform/logging/logger';
 import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';

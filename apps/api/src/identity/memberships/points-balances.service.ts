@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '#platform/database/database';
-import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import { lockMembership } from './memberships.repository';
 import { updatePointsBalance } from './points-balances.repository';
 

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createUnauthenticatedError } from '#platform/http/api-error';
+import { createUnauthenticatedError } from '#platform/errors/api-error';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 

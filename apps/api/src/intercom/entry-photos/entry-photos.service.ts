@@ -9,7 +9,7 @@ import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import * as repository from './entry-photos.repository';
 

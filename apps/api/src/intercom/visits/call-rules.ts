@@ -1,6 +1,10 @@
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { KioskCall } from '@foyer/contracts/visits';
-import { type ApiError, createConflictError, createNotFoundError } from '#platform/http/api-error';
+import {
+  type ApiError,
+  createConflictError,
+  createNotFoundError,
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { MemberVisit, Recipient } from './recipients.repository';
 import type { VisitWithKiosk } from './visits.repository';

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { isSessionInCall } from './call-rules';
 import { findSessionVisit } from './recipients.repository';

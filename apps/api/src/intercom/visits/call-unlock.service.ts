@@ -11,7 +11,7 @@ import { UnlockService } from '#access/unlock/unlock.service';
 import { DOOR_NOT_ALLOWED } from '#access/unlock/unlock-request';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { findAnswerRefusal } from './call-rules';
 import { CallsService } from './calls.service';

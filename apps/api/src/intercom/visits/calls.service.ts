@@ -10,7 +10,7 @@ import {
   type ApiError,
   createNotFoundError,
   createUnauthenticatedError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import {

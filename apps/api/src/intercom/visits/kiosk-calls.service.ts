@@ -8,7 +8,7 @@ import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { toKioskCall } from './call-rules';
 import { CallsService } from './calls.service';

@@ -7,7 +7,7 @@ import { KeyPinsService } from '#access/keys/key-pins.service';
 import { KeyUnlockService } from '#access/keys/key-unlock.service';
 import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
 import { Database } from '#platform/database/database';
-import { ApiError, createForbiddenError } from '#platform/http/api-error';
+import { ApiError, createForbiddenError } from '#platform/errors/api-error';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { PinFailuresService } from './pin-failures.service';
 import { insertPinVisit, setVisitPhoto } from './pin-visits.repository';

@@ -5,7 +5,7 @@ import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { findRecipient, isSessionInCall } from './call-rules';
 import { CallsService } from './calls.service';

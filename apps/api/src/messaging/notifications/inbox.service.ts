@@ -3,7 +3,7 @@ import type { Notification } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import * as repository from './inbox.repository';

@@ -9,7 +9,7 @@ import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createFieldError, createNotFoundError } from '#platform/http/api-error';
+import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import * as repository from './expected-residents.repository';
 import { KnownResidentsService } from './known-residents.service';

@@ -19,7 +19,7 @@ import {
   createConflictError,
   createFieldError,
   createNotFoundError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import { getUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';

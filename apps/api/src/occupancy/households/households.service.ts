@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import * as repository from './households.repository';
 
 /** Management's view of who belongs to a community. */

@@ -5,7 +5,7 @@ import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
-import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import type { ListedResident } from '../expected-residents/expected-residents.service';

@@ -17,7 +17,7 @@ import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { type ApiError, createFieldError, createNotFoundError } from '#platform/http/api-error';
+import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';

@@ -8,7 +8,7 @@ import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
-import { createConflictError } from '#platform/http/api-error';
+import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { KnownResidentsService } from '../expected-residents/known-residents.service';

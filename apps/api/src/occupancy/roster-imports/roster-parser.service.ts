@@ -3,7 +3,7 @@ import { HttpStatus, Inject, Injectable, type OnApplicationShutdown } from '@nes
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { Tinypool } from 'tinypool';
-import { ApiError, createUnavailableError } from '#platform/http/api-error';
+import { ApiError, createUnavailableError } from '#platform/errors/api-error';
 import { LOGGER } from '#platform/logging/logger';
 import type { ParsedRoster, ParseRequest } from './parsing/parse-roster';
 import { createContentLimitError } from './parsing/roster-file-error';

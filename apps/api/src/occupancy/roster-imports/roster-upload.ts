@@ -5,7 +5,7 @@ import {
   rosterOptionsSchema,
 } from '@foyer/contracts/roster-imports';
 import type { Request, Response } from 'express';
-import { createFieldError } from '#platform/http/api-error';
+import { createFieldError } from '#platform/errors/api-error';
 import { ApiFileBody, createFileReader } from '#platform/http/file-upload';
 
 export interface RosterUpload {

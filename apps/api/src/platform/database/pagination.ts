@@ -1,7 +1,7 @@
 import { idSchema, instantSchema, type Page, type PageQuery } from '@foyer/contracts/common';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { createFieldError } from '../http/api-error';
+import { createFieldError } from '../errors/api-error';
 
 interface PageOptions<Row, Item> {
   limit: number;

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { Controller, Get, HttpStatus, Param, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import type { ByteRange } from '../adapters/file-storage';
-import { ApiError, createNotFoundError } from '../http/api-error';
+import { ApiError, createNotFoundError } from '../errors/api-error';
 import { ignoreClientDisconnect } from '../http/client-disconnect';
 import { Endpoint } from '../http/endpoint.decorator';
 import { FilesService } from './files.service';

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { Inject, Injectable } from '@nestjs/common';
 import type { Logger } from 'pino';
 import { type ByteRange, type FileContent, FileStorage } from '../adapters/file-storage';
-import { createUnavailableError } from '../http/api-error';
+import { createUnavailableError } from '../errors/api-error';
 import { LOGGER } from '../logging/logger';
 
 /** FileStorage's operations, with each storage failure logged and turned into a 503 refusal. */

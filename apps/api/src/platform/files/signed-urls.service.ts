@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../adapters/clock';
 import { isStorageKey } from '../adapters/file-storage';
-import { createForbiddenError, createNotFoundError } from '../http/api-error';
+import { createForbiddenError, createNotFoundError } from '../errors/api-error';
 import { API_PREFIX } from '../openapi/openapi-document';
 import { SecretsService } from '../secrets/secrets.service';
 

@@ -4,7 +4,7 @@ import { applyDecorators, HttpStatus } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import { ApiError, createFieldError } from './api-error';
+import { ApiError, createFieldError } from '../errors/api-error';
 
 const MAX_FIELD_BYTES = 32 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 2 * MAX_FIELD_BYTES;

@@ -1,6 +1,6 @@
 import { idSchema } from '@foyer/contracts/common';
 import { Param, type PipeTransform } from '@nestjs/common';
-import { createNotFoundError } from './api-error';
+import { createNotFoundError } from '../errors/api-error';
 
 const idPipe: PipeTransform<unknown, string> = {
   transform(value: unknown): string {

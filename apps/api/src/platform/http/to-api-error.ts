@@ -1,7 +1,7 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import type { Logger } from 'pino';
-import { isConnectionError } from '../database/database-errors';
-import { ApiError, createNotFoundError, createUnavailableError } from './api-error';
+import { ApiError, createNotFoundError, createUnavailableError } from '../errors/api-error';
+import { isConnectionError } from '../errors/database-errors';
 
 /** Reads the status of an error raised by Nest, Express or the body parser. */
 function getFrameworkStatus(error: unknown): number {

@@ -1,5 +1,5 @@
 import { HttpStatus, StandardSchemaValidationPipe } from '@nestjs/common';
-import { ApiError } from './api-error';
+import { ApiError } from '../errors/api-error';
 
 interface ValidationIssue {
   message: string;

@@ -13,7 +13,7 @@ import * as z from 'zod';
 import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
 import type { Executor } from '../database/database';
-import { unwrapQueryError } from '../database/database-errors';
+import { unwrapQueryError } from '../errors/database-errors';
 import { LOGGER } from '../logging/logger';
 import { JobWorker } from './job-worker';
 import { insertJob } from './jobs.repository';

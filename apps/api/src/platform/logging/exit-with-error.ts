@@ -1,4 +1,4 @@
-import { isConnectionError, unwrapQueryError } from '../database/database-errors';
+import { isConnectionError, unwrapQueryError } from '../errors/database-errors';
 
 /** Ends a program that failed to start, with a message for the operator. */
 export function exitWithError(thrown: unknown): never {

@@ -1,5 +1,5 @@
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
-import { unwrapQueryError } from '../database/database-errors';
+import { unwrapQueryError } from '../errors/database-errors';
 
 export const LOGGER = Symbol('Logger');
 

@@ -1,4 +1,4 @@
-import { createForbiddenError } from '../http/api-error';
+import { createForbiddenError } from '../errors/api-error';
 import type { MemberPrincipal } from './principals';
 
 export function assertManager({ role }: Pick<MemberPrincipal, 'role'>): void {

@@ -1,7 +1,7 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { Clock } from '../adapters/clock';
-import { createForbiddenError } from '../http/api-error';
+import { createForbiddenError } from '../errors/api-error';
 import { PrincipalResolvers } from './principal-resolvers';
 import { type GuardedRequest, PRINCIPAL_KIND_METADATA, type PrincipalKind } from './principals';
 

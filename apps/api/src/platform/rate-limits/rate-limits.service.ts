@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Database } from '../database/database';
-import { ApiError } from '../http/api-error';
+import { ApiError } from '../errors/api-error';
 import { hashToken } from '../secrets/tokens';
 import { rateLimits } from './rate-limits.tables';
 

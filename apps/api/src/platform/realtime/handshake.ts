@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@foyer/contracts/common';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Namespace, Socket } from 'socket.io';
-import { createUnauthenticatedError, createUnavailableError } from '../http/api-error';
+import { createUnauthenticatedError, createUnavailableError } from '../errors/api-error';
 import { toApiError } from '../http/to-api-error';
 import { ACCESS_CHANGE_EVENT } from './cluster-adapter';
 import type { SocketPubSub } from './socket-pub-sub';

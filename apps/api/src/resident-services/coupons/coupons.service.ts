@@ -16,7 +16,7 @@ import {
   createConflictError,
   createFieldError,
   createNotFoundError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { PointsService } from '../points/points.service';

@@ -12,7 +12,7 @@ import {
   createConflictError,
   createFieldError,
   createNotFoundError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { hashToken } from '#platform/secrets/tokens';

@@ -2,7 +2,7 @@ import { type AdjustPointsInput, formatPoints, type PointsEntry } from '@foyer/c
 import { Injectable } from '@nestjs/common';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Database } from '#platform/database/database';
-import { createConflictError } from '#platform/http/api-error';
+import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { findAdjustment } from './points.repository';
 import { PointsService, toPointsEntry } from './points.service';

@@ -6,7 +6,7 @@ import { PointsBalancesService } from '#identity/memberships/points-balances.ser
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/http/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import * as repository from './points.repository';

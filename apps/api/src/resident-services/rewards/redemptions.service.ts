@@ -13,7 +13,7 @@ import { NotificationsService } from '#messaging/notifications/notifications.ser
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { PointsService } from '../points/points.service';

@@ -10,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import * as repository from './rewards.repository';
 

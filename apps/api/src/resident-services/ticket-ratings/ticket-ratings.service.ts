@@ -11,7 +11,7 @@ import {
   createConflictError,
   createForbiddenError,
   createNotFoundError,
-} from '#platform/http/api-error';
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { PointsService } from '../points/points.service';
 import * as repository from './ticket-ratings.repository';

@@ -3,8 +3,8 @@ import type { CreateTicketCommentInput, TicketComment } from '@foyer/contracts/t
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { isConstraintViolation } from '#platform/database/database-errors';
-import { createConflictError, createNotFoundError } from '#platform/http/api-error';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import { isConstraintViolation } from '#platform/errors/database-errors';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { insertEntry, selectEntryByRequestId } from './ticket-entries.repository';
 import { TicketUpdatesService } from './ticket-updates.service';

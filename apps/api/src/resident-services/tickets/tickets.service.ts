@@ -16,7 +16,7 @@ import { findPhotoId, PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createFieldError, createNotFoundError } from '#platform/http/api-error';
+import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { getUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { insertEntry } from './ticket-entries.repository';

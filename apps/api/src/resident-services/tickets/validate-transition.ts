@@ -1,7 +1,11 @@
 import { TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
 import { getAllowedTransitions, REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
 import type { TicketTransitionInput } from '@foyer/contracts/tickets';
-import { type ApiError, createConflictError, createForbiddenError } from '#platform/http/api-error';
+import {
+  type ApiError,
+  createConflictError,
+  createForbiddenError,
+} from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { TicketRow } from './tickets.tables';
 

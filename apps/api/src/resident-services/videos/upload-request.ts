@@ -1,7 +1,7 @@
 import { MAX_VIDEO_BYTE_COUNT, VIDEO_TOO_LARGE_REASON } from '@foyer/contracts/videos';
 import { HttpStatus } from '@nestjs/common';
 import type { Request } from 'express';
-import { ApiError } from '#platform/http/api-error';
+import { ApiError } from '#platform/errors/api-error';
 
 /** Node's parser ends a body at Content-Length, so checking the header enforces the size limit. */
 export function validateUploadHeaders(request: Request): void {

@@ -16,7 +16,7 @@ import {
 import { Controller, Delete, Get, HttpStatus, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request } from 'express';
-import { ApiError } from '#platform/http/api-error';
+import { ApiError } from '#platform/errors/api-error';
 import { allowSlowBody } from '#platform/http/body-timeout';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';

@@ -8,7 +8,7 @@ import { NotificationsService } from '#messaging/notifications/notifications.ser
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError, createUnavailableError } from '#platform/http/api-error';
+import { createNotFoundError, createUnavailableError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
