@@ -1,5 +1,11 @@
-import { type DynamicModule, Global, Module, type Provider } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import {
+  type DynamicModule,
+  Global,
+  Module,
+  type Provider,
+  StandardSchemaSerializerInterceptor,
+} from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { SocketPushGateway } from '#messaging/push/socket-push-gateway';
 import type { Adapters } from '#platform/adapters/adapters';
 import { Clock } from '#platform/adapters/clock';
@@ -26,6 +32,7 @@ import { SecretsService } from '#platform/secrets/secrets.service';
   providers: [
     { provide: APP_GUARD, useClass: PrincipalGuard },
     { provide: APP_PIPE, useValue: validationPipe },
+    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
 })

@@ -5,7 +5,6 @@ import type { Adapters } from '#platform/adapters/adapters';
 import type { Config } from '#platform/config/config';
 import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from '#platform/http/body-timeout';
 import { setSecurityHeaders } from '#platform/http/security-headers';
-import { StablePrototypeAdapter } from '#platform/http/stable-prototype-adapter';
 import { NestLogger } from '#platform/logging/nest-logger';
 import { createRequestLogger } from '#platform/logging/request-logger';
 import { OpenApiController } from '#platform/openapi/openapi.controller';
@@ -26,7 +25,6 @@ export interface AppOptions {
 export async function createApp({ config, adapters }: AppOptions): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(config, adapters),
-    new StablePrototypeAdapter(),
     {
       logger: new NestLogger(adapters.logger),
       abortOnError: false,

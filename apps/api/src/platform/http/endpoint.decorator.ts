@@ -1,9 +1,14 @@
 import { errorResponseSchema } from '@foyer/contracts/common';
-import { applyDecorators, HttpCode, HttpStatus, SetMetadata } from '@nestjs/common';
+import {
+  applyDecorators,
+  HttpCode,
+  HttpStatus,
+  SerializeOptions,
+  SetMetadata,
+} from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation, ApiParam, ApiResponse } from '@nestjs/swagger';
 import type * as z from 'zod';
 import { PRINCIPAL_KIND_METADATA, type PrincipalKind } from '../principals/principals';
-import { ParseResponse } from './parse-response.decorator';
 
 interface EndpointOptions {
   /** Who may call the route. "member" and "manager" need a :communityId path parameter. */
@@ -29,7 +34,7 @@ export function Endpoint({
     ApiResponse({ status, description: 'Success', ...(response && { standardSchema: response }) }),
     ApiResponse({ status: 'default', description: 'Refusal', standardSchema: errorResponseSchema }),
   ];
-  if (response) decorators.push(ParseResponse(response));
+  if (response) decorators.push(SerializeOptions({ schema: response }));
   if (principal !== 'public') decorators.push(ApiBearerAuth());
   if (principal === 'member' || principal === 'manager') {
     decorators.push(ApiParam({ name: 'communityId', type: String, format: 'uuid' }));

@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { AccessEventsModule } from './access-events/access-events.module';
+import { BleModule } from './ble/ble.module';
+import { DeviceAlertsModule } from './device-alerts/device-alerts.module';
+import { DirectionsModule } from './directions/directions.module';
+import { DoorControllersModule } from './door-controllers/door-controllers.module';
+import { DoorsModule } from './doors/doors.module';
+import { KeysModule } from './keys/keys.module';
+import { KiosksModule } from './kiosks/kiosks.module';
+import { UnlockModule } from './unlock/unlock.module';
+
+@Module({
+  imports: [
+    AccessEventsModule,
+    BleModule,
+    DeviceAlertsModule,
+    DirectionsModule,
+    DoorControllersModule,
+    DoorsModule,
+    KeysModule,
+    KiosksModule,
+    UnlockModule,
+  ],
+})
+export class AccessModule {}

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { ActivityModule } from './activity/activity.module';
+import { HomeModule } from './home/home.module';
+import { OverviewModule } from './overview/overview.module';
+
+@Module({ imports: [ActivityModule, HomeModule, OverviewModule] })
+export class DashboardsModule {}

@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from './accounts/accounts.module';
+import { AuthModule } from './auth/auth.module';
+import { BuildingsModule } from './buildings/buildings.module';
+import { CommunitiesModule } from './communities/communities.module';
+import { MembershipsModule } from './memberships/memberships.module';
+import { ProvisioningModule } from './provisioning/provisioning.module';
+import { UnitsModule } from './units/units.module';
+import { UsersModule } from './users/users.module';
+
+@Module({
+  imports: [
+    AccountsModule,
+    AuthModule,
+    BuildingsModule,
+    CommunitiesModule,
+    MembershipsModule,
+    ProvisioningModule,
+    UnitsModule,
+    UsersModule,
+  ],
+})
+export class IdentityModule {}
