@@ -1,3 +1,4 @@
+import { listRolesWithPermission } from '@foyer/contracts/permissions';
 import { Reflector } from '@nestjs/core';
 import { describe, expect, it } from 'vitest';
 import { PrincipalGuard } from '#platform/principals/principal.guard';
@@ -38,13 +39,15 @@ const callerFactories = {
 const expectedCallersByPrincipal = {
   public: Object.keys(callerFactories),
   user: ['nonMember', 'otherManager', 'resident', 'manager'],
-  member: ['resident', 'manager'],
-  manager: ['manager'],
   key_holder: ['keyHolder'],
   kiosk: ['kiosk'],
 };
 
-function isPrincipalRefusal({ body }) {
+function getExpectedCallers({ permission, principal }) {
+  return permission ? listRolesWithPermission(permission) : expectedCallersByPrincipal[principal];
+}
+
+function isAuthorizationError({ body }) {
   return (
     ['unauthenticated', 'managers_only'].includes(body.code) ||
     body.reason === 'This community could not be found'
@@ -56,26 +59,24 @@ async function listAdmittedCallers({ method, path }) {
   for (const [name, createCaller] of Object.entries(callerFactories)) {
     const caller = await createCaller();
     const response = await caller.sendRequest(method, fillPathParameters(path, community.id));
-    if (!isPrincipalRefusal(response)) admittedCallers.push(name);
+    if (!isAuthorizationError(response)) admittedCallers.push(name);
   }
   return admittedCallers;
 }
 
 describe('every registered route', () => {
-  it('declares a principal', () => {
-    expect(routes.filter((route) => !route.principal)).toEqual([]);
+  it('declares a principal or a permission', () => {
+    expect(routes.filter((route) => !route.principal && !route.permission)).toEqual([]);
   });
 
   it('requires a membership when its path names a community', () => {
     const communityRoutes = routes.filter((route) => route.path.includes(':communityId'));
 
-    expect(new Set(communityRoutes.map((route) => route.principal))).toEqual(
-      new Set(['member', 'manager']),
-    );
+    expect(communityRoutes.filter((route) => !route.permission)).toEqual([]);
   });
 
-  it.each(routes)('$method $path admits only principal $principal', async (route) => {
-    expect(await listAdmittedCallers(route)).toEqual(expectedCallersByPrincipal[route.principal]);
+  it.each(routes)('$method $path admits only the callers that it declares', async (route) => {
+    expect(await listAdmittedCallers(route)).toEqual(getExpectedCallers(route));
   });
 });
 

@@ -149,7 +149,7 @@ export async function createInputSamples(cluster: Cluster) {
     clientByPrincipal: {
       public: nodeB.createClient(),
       user: resident,
-      member: resident,
+      resident,
       manager,
       key_holder: key.holder,
       kiosk,

@@ -1,3 +1,4 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import type { JsonSchema } from './input-cases';
 
 export interface Route {
@@ -15,6 +16,13 @@ export interface Route {
 function getParameterSchemas(operation, location: string): Record<string, JsonSchema> {
   const parameters = operation.parameters.filter((parameter) => parameter.in === location);
   return Object.fromEntries(parameters.map(({ name, schema }) => [name, schema]));
+}
+
+/** The route's principal kind, or the least privileged role that has its permission. */
+function getCallerKind(description) {
+  const [label, name] = description.split(': ');
+  if (label === 'Principal') return name;
+  return hasPermission({ role: 'resident' }, name) ? 'resident' : 'manager';
 }
 
 /** Lists the routes in the OpenAPI document that the API at `origin` serves. */
@@ -39,7 +47,7 @@ export async function fetchRoutes(origin: string): Promise<Route[]> {
         name: `${method.toUpperCase()} ${shortPath}`,
         method: method.toUpperCase(),
         pathTemplate,
-        principal: operation.description.match(/Principal: (\w+)/)[1],
+        principal: getCallerKind(operation.description),
         pathSchemas: Object.fromEntries(
           pathNames.map((name) => [name, { type: 'string', ...declaredSchemas[name] }]),
         ),

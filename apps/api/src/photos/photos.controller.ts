@@ -24,7 +24,7 @@ export class PhotosController {
 
   @Post()
   @Endpoint({
-    principal: 'member',
+    permission: 'photos.upload',
     summary: 'Upload a photo, which is deleted unless a ticket lists its url within 24 hours',
     response: photoSchema,
     status: HttpStatus.CREATED,

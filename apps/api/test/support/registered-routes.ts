@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { TestApi } from './test-api';
 
-/** Lists what Express serves, with the principal that each route declares in the OpenAPI document. */
+/** Lists what Express serves, with each route's principal or permission from the OpenAPI document. */
 export async function listRegisteredRoutes(api: TestApi) {
   const { paths } = (await api.anonymous.get('/openapi.json')).body;
   const layers = api.app
@@ -15,6 +15,7 @@ export async function listRegisteredRoutes(api: TestApi) {
         method,
         path: route.path.replace('/api/v1', ''),
         principal: operation?.description?.match(/^Principal: (\w+)$/)?.[1],
+        permission: operation?.description?.match(/^Permission: ([\w.]+)$/)?.[1],
         operation,
       };
     }),

@@ -24,7 +24,7 @@ export class AccessLogController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'access_log.read',
     summary: 'List access events, newest first',
     response: createPageSchema(accessLogEntrySchema),
   })
@@ -37,7 +37,7 @@ export class AccessLogController {
 
   @Get('filter-options')
   @Endpoint({
-    principal: 'manager',
+    permission: 'access_log.read',
     summary: 'List the units and the doors, retired ones included, that events can be filtered by',
     response: accessLogOptionsSchema,
   })
@@ -47,7 +47,7 @@ export class AccessLogController {
 
   @Get('export')
   @Endpoint({
-    principal: 'manager',
+    permission: 'access_log.read',
     summary: 'Download every matching access event as CSV, newest first',
     status: HttpStatus.OK,
   })

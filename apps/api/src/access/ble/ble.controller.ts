@@ -17,7 +17,7 @@ export class BleController {
 
   @Post()
   @Endpoint({
-    principal: 'member',
+    permission: 'doors.open',
     summary: 'Issue a 24-hour Bluetooth credential for each door that the member may open',
     response: createPageSchema(bleCredentialSchema),
   })

@@ -23,7 +23,7 @@ export class CommunityMapController {
 
   @Get('map')
   @Endpoint({
-    principal: 'manager',
+    permission: 'directions.manage',
     summary: 'Read every entrance and building route',
     response: communityMapSchema,
   })
@@ -32,7 +32,11 @@ export class CommunityMapController {
   }
 
   @Put('doors/:doorId/entrance')
-  @Endpoint({ principal: 'manager', summary: 'Set a door’s coordinates', response: entranceSchema })
+  @Endpoint({
+    permission: 'directions.manage',
+    summary: 'Set a door’s coordinates',
+    response: entranceSchema,
+  })
   setEntrance(
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
@@ -42,7 +46,7 @@ export class CommunityMapController {
   }
 
   @Delete('doors/:doorId/entrance')
-  @Endpoint({ principal: 'manager', summary: 'Remove a door’s coordinates' })
+  @Endpoint({ permission: 'directions.manage', summary: 'Remove a door’s coordinates' })
   deleteEntrance(
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
@@ -52,7 +56,7 @@ export class CommunityMapController {
 
   @Put('building-routes')
   @Endpoint({
-    principal: 'manager',
+    permission: 'directions.manage',
     summary: 'Set or replace the walking route to a building',
     response: buildingRouteSchema,
   })
@@ -64,7 +68,7 @@ export class CommunityMapController {
   }
 
   @Delete('building-routes/:routeId')
-  @Endpoint({ principal: 'manager', summary: 'Remove a building’s route' })
+  @Endpoint({ permission: 'directions.manage', summary: 'Remove a building’s route' })
   deleteRoute(
     @Principal() manager: MemberPrincipal,
     @IdParam('routeId') routeId: string,

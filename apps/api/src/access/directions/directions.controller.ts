@@ -16,7 +16,7 @@ export class DirectionsController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'directions.edit_own',
     summary: 'Read the directions to the member’s unit, as a guest sees them',
     response: directionsSchema,
   })
@@ -26,7 +26,7 @@ export class DirectionsController {
 
   @Patch()
   @Endpoint({
-    principal: 'member',
+    permission: 'directions.edit_own',
     summary: 'Change the indoor steps to the member’s unit, one step a line',
     response: directionsSchema,
   })

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { UnitsService } from '#identity/units/units.service';
 import { Database } from '#platform/database/database';
-import { getUnitId } from '#platform/principals/member-requirements';
+import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { createDirections } from './create-directions';
 import { selectUnitSite, type UnitSite } from './directions.repository';
@@ -23,7 +23,7 @@ export class DirectionsService {
 
   /** The site of the member's unit, with only the doors that the member may open. */
   async getMemberSite(member: SiteMember): Promise<UnitSite> {
-    const site = await selectUnitSite(this.database, getUnitId(member));
+    const site = await selectUnitSite(this.database, requireUnitId(member));
     return { ...site, doors: site.doors.filter((door) => canOpenDoor(member, door)) };
   }
 
@@ -35,7 +35,7 @@ export class DirectionsService {
     member: MemberPrincipal,
     input: UpdateDirectionsInput,
   ): Promise<Directions> {
-    const author = { ...member, unitId: getUnitId(member) };
+    const author = { ...member, unitId: requireUnitId(member) };
     await this.database.runTransaction(async (transaction) => {
       await this.memberships.lockAsMember(transaction, member);
       await this.units.saveResidentDirections(transaction, author, input.directionsText);

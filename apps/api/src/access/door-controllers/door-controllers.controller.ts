@@ -18,7 +18,7 @@ export class DoorControllersController {
 
   @Post('communities/:communityId/doors/:doorId/pairing-codes')
   @Endpoint({
-    principal: 'manager',
+    permission: 'devices.manage',
     summary: 'Create a code that pairs a controller with the door',
     response: pairingCodeSchema,
     status: HttpStatus.CREATED,
@@ -31,7 +31,7 @@ export class DoorControllersController {
   }
 
   @Delete('communities/:communityId/doors/:doorId/controller')
-  @Endpoint({ principal: 'manager', summary: 'Unpair the door’s controller' })
+  @Endpoint({ permission: 'devices.manage', summary: 'Unpair the door’s controller' })
   unpairController(
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,

@@ -20,7 +20,7 @@ export class DoorsController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'doors.open',
     summary: 'List the doors that the member may open, all in one page',
     response: createPageSchema(doorSchema),
   })
@@ -30,7 +30,7 @@ export class DoorsController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'doors.manage',
     summary: 'Add a door',
     response: doorSchema,
     status: HttpStatus.CREATED,
@@ -44,7 +44,7 @@ export class DoorsController {
 
   @Patch(':doorId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'doors.manage',
     summary: 'Rename a door or change who may open it',
     response: doorSchema,
   })
@@ -58,7 +58,7 @@ export class DoorsController {
 
   @Delete(':doorId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'doors.manage',
     summary: 'Retire a door and its kiosk, unpair their devices and keep their history',
   })
   retireDoor(

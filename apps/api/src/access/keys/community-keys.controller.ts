@@ -18,7 +18,7 @@ export class CommunityKeysController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'keys.manage',
     summary: 'List the community’s active and scheduled keys, without their links',
     response: createPageSchema(communityKeySchema),
   })
@@ -30,7 +30,7 @@ export class CommunityKeysController {
   }
 
   @Post(':keyId/revoke')
-  @Endpoint({ principal: 'manager', summary: 'Revoke any resident’s key' })
+  @Endpoint({ permission: 'keys.manage', summary: 'Revoke any resident’s key' })
   revokeKey(@Principal() manager: MemberPrincipal, @IdParam('keyId') keyId: string): Promise<void> {
     return this.keys.revokeCommunityKey(manager.communityId, keyId);
   }

@@ -25,7 +25,7 @@ export class KeysController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'keys.share',
     summary: 'List the member’s keys: valid ones first, then the most recently ended',
     response: createPageSchema(sharedKeySchema),
   })
@@ -38,7 +38,7 @@ export class KeysController {
 
   @Post()
   @Endpoint({
-    principal: 'member',
+    permission: 'keys.share',
     summary: 'Create a key and its link',
     response: sharedKeySchema,
     status: HttpStatus.CREATED,
@@ -52,7 +52,7 @@ export class KeysController {
 
   @Get(':keyId')
   @Endpoint({
-    principal: 'member',
+    permission: 'keys.share',
     summary: 'Read one of the member’s keys',
     response: sharedKeySchema,
   })
@@ -65,7 +65,7 @@ export class KeysController {
 
   @Get(':keyId/openings')
   @Endpoint({
-    principal: 'member',
+    permission: 'keys.share',
     summary: 'List a key’s granted and denied attempts, newest first',
     response: createPageSchema(keyOpeningSchema),
   })
@@ -79,7 +79,7 @@ export class KeysController {
 
   @Post(':keyId/revoke')
   @Endpoint({
-    principal: 'member',
+    permission: 'keys.share',
     summary: 'Revoke one of the member’s keys',
     response: sharedKeySchema,
   })

@@ -23,7 +23,7 @@ export class KiosksController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'devices.manage',
     summary: 'List the community’s kiosks, all in one page',
     response: createPageSchema(kioskSchema),
   })
@@ -36,7 +36,7 @@ export class KiosksController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'devices.manage',
     summary: 'Add a kiosk at a door',
     response: kioskSchema,
     status: HttpStatus.CREATED,
@@ -49,7 +49,7 @@ export class KiosksController {
   }
 
   @Patch(':kioskId')
-  @Endpoint({ principal: 'manager', summary: 'Rename a kiosk', response: kioskSchema })
+  @Endpoint({ permission: 'devices.manage', summary: 'Rename a kiosk', response: kioskSchema })
   renameKiosk(
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
@@ -59,7 +59,7 @@ export class KiosksController {
   }
 
   @Delete(':kioskId')
-  @Endpoint({ principal: 'manager', summary: 'Retire a kiosk and keep its visits' })
+  @Endpoint({ permission: 'devices.manage', summary: 'Retire a kiosk and keep its visits' })
   retireKiosk(
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
@@ -69,7 +69,7 @@ export class KiosksController {
 
   @Post(':kioskId/pairing-codes')
   @Endpoint({
-    principal: 'manager',
+    permission: 'devices.manage',
     summary: 'Create a code that pairs a tablet with the kiosk',
     response: pairingCodeSchema,
     status: HttpStatus.CREATED,
@@ -82,7 +82,7 @@ export class KiosksController {
   }
 
   @Delete(':kioskId/device')
-  @Endpoint({ principal: 'manager', summary: 'Unpair the kiosk’s tablet' })
+  @Endpoint({ permission: 'devices.manage', summary: 'Unpair the kiosk’s tablet' })
   unpairKiosk(
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,

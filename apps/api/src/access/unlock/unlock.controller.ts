@@ -13,7 +13,7 @@ export class UnlockController {
 
   @Post()
   @Endpoint({
-    principal: 'member',
+    permission: 'doors.open',
     summary: 'Open a door; succeeds only if its relay pulsed',
     response: accessEventSchema,
   })

@@ -17,7 +17,7 @@ export class ActivityController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'activity.read',
     summary:
       'List the member’s entries, their guests’ entries and their unit’s calls, newest first',
     response: createPageSchema(activityItemSchema),

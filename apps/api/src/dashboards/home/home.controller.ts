@@ -11,7 +11,7 @@ export class HomeController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'community.read',
     summary: 'Get the latest notice and the number of unread notifications',
     response: homeSummarySchema,
   })

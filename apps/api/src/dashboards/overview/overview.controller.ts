@@ -11,7 +11,7 @@ export class OverviewController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'overview.read',
     summary: 'Get the community’s set-up progress, counts and entries per day',
     response: overviewSchema,
   })

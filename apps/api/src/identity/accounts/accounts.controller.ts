@@ -20,7 +20,7 @@ export class AccountsController {
   }
 
   @Delete('communities/:communityId/memberships/:membershipId/sessions')
-  @Endpoint({ principal: 'manager', summary: 'Sign a member out of every device' })
+  @Endpoint({ permission: 'residents.manage', summary: 'Sign a member out of every device' })
   signOutMember(
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,

@@ -3,13 +3,12 @@ import type { Request } from 'express';
 import { CONFIG, type Config } from '#platform/config/config';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
-import { assertManager } from '#platform/principals/member-requirements';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { findCookieToken } from './session-cookie';
 import { type AuthenticatedSession, SessionsService } from './sessions.service';
 
-/** Resolves the three principal kinds that a session token can have. */
+/** Resolves the two principal kinds that a session token can have. */
 @Injectable()
 export class SessionPrincipalsService implements OnModuleInit {
   constructor(
@@ -24,7 +23,6 @@ export class SessionPrincipalsService implements OnModuleInit {
       async (request) => (await this.resolveSession(request)).user,
     );
     this.resolvers.registerResolver('member', (request) => this.resolveMember(request));
-    this.resolvers.registerResolver('manager', (request) => this.resolveManager(request));
   }
 
   private resolveSession(request: Request): Promise<AuthenticatedSession> {
@@ -38,12 +36,6 @@ export class SessionPrincipalsService implements OnModuleInit {
     const communityId = String(request.params.communityId).toLowerCase();
     const member = memberships.find((membership) => membership.communityId === communityId);
     if (!member) throw createNotFoundError('community');
-    return member;
-  }
-
-  private async resolveManager(request: Request): Promise<MemberPrincipal> {
-    const member = await this.resolveMember(request);
-    assertManager(member);
     return member;
   }
 }

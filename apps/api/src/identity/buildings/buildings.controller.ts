@@ -12,7 +12,7 @@ export class BuildingsController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'units.read',
     summary: 'List the names of the units’ buildings, all in one page',
     response: buildingPageSchema,
   })

@@ -15,14 +15,18 @@ export class CommunitiesController {
   constructor(private readonly communities: CommunitiesService) {}
 
   @Get()
-  @Endpoint({ principal: 'member', summary: 'Get the community', response: communitySchema })
+  @Endpoint({
+    permission: 'community.read',
+    summary: 'Get the community',
+    response: communitySchema,
+  })
   getCommunity(@Principal() member: MemberPrincipal): Promise<Community> {
     return this.communities.getCommunity(member.communityId);
   }
 
   @Patch()
   @Endpoint({
-    principal: 'manager',
+    permission: 'community.manage',
     summary: 'Change the community’s details or smart-home settings',
     response: communitySchema,
   })

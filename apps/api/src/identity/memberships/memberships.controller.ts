@@ -30,7 +30,7 @@ export class MembershipsController {
 
   @Patch('communities/:communityId/membership')
   @Endpoint({
-    principal: 'member',
+    permission: 'membership.edit_own',
     summary: 'Change the member’s own settings',
     response: membershipSchema,
   })
@@ -42,7 +42,7 @@ export class MembershipsController {
   }
 
   @Patch('communities/:communityId/memberships/:membershipId')
-  @Endpoint({ principal: 'manager', summary: 'Promote a resident or demote a manager' })
+  @Endpoint({ permission: 'staff.manage', summary: 'Promote a resident or demote a manager' })
   changeRole(
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,
@@ -52,7 +52,7 @@ export class MembershipsController {
   }
 
   @Delete('communities/:communityId/memberships/:membershipId')
-  @Endpoint({ principal: 'manager', summary: 'Move a member out' })
+  @Endpoint({ permission: 'residents.manage', summary: 'Move a member out' })
   endMembership(
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,

@@ -25,7 +25,7 @@ export class UnitsController {
 
   @Get()
   @Endpoint({
-    principal: 'manager',
+    permission: 'units.read',
     summary: 'List units by building and label',
     response: createPageSchema(unitSchema),
   })
@@ -38,7 +38,7 @@ export class UnitsController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'units.manage',
     summary: 'Add a unit',
     response: unitSchema,
     status: HttpStatus.CREATED,
@@ -51,7 +51,7 @@ export class UnitsController {
   }
 
   @Patch(':unitId')
-  @Endpoint({ principal: 'manager', summary: 'Change a unit', response: unitSchema })
+  @Endpoint({ permission: 'units.manage', summary: 'Change a unit', response: unitSchema })
   updateUnit(
     @Principal() manager: MemberPrincipal,
     @IdParam('unitId') unitId: string,

@@ -24,7 +24,7 @@ export class EntryPhotosController {
 
   @Get('entry-photos')
   @Endpoint({
-    principal: 'manager',
+    permission: 'entry_photos.recall',
     summary: 'Recall a kiosk’s entry photos, newest first. The recall is logged',
     response: createPageSchema(entryPhotoSchema),
   })
@@ -37,7 +37,7 @@ export class EntryPhotosController {
 
   @Get('photo-recalls')
   @Endpoint({
-    principal: 'manager',
+    permission: 'entry_photos.recall',
     summary: 'List recalls of entry photos, newest first',
     response: createPageSchema(photoRecallSchema),
   })

@@ -29,7 +29,7 @@ export class ResidentCallsController {
   }
 
   @Post(`${VISIT_PATH}/answer`)
-  @Endpoint({ principal: 'member', summary: 'Answer a ringing call; the first device wins' })
+  @Endpoint({ permission: 'calls.answer', summary: 'Answer a ringing call; the first device wins' })
   answerCall(
     @Principal() member: MemberPrincipal,
     @IdParam('visitId') visitId: string,
@@ -39,7 +39,7 @@ export class ResidentCallsController {
 
   @Post(`${VISIT_PATH}/hang-up`)
   @Endpoint({
-    principal: 'member',
+    permission: 'calls.answer',
     summary: 'Decline a ringing call, or end one that this device answered',
   })
   hangUpCall(
@@ -51,7 +51,7 @@ export class ResidentCallsController {
 
   @Post(`${VISIT_PATH}/unlock`)
   @Endpoint({
-    principal: 'member',
+    permission: 'calls.answer',
     summary: 'Open the calling kiosk’s door, which answers a ringing call',
     response: accessEventSchema,
   })
@@ -65,7 +65,7 @@ export class ResidentCallsController {
   }
 
   @Post(`${VISIT_PATH}/dismiss`)
-  @Endpoint({ principal: 'member', summary: 'Dismiss a missed call and all earlier ones' })
+  @Endpoint({ permission: 'calls.answer', summary: 'Dismiss a missed call and all earlier ones' })
   dismissMissedCalls(
     @Principal() member: MemberPrincipal,
     @IdParam('visitId') visitId: string,

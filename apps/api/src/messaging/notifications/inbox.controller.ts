@@ -18,7 +18,7 @@ export class InboxController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'notifications.read',
     summary: 'List the caller’s notifications, newest first',
     response: createPageSchema(notificationSchema),
   })
@@ -30,13 +30,13 @@ export class InboxController {
   }
 
   @Post('read')
-  @Endpoint({ principal: 'member', summary: 'Mark every notification as read' })
+  @Endpoint({ permission: 'notifications.read', summary: 'Mark every notification as read' })
   markInboxRead(@Principal() member: MemberPrincipal): Promise<void> {
     return this.inbox.markInboxRead(member);
   }
 
   @Post(':notificationId/read')
-  @Endpoint({ principal: 'member', summary: 'Mark a notification as read' })
+  @Endpoint({ permission: 'notifications.read', summary: 'Mark a notification as read' })
   markNotificationRead(
     @Principal() member: MemberPrincipal,
     @IdParam('notificationId') notificationId: string,

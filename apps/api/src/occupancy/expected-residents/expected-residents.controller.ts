@@ -17,7 +17,7 @@ export class ExpectedResidentsController {
 
   @Post('units/:unitId/expected-residents')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'List a person for a unit, without inviting them',
     response: savedResidentSchema,
     status: HttpStatus.CREATED,
@@ -32,7 +32,7 @@ export class ExpectedResidentsController {
 
   @Put('expected-residents/:residentId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Replace the details of a person who has not joined',
     response: savedResidentSchema,
   })
@@ -45,7 +45,7 @@ export class ExpectedResidentsController {
   }
 
   @Delete('expected-residents/:residentId')
-  @Endpoint({ principal: 'manager', summary: 'Remove a person who has not joined' })
+  @Endpoint({ permission: 'residents.manage', summary: 'Remove a person who has not joined' })
   removeResident(
     @Principal() manager: MemberPrincipal,
     @IdParam('residentId') residentId: string,

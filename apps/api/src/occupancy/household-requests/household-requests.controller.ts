@@ -27,7 +27,7 @@ export class HouseholdRequestsController {
 
   @Get('household')
   @Endpoint({
-    principal: 'member',
+    permission: 'household.edit_own',
     summary: 'Get the members of the caller’s unit, and the caller’s requests',
     response: ownHouseholdSchema,
   })
@@ -37,7 +37,7 @@ export class HouseholdRequestsController {
 
   @Post('household-requests')
   @Endpoint({
-    principal: 'member',
+    permission: 'household.edit_own',
     summary: 'Ask to add a person to the caller’s unit',
     response: householdRequestSchema,
     status: HttpStatus.CREATED,
@@ -51,7 +51,7 @@ export class HouseholdRequestsController {
 
   @Get('household-requests')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'List pending household requests',
     response: createPageSchema(householdRequestSchema),
   })
@@ -64,7 +64,7 @@ export class HouseholdRequestsController {
 
   @Get('household-requests/:householdRequestId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Get a household request',
     response: householdRequestSchema,
   })
@@ -77,7 +77,7 @@ export class HouseholdRequestsController {
 
   @Post('household-requests/:householdRequestId/decision')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Decline a household request, or approve it and send the invite',
     response: householdRequestSchema,
   })

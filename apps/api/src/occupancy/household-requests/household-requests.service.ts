@@ -20,7 +20,7 @@ import {
   createFieldError,
   createNotFoundError,
 } from '#platform/errors/api-error';
-import { getUnitId } from '#platform/principals/member-requirements';
+import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
@@ -53,7 +53,7 @@ export class HouseholdRequestsService {
   /** Leaves out people who have not joined, because they may belong to the previous household. */
   getOwnHousehold(member: MemberPrincipal): Promise<OwnHousehold> {
     return repository.selectOwnHousehold(this.database, {
-      unitId: getUnitId(member),
+      unitId: requireUnitId(member),
       membershipId: member.membershipId,
       decidedAfter: subDays(this.clock.getNow(), INVITE_LIFETIME_DAYS),
     });
@@ -129,7 +129,7 @@ export class HouseholdRequestsService {
     input: CreateHouseholdRequestInput,
   ): Promise<DetailedRequestRow> {
     const { communityId, membershipId, userId } = member;
-    const filter = { userId, unitId: getUnitId(member), email: input.email };
+    const filter = { userId, unitId: requireUnitId(member), email: input.email };
     const { isEmailInUnit, ...requester } = await repository.selectRequester(this.database, filter);
     if (isEmailInUnit) {
       const reason = 'Someone in your household already uses this address';

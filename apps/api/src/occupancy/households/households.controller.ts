@@ -22,7 +22,7 @@ export class HouseholdsController {
 
   @Get('households')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.read',
     summary: 'Search units with their residents',
     response: createPageSchema(householdSummarySchema),
   })
@@ -35,7 +35,7 @@ export class HouseholdsController {
 
   @Get('households/:unitId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.read',
     summary: 'Get a unit with its residents and move-outs',
     response: householdSchema,
   })
@@ -48,7 +48,7 @@ export class HouseholdsController {
 
   @Get('managers')
   @Endpoint({
-    principal: 'manager',
+    permission: 'staff.manage',
     summary: 'List the community’s managers, all in one page',
     response: createPageSchema(managerSchema),
   })

@@ -24,7 +24,7 @@ export class InviteDeliveriesController {
 
   @Get('invite-counts')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Count the emails and letters that a bulk invite would create',
     response: inviteCountsSchema,
   })
@@ -33,7 +33,7 @@ export class InviteDeliveriesController {
   }
 
   @Post('manager-invites')
-  @Endpoint({ principal: 'manager', summary: 'Invite a manager by email' })
+  @Endpoint({ permission: 'staff.manage', summary: 'Invite a manager by email' })
   emailManager(
     @Principal() manager: MemberPrincipal,
     @Body({ schema: inviteManagerSchema }) input: InviteManagerInput,
@@ -42,7 +42,7 @@ export class InviteDeliveriesController {
   }
 
   @Post('expected-residents/:residentId/invite')
-  @Endpoint({ principal: 'manager', summary: 'Invite one resident by email' })
+  @Endpoint({ permission: 'residents.manage', summary: 'Invite one resident by email' })
   emailResident(
     @Principal() manager: MemberPrincipal,
     @IdParam('residentId') residentId: string,
@@ -52,7 +52,7 @@ export class InviteDeliveriesController {
 
   @Post('invite-emails')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Invite every resident who has an email address and no invite',
     response: emailBatchSchema,
   })
@@ -62,7 +62,7 @@ export class InviteDeliveriesController {
 
   @Post('invite-letters')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Create the invite letter of one unit, or of every unit that needs one',
     response: createPageSchema(inviteLetterSchema),
     status: HttpStatus.CREATED,

@@ -25,7 +25,7 @@ export class InvitesController {
 
   @Get('communities/:communityId/invites')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'List invites that can still be used',
     response: createPageSchema(inviteSchema),
   })
@@ -38,7 +38,7 @@ export class InvitesController {
 
   @Post('communities/:communityId/invites')
   @Endpoint({
-    principal: 'manager',
+    permission: 'residents.manage',
     summary: 'Create an invite code',
     response: createdInviteSchema,
     status: HttpStatus.CREATED,
@@ -51,7 +51,7 @@ export class InvitesController {
   }
 
   @Delete('communities/:communityId/invites/:inviteId')
-  @Endpoint({ principal: 'manager', summary: 'Revoke an invite' })
+  @Endpoint({ permission: 'residents.manage', summary: 'Revoke an invite' })
   revokeInvite(
     @Principal() manager: MemberPrincipal,
     @IdParam('inviteId') inviteId: string,

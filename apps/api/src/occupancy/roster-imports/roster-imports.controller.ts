@@ -28,7 +28,7 @@ export class RosterImportsController {
 
   @Post('preview')
   @Endpoint({
-    principal: 'manager',
+    permission: 'rosters.import',
     summary: 'Show what importing a CSV or XLSX roster would add, and store nothing',
     response: rosterPreviewSchema,
   })
@@ -44,7 +44,7 @@ export class RosterImportsController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'rosters.import',
     summary: 'Add a roster’s new units and residents in one transaction, and invite nobody',
     response: rosterImportResultSchema,
     status: HttpStatus.CREATED,

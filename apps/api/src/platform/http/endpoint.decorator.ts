@@ -8,36 +8,44 @@ import {
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation, ApiParam, ApiResponse } from '@nestjs/swagger';
 import type * as z from 'zod';
-import { PRINCIPAL_KIND_METADATA, type PrincipalKind } from '../principals/principals';
+import { ROUTE_ACCESS_METADATA, type RouteAccess } from '../principals/principals';
 
-interface EndpointOptions {
-  /** Who may call the route. "member" and "manager" need a :communityId path parameter. */
-  principal: PrincipalKind;
+type EndpointOptions = RouteAccess & {
   summary: string;
   /** Documents the response and strips every field that it does not declare. */
   response?: z.ZodType;
   /** Defaults to 200 with `response`, and to 204 without. */
   status?: HttpStatus;
+};
+
+function describeAccess(access: RouteAccess): string {
+  return 'permission' in access
+    ? `Permission: ${access.permission}`
+    : `Principal: ${access.principal}`;
 }
 
-/** Declares a route's principal and response. PrincipalGuard refuses a route without it. */
+/** Declares who may call a route, and its response. PrincipalGuard refuses a route without it. */
 export function Endpoint({
-  principal,
   summary,
   response,
   status = response ? HttpStatus.OK : HttpStatus.NO_CONTENT,
+  ...access
 }: EndpointOptions): MethodDecorator {
   const decorators: MethodDecorator[] = [
-    SetMetadata(PRINCIPAL_KIND_METADATA, principal),
+    SetMetadata(ROUTE_ACCESS_METADATA, access),
     HttpCode(status),
-    ApiOperation({ summary, description: `Principal: ${principal}` }),
+    ApiOperation({ summary, description: describeAccess(access) }),
     ApiResponse({ status, description: 'Success', ...(response && { standardSchema: response }) }),
-    ApiResponse({ status: 'default', description: 'Refusal', standardSchema: errorResponseSchema }),
+    ApiResponse({ status: 'default', description: 'Error', standardSchema: errorResponseSchema }),
   ];
   if (response) decorators.push(SerializeOptions({ schema: response }));
-  if (principal !== 'public') decorators.push(ApiBearerAuth());
-  if (principal === 'member' || principal === 'manager') {
-    decorators.push(ApiParam({ name: 'communityId', type: String, format: 'uuid' }));
+  if ('permission' in access) {
+    decorators.push(
+      ApiBearerAuth(),
+      ApiParam({ name: 'communityId', type: String, format: 'uuid' }),
+    );
+  } else if (access.principal !== 'public') {
+    decorators.push(ApiBearerAuth());
   }
   return applyDecorators(...decorators);
 }

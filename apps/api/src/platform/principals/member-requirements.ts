@@ -1,12 +1,17 @@
+import { hasPermission, type Permission } from '@foyer/contracts/permissions';
 import { createForbiddenError } from '../errors/api-error';
 import type { MemberPrincipal } from './principals';
 
-export function assertManager({ role }: Pick<MemberPrincipal, 'role'>): void {
-  if (role !== 'manager') throw createForbiddenError('managers_only', 'Only managers can do this');
+export function createPermissionError(): Error {
+  return createForbiddenError('managers_only', 'Only managers can do this');
 }
 
-/** Refuses a manager who has no unit. */
-export function getUnitId({ unitId }: Pick<MemberPrincipal, 'unitId'>): string {
+export function requirePermission(member: MemberPrincipal, permission: Permission): void {
+  if (!hasPermission(member, permission)) throw createPermissionError();
+}
+
+/** Throws 403 for a member who has no unit. */
+export function requireUnitId({ unitId }: Pick<MemberPrincipal, 'unitId'>): string {
   if (!unitId) throw createForbiddenError('unit_required', 'Only residents of a unit can do this');
   return unitId;
 }

@@ -1,21 +1,28 @@
 import { Injectable } from '@nestjs/common';
 import type { Request } from 'express';
-import type { PrincipalKind } from './principals';
+import type { MemberPrincipal, PrincipalKind } from './principals';
 
-/** Returns the caller's principal, or throws an ApiError. */
-type PrincipalResolver = (request: Request) => Promise<object>;
+type PrincipalOfKind<Kind> = Kind extends 'member' ? MemberPrincipal : object;
+
+/** Each resolver returns the caller's principal, or throws an ApiError. */
+type ResolverByKind = {
+  [Kind in PrincipalKind]?: (request: Request) => Promise<PrincipalOfKind<Kind>>;
+};
 
 /** The module that issues a kind of token registers its resolver here. */
 @Injectable()
 export class PrincipalResolvers {
-  private readonly resolverByKind = new Map<PrincipalKind, PrincipalResolver>();
+  private readonly resolverByKind: ResolverByKind = {};
 
-  registerResolver(kind: PrincipalKind, resolver: PrincipalResolver): void {
-    this.resolverByKind.set(kind, resolver);
+  registerResolver<Kind extends PrincipalKind>(kind: Kind, resolver: ResolverByKind[Kind]): void {
+    this.resolverByKind[kind] = resolver;
   }
 
-  resolvePrincipal(kind: PrincipalKind, request: Request): Promise<object> {
-    const resolver = this.resolverByKind.get(kind);
+  resolvePrincipal<Kind extends PrincipalKind>(
+    kind: Kind,
+    request: Request,
+  ): Promise<PrincipalOfKind<Kind>> {
+    const resolver = this.resolverByKind[kind];
     if (!resolver) throw new Error(`No resolver is registered for principal kind "${kind}"`);
     return resolver(request);
   }

@@ -2,8 +2,9 @@ import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { Clock } from '../adapters/clock';
 import { createForbiddenError } from '../errors/api-error';
+import { requirePermission } from './member-requirements';
 import { PrincipalResolvers } from './principal-resolvers';
-import { type GuardedRequest, PRINCIPAL_KIND_METADATA, type PrincipalKind } from './principals';
+import { type GuardedRequest, ROUTE_ACCESS_METADATA, type RouteAccess } from './principals';
 
 @Injectable()
 export class PrincipalGuard implements CanActivate {
@@ -17,15 +18,21 @@ export class PrincipalGuard implements CanActivate {
     // A socket is authenticated once, in its namespace's handshake middleware.
     if (context.getType() === 'ws') return true;
 
-    const kind = this.reflector.get<PrincipalKind | undefined>(
-      PRINCIPAL_KIND_METADATA,
+    const access = this.reflector.get<RouteAccess | undefined>(
+      ROUTE_ACCESS_METADATA,
       context.getHandler(),
     );
-    if (!kind) throw createForbiddenError('undeclared_principal', 'This action is not available');
+    if (!access) throw createForbiddenError('undeclared_principal', 'This action is not available');
 
     const request = context.switchToHttp().getRequest<GuardedRequest>();
     request.receivedAt = this.clock.getNow();
-    if (kind !== 'public') request.principal = await this.resolvers.resolvePrincipal(kind, request);
+    if ('permission' in access) {
+      const member = await this.resolvers.resolvePrincipal('member', request);
+      requirePermission(member, access.permission);
+      request.principal = member;
+    } else if (access.principal !== 'public') {
+      request.principal = await this.resolvers.resolvePrincipal(access.principal, request);
+    }
     return true;
   }
 }

@@ -1,16 +1,21 @@
+import type { Permission } from '@foyer/contracts/permissions';
 import type { Role } from '@foyer/contracts/users';
 import type { Request } from 'express';
 
-export const PRINCIPAL_KIND_METADATA = 'foyer:principalKind';
+export const ROUTE_ACCESS_METADATA = 'foyer:routeAccess';
 
-export type PrincipalKind = 'public' | 'user' | 'member' | 'manager' | 'key_holder' | 'kiosk';
+export type PrincipalKind = 'public' | 'user' | 'member' | 'key_holder' | 'kiosk';
+
+/** Who may call a route: a member of the path's :communityId with a permission, or a non-member. */
+export type RouteAccess =
+  { permission: Permission } | { principal: Exclude<PrincipalKind, 'member'> };
 
 export interface UserPrincipal {
   userId: string;
   sessionId: string;
 }
 
-/** A user with a current membership in the route's community. Manager routes get the same shape. */
+/** A user with a current membership in the route's community. */
 export interface MemberPrincipal extends UserPrincipal {
   membershipId: string;
   communityId: string;

@@ -24,7 +24,7 @@ export class CouponsController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.read',
     summary: 'List coupons, newest first',
     response: createPageSchema(couponSchema),
   })
@@ -37,7 +37,7 @@ export class CouponsController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'perks.manage',
     summary: 'Add a coupon',
     response: couponSchema,
     status: HttpStatus.CREATED,
@@ -50,7 +50,7 @@ export class CouponsController {
   }
 
   @Get(':couponId')
-  @Endpoint({ principal: 'member', summary: 'Get a coupon', response: couponSchema })
+  @Endpoint({ permission: 'perks.read', summary: 'Get a coupon', response: couponSchema })
   getCoupon(
     @Principal() member: MemberPrincipal,
     @IdParam('couponId') couponId: string,
@@ -59,7 +59,7 @@ export class CouponsController {
   }
 
   @Patch(':couponId')
-  @Endpoint({ principal: 'manager', summary: 'Change a coupon', response: couponSchema })
+  @Endpoint({ permission: 'perks.manage', summary: 'Change a coupon', response: couponSchema })
   updateCoupon(
     @Principal() manager: MemberPrincipal,
     @IdParam('couponId') couponId: string,
@@ -69,7 +69,7 @@ export class CouponsController {
   }
 
   @Delete(':couponId')
-  @Endpoint({ principal: 'manager', summary: 'Remove a coupon and keep its history' })
+  @Endpoint({ permission: 'perks.manage', summary: 'Remove a coupon and keep its history' })
   removeCoupon(
     @Principal() manager: MemberPrincipal,
     @IdParam('couponId') couponId: string,
@@ -79,7 +79,7 @@ export class CouponsController {
 
   @Post(':couponId/use')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'Mark a coupon used and earn its points, once',
     response: couponUseSchema,
   })

@@ -19,7 +19,7 @@ export class EventCheckInsController {
 
   @Get('check-in-code')
   @Endpoint({
-    principal: 'manager',
+    permission: 'notices.post',
     summary: 'Get the code that residents scan at an event',
     response: checkInCodeSchema,
   })
@@ -32,7 +32,7 @@ export class EventCheckInsController {
 
   @Get('check-in')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'Get an event’s check-in window and the member’s own check-in',
     response: checkInStatusSchema,
   })
@@ -45,7 +45,7 @@ export class EventCheckInsController {
 
   @Post('check-in')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'Check in with an event’s code and earn points, once',
     response: checkInStatusSchema,
     status: HttpStatus.CREATED,

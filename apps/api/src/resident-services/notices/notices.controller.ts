@@ -22,7 +22,7 @@ export class NoticesController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'posts.read',
     summary: 'List notices and events',
     response: createPageSchema(noticeSchema),
   })
@@ -35,7 +35,7 @@ export class NoticesController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'notices.post',
     summary: 'Post a notice or event, and notify the residents',
     response: noticeSchema,
     status: HttpStatus.CREATED,
@@ -48,7 +48,7 @@ export class NoticesController {
   }
 
   @Get(':noticeId')
-  @Endpoint({ principal: 'member', summary: 'Get a notice', response: noticeSchema })
+  @Endpoint({ permission: 'posts.read', summary: 'Get a notice', response: noticeSchema })
   getNotice(
     @Principal() { communityId }: MemberPrincipal,
     @IdParam('noticeId') id: string,
@@ -58,7 +58,7 @@ export class NoticesController {
 
   @Patch(':noticeId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'notices.post',
     summary: 'Edit a notice, without notifying again',
     response: noticeSchema,
   })
@@ -71,7 +71,7 @@ export class NoticesController {
   }
 
   @Delete(':noticeId')
-  @Endpoint({ principal: 'manager', summary: 'Delete a notice and its notifications' })
+  @Endpoint({ permission: 'notices.post', summary: 'Delete a notice and its notifications' })
   deleteNotice(
     @Principal() { communityId }: MemberPrincipal,
     @IdParam('noticeId') id: string,

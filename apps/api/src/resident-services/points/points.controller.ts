@@ -31,7 +31,7 @@ export class PointsController {
 
   @Get('entries')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'List the member’s own points history, newest first',
     response: createPageSchema(pointsEntrySchema),
   })
@@ -44,7 +44,7 @@ export class PointsController {
 
   @Get('balances')
   @Endpoint({
-    principal: 'manager',
+    permission: 'perks.manage',
     summary: 'List or search residents with their balances',
     response: createPageSchema(residentBalanceSchema),
   })
@@ -57,7 +57,7 @@ export class PointsController {
 
   @Get('balances/:membershipId')
   @Endpoint({
-    principal: 'manager',
+    permission: 'perks.manage',
     summary: 'Get a resident’s balance',
     response: residentBalanceSchema,
   })
@@ -70,7 +70,7 @@ export class PointsController {
 
   @Post('adjustments')
   @Endpoint({
-    principal: 'manager',
+    permission: 'perks.manage',
     summary: 'Add or deduct a resident’s points, with a note',
     response: pointsEntrySchema,
     status: HttpStatus.CREATED,

@@ -27,7 +27,7 @@ export class RedemptionsController {
 
   @Post('rewards/:rewardId/redeem')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'Spend points on a reward and get its claim code',
     response: redemptionSchema,
   })
@@ -41,7 +41,7 @@ export class RedemptionsController {
 
   @Get('membership/redemptions')
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.use',
     summary: 'List the member’s own redemptions, newest first',
     response: createPageSchema(redemptionSchema),
   })
@@ -54,7 +54,7 @@ export class RedemptionsController {
 
   @Get('redemptions')
   @Endpoint({
-    principal: 'manager',
+    permission: 'rewards.hand_over',
     summary: 'List or search the community’s redemptions, newest first',
     response: createPageSchema(communityRedemptionSchema),
   })
@@ -67,7 +67,7 @@ export class RedemptionsController {
 
   @Post('redemptions/:redemptionId/hand-over')
   @Endpoint({
-    principal: 'manager',
+    permission: 'rewards.hand_over',
     summary: 'Record that a redeemed reward was handed over, once',
     response: redemptionSchema,
   })

@@ -25,7 +25,7 @@ export class RewardsController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'perks.read',
     summary: 'List rewards, newest first',
     response: createPageSchema(rewardSchema),
   })
@@ -38,7 +38,7 @@ export class RewardsController {
 
   @Post()
   @Endpoint({
-    principal: 'manager',
+    permission: 'perks.manage',
     summary: 'Add a reward',
     response: rewardSchema,
     status: HttpStatus.CREATED,
@@ -51,7 +51,7 @@ export class RewardsController {
   }
 
   @Get(':rewardId')
-  @Endpoint({ principal: 'member', summary: 'Get a reward', response: rewardSchema })
+  @Endpoint({ permission: 'perks.read', summary: 'Get a reward', response: rewardSchema })
   getReward(
     @Principal() member: MemberPrincipal,
     @IdParam('rewardId') rewardId: string,
@@ -60,7 +60,7 @@ export class RewardsController {
   }
 
   @Patch(':rewardId')
-  @Endpoint({ principal: 'manager', summary: 'Change a reward', response: rewardSchema })
+  @Endpoint({ permission: 'perks.manage', summary: 'Change a reward', response: rewardSchema })
   updateReward(
     @Principal() manager: MemberPrincipal,
     @IdParam('rewardId') rewardId: string,
@@ -70,7 +70,7 @@ export class RewardsController {
   }
 
   @Delete(':rewardId')
-  @Endpoint({ principal: 'manager', summary: 'Remove a reward and keep its redemptions' })
+  @Endpoint({ permission: 'perks.manage', summary: 'Remove a reward and keep its redemptions' })
   removeReward(
     @Principal() manager: MemberPrincipal,
     @IdParam('rewardId') rewardId: string,

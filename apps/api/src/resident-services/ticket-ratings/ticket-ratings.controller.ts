@@ -19,7 +19,7 @@ export class TicketRatingsController {
 
   @Get()
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Get a ticket’s rating, as its creator or a manager',
     response: ticketRatingStatusSchema,
   })
@@ -32,7 +32,7 @@ export class TicketRatingsController {
 
   @Post()
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Rate one’s own resolved ticket and earn points, once',
     response: ticketRatingSchema,
     status: HttpStatus.CREATED,

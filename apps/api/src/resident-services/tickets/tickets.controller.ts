@@ -36,7 +36,7 @@ export class TicketsController {
 
   @Get('tickets')
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'List tickets, newest first. A resident gets only their own',
     response: createPageSchema(ticketSchema),
   })
@@ -49,7 +49,7 @@ export class TicketsController {
 
   @Get('ticket-counts')
   @Endpoint({
-    principal: 'manager',
+    permission: 'tickets.work',
     summary: 'Count tickets by state',
     response: ticketCountsSchema,
   })
@@ -62,7 +62,7 @@ export class TicketsController {
 
   @Post('tickets')
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Submit a maintenance request for the caller’s unit',
     response: ticketSchema,
     status: HttpStatus.CREATED,
@@ -76,7 +76,7 @@ export class TicketsController {
 
   @Get('tickets/:ticketId')
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Read a ticket and its timeline, as its creator or a manager',
     response: ticketDetailSchema,
   })
@@ -89,7 +89,7 @@ export class TicketsController {
 
   @Post('tickets/:ticketId/transitions')
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Change a ticket’s state. Its creator cancels, and a manager does the rest',
     response: ticketSchema,
   })
@@ -103,7 +103,7 @@ export class TicketsController {
 
   @Post('tickets/:ticketId/comments')
   @Endpoint({
-    principal: 'member',
+    permission: 'tickets.submit',
     summary: 'Comment on a ticket, as its creator or a manager',
     response: ticketCommentSchema,
     status: HttpStatus.CREATED,

@@ -17,7 +17,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
-import { getUnitId } from '#platform/principals/member-requirements';
+import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { insertEntry } from './ticket-entries.repository';
 import { TicketUpdatesService } from './ticket-updates.service';
@@ -144,7 +144,7 @@ export class TicketsService {
   }
 
   private createTicketRow(member: MemberPrincipal, input: CreateTicketInput): TicketRow {
-    const unitId = getUnitId(member);
+    const unitId = requireUnitId(member);
     const now = this.clock.getNow();
     const photoIds = input.photoUrls.map((url) => findPhotoId(url) ?? throwUnavailablePhotoError());
     return {

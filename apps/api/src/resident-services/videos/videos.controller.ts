@@ -31,7 +31,7 @@ export class VideosController {
 
   @Get('videos')
   @Endpoint({
-    principal: 'member',
+    permission: 'posts.read',
     summary: 'List the videos that are ready to play',
     response: createPageSchema(videoSchema),
   })
@@ -44,7 +44,7 @@ export class VideosController {
 
   @Get('video-uploads')
   @Endpoint({
-    principal: 'manager',
+    permission: 'videos.manage',
     summary: 'List all videos, including those that are processing or have failed',
     response: createPageSchema(videoSchema),
   })
@@ -57,7 +57,7 @@ export class VideosController {
 
   @Post('videos')
   @Endpoint({
-    principal: 'manager',
+    permission: 'videos.manage',
     summary: 'Upload a video of up to 2 GB as the request body',
     response: videoSchema,
     status: HttpStatus.CREATED,
@@ -81,7 +81,7 @@ export class VideosController {
 
   @Get('videos/:videoId')
   @Endpoint({
-    principal: 'member',
+    permission: 'posts.read',
     summary: 'Get a ready video with its HLS address',
     response: playableVideoSchema,
   })
@@ -93,7 +93,7 @@ export class VideosController {
   }
 
   @Delete('videos/:videoId')
-  @Endpoint({ principal: 'manager', summary: 'Delete a video and its files' })
+  @Endpoint({ permission: 'videos.manage', summary: 'Delete a video and its files' })
   deleteVideo(
     @Principal() manager: MemberPrincipal,
     @IdParam('videoId') videoId: string,
