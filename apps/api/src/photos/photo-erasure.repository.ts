@@ -1,6 +1,6 @@
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { photos } from './photos.tables';
 
 const expireUploadsQuery = prepareQuery('expire_photo_uploads', (orm) =>

@@ -1,8 +1,8 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { locksMembership } from '#identity/memberships/membership-locks';
 import type { Executor } from '#platform/database/database';
-import { createRowPlaceholders, isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createRowPlaceholders, isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type PhotoRow, photos } from './photos.tables';
 
 const insertPhotoQuery = prepareQuery('insert_photo', (orm) =>

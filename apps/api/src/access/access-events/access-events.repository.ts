@@ -2,8 +2,11 @@ import type { RelayReport } from '@foyer/contracts/door-controllers';
 import { and, eq, isNotNull, lte, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type AccessEventRow, accessEvents } from './access-events.tables';
 
 const hasEventId = eq(accessEvents.id, sql.placeholder('eventId'));

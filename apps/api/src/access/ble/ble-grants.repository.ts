@@ -6,9 +6,9 @@ import { isCurrentMembership, memberships } from '#identity/memberships/membersh
 import { units } from '#identity/units/units.tables';
 import { acquireAdvisoryLock, getLockKey } from '#platform/database/advisory-lock';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { type BleRevocationRow, bleGrants } from './ble.tables';
 

@@ -7,8 +7,11 @@ import { communities } from '#identity/communities/communities.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { buildingRoutes, entrances } from './directions.tables';

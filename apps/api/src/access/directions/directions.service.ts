@@ -1,7 +1,7 @@
 import type { Directions, UpdateDirectionsInput } from '@foyer/contracts/directions';
 import { canOpenDoor, type DoorAccessSubject } from '@foyer/contracts/door-access';
 import { Injectable } from '@nestjs/common';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
 import { Database } from '#platform/database/database';
 import { requireUnitId } from '#platform/principals/member-requirements';
@@ -17,7 +17,6 @@ interface SiteMember extends DoorAccessSubject {
 export class DirectionsService {
   constructor(
     private readonly database: Database,
-    private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
   ) {}
 
@@ -37,7 +36,7 @@ export class DirectionsService {
   ): Promise<Directions> {
     const author = { ...member, unitId: requireUnitId(member) };
     await this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsMember(transaction, member);
+      await lockMembership(transaction, member);
       await this.units.saveResidentDirections(transaction, author, input.directionsText);
     });
     return this.getDirections(member);

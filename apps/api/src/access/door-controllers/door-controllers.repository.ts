@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { createPresenceRepository } from '#platform/realtime/presence-repository';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import type { ControllerPrincipal } from './controller-sockets';

@@ -1,7 +1,7 @@
 import type { DeletedAccount } from '#identity/users/users.service';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { sharedKeys } from './keys.tables';
 
 const deleteAccountKeysQuery = prepareQuery('delete_account_keys', (orm) =>

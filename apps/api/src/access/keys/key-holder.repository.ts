@@ -5,7 +5,7 @@ import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import type { ZonedKey } from './key-use.repository';
 import { sharedKeys } from './keys.tables';
 

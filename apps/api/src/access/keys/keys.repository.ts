@@ -6,9 +6,12 @@ import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { accessEvents } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
 import { isKeyValid, type KeyRow, type KeyWithoutSecrets, sharedKeys } from './keys.tables';

@@ -5,6 +5,7 @@ import { findKeyWindowError } from '@foyer/contracts/key-window';
 import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
 import { findWeeklyHoursError } from '@foyer/contracts/weekly-hours';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -170,7 +171,7 @@ export class KeysService implements OnModuleInit {
   /** The membership's lock serializes the member's key creations, which keeps the count exact. */
   private insertWithinLimit(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsMember(transaction, member);
+      await lockMembership(transaction, member);
       const row = await repository.insertKey(transaction, newKey);
       const isRepeatedRequest = row.id !== newKey.id;
       if (!isRepeatedRequest && row.previousValidKeyCount >= MAX_VALID_KEY_COUNT) {

@@ -7,7 +7,7 @@ import { users } from '#identity/users/users.tables';
 import { aggregateRows } from '#platform/database/aggregate-rows';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 
 const directoryQuery = prepareQuery('kiosk_directory', (orm) => {
   const communityId = sql.placeholder('communityId');
@@ -18,7 +18,12 @@ const directoryQuery = prepareQuery('kiosk_directory', (orm) => {
     })
     .from(memberships)
     .innerJoin(users, and(eq(users.id, memberships.userId), ne(users.displayName, '')))
-    .where(and(isCommunityMember, eq(memberships.listedInDirectory, true)))
+    .where(
+      and(
+        isCommunityMember(sql.placeholder('communityId')),
+        eq(memberships.listedInDirectory, true),
+      ),
+    )
     .groupBy(memberships.unitId)
     .as('listed_names');
   const directoryUnits = orm

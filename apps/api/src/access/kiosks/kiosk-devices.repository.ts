@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { createPresenceRepository } from '#platform/realtime/presence-repository';
 import type { KioskPrincipal } from './kiosk-sockets';
 import { kioskDevices, kiosks } from './kiosks.tables';

@@ -1,7 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type PairingCodeRow, pairingCodes } from './pairing.tables';
 
 const upsertCodeQuery = prepareQuery('upsert_pairing_code', (orm) => {

@@ -9,7 +9,7 @@ import { kiosks } from '#access/kiosks/kiosks.tables';
 import { visitRecipients, visits } from '#intercom/visits/visits.tables';
 import type { Executor } from '#platform/database/database';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 
 type ActivityRow = Omit<ActivityItem, 'at'> & { at: Date };
 

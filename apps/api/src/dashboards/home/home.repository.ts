@@ -3,7 +3,7 @@ import { communities } from '#identity/communities/communities.tables';
 import { notifications } from '#messaging/notifications/notifications.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type NoticeRow, notices } from '#resident-services/notices/notices.tables';
 

@@ -10,7 +10,7 @@ import { units } from '#identity/units/units.tables';
 import { invites } from '#occupancy/invites/invites.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { tickets } from '#resident-services/tickets/tickets.tables';
 import type { CalendarDay } from './recent-days';
 
@@ -24,7 +24,7 @@ const overviewQuery = prepareQuery('overview', (orm) => {
   const joinedUnitCount = orm
     .select({ unitCount: countDistinct(memberships.unitId) })
     .from(memberships)
-    .where(isCommunityMember);
+    .where(isCommunityMember(sql.placeholder('communityId')));
   const residentInvites = orm
     .select({ id: invites.id })
     .from(invites)

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
+import { lockAccount } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import { UsersService } from '../users/users.service';
 
@@ -13,7 +14,7 @@ export class AccountsService {
 
   deleteAccount(userId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      const { displayName, email, phone } = await this.users.lockAccount(transaction, userId);
+      const { displayName, email, phone } = await lockAccount(transaction, userId);
       const memberships = await this.memberships.endUserMemberships(transaction, userId);
       await this.users.eraseUser(transaction, {
         userId,

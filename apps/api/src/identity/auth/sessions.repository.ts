@@ -1,59 +1,18 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import type { Role } from '@foyer/contracts/users';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
-import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
-import { units } from '../units/units.tables';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { locksAccount } from '../users/account-lock';
 import { type SessionRow, sessions } from './auth.tables';
 
-export interface SessionMembershipRow {
-  sessionId: string;
-  userId: string;
-  lastUsedAt: Date;
-  membership: {
-    membershipId: string;
-    communityId: string;
-    role: Role;
-    unitId: string | null;
-  } | null;
-  building: string | null;
-}
-
 const hasId = eq(sessions.id, sql.placeholder('sessionId'));
 const isOfUser = eq(sessions.userId, sql.placeholder('userId'));
-
-const sessionMembershipsQuery = prepareQuery('session_memberships', (orm) =>
-  orm
-    .select({
-      sessionId: sessions.id,
-      userId: sessions.userId,
-      lastUsedAt: sessions.lastUsedAt,
-      membership: {
-        membershipId: memberships.id,
-        communityId: memberships.communityId,
-        role: memberships.role,
-        unitId: memberships.unitId,
-      },
-      building: units.building,
-    })
-    .from(sessions)
-    .leftJoin(memberships, and(eq(memberships.userId, sessions.userId), isCurrentMembership))
-    .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-);
-
-/** Returns one row per current membership, one row for a user with none, or no row for an unknown token. */
-export function selectSessionMemberships(
-  executor: Executor,
-  tokenHash: string,
-): Promise<SessionMembershipRow[]> {
-  return sessionMembershipsQuery(executor).execute({ tokenHash });
-}
 
 const sessionPageQuery = prepareQuery('session_page', (orm) =>
   orm

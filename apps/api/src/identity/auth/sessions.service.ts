@@ -13,6 +13,7 @@ import type { MemberPrincipal, UserPrincipal } from '#platform/principals/princi
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { UsersService } from '../users/users.service';
+import { selectSessionMemberships } from './session-memberships.repository';
 import * as repository from './sessions.repository';
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
@@ -69,7 +70,7 @@ export class SessionsService implements OnModuleInit {
 
   /** Reads the database on every call, so a revocation or a move-out takes effect at once. */
   async authenticateToken(token: string): Promise<AuthenticatedSession> {
-    const rows = await repository.selectSessionMemberships(this.database, hashToken(token));
+    const rows = await selectSessionMemberships(this.database, { tokenHash: hashToken(token) });
     const [session] = rows;
     if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
 

@@ -1,7 +1,7 @@
 import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import type { DeletedAccount } from '../users/users.service';
 import { signInCodes } from './auth.tables';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-limits';

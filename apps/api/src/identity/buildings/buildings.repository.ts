@@ -1,6 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { units } from '../units/units.tables';
 
 const buildingNamesQuery = prepareQuery('building_names', (orm) => {

@@ -6,7 +6,7 @@ import type {
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { communities } from './communities.tables';
 
 const communityQuery = prepareQuery('community', (orm) =>

@@ -27,7 +27,7 @@ export const longestPattern = sql`(select lower(${sql.placeholder('longestPatter
 // Reads only indexes, and spares most units the lookup of their residents.
 export const memberUnitIds = sql`
   select ${memberships.unitId} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
-  where ${isCommunityMember} and ${users.searchText} like ${longestPattern}`;
+  where ${isCommunityMember(sql.placeholder('communityId'))} and ${users.searchText} like ${longestPattern}`;
 
 /** True if every word occurs in the enclosing query's `units` row or in `residentText`. */
 export function buildSearchCondition(residentText: SQL, candidateUnitIds = memberUnitIds): SQL {

@@ -2,9 +2,9 @@ import type { Membership } from '@foyer/contracts/memberships';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { communities } from '../communities/communities.tables';
 import { units } from '../units/units.tables';
 import { buildCommunityLock } from './membership-locks';
@@ -53,47 +53,6 @@ export async function findCurrentMembership(
 ): Promise<MembershipRow | undefined> {
   const conditionName = 'membershipId' in key ? 'byId' : 'byUser';
   const [row] = await membershipQuery(executor, conditionName).execute(key);
-  return row;
-}
-
-const lockMembershipQuery = prepareQuery('lock_membership', (orm) =>
-  orm
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(and(hasId, isCurrentMembership))
-    .for('no key update'),
-);
-
-/** Returns false if the membership has ended. */
-export async function lockMembership(
-  transaction: Transaction,
-  membershipId: string,
-): Promise<boolean> {
-  const rows = await lockMembershipQuery(transaction).execute({ membershipId });
-  return rows.length === 1;
-}
-
-const lockRoleQuery = prepareQueryVariants(
-  'lock_membership_role',
-  {
-    membership: sql`true`,
-    community: buildCommunityLock(sql`${sql.placeholder('communityId')}::uuid`),
-  },
-  (orm, scopeLock) =>
-    orm
-      .select({ role: memberships.role })
-      .from(memberships)
-      .where(and(scopeLock, hasId, isCurrentMembership))
-      .for('share'),
-);
-
-/** Returns undefined if the membership has ended. */
-export async function lockRole(
-  transaction: Transaction,
-  key: MembershipKey,
-  lockScope: 'membership' | 'community',
-): Promise<Pick<MembershipRow, 'role'> | undefined> {
-  const [row] = await lockRoleQuery(transaction, lockScope).execute(key);
   return row;
 }
 

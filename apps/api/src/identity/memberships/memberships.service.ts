@@ -5,9 +5,9 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
-import { assertManager } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { lockCommunity, lockMembership } from '../locks';
 import { UnitsService } from '../units/units.service';
 import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
@@ -30,11 +30,6 @@ function mergeGrant(
     throw createConflictError('already_member', 'You already belong to this community');
   }
   return { role, unitId };
-}
-
-function assertCurrentManager(membership: Pick<MembershipRow, 'role'> | undefined): void {
-  if (!membership) throw createNotFoundError('membership');
-  assertManager(membership);
 }
 
 @Injectable()
@@ -73,22 +68,6 @@ export class MembershipsService implements OnModuleInit {
     const membership = await repository.findCurrentMembership(executor, key);
     if (!membership) throw createNotFoundError('membership');
     return membership;
-  }
-
-  /** Serializes the member's writes and move-out. Throws if they moved out during their request. */
-  async lockAsMember(transaction: Transaction, { membershipId }: MemberPrincipal): Promise<void> {
-    const isCurrent = await repository.lockMembership(transaction, membershipId);
-    if (!isCurrent) throw createNotFoundError('membership');
-  }
-
-  /** Delays the manager's demotion or removal. Throws if either happened during their request. */
-  async lockAsManager(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
-    assertCurrentManager(await repository.lockRole(transaction, manager, 'membership'));
-  }
-
-  /** lockAsManager that first takes the lock of buildCommunityLock. */
-  async lockCommunity(transaction: Transaction, manager: MemberPrincipal): Promise<void> {
-    assertCurrentManager(await repository.lockRole(transaction, manager, 'community'));
   }
 
   /** The caller has locked the account, and the community unless it is new. */
@@ -161,7 +140,8 @@ export class MembershipsService implements OnModuleInit {
     manager: MemberPrincipal,
     membershipId: string,
   ): Promise<MembershipRow> {
-    await this.lockCommunity(transaction, manager);
+    await lockCommunity(transaction, manager.communityId);
+    await lockMembership(transaction, manager);
     const key = { communityId: manager.communityId, membershipId };
     return this.getCurrentMembership(transaction, key);
   }

@@ -1,5 +1,6 @@
+import { listRolesWithPermission, type Permission } from '@foyer/contracts/permissions';
 import { ROLES } from '@foyer/contracts/users';
-import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { inArray, isNotNull, isNull, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -69,6 +70,11 @@ export const isCurrentMembership = isNull(memberships.endedAt);
 
 export const isCurrentManager = sql`${memberships.role} = 'manager' and ${isCurrentMembership}`;
 
-/** A current member of the community in the placeholder `communityId`. */
-export const isCommunityMember = sql`${memberships.communityId} = ${sql.placeholder('communityId')}
-  and ${isCurrentMembership}`;
+export function isCommunityMember(communityId: string | SQLWrapper): SQL {
+  return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;
+}
+
+/** hasPermission as a condition on `memberships`. */
+export function isGrantedPermission(permission: Permission): SQL {
+  return inArray(memberships.role, listRolesWithPermission(permission));
+}

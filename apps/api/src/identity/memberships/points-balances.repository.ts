@@ -1,6 +1,6 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { isCurrentMembership, memberships } from './memberships.tables';
 
 const updateBalanceQuery = prepareQuery('update_points_balance', (orm) => {

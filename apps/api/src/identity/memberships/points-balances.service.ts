@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Transaction } from '#platform/database/database';
-import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
-import { lockMembership } from './memberships.repository';
+import { createConflictError } from '#platform/errors/api-error';
+import { lockMembership } from '../locks';
 import { updatePointsBalance } from './points-balances.repository';
 
 /** Keeps pointsBalance + delta within PostgreSQL's integer type. */
@@ -17,7 +17,7 @@ export class PointsBalancesService {
   ): Promise<void> {
     const change = { membershipId, delta, maxBalance: MAX_POINTS_BALANCE };
     if (await updatePointsBalance(transaction, change)) return;
-    if (!(await lockMembership(transaction, membershipId))) throw createNotFoundError('membership');
+    await lockMembership(transaction, { membershipId });
     throw delta < 0
       ? createConflictError('insufficient_points', 'Not enough points')
       : createConflictError('points_limit', 'This balance can’t hold any more points');

@@ -2,8 +2,8 @@ import type { Unit } from '@foyer/contracts/units';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { units } from './units.tables';
 
 const hasId = eq(units.id, sql.placeholder('unitId'));

@@ -4,9 +4,9 @@ import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { selectJsonRows } from '#platform/database/json-rows';
 import { decodeCursor } from '#platform/database/pagination';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
+import { selectJsonRows } from '#platform/database/untyped-json-rows';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { unitSortKey, units } from './units.tables';
 
 export type UnitName = Pick<Unit, 'building' | 'label'>;

@@ -2,8 +2,8 @@ import type { Role, User } from '@foyer/contracts/users';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { isCurrentManager, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
 import { isActiveAccount, users } from './users.tables';
@@ -33,18 +33,6 @@ export async function findUser(
   userId: string,
 ): Promise<ProfileRow | undefined> {
   const [row] = await userQuery(executor).execute({ userId });
-  return row;
-}
-
-const lockUserQuery = prepareQuery('lock_user', (orm) =>
-  orm.select(PROFILE_COLUMNS).from(users).where(matchesActiveUser).for('no key update'),
-);
-
-export async function lockUser(
-  transaction: Transaction,
-  userId: string,
-): Promise<ProfileRow | undefined> {
-  const [row] = await lockUserQuery(transaction).execute({ userId });
   return row;
 }
 

@@ -40,11 +40,6 @@ export class UsersService {
     return toSignedInUser(await repository.upsertUser(executor, identifier, this.clock.getNow()));
   }
 
-  /** Serializes a user's sign-ins, joins and account deletion. Take it before any other lock. */
-  async lockAccount(transaction: Transaction, userId: string): Promise<User> {
-    return toSignedInUser(await repository.lockUser(transaction, userId));
-  }
-
   /** The caller has locked the account and ended its memberships in `transaction`. */
   async eraseUser(transaction: Transaction, account: DeletedAccount): Promise<void> {
     await this.accountDeleted.runHandlers(transaction, account);

@@ -6,7 +6,7 @@ import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type VisitRow, visits } from '../visits/visits.tables';
 import { type PhotoRecallRow, photoRecalls } from './entry-photos.tables';
 

@@ -2,9 +2,9 @@ import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { selectJsonRows } from '#platform/database/json-rows';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { selectJsonRows } from '#platform/database/untyped-json-rows';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type VisitRow, visitRecipients, visits } from './visits.tables';
 
 export interface UnitResident {

@@ -3,8 +3,8 @@ import { kiosks } from '#access/kiosks/kiosks.tables';
 import { sessions } from '#identity/auth/auth.tables';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { type VisitWithKiosk, visitSelection } from './visits.repository';
 import { type VisitRecipientRow, type VisitRow, visitRecipients, visits } from './visits.tables';
 

@@ -1,8 +1,8 @@
 import { eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type VisitRow, visits } from './visits.tables';
 
 export interface VisitWithKiosk extends VisitRow {

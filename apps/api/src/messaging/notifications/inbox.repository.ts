@@ -2,7 +2,7 @@ import type { PageQuery } from '@foyer/contracts/common';
 import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type NotificationRow, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
 

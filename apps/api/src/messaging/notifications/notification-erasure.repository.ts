@@ -1,8 +1,8 @@
 import { and, eq, exists, lt, not, or, sql } from 'drizzle-orm';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
 

@@ -2,7 +2,7 @@ import type { NotificationType } from '@foyer/contracts/notifications';
 import { and, eq, sql } from 'drizzle-orm';
 import { locksAccount } from '#identity/users/account-lock';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { mutedNotificationTypes } from './notifications.tables';
 
 type MutedTypeRow = typeof mutedNotificationTypes.$inferSelect;

@@ -1,9 +1,9 @@
 import { and, eq, exists, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
-import { createValuePlaceholder, isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { createValuePlaceholder, isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { buildAddJobCall } from '#platform/jobs/jobs.repository';
 import { pushTokens } from '../push/push.tables';
 import {

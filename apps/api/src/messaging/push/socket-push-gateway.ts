@@ -4,8 +4,8 @@ import { eq, sql } from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
 import type { PushGateway, PushToken } from '#platform/adapters/push-gateway';
 import { Database } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { pushTokens } from './push.tables';
 

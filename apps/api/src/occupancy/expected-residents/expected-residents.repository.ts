@@ -1,8 +1,8 @@
 import { and, eq, notExists, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { selectJsonRows } from '#platform/database/json-rows';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { selectJsonRows } from '#platform/database/untyped-json-rows';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import {
   type ExpectedResidentRow,
   expectedResidents,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ExpectedResidentInput } from '@foyer/contracts/households';
 import { Inject, Injectable } from '@nestjs/common';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockCommunity, lockMembership } from '#identity/locks';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { UnitsService } from '#identity/units/units.service';
 import { normalizePhoneNumber } from '#identity/users/identifier';
@@ -34,7 +34,6 @@ export class ExpectedResidentsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly knownResidents: KnownResidentsService,
-    private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
   ) {}
 
@@ -57,7 +56,8 @@ export class ExpectedResidentsService {
     const person = { ...this.toContactDetails(input), unitId };
     await this.units.getUnit(manager.communityId, unitId);
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       return this.insertUnlessListed(transaction, manager.communityId, person);
     });
   }
@@ -84,7 +84,8 @@ export class ExpectedResidentsService {
     const key = { communityId: manager.communityId, residentId };
     const details = this.toContactDetails(input);
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const previous = await this.getResident(transaction, key);
       await repository.updateContactDetails(transaction, residentId, details);
       const resident = { ...previous, ...details };
@@ -97,7 +98,8 @@ export class ExpectedResidentsService {
   removeResident(manager: MemberPrincipal, residentId: string): Promise<void> {
     const key = { communityId: manager.communityId, residentId };
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const resident = await repository.deleteResident(transaction, key);
       if (!resident) throw createNotFoundError('resident');
       await this.residentRemoved.runHandlers(transaction, resident);

@@ -4,10 +4,10 @@ import { units } from '#identity/units/units.tables';
 import type { DeletedAccount } from '#identity/users/users.service';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import { selectJsonRows } from '#platform/database/json-rows';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { selectJsonRows } from '#platform/database/untyped-json-rows';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import {
   deletedResidentHashes,
   type ExpectedResidentRow,

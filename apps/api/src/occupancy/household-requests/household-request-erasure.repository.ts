@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { householdRequests as requests } from './household-requests.tables';
 
 export type DeletedRequest = { id: string };

@@ -10,7 +10,7 @@ import { INVITE_LIFETIME_DAYS } from '@foyer/contracts/invites';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockCommunity, lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
@@ -45,7 +45,6 @@ export class HouseholdRequestsService {
     private readonly clock: Clock,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly inviteDeliveries: InviteDeliveriesService,
-    private readonly memberships: MembershipsService,
     private readonly notifications: NotificationsService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -109,7 +108,8 @@ export class HouseholdRequestsService {
   ): Promise<HouseholdRequest> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const row = await this.getRow(transaction, communityId, id);
       if (row.state === state) return toHouseholdRequest(row);
       if (row.state !== 'pending') {

@@ -23,8 +23,8 @@ import { getUnitCursorParameters, isAfterUnitCursor } from '#identity/units/unit
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import {
   expectedResidents,
   hasNotJoined,
@@ -50,7 +50,7 @@ const residentSearchText = sql`(select string_agg(search_text, ' ') from (
 
 // IS TRUE makes PostgreSQL hash the subquery once. As a join, it may be rescanned for each unit.
 const hasMember = sql`(${units.id} in (
-  select ${memberships.unitId} from ${memberships} where ${isCommunityMember})) is true`;
+  select ${memberships.unitId} from ${memberships} where ${isCommunityMember(sql.placeholder('communityId'))})) is true`;
 const hasExpectedResident = sql`(${units.id} in (
   select ${expectedResidents.unitId} from ${expectedResidents} where ${isExpectedInCommunity})) is true`;
 
@@ -147,7 +147,7 @@ const managersQuery = prepareQuery('community_managers', (orm) =>
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(and(isCommunityMember, eq(memberships.role, 'manager')))
+    .where(and(isCommunityMember(sql.placeholder('communityId')), eq(memberships.role, 'manager')))
     .orderBy(memberships.createdAt, memberships.id),
 );
 

@@ -1,7 +1,7 @@
 import { buildInviteLink } from '@foyer/contracts/invite-links';
 import type { CreateLettersInput, InviteCounts, InviteLetter } from '@foyer/contracts/invites';
 import { Inject, Injectable } from '@nestjs/common';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockCommunity, lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
@@ -31,7 +31,6 @@ export class InviteDeliveriesService {
     private readonly clock: Clock,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly invites: InvitesService,
-    private readonly memberships: MembershipsService,
     private readonly outbox: InviteOutboxService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -45,7 +44,8 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt } = origin;
     await this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       await revocations.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
       await insertInvites(transaction, [
         { ...origin, role: 'manager', delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
@@ -57,7 +57,8 @@ export class InviteDeliveriesService {
   async emailResident(manager: MemberPrincipal, residentId: string): Promise<void> {
     await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
     await this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const key = { communityId: manager.communityId, residentId };
       const resident = await this.expectedResidents.getResident(transaction, key);
       if (!resident.email) {
@@ -71,7 +72,8 @@ export class InviteDeliveriesService {
   emailAllResidents(manager: MemberPrincipal): Promise<number> {
     const filter = { communityId: manager.communityId, now: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const residents = await recipients.selectEmailRecipients(transaction, filter);
       if (residents.length > 0) await this.queueResidentEmails(transaction, manager, residents);
       return residents.length;
@@ -108,7 +110,8 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt: now } = origin;
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
       const letters = units.map(({ residentCount, ...unit }) => ({

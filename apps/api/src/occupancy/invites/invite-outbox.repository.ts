@@ -2,8 +2,8 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import { buildUnitNameField, type UnitName } from '#identity/units/units.repository';
 import type { Executor } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { invites, isUsableInvite } from './invites.tables';
 
 export interface UnsentInvite {

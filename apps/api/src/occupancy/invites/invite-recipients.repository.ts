@@ -4,8 +4,8 @@ import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import {
   type ExpectedResidentRow,
   expectedResidents,

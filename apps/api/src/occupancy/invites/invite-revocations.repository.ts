@@ -2,9 +2,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import { createValuePlaceholder, isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { createValuePlaceholder, isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { invites, isUsableInvite } from './invites.tables';
 
 const REVOCATION = { revokedAt: createValuePlaceholder('now'), nextSendAt: null };

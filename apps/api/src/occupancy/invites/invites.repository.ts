@@ -3,11 +3,11 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { buildCommunityLock } from '#identity/memberships/membership-locks';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { selectJsonRows } from '#platform/database/json-rows';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { matchesOptionalValue } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { selectJsonRows } from '#platform/database/untyped-json-rows';
+import { matchesOptionalValue } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
 type NewInvite = typeof invites.$inferInsert;

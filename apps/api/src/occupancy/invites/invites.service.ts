@@ -10,10 +10,10 @@ import type { Membership } from '@foyer/contracts/memberships';
 import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
 import { Injectable } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
+import { lockAccount, lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { UnitsService } from '#identity/units/units.service';
-import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
@@ -73,7 +73,6 @@ export class InvitesService {
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
-    private readonly users: UsersService,
   ) {}
 
   async listInvites(communityId: string, query: InviteQuery): Promise<Page<Invite>> {
@@ -94,7 +93,7 @@ export class InvitesService {
     const { inviteCode, codeHash } = this.createCode();
     const values = { ...this.createOrigin(manager), ...input, codeHash };
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsManager(transaction, manager);
+      await lockMembership(transaction, manager);
       return { ...toInvite(await repository.insertInvite(transaction, values)), inviteCode };
     });
   }
@@ -129,7 +128,7 @@ export class InvitesService {
   private redeemCode(userId: string, inviteCode: string): Promise<MembershipRow> {
     const codeHash = this.hashCode(inviteCode);
     return this.database.runTransaction(async (transaction) => {
-      const user = await this.users.lockAccount(transaction, userId);
+      const user = await lockAccount(transaction, userId);
       const invite = await repository.claimInvite(transaction, codeHash, this.clock.getNow());
       if (!invite) throw createInvalidCodeError();
       const { communityId, role, unitId, expectedResidentId } = invite;

@@ -3,7 +3,7 @@ import { toZonedDate } from '@foyer/contracts/time-format';
 import { Inject, Injectable } from '@nestjs/common';
 import { formatISO } from 'date-fns/formatISO';
 import { CommunitiesService } from '#identity/communities/communities.service';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockCommunity, lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -27,7 +27,6 @@ export class RosterImportsService {
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly knownResidents: KnownResidentsService,
-    private readonly memberships: MembershipsService,
     private readonly parser: RosterParserService,
     private readonly units: UnitsService,
   ) {}
@@ -43,7 +42,8 @@ export class RosterImportsService {
     const roster = await this.parseUpload(communityId, upload);
     return this.database.runTransaction(async (transaction) => {
       // The lock serializes imports and move-outs, so each compares against the last one's result.
-      await this.memberships.lockCommunity(transaction, manager);
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
       const communityRoster = await this.loadCommunityRoster(transaction, communityId);
       const preview = createPreview(roster, communityRoster, upload.options.matchByLabel);
       const [question] = preview.questions;

@@ -1,22 +1,18 @@
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Transaction } from './database';
-import { prepareQuery } from './prepare-query';
 
 /** The arguments of PostgreSQL's advisory lock functions. `scopeId` must be of type uuid. */
-export function getLockKey(lockName: string | SQLWrapper, scopeId: SQLWrapper): SQL {
+export function getLockKey(lockName: string, scopeId: SQLWrapper): SQL {
   return sql`hashtext(${lockName}), hashtext(${scopeId}::text)`;
 }
 
-const lockQuery = prepareQuery('advisory_lock', (orm) => {
-  const key = getLockKey(sql.placeholder('lockName'), sql`${sql.placeholder('scopeId')}::uuid`);
-  return orm.select({ isLocked: sql`true` }).from(sql`pg_advisory_xact_lock(${key})`);
-});
-
-/** Waits for the exclusive lock, and holds it until `transaction` ends. */
+/** Waits for the exclusive lock, and holds it until the transaction ends. */
 export async function acquireAdvisoryLock(
-  transaction: Transaction,
+  { orm }: Transaction,
   lockName: string,
   scopeId: string,
 ): Promise<void> {
-  await lockQuery(transaction).execute({ lockName, scopeId });
+  await orm.execute(
+    sql`select pg_advisory_xact_lock(${getLockKey(lockName, sql`${scopeId}::uuid`)})`,
+  );
 }

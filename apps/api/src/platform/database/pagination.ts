@@ -33,6 +33,18 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
 }
 
 const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */
+export function buildCursorCondition(
+  cursor: string | undefined,
+  timeColumn: Column,
+  idColumn: Column,
+): SQL | undefined {
+  if (!cursor) return undefined;
+  const [cursorTime, cursorId] = decodeCursor(cursor, timeSortKeySchema);
+  return sql`(${timeColumn}, ${idColumn}) < (${cursorTime}, ${cursorId})`;
+}
+
 const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 /** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */

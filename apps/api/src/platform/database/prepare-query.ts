@@ -1,51 +1,30 @@
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Executor } from './database';
-import { createValuePlaceholder } from './placeholders';
 
-/**
- * Builds a query once per executor and runs it as a named prepared statement, which skips Drizzle's
- * SQL generation and PostgreSQL's planning. `name` must be unique in the API.
- */
-export function prepareQuery<PreparedQuery>(
-  name: string,
-  buildQuery: (orm: NodePgDatabase) => { prepare(name: string): PreparedQuery },
-): (executor: Executor) => PreparedQuery {
-  const queryByOrm = new WeakMap<NodePgDatabase, PreparedQuery>();
-  return ({ orm }) => {
-    const query = queryByOrm.get(orm) ?? buildQuery(orm).prepare(name);
-    queryByOrm.set(orm, query);
-    return query;
-  };
+/** Returns the placeholder of one field of `Values`. The value goes to the driver unchanged. */
+export type PlaceholderFactory<Values> = (name: keyof Values & string) => SQL;
+
+interface PreparedStatement<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
 }
 
 /**
- * prepareQuery for an UPDATE whose columns vary: one statement per set of defined keys in `changes`.
- * `buildQuery` receives a placeholder per key, whose value goes to the driver unchanged.
+ * Builds a query once per executor and runs it as a named prepared statement, which skips Drizzle's
+ * SQL generation and PostgreSQL's planning. Only the entry path uses it. `name` must be unique.
  */
-export function preparePartialUpdate<PreparedQuery>(
+export function prepareQuery<Values extends Record<string, unknown>, Result>(
   name: string,
   buildQuery: (
     orm: NodePgDatabase,
-    placeholders: Record<string, SQL>,
-  ) => { prepare(name: string): PreparedQuery },
-): (executor: Executor, changes: Record<string, unknown>) => PreparedQuery {
-  const queryByColumnList = new Map<string, (executor: Executor) => PreparedQuery>();
-
-  function prepareVariant(columnNames: string[]): (executor: Executor) => PreparedQuery {
-    const entries = columnNames.map((column) => [column, createValuePlaceholder(column)]);
-    return prepareQuery(`${name}_${queryByColumnList.size}`, (orm) =>
-      buildQuery(orm, Object.fromEntries(entries)),
-    );
-  }
-
-  return (executor, changes) => {
-    const columnNames = Object.keys(changes)
-      .filter((column) => changes[column] !== undefined)
-      .sort();
-    const columnList = columnNames.join();
-    const query = queryByColumnList.get(columnList) ?? prepareVariant(columnNames);
-    queryByColumnList.set(columnList, query);
-    return query(executor);
+    getPlaceholder: PlaceholderFactory<Values>,
+  ) => { prepare(name: string): PreparedStatement<Result> },
+): (executor: Executor, values: Values) => Promise<Result> {
+  const statementByOrm = new WeakMap<NodePgDatabase, PreparedStatement<Result>>();
+  const getPlaceholder = (fieldName: string): SQL => sql`${sql.placeholder(fieldName)}`;
+  return ({ orm }, values) => {
+    const statement = statementByOrm.get(orm) ?? buildQuery(orm, getPlaceholder).prepare(name);
+    statementByOrm.set(orm, statement);
+    return statement.execute(values);
   };
 }

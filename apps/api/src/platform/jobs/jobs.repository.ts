@@ -1,6 +1,6 @@
 import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { prepareQuery } from '../database/prepare-query';
+import { prepareQuery } from '../database/untyped-prepare-query';
 
 type NewJob = {
   name: string;

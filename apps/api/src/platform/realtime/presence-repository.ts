@@ -1,8 +1,8 @@
 import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Executor } from '../database/database';
-import { createValuePlaceholder } from '../database/placeholders';
-import { prepareQuery } from '../database/prepare-query';
+import { createValuePlaceholder } from '../database/untyped-placeholders';
+import { prepareQuery } from '../database/untyped-prepare-query';
 
 type DeviceTable = PgTable & Record<'id' | 'socketId' | 'lastSeenAt', PgColumn>;
 

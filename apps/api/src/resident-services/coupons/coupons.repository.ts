@@ -4,9 +4,12 @@ import { locksAccount } from '#identity/users/account-lock';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
 type CouponKey = { communityId: string; couponId: string };

@@ -1,8 +1,8 @@
 import { and, count, eq, sql } from 'drizzle-orm';
 import { locksAccount } from '#identity/users/account-lock';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { notices } from '../notices/notices.tables';
 import { type EventCheckInRow, eventCheckIns } from './event-check-ins.tables';
 

@@ -3,9 +3,9 @@ import { and, desc, eq, not, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type NoticeRow, notices } from './notices.tables';
 
 export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { pointsEntries } from './points.tables';
 
 const redactNotesQuery = prepareQuery('redact_adjustment_notes', (orm) =>

@@ -12,9 +12,9 @@ import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { decodeCursor, getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
 
 export type ResidentBalanceRow = ResidentBalance & { userId: string };
@@ -132,7 +132,12 @@ const balanceQuery = prepareQuery('points_balance', (orm) =>
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.id, sql.placeholder('membershipId')), isCommunityMember)),
+    .where(
+      and(
+        eq(memberships.id, sql.placeholder('membershipId')),
+        isCommunityMember(sql.placeholder('communityId')),
+      ),
+    ),
 );
 
 export async function findBalance(

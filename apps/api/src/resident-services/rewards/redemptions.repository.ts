@@ -6,9 +6,12 @@ import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders, createValuePlaceholder } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+import {
+  createRowPlaceholders,
+  createValuePlaceholder,
+} from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import { type RedemptionRow, redemptions } from './rewards.tables';
 
 const SUMMARY_COLUMNS = {

@@ -4,13 +4,13 @@ import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
+import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import {
   createRowPlaceholders,
   createValuePlaceholder,
   matchesOptionalValue,
-} from '#platform/database/placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/prepare-query';
-import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+} from '#platform/database/untyped-placeholders';
+import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type RewardRow, rewards } from './rewards.tables';
 
 export type RewardKey = { communityId: string; rewardId: string };

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { tickets } from '../tickets/tickets.tables';
 import { ticketRatings } from './ticket-ratings.tables';
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createRowPlaceholders } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { isVisibleTicket } from '../tickets/tickets.repository';
 import { type TicketRow, tickets } from '../tickets/tickets.tables';

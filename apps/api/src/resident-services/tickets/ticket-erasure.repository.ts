@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
+import { isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { ticketEntries, tickets } from './tickets.tables';
 
 const REDACTED_DESCRIPTION = 'Removed when the resident deleted their account.';

@@ -17,9 +17,9 @@ import {
   createRowPlaceholders,
   createValuePlaceholder,
   matchesOptionalValue,
-} from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
-import { prepareQueryVariants } from '#platform/database/prepare-query-variants';
+} from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { buildEntriesField } from './ticket-entries.repository';
 import { type TicketRow, tickets } from './tickets.tables';

@@ -4,9 +4,9 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createValuePlaceholder, isAnyOf } from '#platform/database/placeholders';
-import { prepareQuery } from '#platform/database/prepare-query';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import { createValuePlaceholder, isAnyOf } from '#platform/database/untyped-placeholders';
+import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type VideoRow, videos } from './videos.tables';
 
 const isInCommunity = eq(videos.communityId, sql.placeholder('communityId'));

@@ -3,7 +3,7 @@ import type { Readable } from 'node:stream';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type { PlayableVideo, UploadVideoInput, Video, VideoState } from '@foyer/contracts/videos';
 import { Injectable } from '@nestjs/common';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -34,7 +34,6 @@ export class VideosService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly memberships: MembershipsService,
     private readonly rateLimits: RateLimitsService,
     private readonly userSockets: UserSockets,
     private readonly notifications: NotificationsService,
@@ -82,7 +81,7 @@ export class VideosService {
     const playbackId = randomUUID();
     await this.videoFiles.storeSource(playbackId, content);
     return this.database.runTransaction(async (transaction) => {
-      await this.memberships.lockAsManager(transaction, manager);
+      await lockMembership(transaction, manager);
       const row = await repository.insertVideo(transaction, {
         communityId,
         requestId: requestId ?? null,

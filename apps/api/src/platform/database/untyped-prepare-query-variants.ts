@@ -1,7 +1,7 @@
 import { and, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { Executor } from './database';
-import { prepareQuery } from './prepare-query';
+import { prepareQuery } from './untyped-prepare-query';
 
 /**
  * prepareQuery for a query whose filter varies: one statement, and so one plan, per list of keys of

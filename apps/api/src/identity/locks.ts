@@ -1,0 +1,52 @@
+import type { Role } from '@foyer/contracts/users';
+import { and, eq } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '#platform/database/advisory-lock';
+import type { Transaction } from '#platform/database/database';
+import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
+import { createPermissionError } from '#platform/principals/member-requirements';
+import {
+  isCurrentMembership,
+  type MembershipRow,
+  memberships,
+} from './memberships/memberships.tables';
+import { isActiveAccount, users } from './users/users.tables';
+
+// A transaction takes the locks that it needs in this file's order, and before any other row's.
+// FOR UPDATE is never used here, because foreign key checks would wait for it.
+
+/** Serializes a user's sign-ins, sign-outs, joins and deletion. Throws if the account is deleted. */
+export async function lockAccount(
+  { orm }: Transaction,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
+  const [user] = await orm
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isActiveAccount))
+    .for('no key update');
+  if (!user) throw createUnauthenticatedError();
+  return user;
+}
+
+/** Serializes changes to a community's members, expected residents and invites. */
+export function lockCommunity(transaction: Transaction, communityId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'memberships', communityId);
+}
+
+/**
+ * Serializes a member's writes with their move-out, change of role and account deletion. Throws if
+ * the membership has ended, or no longer has the `role` with which the request was authorized.
+ */
+export async function lockMembership(
+  { orm }: Transaction,
+  { membershipId, role }: { membershipId: string; role?: Role },
+): Promise<MembershipRow> {
+  const [membership] = await orm
+    .select()
+    .from(memberships)
+    .where(and(eq(memberships.id, membershipId), isCurrentMembership))
+    .for('no key update');
+  if (!membership) throw createNotFoundError('membership');
+  if (role && membership.role !== role) throw createPermissionError();
+  return membership;
+}
