@@ -22,39 +22,27 @@ const sortKeySchema = z.tuple([
   createTextSchema(MAX_NAME_LENGTH),
 ]);
 
-const cursorLabel = sql.placeholder('cursorLabel');
-
 /** Keyset condition of a list ordered by unitSortKey. */
-export const isAfterUnitCursor = sql`(${unitSortKey}) >
-  (lower(${sql.placeholder('cursorBuilding')}), length(${cursorLabel}), lower(${cursorLabel}))`;
-
-export function getUnitCursorParameters({ cursor, limit }: PageQuery): {
-  cursorBuilding: string;
-  cursorLabel: string;
-  rowLimit: number;
-} {
-  const [building, label] = cursor ? decodeCursor(cursor, sortKeySchema) : ['', ''];
-  return { cursorBuilding: building, cursorLabel: label, rowLimit: limit + 1 };
+export function buildUnitCursorCondition(cursor: string | undefined): SQL | undefined {
+  if (!cursor) return undefined;
+  const [building, label] = decodeCursor(cursor, sortKeySchema);
+  return sql`(${unitSortKey}) > (lower(${building}), length(${label}), lower(${label}))`;
 }
 
 const hasId = eq(units.id, sql.placeholder('unitId'));
 const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
 
-const unitPageQuery = prepareQuery('unit_page', (orm) =>
-  orm
+export function selectUnitPage(
+  { orm }: Executor,
+  communityId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Unit[]> {
+  return orm
     .select()
     .from(units)
-    .where(and(isInCommunity, isAfterUnitCursor))
+    .where(and(eq(units.communityId, communityId), buildUnitCursorCondition(cursor)))
     .orderBy(unitSortKey)
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectUnitPage(
-  executor: Executor,
-  communityId: string,
-  query: PageQuery,
-): Promise<Unit[]> {
-  return unitPageQuery(executor).execute({ communityId, ...getUnitCursorParameters(query) });
+    .limit(limit + 1);
 }
 
 const matchesUnitKey = and(hasId, isInCommunity);

@@ -19,12 +19,11 @@ import {
   isCurrentMembership,
   memberships,
 } from '#identity/memberships/memberships.tables';
-import { getUnitCursorParameters, isAfterUnitCursor } from '#identity/units/units.repository';
+import { buildUnitCursorCondition } from '#identity/units/units.repository';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
 import {
   expectedResidents,
   hasNotJoined,
@@ -60,40 +59,39 @@ const residentUnitIds = sql`${memberUnitIds} union all
   select ${expectedResidents.unitId} from ${expectedResidents}
   where ${isExpectedInCommunity} and ${expectedResidents.searchText} like ${longestPattern}`;
 
-const householdPageQuery = prepareQueryVariants(
-  'household_page',
-  {
-    all: sql`true`,
-    joined: hasMember,
-    not_joined: hasExpectedResident,
-    vacant: sql`not ${hasMember} and not ${hasExpectedResident}`,
-    search: buildSearchCondition(residentSearchText, residentUnitIds),
-  },
-  (orm, condition) =>
-    orm
-      .select({
-        id: units.id,
-        building: units.building,
-        label: units.label,
-        floor: units.floor,
-        residents: sql<HouseholdSummary['residents']>`(${residentSummaries})`,
-      })
-      .from(units)
-      .where(and(isInCommunity, isAfterUnitCursor, condition))
-      .orderBy(unitSortKey)
-      .limit(sql.placeholder('rowLimit')),
-);
+const FILTER_CONDITIONS = {
+  all: undefined,
+  joined: hasMember,
+  not_joined: hasExpectedResident,
+  vacant: sql`not ${hasMember} and not ${hasExpectedResident}`,
+};
 
 export function selectHouseholdPage(
-  executor: Executor,
+  { orm }: Executor,
   scope: { communityId: string; now: Date },
   query: HouseholdQuery,
 ): Promise<HouseholdSummary[]> {
   const search = parseSearch(query.search);
-  const pageQuery = search
-    ? householdPageQuery(executor, query.filter, 'search')
-    : householdPageQuery(executor, query.filter);
-  return pageQuery.execute({ ...scope, ...getUnitCursorParameters(query), ...search });
+  return orm
+    .select({
+      id: units.id,
+      building: units.building,
+      label: units.label,
+      floor: units.floor,
+      residents: sql<HouseholdSummary['residents']>`(${residentSummaries})`,
+    })
+    .from(units)
+    .where(
+      and(
+        isInCommunity,
+        buildUnitCursorCondition(query.cursor),
+        FILTER_CONDITIONS[query.filter],
+        search && buildSearchCondition(residentSearchText, residentUnitIds),
+      ),
+    )
+    .orderBy(unitSortKey)
+    .limit(query.limit + 1)
+    .execute({ ...scope, ...search });
 }
 
 const memberList = sql`select coalesce(json_agg(json_build_object(
