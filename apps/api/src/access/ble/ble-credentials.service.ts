@@ -43,7 +43,7 @@ export class BleCredentialsService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
-    this.memberships.managerDemoted.addHandler((transaction, { id, communityId }) =>
+    this.memberships.roleChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
     this.units.buildingChanged.addHandler((transaction, { id, communityId }) =>

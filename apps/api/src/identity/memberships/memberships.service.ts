@@ -35,7 +35,8 @@ function mergeGrant(
 @Injectable()
 export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
-  readonly managerDemoted = new TransactionalEvent<MembershipRow>();
+  /** Published by every change of a current membership's role, also through an invite. */
+  readonly roleChanged = new TransactionalEvent<MembershipRow & { previousRole: Role }>();
 
   constructor(
     private readonly database: Database,
@@ -73,14 +74,13 @@ export class MembershipsService implements OnModuleInit {
   /** The caller has locked the account, and the community unless it is new. */
   async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {
     const { userId, communityId } = grant;
-    const existing = await repository.findCurrentMembership(transaction, { communityId, userId });
+    const membership = await repository.findCurrentMembership(transaction, { communityId, userId });
     transaction.onCommit(() => {
       this.userSockets.joinCommunityRoom(userId, communityId);
       this.userSockets.emitToUsers([userId], 'memberships:update');
     });
-    if (existing)
-      return repository.updateMembership(transaction, existing.id, mergeGrant(existing, grant));
-    return repository.insertMembership(transaction, grant, this.clock.getNow());
+    if (!membership) return repository.insertMembership(transaction, grant, this.clock.getNow());
+    return this.updateRoleAndUnit(transaction, membership, mergeGrant(membership, grant));
   }
 
   async updateSettings(
@@ -103,11 +103,7 @@ export class MembershipsService implements OnModuleInit {
           'This manager has no unit here, so they cannot stay as a resident. Remove them instead.',
         );
       }
-      const updatedMembership = await repository.updateMembership(transaction, membershipId, {
-        role,
-      });
-      if (role === 'resident')
-        await this.managerDemoted.runHandlers(transaction, updatedMembership);
+      await this.updateRoleAndUnit(transaction, membership, { role, unitId: membership.unitId });
       transaction.onCommit(() =>
         this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
       );
@@ -144,6 +140,18 @@ export class MembershipsService implements OnModuleInit {
     await lockMembership(transaction, manager);
     const key = { communityId: manager.communityId, membershipId };
     return this.getCurrentMembership(transaction, key);
+  }
+
+  private async updateRoleAndUnit(
+    transaction: Transaction,
+    { id, role: previousRole }: MembershipRow,
+    changes: Pick<MembershipRow, 'role' | 'unitId'>,
+  ): Promise<MembershipRow> {
+    const membership = await repository.updateMembership(transaction, id, changes);
+    if (membership.role !== previousRole) {
+      await this.roleChanged.runHandlers(transaction, { ...membership, previousRole });
+    }
+    return membership;
   }
 
   private async endLockedMembership(

@@ -33,7 +33,7 @@ export class NotificationErasureService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id }) =>
       this.purgeInbox(transaction, id),
     );
-    this.memberships.managerDemoted.addHandler((transaction, { id }) =>
+    this.memberships.roleChanged.addHandler((transaction, { id }) =>
       this.purgeInbox(transaction, id),
     );
     this.jobs.registerHandler(PURGE_INBOX_JOB, ({ membershipId }) =>

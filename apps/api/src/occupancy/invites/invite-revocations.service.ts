@@ -1,3 +1,4 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { UsersService } from '#identity/users/users.service';
@@ -22,9 +23,12 @@ export class InviteRevocationsService implements OnModuleInit {
         await repository.revokeUnitInvites(transaction, membership.unitId, now);
       await repository.revokeFormerManagerInvites(transaction, membership, now);
     });
-    this.memberships.managerDemoted.addHandler((transaction, membership) =>
-      repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow()),
-    );
+    this.memberships.roleChanged.addHandler(async (transaction, membership) => {
+      const wasManager = hasPermission({ role: membership.previousRole }, 'staff.manage');
+      if (wasManager && !hasPermission(membership, 'staff.manage')) {
+        await repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow());
+      }
+    });
     this.expectedResidents.residentJoined.addHandler((transaction, { id }) =>
       repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
     );
