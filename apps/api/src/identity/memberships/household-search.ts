@@ -1,5 +1,5 @@
+import { foldAccents } from '@foyer/contracts/text-folding';
 import { type SQL, sql } from 'drizzle-orm';
-import { foldSearchText } from '#platform/database/search-text';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { isCommunityMember, memberships } from './memberships.tables';
@@ -42,7 +42,7 @@ function resemblesPhoneNumber(search: string): boolean {
 }
 
 function splitSearchWords(search: string): string[] {
-  return foldSearchText(search)
+  return foldAccents(search)
     .replace(/[#().]/g, ' ')
     .replace(/(^|\s)(unit|apt|apartment)\s/gi, ' ')
     .split(/[\s,\p{Pd}]+/u)

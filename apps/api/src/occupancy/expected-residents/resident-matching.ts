@@ -1,3 +1,5 @@
+import { ACCENT_RULES, foldAccents } from '@foyer/contracts/text-folding';
+
 /** `email` is lowercase and `phone` is E.164, as `users/identifier.ts` returns them. */
 export interface ContactDetails {
   displayName: string;
@@ -11,11 +13,14 @@ export interface ResidentIdentity extends ContactDetails {
 
 export type ResidentStatus = 'new' | 'listed' | 'moved_out';
 
+function sortLowercaseWords(text: string): string {
+  const words = text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return words.sort().join(' ');
+}
+
 /** Ignores letter case, accents, punctuation and word order. */
 export function normalizeName(name: string): string {
-  const letters = name.normalize('NFKD').replace(/[\u0300-\u036f'’]/g, '');
-  const words = letters.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return words.sort().join(' ');
+  return sortLowercaseWords(foldAccents(name));
 }
 
 export function hasSameName(first: ContactDetails, second: ContactDetails): boolean {
@@ -29,9 +34,10 @@ export function listIdentityKeys({
   email,
   phone,
 }: ResidentIdentity): string[] {
-  return [normalizeName(displayName), email, phone]
-    .filter(Boolean)
-    .map((value) => `${unitId}:${value}`);
+  // deleted_resident_hashes also holds names in which letters such as ø are not folded.
+  const unaccentedName = sortLowercaseWords(foldAccents(displayName, ACCENT_RULES));
+  const values = new Set([normalizeName(displayName), unaccentedName, email, phone]);
+  return [...values].filter(Boolean).map((value) => `${unitId}:${value}`);
 }
 
 /** Matches by name, or else by an email address or phone number that only one candidate has. */

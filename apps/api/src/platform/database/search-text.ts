@@ -1,16 +1,17 @@
+import { FOLDING_RULES } from '@foyer/contracts/text-folding';
 import { type SQL, sql } from 'drizzle-orm';
 
-const IGNORED_CHARACTERS = /[\u0300-\u036f\u0027\u2019]/g;
-
-/** Removes accents and apostrophes. Lowercase the result in SQL, whose rules depend on the locale. */
-export function foldSearchText(text: string): string {
-  return text.normalize('NFKD').replace(IGNORED_CHARACTERS, '');
-}
-
-/** foldSearchText in SQL, lowercased. It has no parameters, so a generated column can use it. */
+/**
+ * foldAccents in SQL, lowercased. It has no parameters, so a generated column can use it. Lowercase
+ * a search term in SQL too, because the result of lower() depends on the database's locale.
+ */
 export function foldSearchExpression(text: SQL): SQL {
-  const pattern = sql.raw(`'${IGNORED_CHARACTERS.source}'`);
-  return sql`lower(regexp_replace(normalize(${text}, NFKD), ${pattern}, '', 'g'))`;
+  const foldedText = FOLDING_RULES.reduce(
+    (expression, [pattern, replacement]) =>
+      sql`regexp_replace(${expression}, ${sql.raw(`'${pattern.source}', '${replacement}'`)}, 'g')`,
+    sql`normalize(${text}, NFKD)`,
+  );
+  return sql`lower(${foldedText})`;
 }
 
 /** For a table with these three columns. Folding is too slow to repeat per row in each search. */

@@ -1,11 +1,11 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import { foldAccents } from '@foyer/contracts/text-folding';
 
 const IGNORED_WORDS = ['unit', 'apt', 'apartment'];
 
 /** Drops case, accents and punctuation, so that "jose" finds "José" and "4b" finds "4-B". */
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
+  return foldAccents(text)
     .replace(/[^\p{L}\p{N}]/gu, '')
     .toLowerCase();
 }
