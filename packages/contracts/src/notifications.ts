@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { APP_VIEWS } from './app-views';
 import { idSchema, instantSchema } from './common';
-import { ROLES } from './users';
+import { hasPermission, type Permission } from './permissions';
+import type { Role } from './users';
 
 /** Each type has a switch in Settings. */
 export const NOTIFICATION_TYPES = [
@@ -18,6 +20,28 @@ export const NOTIFICATION_TYPES = [
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+/** The permission that staff need to receive each type. null marks a type for residents only. */
+export const STAFF_PERMISSION_BY_NOTIFICATION_TYPE: Record<NotificationType, Permission | null> = {
+  ticket_update: 'tickets.work',
+  missed_call: null,
+  guest_arrival: null,
+  maintenance_notice: null,
+  event_notice: null,
+  general_notice: null,
+  video: null,
+  reward: 'rewards.hand_over',
+  household_request: 'residents.manage',
+  device_offline: 'devices.manage',
+  pin_failures: 'entry_photos.recall',
+};
+
+export function listStaffNotificationTypes(member: { role: Role }): NotificationType[] {
+  return NOTIFICATION_TYPES.filter((type) => {
+    const permission = STAFF_PERMISSION_BY_NOTIFICATION_TYPE[type];
+    return permission !== null && hasPermission(member, permission);
+  });
+}
 
 /** The phone app maps each kind to the route that a tap opens. */
 export const SUBJECT_KINDS = [
@@ -39,8 +63,8 @@ export const notificationSchema = z
   .object({
     id: idSchema,
     communityId: idSchema,
-    /** The role in which the recipient was addressed. A manager with a unit has both. */
-    role: z.enum(ROLES),
+    /** The view in which a tap opens the subject. A manager with a unit has both. */
+    role: z.enum(APP_VIEWS),
     type: notificationTypeSchema,
     title: z.string(),
     body: z.string(),

@@ -31,7 +31,8 @@ interface TicketProgress {
 }
 
 export interface TicketActor {
-  isManager: boolean;
+  /** Has the permission `tickets.work`. */
+  canWorkTickets: boolean;
   isCreator: boolean;
 }
 
@@ -46,8 +47,8 @@ export function getAllowedTransitions(
   actor: TicketActor,
   now: Date,
 ): TicketState[] {
-  const states = actor.isManager ? [...FORWARD_STATES[ticket.state]] : [];
-  if (actor.isManager && canReopenTicket(ticket, now)) states.push('in_progress');
+  const states = actor.canWorkTickets ? [...FORWARD_STATES[ticket.state]] : [];
+  if (actor.canWorkTickets && canReopenTicket(ticket, now)) states.push('in_progress');
   if (actor.isCreator && ticket.state === 'submitted') states.push('cancelled');
   return states;
 }

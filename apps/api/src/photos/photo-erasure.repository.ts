@@ -1,15 +1,10 @@
+import { inArray } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { photos } from './photos.tables';
 
-const expireUploadsQuery = prepareQuery('expire_photo_uploads', (orm) =>
-  orm
+export async function expireUploads({ orm }: Executor, uploaderIds: string[]): Promise<void> {
+  await orm
     .update(photos)
     .set({ expiresAt: new Date(0) })
-    .where(isAnyOf(photos.uploaderId, 'uploaderIds')),
-);
-
-export async function expireUploads(executor: Executor, uploaderIds: string[]): Promise<void> {
-  await expireUploadsQuery(executor).execute({ uploaderIds });
+    .where(inArray(photos.uploaderId, uploaderIds));
 }

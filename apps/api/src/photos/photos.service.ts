@@ -3,9 +3,9 @@ import { idSchema } from '@foyer/contracts/common';
 import type { Photo } from '@foyer/contracts/photos';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
+import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/errors/api-error';
 import { FilesService } from '#platform/files/files.service';
 import { SignedUrlsService } from '#platform/files/signed-urls.service';
 import { JobsService } from '#platform/jobs/jobs.service';
@@ -67,11 +67,15 @@ export class PhotosService implements OnModuleInit {
   /** Checks the membership last, because an account's deletion erases only the files stored so far. */
   async storeMemberPhoto(membershipId: string, image: Buffer): Promise<Photo> {
     const photoId = await this.storePhoto(membershipId, image);
-    if (await repository.isUploadOfCurrentMember(this.database, { photoId, membershipId })) {
-      return this.signPhoto(photoId);
+    try {
+      await this.database.runTransaction((transaction) =>
+        lockMembership(transaction, { membershipId }),
+      );
+    } catch (error) {
+      await this.deletePhotos([photoId]);
+      throw error;
     }
-    await this.deletePhotos([photoId]);
-    throw createNotFoundError('membership');
+    return this.signPhoto(photoId);
   }
 
   /**

@@ -1,62 +1,41 @@
-import { and, eq, exists, lt, not, or, sql } from 'drizzle-orm';
+import { listStaffNotificationTypes } from '@foyer/contracts/notifications';
+import { and, eq, inArray, lt, notInArray } from 'drizzle-orm';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
 
-const deleteMutedTypesQuery = prepareQuery('delete_muted_notification_types', (orm) =>
-  orm
-    .delete(mutedNotificationTypes)
-    .where(eq(mutedNotificationTypes.userId, sql.placeholder('userId'))),
-);
-
-export async function deleteMutedTypes(executor: Executor, userId: string): Promise<void> {
-  await deleteMutedTypesQuery(executor).execute({ userId });
+export async function deleteMutedTypes({ orm }: Executor, userId: string): Promise<void> {
+  await orm.delete(mutedNotificationTypes).where(eq(mutedNotificationTypes.userId, userId));
 }
-
-const deleteUnauthorizedQuery = prepareQuery('delete_unauthorized_notifications', (orm) => {
-  const isForFormerRole = and(eq(notifications.role, 'manager'), eq(memberships.role, 'resident'));
-  const unauthorizedRecipient = orm
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.id, notifications.membershipId),
-        or(not(isCurrentMembership), isForFormerRole),
-      ),
-    );
-  return orm
-    .delete(notifications)
-    .where(
-      and(
-        eq(notifications.membershipId, sql.placeholder('membershipId')),
-        exists(unauthorizedRecipient),
-      ),
-    );
-});
 
 /**
- * Deletes all notifications of an ended membership. For a resident, it deletes those that they
- * received as a manager, which quote other residents.
+ * Deletes all notifications of an ended membership. A current one loses the staff notifications
+ * whose permission it no longer has, because they quote other residents.
  */
 export async function deleteUnauthorizedNotifications(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
 ): Promise<void> {
-  await deleteUnauthorizedQuery(executor).execute({ membershipId });
+  const [currentMember] = await orm
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.id, membershipId), isCurrentMembership));
+  const isInInbox = eq(notifications.membershipId, membershipId);
+  if (!currentMember) {
+    await orm.delete(notifications).where(isInInbox);
+    return;
+  }
+  const isForManagerView = eq(notifications.role, 'manager');
+  const lacksPermission = notInArray(notifications.type, listStaffNotificationTypes(currentMember));
+  await orm.delete(notifications).where(and(isInInbox, isForManagerView, lacksPermission));
 }
 
-const deleteBySubjectQuery = prepareQuery('delete_subject_notifications', (orm) =>
-  orm.delete(notifications).where(isAnyOf(notifications.subjectId, 'subjectIds')),
-);
-
 export async function deleteSubjectNotifications(
-  executor: Executor,
+  { orm }: Executor,
   subjectIds: string[],
 ): Promise<void> {
-  await deleteBySubjectQuery(executor).execute({ subjectIds });
+  await orm.delete(notifications).where(inArray(notifications.subjectId, subjectIds));
 }
 
 export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date): Promise<void> {

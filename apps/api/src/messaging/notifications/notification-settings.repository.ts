@@ -1,45 +1,31 @@
 import type { NotificationType } from '@foyer/contracts/notifications';
-import { and, eq, sql } from 'drizzle-orm';
-import { locksAccount } from '#identity/users/account-lock';
+import { and, eq } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { mutedNotificationTypes } from './notifications.tables';
 
 type MutedTypeRow = typeof mutedNotificationTypes.$inferSelect;
 
-const isOfUser = eq(mutedNotificationTypes.userId, sql.placeholder('userId'));
-
-const mutedTypesQuery = prepareQuery('muted_notification_types', (orm) =>
-  orm.select().from(mutedNotificationTypes).where(isOfUser).orderBy(mutedNotificationTypes.type),
-);
-
 export async function selectMutedTypes(
-  executor: Executor,
+  { orm }: Executor,
   userId: string,
 ): Promise<NotificationType[]> {
-  const rows = await mutedTypesQuery(executor).execute({ userId });
+  const rows = await orm
+    .select()
+    .from(mutedNotificationTypes)
+    .where(eq(mutedNotificationTypes.userId, userId))
+    .orderBy(mutedNotificationTypes.type);
   return rows.map((row) => row.type);
 }
 
-const insertMutedTypeQuery = prepareQuery('mute_notification_type', (orm) =>
-  orm
-    .insert(mutedNotificationTypes)
-    .select(
-      sql`select ${sql.placeholder('userId')}, ${sql.placeholder('type')} where ${locksAccount}`,
-    )
-    .onConflictDoNothing(),
-);
-
-export async function insertMutedType(executor: Executor, row: MutedTypeRow): Promise<void> {
-  await insertMutedTypeQuery(executor).execute(row);
+export async function insertMutedType({ orm }: Executor, row: MutedTypeRow): Promise<void> {
+  await orm.insert(mutedNotificationTypes).values(row).onConflictDoNothing();
 }
 
-const deleteMutedTypeQuery = prepareQuery('unmute_notification_type', (orm) =>
-  orm
+export async function deleteMutedType(
+  { orm }: Executor,
+  { userId, type }: MutedTypeRow,
+): Promise<void> {
+  await orm
     .delete(mutedNotificationTypes)
-    .where(and(isOfUser, eq(mutedNotificationTypes.type, sql.placeholder('type')))),
-);
-
-export async function deleteMutedType(executor: Executor, row: MutedTypeRow): Promise<void> {
-  await deleteMutedTypeQuery(executor).execute(row);
+    .where(and(eq(mutedNotificationTypes.userId, userId), eq(mutedNotificationTypes.type, type)));
 }

@@ -3,6 +3,7 @@ import type {
   UpdateNotificationSettingInput,
 } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
+import { lockAccount } from '#identity/locks';
 import { Database } from '#platform/database/database';
 import * as repository from './notification-settings.repository';
 
@@ -18,8 +19,11 @@ export class NotificationSettingsService {
     userId: string,
     { type, isEnabled }: UpdateNotificationSettingInput,
   ): Promise<NotificationSettings> {
-    if (isEnabled) await repository.deleteMutedType(this.database, { userId, type });
-    else await repository.insertMutedType(this.database, { userId, type });
+    await this.database.runTransaction(async (transaction) => {
+      await lockAccount(transaction, userId);
+      if (isEnabled) await repository.deleteMutedType(transaction, { userId, type });
+      else await repository.insertMutedType(transaction, { userId, type });
+    });
     return this.getSettings(userId);
   }
 }

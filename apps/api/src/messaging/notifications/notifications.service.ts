@@ -1,5 +1,4 @@
 import type { Notification } from '@foyer/contracts/notifications';
-import type { Role } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
 import { Clock } from '#platform/adapters/clock';
@@ -10,19 +9,11 @@ import {
   deleteSubjectNotifications,
 } from './notification-erasure.repository';
 import * as repository from './notifications.repository';
+import { SEND_PUSHES_JOB } from './push-job';
+import { type RecipientFilter, selectRecipients } from './recipients.repository';
 
 const MAX_BODY_LENGTH = 200;
 const RETENTION_DAYS = 90;
-
-interface Recipients {
-  communityId: string;
-  /** The role in which a tap opens the subject. "resident" includes a manager who has a unit. */
-  role: Role;
-  /** Defaults to every membership of the community that has `role`. */
-  membershipIds?: string[];
-  /** The user whose action is being announced. */
-  excludedUserId?: string;
-}
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type NotificationContent = NotificationText & Pick<Notification, 'type' | 'subject'>;
@@ -53,21 +44,28 @@ export class NotificationsService implements OnModuleInit {
    */
   async notifyMembers(
     transaction: Transaction,
-    { communityId, role, membershipIds, excludedUserId }: Recipients,
+    filter: RecipientFilter,
     content: NotificationContent,
   ): Promise<void> {
-    await repository.insertNotifications(transaction, {
-      communityId,
-      role,
-      membershipIds,
-      excludedUserId: excludedUserId ?? null,
+    const recipients = await selectRecipients(transaction, filter, content.type);
+    const sharedFields = {
+      role: filter.role,
       type: content.type,
       title: content.title,
       body: truncateBody(content.body),
       subjectKind: content.subject.kind,
       subjectId: content.subject.id,
       createdAt: this.clock.getNow(),
-    });
+    };
+    const rows = recipients.map(({ membershipId, hasPushToken }) => ({
+      ...sharedFields,
+      membershipId,
+      isPushPending: hasPushToken,
+    }));
+    await repository.insertNotifications(transaction, rows);
+    if (rows.some((row) => row.isPushPending)) {
+      await this.jobs.enqueueJob(transaction, SEND_PUSHES_JOB, {});
+    }
   }
 
   /** Corrects the inbox items of an edited subject, without a new push. */

@@ -1,3 +1,4 @@
+import type { AppView } from '@foyer/contracts/app-views';
 import { NOTIFICATION_TYPES, SUBJECT_KINDS } from '@foyer/contracts/notifications';
 import { sql } from 'drizzle-orm';
 import {
@@ -25,7 +26,7 @@ export const notifications = pgTable(
     membershipId: uuid()
       .notNull()
       .references(() => memberships.id),
-    role: roleEnum().notNull(),
+    role: roleEnum().$type<AppView>().notNull(),
     type: notificationTypeEnum().notNull(),
     title: text().notNull(),
     body: text().notNull(),

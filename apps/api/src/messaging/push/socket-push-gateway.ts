@@ -1,35 +1,11 @@
 import type { Notification } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
-import { sessions } from '#identity/auth/auth.tables';
 import type { PushGateway, PushToken } from '#platform/adapters/push-gateway';
 import { Database } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
-import { pushTokens } from './push.tables';
-
-// Selects no row for a session that was revoked during the request.
-const sessionToken = sql`
-  select ${sessions.id}, ${sessions.userId}, ${sql.placeholder('installationId')}::uuid
-  from ${sessions} where ${sessions.id} = ${sql.placeholder('sessionId')} for key share`;
-
-const upsertTokenQuery = prepareQuery('upsert_push_token', (orm) =>
-  orm
-    .insert(pushTokens)
-    .select(sessionToken)
-    .onConflictDoUpdate({
-      target: pushTokens.sessionId,
-      set: { installationId: createValuePlaceholder('installationId') },
-    }),
-);
-
-const userTokensQuery = prepareQuery('user_push_tokens', (orm) =>
-  orm
-    .select({ sessionId: pushTokens.sessionId })
-    .from(pushTokens)
-    .where(eq(pushTokens.userId, sql.placeholder('userId'))),
-);
+import { selectRegisteredSessionIds, upsertPushToken } from './push.repository';
+import { TOKEN_SESSION_CONSTRAINT } from './push.tables';
 
 /** Reaches the registered installations that have a socket open. The rest read their inbox later. */
 @Injectable()
@@ -40,12 +16,16 @@ export class SocketPushGateway implements PushGateway {
   ) {}
 
   async register(token: PushToken): Promise<void> {
-    await upsertTokenQuery(this.database).execute({ ...token });
+    try {
+      await upsertPushToken(this.database, token);
+    } catch (error) {
+      // A session that was revoked during the request needs no token.
+      if (!isConstraintViolation(error, TOKEN_SESSION_CONSTRAINT)) throw error;
+    }
   }
 
   async send(userId: string, payload: Notification): Promise<void> {
-    const tokens = await userTokensQuery(this.database).execute({ userId });
-    const sessionIds = tokens.map((token) => token.sessionId);
+    const sessionIds = await selectRegisteredSessionIds(this.database, userId);
     this.userSockets.emitToSessions(sessionIds, 'notification:push', payload);
   }
 }

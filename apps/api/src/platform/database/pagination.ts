@@ -32,7 +32,7 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   }
 }
 
-const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
+export const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */
 export function buildCursorCondition(

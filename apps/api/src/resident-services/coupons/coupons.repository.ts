@@ -1,15 +1,9 @@
-import type { CouponQuery, UpdateCouponInput } from '@foyer/contracts/coupons';
-import { and, desc, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
-import { locksAccount } from '#identity/users/account-lock';
+import type { CouponQuery } from '@foyer/contracts/coupons';
+import { and, desc, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
+import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
 type CouponKey = { communityId: string; couponId: string };
@@ -18,127 +12,96 @@ export type CouponWithUseRow = CouponRow & { usedAt: Date | null };
 
 const COUPON_WITH_USE_COLUMNS = { ...getTableColumns(coupons), usedAt: couponUses.usedAt };
 
-const isListedInCommunity = and(
-  eq(coupons.communityId, sql.placeholder('communityId')),
-  isNull(coupons.removedAt),
-);
-const matchesCouponKey = and(eq(coupons.id, sql.placeholder('couponId')), isListedInCommunity);
-const isUseByUser = and(
-  eq(couponUses.couponId, coupons.id),
-  eq(couponUses.userId, sql.placeholder('userId')),
-);
+function isListedInCommunity(communityId: string): SQL | undefined {
+  return and(eq(coupons.communityId, communityId), isNull(coupons.removedAt));
+}
 
-const couponPageQuery = prepareQuery('coupon_page', (orm) =>
-  orm
+function matchesCouponKey({ communityId, couponId }: CouponKey): SQL | undefined {
+  return and(eq(coupons.id, couponId), isListedInCommunity(communityId));
+}
+
+function isUseByUser(userId: string): SQL | undefined {
+  return and(eq(couponUses.couponId, coupons.id), eq(couponUses.userId, userId));
+}
+
+export function selectCouponPage(
+  { orm }: Executor,
+  { communityId, userId, now }: { communityId: string; userId: string; now: Date },
+  { scope, cursor, limit }: CouponQuery,
+): Promise<CouponWithUseRow[]> {
+  return orm
     .select(COUPON_WITH_USE_COLUMNS)
     .from(coupons)
-    .leftJoin(couponUses, isUseByUser)
+    .leftJoin(couponUses, isUseByUser(userId))
     .where(
       and(
-        isListedInCommunity,
-        gt(coupons.expiresAt, sql.placeholder('expiresAfter')),
-        isBeforeCursor(coupons.createdAt, coupons.id),
+        isListedInCommunity(communityId),
+        scope === 'all' ? undefined : gt(coupons.expiresAt, now),
+        buildCursorCondition(cursor, coupons.createdAt, coupons.id),
       ),
     )
     .orderBy(desc(coupons.createdAt), desc(coupons.id))
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectCouponPage(
-  executor: Executor,
-  filter: { communityId: string; userId: string; now: Date },
-  query: CouponQuery,
-): Promise<CouponWithUseRow[]> {
-  return couponPageQuery(executor).execute({
-    ...filter,
-    expiresAfter: query.scope === 'all' ? '-infinity' : filter.now,
-    ...getCursorParameters(query),
-  });
+    .limit(limit + 1);
 }
 
-const couponQuery = prepareQuery('coupon', (orm) =>
-  orm
-    .select(COUPON_WITH_USE_COLUMNS)
-    .from(coupons)
-    .leftJoin(couponUses, isUseByUser)
-    .where(matchesCouponKey),
-);
-
 export async function findCoupon(
-  executor: Executor,
+  { orm }: Executor,
   key: CouponKey,
   userId: string,
 ): Promise<CouponWithUseRow | undefined> {
-  const [row] = await couponQuery(executor).execute({ ...key, userId });
+  const [row] = await orm
+    .select(COUPON_WITH_USE_COLUMNS)
+    .from(coupons)
+    .leftJoin(couponUses, isUseByUser(userId))
+    .where(matchesCouponKey(key));
   return row;
 }
 
-const insertCouponQuery = prepareQuery('insert_coupon', (orm) =>
-  orm
-    .insert(coupons)
-    .values(createRowPlaceholders(coupons))
-    .onConflictDoUpdate(buildRepeatedRequestClause(coupons))
-    .returning(),
-);
-
 /** Returns the earlier coupon when `row.requestId` is repeated. */
-export async function insertCoupon(executor: Executor, row: CouponRow): Promise<CouponRow> {
-  return getOnlyRow(await insertCouponQuery(executor).execute(row));
+export async function insertCoupon(
+  { orm }: Executor,
+  row: typeof coupons.$inferInsert,
+): Promise<CouponRow> {
+  const rows = await orm
+    .insert(coupons)
+    .values(row)
+    .onConflictDoUpdate(buildRepeatedRequestClause(coupons))
+    .returning();
+  return getOnlyRow(rows);
 }
-
-const updateCouponQuery = preparePartialUpdate('update_coupon', (orm, placeholders) =>
-  orm.update(coupons).set(placeholders).where(matchesCouponKey),
-);
 
 export async function updateCoupon(
-  executor: Executor,
+  { orm }: Executor,
   key: CouponKey,
-  changes: UpdateCouponInput,
+  changes: Partial<CouponRow>,
 ): Promise<void> {
-  await updateCouponQuery(executor, changes).execute({ ...changes, ...key });
+  await orm.update(coupons).set(changes).where(matchesCouponKey(key));
 }
 
-const removeCouponQuery = prepareQuery('remove_coupon', (orm) =>
-  orm
-    .update(coupons)
-    .set({ removedAt: createValuePlaceholder('now') })
-    .where(matchesCouponKey),
-);
-
 /** Returns whether the community had such a coupon. */
-export async function removeCoupon(
-  executor: Executor,
-  key: CouponKey,
-  now: Date,
-): Promise<boolean> {
-  const { rowCount } = await removeCouponQuery(executor).execute({ ...key, now });
+export async function removeCoupon({ orm }: Executor, key: CouponKey, now: Date): Promise<boolean> {
+  const { rowCount } = await orm
+    .update(coupons)
+    .set({ removedAt: now })
+    .where(matchesCouponKey(key));
   return rowCount === 1;
 }
 
-const incrementUseCountQuery = prepareQuery('increment_coupon_use_count', (orm) =>
-  orm
+/** Also locks the coupon against edits until the transaction ends. */
+export async function incrementUseCount(
+  { orm }: Transaction,
+  key: CouponKey,
+): Promise<CouponRow | undefined> {
+  const [row] = await orm
     .update(coupons)
     .set({ useCount: sql`${coupons.useCount} + 1` })
-    .where(and(locksAccount, matchesCouponKey))
-    .returning(),
-);
-
-/** Also locks the coupon against edits until `transaction` ends. */
-export async function incrementUseCount(
-  transaction: Transaction,
-  key: CouponKey,
-  userId: string,
-): Promise<CouponRow | undefined> {
-  const [row] = await incrementUseCountQuery(transaction).execute({ ...key, userId });
+    .where(matchesCouponKey(key))
+    .returning();
   return row;
 }
 
-const insertUseQuery = prepareQuery('insert_coupon_use', (orm) =>
-  orm.insert(couponUses).values(createRowPlaceholders(couponUses)).onConflictDoNothing(),
-);
-
 /** Returns false if the user has already used the coupon. */
-export async function insertUse(transaction: Transaction, row: CouponUseRow): Promise<boolean> {
-  const { rowCount } = await insertUseQuery(transaction).execute(row);
+export async function insertCouponUse({ orm }: Transaction, row: CouponUseRow): Promise<boolean> {
+  const { rowCount } = await orm.insert(couponUses).values(row).onConflictDoNothing();
   return rowCount === 1;
 }

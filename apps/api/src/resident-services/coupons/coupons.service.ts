@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
 import {
   type Coupon,
@@ -9,6 +8,7 @@ import {
   type UpdateCouponInput,
 } from '@foyer/contracts/coupons';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
@@ -64,16 +64,10 @@ export class CouponsService {
       throw createFieldError('expiresAt', 'Choose a time in the future');
     const row = await repository.insertCoupon(this.database, {
       ...input,
-      id: randomUUID(),
-      requestId: input.requestId ?? null,
       communityId,
-      details: input.details ?? '',
       code: input.code || createShortCode(),
       expiresAt: new Date(input.expiresAt),
-      pointsOnUse: input.pointsOnUse ?? 0,
-      useCount: 0,
       createdAt: now,
-      removedAt: null,
     });
     this.emitUpdate(communityId);
     return toCoupon({ ...row, usedAt: null });
@@ -85,7 +79,11 @@ export class CouponsService {
     input: UpdateCouponInput,
   ): Promise<Coupon> {
     const { communityId } = manager;
-    const changes = { ...input, code: input.code === '' ? createShortCode() : input.code };
+    const changes = {
+      ...input,
+      code: input.code === '' ? createShortCode() : input.code,
+      expiresAt: input.expiresAt ? new Date(input.expiresAt) : undefined,
+    };
     await repository.updateCoupon(this.database, { communityId, couponId }, changes);
     const coupon = await this.getCoupon(manager, couponId);
     this.emitUpdate(communityId);
@@ -103,13 +101,17 @@ export class CouponsService {
     const { communityId, userId } = member;
     const usedAt = this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
-      const key = { communityId, couponId };
-      const coupon = await repository.incrementUseCount(transaction, key, userId);
+      await lockMembership(transaction, member);
+      const coupon = await repository.incrementUseCount(transaction, { communityId, couponId });
       if (!coupon) throw createNotFoundError('coupon');
       if (isCouponExpired(coupon, usedAt)) {
         throw createConflictError('coupon_expired', 'This coupon has expired');
       }
-      const isFirstUse = await repository.insertUse(transaction, { couponId, userId, usedAt });
+      const isFirstUse = await repository.insertCouponUse(transaction, {
+        couponId,
+        userId,
+        usedAt,
+      });
       if (!isFirstUse) {
         throw createConflictError('coupon_already_used', 'You’ve already used this coupon');
       }

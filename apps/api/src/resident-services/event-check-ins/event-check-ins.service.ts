@@ -6,6 +6,7 @@ import {
   EVENT_CHECK_IN_POINTS,
 } from '@foyer/contracts/event-check-ins';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import {
@@ -80,7 +81,8 @@ export class EventCheckInsService {
     const { communityId, userId } = member;
     const checkedInAt = this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
-      const event = await repository.lockEvent(transaction, { communityId, noticeId }, userId);
+      await lockMembership(transaction, member);
+      const event = await repository.lockEvent(transaction, { communityId, noticeId });
       if (!event) throw createNotFoundError('event');
       const checkInWindow = getCheckInWindow(event.startsAt, checkedInAt);
       assertWindowIsOpen(checkInWindow);

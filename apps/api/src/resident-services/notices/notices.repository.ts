@@ -1,131 +1,116 @@
-import { type PageQuery } from '@foyer/contracts/common';
-import { and, desc, eq, not, sql } from 'drizzle-orm';
+import type { PageQuery } from '@foyer/contracts/common';
+import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
+import {
+  buildCursorCondition,
+  decodeCursor,
+  timeSortKeySchema,
+} from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
-import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { type NoticeRow, notices } from './notices.tables';
 
 export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;
 
-interface NoticeFilter {
-  communityId: string;
-  /** An event that starts after this instant is upcoming. */
-  eventCutoff: Date | 'infinity';
+function matchesNoticeKey({ id, communityId }: NoticeKey): SQL | undefined {
+  return and(eq(notices.communityId, communityId), eq(notices.id, id));
 }
 
-const isInCommunity = eq(notices.communityId, sql.placeholder('communityId'));
-const isUpcomingEvent = sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${sql.placeholder('eventCutoff')})`;
-const matchesNoticeKey = and(isInCommunity, eq(notices.id, sql.placeholder('id')));
+function isUpcomingEvent(eventCutoff: Date): SQL {
+  return sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${eventCutoff})`;
+}
 
-const noticePageQuery = prepareQuery('notice_page', (orm) =>
-  orm
-    .select()
-    .from(notices)
-    .where(and(isInCommunity, not(isUpcomingEvent), isBeforeCursor(notices.createdAt, notices.id)))
-    .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(sql.placeholder('rowLimit')),
-);
+function startsAfterCursor(cursor: string): SQL {
+  const [cursorTime, cursorId] = decodeCursor(cursor, timeSortKeySchema);
+  return sql`(${notices.startsAt}, ${notices.id}) > (${cursorTime}, ${cursorId})`;
+}
 
-/** Every notice except upcoming events, newest first. */
+/** Newest first. With `eventCutoff`, it omits the events that start after that instant. */
 export function selectNoticePage(
-  executor: Executor,
-  filter: NoticeFilter,
-  query: PageQuery,
+  { orm }: Executor,
+  { communityId, eventCutoff }: { communityId: string; eventCutoff?: Date },
+  { cursor, limit }: PageQuery,
 ): Promise<NoticeRow[]> {
-  return noticePageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
-}
-
-const upcomingEventPageQuery = prepareQuery('upcoming_event_page', (orm) =>
-  orm
+  return orm
     .select()
     .from(notices)
     .where(
       and(
-        isInCommunity,
-        isUpcomingEvent,
-        sql`(${notices.startsAt}, ${notices.id}) > (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+        eq(notices.communityId, communityId),
+        eventCutoff && not(isUpcomingEvent(eventCutoff)),
+        buildCursorCondition(cursor, notices.createdAt, notices.id),
+      ),
+    )
+    .orderBy(desc(notices.createdAt), desc(notices.id))
+    .limit(limit + 1);
+}
+
+/** The events that start after `eventCutoff`, earliest first. */
+export function selectUpcomingEventPage(
+  { orm }: Executor,
+  { communityId, eventCutoff }: { communityId: string; eventCutoff: Date },
+  { cursor, limit }: PageQuery,
+): Promise<NoticeRow[]> {
+  return orm
+    .select()
+    .from(notices)
+    .where(
+      and(
+        eq(notices.communityId, communityId),
+        isUpcomingEvent(eventCutoff),
+        cursor ? startsAfterCursor(cursor) : undefined,
       ),
     )
     .orderBy(notices.startsAt, notices.id)
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectUpcomingEventPage(
-  executor: Executor,
-  filter: NoticeFilter,
-  query: PageQuery,
-): Promise<NoticeRow[]> {
-  const parameters = { ...filter, ...getCursorParameters(query) };
-  // This list ascends, so its first page starts at the earliest time instead of the latest.
-  if (!query.cursor) parameters.cursorTime = '-infinity';
-  return upcomingEventPageQuery(executor).execute(parameters);
+    .limit(limit + 1);
 }
 
-const noticeQuery = prepareQuery('notice_by_id', (orm) =>
-  orm.select().from(notices).where(matchesNoticeKey),
-);
-
 export async function findNotice(
-  executor: Executor,
+  { orm }: Executor,
   key: NoticeKey,
 ): Promise<NoticeRow | undefined> {
-  const [row] = await noticeQuery(executor).execute(key);
+  const [row] = await orm.select().from(notices).where(matchesNoticeKey(key));
   return row;
 }
 
-const insertNoticeQuery = prepareQuery('insert_notice', (orm) =>
-  orm
-    .insert(notices)
-    .values(createRowPlaceholders(notices))
-    .onConflictDoUpdate(buildRepeatedRequestClause(notices))
-    .returning(),
-);
-
 /** Returns the earlier notice when `row.requestId` is repeated. */
-export async function insertNotice(executor: Executor, row: NoticeRow): Promise<NoticeRow> {
-  return getOnlyRow(await insertNoticeQuery(executor).execute(row));
+export async function insertNotice(
+  { orm }: Executor,
+  row: typeof notices.$inferInsert,
+): Promise<NoticeRow> {
+  const rows = await orm
+    .insert(notices)
+    .values(row)
+    .onConflictDoUpdate(buildRepeatedRequestClause(notices))
+    .returning();
+  return getOnlyRow(rows);
 }
 
-const updateNoticeQuery = preparePartialUpdate('update_notice', (orm, placeholders) =>
-  orm.update(notices).set(placeholders).where(matchesNoticeKey).returning(),
-);
-
 export async function updateNotice(
-  executor: Executor,
+  { orm }: Executor,
   key: NoticeKey,
   changes: Partial<NoticeRow>,
 ): Promise<NoticeRow | undefined> {
-  const [row] = await updateNoticeQuery(executor, changes).execute({ ...changes, ...key });
+  const [row] = await orm.update(notices).set(changes).where(matchesNoticeKey(key)).returning();
   return row;
 }
 
-const deleteNoticeQuery = prepareQuery('delete_notice', (orm) =>
-  orm.delete(notices).where(matchesNoticeKey),
-);
-
 /** Returns whether the community had such a notice. */
-export async function deleteNotice(executor: Executor, key: NoticeKey): Promise<boolean> {
-  const { rowCount } = await deleteNoticeQuery(executor).execute(key);
+export async function deleteNotice({ orm }: Executor, key: NoticeKey): Promise<boolean> {
+  const { rowCount } = await orm.delete(notices).where(matchesNoticeKey(key));
   return rowCount === 1;
 }
 
-const claimNoticeQuery = prepareQuery('claim_unsent_notice', (orm) =>
-  orm
-    .update(notices)
-    .set({ pushSent: true })
-    .where(and(eq(notices.id, sql.placeholder('noticeId')), not(notices.pushSent)))
-    .returning(),
-);
-
 /** Sets pushSent. Returns nothing if it was set already, or if the notice was deleted. */
 export async function claimUnsentNotice(
-  executor: Executor,
+  { orm }: Executor,
   noticeId: string,
 ): Promise<NoticeRow | undefined> {
-  const [row] = await claimNoticeQuery(executor).execute({ noticeId });
+  const [row] = await orm
+    .update(notices)
+    .set({ pushSent: true })
+    .where(and(eq(notices.id, noticeId), not(notices.pushSent)))
+    .returning();
   return row;
 }
 

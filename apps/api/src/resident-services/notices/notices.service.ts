@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
 import {
   type CreateNoticeInput,
@@ -67,7 +66,7 @@ export class NoticesService {
     }
     const rows = await repository.selectNoticePage(
       this.database,
-      { communityId, eventCutoff: query.section === 'all' ? 'infinity' : eventCutoff },
+      { communityId, eventCutoff: query.section === 'all' ? undefined : eventCutoff },
       query,
     );
     return createPage(rows, { ...pageOptions, getSortKey: (row) => [row.createdAt, row.id] });
@@ -83,14 +82,10 @@ export class NoticesService {
     return this.database.runTransaction(async (transaction) => {
       const row = await repository.insertNotice(transaction, {
         ...input,
-        id: randomUUID(),
-        requestId: input.requestId ?? null,
         communityId: manager.communityId,
         authorId: manager.userId,
-        startsAt: parseOptionalInstant(input.startsAt) ?? null,
-        pushSent: false,
+        startsAt: parseOptionalInstant(input.startsAt),
         createdAt: this.clock.getNow(),
-        editedAt: null,
       });
       await this.fanOut.enqueueFanOut(transaction, row.id);
       this.emitUpdateOnCommit(transaction, row.communityId);

@@ -1,5 +1,6 @@
 import { type AdjustPointsInput, formatPoints, type PointsEntry } from '@foyer/contracts/points';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Database } from '#platform/database/database';
 import { createConflictError } from '#platform/errors/api-error';
@@ -44,6 +45,7 @@ export class AdjustmentsService {
   ): Promise<PointsEntry> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
+      await lockMembership(transaction, { membershipId });
       const entry = await this.points.addEntry(
         transaction,
         { userId, membershipId, communityId },

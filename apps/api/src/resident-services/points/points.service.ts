@@ -32,8 +32,8 @@ export class PointsService {
   ) {}
 
   /**
-   * The only way to change a balance. It locks the membership, and throws if that has ended or if
-   * the balance would become negative.
+   * The only way to change a balance. The caller has locked the membership. Throws if the balance
+   * would become negative.
    */
   async addEntry(
     transaction: Transaction,

@@ -1,17 +1,11 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
-import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
+import { buildCursorCondition } from '#platform/database/pagination';
 import { type RedemptionRow, redemptions } from './rewards.tables';
 
 const SUMMARY_COLUMNS = {
@@ -31,129 +25,100 @@ type CommunityRedemptionRow = RedemptionSummaryRow &
 
 type RedemptionKey = { communityId: string; redemptionId: string };
 
-const isOfMembership = eq(redemptions.membershipId, sql.placeholder('membershipId'));
-const matchesRedemptionKey = and(
-  eq(redemptions.id, sql.placeholder('redemptionId')),
-  eq(redemptions.communityId, sql.placeholder('communityId')),
-);
-
-const insertRedemptionQuery = prepareQuery('insert_redemption', (orm) =>
-  orm.insert(redemptions).values(createRowPlaceholders(redemptions)),
-);
-
-export async function insertRedemption(
-  transaction: Transaction,
-  row: RedemptionRow,
-): Promise<void> {
-  await insertRedemptionQuery(transaction).execute(row);
+function matchesRedemptionKey({ communityId, redemptionId }: RedemptionKey): SQL | undefined {
+  return and(eq(redemptions.id, redemptionId), eq(redemptions.communityId, communityId));
 }
 
-const requestRedemptionQuery = prepareQuery('redemption_by_request', (orm) =>
-  orm
-    .select(SUMMARY_COLUMNS)
-    .from(redemptions)
-    .where(and(isOfMembership, eq(redemptions.requestId, sql.placeholder('requestId')))),
-);
+/** A search by `claimCode` covers both states. */
+function matchesRedemptionQuery({ claimCode, state }: RedemptionQuery): SQL {
+  if (claimCode) return sql`starts_with(${redemptions.claimCode}, ${claimCode})`;
+  return state === 'pending'
+    ? isNull(redemptions.handedOverAt)
+    : isNotNull(redemptions.handedOverAt);
+}
+
+export async function insertRedemption({ orm }: Transaction, row: RedemptionRow): Promise<void> {
+  await orm.insert(redemptions).values(row);
+}
 
 export async function findRedemptionByRequest(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
   requestId: string,
 ): Promise<RedemptionSummaryRow | undefined> {
-  const [row] = await requestRedemptionQuery(executor).execute({ membershipId, requestId });
+  const [row] = await orm
+    .select(SUMMARY_COLUMNS)
+    .from(redemptions)
+    .where(and(eq(redemptions.membershipId, membershipId), eq(redemptions.requestId, requestId)));
   return row;
 }
 
-const redemptionIdQuery = prepareQuery('redemption_id', (orm) =>
-  orm.select({ id: redemptions.id }).from(redemptions).where(matchesRedemptionKey),
-);
-
-export async function hasRedemption(executor: Executor, key: RedemptionKey): Promise<boolean> {
-  const rows = await redemptionIdQuery(executor).execute(key);
-  return rows.length > 0;
+export async function hasRedemption({ orm }: Executor, key: RedemptionKey): Promise<boolean> {
+  return (await orm.$count(redemptions, matchesRedemptionKey(key))) > 0;
 }
-
-const ownPageQuery = prepareQuery('own_redemption_page', (orm) =>
-  orm
-    .select(SUMMARY_COLUMNS)
-    .from(redemptions)
-    .where(and(isOfMembership, isBeforeCursor(redemptions.redeemedAt, redemptions.id)))
-    .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
-    .limit(sql.placeholder('rowLimit')),
-);
 
 export function selectOwnPage(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
-  query: PageQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<RedemptionSummaryRow[]> {
-  return ownPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
+  return orm
+    .select(SUMMARY_COLUMNS)
+    .from(redemptions)
+    .where(
+      and(
+        eq(redemptions.membershipId, membershipId),
+        buildCursorCondition(cursor, redemptions.redeemedAt, redemptions.id),
+      ),
+    )
+    .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
+    .limit(limit + 1);
 }
 
-const communityPageQuery = prepareQueryVariants(
-  'community_redemption_page',
-  {
-    claim_code: sql`starts_with(${redemptions.claimCode}, ${sql.placeholder('claimCode')})`,
-    pending: isNull(redemptions.handedOverAt),
-    handed_over: isNotNull(redemptions.handedOverAt),
-  },
-  (orm, condition) =>
-    orm
-      .select({
-        ...SUMMARY_COLUMNS,
-        displayName: users.displayName,
-        building: units.building,
-        unitLabel: units.label,
-      })
-      .from(redemptions)
-      .innerJoin(memberships, eq(memberships.id, redemptions.membershipId))
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .leftJoin(units, eq(units.id, memberships.unitId))
-      .where(
-        and(
-          eq(redemptions.communityId, sql.placeholder('communityId')),
-          condition,
-          isBeforeCursor(redemptions.redeemedAt, redemptions.id),
-        ),
-      )
-      .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
-      .limit(sql.placeholder('rowLimit')),
-);
-
 export function selectCommunityPage(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   query: RedemptionQuery,
 ): Promise<CommunityRedemptionRow[]> {
-  const { claimCode, state } = query;
-  const pageQuery = communityPageQuery(executor, claimCode ? 'claim_code' : state);
-  return pageQuery.execute({ communityId, claimCode, ...getCursorParameters(query) });
+  return orm
+    .select({
+      ...SUMMARY_COLUMNS,
+      displayName: users.displayName,
+      building: units.building,
+      unitLabel: units.label,
+    })
+    .from(redemptions)
+    .innerJoin(memberships, eq(memberships.id, redemptions.membershipId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(
+      and(
+        eq(redemptions.communityId, communityId),
+        matchesRedemptionQuery(query),
+        buildCursorCondition(query.cursor, redemptions.redeemedAt, redemptions.id),
+      ),
+    )
+    .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
+    .limit(query.limit + 1);
 }
 
-const markHandedOverQuery = prepareQuery('mark_redemption_handed_over', (orm) =>
-  orm
+/** Returns undefined unless the redemption was pending. `userId` is the member who redeemed. */
+export async function markHandedOver(
+  { orm }: Executor,
+  key: RedemptionKey,
+  { managerUserId, now }: { managerUserId: string; now: Date },
+): Promise<(RedemptionSummaryRow & { userId: string }) | undefined> {
+  const [row] = await orm
     .update(redemptions)
-    .set({
-      handedOverAt: createValuePlaceholder('now'),
-      handedOverByUserId: createValuePlaceholder('managerUserId'),
-    })
+    .set({ handedOverAt: now, handedOverByUserId: managerUserId })
     .from(memberships)
     .where(
       and(
-        matchesRedemptionKey,
+        matchesRedemptionKey(key),
         isNull(redemptions.handedOverAt),
         eq(memberships.id, redemptions.membershipId),
       ),
     )
-    .returning({ ...SUMMARY_COLUMNS, userId: memberships.userId }),
-);
-
-/** Returns undefined unless the redemption was pending. `userId` is the member who redeemed. */
-export async function markHandedOver(
-  executor: Executor,
-  key: RedemptionKey,
-  handOver: { managerUserId: string; now: Date },
-): Promise<(RedemptionSummaryRow & { userId: string }) | undefined> {
-  const [row] = await markHandedOverQuery(executor).execute({ ...key, ...handOver });
+    .returning({ ...SUMMARY_COLUMNS, userId: memberships.userId });
   return row;
 }

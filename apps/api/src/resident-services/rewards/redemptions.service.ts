@@ -9,6 +9,7 @@ import type {
   RedemptionQuery,
 } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -67,9 +68,10 @@ export class RedemptionsService {
     input: RedeemRewardInput,
   ): Promise<Redemption> {
     try {
-      return await this.database.runTransaction((transaction) =>
-        this.createRedemption(transaction, member, rewardId, input),
-      );
+      return await this.database.runTransaction(async (transaction) => {
+        await lockMembership(transaction, member);
+        return this.createRedemption(transaction, member, rewardId, input);
+      });
     } catch (error) {
       // A repeated requestId always fails: on the reward's state, or on redemptions_request_unique.
       const firstRedemption = await repository.findRedemptionByRequest(

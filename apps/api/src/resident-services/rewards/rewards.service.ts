@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import {
   type CreateRewardInput,
@@ -39,12 +38,8 @@ export class RewardsService {
   async createReward(communityId: string, input: CreateRewardInput): Promise<Reward> {
     const row = await repository.insertReward(this.database, {
       ...input,
-      id: randomUUID(),
-      requestId: input.requestId ?? null,
       communityId,
-      redemptionCount: 0,
       createdAt: this.clock.getNow(),
-      removedAt: null,
     });
     this.emitUpdate(communityId);
     return row;

@@ -5,6 +5,7 @@ import {
   type TicketRatingStatus,
 } from '@foyer/contracts/ticket-ratings';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import {
@@ -57,6 +58,7 @@ export class TicketRatingsService {
     }
     const row = { ticketId, score, comment, ratedAt: this.clock.getNow() };
     await this.database.runTransaction(async (transaction) => {
+      await lockMembership(transaction, member);
       const isFirstRating = await repository.insertRating(transaction, row);
       if (!isFirstRating)
         throw createConflictError('already_rated', 'You’ve already rated this request');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateTicketCommentInput, TicketComment } from '@foyer/contracts/tickets';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
@@ -42,6 +43,7 @@ export class TicketCommentsService {
     };
     try {
       await this.database.runTransaction(async (transaction) => {
+        await lockMembership(transaction, author);
         const ticket = await incrementCommentCount(transaction, author, ticketId, entry.at);
         if (!ticket) throw createNotFoundError('request');
         await insertEntry(transaction, entry);

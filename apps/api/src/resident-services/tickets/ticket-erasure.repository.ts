@@ -1,67 +1,46 @@
-import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { isAnyOf } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { ticketEntries, tickets } from './tickets.tables';
 
 const REDACTED_DESCRIPTION = 'Removed when the resident deleted their account.';
 
 const isComment = isNotNull(ticketEntries.body);
 
-const clearPermissionQuery = prepareQuery('clear_permission_to_enter', (orm) =>
-  orm
-    .update(tickets)
-    .set({ permissionToEnter: false })
-    .where(eq(tickets.membershipId, sql.placeholder('membershipId'))),
-);
-
 export async function clearPermissionToEnter(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
 ): Promise<void> {
-  await clearPermissionQuery(executor).execute({ membershipId });
+  await orm
+    .update(tickets)
+    .set({ permissionToEnter: false })
+    .where(eq(tickets.membershipId, membershipId));
 }
 
-const redactTicketsQuery = prepareQuery('redact_tickets', (orm) =>
-  orm
+/** Returns the ids of the changed tickets. */
+export async function redactTickets({ orm }: Executor, membershipIds: string[]): Promise<string[]> {
+  const rows = await orm
     .update(tickets)
     .set({ description: REDACTED_DESCRIPTION, photoIds: [] })
-    .where(isAnyOf(tickets.membershipId, 'membershipIds'))
-    .returning({ id: tickets.id }),
-);
-
-/** Returns the ids of the changed tickets. */
-export async function redactTickets(
-  executor: Executor,
-  membershipIds: string[],
-): Promise<string[]> {
-  const rows = await redactTicketsQuery(executor).execute({ membershipIds });
+    .where(inArray(tickets.membershipId, membershipIds))
+    .returning({ id: tickets.id });
   return rows.map((row) => row.id);
 }
 
-const deleteCommentsQuery = prepareQuery('delete_account_comments', (orm) => {
-  const isByUser = eq(ticketEntries.authorId, sql.placeholder('userId'));
-  return orm
-    .delete(ticketEntries)
-    .where(and(isComment, or(isByUser, isAnyOf(ticketEntries.ticketId, 'ownTicketIds'))))
-    .returning({ ticketId: ticketEntries.ticketId });
-});
-
-const recountCommentsQuery = prepareQuery('recount_ticket_comments', (orm) => {
-  const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isComment);
-  return orm
-    .update(tickets)
-    .set({ commentCount: orm.$count(ticketEntries, isTicketComment) })
-    .where(isAnyOf(tickets.id, 'ticketIds'));
-});
-
 /** Deletes the user's comments and the replies on their tickets. Returns the affected tickets' ids. */
 export async function deleteAccountComments(
-  executor: Executor,
-  account: { userId: string; ownTicketIds: string[] },
+  { orm }: Executor,
+  { userId, ownTicketIds }: { userId: string; ownTicketIds: string[] },
 ): Promise<string[]> {
-  const rows = await deleteCommentsQuery(executor).execute(account);
-  const ticketIds = [...new Set(rows.map((row) => row.ticketId))];
-  await recountCommentsQuery(executor).execute({ ticketIds });
+  const isByUser = eq(ticketEntries.authorId, userId);
+  const deletedComments = await orm
+    .delete(ticketEntries)
+    .where(and(isComment, or(isByUser, inArray(ticketEntries.ticketId, ownTicketIds))))
+    .returning({ ticketId: ticketEntries.ticketId });
+  const ticketIds = [...new Set(deletedComments.map((comment) => comment.ticketId))];
+  const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isComment);
+  await orm
+    .update(tickets)
+    .set({ commentCount: orm.$count(ticketEntries, isTicketComment) })
+    .where(inArray(tickets.id, ticketIds));
   return ticketIds;
 }

@@ -5,7 +5,7 @@ import { NotificationsService } from '#messaging/notifications/notifications.ser
 import type { Transaction } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
-import type { ChangedTicket } from './tickets.repository';
+import { selectViewerUserIds, type TicketWithUnit } from './tickets.repository';
 
 const TITLE_BY_STATE: Record<TicketState, string> = {
   submitted: 'Your request was submitted',
@@ -29,40 +29,40 @@ export class TicketUpdatesService {
     private readonly userSockets: UserSockets,
   ) {}
 
-  async publishSubmission(transaction: Transaction, ticket: ChangedTicket): Promise<void> {
+  async publishSubmission(transaction: Transaction, ticket: TicketWithUnit): Promise<void> {
     const title = `New request from ${formatUnitName(ticket.unit)}`;
-    await this.notifyManagers(transaction, ticket, { title, body: ticket.description });
-    this.emitOnCommit(transaction, ticket);
+    await this.notifyStaff(transaction, ticket, { title, body: ticket.description });
+    await this.emitUpdateOnCommit(transaction, ticket);
   }
 
-  async publishStateChange(transaction: Transaction, ticket: ChangedTicket): Promise<void> {
+  async publishStateChange(transaction: Transaction, ticket: TicketWithUnit): Promise<void> {
     const body = ticket.description;
     await this.notifyCreator(transaction, ticket, { title: TITLE_BY_STATE[ticket.state], body });
     if (ticket.state === 'cancelled') {
       const title = `${formatUnitName(ticket.unit)} cancelled a request`;
-      await this.notifyManagers(transaction, ticket, { title, body });
+      await this.notifyStaff(transaction, ticket, { title, body });
     }
-    this.emitOnCommit(transaction, ticket);
+    await this.emitUpdateOnCommit(transaction, ticket);
   }
 
   async publishComment(
     transaction: Transaction,
-    ticket: ChangedTicket,
+    ticket: TicketWithUnit,
     author: MemberPrincipal,
     body: string,
   ): Promise<void> {
     if (author.membershipId === ticket.membershipId) {
       const title = `New comment from ${formatUnitName(ticket.unit)}`;
-      await this.notifyManagers(transaction, ticket, { title, body });
+      await this.notifyStaff(transaction, ticket, { title, body });
     } else {
       await this.notifyCreator(transaction, ticket, { title: 'New comment on your request', body });
     }
-    this.emitOnCommit(transaction, ticket);
+    await this.emitUpdateOnCommit(transaction, ticket);
   }
 
   private notifyCreator(
     transaction: Transaction,
-    { id, communityId, membershipId }: ChangedTicket,
+    { id, communityId, membershipId }: TicketWithUnit,
     text: NotificationText,
   ): Promise<void> {
     return this.notifications.notifyMembers(
@@ -72,9 +72,9 @@ export class TicketUpdatesService {
     );
   }
 
-  private notifyManagers(
+  private notifyStaff(
     transaction: Transaction,
-    { id, communityId, creatorId }: ChangedTicket,
+    { id, communityId, creatorId }: TicketWithUnit,
     text: NotificationText,
   ): Promise<void> {
     return this.notifications.notifyMembers(
@@ -84,8 +84,12 @@ export class TicketUpdatesService {
     );
   }
 
-  private emitOnCommit(transaction: Transaction, ticket: ChangedTicket): void {
-    const { id: ticketId, communityId, state, viewerUserIds } = ticket;
+  private async emitUpdateOnCommit(
+    transaction: Transaction,
+    ticket: TicketWithUnit,
+  ): Promise<void> {
+    const { id: ticketId, communityId, state } = ticket;
+    const viewerUserIds = await selectViewerUserIds(transaction, ticket);
     transaction.onCommit(() =>
       this.userSockets.emitToUsers(viewerUserIds, 'ticket:update', {
         communityId,

@@ -12,6 +12,7 @@ import type {
   TicketTransitionInput,
 } from '@foyer/contracts/tickets';
 import { Injectable } from '@nestjs/common';
+import { lockMembership } from '#identity/locks';
 import { findPhotoId, PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -19,7 +20,7 @@ import { createPage } from '#platform/database/pagination';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { insertEntry } from './ticket-entries.repository';
+import { insertEntry, selectTimelineEntries } from './ticket-entries.repository';
 import { TicketUpdatesService } from './ticket-updates.service';
 import * as repository from './tickets.repository';
 import type { TicketRow } from './tickets.tables';
@@ -55,8 +56,8 @@ export class TicketsService {
     });
   }
 
-  async countTickets(communityId: string, { category }: TicketCountsQuery): Promise<TicketCounts> {
-    const rows = await repository.selectStateCounts(this.database, communityId, category ?? null);
+  async countTickets(communityId: string, query: TicketCountsQuery): Promise<TicketCounts> {
+    const rows = await repository.selectStateCounts(this.database, communityId, query);
     const counts = {
       submitted: 0,
       assigned: 0,
@@ -66,13 +67,14 @@ export class TicketsService {
       cancelled: 0,
     };
     for (const { state, ticketCount } of rows) counts[state] = ticketCount;
-    const open = OPEN_TICKET_STATES.reduce((total, state) => total + counts[state], 0);
-    return { ...counts, open };
+    const openCount = OPEN_TICKET_STATES.reduce((total, state) => total + counts[state], 0);
+    return { ...counts, open: openCount };
   }
 
   async getTicketDetail(member: MemberPrincipal, ticketId: string): Promise<TicketDetail> {
-    const row = await repository.findVisibleTicketWithEntries(this.database, member, ticketId);
+    const row = await repository.findVisibleTicket(this.database, member, ticketId);
     if (!row) throw createNotFoundError('request');
+    const entries = await selectTimelineEntries(this.database, ticketId);
     const ticket = this.toTicket(row);
     const submission: TicketTimelineEntry = {
       id: row.id,
@@ -87,16 +89,16 @@ export class TicketsService {
       creatorName: row.creatorName,
       thumbnailUrls: row.photoIds.map((photoId) => this.photos.signPhoto(photoId).thumbnailUrl),
       resolvedAt: row.resolvedAt?.toISOString() ?? null,
-      timeline: [submission, ...row.entries],
+      timeline: [submission, ...entries.map((entry) => ({ ...entry, at: entry.at.toISOString() }))],
     };
   }
 
   async createTicket(member: MemberPrincipal, input: CreateTicketInput): Promise<Ticket> {
     const row = this.createTicketRow(member, input);
     const savedTicket = await this.database.runTransaction(async (transaction) => {
+      await lockMembership(transaction, member);
       const ticket = await repository.insertTicket(transaction, row);
       if (!ticket) return repository.selectTicketByRequestId(transaction, row);
-      if (!ticket.isCurrentMember) throw createNotFoundError('membership');
       const isAttached = await this.photos.attachPhotos(
         transaction,
         row.membershipId,
@@ -122,12 +124,8 @@ export class TicketsService {
     const { state } = input;
     const changes = { state, updatedAt: now, resolvedAt: getResolvedAt(ticket, state, now) };
     return this.database.runTransaction(async (transaction) => {
-      const changedTicket = await repository.updateTicketState(
-        transaction,
-        member,
-        ticket,
-        changes,
-      );
+      await lockMembership(transaction, member);
+      const changedTicket = await repository.updateTicketState(transaction, ticket, changes);
       if (!changedTicket) throw createTicketChangedError();
       await insertEntry(transaction, {
         id: randomUUID(),
@@ -166,7 +164,7 @@ export class TicketsService {
     };
   }
 
-  private toTicket(row: repository.ListedTicket): Ticket {
+  private toTicket(row: repository.TicketWithUnit): Ticket {
     return {
       id: row.id,
       unitId: row.unitId,

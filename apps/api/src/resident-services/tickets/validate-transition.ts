@@ -1,3 +1,4 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
 import { getAllowedTransitions, REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
 import type { TicketTransitionInput } from '@foyer/contracts/tickets';
@@ -16,7 +17,7 @@ export function createTicketChangedError(): ApiError {
   );
 }
 
-/** getAllowedTransitions decides. The rest of this function only chooses the refusal's reason. */
+/** getAllowedTransitions decides. The rest of this function only chooses the denial's reason. */
 export function validateTransition(
   ticket: TicketRow,
   member: MemberPrincipal,
@@ -24,9 +25,9 @@ export function validateTransition(
   now: Date,
 ): void {
   if (fromState !== ticket.state) throw createTicketChangedError();
-  const isManager = member.role === 'manager';
+  const canWorkTickets = hasPermission(member, 'tickets.work');
   const isCreator = member.membershipId === ticket.membershipId;
-  if (getAllowedTransitions(ticket, { isManager, isCreator }, now).includes(state)) return;
+  if (getAllowedTransitions(ticket, { canWorkTickets, isCreator }, now).includes(state)) return;
 
   if (state === 'cancelled' && !isCreator) {
     throw createForbiddenError(
@@ -34,7 +35,7 @@ export function validateTransition(
       'Only the resident who made a request can cancel it',
     );
   }
-  if (state !== 'cancelled' && !isManager) {
+  if (state !== 'cancelled' && !canWorkTickets) {
     throw createForbiddenError('managers_only', 'Only a manager can update a request');
   }
   if (ticket.state === 'resolved' && state === 'in_progress') {
