@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
+import { runInBatches } from '#platform/database/run-in-batches';
 import { type NotificationRow, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
 
@@ -11,10 +12,10 @@ interface PendingPush {
 }
 
 export async function insertNotifications(
-  transaction: Transaction,
+  { orm }: Transaction,
   rows: (typeof notifications.$inferInsert)[],
 ): Promise<void> {
-  if (rows.length > 0) await transaction.orm.insert(notifications).values(rows);
+  await runInBatches(rows, (batch) => orm.insert(notifications).values(batch));
 }
 
 /** Other workers skip the claimed rows until `leaseExpiresAt`. */

@@ -176,6 +176,12 @@ describe('recipients', () => {
     ]);
   });
 
+  it('throws when staff are addressed with a type that has no permission', async () => {
+    const write = notifyRecipients({ role: 'manager' }, { type: 'missed_call' });
+
+    await expect(write).rejects.toThrow('type must have a staff permission, got missed_call');
+  });
+
   it('counts a manager as a resident only if they have a unit', async () => {
     const { unit } = await createResident(community);
     const residentManager = await createManager(community, { unit });
@@ -234,6 +240,15 @@ describe('push', () => {
     await api.runDueJobs();
 
     expect(sendPush).not.toHaveBeenCalled();
+  });
+
+  it('stores no token for a session that has ended', async () => {
+    const { userId } = await createResident(community);
+    const token = { userId, sessionId: randomUUID(), installationId: randomUUID() };
+
+    await api.app.get(PushGateway).register(token);
+
+    expect(await api.runQuery('select from push_tokens where user_id = $1', [userId])).toEqual([]);
   });
 
   it('sends once when several workers run at the same time', async () => {
