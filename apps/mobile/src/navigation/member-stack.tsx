@@ -39,7 +39,7 @@ function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   return isModalRoute(routeName) ? MODAL_OPTIONS : DETAIL_OPTIONS;
 }
 
-/** The stack of one role. A route's directory decides its presentation, so none is listed here. */
+/** The stack of one view. A route's directory decides its presentation, so none is listed here. */
 export function MemberStack(): ReactElement {
   return (
     <MembershipProvider>

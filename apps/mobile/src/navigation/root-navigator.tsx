@@ -1,25 +1,25 @@
 import { useMemberships } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
-import type { Role } from '@foyer/contracts/users';
+import type { AppView } from '@foyer/contracts/app-views';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useLiveUpdates } from '../api/use-live-updates';
 import { useSessionRevocation } from '../features/auth/session-revocation';
 import { useSessionToken } from '../features/auth/session-store';
-import { useActiveRole } from '../features/memberships/current-membership';
+import { useActiveView } from '../features/memberships/current-membership';
 
-type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | Role;
+type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | AppView;
 
 function useAccountState(): AccountState {
   const isSignedIn = useSessionToken() !== null;
   const { data: user } = useCurrentUser({ enabled: isSignedIn });
   const { data: memberships } = useMemberships({ enabled: isSignedIn });
-  const activeRole = useActiveRole();
+  const activeView = useActiveView();
 
   if (!isSignedIn) return 'signed_out';
   if (user?.displayName === '') return 'needs_name';
   if (!user || !memberships) return 'loading';
-  return activeRole ?? 'needs_invite';
+  return activeView ?? 'needs_invite';
 }
 
 /** The account's state alone decides which routes exist, so no screen navigates after changing it. */

@@ -10,7 +10,7 @@ const EXCHANGE_TIMEOUT_MS = PROOF_DEADLINE_MS + 4000;
 /** After "connection_failed" no proof was sent, so the door certainly stayed locked. */
 export type ExchangeOutcome = ExchangeResult | 'connection_failed' | 'no_credential';
 
-/** Refusals that a newer credential may overcome. */
+/** Denials that a newer credential may overcome. */
 const STALE_CREDENTIAL_OUTCOMES: ExchangeOutcome[] = ['unauthenticated', 'revoked', 'expired'];
 
 async function runExchange(

@@ -1,5 +1,6 @@
 import { useDoors } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
+import { hasPermission } from '@foyer/contracts/permissions';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -13,8 +14,8 @@ function getMaxNameLength(doors: Door[]): number {
 }
 
 export function DoorsSection(): ReactElement {
-  const { communityId, role } = useCurrentMembership();
-  const doorsQuery = useDoors(communityId);
+  const membership = useCurrentMembership();
+  const doorsQuery = useDoors(membership.communityId);
   const hasLargeText = useHasLargeText();
   const cellStyle: ViewStyle = {
     width: hasLargeText ? '100%' : '50%',
@@ -27,10 +28,9 @@ export function DoorsSection(): ReactElement {
       empty={{
         icon: 'lock-closed-outline',
         title: 'No doors yet',
-        message:
-          role === 'manager'
-            ? 'Add your first door in the management portal.'
-            : 'They’ll appear here once your manager has set them up.',
+        message: hasPermission(membership, 'doors.manage')
+          ? 'Add your first door in the management portal.'
+          : 'They’ll appear here once your manager has set them up.',
       }}
       skeleton={
         <View accessible aria-busy aria-label="Loading doors" style={styles.grid}>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
 import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
-import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { useActiveView, useCurrentMembership } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
@@ -17,13 +17,13 @@ import { MissedCallsBanner } from '../visits/missed-calls-banner';
 export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
   const membership = useCurrentMembership();
-  const activeRole = useActiveRole();
+  const activeView = useActiveView();
   const { data: user } = useCurrentUser();
   const firstName = user?.displayName.split(' ')[0] ?? '';
 
   return (
     <TabScreen
-      label={activeRole === 'manager' ? 'Management' : 'Welcome home'}
+      label={activeView === 'manager' ? 'Management' : 'Welcome home'}
       title={`Hi, ${firstName}`}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
       isSubtitleCompact

@@ -1,9 +1,10 @@
 import { useMemberships } from '@foyer/api-client/memberships';
+import type { AppView } from '@foyer/contracts/app-views';
 import type { Membership } from '@foyer/contracts/memberships';
-import type { Role } from '@foyer/contracts/users';
+import { hasPermission, type Permission } from '@foyer/contracts/permissions';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { useSessionToken } from '../auth/session-store';
-import { useSelectionStore } from './selection-store';
+import { usePreferredView, useSelectionStore } from './selection-store';
 
 const MembershipContext = createContext<Membership | null>(null);
 
@@ -16,16 +17,23 @@ function useSelectedMembership(): Membership | undefined {
   return memberships?.find((item) => item.communityId === communityId) ?? memberships?.[0];
 }
 
-/** The role whose route group is shown, or null without a membership. */
-export function useActiveRole(): Role | null {
-  const membership = useSelectedMembership();
-  const preferredRole = useSelectionStore((state) => state.preferredRole);
-  if (!membership) return null;
-  return canSwitchRole(membership) ? preferredRole : membership.role;
+function listAvailableViews(membership: Membership): AppView[] {
+  const views: AppView[] = [];
+  if (membership.unit) views.push('resident');
+  if (hasPermission(membership, 'community.manage')) views.push('manager');
+  return views;
 }
 
-export function canSwitchRole(membership: Membership): boolean {
-  return membership.role === 'manager' && membership.unit !== null;
+/** The view whose route group is shown, or null without a membership. */
+export function useActiveView(): AppView | null {
+  const membership = useSelectedMembership();
+  const preferredView = usePreferredView();
+  const views = membership ? listAvailableViews(membership) : [];
+  return views.includes(preferredView) ? preferredView : (views[0] ?? null);
+}
+
+export function canSwitchView(membership: Membership): boolean {
+  return listAvailableViews(membership).length > 1;
 }
 
 /** Renders `children` only while there is a membership, so that they never handle its absence. */
@@ -40,6 +48,12 @@ export function useCurrentMembership(): Membership {
   const membership = use(MembershipContext);
   if (!membership) throw new Error('useCurrentMembership requires a MembershipProvider ancestor');
   return membership;
+}
+
+/** Whether to show a staff control that needs `permission`. The resident view shows none. */
+export function useHasStaffPermission(permission: Permission): boolean {
+  const membership = useCurrentMembership();
+  return useActiveView() === 'manager' && hasPermission(membership, permission);
 }
 
 /** The selected community's time zone, in which every time is entered and shown. */

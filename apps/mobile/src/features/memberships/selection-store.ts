@@ -1,12 +1,12 @@
-import type { Role } from '@foyer/contracts/users';
+import type { AppView } from '@foyer/contracts/app-views';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface Selection {
   communityId: string | null;
-  /** The tab set that a manager who also has a unit chose last. */
-  preferredRole: Role;
+  /** The view that a member who has several chose last. The name is part of the stored format. */
+  preferredRole: AppView;
 }
 
 const DEFAULT_SELECTION: Selection = { communityId: null, preferredRole: 'manager' };
@@ -25,8 +25,12 @@ export function selectCommunity(communityId: string): void {
   useSelectionStore.setState({ communityId });
 }
 
-export function selectRole(preferredRole: Role): void {
-  useSelectionStore.setState({ preferredRole });
+export function usePreferredView(): AppView {
+  return useSelectionStore((state) => state.preferredRole);
+}
+
+export function selectView(view: AppView): void {
+  useSelectionStore.setState({ preferredRole: view });
 }
 
 export function resetSelection(): void {

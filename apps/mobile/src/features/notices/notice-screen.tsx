@@ -9,8 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { EventCheckInCard } from '../event-check-ins/event-check-in-card';
 import {
-  useActiveRole,
   useCurrentMembership,
+  useHasStaffPermission,
   useTimeZone,
 } from '../memberships/current-membership';
 import { DateBadge } from './date-badge';
@@ -37,7 +37,7 @@ function StartCard({ startsAt }: { startsAt: string }): ReactElement {
 
 function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
   const timeZone = useTimeZone();
-  const isManager = useActiveRole() === 'manager';
+  const canEditNotice = useHasStaffPermission('notices.post');
   return (
     <DetailScreen>
       <View style={styles.heading}>
@@ -55,7 +55,7 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
       {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
       <Text selectable>{notice.body}</Text>
       {notice.kind === 'event' && <EventCheckInCard noticeId={notice.id} />}
-      {isManager && <NoticeActions notice={notice} />}
+      {canEditNotice && <NoticeActions notice={notice} />}
     </DetailScreen>
   );
 }

@@ -1,5 +1,4 @@
 import type { Notification, NotificationType } from '@foyer/contracts/notifications';
-import type { Role } from '@foyer/contracts/users';
 import type { IconName, Tone } from '@foyer/mobile-ui';
 import type { Href } from 'expo-router';
 
@@ -7,8 +6,8 @@ interface TypeAppearance {
   label: string;
   icon: IconName;
   tone: Tone;
-  /** The roles that receive the type. The default is residents only. */
-  recipientRoles?: Role[];
+  /** Set for a type that no resident receives. */
+  isStaffOnly?: boolean;
 }
 
 export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> = {
@@ -16,7 +15,6 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     label: 'Request updates',
     icon: 'construct-outline',
     tone: 'info',
-    recipientRoles: ['resident', 'manager'],
   },
   missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
   guest_arrival: { label: 'Guest arrivals', icon: 'key-outline', tone: 'success' },
@@ -28,29 +26,27 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     label: 'Points and rewards',
     icon: 'gift-outline',
     tone: 'success',
-    recipientRoles: ['resident', 'manager'],
   },
   household_request: {
     label: 'Household requests',
     icon: 'people-outline',
     tone: 'info',
-    recipientRoles: ['resident', 'manager'],
   },
   device_offline: {
     label: 'Offline doors and kiosks',
     icon: 'cloud-offline-outline',
     tone: 'warning',
-    recipientRoles: ['manager'],
+    isStaffOnly: true,
   },
   pin_failures: {
     label: 'Wrong PINs at a kiosk',
     icon: 'keypad-outline',
     tone: 'warning',
-    recipientRoles: ['manager'],
+    isStaffOnly: true,
   },
 };
 
-export function getSubjectRoute({ role, subject }: Notification): Href {
+export function getSubjectRoute({ role: view, subject }: Notification): Href {
   switch (subject.kind) {
     case 'ticket':
       return `/tickets/${subject.id}`;
@@ -71,6 +67,6 @@ export function getSubjectRoute({ role, subject }: Notification): Href {
     case 'kiosk':
       return '/entry-photos';
     case 'household_request':
-      return role === 'manager' ? `/household-requests/${subject.id}` : '/household';
+      return view === 'manager' ? `/household-requests/${subject.id}` : '/household';
   }
 }

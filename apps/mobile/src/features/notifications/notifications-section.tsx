@@ -3,7 +3,11 @@ import {
   useNotificationSettings,
   useUpdateNotificationSetting,
 } from '@foyer/api-client/notifications';
-import { NOTIFICATION_TYPES, type NotificationType } from '@foyer/contracts/notifications';
+import {
+  listStaffNotificationTypes,
+  NOTIFICATION_TYPES,
+  type NotificationType,
+} from '@foyer/contracts/notifications';
 import { Banner, QueryState, RowGroup, SectionHeader, SwitchRow } from '@foyer/mobile-ui';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -53,14 +57,11 @@ function PermissionBanner(): ReactElement | null {
 export function NotificationsSection(): ReactElement {
   const settings = useNotificationSettings();
   const { data: memberships = [] } = useMemberships();
-  const hasRole = {
-    resident: memberships.some((membership) => membership.unit),
-    manager: memberships.some((membership) => membership.role === 'manager'),
-  };
-  const types = NOTIFICATION_TYPES.filter((type) => {
-    const { recipientRoles = ['resident'] } = NOTIFICATION_APPEARANCES[type];
-    return recipientRoles.some((role) => hasRole[role]);
-  });
+  const hasUnit = memberships.some((membership) => membership.unit);
+  const staffTypes = memberships.flatMap(listStaffNotificationTypes);
+  const types = NOTIFICATION_TYPES.filter(
+    (type) => staffTypes.includes(type) || (hasUnit && !NOTIFICATION_APPEARANCES[type].isStaffOnly),
+  );
 
   return (
     <>

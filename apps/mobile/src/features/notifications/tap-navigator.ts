@@ -6,32 +6,32 @@ import { router, useNavigationContainerRef, useSegments } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import {
-  canSwitchRole,
-  useActiveRole,
+  canSwitchView,
+  useActiveView,
   useCurrentMembership,
 } from '../memberships/current-membership';
-import { selectCommunity, selectRole } from '../memberships/selection-store';
+import { selectCommunity, selectView } from '../memberships/selection-store';
 import { getSubjectRoute } from './notification-types';
 import { clearTappedNotification } from './tap-store';
 
 type Step =
   'wait_for_routes' | 'discard_tap' | 'close_screens' | 'switch_selection' | 'open_subject';
 
-function useNextStep({ communityId, role }: Notification): Step {
+function useNextStep({ communityId, role: view }: Notification): Step {
   const { data: memberships = [] } = useMemberships();
   const membership = useCurrentMembership();
-  const activeRole = useActiveRole();
+  const activeView = useActiveView();
   const segments: string[] = useSegments();
 
-  if (!segments.includes(`(${activeRole})`)) return 'wait_for_routes';
+  if (!segments.includes(`(${activeView})`)) return 'wait_for_routes';
   if (!memberships.some((item) => item.communityId === communityId)) return 'discard_tap';
-  const isRoleSelected = activeRole === role || !canSwitchRole(membership);
-  if (membership.communityId === communityId && isRoleSelected) return 'open_subject';
+  const isViewSelected = activeView === view || !canSwitchView(membership);
+  if (membership.communityId === communityId && isViewSelected) return 'open_subject';
   // A form that refuses to close delays the switch, so that it never submits to another community.
   return segments.includes('(tabs)') ? 'switch_selection' : 'close_screens';
 }
 
-/** Opens the subject of `notification`, after selecting its community and role. */
+/** Opens the subject of `notification`, after selecting its community and view. */
 export function TapNavigator({ notification }: { notification: Notification }): null {
   const navigation = useNavigationContainerRef();
   const markRead = useMarkNotificationRead(notification);
@@ -52,7 +52,7 @@ export function TapNavigator({ notification }: { notification: Notification }): 
         // The reset remounts the tabs, so that no screen keeps state of the previous community.
         navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
         selectCommunity(notification.communityId);
-        selectRole(notification.role);
+        selectView(notification.role);
         break;
       case 'open_subject':
         if (!notification.isRead) markRead.mutate();

@@ -2,11 +2,11 @@ import { formatPoints } from '@foyer/contracts/points';
 import { Row } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { useActiveView, useCurrentMembership } from '../memberships/current-membership';
 
 export function PointsBalanceRow(): ReactElement | null {
   const { pointsBalance } = useCurrentMembership();
-  if (useActiveRole() !== 'resident') return null;
+  if (useActiveView() !== 'resident') return null;
   const hasPoints = pointsBalance > 0;
   return (
     <Row

@@ -9,7 +9,7 @@ import { HouseholdRow } from '../household-requests/household-row';
 import { DirectoryListingRow } from '../kiosks/directory-listing-row';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { RoleRow } from '../memberships/role-row';
+import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileRow } from '../users/profile-row';
@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <ProfileRow />
         <HouseholdRow />
-        <RoleRow />
+        <ViewSwitchRow />
       </RowGroup>
       <AutoUnlockSection />
       {unit && (

@@ -1,12 +1,12 @@
 import { Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 
 export function SmartHomeSection(): ReactElement | null {
   const { community } = useCurrentMembership();
-  const role = useActiveRole();
-  if (role !== 'manager') return null;
+  const canManageCommunity = useHasStaffPermission('community.manage');
+  if (!canManageCommunity) return null;
   const value = community.smartHomeEnabled ? 'On' : 'Off';
 
   return (

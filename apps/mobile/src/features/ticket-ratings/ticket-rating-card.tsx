@@ -1,13 +1,13 @@
 import { useTicketRatingStatus } from '@foyer/api-client/ticket-ratings';
 import { Banner, Card, CardHeader, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { useActiveView, useCurrentMembership } from '../memberships/current-membership';
 import { RatingForm } from './rating-form';
 import { StarScore } from './stars';
 
 /** For a resolved or closed ticket: its rating, or the rating form if the caller may rate it. */
 export function TicketRatingCard({ ticketId }: { ticketId: string }): ReactElement | null {
-  const activeRole = useActiveRole();
+  const activeView = useActiveView();
   const {
     data: status,
     error,
@@ -27,7 +27,7 @@ export function TicketRatingCard({ ticketId }: { ticketId: string }): ReactEleme
   if (!status?.rating) return null;
   return (
     <Card>
-      <CardHeader title={activeRole === 'manager' ? 'Resident’s rating' : 'Your rating'} />
+      <CardHeader title={activeView === 'manager' ? 'Resident’s rating' : 'Your rating'} />
       <StarScore score={status.rating.score} />
       {status.rating.comment ? <Text>{status.rating.comment}</Text> : null}
     </Card>

@@ -8,7 +8,7 @@ import type { TicketDetail } from '@foyer/contracts/tickets';
 import { Button, confirmAction, SPACING } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useActiveRole, useCurrentMembership } from '../memberships/current-membership';
+import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 
 interface TransitionAction {
   label: string;
@@ -35,7 +35,7 @@ function getTransitionAction(fromState: TicketState, state: TicketState): Transi
 export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElement | null {
   const { communityId, userId } = useCurrentMembership();
   const actor = {
-    isManager: useActiveRole() === 'manager',
+    canWorkTickets: useHasStaffPermission('tickets.work'),
     isCreator: ticket.creatorId === userId,
   };
   const transition = useTransitionTicket(communityId, ticket.id);

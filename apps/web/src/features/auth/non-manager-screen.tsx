@@ -7,6 +7,7 @@ import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
+import { canUsePortal } from '../portal/portal-access';
 import { AuthLayout } from './auth-layout';
 
 interface NonManagerScreenProps {
@@ -28,7 +29,7 @@ export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): Re
       title="This portal is for managers"
       message={`You’re signed in as ${user.email ?? user.phone}, which doesn’t manage a community. Residents use the Foyer app on their phone.`}
     >
-      {acceptInvite.data?.role === 'resident' && (
+      {acceptInvite.data?.unit && !canUsePortal(acceptInvite.data) && (
         <Banner tone="success" title={`You joined ${acceptInvite.data.community.name}`}>
           That was a resident’s code. Sign in to the Foyer app to open your doors.
         </Banner>

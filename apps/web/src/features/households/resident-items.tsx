@@ -2,6 +2,7 @@ import { useRemoveExpectedResident } from '@foyer/api-client/households';
 import { useInviteResident } from '@foyer/api-client/invites';
 import { useChangeRole, useEndMembership } from '@foyer/api-client/members';
 import type { ExpectedResident, JoinStatus, Member } from '@foyer/contracts/households';
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Button } from '@foyer/web-ui/button';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -41,15 +42,15 @@ export function MemberItem({ member }: { member: Member }): ReactElement {
   const promoteMember = useChangeRole(community.id, member.id, 'manager');
   const endMembership = useEndMembership(community.id, member.id);
   const name = getPersonName(member);
-  const isManager = member.role === 'manager';
+  const managesCommunity = hasPermission(member, 'community.manage');
 
   return (
     <PersonItem
       person={member}
       status="joined"
-      note={isManager ? 'Also a manager. A move-out ends that role too.' : undefined}
+      note={managesCommunity ? 'Also a manager. A move-out ends that role too.' : undefined}
     >
-      {!isManager && (
+      {!managesCommunity && (
         <ConfirmedActionButton
           label="Make manager"
           title={`Make ${name} a manager?`}

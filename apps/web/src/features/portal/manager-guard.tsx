@@ -10,6 +10,7 @@ import { RetryButton } from '../../components/retry-button';
 import { NameScreen } from '../auth/name-screen';
 import { NonManagerScreen } from '../auth/non-manager-screen';
 import { CommunityContext } from './community-context';
+import { canUsePortal } from './portal-access';
 import { PortalShell } from './portal-shell';
 import { useSelectedCommunity } from './selected-community';
 
@@ -53,9 +54,7 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
   }
 
   const { user, memberships } = accountQuery.data;
-  const communities = memberships
-    .filter((membership) => membership.role === 'manager')
-    .map((membership) => membership.community);
+  const communities = memberships.filter(canUsePortal).map((membership) => membership.community);
   const community = communities.find(({ id }) => id === communityId) ?? communities[0];
   if (!community) return <NonManagerScreen user={user} onSignOut={signOut} />;
   if (!user.displayName) return <NameScreen />;

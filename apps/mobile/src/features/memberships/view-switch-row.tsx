@@ -1,0 +1,23 @@
+import { Row } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { canSwitchView, useActiveView, useCurrentMembership } from './current-membership';
+import { getMembershipLabel } from './membership-label';
+import { selectView } from './selection-store';
+
+export function ViewSwitchRow(): ReactElement | null {
+  const membership = useCurrentMembership();
+  const otherView = useActiveView() === 'manager' ? 'resident' : 'manager';
+  if (!canSwitchView(membership)) return null;
+
+  return (
+    <Row
+      title={`Switch to ${otherView} view`}
+      subtitle={
+        otherView === 'resident' ? getMembershipLabel(membership) : membership.community.name
+      }
+      icon="swap-horizontal-outline"
+      tone="info"
+      onPress={() => selectView(otherView)}
+    />
+  );
+}
