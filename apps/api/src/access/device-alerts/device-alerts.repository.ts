@@ -1,6 +1,10 @@
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
-import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import {
+  isCommunityMember,
+  isGrantedPermission,
+  memberships,
+} from '#identity/memberships/memberships.tables';
 import { users } from '#identity/users/users.tables';
 import { mutedNotificationTypes } from '#messaging/notifications/notifications.tables';
 import type { Executor, Transaction } from '#platform/database/database';
@@ -100,7 +104,7 @@ export async function upsertAlert(
     .onConflictDoUpdate({ target: deviceAlerts.targetId, set: { offlineSince } });
 }
 
-/** The community's managers who have not muted the alert. */
+/** The members who manage the community's devices and have not muted the alert. */
 export function selectMailRecipients(
   { orm }: Executor,
   communityId: string,
@@ -119,9 +123,8 @@ export function selectMailRecipients(
     )
     .where(
       and(
-        eq(memberships.communityId, communityId),
-        eq(memberships.role, 'manager'),
-        isCurrentMembership,
+        isCommunityMember(communityId),
+        isGrantedPermission('devices.manage'),
         isNull(mutedNotificationTypes.userId),
       ),
     );

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CommunitiesModule } from '#identity/communities/communities.module';
 import { DoorsModule } from '../doors/doors.module';
 import { PairingModule } from '../pairing/pairing.module';
 import { KioskDevicesController } from './kiosk-devices.controller';
@@ -9,7 +10,7 @@ import { KiosksGateway } from './kiosks.gateway';
 import { KiosksService } from './kiosks.service';
 
 @Module({
-  imports: [DoorsModule, PairingModule],
+  imports: [CommunitiesModule, DoorsModule, PairingModule],
   controllers: [KiosksController, KioskDevicesController],
   providers: [KioskDevicesService, KioskSockets, KiosksGateway, KiosksService],
   exports: [KioskDevicesService, KioskSockets, KiosksService],

@@ -7,13 +7,14 @@ import type {
 } from '@foyer/contracts/kiosks';
 import type { PairingCode } from '@foyer/contracts/pairing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { CommunitiesService } from '#identity/communities/communities.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { DoorsService } from '../doors/doors.service';
 import { PairingService } from '../pairing/pairing.service';
-import { selectDirectory } from './directory.repository';
+import { selectDirectoryUnits } from './directory.repository';
 import { KioskDevicesService } from './kiosk-devices.service';
 import type { KioskPrincipal } from './kiosk-sockets';
 import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
@@ -30,6 +31,7 @@ export class KiosksService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly communities: CommunitiesService,
     private readonly devices: KioskDevicesService,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
@@ -86,7 +88,9 @@ export class KiosksService implements OnModuleInit {
 
   /** Lists vacant units too, so that the directory does not reveal them. */
   async getDirectory({ kioskName, communityId }: KioskPrincipal): Promise<KioskDirectory> {
-    return { kioskName, ...(await selectDirectory(this.database, communityId)) };
+    const community = await this.communities.getCommunity(communityId);
+    const units = await selectDirectoryUnits(this.database, communityId);
+    return { kioskName, communityName: community.name, units };
   }
 
   private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {

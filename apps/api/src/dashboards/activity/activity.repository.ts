@@ -8,12 +8,16 @@ import { sharedKeys } from '#access/keys/keys.tables';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import { visitRecipients, visits } from '#intercom/visits/visits.tables';
 import type { Executor } from '#platform/database/database';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { buildCursorCondition } from '#platform/database/pagination';
 
 type ActivityRow = Omit<ActivityItem, 'at'> & { at: Date };
 
-const activityPageQuery = prepareQuery('activity_page', (orm) => {
+/** Selects by membership, never by unit, which excludes housemates and earlier residents. */
+export function selectActivityPage(
+  { orm }: Executor,
+  membershipId: string,
+  { cursor, limit }: PageQuery,
+): Promise<ActivityRow[]> {
   const entries = orm
     .select({
       id: accessEvents.id,
@@ -32,15 +36,15 @@ const activityPageQuery = prepareQuery('activity_page', (orm) => {
     .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
     .where(
       and(
-        eq(accessEvents.membershipId, sql.placeholder('membershipId')),
-        sql`${accessEvents.relayStatus} = 'pulsed'`,
+        eq(accessEvents.membershipId, membershipId),
+        eq(accessEvents.relayStatus, 'pulsed'),
         // An opening during a call is listed as that call.
         ne(accessEvents.method, 'kiosk'),
-        isBeforeCursor(accessEvents.at, accessEvents.id),
+        buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
       ),
     )
     .orderBy(desc(accessEvents.at), desc(accessEvents.id))
-    .limit(sql.placeholder('rowLimit'));
+    .limit(limit + 1);
 
   const calls = orm
     .select({
@@ -57,21 +61,14 @@ const activityPageQuery = prepareQuery('activity_page', (orm) => {
     .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
     .where(
       and(
-        eq(visitRecipients.membershipId, sql.placeholder('membershipId')),
-        isBeforeCursor(visitRecipients.startedAt, visitRecipients.visitId),
+        eq(visitRecipients.membershipId, membershipId),
+        buildCursorCondition(cursor, visitRecipients.startedAt, visitRecipients.visitId),
       ),
     )
     .orderBy(desc(visitRecipients.startedAt), desc(visitRecipients.visitId))
-    .limit(sql.placeholder('rowLimit'));
+    .limit(limit + 1);
 
-  return unionAll(entries, calls).orderBy(sql`at desc, id desc`).limit(sql.placeholder('rowLimit'));
-});
-
-/** Selects by membership, never by unit, which excludes housemates and earlier residents. */
-export function selectActivityPage(
-  executor: Executor,
-  membershipId: string,
-  query: PageQuery,
-): Promise<ActivityRow[]> {
-  return activityPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
+  return unionAll(entries, calls)
+    .orderBy(sql`at desc, id desc`)
+    .limit(limit + 1);
 }

@@ -1,33 +1,24 @@
-import { and, desc, eq, not, sql } from 'drizzle-orm';
-import { communities } from '#identity/communities/communities.tables';
+import { and, desc, eq, not } from 'drizzle-orm';
 import { notifications } from '#messaging/notifications/notifications.tables';
 import type { Executor } from '#platform/database/database';
-import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import type { MemberPrincipal } from '#platform/principals/principals';
 import { type NoticeRow, notices } from '#resident-services/notices/notices.tables';
 
-const homeSummaryQuery = prepareQuery('home_summary', (orm) => {
-  const latestNoticeId = orm
-    .select({ id: notices.id })
+export async function findLatestNotice(
+  { orm }: Executor,
+  communityId: string,
+): Promise<NoticeRow | undefined> {
+  const [notice] = await orm
+    .select()
     .from(notices)
-    .where(eq(notices.communityId, sql.placeholder('communityId')))
+    .where(eq(notices.communityId, communityId))
     .orderBy(desc(notices.createdAt), desc(notices.id))
     .limit(1);
-  const isUnread = and(
-    eq(notifications.membershipId, sql.placeholder('membershipId')),
-    not(notifications.isRead),
-  );
-  return orm
-    .select({ latestNotice: notices, unreadNotificationCount: orm.$count(notifications, isUnread) })
-    .from(communities)
-    .leftJoin(notices, eq(notices.id, latestNoticeId))
-    .where(eq(communities.id, sql.placeholder('communityId')));
-});
+  return notice;
+}
 
-export async function selectHomeSummary(
-  executor: Executor,
-  { communityId, membershipId }: MemberPrincipal,
-): Promise<{ latestNotice: NoticeRow | null; unreadNotificationCount: number }> {
-  return getOnlyRow(await homeSummaryQuery(executor).execute({ communityId, membershipId }));
+export function countUnreadNotifications({ orm }: Executor, membershipId: string): Promise<number> {
+  return orm.$count(
+    notifications,
+    and(eq(notifications.membershipId, membershipId), not(notifications.isRead)),
+  );
 }

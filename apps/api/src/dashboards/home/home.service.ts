@@ -3,17 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { toNotice } from '#resident-services/notices/notices.service';
-import { selectHomeSummary } from './home.repository';
+import { countUnreadNotifications, findLatestNotice } from './home.repository';
 
 @Injectable()
 export class HomeService {
   constructor(private readonly database: Database) {}
 
-  async getHomeSummary(member: MemberPrincipal): Promise<HomeSummary> {
-    const { latestNotice, unreadNotificationCount } = await selectHomeSummary(
-      this.database,
-      member,
-    );
-    return { latestNotice: latestNotice && toNotice(latestNotice), unreadNotificationCount };
+  async getHomeSummary({ communityId, membershipId }: MemberPrincipal): Promise<HomeSummary> {
+    const notice = await findLatestNotice(this.database, communityId);
+    const unreadNotificationCount = await countUnreadNotifications(this.database, membershipId);
+    return { latestNotice: notice ? toNotice(notice) : null, unreadNotificationCount };
   }
 }

@@ -1,6 +1,6 @@
 import type { Overview } from '@foyer/contracts/overview';
 import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
-import { and, countDistinct, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, exists, inArray, isNotNull, sql } from 'drizzle-orm';
 import { accessEvents } from '#access/access-events/access-events.tables';
 import { entrances } from '#access/directions/directions.tables';
 import { doors, isDoorInService } from '#access/doors/doors.tables';
@@ -10,25 +10,21 @@ import { units } from '#identity/units/units.tables';
 import { invites } from '#occupancy/invites/invites.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { tickets } from '#resident-services/tickets/tickets.tables';
 import type { CalendarDay } from './recent-days';
 
-interface OverviewRow extends Omit<Overview, 'dailyEntries'> {
-  /** In the order of the requested days. */
-  entryCounts: number[];
-}
-
-const overviewQuery = prepareQuery('overview', (orm) => {
-  const communityId = sql.placeholder('communityId');
+export async function selectOverviewTotals(
+  { orm }: Executor,
+  communityId: string,
+): Promise<Omit<Overview, 'dailyEntries'>> {
   const joinedUnitCount = orm
     .select({ unitCount: countDistinct(memberships.unitId) })
     .from(memberships)
-    .where(isCommunityMember(sql.placeholder('communityId')));
+    .where(isCommunityMember(communityId));
   const residentInvites = orm
     .select({ id: invites.id })
     .from(invites)
-    .where(and(eq(invites.communityId, communityId), eq(invites.role, 'resident')));
+    .where(and(eq(invites.communityId, communityId), isNotNull(invites.unitId)));
   const communityEntrances = orm
     .select({ doorId: entrances.doorId })
     .from(entrances)
@@ -38,39 +34,34 @@ const overviewQuery = prepareQuery('overview', (orm) => {
     eq(tickets.communityId, communityId),
     inArray(tickets.state, OPEN_TICKET_STATES),
   );
-  const isEntryOfDay = and(
-    eq(accessEvents.communityId, communityId),
-    // A literal, so that the generic plan can use the partial index.
-    sql`${accessEvents.relayStatus} = 'pulsed'`,
-    sql`${accessEvents.at} >= days.starts_at and ${accessEvents.at} < days.ends_at`,
-  );
 
-  return orm
+  const rows = await orm
     .select({
       unitCount: orm.$count(units, eq(units.communityId, communityId)),
       joinedUnitCount: sql`${joinedUnitCount}`.mapWith(Number),
       openTicketCount: orm.$count(tickets, isOpenTicket),
       hasResidentInvite: exists(residentInvites).mapWith(Boolean),
       hasEntrance: exists(communityEntrances).mapWith(Boolean),
-      entryCounts: sql<number[]>`array(
-        select ${orm.$count(accessEvents, isEntryOfDay)}::int
-        from unnest(
-          ${sql.placeholder('dayStarts')}::timestamptz[],
-          ${sql.placeholder('dayEnds')}::timestamptz[]
-        ) as days (starts_at, ends_at)
-        order by days.starts_at
-      )`,
     })
     .from(communities)
     .where(eq(communities.id, communityId));
-});
+  return getOnlyRow(rows);
+}
 
-export async function selectOverview(
-  executor: Executor,
+export function selectDailyEntries(
+  { orm }: Executor,
   communityId: string,
   days: CalendarDay[],
-): Promise<OverviewRow> {
-  const dayStarts = days.map((day) => day.startsAt);
-  const dayEnds = days.map((day) => day.endsAt);
-  return getOnlyRow(await overviewQuery(executor).execute({ communityId, dayStarts, dayEnds }));
+): Promise<Overview['dailyEntries']> {
+  const dayTable = sql`json_to_recordset(${JSON.stringify(days)})
+    as days (date text, "startsAt" timestamptz, "endsAt" timestamptz)`;
+  const isEntryOfDay = and(
+    eq(accessEvents.communityId, communityId),
+    eq(accessEvents.relayStatus, 'pulsed'),
+    sql`${accessEvents.at} >= days."startsAt" and ${accessEvents.at} < days."endsAt"`,
+  );
+  return orm
+    .select({ date: sql<string>`days.date`, entryCount: orm.$count(accessEvents, isEntryOfDay) })
+    .from(dayTable)
+    .orderBy(sql`days.date`);
 }

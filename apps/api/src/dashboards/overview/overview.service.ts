@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { CommunitiesService } from '#identity/communities/communities.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { selectOverview } from './overview.repository';
+import { selectDailyEntries, selectOverviewTotals } from './overview.repository';
 import { getRecentDays } from './recent-days';
 
 @Injectable()
@@ -17,10 +17,7 @@ export class OverviewService {
   async getOverview(communityId: string): Promise<Overview> {
     const { timezone } = await this.communities.getCommunity(communityId);
     const days = getRecentDays(this.clock.getNow(), timezone);
-    const { entryCounts, ...totals } = await selectOverview(this.database, communityId, days);
-    return {
-      ...totals,
-      dailyEntries: days.map(({ date }, index) => ({ date, entryCount: entryCounts[index] ?? 0 })),
-    };
+    const totals = await selectOverviewTotals(this.database, communityId);
+    return { ...totals, dailyEntries: await selectDailyEntries(this.database, communityId, days) };
   }
 }

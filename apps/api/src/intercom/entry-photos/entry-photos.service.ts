@@ -28,6 +28,13 @@ export class EntryPhotosService {
     manager: MemberPrincipal,
     query: EntryPhotoQuery,
   ): Promise<Page<EntryPhoto>> {
+    const isKnownKiosk = await repository.hasKiosk(
+      this.database,
+      manager.communityId,
+      query.kioskId,
+    );
+    if (!isKnownKiosk) throw createNotFoundError('kiosk');
+
     const now = this.clock.getNow();
     const recall = {
       communityId: manager.communityId,
@@ -45,7 +52,7 @@ export class EntryPhotosService {
         recall,
         subMinutes(now, PAGING_WINDOW_MINUTES),
       ));
-    if (!isContinuation) await this.logRecall(recall);
+    if (!isContinuation) await repository.insertRecall(this.database, recall);
 
     // The deletion job runs hourly, and a photo past its retention must not be returned before it.
     const rangeStart = max([recall.rangeStart, subDays(now, ENTRY_PHOTO_RETENTION_DAYS)]);
@@ -68,12 +75,6 @@ export class EntryPhotosService {
         ...row,
       }),
     });
-  }
-
-  /** Also the access check: it refuses a kiosk of another community. */
-  private async logRecall(recall: repository.NewRecall): Promise<void> {
-    const wasInserted = await repository.insertRecall(this.database, recall);
-    if (!wasInserted) throw createNotFoundError('kiosk');
   }
 
   private toEntryPhoto({ photoId, startedAt, ...visit }: repository.RecalledVisit): EntryPhoto {

@@ -42,7 +42,7 @@ export function findRecipient({ recipients }: Call, membershipId: string): Recip
 }
 
 /** Why the member's device may not answer the call or open its door, or null if it may. */
-export function findAnswerRefusal(
+export function findAnswerDenial(
   { visit, recipientState }: MemberVisit,
   member: MemberPrincipal,
   now: Date,

@@ -47,7 +47,7 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
   async endOverdueCalls(): Promise<void> {
     const now = this.clock.getNow();
     const visits = await selectOpenVisits(this.database);
-    await this.recordLocalParticipants(visits, now);
+    for (const visit of visits) await this.recordLocalParticipants(visit, now);
     for (const { id } of visits.filter((visit) => isCallOverdue(visit, now))) {
       await this.calls.changeCall(id, async (transaction, call) => {
         // The call may have been answered, or a participant seen, since it was selected.
@@ -64,13 +64,15 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
       });
   }
 
-  private async recordLocalParticipants(visits: VisitRow[], now: Date): Promise<void> {
-    const kioskVisits = visits.filter(({ kioskId }) => this.kioskSockets.hasLocalKiosk(kioskId));
-    const residentVisits = visits.filter(
-      ({ answeringSessionId }) =>
-        answeringSessionId && this.userSockets.hasLocalSession(answeringSessionId),
-    );
-    await updateSeenAt(this.database, kioskVisits, { kioskSeenAt: now });
-    await updateSeenAt(this.database, residentVisits, { residentSeenAt: now });
+  private async recordLocalParticipants(
+    { id, kioskId, answeringSessionId }: VisitRow,
+    now: Date,
+  ): Promise<void> {
+    if (this.kioskSockets.hasLocalKiosk(kioskId)) {
+      await updateSeenAt(this.database, id, { kioskSeenAt: now });
+    }
+    if (answeringSessionId && this.userSockets.hasLocalSession(answeringSessionId)) {
+      await updateSeenAt(this.database, id, { residentSeenAt: now });
+    }
   }
 }

@@ -13,7 +13,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { findAnswerRefusal } from './call-rules';
+import { findAnswerDenial } from './call-rules';
 import { CallsService } from './calls.service';
 import { findMemberVisit } from './recipients.repository';
 import { markDoorOpened } from './visits.repository';
@@ -50,7 +50,7 @@ export class CallUnlockService implements OnModuleInit {
     const call = await findMemberVisit(this.database, { ...member, visitId });
     if (!call) throw createNotFoundError('call');
     const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
-    const callDenial = findAnswerRefusal(call, member, receivedAt)?.body;
+    const callDenial = findAnswerDenial(call, member, receivedAt)?.body;
     const isRinging = call.visit.callState === 'ringing';
     return this.unlock.unlockDoor({
       requestId,

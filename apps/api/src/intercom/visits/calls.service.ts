@@ -15,7 +15,7 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import {
   type Call,
-  findAnswerRefusal,
+  findAnswerDenial,
   findRecipient,
   getCalledRecipients,
   isCallInProgress,
@@ -51,7 +51,7 @@ export class CallsService {
     );
   }
 
-  /** Returns the refusal, or null when the member's device has answered, now or before. */
+  /** Returns the denial, or null when the member's device has answered, now or before. */
   async answerCall(
     transaction: Transaction,
     call: Call,
@@ -64,8 +64,8 @@ export class CallsService {
       return createUnauthenticatedError();
     }
     const recipientState = recipient?.state ?? null;
-    const refusal = findAnswerRefusal({ visit: call.visit, recipientState }, member, now);
-    if (refusal || call.visit.callState === 'answered') return refusal;
+    const denial = findAnswerDenial({ visit: call.visit, recipientState }, member, now);
+    if (denial || call.visit.callState === 'answered') return denial;
 
     const visit: VisitWithKiosk = {
       ...call.visit,

@@ -1,11 +1,10 @@
-import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { selectJsonRows } from '#platform/database/untyped-json-rows';
-import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { type VisitRow, visitRecipients, visits } from './visits.tables';
+import { getOnlyRow } from '#platform/database/get-only-row';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
+import { type VisitRow, visits } from './visits.tables';
 
 export interface UnitResident {
   membershipId: string;
@@ -13,88 +12,109 @@ export interface UnitResident {
   dnd: boolean;
 }
 
-const isOfKiosk = eq(visits.kioskId, sql.placeholder('kioskId'));
+export type NewCall = Pick<
+  VisitRow,
+  | 'communityId'
+  | 'kioskId'
+  | 'unitId'
+  | 'photoId'
+  | 'callState'
+  | 'hasRung'
+  | 'startedAt'
+  | 'expiresAt'
+>;
 
-const lockUnitResidentsQuery = prepareQuery('lock_call_residents', (orm) => {
-  const unitId = sql.placeholder('unitId');
-  const residents = orm
-    .select({ id: memberships.id, userId: memberships.userId, dnd: memberships.dnd })
-    .from(memberships)
-    .where(and(eq(memberships.unitId, unitId), isCurrentMembership))
-    .for('share')
-    .as('residents');
-  return orm
-    .select({
-      resident: { membershipId: residents.id, userId: residents.userId, dnd: residents.dnd },
-    })
-    .from(units)
-    .leftJoin(residents, sql`true`)
-    .where(and(eq(units.id, unitId), eq(units.communityId, sql.placeholder('communityId'))));
-});
-
-/**
- * Blocks the residents' move-outs. Returns undefined when the community has no such unit, and []
- * for a vacant one.
- */
-export async function lockUnitResidents(
-  transaction: Transaction,
-  communityId: string,
-  unitId: string,
-): Promise<UnitResident[] | undefined> {
-  const rows = await lockUnitResidentsQuery(transaction).execute({ communityId, unitId });
-  return rows.length === 0 ? undefined : rows.flatMap((row) => row.resident ?? []);
-}
-
-const insertCallQuery = prepareQuery('insert_call', (orm) => {
-  const newVisit = orm
-    .$with('new_visit')
-    .as(orm.insert(visits).values(createRowPlaceholders(visits)));
-  return orm.with(newVisit).insert(visitRecipients).select(selectJsonRows(visitRecipients));
-});
-
-/** Inserts the visit, and a recipient per resident. */
-export async function insertCall(
-  executor: Executor,
-  visit: VisitRow,
-  residents: UnitResident[],
-): Promise<void> {
-  const recipients: (typeof visitRecipients.$inferInsert)[] = residents.map((resident) => ({
-    visitId: visit.id,
-    membershipId: resident.membershipId,
-    state: resident.dnd ? 'skipped' : 'called',
-    startedAt: visit.startedAt,
-  }));
-  await insertCallQuery(executor).execute({ rows: JSON.stringify(recipients), ...visit });
-}
-
-const latestKioskVisitQuery = prepareQuery('latest_kiosk_visit', (orm) =>
-  orm
-    .select()
-    .from(visits)
-    .where(and(isOfKiosk, ne(visits.callState, 'pin')))
-    .orderBy(desc(visits.startedAt), desc(visits.id))
-    .limit(1),
+const communityUnitQuery = prepareQuery(
+  'called_unit',
+  (orm, getPlaceholder: PlaceholderFactory<{ communityId: string; unitId: string }>) =>
+    orm
+      .select({ id: units.id })
+      .from(units)
+      .where(
+        and(
+          eq(units.id, getPlaceholder('unitId')),
+          eq(units.communityId, getPlaceholder('communityId')),
+        ),
+      ),
 );
 
-export async function findLatestKioskVisit(
+export async function hasUnit(
   executor: Executor,
+  communityId: string,
+  unitId: string,
+): Promise<boolean> {
+  const rows = await communityUnitQuery(executor, { communityId, unitId });
+  return rows.length === 1;
+}
+
+const lockUnitResidentsQuery = prepareQuery(
+  'lock_call_residents',
+  (orm, getPlaceholder: PlaceholderFactory<{ unitId: string }>) =>
+    orm
+      .select({ membershipId: memberships.id, userId: memberships.userId, dnd: memberships.dnd })
+      .from(memberships)
+      .where(and(eq(memberships.unitId, getPlaceholder('unitId')), isCurrentMembership))
+      .orderBy(memberships.id)
+      .for('share'),
+);
+
+/** Blocks the residents' move-outs. Unlike lockMembership, it skips a membership that has ended. */
+export function lockUnitResidents(
+  transaction: Transaction,
+  unitId: string,
+): Promise<UnitResident[]> {
+  return lockUnitResidentsQuery(transaction, { unitId });
+}
+
+const insertCallQuery = prepareQuery(
+  'insert_call',
+  (orm, getPlaceholder: PlaceholderFactory<NewCall>) =>
+    orm
+      .insert(visits)
+      .values({
+        communityId: getPlaceholder('communityId'),
+        kioskId: getPlaceholder('kioskId'),
+        unitId: getPlaceholder('unitId'),
+        photoId: getPlaceholder('photoId'),
+        callState: getPlaceholder('callState'),
+        hasRung: getPlaceholder('hasRung'),
+        startedAt: getPlaceholder('startedAt'),
+        expiresAt: getPlaceholder('expiresAt'),
+        kioskSeenAt: getPlaceholder('startedAt'),
+      })
+      .returning(),
+);
+
+export async function insertCall(executor: Executor, call: NewCall): Promise<VisitRow> {
+  return getOnlyRow(await insertCallQuery(executor, call));
+}
+
+export async function findLatestKioskVisit(
+  { orm }: Executor,
   kioskId: string,
 ): Promise<VisitRow | undefined> {
-  const [visit] = await latestKioskVisitQuery(executor).execute({ kioskId });
+  const [visit] = await orm
+    .select()
+    .from(visits)
+    .where(and(eq(visits.kioskId, kioskId), ne(visits.callState, 'pin')))
+    .orderBy(desc(visits.startedAt), desc(visits.id))
+    .limit(1);
   return visit;
 }
 
-const openKioskVisitQuery = prepareQuery('open_kiosk_visit', (orm) =>
-  orm
-    .select({ id: visits.id })
-    .from(visits)
-    .where(and(isOfKiosk, isNull(visits.endedAt))),
+const openKioskVisitQuery = prepareQuery(
+  'open_kiosk_visit',
+  (orm, getPlaceholder: PlaceholderFactory<{ kioskId: string }>) =>
+    orm
+      .select({ id: visits.id })
+      .from(visits)
+      .where(and(eq(visits.kioskId, getPlaceholder('kioskId')), isNull(visits.endedAt))),
 );
 
 export async function findOpenVisitId(
   executor: Executor,
   kioskId: string,
 ): Promise<string | undefined> {
-  const [visit] = await openKioskVisitQuery(executor).execute({ kioskId });
+  const [visit] = await openKioskVisitQuery(executor, { kioskId });
   return visit?.id;
 }

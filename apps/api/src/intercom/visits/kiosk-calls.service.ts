@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { CallState, LatestCall, PlacedCall } from '@foyer/contracts/visits';
 import { Inject, Injectable } from '@nestjs/common';
@@ -13,8 +13,9 @@ import { UserSockets } from '#platform/realtime/user-sockets';
 import { toKioskCall } from './call-rules';
 import { CallsService } from './calls.service';
 import { createIceServers } from './ice-servers';
-import type { UnitResident } from './kiosk-calls.repository';
+import type { NewCall, UnitResident } from './kiosk-calls.repository';
 import * as repository from './kiosk-calls.repository';
+import { insertRecipients } from './recipients.repository';
 import { ResidentCallsService } from './resident-calls.service';
 import { VisitPhotosService } from './visit-photos.service';
 import type { VisitWithKiosk } from './visits.repository';
@@ -28,29 +29,14 @@ function getInitialCallState(residents: UnitResident[]): CallState {
   return residents.every((resident) => resident.dnd) ? 'dnd_skipped' : 'ringing';
 }
 
-function createVisit(
-  { communityId, kioskId, kioskName, doorId }: KioskPrincipal,
-  details: Pick<VisitWithKiosk, 'unitId' | 'photoId' | 'callState' | 'startedAt'>,
-): VisitWithKiosk {
-  const hasRung = details.callState === 'ringing';
+function getInitialCallFields(
+  residents: UnitResident[],
+  startedAt: Date,
+): Pick<NewCall, 'callState' | 'hasRung' | 'startedAt' | 'expiresAt'> {
+  const callState = getInitialCallState(residents);
+  const hasRung = callState === 'ringing';
   const timeoutMs = hasRung ? RING_TIMEOUT_MS : randomInt(MIN_SILENT_CALL_MS, MAX_SILENT_CALL_MS);
-  return {
-    ...details,
-    id: randomUUID(),
-    communityId,
-    kioskId,
-    kioskName,
-    doorId,
-    requestId: null,
-    hasRung,
-    openedDoor: false,
-    answeringMembershipId: null,
-    answeringSessionId: null,
-    expiresAt: addMilliseconds(details.startedAt, timeoutMs),
-    kioskSeenAt: details.startedAt,
-    residentSeenAt: null,
-    endedAt: null,
-  };
+  return { callState, hasRung, startedAt, expiresAt: addMilliseconds(startedAt, timeoutMs) };
 }
 
 /** The kiosk's side of a call. */
@@ -68,25 +54,27 @@ export class KioskCallsService {
   ) {}
 
   async placeCall(
-    kiosk: KioskPrincipal,
+    { communityId, kioskId, kioskName, doorId, deviceId }: KioskPrincipal,
     unitId: string,
     image: Buffer | null,
   ): Promise<PlacedCall> {
-    const photoId = image && (await this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image));
+    const isKnownUnit = await repository.hasUnit(this.database, communityId, unitId);
+    if (!isKnownUnit) throw createNotFoundError('unit');
+    const photoId = image && (await this.visitPhotos.storeEntryPhoto(kioskId, image));
     return this.database.runTransaction(async (transaction) => {
-      const residents = await repository.lockUnitResidents(transaction, kiosk.communityId, unitId);
-      if (!residents) throw createNotFoundError('unit');
-      await this.kioskDevices.lockDevice(transaction, kiosk.deviceId);
-      await this.endOpenCall(transaction, kiosk.kioskId);
+      const residents = await repository.lockUnitResidents(transaction, unitId);
+      await this.kioskDevices.lockDevice(transaction, deviceId);
+      await this.endOpenCall(transaction, kioskId);
 
-      const visit = createVisit(kiosk, {
+      const visit = await repository.insertCall(transaction, {
+        communityId,
+        kioskId,
         unitId,
         photoId,
-        callState: getInitialCallState(residents),
-        startedAt: this.clock.getNow(),
+        ...getInitialCallFields(residents, this.clock.getNow()),
       });
-      await repository.insertCall(transaction, visit, residents);
-      transaction.onCommit(() => this.emitRing(visit, residents));
+      await insertRecipients(transaction, visit, residents);
+      transaction.onCommit(() => this.emitRing({ ...visit, kioskName, doorId }, residents));
       return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
     });
   }

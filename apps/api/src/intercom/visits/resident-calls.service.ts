@@ -49,8 +49,8 @@ export class ResidentCallsService {
 
   answerCall(member: MemberPrincipal, visitId: string): Promise<void> {
     return this.calls.changeCall(visitId, async (transaction, call) => {
-      const refusal = await this.calls.answerCall(transaction, call, member);
-      if (refusal) throw refusal;
+      const denial = await this.calls.answerCall(transaction, call, member);
+      if (denial) throw denial;
     });
   }
 

@@ -1,8 +1,7 @@
-import { eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { eq, getTableColumns, isNull } from 'drizzle-orm';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { type VisitRow, visits } from './visits.tables';
 
 export interface VisitWithKiosk extends VisitRow {
@@ -15,51 +14,56 @@ export const visitSelection = {
   kioskName: kiosks.name,
   doorId: kiosks.doorId,
 };
-const hasVisitId = eq(visits.id, sql.placeholder('id'));
 
-// The lock serializes the answers, declines and timeouts of one call.
-const lockVisitQuery = prepareQuery('lock_visit', (orm) =>
-  orm
-    .select(visitSelection)
-    .from(visits)
-    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
-    .where(hasVisitId)
-    .for('no key update', { of: visits }),
+const lockVisitQuery = prepareQuery(
+  'lock_visit',
+  (orm, getPlaceholder: PlaceholderFactory<{ id: string }>) =>
+    orm
+      .select(visitSelection)
+      .from(visits)
+      .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
+      .where(eq(visits.id, getPlaceholder('id')))
+      .for('no key update', { of: visits }),
 );
 
+/** Serializes the answers, declines and timeouts of one call. */
 export async function lockVisit(
   transaction: Transaction,
   visitId: string,
 ): Promise<VisitWithKiosk | undefined> {
-  const [visit] = await lockVisitQuery(transaction).execute({ id: visitId });
+  const [visit] = await lockVisitQuery(transaction, { id: visitId });
   return visit;
 }
 
-const updateCallQuery = prepareQuery('update_call', (orm) =>
-  orm
-    .update(visits)
-    .set({
-      callState: createValuePlaceholder('callState'),
-      answeringMembershipId: createValuePlaceholder('answeringMembershipId'),
-      answeringSessionId: createValuePlaceholder('answeringSessionId'),
-      expiresAt: createValuePlaceholder('expiresAt'),
-      residentSeenAt: createValuePlaceholder('residentSeenAt'),
-      endedAt: createValuePlaceholder('endedAt'),
-    })
-    .where(hasVisitId),
+const updateCallQuery = prepareQuery(
+  'update_call',
+  (orm, getPlaceholder: PlaceholderFactory<VisitRow>) =>
+    orm
+      .update(visits)
+      .set({
+        callState: getPlaceholder('callState'),
+        answeringMembershipId: getPlaceholder('answeringMembershipId'),
+        answeringSessionId: getPlaceholder('answeringSessionId'),
+        expiresAt: getPlaceholder('expiresAt'),
+        residentSeenAt: getPlaceholder('residentSeenAt'),
+        endedAt: getPlaceholder('endedAt'),
+      })
+      .where(eq(visits.id, getPlaceholder('id'))),
 );
 
 /** Stores the call's state. `transaction` must hold the visit's lock. */
 export async function updateCall(transaction: Transaction, row: VisitRow): Promise<void> {
-  await updateCallQuery(transaction).execute(row);
+  await updateCallQuery(transaction, row);
 }
 
-const markDoorOpenedQuery = prepareQuery('mark_visit_door_opened', (orm) =>
-  orm
-    .update(visits)
-    .set({ openedDoor: true })
-    .where(hasVisitId)
-    .returning({ kioskId: visits.kioskId }),
+const markDoorOpenedQuery = prepareQuery(
+  'mark_visit_door_opened',
+  (orm, getPlaceholder: PlaceholderFactory<{ id: string }>) =>
+    orm
+      .update(visits)
+      .set({ openedDoor: true })
+      .where(eq(visits.id, getPlaceholder('id')))
+      .returning({ kioskId: visits.kioskId }),
 );
 
 /** Returns the id of the visit's kiosk. */
@@ -67,32 +71,19 @@ export async function markDoorOpened(
   executor: Executor,
   visitId: string,
 ): Promise<string | undefined> {
-  const [row] = await markDoorOpenedQuery(executor).execute({ id: visitId });
+  const [row] = await markDoorOpenedQuery(executor, { id: visitId });
   return row?.kioskId;
 }
 
-const openVisitsQuery = prepareQuery('open_visits', (orm) =>
-  orm.select().from(visits).where(isNull(visits.endedAt)),
-);
-
 /** The calls in progress in every community: at most one per kiosk. */
-export function selectOpenVisits(executor: Executor): Promise<VisitRow[]> {
-  return openVisitsQuery(executor).execute();
+export function selectOpenVisits({ orm }: Executor): Promise<VisitRow[]> {
+  return orm.select().from(visits).where(isNull(visits.endedAt));
 }
 
 export async function updateSeenAt(
   { orm }: Executor,
-  seenVisits: VisitRow[],
+  visitId: string,
   changes: { kioskSeenAt: Date } | { residentSeenAt: Date },
 ): Promise<void> {
-  const visitIds = seenVisits.map((visit) => visit.id);
-  if (visitIds.length === 0) return;
-  // Locking in id order prevents a deadlock with the sweep of another process.
-  const lockedIds = orm
-    .select({ id: visits.id })
-    .from(visits)
-    .where(inArray(visits.id, visitIds))
-    .orderBy(visits.id)
-    .for('no key update');
-  await orm.update(visits).set(changes).where(inArray(visits.id, lockedIds));
+  await orm.update(visits).set(changes).where(eq(visits.id, visitId));
 }

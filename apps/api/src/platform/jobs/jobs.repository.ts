@@ -1,6 +1,5 @@
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
-import { prepareQuery } from '../database/untyped-prepare-query';
 
 type NewJob = {
   name: string;
@@ -11,7 +10,7 @@ type NewJob = {
 };
 
 /** Enqueues a job each time that the enclosing statement evaluates it. */
-export function buildAddJobCall(job: { [Key in keyof NewJob]: NewJob[Key] | Placeholder }): SQL {
+export function buildAddJobCall(job: NewJob): SQL {
   // The worker compares run_at with the database's clock, so the delay is relative to that clock.
   return sql`graphile_worker.add_job(
     ${job.name},
@@ -21,16 +20,6 @@ export function buildAddJobCall(job: { [Key in keyof NewJob]: NewJob[Key] | Plac
   )`;
 }
 
-const addJobQuery = prepareQuery('add_job', (orm) => {
-  const addJobCall = buildAddJobCall({
-    name: sql.placeholder('name'),
-    payloadJson: sql.placeholder('payloadJson'),
-    delayMs: sql.placeholder('delayMs'),
-    maxAttempts: sql.placeholder('maxAttempts'),
-  });
-  return orm.select({ id: sql`id` }).from(addJobCall);
-});
-
-export async function insertJob(executor: Executor, job: NewJob): Promise<void> {
-  await addJobQuery(executor).execute(job);
+export async function insertJob({ orm }: Executor, job: NewJob): Promise<void> {
+  await orm.execute(sql`select from ${buildAddJobCall(job)}`);
 }

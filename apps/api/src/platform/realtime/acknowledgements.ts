@@ -24,21 +24,21 @@ const successInterceptor: NestInterceptor = {
 };
 
 @Catch()
-class RefusalFilter implements WsExceptionFilter {
+class DenialFilter implements WsExceptionFilter {
   constructor(@Inject(LOGGER) private readonly logger: Logger) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const refusal: Acknowledgement = { ok: false, error: toApiError(error, this.logger).body };
+    const denial: Acknowledgement = { ok: false, error: toApiError(error, this.logger).body };
     const acknowledge = host.getArgs().find((argument) => typeof argument === 'function');
-    acknowledge?.(refusal);
+    acknowledge?.(denial);
   }
 }
 
-/** Subscribes to a client event, and acknowledges it with the handler's result or refusal. */
+/** Subscribes to a client event, and acknowledges it with the handler's result or denial. */
 export function SocketEvent(eventName: string): MethodDecorator {
   return applyDecorators(
     SubscribeMessage(eventName),
     UseInterceptors(successInterceptor),
-    UseFilters(RefusalFilter),
+    UseFilters(DenialFilter),
   );
 }

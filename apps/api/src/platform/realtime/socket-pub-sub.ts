@@ -11,7 +11,7 @@ import { type ClusterMessage, MessageType } from 'socket.io-adapter';
 import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
 import { LOGGER } from '../logging/logger';
-import { NotificationCodec } from './notification-codec';
+import { PgNotifyCodec } from './pg-notify-codec';
 
 const CONNECTION_CHECK_INTERVAL_MS = 1000;
 
@@ -23,7 +23,7 @@ const NOTIFY_STATEMENT = {
 
 interface Subscription {
   client: PoolClient;
-  codec: NotificationCodec;
+  codec: PgNotifyCodec;
 }
 
 /** Only revocations outlive a connection failure. An event, such as an unlock, would be stale. */
@@ -107,7 +107,7 @@ export class SocketPubSub
 
   private async openSubscription(): Promise<void> {
     const client = await this.pool.connect();
-    const codec = new NotificationCodec();
+    const codec = new PgNotifyCodec();
     client.on('notification', ({ payload = '' }) => this.receivePayload(codec, payload));
     client.on('error', () => this.abortSubscription(client));
     try {
@@ -138,7 +138,7 @@ export class SocketPubSub
     }
   }
 
-  private receivePayload(codec: NotificationCodec, payload: string): void {
+  private receivePayload(codec: PgNotifyCodec, payload: string): void {
     try {
       for (const message of codec.decodePayload(payload)) this.emit('message', message);
     } catch (error) {

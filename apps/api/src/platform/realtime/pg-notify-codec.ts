@@ -9,7 +9,7 @@ const MAX_CHUNK_LENGTH = 7900;
  * `<senderId> <remainingChunkCount> <base64>`. Send a batch in one transaction: PostgreSQL then
  * delivers its payloads in order, with no other between them.
  */
-export class NotificationCodec {
+export class PgNotifyCodec {
   private readonly senderId = randomUUID();
   private readonly receivedChunks: string[] = [];
 
