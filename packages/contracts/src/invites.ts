@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { oneTimeCodeSchema } from './one-time-codes';
 import { unitSchema } from './units';
-import { emailSchema, roleSchema } from './users';
+import { emailSchema, isStaffRole, roleSchema } from './users';
 
 export const INVITE_LIFETIME_DAYS = 30;
 
@@ -37,7 +37,7 @@ export const createInviteSchema = z
     unitId: idSchema.nullish(),
     maxUses: z.int('Enter a number from 1 to 10').min(1).max(10).default(1),
   })
-  .refine((invite) => invite.role === 'manager' || invite.unitId, {
+  .refine((invite) => isStaffRole(invite.role) || invite.unitId, {
     path: ['unitId'],
     error: 'Choose the resident’s unit',
   });

@@ -11,6 +11,13 @@ export const ROLES = ['resident', 'manager'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
+const IS_STAFF_BY_ROLE: Record<Role, boolean> = { resident: false, manager: true };
+
+/** Staff work for the community, and so need no unit in it. */
+export function isStaffRole(role: Role): boolean {
+  return IS_STAFF_BY_ROLE[role];
+}
+
 export const MAX_EMAIL_LENGTH = 254;
 export const INVALID_EMAIL_MESSAGE = 'Enter a valid email address';
 

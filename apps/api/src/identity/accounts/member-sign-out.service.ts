@@ -1,3 +1,4 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import { createForbiddenError } from '#platform/errors/api-error';
@@ -48,7 +49,7 @@ export class MemberSignOutService {
   private async listManagedCommunityIds(userId: string): Promise<string[]> {
     const memberships = await this.memberships.listMemberships(userId);
     return memberships
-      .filter(({ role }) => role === 'manager')
+      .filter((membership) => hasPermission(membership, 'residents.manage'))
       .map(({ communityId }) => communityId);
   }
 }

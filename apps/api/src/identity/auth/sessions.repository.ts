@@ -1,99 +1,66 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
-import { locksAccount } from '../users/account-lock';
+import { buildCursorCondition } from '#platform/database/pagination';
 import { type SessionRow, sessions } from './auth.tables';
 
-const hasId = eq(sessions.id, sql.placeholder('sessionId'));
-const isOfUser = eq(sessions.userId, sql.placeholder('userId'));
-
-const sessionPageQuery = prepareQuery('session_page', (orm) =>
-  orm
+export function selectSessionPage(
+  { orm }: Executor,
+  { userId, idleCutoff }: { userId: string; idleCutoff: Date },
+  { cursor, limit }: PageQuery,
+): Promise<SessionRow[]> {
+  return orm
     .select()
     .from(sessions)
     .where(
       and(
-        isOfUser,
-        gt(sessions.lastUsedAt, sql.placeholder('idleCutoff')),
-        isBeforeCursor(sessions.createdAt, sessions.id),
+        eq(sessions.userId, userId),
+        gt(sessions.lastUsedAt, idleCutoff),
+        buildCursorCondition(cursor, sessions.createdAt, sessions.id),
       ),
     )
     .orderBy(desc(sessions.createdAt), desc(sessions.id))
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectSessionPage(
-  executor: Executor,
-  filter: { userId: string; idleCutoff: Date },
-  query: PageQuery,
-): Promise<SessionRow[]> {
-  return sessionPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
+    .limit(limit + 1);
 }
 
-const sessionIdsQuery = prepareQuery('user_session_ids', (orm) =>
-  orm.select({ id: sessions.id }).from(sessions).where(isOfUser),
-);
-
-export async function selectSessionIds(executor: Executor, userId: string): Promise<string[]> {
-  const rows = await sessionIdsQuery(executor).execute({ userId });
+export async function selectSessionIds({ orm }: Executor, userId: string): Promise<string[]> {
+  const rows = await orm
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, userId));
   return rows.map((row) => row.id);
 }
 
-const insertSessionQuery = prepareQuery('insert_session', (orm) =>
-  orm.insert(sessions).values(createRowPlaceholders(sessions)),
-);
-
-export async function insertSession(executor: Executor, row: SessionRow): Promise<void> {
-  await insertSessionQuery(executor).execute(row);
+export async function insertSession({ orm }: Executor, row: SessionRow): Promise<void> {
+  await orm.insert(sessions).values(row);
 }
 
-const updateLastUsedQuery = prepareQuery('update_session_last_used', (orm) =>
-  orm
-    .update(sessions)
-    .set({ lastUsedAt: createValuePlaceholder('now') })
-    .where(hasId),
-);
-
 export async function updateLastUsedAt(
-  executor: Executor,
+  { orm }: Executor,
   sessionId: string,
   now: Date,
 ): Promise<void> {
-  await updateLastUsedQuery(executor).execute({ sessionId, now });
+  await orm.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, sessionId));
 }
-
-// An account's deletion locks its calls before its sessions, and a sign-out does the opposite.
-// locksAccount keeps the two from overlapping.
-const deleteSessionsQuery = prepareQueryVariants(
-  'delete_sessions',
-  { byId: hasId },
-  (orm, condition) =>
-    orm
-      .delete(sessions)
-      .where(and(locksAccount, isOfUser, condition))
-      .returning({ id: sessions.id }),
-);
 
 /** Returns whether the user had such a session. */
 export async function deleteSession(
-  executor: Executor,
+  { orm }: Executor,
   userId: string,
   sessionId: string,
 ): Promise<boolean> {
-  const rows = await deleteSessionsQuery(executor, 'byId').execute({ userId, sessionId });
-  return rows.length === 1;
+  const { rowCount } = await orm
+    .delete(sessions)
+    .where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)));
+  return rowCount === 1;
 }
 
 /** Returns the ids of the deleted sessions. */
-export async function deleteUserSessions(executor: Executor, userId: string): Promise<string[]> {
-  const rows = await deleteSessionsQuery(executor).execute({ userId });
+export async function deleteUserSessions({ orm }: Executor, userId: string): Promise<string[]> {
+  const rows = await orm
+    .delete(sessions)
+    .where(eq(sessions.userId, userId))
+    .returning({ id: sessions.id });
   return rows.map((row) => row.id);
 }
 

@@ -7,11 +7,16 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
+import {
+  createNotFoundError,
+  createUnauthenticatedError,
+  isUnauthenticatedError,
+} from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { createToken, hashToken } from '#platform/secrets/tokens';
+import { lockAccount } from '../locks';
 import { UsersService } from '../users/users.service';
 import { selectSessionMemberships } from './session-memberships.repository';
 import * as repository from './sessions.repository';
@@ -116,12 +121,19 @@ export class SessionsService implements OnModuleInit {
   }
 
   /** Returns whether the user had such a session. */
-  private deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
-    return this.database.runTransaction(async (transaction) => {
-      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
-      if (wasDeleted) await this.publishRevocation(transaction, { userId, sessionId });
-      return wasDeleted;
-    });
+  private async deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
+    try {
+      return await this.database.runTransaction(async (transaction) => {
+        await lockAccount(transaction, userId);
+        const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
+        if (wasDeleted) await this.publishRevocation(transaction, { userId, sessionId });
+        return wasDeleted;
+      });
+    } catch (error) {
+      // The account was deleted meanwhile. The caller may be a manager, whom a 401 would sign out.
+      if (isUnauthenticatedError(error)) return false;
+      throw error;
+    }
   }
 
   private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {

@@ -1,29 +1,26 @@
-import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import type { DeletedAccount } from '../users/users.service';
 import { signInCodes } from './auth.tables';
 import { MAX_ATTEMPTS_PER_CODE } from './sign-in-limits';
 
-const upsertCodeQuery = prepareQuery('upsert_sign_in_code', (orm) => {
-  const placeholders = createRowPlaceholders(signInCodes);
-  return orm
-    .insert(signInCodes)
-    .values(placeholders)
-    .onConflictDoUpdate({ target: signInCodes.identifier, set: placeholders });
-});
-
 export async function upsertCode(
-  executor: Executor,
+  { orm }: Executor,
   row: typeof signInCodes.$inferSelect,
 ): Promise<void> {
-  await upsertCodeQuery(executor).execute(row);
+  await orm
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.identifier, set: row });
 }
 
-const consumeCodeQuery = prepareQuery('consume_sign_in_code', (orm) => {
-  const isCorrect = sql<boolean>`${signInCodes.codeHash} = ${sql.placeholder('codeHash')}`;
-  return orm
+/** Returns whether the code is valid. A wrong code uses one attempt, and the right one uses all. */
+export async function consumeCode(
+  { orm }: Executor,
+  { identifier, codeHash, now }: { identifier: string; codeHash: string; now: Date },
+): Promise<boolean> {
+  const isCorrect = sql<boolean>`${signInCodes.codeHash} = ${codeHash}`;
+  const [row] = await orm
     .update(signInCodes)
     .set({
       attemptCount: sql`case when ${isCorrect} then ${MAX_ATTEMPTS_PER_CODE}
@@ -31,39 +28,21 @@ const consumeCodeQuery = prepareQuery('consume_sign_in_code', (orm) => {
     })
     .where(
       and(
-        eq(signInCodes.identifier, sql.placeholder('identifier')),
+        eq(signInCodes.identifier, identifier),
         lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
-        gt(signInCodes.expiresAt, sql.placeholder('now')),
+        gt(signInCodes.expiresAt, now),
       ),
     )
     .returning({ isCorrect });
-});
-
-/** Returns whether the code is valid. A wrong code uses one attempt, and the right one uses all. */
-export async function consumeCode(
-  executor: Executor,
-  attempt: { identifier: string; codeHash: string; now: Date },
-): Promise<boolean> {
-  const [row] = await consumeCodeQuery(executor).execute(attempt);
   return row?.isCorrect ?? false;
 }
 
-const deleteAccountCodesQuery = prepareQuery('delete_account_sign_in_codes', (orm) =>
-  orm
-    .delete(signInCodes)
-    .where(
-      or(
-        eq(signInCodes.identifier, sql.placeholder('email')),
-        eq(signInCodes.identifier, sql.placeholder('phone')),
-      ),
-    ),
-);
-
 export async function deleteAccountCodes(
-  executor: Executor,
-  account: DeletedAccount,
+  { orm }: Executor,
+  { email, phone }: DeletedAccount,
 ): Promise<void> {
-  await deleteAccountCodesQuery(executor).execute(account);
+  const identifiers = [email, phone].filter((identifier) => identifier !== null);
+  await orm.delete(signInCodes).where(inArray(signInCodes.identifier, identifiers));
 }
 
 export async function deleteExpiredCodes({ orm }: Executor, now: Date): Promise<void> {

@@ -3,21 +3,13 @@ import type {
   CommunityDetails,
   UpdateCommunityInput,
 } from '@foyer/contracts/communities';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
 import { communities } from './communities.tables';
 
-const communityQuery = prepareQuery('community', (orm) =>
-  orm
-    .select()
-    .from(communities)
-    .where(eq(communities.id, sql.placeholder('communityId'))),
-);
-
-export async function selectCommunity(executor: Executor, communityId: string): Promise<Community> {
-  return getOnlyRow(await communityQuery(executor).execute({ communityId }));
+export async function selectCommunity({ orm }: Executor, communityId: string): Promise<Community> {
+  return getOnlyRow(await orm.select().from(communities).where(eq(communities.id, communityId)));
 }
 
 export async function insertCommunity(
@@ -27,19 +19,12 @@ export async function insertCommunity(
   return getOnlyRow(await orm.insert(communities).values(details).returning());
 }
 
-const updateCommunityQuery = preparePartialUpdate('update_community', (orm, placeholders) =>
-  orm
-    .update(communities)
-    .set(placeholders)
-    .where(eq(communities.id, sql.placeholder('communityId')))
-    .returning(),
-);
-
 export async function updateCommunity(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   changes: UpdateCommunityInput,
 ): Promise<Community> {
-  const parameters = { ...changes, communityId };
-  return getOnlyRow(await updateCommunityQuery(executor, changes).execute(parameters));
+  return getOnlyRow(
+    await orm.update(communities).set(changes).where(eq(communities.id, communityId)).returning(),
+  );
 }

@@ -1,5 +1,5 @@
 import { foldAccents } from '@foyer/contracts/text-folding';
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 import { isCommunityMember, memberships } from './memberships.tables';
@@ -11,29 +11,41 @@ const DIALING_PREFIX_PATTERN = /^[\s(]*0+/;
 /** Such a word is not compared with people: unit 212 would match every number of that area code. */
 const UNIT_NUMBER_PATTERN = /^\d{1,3}$/;
 
-/** LIKE patterns for the placeholders of this file's conditions. */
-type SearchParameters = {
-  wordPatterns: string[];
-  unitNumberPatterns: string[];
-  longestPattern: string;
-};
-
-function buildPatternArray(name: keyof SearchParameters): SQL {
-  return sql`array(select lower(unnest(${sql.placeholder(name)}::text[])))`;
+/** Lowercase LIKE patterns, as SQL expressions. */
+export interface SearchPatterns {
+  wordPatterns: SQL[];
+  unitNumberPatterns: SQL[];
+  longestPattern: SQL;
 }
 
-export const longestPattern = sql`(select lower(${sql.placeholder('longestPattern')}))`;
+function matchesAllPatterns(text: SQLWrapper, patterns: SQL[]): SQL {
+  return sql`${text} like all(array[${sql.join(patterns, sql`, `)}]::text[])`;
+}
 
-// Reads only indexes, and spares most units the lookup of their residents.
-export const memberUnitIds = sql`
-  select ${memberships.unitId} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
-  where ${isCommunityMember(sql.placeholder('communityId'))} and ${users.searchText} like ${longestPattern}`;
+/** Selects the units in which a member matches `longestPattern`. It reads only indexes. */
+export function buildMemberUnitIdQuery(
+  communityId: string,
+  { longestPattern }: SearchPatterns,
+): SQL {
+  return sql`
+    select ${memberships.unitId} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
+    where ${isCommunityMember(communityId)} and ${users.searchText} like ${longestPattern}`;
+}
 
-/** True if every word occurs in the enclosing query's `units` row or in `residentText`. */
-export function buildSearchCondition(residentText: SQL, candidateUnitIds = memberUnitIds): SQL {
-  return sql`${units.searchText} like all(${buildPatternArray('unitNumberPatterns')})
+/**
+ * True if every word occurs in the enclosing query's `units` row or in `residentText`.
+ * `candidateUnitIds` selects the units in which a resident matches `longestPattern`, which spares
+ * the other units the evaluation of `residentText`.
+ */
+export function buildSearchCondition(
+  { wordPatterns, unitNumberPatterns, longestPattern }: SearchPatterns,
+  residentText: SQLWrapper,
+  candidateUnitIds: SQL,
+): SQL {
+  const householdText = sql`concat_ws(' ', ${units.searchText}, ${residentText})`;
+  return sql`${matchesAllPatterns(units.searchText, unitNumberPatterns)}
     and (${units.searchText} like ${longestPattern} or ${units.id} in (${candidateUnitIds}))
-    and concat_ws(' ', ${units.searchText}, ${residentText}) like all(${buildPatternArray('wordPatterns')})`;
+    and ${matchesAllPatterns(householdText, wordPatterns)}`;
 }
 
 function resemblesPhoneNumber(search: string): boolean {
@@ -49,15 +61,16 @@ function splitSearchWords(search: string): string[] {
     .filter(Boolean);
 }
 
-function toLikePattern(word: string): string {
-  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+function toLikePattern(word: string): SQL {
+  const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+  return sql`lower(${pattern})`;
 }
 
 /**
  * Accepts "Apt. #204", "lucia" for "Lucía", and a phone number in national or international form.
  * Returns undefined if `search` has no word.
  */
-export function parseSearch(search: string): SearchParameters | undefined {
+export function parseSearch(search: string): SearchPatterns | undefined {
   // Digit groups stay separate words, because "1200 304" may also be a building and a unit.
   const isPhoneNumber = resemblesPhoneNumber(search);
   const words = splitSearchWords(

@@ -1,5 +1,6 @@
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
-import type { Role } from '@foyer/contracts/users';
+import { hasPermission } from '@foyer/contracts/permissions';
+import { isStaffRole, type Role } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
@@ -7,26 +8,28 @@ import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { selectCommunity } from '../communities/communities.repository';
 import { lockCommunity, lockMembership } from '../locks';
 import { UnitsService } from '../units/units.service';
 import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
+import { getBroaderRole } from './role-precedence';
 
-/** A grant can make a resident a manager or give a manager a unit. It never takes anything away. */
+/** A grant can add permissions or give a member a unit. It never takes anything away. */
 function mergeGrant(
-  existing: MembershipRow,
+  membership: MembershipRow,
   grant: MembershipGrant,
 ): Pick<MembershipRow, 'role' | 'unitId'> {
-  if (existing.unitId && grant.unitId && existing.unitId !== grant.unitId) {
+  if (membership.unitId && grant.unitId && membership.unitId !== grant.unitId) {
     throw createConflictError(
       'already_in_another_unit',
       'You already belong to another unit here. Ask your manager to move you out of it first.',
     );
   }
-  const role = existing.role === 'manager' ? 'manager' : grant.role;
-  const unitId = existing.unitId ?? grant.unitId;
-  if (role === existing.role && unitId === existing.unitId) {
+  const role = getBroaderRole(membership.role, grant.role);
+  const unitId = membership.unitId ?? grant.unitId;
+  if (role === membership.role && unitId === membership.unitId) {
     throw createConflictError('already_member', 'You already belong to this community');
   }
   return { role, unitId };
@@ -97,7 +100,7 @@ export class MembershipsService implements OnModuleInit {
       const membership = await this.lockForChange(transaction, manager, membershipId);
       if (membership.role === role) return;
       await this.assertNotLastManager(transaction, membership);
-      if (!membership.unitId) {
+      if (!isStaffRole(role) && !membership.unitId) {
         throw createConflictError(
           'unit_required',
           'This manager has no unit here, so they cannot stay as a resident. Remove them instead.',
@@ -117,12 +120,11 @@ export class MembershipsService implements OnModuleInit {
     });
   }
 
-  /** Ends the user's current memberships, and returns all that they ever had. */
-  async endUserMemberships(
-    transaction: Transaction,
-    userId: string,
-  ): Promise<Pick<MembershipRow, 'id' | 'communityId' | 'unitId'>[]> {
-    const history = await repository.lockUserCommunities(transaction, userId);
+  /** Returns every membership that the user ever had. The caller has locked the account. */
+  async endUserMemberships(transaction: Transaction, userId: string): Promise<MembershipRow[]> {
+    const history = await repository.selectMembershipHistory(transaction, userId);
+    // `history` is ordered by communityId, so concurrent callers lock in the same order.
+    for (const { communityId } of history) await lockCommunity(transaction, communityId);
     for (const { id: membershipId, communityId } of history) {
       const key = { communityId, membershipId };
       const membership = await repository.findCurrentMembership(transaction, key);
@@ -170,14 +172,17 @@ export class MembershipsService implements OnModuleInit {
 
   private async assertNotLastManager(
     transaction: Transaction,
-    { role, communityId }: MembershipRow,
+    membership: MembershipRow,
   ): Promise<void> {
-    if (role !== 'manager') return;
-    const { communityName, managerCount } = await repository.countManagers(
+    if (!hasPermission(membership, 'staff.manage')) return;
+    const { communityId } = membership;
+    const managerCount = await repository.countMembersWithPermission(
       transaction,
       communityId,
+      'staff.manage',
     );
     if (managerCount > 1) return;
+    const { name: communityName } = await selectCommunity(transaction, communityId);
     throw createConflictError(
       'last_manager',
       `${communityName} needs at least one manager. Add another manager first.`,

@@ -68,8 +68,6 @@ export type MembershipRow = typeof memberships.$inferSelect;
 
 export const isCurrentMembership = isNull(memberships.endedAt);
 
-export const isCurrentManager = sql`${memberships.role} = 'manager' and ${isCurrentMembership}`;
-
 export function isCommunityMember(communityId: string | SQLWrapper): SQL {
   return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;
 }

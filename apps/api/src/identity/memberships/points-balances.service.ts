@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Transaction } from '#platform/database/database';
 import { createConflictError } from '#platform/errors/api-error';
 import { lockMembership } from '../locks';
-import { updatePointsBalance } from './points-balances.repository';
+import { updateMembership } from './memberships.repository';
 
 /** Keeps pointsBalance + delta within PostgreSQL's integer type. */
 const MAX_POINTS_BALANCE = 1_000_000_000;
@@ -15,11 +15,12 @@ export class PointsBalancesService {
     membershipId: string,
     delta: number,
   ): Promise<void> {
-    const change = { membershipId, delta, maxBalance: MAX_POINTS_BALANCE };
-    if (await updatePointsBalance(transaction, change)) return;
-    await lockMembership(transaction, { membershipId });
-    throw delta < 0
-      ? createConflictError('insufficient_points', 'Not enough points')
-      : createConflictError('points_limit', 'This balance can’t hold any more points');
+    const membership = await lockMembership(transaction, { membershipId });
+    const pointsBalance = membership.pointsBalance + delta;
+    if (pointsBalance < 0) throw createConflictError('insufficient_points', 'Not enough points');
+    if (pointsBalance > MAX_POINTS_BALANCE) {
+      throw createConflictError('points_limit', 'This balance can’t hold any more points');
+    }
+    await updateMembership(transaction, membershipId, { pointsBalance });
   }
 }

@@ -1,96 +1,70 @@
 import type { Role, User } from '@foyer/contracts/users';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { isCurrentManager, memberships } from '../memberships/memberships.tables';
+import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
 import { isActiveAccount, users } from './users.tables';
 
-export type ProfileRow = Omit<User, 'createdAt'> & { createdAt: Date };
-
-const managesCommunity = sql`exists (
-  select from ${memberships} where ${memberships.userId} = ${users.id} and ${isCurrentManager})`;
+export type ProfileRow = Omit<User, 'role' | 'createdAt'> & { createdAt: Date };
 
 const PROFILE_COLUMNS = {
   id: users.id,
   email: users.email,
   phone: users.phone,
   displayName: users.displayName,
-  role: sql<Role>`case when ${managesCommunity} then 'manager' else 'resident' end`,
   createdAt: users.createdAt,
 };
 
-const matchesActiveUser = and(eq(users.id, sql.placeholder('userId')), isActiveAccount);
-
-const userQuery = prepareQuery('user', (orm) =>
-  orm.select(PROFILE_COLUMNS).from(users).where(matchesActiveUser),
-);
-
-export async function findUser(
-  executor: Executor,
-  userId: string,
-): Promise<ProfileRow | undefined> {
-  const [row] = await userQuery(executor).execute({ userId });
+export async function findUser({ orm }: Executor, userId: string): Promise<ProfileRow | undefined> {
+  const [row] = await orm
+    .select(PROFILE_COLUMNS)
+    .from(users)
+    .where(and(eq(users.id, userId), isActiveAccount));
   return row;
 }
 
-const identifierValue = createValuePlaceholder('value');
-const createdAt = createValuePlaceholder('now');
-// Unlike DO NOTHING, this update locks and returns the existing row.
-const NO_CHANGE = { createdAt: users.createdAt };
-
-const upsertQueryByChannel = {
-  email: prepareQuery('upsert_user_by_email', (orm) =>
-    orm
-      .insert(users)
-      .values({ email: identifierValue, createdAt })
-      .onConflictDoUpdate({ target: users.email, set: NO_CHANGE })
-      .returning(PROFILE_COLUMNS),
-  ),
-  phone: prepareQuery('upsert_user_by_phone', (orm) =>
-    orm
-      .insert(users)
-      .values({ phone: identifierValue, createdAt })
-      .onConflictDoUpdate({ target: users.phone, set: NO_CHANGE })
-      .returning(PROFILE_COLUMNS),
-  ),
-};
+/** Selects the roles of the user's current memberships, oldest first. */
+export async function selectRoles({ orm }: Executor, userId: string): Promise<Role[]> {
+  const rows = await orm
+    .select({ role: memberships.role })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), isCurrentMembership))
+    .orderBy(memberships.createdAt, memberships.id);
+  return rows.map((row) => row.role);
+}
 
 export async function upsertUser(
-  executor: Executor,
+  { orm }: Executor,
   { channel, value }: Identifier,
   now: Date,
 ): Promise<ProfileRow> {
-  return getOnlyRow(await upsertQueryByChannel[channel](executor).execute({ value, now }));
+  const rows = await orm
+    .insert(users)
+    .values({ [channel]: value, createdAt: now })
+    // The update changes nothing. Unlike DO NOTHING, it locks and returns the existing row.
+    .onConflictDoUpdate({ target: users[channel], set: { createdAt: users.createdAt } })
+    .returning(PROFILE_COLUMNS);
+  return getOnlyRow(rows);
 }
 
-const updateNameQuery = prepareQuery('update_display_name', (orm) =>
-  orm
-    .update(users)
-    .set({ displayName: createValuePlaceholder('displayName') })
-    .where(matchesActiveUser)
-    .returning(PROFILE_COLUMNS),
-);
-
 export async function updateDisplayName(
-  executor: Executor,
+  { orm }: Executor,
   userId: string,
   displayName: string,
 ): Promise<ProfileRow | undefined> {
-  const [row] = await updateNameQuery(executor).execute({ userId, displayName });
+  const [row] = await orm
+    .update(users)
+    .set({ displayName })
+    .where(and(eq(users.id, userId), isActiveAccount))
+    .returning(PROFILE_COLUMNS);
   return row;
 }
 
-const anonymizeQuery = prepareQuery('anonymize_user', (orm) =>
-  orm
+/** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */
+export async function anonymizeUser({ orm }: Transaction, userId: string): Promise<void> {
+  await orm
     .update(users)
     .set({ displayName: 'Deleted account', email: null, phone: null })
-    .where(matchesActiveUser),
-);
-
-/** The row stays, because logs and tickets refer to it. Nobody can sign in to it again. */
-export async function anonymizeUser(transaction: Transaction, userId: string): Promise<void> {
-  await anonymizeQuery(transaction).execute({ userId });
+    .where(eq(users.id, userId));
 }

@@ -1,9 +1,10 @@
-import type { UpdateUserInput, User } from '@foyer/contracts/users';
+import type { Role, UpdateUserInput, User } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createUnauthenticatedError } from '#platform/errors/api-error';
+import { getBroaderRole } from '../memberships/role-precedence';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 
@@ -15,10 +16,15 @@ export type DeletedAccount = Pick<User, 'displayName' | 'email' | 'phone'> & {
   unitIds: string[];
 };
 
+/** User.role grants nothing: permissions come only from a membership's role. */
+const ROLE_WITHOUT_MEMBERSHIP: Role = 'resident';
+
 /** `row` is undefined if the account was deleted during the request. */
-function toSignedInUser(row: repository.ProfileRow | undefined): User {
+async function loadUser(executor: Executor, row: repository.ProfileRow | undefined): Promise<User> {
   if (!row) throw createUnauthenticatedError();
-  return { ...row, createdAt: row.createdAt.toISOString() };
+  const roles = await repository.selectRoles(executor, row.id);
+  const role = roles.length > 0 ? roles.reduce(getBroaderRole) : ROLE_WITHOUT_MEMBERSHIP;
+  return { ...row, role, createdAt: row.createdAt.toISOString() };
 }
 
 @Injectable()
@@ -32,12 +38,13 @@ export class UsersService {
   ) {}
 
   async getUser(userId: string): Promise<User> {
-    return toSignedInUser(await repository.findUser(this.database, userId));
+    return loadUser(this.database, await repository.findUser(this.database, userId));
   }
 
   /** In a transaction, this also has the effect of lockAccount. */
   async getOrCreateUser(executor: Executor, identifier: Identifier): Promise<User> {
-    return toSignedInUser(await repository.upsertUser(executor, identifier, this.clock.getNow()));
+    const row = await repository.upsertUser(executor, identifier, this.clock.getNow());
+    return loadUser(executor, row);
   }
 
   /** The caller has locked the account and ended its memberships in `transaction`. */
@@ -47,6 +54,7 @@ export class UsersService {
   }
 
   async updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {
-    return toSignedInUser(await repository.updateDisplayName(this.database, userId, displayName));
+    const row = await repository.updateDisplayName(this.database, userId, displayName);
+    return loadUser(this.database, row);
   }
 }

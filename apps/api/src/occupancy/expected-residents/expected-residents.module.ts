@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { UsersModule } from '#identity/users/users.module';
 import { ExpectedResidentsController } from './expected-residents.controller';
@@ -7,7 +6,7 @@ import { ExpectedResidentsService } from './expected-residents.service';
 import { KnownResidentsService } from './known-residents.service';
 
 @Module({
-  imports: [MembershipsModule, UnitsModule, UsersModule],
+  imports: [UnitsModule, UsersModule],
   controllers: [ExpectedResidentsController],
   providers: [ExpectedResidentsService, KnownResidentsService],
   exports: [ExpectedResidentsService, KnownResidentsService],

@@ -1,112 +1,78 @@
-import { and, eq, notExists, sql } from 'drizzle-orm';
-import type { Executor } from '#platform/database/database';
-import { selectJsonRows } from '#platform/database/untyped-json-rows';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { and, eq } from 'drizzle-orm';
+import type { Executor, Transaction } from '#platform/database/database';
+import { runInBatches } from '#platform/database/run-in-batches';
 import {
   type ExpectedResidentRow,
   expectedResidents,
   hasNotJoined,
+  isExpectedInCommunity,
 } from './expected-residents.tables';
 import type { ContactDetails } from './resident-matching';
 
 export type ResidentKey = { communityId: string; residentId: string };
 
-const hasId = eq(expectedResidents.id, sql.placeholder('residentId'));
-
-/** Matches only a person who has not joined. */
-const matchesResidentKey = and(
-  hasId,
-  eq(expectedResidents.communityId, sql.placeholder('communityId')),
-  hasNotJoined,
-);
-
-const insertResidentsQuery = prepareQuery('insert_expected_residents', (orm) =>
-  orm.insert(expectedResidents).select(selectJsonRows(expectedResidents)),
-);
-
 export async function insertResidents(
-  executor: Executor,
+  { orm }: Transaction,
   rows: (typeof expectedResidents.$inferInsert)[],
 ): Promise<void> {
-  await insertResidentsQuery(executor).execute({ rows: JSON.stringify(rows) });
+  await runInBatches(rows, (batch) => orm.insert(expectedResidents).values(batch));
 }
 
-const residentQuery = prepareQuery('expected_resident', (orm) =>
-  orm.select().from(expectedResidents).where(matchesResidentKey),
-);
-
+/** Finds only a person who has not joined. */
 export async function findResident(
-  executor: Executor,
-  key: ResidentKey,
+  { orm }: Executor,
+  { communityId, residentId }: ResidentKey,
 ): Promise<ExpectedResidentRow | undefined> {
-  const [row] = await residentQuery(executor).execute(key);
-  return row;
-}
-
-const unitResidentsQuery = prepareQuery('unit_expected_residents', (orm) =>
-  orm
+  const [row] = await orm
     .select()
     .from(expectedResidents)
-    .where(and(eq(expectedResidents.unitId, sql.placeholder('unitId')), hasNotJoined)),
-);
+    .where(and(eq(expectedResidents.id, residentId), isExpectedInCommunity(communityId)));
+  return row;
+}
 
 /** Selects only the people who have not joined. */
 export function selectUnitResidents(
-  executor: Executor,
+  { orm }: Executor,
   unitId: string,
 ): Promise<ExpectedResidentRow[]> {
-  return unitResidentsQuery(executor).execute({ unitId });
+  return orm
+    .select()
+    .from(expectedResidents)
+    .where(and(eq(expectedResidents.unitId, unitId), hasNotJoined));
 }
 
-const linkMembershipQuery = prepareQuery('link_expected_resident', (orm) => {
-  const membershipId = createValuePlaceholder('membershipId');
-  const linkedResidents = orm
-    .select({ id: expectedResidents.id })
-    .from(expectedResidents)
-    .where(eq(expectedResidents.membershipId, membershipId));
-  return orm
+export async function isMembershipLinked(
+  { orm }: Executor,
+  membershipId: string,
+): Promise<boolean> {
+  const linkCount = await orm.$count(
+    expectedResidents,
+    eq(expectedResidents.membershipId, membershipId),
+  );
+  return linkCount > 0;
+}
+
+export async function linkMembership(
+  { orm }: Executor,
+  { residentId, membershipId }: { residentId: string; membershipId: string },
+): Promise<void> {
+  await orm
     .update(expectedResidents)
     .set({ membershipId })
-    .where(and(hasId, notExists(linkedResidents)));
-});
-
-/** Returns false if the membership is already linked to another expected resident. */
-export async function linkMembership(
-  executor: Executor,
-  link: { residentId: string; membershipId: string },
-): Promise<boolean> {
-  const { rowCount } = await linkMembershipQuery(executor).execute(link);
-  return rowCount === 1;
+    .where(eq(expectedResidents.id, residentId));
 }
-
-const updateDetailsQuery = prepareQuery('update_expected_resident', (orm) =>
-  orm
-    .update(expectedResidents)
-    .set({
-      displayName: createValuePlaceholder('displayName'),
-      email: createValuePlaceholder('email'),
-      phone: createValuePlaceholder('phone'),
-    })
-    .where(hasId),
-);
 
 export async function updateContactDetails(
-  executor: Executor,
+  { orm }: Executor,
   residentId: string,
-  details: ContactDetails,
+  { displayName, email, phone }: ContactDetails,
 ): Promise<void> {
-  await updateDetailsQuery(executor).execute({ ...details, residentId });
+  await orm
+    .update(expectedResidents)
+    .set({ displayName, email, phone })
+    .where(eq(expectedResidents.id, residentId));
 }
 
-const deleteResidentQuery = prepareQuery('delete_expected_resident', (orm) =>
-  orm.delete(expectedResidents).where(matchesResidentKey).returning(),
-);
-
-export async function deleteResident(
-  executor: Executor,
-  key: ResidentKey,
-): Promise<ExpectedResidentRow | undefined> {
-  const [row] = await deleteResidentQuery(executor).execute(key);
-  return row;
+export async function deleteResident({ orm }: Executor, residentId: string): Promise<void> {
+  await orm.delete(expectedResidents).where(eq(expectedResidents.id, residentId));
 }

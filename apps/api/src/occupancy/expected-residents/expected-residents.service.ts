@@ -69,9 +69,9 @@ export class ExpectedResidentsService {
     person: ResidentIdentity,
   ): Promise<ListedResident> {
     const residents = await repository.selectUnitResidents(transaction, person.unitId);
-    const existing = residents.find((resident) => hasSameName(resident, person));
-    if (!existing) return this.insertUnlessListed(transaction, communityId, person);
-    const resident = { ...existing, email: person.email };
+    const listedResident = residents.find((resident) => hasSameName(resident, person));
+    if (!listedResident) return this.insertUnlessListed(transaction, communityId, person);
+    const resident = { ...listedResident, email: person.email };
     await repository.updateContactDetails(transaction, resident.id, resident);
     return resident;
   }
@@ -86,10 +86,10 @@ export class ExpectedResidentsService {
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      const previous = await this.getResident(transaction, key);
+      const previousResident = await this.getResident(transaction, key);
       await repository.updateContactDetails(transaction, residentId, details);
-      const resident = { ...previous, ...details };
-      if (resident.email !== previous.email)
+      const resident = { ...previousResident, ...details };
+      if (resident.email !== previousResident.email)
         await this.emailChanged.runHandlers(transaction, resident);
       return resident;
     });
@@ -100,8 +100,8 @@ export class ExpectedResidentsService {
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      const resident = await repository.deleteResident(transaction, key);
-      if (!resident) throw createNotFoundError('resident');
+      const resident = await this.getResident(transaction, key);
+      await repository.deleteResident(transaction, residentId);
       await this.residentRemoved.runHandlers(transaction, resident);
     });
   }
@@ -123,14 +123,13 @@ export class ExpectedResidentsService {
     user: ContactDetails,
     invitedResidentId: string | null,
   ): Promise<void> {
-    if (!unitId) return;
+    if (!unitId || (await repository.isMembershipLinked(transaction, membershipId))) return;
     const residents = await repository.selectUnitResidents(transaction, unitId);
     const resident =
       residents.find(({ id }) => id === invitedResidentId) ?? findSamePerson(user, residents);
     if (!resident) return;
-    const link = { residentId: resident.id, membershipId };
-    const isLinked = await repository.linkMembership(transaction, link);
-    if (isLinked) await this.residentJoined.runHandlers(transaction, resident);
+    await repository.linkMembership(transaction, { residentId: resident.id, membershipId });
+    await this.residentJoined.runHandlers(transaction, resident);
   }
 
   private async insertUnlessListed(

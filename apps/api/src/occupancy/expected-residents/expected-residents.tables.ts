@@ -1,4 +1,4 @@
-import { isNull, sql } from 'drizzle-orm';
+import { isNull, type SQL, sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
 import { memberships } from '#identity/memberships/memberships.tables';
@@ -40,9 +40,10 @@ export type ExpectedResidentRow = typeof expectedResidents.$inferSelect;
 
 export const hasNotJoined = isNull(expectedResidents.membershipId);
 
-/** A person who has not joined the community in the placeholder `communityId`. */
-export const isExpectedInCommunity = sql`${expectedResidents.communityId} = ${sql.placeholder('communityId')}
-  and ${hasNotJoined}`;
+/** Matches a person who is listed in the community and has not joined it. */
+export function isExpectedInCommunity(communityId: string): SQL {
+  return sql`${expectedResidents.communityId} = ${communityId} and ${hasNotJoined}`;
+}
 
 /** Keyed hashes by which an import still recognises a former resident whose account is deleted. */
 export const deletedResidentHashes = pgTable(

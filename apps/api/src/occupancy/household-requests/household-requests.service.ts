@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type {
   CreateHouseholdRequestInput,
@@ -24,6 +23,7 @@ import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { selectUnitMembers } from '../households/households.repository';
 import { InviteDeliveriesService } from '../invites/invite-deliveries.service';
 import type { DetailedRequestRow } from './household-requests.repository';
 import * as repository from './household-requests.repository';
@@ -50,12 +50,13 @@ export class HouseholdRequestsService {
   ) {}
 
   /** Leaves out people who have not joined, because they may belong to the previous household. */
-  getOwnHousehold(member: MemberPrincipal): Promise<OwnHousehold> {
-    return repository.selectOwnHousehold(this.database, {
-      unitId: requireUnitId(member),
+  async getOwnHousehold(member: MemberPrincipal): Promise<OwnHousehold> {
+    const members = await selectUnitMembers(this.database, [requireUnitId(member)]);
+    const requests = await repository.selectOwnRequests(this.database, {
       membershipId: member.membershipId,
       decidedAfter: subDays(this.clock.getNow(), INVITE_LIFETIME_DAYS),
     });
+    return { members: members.map(({ id, displayName }) => ({ id, displayName })), requests };
   }
 
   async listPendingRequests(
@@ -77,16 +78,18 @@ export class HouseholdRequestsService {
     member: MemberPrincipal,
     input: CreateHouseholdRequestInput,
   ): Promise<HouseholdRequest> {
-    const row = await this.createRequestRow(member, input);
-    const { id, communityId, membershipId } = row;
+    const { communityId, membershipId } = member;
+    await this.assertEmailNotInUnit(requireUnitId(member), input.email);
     await this.rateLimits.consumeAttempt(REQUESTS_PER_MEMBER, membershipId);
+    const values = { ...input, communityId, membershipId, createdAt: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      const insertion = await repository.insertRequest(transaction, row);
-      if (!insertion) {
+      await lockMembership(transaction, member);
+      const id = await repository.insertRequest(transaction, values);
+      if (!id) {
         const reason = 'You have already asked to add this person';
         throw createFieldError('email', reason, 'already_requested');
       }
-      if (!insertion.isCurrentMember) throw createNotFoundError('membership');
+      const row = await this.getRow(transaction, communityId, id);
       await this.notifications.notifyMembers(
         transaction,
         { communityId, role: 'manager' },
@@ -124,28 +127,12 @@ export class HouseholdRequestsService {
     });
   }
 
-  private async createRequestRow(
-    member: MemberPrincipal,
-    input: CreateHouseholdRequestInput,
-  ): Promise<DetailedRequestRow> {
-    const { communityId, membershipId, userId } = member;
-    const filter = { userId, unitId: requireUnitId(member), email: input.email };
-    const { isEmailInUnit, ...requester } = await repository.selectRequester(this.database, filter);
-    if (isEmailInUnit) {
+  private async assertEmailNotInUnit(unitId: string, email: string): Promise<void> {
+    const members = await selectUnitMembers(this.database, [unitId]);
+    if (members.some((member) => member.email === email)) {
       const reason = 'Someone in your household already uses this address';
       throw createFieldError('email', reason, 'already_member');
     }
-    return {
-      ...input,
-      ...requester,
-      id: randomUUID(),
-      communityId,
-      membershipId,
-      state: 'pending',
-      expectedResidentId: null,
-      createdAt: this.clock.getNow(),
-      decidedAt: null,
-    };
   }
 
   /** Returns the id of the expected resident. */

@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
+import { UnitsModule } from '#identity/units/units.module';
 import { HouseholdsController } from './households.controller';
 import { HouseholdsService } from './households.service';
 
-@Module({ controllers: [HouseholdsController], providers: [HouseholdsService] })
+@Module({
+  imports: [UnitsModule],
+  controllers: [HouseholdsController],
+  providers: [HouseholdsService],
+})
 export class HouseholdsModule {}

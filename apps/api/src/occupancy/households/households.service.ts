@@ -4,13 +4,21 @@ import type {
   HouseholdQuery,
   HouseholdSummary,
   Manager,
+  Member,
 } from '@foyer/contracts/households';
 import { Injectable } from '@nestjs/common';
+import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/errors/api-error';
+import { selectHouseholdUnitPage } from './household-units.repository';
 import * as repository from './households.repository';
+
+type ResidentSummary = HouseholdSummary['residents'][number] & { unitId: string | null };
+
+function toMember(row: repository.MemberRow): Member {
+  return { ...row, joinedAt: row.joinedAt.toISOString() };
+}
 
 /** Management's view of who belongs to a community. */
 @Injectable()
@@ -18,28 +26,59 @@ export class HouseholdsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly units: UnitsService,
   ) {}
 
   async listHouseholds(
     communityId: string,
     query: HouseholdQuery,
   ): Promise<Page<HouseholdSummary>> {
-    const scope = { communityId, now: this.clock.getNow() };
-    return createPage(await repository.selectHouseholdPage(this.database, scope, query), {
+    const units = await selectHouseholdUnitPage(this.database, communityId, query);
+    const unitIds = units.map(({ id }) => id);
+    const residents = await this.listResidentSummaries(communityId, unitIds);
+    return createPage(units, {
       limit: query.limit,
       getSortKey: (unit) => [unit.building, unit.label],
-      toItem: (unit) => unit,
+      toItem: (unit) => ({
+        ...unit,
+        residents: residents.filter(({ unitId }) => unitId === unit.id),
+      }),
     });
   }
 
   async getHousehold(communityId: string, unitId: string): Promise<Household> {
-    const filter = { communityId, unitId, now: this.clock.getNow() };
-    const household = await repository.findHousehold(this.database, filter);
-    if (!household) throw createNotFoundError('unit');
-    return household;
+    const unit = await this.units.getUnit(communityId, unitId);
+    const scope = { communityId, now: this.clock.getNow() };
+    const members = await repository.selectUnitMembers(this.database, [unitId]);
+    const moveOuts = await repository.selectMoveOuts(this.database, unitId);
+    return {
+      unit,
+      members: members.map(toMember),
+      expectedResidents: await repository.selectExpectedResidents(this.database, scope, [unitId]),
+      moveOuts: moveOuts.map((row) => ({ ...row, endedAt: row.endedAt.toISOString() })),
+    };
   }
 
-  listManagers(communityId: string): Promise<Manager[]> {
-    return repository.selectManagers(this.database, communityId);
+  async listManagers(communityId: string): Promise<Manager[]> {
+    const rows = await repository.selectManagers(this.database, communityId);
+    return rows.map((row) => ({ ...toMember(row), unit: row.unit }));
+  }
+
+  /** Lists members and then expected residents, each by name. */
+  private async listResidentSummaries(
+    communityId: string,
+    unitIds: string[],
+  ): Promise<ResidentSummary[]> {
+    const scope = { communityId, now: this.clock.getNow() };
+    const members = await repository.selectUnitMembers(this.database, unitIds);
+    const expectedResidents = await repository.selectExpectedResidents(
+      this.database,
+      scope,
+      unitIds,
+    );
+    const joinedResidents = members
+      .toSorted((first, second) => first.displayName.localeCompare(second.displayName))
+      .map((member): ResidentSummary => ({ ...member, status: 'joined' }));
+    return [...joinedResidents, ...expectedResidents];
   }
 }

@@ -46,7 +46,7 @@ export class InviteDeliveriesService {
     await this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      await revocations.revokeManagerInvitesByEmail(transaction, { communityId, email }, createdAt);
+      await revocations.revokeStaffInvitesByEmail(transaction, { communityId, email }, createdAt);
       await insertInvites(transaction, [
         { ...origin, role: 'manager', delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
       ]);

@@ -1,65 +1,53 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
-import { buildUnitNameField, type UnitName } from '#identity/units/units.repository';
-import type { Executor } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { invites, isUsableInvite } from './invites.tables';
+import type { UnitName } from '#identity/units/units.repository';
+import { units } from '#identity/units/units.tables';
+import type { Executor, Transaction } from '#platform/database/database';
+import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
 export interface UnsentInvite {
   id: string;
   email: string;
+  sendAttemptCount: number;
   communityName: string;
   unit: UnitName | null;
 }
 
-const claimUnsentQuery = prepareQuery('claim_unsent_invite', (orm) => {
-  const nextInviteId = orm
-    .select({ id: invites.id })
-    .from(invites)
-    .where(and(lte(invites.nextSendAt, sql.placeholder('now')), isUsableInvite))
-    .orderBy(invites.nextSendAt)
-    .limit(1)
-    .for('update', { skipLocked: true });
-  const sendAttemptCount = sql`${invites.sendAttemptCount} + 1`;
-  return orm
-    .update(invites)
-    .set({
-      codeHash: createValuePlaceholder('codeHash'),
-      sendAttemptCount,
-      nextSendAt: sql`case when ${sendAttemptCount} < ${sql.placeholder('maxAttempts')}
-        then ${sql.placeholder('retryAt')}::timestamptz end`,
-    })
-    .from(communities)
-    .where(and(eq(invites.id, nextInviteId), eq(communities.id, invites.communityId)))
-    .returning({
+/** Skips invites that another transaction has locked. */
+export async function lockNextUnsentInvite(
+  { orm }: Transaction,
+  now: Date,
+): Promise<UnsentInvite | undefined> {
+  const [invite] = await orm
+    .select({
       id: invites.id,
       email: sql<string>`${invites.email}`,
+      sendAttemptCount: invites.sendAttemptCount,
       communityName: communities.name,
-      unit: buildUnitNameField(invites.unitId),
-    });
-});
-
-/** Schedules the retry before the attempt, which also covers a process that dies during it. */
-export async function claimUnsentInvite(
-  executor: Executor,
-  attempt: { codeHash: string; now: Date; retryAt: Date; maxAttempts: number },
-): Promise<UnsentInvite | undefined> {
-  const [invite] = await claimUnsentQuery(executor).execute(attempt);
+      unit: { building: units.building, label: units.label },
+    })
+    .from(invites)
+    .innerJoin(communities, eq(communities.id, invites.communityId))
+    .leftJoin(units, eq(units.id, invites.unitId))
+    .where(and(lte(invites.nextSendAt, now), isUsableInvite(now)))
+    .orderBy(invites.nextSendAt)
+    .limit(1)
+    .for('update', { of: invites, skipLocked: true });
   return invite;
 }
 
-const markSentQuery = prepareQuery('mark_invite_sent', (orm) =>
-  orm
-    .update(invites)
-    .set({ sentAt: createValuePlaceholder('now'), nextSendAt: null })
-    .where(eq(invites.id, sql.placeholder('inviteId'))),
-);
+export async function saveSendAttempt(
+  { orm }: Transaction,
+  inviteId: string,
+  attempt: Pick<InviteRow, 'codeHash' | 'sendAttemptCount' | 'nextSendAt'>,
+): Promise<void> {
+  await orm.update(invites).set(attempt).where(eq(invites.id, inviteId));
+}
 
 export async function markInviteSent(
-  executor: Executor,
+  { orm }: Executor,
   inviteId: string,
   now: Date,
 ): Promise<void> {
-  await markSentQuery(executor).execute({ inviteId, now });
+  await orm.update(invites).set({ sentAt: now, nextSendAt: null }).where(eq(invites.id, inviteId));
 }

@@ -45,13 +45,7 @@ export class InviteOutboxService implements OnModuleInit {
   /** Each attempt gives the invite a new code, so no code is stored while it waits. */
   async sendNextInvite(): Promise<void> {
     const { inviteCode, codeHash } = this.invites.createCode();
-    const now = this.clock.getNow();
-    const invite = await repository.claimUnsentInvite(this.database, {
-      codeHash,
-      now,
-      retryAt: addMinutes(now, RETRY_DELAY_MINUTES),
-      maxAttempts: MAX_SEND_ATTEMPTS,
-    });
+    const invite = await this.startSendAttempt(codeHash);
     if (!invite) return;
     try {
       await this.mailer.sendMail(createInviteMail(invite, inviteCode, this.config.PUBLIC_URL));
@@ -60,5 +54,22 @@ export class InviteOutboxService implements OnModuleInit {
       this.logger.warn({ error, inviteId: invite.id }, 'Invite email was not sent');
     }
     await this.enqueueDelivery(this.database);
+  }
+
+  /** Schedules the retry before the attempt, which also covers a process that dies during it. */
+  private startSendAttempt(codeHash: string): Promise<repository.UnsentInvite | undefined> {
+    const now = this.clock.getNow();
+    return this.database.runTransaction(async (transaction) => {
+      const invite = await repository.lockNextUnsentInvite(transaction, now);
+      if (!invite) return undefined;
+      const sendAttemptCount = invite.sendAttemptCount + 1;
+      const isLastAttempt = sendAttemptCount >= MAX_SEND_ATTEMPTS;
+      await repository.saveSendAttempt(transaction, invite.id, {
+        codeHash,
+        sendAttemptCount,
+        nextSendAt: isLastAttempt ? null : addMinutes(now, RETRY_DELAY_MINUTES),
+      });
+      return invite;
+    });
   }
 }

@@ -1,111 +1,103 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { isStaffRole, ROLES } from '@foyer/contracts/users';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import { users } from '#identity/users/users.tables';
-import type { Executor } from '#platform/database/database';
-import { createValuePlaceholder, isAnyOf } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
+import type { Executor, Transaction } from '#platform/database/database';
+import { runInBatches } from '#platform/database/run-in-batches';
 import { invites, isUsableInvite } from './invites.tables';
 
-const REVOCATION = { revokedAt: createValuePlaceholder('now'), nextSendAt: null };
-
-const isInCommunity = eq(invites.communityId, sql.placeholder('communityId'));
-const isManagerInvite = sql`${invites.role} = 'manager'`;
-
-const revokeInviteQuery = prepareQuery('revoke_invite', (orm) =>
-  orm
-    .update(invites)
-    .set(REVOCATION)
-    .where(and(eq(invites.id, sql.placeholder('inviteId')), isInCommunity)),
-);
+const isStaffInvite = inArray(invites.role, ROLES.filter(isStaffRole));
 
 /** Returns whether the community has such an invite. */
 export async function revokeInvite(
-  executor: Executor,
-  key: { communityId: string; inviteId: string },
+  { orm }: Executor,
+  { communityId, inviteId }: { communityId: string; inviteId: string },
   now: Date,
 ): Promise<boolean> {
-  const { rowCount } = await revokeInviteQuery(executor).execute({ ...key, now });
+  const { rowCount } = await orm
+    .update(invites)
+    .set({ revokedAt: now, nextSendAt: null })
+    .where(and(eq(invites.id, inviteId), eq(invites.communityId, communityId)));
   return rowCount === 1;
 }
 
-const isCreatedByUser = eq(invites.createdByUserId, sql.placeholder('userId'));
-const isAddressedToUser = sql`${invites.email} = (
-  select ${users.email} from ${users} where ${users.id} = ${sql.placeholder('userId')})`;
-
-const revokeUsableQuery = prepareQueryVariants(
-  'revoke_usable_invites',
-  {
-    ofUnit: eq(invites.unitId, sql.placeholder('unitId')),
-    letters: sql`${isAnyOf(invites.unitId, 'unitIds')} and ${invites.delivery} = 'letter'`,
-    ofResidents: isAnyOf(invites.expectedResidentId, 'residentIds'),
-    toManagerEmail: sql`${isInCommunity} and ${isManagerInvite}
-      and ${invites.email} = ${sql.placeholder('email')}`,
-    ofFormerManager: sql`${isInCommunity} and (
-      ${isManagerInvite} and (${isCreatedByUser} or ${isAddressedToUser})
-      or ${isCreatedByUser} and ${invites.delivery} = 'code')`,
-  },
-  (orm, condition) => orm.update(invites).set(REVOCATION).where(and(condition, isUsableInvite)),
-);
-
-export async function revokeUnitInvites(
-  executor: Executor,
-  unitId: string,
+async function revokeUsableInvites(
+  { orm }: Executor,
+  condition: SQL | undefined,
   now: Date,
 ): Promise<void> {
-  await revokeUsableQuery(executor, 'ofUnit').execute({ unitId, now });
+  await orm
+    .update(invites)
+    .set({ revokedAt: now, nextSendAt: null })
+    .where(and(condition, isUsableInvite(now)));
+}
+
+export function revokeUnitInvites(executor: Executor, unitId: string, now: Date): Promise<void> {
+  return revokeUsableInvites(executor, eq(invites.unitId, unitId), now);
 }
 
 export async function revokeLetters(
-  executor: Executor,
+  transaction: Transaction,
   unitIds: string[],
   now: Date,
 ): Promise<void> {
-  await revokeUsableQuery(executor, 'letters').execute({ unitIds, now });
+  await runInBatches(unitIds, (batch) => {
+    const condition = and(inArray(invites.unitId, batch), eq(invites.delivery, 'letter'));
+    return revokeUsableInvites(transaction, condition, now);
+  });
 }
 
 export async function revokeResidentInvites(
-  executor: Executor,
+  transaction: Transaction,
   residentIds: string[],
   now: Date,
 ): Promise<void> {
-  await revokeUsableQuery(executor, 'ofResidents').execute({ residentIds, now });
+  await runInBatches(residentIds, (batch) =>
+    revokeUsableInvites(transaction, inArray(invites.expectedResidentId, batch), now),
+  );
 }
 
-export async function revokeManagerInvitesByEmail(
+export function revokeStaffInvitesByEmail(
   executor: Executor,
-  recipient: { communityId: string; email: string },
+  { communityId, email }: { communityId: string; email: string },
   now: Date,
 ): Promise<void> {
-  await revokeUsableQuery(executor, 'toManagerEmail').execute({ ...recipient, now });
+  const condition = and(
+    eq(invites.communityId, communityId),
+    isStaffInvite,
+    eq(invites.email, email),
+  );
+  return revokeUsableInvites(executor, condition, now);
 }
 
 /**
- * Revokes the codes that the user created, and the manager invites that they sent or received.
+ * Revokes the codes that the user created, and the staff invites that they sent or received.
  * Residents' emails and letters stay valid, because they are addressed to other people.
  */
-export async function revokeFormerManagerInvites(
+export function revokeFormerManagerInvites(
   executor: Executor,
-  member: { communityId: string; userId: string },
+  { communityId, userId }: { communityId: string; userId: string },
   now: Date,
 ): Promise<void> {
-  await revokeUsableQuery(executor, 'ofFormerManager').execute({ ...member, now });
+  const userEmail = executor.orm
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+  const isCreatedByUser = eq(invites.createdByUserId, userId);
+  const isKnownToUser = or(
+    and(isCreatedByUser, eq(invites.delivery, 'code')),
+    and(isStaffInvite, or(isCreatedByUser, eq(invites.email, userEmail))),
+  );
+  const condition = and(eq(invites.communityId, communityId), isKnownToUser);
+  return revokeUsableInvites(executor, condition, now);
 }
 
-const deleteAccountInvitesQuery = prepareQuery('delete_account_invites', (orm) =>
-  orm
-    .delete(invites)
-    .where(
-      and(
-        isAnyOf(invites.communityId, 'communityIds'),
-        eq(invites.email, sql.placeholder('email')),
-      ),
-    ),
-);
-
 export async function deleteAccountInvites(
-  executor: Executor,
-  account: DeletedAccount,
+  { orm }: Executor,
+  { communityIds, email }: DeletedAccount,
 ): Promise<void> {
-  await deleteAccountInvitesQuery(executor).execute(account);
+  if (!email) return;
+  await orm
+    .delete(invites)
+    .where(and(inArray(invites.communityId, communityIds), eq(invites.email, email)));
 }

@@ -8,9 +8,10 @@ import {
 } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
 import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
+import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
-import { lockAccount, lockMembership } from '#identity/locks';
+import { lockAccount, lockCommunity, lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { UnitsService } from '#identity/units/units.service';
@@ -18,6 +19,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';
@@ -89,6 +91,7 @@ export class InvitesService {
   }
 
   async createInvite(manager: MemberPrincipal, input: CreateInviteInput): Promise<CreatedInvite> {
+    if (isStaffRole(input.role)) requirePermission(manager, 'staff.manage');
     if (input.unitId) await this.units.getUnit(manager.communityId, input.unitId);
     const { inviteCode, codeHash } = this.createCode();
     const values = { ...this.createOrigin(manager), ...input, codeHash };
@@ -129,8 +132,11 @@ export class InvitesService {
     const codeHash = this.hashCode(inviteCode);
     return this.database.runTransaction(async (transaction) => {
       const user = await lockAccount(transaction, userId);
-      const invite = await repository.claimInvite(transaction, codeHash, this.clock.getNow());
+      const invite = await repository.findInviteByCode(transaction, codeHash);
       if (!invite) throw createInvalidCodeError();
+      await lockCommunity(transaction, invite.communityId);
+      const wasClaimed = await repository.claimInvite(transaction, codeHash, this.clock.getNow());
+      if (!wasClaimed) throw createInvalidCodeError();
       const { communityId, role, unitId, expectedResidentId } = invite;
       const grant = { userId, communityId, role, unitId };
       const membership = await this.memberships.grantMembership(transaction, grant);

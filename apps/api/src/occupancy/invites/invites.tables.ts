@@ -1,5 +1,5 @@
 import { INVITE_DELIVERIES } from '@foyer/contracts/invites';
-import { isNotNull, sql } from 'drizzle-orm';
+import { gt, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
 import { roleEnum } from '#identity/memberships/memberships.tables';
@@ -57,5 +57,6 @@ export const invites = pgTable(
 
 export type InviteRow = typeof invites.$inferSelect;
 
-/** Whether an invite can still be used at the placeholder `now`. */
-export const isUsableInvite = sql`${hasUsesLeft} and ${invites.expiresAt} > ${sql.placeholder('now')}`;
+export function isUsableInvite(now: Date): SQL {
+  return sql`${hasUsesLeft} and ${gt(invites.expiresAt, now)}`;
+}

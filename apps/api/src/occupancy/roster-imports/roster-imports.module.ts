@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { CommunitiesModule } from '#identity/communities/communities.module';
-import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { RosterImportsController } from './roster-imports.controller';
@@ -8,7 +7,7 @@ import { RosterImportsService } from './roster-imports.service';
 import { RosterParserService } from './roster-parser.service';
 
 @Module({
-  imports: [CommunitiesModule, ExpectedResidentsModule, MembershipsModule, UnitsModule],
+  imports: [CommunitiesModule, ExpectedResidentsModule, UnitsModule],
   controllers: [RosterImportsController],
   providers: [RosterImportsService, RosterParserService],
 })

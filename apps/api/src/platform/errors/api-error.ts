@@ -25,6 +25,10 @@ export function createUnauthenticatedError(reason = 'Sign in to continue'): ApiE
   return new ApiError(HttpStatus.UNAUTHORIZED, { code: UNAUTHENTICATED_CODE, reason });
 }
 
+export function isUnauthenticatedError(error: unknown): boolean {
+  return error instanceof ApiError && error.body.code === UNAUTHENTICATED_CODE;
+}
+
 export function createForbiddenError(code: string, reason: string): ApiError {
   return new ApiError(HttpStatus.FORBIDDEN, { code, reason });
 }

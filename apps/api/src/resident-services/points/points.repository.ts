@@ -1,8 +1,12 @@
 import { createTextSchema, idSchema, type PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, ResidentBalance } from '@foyer/contracts/points';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { buildSearchCondition, parseSearch } from '#identity/memberships/household-search';
+import {
+  buildMemberUnitIdQuery,
+  buildSearchCondition,
+  parseSearch,
+} from '#identity/memberships/household-search';
 import {
   isCommunityMember,
   isCurrentMembership,
@@ -11,16 +15,12 @@ import {
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { decodeCursor, getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
+import { buildCursorCondition, decodeCursor } from '#platform/database/pagination';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
 
 export type ResidentBalanceRow = ResidentBalance & { userId: string };
 
 const balanceSortKeySchema = z.tuple([createTextSchema(200), createTextSchema(200), idSchema]);
-const FIRST_BALANCE_SORT_KEY = ['', '', '00000000-0000-0000-0000-000000000000'] as const;
 
 const BALANCE_COLUMNS = {
   id: memberships.id,
@@ -31,120 +31,91 @@ const BALANCE_COLUMNS = {
   pointsBalance: memberships.pointsBalance,
 };
 
-const isOfMembership = eq(pointsEntries.membershipId, sql.placeholder('membershipId'));
-
-const insertEntryQuery = prepareQuery('insert_points_entry', (orm) =>
-  orm.insert(pointsEntries).values(createRowPlaceholders(pointsEntries)),
-);
-
-export async function insertEntry(transaction: Transaction, row: PointsEntryRow): Promise<void> {
-  await insertEntryQuery(transaction).execute(row);
+export async function insertEntry({ orm }: Transaction, row: PointsEntryRow): Promise<void> {
+  await orm.insert(pointsEntries).values(row);
 }
-
-const entryPageQuery = prepareQuery('points_entry_page', (orm) =>
-  orm
-    .select()
-    .from(pointsEntries)
-    .where(and(isOfMembership, isBeforeCursor(pointsEntries.at, pointsEntries.id)))
-    .orderBy(desc(pointsEntries.at), desc(pointsEntries.id))
-    .limit(sql.placeholder('rowLimit')),
-);
 
 export function selectEntryPage(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
-  query: PageQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<PointsEntryRow[]> {
-  return entryPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
-}
-
-const adjustmentQuery = prepareQuery('points_adjustment', (orm) =>
-  orm
+  return orm
     .select()
     .from(pointsEntries)
     .where(
       and(
-        isOfMembership,
-        eq(pointsEntries.reason, 'adjust'),
-        eq(pointsEntries.refId, sql.placeholder('requestId')),
+        eq(pointsEntries.membershipId, membershipId),
+        buildCursorCondition(cursor, pointsEntries.at, pointsEntries.id),
       ),
-    ),
-);
+    )
+    .orderBy(desc(pointsEntries.at), desc(pointsEntries.id))
+    .limit(limit + 1);
+}
 
 export async function findAdjustment(
-  executor: Executor,
-  request: { membershipId: string; requestId: string },
+  { orm }: Executor,
+  { membershipId, requestId }: { membershipId: string; requestId: string },
 ): Promise<PointsEntryRow | undefined> {
-  const [row] = await adjustmentQuery(executor).execute(request);
+  const [row] = await orm
+    .select()
+    .from(pointsEntries)
+    .where(
+      and(
+        eq(pointsEntries.membershipId, membershipId),
+        eq(pointsEntries.reason, 'adjust'),
+        eq(pointsEntries.refId, requestId),
+      ),
+    );
   return row;
 }
 
-const balancePageQuery = prepareQueryVariants(
-  'points_balance_page',
-  { search: buildSearchCondition(sql`${users.searchText}`) },
-  (orm, condition) => {
-    const building = sql.placeholder('cursorBuilding');
-    const label = sql.placeholder('cursorLabel');
-    const cursor = sql`lower(${building}), length(${label}), lower(${label}), ${sql.placeholder('cursorId')}`;
-    return orm
-      .select(BALANCE_COLUMNS)
-      .from(units)
-      .innerJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
-      .innerJoin(users, eq(users.id, memberships.userId))
-      .where(
-        and(
-          eq(units.communityId, sql.placeholder('communityId')),
-          sql`(${unitSortKey}, ${memberships.id}) > (${cursor})`,
-          condition,
-        ),
-      )
-      .orderBy(unitSortKey, memberships.id)
-      .limit(sql.placeholder('rowLimit'));
-  },
-);
+function buildBalanceCursorCondition(cursor: string | undefined): SQL | undefined {
+  if (!cursor) return undefined;
+  const [building, label, membershipId] = decodeCursor(cursor, balanceSortKeySchema);
+  return sql`(${unitSortKey}, ${memberships.id}) >
+    (lower(${building}), length(${label}), lower(${label}), ${membershipId})`;
+}
+
+function buildMemberSearchCondition(communityId: string, search: string): SQL | undefined {
+  const patterns = parseSearch(search);
+  if (!patterns) return undefined;
+  const candidateUnitIds = buildMemberUnitIdQuery(communityId, patterns);
+  return buildSearchCondition(patterns, users.searchText, candidateUnitIds);
+}
 
 /** Current residents in unit order. The cursor holds [building, unitLabel, id]. */
 export function selectBalancePage(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   { cursor, limit, search }: BalanceQuery,
 ): Promise<ResidentBalanceRow[]> {
-  const [cursorBuilding, cursorLabel, cursorId] = cursor
-    ? decodeCursor(cursor, balanceSortKeySchema)
-    : FIRST_BALANCE_SORT_KEY;
-  const searchParameters = parseSearch(search);
-  const pageQuery = searchParameters
-    ? balancePageQuery(executor, 'search')
-    : balancePageQuery(executor);
-  return pageQuery.execute({
-    communityId,
-    cursorBuilding,
-    cursorLabel,
-    cursorId,
-    rowLimit: limit + 1,
-    ...searchParameters,
-  });
+  return orm
+    .select(BALANCE_COLUMNS)
+    .from(units)
+    .innerJoin(memberships, and(eq(memberships.unitId, units.id), isCurrentMembership))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(units.communityId, communityId),
+        buildMemberSearchCondition(communityId, search),
+        buildBalanceCursorCondition(cursor),
+      ),
+    )
+    .orderBy(unitSortKey, memberships.id)
+    .limit(limit + 1);
 }
 
-const balanceQuery = prepareQuery('points_balance', (orm) =>
-  orm
+export async function findBalance(
+  { orm }: Executor,
+  communityId: string,
+  membershipId: string,
+): Promise<ResidentBalanceRow | undefined> {
+  const [row] = await orm
     .select(BALANCE_COLUMNS)
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(
-      and(
-        eq(memberships.id, sql.placeholder('membershipId')),
-        isCommunityMember(sql.placeholder('communityId')),
-      ),
-    ),
-);
-
-export async function findBalance(
-  executor: Executor,
-  communityId: string,
-  membershipId: string,
-): Promise<ResidentBalanceRow | undefined> {
-  const [row] = await balanceQuery(executor).execute({ communityId, membershipId });
+    .where(and(eq(memberships.id, membershipId), isCommunityMember(communityId)));
   return row;
 }

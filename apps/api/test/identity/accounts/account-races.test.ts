@@ -112,6 +112,16 @@ describe('a user whose deletion is committing', () => {
   });
 });
 
+it('keeps a manager signed in who signs out a member whose deletion is committing', async () => {
+  const ana = await createResident(community);
+
+  const response = await sendDuringDeletion(ana, () =>
+    manager.delete(`${path}/memberships/${ana.membershipId}/sessions`),
+  );
+
+  expect(response.status).toBe(204);
+});
+
 describe('a deletion that has ended the memberships but erased nothing yet', () => {
   async function sendBeforeErasure(user, sendRequest) {
     const users = api.app.get(UsersService);

@@ -165,16 +165,19 @@ describe('an expected resident', async () => {
   it('is out of reach of another community’s manager', async () => {
     const unit = await createUnit(community);
     const { id } = await addResident(community, unit);
-    const other = await createTestCommunity(api);
+    const otherCommunity = await createTestCommunity(api);
     const input = { displayName: 'Eve' };
 
     const responses = await Promise.all([
-      other.manager.get(`${other.path}/households/${unit.id}`),
-      other.manager.post(`${other.path}/units/${unit.id}/expected-residents`, input),
-      other.manager.post(`${other.path}/invite-letters`, { unitId: unit.id }),
-      other.manager.put(`${other.path}/expected-residents/${id}`, input),
-      other.manager.post(`${other.path}/expected-residents/${id}/invite`),
-      other.manager.delete(`${other.path}/expected-residents/${id}`),
+      otherCommunity.manager.get(`${otherCommunity.path}/households/${unit.id}`),
+      otherCommunity.manager.post(
+        `${otherCommunity.path}/units/${unit.id}/expected-residents`,
+        input,
+      ),
+      otherCommunity.manager.post(`${otherCommunity.path}/invite-letters`, { unitId: unit.id }),
+      otherCommunity.manager.put(`${otherCommunity.path}/expected-residents/${id}`, input),
+      otherCommunity.manager.post(`${otherCommunity.path}/expected-residents/${id}/invite`),
+      otherCommunity.manager.delete(`${otherCommunity.path}/expected-residents/${id}`),
     ]);
 
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404]);

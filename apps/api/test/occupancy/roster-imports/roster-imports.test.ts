@@ -73,12 +73,12 @@ describe('a preview', () => {
   it('refuses a workbook that exhausts the heap, and still reads the next file', async () => {
     const workbook = await createWorkbookFromXml('<row r="1"><c r="ZZZZZZ1"><v>1</v></c></row>');
 
-    const refusal = await community.manager
+    const denial = await community.manager
       .post(`${community.path}/roster-imports/preview`)
       .attach('file', workbook, 'roster.xlsx');
     const nextResponse = await previewRoster(LINES);
 
-    expect([refusal.status, nextResponse.status]).toEqual([413, 200]);
+    expect([denial.status, nextResponse.status]).toEqual([413, 200]);
   });
 
   it('gives the reason that a file is unreadable', async () => {
@@ -128,6 +128,16 @@ describe('an import', () => {
     await Promise.all([1, 2, 3].map(() => importRoster(lines).expect(201)));
 
     expect(await listStoredResidents()).toHaveLength(500);
+  });
+
+  it('stores 20,000 residents, who exceed the parameter limit of one statement', async () => {
+    const rows = Array.from({ length: 2000 }, (_, unitIndex) =>
+      [...'ABCDEFGHIJ'].map((initial) => `${unitIndex + 1},Ada ${initial}obi`),
+    ).flat();
+
+    await importRoster(['Unit,Name', ...rows]).expect(201);
+
+    expect(await listStoredResidents()).toHaveLength(20_000);
   });
 
   it('stores no unit if the residents cannot be stored', async () => {
