@@ -1,4 +1,3 @@
-import './src/polyfills';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { createNativeAdapters } from './src/adapters/native-adapters';

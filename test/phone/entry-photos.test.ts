@@ -1,4 +1,5 @@
 import { connectKiosk, createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
+import { formatLocalTime } from '@foyer/contracts/local-time';
 import { selectDateTime } from '@foyer/mobile/test/support/date-time-picker';
 import { pressButton, pressControl } from '@foyer/mobile/test/support/interactions';
 import { openRoute } from '@foyer/mobile/test/support/launch-app';
@@ -6,6 +7,7 @@ import { screen } from '@testing-library/react-native';
 import { renderPhone } from './render-phone';
 import { backend } from './support/shared-backend';
 
+const TIME_ZONE = 'America/Los_Angeles';
 const HOUR_MS = 3_600_000;
 const VISIT_AGE_HOURS_BY_UNIT = { 101: 1, 102: 30, 103: 90, 104: 100 };
 
@@ -14,7 +16,7 @@ function getHoursAgo(hours) {
 }
 
 async function createCommunityWithVisits() {
-  const community = await backend.createCommunity();
+  const community = await backend.createCommunity({ timezone: TIME_ZONE });
   const kiosk = await createPairedKiosk(community.manager, await community.createDoor());
   const socket = await connectKiosk(kiosk);
   for (const [label, ageHours] of Object.entries(VISIT_AGE_HOURS_BY_UNIT)) {
@@ -37,8 +39,8 @@ async function openEntryPhotosAsManager() {
 
 async function chooseRange(from, to) {
   await pressControl('radio', 'Choose dates');
-  selectDateTime('From', from);
-  selectDateTime('To', to);
+  selectDateTime('From', formatLocalTime(from, TIME_ZONE));
+  selectDateTime('To', formatLocalTime(to, TIME_ZONE));
 }
 
 it('acceptance 7: a resident’s app does not open Entry photos', async () => {

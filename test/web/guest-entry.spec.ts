@@ -8,8 +8,8 @@ import { test } from './support/fixtures';
 const MINUTE_MS = 60 * 1000;
 
 /** A key to two online doors: Gate, which has a kiosk, and Lobby. */
-async function createGuestKey(backend, input) {
-  const community = await backend.createCommunity();
+async function createGuestKey(backend, input, communityInput = {}) {
+  const community = await backend.createCommunity(communityInput);
   const resident = await community.createResident();
   const gate = await community.createOnlineDoor({ name: 'Gate' });
   const lobby = await community.createOnlineDoor({ name: 'Lobby' });
@@ -89,4 +89,19 @@ test('a weekly key says when it next works, and offers its doors then', async ({
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Open Gate' })).toBeVisible();
+});
+
+test('a weekly key in Vancouver shows UTC-7 times in January 2027', async ({ backend, page }) => {
+  await backend.setTime('2027-01-12T15:30:00Z');
+  const input = {
+    startsAt: '2027-01-12T15:00:00Z',
+    endsAt: '2027-01-12T20:00:00Z',
+    weeklyHours: { weekdays: ['tue'], startTime: '09:00', endTime: '11:00' },
+  };
+  const { key } = await createGuestKey(backend, input, { timezone: 'America/Vancouver' });
+
+  await page.goto(key.url);
+
+  await expect(page.getByRole('status')).toContainText('Today at 9:00 AM');
+  await expect(page.getByText('Today, 8:00 AM – 1:00 PM')).toBeVisible();
 });

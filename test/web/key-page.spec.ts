@@ -15,7 +15,7 @@ const TOMORROW_WINDOW = {
 
 test.use({ viewport: { width: 360, height: 640 } });
 
-/** Runs in the page. Playwright's own clock breaks subclasses of Date, such as TZDate. */
+/** Runs in the page. Playwright's own clock breaks subclasses of Date, such as UTCDateMini. */
 function setDeviceTime(timeMs) {
   globalThis.Date = new Proxy(Date, {
     construct: (target, dateArguments, newTarget) =>

@@ -1,20 +1,14 @@
-import { formatDate, toZonedDate } from '@foyer/contracts/time-format';
-import { endOfDay } from 'date-fns/endOfDay';
+import { formatDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { startOfDay } from 'date-fns/startOfDay';
 
-/** `formatDate` for a sorted list. It converts time zones, which is slow, only once per day. */
+/** `formatDate` for a long list. It formats each day only once. */
 export function createDayFormatter(timeZone: string): (instant: string) => string {
-  let day: { startMs: number; endMs: number; text: string } | undefined;
+  const textsByDay = new Map<number, string>();
   return (instant) => {
-    const instantMs = Date.parse(instant);
-    if (!day || instantMs < day.startMs || instantMs > day.endMs) {
-      const date = toZonedDate(instant, timeZone);
-      day = {
-        startMs: startOfDay(date).getTime(),
-        endMs: endOfDay(date).getTime(),
-        text: formatDate(instant, timeZone),
-      };
-    }
-    return day.text;
+    const dayMs = startOfDay(toWallClock(instant, timeZone)).getTime();
+    const text = textsByDay.get(dayMs) ?? formatDate(instant, timeZone);
+    textsByDay.set(dayMs, text);
+    return text;
   };
 }

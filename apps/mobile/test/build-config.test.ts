@@ -1,4 +1,3 @@
-import { formatTime } from '@foyer/contracts/time-format';
 import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import createAppConfig from '../app.config';
 
@@ -39,29 +38,4 @@ describe('app config', () => {
     expect(splashScreen.backgroundColor).toBe(COLOR_SCHEMES.light.background);
     expect(splashScreen.dark.backgroundColor).toBe(COLOR_SCHEMES.dark.background);
   });
-});
-
-describe('Intl polyfill', () => {
-  beforeAll(() => {
-    for (const name of [
-      'DateTimeFormat',
-      'Locale',
-      'PluralRules',
-      'ListFormat',
-      'supportedValuesOf',
-    ])
-      delete Intl[name];
-    require('../src/polyfills');
-  });
-
-  it.each([
-    ['2027-01-15T20:00:00Z', 'America/Los_Angeles', '12:00 PM'],
-    ['2027-07-15T20:00:00Z', 'America/Los_Angeles', '1:00 PM'],
-    ['2027-07-15T20:00:00Z', 'Asia/Calcutta', '1:30 AM'],
-  ])(
-    'formats %s in %s without the Intl APIs that Hermes lacks',
-    (instant, timeZone, expectedTime) => {
-      expect(formatTime(instant, timeZone)).toBe(expectedTime);
-    },
-  );
 });

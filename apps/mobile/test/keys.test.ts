@@ -4,7 +4,7 @@ import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 import { getPresetWindow } from '../src/features/keys/key-presets';
 import { selectDateTime } from './support/date-time-picker';
-import { COMMUNITY_ID, createDoor } from './support/factories';
+import { COMMUNITY_ID, createCommunity, createDoor, createMembership } from './support/factories';
 import { createPage, createRefusal } from './support/fake-api';
 import {
   advanceTime,
@@ -26,7 +26,7 @@ const DOORS = [createDoor(), createDoor({ name: 'Garage' })];
 
 jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
-function renderWithKey(path, overrides = {}) {
+function renderWithKey(path, overrides = {}, community = createCommunity()) {
   const key = {
     id: KEY_ID,
     communityId: COMMUNITY_ID,
@@ -43,6 +43,7 @@ function renderWithKey(path, overrides = {}) {
   };
   return renderApp({
     path,
+    memberships: [createMembership({ community })],
     doors: DOORS,
     replies: {
       [`GET ${KEYS_PATH}`]: createPage([key]),
@@ -119,7 +120,7 @@ describe('New key', () => {
     const { api } = await renderWithKey('/new-key');
     await enterText('Who is it for?', ' Jordan ');
     await pressControl('checkbox', 'Garage');
-    selectDateTime('Starts', '2100-06-04T10:00:00-07:00');
+    selectDateTime('Starts', '2100-06-04T10:00');
     await toggleSwitch('Single use');
 
     await pressButton('Create and share');
@@ -167,7 +168,7 @@ describe('New key', () => {
     await enterText('Who is it for?', 'Jordan');
     await toggleSwitch('Weekly hours');
     await pressControl('checkbox', 'Tue');
-    selectDateTime('Until', '2001-01-01T14:00:00Z');
+    selectDateTime('Until', '2001-01-01T14:00');
 
     await pressButton('Create and share');
 
@@ -189,7 +190,7 @@ describe('New key', () => {
   it('refuses a window of more than 30 days', async () => {
     await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
-    selectDateTime('Ends', '2100-06-04T10:00:00-07:00');
+    selectDateTime('Ends', '2100-06-04T10:00');
 
     await pressButton('Create and share');
 
@@ -212,6 +213,15 @@ describe('New key', () => {
 });
 
 describe('a key’s detail screen', () => {
+  it('shows UTC-7 times for a key in Vancouver in winter', async () => {
+    const window = { startsAt: '2100-01-12T16:00:00.000Z', endsAt: '2100-01-12T18:00:00.000Z' };
+    const community = createCommunity({ timezone: 'America/Vancouver' });
+
+    await renderWithKey(`/keys/${KEY_ID}`, window, community);
+
+    expect(await screen.findByText('Jan 12, 2100, 9:00 AM – 11:00 AM')).toBeOnTheScreen();
+  });
+
   it('shares the link again', async () => {
     await renderWithKey(`/keys/${KEY_ID}`);
 

@@ -76,7 +76,7 @@ describe('a manager', () => {
     await writePost();
 
     await pressControl('radio', 'Event');
-    selectDateTime('Starts', '2040-03-06T02:00:00.000Z');
+    selectDateTime('Starts', '2040-03-05T18:00');
     await pressButton('Post');
 
     expect((await api.waitForRequest(`POST ${LIST_PATH}`)).body).toMatchObject({

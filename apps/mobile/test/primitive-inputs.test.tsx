@@ -42,37 +42,55 @@ describe('DateTimeField', () => {
   it('reports the selected instant', () => {
     const onChange = renderField();
 
-    selectDateTime('Starts', '2027-03-08T01:00:00Z');
+    selectDateTime('Starts', '2027-03-08T10:00');
 
     expect(onChange.mock.calls).toEqual([[new Date('2027-03-08T01:00:00Z')]]);
   });
 
+  it('shows 16:00 UTC as 9:00 AM in Vancouver in January 2027', () => {
+    renderField({ timeZone: 'America/Vancouver', value: new Date('2027-01-12T16:00:00Z') });
+
+    expect(screen.getByText('Tue, Jan 12 at 9:00 AM')).toBeOnTheScreen();
+  });
+
+  it('reports 9:00 AM in Vancouver in January 2027 as 16:00 UTC', () => {
+    const onChange = renderField({ timeZone: 'America/Vancouver' });
+
+    selectDateTime('Starts', '2027-01-12T09:00');
+
+    expect(onChange.mock.calls).toEqual([[new Date('2027-01-12T16:00:00Z')]]);
+  });
+
   if (Platform.OS === 'ios') {
-    it('passes timeZone to the inline picker', () => {
-      renderField();
+    it('passes wall-clock values in UTC to the inline picker', () => {
+      renderField({ minimumDate: new Date('2027-03-05T00:00:00Z') });
 
       pressButton('Starts');
 
-      expect(screen.getByTestId('date-time-picker')).toHaveProp('timeZoneName', 'Asia/Tokyo');
+      expect(screen.getByTestId('date-time-picker').props).toMatchObject({
+        timeZoneName: 'UTC',
+        date: Date.parse('2027-03-06T03:30:00Z'),
+        minimumDate: Date.parse('2027-03-05T09:00:00Z'),
+      });
     });
   }
 
   if (Platform.OS === 'android') {
     const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
-    function confirmDialog(instant) {
-      openDialog.mock.lastCall[0].onValueChange({}, new Date(instant));
+    function confirmDialog(localTime) {
+      openDialog.mock.lastCall[0].onValueChange({}, new Date(`${localTime}Z`));
     }
 
     it('follows the date dialog with a time dialog for the selected date', () => {
       renderField();
 
       pressButton('Starts');
-      confirmDialog('2027-03-07T18:30:00Z');
+      confirmDialog('2027-03-08T03:30');
 
       expect(openDialog.mock.calls).toMatchObject([
-        [{ mode: 'date', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-05T18:30:00Z') }],
-        [{ mode: 'time', timeZoneName: 'Asia/Tokyo', value: new Date('2027-03-07T18:30:00Z') }],
+        [{ mode: 'date', timeZoneName: 'UTC', value: new Date('2027-03-06T03:30:00Z') }],
+        [{ mode: 'time', timeZoneName: 'UTC', value: new Date('2027-03-08T03:30:00Z') }],
       ]);
     });
 

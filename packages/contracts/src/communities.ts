@@ -8,16 +8,7 @@ import {
   longitudeSchema,
   MAX_NAME_LENGTH,
 } from './common';
-
-/** Returns the canonical IANA name. Fixed offsets are refused because they ignore daylight saving. */
-function findTimeZoneName(input: string): string | undefined {
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: input }).resolvedOptions();
-    return /^[+-]/.test(timeZone) ? undefined : timeZone;
-  } catch {
-    return undefined;
-  }
-}
+import { findTimeZoneName } from './time-zone-names';
 
 const timeZoneSchema = z
   .string()

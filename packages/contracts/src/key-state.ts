@@ -1,4 +1,4 @@
-import type { Instant } from './time-format';
+import type { Instant } from './wall-clock';
 
 /** States in which a key opens doors now or will later. */
 export const VALID_KEY_STATES = ['scheduled', 'active'] as const;

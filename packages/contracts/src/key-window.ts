@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { toZonedDate } from './time-format';
+import { fromWallClock, toWallClock } from './wall-clock';
 
 export const MAX_KEY_WINDOW_DAYS = 30;
 
@@ -10,7 +10,7 @@ export interface KeyWindow {
 
 /** Counts calendar days in `timeZone`, so a daylight-saving change does not shift the limit's hour. */
 export function getLatestKeyEnd(startsAt: Date, timeZone: string): Date {
-  return new Date(addDays(toZonedDate(startsAt, timeZone), MAX_KEY_WINDOW_DAYS).getTime());
+  return fromWallClock(addDays(toWallClock(startsAt, timeZone), MAX_KEY_WINDOW_DAYS), timeZone);
 }
 
 /** Returns the message for the endsAt field, or undefined for an acceptable window. */

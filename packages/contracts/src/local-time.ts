@@ -1,22 +1,25 @@
-import { tz, tzOffset } from '@date-fns/tz';
-import { addMinutes } from 'date-fns/addMinutes';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { instantSchema } from './common';
-import { type Instant, toZonedDate } from './time-format';
+import { fromWallClock, getOffsetMinutes, type Instant, toWallClock } from './wall-clock';
+
+function parseWallClock(text: string): Date {
+  return parseISO(text, { in: (value) => new UTCDateMini(value) });
+}
 
 /** Converts the value of a datetime-local input, read in `timeZone`, to an ISO 8601 instant. */
 export function createLocalTimeSchema(timeZone: string): z.ZodType<string, string> {
   return z.iso
     .datetime({ local: true, error: 'Enter a date and a time' })
-    .transform((text) => new Date(parseISO(text, { in: tz(timeZone) })).toISOString())
+    .transform((text) => fromWallClock(parseWallClock(text), timeZone).toISOString())
     .pipe(instantSchema);
 }
 
 /** "2027-03-05T15:05", the value of a datetime-local input. */
 export function formatLocalTime(instant: Instant, timeZone: string): string {
-  return format(toZonedDate(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
+  return format(toWallClock(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
 }
 
 function formatOffset(offsetMinutes: number): string {
@@ -27,9 +30,7 @@ function formatOffset(offsetMinutes: number): string {
 
 /** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
 export function formatTimestamp(instant: Instant, timeZone: string): string {
-  // An export calls this for each row, and a TZDate would look the offset up several times.
-  const date = new Date(instant);
-  const offsetMinutes = tzOffset(timeZone, date);
-  const localTime = addMinutes(date, offsetMinutes).toISOString().slice(0, 19);
+  const localTime = toWallClock(instant, timeZone).toISOString().slice(0, 19);
+  const offsetMinutes = getOffsetMinutes(instant, timeZone);
   return `${localTime.replace('T', ' ')} ${formatOffset(offsetMinutes)}`;
 }

@@ -1,10 +1,7 @@
-import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
-
-/** A Date or an ISO 8601 string. */
-export type Instant = Date | string;
+import { type Instant, toWallClock } from './wall-clock';
 
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -12,19 +9,15 @@ const RELATIVE_DAY_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
-export function toZonedDate(instant: Instant, timeZone: string): TZDate {
-  return new TZDate(new Date(instant), timeZone);
-}
-
 /** "3:05 PM" */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return format(toZonedDate(instant, timeZone), 'h:mm a');
+  return format(toWallClock(instant, timeZone), 'h:mm a');
 }
 
 /** "Today", "Fri, Mar 5", or "Mar 5, 2026" outside the year of `now`. */
 export function formatDate(instant: Instant, timeZone: string, now: Date = new Date()): string {
-  const date = toZonedDate(instant, timeZone);
-  const today = toZonedDate(now, timeZone);
+  const date = toWallClock(instant, timeZone);
+  const today = toWallClock(now, timeZone);
   const relativeDayName = RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today));
   if (relativeDayName) return relativeDayName;
   return format(date, date.getFullYear() === today.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');

@@ -1,6 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { KeyWindow } from './key-window';
+import { fromWallClock, toWallClock } from './wall-clock';
 
 /** In the order of Date.getUTCDay. */
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
@@ -22,23 +22,6 @@ export function isOvernight({ startTime, endTime }: WeeklyHours): boolean {
   return endTime <= startTime;
 }
 
-// A "local" value below is a wall-clock reading encoded as UTC, so that every day has 24 hours.
-
-function getOffsetMs(instantMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
-}
-
-/** The first instant at which the wall clock reaches `localMs`, which it may skip or repeat. */
-function findFirstInstant(localMs: number, timeZone: string): number {
-  const largestOffsetMs = Math.max(
-    getOffsetMs(localMs - millisecondsInDay, timeZone),
-    getOffsetMs(localMs + millisecondsInDay, timeZone),
-  );
-  let instantMs = localMs - largestOffsetMs;
-  while (instantMs + getOffsetMs(instantMs, timeZone) < localMs) instantMs += millisecondsInMinute;
-  return instantMs;
-}
-
 /** The current or next occurrence of `hours`, clipped to `window`, or null if none is left. */
 export function findWeeklyPeriod(
   hours: WeeklyHours,
@@ -47,7 +30,9 @@ export function findWeeklyPeriod(
   now: Date,
 ): KeyWindow | null {
   const fromMs = Math.max(now.getTime(), window.startsAt.getTime());
-  const firstDay = Math.floor((fromMs + getOffsetMs(fromMs, timeZone)) / millisecondsInDay);
+  const firstDay = Math.floor(
+    toWallClock(new Date(fromMs), timeZone).getTime() / millisecondsInDay,
+  );
   const startTimeMs = parseTimeOfDay(hours.startTime);
   const endTimeMs = parseTimeOfDay(hours.endTime) + (isOvernight(hours) ? millisecondsInDay : 0);
 
@@ -57,11 +42,11 @@ export function findWeeklyPeriod(
     const weekday = WEEKDAYS[new Date(localMidnightMs).getUTCDay()];
     if (!weekday || !hours.weekdays.includes(weekday)) continue;
     const startMs = Math.max(
-      findFirstInstant(localMidnightMs + startTimeMs, timeZone),
+      fromWallClock(new Date(localMidnightMs + startTimeMs), timeZone).getTime(),
       window.startsAt.getTime(),
     );
     const endMs = Math.min(
-      findFirstInstant(localMidnightMs + endTimeMs, timeZone),
+      fromWallClock(new Date(localMidnightMs + endTimeMs), timeZone).getTime(),
       window.endsAt.getTime(),
     );
     if (endMs > Math.max(startMs, fromMs)) {

@@ -8,9 +8,9 @@ function confirmAndroidDialogs(date) {
   if (dialog.mode === 'date') confirmAndroidDialogs(date);
 }
 
-/** Sets the DateTimeField named `label` to `instant` through the platform's own picker. */
-export function selectDateTime(label, instant) {
-  const date = new Date(instant);
+/** Sets the DateTimeField named `label` to `localTime`, such as "2027-03-05T15:05". */
+export function selectDateTime(label, localTime) {
+  const date = new Date(`${localTime}Z`);
   const field = screen.getByRole('button', { name: label });
   fireEvent.press(field);
   if (Platform.OS === 'android') {

@@ -1,7 +1,7 @@
 import { NoticeFanOutService } from '@foyer/api/resident-services/notices/notice-fan-out.service';
 import { NoticesService } from '@foyer/api/resident-services/notices/notices.service';
 import type { CreateNoticeInput } from '@foyer/contracts/notices';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -51,9 +51,10 @@ const NOTICES: SeededNotice[] = [
 
 export async function seedNotices({ app, clock, community, members }: SeedContext): Promise<void> {
   const now = clock.getNow();
-  const today = startOfDay(toZonedDate(now, community.timezone));
+  const today = startOfDay(toWallClock(now, community.timezone));
   for (const { ageHours, start, ...content } of NOTICES) {
-    const startsAt = start && setHours(addDays(today, start.dayOffset), start.hour).toISOString();
+    const wallClock = start && setHours(addDays(today, start.dayOffset), start.hour);
+    const startsAt = wallClock && fromWallClock(wallClock, community.timezone).toISOString();
     clock.setTime(subHours(now, ageHours));
     await app.get(NoticesService).createNotice(members.manager, { ...content, startsAt });
     await app.get(NoticeFanOutService).sendUnsentNotices();

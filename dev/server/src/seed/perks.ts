@@ -5,7 +5,7 @@ import { RedemptionsService } from '@foyer/api/resident-services/rewards/redempt
 import { RewardsService } from '@foyer/api/resident-services/rewards/rewards.service';
 import type { CreateCouponInput } from '@foyer/contracts/coupons';
 import type { CreateRewardInput } from '@foyer/contracts/rewards';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { subDays } from 'date-fns/subDays';
@@ -88,10 +88,11 @@ async function seedCoupons(
   now: Date,
 ): Promise<void> {
   const coupons = app.get(CouponsService);
-  const endOfToday = endOfDay(toZonedDate(now, community.timezone));
+  const endOfToday = endOfDay(toWallClock(now, community.timezone));
   for (const { expiryDayOffset, usedBy, ...fields } of COUPONS) {
     clock.advanceBy({ days: 2 });
-    const expiresAt = addDays(endOfToday, expiryDayOffset).toISOString();
+    const endOfLastDay = addDays(endOfToday, expiryDayOffset);
+    const expiresAt = fromWallClock(endOfLastDay, community.timezone).toISOString();
     const { id } = await coupons.createCoupon(community.id, { ...fields, expiresAt });
     for (const name of usedBy) await coupons.markCouponUsed(members[name], id);
   }

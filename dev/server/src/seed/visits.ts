@@ -8,8 +8,8 @@ import { Database } from '@foyer/api/platform/database/database';
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { normalizeOneTimeCode } from '@foyer/contracts/one-time-codes';
-import { toZonedDate } from '@foyer/contracts/time-format';
 import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -61,7 +61,7 @@ async function insertPastVisit(
   const visitId = randomUUID();
   const startedAt = subMinutes(clock.getNow(), 20 + index * VISIT_INTERVAL_MINUTES);
   const endedAt = addSeconds(startedAt, 30);
-  const hour = toZonedDate(startedAt, community.timezone).getHours();
+  const hour = toWallClock(startedAt, community.timezone).getHours();
   const picture = await drawVisitorPicture(index, hour < 7 || hour >= 19);
   const photoId = await app
     .get(PhotosService)

@@ -1,4 +1,5 @@
 import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { SPACING } from '@foyer/design-tokens';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +10,9 @@ import { Text } from '../content/text';
 import { useTheme } from '../theme/theme-provider';
 import { Field, type FieldText } from './field';
 import { useInputStyles } from './input-styles';
+
+// The phone's own time-zone rules may be stale, so the picker edits a wall-clock value in UTC.
+const PICKER_TIME_ZONE = 'UTC';
 
 interface DateTimeFieldProps extends FieldText {
   label: string;
@@ -34,13 +38,23 @@ export function DateTimeField({
   const inputStyles = useInputStyles();
   const [isInlinePickerOpen, setIsInlinePickerOpen] = useState(false);
   const valueText = mode === 'time' ? formatTime(value, timeZone) : formatDateTime(value, timeZone);
+  const pickerProps = {
+    value: toWallClock(value, timeZone),
+    timeZoneName: PICKER_TIME_ZONE,
+    minimumDate: minimumDate && toWallClock(minimumDate, timeZone),
+    maximumDate: maximumDate && toWallClock(maximumDate, timeZone),
+  };
 
-  function openAndroidTimeDialog(date: Date): void {
+  function handlePickerChange(_event: unknown, wallClock: Date): void {
+    onChange(fromWallClock(wallClock, timeZone));
+  }
+
+  function openAndroidTimeDialog(wallClock: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',
-      value: date,
-      timeZoneName: timeZone,
-      onValueChange: (_event, dateTime) => onChange(dateTime),
+      value: wallClock,
+      timeZoneName: PICKER_TIME_ZONE,
+      onValueChange: handlePickerChange,
     });
   }
 
@@ -48,10 +62,7 @@ export function DateTimeField({
   function openAndroidDateDialog(): void {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value,
-      timeZoneName: timeZone,
-      minimumDate,
-      maximumDate,
+      ...pickerProps,
       onValueChange: (_event, date) => openAndroidTimeDialog(date),
     });
   }
@@ -59,7 +70,7 @@ export function DateTimeField({
   function handlePress(): void {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') setIsInlinePickerOpen(!isInlinePickerOpen);
-    else if (mode === 'time') openAndroidTimeDialog(value);
+    else if (mode === 'time') openAndroidTimeDialog(pickerProps.value);
     else openAndroidDateDialog();
   }
 
@@ -93,12 +104,9 @@ export function DateTimeField({
           testID="date-time-picker"
           mode={mode}
           display="spinner"
-          value={value}
-          timeZoneName={timeZone}
-          minimumDate={minimumDate}
-          maximumDate={maximumDate}
+          {...pickerProps}
           themeVariant={scheme}
-          onValueChange={(_event, dateTime) => onChange(dateTime)}
+          onValueChange={handlePickerChange}
           style={styles.picker}
         />
       )}

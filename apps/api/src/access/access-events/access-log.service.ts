@@ -5,7 +5,7 @@ import type {
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
 import type { Page } from '@foyer/contracts/common';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Injectable } from '@nestjs/common';
 import { format } from 'date-fns/format';
 import { CommunitiesService } from '#identity/communities/communities.service';
@@ -45,7 +45,7 @@ export class AccessLogService {
 
   async createExport(communityId: string, filter: AccessLogFilter): Promise<AccessLogExport> {
     const { timezone } = await this.communities.getCommunity(communityId);
-    const date = format(toZonedDate(this.clock.getNow(), timezone), 'yyyy-MM-dd');
+    const date = format(toWallClock(this.clock.getNow(), timezone), 'yyyy-MM-dd');
     return {
       fileName: `access-log-${date}.csv`,
       chunks: this.generateCsvChunks(communityId, filter, timezone),

@@ -1,7 +1,7 @@
 import { OVERVIEW_DAY_COUNT } from '@foyer/contracts/overview';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
 export interface CalendarDay {
@@ -11,31 +11,15 @@ export interface CalendarDay {
   endsAt: Date;
 }
 
-// Each zoned date calls Intl several times, and the result changes only at midnight.
-const daysByTimeZone = new Map<string, CalendarDay[]>();
-
-function computeRecentDays(now: Date, timeZone: string): CalendarDay[] {
-  const today = startOfDay(toZonedDate(now, timeZone));
+/** Oldest first, ending with the day of `now`. Not in SQL, whose time-zone rules may differ. */
+export function getRecentDays(now: Date, timeZone: string): CalendarDay[] {
+  const today = startOfDay(toWallClock(now, timeZone));
   return Array.from({ length: OVERVIEW_DAY_COUNT }, (_, index) => {
     const day = addDays(today, index + 1 - OVERVIEW_DAY_COUNT);
     return {
-      date: format(day, 'yyyy-MM-dd'),
-      startsAt: new Date(startOfDay(day)),
-      endsAt: new Date(startOfDay(addDays(day, 1))),
+      date: formatISO(day, { representation: 'date' }),
+      startsAt: fromWallClock(day, timeZone),
+      endsAt: fromWallClock(addDays(day, 1), timeZone),
     };
   });
-}
-
-/**
- * Oldest first, ending with the day of `now`. PostgreSQL does not compute these, because its zone
- * database can lack names that Intl returns, such as Asia/Calcutta.
- */
-export function getRecentDays(now: Date, timeZone: string): CalendarDay[] {
-  const cachedDays = daysByTimeZone.get(timeZone) ?? [];
-  const lastDay = cachedDays.at(-1);
-  if (lastDay && lastDay.startsAt <= now && now < lastDay.endsAt) return cachedDays;
-
-  const days = computeRecentDays(now, timeZone);
-  daysByTimeZone.set(timeZone, days);
-  return days;
 }

@@ -1,5 +1,5 @@
 import type { RosterImportResult, RosterPreview } from '@foyer/contracts/roster-imports';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Inject, Injectable } from '@nestjs/common';
 import { formatISO } from 'date-fns/formatISO';
 import { CommunitiesService } from '#identity/communities/communities.service';
@@ -56,7 +56,7 @@ export class RosterImportsService {
     const { timezone } = await this.communities.getCommunity(communityId);
     return this.parser.parseFile({
       ...upload,
-      today: formatISO(toZonedDate(this.clock.getNow(), timezone), { representation: 'date' }),
+      today: formatISO(toWallClock(this.clock.getNow(), timezone), { representation: 'date' }),
       defaultCountry: this.config.DEFAULT_PHONE_COUNTRY,
     });
   }

@@ -4,8 +4,8 @@ import { issueKey } from '../../support/key-factories';
 import { createPairedKiosk } from '../../support/test-kiosks';
 
 /** A resident's key to two online doors: Gate, which has a kiosk, and Lobby. */
-export async function createGuestFixture(api, keyInput) {
-  const community = await createTestCommunity(api);
+export async function createGuestFixture(api, keyInput, communityInput = {}) {
+  const community = await createTestCommunity(api, communityInput);
   const resident = await createResident(community);
   const gate = await createOnlineDoor(community, { name: 'Gate' });
   const lobby = await createOnlineDoor(community, { name: 'Lobby' });

@@ -1,3 +1,4 @@
+import { formatLocalTime } from '@foyer/contracts/local-time';
 import { findWeeklyPeriod, WEEKDAYS } from '@foyer/contracts/weekly-hours';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -30,19 +31,14 @@ const hoursArbitrary = fc.record({
   endTime: timeArbitrary,
 });
 
-/** Samples the wall clock with Intl. During a repeated hour it keeps the latest reading so far. */
+/** During a repeated hour, a sample keeps the latest reading so far. */
 function sampleWallClock(timeZone, { startsAt, endsAt }) {
-  const formatter = new Intl.DateTimeFormat('sv-SE', {
-    timeZone,
-    dateStyle: 'short',
-    timeStyle: 'short',
-  });
   const samples = [];
   let latestReading = '';
   for (let instantMs = startsAt.getTime(); instantMs < endsAt.getTime(); instantMs += STEP_MS) {
-    const reading = formatter.format(instantMs);
+    const reading = formatLocalTime(new Date(instantMs), timeZone);
     if (reading > latestReading) latestReading = reading;
-    const [date, time] = latestReading.split(' ');
+    const [date, time] = latestReading.split('T');
     samples.push({ instantMs, weekdayIndex: new Date(date).getUTCDay(), time });
   }
   return samples;

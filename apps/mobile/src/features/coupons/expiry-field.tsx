@@ -1,4 +1,4 @@
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { ChipGroup, DateTimeField, SPACING } from '@foyer/mobile-ui';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
@@ -17,8 +17,8 @@ interface ExpiryFieldProps {
 
 /** The end of the day that is `dayCount` days from today in `timeZone`. */
 export function getPresetExpiry(dayCount: number, timeZone: string): string {
-  const expiresAt = endOfDay(addDays(toZonedDate(new Date(), timeZone), dayCount));
-  return new Date(expiresAt.getTime()).toISOString();
+  const lastDay = addDays(toWallClock(new Date(), timeZone), dayCount);
+  return fromWallClock(endOfDay(lastDay), timeZone).toISOString();
 }
 
 export function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactElement {

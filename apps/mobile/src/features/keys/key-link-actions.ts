@@ -3,7 +3,7 @@ import { formatPin } from '@foyer/contracts/key-pin';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { showToast } from '@foyer/mobile-ui';
 import { format } from 'date-fns/format';
 import { setStringAsync } from 'expo-clipboard';
@@ -15,7 +15,7 @@ import { Share } from 'react-native';
 
 /** The message may be read on another day, so it never says "Today". */
 function formatAbsoluteTime(instant: string, timeZone: string): string {
-  return format(toZonedDate(instant, timeZone), "EEE, MMM d 'at' h:mm a");
+  return format(toWallClock(instant, timeZone), "EEE, MMM d 'at' h:mm a");
 }
 
 function createShareMessage(sharedKey: SharedKey, community: Community): string {

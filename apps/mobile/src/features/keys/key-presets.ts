@@ -1,5 +1,5 @@
 import type { KeyWindow } from '@foyer/contracts/key-window';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { addHours } from 'date-fns/addHours';
 import { endOfDay } from 'date-fns/endOfDay';
 import { endOfISOWeek } from 'date-fns/endOfISOWeek';
@@ -20,15 +20,15 @@ export function getPresetWindow(preset: KeyPreset, timeZone: string, now: Date):
   if (preset === 'two_hours')
     return { startsAt: currentMinute, endsAt: addHours(currentMinute, 2) };
 
-  const zonedNow = toZonedDate(now, timeZone);
+  const wallClock = toWallClock(now, timeZone);
   if (preset === 'today') {
-    return { startsAt: currentMinute, endsAt: new Date(endOfDay(zonedNow).getTime()) };
+    return { startsAt: currentMinute, endsAt: fromWallClock(endOfDay(wallClock), timeZone) };
   }
 
-  const sundayEnd = endOfISOWeek(zonedNow);
-  const saturdayStart = startOfDay(subDays(sundayEnd, 1));
+  const sundayEnd = endOfISOWeek(wallClock);
+  const weekendStartsAt = fromWallClock(startOfDay(subDays(sundayEnd, 1)), timeZone);
   return {
-    startsAt: new Date(Math.max(saturdayStart.getTime(), currentMinute.getTime())),
-    endsAt: new Date(sundayEnd.getTime()),
+    startsAt: new Date(Math.max(weekendStartsAt.getTime(), currentMinute.getTime())),
+    endsAt: fromWallClock(sundayEnd, timeZone),
   };
 }

@@ -1,5 +1,5 @@
 import { WEEKDAY_LABELS } from '@foyer/contracts/key-text';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import {
   isOvernight,
   parseTimeOfDay,
@@ -20,7 +20,7 @@ function toPickerDate(time: string): Date {
 }
 
 function toTimeOfDay(pickerDate: Date): string {
-  return format(toZonedDate(pickerDate, PICKER_TIME_ZONE), 'HH:mm');
+  return format(toWallClock(pickerDate, PICKER_TIME_ZONE), 'HH:mm');
 }
 
 interface WeeklyHoursFieldsProps {

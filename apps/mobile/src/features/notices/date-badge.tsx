@@ -1,4 +1,4 @@
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { createThemedStyles, RADII, SPACING, Text } from '@foyer/mobile-ui';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
@@ -8,7 +8,7 @@ import { useTimeZone } from '../memberships/current-membership';
 /** Hidden from screen readers: adjacent text states the date in full. */
 export function DateBadge({ instant }: { instant: string }): ReactElement {
   const styles = useStyles();
-  const date = toZonedDate(instant, useTimeZone());
+  const date = toWallClock(instant, useTimeZone());
   return (
     <View aria-hidden style={styles.badge}>
       <Text variant="overline" color="accent">

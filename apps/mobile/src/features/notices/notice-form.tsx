@@ -4,7 +4,7 @@ import {
   MAX_NOTICE_BODY_LENGTH,
   type NoticeKind,
 } from '@foyer/contracts/notices';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { ChipGroup, DateTimeField, FormScreen, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
@@ -20,7 +20,8 @@ const KIND_ORDER: NoticeKind[] = ['general', 'maintenance', 'event'];
 const KIND_OPTIONS = KIND_ORDER.map((value) => ({ value, label: NOTICE_KIND_CHIPS[value].label }));
 
 export function getDefaultStart(timeZone: string): string {
-  return new Date(startOfHour(addDays(toZonedDate(new Date(), timeZone), 1))).toISOString();
+  const tomorrow = addDays(toWallClock(new Date(), timeZone), 1);
+  return fromWallClock(startOfHour(tomorrow), timeZone).toISOString();
 }
 
 interface NoticeFormProps {

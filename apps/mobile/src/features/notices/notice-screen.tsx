@@ -1,6 +1,7 @@
 import { useNotice } from '@foyer/api-client/notices';
 import type { Notice } from '@foyer/contracts/notices';
-import { formatDateTime, formatTime, toZonedDate } from '@foyer/contracts/time-format';
+import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Card, DetailScreen, SPACING, StateChip, Text } from '@foyer/mobile-ui';
 import { format } from 'date-fns/format';
 import { useLocalSearchParams } from 'expo-router';
@@ -26,7 +27,7 @@ function StartCard({ startsAt }: { startsAt: string }): ReactElement {
     <Card style={styles.startCard}>
       <DateBadge instant={startsAt} />
       <View style={styles.startText}>
-        <Text variant="bodyStrong">{format(toZonedDate(startsAt, timeZone), 'EEEE, MMMM d')}</Text>
+        <Text variant="bodyStrong">{format(toWallClock(startsAt, timeZone), 'EEEE, MMMM d')}</Text>
         <Text variant="secondary" color="textMuted">
           From {formatTime(startsAt, timeZone)}
         </Text>

@@ -5,7 +5,7 @@ import {
 } from '@foyer/contracts/entry-photos';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
-import { toZonedDate } from '@foyer/contracts/time-format';
+import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { Button } from '@foyer/web-ui/button';
 import { Select } from '@foyer/web-ui/select';
 import { endOfDay } from 'date-fns/endOfDay';
@@ -27,15 +27,17 @@ interface RecallFormProps {
 export function RecallForm({ kiosks, onSubmit }: RecallFormProps): ReactElement {
   const { timezone } = useCommunity();
   const timeSchema = createLocalTimeSchema(timezone);
-  const now = toZonedDate(new Date(), timezone);
+  const today = toWallClock(new Date(), timezone);
+  const defaultFrom = fromWallClock(startOfDay(subDays(today, 1)), timezone);
+  const defaultTo = fromWallClock(endOfDay(today), timezone);
   const { formProps, registerField } = useApiForm({
     schema: z
       .object({ kioskId: z.string(), from: timeSchema, to: timeSchema })
       .pipe(recallFilterSchema),
     defaultValues: {
       kioskId: kiosks[0]?.id,
-      from: formatLocalTime(startOfDay(subDays(now, 1)), timezone),
-      to: formatLocalTime(endOfDay(now), timezone),
+      from: formatLocalTime(defaultFrom, timezone),
+      to: formatLocalTime(defaultTo, timezone),
     },
     onSubmit: async (filter) => onSubmit(filter),
   });

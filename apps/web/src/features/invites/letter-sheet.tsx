@@ -1,6 +1,6 @@
 import type { InviteLetter } from '@foyer/contracts/invites';
-import { toZonedDate } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
+import { toWallClock } from '@foyer/contracts/wall-clock';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
 import { format } from 'date-fns/format';
 import { QRCodeSVG } from 'qrcode.react';
@@ -12,7 +12,7 @@ import { JoinSteps } from './join-steps';
 export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement {
   const community = useCommunity();
   const unitName = formatUnitName(letter.unit);
-  const expiryDate = format(toZonedDate(letter.expiresAt, community.timezone), 'MMMM d, yyyy');
+  const expiryDate = format(toWallClock(letter.expiresAt, community.timezone), 'MMMM d, yyyy');
 
   return (
     <article

@@ -1,7 +1,8 @@
 import { DELIVERY_DURATION_MINUTES, KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
-import { formatDateTimeRange, formatTime, toZonedDate } from '@foyer/contracts/time-format';
+import { formatDateTimeRange, formatTime } from '@foyer/contracts/time-format';
+import { getOffsetMinutes } from '@foyer/contracts/wall-clock';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
 import { Clock, type LucideIcon, MapPin, Package, Repeat, Zap } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -19,8 +20,7 @@ function formatWindow(guestKey: ValidGuestKey): string {
   const { timezone } = guestKey.community;
   const now = new Date(guestKey.serverTime);
   const range = formatDateTimeRange(guestKey, timezone, now);
-  const hasDeviceOffset =
-    toZonedDate(now, timezone).getTimezoneOffset() === now.getTimezoneOffset();
+  const hasDeviceOffset = getOffsetMinutes(now, timezone) === -now.getTimezoneOffset();
   return hasDeviceOffset ? range : `${range} (building’s local time)`;
 }
 

@@ -1,8 +1,6 @@
-/** "Times are in Pacific Time." */
+/** "Times are in the Los Angeles time zone." */
 export function formatTimeZoneNote(timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    timeZoneName: 'longGeneric',
-  }).formatToParts();
-  return `Times are in ${parts.find(({ type }) => type === 'timeZoneName')?.value}.`;
+  // Etc/GMT+8 is UTC-8, so it would mislead without its prefix.
+  const location = timeZone.startsWith('Etc/') ? timeZone : timeZone.replace(/.*\//, '');
+  return `Times are in the ${location.replaceAll('_', ' ')} time zone.`;
 }

@@ -4,6 +4,7 @@ import {
   type CommunityDetails,
   communityDetailsSchema,
 } from '@foyer/contracts/communities';
+import { listTimeZoneNames } from '@foyer/contracts/time-zone-names';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
@@ -18,7 +19,7 @@ function getFormValues({ name, address, lat, lng, timezone }: Community): Commun
 
 /** Labels start with the city, which is what a user types to find an option. */
 function getTimeZoneOptions(currentTimeZone: string): { value: string; label: string }[] {
-  const names = new Set([currentTimeZone, ...Intl.supportedValuesOf('timeZone')]);
+  const names = new Set([currentTimeZone, ...listTimeZoneNames()]);
   return [...names]
     .map((name) => ({
       value: name,
