@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../database/database';
 
 type NewJob = {
@@ -9,17 +9,12 @@ type NewJob = {
   maxAttempts: number | null;
 };
 
-/** Enqueues a job each time that the enclosing statement evaluates it. */
-export function buildAddJobCall(job: NewJob): SQL {
+export async function insertJob({ orm }: Executor, job: NewJob): Promise<void> {
   // The worker compares run_at with the database's clock, so the delay is relative to that clock.
-  return sql`graphile_worker.add_job(
+  await orm.execute(sql`select from graphile_worker.add_job(
     ${job.name},
     ${job.payloadJson}::json,
     run_at => now() + ${job.delayMs} * interval '1 millisecond',
     max_attempts => ${job.maxAttempts}
-  )`;
-}
-
-export async function insertJob({ orm }: Executor, job: NewJob): Promise<void> {
-  await orm.execute(sql`select from ${buildAddJobCall(job)}`);
+  )`);
 }

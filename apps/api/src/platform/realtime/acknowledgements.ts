@@ -24,21 +24,24 @@ const successInterceptor: NestInterceptor = {
 };
 
 @Catch()
-class DenialFilter implements WsExceptionFilter {
+class ErrorFilter implements WsExceptionFilter {
   constructor(@Inject(LOGGER) private readonly logger: Logger) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const denial: Acknowledgement = { ok: false, error: toApiError(error, this.logger).body };
+    const acknowledgement: Acknowledgement = {
+      ok: false,
+      error: toApiError(error, this.logger).body,
+    };
     const acknowledge = host.getArgs().find((argument) => typeof argument === 'function');
-    acknowledge?.(denial);
+    acknowledge?.(acknowledgement);
   }
 }
 
-/** Subscribes to a client event, and acknowledges it with the handler's result or denial. */
+/** Subscribes to a client event, and acknowledges it with the handler's result or error. */
 export function SocketEvent(eventName: string): MethodDecorator {
   return applyDecorators(
     SubscribeMessage(eventName),
     UseInterceptors(successInterceptor),
-    UseFilters(DenialFilter),
+    UseFilters(ErrorFilter),
   );
 }

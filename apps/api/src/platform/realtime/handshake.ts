@@ -22,8 +22,8 @@ export interface SocketIdentity {
 /** Returns the identity for a handshake's `auth.token`, or throws an ApiError. */
 type IdentityResolver = (token: string) => Promise<SocketIdentity>;
 
-function createHandshakeError(denial: ErrorResponse): Error {
-  return Object.assign(new Error(denial.reason), { data: denial });
+function createHandshakeError(errorResponse: ErrorResponse): Error {
+  return Object.assign(new Error(errorResponse.reason), { data: errorResponse });
 }
 
 async function identifySocket(socket: Socket, resolveIdentity: IdentityResolver): Promise<void> {
