@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { AppState, type NativeEventSubscription, Platform } from 'react-native';
 import type { Adapters } from './adapters/adapters';
 import type {
@@ -18,7 +19,7 @@ const NOTIFICATIONS: Record<TaskName, ServiceNotification> = {
 const typesByTaskName: Record<TaskName, ForegroundServiceType[]> = { call: [], autoUnlock: [] };
 let runningTypes: ForegroundServiceType[] = [];
 let appStateSubscription: NativeEventSubscription | undefined;
-let updateQueue = Promise.resolve();
+const enqueueUpdate = pLimit(1);
 
 async function stopService(service: ForegroundService): Promise<void> {
   if (runningTypes.length > 0) await service.stopService();
@@ -41,16 +42,15 @@ async function updateService(adapters: Adapters): Promise<void> {
     runningTypes = requiredTypes;
   } else {
     // Changing the types takes a restart, which Android refuses in the background.
-    appStateSubscription = AppState.addEventListener('change', () => enqueueUpdate(adapters));
+    appStateSubscription = AppState.addEventListener('change', () =>
+      scheduleServiceUpdate(adapters),
+    );
     if (runningTypes.length > 0) await service.updateNotification(NOTIFICATIONS[taskName]);
   }
 }
 
-function enqueueUpdate(adapters: Adapters): Promise<void> {
-  updateQueue = updateQueue
-    .then(() => updateService(adapters))
-    .catch(adapters.crashReporter.reportError);
-  return updateQueue;
+function scheduleServiceUpdate(adapters: Adapters): Promise<void> {
+  return enqueueUpdate(() => updateService(adapters)).catch(adapters.crashReporter.reportError);
 }
 
 /**
@@ -64,5 +64,5 @@ export async function setBackgroundTask(
 ): Promise<void> {
   if (Platform.OS !== 'android') return;
   typesByTaskName[taskName] = types;
-  await enqueueUpdate(adapters);
+  await scheduleServiceUpdate(adapters);
 }

@@ -1,4 +1,5 @@
 import type { Signal } from '@foyer/contracts/call-signals';
+import pLimit from 'p-limit';
 
 interface IceCandidate {
   candidate: string;
@@ -34,7 +35,7 @@ interface PeerLinkHandlers {
  */
 export class PeerLink {
   private readonly pendingCandidates: IceCandidate[] = [];
-  private lastOperation = Promise.resolve();
+  private readonly enqueueOperation = pLimit(1);
   private isClosed = false;
 
   constructor(
@@ -55,11 +56,11 @@ export class PeerLink {
   }
 
   sendOffer(): void {
-    this.enqueueOperation(() => this.sendDescription('offer'));
+    this.scheduleOperation(() => this.sendDescription('offer'));
   }
 
   receiveSignal(signal: Signal): void {
-    this.enqueueOperation(() => this.applySignal(signal));
+    this.scheduleOperation(() => this.applySignal(signal));
   }
 
   closeConnection(): void {
@@ -94,9 +95,9 @@ export class PeerLink {
     if (!this.isClosed) this.handlers.onError(error);
   }
 
-  private enqueueOperation(operation: () => Promise<void>): void {
-    this.lastOperation = this.lastOperation
-      .then(() => (this.isClosed ? undefined : operation()))
-      .catch((error) => this.reportError(error));
+  private scheduleOperation(operation: () => Promise<void>): void {
+    this.enqueueOperation(() => (this.isClosed ? undefined : operation())).catch((error) =>
+      this.reportError(error),
+    );
   }
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { BleHandle } from '../ble/start-ble';
 import { type ApiSocket, unwrapAcknowledgement } from './api-socket';
@@ -9,8 +10,8 @@ import { type ApiSocket, unwrapAcknowledgement } from './api-socket';
 export class BleSync {
   // Each kind of request is queued, so that an older reply never replaces a newer one and a
   // backlog is never sent twice at once.
-  private configurationQueue: Promise<void> = Promise.resolve();
-  private attemptQueue: Promise<void> = Promise.resolve();
+  private readonly enqueueConfigurationSync = pLimit(1);
+  private readonly enqueueAttemptReport = pLimit(1);
 
   constructor(
     private readonly socket: ApiSocket,
@@ -26,22 +27,19 @@ export class BleSync {
     await this.reportAttempts();
   }
 
-  readonly syncConfiguration = (): Promise<void> => {
-    this.configurationQueue = this.configurationQueue
-      .then(() => this.requestConfiguration())
-      .catch((error: unknown) => this.logger.warn({ err: error }, 'BLE sync failed'));
-    return this.configurationQueue;
-  };
+  readonly syncConfiguration = (): Promise<void> =>
+    this.enqueueConfigurationSync(() => this.requestConfiguration()).catch((error: unknown) =>
+      this.logger.warn({ err: error }, 'BLE sync failed'),
+    );
 
-  readonly reportAttempts = (): Promise<void> => {
-    this.attemptQueue = this.attemptQueue.then(() => this.sendPendingAttempts());
-    return this.attemptQueue;
-  };
+  readonly reportAttempts = (): Promise<void> =>
+    this.enqueueAttemptReport(() => this.sendPendingAttempts());
 
   /** Call after the socket has disconnected. Resolves once no state file is being written. */
   async close(): Promise<void> {
     this.ble.executor.off('attempt', this.reportAttempts);
-    await this.configurationQueue;
+    // An empty task completes after every task that was enqueued before it.
+    await this.enqueueConfigurationSync(() => undefined);
   }
 
   private async requestConfiguration(): Promise<void> {

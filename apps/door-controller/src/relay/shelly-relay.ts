@@ -1,4 +1,5 @@
 import type { OutgoingHttpHeaders } from 'node:http';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { parseJson } from '../parse-json';
 import { DigestSession, parseDigestChallenge } from './digest-session';
@@ -18,7 +19,7 @@ export class ShellyRelay implements Relay {
   private readonly password: string | undefined;
   /** Reused across pulses: that saves a round trip, and the firmware rate-limits new nonces. */
   private digestSession: DigestSession | null = null;
-  private previousPulse: Promise<unknown> = Promise.resolve();
+  private readonly enqueuePulse = pLimit(1);
 
   constructor({ url, password }: { url: string; password?: string }) {
     this.rpcUrl = new URL('/rpc', url);
@@ -27,9 +28,7 @@ export class ShellyRelay implements Relay {
 
   /** Pulses run in turn, each within its own deadline, because nonce counts must arrive in order. */
   sendPulse(request: PulseRequest): Promise<void> {
-    const pulse = this.previousPulse.then(() => this.activateSwitch(request));
-    this.previousPulse = Promise.allSettled([pulse]);
-    return pulse;
+    return this.enqueuePulse(() => this.activateSwitch(request));
   }
 
   private async activateSwitch(request: PulseRequest): Promise<void> {

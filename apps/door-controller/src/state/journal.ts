@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { RelayStatus } from '@foyer/contracts/access-events';
 import type { BleAttempt } from '@foyer/contracts/ble';
 import type { UnlockCommand } from '@foyer/contracts/door-controllers';
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
 import {
@@ -27,7 +28,7 @@ const RETENTION_MS = 60_000;
 export class Journal {
   private readonly entriesByEventId: Map<string, JournalEntry>;
   private file: FileHandle | null = null;
-  private writeQueue: Promise<void> = Promise.resolve();
+  private readonly enqueueFileOperation = pLimit(1);
   private appendCount = 0;
   private hasFailedWrite = false;
   private isClosed = false;
@@ -104,18 +105,20 @@ export class Journal {
 
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.writeQueue;
-    await this.closeFile();
+    await this.enqueueFileOperation(() => this.closeFile());
   }
 
   private async saveEntry(entry: JournalEntry): Promise<void> {
     if (this.isClosed) throw new Error(`Journal ${this.path} is closed`);
     this.entriesByEventId.set(entry.eventId, entry);
-    const write = this.writeQueue.then(() => this.writeEntry(entry));
-    this.writeQueue = write.catch(() => {
-      this.hasFailedWrite = true;
+    await this.enqueueFileOperation(async () => {
+      try {
+        await this.writeEntry(entry);
+      } catch (error) {
+        this.hasFailedWrite = true;
+        throw error;
+      }
     });
-    await write;
   }
 
   private async writeEntry(entry: JournalEntry): Promise<void> {

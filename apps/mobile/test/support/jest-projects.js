@@ -4,7 +4,7 @@ const MOBILE_DIRECTORY = path.resolve(__dirname, '../..');
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 /** Packages that are published as ES modules only, in addition to those that jest-expo lists. */
-const ES_MODULE_PACKAGES = ['@noble', '@scure'];
+const ES_MODULE_PACKAGES = ['@noble', '@scure', 'p-limit', 'yocto-queue'];
 
 function createPlatformProject(platform, testDirectory) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -1,4 +1,5 @@
 import { isSameBeacon } from '@foyer/ble-protocol/advertisement';
+import pLimit from 'p-limit';
 import {
   AppState,
   type AppStateStatus,
@@ -42,7 +43,7 @@ export class AutoUnlockService {
   /** undefined until the memberships are known. The stored ids apply until then. */
   private communityIds: string[] | undefined;
   private monitoredDoors: StoredCredential[] = [];
-  private updateQueue: Promise<void> = Promise.resolve();
+  private readonly enqueueUpdate = pLimit(1);
   private isClosed = false;
 
   constructor(
@@ -81,12 +82,10 @@ export class AutoUnlockService {
   }
 
   /** Call after a change of the credentials, the setting, a permission or the radio's state. */
-  readonly updateMonitoring = (): Promise<void> => {
-    this.updateQueue = this.updateQueue
-      .then(async () => this.monitorDoors(await this.listDoorsToMonitor()))
-      .catch(this.adapters.crashReporter.reportError);
-    return this.updateQueue;
-  };
+  readonly updateMonitoring = (): Promise<void> =>
+    this.enqueueUpdate(async () => this.monitorDoors(await this.listDoorsToMonitor())).catch(
+      this.adapters.crashReporter.reportError,
+    );
 
   async closeService(): Promise<void> {
     this.setBlocker(null);

@@ -1,4 +1,5 @@
 import { type Beacon, decodeBeacon } from '@foyer/ble-protocol/advertisement';
+import pLimit from 'p-limit';
 import type { BleCentral, ScanResult } from '../../adapters/ble-central';
 
 /** Android lowers the duty cycle of a scan that has run for long. */
@@ -19,7 +20,7 @@ type ReadingListener = (reading: BeaconReading) => void;
 export class BeaconScanner {
   private readonly serviceUuidsByListener = new Map<ReadingListener, string[]>();
   private scannedServiceUuids: string[] = [];
-  private operationQueue: Promise<void> = Promise.resolve();
+  private readonly enqueueScanChange = pLimit(1);
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly central: BleCentral) {}
@@ -41,9 +42,7 @@ export class BeaconScanner {
     this.scannedServiceUuids = serviceUuids;
     clearTimeout(this.timer);
     if (serviceUuids.length > 0) this.scheduleRestart(RESTART_INTERVAL_MS);
-    this.operationQueue = this.operationQueue
-      .then(() => this.replaceScan(serviceUuids))
-      .catch(this.handleScanFailure);
+    void this.enqueueScanChange(() => this.replaceScan(serviceUuids).catch(this.handleScanFailure));
   }
 
   closeScanner(): void {

@@ -7,6 +7,7 @@ import { derivePublicKey, KEY_BYTE_LENGTH } from '@foyer/ble-protocol/signatures
 import type { BleCredential } from '@foyer/contracts/ble';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { getRandomValues } from 'expo-crypto';
+import pLimit from 'p-limit';
 import type { Adapters } from '../../adapters/adapters';
 import {
   readCredentials,
@@ -36,7 +37,7 @@ export class CredentialCache {
   private readonly requestTimesByCommunityId = new Map<string, number>();
   private storageRead: Promise<void> | undefined;
   private storageWrite: Promise<void> = Promise.resolve();
-  private updateQueue: Promise<void> = Promise.resolve();
+  private readonly enqueueUpdate = pLimit(1);
   private isClosed = false;
 
   constructor(
@@ -66,7 +67,7 @@ export class CredentialCache {
 
   /** Sends no request while the credentials are fresh and, if given, for exactly `doorIds`. */
   refreshIfStale(communityId: string, doorIds?: string[]): Promise<void> {
-    return this.enqueueUpdate(async () => {
+    return this.scheduleUpdate(async () => {
       const isCurrent =
         isFresh(this.requestTimesByCommunityId.get(communityId) ?? 0) &&
         (!doorIds || this.hasExactDoors(communityId, doorIds));
@@ -81,7 +82,7 @@ export class CredentialCache {
   }
 
   retainCommunities(communityIds: string[]): Promise<void> {
-    return this.enqueueUpdate(async () => {
+    return this.scheduleUpdate(async () => {
       const retained = this.credentials.filter(({ communityId }) =>
         communityIds.includes(communityId),
       );
@@ -97,8 +98,8 @@ export class CredentialCache {
   }
 
   /** Never rejects. After an ApiError, such as being offline, the stored credentials stay in use. */
-  private enqueueUpdate(applyUpdate: () => Promise<void>): Promise<void> {
-    this.updateQueue = this.updateQueue.then(async () => {
+  private scheduleUpdate(applyUpdate: () => Promise<void>): Promise<void> {
+    return this.enqueueUpdate(async () => {
       try {
         await this.loadCredentials();
         if (!this.isClosed) await applyUpdate();
@@ -106,7 +107,6 @@ export class CredentialCache {
         if (!(error instanceof ApiError)) this.adapters.crashReporter.reportError(error);
       }
     });
-    return this.updateQueue;
   }
 
   private async readStorage(): Promise<void> {

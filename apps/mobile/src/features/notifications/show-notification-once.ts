@@ -1,12 +1,13 @@
 import type { Notification } from '@foyer/contracts/notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 import type { Adapters } from '../../adapters/adapters';
 
 const SHOWN_IDS_KEY = 'foyer.shownNotificationIds';
 const MAX_SHOWN_ID_COUNT = 200;
 
 // Serializes the read-modify-write of SHOWN_IDS_KEY.
-let queueTail = Promise.resolve();
+const enqueueNotification = pLimit(1);
 
 async function showIfNew({ notifications }: Adapters, notification: Notification): Promise<void> {
   const shownIds = (await AsyncStorage.getItem(SHOWN_IDS_KEY))?.split(',') ?? [];
@@ -18,7 +19,7 @@ async function showIfNew({ notifications }: Adapters, notification: Notification
 
 /** The API repeats a push when it stopped before recording the delivery. */
 export function showNotificationOnce(adapters: Adapters, notification: Notification): void {
-  queueTail = queueTail
-    .then(() => showIfNew(adapters, notification))
-    .catch((error) => adapters.crashReporter.reportError(error));
+  enqueueNotification(() => showIfNew(adapters, notification)).catch((error) =>
+    adapters.crashReporter.reportError(error),
+  );
 }
