@@ -1,5 +1,6 @@
+import { getBackoffDelayMs } from '@foyer/contracts/backoff';
 import { describe, expect, it } from 'vitest';
-import { getRetryDelayMs } from '../src/api/retry-delay';
+import { API_BACKOFF } from '../src/api/api-backoff';
 import { MockApi } from './support/mock-api';
 import {
   forceReconnect,
@@ -37,7 +38,7 @@ describe('reconnection', () => {
   });
 
   it('waits at most 5 s between attempts, however long the outage', () => {
-    expect(getRetryDelayMs(100_000)).toBeLessThanOrEqual(5000);
+    expect(getBackoffDelayMs(API_BACKOFF, 100_000)).toBeLessThanOrEqual(5000);
   });
 
   it('stops while the API keeps refusing the handshake', async () => {

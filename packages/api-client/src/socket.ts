@@ -1,10 +1,10 @@
+import { type BackoffPolicy, getBackoffDelayMs } from '@foyer/contracts/backoff';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { io, type Socket } from 'socket.io-client';
 
 const CONNECT_TIMEOUT_MS = 8000;
-const MIN_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 10_000;
+const RECONNECT_BACKOFF: BackoffPolicy = { initialDelayMs: 500, maxDelayMs: 10_000 };
 
 export interface SocketOptions {
   /** Scheme, host and port of the API. A web page passes '' for its own origin. */
@@ -23,12 +23,6 @@ export interface SocketConnection<ServerEvents extends object, ClientEvents exte
   disconnect: () => void;
 }
 
-/** Exponential backoff with jitter, so that clients do not all return at once after a restart. */
-function getReconnectDelayMs(attemptCount: number): number {
-  const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** attemptCount, MAX_RECONNECT_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
-}
-
 export function createSocketConnection<ServerEvents extends object, ClientEvents extends object>({
   origin,
   namespace = '/',
@@ -41,10 +35,10 @@ export function createSocketConnection<ServerEvents extends object, ClientEvents
     forceNew: true,
     transports: ['websocket'],
     timeout: CONNECT_TIMEOUT_MS,
-    reconnectionDelay: MIN_RECONNECT_DELAY_MS,
-    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+    reconnectionDelay: RECONNECT_BACKOFF.initialDelayMs,
+    reconnectionDelayMax: RECONNECT_BACKOFF.maxDelayMs,
   });
-  let attemptCount = 0;
+  let retryCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO retries transport failures itself. After a handshake error or a disconnect by the
@@ -52,12 +46,13 @@ export function createSocketConnection<ServerEvents extends object, ClientEvents
   function scheduleReconnect(): void {
     if (socket.active) return;
     clearTimeout(reconnectTimer);
-    reconnectTimer = setTimeout(() => socket.connect(), getReconnectDelayMs(attemptCount));
-    attemptCount += 1;
+    const delayMs = getBackoffDelayMs(RECONNECT_BACKOFF, retryCount);
+    reconnectTimer = setTimeout(() => socket.connect(), delayMs);
+    retryCount += 1;
   }
 
   socket.on('connect', () => {
-    attemptCount = 0;
+    retryCount = 0;
   });
   socket.on('connect_error', (error: Error & { data?: ErrorResponse }) => {
     if (error.data?.code === UNAUTHENTICATED_CODE) onUnauthenticated();

@@ -11,3 +11,11 @@ export const UNLOCK_REQUEST_TIMEOUT_MS = 5000;
 export const DOOR_OPEN_DURATION_MS = 5000;
 
 export const DOOR_TIMEOUT_REASON = 'Door did not respond';
+
+/**
+ * A controller may report a pulse long after the door has relocked. `pulsedAt` and `now` can come
+ * from different clocks, so a `pulsedAt` far in the future does not count as open either.
+ */
+export function isDoorStillOpen(pulsedAt: Date, now: Date): boolean {
+  return Math.abs(now.getTime() - pulsedAt.getTime()) < DOOR_OPEN_DURATION_MS;
+}

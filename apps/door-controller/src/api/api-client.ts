@@ -1,15 +1,16 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
+import { getBackoffDelayMs } from '@foyer/contracts/backoff';
+import { API_BACKOFF } from './api-backoff';
 import { ApiConnection, type ApiConnectionOptions } from './api-connection';
 import { TokenRejectedError } from './api-socket';
-import { getRetryDelayMs } from './retry-delay';
 
 /** Keeps one ApiConnection open, and replaces it with backoff whenever it ends. */
 export class ApiClient {
   private readonly abortController = new AbortController();
   private readonly events = new EventEmitter<{ online: [] }>();
   private onlineConnection: ApiConnection | null = null;
-  private failureCount = 0;
+  private retryCount = 0;
 
   constructor(private readonly options: ApiConnectionOptions) {}
 
@@ -19,8 +20,8 @@ export class ApiClient {
     try {
       while (!signal.aborted) {
         await this.runConnection(signal);
-        await setTimeout(getRetryDelayMs(this.failureCount), undefined, { signal });
-        this.failureCount += 1;
+        await setTimeout(getBackoffDelayMs(API_BACKOFF, this.retryCount), undefined, { signal });
+        this.retryCount += 1;
       }
     } catch (error) {
       if (signal.aborted) return;
@@ -47,7 +48,7 @@ export class ApiClient {
     try {
       await connection.open();
       this.onlineConnection = connection;
-      this.failureCount = 0;
+      this.retryCount = 0;
       this.events.emit('online');
       logger.info({ apiUrl }, 'Controller online');
       await connection.runHeartbeatLoop();

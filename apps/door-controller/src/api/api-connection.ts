@@ -9,7 +9,7 @@ import type { Logger } from 'pino';
 import type { BleHandle } from '../ble/start-ble';
 import type { Journal } from '../state/journal';
 import type { CommandExecutor } from '../unlock/command-executor';
-import { type ClockSample, getMonotonicDeadlineMs } from '../unlock/server-clock';
+import { ServerClock } from '../unlock/server-clock';
 import {
   type ApiSocket,
   classifyHandshakeError,
@@ -39,7 +39,8 @@ export class ApiConnection {
   private readonly socket: ApiSocket;
   private readonly bleSync: BleSync | undefined;
   private readonly abortController = new AbortController();
-  private clockSample: ClockSample | null = null;
+  /** Not shared between connections, which can reach API processes whose clocks differ. */
+  private serverClock: ServerClock | null = null;
   /** Commands that overtook the first heartbeat's reply. They end with this connection. */
   private readonly earlyCommands: UnlockCommand[] = [];
 
@@ -71,7 +72,7 @@ export class ApiConnection {
     // BLE requests are not awaited: a backlog of attempts must not delay a heartbeat.
     void this.bleSync?.reportAttempts();
     while (true) {
-      const isSlow = (this.clockSample?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
+      const isSlow = (this.serverClock?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
       await setTimeout(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS, undefined, { signal });
       void this.bleSync?.syncAll();
       await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
@@ -103,34 +104,34 @@ export class ApiConnection {
     const { data: command, error } = unlockCommandSchema.safeParse(payload);
     if (error) {
       this.options.logger.error({ issues: error.issues }, 'Malformed command dropped');
-    } else if (this.clockSample === null) {
+    } else if (this.serverClock === null) {
       this.earlyCommands.push(command);
     } else {
-      this.submitCommand(command, this.clockSample);
+      this.submitCommand(command, this.serverClock);
     }
   }
 
-  private submitCommand(command: UnlockCommand, clockSample: ClockSample): void {
-    const deadlineMs = getMonotonicDeadlineMs(clockSample, command.expiresAt);
+  private submitCommand(command: UnlockCommand, serverClock: ServerClock): void {
+    const deadlineMs = serverClock.getMonotonicDeadlineMs(command.expiresAt);
     this.options.executor.submitCommand(command, deadlineMs);
   }
 
   private async sendHeartbeat(): Promise<void> {
-    const { journal } = this.options;
+    const { ble, journal } = this.options;
     const areCommandsReported = !journal
       .getUnacknowledgedEntries()
       .some(({ type }) => type === 'command');
-    const reportedThrough = areCommandsReported ? (this.clockSample?.serverTime ?? null) : null;
+    const reportedThrough = areCommandsReported ? (this.serverClock?.sampledTime ?? null) : null;
 
     const requestedAtMs = performance.now();
     const { serverTime } = unwrapAcknowledgement(
       await this.socket.emitWithAck('controller:heartbeat', { reportedThrough }),
     );
-    const roundTripMs = performance.now() - requestedAtMs;
-    this.clockSample = { serverTime, requestedAtMs, roundTripMs };
+    this.serverClock = new ServerClock(serverTime, requestedAtMs);
+    ble?.state.setServerClock(this.serverClock);
 
     for (const command of this.earlyCommands.splice(0)) {
-      this.submitCommand(command, this.clockSample);
+      this.submitCommand(command, this.serverClock);
     }
     journal.pruneEntries(serverTime);
   }

@@ -52,7 +52,7 @@ export class BleSync {
 
   private async sendPendingAttempts(): Promise<void> {
     const { executor, state } = this.ble;
-    // Attempts that the board's clock dated are corrected with the server time of the first sync.
+    // Attempts that the board's clock dated are corrected once the server time is known.
     if (!state.hasServerTime) return;
     for (const attempt of executor.getPendingAttempts()) {
       if (!this.socket.connected) return;

@@ -1,10 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
+import { getBackoffDelayMs } from '@foyer/contracts/backoff';
 import { errorResponseSchema } from '@foyer/contracts/common';
 import { type ControllerPairing, controllerPairingSchema } from '@foyer/contracts/door-controllers';
 import type { Logger } from 'pino';
 import { parseJson } from '../parse-json';
 import { SetupError } from '../setup-error';
-import { getRetryDelayMs } from './retry-delay';
+import { API_BACKOFF } from './api-backoff';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -14,13 +15,13 @@ export async function requestPairing(
   pairingCode: string,
   logger: Logger,
 ): Promise<ControllerPairing> {
-  for (let failureCount = 0; ; failureCount += 1) {
+  for (let retryCount = 0; ; retryCount += 1) {
     try {
       return await postPairingCode(apiUrl, pairingCode);
     } catch (error) {
       if (error instanceof SetupError) throw error;
       logger.warn({ err: error, apiUrl }, 'Pairing request failed; retrying');
-      await setTimeout(getRetryDelayMs(failureCount));
+      await setTimeout(getBackoffDelayMs(API_BACKOFF, retryCount));
     }
   }
 }

@@ -9,6 +9,7 @@ import { instantSchema } from '@foyer/contracts/common';
 import * as z from 'zod';
 import { parseJson } from '../parse-json';
 import { readStateFile, replaceStateFile } from '../state/state-files';
+import type { ServerClock } from '../unlock/server-clock';
 
 const FILE_NAME = 'ble.json';
 const FORMAT_VERSION = 1;
@@ -28,8 +29,8 @@ type StateFile = z.infer<typeof stateFileSchema>;
 export class BleState extends EventEmitter<{ change: [] }> {
   /** null until the first sync of this pairing. */
   configuration: BleConfiguration | null;
-  /** Server time minus performance.now(). null until the first sync of this process. */
-  private serverOffsetMs: number | null = null;
+  /** null until the first heartbeat of this process. It stays in use after a disconnect. */
+  private serverClock: ServerClock | null = null;
 
   private constructor(
     private readonly path: string,
@@ -48,15 +49,19 @@ export class BleState extends EventEmitter<{ change: [] }> {
   }
 
   get hasServerTime(): boolean {
-    return this.serverOffsetMs !== null;
+    return this.serverClock !== null;
   }
 
-  /** Converts a performance.now() value. Returns null before the first sync of this process. */
+  setServerClock(serverClock: ServerClock): void {
+    this.serverClock = serverClock;
+  }
+
+  /** Converts a performance.now() value. Returns null before the first heartbeat of this process. */
   getServerTimeMs(monotonicMs: number): number | null {
-    return this.serverOffsetMs === null ? null : monotonicMs + this.serverOffsetMs;
+    return this.serverClock?.getServerTimeMs(monotonicMs) ?? null;
   }
 
-  /** Uses the board's date only between a restart and the next sync. */
+  /** Uses the board's date only between a restart and the next heartbeat. */
   readClock(): { nowMs: number; isBehind: boolean } {
     const serverTimeMs = this.getServerTimeMs(performance.now());
     if (serverTimeMs !== null) return { nowMs: serverTimeMs, isBehind: false };
@@ -68,7 +73,6 @@ export class BleState extends EventEmitter<{ change: [] }> {
   /** Takes effect in memory at once, and rejects if it could not be saved. */
   async applySyncReply(reply: BleSyncReply): Promise<void> {
     const { serverTime } = reply;
-    this.serverOffsetMs = Date.parse(serverTime) - performance.now();
     if (reply.configuration) {
       this.configuration = reply.configuration;
       this.emit('change');

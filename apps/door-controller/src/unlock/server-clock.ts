@@ -1,17 +1,31 @@
-/** One reading of the API's clock. The board's wall clock is never used: many boards have no RTC. */
-export interface ClockSample {
-  serverTime: string;
-  /** performance.now() when the heartbeat was sent. */
-  requestedAtMs: number;
-  roundTripMs: number;
-}
-
 /**
- * Converts a server instant to the performance.now() timeline. The API read serverTime at or after
- * requestedAtMs, so the result is early by at most roundTripMs, and never late.
+ * The API's clock, extrapolated from one heartbeat along the performance.now() timeline. The board's
+ * wall clock is not used: many boards have no RTC.
+ *
+ * The API read `sampledTime` at or after `requestedAtMs`, so this clock is ahead by at most
+ * `roundTripMs`, and never behind. Nothing that it checks can outlive its expiry.
  */
-export function getMonotonicDeadlineMs(sample: ClockSample, expiresAt: string): number {
-  return sample.requestedAtMs + (Date.parse(expiresAt) - Date.parse(sample.serverTime));
+export class ServerClock {
+  readonly roundTripMs: number;
+  /** Server time minus performance.now(). */
+  private readonly offsetMs: number;
+
+  /** Call when the reply arrives. `requestedAtMs` is performance.now() when the request was sent. */
+  constructor(
+    readonly sampledTime: string,
+    requestedAtMs: number,
+  ) {
+    this.roundTripMs = performance.now() - requestedAtMs;
+    this.offsetMs = Date.parse(sampledTime) - requestedAtMs;
+  }
+
+  getServerTimeMs(monotonicMs: number): number {
+    return monotonicMs + this.offsetMs;
+  }
+
+  getMonotonicDeadlineMs(expiresAt: string): number {
+    return Date.parse(expiresAt) - this.offsetMs;
+  }
 }
 
 /** False for a NaN deadlineMs too, so an unreadable server time opens nothing. */
