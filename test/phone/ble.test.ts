@@ -83,7 +83,7 @@ it('opens a door while the API is stopped, and logs one event after the controll
   expect(await door.getPulseCount()).toBe(1);
 });
 
-it('refuses the offline phone of a resident who moved out while the controller was down', async () => {
+it('denies the offline phone of a resident who moved out while the controller was down', async () => {
   const { community, resident, door, adapters, listEvents } = await renderPhoneAtDoor();
   adapters.apiTransport.createSocketConnection.mock.results.at(-1).value.disconnect();
   await door.stopController();

@@ -80,10 +80,10 @@ export class Deployment {
   }
 
   async signIn(apiUrl: string, email: string): Promise<TestClient> {
-    const anonymous = new TestClient(apiUrl);
-    await anonymous.post('/auth/codes', { identifier: email }).expect(200);
+    const anonymousClient = new TestClient(apiUrl);
+    await anonymousClient.post('/auth/codes', { identifier: email }).expect(200);
     const credentials = { identifier: email, code: this.outbox.findSignInCode(email) };
-    const response = await anonymous.post('/auth/sessions', credentials).expect(201);
+    const response = await anonymousClient.post('/auth/sessions', credentials).expect(201);
     return new TestClient(apiUrl, response.body.token);
   }
 

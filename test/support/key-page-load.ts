@@ -18,7 +18,7 @@ export async function measureKeyPageLoad(page: Page, url: string): Promise<KeyPa
   const scripts = (await page.requests()).filter((request) => request.resourceType() === 'script');
   const sizes = await Promise.all(scripts.map((request) => request.sizes()));
   const byteCount = sizes.reduce(
-    (total, size) => total + size.responseHeadersSize + size.responseBodySize,
+    (totalBytes, size) => totalBytes + size.responseHeadersSize + size.responseBodySize,
     0,
   );
   return { durationMs: Number(await duration.jsonValue()), scriptKilobytes: byteCount / 1000 };

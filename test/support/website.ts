@@ -19,12 +19,15 @@ export async function startWebsite(options: WebsiteOptions): Promise<{ stop(): P
   const { publicUrl, apiUrl, previewUrl } = options;
   assertBuildOutput('apps/web/.next/BUILD_ID');
   const nextCliPath = createRequire(WEB_DIRECTORY).resolve('next/dist/bin/next');
-  const next = new NodeProcess([nextCliPath, 'start', '--hostname', LOOPBACK_HOST, '--port', '0'], {
-    cwd: WEB_DIRECTORY,
-    env: { PATH: process.env.PATH, NEXT_TELEMETRY_DISABLED: '1' },
-  });
-  await next.waitForOutput(/Ready/);
-  const webUrl = await next.waitForOutput(/http:\/\/[\d.:]+/);
+  const nextServer = new NodeProcess(
+    [nextCliPath, 'start', '--hostname', LOOPBACK_HOST, '--port', '0'],
+    {
+      cwd: WEB_DIRECTORY,
+      env: { PATH: process.env.PATH, NEXT_TELEMETRY_DISABLED: '1' },
+    },
+  );
+  await nextServer.waitForOutput(/Ready/);
+  const webUrl = await nextServer.waitForOutput(/http:\/\/[\d.:]+/);
 
   const allowedOrigins = previewUrl ? [previewUrl] : [];
   const proxy = createProxyServer({ apiUrl, webUrl, allowedOrigins });
@@ -32,7 +35,7 @@ export async function startWebsite(options: WebsiteOptions): Promise<{ stop(): P
   return {
     stop: async (): Promise<void> => {
       proxy.close().closeAllConnections();
-      await next.stop('SIGKILL');
+      await nextServer.stop('SIGKILL');
     },
   };
 }

@@ -46,7 +46,7 @@ async function createRouteCases(route) {
 }
 
 function isExpectedStatus({ expectedOutcome }, status) {
-  if (expectedOutcome === 'acceptance') return status < 300;
+  if (expectedOutcome === 'success') return status < 300;
   return status < 500 && (expectedOutcome === 'any' || status >= 400);
 }
 
@@ -126,7 +126,7 @@ describe('socket events', () => {
 
       for (const { description, value, expectedOutcome } of listPayloadCases(schema, samples)) {
         const { ok, error } = await socket.emitWithAck(eventName, value);
-        const isExpected = ['any', ok ? 'acceptance' : 'refusal'].includes(expectedOutcome);
+        const isExpected = ['any', ok ? 'success' : 'error'].includes(expectedOutcome);
         if (!isExpected || error?.code === 'internal_error') {
           failures.push(`${description}: ${error?.code ?? 'accepted'}`);
         }

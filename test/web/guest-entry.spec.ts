@@ -41,7 +41,7 @@ test('the key page’s PIN opens the kiosk’s door and leaves a photo', async (
   expect(body.items).toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
 });
 
-test('the kiosk’s refusal of a revoked key’s PIN has no axe violation', async ({
+test('the kiosk’s denial of a revoked key’s PIN has no axe violation', async ({
   backend,
   page,
 }) => {

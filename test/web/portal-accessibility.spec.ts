@@ -35,14 +35,14 @@ async function collectProblems(page, findProblems) {
 
 /** Presses Tab from the skip link to the end of the page, and returns the controls that it missed. */
 async function findUnreachableControls(page) {
-  const pendingControls = await page.locator('main').evaluateHandle((main) => {
+  const pendingControls = await page.locator('main').evaluateHandle((mainElement) => {
     // Arrow keys, not Tab, reach the unselected members of a tab list or radio group.
     const selector =
       ':is(a[href], button, input, select, textarea):not(:disabled, [aria-hidden], [role=tab][aria-selected=false], [type=radio]:not(:checked))';
     const controls = new Set(
-      [...main.querySelectorAll(selector)].filter((control) => control.checkVisibility()),
+      [...mainElement.querySelectorAll(selector)].filter((control) => control.checkVisibility()),
     );
-    main.addEventListener('focusin', (event) => controls.delete(event.target));
+    mainElement.addEventListener('focusin', (event) => controls.delete(event.target));
     return controls;
   });
 

@@ -10,7 +10,7 @@ import { followSidebarLink, signInToPortal } from './support/portal';
 const MANAGER_EMAIL = 'morgan@example.com';
 const RESIDENT_EMAIL = 'ana@example.com';
 
-test.use({ baseURL: ({ deployment }, use) => use(deployment.publicUrl) });
+test.use({ baseURL: ({ deployment }, provideFixture) => provideFixture(deployment.publicUrl) });
 
 /** Units 101 to 350. Ana Silva lives in the last one. */
 function createRosterFile() {
@@ -111,7 +111,7 @@ test('a 250-unit building goes live from an empty database', async ({
     await expect(phone.getByText('Ask your manager for an invite code')).toBeVisible();
   });
 
-  await test.step('the former resident is refused', async () => {
+  await test.step('the former resident is denied', async () => {
     const response = await resident.post(`${doorsPath}/${door.id}/unlock`, {
       requestId: randomUUID(),
     });

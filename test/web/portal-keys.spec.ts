@@ -64,10 +64,7 @@ test('receives no link for a key', async ({ page, backend }) => {
   expect(await (await pendingResponse).text()).not.toContain(key.holder.token);
 });
 
-test('revokes a key with the keyboard, so that its holder is refused', async ({
-  page,
-  backend,
-}) => {
+test('revokes a key with the keyboard, so that its holder is denied', async ({ page, backend }) => {
   const { key, door } = await openActiveKeys(page, backend);
   await openConfirmation(page);
 

@@ -75,7 +75,7 @@ describe('a valid credential', () => {
   });
 });
 
-describe('a refused credential', () => {
+describe('a denied credential', () => {
   const grantId = randomUUID();
 
   it.each([
@@ -102,7 +102,7 @@ describe('a refused credential', () => {
     expect(await readJournalEntries(door)).toHaveLength(1);
   });
 
-  it('is refused after a heartbeat when the revocation’s message was lost', async () => {
+  it('is denied after a heartbeat when the revocation’s message was lost', async () => {
     const { api, peripheral } = await startBleDoor();
 
     await api.revokeGrant({ grantId, serialNumber: 1 }, { isMessageLost: true });
@@ -171,7 +171,7 @@ describe('an unauthenticated client', () => {
 });
 
 describe('the board’s clock', () => {
-  it('refuses credentials when it restarts behind the saved server time', async () => {
+  it('denies credentials when it restarts behind the saved server time', async () => {
     const door = await startBleDoor();
     shiftBoardClock(-600_000);
     const { relay } = await restartOffline(door);

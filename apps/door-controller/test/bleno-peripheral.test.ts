@@ -48,11 +48,13 @@ it('advertises once the adapter has powered on', async () => {
 });
 
 it('answers a read from the connection’s session', () => {
-  const respond = vi.fn();
+  const sendResponse = vi.fn();
 
-  startPeripheral().getCharacteristic('nonce').emit('readRequest', CONNECTION_HANDLE, 0, respond);
+  startPeripheral()
+    .getCharacteristic('nonce')
+    .emit('readRequest', CONNECTION_HANDLE, 0, sendResponse);
 
-  expect(respond.mock.calls).toEqual([[0, Buffer.of(7)]]);
+  expect(sendResponse.mock.calls).toEqual([[0, Buffer.of(7)]]);
 });
 
 it('responds to a write after the session has handled it', async () => {

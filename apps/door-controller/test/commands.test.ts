@@ -109,10 +109,12 @@ describe('a command', () => {
     await waitForReport(api, { eventId });
     await controller.stop();
 
-    const restarted = await startOnlineController(api, { stateDirectory: snapshotDirectory });
+    const restartedController = await startOnlineController(api, {
+      stateDirectory: snapshotDirectory,
+    });
 
     expect(api.reports.at(-1)).toEqual({ eventId, relayStatus: 'unconfirmed' });
-    expect(restarted.relay.pulseCount).toBe(0);
+    expect(restartedController.relay.pulseCount).toBe(0);
   });
 });
 
@@ -184,11 +186,11 @@ describe('a repeated command', () => {
     const command = api.sendCommand();
     await waitForReport(api, command);
     await drainCommands(api, controller);
-    const restarted = await startOnlineController(api, { stateDirectory });
+    const restartedController = await startOnlineController(api, { stateDirectory });
 
     api.sendCommand(command);
-    await drainCommands(api, restarted.controller);
+    await drainCommands(api, restartedController.controller);
 
-    expect(restarted.relay.pulseCount).toBe(0);
+    expect(restartedController.relay.pulseCount).toBe(0);
   });
 });

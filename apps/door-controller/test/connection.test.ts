@@ -57,7 +57,7 @@ describe('reports', () => {
   it('repeats an unacknowledged report after a reconnect', async () => {
     const api = await MockApi.start();
     const { controller } = await startOnlineController(api);
-    api.isRefusingReports = true;
+    api.isFailingReports = true;
     const report = await waitForReport(api, api.sendCommand());
 
     await forceReconnect(api, controller);
@@ -68,7 +68,7 @@ describe('reports', () => {
   it('repeats an unacknowledged report on the same connection', async () => {
     const api = await MockApi.start();
     await startOnlineController(api);
-    api.isRefusingReports = true;
+    api.isFailingReports = true;
 
     const report = await waitForReport(api, api.sendCommand());
 
@@ -89,7 +89,7 @@ describe('reports', () => {
   it('withholds reportedThrough while a report is unacknowledged', async () => {
     const api = await MockApi.start();
     const { controller } = await startOnlineController(api);
-    api.isRefusingReports = true;
+    api.isFailingReports = true;
     await waitForReport(api, api.sendCommand());
 
     await forceReconnect(api, controller);
@@ -100,9 +100,9 @@ describe('reports', () => {
   it('sends reportedThrough once the whole journal is acknowledged', async () => {
     const api = await MockApi.start();
     const { controller } = await startOnlineController(api);
-    api.isRefusingReports = true;
+    api.isFailingReports = true;
     await waitForReport(api, api.sendCommand());
-    api.isRefusingReports = false;
+    api.isFailingReports = false;
 
     await forceReconnect(api, controller);
 

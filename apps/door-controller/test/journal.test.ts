@@ -30,9 +30,9 @@ describe('recovery', () => {
     await journal.recordCommand(command);
     await journal.recordRelayStatus(command.eventId, 'pulsed');
 
-    const reopened = await openJournal(stateDirectory);
+    const reopenedJournal = await openJournal(stateDirectory);
 
-    expect(reopened.getUnacknowledgedEntries()).toMatchObject([{ relayStatus: 'pulsed' }]);
+    expect(reopenedJournal.getUnacknowledgedEntries()).toMatchObject([{ relayStatus: 'pulsed' }]);
   });
 
   it('keeps the entries before and after a torn last line', async () => {
@@ -43,8 +43,8 @@ describe('recovery', () => {
 
     await (await openJournal(stateDirectory)).recordCommand(secondCommand);
 
-    const reopened = await openJournal(stateDirectory);
-    expect(reopened.getUnacknowledgedEntries()).toMatchObject([firstCommand, secondCommand]);
+    const reopenedJournal = await openJournal(stateDirectory);
+    expect(reopenedJournal.getUnacknowledgedEntries()).toMatchObject([firstCommand, secondCommand]);
   });
 
   it('keeps an entry that follows a partly failed write', async () => {
@@ -67,9 +67,9 @@ describe('recovery', () => {
     await appendFile(path, 'corrupt\n');
     await journal.recordCommand(command);
 
-    const reopened = await openJournal(stateDirectory);
+    const reopenedJournal = await openJournal(stateDirectory);
 
-    expect(reopened.hasEntry(command.eventId)).toBe(true);
+    expect(reopenedJournal.hasEntry(command.eventId)).toBe(true);
   });
 
   it('keeps a backup of a file with a corrupt line', async () => {

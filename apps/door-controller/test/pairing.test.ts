@@ -46,15 +46,21 @@ describe('pairing', () => {
   });
 
   it("stops with the API's reason when the code is refused", async () => {
-    const start = startTestController(await MockApi.start(), { pairingCode: 'ZZZZ-ZZZZ-ZZZZ' });
+    const controllerStartup = startTestController(await MockApi.start(), {
+      pairingCode: 'ZZZZ-ZZZZ-ZZZZ',
+    });
 
-    await expect(start).rejects.toThrow('The API refused PAIRING_CODE: This code has expired');
+    await expect(controllerStartup).rejects.toThrow(
+      'The API refused PAIRING_CODE: This code has expired',
+    );
   });
 
   it('names PAIRING_CODE when it is unpaired and has no code', async () => {
-    const start = startTestController(await MockApi.start(), { pairingCode: undefined });
+    const controllerStartup = startTestController(await MockApi.start(), {
+      pairingCode: undefined,
+    });
 
-    await expect(start).rejects.toThrow('PAIRING_CODE is required');
+    await expect(controllerStartup).rejects.toThrow('PAIRING_CODE is required');
   });
 
   it.each([200, 301, 404])('names API_URL after a %i without a known body', async (status) => {
@@ -69,9 +75,9 @@ describe('pairing', () => {
     const filePath = join(await createStateDirectory(), 'file');
     await writeFile(filePath, '');
 
-    const start = startTestController(api, { stateDirectory: filePath });
+    const controllerStartup = startTestController(api, { stateDirectory: filePath });
 
-    await expect(start).rejects.toThrow(filePath);
+    await expect(controllerStartup).rejects.toThrow(filePath);
     expect(api.pairingRequestCount).toBe(0);
   });
 
@@ -79,9 +85,9 @@ describe('pairing', () => {
     const stateDirectory = await createStateDirectory();
     await writeFile(join(stateDirectory, 'pairing.json'), '{"formatVersion":2}');
 
-    const start = startTestController(await MockApi.start(), { stateDirectory });
+    const controllerStartup = startTestController(await MockApi.start(), { stateDirectory });
 
-    await expect(start).rejects.toThrow('is not a pairing file with formatVersion 1');
+    await expect(controllerStartup).rejects.toThrow('is not a pairing file with formatVersion 1');
   });
 });
 
@@ -98,7 +104,7 @@ describe('a rejected token', () => {
   it('leaves the journal to be sent under the next pairing', async () => {
     const api = await MockApi.start();
     const { controller, stateDirectory } = await startOnlineController(api);
-    api.isRefusingReports = true;
+    api.isFailingReports = true;
     const report = await waitForReport(api, api.sendCommand());
     api.revokeToken();
     await Promise.allSettled([controller.waitUntilStopped()]);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { createMembership, createUser } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { createFakeQrScanner, scanQrCode } from './support/fake-qr-scanner';
 import { advanceTime, enterText, pressButton, simulateAppState } from './support/interactions';
 import { relaunchApp, waitForTabs } from './support/launch-app';
@@ -60,12 +60,12 @@ describe('sign in', () => {
   });
 
   it('shows the API’s field error and keeps the typed identifier', async () => {
-    const refusal = createRefusal(400, {
+    const errorReply = createErrorReply(400, {
       code: 'invalid_input',
       reason: 'Check the form',
       fieldErrors: { identifier: 'Enter a valid email address' },
     });
-    await renderSignedOut({ replies: { 'POST /auth/codes': refusal } });
+    await renderSignedOut({ replies: { 'POST /auth/codes': errorReply } });
 
     await requestCode('ana@');
 
@@ -86,8 +86,11 @@ describe('sign in', () => {
   });
 
   it('shows the reason for a wrong code', async () => {
-    const refusal = createRefusal(400, { code: 'invalid_code', reason: 'That code isn’t right' });
-    await renderSignedOut({ replies: { 'POST /auth/sessions': refusal } });
+    const errorReply = createErrorReply(400, {
+      code: 'invalid_code',
+      reason: 'That code isn’t right',
+    });
+    await renderSignedOut({ replies: { 'POST /auth/sessions': errorReply } });
 
     await signIn();
 
@@ -121,8 +124,8 @@ describe('sign in', () => {
   });
 
   it('offers Retry when the memberships fail to load', async () => {
-    const refusal = createRefusal(429, { code: 'rate_limited', reason: 'Slow down' });
-    const { api } = await renderSignedOut({ replies: { 'GET /memberships': refusal } });
+    const errorReply = createErrorReply(429, { code: 'rate_limited', reason: 'Slow down' });
+    const { api } = await renderSignedOut({ replies: { 'GET /memberships': errorReply } });
     await signIn();
     await screen.findByText('Slow down');
     api.setReply('GET /memberships', createPage([createMembership()]));
@@ -220,7 +223,7 @@ describe('session', () => {
     const { api, socket } = await renderApp();
     api.setReply(
       'GET /memberships',
-      createRefusal(401, { code: 'unauthenticated', reason: 'Sign in again' }),
+      createErrorReply(401, { code: 'unauthenticated', reason: 'Sign in again' }),
     );
 
     await socket.simulateEvent('memberships:update');

@@ -27,8 +27,8 @@ function createNoisyTrace({ seed, durationS, getMeanRssi, doorId = 'front' }) {
   const samples = [];
   for (let atMs = 0; atMs < durationS * 1000; atMs += getRandom() < 0.005 ? 3000 : 100) {
     const noise = 3 * Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(2 * Math.PI * getRandom());
-    const fade = getRandom() < 0.02 ? 15 : 0;
-    const rssi = Math.round(getMeanRssi(atMs / 1000) + noise - fade);
+    const fadeDb = getRandom() < 0.02 ? 15 : 0;
+    const rssi = Math.round(getMeanRssi(atMs / 1000) + noise - fadeDb);
     if (getRandom() >= 0.25 && rssi > RECEIVER_SENSITIVITY_DBM)
       samples.push({ doorId, rssi, atMs });
   }
@@ -43,7 +43,9 @@ function createSteadyTrace(rssi, fromMs, toMs, doorId = 'front') {
 function listUnlocks(traces, initialState = INITIAL_PROXIMITY_STATE) {
   const unlocks = [];
   let state = initialState;
-  for (const sample of traces.flat().sort((first, second) => first.atMs - second.atMs)) {
+  for (const sample of traces
+    .flat()
+    .sort((firstSample, secondSample) => firstSample.atMs - secondSample.atMs)) {
     const result = applySample(state, sample);
     state = result.state;
     if (result.shouldUnlock) unlocks.push(sample);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { writeSessionToken } from '../src/features/auth/session-storage';
 import { COMMUNITY_ID, createDoor } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { createFakeBleDoor } from './support/fake-ble-door';
 import { advanceTime, pressButton, simulateAppState } from './support/interactions';
 import { relaunchApp } from './support/launch-app';
@@ -86,12 +86,12 @@ describe('an offline tap', () => {
 });
 
 describe('an online tap', () => {
-  const createUnlockRefusal = (code) =>
-    createRefusal(503, { code, reason: 'Door did not respond' });
+  const createUnlockErrorReply = (code) =>
+    createErrorReply(503, { code, reason: 'Door did not respond' });
 
   it('uses BLE when the door’s controller is offline', async () => {
     const { api } = await renderBleApp();
-    api.setReply(UNLOCK_ROUTE, createUnlockRefusal('door_offline'));
+    api.setReply(UNLOCK_ROUTE, createUnlockErrorReply('door_offline'));
 
     await tapDoor();
 
@@ -100,7 +100,7 @@ describe('an online tap', () => {
 
   it('does not use BLE after a command was sent', async () => {
     const { api, peripheral } = await renderBleApp();
-    api.setReply(UNLOCK_ROUTE, createUnlockRefusal('door_timeout'));
+    api.setReply(UNLOCK_ROUTE, createUnlockErrorReply('door_timeout'));
 
     await tapDoor();
 
@@ -134,8 +134,8 @@ describe('credentials', () => {
     await simulateAppState('active');
 
     await waitFor(() => expect(api.getRequests(CREDENTIALS_ROUTE)).toHaveLength(2));
-    const [first, second] = api.getRequests(CREDENTIALS_ROUTE);
-    expect(second.body).toEqual(first.body);
+    const [firstRequest, secondRequest] = api.getRequests(CREDENTIALS_ROUTE);
+    expect(secondRequest.body).toEqual(firstRequest.body);
   });
 
   it('are refreshed when a door is added', async () => {

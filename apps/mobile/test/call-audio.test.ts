@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createMembership } from './support/factories';
-import { createRefusal } from './support/fake-api';
+import { createErrorReply } from './support/fake-api';
 import { pressButton, simulateAppState } from './support/interactions';
 import { ANSWER_ROUTE, renderRingingApp } from './support/render-ringing-app';
 
@@ -17,8 +17,11 @@ describe('Accept', () => {
   });
 
   it('keeps the microphone closed when another device wins', async () => {
-    const refusal = createRefusal(409, { code: 'answered_elsewhere', reason: 'Already answered' });
-    const { callMedia } = await renderRingingApp({ replies: { [ANSWER_ROUTE]: refusal } });
+    const errorReply = createErrorReply(409, {
+      code: 'answered_elsewhere',
+      reason: 'Already answered',
+    });
+    const { callMedia } = await renderRingingApp({ replies: { [ANSWER_ROUTE]: errorReply } });
 
     await pressButton('Accept');
 

@@ -9,7 +9,7 @@ import {
   createMembership,
   createUser,
 } from './support/factories';
-import { createPage, createRefusal, withholdReply } from './support/fake-api';
+import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { createFakeBleDoor } from './support/fake-ble-door';
 import { createFakeNotificationCenter } from './support/fake-notification-center';
 import { enterText, pressButton } from './support/interactions';
@@ -172,7 +172,7 @@ describe('Home at a cold start', () => {
 
   it('keeps the cached doors after a refetch has failed', async () => {
     const { api, socket, adapters } = await renderHome();
-    api.setReply(DOORS_ROUTE, createRefusal(429, { code: 'rate_limited', reason: 'Slow down' }));
+    api.setReply(DOORS_ROUTE, createErrorReply(429, { code: 'rate_limited', reason: 'Slow down' }));
     await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
     await waitFor(async () =>
       expect(await AsyncStorage.getItem('foyer.queryCache')).toContain('rate_limited'),

@@ -7,7 +7,7 @@ import {
   createManagerMembership,
   createMembership,
 } from './support/factories';
-import { createPage, createRefusal, withholdReply } from './support/fake-api';
+import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
 import {
@@ -34,7 +34,9 @@ describe('door list', () => {
 
   it('loads the doors on Retry after a failure', async () => {
     const { api } = await renderApp({
-      replies: { [DOORS_ROUTE]: createRefusal(429, { code: 'rate_limited', reason: 'Slow down' }) },
+      replies: {
+        [DOORS_ROUTE]: createErrorReply(429, { code: 'rate_limited', reason: 'Slow down' }),
+      },
     });
     await screen.findByText('Slow down');
     api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
@@ -99,9 +101,12 @@ describe('unlock', () => {
     expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
   });
 
-  it('shows the reason of a refusal as is', async () => {
-    const refusal = createRefusal(403, { code: 'forbidden', reason: 'You can’t open this door' });
-    await renderHome({ replies: { [UNLOCK_ROUTE]: refusal } });
+  it('shows the reason of an error as is', async () => {
+    const errorReply = createErrorReply(403, {
+      code: 'forbidden',
+      reason: 'You can’t open this door',
+    });
+    await renderHome({ replies: { [UNLOCK_ROUTE]: errorReply } });
 
     await tapDoor();
 
@@ -135,8 +140,11 @@ describe('unlock', () => {
   });
 
   it('uses a new requestId for a tap after a failure', async () => {
-    const refusal = createRefusal(503, { code: 'door_timeout', reason: 'Door did not respond' });
-    const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: refusal } });
+    const errorReply = createErrorReply(503, {
+      code: 'door_timeout',
+      reason: 'Door did not respond',
+    });
+    const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: errorReply } });
     await tapDoor();
     await screen.findByText('Door did not respond');
     api.setReply(UNLOCK_ROUTE, createAccessEvent());
@@ -144,8 +152,8 @@ describe('unlock', () => {
     await tapDoor();
 
     await screen.findByText('Open');
-    const [first, second] = api.getRequests(UNLOCK_ROUTE);
-    expect(second.body.requestId).not.toBe(first.body.requestId);
+    const [firstRequest, secondRequest] = api.getRequests(UNLOCK_ROUTE);
+    expect(secondRequest.body.requestId).not.toBe(firstRequest.body.requestId);
   });
 });
 
@@ -232,8 +240,11 @@ describe('Do Not Disturb', () => {
   });
 
   it('shows the reason and reverts the switch when saving fails', async () => {
-    const refusal = createRefusal(500, { code: 'internal_error', reason: 'That didn’t work' });
-    await renderHome({ replies: { [MEMBERSHIP_ROUTE]: refusal } });
+    const errorReply = createErrorReply(500, {
+      code: 'internal_error',
+      reason: 'That didn’t work',
+    });
+    await renderHome({ replies: { [MEMBERSHIP_ROUTE]: errorReply } });
 
     await toggleSwitch('Do Not Disturb');
 

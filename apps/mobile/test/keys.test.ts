@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import { getPresetWindow } from '../src/features/keys/key-presets';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createCommunity, createDoor, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import {
   advanceTime,
   enterText,
@@ -197,11 +197,11 @@ describe('New key', () => {
     expect(await screen.findByText('A key can last at most 30 days')).toBeOnTheScreen();
   });
 
-  it('keeps the name after a refusal', async () => {
+  it('keeps the name after an error', async () => {
     const { api } = await renderWithKey('/new-key');
     api.setReply(
       CREATE_ROUTE,
-      createRefusal(409, { code: 'key_limit_reached', reason: 'Too many' }),
+      createErrorReply(409, { code: 'key_limit_reached', reason: 'Too many' }),
     );
     await enterText('Who is it for?', 'Jordan');
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
-import { createPage, createRefusal, withholdReply } from './support/fake-api';
+import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { createLocalPhoto } from './support/fake-media';
 import { enterText, pressButton, pressControl, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
@@ -11,7 +11,10 @@ const LIST_ROUTE = 'GET /communities/{communityId}/tickets';
 const CREATE_ROUTE = 'POST /communities/{communityId}/tickets';
 const UPLOAD_ROUTE = 'POST /communities/{communityId}/photos';
 const PHOTO = { url: '/signed/full.jpg' };
-const REFUSAL = createRefusal(503, { code: 'unavailable', reason: 'Try again in a moment.' });
+const ERROR_REPLY = createErrorReply(503, {
+  code: 'unavailable',
+  reason: 'Try again in a moment.',
+});
 
 async function openForm(replies = {}) {
   const app = await renderApp({
@@ -83,7 +86,7 @@ describe('the form', () => {
   });
 
   it('repeats the same draft and requestId after a failure, without uploading again', async () => {
-    const { api } = await fillForm({ [CREATE_ROUTE]: REFUSAL });
+    const { api } = await fillForm({ [CREATE_ROUTE]: ERROR_REPLY });
     await pressButton('Choose photos');
     await pressButton('Send request');
     await screen.findByText('Try again in a moment.');
@@ -141,7 +144,7 @@ describe('photos', () => {
   });
 
   it('can be retried after a failed upload', async () => {
-    const { api } = await openForm({ [UPLOAD_ROUTE]: REFUSAL });
+    const { api } = await openForm({ [UPLOAD_ROUTE]: ERROR_REPLY });
     await pressButton('Choose photos');
     await screen.findByText('A photo didn’t upload. Try again in a moment.');
     api.setReply(UPLOAD_ROUTE, PHOTO);
@@ -153,7 +156,7 @@ describe('photos', () => {
   });
 
   it('block the ticket while their upload keeps failing', async () => {
-    const { api } = await fillForm({ [UPLOAD_ROUTE]: REFUSAL });
+    const { api } = await fillForm({ [UPLOAD_ROUTE]: ERROR_REPLY });
     await pressButton('Choose photos');
 
     await pressButton('Send request');

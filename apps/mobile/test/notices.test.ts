@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
 import { createNotice, NOTICE_ID } from './support/notice-factories';
 import { renderApp } from './support/render-app';
@@ -14,7 +14,10 @@ const EVENT = createNotice({
   startsAt: '2040-03-06T02:00:00.000Z',
 });
 
-const NOT_FOUND = createRefusal(404, { code: 'not_found', reason: 'This post could not be found' });
+const NOT_FOUND_REPLY = createErrorReply(404, {
+  code: 'not_found',
+  reason: 'This post could not be found',
+});
 
 const REPLIES = {
   [`GET ${LIST_PATH}`]: ({ query }) =>
@@ -61,7 +64,7 @@ describe('a resident', () => {
   it('is told when the open notice is deleted', async () => {
     const { api, socket } = await renderApp({ path: `/notices/${NOTICE_ID}`, replies: REPLIES });
     await screen.findByText('Water off');
-    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND);
+    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND_REPLY);
 
     await socket.simulateEvent('notices:update', { communityId: COMMUNITY_ID });
 
@@ -100,7 +103,7 @@ describe('a manager', () => {
     const { api } = await renderAsManager('/new-post');
     api.setReply(
       `POST ${LIST_PATH}`,
-      createRefusal(503, { code: 'unavailable', reason: 'Try again shortly' }),
+      createErrorReply(503, { code: 'unavailable', reason: 'Try again shortly' }),
     );
     await writePost();
     await pressButton('Post');
@@ -168,7 +171,7 @@ describe('a manager', () => {
     );
     await pressButton('Delete post');
     await pressAlertButton('Delete');
-    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND);
+    api.setReply(`GET ${NOTICE_PATH}`, NOT_FOUND_REPLY);
     await socket.simulateEvent('notices:update', { communityId: COMMUNITY_ID });
     await screen.findByText('This post was removed');
 

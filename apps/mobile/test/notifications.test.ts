@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { COMMUNITY_ID, createCommunity, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { createFakeNotificationCenter } from './support/fake-notification-center';
 import { enterText, pressAlertButton, pressButton, toggleSwitch } from './support/interactions';
 import { relaunchApp, waitForTabs } from './support/launch-app';
@@ -17,7 +17,10 @@ const BIRCH_LOFTS = createCommunity({
   name: 'Birch Lofts',
 });
 const TWO_MEMBERSHIPS = [createMembership(), createMembership({ community: BIRCH_LOFTS })];
-const UNAVAILABLE = createRefusal(503, { code: 'unavailable', reason: 'Try again shortly' });
+const UNAVAILABLE_REPLY = createErrorReply(503, {
+  code: 'unavailable',
+  reason: 'Try again shortly',
+});
 
 function renderWithNotice({ replies, ...options } = {}) {
   return renderApp({
@@ -42,7 +45,7 @@ describe('registration', () => {
   });
 
   it('retries a failed registration after a reconnect', async () => {
-    const { api, socket } = await renderApp({ replies: { [TOKEN_ROUTE]: UNAVAILABLE } });
+    const { api, socket } = await renderApp({ replies: { [TOKEN_ROUTE]: UNAVAILABLE_REPLY } });
     await api.waitForRequest(TOKEN_ROUTE);
 
     await socket.simulateDisconnect();

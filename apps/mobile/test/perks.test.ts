@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { COMMUNITY_ID, createManagerMembership, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { scanQrCode } from './support/fake-qr-scanner';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
 import { renderApp } from './support/render-app';
@@ -33,7 +33,7 @@ describe('a reward', () => {
   }
 
   async function redeemWithFailure(api, reason) {
-    api.setReply(REDEEM_ROUTE, createRefusal(504, { code: 'gateway_timeout', reason }));
+    api.setReply(REDEEM_ROUTE, createErrorReply(504, { code: 'gateway_timeout', reason }));
     await pressButton('Redeem Tote bag');
     await pressAlertButton('Redeem');
     await screen.findByText(reason);
@@ -102,8 +102,11 @@ describe('the reward form', () => {
 
 describe('the check-in screen', () => {
   function renderCheckIn() {
-    const refusal = createRefusal(409, { code: 'check_in_closed', reason: 'Check-in has closed' });
-    return renderApp({ path: '/check-in/notice-1', replies: { [CHECK_IN_ROUTE]: refusal } });
+    const errorReply = createErrorReply(409, {
+      code: 'check_in_closed',
+      reason: 'Check-in has closed',
+    });
+    return renderApp({ path: '/check-in/notice-1', replies: { [CHECK_IN_ROUTE]: errorReply } });
   }
 
   it('sends only a check-in code, and only once', async () => {
@@ -118,7 +121,7 @@ describe('the check-in screen', () => {
     ]);
   });
 
-  it('scans again after a refusal', async () => {
+  it('scans again after an error', async () => {
     await renderCheckIn();
     await scanQrCode('foyer-check-in:abc');
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 import { createCommunity, createDoor, createMembership, createUser } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
 import { openRoute, relaunchApp } from './support/launch-app';
 import { renderApp } from './support/render-app';
@@ -57,10 +57,13 @@ describe('profile', () => {
   });
 
   it('saves on a second attempt after a failure', async () => {
-    const refusal = createRefusal(500, { code: 'internal_error', reason: 'That didn’t work' });
+    const errorReply = createErrorReply(500, {
+      code: 'internal_error',
+      reason: 'That didn’t work',
+    });
     const { api } = await renderApp({
       path: '/edit-profile',
-      replies: { 'PATCH /users/me': refusal },
+      replies: { 'PATCH /users/me': errorReply },
     });
     await enterText('Full name', 'Noor Haddad');
     await pressButton('Save');

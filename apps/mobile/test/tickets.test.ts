@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
 import { COMMUNITY_ID, createMembership } from './support/factories';
-import { createPage, createRefusal } from './support/fake-api';
+import { createErrorReply, createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
@@ -124,7 +124,7 @@ describe('transitions', () => {
     await screen.findByText('Timeline');
     api.setReply(
       TRANSITION_ROUTE,
-      createRefusal(409, { code: 'ticket_changed', reason: 'Just updated' }),
+      createErrorReply(409, { code: 'ticket_changed', reason: 'Just updated' }),
     );
     api.setReply(DETAIL_ROUTE, createTicket({ state: 'cancelled' }));
 
@@ -195,7 +195,7 @@ describe('the detail', () => {
   it('replaces the screen once the API no longer has the ticket', async () => {
     const { api, socket } = await renderDetail('resident');
     await screen.findByText('Timeline');
-    api.setReply(DETAIL_ROUTE, createRefusal(404, { code: 'not_found', reason: 'Not found' }));
+    api.setReply(DETAIL_ROUTE, createErrorReply(404, { code: 'not_found', reason: 'Not found' }));
 
     await socket.simulateEvent('ticket:update', UPDATE);
 

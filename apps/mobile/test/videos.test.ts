@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
-import { createPage, createRefusal, withholdReply } from './support/fake-api';
+import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import {
   enterText,
   fireViewEvent,
@@ -128,7 +128,7 @@ describe('the player', () => {
   });
 
   it('says that a deleted video is gone', async () => {
-    await openPlayer(createRefusal(404, { code: 'not_found', reason: 'Not found' }));
+    await openPlayer(createErrorReply(404, { code: 'not_found', reason: 'Not found' }));
 
     expect(await screen.findByText('This video is no longer available')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { COMMUNITY_ID, createCommunity, createMembership } from './support/factories';
-import { createRefusal } from './support/fake-api';
+import { createErrorReply } from './support/fake-api';
 import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
 import {
@@ -174,9 +174,12 @@ describe('Open door', () => {
     expect(await screen.findByText('Door open')).toBeOnTheScreen();
   });
 
-  it('shows the reason of a refusal', async () => {
-    const refusal = createRefusal(503, { code: 'door_offline', reason: 'Door did not respond' });
-    await renderRingingApp({ replies: { [UNLOCK_ROUTE]: refusal } });
+  it('shows the reason of an error', async () => {
+    const errorReply = createErrorReply(503, {
+      code: 'door_offline',
+      reason: 'Door did not respond',
+    });
+    await renderRingingApp({ replies: { [UNLOCK_ROUTE]: errorReply } });
 
     await pressButton('Open door');
 

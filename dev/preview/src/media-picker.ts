@@ -1,10 +1,10 @@
 import type { LocalFile } from '@foyer/mobile/src/adapters/file-uploader';
 import type { MediaPicker } from '@foyer/mobile/src/adapters/media-picker';
 
-function chooseFiles(accept: string, maxCount: number): Promise<File[]> {
+function chooseFiles(acceptedTypes: string, maxCount: number): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept,
+    accept: acceptedTypes,
     multiple: maxCount > 1,
   });
   return new Promise((resolve) => {

@@ -89,9 +89,9 @@ describe('resetDatabase', () => {
     await prepareDatabase(settings, NO_FEATURE_SEEDS);
     await insertCommunity('Maple Court');
 
-    const reset = resetDatabase(settings, NO_FEATURE_SEEDS);
+    const databaseReset = resetDatabase(settings, NO_FEATURE_SEEDS);
 
-    await expect(reset).rejects.toThrow('holds another community, "Maple Court"');
+    await expect(databaseReset).rejects.toThrow('holds another community, "Maple Court"');
     expect(await listCommunityNames()).toEqual(['Juniper Commons', 'Maple Court']);
   });
 });

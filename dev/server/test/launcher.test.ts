@@ -14,9 +14,9 @@ describe('PostgreSQL check', () => {
     const port = await listenOnPort(server, 0, '127.0.0.1');
     await once(server.close(), 'close');
 
-    const check = checkDatabase(`postgres://foyer:hunter2@127.0.0.1:${port}/foyer_dev`);
+    const databaseCheck = checkDatabase(`postgres://foyer:hunter2@127.0.0.1:${port}/foyer_dev`);
 
-    await expect(check).rejects.toHaveProperty(
+    await expect(databaseCheck).rejects.toHaveProperty(
       'message',
       `Cannot connect to PostgreSQL at 127.0.0.1:${port} as role "foyer": connect ECONNREFUSED 127.0.0.1:${port}.\n` +
         'Check that PostgreSQL is running there, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/DATABASE.',

@@ -5,7 +5,7 @@ export const NETWORK_ERROR_CODE = 'network_error';
 export const TIMEOUT_ERROR_CODE = 'timeout';
 const UNEXPECTED_ERROR_REASON = 'Something went wrong. Please try again.';
 
-/** A refusal by the API, or a request that got no response. `reason` is shown to users as is. */
+/** An error from the API, or a request that got no response. `reason` is shown to users as is. */
 export class ApiError extends Error {
   readonly code: string;
   readonly reason: string;

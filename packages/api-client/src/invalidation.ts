@@ -24,8 +24,8 @@ export function useInvalidatingMutation<Result, Variables = void>(
     ...options,
     // A failure outdates them too: someone else changed the record, or only the response was lost.
     onSettled: (_result, error) => {
-      const refetch = invalidateQueries(staleQueryKeys);
-      return error ? undefined : refetch;
+      const invalidation = invalidateQueries(staleQueryKeys);
+      return error ? undefined : invalidation;
     },
   });
 }

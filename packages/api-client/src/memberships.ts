@@ -19,7 +19,9 @@ async function cacheMembership(queryClient: QueryClient, membership: Membership)
   queryClient.setQueryData<Membership[]>(MEMBERSHIPS_QUERY_KEY, (memberships) => {
     if (!memberships) return undefined;
     if (!memberships.some(({ id }) => id === membership.id)) return [...memberships, membership];
-    return memberships.map((cached) => (cached.id === membership.id ? membership : cached));
+    return memberships.map((cachedMembership) =>
+      cachedMembership.id === membership.id ? membership : cachedMembership,
+    );
   });
 }
 

@@ -19,14 +19,14 @@ export function usePointsEntries(communityId: string): PagedQueryResult<PointsEn
 
 export function useResidentBalances(
   communityId: string,
-  search: string,
+  searchText: string,
 ): PagedQueryResult<ResidentBalance> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'balances', search),
+    queryKey: getPerksQueryKey(communityId, 'balances', searchText),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/points/balances', {
-        params: { path: { communityId }, query: { cursor, search } },
+        params: { path: { communityId }, query: { cursor, search: searchText } },
       }),
     staleTime: 0,
   });

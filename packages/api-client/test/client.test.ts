@@ -23,7 +23,7 @@ describe('createApiClient', () => {
     expect(fetch.mock.calls[0][0].headers.get('Authorization')).toBe(expectedHeader);
   });
 
-  it('rejects a refusal with its code, reason and field errors', async () => {
+  it('rejects an error response with its code, reason and field errors', async () => {
     const body = {
       code: 'invalid_input',
       reason: 'Check the form',

@@ -58,10 +58,10 @@ export function decodeBeacon({
   };
 }
 
-export function isSameBeacon(first: Beacon, second: Beacon): boolean {
+export function isSameBeacon(firstBeacon: Beacon, secondBeacon: Beacon): boolean {
   return (
-    first.beaconUuid === second.beaconUuid &&
-    first.beaconMajor === second.beaconMajor &&
-    first.beaconMinor === second.beaconMinor
+    firstBeacon.beaconUuid === secondBeacon.beaconUuid &&
+    firstBeacon.beaconMajor === secondBeacon.beaconMajor &&
+    firstBeacon.beaconMinor === secondBeacon.beaconMinor
   );
 }

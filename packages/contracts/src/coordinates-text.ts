@@ -1,7 +1,7 @@
 import type { Coordinates } from './directions';
 
-const DECIMAL = String.raw`\d+(?:\.\d+)?`;
-const SIGNED_DECIMAL = `(-?${DECIMAL})`;
+const DECIMAL_PATTERN = String.raw`\d+(?:\.\d+)?`;
+const SIGNED_DECIMAL = `(-?${DECIMAL_PATTERN})`;
 
 /** In order of precedence: a link's pin comes before the centre of its view. */
 const LINK_PATTERNS = [
@@ -9,11 +9,11 @@ const LINK_PATTERNS = [
   `mlat=${SIGNED_DECIMAL}&mlon=${SIGNED_DECIMAL}`,
   `(?:^geo:|/place/|/search/|[?&](?:q|query|ll|coordinate)=)${SIGNED_DECIMAL}(?:,|%2C)(?:[+ ]|%20)*${SIGNED_DECIMAL}`,
   `@${SIGNED_DECIMAL},${SIGNED_DECIMAL}`,
-  `#map=${DECIMAL}/${SIGNED_DECIMAL}/${SIGNED_DECIMAL}`,
+  `#map=${DECIMAL_PATTERN}/${SIGNED_DECIMAL}/${SIGNED_DECIMAL}`,
 ].map((source) => new RegExp(source, 'i'));
 
 /** Degrees, then optional minutes and seconds. */
-const MAGNITUDE = `${DECIMAL}(?: ?°(?: ?${DECIMAL} ?'(?: ?${DECIMAL} ?")?)?)?`;
+const MAGNITUDE = `${DECIMAL_PATTERN}(?: ?°(?: ?${DECIMAL_PATTERN} ?'(?: ?${DECIMAL_PATTERN} ?")?)?)?`;
 const SEPARATOR = '[ ,;/]+';
 
 /** Each angle has a sign, a hemisphere after it, or a hemisphere before it. */

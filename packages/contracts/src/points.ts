@@ -26,9 +26,14 @@ export function formatPoints(pointCount: number): string {
   return `${pointCount.toLocaleString('en-US')} ${pointCount === 1 ? 'point' : 'points'}`;
 }
 
-export function createPointCountSchema(minimum: number): z.ZodInt {
-  const [from, to] = [minimum, MAX_POINTS_PER_ENTRY].map((limit) => limit.toLocaleString('en-US'));
-  return z.int(`Enter a whole number from ${from} to ${to}`).min(minimum).max(MAX_POINTS_PER_ENTRY);
+export function createPointCountSchema(minPoints: number): z.ZodInt {
+  const [minText, maxText] = [minPoints, MAX_POINTS_PER_ENTRY].map((limit) =>
+    limit.toLocaleString('en-US'),
+  );
+  return z
+    .int(`Enter a whole number from ${minText} to ${maxText}`)
+    .min(minPoints)
+    .max(MAX_POINTS_PER_ENTRY);
 }
 
 export const pointsEntrySchema = z

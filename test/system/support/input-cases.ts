@@ -17,7 +17,7 @@ export interface JsonSchema {
 }
 
 /** The API may accept or refuse a boundary value, so its outcome is "any". */
-export type ExpectedOutcome = 'acceptance' | 'refusal' | 'any';
+export type ExpectedOutcome = 'success' | 'error' | 'any';
 
 export interface InputCase<Value = unknown> {
   description: string;
@@ -116,7 +116,7 @@ export function listInputCases(
     const boundaryValues = BOUNDARY_VALUES[schema.format] ?? BOUNDARY_VALUES[schema.type] ?? [];
     const limits = [schema.minimum, schema.maximum].filter((limit) => limit !== undefined);
     return [
-      ...invalidValues.map((value) => createCase(value, 'refusal')),
+      ...invalidValues.map((value) => createCase(value, 'error')),
       ...[null, ...limits, ...(schema.enum ?? boundaryValues)].map((value) =>
         createCase(value, 'any'),
       ),

@@ -72,12 +72,12 @@ function listCursorCases({ query }: RouteRequest): RequestCase[] {
     .map((sortKey) => ({
       description: `cursor of ${sortKey}`,
       value: { query: { ...query, cursor: Buffer.from(sortKey).toString('base64url') } },
-      expectedOutcome: sortKey.includes('\\u0000') ? 'refusal' : 'any',
+      expectedOutcome: sortKey.includes('\\u0000') ? 'error' : 'any',
     }));
 }
 
 function listHeaderCases(route: Route): RequestCase[] {
-  const credentialCases = createCases(route.principal === 'public' ? 'any' : 'refusal', {
+  const credentialCases = createCases(route.principal === 'public' ? 'any' : 'error', {
     'empty bearer token': { headers: { authorization: 'Bearer' } },
     'long non-ASCII bearer token': { headers: { authorization: `Bearer ${'ÿ'.repeat(4000)}` } },
     'malformed cookie': { headers: { authorization: '', cookie: '=;;foyer_session=%00%E0%A4%A' } },
@@ -91,7 +91,7 @@ function listJsonCases(route: Route, samples: SampleValues): RequestCase[] {
   const fieldCases = listInputCases(route.bodySchema, 'request body', samples);
   return [
     ...fieldCases.map((inputCase) => ({ ...inputCase, value: { body: inputCase.value } })),
-    ...createCases('refusal', {
+    ...createCases('error', {
       'truncated JSON': { body: Buffer.from('{"name":') },
       'NUL bytes': { body: Buffer.alloc(16) },
       'deeply nested JSON': { body: Buffer.from('['.repeat(20_000) + ']'.repeat(20_000)) },
@@ -116,7 +116,7 @@ function listMultipartCases(route: Route, request: RouteRequest, samples: Sample
   const isFileRequired = route.bodySchema.required?.includes('file') ?? false;
   return [
     ...listTextCases(textSchemas, 'body', request, samples),
-    ...createCases(isFileRequired ? 'refusal' : 'any', {
+    ...createCases(isFileRequired ? 'error' : 'any', {
       'empty file': replaceFile(new Blob([])),
       'file of NUL bytes': replaceFile(new Blob([Buffer.alloc(1024)])),
       'truncated image': replaceFile(new Blob([ENTRY_PHOTO.subarray(0, 40)])),
@@ -146,7 +146,7 @@ function listBodyCases(route: Route, request: RouteRequest, samples: SampleValue
 export function listRequestCases(route: Route, samples: SampleValues): InputCase<RouteRequest>[] {
   const request = createValidRequest(route, samples);
   return [
-    ...createCases('acceptance', { 'valid input': {} }),
+    ...createCases('success', { 'valid input': {} }),
     ...listBodyCases(route, request, samples),
     ...listTextCases(route.pathSchemas, 'path', request, samples),
     ...listTextCases(route.querySchemas, 'query', request, samples),

@@ -46,7 +46,7 @@ export async function sendRouteRequest(
     httpRequest.on('response', resolve).on('error', reject).end(content);
   });
   const responseText = await text(response);
-  // A refusal can precede the end of the upload, which the API then never reads.
+  // An error response can precede the end of the upload, which the API then never reads.
   if (!httpRequest.writableFinished) httpRequest.destroy();
   return { status: response.statusCode, text: responseText };
 }

@@ -49,7 +49,7 @@ export function listPayloadCases(
   samples: SampleValues,
 ): InputCase[] {
   const cases = listInputCases(schema ?? {}, 'payload', samples);
-  if (!schema) return cases.map((inputCase) => ({ ...inputCase, expectedOutcome: 'acceptance' }));
+  if (!schema) return cases.map((inputCase) => ({ ...inputCase, expectedOutcome: 'success' }));
   const value = createValidValue(schema, 'payload', samples);
-  return [{ description: 'valid input', value, expectedOutcome: 'acceptance' }, ...cases];
+  return [{ description: 'valid input', value, expectedOutcome: 'success' }, ...cases];
 }

@@ -6,7 +6,7 @@ import type { Cluster } from './cluster';
 
 const REQUEST_INTERVAL_MS = 50;
 
-/** Sends one unlock after another. An outcome is "opened", "network_error" or a refusal's code. */
+/** Sends one unlock after another. An outcome is "opened", "network_error" or an error code. */
 export function startUnlockStream(door, client) {
   const outcomes: string[] = [];
   let isStopped = false;

@@ -22,28 +22,28 @@ interface TestFixtures {
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   services: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright parses this pattern for dependencies.
-    async ({}, use) => {
+    async ({}, provideFixture) => {
       const preview = await startPreviewServer();
       const publicUrl = getLoopbackUrl(await findFreePort());
       const backend = await startBackend({ PUBLIC_URL: publicUrl, TRUSTED_PROXY_COUNT: '1' });
       const previewUrl = preview.url;
       const website = await startWebsite({ publicUrl, apiUrl: backend.apiUrl, previewUrl });
-      await use({ backend, publicUrl, previewUrl });
+      await provideFixture({ backend, publicUrl, previewUrl });
       await Promise.all([website.stop(), backend.stop(), preview.stop()]);
     },
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  baseURL: ({ services }, use) => use(services.publicUrl),
+  baseURL: ({ services }, provideFixture) => provideFixture(services.publicUrl),
 
-  backend: async ({ services }, use) => {
-    await use(services.backend);
+  backend: async ({ services }, provideFixture) => {
+    await provideFixture(services.backend);
     await services.backend.resetState();
   },
 
-  openPhone: async ({ browser, backend, services }, use) => {
+  openPhone: async ({ browser, backend, services }, provideFixture) => {
     const contexts: BrowserContext[] = [];
-    await use(async ({ email }) => {
+    await provideFixture(async ({ email }) => {
       const page = await openPreview(browser, services);
       contexts.push(page.context());
       await signInToPreview(page, email, () => backend.getSignInCode(email));
@@ -53,9 +53,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   // biome-ignore lint/correctness/noEmptyPattern: Playwright parses this pattern for dependencies.
-  deployment: async ({}, use) => {
+  deployment: async ({}, provideFixture) => {
     const deployment = await Deployment.create();
-    await use(deployment);
+    await provideFixture(deployment);
     await deployment.stop();
   },
 });

@@ -27,8 +27,9 @@ export async function createPairedKiosk(
   name?: string,
 ): Promise<TestKiosk> {
   const { id, pairingCode } = await createUnpairedKiosk(manager, door, name);
-  const anonymous = new TestClient(manager.origin);
-  const { token } = (await anonymous.post('/kiosk-devices', { pairingCode }).expect(201)).body;
+  const anonymousClient = new TestClient(manager.origin);
+  const { token } = (await anonymousClient.post('/kiosk-devices', { pairingCode }).expect(201))
+    .body;
   return Object.assign(new TestClient(manager.origin, token), { id, token });
 }
 

@@ -33,8 +33,10 @@ export function createApiSocket(apiUrl: string, token: string): ApiSocket {
 }
 
 export function classifyHandshakeError(error: Error & { data?: unknown }): Error {
-  const refusal = errorResponseSchema.safeParse(error.data).data;
-  return refusal?.code === UNAUTHENTICATED_CODE ? new TokenRejectedError(refusal.reason) : error;
+  const errorResponse = errorResponseSchema.safeParse(error.data).data;
+  return errorResponse?.code === UNAUTHENTICATED_CODE
+    ? new TokenRejectedError(errorResponse.reason)
+    : error;
 }
 
 export function unwrapAcknowledgement<Data>(acknowledgement: Acknowledgement<Data>): Data {

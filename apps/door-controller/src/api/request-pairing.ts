@@ -9,7 +9,7 @@ import { API_BACKOFF } from './api-backoff';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-/** Retries while the API is unreachable, failing or rate-limiting. A refusal is a SetupError. */
+/** Retries while the API is unreachable, failing or rate-limiting. Other errors are SetupErrors. */
 export async function requestPairing(
   apiUrl: string,
   pairingCode: string,
@@ -44,10 +44,10 @@ async function postPairingCode(apiUrl: string, pairingCode: string): Promise<Con
   const pairing = parseJson(body, controllerPairingSchema);
   if (pairing) return pairing;
 
-  const refusal = parseJson(body, errorResponseSchema);
-  if (refusal) {
+  const errorResponse = parseJson(body, errorResponseSchema);
+  if (errorResponse) {
     throw new SetupError(
-      `The API refused PAIRING_CODE: ${refusal.fieldErrors?.pairingCode ?? refusal.reason}`,
+      `The API refused PAIRING_CODE: ${errorResponse.fieldErrors?.pairingCode ?? errorResponse.reason}`,
     );
   }
   throw new SetupError(

@@ -80,13 +80,13 @@ export class BlenoPeripheral implements BlePeripheral {
     return new Characteristic({
       uuid: CHARACTERISTIC_UUIDS[name],
       properties: ['read'],
-      onReadRequest: (handle, offset, respond) => {
+      onReadRequest: (handle, offset, sendResponse) => {
         const connection = this.connections.get(handle);
-        if (!connection) return respond(Characteristic.RESULT_UNLIKELY_ERROR);
+        if (!connection) return sendResponse(Characteristic.RESULT_UNLIKELY_ERROR);
         // Both readable values fit one response at the minimum MTU.
-        if (offset !== 0) return respond(Characteristic.RESULT_ATTR_NOT_LONG);
+        if (offset !== 0) return sendResponse(Characteristic.RESULT_ATTR_NOT_LONG);
         const value = connection.session.readCharacteristic(name);
-        respond(Characteristic.RESULT_SUCCESS, Buffer.from(value));
+        sendResponse(Characteristic.RESULT_SUCCESS, Buffer.from(value));
       },
     });
   }
@@ -97,13 +97,14 @@ export class BlenoPeripheral implements BlePeripheral {
       uuid: CHARACTERISTIC_UUIDS[name],
       properties: ['write'],
       // bleno reassembles a long write before it calls this handler.
-      onWriteRequest: async (handle, value, offset, _withoutResponse, respond) => {
+      onWriteRequest: async (handle, value, offset, _withoutResponse, sendResponse) => {
         const connection = this.connections.get(handle);
-        if (!connection) return respond(Characteristic.RESULT_UNLIKELY_ERROR);
-        if (offset !== 0) return respond(Characteristic.RESULT_INVALID_OFFSET);
+        if (!connection) return sendResponse(Characteristic.RESULT_UNLIKELY_ERROR);
+        if (offset !== 0) return sendResponse(Characteristic.RESULT_INVALID_OFFSET);
         await connection.session.writeCharacteristic(name, value);
         // The client may have disconnected meanwhile, and another may have been given its handle.
-        if (this.connections.get(handle) === connection) respond(Characteristic.RESULT_SUCCESS);
+        if (this.connections.get(handle) === connection)
+          sendResponse(Characteristic.RESULT_SUCCESS);
       },
     });
   }

@@ -14,8 +14,9 @@ interface DigestCredentials {
 /** Returns null unless header is a Digest challenge with algorithm SHA-256. */
 export function parseDigestChallenge(header: string): DigestChallenge | null {
   const parameters = new Map<string, string | undefined>();
-  for (const [, name = '', quoted, token] of header.matchAll(/(\w+)=(?:"([^"]*)"|([^\s,]+))/g)) {
-    parameters.set(name.toLowerCase(), quoted ?? token);
+  const matches = header.matchAll(/(\w+)=(?:"([^"]*)"|([^\s,]+))/g);
+  for (const [, name = '', quotedValue, token] of matches) {
+    parameters.set(name.toLowerCase(), quotedValue ?? token);
   }
   const realm = parameters.get('realm');
   const nonce = parameters.get('nonce');

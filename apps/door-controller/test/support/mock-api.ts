@@ -34,7 +34,7 @@ export class MockApi {
   /** Answers to the next pairing requests: an HTTP status, or a connection reset. */
   pairingFailures: (number | 'reset')[] = [];
   handshakeFailureCount = 0;
-  isRefusingReports = false;
+  isFailingReports = false;
   /** Runs after serverTime is read and before the reply is sent. */
   beforeHeartbeatReply: () => unknown = () => {};
 
@@ -111,8 +111,8 @@ export class MockApi {
       const pairing = { controllerId: randomUUID(), doorId: this.doorId, token: this.token };
       response.writeHead(201).end(JSON.stringify(pairing));
     } else {
-      const refusal = { code: 'invalid_code', reason: 'This code has expired' };
-      response.writeHead(400).end(JSON.stringify(refusal));
+      const errorResponse = { code: 'invalid_code', reason: 'This code has expired' };
+      response.writeHead(400).end(JSON.stringify(errorResponse));
     }
   }
 
@@ -147,7 +147,7 @@ export class MockApi {
     socket.on('relay:report', (report, acknowledge) => {
       this.reports.push(report);
       acknowledge(
-        this.isRefusingReports ? { ok: false, error: INTERNAL_ERROR } : { ok: true, data: null },
+        this.isFailingReports ? { ok: false, error: INTERNAL_ERROR } : { ok: true, data: null },
       );
     });
   }

@@ -1,12 +1,17 @@
-/** Whether the JSON value `saved` holds every defined field of `sent`. Arrays must match in full. */
-export function hasFieldValues(saved: unknown, sent: unknown): boolean {
-  if (sent === undefined) return true;
-  if (typeof sent !== 'object' || typeof saved !== 'object' || !sent || !saved) {
-    return saved === sent;
+/** Whether `savedValue` holds every defined field of `sentValue`. Arrays must match in full. */
+export function hasFieldValues(savedValue: unknown, sentValue: unknown): boolean {
+  if (sentValue === undefined) return true;
+  if (
+    typeof sentValue !== 'object' ||
+    typeof savedValue !== 'object' ||
+    !sentValue ||
+    !savedValue
+  ) {
+    return savedValue === sentValue;
   }
-  const savedValues = new Map(Object.entries(saved));
-  if (Array.isArray(sent) && sent.length !== savedValues.size) return false;
-  return Object.entries(sent).every(([name, value]) =>
-    hasFieldValues(savedValues.get(name), value),
+  const savedFields = new Map(Object.entries(savedValue));
+  if (Array.isArray(sentValue) && sentValue.length !== savedFields.size) return false;
+  return Object.entries(sentValue).every(([name, value]) =>
+    hasFieldValues(savedFields.get(name), value),
   );
 }

@@ -17,18 +17,18 @@ export function useModalForm<Input extends FieldValues, Output, Result>({
   onSaved = () => router.back(),
   ...options
 }: ModalFormOptions<Input, Output, Result>): ApiForm<Input, Output> {
-  const [saved, setSaved] = useState<{ result: Result }>();
+  const [savedSubmission, setSavedSubmission] = useState<{ result: Result }>();
   const apiForm = useApiForm<Input, Output>({
     ...options,
-    onSubmit: async (values) => setSaved({ result: await onSubmit(values) }),
+    onSubmit: async (values) => setSavedSubmission({ result: await onSubmit(values) }),
   });
-  useDiscardPrompt(apiForm.form.formState.isDirty && !saved);
+  useDiscardPrompt(apiForm.form.formState.isDirty && !savedSubmission);
 
   // Navigation waits for the render that has turned the prompt off.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (saved) handleSaved(saved.result);
-  }, [saved]);
+    if (savedSubmission) handleSaved(savedSubmission.result);
+  }, [savedSubmission]);
 
   return apiForm;
 }

@@ -9,16 +9,16 @@ afterAll(() => {
   for (const abortRequest of abortCallbacks) abortRequest();
 });
 
-class Refusal {
+class ErrorReply {
   constructor(status, body) {
     this.status = status;
     this.body = body;
   }
 }
 
-/** A reply with an ErrorResponse: `createRefusal(409, { code: 'used', reason: 'Already used' })`. */
-export function createRefusal(status, errorResponse) {
-  return new Refusal(status, errorResponse);
+/** For example: `createErrorReply(409, { code: 'used', reason: 'Already used' })`. */
+export function createErrorReply(status, errorResponse) {
+  return new ErrorReply(status, errorResponse);
 }
 
 /** A reply that never arrives. */
@@ -44,7 +44,7 @@ function readBody(request) {
 }
 
 function createResponse(reply) {
-  if (reply instanceof Refusal) return Response.json(reply.body, { status: reply.status });
+  if (reply instanceof ErrorReply) return Response.json(reply.body, { status: reply.status });
   return reply === undefined ? new Response(null, { status: 204 }) : Response.json(reply);
 }
 
@@ -57,8 +57,8 @@ export class FakeApi {
   replies = [];
 
   /**
-   * `reply` is a body, a refusal, undefined for 204, or a function of the request and its `params`
-   * that returns one of these. The latest matching reply is used.
+   * `reply` is a body, an ErrorReply, undefined for 204, or a function of the request and its
+   * `params` that returns one of these. The latest matching reply is used.
    */
   setReply(route, reply) {
     this.replies.unshift({ route, reply });
@@ -79,7 +79,7 @@ export class FakeApi {
       const params = matchRoute(route, request);
       if (params) return typeof reply === 'function' ? reply({ ...request, params }) : reply;
     }
-    return createRefusal(404, {
+    return createErrorReply(404, {
       code: 'not_found',
       reason: `FakeApi has no reply for ${request.method} ${request.path}`,
     });

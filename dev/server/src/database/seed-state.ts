@@ -9,7 +9,7 @@ interface SeedRow {
   is_complete: boolean;
 }
 
-function createRefusal({ database, host, port }: Client, content: string): SetupError {
+function createForeignDataError({ database, host, port }: Client, content: string): SetupError {
   return new SetupError(
     `Database "${database}" at ${host}:${port} holds ${content}, so it was left unchanged.\n` +
       'Set DATABASE_URL to a new database name; it is created for you.',
@@ -32,7 +32,7 @@ async function readSeedState(client: Client): Promise<SeedState> {
   const tableNames = await listTableNames(client);
   if (tableNames.length === 0) return 'unseeded';
   if (!tableNames.includes('public.communities')) {
-    throw createRefusal(client, 'the tables of another application');
+    throw createForeignDataError(client, 'the tables of another application');
   }
 
   const seed = tableNames.includes('dev_server.seeds') ? await findSeedRow(client) : undefined;
@@ -42,7 +42,10 @@ async function readSeedState(client: Client): Promise<SeedState> {
   );
   const [foreignCommunity] = rows;
   if (foreignCommunity) {
-    throw createRefusal(client, `another community, ${JSON.stringify(foreignCommunity.name)}`);
+    throw createForeignDataError(
+      client,
+      `another community, ${JSON.stringify(foreignCommunity.name)}`,
+    );
   }
   if (!seed) return 'unseeded';
   return seed.is_complete ? 'complete' : 'interrupted';

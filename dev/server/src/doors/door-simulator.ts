@@ -25,7 +25,7 @@ function getDoorState(door: DoorPairing, controller?: SimulatedController): Door
 export class DoorSimulator {
   private readonly controllerByDoorId = new Map<string, SimulatedController>();
   private isStopping = false;
-  private polling: Promise<void> | undefined;
+  private pollingLoop: Promise<void> | undefined;
 
   constructor(
     private readonly api: RunningApi,
@@ -36,12 +36,12 @@ export class DoorSimulator {
   async start(): Promise<void> {
     await this.reconcileControllers();
     for (const { handle } of this.controllerByDoorId.values()) await handle.waitUntilOnline();
-    this.polling = this.pollDoors();
+    this.pollingLoop = this.pollDoors();
   }
 
   async stop(): Promise<void> {
     this.isStopping = true;
-    await this.polling;
+    await this.pollingLoop;
     for (const { handle } of this.controllerByDoorId.values()) await handle.stop();
   }
 

@@ -25,10 +25,10 @@ function drawBuilding({ x, columnCount, floorCount, color }: Building): string {
   const width = columnCount * COLUMN_WIDTH + 40;
   const height = floorCount * FLOOR_HEIGHT + 200;
   const windows = Array.from({ length: columnCount * floorCount }, (_, index) => {
-    const left = 42 + (index % columnCount) * COLUMN_WIDTH;
-    const top = 48 + Math.floor(index / columnCount) * FLOOR_HEIGHT;
-    const fill = (index * 5 + floorCount) % 7 < 4 ? LAMP_COLOR : '#0C162659';
-    return `<rect x="${left}" y="${top}" width="52" height="68" rx="6" fill="${fill}"/>`;
+    const leftEdge = 42 + (index % columnCount) * COLUMN_WIDTH;
+    const topEdge = 48 + Math.floor(index / columnCount) * FLOOR_HEIGHT;
+    const fillColor = (index * 5 + floorCount) % 7 < 4 ? LAMP_COLOR : '#0C162659';
+    return `<rect x="${leftEdge}" y="${topEdge}" width="52" height="68" rx="6" fill="${fillColor}"/>`;
   });
   return `<g transform="translate(${x} ${GROUND_Y - height})">
     <rect width="${width}" height="${height}" fill="${color}"/>

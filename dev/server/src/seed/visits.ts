@@ -17,12 +17,12 @@ import type { SeedContext, SeededResident } from './seed-context';
 import { drawVisitorPicture } from './visitor-pictures';
 
 const VISIT_INTERVAL_MINUTES = 163;
-const ADMITTED = { callState: 'answered', openedDoor: true, state: 'called' } as const;
+const ADMITTED_CALL = { callState: 'answered', openedDoor: true, state: 'called' } as const;
 const OUTCOMES = [
-  ADMITTED,
-  ADMITTED,
+  ADMITTED_CALL,
+  ADMITTED_CALL,
   { callState: 'missed', openedDoor: false, state: 'called' },
-  ADMITTED,
+  ADMITTED_CALL,
   { callState: 'declined', openedDoor: false, state: 'declined' },
   { callState: 'answered', openedDoor: false, state: 'called' },
   { callState: 'dnd_skipped', openedDoor: false, state: 'skipped' },
@@ -57,7 +57,7 @@ async function insertPastVisit(
   { index, kiosk, unitId, residents }: PastVisit,
 ): Promise<void> {
   const { orm } = app.get(Database);
-  const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? ADMITTED;
+  const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? ADMITTED_CALL;
   const visitId = randomUUID();
   const startedAt = subMinutes(clock.getNow(), 20 + index * VISIT_INTERVAL_MINUTES);
   const endedAt = addSeconds(startedAt, 30);

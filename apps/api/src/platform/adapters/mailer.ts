@@ -19,7 +19,7 @@ export class SmtpMailer implements Mailer {
 
   constructor(
     smtpUrl: string,
-    private readonly from: string,
+    private readonly senderAddress: string,
   ) {
     this.transporter = createTransport({
       url: smtpUrl,
@@ -36,6 +36,6 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendMail(message: MailMessage): Promise<void> {
-    await this.transporter.sendMail({ from: this.from, ...message });
+    await this.transporter.sendMail({ from: this.senderAddress, ...message });
   }
 }

@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@foyer/contracts/common';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { HttpStatus } from '@nestjs/common';
 
-/** A refusal. `body.code` is for programs, and apps show `body.reason` unchanged. */
+/** A failed request. `body.code` is for programs, and apps show `body.reason` unchanged. */
 export class ApiError extends Error {
   constructor(
     readonly statusCode: HttpStatus,

@@ -13,13 +13,13 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isConstraintViolation(thrown: unknown, constraintName: string): boolean {
-  const error = unwrapQueryError(thrown);
+export function isConstraintViolation(thrownValue: unknown, constraintName: string): boolean {
+  const error = unwrapQueryError(thrownValue);
   return error instanceof DatabaseError && error.constraint === constraintName;
 }
 
-export function isConnectionError(thrown: unknown): boolean {
-  const error = unwrapQueryError(thrown);
+export function isConnectionError(thrownValue: unknown): boolean {
+  const error = unwrapQueryError(thrownValue);
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
   if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE.test(code);

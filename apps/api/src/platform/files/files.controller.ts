@@ -38,12 +38,12 @@ export class FilesController {
   ): Promise<void> {
     const key = keySegments.join('/');
     const remainingSeconds = this.signedUrls.verifyGrant(grant, key);
-    const partial = await this.findRequestedRange(request, key);
-    const content = await this.files.readFile(key, partial?.range);
+    const rangeRequest = await this.findRequestedRange(request, key);
+    const content = await this.files.readFile(key, rangeRequest?.range);
     if (!content) throw createNotFoundError('file');
 
-    if (partial) {
-      const { range, fileSize } = partial;
+    if (rangeRequest) {
+      const { range, fileSize } = rangeRequest;
       response.status(HttpStatus.PARTIAL_CONTENT);
       response.set('Content-Range', `bytes ${range.start}-${range.end}/${fileSize}`);
     }

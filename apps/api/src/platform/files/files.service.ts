@@ -5,7 +5,7 @@ import { type ByteRange, type FileContent, FileStorage } from '../adapters/file-
 import { createUnavailableError } from '../errors/api-error';
 import { LOGGER } from '../logging/logger';
 
-/** FileStorage's operations, with each storage failure logged and turned into a 503 refusal. */
+/** FileStorage's operations, with each storage failure logged and turned into a 503 ApiError. */
 @Injectable()
 export class FilesService {
   constructor(

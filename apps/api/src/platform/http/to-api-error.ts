@@ -11,7 +11,7 @@ function getFrameworkStatus(error: unknown): number {
   return HttpStatus.INTERNAL_SERVER_ERROR;
 }
 
-/** Converts any thrown value to a refusal, and logs it when the client is not at fault. */
+/** Converts any thrown value to an ApiError, and logs it when the client is not at fault. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
 

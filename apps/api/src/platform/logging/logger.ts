@@ -7,8 +7,8 @@ export const LOGGER = Symbol('Logger');
  * Keeps only fields without request data. DrizzleQueryError's message lists the bound parameters,
  * and the properties of driver and body-parser errors hold row values and request bodies.
  */
-function serializeError(thrown: unknown): object {
-  const error = unwrapQueryError(thrown);
+function serializeError(thrownValue: unknown): object {
+  const error = unwrapQueryError(thrownValue);
   if (!(error instanceof Error)) return { message: String(error) };
   const code = 'code' in error ? error.code : undefined;
   return { type: error.name, code, message: error.message, stack: error.stack };

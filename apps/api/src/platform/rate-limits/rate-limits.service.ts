@@ -31,8 +31,8 @@ export class RateLimitsService {
 
   /** Counts one attempt by `subject`, and throws a 429 ApiError past the limit. */
   async consumeAttempt(limit: RateLimit, subject: string): Promise<void> {
-    const refusal = await this.countAttempt(limit, subject);
-    if (refusal) throw createRateLimitError(refusal.msBeforeNext);
+    const rejection = await this.countAttempt(limit, subject);
+    if (rejection) throw createRateLimitError(rejection.msBeforeNext);
   }
 
   /** Counts one attempt by `subject`, and returns false past the limit. */
@@ -52,7 +52,7 @@ export class RateLimitsService {
     return result;
   }
 
-  /** Returns the limiter's refusal, or undefined within the limit. */
+  /** Returns the limiter's rejection, or undefined within the limit. */
   private async countAttempt(
     limit: RateLimit,
     subject: string,

@@ -88,9 +88,9 @@ describe.each([
   ])('keeps the previous content when a %s stream fails', async (_size, chunk) => {
     const key = await storeFile('first version');
 
-    const write = storeFile(Readable.from(generateChunkThenFail(chunk)), key);
+    const fileWrite = storeFile(Readable.from(generateChunkThenFail(chunk)), key);
 
-    await expect(write).rejects.toThrow('Source stream failed');
+    await expect(fileWrite).rejects.toThrow('Source stream failed');
     expect(await readText(key)).toBe('first version');
   });
 

@@ -106,7 +106,7 @@ describe('a failed write', () => {
     );
   });
 
-  it('gives a 503 refusal when S3 is unreachable', async () => {
+  it('gives a 503 error when S3 is unreachable', async () => {
     const mockS3 = await startMockS3();
     mockS3.stop();
     const s3Files = new FilesService(createFileStorage(mockS3.environment), createLogger('silent'));

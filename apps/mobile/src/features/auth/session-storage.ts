@@ -44,7 +44,9 @@ export async function removeUnrevokedToken(
   secureStorage: SecureStorage,
   token: string,
 ): Promise<void> {
-  const tokens = (await readUnrevokedTokens(secureStorage)).filter((stored) => stored !== token);
+  const tokens = (await readUnrevokedTokens(secureStorage)).filter(
+    (storedToken) => storedToken !== token,
+  );
   if (tokens.length === 0) await secureStorage.removeItem(UNREVOKED_TOKENS_KEY);
   else await secureStorage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens));
 }

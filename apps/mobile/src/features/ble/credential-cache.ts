@@ -56,11 +56,11 @@ export class CredentialCache {
   }
 
   getUnlockCredential(doorId: string): UnlockCredential | 'no_credential' | 'expired' {
-    const stored = this.credentials.find((candidate) => candidate.doorId === doorId);
-    if (!stored || !this.keyPair) return 'no_credential';
-    if (Date.now() - stored.requestedAtMs >= CREDENTIAL_LIFETIME_MS) return 'expired';
+    const storedCredential = this.credentials.find((candidate) => candidate.doorId === doorId);
+    if (!storedCredential || !this.keyPair) return 'no_credential';
+    if (Date.now() - storedCredential.requestedAtMs >= CREDENTIAL_LIFETIME_MS) return 'expired';
     return {
-      credential: decodeBase64(stored.credential),
+      credential: decodeBase64(storedCredential.credential),
       secretKey: decodeBase64(this.keyPair.secretKey),
     };
   }
@@ -83,10 +83,11 @@ export class CredentialCache {
 
   retainCommunities(communityIds: string[]): Promise<void> {
     return this.scheduleUpdate(async () => {
-      const retained = this.credentials.filter(({ communityId }) =>
+      const retainedCredentials = this.credentials.filter(({ communityId }) =>
         communityIds.includes(communityId),
       );
-      if (retained.length < this.credentials.length) await this.saveCredentials(retained);
+      if (retainedCredentials.length < this.credentials.length)
+        await this.saveCredentials(retainedCredentials);
     });
   }
 
@@ -123,9 +124,12 @@ export class CredentialCache {
   }
 
   private hasExactDoors(communityId: string, doorIds: string[]): boolean {
-    const stored = this.credentials.filter((credential) => credential.communityId === communityId);
+    const communityCredentials = this.credentials.filter(
+      (credential) => credential.communityId === communityId,
+    );
     return (
-      stored.length === doorIds.length && stored.every(({ doorId }) => doorIds.includes(doorId))
+      communityCredentials.length === doorIds.length &&
+      communityCredentials.every(({ doorId }) => doorIds.includes(doorId))
     );
   }
 

@@ -12,7 +12,7 @@ const MAX_INLINE_CODE_LENGTH = 10;
 
 export function CouponCodePanel({ coupon }: { coupon: Coupon }): ReactElement {
   const isStacked = coupon.code.length * useWindowDimensions().fontScale > MAX_INLINE_CODE_LENGTH;
-  const align = isStacked ? 'center' : 'left';
+  const textAlignment = isStacked ? 'center' : 'left';
   return (
     <InsetPanel style={isStacked ? styles.stackedPanel : styles.inlinePanel}>
       <QrCode
@@ -21,10 +21,10 @@ export function CouponCodePanel({ coupon }: { coupon: Coupon }): ReactElement {
         accessibilityLabel={`QR code for ${coupon.title}`}
       />
       <View style={isStacked ? styles.stackedText : styles.inlineText}>
-        <Text variant="caption" color="textMuted" align={align}>
+        <Text variant="caption" color="textMuted" align={textAlignment}>
           Show at checkout
         </Text>
-        <Text variant="heading" align={align} selectable>
+        <Text variant="heading" align={textAlignment} selectable>
           {coupon.code}
         </Text>
       </View>

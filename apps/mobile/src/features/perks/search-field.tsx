@@ -7,7 +7,7 @@ const DEBOUNCE_DELAY_MS = 250;
 interface SearchFieldProps {
   label: string;
   /** Called once typing has paused. */
-  onSearch: (search: string) => void;
+  onSearch: (searchText: string) => void;
 }
 
 export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {

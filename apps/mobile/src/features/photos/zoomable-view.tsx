@@ -33,7 +33,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactEle
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+  const pinchGesture = Gesture.Pinch().onChange(({ scaleChange }) => {
     scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
   });
   const doubleTap = Gesture.Tap()
@@ -42,7 +42,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactEle
     .onStart(() => {
       scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
     });
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
@@ -62,7 +62,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps): ReactEle
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTap)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>{children}</Animated.View>
       </View>

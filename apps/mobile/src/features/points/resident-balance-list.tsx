@@ -20,15 +20,15 @@ const NO_MATCHES: EmptyStateProps = {
 };
 
 export function ResidentBalanceList({ tabHeader, header }: SegmentLayout): ReactElement {
-  const [search, setSearch] = useState('');
-  const balances = useResidentBalances(useCurrentMembership().communityId, search);
+  const [searchText, setSearchText] = useState('');
+  const balances = useResidentBalances(useCurrentMembership().communityId, searchText);
   return (
     <PagedList
       tabHeader={tabHeader}
       header={
         <>
           {header}
-          <SearchField label="Search by name or unit" onSearch={setSearch} />
+          <SearchField label="Search by name or unit" onSearch={setSearchText} />
         </>
       }
       layout="rows"
@@ -41,7 +41,7 @@ export function ResidentBalanceList({ tabHeader, header }: SegmentLayout): React
           onPress={() => router.navigate(`/adjust-points/${resident.id}`)}
         />
       )}
-      empty={search ? NO_MATCHES : NO_RESIDENTS}
+      empty={searchText ? NO_MATCHES : NO_RESIDENTS}
     />
   );
 }

@@ -24,7 +24,7 @@ interface CallMediaSessionOptions {
 
 /** One call's media. It replaces a connection that fails, for as long as the call lasts. */
 export class CallMediaSession {
-  private current?: { connectionId: string; connection: MediaConnection; link: PeerLink };
+  private currentPeer?: { connectionId: string; connection: MediaConnection; link: PeerLink };
   private checkTimer: ReturnType<typeof setInterval> | undefined;
   private audio: CallMediaState['audio'] = 'off';
   private isClosed = false;
@@ -33,7 +33,7 @@ export class CallMediaSession {
 
   openConnection(): void {
     const { callMedia, visitId, iceServers, sendSignal, onChange, onError } = this.options;
-    this.current?.link.closeConnection();
+    this.currentPeer?.link.closeConnection();
     onChange({ streamUrl: null });
 
     const connectionId = randomUUID();
@@ -51,17 +51,18 @@ export class CallMediaSession {
       sendSignal: (signal) => sendSignal({ visitId, connectionId, signal }),
       onError,
     });
-    this.current = { connectionId, connection, link };
+    this.currentPeer = { connectionId, connection, link };
     this.sendOffer();
   }
 
   /** Call it after a socket reconnect, because signals sent in between were lost. */
   restoreConnection(): void {
-    if (!this.current?.link.isEstablished) this.openConnection();
+    if (!this.currentPeer?.link.isEstablished) this.openConnection();
   }
 
   receiveSignal({ connectionId, signal }: CallSignal): void {
-    if (connectionId === this.current?.connectionId) this.current.link.receiveSignal(signal);
+    if (connectionId === this.currentPeer?.connectionId)
+      this.currentPeer.link.receiveSignal(signal);
   }
 
   /** Call it only after Accept has won the call. */
@@ -80,14 +81,14 @@ export class CallMediaSession {
 
     // The call may have ended while the permission prompt was open.
     if (this.isClosed) callMedia.stopAudio();
-    else if (this.current?.link.isEstablished) this.sendOffer();
+    else if (this.currentPeer?.link.isEstablished) this.sendOffer();
     else this.openConnection();
   }
 
   closeSession(): void {
     this.isClosed = true;
     clearInterval(this.checkTimer);
-    this.current?.link.closeConnection();
+    this.currentPeer?.link.closeConnection();
     if (this.audio !== 'off') this.options.callMedia.stopAudio();
   }
 
@@ -97,14 +98,15 @@ export class CallMediaSession {
   }
 
   private sendOffer(): void {
-    if (this.audio === 'on' || this.audio === 'receive_only') this.current?.connection.addAudio();
-    this.current?.link.sendOffer();
+    if (this.audio === 'on' || this.audio === 'receive_only')
+      this.currentPeer?.connection.addAudio();
+    this.currentPeer?.link.sendOffer();
     clearInterval(this.checkTimer);
     this.checkTimer = setInterval(() => this.checkConnection(), CONNECTION_CHECK_INTERVAL_MS);
   }
 
   private checkConnection(): void {
-    if (this.current?.link.isEstablished) return;
+    if (this.currentPeer?.link.isEstablished) return;
     this.options.onChange({ connection: 'failed' });
     this.openConnection();
   }

@@ -40,7 +40,7 @@ function RetireDoorButton({ door }: { door: Door }): ReactElement {
 export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }): ReactElement {
   const updateDoor = useUpdateDoor(door);
   const createCode = useCreateDoorPairingCode(door);
-  const unpair = useUnpairController(door);
+  const unpairMutation = useUnpairController(door);
   const [isEditing, setIsEditing] = useState(false);
 
   async function saveDoor(input: UpdateDoorInput): Promise<void> {
@@ -74,7 +74,7 @@ export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }
         }
         unpairConsequence={`Nobody can open ${door.name} with Foyer until you pair a controller again.`}
         createCode={createCode}
-        unpair={unpair}
+        unpair={unpairMutation}
       />
       {door.controller && <TestUnlockSection door={door} />}
       {isEditing && (

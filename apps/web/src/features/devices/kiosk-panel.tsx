@@ -22,7 +22,7 @@ interface KioskPanelProps {
 export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElement {
   const retireKiosk = useRetireKiosk(kiosk);
   const createCode = useCreateKioskPairingCode(kiosk);
-  const unpair = useUnpairKiosk(kiosk);
+  const unpairMutation = useUnpairKiosk(kiosk);
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
@@ -56,7 +56,7 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
         }
         unpairConsequence={`Visitors can’t call from ${kiosk.name} until you pair a tablet again.`}
         createCode={createCode}
-        unpair={unpair}
+        unpair={unpairMutation}
       />
       {isRenaming && <RenameKioskDialog kiosk={kiosk} onClose={() => setIsRenaming(false)} />}
     </DetailPanel>

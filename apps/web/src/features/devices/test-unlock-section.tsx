@@ -13,7 +13,7 @@ import { useCommunity } from '../portal/community-context';
 
 export function TestUnlockSection({ door }: { door: Door }): ReactElement {
   const { timezone } = useCommunity();
-  const unlock = useUnlockDoor(door);
+  const unlockMutation = useUnlockDoor(door);
 
   return (
     <DetailSection title="Lock">
@@ -24,17 +24,19 @@ export function TestUnlockSection({ door }: { door: Door }): ReactElement {
       <Button
         variant="secondary"
         icon={<LockOpen aria-hidden />}
-        isLoading={unlock.isPending}
-        onClick={() => unlock.mutate({ requestId: createUuid() })}
+        isLoading={unlockMutation.isPending}
+        onClick={() => unlockMutation.mutate({ requestId: createUuid() })}
       >
         Test unlock
       </Button>
-      {unlock.data && (
+      {unlockMutation.data && (
         <Banner tone="success" title="The door opened">
-          Its controller confirmed it at {formatTime(unlock.data.at, timezone)}.
+          Its controller confirmed it at {formatTime(unlockMutation.data.at, timezone)}.
         </Banner>
       )}
-      {unlock.error && <Banner tone="danger">{getUnlockFailureReason(unlock.error)}</Banner>}
+      {unlockMutation.error && (
+        <Banner tone="danger">{getUnlockFailureReason(unlockMutation.error)}</Banner>
+      )}
     </DetailSection>
   );
 }

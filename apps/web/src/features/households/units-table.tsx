@@ -65,9 +65,9 @@ export function UnitsTable({
 }: {
   onSelect: (unit: HouseholdSummary) => void;
 }): ReactElement {
-  const [search, setSearch] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<HouseholdFilter>('all');
-  const query = useHouseholds(useCommunity().id, { search, filter });
+  const query = useHouseholds(useCommunity().id, { search: searchText, filter });
 
   return (
     <>
@@ -76,7 +76,7 @@ export function UnitsTable({
           label="Search units and residents"
           placeholder="Unit, name, email or phone"
           maxLength={MAX_HOUSEHOLD_SEARCH_LENGTH}
-          onSearch={setSearch}
+          onSearch={setSearchText}
         />
         <Select
           label="Show"
@@ -92,7 +92,7 @@ export function UnitsTable({
         label="Units"
         query={query}
         columns={COLUMNS}
-        empty={search || filter !== 'all' ? NO_MATCHES : NO_UNITS}
+        empty={searchText || filter !== 'all' ? NO_MATCHES : NO_UNITS}
         onRowSelect={onSelect}
       />
     </>

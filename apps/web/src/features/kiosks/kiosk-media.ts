@@ -95,7 +95,7 @@ export class KioskMedia {
     stopTracks(this.stream);
     this.stream = stream;
     this.video.srcObject = stream;
-    // A refusal leaves the element paused, which the next retry detects.
+    // A rejection leaves the element paused, which the next retry detects.
     this.video.play().catch(() => undefined);
     const [cameraTrack] = stream.getVideoTracks();
     // Without this, the preview would keep showing the last frame until the next retry.

@@ -31,7 +31,7 @@ export function createDirectorySearch(units: DirectoryUnit[]): (query: string) =
 
     return entries
       .filter(({ text }) => words.every((word) => text.includes(word)))
-      .sort((first, second) => getRank(first.label) - getRank(second.label))
+      .sort((firstEntry, secondEntry) => getRank(firstEntry.label) - getRank(secondEntry.label))
       .map(({ unit }) => unit);
   };
 }

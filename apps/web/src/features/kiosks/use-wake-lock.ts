@@ -12,7 +12,7 @@ export function useWakeLock(): void {
     function renewLock(): void {
       if (document.hidden) return;
       const previousLock = pendingLock;
-      // The kiosk works without the lock, so a refusal is ignored.
+      // The kiosk works without the lock, so a rejection is ignored.
       pendingLock = navigator.wakeLock?.request('screen').catch(() => undefined);
       void previousLock?.then((lock) => lock?.release());
     }

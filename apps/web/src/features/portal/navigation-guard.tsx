@@ -16,10 +16,10 @@ export function hasUnsavedEdits(): boolean {
   return useGuardState.getState().dirtyFormCount > 0;
 }
 
-/** Runs `navigate` at once, or after a confirmation if the page has unsaved edits. */
-export function confirmNavigation(navigate: () => void): void {
-  if (hasUnsavedEdits()) useGuardState.setState({ pendingNavigation: navigate });
-  else navigate();
+/** Runs `runNavigation` at once, or after a confirmation if the page has unsaved edits. */
+export function confirmNavigation(runNavigation: () => void): void {
+  if (hasUnsavedEdits()) useGuardState.setState({ pendingNavigation: runNavigation });
+  else runNavigation();
 }
 
 function changeDirtyFormCount(delta: number): void {

@@ -56,7 +56,7 @@ const NOTE_COLUMNS: TableColumn<RowNote>[] = [
 ];
 
 function sortNewFirst<Row extends { isNew: boolean }>(rows: Row[]): Row[] {
-  return [...rows].sort((first, second) => Number(second.isNew) - Number(first.isNew));
+  return [...rows].sort((firstRow, secondRow) => Number(secondRow.isNew) - Number(firstRow.isNew));
 }
 
 function formatTabLabel(title: string, rows: unknown[]): string {

@@ -26,6 +26,6 @@ export async function requestHangUp(api: ApiClient, visitId: string): Promise<vo
 
 /** Resolves with null when the kiosk has placed no call, or the request fails. */
 export async function fetchLatestCall(api: ApiClient): Promise<KioskCall | null> {
-  const latest = await unwrapResponse(api.GET('/api/v1/kiosk/calls/latest')).catch(() => null);
-  return latest?.call ?? null;
+  const latestCall = await unwrapResponse(api.GET('/api/v1/kiosk/calls/latest')).catch(() => null);
+  return latestCall?.call ?? null;
 }
