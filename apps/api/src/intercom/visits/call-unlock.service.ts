@@ -1,7 +1,7 @@
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { canOpenDoor } from '@foyer/contracts/door-access';
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import { isDoorStillOpen } from '@foyer/contracts/unlock-timing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AccessEventsService } from '#access/access-events/access-events.service';
 import type { AccessEventRow } from '#access/access-events/access-events.tables';
@@ -83,9 +83,7 @@ export class CallUnlockService implements OnModuleInit {
   ): Promise<void> {
     if (!visitId || relayStatus !== 'pulsed') return;
     const kioskId = await markDoorOpened(transaction, visitId);
-    // A controller may report a pulse long after the door has relocked.
-    const isStillOpen = this.clock.getNow().getTime() - at.getTime() < DOOR_OPEN_DURATION_MS;
-    if (!kioskId || !isStillOpen) return;
+    if (!kioskId || !isDoorStillOpen(at, this.clock.getNow())) return;
     transaction.onCommit(() =>
       this.kioskSockets.emitToKiosk(kioskId, 'call:door-opened', { visitId }),
     );
