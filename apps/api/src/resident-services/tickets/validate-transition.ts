@@ -17,7 +17,7 @@ export function createTicketChangedError(): ApiError {
   );
 }
 
-/** getAllowedTransitions decides. The rest of this function only chooses the denial's reason. */
+/** getAllowedTransitions decides. The rest of this function only chooses the error. */
 export function validateTransition(
   ticket: TicketRow,
   member: MemberPrincipal,

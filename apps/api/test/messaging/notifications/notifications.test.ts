@@ -294,7 +294,7 @@ describe('push', () => {
     api.clock.advanceBy({ minutes: 1 });
     await pushOutbox.sendPendingPushes();
 
-    const [refusedCall, , ...retriedCalls] = sendPush.mock.calls;
-    expect(retriedCalls).toEqual([refusedCall]);
+    const [failedCall, , ...retriedCalls] = sendPush.mock.calls;
+    expect(retriedCalls).toEqual([failedCall]);
   });
 });

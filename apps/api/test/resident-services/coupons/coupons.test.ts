@@ -10,6 +10,8 @@ import {
   markCouponUsed,
   sendConcurrently,
 } from '../../support/perks-factories';
+import { sendBeforeCommit } from '../../support/races';
+import { moveOut } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
 const api = await setUpTestApi();
@@ -22,6 +24,18 @@ async function createFixture(couponFields?) {
 }
 
 describe('using a coupon', () => {
+  it('answers 404 while the resident’s move-out commits, even without points', async () => {
+    const { community, resident, coupon } = await createFixture({ pointsOnUse: 0 });
+
+    const [, response] = await sendBeforeCommit(
+      api,
+      () => moveOut(community, resident),
+      () => markCouponUsed(resident, coupon),
+    );
+
+    expect(response.status).toBe(404);
+  });
+
   it('adds an entry for pointsOnUse', async () => {
     const { community, resident, coupon } = await createFixture();
 
