@@ -58,7 +58,7 @@ export const memberships = pgTable(
       .where(isNotNull(table.endedAt)),
     check(
       'memberships_resident_has_unit',
-      sql`${table.role} = 'manager' or ${table.unitId} is not null`,
+      sql`${table.role} <> 'resident' or ${table.unitId} is not null`,
     ),
     check('memberships_points_balance_not_negative', sql`${table.pointsBalance} >= 0`),
   ],
