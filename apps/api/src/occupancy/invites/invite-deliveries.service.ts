@@ -5,6 +5,7 @@ import { lockCommunity, lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
+import { runInBatches } from '#platform/database/run-in-batches';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
@@ -87,21 +88,23 @@ export class InviteDeliveriesService {
     residents: Pick<ListedResident, 'id' | 'unitId' | 'email'>[],
   ): Promise<void> {
     const origin = this.invites.createOrigin(manager);
-    const residentIds = residents.map(({ id }) => id);
-    await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
-    await insertInvites(
-      transaction,
-      residents.map(({ id, unitId, email }) => ({
-        ...origin,
-        role: 'resident',
-        delivery: 'email',
-        nextSendAt: origin.createdAt,
-        expectedResidentId: id,
-        unitId,
-        email,
-        maxUses: 1,
-      })),
-    );
+    await runInBatches(residents, async (batch) => {
+      const residentIds = batch.map(({ id }) => id);
+      await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
+      await insertInvites(
+        transaction,
+        batch.map(({ id, unitId, email }) => ({
+          ...origin,
+          role: 'resident',
+          delivery: 'email',
+          nextSendAt: origin.createdAt,
+          expectedResidentId: id,
+          unitId,
+          email,
+          maxUses: 1,
+        })),
+      );
+    });
     await this.outbox.enqueueDelivery(transaction);
   }
 

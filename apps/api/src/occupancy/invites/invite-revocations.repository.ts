@@ -47,14 +47,12 @@ export async function revokeLetters(
   });
 }
 
-export async function revokeResidentInvites(
-  transaction: Transaction,
+export function revokeResidentInvites(
+  executor: Executor,
   residentIds: string[],
   now: Date,
 ): Promise<void> {
-  await runInBatches(residentIds, (batch) =>
-    revokeUsableInvites(transaction, inArray(invites.expectedResidentId, batch), now),
-  );
+  return revokeUsableInvites(executor, inArray(invites.expectedResidentId, residentIds), now);
 }
 
 export function revokeStaffInvitesByEmail(

@@ -52,9 +52,9 @@ export class RosterParserService implements OnApplicationShutdown {
     }
     const result = await this.enqueueTask(() => this.runWorker(request));
     if ('roster' in result) return result.roster;
-    const isTooLarge = result.denial.code === 'roster_too_large';
+    const isTooLarge = result.errorResponse.code === 'roster_too_large';
     const status = isTooLarge ? HttpStatus.PAYLOAD_TOO_LARGE : HttpStatus.BAD_REQUEST;
-    throw new ApiError(status, result.denial);
+    throw new ApiError(status, result.errorResponse);
   }
 
   async onApplicationShutdown(): Promise<void> {
@@ -69,7 +69,7 @@ export class RosterParserService implements OnApplicationShutdown {
     } catch (error) {
       if (!signal.aborted && !isWorkerExitError(error)) throw error;
       const { code, message } = createContentLimitError();
-      return { denial: { code, reason: message } };
+      return { errorResponse: { code, reason: message } };
     }
   }
 }

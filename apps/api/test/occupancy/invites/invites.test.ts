@@ -118,9 +118,9 @@ describe('an invite code', () => {
   it('stays usable after a resident of another unit was refused', async () => {
     const { inviteCode } = await createInvite();
 
-    const denial = await acceptInvite(inviteCode, await createResident(community));
+    const errorResponse = await acceptInvite(inviteCode, await createResident(community));
 
-    expect(denial.body.code).toBe('already_in_another_unit');
+    expect(errorResponse.body.code).toBe('already_in_another_unit');
     expect((await joinWithCode(api, inviteCode)).status).toBe(201);
   });
 });

@@ -73,12 +73,12 @@ describe('a preview', () => {
   it('refuses a workbook that exhausts the heap, and still reads the next file', async () => {
     const workbook = await createWorkbookFromXml('<row r="1"><c r="ZZZZZZ1"><v>1</v></c></row>');
 
-    const denial = await community.manager
+    const errorResponse = await community.manager
       .post(`${community.path}/roster-imports/preview`)
       .attach('file', workbook, 'roster.xlsx');
     const nextResponse = await previewRoster(LINES);
 
-    expect([denial.status, nextResponse.status]).toEqual([413, 200]);
+    expect([errorResponse.status, nextResponse.status]).toEqual([413, 200]);
   });
 
   it('gives the reason that a file is unreadable', async () => {
