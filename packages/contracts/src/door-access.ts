@@ -1,25 +1,38 @@
+import { hasPermission } from './permissions';
 import type { Role } from './users';
 
 export const DOOR_AUDIENCES = ['all_residents', 'building', 'managers'] as const;
 export type DoorAudience = (typeof DOOR_AUDIENCES)[number];
 
-export interface DoorAccessSubject {
+/** Everything about a membership that decides its doors. */
+export interface MemberAccess {
   communityId: string;
   role: Role;
   /** Building of the member's unit, or null for a member without a unit. */
   building: string | null;
+  endedAt: Date | null;
 }
 
 export interface DoorAccessPolicy {
+  id: string;
   communityId: string;
   audience: DoorAudience;
   building: string | null;
 }
 
-/** The only rule for a member's doors. Taps, shared keys and BLE credentials all use it. */
-export function canOpenDoor(member: DoorAccessSubject, door: DoorAccessPolicy): boolean {
-  if (member.communityId !== door.communityId) return false;
-  if (member.role === 'manager' || door.audience === 'all_residents') return true;
+export function isCurrentMember(member: MemberAccess): boolean {
+  return member.endedAt === null;
+}
+
+/**
+ * Whether `door` is one of the member's doors: listed for them, offered on their keys and given a
+ * BLE credential. decideAccess says whether it opens now.
+ */
+export function isEntitledToDoor(member: MemberAccess, door: DoorAccessPolicy): boolean {
+  if (!isCurrentMember(member) || member.communityId !== door.communityId) return false;
+  if (hasPermission(member, 'doors.open_all')) return true;
+  if (!hasPermission(member, 'doors.open')) return false;
+  if (door.audience === 'all_residents') return true;
   if (door.audience === 'managers' || !member.building) return false;
   return member.building.toLowerCase() === door.building?.toLowerCase();
 }

@@ -1,6 +1,6 @@
 export const PIN_LENGTH = 8;
 
-/** The one refusal for a PIN that is wrong, ended, not yet active or for another door. */
+/** The one denial for a PIN that is wrong, ended, not yet active or for another door. */
 export const INVALID_PIN_CODE = 'invalid_pin';
 export const INVALID_PIN_REASON = 'That PIN doesn’t open this door right now';
 

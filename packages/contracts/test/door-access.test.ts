@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { canOpenDoor } from '../src/door-access';
+import { isEntitledToDoor } from '../src/door-access';
 
-const resident = { communityId: 'a', role: 'resident', building: 'North' };
-const manager = { communityId: 'a', role: 'manager', building: null };
+const resident = { communityId: 'a', role: 'resident', building: 'North', endedAt: null };
+const manager = { communityId: 'a', role: 'manager', building: null, endedAt: null };
 const sharedDoor = { communityId: 'a', audience: 'all_residents', building: null };
 const northDoor = { communityId: 'a', audience: 'building', building: 'North' };
 const managerDoor = { communityId: 'a', audience: 'managers', building: null };
 
-describe('canOpenDoor', () => {
+describe('isEntitledToDoor', () => {
   it.each([
     ['a resident at a door for all residents', resident, sharedDoor],
     ['a resident at a door of their building', resident, northDoor],
@@ -19,7 +19,7 @@ describe('canOpenDoor', () => {
     ['a manager at a building door', manager, northDoor],
     ['a manager at a door for managers', manager, managerDoor],
   ])('allows %s', (_title, member, door) => {
-    expect(canOpenDoor(member, door)).toBe(true);
+    expect(isEntitledToDoor(member, door)).toBe(true);
   });
 
   it.each([
@@ -27,7 +27,8 @@ describe('canOpenDoor', () => {
     ['a resident without a building at a building door', { ...resident, building: '' }, northDoor],
     ['a resident at a door for managers', resident, managerDoor],
     ['a manager of another community', { ...manager, communityId: 'b' }, sharedDoor],
-  ])('refuses %s', (_title, member, door) => {
-    expect(canOpenDoor(member, door)).toBe(false);
+    ['a manager whose membership has ended', { ...manager, endedAt: new Date(0) }, sharedDoor],
+  ])('denies %s', (_title, member, door) => {
+    expect(isEntitledToDoor(member, door)).toBe(false);
   });
 });

@@ -38,15 +38,24 @@ export function lockCommunity(transaction: Transaction, communityId: string): Pr
  * the membership has ended, or no longer has the `role` with which the request was authorized.
  */
 export async function lockMembership(
-  { orm }: Transaction,
+  transaction: Transaction,
   { membershipId, role }: { membershipId: string; role?: Role },
 ): Promise<MembershipRow> {
+  const membership = await tryLockMembership(transaction, membershipId);
+  if (!membership) throw createNotFoundError('membership');
+  if (role && membership.role !== role) throw createPermissionError();
+  return membership;
+}
+
+/** lockMembership for work that is not the member's request. Returns undefined if it has ended. */
+export async function tryLockMembership(
+  { orm }: Transaction,
+  membershipId: string,
+): Promise<MembershipRow | undefined> {
   const [membership] = await orm
     .select()
     .from(memberships)
     .where(and(eq(memberships.id, membershipId), isCurrentMembership))
     .for('no key update');
-  if (!membership) throw createNotFoundError('membership');
-  if (role && membership.role !== role) throw createPermissionError();
   return membership;
 }

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
-  AccessEventsService,
-  getDenialColumns,
-} from '@foyer/api/access/access-events/access-events.service';
-import type { AccessEventRow } from '@foyer/api/access/access-events/access-events.tables';
-import { DOOR_NOT_ALLOWED } from '@foyer/api/access/unlock/unlock-request';
-import { Database } from '@foyer/api/platform/database/database';
+  type AccessAttempt,
+  createAccessEventRow,
+} from '@foyer/api/access/access-events/access-event-row';
+import { AccessEventsService } from '@foyer/api/access/access-events/access-events.service';
+import { DOOR_NOT_ALLOWED } from '@foyer/contracts/access-decision';
 import type { Door } from '@foyer/contracts/doors';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -18,28 +17,20 @@ async function recordAttempt(
   resident: SeededResident,
   door: Door,
   at: Date,
-  overrides: Partial<AccessEventRow> = {},
+  overrides: Partial<AccessAttempt> = {},
 ): Promise<void> {
-  await app.get(AccessEventsService).recordEvent(app.get(Database), {
-    id: randomUUID(),
+  const event = createAccessEventRow({
     requestId: randomUUID(),
-    communityId: resident.communityId,
-    doorId: door.id,
-    controllerId: null,
-    userId: resident.userId,
-    membershipId: resident.membershipId,
-    unitId: resident.unitId,
-    keyId: null,
-    visitId: null,
-    method: 'tap',
-    result: 'granted',
-    reason: null,
-    reasonText: null,
-    relayStatus: 'pulsed',
-    isReported: true,
     at,
+    door,
+    method: 'tap',
+    actor: resident,
+    denial: null,
+    controllerId: null,
+    reportedStatus: 'pulsed',
     ...overrides,
   });
+  await app.get(AccessEventsService).recordSettledAttempt(event);
 }
 
 /** Each resident came home once: through an outer door, then through their building's lobby. */
@@ -57,15 +48,11 @@ async function seedArrivals({ app, clock, doors, members }: SeedContext): Promis
 async function seedFailures({ app, clock, doors, members }: SeedContext): Promise<void> {
   const { marco, priya } = members;
   const now = clock.getNow();
-  await recordAttempt(
-    app,
-    marco,
-    doors.birchLobby,
-    subMinutes(now, 95),
-    getDenialColumns(DOOR_NOT_ALLOWED),
-  );
+  await recordAttempt(app, marco, doors.birchLobby, subMinutes(now, 95), {
+    denial: DOOR_NOT_ALLOWED,
+  });
   await recordAttempt(app, priya, doors.garage, subMinutes(now, 200), {
-    relayStatus: 'not_pulsed',
+    reportedStatus: 'not_pulsed',
   });
 }
 

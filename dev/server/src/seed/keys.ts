@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createAccessEventRow } from '@foyer/api/access/access-events/access-event-row';
 import { AccessEventsService } from '@foyer/api/access/access-events/access-events.service';
-import type { AccessEventRow } from '@foyer/api/access/access-events/access-events.tables';
-import { DoorsService } from '@foyer/api/access/doors/doors.service';
 import { KeysService } from '@foyer/api/access/keys/keys.service';
-import { createAccessEventRow } from '@foyer/api/access/unlock/unlock-request';
-import { Database } from '@foyer/api/platform/database/database';
 import type { Door } from '@foyer/contracts/doors';
 import { formatPin } from '@foyer/contracts/key-pin';
 import type { SharedKey } from '@foyer/contracts/keys';
@@ -42,25 +39,19 @@ function createKey({ app, clock, members }: SeedContext, seed: KeySeed): Promise
 
 /** Records a confirmed opening of each of the key's doors, shortly after its start. */
 async function recordOpenings({ app, clock, members }: SeedContext, key: SharedKey): Promise<void> {
-  const accessEvents = app.get(AccessEventsService);
   for (const [index, doorId] of key.doorIds.entries()) {
-    const event: AccessEventRow = {
-      ...createAccessEventRow({
-        requestId: randomUUID(),
-        receivedAt: addMinutes(key.startsAt, 24 + 2 * index),
-        door: await app.get(DoorsService).getDoor(key.communityId, doorId),
-        method: 'key',
-        actor: { keyId: key.id, membershipId: members.ana.membershipId, unitId: key.unitId },
-        denial: null,
-      }),
-      relayStatus: 'pulsed',
-      isReported: true,
-    };
-    clock.setTime(event.at);
-    await app.get(Database).runTransaction(async (transaction) => {
-      await accessEvents.recordEvent(transaction, event);
-      await accessEvents.relayStatusChanged.runHandlers(transaction, event);
+    const event = createAccessEventRow({
+      requestId: randomUUID(),
+      at: addMinutes(key.startsAt, 24 + 2 * index),
+      door: { id: doorId, communityId: key.communityId },
+      method: 'key',
+      actor: { keyId: key.id, membershipId: members.ana.membershipId, unitId: key.unitId },
+      denial: null,
+      controllerId: null,
+      reportedStatus: 'pulsed',
     });
+    clock.setTime(event.at);
+    await app.get(AccessEventsService).recordSettledAttempt(event);
   }
 }
 

@@ -36,7 +36,14 @@ async function createMember(
     app.get(MembershipsService).grantMembership(transaction, { ...grant, userId }),
   );
   // sessionId matches no row: a stored session would appear in the member's list of devices.
-  return { ...grant, building, userId, membershipId: membership.id, sessionId: randomUUID() };
+  return {
+    ...grant,
+    building,
+    userId,
+    membershipId: membership.id,
+    sessionId: randomUUID(),
+    endedAt: null,
+  };
 }
 
 export async function seedMembers(

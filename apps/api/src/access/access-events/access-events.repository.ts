@@ -1,67 +1,87 @@
 import type { RelayReport } from '@foyer/contracts/door-controllers';
-import { and, eq, isNotNull, lte, not, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, ne, not, or, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { type AccessEventRow, accessEvents } from './access-events.tables';
 
-const hasEventId = eq(accessEvents.id, sql.placeholder('eventId'));
+// A literal, because a generic plan cannot match a parameter to access_events_unreported_index.
 const isUnconfirmed = sql`${accessEvents.relayStatus} = 'unconfirmed'`;
 
-const insertEventQuery = prepareQuery('insert_access_event', (orm) =>
-  orm.insert(accessEvents).values(createRowPlaceholders(accessEvents)).onConflictDoNothing(),
+const insertEventQuery = prepareQuery(
+  'insert_access_event',
+  (orm, getPlaceholder: PlaceholderFactory<AccessEventRow>) =>
+    orm
+      .insert(accessEvents)
+      .values({
+        id: getPlaceholder('id'),
+        requestId: getPlaceholder('requestId'),
+        communityId: getPlaceholder('communityId'),
+        doorId: getPlaceholder('doorId'),
+        controllerId: getPlaceholder('controllerId'),
+        userId: getPlaceholder('userId'),
+        membershipId: getPlaceholder('membershipId'),
+        unitId: getPlaceholder('unitId'),
+        keyId: getPlaceholder('keyId'),
+        visitId: getPlaceholder('visitId'),
+        method: getPlaceholder('method'),
+        result: getPlaceholder('result'),
+        reason: getPlaceholder('reason'),
+        reasonText: getPlaceholder('reasonText'),
+        relayStatus: getPlaceholder('relayStatus'),
+        isReported: getPlaceholder('isReported'),
+        at: getPlaceholder('at'),
+      } satisfies Record<keyof AccessEventRow, unknown>)
+      .onConflictDoNothing(),
 );
 
-/** Returns false when an event with the same id or requestId exists. */
-export async function insertEvent(executor: Executor, row: AccessEventRow): Promise<boolean> {
-  const { rowCount } = await insertEventQuery(executor).execute(row);
-  return rowCount === 1;
+/** Returns undefined when an event with the same id or requestId exists. */
+export async function insertEvent(
+  executor: Executor,
+  row: AccessEventRow,
+): Promise<AccessEventRow | undefined> {
+  const { rowCount } = await insertEventQuery(executor, row);
+  return rowCount === 1 ? row : undefined;
 }
-
-const eventByRequestIdQuery = prepareQuery('access_event_by_request_id', (orm) =>
-  orm
-    .select()
-    .from(accessEvents)
-    .where(eq(accessEvents.requestId, sql.placeholder('requestId'))),
-);
 
 export async function selectEventByRequestId(
-  executor: Executor,
+  { orm }: Executor,
   requestId: string,
 ): Promise<AccessEventRow> {
-  return getOnlyRow(await eventByRequestIdQuery(executor).execute({ requestId }));
+  return getOnlyRow(
+    await orm.select().from(accessEvents).where(eq(accessEvents.requestId, requestId)),
+  );
 }
 
-const updateEventQuery = preparePartialUpdate('update_access_event', (orm, placeholders) =>
-  orm.update(accessEvents).set(placeholders).where(hasEventId).returning(),
-);
-
 export async function updateEvent(
-  executor: Executor,
+  { orm }: Executor,
   eventId: string,
   changes: Partial<AccessEventRow>,
 ): Promise<AccessEventRow> {
-  return getOnlyRow(await updateEventQuery(executor, changes).execute({ eventId, ...changes }));
+  return getOnlyRow(
+    await orm.update(accessEvents).set(changes).where(eq(accessEvents.id, eventId)).returning(),
+  );
 }
 
-const applyReportQuery = prepareQuery('apply_relay_report', (orm) =>
-  orm
-    .update(accessEvents)
-    .set({ relayStatus: createValuePlaceholder('relayStatus'), isReported: true })
-    .where(
-      and(
-        hasEventId,
-        // Matched by door, because a controller that pairs again keeps its journal but not its id.
-        eq(accessEvents.doorId, sql.placeholder('doorId')),
-        isNotNull(accessEvents.controllerId),
-        or(not(accessEvents.isReported), isUnconfirmed),
-      ),
-    )
-    .returning(),
+const applyReportQuery = prepareQuery(
+  'apply_relay_report',
+  (orm, getPlaceholder: PlaceholderFactory<RelayReport & { doorId: string }>) =>
+    orm
+      .update(accessEvents)
+      .set({ relayStatus: getPlaceholder('relayStatus'), isReported: true })
+      .where(
+        and(
+          eq(accessEvents.id, getPlaceholder('eventId')),
+          // Matched by door, because a controller that pairs again keeps its journal but not its id.
+          eq(accessEvents.doorId, getPlaceholder('doorId')),
+          isNotNull(accessEvents.controllerId),
+          or(
+            not(accessEvents.isReported),
+            and(isUnconfirmed, ne(accessEvents.relayStatus, getPlaceholder('relayStatus'))),
+          ),
+        ),
+      )
+      .returning(),
 );
 
 /** Returns undefined for a repeated report, and for an event that was not sent to this door. */
@@ -70,32 +90,25 @@ export async function applyReport(
   doorId: string,
   report: RelayReport,
 ): Promise<AccessEventRow | undefined> {
-  const [row] = await applyReportQuery(executor).execute({ ...report, doorId });
+  const [row] = await applyReportQuery(executor, { ...report, doorId });
   return row;
 }
 
-const unreportedEventIdsQuery = prepareQuery('unreported_event_ids', (orm) =>
-  orm
-    .select({ id: accessEvents.id })
-    .from(accessEvents)
-    .where(
-      and(
-        eq(accessEvents.controllerId, sql.placeholder('controllerId')),
-        isUnconfirmed,
-        not(accessEvents.isReported),
-        lte(accessEvents.at, sql.placeholder('sentThrough')),
+export const selectUnreportedEvents = prepareQuery(
+  'unreported_events',
+  (orm, getPlaceholder: PlaceholderFactory<{ controllerId: string; sentThrough: Date }>) =>
+    orm
+      .select({ id: accessEvents.id })
+      .from(accessEvents)
+      .where(
+        and(
+          eq(accessEvents.controllerId, getPlaceholder('controllerId')),
+          isUnconfirmed,
+          not(accessEvents.isReported),
+          lte(accessEvents.at, getPlaceholder('sentThrough')),
+        ),
       ),
-    ),
 );
-
-export async function selectUnreportedEventIds(
-  executor: Executor,
-  controllerId: string,
-  sentThrough: Date,
-): Promise<string[]> {
-  const rows = await unreportedEventIdsQuery(executor).execute({ controllerId, sentThrough });
-  return rows.map((row) => row.id);
-}
 
 /** Returns undefined when a report has arrived in the meantime. */
 export async function markUnreportedEventNotPulsed(

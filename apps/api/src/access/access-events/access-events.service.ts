@@ -1,102 +1,81 @@
-import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
 import { UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
 import { Injectable } from '@nestjs/common';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { Database, type Executor, type Transaction } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { getDenialColumns, toAccessEvent } from './access-event-row';
 import * as repository from './access-events.repository';
 import type { AccessEventRow } from './access-events.tables';
 
-export function toAccessEvent(row: AccessEventRow): AccessEvent {
-  const { id, doorId, userId, keyId, method, result, reason, relayStatus } = row;
-  return {
-    id,
-    doorId,
-    userId,
-    keyId,
-    method,
-    result,
-    reason,
-    relayStatus,
-    at: row.at.toISOString(),
-  };
-}
-
-export function getDenialColumns(
-  denial: ErrorResponse,
-): Pick<AccessEventRow, 'result' | 'reason' | 'reasonText' | 'relayStatus' | 'controllerId'> {
-  return {
-    result: 'denied',
-    reason: denial.code,
-    reasonText: denial.reason,
-    relayStatus: 'not_pulsed',
-    controllerId: null,
-  };
-}
+/** Spends a limited right, such as a single use. Returns a denial if another request was first. */
+export type AccessClaim = (
+  transaction: Transaction,
+  eventId: string,
+) => Promise<ErrorResponse | null>;
 
 @Injectable()
 export class AccessEventsService {
   /**
-   * A controller reported on a command, or the command turned out to be lost. Handlers may be
-   * skipped for an UnlockRequest with neither claimAccess nor publishesOutcome.
+   * An attempt by any method has its outcome: it was denied, found the door offline, was reported or
+   * was lost. A late report that confirms a loss or corrects the outcome publishes it again.
    */
-  readonly relayStatusChanged = new TransactionalEvent<AccessEventRow>();
+  readonly attemptSettled = new TransactionalEvent<AccessEventRow>();
 
   constructor(
     private readonly database: Database,
     private readonly userSockets: UserSockets,
   ) {}
 
-  /** Returns false, and writes nothing, when the event's id or requestId is already recorded. */
-  recordEvent(executor: Executor, event: AccessEventRow): Promise<boolean> {
-    return repository.insertEvent(executor, event);
+  /** Commits an attempt whose outcome is known. Returns undefined for a repeated id or requestId. */
+  recordSettledAttempt(event: AccessEventRow): Promise<AccessEventRow | undefined> {
+    return this.settleAttempt((transaction) => repository.insertEvent(transaction, event));
   }
 
-  /** Reverses the decision of an event that `transaction` has recorded but not yet committed. */
-  denyEvent(
-    transaction: Transaction,
-    eventId: string,
-    denial: ErrorResponse,
-  ): Promise<AccessEventRow> {
-    return repository.updateEvent(transaction, eventId, getDenialColumns(denial));
+  /**
+   * Commits an attempt whose command is about to be sent, as denied if `claimAccess` fails. Returns
+   * undefined for a repeated requestId, which claims nothing.
+   */
+  recordCommand(
+    event: AccessEventRow,
+    claimAccess: AccessClaim | undefined,
+  ): Promise<AccessEventRow | undefined> {
+    if (!claimAccess) return repository.insertEvent(this.database, event);
+    return this.database.runTransaction(async (transaction) => {
+      if (!(await repository.insertEvent(transaction, event))) return undefined;
+      const denial = await claimAccess(transaction, event.id);
+      if (!denial) return event;
+      const deniedEvent = await repository.updateEvent(
+        transaction,
+        event.id,
+        getDenialColumns(denial),
+      );
+      await this.publishOutcome(transaction, deniedEvent);
+      return deniedEvent;
+    });
   }
 
   getEventByRequestId(requestId: string): Promise<AccessEventRow> {
     return repository.selectEventByRequestId(this.database, requestId);
   }
 
-  /** Returns whether the report changed an event. */
-  applyRelayReport(doorId: string, report: RelayReport): Promise<boolean> {
-    return this.database.runTransaction(async (transaction) => {
-      const event = await repository.applyReport(transaction, doorId, report);
-      if (event) await this.publishRelayStatus(transaction, event);
-      return event !== undefined;
-    });
-  }
-
-  /** applyRelayReport without relayStatusChanged, and so in one statement. */
-  async applyUnpublishedRelayReport(doorId: string, report: RelayReport): Promise<boolean> {
-    const event = await repository.applyReport(this.database, doorId, report);
-    if (event) this.emitDoorResult(event);
-    return event !== undefined;
+  /** Returns undefined when the report changed no event. */
+  applyRelayReport(doorId: string, report: RelayReport): Promise<AccessEventRow | undefined> {
+    return this.settleAttempt((transaction) => repository.applyReport(transaction, doorId, report));
   }
 
   /** Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported. */
   async settleLostCommands(controllerId: string, reportedThrough: Date): Promise<void> {
-    const sentThrough = subMilliseconds(reportedThrough, UNLOCK_COMMAND_LIFETIME_MS);
-    const eventIds = await repository.selectUnreportedEventIds(
-      this.database,
+    const lostEvents = await repository.selectUnreportedEvents(this.database, {
       controllerId,
-      sentThrough,
-    );
-    for (const eventId of eventIds) {
-      await this.database.runTransaction(async (transaction) => {
-        const event = await repository.markUnreportedEventNotPulsed(transaction, eventId);
-        if (event) await this.publishRelayStatus(transaction, event);
-      });
+      sentThrough: subMilliseconds(reportedThrough, UNLOCK_COMMAND_LIFETIME_MS),
+    });
+    for (const { id } of lostEvents) {
+      await this.settleAttempt((transaction) =>
+        repository.markUnreportedEventNotPulsed(transaction, id),
+      );
     }
   }
 
@@ -106,8 +85,19 @@ export class AccessEventsService {
     }
   }
 
-  private async publishRelayStatus(transaction: Transaction, event: AccessEventRow): Promise<void> {
-    await this.relayStatusChanged.runHandlers(transaction, event);
+  /** Publishes the event that `writeOutcome` returns, in the same transaction. */
+  private settleAttempt(
+    writeOutcome: (transaction: Transaction) => Promise<AccessEventRow | undefined>,
+  ): Promise<AccessEventRow | undefined> {
+    return this.database.runTransaction(async (transaction) => {
+      const event = await writeOutcome(transaction);
+      if (event) await this.publishOutcome(transaction, event);
+      return event;
+    });
+  }
+
+  private async publishOutcome(transaction: Transaction, event: AccessEventRow): Promise<void> {
+    await this.attemptSettled.runHandlers(transaction, event);
     transaction.onCommit(() => this.emitDoorResult(event));
   }
 }

@@ -5,8 +5,8 @@ import { min } from 'date-fns/min';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createForbiddenError, createNotFoundError } from '#platform/errors/api-error';
-import { AccessEventsService, getDenialColumns } from '../access-events/access-events.service';
-import type { AccessEventRow } from '../access-events/access-events.tables';
+import { createAccessEventRow } from '../access-events/access-event-row';
+import { AccessEventsService } from '../access-events/access-events.service';
 import type { ControllerPrincipal } from '../door-controllers/controller-sockets';
 import * as repository from './ble-controllers.repository';
 import { CredentialSigner } from './credential-signer';
@@ -49,28 +49,17 @@ export class BleControllersService {
     }
     // A member of another community stays anonymous in this community's log.
     const actor = await repository.findActor(this.database, communityId, attempt.membershipId);
-    const event: AccessEventRow = {
-      id: eventId,
+    const event = createAccessEventRow({
+      eventId,
       requestId: eventId,
-      communityId,
-      doorId,
-      controllerId,
-      userId: actor?.userId ?? null,
-      membershipId: actor?.membershipId ?? null,
-      unitId: actor?.unitId ?? null,
-      keyId: null,
-      visitId: null,
-      method: 'ble',
-      result: 'granted',
-      reason: null,
-      reasonText: null,
-      relayStatus: attempt.relayStatus,
-      isReported: true,
       at: min([attempt.at, this.clock.getNow()]),
-      ...(denialCode && getDenialColumns({ code: denialCode, reason: DENIAL_REASONS[denialCode] })),
-    };
-    if (await this.accessEvents.recordEvent(this.database, event)) {
-      this.accessEvents.emitDoorResult(event);
-    }
+      door: { id: doorId, communityId },
+      method: 'ble',
+      actor: actor ?? {},
+      denial: denialCode && { code: denialCode, reason: DENIAL_REASONS[denialCode] },
+      controllerId,
+      reportedStatus: attempt.relayStatus,
+    });
+    await this.accessEvents.recordSettledAttempt(event);
   }
 }

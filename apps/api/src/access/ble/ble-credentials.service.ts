@@ -1,6 +1,6 @@
 import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
 import type { BleCredential } from '@foyer/contracts/ble';
-import { canOpenDoor } from '@foyer/contracts/door-access';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { SessionsService } from '#identity/auth/sessions.service';
@@ -17,8 +17,8 @@ import type { GrantedDoor, GrantScope } from './ble-grants.repository';
 import * as repository from './ble-grants.repository';
 import { CredentialSigner } from './credential-signer';
 
-function isAccessAllowed({ isActive, member, policy }: GrantedDoor): boolean {
-  return isActive && canOpenDoor(member, policy);
+function isAccessAllowed({ isSignedIn, member, door }: GrantedDoor): boolean {
+  return isSignedIn && !door.retiredAt && isEntitledToDoor(member, door);
 }
 
 /** Issues credentials, and revokes those whose holder loses access. */
@@ -59,15 +59,19 @@ export class BleCredentialsService implements OnModuleInit {
   }
 
   async issueCredentials(member: MemberPrincipal, publicKey: string): Promise<BleCredential[]> {
-    const { sessionId, membershipId } = member;
+    const { sessionId, membershipId, communityId } = member;
     const now = this.clock.getNow();
     const expiresAt = addMilliseconds(now, CREDENTIAL_LIFETIME_MS);
     const doorIds = (await this.doors.listAllowedDoors(member)).map((door) => door.id);
-    await repository.upsertGrant(this.database, { ...member, doorIds, expiresAt });
+    const grant = { sessionId, membershipId, communityId, doorIds, expiresAt };
+    const grantedDoors = await this.database.runTransaction(async (transaction) => {
+      await repository.lockGrantsForIssuance(transaction, member);
+      await repository.upsertGrant(transaction, grant);
+      // Access is read again under the lock. A concurrent change has either committed by now, or
+      // its recheckCredentials will find the grant and revoke it.
+      return repository.selectGrantedDoors(transaction, { sessionId, membershipId }, now);
+    });
 
-    // Access is read again after the write. A concurrent change has either committed by now, or
-    // its recheckCredentials will find the grant and revoke it.
-    const grantedDoors = await repository.selectDoorsOfGrant(this.database, member, now);
     const phonePublicKey = Buffer.from(publicKey, 'base64');
     const claims = { sessionId, membershipId, phonePublicKey, expiresAtMs: expiresAt.getTime() };
     return Promise.all(
@@ -88,8 +92,8 @@ export class BleCredentialsService implements OnModuleInit {
 
   /** Revokes every credential in `scope` that would not be issued after `transaction`'s change. */
   private async recheckCredentials(transaction: Transaction, scope: GrantScope): Promise<void> {
-    await repository.lockGrants(transaction, scope);
-    const grantedDoors = await repository.selectDoorsInScope(
+    await repository.lockGrantsForRevocation(transaction, scope);
+    const grantedDoors = await repository.selectGrantedDoors(
       transaction,
       scope,
       this.clock.getNow(),

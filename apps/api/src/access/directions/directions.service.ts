@@ -1,5 +1,5 @@
 import type { Directions, UpdateDirectionsInput } from '@foyer/contracts/directions';
-import { canOpenDoor, type DoorAccessSubject } from '@foyer/contracts/door-access';
+import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
 import { Injectable } from '@nestjs/common';
 import { lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
@@ -9,7 +9,7 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { createDirections } from './create-directions';
 import { selectUnitSite, type UnitSite } from './directions.repository';
 
-interface SiteMember extends DoorAccessSubject {
+interface SiteMember extends MemberAccess {
   unitId: string | null;
 }
 
@@ -23,7 +23,7 @@ export class DirectionsService {
   /** The site of the member's unit, with only the doors that the member may open. */
   async getMemberSite(member: SiteMember): Promise<UnitSite> {
     const site = await selectUnitSite(this.database, requireUnitId(member));
-    return { ...site, doors: site.doors.filter((door) => canOpenDoor(member, door)) };
+    return { ...site, doors: site.doors.filter((door) => isEntitledToDoor(member, door)) };
   }
 
   async getDirections(member: SiteMember): Promise<Directions> {

@@ -1,9 +1,8 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { createRowPlaceholders } from '#platform/database/untyped-placeholders';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { type DoorRow, doors, isDoorInService } from './doors.tables';
@@ -27,28 +26,31 @@ const doorSelection = {
     lastSeenAt: doorControllers.lastSeenAt,
   },
 };
-const isInCommunity = and(eq(doors.communityId, sql.placeholder('communityId')), isDoorInService);
 
-const communityDoorsQuery = prepareQuery('community_doors', (orm) =>
-  orm
+function isCommunityDoor(communityId: string | SQL): SQL | undefined {
+  return and(eq(doors.communityId, communityId), isDoorInService);
+}
+
+export function selectDoors({ orm }: Executor, communityId: string): Promise<DoorWithDevices[]> {
+  return orm
     .select({ ...doorSelection, kioskId: kiosks.id })
     .from(doors)
     .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
     .leftJoin(kiosks, and(eq(kiosks.doorId, doors.id), isKioskInService))
-    .where(isInCommunity)
-    .orderBy(doors.sortOrder),
-);
-
-export function selectDoors(executor: Executor, communityId: string): Promise<DoorWithDevices[]> {
-  return communityDoorsQuery(executor).execute({ communityId });
+    .where(isCommunityDoor(communityId))
+    .orderBy(doors.sortOrder);
 }
 
-const doorQuery = prepareQuery('door', (orm) =>
-  orm
-    .select(doorSelection)
-    .from(doors)
-    .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
-    .where(and(eq(doors.id, sql.placeholder('doorId')), isInCommunity)),
+const doorQuery = prepareQuery(
+  'door',
+  (orm, getPlaceholder: PlaceholderFactory<{ communityId: string; doorId: string }>) =>
+    orm
+      .select(doorSelection)
+      .from(doors)
+      .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
+      .where(
+        and(eq(doors.id, getPlaceholder('doorId')), isCommunityDoor(getPlaceholder('communityId'))),
+      ),
 );
 
 export async function findDoor(
@@ -56,65 +58,48 @@ export async function findDoor(
   communityId: string,
   doorId: string,
 ): Promise<DoorWithController | undefined> {
-  const [door] = await doorQuery(executor).execute({ communityId, doorId });
+  const [door] = await doorQuery(executor, { communityId, doorId });
   return door;
 }
 
-const lockDoorQuery = prepareQuery('lock_door', (orm) =>
-  orm
-    .select({ id: doors.id })
-    .from(doors)
-    .where(and(eq(doors.id, sql.placeholder('doorId')), isInCommunity))
-    .for('share'),
-);
-
 export async function lockDoorInService(
-  transaction: Transaction,
+  { orm }: Transaction,
   communityId: string,
   doorId: string,
 ): Promise<boolean> {
-  const rows = await lockDoorQuery(transaction).execute({ communityId, doorId });
+  const rows = await orm
+    .select({ id: doors.id })
+    .from(doors)
+    .where(and(eq(doors.id, doorId), isCommunityDoor(communityId)))
+    .for('share');
   return rows.length === 1;
 }
 
-const doorKioskQuery = prepareQuery('door_kiosk', (orm) =>
-  orm
+export async function findKioskId({ orm }: Executor, doorId: string): Promise<string | null> {
+  const [kiosk] = await orm
     .select({ id: kiosks.id })
     .from(kiosks)
-    .where(and(eq(kiosks.doorId, sql.placeholder('doorId')), isKioskInService)),
-);
-
-export async function findKioskId(executor: Executor, doorId: string): Promise<string | null> {
-  const [kiosk] = await doorKioskQuery(executor).execute({ doorId });
+    .where(and(eq(kiosks.doorId, doorId), isKioskInService));
   return kiosk?.id ?? null;
 }
 
-const insertDoorQuery = prepareQuery('insert_door', (orm) => {
-  const { sortOrder: _generated, ...placeholders } = createRowPlaceholders(doors);
-  return orm.insert(doors).values(placeholders).returning();
-});
-
 export async function insertDoor(
-  executor: Executor,
-  row: Omit<DoorRow, 'sortOrder'>,
+  { orm }: Executor,
+  newDoor: typeof doors.$inferInsert,
 ): Promise<DoorRow> {
-  return getOnlyRow(await insertDoorQuery(executor).execute(row));
+  return getOnlyRow(await orm.insert(doors).values(newDoor).returning());
 }
-
-const updateDoorQuery = preparePartialUpdate('update_door', (orm, placeholders) =>
-  orm
-    .update(doors)
-    .set(placeholders)
-    .where(and(eq(doors.id, sql.placeholder('id')), isInCommunity))
-    .returning(),
-);
 
 /** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
-  executor: Executor,
+  { orm }: Executor,
   { id, communityId }: DoorReference,
   changes: DoorChanges,
 ): Promise<DoorRow | undefined> {
-  const [row] = await updateDoorQuery(executor, changes).execute({ ...changes, id, communityId });
+  const [row] = await orm
+    .update(doors)
+    .set(changes)
+    .where(and(eq(doors.id, id), isCommunityDoor(communityId)))
+    .returning();
   return row;
 }

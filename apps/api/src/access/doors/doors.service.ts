@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import {
-  canOpenDoor,
-  type DoorAccessSubject,
   type DoorAudience,
+  isEntitledToDoor,
+  type MemberAccess,
 } from '@foyer/contracts/door-access';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { Injectable } from '@nestjs/common';
@@ -72,9 +72,9 @@ export class DoorsService {
     private readonly userSockets: UserSockets,
   ) {}
 
-  async listAllowedDoors(member: DoorAccessSubject): Promise<Door[]> {
+  async listAllowedDoors(member: MemberAccess): Promise<Door[]> {
     const doors = await repository.selectDoors(this.database, member.communityId);
-    return doors.filter((door) => canOpenDoor(member, door)).map((door) => this.toDoor(door));
+    return doors.filter((door) => isEntitledToDoor(member, door)).map((door) => this.toDoor(door));
   }
 
   async getDoor(communityId: string, doorId: string): Promise<DoorWithController> {

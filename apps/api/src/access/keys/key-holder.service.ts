@@ -1,4 +1,6 @@
-import { getKeyState, isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
+import { getIssuedKeyState } from '@foyer/contracts/access-decision';
+import { findKeyPeriod } from '@foyer/contracts/key-period';
+import { isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { GuestKey } from '@foyer/contracts/keys';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Request } from 'express';
@@ -11,8 +13,7 @@ import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import { hashToken } from '#platform/secrets/tokens';
 import { createDirections } from '../directions/create-directions';
 import { DirectionsService } from '../directions/directions.service';
-import { findKeyHolder, type KeyHolderPrincipal } from './key-holder.repository';
-import { findKeyPeriod } from './key-period';
+import { findHolderByToken, type KeyHolderPrincipal } from './key-holder.repository';
 import { KeyPinsService } from './key-pins.service';
 
 /** Authenticates a key's token and decides what its holder may see. */
@@ -31,9 +32,10 @@ export class KeyHolderService implements OnModuleInit {
     this.resolvers.registerResolver('key_holder', (request) => this.resolveKeyHolder(request));
   }
 
-  async getGuestKey({ key, issuer, timeZone }: KeyHolderPrincipal): Promise<GuestKey> {
+  async getGuestKey(holder: KeyHolderPrincipal): Promise<GuestKey> {
+    const { key, issuer, issuerName, timeZone } = holder;
     const now = this.clock.getNow();
-    const keyState = getKeyState(key, now);
+    const keyState = getIssuedKeyState(holder, now);
     if (!isValidKeyState(keyState)) return { state: keyState };
     const period = findKeyPeriod(key, timeZone, now);
     if (!period) return { state: 'expired' };
@@ -44,7 +46,7 @@ export class KeyHolderService implements OnModuleInit {
     return {
       state,
       holderName: key.holderName,
-      issuerName: issuer.displayName,
+      issuerName,
       community: site.community,
       startsAt: key.startsAt.toISOString(),
       endsAt: key.endsAt.toISOString(),
@@ -64,7 +66,7 @@ export class KeyHolderService implements OnModuleInit {
   /** An ended key resolves too, so that its denied attempts reach the access log. */
   private async resolveKeyHolder(request: Request): Promise<KeyHolderPrincipal> {
     const token = findBearerToken(request);
-    const holder = token && (await findKeyHolder(this.database, 'token', hashToken(token)));
+    const holder = token && (await findHolderByToken(this.database, hashToken(token)));
     if (!holder) throw createUnauthenticatedError(KEY_INVALID_REASON);
     return holder;
   }

@@ -1,15 +1,16 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { tryLockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { Transaction } from '#platform/database/database';
 import { AccessEventsService } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
 import { isNewArrival } from './key-arrival';
-import { findSettledUse } from './key-use';
-import { lockEventKey, updateUse } from './key-use.repository';
+import { canChangeUse, getSettledUse } from './key-use';
+import { findKeyAtDoor, type KeyAtDoor, lockKey, updateUse } from './key-use.repository';
 import { KeysService } from './keys.service';
 import type { KeyRow } from './keys.tables';
 
-/** Applies a door's relay status to the key that was used: its claim and its guest's arrival. */
+/** Applies an attempt's outcome to the key that was used: its claim and its guest's arrival. */
 @Injectable()
 export class KeyOutcomesService implements OnModuleInit {
   constructor(
@@ -19,26 +20,42 @@ export class KeyOutcomesService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.accessEvents.relayStatusChanged.addHandler((transaction, event) =>
+    this.accessEvents.attemptSettled.addHandler((transaction, event) =>
       this.applyOutcome(transaction, event),
     );
   }
 
   private async applyOutcome(transaction: Transaction, event: AccessEventRow): Promise<void> {
-    // An unconfirmed relay may have pulsed, so the claim stays.
-    if (!event.keyId || event.relayStatus === 'unconfirmed') return;
-    const eventKey = await lockEventKey(transaction, event);
-    if (!eventKey) return;
+    if (!event.keyId) return;
+    const keyAtDoor = await findKeyAtDoor(transaction, event.keyId, event.doorId);
+    if (!keyAtDoor) return;
+    // The issuer's list of openings includes failed attempts.
+    transaction.onCommit(() => this.keys.emitKeysUpdate(keyAtDoor.key));
 
-    const { key, doorName } = eventKey;
-    const use = await findSettledUse(transaction, key, event);
-    if (event.relayStatus === 'pulsed' && isNewArrival(eventKey, event.at)) {
-      await updateUse(transaction, { ...key, ...use, arrivedAt: event.at });
-      await this.notifyArrival(transaction, key, doorName);
-    } else if (use) {
-      await updateUse(transaction, { ...key, ...use });
+    // A denial has claimed nothing. An unconfirmed relay may have pulsed, so its claim stays.
+    if (event.result === 'denied' || event.relayStatus === 'unconfirmed') return;
+    if (canChangeUse(keyAtDoor.key, event.at) || isNewArrival(keyAtDoor, event)) {
+      await this.updateKey(transaction, keyAtDoor, event);
     }
-    transaction.onCommit(() => this.keys.emitKeysUpdate(key));
+  }
+
+  private async updateKey(
+    transaction: Transaction,
+    { key, timeZone, doorName }: KeyAtDoor,
+    event: AccessEventRow,
+  ): Promise<void> {
+    // The end of the issuer's membership has also ended the key.
+    if (!(await tryLockMembership(transaction, key.membershipId))) return;
+    const lockedKey = await lockKey(transaction, key.id);
+    if (!lockedKey) return;
+
+    const isArrival = isNewArrival({ key: lockedKey, timeZone }, event);
+    await updateUse(transaction, {
+      ...lockedKey,
+      ...(await getSettledUse(transaction, lockedKey, event)),
+      arrivedAt: isArrival ? event.at : lockedKey.arrivedAt,
+    });
+    if (isArrival) await this.notifyArrival(transaction, lockedKey, doorName);
   }
 
   private notifyArrival(

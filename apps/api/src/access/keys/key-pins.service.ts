@@ -4,7 +4,7 @@ import { Database } from '#platform/database/database';
 import { decryptText, encryptText } from '#platform/secrets/encryption';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createNumericCode } from '#platform/secrets/tokens';
-import { findKeyHolder, type KeyHolderPrincipal } from './key-holder.repository';
+import { findHolderByPin, type KeyHolderPrincipal } from './key-holder.repository';
 import type { KeyRow } from './keys.tables';
 
 const HASH_PURPOSE = 'shared-key-pin-hash';
@@ -33,7 +33,7 @@ export class KeyPinsService {
 
   /** An ended key resolves too, so that its denied attempts reach the access log. */
   findHolder(communityId: string, pin: string): Promise<KeyHolderPrincipal | undefined> {
-    return findKeyHolder(this.database, 'pin', this.hashPin(communityId, pin));
+    return findHolderByPin(this.database, this.hashPin(communityId, pin));
   }
 
   private hashPin(communityId: string, pin: string): string {

@@ -1,9 +1,7 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
-import { locksMembership } from '#identity/memberships/membership-locks';
 import type { Executor, Transaction } from '#platform/database/database';
-import { createValuePlaceholder } from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { type AccessEventRow, accessEvents } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
 import { type KeyRow, sharedKeys } from './keys.tables';
@@ -14,16 +12,20 @@ export interface ZonedKey {
   timeZone: string;
 }
 
+export interface KeyAtDoor extends ZonedKey {
+  doorName: string;
+}
+
 export type KeyUse = Pick<KeyRow, 'usedAt' | 'pendingEventId'>;
 
-const hasKeyId = eq(sharedKeys.id, sql.placeholder('keyId'));
-const keyUseColumns = {
-  usedAt: createValuePlaceholder('usedAt'),
-  pendingEventId: createValuePlaceholder('pendingEventId'),
-};
-
-const lockKeyQuery = prepareQuery('lock_shared_key', (orm) =>
-  orm.select().from(sharedKeys).where(hasKeyId).for('no key update'),
+const lockKeyQuery = prepareQuery(
+  'lock_shared_key',
+  (orm, getPlaceholder: PlaceholderFactory<{ keyId: string }>) =>
+    orm
+      .select()
+      .from(sharedKeys)
+      .where(eq(sharedKeys.id, getPlaceholder('keyId')))
+      .for('no key update'),
 );
 
 /** Returns undefined for a key that was deleted with its issuer's account. */
@@ -31,70 +33,87 @@ export async function lockKey(
   transaction: Transaction,
   keyId: string,
 ): Promise<KeyRow | undefined> {
-  const [row] = await lockKeyQuery(transaction).execute({ keyId });
+  const [row] = await lockKeyQuery(transaction, { keyId });
   return row;
 }
 
-const lockEventKeyQuery = prepareQuery('lock_event_key', (orm) =>
-  orm
-    .select({ key: sharedKeys, timeZone: communities.timezone, doorName: doors.name })
-    .from(sharedKeys)
-    .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
-    .innerJoin(doors, eq(doors.id, sql.placeholder('doorId')))
-    .where(and(locksMembership, hasKeyId))
-    .for('no key update', { of: sharedKeys }),
+const keyAtDoorQuery = prepareQuery(
+  'key_at_door',
+  (orm, getPlaceholder: PlaceholderFactory<{ keyId: string; doorId: string }>) =>
+    orm
+      .select({ key: sharedKeys, timeZone: communities.timezone, doorName: doors.name })
+      .from(sharedKeys)
+      .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
+      .innerJoin(doors, eq(doors.id, getPlaceholder('doorId')))
+      .where(eq(sharedKeys.id, getPlaceholder('keyId'))),
 );
 
-/** Returns undefined when the issuer's membership has ended, which also ended the key. */
-export async function lockEventKey(
-  transaction: Transaction,
-  event: AccessEventRow,
-): Promise<(ZonedKey & { doorName: string }) | undefined> {
-  const [row] = await lockEventKeyQuery(transaction).execute(event);
+export async function findKeyAtDoor(
+  executor: Executor,
+  keyId: string,
+  doorId: string,
+): Promise<KeyAtDoor | undefined> {
+  const [row] = await keyAtDoorQuery(executor, { keyId, doorId });
   return row;
 }
 
-const claimSingleUseQuery = prepareQuery('claim_key_use', (orm) =>
-  orm
-    .update(sharedKeys)
-    .set(keyUseColumns)
-    .where(and(hasKeyId, isNull(sharedKeys.usedAt), isNull(sharedKeys.revokedAt))),
+const claimSingleUseQuery = prepareQuery(
+  'claim_key_use',
+  (orm, getPlaceholder: PlaceholderFactory<KeyUse & { keyId: string }>) =>
+    orm
+      .update(sharedKeys)
+      .set({ usedAt: getPlaceholder('usedAt'), pendingEventId: getPlaceholder('pendingEventId') })
+      .where(
+        and(
+          eq(sharedKeys.id, getPlaceholder('keyId')),
+          isNull(sharedKeys.usedAt),
+          isNull(sharedKeys.revokedAt),
+        ),
+      ),
 );
 
 /** Returns false when the key is already used or revoked. */
 export async function claimSingleUse(
   executor: Executor,
   keyId: string,
-  use: KeyUse,
+  keyUse: KeyUse,
 ): Promise<boolean> {
-  const { rowCount } = await claimSingleUseQuery(executor).execute({ ...use, keyId });
+  const { rowCount } = await claimSingleUseQuery(executor, { ...keyUse, keyId });
   return rowCount === 1;
 }
 
-const updateUseQuery = prepareQuery('update_key_use', (orm) =>
-  orm
-    .update(sharedKeys)
-    .set({ ...keyUseColumns, arrivedAt: createValuePlaceholder('arrivedAt') })
-    .where(hasKeyId),
+const updateUseQuery = prepareQuery(
+  'update_key_use',
+  (orm, getPlaceholder: PlaceholderFactory<KeyRow>) =>
+    orm
+      .update(sharedKeys)
+      .set({
+        usedAt: getPlaceholder('usedAt'),
+        pendingEventId: getPlaceholder('pendingEventId'),
+        arrivedAt: getPlaceholder('arrivedAt'),
+      })
+      .where(eq(sharedKeys.id, getPlaceholder('id'))),
 );
 
 /** Stores the key's use and arrival. `transaction` must hold the key's lock. */
 export async function updateUse(transaction: Transaction, key: KeyRow): Promise<void> {
-  await updateUseQuery(transaction).execute({ ...key, keyId: key.id });
+  await updateUseQuery(transaction, key);
 }
 
-const firstOpeningQuery = prepareQuery('first_key_opening', (orm) =>
-  orm
-    .select()
-    .from(accessEvents)
-    .where(
-      and(
-        eq(accessEvents.keyId, sql.placeholder('keyId')),
-        ne(accessEvents.relayStatus, 'not_pulsed'),
-      ),
-    )
-    .orderBy(accessEvents.at, accessEvents.id)
-    .limit(1),
+const firstOpeningQuery = prepareQuery(
+  'first_key_opening',
+  (orm, getPlaceholder: PlaceholderFactory<{ keyId: string }>) =>
+    orm
+      .select()
+      .from(accessEvents)
+      .where(
+        and(
+          eq(accessEvents.keyId, getPlaceholder('keyId')),
+          ne(accessEvents.relayStatus, 'not_pulsed'),
+        ),
+      )
+      .orderBy(accessEvents.at, accessEvents.id)
+      .limit(1),
 );
 
 /** The key's earliest event whose relay pulsed or may have. */
@@ -102,6 +121,6 @@ export async function findFirstOpening(
   executor: Executor,
   keyId: string,
 ): Promise<AccessEventRow | undefined> {
-  const [event] = await firstOpeningQuery(executor).execute({ keyId });
+  const [event] = await firstOpeningQuery(executor, { keyId });
   return event;
 }

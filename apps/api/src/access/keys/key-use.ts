@@ -1,21 +1,33 @@
+import { DENIAL_BY_KEY_STATE } from '@foyer/contracts/access-decision';
 import type { ErrorResponse } from '@foyer/contracts/common';
-import { DELIVERY_DURATION_MINUTES, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
+import { DELIVERY_DURATION_MINUTES, getKeyState } from '@foyer/contracts/key-state';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 import type { Transaction } from '#platform/database/database';
+import type { AccessClaim } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
-import type { UnlockRequest } from '../unlock/unlock-request';
-import { findStateDenial } from './key-denial';
 import type { KeyUse } from './key-use.repository';
 import * as repository from './key-use.repository';
 import type { KeyRow } from './keys.tables';
+
+function getDeliveryEnd(key: KeyRow, openedAt: Date): Date {
+  return min([addMinutes(openedAt, DELIVERY_DURATION_MINUTES), key.endsAt]);
+}
+
+/** Whether an attempt at `attemptedAt` can set, move or release the key's usedAt. */
+export function canChangeUse(key: KeyRow, attemptedAt: Date): boolean {
+  if (!key.delivery) return key.singleUse;
+  if (!key.usedAt || key.pendingEventId) return true;
+  // After a confirmed opening, only an earlier one moves the end of the delivery.
+  return getDeliveryEnd(key, attemptedAt) < key.usedAt;
+}
 
 /** Derives usedAt from the key's events, so that relay reports may arrive in any order. */
 async function getDeliveryUse(transaction: Transaction, lockedKey: KeyRow): Promise<KeyUse> {
   const opening = await repository.findFirstOpening(transaction, lockedKey.id);
   if (!opening) return { usedAt: null, pendingEventId: null };
   return {
-    usedAt: min([addMinutes(opening.at, DELIVERY_DURATION_MINUTES), lockedKey.endsAt]),
+    usedAt: getDeliveryEnd(lockedKey, opening.at),
     pendingEventId: opening.relayStatus === 'unconfirmed' ? opening.id : null,
   };
 }
@@ -26,8 +38,8 @@ async function claimDelivery(
   receivedAt: Date,
 ): Promise<ErrorResponse | null> {
   const key = await repository.lockKey(transaction, keyId);
-  if (!key) return { code: 'revoked', reason: KEY_INVALID_REASON };
-  const denial = findStateDenial(key, receivedAt);
+  if (!key) return DENIAL_BY_KEY_STATE.revoked;
+  const denial = DENIAL_BY_KEY_STATE[getKeyState(key, receivedAt)];
   if (denial) return denial;
   await repository.updateUse(transaction, { ...key, ...(await getDeliveryUse(transaction, key)) });
   return null;
@@ -36,37 +48,33 @@ async function claimDelivery(
 async function claimSingleUse(
   transaction: Transaction,
   keyId: string,
-  use: KeyUse,
+  keyUse: KeyUse,
 ): Promise<ErrorResponse | null> {
-  if (await repository.claimSingleUse(transaction, keyId, use)) return null;
+  if (await repository.claimSingleUse(transaction, keyId, keyUse)) return null;
   const key = await repository.lockKey(transaction, keyId);
-  const isRevoked = !key || key.revokedAt !== null;
-  return { code: isRevoked ? 'revoked' : 'used', reason: KEY_INVALID_REASON };
+  return !key || key.revokedAt ? DENIAL_BY_KEY_STATE.revoked : DENIAL_BY_KEY_STATE.used;
 }
 
-/** Returns undefined when an opening cannot change the key's usedAt. */
-export function createUseClaim(key: KeyRow, receivedAt: Date): UnlockRequest['claimAccess'] {
-  const hasConfirmedOpening = key.usedAt !== null && key.pendingEventId === null;
-  if (key.delivery && !hasConfirmedOpening) {
-    return (transaction) => claimDelivery(transaction, key.id, receivedAt);
-  }
-  if (!key.singleUse) return undefined;
+/** Returns undefined when an opening spends nothing. */
+export function createUseClaim(key: KeyRow, receivedAt: Date): AccessClaim | undefined {
+  if (!canChangeUse(key, receivedAt)) return undefined;
+  if (key.delivery) return (transaction) => claimDelivery(transaction, key.id, receivedAt);
   return (transaction, eventId) =>
     claimSingleUse(transaction, key.id, { usedAt: receivedAt, pendingEventId: eventId });
 }
 
-/**
- * Confirms or releases a claim, once `event` is known to be pulsed or not_pulsed. Returns undefined
- * when the key's use stays as it is.
- */
-export async function findSettledUse(
+/** Confirms or releases a claim, once `event` is known to be pulsed or not_pulsed. */
+export async function getSettledUse(
   transaction: Transaction,
   lockedKey: KeyRow,
   event: AccessEventRow,
-): Promise<KeyUse | undefined> {
-  if (lockedKey.delivery) return getDeliveryUse(transaction, lockedKey);
-  if (!lockedKey.singleUse) return undefined;
+): Promise<KeyUse> {
+  const { delivery, singleUse, usedAt, pendingEventId } = lockedKey;
+  if (delivery) return getDeliveryUse(transaction, lockedKey);
   // A pulse counts without the claim, because a late report can correct an event that released it.
-  if (event.relayStatus === 'pulsed') return { usedAt: event.at, pendingEventId: null };
-  return lockedKey.pendingEventId === event.id ? { usedAt: null, pendingEventId: null } : undefined;
+  if (singleUse && event.relayStatus === 'pulsed') {
+    return { usedAt: event.at, pendingEventId: null };
+  }
+  if (pendingEventId === event.id) return { usedAt: null, pendingEventId: null };
+  return { usedAt, pendingEventId };
 }

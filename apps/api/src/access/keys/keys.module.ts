@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CommunitiesModule } from '#identity/communities/communities.module';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
@@ -20,6 +21,7 @@ import { KeysService } from './keys.service';
 @Module({
   imports: [
     AccessEventsModule,
+    CommunitiesModule,
     DirectionsModule,
     DoorsModule,
     MembershipsModule,

@@ -1,22 +1,16 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
-import { and, desc, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { getCursorParameters, isBeforeCursor } from '#platform/database/pagination';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
-import { prepareQueryVariants } from '#platform/database/untyped-prepare-query-variants';
+import { buildCursorCondition } from '#platform/database/pagination';
 import { accessEvents } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
 import { isKeyValid, type KeyRow, type KeyWithoutSecrets, sharedKeys } from './keys.tables';
 
-export type NewKey = Omit<KeyRow, 'validUntil'>;
+export type NewKey = typeof sharedKeys.$inferInsert;
 
 /** A key as its issuer or as a manager of its community may address it. */
 export type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
@@ -25,70 +19,67 @@ type CommunityKeyRow = KeyWithoutSecrets &
   Pick<CommunityKey, 'issuerName' | 'unitLabel' | 'unitBuilding'>;
 type KeyOpeningRow = Omit<KeyOpening, 'at'> & { at: Date };
 
-const isOfMembership = eq(sharedKeys.membershipId, sql.placeholder('membershipId'));
-const isOfCommunity = eq(sharedKeys.communityId, sql.placeholder('communityId'));
-
-const KEY_CONDITIONS = {
-  key: eq(sharedKeys.id, sql.placeholder('keyId')),
-  membership: isOfMembership,
-  community: isOfCommunity,
-};
-
-function getConditionNames(filter: KeyFilter): (keyof typeof KEY_CONDITIONS)[] {
-  return ['key', 'membershipId' in filter ? 'membership' : 'community'];
+function buildKeyCondition(filter: KeyFilter): SQL | undefined {
+  return and(
+    eq(sharedKeys.id, filter.keyId),
+    'membershipId' in filter
+      ? eq(sharedKeys.membershipId, filter.membershipId)
+      : eq(sharedKeys.communityId, filter.communityId),
+  );
 }
 
-const insertKeyQuery = prepareQuery('insert_shared_key', (orm) =>
-  orm
-    .insert(sharedKeys)
-    .values(createRowPlaceholders(sharedKeys))
-    // The update changes nothing, but unlike DO NOTHING it returns the existing row.
-    .onConflictDoUpdate({
-      target: [sharedKeys.membershipId, sharedKeys.requestId],
-      targetWhere: isNotNull(sharedKeys.requestId),
-      set: { requestId: sql`excluded.request_id` },
-    })
-    .returning({
-      ...getTableColumns(sharedKeys),
-      previousValidKeyCount: orm.$count(sharedKeys, and(isOfMembership, isKeyValid)),
-    }),
-);
-
-/** Returns the earlier key when `newKey.requestId` is repeated. */
-export async function insertKey(
-  executor: Executor,
-  newKey: NewKey,
-): Promise<KeyRow & { previousValidKeyCount: number }> {
-  return getOnlyRow(await insertKeyQuery(executor).execute({ ...newKey, now: newKey.createdAt }));
+export async function insertKey({ orm }: Executor, newKey: NewKey): Promise<KeyRow> {
+  return getOnlyRow(await orm.insert(sharedKeys).values(newKey).returning());
 }
 
-const keyQuery = prepareQueryVariants('shared_key', KEY_CONDITIONS, (orm, condition) =>
-  orm.select().from(sharedKeys).where(condition),
-);
-
-export async function findKey(executor: Executor, filter: KeyFilter): Promise<KeyRow | undefined> {
-  const [row] = await keyQuery(executor, ...getConditionNames(filter)).execute(filter);
+export async function findKey({ orm }: Executor, filter: KeyFilter): Promise<KeyRow | undefined> {
+  const [row] = await orm.select().from(sharedKeys).where(buildKeyCondition(filter));
   return row;
 }
 
-const memberKeyPageQuery = prepareQuery('member_key_page', (orm) =>
-  orm
+export async function findKeyByRequestId(
+  { orm }: Executor,
+  membershipId: string,
+  requestId: string,
+): Promise<KeyRow | undefined> {
+  const [row] = await orm
     .select()
     .from(sharedKeys)
-    .where(and(isOfMembership, isBeforeCursor(sharedKeys.validUntil, sharedKeys.id)))
-    .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectMemberKeyPage(
-  executor: Executor,
-  membershipId: string,
-  query: PageQuery,
-): Promise<KeyRow[]> {
-  return memberKeyPageQuery(executor).execute({ membershipId, ...getCursorParameters(query) });
+    .where(and(eq(sharedKeys.membershipId, membershipId), eq(sharedKeys.requestId, requestId)));
+  return row;
 }
 
-const communityKeyPageQuery = prepareQuery('community_key_page', (orm) => {
+export function countValidKeys(
+  { orm }: Executor,
+  membershipId: string,
+  now: Date,
+): Promise<number> {
+  return orm.$count(sharedKeys, and(eq(sharedKeys.membershipId, membershipId), isKeyValid(now)));
+}
+
+export function selectMemberKeyPage(
+  { orm }: Executor,
+  membershipId: string,
+  { cursor, limit }: PageQuery,
+): Promise<KeyRow[]> {
+  return orm
+    .select()
+    .from(sharedKeys)
+    .where(
+      and(
+        eq(sharedKeys.membershipId, membershipId),
+        buildCursorCondition(cursor, sharedKeys.validUntil, sharedKeys.id),
+      ),
+    )
+    .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
+    .limit(limit + 1);
+}
+
+export function selectCommunityKeyPage(
+  { orm }: Executor,
+  { communityId, now }: { communityId: string; now: Date },
+  { cursor, limit }: PageQuery,
+): Promise<CommunityKeyRow[]> {
   const { tokenHash, encryptedToken, pinHash, encryptedPin, ...columns } =
     getTableColumns(sharedKeys);
   return orm
@@ -101,21 +92,23 @@ const communityKeyPageQuery = prepareQuery('community_key_page', (orm) => {
     .from(sharedKeys)
     .innerJoin(users, eq(users.id, sharedKeys.issuerId))
     .innerJoin(units, eq(units.id, sharedKeys.unitId))
-    .where(and(isOfCommunity, isKeyValid, isBeforeCursor(sharedKeys.validUntil, sharedKeys.id)))
+    .where(
+      and(
+        eq(sharedKeys.communityId, communityId),
+        isKeyValid(now),
+        buildCursorCondition(cursor, sharedKeys.validUntil, sharedKeys.id),
+      ),
+    )
     .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
-    .limit(sql.placeholder('rowLimit'));
-});
-
-export function selectCommunityKeyPage(
-  executor: Executor,
-  filter: { communityId: string; now: Date },
-  query: PageQuery,
-): Promise<CommunityKeyRow[]> {
-  return communityKeyPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
+    .limit(limit + 1);
 }
 
-const openingPageQuery = prepareQuery('key_opening_page', (orm) =>
-  orm
+export function selectOpeningPage(
+  { orm }: Executor,
+  { membershipId, keyId }: { membershipId: string; keyId: string },
+  { cursor, limit }: PageQuery,
+): Promise<KeyOpeningRow[]> {
+  return orm
     .select({
       id: accessEvents.id,
       result: accessEvents.result,
@@ -128,46 +121,36 @@ const openingPageQuery = prepareQuery('key_opening_page', (orm) =>
     .innerJoin(doors, eq(doors.id, accessEvents.doorId))
     .where(
       and(
-        eq(accessEvents.keyId, sql.placeholder('keyId')),
-        eq(accessEvents.membershipId, sql.placeholder('membershipId')),
-        isBeforeCursor(accessEvents.at, accessEvents.id),
+        eq(accessEvents.keyId, keyId),
+        eq(accessEvents.membershipId, membershipId),
+        buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
       ),
     )
     .orderBy(desc(accessEvents.at), desc(accessEvents.id))
-    .limit(sql.placeholder('rowLimit')),
-);
-
-export function selectOpeningPage(
-  executor: Executor,
-  filter: { membershipId: string; keyId: string },
-  query: PageQuery,
-): Promise<KeyOpeningRow[]> {
-  return openingPageQuery(executor).execute({ ...filter, ...getCursorParameters(query) });
+    .limit(limit + 1);
 }
-
-const revokeKeysQuery = prepareQueryVariants('revoke_keys', KEY_CONDITIONS, (orm, condition) =>
-  orm
-    .update(sharedKeys)
-    .set({ revokedAt: createValuePlaceholder('now') })
-    .where(and(condition, isKeyValid))
-    .returning(),
-);
 
 /** Returns undefined when no valid key matches `filter`. */
 export async function revokeKey(
-  executor: Executor,
+  { orm }: Executor,
   filter: KeyFilter,
   now: Date,
 ): Promise<KeyRow | undefined> {
-  const query = revokeKeysQuery(executor, ...getConditionNames(filter));
-  const [row] = await query.execute({ ...filter, now });
+  const [row] = await orm
+    .update(sharedKeys)
+    .set({ revokedAt: now })
+    .where(and(buildKeyCondition(filter), isKeyValid(now)))
+    .returning();
   return row;
 }
 
 export async function revokeMembershipKeys(
-  executor: Executor,
+  { orm }: Executor,
   membershipId: string,
   now: Date,
 ): Promise<void> {
-  await revokeKeysQuery(executor, 'membership').execute({ membershipId, now });
+  await orm
+    .update(sharedKeys)
+    .set({ revokedAt: now })
+    .where(and(eq(sharedKeys.membershipId, membershipId), isKeyValid(now)));
 }

@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { DOOR_NOT_ALLOWED } from '@foyer/contracts/access-decision';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { isValidKeyState, MAX_VALID_KEY_COUNT } from '@foyer/contracts/key-state';
 import { findKeyWindowError } from '@foyer/contracts/key-window';
 import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
 import { findWeeklyHoursError } from '@foyer/contracts/weekly-hours';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { CommunitiesService } from '#identity/communities/communities.service';
 import { lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
@@ -16,10 +17,10 @@ import {
   createNotFoundError,
 } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
+import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
-import { DirectionsService } from '../directions/directions.service';
-import { DOOR_NOT_ALLOWED } from '../unlock/unlock-request';
+import { DoorsService } from '../doors/doors.service';
 import { toKeyFields } from './key-fields';
 import { KeyLinksService } from './key-links.service';
 import { KeyPinsService } from './key-pins.service';
@@ -33,7 +34,8 @@ export class KeysService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly directions: DirectionsService,
+    private readonly communities: CommunitiesService,
+    private readonly doors: DoorsService,
     private readonly keyLinks: KeyLinksService,
     private readonly keyPins: KeyPinsService,
     private readonly memberships: MembershipsService,
@@ -48,12 +50,14 @@ export class KeysService implements OnModuleInit {
 
   async createKey(member: MemberPrincipal, input: CreateKeyInput): Promise<SharedKey> {
     const now = this.clock.getNow();
-    const { unit, community, doors } = await this.directions.getMemberSite(member);
+    const unitId = requireUnitId(member);
+    const community = await this.communities.getCommunity(member.communityId);
     const window = { startsAt: new Date(input.startsAt), endsAt: new Date(input.endsAt) };
     const windowError = findKeyWindowError(window, community.timezone, now);
     if (windowError) throw createFieldError('endsAt', windowError);
     const hoursError = findWeeklyHoursError(input.weeklyHours, window, community.timezone, now);
     if (hoursError) throw createFieldError('weeklyHours', hoursError);
+    const doors = await this.doors.listAllowedDoors(member);
     if (!input.doorIds.every((doorId) => doors.some((door) => door.id === doorId))) {
       throw createFieldError(
         'doorIds',
@@ -63,28 +67,21 @@ export class KeysService implements OnModuleInit {
     }
 
     const newKey: NewKey = {
-      id: randomUUID(),
       membershipId: member.membershipId,
-      requestId: input.requestId ?? null,
+      requestId: input.requestId,
       issuerId: member.userId,
       communityId: member.communityId,
-      unitId: unit.id,
+      unitId,
       holderName: input.holderName,
       doorIds: [...new Set(input.doorIds)],
       ...window,
       singleUse: input.singleUse,
-      delivery: input.delivery ?? false,
-      weeklyHours: input.weeklyHours ?? null,
+      delivery: input.delivery,
+      weeklyHours: input.weeklyHours,
       ...this.keyLinks.createStoredToken(),
-      pinHash: null,
-      encryptedPin: null,
-      usedAt: null,
-      pendingEventId: null,
-      arrivedAt: null,
-      revokedAt: null,
       createdAt: now,
     };
-    const hasKioskDoor = doors.some((door) => door.hasKiosk && input.doorIds.includes(door.id));
+    const hasKioskDoor = doors.some((door) => door.kioskId && input.doorIds.includes(door.id));
     const row = await (hasKioskDoor
       ? this.insertWithPin(member, newKey)
       : this.insertWithinLimit(member, newKey));
@@ -170,17 +167,20 @@ export class KeysService implements OnModuleInit {
 
   /** The membership's lock serializes the member's key creations, which keeps the count exact. */
   private insertWithinLimit(member: MemberPrincipal, newKey: NewKey): Promise<KeyRow> {
+    const { membershipId, requestId, createdAt } = newKey;
     return this.database.runTransaction(async (transaction) => {
       await lockMembership(transaction, member);
-      const row = await repository.insertKey(transaction, newKey);
-      const isRepeatedRequest = row.id !== newKey.id;
-      if (!isRepeatedRequest && row.previousValidKeyCount >= MAX_VALID_KEY_COUNT) {
+      const existingKey =
+        requestId && (await repository.findKeyByRequestId(transaction, membershipId, requestId));
+      if (existingKey) return existingKey;
+      const validKeyCount = await repository.countValidKeys(transaction, membershipId, createdAt);
+      if (validKeyCount >= MAX_VALID_KEY_COUNT) {
         throw createConflictError(
           'key_limit_reached',
           `You can have ${MAX_VALID_KEY_COUNT} active or scheduled keys. Revoke one to make another.`,
         );
       }
-      return row;
+      return repository.insertKey(transaction, newKey);
     });
   }
 

@@ -1,5 +1,5 @@
 import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
-import { isNotNull, sql } from 'drizzle-orm';
+import { and, gt, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -74,5 +74,7 @@ export type KeyWithoutSecrets = Omit<
   'tokenHash' | 'encryptedToken' | 'pinHash' | 'encryptedPin'
 >;
 
-/** Scheduled, active, or used pending confirmation, at the placeholder `now`. */
-export const isKeyValid = sql`(${sharedKeys.validUntil} > ${sql.placeholder('now')} and ${sharedKeys.revokedAt} is null)`;
+/** Scheduled, active, or used pending confirmation. */
+export function isKeyValid(now: Date): SQL | undefined {
+  return and(gt(sharedKeys.validUntil, now), isNull(sharedKeys.revokedAt));
+}

@@ -27,8 +27,6 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
-  /** The awaited events whose reports no handler of relayStatusChanged needs. */
-  private readonly unpublishedEventIds = new Set<string>();
 
   constructor(private readonly accessEvents: AccessEventsService) {}
 
@@ -43,32 +41,25 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
-    const wasApplied = this.unpublishedEventIds.has(report.eventId)
-      ? await this.accessEvents.applyUnpublishedRelayReport(socket.data.doorId, report)
-      : await this.accessEvents.applyRelayReport(socket.data.doorId, report);
-    if (!wasApplied) return;
+    const settledEvent = await this.accessEvents.applyRelayReport(socket.data.doorId, report);
+    if (!settledEvent) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
     if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
   }
 
   /** Resolves with the stored report's status, or with undefined after `timeoutMs`. */
-  waitForReport(
-    eventId: string,
-    { timeoutMs, isPublished }: { timeoutMs: number; isPublished: boolean },
-  ): Promise<RelayStatus | undefined> {
+  waitForReport(eventId: string, timeoutMs: number): Promise<RelayStatus | undefined> {
     const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
       const finishWaiting = (relayStatus?: RelayStatus): void => {
         clearTimeout(timer);
         this.reportEmitter.off(eventId, finishWaiting);
         this.pendingReports.delete(pendingReport);
-        this.unpublishedEventIds.delete(eventId);
         resolve(relayStatus);
       };
       const timer = setTimeout(finishWaiting, timeoutMs);
       this.reportEmitter.on(eventId, finishWaiting);
     });
     this.pendingReports.add(pendingReport);
-    if (!isPublished) this.unpublishedEventIds.add(eventId);
     return pendingReport;
   }
 

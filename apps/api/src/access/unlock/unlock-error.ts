@@ -6,7 +6,7 @@ import {
 } from '#platform/errors/api-error';
 import type { AccessEventRow } from '../access-events/access-events.tables';
 
-/** The refusal for an event whose relay is not known to have pulsed. */
+/** The error for an event whose relay is not known to have pulsed. */
 export function createUnlockError({
   reason,
   reasonText,

@@ -84,8 +84,8 @@ export class SessionsService implements OnModuleInit {
       await repository.updateLastUsedAt(this.database, session.sessionId, now);
     }
     const user = { userId: session.userId, sessionId: session.sessionId };
-    const memberships = rows.flatMap(({ membership, building }) =>
-      membership ? [{ building, ...user, ...membership }] : [],
+    const memberships = rows.flatMap(({ membership }) =>
+      membership ? [{ ...user, ...membership }] : [],
     );
     return { user, memberships };
   }

@@ -1,10 +1,11 @@
+import {
+  type CallParticipation,
+  DENIAL_BY_CALL_PARTICIPATION,
+} from '@foyer/contracts/access-decision';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { KioskCall } from '@foyer/contracts/visits';
-import {
-  type ApiError,
-  createConflictError,
-  createNotFoundError,
-} from '#platform/errors/api-error';
+import { HttpStatus } from '@nestjs/common';
+import { ApiError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { MemberVisit, Recipient } from './recipients.repository';
 import type { VisitWithKiosk } from './visits.repository';
@@ -41,20 +42,26 @@ export function findRecipient({ recipients }: Call, membershipId: string): Recip
   return recipients.find((recipient) => recipient.membershipId === membershipId);
 }
 
-/** Why the member's device may not answer the call or open its door, or null if it may. */
-export function findAnswerDenial(
+export function getCallParticipation(
   { visit, recipientState }: MemberVisit,
   member: MemberPrincipal,
   now: Date,
+): CallParticipation {
+  if (!recipientState) return 'not_called';
+  if (recipientState !== 'called' || !isCallInProgress(visit, now)) return 'ended';
+  return isSessionInCall(visit, member.sessionId, now) ? 'active' : 'answered_elsewhere';
+}
+
+/** Why the member's device may not answer the call, or null if it may. */
+export function findAnswerDenial(
+  memberVisit: MemberVisit,
+  member: MemberPrincipal,
+  now: Date,
 ): ApiError | null {
-  if (!recipientState) return createNotFoundError('call');
-  if (recipientState !== 'called' || !isCallInProgress(visit, now)) {
-    return createConflictError('call_ended', 'This call has ended');
-  }
-  if (!isSessionInCall(visit, member.sessionId, now)) {
-    return createConflictError('answered_elsewhere', 'This call was answered on another device');
-  }
-  return null;
+  const participation = getCallParticipation(memberVisit, member, now);
+  const denial = DENIAL_BY_CALL_PARTICIPATION[participation];
+  const statusCode = participation === 'not_called' ? HttpStatus.NOT_FOUND : HttpStatus.CONFLICT;
+  return denial && new ApiError(statusCode, denial);
 }
 
 function getKioskCallStatus({ callState, hasRung, endedAt }: VisitRow): KioskCall['status'] {

@@ -1,6 +1,5 @@
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
-import { canOpenDoor } from '@foyer/contracts/door-access';
 import { isDoorStillOpen } from '@foyer/contracts/unlock-timing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AccessEventsService } from '#access/access-events/access-events.service';
@@ -8,12 +7,11 @@ import type { AccessEventRow } from '#access/access-events/access-events.tables'
 import { DoorsService } from '#access/doors/doors.service';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { UnlockService } from '#access/unlock/unlock.service';
-import { DOOR_NOT_ALLOWED } from '#access/unlock/unlock-request';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { findAnswerDenial } from './call-rules';
+import { getCallParticipation } from './call-rules';
 import { CallsService } from './calls.service';
 import { findMemberVisit } from './recipients.repository';
 import { markDoorOpened } from './visits.repository';
@@ -38,7 +36,7 @@ export class CallUnlockService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.accessEvents.relayStatusChanged.addHandler((transaction, event) =>
+    this.accessEvents.attemptSettled.addHandler((transaction, event) =>
       this.recordDoorOpening(transaction, event),
     );
   }
@@ -50,19 +48,18 @@ export class CallUnlockService implements OnModuleInit {
     const call = await findMemberVisit(this.database, { ...member, visitId });
     if (!call) throw createNotFoundError('call');
     const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
-    const callDenial = findAnswerDenial(call, member, receivedAt)?.body;
+    const participation = getCallParticipation(call, member, receivedAt);
     const isRinging = call.visit.callState === 'ringing';
     return this.unlock.unlockDoor({
       requestId,
       receivedAt,
       door,
+      subject: { kind: 'call', member, participation },
       method: 'kiosk',
       actor: { ...member, visitId },
-      denial: callDenial ?? (canOpenDoor(member, door) ? null : DOOR_NOT_ALLOWED),
       claimAccess: isRinging
         ? (transaction) => this.claimCall(transaction, member, visitId)
         : undefined,
-      publishesOutcome: true,
     });
   }
 
@@ -73,8 +70,8 @@ export class CallUnlockService implements OnModuleInit {
     visitId: string,
   ): Promise<ErrorResponse | null> {
     const call = await this.calls.lockCall(transaction, visitId);
-    const refusal = await this.calls.answerCall(transaction, call, member);
-    return refusal?.body ?? null;
+    const denial = await this.calls.answerCall(transaction, call, member);
+    return denial?.body ?? null;
   }
 
   private async recordDoorOpening(

@@ -40,7 +40,7 @@ export class PinEntryService {
     if (doorError) throw doorError;
   }
 
-  /** Throws for a refused PIN. A door's failure is returned, so that it does not count as one. */
+  /** Throws for a denied PIN. A door's failure is returned, so that it does not count as one. */
   private async tryPin(kiosk: KioskPrincipal, entry: PinEntry): Promise<ApiError | null> {
     const holder = await this.keyPins.findHolder(kiosk.communityId, entry.pin);
     if (holder) {
@@ -51,7 +51,7 @@ export class PinEntryService {
     throw createForbiddenError(INVALID_PIN_CODE, INVALID_PIN_REASON);
   }
 
-  /** Records the visit, and returns the unlock's refusal, or null once the door has opened. */
+  /** Records the visit, and returns the unlock's error, or null once the door has opened. */
   private async unlockAsVisit(
     { communityId, kioskId, doorId }: KioskPrincipal,
     holder: KeyHolderPrincipal,
@@ -67,14 +67,14 @@ export class PinEntryService {
       startedAt: receivedAt,
     });
     // The command expires 3 s after receivedAt, so it cannot wait for the photo's storage.
-    const [unlock, photo] = await Promise.allSettled([
+    const [unlockResult, photoResult] = await Promise.allSettled([
       this.keyUnlock.unlockWithKey(holder, { doorId, requestId, receivedAt, visitId }),
       image && visitId === newVisitId ? this.attachPhoto(kioskId, visitId, image) : null,
     ]);
-    if (photo.status === 'rejected') throw photo.reason;
-    if (unlock.status === 'fulfilled') return null;
-    if (unlock.reason instanceof ApiError) return unlock.reason;
-    throw unlock.reason;
+    if (photoResult.status === 'rejected') throw photoResult.reason;
+    if (unlockResult.status === 'fulfilled') return null;
+    if (unlockResult.reason instanceof ApiError) return unlockResult.reason;
+    throw unlockResult.reason;
   }
 
   private async attachPhoto(kioskId: string, visitId: string, image: Buffer): Promise<void> {

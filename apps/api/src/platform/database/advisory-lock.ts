@@ -16,3 +16,14 @@ export async function acquireAdvisoryLock(
     sql`select pg_advisory_xact_lock(${getLockKey(lockName, sql`${scopeId}::uuid`)})`,
   );
 }
+
+/** Like acquireAdvisoryLock, but it excludes only holders of the exclusive lock. */
+export async function acquireSharedAdvisoryLock(
+  { orm }: Transaction,
+  lockName: string,
+  scopeId: string,
+): Promise<void> {
+  await orm.execute(
+    sql`select pg_advisory_xact_lock_shared(${getLockKey(lockName, sql`${scopeId}::uuid`)})`,
+  );
+}

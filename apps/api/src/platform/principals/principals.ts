@@ -1,5 +1,5 @@
+import type { MemberAccess } from '@foyer/contracts/door-access';
 import type { Permission } from '@foyer/contracts/permissions';
-import type { Role } from '@foyer/contracts/users';
 import type { Request } from 'express';
 
 export const ROUTE_ACCESS_METADATA = 'foyer:routeAccess';
@@ -16,12 +16,9 @@ export interface UserPrincipal {
 }
 
 /** A user with a current membership in the route's community. */
-export interface MemberPrincipal extends UserPrincipal {
+export interface MemberPrincipal extends UserPrincipal, MemberAccess {
   membershipId: string;
-  communityId: string;
-  role: Role;
   unitId: string | null;
-  building: string | null;
 }
 
 export interface GuardedRequest extends Request {

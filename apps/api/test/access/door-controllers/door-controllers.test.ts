@@ -104,7 +104,7 @@ describe('a controller', () => {
     });
   });
 
-  it('gets a refusal for a malformed event', async () => {
+  it('gets an error for a malformed event', async () => {
     const { controller } = await createOnlineDoor(community);
 
     const acknowledgement = await controller.socket.emitWithAck('relay:report', { eventId: 5 });

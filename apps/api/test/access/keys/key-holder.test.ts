@@ -144,6 +144,28 @@ describe('opening with a key', () => {
   });
 });
 
+describe('an unrevoked key whose issuer’s membership has ended', () => {
+  async function createFormerMemberKey() {
+    const { resident, key, door } = await createKeyWithDoor();
+    await api.runQuery('update memberships set ended_at = now() where id = $1', [
+      resident.membershipId,
+    ]);
+    return { key, door };
+  }
+
+  it('opens no door', async () => {
+    const { key, door } = await createFormerMemberKey();
+
+    expect((await unlockWithKey(key, door)).body.code).toBe('revoked');
+  });
+
+  it('shows its holder only its state', async () => {
+    const { key } = await createFormerMemberKey();
+
+    expect((await key.holder.get('/key')).body).toEqual({ state: 'revoked' });
+  });
+});
+
 describe('15 attempts with a revoked key', () => {
   async function sendDeniedAttempts() {
     const { resident, key, door } = await createKeyWithDoor();

@@ -9,7 +9,7 @@ import { createGuestFixture } from './guest-fixture';
 
 const api = await setUpTestApi();
 
-const REFUSAL = { code: 'invalid_pin', reason: 'That PIN doesn’t open this door right now' };
+const PIN_DENIAL = { code: 'invalid_pin', reason: 'That PIN doesn’t open this door right now' };
 
 function enterWrongPins({ kiosk, key }, count) {
   const wrongPin = key.pin === '00000000' ? '11111111' : '00000000';
@@ -110,7 +110,7 @@ describe('a revoked key’s PIN', () => {
 
     await resident.post(`${key.path}/revoke`).expect(200);
 
-    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(PIN_DENIAL);
   });
 
   it('is logged as revoked', async () => {
@@ -131,7 +131,7 @@ describe('a single-use key', () => {
 
     await unlockWithKey(key, gate.door).expect(200);
 
-    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(PIN_DENIAL);
   });
 
   it('refuses its link after a use of its PIN', async () => {
@@ -160,7 +160,7 @@ describe('wrong PINs', () => {
     const { kiosk } = await createGuestFixture(api);
     const { key } = await createGuestFixture(api);
 
-    expect((await enterPin(kiosk, key.pin)).body).toEqual(REFUSAL);
+    expect((await enterPin(kiosk, key.pin)).body).toEqual(PIN_DENIAL);
   });
 
   it('include a PIN at a door outside its key', async () => {
@@ -168,7 +168,7 @@ describe('wrong PINs', () => {
     const lobbyKiosk = await createPairedKiosk(community.manager, lobby.door);
     const key = await issueKey(resident, [gate.door]);
 
-    expect((await enterPin(lobbyKiosk, key.pin)).body).toEqual(REFUSAL);
+    expect((await enterPin(lobbyKiosk, key.pin)).body).toEqual(PIN_DENIAL);
   });
 
   it('exclude a malformed one, which gets a field error', async () => {

@@ -1,0 +1,17 @@
+import { eq, sql } from 'drizzle-orm';
+import { units } from '../units/units.tables';
+import { memberships } from './memberships.tables';
+
+/**
+ * A member's ids and MemberAccess, for any query that joins `memberships`. Sessions, key issuers and
+ * BLE grants all load it, so a new input of the door decision is added only here.
+ */
+export const memberSelection = {
+  membershipId: memberships.id,
+  communityId: memberships.communityId,
+  role: memberships.role,
+  unitId: memberships.unitId,
+  building: sql<string | null>`(
+    select ${units.building} from ${units} where ${eq(units.id, memberships.unitId)})`,
+  endedAt: memberships.endedAt,
+};
