@@ -37,10 +37,10 @@ async function openEntryPhotosAsManager() {
   await pressControl('tab', 'Entry photos');
 }
 
-async function chooseRange(from, to) {
+async function chooseRange(startTime, endTime) {
   await pressControl('radio', 'Choose dates');
-  selectDateTime('From', formatLocalTime(from, TIME_ZONE));
-  selectDateTime('To', formatLocalTime(to, TIME_ZONE));
+  selectDateTime('From', formatLocalTime(startTime, TIME_ZONE));
+  selectDateTime('To', formatLocalTime(endTime, TIME_ZONE));
 }
 
 it('acceptance 7: a resident’s app does not open Entry photos', async () => {

@@ -25,7 +25,7 @@ function getTimeZoneOptions(currentTimeZone: string): { value: string; label: st
       value: name,
       label: name.replaceAll('_', ' ').split('/').reverse().join(', '),
     }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((firstOption, secondOption) => firstOption.label.localeCompare(secondOption.label));
 }
 
 export function CommunityDetailsForm(): ReactElement {
