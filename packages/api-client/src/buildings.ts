@@ -1,8 +1,17 @@
-import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import type { Building, RenameBuildingInput } from '@foyer/contracts/buildings';
+import {
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 
-export function useBuildings(communityId: string): UseQueryResult<string[]> {
+const ALL_QUERIES_KEY: QueryKey = [];
+
+export function useBuildings(communityId: string): UseQueryResult<Building[]> {
   const api = useApiClient();
   return useQuery({
     queryKey: ['buildings', communityId],
@@ -12,8 +21,24 @@ export function useBuildings(communityId: string): UseQueryResult<string[]> {
           params: { path: { communityId } },
         }),
       );
-      return page.items;
+      return page.buildings;
     },
     staleTime: 0,
+  });
+}
+
+/** Outdates every query, because most lists show a unit's or a door's building. */
+export function useRenameBuilding(
+  communityId: string,
+  buildingId: string,
+): UseMutationResult<unknown, Error, RenameBuildingInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation([ALL_QUERIES_KEY], {
+    mutationFn: (body) =>
+      api.PATCH('/api/v1/communities/{communityId}/buildings/{buildingId}', {
+        params: { path: { communityId, buildingId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
   });
 }

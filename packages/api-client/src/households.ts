@@ -4,7 +4,7 @@ import type {
   HouseholdFilter,
   HouseholdSummary,
 } from '@foyer/contracts/households';
-import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
+import type { Unit, UnitFormInput } from '@foyer/contracts/units';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
@@ -45,7 +45,7 @@ export function useHousehold(communityId: string, unitId: string): UseQueryResul
 export function useSaveUnit(
   communityId: string,
   unitId: string | undefined,
-): UseMutationResult<Unit, Error, CreateUnitInput> {
+): UseMutationResult<Unit, Error, UnitFormInput> {
   const api = useApiClient();
   return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (body) =>

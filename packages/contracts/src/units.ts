@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { BUILDING_NAME_REQUIRED_MESSAGE } from './building-name';
 import {
   createPatchSchema,
   createRequiredTextSchema,
@@ -31,5 +32,22 @@ export const createUnitSchema = z.object({
 });
 export type CreateUnitInput = z.infer<typeof createUnitSchema>;
 
-export const updateUnitSchema = createPatchSchema(createUnitSchema);
+const newBuildingShape = {
+  isNewBuilding: z
+    .boolean()
+    .optional()
+    .describe('Confirms that an unknown `building` is an added one, and not a new spelling.'),
+};
+
+const newBuildingCheck = z.refine<{ building?: string; isNewBuilding?: boolean }>(
+  ({ building, isNewBuilding }) => isNewBuilding === undefined || Boolean(building),
+  { path: ['building'], error: BUILDING_NAME_REQUIRED_MESSAGE },
+);
+
+export const unitFormSchema = createUnitSchema.extend(newBuildingShape).check(newBuildingCheck);
+export type UnitFormInput = z.infer<typeof unitFormSchema>;
+
+export const updateUnitSchema = createPatchSchema(createUnitSchema.extend(newBuildingShape)).check(
+  newBuildingCheck,
+);
 export type UpdateUnitInput = z.infer<typeof updateUnitSchema>;

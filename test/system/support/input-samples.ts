@@ -65,6 +65,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'POST …/visits/{visitId}/answer': factories.createVisit,
     'POST …/visits/{visitId}/hang-up': factories.createVisit,
     'POST …/visits/{visitId}/unlock': factories.createVisit,
+    'PATCH …/buildings/{buildingId}': factories.createBuilding,
     'PATCH …/notices/{noticeId}': factories.createEvent,
     'PATCH …/rewards/{rewardId}': factories.createReward,
     'DELETE /auth/sessions/current': factories.createResidentAsSender,

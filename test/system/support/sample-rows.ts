@@ -27,6 +27,12 @@ export async function createRowFactories(
   const clip = await createClip({ size: '64x36' });
 
   const factories = {
+    async createBuilding() {
+      const building = randomUUID();
+      await createResource('/units', { label: '1', building });
+      const { buildings } = (await manager.get(`${path}/buildings`)).body;
+      return { buildingId: buildings.find(({ name }) => name === building).id, name: randomUUID() };
+    },
     async createBuildingRoute() {
       await manager.put(`${path}/building-routes`, { building: 'North', points: ROUTE_POINTS });
       return { routeId: (await manager.get(`${path}/map`)).body.routes[0].id };

@@ -28,14 +28,17 @@ async function restoreAndMigrate(databaseUrl, dump) {
   }
 }
 
-/** Gives a suite an API on the data of release `version`, at the time of its recording. */
-export async function setUpUpgradedApi(version) {
+/**
+ * Gives a suite an API on the data of release `version`, at the time of its recording. `extraSql`
+ * adds rows before the migration.
+ */
+export async function setUpUpgradedApi(version, extraSql = '') {
   const directory = join(FIXTURES_DIRECTORY, version);
   const dump = await readFile(join(directory, 'database.sql'), 'utf8');
   const clientState = JSON.parse(await readFile(join(directory, 'client-state.json'), 'utf8'));
   const database = await createTestDatabase();
   afterAll(() => database.drop());
-  const tables = await restoreAndMigrate(database.url, dump);
+  const tables = await restoreAndMigrate(database.url, `${dump}\n${extraSql}`);
 
   const api = await startTestApi(database.url, {
     environment: { APP_SECRET: clientState.appSecret },

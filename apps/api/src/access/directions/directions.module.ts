@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { MembershipsModule } from '#identity/memberships/memberships.module';
+import { BuildingsModule } from '#identity/buildings/buildings.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { DoorsModule } from '../doors/doors.module';
 import { CommunityMapController } from './community-map.controller';
@@ -8,7 +8,7 @@ import { DirectionsController } from './directions.controller';
 import { DirectionsService } from './directions.service';
 
 @Module({
-  imports: [DoorsModule, MembershipsModule, UnitsModule],
+  imports: [BuildingsModule, DoorsModule, UnitsModule],
   controllers: [CommunityMapController, DirectionsController],
   providers: [CommunityMapService, DirectionsService],
   exports: [DirectionsService],

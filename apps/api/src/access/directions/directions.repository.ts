@@ -7,11 +7,6 @@ import { communities } from '#identity/communities/communities.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import {
-  createRowPlaceholders,
-  createValuePlaceholder,
-} from '#platform/database/untyped-placeholders';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { buildingRoutes, entrances } from './directions.tables';
@@ -49,8 +44,8 @@ const siteDoors = sql<SiteDoor[]>`(
   from ${doors} where ${doors.communityId} = ${units.communityId} and ${isDoorInService}
 )`;
 
-const unitSiteQuery = prepareQuery('unit_site', (orm) =>
-  orm
+export async function selectUnitSite({ orm }: Executor, unitId: string): Promise<UnitSite> {
+  const rows = await orm
     .select({
       unit: units,
       community: {
@@ -67,122 +62,75 @@ const unitSiteQuery = prepareQuery('unit_site', (orm) =>
       buildingRoutes,
       and(
         eq(buildingRoutes.communityId, units.communityId),
-        eq(buildingRoutes.lowercaseBuilding, sql`lower(${units.building})`),
+        eq(buildingRoutes.building, units.building),
       ),
     )
-    .where(eq(units.id, sql.placeholder('unitId'))),
-);
-
-export async function selectUnitSite(executor: Executor, unitId: string): Promise<UnitSite> {
-  return getOnlyRow(await unitSiteQuery(executor).execute({ unitId }));
+    .where(eq(units.id, unitId));
+  return getOnlyRow(rows);
 }
 
-const entrancesQuery = prepareQuery('community_entrances', (orm) =>
-  orm
+export function selectEntrances({ orm }: Executor, communityId: string): Promise<Entrance[]> {
+  return orm
     .select(getTableColumns(entrances))
     .from(entrances)
     .innerJoin(doors, eq(doors.id, entrances.doorId))
-    .where(and(eq(doors.communityId, sql.placeholder('communityId')), isDoorInService))
-    .orderBy(doors.sortOrder),
-);
-
-export function selectEntrances(executor: Executor, communityId: string): Promise<Entrance[]> {
-  return entrancesQuery(executor).execute({ communityId });
+    .where(and(eq(doors.communityId, communityId), isDoorInService))
+    .orderBy(doors.sortOrder);
 }
 
-const upsertEntranceQuery = prepareQuery('upsert_entrance', (orm) => {
-  const placeholders = createRowPlaceholders(entrances);
-  return orm
+export async function upsertEntrance({ orm }: Executor, entrance: Entrance): Promise<void> {
+  await orm
     .insert(entrances)
-    .values(placeholders)
-    .onConflictDoUpdate({ target: entrances.doorId, set: placeholders });
-});
-
-export async function upsertEntrance(executor: Executor, entrance: Entrance): Promise<void> {
-  await upsertEntranceQuery(executor).execute(entrance);
+    .values(entrance)
+    .onConflictDoUpdate({ target: entrances.doorId, set: entrance });
 }
 
-const deleteEntranceQuery = prepareQuery('delete_entrance', (orm) =>
-  orm.delete(entrances).where(eq(entrances.doorId, sql.placeholder('doorId'))),
-);
-
-export async function deleteEntrance(executor: Executor, doorId: string): Promise<void> {
-  await deleteEntranceQuery(executor).execute({ doorId });
+export async function deleteEntrance({ orm }: Executor, doorId: string): Promise<void> {
+  await orm.delete(entrances).where(eq(entrances.doorId, doorId));
 }
 
-const isCommunityRoute = eq(buildingRoutes.communityId, sql.placeholder('communityId'));
-
-const routesQuery = prepareQuery('community_building_routes', (orm) =>
-  orm
+export function selectRoutes({ orm }: Executor, communityId: string): Promise<BuildingRoute[]> {
+  return orm
     .select()
     .from(buildingRoutes)
-    .where(isCommunityRoute)
-    .orderBy(buildingRoutes.lowercaseBuilding),
-);
-
-export function selectRoutes(executor: Executor, communityId: string): Promise<BuildingRoute[]> {
-  return routesQuery(executor).execute({ communityId });
+    .where(eq(buildingRoutes.communityId, communityId))
+    .orderBy(buildingRoutes.lowercaseBuilding);
 }
 
-const buildingNameQuery = prepareQuery('building_name_spelling', (orm) =>
-  orm
-    .select({ building: units.building })
-    .from(units)
-    .where(
-      and(
-        eq(units.communityId, sql.placeholder('communityId')),
-        sql`lower(${units.building}) = lower(${sql.placeholder('building')})`,
-      ),
-    )
-    .limit(1),
-);
-
-/** Returns the building's name as its units spell it. */
-export async function findBuildingName(
-  executor: Executor,
+export async function selectRouteBuildingNames(
+  { orm }: Executor,
   communityId: string,
-  building: string,
-): Promise<string | undefined> {
-  const [row] = await buildingNameQuery(executor).execute({ communityId, building });
-  return row?.building;
+): Promise<string[]> {
+  const rows = await orm
+    .select({ building: buildingRoutes.building })
+    .from(buildingRoutes)
+    .where(eq(buildingRoutes.communityId, communityId));
+  return rows.map((row) => row.building);
 }
-
-const upsertRouteQuery = prepareQuery('upsert_building_route', (orm) => {
-  const placeholders = {
-    communityId: createValuePlaceholder('communityId'),
-    building: createValuePlaceholder('building'),
-    points: createValuePlaceholder('points'),
-  };
-  return orm
-    .insert(buildingRoutes)
-    .values(placeholders)
-    .onConflictDoUpdate({
-      target: [buildingRoutes.communityId, buildingRoutes.lowercaseBuilding],
-      set: placeholders,
-    })
-    .returning();
-});
 
 export async function upsertRoute(
-  executor: Executor,
-  values: { communityId: string; building: string; points: Coordinates[] },
+  { orm }: Executor,
+  route: typeof buildingRoutes.$inferInsert,
 ): Promise<BuildingRoute> {
-  const points = JSON.stringify(values.points);
-  return getOnlyRow(await upsertRouteQuery(executor).execute({ ...values, points }));
+  const rows = await orm
+    .insert(buildingRoutes)
+    .values(route)
+    .onConflictDoUpdate({
+      target: [buildingRoutes.communityId, buildingRoutes.lowercaseBuilding],
+      set: { points: route.points },
+    })
+    .returning();
+  return getOnlyRow(rows);
 }
-
-const deleteRouteQuery = prepareQuery('delete_building_route', (orm) =>
-  orm
-    .delete(buildingRoutes)
-    .where(and(eq(buildingRoutes.id, sql.placeholder('routeId')), isCommunityRoute)),
-);
 
 /** Returns whether the route existed. */
 export async function deleteRoute(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   routeId: string,
 ): Promise<boolean> {
-  const { rowCount } = await deleteRouteQuery(executor).execute({ communityId, routeId });
+  const { rowCount } = await orm
+    .delete(buildingRoutes)
+    .where(and(eq(buildingRoutes.id, routeId), eq(buildingRoutes.communityId, communityId)));
   return rowCount === 1;
 }

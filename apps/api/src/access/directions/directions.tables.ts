@@ -1,6 +1,7 @@
 import type { Coordinates } from '@foyer/contracts/directions';
 import { sql } from 'drizzle-orm';
 import { doublePrecision, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { buildBuildingForeignKey } from '#identity/buildings/buildings.tables';
 import { communities } from '#identity/communities/communities.tables';
 import { doors } from '../doors/doors.tables';
 
@@ -24,6 +25,7 @@ export const buildingRoutes = pgTable(
     points: jsonb().$type<Coordinates[]>().notNull(),
   },
   (table) => [
+    buildBuildingForeignKey('building_routes_building_fk', table),
     uniqueIndex('building_routes_building_unique').on(table.communityId, table.lowercaseBuilding),
   ],
 );

@@ -6,13 +6,16 @@ import {
   type MemberAccess,
 } from '@foyer/contracts/door-access';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { BuildingsService } from '#identity/buildings/buildings.service';
+import { lockCommunity } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { detachRetiredDoors, selectDoorBuildingNames } from './door-buildings.repository';
 import type {
   DoorChanges,
   DoorReference,
@@ -62,15 +65,21 @@ async function saveChanges(
 }
 
 @Injectable()
-export class DoorsService {
+export class DoorsService implements OnModuleInit {
   /** A door was retired, or the rule for who may open it changed. */
   readonly doorUpdated = new TransactionalEvent<DoorRow>();
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly buildings: BuildingsService,
     private readonly userSockets: UserSockets,
   ) {}
+
+  onModuleInit(): void {
+    this.buildings.registerReferenceLookup('door', selectDoorBuildingNames);
+    this.buildings.buildingDiscarded.addHandler(detachRetiredDoors);
+  }
 
   async listAllowedDoors(member: MemberAccess): Promise<Door[]> {
     const doors = await repository.selectDoors(this.database, member.communityId);
@@ -93,18 +102,29 @@ export class DoorsService {
   }
 
   async createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
-    const row = await repository
-      .insertDoor(this.database, {
-        id: randomUUID(),
-        communityId,
-        name: input.name,
-        ...resolveAudience(getRequestedAudience(input) ?? 'all_residents', input.building),
-        beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
-        beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
-        beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
-        retiredAt: null,
-      })
-      .catch(translateDuplicateBeacon);
+    const policy = resolveAudience(getRequestedAudience(input) ?? 'all_residents', input.building);
+    const row = await this.database.runTransaction(async (transaction) => {
+      if (policy.building) {
+        await lockCommunity(transaction, communityId);
+        policy.building = await this.buildings.resolveName(
+          transaction,
+          communityId,
+          policy.building,
+        );
+      }
+      return repository
+        .insertDoor(transaction, {
+          id: randomUUID(),
+          communityId,
+          name: input.name,
+          ...policy,
+          beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
+          beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
+          beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
+          retiredAt: null,
+        })
+        .catch(translateDuplicateBeacon);
+    });
     this.emitDoorsUpdate(communityId);
     return this.toDoor({ ...row, controller: null, kioskId: null });
   }
@@ -137,7 +157,12 @@ export class DoorsService {
 
   private saveAccessChanges(door: DoorReference, changes: DoorChanges): Promise<DoorRow> {
     return this.database.runTransaction(async (transaction) => {
-      const row = await saveChanges(transaction, door, changes);
+      let { building } = changes;
+      if (building) {
+        await lockCommunity(transaction, door.communityId);
+        building = await this.buildings.resolveName(transaction, door.communityId, building);
+      }
+      const row = await saveChanges(transaction, door, { ...changes, building });
       await this.doorUpdated.runHandlers(transaction, row);
       return row;
     });

@@ -11,6 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { buildBuildingForeignKey } from '#identity/buildings/buildings.tables';
 import { communities } from '#identity/communities/communities.tables';
 import { INSTANT } from '#platform/database/columns';
 
@@ -36,6 +37,7 @@ export const doors = pgTable(
     retiredAt: timestamp(INSTANT),
   },
   (table) => [
+    buildBuildingForeignKey('doors_building_fk', table),
     uniqueIndex(DOOR_BEACON_CONSTRAINT)
       .on(table.communityId, table.beaconUuid, table.beaconMajor, table.beaconMinor)
       .where(isNull(table.retiredAt)),

@@ -1,7 +1,14 @@
-import { buildingPageSchema } from '@foyer/contracts/buildings';
-import type { Page } from '@foyer/contracts/common';
-import { Controller, Get } from '@nestjs/common';
+import {
+  type Building,
+  type BuildingPage,
+  buildingPageSchema,
+  buildingSchema,
+  type RenameBuildingInput,
+  renameBuildingSchema,
+} from '@foyer/contracts/buildings';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { BuildingsService } from './buildings.service';
@@ -13,10 +20,25 @@ export class BuildingsController {
   @Get()
   @Endpoint({
     permission: 'units.read',
-    summary: 'List the names of the units’ buildings, all in one page',
+    summary: 'List the buildings that have a unit, a door or a route, all in one page',
     response: buildingPageSchema,
   })
-  async listBuildings(@Principal() manager: MemberPrincipal): Promise<Page<string>> {
-    return { items: await this.buildings.listBuildings(manager.communityId), nextCursor: null };
+  async listBuildings(@Principal() manager: MemberPrincipal): Promise<BuildingPage> {
+    const buildings = await this.buildings.listBuildings(manager.communityId);
+    return { items: buildings.map(({ name }) => name), nextCursor: null, buildings };
+  }
+
+  @Patch(':buildingId')
+  @Endpoint({
+    permission: 'units.manage',
+    summary: 'Rename a building in its units, doors and route',
+    response: buildingSchema,
+  })
+  renameBuilding(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('buildingId') buildingId: string,
+    @Body({ schema: renameBuildingSchema }) input: RenameBuildingInput,
+  ): Promise<Building> {
+    return this.buildings.renameBuilding(manager.communityId, buildingId, input.name);
   }
 }

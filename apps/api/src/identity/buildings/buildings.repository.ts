@@ -1,27 +1,44 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Building } from '@foyer/contracts/buildings';
+import { count, eq, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
-import { prepareQuery } from '#platform/database/untyped-prepare-query';
+import { runInBatches } from '#platform/database/run-in-batches';
 import { units } from '../units/units.tables';
+import { buildings } from './buildings.tables';
 
-const buildingNamesQuery = prepareQuery('building_names', (orm) => {
-  // Deduplicating first applies lower() to each spelling instead of to each unit.
-  const spellings = orm
-    .selectDistinct({ name: units.building })
+export function selectBuildings({ orm }: Executor, communityId: string): Promise<Building[]> {
+  const unitCounts = orm
+    .select({ building: units.building, unitCount: count().as('unit_count') })
     .from(units)
-    .where(and(eq(units.communityId, sql.placeholder('communityId')), ne(units.building, '')))
-    .as('spellings');
-  const lowercaseName = sql`lower(${spellings.name})`;
+    .where(eq(units.communityId, communityId))
+    .groupBy(units.building)
+    .as('unit_counts');
   return orm
-    .selectDistinctOn([lowercaseName], { name: spellings.name })
-    .from(spellings)
-    .orderBy(lowercaseName, spellings.name);
-});
+    .select({
+      id: buildings.id,
+      name: buildings.name,
+      unitCount: sql`coalesce(${unitCounts.unitCount}, 0)`.mapWith(Number),
+    })
+    .from(buildings)
+    .leftJoin(unitCounts, eq(unitCounts.building, buildings.name))
+    .where(eq(buildings.communityId, communityId))
+    .orderBy(sql`lower(${buildings.name})`);
+}
 
-/** Names that differ only in letter case are one building. */
-export async function selectBuildingNames(
-  executor: Executor,
-  communityId: string,
-): Promise<string[]> {
-  const rows = await buildingNamesQuery(executor).execute({ communityId });
-  return rows.map((row) => row.name);
+export async function insertBuildings(
+  { orm }: Executor,
+  rows: (typeof buildings.$inferInsert)[],
+): Promise<void> {
+  await runInBatches(rows, (batch) => orm.insert(buildings).values(batch));
+}
+
+export async function updateBuildingName(
+  { orm }: Executor,
+  buildingId: string,
+  name: string,
+): Promise<void> {
+  await orm.update(buildings).set({ name }).where(eq(buildings.id, buildingId));
+}
+
+export async function deleteBuilding({ orm }: Executor, buildingId: string): Promise<void> {
+  await orm.delete(buildings).where(eq(buildings.id, buildingId));
 }

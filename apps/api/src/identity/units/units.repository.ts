@@ -1,12 +1,11 @@
 import { createTextSchema, MAX_NAME_LENGTH, type PageQuery } from '@foyer/contracts/common';
-import type { Unit, UpdateUnitInput } from '@foyer/contracts/units';
+import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
 import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { decodeCursor } from '#platform/database/pagination';
-import { selectJsonRows } from '#platform/database/untyped-json-rows';
-import { preparePartialUpdate, prepareQuery } from '#platform/database/untyped-prepare-query';
+import { runInBatches } from '#platform/database/run-in-batches';
 import { unitSortKey, units } from './units.tables';
 
 export type UnitName = Pick<Unit, 'building' | 'label'>;
@@ -29,9 +28,6 @@ export function buildUnitCursorCondition(cursor: string | undefined): SQL | unde
   return sql`(${unitSortKey}) > (lower(${building}), length(${label}), lower(${label}))`;
 }
 
-const hasId = eq(units.id, sql.placeholder('unitId'));
-const isInCommunity = eq(units.communityId, sql.placeholder('communityId'));
-
 export function selectUnitPage(
   { orm }: Executor,
   communityId: string,
@@ -45,70 +41,54 @@ export function selectUnitPage(
     .limit(limit + 1);
 }
 
-const matchesUnitKey = and(hasId, isInCommunity);
-
-const unitQuery = prepareQuery('unit', (orm) => orm.select().from(units).where(matchesUnitKey));
-
 export async function findUnit(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   unitId: string,
 ): Promise<Unit | undefined> {
-  const [unit] = await unitQuery(executor).execute({ communityId, unitId });
+  const [unit] = await orm
+    .select()
+    .from(units)
+    .where(and(eq(units.id, unitId), eq(units.communityId, communityId)));
   return unit;
 }
 
-const insertUnitQuery = prepareQuery('insert_unit', (orm) =>
-  orm.insert(units).select(selectJsonRows(units)).returning(),
-);
-
-export async function insertUnit(
-  executor: Executor,
-  row: typeof units.$inferInsert,
-): Promise<Unit> {
-  return getOnlyRow(await insertUnitQuery(executor).execute({ rows: JSON.stringify([row]) }));
+export async function insertUnit({ orm }: Executor, row: typeof units.$inferInsert): Promise<Unit> {
+  return getOnlyRow(await orm.insert(units).values(row).returning());
 }
-
-const insertMissingUnitsQuery = prepareQuery('insert_missing_units', (orm) =>
-  orm.insert(units).select(selectJsonRows(units)).onConflictDoNothing(),
-);
 
 /** Returns the number of inserted units. */
 export async function insertMissingUnits(
-  executor: Executor,
+  { orm }: Executor,
   rows: (typeof units.$inferInsert)[],
 ): Promise<number> {
-  const parameters = { rows: JSON.stringify(rows) };
-  const { rowCount } = await insertMissingUnitsQuery(executor).execute(parameters);
-  return rowCount ?? 0;
+  const results = await runInBatches(rows, (batch) =>
+    orm.insert(units).values(batch).onConflictDoNothing(),
+  );
+  return results.reduce((unitCount, { rowCount }) => unitCount + (rowCount ?? 0), 0);
 }
-
-const unitNamesQuery = prepareQuery('unit_names', (orm) =>
-  orm
-    .select({ id: units.id, building: units.building, label: units.label })
-    .from(units)
-    .where(isInCommunity)
-    .orderBy(unitSortKey),
-);
 
 export function selectUnitNames(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
 ): Promise<(UnitName & { id: string })[]> {
-  return unitNamesQuery(executor).execute({ communityId });
+  return orm
+    .select({ id: units.id, building: units.building, label: units.label })
+    .from(units)
+    .where(eq(units.communityId, communityId))
+    .orderBy(unitSortKey);
 }
 
-const updateUnitQuery = preparePartialUpdate('update_unit', (orm, placeholders) =>
-  orm.update(units).set(placeholders).where(matchesUnitKey).returning(),
-);
-
 export async function updateUnit(
-  executor: Executor,
+  { orm }: Executor,
   communityId: string,
   unitId: string,
-  changes: UpdateUnitInput,
+  changes: Partial<CreateUnitInput>,
 ): Promise<Unit | undefined> {
-  const parameters = { ...changes, communityId, unitId };
-  const [unit] = await updateUnitQuery(executor, changes).execute(parameters);
+  const [unit] = await orm
+    .update(units)
+    .set(changes)
+    .where(and(eq(units.id, unitId), eq(units.communityId, communityId)))
+    .returning();
   return unit;
 }

@@ -4,11 +4,29 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
+import { BuildingsService } from '../buildings/buildings.service';
+import { lockCommunity } from '../locks';
+import type { DirectionsAuthor } from './unit-directions.repository';
 import * as directionsRepository from './unit-directions.repository';
 import * as repository from './units.repository';
 import { UNIT_LABEL_CONSTRAINT } from './units.tables';
+
+interface BuildingChange {
+  communityId: string;
+  unitId: string;
+  buildingName: string;
+  isNewBuilding: boolean;
+}
+
+function createUnknownBuildingError(unknownName: string, currentName: string): ApiError {
+  return createFieldError(
+    'building',
+    `No building is named ${unknownName}, and this unit would lose the doors of ${currentName}. Rename ${currentName}, or add ${unknownName} as a new building.`,
+    'unknown_building',
+  );
+}
 
 function translateDuplicateLabel(error: unknown): never {
   if (!isConstraintViolation(error, UNIT_LABEL_CONSTRAINT)) throw error;
@@ -25,7 +43,10 @@ export class UnitsService {
   /** Published after an update that sets `building`, which decides the doors that residents open. */
   readonly buildingChanged = new TransactionalEvent<Unit>();
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly buildings: BuildingsService,
+    private readonly database: Database,
+  ) {}
 
   async listUnits(communityId: string, query: PageQuery): Promise<Page<Unit>> {
     return createPage(await repository.selectUnitPage(this.database, communityId, query), {
@@ -42,18 +63,40 @@ export class UnitsService {
   }
 
   createUnit(communityId: string, input: CreateUnitInput): Promise<Unit> {
-    return repository
-      .insertUnit(this.database, { ...input, communityId })
-      .catch(translateDuplicateLabel);
+    return this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, communityId);
+      const building = await this.buildings.resolveName(
+        transaction,
+        communityId,
+        input.building ?? '',
+      );
+      return repository
+        .insertUnit(transaction, { ...input, communityId, building })
+        .catch(translateDuplicateLabel);
+    });
   }
 
-  /** Skips units that exist, ignoring letter case. Returns the number of inserted units. */
-  addUnits(
+  /**
+   * Skips units that exist, ignoring letter case, and returns the number of inserted units. The
+   * caller holds lockCommunity.
+   */
+  async addUnits(
     transaction: Transaction,
     communityId: string,
-    newUnits: CreateUnitInput[],
+    newUnits: Pick<Unit, 'building' | 'label' | 'floor'>[],
   ): Promise<number> {
-    const rows = newUnits.map((unit) => ({ ...unit, communityId }));
+    const buildingNames = newUnits.map((unit) => unit.building);
+    const buildingIndex = await this.buildings.addBuildings(
+      transaction,
+      communityId,
+      buildingNames,
+    );
+    const rows = newUnits.map(({ building, label, floor }) => ({
+      communityId,
+      building: buildingIndex.getBuilding(building).name,
+      label,
+      floor,
+    }));
     return repository.insertMissingUnits(transaction, rows);
   }
 
@@ -65,20 +108,26 @@ export class UnitsService {
   }
 
   updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {
+    const { isNewBuilding = false, ...changes } = input;
     return this.database.runTransaction(async (transaction) => {
-      if (input.directionsText !== undefined) {
+      if (changes.building !== undefined) {
+        await lockCommunity(transaction, communityId);
+        const change = { communityId, unitId, buildingName: changes.building, isNewBuilding };
+        changes.building = await this.resolveBuildingChange(transaction, change);
+      }
+      if (changes.directionsText !== undefined) {
         await directionsRepository.clearDirectionsAuthors(
           transaction,
           unitId,
-          input.directionsText,
+          changes.directionsText,
         );
       }
       const unit = await repository
-        .updateUnit(transaction, communityId, unitId, input)
+        .updateUnit(transaction, communityId, unitId, changes)
         .catch(translateDuplicateLabel);
       if (!unit) throw createNotFoundError('unit');
       await this.unitUpdated.runHandlers(transaction, unit);
-      if (input.building !== undefined) await this.buildingChanged.runHandlers(transaction, unit);
+      if (changes.building !== undefined) await this.buildingChanged.runHandlers(transaction, unit);
       return unit;
     });
   }
@@ -86,11 +135,14 @@ export class UnitsService {
   /** Records the author, so that discardResidentDirections can undo the edit. */
   async saveResidentDirections(
     transaction: Transaction,
-    author: { unitId: string; membershipId: string },
+    author: DirectionsAuthor,
     directionsText: string,
   ): Promise<void> {
-    const edit = { ...author, directionsText };
-    const unit = await directionsRepository.updateResidentDirections(transaction, edit);
+    const unit = await directionsRepository.updateResidentDirections(
+      transaction,
+      author,
+      directionsText,
+    );
     await this.unitUpdated.runHandlers(transaction, unit);
   }
 
@@ -106,5 +158,29 @@ export class UnitsService {
       membershipId,
     );
     if (unit) await this.unitUpdated.runHandlers(transaction, unit);
+  }
+
+  /**
+   * Returns the building name to store in the unit. An unknown name may be a new spelling of the
+   * unit's building, so without `isNewBuilding` it never separates the unit from that building's doors.
+   */
+  private async resolveBuildingChange(
+    transaction: Transaction,
+    { communityId, unitId, buildingName, isNewBuilding }: BuildingChange,
+  ): Promise<string> {
+    const unit = await repository.findUnit(transaction, communityId, unitId);
+    if (!unit) throw createNotFoundError('unit');
+    const buildingIndex = await this.buildings.loadIndex(transaction, communityId);
+    const namedBuilding = buildingIndex.findBuilding(buildingName);
+    if (namedBuilding) return namedBuilding.name;
+
+    if (buildingName !== '' && !isNewBuilding) {
+      const { id, unitCount, hasDoor } = buildingIndex.getBuilding(unit.building);
+      if (unitCount === 1) {
+        return (await this.buildings.saveName(transaction, communityId, id, buildingName)).name;
+      }
+      if (hasDoor) throw createUnknownBuildingError(buildingName, unit.building);
+    }
+    return this.buildings.resolveName(transaction, communityId, buildingName);
   }
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { foldSearchExpression } from '#platform/database/search-text';
+import { buildBuildingForeignKey } from '../buildings/buildings.tables';
 import { communities } from '../communities/communities.tables';
 
 export const UNIT_LABEL_CONSTRAINT = 'units_label_unique';
@@ -25,6 +26,7 @@ export const units = pgTable(
     directionsAuthorIds: uuid().array().notNull().default([]),
   },
   (table) => [
+    buildBuildingForeignKey('units_building_fk', table),
     uniqueIndex(UNIT_LABEL_CONSTRAINT).on(
       table.communityId,
       sql`lower(${table.building})`,

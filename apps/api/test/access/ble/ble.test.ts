@@ -5,6 +5,7 @@ import {
   createDoor,
   createResident,
   createTestCommunity,
+  createUnit,
   createUser,
 } from '../../support/factories';
 import { createOnlineDoor } from '../../support/fake-door-controller';
@@ -27,6 +28,7 @@ async function getConfiguration(controller, digest = null) {
 async function createFixture() {
   const community = await createTestCommunity(api);
   const resident = await createResident(community);
+  await createUnit(community, { building: 'South' });
   const { door, controller } = await createOnlineDoor(community, { building: 'North' });
   return { community, manager: community.manager, resident, door, controller };
 }

@@ -1,14 +1,12 @@
-import { useBuildings } from '@foyer/api-client/buildings';
 import { DOOR_AUDIENCES } from '@foyer/contracts/door-access';
 import { type CreateDoorInput, createDoorSchema, type Door } from '@foyer/contracts/doors';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
-import { QueryView } from '../../components/query-view';
 import { useApiForm } from '../../components/use-api-form';
-import { useCommunity } from '../portal/community-context';
+import { BuildingField } from '../buildings/building-field';
 import { AUDIENCE_LABELS } from './door-audience';
 
 const AUDIENCE_OPTIONS = DOOR_AUDIENCES.map((value) => ({ value, label: AUDIENCE_LABELS[value] }));
@@ -20,14 +18,7 @@ interface DoorFormDialogProps {
   onClose: () => void;
 }
 
-/** Keeps the door's building selectable after its last unit has moved to another building. */
-function getBuildingOptions(buildings: string[], door?: Door): { value: string; label: string }[] {
-  const names = new Set(['', ...buildings, door?.building ?? '']);
-  return [...names].map((name) => ({ value: name, label: name || 'Choose a building' }));
-}
-
 export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps): ReactElement {
-  const buildingsQuery = useBuildings(useCommunity().id);
   const { form, formProps, registerField } = useApiForm({
     schema: createDoorSchema,
     defaultValues: {
@@ -35,7 +26,13 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
       audience: door?.audience ?? 'all_residents',
       building: door?.building ?? '',
     },
-    onSubmit,
+    // An unchanged name is not sent, because someone may have renamed the building meanwhile.
+    onSubmit: (input): Promise<void> =>
+      onSubmit({ ...input, building: buildingState.isDirty ? input.building : undefined }),
+  });
+  const { field: buildingField, fieldState: buildingState } = useController({
+    control: form.control,
+    name: 'building',
   });
   const audience = useWatch({ control: form.control, name: 'audience' });
 
@@ -64,20 +61,14 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
         {...registerField('audience')}
       />
       {audience === 'building' && (
-        <QueryView query={buildingsQuery}>
-          {(buildings) => (
-            <Select
-              label="Building"
-              hint={
-                buildings.length === 0
-                  ? 'Buildings appear here once their units are added.'
-                  : undefined
-              }
-              options={getBuildingOptions(buildings, door)}
-              {...registerField('building')}
-            />
-          )}
-        </QueryView>
+        <BuildingField
+          emptyLabel="Choose a building"
+          newBuildingHint="No resident can open this door until the building has units."
+          value={buildingField.value ?? ''}
+          error={buildingState.error?.message}
+          controlRef={buildingField.ref}
+          onChange={(name) => buildingField.onChange(name)}
+        />
       )}
     </FormDialog>
   );

@@ -1,6 +1,7 @@
 import { useBuildings } from '@foyer/api-client/buildings';
 import { useCommunityMap } from '@foyer/api-client/community-map';
 import { useDoors } from '@foyer/api-client/doors';
+import type { Building } from '@foyer/contracts/buildings';
 import type { BuildingRoute, CommunityMap, Coordinates } from '@foyer/contracts/directions';
 import type { Door } from '@foyer/contracts/doors';
 import { combineQueries } from '../../components/combine-queries';
@@ -15,7 +16,7 @@ export interface SiteBuilding {
   /** Empty for the units without a building name. */
   name: string;
   title: string;
-  /** False when a route remains after its building was renamed or emptied. */
+  /** False when a route remains after its building was emptied. */
   hasUnits: boolean;
   route: BuildingRoute | undefined;
 }
@@ -32,7 +33,7 @@ function listBuildings(map: CommunityMap, namedBuildings: string[]): SiteBuildin
   const buildings = names.map((name) => ({
     name,
     hasUnits: true,
-    route: map.routes.find((route) => route.building.toLowerCase() === name.toLowerCase()),
+    route: map.routes.find((route) => route.building === name),
   }));
   const formerBuildings = map.routes
     .filter((route) => !buildings.some((building) => building.route === route))
@@ -43,13 +44,14 @@ function listBuildings(map: CommunityMap, namedBuildings: string[]): SiteBuildin
   }));
 }
 
-function createSitePlan(map: CommunityMap, doors: Door[], namedBuildings: string[]): SitePlan {
+function createSitePlan(map: CommunityMap, doors: Door[], buildings: Building[]): SitePlan {
+  const namesWithUnits = buildings.filter(({ unitCount }) => unitCount > 0).map(({ name }) => name);
   return {
     doors: doors.map((door) => ({
       ...door,
       entrance: map.entrances.find(({ doorId }) => doorId === door.id),
     })),
-    buildings: listBuildings(map, namedBuildings),
+    buildings: listBuildings(map, namesWithUnits),
     mapboxToken: map.mapboxToken,
   };
 }

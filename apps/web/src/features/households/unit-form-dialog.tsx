@@ -1,10 +1,12 @@
 import { useSaveUnit } from '@foyer/api-client/households';
-import { createUnitSchema, type Unit } from '@foyer/contracts/units';
+import { type Unit, unitFormSchema } from '@foyer/contracts/units';
 import { TextArea } from '@foyer/web-ui/text-area';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
+import { BuildingField } from '../buildings/building-field';
 import { useCommunity } from '../portal/community-context';
 
 interface UnitFormDialogProps {
@@ -21,11 +23,25 @@ function parseFloor(value: string | number | null): number | null {
 
 export function UnitFormDialog({ unit, onSaved, onClose }: UnitFormDialogProps): ReactElement {
   const saveUnit = useSaveUnit(useCommunity().id, unit?.id);
-  const { formProps, registerField } = useApiForm({
-    schema: createUnitSchema,
+  const { form, formProps, registerField } = useApiForm({
+    schema: unitFormSchema,
     defaultValues: unit ?? { label: '', building: '', floor: null, directionsText: '' },
-    onSubmit: async (input) => onSaved(await saveUnit.mutateAsync(input)),
+    onSubmit: async (input): Promise<void> => {
+      // An unchanged name is not sent, because someone may have renamed the building meanwhile.
+      const building = buildingState.isDirty ? input.building : undefined;
+      const isNewBuilding = buildingState.isDirty ? input.isNewBuilding : undefined;
+      onSaved(await saveUnit.mutateAsync({ ...input, building, isNewBuilding }));
+    },
   });
+  const { field: buildingField, fieldState: buildingState } = useController({
+    control: form.control,
+    name: 'building',
+  });
+
+  function setBuilding(name: string, isNewBuilding: boolean): void {
+    form.setValue('isNewBuilding', isNewBuilding || undefined);
+    buildingField.onChange(name);
+  }
 
   return (
     <FormDialog
@@ -42,11 +58,17 @@ export function UnitFormDialog({ unit, onSaved, onClose }: UnitFormDialogProps):
           {...registerField('floor', { setValueAs: parseFloor })}
         />
       </div>
-      <TextField
-        label="Building (optional)"
+      <BuildingField
+        emptyLabel="No building"
         hint="Decides which building’s doors the residents may open."
-        autoComplete="off"
-        {...registerField('building')}
+        newBuildingHint={
+          unit?.building &&
+          `This unit will lose the doors of ${unit.building}. To rename a building, use Buildings instead.`
+        }
+        value={buildingField.value ?? ''}
+        error={buildingState.error?.message}
+        controlRef={buildingField.ref}
+        onChange={setBuilding}
       />
       <TextArea
         label="Directions for guests (optional)"

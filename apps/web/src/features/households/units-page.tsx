@@ -4,8 +4,9 @@ import type { InviteLetter } from '@foyer/contracts/invites';
 import type { Unit } from '@foyer/contracts/units';
 import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
-import { Mail, Plus, Printer } from 'lucide-react';
+import { Building2, Mail, Plus, Printer } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
+import { BuildingsPanel } from '../buildings/buildings-panel';
 import { PendingRequests } from '../household-requests/pending-requests';
 import { EmailAllDialog, PrintLettersDialog } from '../invites/bulk-invite-dialogs';
 import { LettersView } from '../invites/letters-view';
@@ -14,7 +15,7 @@ import { UnitPanel } from './unit-panel';
 import { UnitsTable } from './units-table';
 
 type View =
-  | { name: 'list' | 'new_unit' | 'email_all' | 'print_letters' }
+  | { name: 'list' | 'buildings' | 'new_unit' | 'email_all' | 'print_letters' }
   | { name: 'unit'; unit: Pick<Unit, 'id' | 'building' | 'label'> }
   | { name: 'letters'; letters: InviteLetter[] };
 
@@ -31,6 +32,13 @@ export function UnitsPage(): ReactElement {
         description="Who lives where, and who has joined."
         actions={
           <>
+            <Button
+              variant="secondary"
+              icon={<Building2 aria-hidden />}
+              onClick={() => setView({ name: 'buildings' })}
+            >
+              Buildings
+            </Button>
             <Button
               variant="secondary"
               icon={<Plus aria-hidden />}
@@ -53,6 +61,7 @@ export function UnitsPage(): ReactElement {
       />
       <PendingRequests />
       <UnitsTable onSelect={(unit) => setView({ name: 'unit', unit })} />
+      {view.name === 'buildings' && <BuildingsPanel onClose={showList} />}
       {view.name === 'new_unit' && (
         <UnitFormDialog onSaved={(unit) => setView({ name: 'unit', unit })} onClose={showList} />
       )}

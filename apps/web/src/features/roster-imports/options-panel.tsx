@@ -1,3 +1,4 @@
+import { useBuildings } from '@foyer/api-client/buildings';
 import { MAX_NAME_LENGTH } from '@foyer/contracts/common';
 import {
   DATE_ORDERS,
@@ -8,7 +9,8 @@ import { Card } from '@foyer/web-ui/card';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
-import type { ReactElement } from 'react';
+import { type ReactElement, useId } from 'react';
+import { useCommunity } from '../portal/community-context';
 
 const DATE_ORDER_OPTIONS = [
   { value: '', label: 'Choose…' },
@@ -28,6 +30,8 @@ export function OptionsPanel({
   options,
   onChange,
 }: OptionsPanelProps): ReactElement | null {
+  const { data: buildings = [] } = useBuildings(useCommunity().id);
+  const buildingListId = useId();
   const questionCodes = preview.questions.map((question) => question.code);
   const hasDateControl = 'dateOrder' in options || questionCodes.includes('date_order_required');
   const hasMatchControl = 'matchByLabel' in options || questionCodes.includes('building_required');
@@ -43,6 +47,11 @@ export function OptionsPanel({
   return (
     <Card variant="panel" className="space-y-4">
       <h3 className="font-bold">Not in the file</h3>
+      <datalist id={buildingListId}>
+        {buildings.map(({ id, name }) => (
+          <option key={id} value={name} />
+        ))}
+      </datalist>
       {hasDateControl && (
         <Select
           label="Date order"
@@ -58,6 +67,7 @@ export function OptionsPanel({
           label="Building name"
           hint="For units without one. Leave it empty if you have a single building."
           maxLength={MAX_NAME_LENGTH}
+          list={buildingListId}
           onBlur={(event) => applyBuilding(event.currentTarget)}
           onKeyDown={(event) => event.key === 'Enter' && applyBuilding(event.currentTarget)}
         />

@@ -1,3 +1,4 @@
+import { getBuildingKey } from '@foyer/contracts/building-name';
 import { MAX_NAME_LENGTH } from '@foyer/contracts/common';
 import type { RosterUnit } from '@foyer/contracts/roster-imports';
 import { createUnitSchema, MAX_UNIT_LABEL_LENGTH } from '@foyer/contracts/units';
@@ -57,5 +58,5 @@ export function parseFloor(text: string): number | null {
 
 /** Ignores letter case, as the unique index on units does. */
 export function getUnitKey(building: string, label: string): string {
-  return `${building}\n${label}`.toLowerCase();
+  return `${getBuildingKey(building)}\n${label.toLowerCase()}`;
 }
