@@ -28,7 +28,7 @@ export async function lockAccount(
   return user;
 }
 
-/** Serializes changes to a community's members, expected residents and invites. */
+/** Serializes changes to a community's buildings, members, expected residents and invites. */
 export function lockCommunity(transaction: Transaction, communityId: string): Promise<void> {
   return acquireAdvisoryLock(transaction, 'memberships', communityId);
 }

@@ -1,5 +1,5 @@
 import type { Directions, UpdateDirectionsInput } from '@foyer/contracts/directions';
-import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import { Injectable } from '@nestjs/common';
 import { lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
@@ -9,10 +9,6 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { createDirections } from './create-directions';
 import { selectUnitSite, type UnitSite } from './directions.repository';
 
-interface SiteMember extends MemberAccess {
-  unitId: string | null;
-}
-
 @Injectable()
 export class DirectionsService {
   constructor(
@@ -20,14 +16,14 @@ export class DirectionsService {
     private readonly units: UnitsService,
   ) {}
 
-  /** The site of the member's unit, with only the doors that the member may open. */
-  async getMemberSite(member: SiteMember): Promise<UnitSite> {
-    const site = await selectUnitSite(this.database, requireUnitId(member));
-    return { ...site, doors: site.doors.filter((door) => isEntitledToDoor(member, door)) };
+  getUnitSite(unitId: string): Promise<UnitSite> {
+    return selectUnitSite(this.database, unitId);
   }
 
-  async getDirections(member: SiteMember): Promise<Directions> {
-    return createDirections(await this.getMemberSite(member));
+  async getDirections(member: MemberPrincipal): Promise<Directions> {
+    const site = await this.getUnitSite(requireUnitId(member));
+    const doors = site.doors.filter((door) => isEntitledToDoor(member, door));
+    return createDirections({ ...site, doors });
   }
 
   async updateDirections(

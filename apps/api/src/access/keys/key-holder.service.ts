@@ -1,4 +1,5 @@
 import { getIssuedKeyState } from '@foyer/contracts/access-decision';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import { findKeyPeriod } from '@foyer/contracts/key-period';
 import { isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { GuestKey } from '@foyer/contracts/keys';
@@ -41,8 +42,10 @@ export class KeyHolderService implements OnModuleInit {
     if (!period) return { state: 'expired' };
 
     const state = now < period.startsAt ? 'scheduled' : 'active';
-    const site = await this.directions.getMemberSite(issuer);
-    const doors = site.doors.filter((door) => key.doorIds.includes(door.id));
+    const site = await this.directions.getUnitSite(key.unitId);
+    const doors = site.doors.filter(
+      (door) => key.doorIds.includes(door.id) && isEntitledToDoor(issuer, door),
+    );
     return {
       state,
       holderName: key.holderName,
