@@ -6,6 +6,7 @@ import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import {
   createDoor,
   createManager,
+  createMember,
   createResident,
   createTestCommunity,
   createUser,
@@ -32,13 +33,15 @@ const callerFactories = {
   otherManager: () => createManager(otherCommunity),
   resident: () => createResident(community),
   manager: () => createManager(community),
+  concierge: () => createMember(community, 'concierge'),
+  technician: () => createMember(community, 'technician'),
   keyHolder: () => key.holder,
   kiosk: () => kiosk,
 };
 
 const expectedCallersByPrincipal = {
   public: Object.keys(callerFactories),
-  user: ['nonMember', 'otherManager', 'resident', 'manager'],
+  user: ['nonMember', 'otherManager', 'resident', 'manager', 'concierge', 'technician'],
   key_holder: ['keyHolder'],
   kiosk: ['kiosk'],
 };
@@ -49,7 +52,7 @@ function getExpectedCallers({ permission, principal }) {
 
 function isAuthorizationError({ body }) {
   return (
-    ['unauthenticated', 'managers_only'].includes(body.code) ||
+    ['unauthenticated', 'managers_only', 'unit_required'].includes(body.code) ||
     body.reason === 'This community could not be found'
   );
 }

@@ -33,6 +33,8 @@ export function isEntitledToDoor(member: MemberAccess, door: DoorAccessPolicy): 
   if (hasPermission(member, 'doors.open_all')) return true;
   if (!hasPermission(member, 'doors.open')) return false;
   if (door.audience === 'all_residents') return true;
-  if (door.audience === 'managers' || !member.building) return false;
+  if (door.audience === 'managers') return false;
+  if (hasPermission(member, 'doors.open_every_building')) return true;
+  if (!member.building) return false;
   return member.building.toLowerCase() === door.building?.toLowerCase();
 }

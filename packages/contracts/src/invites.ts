@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { oneTimeCodeSchema } from './one-time-codes';
 import { unitSchema } from './units';
-import { emailSchema, isStaffRole, roleSchema } from './users';
+import { emailSchema, isStaffRole, roleSchema, STAFF_ROLES } from './users';
 
 export const INVITE_LIFETIME_DAYS = 30;
 
@@ -52,7 +52,10 @@ export const inviteQuerySchema = pageQuerySchema.extend({
 });
 export type InviteQuery = z.infer<typeof inviteQuerySchema>;
 
-export const inviteManagerSchema = z.object({ email: emailSchema });
+export const inviteManagerSchema = z.object({
+  email: emailSchema,
+  role: z.enum(STAFF_ROLES).default('manager'),
+});
 export type InviteManagerInput = z.infer<typeof inviteManagerSchema>;
 
 export const inviteCountsSchema = z

@@ -1,17 +1,22 @@
 import { ROLES, type Role } from './users';
 
-export const PERMISSIONS = [
+const PERMISSIONS = [
+  'access_groups.manage',
   'access_log.read',
   'activity.read',
+  'api_keys.manage',
+  'audit_log.read',
   'calls.answer',
   'community.manage',
   'community.read',
   'devices.manage',
   'directions.edit_own',
   'directions.manage',
+  'doors.lock_down',
   'doors.manage',
   'doors.open',
   'doors.open_all',
+  'doors.open_every_building',
   'entry_photos.recall',
   'household.edit_own',
   'keys.manage',
@@ -19,7 +24,9 @@ export const PERMISSIONS = [
   'membership.edit_own',
   'notices.post',
   'notifications.read',
+  'office_calls.answer',
   'overview.read',
+  'passes.issue',
   'perks.manage',
   'perks.read',
   'perks.use',
@@ -30,7 +37,9 @@ export const PERMISSIONS = [
   'rewards.hand_over',
   'rosters.import',
   'staff.manage',
+  'tickets.participate',
   'tickets.submit',
+  'tickets.submit_as_staff',
   'tickets.work',
   'units.manage',
   'units.read',
@@ -38,29 +47,60 @@ export const PERMISSIONS = [
 ] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
+const COMMON_PERMISSIONS: readonly Permission[] = [
+  'activity.read',
+  'community.read',
+  'doors.open',
+  'membership.edit_own',
+  'notifications.read',
+  'photos.upload',
+  'tickets.participate',
+];
+
+/** No staff role includes these. Staff have them only while they live in a unit. */
+export const UNIT_PERMISSIONS: readonly Permission[] = [
+  'directions.edit_own',
+  'household.edit_own',
+  'keys.share',
+  'perks.use',
+];
+
 const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   resident: [
-    'activity.read',
-    'calls.answer',
-    'community.read',
-    'directions.edit_own',
-    'doors.open',
-    'household.edit_own',
-    'keys.share',
-    'membership.edit_own',
-    'notifications.read',
+    ...COMMON_PERMISSIONS,
+    ...UNIT_PERMISSIONS,
     'perks.read',
-    'perks.use',
-    'photos.upload',
     'posts.read',
     'tickets.submit',
   ],
-  manager: PERMISSIONS,
+  manager: PERMISSIONS.filter((permission) => !UNIT_PERMISSIONS.includes(permission)),
+  concierge: [
+    ...COMMON_PERMISSIONS,
+    'calls.answer',
+    'doors.open_every_building',
+    'notices.post',
+    'office_calls.answer',
+    'passes.issue',
+    'posts.read',
+    'residents.read',
+    'rewards.hand_over',
+    'tickets.submit',
+    'tickets.submit_as_staff',
+    'units.read',
+  ],
+  technician: [...COMMON_PERMISSIONS, 'doors.open_every_building', 'tickets.work'],
 };
 
-/** The only source of what a role may do, for the API and the apps alike. */
-export function hasPermission(member: { role: Role }, permission: Permission): boolean {
-  return PERMISSIONS_BY_ROLE[member.role].includes(permission);
+/**
+ * The only source of what a member may do, for the API and the apps alike. A member with a `unitId`
+ * has a resident's permissions in addition to those of `role`.
+ */
+export function hasPermission(
+  { role, unitId }: { role: Role; unitId?: string | null },
+  permission: Permission,
+): boolean {
+  if (unitId && PERMISSIONS_BY_ROLE.resident.includes(permission)) return true;
+  return PERMISSIONS_BY_ROLE[role].includes(permission);
 }
 
 /** For a query that selects members by permission. */

@@ -7,15 +7,21 @@ import {
   MAX_NAME_LENGTH,
 } from './common';
 
-export const ROLES = ['resident', 'manager'] as const;
+export const STAFF_ROLES = ['manager', 'concierge', 'technician'] as const;
+export const ROLES = ['resident', ...STAFF_ROLES] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
-const IS_STAFF_BY_ROLE: Record<Role, boolean> = { resident: false, manager: true };
+export const ROLE_LABELS: Record<Role, string> = {
+  resident: 'Resident',
+  manager: 'Manager',
+  concierge: 'Concierge',
+  technician: 'Technician',
+};
 
 /** Staff work for the community, and so need no unit in it. */
 export function isStaffRole(role: Role): boolean {
-  return IS_STAFF_BY_ROLE[role];
+  return STAFF_ROLES.some((staffRole) => staffRole === role);
 }
 
 export const MAX_EMAIL_LENGTH = 254;
@@ -32,7 +38,7 @@ export const userSchema = z
     email: z.string().nullable(),
     phone: z.string().nullable(),
     displayName: z.string().describe('Empty until the user has entered a name.'),
-    role: roleSchema.describe('manager when any current membership has that role.'),
+    role: roleSchema.describe('The broadest role among the current memberships.'),
     createdAt: instantSchema,
   })
   .meta({ id: 'User' });

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
+import { AuditEventsModule } from './audit-events/audit-events.module';
 import { AuthModule } from './auth/auth.module';
 import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
@@ -11,6 +12,7 @@ import { UsersModule } from './users/users.module';
 @Module({
   imports: [
     AccountsModule,
+    AuditEventsModule,
     AuthModule,
     BuildingsModule,
     CommunitiesModule,

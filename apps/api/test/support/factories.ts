@@ -55,10 +55,10 @@ export async function createUser(
   return Object.assign(new TestClient(url, session.token), session, { email });
 }
 
-async function createMember(
+export async function createMember(
   { api, id }: CommunityContext,
   role: Role,
-  options: MemberOptions,
+  options: MemberOptions = {},
 ): Promise<TestMember> {
   const user = await createUser(api, options);
   const grant = { userId: user.userId, communityId: id, role, unitId: options.unit?.id ?? null };

@@ -16,7 +16,7 @@ import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
 import { getBroaderRole } from './role-precedence';
 
-/** A grant can add permissions or give a member a unit. It never takes anything away. */
+/** A grant can change a member's role or give them a unit. It never demotes or transfers. */
 function mergeGrant(
   membership: MembershipRow,
   grant: MembershipGrant,
@@ -103,7 +103,7 @@ export class MembershipsService implements OnModuleInit {
       if (!isStaffRole(role) && !membership.unitId) {
         throw createConflictError(
           'unit_required',
-          'This manager has no unit here, so they cannot stay as a resident. Remove them instead.',
+          'This person has no unit here, so they cannot stay as a resident. Remove them instead.',
         );
       }
       await this.updateRoleAndUnit(transaction, membership, { role, unitId: membership.unitId });

@@ -1,4 +1,8 @@
-import { listRolesWithPermission, type Permission } from '@foyer/contracts/permissions';
+import {
+  hasPermission,
+  listRolesWithPermission,
+  type Permission,
+} from '@foyer/contracts/permissions';
 import { ROLES } from '@foyer/contracts/users';
 import { inArray, isNotNull, isNull, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import {
@@ -74,5 +78,7 @@ export function isCommunityMember(communityId: string | SQLWrapper): SQL {
 
 /** hasPermission as a condition on `memberships`. */
 export function isGrantedPermission(permission: Permission): SQL {
-  return inArray(memberships.role, listRolesWithPermission(permission));
+  const isGrantedByRole = inArray(memberships.role, listRolesWithPermission(permission));
+  if (!hasPermission({ role: 'resident' }, permission)) return isGrantedByRole;
+  return sql`(${isGrantedByRole} or ${isNotNull(memberships.unitId)})`;
 }

@@ -1,11 +1,8 @@
-import { hasPermission, PERMISSIONS } from '@foyer/contracts/permissions';
 import type { Role } from '@foyer/contracts/users';
 
-/** Returns `otherRole` if it has every permission of `role`, and otherwise `role`. */
+const RANK_BY_ROLE: Record<Role, number> = { resident: 0, concierge: 1, technician: 1, manager: 2 };
+
+/** Returns the role of higher rank, and `otherRole` if the ranks are equal. */
 export function getBroaderRole(role: Role, otherRole: Role): Role {
-  const permissions = PERMISSIONS.filter((permission) => hasPermission({ role }, permission));
-  const isSuperset = permissions.every((permission) =>
-    hasPermission({ role: otherRole }, permission),
-  );
-  return isSuperset ? otherRole : role;
+  return RANK_BY_ROLE[otherRole] >= RANK_BY_ROLE[role] ? otherRole : role;
 }

@@ -49,7 +49,7 @@ export class HouseholdsController {
   @Get('managers')
   @Endpoint({
     permission: 'staff.manage',
-    summary: 'List the community’s managers, all in one page',
+    summary: 'List the community’s staff, all in one page',
     response: createPageSchema(managerSchema),
   })
   async listManagers(@Principal() manager: MemberPrincipal): Promise<Page<Manager>> {

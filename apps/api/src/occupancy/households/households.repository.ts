@@ -1,10 +1,10 @@
 import type { ExpectedResident, Manager, Member, MoveOut } from '@foyer/contracts/households';
+import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, desc, eq, inArray, ne, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import {
   isCommunityMember,
   isCurrentMembership,
-  isGrantedPermission,
   memberships,
 } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
@@ -74,6 +74,6 @@ export function selectManagers(
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(and(isCommunityMember(communityId), isGrantedPermission('staff.manage')))
+    .where(and(isCommunityMember(communityId), inArray(memberships.role, STAFF_ROLES)))
     .orderBy(memberships.createdAt, memberships.id);
 }

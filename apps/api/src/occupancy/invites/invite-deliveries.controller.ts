@@ -33,12 +33,12 @@ export class InviteDeliveriesController {
   }
 
   @Post('manager-invites')
-  @Endpoint({ permission: 'staff.manage', summary: 'Invite a manager by email' })
+  @Endpoint({ permission: 'staff.manage', summary: 'Invite a member of staff by email' })
   emailManager(
     @Principal() manager: MemberPrincipal,
     @Body({ schema: inviteManagerSchema }) input: InviteManagerInput,
   ): Promise<void> {
-    return this.deliveries.emailManager(manager, input.email);
+    return this.deliveries.emailManager(manager, input);
   }
 
   @Post('expected-residents/:residentId/invite')

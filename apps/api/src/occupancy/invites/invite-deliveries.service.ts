@@ -1,5 +1,10 @@
 import { buildInviteLink } from '@foyer/contracts/invite-links';
-import type { CreateLettersInput, InviteCounts, InviteLetter } from '@foyer/contracts/invites';
+import type {
+  CreateLettersInput,
+  InviteCounts,
+  InviteLetter,
+  InviteManagerInput,
+} from '@foyer/contracts/invites';
 import { Inject, Injectable } from '@nestjs/common';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
@@ -40,7 +45,7 @@ export class InviteDeliveriesService {
     return recipients.selectInviteCounts(this.database, { communityId, now: this.clock.getNow() });
   }
 
-  async emailManager(manager: MemberPrincipal, email: string): Promise<void> {
+  async emailManager(manager: MemberPrincipal, { email, role }: InviteManagerInput): Promise<void> {
     await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt } = origin;
@@ -49,7 +54,7 @@ export class InviteDeliveriesService {
       await lockMembership(transaction, manager);
       await revocations.revokeStaffInvitesByEmail(transaction, { communityId, email }, createdAt);
       await insertInvites(transaction, [
-        { ...origin, role: 'manager', delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
+        { ...origin, role, delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
       ]);
       await this.outbox.enqueueDelivery(transaction);
     });

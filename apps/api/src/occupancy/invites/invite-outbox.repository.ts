@@ -8,6 +8,7 @@ import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 export interface UnsentInvite {
   id: string;
   email: string;
+  role: InviteRow['role'];
   sendAttemptCount: number;
   communityName: string;
   unit: UnitName | null;
@@ -22,6 +23,7 @@ export async function lockNextUnsentInvite(
     .select({
       id: invites.id,
       email: sql<string>`${invites.email}`,
+      role: invites.role,
       sendAttemptCount: invites.sendAttemptCount,
       communityName: communities.name,
       unit: { building: units.building, label: units.label },

@@ -19,7 +19,7 @@ export class TicketRatingsController {
 
   @Get()
   @Endpoint({
-    permission: 'tickets.submit',
+    permission: 'tickets.participate',
     summary: 'Get a ticket’s rating, as its creator or a manager',
     response: ticketRatingStatusSchema,
   })

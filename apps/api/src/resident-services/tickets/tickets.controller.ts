@@ -36,7 +36,7 @@ export class TicketsController {
 
   @Get('tickets')
   @Endpoint({
-    permission: 'tickets.submit',
+    permission: 'tickets.participate',
     summary: 'List tickets, newest first. A resident gets only their own',
     response: createPageSchema(ticketSchema),
   })
@@ -76,7 +76,7 @@ export class TicketsController {
 
   @Get('tickets/:ticketId')
   @Endpoint({
-    permission: 'tickets.submit',
+    permission: 'tickets.participate',
     summary: 'Read a ticket and its timeline, as its creator or a manager',
     response: ticketDetailSchema,
   })
@@ -89,7 +89,7 @@ export class TicketsController {
 
   @Post('tickets/:ticketId/transitions')
   @Endpoint({
-    permission: 'tickets.submit',
+    permission: 'tickets.participate',
     summary: 'Change a ticket’s state. Its creator cancels, and a manager does the rest',
     response: ticketSchema,
   })
@@ -103,7 +103,7 @@ export class TicketsController {
 
   @Post('tickets/:ticketId/comments')
   @Endpoint({
-    permission: 'tickets.submit',
+    permission: 'tickets.participate',
     summary: 'Comment on a ticket, as its creator or a manager',
     response: ticketCommentSchema,
     status: HttpStatus.CREATED,

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createDoor, createResident, createTestCommunity } from '../../support/factories';
+import {
+  createDoor,
+  createManager,
+  createResident,
+  createTestCommunity,
+  createUnit,
+} from '../../support/factories';
 import { issueKey, requestKey } from '../../support/key-factories';
 import { sendBeforeCommit } from '../../support/races';
 import { moveOut } from '../../support/resident-factories';
@@ -225,8 +231,9 @@ describe.each([
 
   it('is not found for a manager', async () => {
     const { key } = await createResidentWithKey();
+    const manager = await createManager(community, { unit: await createUnit(community) });
 
-    expect((await community.manager.sendRequest(method, key.path + suffix)).status).toBe(404);
+    expect((await manager.sendRequest(method, key.path + suffix)).status).toBe(404);
   });
 });
 

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createResident, createTestCommunity } from '../../support/factories';
+import {
+  createManager,
+  createResident,
+  createTestCommunity,
+  createUnit,
+} from '../../support/factories';
 import {
   countOutcomes,
   createCoupon,
@@ -192,9 +197,12 @@ it.each([
   ['post', '/use'],
 ])('%s coupons/{id}%s gives 404 for another community’s coupon', async (method, suffix) => {
   const { coupon } = await createFixture();
-  const { manager, path } = await createTestCommunity(api);
+  const otherCommunity = await createTestCommunity(api);
+  const manager = await createManager(otherCommunity, { unit: await createUnit(otherCommunity) });
 
-  const response = await manager[method](`${path}/coupons/${coupon.id}${suffix}`, { title: 'New' });
+  const response = await manager[method](`${otherCommunity.path}/coupons/${coupon.id}${suffix}`, {
+    title: 'New',
+  });
 
   expect(response.status).toBe(404);
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createResident, createTestCommunity } from '../../support/factories';
+import {
+  createManager,
+  createResident,
+  createTestCommunity,
+  createUnit,
+} from '../../support/factories';
 import {
   adjustPoints,
   createReward,
@@ -79,10 +84,14 @@ it.each([
   ['post', '/redeem'],
 ])('%s rewards/{id}%s gives 404 for another community’s reward', async (method, suffix) => {
   const { reward } = await createFixture();
-  const { manager, path } = await createTestCommunity(api);
+  const otherCommunity = await createTestCommunity(api);
+  const manager = await createManager(otherCommunity, { unit: await createUnit(otherCommunity) });
   const body = { title: 'New', requestId: randomUUID() };
 
-  const response = await manager[method](`${path}/rewards/${reward.id}${suffix}`, body);
+  const response = await manager[method](
+    `${otherCommunity.path}/rewards/${reward.id}${suffix}`,
+    body,
+  );
 
   expect(response.status).toBe(404);
 });
