@@ -7,6 +7,7 @@ import {
 } from './door-access';
 import { findKeyPeriod, type KeySchedule } from './key-period';
 import { getKeyState, isValidKeyState, KEY_INVALID_REASON, type KeyState } from './key-state';
+import { hasMovedIn, hasMovedOut, NOT_MOVED_IN } from './membership-period';
 
 /** Whether one device takes part in a call, or why it does not. */
 export type CallParticipation = 'active' | 'not_called' | 'ended' | 'answered_elsewhere';
@@ -61,11 +62,17 @@ export const DENIAL_BY_CALL_PARTICIPATION: Record<CallParticipation, ErrorRespon
 /** A key ends with its issuer's membership, whether or not its revokedAt has been set. */
 export function getIssuedKeyState({ key, issuer }: IssuedKey, now: Date): KeyState {
   const state = getKeyState(key, now);
-  return isValidKeyState(state) && !isCurrentMember(issuer) ? 'revoked' : state;
+  const hasIssuerLeft = !isCurrentMember(issuer) || hasMovedOut(issuer, now);
+  return isValidKeyState(state) && hasIssuerLeft ? 'revoked' : state;
 }
 
-function findMemberDenial(member: MemberAccess, door: DoorAccessPolicy): ErrorResponse | null {
-  return isEntitledToDoor(member, door) ? null : DOOR_NOT_ALLOWED;
+function findMemberDenial(
+  member: MemberAccess,
+  door: DoorAccessPolicy,
+  now: Date,
+): ErrorResponse | null {
+  if (!hasMovedIn(member, now)) return NOT_MOVED_IN;
+  return isEntitledToDoor(member, door) && !hasMovedOut(member, now) ? null : DOOR_NOT_ALLOWED;
 }
 
 function findKeyDenial(
@@ -80,7 +87,7 @@ function findKeyDenial(
   if (!period || now < period.startsAt) {
     return { code: 'outside_hours', reason: 'This key doesn’t work at this time' };
   }
-  if (!key.doorIds.includes(door.id) || !isEntitledToDoor(issuer, door)) {
+  if (!key.doorIds.includes(door.id) || findMemberDenial(issuer, door, now)) {
     return { code: DOOR_NOT_ALLOWED.code, reason: 'This key doesn’t open this door' };
   }
   return null;
@@ -90,10 +97,10 @@ function findKeyDenial(
 export function decideAccess({ subject, door, now }: AccessRequest): AccessDecision {
   switch (subject.kind) {
     case 'member':
-      return { denial: findMemberDenial(subject.member, door) };
+      return { denial: findMemberDenial(subject.member, door, now) };
     case 'call': {
       const callDenial = DENIAL_BY_CALL_PARTICIPATION[subject.participation];
-      return { denial: callDenial ?? findMemberDenial(subject.member, door) };
+      return { denial: callDenial ?? findMemberDenial(subject.member, door, now) };
     }
     case 'key':
       return { denial: findKeyDenial(subject, door, now) };

@@ -10,6 +10,9 @@ export interface MemberAccess {
   role: Role;
   /** Building of the member's unit, or null for a member without a unit. */
   building: string | null;
+  /** The move-in and the scheduled move-out. They decide when the member's doors open, not which. */
+  startsAt: Date | null;
+  endsAt: Date | null;
   endedAt: Date | null;
 }
 

@@ -7,13 +7,14 @@ import {
   MAX_NAME_LENGTH,
   pageQuerySchema,
 } from './common';
+import { memberRecordSchema, membershipPeriodSchema, phoneInputSchema } from './memberships';
 import { unitSchema } from './units';
 import { emailSchema, INVALID_EMAIL_MESSAGE, MAX_EMAIL_LENGTH, roleSchema } from './users';
 
 export const MAX_HOUSEHOLD_SEARCH_LENGTH = 100;
 
 const joinStatusSchema = z
-  .enum(['joined', 'invited', 'not_invited', 'unconfirmed'])
+  .enum(['joined', 'no_account', 'invited', 'not_invited', 'unconfirmed'])
   .describe(
     'unconfirmed: listed before a move-out from the unit, and so left out of bulk invites.',
   );
@@ -30,7 +31,15 @@ export type HouseholdQuery = z.infer<typeof householdQuerySchema>;
 
 export const householdSummarySchema = unitSchema
   .pick({ id: true, building: true, label: true, floor: true })
-  .extend({ residents: z.array(z.object({ displayName: z.string(), status: joinStatusSchema })) })
+  .extend({
+    residents: z.array(
+      z.object({
+        displayName: z.string(),
+        status: joinStatusSchema,
+        ...membershipPeriodSchema.shape,
+      }),
+    ),
+  })
   .meta({ id: 'HouseholdSummary' });
 export type HouseholdSummary = z.infer<typeof householdSummarySchema>;
 
@@ -41,9 +50,16 @@ const contactSchema = z.object({
   phone: z.string().nullable(),
 });
 
-/** `id` is that of the membership. */
+/** `id` is that of the membership, and `displayName` is the name on record. */
 const memberSchema = contactSchema
-  .extend({ role: roleSchema, joinedAt: instantSchema })
+  .extend({
+    role: roleSchema,
+    joinedAt: instantSchema,
+    ...membershipPeriodSchema.shape,
+    hasAccount: z.boolean(),
+    callPhone: z.string().nullable(),
+    listedInDirectory: z.boolean(),
+  })
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -52,7 +68,10 @@ export const managerSchema = memberSchema
   .meta({ id: 'Manager' });
 export type Manager = z.infer<typeof managerSchema>;
 
-const expectedResidentSchema = contactSchema.extend({ status: joinStatusSchema });
+const expectedResidentSchema = contactSchema.extend({
+  status: joinStatusSchema,
+  ...membershipPeriodSchema.shape,
+});
 export type ExpectedResident = z.infer<typeof expectedResidentSchema>;
 
 const moveOutSchema = z.object({
@@ -73,16 +92,23 @@ export const householdSchema = z
   .meta({ id: 'Household' });
 export type Household = z.infer<typeof householdSchema>;
 
-/** An empty `email` or `phone` means that the person has none. */
+/** An empty `email` or `phone` means that the person has none. An omitted date stays as it is. */
 export const expectedResidentInputSchema = z.object({
   displayName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the resident’s name'),
   email: createTextSchema(MAX_EMAIL_LENGTH)
     .toLowerCase()
     .refine((email) => email === '' || emailSchema.safeParse(email).success, INVALID_EMAIL_MESSAGE)
     .optional(),
-  phone: createTextSchema(40).optional(),
+  phone: phoneInputSchema.optional(),
+  ...membershipPeriodSchema.partial().shape,
 });
 export type ExpectedResidentInput = z.infer<typeof expectedResidentInputSchema>;
 
 export const savedResidentSchema = contactSchema.meta({ id: 'SavedResident' });
 export type SavedResident = z.infer<typeof savedResidentSchema>;
+
+export const accountlessMembershipSchema = memberRecordSchema
+  .pick({ callPhone: true, listedInDirectory: true })
+  .partial()
+  .default({});
+export type AccountlessMembershipInput = z.infer<typeof accountlessMembershipSchema>;

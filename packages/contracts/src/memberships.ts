@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { createPatchSchema, idSchema } from './common';
+import {
+  createPatchSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+} from './common';
 import { communitySchema } from './communities';
 import { unitSchema } from './units';
 import { roleSchema } from './users';
@@ -10,6 +17,14 @@ const membershipSettingsSchema = z.object({
   listedInDirectory: z.boolean().describe('Whether kiosks show the resident’s name.'),
 });
 
+export const membershipPeriodSchema = z.object({
+  startsAt: instantSchema.nullable().describe('The move-in. Nothing opens or rings before it.'),
+  endsAt: instantSchema.nullable().describe('The scheduled move-out.'),
+});
+
+/** As typed. An empty text means no number. */
+export const phoneInputSchema = createTextSchema(40);
+
 export const membershipSchema = z
   .object({
     id: idSchema,
@@ -18,6 +33,8 @@ export const membershipSchema = z
     unitId: idSchema.nullable(),
     role: roleSchema,
     ...membershipSettingsSchema.shape,
+    ...membershipPeriodSchema.shape,
+    nameOnRecord: z.string().describe('The name that staff see. Only a manager changes it.'),
     pointsBalance: z.int(),
     community: communitySchema,
     unit: unitSchema.nullable(),
@@ -28,5 +45,19 @@ export type Membership = z.infer<typeof membershipSchema>;
 export const updateMembershipSchema = createPatchSchema(membershipSettingsSchema);
 export type UpdateMembershipInput = z.infer<typeof updateMembershipSchema>;
 
-export const changeRoleSchema = z.object({ role: roleSchema });
-export type ChangeRoleInput = z.infer<typeof changeRoleSchema>;
+/** What management records about a member. */
+export const memberRecordSchema = z.object({
+  nameOnRecord: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter a name'),
+  callPhone: phoneInputSchema.describe('A telephone number that kiosk calls ring.'),
+  listedInDirectory: z.boolean().describe('Only for a resident without an account.'),
+});
+
+export const updateMemberSchema = createPatchSchema(
+  z.object({
+    role: roleSchema,
+    unitId: idSchema.describe('Transfers the member to this unit.'),
+    ...membershipPeriodSchema.shape,
+    ...memberRecordSchema.shape,
+  }),
+);
+export type UpdateMemberInput = z.infer<typeof updateMemberSchema>;

@@ -1,5 +1,5 @@
 import type { Role } from '@foyer/contracts/users';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { acquireAdvisoryLock } from '#platform/database/advisory-lock';
 import type { Transaction } from '#platform/database/database';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
@@ -58,4 +58,21 @@ export async function tryLockMembership(
     .where(and(eq(memberships.id, membershipId), isCurrentMembership))
     .for('no key update');
   return membership;
+}
+
+/**
+ * For a transaction that changes several memberships. Ending one locks its calls and Bluetooth
+ * grants, so the others must be locked before that.
+ */
+export async function lockMemberships(
+  { orm }: Transaction,
+  membershipIds: string[],
+): Promise<void> {
+  if (membershipIds.length === 0) return;
+  await orm
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(inArray(memberships.id, membershipIds))
+    .orderBy(memberships.id)
+    .for('no key update');
 }

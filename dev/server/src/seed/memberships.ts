@@ -42,6 +42,8 @@ async function createMember(
     userId,
     membershipId: membership.id,
     sessionId: randomUUID(),
+    startsAt: null,
+    endsAt: null,
     endedAt: null,
   };
 }

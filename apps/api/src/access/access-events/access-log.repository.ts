@@ -4,8 +4,8 @@ import type {
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
 import { and, desc, eq, gte, isNotNull, lt, type SQL } from 'drizzle-orm';
+import { memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
-import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { doors } from '../doors/doors.tables';
@@ -40,14 +40,17 @@ export function selectLogPage(
       relayStatus: accessEvents.relayStatus,
       at: accessEvents.at,
       doorName: doors.name,
-      userName: users.displayName,
+      userName: memberships.nameOnRecord,
       holderName: sharedKeys.holderName,
       unitLabel: units.label,
       unitBuilding: units.building,
     })
     .from(accessEvents)
     .innerJoin(doors, eq(doors.id, accessEvents.doorId))
-    .leftJoin(users, eq(users.id, accessEvents.userId))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.id, accessEvents.membershipId), isNotNull(accessEvents.userId)),
+    )
     .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
     .leftJoin(units, eq(units.id, accessEvents.unitId))
     .where(

@@ -1,8 +1,10 @@
 import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
 import type { BleCredential } from '@foyer/contracts/ble';
-import { isEntitledToDoor } from '@foyer/contracts/door-access';
+import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
+import { hasMovedIn } from '@foyer/contracts/membership-period';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 import { SessionsService } from '#identity/auth/sessions.service';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { UnitsService } from '#identity/units/units.service';
@@ -19,6 +21,11 @@ import { CredentialSigner } from './credential-signer';
 
 function isAccessAllowed({ isSignedIn, member, door }: GrantedDoor): boolean {
   return isSignedIn && !door.retiredAt && isEntitledToDoor(member, door);
+}
+
+/** A controller may be offline at the move-out, so no credential is valid outside the membership. */
+function coversLifetime(member: MemberAccess, now: Date, expiresAt: Date): boolean {
+  return hasMovedIn(member, now) && (!member.endsAt || expiresAt <= member.endsAt);
 }
 
 /** Issues credentials, and revokes those whose holder loses access. */
@@ -46,6 +53,16 @@ export class BleCredentialsService implements OnModuleInit {
     this.memberships.roleChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
     );
+    this.memberships.unitChanged.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(transaction, { communityId, membershipId: id }),
+    );
+    this.memberships.periodChanged.addHandler((transaction, { id, communityId }) =>
+      this.recheckCredentials(
+        transaction,
+        { communityId, membershipId: id },
+        ({ member, expiresAt }) => coversLifetime(member, this.clock.getNow(), expiresAt),
+      ),
+    );
     this.units.buildingChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, unitId: id }),
     );
@@ -61,7 +78,8 @@ export class BleCredentialsService implements OnModuleInit {
   async issueCredentials(member: MemberPrincipal, publicKey: string): Promise<BleCredential[]> {
     const { sessionId, membershipId, communityId } = member;
     const now = this.clock.getNow();
-    const expiresAt = addMilliseconds(now, CREDENTIAL_LIFETIME_MS);
+    const latestExpiry = addMilliseconds(now, CREDENTIAL_LIFETIME_MS);
+    const expiresAt = min([latestExpiry, member.endsAt ?? latestExpiry]);
     const doorIds = (await this.doors.listAllowedDoors(member)).map((door) => door.id);
     const grant = { sessionId, membershipId, communityId, doorIds, expiresAt };
     const grantedDoors = await this.database.runTransaction(async (transaction) => {
@@ -77,6 +95,7 @@ export class BleCredentialsService implements OnModuleInit {
     return Promise.all(
       grantedDoors
         .filter(isAccessAllowed)
+        .filter((grantedDoor) => coversLifetime(grantedDoor.member, now, expiresAt))
         .map(async ({ grantId, serialNumber, doorId, beacon }) => ({
           doorId,
           beacon,
@@ -91,14 +110,18 @@ export class BleCredentialsService implements OnModuleInit {
   }
 
   /** Revokes every credential in `scope` that would not be issued after `transaction`'s change. */
-  private async recheckCredentials(transaction: Transaction, scope: GrantScope): Promise<void> {
+  private async recheckCredentials(
+    transaction: Transaction,
+    scope: GrantScope,
+    isValid: (grantedDoor: GrantedDoor) => boolean = isAccessAllowed,
+  ): Promise<void> {
     await repository.lockGrantsForRevocation(transaction, scope);
     const grantedDoors = await repository.selectGrantedDoors(
       transaction,
       scope,
       this.clock.getNow(),
     );
-    const revocations = grantedDoors.filter((grantedDoor) => !isAccessAllowed(grantedDoor));
+    const revocations = grantedDoors.filter((grantedDoor) => !isValid(grantedDoor));
     if (revocations.length === 0) return;
 
     await upsertRevocations(transaction, revocations);

@@ -6,6 +6,7 @@ import {
   type MemberAccess,
 } from '@foyer/contracts/door-access';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
+import { isWithinPeriod } from '@foyer/contracts/membership-period';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { BuildingsService } from '#identity/buildings/buildings.service';
 import { lockCommunity } from '#identity/locks';
@@ -82,6 +83,7 @@ export class DoorsService implements OnModuleInit {
   }
 
   async listAllowedDoors(member: MemberAccess): Promise<Door[]> {
+    if (!isWithinPeriod(member, this.clock.getNow())) return [];
     const doors = await repository.selectDoors(this.database, member.communityId);
     return doors.filter((door) => isEntitledToDoor(member, door)).map((door) => this.toDoor(door));
   }

@@ -1,8 +1,8 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
 import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
-import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
@@ -85,12 +85,12 @@ export function selectCommunityKeyPage(
   return orm
     .select({
       ...columns,
-      issuerName: users.displayName,
+      issuerName: memberships.nameOnRecord,
       unitLabel: units.label,
       unitBuilding: units.building,
     })
     .from(sharedKeys)
-    .innerJoin(users, eq(users.id, sharedKeys.issuerId))
+    .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
     .innerJoin(units, eq(units.id, sharedKeys.unitId))
     .where(
       and(
@@ -153,4 +153,12 @@ export async function revokeMembershipKeys(
     .update(sharedKeys)
     .set({ revokedAt: now })
     .where(and(eq(sharedKeys.membershipId, membershipId), isKeyValid(now)));
+}
+
+export async function transferKeys(
+  { orm }: Executor,
+  membershipId: string,
+  unitId: string,
+): Promise<void> {
+  await orm.update(sharedKeys).set({ unitId }).where(eq(sharedKeys.membershipId, membershipId));
 }

@@ -46,6 +46,9 @@ export class KeysService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, membership) =>
       repository.revokeMembershipKeys(transaction, membership.id, this.clock.getNow()),
     );
+    this.memberships.unitChanged.addHandler(async (transaction, { id, unitId }) => {
+      if (unitId) await repository.transferKeys(transaction, id, unitId);
+    });
   }
 
   async createKey(member: MemberPrincipal, input: CreateKeyInput): Promise<SharedKey> {

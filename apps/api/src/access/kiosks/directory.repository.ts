@@ -1,22 +1,32 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
+import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 
+/** The name that the resident chose, or the name on record for one without an account. */
+const directoryName = sql`coalesce(nullif(${users.displayName}, ''), ${memberships.nameOnRecord})`;
+
 export function selectDirectoryUnits(
   { orm }: Executor,
   communityId: string,
+  now: Date,
 ): Promise<DirectoryUnit[]> {
   const listedNames = orm
     .select({
       unitId: memberships.unitId,
-      names: sql`json_agg(${users.displayName} order by ${users.displayName})`.as('names'),
+      names: sql`json_agg(${directoryName} order by ${directoryName})`.as('names'),
     })
     .from(memberships)
-    .innerJoin(users, and(eq(users.id, memberships.userId), ne(users.displayName, '')))
-    .where(and(isCommunityMember(communityId), eq(memberships.listedInDirectory, true)))
+    .innerJoin(users, and(eq(users.id, memberships.userId), ne(directoryName, '')))
+    .where(
+      and(
+        eq(memberships.communityId, communityId),
+        isActiveMembership(now),
+        eq(memberships.listedInDirectory, true),
+      ),
+    )
     .groupBy(memberships.unitId)
     .as('listed_names');
   return orm

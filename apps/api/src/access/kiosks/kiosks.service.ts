@@ -89,7 +89,7 @@ export class KiosksService implements OnModuleInit {
   /** Lists vacant units too, so that the directory does not reveal them. */
   async getDirectory({ kioskName, communityId }: KioskPrincipal): Promise<KioskDirectory> {
     const community = await this.communities.getCommunity(communityId);
-    const units = await selectDirectoryUnits(this.database, communityId);
+    const units = await selectDirectoryUnits(this.database, communityId, this.clock.getNow());
     return { kioskName, communityName: community.name, units };
   }
 

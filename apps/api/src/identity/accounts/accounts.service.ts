@@ -23,7 +23,9 @@ export class AccountsService {
         phone,
         membershipIds: memberships.map(({ id }) => id),
         communityIds: memberships.map(({ communityId }) => communityId),
-        unitIds: memberships.flatMap(({ unitId }) => unitId ?? []),
+        residences: memberships.flatMap(({ unitId, nameOnRecord }) =>
+          unitId ? [{ unitId, nameOnRecord }] : [],
+        ),
       });
     });
   }

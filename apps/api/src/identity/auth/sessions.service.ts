@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@foyer/contracts/auth';
 import type { Page, PageQuery } from '@foyer/contracts/common';
+import { hasMovedOut } from '@foyer/contracts/membership-period';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { Clock } from '#platform/adapters/clock';
@@ -85,7 +86,7 @@ export class SessionsService implements OnModuleInit {
     }
     const user = { userId: session.userId, sessionId: session.sessionId };
     const memberships = rows.flatMap(({ membership }) =>
-      membership ? [{ ...user, ...membership }] : [],
+      membership && !hasMovedOut(membership, now) ? [{ ...user, ...membership }] : [],
     );
     return { user, memberships };
   }

@@ -11,6 +11,9 @@ const DIALING_PREFIX_PATTERN = /^[\s(]*0+/;
 /** Such a word is not compared with people: unit 212 would match every number of that area code. */
 const UNIT_NUMBER_PATTERN = /^\d{1,3}$/;
 
+/** For a query that joins `memberships` and `users`. */
+export const memberSearchText = sql`(${memberships.searchText} || ' ' || ${users.searchText})`;
+
 /** Lowercase LIKE patterns, as SQL expressions. */
 export interface SearchPatterns {
   wordPatterns: SQL[];
@@ -29,7 +32,7 @@ export function buildMemberUnitIdQuery(
 ): SQL {
   return sql`
     select ${memberships.unitId} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
-    where ${isCommunityMember(communityId)} and ${users.searchText} like ${longestPattern}`;
+    where ${isCommunityMember(communityId)} and ${memberSearchText} like ${longestPattern}`;
 }
 
 /**

@@ -13,5 +13,7 @@ export const memberSelection = {
   unitId: memberships.unitId,
   building: sql<string | null>`(
     select ${units.building} from ${units} where ${eq(units.id, memberships.unitId)})`,
+  startsAt: memberships.startsAt,
+  endsAt: memberships.endsAt,
   endedAt: memberships.endedAt,
 };

@@ -1,10 +1,10 @@
 import { createPageSchema, type Page } from '@foyer/contracts/common';
 import {
-  type ChangeRoleInput,
-  changeRoleSchema,
   type Membership,
   membershipSchema,
+  type UpdateMemberInput,
   type UpdateMembershipInput,
+  updateMemberSchema,
   updateMembershipSchema,
 } from '@foyer/contracts/memberships';
 import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
@@ -12,11 +12,15 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { MembersService } from './members.service';
 import { MembershipsService } from './memberships.service';
 
 @Controller()
 export class MembershipsController {
-  constructor(private readonly memberships: MembershipsService) {}
+  constructor(
+    private readonly members: MembersService,
+    private readonly memberships: MembershipsService,
+  ) {}
 
   @Get('memberships')
   @Endpoint({
@@ -42,13 +46,16 @@ export class MembershipsController {
   }
 
   @Patch('communities/:communityId/memberships/:membershipId')
-  @Endpoint({ permission: 'staff.manage', summary: 'Promote a resident or demote a manager' })
-  changeRole(
+  @Endpoint({
+    permission: 'residents.manage',
+    summary: 'Change a member’s role, unit, dates or record',
+  })
+  updateMember(
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,
-    @Body({ schema: changeRoleSchema }) input: ChangeRoleInput,
+    @Body({ schema: updateMemberSchema }) input: UpdateMemberInput,
   ): Promise<void> {
-    return this.memberships.changeRole(manager, membershipId, input.role);
+    return this.members.updateMember(manager, membershipId, input);
   }
 
   @Delete('communities/:communityId/memberships/:membershipId')
@@ -57,6 +64,6 @@ export class MembershipsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,
   ): Promise<void> {
-    return this.memberships.endMembership(manager, membershipId);
+    return this.members.moveOutMember(manager, membershipId);
   }
 }

@@ -1,11 +1,14 @@
 import type { Membership } from '@foyer/contracts/memberships';
 import type { Permission } from '@foyer/contracts/permissions';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lte, ne } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { communities } from '../communities/communities.tables';
 import { units } from '../units/units.tables';
+import { DELETED_ACCOUNT_NAME } from '../users/users.tables';
 import {
+  hasNotMovedOut,
+  isActiveMembership,
   isCommunityMember,
   isCurrentMembership,
   isGrantedPermission,
@@ -13,17 +16,24 @@ import {
   memberships,
 } from './memberships.tables';
 
-export type MembershipGrant = Pick<MembershipRow, 'userId' | 'communityId' | 'role' | 'unitId'>;
+export type MembershipGrant = Pick<MembershipRow, 'userId' | 'communityId' | 'role' | 'unitId'> &
+  Partial<Pick<MembershipRow, 'nameOnRecord' | 'startsAt' | 'endsAt'>>;
+
+export type UserMembershipRow = MembershipRow & Pick<Membership, 'community' | 'unit'>;
 
 type MembershipKey = { communityId: string } & ({ membershipId: string } | { userId: string });
 
-export function selectUserMemberships({ orm }: Executor, userId: string): Promise<Membership[]> {
+export function selectUserMemberships(
+  { orm }: Executor,
+  userId: string,
+  now: Date,
+): Promise<UserMembershipRow[]> {
   return orm
     .select({ ...getTableColumns(memberships), community: communities, unit: units })
     .from(memberships)
     .innerJoin(communities, eq(communities.id, memberships.communityId))
     .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(and(eq(memberships.userId, userId), isCurrentMembership))
+    .where(and(eq(memberships.userId, userId), hasNotMovedOut(now)))
     .orderBy(memberships.createdAt, memberships.id);
 }
 
@@ -62,15 +72,35 @@ export async function selectUnitUserIds({ orm }: Executor, unitId: string): Prom
   return rows.map((row) => row.userId);
 }
 
-export function countMembersWithPermission(
+/** Counts the other members who have `permission` at `now` and no scheduled move-out. */
+export function countRemainingMembers(
   { orm }: Executor,
-  communityId: string,
-  permission: Permission,
+  { id, communityId }: MembershipRow,
+  { permission, now }: { permission: Permission; now: Date },
 ): Promise<number> {
   return orm.$count(
     memberships,
-    and(isCommunityMember(communityId), isGrantedPermission(permission)),
+    and(
+      eq(memberships.communityId, communityId),
+      ne(memberships.id, id),
+      isGrantedPermission(permission),
+      isActiveMembership(now),
+      isNull(memberships.endsAt),
+    ),
   );
+}
+
+/** Selects the memberships whose scheduled move-out has passed but has not been carried out. */
+export function selectDueMemberships(
+  { orm }: Executor,
+  { communityId, now }: { communityId?: string; now: Date },
+): Promise<MembershipRow[]> {
+  const isInScope = communityId ? isCommunityMember(communityId) : isCurrentMembership;
+  return orm
+    .select()
+    .from(memberships)
+    .where(and(isInScope, lte(memberships.endsAt, now)))
+    .orderBy(memberships.id);
 }
 
 export async function insertMembership(
@@ -90,4 +120,22 @@ export async function updateMembership(
   return getOnlyRow(
     await orm.update(memberships).set(changes).where(eq(memberships.id, membershipId)).returning(),
   );
+}
+
+export async function fillMissingNames(
+  { orm }: Executor,
+  userId: string,
+  nameOnRecord: string,
+): Promise<void> {
+  await orm
+    .update(memberships)
+    .set({ nameOnRecord })
+    .where(and(eq(memberships.userId, userId), eq(memberships.nameOnRecord, '')));
+}
+
+export async function anonymizeMemberships({ orm }: Executor, userId: string): Promise<void> {
+  await orm
+    .update(memberships)
+    .set({ nameOnRecord: DELETED_ACCOUNT_NAME })
+    .where(eq(memberships.userId, userId));
 }

@@ -1,3 +1,4 @@
+import { hasMovedIn, hasMovedOut } from '@foyer/contracts/membership-period';
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { isStaffRole, type Role } from '@foyer/contracts/users';
@@ -9,17 +10,24 @@ import { createConflictError, createNotFoundError } from '#platform/errors/api-e
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { selectCommunity } from '../communities/communities.repository';
-import { lockCommunity, lockMembership } from '../locks';
+import { lockAccount, lockCommunity } from '../locks';
 import { UnitsService } from '../units/units.service';
+import { UsersService } from '../users/users.service';
 import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
+import { formatPeriod } from './period-fields';
 import { getBroaderRole } from './role-precedence';
+
+function createAlreadyMemberError(): Error {
+  return createConflictError('already_member', 'You already belong to this community');
+}
 
 /** A grant can change a member's role or give them a unit. It never demotes or transfers. */
 function mergeGrant(
   membership: MembershipRow,
   grant: MembershipGrant,
+  now: Date,
 ): Pick<MembershipRow, 'role' | 'unitId'> {
   if (membership.unitId && grant.unitId && membership.unitId !== grant.unitId) {
     throw createConflictError(
@@ -30,9 +38,23 @@ function mergeGrant(
   const role = getBroaderRole(membership.role, grant.role);
   const unitId = membership.unitId ?? grant.unitId;
   if (role === membership.role && unitId === membership.unitId) {
-    throw createConflictError('already_member', 'You already belong to this community');
+    throw createAlreadyMemberError();
+  }
+  // A membership has one period, so a later move-in would suspend the access that it already gives.
+  if (!hasMovedIn({ startsAt: grant.startsAt ?? null }, now)) {
+    throw createConflictError(
+      'starts_later',
+      'You already belong to this community, and this invite starts later. Enter it on that day.',
+    );
   }
   return { role, unitId };
+}
+
+function hasSamePeriod(first: MembershipRow, second: MembershipRow): boolean {
+  return (
+    first.startsAt?.getTime() === second.startsAt?.getTime() &&
+    first.endsAt?.getTime() === second.endsAt?.getTime()
+  );
 }
 
 @Injectable()
@@ -40,12 +62,17 @@ export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
   /** Published by every change of a current membership's role, also through an invite. */
   readonly roleChanged = new TransactionalEvent<MembershipRow & { previousRole: Role }>();
+  /** Published by a transfer from one unit to another. */
+  readonly unitChanged = new TransactionalEvent<MembershipRow & { previousUnitId: string }>();
+  /** Published when a move-in date or a scheduled move-out is set, changed or removed. */
+  readonly periodChanged = new TransactionalEvent<MembershipRow>();
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly units: UnitsService,
     private readonly userSockets: UserSockets,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
@@ -53,10 +80,18 @@ export class MembershipsService implements OnModuleInit {
       const userIds = await repository.selectUnitUserIds(transaction, unit.id);
       transaction.onCommit(() => this.userSockets.emitToUsers(userIds, 'memberships:update'));
     });
+    // The first name of a user who joined without one, such as a community's first manager.
+    this.users.nameChanged.addHandler((transaction, { id, displayName }) =>
+      repository.fillMissingNames(transaction, id, displayName),
+    );
+    this.users.accountDeleted.addHandler((transaction, { userId }) =>
+      repository.anonymizeMemberships(transaction, userId),
+    );
   }
 
-  listMemberships(userId: string): Promise<Membership[]> {
-    return repository.selectUserMemberships(this.database, userId);
+  async listMemberships(userId: string): Promise<Membership[]> {
+    const rows = await repository.selectUserMemberships(this.database, userId, this.clock.getNow());
+    return rows.map((row) => ({ ...row, ...formatPeriod(row) }));
   }
 
   async getMembership(userId: string, membershipId: string): Promise<Membership> {
@@ -70,7 +105,8 @@ export class MembershipsService implements OnModuleInit {
     key: { communityId: string; membershipId: string },
   ): Promise<MembershipRow> {
     const membership = await repository.findCurrentMembership(executor, key);
-    if (!membership) throw createNotFoundError('membership');
+    if (!membership || hasMovedOut(membership, this.clock.getNow()))
+      throw createNotFoundError('membership');
     return membership;
   }
 
@@ -78,12 +114,30 @@ export class MembershipsService implements OnModuleInit {
   async grantMembership(transaction: Transaction, grant: MembershipGrant): Promise<MembershipRow> {
     const { userId, communityId } = grant;
     const membership = await repository.findCurrentMembership(transaction, { communityId, userId });
+    const now = this.clock.getNow();
+    if (membership)
+      return this.saveChanges(transaction, membership, mergeGrant(membership, grant, now));
+
+    const nameOnRecord = grant.nameOnRecord ?? (await lockAccount(transaction, userId)).displayName;
     transaction.onCommit(() => {
       this.userSockets.joinCommunityRoom(userId, communityId);
       this.userSockets.emitToUsers([userId], 'memberships:update');
     });
-    if (!membership) return repository.insertMembership(transaction, grant, this.clock.getNow());
-    return this.updateRoleAndUnit(transaction, membership, mergeGrant(membership, grant));
+    return repository.insertMembership(transaction, { ...grant, nameOnRecord }, now);
+  }
+
+  /** Gives the membership of a resident without an account to a user. Locks as for grantMembership. */
+  async attachAccount(
+    transaction: Transaction,
+    membershipId: string,
+    { userId, communityId, role }: MembershipGrant,
+  ): Promise<MembershipRow> {
+    if (await repository.findCurrentMembership(transaction, { communityId, userId })) {
+      throw createAlreadyMemberError();
+    }
+    const membership = await this.getCurrentMembership(transaction, { communityId, membershipId });
+    transaction.onCommit(() => this.userSockets.joinCommunityRoom(userId, communityId));
+    return this.saveChanges(transaction, membership, { userId, role });
   }
 
   async updateSettings(
@@ -95,29 +149,17 @@ export class MembershipsService implements OnModuleInit {
     return this.getMembership(userId, membershipId);
   }
 
-  changeRole(manager: MemberPrincipal, membershipId: string, role: Role): Promise<void> {
-    return this.database.runTransaction(async (transaction) => {
-      const membership = await this.lockForChange(transaction, manager, membershipId);
-      if (membership.role === role) return;
-      await this.assertNotLastManager(transaction, membership);
-      if (!isStaffRole(role) && !membership.unitId) {
-        throw createConflictError(
-          'unit_required',
-          'This person has no unit here, so they cannot stay as a resident. Remove them instead.',
-        );
-      }
-      await this.updateRoleAndUnit(transaction, membership, { role, unitId: membership.unitId });
-      transaction.onCommit(() =>
-        this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
+  /** The caller has locked the community. */
+  async changeRole(transaction: Transaction, membership: MembershipRow, role: Role): Promise<void> {
+    if (membership.role === role) return;
+    await this.assertNotLastManager(transaction, membership);
+    if (!isStaffRole(role) && !membership.unitId) {
+      throw createConflictError(
+        'unit_required',
+        'This person has no unit here, so they cannot stay as a resident. Remove them instead.',
       );
-    });
-  }
-
-  endMembership(manager: MemberPrincipal, membershipId: string): Promise<void> {
-    return this.database.runTransaction(async (transaction) => {
-      const membership = await this.lockForChange(transaction, manager, membershipId);
-      await this.endLockedMembership(transaction, membership, manager.userId);
-    });
+    }
+    await this.saveChanges(transaction, membership, { role });
   }
 
   /** Returns every membership that the user ever had. The caller has locked the account. */
@@ -128,60 +170,69 @@ export class MembershipsService implements OnModuleInit {
     for (const { id: membershipId, communityId } of history) {
       const key = { communityId, membershipId };
       const membership = await repository.findCurrentMembership(transaction, key);
-      if (membership) await this.endLockedMembership(transaction, membership, userId);
+      if (!membership) continue;
+      await this.assertNotLastManager(transaction, membership);
+      await this.endMembership(transaction, membership, {
+        endedAt: this.clock.getNow(),
+        endedByUserId: userId,
+      });
     }
     return history;
   }
 
-  private async lockForChange(
+  /** Publishes the events that `changes` cause. The caller has locked the community. */
+  async saveChanges(
     transaction: Transaction,
-    manager: MemberPrincipal,
-    membershipId: string,
+    previous: MembershipRow,
+    changes: Partial<MembershipRow>,
   ): Promise<MembershipRow> {
-    await lockCommunity(transaction, manager.communityId);
-    await lockMembership(transaction, manager);
-    const key = { communityId: manager.communityId, membershipId };
-    return this.getCurrentMembership(transaction, key);
-  }
-
-  private async updateRoleAndUnit(
-    transaction: Transaction,
-    { id, role: previousRole }: MembershipRow,
-    changes: Pick<MembershipRow, 'role' | 'unitId'>,
-  ): Promise<MembershipRow> {
-    const membership = await repository.updateMembership(transaction, id, changes);
-    if (membership.role !== previousRole) {
-      await this.roleChanged.runHandlers(transaction, { ...membership, previousRole });
+    const membership = await repository.updateMembership(transaction, previous.id, changes);
+    if (membership.role !== previous.role) {
+      await this.roleChanged.runHandlers(transaction, {
+        ...membership,
+        previousRole: previous.role,
+      });
     }
+    if (previous.unitId && membership.unitId !== previous.unitId) {
+      await this.units.discardResidentDirections(transaction, previous.unitId, previous.id);
+      await this.unitChanged.runHandlers(transaction, {
+        ...membership,
+        previousUnitId: previous.unitId,
+      });
+    }
+    if (!hasSamePeriod(membership, previous)) {
+      await this.periodChanged.runHandlers(transaction, membership);
+    }
+    transaction.onCommit(() =>
+      this.userSockets.emitToUsers([membership.userId], 'memberships:update'),
+    );
     return membership;
   }
 
-  private async endLockedMembership(
+  /** The caller has locked the community. */
+  async endMembership(
     transaction: Transaction,
-    membership: MembershipRow,
-    endedByUserId: string,
+    { id, unitId, userId }: MembershipRow,
+    end: Pick<MembershipRow, 'endedAt' | 'endedByUserId'>,
   ): Promise<void> {
-    const { id, unitId, userId } = membership;
-    await this.assertNotLastManager(transaction, membership);
-    const changes = { endedAt: this.clock.getNow(), endedByUserId };
-    const endedMembership = await repository.updateMembership(transaction, id, changes);
+    const membership = await repository.updateMembership(transaction, id, {
+      ...end,
+      callPhone: null,
+    });
     if (unitId) await this.units.discardResidentDirections(transaction, unitId, id);
-    await this.membershipEnded.runHandlers(transaction, endedMembership);
+    await this.membershipEnded.runHandlers(transaction, membership);
     transaction.onCommit(() => this.userSockets.disconnectUser(userId));
   }
 
-  private async assertNotLastManager(
-    transaction: Transaction,
-    membership: MembershipRow,
-  ): Promise<void> {
+  /** A manager who has yet to start, or whose move-out is scheduled, does not count. */
+  async assertNotLastManager(transaction: Transaction, membership: MembershipRow): Promise<void> {
     if (!hasPermission(membership, 'staff.manage')) return;
     const { communityId } = membership;
-    const managerCount = await repository.countMembersWithPermission(
-      transaction,
-      communityId,
-      'staff.manage',
-    );
-    if (managerCount > 1) return;
+    const managerCount = await repository.countRemainingMembers(transaction, membership, {
+      permission: 'staff.manage',
+      now: this.clock.getNow(),
+    });
+    if (managerCount > 0) return;
     const { name: communityName } = await selectCommunity(transaction, communityId);
     throw createConflictError(
       'last_manager',

@@ -12,18 +12,23 @@ import {
   integer,
   pgEnum,
   pgTable,
+  text,
   timestamp,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
+import { foldSearchExpression } from '#platform/database/search-text';
 import { communities } from '../communities/communities.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
 
 export const roleEnum = pgEnum('role', ROLES);
 
-/** An ended membership stays as the record of the move-out. Joining again creates a new row. */
+/**
+ * An ended membership stays as the record of the move-out. Joining again creates a new row. For a
+ * resident without an account, userId names a `users` row to which nobody can sign in.
+ */
 export const memberships = pgTable(
   'memberships',
   {
@@ -36,12 +41,26 @@ export const memberships = pgTable(
       .references(() => communities.id),
     unitId: uuid().references(() => units.id),
     role: roleEnum().notNull(),
+    /** The name that staff see. Only a manager changes it. */
+    nameOnRecord: text().notNull().default(''),
+    /** A number in E.164 that a manager entered for kiosk calls. */
+    callPhone: text(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        foldSearchExpression(sql`name_on_record || ' ' || coalesce(call_phone, '')`),
+      ),
     dnd: boolean().notNull().default(false),
     bleAutoUnlock: boolean().notNull().default(false),
     listedInDirectory: boolean().notNull().default(false),
     pointsBalance: integer().notNull().default(0),
     createdAt: timestamp(INSTANT).notNull(),
+    /** The move-in. null means createdAt. */
+    startsAt: timestamp(INSTANT),
+    /** The scheduled move-out. Access ends at this instant, and a job then copies it to endedAt. */
+    endsAt: timestamp(INSTANT),
     endedAt: timestamp(INSTANT),
+    /** Who ended the membership or scheduled its end. */
     endedByUserId: uuid().references(() => users.id),
   },
   (table) => [
@@ -54,12 +73,16 @@ export const memberships = pgTable(
       table.endedAt,
       table.unitId,
       table.userId,
+      table.searchText,
     ),
     index('memberships_user_index').on(table.userId),
     index('memberships_unit_index').on(table.unitId),
     index('memberships_ended_index')
       .on(table.unitId, table.endedAt)
       .where(isNotNull(table.endedAt)),
+    index('memberships_ending_index')
+      .on(table.endsAt)
+      .where(sql`${table.endsAt} is not null and ${table.endedAt} is null`),
     check(
       'memberships_resident_has_unit',
       sql`${table.role} <> 'resident' or ${table.unitId} is not null`,
@@ -70,7 +93,18 @@ export const memberships = pgTable(
 
 export type MembershipRow = typeof memberships.$inferSelect;
 
+/** Ignores startsAt and endsAt. Whatever opens, rings or lists a member uses isActiveMembership. */
 export const isCurrentMembership = isNull(memberships.endedAt);
+
+/** Matches present and future members at `now`, which is a Date or a placeholder. */
+export function hasNotMovedOut(now: Date | SQL): SQL {
+  return sql`(${isCurrentMembership} and coalesce(${memberships.endsAt} > ${now}, true))`;
+}
+
+/** Matches members who have moved in and have not moved out at `now`. */
+export function isActiveMembership(now: Date | SQL): SQL {
+  return sql`(${hasNotMovedOut(now)} and coalesce(${memberships.startsAt} <= ${now}, true))`;
+}
 
 export function isCommunityMember(communityId: string | SQLWrapper): SQL {
   return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;

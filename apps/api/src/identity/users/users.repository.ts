@@ -4,7 +4,7 @@ import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
-import { isActiveAccount, users } from './users.tables';
+import { DELETED_ACCOUNT_NAME, isActiveAccount, users } from './users.tables';
 
 export type ProfileRow = Omit<User, 'role' | 'createdAt'> & { createdAt: Date };
 
@@ -48,6 +48,12 @@ export async function upsertUser(
   return getOnlyRow(rows);
 }
 
+/** Returns the id of a row to which nobody can sign in. */
+export async function insertAccountlessUser({ orm }: Executor, now: Date): Promise<string> {
+  const rows = await orm.insert(users).values({ createdAt: now }).returning({ id: users.id });
+  return getOnlyRow(rows).id;
+}
+
 export async function updateDisplayName(
   { orm }: Executor,
   userId: string,
@@ -65,6 +71,6 @@ export async function updateDisplayName(
 export async function anonymizeUser({ orm }: Transaction, userId: string): Promise<void> {
   await orm
     .update(users)
-    .set({ displayName: 'Deleted account', email: null, phone: null })
+    .set({ displayName: DELETED_ACCOUNT_NAME, email: null, phone: null })
     .where(eq(users.id, userId));
 }

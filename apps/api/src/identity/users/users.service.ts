@@ -13,7 +13,8 @@ export type DeletedAccount = Pick<User, 'displayName' | 'email' | 'phone'> & {
   userId: string;
   membershipIds: string[];
   communityIds: string[];
-  unitIds: string[];
+  /** One for each membership that had a unit. */
+  residences: { unitId: string; nameOnRecord: string }[];
 };
 
 /** User.role grants nothing: permissions come only from a membership's role. */
@@ -31,6 +32,7 @@ async function loadUser(executor: Executor, row: repository.ProfileRow | undefin
 export class UsersService {
   /** Every module that stores a user's text, files or contact details must handle this event. */
   readonly accountDeleted = new TransactionalEvent<DeletedAccount>();
+  readonly nameChanged = new TransactionalEvent<Pick<User, 'id' | 'displayName'>>();
 
   constructor(
     private readonly database: Database,
@@ -47,14 +49,23 @@ export class UsersService {
     return loadUser(executor, row);
   }
 
+  /** Returns the userId for the membership of a resident without an account. */
+  createAccountlessUser(executor: Executor): Promise<string> {
+    return repository.insertAccountlessUser(executor, this.clock.getNow());
+  }
+
   /** The caller has locked the account and ended its memberships in `transaction`. */
   async eraseUser(transaction: Transaction, account: DeletedAccount): Promise<void> {
     await this.accountDeleted.runHandlers(transaction, account);
     await repository.anonymizeUser(transaction, account.userId);
   }
 
-  async updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {
-    const row = await repository.updateDisplayName(this.database, userId, displayName);
-    return loadUser(this.database, row);
+  updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {
+    return this.database.runTransaction(async (transaction) => {
+      const row = await repository.updateDisplayName(transaction, userId, displayName);
+      const user = await loadUser(transaction, row);
+      await this.nameChanged.runHandlers(transaction, user);
+      return user;
+    });
   }
 }

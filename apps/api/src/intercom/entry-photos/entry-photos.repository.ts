@@ -2,8 +2,8 @@ import type { PageQuery } from '@foyer/contracts/common';
 import type { EntryPhoto } from '@foyer/contracts/entry-photos';
 import { and, between, desc, eq, gt } from 'drizzle-orm';
 import { kiosks } from '#access/kiosks/kiosks.tables';
+import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { units } from '#identity/units/units.tables';
-import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { type VisitRow, visits } from '../visits/visits.tables';
@@ -98,14 +98,13 @@ export function selectRecallPage(
   return orm
     .select({
       id: photoRecalls.id,
-      managerName: users.displayName,
+      managerName: buildNameOnRecord(photoRecalls.userId, photoRecalls.communityId),
       kioskName: kiosks.name,
       rangeStart: photoRecalls.rangeStart,
       rangeEnd: photoRecalls.rangeEnd,
       recalledAt: photoRecalls.recalledAt,
     })
     .from(photoRecalls)
-    .innerJoin(users, eq(users.id, photoRecalls.userId))
     .innerJoin(kiosks, eq(kiosks.id, photoRecalls.kioskId))
     .where(
       and(

@@ -47,7 +47,12 @@ export class NotificationsService implements OnModuleInit {
     filter: RecipientFilter,
     content: NotificationContent,
   ): Promise<void> {
-    const recipients = await selectRecipients(transaction, filter, content.type);
+    const recipients = await selectRecipients(
+      transaction,
+      filter,
+      content.type,
+      this.clock.getNow(),
+    );
     const sharedFields = {
       role: filter.role,
       type: content.type,

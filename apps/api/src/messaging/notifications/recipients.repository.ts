@@ -5,7 +5,8 @@ import {
 } from '@foyer/contracts/notifications';
 import { and, eq, exists, inArray, isNotNull, ne, notExists, type SQL } from 'drizzle-orm';
 import {
-  isCommunityMember,
+  hasNotMovedOut,
+  isActiveMembership,
   isGrantedPermission,
   memberships,
 } from '#identity/memberships/memberships.tables';
@@ -37,11 +38,12 @@ function buildAudienceCondition(
   return isGrantedPermission(permission);
 }
 
-/** Omits ended memberships, and users who muted `type`. */
+/** Omits ended memberships and users who muted `type`. Only `membershipIds` reaches a future member. */
 export function selectRecipients(
   { orm }: Executor,
   filter: RecipientFilter,
   type: NotificationType,
+  now: Date,
 ): Promise<{ membershipId: string; hasPushToken: boolean }[]> {
   const userTokens = orm.select().from(pushTokens).where(eq(pushTokens.userId, memberships.userId));
   const userMutes = orm
@@ -58,7 +60,8 @@ export function selectRecipients(
     .from(memberships)
     .where(
       and(
-        isCommunityMember(filter.communityId),
+        eq(memberships.communityId, filter.communityId),
+        filter.membershipIds ? hasNotMovedOut(now) : isActiveMembership(now),
         buildAudienceCondition(filter, type),
         filter.excludedUserId ? ne(memberships.userId, filter.excludedUserId) : undefined,
         notExists(userMutes),

@@ -1,19 +1,26 @@
 import {
+  type AccountlessMembershipInput,
+  accountlessMembershipSchema,
   type ExpectedResidentInput,
   expectedResidentInputSchema,
   type SavedResident,
   savedResidentSchema,
 } from '@foyer/contracts/households';
+import { type Membership, membershipSchema } from '@foyer/contracts/memberships';
 import { Body, Controller, Delete, HttpStatus, Post, Put } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { ExpectedResidentsService } from './expected-residents.service';
+import { ResidentMembershipsService } from './resident-memberships.service';
 
 @Controller('communities/:communityId')
 export class ExpectedResidentsController {
-  constructor(private readonly residents: ExpectedResidentsService) {}
+  constructor(
+    private readonly residentMemberships: ResidentMembershipsService,
+    private readonly residents: ExpectedResidentsService,
+  ) {}
 
   @Post('units/:unitId/expected-residents')
   @Endpoint({
@@ -42,6 +49,21 @@ export class ExpectedResidentsController {
     @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
   ): Promise<SavedResident> {
     return this.residents.updateResident(manager, residentId, input);
+  }
+
+  @Post('expected-residents/:residentId/membership')
+  @Endpoint({
+    permission: 'residents.manage',
+    summary: 'Make a listed person a resident without an account',
+    response: membershipSchema,
+    status: HttpStatus.CREATED,
+  })
+  createMembership(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('residentId') residentId: string,
+    @Body({ schema: accountlessMembershipSchema }) input: AccountlessMembershipInput,
+  ): Promise<Membership> {
+    return this.residentMemberships.createAccountlessMembership(manager, residentId, input);
   }
 
   @Delete('expected-residents/:residentId')

@@ -1,15 +1,20 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
 import { runInBatches } from '#platform/database/run-in-batches';
 import {
   type ExpectedResidentRow,
   expectedResidents,
+  hasNoAccount,
   hasNotJoined,
   isExpectedInCommunity,
 } from './expected-residents.tables';
-import type { ContactDetails } from './resident-matching';
 
 export type ResidentKey = { communityId: string; residentId: string };
+
+export type ResidentChanges = Partial<
+  Pick<ExpectedResidentRow, 'displayName' | 'email' | 'phone' | 'startsAt' | 'endsAt'>
+>;
 
 export async function insertResidents(
   { orm }: Transaction,
@@ -18,61 +23,77 @@ export async function insertResidents(
   await runInBatches(rows, (batch) => orm.insert(expectedResidents).values(batch));
 }
 
-/** Finds only a person who has not joined. */
+/** Without `condition`, it also finds a person who has joined. */
 export async function findResident(
   { orm }: Executor,
   { communityId, residentId }: ResidentKey,
+  condition?: SQL,
 ): Promise<ExpectedResidentRow | undefined> {
   const [row] = await orm
     .select()
     .from(expectedResidents)
-    .where(and(eq(expectedResidents.id, residentId), isExpectedInCommunity(communityId)));
+    .where(
+      and(
+        eq(expectedResidents.id, residentId),
+        eq(expectedResidents.communityId, communityId),
+        condition,
+      ),
+    );
   return row;
 }
 
-/** Selects only the people who have not joined. */
-export function selectUnitResidents(
+export async function findLinkedResident(
   { orm }: Executor,
-  unitId: string,
+  membershipId: string,
+): Promise<ExpectedResidentRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(expectedResidents)
+    .where(eq(expectedResidents.membershipId, membershipId));
+  return row;
+}
+
+/** Selects the people who have not joined, and the residents without an account. */
+export function selectInvitableResidents(
+  { orm }: Executor,
+  unitIds: string[],
 ): Promise<ExpectedResidentRow[]> {
   return orm
     .select()
     .from(expectedResidents)
-    .where(and(eq(expectedResidents.unitId, unitId), hasNotJoined));
+    .where(and(inArray(expectedResidents.unitId, unitIds), hasNoAccount))
+    .orderBy(expectedResidents.createdAt, expectedResidents.displayName);
 }
 
-export async function isMembershipLinked(
+/** Selects the people whose scheduled move-out came before they joined. */
+export function selectDueResidents(
   { orm }: Executor,
-  membershipId: string,
-): Promise<boolean> {
-  const linkCount = await orm.$count(
-    expectedResidents,
-    eq(expectedResidents.membershipId, membershipId),
-  );
-  return linkCount > 0;
+  { communityId, now }: { communityId?: string; now: Date },
+): Promise<ExpectedResidentRow[]> {
+  const isInScope = communityId ? isExpectedInCommunity(communityId) : hasNotJoined;
+  return orm
+    .select()
+    .from(expectedResidents)
+    .where(and(isInScope, lte(expectedResidents.endsAt, now)));
 }
 
-export async function linkMembership(
-  { orm }: Executor,
-  { residentId, membershipId }: { residentId: string; membershipId: string },
-): Promise<void> {
-  await orm
-    .update(expectedResidents)
-    .set({ membershipId })
-    .where(eq(expectedResidents.id, residentId));
-}
-
-export async function updateContactDetails(
+export async function updateResident(
   { orm }: Executor,
   residentId: string,
-  { displayName, email, phone }: ContactDetails,
-): Promise<void> {
-  await orm
-    .update(expectedResidents)
-    .set({ displayName, email, phone })
-    .where(eq(expectedResidents.id, residentId));
+  changes: Partial<ExpectedResidentRow>,
+): Promise<ExpectedResidentRow> {
+  return getOnlyRow(
+    await orm
+      .update(expectedResidents)
+      .set(changes)
+      .where(eq(expectedResidents.id, residentId))
+      .returning(),
+  );
 }
 
-export async function deleteResident({ orm }: Executor, residentId: string): Promise<void> {
-  await orm.delete(expectedResidents).where(eq(expectedResidents.id, residentId));
+/** Leaves out people who have joined. */
+export async function deleteResidents({ orm }: Transaction, residentIds: string[]): Promise<void> {
+  await runInBatches(residentIds, (batch) =>
+    orm.delete(expectedResidents).where(and(inArray(expectedResidents.id, batch), hasNotJoined)),
+  );
 }

@@ -1,64 +1,84 @@
 import { randomUUID } from 'node:crypto';
 import type { ExpectedResidentInput } from '@foyer/contracts/households';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { lockCommunity, lockMembership } from '#identity/locks';
+import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
-import { UnitsService } from '#identity/units/units.service';
-import { normalizePhoneNumber } from '#identity/users/identifier';
+import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
+import { findUnit } from '#identity/units/units.repository';
+import { parsePhoneField } from '#identity/users/phone-field';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import type { ResidentChanges, ResidentKey } from './expected-residents.repository';
 import * as repository from './expected-residents.repository';
+import { type ExpectedResidentRow, hasNoAccount, hasNotJoined } from './expected-residents.tables';
 import { KnownResidentsService } from './known-residents.service';
-import {
-  type ContactDetails,
-  findSamePerson,
-  hasSameName,
-  type ResidentIdentity,
-} from './resident-matching';
+import { type ContactDetails, hasSameName, type ResidentIdentity } from './resident-matching';
 
 export type ListedResident = ResidentIdentity & { id: string };
+type NewResident = ResidentIdentity & Partial<Period> & { id?: string };
 
 /** A method that takes a transaction requires its caller to have locked the community. */
 @Injectable()
-export class ExpectedResidentsService {
-  readonly residentJoined = new TransactionalEvent<ListedResident>();
+export class ExpectedResidentsService implements OnModuleInit {
   readonly residentRemoved = new TransactionalEvent<ListedResident>();
+  readonly residentTransferred = new TransactionalEvent<
+    ListedResident & { previousUnitId: string }
+  >();
   readonly emailChanged = new TransactionalEvent<ListedResident>();
 
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly jobs: JobsService,
     private readonly knownResidents: KnownResidentsService,
-    private readonly units: UnitsService,
+    private readonly memberships: MembershipsService,
   ) {}
+
+  onModuleInit(): void {
+    this.memberships.unitChanged.addHandler((transaction, membership) =>
+      this.followTransfer(transaction, membership),
+    );
+    this.jobs.registerSchedule('remove_due_residents', '* * * * *', () =>
+      this.removeAllDueResidents(),
+    );
+  }
 
   /** Inserts every row, so the caller must have left out known residents. */
   addExpectedResidents(
     transaction: Transaction,
     communityId: string,
-    residents: (ResidentIdentity | ListedResident)[],
+    residents: NewResident[],
   ): Promise<void> {
     const createdAt = this.clock.getNow();
     const rows = residents.map((resident) => ({ ...resident, communityId, createdAt }));
     return repository.insertResidents(transaction, rows);
   }
 
-  async addResident(
+  addResident(
     manager: MemberPrincipal,
     unitId: string,
     input: ExpectedResidentInput,
   ): Promise<ListedResident> {
-    const person = { ...this.toContactDetails(input), unitId };
-    await this.units.getUnit(manager.communityId, unitId);
+    const { communityId } = manager;
+    const period = applyPeriodFields(OPEN_PERIOD, input, this.clock.getNow());
+    const resident = { ...this.toContactDetails(input), ...period, unitId, id: randomUUID() };
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
+      await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
-      return this.insertUnlessListed(transaction, manager.communityId, person);
+      if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
+      if (await this.knownResidents.isListed(transaction, resident)) {
+        const reason = 'This unit already has a resident with that name, email or phone number';
+        throw createFieldError('displayName', reason, 'already_listed');
+      }
+      await this.addExpectedResidents(transaction, communityId, [resident]);
+      return resident;
     });
   }
 
@@ -68,11 +88,12 @@ export class ExpectedResidentsService {
     communityId: string,
     person: ResidentIdentity,
   ): Promise<ListedResident> {
-    const residents = await repository.selectUnitResidents(transaction, person.unitId);
+    const residents = await repository.selectInvitableResidents(transaction, [person.unitId]);
     const listedResident = residents.find((resident) => hasSameName(resident, person));
-    if (!listedResident) return this.insertUnlessListed(transaction, communityId, person);
-    const resident = { ...listedResident, email: person.email };
-    await repository.updateContactDetails(transaction, resident.id, resident);
+    if (listedResident)
+      return repository.updateResident(transaction, listedResident.id, { email: person.email });
+    const resident = { ...person, id: randomUUID() };
+    await this.addExpectedResidents(transaction, communityId, [resident]);
     return resident;
   }
 
@@ -81,76 +102,149 @@ export class ExpectedResidentsService {
     residentId: string,
     input: ExpectedResidentInput,
   ): Promise<ListedResident> {
-    const key = { communityId: manager.communityId, residentId };
+    const { communityId } = manager;
     const details = this.toContactDetails(input);
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
+      await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
-      const previousResident = await this.getResident(transaction, key);
-      await repository.updateContactDetails(transaction, residentId, details);
-      const resident = { ...previousResident, ...details };
-      if (resident.email !== previousResident.email)
-        await this.emailChanged.runHandlers(transaction, resident);
-      return resident;
+      const resident = await this.getInvitableResident(transaction, { communityId, residentId });
+      // Once there is a membership, it alone holds the dates.
+      const period = resident.membershipId
+        ? OPEN_PERIOD
+        : applyPeriodFields(resident, input, this.clock.getNow());
+      return this.changeResident(transaction, manager, residentId, { ...details, ...period });
     });
   }
 
   removeResident(manager: MemberPrincipal, residentId: string): Promise<void> {
-    const key = { communityId: manager.communityId, residentId };
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      const resident = await this.getResident(transaction, key);
-      await repository.deleteResident(transaction, residentId);
-      await this.residentRemoved.runHandlers(transaction, resident);
+      await this.moveOutResident(transaction, manager, residentId);
     });
   }
 
-  /** Finds only a person who has not joined. */
-  async getResident(
+  /**
+   * A new email address revokes the invite sent to the old one. For a person who has joined, this
+   * changes neither the account nor the membership.
+   */
+  async changeResident(
     transaction: Transaction,
-    key: repository.ResidentKey,
-  ): Promise<ListedResident> {
-    const resident = await repository.findResident(transaction, key);
+    manager: MemberPrincipal,
+    residentId: string,
+    changes: ResidentChanges,
+  ): Promise<ExpectedResidentRow> {
+    const key = { communityId: manager.communityId, residentId };
+    const previous = await repository.findResident(transaction, key);
+    if (!previous) throw createNotFoundError('resident');
+    const resident = await repository.updateResident(transaction, residentId, changes);
+    if (resident.email !== previous.email)
+      await this.emailChanged.runHandlers(transaction, resident);
+    return resident;
+  }
+
+  /** Removes a person who has not joined: at `endsAt` if that is in the future, and otherwise now. */
+  async moveOutResident(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    residentId: string,
+    endsAt?: Date,
+  ): Promise<void> {
+    const key = { communityId: manager.communityId, residentId };
+    const resident = await this.getUnjoinedResident(transaction, key);
+    if (endsAt && endsAt > this.clock.getNow()) {
+      await this.changeResident(transaction, manager, residentId, { endsAt });
+      return;
+    }
+    await this.removeListing(transaction, resident);
+  }
+
+  /** Moves a person who has not joined. Their email invite then leads to the new unit. */
+  async transferResident(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    residentId: string,
+    unitId: string,
+  ): Promise<void> {
+    const { communityId } = manager;
+    const previous = await this.getUnjoinedResident(transaction, { communityId, residentId });
+    if (previous.unitId === unitId) return;
+    if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
+    const resident = await repository.updateResident(transaction, residentId, { unitId });
+    await this.knownResidents.recordFormerResidents(transaction, [previous]);
+    await this.residentTransferred.runHandlers(transaction, {
+      ...resident,
+      previousUnitId: previous.unitId,
+    });
+  }
+
+  /** Reverses addExpectedResidents. Unlike a move-out, it lets a later import list the people again. */
+  deleteResidents(transaction: Transaction, residentIds: string[]): Promise<void> {
+    return repository.deleteResidents(transaction, residentIds);
+  }
+
+  async removeDueResidents(transaction: Transaction, communityId: string): Promise<void> {
+    const scope = { communityId, now: this.clock.getNow() };
+    for (const resident of await repository.selectDueResidents(transaction, scope)) {
+      await this.removeListing(transaction, resident);
+    }
+  }
+
+  /** Finds a person who has not joined, or a resident without an account. */
+  async getInvitableResident(
+    transaction: Transaction,
+    key: ResidentKey,
+  ): Promise<ExpectedResidentRow> {
+    const resident = await repository.findResident(transaction, key, hasNoAccount);
     if (!resident) throw createNotFoundError('resident');
     return resident;
   }
 
-  /** `invitedResidentId` is null for a code that was not addressed to one person. */
-  async linkMembership(
+  private async getUnjoinedResident(
     transaction: Transaction,
-    { id: membershipId, unitId }: MembershipRow,
-    user: ContactDetails,
-    invitedResidentId: string | null,
-  ): Promise<void> {
-    if (!unitId || (await repository.isMembershipLinked(transaction, membershipId))) return;
-    const residents = await repository.selectUnitResidents(transaction, unitId);
-    const resident =
-      residents.find(({ id }) => id === invitedResidentId) ?? findSamePerson(user, residents);
-    if (!resident) return;
-    await repository.linkMembership(transaction, { residentId: resident.id, membershipId });
-    await this.residentJoined.runHandlers(transaction, resident);
-  }
-
-  private async insertUnlessListed(
-    transaction: Transaction,
-    communityId: string,
-    person: ResidentIdentity,
-  ): Promise<ListedResident> {
-    if (await this.knownResidents.isListed(transaction, person)) {
-      const reason = 'This unit already has a resident with that name, email or phone number';
-      throw createFieldError('displayName', reason, 'already_listed');
-    }
-    const resident = { ...person, id: randomUUID() };
-    await this.addExpectedResidents(transaction, communityId, [resident]);
+    key: ResidentKey,
+  ): Promise<ExpectedResidentRow> {
+    const resident = await repository.findResident(transaction, key, hasNotJoined);
+    if (!resident) throw createNotFoundError('resident');
     return resident;
   }
 
+  private async removeAllDueResidents(): Promise<void> {
+    const residents = await repository.selectDueResidents(this.database, {
+      now: this.clock.getNow(),
+    });
+    for (const communityId of new Set(residents.map((row) => row.communityId))) {
+      await this.database.runTransaction(async (transaction) => {
+        await lockCommunity(transaction, communityId);
+        await this.removeDueResidents(transaction, communityId);
+      });
+    }
+  }
+
+  private async removeListing(
+    transaction: Transaction,
+    resident: ExpectedResidentRow,
+  ): Promise<void> {
+    await repository.deleteResidents(transaction, [resident.id]);
+    await this.knownResidents.recordFormerResidents(transaction, [resident]);
+    await this.residentRemoved.runHandlers(transaction, resident);
+  }
+
+  private async followTransfer(
+    transaction: Transaction,
+    { id, unitId, previousUnitId, nameOnRecord }: MembershipRow & { previousUnitId: string },
+  ): Promise<void> {
+    const formerResidents = [{ unitId: previousUnitId, displayName: nameOnRecord }];
+    const listing = await repository.findLinkedResident(transaction, id);
+    if (listing && unitId) {
+      formerResidents.push(listing);
+      await repository.updateResident(transaction, listing.id, { unitId });
+    }
+    await this.knownResidents.recordFormerResidents(transaction, formerResidents);
+  }
+
   private toContactDetails({ displayName, email, phone }: ExpectedResidentInput): ContactDetails {
-    const phoneNumber = phone
-      ? normalizePhoneNumber(phone, this.config.DEFAULT_PHONE_COUNTRY)
-      : null;
-    if (phoneNumber === undefined) throw createFieldError('phone', 'Enter a valid phone number');
+    const phoneNumber = parsePhoneField('phone', phone, this.config.DEFAULT_PHONE_COUNTRY);
     return { displayName, email: email || null, phone: phoneNumber };
   }
 }

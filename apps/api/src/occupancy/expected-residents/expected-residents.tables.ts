@@ -1,8 +1,9 @@
 import { isNull, type SQL, sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
-import { memberships } from '#identity/memberships/memberships.tables';
+import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
+import { isActiveAccount, users } from '#identity/users/users.tables';
 import { INSTANT } from '#platform/database/columns';
 import { contactSearchExpression } from '#platform/database/search-text';
 
@@ -24,6 +25,9 @@ export const expectedResidents = pgTable(
     membershipId: uuid()
       .unique('expected_residents_membership_unique')
       .references(() => memberships.id),
+    /** The membership takes over both dates. If endsAt comes first, a job removes the person. */
+    startsAt: timestamp(INSTANT),
+    endsAt: timestamp(INSTANT),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
@@ -31,8 +35,19 @@ export const expectedResidents = pgTable(
     index('expected_residents_unit_index').on(table.unitId),
     // Covers the search and the invite counts.
     index('expected_residents_waiting_index')
-      .on(table.communityId, table.unitId, table.id, table.createdAt, table.email, table.searchText)
+      .on(
+        table.communityId,
+        table.unitId,
+        table.id,
+        table.createdAt,
+        table.startsAt,
+        table.email,
+        table.searchText,
+      )
       .where(isNull(table.membershipId)),
+    index('expected_residents_ending_index')
+      .on(table.endsAt)
+      .where(sql`${table.endsAt} is not null and ${table.membershipId} is null`),
   ],
 );
 
@@ -40,12 +55,18 @@ export type ExpectedResidentRow = typeof expectedResidents.$inferSelect;
 
 export const hasNotJoined = isNull(expectedResidents.membershipId);
 
+/** Matches a person who can still accept an invite: not joined, or a resident without an account. */
+export const hasNoAccount = sql`(${hasNotJoined} or exists (
+  select from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
+  where ${memberships.id} = ${expectedResidents.membershipId}
+    and ${isCurrentMembership} and not ${isActiveAccount}))`;
+
 /** Matches a person who is listed in the community and has not joined it. */
 export function isExpectedInCommunity(communityId: string): SQL {
   return sql`${expectedResidents.communityId} = ${communityId} and ${hasNotJoined}`;
 }
 
-/** Keyed hashes by which an import still recognises a former resident whose account is deleted. */
+/** Keyed hashes by which an import still recognises a former resident who has no row in the unit. */
 export const deletedResidentHashes = pgTable(
   'deleted_resident_hashes',
   {

@@ -40,7 +40,7 @@ export function selectKnownResidents(
   return orm
     .select({
       unitId: units.id,
-      displayName: users.displayName,
+      displayName: memberships.nameOnRecord,
       email: users.email,
       phone: users.phone,
       hasMovedOut,
@@ -64,19 +64,21 @@ export async function insertIdentityHashes({ orm }: Executor, rows: HashRow[]): 
   await orm.insert(deletedResidentHashes).values(rows).onConflictDoNothing();
 }
 
-/** Deletes the rows linked to the account, and unlinked rows with its name in one of its units. */
+/** Deletes the rows linked to the account, and unlinked rows with its name on record in its units. */
 export function deleteAccountListings(
   { orm }: Executor,
-  { displayName, membershipIds, unitIds }: DeletedAccount,
+  { membershipIds, residences }: DeletedAccount,
 ): Promise<ExpectedResidentRow[]> {
-  const hasAccountName = and(
-    hasNotJoined,
-    inArray(expectedResidents.unitId, unitIds),
-    sql`lower(${expectedResidents.displayName}) = lower(${displayName})`,
+  const duplicateConditions = residences.map(({ unitId, nameOnRecord }) =>
+    and(
+      hasNotJoined,
+      eq(expectedResidents.unitId, unitId),
+      sql`lower(${expectedResidents.displayName}) = lower(${nameOnRecord})`,
+    ),
   );
   return orm
     .delete(expectedResidents)
-    .where(or(inArray(expectedResidents.membershipId, membershipIds), hasAccountName))
+    .where(or(inArray(expectedResidents.membershipId, membershipIds), ...duplicateConditions))
     .returning();
 }
 

@@ -7,7 +7,7 @@ import { listIdentityKeys, type ResidentIdentity, type ResidentStatus } from './
 
 export type StatusLookup = (person: ResidentIdentity) => ResidentStatus;
 
-/** Recognises a unit's present and former residents, including those who deleted their account. */
+/** Recognises a unit's present and former residents, including those whose rows are gone. */
 @Injectable()
 export class KnownResidentsService implements OnModuleInit {
   constructor(
@@ -52,16 +52,43 @@ export class KnownResidentsService implements OnModuleInit {
     };
   }
 
+  /**
+   * Makes later imports skip these people in their units. Only names are kept, because a household
+   * often shares its contact details.
+   */
+  recordFormerResidents(
+    transaction: Transaction,
+    people: Pick<ResidentIdentity, 'unitId' | 'displayName'>[],
+  ): Promise<void> {
+    return this.insertHashes(
+      transaction,
+      people.map((person) => ({ ...person, email: null, phone: null })),
+    );
+  }
+
   private async replaceWithHashes(
     transaction: Transaction,
     account: DeletedAccount,
   ): Promise<void> {
     const listings = await repository.deleteAccountListings(transaction, account);
     await repository.clearAccountContacts(transaction, account);
-    const identities: ResidentIdentity[] = [
-      ...listings.map((listing) => ({ ...listing, email: null, phone: null })),
-      ...account.unitIds.map((unitId) => ({ ...account, unitId })),
-    ];
+    await this.recordFormerResidents(transaction, listings);
+    const { email, phone, residences } = account;
+    await this.insertHashes(
+      transaction,
+      residences.map(({ unitId, nameOnRecord }) => ({
+        unitId,
+        displayName: nameOnRecord,
+        email,
+        phone,
+      })),
+    );
+  }
+
+  private async insertHashes(
+    transaction: Transaction,
+    identities: ResidentIdentity[],
+  ): Promise<void> {
     const rows = identities.flatMap((identity) =>
       listIdentityKeys(identity).map((key) => ({
         unitId: identity.unitId,

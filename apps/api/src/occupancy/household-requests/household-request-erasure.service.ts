@@ -3,16 +3,16 @@ import { MembershipsService } from '#identity/memberships/memberships.service';
 import { UsersService } from '#identity/users/users.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { Transaction } from '#platform/database/database';
-import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import * as repository from './household-request-erasure.repository';
 
 /** Deletes requests that are no longer needed, with the notifications that repeat their names. */
 @Injectable()
 export class HouseholdRequestErasureService implements OnModuleInit {
   constructor(
-    private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly notifications: NotificationsService,
+    private readonly residentMemberships: ResidentMembershipsService,
     private readonly users: UsersService,
   ) {}
 
@@ -21,7 +21,7 @@ export class HouseholdRequestErasureService implements OnModuleInit {
       const requests = await repository.deleteRequestsByRequester(transaction, id);
       await this.deleteNotifications(transaction, requests);
     });
-    this.expectedResidents.residentJoined.addHandler(async (transaction, { id }) => {
+    this.residentMemberships.residentJoined.addHandler(async (transaction, { id }) => {
       const requests = await repository.deleteRequestsForResident(transaction, id);
       await this.deleteNotifications(transaction, requests);
     });

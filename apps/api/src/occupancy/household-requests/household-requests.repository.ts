@@ -3,7 +3,6 @@ import type { HouseholdRequest, OwnHousehold } from '@foyer/contracts/household-
 import { and, desc, eq, getTableColumns, gt, isNotNull, ne, or, type SQL } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
-import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
 import {
@@ -22,12 +21,11 @@ function selectRequests(
   return orm
     .select({
       ...getTableColumns(requests),
-      requesterName: users.displayName,
+      requesterName: memberships.nameOnRecord,
       unit: { id: units.id, building: units.building, label: units.label },
     })
     .from(requests)
     .innerJoin(memberships, eq(memberships.id, requests.membershipId))
-    .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(units, eq(units.id, memberships.unitId))
     .where(condition)
     .orderBy(desc(requests.createdAt), desc(requests.id))

@@ -6,6 +6,7 @@ import type {
   OwnHousehold,
 } from '@foyer/contracts/household-requests';
 import { INVITE_LIFETIME_DAYS } from '@foyer/contracts/invites';
+import { hasMovedIn } from '@foyer/contracts/membership-period';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
@@ -51,7 +52,9 @@ export class HouseholdRequestsService {
 
   /** Leaves out people who have not joined, because they may belong to the previous household. */
   async getOwnHousehold(member: MemberPrincipal): Promise<OwnHousehold> {
-    const members = await selectUnitMembers(this.database, [requireUnitId(member)]);
+    const now = this.clock.getNow();
+    const unitMembers = await selectUnitMembers(this.database, [requireUnitId(member)], now);
+    const members = unitMembers.filter((unitMember) => hasMovedIn(unitMember, now));
     const requests = await repository.selectOwnRequests(this.database, {
       membershipId: member.membershipId,
       decidedAfter: subDays(this.clock.getNow(), INVITE_LIFETIME_DAYS),
@@ -128,7 +131,7 @@ export class HouseholdRequestsService {
   }
 
   private async assertEmailNotInUnit(unitId: string, email: string): Promise<void> {
-    const members = await selectUnitMembers(this.database, [unitId]);
+    const members = await selectUnitMembers(this.database, [unitId], this.clock.getNow());
     if (members.some((member) => member.email === email)) {
       const reason = 'Someone in your household already uses this address';
       throw createFieldError('email', reason, 'already_member');

@@ -7,6 +7,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import {
   buildMemberUnitIdQuery,
   buildSearchCondition,
+  memberSearchText,
   parseSearch,
   type SearchPatterns,
 } from '#identity/memberships/household-search';
@@ -27,7 +28,8 @@ import {
 
 /** The search text of everyone in the enclosing query's `units` row. */
 const residentSearchText = sql`(select string_agg(search_text, ' ') from (
-  select ${users.searchText} from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
+  select ${memberSearchText} as search_text
+  from ${memberships} join ${users} on ${users.id} = ${memberships.userId}
   where ${memberships.unitId} = ${units.id} and ${isCurrentMembership}
   union all
   select ${expectedResidents.searchText} from ${expectedResidents}

@@ -1,5 +1,6 @@
 import type { Page } from '@foyer/contracts/common';
 import type {
+  ExpectedResident,
   Household,
   HouseholdQuery,
   HouseholdSummary,
@@ -7,6 +8,7 @@ import type {
   Member,
 } from '@foyer/contracts/households';
 import { Injectable } from '@nestjs/common';
+import { formatPeriod } from '#identity/memberships/period-fields';
 import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -17,7 +19,11 @@ import * as repository from './households.repository';
 type ResidentSummary = HouseholdSummary['residents'][number] & { unitId: string | null };
 
 function toMember(row: repository.MemberRow): Member {
-  return { ...row, joinedAt: row.joinedAt.toISOString() };
+  return { ...row, ...formatPeriod(row), joinedAt: row.joinedAt.toISOString() };
+}
+
+function toExpectedResident(row: repository.ListedRow): ExpectedResident & { unitId: string } {
+  return { ...row, ...formatPeriod(row) };
 }
 
 /** Management's view of who belongs to a community. */
@@ -49,18 +55,19 @@ export class HouseholdsService {
   async getHousehold(communityId: string, unitId: string): Promise<Household> {
     const unit = await this.units.getUnit(communityId, unitId);
     const scope = { communityId, now: this.clock.getNow() };
-    const members = await repository.selectUnitMembers(this.database, [unitId]);
-    const moveOuts = await repository.selectMoveOuts(this.database, unitId);
+    const members = await repository.selectUnitMembers(this.database, [unitId], scope.now);
+    const moveOuts = await repository.selectMoveOuts(this.database, unitId, scope.now);
+    const listedRows = await repository.selectExpectedResidents(this.database, scope, [unitId]);
     return {
       unit,
       members: members.map(toMember),
-      expectedResidents: await repository.selectExpectedResidents(this.database, scope, [unitId]),
+      expectedResidents: listedRows.map(toExpectedResident),
       moveOuts: moveOuts.map((row) => ({ ...row, endedAt: row.endedAt.toISOString() })),
     };
   }
 
   async listManagers(communityId: string): Promise<Manager[]> {
-    const rows = await repository.selectManagers(this.database, communityId);
+    const rows = await repository.selectManagers(this.database, communityId, this.clock.getNow());
     return rows.map((row) => ({ ...toMember(row), unit: row.unit }));
   }
 
@@ -70,7 +77,7 @@ export class HouseholdsService {
     unitIds: string[],
   ): Promise<ResidentSummary[]> {
     const scope = { communityId, now: this.clock.getNow() };
-    const members = await repository.selectUnitMembers(this.database, unitIds);
+    const members = await repository.selectUnitMembers(this.database, unitIds, scope.now);
     const expectedResidents = await repository.selectExpectedResidents(
       this.database,
       scope,
@@ -78,7 +85,13 @@ export class HouseholdsService {
     );
     const joinedResidents = members
       .toSorted((first, second) => first.displayName.localeCompare(second.displayName))
-      .map((member): ResidentSummary => ({ ...member, status: 'joined' }));
-    return [...joinedResidents, ...expectedResidents];
+      .map(
+        (member): ResidentSummary => ({
+          ...member,
+          ...formatPeriod(member),
+          status: member.hasAccount ? 'joined' : 'no_account',
+        }),
+      );
+    return [...joinedResidents, ...expectedResidents.map(toExpectedResident)];
   }
 }

@@ -66,7 +66,7 @@ export class InviteDeliveriesService {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
       const key = { communityId: manager.communityId, residentId };
-      const resident = await this.expectedResidents.getResident(transaction, key);
+      const resident = await this.expectedResidents.getInvitableResident(transaction, key);
       if (!resident.email) {
         throw createConflictError('email_required', 'Add an email address, or print a letter');
       }

@@ -4,6 +4,7 @@ import { MembershipsService } from '#identity/memberships/memberships.service';
 import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import * as repository from './invite-revocations.repository';
 
 /** Revokes the codes known to a person who may no longer join with them. */
@@ -13,6 +14,7 @@ export class InviteRevocationsService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
+    private readonly residentMemberships: ResidentMembershipsService,
     private readonly users: UsersService,
   ) {}
 
@@ -29,7 +31,7 @@ export class InviteRevocationsService implements OnModuleInit {
         await repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow());
       }
     });
-    this.expectedResidents.residentJoined.addHandler((transaction, { id }) =>
+    this.residentMemberships.residentJoined.addHandler((transaction, { id }) =>
       repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
     );
     this.expectedResidents.emailChanged.addHandler((transaction, { id }) =>

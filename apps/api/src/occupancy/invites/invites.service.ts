@@ -24,7 +24,9 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createOneTimeCode } from '#platform/secrets/tokens';
-import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
+import { findSamePerson } from '../expected-residents/resident-matching';
+import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import { revokeInvite } from './invite-revocations.repository';
 import * as repository from './invites.repository';
 import type { InviteRow } from './invites.tables';
@@ -72,7 +74,7 @@ export class InvitesService {
     private readonly clock: Clock,
     private readonly rateLimits: RateLimitsService,
     private readonly secrets: SecretsService,
-    private readonly expectedResidents: ExpectedResidentsService,
+    private readonly residentMemberships: ResidentMembershipsService,
     private readonly memberships: MembershipsService,
     private readonly units: UnitsService,
   ) {}
@@ -135,18 +137,15 @@ export class InvitesService {
       const invite = await repository.findInviteByCode(transaction, codeHash);
       if (!invite) throw createInvalidCodeError();
       await lockCommunity(transaction, invite.communityId);
+      await this.residentMemberships.completeDueMoveOuts(transaction, invite.communityId);
       const wasClaimed = await repository.claimInvite(transaction, codeHash, this.clock.getNow());
       if (!wasClaimed) throw createInvalidCodeError();
       const { communityId, role, unitId, expectedResidentId } = invite;
       const grant = { userId, communityId, role, unitId };
-      const membership = await this.memberships.grantMembership(transaction, grant);
-      await this.expectedResidents.linkMembership(
-        transaction,
-        membership,
-        user,
-        expectedResidentId,
-      );
-      return membership;
+      const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
+      const resident =
+        residents.find(({ id }) => id === expectedResidentId) ?? findSamePerson(user, residents);
+      return this.residentMemberships.admitUser(transaction, grant, resident);
     });
   }
 

@@ -1,3 +1,8 @@
+import {
+  hasMovedIn,
+  NOT_MOVED_IN,
+  PERMISSIONS_BEFORE_MOVE_IN,
+} from '@foyer/contracts/membership-period';
 import { hasPermission, type Permission, UNIT_PERMISSIONS } from '@foyer/contracts/permissions';
 import { createForbiddenError } from '../errors/api-error';
 import type { MemberPrincipal } from './principals';
@@ -13,6 +18,12 @@ function createUnitRequiredError(): Error {
 export function requirePermission(member: MemberPrincipal, permission: Permission): void {
   if (hasPermission(member, permission)) return;
   throw UNIT_PERMISSIONS.includes(permission) ? createUnitRequiredError() : createPermissionError();
+}
+
+/** Throws 403 for a future resident, unless `permission` applies before the move-in. */
+export function requireMoveIn(member: MemberPrincipal, permission: Permission, now: Date): void {
+  if (hasMovedIn(member, now) || PERMISSIONS_BEFORE_MOVE_IN.includes(permission)) return;
+  throw createForbiddenError(NOT_MOVED_IN.code, NOT_MOVED_IN.reason);
 }
 
 /** Throws 403 for a member who has no unit. */

@@ -2,7 +2,7 @@ import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { Clock } from '../adapters/clock';
 import { createForbiddenError } from '../errors/api-error';
-import { requirePermission } from './member-requirements';
+import { requireMoveIn, requirePermission } from './member-requirements';
 import { PrincipalResolvers } from './principal-resolvers';
 import { type GuardedRequest, ROUTE_ACCESS_METADATA, type RouteAccess } from './principals';
 
@@ -29,6 +29,7 @@ export class PrincipalGuard implements CanActivate {
     if ('permission' in access) {
       const member = await this.resolvers.resolvePrincipal('member', request);
       requirePermission(member, access.permission);
+      requireMoveIn(member, access.permission, request.receivedAt);
       request.principal = member;
     } else if (access.principal !== 'public') {
       request.principal = await this.resolvers.resolvePrincipal(access.principal, request);

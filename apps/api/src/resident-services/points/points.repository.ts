@@ -5,6 +5,7 @@ import * as z from 'zod';
 import {
   buildMemberUnitIdQuery,
   buildSearchCondition,
+  memberSearchText,
   parseSearch,
 } from '#identity/memberships/household-search';
 import {
@@ -25,7 +26,7 @@ const balanceSortKeySchema = z.tuple([createTextSchema(200), createTextSchema(20
 const BALANCE_COLUMNS = {
   id: memberships.id,
   userId: memberships.userId,
-  displayName: users.displayName,
+  displayName: memberships.nameOnRecord,
   building: units.building,
   unitLabel: units.label,
   pointsBalance: memberships.pointsBalance,
@@ -81,7 +82,7 @@ function buildMemberSearchCondition(communityId: string, search: string): SQL | 
   const patterns = parseSearch(search);
   if (!patterns) return undefined;
   const candidateUnitIds = buildMemberUnitIdQuery(communityId, patterns);
-  return buildSearchCondition(patterns, users.searchText, candidateUnitIds);
+  return buildSearchCondition(patterns, memberSearchText, candidateUnitIds);
 }
 
 /** Current residents in unit order. The cursor holds [building, unitLabel, id]. */
@@ -115,7 +116,6 @@ export async function findBalance(
     .select(BALANCE_COLUMNS)
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))
-    .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.id, membershipId), isCommunityMember(communityId)));
   return row;
 }

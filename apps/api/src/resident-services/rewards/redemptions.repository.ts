@@ -3,7 +3,6 @@ import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewa
 import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
-import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { type RedemptionRow, redemptions } from './rewards.tables';
@@ -83,13 +82,12 @@ export function selectCommunityPage(
   return orm
     .select({
       ...SUMMARY_COLUMNS,
-      displayName: users.displayName,
+      displayName: memberships.nameOnRecord,
       building: units.building,
       unitLabel: units.label,
     })
     .from(redemptions)
     .innerJoin(memberships, eq(memberships.id, redemptions.membershipId))
-    .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))
     .where(
       and(

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
-import { users } from '#identity/users/users.tables';
+import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { type TicketEntryRow, ticketEntries } from './tickets.tables';
+import { type TicketEntryRow, ticketEntries, tickets } from './tickets.tables';
 
 interface TimelineEntryRow extends Omit<TicketEntryRow, 'requestId' | 'ticketId'> {
   authorName: string;
@@ -17,13 +17,13 @@ export function selectTimelineEntries(
     .select({
       id: ticketEntries.id,
       authorId: ticketEntries.authorId,
-      authorName: users.displayName,
+      authorName: buildNameOnRecord(ticketEntries.authorId, tickets.communityId),
       state: ticketEntries.state,
       body: ticketEntries.body,
       at: ticketEntries.at,
     })
     .from(ticketEntries)
-    .innerJoin(users, eq(users.id, ticketEntries.authorId))
+    .innerJoin(tickets, eq(tickets.id, ticketEntries.ticketId))
     .where(eq(ticketEntries.ticketId, ticketId))
     .orderBy(ticketEntries.sequenceNumber);
 }

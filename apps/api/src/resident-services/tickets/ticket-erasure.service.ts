@@ -22,6 +22,9 @@ export class TicketErasureService implements OnModuleInit {
     this.memberships.membershipEnded.addHandler((transaction, { id }) =>
       clearPermissionToEnter(transaction, id),
     );
+    this.memberships.unitChanged.addHandler((transaction, { id }) =>
+      clearPermissionToEnter(transaction, id),
+    );
     this.users.accountDeleted.addHandler(async (transaction, { userId, membershipIds }) => {
       const ownTicketIds = await redactTickets(transaction, membershipIds);
       const commentedIds = await deleteAccountComments(transaction, { userId, ownTicketIds });

@@ -8,7 +8,6 @@ import {
   memberships,
 } from '#identity/memberships/memberships.tables';
 import { buildUnitNameField } from '#identity/units/units.repository';
-import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
@@ -68,9 +67,9 @@ export async function findVisibleTicket(
   ticketId: string,
 ): Promise<(TicketWithUnit & { creatorName: string }) | undefined> {
   const [row] = await orm
-    .select({ ...TICKET_WITH_UNIT_COLUMNS, creatorName: users.displayName })
+    .select({ ...TICKET_WITH_UNIT_COLUMNS, creatorName: memberships.nameOnRecord })
     .from(tickets)
-    .innerJoin(users, eq(users.id, tickets.creatorId))
+    .innerJoin(memberships, eq(memberships.id, tickets.membershipId))
     .where(and(eq(tickets.id, ticketId), isVisibleTicket(member)));
   return row;
 }

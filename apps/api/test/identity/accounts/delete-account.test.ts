@@ -62,6 +62,7 @@ it('removes the name, email address and phone number from every table', async ()
     'expected_residents',
     'household_requests',
     'invites',
+    'memberships',
     'notifications',
     'points_entries',
     'sessions',

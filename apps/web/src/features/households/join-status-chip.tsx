@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 const CHIPS: Record<JoinStatus, { label: string; tone: Tone }> = {
   joined: { label: 'Joined', tone: 'success' },
+  no_account: { label: 'No account', tone: 'success' },
   invited: { label: 'Invited', tone: 'info' },
   not_invited: { label: 'Not invited', tone: 'warning' },
   unconfirmed: { label: 'Still here?', tone: 'warning' },

@@ -1,0 +1,89 @@
+import type { UpdateMemberInput } from '@foyer/contracts/memberships';
+import { Inject, Injectable } from '@nestjs/common';
+import { Clock } from '#platform/adapters/clock';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database, type Transaction } from '#platform/database/database';
+import { createFieldError } from '#platform/errors/api-error';
+import { requirePermission } from '#platform/principals/member-requirements';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { lockCommunity, lockMembership } from '../locks';
+import { parsePhoneField } from '../users/phone-field';
+import { findUser } from '../users/users.repository';
+import { MembershipsService } from './memberships.service';
+import type { MembershipRow } from './memberships.tables';
+import { MovesService } from './moves.service';
+import { applyPeriodFields } from './period-fields';
+
+/** A manager's changes to one member. */
+@Injectable()
+export class MembersService {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly memberships: MembershipsService,
+    private readonly moves: MovesService,
+  ) {}
+
+  async updateMember(
+    manager: MemberPrincipal,
+    membershipId: string,
+    input: UpdateMemberInput,
+  ): Promise<void> {
+    const { role, unitId, startsAt, endsAt, ...recordChanges } = input;
+    if (role) requirePermission(manager, 'staff.manage');
+    const key = { communityId: manager.communityId, membershipId };
+    await this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
+      const loadMembership = (): Promise<MembershipRow> =>
+        this.memberships.getCurrentMembership(transaction, key);
+
+      // The transfer comes first, because only a member with a unit can become a resident.
+      if (unitId) await this.moves.transferMember(transaction, manager, membershipId, unitId);
+      if (role) await this.memberships.changeRole(transaction, await loadMembership(), role);
+      if (startsAt !== undefined || endsAt !== undefined) {
+        const membership = await loadMembership();
+        const period = applyPeriodFields(membership, input, this.clock.getNow());
+        await this.moves.changePeriod(transaction, manager, membership, period);
+      }
+      if (Object.keys(recordChanges).length > 0) {
+        await this.changeRecord(transaction, await loadMembership(), recordChanges);
+      }
+    });
+  }
+
+  moveOutMember(manager: MemberPrincipal, membershipId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
+      await this.moves.moveOutMember(transaction, manager, membershipId);
+    });
+  }
+
+  /** The caller has locked the community. */
+  async changeRecord(
+    transaction: Transaction,
+    membership: MembershipRow,
+    changes: Pick<UpdateMemberInput, 'nameOnRecord' | 'callPhone' | 'listedInDirectory'>,
+  ): Promise<MembershipRow> {
+    const {
+      nameOnRecord = membership.nameOnRecord,
+      listedInDirectory = membership.listedInDirectory,
+    } = changes;
+    const callPhone =
+      changes.callPhone === undefined
+        ? membership.callPhone
+        : parsePhoneField('callPhone', changes.callPhone, this.config.DEFAULT_PHONE_COUNTRY);
+    const hasAccount = (await findUser(transaction, membership.userId)) !== undefined;
+    if (hasAccount && listedInDirectory !== membership.listedInDirectory) {
+      const reason = 'A resident with an account chooses this in the app';
+      throw createFieldError('listedInDirectory', reason, 'has_account');
+    }
+    return this.memberships.saveChanges(transaction, membership, {
+      nameOnRecord,
+      callPhone,
+      listedInDirectory,
+    });
+  }
+}
