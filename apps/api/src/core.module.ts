@@ -13,6 +13,8 @@ import { FileStorage } from '#platform/adapters/file-storage';
 import { Mailer } from '#platform/adapters/mailer';
 import { PushGateway } from '#platform/adapters/push-gateway';
 import { SmsGateway } from '#platform/adapters/sms-gateway';
+import { ClockSyncService } from '#platform/clock/clock-sync.service';
+import { TimeController } from '#platform/clock/time.controller';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
 import { ErrorFilter } from '#platform/http/error.filter';
@@ -29,6 +31,7 @@ import { SecretsService } from '#platform/secrets/secrets.service';
 /** Configuration, adapters and infrastructure, injectable in every feature module. */
 @Global()
 @Module({
+  controllers: [TimeController],
   providers: [
     { provide: APP_GUARD, useClass: PrincipalGuard },
     { provide: APP_PIPE, useValue: validationPipe },
@@ -46,6 +49,7 @@ export class CoreModule {
       { provide: Mailer, useValue: adapters.mailer },
       { provide: PushGateway, useFactory: adapters.createPushGateway, inject: [SocketPushGateway] },
       { provide: SmsGateway, useValue: adapters.smsGateway },
+      ClockSyncService,
       Database,
       JobsService,
       PrincipalResolvers,

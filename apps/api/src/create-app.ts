@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { Adapters } from '#platform/adapters/adapters';
+import { createServerTimeMiddleware } from '#platform/clock/server-time-header';
 import type { Config } from '#platform/config/config';
 import { MAX_REQUEST_DURATION_MS, startBodyTimeout } from '#platform/http/body-timeout';
 import { setSecurityHeaders } from '#platform/http/security-headers';
@@ -34,6 +35,7 @@ export async function createApp({ config, adapters }: AppOptions): Promise<NestE
   );
   app.disable('etag');
   app.disable('x-powered-by');
+  app.use(createServerTimeMiddleware(adapters.clock));
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.use(startBodyTimeout, setSecurityHeaders, createRequestLogger(adapters.logger));
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { ClockSyncService } from '#platform/clock/clock-sync.service';
 import { JobsService } from '#platform/jobs/jobs.service';
 import { type AppOptions, createApp } from './create-app';
 import { migrateDatabase } from './migrate-database';
@@ -30,6 +31,7 @@ export async function startApi({ config, adapters }: AppOptions): Promise<Runnin
   await migrateDatabase(config.DATABASE_URL, adapters.logger);
   const app = await createApp({ config, adapters });
   await app.init();
+  await app.get(ClockSyncService).startSync();
   const url = await listenOnPort(app, config.PORT, config.HOST);
   await app.get(JobsService).startWorker();
   adapters.logger.info({ url }, 'API is listening');

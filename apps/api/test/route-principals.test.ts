@@ -90,6 +90,7 @@ it('has only the reviewed public routes', () => {
     'get /files/:grant/*key',
     'get /health',
     'get /openapi.json',
+    'get /time',
     'post /auth/codes',
     'post /auth/cookie-sessions',
     'post /auth/sessions',

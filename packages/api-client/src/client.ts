@@ -1,9 +1,11 @@
 // The key page has a JavaScript budget, so this module imports neither React, Zod nor Socket.IO.
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
+import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import createClient, { type Client } from 'openapi-fetch';
 import { ApiError, NETWORK_ERROR_CODE, TIMEOUT_ERROR_CODE } from './api-error';
 import type { paths } from './generated/openapi';
+import { ServerClock } from './server-clock';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -20,7 +22,7 @@ const UNAVAILABLE_ERROR: ErrorResponse = {
   reason: 'Foyer is unavailable right now. Please try again in a moment.',
 };
 
-export type ApiClient = Client<paths>;
+export type ApiClient = Client<paths> & { serverClock: ServerClock };
 export type FetchFunction = (request: Request, init: RequestInit) => Promise<Response>;
 
 interface ApiClientOptions {
@@ -65,17 +67,22 @@ export async function readApiError(response: Response): Promise<ApiError> {
 
 /** Every failed request rejects with an ApiError. A request may set its own `timeoutMs` option. */
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  return createClient<paths>({
+  const serverClock = new ServerClock();
+  const client = createClient<paths>({
     baseUrl: options.origin,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
     fetch: async (request) => {
+      const sentAtMs = performance.now();
       const response = await fetchWithTimeout(options.fetch ?? fetch, request);
+      const serverTime = response.headers.get(SERVER_TIME_HEADER);
+      if (serverTime) serverClock.addSample(serverTime, sentAtMs);
       if (response.ok) return response;
       const error = await readApiError(response);
       if (error.code === UNAUTHENTICATED_CODE) options.onUnauthenticated?.();
       throw error;
     },
   });
+  return { ...client, serverClock };
 }
 
 /** Resolves with the response body: `await unwrapResponse(api.GET('/api/v1/users/me'))`. */

@@ -1,21 +1,20 @@
-import type { AccessEvent } from '@foyer/contracts/access-events';
-import type { IdempotentRequest } from '@foyer/contracts/common';
+import { DEFAULT_DOOR_SETTINGS } from '@foyer/contracts/door-settings';
 import type { Door } from '@foyer/contracts/doors';
-import { UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
-import {
-  type QueryKey,
-  type UseMutationResult,
-  type UseQueryResult,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
+import { type QueryKey, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { type UnlockMutation, useMemberUnlock } from './member-unlock';
 
 export const DOORS_QUERY_KEY = ['doors'];
 
 export function getDoorsQueryKey(communityId: string): QueryKey {
   return [...DOORS_QUERY_KEY, communityId];
+}
+
+/** A door in a phone's cache from release 0.2.0 or earlier has no settings and no rules. */
+function addDefaultSettings(doors: Door[]): Door[] {
+  const defaults = { ...DEFAULT_DOOR_SETTINGS, holdOpenHours: [] };
+  return doors.map((door) => ({ ...defaults, ...door }));
 }
 
 /** The doors that the member may open. The API returns all of them in one page. */
@@ -32,26 +31,23 @@ export function useDoors(
       );
       return page.items;
     },
+    select: addDefaultSettings,
     gcTime: Number.POSITIVE_INFINITY,
     meta: { isPersisted: true },
     ...options,
   });
 }
 
-/** Succeeds only when the controller has confirmed the relay pulse. */
-export function useUnlockDoor(
-  door: Pick<Door, 'id' | 'communityId'>,
-): UseMutationResult<AccessEvent, Error, IdempotentRequest> {
+export function useUnlockDoor({
+  id: doorId,
+  communityId,
+}: Pick<Door, 'id' | 'communityId'>): UnlockMutation {
   const api = useApiClient();
-  return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(
-        api.POST('/api/v1/communities/{communityId}/doors/{doorId}/unlock', {
-          params: { path: { communityId: door.communityId, doorId: door.id } },
-          body,
-          timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,
-        }),
-      ),
-    meta: { hasInlineError: true },
-  });
+  return useMemberUnlock(communityId, (body, timeoutMs) =>
+    api.POST('/api/v1/communities/{communityId}/doors/{doorId}/unlock', {
+      params: { path: { communityId, doorId } },
+      body,
+      timeoutMs,
+    }),
+  );
 }

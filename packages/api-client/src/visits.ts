@@ -1,10 +1,8 @@
-import type { AccessEvent } from '@foyer/contracts/access-events';
-import type { IdempotentRequest } from '@foyer/contracts/common';
-import { UNLOCK_REQUEST_TIMEOUT_MS } from '@foyer/contracts/unlock-timing';
 import type { UserCalls } from '@foyer/contracts/visits';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { type ApiClient, unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { type UnlockMutation, useMemberUnlock } from './member-unlock';
 
 interface VisitPath {
   communityId: string;
@@ -34,22 +32,15 @@ export function useHangUpCall(): UseMutationResult<unknown, Error, VisitPath> {
   });
 }
 
-/** Succeeds only when the controller has confirmed the relay pulse. */
-export function useUnlockKioskDoor(
-  path: VisitPath,
-): UseMutationResult<AccessEvent, Error, IdempotentRequest> {
+export function useUnlockKioskDoor(path: VisitPath): UnlockMutation {
   const api = useApiClient();
-  return useMutation({
-    mutationFn: (body) =>
-      unwrapResponse(
-        api.POST('/api/v1/communities/{communityId}/visits/{visitId}/unlock', {
-          params: { path },
-          body,
-          timeoutMs: UNLOCK_REQUEST_TIMEOUT_MS,
-        }),
-      ),
-    meta: { hasInlineError: true },
-  });
+  return useMemberUnlock(path.communityId, (body, timeoutMs) =>
+    api.POST('/api/v1/communities/{communityId}/visits/{visitId}/unlock', {
+      params: { path },
+      body,
+      timeoutMs,
+    }),
+  );
 }
 
 /** Dismisses the given missed call and the member's earlier ones. */

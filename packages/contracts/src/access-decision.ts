@@ -3,8 +3,12 @@ import {
   type DoorAccessPolicy,
   isCurrentMember,
   isEntitledToDoor,
+  isExemptFromHours,
+  isExemptFromLockdown,
   type MemberAccess,
 } from './door-access';
+import { type DoorRules, getDoorStatus } from './door-rules';
+import { describeDoorStatus } from './door-status-text';
 import { findKeyPeriod, type KeySchedule } from './key-period';
 import { getKeyState, isValidKeyState, KEY_INVALID_REASON, type KeyState } from './key-state';
 import { hasMovedIn, hasMovedOut, NOT_MOVED_IN } from './membership-period';
@@ -25,9 +29,13 @@ export type AccessSubject =
   | { kind: 'call'; member: MemberAccess; participation: CallParticipation }
   | ({ kind: 'key' } & IssuedKey);
 
+export interface KeyDoorPolicy extends DoorAccessPolicy {
+  isShareable: boolean;
+}
+
 interface AccessRequest {
   subject: AccessSubject;
-  door: DoorAccessPolicy;
+  door: KeyDoorPolicy & DoorRules;
   now: Date;
 }
 
@@ -59,6 +67,38 @@ export const DENIAL_BY_CALL_PARTICIPATION: Record<CallParticipation, ErrorRespon
   },
 };
 
+const DENIAL_CODE_BY_DOOR_STATE = {
+  outside_hours: 'outside_opening_hours',
+  closed: 'door_closed',
+  locked_down: 'locked_down',
+};
+
+/** Whether a denial is due to the door's hours or mode, and so the subject's rights are in order. */
+export function isDoorRuleDenial(code: string): boolean {
+  return Object.values(DENIAL_CODE_BY_DOOR_STATE).includes(code);
+}
+
+/** Why the door's hours or mode deny `member`. A guest is passed as null, and has no exemption. */
+export function findDoorRuleDenial(
+  member: MemberAccess | null,
+  door: DoorRules,
+  now: Date,
+): ErrorResponse | null {
+  const status = getDoorStatus(door, now);
+  if (status.state === 'normal' || status.state === 'held_open') return null;
+  const isExempt = status.state === 'locked_down' ? isExemptFromLockdown : isExemptFromHours;
+  if (member && isExempt(member)) return null;
+  return {
+    code: DENIAL_CODE_BY_DOOR_STATE[status.state],
+    reason: describeDoorStatus(status, door.timeZone, now),
+  };
+}
+
+/** A key loses a door when its issuer does, and when the door stops being shareable. */
+export function isKeyDoor({ key, issuer }: IssuedKey, door: KeyDoorPolicy): boolean {
+  return key.doorIds.includes(door.id) && door.isShareable && isEntitledToDoor(issuer, door);
+}
+
 /** A key ends with its issuer's membership, whether or not its revokedAt has been set. */
 export function getIssuedKeyState({ key, issuer }: IssuedKey, now: Date): KeyState {
   const state = getKeyState(key, now);
@@ -75,11 +115,7 @@ function findMemberDenial(
   return isEntitledToDoor(member, door) && !hasMovedOut(member, now) ? null : DOOR_NOT_ALLOWED;
 }
 
-function findKeyDenial(
-  issuedKey: IssuedKey,
-  door: DoorAccessPolicy,
-  now: Date,
-): ErrorResponse | null {
+function findKeyDenial(issuedKey: IssuedKey, door: KeyDoorPolicy, now: Date): ErrorResponse | null {
   const { key, issuer, timeZone } = issuedKey;
   const stateDenial = DENIAL_BY_KEY_STATE[getIssuedKeyState(issuedKey, now)];
   if (stateDenial) return stateDenial;
@@ -87,22 +123,28 @@ function findKeyDenial(
   if (!period || now < period.startsAt) {
     return { code: 'outside_hours', reason: 'This key doesn’t work at this time' };
   }
-  if (!key.doorIds.includes(door.id) || findMemberDenial(issuer, door, now)) {
+  if (!isKeyDoor(issuedKey, door) || !hasMovedIn(issuer, now)) {
     return { code: DOOR_NOT_ALLOWED.code, reason: 'This key doesn’t open this door' };
   }
   return null;
 }
 
-/** The API's only decision on whether `subject` may open `door` at `now`. */
-export function decideAccess({ subject, door, now }: AccessRequest): AccessDecision {
+function findSubjectDenial({ subject, door, now }: AccessRequest): ErrorResponse | null {
   switch (subject.kind) {
     case 'member':
-      return { denial: findMemberDenial(subject.member, door, now) };
+      return findMemberDenial(subject.member, door, now);
     case 'call': {
       const callDenial = DENIAL_BY_CALL_PARTICIPATION[subject.participation];
-      return { denial: callDenial ?? findMemberDenial(subject.member, door, now) };
+      return callDenial ?? findMemberDenial(subject.member, door, now);
     }
     case 'key':
-      return { denial: findKeyDenial(subject, door, now) };
+      return findKeyDenial(subject, door, now);
   }
+}
+
+/** The API's only decision on whether `subject` may open `door` at `now`. */
+export function decideAccess(request: AccessRequest): AccessDecision {
+  const { subject, door, now } = request;
+  const member = subject.kind === 'key' ? null : subject.member;
+  return { denial: findSubjectDenial(request) ?? findDoorRuleDenial(member, door, now) };
 }

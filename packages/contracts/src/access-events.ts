@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, instantSchema, pageQuerySchema } from './common';
+import { idempotentRequestSchema, idSchema, instantSchema, pageQuerySchema } from './common';
 
 export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key'] as const;
 export type AccessMethod = (typeof ACCESS_METHODS)[number];
@@ -8,6 +8,14 @@ export const ACCESS_RESULTS = ['granted', 'denied'] as const;
 
 export const RELAY_STATUSES = ['unconfirmed', 'pulsed', 'not_pulsed'] as const;
 export type RelayStatus = (typeof RELAY_STATUSES)[number];
+
+/** The body of every unlock route. */
+export const unlockRequestSchema = idempotentRequestSchema.extend({
+  expiresAt: instantSchema
+    .optional()
+    .describe('On the server’s clock. The request opens nothing after this time.'),
+});
+export type UnlockRequestInput = z.infer<typeof unlockRequestSchema>;
 
 export const accessEventSchema = z
   .object({
@@ -20,12 +28,14 @@ export const accessEventSchema = z
     reason: z.string().nullable().describe('The error code of a denial.'),
     relayStatus: z.enum(RELAY_STATUSES).describe('What the door did.'),
     at: instantSchema,
+    openDurationMs: z.int().describe('How long a screen shows the door as open.'),
   })
   .meta({ id: 'AccessEvent' });
 export type AccessEvent = z.infer<typeof accessEventSchema>;
 
 /** An AccessEvent with the names that the access log shows. */
 export const accessLogEntrySchema = accessEventSchema
+  .omit({ openDurationMs: true })
   .extend({
     visitId: idSchema.nullable().describe('Set for a kiosk call, and for a key’s PIN.'),
     doorName: z.string(),

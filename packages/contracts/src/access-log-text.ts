@@ -27,6 +27,10 @@ const GRANT_DESCRIPTIONS: Record<RelayStatus, string | null> = {
 /** Replaces a reasonText that addresses the person at the door, or withholds the cause from them. */
 const DENIAL_DESCRIPTIONS: Record<string, string> = {
   door_not_allowed: 'No access to this door',
+  outside_opening_hours: 'Outside the door’s opening hours',
+  door_closed: 'The door was closed',
+  locked_down: 'The door was locked down',
+  rate_limited: 'The key had opened this door too often',
   scheduled: 'The key was not active yet',
   outside_hours: 'Outside the key’s hours',
   used: 'The key was already used',

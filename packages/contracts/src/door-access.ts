@@ -1,5 +1,5 @@
 import { hasPermission } from './permissions';
-import type { Role } from './users';
+import { isStaffRole, type Role } from './users';
 
 export const DOOR_AUDIENCES = ['all_residents', 'building', 'managers'] as const;
 export type DoorAudience = (typeof DOOR_AUDIENCES)[number];
@@ -8,6 +8,8 @@ export type DoorAudience = (typeof DOOR_AUDIENCES)[number];
 export interface MemberAccess {
   communityId: string;
   role: Role;
+  /** The doors of the member's access groups. */
+  groupDoorIds: string[];
   /** Building of the member's unit, or null for a member without a unit. */
   building: string | null;
   /** The move-in and the scheduled move-out. They decide when the member's doors open, not which. */
@@ -35,9 +37,18 @@ export function isEntitledToDoor(member: MemberAccess, door: DoorAccessPolicy): 
   if (!isCurrentMember(member) || member.communityId !== door.communityId) return false;
   if (hasPermission(member, 'doors.open_all')) return true;
   if (!hasPermission(member, 'doors.open')) return false;
-  if (door.audience === 'all_residents') return true;
+  if (door.audience === 'all_residents' || member.groupDoorIds.includes(door.id)) return true;
   if (door.audience === 'managers') return false;
   if (hasPermission(member, 'doors.open_every_building')) return true;
   if (!member.building) return false;
   return member.building.toLowerCase() === door.building?.toLowerCase();
+}
+
+/** Whether the member opens their doors outside opening hours and during a closure. */
+export function isExemptFromHours(member: { role: Role }): boolean {
+  return isStaffRole(member.role);
+}
+
+export function isExemptFromLockdown(member: { role: Role }): boolean {
+  return hasPermission(member, 'doors.open_all');
 }

@@ -9,7 +9,7 @@ const MAX_KEY_DOOR_COUNT = 200;
 
 const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Enter a time such as 14:30' });
 
-const weeklyHoursSchema = z.object({
+export const weeklyHoursSchema = z.object({
   weekdays: z.array(z.enum(WEEKDAYS, 'Choose days of the week')).max(WEEKDAYS.length),
   startTime: timeOfDaySchema.describe('HH:mm in the community’s time zone.'),
   endTime: timeOfDaySchema.describe('On the next day if it is not after startTime.'),
@@ -94,7 +94,17 @@ const validGuestKeySchema = z.object({
     .object({ startsAt: instantSchema, endsAt: instantSchema })
     .describe('The current or next interval in which the key opens doors.'),
   pin: z.string().nullable(),
-  doors: z.array(z.object({ id: idSchema, name: z.string(), hasKiosk: z.boolean() })),
+  doors: z.array(
+    z.object({
+      id: idSchema,
+      name: z.string(),
+      hasKiosk: z.boolean(),
+      closedReason: z
+        .string()
+        .nullable()
+        .describe('Set while the door’s hours or mode keep guests out.'),
+    }),
+  ),
   directions: directionsSchema.nullable().describe('null until the key is active.'),
   mapboxToken: mapboxTokenSchema,
   serverTime: instantSchema,

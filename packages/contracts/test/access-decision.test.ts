@@ -3,8 +3,22 @@ import { decideAccess } from '../src/access-decision';
 
 /** A Tuesday. */
 const now = new Date('2030-06-04T12:00:00Z');
-const door = { id: 'lobby', communityId: 'a', audience: 'building', building: 'North' };
-const resident = { communityId: 'a', role: 'resident', building: 'North', endedAt: null };
+const door = {
+  id: 'lobby',
+  communityId: 'a',
+  audience: 'building',
+  building: 'North',
+  isShareable: true,
+  timeZone: 'UTC',
+  holdOpenHours: [],
+};
+const resident = {
+  communityId: 'a',
+  role: 'resident',
+  groupDoorIds: [],
+  building: 'North',
+  endedAt: null,
+};
 const southResident = { ...resident, building: 'South' };
 const formerResident = { ...resident, endedAt: now };
 const activeKey = {

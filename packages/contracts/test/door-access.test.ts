@@ -1,8 +1,20 @@
 import { describe, expect, it } from 'vitest';
 import { isEntitledToDoor } from '../src/door-access';
 
-const resident = { communityId: 'a', role: 'resident', building: 'North', endedAt: null };
-const manager = { communityId: 'a', role: 'manager', building: null, endedAt: null };
+const resident = {
+  communityId: 'a',
+  role: 'resident',
+  groupDoorIds: [],
+  building: 'North',
+  endedAt: null,
+};
+const manager = {
+  communityId: 'a',
+  role: 'manager',
+  groupDoorIds: [],
+  building: null,
+  endedAt: null,
+};
 const sharedDoor = { communityId: 'a', audience: 'all_residents', building: null };
 const northDoor = { communityId: 'a', audience: 'building', building: 'North' };
 const managerDoor = { communityId: 'a', audience: 'managers', building: null };

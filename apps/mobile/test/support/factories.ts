@@ -67,6 +67,7 @@ export function createDoor(overrides = {}) {
     id: randomUUID(),
     communityId: COMMUNITY_ID,
     name: 'Main entrance',
+    timeZone: 'UTC',
     audience: 'all_residents',
     building: null,
     beaconUuid: '7d1c3a52-9b0e-4f6d-8a21-5c4e0b9f7a13',
@@ -93,6 +94,7 @@ export function createAccessEvent(overrides = {}) {
     result: 'granted',
     reason: null,
     relayStatus: 'pulsed',
+    openDurationMs: 5000,
     at: new Date().toISOString(),
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import { waitFor } from '@testing-library/react-native';
 
 const ROUTE_PREFIX = '/api/v1';
@@ -43,9 +44,12 @@ function readBody(request) {
   return contentType.includes('multipart') ? request.formData() : undefined;
 }
 
-function createResponse(reply) {
-  if (reply instanceof ErrorReply) return Response.json(reply.body, { status: reply.status });
-  return reply === undefined ? new Response(null, { status: 204 }) : Response.json(reply);
+function createResponse(reply, serverTime) {
+  const headers = { [SERVER_TIME_HEADER]: serverTime.toISOString() };
+  if (reply === undefined) return new Response(null, { status: 204, headers });
+  if (reply instanceof ErrorReply)
+    return Response.json(reply.body, { status: reply.status, headers });
+  return Response.json(reply, { headers });
 }
 
 /** Stands in for the API at the fetch level. A route without a reply answers 404. */
@@ -54,7 +58,9 @@ export class FakeApi {
   requests = [];
   /** While false, every request fails as it does without a network. */
   isReachable = true;
-  replies = [];
+  /** The server's clock minus the phone's. */
+  clockOffsetMs = 0;
+  replies = [{ route: 'GET /time', reply: {} }];
 
   /**
    * `reply` is a body, an ErrorReply, undefined for 204, or a function of the request and its
@@ -101,7 +107,9 @@ export class FakeApi {
       const abortRequest = () => reject(new Error('The operation was aborted'));
       signal.addEventListener('abort', abortRequest);
       abortCallbacks.push(abortRequest);
-      this.getReply(request).then(createResponse).then(resolve, reject);
+      this.getReply(request)
+        .then((reply) => createResponse(reply, new Date(Date.now() + this.clockOffsetMs)))
+        .then(resolve, reject);
     });
   };
 }

@@ -5,6 +5,7 @@ import { KeysService } from '@foyer/api/access/keys/keys.service';
 import type { Door } from '@foyer/contracts/doors';
 import { formatPin } from '@foyer/contracts/key-pin';
 import type { SharedKey } from '@foyer/contracts/keys';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -43,7 +44,7 @@ async function recordOpenings({ app, clock, members }: SeedContext, key: SharedK
     const event = createAccessEventRow({
       requestId: randomUUID(),
       at: addMinutes(key.startsAt, 24 + 2 * index),
-      door: { id: doorId, communityId: key.communityId },
+      door: { id: doorId, communityId: key.communityId, pulseDurationMs: DOOR_OPEN_DURATION_MS },
       method: 'key',
       actor: { keyId: key.id, membershipId: members.ana.membershipId, unitId: key.unitId },
       denial: null,

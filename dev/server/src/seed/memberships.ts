@@ -39,6 +39,7 @@ async function createMember(
   return {
     ...grant,
     building,
+    groupDoorIds: [],
     userId,
     membershipId: membership.id,
     sessionId: randomUUID(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AccessEvent, AccessMethod, RelayStatus } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
+import { getOpenDurationMs } from '@foyer/contracts/unlock-timing';
 import type { AccessEventRow } from './access-events.tables';
 
 /** Whom the access log names for an attempt. */
@@ -13,7 +14,7 @@ export interface AccessAttempt {
   eventId?: string;
   requestId: string;
   at: Date;
-  door: { id: string; communityId: string };
+  door: { id: string; communityId: string; pulseDurationMs: number };
   method: AccessMethod;
   actor: AccessActor;
   denial: ErrorResponse | null;
@@ -49,6 +50,7 @@ export function createAccessEventRow(attempt: AccessAttempt): AccessEventRow {
     keyId: actor.keyId ?? null,
     visitId: actor.visitId ?? null,
     method: attempt.method,
+    pulseDurationMs: door.pulseDurationMs,
     result: 'granted',
     reason: null,
     reasonText: null,
@@ -76,5 +78,6 @@ export function toAccessEvent(row: AccessEventRow): AccessEvent {
     reason,
     relayStatus,
     at: row.at.toISOString(),
+    openDurationMs: getOpenDurationMs(row),
   };
 }

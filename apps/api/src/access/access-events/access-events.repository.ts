@@ -25,6 +25,7 @@ const insertEventQuery = prepareQuery(
         keyId: getPlaceholder('keyId'),
         visitId: getPlaceholder('visitId'),
         method: getPlaceholder('method'),
+        pulseDurationMs: getPlaceholder('pulseDurationMs'),
         result: getPlaceholder('result'),
         reason: getPlaceholder('reason'),
         reasonText: getPlaceholder('reasonText'),
@@ -44,13 +45,12 @@ export async function insertEvent(
   return rowCount === 1 ? row : undefined;
 }
 
-export async function selectEventByRequestId(
+export async function findEventByRequestId(
   { orm }: Executor,
   requestId: string,
-): Promise<AccessEventRow> {
-  return getOnlyRow(
-    await orm.select().from(accessEvents).where(eq(accessEvents.requestId, requestId)),
-  );
+): Promise<AccessEventRow | undefined> {
+  const [row] = await orm.select().from(accessEvents).where(eq(accessEvents.requestId, requestId));
+  return row;
 }
 
 export async function updateEvent(

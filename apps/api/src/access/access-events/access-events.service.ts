@@ -21,6 +21,7 @@ export class AccessEventsService {
   /**
    * An attempt by any method has its outcome: it was denied, found the door offline, was reported or
    * was lost. A late report that confirms a loss or corrects the outcome publishes it again.
+   * For a reported tap, the handlers may run after the commit.
    */
   readonly attemptSettled = new TransactionalEvent<AccessEventRow>();
 
@@ -57,13 +58,21 @@ export class AccessEventsService {
     });
   }
 
-  getEventByRequestId(requestId: string): Promise<AccessEventRow> {
-    return repository.selectEventByRequestId(this.database, requestId);
+  findEventByRequestId(requestId: string): Promise<AccessEventRow | undefined> {
+    return repository.findEventByRequestId(this.database, requestId);
   }
 
   /** Returns undefined when the report changed no event. */
   applyRelayReport(doorId: string, report: RelayReport): Promise<AccessEventRow | undefined> {
     return this.settleAttempt((transaction) => repository.applyReport(transaction, doorId, report));
+  }
+
+  /** applyRelayReport for a tap. No key or visit changes with it, so it needs no transaction. */
+  async applyTapReport(doorId: string, report: RelayReport): Promise<AccessEventRow | undefined> {
+    const autocommit: Transaction = { orm: this.database.orm, onCommit: (callback) => callback() };
+    const event = await repository.applyReport(autocommit, doorId, report);
+    if (event) await this.publishOutcome(autocommit, event);
+    return event;
   }
 
   /** Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported. */

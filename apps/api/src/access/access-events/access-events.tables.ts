@@ -1,6 +1,16 @@
 import { ACCESS_METHODS, ACCESS_RESULTS, RELAY_STATUSES } from '@foyer/contracts/access-events';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { isNotNull, sql } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
 import { doors } from '../doors/doors.tables';
 
@@ -28,6 +38,8 @@ export const accessEvents = pgTable(
     keyId: uuid(),
     visitId: uuid(),
     method: accessMethodEnum().notNull(),
+    /** The door's release time at the moment of the attempt. */
+    pulseDurationMs: integer().notNull().default(DOOR_OPEN_DURATION_MS),
     result: accessResultEnum().notNull(),
     reason: text(),
     /** The sentence that accompanied `reason`, returned again when requestId is repeated. */

@@ -8,6 +8,7 @@ import { createForbiddenError, createNotFoundError } from '#platform/errors/api-
 import { createAccessEventRow } from '../access-events/access-event-row';
 import { AccessEventsService } from '../access-events/access-events.service';
 import type { ControllerPrincipal } from '../door-controllers/controller-sockets';
+import { DoorsService } from '../doors/doors.service';
 import * as repository from './ble-controllers.repository';
 import { CredentialSigner } from './credential-signer';
 
@@ -25,6 +26,7 @@ export class BleControllersService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly accessEvents: AccessEventsService,
+    private readonly doors: DoorsService,
     private readonly signer: CredentialSigner,
   ) {}
 
@@ -53,7 +55,7 @@ export class BleControllersService {
       eventId,
       requestId: eventId,
       at: min([attempt.at, this.clock.getNow()]),
-      door: { id: doorId, communityId },
+      door: await this.doors.getDoor(communityId, doorId),
       method: 'ble',
       actor: actor ?? {},
       denial: denialCode && { code: denialCode, reason: DENIAL_REASONS[denialCode] },

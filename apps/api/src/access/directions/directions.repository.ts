@@ -1,6 +1,7 @@
+import type { KeyDoorPolicy } from '@foyer/contracts/access-decision';
 import type { Community } from '@foyer/contracts/communities';
 import type { BuildingRoute, Coordinates, Entrance } from '@foyer/contracts/directions';
-import type { DoorAccessPolicy } from '@foyer/contracts/door-access';
+import type { DoorRules } from '@foyer/contracts/door-rules';
 import type { Unit } from '@foyer/contracts/units';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
@@ -11,8 +12,7 @@ import { doors, isDoorInService } from '../doors/doors.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { buildingRoutes, entrances } from './directions.tables';
 
-interface SiteDoor extends DoorAccessPolicy {
-  id: string;
+interface SiteDoor extends KeyDoorPolicy, DoorRules {
   name: string;
   hasKiosk: boolean;
   entrance: Coordinates | null;
@@ -33,6 +33,14 @@ const siteDoors = sql<SiteDoor[]>`(
     'communityId', ${doors.communityId},
     'audience', ${doors.audience},
     'building', ${doors.building},
+    'isShareable', ${doors.isShareable},
+    'timeZone', ${communities.timezone},
+    'openingHours', ${doors.openingHours},
+    'holdOpenHours', ${doors.holdOpenHours},
+    'hold', ${doors.hold},
+    'holdSuspension', ${doors.holdSuspension},
+    'closure', ${doors.closure},
+    'lockdown', ${doors.lockdown},
     'hasKiosk', exists (
       select from ${kiosks} where ${kiosks.doorId} = ${doors.id} and ${isKioskInService}
     ),

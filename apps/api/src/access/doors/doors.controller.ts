@@ -3,11 +3,13 @@ import {
   type CreateDoorInput,
   createDoorSchema,
   type Door,
+  type DoorOrderInput,
+  doorOrderSchema,
   doorSchema,
   type UpdateDoorInput,
   updateDoorSchema,
 } from '@foyer/contracts/doors';
-import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Put } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -42,10 +44,19 @@ export class DoorsController {
     return this.doors.createDoor(manager.communityId, input);
   }
 
+  @Put('order')
+  @Endpoint({ permission: 'doors.manage', summary: 'Set the order in which doors are listed' })
+  reorderDoors(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: doorOrderSchema }) { doorIds }: DoorOrderInput,
+  ): Promise<void> {
+    return this.doors.reorderDoors(manager.communityId, doorIds);
+  }
+
   @Patch(':doorId')
   @Endpoint({
     permission: 'doors.manage',
-    summary: 'Rename a door or change who may open it',
+    summary: 'Change a door’s settings',
     response: doorSchema,
   })
   updateDoor(

@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
 import { BuildingsModule } from '#identity/buildings/buildings.module';
+import { DoorModesController } from './door-modes.controller';
+import { DoorModesService } from './door-modes.service';
 import { DoorsController } from './doors.controller';
 import { DoorsService } from './doors.service';
 
 @Module({
   imports: [BuildingsModule],
-  controllers: [DoorsController],
-  providers: [DoorsService],
+  controllers: [DoorsController, DoorModesController],
+  providers: [DoorsService, DoorModesService],
   exports: [DoorsService],
 })
 export class DoorsModule {}

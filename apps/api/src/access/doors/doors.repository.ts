@@ -1,5 +1,6 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { communities } from '#identity/communities/communities.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
@@ -8,6 +9,7 @@ import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { type DoorRow, doors, isDoorInService } from './doors.tables';
 
 export interface DoorWithController extends DoorRow {
+  timeZone: string;
   controller: (DevicePresence & { id: string }) | null;
 }
 
@@ -15,11 +17,11 @@ export interface DoorWithDevices extends DoorWithController {
   kioskId: string | null;
 }
 
-export type DoorReference = Pick<DoorRow, 'id' | 'communityId'>;
 export type DoorChanges = Partial<typeof doors.$inferInsert>;
 
 const doorSelection = {
   ...getTableColumns(doors),
+  timeZone: communities.timezone,
   controller: {
     id: doorControllers.id,
     socketId: doorControllers.socketId,
@@ -31,14 +33,33 @@ function isCommunityDoor(communityId: string | SQL): SQL | undefined {
   return and(eq(doors.communityId, communityId), isDoorInService);
 }
 
-export function selectDoors({ orm }: Executor, communityId: string): Promise<DoorWithDevices[]> {
+export function selectDoors(
+  { orm }: Executor,
+  communityId: string,
+  doorId?: string,
+): Promise<DoorWithDevices[]> {
   return orm
     .select({ ...doorSelection, kioskId: kiosks.id })
     .from(doors)
+    .innerJoin(communities, eq(communities.id, doors.communityId))
     .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
     .leftJoin(kiosks, and(eq(kiosks.doorId, doors.id), isKioskInService))
-    .where(isCommunityDoor(communityId))
+    .where(and(isCommunityDoor(communityId), doorId ? eq(doors.id, doorId) : undefined))
     .orderBy(doors.sortOrder);
+}
+
+/** Locks one door against other changes, or all of the community's without `doorId`. */
+export async function lockDoors(
+  { orm }: Transaction,
+  communityId: string,
+  doorId?: string,
+): Promise<void> {
+  await orm
+    .select({ id: doors.id })
+    .from(doors)
+    .where(and(isCommunityDoor(communityId), doorId ? eq(doors.id, doorId) : undefined))
+    .orderBy(doors.id)
+    .for('no key update');
 }
 
 const doorQuery = prepareQuery(
@@ -47,6 +68,7 @@ const doorQuery = prepareQuery(
     orm
       .select(doorSelection)
       .from(doors)
+      .innerJoin(communities, eq(communities.id, doors.communityId))
       .leftJoin(doorControllers, eq(doorControllers.doorId, doors.id))
       .where(
         and(eq(doors.id, getPlaceholder('doorId')), isCommunityDoor(getPlaceholder('communityId'))),
@@ -75,14 +97,6 @@ export async function lockDoorInService(
   return rows.length === 1;
 }
 
-export async function findKioskId({ orm }: Executor, doorId: string): Promise<string | null> {
-  const [kiosk] = await orm
-    .select({ id: kiosks.id })
-    .from(kiosks)
-    .where(and(eq(kiosks.doorId, doorId), isKioskInService));
-  return kiosk?.id ?? null;
-}
-
 export async function insertDoor(
   { orm }: Executor,
   newDoor: typeof doors.$inferInsert,
@@ -90,16 +104,19 @@ export async function insertDoor(
   return getOnlyRow(await orm.insert(doors).values(newDoor).returning());
 }
 
-/** Returns undefined when the community has no such door in service. */
 export async function updateDoor(
   { orm }: Executor,
-  { id, communityId }: DoorReference,
+  doorId: string,
   changes: DoorChanges,
-): Promise<DoorRow | undefined> {
-  const [row] = await orm
+): Promise<DoorRow> {
+  return getOnlyRow(await orm.update(doors).set(changes).where(eq(doors.id, doorId)).returning());
+}
+
+/** The values end at 0, so that a door added later comes last with its generated value. */
+export async function updateSortOrder({ orm }: Executor, doorIds: string[]): Promise<void> {
+  const position = sql`array_position(${sql.param(doorIds)}::uuid[], ${doors.id})`;
+  await orm
     .update(doors)
-    .set(changes)
-    .where(and(eq(doors.id, id), isCommunityDoor(communityId)))
-    .returning();
-  return row;
+    .set({ sortOrder: sql`${position} - ${doorIds.length}` })
+    .where(inArray(doors.id, doorIds));
 }

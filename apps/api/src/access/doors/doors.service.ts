@@ -1,28 +1,23 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
-import {
-  type DoorAudience,
-  isEntitledToDoor,
-  type MemberAccess,
-} from '@foyer/contracts/door-access';
+import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
+import { getDoorStatus, toDoorMode } from '@foyer/contracts/door-rules';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { isWithinPeriod } from '@foyer/contracts/membership-period';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { BuildingsService } from '#identity/buildings/buildings.service';
 import { lockCommunity } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
-import { Database, type Executor, type Transaction } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { detachRetiredDoors, selectDoorBuildingNames } from './door-buildings.repository';
-import type {
-  DoorChanges,
-  DoorReference,
-  DoorWithController,
-  DoorWithDevices,
-} from './doors.repository';
+import { resolveAudience, resolveHolds } from './door-changes';
+import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 
@@ -30,21 +25,8 @@ import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
 const DEFAULT_BEACON_UUID = '7c1f0e52-6b3a-4d58-9a47-f0e4d00a5b11';
 const BEACON_NUMBER_COUNT = 2 ** 16;
 
-function resolveAudience(
-  audience: DoorAudience,
-  building: string | null | undefined,
-): Pick<DoorRow, 'audience' | 'building'> {
-  if (audience !== 'building') return { audience, building: null };
-  if (!building) {
-    throw createFieldError('building', 'Choose the building whose residents may open this door');
-  }
-  return { audience, building };
-}
-
-/** Naming a building without an audience limits the door, rather than leaving it open to all. */
-function getRequestedAudience(input: UpdateDoorInput): DoorAudience | undefined {
-  return input.audience ?? (input.building ? 'building' : undefined);
-}
+/** Settings that affect neither access nor the controller. */
+const DISPLAY_SETTINGS = ['name', 'kind'];
 
 function translateDuplicateBeacon(error: unknown): never {
   if (!isConstraintViolation(error, DOOR_BEACON_CONSTRAINT)) throw error;
@@ -55,19 +37,9 @@ function translateDuplicateBeacon(error: unknown): never {
   );
 }
 
-async function saveChanges(
-  executor: Executor,
-  door: DoorReference,
-  changes: DoorChanges,
-): Promise<DoorRow> {
-  const row = await repository.updateDoor(executor, door, changes);
-  if (!row) throw createNotFoundError('door');
-  return row;
-}
-
 @Injectable()
 export class DoorsService implements OnModuleInit {
-  /** A door was retired, or the rule for who may open it changed. */
+  /** A door was retired, or its mode or any setting other than DISPLAY_SETTINGS changed. */
   readonly doorUpdated = new TransactionalEvent<DoorRow>();
 
   constructor(
@@ -103,77 +75,122 @@ export class DoorsService implements OnModuleInit {
     return repository.lockDoorInService(transaction, communityId, doorId);
   }
 
-  async createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
-    const policy = resolveAudience(getRequestedAudience(input) ?? 'all_residents', input.building);
-    const row = await this.database.runTransaction(async (transaction) => {
-      if (policy.building) {
-        await lockCommunity(transaction, communityId);
-        policy.building = await this.buildings.resolveName(
-          transaction,
-          communityId,
-          policy.building,
-        );
-      }
-      return repository
+  /** Serializes changes to the door, and returns its current state. */
+  async lockDoor(
+    transaction: Transaction,
+    communityId: string,
+    doorId: string,
+  ): Promise<DoorWithDevices> {
+    await repository.lockDoors(transaction, communityId, doorId);
+    const [door] = await repository.selectDoors(transaction, communityId, doorId);
+    if (!door) throw createNotFoundError('door');
+    return door;
+  }
+
+  async lockAllDoors(transaction: Transaction, communityId: string): Promise<DoorWithDevices[]> {
+    await repository.lockDoors(transaction, communityId);
+    return repository.selectDoors(transaction, communityId);
+  }
+
+  createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
+    return this.runDoorTransaction(communityId, async (transaction) => {
+      const building = await this.resolveBuilding(transaction, communityId, input);
+      const { id } = await repository
         .insertDoor(transaction, {
-          id: randomUUID(),
+          ...input,
+          ...resolveAudience({ ...input, building }),
+          ...resolveHolds(input),
           communityId,
-          name: input.name,
-          ...policy,
           beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
           beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
           beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
-          retiredAt: null,
         })
         .catch(translateDuplicateBeacon);
+      return this.toDoor(getOnlyRow(await repository.selectDoors(transaction, communityId, id)));
     });
-    this.emitDoorsUpdate(communityId);
-    return this.toDoor({ ...row, controller: null, kioskId: null });
   }
 
-  async updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
-    const door = await this.getDoor(communityId, doorId);
-    const audience = getRequestedAudience(input) ?? door.audience;
-    const policy = resolveAudience(audience, input.building ?? door.building);
-    const isSamePolicy = policy.audience === door.audience && policy.building === door.building;
-    const row = isSamePolicy
-      ? await this.saveName(door, input.name)
-      : await this.saveAccessChanges(door, { name: input.name, ...policy });
-    this.emitDoorsUpdate(communityId);
-    const kioskId = await repository.findKioskId(this.database, doorId);
-    return this.toDoor({ ...row, controller: door.controller, kioskId });
+  updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
+    return this.runDoorTransaction(communityId, async (transaction) => {
+      const building = await this.resolveBuilding(transaction, communityId, input);
+      const door = await this.lockDoor(transaction, communityId, doorId);
+      if (Object.keys(input).every((setting) => DISPLAY_SETTINGS.includes(setting))) {
+        return this.toDoor({
+          ...door,
+          ...(await repository.updateDoor(transaction, doorId, input)),
+        });
+      }
+      const { holdOpenHours = door.holdOpenHours } = input;
+      const isSameSchedule = isDeepStrictEqual(holdOpenHours, door.holdOpenHours);
+      return this.saveRules(transaction, door, {
+        ...input,
+        ...resolveAudience({ ...input, building }, door),
+        ...resolveHolds(input, door),
+        holdSuspension: isSameSchedule ? door.holdSuspension : null,
+      });
+    });
   }
 
-  async retireDoor(communityId: string, doorId: string): Promise<void> {
-    await this.saveAccessChanges({ id: doorId, communityId }, { retiredAt: this.clock.getNow() });
+  reorderDoors(communityId: string, doorIds: string[]): Promise<void> {
+    return this.runDoorTransaction(communityId, async (transaction) => {
+      const currentIds = (await this.lockAllDoors(transaction, communityId)).map(({ id }) => id);
+      const listedIds = doorIds.filter((doorId) => currentIds.includes(doorId));
+      await repository.updateSortOrder(transaction, [...new Set([...listedIds, ...currentIds])]);
+    });
+  }
+
+  retireDoor(communityId: string, doorId: string): Promise<void> {
+    return this.runDoorTransaction(communityId, async (transaction) => {
+      const door = await this.lockDoor(transaction, communityId, doorId);
+      await this.saveRules(transaction, door, { retiredAt: this.clock.getNow() });
+    });
+  }
+
+  /** Runs `callback` in a transaction, and then tells the community's devices to reload doors. */
+  async runDoorTransaction<Result>(
+    communityId: string,
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.database.runTransaction(callback);
     this.emitDoorsUpdate(communityId);
+    return result;
+  }
+
+  /** Stores `changes` under a new rulesVersion, and publishes doorUpdated. */
+  async saveRules(
+    transaction: Transaction,
+    lockedDoor: DoorWithDevices,
+    changes: DoorChanges,
+  ): Promise<Door> {
+    const rulesVersion = lockedDoor.rulesVersion + 1;
+    const row = await repository.updateDoor(transaction, lockedDoor.id, {
+      ...changes,
+      rulesVersion,
+    });
+    await this.doorUpdated.runHandlers(transaction, row);
+    return this.toDoor({ ...lockedDoor, ...row });
   }
 
   emitDoorsUpdate(communityId: string): void {
     this.userSockets.emitToCommunity(communityId, 'doors:update', { communityId });
   }
 
-  private async saveName(door: DoorRow, name: string | undefined): Promise<DoorRow> {
-    return name === undefined ? door : saveChanges(this.database, door, { name });
-  }
-
-  private saveAccessChanges(door: DoorReference, changes: DoorChanges): Promise<DoorRow> {
-    return this.database.runTransaction(async (transaction) => {
-      let { building } = changes;
-      if (building) {
-        await lockCommunity(transaction, door.communityId);
-        building = await this.buildings.resolveName(transaction, door.communityId, building);
-      }
-      const row = await saveChanges(transaction, door, { ...changes, building });
-      await this.doorUpdated.runHandlers(transaction, row);
-      return row;
-    });
+  /** Returns the stored spelling of the building that `input` names. It may lock the community. */
+  private async resolveBuilding(
+    transaction: Transaction,
+    communityId: string,
+    { audience = 'building', building }: UpdateDoorInput,
+  ): Promise<UpdateDoorInput['building']> {
+    if (audience !== 'building' || !building) return building;
+    await lockCommunity(transaction, communityId);
+    return this.buildings.resolveName(transaction, communityId, building);
   }
 
   private toDoor(row: DoorWithDevices): Door {
     const { controller } = row;
     return {
       ...row,
+      mode: toDoorMode(getDoorStatus(row, this.clock.getNow())),
       controller: controller && {
         online: isDeviceOnline(controller, this.clock.getNow()),
         lastSeenAt: controller.lastSeenAt?.toISOString() ?? null,

@@ -1,9 +1,14 @@
 import { DOOR_AUDIENCES } from '@foyer/contracts/door-access';
+import type { DoorOverride } from '@foyer/contracts/door-rules';
+import { DEFAULT_DOOR_SETTINGS, DOOR_KINDS } from '@foyer/contracts/door-settings';
+import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
 import { isNull, sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -18,6 +23,7 @@ import { INSTANT } from '#platform/database/columns';
 export const DOOR_BEACON_CONSTRAINT = 'doors_beacon_unique';
 
 export const doorAudienceEnum = pgEnum('door_audience', DOOR_AUDIENCES);
+export const doorKindEnum = pgEnum('door_kind', DOOR_KINDS);
 
 /** A retired door keeps its row, because access events refer to it. */
 export const doors = pgTable(
@@ -33,8 +39,22 @@ export const doors = pgTable(
     beaconUuid: uuid().notNull(),
     beaconMajor: integer().notNull(),
     beaconMinor: integer().notNull(),
-    sortOrder: integer().generatedAlwaysAsIdentity(),
+    sortOrder: integer().generatedByDefaultAsIdentity(),
     retiredAt: timestamp(INSTANT),
+    kind: doorKindEnum().notNull().default(DEFAULT_DOOR_SETTINGS.kind),
+    pulseDurationMs: integer().notNull().default(DEFAULT_DOOR_SETTINGS.pulseDurationMs),
+    isShareable: boolean().notNull().default(DEFAULT_DOOR_SETTINGS.isShareable),
+    isContinuousDuty: boolean().notNull().default(DEFAULT_DOOR_SETTINGS.isContinuousDuty),
+    hasSensor: boolean().notNull().default(DEFAULT_DOOR_SETTINGS.hasSensor),
+    maxOpenSeconds: integer().notNull().default(DEFAULT_DOOR_SETTINGS.maxOpenSeconds),
+    openingHours: jsonb().$type<WeeklyHours[]>(),
+    holdOpenHours: jsonb().$type<WeeklyHours[]>().notNull().default([]),
+    hold: jsonb().$type<DoorOverride>(),
+    holdSuspension: jsonb().$type<DoorOverride>(),
+    closure: jsonb().$type<DoorOverride>(),
+    lockdown: jsonb().$type<DoorOverride>(),
+    /** Incremented with each change that the door's controller must receive. */
+    rulesVersion: integer().notNull().default(0),
   },
   (table) => [
     buildBuildingForeignKey('doors_building_fk', table),
@@ -42,6 +62,10 @@ export const doors = pgTable(
       .on(table.communityId, table.beaconUuid, table.beaconMajor, table.beaconMinor)
       .where(isNull(table.retiredAt)),
     index('doors_community_index').on(table.communityId, table.sortOrder),
+    check(
+      'doors_hold_needs_continuous_duty',
+      sql`${table.isContinuousDuty} or (${table.hold} is null and ${table.holdOpenHours} = '[]')`,
+    ),
     check(
       'doors_building_matches_audience',
       sql`(${table.audience} = 'building') = (${table.building} is not null)`,

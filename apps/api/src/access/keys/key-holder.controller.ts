@@ -1,10 +1,15 @@
-import { type AccessEvent, accessEventSchema } from '@foyer/contracts/access-events';
-import { type IdempotentRequest, idempotentRequestSchema } from '@foyer/contracts/common';
+import {
+  type AccessEvent,
+  accessEventSchema,
+  type UnlockRequestInput,
+  unlockRequestSchema,
+} from '@foyer/contracts/access-events';
 import { type GuestKey, guestKeySchema } from '@foyer/contracts/keys';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import { Principal, ReceivedAt } from '#platform/principals/request.decorators';
+import { UnlockService } from '../unlock/unlock.service';
 import type { KeyHolderPrincipal } from './key-holder.repository';
 import { KeyHolderService } from './key-holder.service';
 import { KeyUnlockService } from './key-unlock.service';
@@ -14,6 +19,7 @@ export class KeyHolderController {
   constructor(
     private readonly keyHolders: KeyHolderService,
     private readonly keyUnlock: KeyUnlockService,
+    private readonly unlock: UnlockService,
   ) {}
 
   @Get()
@@ -35,9 +41,22 @@ export class KeyHolderController {
   unlockDoor(
     @Principal() holder: KeyHolderPrincipal,
     @IdParam('doorId') doorId: string,
-    @Body({ schema: idempotentRequestSchema }) { requestId }: IdempotentRequest,
+    @Body({ schema: unlockRequestSchema }) input: UnlockRequestInput,
     @ReceivedAt() receivedAt: Date,
   ): Promise<AccessEvent> {
-    return this.keyUnlock.unlockWithKey(holder, { doorId, requestId, receivedAt });
+    return this.keyUnlock.unlockWithKey(holder, { ...input, doorId, receivedAt });
+  }
+
+  @Get('unlocks/:requestId')
+  @Endpoint({
+    principal: 'key_holder',
+    summary: 'Read the outcome of the key’s unlock request; opens nothing',
+    response: accessEventSchema,
+  })
+  getUnlockOutcome(
+    @Principal() { key }: KeyHolderPrincipal,
+    @IdParam('requestId') requestId: string,
+  ): Promise<AccessEvent> {
+    return this.unlock.getOutcome(requestId, (event) => event.keyId === key.id);
   }
 }

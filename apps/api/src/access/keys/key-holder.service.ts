@@ -1,5 +1,4 @@
-import { getIssuedKeyState } from '@foyer/contracts/access-decision';
-import { isEntitledToDoor } from '@foyer/contracts/door-access';
+import { findDoorRuleDenial, getIssuedKeyState, isKeyDoor } from '@foyer/contracts/access-decision';
 import { findKeyPeriod } from '@foyer/contracts/key-period';
 import { isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { GuestKey } from '@foyer/contracts/keys';
@@ -34,7 +33,7 @@ export class KeyHolderService implements OnModuleInit {
   }
 
   async getGuestKey(holder: KeyHolderPrincipal): Promise<GuestKey> {
-    const { key, issuer, issuerName, timeZone } = holder;
+    const { key, issuerName, timeZone } = holder;
     const now = this.clock.getNow();
     const keyState = getIssuedKeyState(holder, now);
     if (!isValidKeyState(keyState)) return { state: keyState };
@@ -43,9 +42,7 @@ export class KeyHolderService implements OnModuleInit {
 
     const state = now < period.startsAt ? 'scheduled' : 'active';
     const site = await this.directions.getUnitSite(key.unitId);
-    const doors = site.doors.filter(
-      (door) => key.doorIds.includes(door.id) && isEntitledToDoor(issuer, door),
-    );
+    const doors = site.doors.filter((door) => isKeyDoor(holder, door));
     return {
       state,
       holderName: key.holderName,
@@ -59,7 +56,10 @@ export class KeyHolderService implements OnModuleInit {
       usedAt: key.usedAt?.toISOString() ?? null,
       period: { startsAt: period.startsAt.toISOString(), endsAt: period.endsAt.toISOString() },
       pin: doors.some((door) => door.hasKiosk) ? this.keyPins.getPin(key) : null,
-      doors,
+      doors: doors.map((door) => ({
+        ...door,
+        closedReason: findDoorRuleDenial(null, door, now)?.reason ?? null,
+      })),
       directions: state === 'active' ? createDirections({ ...site, doors }) : null,
       mapboxToken: this.config.MAPBOX_TOKEN ?? null,
       serverTime: now.toISOString(),

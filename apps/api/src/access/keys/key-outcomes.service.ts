@@ -4,6 +4,7 @@ import { NotificationsService } from '#messaging/notifications/notifications.ser
 import type { Transaction } from '#platform/database/database';
 import { AccessEventsService } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
+import { KEY_OVERUSED } from '../unlock/key-limits.service';
 import { isNewArrival } from './key-arrival';
 import { canChangeUse, getSettledUse } from './key-use';
 import { findKeyAtDoor, type KeyAtDoor, lockKey, updateUse } from './key-use.repository';
@@ -31,6 +32,7 @@ export class KeyOutcomesService implements OnModuleInit {
     if (!keyAtDoor) return;
     // The issuer's list of openings includes failed attempts.
     transaction.onCommit(() => this.keys.emitKeysUpdate(keyAtDoor.key));
+    if (event.reason === KEY_OVERUSED.code) await this.notifyOveruse(transaction, keyAtDoor, event);
 
     // A denial has claimed nothing. An unconfirmed relay may have pulsed, so its claim stays.
     if (event.result === 'denied' || event.relayStatus === 'unconfirmed') return;
@@ -56,6 +58,34 @@ export class KeyOutcomesService implements OnModuleInit {
       arrivedAt: isArrival ? event.at : lockedKey.arrivedAt,
     });
     if (isArrival) await this.notifyArrival(transaction, lockedKey, doorName);
+  }
+
+  private async notifyOveruse(
+    transaction: Transaction,
+    { key, doorName }: KeyAtDoor,
+    { communityId, doorId }: AccessEventRow,
+  ): Promise<void> {
+    if (!(await tryLockMembership(transaction, key.membershipId))) return;
+    await this.notifications.notifyMembers(
+      transaction,
+      { communityId, role: 'resident', membershipIds: [key.membershipId] },
+      {
+        type: 'key_overuse',
+        title: `${key.holderName} keeps opening ${doorName}`,
+        body: 'The key is paused at this door for a few minutes. Revoke it if you didn’t expect this.',
+        subject: { kind: 'key', id: key.id },
+      },
+    );
+    await this.notifications.notifyMembers(
+      transaction,
+      { communityId, role: 'manager' },
+      {
+        type: 'key_overuse',
+        title: `A shared key keeps opening ${doorName}`,
+        body: 'The key is paused at this door for a few minutes. The access log shows whose it is.',
+        subject: { kind: 'door', id: doorId },
+      },
+    );
   }
 
   private notifyArrival(

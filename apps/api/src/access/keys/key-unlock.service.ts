@@ -20,10 +20,11 @@ export class KeyUnlockService {
 
   async unlockWithKey(
     { key, issuer, timeZone }: KeyHolderPrincipal,
-    { doorId, requestId, receivedAt, visitId }: KeyUnlock,
+    { doorId, requestId, expiresAt, receivedAt, visitId }: KeyUnlock,
   ): Promise<AccessEvent> {
     return this.unlock.unlockDoor({
       requestId,
+      expiresAt,
       receivedAt,
       door: await this.doors.getDoor(key.communityId, doorId),
       subject: { kind: 'key', key, issuer, timeZone },

@@ -68,6 +68,16 @@ export class KeysService implements OnModuleInit {
         DOOR_NOT_ALLOWED.code,
       );
     }
+    const unshareableDoor = doors.find(
+      (door) => !door.isShareable && input.doorIds.includes(door.id),
+    );
+    if (unshareableDoor) {
+      throw createFieldError(
+        'doorIds',
+        `${unshareableDoor.name} can’t be shared with guests`,
+        'door_not_shareable',
+      );
+    }
 
     const newKey: NewKey = {
       membershipId: member.membershipId,

@@ -13,8 +13,10 @@ import {
   WebSocketGateway,
 } from '@nestjs/websockets';
 import type { Namespace } from 'socket.io';
+import { ClockSyncService } from '#platform/clock/clock-sync.service';
 import { SocketEvent } from '#platform/realtime/acknowledgements';
 import { AccessEventsService } from '../access-events/access-events.service';
+import type { AccessEventRow } from '../access-events/access-events.tables';
 import type { ControllerSocket } from '../door-controllers/controller-sockets';
 
 const FORWARDED_REPORT_EVENT = 'relay:forwarded-report';
@@ -27,13 +29,19 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
+  private readonly pendingTapIds = new Set<string>();
 
-  constructor(private readonly accessEvents: AccessEventsService) {}
+  constructor(
+    private readonly accessEvents: AccessEventsService,
+    private readonly clockSync: ClockSyncService,
+  ) {}
 
   afterInit(namespace: Namespace): void {
     namespace.on(FORWARDED_REPORT_EVENT, (report: RelayReport) =>
       this.reportEmitter.emit(report.eventId, report.relayStatus),
     );
+    // A controller would check new expiries against the old time. Reconnecting makes it resample.
+    this.clockSync.events.on('step', () => namespace.disconnectSockets(true));
   }
 
   @SocketEvent('relay:report')
@@ -41,19 +49,27 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
-    const settledEvent = await this.accessEvents.applyRelayReport(socket.data.doorId, report);
+    const { doorId } = socket.data;
+    const settledEvent = this.pendingTapIds.has(report.eventId)
+      ? await this.accessEvents.applyTapReport(doorId, report)
+      : await this.accessEvents.applyRelayReport(doorId, report);
     if (!settledEvent) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
     if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
   }
 
   /** Resolves with the stored report's status, or with undefined after `timeoutMs`. */
-  waitForReport(eventId: string, timeoutMs: number): Promise<RelayStatus | undefined> {
+  waitForReport(
+    { id: eventId, method }: AccessEventRow,
+    timeoutMs: number,
+  ): Promise<RelayStatus | undefined> {
+    if (method === 'tap') this.pendingTapIds.add(eventId);
     const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
       const finishWaiting = (relayStatus?: RelayStatus): void => {
         clearTimeout(timer);
         this.reportEmitter.off(eventId, finishWaiting);
         this.pendingReports.delete(pendingReport);
+        this.pendingTapIds.delete(eventId);
         resolve(relayStatus);
       };
       const timer = setTimeout(finishWaiting, timeoutMs);

@@ -1,17 +1,20 @@
 import { type AccessSubject, decideAccess } from '@foyer/contracts/access-decision';
-import type { AccessEvent, AccessMethod } from '@foyer/contracts/access-events';
+import type { AccessEvent, AccessMethod, UnlockRequestInput } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import {
+  DOOR_TIMEOUT_REASON,
   RELAY_REPORT_TIMEOUT_MS,
+  REQUEST_EXPIRED_CODE,
   UNLOCK_COMMAND_LIFETIME_MS,
+  UNLOCK_NOT_FOUND_CODE,
 } from '@foyer/contracts/unlock-timing';
-import { Injectable } from '@nestjs/common';
+import { HttpStatus, Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 import { Clock } from '#platform/adapters/clock';
-import { createConflictError, createForbiddenError } from '#platform/errors/api-error';
+import { ApiError, createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import {
   type AccessActor,
   createAccessEventRow,
@@ -23,32 +26,43 @@ import type { AccessEventRow } from '../access-events/access-events.tables';
 import { ControllerSockets } from '../door-controllers/controller-sockets';
 import type { DoorWithController } from '../doors/doors.repository';
 import { DoorsService } from '../doors/doors.service';
+import { KeyLimitsService } from './key-limits.service';
 import { RelayReportsGateway } from './relay-reports.gateway';
-import { createUnlockError } from './unlock-error';
+import { createDenialError, createUnlockError } from './unlock-error';
 
-/** Per key and denial code, so that a leaked link cannot flood the access log. */
-const RECORDED_KEY_DENIALS: RateLimit = {
-  name: 'key_denial',
-  maxAttempts: 10,
-  windowSeconds: 24 * 60 * 60,
-};
-
-export interface DoorTap {
-  doorId: string;
-  requestId: string;
+interface ReceivedRequest extends UnlockRequestInput {
   receivedAt: Date;
 }
 
-interface UnlockRequest {
-  requestId: string;
-  /** The command expires relative to this time, so that a stalled request cannot open a door late. */
-  receivedAt: Date;
+export interface DoorTap extends ReceivedRequest {
+  doorId: string;
+}
+
+interface UnlockRequest extends ReceivedRequest {
   door: DoorWithController;
   subject: AccessSubject;
   method: AccessMethod;
   actor: AccessActor;
   /** Runs in the AccessEvent's transaction, and only when a command is about to be sent. */
   claimAccess?: AccessClaim;
+}
+
+/** A client's expiresAt can shorten the command's lifetime, but not extend it. */
+function getCommandExpiry({ receivedAt, expiresAt }: ReceivedRequest): Date {
+  const latestExpiry = addMilliseconds(receivedAt, UNLOCK_COMMAND_LIFETIME_MS);
+  return expiresAt ? min([expiresAt, latestExpiry]) : latestExpiry;
+}
+
+function findOnlineControllerId({
+  door: { controller },
+  receivedAt,
+}: UnlockRequest): string | null {
+  return controller && isDeviceOnline(controller, receivedAt) ? controller.id : null;
+}
+
+function requirePulse(event: AccessEventRow): AccessEvent {
+  if (event.relayStatus !== 'pulsed') throw createUnlockError(event);
+  return toAccessEvent(event);
 }
 
 @Injectable()
@@ -58,17 +72,16 @@ export class UnlockService {
     private readonly accessEvents: AccessEventsService,
     private readonly controllerSockets: ControllerSockets,
     private readonly doors: DoorsService,
-    private readonly rateLimits: RateLimitsService,
+    private readonly keyLimits: KeyLimitsService,
     private readonly relayReports: RelayReportsGateway,
   ) {}
 
   async unlockByTap(
     member: MemberPrincipal,
-    { doorId, requestId, receivedAt }: DoorTap,
+    { doorId, ...request }: DoorTap,
   ): Promise<AccessEvent> {
     return this.unlockDoor({
-      requestId,
-      receivedAt,
+      ...request,
       door: await this.doors.getDoor(member.communityId, doorId),
       subject: { kind: 'member', member },
       method: 'tap',
@@ -78,31 +91,50 @@ export class UnlockService {
 
   /** The only path from the API to a relay. It returns after a confirmed pulse and throws otherwise. */
   async unlockDoor(request: UnlockRequest): Promise<AccessEvent> {
-    const { subject, door, receivedAt, actor } = request;
-    const { denial } = decideAccess({ subject, door, now: receivedAt });
-    if (denial && actor.keyId) await this.limitRecordedDenials(actor.keyId, denial);
+    const isExpired = getCommandExpiry(request) <= this.clock.getNow();
+    if (isExpired) return requirePulse(await this.getFirstResult(request));
 
-    const newEvent = await this.commitEvent(request, denial);
-    const event = newEvent
-      ? await this.executeEvent(door, newEvent)
-      : await this.getFirstResult(request);
-    if (event.relayStatus !== 'pulsed') throw createUnlockError(event);
-    return toAccessEvent(event);
+    const newEvent = await this.commitEvent(request, await this.findDenial(request));
+    return requirePulse(
+      newEvent ? await this.executeEvent(request, newEvent) : await this.getFirstResult(request),
+    );
   }
 
-  /** Past the limit, throws `denial` before it is recorded. */
-  private async limitRecordedDenials(keyId: string, denial: ErrorResponse): Promise<void> {
-    const { code, reason } = denial;
-    if (await this.rateLimits.tryConsumeAttempt(RECORDED_KEY_DENIALS, `${keyId}:${code}`)) return;
-    throw createForbiddenError(code, reason);
+  /** Returns or throws what unlockDoor did for `requestId`, as it is known now. It only reads. */
+  async getOutcome(
+    requestId: string,
+    isOwnEvent: (event: AccessEventRow) => boolean,
+  ): Promise<AccessEvent> {
+    const event = await this.accessEvents.findEventByRequestId(requestId);
+    if (!event || !isOwnEvent(event)) {
+      throw new ApiError(HttpStatus.NOT_FOUND, {
+        code: UNLOCK_NOT_FOUND_CODE,
+        reason: DOOR_TIMEOUT_REASON,
+      });
+    }
+    return requirePulse(event);
+  }
+
+  /** Throws the denial instead when the key has had too many for it to be recorded. */
+  private async findDenial(request: UnlockRequest): Promise<ErrorResponse | null> {
+    const { subject, door, receivedAt, actor } = request;
+    let { denial } = decideAccess({ subject, door, now: receivedAt });
+    if (!actor.keyId) return denial;
+    if (!denial && findOnlineControllerId(request)) {
+      denial = await this.keyLimits.countOpening(actor.keyId, door);
+    }
+    if (denial && !(await this.keyLimits.countDenial(actor.keyId, denial))) {
+      throw createDenialError(denial);
+    }
+    return denial;
   }
 
   /** Returns undefined when the requestId is already recorded. */
   private commitEvent(
-    { requestId, receivedAt, door, method, actor, claimAccess }: UnlockRequest,
+    request: UnlockRequest,
     denial: ErrorResponse | null,
   ): Promise<AccessEventRow | undefined> {
-    const { controller } = door;
+    const { requestId, receivedAt, door, method, actor, claimAccess } = request;
     const event = createAccessEventRow({
       requestId,
       at: receivedAt,
@@ -110,7 +142,7 @@ export class UnlockService {
       method,
       actor,
       denial,
-      controllerId: controller && isDeviceOnline(controller, receivedAt) ? controller.id : null,
+      controllerId: findOnlineControllerId(request),
     });
     return isAwaitingReport(event)
       ? this.accessEvents.recordCommand(event, claimAccess)
@@ -118,13 +150,14 @@ export class UnlockService {
   }
 
   private async executeEvent(
-    { controller }: DoorWithController,
+    request: UnlockRequest,
     event: AccessEventRow,
   ): Promise<AccessEventRow> {
+    const { controller } = request.door;
     if (!isAwaitingReport(event) || !controller?.socketId) return event;
     this.controllerSockets.sendUnlockCommand(controller.socketId, {
       eventId: event.id,
-      expiresAt: addMilliseconds(event.at, UNLOCK_COMMAND_LIFETIME_MS).toISOString(),
+      expiresAt: getCommandExpiry(request).toISOString(),
     });
     const latestEvent = await this.waitForRelayStatus(event);
     // A timeout settles nothing, so it has not emitted door:result.
@@ -132,8 +165,15 @@ export class UnlockService {
     return latestEvent;
   }
 
+  /** The event of an earlier request with the same requestId. Only an expired request can have none. */
   private async getFirstResult({ requestId, door, actor }: UnlockRequest): Promise<AccessEventRow> {
-    const event = await this.accessEvents.getEventByRequestId(requestId);
+    const event = await this.accessEvents.findEventByRequestId(requestId);
+    if (!event) {
+      throw createConflictError(
+        REQUEST_EXPIRED_CODE,
+        'That took too long, so the door stayed locked. Try again.',
+      );
+    }
     const isSameActor =
       event.userId === (actor.userId ?? null) && event.keyId === (actor.keyId ?? null);
     if (!isSameActor || event.doorId !== door.id) {
@@ -148,9 +188,9 @@ export class UnlockService {
   private async waitForRelayStatus(event: AccessEventRow): Promise<AccessEventRow> {
     const timeoutMs = event.at.getTime() + RELAY_REPORT_TIMEOUT_MS - this.clock.getNow().getTime();
     if (!isAwaitingReport(event) || timeoutMs <= 0) return event;
-    const relayStatus = await this.relayReports.waitForReport(event.id, timeoutMs);
+    const relayStatus = await this.relayReports.waitForReport(event, timeoutMs);
     if (relayStatus) return { ...event, relayStatus, isReported: true };
     // Another process may have stored a report whose forwarded copy did not arrive.
-    return this.accessEvents.getEventByRequestId(event.requestId);
+    return (await this.accessEvents.findEventByRequestId(event.requestId)) ?? event;
   }
 }

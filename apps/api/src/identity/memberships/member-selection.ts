@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { units } from '../units/units.tables';
+import { accessGroupMembers, accessGroups } from './access-groups.tables';
 import { memberships } from './memberships.tables';
 
 /**
@@ -10,6 +11,10 @@ export const memberSelection = {
   membershipId: memberships.id,
   communityId: memberships.communityId,
   role: memberships.role,
+  groupDoorIds: sql<string[]>`array(
+    select unnest(${accessGroups.doorIds}) from ${accessGroupMembers}
+    join ${accessGroups} on ${eq(accessGroups.id, accessGroupMembers.groupId)}
+    where ${eq(accessGroupMembers.membershipId, memberships.id)})`,
   unitId: memberships.unitId,
   building: sql<string | null>`(
     select ${units.building} from ${units} where ${eq(units.id, memberships.unitId)})`,

@@ -29,7 +29,9 @@ describe('reading a key', () => {
 
     const response = await key.holder.get('/key');
 
-    expect(response.body.doors).toEqual([{ id: door.id, name: 'Main entrance', hasKiosk: false }]);
+    expect(response.body.doors).toEqual([
+      { id: door.id, name: 'Main entrance', hasKiosk: false, closedReason: null },
+    ]);
   });
 
   it('omits a door that the issuer may no longer open', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { DoorsService } from '#access/doors/doors.service';
+import { AccessEventsService } from '#access/access-events/access-events.service';
 import { createDoor, createResident, createTestCommunity } from '../../support/factories';
 import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
 import { setUpTestApi } from '../../support/set-up-test-api';
@@ -33,13 +33,13 @@ async function startUnreportedUnlock() {
 /** Advances the clock during the request, so that 10 ms of the wait for a report remain. */
 async function tapUntilTimeout() {
   api.clock.setTime(new Date());
-  const doors = api.app.get(DoorsService);
+  const accessEvents = api.app.get(AccessEventsService);
   const { door, controller } = await createOnlineDoor(community);
   controller.reportedStatus = null;
   const pendingCommand = waitForEvent(controller.socket, 'door:unlock');
-  vi.spyOn(doors, 'getDoor').mockImplementationOnce((communityId, doorId) => {
+  vi.spyOn(accessEvents, 'recordCommand').mockImplementationOnce((event) => {
     api.clock.advanceBy({ seconds: 3.99 });
-    return doors.getDoor(communityId, doorId);
+    return accessEvents.recordCommand(event, undefined);
   });
   const response = await tapDoor(resident, door);
   return { door, controller, command: await pendingCommand, response };
@@ -107,15 +107,15 @@ describe('a tap', () => {
     expect(response.body).toEqual({ code: 'door_offline', reason: 'Door did not respond' });
   });
 
-  it.each(['not_pulsed', 'unconfirmed'])(
-    'fails when the controller reports %s',
-    async (relayStatus) => {
-      const { door, controller } = await createOnlineDoor(community);
-      controller.reportedStatus = relayStatus;
+  it.each([
+    ['not_pulsed', 'relay_failed'],
+    ['unconfirmed', 'door_timeout'],
+  ])('that the controller reports as %s fails with %s', async (relayStatus, expectedCode) => {
+    const { door, controller } = await createOnlineDoor(community);
+    controller.reportedStatus = relayStatus;
 
-      expect((await tapDoor(resident, door)).body.code).toBe('relay_failed');
-    },
-  );
+    expect((await tapDoor(resident, door)).body.code).toBe(expectedCode);
+  });
 });
 
 describe('a member of another community', () => {

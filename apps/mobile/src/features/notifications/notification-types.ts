@@ -18,6 +18,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
   },
   missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
   guest_arrival: { label: 'Guest arrivals', icon: 'key-outline', tone: 'success' },
+  key_overuse: { label: 'Keys used unusually often', icon: 'key-outline', tone: 'warning' },
   maintenance_notice: { label: 'Building maintenance', icon: 'hammer-outline', tone: 'warning' },
   event_notice: { label: 'Events', icon: 'calendar-outline', tone: 'accent' },
   general_notice: { label: 'General notices', icon: 'megaphone-outline', tone: 'info' },

@@ -1,0 +1,108 @@
+import type { DoorAudience } from '@foyer/contracts/door-access';
+import {
+  type DoorOverride,
+  type DoorRules,
+  getDoorStatus,
+  toDoorMode,
+} from '@foyer/contracts/door-rules';
+import { MAX_HOLD_DURATION_HOURS } from '@foyer/contracts/door-settings';
+import type { SetDoorModeInput, UpdateDoorInput } from '@foyer/contracts/doors';
+import { addHours } from 'date-fns/addHours';
+import { createConflictError, createFieldError } from '#platform/errors/api-error';
+import type { DoorChanges, DoorWithController } from './doors.repository';
+import type { DoorRow } from './doors.tables';
+
+const CONTINUOUS_DUTY_CODE = 'not_continuous_duty';
+const CONTINUOUS_DUTY_REASON =
+  'Only a door whose lock is rated for continuous duty can be held open';
+
+type AudiencePolicy = Pick<DoorRow, 'audience' | 'building'>;
+
+/** Naming a building without an audience limits the door, rather than leaving it open to all. */
+function getRequestedAudience(input: UpdateDoorInput): DoorAudience | undefined {
+  return input.audience ?? (input.building ? 'building' : undefined);
+}
+
+/** `door` is undefined for a new door. */
+export function resolveAudience(input: UpdateDoorInput, door?: AudiencePolicy): AudiencePolicy {
+  const audience = getRequestedAudience(input) ?? door?.audience ?? 'all_residents';
+  if (audience !== 'building') return { audience, building: null };
+  const building = input.building ?? door?.building;
+  if (!building) {
+    throw createFieldError('building', 'Choose the building whose residents may open this door');
+  }
+  return { audience, building };
+}
+
+/** A lock that is not rated for continuous duty overheats, so it loses its holds with the rating. */
+export function resolveHolds(
+  input: UpdateDoorInput,
+  door?: DoorRow,
+): Pick<DoorChanges, 'hold' | 'holdOpenHours'> {
+  if (input.isContinuousDuty ?? door?.isContinuousDuty) return {};
+  if (input.holdOpenHours?.length) {
+    throw createFieldError('holdOpenHours', CONTINUOUS_DUTY_REASON, CONTINUOUS_DUTY_CODE);
+  }
+  return { hold: null, holdOpenHours: [] };
+}
+
+/** Ends a manual hold, and the current period of the weekly schedule. */
+function getHoldEndChanges(door: DoorRules, now: Date): DoorChanges {
+  const status = getDoorStatus({ ...door, hold: null, closure: null, lockdown: null }, now);
+  if (status.state !== 'held_open') return { hold: null };
+  return { hold: null, holdSuspension: { endsAt: status.endsAt, note: null } };
+}
+
+/** A closure is kept, so that ending the lockdown of all doors does not reopen a closed one. */
+export function getLockdownChanges(
+  door: DoorRules,
+  lockdown: DoorOverride,
+  now: Date,
+): DoorChanges {
+  return { ...getHoldEndChanges(door, now), lockdown };
+}
+
+function validateHold(door: DoorWithController, { endsAt }: DoorOverride, now: Date): void {
+  if (!door.isContinuousDuty)
+    throw createConflictError(CONTINUOUS_DUTY_CODE, CONTINUOUS_DUTY_REASON);
+  if (getDoorStatus(door, now).state === 'locked_down') {
+    throw createConflictError('locked_down', 'End the lockdown before you hold this door open');
+  }
+  if (!endsAt) throw createFieldError('endsAt', 'Choose when the door locks again');
+  if (new Date(endsAt) > addHours(now, MAX_HOLD_DURATION_HOURS)) {
+    throw createFieldError(
+      'endsAt',
+      `A door can be held open for at most ${MAX_HOLD_DURATION_HOURS} hours`,
+    );
+  }
+}
+
+export function getModeChanges(
+  door: DoorWithController,
+  input: SetDoorModeInput,
+  now: Date,
+): DoorChanges {
+  const currentMode = toDoorMode(getDoorStatus(door, now));
+  // The requested mode is accepted too, so that a request whose response was lost can be repeated.
+  if (input.expectedMode && ![input.expectedMode, input.mode].includes(currentMode)) {
+    throw createConflictError(
+      'mode_changed',
+      'This door has just changed. Check it and try again.',
+    );
+  }
+  const endsAt = input.endsAt ? new Date(input.endsAt) : null;
+  if (endsAt && endsAt <= now) throw createFieldError('endsAt', 'This time has already passed');
+  const override = { endsAt: endsAt?.toISOString() ?? null, note: input.note || null };
+
+  switch (input.mode) {
+    case 'normal':
+      return { ...getHoldEndChanges(door, now), closure: null, lockdown: null };
+    case 'held_open':
+      validateHold(door, override, now);
+      return { hold: override, closure: null, lockdown: null };
+    case 'closed':
+      return { hold: null, closure: override, lockdown: null };
+    case 'locked_down':
+      return getLockdownChanges(door, override, now);
+  }
+}
