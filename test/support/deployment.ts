@@ -97,6 +97,8 @@ export class Deployment {
       PUBLIC_URL: this.publicUrl,
       APP_SECRET: 'test-secret-of-at-least-32-characters',
       SMTP_URL: this.smtpUrl,
+      MAIL_LIMIT_PER_MINUTE: '10000',
+      MAIL_LIMIT_PER_DAY: '1000000',
       MAIL_FROM: 'Foyer <no-reply@foyer.test>',
       STORAGE_DIRECTORY: join(this.directory, 'storage'),
       PORT: '0',

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
 import { ClockSyncService } from '#platform/clock/clock-sync.service';
 import { JobsService } from '#platform/jobs/jobs.service';
 import { type AppOptions, createApp } from './create-app';
@@ -32,6 +33,7 @@ export async function startApi({ config, adapters }: AppOptions): Promise<Runnin
   const app = await createApp({ config, adapters });
   await app.init();
   await app.get(ClockSyncService).startSync();
+  await app.get(RestoreRecoveryService).reapplyLosses();
   const url = await listenOnPort(app, config.PORT, config.HOST);
   await app.get(JobsService).startWorker();
   adapters.logger.info({ url }, 'API is listening');

@@ -22,6 +22,8 @@ export function createDevConfig(settings: ApiSettings): Config {
     APP_SECRET: 'development-secret-that-protects-only-seed-data',
     SMTP_URL: `smtp://${LOOPBACK_ADDRESS}:${settings.ports.smtp}`,
     MAIL_FROM: 'Foyer <no-reply@foyer.test>',
+    MAIL_LIMIT_PER_MINUTE: '10000',
+    MAIL_LIMIT_PER_DAY: '1000000',
     STORAGE_DIRECTORY: join(getDatabaseDirectory(settings), 'files'),
     HOST: LOOPBACK_ADDRESS,
     PORT: String(settings.ports.api),

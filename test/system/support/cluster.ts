@@ -40,6 +40,7 @@ export async function setUpCluster() {
           PORT: port,
           DATABASE_URL: databaseProxy.url,
           DATABASE_POOL_SIZE: '4',
+          DATABASE_ENTRY_POOL_SIZE: '4',
           SMTP_URL: smtpProxy.url,
           STORAGE_DIRECTORY: storageDirectory,
           LOG_LEVEL: 'debug',

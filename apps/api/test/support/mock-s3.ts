@@ -32,7 +32,7 @@ class MockBucket {
   }
 
   listObjects(query) {
-    const previousKey = query.get('continuation-token') ?? '';
+    const previousKey = query.get('continuation-token') ?? query.get('start-after') ?? '';
     const keys = [...this.objects.keys()]
       .filter((key) => key.startsWith(query.get('prefix')) && key > previousKey)
       .sort();

@@ -16,6 +16,8 @@ export const TEST_ENVIRONMENT = {
   APP_SECRET: 'test-secret-of-at-least-32-characters',
   SMTP_URL: 'smtp://smtp.invalid',
   MAIL_FROM: 'Foyer <no-reply@foyer.test>',
+  MAIL_LIMIT_PER_MINUTE: '10000',
+  MAIL_LIMIT_PER_DAY: '1000000',
   PORT: '0',
 };
 

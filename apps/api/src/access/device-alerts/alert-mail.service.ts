@@ -1,10 +1,10 @@
 import { idSchema } from '@foyer/contracts/common';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
+import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import { Mailer } from '#platform/adapters/mailer';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
-import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import { selectMailRecipients } from './device-alerts.repository';
 
 const alertTextSchema = z.object({ title: z.string(), body: z.string() });
@@ -17,10 +17,11 @@ const alertMailSchema = z.object({
 });
 type AlertMail = z.infer<typeof alertMailSchema>;
 
-const SEND_ALERT_MAIL_JOB: JobDefinition<AlertMail> = {
-  name: 'send_device_alert_mail',
+const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
+  name: 'device_alert',
+  channel: 'email',
+  priority: 'urgent',
   payloadSchema: alertMailSchema,
-  maxAttempts: 8,
 };
 
 /** Reaches managers whose app is closed. Outages found by one check share a message. */
@@ -29,12 +30,12 @@ export class AlertMailService implements OnModuleInit {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
-    private readonly jobs: JobsService,
     private readonly mailer: Mailer,
+    private readonly outbox: OutboxService,
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerHandler(SEND_ALERT_MAIL_JOB, (payload) => this.sendMail(payload));
+    this.outbox.registerHandler(ALERT_MAIL, { sendMessage: (payload) => this.sendMail(payload) });
   }
 
   async enqueueMail(
@@ -42,11 +43,9 @@ export class AlertMailService implements OnModuleInit {
     communityId: string,
     alerts: AlertText[],
   ): Promise<void> {
-    // One job per manager, so that a retry repeats nobody else's message.
-    for (const { membershipId } of await selectMailRecipients(transaction, communityId)) {
-      const payload = { communityId, membershipId, alerts };
-      await this.jobs.enqueueJob(transaction, SEND_ALERT_MAIL_JOB, payload);
-    }
+    const recipients = await selectMailRecipients(transaction, communityId);
+    const payloads = recipients.map(({ membershipId }) => ({ communityId, membershipId, alerts }));
+    await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
   }
 
   private async sendMail({ communityId, membershipId, alerts }: AlertMail): Promise<void> {

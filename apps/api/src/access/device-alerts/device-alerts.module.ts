@@ -1,7 +1,11 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { AlertMailService } from './alert-mail.service';
 import { DeviceAlertsService } from './device-alerts.service';
 
-@Module({ imports: [NotificationsModule], providers: [AlertMailService, DeviceAlertsService] })
+@Module({
+  imports: [NotificationsModule, OutboxModule],
+  providers: [AlertMailService, DeviceAlertsService],
+})
 export class DeviceAlertsModule {}

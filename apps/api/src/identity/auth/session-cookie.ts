@@ -1,9 +1,7 @@
-import { parseCookie } from 'cookie';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CookieOptions, Request, Response } from 'express';
 import { createForbiddenError } from '#platform/errors/api-error';
-
-const COOKIE_NAME = 'foyer_session';
+import { findSessionCookie, SESSION_COOKIE_NAME } from '#platform/principals/session-cookie';
 
 // The longest lifetime that browsers accept. The server enforces the idle timeout.
 const COOKIE_LIFETIME_MS = 400 * millisecondsInDay;
@@ -31,18 +29,18 @@ export function assertSameOrigin(request: Request, publicUrl: string): void {
 }
 
 export function findCookieToken(request: Request, publicUrl: string): string | undefined {
-  const token = parseCookie(request.headers.cookie ?? '')[COOKIE_NAME];
+  const token = findSessionCookie(request);
   if (token) assertSameOrigin(request, publicUrl);
   return token;
 }
 
 export function setSessionCookie(response: Response, token: string, publicUrl: string): void {
-  response.cookie(COOKIE_NAME, token, {
+  response.cookie(SESSION_COOKIE_NAME, token, {
     ...getCookieOptions(publicUrl),
     maxAge: COOKIE_LIFETIME_MS,
   });
 }
 
 export function clearSessionCookie(response: Response, publicUrl: string): void {
-  response.clearCookie(COOKIE_NAME, getCookieOptions(publicUrl));
+  response.clearCookie(SESSION_COOKIE_NAME, getCookieOptions(publicUrl));
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
-import { runInBatches } from '#platform/database/run-in-batches';
+import { insertRows } from '#platform/database/insert-rows';
 import { type NotificationRow, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
 
@@ -12,10 +12,10 @@ interface PendingPush {
 }
 
 export async function insertNotifications(
-  { orm }: Transaction,
+  transaction: Transaction,
   rows: (typeof notifications.$inferInsert)[],
 ): Promise<void> {
-  await runInBatches(rows, (batch) => orm.insert(notifications).values(batch));
+  await insertRows(transaction, notifications, rows);
 }
 
 /** Other workers skip the claimed rows until `leaseExpiresAt`. */

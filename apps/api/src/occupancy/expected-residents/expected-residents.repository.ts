@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { insertRows } from '#platform/database/insert-rows';
 import { runInBatches } from '#platform/database/run-in-batches';
 import {
   type ExpectedResidentRow,
@@ -17,10 +18,10 @@ export type ResidentChanges = Partial<
 >;
 
 export async function insertResidents(
-  { orm }: Transaction,
+  transaction: Transaction,
   rows: (typeof expectedResidents.$inferInsert)[],
 ): Promise<void> {
-  await runInBatches(rows, (batch) => orm.insert(expectedResidents).values(batch));
+  await insertRows(transaction, expectedResidents, rows);
 }
 
 /** Without `condition`, it also finds a person who has joined. */

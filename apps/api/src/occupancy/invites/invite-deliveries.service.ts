@@ -53,10 +53,10 @@ export class InviteDeliveriesService {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
       await revocations.revokeStaffInvitesByEmail(transaction, { communityId, email }, createdAt);
-      await insertInvites(transaction, [
+      const inviteIds = await insertInvites(transaction, [
         { ...origin, role, delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
       ]);
-      await this.outbox.enqueueDelivery(transaction);
+      await this.outbox.enqueueDelivery(transaction, inviteIds);
     });
   }
 
@@ -96,7 +96,7 @@ export class InviteDeliveriesService {
     await runInBatches(residents, async (batch) => {
       const residentIds = batch.map(({ id }) => id);
       await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
-      await insertInvites(
+      const inviteIds = await insertInvites(
         transaction,
         batch.map(({ id, unitId, email }) => ({
           ...origin,
@@ -109,8 +109,8 @@ export class InviteDeliveriesService {
           maxUses: 1,
         })),
       );
+      await this.outbox.enqueueDelivery(transaction, inviteIds);
     });
-    await this.outbox.enqueueDelivery(transaction);
   }
 
   /** Each letter replaces its unit's earlier one. */

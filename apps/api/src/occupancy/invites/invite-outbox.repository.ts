@@ -1,55 +1,49 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import type { UnitName } from '#identity/units/units.repository';
 import { units } from '#identity/units/units.tables';
-import type { Executor, Transaction } from '#platform/database/database';
+import type { Executor } from '#platform/database/database';
 import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
 export interface UnsentInvite {
-  id: string;
   email: string;
   role: InviteRow['role'];
-  sendAttemptCount: number;
   communityName: string;
   unit: UnitName | null;
 }
 
-/** Skips invites that another transaction has locked. */
-export async function lockNextUnsentInvite(
-  { orm }: Transaction,
+export async function findUnsentInvite(
+  { orm }: Executor,
+  inviteId: string,
   now: Date,
 ): Promise<UnsentInvite | undefined> {
   const [invite] = await orm
     .select({
-      id: invites.id,
       email: sql<string>`${invites.email}`,
       role: invites.role,
-      sendAttemptCount: invites.sendAttemptCount,
       communityName: communities.name,
       unit: { building: units.building, label: units.label },
     })
     .from(invites)
     .innerJoin(communities, eq(communities.id, invites.communityId))
     .leftJoin(units, eq(units.id, invites.unitId))
-    .where(and(lte(invites.nextSendAt, now), isUsableInvite(now)))
-    .orderBy(invites.nextSendAt)
-    .limit(1)
-    .for('update', { of: invites, skipLocked: true });
+    .where(and(eq(invites.id, inviteId), isNotNull(invites.nextSendAt), isUsableInvite(now)));
   return invite;
 }
 
-export async function saveSendAttempt(
-  { orm }: Transaction,
-  inviteId: string,
-  attempt: Pick<InviteRow, 'codeHash' | 'sendAttemptCount' | 'nextSendAt'>,
-): Promise<void> {
-  await orm.update(invites).set(attempt).where(eq(invites.id, inviteId));
-}
-
-export async function markInviteSent(
+export async function updateCodeHash(
   { orm }: Executor,
   inviteId: string,
-  now: Date,
+  codeHash: string,
 ): Promise<void> {
-  await orm.update(invites).set({ sentAt: now, nextSendAt: null }).where(eq(invites.id, inviteId));
+  await orm.update(invites).set({ codeHash }).where(eq(invites.id, inviteId));
+}
+
+/** `sentAt` is null when the last attempt has failed. */
+export async function saveSendResult(
+  { orm }: Executor,
+  inviteId: string,
+  sentAt: Date | null,
+): Promise<void> {
+  await orm.update(invites).set({ sentAt, nextSendAt: null }).where(eq(invites.id, inviteId));
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { InviteQuery } from '@foyer/contracts/invites';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { insertRows } from '#platform/database/insert-rows';
 import { buildCursorCondition } from '#platform/database/pagination';
-import { runInBatches } from '#platform/database/run-in-batches';
 import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 import type { InviteScope } from './join-status';
 
@@ -42,8 +43,14 @@ export async function insertInvite({ orm }: Executor, row: NewInvite): Promise<I
   return getOnlyRow(await orm.insert(invites).values(row).returning());
 }
 
-export async function insertInvites({ orm }: Transaction, rows: NewInvite[]): Promise<void> {
-  await runInBatches(rows, (batch) => orm.insert(invites).values(batch));
+/** Returns the new invites' ids. */
+export async function insertInvites(
+  transaction: Transaction,
+  newInvites: NewInvite[],
+): Promise<string[]> {
+  const rows = newInvites.map((invite) => ({ ...invite, id: randomUUID() }));
+  await insertRows(transaction, invites, rows);
+  return rows.map(({ id }) => id);
 }
 
 /** Counts one use. Returns false unless the code is usable at `now`. */

@@ -1,5 +1,5 @@
 import { INVITE_DELIVERIES } from '@foyer/contracts/invites';
-import { gt, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { gt, type SQL, sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
 import { roleEnum } from '#identity/memberships/memberships.tables';
@@ -26,9 +26,8 @@ export const invites = pgTable(
     delivery: inviteDeliveryEnum().notNull().default('code'),
     expectedResidentId: uuid().references(() => expectedResidents.id, { onDelete: 'cascade' }),
     email: text(),
-    /** null once the email is sent, or its last attempt has started. */
+    /** Set while the email waits in the outbox. */
     nextSendAt: timestamp(INSTANT),
-    sendAttemptCount: integer().notNull().default(0),
     sentAt: timestamp(INSTANT),
     maxUses: integer().notNull(),
     useCount: integer().notNull().default(0),
@@ -43,7 +42,6 @@ export const invites = pgTable(
     index('invites_community_index').on(table.communityId, table.createdAt, table.id),
     index('invites_unit_index').on(table.unitId),
     index('invites_resident_index').on(table.expectedResidentId),
-    index('invites_unsent_index').on(table.nextSendAt).where(isNotNull(table.nextSendAt)),
     // These two cover the conditions in join-status.ts.
     index('invites_letter_index')
       .on(table.communityId, table.unitId, table.expiresAt)

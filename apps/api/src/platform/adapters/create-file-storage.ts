@@ -26,6 +26,7 @@ function loadS3FileStorage(options: S3Options): FileStorage {
     writeFile: async (key, content) => (await storage).writeFile(key, content),
     readFile: async (key, range) => (await storage).readFile(key, range),
     findFileSize: async (key) => (await storage).findFileSize(key),
+    listKeys: async (prefix, startKey) => (await storage).listKeys(prefix, startKey),
     deleteFile: async (key) => (await storage).deleteFile(key),
     deletePrefix: async (prefix) => (await storage).deletePrefix(prefix),
   };

@@ -13,6 +13,12 @@ export function createProductionAdapters(config: Config): Adapters {
     fileStorage: createFileStorage(config),
     logger: createLogger(config.LOG_LEVEL),
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    smsGateway: config.SMS_WEBHOOK_URL ? new WebhookSmsGateway(config.SMS_WEBHOOK_URL) : null,
+    smsGateway: config.SMS_WEBHOOK_URL
+      ? new WebhookSmsGateway({
+          url: config.SMS_WEBHOOK_URL,
+          authorization: config.SMS_WEBHOOK_AUTHORIZATION,
+          from: config.SMS_FROM,
+        })
+      : null,
   };
 }

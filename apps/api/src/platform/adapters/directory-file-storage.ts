@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import {
   type ByteRange,
   type FileContent,
   type FileStorage,
+  isStorageKey,
   validateStorageKey,
 } from './file-storage';
 
@@ -45,6 +46,17 @@ export class DirectoryFileStorage implements FileStorage {
   async findFileSize(key: string): Promise<number | undefined> {
     const stats = await stat(this.getPath(key)).catch(ignoreMissingFile);
     return stats?.isFile() ? stats.size : undefined;
+  }
+
+  async listKeys(prefix: string, startKey = ''): Promise<string[]> {
+    const entries = await readdir(this.getPath(prefix), { withFileTypes: true }).catch(
+      ignoreMissingFile,
+    );
+    return (entries ?? [])
+      .filter((entry) => entry.isFile())
+      .map((entry) => `${prefix}/${entry.name}`)
+      .filter((key) => key > startKey && isStorageKey(key))
+      .sort();
   }
 
   async deleteFile(key: string): Promise<void> {

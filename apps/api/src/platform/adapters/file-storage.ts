@@ -21,6 +21,8 @@ export abstract class FileStorage {
   /** Returns undefined for a missing file. `range` must lie within the file. */
   abstract readFile(key: string, range?: ByteRange): Promise<FileContent | undefined>;
   abstract findFileSize(key: string): Promise<number | undefined>;
+  /** Lists the files directly under `${prefix}/` whose keys sort after `startKey`, in order. */
+  abstract listKeys(prefix: string, startKey?: string): Promise<string[]>;
   /** Succeeds for a missing file. */
   abstract deleteFile(key: string): Promise<void>;
   /** Deletes every file whose key starts with `${prefix}/`. */

@@ -1,4 +1,5 @@
 import { createTransport, type Transporter } from 'nodemailer';
+import { SenderUnavailableError } from './sender-unavailable-error';
 
 const SMTP_TIMEOUT_MS = 8000;
 /** Long enough to span a batch of messages, and too short to delay the process's exit. */
@@ -12,6 +13,23 @@ export interface MailMessage {
 
 export abstract class Mailer {
   abstract sendMail(message: MailMessage): Promise<void>;
+}
+
+/** Nodemailer's errors. `response` is the server's reply, such as `454 4.7.0 Slow down`. */
+type SmtpError = Error & { code?: string; command?: string; response?: string };
+
+/** Whether the error concerns one message or its recipient. RFC 3463 defines the dotted codes. */
+function isMessageRejection({ code, command, response = '' }: SmtpError): boolean {
+  const isAfterSenderAccepted =
+    (code === 'EENVELOPE' || code === 'EMESSAGE') && command !== 'MAIL FROM';
+  if (!isAfterSenderAccepted) return false;
+  const isAddressOrMailboxStatus = /^\d{3}[ -]\d\.[12]\./.test(response);
+  const isTemporaryOrOverQuota = /^(4|\d{3}[ -]5\.4\.5)/.test(response);
+  return isAddressOrMailboxStatus || !isTemporaryOrOverQuota;
+}
+
+function translateSmtpError(error: SmtpError): never {
+  throw isMessageRejection(error) ? error : new SenderUnavailableError(error.message);
 }
 
 export class SmtpMailer implements Mailer {
@@ -36,6 +54,8 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendMail(message: MailMessage): Promise<void> {
-    await this.transporter.sendMail({ from: this.senderAddress, ...message });
+    await this.transporter
+      .sendMail({ from: this.senderAddress, ...message })
+      .catch(translateSmtpError);
   }
 }

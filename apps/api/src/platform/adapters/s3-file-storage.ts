@@ -21,6 +21,7 @@ const IDLE_TIMEOUT_MS = 20_000;
 // Each download holds a connection for as long as its client reads.
 const AGENT_OPTIONS = { maxSockets: 500 };
 const DELETION_BATCH_SIZE = 50;
+const LISTING_PAGE_SIZE = 1000;
 
 export interface S3Options {
   /** Defaults to Amazon S3. */
@@ -83,6 +84,23 @@ export class S3FileStorage implements FileStorage {
   async findFileSize(key: string): Promise<number | undefined> {
     const command = new HeadObjectCommand(this.getLocation(key));
     return (await this.client.send(command).catch(ignoreMissingObject))?.ContentLength;
+  }
+
+  async listKeys(prefix: string, startKey?: string): Promise<string[]> {
+    const pages = paginateListObjectsV2(
+      { client: this.client, pageSize: LISTING_PAGE_SIZE },
+      {
+        Bucket: this.bucket,
+        Prefix: `${validateStorageKey(prefix)}/`,
+        Delimiter: '/',
+        StartAfter: startKey,
+      },
+    );
+    const keys: string[] = [];
+    for await (const { Contents: objects = [] } of pages) {
+      keys.push(...objects.flatMap((object) => object.Key ?? []));
+    }
+    return keys;
   }
 
   async deleteFile(key: string): Promise<void> {

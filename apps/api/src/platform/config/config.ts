@@ -6,7 +6,24 @@ export const CONFIG = Symbol('Config');
 const S3_VARIABLES = ['S3_BUCKET', 'S3_REGION', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 const TURN_VARIABLES = ['TURN_URLS', 'TURN_SECRET'];
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+const NO_CREDENTIALS_MESSAGE = 'must not contain a user name or password';
+
+function hasNoCredentials(url: string): boolean {
+  const { username, password } = new URL(url);
+  return !username && !password;
+}
+
+// HTTP clients refuse or ignore credentials in a URL, and quote them in their errors.
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true })
+  .refine(hasNoCredentials, NO_CREDENTIALS_MESSAGE);
+
+/** An unencoded / ? or # ends a URL's authority, so the password would be logged as a host or path. */
+const hasEncodedPassword = (url: string): boolean =>
+  !/^\w+:\/\/[^/?#@]*:[^/?#@]*[/?#][^=]*@/.test(url);
+const ENCODED_PASSWORD_MESSAGE = 'must have a percent-encoded password';
+
+const messageLimitSchema = z.coerce.number().int().min(1);
 
 const iceUrlListSchema = z
   .string()
@@ -15,16 +32,25 @@ const iceUrlListSchema = z
     z.array(
       z
         .string()
-        .regex(/^(turns?|stun):/, 'must be turn:, turns: or stun: URLs separated by commas'),
+        .regex(/^(turns?|stun):/, 'must be turn:, turns: or stun: URLs separated by commas')
+        // Every phone and kiosk receives these URLs.
+        .refine((url) => !url.includes('@'), NO_CREDENTIALS_MESSAGE),
     ),
   );
 
 const configSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')
+    .refine(hasEncodedPassword, ENCODED_PASSWORD_MESSAGE),
   PUBLIC_URL: httpUrlSchema.transform((url) => new URL(url).origin),
   APP_SECRET: z.string().min(32, 'must be at least 32 characters'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+    .refine(hasEncodedPassword, ENCODED_PASSWORD_MESSAGE),
   MAIL_FROM: z.string(),
+  MAIL_LIMIT_PER_MINUTE: messageLimitSchema.default(30),
+  MAIL_LIMIT_PER_DAY: messageLimitSchema.default(500),
   STORAGE_DIRECTORY: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_REGION: z.string().optional(),
@@ -32,6 +58,13 @@ const configSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_ENDPOINT: httpUrlSchema.optional(),
   SMS_WEBHOOK_URL: httpUrlSchema.optional(),
+  SMS_WEBHOOK_AUTHORIZATION: z
+    .string()
+    .regex(/^[ -~]+$/, 'must be one line of ASCII, such as Bearer <token>')
+    .optional(),
+  SMS_FROM: z.string().optional(),
+  SMS_LIMIT_PER_MINUTE: messageLimitSchema.default(60),
+  SMS_LIMIT_PER_DAY: messageLimitSchema.default(1000),
   MAPBOX_TOKEN: z
     .string()
     .startsWith('pk.', 'must be a public token, which starts with pk.')
@@ -48,6 +81,7 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_ENTRY_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { CONFIG, type Config } from '../config/config';
 import { LOGGER } from '../logging/logger';
 import { createPool } from './create-pool';
+import { isOnEntryPath } from './entry-path';
 
 /** Where a statement runs: the pool (Database) or an open Transaction. */
 export interface Executor {
@@ -16,24 +17,26 @@ export interface Transaction extends Executor {
   onCommit(callback: () => void): void;
 }
 
-function createOrm(client: Pool | PoolClient): NodePgDatabase {
-  return drizzle(client, { casing: 'snake_case' });
-}
-
+/** The entry path has a pool of its own, so that doors open while other work exhausts the general one. */
 @Injectable()
 export class Database implements Executor, OnApplicationShutdown {
-  readonly pool: Pool;
-  readonly orm: NodePgDatabase;
-  // One instance per connection lets transactions reuse the statements cached by prepareQuery.
-  private readonly ormByClient = new WeakMap<PoolClient, NodePgDatabase>();
+  private readonly entryPool: Pool;
+  private readonly generalPool: Pool;
+  // prepareQuery caches its statements per instance.
+  private readonly ormByClient = new WeakMap<Pool | PoolClient, NodePgDatabase>();
 
   constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
-    this.pool = createPool({
-      databaseUrl: config.DATABASE_URL,
-      maxConnections: config.DATABASE_POOL_SIZE,
-      logger,
-    });
-    this.orm = createOrm(this.pool);
+    const options = { databaseUrl: config.DATABASE_URL, logger };
+    this.entryPool = createPool({ ...options, maxConnections: config.DATABASE_ENTRY_POOL_SIZE });
+    this.generalPool = createPool({ ...options, maxConnections: config.DATABASE_POOL_SIZE });
+  }
+
+  get pool(): Pool {
+    return isOnEntryPath() ? this.entryPool : this.generalPool;
+  }
+
+  get orm(): NodePgDatabase {
+    return this.getOrm(this.pool);
   }
 
   /**
@@ -44,8 +47,7 @@ export class Database implements Executor, OnApplicationShutdown {
     callback: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.pool.connect();
-    const orm = this.ormByClient.get(client) ?? createOrm(client);
-    this.ormByClient.set(client, orm);
+    const orm = this.getOrm(client);
     const commitCallbacks: (() => void)[] = [];
     try {
       const result = await orm.transaction(() =>
@@ -59,6 +61,12 @@ export class Database implements Executor, OnApplicationShutdown {
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
+    await Promise.all([this.entryPool.end(), this.generalPool.end()]);
+  }
+
+  private getOrm(client: Pool | PoolClient): NodePgDatabase {
+    const orm = this.ormByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    this.ormByClient.set(client, orm);
+    return orm;
   }
 }

@@ -1,25 +1,16 @@
-import { HttpStatus, Injectable } from '@nestjs/common';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { Injectable } from '@nestjs/common';
 import { getTableName } from 'drizzle-orm';
+import type { QueryConfig } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Database } from '../database/database';
-import { ApiError } from '../errors/api-error';
 import { hashToken } from '../secrets/tokens';
+import { createRateLimitError } from './rate-limit-error';
 import { rateLimits } from './rate-limits.tables';
 
 export interface RateLimit {
   name: string;
   maxAttempts: number;
   windowSeconds: number;
-}
-
-function createRateLimitError(retryAfterMs: number): ApiError {
-  const delay = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' });
-  return new ApiError(
-    HttpStatus.TOO_MANY_REQUESTS,
-    { code: 'rate_limited', reason: `Too many attempts. Try again in ${delay}.` },
-    { 'Retry-After': String(Math.ceil(retryAfterMs / 1000)) },
-  );
 }
 
 /** Counts attempts in PostgreSQL, so limits hold across processes. Call it outside transactions. */
@@ -48,8 +39,12 @@ export class RateLimitsService {
   ): Promise<Result> {
     await this.consumeAttempt(limit, subject);
     const result = await attempt();
-    await this.getLimiter(limit).reward(hashToken(subject));
+    await this.refundAttempt(limit, subject);
     return result;
+  }
+
+  async refundAttempt(limit: RateLimit, subject: string): Promise<void> {
+    await this.getLimiter(limit).reward(hashToken(subject));
   }
 
   /** Returns the limiter's rejection, or undefined within the limit. */
@@ -70,7 +65,8 @@ export class RateLimitsService {
     const limiter =
       this.limiterByName.get(name) ??
       new RateLimiterPostgres({
-        storeClient: this.database.pool,
+        // The pool depends on the caller, so it is chosen for each statement.
+        storeClient: { query: (query: QueryConfig) => this.database.pool.query(query) },
         storeType: 'pool',
         tableName: getTableName(rateLimits),
         tableCreated: true,

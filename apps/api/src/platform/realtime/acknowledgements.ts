@@ -14,6 +14,8 @@ import {
 import { SubscribeMessage } from '@nestjs/websockets';
 import type { Logger } from 'pino';
 import { map, type Observable } from 'rxjs';
+import type { ApiError } from '../errors/api-error';
+import { entryPathInterceptor } from '../http/entry-path.interceptor';
 import { toApiError } from '../http/to-api-error';
 import { LOGGER } from '../logging/logger';
 
@@ -23,25 +25,30 @@ const successInterceptor: NestInterceptor = {
   },
 };
 
+/** Does nothing for an event that was sent without an acknowledgement callback. */
+export function acknowledgeError(eventArguments: unknown[], error: ApiError): void {
+  const acknowledgement: Acknowledgement = { ok: false, error: error.body };
+  const acknowledge = eventArguments.find((argument) => typeof argument === 'function');
+  acknowledge?.(acknowledgement);
+}
+
 @Catch()
 class ErrorFilter implements WsExceptionFilter {
   constructor(@Inject(LOGGER) private readonly logger: Logger) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
-    const acknowledgement: Acknowledgement = {
-      ok: false,
-      error: toApiError(error, this.logger).body,
-    };
-    const acknowledge = host.getArgs().find((argument) => typeof argument === 'function');
-    acknowledge?.(acknowledgement);
+    acknowledgeError(host.getArgs(), toApiError(error, this.logger));
   }
 }
 
-/** Subscribes to a client event, and acknowledges it with the handler's result or error. */
+/**
+ * Subscribes to a client event, and acknowledges it with the handler's result or error. Clients emit
+ * only heartbeats, reports and call signals, so every handler is on the entry path.
+ */
 export function SocketEvent(eventName: string): MethodDecorator {
   return applyDecorators(
     SubscribeMessage(eventName),
-    UseInterceptors(successInterceptor),
+    UseInterceptors(entryPathInterceptor, successInterceptor),
     UseFilters(ErrorFilter),
   );
 }

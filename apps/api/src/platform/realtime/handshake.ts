@@ -2,6 +2,7 @@ import type { ErrorResponse } from '@foyer/contracts/common';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Namespace, Socket } from 'socket.io';
+import { runOnEntryPath } from '../database/entry-path';
 import { createUnauthenticatedError, createUnavailableError } from '../errors/api-error';
 import { toApiError } from '../http/to-api-error';
 import { ACCESS_CHANGE_EVENT } from './cluster-adapter';
@@ -22,7 +23,7 @@ export interface SocketIdentity {
 /** Returns the identity for a handshake's `auth.token`, or throws an ApiError. */
 type IdentityResolver = (token: string) => Promise<SocketIdentity>;
 
-function createHandshakeError(errorResponse: ErrorResponse): Error {
+export function createHandshakeError(errorResponse: ErrorResponse): Error {
   return Object.assign(new Error(errorResponse.reason), { data: errorResponse });
 }
 
@@ -57,7 +58,7 @@ export function authenticateNamespace(
   function checkToken(socket: Socket): Promise<void> {
     return limitConcurrency(() => {
       upToDateSockets.add(socket);
-      return identifySocket(socket, resolveIdentity);
+      return runOnEntryPath(() => identifySocket(socket, resolveIdentity));
     });
   }
 

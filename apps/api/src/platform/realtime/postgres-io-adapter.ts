@@ -1,8 +1,9 @@
 import type { INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
-import type { Server, ServerOptions } from 'socket.io';
+import type { Namespace, Server, ServerOptions } from 'socket.io';
 import { createClusterAdapter } from './cluster-adapter';
 import { requireSubscription } from './handshake';
+import { limitEventsPerToken, limitSocketsPerToken } from './socket-limits';
 import { SocketPubSub } from './socket-pub-sub';
 
 const SERVER_OPTIONS: Partial<ServerOptions> = {
@@ -25,8 +26,14 @@ export class PostgresIoAdapter extends IoAdapter {
   override createIOServer(port: number, options?: ServerOptions): Server {
     const server: Server = super.createIOServer(port, { ...options, ...SERVER_OPTIONS });
     server.adapter(createClusterAdapter(this.pubSub));
-    requireSubscription(server.sockets, this.pubSub);
-    server.on('new_namespace', (namespace) => requireSubscription(namespace, this.pubSub));
+    this.protectNamespace(server.sockets);
+    server.on('new_namespace', (namespace) => this.protectNamespace(namespace));
     return server;
+  }
+
+  private protectNamespace(namespace: Namespace): void {
+    requireSubscription(namespace, this.pubSub);
+    limitSocketsPerToken(namespace);
+    limitEventsPerToken(namespace);
   }
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { InviteOutboxService } from '#occupancy/invites/invite-outbox.service';
+import { OutboxService } from '#messaging/outbox/outbox.service';
 import { findTablesContaining } from '../../support/database-search';
 import { createResident, createTestCommunity, createUnit } from '../../support/factories';
 import {
@@ -31,7 +31,7 @@ async function createFixture(details = {}) {
 
 async function retryDelivery() {
   api.clock.advanceBy({ minutes: 5 });
-  await api.app.get(InviteOutboxService).sendNextInvite();
+  await api.app.get(OutboxService).resumeSending();
 }
 
 describe('an email invite', () => {

@@ -70,6 +70,17 @@ describe.each([
     expect([await text(stream), byteLength]).toEqual(['2345', 4]);
   });
 
+  it('lists the keys under a prefix that follow a start key', async () => {
+    const prefix = randomUUID();
+    for (const name of ['3', '1', '2']) await storeFile('', `${prefix}/${name}`);
+
+    expect(await storage.listKeys(prefix, `${prefix}/1`)).toEqual([`${prefix}/2`, `${prefix}/3`]);
+  });
+
+  it('lists no keys under an unused prefix', async () => {
+    expect(await storage.listKeys(randomUUID())).toEqual([]);
+  });
+
   it('reports the size of a file', async () => {
     expect(await storage.findFileSize(await storeFile('0123456789'))).toBe(10);
   });

@@ -21,6 +21,26 @@ it('refuses a short APP_SECRET without printing it', () => {
   );
 });
 
+it.each(['PUBLIC_URL', 'S3_ENDPOINT', 'SMS_WEBHOOK_URL'])('refuses a password in %s', (name) => {
+  expect(() => parseConfig({ ...environment, [name]: 'https://foyer:hunter2@foyer.test' })).toThrow(
+    `${name}: must not contain a user name or password`,
+  );
+});
+
+it.each([
+  ['DATABASE_URL', 'postgres://foyer:hunter2#@localhost/foyer'],
+  ['PUBLIC_URL', 'https://foyer:hunter2@'],
+  ['SMS_WEBHOOK_URL', 'https://foyer:hunter2@foyer.test'],
+  ['SMS_WEBHOOK_AUTHORIZATION', 'Bearer hunter2\n'],
+  ['SMTP_URL', 'smtps://foyer:hunter2#@foyer.test'],
+  ['TURN_URLS', 'turn:foyer:hunter2@foyer.test'],
+])('refuses %s=%j without printing it', (name, value) => {
+  const parseValue = () => parseConfig({ ...environment, [name]: value });
+
+  expect(parseValue).toThrow(`${name}: must`);
+  expect(parseValue).not.toThrow('hunter2');
+});
+
 it('reduces PUBLIC_URL to its origin', () => {
   expect(parseConfig({ ...environment, PUBLIC_URL: 'https://Foyer.test/' }).PUBLIC_URL).toBe(
     'https://foyer.test',

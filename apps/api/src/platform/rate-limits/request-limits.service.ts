@@ -1,0 +1,56 @@
+import { setTimeout } from 'node:timers/promises';
+import { type ExecutionContext, HttpStatus, Injectable } from '@nestjs/common';
+import { secondsInMinute } from 'date-fns/constants';
+import type { Request, Response } from 'express';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { findBearerToken } from '../principals/bearer-token';
+import { findSessionCookie } from '../principals/session-cookie';
+import { hashToken } from '../secrets/tokens';
+import { createRateLimitError } from './rate-limit-error';
+
+const DEFAULT_MAX_REQUESTS_PER_MINUTE = 1000;
+
+/** Without it, a client that retries in a loop would fill the event loop with refusals. */
+const REFUSAL_DELAY_MS = 100;
+
+async function refuseRequest({ msBeforeNext }: RateLimiterRes): Promise<never> {
+  await setTimeout(REFUSAL_DELAY_MS);
+  throw createRateLimitError(msBeforeNext);
+}
+
+/**
+ * Counts requests per token and route, so that a flood of one route leaves the caller's others
+ * working. The counts are in this process's memory, which costs no query.
+ */
+@Injectable()
+export class RequestLimitsService {
+  private readonly limiterByHandler = new Map<object, RateLimiterMemory>();
+
+  /** Throws a 429 ApiError past the limit. A request without a token is not counted. */
+  async countRequest(
+    context: ExecutionContext,
+    maxRequestsPerMinute: number = DEFAULT_MAX_REQUESTS_PER_MINUTE,
+  ): Promise<void> {
+    const request = context.switchToHttp().getRequest<Request>();
+    const token = findBearerToken(request) ?? findSessionCookie(request);
+    if (!token) return;
+
+    const limiter = this.getLimiter(context.getHandler(), maxRequestsPerMinute);
+    const tokenHash = hashToken(token);
+    const { isFirstInDuration } = await limiter.consume(tokenHash).catch(refuseRequest);
+    if (!isFirstInDuration) return;
+    // Counts of invented tokens would fill the memory.
+    const response = context.switchToHttp().getResponse<Response>();
+    response.once('close', () => {
+      if (response.statusCode === HttpStatus.UNAUTHORIZED) void limiter.delete(tokenHash);
+    });
+  }
+
+  private getLimiter(handler: object, maxRequestsPerMinute: number): RateLimiterMemory {
+    const limiter =
+      this.limiterByHandler.get(handler) ??
+      new RateLimiterMemory({ points: maxRequestsPerMinute, duration: secondsInMinute });
+    this.limiterByHandler.set(handler, limiter);
+    return limiter;
+  }
+}

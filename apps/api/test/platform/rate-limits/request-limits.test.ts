@@ -1,0 +1,88 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createResident, createTestCommunity } from '../../support/factories';
+import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
+import { setUpTestApi } from '../../support/set-up-test-api';
+import { connectSocket } from '../../support/test-sockets';
+
+const api = await setUpTestApi();
+const community = await createTestCommunity(api);
+
+describe('after 1,000 requests to one route', async () => {
+  const flooder = await createResident(community);
+
+  /** The test's own requests could otherwise fall into the next minute on a slow machine. */
+  async function sendUntilRefused() {
+    let successCount = 0;
+    while ((await flooder.get('/users/me')).ok) successCount++;
+    return successCount;
+  }
+
+  it('the token’s next request is refused', async () => {
+    expect(await sendUntilRefused()).toBeGreaterThanOrEqual(1000);
+
+    expect((await flooder.get('/users/me')).body.code).toBe('rate_limited');
+  });
+
+  it('the token is refused as a cookie too', async () => {
+    await sendUntilRefused();
+
+    const response = await api.anonymous
+      .get('/users/me')
+      .set('Cookie', `foyer_session=${flooder.token}`);
+
+    expect(response.status).toBe(429);
+  });
+
+  it('the member still opens doors', async () => {
+    const { door } = await createOnlineDoor(community);
+    await sendUntilRefused();
+
+    expect((await tapDoor(flooder, door)).status).toBe(200);
+  });
+
+  it('another member still uses the route', async () => {
+    const neighbor = await createResident(community);
+    await sendUntilRefused();
+
+    expect((await neighbor.get('/users/me')).status).toBe(200);
+  });
+});
+
+describe('sockets', () => {
+  async function connectSockets(member, socketCount) {
+    const sockets = await Promise.all(
+      Array.from({ length: socketCount }, () => connectSocket(member)),
+    );
+    onTestFinished(() => {
+      for (const socket of sockets) socket.disconnect();
+    });
+    return sockets;
+  }
+
+  it('refuses a token’s eleventh socket', async () => {
+    const resident = await createResident(community);
+    await connectSockets(resident, 10);
+
+    await expect(connectSocket(resident)).rejects.toMatchObject({
+      data: { code: 'too_many_sockets' },
+    });
+  });
+
+  it('accepts another socket after one has closed', async () => {
+    const resident = await createResident(community);
+    const [socket] = await connectSockets(resident, 10);
+
+    socket.disconnect();
+
+    await expect.poll(() => connectSockets(resident, 1)).toHaveLength(1);
+  });
+
+  it('refuses a token’s 1,001st event of a minute', async () => {
+    const [socket] = await connectSockets(await createResident(community), 1);
+    for (let index = 0; index < 1000; index++) socket.emit('unknown:event');
+
+    const acknowledgement = await socket.emitWithAck('call:signal', {});
+
+    expect(acknowledgement.error.code).toBe('rate_limited');
+  });
+});
