@@ -69,6 +69,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   resident: [
     ...COMMON_PERMISSIONS,
     ...UNIT_PERMISSIONS,
+    'calls.answer',
     'perks.read',
     'posts.read',
     'tickets.submit',
