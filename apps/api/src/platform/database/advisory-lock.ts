@@ -2,7 +2,7 @@ import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { Transaction } from './database';
 
 /** The arguments of PostgreSQL's advisory lock functions. `scopeId` must be of type uuid. */
-export function getLockKey(lockName: string, scopeId: SQLWrapper): SQL {
+function getLockKey(lockName: string, scopeId: SQLWrapper): SQL {
   return sql`hashtext(${lockName}), hashtext(${scopeId}::text)`;
 }
 

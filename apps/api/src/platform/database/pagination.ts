@@ -1,4 +1,4 @@
-import { idSchema, instantSchema, type Page, type PageQuery } from '@foyer/contracts/common';
+import { idSchema, instantSchema, type Page } from '@foyer/contracts/common';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { createFieldError } from '../errors/api-error';
@@ -43,23 +43,4 @@ export function buildCursorCondition(
   if (!cursor) return undefined;
   const [cursorTime, cursorId] = decodeCursor(cursor, timeSortKeySchema);
   return sql`(${timeColumn}, ${idColumn}) < (${cursorTime}, ${cursorId})`;
-}
-
-const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
-
-/** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */
-export function isBeforeCursor(timeColumn: Column, idColumn: Column): SQL {
-  return sql`(${timeColumn}, ${idColumn}) < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;
-}
-
-/** Values for the placeholders of isBeforeCursor and of `.limit(sql.placeholder('rowLimit'))`. */
-export function getCursorParameters({ cursor, limit }: PageQuery): {
-  cursorTime: string;
-  cursorId: string;
-  rowLimit: number;
-} {
-  const [cursorTime, cursorId] = cursor
-    ? decodeCursor(cursor, timeSortKeySchema)
-    : FIRST_PAGE_SORT_KEY;
-  return { cursorTime, cursorId, rowLimit: limit + 1 };
 }
