@@ -1,4 +1,3 @@
-import { listRolesWithPermission } from '@foyer/contracts/permissions';
 import { Reflector } from '@nestjs/core';
 import { describe, expect, it } from 'vitest';
 import { PrincipalGuard } from '#platform/principals/principal.guard';
@@ -13,6 +12,7 @@ import {
 } from './support/factories';
 import { issueKey } from './support/key-factories';
 import { fillPathParameters, listRegisteredRoutes } from './support/registered-routes';
+import { getExpectedRoles } from './support/route-roles';
 import { setUpTestApi } from './support/set-up-test-api';
 import { TestClient } from './support/test-client';
 import { createPairedKiosk } from './support/test-kiosks';
@@ -25,7 +25,6 @@ const door = await createDoor(community);
 const key = await issueKey(await createResident(community), [door]);
 const kiosk = await createPairedKiosk(community.manager, door);
 
-// Each request gets a new user, because some routes end the caller's session.
 const callerFactories = {
   anonymous: () => api.anonymous,
   unknownToken: () => new TestClient(api.url, 'unknown-token'),
@@ -39,6 +38,11 @@ const callerFactories = {
   kiosk: () => kiosk,
 };
 
+const sharedCallers = {};
+for (const [name, createCaller] of Object.entries(callerFactories)) {
+  sharedCallers[name] = await createCaller();
+}
+
 const expectedCallersByPrincipal = {
   public: Object.keys(callerFactories),
   user: ['nonMember', 'otherManager', 'resident', 'manager', 'concierge', 'technician'],
@@ -46,8 +50,8 @@ const expectedCallersByPrincipal = {
   kiosk: ['kiosk'],
 };
 
-function getExpectedCallers({ permission, principal }) {
-  return permission ? listRolesWithPermission(permission) : expectedCallersByPrincipal[principal];
+function getExpectedCallers(route) {
+  return route.permission ? getExpectedRoles(route) : expectedCallersByPrincipal[route.principal];
 }
 
 function isAuthorizationError({ body }) {
@@ -57,10 +61,11 @@ function isAuthorizationError({ body }) {
   );
 }
 
-async function listAdmittedCallers({ method, path }) {
+async function listAdmittedCallers({ method, path, principal }) {
   const admittedCallers = [];
   for (const [name, createCaller] of Object.entries(callerFactories)) {
-    const caller = await createCaller();
+    // Some user routes end the caller's session.
+    const caller = principal === 'user' ? await createCaller() : sharedCallers[name];
     const response = await caller.sendRequest(method, fillPathParameters(path, community.id));
     if (!isAuthorizationError(response)) admittedCallers.push(name);
   }
@@ -78,7 +83,7 @@ describe('every registered route', () => {
     expect(communityRoutes.filter((route) => !route.permission)).toEqual([]);
   });
 
-  it.each(routes)('$method $path admits only the callers that it declares', async (route) => {
+  it.each(routes)('$method $path admits only the expected callers', async (route) => {
     expect(await listAdmittedCallers(route)).toEqual(getExpectedCallers(route));
   });
 });
@@ -91,6 +96,8 @@ it('has only the reviewed public routes', () => {
     'get /health',
     'get /openapi.json',
     'get /time',
+    'post /auth/authenticator/cookie-sessions',
+    'post /auth/authenticator/sessions',
     'post /auth/codes',
     'post /auth/cookie-sessions',
     'post /auth/sessions',

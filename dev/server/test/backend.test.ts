@@ -65,6 +65,8 @@ describe('test logins', () => {
     ['marco', { role: 'resident', unit: { building: 'Alder', label: '204' } }],
     ['priya', { role: 'resident', unit: { building: 'Birch', label: '302' } }],
     ['manager', { role: 'manager', unit: null }],
+    ['concierge', { role: 'concierge', unit: null }],
+    ['technician', { role: 'technician', unit: null }],
   ])('signs in %s', async (name, expectedMembership) => {
     const member = await signIn(TEST_LOGINS[name].identifier);
 

@@ -76,6 +76,7 @@ export const errorResponseSchema = z
     code: z.string(),
     reason: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
+    challenge: z.string().optional().describe('Only with the code authenticator_code_required.'),
   })
   .meta({ id: 'ErrorResponse' });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

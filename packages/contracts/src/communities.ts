@@ -26,6 +26,7 @@ export const communitySchema = z
     timezone: z.string(),
     smartHomeEnabled: z.boolean(),
     smartHomeUrl: z.string().nullable(),
+    requiresAuthenticator: z.boolean().describe('Whether staff need an authenticator app.'),
   })
   .meta({ id: 'Community' });
 export type Community = z.infer<typeof communitySchema>;
@@ -53,6 +54,9 @@ export const smartHomeSettingsSchema = z.object({
 });
 
 export const updateCommunitySchema = createPatchSchema(
-  communityDetailsSchema.extend(smartHomeSettingsSchema.shape),
+  communityDetailsSchema.extend({
+    ...smartHomeSettingsSchema.shape,
+    requiresAuthenticator: z.boolean(),
+  }),
 );
 export type UpdateCommunityInput = z.infer<typeof updateCommunitySchema>;

@@ -1,13 +1,11 @@
-import { hasPermission } from './permissions';
-import { isStaffRole, type Role } from './users';
+import { hasPermission, type PermissionHolder } from './permissions';
 
 export const DOOR_AUDIENCES = ['all_residents', 'building', 'managers'] as const;
 export type DoorAudience = (typeof DOOR_AUDIENCES)[number];
 
 /** Everything about a membership that decides its doors. */
-export interface MemberAccess {
+export interface MemberAccess extends PermissionHolder {
   communityId: string;
-  role: Role;
   /** The doors of the member's access groups. */
   groupDoorIds: string[];
   /** Building of the member's unit, or null for a member without a unit. */
@@ -45,10 +43,10 @@ export function isEntitledToDoor(member: MemberAccess, door: DoorAccessPolicy): 
 }
 
 /** Whether the member opens their doors outside opening hours and during a closure. */
-export function isExemptFromHours(member: { role: Role }): boolean {
-  return isStaffRole(member.role);
+export function isExemptFromHours(member: PermissionHolder): boolean {
+  return hasPermission(member, 'doors.open_after_hours');
 }
 
-export function isExemptFromLockdown(member: { role: Role }): boolean {
+export function isExemptFromLockdown(member: PermissionHolder): boolean {
   return hasPermission(member, 'doors.open_all');
 }

@@ -64,7 +64,10 @@ const memberSchema = contactSchema
 export type Member = z.infer<typeof memberSchema>;
 
 export const managerSchema = memberSchema
-  .extend({ unit: unitSchema.pick({ building: true, label: true }).nullable() })
+  .extend({
+    unit: unitSchema.pick({ building: true, label: true }).nullable(),
+    hasAuthenticator: z.boolean(),
+  })
   .meta({ id: 'Manager' });
 export type Manager = z.infer<typeof managerSchema>;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { oneTimeCodeSchema } from './one-time-codes';
 import { unitSchema } from './units';
-import { emailSchema, isStaffRole, roleSchema, STAFF_ROLES } from './users';
+import { emailSchema, isStaffRole, ROLES, roleSchema, STAFF_ROLES } from './users';
 
 export const INVITE_LIFETIME_DAYS = 30;
 
@@ -48,7 +48,10 @@ export type AcceptInviteInput = z.infer<typeof acceptInviteSchema>;
 
 export const inviteQuerySchema = pageQuerySchema.extend({
   unitId: idSchema.optional(),
-  role: roleSchema.optional(),
+  role: z
+    .enum([...ROLES, 'staff'])
+    .optional()
+    .describe('staff matches every staff role.'),
 });
 export type InviteQuery = z.infer<typeof inviteQuerySchema>;
 

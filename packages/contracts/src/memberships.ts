@@ -36,6 +36,9 @@ export const membershipSchema = z
     ...membershipPeriodSchema.shape,
     nameOnRecord: z.string().describe('The name that staff see. Only a manager changes it.'),
     pointsBalance: z.int(),
+    needsAuthenticator: z
+      .boolean()
+      .describe('The staff role grants nothing until the user adds an authenticator app.'),
     community: communitySchema,
     unit: unitSchema.nullable(),
   })

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { APP_VIEWS } from './app-views';
 import { idSchema, instantSchema } from './common';
-import { hasPermission, type Permission } from './permissions';
-import type { Role } from './users';
+import { hasPermission, type Permission, type PermissionHolder } from './permissions';
 
 /** Each type has a switch in Settings. */
 export const NOTIFICATION_TYPES = [
@@ -38,7 +37,7 @@ export const STAFF_PERMISSION_BY_NOTIFICATION_TYPE: Record<NotificationType, Per
   pin_failures: 'entry_photos.recall',
 };
 
-export function listStaffNotificationTypes(member: { role: Role }): NotificationType[] {
+export function listStaffNotificationTypes(member: PermissionHolder): NotificationType[] {
   return NOTIFICATION_TYPES.filter((type) => {
     const permission = STAFF_PERMISSION_BY_NOTIFICATION_TYPE[type];
     return permission !== null && hasPermission(member, permission);

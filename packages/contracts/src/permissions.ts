@@ -15,6 +15,7 @@ const PERMISSIONS = [
   'doors.lock_down',
   'doors.manage',
   'doors.open',
+  'doors.open_after_hours',
   'doors.open_all',
   'doors.open_every_building',
   'entry_photos.recall',
@@ -78,6 +79,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   concierge: [
     ...COMMON_PERMISSIONS,
     'calls.answer',
+    'doors.open_after_hours',
     'doors.open_every_building',
     'notices.post',
     'office_calls.answer',
@@ -89,19 +91,26 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
     'tickets.submit_as_staff',
     'units.read',
   ],
-  technician: [...COMMON_PERMISSIONS, 'doors.open_every_building', 'tickets.work'],
+  technician: [
+    ...COMMON_PERMISSIONS,
+    'doors.open_after_hours',
+    'doors.open_every_building',
+    'tickets.work',
+  ],
 };
 
-/**
- * The only source of what a member may do, for the API and the apps alike. A member with a `unitId`
- * has a resident's permissions in addition to those of `role`.
- */
-export function hasPermission(
-  { role, unitId }: { role: Role; unitId?: string | null },
-  permission: Permission,
-): boolean {
-  if (unitId && PERMISSIONS_BY_ROLE.resident.includes(permission)) return true;
-  return PERMISSIONS_BY_ROLE[role].includes(permission);
+export interface PermissionHolder {
+  role: Role;
+  /** A member with a unit has a resident's permissions in addition to those of `role`. */
+  unitId?: string | null;
+  /** While the user lacks the authenticator that the community requires, `role` grants nothing. */
+  needsAuthenticator?: boolean;
+}
+
+/** The only source of what a member may do, for the API and the apps alike. */
+export function hasPermission(member: PermissionHolder, permission: Permission): boolean {
+  if (member.unitId && PERMISSIONS_BY_ROLE.resident.includes(permission)) return true;
+  return !member.needsAuthenticator && PERMISSIONS_BY_ROLE[member.role].includes(permission);
 }
 
 /** For a query that selects members by permission. */

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { AuditEventsModule } from './audit-events/audit-events.module';
 import { AuthModule } from './auth/auth.module';
+import { AuthenticatorsModule } from './authenticators/authenticators.module';
 import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
 import { MembershipsModule } from './memberships/memberships.module';
@@ -14,6 +15,7 @@ import { UsersModule } from './users/users.module';
     AccountsModule,
     AuditEventsModule,
     AuthModule,
+    AuthenticatorsModule,
     BuildingsModule,
     CommunitiesModule,
     MembershipsModule,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
+import { addAuthenticator } from '../support/authenticator-factories';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { createOnlineDoor, createPairingCode, tapDoor } from '../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../support/key-factories';
@@ -123,6 +124,8 @@ export async function createReleaseData(api) {
     ...(await createHouseholdData(community, resident)),
     ...(await createServiceData(community, resident)),
   };
+  await addAuthenticator(community.manager, api.clock.getNow());
+  await community.manager.post('/users/me/authenticator/setup').expect(201);
   await api.runDueJobs();
   await enqueueJobs(community, resident);
   await api.anonymous.post('/auth/codes', { identifier: resident.email }).expect(200);

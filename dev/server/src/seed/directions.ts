@@ -7,7 +7,7 @@ const ALDER_LOBBY = { lat: 37.81252, lng: -122.25488 };
 const BIRCH_LOBBY = { lat: 37.81194, lng: -122.25494 };
 const GARAGE = { lat: 37.81182, lng: -122.25571 };
 
-export async function seedDirections({ app, community, doors }: SeedContext): Promise<void> {
+export async function seedDirections({ app, doors, members }: SeedContext): Promise<void> {
   const communityMap = app.get(CommunityMapService);
   const entrances = [
     { doorId: doors.mainEntrance.id, ...MAIN_ENTRANCE },
@@ -15,9 +15,9 @@ export async function seedDirections({ app, community, doors }: SeedContext): Pr
     { doorId: doors.birchLobby.id, ...BIRCH_LOBBY },
     { doorId: doors.garage.id, ...GARAGE },
   ];
-  for (const entrance of entrances) await communityMap.setEntrance(community.id, entrance);
+  for (const entrance of entrances) await communityMap.setEntrance(members.manager, entrance);
 
-  await communityMap.setRoute(community.id, {
+  await communityMap.setRoute(members.manager, {
     building: 'Alder',
     points: [
       MAIN_ENTRANCE,
@@ -27,7 +27,7 @@ export async function seedDirections({ app, community, doors }: SeedContext): Pr
       ALDER_LOBBY,
     ],
   });
-  await communityMap.setRoute(community.id, {
+  await communityMap.setRoute(members.manager, {
     building: 'Birch',
     points: [MAIN_ENTRANCE, COURTYARD, { lat: BIRCH_LOBBY.lat, lng: -122.25522 }, BIRCH_LOBBY],
   });

@@ -5,11 +5,14 @@ import { UsersService } from '@foyer/api/identity/users/users.service';
 import { Database } from '@foyer/api/platform/database/database';
 import type { MemberPrincipal } from '@foyer/api/platform/principals/principals';
 import type { Unit } from '@foyer/contracts/units';
+import type { Role } from '@foyer/contracts/users';
 import type { ApiApp, SeededMembers, SeededResident } from './seed-context';
 import { TEST_LOGINS, type TestLogin } from './test-logins';
 import { getUnit } from './units';
 
-const NEIGHBORS: Required<TestLogin>[] = [
+type ResidentLogin = TestLogin & { unitName: string };
+
+const NEIGHBORS: ResidentLogin[] = [
   { displayName: 'Grace Okafor', identifier: 'grace@example.com', unitName: 'Alder 101' },
   { displayName: 'Daniel Kim', identifier: 'daniel@example.com', unitName: 'Alder 203' },
   { displayName: 'Lucía Herrera', identifier: 'lucia@example.com', unitName: 'Alder 305' },
@@ -54,15 +57,25 @@ export async function seedMembers(
   communityId: string,
   units: Unit[],
 ): Promise<SeededMembers> {
-  async function createResident(login: Required<TestLogin>): Promise<SeededResident> {
+  async function createResident(login: ResidentLogin): Promise<SeededResident> {
     const { id: unitId, building } = getUnit(units, login.unitName);
     const scope: MemberScope = { communityId, role: 'resident', unitId, building };
     return { ...(await createMember(app, login, scope)), unitId };
   }
 
-  const managerScope: MemberScope = { communityId, role: 'manager', unitId: null, building: null };
+  function createStaffMember(login: TestLogin & { staffRole: Role }): Promise<MemberPrincipal> {
+    return createMember(app, login, {
+      communityId,
+      role: login.staffRole,
+      unitId: null,
+      building: null,
+    });
+  }
+
   return {
-    manager: await createMember(app, TEST_LOGINS.manager, managerScope),
+    manager: await createStaffMember(TEST_LOGINS.manager),
+    concierge: await createStaffMember(TEST_LOGINS.concierge),
+    technician: await createStaffMember(TEST_LOGINS.technician),
     ana: await createResident(TEST_LOGINS.ana),
     marco: await createResident(TEST_LOGINS.marco),
     priya: await createResident(TEST_LOGINS.priya),

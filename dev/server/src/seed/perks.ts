@@ -93,16 +93,16 @@ async function seedCoupons(
     clock.advanceBy({ days: 2 });
     const endOfLastDay = addDays(endOfToday, expiryDayOffset);
     const expiresAt = fromWallClock(endOfLastDay, community.timezone).toISOString();
-    const { id } = await coupons.createCoupon(community.id, { ...fields, expiresAt });
+    const { id } = await coupons.createCoupon(members.manager, { ...fields, expiresAt });
     for (const name of usedBy) await coupons.markCouponUsed(members[name], id);
   }
 }
 
-async function seedRewards({ app, clock, community, members }: SeedContext): Promise<void> {
+async function seedRewards({ app, clock, members }: SeedContext): Promise<void> {
   const redemptions = app.get(RedemptionsService);
   for (const { redeemedBy, isHandedOver, ...fields } of REWARDS) {
     clock.advanceBy({ days: 1 });
-    const reward = await app.get(RewardsService).createReward(community.id, fields);
+    const reward = await app.get(RewardsService).createReward(members.manager, fields);
     for (const name of redeemedBy) {
       const request = { requestId: randomUUID() };
       const { id } = await redemptions.redeemReward(members[name], reward.id, request);

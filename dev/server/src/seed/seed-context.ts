@@ -18,6 +18,8 @@ export interface SeededResident extends MemberPrincipal {
 
 export interface SeededMembers {
   manager: MemberPrincipal;
+  concierge: MemberPrincipal;
+  technician: MemberPrincipal;
   /** Ana and Marco share Alder 204. */
   ana: SeededResident;
   marco: SeededResident;

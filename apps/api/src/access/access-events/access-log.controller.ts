@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import {
   type AccessLogEntry,
   type AccessLogFilter,
@@ -12,7 +11,7 @@ import {
 import { createPageSchema, type Page } from '@foyer/contracts/common';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
-import { ignoreClientDisconnect } from '#platform/http/client-disconnect';
+import { sendCsvExport } from '#platform/csv/csv-export';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
@@ -56,8 +55,6 @@ export class AccessLogController {
     @Query({ schema: accessLogFilterSchema }) filter: AccessLogFilter,
     @Res() response: Response,
   ): Promise<void> {
-    const { fileName, chunks } = await this.accessLog.createExport(manager.communityId, filter);
-    response.attachment(fileName);
-    await pipeline(chunks, response).catch(ignoreClientDisconnect);
+    await sendCsvExport(response, await this.accessLog.createExport(manager, filter));
   }
 }

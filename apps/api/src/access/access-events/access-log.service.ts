@@ -5,23 +5,15 @@ import type {
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
 import type { Page } from '@foyer/contracts/common';
-import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Injectable } from '@nestjs/common';
-import { format } from 'date-fns/format';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { CommunitiesService } from '#identity/communities/communities.service';
 import { Clock } from '#platform/adapters/clock';
+import { type CsvExport, formatCsvFileName, generateCsvChunks } from '#platform/csv/csv-export';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import * as repository from './access-log.repository';
-import { CSV_HEADER, formatCsvRows } from './access-log-csv';
-
-/** Formatting a batch blocks the event loop, so a larger one would delay unlocks. */
-const EXPORT_BATCH_SIZE = 500;
-
-interface AccessLogExport {
-  fileName: string;
-  chunks: AsyncIterable<string>;
-}
+import { CSV_COLUMN_NAMES, toCsvRow } from './access-log-csv';
 
 @Injectable()
 export class AccessLogService {
@@ -29,6 +21,7 @@ export class AccessLogService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly communities: CommunitiesService,
+    private readonly audit: AuditService,
   ) {}
 
   async listEntries(communityId: string, query: AccessLogQuery): Promise<Page<AccessLogEntry>> {
@@ -43,31 +36,20 @@ export class AccessLogService {
     return repository.selectFilterOptions(this.database, communityId);
   }
 
-  async createExport(communityId: string, filter: AccessLogFilter): Promise<AccessLogExport> {
-    const { timezone } = await this.communities.getCommunity(communityId);
-    const date = format(toWallClock(this.clock.getNow(), timezone), 'yyyy-MM-dd');
+  async createExport(actor: AuditActor, filter: AccessLogFilter): Promise<CsvExport> {
+    const { timezone } = await this.communities.getCommunity(actor.communityId);
+    await this.audit.recordExport(actor, {
+      action: 'access_log.exported',
+      subject: { name: 'Access log' },
+      after: filter,
+    });
     return {
-      fileName: `access-log-${date}.csv`,
-      chunks: this.generateCsvChunks(communityId, filter, timezone),
+      fileName: formatCsvFileName('access-log', this.clock.getNow(), timezone),
+      chunks: generateCsvChunks(
+        CSV_COLUMN_NAMES,
+        (query) => this.listEntries(actor.communityId, { ...filter, ...query }),
+        (entry) => toCsvRow(entry, timezone),
+      ),
     };
-  }
-
-  /** One query per batch, so that a slow download holds no connection and only one batch. */
-  private async *generateCsvChunks(
-    communityId: string,
-    filter: AccessLogFilter,
-    timeZone: string,
-  ): AsyncGenerator<string> {
-    yield CSV_HEADER;
-    let cursor: string | undefined;
-    do {
-      const page = await this.listEntries(communityId, {
-        ...filter,
-        cursor,
-        limit: EXPORT_BATCH_SIZE,
-      });
-      if (page.items.length > 0) yield formatCsvRows(page.items, timeZone);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
   }
 }

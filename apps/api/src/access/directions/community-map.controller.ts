@@ -42,7 +42,7 @@ export class CommunityMapController {
     @IdParam('doorId') doorId: string,
     @Body({ schema: coordinatesSchema }) coordinates: Coordinates,
   ): Promise<Entrance> {
-    return this.communityMap.setEntrance(manager.communityId, { doorId, ...coordinates });
+    return this.communityMap.setEntrance(manager, { doorId, ...coordinates });
   }
 
   @Delete('doors/:doorId/entrance')
@@ -51,7 +51,7 @@ export class CommunityMapController {
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
   ): Promise<void> {
-    return this.communityMap.deleteEntrance(manager.communityId, doorId);
+    return this.communityMap.deleteEntrance(manager, doorId);
   }
 
   @Put('building-routes')
@@ -64,7 +64,7 @@ export class CommunityMapController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: setBuildingRouteSchema }) input: SetBuildingRouteInput,
   ): Promise<BuildingRoute> {
-    return this.communityMap.setRoute(manager.communityId, input);
+    return this.communityMap.setRoute(manager, input);
   }
 
   @Delete('building-routes/:routeId')
@@ -73,6 +73,6 @@ export class CommunityMapController {
     @Principal() manager: MemberPrincipal,
     @IdParam('routeId') routeId: string,
   ): Promise<void> {
-    return this.communityMap.deleteRoute(manager.communityId, routeId);
+    return this.communityMap.deleteRoute(manager, routeId);
   }
 }

@@ -5,6 +5,7 @@ import type {
   SetBuildingRouteInput,
 } from '@foyer/contracts/directions';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { BuildingsService } from '#identity/buildings/buildings.service';
 import { lockCommunity } from '#identity/locks';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -21,6 +22,7 @@ export class CommunityMapService implements OnModuleInit {
     private readonly buildings: BuildingsService,
     private readonly database: Database,
     private readonly doors: DoorsService,
+    private readonly audit: AuditService,
   ) {}
 
   onModuleInit(): void {
@@ -41,18 +43,17 @@ export class CommunityMapService implements OnModuleInit {
     };
   }
 
-  async setEntrance(communityId: string, entrance: Entrance): Promise<Entrance> {
-    await this.doors.getDoor(communityId, entrance.doorId);
-    await repository.upsertEntrance(this.database, entrance);
+  async setEntrance(actor: AuditActor, entrance: Entrance): Promise<Entrance> {
+    await this.replaceEntrance(actor, entrance.doorId, entrance);
     return entrance;
   }
 
-  async deleteEntrance(communityId: string, doorId: string): Promise<void> {
-    await this.doors.getDoor(communityId, doorId);
-    await repository.deleteEntrance(this.database, doorId);
+  deleteEntrance(actor: AuditActor, doorId: string): Promise<void> {
+    return this.replaceEntrance(actor, doorId, undefined);
   }
 
-  setRoute(communityId: string, input: SetBuildingRouteInput): Promise<BuildingRoute> {
+  setRoute(actor: AuditActor, input: SetBuildingRouteInput): Promise<BuildingRoute> {
+    const { communityId } = actor;
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
       const buildingIndex = await this.buildings.loadIndex(transaction, communityId);
@@ -60,13 +61,48 @@ export class CommunityMapService implements OnModuleInit {
       if (!building?.unitCount) {
         throw createFieldError('building', 'No unit is in a building with this name');
       }
+      const routes = await repository.selectRoutes(transaction, communityId);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'walking_route.saved',
+        subject: { name: building.name },
+        before: routes.find((route) => route.building === building.name),
+        after: { points: input.points },
+      });
       const route = { communityId, building: building.name, points: input.points };
       return repository.upsertRoute(transaction, route);
     });
   }
 
-  async deleteRoute(communityId: string, routeId: string): Promise<void> {
-    const wasDeleted = await repository.deleteRoute(this.database, communityId, routeId);
-    if (!wasDeleted) throw createNotFoundError('route');
+  deleteRoute(actor: AuditActor, routeId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const route = await repository.deleteRoute(transaction, actor.communityId, routeId);
+      if (!route) throw createNotFoundError('route');
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'walking_route.removed',
+        subject: { name: route.building },
+        before: { points: route.points },
+      });
+    });
+  }
+
+  private async replaceEntrance(
+    actor: AuditActor,
+    doorId: string,
+    entrance: Entrance | undefined,
+  ): Promise<void> {
+    const door = await this.doors.getDoor(actor.communityId, doorId);
+    await this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, actor.communityId);
+      const entrances = await repository.selectEntrances(transaction, actor.communityId);
+      const previousEntrance = entrances.find((candidate) => candidate.doorId === doorId);
+      if (entrance) await repository.upsertEntrance(transaction, entrance);
+      else await repository.deleteEntrance(transaction, doorId);
+      await this.audit.recordEvent(transaction, actor, {
+        action: entrance ? 'entrance_location.saved' : 'entrance_location.removed',
+        subject: door,
+        before: previousEntrance && { lat: previousEntrance.lat, lng: previousEntrance.lng },
+        after: entrance && { lat: entrance.lat, lng: entrance.lng },
+      });
+    });
   }
 }

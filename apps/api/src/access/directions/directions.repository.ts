@@ -131,14 +131,14 @@ export async function upsertRoute(
   return getOnlyRow(rows);
 }
 
-/** Returns whether the route existed. */
 export async function deleteRoute(
   { orm }: Executor,
   communityId: string,
   routeId: string,
-): Promise<boolean> {
-  const { rowCount } = await orm
+): Promise<BuildingRoute | undefined> {
+  const [route] = await orm
     .delete(buildingRoutes)
-    .where(and(eq(buildingRoutes.id, routeId), eq(buildingRoutes.communityId, communityId)));
-  return rowCount === 1;
+    .where(and(eq(buildingRoutes.id, routeId), eq(buildingRoutes.communityId, communityId)))
+    .returning();
+  return route;
 }

@@ -32,6 +32,6 @@ export class CommunityKeysController {
   @Post(':keyId/revoke')
   @Endpoint({ permission: 'keys.manage', summary: 'Revoke any resident’s key' })
   revokeKey(@Principal() manager: MemberPrincipal, @IdParam('keyId') keyId: string): Promise<void> {
-    return this.keys.revokeCommunityKey(manager.communityId, keyId);
+    return this.keys.revokeCommunityKey(manager, keyId);
   }
 }

@@ -5,11 +5,12 @@ import { findKeyWindowError } from '@foyer/contracts/key-window';
 import type { CommunityKey, CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
 import { findWeeklyHoursError } from '@foyer/contracts/weekly-hours';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { CommunitiesService } from '#identity/communities/communities.service';
 import { lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import {
   createConflictError,
@@ -40,6 +41,7 @@ export class KeysService implements OnModuleInit {
     private readonly keyPins: KeyPinsService,
     private readonly memberships: MembershipsService,
     private readonly userSockets: UserSockets,
+    private readonly audit: AuditService,
   ) {}
 
   onModuleInit(): void {
@@ -153,8 +155,14 @@ export class KeysService implements OnModuleInit {
     });
   }
 
-  async revokeCommunityKey(communityId: string, keyId: string): Promise<void> {
-    await this.revokeKey({ communityId, keyId });
+  async revokeCommunityKey(manager: MemberPrincipal, keyId: string): Promise<void> {
+    await this.revokeKey({ communityId: manager.communityId, keyId }, (transaction, key) =>
+      this.audit.recordEvent(transaction, manager, {
+        action: 'key.revoked',
+        subject: { id: key.id, name: key.holderName },
+        personIds: [key.id, key.membershipId],
+      }),
+    );
   }
 
   emitKeysUpdate({ issuerId, communityId }: KeyRow): void {
@@ -198,8 +206,15 @@ export class KeysService implements OnModuleInit {
   }
 
   /** Revoking twice succeeds, so that a request whose response was lost can be repeated. */
-  private async revokeKey(filter: KeyFilter): Promise<KeyRow> {
-    const revokedRow = await repository.revokeKey(this.database, filter, this.clock.getNow());
+  private async revokeKey(
+    filter: KeyFilter,
+    onRevoked?: (transaction: Transaction, key: KeyRow) => Promise<void>,
+  ): Promise<KeyRow> {
+    const revokedRow = await this.database.runTransaction(async (transaction) => {
+      const key = await repository.revokeKey(transaction, filter, this.clock.getNow());
+      if (key) await onRevoked?.(transaction, key);
+      return key;
+    });
     const row = revokedRow ?? (await this.getKeyRow(filter));
     if (!row.revokedAt) throw createConflictError('key_ended', 'This key has already ended');
     this.emitKeysUpdate(row);

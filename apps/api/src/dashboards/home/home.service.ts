@@ -1,4 +1,5 @@
 import type { HomeSummary } from '@foyer/contracts/home';
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -9,8 +10,10 @@ import { countUnreadNotifications, findLatestNotice } from './home.repository';
 export class HomeService {
   constructor(private readonly database: Database) {}
 
-  async getHomeSummary({ communityId, membershipId }: MemberPrincipal): Promise<HomeSummary> {
-    const notice = await findLatestNotice(this.database, communityId);
+  async getHomeSummary(member: MemberPrincipal): Promise<HomeSummary> {
+    const { communityId, membershipId } = member;
+    const notice =
+      hasPermission(member, 'posts.read') && (await findLatestNotice(this.database, communityId));
     const unreadNotificationCount = await countUnreadNotifications(this.database, membershipId);
     return { latestNotice: notice ? toNotice(notice) : null, unreadNotificationCount };
   }

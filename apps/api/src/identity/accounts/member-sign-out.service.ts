@@ -4,6 +4,7 @@ import { Database } from '#platform/database/database';
 import { createForbiddenError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { AuditService } from '../audit-events/audit.service';
 import { SessionsService } from '../auth/sessions.service';
 import { MembershipsService } from '../memberships/memberships.service';
 
@@ -25,6 +26,7 @@ export class MemberSignOutService {
     private readonly memberships: MembershipsService,
     private readonly rateLimits: RateLimitsService,
     private readonly sessions: SessionsService,
+    private readonly audit: AuditService,
   ) {}
 
   async signOutMember(manager: MemberPrincipal, membershipId: string): Promise<void> {
@@ -32,6 +34,13 @@ export class MemberSignOutService {
     const { userId } = await this.memberships.getCurrentMembership(this.database, key);
     await this.assertAuthority(manager, userId);
     await this.rateLimits.consumeAttempt(SIGN_OUTS_PER_MEMBER, membershipId);
+    // Each session ends in a transaction of its own, so the record comes first.
+    await this.database.runTransaction((transaction) =>
+      this.audit.recordEvent(transaction, manager, {
+        action: 'member.signed_out',
+        subject: { membershipId },
+      }),
+    );
     await this.sessions.revokeUserSessions(userId);
   }
 

@@ -1,20 +1,27 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import type { Executor } from '#platform/database/database';
 import { memberships } from '../memberships/memberships.tables';
 import { users } from '../users/users.tables';
 import { auditEvents } from './audit-events.tables';
 
-const userName = sql`coalesce(nullif(${users.displayName}, ''), ${users.email}, ${users.phone}, '')`;
+const memberName = sql`coalesce(
+  nullif(${memberships.nameOnRecord}, ''), ${users.email}, ${users.phone}, '')`;
 
-export function buildUserName(userId: string): SQL<string> {
-  return sql`(select ${userName} from ${users} where ${eq(users.id, userId)})`;
+function buildLatestMemberName(condition: SQL | undefined): SQL<string> {
+  return sql`(select ${memberName} from ${memberships}
+    join ${users} on ${eq(users.id, memberships.userId)}
+    where ${condition} order by ${desc(memberships.createdAt)} limit 1)`;
+}
+
+export function buildUserName(userId: string, communityId: string): SQL<string> {
+  return buildLatestMemberName(
+    and(eq(memberships.userId, userId), eq(memberships.communityId, communityId)),
+  );
 }
 
 export function buildMemberName(membershipId: string): SQL<string> {
-  return sql`(select ${userName} from ${memberships}
-    join ${users} on ${eq(users.id, memberships.userId)}
-    where ${eq(memberships.id, membershipId)})`;
+  return buildLatestMemberName(eq(memberships.id, membershipId));
 }
 
 export async function insertAuditEvent(

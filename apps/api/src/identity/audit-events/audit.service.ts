@@ -1,17 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import type { PgInsertValue } from 'drizzle-orm/pg-core';
 import { Clock } from '#platform/adapters/clock';
-import type { Transaction } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { buildMemberName, buildUserName, insertAuditEvent } from './audit-events.repository';
 import type { auditEvents } from './audit-events.tables';
 import { diffValues } from './audit-values';
 
 type AuditColumns = PgInsertValue<typeof auditEvents>;
 
-/** The principal of a member or of an API key. */
+/** The principal of a member or of an API key, or the operator at the CLI. */
 export type AuditActor = { communityId: string } & (
   | { userId: string }
   | { apiKeyId: string; name: string }
+  | { isOperator: true }
 );
 
 export interface AuditEntry {
@@ -32,10 +33,15 @@ export interface AuditEntry {
 function toActorColumns(
   actor: AuditActor,
 ): Pick<AuditColumns, 'actorKind' | 'actorId' | 'actorName'> {
+  if ('isOperator' in actor) return { actorKind: 'operator', actorName: 'Server operator' };
   if ('apiKeyId' in actor) {
     return { actorKind: 'api_key', actorId: actor.apiKeyId, actorName: actor.name };
   }
-  return { actorKind: 'member', actorId: actor.userId, actorName: buildUserName(actor.userId) };
+  return {
+    actorKind: 'member',
+    actorId: actor.userId,
+    actorName: buildUserName(actor.userId, actor.communityId),
+  };
 }
 
 function toSubjectColumns({
@@ -52,9 +58,12 @@ function toSubjectColumns({
 
 @Injectable()
 export class AuditService {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
-  /** Records a change or an export. Throws if a field of the values is named like a secret. */
+  /** Records a change. Throws if a field of the values is named like a secret. */
   async recordEvent(transaction: Transaction, actor: AuditActor, entry: AuditEntry): Promise<void> {
     await insertAuditEvent(transaction, {
       communityId: actor.communityId,
@@ -64,5 +73,12 @@ export class AuditService {
       ...toSubjectColumns(entry),
       ...diffValues(entry.before, entry.after),
     });
+  }
+
+  /** Await it before sending any data, so that an interrupted download is recorded too. */
+  recordExport(actor: AuditActor, entry: AuditEntry): Promise<void> {
+    return this.database.runTransaction((transaction) =>
+      this.recordEvent(transaction, actor, entry),
+    );
   }
 }

@@ -36,7 +36,12 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
-import { assertSameOrigin, clearSessionCookie, setSessionCookie } from './session-cookie';
+import {
+  assertSameOrigin,
+  COOKIE_SESSION_LIFETIME_MS,
+  clearSessionCookie,
+  setSessionCookie,
+} from './session-cookie';
 import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
 
@@ -85,7 +90,11 @@ export class AuthController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<User> {
     assertSameOrigin(request, this.config.PUBLIC_URL);
-    const { token, user } = await this.signIn.verifyCode(input, ipAddress);
+    const { token, user } = await this.signIn.verifyCode(
+      input,
+      ipAddress,
+      COOKIE_SESSION_LIFETIME_MS,
+    );
     setSessionCookie(response, token, this.config.PUBLIC_URL);
     return user;
   }

@@ -5,11 +5,18 @@ import { SessionPrincipalsService } from './session-principals.service';
 import { SessionsGateway } from './sessions.gateway';
 import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
+import { SignInChallengesService } from './sign-in-challenges.service';
 
 @Module({
   imports: [UsersModule],
   controllers: [AuthController],
-  providers: [SessionsGateway, SessionsService, SessionPrincipalsService, SignInService],
-  exports: [SessionsService],
+  providers: [
+    SignInChallengesService,
+    SessionsGateway,
+    SessionsService,
+    SessionPrincipalsService,
+    SignInService,
+  ],
+  exports: [SessionsService, SignInChallengesService],
 })
 export class AuthModule {}

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
 import { users } from '../users/users.tables';
@@ -22,8 +23,13 @@ export const sessions = pgTable(
     deviceName: text(),
     createdAt: timestamp(INSTANT).notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
+    /** null for a session that lasts for as long as it is used. */
+    expiresAt: timestamp(INSTANT),
   },
-  (table) => [index('sessions_user_index').on(table.userId, table.createdAt, table.id)],
+  (table) => [
+    index('sessions_user_index').on(table.userId, table.createdAt, table.id),
+    index('sessions_expiry_index').on(table.expiresAt).where(isNotNull(table.expiresAt)),
+  ],
 );
 
 export type SessionRow = typeof sessions.$inferSelect;

@@ -3,8 +3,8 @@ import type { CookieOptions, Request, Response } from 'express';
 import { createForbiddenError } from '#platform/errors/api-error';
 import { findSessionCookie, SESSION_COOKIE_NAME } from '#platform/principals/session-cookie';
 
-// The longest lifetime that browsers accept. The server enforces the idle timeout.
-const COOKIE_LIFETIME_MS = 400 * millisecondsInDay;
+/** An office computer is shared, so its session ends however often it is used. */
+export const COOKIE_SESSION_LIFETIME_MS = 30 * millisecondsInDay;
 
 function getCookieOptions(publicUrl: string): CookieOptions {
   return {
@@ -37,7 +37,7 @@ export function findCookieToken(request: Request, publicUrl: string): string | u
 export function setSessionCookie(response: Response, token: string, publicUrl: string): void {
   response.cookie(SESSION_COOKIE_NAME, token, {
     ...getCookieOptions(publicUrl),
-    maxAge: COOKIE_LIFETIME_MS,
+    maxAge: COOKIE_SESSION_LIFETIME_MS,
   });
 }
 

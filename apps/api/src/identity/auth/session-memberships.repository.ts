@@ -13,6 +13,7 @@ export const selectSessionMemberships = prepareQuery(
         sessionId: sessions.id,
         userId: sessions.userId,
         lastUsedAt: sessions.lastUsedAt,
+        expiresAt: sessions.expiresAt,
         membership: memberSelection,
       })
       .from(sessions)

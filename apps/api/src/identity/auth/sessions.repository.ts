@@ -1,7 +1,8 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, ne } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
+import type { UserPrincipal } from '#platform/principals/principals';
 import { type SessionRow, sessions } from './auth.tables';
 
 export function selectSessionPage(
@@ -31,6 +32,13 @@ export async function selectSessionIds({ orm }: Executor, userId: string): Promi
   return rows.map((row) => row.id);
 }
 
+export function selectExpiredSessions({ orm }: Executor, now: Date): Promise<UserPrincipal[]> {
+  return orm
+    .select({ userId: sessions.userId, sessionId: sessions.id })
+    .from(sessions)
+    .where(lte(sessions.expiresAt, now));
+}
+
 export async function insertSession({ orm }: Executor, row: SessionRow): Promise<void> {
   await orm.insert(sessions).values(row);
 }
@@ -56,10 +64,16 @@ export async function deleteSession(
 }
 
 /** Returns the ids of the deleted sessions. */
-export async function deleteUserSessions({ orm }: Executor, userId: string): Promise<string[]> {
+export async function deleteUserSessions(
+  { orm }: Executor,
+  userId: string,
+  keptSessionId?: string,
+): Promise<string[]> {
   const rows = await orm
     .delete(sessions)
-    .where(eq(sessions.userId, userId))
+    .where(
+      and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined),
+    )
     .returning({ id: sessions.id });
   return rows.map((row) => row.id);
 }

@@ -45,11 +45,13 @@ export class SessionsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
-      for (const sessionId of await repository.deleteUserSessions(transaction, userId)) {
-        await this.publishRevocation(transaction, { userId, sessionId });
-      }
-    });
+    this.users.accountDeleted.addHandler((transaction, { userId }) =>
+      this.revokeSessions(transaction, userId),
+    );
+    // Requests are refused from `expiresAt` on. This job also closes the session's sockets.
+    this.jobs.registerSchedule('revoke_expired_sessions', '* * * * *', () =>
+      this.revokeExpiredSessions(),
+    );
     this.jobs.registerSchedule('delete_idle_sessions', '10 3 * * *', () =>
       repository.deleteIdleSessions(this.database, this.getIdleCutoff()),
     );
@@ -59,6 +61,7 @@ export class SessionsService implements OnModuleInit {
     executor: Executor,
     userId: string,
     deviceName: string | null,
+    lifetimeMs?: number,
   ): Promise<UserPrincipal & { token: string }> {
     const token = createToken();
     const now = this.clock.getNow();
@@ -70,6 +73,7 @@ export class SessionsService implements OnModuleInit {
       deviceName,
       createdAt: now,
       lastUsedAt: now,
+      expiresAt: lifetimeMs ? new Date(now.getTime() + lifetimeMs) : null,
     });
     return { userId, sessionId, token };
   }
@@ -81,6 +85,7 @@ export class SessionsService implements OnModuleInit {
     if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
 
     const now = this.clock.getNow();
+    if (session.expiresAt && session.expiresAt <= now) throw createUnauthenticatedError();
     if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
       await repository.updateLastUsedAt(this.database, session.sessionId, now);
     }
@@ -119,6 +124,23 @@ export class SessionsService implements OnModuleInit {
     for (const sessionId of await repository.selectSessionIds(this.database, userId)) {
       await this.deleteSession({ userId, sessionId });
     }
+  }
+
+  /** The caller has locked the account and its communities. */
+  async revokeSessions(
+    transaction: Transaction,
+    userId: string,
+    keptSessionId?: string,
+  ): Promise<void> {
+    const sessionIds = await repository.deleteUserSessions(transaction, userId, keptSessionId);
+    for (const sessionId of sessionIds) {
+      await this.publishRevocation(transaction, { userId, sessionId });
+    }
+  }
+
+  async revokeExpiredSessions(): Promise<void> {
+    const sessions = await repository.selectExpiredSessions(this.database, this.clock.getNow());
+    for (const session of sessions) await this.deleteSession(session);
   }
 
   /** Returns whether the user had such a session. */

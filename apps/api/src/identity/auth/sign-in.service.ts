@@ -23,6 +23,7 @@ import { createNumericCode } from '#platform/secrets/tokens';
 import { type Identifier, parseIdentifier } from '../users/identifier';
 import { UsersService } from '../users/users.service';
 import { SessionsService } from './sessions.service';
+import { SignInChallengesService } from './sign-in-challenges.service';
 import * as repository from './sign-in-codes.repository';
 import * as limits from './sign-in-limits';
 
@@ -40,6 +41,7 @@ export class SignInService implements OnModuleInit {
     private readonly secrets: SecretsService,
     private readonly sessions: SessionsService,
     private readonly users: UsersService,
+    private readonly challenges: SignInChallengesService,
   ) {}
 
   onModuleInit(): void {
@@ -67,7 +69,11 @@ export class SignInService implements OnModuleInit {
     return { channel: identifier.channel, identifier: identifier.value };
   }
 
-  async verifyCode(input: CreateSessionInput, ipAddress: string): Promise<SignInResult> {
+  async verifyCode(
+    input: CreateSessionInput,
+    ipAddress: string,
+    lifetimeMs?: number,
+  ): Promise<SignInResult> {
     const identifier = this.validateIdentifier(input.identifier);
     await this.rateLimits.consumeAttempt(limits.ATTEMPTS_PER_ADDRESS, ipAddress);
 
@@ -87,8 +93,14 @@ export class SignInService implements OnModuleInit {
     }
     return this.database.runTransaction(async (transaction) => {
       const user = await this.users.getOrCreateUser(transaction, identifier);
+      await this.challenges.assertNoAuthenticator(transaction, user.id);
       const deviceName = input.deviceName || null;
-      const { token } = await this.sessions.createSession(transaction, user.id, deviceName);
+      const { token } = await this.sessions.createSession(
+        transaction,
+        user.id,
+        deviceName,
+        lifetimeMs,
+      );
       return { token, user };
     });
   }

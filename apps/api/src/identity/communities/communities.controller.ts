@@ -27,13 +27,13 @@ export class CommunitiesController {
   @Patch()
   @Endpoint({
     permission: 'community.manage',
-    summary: 'Change the community’s details or smart-home settings',
+    summary: 'Change the community’s details or settings',
     response: communitySchema,
   })
   updateCommunity(
     @Principal() manager: MemberPrincipal,
     @Body({ schema: updateCommunitySchema }) input: UpdateCommunityInput,
   ): Promise<Community> {
-    return this.communities.updateCommunity(manager.communityId, input);
+    return this.communities.updateCommunity(manager, input);
   }
 }

@@ -28,3 +28,15 @@ export async function updateCommunity(
     await orm.update(communities).set(changes).where(eq(communities.id, communityId)).returning(),
   );
 }
+
+/** Does nothing if there is no such community. */
+export async function updateAuthenticatorRequirement(
+  { orm }: Executor,
+  communityId: string,
+  requiresAuthenticator: boolean,
+): Promise<void> {
+  await orm
+    .update(communities)
+    .set({ requiresAuthenticator })
+    .where(eq(communities.id, communityId));
+}

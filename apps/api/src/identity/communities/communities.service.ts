@@ -5,14 +5,24 @@ import type {
 } from '@foyer/contracts/communities';
 import { Injectable } from '@nestjs/common';
 import { Database, type Executor } from '#platform/database/database';
+import { TransactionalEvent } from '#platform/database/transactional-event';
+import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { AuditService } from '../audit-events/audit.service';
+import { lockCommunity, lockMembership } from '../locks';
 import * as repository from './communities.repository';
 
 @Injectable()
 export class CommunitiesService {
+  readonly authenticatorRequirementChanged = new TransactionalEvent<{
+    manager: MemberPrincipal;
+    isRequired: boolean;
+  }>();
+
   constructor(
     private readonly database: Database,
     private readonly userSockets: UserSockets,
+    private readonly audit: AuditService,
   ) {}
 
   getCommunity(communityId: string): Promise<Community> {
@@ -23,9 +33,30 @@ export class CommunitiesService {
     return repository.insertCommunity(executor, details);
   }
 
-  async updateCommunity(communityId: string, input: UpdateCommunityInput): Promise<Community> {
-    const community = await repository.updateCommunity(this.database, communityId, input);
-    this.userSockets.emitToCommunity(communityId, 'memberships:update');
-    return community;
+  updateCommunity(manager: MemberPrincipal, input: UpdateCommunityInput): Promise<Community> {
+    const { communityId } = manager;
+    return this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, communityId);
+      await lockMembership(transaction, manager);
+      const before = await repository.selectCommunity(transaction, communityId);
+      const community = await repository.updateCommunity(transaction, communityId, input);
+      const isRequired = community.requiresAuthenticator;
+      if (isRequired !== before.requiresAuthenticator) {
+        await this.authenticatorRequirementChanged.runHandlers(transaction, {
+          manager,
+          isRequired,
+        });
+      }
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'settings.changed',
+        subject: community,
+        before,
+        after: input,
+      });
+      transaction.onCommit(() =>
+        this.userSockets.emitToCommunity(communityId, 'memberships:update'),
+      );
+      return community;
+    });
   }
 }

@@ -9,4 +9,5 @@ export const communities = pgTable('communities', {
   timezone: text().notNull(),
   smartHomeEnabled: boolean().notNull().default(false),
   smartHomeUrl: text(),
+  requiresAuthenticator: boolean().notNull().default(false),
 });

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { units } from '../units/units.tables';
 import { accessGroupMembers, accessGroups } from './access-groups.tables';
-import { memberships } from './memberships.tables';
+import { memberships, needsAuthenticator } from './memberships.tables';
 
 /**
  * A member's ids and MemberAccess, for any query that joins `memberships`. Sessions, key issuers and
@@ -11,6 +11,7 @@ export const memberSelection = {
   membershipId: memberships.id,
   communityId: memberships.communityId,
   role: memberships.role,
+  needsAuthenticator,
   groupDoorIds: sql<string[]>`array(
     select unnest(${accessGroups.doorIds}) from ${accessGroupMembers}
     join ${accessGroups} on ${eq(accessGroups.id, accessGroupMembers.groupId)}

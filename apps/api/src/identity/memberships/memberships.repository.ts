@@ -1,6 +1,6 @@
 import type { Membership } from '@foyer/contracts/memberships';
-import type { Permission } from '@foyer/contracts/permissions';
-import { and, eq, getTableColumns, isNull, lte, ne } from 'drizzle-orm';
+import { listRolesWithPermission, type Permission } from '@foyer/contracts/permissions';
+import { and, eq, getTableColumns, inArray, isNull, lte, ne } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { communities } from '../communities/communities.tables';
@@ -11,15 +11,16 @@ import {
   isActiveMembership,
   isCommunityMember,
   isCurrentMembership,
-  isGrantedPermission,
   type MembershipRow,
   memberships,
+  needsAuthenticator,
 } from './memberships.tables';
 
 export type MembershipGrant = Pick<MembershipRow, 'userId' | 'communityId' | 'role' | 'unitId'> &
   Partial<Pick<MembershipRow, 'nameOnRecord' | 'startsAt' | 'endsAt'>>;
 
-export type UserMembershipRow = MembershipRow & Pick<Membership, 'community' | 'unit'>;
+export type UserMembershipRow = MembershipRow &
+  Pick<Membership, 'community' | 'unit' | 'needsAuthenticator'>;
 
 type MembershipKey = { communityId: string } & ({ membershipId: string } | { userId: string });
 
@@ -29,7 +30,12 @@ export function selectUserMemberships(
   now: Date,
 ): Promise<UserMembershipRow[]> {
   return orm
-    .select({ ...getTableColumns(memberships), community: communities, unit: units })
+    .select({
+      ...getTableColumns(memberships),
+      needsAuthenticator,
+      community: communities,
+      unit: units,
+    })
     .from(memberships)
     .innerJoin(communities, eq(communities.id, memberships.communityId))
     .leftJoin(units, eq(units.id, memberships.unitId))
@@ -83,7 +89,8 @@ export function countRemainingMembers(
     and(
       eq(memberships.communityId, communityId),
       ne(memberships.id, id),
-      isGrantedPermission(permission),
+      // Not isGrantedPermission: staff who need an authenticator can add one by themselves.
+      inArray(memberships.role, listRolesWithPermission(permission)),
       isActiveMembership(now),
       isNull(memberships.endsAt),
     ),

@@ -60,7 +60,10 @@ function hasSamePeriod(first: MembershipRow, second: MembershipRow): boolean {
 @Injectable()
 export class MembershipsService implements OnModuleInit {
   readonly membershipEnded = new TransactionalEvent<MembershipRow>();
-  /** Published by every change of a current membership's role, also through an invite. */
+  /**
+   * Published by every change of a current membership's role, also through an invite. It is also
+   * published, with an unchanged role, when `needsAuthenticator` may have changed.
+   */
   readonly roleChanged = new TransactionalEvent<MembershipRow & { previousRole: Role }>();
   /** Published by a transfer from one unit to another. */
   readonly unitChanged = new TransactionalEvent<MembershipRow & { previousUnitId: string }>();

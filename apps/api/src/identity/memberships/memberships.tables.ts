@@ -3,8 +3,8 @@ import {
   listRolesWithPermission,
   type Permission,
 } from '@foyer/contracts/permissions';
-import { ROLES } from '@foyer/contracts/users';
-import { inArray, isNotNull, isNull, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { ROLES, STAFF_ROLES } from '@foyer/contracts/users';
+import { eq, inArray, isNotNull, isNull, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -19,6 +19,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
 import { foldSearchExpression } from '#platform/database/search-text';
+import { hasAuthenticator } from '../authenticators/authenticators.tables';
 import { communities } from '../communities/communities.tables';
 import { units } from '../units/units.tables';
 import { users } from '../users/users.tables';
@@ -110,9 +111,17 @@ export function isCommunityMember(communityId: string | SQLWrapper): SQL {
   return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;
 }
 
+const requiresAuthenticator = sql`(select ${communities.requiresAuthenticator} from ${communities}
+  where ${eq(communities.id, memberships.communityId)})`;
+
+/** PermissionHolder.needsAuthenticator as a condition on `memberships`. */
+export const needsAuthenticator = sql<boolean>`(${inArray(memberships.role, STAFF_ROLES)}
+  and ${requiresAuthenticator} and not ${hasAuthenticator(memberships.userId)})`;
+
 /** hasPermission as a condition on `memberships`. */
 export function isGrantedPermission(permission: Permission): SQL {
-  const isGrantedByRole = inArray(memberships.role, listRolesWithPermission(permission));
+  const hasRole = inArray(memberships.role, listRolesWithPermission(permission));
+  const isGrantedByRole = sql`(${hasRole} and not ${needsAuthenticator})`;
   if (!hasPermission({ role: 'resident' }, permission)) return isGrantedByRole;
   return sql`(${isGrantedByRole} or ${isNotNull(memberships.unitId)})`;
 }

@@ -3,7 +3,7 @@ import { type CommunityDetails, communityDetailsSchema } from '@foyer/contracts/
 import * as z from 'zod';
 import { normalizeEmail } from '../users/identifier';
 
-const USAGE = `Usage: create-community --name <text> --address <text> --lat <degrees> --lng <degrees>
+export const CREATE_COMMUNITY_USAGE = `Usage: create-community --name <text> --address <text> --lat <degrees> --lng <degrees>
                         --timezone <IANA name> --manager-email <address>`;
 
 const numberArgumentSchema = z.string().trim().min(1).transform(Number);
@@ -28,7 +28,7 @@ export function parseCreateCommunityArguments(args: string[]): {
   );
   // Strict parsing would take a negative coordinate for an option. The schema refuses unknown options.
   const { values, positionals } = parseArgs({ args, options, strict: false });
-  if (positionals.join(' ') !== 'create-community') throw new Error(USAGE);
+  if (positionals.join(' ') !== 'create-community') throw new Error(CREATE_COMMUNITY_USAGE);
 
   const result = argumentsSchema.safeParse(values);
   if (!result.success) {
@@ -36,7 +36,7 @@ export function parseCreateCommunityArguments(args: string[]): {
       if (typeof name !== 'string') return message;
       return name in values ? `--${name}: ${message}` : `--${name} is required`;
     });
-    throw new Error([...problems, USAGE].join('\n'));
+    throw new Error([...problems, CREATE_COMMUNITY_USAGE].join('\n'));
   }
   const { 'manager-email': managerEmail, ...details } = result.data;
   return { details, managerEmail };

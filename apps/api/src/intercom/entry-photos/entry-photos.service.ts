@@ -5,6 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -22,6 +23,7 @@ export class EntryPhotosService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly photos: PhotosService,
+    private readonly audit: AuditService,
   ) {}
 
   async recallEntryPhotos(
@@ -52,7 +54,16 @@ export class EntryPhotosService {
         recall,
         subMinutes(now, PAGING_WINDOW_MINUTES),
       ));
-    if (!isContinuation) await repository.insertRecall(this.database, recall);
+    if (!isContinuation) {
+      await this.database.runTransaction(async (transaction) => {
+        await repository.insertRecall(transaction, recall);
+        await this.audit.recordEvent(transaction, manager, {
+          action: 'entry_photos.recalled',
+          subject: { id: query.kioskId, name: 'Entry photos' },
+          after: { from: query.from, to: query.to },
+        });
+      });
+    }
 
     // The deletion job runs hourly, and a photo past its retention must not be returned before it.
     const rangeStart = max([recall.rangeStart, subDays(now, ENTRY_PHOTO_RETENTION_DAYS)]);

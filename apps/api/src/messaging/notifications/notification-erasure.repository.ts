@@ -1,6 +1,10 @@
 import { listStaffNotificationTypes } from '@foyer/contracts/notifications';
 import { and, eq, inArray, lt, notInArray } from 'drizzle-orm';
-import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import {
+  isCurrentMembership,
+  memberships,
+  needsAuthenticator,
+} from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
@@ -18,7 +22,7 @@ export async function deleteUnauthorizedNotifications(
   membershipId: string,
 ): Promise<void> {
   const [currentMember] = await orm
-    .select({ role: memberships.role })
+    .select({ role: memberships.role, needsAuthenticator })
     .from(memberships)
     .where(and(eq(memberships.id, membershipId), isCurrentMembership));
   const isInInbox = eq(notifications.membershipId, membershipId);

@@ -2,6 +2,7 @@ import type { ExpectedResident, Manager, Member, MoveOut } from '@foyer/contract
 import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, desc, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { hasAuthenticator } from '#identity/authenticators/authenticators.tables';
 import { hasNotMovedOut, memberships } from '#identity/memberships/memberships.tables';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Period } from '#identity/memberships/period-fields';
@@ -96,9 +97,13 @@ export function selectManagers(
   { orm }: Executor,
   communityId: string,
   now: Date,
-): Promise<(MemberRow & Pick<Manager, 'unit'>)[]> {
+): Promise<(MemberRow & Pick<Manager, 'unit' | 'hasAuthenticator'>)[]> {
   return orm
-    .select({ ...MEMBER_COLUMNS, unit: { building: units.building, label: units.label } })
+    .select({
+      ...MEMBER_COLUMNS,
+      unit: { building: units.building, label: units.label },
+      hasAuthenticator: hasAuthenticator(users.id),
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))

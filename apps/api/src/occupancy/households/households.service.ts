@@ -68,7 +68,11 @@ export class HouseholdsService {
 
   async listManagers(communityId: string): Promise<Manager[]> {
     const rows = await repository.selectManagers(this.database, communityId, this.clock.getNow());
-    return rows.map((row) => ({ ...toMember(row), unit: row.unit }));
+    return rows.map((row) => ({
+      ...toMember(row),
+      unit: row.unit,
+      hasAuthenticator: row.hasAuthenticator,
+    }));
   }
 
   /** Lists members and then expected residents, each by name. */

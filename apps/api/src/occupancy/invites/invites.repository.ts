@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InviteQuery } from '@foyer/contracts/invites';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { STAFF_ROLES } from '@foyer/contracts/users';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { insertRows } from '#platform/database/insert-rows';
@@ -21,7 +22,7 @@ export function selectUsableInvitePage(
     .where(
       and(
         eq(invites.communityId, communityId),
-        role ? eq(invites.role, role) : undefined,
+        role ? inArray(invites.role, role === 'staff' ? STAFF_ROLES : [role]) : undefined,
         unitId ? eq(invites.unitId, unitId) : undefined,
         isUsableInvite(now),
         buildCursorCondition(cursor, invites.createdAt, invites.id),

@@ -17,6 +17,12 @@ function createUnitRequiredError(): Error {
 
 export function requirePermission(member: MemberPrincipal, permission: Permission): void {
   if (hasPermission(member, permission)) return;
+  if (member.needsAuthenticator && hasPermission({ role: member.role }, permission)) {
+    throw createForbiddenError(
+      'authenticator_required',
+      'This community requires an authenticator app for staff. Add one to continue.',
+    );
+  }
   throw UNIT_PERMISSIONS.includes(permission) ? createUnitRequiredError() : createPermissionError();
 }
 

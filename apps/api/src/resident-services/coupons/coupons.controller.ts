@@ -46,7 +46,7 @@ export class CouponsController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: createCouponSchema }) input: CreateCouponInput,
   ): Promise<Coupon> {
-    return this.coupons.createCoupon(manager.communityId, input);
+    return this.coupons.createCoupon(manager, input);
   }
 
   @Get(':couponId')
@@ -74,7 +74,7 @@ export class CouponsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('couponId') couponId: string,
   ): Promise<void> {
-    return this.coupons.removeCoupon(manager.communityId, couponId);
+    return this.coupons.removeCoupon(manager, couponId);
   }
 
   @Post(':couponId/use')

@@ -70,21 +70,22 @@ export async function insertCoupon(
   return getOnlyRow(rows);
 }
 
-export async function updateCoupon(
-  { orm }: Executor,
+export async function lockCoupon(
+  { orm }: Transaction,
   key: CouponKey,
-  changes: Partial<CouponRow>,
-): Promise<void> {
-  await orm.update(coupons).set(changes).where(matchesCouponKey(key));
+): Promise<CouponRow | undefined> {
+  const [row] = await orm.select().from(coupons).where(matchesCouponKey(key)).for('no key update');
+  return row;
 }
 
-/** Returns whether the community had such a coupon. */
-export async function removeCoupon({ orm }: Executor, key: CouponKey, now: Date): Promise<boolean> {
-  const { rowCount } = await orm
-    .update(coupons)
-    .set({ removedAt: now })
-    .where(matchesCouponKey(key));
-  return rowCount === 1;
+export async function updateCoupon(
+  { orm }: Transaction,
+  couponId: string,
+  changes: Partial<CouponRow>,
+): Promise<CouponRow> {
+  return getOnlyRow(
+    await orm.update(coupons).set(changes).where(eq(coupons.id, couponId)).returning(),
+  );
 }
 
 /** Also locks the coupon against edits until the transaction ends. */

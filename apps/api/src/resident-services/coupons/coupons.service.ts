@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
 import {
   type Coupon,
@@ -8,6 +9,7 @@ import {
   type UpdateCouponInput,
 } from '@foyer/contracts/coupons';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -22,6 +24,7 @@ import { UserSockets } from '#platform/realtime/user-sockets';
 import { PointsService } from '../points/points.service';
 import { createShortCode } from '../points/short-code';
 import * as repository from './coupons.repository';
+import type { CouponRow } from './coupons.tables';
 
 function toCoupon(row: repository.CouponWithUseRow): Coupon {
   return {
@@ -31,6 +34,16 @@ function toCoupon(row: repository.CouponWithUseRow): Coupon {
   };
 }
 
+function toAuditValues({
+  businessName,
+  title,
+  details,
+  expiresAt,
+  pointsOnUse,
+}: CouponRow): object {
+  return { businessName, title, details, expiresAt, pointsOnUse };
+}
+
 @Injectable()
 export class CouponsService {
   constructor(
@@ -38,6 +51,7 @@ export class CouponsService {
     private readonly clock: Clock,
     private readonly userSockets: UserSockets,
     private readonly points: PointsService,
+    private readonly audit: AuditService,
   ) {}
 
   async listCoupons(
@@ -58,16 +72,29 @@ export class CouponsService {
     return toCoupon(row);
   }
 
-  async createCoupon(communityId: string, input: CreateCouponInput): Promise<Coupon> {
+  async createCoupon(manager: MemberPrincipal, input: CreateCouponInput): Promise<Coupon> {
+    const { communityId } = manager;
     const now = this.clock.getNow();
     if (isCouponExpired(input, now))
       throw createFieldError('expiresAt', 'Choose a time in the future');
-    const row = await repository.insertCoupon(this.database, {
+    const values = {
       ...input,
+      id: randomUUID(),
       communityId,
       code: input.code || createShortCode(),
       expiresAt: new Date(input.expiresAt),
       createdAt: now,
+    };
+    const row = await this.database.runTransaction(async (transaction) => {
+      const coupon = await repository.insertCoupon(transaction, values);
+      const isRepeatedRequest = coupon.id !== values.id;
+      if (isRepeatedRequest) return coupon;
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'coupon.added',
+        subject: { id: coupon.id, name: coupon.title },
+        after: toAuditValues(coupon),
+      });
+      return coupon;
     });
     this.emitUpdate(communityId);
     return toCoupon({ ...row, usedAt: null });
@@ -84,16 +111,34 @@ export class CouponsService {
       code: input.code === '' ? createShortCode() : input.code,
       expiresAt: input.expiresAt ? new Date(input.expiresAt) : undefined,
     };
-    await repository.updateCoupon(this.database, { communityId, couponId }, changes);
+    await this.database.runTransaction(async (transaction) => {
+      const previousRow = await repository.lockCoupon(transaction, { communityId, couponId });
+      if (!previousRow) throw createNotFoundError('coupon');
+      const row = await repository.updateCoupon(transaction, couponId, changes);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'coupon.changed',
+        subject: { id: couponId, name: row.title },
+        before: previousRow,
+        after: toAuditValues(row),
+      });
+    });
     const coupon = await this.getCoupon(manager, couponId);
     this.emitUpdate(communityId);
     return coupon;
   }
 
-  async removeCoupon(communityId: string, couponId: string): Promise<void> {
-    const key = { communityId, couponId };
-    const wasFound = await repository.removeCoupon(this.database, key, this.clock.getNow());
-    if (!wasFound) throw createNotFoundError('coupon');
+  async removeCoupon(manager: MemberPrincipal, couponId: string): Promise<void> {
+    const { communityId } = manager;
+    await this.database.runTransaction(async (transaction) => {
+      const row = await repository.lockCoupon(transaction, { communityId, couponId });
+      if (!row) throw createNotFoundError('coupon');
+      await repository.updateCoupon(transaction, couponId, { removedAt: this.clock.getNow() });
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'coupon.removed',
+        subject: { id: couponId, name: row.title },
+        before: toAuditValues(row),
+      });
+    });
     this.emitUpdate(communityId);
   }
 

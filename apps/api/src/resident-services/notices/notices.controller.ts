@@ -63,19 +63,19 @@ export class NoticesController {
     response: noticeSchema,
   })
   updateNotice(
-    @Principal() { communityId }: MemberPrincipal,
+    @Principal() manager: MemberPrincipal,
     @IdParam('noticeId') id: string,
     @Body({ schema: updateNoticeSchema }) input: UpdateNoticeInput,
   ): Promise<Notice> {
-    return this.notices.updateNotice({ id, communityId }, input);
+    return this.notices.updateNotice(manager, id, input);
   }
 
   @Delete(':noticeId')
   @Endpoint({ permission: 'notices.post', summary: 'Delete a notice and its notifications' })
   deleteNotice(
-    @Principal() { communityId }: MemberPrincipal,
+    @Principal() manager: MemberPrincipal,
     @IdParam('noticeId') id: string,
   ): Promise<void> {
-    return this.notices.deleteNotice({ id, communityId });
+    return this.notices.deleteNotice(manager, id);
   }
 }

@@ -1,6 +1,6 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
-import type { Executor } from '#platform/database/database';
+import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import {
   buildCursorCondition,
@@ -86,19 +86,30 @@ export async function insertNotice(
   return getOnlyRow(rows);
 }
 
-export async function updateNotice(
-  { orm }: Executor,
+export async function lockNotice(
+  { orm }: Transaction,
   key: NoticeKey,
-  changes: Partial<NoticeRow>,
 ): Promise<NoticeRow | undefined> {
-  const [row] = await orm.update(notices).set(changes).where(matchesNoticeKey(key)).returning();
+  const [row] = await orm.select().from(notices).where(matchesNoticeKey(key)).for('no key update');
   return row;
 }
 
-/** Returns whether the community had such a notice. */
-export async function deleteNotice({ orm }: Executor, key: NoticeKey): Promise<boolean> {
-  const { rowCount } = await orm.delete(notices).where(matchesNoticeKey(key));
-  return rowCount === 1;
+export async function updateNotice(
+  { orm }: Transaction,
+  key: NoticeKey,
+  changes: Partial<NoticeRow>,
+): Promise<NoticeRow> {
+  return getOnlyRow(
+    await orm.update(notices).set(changes).where(matchesNoticeKey(key)).returning(),
+  );
+}
+
+export async function deleteNotice(
+  { orm }: Executor,
+  key: NoticeKey,
+): Promise<NoticeRow | undefined> {
+  const [row] = await orm.delete(notices).where(matchesNoticeKey(key)).returning();
+  return row;
 }
 
 /** Sets pushSent. Returns nothing if it was set already, or if the notice was deleted. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@foyer/contracts/common';
 import {
   type CreateNoticeInput,
@@ -9,6 +10,7 @@ import {
 } from '@foyer/contracts/notices';
 import { Injectable } from '@nestjs/common';
 import { subHours } from 'date-fns/subHours';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -36,6 +38,10 @@ export function toNotice(row: NoticeRow): Notice {
   };
 }
 
+function toAuditValues({ kind, title, body, startsAt }: NoticeRow): object {
+  return { kind, title, body, startsAt };
+}
+
 function parseOptionalInstant(instant: string | null | undefined): Date | null | undefined {
   return typeof instant === 'string' ? new Date(instant) : instant;
 }
@@ -48,6 +54,7 @@ export class NoticesService {
     private readonly fanOut: NoticeFanOutService,
     private readonly notifications: NotificationsService,
     private readonly userSockets: UserSockets,
+    private readonly audit: AuditService,
   ) {}
 
   async listNotices(communityId: string, query: NoticeListQuery): Promise<Page<Notice>> {
@@ -79,13 +86,22 @@ export class NoticesService {
   }
 
   createNotice(manager: MemberPrincipal, input: CreateNoticeInput): Promise<Notice> {
+    const id = randomUUID();
     return this.database.runTransaction(async (transaction) => {
       const row = await repository.insertNotice(transaction, {
         ...input,
+        id,
         communityId: manager.communityId,
         authorId: manager.userId,
         startsAt: parseOptionalInstant(input.startsAt),
         createdAt: this.clock.getNow(),
+      });
+      const isRepeatedRequest = row.id !== id;
+      if (isRepeatedRequest) return toNotice(row);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'notice.posted',
+        subject: { id, name: row.title },
+        after: toAuditValues(row),
       });
       await this.fanOut.enqueueFanOut(transaction, row.id);
       this.emitUpdateOnCommit(transaction, row.communityId);
@@ -93,7 +109,12 @@ export class NoticesService {
     });
   }
 
-  async updateNotice(key: repository.NoticeKey, input: UpdateNoticeInput): Promise<Notice> {
+  async updateNotice(
+    manager: MemberPrincipal,
+    id: string,
+    input: UpdateNoticeInput,
+  ): Promise<Notice> {
+    const key = { id, communityId: manager.communityId };
     const changes = {
       ...input,
       startsAt: parseOptionalInstant(input.startsAt),
@@ -101,8 +122,15 @@ export class NoticesService {
     };
     try {
       return await this.database.runTransaction(async (transaction) => {
+        const previousRow = await repository.lockNotice(transaction, key);
+        if (!previousRow) throw createNotFoundError('post');
         const row = await repository.updateNotice(transaction, key, changes);
-        if (!row) throw createNotFoundError('post');
+        await this.audit.recordEvent(transaction, manager, {
+          action: 'notice.edited',
+          subject: { id, name: row.title },
+          before: previousRow,
+          after: toAuditValues(row),
+        });
         await this.notifications.updateNotifications(transaction, row.id, row);
         this.emitUpdateOnCommit(transaction, row.communityId);
         return toNotice(row);
@@ -113,9 +141,16 @@ export class NoticesService {
     }
   }
 
-  deleteNotice(key: repository.NoticeKey): Promise<void> {
+  deleteNotice(manager: MemberPrincipal, id: string): Promise<void> {
+    const key = { id, communityId: manager.communityId };
     return this.database.runTransaction(async (transaction) => {
-      if (!(await repository.deleteNotice(transaction, key))) throw createNotFoundError('post');
+      const row = await repository.deleteNotice(transaction, key);
+      if (!row) throw createNotFoundError('post');
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'notice.deleted',
+        subject: { id, name: row.title },
+        before: toAuditValues(row),
+      });
       await this.notifications.deleteNotifications(transaction, key.id);
       this.emitUpdateOnCommit(transaction, key.communityId);
     });

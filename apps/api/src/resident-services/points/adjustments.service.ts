@@ -1,5 +1,6 @@
 import { type AdjustPointsInput, formatPoints, type PointsEntry } from '@foyer/contracts/points';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Database } from '#platform/database/database';
@@ -18,6 +19,7 @@ export class AdjustmentsService {
     private readonly database: Database,
     private readonly notifications: NotificationsService,
     private readonly points: PointsService,
+    private readonly audit: AuditService,
   ) {}
 
   async adjustPoints(manager: MemberPrincipal, input: AdjustPointsInput): Promise<PointsEntry> {
@@ -72,6 +74,11 @@ export class AdjustmentsService {
           subject: { kind: 'points', id: entry.id },
         },
       );
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'points.adjusted',
+        subject: { membershipId },
+        after: { points: delta, note },
+      });
       return entry;
     });
   }

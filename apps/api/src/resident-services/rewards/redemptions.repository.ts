@@ -105,7 +105,7 @@ export async function markHandedOver(
   { orm }: Executor,
   key: RedemptionKey,
   { managerUserId, now }: { managerUserId: string; now: Date },
-): Promise<(RedemptionSummaryRow & { userId: string }) | undefined> {
+): Promise<(RedemptionSummaryRow & { userId: string; membershipId: string }) | undefined> {
   const [row] = await orm
     .update(redemptions)
     .set({ handedOverAt: now, handedOverByUserId: managerUserId })
@@ -117,6 +117,6 @@ export async function markHandedOver(
         eq(memberships.id, redemptions.membershipId),
       ),
     )
-    .returning({ ...SUMMARY_COLUMNS, userId: memberships.userId });
+    .returning({ ...SUMMARY_COLUMNS, userId: memberships.userId, membershipId: memberships.id });
   return row;
 }

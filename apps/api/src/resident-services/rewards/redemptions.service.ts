@@ -9,6 +9,7 @@ import type {
   RedemptionQuery,
 } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
@@ -60,6 +61,7 @@ export class RedemptionsService {
     private readonly userSockets: UserSockets,
     private readonly notifications: NotificationsService,
     private readonly points: PointsService,
+    private readonly audit: AuditService,
   ) {}
 
   async redeemReward(
@@ -115,12 +117,24 @@ export class RedemptionsService {
   ): Promise<Redemption> {
     const key = { communityId, redemptionId };
     const handOver = { managerUserId: userId, now: this.clock.getNow() };
-    const row = await repository.markHandedOver(this.database, key, handOver);
-    if (!row) {
-      throw (await repository.hasRedemption(this.database, key))
-        ? createConflictError('already_handed_over', 'This reward was already handed over')
-        : createNotFoundError('claim');
-    }
+    const row = await this.database.runTransaction(async (transaction) => {
+      const redemption = await repository.markHandedOver(transaction, key, handOver);
+      if (!redemption) {
+        throw (await repository.hasRedemption(transaction, key))
+          ? createConflictError('already_handed_over', 'This reward was already handed over')
+          : createNotFoundError('claim');
+      }
+      await this.audit.recordEvent(
+        transaction,
+        { communityId, userId },
+        {
+          action: 'reward.handed_over',
+          subject: { membershipId: redemption.membershipId },
+          after: { reward: redemption.rewardTitle },
+        },
+      );
+      return redemption;
+    });
     this.userSockets.emitToUsers([row.userId], 'perks:update', { communityId });
     return toRedemption(row);
   }

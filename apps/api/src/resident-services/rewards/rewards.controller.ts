@@ -47,7 +47,7 @@ export class RewardsController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: createRewardSchema }) input: CreateRewardInput,
   ): Promise<Reward> {
-    return this.rewards.createReward(manager.communityId, input);
+    return this.rewards.createReward(manager, input);
   }
 
   @Get(':rewardId')
@@ -66,7 +66,7 @@ export class RewardsController {
     @IdParam('rewardId') rewardId: string,
     @Body({ schema: updateRewardSchema }) input: UpdateRewardInput,
   ): Promise<Reward> {
-    return this.rewards.updateReward(manager.communityId, rewardId, input);
+    return this.rewards.updateReward(manager, rewardId, input);
   }
 
   @Delete(':rewardId')
@@ -75,6 +75,6 @@ export class RewardsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('rewardId') rewardId: string,
   ): Promise<void> {
-    return this.rewards.removeReward(manager.communityId, rewardId);
+    return this.rewards.removeReward(manager, rewardId);
   }
 }

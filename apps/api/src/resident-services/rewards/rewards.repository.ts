@@ -43,6 +43,14 @@ export async function findReward(
   return row;
 }
 
+export async function lockReward(
+  { orm }: Transaction,
+  key: RewardKey,
+): Promise<RewardRow | undefined> {
+  const [row] = await orm.select().from(rewards).where(matchesRewardKey(key)).for('no key update');
+  return row;
+}
+
 /** Returns the earlier reward when `row.requestId` is repeated. */
 export async function insertReward(
   { orm }: Executor,
@@ -72,13 +80,17 @@ export async function updateReward(
   return row;
 }
 
-/** Returns whether the community had such a reward. */
-export async function removeReward({ orm }: Executor, key: RewardKey, now: Date): Promise<boolean> {
-  const { rowCount } = await orm
+export async function removeReward(
+  { orm }: Executor,
+  key: RewardKey,
+  now: Date,
+): Promise<RewardRow | undefined> {
+  const [row] = await orm
     .update(rewards)
     .set({ removedAt: now })
-    .where(matchesRewardKey(key));
-  return rowCount === 1;
+    .where(matchesRewardKey(key))
+    .returning();
+  return row;
 }
 
 /** Returns undefined if there is no such reward, or if its stock is 0. */

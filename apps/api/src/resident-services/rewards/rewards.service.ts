@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import {
   type CreateRewardInput,
@@ -6,12 +7,17 @@ import {
   type UpdateRewardInput,
 } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { Clock } from '#platform/adapters/clock';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import * as repository from './rewards.repository';
+
+function toAuditValues({ title, pointsCost, stock }: Reward): object {
+  return { title, pointsCost, stock };
+}
 
 @Injectable()
 export class RewardsService {
@@ -19,6 +25,7 @@ export class RewardsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly userSockets: UserSockets,
+    private readonly audit: AuditService,
   ) {}
 
   async listRewards(communityId: string, query: PageQuery): Promise<Page<Reward>> {
@@ -35,41 +42,63 @@ export class RewardsService {
     return row;
   }
 
-  async createReward(communityId: string, input: CreateRewardInput): Promise<Reward> {
-    const row = await repository.insertReward(this.database, {
-      ...input,
-      communityId,
-      createdAt: this.clock.getNow(),
+  createReward(actor: AuditActor, input: CreateRewardInput): Promise<Reward> {
+    const { communityId } = actor;
+    const values = { ...input, id: randomUUID(), communityId, createdAt: this.clock.getNow() };
+    return this.database.runTransaction(async (transaction) => {
+      const row = await repository.insertReward(transaction, values);
+      const isRepeatedRequest = row.id !== values.id;
+      if (isRepeatedRequest) return row;
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'reward.added',
+        subject: { id: row.id, name: row.title },
+        after: toAuditValues(row),
+      });
+      this.emitUpdateOnCommit(transaction, communityId);
+      return row;
     });
-    this.emitUpdate(communityId);
-    return row;
   }
 
-  async updateReward(
-    communityId: string,
-    rewardId: string,
-    input: UpdateRewardInput,
-  ): Promise<Reward> {
-    const row = await repository.updateReward(this.database, { communityId, rewardId }, input);
-    if (!row) {
-      const { stock } = await this.getReward(communityId, rewardId);
-      throw createConflictError(
-        STOCK_CHANGED_CODE,
-        `The stock changed to ${stock} while you were editing. Check your number and save again.`,
-      );
-    }
-    this.emitUpdate(communityId);
-    return row;
+  updateReward(actor: AuditActor, rewardId: string, input: UpdateRewardInput): Promise<Reward> {
+    const key = { communityId: actor.communityId, rewardId };
+    return this.database.runTransaction(async (transaction) => {
+      const previousRow = await repository.lockReward(transaction, key);
+      if (!previousRow) throw createNotFoundError('reward');
+      const row = await repository.updateReward(transaction, key, input);
+      if (!row) {
+        throw createConflictError(
+          STOCK_CHANGED_CODE,
+          `The stock changed to ${previousRow.stock} while you were editing. Check your number and save again.`,
+        );
+      }
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'reward.changed',
+        subject: { id: rewardId, name: row.title },
+        before: previousRow,
+        after: toAuditValues(row),
+      });
+      this.emitUpdateOnCommit(transaction, actor.communityId);
+      return row;
+    });
   }
 
-  async removeReward(communityId: string, rewardId: string): Promise<void> {
-    const key = { communityId, rewardId };
-    const wasFound = await repository.removeReward(this.database, key, this.clock.getNow());
-    if (!wasFound) throw createNotFoundError('reward');
-    this.emitUpdate(communityId);
+  removeReward(actor: AuditActor, rewardId: string): Promise<void> {
+    const key = { communityId: actor.communityId, rewardId };
+    return this.database.runTransaction(async (transaction) => {
+      const row = await repository.removeReward(transaction, key, this.clock.getNow());
+      if (!row) throw createNotFoundError('reward');
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'reward.removed',
+        subject: { id: rewardId, name: row.title },
+        before: toAuditValues(row),
+      });
+      this.emitUpdateOnCommit(transaction, actor.communityId);
+    });
   }
 
-  private emitUpdate(communityId: string): void {
-    this.userSockets.emitToCommunity(communityId, 'perks:update', { communityId });
+  private emitUpdateOnCommit(transaction: Transaction, communityId: string): void {
+    transaction.onCommit(() =>
+      this.userSockets.emitToCommunity(communityId, 'perks:update', { communityId }),
+    );
   }
 }

@@ -98,6 +98,6 @@ export class VideosController {
     @Principal() manager: MemberPrincipal,
     @IdParam('videoId') videoId: string,
   ): Promise<void> {
-    return this.videos.deleteVideo(manager.communityId, videoId);
+    return this.videos.deleteVideo(manager, videoId);
   }
 }

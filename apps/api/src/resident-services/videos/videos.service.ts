@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type { PlayableVideo, UploadVideoInput, Video, VideoState } from '@foyer/contracts/videos';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
@@ -38,6 +39,7 @@ export class VideosService {
     private readonly userSockets: UserSockets,
     private readonly notifications: NotificationsService,
     private readonly videoFiles: VideoFilesService,
+    private readonly audit: AuditService,
   ) {}
 
   async listVideos(
@@ -90,8 +92,15 @@ export class VideosService {
         createdAt: this.clock.getNow(),
       });
       const isRepeatedRequest = row.playbackId !== playbackId;
-      if (isRepeatedRequest) await this.videoFiles.enqueueCleanup(transaction, playbackId);
-      else await this.jobs.enqueueJob(transaction, TRANSCODE_VIDEOS_JOB, {});
+      if (isRepeatedRequest) {
+        await this.videoFiles.enqueueCleanup(transaction, playbackId);
+        return this.toVideo(row);
+      }
+      await this.jobs.enqueueJob(transaction, TRANSCODE_VIDEOS_JOB, {});
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'video.uploaded',
+        subject: { id: row.id, name: title },
+      });
       this.emitUpdateOnCommit(transaction, communityId);
       return this.toVideo(row);
     });
@@ -114,10 +123,15 @@ export class VideosService {
     });
   }
 
-  async deleteVideo(communityId: string, videoId: string): Promise<void> {
+  async deleteVideo(manager: MemberPrincipal, videoId: string): Promise<void> {
+    const { communityId } = manager;
     await this.database.runTransaction(async (transaction) => {
       const row = await repository.deleteVideo(transaction, communityId, videoId);
       if (!row) throw createNotFoundError('video');
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'video.deleted',
+        subject: { id: videoId, name: row.title },
+      });
       await this.notifications.deleteNotifications(transaction, videoId);
       await this.videoFiles.enqueueCleanup(transaction, row.playbackId);
       this.emitUpdateOnCommit(transaction, communityId);

@@ -59,6 +59,7 @@ async function createResidentWithData(community) {
 it('removes the name, email address and phone number from every table', async () => {
   const zelda = await createResidentWithData(await createTestCommunity(api));
   expect(await findTablesContaining(api, PERSONAL_TEXTS)).toEqual([
+    'audit_events',
     'expected_residents',
     'household_requests',
     'invites',

@@ -1,0 +1,5 @@
+export const ROLES_BY_ROUTE = {
+  'GET …/activity': ['resident', 'manager', 'concierge', 'technician'],
+  'GET …/home': ['resident', 'manager', 'concierge', 'technician'],
+  'GET …/overview': ['manager'],
+};

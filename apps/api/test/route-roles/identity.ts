@@ -1,0 +1,16 @@
+export const ROLES_BY_ROUTE = {
+  'DELETE …/memberships/:membershipId/sessions': ['manager'],
+  'GET …/audit-events': ['manager'],
+  'GET …/audit-events/filter-options': ['manager'],
+  'GET …/audit-events/export': ['manager'],
+  'GET …/buildings': ['manager', 'concierge'],
+  'PATCH …/buildings/:buildingId': ['manager'],
+  'GET …': ['resident', 'manager', 'concierge', 'technician'],
+  'PATCH …': ['manager'],
+  'PATCH …/membership': ['resident', 'manager', 'concierge', 'technician'],
+  'PATCH …/memberships/:membershipId': ['manager'],
+  'DELETE …/memberships/:membershipId': ['manager'],
+  'GET …/units': ['manager', 'concierge'],
+  'POST …/units': ['manager'],
+  'PATCH …/units/:unitId': ['manager'],
+};

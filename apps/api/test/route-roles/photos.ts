@@ -1,0 +1,3 @@
+export const ROLES_BY_ROUTE = {
+  'POST …/photos': ['resident', 'manager', 'concierge', 'technician'],
+};
