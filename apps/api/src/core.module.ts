@@ -20,6 +20,7 @@ import { ClockSyncService } from '#platform/clock/clock-sync.service';
 import { TimeController } from '#platform/clock/time.controller';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
+import { DatabaseHealthService } from '#platform/database/database-health.service';
 import { EndpointGuard } from '#platform/http/endpoint.guard';
 import { ErrorFilter } from '#platform/http/error.filter';
 import { validationPipe } from '#platform/http/validation';
@@ -61,7 +62,6 @@ export class CoreModule {
         inject: [SentMessagesService],
       },
       { provide: PushGateway, useFactory: adapters.createPushGateway, inject: [SocketPushGateway] },
-      { provide: SmsGateway, useValue: adapters.smsGateway },
       ClockSyncService,
       {
         provide: SmsGateway,
@@ -72,6 +72,7 @@ export class CoreModule {
       AccessLossesService,
       AccessLossFilesService,
       Database,
+      DatabaseHealthService,
       JobsService,
       PrincipalResolvers,
       RateLimitsService,

@@ -1,3 +1,4 @@
+import { MetricsService } from '#dashboards/metrics/metrics.service';
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
@@ -38,6 +39,7 @@ export async function createApp({ config, adapters }: AppOptions): Promise<NestE
   app.use(createServerTimeMiddleware(adapters.clock));
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.use(startBodyTimeout, setSecurityHeaders, createRequestLogger(adapters.logger));
+  app.use(app.get(MetricsService).measureUnlock);
   app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
   app.setGlobalPrefix(API_PREFIX);
   app.useWebSocketAdapter(new PostgresIoAdapter(app));

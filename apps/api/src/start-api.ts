@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { MetricsService } from '#dashboards/metrics/metrics.service';
 import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
 import { ClockSyncService } from '#platform/clock/clock-sync.service';
 import { JobsService } from '#platform/jobs/jobs.service';
@@ -34,6 +35,7 @@ export async function startApi({ config, adapters }: AppOptions): Promise<Runnin
   await app.init();
   await app.get(ClockSyncService).startSync();
   await app.get(RestoreRecoveryService).reapplyLosses();
+  await app.get(MetricsService).startServer();
   const url = await listenOnPort(app, config.PORT, config.HOST);
   await app.get(JobsService).startWorker();
   adapters.logger.info({ url }, 'API is listening');

@@ -50,6 +50,27 @@ describe('sign in', () => {
     expect(socket.options.token).toBe('new-token');
   });
 
+  it('accepts the last message’s long code after someone else has used up the limits', async () => {
+    const longCode = '1234567890123456';
+    await renderSignedOut({
+      replies: {
+        'POST /auth/codes': createErrorReply(429, { code: 'rate_limited', reason: 'Too many' }),
+        'POST /auth/sessions': ({ body }) =>
+          body.code === longCode
+            ? { token: 'new-token', user: createUser() }
+            : createErrorReply(400, { code: 'invalid_code', reason: 'Wrong code' }),
+      },
+    });
+    await requestCode();
+    await pressButton('Enter the last code we sent');
+    await enterText('6-digit code', '123456');
+
+    await pressButton('Use the long code');
+    await enterText('Long code', longCode);
+
+    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
+  });
+
   it('refuses an empty identifier without a request', async () => {
     const { api } = await renderSignedOut();
 

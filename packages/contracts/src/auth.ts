@@ -4,6 +4,8 @@ import { normalizeOneTimeCode } from './one-time-codes';
 import { userSchema } from './users';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+/** The same message's second code. It still works after wrong attempts have blocked the first. */
+export const LONG_SIGN_IN_CODE_LENGTH = 16;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_DEVICE_NAME_LENGTH = 100;
 
@@ -24,10 +26,17 @@ export const createSessionSchema = requestCodeSchema.extend({
   code: z
     .string(`Enter the ${SIGN_IN_CODE_LENGTH}-digit code`)
     .overwrite(normalizeOneTimeCode)
-    .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`)),
+    .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_LENGTH}}|\\d{${LONG_SIGN_IN_CODE_LENGTH}})$`)),
   deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
 });
 export type CreateSessionInput = z.infer<typeof createSessionSchema>;
+
+export const longCodeFormSchema = z.object({
+  code: z
+    .string(`Enter the ${LONG_SIGN_IN_CODE_LENGTH}-digit code at the end of the message`)
+    .overwrite(normalizeOneTimeCode)
+    .regex(new RegExp(`^\\d{${LONG_SIGN_IN_CODE_LENGTH}}$`)),
+});
 
 export const signInResultSchema = z
   .object({ token: z.string(), user: userSchema })

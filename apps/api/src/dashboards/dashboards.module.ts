@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ActivityModule } from './activity/activity.module';
 import { HomeModule } from './home/home.module';
+import { MetricsModule } from './metrics/metrics.module';
 import { OverviewModule } from './overview/overview.module';
 
-@Module({ imports: [ActivityModule, HomeModule, OverviewModule] })
+@Module({ imports: [ActivityModule, HomeModule, MetricsModule, OverviewModule] })
 export class DashboardsModule {}

@@ -2,9 +2,13 @@ import { MAX_PHOTO_MEGAPIXELS, STORED_PHOTO_SIZE } from '@foyer/contracts/photos
 import { HttpStatus } from '@nestjs/common';
 import sharp from 'sharp';
 import { ApiError, createFieldError } from '#platform/errors/api-error';
+import { findPhotoQueue } from './photo-queues';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_SIZE = 480;
+
+// No photo is decoded twice, and the cache would keep each decoder's memory.
+sharp.cache(false);
 
 interface EncodedPhoto {
   fullSize: Buffer;
@@ -29,20 +33,31 @@ function encodeJpeg(image: Buffer, maxSize: number): Promise<Buffer> {
     .toBuffer();
 }
 
+function createTooLargeError(reason: string): ApiError {
+  return new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, { code: 'photo_too_large', reason });
+}
+
 /** Checks the header before it decodes any pixel, so that an oversized image is refused quickly. */
 export async function encodePhoto(image: Buffer): Promise<EncodedPhoto> {
   if (image.byteLength === 0) throwInvalidPhotoError();
-  const { format, width, height } = await sharp(image, { limitInputPixels: false })
+  const metadata = await sharp(image, { limitInputPixels: false })
     .metadata()
     .catch(throwInvalidPhotoError);
-  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhotoError();
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
-    throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, {
-      code: 'photo_too_large',
-      reason: `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
-    });
+  if (!ACCEPTED_FORMATS.includes(metadata.format)) throwInvalidPhotoError();
+  if (metadata.width * metadata.height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
+    throw createTooLargeError(
+      `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
+    );
+  }
+  const enqueue = findPhotoQueue(metadata);
+  if (!enqueue) {
+    throw createTooLargeError(
+      'This photo has too many pixels for its format. Choose a smaller one.',
+    );
   }
 
-  const fullSize = await encodeJpeg(image, STORED_PHOTO_SIZE).catch(throwInvalidPhotoError);
-  return { fullSize, thumbnail: await encodeJpeg(fullSize, THUMBNAIL_SIZE) };
+  return enqueue(async () => {
+    const fullSize = await encodeJpeg(image, STORED_PHOTO_SIZE).catch(throwInvalidPhotoError);
+    return { fullSize, thumbnail: await encodeJpeg(fullSize, THUMBNAIL_SIZE) };
+  });
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BuildingsModule } from '#identity/buildings/buildings.module';
+import { DoorLossesService } from './door-losses.service';
 import { DoorModesController } from './door-modes.controller';
 import { DoorModesService } from './door-modes.service';
 import { DoorsController } from './doors.controller';
@@ -8,7 +9,7 @@ import { DoorsService } from './doors.service';
 @Module({
   imports: [BuildingsModule],
   controllers: [DoorsController, DoorModesController],
-  providers: [DoorsService, DoorModesService],
+  providers: [DoorLossesService, DoorsService, DoorModesService],
   exports: [DoorsService],
 })
 export class DoorsModule {}

@@ -17,11 +17,21 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { KeysService } from './keys.service';
+
+const KEYS_PER_MEMBER: RateLimit = {
+  name: 'keys_per_member',
+  maxAttempts: 200,
+  windowSeconds: 3600,
+};
 
 @Controller('communities/:communityId/keys')
 export class KeysController {
-  constructor(private readonly keys: KeysService) {}
+  constructor(
+    private readonly keys: KeysService,
+    private readonly rateLimits: RateLimitsService,
+  ) {}
 
   @Get()
   @Endpoint({
@@ -43,10 +53,11 @@ export class KeysController {
     response: sharedKeySchema,
     status: HttpStatus.CREATED,
   })
-  createKey(
+  async createKey(
     @Principal() member: MemberPrincipal,
     @Body({ schema: createKeySchema }) input: CreateKeyInput,
   ): Promise<SharedKey> {
+    await this.rateLimits.consumeAttempt(KEYS_PER_MEMBER, member.membershipId);
     return this.keys.createKey(member, input);
   }
 

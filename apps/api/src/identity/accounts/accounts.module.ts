@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
 import { MembershipsModule } from '../memberships/memberships.module';
 import { UsersModule } from '../users/users.module';
+import { AccountLossesService } from './account-losses.service';
 import { AccountsController } from './accounts.controller';
 import { AccountsService } from './accounts.service';
 import { MemberSignOutService } from './member-sign-out.service';
@@ -9,6 +10,6 @@ import { MemberSignOutService } from './member-sign-out.service';
 @Module({
   imports: [AuthModule, MembershipsModule, UsersModule],
   controllers: [AccountsController],
-  providers: [AccountsService, MemberSignOutService],
+  providers: [AccountLossesService, AccountsService, MemberSignOutService],
 })
 export class AccountsModule {}

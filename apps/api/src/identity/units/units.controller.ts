@@ -17,6 +17,7 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { SCRIPTED_REQUESTS_PER_MINUTE } from '#platform/rate-limits/request-limits.service';
 import { UnitsService } from './units.service';
 
 @Controller('communities/:communityId/units')
@@ -40,6 +41,7 @@ export class UnitsController {
   @Endpoint({
     permission: 'units.manage',
     summary: 'Add a unit',
+    maxRequestsPerMinute: SCRIPTED_REQUESTS_PER_MINUTE,
     response: unitSchema,
     status: HttpStatus.CREATED,
   })

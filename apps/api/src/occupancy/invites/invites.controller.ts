@@ -17,6 +17,7 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { SCRIPTED_REQUESTS_PER_MINUTE } from '#platform/rate-limits/request-limits.service';
 import { InvitesService } from './invites.service';
 
 @Controller()
@@ -40,6 +41,7 @@ export class InvitesController {
   @Endpoint({
     permission: 'residents.manage',
     summary: 'Create an invite code',
+    maxRequestsPerMinute: SCRIPTED_REQUESTS_PER_MINUTE,
     response: createdInviteSchema,
     status: HttpStatus.CREATED,
   })

@@ -37,19 +37,18 @@ export class RestoreRecoveryService implements OnModuleInit {
   async reapplyLosses(): Promise<void> {
     const startedAt = this.clock.getNow();
     try {
-      let hasFailure = false;
       const losses = await this.listUndoneLosses();
+      let reappliedCount = 0;
       for (const loss of losses) {
-        if (!(await this.tryReapplyLoss(loss))) hasFailure = true;
+        if (!(await this.tryReapplyLoss(loss))) continue;
+        await repository.insertLoss(this.database, loss);
+        reappliedCount += 1;
       }
-      // The next run then repeats all of them, which keeps their order.
-      if (hasFailure) return;
-      await this.saveProgress(losses, startedAt);
-      if (losses.length === 0) return;
-      this.logger.warn(
-        { lossCount: losses.length },
-        'Access losses were reapplied after a restore',
-      );
+      if (reappliedCount === losses.length)
+        await repository.saveCheckpoint(this.database, startedAt);
+      if (reappliedCount > 0) {
+        this.logger.warn({ reappliedCount }, 'Access losses were reapplied after a restore');
+      }
     } catch (error) {
       this.logger.error({ error }, 'File storage was not checked for access losses');
     }
@@ -86,12 +85,5 @@ export class RestoreRecoveryService implements OnModuleInit {
       );
       return false;
     }
-  }
-
-  private saveProgress(losses: StoredLoss[], checkpoint: Date): Promise<void> {
-    return this.database.runTransaction(async (transaction) => {
-      for (const loss of losses) await repository.insertLoss(transaction, loss);
-      await repository.saveCheckpoint(transaction, checkpoint);
-    });
   }
 }

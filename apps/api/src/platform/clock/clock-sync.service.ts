@@ -3,6 +3,7 @@ import { type BeforeApplicationShutdown, Inject, Injectable } from '@nestjs/comm
 import type { Logger } from 'pino';
 import { Clock, MAX_CLOCK_CORRECTION_MS } from '../adapters/clock';
 import { Database } from '../database/database';
+import { runOnEntryPath } from '../database/entry-path';
 import { getOnlyRow } from '../database/get-only-row';
 import { LOGGER } from '../logging/logger';
 
@@ -45,7 +46,7 @@ export class ClockSyncService implements BeforeApplicationShutdown {
     if (this.isSampling) return;
     this.isSampling = true;
     try {
-      const { offsetMs, roundTripMs } = await this.sampleDatabaseClock();
+      const { offsetMs, roundTripMs } = await runOnEntryPath(() => this.sampleDatabaseClock());
       if (this.offsetMs === undefined || roundTripMs <= MAX_ROUND_TRIP_MS) {
         this.applySample(offsetMs, roundTripMs);
         this.logHostSkew(Math.round(Date.now() - performance.now() - offsetMs));

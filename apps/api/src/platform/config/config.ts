@@ -23,6 +23,7 @@ const hasEncodedPassword = (url: string): boolean =>
   !/^\w+:\/\/[^/?#@]*:[^/?#@]*[/?#][^=]*@/.test(url);
 const ENCODED_PASSWORD_MESSAGE = 'must have a percent-encoded password';
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const messageLimitSchema = z.coerce.number().int().min(1);
 
 const iceUrlListSchema = z
@@ -78,7 +79,9 @@ const configSchema = z.object({
     )
     .default('US'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   DATABASE_ENTRY_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -3,6 +3,8 @@ import { DatabaseError } from 'pg';
 
 // Connection exception, insufficient resources, operator intervention, lock timeout.
 const UNAVAILABLE_SQLSTATE = /^(08|53|57|55P03)/;
+// Disk full, I/O error, read-only transaction.
+const WRITE_FAILURE_SQLSTATES = ['53100', '58030', '25006'];
 const SOCKET_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // node-postgres gives these errors no code.
@@ -24,4 +26,9 @@ export function isConnectionError(thrownValue: unknown): boolean {
   const code = 'code' in error ? String(error.code) : '';
   if (error instanceof DatabaseError) return UNAVAILABLE_SQLSTATE.test(code);
   return SOCKET_ERROR_CODE.test(code) || DRIVER_ERROR_MESSAGE.test(error.message);
+}
+
+export function isWriteFailure(thrownValue: unknown): boolean {
+  const error = unwrapQueryError(thrownValue);
+  return error instanceof DatabaseError && WRITE_FAILURE_SQLSTATES.includes(error.code ?? '');
 }

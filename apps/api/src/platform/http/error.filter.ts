@@ -1,16 +1,22 @@
 import { type ArgumentsHost, Catch, type ExceptionFilter, Inject } from '@nestjs/common';
 import type { Response } from 'express';
 import type { Logger } from 'pino';
+import { DatabaseHealthService } from '../database/database-health.service';
 import { LOGGER } from '../logging/logger';
 import { toApiError } from './to-api-error';
 
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  constructor(@Inject(LOGGER) private readonly logger: Logger) {}
+  constructor(
+    @Inject(LOGGER) private readonly logger: Logger,
+    private readonly databaseHealth: DatabaseHealthService,
+  ) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
+    this.databaseHealth.reportError(error);
     const { statusCode, headers, body } = toApiError(error, this.logger);
     const response = host.switchToHttp().getResponse<Response>();
+    response.locals.errorCode = body.code;
     if (response.headersSent) response.destroy();
     else response.status(statusCode).set(headers).json(body);
   }

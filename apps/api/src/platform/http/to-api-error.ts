@@ -1,7 +1,7 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import type { Logger } from 'pino';
 import { ApiError, createNotFoundError, createUnavailableError } from '../errors/api-error';
-import { isConnectionError } from '../errors/database-errors';
+import { isConnectionError, isWriteFailure } from '../errors/database-errors';
 
 /** Reads the status of an error raised by Nest, Express or the body parser. */
 function getFrameworkStatus(error: unknown): number {
@@ -28,7 +28,7 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   }
 
   logger.error({ error }, 'Request failed');
-  if (isConnectionError(error)) {
+  if (isConnectionError(error) || isWriteFailure(error)) {
     return createUnavailableError(
       'service_unavailable',
       'Foyer is unavailable right now. Try again in a moment.',

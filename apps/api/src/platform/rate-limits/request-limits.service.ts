@@ -10,6 +10,9 @@ import { createRateLimitError } from './rate-limit-error';
 
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 1000;
 
+/** For a route that a manager's script calls once per unit of the largest community. */
+export const SCRIPTED_REQUESTS_PER_MINUTE = 5000;
+
 /** Without it, a client that retries in a loop would fill the event loop with refusals. */
 const REFUSAL_DELAY_MS = 100;
 

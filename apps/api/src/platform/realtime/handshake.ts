@@ -3,7 +3,11 @@ import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Namespace, Socket } from 'socket.io';
 import { runOnEntryPath } from '../database/entry-path';
-import { createUnauthenticatedError, createUnavailableError } from '../errors/api-error';
+import {
+  type ApiError,
+  createUnauthenticatedError,
+  createUnavailableError,
+} from '../errors/api-error';
 import { toApiError } from '../http/to-api-error';
 import { ACCESS_CHANGE_EVENT } from './cluster-adapter';
 import type { SocketPubSub } from './socket-pub-sub';
@@ -79,6 +83,13 @@ export function authenticateNamespace(
   });
 }
 
+export function createReconnectingError(): ApiError {
+  return createUnavailableError(
+    'service_unavailable',
+    'Foyer is reconnecting. Try again in a moment.',
+  );
+}
+
 /**
  * Holds sockets only while this process receives the others' messages, so that none misses a
  * revocation or an event unnoticed. Clients reconnect, authenticate again and refetch.
@@ -86,8 +97,7 @@ export function authenticateNamespace(
 export function requireSubscription(namespace: Namespace, pubSub: SocketPubSub): void {
   namespace.use((_socket, next) => {
     if (pubSub.isSubscribed) return next();
-    const reason = 'Foyer is reconnecting. Try again in a moment.';
-    next(createHandshakeError(createUnavailableError('service_unavailable', reason).body));
+    next(createHandshakeError(createReconnectingError().body));
   });
   // Closing the transport also ends a handshake in progress.
   const connections = new Set<Socket['conn']>();

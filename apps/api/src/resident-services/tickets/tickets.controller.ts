@@ -24,14 +24,27 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { TicketCommentsService } from './ticket-comments.service';
 import { TicketsService } from './tickets.service';
+
+const TICKETS_PER_MEMBER: RateLimit = {
+  name: 'tickets_per_member',
+  maxAttempts: 60,
+  windowSeconds: 3600,
+};
+const COMMENTS_PER_MEMBER: RateLimit = {
+  name: 'ticket_comments_per_member',
+  maxAttempts: 200,
+  windowSeconds: 3600,
+};
 
 @Controller('communities/:communityId')
 export class TicketsController {
   constructor(
     private readonly tickets: TicketsService,
     private readonly comments: TicketCommentsService,
+    private readonly rateLimits: RateLimitsService,
   ) {}
 
   @Get('tickets')
@@ -67,10 +80,11 @@ export class TicketsController {
     response: ticketSchema,
     status: HttpStatus.CREATED,
   })
-  createTicket(
+  async createTicket(
     @Principal() member: MemberPrincipal,
     @Body({ schema: createTicketSchema }) input: CreateTicketInput,
   ): Promise<Ticket> {
+    await this.rateLimits.consumeAttempt(TICKETS_PER_MEMBER, member.membershipId);
     return this.tickets.createTicket(member, input);
   }
 
@@ -108,11 +122,12 @@ export class TicketsController {
     response: ticketCommentSchema,
     status: HttpStatus.CREATED,
   })
-  createComment(
+  async createComment(
     @Principal() member: MemberPrincipal,
     @IdParam('ticketId') ticketId: string,
     @Body({ schema: createTicketCommentSchema }) input: CreateTicketCommentInput,
   ): Promise<TicketComment> {
+    await this.rateLimits.consumeAttempt(COMMENTS_PER_MEMBER, member.membershipId);
     return this.comments.createComment(member, ticketId, input);
   }
 }

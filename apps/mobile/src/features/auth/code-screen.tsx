@@ -1,7 +1,9 @@
+import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useCreateSession } from '@foyer/api-client/auth';
 import {
   type CodeDelivery,
   createSessionSchema,
+  longCodeFormSchema,
   MAX_DEVICE_NAME_LENGTH,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
@@ -9,7 +11,7 @@ import {
 import { Button, FormScreen } from '@foyer/mobile-ui';
 import { modelName } from 'expo-device';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
@@ -20,11 +22,13 @@ import { useStartSession } from './session';
 const codeFormSchema = createSessionSchema.pick({ code: true });
 
 export function CodeScreen(): ReactElement {
-  const { identifier, channel } = useLocalSearchParams<CodeDelivery>();
+  const { identifier } = useLocalSearchParams<CodeDelivery>();
   const createSession = useCreateSession();
   const startSession = useStartSession();
+  const [usesLongCode, setUsesLongCode] = useState(false);
+  const schema = usesLongCode ? longCodeFormSchema : codeFormSchema;
   const { form, screenProps } = useApiForm({
-    schema: codeFormSchema,
+    schema,
     defaultValues: { code: '' },
     errorField: 'code',
     onSubmit: async ({ code }) => {
@@ -34,7 +38,12 @@ export function CodeScreen(): ReactElement {
   });
 
   function submitCompleteCode(code: string): void {
-    if (codeFormSchema.safeParse({ code }).success) void screenProps.onSubmit();
+    if (schema.safeParse({ code }).success) void screenProps.onSubmit();
+  }
+
+  function toggleLongCode(): void {
+    setUsesLongCode(!usesLongCode);
+    form.reset();
   }
 
   if (!identifier) return <Redirect href="/sign-in" />;
@@ -42,7 +51,7 @@ export function CodeScreen(): ReactElement {
   return (
     <FormScreen {...screenProps} submitLabel="Sign in" hasNativeHeader={false}>
       <AuthHeader
-        title={channel === 'phone' ? 'Check your messages' : 'Check your email'}
+        title={identifier.includes('@') ? 'Check your email' : 'Check your messages'}
         subtitle={`We sent a code to ${identifier}.`}
         action={
           <Button label="Back" variant="secondary" size="small" onPress={() => router.back()} />
@@ -51,14 +60,21 @@ export function CodeScreen(): ReactElement {
       <FormTextField
         control={form.control}
         name="code"
-        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+        label={usesLongCode ? 'Long code' : `${SIGN_IN_CODE_LENGTH}-digit code`}
         hint={`It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
         onChangeText={submitCompleteCode}
-        style={CODE_INPUT_STYLE}
+        style={usesLongCode ? undefined : CODE_INPUT_STYLE}
       />
+      {hasErrorCode(createSession.error, 'invalid_code') && (
+        <Button
+          label={usesLongCode ? 'Use the short code' : 'Use the long code'}
+          variant="ghost"
+          onPress={toggleLongCode}
+        />
+      )}
       <ResendCodeButton identifier={identifier} onSent={() => form.reset()} />
     </FormScreen>
   );

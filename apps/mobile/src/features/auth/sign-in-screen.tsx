@@ -1,6 +1,7 @@
+import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
 import { requestCodeSchema, SIGN_IN_CODE_LENGTH } from '@foyer/contracts/auth';
-import { FormScreen } from '@foyer/mobile-ui';
+import { Button, FormScreen } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
@@ -39,6 +40,13 @@ export function SignInScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={screenProps.onSubmit}
       />
+      {hasErrorCode(requestCode.error, 'rate_limited') && (
+        <Button
+          label="Enter the last code we sent"
+          variant="ghost"
+          onPress={() => router.push({ pathname: '/code', params: requestCode.variables })}
+        />
+      )}
     </FormScreen>
   );
 }

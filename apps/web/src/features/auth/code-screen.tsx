@@ -1,15 +1,16 @@
-import { getErrorReason } from '@foyer/api-client/api-error';
+import { getErrorReason, hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
 import { useCreateCookieSession } from '@foyer/api-client/cookie-sessions';
 import {
   createSessionSchema,
+  longCodeFormSchema,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@foyer/contracts/auth';
 import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
 import { AuthLayout } from './auth-layout';
@@ -26,8 +27,9 @@ interface CodeScreenProps {
 export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps): ReactElement {
   const createSession = useCreateCookieSession();
   const requestCode = useRequestCode();
+  const [usesLongCode, setUsesLongCode] = useState(false);
   const { formProps, registerField } = useApiForm({
-    schema: codeFormSchema,
+    schema: usesLongCode ? longCodeFormSchema : codeFormSchema,
     defaultValues: { code: '' },
     errorField: 'code',
     onSubmit: async ({ code }) => {
@@ -53,11 +55,15 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
     >
       <Form {...formProps}>
         <TextField
-          label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+          label={usesLongCode ? 'Long code' : `${SIGN_IN_CODE_LENGTH}-digit code`}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
-          inputClassName="min-h-13 font-bold text-xl tracking-[0.3em]"
+          inputClassName={
+            usesLongCode
+              ? 'min-h-13 font-bold text-xl'
+              : 'min-h-13 font-bold text-xl tracking-[0.3em]'
+          }
           {...registerField('code')}
         />
         <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
@@ -65,6 +71,11 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
         </Button>
       </Form>
       <div className="-my-2 flex flex-wrap justify-center gap-2">
+        {hasErrorCode(createSession.error, 'invalid_code') && (
+          <Button variant="ghost" onClick={() => setUsesLongCode(!usesLongCode)}>
+            {usesLongCode ? 'Use the short code' : 'Use the long code'}
+          </Button>
+        )}
         <Button variant="ghost" isLoading={requestCode.isPending} onClick={resendCode}>
           Send a new code
         </Button>

@@ -1,8 +1,9 @@
+import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
 import { requestCodeSchema } from '@foyer/contracts/auth';
 import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
 import { AuthLayout } from './auth-layout';
@@ -10,19 +11,20 @@ import { CodeScreen } from './code-screen';
 
 export function SignInScreen({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
   const requestCode = useRequestCode();
+  const [identifier, setIdentifier] = useState<string>();
   const { formProps, registerField } = useApiForm({
     schema: requestCodeSchema,
     defaultValues: { identifier: '' },
     errorField: 'identifier',
-    onSubmit: requestCode.mutateAsync,
+    onSubmit: async (input) => setIdentifier((await requestCode.mutateAsync(input)).identifier),
   });
 
-  if (requestCode.data) {
+  if (identifier) {
     return (
       <CodeScreen
-        identifier={requestCode.data.identifier}
+        identifier={identifier}
         onSignedIn={onSignedIn}
-        onBack={requestCode.reset}
+        onBack={() => setIdentifier(undefined)}
       />
     );
   }
@@ -41,6 +43,11 @@ export function SignInScreen({ onSignedIn }: { onSignedIn: () => void }): ReactE
           Send code
         </Button>
       </Form>
+      {hasErrorCode(requestCode.error, 'rate_limited') && (
+        <Button variant="ghost" onClick={() => setIdentifier(requestCode.variables?.identifier)}>
+          Enter the last code we sent
+        </Button>
+      )}
     </AuthLayout>
   );
 }

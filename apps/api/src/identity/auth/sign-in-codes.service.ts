@@ -1,0 +1,119 @@
+import {
+  LONG_SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@foyer/contracts/auth';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { addMinutes } from 'date-fns/addMinutes';
+import type { Logger } from 'pino';
+import { Clock } from '#platform/adapters/clock';
+import { Mailer } from '#platform/adapters/mailer';
+import { SmsGateway } from '#platform/adapters/sms-gateway';
+import { Database } from '#platform/database/database';
+import { createUnavailableError } from '#platform/errors/api-error';
+import { JobsService } from '#platform/jobs/jobs.service';
+import { LOGGER } from '#platform/logging/logger';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { SecretsService } from '#platform/secrets/secrets.service';
+import { createNumericCode } from '#platform/secrets/tokens';
+import type { Identifier } from '../users/identifier';
+import { UsersService } from '../users/users.service';
+import * as repository from './sign-in-codes.repository';
+import * as limits from './sign-in-limits';
+
+/**
+ * Each message has a short and a long code. Anyone can use up the short code's attempts, so the long
+ * one, which cannot be guessed, has no such limit: it keeps the mailbox's owner able to sign in.
+ */
+@Injectable()
+export class SignInCodesService implements OnModuleInit {
+  constructor(
+    @Inject(LOGGER) private readonly logger: Logger,
+    @Inject(SmsGateway) private readonly smsGateway: SmsGateway | null,
+    private readonly mailer: Mailer,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+    private readonly rateLimits: RateLimitsService,
+    private readonly secrets: SecretsService,
+    private readonly users: UsersService,
+  ) {}
+
+  onModuleInit(): void {
+    this.users.accountDeleted.addHandler(repository.deleteAccountCodes);
+    this.jobs.registerSchedule('delete_expired_sign_in_codes', '5 * * * *', () =>
+      repository.deleteExpiredCodes(this.database, this.clock.getNow()),
+    );
+  }
+
+  /** A failed send uses no quota, and leaves the previous codes valid. */
+  async issueCodes(identifier: Identifier): Promise<void> {
+    const usedLimits = await this.consumeRequestLimits(identifier);
+    const code = createNumericCode(SIGN_IN_CODE_LENGTH);
+    const longCode = createNumericCode(LONG_SIGN_IN_CODE_LENGTH);
+    try {
+      await this.sendCodes(identifier, code, longCode);
+    } catch (error) {
+      this.logger.error({ error, channel: identifier.channel }, 'Sign-in code was not sent');
+      for (const limit of usedLimits) await this.rateLimits.refundAttempt(limit, identifier.value);
+      throw createUnavailableError(
+        'code_not_sent',
+        'We could not send your code. Try again in a few minutes.',
+      );
+    }
+    await repository.upsertCode(this.database, {
+      identifier: identifier.value,
+      codeHash: this.hashCode(identifier, code),
+      longCodeHash: this.hashCode(identifier, longCode),
+      attemptCount: 0,
+      expiresAt: addMinutes(this.clock.getNow(), SIGN_IN_CODE_LIFETIME_MINUTES),
+    });
+  }
+
+  /** Returns whether `code` was valid, which ends both codes. Call it outside transactions. */
+  async consumeCode(identifier: Identifier, code: string): Promise<boolean> {
+    const attempt = {
+      identifier: identifier.value,
+      codeHash: this.hashCode(identifier, code),
+      now: this.clock.getNow(),
+    };
+    if (code.length === LONG_SIGN_IN_CODE_LENGTH) {
+      return repository.deleteMatchingCode(this.database, attempt);
+    }
+    const isValid =
+      (await repository.countAttempt(this.database, attempt)) &&
+      (await this.rateLimits.tryConsumeAttempt(limits.DAILY_WRONG_CODES, identifier.value)) &&
+      (await repository.deleteMatchingCode(this.database, attempt));
+    if (isValid) await this.rateLimits.refundAttempt(limits.DAILY_WRONG_CODES, identifier.value);
+    return isValid;
+  }
+
+  /** Returns the limits that the request has counted against. */
+  private async consumeRequestLimits({ value }: Identifier): Promise<RateLimit[]> {
+    const { CODES_PER_IDENTIFIER, DAILY_CODES_PER_IDENTIFIER, CODES_PAST_DAILY_LIMIT } = limits;
+    await this.rateLimits.consumeAttempt(CODES_PER_IDENTIFIER, value);
+    if (await this.rateLimits.tryConsumeAttempt(DAILY_CODES_PER_IDENTIFIER, value)) {
+      return [CODES_PER_IDENTIFIER, DAILY_CODES_PER_IDENTIFIER];
+    }
+    await this.rateLimits.consumeAttempt(CODES_PAST_DAILY_LIMIT, value);
+    return [CODES_PER_IDENTIFIER, CODES_PAST_DAILY_LIMIT];
+  }
+
+  private hashCode(identifier: Identifier, code: string): string {
+    return this.secrets.hashCode('sign_in_code', `${identifier.value}:${code}`);
+  }
+
+  private async sendCodes(
+    { channel, value: to }: Identifier,
+    code: string,
+    longCode: string,
+  ): Promise<void> {
+    const subject = `Your Foyer sign-in code is ${code}`;
+    const text = [
+      `${subject}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Never share it: it gives access to your doors.`,
+      `Long code, if needed: ${longCode.replace(/\d{4}\B/g, '$& ')}`,
+    ].join('\n\n');
+    if (channel === 'email') await this.mailer.sendMail({ to, subject, text });
+    else await this.smsGateway?.sendSms({ to, text });
+  }
+}
