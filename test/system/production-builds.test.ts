@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { TestClient } from '@foyer/api/test/test-client';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { installController } from '../support/controller-process';
 import { Deployment } from '../support/deployment';
+import { FaultProxy } from './support/fault-proxy';
 
 const MANAGER_EMAIL = 'morgan@example.com';
 
@@ -71,6 +74,16 @@ describe('API startup', () => {
     expect(responses.map((response) => response.body.channel)).toEqual(['email', 'email']);
   });
 
+  it('reports an FFmpeg without zscale', async () => {
+    for (const program of ['ffmpeg', 'ffprobe']) {
+      await writeFile(join(deployment.directory, program), '#!/bin/sh\n', { mode: 0o700 });
+    }
+
+    const api = await deployment.startApi({ PATH: deployment.directory });
+
+    await expect.poll(() => api.output).toContain('FFmpeg lacks the zscale filter');
+  });
+
   it('exits with the name of a missing variable', async () => {
     const api = deployment.spawnApi({ APP_SECRET: undefined });
 
@@ -80,6 +93,18 @@ describe('API startup', () => {
 });
 
 describe('API shutdown', () => {
+  it('stops waiting for an unresponsive PostgreSQL after SIGTERM', async () => {
+    const proxy = await FaultProxy.start(deployment.databaseUrl, (callback) =>
+      deployment.cleanup.addCallback(callback),
+    );
+    const api = await deployment.startApi({ DATABASE_URL: proxy.url });
+    await expect.poll(() => checkHealth(api)).toBe(true);
+    proxy.stallConnections();
+
+    expect(await api.stop('SIGTERM')).toBe(0);
+    expect(api.output).not.toContain('PostgreSQL sent no response');
+  });
+
   it('finishes an unlock in progress after SIGTERM, then exits with status 0', async () => {
     const { api, shelly, requestUnlock } = await startApiWithDoor();
     const sendRelayResponse = shelly.sendResponse;

@@ -110,6 +110,19 @@ describe('an upload is refused', () => {
     expect(response.body.reason).toBe('This photo is over 100 megapixels. Choose a smaller one.');
   });
 
+  it('as a progressive JPEG whose decoding would need 600 MB', async () => {
+    const image = await createImage()
+      .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+      .toBuffer();
+    const frameHeaderOffset = image.indexOf(Buffer.from([0xff, 0xc2]));
+    image.writeUInt16BE(9900, frameHeaderOffset + 5);
+    image.writeUInt16BE(10_000, frameHeaderOffset + 7);
+
+    const response = await uploadPhoto(community, resident, image);
+
+    expect([response.status, response.body.code]).toEqual([413, 'photo_too_large']);
+  });
+
   it('after 60 attempts in an hour', async () => {
     const uploader = await createResident(community);
     await Promise.all(Array.from({ length: 60 }, () => uploader.post(`${community.path}/photos`)));

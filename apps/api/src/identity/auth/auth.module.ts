@@ -6,12 +6,14 @@ import { SessionsGateway } from './sessions.gateway';
 import { SessionsService } from './sessions.service';
 import { SignInService } from './sign-in.service';
 import { SignInChallengesService } from './sign-in-challenges.service';
+import { SignInCodesService } from './sign-in-codes.service';
 
 @Module({
   imports: [UsersModule],
   controllers: [AuthController],
   providers: [
     SignInChallengesService,
+    SignInCodesService,
     SessionsGateway,
     SessionsService,
     SessionPrincipalsService,

@@ -7,6 +7,8 @@ import { users } from '../users/users.tables';
 export const signInCodes = pgTable('sign_in_codes', {
   identifier: text().primaryKey(),
   codeHash: text().notNull(),
+  longCodeHash: text(),
+  /** Attempts at the short code. */
   attemptCount: integer().notNull(),
   expiresAt: timestamp(INSTANT).notNull(),
 });

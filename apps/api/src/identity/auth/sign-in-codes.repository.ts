@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import type { DeletedAccount } from '../users/users.service';
 import { signInCodes } from './auth.tables';
@@ -14,27 +14,34 @@ export async function upsertCode(
     .onConflictDoUpdate({ target: signInCodes.identifier, set: row });
 }
 
-/** Returns whether the code is valid. A wrong code uses one attempt, and the right one uses all. */
-export async function consumeCode(
-  { orm }: Executor,
-  { identifier, codeHash, now }: { identifier: string; codeHash: string; now: Date },
-): Promise<boolean> {
-  const isCorrect = sql<boolean>`${signInCodes.codeHash} = ${codeHash}`;
-  const [row] = await orm
+interface CodeAttempt {
+  identifier: string;
+  codeHash: string;
+  now: Date;
+}
+
+function isUnexpiredCode({ identifier, now }: CodeAttempt): SQL | undefined {
+  return and(eq(signInCodes.identifier, identifier), gt(signInCodes.expiresAt, now));
+}
+
+/** Returns false when the identifier has no short code with attempts left. */
+export async function countAttempt({ orm }: Executor, attempt: CodeAttempt): Promise<boolean> {
+  const { rowCount } = await orm
     .update(signInCodes)
-    .set({
-      attemptCount: sql`case when ${isCorrect} then ${MAX_ATTEMPTS_PER_CODE}
-        else ${signInCodes.attemptCount} + 1 end`,
-    })
-    .where(
-      and(
-        eq(signInCodes.identifier, identifier),
-        lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE),
-        gt(signInCodes.expiresAt, now),
-      ),
-    )
-    .returning({ isCorrect });
-  return row?.isCorrect ?? false;
+    .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
+    .where(and(isUnexpiredCode(attempt), lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE)));
+  return rowCount === 1;
+}
+
+/** Returns whether `attempt` matched the short or the long code. */
+export async function deleteMatchingCode(
+  { orm }: Executor,
+  attempt: CodeAttempt,
+): Promise<boolean> {
+  const { codeHash } = attempt;
+  const isMatch = or(eq(signInCodes.codeHash, codeHash), eq(signInCodes.longCodeHash, codeHash));
+  const { rowCount } = await orm.delete(signInCodes).where(and(isUnexpiredCode(attempt), isMatch));
+  return rowCount === 1;
 }
 
 export async function deleteAccountCodes(

@@ -8,10 +8,23 @@ export const CODES_PER_IDENTIFIER: RateLimit = {
   windowSeconds: 600,
 };
 
-/** Bounds guessing to 30 × MAX_ATTEMPTS_PER_CODE of the million codes a day. */
 export const DAILY_CODES_PER_IDENTIFIER: RateLimit = {
   name: 'daily_codes_per_identifier',
   maxAttempts: 30,
+  windowSeconds: 86_400,
+};
+
+/** Anyone can use up an identifier's daily limit, so codes then slow down instead of stopping. */
+export const CODES_PAST_DAILY_LIMIT: RateLimit = {
+  name: 'codes_past_daily_limit',
+  maxAttempts: 1,
+  windowSeconds: 600,
+};
+
+/** Bounds the guesses at the million short codes. */
+export const DAILY_WRONG_CODES: RateLimit = {
+  name: 'daily_wrong_codes',
+  maxAttempts: 100,
   windowSeconds: 86_400,
 };
 

@@ -4,6 +4,7 @@ import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { selectFromJson } from '#platform/database/insert-rows';
 import { decodeCursor } from '#platform/database/pagination';
 import { runInBatches } from '#platform/database/run-in-batches';
 import { unitSortKey, units } from './units.tables';
@@ -63,7 +64,7 @@ export async function insertMissingUnits(
   rows: (typeof units.$inferInsert)[],
 ): Promise<number> {
   const results = await runInBatches(rows, (batch) =>
-    orm.insert(units).values(batch).onConflictDoNothing(),
+    orm.insert(units).select(selectFromJson(units, batch)).onConflictDoNothing(),
   );
   return results.reduce((unitCount, { rowCount }) => unitCount + (rowCount ?? 0), 0);
 }

@@ -15,19 +15,26 @@ function replaceLoneSurrogates(_key: string, value: unknown): unknown {
 }
 
 /**
- * Inserts any number of rows. Each batch is one JSON parameter, because Drizzle blocks the event loop
- * while it builds a long VALUES list. An omitted or null field gets its column's default.
+ * For `orm.insert(table).select(…)`. The rows are one JSON parameter, because Drizzle blocks the event
+ * loop while it builds a long VALUES list. An omitted or null field gets its column's default.
  */
+export function selectFromJson<Table extends PgTable>(
+  table: Table,
+  rows: Table['$inferInsert'][],
+): SQL {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const fields = columns.map(([name, column]) => selectFieldOrDefault(name, column));
+  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
+  return sql`select ${sql.join(fields, sql`, `)}
+    from json_to_recordset(${JSON.stringify(rows, replaceLoneSurrogates)})
+    as json_row(${sql.raw(definitions.join())})`;
+}
+
+/** Inserts any number of rows. */
 export async function insertRows<Table extends PgTable>(
   { orm }: Transaction,
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
-  const fields = columns.map(([name, column]) => selectFieldOrDefault(name, column));
-  const definitions = columns.map(([name, column]) => `"${name}" ${column.getSQLType()}`);
-  await runInBatches(rows, (batch) =>
-    orm.insert(table).select(sql`select ${sql.join(fields, sql`, `)}
-      from json_to_recordset(${JSON.stringify(batch, replaceLoneSurrogates)}) as json_row(${sql.raw(definitions.join())})`),
-  );
+  await runInBatches(rows, (batch) => orm.insert(table).select(selectFromJson(table, batch)));
 }

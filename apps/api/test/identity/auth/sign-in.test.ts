@@ -25,6 +25,11 @@ function submitWrongCodes(code, attemptCount) {
   return Promise.all(Array.from({ length: attemptCount }, () => submitCode(email, wrongCode)));
 }
 
+const findLongCode = () => api.outbox.findLastMessage(email).text.match(/[\d ]{19}$/)[0];
+
+/** The rate limiter reads the system's clock, so this ages its rows instead. */
+const skipTenMinutes = () => api.runQuery('update rate_limits set expire = expire - 600000');
+
 describe('identifiers', () => {
   it('accepts an email address with spaces and capitals', async () => {
     await requestCode(' Ana@Example.com ');
@@ -163,6 +168,68 @@ describe('a sign-in code', () => {
     const response = await requestCode(email);
 
     expect([response.status, response.body.code]).toEqual([503, 'code_not_sent']);
+  });
+});
+
+describe('after someone else has requested 30 codes and mistyped the last', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 30; index++) {
+      await skipTenMinutes();
+      await receiveCode();
+    }
+    await submitWrongCodes(api.outbox.findSignInCode(email), 5);
+  });
+
+  it('the owner signs in with a new code', async () => {
+    expect((await submitCode(email, await receiveCode())).status).toBe(201);
+  });
+
+  it('the owner signs in with the last message’s long code', async () => {
+    expect((await submitCode(email, findLongCode())).status).toBe(201);
+  });
+
+  it('one further code is sent every 10 minutes', async () => {
+    const statuses = [(await requestCode(email)).status, (await requestCode(email)).status];
+    await skipTenMinutes();
+    statuses.push((await requestCode(email)).status);
+
+    expect(statuses).toEqual([200, 429, 200]);
+  });
+});
+
+describe('after 100 wrong codes in a day', () => {
+  beforeEach(async () => {
+    await submitWrongCodes(await receiveCode(), 1);
+    await api.runQuery("update rate_limits set points = 100 where key like 'daily_wrong_codes:%'");
+  });
+
+  it('the short code is refused', async () => {
+    expect((await submitCode(email, await receiveCode())).status).toBe(400);
+  });
+
+  it('the long code works once', async () => {
+    await submitCode(email, findLongCode()).expect(201);
+
+    expect((await submitCode(email, findLongCode())).status).toBe(400);
+  });
+});
+
+describe('a failed send', () => {
+  it('uses no quota', async () => {
+    api.outbox.isFailing = true;
+    for (let index = 0; index < 5; index++) await requestCode(email).expect(503);
+    api.outbox.isFailing = false;
+
+    expect((await requestCode(email)).status).toBe(200);
+  });
+
+  it('leaves the previous code valid', async () => {
+    const code = await receiveCode();
+    api.outbox.isFailing = true;
+
+    await requestCode(email).expect(503);
+
+    expect((await submitCode(email, code)).status).toBe(201);
   });
 });
 

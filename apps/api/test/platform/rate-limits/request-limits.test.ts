@@ -1,8 +1,10 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createResident, createTestCommunity } from '../../support/factories';
+import { createDoor, createResident, createTestCommunity } from '../../support/factories';
 import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
+import { requestKey } from '../../support/key-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { connectSocket } from '../../support/test-sockets';
+import { createTicket, TICKET_INPUT } from '../../support/ticket-factories';
 
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
@@ -45,6 +47,34 @@ describe('after 1,000 requests to one route', async () => {
     await sendUntilRefused();
 
     expect((await neighbor.get('/users/me')).status).toBe(200);
+  });
+});
+
+describe('a member’s hourly limit', async () => {
+  const door = await createDoor(community);
+  const postTicket = (member) => member.post(`${community.path}/tickets`, TICKET_INPUT);
+  const postKey = (member) => requestKey(member, [door]);
+
+  async function postComment(member) {
+    const { id } = await createTicket(community, member);
+    return member.post(`${community.path}/tickets/${id}/comments`, { body: 'Any news?' });
+  }
+
+  it.each([
+    ['tickets_per_member', 60, postTicket],
+    ['ticket_comments_per_member', 200, postComment],
+    ['keys_per_member', 200, postKey],
+  ])('%s is %i', async (limitName, maxCount, sendRequest) => {
+    const resident = await createResident(community);
+    await sendRequest(resident);
+    await api.runQuery('update rate_limits set points = $1 where key like $2', [
+      maxCount - 1,
+      `${limitName}:%`,
+    ]);
+
+    const statuses = [(await sendRequest(resident)).status, (await sendRequest(resident)).status];
+
+    expect(statuses).toEqual([201, 429]);
   });
 });
 

@@ -1,0 +1,1 @@
+ALTER TABLE "sign_in_codes" ADD COLUMN "long_code_hash" text;
