@@ -6,6 +6,7 @@ import { AccessEventsService } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
 import { KEY_OVERUSED } from '../unlock/key-limits.service';
 import { isNewArrival } from './key-arrival';
+import { KeyLossesService } from './key-losses.service';
 import { canChangeUse, getSettledUse } from './key-use';
 import { findKeyAtDoor, type KeyAtDoor, lockKey, updateUse } from './key-use.repository';
 import { KeysService } from './keys.service';
@@ -16,6 +17,7 @@ import type { KeyRow } from './keys.tables';
 export class KeyOutcomesService implements OnModuleInit {
   constructor(
     private readonly accessEvents: AccessEventsService,
+    private readonly keyLosses: KeyLossesService,
     private readonly keys: KeysService,
     private readonly notifications: NotificationsService,
   ) {}
@@ -52,11 +54,14 @@ export class KeyOutcomesService implements OnModuleInit {
     if (!lockedKey) return;
 
     const isArrival = isNewArrival({ key: lockedKey, timeZone }, event);
+    const settledKey = { ...lockedKey, ...(await getSettledUse(transaction, lockedKey, event)) };
     await updateUse(transaction, {
-      ...lockedKey,
-      ...(await getSettledUse(transaction, lockedKey, event)),
+      ...settledKey,
       arrivedAt: isArrival ? event.at : lockedKey.arrivedAt,
     });
+    if (settledKey.usedAt && !settledKey.pendingEventId) {
+      await this.keyLosses.recordEnd(transaction, settledKey);
+    }
     if (isArrival) await this.notifyArrival(transaction, lockedKey, doorName);
   }
 

@@ -12,6 +12,7 @@ import { KeyErasureService } from './key-erasure.service';
 import { KeyHolderController } from './key-holder.controller';
 import { KeyHolderService } from './key-holder.service';
 import { KeyLinksService } from './key-links.service';
+import { KeyLossesService } from './key-losses.service';
 import { KeyOutcomesService } from './key-outcomes.service';
 import { KeyPinsService } from './key-pins.service';
 import { KeyUnlockService } from './key-unlock.service';
@@ -34,6 +35,7 @@ import { KeysService } from './keys.service';
     KeyErasureService,
     KeyHolderService,
     KeyLinksService,
+    KeyLossesService,
     KeyOutcomesService,
     KeyPinsService,
     KeyUnlockService,

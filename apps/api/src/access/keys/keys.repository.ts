@@ -1,6 +1,6 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
@@ -142,6 +142,16 @@ export async function revokeKey(
     .where(and(buildKeyCondition(filter), isKeyValid(now)))
     .returning();
   return row;
+}
+
+export async function updateKeyEnd(
+  { orm }: Executor,
+  { id, usedAt, revokedAt }: Pick<KeyRow, 'id' | 'usedAt' | 'revokedAt'>,
+): Promise<void> {
+  await orm
+    .update(sharedKeys)
+    .set({ usedAt, revokedAt, pendingEventId: null })
+    .where(and(eq(sharedKeys.id, id), isNull(sharedKeys.revokedAt)));
 }
 
 export async function revokeMembershipKeys(

@@ -8,7 +8,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { SmsGateway } from '#platform/adapters/sms-gateway';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
-import { createFieldError, createUnavailableError } from '#platform/errors/api-error';
+import { createFieldError } from '#platform/errors/api-error';
 import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { type Identifier, parseIdentifier } from '../users/identifier';
 import { UsersService } from '../users/users.service';
