@@ -24,6 +24,7 @@ import { UserSockets } from '#platform/realtime/user-sockets';
 import { DoorsService } from '../doors/doors.service';
 import { toKeyFields } from './key-fields';
 import { KeyLinksService } from './key-links.service';
+import { KeyLossesService } from './key-losses.service';
 import { KeyPinsService } from './key-pins.service';
 import type { KeyFilter, NewKey } from './keys.repository';
 import * as repository from './keys.repository';
@@ -38,6 +39,7 @@ export class KeysService implements OnModuleInit {
     private readonly communities: CommunitiesService,
     private readonly doors: DoorsService,
     private readonly keyLinks: KeyLinksService,
+    private readonly keyLosses: KeyLossesService,
     private readonly keyPins: KeyPinsService,
     private readonly memberships: MembershipsService,
     private readonly userSockets: UserSockets,
@@ -212,7 +214,9 @@ export class KeysService implements OnModuleInit {
   ): Promise<KeyRow> {
     const revokedRow = await this.database.runTransaction(async (transaction) => {
       const key = await repository.revokeKey(transaction, filter, this.clock.getNow());
-      if (key) await onRevoked?.(transaction, key);
+      if (!key) return undefined;
+      await this.keyLosses.recordEnd(transaction, key);
+      await onRevoked?.(transaction, key);
       return key;
     });
     const row = revokedRow ?? (await this.getKeyRow(filter));
