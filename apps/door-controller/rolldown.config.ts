@@ -1,7 +1,7 @@
 import { defineConfig } from 'rolldown';
 
 export default defineConfig({
-  input: 'src/main.ts',
+  input: ['src/main.ts', 'src/check-relay.ts'],
   platform: 'node',
   // Workspace packages export TypeScript source, so they are the only packages that are bundled.
   external: /^(?!@foyer\/|src\/)[@a-z]/,

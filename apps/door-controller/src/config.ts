@@ -1,13 +1,32 @@
 import * as z from 'zod';
+import { normalizeFingerprint } from './relay/relay-connection';
+import type { ShellyConfig } from './relay/shelly-relay';
 import { SetupError } from './setup-error';
 
-const environmentSchema = z.object({
-  API_URL: z.url({ protocol: /^https?$/, error: 'must be an https:// or http:// origin' }),
-  STATE_DIRECTORY: z.string('must be the path of a directory'),
-  RELAY_URL: z.url({ protocol: /^http$/, error: 'must be an http:// origin' }),
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an https:// or http:// origin' })
+  .transform((url) => new URL(url));
+const flagSchema = z.stringbool('must be true or false');
+
+const relayVariablesSchema = z.object({
+  RELAY_URL: originSchema,
   RELAY_PASSWORD: z.string().optional(),
+  RELAY_CERTIFICATE_SHA256: z
+    .string()
+    .overwrite(normalizeFingerprint)
+    .regex(/^[0-9a-f]{64}$/, 'must be 64 hexadecimal digits, with or without colons')
+    .optional(),
+  RELAY_INPUT_ID: z.coerce.number('must be a whole number').int().min(0).default(0),
+});
+
+const serviceVariablesSchema = relayVariablesSchema.extend({
+  API_URL: originSchema,
+  ALLOW_INSECURE_API_URL: flagSchema.default(false),
+  STATE_DIRECTORY: z.string('must be the path of a directory'),
   PAIRING_CODE: z.string().optional(),
-  BLE_ENABLED: z.stringbool('must be true or false').default(false),
+  BLE_ENABLED: flagSchema.optional(),
 });
 
 export interface ControllerConfig {
@@ -19,24 +38,56 @@ export interface ControllerConfig {
 }
 
 interface ServiceConfig extends ControllerConfig {
-  relayUrl: string;
-  relayPassword?: string;
-  isBleEnabled: boolean;
+  relay: ShellyConfig;
+  /** undefined enables BLE if the board has an adapter. */
+  isBleEnabled: boolean | undefined;
+}
+
+function parseVariables<Variables>(
+  environment: NodeJS.ProcessEnv,
+  schema: z.ZodType<Variables>,
+): Variables {
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = schema.safeParse(Object.fromEntries(nonEmptyVariables));
+  if (!error) return data;
+  const problems = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new SetupError(`Invalid configuration: ${problems.join('; ')}`);
+}
+
+/** Accepts an https:// RELAY_URL without a fingerprint, so that check-relay can print it. */
+export function parseRelayConfig(environment: NodeJS.ProcessEnv): ShellyConfig {
+  const variables = parseVariables(environment, relayVariablesSchema);
+  if (variables.RELAY_URL.protocol === 'http:' && variables.RELAY_CERTIFICATE_SHA256) {
+    throw new SetupError('RELAY_URL must start with https:// when RELAY_CERTIFICATE_SHA256 is set');
+  }
+  return {
+    url: variables.RELAY_URL.origin,
+    password: variables.RELAY_PASSWORD,
+    certificateSha256: variables.RELAY_CERTIFICATE_SHA256,
+    inputId: variables.RELAY_INPUT_ID,
+  };
 }
 
 export function parseConfig(environment: NodeJS.ProcessEnv): ServiceConfig {
-  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyVariables));
-  if (error) {
-    const problems = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-    throw new SetupError(`Invalid configuration: ${problems.join('; ')}`);
+  const variables = parseVariables(environment, serviceVariablesSchema);
+  const { protocol, hostname, origin } = variables.API_URL;
+  const isApiUrlSecure = protocol === 'https:' || LOOPBACK_HOSTNAME.test(hostname);
+  if (!isApiUrlSecure && !variables.ALLOW_INSECURE_API_URL) {
+    throw new SetupError(
+      `API_URL must start with https://, got ${origin}. Over http://, anyone on the network path ` +
+        'can open the door. Set ALLOW_INSECURE_API_URL=true if a VPN encrypts that path.',
+    );
+  }
+  if (variables.RELAY_URL.protocol === 'https:' && !variables.RELAY_CERTIFICATE_SHA256) {
+    throw new SetupError(
+      'RELAY_CERTIFICATE_SHA256 is required for an https:// RELAY_URL. check-relay prints it.',
+    );
   }
   return {
-    apiUrl: new URL(data.API_URL).origin,
-    stateDirectory: data.STATE_DIRECTORY,
-    pairingCode: data.PAIRING_CODE,
-    relayUrl: new URL(data.RELAY_URL).origin,
-    relayPassword: data.RELAY_PASSWORD,
-    isBleEnabled: data.BLE_ENABLED,
+    apiUrl: origin,
+    stateDirectory: variables.STATE_DIRECTORY,
+    pairingCode: variables.PAIRING_CODE,
+    relay: parseRelayConfig(environment),
+    isBleEnabled: variables.BLE_ENABLED,
   };
 }

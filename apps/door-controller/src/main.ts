@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { openBlenoPeripheral } from './ble/bleno-peripheral';
+import { hasBluetoothAdapter, openBlenoPeripheral } from './ble/bleno-peripheral';
 import { parseConfig } from './config';
 import { ShellyRelay } from './relay/shelly-relay';
 import { SetupError } from './setup-error';
@@ -12,8 +12,10 @@ const logger = pino();
 
 try {
   const config = parseConfig(process.env);
-  const relay = new ShellyRelay({ url: config.relayUrl, password: config.relayPassword });
-  const openBlePeripheral = config.isBleEnabled ? () => openBlenoPeripheral(logger) : undefined;
+  const relay = new ShellyRelay(config.relay);
+  const isBleEnabled = config.isBleEnabled ?? hasBluetoothAdapter();
+  if (!isBleEnabled) logger.warn('Bluetooth is off; the door cannot be opened during an outage');
+  const openBlePeripheral = isBleEnabled ? () => openBlenoPeripheral(logger) : undefined;
   const controller = await startController({
     config,
     adapters: { relay, openBlePeripheral, logger },

@@ -7,6 +7,8 @@ import { requestPairing } from './api/request-pairing';
 import type { BlePeripheral } from './ble/ble-peripheral';
 import { startBle } from './ble/start-ble';
 import type { ControllerConfig } from './config';
+import { Door } from './door/door';
+import { RulesState } from './door/rules-state';
 import type { Relay } from './relay/relay';
 import { SetupError } from './setup-error';
 import { Journal } from './state/journal';
@@ -47,15 +49,18 @@ export async function startController({
   const journal = await Journal.open(config.stateDirectory, logger);
   const { controllerId, doorId, token } = await ensurePairing(config, logger);
 
-  const executor = new CommandExecutor({ journal, relay, logger });
+  const rulesState = await RulesState.open(config.stateDirectory, controllerId);
+  const door = new Door({ doorId, rulesState, relay, journal, logger });
+  const executor = new CommandExecutor({ journal, door, logger });
   const peripheral = await adapters.openBlePeripheral?.();
   const ble =
     peripheral &&
-    (await startBle(peripheral, { ...config, controllerId, doorId, journal, relay, logger }));
-  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, executor, ble, logger });
+    (await startBle(peripheral, { ...config, controllerId, doorId, journal, door, logger }));
+  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, door, executor, ble, logger });
 
   async function closeExecutors(): Promise<void> {
     await Promise.all([executor.close(), ble?.executor.close()]);
+    await door.close();
   }
 
   async function runUntilStopped(): Promise<void> {

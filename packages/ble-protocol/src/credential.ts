@@ -21,7 +21,7 @@ const CREDENTIAL_BYTE_LENGTH = OFFSETS.signature + SIGNATURE_BYTE_LENGTH;
 export interface CredentialClaims {
   /** Shared by every credential of one session and membership. Revocations name it. */
   grantId: string;
-  /** Counts the grant's refreshes. */
+  /** Rises with each refresh of the grant. */
   serialNumber: number;
   doorId: string;
   membershipId: string;
@@ -76,4 +76,16 @@ export function verifyCredential(
     expiresAtMs: view.getUint32(OFFSETS.expiresAt) * 1000,
     phonePublicKey: credential.subarray(OFFSETS.phonePublicKey, OFFSETS.signature),
   };
+}
+
+/** A revocation's grantId can also be the id of a membership or a session, for all of its grants. */
+export function isCredentialRevoked(
+  claims: CredentialClaims,
+  revocations: Pick<CredentialClaims, 'grantId' | 'serialNumber'>[],
+): boolean {
+  const revocableIds = [claims.grantId, claims.membershipId, claims.sessionId];
+  return revocations.some(
+    ({ grantId, serialNumber }) =>
+      revocableIds.includes(grantId) && claims.serialNumber <= serialNumber,
+  );
 }

@@ -24,6 +24,8 @@ const EXCHANGE_RESULTS = [
   'revoked',
   'expired',
   'clock_behind',
+  'locked_down',
+  'door_closed',
 ] as const;
 export type ExchangeResult = (typeof EXCHANGE_RESULTS)[number];
 

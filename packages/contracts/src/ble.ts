@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { RELAY_STATUSES } from './access-events';
 import { createVerbatimTextSchema, idSchema, instantSchema } from './common';
+import { RESTRICTION_CODES } from './controller-rules';
 import { doorSchema } from './doors';
 
 const publicKeySchema = z
@@ -25,14 +26,21 @@ export const bleCredentialSchema = z
   .meta({ id: 'BleCredential' });
 export type BleCredential = z.infer<typeof bleCredentialSchema>;
 
+/** Revokes credentials up to and including serialNumber. */
+export const bleRevocationSchema = z.object({
+  /** The id of a grant, or of a membership or a session for all of its grants. */
+  grantId: idSchema,
+  serialNumber: z.int(),
+});
+export type BleRevocation = z.infer<typeof bleRevocationSchema>;
+
 /** Everything that a controller needs to verify credentials without a network. */
 export const bleConfigurationSchema = z.object({
   /** A hash of the other fields. */
   digest: z.string(),
   issuerPublicKey: publicKeySchema,
   beacon: beaconSchema,
-  /** Each revokes the grant's credentials up to and including serialNumber. */
-  revocations: z.array(z.object({ grantId: idSchema, serialNumber: z.int() })),
+  revocations: z.array(bleRevocationSchema),
 });
 export type BleConfiguration = z.infer<typeof bleConfigurationSchema>;
 
@@ -45,7 +53,7 @@ export interface BleSyncReply {
   configuration: BleConfiguration | null;
 }
 
-const bleDenialCodeSchema = z.enum(['wrong_door', 'revoked', 'expired', 'clock_behind']);
+const bleDenialCodeSchema = z.enum(['wrong_door', 'revoked', 'expired', 'clock_behind', ...RESTRICTION_CODES]);
 export type BleDenialCode = z.infer<typeof bleDenialCodeSchema>;
 
 /** An exchange in which a phone proved that it holds a credential that the API signed. */

@@ -1,15 +1,15 @@
 import { setTimeout } from 'node:timers/promises';
 import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
 import {
+  type ControllerHeartbeat,
   type RelayReport,
   type UnlockCommand,
   unlockCommandSchema,
 } from '@foyer/contracts/door-controllers';
-import type { Logger } from 'pino';
-import type { BleHandle } from '../ble/start-ble';
-import type { Journal } from '../state/journal';
+import { InterruptibleDelay } from '../timing/interruptible-delay';
 import type { CommandExecutor } from '../unlock/command-executor';
 import { ServerClock } from '../unlock/server-clock';
+import { CONTROLLER_VERSION } from '../version';
 import {
   type ApiSocket,
   classifyHandshakeError,
@@ -17,6 +17,7 @@ import {
   unwrapAcknowledgement,
 } from './api-socket';
 import { BleSync } from './ble-sync';
+import { EntryReporter, type EntryReporterOptions } from './entry-reporter';
 
 /** A heartbeat's round trip shortens every command's lifetime, so a slow one is repeated early. */
 const SLOW_ROUND_TRIP_MS = 500;
@@ -24,42 +25,44 @@ const RESAMPLE_DELAY_MS = 500;
 
 const FLUSH_TIMEOUT_MS = 2000;
 
-export interface ApiConnectionOptions {
+export interface ApiConnectionOptions extends EntryReporterOptions {
   apiUrl: string;
   token: string;
-  journal: Journal;
   executor: CommandExecutor;
-  /** undefined on a controller without BLE. */
-  ble: BleHandle | undefined;
-  logger: Logger;
 }
 
 /** The protocol on one socket, from its handshake to its disconnect. */
 export class ApiConnection {
   private readonly socket: ApiSocket;
   private readonly bleSync: BleSync | undefined;
+  private readonly entryReporter: EntryReporter;
   private readonly abortController = new AbortController();
-  /** Not shared between connections, which can reach API processes whose clocks differ. */
+  private readonly heartbeatDelay = new InterruptibleDelay();
+  /** Commands never use the sample of an earlier connection: the API's clock may have stepped. */
   private serverClock: ServerClock | null = null;
-  /** Commands that overtook the first heartbeat's reply. They end with this connection. */
-  private readonly earlyCommands: UnlockCommand[] = [];
+  /** Commands that wait for the next heartbeat's reply. They end with this connection. */
+  private readonly deferredCommands: UnlockCommand[] = [];
 
   constructor(private readonly options: ApiConnectionOptions) {
     this.socket = createApiSocket(options.apiUrl, options.token);
-    this.bleSync = options.ble && new BleSync(this.socket, options.ble, options.logger);
+    this.bleSync = options.ble && new BleSync(this.socket, options.ble.state, options.logger);
+    this.entryReporter = new EntryReporter(this.socket, options);
     this.socket.on('door:unlock', (payload) => this.receiveCommand(payload));
+    this.socket.on('rules:changed', this.heartbeatDelay.interruptWait);
     this.socket.on('connect_error', (error) => {
       this.abortController.abort(classifyHandshakeError(error));
     });
     this.socket.on('disconnect', (reason) => {
       this.abortController.abort(new Error(`Socket disconnected: ${reason}`));
     });
+    this.abortController.signal.addEventListener('abort', this.heartbeatDelay.interruptWait);
   }
 
   /** Connects, samples the server time, sends the journal, and tells the API that it was sent. */
   async open(): Promise<void> {
     await this.connectSocket();
     this.options.executor.on('report', this.sendReport);
+    this.options.door.events.on('statusChange', this.heartbeatDelay.interruptWait);
     await this.sendHeartbeat();
     await this.bleSync?.syncConfiguration();
     await this.sendPendingReports();
@@ -68,13 +71,14 @@ export class ApiConnection {
 
   /** Rejects when the socket disconnects or a heartbeat fails. */
   async runHeartbeatLoop(): Promise<never> {
-    const { signal } = this.abortController;
-    // BLE requests are not awaited: a backlog of attempts must not delay a heartbeat.
-    void this.bleSync?.reportAttempts();
+    this.options.door.events.on('pendingEntry', this.entryReporter.reportEntries);
     while (true) {
+      // Entries and the BLE sync are not awaited: a backlog must not delay a heartbeat.
+      void this.entryReporter.reportEntries();
       const isSlow = (this.serverClock?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
-      await setTimeout(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS, undefined, { signal });
-      void this.bleSync?.syncAll();
+      await this.heartbeatDelay.waitFor(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS);
+      this.abortController.signal.throwIfAborted();
+      void this.bleSync?.syncConfiguration();
       await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
     }
   }
@@ -82,11 +86,15 @@ export class ApiConnection {
   /** Call before close(): a Socket.IO server discards an event that arrives with the disconnect. */
   async flushReports(): Promise<void> {
     const timeout = setTimeout(FLUSH_TIMEOUT_MS, undefined, { ref: false });
-    await Promise.race([this.sendPendingReports(), timeout]);
+    const reports = Promise.all([this.sendPendingReports(), this.entryReporter.reportEntries()]);
+    await Promise.race([reports, timeout]);
   }
 
   async close(): Promise<void> {
-    this.options.executor.off('report', this.sendReport);
+    const { executor, door } = this.options;
+    executor.off('report', this.sendReport);
+    door.events.off('statusChange', this.heartbeatDelay.interruptWait);
+    door.events.off('pendingEntry', this.entryReporter.reportEntries);
     this.abortController.abort();
     this.socket.disconnect();
     await this.bleSync?.close();
@@ -101,39 +109,54 @@ export class ApiConnection {
   }
 
   private receiveCommand(payload: unknown): void {
+    const { executor, logger } = this.options;
     const { data: command, error } = unlockCommandSchema.safeParse(payload);
     if (error) {
-      this.options.logger.error({ issues: error.issues }, 'Malformed command dropped');
+      logger.error({ issues: error.issues }, 'Malformed command dropped');
     } else if (this.serverClock === null) {
-      this.earlyCommands.push(command);
+      this.deferredCommands.push(command);
+    } else if (this.serverClock.isBehindSender(command)) {
+      logger.warn(command, 'sentAt is ahead of the sampled server time; sampling again');
+      this.deferredCommands.push(command);
+      this.heartbeatDelay.interruptWait();
     } else {
-      this.submitCommand(command, this.serverClock);
+      executor.submitCommand(command, this.serverClock);
     }
   }
 
-  private submitCommand(command: UnlockCommand, serverClock: ServerClock): void {
-    const deadlineMs = serverClock.getMonotonicDeadlineMs(command.expiresAt);
-    this.options.executor.submitCommand(command, deadlineMs);
-  }
-
-  private async sendHeartbeat(): Promise<void> {
-    const { ble, journal } = this.options;
+  private createHeartbeat(): ControllerHeartbeat {
+    const { door, journal } = this.options;
     const areCommandsReported = !journal
       .getUnacknowledgedEntries()
       .some(({ type }) => type === 'command');
     const reportedThrough = areCommandsReported ? (this.serverClock?.sampledTime ?? null) : null;
+    return { reportedThrough, version: CONTROLLER_VERSION, ...door.getStatus() };
+  }
 
+  private async sendHeartbeat(): Promise<void> {
+    const { door, executor, journal, logger } = this.options;
     const requestedAtMs = performance.now();
-    const { serverTime } = unwrapAcknowledgement(
-      await this.socket.emitWithAck('controller:heartbeat', { reportedThrough }),
+    const { serverTime, rules } = unwrapAcknowledgement(
+      await this.socket
+        .emitWithAck('controller:heartbeat', this.createHeartbeat())
+        .finally(() => door.faultMonitor.recordRoundTrip(performance.now() - requestedAtMs)),
     );
     this.serverClock = new ServerClock(serverTime, requestedAtMs);
-    ble?.state.setServerClock(this.serverClock);
+    door.serverClock = this.serverClock;
 
-    for (const command of this.earlyCommands.splice(0)) {
-      this.submitCommand(command, this.serverClock);
+    for (const command of this.deferredCommands.splice(0)) {
+      executor.submitCommand(command, this.serverClock);
     }
     journal.pruneEntries(serverTime);
+
+    if (rules) {
+      door.rulesState.applyRules(rules);
+      // The next heartbeat tells the API that they have been saved.
+      this.heartbeatDelay.interruptWait();
+    }
+    await door.rulesState
+      .saveRules()
+      .catch((error: unknown) => logger.error({ err: error }, 'Rules are in memory only'));
   }
 
   private async sendPendingReports(): Promise<void> {

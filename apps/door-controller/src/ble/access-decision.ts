@@ -1,11 +1,14 @@
 import { decodeBase64 } from '@foyer/ble-protocol/bytes';
-import { type CredentialClaims, verifyCredential } from '@foyer/ble-protocol/credential';
+import { type CredentialClaims, isCredentialRevoked, verifyCredential } from '@foyer/ble-protocol/credential';
 import { type Challenge, verifyProof } from '@foyer/ble-protocol/exchange';
-import type { BleConfiguration, BleDenialCode } from '@foyer/contracts/ble';
+import type { BleConfiguration, BleDenialCode, BleRevocation } from '@foyer/contracts/ble';
+import { type ControllerRules, findRestrictionCode } from '@foyer/contracts/controller-rules';
 
 interface AccessContext {
   doorId: string;
-  revocations: BleConfiguration['revocations'];
+  revocations: BleRevocation[];
+  /** null after an upgrade from a release that had no rules, until the next heartbeat. */
+  rules: ControllerRules | null;
   clock: { nowMs: number; isBehind: boolean };
 }
 
@@ -22,11 +25,11 @@ export function authenticatePhone(
 /** Returns null to grant access. */
 export function findDenialCode(
   claims: CredentialClaims,
-  { doorId, revocations, clock }: AccessContext,
+  { doorId, revocations, rules, clock }: AccessContext,
 ): BleDenialCode | null {
   if (claims.doorId !== doorId) return 'wrong_door';
-  const revocation = revocations.find(({ grantId }) => grantId === claims.grantId);
-  if (revocation && claims.serialNumber <= revocation.serialNumber) return 'revoked';
+  if (isCredentialRevoked(claims, revocations)) return 'revoked';
   if (clock.isBehind) return 'clock_behind';
-  return clock.nowMs < claims.expiresAtMs ? null : 'expired';
+  if (clock.nowMs >= claims.expiresAtMs) return 'expired';
+  return rules && findRestrictionCode(rules, claims.membershipId, clock.nowMs);
 }

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
 import type { Challenge, ExchangeResult } from '@foyer/ble-protocol/exchange';
 import type { BleAttempt } from '@foyer/contracts/ble';
-import { UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
-import { type PulseOptions, pulseAfterJournalWrite } from '../unlock/journaled-pulse';
+import { DOOR_OPEN_DURATION_MS, UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
+import type { ExecutorOptions } from '../unlock/command-executor';
 import { isBeforeDeadline } from '../unlock/server-clock';
 import { authenticatePhone, findDenialCode } from './access-decision';
 import type { BleState } from './ble-state';
@@ -11,39 +10,38 @@ import type { BleState } from './ble-state';
 /** A former resident's credential authenticates forever, and must not be able to fill the journal. */
 const REPEATED_DENIAL_INTERVAL_MS = 60_000;
 
-interface AttemptExecutorOptions extends PulseOptions {
+interface AttemptExecutorOptions extends ExecutorOptions {
   doorId: string;
   state: BleState;
 }
 
-/** Decides, journals and executes BLE attempts, and emits "attempt" when one is ready to report. */
-export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
+/** Decides, journals and executes BLE attempts. */
+export class AttemptExecutor {
   private readonly executionsByEventId = new Map<string, Promise<ExchangeResult>>();
   /** performance.now() of the attempts that were dated by the board's clock. */
   private readonly monotonicTimesByEventId = new Map<string, number>();
   private readonly repeatDeadlinesByDenial = new Map<string, number>();
   private isClosed = false;
 
-  constructor(private readonly options: AttemptExecutorOptions) {
-    super();
-  }
+  constructor(private readonly options: AttemptExecutorOptions) {}
 
   /** Anyone in radio range can call this, so it writes nothing for an unauthenticated client. */
   async submitProof(proof: Uint8Array, challenge: Challenge): Promise<ExchangeResult> {
-    const { doorId, state } = this.options;
+    const { doorId, door, state } = this.options;
     const { configuration } = state;
     if (this.isClosed || !configuration) return 'not_pulsed';
     const claims = authenticatePhone(proof, challenge, configuration);
     if (!claims) return 'unauthenticated';
 
-    const clock = state.readClock();
-    const { revocations } = configuration;
+    const clock = state.readClock(door.serverClock);
+    const { revocations } = state;
     const { membershipId } = claims;
-    const denialCode = findDenialCode(claims, { doorId, revocations, clock });
+    const rules = door.rulesState.latestRules;
+    const denialCode = findDenialCode(claims, { doorId, revocations, rules, clock });
     if (denialCode && !this.admitDenial(`${membershipId}:${denialCode}`)) return denialCode;
 
     const eventId = randomUUID();
-    if (!state.hasServerTime) this.monotonicTimesByEventId.set(eventId, performance.now());
+    if (!door.serverClock) this.monotonicTimesByEventId.set(eventId, performance.now());
     const execution = this.executeAttempt({
       eventId,
       doorId,
@@ -56,7 +54,7 @@ export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
     const result = await execution;
     this.executionsByEventId.delete(eventId);
     this.options.logger.info({ eventId, result }, 'BLE attempt finished');
-    this.emit('attempt');
+    door.events.emit('pendingEntry');
     return result;
   }
 
@@ -72,11 +70,6 @@ export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
       );
   }
 
-  acknowledgeAttempt(eventId: string): Promise<void> {
-    this.monotonicTimesByEventId.delete(eventId);
-    return this.options.journal.recordAcknowledgement(eventId);
-  }
-
   /** Refuses further attempts and waits for those in progress. */
   async close(): Promise<void> {
     this.isClosed = true;
@@ -84,12 +77,13 @@ export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
   }
 
   private async executeAttempt(attempt: BleAttempt): Promise<ExchangeResult> {
-    const { journal, logger } = this.options;
+    const { journal, door, logger } = this.options;
     const { eventId, denialCode } = attempt;
     const deadlineMs = performance.now() + UNLOCK_COMMAND_LIFETIME_MS;
     const journalWrite = journal.recordBleAttempt(attempt);
     if (!denialCode) {
-      return pulseAfterJournalWrite({ eventId, deadlineMs, journalWrite }, this.options);
+      const durationMs = door.rulesState.latestRules?.pulseDurationMs ?? DOOR_OPEN_DURATION_MS;
+      return door.pulseAfterJournalWrite({ eventId, durationMs, deadlineMs, journalWrite });
     }
 
     await journalWrite.catch((error: unknown) =>
@@ -110,8 +104,8 @@ export class AttemptExecutor extends EventEmitter<{ attempt: [] }> {
 
   private correctTime(attempt: BleAttempt): BleAttempt {
     const monotonicMs = this.monotonicTimesByEventId.get(attempt.eventId);
-    if (monotonicMs === undefined) return attempt;
-    const atMs = this.options.state.getServerTimeMs(monotonicMs);
-    return atMs === null ? attempt : { ...attempt, at: new Date(atMs).toISOString() };
+    const { serverClock } = this.options.door;
+    if (monotonicMs === undefined || !serverClock) return attempt;
+    return { ...attempt, at: serverClock.formatServerTime(monotonicMs) };
   }
 }

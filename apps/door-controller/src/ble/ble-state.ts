@@ -10,6 +10,7 @@ import * as z from 'zod';
 import { parseJson } from '../parse-json';
 import { readStateFile, replaceStateFile } from '../state/state-files';
 import type { ServerClock } from '../unlock/server-clock';
+import { mergeRevocations, type RetainedRevocation, retainedRevocationSchema } from './revocations';
 
 const FILE_NAME = 'ble.json';
 const FORMAT_VERSION = 1;
@@ -22,6 +23,8 @@ const stateFileSchema = z.object({
   controllerId: z.string(),
   serverTime: instantSchema,
   configuration: bleConfigurationSchema,
+  /** Missing from the files of releases up to 0.2.0. */
+  revocations: z.array(retainedRevocationSchema).default([]),
 });
 type StateFile = z.infer<typeof stateFileSchema>;
 
@@ -29,42 +32,33 @@ type StateFile = z.infer<typeof stateFileSchema>;
 export class BleState extends EventEmitter<{ change: [] }> {
   /** null until the first sync of this pairing. */
   configuration: BleConfiguration | null;
-  /** null until the first heartbeat of this process. It stays in use after a disconnect. */
-  private serverClock: ServerClock | null = null;
+  /** Those of the configuration, and the unexpired ones of earlier configurations. */
+  revocations: RetainedRevocation[];
+  private savedFile: StateFile | null;
 
   private constructor(
     private readonly path: string,
     private readonly controllerId: string,
-    private savedFile: StateFile | null,
+    file: StateFile | null,
   ) {
     super();
-    this.configuration = savedFile?.configuration ?? null;
+    this.savedFile = file?.controllerId === controllerId ? file : null;
+    this.configuration = this.savedFile?.configuration ?? null;
+    this.revocations = file ? mergeRevocations(file.revocations, file.configuration.revocations, Date.parse(file.serverTime)) : [];
   }
 
-  /** Ignores a file that is unreadable or of another pairing: the next sync replaces it. */
+  /** Takes only the revocations from the file of another pairing. The next sync replaces the rest. */
   static async open(stateDirectory: string, controllerId: string): Promise<BleState> {
     const path = join(stateDirectory, FILE_NAME);
     const file = parseJson((await readStateFile(path)) ?? '', stateFileSchema);
-    return new BleState(path, controllerId, file?.controllerId === controllerId ? file : null);
-  }
-
-  get hasServerTime(): boolean {
-    return this.serverClock !== null;
-  }
-
-  setServerClock(serverClock: ServerClock): void {
-    this.serverClock = serverClock;
-  }
-
-  /** Converts a performance.now() value. Returns null before the first heartbeat of this process. */
-  getServerTimeMs(monotonicMs: number): number | null {
-    return this.serverClock?.getServerTimeMs(monotonicMs) ?? null;
+    return new BleState(path, controllerId, file);
   }
 
   /** Uses the board's date only between a restart and the next heartbeat. */
-  readClock(): { nowMs: number; isBehind: boolean } {
-    const serverTimeMs = this.getServerTimeMs(performance.now());
-    if (serverTimeMs !== null) return { nowMs: serverTimeMs, isBehind: false };
+  readClock(serverClock: ServerClock | null): { nowMs: number; isBehind: boolean } {
+    if (serverClock) {
+      return { nowMs: serverClock.getServerTimeMs(performance.now()), isBehind: false };
+    }
     const boardTimeMs = Date.now();
     const savedTimeMs = this.getSavedTimeMs();
     return { nowMs: Math.max(boardTimeMs, savedTimeMs), isBehind: boardTimeMs < savedTimeMs };
@@ -75,10 +69,11 @@ export class BleState extends EventEmitter<{ change: [] }> {
     const { serverTime } = reply;
     if (reply.configuration) {
       this.configuration = reply.configuration;
+      this.revocations = mergeRevocations(this.revocations, reply.configuration.revocations, Date.parse(serverTime));
       this.emit('change');
     }
 
-    const { configuration, controllerId } = this;
+    const { configuration, controllerId, revocations } = this;
     if (!configuration) return;
     const isFileCurrent =
       this.savedFile?.configuration.digest === configuration.digest &&
@@ -89,6 +84,7 @@ export class BleState extends EventEmitter<{ change: [] }> {
       controllerId,
       serverTime,
       configuration,
+      revocations,
     };
     await replaceStateFile(this.path, `${JSON.stringify(file)}\n`);
     this.savedFile = file;

@@ -1,3 +1,4 @@
+import { existsSync, readdirSync } from 'node:fs';
 import {
   CHARACTERISTIC_UUIDS,
   type ReadableCharacteristic,
@@ -6,6 +7,9 @@ import {
 import type { Bleno, Characteristic, ConnectionHandle } from '@stoprocent/bleno';
 import type { Logger } from 'pino';
 import type { BlePeripheral, GattService, GattSession } from './ble-peripheral';
+import { containPacketErrors, disablePairing, dropConnection } from './bleno-workarounds';
+
+const ADAPTERS_DIRECTORY = '/sys/class/bluetooth';
 
 /** A radio has few connection slots, so no client may keep one. */
 const MAX_CONNECTION_DURATION_MS = 20_000;
@@ -23,6 +27,8 @@ export class BlenoPeripheral implements BlePeripheral {
     private readonly bleno: Bleno,
     private readonly logger: Logger,
   ) {
+    disablePairing(bleno);
+    containPacketErrors(bleno, logger);
     bleno.on('accept', (_address, handle) => this.addConnection(handle));
     bleno.on('disconnect', (_address, handle) => this.removeConnection(handle));
     // bleno initializes the adapter when this listener is added.
@@ -66,7 +72,7 @@ export class BlenoPeripheral implements BlePeripheral {
   private addConnection(handle: ConnectionHandle): void {
     if (!this.service) return;
     this.removeConnection(handle);
-    const timer = setTimeout(() => this.bleno.disconnect(handle), MAX_CONNECTION_DURATION_MS);
+    const timer = setTimeout(() => dropConnection(this.bleno, handle), MAX_CONNECTION_DURATION_MS);
     this.connections.set(handle, { session: this.service.createSession(), timer });
   }
 
@@ -108,6 +114,10 @@ export class BlenoPeripheral implements BlePeripheral {
       },
     });
   }
+}
+
+export function hasBluetoothAdapter(adaptersDirectory: string = ADAPTERS_DIRECTORY): boolean {
+  return existsSync(adaptersDirectory) && readdirSync(adaptersDirectory).length > 0;
 }
 
 /** Resolves with undefined if the adapter cannot be opened, so that network unlocks still work. */

@@ -1,11 +1,11 @@
 import { type Beacon, encodeAdvertisement, isSameBeacon } from '@foyer/ble-protocol/advertisement';
-import type { PulseOptions } from '../unlock/journaled-pulse';
+import type { ExecutorOptions } from '../unlock/command-executor';
 import { AttemptExecutor } from './attempt-executor';
 import type { BlePeripheral } from './ble-peripheral';
 import { BleState } from './ble-state';
 import { ExchangeSession } from './exchange-session';
 
-interface BleOptions extends PulseOptions {
+interface BleOptions extends ExecutorOptions {
   controllerId: string;
   doorId: string;
   stateDirectory: string;

@@ -1,20 +1,20 @@
-import { once } from 'node:events';
 import { type IncomingMessage, type OutgoingHttpHeaders, request } from 'node:http';
-import { connect, type Socket } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { urlToHttpOptions } from 'node:url';
-import { isBeforeDeadline } from '../unlock/server-clock';
-import { RelayNotPulsedError } from './relay';
+import { getRemainingMs } from '../unlock/server-clock';
+import { RelayRefusedError } from './relay';
+import { connectBeforeDeadline } from './relay-connection';
 
 interface RelayHttpRequest {
   url: URL;
+  /** In lower-case hex. An https:// request without it is never sent. */
+  certificateSha256: string | undefined;
   headers: OutgoingHttpHeaders;
   body: string;
   deadlineMs: number;
 }
 
 export interface RelayHttpResponse {
-  status: number | undefined;
+  status: number;
   authenticateHeader: string | undefined;
   body: string;
 }
@@ -25,21 +25,33 @@ export interface RelayHttpResponse {
  */
 export async function postBeforeDeadline({
   url,
+  certificateSha256,
   headers,
   body,
   deadlineMs,
 }: RelayHttpRequest): Promise<RelayHttpResponse> {
-  const socket = await connectBeforeDeadline(url, deadlineMs);
+  const { tcpSocket, stream, fingerprint } = await connectBeforeDeadline(url, deadlineMs);
+  if (fingerprint !== certificateSha256) {
+    stream.destroy();
+    throw new RelayRefusedError(
+      `RELAY_CERTIFICATE_SHA256 is ${certificateSha256}, but the relay presented ${fingerprint}`,
+    );
+  }
+
   // A TCP reset discards the data that the kernel has not delivered yet.
-  const deadlineTimer = setTimeout(() => socket.resetAndDestroy(), getRemainingMs(deadlineMs));
+  const deadlineTimer = setTimeout(() => tcpSocket.resetAndDestroy(), getRemainingMs(deadlineMs));
   try {
+    const options = {
+      method: 'POST',
+      path: url.pathname,
+      headers: { ...headers, host: url.host },
+      createConnection: () => stream,
+    };
     const response = await new Promise<IncomingMessage>((resolve, reject) => {
-      request(url, { method: 'POST', headers, createConnection: () => socket }, resolve)
-        .on('error', reject)
-        .end(body);
+      request(options, resolve).on('error', reject).end(body);
     });
     return {
-      status: response.statusCode,
+      status: response.statusCode ?? 0,
       authenticateHeader: response.headers['www-authenticate'],
       body: await text(response),
     };
@@ -47,24 +59,6 @@ export async function postBeforeDeadline({
     throw new Error(`POST ${url} got no complete response before the deadline`, { cause });
   } finally {
     clearTimeout(deadlineTimer);
-    socket.destroy();
+    stream.destroy();
   }
-}
-
-async function connectBeforeDeadline(url: URL, deadlineMs: number): Promise<Socket> {
-  const { hostname, port } = urlToHttpOptions(url);
-  const socket = connect({ host: hostname ?? undefined, port: Number(port ?? 80), noDelay: true });
-  try {
-    await once(socket, 'connect', { signal: AbortSignal.timeout(getRemainingMs(deadlineMs)) });
-    // A timer fires late on a busy event loop, so the deadline is checked again.
-    if (!isBeforeDeadline(deadlineMs)) throw new Error('The deadline passed while connecting');
-    return socket;
-  } catch (cause) {
-    socket.destroy();
-    throw new RelayNotPulsedError(`No connection to ${url.host} before the deadline`, { cause });
-  }
-}
-
-function getRemainingMs(deadlineMs: number): number {
-  return Math.max(0, Math.floor(deadlineMs - performance.now()));
 }

@@ -1,86 +1,47 @@
-import type { OutgoingHttpHeaders } from 'node:http';
-import pLimit from 'p-limit';
 import * as z from 'zod';
-import { parseJson } from '../parse-json';
-import { DigestSession, parseDigestChallenge } from './digest-session';
-import { postBeforeDeadline, type RelayHttpResponse } from './post-before-deadline';
-import { type PulseRequest, type Relay, RelayNotPulsedError } from './relay';
+import { type PulseRequest, type Relay, RelayRefusedError } from './relay';
+import { type ShellyAddress, ShellyRpcClient } from './shelly-rpc-client';
 
-const USERNAME = 'admin';
-const SWITCH_ID = 0;
+export const SWITCH_ID = 0;
 
 // was_on is the previous state of the switch, so either value confirms the request.
-const successFrameSchema = z.object({ result: z.object({ was_on: z.boolean() }) });
-const errorFrameSchema = z.object({ error: z.object({ code: z.number(), message: z.string() }) });
+const switchSetSchema = z.object({ was_on: z.boolean() });
+const switchStatusSchema = z.object({ errors: z.array(z.string()).default([]) });
+// An input of type "button" has the state null, and fails this schema.
+const inputStatusSchema = z.object({ state: z.boolean() });
 
-/** A Shelly relay of generation 2 or later, driven through its local JSON-RPC endpoint. */
-export class ShellyRelay implements Relay {
-  private readonly rpcUrl: URL;
-  private readonly password: string | undefined;
-  /** Reused across pulses: that saves a round trip, and the firmware rate-limits new nonces. */
-  private digestSession: DigestSession | null = null;
-  private readonly enqueuePulse = pLimit(1);
-
-  constructor({ url, password }: { url: string; password?: string }) {
-    this.rpcUrl = new URL('/rpc', url);
-    this.password = password;
-  }
-
-  /** Pulses run in turn, each within its own deadline, because nonce counts must arrive in order. */
-  sendPulse(request: PulseRequest): Promise<void> {
-    return this.enqueuePulse(() => this.activateSwitch(request));
-  }
-
-  private async activateSwitch(request: PulseRequest): Promise<void> {
-    let response = await this.postSwitchSet(request);
-    if (response.status === 401) {
-      this.digestSession = this.createDigestSession(response.authenticateHeader ?? '');
-      response = await this.postSwitchSet(request);
-    }
-    assertPulseConfirmed(response);
-  }
-
-  private postSwitchSet({ durationMs, deadlineMs }: PulseRequest): Promise<RelayHttpResponse> {
-    const url = this.rpcUrl;
-    const headers: OutgoingHttpHeaders = { 'content-type': 'application/json' };
-    if (this.digestSession) {
-      headers.authorization = this.digestSession.createAuthorizationHeader('POST', url.pathname);
-    }
-    const body = JSON.stringify({
-      id: 1,
-      src: 'foyer',
-      method: 'Switch.Set',
-      params: { id: SWITCH_ID, on: true, toggle_after: durationMs / 1000 },
-    });
-    return postBeforeDeadline({ url, headers, body, deadlineMs });
-  }
-
-  private createDigestSession(authenticateHeader: string): DigestSession {
-    if (this.password === undefined) {
-      throw new RelayNotPulsedError('The relay requires a password, but RELAY_PASSWORD is not set');
-    }
-    const challenge = parseDigestChallenge(authenticateHeader);
-    if (challenge === null) {
-      throw new RelayNotPulsedError(
-        `WWW-Authenticate must be a SHA-256 Digest challenge, got "${authenticateHeader}"`,
-      );
-    }
-    return new DigestSession(challenge, { username: USERNAME, password: this.password });
-  }
+export interface ShellyConfig extends ShellyAddress {
+  /** The input to which a door sensor would be wired. */
+  inputId: number;
 }
 
-function assertPulseConfirmed({ status = 0, body }: RelayHttpResponse): void {
-  if (status === 401) throw new RelayNotPulsedError('The relay rejected RELAY_PASSWORD');
+export class ShellyRelay implements Relay {
+  private readonly client: ShellyRpcClient;
+  private readonly inputId: number;
 
-  const errorFrame = parseJson(body, errorFrameSchema);
-  if (errorFrame) {
-    const { code, message } = errorFrame.error;
-    throw new RelayNotPulsedError(`Switch.Set failed with code ${code}: ${message}`);
+  constructor(config: ShellyConfig) {
+    this.client = new ShellyRpcClient(config);
+    this.inputId = config.inputId;
   }
-  if (status >= 300 && status < 500) {
-    throw new RelayNotPulsedError(`Switch.Set was refused with status ${status}`);
+
+  async sendPulse({ durationMs, deadlineMs }: PulseRequest): Promise<void> {
+    const params = { id: SWITCH_ID, on: true, toggle_after: durationMs / 1000 };
+    await this.client.callMethod({ method: 'Switch.Set', params, deadlineMs }, switchSetSchema);
   }
-  if (status !== 200 || parseJson(body, successFrameSchema) === null) {
-    throw new Error(`Switch.Set returned status ${status} without a result`);
+
+  async endPulse(deadlineMs: number): Promise<void> {
+    const params = { id: SWITCH_ID, on: false };
+    await this.client.callMethod({ method: 'Switch.Set', params, deadlineMs }, switchSetSchema);
+  }
+
+  async probeSwitch(deadlineMs: number): Promise<void> {
+    const request = { method: 'Switch.GetStatus', params: { id: SWITCH_ID }, deadlineMs };
+    const { errors } = await this.client.callMethod(request, switchStatusSchema);
+    if (errors.length > 0) throw new RelayRefusedError(`The switch reports ${errors.join(', ')}`);
+  }
+
+  async readInput(deadlineMs: number): Promise<boolean> {
+    const request = { method: 'Input.GetStatus', params: { id: this.inputId }, deadlineMs };
+    return (await this.client.callMethod(request, inputStatusSchema)).state;
   }
 }

@@ -1,5 +1,6 @@
 import { bleAttemptSchema } from '@foyer/contracts/ble';
-import { relayReportSchema, unlockCommandSchema } from '@foyer/contracts/door-controllers';
+import { idSchema } from '@foyer/contracts/common';
+import { holdEventSchema, movementReportSchema, relayReportSchema, unlockCommandSchema } from '@foyer/contracts/door-controllers';
 import * as z from 'zod';
 import { parseJson } from '../parse-json';
 
@@ -9,7 +10,7 @@ const headerSchema = z.object({ formatVersion: z.number() });
 
 const commandEntrySchema = z.object({
   type: z.literal('command'),
-  ...unlockCommandSchema.shape,
+  expiresAt: unlockCommandSchema.shape.expiresAt,
   ...relayReportSchema.shape,
   isAcknowledged: z.boolean(),
 });
@@ -20,7 +21,21 @@ const bleEntrySchema = z.object({
   isAcknowledged: z.boolean(),
 });
 
-const entrySchema = z.discriminatedUnion('type', [commandEntrySchema, bleEntrySchema]);
+const holdEntrySchema = z.object({
+  type: z.literal('hold'),
+  doorId: idSchema,
+  ...holdEventSchema.shape,
+  isAcknowledged: z.boolean(),
+});
+
+const movementEntrySchema = z.object({
+  type: z.literal('movement'),
+  eventId: idSchema,
+  ...movementReportSchema.shape,
+  isAcknowledged: z.boolean(),
+});
+
+const entrySchema = z.discriminatedUnion('type', [commandEntrySchema, bleEntrySchema, holdEntrySchema, movementEntrySchema]);
 export type JournalEntry = z.infer<typeof entrySchema>;
 
 interface ParsedJournal {

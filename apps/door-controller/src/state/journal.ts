@@ -1,8 +1,9 @@
-import { copyFile, type FileHandle, open } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { copyFile, type FileHandle, open, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RelayStatus } from '@foyer/contracts/access-events';
 import type { BleAttempt } from '@foyer/contracts/ble';
-import type { UnlockCommand } from '@foyer/contracts/door-controllers';
+import type { HoldEvent, MovementReport, UnlockCommand } from '@foyer/contracts/door-controllers';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import { SetupError } from '../setup-error';
@@ -17,13 +18,15 @@ import { readStateFile, replaceStateFile } from './state-files';
 
 const FILE_NAME = 'journal.jsonl';
 const APPENDS_PER_COMPACTION = 1000;
+/** One file system block, which a full disk cannot allocate. */
+const PROBE_BYTE_LENGTH = 4096;
 
 /** An entry outlives its command's expiry by this long, in case the API's clock steps back. */
 const RETENTION_MS = 60_000;
 
 /**
- * The durable record of accepted commands and BLE attempts. Each record method changes the
- * in-memory entry synchronously, and rejects if the change could not be written.
+ * The durable record of commands, BLE attempts, holds and door movements. Each record method changes
+ * the in-memory entry synchronously, and rejects if the change could not be written.
  */
 export class Journal {
   private readonly entriesByEventId: Map<string, JournalEntry>;
@@ -84,9 +87,18 @@ export class Journal {
     return this.saveEntry({ type: 'ble', ...attempt, isAcknowledged: false });
   }
 
+  recordHoldEvent(doorId: string, event: HoldEvent): Promise<void> {
+    return this.saveEntry({ type: 'hold', doorId, ...event, isAcknowledged: false });
+  }
+
+  recordMovement(report: MovementReport): Promise<void> {
+    const eventId = randomUUID();
+    return this.saveEntry({ type: 'movement', eventId, ...report, isAcknowledged: false });
+  }
+
   async recordRelayStatus(eventId: string, relayStatus: RelayStatus): Promise<void> {
     const entry = this.entriesByEventId.get(eventId);
-    if (entry) await this.saveEntry({ ...entry, relayStatus });
+    if (entry && entry.type !== 'movement') await this.saveEntry({ ...entry, relayStatus });
   }
 
   async recordAcknowledgement(eventId: string): Promise<void> {
@@ -98,9 +110,17 @@ export class Journal {
   pruneEntries(serverTime: string): void {
     const cutoffMs = Date.parse(serverTime) - RETENTION_MS;
     for (const entry of this.entriesByEventId.values()) {
-      const isPastRetention = entry.type === 'ble' || Date.parse(entry.expiresAt) < cutoffMs;
+      const isPastRetention = entry.type !== 'command' || Date.parse(entry.expiresAt) < cutoffMs;
       if (entry.isAcknowledged && isPastRetention) this.entriesByEventId.delete(entry.eventId);
     }
+  }
+
+  /** Rejects if the next entry could not be written. It also saves the entries of a failed write. */
+  async probeStorage(): Promise<void> {
+    if (this.hasFailedWrite) await this.enqueueFileOperation(() => this.compactFile());
+    const probePath = `${this.path}.probe`;
+    await writeFile(probePath, Buffer.alloc(PROBE_BYTE_LENGTH), { mode: 0o600, flush: true });
+    await rm(probePath);
   }
 
   async close(): Promise<void> {

@@ -1,29 +1,41 @@
 import { EventEmitter } from 'node:events';
 import type { RelayReport, UnlockCommand } from '@foyer/contracts/door-controllers';
-import { type PulseOptions, pulseAfterJournalWrite } from './journaled-pulse';
-import { isBeforeDeadline } from './server-clock';
+import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import type { Logger } from 'pino';
+import type { Door } from '../door/door';
+import type { Journal } from '../state/journal';
+import { isBeforeDeadline, type ServerClock } from './server-clock';
+
+export interface ExecutorOptions {
+  journal: Journal;
+  door: Door;
+  logger: Logger;
+}
 
 /** Pulses the relay at most once per command, and emits "report" with the outcome. */
 export class CommandExecutor extends EventEmitter<{ report: [RelayReport] }> {
   private readonly executionsByEventId = new Map<string, Promise<void>>();
   private isClosed = false;
 
-  constructor(private readonly options: PulseOptions) {
+  constructor(private readonly options: ExecutorOptions) {
     super();
   }
 
   /**
-   * deadlineMs is the command's expiry on the performance.now() timeline. A dropped command gets no
-   * report, because it may repeat one that pulsed; a heartbeat's reportedThrough covers it.
+   * A dropped command gets no report, because it may repeat one that pulsed; a heartbeat's
+   * reportedThrough covers it.
    */
-  submitCommand(command: UnlockCommand, deadlineMs: number): void {
+  submitCommand(command: UnlockCommand, serverClock: ServerClock): void {
     const { journal, logger } = this.options;
+    const deadlineMs = serverClock.getMonotonicTimeMs(Date.parse(command.expiresAt));
     if (this.isClosed) {
       logger.warn(command, 'Command dropped during shutdown');
     } else if (journal.hasEntry(command.eventId)) {
       logger.warn(command, 'Repeated command dropped');
     } else if (!isBeforeDeadline(deadlineMs)) {
       logger.warn(command, 'Expired command dropped');
+    } else if (serverClock.isBehindSender(command)) {
+      logger.error(command, 'Command dropped; the clocks of the API processes differ');
     } else {
       this.executionsByEventId.set(command.eventId, this.executeCommand(command, deadlineMs));
     }
@@ -33,7 +45,8 @@ export class CommandExecutor extends EventEmitter<{ report: [RelayReport] }> {
   getPendingReports(): RelayReport[] {
     return this.options.journal
       .getUnacknowledgedEntries()
-      .filter(({ type, eventId }) => type === 'command' && !this.executionsByEventId.has(eventId))
+      .filter((entry) => entry.type === 'command')
+      .filter(({ eventId }) => !this.executionsByEventId.has(eventId))
       .map(({ eventId, relayStatus }) => ({ eventId, relayStatus }));
   }
 
@@ -44,12 +57,14 @@ export class CommandExecutor extends EventEmitter<{ report: [RelayReport] }> {
   }
 
   private async executeCommand(command: UnlockCommand, deadlineMs: number): Promise<void> {
-    const { journal, logger } = this.options;
-    const { eventId } = command;
-    const relayStatus = await pulseAfterJournalWrite(
-      { eventId, deadlineMs, journalWrite: journal.recordCommand(command) },
-      this.options,
-    );
+    const { journal, door, logger } = this.options;
+    const { eventId, pulseDurationMs = DOOR_OPEN_DURATION_MS } = command;
+    const relayStatus = await door.pulseAfterJournalWrite({
+      eventId,
+      durationMs: pulseDurationMs,
+      deadlineMs,
+      journalWrite: journal.recordCommand(command),
+    });
     this.executionsByEventId.delete(eventId);
     this.emit('report', { eventId, relayStatus });
     logger.info({ eventId, relayStatus }, 'Command finished');
