@@ -26,6 +26,7 @@ export async function installController(
       STATE_DIRECTORY: stateDirectory,
       RELAY_URL: shelly.url,
       PAIRING_CODE: pairingCode,
+      BLE_ENABLED: 'false',
     });
     await controller.waitForOutput(/Controller online/);
     return controller;

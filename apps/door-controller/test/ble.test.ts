@@ -6,22 +6,7 @@ import { answerChallenge, submitProof } from '@foyer/ble-protocol/exchange';
 import { describe, expect, it, vi } from 'vitest';
 import { issueCredential, PHONE_SECRET_KEY, presentCredential } from './support/ble-credentials';
 import { getFileHandlePrototype } from './support/file-handle-prototype';
-import { InMemoryPeripheral } from './support/in-memory-peripheral';
-import { MockApi } from './support/mock-api';
-import { startOnlineController, startTestController } from './support/test-controller';
-
-async function startBleDoor() {
-  const api = await MockApi.start();
-  const peripheral = new InMemoryPeripheral();
-  const credential = await issueCredential(api.doorId);
-  return { api, peripheral, credential, ...(await startOnlineController(api, { peripheral })) };
-}
-
-async function restartOffline({ api, controller, peripheral, stateDirectory }) {
-  await controller.stop();
-  api.handshakeFailureCount = Number.POSITIVE_INFINITY;
-  return startTestController(api, { peripheral, stateDirectory });
-}
+import { restartOffline, startBleDoor } from './support/ble-door';
 
 async function readJournalEntries({ stateDirectory }) {
   const content = await readFile(join(stateDirectory, 'journal.jsonl'), 'utf8');

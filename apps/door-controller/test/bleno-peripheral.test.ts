@@ -1,25 +1,20 @@
-import { EventEmitter } from 'node:events';
-import { CHARACTERISTIC_UUIDS } from '@foyer/ble-protocol/exchange';
-// The package's entry point would open this machine's Bluetooth adapter.
-import Bleno from '@stoprocent/bleno/lib/bleno';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pino } from 'pino';
-import { expect, it, onTestFinished, vi } from 'vitest';
-import { BlenoPeripheral } from '../src/ble/bleno-peripheral';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { BlenoPeripheral, hasBluetoothAdapter } from '../src/ble/bleno-peripheral';
+import { createBlenoOnFakeAdapter } from './support/fake-hci-socket';
+import { createStateDirectory } from './support/state-directory';
 
-const CONNECTION_HANDLE = 64;
+// ATT packets. The attribute handles follow from the order of the characteristics.
+const READ_NONCE_REQUEST = [0x0a, 14, 0];
+const READ_NONCE_RESPONSE = [0x0b, 7];
+const WRITE_PROOF_REQUEST = [0x12, 16, 0, 9];
+const WRITE_RESPONSE = [0x13];
 
-/** Replaces only bleno's lowest layer, which talks to the adapter. */
-class FakeBindings extends EventEmitter {
-  init = vi.fn();
-  stop = vi.fn();
-  disconnect = vi.fn();
-  setServices = vi.fn(() => this.emit('servicesSet'));
-  startAdvertisingWithEIRData = vi.fn(() => this.emit('advertisingStart'));
-}
-
-function startPeripheral() {
-  const bindings = new FakeBindings();
-  const peripheral = new BlenoPeripheral(new Bleno(bindings), pino({ enabled: false }));
+async function startPeripheral() {
+  const { bleno, sockets } = createBlenoOnFakeAdapter();
+  const peripheral = new BlenoPeripheral(bleno, pino({ enabled: false }));
   onTestFinished(() => peripheral.close());
   const session = {
     readCharacteristic: () => Uint8Array.of(7),
@@ -30,57 +25,82 @@ function startPeripheral() {
     advertisement: Uint8Array.of(2, 1, 6),
     createSession: () => session,
   });
-  bindings.emit('stateChange', 'poweredOn');
-  bindings.emit('accept', 'aa:bb:cc:dd:ee:ff', CONNECTION_HANDLE);
-
-  const [[{ characteristics }]] = bindings.setServices.mock.lastCall;
-  const getCharacteristic = (name) =>
-    characteristics.find(({ uuid }) => uuid === CHARACTERISTIC_UUIDS[name].replaceAll('-', ''));
-  return { bindings, session, getCharacteristic };
+  const advertisingError = await new Promise((resolve) => bleno.once('advertisingStart', resolve));
+  return { adapter: sockets[0], sockets, session, advertisingError };
 }
 
-it('advertises once the adapter has powered on', async () => {
-  const { bindings } = startPeripheral();
+describe('BlenoPeripheral', () => {
+  it('advertises once the adapter has powered on', async () => {
+    expect((await startPeripheral()).advertisingError).toBeNull();
+  });
 
-  await expect
-    .poll(() => bindings.startAdvertisingWithEIRData.mock.lastCall?.[0])
-    .toEqual(Buffer.of(2, 1, 6));
+  it.each([0, 6, 64])('answers a read on connection handle %i', async (handle) => {
+    const { adapter } = await startPeripheral();
+    adapter.connectPhone(handle);
+
+    adapter.receiveAttRequest(handle, READ_NONCE_REQUEST);
+
+    expect(adapter.attResponses).toEqual([{ handle, bytes: READ_NONCE_RESPONSE }]);
+  });
+
+  it('responds to a write after the session has handled it', async () => {
+    const { adapter, session } = await startPeripheral();
+    adapter.connectPhone(64);
+
+    adapter.receiveAttRequest(64, WRITE_PROOF_REQUEST);
+
+    await expect.poll(() => adapter.attResponses).toEqual([{ handle: 64, bytes: WRITE_RESPONSE }]);
+    expect(session.writeCharacteristic.mock.calls).toEqual([['proof', Buffer.of(9)]]);
+  });
+
+  it('opens no native socket for a connection', async () => {
+    const { adapter, sockets } = await startPeripheral();
+
+    adapter.connectPhone(64);
+    adapter.disconnectPhone(64);
+
+    expect(sockets).toHaveLength(1);
+  });
+
+  it.each([0, 64])('drops only connection handle %i after its 20 seconds', async (handle) => {
+    const { adapter } = await startPeripheral();
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    adapter.connectPhone(handle);
+    vi.advanceTimersByTime(10_000);
+    adapter.connectPhone(65);
+
+    vi.advanceTimersByTime(10_000);
+
+    expect(adapter.droppedHandles).toEqual([handle]);
+  });
+
+  it.each([
+    ['a truncated read request', [1, 0, 4, 0, 0x0a]],
+    ['a truncated write request', [2, 0, 4, 0, 0x12, 16]],
+    ['a truncated L2CAP header', [1]],
+  ])('drops only the sender of %s', async (_description, bytes) => {
+    const { adapter } = await startPeripheral();
+    adapter.connectPhone(0);
+    adapter.connectPhone(1);
+
+    adapter.receiveAclPacket(0, bytes);
+    adapter.receiveAttRequest(1, READ_NONCE_REQUEST);
+
+    expect(adapter.droppedHandles).toEqual([0]);
+    expect(adapter.attResponses).toEqual([{ handle: 1, bytes: READ_NONCE_RESPONSE }]);
+  });
 });
 
-it('answers a read from the connection’s session', () => {
-  const sendResponse = vi.fn();
+describe('hasBluetoothAdapter', () => {
+  it('is true when the kernel lists an adapter', async () => {
+    const adaptersDirectory = await createStateDirectory();
+    await mkdir(join(adaptersDirectory, 'hci0'));
 
-  startPeripheral()
-    .getCharacteristic('nonce')
-    .emit('readRequest', CONNECTION_HANDLE, 0, sendResponse);
+    expect(hasBluetoothAdapter(adaptersDirectory)).toBe(true);
+  });
 
-  expect(sendResponse.mock.calls).toEqual([[0, Buffer.of(7)]]);
-});
-
-it('responds to a write after the session has handled it', async () => {
-  const { session, getCharacteristic } = startPeripheral();
-
-  const resultCode = await new Promise((resolve) =>
-    getCharacteristic('proof').emit(
-      'writeRequest',
-      CONNECTION_HANDLE,
-      Buffer.of(9),
-      0,
-      false,
-      resolve,
-    ),
-  );
-
-  expect(resultCode).toBe(0);
-  expect(session.writeCharacteristic.mock.calls).toEqual([['proof', Buffer.of(9)]]);
-});
-
-it('drops a connection after 20 seconds', () => {
-  vi.useFakeTimers();
-  onTestFinished(() => vi.useRealTimers());
-  const { bindings } = startPeripheral();
-
-  vi.advanceTimersByTime(20_000);
-
-  expect(bindings.disconnect.mock.calls).toEqual([[CONNECTION_HANDLE]]);
+  it.each(['.', 'missing'])('is false for the directory "%s" without adapters', async (name) => {
+    expect(hasBluetoothAdapter(join(await createStateDirectory(), name))).toBe(false);
+  });
 });

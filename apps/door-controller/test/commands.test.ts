@@ -194,3 +194,48 @@ describe('a repeated command', () => {
     expect(restartedController.relay.pulseCount).toBe(0);
   });
 });
+
+describe('a command’s pulseDurationMs', () => {
+  it('sets the relay’s timer', async () => {
+    const api = await MockApi.start();
+    const { relay } = await startOnlineController(api);
+
+    await waitForReport(api, api.sendCommand({ ...api.createCommand(), pulseDurationMs: 200 }));
+
+    expect(relay.pulses).toMatchObject([{ durationMs: 200 }]);
+  });
+});
+
+describe('a command that was sent ahead of the sampled server time', () => {
+  const STEP_MS = 300_000;
+
+  function createSteppedCommand(api) {
+    const sentAt = new Date(Date.now() + STEP_MS).toISOString();
+    return { ...api.createCommand({ lifetimeMs: STEP_MS + 30_000 }), sentAt };
+  }
+
+  it('pulses once a new sample shows that it is current', async () => {
+    const api = await MockApi.start();
+    await startOnlineController(api);
+    api.clockOffsetMs = STEP_MS;
+
+    const report = await waitForReport(api, api.sendCommand(createSteppedCommand(api)));
+
+    expect(report?.relayStatus).toBe('pulsed');
+  });
+
+  it.each([
+    ['has expired', 2 * STEP_MS],
+    ['came from another clock', 0],
+  ])('is dropped when a new sample shows that it %s', async (_description, clockOffsetMs) => {
+    const api = await MockApi.start();
+    const { controller, relay } = await startOnlineController(api);
+    api.clockOffsetMs = clockOffsetMs;
+
+    api.sendCommand(createSteppedCommand(api));
+    await api.changeRules({});
+    await controller.stop();
+
+    expect(relay.pulseCount).toBe(0);
+  });
+});

@@ -3,16 +3,18 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { MockApi, PAIRING_CODE } from './support/mock-api';
+import { MOCK_SHELLY_FINGERPRINT } from './support/mock-shelly';
 import { startMockShelly } from './support/start-mock-shelly';
 import { createStateDirectory } from './support/state-directory';
 import { waitForReport } from './support/test-controller';
 
 // `npm test` in the repository root builds this file first.
 const MAIN_PATH = join(import.meta.dirname, '../dist/main.js');
+const CHECK_RELAY_PATH = join(import.meta.dirname, '../dist/check-relay.js');
 const RELAY_PASSWORD = 'relay-secret';
 
-function spawnService(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, [MAIN_PATH], {
+function spawnService(environment: NodeJS.ProcessEnv, path = MAIN_PATH) {
+  const child = spawn(process.execPath, [path], {
     env: environment,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -30,20 +32,22 @@ function spawnService(environment: NodeJS.ProcessEnv) {
 
 async function startOnlineService() {
   const api = await MockApi.start();
-  const shelly = await startMockShelly({ password: RELAY_PASSWORD });
+  const shelly = await startMockShelly({ password: RELAY_PASSWORD, isHttps: true });
   const service = spawnService({
     API_URL: api.url,
     STATE_DIRECTORY: await createStateDirectory(),
     RELAY_URL: shelly.url,
     RELAY_PASSWORD,
+    RELAY_CERTIFICATE_SHA256: MOCK_SHELLY_FINGERPRINT,
     PAIRING_CODE,
+    BLE_ENABLED: 'false',
   });
   await expect.poll(() => service.output).toContain('Controller online');
   return { api, shelly, service };
 }
 
 describe('the production build', () => {
-  it('pulses a password-protected Shelly relay on a command', async () => {
+  it('pulses a password-protected Shelly relay over HTTPS on a command', async () => {
     const { api, shelly } = await startOnlineService();
 
     const report = await waitForReport(api, api.sendCommand());
@@ -77,5 +81,19 @@ describe('the production build', () => {
     const service = spawnService({});
 
     expect(await service.exitCode).toBe(78);
+  });
+});
+
+describe('check-relay', () => {
+  it('prints a fingerprint with which it then passes', async () => {
+    const shelly = await startMockShelly({ password: RELAY_PASSWORD, isHttps: true });
+    const environment = { RELAY_URL: shelly.url, RELAY_PASSWORD };
+    const firstCheck = spawnService(environment, CHECK_RELAY_PATH);
+    expect(await firstCheck.exitCode).toBe(1);
+    const [, fingerprint] = firstCheck.output.match(/RELAY_CERTIFICATE_SHA256=(\w+)/);
+
+    const secondCheck = spawnService({ ...environment, RELAY_CERTIFICATE_SHA256: fingerprint }, CHECK_RELAY_PATH);
+
+    expect(await secondCheck.exitCode).toBe(0);
   });
 });

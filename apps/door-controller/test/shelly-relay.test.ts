@@ -1,6 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { createServer } from 'node:net';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { listenOnLoopback } from './support/loopback-server';
 import { DigestSession, parseDigestChallenge } from '../src/relay/digest-session';
-import { RelayNotPulsedError } from '../src/relay/relay';
+import { RelayNotPulsedError, RelayRefusedError } from '../src/relay/relay';
+import { normalizeFingerprint } from '../src/relay/relay-connection';
+import { MOCK_SHELLY_FINGERPRINT } from './support/mock-shelly';
+import { advanceMonotonicTime } from './support/monotonic-time';
 import { ShellyRelay } from '../src/relay/shelly-relay';
 import { startMockShelly } from './support/start-mock-shelly';
 
@@ -32,18 +37,35 @@ describe('ShellyRelay', () => {
       response.end('{"id":1,"error":{"code":-109,"message":"Overtemperature"}}');
 
     await expect(sendPulse(new ShellyRelay({ url: shelly.url }))).rejects.toThrow(
-      new RelayNotPulsedError('Switch.Set failed with code -109: Overtemperature'),
+      new RelayRefusedError('Switch.Set failed with code -109: Overtemperature'),
     );
   });
 
-  it('treats status 429 as not pulsed, without a retry', async () => {
+  it('advises https:// when the relay redirects', async () => {
     const shelly = await startMockShelly();
-    shelly.sendResponse = (response) => response.writeHead(429).end();
+    shelly.sendResponse = (response) => response.writeHead(307).end();
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url }));
 
-    await expect(pulse).rejects.toThrow(RelayNotPulsedError);
-    expect(shelly.requestCount).toBe(1);
+    await expect(pulse).rejects.toThrow('set RELAY_URL to the https:// origin');
+  });
+
+  it('fails a probe of a switch that reports an error', async () => {
+    const shelly = await startMockShelly();
+    shelly.resultsByMethod['Switch.GetStatus'] = { output: false, errors: ['overtemp'] };
+
+    const probe = new ShellyRelay({ url: shelly.url }).probeSwitch(performance.now() + 20_000);
+
+    await expect(probe).rejects.toThrow('The switch reports overtemp');
+  });
+
+  it('fails a read of an input without a state', async () => {
+    const shelly = await startMockShelly();
+    shelly.resultsByMethod['Input.GetStatus'] = { id: 0, state: null };
+
+    const read = new ShellyRelay({ url: shelly.url }).readInput(performance.now() + 20_000);
+
+    await expect(read).rejects.toThrow('Input.GetStatus returned status 200 without');
   });
 
   it('treats a refused connection as not pulsed', async () => {
@@ -88,6 +110,84 @@ describe('ShellyRelay', () => {
   });
 });
 
+describe('ShellyRelay over HTTPS', () => {
+  const certificateSha256 = normalizeFingerprint(MOCK_SHELLY_FINGERPRINT);
+
+  it('pulses a relay that presents the pinned certificate', async () => {
+    const shelly = await startMockShelly({ isHttps: true, password: 'secret' });
+
+    await sendPulse(new ShellyRelay({ url: shelly.url, password: 'secret', certificateSha256 }));
+
+    expect(shelly.acceptedFrames).toHaveLength(1);
+  });
+
+  it.each(['ab'.repeat(32), undefined])('sends no request with the fingerprint %s', async (value) => {
+    const shelly = await startMockShelly({ isHttps: true });
+
+    const pulse = sendPulse(new ShellyRelay({ url: shelly.url, certificateSha256: value }));
+
+    await expect(pulse).rejects.toThrow(RelayRefusedError);
+    expect(shelly.requestCount).toBe(0);
+  });
+
+  it('treats an unanswered handshake as not pulsed', async () => {
+    const server = createServer((socket) => socket.resume());
+    const url = (await listenOnLoopback(server)).replace('http:', 'https:');
+    onTestFinished(() => void server.close());
+
+    const pulse = sendPulse(new ShellyRelay({ url, certificateSha256 }), { timeoutMs: 200 });
+
+    await expect(pulse).rejects.toThrow(RelayNotPulsedError);
+  });
+
+  it('resets an unanswered connection at the deadline', async () => {
+    const shelly = await startMockShelly({ isHttps: true });
+    shelly.isHung = true;
+    const relay = new ShellyRelay({ url: shelly.url, certificateSha256 });
+
+    const pulse = sendPulse(relay, { timeoutMs: 2000 });
+
+    await expect(pulse).rejects.not.toBeInstanceOf(RelayNotPulsedError);
+    await expect.poll(() => shelly.socketErrorCodes).toEqual(['ECONNRESET']);
+  });
+});
+
+describe('ShellyRelay after status 429', () => {
+  it('repeats the request once, as a nonce rotation requires', async () => {
+    const shelly = await startMockShelly({ password: 'secret' });
+    shelly.throttledRequestCount = 1;
+
+    await sendPulse(new ShellyRelay({ url: shelly.url, password: 'secret' }));
+
+    expect(shelly.acceptedFrames).toHaveLength(1);
+  });
+
+  it('sends one request after each pause of a lockout, and doubles the pause', async () => {
+    const shelly = await startMockShelly();
+    shelly.throttledRequestCount = Number.POSITIVE_INFINITY;
+    const relay = new ShellyRelay({ url: shelly.url });
+    const requestCounts = [];
+
+    for (const elapsedMs of [0, 0, 17_000, 17_000, 17_000]) {
+      advanceMonotonicTime(elapsedMs);
+      await expect(sendPulse(relay)).rejects.toThrow(RelayRefusedError);
+      requestCounts.push(shelly.requestCount);
+    }
+
+    expect(requestCounts).toEqual([2, 2, 3, 3, 4]);
+  });
+
+  it('pulses again after the lockout', async () => {
+    const shelly = await startMockShelly();
+    shelly.throttledRequestCount = 2;
+    const relay = new ShellyRelay({ url: shelly.url });
+    await expect(sendPulse(relay)).rejects.toThrow('locked out');
+    advanceMonotonicTime(17_000);
+
+    await expect(sendPulse(relay)).resolves.toBeUndefined();
+  });
+});
+
 describe('ShellyRelay with a password', () => {
   it('answers one challenge and reuses its nonce with hexadecimal counts', async () => {
     const shelly = await startMockShelly({ password: 'secret' });
@@ -109,6 +209,15 @@ describe('ShellyRelay with a password', () => {
     expect(shelly.acceptedFrames).toHaveLength(2);
   });
 
+  it('does not repeat a wrong login, which would lock the relay', async () => {
+    const shelly = await startMockShelly({ password: 'secret' });
+    const relay = new ShellyRelay({ url: shelly.url, password: 'wrong' });
+
+    await Promise.allSettled([sendPulse(relay), sendPulse(relay), sendPulse(relay)]);
+
+    expect(shelly.requestCount).toBe(2);
+  });
+
   it('authenticates concurrent pulses', async () => {
     const shelly = await startMockShelly({ password: 'secret' });
     const relay = new ShellyRelay({ url: shelly.url, password: 'secret' });
@@ -126,7 +235,7 @@ describe('ShellyRelay with a password', () => {
 
     const pulse = sendPulse(new ShellyRelay({ url: shelly.url, password }));
 
-    await expect(pulse).rejects.toThrow(new RelayNotPulsedError(expectedMessage));
+    await expect(pulse).rejects.toThrow(new RelayRefusedError(expectedMessage));
   });
 });
 

@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { idempotentRequestSchema, idSchema, instantSchema, pageQuerySchema } from './common';
 
-export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key'] as const;
+/** Events that a controller reports by itself. They name no person. */
+export const HOLD_METHODS = ['hold_start', 'hold_end'] as const;
+
+export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key', ...HOLD_METHODS] as const;
 export type AccessMethod = (typeof ACCESS_METHODS)[number];
+
+/** What a door's sensor saw after a release. */
+export const DOOR_MOVEMENTS = ['opened', 'stayed_closed', 'already_open'] as const;
+export type DoorMovement = (typeof DOOR_MOVEMENTS)[number];
 
 export const ACCESS_RESULTS = ['granted', 'denied'] as const;
 

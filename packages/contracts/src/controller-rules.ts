@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from './common';
+import { findInterval } from './intervals';
 
 export const RESTRICTION_CODES = ['locked_down', 'door_closed'] as const;
 type RestrictionCode = (typeof RESTRICTION_CODES)[number];

@@ -135,6 +135,7 @@ export class ApiConnection {
 
   private async sendHeartbeat(): Promise<void> {
     const { door, executor, journal, logger } = this.options;
+    const isFirstHeartbeat = this.serverClock === null;
     const requestedAtMs = performance.now();
     const { serverTime, rules } = unwrapAcknowledgement(
       await this.socket
@@ -149,11 +150,9 @@ export class ApiConnection {
     }
     journal.pruneEntries(serverTime);
 
-    if (rules) {
-      door.rulesState.applyRules(rules);
-      // The next heartbeat tells the API that they have been saved.
-      this.heartbeatDelay.interruptWait();
-    }
+    if (rules) door.rulesState.applyRules(rules);
+    // The next heartbeat tells the API that they have been saved. open() sends one in any case.
+    if (rules && !isFirstHeartbeat) this.heartbeatDelay.interruptWait();
     await door.rulesState
       .saveRules()
       .catch((error: unknown) => logger.error({ err: error }, 'Rules are in memory only'));

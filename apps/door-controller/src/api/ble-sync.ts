@@ -19,10 +19,13 @@ export class BleSync {
     socket.on('ble:changed', this.syncConfiguration);
   }
 
-  readonly syncConfiguration = (): Promise<void> =>
-    this.enqueueSync(() => this.requestConfiguration()).catch((error: unknown) =>
+  readonly syncConfiguration = async (): Promise<void> => {
+    // A request that has not been sent yet covers this change too.
+    if (this.enqueueSync.pendingCount > 0) return;
+    await this.enqueueSync(() => this.requestConfiguration()).catch((error: unknown) =>
       this.logger.warn({ err: error }, 'BLE sync failed'),
     );
+  };
 
   /** Call after the socket has disconnected. Resolves once no state file is being written. */
   async close(): Promise<void> {

@@ -29,8 +29,9 @@ interface ActiveHold {
   endEventId: string;
   isStartSaved: boolean;
   hasPulsed: boolean;
-  /** A performance.now() value, like nextEndSaveMs. */
+  /** In server time. */
   endMs: number;
+  /** A performance.now() value. */
   nextEndSaveMs: number;
 }
 
@@ -77,10 +78,10 @@ export class HoldExecutor {
       return { delayMs: POLL_INTERVAL_MS };
     }
 
-    const endMs = clock.getMonotonicTimeMs(interval.endMs);
     try {
-      await this.renewHold(clock, endMs);
-      return { delayMs: Math.min(RENEWAL_INTERVAL_MS, getRemainingMs(endMs)) };
+      await this.renewHold(clock, interval.endMs);
+      const remainingMs = getRemainingMs(clock.getMonotonicTimeMs(interval.endMs));
+      return { delayMs: Math.min(RENEWAL_INTERVAL_MS, remainingMs) };
     } catch (error) {
       logger.error({ err: error }, 'Hold renewal failed');
       return { delayMs: POLL_INTERVAL_MS };
@@ -105,7 +106,7 @@ export class HoldExecutor {
       hold.nextEndSaveMs = performance.now() + END_EVENT_SAVE_INTERVAL_MS;
     }
 
-    await lock.renewHold(endMs);
+    await lock.renewHold(clock.getMonotonicTimeMs(endMs));
     if (hold.hasPulsed) return;
     hold.hasPulsed = true;
     logger.info({ eventId: hold.startEventId }, 'Hold started');
@@ -148,7 +149,7 @@ export class HoldExecutor {
       eventId: hold.endEventId,
       method: 'hold_end',
       relayStatus: 'not_pulsed',
-      at: clock.formatServerTime(Math.min(relockMs, hold.endMs)),
+      at: new Date(Math.min(clock.getServerTimeMs(relockMs), hold.endMs)).toISOString(),
     });
   }
 }

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { BleAttempt, BleConfiguration } from '@foyer/contracts/ble';
+import type { ControllerRules } from '@foyer/contracts/controller-rules';
 import {
   type ControllerHeartbeat,
   DOOR_CONTROLLER_NAMESPACE,
+  type HoldEvent,
+  type MovementReport,
   type RelayReport,
   type UnlockCommand,
 } from '@foyer/contracts/door-controllers';
@@ -27,6 +30,16 @@ export class MockApi {
   readonly reports: RelayReport[] = [];
   readonly beacon = { beaconUuid: randomUUID(), beaconMajor: 1, beaconMinor: 2 };
   readonly bleAttempts: BleAttempt[] = [];
+  readonly holdEvents: HoldEvent[] = [];
+  readonly movements: MovementReport[] = [];
+  readonly rules: ControllerRules = {
+    digest: randomUUID(),
+    rulesVersion: 0,
+    pulseDurationMs: 5000,
+    hasSensor: false,
+    restrictions: [],
+    holdIntervals: [],
+  };
   pairingRequestCount = 0;
   connectionCount = 0;
 
@@ -71,10 +84,35 @@ export class MockApi {
   ): Promise<void> {
     this.revocations.push(revocation);
     if (!isMessageLost) this.namespace.emit('ble:changed');
-    await this.waitForBleSync();
-    // The controller sends a second request only after it has applied the first reply.
+    await this.waitForAppliedBleSync();
+  }
+
+  /** As after a restore from a backup. */
+  async forgetRevocations(): Promise<void> {
+    this.revocations.length = 0;
     this.namespace.emit('ble:changed');
-    await this.waitForBleSync();
+    await this.waitForAppliedBleSync();
+  }
+
+  announceRules(changes: Partial<ControllerRules>): void {
+    const rulesVersion = this.rules.rulesVersion + 1;
+    Object.assign(this.rules, changes, { digest: randomUUID(), rulesVersion });
+    this.namespace.emit('rules:changed');
+  }
+
+  /** Resolves once the controller has saved the rules. */
+  async changeRules(changes: Partial<ControllerRules>): Promise<void> {
+    this.announceRules(changes);
+    await expect.poll(() => this.heartbeats.at(-1)?.rulesVersion).toBe(this.rules.rulesVersion);
+  }
+
+  startOutage(): void {
+    this.handshakeFailureCount = Number.POSITIVE_INFINITY;
+    this.disconnectSockets();
+  }
+
+  endOutage(): void {
+    this.handshakeFailureCount = 0;
   }
 
   revokeToken(): void {
@@ -88,6 +126,13 @@ export class MockApi {
 
   closeTransports(): void {
     for (const socket of this.namespace.sockets.values()) socket.conn.close();
+  }
+
+  private async waitForAppliedBleSync(): Promise<void> {
+    await this.waitForBleSync();
+    // The controller sends a second request only after it has applied the first reply.
+    this.namespace.emit('ble:changed');
+    await this.waitForBleSync();
   }
 
   private async waitForBleSync(): Promise<void> {
@@ -131,7 +176,8 @@ export class MockApi {
       this.heartbeats.push(heartbeat);
       const serverTime = this.getServerTime();
       await this.beforeHeartbeatReply();
-      acknowledge({ ok: true, data: { serverTime } });
+      const rules = heartbeat.rulesDigest === this.rules.digest ? null : this.rules;
+      acknowledge({ ok: true, data: { serverTime, rules } });
     });
     socket.on('ble:sync', (_request, acknowledge) => {
       this.bleSyncCount += 1;
@@ -140,10 +186,17 @@ export class MockApi {
       const configuration = { digest, issuerPublicKey: ISSUER_PUBLIC_KEY, beacon, revocations };
       acknowledge({ ok: true, data: { serverTime: this.getServerTime(), configuration } });
     });
-    socket.on('ble:attempt', (attempt, acknowledge) => {
-      this.bleAttempts.push(attempt);
-      acknowledge({ ok: true, data: null });
-    });
+    const payloadsByEventName: Record<string, unknown[]> = {
+      'ble:attempt': this.bleAttempts,
+      'door:hold': this.holdEvents,
+      'door:movement': this.movements,
+    };
+    for (const [eventName, payloads] of Object.entries(payloadsByEventName)) {
+      socket.on(eventName, (payload, acknowledge) => {
+        payloads.push(payload);
+        acknowledge({ ok: true, data: null });
+      });
+    }
     socket.on('relay:report', (report, acknowledge) => {
       this.reports.push(report);
       acknowledge(

@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { createRequire } from 'node:module';
+import type { DoorSimulator } from '../doors/door-simulator';
 import { type DashboardState, renderDashboardPage } from './dashboard-page';
 import { createMarkSvg, createThemeCss } from './theme';
 
 // Loopback alone does not stop a web page whose own host name resolves to 127.0.0.1.
 const LOOPBACK_HOST_HEADER = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+const DOOR_ACTION_PATH = /^\/doors\/([\w-]+)\/(prop|close)$/;
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
   '@fontsource-variable/plus-jakarta-sans/files/plus-jakarta-sans-latin-wght-normal.woff2',
@@ -21,7 +24,7 @@ function createFileResource(contentType: string, path: string | URL): Resource {
 }
 
 /** The caller must listen on loopback, since the page shows sign-in codes. */
-export function createDashboardServer(getState: () => Promise<DashboardState>): Server {
+export function createDashboardServer(doorSimulator: DoorSimulator, getState: () => Promise<DashboardState>): Server {
   const resourceByPath: Record<string, Resource> = {
     '/': { contentType: 'text/html', getBody: async () => renderDashboardPage(await getState()) },
     '/theme.css': { contentType: 'text/css', getBody: createThemeCss },
@@ -34,9 +37,20 @@ export function createDashboardServer(getState: () => Promise<DashboardState>): 
     ),
   };
 
+  /** Returns the status. After a 204, the browser stays on the page that sent the form. */
+  function applyDoorAction({ url = '', headers }: IncomingMessage): number {
+    if (headers.origin !== `http://${headers.host}`) return 403;
+    const [, doorId, action] = url.match(DOOR_ACTION_PATH) ?? [];
+    return doorId && doorSimulator.setDoorPropped(doorId, action === 'prop') ? 204 : 404;
+  }
+
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     if (!LOOPBACK_HOST_HEADER.test(request.headers.host ?? '')) {
       response.writeHead(403).end('The dashboard answers only at localhost.');
+      return;
+    }
+    if (request.method === 'POST') {
+      response.writeHead(applyDoorAction(request)).end();
       return;
     }
     const resource = resourceByPath[new URL(request.url ?? '/', 'http://localhost').pathname];

@@ -10,6 +10,7 @@ export interface DoorPairing extends DevicePresence {
   doorId: string;
   doorName: string;
   communityId: string;
+  hasSensor: boolean;
   controllerId: string | null;
   /** Whether the paired controller is one that the dev server did not start. */
   hasExternalController: boolean;
@@ -22,6 +23,7 @@ export async function selectDoorPairings({ orm }: Executor): Promise<DoorPairing
       doorId: doors.id,
       doorName: doors.name,
       communityId: doors.communityId,
+      hasSensor: doors.hasSensor,
       controllerId: doorControllers.id,
       socketId: doorControllers.socketId,
       lastSeenAt: doorControllers.lastSeenAt,

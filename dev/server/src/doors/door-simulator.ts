@@ -13,6 +13,8 @@ export interface DoorStatus {
   doorName: string;
   state: 'locked' | 'open' | 'offline' | 'external';
   lastOpenedAt: Date | undefined;
+  hasSensor: boolean;
+  isPropped: boolean;
 }
 
 function getDoorState(door: DoorPairing, controller?: SimulatedController): DoorStatus['state'] {
@@ -54,8 +56,17 @@ export class DoorSimulator {
         doorName: door.doorName,
         state: getDoorState(door, controller),
         lastOpenedAt: controller?.relay.pulses.at(-1)?.at,
+        hasSensor: door.hasSensor,
+        isPropped: controller?.relay.isInputClosed === false,
       };
     });
+  }
+
+  /** Moves the simulated door contact. Returns false for a door that is not simulated. */
+  setDoorPropped(doorId: string, isPropped: boolean): boolean {
+    const controller = this.controllerByDoorId.get(doorId);
+    if (controller) controller.relay.isInputClosed = !isPropped;
+    return controller !== undefined;
   }
 
   private async pollDoors(): Promise<void> {

@@ -32,7 +32,7 @@ export async function startSimulatedController(
   }
 
   const relay = new FakeRelay();
-  relay.on('pulse', () => console.log(`Door ${JSON.stringify(door.doorName)} opened`));
+  relay.on('release', () => console.log(`Door ${JSON.stringify(door.doorName)} opened`));
   const handle = await startController({
     config: { apiUrl, stateDirectory, pairingCode },
     adapters: { relay },

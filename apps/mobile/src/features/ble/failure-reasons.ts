@@ -18,6 +18,8 @@ export const BLE_FAILURE_REASONS: Record<Exclude<BleOutcome, 'pulsed'>, string> 
   revoked: 'Your access to this door was removed',
   wrong_door: 'Another door answered. Tell your manager.',
   clock_behind: 'The door’s clock is wrong. Tell your manager.',
+  locked_down: 'This door is locked down',
+  door_closed: 'This door is closed right now',
   connection_failed: 'Couldn’t connect. Move closer and try again.',
   not_pulsed: DOOR_TIMEOUT_REASON,
   unconfirmed: DOOR_TIMEOUT_REASON,

@@ -187,6 +187,13 @@ a.card:hover {
   text-decoration: none;
 }
 
+button.button {
+  min-width: 7.5rem;
+  border: 0;
+  font-family: inherit;
+  cursor: pointer;
+}
+
 .sign-in-code {
   padding-block: 4px;
   font-size: 1.5rem;
