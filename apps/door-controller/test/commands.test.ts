@@ -91,7 +91,7 @@ describe('a command', () => {
   it('is finished and reported when the controller stops during its pulse', async () => {
     const api = await MockApi.start();
     const { controller, relay } = await startOnlineController(api);
-    relay.once('pulse', () => controller.stop());
+    relay.once('release', () => controller.stop());
 
     const report = await waitForReport(api, api.sendCommand());
 

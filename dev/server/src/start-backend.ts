@@ -61,7 +61,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const proxyPort = await listenOnPort(proxy, ports.proxy, lanHost ? '0.0.0.0' : LOOPBACK_ADDRESS);
 
   const { shortcuts } = getOnlyRow(await api.app.get(Database).orm.select().from(seeds));
-  const dashboard = createDashboardServer(async () => ({
+  const dashboard = createDashboardServer(doorSimulator, async () => ({
     publicUrl,
     links: getServiceLinks(publicUrl, lanHost ?? 'localhost', ports),
     shortcuts,

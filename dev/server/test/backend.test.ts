@@ -39,9 +39,18 @@ async function getUnlockStatus(doorId: string) {
   return response.body.relayStatus ?? response.body.code;
 }
 
-async function isDoorOnline(doorId: string) {
+async function getControllerStatus(doorId: string) {
   const { items } = (await manager.get(doorsPath)).body;
-  return items.find((door) => door.id === doorId).controller?.online;
+  return items.find((door) => door.id === doorId).controller;
+}
+
+async function isDoorOnline(doorId: string) {
+  return (await getControllerStatus(doorId))?.online;
+}
+
+function postDoorAction(doorId: string, action: string, origin = backend.dashboardUrl) {
+  const url = `${backend.dashboardUrl}/doors/${doorId}/${action}`;
+  return fetch(url, { method: 'POST', headers: { origin } });
 }
 
 /** By the time this resolves, the simulator has also reconciled every older door. */
@@ -116,6 +125,22 @@ describe('dashboard', () => {
     expect(await readDashboard()).toContain(
       'Pool gate</strong><span class="detail">Last opened at',
     );
+  });
+
+  it('props and closes a door with a sensor', async () => {
+    const doorId = await createSimulatedDoor('Mail room');
+    await manager.patch(`${doorsPath}/${doorId}`, { hasSensor: true }).expect(200);
+
+    await postDoorAction(doorId, 'prop');
+    await expect.poll(() => getControllerStatus(doorId)).toMatchObject({ sensorState: 'open' });
+    await postDoorAction(doorId, 'close');
+    await expect.poll(() => getControllerStatus(doorId)).toMatchObject({ sensorState: 'closed' });
+  });
+
+  it('refuses a form from another origin', async () => {
+    const response = await postDoorAction(randomUUID(), 'prop', 'http://other.test');
+
+    expect(response.status).toBe(403);
   });
 
   it('escapes the text of users', async () => {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { check, integer, pgEnum, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
 
 /** The most recent outage of each door or kiosk that managers were notified of. */
@@ -9,6 +9,20 @@ export const deviceAlerts = pgTable('device_alerts', {
   /** Identifies the outage. Any later heartbeat changes this value for the next one. */
   offlineSince: timestamp(INSTANT).notNull(),
 });
+
+export const doorAlertKindEnum = pgEnum('door_alert_kind', ['fault', 'propped']);
+
+/** Each door's most recent fault, and most recent time left open, that staff were notified of. */
+export const doorAlerts = pgTable(
+  'door_alerts',
+  {
+    doorId: uuid().notNull(),
+    kind: doorAlertKindEnum().notNull(),
+    /** Identifies the occurrence. */
+    startedAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.doorId, table.kind] })],
+);
 
 /** One row: the current period in which at least one API process has checked the devices. */
 export const apiUptime = pgTable(

@@ -48,6 +48,11 @@ export class ControllerSockets {
     this.namespace.to(doorIds.map(getDoorRoom)).emit('ble:changed');
   }
 
+  /** A controller that misses this message receives the rules with its next heartbeat. */
+  announceRules(doorId: string): void {
+    this.namespace.to(getDoorRoom(doorId)).emit('rules:changed');
+  }
+
   disconnectController(controllerId: string): void {
     this.namespace.in(getControllerRoom(controllerId)).disconnectSockets(true);
   }

@@ -50,7 +50,7 @@ export class DoorControllersGateway
     @MessageBody({ schema: controllerHeartbeatSchema }) heartbeat: ControllerHeartbeat,
   ): Promise<HeartbeatReply> {
     const reply = await this.controllers.recordHeartbeat(
-      socket.data.controllerId,
+      socket.data,
       socket.id,
       heartbeat,
     );

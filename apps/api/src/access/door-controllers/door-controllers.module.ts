@@ -6,11 +6,13 @@ import { ControllerSockets } from './controller-sockets';
 import { DoorControllersController } from './door-controllers.controller';
 import { DoorControllersGateway } from './door-controllers.gateway';
 import { DoorControllersService } from './door-controllers.service';
+import { DoorReportsGateway } from './door-reports.gateway';
+import { DoorReportsService } from './door-reports.service';
 
 @Module({
   imports: [AccessEventsModule, DoorsModule, PairingModule],
   controllers: [DoorControllersController],
-  providers: [DoorControllersGateway, DoorControllersService, ControllerSockets],
+  providers: [DoorControllersGateway, DoorControllersService, DoorReportsGateway, DoorReportsService, ControllerSockets],
   exports: [DoorControllersService, ControllerSockets],
 })
 export class DoorControllersModule {}

@@ -1,10 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import type { MovementReport } from '@foyer/contracts/door-controllers';
+import { isStaffRole, ROLES } from '@foyer/contracts/users';
+import { and, eq, inArray } from 'drizzle-orm';
+import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
+import { accessEvents } from '../access-events/access-events.tables';
+import type { ControllerState } from './controller-status';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { createPresenceRepository } from '#platform/realtime/presence-repository';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import type { ControllerPrincipal } from './controller-sockets';
-import { doorControllers } from './door-controllers.tables';
+import { doorControllers, doorMovements } from './door-controllers.tables';
 
 export async function findControllerByToken(
   { orm }: Executor,
@@ -43,3 +49,32 @@ export async function deleteController(
 }
 
 export const { updatePresence, clearPresence } = createPresenceRepository(doorControllers);
+
+export async function updateController(
+  { orm }: Executor,
+  controllerId: string,
+  changes: Partial<ControllerState>,
+): Promise<void> {
+  await orm.update(doorControllers).set(changes).where(eq(doorControllers.id, controllerId));
+}
+
+export const selectStaff = prepareQuery(
+  'controller_staff',
+  (orm, getPlaceholder: PlaceholderFactory<{ communityId: string }>) =>
+    orm
+      .select({ id: memberships.id, role: memberships.role })
+      .from(memberships)
+      .where(and(isCommunityMember(getPlaceholder('communityId')), inArray(memberships.role, ROLES.filter(isStaffRole))))
+      .orderBy(memberships.id),
+);
+
+/** Ignores a report on an event that is not this door's. */
+export async function insertMovement(
+  { orm }: Executor,
+  doorId: string,
+  { releaseEventId: eventId, movement }: MovementReport,
+): Promise<void> {
+  const isDoorEvent = and(eq(accessEvents.id, eventId), eq(accessEvents.doorId, doorId));
+  if ((await orm.$count(accessEvents, isDoorEvent)) === 0) return;
+  await orm.insert(doorMovements).values({ eventId, movement }).onConflictDoNothing();
+}

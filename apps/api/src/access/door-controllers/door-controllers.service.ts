@@ -1,3 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
+import { findDoor } from '../doors/doors.repository';
+import { resolveControllerRules } from './controller-rules';
+import { type ControllerState, getReportedColumns } from './controller-status';
 import type {
   ControllerHeartbeat,
   ControllerPairing,
@@ -35,6 +39,7 @@ export class DoorControllersService implements OnModuleInit {
   onModuleInit(): void {
     this.doors.doorUpdated.addHandler(async (transaction, door) => {
       if (door.retiredAt) await this.removeController(transaction, door.id);
+      else transaction.onCommit(() => this.controllerSockets.announceRules(door.id));
     });
   }
 
@@ -68,11 +73,17 @@ export class DoorControllersService implements OnModuleInit {
   }
 
   async recordHeartbeat(
-    controllerId: string,
+    { controllerId, communityId, doorId }: ControllerPrincipal,
     socketId: string,
-    { reportedThrough }: ControllerHeartbeat,
+    heartbeat: ControllerHeartbeat,
   ): Promise<HeartbeatReply> {
+    const { reportedThrough, rulesDigest } = heartbeat;
     const now = this.clock.getNow();
+    const door = await findDoor(this.database, communityId, doorId);
+    if (door?.controller?.id !== controllerId) throw createUnauthenticatedError(UNPAIRED_REASON);
+
+    // The version is stored first, because a controller that is present without one is outdated.
+    await this.saveStatus(communityId, door.controller, heartbeat);
     const isPaired = await repository.updatePresence(this.database, {
       deviceId: controllerId,
       socketId,
@@ -87,11 +98,26 @@ export class DoorControllersService implements OnModuleInit {
           this.logger.error({ error, controllerId }, 'Lost commands were not settled'),
         );
     }
-    return { serverTime: now.toISOString() };
+
+    const staff = await repository.selectStaff(this.database, { communityId });
+    const rules = resolveControllerRules(door, staff, now);
+    return { serverTime: now.toISOString(), rules: rules.digest === rulesDigest ? null : rules };
   }
 
   recordDisconnect(controllerId: string, socketId: string): Promise<void> {
     return repository.clearPresence(this.database, controllerId, socketId);
+  }
+
+  private async saveStatus(
+    communityId: string,
+    controller: ControllerState,
+    heartbeat: ControllerHeartbeat,
+  ): Promise<void> {
+    const columns = getReportedColumns(controller, heartbeat, this.clock.getNow());
+    if (isDeepStrictEqual({ ...controller, ...columns }, controller)) return;
+    await repository.updateController(this.database, controller.id, columns);
+    // Tiles show only the fault. Every phone would otherwise reload whenever a door moves.
+    if (columns.fault !== controller.fault) this.doors.emitDoorsUpdate(communityId);
   }
 
   private async replaceController(
