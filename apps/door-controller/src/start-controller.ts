@@ -56,7 +56,15 @@ export async function startController({
   const ble =
     peripheral &&
     (await startBle(peripheral, { ...config, controllerId, doorId, journal, door, logger }));
-  const client = new ApiClient({ apiUrl: config.apiUrl, token, journal, door, executor, ble, logger });
+  const client = new ApiClient({
+    apiUrl: config.apiUrl,
+    token,
+    journal,
+    door,
+    executor,
+    ble,
+    logger,
+  });
 
   async function closeExecutors(): Promise<void> {
     await Promise.all([executor.close(), ble?.executor.close()]);

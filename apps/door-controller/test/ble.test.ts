@@ -5,8 +5,8 @@ import { decodeBeacon } from '@foyer/ble-protocol/advertisement';
 import { answerChallenge, submitProof } from '@foyer/ble-protocol/exchange';
 import { describe, expect, it, vi } from 'vitest';
 import { issueCredential, PHONE_SECRET_KEY, presentCredential } from './support/ble-credentials';
-import { getFileHandlePrototype } from './support/file-handle-prototype';
 import { restartOffline, startBleDoor } from './support/ble-door';
+import { getFileHandlePrototype } from './support/file-handle-prototype';
 
 async function readJournalEntries({ stateDirectory }) {
   const content = await readFile(join(stateDirectory, 'journal.jsonl'), 'utf8');

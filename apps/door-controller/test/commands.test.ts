@@ -211,7 +211,8 @@ describe('a command that was sent ahead of the sampled server time', () => {
 
   function createSteppedCommand(api) {
     const sentAt = new Date(Date.now() + STEP_MS).toISOString();
-    return { ...api.createCommand({ lifetimeMs: STEP_MS + 30_000 }), sentAt };
+    const expiresAt = new Date(Date.now() + STEP_MS + 30_000).toISOString();
+    return { ...api.createCommand(), sentAt, expiresAt };
   }
 
   it('pulses once a new sample shows that it is current', async () => {

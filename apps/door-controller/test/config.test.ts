@@ -48,13 +48,16 @@ describe('parseConfig', () => {
     expect(parseConfig({ ...environment, ...variables }).apiUrl).toBe(variables.API_URL);
   });
 
-  it.each(['ab'.repeat(32), Array(32).fill('AB').join(':')])('reads the fingerprint %s', (value) => {
-    const variables = { RELAY_URL: 'https://relay.example', RELAY_CERTIFICATE_SHA256: value };
+  it.each(['ab'.repeat(32), Array(32).fill('AB').join(':')])(
+    'reads the fingerprint %s',
+    (value) => {
+      const variables = { RELAY_URL: 'https://relay.example', RELAY_CERTIFICATE_SHA256: value };
 
-    const { relay } = parseConfig({ ...environment, ...variables });
+      const { relay } = parseConfig({ ...environment, ...variables });
 
-    expect(relay.certificateSha256).toBe('ab'.repeat(32));
-  });
+      expect(relay.certificateSha256).toBe('ab'.repeat(32));
+    },
+  );
 
   it.each([
     [{ RELAY_URL: 'https://relay.example' }, 'RELAY_CERTIFICATE_SHA256 is required'],

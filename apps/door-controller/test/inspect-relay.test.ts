@@ -5,7 +5,11 @@ import { MOCK_SHELLY_FINGERPRINT } from './support/mock-shelly';
 import { startMockShelly } from './support/start-mock-shelly';
 
 async function listFailures(shelly, variables = {}) {
-  const config = parseRelayConfig({ RELAY_URL: shelly.url, RELAY_PASSWORD: 'secret', ...variables });
+  const config = parseRelayConfig({
+    RELAY_URL: shelly.url,
+    RELAY_PASSWORD: 'secret',
+    ...variables,
+  });
   const failures = [];
   for await (const { isPassed, description } of inspectRelay(config)) {
     if (!isPassed) failures.push(description);

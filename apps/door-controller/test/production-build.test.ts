@@ -92,7 +92,10 @@ describe('check-relay', () => {
     expect(await firstCheck.exitCode).toBe(1);
     const [, fingerprint] = firstCheck.output.match(/RELAY_CERTIFICATE_SHA256=(\w+)/);
 
-    const secondCheck = spawnService({ ...environment, RELAY_CERTIFICATE_SHA256: fingerprint }, CHECK_RELAY_PATH);
+    const secondCheck = spawnService(
+      { ...environment, RELAY_CERTIFICATE_SHA256: fingerprint },
+      CHECK_RELAY_PATH,
+    );
 
     expect(await secondCheck.exitCode).toBe(0);
   });

@@ -1,12 +1,12 @@
 import { createServer } from 'node:net';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { listenOnLoopback } from './support/loopback-server';
 import { DigestSession, parseDigestChallenge } from '../src/relay/digest-session';
 import { RelayNotPulsedError, RelayRefusedError } from '../src/relay/relay';
 import { normalizeFingerprint } from '../src/relay/relay-connection';
+import { ShellyRelay } from '../src/relay/shelly-relay';
+import { listenOnLoopback } from './support/loopback-server';
 import { MOCK_SHELLY_FINGERPRINT } from './support/mock-shelly';
 import { advanceMonotonicTime } from './support/monotonic-time';
-import { ShellyRelay } from '../src/relay/shelly-relay';
 import { startMockShelly } from './support/start-mock-shelly';
 
 function sendPulse(relay: ShellyRelay, { timeoutMs = 20_000 } = {}) {
@@ -121,14 +121,17 @@ describe('ShellyRelay over HTTPS', () => {
     expect(shelly.acceptedFrames).toHaveLength(1);
   });
 
-  it.each(['ab'.repeat(32), undefined])('sends no request with the fingerprint %s', async (value) => {
-    const shelly = await startMockShelly({ isHttps: true });
+  it.each(['ab'.repeat(32), undefined])(
+    'sends no request with the fingerprint %s',
+    async (value) => {
+      const shelly = await startMockShelly({ isHttps: true });
 
-    const pulse = sendPulse(new ShellyRelay({ url: shelly.url, certificateSha256: value }));
+      const pulse = sendPulse(new ShellyRelay({ url: shelly.url, certificateSha256: value }));
 
-    await expect(pulse).rejects.toThrow(RelayRefusedError);
-    expect(shelly.requestCount).toBe(0);
-  });
+      await expect(pulse).rejects.toThrow(RelayRefusedError);
+      expect(shelly.requestCount).toBe(0);
+    },
+  );
 
   it('treats an unanswered handshake as not pulsed', async () => {
     const server = createServer((socket) => socket.resume());

@@ -7,6 +7,10 @@ export const HOLD_METHODS = ['hold_start', 'hold_end'] as const;
 export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key', ...HOLD_METHODS] as const;
 export type AccessMethod = (typeof ACCESS_METHODS)[number];
 
+export function isHoldMethod(method: AccessMethod): boolean {
+  return HOLD_METHODS.some((holdMethod) => holdMethod === method);
+}
+
 /** What a door's sensor saw after a release. */
 export const DOOR_MOVEMENTS = ['opened', 'stayed_closed', 'already_open'] as const;
 export type DoorMovement = (typeof DOOR_MOVEMENTS)[number];
@@ -49,6 +53,7 @@ export const accessLogEntrySchema = accessEventSchema
     userName: z.string().nullable(),
     holderName: z.string().nullable().describe('The guest whose key was used.'),
     reasonText: z.string().nullable().describe('The sentence that accompanied `reason`.'),
+    doorMovement: z.enum(DOOR_MOVEMENTS).nullable().describe('null unless a sensor saw the door.'),
     unitLabel: z.string().nullable(),
     unitBuilding: z.string().nullable(),
   })

@@ -1,10 +1,12 @@
-import type { AccessLogEntry, AccessMethod, RelayStatus } from './access-events';
+import type { AccessLogEntry, AccessMethod, DoorMovement, RelayStatus } from './access-events';
 
 export const ACCESS_METHOD_LABELS: Record<AccessMethod, string> = {
   tap: 'App',
   ble: 'Bluetooth',
   kiosk: 'Kiosk call',
   key: 'Shared key',
+  hold_start: 'Hold started',
+  hold_end: 'Hold ended',
 };
 
 export const ACCESS_RESULT_LABELS: Record<AccessLogEntry['result'], string> = {
@@ -12,7 +14,7 @@ export const ACCESS_RESULT_LABELS: Record<AccessLogEntry['result'], string> = {
   denied: 'Denied',
 };
 
-export const RELAY_STATUS_LABELS: Record<RelayStatus, string> = {
+const RELAY_STATUS_LABELS: Record<RelayStatus, string> = {
   pulsed: 'Opened',
   not_pulsed: 'Not opened',
   unconfirmed: 'Unconfirmed',
@@ -22,6 +24,12 @@ const GRANT_DESCRIPTIONS: Record<RelayStatus, string | null> = {
   pulsed: null,
   not_pulsed: 'Allowed, but the door did not respond',
   unconfirmed: 'Allowed, but the door has not reported back',
+};
+
+const MOVEMENT_DESCRIPTIONS: Record<DoorMovement, string> = {
+  opened: 'The door moved',
+  stayed_closed: 'Unlocked, but the door did not move',
+  already_open: 'The door was already open',
 };
 
 /** Replaces a reasonText that addresses the person at the door, or withholds the cause from them. */
@@ -47,10 +55,16 @@ export function describeAccessMethod({ method, visitId }: AccessLogEntry): strin
   return visitId ? 'Key PIN' : 'Key link';
 }
 
-/** Why the door did not open, in a manager's words. null when it opened. */
+export function describeRelayStatus({ method, relayStatus }: AccessLogEntry): string {
+  return method === 'hold_end' ? 'Locked' : RELAY_STATUS_LABELS[relayStatus];
+}
+
+/** In a manager's words: why the door did not open, or what its sensor saw when it did. */
 export function describeAccessOutcome(
-  entry: Pick<AccessLogEntry, 'method' | 'reason' | 'reasonText' | 'relayStatus'>,
+  entry: Pick<AccessLogEntry, 'method' | 'reason' | 'reasonText' | 'relayStatus' | 'doorMovement'>,
 ): string | null {
+  if (entry.method === 'hold_end') return null;
+  if (entry.doorMovement) return MOVEMENT_DESCRIPTIONS[entry.doorMovement];
   if (!entry.reason) return GRANT_DESCRIPTIONS[entry.relayStatus];
   // For BLE, "expired" and "revoked" refer to the phone's credential, as reasonText states.
   if (entry.method === 'ble') return entry.reasonText;

@@ -53,7 +53,13 @@ export interface BleSyncReply {
   configuration: BleConfiguration | null;
 }
 
-const bleDenialCodeSchema = z.enum(['wrong_door', 'revoked', 'expired', 'clock_behind', ...RESTRICTION_CODES]);
+const bleDenialCodeSchema = z.enum([
+  'wrong_door',
+  'revoked',
+  'expired',
+  'clock_behind',
+  ...RESTRICTION_CODES,
+]);
 export type BleDenialCode = z.infer<typeof bleDenialCodeSchema>;
 
 /** An exchange in which a phone proved that it holds a credential that the API signed. */

@@ -21,7 +21,8 @@ export const DOOR_FAULT_TEXTS: Record<DoorFault, { label: string; advice: string
   },
   storage_failed: {
     label: 'Storage full or failing',
-    advice: 'Its controller’s storage is full or failing. Ask the installer to clear or replace it.',
+    advice:
+      'Its controller’s storage is full or failing. Ask the installer to clear or replace it.',
   },
   slow_link: {
     label: 'Connection too slow',

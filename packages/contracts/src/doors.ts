@@ -7,6 +7,7 @@ import {
   instantSchema,
   MAX_NAME_LENGTH,
 } from './common';
+import { controllerStatusSchema } from './controller-status';
 import { DOOR_AUDIENCES } from './door-access';
 import { DOOR_MODES } from './door-rules';
 import {
@@ -64,10 +65,7 @@ export const doorSchema = z
     beaconMajor: z.int(),
     beaconMinor: z.int(),
     kioskId: idSchema.nullable(),
-    controller: z
-      .object({ online: z.boolean(), lastSeenAt: instantSchema.nullable() })
-      .nullable()
-      .describe('null while no controller is paired.'),
+    controller: controllerStatusSchema.nullable().describe('null while no controller is paired.'),
   })
   .meta({ id: 'Door' });
 export type Door = z.infer<typeof doorSchema>;

@@ -16,6 +16,7 @@ export const NOTIFICATION_TYPES = [
   'reward',
   'household_request',
   'device_offline',
+  'door_left_open',
   'pin_failures',
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
@@ -34,6 +35,7 @@ export const STAFF_PERMISSION_BY_NOTIFICATION_TYPE: Record<NotificationType, Per
   reward: 'rewards.hand_over',
   household_request: 'residents.manage',
   device_offline: 'devices.manage',
+  door_left_open: 'doors.monitor',
   pin_failures: 'entry_photos.recall',
 };
 

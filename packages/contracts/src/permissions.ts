@@ -14,6 +14,7 @@ const PERMISSIONS = [
   'directions.manage',
   'doors.lock_down',
   'doors.manage',
+  'doors.monitor',
   'doors.open',
   'doors.open_after_hours',
   'doors.open_all',
@@ -79,6 +80,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   concierge: [
     ...COMMON_PERMISSIONS,
     'calls.answer',
+    'doors.monitor',
     'doors.open_after_hours',
     'doors.open_every_building',
     'notices.post',
@@ -93,6 +95,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
   ],
   technician: [
     ...COMMON_PERMISSIONS,
+    'doors.monitor',
     'doors.open_after_hours',
     'doors.open_every_building',
     'tickets.work',

@@ -28,7 +28,7 @@ async function createEntryData(community, resident) {
   const { door, controller } = await createOnlineDoor(community);
   const kiosk = await createPairedKiosk(manager, door);
   const key = await issueKey(resident, [door]);
-  await tapDoor(resident, door).expect(200);
+  await controller.reportMovement((await tapDoor(resident, door).expect(200)).body.id, 'opened');
   await unlockWithKey(key, door).expect(200);
   await enterPin(kiosk, key.pin).expect(204);
   await resident.post(`${(await issueKey(resident, [door])).path}/revoke`).expect(200);
@@ -102,6 +102,15 @@ async function createDeviceAlerts(api) {
   }
 }
 
+async function createProppedDoor(community) {
+  const settings = { name: 'Mail room', hasSensor: true, maxOpenSeconds: 30 };
+  const { controller } = await createOnlineDoor(community, settings);
+  await controller.reportStatus({ sensorState: 'open' });
+  community.api.clock.advanceBy({ seconds: 30 });
+  await controller.sendHeartbeat();
+  await community.api.app.get(DeviceAlertsService).checkDevices();
+}
+
 async function enqueueJobs(community, resident) {
   const { api, manager, path } = community;
   const invitee = await addResident(community, resident.unit, { email: 'invitee@example.com' });
@@ -109,6 +118,7 @@ async function enqueueJobs(community, resident) {
   const notice = { kind: 'maintenance', title: 'Water shut-off', body: 'From 9 to 11' };
   await manager.post(`${path}/notices`, notice).expect(201);
   await uploadClip(community, await createClip({ size: '64x36' }), 'Pool rules').expect(201);
+  await createProppedDoor(community);
   await createDeviceAlerts(api);
 }
 

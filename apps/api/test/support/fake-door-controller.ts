@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { RelayStatus } from '@foyer/contracts/access-events';
-import { DOOR_CONTROLLER_NAMESPACE, type UnlockCommand } from '@foyer/contracts/door-controllers';
+import type { DoorMovement, RelayStatus } from '@foyer/contracts/access-events';
+import {
+  type ControllerHeartbeat,
+  DOOR_CONTROLLER_NAMESPACE,
+  type UnlockCommand,
+} from '@foyer/contracts/door-controllers';
 import type { CreateDoorInput, Door } from '@foyer/contracts/doors';
 import type { Socket } from 'socket.io-client';
 import { createDoor, type TestCommunity } from './factories';
@@ -12,6 +16,8 @@ export class FakeDoorController {
   readonly commands: UnlockCommand[] = [];
   /** The status reported for each command. null sends no report. */
   reportedStatus: RelayStatus | null = 'pulsed';
+  /** Sent with each heartbeat. A controller of version 0.2.0 sends none of these fields. */
+  status: Partial<ControllerHeartbeat> = { version: '0.3.0' };
 
   constructor(
     readonly socket: Socket,
@@ -26,7 +32,16 @@ export class FakeDoorController {
 
   /** Call it after moving the clock forward, which makes the last heartbeat stale. */
   sendHeartbeat(reportedThrough: Date | null = null) {
-    return this.socket.emitWithAck('controller:heartbeat', { reportedThrough });
+    return this.socket.emitWithAck('controller:heartbeat', { reportedThrough, ...this.status });
+  }
+
+  reportStatus(changes: Partial<ControllerHeartbeat>) {
+    Object.assign(this.status, changes);
+    return this.sendHeartbeat();
+  }
+
+  reportMovement(releaseEventId: string, movement: DoorMovement) {
+    return this.socket.emitWithAck('door:movement', { releaseEventId, movement });
   }
 
   sendReport(eventId: string, relayStatus: RelayStatus) {

@@ -40,7 +40,9 @@ export class EntryReporter {
     }
     // The API can store a movement only once it has the attempt that released the door.
     const entries = journal.getUnacknowledgedEntries();
-    const unsentAttemptIds = new Set(entries.filter(({ type }) => type === 'ble').map(({ eventId }) => eventId));
+    const unsentAttemptIds = new Set(
+      entries.filter(({ type }) => type === 'ble').map(({ eventId }) => eventId),
+    );
     for (const entry of entries) {
       if (entry.type !== 'movement' || unsentAttemptIds.has(entry.releaseEventId)) continue;
       const report = { releaseEventId: entry.releaseEventId, movement: entry.movement };

@@ -1,5 +1,9 @@
 import { decodeBase64 } from '@foyer/ble-protocol/bytes';
-import { type CredentialClaims, isCredentialRevoked, verifyCredential } from '@foyer/ble-protocol/credential';
+import {
+  type CredentialClaims,
+  isCredentialRevoked,
+  verifyCredential,
+} from '@foyer/ble-protocol/credential';
 import { type Challenge, verifyProof } from '@foyer/ble-protocol/exchange';
 import type { BleConfiguration, BleDenialCode, BleRevocation } from '@foyer/contracts/ble';
 import { type ControllerRules, findRestrictionCode } from '@foyer/contracts/controller-rules';

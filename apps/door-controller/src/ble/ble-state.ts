@@ -44,7 +44,13 @@ export class BleState extends EventEmitter<{ change: [] }> {
     super();
     this.savedFile = file?.controllerId === controllerId ? file : null;
     this.configuration = this.savedFile?.configuration ?? null;
-    this.revocations = file ? mergeRevocations(file.revocations, file.configuration.revocations, Date.parse(file.serverTime)) : [];
+    this.revocations = file
+      ? mergeRevocations(
+          file.revocations,
+          file.configuration.revocations,
+          Date.parse(file.serverTime),
+        )
+      : [];
   }
 
   /** Takes only the revocations from the file of another pairing. The next sync replaces the rest. */
@@ -69,7 +75,11 @@ export class BleState extends EventEmitter<{ change: [] }> {
     const { serverTime } = reply;
     if (reply.configuration) {
       this.configuration = reply.configuration;
-      this.revocations = mergeRevocations(this.revocations, reply.configuration.revocations, Date.parse(serverTime));
+      this.revocations = mergeRevocations(
+        this.revocations,
+        reply.configuration.revocations,
+        Date.parse(serverTime),
+      );
       this.emit('change');
     }
 

@@ -89,7 +89,8 @@ export class FaultMonitor {
   private recordFailure(component: Component, fault: DoorFault, error: unknown): void {
     const count = (this.failuresByComponent.get(component)?.count ?? 0) + 1;
     this.failuresByComponent.set(component, { fault, count });
-    if (count === FAILURES_PER_FAULT) this.options.logger.error({ err: error, fault }, 'Door fault');
+    if (count === FAILURES_PER_FAULT)
+      this.options.logger.error({ err: error, fault }, 'Door fault');
     this.updateFault();
   }
 

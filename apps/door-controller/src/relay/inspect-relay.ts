@@ -61,8 +61,14 @@ function checkDeviceConfig(config: z.infer<typeof deviceConfigSchema>, inputId: 
   if (!input) return findings;
   return [
     ...findings,
-    { description: `Input ${inputId} must have the type switch`, isPassed: input.type === 'switch' },
-    { description: `Factory reset by input ${inputId} must be off`, isPassed: !input.factory_reset },
+    {
+      description: `Input ${inputId} must have the type switch`,
+      isPassed: input.type === 'switch',
+    },
+    {
+      description: `Factory reset by input ${inputId} must be off`,
+      isPassed: !input.factory_reset,
+    },
   ];
 }
 

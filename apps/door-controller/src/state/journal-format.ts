@@ -1,6 +1,11 @@
 import { bleAttemptSchema } from '@foyer/contracts/ble';
 import { idSchema } from '@foyer/contracts/common';
-import { holdEventSchema, movementReportSchema, relayReportSchema, unlockCommandSchema } from '@foyer/contracts/door-controllers';
+import {
+  holdEventSchema,
+  movementReportSchema,
+  relayReportSchema,
+  unlockCommandSchema,
+} from '@foyer/contracts/door-controllers';
 import * as z from 'zod';
 import { parseJson } from '../parse-json';
 
@@ -35,7 +40,12 @@ const movementEntrySchema = z.object({
   isAcknowledged: z.boolean(),
 });
 
-const entrySchema = z.discriminatedUnion('type', [commandEntrySchema, bleEntrySchema, holdEntrySchema, movementEntrySchema]);
+const entrySchema = z.discriminatedUnion('type', [
+  commandEntrySchema,
+  bleEntrySchema,
+  holdEntrySchema,
+  movementEntrySchema,
+]);
 export type JournalEntry = z.infer<typeof entrySchema>;
 
 interface ParsedJournal {

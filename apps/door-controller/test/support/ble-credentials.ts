@@ -9,6 +9,7 @@ import type { InMemoryPeripheral } from './in-memory-peripheral';
 const ISSUER_SECRET_KEY = new Uint8Array(32).fill(1);
 export const ISSUER_PUBLIC_KEY = encodeBase64(derivePublicKey(ISSUER_SECRET_KEY));
 export const PHONE_SECRET_KEY = randomBytes(32);
+export const PHONE_PUBLIC_KEY = encodeBase64(derivePublicKey(PHONE_SECRET_KEY));
 
 export function issueCredential(doorId: string, overrides: Partial<CredentialClaims> = {}) {
   const claims = {

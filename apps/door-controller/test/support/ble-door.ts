@@ -15,4 +15,3 @@ export async function restartOffline({ api, controller, peripheral, stateDirecto
   api.handshakeFailureCount = Number.POSITIVE_INFINITY;
   return startTestController(api, { peripheral, stateDirectory });
 }
-

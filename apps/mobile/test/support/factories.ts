@@ -74,7 +74,15 @@ export function createDoor(overrides = {}) {
     beaconMajor: 1,
     beaconMinor: 1,
     kioskId: null,
-    controller: { online: true, lastSeenAt: new Date().toISOString() },
+    controller: {
+      online: true,
+      lastSeenAt: new Date().toISOString(),
+      version: '0.3.0',
+      canEnforceRules: true,
+      hasCurrentRules: true,
+      fault: null,
+      sensorState: null,
+    },
     ...overrides,
   };
 }

@@ -24,7 +24,10 @@ function createFileResource(contentType: string, path: string | URL): Resource {
 }
 
 /** The caller must listen on loopback, since the page shows sign-in codes. */
-export function createDashboardServer(doorSimulator: DoorSimulator, getState: () => Promise<DashboardState>): Server {
+export function createDashboardServer(
+  doorSimulator: DoorSimulator,
+  getState: () => Promise<DashboardState>,
+): Server {
   const resourceByPath: Record<string, Resource> = {
     '/': { contentType: 'text/html', getBody: async () => renderDashboardPage(await getState()) },
     '/theme.css': { contentType: 'text/css', getBody: createThemeCss },

@@ -3,7 +3,7 @@ import {
   ACCESS_RESULT_LABELS,
   describeAccessMethod,
   describeAccessOutcome,
-  RELAY_STATUS_LABELS,
+  describeRelayStatus,
 } from '@foyer/contracts/access-log-text';
 import { formatTimestamp } from '@foyer/contracts/local-time';
 import { escapeUserText } from '#platform/csv/csv-export';
@@ -29,7 +29,7 @@ export function toCsvRow(entry: AccessLogEntry, timeZone: string): string[] {
     escapeUserText(entry.unitLabel),
     describeAccessMethod(entry),
     ACCESS_RESULT_LABELS[entry.result],
-    RELAY_STATUS_LABELS[entry.relayStatus],
+    describeRelayStatus(entry),
     describeAccessOutcome(entry) ?? '',
   ];
 }

@@ -8,6 +8,7 @@ import { memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
+import { doorMovements } from '../door-controllers/door-controllers.tables';
 import { doors } from '../doors/doors.tables';
 import { sharedKeys } from '../keys/keys.tables';
 import { accessEvents } from './access-events.tables';
@@ -38,6 +39,7 @@ export function selectLogPage(
       reason: accessEvents.reason,
       reasonText: accessEvents.reasonText,
       relayStatus: accessEvents.relayStatus,
+      doorMovement: doorMovements.movement,
       at: accessEvents.at,
       doorName: doors.name,
       userName: memberships.nameOnRecord,
@@ -51,6 +53,7 @@ export function selectLogPage(
       memberships,
       and(eq(memberships.id, accessEvents.membershipId), isNotNull(accessEvents.userId)),
     )
+    .leftJoin(doorMovements, eq(doorMovements.eventId, accessEvents.id))
     .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
     .leftJoin(units, eq(units.id, accessEvents.unitId))
     .where(

@@ -1,5 +1,5 @@
 import type { BleConfiguration } from '@foyer/contracts/ble';
-import { and, eq, gt, inArray, lte, max, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
@@ -19,21 +19,12 @@ export async function upsertRevocations(
       .values(batch)
       .onConflictDoUpdate({
         target: [bleRevocations.doorId, bleRevocations.grantId],
-        set: { serialNumber: sql`greatest(${bleRevocations.serialNumber}, excluded.serial_number)`, expiresAt: sql`excluded.expires_at` },
+        set: {
+          serialNumber: sql`greatest(${bleRevocations.serialNumber}, excluded.serial_number)`,
+          expiresAt: sql`excluded.expires_at`,
+        },
       }),
   );
-}
-
-/** Returns 0 when none of the doors has a revocation. */
-export async function selectMaxRevokedSerialNumber(
-  { orm }: Executor,
-  doorIds: string[],
-): Promise<number> {
-  const [row] = await orm
-    .select({ serialNumber: max(bleRevocations.serialNumber) })
-    .from(bleRevocations)
-    .where(inArray(bleRevocations.doorId, doorIds));
-  return row?.serialNumber ?? 0;
 }
 
 export async function deleteExpiredRevocations({ orm }: Executor, now: Date): Promise<void> {

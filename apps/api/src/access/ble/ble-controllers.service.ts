@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
-import type { BleAttempt, BleDenialCode, BleSyncReply } from '@foyer/contracts/ble';
+import { findDoorRuleDenial } from '@foyer/contracts/access-decision';
+import type { BleAttempt, BleDenialCode, BleRevocation, BleSyncReply } from '@foyer/contracts/ble';
 import { Injectable } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import { Clock } from '#platform/adapters/clock';
@@ -8,15 +8,22 @@ import { createForbiddenError, createNotFoundError } from '#platform/errors/api-
 import { createAccessEventRow } from '../access-events/access-event-row';
 import { AccessEventsService } from '../access-events/access-events.service';
 import type { ControllerPrincipal } from '../door-controllers/controller-sockets';
+import { canEnforceRules } from '../door-controllers/controller-status';
+import { createDigest } from '../door-controllers/create-digest';
+import { findDoor } from '../doors/doors.repository';
 import { DoorsService } from '../doors/doors.service';
 import * as repository from './ble-controllers.repository';
+import { selectGrantedDoors } from './ble-grants.repository';
 import { CredentialSigner } from './credential-signer';
+import { createRevocation } from './serial-numbers';
 
 const DENIAL_REASONS: Record<BleDenialCode, string> = {
   wrong_door: 'The phone’s Bluetooth access is for another door',
   revoked: 'The phone’s Bluetooth access was removed',
   expired: 'The phone’s Bluetooth access had expired',
   clock_behind: 'The door’s clock was wrong',
+  locked_down: 'The door was locked down',
+  door_closed: 'The door was closed or outside its opening hours',
 };
 
 /** Sends controllers what they verify credentials with, and stores the attempts that they report. */
@@ -30,12 +37,26 @@ export class BleControllersService {
     private readonly signer: CredentialSigner,
   ) {}
 
-  async getSyncReply(doorId: string, knownDigest: string | null): Promise<BleSyncReply> {
+  async getSyncReply(
+    controller: ControllerPrincipal,
+    knownDigest: string | null,
+  ): Promise<BleSyncReply> {
     const now = this.clock.getNow();
-    const doorConfiguration = await repository.findDoorConfiguration(this.database, doorId, now);
+    const doorConfiguration = await repository.findDoorConfiguration(
+      this.database,
+      controller.doorId,
+      now,
+    );
     if (!doorConfiguration) throw createNotFoundError('door');
-    const fields = { ...doorConfiguration, issuerPublicKey: this.signer.publicKey };
-    const digest = createHash('sha256').update(JSON.stringify(fields)).digest('base64url');
+    const fields = {
+      beacon: doorConfiguration.beacon,
+      revocations: [
+        ...doorConfiguration.revocations,
+        ...(await this.listRuleRevocations(controller, now)),
+      ],
+      issuerPublicKey: this.signer.publicKey,
+    };
+    const digest = createDigest(fields);
     return {
       serverTime: now.toISOString(),
       configuration: digest === knownDigest ? null : { ...fields, digest },
@@ -63,5 +84,19 @@ export class BleControllersService {
       reportedStatus: attempt.relayStatus,
     });
     await this.accessEvents.recordSettledAttempt(event);
+  }
+
+  /** A lockdown must bind a controller that knows no rules too, so it receives them as revocations. */
+  private async listRuleRevocations(
+    { communityId, doorId }: ControllerPrincipal,
+    now: Date,
+  ): Promise<BleRevocation[]> {
+    const door = await findDoor(this.database, communityId, doorId);
+    if (!door?.controller || canEnforceRules(door.controller)) return [];
+    if (!findDoorRuleDenial(null, door, now)) return [];
+    return (await selectGrantedDoors(this.database, { communityId, doorId }))
+      .filter(({ member }) => findDoorRuleDenial(member, door, now))
+      .map((grantedDoor) => createRevocation(grantedDoor, now))
+      .map(({ grantId, serialNumber }) => ({ grantId, serialNumber }));
   }
 }

@@ -12,12 +12,13 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { ControllerSockets } from '../door-controllers/controller-sockets';
 import { DoorsService } from '../doors/doors.service';
-import { deleteExpiredRevocations, upsertRevocations } from './ble-controllers.repository';
+import { deleteExpiredRevocations } from './ble-controllers.repository';
 import type { GrantedDoor, GrantScope } from './ble-grants.repository';
 import * as repository from './ble-grants.repository';
+import { BleRevocationsService } from './ble-revocations.service';
 import { CredentialSigner } from './credential-signer';
+import { getClockSerialNumber } from './serial-numbers';
 
 function isAccessAllowed({ isSignedIn, member, door }: GrantedDoor): boolean {
   return isSignedIn && !door.retiredAt && isEntitledToDoor(member, door);
@@ -34,10 +35,10 @@ export class BleCredentialsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly controllerSockets: ControllerSockets,
     private readonly doors: DoorsService,
     private readonly jobs: JobsService,
     private readonly memberships: MembershipsService,
+    private readonly revocations: BleRevocationsService,
     private readonly sessions: SessionsService,
     private readonly signer: CredentialSigner,
     private readonly units: UnitsService,
@@ -81,13 +82,14 @@ export class BleCredentialsService implements OnModuleInit {
     const latestExpiry = addMilliseconds(now, CREDENTIAL_LIFETIME_MS);
     const expiresAt = min([latestExpiry, member.endsAt ?? latestExpiry]);
     const doorIds = (await this.doors.listAllowedDoors(member)).map((door) => door.id);
-    const grant = { sessionId, membershipId, communityId, doorIds, expiresAt };
+    const serialNumber = getClockSerialNumber(now);
+    const grant = { sessionId, membershipId, communityId, doorIds, serialNumber, expiresAt };
     const grantedDoors = await this.database.runTransaction(async (transaction) => {
       await repository.lockGrantsForIssuance(transaction, member);
       await repository.upsertGrant(transaction, grant);
       // Access is read again under the lock. A concurrent change has either committed by now, or
       // its recheckCredentials will find the grant and revoke it.
-      return repository.selectGrantedDoors(transaction, { sessionId, membershipId }, now);
+      return repository.selectGrantedDoors(transaction, { sessionId, membershipId });
     });
 
     const phonePublicKey = Buffer.from(publicKey, 'base64');
@@ -116,16 +118,8 @@ export class BleCredentialsService implements OnModuleInit {
     isValid: (grantedDoor: GrantedDoor) => boolean = isAccessAllowed,
   ): Promise<void> {
     await repository.lockGrantsForRevocation(transaction, scope);
-    const grantedDoors = await repository.selectGrantedDoors(
-      transaction,
-      scope,
-      this.clock.getNow(),
-    );
-    const revocations = grantedDoors.filter((grantedDoor) => !isValid(grantedDoor));
-    if (revocations.length === 0) return;
-
-    await upsertRevocations(transaction, revocations);
-    const doorIds = new Set(revocations.map(({ doorId }) => doorId));
-    transaction.onCommit(() => this.controllerSockets.requestBleSync([...doorIds]));
+    const grantedDoors = await repository.selectGrantedDoors(transaction, scope);
+    const invalidDoors = grantedDoors.filter((grantedDoor) => !isValid(grantedDoor));
+    await this.revocations.revokeCredentials(transaction, invalidDoors);
   }
 }

@@ -1,13 +1,13 @@
 import type { Beacon } from '@foyer/ble-protocol/advertisement';
 import type { MemberAccess } from '@foyer/contracts/door-access';
-import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
 import { memberSelection } from '#identity/memberships/member-selection';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { acquireAdvisoryLock, acquireSharedAdvisoryLock } from '#platform/database/advisory-lock';
 import type { Executor, Transaction } from '#platform/database/database';
-import { type DoorRow, doors } from '../doors/doors.tables';
-import { type BleRevocationRow, bleGrants } from './ble.tables';
+import { type DoorRow, doors, isDoorInService } from '../doors/doors.tables';
+import { type BleRevocationRow, bleGrants, bleRevocations } from './ble.tables';
 
 /** One door of a grant, with the current state of everything that decides access to it. */
 export interface GrantedDoor extends BleRevocationRow {
@@ -58,28 +58,42 @@ export async function lockGrantsForIssuance(
   await acquireSharedAdvisoryLock(transaction, GRANTS_LOCK_NAME, sessionId);
 }
 
+/** The lowest serial number that no revocation of `revocableId` covers, or NULL without one. */
+function buildUnrevokedSerialNumber(revocableId: string | SQLWrapper): SQL {
+  return sql`(select max(${bleRevocations.serialNumber}) + 1 from ${bleRevocations}
+    where ${eq(bleRevocations.grantId, revocableId)})`;
+}
+
+/** Raises grant.serialNumber above the previous one, and above the revocations that name the grant. */
 export async function upsertGrant(
   { orm }: Executor,
-  grant: typeof bleGrants.$inferInsert,
+  grant: Omit<typeof bleGrants.$inferSelect, 'id'>,
 ): Promise<void> {
   await orm
     .insert(bleGrants)
-    .values(grant)
+    .values({
+      ...grant,
+      serialNumber: sql`greatest(${grant.serialNumber},
+        ${buildUnrevokedSerialNumber(grant.membershipId)})`,
+    })
     .onConflictDoUpdate({
       target: [bleGrants.sessionId, bleGrants.membershipId],
       set: {
         doorIds: sql`array(select distinct unnest(${bleGrants.doorIds} || excluded.door_ids))`,
-        serialNumber: sql`${bleGrants.serialNumber} + 1`,
+        serialNumber: sql`greatest(excluded.serial_number, ${bleGrants.serialNumber} + 1,
+          ${buildUnrevokedSerialNumber(bleGrants.id)})`,
         expiresAt: sql`greatest(${bleGrants.expiresAt}, excluded.expires_at)`,
       },
     });
 }
 
-/** Includes ended memberships, revoked sessions and retired doors, but no expired grant. */
+/**
+ * Includes ended memberships, revoked sessions and retired doors. It includes expired grants too,
+ * because one that was restored from a backup may have been refreshed since.
+ */
 export function selectGrantedDoors(
   { orm }: Executor,
   { sessionId, communityId, membershipId, unitId, doorId }: GrantFilter,
-  now: Date,
 ): Promise<GrantedDoor[]> {
   return orm
     .select({
@@ -98,7 +112,6 @@ export function selectGrantedDoors(
     .leftJoin(sessions, eq(sessions.id, bleGrants.sessionId))
     .where(
       and(
-        gt(bleGrants.expiresAt, now),
         sessionId ? eq(bleGrants.sessionId, sessionId) : undefined,
         communityId ? eq(bleGrants.communityId, communityId) : undefined,
         membershipId ? eq(bleGrants.membershipId, membershipId) : undefined,
@@ -106,6 +119,27 @@ export function selectGrantedDoors(
         doorId ? eq(doors.id, doorId) : undefined,
       ),
     );
+}
+
+/** Every door in service, in every community of which the user is or was a member. */
+export function selectUserDoors({ orm }: Executor, userId: string): Promise<{ id: string }[]> {
+  return orm
+    .selectDistinct({ id: doors.id })
+    .from(memberships)
+    .innerJoin(doors, and(eq(doors.communityId, memberships.communityId), isDoorInService))
+    .where(eq(memberships.userId, userId));
+}
+
+/** Pairs the membership with every door in service in its community. */
+export function selectMemberDoors(
+  { orm }: Executor,
+  membershipId: string,
+): Promise<Pick<GrantedDoor, 'member' | 'door'>[]> {
+  return orm
+    .select({ member: memberSelection, door: doors })
+    .from(memberships)
+    .innerJoin(doors, and(eq(doors.communityId, memberships.communityId), isDoorInService))
+    .where(eq(memberships.id, membershipId));
 }
 
 export async function deleteExpiredGrants({ orm }: Executor, now: Date): Promise<void> {

@@ -20,7 +20,7 @@ export class BleGateway {
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: bleSyncRequestSchema }) request: BleSyncRequest,
   ): Promise<BleSyncReply> {
-    return this.controllers.getSyncReply(socket.data.doorId, request.digest);
+    return this.controllers.getSyncReply(socket.data, request.digest);
   }
 
   @SocketEvent('ble:attempt')

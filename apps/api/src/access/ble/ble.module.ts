@@ -9,6 +9,7 @@ import { BleController } from './ble.controller';
 import { BleGateway } from './ble.gateway';
 import { BleControllersService } from './ble-controllers.service';
 import { BleCredentialsService } from './ble-credentials.service';
+import { BleRevocationsService } from './ble-revocations.service';
 import { CredentialSigner } from './credential-signer';
 
 @Module({
@@ -21,6 +22,12 @@ import { CredentialSigner } from './credential-signer';
     UnitsModule,
   ],
   controllers: [BleController],
-  providers: [BleControllersService, BleCredentialsService, BleGateway, CredentialSigner],
+  providers: [
+    BleControllersService,
+    BleCredentialsService,
+    BleGateway,
+    BleRevocationsService,
+    CredentialSigner,
+  ],
 })
 export class BleModule {}

@@ -32,12 +32,16 @@ export const bleRevocations = pgTable(
     doorId: uuid()
       .notNull()
       .references(() => doors.id),
+    /** Or the id of a membership or a session, for all of its grants. */
     grantId: uuid().notNull(),
     serialNumber: integer().notNull(),
-    /** When the last of the revoked credentials expires. */
+    /** By then, all of the revoked credentials have expired. */
     expiresAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.doorId, table.grantId] })],
+  (table) => [
+    primaryKey({ columns: [table.doorId, table.grantId] }),
+    index('ble_revocations_grant_index').on(table.grantId),
+  ],
 );
 
 export type BleRevocationRow = typeof bleRevocations.$inferSelect;

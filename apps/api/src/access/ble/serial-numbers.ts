@@ -17,9 +17,14 @@ export function getClockSerialNumber(now: Date): number {
   return differenceInSeconds(now, SERIAL_NUMBER_EPOCH);
 }
 
+export interface RevocationTarget extends Pick<BleRevocationRow, 'doorId' | 'grantId'> {
+  /** The highest one on record, if any. */
+  serialNumber?: number;
+}
+
 /** Covers every credential issued until `now`, also one of which the database has no record. */
 export function createRevocation(
-  { doorId, grantId, serialNumber = 0 }: { doorId: string; grantId: string; serialNumber?: number },
+  { doorId, grantId, serialNumber = 0 }: RevocationTarget,
   now: Date,
 ): BleRevocationRow {
   return {

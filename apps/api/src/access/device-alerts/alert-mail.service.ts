@@ -14,6 +14,7 @@ const alertMailSchema = z.object({
   communityId: idSchema,
   membershipId: idSchema,
   alerts: z.array(alertTextSchema),
+  condition: z.enum(['offline', 'fault']).default('offline'),
 });
 type AlertMail = z.infer<typeof alertMailSchema>;
 
@@ -23,6 +24,17 @@ const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
   priority: 'urgent',
   payloadSchema: alertMailSchema,
 };
+
+function getSubject({ alerts, condition }: AlertMail, communityName: string): string {
+  if (condition === 'fault') {
+    return alerts.length === 1
+      ? `A door is not working at ${communityName}`
+      : `${alerts.length} doors are not working at ${communityName}`;
+  }
+  return alerts.length === 1
+    ? `A device is offline at ${communityName}`
+    : `${alerts.length} devices are offline at ${communityName}`;
+}
 
 /** Reaches managers whose app is closed. Outages found by one check share a message. */
 @Injectable()
@@ -42,21 +54,27 @@ export class AlertMailService implements OnModuleInit {
     transaction: Transaction,
     communityId: string,
     alerts: AlertText[],
+    condition: AlertMail['condition'] = 'offline',
   ): Promise<void> {
     const recipients = await selectMailRecipients(transaction, communityId);
-    const payloads = recipients.map(({ membershipId }) => ({ communityId, membershipId, alerts }));
+    const payloads = recipients.map(({ membershipId }) => ({
+      communityId,
+      membershipId,
+      alerts,
+      condition,
+    }));
     await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
   }
 
-  private async sendMail({ communityId, membershipId, alerts }: AlertMail): Promise<void> {
+  private async sendMail(mail: AlertMail): Promise<void> {
+    const { communityId, membershipId, alerts } = mail;
     const recipients = await selectMailRecipients(this.database, communityId);
     const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
     if (!recipient?.email) return;
 
-    const subjectPrefix = alerts.length === 1 ? 'A device is' : `${alerts.length} devices are`;
     await this.mailer.sendMail({
       to: recipient.email,
-      subject: `${subjectPrefix} offline at ${recipient.communityName}`,
+      subject: getSubject(mail, recipient.communityName),
       text: [
         ...alerts.map(({ title, body }) => `${title}\n${body}`),
         `See the current status: ${this.config.PUBLIC_URL}/manage/doors`,

@@ -3,9 +3,10 @@ import { NotificationsModule } from '#messaging/notifications/notifications.modu
 import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { AlertMailService } from './alert-mail.service';
 import { DeviceAlertsService } from './device-alerts.service';
+import { DoorAlertsService } from './door-alerts.service';
 
 @Module({
   imports: [NotificationsModule, OutboxModule],
-  providers: [AlertMailService, DeviceAlertsService],
+  providers: [AlertMailService, DeviceAlertsService, DoorAlertsService],
 })
 export class DeviceAlertsModule {}

@@ -10,6 +10,7 @@ import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import { AlertMailService, type AlertText } from './alert-mail.service';
 import type { Outage } from './device-alerts.repository';
 import * as repository from './device-alerts.repository';
+import { DoorAlertsService } from './door-alerts.service';
 
 /** Cron's resolution is one minute, so each occurrence enqueues several checks. */
 const CHECK_DELAYS_MS = [0, 20_000, 40_000];
@@ -43,6 +44,7 @@ export class DeviceAlertsService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly alertMail: AlertMailService,
+    private readonly doorAlerts: DoorAlertsService,
     private readonly jobs: JobsService,
     private readonly notifications: NotificationsService,
   ) {}
@@ -62,6 +64,7 @@ export class DeviceAlertsService implements OnModuleInit {
     const downtimeCutoff = subMilliseconds(now, MAX_CHECK_GAP_MS);
     return this.database.runTransaction(async (transaction) => {
       const uptimeStartedAt = await repository.recordCheck(transaction, now, downtimeCutoff);
+      await this.doorAlerts.checkDoors(transaction, now);
       // No heartbeat is recorded while the API is down, so only its uptime counts as an outage.
       if (uptimeStartedAt > offlineCutoff) return;
 

@@ -46,7 +46,11 @@ export class DoorAlertsService {
     if (!fault || !startedAt || now < addMinutes(startedAt, OFFLINE_ALERT_DELAY_MINUTES)) {
       return null;
     }
-    const isNew = await repository.recordAlert(transaction, { doorId: door.id, kind: 'fault', startedAt });
+    const isNew = await repository.recordAlert(transaction, {
+      doorId: door.id,
+      kind: 'fault',
+      startedAt,
+    });
     if (!isNew) return null;
 
     const alert = { title: `Door not working: ${door.name}`, body: DOOR_FAULT_TEXTS[fault].advice };
@@ -62,7 +66,11 @@ export class DoorAlertsService {
     const isOpen = toControllerStatus(controller, door, now).sensorState === 'open';
     const startedAt = controller.proppedSince;
     if (!isOpen || !startedAt || now < addSeconds(startedAt, door.maxOpenSeconds)) return;
-    const isNew = await repository.recordAlert(transaction, { doorId: door.id, kind: 'propped', startedAt });
+    const isNew = await repository.recordAlert(transaction, {
+      doorId: door.id,
+      kind: 'propped',
+      startedAt,
+    });
     if (!isNew) return;
 
     await this.notifyStaff(transaction, door, 'door_left_open', {

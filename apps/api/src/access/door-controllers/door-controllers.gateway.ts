@@ -49,11 +49,7 @@ export class DoorControllersGateway
     @ConnectedSocket() socket: ControllerSocket,
     @MessageBody({ schema: controllerHeartbeatSchema }) heartbeat: ControllerHeartbeat,
   ): Promise<HeartbeatReply> {
-    const reply = await this.controllers.recordHeartbeat(
-      socket.data,
-      socket.id,
-      heartbeat,
-    );
+    const reply = await this.controllers.recordHeartbeat(socket.data, socket.id, heartbeat);
     // The heartbeat's UPDATE can land after that of a concurrent disconnect.
     if (socket.disconnected) await this.handleDisconnect(socket);
     return reply;

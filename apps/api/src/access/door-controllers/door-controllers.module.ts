@@ -12,7 +12,13 @@ import { DoorReportsService } from './door-reports.service';
 @Module({
   imports: [AccessEventsModule, DoorsModule, PairingModule],
   controllers: [DoorControllersController],
-  providers: [DoorControllersGateway, DoorControllersService, DoorReportsGateway, DoorReportsService, ControllerSockets],
+  providers: [
+    DoorControllersGateway,
+    DoorControllersService,
+    DoorReportsGateway,
+    DoorReportsService,
+    ControllerSockets,
+  ],
   exports: [DoorControllersService, ControllerSockets],
 })
 export class DoorControllersModule {}

@@ -2,14 +2,14 @@ import type { MovementReport } from '@foyer/contracts/door-controllers';
 import { isStaffRole, ROLES } from '@foyer/contracts/users';
 import { and, eq, inArray } from 'drizzle-orm';
 import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
-import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
-import { accessEvents } from '../access-events/access-events.tables';
-import type { ControllerState } from './controller-status';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { createPresenceRepository } from '#platform/realtime/presence-repository';
+import { accessEvents } from '../access-events/access-events.tables';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import type { ControllerPrincipal } from './controller-sockets';
+import type { ControllerState } from './controller-status';
 import { doorControllers, doorMovements } from './door-controllers.tables';
 
 export async function findControllerByToken(
@@ -64,7 +64,12 @@ export const selectStaff = prepareQuery(
     orm
       .select({ id: memberships.id, role: memberships.role })
       .from(memberships)
-      .where(and(isCommunityMember(getPlaceholder('communityId')), inArray(memberships.role, ROLES.filter(isStaffRole))))
+      .where(
+        and(
+          isCommunityMember(getPlaceholder('communityId')),
+          inArray(memberships.role, ROLES.filter(isStaffRole)),
+        ),
+      )
       .orderBy(memberships.id),
 );
 

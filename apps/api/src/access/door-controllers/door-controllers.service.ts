@@ -1,7 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findDoor } from '../doors/doors.repository';
-import { resolveControllerRules } from './controller-rules';
-import { type ControllerState, getReportedColumns } from './controller-status';
 import type {
   ControllerHeartbeat,
   ControllerPairing,
@@ -17,9 +14,12 @@ import { createUnauthenticatedError } from '#platform/errors/api-error';
 import { LOGGER } from '#platform/logging/logger';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { AccessEventsService } from '../access-events/access-events.service';
+import { findDoor } from '../doors/doors.repository';
 import { DoorsService } from '../doors/doors.service';
 import { PairingService } from '../pairing/pairing.service';
+import { resolveControllerRules } from './controller-rules';
 import { type ControllerPrincipal, ControllerSockets } from './controller-sockets';
+import { type ControllerState, getReportedColumns } from './controller-status';
 import * as repository from './door-controllers.repository';
 
 const UNPAIRED_REASON = 'This controller is not paired with a door';

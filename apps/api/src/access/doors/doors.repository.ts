@@ -1,16 +1,16 @@
-import type { DevicePresence } from '@foyer/contracts/device-presence';
 import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
+import { type ControllerState, controllerSelection } from '../door-controllers/controller-status';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { type DoorRow, doors, isDoorInService } from './doors.tables';
 
 export interface DoorWithController extends DoorRow {
   timeZone: string;
-  controller: (DevicePresence & { id: string }) | null;
+  controller: ControllerState | null;
 }
 
 export interface DoorWithDevices extends DoorWithController {
@@ -22,11 +22,7 @@ export type DoorChanges = Partial<typeof doors.$inferInsert>;
 const doorSelection = {
   ...getTableColumns(doors),
   timeZone: communities.timezone,
-  controller: {
-    id: doorControllers.id,
-    socketId: doorControllers.socketId,
-    lastSeenAt: doorControllers.lastSeenAt,
-  },
+  controller: controllerSelection,
 };
 
 function isCommunityDoor(communityId: string | SQL): SQL | undefined {

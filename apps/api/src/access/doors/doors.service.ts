@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
 import { getDoorStatus, toDoorMode } from '@foyer/contracts/door-rules';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
@@ -15,6 +14,7 @@ import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { toControllerStatus } from '../door-controllers/controller-status';
 import { detachRetiredDoors, selectDoorBuildingNames } from './door-buildings.repository';
 import { resolveAudience, resolveHolds } from './door-changes';
 import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
@@ -191,10 +191,7 @@ export class DoorsService implements OnModuleInit {
     return {
       ...row,
       mode: toDoorMode(getDoorStatus(row, this.clock.getNow())),
-      controller: controller && {
-        online: isDeviceOnline(controller, this.clock.getNow()),
-        lastSeenAt: controller.lastSeenAt?.toISOString() ?? null,
-      },
+      controller: controller && toControllerStatus(controller, row, this.clock.getNow()),
     };
   }
 }

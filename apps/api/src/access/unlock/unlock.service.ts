@@ -57,6 +57,8 @@ function findOnlineControllerId({
   door: { controller },
   receivedAt,
 }: UnlockRequest): string | null {
+  // A command would expire on its way. Refusing at once lets the phone use Bluetooth instead.
+  if (controller?.fault === 'slow_link') return null;
   return controller && isDeviceOnline(controller, receivedAt) ? controller.id : null;
 }
 
@@ -158,6 +160,8 @@ export class UnlockService {
     this.controllerSockets.sendUnlockCommand(controller.socketId, {
       eventId: event.id,
       expiresAt: getCommandExpiry(request).toISOString(),
+      sentAt: this.clock.getNow().toISOString(),
+      pulseDurationMs: event.pulseDurationMs,
     });
     const latestEvent = await this.waitForRelayStatus(event);
     // A timeout settles nothing, so it has not emitted door:result.

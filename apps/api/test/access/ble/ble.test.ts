@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { verifyCredential } from '@foyer/ble-protocol/credential';
+import { isCredentialRevoked, verifyCredential } from '@foyer/ble-protocol/credential';
 import { describe, expect, it } from 'vitest';
 import {
   createDoor,
@@ -42,6 +42,10 @@ async function issueClaims({ resident, community, controller }) {
   );
 }
 
+async function isRevoked({ controller }, claims) {
+  return isCredentialRevoked(claims, (await getConfiguration(controller)).revocations);
+}
+
 function signOut({ resident }) {
   return resident.delete('/auth/sessions/current').expect(204);
 }
@@ -52,6 +56,12 @@ function retireDoor({ manager, community, door }) {
 
 function updateDoor({ manager, community, door }, changes) {
   return manager.patch(`${community.path}/doors/${door.id}`, changes).expect(200);
+}
+
+async function transferResident({ manager, community, resident }, building) {
+  const { id: unitId } = await createUnit(community, { building });
+  const path = `${community.path}/memberships/${resident.membershipId}`;
+  await manager.patch(path, { unitId }).expect(200);
 }
 
 const ACCESS_LOSSES = [
@@ -128,14 +138,14 @@ describe('issuing', () => {
 describe('revocation', () => {
   it.each(ACCESS_LOSSES)('reaches a connected controller after %s', async (_name, applyChange) => {
     const fixture = await createFixture();
-    const { grantId } = await issueClaims(fixture);
+    const { grantId, serialNumber } = await issueClaims(fixture);
     const changeMessage = waitForEvent(fixture.controller.socket, 'ble:changed');
 
     await applyChange(fixture);
 
     await changeMessage;
-    const { revocations } = await getConfiguration(fixture.controller);
-    expect(revocations).toEqual([{ grantId, serialNumber: 1 }]);
+    // A controller of version 0.2.0 compares only these two claims.
+    expect(await isRevoked(fixture, { grantId, serialNumber })).toBe(true);
   });
 
   it('is stored for a retired door', async () => {
@@ -151,35 +161,45 @@ describe('revocation', () => {
     ).toEqual([{ grant_id: grantId }]);
   });
 
-  it('covers every refresh of a session with one entry', async () => {
+  it('covers every refresh of a session', async () => {
     const fixture = await createFixture();
-    await Promise.all([issueClaims(fixture), issueClaims(fixture), issueClaims(fixture)]);
+    const refreshes = await Promise.all([1, 2, 3].map(() => issueClaims(fixture)));
 
-    await signOut(fixture);
+    await updateDoor(fixture, { audience: 'managers' });
 
-    const { revocations } = await getConfiguration(fixture.controller);
-    expect(revocations).toMatchObject([{ serialNumber: 3 }]);
+    for (const claims of refreshes) expect(await isRevoked(fixture, claims)).toBe(true);
   });
 
   it('excludes the member’s other device', async () => {
     const fixture = await createFixture();
-    await issueClaims({ ...fixture, resident: await createUser(api, fixture.resident) });
+    const claims = await issueClaims({
+      ...fixture,
+      resident: await createUser(api, fixture.resident),
+    });
 
     await signOut(fixture);
 
-    expect((await getConfiguration(fixture.controller)).revocations).toEqual([]);
+    expect(await isRevoked(fixture, claims)).toBe(false);
   });
 
   it('excludes a credential issued after access was restored', async () => {
     const fixture = await createFixture();
-    await issueClaims(fixture);
+    const oldClaims = await issueClaims(fixture);
     await updateDoor(fixture, { audience: 'managers' });
     await updateDoor(fixture, { audience: 'all_residents' });
 
-    const claims = await issueClaims(fixture);
+    const newClaims = await issueClaims(fixture);
 
-    const [revocation] = (await getConfiguration(fixture.controller)).revocations;
-    expect([revocation.serialNumber, claims.serialNumber]).toEqual([1, 2]);
+    expect(await isRevoked(fixture, oldClaims)).toBe(true);
+    expect(await isRevoked(fixture, newClaims)).toBe(false);
+  });
+
+  it('excludes a first credential issued after a transfer away and back', async () => {
+    const fixture = await createFixture();
+    await transferResident(fixture, 'South');
+    await transferResident(fixture, 'North');
+
+    expect(await isRevoked(fixture, await issueClaims(fixture))).toBe(false);
   });
 
   it('leaves the configuration unchanged after a door is renamed', async () => {
@@ -200,6 +220,71 @@ describe('revocation', () => {
     api.clock.advanceBy({ hours: 24 });
 
     expect((await getConfiguration(fixture.controller)).revocations).toEqual([]);
+  });
+});
+
+describe('after a restore from a backup', () => {
+  it.each([
+    ['a sign-out', signOut],
+    ['a move-out', ({ community, resident }) => moveOut(community, resident)],
+    ['a transfer', (fixture) => transferResident(fixture, 'South')],
+  ])('%s revokes a grant that the backup lacks', async (_name, applyChange) => {
+    const fixture = await createFixture();
+    const claims = await issueClaims(fixture);
+    await api.runQuery('delete from ble_grants where id = $1', [claims.grantId]);
+
+    await applyChange(fixture);
+
+    expect(await isRevoked(fixture, claims)).toBe(true);
+  });
+
+  it('a revocation covers the refreshes that the backup lacks', async () => {
+    const fixture = await createFixture();
+    const backup = await issueClaims(fixture);
+    api.clock.advanceBy({ hours: 30 });
+    const claims = await issueClaims(fixture);
+    await api.runQuery('update ble_grants set serial_number = $2, expires_at = $3 where id = $1', [
+      backup.grantId,
+      backup.serialNumber,
+      new Date(backup.expiresAtMs),
+    ]);
+
+    await updateDoor(fixture, { audience: 'managers' });
+
+    expect(await isRevoked(fixture, claims)).toBe(true);
+  });
+});
+
+describe('a lockdown at a controller of version 0.2.0', () => {
+  function setMode({ manager, community, door }, mode) {
+    return manager.put(`${community.path}/doors/${door.id}/mode`, { mode }).expect(200);
+  }
+
+  async function createLockedFixture() {
+    const fixture = await createFixture();
+    await fixture.controller.reportStatus({ version: undefined });
+    await setMode(fixture, 'locked_down');
+    return fixture;
+  }
+
+  it.each([
+    ['resident', true],
+    ['manager', false],
+  ])('revokes the credential of a %s: %s', async (holder, expectedIsRevoked) => {
+    const fixture = await createLockedFixture();
+
+    const claims = await issueClaims({ ...fixture, resident: fixture[holder] });
+
+    expect(await isRevoked(fixture, claims)).toBe(expectedIsRevoked);
+  });
+
+  it('revokes nothing once it has ended', async () => {
+    const fixture = await createLockedFixture();
+    const claims = await issueClaims(fixture);
+
+    await setMode(fixture, 'normal');
+
+    expect(await isRevoked(fixture, claims)).toBe(false);
   });
 });
 

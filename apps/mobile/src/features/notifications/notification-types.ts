@@ -39,6 +39,12 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     tone: 'warning',
     isStaffOnly: true,
   },
+  door_left_open: {
+    label: 'Doors left open',
+    icon: 'alert-circle-outline',
+    tone: 'warning',
+    isStaffOnly: true,
+  },
   pin_failures: {
     label: 'Wrong PINs at a kiosk',
     icon: 'keypad-outline',

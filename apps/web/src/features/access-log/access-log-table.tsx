@@ -1,10 +1,14 @@
 import { useAccessLog } from '@foyer/api-client/access-log';
-import type { AccessLogEntry, AccessLogFilter } from '@foyer/contracts/access-events';
+import {
+  type AccessLogEntry,
+  type AccessLogFilter,
+  isHoldMethod,
+} from '@foyer/contracts/access-events';
 import {
   ACCESS_RESULT_LABELS,
   describeAccessMethod,
   describeAccessOutcome,
-  RELAY_STATUS_LABELS,
+  describeRelayStatus,
 } from '@foyer/contracts/access-log-text';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
@@ -27,15 +31,24 @@ const EMPTY_RESULT = {
   message: 'Try a longer time range, or clear the filters.',
 };
 
+function getGrantTone({ method, relayStatus }: AccessLogEntry): 'neutral' | 'success' | 'warning' {
+  if (method === 'hold_end') return 'neutral';
+  return relayStatus === 'pulsed' ? 'success' : 'warning';
+}
+
+function getPersonName({ method, userName, holderName }: AccessLogEntry): string {
+  if (isHoldMethod(method)) return 'Door controller';
+  // Deleting an account also deletes its keys, and with them their holders' names.
+  return userName ?? holderName ?? 'Guest';
+}
+
 function ResultCell({ entry }: { entry: AccessLogEntry }): ReactElement {
   return (
     <>
       {entry.result === 'denied' ? (
         <StateChip tone="danger">{ACCESS_RESULT_LABELS.denied}</StateChip>
       ) : (
-        <StateChip tone={entry.relayStatus === 'pulsed' ? 'success' : 'warning'}>
-          {RELAY_STATUS_LABELS[entry.relayStatus]}
-        </StateChip>
+        <StateChip tone={getGrantTone(entry)}>{describeRelayStatus(entry)}</StateChip>
       )}
       <p className="stacked:order-last mt-1 stacked:basis-full text-text-muted text-xs empty:hidden">
         {describeAccessOutcome(entry)}
@@ -62,8 +75,7 @@ export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactEl
         {
           header: 'Person',
           stackedAs: 'title',
-          // Deleting an account also deletes its keys, and with them their holders' names.
-          renderCell: (entry) => entry.userName ?? entry.holderName ?? 'Guest',
+          renderCell: getPersonName,
         },
         {
           header: 'Unit',

@@ -1,0 +1,59 @@
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { SessionsService } from '#identity/auth/sessions.service';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import { Clock } from '#platform/adapters/clock';
+import type { Transaction } from '#platform/database/database';
+import { ControllerSockets } from '../door-controllers/controller-sockets';
+import { upsertRevocations } from './ble-controllers.repository';
+import { selectMemberDoors, selectUserDoors } from './ble-grants.repository';
+import { createRevocation, type RevocationTarget } from './serial-numbers';
+
+/**
+ * Stores revocations. It also revokes a session or a membership under its own id, which covers the
+ * grants that a database lacks after it was restored from a backup.
+ */
+@Injectable()
+export class BleRevocationsService implements OnModuleInit {
+  constructor(
+    private readonly clock: Clock,
+    private readonly controllerSockets: ControllerSockets,
+    private readonly memberships: MembershipsService,
+    private readonly sessions: SessionsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.sessions.sessionRevoked.addHandler(async (transaction, { sessionId, userId }) =>
+      this.revokeHolder(transaction, sessionId, await selectUserDoors(transaction, userId)),
+    );
+    const { membershipEnded, roleChanged, unitChanged } = this.memberships;
+    for (const event of [membershipEnded, roleChanged, unitChanged]) {
+      event.addHandler((transaction, { id }) => this.revokeLostDoors(transaction, id));
+    }
+  }
+
+  async revokeCredentials(transaction: Transaction, targets: RevocationTarget[]): Promise<void> {
+    if (targets.length === 0) return;
+    const now = this.clock.getNow();
+    const revocations = targets.map((target) => createRevocation(target, now));
+    await upsertRevocations(transaction, revocations);
+    const doorIds = new Set(targets.map(({ doorId }) => doorId));
+    transaction.onCommit(() => this.controllerSockets.requestBleSync([...doorIds]));
+  }
+
+  private async revokeLostDoors(transaction: Transaction, membershipId: string): Promise<void> {
+    const lostDoors = (await selectMemberDoors(transaction, membershipId))
+      .filter(({ member, door }) => !isEntitledToDoor(member, door))
+      .map(({ door }) => door);
+    await this.revokeHolder(transaction, membershipId, lostDoors);
+  }
+
+  private revokeHolder(
+    transaction: Transaction,
+    holderId: string,
+    doors: { id: string }[],
+  ): Promise<void> {
+    const targets = doors.map(({ id }) => ({ doorId: id, grantId: holderId }));
+    return this.revokeCredentials(transaction, targets);
+  }
+}
