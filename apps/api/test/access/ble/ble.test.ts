@@ -61,7 +61,7 @@ function updateDoor({ manager, community, door }, changes) {
 async function transferResident({ manager, community, resident }, building) {
   const { id: unitId } = await createUnit(community, { building });
   const path = `${community.path}/memberships/${resident.membershipId}`;
-  await manager.patch(path, { unitId }).expect(200);
+  await manager.patch(path, { unitId }).expect(204);
 }
 
 const ACCESS_LOSSES = [
