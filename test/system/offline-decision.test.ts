@@ -39,6 +39,8 @@ const weeklyHours = fc.array(
 const member = fc.record({
   communityId: fc.constant('community'),
   role: fc.oneof(fc.constant('resident'), fc.constantFrom(...ROLES)),
+  needsAuthenticator: fc.constantFrom(false, false, true),
+  unitId: fc.option(fc.constant('unit')),
   building: fc.constantFrom('North', 'South'),
   groupDoorIds: fc.subarray([DOOR_ID]),
   startsAt: fc.constant(null),
@@ -80,7 +82,7 @@ const scenario = fc
   .chain(createScenario);
 
 function receiveRules({ door, member, syncedAt }) {
-  const staff = isStaffRole(member.role) ? [{ id: MEMBERSHIP_ID, role: member.role }] : [];
+  const staff = isStaffRole(member.role) ? [{ ...member, id: MEMBERSHIP_ID }] : [];
   const settings = { rulesVersion: 1, pulseDurationMs: 5000, hasSensor: false };
   const rules = resolveControllerRules({ ...door, ...settings }, staff, syncedAt);
   return controllerRulesSchema.parse(JSON.parse(JSON.stringify(rules)));

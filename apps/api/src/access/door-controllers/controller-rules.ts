@@ -2,7 +2,7 @@ import type { ControllerRules } from '@foyer/contracts/controller-rules';
 import { isExemptFromHours, isExemptFromLockdown } from '@foyer/contracts/door-access';
 import { type DoorRules, resolveDoorRules } from '@foyer/contracts/door-rules';
 import { type Interval, mergeIntervals } from '@foyer/contracts/intervals';
-import type { Role } from '@foyer/contracts/users';
+import type { PermissionHolder } from '@foyer/contracts/permissions';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { DoorRow } from '../doors/doors.tables';
 import { createDigest } from './create-digest';
@@ -10,9 +10,8 @@ import { createDigest } from './create-digest';
 /** The longest outage through which a controller applies the exact rules. */
 const RESOLVED_DURATION_MS = 35 * millisecondsInDay;
 
-interface StaffMember {
+interface StaffMember extends PermissionHolder {
   id: string;
-  role: Role;
 }
 
 export function resolveControllerRules(

@@ -1,7 +1,11 @@
 import type { MovementReport } from '@foyer/contracts/door-controllers';
-import { isStaffRole, ROLES } from '@foyer/contracts/users';
+import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, eq, inArray } from 'drizzle-orm';
-import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
+import {
+  isCommunityMember,
+  memberships,
+  needsAuthenticator,
+} from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
@@ -62,12 +66,12 @@ export const selectStaff = prepareQuery(
   'controller_staff',
   (orm, getPlaceholder: PlaceholderFactory<{ communityId: string }>) =>
     orm
-      .select({ id: memberships.id, role: memberships.role })
+      .select({ id: memberships.id, role: memberships.role, needsAuthenticator })
       .from(memberships)
       .where(
         and(
           isCommunityMember(getPlaceholder('communityId')),
-          inArray(memberships.role, ROLES.filter(isStaffRole)),
+          inArray(memberships.role, STAFF_ROLES),
         ),
       )
       .orderBy(memberships.id),

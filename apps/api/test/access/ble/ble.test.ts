@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { isCredentialRevoked, verifyCredential } from '@foyer/ble-protocol/credential';
 import { describe, expect, it } from 'vitest';
+import { AccessLossesService } from '#platform/access-losses/access-losses.service';
 import {
   createDoor,
   createResident,
@@ -30,7 +31,8 @@ async function createFixture() {
   const resident = await createResident(community);
   await createUnit(community, { building: 'South' });
   const { door, controller } = await createOnlineDoor(community, { building: 'North' });
-  return { community, manager: community.manager, resident, door, controller };
+  const otherDevice = await createUser(api, resident);
+  return { community, manager: community.manager, resident, otherDevice, door, controller };
 }
 
 async function issueClaims({ resident, community, controller }) {
@@ -68,8 +70,7 @@ const ACCESS_LOSSES = [
   ['a sign-out', signOut],
   [
     'a session’s revocation from another device',
-    async ({ resident }) =>
-      (await createUser(api, resident)).delete(`/auth/sessions/${resident.sessionId}`),
+    ({ resident, otherDevice }) => otherDevice.delete(`/auth/sessions/${resident.sessionId}`),
   ],
   ['a move-out', ({ community, resident }) => moveOut(community, resident)],
   [
@@ -172,10 +173,7 @@ describe('revocation', () => {
 
   it('excludes the member’s other device', async () => {
     const fixture = await createFixture();
-    const claims = await issueClaims({
-      ...fixture,
-      resident: await createUser(api, fixture.resident),
-    });
+    const claims = await issueClaims({ ...fixture, resident: fixture.otherDevice });
 
     await signOut(fixture);
 
@@ -234,6 +232,21 @@ describe('after a restore from a backup', () => {
     await api.runQuery('delete from ble_grants where id = $1', [claims.grantId]);
 
     await applyChange(fixture);
+
+    expect(await isRevoked(fixture, claims)).toBe(true);
+  });
+
+  it('a reapplied move-out revokes a membership that the backup lacks', async () => {
+    const fixture = await createFixture();
+    const claims = await issueClaims(fixture);
+    await moveOut(fixture.community, fixture.resident);
+    await api.runQuery('delete from ble_revocations');
+    const [loss] = await api.runQuery(
+      "select * from access_losses where kind = 'ble_holder_revoked' and payload->>'holderId' = $1",
+      [claims.membershipId],
+    );
+
+    await api.app.get(AccessLossesService).runHandler(loss);
 
     expect(await isRevoked(fixture, claims)).toBe(true);
   });
