@@ -1,4 +1,4 @@
-import type { Door } from '@foyer/contracts/doors';
+import type { ControllerStatus } from '@foyer/contracts/controller-status';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { StateChip } from '@foyer/web-ui/state-chip';
@@ -6,7 +6,7 @@ import { Unplug, Wifi, WifiOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 /** null while no controller or tablet is paired. */
-export type DeviceStatus = Door['controller'];
+export type DeviceStatus = Pick<ControllerStatus, 'online' | 'lastSeenAt'> | null;
 
 export function getKioskStatus(kiosk: Kiosk): DeviceStatus {
   return kiosk.isPaired ? kiosk : null;
