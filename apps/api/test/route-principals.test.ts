@@ -2,6 +2,7 @@ import { Reflector } from '@nestjs/core';
 import { describe, expect, it } from 'vitest';
 import { PrincipalGuard } from '#platform/principals/principal.guard';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
+import { waitForCallLink } from './intercom/visits/call-fixture';
 import {
   createDoor,
   createManager,
@@ -15,7 +16,7 @@ import { fillPathParameters, listRegisteredRoutes } from './support/registered-r
 import { getExpectedRoles } from './support/route-roles';
 import { setUpTestApi } from './support/set-up-test-api';
 import { TestClient } from './support/test-client';
-import { createPairedKiosk } from './support/test-kiosks';
+import { createPairedKiosk, placeCall } from './support/test-kiosks';
 
 const api = await setUpTestApi();
 const routes = await listRegisteredRoutes(api);
@@ -24,6 +25,9 @@ const otherCommunity = await createTestCommunity(api);
 const door = await createDoor(community);
 const key = await issueKey(await createResident(community), [door]);
 const kiosk = await createPairedKiosk(community.manager, door);
+const calledResident = await createResident(community);
+await placeCall(kiosk, calledResident.unit.id, null);
+const callLink = await waitForCallLink(api, calledResident.email);
 
 const callerFactories = {
   anonymous: () => api.anonymous,
@@ -36,6 +40,7 @@ const callerFactories = {
   technician: () => createMember(community, 'technician'),
   keyHolder: () => key.holder,
   kiosk: () => kiosk,
+  callLink: () => callLink,
 };
 
 const sharedCallers = {};
@@ -48,6 +53,7 @@ const expectedCallersByPrincipal = {
   user: ['nonMember', 'otherManager', 'resident', 'manager', 'concierge', 'technician'],
   key_holder: ['keyHolder'],
   kiosk: ['kiosk'],
+  call_participant: ['callLink'],
 };
 
 function getExpectedCallers(route) {

@@ -6,3 +6,6 @@ export const MAX_CALL_DURATION_MS = 5 * 60_000;
 
 /** How long the kiosk or the answering device may stay disconnected before the call ends. */
 export const CALL_DISCONNECT_TIMEOUT_MS = 15_000;
+
+/** How long a member's devices have to confirm that they ring, before the other channels start. */
+export const RING_CONFIRMATION_TIMEOUT_MS = 2000;

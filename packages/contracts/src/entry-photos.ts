@@ -39,7 +39,10 @@ export const entryPhotoSchema = z
     id: idSchema.describe('The id of the visit.'),
     photoUrl: z.string().nullable().describe('null when the kiosk’s camera failed.'),
     thumbnailUrl: z.string().nullable(),
-    unit: z.object({ label: z.string(), building: z.string() }),
+    unit: z
+      .object({ label: z.string(), building: z.string() })
+      .nullable()
+      .describe('null for a visit to the office.'),
     callState: z.enum(CALL_STATES),
     openedDoor: z.boolean(),
     startedAt: instantSchema,

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { createRequiredTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
+import {
+  createPatchSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+} from './common';
+
+const MAX_PHONE_LENGTH = 30;
 
 export const kioskSchema = z
   .object({
@@ -7,6 +16,9 @@ export const kioskSchema = z
     communityId: idSchema,
     doorId: idSchema,
     name: z.string(),
+    isKeypadOnly: z.boolean().describe('It takes PINs, and has no directory or calls.'),
+    afterHoursPhone: z.string().describe('Shown to visitors who call the office. May be empty.'),
+    hasMicrophone: z.boolean().describe('As its tablet last reported.'),
     isPaired: z.boolean(),
     online: z.boolean(),
     lastSeenAt: instantSchema.nullable(),
@@ -23,18 +35,27 @@ export const kioskListQuerySchema = z.object({
 });
 export type KioskListQuery = z.infer<typeof kioskListQuerySchema>;
 
-export const updateKioskSchema = z.object({
+export const kioskSettingsSchema = z.object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the kiosk’s name'),
+  isKeypadOnly: z.boolean().optional(),
+  afterHoursPhone: createTextSchema(MAX_PHONE_LENGTH)
+    .regex(/^$|\d/, 'Enter a phone number, or leave this empty')
+    .optional(),
 });
+
+export const updateKioskSchema = createPatchSchema(kioskSettingsSchema);
 export type UpdateKioskInput = z.infer<typeof updateKioskSchema>;
 
-export const createKioskSchema = updateKioskSchema.extend({ doorId: idSchema });
+export const createKioskSchema = kioskSettingsSchema.extend({ doorId: idSchema });
 export type CreateKioskInput = z.infer<typeof createKioskSchema>;
 
 export const kioskPairingSchema = z
   .object({ kioskId: idSchema, token: z.string() })
   .meta({ id: 'KioskPairing' });
 export type KioskPairing = z.infer<typeof kioskPairingSchema>;
+
+export const kioskMediaStatusSchema = z.object({ hasMicrophone: z.boolean() });
+export type KioskMediaStatus = z.infer<typeof kioskMediaStatusSchema>;
 
 const directoryUnitSchema = z
   .object({
@@ -50,7 +71,11 @@ export const kioskDirectorySchema = z
   .object({
     kioskName: z.string(),
     communityName: z.string(),
-    units: z.array(directoryUnitSchema),
+    isKeypadOnly: z.boolean(),
+    afterHoursPhone: z.string(),
+    units: z
+      .array(directoryUnitSchema)
+      .describe('Those whose residents may open the kiosk’s door.'),
   })
   .meta({ id: 'KioskDirectory' });
 export type KioskDirectory = z.infer<typeof kioskDirectorySchema>;

@@ -25,7 +25,7 @@ export type NotificationType = z.infer<typeof notificationTypeSchema>;
 /** The permission that staff need to receive each type. null marks a type for residents only. */
 export const STAFF_PERMISSION_BY_NOTIFICATION_TYPE: Record<NotificationType, Permission | null> = {
   ticket_update: 'tickets.work',
-  missed_call: null,
+  missed_call: 'office_calls.answer',
   guest_arrival: null,
   key_overuse: 'keys.manage',
   maintenance_notice: null,

@@ -1,4 +1,5 @@
 import type { EntryPhoto } from './entry-photos';
+import { formatUnitName } from './unit-name';
 import type { CallState } from './visits';
 
 const CALL_STATE_LABELS: Record<CallState, string> = {
@@ -13,4 +14,8 @@ const CALL_STATE_LABELS: Record<CallState, string> = {
 export function describeVisitOutcome({ openedDoor, callState }: EntryPhoto): string {
   if (!openedDoor) return CALL_STATE_LABELS[callState];
   return callState === 'pin' ? 'Opened with a PIN' : 'Door opened';
+}
+
+export function formatVisitedName({ unit }: Pick<EntryPhoto, 'unit'>): string {
+  return unit ? formatUnitName(unit) : 'Office';
 }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
-import { idempotentRequestSchema, idSchema, instantSchema } from './common';
+import { accessEventSchema, unlockRequestSchema } from './access-events';
+import { CALL_REPLIES } from './call-replies';
+import { idSchema, instantSchema } from './common';
 import { PIN_LENGTH } from './key-pin';
 
 /** "pin" marks a visit without a call: the visitor entered a key's PIN. */
@@ -20,8 +22,8 @@ const visitSchema = z
     id: idSchema,
     communityId: idSchema,
     kioskId: idSchema,
-    unitId: idSchema,
-    photoUrl: z.string().nullable().describe('null when the kiosk’s camera failed.'),
+    unitId: idSchema.nullable().describe('null for a call to the office.'),
+    photoUrl: z.string().nullable().describe('null until the kiosk’s photo has been stored.'),
     callState: z.enum(CALL_STATES),
     openedDoor: z.boolean(),
     startedAt: instantSchema,
@@ -37,14 +39,35 @@ export type IceServer = z.infer<typeof iceServerSchema>;
 /** A call in progress, as a resident's device sees it. */
 const incomingCallSchema = z
   .object({
+    kind: z.enum(['unit', 'office', 'test']).describe('A test call has no stored visit or kiosk.'),
     visit: visitSchema,
-    kiosk: z.object({ id: idSchema, doorId: idSchema, name: z.string() }),
+    kiosk: z.object({
+      id: idSchema,
+      doorId: idSchema,
+      name: z.string(),
+      hasMicrophone: z.boolean(),
+    }),
     photoUrl: z.string().nullable(),
     iceServers: z.array(iceServerSchema),
     remainingMs: z.int().describe('Time until the server ends the call in its current state.'),
   })
   .meta({ id: 'IncomingCall' });
 export type IncomingCall = z.infer<typeof incomingCallSchema>;
+
+export const participantCallSchema = z
+  .object({
+    call: incomingCallSchema
+      .nullable()
+      .describe('null once the call is over for this participant.'),
+  })
+  .meta({ id: 'ParticipantCall' });
+export type ParticipantCall = z.infer<typeof participantCallSchema>;
+
+export const ringConfirmationSchema = z.object({ visitId: idSchema });
+export type RingConfirmation = z.infer<typeof ringConfirmationSchema>;
+
+export const sendReplySchema = z.object({ reply: z.enum(CALL_REPLIES) });
+export type SendReplyInput = z.infer<typeof sendReplySchema>;
 
 const missedCallSchema = z
   .object({
@@ -88,10 +111,16 @@ export type LatestCall = z.infer<typeof latestCallSchema>;
 
 const PIN_FORMAT_MESSAGE = `Enter the ${PIN_LENGTH}-digit PIN`;
 
-export const pinEntrySchema = idempotentRequestSchema.extend({
+export const pinEntrySchema = unlockRequestSchema.extend({
   pin: z
     .string(PIN_FORMAT_MESSAGE)
     .overwrite((pin) => pin.replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), PIN_FORMAT_MESSAGE),
 });
 export type PinEntryInput = z.infer<typeof pinEntrySchema>;
+
+/** What a kiosk learns of an access event. */
+export const pinOpeningSchema = accessEventSchema
+  .pick({ at: true, openDurationMs: true })
+  .meta({ id: 'PinOpening' });
+export type PinOpening = z.infer<typeof pinOpeningSchema>;

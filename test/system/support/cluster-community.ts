@@ -34,9 +34,10 @@ export async function createClusterCommunity({ deployment, nodeA, logAudit }: Cl
   async function createResident(node: ApiNode) {
     const { id: unitId } = await createResource('/units', { label: String(nextNumber++) });
     const { inviteCode } = await createResource('/invites', { role: 'resident', unitId });
-    const resident = await signIn(node, `${randomUUID()}@example.com`);
+    const email = `${randomUUID()}@example.com`;
+    const resident = await signIn(node, email);
     const { body } = await resident.post('/memberships', { inviteCode }).expect(201);
-    return Object.assign(resident, { unitId, membershipId: body.id });
+    return Object.assign(resident, { email, unitId, membershipId: body.id });
   }
 
   function createDoor() {

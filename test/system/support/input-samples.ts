@@ -46,6 +46,9 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
       ...(await factories.createResidentAsSender()),
       ...(await factories.createInvite()),
     }),
+    'POST /call/answer': factories.createCallLink,
+    'POST /call/reply': factories.createCallLink,
+    'POST /call/unlock': factories.createCallLink,
     'POST /door-controllers': factories.createDoorPairingCode,
     'POST /kiosk-devices': factories.createKioskPairingCode,
     'POST /kiosk/calls/{visitId}/hang-up': factories.createVisit,
@@ -64,6 +67,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     }),
     'POST …/visits/{visitId}/answer': factories.createVisit,
     'POST …/visits/{visitId}/hang-up': factories.createVisit,
+    'POST …/visits/{visitId}/reply': factories.createVisit,
     'POST …/visits/{visitId}/unlock': factories.createVisit,
     'PATCH …/buildings/{buildingId}': factories.createBuilding,
     'PATCH …/notices/{noticeId}': factories.createEvent,
@@ -113,6 +117,8 @@ export async function createInputSamples(cluster: Cluster) {
     timeout: TRANSCODE_TIMEOUT_MS,
   });
 
+  const { sender: callLink } = await factories.createCallLink();
+
   const samples: SampleValues = {
     ...CONSTANT_SAMPLES,
     origin: cluster.deployment.publicUrl,
@@ -152,6 +158,7 @@ export async function createInputSamples(cluster: Cluster) {
       user: resident,
       resident,
       manager,
+      call_participant: callLink,
       key_holder: key.holder,
       kiosk,
     },

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { placeCall } from '@foyer/api/test/test-kiosks';
 import { createClip, uploadClip } from '@foyer/api/test/video-clips';
+import { vi } from 'vitest';
 import type { Cluster } from './cluster';
 import type { ClusterCommunity } from './cluster-community';
 
+const LINK_TIMEOUT_MS = 30_000;
 const HOUR_MS = 60 * 60 * 1000;
 
 export const ROUTE_POINTS = [
@@ -36,6 +38,16 @@ export async function createRowFactories(
     async createBuildingRoute() {
       await manager.put(`${path}/building-routes`, { building: 'North', points: ROUTE_POINTS });
       return { routeId: (await manager.get(`${path}/map`)).body.routes[0].id };
+    },
+    /** `sender` has the link of a call to a resident without a socket. */
+    async createCallLink() {
+      const { email, unitId } = await community.createResident(nodeA);
+      await placeCall(kiosk, unitId).expect(201);
+      const token = await vi.waitUntil(
+        () => deployment.outbox.findCallToken(email),
+        LINK_TIMEOUT_MS,
+      );
+      return { sender: nodeA.createClient({ token }) };
     },
     async createCoupon() {
       const input = { businessName: 'Corner Cafe', title: 'Coffee', expiresAt: getInstant(24) };

@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
 import { EntryPhotosModule } from './entry-photos/entry-photos.module';
+import { ParticipantsModule } from './participants/participants.module';
+import { PinEntriesModule } from './pin-entries/pin-entries.module';
+import { RingingModule } from './ringing/ringing.module';
 import { VisitsModule } from './visits/visits.module';
 
-@Module({ imports: [EntryPhotosModule, VisitsModule] })
+@Module({
+  imports: [EntryPhotosModule, ParticipantsModule, PinEntriesModule, RingingModule, VisitsModule],
+})
 export class IntercomModule {}

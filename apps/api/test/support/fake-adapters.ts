@@ -45,6 +45,10 @@ export class FakeOutbox implements Mailer, SmsGateway {
     return this.findLastMessage(recipient)?.text.match(/code is (\d{6})/)?.[1];
   }
 
+  findCallToken(recipient: string): string | undefined {
+    return this.findLastMessage(recipient)?.text.match(/\/call#(\S+)/)?.[1];
+  }
+
   private recordMessage(message: MailMessage | SmsMessage): void {
     if (this.isFailing) throw new Error('FakeOutbox.isFailing is true');
     this.messages.push(message);

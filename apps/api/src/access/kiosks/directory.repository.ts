@@ -1,5 +1,7 @@
+import type { MemberAccess } from '@foyer/contracts/door-access';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import { memberSelection } from '#identity/memberships/member-selection';
 import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
@@ -40,4 +42,16 @@ export function selectDirectoryUnits(
     .leftJoin(listedNames, eq(listedNames.unitId, units.id))
     .where(eq(units.communityId, communityId))
     .orderBy(unitSortKey);
+}
+
+export function selectResidentAccess(
+  { orm }: Executor,
+  communityId: string,
+  now: Date,
+): Promise<(MemberAccess & { unitId: string | null })[]> {
+  return orm
+    .select(memberSelection)
+    .from(memberships)
+    .innerJoin(units, eq(units.id, memberships.unitId))
+    .where(and(eq(memberships.communityId, communityId), isActiveMembership(now)));
 }

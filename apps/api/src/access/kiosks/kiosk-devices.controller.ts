@@ -8,15 +8,15 @@ import { type PairDeviceInput, pairDeviceSchema } from '@foyer/contracts/pairing
 import { Body, Controller, Get, HttpStatus, Ip, Post } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { Principal } from '#platform/principals/request.decorators';
+import { DirectoryService } from './directory.service';
 import { KioskDevicesService } from './kiosk-devices.service';
 import type { KioskPrincipal } from './kiosk-sockets';
-import { KiosksService } from './kiosks.service';
 
 @Controller()
 export class KioskDevicesController {
   constructor(
     private readonly devices: KioskDevicesService,
-    private readonly kiosks: KiosksService,
+    private readonly directory: DirectoryService,
   ) {}
 
   @Post('kiosk-devices')
@@ -40,6 +40,6 @@ export class KioskDevicesController {
     response: kioskDirectorySchema,
   })
   getDirectory(@Principal() kiosk: KioskPrincipal): Promise<KioskDirectory> {
-    return this.kiosks.getDirectory(kiosk);
+    return this.directory.getDirectory(kiosk);
   }
 }

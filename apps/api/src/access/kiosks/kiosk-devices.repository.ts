@@ -17,6 +17,9 @@ const kioskByTokenQuery = prepareQuery(
         kioskName: kiosks.name,
         doorId: kiosks.doorId,
         communityId: kiosks.communityId,
+        isKeypadOnly: kiosks.isKeypadOnly,
+        afterHoursPhone: kiosks.afterHoursPhone,
+        hasMicrophone: kiosks.hasMicrophone,
       })
       .from(kioskDevices)
       .innerJoin(kiosks, eq(kiosks.id, kioskDevices.kioskId))

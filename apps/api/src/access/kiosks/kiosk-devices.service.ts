@@ -1,4 +1,4 @@
-import type { KioskPairing } from '@foyer/contracts/kiosks';
+import type { KioskMediaStatus, KioskPairing } from '@foyer/contracts/kiosks';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -10,7 +10,7 @@ import { createToken, hashToken } from '#platform/secrets/tokens';
 import { PairingService } from '../pairing/pairing.service';
 import * as repository from './kiosk-devices.repository';
 import { type KioskPrincipal, KioskSockets } from './kiosk-sockets';
-import { lockKioskInService } from './kiosks.repository';
+import { lockKioskInService, updateKiosk } from './kiosks.repository';
 
 const UNPAIRED_REASON = 'This kiosk is not paired';
 
@@ -66,6 +66,10 @@ export class KioskDevicesService implements OnModuleInit {
     const now = this.clock.getNow();
     const isPaired = await repository.updatePresence(this.database, { deviceId, socketId, now });
     if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
+  }
+
+  recordMediaStatus(kioskId: string, status: KioskMediaStatus): Promise<void> {
+    return updateKiosk(this.database, kioskId, status);
   }
 
   recordDisconnect(deviceId: string, socketId: string): Promise<void> {

@@ -12,6 +12,9 @@ export interface KioskPrincipal {
   kioskName: string;
   doorId: string;
   communityId: string;
+  isKeypadOnly: boolean;
+  afterHoursPhone: string;
+  hasMicrophone: boolean;
 }
 
 export type KioskSocket = Socket<

@@ -49,13 +49,17 @@ export class KiosksController {
   }
 
   @Patch(':kioskId')
-  @Endpoint({ permission: 'devices.manage', summary: 'Rename a kiosk', response: kioskSchema })
-  renameKiosk(
+  @Endpoint({
+    permission: 'devices.manage',
+    summary: 'Change a kiosk’s settings',
+    response: kioskSchema,
+  })
+  updateKiosk(
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
-    @Body({ schema: updateKioskSchema }) { name }: UpdateKioskInput,
+    @Body({ schema: updateKioskSchema }) input: UpdateKioskInput,
   ): Promise<Kiosk> {
-    return this.kiosks.renameKiosk(manager.communityId, kioskId, name);
+    return this.kiosks.updateKiosk(manager.communityId, kioskId, input);
   }
 
   @Delete(':kioskId')

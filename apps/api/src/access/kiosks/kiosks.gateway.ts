@@ -1,7 +1,9 @@
 import { KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
+import { type KioskMediaStatus, kioskMediaStatusSchema } from '@foyer/contracts/kiosks';
 import { Inject } from '@nestjs/common';
 import {
   ConnectedSocket,
+  MessageBody,
   type OnGatewayDisconnect,
   type OnGatewayInit,
   WebSocketGateway,
@@ -34,6 +36,14 @@ export class KiosksGateway implements OnGatewayInit, OnGatewayDisconnect {
     await this.devices.recordHeartbeat(socket.data.deviceId, socket.id);
     // The heartbeat's UPDATE can land after that of a concurrent disconnect.
     if (socket.disconnected) await this.handleDisconnect(socket);
+  }
+
+  @SocketEvent('kiosk:media')
+  handleMediaStatus(
+    @ConnectedSocket() socket: KioskSocket,
+    @MessageBody({ schema: kioskMediaStatusSchema }) status: KioskMediaStatus,
+  ): Promise<void> {
+    return this.devices.recordMediaStatus(socket.data.kioskId, status);
   }
 
   async handleDisconnect(socket: KioskSocket): Promise<void> {

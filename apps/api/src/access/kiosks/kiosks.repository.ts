@@ -1,4 +1,5 @@
 import type { DevicePresence } from '@foyer/contracts/device-presence';
+import type { KioskMediaStatus, UpdateKioskInput } from '@foyer/contracts/kiosks';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -44,17 +45,17 @@ export async function findKioskInService(
 
 export async function insertKiosk(
   { orm }: Executor,
-  values: Pick<KioskRow, 'communityId' | 'doorId' | 'name'>,
+  values: typeof kiosks.$inferInsert,
 ): Promise<KioskRow> {
   return getOnlyRow(await orm.insert(kiosks).values(values).returning());
 }
 
-export async function updateKioskName(
+export async function updateKiosk(
   { orm }: Executor,
   kioskId: string,
-  name: string,
+  changes: UpdateKioskInput | KioskMediaStatus,
 ): Promise<void> {
-  await orm.update(kiosks).set({ name }).where(eq(kiosks.id, kioskId));
+  await orm.update(kiosks).set(changes).where(eq(kiosks.id, kioskId));
 }
 
 /** Returns the retired kiosk's id, or undefined when no kiosk in service matches `filter`. */

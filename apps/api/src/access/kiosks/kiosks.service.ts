@@ -2,21 +2,18 @@ import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import type {
   CreateKioskInput,
   Kiosk,
-  KioskDirectory,
   KioskListQuery,
+  UpdateKioskInput,
 } from '@foyer/contracts/kiosks';
 import type { PairingCode } from '@foyer/contracts/pairing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { CommunitiesService } from '#identity/communities/communities.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { DoorsService } from '../doors/doors.service';
 import { PairingService } from '../pairing/pairing.service';
-import { selectDirectoryUnits } from './directory.repository';
 import { KioskDevicesService } from './kiosk-devices.service';
-import type { KioskPrincipal } from './kiosk-sockets';
 import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
 import * as repository from './kiosks.repository';
 import { KIOSK_DOOR_CONSTRAINT } from './kiosks.tables';
@@ -31,7 +28,6 @@ export class KiosksService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly communities: CommunitiesService,
     private readonly devices: KioskDevicesService,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
@@ -48,22 +44,26 @@ export class KiosksService implements OnModuleInit {
     return rows.filter((row) => scope === 'all' || !row.retiredAt).map((row) => this.toKiosk(row));
   }
 
-  async createKiosk(communityId: string, { doorId, name }: CreateKioskInput): Promise<Kiosk> {
+  async createKiosk(communityId: string, input: CreateKioskInput): Promise<Kiosk> {
     const row = await this.database.runTransaction(async (transaction) => {
-      const isInService = await this.doors.lockDoorInService(transaction, communityId, doorId);
+      const isInService = await this.doors.lockDoorInService(
+        transaction,
+        communityId,
+        input.doorId,
+      );
       if (!isInService) throw createNotFoundError('door');
       return repository
-        .insertKiosk(transaction, { communityId, doorId, name })
+        .insertKiosk(transaction, { communityId, ...input })
         .catch(translateDuplicateDoor);
     });
     this.doors.emitDoorsUpdate(communityId);
     return this.toKiosk({ ...row, device: null });
   }
 
-  async renameKiosk(communityId: string, kioskId: string, name: string): Promise<Kiosk> {
+  async updateKiosk(communityId: string, kioskId: string, input: UpdateKioskInput): Promise<Kiosk> {
     const kiosk = await this.getKiosk(communityId, kioskId);
-    await repository.updateKioskName(this.database, kiosk.id, name);
-    return { ...kiosk, name };
+    await repository.updateKiosk(this.database, kiosk.id, input);
+    return { ...kiosk, ...input };
   }
 
   async retireKiosk(communityId: string, kioskId: string): Promise<void> {
@@ -86,13 +86,6 @@ export class KiosksService implements OnModuleInit {
     );
   }
 
-  /** Lists vacant units too, so that the directory does not reveal them. */
-  async getDirectory({ kioskName, communityId }: KioskPrincipal): Promise<KioskDirectory> {
-    const community = await this.communities.getCommunity(communityId);
-    const units = await selectDirectoryUnits(this.database, communityId, this.clock.getNow());
-    return { kioskName, communityName: community.name, units };
-  }
-
   private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {
     const row = await repository.findKioskInService(this.database, communityId, kioskId);
     if (!row) throw createNotFoundError('kiosk');
@@ -106,12 +99,9 @@ export class KiosksService implements OnModuleInit {
     return kioskId !== undefined;
   }
 
-  private toKiosk({ id, communityId, doorId, name, device, retiredAt }: KioskWithDevice): Kiosk {
+  private toKiosk({ device, retiredAt, ...kiosk }: KioskWithDevice): Kiosk {
     return {
-      id,
-      communityId,
-      doorId,
-      name,
+      ...kiosk,
       isPaired: device !== null,
       online: device !== null && isDeviceOnline(device, this.clock.getNow()),
       lastSeenAt: device?.lastSeenAt?.toISOString() ?? null,

@@ -1,5 +1,5 @@
 import { isNull } from 'drizzle-orm';
-import { index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
 import { INSTANT } from '#platform/database/columns';
 import { doors } from '../doors/doors.tables';
@@ -18,6 +18,10 @@ export const kiosks = pgTable(
       .notNull()
       .references(() => doors.id),
     name: text().notNull(),
+    isKeypadOnly: boolean().notNull().default(false),
+    afterHoursPhone: text().notNull().default(''),
+    /** As its tablet last reported. */
+    hasMicrophone: boolean().notNull().default(true),
     retiredAt: timestamp(INSTANT),
   },
   (table) => [

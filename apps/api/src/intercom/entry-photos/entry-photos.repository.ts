@@ -38,7 +38,7 @@ export function selectVisitPage(
       unit: { label: units.label, building: units.building },
     })
     .from(visits)
-    .innerJoin(units, eq(units.id, visits.unitId))
+    .leftJoin(units, eq(units.id, visits.unitId))
     .where(
       and(
         eq(visits.kioskId, kioskId),

@@ -1,8 +1,10 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { KioskDevicesService } from '#access/kiosks/kiosk-devices.service';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { SessionsService } from '#identity/auth/sessions.service';
 import { MembershipsService } from '#identity/memberships/memberships.service';
+import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import type { Transaction } from '#platform/database/database';
 import type { UserPrincipal } from '#platform/principals/principals';
 import { type Call, findRecipient } from './call-rules';
@@ -10,7 +12,14 @@ import { CallsService } from './calls.service';
 import { KioskCallsService } from './kiosk-calls.service';
 import { selectOpenVisitIds } from './recipients.repository';
 
-/** Takes a participant out of their calls when their membership, session or pairing ends. */
+function isCallForMember({ visit }: Call, membership: MembershipRow): boolean {
+  if (membership.endedAt) return false;
+  return visit.unitId
+    ? visit.unitId === membership.unitId
+    : hasPermission(membership, 'office_calls.answer');
+}
+
+/** Takes a participant out of a call after a move, a change of role, a sign-out or an unpairing. */
 @Injectable()
 export class CallRevocationsService implements OnModuleInit {
   constructor(
@@ -23,9 +32,12 @@ export class CallRevocationsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.memberships.membershipEnded.addHandler((transaction, membership) =>
-      this.removeMember(transaction, membership.id),
-    );
+    const { membershipEnded, roleChanged, unitChanged } = this.memberships;
+    for (const event of [membershipEnded, roleChanged, unitChanged]) {
+      event.addHandler((transaction: Transaction, membership: MembershipRow) =>
+        this.removeMember(transaction, membership),
+      );
+    }
     this.sessions.sessionRevoked.addHandler((transaction, user) =>
       this.removeSession(transaction, user),
     );
@@ -34,14 +46,20 @@ export class CallRevocationsService implements OnModuleInit {
     );
   }
 
-  private async removeMember(transaction: Transaction, membershipId: string): Promise<void> {
+  private async removeMember(transaction: Transaction, membership: MembershipRow): Promise<void> {
+    const membershipId = membership.id;
     for (const visitId of await selectOpenVisitIds(transaction, { membershipId })) {
       const call = await this.calls.lockCall(transaction, visitId);
+      if (isCallForMember(call, membership)) continue;
       const recipient = findRecipient(call, membershipId);
       if (call.visit.answeringMembershipId === membershipId) {
         await this.calls.endCall(transaction, call);
       } else if (recipient) {
-        this.removePeers(transaction, call, recipient.sessionIds);
+        this.removePeers(
+          transaction,
+          call,
+          recipient.participants.map(({ id }) => id),
+        );
         await this.calls.declineCall(transaction, call, recipient);
       }
     }
@@ -53,7 +71,8 @@ export class CallRevocationsService implements OnModuleInit {
   ): Promise<void> {
     for (const visitId of await selectOpenVisitIds(transaction, { userId })) {
       const call = await this.calls.lockCall(transaction, visitId);
-      if (call.visit.answeringSessionId === sessionId) await this.calls.endCall(transaction, call);
+      if (call.visit.answeringParticipantId === sessionId)
+        await this.calls.endCall(transaction, call);
       else this.removePeers(transaction, call, [sessionId]);
     }
   }

@@ -3,11 +3,12 @@ import {
   DENIAL_BY_CALL_PARTICIPATION,
 } from '@foyer/contracts/access-decision';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import type { RingChannelName } from '@foyer/contracts/ring-settings';
 import type { KioskCall } from '@foyer/contracts/visits';
 import { HttpStatus } from '@nestjs/common';
 import { ApiError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import type { MemberVisit, Recipient } from './recipients.repository';
+import type { MemberVisit, Participant, Recipient } from './recipients.repository';
 import type { VisitWithKiosk } from './visits.repository';
 import type { VisitRow } from './visits.tables';
 
@@ -16,15 +17,26 @@ export interface Call {
   recipients: Recipient[];
 }
 
+/** A member who acts in a call through one participant: a session, a link or a telephone. */
+export interface CallActor {
+  visitId: string;
+  participantId: string;
+  member: Omit<MemberPrincipal, 'sessionId'>;
+}
+
 /** Compares expiresAt itself, so that a timeout holds before CallTimeoutsService records it. */
 export function isCallInProgress(visit: VisitRow, now: Date): boolean {
   return visit.endedAt === null && now < visit.expiresAt;
 }
 
-/** For a session of a called resident: every one takes part while ringing, then only the winner. */
-export function isSessionInCall(visit: VisitRow, sessionId: string, now: Date): boolean {
+export function isCallRinging(visit: VisitRow, now: Date): boolean {
+  return visit.callState === 'ringing' && isCallInProgress(visit, now);
+}
+
+/** For a called recipient's participants: every one takes part while ringing, then only the winner. */
+export function isParticipantInCall(visit: VisitRow, participantId: string, now: Date): boolean {
   if (!isCallInProgress(visit, now)) return false;
-  return visit.callState === 'ringing' || visit.answeringSessionId === sessionId;
+  return visit.callState === 'ringing' || visit.answeringParticipantId === participantId;
 }
 
 export function isCallOverdue(visit: VisitRow, now: Date): boolean {
@@ -42,23 +54,33 @@ export function findRecipient({ recipients }: Call, membershipId: string): Recip
   return recipients.find((recipient) => recipient.membershipId === membershipId);
 }
 
+export function getActiveParticipants(call: Call, now: Date): Participant[] {
+  return getCalledRecipients(call)
+    .flatMap((recipient) => recipient.participants)
+    .filter(({ id }) => isParticipantInCall(call.visit, id, now));
+}
+
+export function getParticipantIds(participants: Participant[], channel: RingChannelName): string[] {
+  return participants.filter((participant) => participant.channel === channel).map(({ id }) => id);
+}
+
 export function getCallParticipation(
   { visit, recipientState }: MemberVisit,
-  member: MemberPrincipal,
+  participantId: string,
   now: Date,
 ): CallParticipation {
   if (!recipientState) return 'not_called';
   if (recipientState !== 'called' || !isCallInProgress(visit, now)) return 'ended';
-  return isSessionInCall(visit, member.sessionId, now) ? 'active' : 'answered_elsewhere';
+  return isParticipantInCall(visit, participantId, now) ? 'active' : 'answered_elsewhere';
 }
 
-/** Why the member's device may not answer the call, or null if it may. */
+/** Why the participant may not answer the call, or null if it may. */
 export function findAnswerDenial(
   memberVisit: MemberVisit,
-  member: MemberPrincipal,
+  participantId: string,
   now: Date,
 ): ApiError | null {
-  const participation = getCallParticipation(memberVisit, member, now);
+  const participation = getCallParticipation(memberVisit, participantId, now);
   const denial = DENIAL_BY_CALL_PARTICIPATION[participation];
   const statusCode = participation === 'not_called' ? HttpStatus.NOT_FOUND : HttpStatus.CONFLICT;
   return denial && new ApiError(statusCode, denial);
@@ -74,6 +96,6 @@ export function toKioskCall(visit: VisitRow): KioskCall {
   return {
     visitId: visit.id,
     status: getKioskCallStatus(visit),
-    answeringPeerId: visit.answeringSessionId,
+    answeringPeerId: visit.answeringParticipantId,
   };
 }

@@ -8,8 +8,10 @@ import type { Logger } from 'pino';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
+import { runOnEntryPath } from '#platform/database/entry-path';
 import { LOGGER } from '#platform/logging/logger';
-import { UserSockets } from '#platform/realtime/user-sockets';
+import { ParticipantSockets } from '../ringing/participant-sockets';
+import { CallRingingService } from './call-ringing.service';
 import { isCallOverdue } from './call-rules';
 import { CallsService } from './calls.service';
 import { selectOpenVisits, updateSeenAt } from './visits.repository';
@@ -18,8 +20,9 @@ import type { VisitRow } from './visits.tables';
 const SWEEP_INTERVAL_MS = 1000;
 
 /**
- * Ends calls that have expired or lost a participant. Every process sweeps every call from its
- * stored times, so a timeout survives a restart. A job would stay locked after its process was killed.
+ * Ends calls that have expired or lost a participant, and starts overdue fallbacks. Every process
+ * sweeps every call from its stored times, so a timeout survives a restart. A job would stay locked
+ * after its process was killed.
  */
 @Injectable()
 export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDestroy {
@@ -32,7 +35,8 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
     private readonly clock: Clock,
     private readonly calls: CallsService,
     private readonly kioskSockets: KioskSockets,
-    private readonly userSockets: UserSockets,
+    private readonly participantSockets: ParticipantSockets,
+    private readonly ringing: CallRingingService,
   ) {}
 
   onApplicationBootstrap(): void {
@@ -44,7 +48,7 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
     await this.pendingSweep;
   }
 
-  async endOverdueCalls(): Promise<void> {
+  async sweepCalls(): Promise<void> {
     const now = this.clock.getNow();
     const visits = await selectOpenVisits(this.database);
     for (const visit of visits) await this.recordLocalParticipants(visit, now);
@@ -54,24 +58,28 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
         if (isCallOverdue(call.visit, now)) await this.calls.endCall(transaction, call);
       });
     }
+    if (visits.length > 0) await this.ringing.startDueFallbacks();
   }
 
   private startSweep(): void {
-    this.pendingSweep ??= this.endOverdueCalls()
-      .catch((error: unknown) => this.logger.warn({ error }, 'Overdue calls were not ended'))
+    this.pendingSweep ??= runOnEntryPath(() => this.sweepCalls())
+      .catch((error: unknown) => this.logger.warn({ error }, 'Calls were not swept'))
       .finally(() => {
         this.pendingSweep = undefined;
       });
   }
 
   private async recordLocalParticipants(
-    { id, kioskId, answeringSessionId }: VisitRow,
+    { id, kioskId, answeringParticipantId }: VisitRow,
     now: Date,
   ): Promise<void> {
     if (this.kioskSockets.hasLocalKiosk(kioskId)) {
       await updateSeenAt(this.database, id, { kioskSeenAt: now });
     }
-    if (answeringSessionId && this.userSockets.hasLocalSession(answeringSessionId)) {
+    if (
+      answeringParticipantId &&
+      this.participantSockets.hasLocalParticipant(answeringParticipantId)
+    ) {
       await updateSeenAt(this.database, id, { residentSeenAt: now });
     }
   }

@@ -11,17 +11,24 @@ import {
   createNotFoundError,
   createUnauthenticatedError,
 } from '#platform/errors/api-error';
-import type { MemberPrincipal } from '#platform/principals/principals';
-import { UserSockets } from '#platform/realtime/user-sockets';
+import { ParticipantSockets } from '../ringing/participant-sockets';
+import { RingChannels, type StopCause } from '../ringing/ring-channel';
 import {
   type Call,
+  type CallActor,
   findAnswerDenial,
   findRecipient,
   getCalledRecipients,
-  isCallInProgress,
+  getParticipantIds,
+  isCallRinging,
   toKioskCall,
 } from './call-rules';
-import { markDeclined, type Recipient, selectRecipients } from './recipients.repository';
+import {
+  markDeclined,
+  type Participant,
+  type Recipient,
+  selectRecipients,
+} from './recipients.repository';
 import { lockVisit, updateCall, type VisitWithKiosk } from './visits.repository';
 
 /** A call's state transitions. Each runs under the visit's lock and announces itself on commit. */
@@ -30,9 +37,10 @@ export class CallsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly channels: RingChannels,
     private readonly kioskSockets: KioskSockets,
     private readonly notifications: NotificationsService,
-    private readonly userSockets: UserSockets,
+    private readonly participantSockets: ParticipantSockets,
   ) {}
 
   async lockCall(transaction: Transaction, visitId: string): Promise<Call> {
@@ -42,61 +50,55 @@ export class CallsService {
     return { visit, recipients: await selectRecipients(transaction, visitId) };
   }
 
-  changeCall(
+  changeCall<Result>(
     visitId: string,
-    applyChange: (transaction: Transaction, call: Call) => Promise<void>,
-  ): Promise<void> {
+    applyChange: (transaction: Transaction, call: Call) => Promise<Result>,
+  ): Promise<Result> {
     return this.database.runTransaction(async (transaction) =>
       applyChange(transaction, await this.lockCall(transaction, visitId)),
     );
   }
 
-  /** Returns the denial, or null when the member's device has answered, now or before. */
+  /** Returns the denial, or null when the participant has answered, now or before. */
   async answerCall(
     transaction: Transaction,
     call: Call,
-    member: MemberPrincipal,
+    { member, participantId }: CallActor,
   ): Promise<ApiError | null> {
     const now = this.clock.getNow();
     const recipient = findRecipient(call, member.membershipId);
     // A device that signed out during its request would take the call and never connect.
-    if (recipient && !recipient.sessionIds.includes(member.sessionId)) {
+    if (recipient && !recipient.participants.some(({ id }) => id === participantId)) {
       return createUnauthenticatedError();
     }
     const recipientState = recipient?.state ?? null;
-    const denial = findAnswerDenial({ visit: call.visit, recipientState }, member, now);
+    const denial = findAnswerDenial({ visit: call.visit, recipientState }, participantId, now);
     if (denial || call.visit.callState === 'answered') return denial;
 
     const visit: VisitWithKiosk = {
       ...call.visit,
       callState: 'answered',
       answeringMembershipId: member.membershipId,
-      answeringSessionId: member.sessionId,
+      answeringParticipantId: participantId,
       expiresAt: addMilliseconds(call.visit.startedAt, MAX_CALL_DURATION_MS),
       residentSeenAt: now,
     };
     await updateCall(transaction, visit);
-    transaction.onCommit(() => this.emitAnswer({ ...call, visit }, member.sessionId));
+    transaction.onCommit(() => this.emitAnswer({ ...call, visit }, participantId));
     return null;
   }
 
-  /** Stops the recipient's devices ringing, and ends the call if nobody else is being called. */
+  /** Stops ringing the recipient on every channel, and ends the call if nobody else is called. */
   async declineCall(transaction: Transaction, call: Call, recipient: Recipient): Promise<void> {
     const { visit } = call;
-    const isRinging = visit.callState === 'ringing' && isCallInProgress(visit, this.clock.getNow());
-    if (!isRinging || recipient.state !== 'called') return;
+    if (!isCallRinging(visit, this.clock.getNow()) || recipient.state !== 'called') return;
 
     await markDeclined(transaction, visit.id, recipient.membershipId);
     if (getCalledRecipients(call).length === 1) {
       await this.endCall(transaction, { ...call, visit: { ...visit, callState: 'declined' } });
       return;
     }
-    transaction.onCommit(() =>
-      this.userSockets.emitToUsers([recipient.userId], 'call:ended', {
-        visitId: visit.id,
-        callState: 'declined',
-      }),
-    );
+    transaction.onCommit(() => this.stopRinging(visit, recipient.participants, 'declined'));
   }
 
   /** A call that is still ringing becomes missed. Ending an ended call changes nothing. */
@@ -111,41 +113,42 @@ export class CallsService {
     await updateCall(transaction, visit);
     if (isMissed) await this.notifyMissedCall(transaction, call);
 
-    const userIds = getCalledRecipients(call).map((recipient) => recipient.userId);
+    const participants = getCalledRecipients(call).flatMap((recipient) => recipient.participants);
     transaction.onCommit(() => {
       this.kioskSockets.emitToKiosk(visit.kioskId, 'call:update', toKioskCall(visit));
-      this.userSockets.emitToUsers(userIds, 'call:ended', {
-        visitId: visit.id,
-        callState: visit.callState,
-      });
+      this.stopRinging(visit, participants, 'ended');
     });
   }
 
-  private emitAnswer(call: Call, answeringSessionId: string): void {
-    const { id: visitId, kioskId } = call.visit;
-    const otherSessionIds = getCalledRecipients(call)
-      .flatMap((recipient) => recipient.sessionIds)
-      .filter((sessionId) => sessionId !== answeringSessionId);
-    this.kioskSockets.emitToKiosk(kioskId, 'call:update', toKioskCall(call.visit));
-    this.userSockets.emitToSessions([answeringSessionId], 'call:answered', {
-      visitId,
+  private emitAnswer(call: Call, answeringParticipantId: string): void {
+    const { visit } = call;
+    const otherParticipants = getCalledRecipients(call)
+      .flatMap((recipient) => recipient.participants)
+      .filter(({ id }) => id !== answeringParticipantId);
+    this.kioskSockets.emitToKiosk(visit.kioskId, 'call:update', toKioskCall(visit));
+    this.participantSockets.emitToParticipants([answeringParticipantId], 'call:answered', {
+      visitId: visit.id,
       isAnsweringDevice: true,
     });
-    this.userSockets.emitToSessions(otherSessionIds, 'call:answered', {
-      visitId,
-      isAnsweringDevice: false,
-    });
+    this.stopRinging(visit, otherParticipants, 'answered_elsewhere');
+  }
+
+  private stopRinging(visit: VisitWithKiosk, participants: Participant[], cause: StopCause): void {
+    for (const channel of this.channels.listChannels()) {
+      const participantIds = getParticipantIds(participants, channel.name);
+      if (participantIds.length > 0) channel.stopRinging(visit, participantIds, cause);
+    }
   }
 
   private notifyMissedCall(transaction: Transaction, call: Call): Promise<void> {
-    const { id, communityId, kioskName } = call.visit;
+    const { id, communityId, unitId, kioskName } = call.visit;
     const membershipIds = getCalledRecipients(call).map((recipient) => recipient.membershipId);
     return this.notifications.notifyMembers(
       transaction,
-      { communityId, role: 'resident', membershipIds },
+      { communityId, role: unitId ? 'resident' : 'manager', membershipIds },
       {
         type: 'missed_call',
-        title: 'Missed call',
+        title: unitId ? 'Missed call' : 'Missed call to the office',
         body: `A visitor called from ${kioskName}.`,
         subject: { kind: 'visit', id },
       },

@@ -1,35 +1,37 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   type LatestCall,
   latestCallSchema,
   type PlacedCall,
   placedCallSchema,
 } from '@foyer/contracts/visits';
-import { Controller, Get, HttpStatus, Post, Req, Res } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Post, Put, Req, Res } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
 import { readPhotoUpload } from '#photos/photo-upload';
 import { Endpoint } from '#platform/http/endpoint.decorator';
+import { ApiFileBody } from '#platform/http/file-upload';
 import { IdParam } from '#platform/http/id-param.decorator';
 import { Principal } from '#platform/principals/request.decorators';
-import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { KioskCallsService } from './kiosk-calls.service';
+import { VisitPhotosService } from './visit-photos.service';
 
-// The window is short, so that one visitor's calls cannot lock out the next visitor for long.
-const CALLS_PER_KIOSK: RateLimit = { name: 'calls_per_kiosk', maxAttempts: 15, windowSeconds: 60 };
-const CALLS_PER_UNIT: RateLimit = { name: 'calls_per_unit', maxAttempts: 10, windowSeconds: 300 };
+/** A photo in the request is part of the ring if it is stored by then, and otherwise follows it. */
+const INLINE_PHOTO_TIMEOUT_MS = 300;
 
 @Controller('kiosk')
 export class KioskCallsController {
   constructor(
     private readonly kioskCalls: KioskCallsService,
-    private readonly rateLimits: RateLimitsService,
+    private readonly visitPhotos: VisitPhotosService,
   ) {}
 
   @Post('units/:unitId/calls')
   @Endpoint({
     principal: 'kiosk',
-    summary: 'Call a unit, with the entry photo as the body unless the camera failed',
+    isEntryPath: true,
+    summary: 'Call a unit. The entry photo is the body, or follows in a request of its own',
     response: placedCallSchema,
     status: HttpStatus.CREATED,
   })
@@ -44,17 +46,49 @@ export class KioskCallsController {
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<PlacedCall> {
-    await Promise.all([
-      this.rateLimits.consumeAttempt(CALLS_PER_KIOSK, kiosk.kioskId),
-      this.rateLimits.consumeAttempt(CALLS_PER_UNIT, `${kiosk.kioskId}:${unitId}`),
-    ]);
-    const image = request.is('multipart') ? await readPhotoUpload(request, response) : null;
-    return this.kioskCalls.placeCall(kiosk, unitId, image);
+    await this.kioskCalls.admitCall(kiosk);
+    if (!request.is('multipart')) return this.kioskCalls.callUnit(kiosk, unitId, null);
+
+    const storage = readPhotoUpload(request, response).then((image) =>
+      this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image),
+    );
+    const earlyPhotoId = await Promise.race([storage, setTimeout(INLINE_PHOTO_TIMEOUT_MS, null)]);
+    const call = await this.kioskCalls.callUnit(kiosk, unitId, earlyPhotoId);
+    // The call is ringing by now, so a broken upload only leaves it without a photo.
+    const photoId = await storage.catch(() => null);
+    if (photoId && !earlyPhotoId) await this.visitPhotos.attachPhoto(call.visitId, photoId);
+    return call;
+  }
+
+  @Post('office/calls')
+  @Endpoint({
+    principal: 'kiosk',
+    isEntryPath: true,
+    summary: 'Call the staff who answer for the office',
+    response: placedCallSchema,
+    status: HttpStatus.CREATED,
+  })
+  async callOffice(@Principal() kiosk: KioskPrincipal): Promise<PlacedCall> {
+    await this.kioskCalls.admitCall(kiosk);
+    return this.kioskCalls.callOffice(kiosk);
+  }
+
+  @Put('calls/:visitId/photo')
+  @Endpoint({ principal: 'kiosk', summary: 'Add the entry photo to a recent call that has none' })
+  @ApiFileBody()
+  async addCallPhoto(
+    @Principal() { kioskId }: KioskPrincipal,
+    @IdParam('visitId') visitId: string,
+    @Req() request: Request,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<void> {
+    await this.visitPhotos.addPhoto({ kioskId, visitId }, await readPhotoUpload(request, response));
   }
 
   @Get('calls/latest')
   @Endpoint({
     principal: 'kiosk',
+    isEntryPath: true,
     summary: 'Read the kiosk’s latest call, to catch up after a reconnect',
     response: latestCallSchema,
   })
@@ -63,7 +97,7 @@ export class KioskCallsController {
   }
 
   @Post('calls/:visitId/hang-up')
-  @Endpoint({ principal: 'kiosk', summary: 'Cancel or end the kiosk’s call' })
+  @Endpoint({ principal: 'kiosk', isEntryPath: true, summary: 'Cancel or end the kiosk’s call' })
   endKioskCall(
     @Principal() kiosk: KioskPrincipal,
     @IdParam('visitId') visitId: string,

@@ -1,14 +1,20 @@
+import type { MemberAccess } from '@foyer/contracts/door-access';
 import { and, desc, eq, isNull, ne } from 'drizzle-orm';
-import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import { memberSelection } from '#identity/memberships/member-selection';
+import {
+  isActiveMembership,
+  isGrantedPermission,
+  memberships,
+} from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { type VisitRow, visits } from './visits.tables';
 
-export interface UnitResident {
+/** A member whom a call is for. */
+export interface Callee extends MemberAccess {
   membershipId: string;
-  userId: string;
   dnd: boolean;
 }
 
@@ -28,7 +34,7 @@ const communityUnitQuery = prepareQuery(
   'called_unit',
   (orm, getPlaceholder: PlaceholderFactory<{ communityId: string; unitId: string }>) =>
     orm
-      .select({ id: units.id })
+      .select({ building: units.building })
       .from(units)
       .where(
         and(
@@ -38,22 +44,29 @@ const communityUnitQuery = prepareQuery(
       ),
 );
 
-export async function hasUnit(
+export async function findUnit(
   executor: Executor,
   communityId: string,
   unitId: string,
-): Promise<boolean> {
-  const rows = await communityUnitQuery(executor, { communityId, unitId });
-  return rows.length === 1;
+): Promise<{ building: string } | undefined> {
+  const [unit] = await communityUnitQuery(executor, { communityId, unitId });
+  return unit;
 }
+
+const calleeSelection = { ...memberSelection, dnd: memberships.dnd };
 
 const lockUnitResidentsQuery = prepareQuery(
   'lock_call_residents',
-  (orm, getPlaceholder: PlaceholderFactory<{ unitId: string }>) =>
+  (orm, getPlaceholder: PlaceholderFactory<{ unitId: string; now: Date }>) =>
     orm
-      .select({ membershipId: memberships.id, userId: memberships.userId, dnd: memberships.dnd })
+      .select(calleeSelection)
       .from(memberships)
-      .where(and(eq(memberships.unitId, getPlaceholder('unitId')), isCurrentMembership))
+      .where(
+        and(
+          eq(memberships.unitId, getPlaceholder('unitId')),
+          isActiveMembership(getPlaceholder('now')),
+        ),
+      )
       .orderBy(memberships.id)
       .for('share'),
 );
@@ -62,8 +75,29 @@ const lockUnitResidentsQuery = prepareQuery(
 export function lockUnitResidents(
   transaction: Transaction,
   unitId: string,
-): Promise<UnitResident[]> {
-  return lockUnitResidentsQuery(transaction, { unitId });
+  now: Date,
+): Promise<Callee[]> {
+  return lockUnitResidentsQuery(transaction, { unitId, now });
+}
+
+/** lockUnitResidents for a call to the office. */
+export function lockOfficeStaff(
+  { orm }: Transaction,
+  communityId: string,
+  now: Date,
+): Promise<Callee[]> {
+  return orm
+    .select(calleeSelection)
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.communityId, communityId),
+        isActiveMembership(now),
+        isGrantedPermission('office_calls.answer'),
+      ),
+    )
+    .orderBy(memberships.id)
+    .for('share');
 }
 
 const insertCallQuery = prepareQuery(

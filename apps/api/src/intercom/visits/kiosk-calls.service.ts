@@ -1,39 +1,48 @@
 import { randomInt } from 'node:crypto';
-import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import { RING_CONFIRMATION_TIMEOUT_MS, RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import type { CallState, LatestCall, PlacedCall } from '@foyer/contracts/visits';
 import { Inject, Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { DoorsService } from '#access/doors/doors.service';
 import { KioskDevicesService } from '#access/kiosks/kiosk-devices.service';
 import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
+import { isUnitEntitledToDoor } from '#access/kiosks/unit-access';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/errors/api-error';
-import { UserSockets } from '#platform/realtime/user-sockets';
+import { createForbiddenError, createNotFoundError } from '#platform/errors/api-error';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { CallRingingService } from './call-ringing.service';
 import { toKioskCall } from './call-rules';
 import { CallsService } from './calls.service';
 import { createIceServers } from './ice-servers';
-import type { NewCall, UnitResident } from './kiosk-calls.repository';
+import type { Callee, NewCall } from './kiosk-calls.repository';
 import * as repository from './kiosk-calls.repository';
-import { insertRecipients } from './recipients.repository';
-import { ResidentCallsService } from './resident-calls.service';
-import { VisitPhotosService } from './visit-photos.service';
-import type { VisitWithKiosk } from './visits.repository';
+import { insertRecipients, selectRecipients } from './recipients.repository';
+
+// Faster than a person can call and cancel, so that no visitor can lock out the next one.
+const CALLS_PER_KIOSK: RateLimit = { name: 'calls_per_kiosk', maxAttempts: 20, windowSeconds: 20 };
 
 // A call that rings nobody lasts as long as a decline takes, so that timing does not reveal it.
 const MIN_SILENT_CALL_MS = 2500;
 const MAX_SILENT_CALL_MS = 6000;
 
-function getInitialCallState(residents: UnitResident[]): CallState {
-  if (residents.length === 0) return 'missed';
-  return residents.every((resident) => resident.dnd) ? 'dnd_skipped' : 'ringing';
+interface CallRequest extends Pick<NewCall, 'unitId' | 'photoId'> {
+  kiosk: KioskPrincipal;
+  callees: Callee[];
+}
+
+function getInitialCallState(callees: Callee[]): CallState {
+  if (callees.length === 0) return 'missed';
+  return callees.every((callee) => callee.dnd) ? 'dnd_skipped' : 'ringing';
 }
 
 function getInitialCallFields(
-  residents: UnitResident[],
+  callees: Callee[],
   startedAt: Date,
 ): Pick<NewCall, 'callState' | 'hasRung' | 'startedAt' | 'expiresAt'> {
-  const callState = getInitialCallState(residents);
+  const callState = getInitialCallState(callees);
   const hasRung = callState === 'ringing';
   const timeoutMs = hasRung ? RING_TIMEOUT_MS : randomInt(MIN_SILENT_CALL_MS, MAX_SILENT_CALL_MS);
   return { callState, hasRung, startedAt, expiresAt: addMilliseconds(startedAt, timeoutMs) };
@@ -47,35 +56,48 @@ export class KioskCallsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly calls: CallsService,
+    private readonly doors: DoorsService,
     private readonly kioskDevices: KioskDevicesService,
-    private readonly residentCalls: ResidentCallsService,
-    private readonly userSockets: UserSockets,
-    private readonly visitPhotos: VisitPhotosService,
+    private readonly rateLimits: RateLimitsService,
+    private readonly ringing: CallRingingService,
   ) {}
 
-  async placeCall(
-    { communityId, kioskId, kioskName, doorId, deviceId }: KioskPrincipal,
-    unitId: string,
-    image: Buffer | null,
-  ): Promise<PlacedCall> {
-    const isKnownUnit = await repository.hasUnit(this.database, communityId, unitId);
-    if (!isKnownUnit) throw createNotFoundError('unit');
-    const photoId = image && (await this.visitPhotos.storeEntryPhoto(kioskId, image));
-    return this.database.runTransaction(async (transaction) => {
-      const residents = await repository.lockUnitResidents(transaction, unitId);
-      await this.kioskDevices.lockDevice(transaction, deviceId);
-      await this.endOpenCall(transaction, kioskId);
+  /** Throws unless the kiosk may place a call now. It comes before any work on a photo. */
+  async admitCall({ kioskId, isKeypadOnly }: KioskPrincipal): Promise<void> {
+    if (isKeypadOnly) throw createForbiddenError('keypad_only', 'This kiosk takes PINs only');
+    await this.rateLimits.consumeAttempt(CALLS_PER_KIOSK, kioskId);
+  }
 
-      const visit = await repository.insertCall(transaction, {
-        communityId,
-        kioskId,
+  /** Calls the residents who may open the kiosk's door. A unit outside the directory is not found. */
+  async callUnit(
+    kiosk: KioskPrincipal,
+    unitId: string,
+    photoId: string | null,
+  ): Promise<PlacedCall> {
+    const unit = await repository.findUnit(this.database, kiosk.communityId, unitId);
+    if (!unit) throw createNotFoundError('unit');
+    const door = await this.doors.getDoor(kiosk.communityId, kiosk.doorId);
+    return this.database.runTransaction(async (transaction) => {
+      const residents = await repository.lockUnitResidents(
+        transaction,
         unitId,
-        photoId,
-        ...getInitialCallFields(residents, this.clock.getNow()),
-      });
-      await insertRecipients(transaction, visit, residents);
-      transaction.onCommit(() => this.emitRing({ ...visit, kioskName, doorId }, residents));
-      return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
+        this.clock.getNow(),
+      );
+      const callees = residents.filter((resident) => isEntitledToDoor(resident, door));
+      const isListed = callees.length > 0 || isUnitEntitledToDoor(unit, door);
+      if (!isListed) throw createNotFoundError('unit');
+      return this.placeCall(transaction, { kiosk, callees, unitId, photoId });
+    });
+  }
+
+  callOffice(kiosk: KioskPrincipal): Promise<PlacedCall> {
+    return this.database.runTransaction(async (transaction) => {
+      const callees = await repository.lockOfficeStaff(
+        transaction,
+        kiosk.communityId,
+        this.clock.getNow(),
+      );
+      return this.placeCall(transaction, { kiosk, callees, unitId: null, photoId: null });
     });
   }
 
@@ -97,8 +119,35 @@ export class KioskCallsService {
     await this.calls.endCall(transaction, await this.calls.lockCall(transaction, visitId));
   }
 
-  private emitRing(visit: VisitWithKiosk, residents: UnitResident[]): void {
-    const userIds = residents.filter(({ dnd }) => !dnd).map(({ userId }) => userId);
-    this.userSockets.emitToUsers(userIds, 'call:ring', this.residentCalls.toIncomingCall(visit));
+  private async placeCall(
+    transaction: Transaction,
+    { kiosk, callees, unitId, photoId }: CallRequest,
+  ): Promise<PlacedCall> {
+    const { communityId, kioskId, kioskName, doorId, hasMicrophone } = kiosk;
+    await this.kioskDevices.lockDevice(transaction, kiosk.deviceId);
+    await this.endOpenCall(transaction, kioskId);
+
+    const startedAt = this.clock.getNow();
+    const row = await repository.insertCall(transaction, {
+      communityId,
+      kioskId,
+      unitId,
+      photoId,
+      ...getInitialCallFields(callees, startedAt),
+    });
+    await insertRecipients(
+      transaction,
+      callees.map(({ membershipId, dnd }) => ({
+        visitId: row.id,
+        membershipId,
+        state: dnd ? 'skipped' : 'called',
+        fallbackAt: dnd ? null : addMilliseconds(startedAt, RING_CONFIRMATION_TIMEOUT_MS),
+        startedAt,
+      })),
+    );
+    const visit = { ...row, kioskName, doorId, hasMicrophone };
+    const recipients = await selectRecipients(transaction, visit.id);
+    transaction.onCommit(() => this.ringing.startRinging({ visit, recipients }));
+    return { ...toKioskCall(visit), iceServers: createIceServers(this.config, visit) };
   }
 }

@@ -1,21 +1,35 @@
-import { and, desc, eq, gte, isNull, lte, not, or, sql } from 'drizzle-orm';
+import type { RingChannelName } from '@foyer/contracts/ring-settings';
+import { and, eq, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import { sessions } from '#identity/auth/auth.tables';
 import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
-import type { UnitResident } from './kiosk-calls.repository';
+import { disabledRingChannels } from '../ringing/ring-settings.tables';
 import { type VisitWithKiosk, visitSelection } from './visits.repository';
-import { type VisitRecipientRow, type VisitRow, visitRecipients, visits } from './visits.tables';
+import {
+  callTokens,
+  type VisitRecipientRow,
+  type VisitRow,
+  visitRecipients,
+  visits,
+} from './visits.tables';
+
+/** One endpoint at which a recipient can take a call. The kiosk knows its id as peerId. */
+export interface Participant {
+  /** The id of a session for the channel "app", and otherwise of a row in call_tokens. */
+  id: string;
+  channel: RingChannelName;
+}
 
 export interface Recipient extends Pick<VisitRecipientRow, 'membershipId' | 'state'> {
-  userId: string;
-  sessionIds: string[];
+  participants: Participant[];
+  disabledChannels: RingChannelName[];
 }
 
 export interface MemberVisit {
   visit: VisitWithKiosk;
-  /** null when the member did not live in the visited unit. */
+  /** null when the call was not for the member. */
   recipientState: VisitRecipientRow['state'] | null;
 }
 
@@ -24,19 +38,25 @@ type MemberVisitFilter = { visitId: string; communityId: string; membershipId: s
 const isCalled = eq(visitRecipients.state, 'called');
 const isRecipientMembership = eq(memberships.id, visitRecipients.membershipId);
 
+/** The participants of each row of a query that joins visitRecipients and memberships. */
+const participantRows = sql`(
+  select ${sessions.id} as id, 'app' as channel from ${sessions}
+  where ${sessions.userId} = ${memberships.userId}
+  union all
+  select ${callTokens.id}, ${callTokens.channel}::text from ${callTokens}
+  where ${callTokens.visitId} = ${visitRecipients.visitId}
+    and ${callTokens.membershipId} = ${memberships.id}
+) as participant`;
+
+function hasParticipant(participantId: string | SQL): SQL {
+  return sql`exists (select from ${participantRows} where participant.id = ${participantId})`;
+}
+
 export async function insertRecipients(
   { orm }: Executor,
-  visit: VisitRow,
-  residents: UnitResident[],
+  rows: (typeof visitRecipients.$inferInsert)[],
 ): Promise<void> {
-  if (residents.length === 0) return;
-  const rows: (typeof visitRecipients.$inferInsert)[] = residents.map(({ membershipId, dnd }) => ({
-    visitId: visit.id,
-    membershipId,
-    state: dnd ? 'skipped' : 'called',
-    startedAt: visit.startedAt,
-  }));
-  await orm.insert(visitRecipients).values(rows);
+  if (rows.length > 0) await orm.insert(visitRecipients).values(rows);
 }
 
 const recipientsQuery = prepareQuery(
@@ -46,9 +66,11 @@ const recipientsQuery = prepareQuery(
       .select({
         membershipId: visitRecipients.membershipId,
         state: visitRecipients.state,
-        userId: memberships.userId,
-        sessionIds: sql<string[]>`array(
-        select ${sessions.id} from ${sessions} where ${sessions.userId} = ${memberships.userId})`,
+        participants: sql<Participant[]>`(
+          select coalesce(json_agg(participant), '[]') from ${participantRows})`,
+        disabledChannels: sql<RingChannelName[]>`array(
+          select ${disabledRingChannels.channel}::text from ${disabledRingChannels}
+          where ${disabledRingChannels.membershipId} = ${memberships.id})`,
       })
       .from(visitRecipients)
       .innerJoin(memberships, isRecipientMembership)
@@ -102,54 +124,84 @@ export async function findMemberVisit(
   return row;
 }
 
-const sessionVisitQuery = prepareQuery(
-  'session_visit',
-  (orm, getPlaceholder: PlaceholderFactory<{ visitId: string; sessionId: string }>) =>
+const participantVisitQuery = prepareQuery(
+  'participant_visit',
+  (orm, getPlaceholder: PlaceholderFactory<{ visitId: string; participantId: string }>) =>
     orm
       .select({ visit: visits })
       .from(visits)
       .innerJoin(visitRecipients, and(eq(visitRecipients.visitId, visits.id), isCalled))
       .innerJoin(memberships, and(isRecipientMembership, isCurrentMembership))
-      .innerJoin(sessions, eq(sessions.userId, memberships.userId))
       .where(
-        and(eq(visits.id, getPlaceholder('visitId')), eq(sessions.id, getPlaceholder('sessionId'))),
+        and(
+          eq(visits.id, getPlaceholder('visitId')),
+          hasParticipant(getPlaceholder('participantId')),
+        ),
       ),
 );
 
-/** Returns the visit only if it called the session's user, who has not declined or moved out. */
-export async function findSessionVisit(
+/** Returns the visit only if it called the participant's member, who has not declined or left. */
+export async function findParticipantVisit(
   executor: Executor,
   visitId: string,
-  sessionId: string,
+  participantId: string,
 ): Promise<VisitRow | undefined> {
-  const [row] = await sessionVisitQuery(executor, { visitId, sessionId });
+  const [row] = await participantVisitQuery(executor, { visitId, participantId });
   return row?.visit;
 }
 
-/** The user's calls in progress and undismissed missed calls, in all their communities. */
-export function selectUserVisits(
+/** Cancels the fallback of the participant's recipient. */
+export async function cancelFallback(
   { orm }: Executor,
-  { userId, since, rowLimit }: { userId: string; since: Date; rowLimit: number },
-): Promise<VisitWithKiosk[]> {
-  return orm
-    .select(visitSelection)
+  visitId: string,
+  participantId: string,
+): Promise<void> {
+  await orm
+    .update(visitRecipients)
+    .set({ fallbackAt: null })
     .from(memberships)
-    .innerJoin(visitRecipients, and(isRecipientMembership, isCalled))
-    .innerJoin(visits, eq(visits.id, visitRecipients.visitId))
-    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
     .where(
       and(
-        eq(memberships.userId, userId),
-        isCurrentMembership,
-        gte(visitRecipients.startedAt, since),
-        or(
-          isNull(visits.endedAt),
-          and(eq(visits.callState, 'missed'), not(visitRecipients.isDismissed)),
-        ),
+        eq(visitRecipients.visitId, visitId),
+        isRecipientMembership,
+        hasParticipant(participantId),
+      ),
+    );
+}
+
+/** Returns the membership ids whose fallback the caller must start. No id is returned twice. */
+export async function claimFallbacks(
+  { orm }: Executor,
+  { visitId, now, offlineIds }: { visitId: string; now: Date; offlineIds: string[] },
+): Promise<string[]> {
+  const rows = await orm
+    .update(visitRecipients)
+    .set({ fallbackAt: null })
+    .where(
+      and(
+        eq(visitRecipients.visitId, visitId),
+        isNotNull(visitRecipients.fallbackAt),
+        or(lte(visitRecipients.fallbackAt, now), inArray(visitRecipients.membershipId, offlineIds)),
       ),
     )
-    .orderBy(desc(visitRecipients.startedAt))
-    .limit(rowLimit);
+    .returning({ membershipId: visitRecipients.membershipId });
+  return rows.map((row) => row.membershipId);
+}
+
+/** The ringing visits with a recipient whose fallback is due. */
+export async function selectFallbackVisitIds({ orm }: Executor, now: Date): Promise<string[]> {
+  const rows = await orm
+    .selectDistinct({ id: visits.id })
+    .from(visits)
+    .innerJoin(visitRecipients, eq(visitRecipients.visitId, visits.id))
+    .where(
+      and(
+        isNull(visits.endedAt),
+        eq(visits.callState, 'ringing'),
+        lte(visitRecipients.fallbackAt, now),
+      ),
+    );
+  return rows.map((row) => row.id);
 }
 
 /** In the order in which to lock them. */
@@ -169,24 +221,4 @@ export async function selectOpenVisitIds(
     .where(isRecipient)
     .orderBy(visits.id);
   return rows.map((row) => row.id);
-}
-
-/** Dismisses the visit and the member's earlier ones. */
-export async function dismissVisits(
-  { orm }: Executor,
-  membershipId: string,
-  visitId: string,
-): Promise<void> {
-  await orm
-    .update(visitRecipients)
-    .set({ isDismissed: true })
-    .from(visits)
-    .where(
-      and(
-        eq(visits.id, visitId),
-        eq(visitRecipients.membershipId, membershipId),
-        lte(visitRecipients.startedAt, visits.startedAt),
-        not(visitRecipients.isDismissed),
-      ),
-    );
 }

@@ -7,12 +7,14 @@ import { type VisitRow, visits } from './visits.tables';
 export interface VisitWithKiosk extends VisitRow {
   kioskName: string;
   doorId: string;
+  hasMicrophone: boolean;
 }
 
 export const visitSelection = {
   ...getTableColumns(visits),
   kioskName: kiosks.name,
   doorId: kiosks.doorId,
+  hasMicrophone: kiosks.hasMicrophone,
 };
 
 const lockVisitQuery = prepareQuery(
@@ -43,7 +45,7 @@ const updateCallQuery = prepareQuery(
       .set({
         callState: getPlaceholder('callState'),
         answeringMembershipId: getPlaceholder('answeringMembershipId'),
-        answeringSessionId: getPlaceholder('answeringSessionId'),
+        answeringParticipantId: getPlaceholder('answeringParticipantId'),
         expiresAt: getPlaceholder('expiresAt'),
         residentSeenAt: getPlaceholder('residentSeenAt'),
         endedAt: getPlaceholder('endedAt'),

@@ -6,6 +6,7 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
+  text,
   timestamp,
   uniqueIndex,
   uuid,
@@ -15,6 +16,7 @@ import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { photos } from '#photos/photos.tables';
 import { INSTANT } from '#platform/database/columns';
+import { ringChannelEnum } from '../ringing/ring-settings.tables';
 
 export const callStateEnum = pgEnum('call_state', CALL_STATES);
 
@@ -26,9 +28,8 @@ export const visits = pgTable(
     kioskId: uuid()
       .notNull()
       .references(() => kiosks.id),
-    unitId: uuid()
-      .notNull()
-      .references(() => units.id),
+    /** null for a visit to the office. */
+    unitId: uuid().references(() => units.id),
     /** null when the camera failed, and after the photo's retention period. */
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     callState: callStateEnum().notNull(),
@@ -38,14 +39,14 @@ export const visits = pgTable(
     hasRung: boolean().notNull().default(true),
     openedDoor: boolean().notNull().default(false),
     answeringMembershipId: uuid(),
-    /** Not a foreign key, because revoking a session deletes its row. */
-    answeringSessionId: uuid(),
+    /** The id of a session or of a row in call_tokens. */
+    answeringParticipantId: uuid('answering_session_id'),
     startedAt: timestamp(INSTANT).notNull(),
     /** The call ends at this time unless it is answered or ended earlier. */
     expiresAt: timestamp(INSTANT).notNull(),
     /** When an API process last held the kiosk's socket during the call. */
     kioskSeenAt: timestamp(INSTANT),
-    /** When an API process last held the answering device's socket. */
+    /** When an API process last held the answering participant's socket. */
     residentSeenAt: timestamp(INSTANT),
     endedAt: timestamp(INSTANT),
   },
@@ -67,7 +68,7 @@ export const recipientStateEnum = pgEnum('visit_recipient_state', [
   'skipped',
 ]);
 
-/** The unit's residents at the time of a visit. A later resident of the unit has no row. */
+/** The unit's residents, or the office's staff, at the time of a visit. Later ones have no row. */
 export const visitRecipients = pgTable(
   'visit_recipients',
   {
@@ -79,6 +80,8 @@ export const visitRecipients = pgTable(
       .references(() => memberships.id),
     /** "skipped" stands for Do Not Disturb. */
     state: recipientStateEnum().notNull(),
+    /** When the link and telephone channels start. null once they have, or a device has confirmed. */
+    fallbackAt: timestamp(INSTANT),
     /** Whether the resident has dismissed the visit as a missed call. */
     isDismissed: boolean().notNull().default(false),
     /** A copy of visits.startedAt, so that one index serves a member's calls in order. */
@@ -95,3 +98,19 @@ export const visitRecipients = pgTable(
 );
 
 export type VisitRecipientRow = typeof visitRecipients.$inferSelect;
+
+/** A participant that is no session: the bearer of a token that serves one recipient in one call. */
+export const callTokens = pgTable(
+  'call_tokens',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    visitId: uuid()
+      .notNull()
+      .references(() => visits.id, { onDelete: 'cascade' }),
+    membershipId: uuid().notNull(),
+    channel: ringChannelEnum().notNull(),
+    tokenHash: text().notNull().unique('call_tokens_token_hash_unique'),
+    expiresAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index('call_tokens_visit_index').on(table.visitId, table.membershipId)],
+);

@@ -39,6 +39,16 @@ const iceUrlListSchema = z
     ),
   );
 
+const countrySchema = z.custom<CountryCode>(
+  (code) => isSupportedCountry(String(code)),
+  'must be a country code such as US',
+);
+
+const countryListSchema = z
+  .string()
+  .transform((list): unknown[] => list.split(',').map((code) => code.trim().toUpperCase()))
+  .pipe(z.array(countrySchema));
+
 const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -72,12 +82,10 @@ const configSchema = z.object({
     .optional(),
   TURN_URLS: iceUrlListSchema.optional(),
   TURN_SECRET: z.string().optional(),
-  DEFAULT_PHONE_COUNTRY: z
-    .custom<CountryCode>(
-      (code) => isSupportedCountry(String(code)),
-      'must be a country code such as US',
-    )
-    .default('US'),
+  DEFAULT_PHONE_COUNTRY: countrySchema.default('US'),
+  CALL_COUNTRIES: countryListSchema.optional(),
+  CALL_HOURLY_LIMIT_PER_MEMBER: z.coerce.number().int().min(1).default(20),
+  CALL_HOURLY_LIMIT_PER_COMMUNITY: z.coerce.number().int().min(1).default(300),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   METRICS_HOST: z.string().default('127.0.0.1'),

@@ -1,13 +1,15 @@
+import { once } from 'node:events';
 import { promisify } from 'node:util';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { applyDecorators, HttpStatus } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
-import multer from 'multer';
+import multer, { type FileFilterCallback } from 'multer';
 import { ApiError, createFieldError } from '../errors/api-error';
 
 const MAX_FIELD_BYTES = 32 * 1024;
 const MAX_MULTIPART_OVERHEAD_BYTES = 2 * MAX_FIELD_BYTES;
+const FILE_START_EVENT = Symbol('fileStart');
 
 interface FileReaderOptions {
   maxBytes: number;
@@ -31,6 +33,16 @@ export function ApiFileBody(
   );
 }
 
+function announceFile(request: Request, _file: unknown, callback: FileFilterCallback): void {
+  request.emit(FILE_START_EVENT);
+  callback(null, true);
+}
+
+/** During a file reader's call, resolves once `request.body` has the fields that precede the file. */
+export async function waitForFileStart(request: Request): Promise<void> {
+  await once(request, FILE_START_EVENT);
+}
+
 /**
  * The returned function reads the multipart part `file`, and puts text fields in `request.body`. It
  * refuses an excessive Content-Length before any byte is read.
@@ -41,7 +53,7 @@ export function createFileReader({
   missingFileReason,
 }: FileReaderOptions): (request: Request, response: Response) => Promise<Buffer> {
   const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: MAX_FIELD_BYTES };
-  const parseMultipartBody = promisify(multer({ limits }).single('file'));
+  const parseMultipartBody = promisify(multer({ limits, fileFilter: announceFile }).single('file'));
 
   return async (request, response) => {
     if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {

@@ -4,7 +4,8 @@ import type { Request } from 'express';
 
 export const ROUTE_ACCESS_METADATA = 'foyer:routeAccess';
 
-export type PrincipalKind = 'public' | 'user' | 'member' | 'key_holder' | 'kiosk';
+export type PrincipalKind =
+  'public' | 'user' | 'member' | 'key_holder' | 'kiosk' | 'call_participant';
 
 /** Who may call a route: a member of the path's :communityId with a permission, or a non-member. */
 export type RouteAccess =

@@ -86,6 +86,31 @@ describe('a valid PIN', () => {
     expect(await listEntryPhotos(fixture)).toMatchObject([{ openedDoor: true, photoUrl: null }]);
   });
 
+  it('opens nothing after its request’s expiresAt', async () => {
+    const { kiosk, key } = await createGuestFixture(api);
+    const expiresAt = '2020-03-01T12:00:00Z';
+
+    const response = await kiosk.post('/kiosk/unlock', {
+      pin: key.pin,
+      requestId: randomUUID(),
+      expiresAt,
+    });
+
+    expect(response.body.code).toBe('request_expired');
+  });
+
+  it('has an outcome that tells the kiosk only when the door opened', async () => {
+    const { kiosk, key } = await createGuestFixture(api);
+    const requestId = randomUUID();
+
+    await enterPin(kiosk, key.pin, requestId);
+
+    expect((await kiosk.get(`/kiosk/unlocks/${requestId}`)).body).toEqual({
+      at: expect.any(String),
+      openDurationMs: 5000,
+    });
+  });
+
   it('is accepted with its separator', async () => {
     const { kiosk, key } = await createGuestFixture(api);
 
@@ -179,12 +204,45 @@ describe('wrong PINs', () => {
     });
   });
 
-  it('block even a valid PIN after five', async () => {
+  it('are checked only five at a time', async () => {
     const fixture = await createGuestFixture(api);
+    api.clock.setTime(new Date());
 
+    const responses = await enterWrongPins(fixture, 12);
+
+    expect(responses.filter((response) => response.status === 403)).toHaveLength(5);
+  });
+
+  it('are then checked once every 20 seconds', async () => {
+    const fixture = await createGuestFixture(api);
+    api.clock.setTime(new Date());
     await enterWrongPins(fixture, 5);
+    api.clock.advanceBy({ seconds: 20 });
 
-    expect((await enterPin(fixture.kiosk, fixture.key.pin)).status).toBe(429);
+    const responses = await enterWrongPins(fixture, 3);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([403, 429, 429]);
+  });
+
+  it.each([
+    [19, 429],
+    [20, 204],
+  ])('give a valid PIN after %i seconds the status %i', async (seconds, expectedStatus) => {
+    const fixture = await createGuestFixture(api);
+    api.clock.setTime(new Date());
+    await enterWrongPins(fixture, 12);
+
+    api.clock.advanceBy({ seconds });
+
+    expect((await enterPin(fixture.kiosk, fixture.key.pin)).status).toBe(expectedStatus);
+  });
+
+  it('exclude the PIN of an ended key', async () => {
+    const { resident, kiosk, key, gate } = await createGuestFixture(api);
+    await resident.post(`${key.path}/revoke`).expect(200);
+    for (let index = 0; index < 6; index++) await enterPin(kiosk, key.pin).expect(403);
+
+    expect((await enterPin(kiosk, (await issueKey(resident, [gate.door])).pin)).status).toBe(204);
   });
 
   it('do not block calls', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   createDoor,
+  createManager,
   createResident,
   createTestCommunity,
   createUnit,
@@ -202,6 +203,48 @@ describe('directory', () => {
     const response = await kiosk.get('/kiosk/directory');
 
     expect(response.body.units).toMatchObject([{ label: '99' }, { label: '101' }]);
+  });
+
+  async function createSouthKiosk(community) {
+    await createUnit(community, { building: 'South' });
+    return createPairedKiosk(community.manager, await createDoor(community, { building: 'South' }));
+  }
+
+  it('omits the units of a building that may not open the door', async () => {
+    const community = await createTestCommunity(api);
+    await createResident(community);
+
+    const response = await (await createSouthKiosk(community)).get('/kiosk/directory');
+
+    expect(response.body.units).toMatchObject([{ building: 'South' }]);
+  });
+
+  it('lists such a unit if one of its residents may open the door', async () => {
+    const community = await createTestCommunity(api);
+    await createManager(community, { unit: await createUnit(community) });
+
+    const response = await (await createSouthKiosk(community)).get('/kiosk/directory');
+
+    expect(response.body.units).toMatchObject([{ building: 'North' }, { building: 'South' }]);
+  });
+
+  it('holds every unit that the kiosk can call', async () => {
+    const community = await createTestCommunity(api);
+    const { unit } = await createResident(community);
+
+    expect((await placeCall(await createSouthKiosk(community), unit.id, null)).status).toBe(404);
+  });
+
+  it('is empty at a keypad-only kiosk', async () => {
+    const { community, manager, kiosk, kioskPath } = await createKioskFixture();
+    await createUnit(community);
+
+    await manager.patch(kioskPath, { isKeypadOnly: true }).expect(200);
+
+    expect((await kiosk.get('/kiosk/directory')).body).toMatchObject({
+      isKeypadOnly: true,
+      units: [],
+    });
   });
 
   it('names only the residents who chose to be listed', async () => {

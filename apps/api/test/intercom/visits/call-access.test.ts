@@ -99,9 +99,32 @@ describe('Open door', () => {
     expect(controller.commands).toEqual([]);
   });
 
-  it('is refused at a door that the resident may not open', async () => {
-    const { ana, startCall } = await createCallFixture(community, { building: 'South' });
+  it('tells the kiosk when the relay does not pulse', async () => {
+    const { controller, kiosk, ana, startCall } = await createCallFixture(community);
+    controller.reportedStatus = 'not_pulsed';
     const call = await startCall();
+
+    await call.unlockAs(ana);
+
+    await expect
+      .poll(() => kiosk.listEvents('call:door-failed'))
+      .toEqual([{ visitId: call.visitId }]);
+  });
+
+  it('reports no failure to the kiosk for the slower of two residents', async () => {
+    const { kiosk, ana, ben, startCall } = await createCallFixture(community);
+    const call = await startCall();
+
+    await Promise.all([ana, ben].map(call.unlockAs));
+    await kiosk.socket.emitWithAck('kiosk:heartbeat');
+
+    expect(kiosk.listEvents('call:door-failed')).toEqual([]);
+  });
+
+  it('is refused at a door that the resident lost during the call', async () => {
+    const { door, ana, startCall } = await createCallFixture(community);
+    const call = await startCall();
+    await community.manager.patch(`${community.path}/doors/${door.id}`, { audience: 'managers' });
 
     expect((await call.unlockAs(ana)).body.code).toBe('door_not_allowed');
   });

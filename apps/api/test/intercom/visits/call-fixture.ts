@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { onTestFinished } from 'vitest';
+import { CALL_NAMESPACE } from '@foyer/contracts/call-sockets';
+import { onTestFinished, vi } from 'vitest';
 import { CallTimeoutsService } from '#intercom/visits/call-timeouts.service';
 import { createResident, createUser } from '../../support/factories';
 import { createOnlineDoor } from '../../support/fake-door-controller';
-import { connectKiosk, createPairedKiosk, placeCall } from '../../support/test-kiosks';
+import { TestClient } from '../../support/test-client';
+import { connectKiosk, createPairedKiosk, ENTRY_PHOTO, placeCall } from '../../support/test-kiosks';
 import { connectSocket } from '../../support/test-sockets';
 
 /** Adds the socket to `client`, with `listEvents(name)` for the payloads received so far. */
@@ -18,8 +20,22 @@ function attachSocket(client, socket) {
   });
 }
 
-export async function connectDevice(user) {
-  return attachSocket(user, await connectSocket(user));
+export async function connectDevice(user, namespace) {
+  return attachSocket(user, await connectSocket(user, namespace));
+}
+
+export function listMessagesTo(api, address) {
+  return api.outbox.messages.filter((message) => message.to === address);
+}
+
+/** Returns a client with the token of the call link that is sent to `address`. */
+export async function waitForCallLink(api, address) {
+  const token = await vi.waitUntil(() => api.outbox.findCallToken(address), { timeout: 30_000 });
+  return new TestClient(api.url, token);
+}
+
+export async function openCallLink(api, address) {
+  return connectDevice(await waitForCallLink(api, address), CALL_NAMESPACE);
 }
 
 /** A connected kiosk at an online door, and a unit in which Ana has two devices and Ben has one. */
@@ -32,8 +48,10 @@ export async function createCallFixture(community, doorInput) {
   const anaTablet = await connectDevice(await createUser(api, { email: ana.email }));
   const ben = await connectDevice(await createResident(community, { unit: ana.unit }));
 
+  /** A null unitId calls the office. */
   async function startCall({ unitId = ana.unit.id, photo = null } = {}) {
-    const { body } = await placeCall(kiosk, unitId, photo).expect(201);
+    const request = unitId ? placeCall(kiosk, unitId, photo) : kiosk.post('/kiosk/office/calls');
+    const { body } = await request.expect(201);
     const { visitId } = body;
     const visitPath = `${path}/visits/${visitId}`;
     return {
@@ -42,6 +60,10 @@ export async function createCallFixture(community, doorInput) {
       answerAs: (device) => device.post(`${visitPath}/answer`),
       hangUpAs: (device) => device.post(`${visitPath}/hang-up`),
       unlockAs: (device) => device.post(`${visitPath}/unlock`, { requestId: randomUUID() }),
+      replyAs: (device, reply = 'coming_down') => device.post(`${visitPath}/reply`, { reply }),
+      confirmAs: (device) => device.socket.emitWithAck('call:ringing', { visitId }),
+      uploadPhoto: (client = kiosk) =>
+        client.put(`/kiosk/calls/${visitId}/photo`).attach('file', ENTRY_PHOTO, 'entry-photo'),
       dismissAs: (device) => device.post(`${visitPath}/dismiss`),
       cancelAtKiosk: (client = kiosk) => client.post(`/kiosk/calls/${visitId}/hang-up`),
       getVisit: async () => {
@@ -65,5 +87,5 @@ export function enableDnd(community, resident) {
 
 export async function advanceAndSweep(api, duration) {
   api.clock.advanceBy(duration);
-  await api.app.get(CallTimeoutsService).endOverdueCalls();
+  await api.app.get(CallTimeoutsService).sweepCalls();
 }

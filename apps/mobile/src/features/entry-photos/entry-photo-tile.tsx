@@ -1,6 +1,6 @@
 import type { EntryPhoto } from '@foyer/contracts/entry-photos';
 import { formatTime } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
+import { formatVisitedName } from '@foyer/contracts/visit-outcome';
 import { createThemedStyles, Icon, RADII, SPACING, SpringPressable, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -39,7 +39,7 @@ export function EntryPhotoTile({ photo, onPress }: EntryPhotoTileProps): ReactEl
       )}
       <Text variant="label">{formatTime(photo.startedAt, timeZone)}</Text>
       <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
-        {formatUnitName(photo.unit)}
+        {formatVisitedName(photo)}
       </Text>
     </SpringPressable>
   );

@@ -1,7 +1,6 @@
 import type { EntryPhoto } from '@foyer/contracts/entry-photos';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
-import { describeVisitOutcome } from '@foyer/contracts/visit-outcome';
+import { describeVisitOutcome, formatVisitedName } from '@foyer/contracts/visit-outcome';
 import { Dialog } from '@foyer/web-ui/dialog';
 import { type ReactElement, useState } from 'react';
 import { useCommunity } from '../portal/community-context';
@@ -10,7 +9,7 @@ import { EntryImage } from './entry-image';
 export function PhotoTile({ photo }: { photo: EntryPhoto }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const time = formatDateTime(photo.startedAt, useCommunity().timezone);
-  const summary = `${formatUnitName(photo.unit)} · ${describeVisitOutcome(photo)}`;
+  const summary = `${formatVisitedName(photo)} · ${describeVisitOutcome(photo)}`;
 
   return (
     <>

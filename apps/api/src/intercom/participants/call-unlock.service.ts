@@ -1,3 +1,4 @@
+import { DENIAL_BY_CALL_PARTICIPATION } from '@foyer/contracts/access-decision';
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { isDoorStillOpen } from '@foyer/contracts/unlock-timing';
@@ -6,20 +7,19 @@ import { AccessEventsService } from '#access/access-events/access-events.service
 import type { AccessEventRow } from '#access/access-events/access-events.tables';
 import { DoorsService } from '#access/doors/doors.service';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
-import { UnlockService } from '#access/unlock/unlock.service';
+import { type DoorTap, UnlockService } from '#access/unlock/unlock.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/errors/api-error';
-import type { MemberPrincipal } from '#platform/principals/principals';
-import { getCallParticipation } from './call-rules';
-import { CallsService } from './calls.service';
-import { findMemberVisit } from './recipients.repository';
-import { markDoorOpened } from './visits.repository';
+import { ApiError, createNotFoundError } from '#platform/errors/api-error';
+import { type CallActor, getCallParticipation } from '../visits/call-rules';
+import { CallsService } from '../visits/calls.service';
+import { findMemberVisit } from '../visits/recipients.repository';
+import { markDoorOpened } from '../visits/visits.repository';
 
-interface CallUnlock {
-  visitId: string;
-  requestId: string;
-  receivedAt: Date;
+/** Such an attempt did not come from inside the call, so the visitor is not told of it. */
+function isParticipationDenial(error: unknown): boolean {
+  const denials = Object.values(DENIAL_BY_CALL_PARTICIPATION);
+  return error instanceof ApiError && denials.some((denial) => denial?.code === error.body.code);
 }
 
 /** Opens a kiosk's door for the visitor who is calling. */
@@ -41,36 +41,36 @@ export class CallUnlockService implements OnModuleInit {
     );
   }
 
-  async unlockDoor(
-    member: MemberPrincipal,
-    { visitId, requestId, receivedAt }: CallUnlock,
-  ): Promise<AccessEvent> {
+  async unlockDoor(actor: CallActor, tap: Omit<DoorTap, 'doorId'>): Promise<AccessEvent> {
+    const { visitId, participantId, member } = actor;
     const call = await findMemberVisit(this.database, { ...member, visitId });
     if (!call) throw createNotFoundError('call');
-    const door = await this.doors.getDoor(member.communityId, call.visit.doorId);
-    const participation = getCallParticipation(call, member, receivedAt);
+    const participation = getCallParticipation(call, participantId, tap.receivedAt);
     const isRinging = call.visit.callState === 'ringing';
-    return this.unlock.unlockDoor({
-      requestId,
-      receivedAt,
-      door,
-      subject: { kind: 'call', member, participation },
-      method: 'kiosk',
-      actor: { ...member, visitId },
-      claimAccess: isRinging
-        ? (transaction) => this.claimCall(transaction, member, visitId)
-        : undefined,
-    });
+    try {
+      return await this.unlock.unlockDoor({
+        ...tap,
+        door: await this.doors.getDoor(member.communityId, call.visit.doorId),
+        subject: { kind: 'call', member, participation },
+        method: 'kiosk',
+        actor: { ...member, visitId },
+        claimAccess: isRinging ? (transaction) => this.claimCall(transaction, actor) : undefined,
+      });
+    } catch (error) {
+      if (participation === 'active' && !isParticipationDenial(error)) {
+        this.kioskSockets.emitToKiosk(call.visit.kioskId, 'call:door-failed', { visitId });
+      }
+      throw error;
+    }
   }
 
-  /** Opening the door answers a ringing call, so another device's answer may still win here. */
+  /** Opening the door answers a ringing call, so another participant's answer may still win here. */
   private async claimCall(
     transaction: Transaction,
-    member: MemberPrincipal,
-    visitId: string,
+    actor: CallActor,
   ): Promise<ErrorResponse | null> {
-    const call = await this.calls.lockCall(transaction, visitId);
-    const denial = await this.calls.answerCall(transaction, call, member);
+    const call = await this.calls.lockCall(transaction, actor.visitId);
+    const denial = await this.calls.answerCall(transaction, call, actor);
     return denial?.body ?? null;
   }
 

@@ -1,8 +1,8 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { isNotNull } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
-import { type VisitRow, visits } from './visits.tables';
+import { type VisitRow, visits } from '../visits/visits.tables';
 
 type PinVisit = Pick<
   VisitRow,
@@ -38,12 +38,4 @@ const insertPinVisitQuery = prepareQuery(
 /** Returns `visit.id`, or the id of the kiosk's earlier visit with the same requestId. */
 export async function insertPinVisit(executor: Executor, visit: PinVisit): Promise<string> {
   return getOnlyRow(await insertPinVisitQuery(executor, visit)).id;
-}
-
-export async function setVisitPhoto(
-  { orm }: Executor,
-  visitId: string,
-  photoId: string,
-): Promise<void> {
-  await orm.update(visits).set({ photoId }).where(eq(visits.id, visitId));
 }

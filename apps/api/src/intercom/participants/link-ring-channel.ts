@@ -1,0 +1,119 @@
+import { TEST_CALL_TOKEN } from '@foyer/contracts/call-links';
+import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Logger } from 'pino';
+import { Mailer } from '#platform/adapters/mailer';
+import { SmsGateway } from '#platform/adapters/sms-gateway';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database } from '#platform/database/database';
+import { LOGGER } from '#platform/logging/logger';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { type MemberContact, selectContacts } from '../ringing/destinations.repository';
+import { OutboundLimitsService } from '../ringing/outbound-limits.service';
+import { ParticipantSockets } from '../ringing/participant-sockets';
+import {
+  type MemberFilter,
+  type RingChannel,
+  RingChannels,
+  type RingDestination,
+  type StopCause,
+} from '../ringing/ring-channel';
+import type { Recipient } from '../visits/recipients.repository';
+import type { VisitWithKiosk } from '../visits/visits.repository';
+import { CallTokensService } from './call-tokens.service';
+
+interface LinkMessage {
+  subject: string;
+  text: string;
+}
+
+function createCallMessage({ unitId, kioskName }: VisitWithKiosk, url: string): LinkMessage {
+  const subject = unitId
+    ? `A visitor is calling you from ${kioskName}`
+    : `A visitor is calling the office from ${kioskName}`;
+  return {
+    subject,
+    text: `${subject}. Answer in Foyer within ${RING_TIMEOUT_MS / 1000} seconds: ${url}`,
+  };
+}
+
+/** Sends a link to the call page by text, or by email when no text can be sent. */
+@Injectable()
+export class LinkRingChannel implements RingChannel, OnModuleInit {
+  readonly name = 'link';
+
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    @Inject(LOGGER) private readonly logger: Logger,
+    @Inject(SmsGateway) private readonly smsGateway: SmsGateway | null,
+    private readonly database: Database,
+    private readonly mailer: Mailer,
+    private readonly callTokens: CallTokensService,
+    private readonly channels: RingChannels,
+    private readonly limits: OutboundLimitsService,
+    private readonly participantSockets: ParticipantSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.channels.registerChannel(this);
+  }
+
+  async isAvailable(): Promise<boolean> {
+    return true;
+  }
+
+  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
+    return (await selectContacts(this.database, filter)).flatMap((contact) => {
+      const destination = this.findTextNumber(contact) ?? contact.email;
+      return destination ? { membershipId: contact.membershipId, destination } : [];
+    });
+  }
+
+  async startRinging(visit: VisitWithKiosk, recipient: Recipient): Promise<void> {
+    const token = await this.callTokens.issueToken(visit, recipient, this.name);
+    if (!token) return;
+    const member = { communityId: visit.communityId, membershipId: recipient.membershipId };
+    await this.sendMessage(member, createCallMessage(visit, this.createUrl(token)));
+  }
+
+  stopRinging(visit: VisitWithKiosk, participantIds: string[], cause: StopCause): void {
+    this.participantSockets.emitStop(visit, participantIds, cause);
+  }
+
+  placeTestCall(member: MemberPrincipal): Promise<boolean> {
+    return this.sendMessage(member, {
+      subject: 'Your Foyer test call',
+      text: `This is your Foyer test call. A visitor's call brings a link like this one: ${this.createUrl(TEST_CALL_TOKEN)}`,
+    });
+  }
+
+  /** A browser sends no fragment, so the token reaches no server's log. */
+  private createUrl(token: string): string {
+    return `${this.config.PUBLIC_URL}/call#${token}`;
+  }
+
+  private findTextNumber({ phone }: MemberContact): string | null {
+    return this.smsGateway && phone && this.limits.isAllowedNumber(phone) ? phone : null;
+  }
+
+  /** Returns false if neither a text nor an email was sent. */
+  private async sendMessage(
+    member: Required<MemberFilter>,
+    message: LinkMessage,
+  ): Promise<boolean> {
+    const [contact] = await selectContacts(this.database, member);
+    if (!contact) return false;
+    const phoneNumber = this.findTextNumber(contact);
+    if (phoneNumber && (await this.limits.tryConsumeAttempt('text', member))) {
+      try {
+        await this.smsGateway?.sendSms({ to: phoneNumber, text: message.text });
+        return true;
+      } catch (error) {
+        this.logger.warn({ error }, 'Call link was not sent by text');
+      }
+    }
+    if (!contact.email || !(await this.limits.tryConsumeAttempt('email', member))) return false;
+    await this.mailer.sendMail({ to: contact.email, ...message });
+    return true;
+  }
+}

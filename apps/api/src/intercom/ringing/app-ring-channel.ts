@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import type { IncomingCall } from '@foyer/contracts/visits';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { UserSockets } from '#platform/realtime/user-sockets';
+import { getParticipantIds } from '../visits/call-rules';
+import type { Recipient } from '../visits/recipients.repository';
+import type { VisitWithKiosk } from '../visits/visits.repository';
+import { selectLatestDevices } from './destinations.repository';
+import { IncomingCallsService } from './incoming-calls.service';
+import { ParticipantSockets } from './participant-sockets';
+import {
+  type MemberFilter,
+  type RingChannel,
+  RingChannels,
+  type RingDestination,
+  type StopCause,
+} from './ring-channel';
+
+function createTestCall({ communityId, unitId }: MemberPrincipal, now: Date): IncomingCall {
+  const kiosk = { id: randomUUID(), doorId: randomUUID(), name: 'Test call', hasMicrophone: true };
+  return {
+    kind: 'test',
+    visit: {
+      id: randomUUID(),
+      communityId,
+      kioskId: kiosk.id,
+      unitId,
+      photoUrl: null,
+      callState: 'ringing',
+      openedDoor: false,
+      startedAt: now.toISOString(),
+      endedAt: null,
+    },
+    kiosk,
+    photoUrl: null,
+    iceServers: [],
+    remainingMs: RING_TIMEOUT_MS,
+  };
+}
+
+/** Rings a member's signed-in devices over their sockets. Each session is a participant. */
+@Injectable()
+export class AppRingChannel implements RingChannel, OnModuleInit {
+  readonly name = 'app';
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly channels: RingChannels,
+    private readonly incomingCalls: IncomingCallsService,
+    private readonly participantSockets: ParticipantSockets,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.channels.registerChannel(this);
+  }
+
+  async isAvailable(): Promise<boolean> {
+    return true;
+  }
+
+  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
+    const devices = await selectLatestDevices(this.database, filter);
+    return devices.map(({ membershipId, deviceName }) => ({
+      membershipId,
+      destination: deviceName ?? '',
+    }));
+  }
+
+  async startRinging(visit: VisitWithKiosk, recipient: Recipient): Promise<void> {
+    this.participantSockets.emitToParticipants(
+      getParticipantIds(recipient.participants, this.name),
+      'call:ring',
+      this.incomingCalls.toIncomingCall(visit),
+    );
+  }
+
+  stopRinging(visit: VisitWithKiosk, participantIds: string[], cause: StopCause): void {
+    this.participantSockets.emitStop(visit, participantIds, cause);
+  }
+
+  async placeTestCall(member: MemberPrincipal): Promise<boolean> {
+    const call = createTestCall(member, this.clock.getNow());
+    this.userSockets.emitToUsers([member.userId], 'call:ring', call);
+    return true;
+  }
+}
