@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as waitForDuration } from 'node:timers/promises';
 import { ControllerSockets } from '@foyer/api/access/door-controllers/controller-sockets';
+import { issueKey, unlockWithKey } from '@foyer/api/test/key-factories';
 import { setUpTestApi } from '@foyer/api/test/set-up-test-api';
 import { startTestApi } from '@foyer/api/test/test-api';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -219,4 +221,18 @@ describe('starting, restarting and reconnecting never pulse', () => {
 
     expect(door.relay.pulses).toMatchObject([{ durationMs: 5000 }]);
   });
+});
+
+it('opens for a resident while one guest link sends 60 requests to a slow relay', async () => {
+  const door = await createControlledDoor(api);
+  const sendPulse = door.relay.sendPulse.bind(door.relay);
+  door.relay.sendPulse = (pulse) => waitForDuration(100).then(() => sendPulse(pulse));
+  const key = await issueKey(door.resident, [door]);
+  const guestResponses = Array.from({ length: 60 }, async () => await unlockWithKey(key, door));
+  await Promise.race(guestResponses);
+
+  const response = await door.requestUnlock();
+
+  await Promise.all(guestResponses);
+  expect(response.body.relayStatus).toBe('pulsed');
 });

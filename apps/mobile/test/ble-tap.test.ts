@@ -89,20 +89,23 @@ describe('an online tap', () => {
   const createUnlockErrorReply = (code) =>
     createErrorReply(503, { code, reason: 'Door did not respond' });
 
-  it('uses BLE when the door’s controller is offline', async () => {
+  it.each(['door_offline', 'relay_failed'])('uses BLE after %s', async (code) => {
     const { api } = await renderBleApp();
-    api.setReply(UNLOCK_ROUTE, createUnlockErrorReply('door_offline'));
+    api.setReply(UNLOCK_ROUTE, createUnlockErrorReply(code));
 
     await tapDoor();
 
     expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
 
-  it('does not use BLE after a command was sent', async () => {
+  it('does not use BLE when the relay may have pulsed', async () => {
     const { api, peripheral } = await renderBleApp();
     api.setReply(UNLOCK_ROUTE, createUnlockErrorReply('door_timeout'));
+    jest.useFakeTimers();
 
     await tapDoor();
+    await api.waitForRequest(UNLOCK_ROUTE);
+    await advanceTime(5000);
 
     await screen.findByText('Door did not respond');
     expect(peripheral.pulseCount).toBe(0);

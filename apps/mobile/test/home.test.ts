@@ -8,7 +8,14 @@ import {
   createMembership,
 } from './support/factories';
 import { createErrorReply, createPage, withholdReply } from './support/fake-api';
-import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressAlertButton,
+  pressButton,
+  simulateAppState,
+  toggleSwitch,
+} from './support/interactions';
 import { renderApp } from './support/render-app';
 import {
   DOORS_ROUTE,
@@ -91,6 +98,31 @@ describe('unlock', () => {
     expect(screen.getByText('Tap to unlock')).toBeOnTheScreen();
   });
 
+  it('keeps "Open" for a longer release time', async () => {
+    const door = createDoor();
+    const { socket } = await renderHome({ doors: [door] });
+    jest.useFakeTimers();
+    await socket.simulateEvent(
+      'door:result',
+      createAccessEvent({ doorId: door.id, openDurationMs: 30_000 }),
+    );
+
+    await advanceTime(20_000);
+
+    expect(screen.getByText('Open')).toBeOnTheScreen();
+  });
+
+  it('sends an expiry on the server’s clock', async () => {
+    const { api, socket } = await renderHome();
+    api.clockOffsetMs = Date.parse('2040-06-04T12:00:00Z') - Date.now();
+    api.setReply(DOORS_ROUTE, createPage([createDoor({ name: 'Garage' })]));
+    await socket.simulateEvent('doors:update', { communityId: COMMUNITY_ID });
+
+    await pressButton(/^Garage/);
+
+    expect((await api.waitForRequest(UNLOCK_ROUTE)).body.expiresAt).toContain('2040-06-04');
+  });
+
   it('sends one request for a double tap', async () => {
     const { api } = await renderHome();
 
@@ -130,6 +162,15 @@ describe('unlock', () => {
       expect(screen.getByText('Door did not respond')).toBeOnTheScreen();
     });
 
+    it('shows "Open" once it has read the outcome', async () => {
+      const api = await tapDoorWithoutReply();
+      api.setReply('GET /communities/{communityId}/unlocks/{requestId}', createAccessEvent());
+
+      await advanceTime(1000);
+
+      expect(await screen.findByText('Open')).toBeOnTheScreen();
+    });
+
     it('does not retry', async () => {
       const api = await tapDoorWithoutReply();
 
@@ -141,7 +182,7 @@ describe('unlock', () => {
 
   it('uses a new requestId for a tap after a failure', async () => {
     const errorReply = createErrorReply(503, {
-      code: 'door_timeout',
+      code: 'relay_failed',
       reason: 'Door did not respond',
     });
     const { api } = await renderHome({ replies: { [UNLOCK_ROUTE]: errorReply } });
@@ -154,6 +195,53 @@ describe('unlock', () => {
     await screen.findByText('Open');
     const [firstRequest, secondRequest] = api.getRequests(UNLOCK_ROUTE);
     expect(secondRequest.body.requestId).not.toBe(firstRequest.body.requestId);
+  });
+});
+
+describe('door rules', () => {
+  const lockdown = { endsAt: null, note: 'Police on site' };
+
+  it.each([
+    [
+      'Closed until Mon, Jun 4, 6:00 AM. Wet paint',
+      { closure: { endsAt: '2040-06-04T06:00:00Z', note: 'Wet paint' } },
+    ],
+    [
+      'Out of order: the lock isn’t responding',
+      { controller: { online: true, fault: 'relay_unresponsive' } },
+    ],
+    [/Police on site/, { lockdown }],
+  ])('shows "%s" before any tap', async (expectedText, overrides) => {
+    await renderHome({ doors: [createDoor(overrides)] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('lets a manager lock down all doors with a note', async () => {
+    const lockdownRoute = 'PUT /communities/{communityId}/lockdown';
+    const { api } = await renderHome({
+      memberships: [createManagerMembership()],
+      replies: { [lockdownRoute]: createPage([]) },
+    });
+    await pressButton(/Lock down doors/);
+    await enterText('Note', 'Police on site');
+
+    await pressButton('Lock down all doors');
+    await pressAlertButton('Lock down');
+
+    expect((await api.waitForRequest(lockdownRoute)).body).toEqual({ note: 'Police on site' });
+  });
+
+  it('names a door that has not received the lockdown', async () => {
+    const controller = { online: false, hasCurrentRules: false };
+    await renderHome({
+      memberships: [createManagerMembership()],
+      doors: [createDoor({ mode: 'locked_down', lockdown, controller })],
+    });
+
+    await pressButton('Manage lockdown');
+
+    expect(await screen.findByText(/has not received the lockdown/)).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,9 @@
-import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
+import type {
+  CreateDoorInput,
+  Door,
+  DoorOrderInput,
+  UpdateDoorInput,
+} from '@foyer/contracts/doors';
 import type { PairingCode } from '@foyer/contracts/pairing';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
@@ -29,6 +34,17 @@ export function useUpdateDoor(door: Door): UseMutationResult<Door, Error, Update
   return useInvalidatingMutation(getDeviceQueryKeys(door.communityId), {
     mutationFn: (body) =>
       unwrapResponse(api.PATCH(DOOR_PATH, { params: getParameters(door), body })),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useReorderDoors(
+  communityId: string,
+): UseMutationResult<unknown, Error, DoorOrderInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getDeviceQueryKeys(communityId), {
+    mutationFn: (body) =>
+      api.PUT(`${DOORS_PATH}/order`, { params: { path: { communityId } }, body }),
     meta: { hasInlineError: true },
   });
 }

@@ -32,13 +32,13 @@ export const doorIdsSchema = z
   .array(idSchema, 'Choose the doors')
   .max(MAX_DOOR_ID_COUNT, `Choose at most ${MAX_DOOR_ID_COUNT} doors`);
 
+const weeklyPeriodSchema = weeklyHoursSchema.extend({
+  weekdays: weeklyHoursSchema.shape.weekdays.min(1, 'Choose at least one day'),
+});
+
 export const weeklyPeriodsSchema = z
-  .array(weeklyHoursSchema)
-  .max(MAX_WEEKLY_PERIOD_COUNT, `Use at most ${MAX_WEEKLY_PERIOD_COUNT} periods`)
-  .refine(
-    (periods) => periods.every(({ weekdays }) => weekdays.length > 0),
-    'Choose at least one day for each period',
-  );
+  .array(weeklyPeriodSchema)
+  .max(MAX_WEEKLY_PERIOD_COUNT, `Use at most ${MAX_WEEKLY_PERIOD_COUNT} periods`);
 
 export const doorSchema = z
   .object({
@@ -116,3 +116,10 @@ export type SetDoorModeInput = z.infer<typeof setDoorModeSchema>;
 
 export const lockdownSchema = z.object({ note: doorNoteSchema });
 export type LockdownInput = z.infer<typeof lockdownSchema>;
+
+export const doorNoticeSchema = z
+  .object({
+    notice: z.string().nullable().describe('Set while the door’s hours or mode keep visitors out.'),
+  })
+  .meta({ id: 'DoorNotice' });
+export type DoorNotice = z.infer<typeof doorNoticeSchema>;

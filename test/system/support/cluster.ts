@@ -15,7 +15,9 @@ export type ApiNode = Cluster['nodeA'];
  * Starts two production API processes on one database, for all tests of a file. Every test fails
  * if a log then holds a secret that was added to `logAudit`.
  */
-export async function setUpCluster() {
+export async function setUpCluster(
+  environments: Partial<Record<'nodeA' | 'nodeB', NodeJS.ProcessEnv>> = {},
+) {
   const deployment = await Deployment.create();
   afterAll(() => deployment.stop());
   const logAudit = new LogAudit();
@@ -32,7 +34,7 @@ export async function setUpCluster() {
   const smtpProxy = await FaultProxy.start(inbox.url, addCleanupCallback);
   const storageDirectory = join(deployment.directory, 'storage');
 
-  async function startNode() {
+  async function startNode(environment?: NodeJS.ProcessEnv) {
     const databaseProxy = await FaultProxy.start(deployment.databaseUrl, addCleanupCallback);
     const startProcess = async (port: string) =>
       logAudit.addProcess(
@@ -44,6 +46,7 @@ export async function setUpCluster() {
           SMTP_URL: smtpProxy.url,
           STORAGE_DIRECTORY: storageDirectory,
           LOG_LEVEL: 'debug',
+          ...environment,
         }),
       );
     let api = await startProcess('0');
@@ -53,6 +56,7 @@ export async function setUpCluster() {
       /** A client of this process, with the token of `principal`. */
       createClient: (principal?: { token?: string }) => new TestClient(api.url, principal?.token),
       waitForOutput: (pattern: RegExp) => api.waitForOutput(pattern),
+      sendSignal: (signal: NodeJS.Signals) => api.child.kill(signal),
       killProcess: () => api.stop('SIGKILL'),
       async restartProcess() {
         api = await startProcess(new URL(api.url).port);
@@ -60,7 +64,10 @@ export async function setUpCluster() {
     };
   }
 
-  const [nodeA, nodeB] = await Promise.all([startNode(), startNode()]);
+  const [nodeA, nodeB] = await Promise.all([
+    startNode(environments.nodeA),
+    startNode(environments.nodeB),
+  ]);
   const pool = createPool({
     databaseUrl: deployment.databaseUrl,
     maxConnections: 1,

@@ -58,6 +58,7 @@ export async function createControlledDoor(
   return {
     id,
     community,
+    communityId: community.id,
     resident,
     stateDirectory,
     proxy,

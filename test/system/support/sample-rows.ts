@@ -28,7 +28,20 @@ export async function createRowFactories(
   const createEmail = () => `${randomUUID()}@example.com`;
   const clip = await createClip({ size: '64x36' });
 
+  async function openDoor(client, pathPrefix) {
+    const requestId = randomUUID();
+    // An earlier route's valid input may have started a lockdown.
+    await manager.delete(`${path}/lockdown`);
+    await client.post(`${pathPrefix}/doors/${door.id}/unlock`, { requestId }).expect(200);
+    return { requestId };
+  }
+
   const factories = {
+    async createAccessGroup() {
+      return {
+        groupId: await createId('/access-groups', { name: randomUUID(), doorIds: [door.id] }),
+      };
+    },
     async createBuilding() {
       const building = randomUUID();
       await createResource('/units', { label: '1', building });
@@ -56,6 +69,9 @@ export async function createRowFactories(
     async createDoor() {
       return { doorId: (await community.createDoor()).id };
     },
+    createUnlock: () => openDoor(resident, path),
+    createKeyUnlock: async () =>
+      openDoor((await community.createKey(resident, door)).holder, '/key'),
     async createDoorPairingCode() {
       const { doorId } = await factories.createDoor();
       const { pairingCode } = await createResource(`/doors/${doorId}/pairing-codes`);

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccessEventsModule } from './access-events/access-events.module';
+import { AccessGroupsModule } from './access-groups/access-groups.module';
 import { BleModule } from './ble/ble.module';
 import { DeviceAlertsModule } from './device-alerts/device-alerts.module';
 import { DirectionsModule } from './directions/directions.module';
@@ -12,6 +13,7 @@ import { UnlockModule } from './unlock/unlock.module';
 @Module({
   imports: [
     AccessEventsModule,
+    AccessGroupsModule,
     BleModule,
     DeviceAlertsModule,
     DirectionsModule,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
+import { createAccessGroup } from '../support/access-group-factories';
 import { addAuthenticator } from '../support/authenticator-factories';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { createOnlineDoor, createPairingCode, tapDoor } from '../support/fake-door-controller';
@@ -45,6 +46,7 @@ async function createEntryData(community, resident) {
   });
   const [{ credential }] = (await requestBleCredentials(community, resident)).body.items;
   const unpairedDoor = await createDoor(community, { name: 'Garage' });
+  await createAccessGroup(community, [unpairedDoor], [resident], 'Paid parking');
 
   return {
     doorId: door.id,

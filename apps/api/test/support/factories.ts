@@ -97,7 +97,9 @@ export function createDoor(
   { api, id }: CommunityContext,
   input: Partial<CreateDoorInput> = {},
 ): Promise<Door> {
-  return api.app.get(DoorsService).createDoor(id, { name: 'Main entrance', ...input });
+  return api.database.runTransaction((transaction) =>
+    api.app.get(DoorsService).insertDoor(transaction, id, { name: 'Main entrance', ...input }),
+  );
 }
 
 export async function createTestCommunity(

@@ -38,7 +38,7 @@ async function seedArrivals({ app, clock, doors, members }: SeedContext): Promis
   const residents = [members.ana, members.marco, members.priya, ...members.neighbors];
   for (const [index, resident] of residents.entries()) {
     const arrivedAt = subMinutes(clock.getNow(), (index + 1) * ARRIVAL_INTERVAL_MINUTES);
-    const outerDoor = index % 2 === 0 ? doors.mainEntrance : doors.garage;
+    const outerDoor = index % 2 === 0 ? doors.garage : doors.mainEntrance;
     const lobbyDoor = resident.building === 'Alder' ? doors.alderLobby : doors.birchLobby;
     await recordAttempt(app, resident, outerDoor, arrivedAt);
     await recordAttempt(app, resident, lobbyDoor, addMinutes(arrivedAt, 2), { method: 'ble' });

@@ -1,4 +1,5 @@
 import { seedAccessEvents } from './access-events';
+import { seedAccessGroups } from './access-groups';
 import { seedDirections } from './directions';
 import { seedEventCheckIn } from './event-check-ins';
 import { seedHouseholds } from './households';
@@ -15,6 +16,7 @@ import { seedVisits } from './visits';
 
 /** Run in this order, once the community, its units, doors and members exist. */
 export const FEATURE_SEEDS: FeatureSeed[] = [
+  seedAccessGroups,
   seedAccessEvents,
   seedVisits,
   seedInvites,

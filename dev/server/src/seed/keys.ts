@@ -64,7 +64,7 @@ function addKeyShortcut({ addShortcut }: SeedContext, label: string, key: Shared
 
 /** Gives Ana a key in each state and of each kind. */
 export async function seedKeys(context: SeedContext): Promise<void> {
-  const { mainEntrance, alderLobby, garage, packageRoom } = context.doors;
+  const { mainEntrance, alderLobby, packageRoom } = context.doors;
 
   const activeKey = await createKey(context, {
     holderName: 'Lucia (sister)',
@@ -103,7 +103,7 @@ export async function seedKeys(context: SeedContext): Promise<void> {
 
   const scheduledKey = await createKey(context, {
     holderName: 'Mom and Dad',
-    doors: [mainEntrance, alderLobby, garage],
+    doors: [mainEntrance, alderLobby, packageRoom],
     startOffsetHours: 72,
     durationHours: 48,
   });
@@ -120,7 +120,7 @@ export async function seedKeys(context: SeedContext): Promise<void> {
 
   const revokedKey = await createKey(context, {
     holderName: 'Sofa movers',
-    doors: [garage],
+    doors: [mainEntrance],
     startOffsetHours: -52,
     durationHours: 4,
   });

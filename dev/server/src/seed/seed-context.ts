@@ -8,7 +8,7 @@ import type { Unit } from '@foyer/contracts/units';
 export type ApiApp = RunningApi['app'];
 
 export type SeededDoors = Record<
-  'mainEntrance' | 'garage' | 'packageRoom' | 'alderLobby' | 'birchLobby',
+  'mainEntrance' | 'garage' | 'packageRoom' | 'alderLobby' | 'birchLobby' | 'gym',
   Door
 >;
 

@@ -12,6 +12,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import { GroupRemovalsService } from '../access-groups/group-removals.service';
 import { DoorsService } from '../doors/doors.service';
 import { deleteExpiredRevocations } from './ble-controllers.repository';
 import type { GrantedDoor, GrantScope } from './ble-grants.repository';
@@ -36,6 +37,7 @@ export class BleCredentialsService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly doors: DoorsService,
+    private readonly groupRemovals: GroupRemovalsService,
     private readonly jobs: JobsService,
     private readonly memberships: MembershipsService,
     private readonly revocations: BleRevocationsService,
@@ -69,6 +71,9 @@ export class BleCredentialsService implements OnModuleInit {
     );
     this.doors.doorUpdated.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, doorId: id }),
+    );
+    this.groupRemovals.accessReduced.addHandler((transaction, scope) =>
+      this.recheckCredentials(transaction, scope),
     );
     this.jobs.registerSchedule('delete_expired_ble_grants', '25 3 * * *', async () => {
       await repository.deleteExpiredGrants(this.database, this.clock.getNow());

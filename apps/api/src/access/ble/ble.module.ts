@@ -3,6 +3,7 @@ import { AuthModule } from '#identity/auth/auth.module';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { AccessEventsModule } from '../access-events/access-events.module';
+import { AccessGroupsModule } from '../access-groups/access-groups.module';
 import { DoorControllersModule } from '../door-controllers/door-controllers.module';
 import { DoorsModule } from '../doors/doors.module';
 import { BleController } from './ble.controller';
@@ -15,6 +16,7 @@ import { CredentialSigner } from './credential-signer';
 @Module({
   imports: [
     AccessEventsModule,
+    AccessGroupsModule,
     AuthModule,
     DoorControllersModule,
     DoorsModule,

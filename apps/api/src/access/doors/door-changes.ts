@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { DoorAudience } from '@foyer/contracts/door-access';
 import {
   type DoorOverride,
@@ -5,10 +6,11 @@ import {
   getDoorStatus,
   toDoorMode,
 } from '@foyer/contracts/door-rules';
-import { MAX_HOLD_DURATION_HOURS } from '@foyer/contracts/door-settings';
+import { DEFAULT_DOOR_SETTINGS, MAX_HOLD_DURATION_HOURS } from '@foyer/contracts/door-settings';
 import type { SetDoorModeInput, UpdateDoorInput } from '@foyer/contracts/doors';
 import { addHours } from 'date-fns/addHours';
 import { createConflictError, createFieldError } from '#platform/errors/api-error';
+import { canEnforceRules } from '../door-controllers/controller-status';
 import type { DoorChanges, DoorWithController } from './doors.repository';
 import type { DoorRow } from './doors.tables';
 
@@ -44,6 +46,33 @@ export function resolveHolds(
     throw createFieldError('holdOpenHours', CONTINUOUS_DUTY_REASON, CONTINUOUS_DUTY_CODE);
   }
   return { hold: null, holdOpenHours: [] };
+}
+
+/** Bluetooth entry and holds bypass the API, so the controller has to enforce these rules too. */
+function requireCapableController({ controller }: DoorWithController): void {
+  if (!controller || canEnforceRules(controller)) return;
+  throw createConflictError(
+    'controller_outdated',
+    'This door’s controller is too old for this setting. Ask the installer to upgrade it first.',
+  );
+}
+
+function needsCapableController(input: UpdateDoorInput): boolean {
+  const { pulseDurationMs = DEFAULT_DOOR_SETTINGS.pulseDurationMs } = input;
+  if (pulseDurationMs !== DEFAULT_DOOR_SETTINGS.pulseDurationMs) return true;
+  return Boolean(input.openingHours || input.holdOpenHours?.length || input.hasSensor);
+}
+
+export function getSettingChanges(door: DoorWithController, input: UpdateDoorInput): DoorChanges {
+  if (needsCapableController(input)) requireCapableController(door);
+  const { holdOpenHours = door.holdOpenHours } = input;
+  const isSameSchedule = isDeepStrictEqual(holdOpenHours, door.holdOpenHours);
+  return {
+    ...input,
+    ...resolveAudience(input, door),
+    ...resolveHolds(input, door),
+    holdSuspension: isSameSchedule ? door.holdSuspension : null,
+  };
 }
 
 /** Ends a manual hold, and the current period of the weekly schedule. */
@@ -99,8 +128,10 @@ export function getModeChanges(
       return { ...getHoldEndChanges(door, now), closure: null, lockdown: null };
     case 'held_open':
       validateHold(door, override, now);
+      requireCapableController(door);
       return { hold: override, closure: null, lockdown: null };
     case 'closed':
+      requireCapableController(door);
       return { hold: null, closure: override, lockdown: null };
     case 'locked_down':
       return getLockdownChanges(door, override, now);

@@ -32,9 +32,22 @@ export class DoorModesController {
     return this.doorModes.setDoorMode(manager, doorId, input);
   }
 
+  @Delete('doors/:doorId/lockdown')
+  @Endpoint({
+    permission: 'doors.lock_down',
+    summary: 'End a door’s lockdown; a door that was closed stays closed',
+    response: doorSchema,
+  })
+  endDoorLockdown(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('doorId') doorId: string,
+  ): Promise<Door> {
+    return this.doorModes.endDoorLockdown(manager, doorId);
+  }
+
   @Put('lockdown')
   @Endpoint({
-    permission: 'doors.manage',
+    permission: 'doors.lock_down',
     summary: 'Lock down every door',
     response: createPageSchema(doorSchema),
   })
@@ -47,7 +60,7 @@ export class DoorModesController {
 
   @Delete('lockdown')
   @Endpoint({
-    permission: 'doors.manage',
+    permission: 'doors.lock_down',
     summary: 'End every door’s lockdown; a door that was closed stays closed',
     response: createPageSchema(doorSchema),
   })

@@ -41,7 +41,7 @@ export class DoorsController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: createDoorSchema }) input: CreateDoorInput,
   ): Promise<Door> {
-    return this.doors.createDoor(manager.communityId, input);
+    return this.doors.createDoor(manager, input);
   }
 
   @Put('order')
@@ -50,7 +50,7 @@ export class DoorsController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: doorOrderSchema }) { doorIds }: DoorOrderInput,
   ): Promise<void> {
-    return this.doors.reorderDoors(manager.communityId, doorIds);
+    return this.doors.reorderDoors(manager, doorIds);
   }
 
   @Patch(':doorId')
@@ -64,7 +64,7 @@ export class DoorsController {
     @IdParam('doorId') doorId: string,
     @Body({ schema: updateDoorSchema }) input: UpdateDoorInput,
   ): Promise<Door> {
-    return this.doors.updateDoor(manager.communityId, doorId, input);
+    return this.doors.updateDoor(manager, doorId, input);
   }
 
   @Delete(':doorId')
@@ -76,6 +76,6 @@ export class DoorsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
   ): Promise<void> {
-    return this.doors.retireDoor(manager.communityId, doorId);
+    return this.doors.retireDoor(manager, doorId);
   }
 }

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
 import { getDoorStatus, toDoorMode } from '@foyer/contracts/door-rules';
 import type { CreateDoorInput, Door, UpdateDoorInput } from '@foyer/contracts/doors';
 import { isWithinPeriod } from '@foyer/contracts/membership-period';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { BuildingsService } from '#identity/buildings/buildings.service';
 import { lockCommunity } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
@@ -16,7 +16,7 @@ import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { toControllerStatus } from '../door-controllers/controller-status';
 import { detachRetiredDoors, selectDoorBuildingNames } from './door-buildings.repository';
-import { resolveAudience, resolveHolds } from './door-changes';
+import { getSettingChanges, resolveAudience, resolveHolds } from './door-changes';
 import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
@@ -27,6 +27,8 @@ const BEACON_NUMBER_COUNT = 2 ** 16;
 
 /** Settings that affect neither access nor the controller. */
 const DISPLAY_SETTINGS = ['name', 'kind'];
+
+export const ALL_DOORS_SUBJECT = { name: 'All doors' };
 
 function translateDuplicateBeacon(error: unknown): never {
   if (!isConstraintViolation(error, DOOR_BEACON_CONSTRAINT)) throw error;
@@ -45,6 +47,7 @@ export class DoorsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly audit: AuditService,
     private readonly buildings: BuildingsService,
     private readonly userSockets: UserSockets,
   ) {}
@@ -92,57 +95,81 @@ export class DoorsService implements OnModuleInit {
     return repository.selectDoors(transaction, communityId);
   }
 
-  createDoor(communityId: string, input: CreateDoorInput): Promise<Door> {
-    return this.runDoorTransaction(communityId, async (transaction) => {
-      const building = await this.resolveBuilding(transaction, communityId, input);
-      const { id } = await repository
-        .insertDoor(transaction, {
-          ...input,
-          ...resolveAudience({ ...input, building }),
-          ...resolveHolds(input),
-          communityId,
-          beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
-          beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
-          beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
-        })
-        .catch(translateDuplicateBeacon);
-      return this.toDoor(getOnlyRow(await repository.selectDoors(transaction, communityId, id)));
+  createDoor(manager: AuditActor, input: CreateDoorInput): Promise<Door> {
+    return this.runDoorTransaction(manager.communityId, async (transaction) => {
+      const door = await this.insertDoor(transaction, manager.communityId, input);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'door.created',
+        subject: door,
+        after: input,
+      });
+      return door;
     });
   }
 
-  updateDoor(communityId: string, doorId: string, input: UpdateDoorInput): Promise<Door> {
+  async insertDoor(
+    transaction: Transaction,
+    communityId: string,
+    input: CreateDoorInput,
+  ): Promise<Door> {
+    const building = await this.resolveBuilding(transaction, communityId, input);
+    const { id } = await repository
+      .insertDoor(transaction, {
+        ...input,
+        ...resolveAudience({ ...input, building }),
+        ...resolveHolds(input),
+        communityId,
+        beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
+        beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),
+        beaconMinor: input.beaconMinor ?? randomInt(BEACON_NUMBER_COUNT),
+      })
+      .catch(translateDuplicateBeacon);
+    return this.toDoor(getOnlyRow(await repository.selectDoors(transaction, communityId, id)));
+  }
+
+  updateDoor(manager: AuditActor, doorId: string, input: UpdateDoorInput): Promise<Door> {
+    const { communityId } = manager;
     return this.runDoorTransaction(communityId, async (transaction) => {
       const building = await this.resolveBuilding(transaction, communityId, input);
       const door = await this.lockDoor(transaction, communityId, doorId);
-      if (Object.keys(input).every((setting) => DISPLAY_SETTINGS.includes(setting))) {
-        return this.toDoor({
-          ...door,
-          ...(await repository.updateDoor(transaction, doorId, input)),
-        });
-      }
-      const { holdOpenHours = door.holdOpenHours } = input;
-      const isSameSchedule = isDeepStrictEqual(holdOpenHours, door.holdOpenHours);
-      return this.saveRules(transaction, door, {
-        ...input,
-        ...resolveAudience({ ...input, building }, door),
-        ...resolveHolds(input, door),
-        holdSuspension: isSameSchedule ? door.holdSuspension : null,
+      const changes = getSettingChanges(door, { ...input, building });
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'door.updated',
+        subject: door,
+        before: door,
+        after: changes,
+      });
+      const isDisplayOnly = Object.keys(input).every((setting) =>
+        DISPLAY_SETTINGS.includes(setting),
+      );
+      if (!isDisplayOnly) return this.saveRules(transaction, door, changes);
+      return this.toDoor({ ...door, ...(await repository.updateDoor(transaction, doorId, input)) });
+    });
+  }
+
+  reorderDoors(manager: AuditActor, doorIds: string[]): Promise<void> {
+    return this.runDoorTransaction(manager.communityId, async (transaction) => {
+      const doors = await this.lockAllDoors(transaction, manager.communityId);
+      const listedDoors = doorIds.flatMap((doorId) => doors.filter(({ id }) => id === doorId));
+      const sortedDoors = [...new Set([...listedDoors, ...doors])];
+      await repository.updateSortOrder(
+        transaction,
+        sortedDoors.map(({ id }) => id),
+      );
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'doors.reordered',
+        subject: ALL_DOORS_SUBJECT,
+        before: { order: doors.map(({ name }) => name) },
+        after: { order: sortedDoors.map(({ name }) => name) },
       });
     });
   }
 
-  reorderDoors(communityId: string, doorIds: string[]): Promise<void> {
-    return this.runDoorTransaction(communityId, async (transaction) => {
-      const currentIds = (await this.lockAllDoors(transaction, communityId)).map(({ id }) => id);
-      const listedIds = doorIds.filter((doorId) => currentIds.includes(doorId));
-      await repository.updateSortOrder(transaction, [...new Set([...listedIds, ...currentIds])]);
-    });
-  }
-
-  retireDoor(communityId: string, doorId: string): Promise<void> {
-    return this.runDoorTransaction(communityId, async (transaction) => {
-      const door = await this.lockDoor(transaction, communityId, doorId);
+  retireDoor(manager: AuditActor, doorId: string): Promise<void> {
+    return this.runDoorTransaction(manager.communityId, async (transaction) => {
+      const door = await this.lockDoor(transaction, manager.communityId, doorId);
       await this.saveRules(transaction, door, { retiredAt: this.clock.getNow() });
+      await this.audit.recordEvent(transaction, manager, { action: 'door.retired', subject: door });
     });
   }
 

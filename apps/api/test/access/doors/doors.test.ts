@@ -1,6 +1,6 @@
-import { expect, it, vi } from 'vitest';
-import { DoorsService } from '#access/doors/doors.service';
+import { expect, it } from 'vitest';
 import { createDoor, createResident, createTestCommunity } from '../../support/factories';
+import { sendBeforeCommit } from '../../support/races';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { collectEvents, connectSocket } from '../../support/test-sockets';
 
@@ -59,7 +59,7 @@ it('tells members’ devices when a door is added', async () => {
     'doors:update',
   );
 
-  await createDoor(community);
+  await community.manager.post(`${community.path}/doors`, { name: 'Lobby' });
 
   await expect.poll(() => updates).toEqual([{ communityId: community.id }]);
 });
@@ -68,12 +68,13 @@ it('keeps a concurrent rename when only the audience is changed', async () => {
   const community = await createTestCommunity(api);
   const door = await createDoor(community, { name: 'Gate' });
   const doorPath = `${community.path}/doors/${door.id}`;
-  const doors = api.app.get(DoorsService);
-  const staleDoor = await doors.getDoor(community.id, door.id);
-  await community.manager.patch(doorPath, { name: 'Office' }).expect(200);
-  vi.spyOn(doors, 'getDoor').mockResolvedValueOnce(staleDoor);
 
-  const response = await community.manager.patch(doorPath, { audience: 'managers' });
+  await sendBeforeCommit(
+    api,
+    () => community.manager.patch(doorPath, { name: 'Office' }),
+    () => community.manager.patch(doorPath, { audience: 'managers' }),
+  );
 
-  expect(response.body).toMatchObject({ name: 'Office', audience: 'managers' });
+  const { items } = (await community.manager.get(`${community.path}/doors`)).body;
+  expect(items).toMatchObject([{ name: 'Office', audience: 'managers' }]);
 });

@@ -1,4 +1,6 @@
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
+import { RELOCKED_REASON } from '@foyer/api-client/unlock';
+import type { Door } from '@foyer/contracts/doors';
+import { DOOR_OPEN_DURATION_MS, getOpenDurationMs } from '@foyer/contracts/unlock-timing';
 import { create } from 'zustand';
 
 const FAILURE_DURATION_MS = 8000;
@@ -6,11 +8,13 @@ const FAILURE_DURATION_MS = 8000;
 export type DoorActivity =
   | { status: 'unlocking' }
   | { status: 'open'; relocksAtMs: number }
-  | { status: 'failed'; reason: string };
+  /** "relocked" is an opening that was confirmed only after its release time. */
+  | { status: 'failed' | 'relocked'; reason: string };
 
 /** Activity by door id. An idle door has none. */
 const useDoorActivityStore = create<Record<string, DoorActivity | undefined>>(() => ({}));
 const expiryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+const openDurationByDoorId = new Map<string, number>();
 
 function setDoorActivity(doorId: string, activity?: DoorActivity, durationMs?: number): void {
   clearTimeout(expiryTimers.get(doorId));
@@ -34,11 +38,22 @@ export function markDoorUnlocking(doorId: string): void {
   setDoorActivity(doorId, { status: 'unlocking' });
 }
 
+/** Bluetooth's reply does not state how long the door stays open, so markDoorOpen looks it up. */
+export function storeOpenDurations(doors: Door[]): void {
+  for (const door of doors) openDurationByDoorId.set(door.id, getOpenDurationMs(door));
+}
+
 /** Call it only for a confirmed relay pulse. A second confirmation keeps the running countdown. */
-export function markDoorOpen(doorId: string): void {
+export function markDoorOpen(
+  doorId: string,
+  durationMs = openDurationByDoorId.get(doorId) ?? DOOR_OPEN_DURATION_MS,
+): void {
   if (getDoorStatus(doorId) === 'open') return;
-  const relocksAtMs = Date.now() + DOOR_OPEN_DURATION_MS;
-  setDoorActivity(doorId, { status: 'open', relocksAtMs }, DOOR_OPEN_DURATION_MS);
+  setDoorActivity(doorId, { status: 'open', relocksAtMs: Date.now() + durationMs }, durationMs);
+}
+
+export function markDoorRelocked(doorId: string): void {
+  setDoorActivity(doorId, { status: 'relocked', reason: RELOCKED_REASON }, FAILURE_DURATION_MS);
 }
 
 export function markDoorFailed(doorId: string, reason: string): void {

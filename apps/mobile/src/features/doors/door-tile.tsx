@@ -11,11 +11,11 @@ import {
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useIsOffline } from '../../api/connectivity';
 import { useDoorActivity } from './door-activity-store';
-import { STATUS_TEXTS, TILE_COLORS, TILE_ICONS } from './door-tile-appearance';
+import { DOOR_KIND_ICONS, TILE_COLORS, TILE_ICONS } from './door-tile-appearance';
 import { RelockCountdown } from './relock-countdown';
 import { useDoorTap } from './use-door-tap';
+import { useTileStatus } from './use-tile-status';
 
 export const DOOR_TILE_HEIGHT = 128;
 
@@ -34,12 +34,7 @@ export function DoorTile({ door, maxNameLength }: DoorTileProps): ReactElement {
   const { colors } = useTheme();
   const activity = useDoorActivity(door.id);
   const handleTap = useDoorTap(door);
-  const defaultState = useIsOffline() ? 'offline' : 'idle';
-  const state = activity?.status ?? defaultState;
-  const statusText =
-    activity?.status === 'failed'
-      ? activity.reason
-      : STATUS_TEXTS[activity?.status ?? defaultState];
+  const { state, text: statusText } = useTileStatus(door);
 
   const tileColors = TILE_COLORS[state];
   const backgroundColor = colors[tileColors.fill];
@@ -71,7 +66,11 @@ export function DoorTile({ door, maxNameLength }: DoorTileProps): ReactElement {
             {state === 'unlocking' ? (
               <ActivityIndicator color={colors[tileColors.icon]} />
             ) : (
-              <Icon name={TILE_ICONS[state]} size={isCompact ? 16 : 20} color={tileColors.icon} />
+              <Icon
+                name={TILE_ICONS[state] ?? DOOR_KIND_ICONS[door.kind]}
+                size={isCompact ? 16 : 20}
+                color={tileColors.icon}
+              />
             )}
           </View>
           {isCompact && (

@@ -2,9 +2,10 @@ import { useDoors } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
+import { storeOpenDurations } from './door-activity-store';
 import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
 
 const SKELETON_KEYS = ['first', 'second', 'third', 'fourth'];
@@ -21,6 +22,7 @@ export function DoorsSection(): ReactElement {
     width: hasLargeText ? '100%' : '50%',
     padding: SPACING.sm / 2,
   };
+  useEffect(() => storeOpenDurations(doorsQuery.data ?? []), [doorsQuery.data]);
 
   return (
     <QueryState

@@ -1,4 +1,3 @@
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { Text, useTheme } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +25,7 @@ interface RelockCountdownProps {
 export function RelockCountdown({ relocksAtMs, size }: RelockCountdownProps): ReactElement {
   const { colors } = useTheme();
   const remainingSeconds = useCountdown(relocksAtMs);
-  const elapsedFraction = useSharedValue(1 - (relocksAtMs - Date.now()) / DOOR_OPEN_DURATION_MS);
+  const elapsedFraction = useSharedValue(0);
   const ringProps = useAnimatedProps(() => ({
     strokeDashoffset: elapsedFraction.get() * CIRCUMFERENCE,
   }));

@@ -1,5 +1,6 @@
 import { getUnlockFailureReason } from '@foyer/api-client/api-error';
-import type { IdempotentRequest } from '@foyer/contracts/common';
+import type { MemberUnlock } from '@foyer/api-client/member-unlock';
+import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import type { Door } from '@foyer/contracts/doors';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
@@ -8,15 +9,25 @@ import {
   getDoorStatus,
   markDoorFailed,
   markDoorOpen,
+  markDoorRelocked,
   markDoorUnlocking,
 } from './door-activity-store';
 
 type NamedDoor = Pick<Door, 'id' | 'name'>;
 
-function showUnlockSuccess(door: NamedDoor): void {
-  markDoorOpen(door.id);
+export interface Opening {
+  openDurationMs: number;
+}
+
+function showUnlockSuccess(door: NamedDoor, openDurationMs: number): void {
+  markDoorOpen(door.id, openDurationMs);
   void notificationAsync(NotificationFeedbackType.Success);
   AccessibilityInfo.announceForAccessibility(`${door.name} is open`);
+}
+
+function isDoorBusy(door: NamedDoor): boolean {
+  const status = getDoorStatus(door.id);
+  return status === 'unlocking' || status === 'open';
 }
 
 function showUnlockFailure(door: NamedDoor, reason: string): void {
@@ -25,18 +36,30 @@ function showUnlockFailure(door: NamedDoor, reason: string): void {
   AccessibilityInfo.announceForAccessibility(reason);
 }
 
+/** A newer attempt at the door keeps its own status. */
+function showLateOpening(door: NamedDoor, remainingOpenMs: number): void {
+  if (remainingOpenMs > 0) {
+    showUnlockSuccess(door, remainingOpenMs);
+  } else if (!isDoorBusy(door)) {
+    markDoorRelocked(door.id);
+    AccessibilityInfo.announceForAccessibility(RELOCKED_REASON);
+  }
+}
+
 /** Calls `sendUnlock` once, unless the door is busy. It must resolve only for a confirmed pulse. */
 export async function runDoorUnlock(
   door: NamedDoor,
-  sendUnlock: (request: IdempotentRequest) => Promise<unknown>,
+  sendUnlock: (request: MemberUnlock) => Promise<Opening>,
 ): Promise<void> {
-  const status = getDoorStatus(door.id);
-  if (status === 'unlocking' || status === 'open') return;
+  if (isDoorBusy(door)) return;
 
   markDoorUnlocking(door.id);
   try {
-    await sendUnlock({ requestId: randomUUID() });
-    showUnlockSuccess(door);
+    const { openDurationMs } = await sendUnlock({
+      requestId: randomUUID(),
+      onLateOpening: (remainingOpenMs) => showLateOpening(door, remainingOpenMs),
+    });
+    showUnlockSuccess(door, openDurationMs);
   } catch (error) {
     // door:result may have confirmed the pulse although the response was lost.
     if (getDoorStatus(door.id) === 'unlocking')

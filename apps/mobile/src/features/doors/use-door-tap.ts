@@ -1,33 +1,37 @@
-import { ApiError, hasErrorCode } from '@foyer/api-client/api-error';
+import { ApiError } from '@foyer/api-client/api-error';
 import { useUnlockDoor } from '@foyer/api-client/doors';
-import type { IdempotentRequest } from '@foyer/contracts/common';
+import type { MemberUnlock } from '@foyer/api-client/member-unlock';
+import { isNotPulsedError } from '@foyer/api-client/unlock';
 import type { Door } from '@foyer/contracts/doors';
+import { getOpenDurationMs } from '@foyer/contracts/unlock-timing';
 import { useAdapters } from '../../adapters/adapters';
 import { useIsOffline } from '../../api/connectivity';
 import { getBleRuntime } from '../ble/ble-runtime';
 import { BLE_FAILURE_REASONS } from '../ble/failure-reasons';
 import { unlockOverBle } from '../ble/tap-unlock';
-import { runDoorUnlock } from './run-door-unlock';
+import { type Opening, runDoorUnlock } from './run-door-unlock';
 
-/** Returns the tile's press handler. One tap reaches the door at most once, and is never retried. */
+/** Returns the tile's press handler. One tap pulses the relay at most once. */
 export function useDoorTap(door: Door): () => Promise<void> {
   const adapters = useAdapters();
   const isOffline = useIsOffline();
   const unlockDoor = useUnlockDoor(door);
+  const bleOpening: Opening = { openDurationMs: getOpenDurationMs(door) };
 
-  async function unlockOffline(): Promise<void> {
+  async function unlockOffline(): Promise<Opening> {
     const outcome = await unlockOverBle(adapters, door);
-    if (outcome === 'pulsed') return;
+    if (outcome === 'pulsed') return bleOpening;
     throw new ApiError({ code: outcome, reason: BLE_FAILURE_REASONS[outcome] });
   }
 
-  async function unlockOnline(request: IdempotentRequest): Promise<void> {
+  async function unlockOnline(request: MemberUnlock): Promise<Opening> {
     try {
-      await unlockDoor.mutateAsync(request);
+      return await unlockDoor.mutateAsync(request);
     } catch (error) {
-      // The building's network is down and the API sent no command, so BLE cannot repeat one.
-      const isControllerOffline = door.controller !== null && hasErrorCode(error, 'door_offline');
-      if (!isControllerOffline || (await unlockOverBle(adapters, door)) !== 'pulsed') throw error;
+      // BLE is tried only when the relay certainly did not pulse, so it cannot repeat a pulse.
+      const canUseBle = door.controller !== null && isNotPulsedError(error);
+      if (canUseBle && (await unlockOverBle(adapters, door)) === 'pulsed') return bleOpening;
+      throw error;
     }
   }
 

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
 import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
+import { LockdownBanner } from '../lockdown/lockdown-banner';
+import { LockdownRow } from '../lockdown/lockdown-row';
 import { useActiveView, useCurrentMembership } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
@@ -35,9 +37,11 @@ export function HomeScreen(): ReactElement {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <LockdownBanner />
       <DoorsSection />
       <MissedCallsBanner />
       <AutoUnlockBanner />
+      <LockdownRow />
       {membership.unit && (
         <RowGroup>
           <DoNotDisturbRow />

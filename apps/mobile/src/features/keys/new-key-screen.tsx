@@ -10,14 +10,14 @@ export function NewKeyScreen(): ReactElement {
   return (
     <ScreenLoader title="New key" notFoundTitle="No doors to share" query={doorsQuery}>
       {(doors) =>
-        doors.length > 0 ? (
-          <NewKeyForm doors={doors} />
+        doors.some((door) => door.isShareable) ? (
+          <NewKeyForm doors={doors.filter((door) => door.isShareable)} />
         ) : (
           <DetailScreen>
             <EmptyState
               icon="key-outline"
               title="No doors to share"
-              message="You can share a key once your manager has added a door that you can open."
+              message="You can share a key once your manager has added a door that your guests may use."
             />
           </DetailScreen>
         )

@@ -16,6 +16,7 @@ interface CallBannerProps extends Pick<CallMediaState, 'audio'> {
 export function CallBanner({ door, answerError, audio }: CallBannerProps): ReactElement | null {
   if (door?.status === 'open') return <Banner tone="success" message="Your visitor can come in" />;
   if (door?.status === 'failed') return <Banner tone="danger" message={door.reason} />;
+  if (door?.status === 'relocked') return <Banner message={door.reason} />;
   if (answerError) return <Banner tone="danger" message={getErrorReason(answerError)} />;
   if (audio === 'receive_only') return <Banner tone="warning" message={MICROPHONE_MESSAGE} />;
   return null;

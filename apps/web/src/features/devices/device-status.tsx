@@ -1,12 +1,17 @@
-import type { ControllerStatus } from '@foyer/contracts/controller-status';
+import {
+  type ControllerStatus,
+  DOOR_FAULT_TEXTS,
+  type DoorFault,
+} from '@foyer/contracts/controller-status';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { StateChip } from '@foyer/web-ui/state-chip';
-import { Unplug, Wifi, WifiOff } from 'lucide-react';
+import { TriangleAlert, Unplug, Wifi, WifiOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 /** null while no controller or tablet is paired. */
-export type DeviceStatus = Pick<ControllerStatus, 'online' | 'lastSeenAt'> | null;
+export type DeviceStatus =
+  (Pick<ControllerStatus, 'online' | 'lastSeenAt'> & { fault?: DoorFault | null }) | null;
 
 export function getKioskStatus(kiosk: Kiosk): DeviceStatus {
   return kiosk.isPaired ? kiosk : null;
@@ -24,6 +29,14 @@ export function DeviceStatusChip({ status }: { status: DeviceStatus }): ReactEle
       <StateChip>
         <Unplug aria-hidden />
         Not paired
+      </StateChip>
+    );
+  }
+  if (status.fault) {
+    return (
+      <StateChip tone="danger">
+        <TriangleAlert aria-hidden />
+        {DOOR_FAULT_TEXTS[status.fault].label}
       </StateChip>
     );
   }

@@ -12,6 +12,8 @@ import {
   getKioskStatus,
 } from './device-status';
 import { formatAudience } from './door-audience';
+import { DoorChips } from './door-chips';
+import { DOOR_KIND_APPEARANCES } from './door-kinds';
 import type { Devices } from './use-devices';
 
 interface DeviceRow {
@@ -23,8 +25,9 @@ interface DeviceTableProps<Row> {
   title: string;
   icon: LucideIcon;
   rows: Row[];
-  detailColumn: TableColumn<Row>;
+  detailColumns: TableColumn<Row>[];
   empty: { title: string; message: string };
+  getIcon?: (row: Row) => LucideIcon;
   getStatus: (row: Row) => DeviceStatus;
   onSelect: (row: Row) => void;
 }
@@ -33,8 +36,9 @@ function DeviceTable<Row extends DeviceRow>({
   title,
   icon,
   rows,
-  detailColumn,
+  detailColumns,
   empty,
+  getIcon,
   getStatus,
   onSelect,
 }: DeviceTableProps<Row>): ReactElement {
@@ -43,15 +47,15 @@ function DeviceTable<Row extends DeviceRow>({
     {
       header: 'Name',
       stackedAs: 'title',
-      className: 'w-1/3',
+      className: 'w-1/4',
       renderCell: (row) => (
         <span className="flex items-center gap-3">
-          <IconCircle icon={icon} className="size-9 stacked:hidden" />
+          <IconCircle icon={getIcon?.(row) ?? icon} className="size-9 stacked:hidden" />
           {row.name}
         </span>
       ),
     },
-    { ...detailColumn, stackedAs: 'line', className: 'w-1/4' },
+    ...detailColumns,
     {
       header: 'Status',
       stackedAs: 'status',
@@ -61,7 +65,7 @@ function DeviceTable<Row extends DeviceRow>({
     {
       header: 'Last seen',
       stackedAs: 'hidden',
-      className: 'text-text-muted',
+      className: 'w-1/8 text-text-muted',
       renderCell: (row) => formatLastSeen(getStatus(row), timezone),
     },
   ];
@@ -93,12 +97,16 @@ export function DoorsTable({ doors, onSelect }: DevicesProps): ReactElement {
       title="Doors"
       icon={DoorOpen}
       rows={doors}
-      detailColumn={{ header: 'Who may open it', renderCell: formatAudience }}
+      detailColumns={[
+        { header: 'Who may open it', stackedAs: 'line', renderCell: formatAudience },
+        { header: 'Now', stackedAs: 'line', renderCell: (door) => <DoorChips door={door} /> },
+      ]}
       empty={{
         title: 'No doors yet',
         message:
           'Add each entrance, gate and garage, then pair the controller that works its lock.',
       }}
+      getIcon={(door) => DOOR_KIND_APPEARANCES[door.kind].icon}
       getStatus={(door) => door.controller}
       onSelect={onSelect}
     />
@@ -111,10 +119,13 @@ export function KiosksTable({ doors, kiosks, onSelect }: DevicesProps): ReactEle
       title="Kiosks"
       icon={Tablet}
       rows={kiosks}
-      detailColumn={{
-        header: 'Door',
-        renderCell: (kiosk) => doors.find(({ id }) => id === kiosk.doorId)?.name,
-      }}
+      detailColumns={[
+        {
+          header: 'Door',
+          stackedAs: 'line',
+          renderCell: (kiosk) => doors.find(({ id }) => id === kiosk.doorId)?.name,
+        },
+      ]}
       empty={{
         title: 'No kiosks yet',
         message:

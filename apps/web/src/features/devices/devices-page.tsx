@@ -4,12 +4,15 @@ import { useCreateDoor } from '@foyer/api-client/door-management';
 import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
 import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
-import { Plus } from 'lucide-react';
+import { ArrowUpDown, Plus, ShieldAlert } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
+import { LockdownBanner } from '../door-rules/lockdown-banner';
+import { LockdownDialog } from '../door-rules/lockdown-dialog';
 import { useCommunity } from '../portal/community-context';
 import { DoorsTable, KiosksTable } from './device-tables';
 import { DoorFormDialog } from './door-form-dialog';
+import { DoorOrderDialog } from './door-order-dialog';
 import { DoorPanel } from './door-panel';
 import { AddKioskDialog } from './kiosk-form-dialogs';
 import { KioskPanel } from './kiosk-panel';
@@ -18,7 +21,7 @@ import { useDevices } from './use-devices';
 export function DevicesPage(): ReactElement {
   const devicesQuery = useDevices();
   const createDoor = useCreateDoor(useCommunity().id);
-  const [openForm, setOpenForm] = useState<'door' | 'kiosk' | null>(null);
+  const [openForm, setOpenForm] = useState<'door' | 'kiosk' | 'order' | 'lockdown' | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const { doors = [], kiosks = [] } = devicesQuery.data ?? {};
@@ -39,6 +42,22 @@ export function DevicesPage(): ReactElement {
         actions={
           <>
             <Button
+              variant="danger"
+              icon={<ShieldAlert aria-hidden />}
+              disabled={doors.length === 0}
+              onClick={() => setOpenForm('lockdown')}
+            >
+              Lock down all
+            </Button>
+            <Button
+              variant="secondary"
+              icon={<ArrowUpDown aria-hidden />}
+              disabled={doors.length < 2}
+              onClick={() => setOpenForm('order')}
+            >
+              Reorder
+            </Button>
+            <Button
               variant="secondary"
               icon={<Plus aria-hidden />}
               disabled={doorsWithoutKiosk.length === 0}
@@ -52,6 +71,7 @@ export function DevicesPage(): ReactElement {
           </>
         }
       />
+      <LockdownBanner doors={doors} />
       <QueryView query={devicesQuery}>
         {(devices) => (
           <>
@@ -73,6 +93,8 @@ export function DevicesPage(): ReactElement {
           onClose={() => setOpenForm(null)}
         />
       )}
+      {openForm === 'order' && <DoorOrderDialog doors={doors} onClose={() => setOpenForm(null)} />}
+      {openForm === 'lockdown' && <LockdownDialog onClose={() => setOpenForm(null)} />}
       {selectedDoor && <DoorPanel door={selectedDoor} onClose={() => setSelectedId(null)} />}
       {selectedKiosk && (
         <KioskPanel

@@ -4,9 +4,12 @@ import type { Door } from '@foyer/contracts/doors';
 export const AUDIENCE_LABELS: Record<DoorAudience, string> = {
   all_residents: 'All residents',
   building: 'Residents of one building',
-  managers: 'Managers only',
+  managers: 'Managers and access groups only',
 };
 
-export function formatAudience({ audience, building }: Door): string {
+export function formatAudience({
+  audience,
+  building,
+}: Pick<Door, 'audience' | 'building'>): string {
   return building ? `Residents of ${building}` : AUDIENCE_LABELS[audience];
 }

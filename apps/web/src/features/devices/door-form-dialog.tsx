@@ -1,20 +1,34 @@
 import { DOOR_AUDIENCES } from '@foyer/contracts/door-access';
-import { type CreateDoorInput, createDoorSchema, type Door } from '@foyer/contracts/doors';
+import { DOOR_KINDS } from '@foyer/contracts/door-settings';
+import {
+  type CreateDoorInput,
+  createDoorSchema,
+  type Door,
+  type UpdateDoorInput,
+} from '@foyer/contracts/doors';
+import { Checkbox } from '@foyer/web-ui/checkbox';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
+import { pickDirtyFields } from '../../components/pick-dirty-fields';
 import { useApiForm } from '../../components/use-api-form';
 import { BuildingField } from '../buildings/building-field';
 import { AUDIENCE_LABELS } from './door-audience';
+import { DOOR_KIND_APPEARANCES } from './door-kinds';
+import { DuplicateNameWarning } from './duplicate-name-warning';
 
 const AUDIENCE_OPTIONS = DOOR_AUDIENCES.map((value) => ({ value, label: AUDIENCE_LABELS[value] }));
+const KIND_OPTIONS = DOOR_KINDS.map((value) => ({
+  value,
+  label: DOOR_KIND_APPEARANCES[value].label,
+}));
 
 interface DoorFormDialogProps {
   /** Omitted for a new door. */
   door?: Door;
-  onSubmit: (input: CreateDoorInput) => Promise<void>;
+  onSubmit: (input: CreateDoorInput, changes: UpdateDoorInput) => Promise<void>;
   onClose: () => void;
 }
 
@@ -23,18 +37,19 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
     schema: createDoorSchema,
     defaultValues: {
       name: door?.name ?? '',
+      kind: door?.kind ?? 'entrance',
+      isShareable: door?.isShareable ?? true,
       audience: door?.audience ?? 'all_residents',
       building: door?.building ?? '',
     },
-    // An unchanged name is not sent, because someone may have renamed the building meanwhile.
-    onSubmit: (input): Promise<void> =>
-      onSubmit({ ...input, building: buildingState.isDirty ? input.building : undefined }),
+    onSubmit: (input): Promise<void> => onSubmit(input, pickDirtyFields(input, dirtyFields)),
   });
   const { field: buildingField, fieldState: buildingState } = useController({
     control: form.control,
     name: 'building',
   });
-  const audience = useWatch({ control: form.control, name: 'audience' });
+  const { dirtyFields } = form.formState;
+  const [doorName, audience] = useWatch({ control: form.control, name: ['name', 'audience'] });
 
   return (
     <FormDialog
@@ -49,6 +64,13 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
         placeholder="Main entrance"
         autoComplete="off"
         {...registerField('name')}
+      />
+      <DuplicateNameWarning list="doors" deviceId={door?.id} name={doorName} />
+      <Select
+        label="Kind"
+        hint="It sets the icon. Entrances and gates count as ways home."
+        options={KIND_OPTIONS}
+        {...registerField('kind')}
       />
       <Select
         label="Who may open it"
@@ -70,6 +92,7 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
           onChange={(name) => buildingField.onChange(name)}
         />
       )}
+      <Checkbox label="Residents may share it with guests" {...form.register('isShareable')} />
     </FormDialog>
   );
 }

@@ -2,19 +2,23 @@ import {
   useCreateDoorPairingCode,
   useRetireDoor,
   useUnpairController,
-  useUpdateDoor,
 } from '@foyer/api-client/door-management';
-import type { Door, UpdateDoorInput } from '@foyer/contracts/doors';
+import type { Door } from '@foyer/contracts/doors';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
-import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, useState } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DoorHoursSection } from '../door-rules/door-hours-section';
+import { DoorModeSection } from '../door-rules/door-mode-section';
+import { ControllerProblems } from './controller-problems';
 import { formatAudience } from './door-audience';
 import { DoorFormDialog } from './door-form-dialog';
+import { DOOR_KIND_APPEARANCES } from './door-kinds';
+import { LockSection } from './lock-section';
 import { PairingSection } from './pairing-section';
 import { TestUnlockSection } from './test-unlock-section';
+import { useSaveDoor } from './use-save-door';
 
 function RetireDoorButton({ door }: { door: Door }): ReactElement {
   const retireDoor = useRetireDoor(door);
@@ -38,16 +42,10 @@ function RetireDoorButton({ door }: { door: Door }): ReactElement {
 }
 
 export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }): ReactElement {
-  const updateDoor = useUpdateDoor(door);
   const createCode = useCreateDoorPairingCode(door);
   const unpairMutation = useUnpairController(door);
   const [isEditing, setIsEditing] = useState(false);
-
-  async function saveDoor(input: UpdateDoorInput): Promise<void> {
-    await updateDoor.mutateAsync(input);
-    toast.success('Door saved');
-    setIsEditing(false);
-  }
+  const saveDoor = useSaveDoor(door, () => setIsEditing(false));
 
   return (
     <DetailPanel
@@ -62,7 +60,18 @@ export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }
         </>
       }
     >
-      <DetailList items={[{ label: 'Who may open it', value: formatAudience(door) }]} />
+      <ControllerProblems door={door} />
+      <DetailList
+        items={[
+          { label: 'Kind', value: DOOR_KIND_APPEARANCES[door.kind].label },
+          { label: 'Who may open it', value: formatAudience(door) },
+          {
+            label: 'Guests',
+            value: door.isShareable ? 'Residents may share it' : 'Not on residents’ keys',
+          },
+        ]}
+      />
+      <DoorModeSection door={door} />
       <PairingSection
         title="Controller"
         status={door.controller}
@@ -76,9 +85,16 @@ export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }
         createCode={createCode}
         unpair={unpairMutation}
       />
+      <DoorHoursSection door={door} setting="openingHours" />
+      {door.isContinuousDuty && <DoorHoursSection door={door} setting="holdOpenHours" />}
+      <LockSection door={door} />
       {door.controller && <TestUnlockSection door={door} />}
       {isEditing && (
-        <DoorFormDialog door={door} onSubmit={saveDoor} onClose={() => setIsEditing(false)} />
+        <DoorFormDialog
+          door={door}
+          onSubmit={(_input, changes) => saveDoor(changes)}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </DetailPanel>
   );

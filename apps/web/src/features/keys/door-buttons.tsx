@@ -1,15 +1,14 @@
 import type { ValidGuestKey } from '@foyer/contracts/keys';
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Check, CircleAlert, LoaderCircle, LockOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { NoDoorsMessage } from './key-messages';
 import type { UnlockAttempt } from './use-unlock-attempt';
 
-function RelockCountdown(): ReactElement {
+function RelockCountdown({ attempt }: { attempt: UnlockAttempt }): ReactElement {
   return (
     <span
-      style={{ transitionDuration: `${DOOR_OPEN_DURATION_MS}ms` }}
+      style={{ transitionDuration: `${attempt.openDurationMs}ms` }}
       className="absolute bottom-0 left-0 h-1.5 w-0 starting:w-full bg-current opacity-60 ease-linear transition-[width] motion-reduce:hidden"
     />
   );
@@ -17,11 +16,11 @@ function RelockCountdown(): ReactElement {
 
 interface DoorLabelProps {
   doorName: string;
-  status: UnlockAttempt['status'] | undefined;
+  attempt: UnlockAttempt | undefined;
 }
 
-function DoorLabel({ doorName, status }: DoorLabelProps): ReactElement {
-  if (status === 'unlocking') {
+function DoorLabel({ doorName, attempt }: DoorLabelProps): ReactElement {
+  if (attempt?.status === 'unlocking') {
     return (
       <>
         <LoaderCircle aria-hidden className="motion-safe:animate-spin" />
@@ -30,12 +29,12 @@ function DoorLabel({ doorName, status }: DoorLabelProps): ReactElement {
     );
   }
 
-  const isOpen = status === 'open';
+  const isOpen = attempt?.status === 'open';
   return (
     <>
       {isOpen ? <Check aria-hidden /> : <LockOpen aria-hidden />}
       <span className="min-w-0">{isOpen ? `${doorName} is open` : `Open ${doorName}`}</span>
-      {isOpen && <RelockCountdown />}
+      {isOpen && <RelockCountdown attempt={attempt} />}
     </>
   );
 }
@@ -55,6 +54,7 @@ export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): 
     <ul aria-label="Doors" aria-live="polite" className="space-y-3">
       {guestKey.doors.map((door) => {
         const doorAttempt = attempt?.doorId === door.id ? attempt : undefined;
+        const message = doorAttempt?.failureReason ?? door.closedReason;
         return (
           <li key={door.id}>
             {/* The tapped button is only aria-disabled, because a disabled one loses focus. */}
@@ -70,16 +70,16 @@ export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): 
               })}
             >
               <span className="flex min-h-13 min-w-0 items-center gap-2.5 text-left text-lg/snug">
-                <DoorLabel doorName={door.name} status={doorAttempt?.status} />
+                <DoorLabel doorName={door.name} attempt={doorAttempt} />
               </span>
             </button>
-            {doorAttempt?.failureReason && (
+            {message && doorAttempt?.status !== 'open' && (
               <p
                 role="alert"
                 className="mt-2 flex gap-2.5 rounded-control bg-danger-subtle px-4 py-3 font-semibold text-danger"
               >
                 <CircleAlert aria-hidden className="h-lh w-5 shrink-0" />
-                <span className="min-w-0">{doorAttempt.failureReason}</span>
+                <span className="min-w-0">{message}</span>
               </p>
             )}
           </li>

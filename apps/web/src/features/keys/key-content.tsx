@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { createApiClient } from '@foyer/api-client/client';
+import { type ReactElement, useState } from 'react';
 import { DirectionsDisclosure } from './directions-disclosure';
 import { DoorButtons } from './door-buttons';
 import type { LoadedKey } from './guest-key-api';
@@ -21,8 +22,9 @@ function getDisplayedKey(latestKey: LoadedKey, attempt: UnlockAttempt | undefine
 }
 
 export function KeyContent({ token }: { token: string }): ReactElement {
-  const { guestKey, errorReason, refetchKey } = useGuestKey(token);
-  const { attempt, unlockDoor } = useUnlockAttempt(token, refetchKey);
+  const [api] = useState(() => createApiClient({ origin: '', token }));
+  const { guestKey, errorReason, refetchKey } = useGuestKey(api);
+  const { attempt, unlockDoor } = useUnlockAttempt(api, refetchKey);
   if (!guestKey) {
     return errorReason ? (
       <LoadFailureMessage reason={errorReason} onRetry={refetchKey} />

@@ -1,3 +1,4 @@
+import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import { KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { formatDateTime } from '@foyer/contracts/time-format';
@@ -83,7 +84,9 @@ export function EndedKeyMessage({ isUsed, failureReason }: EndedKeyMessageProps)
   }
   return (
     <MessageCard icon={KeyRound} tone="neutral">
-      <h1 className={TITLE_CLASSES}>{KEY_INVALID_REASON}</h1>
+      <h1 className={TITLE_CLASSES}>
+        {failureReason === RELOCKED_REASON ? RELOCKED_REASON : KEY_INVALID_REASON}
+      </h1>
       <p>
         {isUsed && 'It has been used. '}
         If you still need to get in, ask the person who sent it for a new one.

@@ -1,4 +1,5 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
+import type { ApiClient } from '@foyer/api-client/client';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { fetchGuestKey, type LoadedKey } from './guest-key-api';
 
@@ -23,19 +24,19 @@ function getRefetchDelayMs({ guestKey, errorReason }: GuestKeyResult): number | 
 }
 
 /** Loads the key, and reloads it whenever its state may have changed. */
-export function useGuestKey(token: string): GuestKeyResult & { refetchKey: () => Promise<void> } {
+export function useGuestKey(api: ApiClient): GuestKeyResult & { refetchKey: () => Promise<void> } {
   const [result, setResult] = useState<GuestKeyResult>({});
   const requestCountRef = useRef(0);
 
   const refetchKey = useCallback(async (): Promise<void> => {
     const requestNumber = ++requestCountRef.current;
-    const changes = await fetchGuestKey(token).then(
+    const changes = await fetchGuestKey(api).then(
       (guestKey) => ({ guestKey, errorReason: undefined }),
       (error: unknown) => ({ errorReason: getErrorReason(error) }),
     );
     const isLatestRequest = requestNumber === requestCountRef.current;
     if (isLatestRequest) setResult((previousResult) => ({ ...previousResult, ...changes }));
-  }, [token]);
+  }, [api]);
 
   useEffect(() => {
     // Browsers suspend timers in a hidden tab and on a locked phone.

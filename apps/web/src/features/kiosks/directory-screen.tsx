@@ -2,6 +2,7 @@ import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import type { ReactElement } from 'react';
 import { CameraNotice } from './camera-notice';
+import { DoorNotice } from './door-notice';
 import { KioskLayout } from './kiosk-layout';
 import type { CameraStream } from './kiosk-media';
 import { UnitFinder } from './unit-finder';
@@ -10,6 +11,7 @@ import { useIdleState } from './use-idle-state';
 
 interface DirectoryScreenProps {
   directory: KioskDirectory;
+  doorNotice: string | null;
   cameraStream: CameraStream;
   onSearchStart: () => void;
   onCall: (unit: DirectoryUnit) => void;
@@ -18,6 +20,7 @@ interface DirectoryScreenProps {
 
 export function DirectoryScreen({
   directory,
+  doorNotice,
   cameraStream,
   ...finderProps
 }: DirectoryScreenProps): ReactElement {
@@ -38,6 +41,7 @@ export function DirectoryScreen({
         </div>
         <CameraNotice stream={cameraStream} text="Calling takes your photo and shares live video" />
       </header>
+      {doorNotice && <DoorNotice notice={doorNotice} />}
       {/* The key clears the search, the scroll position and the keyboard for the next visitor. */}
       <UnitFinder key={idleCount} units={directory.units} {...finderProps} />
     </KioskLayout>

@@ -19,6 +19,7 @@ const DIRECTORY_MAX_AGE_MS = 60_000;
 interface KioskState {
   isOffline: boolean;
   directory: KioskDirectory | null;
+  doorNotice: string | null;
   cameraStream: CameraStream;
   call: CallView | null;
 }
@@ -28,6 +29,7 @@ export class KioskSession {
   readonly store = createStore<KioskState>(() => ({
     isOffline: false,
     directory: null,
+    doorNotice: null,
     cameraStream: undefined,
     call: null,
   }));
@@ -119,6 +121,16 @@ export class KioskSession {
     if (!this.connection.socket.connected) return;
     this.connection.socket.emit('kiosk:heartbeat');
     if (Date.now() >= this.directoryExpiresAtMs) void this.refreshDirectory();
+    void this.refreshDoorNotice();
+  }
+
+  private async refreshDoorNotice(): Promise<void> {
+    try {
+      const { notice } = await unwrapResponse(this.api.GET('/api/v1/kiosk/door-notice'));
+      this.store.setState({ doorNotice: notice });
+    } catch {
+      // The next heartbeat tries again.
+    }
   }
 
   /** Catches up on the call's state, and ends a call that a reload or an outage left behind. */

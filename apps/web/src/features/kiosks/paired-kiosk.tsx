@@ -14,7 +14,7 @@ interface PairedKioskProps {
 
 export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactElement {
   const [session] = useState(() => new KioskSession(token, onUnpaired));
-  const { call, directory, isOffline, cameraStream } = useStore(session.store);
+  const { call, directory, doorNotice, isOffline, cameraStream } = useStore(session.store);
   const [isEnteringPin, setIsEnteringPin] = useState(false);
   useWakeLock();
   useEffect(() => {
@@ -46,6 +46,7 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
   return (
     <DirectoryScreen
       directory={directory}
+      doorNotice={doorNotice}
       cameraStream={cameraStream}
       onSearchStart={() => void session.refreshDirectory()}
       onCall={(unit) => session.startCall(unit)}

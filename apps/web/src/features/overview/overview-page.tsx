@@ -7,6 +7,7 @@ import { combineQueries } from '../../components/combine-queries';
 import { QueryView } from '../../components/query-view';
 import { useDevices } from '../devices/use-devices';
 import { useCommunity } from '../portal/community-context';
+import { DoorWarnings } from './door-warnings';
 import { EntriesChart } from './entries-chart';
 import { OfflineDevices } from './offline-devices';
 import { listPairedDevices } from './paired-devices';
@@ -31,6 +32,7 @@ export function OverviewPage(): ReactElement {
           const pairedDevices = listPairedDevices(devices);
           return (
             <>
+              <DoorWarnings doors={devices.doors} />
               <SetupChecklist overview={overview} devices={devices} />
               <SummaryCards overview={overview} pairedDevices={pairedDevices} />
               <OfflineDevices pairedDevices={pairedDevices} />

@@ -10,6 +10,7 @@ import {
   ScrollText,
   Settings,
   ShieldCheck,
+  UsersRound,
 } from 'lucide-react';
 
 interface NavigationGroup {
@@ -31,6 +32,7 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
     title: 'People',
     links: [
       { href: '/manage/units', label: 'Units and residents', icon: Building2 },
+      { href: '/manage/access-groups', label: 'Access groups', icon: UsersRound },
       { href: '/manage/import', label: 'Import roster', icon: FileUp },
       { href: '/manage/managers', label: 'Managers', icon: ShieldCheck },
     ],

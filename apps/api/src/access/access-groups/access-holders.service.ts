@@ -1,0 +1,56 @@
+import { decideAccess } from '@foyer/contracts/access-decision';
+import type {
+  AccessHolder,
+  AccessHolderQuery,
+  DoorEntitlement,
+} from '@foyer/contracts/access-groups';
+import type { Page } from '@foyer/contracts/common';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
+import { isStaffRole } from '@foyer/contracts/users';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError } from '#platform/errors/api-error';
+import { selectDoors } from '../doors/doors.repository';
+import * as repository from './access-holders.repository';
+
+/** Tells managers who holds access, to which doors and why. */
+@Injectable()
+export class AccessHoldersService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async listHolders(communityId: string, query: AccessHolderQuery): Promise<Page<AccessHolder>> {
+    return createPage(await repository.selectHolderPage(this.database, communityId, query), {
+      limit: query.limit,
+      getSortKey: (holder) => [holder.displayName, holder.id],
+      toItem: (holder) => holder,
+    });
+  }
+
+  async listEntitlements(communityId: string, membershipId: string): Promise<DoorEntitlement[]> {
+    const member = await repository.findMemberAccess(this.database, communityId, membershipId);
+    if (!member) throw createNotFoundError('person');
+    const groups = await repository.selectMemberGroups(this.database, membershipId);
+    const doors = await selectDoors(this.database, communityId);
+    const now = this.clock.getNow();
+
+    return doors
+      .filter((door) => isEntitledToDoor(member, door))
+      .map((door) => {
+        const isEntitledWithoutGroups = isEntitledToDoor({ ...member, groupDoorIds: [] }, door);
+        return {
+          ...door,
+          isByRole: isEntitledWithoutGroups && isStaffRole(member.role),
+          isByAudience: isEntitledWithoutGroups && !isStaffRole(member.role),
+          groupNames: groups
+            .filter(({ doorIds }) => doorIds.includes(door.id))
+            .map(({ name }) => name),
+          denial: decideAccess({ subject: { kind: 'member', member }, door, now }).denial,
+        };
+      });
+  }
+}

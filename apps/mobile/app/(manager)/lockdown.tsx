@@ -1,0 +1,1 @@
+export { LockdownScreen as default } from '../../src/features/lockdown/lockdown-screen';

@@ -1,0 +1,52 @@
+import type { DoorFault } from '@foyer/contracts/controller-status';
+import { getDoorStatus } from '@foyer/contracts/door-rules';
+import { describeDoorStatus, formatDoorStatus } from '@foyer/contracts/door-status-text';
+import type { Door } from '@foyer/contracts/doors';
+import { useIsOffline } from '../../api/connectivity';
+import { type DoorActivity, useDoorActivity } from './door-activity-store';
+import type { TileState } from './door-tile-appearance';
+import { useTimeDependentValue } from './use-time-dependent-value';
+
+interface TileStatus {
+  state: TileState;
+  text: string;
+}
+
+const STATUS_BY_FAULT: Record<DoorFault, TileStatus> = {
+  relay_unresponsive: { state: 'faulty', text: 'Out of order: the lock isn’t responding' },
+  relay_refusing: { state: 'faulty', text: 'Out of order: the lock refuses to open' },
+  storage_failed: { state: 'faulty', text: 'Out of order: it can’t record entries' },
+  slow_link: { state: 'offline', text: 'Slow connection – Bluetooth only' },
+};
+
+function getActivityText(activity: DoorActivity): string {
+  if (activity.status === 'unlocking') return 'Unlocking…';
+  return activity.status === 'open' ? 'Open' : activity.reason;
+}
+
+function getIdleStatus(door: Door, isOffline: boolean, now: Date): TileStatus {
+  const { controller, timeZone } = door;
+  const status = getDoorStatus(door, now);
+  // A lockdown's note is in LockdownBanner, since it is usually the same for every door.
+  if (status.state === 'locked_down') {
+    return { state: 'locked_down', text: formatDoorStatus(status, timeZone, now) };
+  }
+  if (status.state === 'closed' || status.state === 'outside_hours') {
+    return { state: 'closed', text: describeDoorStatus(status, timeZone, now) };
+  }
+  if (isOffline) return { state: 'offline', text: 'Offline – BLE only' };
+  if (controller?.fault) return STATUS_BY_FAULT[controller.fault];
+  const isHeldOpen = status.state === 'held_open' && controller?.online;
+  return {
+    state: 'idle',
+    text: isHeldOpen ? formatDoorStatus(status, timeZone, now) : 'Tap to unlock',
+  };
+}
+
+export function useTileStatus(door: Door): TileStatus {
+  const activity = useDoorActivity(door.id);
+  const isOffline = useIsOffline();
+  const state = useTimeDependentValue((now) => getIdleStatus(door, isOffline, now).state);
+  const text = useTimeDependentValue((now) => getIdleStatus(door, isOffline, now).text);
+  return activity ? { state: activity.status, text: getActivityText(activity) } : { state, text };
+}

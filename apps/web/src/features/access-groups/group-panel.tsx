@@ -1,0 +1,125 @@
+import {
+  useAccessHolders,
+  useDeleteAccessGroup,
+  useRemoveGroupMember,
+  useUpdateAccessGroup,
+} from '@foyer/api-client/access-groups';
+import type { AccessGroup, UpdateAccessGroupInput } from '@foyer/contracts/access-groups';
+import type { Door } from '@foyer/contracts/doors';
+import { Button } from '@foyer/web-ui/button';
+import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
+import { toast } from '@foyer/web-ui/toaster';
+import { Plus } from 'lucide-react';
+import { type ReactElement, useState } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { LoadMoreButton } from '../../components/load-more-button';
+import { QueryView } from '../../components/query-view';
+import { AddMembersDialog } from './add-members-dialog';
+import { GroupFormDialog } from './group-form-dialog';
+import { formatGroupDoors, formatHolderUnit } from './group-labels';
+import { HolderSearchField } from './holder-search-field';
+
+function GroupMembers({ group }: { group: AccessGroup }): ReactElement {
+  const [search, setSearch] = useState('');
+  const membersQuery = useAccessHolders(group.communityId, { groupId: group.id, search });
+  const removeMember = useRemoveGroupMember(group);
+
+  return (
+    <>
+      <HolderSearchField onSearch={setSearch} />
+      <QueryView query={membersQuery}>
+        {(members) => (
+          <ul aria-label="Members" className="divide-y">
+            {members.length === 0 && (
+              <li className="text-text-muted">Nobody matches this search.</li>
+            )}
+            {members.map((member) => (
+              <li key={member.id} className="flex items-center justify-between gap-3 py-2">
+                <div className="wrap-anywhere">
+                  <p className="font-semibold">{member.displayName}</p>
+                  <p className="text-text-muted">{formatHolderUnit(member)}</p>
+                </div>
+                <ConfirmedActionButton
+                  label="Remove"
+                  buttonProps={{ variant: 'ghost', 'aria-label': `Remove ${member.displayName}` }}
+                  title={`Remove ${member.displayName} from ${group.name}?`}
+                  description="They lose the group’s doors at once, also by Bluetooth and on keys that they have shared."
+                  successMessage={`${member.displayName} removed`}
+                  onConfirm={() => removeMember.mutateAsync(member.id)}
+                />
+              </li>
+            ))}
+          </ul>
+        )}
+      </QueryView>
+      {membersQuery.hasNextPage && <LoadMoreButton query={membersQuery} />}
+    </>
+  );
+}
+
+interface GroupPanelProps {
+  group: AccessGroup;
+  doors: Door[];
+  onClose: () => void;
+}
+
+export function GroupPanel({ group, doors, onClose }: GroupPanelProps): ReactElement {
+  const updateGroup = useUpdateAccessGroup(group);
+  const deleteGroup = useDeleteAccessGroup(group);
+  const [openDialog, setOpenDialog] = useState<'edit' | 'members' | null>(null);
+
+  async function saveGroup(changes: UpdateAccessGroupInput): Promise<void> {
+    await updateGroup.mutateAsync(changes);
+    toast.success('Group saved');
+    setOpenDialog(null);
+  }
+
+  return (
+    <DetailPanel
+      title={group.name}
+      onClose={onClose}
+      footer={
+        <>
+          <ConfirmedActionButton
+            label="Delete group"
+            buttonProps={{ variant: 'danger' }}
+            title={`Delete ${group.name}?`}
+            description="Its members lose its doors at once. This can’t be undone."
+            successMessage={`${group.name} deleted`}
+            onConfirm={deleteGroup.mutateAsync}
+          />
+          <Button variant="secondary" onClick={() => setOpenDialog('edit')}>
+            Edit group
+          </Button>
+        </>
+      }
+    >
+      <DetailList items={[{ label: 'Doors', value: formatGroupDoors(group, doors) }]} />
+      <DetailSection
+        title="Members"
+        action={
+          <Button icon={<Plus aria-hidden />} onClick={() => setOpenDialog('members')}>
+            Add people
+          </Button>
+        }
+      >
+        {group.memberCount === 0 ? (
+          <p className="text-text-muted">Nobody is in this group yet.</p>
+        ) : (
+          <GroupMembers group={group} />
+        )}
+      </DetailSection>
+      {openDialog === 'edit' && (
+        <GroupFormDialog
+          group={group}
+          doors={doors}
+          onSubmit={(_input, changes) => saveGroup(changes)}
+          onClose={() => setOpenDialog(null)}
+        />
+      )}
+      {openDialog === 'members' && (
+        <AddMembersDialog group={group} onClose={() => setOpenDialog(null)} />
+      )}
+    </DetailPanel>
+  );
+}
