@@ -139,14 +139,16 @@ test('a unit’s panel has no axe violation', async ({ page, backend }) => {
   await expect.poll(() => findAxeViolations(page)).toEqual([]);
 });
 
-test('Invite by email says how many it will send, and sends them', async ({ page, backend }) => {
+test('Invite by email names its recipients, and sends their invites', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   const email = `${randomUUID()}@example.com`;
   await createListedUnit(community, '101', email);
   await createListedUnit(community, '102');
   await openPortal(page, community.manager, '/manage/units');
   await clickButton(page, 'Invite by email');
-  await expect(page.getByText('This goes to 1 resident')).toBeVisible();
+  await expect(page.getByRole('checkbox')).toHaveAccessibleName(
+    `Hannah Weiss · North 101 · ${email}`,
+  );
 
   await clickButton(page, 'Send invites');
 

@@ -70,20 +70,33 @@ export function useCreateHouseholdRequest(
   });
 }
 
+export function useWithdrawHouseholdRequest(
+  communityId: string,
+  householdRequestId: string,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/household-requests/{householdRequestId}', {
+        params: { path: { communityId, householdRequestId } },
+      }),
+  });
+}
+
 export function useDecideHouseholdRequest(
   communityId: string,
   householdRequestId: string,
   onDecided?: (request: HouseholdRequest) => void,
-): UseMutationResult<HouseholdRequest, Error, HouseholdDecision['state']> {
+): UseMutationResult<HouseholdRequest, Error, HouseholdDecision> {
   const api = useApiClient();
   return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
-    mutationFn: (state) =>
+    mutationFn: (body) =>
       unwrapResponse(
         api.POST(
           '/api/v1/communities/{communityId}/household-requests/{householdRequestId}/decision',
           {
             params: { path: { communityId, householdRequestId } },
-            body: { state },
+            body,
           },
         ),
       ),

@@ -1,8 +1,10 @@
 import type {
+  AccountlessMembershipInput,
   ExpectedResidentInput,
   Household,
   HouseholdFilter,
   HouseholdSummary,
+  MoveOutInput,
 } from '@foyer/contracts/households';
 import type { Unit, UnitFormInput } from '@foyer/contracts/units';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
@@ -10,6 +12,7 @@ import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
+import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 export function useHouseholds(
@@ -98,6 +101,51 @@ export function useRemoveExpectedResident(
     mutationFn: () =>
       api.DELETE('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
         params: { path: { communityId, residentId } },
+      }),
+  });
+}
+
+export function useCreateAccountlessMembership(
+  communityId: string,
+  residentId: string,
+): UseMutationResult<unknown, Error, AccountlessMembershipInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/expected-residents/{residentId}/membership', {
+        params: { path: { communityId, residentId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
+/** Also outdates the caller's memberships, since they may be among those who move out. */
+export function useMoveOutHousehold(
+  communityId: string,
+  unitId: string,
+): UseMutationResult<unknown, Error, MoveOutInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId), MEMBERSHIPS_QUERY_KEY], {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/households/{unitId}/move-out', {
+        params: { path: { communityId, unitId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useCancelMoveOuts(
+  communityId: string,
+  unitId: string,
+  personId: string | undefined,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/households/{unitId}/move-out', {
+        params: { path: { communityId, unitId }, query: { personId } },
       }),
   });
 }

@@ -7,6 +7,7 @@ import type {
   InviteManagerInput,
   InviteQuery,
 } from '@foyer/contracts/invites';
+import { type EmailRecipient, MAX_EMAIL_BATCH_SIZE } from '@foyer/contracts/invites';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
@@ -75,17 +76,39 @@ export function useInviteResident(
   });
 }
 
-export function useInviteAllResidents(
+/** Fetched once per mount, so that a bulk invite goes only to names that the manager has seen. */
+export function useEmailRecipients(communityId: string): UseQueryResult<EmailRecipient[]> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['invite-recipients', communityId],
+    queryFn: async () => {
+      const response = api.GET('/api/v1/communities/{communityId}/invite-recipients', {
+        params: { path: { communityId } },
+      });
+      return (await unwrapResponse(response)).items;
+    },
+    gcTime: 0,
+    staleTime: Number.POSITIVE_INFINITY,
+  });
+}
+
+/** Takes the ids of the expected residents. Repeating it after a failure invites nobody twice. */
+export function useInviteResidents(
   communityId: string,
-): UseMutationResult<EmailBatch, Error, void> {
+): UseMutationResult<EmailBatch, Error, string[]> {
   const api = useApiClient();
   return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
-    mutationFn: () =>
-      unwrapResponse(
-        api.POST('/api/v1/communities/{communityId}/invite-emails', {
+    mutationFn: async (residentIds) => {
+      let emailCount = 0;
+      for (let start = 0; start < residentIds.length; start += MAX_EMAIL_BATCH_SIZE) {
+        const response = api.POST('/api/v1/communities/{communityId}/invite-emails', {
           params: { path: { communityId } },
-        }),
-      ),
+          body: { residentIds: residentIds.slice(start, start + MAX_EMAIL_BATCH_SIZE) },
+        });
+        emailCount += (await unwrapResponse(response)).emailCount;
+      }
+      return { emailCount };
+    },
   });
 }
 

@@ -1,4 +1,5 @@
 import type { Manager } from '@foyer/contracts/households';
+import type { UpdateMemberInput } from '@foyer/contracts/memberships';
 import type { Role } from '@foyer/contracts/users';
 import { type QueryKey, type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { useApiClient } from './context';
@@ -34,6 +35,22 @@ export function useChangeRole(
         params: { path: { communityId, membershipId } },
         body: { role },
       }),
+  });
+}
+
+/** For a form, which shows the failure itself. */
+export function useUpdateMember(
+  communityId: string,
+  membershipId: string,
+): UseMutationResult<unknown, Error, UpdateMemberInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getMemberQueryKeys(communityId), {
+    mutationFn: (body) =>
+      api.PATCH('/api/v1/communities/{communityId}/memberships/{membershipId}', {
+        params: { path: { communityId, membershipId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
   });
 }
 

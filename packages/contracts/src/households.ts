@@ -71,6 +71,13 @@ export const managerSchema = memberSchema
   .meta({ id: 'Manager' });
 export type Manager = z.infer<typeof managerSchema>;
 
+const householdMemberSchema = memberSchema.extend({
+  listing: contactSchema
+    .nullable()
+    .describe('For a member without an account, the expected resident to invite.'),
+});
+export type HouseholdMember = z.infer<typeof householdMemberSchema>;
+
 const expectedResidentSchema = contactSchema.extend({
   status: joinStatusSchema,
   ...membershipPeriodSchema.shape,
@@ -88,7 +95,7 @@ export type MoveOut = z.infer<typeof moveOutSchema>;
 export const householdSchema = z
   .object({
     unit: unitSchema,
-    members: z.array(memberSchema),
+    members: z.array(householdMemberSchema),
     expectedResidents: z.array(expectedResidentSchema),
     moveOuts: z.array(moveOutSchema),
   })
@@ -115,3 +122,29 @@ export const accountlessMembershipSchema = memberRecordSchema
   .partial()
   .default({});
 export type AccountlessMembershipInput = z.infer<typeof accountlessMembershipSchema>;
+
+const MAX_MOVE_OUT_SIZE = 100;
+
+/** The people are named, because a unit may also list the household that is about to move in. */
+export const moveOutInputSchema = z
+  .object({
+    membershipIds: z.array(idSchema).max(MAX_MOVE_OUT_SIZE).default([]),
+    residentIds: z
+      .array(idSchema)
+      .max(MAX_MOVE_OUT_SIZE)
+      .default([])
+      .describe('Listed people who have not joined.'),
+    endsAt: instantSchema
+      .optional()
+      .describe('Schedules the move-out. Without it, they move out now.'),
+  })
+  .refine(({ membershipIds, residentIds }) => membershipIds.length + residentIds.length > 0, {
+    path: ['membershipIds'],
+    error: 'Choose who moves out',
+  });
+export type MoveOutInput = z.infer<typeof moveOutInputSchema>;
+
+export const cancelMoveOutQuerySchema = z.object({
+  personId: idSchema.optional().describe('One member or listed person. Defaults to everyone.'),
+});
+export type CancelMoveOutQuery = z.infer<typeof cancelMoveOutQuerySchema>;

@@ -19,6 +19,7 @@ export const inviteSchema = z
     emailState: z.enum(['queued', 'sent', 'failed']).nullable(),
     maxUses: z.int(),
     useCount: z.int(),
+    startsAt: instantSchema.nullable(),
     expiresAt: instantSchema,
     createdAt: instantSchema,
   })
@@ -36,12 +37,16 @@ export const createInviteSchema = z
     role: roleSchema,
     unitId: idSchema.nullish(),
     maxUses: z.int('Enter a number from 1 to 10').min(1).max(10).default(1),
+    startsAt: instantSchema.nullish().describe('The move-in. The code itself works at once.'),
   })
   .refine((invite) => isStaffRole(invite.role) || invite.unitId, {
     path: ['unitId'],
     error: 'Choose the resident’s unit',
   });
 export type CreateInviteInput = z.infer<typeof createInviteSchema>;
+
+/** The error code of a join that waits for a manager's approval. */
+export const APPROVAL_REQUIRED_CODE = 'approval_required';
 
 export const acceptInviteSchema = z.object({ inviteCode: oneTimeCodeSchema });
 export type AcceptInviteInput = z.infer<typeof acceptInviteSchema>;
@@ -63,12 +68,36 @@ export type InviteManagerInput = z.infer<typeof inviteManagerSchema>;
 
 export const inviteCountsSchema = z
   .object({
-    emailCount: z.int().describe('Residents with an email address and no invite.'),
+    emailCount: z.int().describe('Residents with an email address and no email invite.'),
     letterCount: z.int().describe('Units with a resident who has no invite.'),
     printedLetterCount: z.int().describe('Units with a resident whose only invite is a letter.'),
   })
   .meta({ id: 'InviteCounts' });
 export type InviteCounts = z.infer<typeof inviteCountsSchema>;
+
+export const emailRecipientSchema = z
+  .object({
+    id: idSchema.describe('The expected resident.'),
+    displayName: z.string(),
+    email: z.string(),
+    unit: unitSchema.pick({ building: true, label: true }),
+  })
+  .meta({ id: 'EmailRecipient' });
+export type EmailRecipient = z.infer<typeof emailRecipientSchema>;
+
+/** Keeps the request within the size limit of a JSON body. */
+export const MAX_EMAIL_BATCH_SIZE = 1000;
+
+export const emailResidentsSchema = z
+  .object({
+    residentIds: z
+      .array(idSchema)
+      .max(MAX_EMAIL_BATCH_SIZE)
+      .optional()
+      .describe('Limits the invites to these recipients.'),
+  })
+  .default({});
+export type EmailResidentsInput = z.infer<typeof emailResidentsSchema>;
 
 export const emailBatchSchema = z.object({ emailCount: z.int() }).meta({ id: 'EmailBatch' });
 export type EmailBatch = z.infer<typeof emailBatchSchema>;

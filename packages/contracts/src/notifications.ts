@@ -15,6 +15,7 @@ export const NOTIFICATION_TYPES = [
   'video',
   'reward',
   'household_request',
+  'move',
   'device_offline',
   'door_left_open',
   'pin_failures',
@@ -34,6 +35,7 @@ export const STAFF_PERMISSION_BY_NOTIFICATION_TYPE: Record<NotificationType, Per
   video: null,
   reward: 'rewards.hand_over',
   household_request: 'residents.manage',
+  move: null,
   device_offline: 'devices.manage',
   door_left_open: 'doors.monitor',
   pin_failures: 'entry_photos.recall',
@@ -58,6 +60,7 @@ export const SUBJECT_KINDS = [
   'key',
   'kiosk',
   'household_request',
+  'membership',
 ] as const;
 const notificationSubjectSchema = z.object({ kind: z.enum(SUBJECT_KINDS), id: idSchema });
 

@@ -28,6 +28,11 @@ export function formatDateTime(instant: Instant, timeZone: string, now: Date = n
   return `${formatDate(instant, timeZone, now)} at ${formatTime(instant, timeZone)}`;
 }
 
+/** "Friday, March 5, 2027 at 3:05 PM", for text that may be read on a later day. */
+export function formatFullDateTime(instant: Instant, timeZone: string): string {
+  return format(toWallClock(instant, timeZone), "EEEE, MMMM d, yyyy 'at' h:mm a");
+}
+
 /** "Today, 10:00 AM – 12:00 PM", or both dates when the range spans several days. */
 export function formatDateTimeRange(
   range: { startsAt: Instant; endsAt: Instant },

@@ -99,6 +99,18 @@ export async function createRowFactories(
       const requester = await community.createResident(nodeA);
       return { householdRequestId: await createId('/household-requests', input, requester) };
     },
+    async createOwnHouseholdRequest() {
+      const input = { kind: 'no_account', displayName: 'Leo Silva' };
+      const sender = await community.createResident(nodeA);
+      return { sender, householdRequestId: await createId('/household-requests', input, sender) };
+    },
+    async createLeavingHousehold() {
+      const { membershipId, unitId } = await community.createResident(nodeA);
+      await community.manager
+        .patch(`${community.path}/memberships/${membershipId}`, { endsAt: getInstant(24) })
+        .expect(204);
+      return { unitId, membershipId, 'membershipIds[]': membershipId, residentIds: [] };
+    },
     async createInvite() {
       const { id, inviteCode } = await createResource('/invites', { role: 'manager' });
       return { inviteId: id, inviteCode };

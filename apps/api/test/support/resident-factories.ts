@@ -48,3 +48,11 @@ export function moveOut(community, { membershipId }) {
 export async function listNotifications(community, member) {
   return (await member.get(`${community.path}/notifications`).expect(200)).body.items;
 }
+
+export function updateMember(community, { membershipId }, changes) {
+  return community.manager.patch(`${community.path}/memberships/${membershipId}`, changes);
+}
+
+export function getFutureInstant(api, minuteCount) {
+  return new Date(api.clock.getNow().getTime() + minuteCount * 60_000).toISOString();
+}

@@ -1,19 +1,26 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../features/memberships/current-membership';
+import { useHasMovedIn } from '../features/memberships/use-has-moved-in';
 import { getTabOptions, TabNavigator } from './tab-navigator';
 
 export function ResidentTabs(): ReactElement {
   const { community } = useCurrentMembership();
+  const hasMovedIn = useHasMovedIn();
 
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
-      <Tabs.Screen name="keys" options={getTabOptions('Keys', 'key-outline')} />
-      <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
-      <Tabs.Screen name="maintenance" options={getTabOptions('Maintenance', 'construct-outline')} />
+      <Tabs.Protected guard={hasMovedIn}>
+        <Tabs.Screen name="keys" options={getTabOptions('Keys', 'key-outline')} />
+        <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
+        <Tabs.Screen
+          name="maintenance"
+          options={getTabOptions('Maintenance', 'construct-outline')}
+        />
+      </Tabs.Protected>
       <Tabs.Screen name="community" options={getTabOptions('Community', 'people-outline')} />
-      <Tabs.Protected guard={community.smartHomeEnabled}>
+      <Tabs.Protected guard={hasMovedIn && community.smartHomeEnabled}>
         <Tabs.Screen name="smart-home" options={getTabOptions('Smart home', 'bulb-outline')} />
       </Tabs.Protected>
     </TabNavigator>

@@ -22,6 +22,7 @@ export function createFakeApp({
     latestNotice: null,
     unreadNotificationCount: 0,
   });
+  api.setReply('GET /communities/{communityId}/household-requests', createPage([]));
   api.setReply('GET /notification-settings', { mutedTypes: [] });
   api.setReply('PUT /push-token', undefined);
   api.setReply('POST /communities/{communityId}/ble-credentials', (request) =>

@@ -1,7 +1,14 @@
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import type { ReactElement } from 'react';
 
-interface DiscardDialogProps {
+export interface DiscardText {
+  title: string;
+  description: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+interface DiscardDialogProps extends Partial<DiscardText> {
   onConfirm: () => void;
   onClose: () => void;
 }

@@ -1,4 +1,5 @@
 import type { UpdateMemberInput } from '@foyer/contracts/memberships';
+import type { Role } from '@foyer/contracts/users';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -6,6 +7,7 @@ import { Database, type Transaction } from '#platform/database/database';
 import { createFieldError } from '#platform/errors/api-error';
 import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import { AuditService } from '../audit-events/audit.service';
 import { lockCommunity, lockMembership } from '../locks';
 import { parsePhoneField } from '../users/phone-field';
 import { findUser } from '../users/users.repository';
@@ -19,6 +21,7 @@ import { applyPeriodFields } from './period-fields';
 export class MembersService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly memberships: MembershipsService,
@@ -41,14 +44,14 @@ export class MembersService {
 
       // The transfer comes first, because only a member with a unit can become a resident.
       if (unitId) await this.moves.transferMember(transaction, manager, membershipId, unitId);
-      if (role) await this.memberships.changeRole(transaction, await loadMembership(), role);
+      if (role) await this.changeRole(transaction, manager, await loadMembership(), role);
       if (startsAt !== undefined || endsAt !== undefined) {
         const membership = await loadMembership();
         const period = applyPeriodFields(membership, input, this.clock.getNow());
         await this.moves.changePeriod(transaction, manager, membership, period);
       }
       if (Object.keys(recordChanges).length > 0) {
-        await this.changeRecord(transaction, await loadMembership(), recordChanges);
+        await this.changeRecord(transaction, manager, await loadMembership(), recordChanges);
       }
     });
   }
@@ -64,9 +67,10 @@ export class MembersService {
   /** The caller has locked the community. */
   async changeRecord(
     transaction: Transaction,
+    manager: MemberPrincipal,
     membership: MembershipRow,
     changes: Pick<UpdateMemberInput, 'nameOnRecord' | 'callPhone' | 'listedInDirectory'>,
-  ): Promise<MembershipRow> {
+  ): Promise<void> {
     const {
       nameOnRecord = membership.nameOnRecord,
       listedInDirectory = membership.listedInDirectory,
@@ -80,10 +84,28 @@ export class MembersService {
       const reason = 'A resident with an account chooses this in the app';
       throw createFieldError('listedInDirectory', reason, 'has_account');
     }
-    return this.memberships.saveChanges(transaction, membership, {
-      nameOnRecord,
-      callPhone,
-      listedInDirectory,
+    const record = { nameOnRecord, callPhone, listedInDirectory };
+    await this.memberships.saveChanges(transaction, membership, record);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.updated',
+      subject: { membershipId: membership.id },
+      before: membership,
+      after: record,
+    });
+  }
+
+  private async changeRole(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    membership: MembershipRow,
+    role: Role,
+  ): Promise<void> {
+    await this.memberships.changeRole(transaction, membership, role);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.role_changed',
+      subject: { membershipId: membership.id },
+      before: membership,
+      after: { role },
     });
   }
 }

@@ -16,7 +16,7 @@ import { UsersService } from '../users/users.service';
 import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
-import { formatPeriod } from './period-fields';
+import { formatPeriod, type Period } from './period-fields';
 import { getBroaderRole } from './role-precedence';
 
 function createAlreadyMemberError(): Error {
@@ -50,6 +50,12 @@ function mergeGrant(
   return { role, unitId };
 }
 
+/** Before the move-in, the unit's directions are left out: the outgoing household may have written them. */
+function toMembership(row: repository.UserMembershipRow, now: Date): Membership {
+  const unit = row.unit && !hasMovedIn(row, now) ? { ...row.unit, directionsText: '' } : row.unit;
+  return { ...row, ...formatPeriod(row), unit };
+}
+
 function hasSamePeriod(first: MembershipRow, second: MembershipRow): boolean {
   return (
     first.startsAt?.getTime() === second.startsAt?.getTime() &&
@@ -68,7 +74,7 @@ export class MembershipsService implements OnModuleInit {
   /** Published by a transfer from one unit to another. */
   readonly unitChanged = new TransactionalEvent<MembershipRow & { previousUnitId: string }>();
   /** Published when a move-in date or a scheduled move-out is set, changed or removed. */
-  readonly periodChanged = new TransactionalEvent<MembershipRow>();
+  readonly periodChanged = new TransactionalEvent<MembershipRow & { previousPeriod: Period }>();
 
   constructor(
     private readonly database: Database,
@@ -93,8 +99,9 @@ export class MembershipsService implements OnModuleInit {
   }
 
   async listMemberships(userId: string): Promise<Membership[]> {
-    const rows = await repository.selectUserMemberships(this.database, userId, this.clock.getNow());
-    return rows.map((row) => ({ ...row, ...formatPeriod(row) }));
+    const now = this.clock.getNow();
+    const rows = await repository.selectUserMemberships(this.database, userId, now);
+    return rows.map((row) => toMembership(row, now));
   }
 
   async getMembership(userId: string, membershipId: string): Promise<Membership> {
@@ -127,6 +134,12 @@ export class MembershipsService implements OnModuleInit {
       this.userSockets.emitToUsers([userId], 'memberships:update');
     });
     return repository.insertMembership(transaction, { ...grant, nameOnRecord }, now);
+  }
+
+  /** Throws what grantMembership would throw, and changes nothing. */
+  async assertGrantable(transaction: Transaction, grant: MembershipGrant): Promise<void> {
+    const membership = await repository.findCurrentMembership(transaction, grant);
+    if (membership) mergeGrant(membership, grant, this.clock.getNow());
   }
 
   /** Gives the membership of a resident without an account to a user. Locks as for grantMembership. */
@@ -204,7 +217,10 @@ export class MembershipsService implements OnModuleInit {
       });
     }
     if (!hasSamePeriod(membership, previous)) {
-      await this.periodChanged.runHandlers(transaction, membership);
+      await this.periodChanged.runHandlers(transaction, {
+        ...membership,
+        previousPeriod: previous,
+      });
     }
     transaction.onCommit(() =>
       this.userSockets.emitToUsers([membership.userId], 'memberships:update'),

@@ -1,10 +1,12 @@
 import { hasMovedIn } from '@foyer/contracts/membership-period';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import { AuditService } from '../audit-events/audit.service';
 import { lockCommunity, lockMemberships } from '../locks';
 import { findUnit } from '../units/units.repository';
 import { selectDueMemberships } from './memberships.repository';
@@ -16,6 +18,7 @@ import type { Period } from './period-fields';
 @Injectable()
 export class MovesService implements OnModuleInit {
   constructor(
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
@@ -50,6 +53,10 @@ export class MovesService implements OnModuleInit {
       endedAt: now,
       endedByUserId: manager.userId,
     });
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.moved_out',
+      subject: { membershipId },
+    });
   }
 
   /** The membership keeps its id, and with it its points, tickets and keys. */
@@ -66,7 +73,15 @@ export class MovesService implements OnModuleInit {
     });
     const unit = await findUnit(transaction, communityId, unitId);
     if (!unit) throw createNotFoundError('unit');
+    const previousUnit =
+      membership.unitId && (await findUnit(transaction, communityId, membership.unitId));
     await this.memberships.saveChanges(transaction, membership, { unitId });
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.transferred',
+      subject: { membershipId },
+      before: { unit: previousUnit ? formatUnitName(previousUnit) : null },
+      after: { unit: formatUnitName(unit) },
+    });
   }
 
   async changePeriod(
@@ -80,6 +95,12 @@ export class MovesService implements OnModuleInit {
     }
     const endedByUserId = period.endsAt ? manager.userId : null;
     await this.memberships.saveChanges(transaction, membership, { ...period, endedByUserId });
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.dates_changed',
+      subject: { membershipId: membership.id },
+      before: membership,
+      after: period,
+    });
   }
 
   /** Access has already ended at endsAt. This does the rest of each move-out. */

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ExpectedResidentInput } from '@foyer/contracts/households';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
@@ -18,22 +20,34 @@ import type { ResidentChanges, ResidentKey } from './expected-residents.reposito
 import * as repository from './expected-residents.repository';
 import { type ExpectedResidentRow, hasNoAccount, hasNotJoined } from './expected-residents.tables';
 import { KnownResidentsService } from './known-residents.service';
-import { type ContactDetails, hasSameName, type ResidentIdentity } from './resident-matching';
+import { toAuditSubject } from './resident-audit';
+import { type ContactDetails, type ResidentIdentity } from './resident-matching';
 
 export type ListedResident = ResidentIdentity & { id: string };
 type NewResident = ResidentIdentity & Partial<Period> & { id?: string };
 
+async function getUnitName(
+  transaction: Transaction,
+  communityId: string,
+  unitId: string,
+): Promise<string> {
+  const unit = await findUnit(transaction, communityId, unitId);
+  if (!unit) throw createNotFoundError('unit');
+  return formatUnitName(unit);
+}
+
 /** A method that takes a transaction requires its caller to have locked the community. */
 @Injectable()
 export class ExpectedResidentsService implements OnModuleInit {
-  readonly residentRemoved = new TransactionalEvent<ListedResident>();
+  readonly residentRemoved = new TransactionalEvent<ExpectedResidentRow>();
   readonly residentTransferred = new TransactionalEvent<
-    ListedResident & { previousUnitId: string }
+    ExpectedResidentRow & { previousUnitId: string }
   >();
   readonly emailChanged = new TransactionalEvent<ListedResident>();
 
   constructor(
     @Inject(CONFIG) private readonly config: Config,
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
@@ -68,33 +82,24 @@ export class ExpectedResidentsService implements OnModuleInit {
   ): Promise<ListedResident> {
     const { communityId } = manager;
     const period = applyPeriodFields(OPEN_PERIOD, input, this.clock.getNow());
-    const resident = { ...this.toContactDetails(input), ...period, unitId, id: randomUUID() };
+    const details = { ...this.toContactDetails(input), ...period };
+    const resident = { ...details, unitId, id: randomUUID() };
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
-      if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
+      const unitName = await getUnitName(transaction, communityId, unitId);
       if (await this.knownResidents.isListed(transaction, resident)) {
         const reason = 'This unit already has a resident with that name, email or phone number';
         throw createFieldError('displayName', reason, 'already_listed');
       }
       await this.addExpectedResidents(transaction, communityId, [resident]);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'resident.listed',
+        ...toAuditSubject(resident),
+        after: { ...details, unit: unitName },
+      });
       return resident;
     });
-  }
-
-  /** Adds `person`, or gives their email address to the expected resident of the same name. */
-  async upsertResident(
-    transaction: Transaction,
-    communityId: string,
-    person: ResidentIdentity,
-  ): Promise<ListedResident> {
-    const residents = await repository.selectInvitableResidents(transaction, [person.unitId]);
-    const listedResident = residents.find((resident) => hasSameName(resident, person));
-    if (listedResident)
-      return repository.updateResident(transaction, listedResident.id, { email: person.email });
-    const resident = { ...person, id: randomUUID() };
-    await this.addExpectedResidents(transaction, communityId, [resident]);
-    return resident;
   }
 
   updateResident(
@@ -140,6 +145,12 @@ export class ExpectedResidentsService implements OnModuleInit {
     const resident = await repository.updateResident(transaction, residentId, changes);
     if (resident.email !== previous.email)
       await this.emailChanged.runHandlers(transaction, resident);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'resident.updated',
+      ...toAuditSubject(resident),
+      before: previous,
+      after: changes,
+    });
     return resident;
   }
 
@@ -157,6 +168,10 @@ export class ExpectedResidentsService implements OnModuleInit {
       return;
     }
     await this.removeListing(transaction, resident);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'resident.removed',
+      ...toAuditSubject(resident),
+    });
   }
 
   /** Moves a person who has not joined. Their email invite then leads to the new unit. */
@@ -169,7 +184,12 @@ export class ExpectedResidentsService implements OnModuleInit {
     const { communityId } = manager;
     const previous = await this.getUnjoinedResident(transaction, { communityId, residentId });
     if (previous.unitId === unitId) return;
-    if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'resident.transferred',
+      ...toAuditSubject(previous),
+      before: { unit: await getUnitName(transaction, communityId, previous.unitId) },
+      after: { unit: await getUnitName(transaction, communityId, unitId) },
+    });
     const resident = await repository.updateResident(transaction, residentId, { unitId });
     await this.knownResidents.recordFormerResidents(transaction, [previous]);
     await this.residentTransferred.runHandlers(transaction, {

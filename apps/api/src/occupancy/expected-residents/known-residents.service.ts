@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AuditErasureService } from '#identity/audit-events/audit-erasure.service';
 import { type DeletedAccount, UsersService } from '#identity/users/users.service';
 import type { Executor, Transaction } from '#platform/database/database';
 import { SecretsService } from '#platform/secrets/secrets.service';
@@ -11,6 +12,7 @@ export type StatusLookup = (person: ResidentIdentity) => ResidentStatus;
 @Injectable()
 export class KnownResidentsService implements OnModuleInit {
   constructor(
+    private readonly auditErasure: AuditErasureService,
     private readonly secrets: SecretsService,
     private readonly users: UsersService,
   ) {}
@@ -71,6 +73,10 @@ export class KnownResidentsService implements OnModuleInit {
     account: DeletedAccount,
   ): Promise<void> {
     const listings = await repository.deleteAccountListings(transaction, account);
+    await this.auditErasure.erasePeople(
+      transaction,
+      listings.map(({ id }) => id),
+    );
     await repository.clearAccountContacts(transaction, account);
     await this.recordFormerResidents(transaction, listings);
     const { email, phone, residences } = account;

@@ -23,7 +23,10 @@ export function normalizeName(name: string): string {
   return sortLowercaseWords(foldAccents(name));
 }
 
-export function hasSameName(first: ContactDetails, second: ContactDetails): boolean {
+export function hasSameName(
+  first: Pick<ContactDetails, 'displayName'>,
+  second: Pick<ContactDetails, 'displayName'>,
+): boolean {
   return normalizeName(first.displayName) === normalizeName(second.displayName);
 }
 

@@ -1,6 +1,7 @@
 import type { AccountlessMembershipInput } from '@foyer/contracts/households';
 import type { Membership } from '@foyer/contracts/memberships';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { MembersService } from '#identity/memberships/members.service';
 import type { MembershipGrant } from '#identity/memberships/memberships.repository';
@@ -23,6 +24,7 @@ export class ResidentMembershipsService {
   readonly residentJoined = new TransactionalEvent<ListedResident>();
 
   constructor(
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly members: MembersService,
@@ -77,7 +79,14 @@ export class ResidentMembershipsService {
     const key = { communityId: manager.communityId, residentId };
     const resident = await this.expectedResidents.getInvitableResident(transaction, key);
     const membership = await this.getOrCreateAccountless(transaction, resident);
-    return this.members.changeRecord(transaction, membership, input);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.added_without_account',
+      subject: { membershipId: membership.id },
+    });
+    if (Object.keys(input).length > 0) {
+      await this.members.changeRecord(transaction, manager, membership, input);
+    }
+    return membership;
   }
 
   private async getOrCreateAccountless(

@@ -14,16 +14,20 @@ import {
   type OwnHousehold,
   ownHouseholdSchema,
 } from '@foyer/contracts/household-requests';
-import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { HouseholdDecisionsService } from './household-decisions.service';
 import { HouseholdRequestsService } from './household-requests.service';
 
 @Controller('communities/:communityId')
 export class HouseholdRequestsController {
-  constructor(private readonly requests: HouseholdRequestsService) {}
+  constructor(
+    private readonly decisions: HouseholdDecisionsService,
+    private readonly requests: HouseholdRequestsService,
+  ) {}
 
   @Get('household')
   @Endpoint({
@@ -75,10 +79,22 @@ export class HouseholdRequestsController {
     return this.requests.getRequest(manager.communityId, id);
   }
 
+  @Delete('household-requests/:householdRequestId')
+  @Endpoint({
+    permission: 'household.edit_own',
+    summary: 'Withdraw one of the caller’s pending requests',
+  })
+  withdrawRequest(
+    @Principal() member: MemberPrincipal,
+    @IdParam('householdRequestId') id: string,
+  ): Promise<void> {
+    return this.requests.withdrawRequest(member, id);
+  }
+
   @Post('household-requests/:householdRequestId/decision')
   @Endpoint({
     permission: 'residents.manage',
-    summary: 'Decline a household request, or approve it and send the invite',
+    summary: 'Approve or decline a household request',
     response: householdRequestSchema,
   })
   decideRequest(
@@ -86,6 +102,6 @@ export class HouseholdRequestsController {
     @IdParam('householdRequestId') id: string,
     @Body({ schema: householdDecisionSchema }) decision: HouseholdDecision,
   ): Promise<HouseholdRequest> {
-    return this.requests.decideRequest(manager, id, decision);
+    return this.decisions.decideRequest(manager, id, decision);
   }
 }

@@ -4,6 +4,7 @@ import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { InvitesModule } from '../invites/invites.module';
+import { HouseholdDecisionsService } from './household-decisions.service';
 import { HouseholdRequestErasureService } from './household-request-erasure.service';
 import { HouseholdRequestsController } from './household-requests.controller';
 import { HouseholdRequestsService } from './household-requests.service';
@@ -17,6 +18,6 @@ import { HouseholdRequestsService } from './household-requests.service';
     UsersModule,
   ],
   controllers: [HouseholdRequestsController],
-  providers: [HouseholdRequestErasureService, HouseholdRequestsService],
+  providers: [HouseholdDecisionsService, HouseholdRequestErasureService, HouseholdRequestsService],
 })
 export class HouseholdRequestsModule {}

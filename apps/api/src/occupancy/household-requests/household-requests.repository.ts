@@ -1,17 +1,33 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import type { HouseholdRequest, OwnHousehold } from '@foyer/contracts/household-requests';
-import { and, desc, eq, getTableColumns, gt, isNotNull, ne, or, type SQL } from 'drizzle-orm';
+import type { HouseholdRequest, OwnRequest } from '@foyer/contracts/household-requests';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNotNull,
+  ne,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
+import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
+import { expectedResidents } from '../expected-residents/expected-residents.tables';
+import { hasEmailInvite, type InviteScope } from '../invites/join-status';
 import {
   type HouseholdRequestRow,
   householdRequests as requests,
 } from './household-requests.tables';
 
 export type DetailedRequestRow = HouseholdRequestRow &
-  Pick<HouseholdRequest, 'requesterName' | 'unit'>;
+  Pick<HouseholdRequest, 'requesterName' | 'phone' | 'unit'>;
 
 function selectRequests(
   { orm }: Executor,
@@ -21,12 +37,14 @@ function selectRequests(
   return orm
     .select({
       ...getTableColumns(requests),
-      requesterName: memberships.nameOnRecord,
+      requesterName: sql<string>`coalesce(${memberships.nameOnRecord}, ${requests.displayName})`,
+      phone: users.phone,
       unit: { id: units.id, building: units.building, label: units.label },
     })
     .from(requests)
-    .innerJoin(memberships, eq(memberships.id, requests.membershipId))
-    .innerJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(memberships, eq(memberships.id, requests.membershipId))
+    .leftJoin(users, eq(users.id, requests.applicantUserId))
+    .innerJoin(units, eq(units.id, requests.unitId))
     .where(condition)
     .orderBy(desc(requests.createdAt), desc(requests.id))
     .limit(rowLimit);
@@ -55,44 +73,58 @@ export function selectPendingPage(
   return selectRequests(executor, condition, limit + 1);
 }
 
+export function selectPendingRequests(
+  { orm }: Executor,
+  unitIds: string[],
+): Promise<HouseholdRequestRow[]> {
+  return orm
+    .select()
+    .from(requests)
+    .where(and(inArray(requests.unitId, unitIds), eq(requests.state, 'pending')))
+    .orderBy(requests.createdAt);
+}
+
+export function selectLetterRequests(
+  { orm }: Executor,
+  inviteId: string,
+): Promise<HouseholdRequestRow[]> {
+  return orm.select().from(requests).where(eq(requests.inviteId, inviteId));
+}
+
+/** An approved request is listed only while its person has an invite to accept. */
 export function selectOwnRequests(
   { orm }: Executor,
+  scope: InviteScope,
   { membershipId, decidedAfter }: { membershipId: string; decidedAfter: Date },
-): Promise<OwnHousehold['requests']> {
-  const { id, displayName, email, state } = requests;
+): Promise<OwnRequest[]> {
+  const { id, kind, displayName, email, state } = requests;
+  const hasInvite = sql<boolean>`(${expectedResidents.email} = ${email} and ${hasEmailInvite(scope)}) is true`;
   return orm
-    .select({ id, displayName, email, state })
+    .select({ id, kind, displayName, email, state, hasInvite })
     .from(requests)
+    .leftJoin(expectedResidents, eq(expectedResidents.id, requests.expectedResidentId))
     .where(
       and(
         eq(requests.membershipId, membershipId),
         or(eq(state, 'pending'), gt(requests.decidedAt, decidedAfter)),
         // An approved request loses its expectedResidentId when management removes the person.
-        or(ne(state, 'approved'), isNotNull(requests.expectedResidentId)),
+        or(ne(state, 'approved'), and(eq(kind, 'invite'), isNotNull(requests.expectedResidentId))),
       ),
     )
     .orderBy(desc(requests.createdAt));
 }
 
-/** Returns the new id, or undefined if the requester has a pending request for the address. */
 export async function insertRequest(
   { orm }: Executor,
   row: typeof requests.$inferInsert,
-): Promise<string | undefined> {
-  const [request] = await orm
-    .insert(requests)
-    .values(row)
-    .onConflictDoNothing()
-    .returning({ id: requests.id });
-  return request?.id;
+): Promise<HouseholdRequestRow> {
+  return getOnlyRow(await orm.insert(requests).values(row).returning());
 }
 
-export async function saveDecision(
+export async function updateRequest(
   { orm }: Executor,
-  {
-    id,
-    ...decision
-  }: Pick<HouseholdRequestRow, 'id' | 'state' | 'expectedResidentId' | 'decidedAt'>,
+  id: string,
+  changes: Partial<HouseholdRequestRow>,
 ): Promise<void> {
-  await orm.update(requests).set(decision).where(eq(requests.id, id));
+  await orm.update(requests).set(changes).where(eq(requests.id, id));
 }

@@ -1,14 +1,13 @@
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type {
   CreateHouseholdRequestInput,
-  HouseholdDecision,
   HouseholdRequest,
   OwnHousehold,
 } from '@foyer/contracts/household-requests';
 import { INVITE_LIFETIME_DAYS } from '@foyer/contracts/invites';
 import { hasMovedIn } from '@foyer/contracts/membership-period';
 import { formatUnitName } from '@foyer/contracts/unit-name';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
@@ -23,11 +22,23 @@ import {
 import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
-import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
+import { hasSameName } from '../expected-residents/resident-matching';
 import { selectUnitMembers } from '../households/households.repository';
-import { InviteDeliveriesService } from '../invites/invite-deliveries.service';
+import {
+  InviteRedemptionsService,
+  type JoinApplication,
+} from '../invites/invite-redemptions.service';
+import { deleteRequest } from './household-request-erasure.repository';
 import type { DetailedRequestRow } from './household-requests.repository';
 import * as repository from './household-requests.repository';
+import type { householdRequests } from './household-requests.tables';
+import {
+  assertPending,
+  type KnownPeople,
+  type RequestReview,
+  reviewRequest,
+} from './request-conflicts';
 
 const REQUESTS_PER_MEMBER: RateLimit = {
   name: 'household_requests_per_member',
@@ -35,30 +46,44 @@ const REQUESTS_PER_MEMBER: RateLimit = {
   windowSeconds: 86_400,
 };
 
-function toHouseholdRequest(row: DetailedRequestRow): HouseholdRequest {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+/** Limits the notifications that the finder of a letter can cause with new accounts. */
+const MAX_REQUESTS_PER_LETTER = 10;
+
+/** A resident is not told who else is listed, because that may be another household. */
+const EMPTY_REVIEW: RequestReview = { conflicts: [], candidates: [] };
+
+function toHouseholdRequest(row: DetailedRequestRow, review: RequestReview): HouseholdRequest {
+  return { ...row, ...review, createdAt: row.createdAt.toISOString() };
 }
 
+/** Making, listing and withdrawing requests. HouseholdDecisionsService decides them. */
 @Injectable()
-export class HouseholdRequestsService {
+export class HouseholdRequestsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly expectedResidents: ExpectedResidentsService,
-    private readonly inviteDeliveries: InviteDeliveriesService,
+    private readonly inviteRedemptions: InviteRedemptionsService,
     private readonly notifications: NotificationsService,
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  /** Leaves out people who have not joined, because they may belong to the previous household. */
+  onModuleInit(): void {
+    this.inviteRedemptions.approvalRequired.addHandler((transaction, application) =>
+      this.createJoinRequest(transaction, application),
+    );
+  }
+
+  /** Leaves out people who have not joined or moved in, because they may be another household. */
   async getOwnHousehold(member: MemberPrincipal): Promise<OwnHousehold> {
+    const { communityId, membershipId } = member;
     const now = this.clock.getNow();
     const unitMembers = await selectUnitMembers(this.database, [requireUnitId(member)], now);
     const members = unitMembers.filter((unitMember) => hasMovedIn(unitMember, now));
-    const requests = await repository.selectOwnRequests(this.database, {
-      membershipId: member.membershipId,
-      decidedAfter: subDays(this.clock.getNow(), INVITE_LIFETIME_DAYS),
-    });
+    const requests = await repository.selectOwnRequests(
+      this.database,
+      { communityId, now },
+      { membershipId, decidedAfter: subDays(now, INVITE_LIFETIME_DAYS) },
+    );
     return { members: members.map(({ id, displayName }) => ({ id, displayName })), requests };
   }
 
@@ -66,15 +91,21 @@ export class HouseholdRequestsService {
     communityId: string,
     query: PageQuery,
   ): Promise<Page<HouseholdRequest>> {
-    return createPage(await repository.selectPendingPage(this.database, communityId, query), {
+    const rows = await repository.selectPendingPage(this.database, communityId, query);
+    const people = await this.loadKnownPeople(
+      this.database,
+      rows.map(({ unitId }) => unitId),
+    );
+    return createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.createdAt, row.id],
-      toItem: toHouseholdRequest,
+      toItem: (row) => toHouseholdRequest(row, reviewRequest(row, people)),
     });
   }
 
   async getRequest(communityId: string, id: string): Promise<HouseholdRequest> {
-    return toHouseholdRequest(await this.getRow(this.database, communityId, id));
+    const row = await this.getRow(this.database, communityId, id);
+    return toHouseholdRequest(row, await this.loadReview(this.database, row));
   }
 
   async createRequest(
@@ -82,98 +113,128 @@ export class HouseholdRequestsService {
     input: CreateHouseholdRequestInput,
   ): Promise<HouseholdRequest> {
     const { communityId, membershipId } = member;
-    await this.assertEmailNotInUnit(requireUnitId(member), input.email);
     await this.rateLimits.consumeAttempt(REQUESTS_PER_MEMBER, membershipId);
-    const values = { ...input, communityId, membershipId, createdAt: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      await lockMembership(transaction, member);
-      const id = await repository.insertRequest(transaction, values);
-      if (!id) {
-        const reason = 'You have already asked to add this person';
-        throw createFieldError('email', reason, 'already_requested');
-      }
-      const row = await this.getRow(transaction, communityId, id);
-      await this.notifications.notifyMembers(
-        transaction,
-        { communityId, role: 'manager' },
-        {
-          type: 'household_request',
-          title: `Household request from ${formatUnitName(row.unit)}`,
-          body: `${row.requesterName} asks to add ${row.displayName}`,
-          subject: { kind: 'household_request', id },
-        },
+      const unitId = requireUnitId(await lockMembership(transaction, member));
+      await this.assertNotRepeated(transaction, { membershipId, unitId }, input);
+      const row = await this.submitRequest(transaction, {
+        ...input,
+        communityId,
+        membershipId,
+        unitId,
+      });
+      return toHouseholdRequest(row, EMPTY_REVIEW);
+    });
+  }
+
+  withdrawRequest(member: MemberPrincipal, id: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      // The lock serializes this with a manager's decision.
+      await lockCommunity(transaction, member.communityId);
+      const row = await this.getRow(transaction, member.communityId, id);
+      if (row.membershipId !== member.membershipId) throw createNotFoundError('request');
+      assertPending(row);
+      await deleteRequest(transaction, id);
+      await this.notifications.deleteNotifications(transaction, id);
+    });
+  }
+
+  async getRow(executor: Executor, communityId: string, id: string): Promise<DetailedRequestRow> {
+    const row = await repository.findRequest(executor, communityId, id);
+    if (!row) throw createNotFoundError('request');
+    return row;
+  }
+
+  async loadReview(executor: Executor, row: DetailedRequestRow): Promise<RequestReview> {
+    return reviewRequest(row, await this.loadKnownPeople(executor, [row.unitId]));
+  }
+
+  private async loadKnownPeople(executor: Executor, unitIds: string[]): Promise<KnownPeople> {
+    return {
+      residents: await selectInvitableResidents(executor, unitIds),
+      members: await selectUnitMembers(executor, unitIds, this.clock.getNow()),
+      pendingRequests: await repository.selectPendingRequests(executor, unitIds),
+    };
+  }
+
+  private async assertNotRepeated(
+    transaction: Transaction,
+    { membershipId, unitId }: { membershipId: string; unitId: string },
+    input: CreateHouseholdRequestInput,
+  ): Promise<void> {
+    const reason = 'You have already asked to add this person';
+    const unitRequests = await repository.selectPendingRequests(transaction, [unitId]);
+    const ownRequests = unitRequests.filter((request) => request.membershipId === membershipId);
+    if (input.kind === 'no_account') {
+      const isRepeated = ownRequests.some(
+        (request) => request.kind === input.kind && hasSameName(request, input),
       );
-      return toHouseholdRequest(row);
-    });
-  }
-
-  decideRequest(
-    manager: MemberPrincipal,
-    id: string,
-    { state }: HouseholdDecision,
-  ): Promise<HouseholdRequest> {
-    const { communityId } = manager;
-    return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
-      const row = await this.getRow(transaction, communityId, id);
-      if (row.state === state) return toHouseholdRequest(row);
-      if (row.state !== 'pending') {
-        throw createConflictError('already_decided', `This request was already ${row.state}`);
-      }
-      const expectedResidentId =
-        state === 'approved' ? await this.invitePerson(transaction, manager, row) : null;
-      const decidedAt = this.clock.getNow();
-      await repository.saveDecision(transaction, { id, state, expectedResidentId, decidedAt });
-      await this.notifyRequester(transaction, { ...row, state });
-      return toHouseholdRequest({ ...row, state });
-    });
-  }
-
-  private async assertEmailNotInUnit(unitId: string, email: string): Promise<void> {
-    const members = await selectUnitMembers(this.database, [unitId], this.clock.getNow());
-    if (members.some((member) => member.email === email)) {
-      const reason = 'Someone in your household already uses this address';
-      throw createFieldError('email', reason, 'already_member');
+      if (isRepeated) throw createFieldError('displayName', reason, 'already_requested');
+      return;
+    }
+    if (ownRequests.some(({ email }) => email === input.email)) {
+      throw createFieldError('email', reason, 'already_requested');
+    }
+    const now = this.clock.getNow();
+    const members = await selectUnitMembers(transaction, [unitId], now);
+    if (members.some((member) => member.email === input.email && hasMovedIn(member, now))) {
+      throw createFieldError(
+        'email',
+        'Someone in your household already uses this address',
+        'already_member',
+      );
     }
   }
 
-  /** Returns the id of the expected resident. */
-  private async invitePerson(
+  /** Entering the code again adds no second request. */
+  private async createJoinRequest(
     transaction: Transaction,
-    manager: MemberPrincipal,
-    { communityId, unit, displayName, email }: DetailedRequestRow,
-  ): Promise<string> {
-    const person = { unitId: unit.id, displayName, email, phone: null };
-    const resident = await this.expectedResidents.upsertResident(transaction, communityId, person);
-    await this.inviteDeliveries.queueResidentEmails(transaction, manager, [resident]);
-    return resident.id;
+    { user, ...letter }: JoinApplication,
+  ): Promise<void> {
+    const letterRequests = await repository.selectLetterRequests(transaction, letter.inviteId);
+    if (
+      letterRequests.some(
+        ({ applicantUserId, state }) => applicantUserId === user.id && state === 'pending',
+      )
+    )
+      return;
+    if (letterRequests.length >= MAX_REQUESTS_PER_LETTER) {
+      throw createConflictError(
+        'too_many_requests',
+        'Too many people have asked to join with this letter. Ask your manager for a new one.',
+      );
+    }
+    await this.submitRequest(transaction, {
+      ...letter,
+      kind: 'join',
+      applicantUserId: user.id,
+      displayName: user.displayName || (user.email ?? user.phone ?? ''),
+      email: user.email,
+    });
   }
 
-  private notifyRequester(transaction: Transaction, row: DetailedRequestRow): Promise<void> {
-    const body =
-      row.state === 'approved'
-        ? `An invite is on its way to ${row.displayName}`
-        : `${row.displayName} was not added. Ask your manager for details.`;
-    return this.notifications.notifyMembers(
+  private async submitRequest(
+    transaction: Transaction,
+    values: Omit<typeof householdRequests.$inferInsert, 'createdAt'>,
+  ): Promise<DetailedRequestRow> {
+    const { id, communityId } = await repository.insertRequest(transaction, {
+      ...values,
+      createdAt: this.clock.getNow(),
+    });
+    const row = await this.getRow(transaction, communityId, id);
+    await this.notifications.notifyMembers(
       transaction,
-      { communityId: row.communityId, role: 'resident', membershipIds: [row.membershipId] },
+      { communityId, role: 'manager' },
       {
         type: 'household_request',
-        title: `Household request ${row.state}`,
-        body,
-        subject: { kind: 'household_request', id: row.id },
+        title: `Household request from ${formatUnitName(row.unit)}`,
+        body:
+          row.kind === 'join'
+            ? `${row.displayName} asks to join with the unit’s letter`
+            : `${row.requesterName} asks to add ${row.displayName}`,
+        subject: { kind: 'household_request', id },
       },
     );
-  }
-
-  private async getRow(
-    executor: Executor,
-    communityId: string,
-    id: string,
-  ): Promise<DetailedRequestRow> {
-    const row = await repository.findRequest(executor, communityId, id);
-    if (!row) throw createNotFoundError('request');
     return row;
   }
 }

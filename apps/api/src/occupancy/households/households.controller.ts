@@ -1,5 +1,7 @@
 import { createPageSchema, type Page } from '@foyer/contracts/common';
 import {
+  type CancelMoveOutQuery,
+  cancelMoveOutQuerySchema,
   type Household,
   type HouseholdQuery,
   type HouseholdSummary,
@@ -7,18 +9,24 @@ import {
   householdSchema,
   householdSummarySchema,
   type Manager,
+  type MoveOutInput,
   managerSchema,
+  moveOutInputSchema,
 } from '@foyer/contracts/households';
-import { Controller, Get, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { HouseholdMovesService } from './household-moves.service';
 import { HouseholdsService } from './households.service';
 
 @Controller('communities/:communityId')
 export class HouseholdsController {
-  constructor(private readonly households: HouseholdsService) {}
+  constructor(
+    private readonly households: HouseholdsService,
+    private readonly moves: HouseholdMovesService,
+  ) {}
 
   @Get('households')
   @Endpoint({
@@ -44,6 +52,29 @@ export class HouseholdsController {
     @IdParam('unitId') unitId: string,
   ): Promise<Household> {
     return this.households.getHousehold(manager.communityId, unitId);
+  }
+
+  @Post('households/:unitId/move-out')
+  @Endpoint({
+    permission: 'residents.manage',
+    summary: 'Move people out of a unit, now or at a set time',
+  })
+  moveOutHousehold(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('unitId') unitId: string,
+    @Body({ schema: moveOutInputSchema }) input: MoveOutInput,
+  ): Promise<void> {
+    return this.moves.moveOutHousehold(manager, unitId, input);
+  }
+
+  @Delete('households/:unitId/move-out')
+  @Endpoint({ permission: 'residents.manage', summary: 'Cancel a unit’s scheduled move-outs' })
+  cancelMoveOuts(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('unitId') unitId: string,
+    @Query({ schema: cancelMoveOutQuerySchema }) query: CancelMoveOutQuery,
+  ): Promise<void> {
+    return this.moves.cancelMoveOuts(manager, unitId, query);
   }
 
   @Get('managers')

@@ -1,11 +1,16 @@
 import { Module } from '@nestjs/common';
+import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
+import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
+import { HouseholdMovesService } from './household-moves.service';
 import { HouseholdsController } from './households.controller';
 import { HouseholdsService } from './households.service';
+import { MoveNotificationsService } from './move-notifications.service';
 
 @Module({
-  imports: [UnitsModule],
+  imports: [ExpectedResidentsModule, MembershipsModule, NotificationsModule, UnitsModule],
   controllers: [HouseholdsController],
-  providers: [HouseholdsService],
+  providers: [HouseholdMovesService, HouseholdsService, MoveNotificationsService],
 })
 export class HouseholdsModule {}

@@ -13,6 +13,7 @@ import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
+import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
 import { selectHouseholdUnitPage } from './household-units.repository';
 import * as repository from './households.repository';
 
@@ -58,9 +59,13 @@ export class HouseholdsService {
     const members = await repository.selectUnitMembers(this.database, [unitId], scope.now);
     const moveOuts = await repository.selectMoveOuts(this.database, unitId, scope.now);
     const listedRows = await repository.selectExpectedResidents(this.database, scope, [unitId]);
+    const invitableResidents = await selectInvitableResidents(this.database, [unitId]);
     return {
       unit,
-      members: members.map(toMember),
+      members: members.map((row) => ({
+        ...toMember(row),
+        listing: invitableResidents.find(({ membershipId }) => membershipId === row.id) ?? null,
+      })),
       expectedResidents: listedRows.map(toExpectedResident),
       moveOuts: moveOuts.map((row) => ({ ...row, endedAt: row.endedAt.toISOString() })),
     };

@@ -3,7 +3,11 @@ import {
   type CreateLettersInput,
   createLettersSchema,
   type EmailBatch,
+  type EmailRecipient,
+  type EmailResidentsInput,
   emailBatchSchema,
+  emailRecipientSchema,
+  emailResidentsSchema,
   type InviteCounts,
   type InviteLetter,
   type InviteManagerInput,
@@ -32,6 +36,19 @@ export class InviteDeliveriesController {
     return this.deliveries.getCounts(manager.communityId);
   }
 
+  @Get('invite-recipients')
+  @Endpoint({
+    permission: 'residents.manage',
+    summary: 'List the people whom a bulk email would invite, all in one page',
+    response: createPageSchema(emailRecipientSchema),
+  })
+  async listEmailRecipients(@Principal() manager: MemberPrincipal): Promise<Page<EmailRecipient>> {
+    return {
+      items: await this.deliveries.listEmailRecipients(manager.communityId),
+      nextCursor: null,
+    };
+  }
+
   @Post('manager-invites')
   @Endpoint({ permission: 'staff.manage', summary: 'Invite a member of staff by email' })
   emailManager(
@@ -53,11 +70,14 @@ export class InviteDeliveriesController {
   @Post('invite-emails')
   @Endpoint({
     permission: 'residents.manage',
-    summary: 'Invite every resident who has an email address and no invite',
+    summary: 'Invite every resident who has an email address and no email invite',
     response: emailBatchSchema,
   })
-  async emailAllResidents(@Principal() manager: MemberPrincipal): Promise<EmailBatch> {
-    return { emailCount: await this.deliveries.emailAllResidents(manager) };
+  async emailAllResidents(
+    @Principal() manager: MemberPrincipal,
+    @Body({ schema: emailResidentsSchema }) input: EmailResidentsInput,
+  ): Promise<EmailBatch> {
+    return { emailCount: await this.deliveries.emailAllResidents(manager, input) };
   }
 
   @Post('invite-letters')

@@ -1,11 +1,15 @@
 import { buildInviteLink } from '@foyer/contracts/invite-links';
 import type {
   CreateLettersInput,
+  EmailRecipient,
+  EmailResidentsInput,
   InviteCounts,
   InviteLetter,
   InviteManagerInput,
 } from '@foyer/contracts/invites';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Inject, Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -16,11 +20,14 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import type { ListedResident } from '../expected-residents/expected-residents.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import { toAuditSubject } from '../expected-residents/resident-audit';
 import { InviteOutboxService } from './invite-outbox.service';
 import * as recipients from './invite-recipients.repository';
 import * as revocations from './invite-revocations.repository';
 import { insertInvites } from './invites.repository';
 import { InvitesService } from './invites.service';
+
+const MAX_AUDITED_UNIT_COUNT = 20;
 
 const EMAILS_PER_MANAGER: RateLimit = {
   name: 'invite_emails_per_manager',
@@ -33,6 +40,7 @@ const EMAILS_PER_MANAGER: RateLimit = {
 export class InviteDeliveriesService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly expectedResidents: ExpectedResidentsService,
@@ -45,6 +53,13 @@ export class InviteDeliveriesService {
     return recipients.selectInviteCounts(this.database, { communityId, now: this.clock.getNow() });
   }
 
+  listEmailRecipients(communityId: string): Promise<EmailRecipient[]> {
+    return recipients.selectEmailRecipients(this.database, {
+      communityId,
+      now: this.clock.getNow(),
+    });
+  }
+
   async emailManager(manager: MemberPrincipal, { email, role }: InviteManagerInput): Promise<void> {
     await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
     const origin = this.invites.createOrigin(manager);
@@ -53,6 +68,11 @@ export class InviteDeliveriesService {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
       await revocations.revokeStaffInvitesByEmail(transaction, { communityId, email }, createdAt);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'invite.emailed',
+        subject: { name: email },
+        after: { role },
+      });
       const inviteIds = await insertInvites(transaction, [
         { ...origin, role, delivery: 'email', email, maxUses: 1, nextSendAt: createdAt },
       ]);
@@ -71,17 +91,32 @@ export class InviteDeliveriesService {
         throw createConflictError('email_required', 'Add an email address, or print a letter');
       }
       await this.queueResidentEmails(transaction, manager, [resident]);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'invite.emailed',
+        ...toAuditSubject(resident),
+        after: { email: resident.email },
+      });
     });
   }
 
   /** Returns the number of people invited. A repeated call invites nobody twice. */
-  emailAllResidents(manager: MemberPrincipal): Promise<number> {
+  emailAllResidents(
+    manager: MemberPrincipal,
+    { residentIds }: EmailResidentsInput = {},
+  ): Promise<number> {
+    const chosenIds = residentIds && new Set(residentIds);
     const filter = { communityId: manager.communityId, now: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      const residents = await recipients.selectEmailRecipients(transaction, filter);
+      const waitingResidents = await recipients.selectEmailRecipients(transaction, filter);
+      const residents = waitingResidents.filter(({ id }) => !chosenIds || chosenIds.has(id));
       if (residents.length > 0) await this.queueResidentEmails(transaction, manager, residents);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'invites.emailed',
+        subject: { name: 'Listed residents' },
+        after: { emailCount: residents.length },
+      });
       return residents.length;
     });
   }
@@ -122,24 +157,34 @@ export class InviteDeliveriesService {
       await lockMembership(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
-      const letters = units.map(({ residentCount, ...unit }) => ({
+      const letters = units.map(({ recipientIds, ...unit }) => ({
         ...this.invites.createCode(),
         unit,
-        maxUses: Math.max(residentCount, 1),
+        recipientIds,
+        maxUses: Math.max(recipientIds.length, 1),
       }));
       const unitIds = units.map(({ id }) => id);
       await revocations.revokeLetters(transaction, unitIds, now);
       await insertInvites(
         transaction,
-        letters.map(({ unit, codeHash, maxUses }) => ({
+        letters.map(({ unit, codeHash, recipientIds, maxUses }) => ({
           ...origin,
           role: 'resident',
           delivery: 'letter',
           unitId: unit.id,
           codeHash,
+          recipientIds,
           maxUses,
         })),
       );
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'letters.created',
+        subject: { name: 'Invite letters' },
+        after: {
+          letterCount: units.length,
+          units: units.slice(0, MAX_AUDITED_UNIT_COUNT).map(formatUnitName),
+        },
+      });
       return letters.map(({ unit, inviteCode, maxUses }) => ({
         unit,
         inviteCode,

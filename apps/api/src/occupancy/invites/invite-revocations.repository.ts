@@ -1,24 +1,25 @@
 import { isStaffRole, ROLES } from '@foyer/contracts/users';
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { DeletedAccount } from '#identity/users/users.service';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { runInBatches } from '#platform/database/run-in-batches';
-import { invites, isUsableInvite } from './invites.tables';
+import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
 const isStaffInvite = inArray(invites.role, ROLES.filter(isStaffRole));
 
-/** Returns whether the community has such an invite. */
+/** Returns undefined unless the community has such an invite. */
 export async function revokeInvite(
   { orm }: Executor,
   { communityId, inviteId }: { communityId: string; inviteId: string },
   now: Date,
-): Promise<boolean> {
-  const { rowCount } = await orm
+): Promise<InviteRow | undefined> {
+  const [row] = await orm
     .update(invites)
     .set({ revokedAt: now, nextSendAt: null })
-    .where(and(eq(invites.id, inviteId), eq(invites.communityId, communityId)));
-  return rowCount === 1;
+    .where(and(eq(invites.id, inviteId), eq(invites.communityId, communityId)))
+    .returning();
+  return row;
 }
 
 async function revokeUsableInvites(
@@ -32,8 +33,33 @@ async function revokeUsableInvites(
     .where(and(condition, isUsableInvite(now)));
 }
 
-export function revokeUnitInvites(executor: Executor, unitId: string, now: Date): Promise<void> {
-  return revokeUsableInvites(executor, eq(invites.unitId, unitId), now);
+/** A person who no longer lives in `unitId`. */
+export interface Leaver {
+  unitId: string;
+  movedInAt: Date;
+  leftAt: Date;
+  /** The addresses whose mail they may read. */
+  emails: (string | null | undefined)[];
+}
+
+/**
+ * Revokes the unit's codes that the leaver could know: letters, codes to pass on, and invites sent
+ * to their address. A code that was dated for the next household while they lived there survives.
+ */
+export function revokeLeaverInvites(executor: Executor, leaver: Leaver, now: Date): Promise<void> {
+  const isForNextHousehold = sql`coalesce(${invites.startsAt} > ${invites.createdAt}, false)
+    and ${invites.createdAt} >= ${leaver.movedInAt}`;
+  const isSharedCode = and(ne(invites.delivery, 'email'), sql`not (${isForNextHousehold})`);
+  const isSentToLeaver = inArray(
+    invites.email,
+    leaver.emails.flatMap((email) => email ?? []),
+  );
+  const condition = and(
+    eq(invites.unitId, leaver.unitId),
+    lte(invites.createdAt, leaver.leftAt),
+    or(isSharedCode, isSentToLeaver),
+  );
+  return revokeUsableInvites(executor, condition, now);
 }
 
 export async function revokeLetters(

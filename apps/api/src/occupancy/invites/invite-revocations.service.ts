@@ -1,11 +1,17 @@
 import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MembershipsService } from '#identity/memberships/memberships.service';
+import type { MembershipRow } from '#identity/memberships/memberships.tables';
+import { findUser } from '#identity/users/users.repository';
 import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
+import type { Transaction } from '#platform/database/database';
+import { findLinkedResident } from '../expected-residents/expected-residents.repository';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
+import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import * as repository from './invite-revocations.repository';
+import { transferResidentInvites } from './invites.repository';
 
 /** Revokes the codes known to a person who may no longer join with them. */
 @Injectable()
@@ -21,9 +27,17 @@ export class InviteRevocationsService implements OnModuleInit {
   onModuleInit(): void {
     this.memberships.membershipEnded.addHandler(async (transaction, membership) => {
       const now = this.clock.getNow();
+      const listing = await findLinkedResident(transaction, membership.id);
+      if (listing) await this.revokeResidentInvites(transaction, [listing.id]);
       if (membership.unitId)
-        await repository.revokeUnitInvites(transaction, membership.unitId, now);
+        await this.revokeMemberCodes(transaction, membership, membership.unitId, listing);
       await repository.revokeFormerManagerInvites(transaction, membership, now);
+    });
+    this.memberships.unitChanged.addHandler(async (transaction, membership) => {
+      const { id, unitId, previousUnitId } = membership;
+      const listing = await findLinkedResident(transaction, id);
+      if (listing && unitId) await transferResidentInvites(transaction, { id: listing.id, unitId });
+      await this.revokeMemberCodes(transaction, membership, previousUnitId, listing);
     });
     this.memberships.roleChanged.addHandler(async (transaction, membership) => {
       const wasManager = hasPermission({ role: membership.previousRole }, 'staff.manage');
@@ -32,15 +46,58 @@ export class InviteRevocationsService implements OnModuleInit {
       }
     });
     this.residentMemberships.residentJoined.addHandler((transaction, { id }) =>
-      repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
+      this.revokeResidentInvites(transaction, [id]),
     );
     this.expectedResidents.emailChanged.addHandler((transaction, { id }) =>
-      repository.revokeResidentInvites(transaction, [id], this.clock.getNow()),
+      this.revokeResidentInvites(transaction, [id]),
     );
-    // The person's own invites are deleted by cascade, but they may also have seen the letter.
-    this.expectedResidents.residentRemoved.addHandler((transaction, { unitId }) =>
-      repository.revokeLetters(transaction, [unitId], this.clock.getNow()),
+    // A removed person's own invites are deleted by cascade.
+    this.expectedResidents.residentRemoved.addHandler((transaction, resident) =>
+      this.revokeListedPersonCodes(transaction, resident, resident.unitId),
     );
+    this.expectedResidents.residentTransferred.addHandler(async (transaction, resident) => {
+      await transferResidentInvites(transaction, resident);
+      await this.revokeListedPersonCodes(transaction, resident, resident.previousUnitId);
+    });
     this.users.accountDeleted.addHandler(repository.deleteAccountInvites);
+  }
+
+  revokeResidentInvites(transaction: Transaction, residentIds: string[]): Promise<void> {
+    return repository.revokeResidentInvites(transaction, residentIds, this.clock.getNow());
+  }
+
+  async revokeInvite(
+    transaction: Transaction,
+    communityId: string,
+    inviteId: string,
+  ): Promise<void> {
+    await repository.revokeInvite(transaction, { communityId, inviteId }, this.clock.getNow());
+  }
+
+  private async revokeMemberCodes(
+    transaction: Transaction,
+    { userId, startsAt, createdAt, endedAt }: MembershipRow,
+    unitId: string,
+    listing: ExpectedResidentRow | undefined,
+  ): Promise<void> {
+    const now = this.clock.getNow();
+    const user = await findUser(transaction, userId);
+    const leaver: repository.Leaver = {
+      unitId,
+      movedInAt: startsAt ?? createdAt,
+      leftAt: endedAt ?? now,
+      emails: [user?.email, listing?.email],
+    };
+    await repository.revokeLeaverInvites(transaction, leaver, now);
+  }
+
+  private revokeListedPersonCodes(
+    transaction: Transaction,
+    { startsAt, createdAt, email }: ExpectedResidentRow,
+    unitId: string,
+  ): Promise<void> {
+    const now = this.clock.getNow();
+    const leaver = { unitId, movedInAt: startsAt ?? createdAt, leftAt: now, emails: [email] };
+    return repository.revokeLeaverInvites(transaction, leaver, now);
   }
 }

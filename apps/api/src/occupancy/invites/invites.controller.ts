@@ -18,11 +18,15 @@ import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { SCRIPTED_REQUESTS_PER_MINUTE } from '#platform/rate-limits/request-limits.service';
+import { InviteRedemptionsService } from './invite-redemptions.service';
 import { InvitesService } from './invites.service';
 
 @Controller()
 export class InvitesController {
-  constructor(private readonly invites: InvitesService) {}
+  constructor(
+    private readonly invites: InvitesService,
+    private readonly redemptions: InviteRedemptionsService,
+  ) {}
 
   @Get('communities/:communityId/invites')
   @Endpoint({
@@ -58,7 +62,7 @@ export class InvitesController {
     @Principal() manager: MemberPrincipal,
     @IdParam('inviteId') inviteId: string,
   ): Promise<void> {
-    return this.invites.revokeInvite(manager.communityId, inviteId);
+    return this.invites.revokeInvite(manager, inviteId);
   }
 
   @Post('memberships')
@@ -73,6 +77,6 @@ export class InvitesController {
     @Body({ schema: acceptInviteSchema }) input: AcceptInviteInput,
     @Ip() ipAddress: string,
   ): Promise<Membership> {
-    return this.invites.acceptInvite(user.userId, input.inviteCode, ipAddress);
+    return this.redemptions.acceptInvite(user.userId, input.inviteCode, ipAddress);
   }
 }

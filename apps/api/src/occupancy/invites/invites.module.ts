@@ -7,6 +7,7 @@ import { ExpectedResidentsModule } from '../expected-residents/expected-resident
 import { InviteDeliveriesController } from './invite-deliveries.controller';
 import { InviteDeliveriesService } from './invite-deliveries.service';
 import { InviteOutboxService } from './invite-outbox.service';
+import { InviteRedemptionsService } from './invite-redemptions.service';
 import { InviteRevocationsService } from './invite-revocations.service';
 import { InvitesController } from './invites.controller';
 import { InvitesService } from './invites.service';
@@ -17,9 +18,15 @@ import { InvitesService } from './invites.service';
   providers: [
     InviteDeliveriesService,
     InviteOutboxService,
+    InviteRedemptionsService,
     InviteRevocationsService,
     InvitesService,
   ],
-  exports: [InviteDeliveriesService, InvitesService],
+  exports: [
+    InviteDeliveriesService,
+    InviteRedemptionsService,
+    InviteRevocationsService,
+    InvitesService,
+  ],
 })
 export class InvitesModule {}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InviteQuery } from '@foyer/contracts/invites';
 import { STAFF_ROLES } from '@foyer/contracts/users';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { insertRows } from '#platform/database/insert-rows';
@@ -54,15 +54,53 @@ export async function insertInvites(
   return rows.map(({ id }) => id);
 }
 
-/** Counts one use. Returns false unless the code is usable at `now`. */
-export async function claimInvite(
+/** Returns undefined unless the code is usable at `now`. The lock delays a revocation. */
+export async function lockUsableInvite(
   { orm }: Transaction,
   codeHash: string,
   now: Date,
-): Promise<boolean> {
-  const { rowCount } = await orm
+): Promise<InviteRow | undefined> {
+  const [row] = await orm
+    .select()
+    .from(invites)
+    .where(and(eq(invites.codeHash, codeHash), isUsableInvite(now)))
+    .for('no key update');
+  return row;
+}
+
+async function incrementUseCount(
+  { orm }: Executor,
+  condition: SQL | undefined,
+  now: Date,
+): Promise<void> {
+  await orm
     .update(invites)
     .set({ useCount: sql`${invites.useCount} + 1` })
-    .where(and(eq(invites.codeHash, codeHash), isUsableInvite(now)));
-  return rowCount === 1;
+    .where(and(condition, isUsableInvite(now)));
+}
+
+/** Does nothing to a letter with recipients, whose uses spendRecipientUse counts. */
+export function spendUse(executor: Executor, inviteId: string, now: Date): Promise<void> {
+  const hasNoRecipients = sql`cardinality(${invites.recipientIds}) = 0`;
+  return incrementUseCount(executor, and(eq(invites.id, inviteId), hasNoRecipients), now);
+}
+
+/** Spends the person's use of their unit's letter, whichever invite they joined with. */
+export function spendRecipientUse(
+  executor: Executor,
+  resident: { id: string; unitId: string },
+  now: Date,
+): Promise<void> {
+  const condition = and(
+    eq(invites.unitId, resident.unitId),
+    arrayContains(invites.recipientIds, [resident.id]),
+  );
+  return incrementUseCount(executor, condition, now);
+}
+
+export async function transferResidentInvites(
+  { orm }: Executor,
+  { id, unitId }: { id: string; unitId: string },
+): Promise<void> {
+  await orm.update(invites).set({ unitId }).where(eq(invites.expectedResidentId, id));
 }

@@ -25,6 +25,10 @@ export const invites = pgTable(
     codeHash: text().unique('invites_code_hash_unique'),
     delivery: inviteDeliveryEnum().notNull().default('code'),
     expectedResidentId: uuid().references(() => expectedResidents.id, { onDelete: 'cascade' }),
+    /** The expected residents for whom a letter was printed. Each has one of its uses. */
+    recipientIds: uuid().array().notNull().default([]),
+    /** The move-in of whoever joins with this code. */
+    startsAt: timestamp(INSTANT),
     email: text(),
     /** Set while the email waits in the outbox. */
     nextSendAt: timestamp(INSTANT),

@@ -12,30 +12,33 @@ export interface InviteScope {
   now: Date;
 }
 
-function buildUsableInviteQuery({ communityId, now }: InviteScope): SQL {
-  return sql`select from ${invites}
-    where ${invites.communityId} = ${communityId} and ${isUsableInvite(now)}`;
-}
-
 /** An invite whose last delivery attempt failed does not count. */
-export function hasEmailInvite(scope: InviteScope): SQL {
-  return sql`exists (${buildUsableInviteQuery(scope)}
+export function hasEmailInvite({ communityId, now }: InviteScope): SQL {
+  return sql`exists (select from ${invites}
+    where ${invites.communityId} = ${communityId} and ${isUsableInvite(now)}
     and ${invites.expectedResidentId} = ${expectedResidents.id}
     and coalesce(${invites.sentAt}, ${invites.nextSendAt}) is not null)`;
 }
 
-export function hasLetter(scope: InviteScope): SQL {
-  return sql`exists (${buildUsableInviteQuery(scope)}
-    and ${invites.unitId} = ${expectedResidents.unitId} and ${invites.delivery} = 'letter')`;
+/** Only a letter that was printed for this person counts. */
+export function hasLetter({ communityId, now }: InviteScope): SQL {
+  // IS TRUE makes PostgreSQL hash the subquery once.
+  return sql`(${expectedResidents.id} in (
+    select unnest(${invites.recipientIds}) from ${invites}
+    where ${invites.communityId} = ${communityId} and ${isUsableInvite(now)}
+      and ${invites.delivery} = 'letter')) is true`;
 }
 
-function wasListedBeforeMoveOut(communityId: string): SQL {
+/** A person whose move-in is later than the leaver's belongs to the next household. */
+export function wasListedBeforeMoveOut(communityId: string): SQL {
   const unitMoveOuts = sql`select from ${memberships}
     where ${memberships.communityId} = ${communityId} and ${memberships.endedAt} is not null
       and ${memberships.unitId} = ${expectedResidents.unitId}`;
+  const leaverMoveIn = sql`coalesce(${memberships.startsAt}, ${memberships.createdAt})`;
   // The second subquery runs per row, so the first one spares it in units without a move-out.
-  return sql`exists (${unitMoveOuts})
-    and exists (${unitMoveOuts} and ${memberships.endedAt} > ${expectedResidents.createdAt})`;
+  return sql`(exists (${unitMoveOuts})
+    and exists (${unitMoveOuts} and ${memberships.endedAt} > ${expectedResidents.createdAt}
+      and (${expectedResidents.startsAt} > ${leaverMoveIn}) is not true))`;
 }
 
 export function buildJoinStatus(scope: InviteScope): SQL<JoinStatus> {

@@ -147,6 +147,40 @@ describe('inviting everyone', () => {
     expect(await emailAll()).toEqual({ emailCount: 0 });
   });
 
+  it('includes a person whose only invite is a letter', async () => {
+    const { community, emailAll } = await createFixture();
+    await createLetters(community);
+
+    expect(await emailAll()).toEqual({ emailCount: 1 });
+  });
+
+  it('names its recipients beforehand', async () => {
+    const { community, manager, hannah } = await createFixture();
+
+    const response = await manager.get(`${community.path}/invite-recipients`);
+
+    expect(response.body.items).toEqual([
+      {
+        id: hannah.id,
+        displayName: 'Hannah Weiss',
+        email: hannah.email,
+        unit: { building: 'North', label: '204' },
+      },
+    ]);
+  });
+
+  it('can be limited to the chosen recipients', async () => {
+    const { community, manager, unit, hannah } = await createFixture();
+    await addResident(community, unit, { displayName: 'Jonas Weiss' });
+
+    await manager.post(`${community.path}/invite-emails`, { residentIds: [hannah.id] }).expect(200);
+
+    expect((await getHousehold(community, unit)).expectedResidents).toMatchObject([
+      { displayName: 'Hannah Weiss', status: 'invited' },
+      { displayName: 'Jonas Weiss', status: 'not_invited' },
+    ]);
+  });
+
   it('is announced by the counts', async () => {
     const { community, manager, unit } = await createFixture();
     await createLetters(community, { unitId: unit.id });
@@ -155,7 +189,7 @@ describe('inviting everyone', () => {
 
     const response = await manager.get(`${community.path}/invite-counts`);
 
-    expect(response.body).toEqual({ emailCount: 1, letterCount: 2, printedLetterCount: 1 });
+    expect(response.body).toEqual({ emailCount: 2, letterCount: 2, printedLetterCount: 1 });
   });
 });
 
@@ -189,7 +223,8 @@ describe('a letter', () => {
 
     await createLetters(community);
 
-    expect((await joinWithCode(api, letter.inviteCode)).status).toBe(201);
+    const response = await joinWithCode(api, letter.inviteCode, { displayName: 'Hannah Weiss' });
+    expect(response.status).toBe(201);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { useDoors } from '@foyer/api-client/doors';
 import { useMemberships } from '@foyer/api-client/memberships';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { useIsOffline } from '../../api/connectivity';
@@ -67,6 +67,18 @@ export function BleServices(): ReactElement {
     const enabledMemberships = memberships.filter((membership) => membership.bleAutoUnlock);
     runtime.autoUnlock.setEnabledCommunities(enabledMemberships.map(getCommunityId));
     void runtime.credentialCache.retainCommunities(memberships.map(getCommunityId));
+  }, [adapters, memberships]);
+
+  // Credentials expire at a scheduled move-out, so changing it revokes or outdates the stored ones.
+  const previousMembershipsRef = useRef(memberships);
+  useEffect(() => {
+    for (const { id, communityId, endsAt } of memberships ?? []) {
+      const previous = previousMembershipsRef.current?.find((membership) => membership.id === id);
+      if (previous && previous.endsAt !== endsAt) {
+        void getBleRuntime(adapters)?.credentialCache.forceRefresh(communityId);
+      }
+    }
+    previousMembershipsRef.current = memberships;
   }, [adapters, memberships]);
 
   return (

@@ -5,11 +5,18 @@ import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
 import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
+import { WaitingRequestsRow } from '../household-requests/waiting-requests-row';
 import { LockdownBanner } from '../lockdown/lockdown-banner';
 import { LockdownRow } from '../lockdown/lockdown-row';
-import { useActiveView, useCurrentMembership } from '../memberships/current-membership';
+import {
+  useActiveView,
+  useCurrentMembership,
+  useHasStaffPermission,
+} from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
+import { MoveInCard, MoveOutBanner } from '../memberships/move-notices';
+import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PointsBalanceRow } from '../points/points-balance-row';
@@ -20,6 +27,8 @@ export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
   const membership = useCurrentMembership();
   const activeView = useActiveView();
+  const hasMovedIn = useHasMovedIn();
+  const canDecideRequests = useHasStaffPermission('residents.manage');
   const { data: user } = useCurrentUser();
   const firstName = user?.displayName.split(' ')[0] ?? '';
 
@@ -38,11 +47,13 @@ export function HomeScreen(): ReactElement {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <LockdownBanner />
-      <DoorsSection />
+      {hasMovedIn ? <DoorsSection /> : <MoveInCard />}
+      <MoveOutBanner />
       <MissedCallsBanner />
       <AutoUnlockBanner />
+      {hasMovedIn && canDecideRequests && <WaitingRequestsRow />}
       <LockdownRow />
-      {membership.unit && (
+      {hasMovedIn && membership.unit && (
         <RowGroup>
           <DoNotDisturbRow />
           <PointsBalanceRow />

@@ -1,25 +1,41 @@
 import { useCreateHouseholdRequest } from '@foyer/api-client/household-requests';
 import { createHouseholdRequestSchema } from '@foyer/contracts/household-requests';
-import { FormScreen, Text } from '@foyer/mobile-ui';
+import { ChipGroup, FormScreen, Text } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership } from '../memberships/current-membership';
+
+const KIND_OPTIONS = [
+  { value: 'invite', label: 'With the app' },
+  { value: 'no_account', label: 'Without an account' },
+] as const;
 
 export function AddHousemateScreen(): ReactElement {
   const createRequest = useCreateHouseholdRequest(useCurrentMembership().communityId);
   const { form, screenProps } = useModalForm({
     schema: createHouseholdRequestSchema,
-    defaultValues: { displayName: '', email: '' },
+    defaultValues: { kind: 'invite', displayName: '', email: '' },
     onSubmit: (input) => createRequest.mutateAsync(input),
   });
+  const { field: kindField } = useController({ control: form.control, name: 'kind' });
+  const needsEmail = kindField.value === 'invite';
 
   return (
     <FormScreen {...screenProps} submitLabel="Send request">
       <Stack.Screen options={{ title: 'Add someone' }} />
+      <ChipGroup
+        label="How will they get in?"
+        options={KIND_OPTIONS}
+        value={kindField.value}
+        onChange={kindField.onChange}
+      />
       <Text color="textMuted">
-        For someone who lives with you. Once your manager approves, they get an invite by email.
+        {needsEmail
+          ? 'For someone who lives with you. Once your manager approves, they get an invite by email.'
+          : 'For a child, or someone who lives with you and doesn’t use the app. Once your manager approves, they’re a resident.'}
       </Text>
       <FormTextField
         control={form.control}
@@ -27,21 +43,23 @@ export function AddHousemateScreen(): ReactElement {
         label="Their name"
         autoComplete="off"
         autoCapitalize="words"
-        returnKeyType="next"
+        returnKeyType={needsEmail ? 'next' : 'send'}
         submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        onSubmitEditing={needsEmail ? () => form.setFocus('email') : screenProps.onSubmit}
       />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="Their email"
-        keyboardType="email-address"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={screenProps.onSubmit}
-      />
+      {needsEmail && (
+        <FormTextField
+          control={form.control}
+          name="email"
+          label="Their email"
+          keyboardType="email-address"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={screenProps.onSubmit}
+        />
+      )}
     </FormScreen>
   );
 }

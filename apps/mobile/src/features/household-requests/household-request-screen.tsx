@@ -2,10 +2,18 @@ import {
   useDecideHouseholdRequest,
   useHouseholdRequest,
 } from '@foyer/api-client/household-requests';
-import type { HouseholdRequestState } from '@foyer/contracts/household-requests';
+import {
+  APPROVAL_EXPLANATIONS,
+  APPROVAL_LABELS,
+  DECLINE_EXPLANATIONS,
+  formatConflict,
+  listApprovalChoices,
+} from '@foyer/contracts/household-request-text';
+import type { HouseholdDecision, HouseholdRequest } from '@foyer/contracts/household-requests';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import {
+  Banner,
   Button,
   Card,
   CardHeader,
@@ -13,44 +21,49 @@ import {
   DetailScreen,
   Row,
   RowGroup,
+  SectionHeader,
   Text,
 } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { REQUEST_CHIPS } from './request-chips';
+import { getRequestChip } from './request-chips';
 
-const STATE_EXPLANATIONS: Record<HouseholdRequestState, string> = {
-  pending:
-    'Approving emails them an invite. Once they join, they open the same doors as the rest of the household.',
-  approved: 'This request was approved. They can join with the code in their email.',
-  declined: 'This request was declined, and no invite was sent.',
-};
+function explainState({ kind, state }: HouseholdRequest): string {
+  if (state === 'pending') return APPROVAL_EXPLANATIONS[kind];
+  if (state === 'declined') return 'This request was declined, and nobody was added.';
+  return kind === 'invite'
+    ? 'This request was approved. They can join with the code in their email.'
+    : 'This request was approved, and they are now a resident.';
+}
 
-function DecisionButtons({ householdRequestId }: { householdRequestId: string }): ReactElement {
-  const decision = useDecideHouseholdRequest(
-    useCurrentMembership().communityId,
-    householdRequestId,
-  );
-  const pendingState = decision.isPending ? decision.variables : undefined;
+interface DecisionButtonsProps {
+  request: HouseholdRequest;
+  /** undefined until the manager has said who the person is. */
+  approval: HouseholdDecision | undefined;
+}
+
+function DecisionButtons({ request, approval }: DecisionButtonsProps): ReactElement {
+  const decision = useDecideHouseholdRequest(useCurrentMembership().communityId, request.id);
+  const pendingState = decision.isPending ? decision.variables.state : undefined;
 
   async function declineRequest(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: 'Decline this request?',
-      message: 'The resident is told, and no invite is sent.',
+      message: DECLINE_EXPLANATIONS[request.kind],
       confirmLabel: 'Decline',
     });
-    if (isConfirmed) decision.mutate('declined');
+    if (isConfirmed) decision.mutate({ state: 'declined' });
   }
 
   return (
     <>
       <Button
-        label="Approve and invite"
+        label={APPROVAL_LABELS[request.kind]}
         isLoading={pendingState === 'approved'}
-        disabled={pendingState === 'declined'}
-        onPress={() => decision.mutate('approved')}
+        disabled={!approval || pendingState === 'declined'}
+        onPress={() => approval && decision.mutate(approval)}
       />
       <Button
         label="Decline"
@@ -63,10 +76,72 @@ function DecisionButtons({ householdRequestId }: { householdRequestId: string })
   );
 }
 
+function RequestDetails({
+  request,
+  onRefresh,
+}: {
+  request: HouseholdRequest;
+  onRefresh: () => Promise<unknown>;
+}): ReactElement {
+  const { community } = useCurrentMembership();
+  const [choiceId, setChoiceId] = useState<string>();
+  const choices = listApprovalChoices(request);
+  const approval: HouseholdDecision | undefined =
+    choices.length > 0
+      ? choices.find(({ id }) => id === choiceId)?.decision
+      : { state: 'approved' };
+
+  return (
+    <DetailScreen
+      onRefresh={onRefresh}
+      footer={
+        request.state === 'pending' && <DecisionButtons request={request} approval={approval} />
+      }
+    >
+      <Card>
+        <CardHeader
+          title={request.displayName}
+          subtitle={request.email ?? request.phone ?? 'Without an account'}
+          chip={getRequestChip(request)}
+        />
+        <Text variant="secondary" color="textMuted">
+          {explainState(request)}
+        </Text>
+      </Card>
+      {request.conflicts.length > 0 && (
+        <Banner tone="warning" message={request.conflicts.map(formatConflict).join(' ')} />
+      )}
+      {choices.length > 0 && (
+        <>
+          <SectionHeader title="Who is this?" />
+          <RowGroup>
+            {choices.map(({ id, label, description }) => (
+              <Row
+                key={id}
+                title={label}
+                subtitle={description}
+                isSelected={id === choiceId}
+                onPress={() => setChoiceId(id)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <RowGroup>
+        <Row title={formatUnitName(request.unit)} subtitle={community.name} icon="home-outline" />
+        <Row
+          title={`Asked by ${request.requesterName}`}
+          subtitle={formatDateTime(request.createdAt, community.timezone)}
+          icon="person-outline"
+        />
+      </RowGroup>
+    </DetailScreen>
+  );
+}
+
 export function HouseholdRequestScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { community } = useCurrentMembership();
-  const query = useHouseholdRequest(community.id, id);
+  const query = useHouseholdRequest(useCurrentMembership().communityId, id);
 
   return (
     <ScreenLoader
@@ -74,35 +149,7 @@ export function HouseholdRequestScreen(): ReactElement {
       notFoundTitle="This request is no longer available"
       query={query}
     >
-      {(request) => (
-        <DetailScreen
-          onRefresh={query.refetch}
-          footer={request.state === 'pending' && <DecisionButtons householdRequestId={id} />}
-        >
-          <Card>
-            <CardHeader
-              title={request.displayName}
-              subtitle={request.email}
-              chip={REQUEST_CHIPS[request.state]}
-            />
-          </Card>
-          <RowGroup>
-            <Row
-              title={formatUnitName(request.unit)}
-              subtitle={community.name}
-              icon="home-outline"
-            />
-            <Row
-              title={`Asked by ${request.requesterName}`}
-              subtitle={formatDateTime(request.createdAt, community.timezone)}
-              icon="person-outline"
-            />
-          </RowGroup>
-          <Text variant="secondary" color="textMuted">
-            {STATE_EXPLANATIONS[request.state]}
-          </Text>
-        </DetailScreen>
-      )}
+      {(request) => <RequestDetails key={request.id} request={request} onRefresh={query.refetch} />}
     </ScreenLoader>
   );
 }

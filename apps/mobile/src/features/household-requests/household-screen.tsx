@@ -1,10 +1,7 @@
 import { useOwnHousehold } from '@foyer/api-client/household-requests';
-import type { HouseholdRequestState } from '@foyer/contracts/household-requests';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import {
   Button,
-  Card,
-  CardHeader,
   DetailScreen,
   QueryState,
   Row,
@@ -15,13 +12,7 @@ import {
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { REQUEST_CHIPS } from './request-chips';
-
-const STATE_EXPLANATIONS: Record<HouseholdRequestState, string> = {
-  pending: 'Your manager hasn’t answered yet.',
-  approved: 'They can join with the code in their email.',
-  declined: 'Ask your manager for details.',
-};
+import { OwnRequestCard } from './own-request-card';
 
 export function HouseholdScreen(): ReactElement {
   const { id: membershipId, communityId, unit } = useCurrentMembership();
@@ -58,13 +49,8 @@ export function HouseholdScreen(): ReactElement {
               your manager.
             </Text>
             {requests.length > 0 && <SectionHeader title="Your requests" />}
-            {requests.map(({ id, displayName, email, state }) => (
-              <Card key={id}>
-                <CardHeader title={displayName} subtitle={email} chip={REQUEST_CHIPS[state]} />
-                <Text variant="secondary" color="textMuted">
-                  {STATE_EXPLANATIONS[state]}
-                </Text>
-              </Card>
+            {requests.map((request) => (
+              <OwnRequestCard key={request.id} request={request} />
             ))}
           </>
         )}

@@ -1,8 +1,11 @@
-import type { HouseholdRequestState } from '@foyer/contracts/household-requests';
+import type { HouseholdRequest } from '@foyer/contracts/household-requests';
 import type { StateChipProps } from '@foyer/mobile-ui';
 
-export const REQUEST_CHIPS: Record<HouseholdRequestState, StateChipProps> = {
-  pending: { label: 'Waiting', tone: 'warning' },
-  approved: { label: 'Invited', tone: 'success' },
-  declined: { label: 'Declined', tone: 'neutral' },
-};
+export function getRequestChip({
+  kind,
+  state,
+}: Pick<HouseholdRequest, 'kind' | 'state'>): StateChipProps {
+  if (state === 'pending') return { label: 'Waiting', tone: 'warning' };
+  if (state === 'declined') return { label: 'Declined', tone: 'neutral' };
+  return { label: kind === 'invite' ? 'Invited' : 'Approved', tone: 'success' };
+}

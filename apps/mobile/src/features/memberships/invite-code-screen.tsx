@@ -1,23 +1,23 @@
-import { useAcceptInvite } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
 import { acceptInviteSchema } from '@foyer/contracts/invites';
-import { FormScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { Banner, FormScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useApiForm } from '../../forms/use-api-form';
 import { useAccountDeletion } from '../accounts/use-account-deletion';
 import { AuthHeader } from '../auth/auth-header';
 import { SignOutButton } from '../auth/sign-out-controls';
 import { InviteCodeField } from './invite-code-field';
+import { useJoinCommunity } from './use-join-community';
 
 export function InviteCodeScreen(): ReactElement {
   const { data: user } = useCurrentUser();
   const { confirmDeletion, isDeleting } = useAccountDeletion();
-  const acceptInvite = useAcceptInvite();
+  const { submitCode, approvalMessage } = useJoinCommunity();
   const { form, screenProps } = useApiForm({
     schema: acceptInviteSchema,
     defaultValues: { inviteCode: '' },
     errorField: 'inviteCode',
-    onSubmit: (input) => acceptInvite.mutateAsync(input),
+    onSubmit: submitCode,
   });
 
   return (
@@ -27,6 +27,14 @@ export function InviteCodeScreen(): ReactElement {
         subtitle="Ask your manager for an invite code"
         action={<SignOutButton />}
       />
+      {approvalMessage && (
+        <Banner
+          tone="info"
+          icon="time-outline"
+          title="Waiting for approval"
+          message={approvalMessage}
+        />
+      )}
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
       <SectionHeader title="Your account" />
       <RowGroup>

@@ -1,21 +1,25 @@
-import { useAcceptInvite } from '@foyer/api-client/memberships';
 import { acceptInviteSchema } from '@foyer/contracts/invites';
-import { FormScreen, Text } from '@foyer/mobile-ui';
-import { Stack } from 'expo-router';
+import { FormScreen, showToast, Text } from '@foyer/mobile-ui';
+import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useModalForm } from '../../forms/use-modal-form';
 import { InviteCodeField } from './invite-code-field';
+import { useJoinCommunity } from './use-join-community';
 import { useSwitchCommunity } from './use-switch-community';
 
 export function JoinCommunityScreen(): ReactElement {
-  const acceptInvite = useAcceptInvite();
+  const { submitCode } = useJoinCommunity();
   const switchCommunity = useSwitchCommunity();
   const { form, screenProps } = useModalForm({
     schema: acceptInviteSchema,
     defaultValues: { inviteCode: '' },
     errorField: 'inviteCode',
-    onSubmit: (input) => acceptInvite.mutateAsync(input),
-    onSaved: ({ communityId }) => switchCommunity(communityId),
+    onSubmit: submitCode,
+    onSaved: (membership) => {
+      if (membership) return switchCommunity(membership.communityId);
+      showToast('success', 'A manager has been asked to approve you');
+      router.back();
+    },
   });
 
   return (

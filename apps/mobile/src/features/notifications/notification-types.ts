@@ -33,6 +33,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     icon: 'people-outline',
     tone: 'info',
   },
+  move: { label: 'Move-ins and move-outs', icon: 'home-outline', tone: 'info' },
   device_offline: {
     label: 'Offline doors and kiosks',
     icon: 'cloud-offline-outline',
@@ -68,6 +69,7 @@ export function getSubjectRoute({ role: view, subject }: Notification): Href {
     case 'points':
       return '/perks?segment=history';
     case 'door':
+    case 'membership':
       return '/';
     case 'key':
       return `/keys/${subject.id}`;

@@ -9,6 +9,7 @@ import { HouseholdRow } from '../household-requests/household-row';
 import { DirectoryListingRow } from '../kiosks/directory-listing-row';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { useCurrentMembership } from '../memberships/current-membership';
+import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
@@ -16,13 +17,14 @@ import { ProfileRow } from '../users/profile-row';
 
 export function SettingsScreen(): ReactElement {
   const { unit } = useCurrentMembership();
+  const hasMovedIn = useHasMovedIn();
 
   return (
     <DetailScreen>
       <Stack.Screen options={{ title: 'Settings' }} />
       <RowGroup>
         <ProfileRow />
-        <HouseholdRow />
+        {hasMovedIn && <HouseholdRow />}
         <ViewSwitchRow />
       </RowGroup>
       <AutoUnlockSection />
@@ -30,7 +32,7 @@ export function SettingsScreen(): ReactElement {
         <>
           <SectionHeader title="Guests" />
           <RowGroup>
-            <DirectionsRows />
+            {hasMovedIn && <DirectionsRows />}
             <DirectoryListingRow />
           </RowGroup>
         </>

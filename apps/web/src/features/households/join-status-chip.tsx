@@ -11,7 +11,13 @@ const CHIPS: Record<JoinStatus, { label: string; tone: Tone }> = {
   unconfirmed: { label: 'Still here?', tone: 'warning' },
 };
 
-const STATUSES_BY_PRIORITY: JoinStatus[] = ['unconfirmed', 'not_invited', 'invited', 'joined'];
+const MEMBER_STATUSES: JoinStatus[] = ['joined', 'no_account'];
+const STATUSES_BY_PRIORITY: JoinStatus[] = [
+  'unconfirmed',
+  'not_invited',
+  'invited',
+  ...MEMBER_STATUSES,
+];
 
 export function JoinStatusChip({ status }: { status: JoinStatus }): ReactElement {
   return <StateChip tone={CHIPS[status].tone}>{CHIPS[status].label}</StateChip>;
@@ -19,9 +25,10 @@ export function JoinStatusChip({ status }: { status: JoinStatus }): ReactElement
 
 export function UnitStatusChip({ statuses }: { statuses: JoinStatus[] }): ReactElement {
   const status = STATUSES_BY_PRIORITY.find((candidate) => statuses.includes(candidate));
-  const joinedCount = statuses.filter((candidate) => candidate === 'joined').length;
+  const joinedCount = statuses.filter((candidate) => MEMBER_STATUSES.includes(candidate)).length;
   if (!status) return <StateChip>Vacant</StateChip>;
-  if (joinedCount === 0 || status === 'joined') return <JoinStatusChip status={status} />;
+  if (joinedCount === 0 || joinedCount === statuses.length)
+    return <JoinStatusChip status={status} />;
   return (
     <StateChip tone={CHIPS[status].tone}>
       {joinedCount} of {statuses.length} joined

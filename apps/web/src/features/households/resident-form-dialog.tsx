@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
+import { createMoveInSchema, formatMoveInValue, MoveInField } from './move-in-field';
 
 interface ResidentFormDialogProps {
   unitId: string;
@@ -18,13 +19,15 @@ export function ResidentFormDialog({
   resident,
   onClose,
 }: ResidentFormDialogProps): ReactElement {
-  const saveResident = useSaveExpectedResident(useCommunity().id, unitId, resident?.id);
+  const { id: communityId, timezone } = useCommunity();
+  const saveResident = useSaveExpectedResident(communityId, unitId, resident?.id);
   const { formProps, registerField } = useApiForm({
-    schema: expectedResidentInputSchema,
+    schema: expectedResidentInputSchema.extend({ startsAt: createMoveInSchema(timezone) }),
     defaultValues: {
       displayName: resident?.displayName ?? '',
       email: resident?.email ?? '',
       phone: resident?.phone ?? '',
+      startsAt: formatMoveInValue(resident?.startsAt, timezone),
     },
     onSubmit: async (input) => {
       await saveResident.mutateAsync(input);
@@ -57,6 +60,7 @@ export function ResidentFormDialog({
         autoComplete="off"
         {...registerField('phone')}
       />
+      <MoveInField {...registerField('startsAt')} />
     </FormDialog>
   );
 }

@@ -1,17 +1,29 @@
 import { useRemoveExpectedResident } from '@foyer/api-client/households';
 import { useInviteResident } from '@foyer/api-client/invites';
-import { useChangeRole, useEndMembership } from '@foyer/api-client/members';
-import type { ExpectedResident, JoinStatus, Member } from '@foyer/contracts/households';
+import { useChangeRole } from '@foyer/api-client/members';
+import type {
+  ExpectedResident,
+  HouseholdMember,
+  JoinStatus,
+  Member,
+} from '@foyer/contracts/households';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { Button } from '@foyer/web-ui/button';
 import { toast } from '@foyer/web-ui/toaster';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { CalendarClock } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DialogButton } from '../../components/dialog-button';
+import { formatPhone } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
+import { AccountlessResidentDialog, InviteToAppDialog } from './accountless-dialogs';
 import { JoinStatusChip } from './join-status-chip';
-import { formatContact, getPersonName } from './person-labels';
+import { MemberFormDialog } from './member-form-dialog';
+import { PersonMoveOutButtons } from './move-out-buttons';
+import { formatContact, getPersonName, listDateNotes } from './person-labels';
 import { ResidentFormDialog } from './resident-form-dialog';
 import { SignOutDevicesButton } from './sign-out-devices-button';
+import { TransferDialog } from './transfer-dialog';
 
 interface PersonItemProps {
   person: Member | ExpectedResident;
@@ -22,6 +34,8 @@ interface PersonItemProps {
 }
 
 function PersonItem({ person, status, note, children }: PersonItemProps): ReactElement {
+  const { timezone } = useCommunity();
+  const callPhone = 'callPhone' in person ? formatPhone(person.callPhone) : null;
   return (
     <li aria-label={getPersonName(person)} className="space-y-3 rounded-panel border p-4">
       <div className="flex flex-wrap items-start gap-x-3 gap-y-0.5">
@@ -29,28 +43,64 @@ function PersonItem({ person, status, note, children }: PersonItemProps): ReactE
           {getPersonName(person)}
         </p>
         <JoinStatusChip status={status} />
-        <p className="w-full text-text-muted">{formatContact(person)}</p>
+        {status !== 'no_account' && (
+          <p className="w-full text-text-muted">{formatContact(person)}</p>
+        )}
+        {callPhone && <p className="w-full text-text-muted">Telephone for calls: {callPhone}</p>}
       </div>
+      {listDateNotes(person, timezone).map((dateNote) => (
+        <p key={dateNote} className="flex gap-2 font-semibold">
+          <CalendarClock aria-hidden className="h-lh w-4 shrink-0 text-text-muted" />
+          {dateNote}
+        </p>
+      ))}
       {note && <p className="text-text-muted">{note}</p>}
       <div className="flex flex-wrap gap-2 max-sm:*:grow">{children}</div>
     </li>
   );
 }
 
-export function MemberItem({ member }: { member: Member }): ReactElement {
+export function MemberItem({
+  unitId,
+  member,
+}: {
+  unitId: string;
+  member: HouseholdMember;
+}): ReactElement {
   const community = useCommunity();
   const promoteMember = useChangeRole(community.id, member.id, 'manager');
-  const endMembership = useEndMembership(community.id, member.id);
+  const { listing } = member;
   const name = getPersonName(member);
   const managesCommunity = hasPermission(member, 'community.manage');
 
   return (
     <PersonItem
       person={member}
-      status="joined"
+      status={member.hasAccount ? 'joined' : 'no_account'}
       note={managesCommunity ? 'Also a manager. A move-out ends that role too.' : undefined}
     >
-      {!managesCommunity && (
+      <DialogButton
+        renderDialog={(onClose) => <MemberFormDialog member={member} hasUnit onClose={onClose} />}
+      >
+        Edit
+      </DialogButton>
+      <DialogButton
+        renderDialog={(onClose) => (
+          <TransferDialog member={member} currentUnitId={unitId} onClose={onClose} />
+        )}
+      >
+        Transfer
+      </DialogButton>
+      {listing && (
+        <DialogButton
+          renderDialog={(onClose) => (
+            <InviteToAppDialog unitId={unitId} resident={listing} onClose={onClose} />
+          )}
+        >
+          Invite to the app
+        </DialogButton>
+      )}
+      {member.hasAccount && !managesCommunity && (
         <ConfirmedActionButton
           label="Make manager"
           title={`Make ${name} a manager?`}
@@ -60,15 +110,8 @@ export function MemberItem({ member }: { member: Member }): ReactElement {
           onConfirm={promoteMember.mutateAsync}
         />
       )}
-      <SignOutDevicesButton member={member} />
-      <ConfirmedActionButton
-        label="Move out"
-        buttonProps={{ variant: 'danger' }}
-        title={`Move ${name} out?`}
-        description="Their door access, shared keys and kiosk calls end at once, and the unit’s unused invites stop working. The move-out is logged and can’t be undone."
-        successMessage={`${name} has moved out`}
-        onConfirm={endMembership.mutateAsync}
-      />
+      {member.hasAccount && <SignOutDevicesButton member={member} />}
+      <PersonMoveOutButtons unitId={unitId} person={member} />
     </PersonItem>
   );
 }
@@ -88,7 +131,6 @@ export function ExpectedResidentItem({
   const community = useCommunity();
   const inviteResident = useInviteResident(community.id, resident.id);
   const removeResident = useRemoveExpectedResident(community.id, resident.id);
-  const [isEditing, setIsEditing] = useState(false);
   const { displayName, email, status } = resident;
 
   function sendInvite(): void {
@@ -108,23 +150,28 @@ export function ExpectedResidentItem({
           {status === 'invited' ? 'Send new invite' : 'Send invite'}
         </Button>
       )}
-      <Button variant="secondary" onClick={() => setIsEditing(true)}>
+      <DialogButton
+        renderDialog={(onClose) => (
+          <ResidentFormDialog unitId={unitId} resident={resident} onClose={onClose} />
+        )}
+      >
         Edit
-      </Button>
+      </DialogButton>
+      <DialogButton
+        renderDialog={(onClose) => (
+          <AccountlessResidentDialog resident={resident} onClose={onClose} />
+        )}
+      >
+        Add without account
+      </DialogButton>
+      {resident.endsAt && <PersonMoveOutButtons unitId={unitId} person={resident} />}
       <ConfirmedActionButton
         label="Remove"
         title={`Remove ${displayName}?`}
-        description="Their invite and the unit’s printed letter stop working."
+        description="Their invite and the unit’s printed letter stop working, and later imports skip them."
         successMessage={`${displayName} was removed`}
         onConfirm={removeResident.mutateAsync}
       />
-      {isEditing && (
-        <ResidentFormDialog
-          unitId={unitId}
-          resident={resident}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </PersonItem>
   );
 }

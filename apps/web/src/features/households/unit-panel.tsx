@@ -12,6 +12,7 @@ import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity } from '../portal/community-context';
+import { HouseholdMoveOutButtons } from './move-out-buttons';
 import { getPersonName } from './person-labels';
 import { ResidentFormDialog } from './resident-form-dialog';
 import { ExpectedResidentItem, MemberItem } from './resident-items';
@@ -33,12 +34,17 @@ function ResidentsSection({ unit, members, expectedResidents }: Household): Reac
       )}
       <ul className="space-y-3 empty:hidden">
         {members.map((member) => (
-          <MemberItem key={member.id} member={member} />
+          <MemberItem key={member.id} unitId={unit.id} member={member} />
         ))}
         {expectedResidents.map((resident) => (
           <ExpectedResidentItem key={resident.id} unitId={unit.id} resident={resident} />
         ))}
       </ul>
+      <HouseholdMoveOutButtons
+        unitId={unit.id}
+        members={members}
+        expectedResidents={expectedResidents}
+      />
       {isAdding && <ResidentFormDialog unitId={unit.id} onClose={() => setIsAdding(false)} />}
     </DetailSection>
   );

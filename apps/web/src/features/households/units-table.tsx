@@ -19,7 +19,7 @@ import { type ReactElement, useState } from 'react';
 import { QueryTable } from '../../components/query-table';
 import { useCommunity } from '../portal/community-context';
 import { UnitStatusChip } from './join-status-chip';
-import { getPersonName } from './person-labels';
+import { formatNameWithDates } from './person-labels';
 
 const FILTER_LABELS: Record<HouseholdFilter, string> = {
   all: 'All units',
@@ -28,13 +28,17 @@ const FILTER_LABELS: Record<HouseholdFilter, string> = {
   vacant: 'Vacant',
 };
 
+function ResidentNames({ residents }: Pick<HouseholdSummary, 'residents'>): string {
+  const { timezone } = useCommunity();
+  return residents.map((resident) => formatNameWithDates(resident, timezone)).join(', ');
+}
+
 const COLUMNS: TableColumn<HouseholdSummary>[] = [
   { header: 'Unit', stackedAs: 'title', className: 'w-1/4', renderCell: formatUnitName },
   { header: 'Floor', stackedAs: 'hidden', className: 'w-24', renderCell: (unit) => unit.floor },
   {
     header: 'Residents',
-
-    renderCell: (unit) => unit.residents.map(getPersonName).join(', '),
+    renderCell: (unit) => <ResidentNames residents={unit.residents} />,
   },
   {
     header: 'Status',

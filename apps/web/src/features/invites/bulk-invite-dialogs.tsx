@@ -1,9 +1,15 @@
 import {
   useCreateLetters,
-  useInviteAllResidents,
+  useEmailRecipients,
   useInviteCounts,
+  useInviteResidents,
 } from '@foyer/api-client/invites';
-import { INVITE_LIFETIME_DAYS, type InviteLetter } from '@foyer/contracts/invites';
+import {
+  type EmailRecipient,
+  INVITE_LIFETIME_DAYS,
+  type InviteLetter,
+} from '@foyer/contracts/invites';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { toast } from '@foyer/web-ui/toaster';
@@ -12,13 +18,27 @@ import { QueryView } from '../../components/query-view';
 import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
 
+function formatRecipient({ displayName, unit, email }: EmailRecipient): string {
+  return `${displayName} · ${formatUnitName(unit)} · ${email}`;
+}
+
 export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactElement {
   const community = useCommunity();
-  const countsQuery = useInviteCounts(community.id);
-  const inviteAll = useInviteAllResidents(community.id);
+  const recipientsQuery = useEmailRecipients(community.id);
+  const inviteResidents = useInviteResidents(community.id);
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const chosenIds = (recipientsQuery.data ?? [])
+    .map(({ id }) => id)
+    .filter((id) => !excludedIds.includes(id));
+
+  function setChosen(residentId: string, isChosen: boolean): void {
+    setExcludedIds(
+      isChosen ? excludedIds.filter((id) => id !== residentId) : [...excludedIds, residentId],
+    );
+  }
 
   function sendInvites(): void {
-    inviteAll.mutate(undefined, {
+    inviteResidents.mutate(chosenIds, {
       onSuccess: ({ emailCount }) => {
         toast.success(`Sending ${formatCount(emailCount, 'invite')}`);
         onClose();
@@ -33,17 +53,27 @@ export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactEleme
       onClose={onClose}
       confirmLabel="Send invites"
       isDestructive={false}
-      isConfirmDisabled={!countsQuery.data?.emailCount}
-      isLoading={inviteAll.isPending}
+      isConfirmDisabled={chosenIds.length === 0}
+      isLoading={inviteResidents.isPending}
       onConfirm={sendInvites}
     >
-      <QueryView query={countsQuery}>
-        {({ emailCount }) => (
-          <p className="font-semibold text-sm">
-            {emailCount > 0
-              ? `This goes to ${formatCount(emailCount, 'resident')} with an email address and no invite yet.`
-              : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'}
-          </p>
+      <QueryView query={recipientsQuery}>
+        {(recipients) => (
+          <fieldset className="min-w-0 space-y-1">
+            <legend className="font-semibold text-sm">
+              {recipients.length > 0
+                ? `This goes to ${formatCount(chosenIds.length, 'resident')} with no email invite yet.`
+                : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'}
+            </legend>
+            {recipients.map((recipient) => (
+              <Checkbox
+                key={recipient.id}
+                label={formatRecipient(recipient)}
+                checked={!excludedIds.includes(recipient.id)}
+                onChange={(event) => setChosen(recipient.id, event.target.checked)}
+              />
+            ))}
+          </fieldset>
         )}
       </QueryView>
     </ConfirmDialog>

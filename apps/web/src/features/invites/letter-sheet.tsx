@@ -56,6 +56,7 @@ export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement 
       </div>
       <JoinSteps lastStep="Scan the QR code in the app, or type the invite code." />
       <p className="border-t pt-6 text-sm text-text-muted">
+        Use the name that is on your lease. With another name, management has to approve you first.
         Keep this letter as you would a key. If it gets lost, tell management. To add someone to
         your unit later, open Settings in the app and choose Household.
       </p>

@@ -3,8 +3,18 @@ import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Printer } from 'lucide-react';
 import type { ReactElement } from 'react';
+import type { DiscardText } from '../../components/discard-dialog';
 import { formatCount } from '../../components/text-format';
+import { confirmNavigation, useNavigationGuard } from '../portal/navigation-guard';
 import { LetterSheet } from './letter-sheet';
+
+const LEAVE_WARNING: DiscardText = {
+  title: 'Have you printed these letters?',
+  description:
+    'Their codes aren’t shown again. Without them, you’ll have to make new letters or invite people by email.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
 interface LettersViewProps {
   letters: InviteLetter[];
@@ -12,6 +22,8 @@ interface LettersViewProps {
 }
 
 export function LettersView({ letters, onClose }: LettersViewProps): ReactElement {
+  // A browser does not report whether its print dialog was cancelled, so the guard stays on.
+  useNavigationGuard(letters.length > 0, LEAVE_WARNING);
   return (
     <>
       <PageHeader
@@ -19,7 +31,7 @@ export function LettersView({ letters, onClose }: LettersViewProps): ReactElemen
         description="Print now, or save as a PDF. The codes aren’t shown again, but you can always make new letters."
         actions={
           <>
-            <Button variant="secondary" onClick={onClose}>
+            <Button variant="secondary" onClick={() => confirmNavigation(onClose)}>
               Back to units
             </Button>
             <Button autoFocus icon={<Printer aria-hidden />} onClick={() => window.print()}>

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { create } from 'zustand';
-import { DiscardDialog } from '../../components/discard-dialog';
+import { DiscardDialog, type DiscardText } from '../../components/discard-dialog';
 
 const CONFIRMED_TRAVERSAL = 'confirmed';
 
@@ -8,6 +8,7 @@ interface GuardState {
   dirtyFormCount: number;
   /** Runs if the user agrees to discard the edits. */
   pendingNavigation: (() => void) | null;
+  dialogText?: DiscardText;
 }
 
 const useGuardState = create<GuardState>(() => ({ dirtyFormCount: 0, pendingNavigation: null }));
@@ -22,10 +23,11 @@ export function confirmNavigation(runNavigation: () => void): void {
   else runNavigation();
 }
 
-function changeDirtyFormCount(delta: number): void {
+function changeDirtyFormCount(delta: number, dialogText?: DiscardText): void {
   useGuardState.setState(({ dirtyFormCount }) => ({
     dirtyFormCount: dirtyFormCount + delta,
     pendingNavigation: null,
+    dialogText,
   }));
 }
 
@@ -37,13 +39,13 @@ function confirmTraversal(event: NavigateEvent): void {
   confirmNavigation(() => window.navigation.traverseTo(key, { info: CONFIRMED_TRAVERSAL }));
 }
 
-/** While `isDirty` is true, leaving the page needs a confirmation. */
-export function useNavigationGuard(isDirty: boolean): void {
+/** While `isDirty` is true, leaving the page needs a confirmation. `dialogText` must be a constant. */
+export function useNavigationGuard(isDirty: boolean, dialogText?: DiscardText): void {
   useEffect(() => {
     if (!isDirty) return;
     const controller = new AbortController();
     const { signal } = controller;
-    changeDirtyFormCount(1);
+    changeDirtyFormCount(1, dialogText);
     window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
     // A browser without the Navigation API cannot cancel Back or Forward.
     window.navigation?.addEventListener('navigate', confirmTraversal, { signal });
@@ -51,15 +53,16 @@ export function useNavigationGuard(isDirty: boolean): void {
       controller.abort();
       changeDirtyFormCount(-1);
     };
-  }, [isDirty]);
+  }, [isDirty, dialogText]);
 }
 
 export function NavigationGuardDialog(): ReactElement | null {
-  const { pendingNavigation } = useGuardState();
+  const { pendingNavigation, dialogText } = useGuardState();
   if (!pendingNavigation) return null;
   const closeDialog = (): void => useGuardState.setState({ pendingNavigation: null });
   return (
     <DiscardDialog
+      {...dialogText}
       onConfirm={() => {
         closeDialog();
         pendingNavigation();

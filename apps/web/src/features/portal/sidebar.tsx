@@ -2,11 +2,13 @@ import type { Community } from '@foyer/contracts/communities';
 import type { User } from '@foyer/contracts/users';
 import { Button } from '@foyer/web-ui/button';
 import { Select } from '@foyer/web-ui/select';
-import { LogOut } from 'lucide-react';
+import { LogOut, Plus } from 'lucide-react';
 import Link from 'next/link';
 import { useRouter, useSelectedLayoutSegment } from 'next/navigation';
 import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { useCommunity } from './community-context';
+import { JoinCommunityDialog } from './join-community-dialog';
 import { NAVIGATION_GROUPS } from './navigation-groups';
 import { confirmNavigation, hasUnsavedEdits } from './navigation-guard';
 import { selectCommunity } from './selected-community';
@@ -72,6 +74,14 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
           </div>
         ))}
       </nav>
+      <DialogButton
+        variant="ghost"
+        className="justify-start px-3"
+        icon={<Plus aria-hidden />}
+        renderDialog={(onClose) => <JoinCommunityDialog onClose={onClose} />}
+      >
+        Join a community
+      </DialogButton>
       <ThemeSwitch />
       <div className="flex items-center gap-2 border-t pt-3 pl-3">
         <div className="min-w-0 flex-1">

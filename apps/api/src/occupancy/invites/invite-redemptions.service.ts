@@ -1,0 +1,145 @@
+import { APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
+import type { Membership } from '@foyer/contracts/memberships';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { lockAccount, lockCommunity } from '#identity/locks';
+import { selectUnitUserIds } from '#identity/memberships/memberships.repository';
+import { MembershipsService } from '#identity/memberships/memberships.service';
+import type { MembershipRow } from '#identity/memberships/memberships.tables';
+import { Clock } from '#platform/adapters/clock';
+import { Database, type Transaction } from '#platform/database/database';
+import { TransactionalEvent } from '#platform/database/transactional-event';
+import { type ApiError, createConflictError, createFieldError } from '#platform/errors/api-error';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
+import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
+import { type ContactDetails, findSamePerson } from '../expected-residents/resident-matching';
+import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
+import * as repository from './invites.repository';
+import { InvitesService } from './invites.service';
+import type { InviteRow } from './invites.tables';
+
+const FAILURES_PER_USER: RateLimit = {
+  name: 'invite_failures_per_user',
+  maxAttempts: 10,
+  windowSeconds: 900,
+};
+const ATTEMPTS_PER_ADDRESS: RateLimit = {
+  name: 'invite_attempts_per_address',
+  maxAttempts: 2000,
+  windowSeconds: 3600,
+};
+
+/** A user who entered a letter's code, and is none of the people for whom it was printed. */
+export interface JoinApplication {
+  communityId: string;
+  unitId: string;
+  inviteId: string;
+  user: ContactDetails & { id: string };
+}
+
+function createInvalidCodeError(): ApiError {
+  return createFieldError(
+    'inviteCode',
+    'That invite code is wrong, used or expired. Check it, or ask your manager for a new one.',
+    'invalid_invite_code',
+  );
+}
+
+/** An email invite names its person. A letter is for its recipients, and a code for anyone listed. */
+function findInvitedResident(
+  { delivery, expectedResidentId, recipientIds }: InviteRow,
+  user: ContactDetails,
+  residents: ExpectedResidentRow[],
+): ExpectedResidentRow | undefined {
+  if (expectedResidentId) return residents.find(({ id }) => id === expectedResidentId);
+  if (delivery !== 'letter') return findSamePerson(user, residents);
+  return findSamePerson(
+    user,
+    residents.filter(({ id }) => recipientIds.includes(id)),
+  );
+}
+
+@Injectable()
+export class InviteRedemptionsService implements OnModuleInit {
+  readonly inviteAccepted = new TransactionalEvent<MembershipRow>();
+  readonly approvalRequired = new TransactionalEvent<JoinApplication>();
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly invites: InvitesService,
+    private readonly memberships: MembershipsService,
+    private readonly rateLimits: RateLimitsService,
+    private readonly residentMemberships: ResidentMembershipsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.residentMemberships.residentJoined.addHandler((transaction, resident) =>
+      repository.spendRecipientUse(transaction, resident, this.clock.getNow()),
+    );
+  }
+
+  async acceptInvite(userId: string, inviteCode: string, ipAddress: string): Promise<Membership> {
+    await this.rateLimits.consumeAttempt(ATTEMPTS_PER_ADDRESS, ipAddress);
+    const codeHash = this.invites.hashCode(inviteCode);
+    const membership = await this.rateLimits.limitFailures(FAILURES_PER_USER, userId, () =>
+      this.database.runTransaction((transaction) => this.redeemCode(transaction, userId, codeHash)),
+    );
+    if (!membership) {
+      throw createConflictError(
+        APPROVAL_REQUIRED_CODE,
+        'Your name isn’t on the list for this unit, so a manager has been asked to approve you. You’ll join as soon as they do.',
+      );
+    }
+    return this.memberships.getMembership(userId, membership.id);
+  }
+
+  /** Follows the approval of a JoinApplication. */
+  spendUse(transaction: Transaction, inviteId: string): Promise<void> {
+    return repository.spendUse(transaction, inviteId, this.clock.getNow());
+  }
+
+  /** Returns undefined if a manager has to approve the user first. */
+  private async redeemCode(
+    transaction: Transaction,
+    userId: string,
+    codeHash: string,
+  ): Promise<MembershipRow | undefined> {
+    const user = await lockAccount(transaction, userId);
+    const invite = await this.lockInvite(transaction, codeHash);
+    const { id: inviteId, communityId, role, unitId, startsAt } = invite;
+    const grant = { userId, communityId, role, unitId, startsAt };
+    const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
+    const resident = findInvitedResident(invite, user, residents);
+    if (invite.expectedResidentId && !resident) throw createInvalidCodeError();
+
+    if (unitId && invite.delivery === 'letter' && !resident) {
+      // In a unit with nobody listed there is no name to compare, so its letter works like a code.
+      const personCount = residents.length + (await selectUnitUserIds(transaction, unitId)).length;
+      if (personCount > 0) {
+        await this.memberships.assertGrantable(transaction, grant);
+        await this.approvalRequired.runHandlers(transaction, {
+          communityId,
+          unitId,
+          inviteId,
+          user,
+        });
+        return undefined;
+      }
+    }
+    await this.spendUse(transaction, inviteId);
+    const membership = await this.residentMemberships.admitUser(transaction, grant, resident);
+    await this.inviteAccepted.runHandlers(transaction, membership);
+    return membership;
+  }
+
+  private async lockInvite(transaction: Transaction, codeHash: string): Promise<InviteRow> {
+    const unlockedInvite = await repository.findInviteByCode(transaction, codeHash);
+    if (!unlockedInvite) throw createInvalidCodeError();
+    await lockCommunity(transaction, unlockedInvite.communityId);
+    await this.residentMemberships.completeDueMoveOuts(transaction, unlockedInvite.communityId);
+    const invite = await repository.lockUsableInvite(transaction, codeHash, this.clock.getNow());
+    if (!invite) throw createInvalidCodeError();
+    return invite;
+  }
+}

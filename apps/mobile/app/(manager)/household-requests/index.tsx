@@ -1,0 +1,1 @@
+export { WaitingRequestsScreen as default } from '../../../src/features/household-requests/waiting-requests-screen';

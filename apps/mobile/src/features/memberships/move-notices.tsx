@@ -1,0 +1,33 @@
+import { formatFullDateTime } from '@foyer/contracts/time-format';
+import { Banner, Card, CardHeader, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from './current-membership';
+
+/** Takes the place of the doors until the move-in. */
+export function MoveInCard(): ReactElement | null {
+  const { startsAt, community } = useCurrentMembership();
+  if (!startsAt) return null;
+  return (
+    <Card accessible>
+      <CardHeader icon="calendar-outline" title="You’re all set" />
+      <Text>Your access starts on {formatFullDateTime(startsAt, community.timezone)}.</Text>
+      <Text variant="secondary" color="textMuted">
+        Your doors appear here then, and visitors can call you. If your date has changed, tell your
+        manager.
+      </Text>
+    </Card>
+  );
+}
+
+export function MoveOutBanner(): ReactElement | null {
+  const { endsAt, community } = useCurrentMembership();
+  if (!endsAt) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="calendar-outline"
+      title="Your move-out is scheduled"
+      message={`Your access and the keys you shared end on ${formatFullDateTime(endsAt, community.timezone)}.`}
+    />
+  );
+}

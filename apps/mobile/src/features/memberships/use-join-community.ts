@@ -1,0 +1,25 @@
+import { getErrorReason, hasErrorCode } from '@foyer/api-client/api-error';
+import { useAcceptInvite } from '@foyer/api-client/memberships';
+import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
+import type { Membership } from '@foyer/contracts/memberships';
+
+interface CommunityJoin {
+  /** Resolves to undefined if a manager has to approve the user first. */
+  submitCode: (input: AcceptInviteInput) => Promise<Membership | undefined>;
+  /** Set while the last code waits for that approval. */
+  approvalMessage: string | undefined;
+}
+
+function ignoreApprovalRequired(error: unknown): undefined {
+  if (!hasErrorCode(error, APPROVAL_REQUIRED_CODE)) throw error;
+}
+
+export function useJoinCommunity(): CommunityJoin {
+  const { mutateAsync, error } = useAcceptInvite();
+  return {
+    submitCode: (input) => mutateAsync(input).catch(ignoreApprovalRequired),
+    approvalMessage: hasErrorCode(error, APPROVAL_REQUIRED_CODE)
+      ? getErrorReason(error)
+      : undefined,
+  };
+}
