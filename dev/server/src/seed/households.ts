@@ -44,14 +44,12 @@ async function seedTurnover({
     email: 'imani@example.com',
     startsAt: getDayStart(23),
   });
-  const { inviteCode } = await app
-    .get(InvitesService)
-    .createInvite(members.manager, {
-      role: 'resident',
-      unitId,
-      maxUses: 10,
-      startsAt: getDayStart(23),
-    });
+  const { inviteCode } = await app.get(InvitesService).createInvite(members.manager, {
+    role: 'resident',
+    unitId,
+    maxUses: 10,
+    startsAt: getDayStart(23),
+  });
   addShortcut({
     label: 'Future resident’s code',
     description: `Sign in with a new address to join ${TURNOVER_UNIT_NAME} before the move-in`,
@@ -63,12 +61,10 @@ async function seedAccountlessResident({ app, members, units }: SeedContext): Pr
   const { id } = await app
     .get(ExpectedResidentsService)
     .addResident(members.manager, getUnit(units, 'Alder 103').id, { displayName: 'Edith Larsen' });
-  await app
-    .get(ResidentMembershipsService)
-    .createAccountlessMembership(members.manager, id, {
-      callPhone: '(510) 555-0117',
-      listedInDirectory: true,
-    });
+  await app.get(ResidentMembershipsService).createAccountlessMembership(members.manager, id, {
+    callPhone: '(510) 555-0117',
+    listedInDirectory: true,
+  });
 }
 
 export async function seedHouseholds(context: SeedContext): Promise<void> {
