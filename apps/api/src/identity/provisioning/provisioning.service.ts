@@ -1,7 +1,8 @@
 import type { Community, CommunityDetails } from '@foyer/contracts/communities';
 import { Injectable } from '@nestjs/common';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { CommunitiesService } from '../communities/communities.service';
+import { lockCommunity } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import { UsersService } from '../users/users.service';
 
@@ -18,17 +19,32 @@ export class ProvisioningService {
   provisionCommunity(details: CommunityDetails, managerEmail: string): Promise<Community> {
     return this.database.runTransaction(async (transaction) => {
       const community = await this.communities.createCommunity(transaction, details);
-      const { id: userId } = await this.users.getOrCreateUser(transaction, {
-        channel: 'email',
-        value: managerEmail,
-      });
-      await this.memberships.grantMembership(transaction, {
-        userId,
-        communityId: community.id,
-        role: 'manager',
-        unitId: null,
-      });
+      await this.grantManagerRole(transaction, community.id, managerEmail);
       return community;
+    });
+  }
+
+  /** For a community that a restore has left without a manager. `email` must be normalized. */
+  async addManager(communityId: string, email: string): Promise<Community> {
+    const community = await this.communities.getCommunity(communityId);
+    await this.database.runTransaction((transaction) =>
+      this.grantManagerRole(transaction, communityId, email),
+    );
+    return community;
+  }
+
+  private async grantManagerRole(
+    transaction: Transaction,
+    communityId: string,
+    email: string,
+  ): Promise<void> {
+    const user = await this.users.getOrCreateUser(transaction, { channel: 'email', value: email });
+    await lockCommunity(transaction, communityId);
+    await this.memberships.grantMembership(transaction, {
+      userId: user.id,
+      communityId,
+      role: 'manager',
+      unitId: null,
     });
   }
 }
