@@ -10,6 +10,9 @@ const THUMBNAIL_SIZE = 480;
 // No photo is decoded twice, and the cache would keep each decoder's memory.
 sharp.cache(false);
 
+/** An image's bytes, or the path of its file. */
+export type PhotoSource = Buffer | string;
+
 interface EncodedPhoto {
   fullSize: Buffer;
   thumbnail: Buffer;
@@ -24,7 +27,7 @@ function throwInvalidPhotoError(): never {
 }
 
 /** sharp writes no metadata by default, which removes the location. */
-function encodeJpeg(image: Buffer, maxSize: number): Promise<Buffer> {
+function encodeJpeg(image: PhotoSource, maxSize: number): Promise<Buffer> {
   // The default level, "warning", refuses the slightly irregular files of some phone cameras.
   return sharp(image, { autoOrient: true, failOn: 'error' })
     .resize(maxSize, maxSize, { fit: 'inside', withoutEnlargement: true })
@@ -38,8 +41,7 @@ function createTooLargeError(reason: string): ApiError {
 }
 
 /** Checks the header before it decodes any pixel, so that an oversized image is refused quickly. */
-export async function encodePhoto(image: Buffer): Promise<EncodedPhoto> {
-  if (image.byteLength === 0) throwInvalidPhotoError();
+export async function encodePhoto(image: PhotoSource): Promise<EncodedPhoto> {
   const metadata = await sharp(image, { limitInputPixels: false })
     .metadata()
     .catch(throwInvalidPhotoError);

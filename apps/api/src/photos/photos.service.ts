@@ -9,7 +9,7 @@ import { Database, type Transaction } from '#platform/database/database';
 import { FilesService } from '#platform/files/files.service';
 import { SignedUrlsService } from '#platform/files/signed-urls.service';
 import { JobsService } from '#platform/jobs/jobs.service';
-import { encodePhoto } from './encode-photo';
+import { encodePhoto, type PhotoSource } from './encode-photo';
 import * as repository from './photos.repository';
 
 const UNATTACHED_LIFETIME_HOURS = 24;
@@ -46,7 +46,7 @@ export class PhotosService implements OnModuleInit {
    * Re-encodes `image`, stores it with a thumbnail and returns its id. It is deleted at `expiresAt`,
    * unless attachPhotos is called before. Call it outside transactions.
    */
-  async storePhoto(uploaderId: string, image: Buffer, expiresAt?: Date): Promise<string> {
+  async storePhoto(uploaderId: string, image: PhotoSource, expiresAt?: Date): Promise<string> {
     const { fullSize, thumbnail } = await encodePhoto(image);
     const id = randomUUID();
     const now = this.clock.getNow();
@@ -65,7 +65,7 @@ export class PhotosService implements OnModuleInit {
   }
 
   /** Checks the membership last, because an account's deletion erases only the files stored so far. */
-  async storeMemberPhoto(membershipId: string, image: Buffer): Promise<Photo> {
+  async storeMemberPhoto(membershipId: string, image: PhotoSource): Promise<Photo> {
     const photoId = await this.storePhoto(membershipId, image);
     try {
       await this.database.runTransaction((transaction) =>

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
 import sharp from 'sharp';
@@ -35,6 +36,16 @@ describe('an uploaded photo', () => {
 
     expect((await sharp(original).metadata()).exif).toBeDefined();
     expect((await readMetadata(photo.url)).exif).toBeUndefined();
+  });
+
+  it('leaves no temporary file', async () => {
+    const storePhoto = vi.spyOn(api.app.get(PhotosService), 'storePhoto');
+
+    await createPhoto();
+
+    const [, temporaryPath] = storePhoto.mock.lastCall;
+    expect(temporaryPath).toBeTypeOf('string');
+    await expect.poll(() => existsSync(temporaryPath)).toBe(false);
   });
 
   it('is rotated as its EXIF orientation says', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
+import { OutboxService } from '#messaging/outbox/outbox.service';
+import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
 import { createAccessGroup } from '../support/access-group-factories';
 import { addAuthenticator } from '../support/authenticator-factories';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
@@ -139,6 +141,8 @@ export async function createReleaseData(api) {
   await addAuthenticator(community.manager, api.clock.getNow());
   await community.manager.post('/users/me/authenticator/setup').expect(201);
   await api.runDueJobs();
+  await api.app.get(RestoreRecoveryService).reapplyLosses();
+  await api.app.get(OutboxService).resumeSending();
   await enqueueJobs(community, resident);
   await api.anonymous.post('/auth/codes', { identifier: resident.email }).expect(200);
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { idSchema } from '@foyer/contracts/common';
 import type {
   ControllerHeartbeat,
   ControllerPairing,
@@ -8,6 +9,11 @@ import type { PairingCode } from '@foyer/contracts/pairing';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import type { Logger } from 'pino';
+import * as z from 'zod';
+import {
+  AccessLossesService,
+  type AccessLossKind,
+} from '#platform/access-losses/access-losses.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createUnauthenticatedError } from '#platform/errors/api-error';
@@ -24,6 +30,11 @@ import * as repository from './door-controllers.repository';
 
 const UNPAIRED_REASON = 'This controller is not paired with a door';
 
+const CONTROLLER_UNPAIRED: AccessLossKind<{ doorId: string }> = {
+  name: 'controller_unpaired',
+  payloadSchema: z.object({ doorId: idSchema }),
+};
+
 @Injectable()
 export class DoorControllersService implements OnModuleInit {
   constructor(
@@ -31,12 +42,16 @@ export class DoorControllersService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly accessEvents: AccessEventsService,
+    private readonly accessLosses: AccessLossesService,
     private readonly controllerSockets: ControllerSockets,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
   ) {}
 
   onModuleInit(): void {
+    this.accessLosses.registerHandler(CONTROLLER_UNPAIRED, ({ doorId }) =>
+      this.database.runTransaction((transaction) => this.removeController(transaction, doorId)),
+    );
     this.doors.doorUpdated.addHandler(async (transaction, door) => {
       if (door.retiredAt) await this.removeController(transaction, door.id);
       else transaction.onCommit(() => this.controllerSockets.announceRules(door.id));
@@ -137,6 +152,7 @@ export class DoorControllersService implements OnModuleInit {
   private async removeController(transaction: Transaction, doorId: string): Promise<void> {
     const controllerId = await repository.deleteController(transaction, doorId);
     if (controllerId) {
+      await this.accessLosses.recordLoss(transaction, CONTROLLER_UNPAIRED, { doorId });
       transaction.onCommit(() => this.controllerSockets.disconnectController(controllerId));
     }
   }

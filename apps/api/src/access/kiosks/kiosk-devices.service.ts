@@ -1,5 +1,11 @@
+import { idSchema } from '@foyer/contracts/common';
 import type { KioskMediaStatus, KioskPairing } from '@foyer/contracts/kiosks';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
+import {
+  AccessLossesService,
+  type AccessLossKind,
+} from '#platform/access-losses/access-losses.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
@@ -14,6 +20,11 @@ import { lockKioskInService, updateKiosk } from './kiosks.repository';
 
 const UNPAIRED_REASON = 'This kiosk is not paired';
 
+const KIOSK_UNPAIRED: AccessLossKind<{ kioskId: string }> = {
+  name: 'kiosk_unpaired',
+  payloadSchema: z.object({ kioskId: idSchema }),
+};
+
 /** Pairs tablets with kiosks, authenticates them and records their presence. */
 @Injectable()
 export class KioskDevicesService implements OnModuleInit {
@@ -23,12 +34,16 @@ export class KioskDevicesService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly accessLosses: AccessLossesService,
     private readonly kioskSockets: KioskSockets,
     private readonly pairing: PairingService,
     private readonly resolvers: PrincipalResolvers,
   ) {}
 
   onModuleInit(): void {
+    this.accessLosses.registerHandler(KIOSK_UNPAIRED, ({ kioskId }) =>
+      this.database.runTransaction((transaction) => this.removeDevice(transaction, kioskId)),
+    );
     this.resolvers.registerResolver('kiosk', (request) =>
       this.authenticateToken(findBearerToken(request)),
     );
@@ -52,6 +67,7 @@ export class KioskDevicesService implements OnModuleInit {
 
   async removeDevice(transaction: Transaction, kioskId: string): Promise<void> {
     if (!(await repository.deleteDevice(transaction, kioskId))) return;
+    await this.accessLosses.recordLoss(transaction, KIOSK_UNPAIRED, { kioskId });
     await this.kioskUnpaired.runHandlers(transaction, { kioskId });
     transaction.onCommit(() => this.kioskSockets.disconnectKiosk(kioskId));
   }

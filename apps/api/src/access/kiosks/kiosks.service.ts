@@ -1,3 +1,4 @@
+import { idSchema } from '@foyer/contracts/common';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import type {
   CreateKioskInput,
@@ -7,6 +8,11 @@ import type {
 } from '@foyer/contracts/kiosks';
 import type { PairingCode } from '@foyer/contracts/pairing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
+import {
+  AccessLossesService,
+  type AccessLossKind,
+} from '#platform/access-losses/access-losses.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
@@ -18,6 +24,11 @@ import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
 import * as repository from './kiosks.repository';
 import { KIOSK_DOOR_CONSTRAINT } from './kiosks.tables';
 
+const KIOSK_RETIRED: AccessLossKind<{ communityId: string; kioskId: string }> = {
+  name: 'kiosk_retired',
+  payloadSchema: z.object({ communityId: idSchema, kioskId: idSchema }),
+};
+
 function translateDuplicateDoor(error: unknown): never {
   if (!isConstraintViolation(error, KIOSK_DOOR_CONSTRAINT)) throw error;
   throw createFieldError('doorId', 'This door already has a kiosk', 'duplicate_kiosk');
@@ -28,12 +39,16 @@ export class KiosksService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly accessLosses: AccessLossesService,
     private readonly devices: KioskDevicesService,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
   ) {}
 
   onModuleInit(): void {
+    this.accessLosses.registerHandler(KIOSK_RETIRED, (filter) =>
+      this.database.runTransaction((transaction) => this.retireAndUnpair(transaction, filter)),
+    );
     this.doors.doorUpdated.addHandler(async (transaction, { id, communityId, retiredAt }) => {
       if (retiredAt) await this.retireAndUnpair(transaction, { communityId, doorId: id });
     });
@@ -95,8 +110,11 @@ export class KiosksService implements OnModuleInit {
   /** Returns false when no kiosk in service matches `filter`. */
   private async retireAndUnpair(transaction: Transaction, filter: KioskFilter): Promise<boolean> {
     const kioskId = await repository.retireKiosk(transaction, filter, this.clock.getNow());
-    if (kioskId) await this.devices.removeDevice(transaction, kioskId);
-    return kioskId !== undefined;
+    if (!kioskId) return false;
+    const { communityId } = filter;
+    await this.accessLosses.recordLoss(transaction, KIOSK_RETIRED, { communityId, kioskId });
+    await this.devices.removeDevice(transaction, kioskId);
+    return true;
   }
 
   private toKiosk({ device, retiredAt, ...kiosk }: KioskWithDevice): Kiosk {

@@ -3,6 +3,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Logger } from 'pino';
+import type { PhotoSource } from '#photos/encode-photo';
 import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
@@ -36,7 +37,7 @@ export class VisitPhotosService {
    * Discards the image unless `filter` matches a recent visit without a photo. An error would tell
    * the kiosk whether a refused PIN belongs to a key.
    */
-  async addPhoto(filter: KioskVisitFilter, image: Buffer): Promise<void> {
+  async addPhoto(filter: KioskVisitFilter, image: PhotoSource): Promise<void> {
     const since = subMinutes(this.clock.getNow(), PHOTO_DEADLINE_MINUTES);
     const visitId = await findVisitIdWithoutPhoto(this.database, filter, since);
     if (!visitId) return;
@@ -45,7 +46,7 @@ export class VisitPhotosService {
   }
 
   /** Returns null for an unreadable image or a storage failure, which must not stop the visit. */
-  async storeEntryPhoto(kioskId: string, image: Buffer): Promise<string | null> {
+  async storeEntryPhoto(kioskId: string, image: PhotoSource): Promise<string | null> {
     const expiresAt = addDays(this.clock.getNow(), ENTRY_PHOTO_RETENTION_DAYS);
     try {
       return await this.photos.storePhoto(kioskId, image, expiresAt);

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   MAX_ROSTER_BYTES,
   ROSTER_TOO_LARGE_REASON,
@@ -41,6 +42,6 @@ export async function readRosterUpload(
   request: Request,
   response: Response,
 ): Promise<RosterUpload> {
-  const bytes = await readRosterFile(request, response);
+  const bytes = await readFile(await readRosterFile(request, response));
   return { bytes, options: parseOptions(request.body.options) };
 }

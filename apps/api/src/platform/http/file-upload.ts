@@ -1,4 +1,7 @@
 import { once } from 'node:events';
+import { rm } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 import type { ErrorResponse } from '@foyer/contracts/common';
 import { applyDecorators, HttpStatus } from '@nestjs/common';
@@ -33,6 +36,10 @@ export function ApiFileBody(
   );
 }
 
+function isFileSystemError(error: unknown): boolean {
+  return error instanceof Error && 'syscall' in error;
+}
+
 function announceFile(request: Request, _file: unknown, callback: FileFilterCallback): void {
   request.emit(FILE_START_EVENT);
   callback(null, true);
@@ -44,16 +51,19 @@ export async function waitForFileStart(request: Request): Promise<void> {
 }
 
 /**
- * The returned function reads the multipart part `file`, and puts text fields in `request.body`. It
- * refuses an excessive Content-Length before any byte is read.
+ * The returned function writes the multipart part `file` to a temporary file, so that waiting uploads
+ * hold no memory, and returns its path. The file is deleted when the response ends. Text fields go to
+ * `request.body`, and an excessive Content-Length is refused before any byte is read.
  */
 export function createFileReader({
   maxBytes,
   tooLargeResponse,
   missingFileReason,
-}: FileReaderOptions): (request: Request, response: Response) => Promise<Buffer> {
+}: FileReaderOptions): (request: Request, response: Response) => Promise<string> {
   const limits = { fileSize: maxBytes, files: 1, fields: 8, fieldSize: MAX_FIELD_BYTES };
-  const parseMultipartBody = promisify(multer({ limits, fileFilter: announceFile }).single('file'));
+  const parseMultipartBody = promisify(
+    multer({ dest: tmpdir(), limits, fileFilter: announceFile }).single('file'),
+  );
 
   return async (request, response) => {
     if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
@@ -64,9 +74,13 @@ export function createFileReader({
     } catch (error) {
       const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
       if (isTooLarge) throw new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, tooLargeResponse);
+      if (isFileSystemError(error)) throw error;
       throw createFieldError('file', missingFileReason);
     }
     if (!request.file) throw createFieldError('file', missingFileReason);
-    return request.file.buffer;
+    const { path } = request.file;
+    // A failed deletion leaves the file to the system's cleanup of its temporary directory.
+    finished(response, () => rm(path, () => undefined));
+    return path;
   };
 }
