@@ -15,6 +15,7 @@ export const ROSTER_FIELDS = [
   'name',
   'firstName',
   'lastName',
+  'otherNames',
   'email',
   'mobilePhone',
   'phone',
@@ -28,6 +29,20 @@ export type RosterField = (typeof ROSTER_FIELDS)[number];
 export const DATE_ORDERS = ['month_first', 'day_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+/** The encodings that a manager can name for a CSV file. */
+export const ROSTER_ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'macintosh',
+  'windows-1250',
+  'windows-1251',
+  'gb18030',
+  'big5',
+  'shift_jis',
+  'euc-kr',
+] as const;
+export type RosterEncoding = (typeof ROSTER_ENCODINGS)[number];
+
 const columnMappingSchema = z.object({
   title: z.string(),
   field: z.enum(ROSTER_FIELDS).nullable().describe('Null for a column that is not imported.'),
@@ -36,6 +51,9 @@ const columnMappingSchema = z.object({
 export const rosterOptionsSchema = z.object({
   columns: z.array(columnMappingSchema).max(MAX_ROSTER_COLUMNS).optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
+  encoding: z.enum(ROSTER_ENCODINGS).optional(),
+  /** Whether an applicant who has a move-in date is imported as a future resident. */
+  includesApplicants: z.boolean().optional(),
   /** The building of every row that names none. */
   defaultBuilding: createTextSchema(MAX_NAME_LENGTH).optional(),
   /** Whether a row that names no building means the existing unit with its label. */
@@ -59,6 +77,7 @@ const rosterResidentSchema = z.object({
   displayName: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  moveInDate: z.iso.date().nullable().describe('Set for a future resident.'),
 });
 export type RosterResident = z.infer<typeof rosterResidentSchema>;
 
@@ -71,6 +90,11 @@ export type RowLocation = z.infer<typeof rowLocationSchema>;
 const rowNoteSchema = rowLocationSchema.extend({ summary: z.string(), reason: z.string() });
 export type RowNote = z.infer<typeof rowNoteSchema>;
 
+const rosterWarningSchema = rowNoteSchema.extend({
+  correction: columnMappingSchema.optional().describe('An entry to offer for `options.columns`.'),
+});
+export type RosterWarning = z.infer<typeof rosterWarningSchema>;
+
 const skippedRowSchema = rowNoteSchema.extend({
   code: z.enum([
     'layout',
@@ -82,6 +106,7 @@ const skippedRowSchema = rowNoteSchema.extend({
     'non_resident',
     'past_resident',
     'future_resident',
+    'applicant',
     'ambiguous_date',
     'duplicate',
     'moved_out',
@@ -102,7 +127,8 @@ export const rosterPreviewSchema = z
     units: z.array(rosterUnitSchema.extend({ isNew: z.boolean() })),
     residents: z.array(rosterResidentSchema.extend({ isNew: z.boolean() })),
     skippedRows: z.array(skippedRowSchema),
-    warnings: z.array(rowNoteSchema).describe('Rows that are imported, with a value to check.'),
+    warnings: z.array(rosterWarningSchema).describe('Columns and values to check.'),
+    hasAmbiguousDate: z.boolean().describe('Whether `options.dateOrder` would change the result.'),
     questions: z.array(rosterQuestionSchema).describe('An import is refused while any is open.'),
   })
   .meta({ id: 'RosterPreview' });

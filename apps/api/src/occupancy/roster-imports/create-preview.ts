@@ -46,13 +46,13 @@ export function createPreview(
   const residents: RosterPreview['residents'] = [];
   const skippedRows: SkippedRow[] = [];
   for (const resident of roster.residents) {
-    const { building, unitLabel, displayName, email, phone } = resident;
+    const { building, unitLabel } = resident;
     const [unit, otherUnit] = unitIndex.findCandidates(building, unitLabel);
     const status = unit ? getStatus({ unitId: unit.id, ...resident }) : 'new';
     if (otherUnit) skippedRows.push(createSkippedRow(resident, AMBIGUOUS_UNIT));
     else if (status === 'moved_out') skippedRows.push(createSkippedRow(resident, MOVED_OUT));
     else
-      residents.push({ building, unitLabel, displayName, email, phone, isNew: status === 'new' });
+      residents.push({ ...resident, isNew: status === 'new' });
   }
 
   return {
@@ -66,6 +66,7 @@ export function createPreview(
     residents,
     skippedRows: [...skippedRows, ...roster.skippedRows],
     warnings: roster.warnings,
+    hasAmbiguousDate: roster.hasAmbiguousDate,
     questions: [
       ...roster.questions,
       ...(matchByLabel ? [] : listBuildingQuestions(roster, unitIndex)),

@@ -41,6 +41,20 @@ describe('a text file', () => {
     expect(listResidents(await parseBytes(bytes))).toEqual(['/101/Ana Muñoz', '/102/Jan Kowalski']);
   });
 
+  it('is decoded from GBK', async () => {
+    const bytes = iconv.encode('Unit,Name\n1,赵丽娜\n2,孙浩然\n', 'gbk');
+
+    expect(listResidents(await parseBytes(bytes))).toEqual(['/1/赵丽娜', '/2/孙浩然']);
+  });
+
+  it('is decoded from the encoding that the options name', async () => {
+    const bytes = iconv.encode('Unit,Name\n1,Łucja Wąs\n', 'windows-1250');
+
+    const roster = await parseBytes(bytes, { encoding: 'windows-1250' });
+
+    expect(listResidents(roster)).toEqual(['/1/Łucja Wąs']);
+  });
+
   it('is refused with the row of an unclosed quote, which would hide later rows', async () => {
     const result = parseLines(['Unit,Name', '1,Ada Obi', '2,"Bo Park', '3,Cy Roy']);
 

@@ -20,6 +20,8 @@ describe('columns', () => {
     ['Primary E-mail Address', 'email'],
     ['Phone 2', 'phone'],
     ['Move-Out Date', 'moveOut'],
+    ['Other Occupants', 'otherNames'],
+    ['Co-Tenant E-mail', 'email'],
     ['Unit Type', undefined],
     ['Emergency Contact Phone', undefined],
     ['Lease End', undefined],
@@ -80,6 +82,20 @@ describe('buildings', () => {
     ['the unit cell', ['Unit,Name', 'Elm - 1,Ada Obi', '"Oak, Apt 1",Bo Park']],
     ['labelled headings', ['Unit,Name', 'Building: Elm', '1,', 'Building: Oak', '1,']],
     ['arrow headings', ['Unit,Name', '-> Elm - 4 Mill Lane', '1,', '-> Oak - 6 Mill Lane', '1,']],
+    [
+      'headings with an address',
+      [
+        'Unit,Name',
+        '"Elm - 4-6 N Mill Lane (rear entrance), Upper Little Hampton, VT 05001"',
+        '1,',
+        '"Oak - Mill Lane, 05001"',
+        '1,',
+      ],
+    ],
+    [
+      'headings with an address above the names',
+      ['Name,Unit', 'Elm - 4 Mill Lane', ',1', 'Oak - 6 Mill Lane', ',1'],
+    ],
     ['plain headings', ['Unit,Name', 'Elm', '1,', 'Elm total,1', 'Oak', '1,']],
     ['a heading above each header', ['Elm', 'Unit,Name', '1,', 'Oak', 'Unit,Name', '1,']],
     ['total rows', ['Unit,Code,Name', '1,,', ',Total,Elm(elm)', '1,,', ',Total,Oak(oak)']],
@@ -113,6 +129,12 @@ describe('buildings', () => {
     expect(roster.units).toMatchObject([{ building: '', label: 'B-304', floor: null }]);
   });
 
+  it('are offered when labels have two parts', async () => {
+    const { warnings } = await parseLines(['Unit,Name', '4410-007,Ada Obi']);
+
+    expect(warnings).toMatchObject([{ correction: { title: 'Unit', field: 'buildingAndUnit' } }]);
+  });
+
   it('left blank under two buildings do not merge their units', async () => {
     const roster = await parseLines(['Building,Unit', 'Elm,1', ',2', 'Oak,1', ',2']);
 
@@ -144,8 +166,16 @@ describe('a rent roll with sections', async () => {
     expect(listUnits(roster)).toEqual(['/011', '/012', '/013']);
   });
 
-  it('lists current residents by name rather than by code', () => {
-    expect(listResidents(roster)).toEqual(['/011/Ada Obi']);
+  it('lists residents by name rather than by code', () => {
+    expect(listResidents(roster)).toEqual(['/011/Ada Obi', '/012/Bo Park']);
+  });
+
+  it('gives a move-in date to the future tenants only', () => {
+    expect(roster.residents.map((resident) => resident.moveInDate)).toEqual([null, '2027-09-01']);
+  });
+
+  it('does not take the tenant codes for people', () => {
+    expect(roster.warnings).toEqual([]);
   });
 });
 

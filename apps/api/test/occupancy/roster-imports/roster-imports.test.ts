@@ -61,7 +61,7 @@ describe('a preview', () => {
 
     const { body } = await previewRoster(['Unit,Name,Move in', '1,Ada Obi,2020-06-16']);
 
-    expect(listSkippedRows(body)).toEqual([[2, 'future_resident']]);
+    expect(body.residents).toMatchObject([{ moveInDate: '2020-06-16' }]);
   });
 
   it('refuses a file over 10 MB', async () => {

@@ -14,6 +14,12 @@ describe('names', () => {
     ['Obi, Ada; Park, Bo', ['Ada Obi', 'Bo Park']],
     ['Stone & Reed, LLC', ['Stone & Reed, LLC']],
     ['Lisette Model', ['Lisette Model']],
+    ['Ken & Mary Jo Ito', ['Ken Ito', 'Mary Jo Ito']],
+    ['Leo and Eva de la Cruz', ['Leo de la Cruz', 'Eva de la Cruz']],
+    ['Obi, *', ['Obi']],
+    ['* Ada Obi**', ['Ada Obi']],
+    ['Obi, N/A', ['Obi']],
+    ['*', []],
     ['-- Vacant --', []],
   ])('reads %s', async (cell, expectedNames) => {
     const { residents } = await parseLines(['Unit,Name', `1,"${cell}"`]);
@@ -82,6 +88,9 @@ describe('occupancy', () => {
     ['Status', 'Notice-Rented'],
     ['Status', 'EVICTION'],
     ['Status', 'Past due'],
+    ['Status', 'Not renewing'],
+    ['Status', 'Occupied No Notice'],
+    ['Status', 'Not moved out'],
     ['Lease end', '2020-01-31'],
     ['Move out', '2027-06-15'],
     ['Move in', '2027-06-15'],
@@ -92,6 +101,11 @@ describe('occupancy', () => {
 
   it.each([
     ['Status', 'Former', 'past_resident'],
+    ['Status', 'Not active', 'past_resident'],
+    ['Status', 'Non-current', 'past_resident'],
+    ['Status', 'No longer a resident', 'past_resident'],
+    ['Status', 'Not occupied', 'vacant'],
+    ['Status', 'Future', 'future_resident'],
     ['Status', 'Applicant', 'future_resident'],
     ['Status', 'Model', 'vacant'],
     ['Role', 'Guarantor', 'non_resident'],
@@ -100,8 +114,6 @@ describe('occupancy', () => {
     ['Move out', '14.06.2027', 'past_resident'],
     ['Move out', '14-Jun-27', 'past_resident'],
     ['Move out', '46552', 'past_resident'],
-    ['Move in', 'June 16th, 2027', 'future_resident'],
-    ['Move in', '2027-06-16T00:00:00', 'future_resident'],
   ])('skips a person whose %s is %s, and keeps the unit', async (title, cell, expectedCode) => {
     const roster = await parseCell(title, cell);
 
@@ -113,6 +125,36 @@ describe('occupancy', () => {
     const roster = await parseLines(['Unit,Name,Status,Move out', '1,Ada Obi,Notice,2027-05-31']);
 
     expect(listResidents(roster)).toEqual(['/1/Ada Obi']);
+  });
+});
+
+describe('a future resident', () => {
+  const APPLICANT_LINES = ['Unit,Name,Status,Move in', '1,Ada Obi,Applicant,2027-07-01'];
+
+  it.each(['June 16th, 2027', '2027-06-16T00:00:00'])('has the move-in date %s', async (cell) => {
+    const { residents } = await parseCell('Move in', cell);
+
+    expect(residents).toMatchObject([{ moveInDate: '2027-06-16' }]);
+  });
+
+  it('is skipped while an applicant', async () => {
+    expect(listSkippedRows(await parseLines(APPLICANT_LINES))).toEqual([[2, 'applicant']]);
+  });
+
+  it('may be an applicant with includesApplicants', async () => {
+    const { residents } = await parseLines(APPLICANT_LINES, { includesApplicants: true });
+
+    expect(residents).toMatchObject([{ moveInDate: '2027-07-01' }]);
+  });
+
+  it('is a current one if the future row renews their lease', async () => {
+    const { residents } = await parseLines([
+      'Unit,Name,Status,Move in,Move out',
+      '1,Ada Obi,Future,2027-07-01,',
+      '1,Ada Obi,Current,2026-07-01,2027-06-30',
+    ]);
+
+    expect(residents).toMatchObject([{ moveInDate: null, moveOut: undefined }]);
   });
 });
 
@@ -132,7 +174,7 @@ describe('a date whose order decides the result', () => {
   it('follows dateOrder', async () => {
     const roster = await parseCell('Move in', '03/09/2027', { dateOrder: 'day_first' });
 
-    expect(listSkippedRows(roster)).toEqual([[2, 'future_resident']]);
+    expect(roster.residents).toMatchObject([{ moveInDate: '2027-09-03' }]);
   });
 
   it('follows the order that another date proves', async () => {

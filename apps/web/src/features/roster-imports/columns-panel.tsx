@@ -16,6 +16,7 @@ const FIELD_LABELS: Record<RosterField, string> = {
   name: 'Full name',
   firstName: 'First name',
   lastName: 'Last name',
+  otherNames: 'Other residents',
   email: 'Email',
   mobilePhone: 'Mobile phone',
   phone: 'Phone',

@@ -4,7 +4,7 @@ const MAX_TITLE_LENGTH = 50;
 
 /** Words that do not change what a column holds: "Primary Tenant Email Address" is "email". */
 const QUALIFIERS =
-  /\b(residents?|tenants?|occupants?|lessees?|lease ?holders?|contact|primary|secondary|alternate|other|personal|full|legal|numbers?|num|no|nr|date|s|\d)\b/g;
+  /\b(residents?|tenants?|occupants?|lessees?|lease ?holders?|contact|primary|secondary|second|third|alternate|other|personal|full|legal|numbers?|num|no|nr|date|s|\d)\b/g;
 
 /** Titles without qualifiers and spaces. Where several columns match, the earliest synonym wins. */
 const SYNONYMS: [RosterField, string][] = [
@@ -28,7 +28,16 @@ const SYNONYMS: [RosterField, string][] = [
 ];
 
 /** "Resident" alone holds a tenant code in reports that also have "Name", so it ranks last. */
-const PERSON_TITLE = /^(primary )?(resident|tenant|occupant|lessee|lease ?holder)( ?s| 1)?$/;
+const PERSON_TITLE =
+  /^((primary|secondary|second|third|\d) )?(resident|tenant|occupant|lessee|lease ?holder)( ?s|( no)? \d)?$/;
+
+/** People beside the one whom a row is about, as in "Additional Tenants" or "Spouse Email". */
+const OTHER_PEOPLE =
+  /\b((additional|addl|other|extra|co|joint) ?(resident|tenant|occupant|lessee|lease ?holder)|room ?mate|spouse|(household|family) member)( ?s)?\b/;
+
+const NUMBER_BY_ORDINAL: Record<string, string> = { secondary: '2', second: '2', third: '3' };
+
+export const FIRST_PERSON_KEY = '1';
 
 export interface TitleMatch {
   field: RosterField;
@@ -42,19 +51,34 @@ const MATCH_BY_SYNONYM = new Map<string, TitleMatch>(
   ),
 );
 
+function normalizeTitle(title: string): string {
+  return title
+    .replace(/([a-z])([A-Z])|([a-zA-Z])(\d)/g, '$1$3 $2$4')
+    .toLowerCase()
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
+    .replace(/[^\p{L}\d]+|(?<=\d)(?=\p{L})/gu, ' ')
+    .trim();
+}
+
+/** Whose column a title names: "2" for "Email 2", or "spouse" for "Spouse Email". */
+export function findPersonKey(title: string): string | undefined {
+  const words = normalizeTitle(title);
+  const relation = OTHER_PEOPLE.exec(words)?.[1]?.replaceAll(' ', '') ?? '';
+  const position = /\b(\d|secondary|second|third)\b/.exec(words)?.[0] ?? '';
+  return `${relation}${NUMBER_BY_ORDINAL[position] ?? position}` || undefined;
+}
+
 export function matchTitle(title: string): TitleMatch | undefined {
   if (title === '' || title.length > MAX_TITLE_LENGTH || /@|\d\d/.test(title)) return undefined;
-  const words = title
-    .replace(/([a-z])([A-Z\d])/g, '$1 $2')
-    .toLowerCase()
-    .replace(/[^\p{L}\d]+/gu, ' ')
-    .trim();
+  const words = normalizeTitle(title);
   if (PERSON_TITLE.test(words)) return { field: 'name', rank: Number.MAX_SAFE_INTEGER };
   // "Unit 1" and "Building 2" are values, while "Phone 1" is a title.
   if (/^(unit|apt|apartment|flat|suite|room|building|bldg|floor)( no)? \d$/.test(words)) {
     return undefined;
   }
-  return MATCH_BY_SYNONYM.get(words.replace(QUALIFIERS, '').replaceAll(' ', ''));
+  const synonym = words.replace(OTHER_PEOPLE, '').replace(QUALIFIERS, '').replaceAll(' ', '');
+  const isOtherNames = OTHER_PEOPLE.test(words) && /^(names?)?$/.test(synonym);
+  return isOtherNames ? { field: 'otherNames', rank: 0 } : MATCH_BY_SYNONYM.get(synonym);
 }
 
 export function countKnownTitles(titles: string[]): number {

@@ -1,6 +1,6 @@
-import type { FieldValues } from './map-columns';
 import { type Occupancy, parseOccupancy } from './occupancy';
 import { parseFloor, parseUnitName } from './parse-unit';
+import type { FieldValues } from './person-columns';
 
 const TOTAL =
   /^(grand |sub ?-?)?totals?\b|\btotals?:?$|^[\d,]+ (unit|resident|tenant|record|row)s?$/i;
@@ -13,6 +13,8 @@ const BUILDING_HEADINGS = [
   /^(?:building|bldg|property)(?: name)? ?[:=] ?(?!all\b)(.+)$/i,
   /^((?:building|bldg\.?|block|tower) (?:\w{1,2}|\d+|north|south|east|west))$/i,
 ];
+/** What follows the name in "Elm Court - 4 Mill Lane" or "Elm Court - Mill Lane, York YO1 7HH". */
+const ADDRESS_SUFFIX = / [-–—] (\d\S* \S+ \S|[^,]+,.*\d).*$/;
 const BUILDING_WORD = /\b(building|bldg|block|tower|house|hall|court|wing)\b/i;
 
 /** What a heading says about the rows below it. */
@@ -25,6 +27,10 @@ export interface Section {
 
 export function hasBuildingWord(text: string): boolean {
   return BUILDING_WORD.test(text);
+}
+
+export function hasAddress(text: string): boolean {
+  return ADDRESS_SUFFIX.test(text);
 }
 
 export function isTotalRow(filledCells: string[], values: FieldValues): boolean {
@@ -52,11 +58,13 @@ export function isExplicitHeading(text: string): boolean {
 
 /** A building that the text marks as one, which is safe to accept even among title rows. */
 export function findLabelledBuilding(text: string): string | undefined {
-  return BUILDING_HEADINGS.find((pattern) => pattern.test(text))?.exec(text)?.[1];
+  const name = text.replace(ADDRESS_SUFFIX, '');
+  return BUILDING_HEADINGS.find((pattern) => pattern.test(name))?.exec(name)?.[1];
 }
 
 /** With `isGroupedByBuilding`, a heading that means nothing else is a building's name. */
-export function parseHeading(text: string, isGroupedByBuilding: boolean): Section {
+export function parseHeading(heading: string, isGroupedByBuilding: boolean): Section {
+  const text = heading.replace(ADDRESS_SUFFIX, '');
   const building = findLabelledBuilding(text);
   if (building) return { building };
   if (FOOTNOTE.test(text)) return {};
@@ -68,5 +76,6 @@ export function parseHeading(text: string, isGroupedByBuilding: boolean): Sectio
   if (/[:=]|\b(residents|tenants|units|floor|roll|roster|report|directory|list)\b/i.test(text)) {
     return {};
   }
-  return isGroupedByBuilding || hasBuildingWord(text) ? { building: text } : {};
+  const isBuilding = isGroupedByBuilding || hasBuildingWord(text) || hasAddress(heading);
+  return isBuilding ? { building: text } : {};
 }

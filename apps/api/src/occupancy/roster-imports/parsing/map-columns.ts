@@ -1,11 +1,9 @@
-import type { RosterColumn, RosterField, RosterOptions } from '@foyer/contracts/roster-imports';
-import { isUnitField, matchTitle } from './column-titles';
+import type { RosterField, RosterOptions } from '@foyer/contracts/roster-imports';
+import { FIRST_PERSON_KEY, isUnitField, matchTitle } from './column-titles';
 import type { Table } from './find-tables';
+import { listPersonKeys, type MappedColumn } from './person-columns';
 
 const REPEATABLE_FIELDS: RosterField[] = ['email', 'mobilePhone', 'phone', 'residentType'];
-
-/** The non-empty cells of one row, by field, in column order. */
-export type FieldValues = Partial<Record<RosterField, string[]>>;
 
 /** Corrections identify a column by title, so blank and repeated titles get the column's number. */
 function createUniqueTitles(titles: string[]): string[] {
@@ -15,14 +13,22 @@ function createUniqueTitles(titles: string[]): string[] {
   });
 }
 
-function detectFields(titles: string[]): (RosterField | null)[] {
-  const matches = titles.map(matchTitle);
+function detectFields(
+  titles: string[],
+  personKeys: (string | undefined)[],
+): (RosterField | null)[] {
+  const matches = titles.map((title, index) => {
+    const match = matchTitle(title);
+    const personKey = personKeys[index];
+    return match && personKey ? { ...match, personKey } : undefined;
+  });
   const rankedMatches = matches.filter((match) => !!match).sort((a, b) => a.rank - b.rank);
-  return matches.map((match, index) => {
+  return matches.map((match) => {
     if (!match) return null;
-    const bestMatch = rankedMatches.find(({ field }) => field === match.field);
-    const isUsed = REPEATABLE_FIELDS.includes(match.field) || matches.indexOf(bestMatch) === index;
-    return isUsed ? match.field : null;
+    const bestMatch = rankedMatches.find(
+      ({ field, personKey }) => field === match.field && personKey === match.personKey,
+    );
+    return REPEATABLE_FIELDS.includes(match.field) || match === bestMatch ? match.field : null;
   });
 }
 
@@ -36,8 +42,9 @@ function findVaryingPropertyIndex({ titles, rows }: Table, buildingIndex: number
   );
 }
 
-export function mapColumns(table: Table, corrections: RosterOptions['columns']): RosterColumn[] {
-  const detectedFields = detectFields(table.titles);
+export function mapColumns(table: Table, corrections: RosterOptions['columns']): MappedColumn[] {
+  const personKeys = listPersonKeys(table.titles);
+  const detectedFields = detectFields(table.titles, personKeys);
   const propertyIndex = findVaryingPropertyIndex(table, detectedFields.indexOf('building'));
   if (propertyIndex >= 0) detectedFields[propertyIndex] = 'building';
   const mappings = createUniqueTitles(table.titles).map(
@@ -54,15 +61,7 @@ export function mapColumns(table: Table, corrections: RosterOptions['columns']):
     const exampleRow = hasExample
       ? table.rows.find(({ cells }) => cells[index] && cells.filter(Boolean).length > 1)
       : undefined;
-    return { ...mapping, example: exampleRow?.cells[index] ?? '' };
+    const personKey = personKeys[index] ?? FIRST_PERSON_KEY;
+    return { ...mapping, personKey, example: exampleRow?.cells[index] ?? '' };
   });
-}
-
-export function getFieldValues(cells: string[], columns: RosterColumn[]): FieldValues {
-  const values: FieldValues = {};
-  for (const [index, { field }] of columns.entries()) {
-    const cell = cells[index];
-    if (field && cell) values[field] = [...(values[field] ?? []), cell];
-  }
-  return values;
 }

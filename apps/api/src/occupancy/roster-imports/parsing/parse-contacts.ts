@@ -1,36 +1,114 @@
+import type { RosterResident } from '@foyer/contracts/roster-imports';
+import { foldAccents } from '@foyer/contracts/text-folding';
 import type { CountryCode } from 'libphonenumber-js';
 import { normalizeEmail, normalizePhoneNumber } from '#identity/users/identifier';
-import type { FieldValues } from './map-columns';
+import type { FieldValues } from './person-columns';
 
 const EMAIL_SEPARATOR = /[\s,;:|/<>()"]+/;
 /** Punctuation, "or", a slash after a whole number, or the space before the next number's label. */
-const PHONE_SEPARATOR = /[,;|\n]| or |(?<=\d{4}|[a-z]\)) ?\/|(?<=\d) (?=[a-z][a-z ]{0,15}:)/i;
+const PHONE_SEPARATOR = /[,;|&\n]| or |(?<=\d{4}|[a-z]\)) ?\/|(?<=\d) (?=[a-z][a-z ]{0,15}:)/i;
 const MOBILE_LABEL = /\b(mobile|mob|cell|cellular|m|c)\b/i;
 
-/** The first valid address. */
-export function selectEmail({ email = [] }: FieldValues): string | null {
-  for (const candidate of email.flatMap((cell) => cell.split(EMAIL_SEPARATOR))) {
-    const address = normalizeEmail(candidate);
-    if (address) return address;
-  }
-  return null;
+export type Contact = Pick<RosterResident, 'email' | 'phone'>;
+
+type OwnerTest = (words: string[], givenName: string, familyName: string) => boolean;
+
+/** From the strongest evidence to the weakest: ada.obi, aobi, adaobi, theobis. */
+const OWNER_TESTS: OwnerTest[] = [
+  (words, givenName) => words.includes(givenName),
+  (words, givenName, familyName) => words.join('').startsWith(`${givenName[0]}${familyName}`),
+  (words, givenName) => words.join('').startsWith(givenName),
+  (words, _givenName, familyName) => familyName.length > 2 && words.join('').includes(familyName),
+];
+
+function listWords(text: string): string[] {
+  return (
+    foldAccents(text)
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? []
+  );
 }
 
-/** The first valid mobile number, or else the first valid number that is not a fax. */
-export function selectPhone(
-  { mobilePhone = [], phone = [] }: FieldValues,
-  defaultCountry: CountryCode,
-): string | null {
-  const otherEntries = phone.flatMap((cell) => cell.split(PHONE_SEPARATOR));
-  const entries = [
-    ...mobilePhone.flatMap((cell) => cell.split(PHONE_SEPARATOR)),
-    ...otherEntries.filter((entry) => MOBILE_LABEL.test(entry)),
-    ...otherEntries.filter((entry) => !/\bfax\b/i.test(entry)),
+/** The only one of `names` that `text` refers to. */
+function findOwner(text: string, names: string[]): string | undefined {
+  const words = listWords(text);
+  for (const isOwner of OWNER_TESTS) {
+    const owners = names.filter((name) => {
+      const [givenName = name, ...otherWords] = listWords(name);
+      return isOwner(words, givenName, otherWords.at(-1) ?? givenName);
+    });
+    if (owners.length === 1) return owners[0];
+  }
+  return undefined;
+}
+
+/**
+ * Returns the entries of each of `names`. An entry belongs to the person whom its label names. If no
+ * label does and `isParallelList` is set, entries go in order. The rest belong to the first person.
+ */
+function assignEntries(
+  entries: { value: string; label: string }[],
+  names: string[],
+  isParallelList: boolean,
+): string[][] {
+  if (names.length === 1) return [entries.map(({ value }) => value)];
+  const owners = entries.map(({ label }) => findOwner(label, names));
+  if (isParallelList && entries.length === names.length && !owners.some(Boolean)) {
+    return entries.map(({ value }) => [value]);
+  }
+  const listValues = (owner: string | undefined): string[] =>
+    entries.filter((_entry, index) => owners[index] === owner).map(({ value }) => value);
+  return names.map((name, index) => [
+    ...listValues(name),
+    ...(index === 0 ? listValues(undefined) : []),
+  ]);
+}
+
+export function listEmails({ email = [] }: FieldValues): string[] {
+  const candidates = email.flatMap((cell) => cell.split(EMAIL_SEPARATOR));
+  return [...new Set(candidates.flatMap((candidate) => normalizeEmail(candidate) ?? []))];
+}
+
+/** Each number with its label, such as "Home: 212 555 0100". */
+function listPhoneEntries({ mobilePhone = [], phone = [] }: FieldValues): string[] {
+  const splitCells = (cells: string[]): string[] =>
+    cells.flatMap((cell) => cell.split(PHONE_SEPARATOR)).filter((entry) => /\d/.test(entry));
+  return [
+    ...splitCells(mobilePhone).map((entry) => `mobile ${entry}`),
+    ...splitCells(phone).filter((entry) => !/\bfax\b/i.test(entry)),
   ];
-  for (const entry of entries) {
+}
+
+/** The first valid mobile number, or else the first valid number. */
+function selectPhone(entries: string[], defaultCountry: CountryCode): string | null {
+  for (const entry of [...entries.filter((item) => MOBILE_LABEL.test(item)), ...entries]) {
     const digits = /[+(\d][\d ()./‐‑–-]*\d/.exec(entry.replace(/\.0$/, ''))?.[0];
     const phoneNumber = digits && normalizePhoneNumber(digits, defaultCountry);
     if (phoneNumber) return phoneNumber;
   }
   return null;
+}
+
+/**
+ * The contact details of each of `names`. With `hasOneNameCell`, as for "Ken & Yui Ito", a cell with
+ * one value per person follows the order of the names.
+ */
+export function assignContacts(
+  values: FieldValues,
+  { names, hasOneNameCell }: { names: string[]; hasOneNameCell: boolean },
+  defaultCountry: CountryCode,
+): Contact[] {
+  const emails = listEmails(values).map((value) => ({ value, label: value.replace(/@.*/, '') }));
+  const phones = listPhoneEntries(values).map((value) => ({
+    value,
+    label: value.replace(/\P{L}+/gu, ' ').trim(),
+  }));
+  // "Home" and "Mobile" are two numbers of one person.
+  const hasOnePhoneLabel = new Set(phones.map(({ label }) => label)).size === 1;
+  const emailsByPerson = assignEntries(emails, names, hasOneNameCell);
+  const phonesByPerson = assignEntries(phones, names, hasOneNameCell && hasOnePhoneLabel);
+  return names.map((_name, index) => ({
+    email: emailsByPerson[index]?.[0] ?? null,
+    phone: selectPhone(phonesByPerson[index] ?? [], defaultCountry),
+  }));
 }

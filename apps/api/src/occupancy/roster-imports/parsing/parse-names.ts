@@ -1,10 +1,16 @@
-import type { FieldValues } from './map-columns';
+import type { FieldValues } from './person-columns';
 
 const VACANCY_PLACEHOLDER =
   /^\W*((vacant|model|admin|down|empty|unoccupied|(leasing )?office)\W*(unit|(un)?rented|(not )?ready|leased)?\W*){1,2}$/i;
 const COMPANY_SUFFIX = /\b(llc|llp|inc|ltd|corp|company)\.?$/i;
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|m\.?d|ph\.?d|esq)\.?$/i;
-const PERSON_SEPARATOR = / ?[;&\n] ?| (?:and|\/) /i;
+const PERSON_SEPARATOR = / ?[;&、\n] ?| (?:and|\/|\+) /i;
+const LIST_COMMA = /, ?(?! ?(?:jr|sr|ii|iii|iv|m\.?d|ph\.?d|esq)\b)/i;
+/** The last word, with particles such as "de la" and without a suffix. */
+const LAST_NAME =
+  / ((?:(?:al|bin|da|de|del|della|den|der|di|dos|du|el|la|le|los|st\.?|van|von) )*\S+)(?: [js]r\.?| ii+)?$/i;
+/** Systems that require both names, or that flag a tenant, fill in marks such as "*" and "N/A". */
+const NAME_PLACEHOLDER = /\*|(?<=^|[ ,])([.?_#~–—-]+|\(?(n\/a|none|unknown|tbd)\)?)(?=$|[ ,;])/gi;
 
 /** Capitalizes a name written in one letter case. Mixed case, as in "de la Cruz", is kept. */
 function restoreLetterCase(name: string): string {
@@ -22,10 +28,14 @@ function reorderName(name: string): string {
   return [...givenNames, lastName, ...suffixes].filter(Boolean).join(' ');
 }
 
+function removePlaceholders(text = ''): string {
+  return text.replace(NAME_PLACEHOLDER, '').replace(/ +/g, ' ').trim();
+}
+
 function getNameText({ name, firstName, lastName }: FieldValues): string {
-  const fullName = name?.join('; ') ?? '';
-  const [givenName = ''] = firstName ?? [];
-  const [familyName = ''] = lastName ?? [];
+  const fullName = removePlaceholders(name?.join('; '));
+  const givenName = removePlaceholders(firstName?.[0]);
+  const familyName = removePlaceholders(lastName?.[0]);
   if (fullName === '' || (givenName && familyName)) {
     return `${givenName} ${familyName}`.replace(/[,\s]+/g, ' ').trim();
   }
@@ -33,22 +43,47 @@ function getNameText({ name, firstName, lastName }: FieldValues): string {
   return fullName.includes(familyName) ? fullName : `${fullName} ${familyName}`;
 }
 
-/** Whether the text may be either "Last names, First names" or a list of people. */
-export function hasAmbiguousComma(values: FieldValues): boolean {
-  return /^[^,;&]+ [^,;&]+, ?[^,;& ]+ [^,;&.]{2}/.test(getNameText(values));
+/** In a column of several people, "Bo Lee, Cy Lee" is two of them, and so is "Lee, Bo, Lee, Cy". */
+function separatePeople(text: string): string {
+  const parts = text.split(LIST_COMMA).filter(Boolean);
+  if (parts.length % 2 === 1 || parts.every((part) => part.includes(' '))) return parts.join('; ');
+  return parts.map((part, index) => (index % 2 === 0 ? `${part},` : `${part};`)).join(' ');
 }
 
-/** The display name of each person in a row. A vacant unit has none. */
-export function parseNames(values: FieldValues): string[] {
-  const text = getNameText(values);
-  if (!/[\p{L}\d]/u.test(text) || VACANCY_PLACEHOLDER.test(text)) return [];
+function listNameTexts(nameValues: FieldValues[]): string[] {
+  return nameValues.flatMap((values) => [
+    getNameText(values),
+    ...(values.otherNames ?? []).map((cell) =>
+      removePlaceholders(cell).split(PERSON_SEPARATOR).map(separatePeople).join('; '),
+    ),
+  ]);
+}
+
+export function isVacancyPlaceholder(text: string): boolean {
+  return VACANCY_PLACEHOLDER.test(text);
+}
+
+/** Whether a cell may be either "Last names, First names" or a list of people. */
+export function hasAmbiguousComma(nameValues: FieldValues[]): boolean {
+  return listNameTexts(nameValues).some((text) =>
+    /^[^,;&]+ [^,;&]+, ?[^,;& ]+ [^,;&.]{2}/.test(text),
+  );
+}
+
+function parseNameText(text: string): string[] {
+  if (!/[\p{L}\d]/u.test(text) || isVacancyPlaceholder(text)) return [];
   if (COMPANY_SUFFIX.test(text)) return [text.replaceAll('\n', ' ')];
 
   const names = text.split(PERSON_SEPARATOR).filter(Boolean);
   // In "Ito, Ken & Yui" and "Ken & Yui Ito", the lone given name shares the other's last name.
-  const sharedLastName = /^([^,;&]+),/.exec(text)?.[1] ?? / (.+)$/.exec(names.at(-1) ?? '')?.[1];
+  const sharedLastName = /^([^,;&]+),/.exec(text)?.[1] ?? LAST_NAME.exec(names.at(-1) ?? '')?.[1];
   return names.map((name) => {
     const isGivenNameOnly = sharedLastName && !/[ ,]/.test(name);
     return restoreLetterCase(isGivenNameOnly ? `${name} ${sharedLastName}` : reorderName(name));
   });
+}
+
+/** The display name of each person in a row. A vacant unit has none. */
+export function parseNames(nameValues: FieldValues[]): string[] {
+  return listNameTexts(nameValues).flatMap(parseNameText);
 }

@@ -2,9 +2,11 @@ import {
   formatRowLocation,
   MAX_ROSTER_ROWS,
   type RosterColumn,
+  type RosterEncoding,
   type RosterOptions,
   type RosterPreview,
   type RosterQuestion,
+  type RosterWarning,
   type SkippedRow,
 } from '@foyer/contracts/roster-imports';
 import type { CountryCode } from 'libphonenumber-js';
@@ -13,7 +15,12 @@ import { isUnitField } from './column-titles';
 import { createDateLookup } from './parse-dates';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
-import { type ParsedResident, type ParsedUnit, RosterBuilder } from './roster-builder';
+import {
+  type ParsedResident,
+  type ParsedUnit,
+  RosterBuilder,
+  type SkippedPerson,
+} from './roster-builder';
 import { createContentLimitError, createUnreadableError } from './roster-file-error';
 import { MAX_SHEET_ROWS, type Sheet } from './sheet';
 import { type ScannedSheet, SheetScanner } from './sheet-scanner';
@@ -29,14 +36,19 @@ export interface ParseRequest {
 }
 
 /** What a file says, before it is compared with the community. */
-export interface ParsedRoster extends Omit<RosterPreview, 'units' | 'residents'> {
+export interface ParsedRoster
+  extends Pick<
+    RosterPreview,
+    'columns' | 'skippedRows' | 'warnings' | 'hasAmbiguousDate' | 'questions'
+  > {
   units: ParsedUnit[];
   residents: ParsedResident[];
+  skippedPeople: SkippedPerson[];
 }
 
-async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+async function readSheets(bytes: Buffer, encoding?: RosterEncoding): Promise<Sheet[]> {
   const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-  const allSheets = isWorkbook ? await readXlsx(bytes) : [readCsv(bytes)];
+  const allSheets = isWorkbook ? await readXlsx(bytes) : [readCsv(bytes, encoding)];
   const sheets = allSheets.filter((sheet) => sheet.rows.length > 0);
   const rowCount = sheets.reduce((count, sheet) => count + sheet.rows.length, 0);
   if (rowCount > MAX_SHEET_ROWS) throw createContentLimitError();
@@ -49,6 +61,15 @@ function listDistinctColumns(sheets: ScannedSheet[]): RosterColumn[] {
     if (!columnByTitle.get(column.title)?.example) columnByTitle.set(column.title, column);
   }
   return [...columnByTitle.values()];
+}
+
+/** A report repeats its header, and each repetition has the same columns to check. */
+function listDistinctWarnings(sheets: ScannedSheet[]): RosterWarning[] {
+  const warningByTitle = new Map<string, RosterWarning>();
+  for (const warning of sheets.flatMap((sheet) => sheet.warnings)) {
+    if (!warningByTitle.has(warning.summary)) warningByTitle.set(warning.summary, warning);
+  }
+  return [...warningByTitle.values()];
 }
 
 function listQuestions(columns: RosterColumn[], skippedRows: SkippedRow[]): RosterQuestion[] {
@@ -65,12 +86,13 @@ function listQuestions(columns: RosterColumn[], skippedRows: SkippedRow[]): Rost
 /** Throws a RosterFileError for a file that is unreadable, empty or over a limit. */
 export async function parseRoster(request: ParseRequest): Promise<ParsedRoster> {
   const { bytes, options, today, defaultCountry } = request;
-  const sheets = (await readSheets(Buffer.from(bytes))).map((sheet) =>
+  const sheets = (await readSheets(Buffer.from(bytes), options.encoding)).map((sheet) =>
     new SheetScanner(sheet, options.columns).scanSheet(),
   );
   const columns = listDistinctColumns(sheets);
   const rows = assignUnits(sheets, options.defaultBuilding);
-  if (rows.length > MAX_ROSTER_ROWS) throw createContentLimitError();
+  if (new Set(rows.map((row) => row.location)).size > MAX_ROSTER_ROWS)
+    throw createContentLimitError();
   if (rows.length === 0 && !columns.some((column) => column.example)) {
     throw createUnreadableError(
       'This file lists no units. It needs a column titled Unit, and a row for each resident.',
@@ -80,8 +102,12 @@ export async function parseRoster(request: ParseRequest): Promise<ParsedRoster> 
   const dateCells = rows.flatMap(({ values }) =>
     [values.moveIn ?? [], values.moveOut ?? []].flat(),
   );
-  const calendar = { today, getDays: createDateLookup(dateCells, options.dateOrder) };
-  const builder = new RosterBuilder(calendar, defaultCountry, findAmbiguousLabels(rows));
+  const rules = {
+    today,
+    getDays: createDateLookup(dateCells, options.dateOrder),
+    includesApplicants: options.includesApplicants ?? false,
+  };
+  const builder = new RosterBuilder(rules, defaultCountry, findAmbiguousLabels(rows));
   for (const row of rows) builder.addRow(row);
 
   return {
@@ -89,7 +115,11 @@ export async function parseRoster(request: ParseRequest): Promise<ParsedRoster> 
     units: [...builder.unitByKey.values()],
     residents: [...builder.residentByKey.values()],
     skippedRows: [...builder.skippedRows, ...sheets.flatMap((sheet) => sheet.layoutRows)],
-    warnings: builder.warnings,
+    skippedPeople: builder.skippedPeople,
+    warnings: [...listDistinctWarnings(sheets), ...builder.warnings],
+    hasAmbiguousDate:
+      builder.hasAmbiguousMoveOut ||
+      builder.skippedRows.some(({ code }) => code === 'ambiguous_date'),
     questions: listQuestions(columns, builder.skippedRows),
   };
 }

@@ -2,7 +2,7 @@ import { getBuildingKey } from '@foyer/contracts/building-name';
 import { MAX_NAME_LENGTH } from '@foyer/contracts/common';
 import type { RosterUnit } from '@foyer/contracts/roster-imports';
 import { createUnitSchema, MAX_UNIT_LABEL_LENGTH } from '@foyer/contracts/units';
-import type { FieldValues } from './map-columns';
+import type { FieldValues } from './person-columns';
 
 export type UnitName = Pick<RosterUnit, 'building' | 'label'>;
 

@@ -1,5 +1,6 @@
-import chardet from 'chardet';
+import { MAX_ROSTER_BYTES } from '@foyer/contracts/roster-imports';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { countKnownTitles } from './column-titles';
 import { createContentLimitError, createUnreadableError } from './roster-file-error';
@@ -8,8 +9,7 @@ import { createSheetRow, MAX_SHEET_ROWS, type Sheet, type SheetRow } from './she
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 
-// chardet ranks single-byte encodings by language, so one Polish surname would select ISO-8859-2.
-const SUPPORTED_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
+const DETECTED_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252', 'gb18030'];
 
 /**
  * The delimiter that reveals the most column titles. Papa Parse's own guess, which undefined
@@ -26,14 +26,22 @@ function findHeaderDelimiter(text: string): string | undefined {
   return bestDelimiter;
 }
 
-export function readCsv(bytes: Buffer): Sheet {
-  const match = chardet.analyse(bytes).find(({ name }) => SUPPORTED_ENCODINGS.includes(name));
+function detectEncoding(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: DETECTED_ENCODINGS,
+    maxBytes: MAX_ROSTER_BYTES,
+  });
+  // A binary file has no encoding.
+  if (!encoding) throw createUnreadableError();
+  return encoding;
+}
+
+export function readCsv(bytes: Buffer, encoding = detectEncoding(bytes)): Sheet {
   const text = iconv
-    .decode(bytes, match?.name ?? 'windows-1252')
+    .decode(bytes, encoding)
     .replace(/\r\n?/g, '\n')
     // Papa Parse recognizes an opening quote only directly after the delimiter.
     .replace(/([,;\t|\n]) +"/g, '$1"');
-  if (text.includes('\0') || text.startsWith('%PDF')) throw createUnreadableError();
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;

@@ -11,19 +11,17 @@ import type { CountryCode } from 'libphonenumber-js';
 import { normalizeName } from '#occupancy/expected-residents/resident-matching';
 import type { UnitRow } from './assign-units';
 import { parseOccupancy } from './occupancy';
-import { selectEmail, selectPhone } from './parse-contacts';
+import { assignContacts, type Contact, listEmails } from './parse-contacts';
 import { hasAmbiguousComma, parseNames } from './parse-names';
 import { getUnitKey, parseFloor, type UnitName } from './parse-unit';
-import {
-  type Calendar,
-  findNameSkipReason,
-  findResidentSkipReason,
-  findUnitSkipReason,
-} from './skip-reasons';
+import { getResidency, type Residency, type ResidencyRules } from './residency';
+import { findNameSkipReason, findUnitSkipReason } from './skip-reasons';
 
 export type ParsedUnit = RosterUnit & { location: RowLocation };
-export type ParsedResident = RosterResident & { location: RowLocation };
-type Contact = Pick<RosterResident, 'email' | 'phone'>;
+export type ParsedResident = RosterResident &
+  Pick<Residency, 'moveOut'> & { location: RowLocation };
+/** A person whom the file names, but not as a resident to import. */
+export type SkippedPerson = ParsedResident & { skipReason: SkipReason };
 
 const NO_CONTACT: Contact = { email: null, phone: null };
 
@@ -31,30 +29,61 @@ export function summarizeRow(unit: UnitName, names: string[]): string {
   return [unit.label && formatUnitName(unit), names.join(', ')].filter(Boolean).join(' · ');
 }
 
+/** A renewal lists a person twice: one lease ends and the next begins, while they stay. */
+function mergeDuplicate(resident: ParsedResident, duplicate: ParsedResident): void {
+  resident.email ??= duplicate.email;
+  resident.phone ??= duplicate.phone;
+  if (!duplicate.moveInDate) resident.moveInDate = null;
+  if (!duplicate.moveOut) resident.moveOut = undefined;
+}
+
 /** Turns each data row into a unit, residents or a skipped row, and removes duplicates. */
 export class RosterBuilder {
   readonly unitByKey = new Map<string, ParsedUnit>();
   readonly residentByKey = new Map<string, ParsedResident>();
   readonly skippedRows: SkippedRow[] = [];
+  readonly skippedPeople: SkippedPerson[] = [];
   readonly warnings: RowNote[] = [];
+  hasAmbiguousMoveOut = false;
 
   constructor(
-    private readonly calendar: Calendar,
+    private readonly rules: ResidencyRules,
     private readonly defaultCountry: CountryCode,
     private readonly ambiguousLabels: Set<string>,
   ) {}
 
   addRow(row: UnitRow): void {
-    const names = parseNames(row.values);
+    const names = parseNames(row.nameValues);
+    const residency = getResidency(row, this.rules);
+    const people = this.createPeople(row, names, residency);
     const unitSkipReason = findUnitSkipReason(row, this.ambiguousLabels);
     const skipReason =
-      unitSkipReason ??
-      (names.length > 0
-        ? findResidentSkipReason(row, this.calendar)
-        : this.findUnnamedSkipReason(row));
+      unitSkipReason ?? (names.length > 0 ? residency.skipReason : this.findUnnamedSkipReason(row));
     if (!unitSkipReason) this.addUnit(row);
-    if (skipReason) this.skipRow(row, names, skipReason);
-    else if (names.length > 0) this.addResidents(row, names);
+    if (skipReason) {
+      this.skipRow(row, names, skipReason);
+      this.skippedPeople.push(...people.map((person) => ({ ...person, skipReason })));
+    } else if (names.length > 0) {
+      for (const person of people) this.addResident(row, person);
+      this.addContactWarnings(row, people);
+      this.addResidencyWarnings(row, residency);
+    }
+  }
+
+  private createPeople(row: UnitRow, names: string[], residency: Residency): ParsedResident[] {
+    const hasOneNameCell =
+      row.nameValues.slice(1).every((values) => parseNames([values]).length === 0) &&
+      !row.values.otherNames;
+    const contacts = assignContacts(row.values, { names, hasOneNameCell }, this.defaultCountry);
+    return names.map((displayName, index) => ({
+      building: row.unit.building,
+      unitLabel: row.unit.label,
+      displayName,
+      ...(contacts[index] ?? NO_CONTACT),
+      moveInDate: residency.moveInDate ?? null,
+      moveOut: residency.moveOut,
+      location: row.location,
+    }));
   }
 
   private findUnnamedSkipReason({ values, unit }: UnitRow): SkipReason | undefined {
@@ -79,70 +108,61 @@ export class RosterBuilder {
     }
   }
 
-  /** The row's contact details belong to the first person that it names. */
-  private addResidents(row: UnitRow, names: string[]): void {
-    const contact = {
-      email: selectEmail(row.values),
-      phone: selectPhone(row.values, this.defaultCountry),
-    };
-    for (const [index, name] of names.entries()) {
-      const skipReason = findNameSkipReason(name);
-      if (skipReason) this.skipRow(row, [name], skipReason);
-      else this.addResident(row, name, index === 0 ? contact : NO_CONTACT);
-    }
-    this.addResidentWarnings(row, contact);
-  }
-
-  private addResident(row: UnitRow, displayName: string, contact: Contact): void {
-    const { building, label } = row.unit;
-    const key = `${getUnitKey(building, label)}\n${normalizeName(displayName)}`;
+  private addResident(row: UnitRow, person: ParsedResident): void {
+    const { building, unitLabel, displayName } = person;
+    const key = `${getUnitKey(building, unitLabel)}\n${normalizeName(displayName)}`;
     const earlierResident = this.residentByKey.get(key);
-    if (!earlierResident) {
-      const { location } = row;
-      this.residentByKey.set(key, {
-        building,
-        unitLabel: label,
-        displayName,
-        ...contact,
-        location,
-      });
-      return;
+    const nameSkipReason = findNameSkipReason(displayName);
+    if (nameSkipReason) {
+      this.skipRow(row, [displayName], nameSkipReason);
+    } else if (earlierResident) {
+      mergeDuplicate(earlierResident, person);
+      const reason = `Same person as in row ${earlierResident.location.rowNumber}`;
+      this.skipRow(row, [displayName], { code: 'duplicate', reason });
+    } else {
+      this.residentByKey.set(key, person);
     }
-    earlierResident.email ??= contact.email;
-    earlierResident.phone ??= contact.phone;
-    const reason = `Same person as in row ${earlierResident.location.rowNumber}`;
-    this.skipRow(row, [displayName], { code: 'duplicate', reason });
   }
 
-  private addResidentWarnings(row: UnitRow, contact: Contact): void {
-    const {
-      email,
-      mobilePhone,
-      phone = mobilePhone,
-      status,
-      moveIn = [],
-      moveOut = [],
-    } = row.values;
-    if (email && !contact.email) {
+  private addContactWarnings(row: UnitRow, people: Contact[]): void {
+    const { email, mobilePhone, phone = mobilePhone } = row.values;
+    if (email && !people.some((person) => person.email)) {
       this.addWarning(row, `“${email[0]}” is not an email address, and is left out`);
     }
-    if (phone && !contact.phone) {
+    if (phone && !people.some((person) => person.phone)) {
       this.addWarning(row, `“${phone[0]}” is not a full phone number, and is left out`);
+    }
+    const unassignedEmail =
+      people.some((person) => !person.email) &&
+      listEmails(row.values).find((address) => people.every((person) => person.email !== address));
+    if (unassignedEmail) {
+      this.addWarning(row, `It is unclear whose address ${unassignedEmail} is, so it is left out`);
+    }
+  }
+
+  private addResidencyWarnings(row: UnitRow, { ambiguousMoveOut }: Residency): void {
+    const { status, moveIn = [], moveOut = [] } = row.values;
+    if (ambiguousMoveOut) {
+      this.hasAmbiguousMoveOut = true;
+      this.addWarning(
+        row,
+        `The move-out date “${ambiguousMoveOut}” can be read in two ways. Choose the date order.`,
+      );
     }
     if (status && !status.some(parseOccupancy)) {
       this.addWarning(row, `The status “${status[0]}” is unfamiliar. Check that they live here.`);
     }
     for (const cell of [...moveIn, ...moveOut]) {
-      if (this.calendar.getDays(cell).length > 0) continue;
+      if (this.rules.getDays(cell).length > 0) continue;
       this.addWarning(row, `“${cell}” is not a date. Check that they live here.`);
     }
-    if (hasAmbiguousComma(row.values)) {
+    if (hasAmbiguousComma(row.nameValues)) {
       this.addWarning(row, 'Read as one person, last name first. Separate two people with “&”.');
     }
   }
 
   private addWarning(row: UnitRow, reason: string): void {
-    const summary = summarizeRow(row.unit, parseNames(row.values));
+    const summary = summarizeRow(row.unit, parseNames(row.nameValues));
     this.warnings.push({ ...row.location, summary, reason });
   }
 

@@ -1,27 +1,37 @@
 import type {
   RosterColumn,
   RosterOptions,
+  RosterWarning,
   RowLocation,
   SkippedRow,
 } from '@foyer/contracts/roster-imports';
 import { isUnitField } from './column-titles';
+import { listColumnWarnings } from './column-warnings';
 import { findTables, type Table } from './find-tables';
 import {
   findLabelledBuilding,
   findTotalBuilding,
+  hasAddress,
   isExplicitHeading,
   isLoneUnitLabel,
   isTotalRow,
   parseHeading,
   type Section,
 } from './layout-rows';
-import { type FieldValues, getFieldValues, mapColumns } from './map-columns';
+import { mapColumns } from './map-columns';
 import { parseOccupancy } from './occupancy';
+import {
+  type FieldValues,
+  getFieldValues,
+  listPersonGroups,
+  type MappedColumn,
+  type PersonGroup,
+} from './person-columns';
 import type { Sheet, SheetRow } from './sheet';
 
-export interface DataRow {
+/** A row with a group of columns per person yields one of these for each, with one `location`. */
+export interface DataRow extends PersonGroup {
   location: RowLocation;
-  values: FieldValues;
   section: Section;
   hasExtraCells: boolean;
   /** The property that the next total row names. */
@@ -33,6 +43,7 @@ export interface ScannedSheet {
   columns: RosterColumn[];
   dataRows: DataRow[];
   layoutRows: SkippedRow[];
+  warnings: RosterWarning[];
 }
 
 function getLoneCell(row: SheetRow | undefined): string | undefined {
@@ -45,6 +56,7 @@ export class SheetScanner {
   private readonly columns: RosterColumn[] = [];
   private readonly dataRows: DataRow[] = [];
   private readonly layoutRows: SkippedRow[] = [];
+  private readonly warnings: RosterWarning[] = [];
   private readonly titleTexts = new Set<string>();
   private rowsSinceTotal: DataRow[] = [];
   private section: Section;
@@ -66,8 +78,8 @@ export class SheetScanner {
       if (table.titles.length === 0) this.scanTitleRows(table.rows, tables);
       else this.scanTable(table);
     }
-    const { columns, dataRows, layoutRows } = this;
-    return { name: this.sheet.name, columns, dataRows, layoutRows };
+    const { columns, dataRows, layoutRows, warnings } = this;
+    return { name: this.sheet.name, columns, dataRows, layoutRows, warnings };
   }
 
   private scanTitleRows(rows: SheetRow[], tables: Table[]): void {
@@ -93,13 +105,23 @@ export class SheetScanner {
     this.columns.push(...columns.filter((column, index) => table.titles[index] || column.example));
     this.section = { ...this.section, isSummary: false };
     const hasUnitColumn = columns.some(({ field }) => isUnitField(field));
+    const firstRowIndex = this.dataRows.length;
     for (const row of table.rows) {
       if (hasUnitColumn) this.scanRow(row, columns);
       else this.skipRow(row, 'No unit column');
     }
+    const rowNumbers = new Set(
+      this.dataRows.slice(firstRowIndex).map(({ location }) => location.rowNumber),
+    );
+    const rows = table.rows.filter((row) => rowNumbers.has(row.rowNumber));
+    const [firstRow] = [...table.headerRows, ...rows];
+    if (!firstRow) return;
+    for (const warning of listColumnWarnings(rows, columns)) {
+      this.warnings.push({ ...this.getLocation(firstRow), ...warning });
+    }
   }
 
-  private scanRow(row: SheetRow, columns: RosterColumn[]): void {
+  private scanRow(row: SheetRow, columns: MappedColumn[]): void {
     const values = getFieldValues(row.cells, columns);
     const filledCells = row.cells.filter(Boolean);
     const loneCell = getLoneCell(row);
@@ -115,18 +137,22 @@ export class SheetScanner {
     } else if (leadingCell && isExplicitHeading(leadingCell)) {
       this.scanHeading(row, leadingCell);
     } else {
-      const dataRow = {
-        location: this.getLocation(row),
-        values,
-        section: this.section,
-        hasExtraCells: row.cells.slice(columns.length).some(Boolean),
-      };
+      this.addDataRows(row, columns);
+    }
+  }
+
+  private addDataRows(row: SheetRow, columns: MappedColumn[]): void {
+    const location = this.getLocation(row);
+    const hasExtraCells = row.cells.slice(columns.length).some(Boolean);
+    for (const group of listPersonGroups(row.cells, columns)) {
+      const dataRow = { ...group, location, section: this.section, hasExtraCells };
       this.dataRows.push(dataRow);
       this.rowsSinceTotal.push(dataRow);
     }
   }
 
   private isHeading(text: string, row: SheetRow, values: FieldValues): boolean {
+    if (hasAddress(text)) return true;
     if (values.unit || values.buildingAndUnit) return !isLoneUnitLabel(text, values);
     if (values.building || findLabelledBuilding(text)) return true;
     // A lone cell in a name column is usually a person without a unit.
