@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { createTextSchema, MAX_NAME_LENGTH } from './common';
+import { createTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
+import { changeIdsSchema, rosterChangeListSchema } from './roster-changes';
 
 export const MAX_ROSTER_MEGABYTES = 10;
 export const MAX_ROSTER_BYTES = MAX_ROSTER_MEGABYTES * 1024 * 1024;
@@ -48,6 +49,16 @@ const columnMappingSchema = z.object({
   field: z.enum(ROSTER_FIELDS).nullable().describe('Null for a column that is not imported.'),
 });
 
+/** What to do with a building that the file seems to list under another name. */
+export const BUILDING_ACTIONS = ['rename', 'keep_name', 'add'] as const;
+const MAX_BUILDING_ANSWERS = 200;
+
+const buildingAnswerSchema = z.object({
+  nameInFile: createTextSchema(MAX_NAME_LENGTH),
+  action: z.enum(BUILDING_ACTIONS),
+});
+export type BuildingAnswer = z.infer<typeof buildingAnswerSchema>;
+
 export const rosterOptionsSchema = z.object({
   columns: z.array(columnMappingSchema).max(MAX_ROSTER_COLUMNS).optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
@@ -58,6 +69,11 @@ export const rosterOptionsSchema = z.object({
   defaultBuilding: createTextSchema(MAX_NAME_LENGTH).optional(),
   /** Whether a row that names no building means the existing unit with its label. */
   matchByLabel: z.boolean().optional(),
+  buildings: z.array(buildingAnswerSchema).max(MAX_BUILDING_ANSWERS).optional(),
+  /** Proposed transfers that are really two people with one name. */
+  rejectedTransferIds: changeIdsSchema.optional(),
+  /** Without it, an import only adds. */
+  acceptedChangeIds: changeIdsSchema.optional(),
 });
 export type RosterOptions = z.infer<typeof rosterOptionsSchema>;
 
@@ -116,16 +132,28 @@ export type SkippedRow = z.infer<typeof skippedRowSchema>;
 export type SkipReason = Pick<SkippedRow, 'code' | 'reason'>;
 
 const rosterQuestionSchema = z.object({
-  code: z.enum(['unit_column_required', 'date_order_required', 'building_required']),
+  code: z.enum([
+    'unit_column_required',
+    'date_order_required',
+    'building_required',
+    'building_renamed',
+  ]),
   reason: z.string(),
 });
 export type RosterQuestion = z.infer<typeof rosterQuestionSchema>;
+
+const renamedBuildingSchema = z.object({ nameInFile: z.string(), currentName: z.string() });
+export type RenamedBuilding = z.infer<typeof renamedBuildingSchema>;
 
 export const rosterPreviewSchema = z
   .object({
     columns: z.array(rosterColumnSchema),
     units: z.array(rosterUnitSchema.extend({ isNew: z.boolean() })),
     residents: z.array(rosterResidentSchema.extend({ isNew: z.boolean() })),
+    ...rosterChangeListSchema.shape,
+    renamedBuildings: z
+      .array(renamedBuildingSchema)
+      .describe('Each needs an entry in `options.buildings`.'),
     skippedRows: z.array(skippedRowSchema),
     warnings: z.array(rosterWarningSchema).describe('Columns and values to check.'),
     hasAmbiguousDate: z.boolean().describe('Whether `options.dateOrder` would change the result.'),
@@ -136,12 +164,30 @@ export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
 
 export const rosterImportResultSchema = z
   .object({
+    id: idSchema,
     addedUnitCount: z.int(),
     addedResidentCount: z.int(),
     addedEmailCount: z.int().describe('How many of the added residents have an email address.'),
+    appliedChangeCount: z.int(),
+    waitingChangeCount: z.int().describe('How many of an API key’s proposals wait for a manager.'),
   })
   .meta({ id: 'RosterImportResult' });
 export type RosterImportResult = z.infer<typeof rosterImportResultSchema>;
+
+export const rosterImportSchema = rosterImportResultSchema
+  .pick({ id: true, addedUnitCount: true, addedResidentCount: true, appliedChangeCount: true })
+  .extend({
+    actorName: z.string().describe('The name of the manager or of the API key.'),
+    createdAt: instantSchema,
+    undoneAt: instantSchema.nullable(),
+  })
+  .meta({ id: 'RosterImport' });
+export type RosterImport = z.infer<typeof rosterImportSchema>;
+
+export const rosterUndoResultSchema = z
+  .object({ removedUnitCount: z.int(), removedResidentCount: z.int() })
+  .meta({ id: 'RosterUndoResult' });
+export type RosterUndoResult = z.infer<typeof rosterUndoResultSchema>;
 
 export function formatRowLocation({ sheetName, rowNumber }: RowLocation): string {
   return sheetName ? `${sheetName}, row ${rowNumber}` : `Row ${rowNumber}`;

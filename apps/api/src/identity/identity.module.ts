@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
+import { ApiKeysModule } from './api-keys/api-keys.module';
 import { AuditEventsModule } from './audit-events/audit-events.module';
 import { AuthModule } from './auth/auth.module';
 import { AuthenticatorsModule } from './authenticators/authenticators.module';
@@ -7,12 +8,14 @@ import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
 import { MembershipsModule } from './memberships/memberships.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
+import { UnitDeletionModule } from './units/unit-deletion.module';
 import { UnitsModule } from './units/units.module';
 import { UsersModule } from './users/users.module';
 
 @Module({
   imports: [
     AccountsModule,
+    ApiKeysModule,
     AuditEventsModule,
     AuthModule,
     AuthenticatorsModule,
@@ -20,6 +23,7 @@ import { UsersModule } from './users/users.module';
     CommunitiesModule,
     MembershipsModule,
     ProvisioningModule,
+    UnitDeletionModule,
     UnitsModule,
     UsersModule,
   ],

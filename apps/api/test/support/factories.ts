@@ -88,9 +88,10 @@ export function createUnit(
   { api, id }: CommunityContext,
   input: Partial<CreateUnitInput> = {},
 ): Promise<Unit> {
-  return api.app
-    .get(UnitsService)
-    .createUnit(id, { label: String(nextUnitNumber++), building: 'North', floor: 1, ...input });
+  const unit = { label: String(nextUnitNumber++), building: 'North', floor: 1, ...input };
+  return api.database.runTransaction((transaction) =>
+    api.app.get(UnitsService).addUnit(transaction, id, unit),
+  );
 }
 
 export function createDoor(

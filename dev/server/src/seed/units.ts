@@ -1,4 +1,5 @@
 import { UnitsService } from '@foyer/api/identity/units/units.service';
+import { Database } from '@foyer/api/platform/database/database';
 import type { CreateUnitInput, Unit } from '@foyer/contracts/units';
 import type { ApiApp } from './seed-context';
 
@@ -24,14 +25,16 @@ function listFloorUnits(building: string, floor: number): CreateUnitInput[] {
   });
 }
 
-export async function seedUnits(app: ApiApp, communityId: string): Promise<Unit[]> {
+export function seedUnits(app: ApiApp, communityId: string): Promise<Unit[]> {
   const inputs = BUILDINGS.flatMap((building) =>
     FLOORS.flatMap((floor) => listFloorUnits(building, floor)),
   );
-  const units: Unit[] = [];
-  for (const input of inputs)
-    units.push(await app.get(UnitsService).createUnit(communityId, input));
-  return units;
+  return app.get(Database).runTransaction(async (transaction) => {
+    const units: Unit[] = [];
+    for (const input of inputs)
+      units.push(await app.get(UnitsService).addUnit(transaction, communityId, input));
+    return units;
+  });
 }
 
 /** `unitName` is a building and a label, such as "Alder 204". */

@@ -13,7 +13,7 @@ import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { sendCsvExport } from '#platform/csv/csv-export';
 import { Endpoint } from '#platform/http/endpoint.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { AccessLogService } from './access-log.service';
 
@@ -24,14 +24,15 @@ export class AccessLogController {
   @Get()
   @Endpoint({
     permission: 'access_log.read',
+    allowsApiKey: true,
     summary: 'List access events, newest first',
     response: createPageSchema(accessLogEntrySchema),
   })
   listAccessLog(
-    @Principal() manager: MemberPrincipal,
+    @Principal() { communityId }: CommunityPrincipal,
     @Query({ schema: accessLogQuerySchema }) query: AccessLogQuery,
   ): Promise<Page<AccessLogEntry>> {
-    return this.accessLog.listEntries(manager.communityId, query);
+    return this.accessLog.listEntries(communityId, query);
   }
 
   @Get('filter-options')

@@ -9,7 +9,7 @@ import {
 import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { BuildingsService } from './buildings.service';
 
@@ -20,11 +20,12 @@ export class BuildingsController {
   @Get()
   @Endpoint({
     permission: 'units.read',
+    allowsApiKey: true,
     summary: 'List the buildings that have a unit, a door or a route, all in one page',
     response: buildingPageSchema,
   })
-  async listBuildings(@Principal() manager: MemberPrincipal): Promise<BuildingPage> {
-    const buildings = await this.buildings.listBuildings(manager.communityId);
+  async listBuildings(@Principal() { communityId }: CommunityPrincipal): Promise<BuildingPage> {
+    const buildings = await this.buildings.listBuildings(communityId);
     return { items: buildings.map(({ name }) => name), nextCursor: null, buildings };
   }
 
@@ -39,6 +40,6 @@ export class BuildingsController {
     @IdParam('buildingId') buildingId: string,
     @Body({ schema: renameBuildingSchema }) input: RenameBuildingInput,
   ): Promise<Building> {
-    return this.buildings.renameBuilding(manager.communityId, buildingId, input.name);
+    return this.buildings.renameBuilding(manager, buildingId, input.name);
   }
 }

@@ -39,6 +39,32 @@ export async function updateBuildingName(
   await orm.update(buildings).set({ name }).where(eq(buildings.id, buildingId));
 }
 
+export function selectAliases(
+  { orm }: Executor,
+  communityId: string,
+): Promise<{ name: string; aliasKeys: string[] }[]> {
+  return orm
+    .select({ name: buildings.name, aliasKeys: buildings.aliasKeys })
+    .from(buildings)
+    .where(eq(buildings.communityId, communityId));
+}
+
+/** Takes `aliasKey` from any other building of the community. */
+export async function saveAlias(
+  { orm }: Executor,
+  { communityId, buildingId }: { communityId: string; buildingId: string },
+  aliasKey: string,
+): Promise<void> {
+  await orm
+    .update(buildings)
+    .set({ aliasKeys: sql`array_remove(${buildings.aliasKeys}, ${aliasKey})` })
+    .where(eq(buildings.communityId, communityId));
+  await orm
+    .update(buildings)
+    .set({ aliasKeys: sql`array_append(${buildings.aliasKeys}, ${aliasKey})` })
+    .where(eq(buildings.id, buildingId));
+}
+
 export async function deleteBuilding({ orm }: Executor, buildingId: string): Promise<void> {
   await orm.delete(buildings).where(eq(buildings.id, buildingId));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { normalizeBuildingName } from '@foyer/contracts/building-name';
+import { getBuildingKey, normalizeBuildingName } from '@foyer/contracts/building-name';
 import type { Building } from '@foyer/contracts/buildings';
 import { Injectable } from '@nestjs/common';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
@@ -7,6 +7,7 @@ import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { type AuditActor, AuditService } from '../audit-events/audit.service';
 import { lockCommunity } from '../locks';
 import { BuildingIndex, type BuildingWithUsage } from './building-index';
 import * as repository from './buildings.repository';
@@ -41,6 +42,7 @@ export class BuildingsService {
   private readonly lookupByKind = new Map<ReferenceKind, ReferenceLookup>();
 
   constructor(
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly userSockets: UserSockets,
   ) {}
@@ -82,20 +84,39 @@ export class BuildingsService {
     return buildingIndex;
   }
 
-  renameBuilding(communityId: string, buildingId: string, newName: string): Promise<Building> {
+  renameBuilding(actor: AuditActor, buildingId: string, newName: string): Promise<Building> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      return this.saveName(transaction, communityId, buildingId, newName);
+      await lockCommunity(transaction, actor.communityId);
+      return this.saveName(transaction, actor, buildingId, newName);
     });
+  }
+
+  /** Maps the key of each alias to its building's name. */
+  async loadAliases(executor: Executor, communityId: string): Promise<Map<string, string>> {
+    const rows = await repository.selectAliases(executor, communityId);
+    return new Map(
+      rows.flatMap(({ name, aliasKeys }) => aliasKeys.map((key) => [key, name] as const)),
+    );
+  }
+
+  /** Lets a roster refer to the building as `alias`. */
+  addAlias(
+    transaction: Transaction,
+    communityId: string,
+    buildingId: string,
+    alias: string,
+  ): Promise<void> {
+    return repository.saveAlias(transaction, { communityId, buildingId }, getBuildingKey(alias));
   }
 
   /** Foreign keys carry the name to the building's units, doors and route, so no access changes. */
   async saveName(
     transaction: Transaction,
-    communityId: string,
+    actor: AuditActor,
     buildingId: string,
     newName: string,
   ): Promise<Building> {
+    const { communityId } = actor;
     const buildings = await this.pruneBuildings(transaction, communityId);
     const building = buildings.find(({ id }) => id === buildingId);
     if (!building) throw createNotFoundError('building');
@@ -106,6 +127,14 @@ export class BuildingsService {
     await repository
       .updateBuildingName(transaction, buildingId, name)
       .catch(translateDuplicateName);
+    if (building.name !== '')
+      await this.addAlias(transaction, communityId, buildingId, building.name);
+    await this.audit.recordEvent(transaction, actor, {
+      action: 'building.renamed',
+      subject: { id: buildingId, name },
+      before: building,
+      after: { name },
+    });
     transaction.onCommit(() => this.userSockets.emitToCommunity(communityId, 'memberships:update'));
     return { ...building, name };
   }

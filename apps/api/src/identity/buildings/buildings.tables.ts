@@ -22,6 +22,8 @@ export const buildings = pgTable(
       .references(() => communities.id),
     /** Empty in the row that the units without a building name share. */
     name: text().notNull(),
+    /** The keys of other names that a roster may use: former ones, and ones that a manager confirmed. */
+    aliasKeys: text().array().notNull().default([]),
   },
   (table) => [
     uniqueIndex(BUILDING_NAME_CONSTRAINT).on(table.communityId, sql`lower(${table.name})`),

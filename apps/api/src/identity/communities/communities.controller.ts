@@ -6,7 +6,7 @@ import {
 } from '@foyer/contracts/communities';
 import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { CommunitiesService } from './communities.service';
 
@@ -17,11 +17,12 @@ export class CommunitiesController {
   @Get()
   @Endpoint({
     permission: 'community.read',
+    allowsApiKey: true,
     summary: 'Get the community',
     response: communitySchema,
   })
-  getCommunity(@Principal() member: MemberPrincipal): Promise<Community> {
-    return this.communities.getCommunity(member.communityId);
+  getCommunity(@Principal() { communityId }: CommunityPrincipal): Promise<Community> {
+    return this.communities.getCommunity(communityId);
   }
 
   @Patch()

@@ -15,7 +15,7 @@ import {
 import { Body, Controller, Get, HttpStatus, Patch, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { SCRIPTED_REQUESTS_PER_MINUTE } from '#platform/rate-limits/request-limits.service';
 import { UnitsService } from './units.service';
@@ -27,14 +27,15 @@ export class UnitsController {
   @Get()
   @Endpoint({
     permission: 'units.read',
+    allowsApiKey: true,
     summary: 'List units by building and label',
     response: createPageSchema(unitSchema),
   })
   listUnits(
-    @Principal() manager: MemberPrincipal,
+    @Principal() { communityId }: CommunityPrincipal,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<Unit>> {
-    return this.units.listUnits(manager.communityId, query);
+    return this.units.listUnits(communityId, query);
   }
 
   @Post()
@@ -49,7 +50,7 @@ export class UnitsController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: createUnitSchema }) input: CreateUnitInput,
   ): Promise<Unit> {
-    return this.units.createUnit(manager.communityId, input);
+    return this.units.createUnit(manager, input);
   }
 
   @Patch(':unitId')
@@ -59,6 +60,6 @@ export class UnitsController {
     @IdParam('unitId') unitId: string,
     @Body({ schema: updateUnitSchema }) input: UpdateUnitInput,
   ): Promise<Unit> {
-    return this.units.updateUnit(manager.communityId, unitId, input);
+    return this.units.updateUnit(manager, unitId, input);
   }
 }

@@ -58,15 +58,19 @@ export async function insertUnit({ orm }: Executor, row: typeof units.$inferInse
   return getOnlyRow(await orm.insert(units).values(row).returning());
 }
 
-/** Returns the number of inserted units. */
+/** Returns the ids of the inserted units. */
 export async function insertMissingUnits(
   { orm }: Executor,
   rows: (typeof units.$inferInsert)[],
-): Promise<number> {
+): Promise<string[]> {
   const results = await runInBatches(rows, (batch) =>
-    orm.insert(units).select(selectFromJson(units, batch)).onConflictDoNothing(),
+    orm
+      .insert(units)
+      .select(selectFromJson(units, batch))
+      .onConflictDoNothing()
+      .returning({ id: units.id }),
   );
-  return results.reduce((unitCount, { rowCount }) => unitCount + (rowCount ?? 0), 0);
+  return results.flat().map(({ id }) => id);
 }
 
 export function selectUnitNames(

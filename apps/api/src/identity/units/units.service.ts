@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@foyer/contracts/common';
+import { formatUnitName } from '@foyer/contracts/unit-name';
 import type { CreateUnitInput, Unit, UpdateUnitInput } from '@foyer/contracts/units';
 import { Injectable } from '@nestjs/common';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
@@ -6,6 +7,7 @@ import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
+import { type AuditActor, AuditService } from '../audit-events/audit.service';
 import { BuildingsService } from '../buildings/buildings.service';
 import { lockCommunity } from '../locks';
 import type { DirectionsAuthor } from './unit-directions.repository';
@@ -14,8 +16,7 @@ import * as repository from './units.repository';
 import { UNIT_LABEL_CONSTRAINT } from './units.tables';
 
 interface BuildingChange {
-  communityId: string;
-  unitId: string;
+  unit: Unit;
   buildingName: string;
   isNewBuilding: boolean;
 }
@@ -44,6 +45,7 @@ export class UnitsService {
   readonly buildingChanged = new TransactionalEvent<Unit>();
 
   constructor(
+    private readonly audit: AuditService,
     private readonly buildings: BuildingsService,
     private readonly database: Database,
   ) {}
@@ -62,29 +64,43 @@ export class UnitsService {
     return unit;
   }
 
-  createUnit(communityId: string, input: CreateUnitInput): Promise<Unit> {
+  createUnit(actor: AuditActor, input: CreateUnitInput): Promise<Unit> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      const building = await this.buildings.resolveName(
-        transaction,
-        communityId,
-        input.building ?? '',
-      );
-      return repository
-        .insertUnit(transaction, { ...input, communityId, building })
-        .catch(translateDuplicateLabel);
+      const unit = await this.addUnit(transaction, actor.communityId, input);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'unit.created',
+        subject: { id: unit.id, name: formatUnitName(unit) },
+        after: input,
+      });
+      return unit;
     });
   }
 
+  async addUnit(
+    transaction: Transaction,
+    communityId: string,
+    input: CreateUnitInput,
+  ): Promise<Unit> {
+    await lockCommunity(transaction, communityId);
+    const building = await this.buildings.resolveName(
+      transaction,
+      communityId,
+      input.building ?? '',
+    );
+    return repository
+      .insertUnit(transaction, { ...input, communityId, building })
+      .catch(translateDuplicateLabel);
+  }
+
   /**
-   * Skips units that exist, ignoring letter case, and returns the number of inserted units. The
+   * Skips units that exist, ignoring letter case, and returns the ids of the inserted units. The
    * caller holds lockCommunity.
    */
   async addUnits(
     transaction: Transaction,
     communityId: string,
     newUnits: Pick<Unit, 'building' | 'label' | 'floor'>[],
-  ): Promise<number> {
+  ): Promise<string[]> {
     const buildingNames = newUnits.map((unit) => unit.building);
     const buildingIndex = await this.buildings.addBuildings(
       transaction,
@@ -107,13 +123,16 @@ export class UnitsService {
     return repository.selectUnitNames(executor, communityId);
   }
 
-  updateUnit(communityId: string, unitId: string, input: UpdateUnitInput): Promise<Unit> {
+  updateUnit(actor: AuditActor, unitId: string, input: UpdateUnitInput): Promise<Unit> {
+    const { communityId } = actor;
     const { isNewBuilding = false, ...changes } = input;
     return this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, communityId);
+      const previousUnit = await repository.findUnit(transaction, communityId, unitId);
+      if (!previousUnit) throw createNotFoundError('unit');
       if (changes.building !== undefined) {
-        await lockCommunity(transaction, communityId);
-        const change = { communityId, unitId, buildingName: changes.building, isNewBuilding };
-        changes.building = await this.resolveBuildingChange(transaction, change);
+        const change = { unit: previousUnit, buildingName: changes.building, isNewBuilding };
+        changes.building = await this.resolveBuildingChange(transaction, actor, change);
       }
       if (changes.directionsText !== undefined) {
         await directionsRepository.clearDirectionsAuthors(
@@ -128,6 +147,16 @@ export class UnitsService {
       if (!unit) throw createNotFoundError('unit');
       await this.unitUpdated.runHandlers(transaction, unit);
       if (changes.building !== undefined) await this.buildingChanged.runHandlers(transaction, unit);
+      // The previous directions are omitted, because a resident may have written them.
+      const { directionsText, ...details } = changes;
+      const hasNewDirections =
+        directionsText !== undefined && directionsText !== previousUnit.directionsText;
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'unit.updated',
+        subject: { id: unitId, name: formatUnitName(unit) },
+        before: { ...previousUnit, directionsText: undefined },
+        after: hasNewDirections ? changes : details,
+      });
       return unit;
     });
   }
@@ -166,10 +195,10 @@ export class UnitsService {
    */
   private async resolveBuildingChange(
     transaction: Transaction,
-    { communityId, unitId, buildingName, isNewBuilding }: BuildingChange,
+    actor: AuditActor,
+    { unit, buildingName, isNewBuilding }: BuildingChange,
   ): Promise<string> {
-    const unit = await repository.findUnit(transaction, communityId, unitId);
-    if (!unit) throw createNotFoundError('unit');
+    const { communityId } = unit;
     const buildingIndex = await this.buildings.loadIndex(transaction, communityId);
     const namedBuilding = buildingIndex.findBuilding(buildingName);
     if (namedBuilding) return namedBuilding.name;
@@ -177,7 +206,7 @@ export class UnitsService {
     if (buildingName !== '' && !isNewBuilding) {
       const { id, unitCount, hasDoor } = buildingIndex.getBuilding(unit.building);
       if (unitCount === 1) {
-        return (await this.buildings.saveName(transaction, communityId, id, buildingName)).name;
+        return (await this.buildings.saveName(transaction, actor, id, buildingName)).name;
       }
       if (hasDoor) throw createUnknownBuildingError(buildingName, unit.building);
     }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { foldSearchExpression } from '#platform/database/search-text';
 import { buildBuildingForeignKey } from '../buildings/buildings.tables';
 import { communities } from '../communities/communities.tables';
@@ -24,6 +24,8 @@ export const units = pgTable(
     managementDirectionsText: text(),
     /** The memberships that have edited directionsText since management wrote it. */
     directionsAuthorIds: uuid().array().notNull().default([]),
+    /** Set by a transfer, after which only the access log may still name the unit. */
+    hasFormerMember: boolean().notNull().default(false),
   },
   (table) => [
     buildBuildingForeignKey('units_building_fk', table),

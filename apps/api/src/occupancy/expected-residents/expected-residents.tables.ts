@@ -17,7 +17,7 @@ export const expectedResidents = pgTable(
       .references(() => communities.id),
     unitId: uuid()
       .notNull()
-      .references(() => units.id),
+      .references(() => units.id, { onDelete: 'cascade' }),
     displayName: text().notNull(),
     email: text(),
     phone: text(),
@@ -72,7 +72,7 @@ export const deletedResidentHashes = pgTable(
   {
     unitId: uuid()
       .notNull()
-      .references(() => units.id),
+      .references(() => units.id, { onDelete: 'cascade' }),
     identityHash: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.unitId, table.identityHash] })],

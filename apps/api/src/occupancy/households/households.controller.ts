@@ -16,7 +16,7 @@ import {
 import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { HouseholdMovesService } from './household-moves.service';
 import { HouseholdsService } from './households.service';
@@ -31,27 +31,29 @@ export class HouseholdsController {
   @Get('households')
   @Endpoint({
     permission: 'residents.read',
+    allowsApiKey: true,
     summary: 'Search units with their residents',
     response: createPageSchema(householdSummarySchema),
   })
   listHouseholds(
-    @Principal() manager: MemberPrincipal,
+    @Principal() { communityId }: CommunityPrincipal,
     @Query({ schema: householdQuerySchema }) query: HouseholdQuery,
   ): Promise<Page<HouseholdSummary>> {
-    return this.households.listHouseholds(manager.communityId, query);
+    return this.households.listHouseholds(communityId, query);
   }
 
   @Get('households/:unitId')
   @Endpoint({
     permission: 'residents.read',
+    allowsApiKey: true,
     summary: 'Get a unit with its residents and move-outs',
     response: householdSchema,
   })
   getHousehold(
-    @Principal() manager: MemberPrincipal,
+    @Principal() { communityId }: CommunityPrincipal,
     @IdParam('unitId') unitId: string,
   ): Promise<Household> {
-    return this.households.getHousehold(manager.communityId, unitId);
+    return this.households.getHousehold(communityId, unitId);
   }
 
   @Post('households/:unitId/move-out')

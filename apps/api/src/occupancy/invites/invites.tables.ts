@@ -19,7 +19,7 @@ export const invites = pgTable(
     communityId: uuid()
       .notNull()
       .references(() => communities.id),
-    unitId: uuid().references(() => units.id),
+    unitId: uuid().references(() => units.id, { onDelete: 'cascade' }),
     role: roleEnum().notNull(),
     /** null until the first attempt to send an email invite. */
     codeHash: text().unique('invites_code_hash_unique'),

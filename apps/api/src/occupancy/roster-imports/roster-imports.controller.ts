@@ -1,15 +1,31 @@
 import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@foyer/contracts/common';
+import {
+  type RosterImport,
   type RosterImportResult,
   type RosterPreview,
+  type RosterUndoResult,
   rosterImportResultSchema,
+  rosterImportSchema,
   rosterPreviewSchema,
+  rosterUndoResultSchema,
 } from '@foyer/contracts/roster-imports';
-import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Post, Query, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { Endpoint } from '#platform/http/endpoint.decorator';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import { IdParam } from '#platform/http/id-param.decorator';
+import {
+  type CommunityPrincipal,
+  isApiKey,
+  type MemberPrincipal,
+} from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { RosterHistoryService } from './roster-history.service';
 import { RosterImportsService } from './roster-imports.service';
 import { ApiRosterBody, readRosterUpload } from './roster-upload';
 
@@ -22,6 +38,7 @@ const UPLOADS_PER_MANAGER: RateLimit = {
 @Controller('communities/:communityId/roster-imports')
 export class RosterImportsController {
   constructor(
+    private readonly history: RosterHistoryService,
     private readonly rateLimits: RateLimitsService,
     private readonly rosterImports: RosterImportsService,
   ) {}
@@ -29,33 +46,71 @@ export class RosterImportsController {
   @Post('preview')
   @Endpoint({
     permission: 'rosters.import',
-    summary: 'Show what importing a CSV or XLSX roster would add, and store nothing',
+    allowsApiKey: true,
+    summary: 'Show what a CSV or XLSX roster would add and change, and store nothing',
     response: rosterPreviewSchema,
   })
   @ApiRosterBody()
   async previewRoster(
-    @Principal() { communityId, membershipId }: MemberPrincipal,
+    @Principal() actor: CommunityPrincipal,
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<RosterPreview> {
-    await this.rateLimits.consumeAttempt(UPLOADS_PER_MANAGER, membershipId);
-    return this.rosterImports.previewRoster(communityId, await readRosterUpload(request, response));
+    await this.countUpload(actor);
+    return this.rosterImports.previewRoster(
+      actor.communityId,
+      await readRosterUpload(request, response),
+    );
   }
 
   @Post()
   @Endpoint({
     permission: 'rosters.import',
-    summary: 'Add a roster’s new units and residents in one transaction, and invite nobody',
+    allowsApiKey: true,
+    summary: 'Add a roster’s new rows and apply its accepted changes in one transaction',
     response: rosterImportResultSchema,
     status: HttpStatus.CREATED,
   })
   @ApiRosterBody()
   async importRoster(
-    @Principal() manager: MemberPrincipal,
+    @Principal() actor: CommunityPrincipal,
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<RosterImportResult> {
-    await this.rateLimits.consumeAttempt(UPLOADS_PER_MANAGER, manager.membershipId);
-    return this.rosterImports.importRoster(manager, await readRosterUpload(request, response));
+    await this.countUpload(actor);
+    return this.rosterImports.importRoster(actor, await readRosterUpload(request, response));
+  }
+
+  @Get()
+  @Endpoint({
+    permission: 'rosters.import',
+    summary: 'List imports, newest first',
+    response: createPageSchema(rosterImportSchema),
+  })
+  listImports(
+    @Principal() manager: MemberPrincipal,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<RosterImport>> {
+    return this.history.listImports(manager.communityId, query);
+  }
+
+  @Post(':importId/undo')
+  @Endpoint({
+    permission: 'rosters.import',
+    summary: 'Remove the units and residents that an import added, as far as they are unused',
+    response: rosterUndoResultSchema,
+  })
+  undoImport(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('importId') importId: string,
+  ): Promise<RosterUndoResult> {
+    return this.history.undoImport(manager, importId);
+  }
+
+  private async countUpload(actor: CommunityPrincipal): Promise<void> {
+    await this.rateLimits.consumeAttempt(
+      UPLOADS_PER_MANAGER,
+      isApiKey(actor) ? actor.apiKeyId : actor.membershipId,
+    );
   }
 }

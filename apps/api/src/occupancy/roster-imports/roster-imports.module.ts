@@ -1,14 +1,44 @@
 import { Module } from '@nestjs/common';
-import { CommunitiesModule } from '#identity/communities/communities.module';
+import { ApiKeysModule } from '#identity/api-keys/api-keys.module';
+import { BuildingsModule } from '#identity/buildings/buildings.module';
+import { MembershipsModule } from '#identity/memberships/memberships.module';
+import { UnitDeletionModule } from '#identity/units/unit-deletion.module';
 import { UnitsModule } from '#identity/units/units.module';
+import { UsersModule } from '#identity/users/users.module';
+import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
+import { RosterComparisonService } from './comparison/roster-comparison.service';
+import { ProposalAlertsService } from './proposals/proposal-alerts.service';
+import { RosterProposalsController } from './proposals/roster-proposals.controller';
+import { RosterProposalsService } from './proposals/roster-proposals.service';
+import { RosterChangesService } from './roster-changes.service';
+import { RosterHistoryService } from './roster-history.service';
 import { RosterImportsController } from './roster-imports.controller';
 import { RosterImportsService } from './roster-imports.service';
 import { RosterParserService } from './roster-parser.service';
 
 @Module({
-  imports: [CommunitiesModule, ExpectedResidentsModule, UnitsModule],
-  controllers: [RosterImportsController],
-  providers: [RosterImportsService, RosterParserService],
+  imports: [
+    ApiKeysModule,
+    BuildingsModule,
+    ExpectedResidentsModule,
+    MembershipsModule,
+    NotificationsModule,
+    OutboxModule,
+    UnitDeletionModule,
+    UnitsModule,
+    UsersModule,
+  ],
+  controllers: [RosterImportsController, RosterProposalsController],
+  providers: [
+    ProposalAlertsService,
+    RosterChangesService,
+    RosterComparisonService,
+    RosterHistoryService,
+    RosterImportsService,
+    RosterParserService,
+    RosterProposalsService,
+  ],
 })
 export class RosterImportsModule {}

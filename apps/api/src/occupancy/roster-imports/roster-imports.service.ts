@@ -1,100 +1,185 @@
+import { randomUUID } from 'node:crypto';
 import type { RosterImportResult, RosterPreview } from '@foyer/contracts/roster-imports';
-import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Inject, Injectable } from '@nestjs/common';
-import { formatISO } from 'date-fns/formatISO';
-import { CommunitiesService } from '#identity/communities/communities.service';
+import { ApiKeyPrincipalsService } from '#identity/api-keys/api-key-principals.service';
+import { AuditService } from '#identity/audit-events/audit.service';
+import { BuildingsService } from '#identity/buildings/buildings.service';
+import { selectCommunity } from '#identity/communities/communities.repository';
 import { lockCommunity, lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
-import { Database, type Executor, type Transaction } from '#platform/database/database';
-import { createConflictError } from '#platform/errors/api-error';
-import type { MemberPrincipal } from '#platform/principals/principals';
-import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
-import { KnownResidentsService } from '../expected-residents/known-residents.service';
-import { type CommunityRoster, createPreview } from './create-preview';
+import { Database, type Transaction } from '#platform/database/database';
+import { createConflictError, createForbiddenError } from '#platform/errors/api-error';
+import { type CommunityPrincipal, isApiKey } from '#platform/principals/principals';
+import {
+  ExpectedResidentsService,
+  type ListedResident,
+} from '../expected-residents/expected-residents.service';
+import type { BuildingRename } from './comparison/building-names';
+import type { RosterComparison } from './comparison/compare-roster';
+import type { ProposedChange } from './comparison/proposed-change';
+import { RosterComparisonService } from './comparison/roster-comparison.service';
+import { getDayStart, toRosterDate } from './comparison/roster-dates';
+import { UnitIndex } from './comparison/unit-index';
 import type { ParsedRoster } from './parsing/parse-roster';
+import { RosterProposalsService } from './proposals/roster-proposals.service';
+import {
+  getAcceptedChanges,
+  type ResolvedChange,
+  RosterChangesService,
+} from './roster-changes.service';
+import { insertImport } from './roster-imports.repository';
 import { RosterParserService } from './roster-parser.service';
 import type { RosterUpload } from './roster-upload';
-import { UnitIndex } from './unit-index';
+
+function resolveChange(change: ProposedChange, unitIndex: UnitIndex): ResolvedChange {
+  const { action } = change.proposal;
+  const targetUnitId =
+    action.kind === 'transfer'
+      ? unitIndex.getUnitId(action.unit.building, action.unit.label)
+      : null;
+  return { ...change, targetUnitId };
+}
+
+function listNewResidents(
+  { preview, timeZone }: RosterComparison,
+  unitIndex: UnitIndex,
+): (ListedResident & { startsAt: Date | null })[] {
+  return preview.residents
+    .filter((resident) => resident.isNew)
+    .map(({ building, unitLabel, displayName, email, phone, moveInDate }) => ({
+      id: randomUUID(),
+      unitId: unitIndex.getUnitId(building, unitLabel),
+      displayName,
+      email,
+      phone,
+      startsAt: moveInDate ? getDayStart(moveInDate, timeZone) : null,
+    }));
+}
 
 @Injectable()
 export class RosterImportsService {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
+    private readonly apiKeys: ApiKeyPrincipalsService,
+    private readonly audit: AuditService,
+    private readonly buildings: BuildingsService,
+    private readonly changes: RosterChangesService,
     private readonly clock: Clock,
-    private readonly communities: CommunitiesService,
+    private readonly comparisons: RosterComparisonService,
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
-    private readonly knownResidents: KnownResidentsService,
     private readonly parser: RosterParserService,
+    private readonly proposals: RosterProposalsService,
     private readonly units: UnitsService,
   ) {}
 
   async previewRoster(communityId: string, upload: RosterUpload): Promise<RosterPreview> {
     const roster = await this.parseUpload(communityId, upload);
-    const communityRoster = await this.loadCommunityRoster(this.database, communityId);
-    return createPreview(roster, communityRoster, upload.options.matchByLabel);
+    const { preview } = await this.comparisons.compareWithCommunity(
+      this.database,
+      communityId,
+      roster,
+      upload.options,
+    );
+    return preview;
   }
 
-  async importRoster(manager: MemberPrincipal, upload: RosterUpload): Promise<RosterImportResult> {
-    const { communityId } = manager;
+  async importRoster(actor: CommunityPrincipal, upload: RosterUpload): Promise<RosterImportResult> {
+    const { communityId } = actor;
+    const { options } = upload;
+    if (isApiKey(actor) && options.acceptedChangeIds?.length) {
+      throw createForbiddenError(
+        'manager_approval_required',
+        'An API key cannot accept changes. Send the file without them, and a manager will be asked.',
+      );
+    }
     const roster = await this.parseUpload(communityId, upload);
     return this.database.runTransaction(async (transaction) => {
       // The lock serializes imports and move-outs, so each compares against the last one's result.
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
-      const communityRoster = await this.loadCommunityRoster(transaction, communityId);
-      const preview = createPreview(roster, communityRoster, upload.options.matchByLabel);
-      const [question] = preview.questions;
+      await lockCommunity(transaction, communityId);
+      if (isApiKey(actor)) await this.apiKeys.assertNotRevoked(transaction, actor);
+      else await lockMembership(transaction, actor);
+      const comparison = await this.comparisons.compareWithCommunity(
+        transaction,
+        communityId,
+        roster,
+        options,
+      );
+      const [question] = comparison.preview.questions;
       if (question) throw createConflictError(question.code, question.reason);
-      return this.insertNewRecords(transaction, communityId, preview);
+      return this.saveImport(transaction, actor, comparison, options.acceptedChangeIds);
     });
   }
 
   private async parseUpload(communityId: string, upload: RosterUpload): Promise<ParsedRoster> {
-    const { timezone } = await this.communities.getCommunity(communityId);
+    const { timezone } = await selectCommunity(this.database, communityId);
     return this.parser.parseFile({
       ...upload,
-      today: formatISO(toWallClock(this.clock.getNow(), timezone), { representation: 'date' }),
+      today: toRosterDate(this.clock.getNow(), timezone),
       defaultCountry: this.config.DEFAULT_PHONE_COUNTRY,
     });
   }
 
-  private async loadCommunityRoster(
-    executor: Executor,
-    communityId: string,
-  ): Promise<CommunityRoster> {
-    return {
-      unitIndex: new UnitIndex(await this.units.listUnitNames(executor, communityId)),
-      getStatus: await this.knownResidents.loadStatusLookup(executor, communityId),
+  private async saveImport(
+    transaction: Transaction,
+    actor: CommunityPrincipal,
+    comparison: RosterComparison,
+    acceptedChangeIds: string[] | undefined,
+  ): Promise<RosterImportResult> {
+    const { communityId } = actor;
+    const id = randomUUID();
+    const newUnits = comparison.preview.units.filter((unit) => unit.isNew);
+    const addedUnitIds = await this.units.addUnits(transaction, communityId, newUnits);
+    const unitIndex = new UnitIndex(await this.units.listUnitNames(transaction, communityId));
+
+    const changes = comparison.changes.map((change) => resolveChange(change, unitIndex));
+    const acceptedChanges = getAcceptedChanges(changes, acceptedChangeIds);
+    await this.proposals.discardSuperseded(transaction, communityId, comparison);
+    let waitingChangeCount = 0;
+    if (isApiKey(actor))
+      waitingChangeCount = await this.proposals.saveProposals(transaction, actor, id, changes);
+    else await this.changes.applyChanges(transaction, actor, acceptedChanges);
+
+    const newResidents = listNewResidents(comparison, unitIndex);
+    await this.expectedResidents.addExpectedResidents(transaction, communityId, newResidents);
+    await this.saveRenames(transaction, actor, comparison.renames);
+
+    await insertImport(transaction, {
+      id,
+      communityId,
+      ...(isApiKey(actor) ? { apiKeyId: actor.apiKeyId } : { membershipId: actor.membershipId }),
+      addedUnitIds,
+      addedResidentIds: newResidents.map((resident) => resident.id),
+      appliedChangeCount: acceptedChanges.length,
+      createdAt: this.clock.getNow(),
+    });
+    const counts = {
+      addedUnitCount: addedUnitIds.length,
+      addedResidentCount: newResidents.length,
+      appliedChangeCount: acceptedChanges.length,
+      waitingChangeCount,
     };
+    await this.audit.recordEvent(transaction, actor, {
+      action: 'roster.imported',
+      subject: { id, name: 'Roster' },
+      after: counts,
+    });
+    return { id, ...counts, addedEmailCount: newResidents.filter(({ email }) => email).length };
   }
 
-  private async insertNewRecords(
+  private async saveRenames(
     transaction: Transaction,
-    communityId: string,
-    { units, residents }: RosterPreview,
-  ): Promise<RosterImportResult> {
-    const newUnits = units.filter((unit) => unit.isNew);
-    const addedUnitCount = await this.units.addUnits(transaction, communityId, newUnits);
-    const unitIndex = new UnitIndex(await this.units.listUnitNames(transaction, communityId));
-    const newResidents = residents
-      .filter((resident) => resident.isNew)
-      .map(({ building, unitLabel, displayName, email, phone }) => {
-        const [unit] = unitIndex.findCandidates(building, unitLabel);
-        // PostgreSQL and JavaScript disagree on the lowercase form of a few letters, such as İ.
-        if (!unit) {
-          const reason = `${building} ${unitLabel} differs from another unit only by capital letters. Spell both the same way.`;
-          throw createConflictError('duplicate_unit', reason.trim());
-        }
-        return { unitId: unit.id, displayName, email, phone };
-      });
-    await this.expectedResidents.addExpectedResidents(transaction, communityId, newResidents);
-    return {
-      addedUnitCount,
-      addedResidentCount: newResidents.length,
-      addedEmailCount: newResidents.filter((resident) => resident.email).length,
-    };
+    actor: CommunityPrincipal,
+    renames: BuildingRename[],
+  ): Promise<void> {
+    const buildingIndex = await this.buildings.loadIndex(transaction, actor.communityId);
+    for (const { currentName, nameInFile, action } of renames) {
+      const { id } = buildingIndex.getBuilding(currentName);
+      if (action === 'rename') await this.buildings.saveName(transaction, actor, id, nameInFile);
+      if (action === 'keep_name')
+        await this.buildings.addAlias(transaction, actor.communityId, id, nameInFile);
+    }
   }
 }

@@ -25,7 +25,7 @@ export function ApiRosterBody(): MethodDecorator {
   return ApiFileBody({
     options: {
       type: 'string',
-      description: 'JSON with any of columns, dateOrder, defaultBuilding and matchByLabel.',
+      description: `JSON with any of ${Object.keys(rosterOptionsSchema.shape).join(', ')}.`,
     },
   });
 }

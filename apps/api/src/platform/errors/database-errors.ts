@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
+const FOREIGN_KEY_SQLSTATE = '23503';
 // Connection exception, insufficient resources, operator intervention, lock timeout.
 const UNAVAILABLE_SQLSTATE = /^(08|53|57|55P03)/;
 // Disk full, I/O error, read-only transaction.
@@ -18,6 +19,11 @@ export function unwrapQueryError(error: unknown): unknown {
 export function isConstraintViolation(thrownValue: unknown, constraintName: string): boolean {
   const error = unwrapQueryError(thrownValue);
   return error instanceof DatabaseError && error.constraint === constraintName;
+}
+
+export function isForeignKeyViolation(thrownValue: unknown): boolean {
+  const error = unwrapQueryError(thrownValue);
+  return error instanceof DatabaseError && error.code === FOREIGN_KEY_SQLSTATE;
 }
 
 export function isConnectionError(thrownValue: unknown): boolean {

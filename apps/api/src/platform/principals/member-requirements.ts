@@ -5,7 +5,12 @@ import {
 } from '@foyer/contracts/membership-period';
 import { hasPermission, type Permission, UNIT_PERMISSIONS } from '@foyer/contracts/permissions';
 import { createForbiddenError } from '../errors/api-error';
-import type { MemberPrincipal } from './principals';
+import type {
+  ApiKeyPrincipal,
+  CommunityPrincipal,
+  MemberPrincipal,
+  PermissionAccess,
+} from './principals';
 
 export function createPermissionError(): Error {
   return createForbiddenError('managers_only', 'Only managers can do this');
@@ -15,7 +20,7 @@ function createUnitRequiredError(): Error {
   return createForbiddenError('unit_required', 'Only residents of a unit can do this');
 }
 
-export function requirePermission(member: MemberPrincipal, permission: Permission): void {
+export function requirePermission(member: CommunityPrincipal, permission: Permission): void {
   if (hasPermission(member, permission)) return;
   if (member.needsAuthenticator && hasPermission({ role: member.role }, permission)) {
     throw createForbiddenError(
@@ -24,6 +29,13 @@ export function requirePermission(member: MemberPrincipal, permission: Permissio
     );
   }
   throw UNIT_PERMISSIONS.includes(permission) ? createUnitRequiredError() : createPermissionError();
+}
+
+export function requireApiKeyAccess(apiKey: ApiKeyPrincipal, access: PermissionAccess): void {
+  if (!access.allowsApiKey) {
+    throw createForbiddenError('api_key_not_allowed', 'An API key cannot do this');
+  }
+  requirePermission(apiKey, access.permission);
 }
 
 /** Throws 403 for a future resident, unless `permission` applies before the move-in. */

@@ -1,8 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Request } from 'express';
-import type { MemberPrincipal, PrincipalKind } from './principals';
+import type { ApiKeyPrincipal, MemberPrincipal, PrincipalKind } from './principals';
 
-type PrincipalOfKind<Kind> = Kind extends 'member' ? MemberPrincipal : object;
+type PrincipalOfKind<Kind> = Kind extends 'member'
+  ? MemberPrincipal
+  : Kind extends 'api_key'
+    ? ApiKeyPrincipal
+    : object;
 
 /** Each resolver returns the caller's principal, or throws an ApiError. */
 type ResolverByKind = {

@@ -2,7 +2,8 @@ import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { Clock } from '../adapters/clock';
 import { createForbiddenError } from '../errors/api-error';
-import { requireMoveIn, requirePermission } from './member-requirements';
+import { hasApiKeyToken } from './bearer-token';
+import { requireApiKeyAccess, requireMoveIn, requirePermission } from './member-requirements';
 import { PrincipalResolvers } from './principal-resolvers';
 import { type GuardedRequest, ROUTE_ACCESS_METADATA, type RouteAccess } from './principals';
 
@@ -26,7 +27,11 @@ export class PrincipalGuard implements CanActivate {
 
     const request = context.switchToHttp().getRequest<GuardedRequest>();
     request.receivedAt = this.clock.getNow();
-    if ('permission' in access) {
+    if ('permission' in access && hasApiKeyToken(request)) {
+      const apiKey = await this.resolvers.resolvePrincipal('api_key', request);
+      requireApiKeyAccess(apiKey, access);
+      request.principal = apiKey;
+    } else if ('permission' in access) {
       const member = await this.resolvers.resolvePrincipal('member', request);
       requirePermission(member, access.permission);
       requireMoveIn(member, access.permission, request.receivedAt);

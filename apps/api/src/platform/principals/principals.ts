@@ -1,15 +1,22 @@
 import type { MemberAccess } from '@foyer/contracts/door-access';
 import type { Permission } from '@foyer/contracts/permissions';
+import type { Role } from '@foyer/contracts/users';
 import type { Request } from 'express';
 
 export const ROUTE_ACCESS_METADATA = 'foyer:routeAccess';
 
 export type PrincipalKind =
-  'public' | 'user' | 'member' | 'key_holder' | 'kiosk' | 'call_participant';
+  'public' | 'user' | 'member' | 'api_key' | 'key_holder' | 'kiosk' | 'call_participant';
+
+export interface PermissionAccess {
+  permission: Permission;
+  /** Also admits an API key whose role has `permission`. */
+  allowsApiKey?: boolean;
+}
 
 /** Who may call a route: a member of the path's :communityId with a permission, or a non-member. */
 export type RouteAccess =
-  { permission: Permission } | { principal: Exclude<PrincipalKind, 'member'> };
+  PermissionAccess | { principal: Exclude<PrincipalKind, 'member' | 'api_key'> };
 
 export interface UserPrincipal {
   userId: string;
@@ -20,6 +27,21 @@ export interface UserPrincipal {
 export interface MemberPrincipal extends UserPrincipal, MemberAccess {
   membershipId: string;
   unitId: string | null;
+}
+
+/** A program that acts in the route's community with a role, and without a membership. */
+export interface ApiKeyPrincipal {
+  apiKeyId: string;
+  name: string;
+  communityId: string;
+  role: Role;
+}
+
+/** The caller of a route that declares `allowsApiKey`. */
+export type CommunityPrincipal = MemberPrincipal | ApiKeyPrincipal;
+
+export function isApiKey(principal: CommunityPrincipal): principal is ApiKeyPrincipal {
+  return 'apiKeyId' in principal;
 }
 
 export interface GuardedRequest extends Request {

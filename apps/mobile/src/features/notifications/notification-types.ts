@@ -28,6 +28,12 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
     icon: 'gift-outline',
     tone: 'success',
   },
+  roster_changes: {
+    label: 'Roster changes to review',
+    icon: 'document-text-outline',
+    tone: 'warning',
+    isStaffOnly: true,
+  },
   household_request: {
     label: 'Household requests',
     icon: 'people-outline',
@@ -62,6 +68,7 @@ export function getSubjectRoute({ role: view, subject }: Notification): Href {
       return `/notices/${subject.id}`;
     case 'video':
       return `/videos/${subject.id}`;
+    case 'roster_import':
     case 'visit':
       return '/notifications';
     case 'reward':

@@ -1,6 +1,7 @@
-import { getUnitKey, type UnitName } from './parsing/parse-unit';
+import { createConflictError } from '#platform/errors/api-error';
+import { getUnitKey, type UnitName } from '../parsing/parse-unit';
 
-interface ExistingUnit extends UnitName {
+export interface ExistingUnit extends UnitName {
   id: string;
 }
 
@@ -20,6 +21,15 @@ export class UnitIndex {
 
   hasExactMatch(building: string, label: string): boolean {
     return this.unitByKey.has(getUnitKey(building, label));
+  }
+
+  /** For a unit of the file, once the import has added the missing ones. */
+  getUnitId(building: string, label: string): string {
+    const [unit] = this.findCandidates(building, label);
+    if (unit) return unit.id;
+    // PostgreSQL and JavaScript disagree on the lowercase form of a few letters, such as İ.
+    const reason = `${building} ${label} differs from another unit only by capital letters. Spell both the same way.`;
+    throw createConflictError('duplicate_unit', reason.trim());
   }
 
   /** The exact match or, for an empty `building`, the unit with `label` in each building. */

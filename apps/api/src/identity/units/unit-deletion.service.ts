@@ -1,0 +1,56 @@
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Database, type Transaction } from '#platform/database/database';
+import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { AuditService } from '../audit-events/audit.service';
+import { lockCommunity, lockMembership } from '../locks';
+import { MembershipsService } from '../memberships/memberships.service';
+import * as repository from './unit-deletion.repository';
+import { findUnit } from './units.repository';
+
+@Injectable()
+export class UnitDeletionService implements OnModuleInit {
+  constructor(
+    private readonly audit: AuditService,
+    private readonly database: Database,
+    private readonly memberships: MembershipsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.memberships.unitChanged.addHandler((transaction, { previousUnitId }) =>
+      repository.markFormerMember(transaction, previousUnitId),
+    );
+  }
+
+  deleteUnit(manager: MemberPrincipal, unitId: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      await lockCommunity(transaction, manager.communityId);
+      await lockMembership(transaction, manager);
+      const unit = await findUnit(transaction, manager.communityId, unitId);
+      if (!unit) throw createNotFoundError('unit');
+      if ((await this.deleteUnitsWithoutHistory(transaction, [unitId])) === 0) {
+        throw createConflictError(
+          'unit_has_history',
+          'This unit has had residents, calls or requests, so it stays for the record. You can change its number instead.',
+        );
+      }
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'unit.deleted',
+        subject: { id: unitId, name: formatUnitName(unit) },
+      });
+    });
+  }
+
+  /** Returns the number of deleted units. The caller holds lockCommunity. */
+  async deleteUnitsWithoutHistory(transaction: Transaction, unitIds: string[]): Promise<number> {
+    const deletedCount = await repository.tryDeleteUnits(transaction, unitIds);
+    if (deletedCount !== undefined || unitIds.length === 1) return deletedCount ?? 0;
+    // One unit's history cancels the whole statement, so bisection finds the deletable ones.
+    const middleIndex = Math.floor(unitIds.length / 2);
+    return (
+      (await this.deleteUnitsWithoutHistory(transaction, unitIds.slice(0, middleIndex))) +
+      (await this.deleteUnitsWithoutHistory(transaction, unitIds.slice(middleIndex)))
+    );
+  }
+}
