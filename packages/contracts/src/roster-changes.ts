@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { instantSchema } from './common';
 
 /** As many ids as fit in an upload's `options` field. */
 export const MAX_ACCEPTED_CHANGES = 2500;

@@ -1,12 +1,8 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
-import { communities } from '#identity/communities/communities.tables';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import {
-  isCommunityMember,
-  isGrantedPermission,
-  memberships,
-} from '#identity/memberships/memberships.tables';
-import { users } from '#identity/users/users.tables';
-import { mutedNotificationTypes } from '#messaging/notifications/notifications.tables';
+  type MailRecipient,
+  selectStaffMailRecipients,
+} from '#messaging/notifications/mail-recipients.repository';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
@@ -23,12 +19,6 @@ export interface Outage {
   doorId: string;
   communityId: string;
   offlineSince: Date;
-}
-
-interface MailRecipient {
-  membershipId: string;
-  email: string | null;
-  communityName: string;
 }
 
 /**
@@ -106,26 +96,8 @@ export async function upsertAlert(
 
 /** The members who manage the community's devices and have not muted the alert. */
 export function selectMailRecipients(
-  { orm }: Executor,
+  executor: Executor,
   communityId: string,
 ): Promise<MailRecipient[]> {
-  return orm
-    .select({ membershipId: memberships.id, email: users.email, communityName: communities.name })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(communities, eq(communities.id, memberships.communityId))
-    .leftJoin(
-      mutedNotificationTypes,
-      and(
-        eq(mutedNotificationTypes.userId, users.id),
-        eq(mutedNotificationTypes.type, 'device_offline'),
-      ),
-    )
-    .where(
-      and(
-        isCommunityMember(communityId),
-        isGrantedPermission('devices.manage'),
-        isNull(mutedNotificationTypes.userId),
-      ),
-    );
+  return selectStaffMailRecipients(executor, communityId, 'device_offline');
 }

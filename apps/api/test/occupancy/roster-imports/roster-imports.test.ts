@@ -3,8 +3,9 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ExpectedResidentsService } from '#occupancy/expected-residents/expected-residents.service';
 import { expectedResidents } from '#occupancy/expected-residents/expected-residents.tables';
 import { createResident, createTestCommunity, createUnit } from '../../support/factories';
+import { importRoster, listUnitNames, previewRoster } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
-import { createCsv, createWorkbookFromXml, listSkippedRows, listUnits } from './roster-files';
+import { createWorkbookFromXml, listSkippedRows } from './roster-files';
 
 const LINES = [
   'Building,Unit,Floor,Name,Email,Phone',
@@ -20,15 +21,6 @@ beforeEach(async () => {
   community = await createTestCommunity(api);
 });
 
-const uploadRoster = (path, lines, options = {}) =>
-  community.manager
-    .post(`${community.path}${path}`)
-    .field('options', JSON.stringify(options))
-    .attach('file', createCsv(lines), 'roster.csv');
-const previewRoster = (lines, options) => uploadRoster('/roster-imports/preview', lines, options);
-const importRoster = (lines, options) => uploadRoster('/roster-imports', lines, options);
-const listStoredUnits = async () =>
-  listUnits({ units: (await community.manager.get(`${community.path}/units`)).body.items });
 const listStoredResidents = () =>
   api.database.orm
     .select()
@@ -38,7 +30,7 @@ const listStoredResidents = () =>
 
 describe('a preview', () => {
   it('lists the units and residents', async () => {
-    const { body } = await previewRoster(LINES).expect(200);
+    const { body } = await previewRoster(community, LINES).expect(200);
 
     expect(body.units).toEqual([
       { building: 'Elm', label: '01', floor: 1, isNew: true },
@@ -51,21 +43,21 @@ describe('a preview', () => {
   });
 
   it('stores nothing', async () => {
-    await previewRoster(LINES).expect(200);
+    await previewRoster(community, LINES).expect(200);
 
-    expect(await listStoredUnits()).toEqual([]);
+    expect(await listUnitNames(community)).toEqual([]);
   });
 
   it('takes today from the community’s time zone', async () => {
     api.clock.setTime('2020-06-16T03:00:00Z');
 
-    const { body } = await previewRoster(['Unit,Name,Move in', '1,Ada Obi,2020-06-16']);
+    const { body } = await previewRoster(community, ['Unit,Name,Move in', '1,Ada Obi,2020-06-16']);
 
     expect(body.residents).toMatchObject([{ moveInDate: '2020-06-16' }]);
   });
 
   it('refuses a file over 10 MB', async () => {
-    const { body } = await previewRoster(['x'.repeat(10 * 1024 ** 2 + 1)]).expect(413);
+    const { body } = await previewRoster(community, ['x'.repeat(10 * 1024 ** 2 + 1)]).expect(413);
 
     expect(body.code).toBe('roster_too_large');
   });
@@ -76,19 +68,19 @@ describe('a preview', () => {
     const errorResponse = await community.manager
       .post(`${community.path}/roster-imports/preview`)
       .attach('file', workbook, 'roster.xlsx');
-    const nextResponse = await previewRoster(LINES);
+    const nextResponse = await previewRoster(community, LINES);
 
     expect([errorResponse.status, nextResponse.status]).toEqual([413, 200]);
   });
 
   it('gives the reason that a file is unreadable', async () => {
-    const { body } = await previewRoster(['Unit,Name']).expect(400);
+    const { body } = await previewRoster(community, ['Unit,Name']).expect(400);
 
     expect(body.reason).toContain('This file lists no units');
   });
 
   it('refuses invalid options', async () => {
-    const { body } = await previewRoster(LINES, { dateOrder: 'year_first' }).expect(400);
+    const { body } = await previewRoster(community, LINES, { dateOrder: 'year_first' }).expect(400);
 
     expect(body.fieldErrors).toHaveProperty('options');
   });
@@ -96,9 +88,9 @@ describe('a preview', () => {
 
 describe('an import', () => {
   it('stores the units and residents', async () => {
-    await importRoster(LINES).expect(201);
+    await importRoster(community, LINES).expect(201);
 
-    expect(await listStoredUnits()).toEqual(['Elm/01', 'Oak/01']);
+    expect(await listUnitNames(community)).toEqual(['Elm/01', 'Oak/01']);
     expect(await listStoredResidents()).toMatchObject([
       { displayName: 'Ada Obi', email: 'ada@example.com', phone: '+12125550142' },
       { displayName: 'Bo Park', email: null, phone: null },
@@ -108,24 +100,27 @@ describe('an import', () => {
   it('applies corrected columns', async () => {
     const columns = [{ title: 'Door', field: 'unit' }];
 
-    await importRoster(['Door,Name', '7,Ada Obi'], { columns }).expect(201);
+    await importRoster(community, ['Door,Name', '7,Ada Obi'], { columns }).expect(201);
 
-    expect(await listStoredUnits()).toEqual(['/7']);
+    expect(await listUnitNames(community)).toEqual(['/7']);
   });
 
   it('adds nothing the second time, in any letter case', async () => {
-    await importRoster(LINES);
+    await importRoster(community, LINES);
 
-    const { body } = await importRoster(LINES.map((line) => line.toUpperCase()));
+    const { body } = await importRoster(
+      community,
+      LINES.map((line) => line.toUpperCase()),
+    );
 
-    expect(body).toEqual({ addedUnitCount: 0, addedResidentCount: 0, addedEmailCount: 0 });
+    expect(body).toMatchObject({ addedUnitCount: 0, addedResidentCount: 0, addedEmailCount: 0 });
   });
 
   it('adds everything once when run concurrently', async () => {
     const rows = Array.from({ length: 500 }, (_, index) => `${index},Ada Obi`);
     const lines = ['Unit,Name', ...rows];
 
-    await Promise.all([1, 2, 3].map(() => importRoster(lines).expect(201)));
+    await Promise.all([1, 2, 3].map(() => importRoster(community, lines).expect(201)));
 
     expect(await listStoredResidents()).toHaveLength(500);
   });
@@ -135,7 +130,7 @@ describe('an import', () => {
       [...'ABCDEFGHIJ'].map((initial) => `${unitIndex + 1},Ada ${initial}obi`),
     ).flat();
 
-    await importRoster(['Unit,Name', ...rows]).expect(201);
+    await importRoster(community, ['Unit,Name', ...rows]).expect(201);
 
     expect(await listStoredResidents()).toHaveLength(20_000);
   });
@@ -144,13 +139,13 @@ describe('an import', () => {
     const service = api.app.get(ExpectedResidentsService);
     vi.spyOn(service, 'addExpectedResidents').mockRejectedValueOnce(new Error('Insert failed'));
 
-    await importRoster(LINES).expect(500);
+    await importRoster(community, LINES).expect(500);
 
-    expect(await listStoredUnits()).toEqual([]);
+    expect(await listUnitNames(community)).toEqual([]);
   });
 
   it('invites nobody', async () => {
-    await importRoster(LINES).expect(201);
+    await importRoster(community, LINES).expect(201);
     await api.runDueJobs();
 
     expect((await community.manager.get(`${community.path}/invites`)).body.items).toEqual([]);
@@ -160,7 +155,7 @@ describe('an import', () => {
     const unit = await createUnit(community, { building: 'Elm', label: '01' });
     const resident = await createResident(community, { unit, displayName: 'Ada Obi' });
 
-    await importRoster(['Building,Unit,Name,Status', 'Elm,01,Ada Obi,Past']).expect(201);
+    await importRoster(community, ['Building,Unit,Name,Status', 'Elm,01,Ada Obi,Past']).expect(201);
 
     expect((await resident.get('/memberships')).body.items).toHaveLength(1);
   });
@@ -170,7 +165,7 @@ describe('an import', () => {
     const { membershipId } = await createResident(community, { unit, displayName: 'Ada Obi' });
     await community.manager.delete(`${community.path}/memberships/${membershipId}`);
 
-    const { body } = await previewRoster(LINES);
+    const { body } = await previewRoster(community, LINES);
 
     expect(listSkippedRows(body)).toEqual([[2, 'moved_out']]);
   });
@@ -184,19 +179,19 @@ describe('a file without buildings, when a building has its label', () => {
   });
 
   it('is refused until the manager says which building it means', async () => {
-    const { body } = await importRoster(lines).expect(409);
+    const { body } = await importRoster(community, lines).expect(409);
 
     expect(body.code).toBe('building_required');
   });
 
   it('adds a unit in defaultBuilding', async () => {
-    await importRoster(lines, { defaultBuilding: 'Oak' });
+    await importRoster(community, lines, { defaultBuilding: 'Oak' });
 
-    expect(await listStoredUnits()).toEqual(['Elm/01', 'Oak/01']);
+    expect(await listUnitNames(community)).toEqual(['Elm/01', 'Oak/01']);
   });
 
   it('uses the existing unit with matchByLabel', async () => {
-    const { body } = await importRoster(lines, { matchByLabel: true });
+    const { body } = await importRoster(community, lines, { matchByLabel: true });
 
     expect(body).toMatchObject({ addedUnitCount: 0, addedResidentCount: 1 });
   });
@@ -204,7 +199,7 @@ describe('a file without buildings, when a building has its label', () => {
   it('skips the resident if a second building has the label too', async () => {
     await createUnit(community, { building: 'Oak', label: '01' });
 
-    const { body } = await previewRoster(lines, { matchByLabel: true });
+    const { body } = await previewRoster(community, lines, { matchByLabel: true });
 
     expect(listSkippedRows(body)).toEqual([[2, 'ambiguous_unit']]);
   });

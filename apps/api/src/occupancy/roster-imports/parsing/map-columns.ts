@@ -61,7 +61,10 @@ export function mapColumns(table: Table, corrections: RosterOptions['columns']):
     const exampleRow = hasExample
       ? table.rows.find(({ cells }) => cells[index] && cells.filter(Boolean).length > 1)
       : undefined;
-    const personKey = personKeys[index] ?? FIRST_PERSON_KEY;
+    const titleKey = personKeys[index] ?? FIRST_PERSON_KEY;
+    // The manager can read any column as other residents, whatever its title says.
+    const isOtherPeople = mapping.field === 'otherNames' && titleKey === FIRST_PERSON_KEY;
+    const personKey = isOtherPeople ? mapping.title : titleKey;
     return { ...mapping, personKey, example: exampleRow?.cells[index] ?? '' };
   });
 }

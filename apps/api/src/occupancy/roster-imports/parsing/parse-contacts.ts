@@ -11,6 +11,12 @@ const MOBILE_LABEL = /\b(mobile|mob|cell|cellular|m|c)\b/i;
 
 export type Contact = Pick<RosterResident, 'email' | 'phone'>;
 
+interface RowNames {
+  names: string[];
+  /** How many of `names` come from the first name column. */
+  mainNameCount: number;
+}
+
 type OwnerTest = (words: string[], givenName: string, familyName: string) => boolean;
 
 /** From the strongest evidence to the weakest: ada.obi, aobi, adaobi, theobis. */
@@ -44,24 +50,22 @@ function findOwner(text: string, names: string[]): string | undefined {
 
 /**
  * Returns the entries of each of `names`. An entry belongs to the person whom its label names. If no
- * label does and `isParallelList` is set, entries go in order. The rest belong to the first person.
+ * label does and `isParallelList` is set, entries go in order. The rest belong to the main resident.
  */
 function assignEntries(
   entries: { value: string; label: string }[],
-  names: string[],
+  { names, mainNameCount }: RowNames,
   isParallelList: boolean,
 ): string[][] {
-  if (names.length === 1) return [entries.map(({ value }) => value)];
+  if (names.length === 1 && mainNameCount === 1) return [entries.map(({ value }) => value)];
   const owners = entries.map(({ label }) => findOwner(label, names));
   if (isParallelList && entries.length === names.length && !owners.some(Boolean)) {
     return entries.map(({ value }) => [value]);
   }
   const listValues = (owner: string | undefined): string[] =>
     entries.filter((_entry, index) => owners[index] === owner).map(({ value }) => value);
-  return names.map((name, index) => [
-    ...listValues(name),
-    ...(index === 0 ? listValues(undefined) : []),
-  ]);
+  const unclaimedValues = mainNameCount > 0 ? listValues(undefined) : [];
+  return names.map((name, index) => [...listValues(name), ...(index === 0 ? unclaimedValues : [])]);
 }
 
 export function listEmails({ email = [] }: FieldValues): string[] {
@@ -90,14 +94,16 @@ function selectPhone(entries: string[], defaultCountry: CountryCode): string | n
 }
 
 /**
- * The contact details of each of `names`. With `hasOneNameCell`, as for "Ken & Yui Ito", a cell with
- * one value per person follows the order of the names.
+ * The contact details of each of `names`. Where one cell names them all, as "Ken & Yui Ito" does, a
+ * cell with one value per person follows the order of the names.
  */
 export function assignContacts(
   values: FieldValues,
-  { names, hasOneNameCell }: { names: string[]; hasOneNameCell: boolean },
+  rowNames: RowNames,
   defaultCountry: CountryCode,
 ): Contact[] {
+  const { names, mainNameCount } = rowNames;
+  const hasOneNameCell = mainNameCount === names.length;
   const emails = listEmails(values).map((value) => ({ value, label: value.replace(/@.*/, '') }));
   const phones = listPhoneEntries(values).map((value) => ({
     value,
@@ -105,8 +111,8 @@ export function assignContacts(
   }));
   // "Home" and "Mobile" are two numbers of one person.
   const hasOnePhoneLabel = new Set(phones.map(({ label }) => label)).size === 1;
-  const emailsByPerson = assignEntries(emails, names, hasOneNameCell);
-  const phonesByPerson = assignEntries(phones, names, hasOneNameCell && hasOnePhoneLabel);
+  const emailsByPerson = assignEntries(emails, rowNames, hasOneNameCell);
+  const phonesByPerson = assignEntries(phones, rowNames, hasOneNameCell && hasOnePhoneLabel);
   return names.map((_name, index) => ({
     email: emailsByPerson[index]?.[0] ?? null,
     phone: selectPhone(phonesByPerson[index] ?? [], defaultCountry),

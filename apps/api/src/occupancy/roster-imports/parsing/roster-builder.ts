@@ -71,10 +71,8 @@ export class RosterBuilder {
   }
 
   private createPeople(row: UnitRow, names: string[], residency: Residency): ParsedResident[] {
-    const hasOneNameCell =
-      row.nameValues.slice(1).every((values) => parseNames([values]).length === 0) &&
-      !row.values.otherNames;
-    const contacts = assignContacts(row.values, { names, hasOneNameCell }, this.defaultCountry);
+    const mainNameCount = names.length - parseNames(row.nameValues.slice(1)).length;
+    const contacts = assignContacts(row.values, { names, mainNameCount }, this.defaultCountry);
     return names.map((displayName, index) => ({
       building: row.unit.building,
       unitLabel: row.unit.label,

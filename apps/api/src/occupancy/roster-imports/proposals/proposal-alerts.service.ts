@@ -1,7 +1,7 @@
 import { idSchema } from '@foyer/contracts/common';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
-import { selectMailRecipients } from '#messaging/notifications/mail-recipients.repository';
+import { selectStaffMailRecipients } from '#messaging/notifications/mail-recipients.repository';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import { Mailer } from '#platform/adapters/mailer';
@@ -56,13 +56,17 @@ export class ProposalAlertsService implements OnModuleInit {
         subject: { kind: 'roster_import', id: importId },
       },
     );
-    const recipients = await selectMailRecipients(transaction, communityId, 'roster_changes');
+    const recipients = await selectStaffMailRecipients(transaction, communityId, 'roster_changes');
     const payloads = recipients.map(({ membershipId }) => ({ communityId, membershipId, body }));
     await this.outbox.enqueueMessages(transaction, PROPOSAL_MAIL, payloads);
   }
 
   private async sendMail({ communityId, membershipId, body }: ProposalMail): Promise<void> {
-    const recipients = await selectMailRecipients(this.database, communityId, 'roster_changes');
+    const recipients = await selectStaffMailRecipients(
+      this.database,
+      communityId,
+      'roster_changes',
+    );
     const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
     if (!recipient?.email) return;
     await this.mailer.sendMail({
