@@ -1,15 +1,8 @@
 import type { Building, RenameBuildingInput } from '@foyer/contracts/buildings';
-import {
-  type QueryKey,
-  type UseMutationResult,
-  type UseQueryResult,
-  useQuery,
-} from '@tanstack/react-query';
+import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { useInvalidatingMutation } from './invalidation';
-
-const ALL_QUERIES_KEY: QueryKey = [];
+import { ALL_QUERIES_KEY, useInvalidatingMutation } from './invalidation';
 
 export function useBuildings(communityId: string): UseQueryResult<Building[]> {
   const api = useApiClient();

@@ -6,6 +6,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+export const ALL_QUERIES_KEY: QueryKey = [];
+
 /** The returned function takes key prefixes, and resolves once their mounted queries have refetched. */
 export function useInvalidateQueries(): (queryKeys: QueryKey[]) => Promise<void> {
   const queryClient = useQueryClient();

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { createTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
 import { changeIdsSchema, rosterChangeListSchema } from './roster-changes';
@@ -191,4 +193,9 @@ export type RosterUndoResult = z.infer<typeof rosterUndoResultSchema>;
 
 export function formatRowLocation({ sheetName, rowNumber }: RowLocation): string {
   return sheetName ? `${sheetName}, row ${rowNumber}` : `Row ${rowNumber}`;
+}
+
+/** "Mar 5, 2027" for "2027-03-05". */
+export function formatRosterDate(date: string): string {
+  return format(parseISO(date), 'MMM d, yyyy');
 }

@@ -31,10 +31,8 @@ export async function createApiKey(community, role = 'manager', creator = commun
 /** "<unit label>/<name>" for each member and each listed person. */
 export async function listOccupants({ manager, path }) {
   const { body } = await manager.get(`${path}/households?limit=200`).expect(200);
-  return body.items.flatMap(({ unit, members, expectedResidents }) =>
-    [...members, ...expectedResidents]
-      .map(({ displayName }) => `${unit.label}/${displayName}`)
-      .sort(),
+  return body.items.flatMap(({ label, residents }) =>
+    residents.map(({ displayName }) => `${label}/${displayName}`).sort(),
   );
 }
 

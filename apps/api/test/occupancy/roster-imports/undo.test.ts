@@ -37,7 +37,7 @@ describe('undoing an import', () => {
   it('keeps a person who has joined, and their unit', async () => {
     const rosterImport = await createImport();
     const [letter] = await createLetters(community);
-    await joinWithCode(api, letter.code, { displayName: 'Ada Obi' });
+    await joinWithCode(api, letter.inviteCode, { displayName: 'Ada Obi' });
 
     await undoImport(rosterImport).expect(200);
 
@@ -62,7 +62,7 @@ describe('undoing an import', () => {
 
     await undoImport(rosterImport).expect(200);
 
-    expect((await joinWithCode(api, letter.code, { displayName: 'Ada Obi' })).ok).toBe(false);
+    expect((await joinWithCode(api, letter.inviteCode, { displayName: 'Ada Obi' })).ok).toBe(false);
   });
 
   it('does not find another community’s import', async () => {

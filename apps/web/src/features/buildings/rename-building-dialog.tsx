@@ -35,12 +35,7 @@ export function RenameBuildingDialog({
       onClose={onClose}
       {...formProps}
     >
-      <TextField
-        label="Name"
-        hint="Use this name in any roster that you import later."
-        autoComplete="off"
-        {...registerField('name')}
-      />
+      <TextField label="Name" autoComplete="off" {...registerField('name')} />
     </FormDialog>
   );
 }

@@ -12,6 +12,7 @@ import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity } from '../portal/community-context';
+import { DeleteUnitButton } from './delete-unit-button';
 import { HouseholdMoveOutButtons } from './move-out-buttons';
 import { getPersonName } from './person-labels';
 import { ResidentFormDialog } from './resident-form-dialog';
@@ -130,6 +131,7 @@ export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): 
             </DetailSection>
             <DetailsSection unit={household.unit} />
             {household.moveOuts.length > 0 && <MoveOutsSection moveOuts={household.moveOuts} />}
+            <DeleteUnitButton household={household} onDeleted={onClose} />
           </>
         )}
       </QueryView>

@@ -7,6 +7,7 @@ import { combineQueries } from '../../components/combine-queries';
 import { QueryView } from '../../components/query-view';
 import { useDevices } from '../devices/use-devices';
 import { useCommunity } from '../portal/community-context';
+import { WaitingChangesBanner } from '../roster-imports/waiting-changes-banner';
 import { DoorWarnings } from './door-warnings';
 import { EntriesChart } from './entries-chart';
 import { OfflineDevices } from './offline-devices';
@@ -27,6 +28,7 @@ export function OverviewPage(): ReactElement {
   return (
     <>
       <PageHeader title="Overview" description={`${community.name} · ${community.address}`} />
+      <WaitingChangesBanner />
       <QueryView query={query}>
         {({ overview, devices }) => {
           const pairedDevices = listPairedDevices(devices);

@@ -6,6 +6,7 @@ import {
   KeyRound,
   LayoutDashboard,
   type LucideIcon,
+  Plug,
   Route,
   ScrollText,
   Settings,
@@ -43,6 +44,7 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
       { href: '/manage/access-log', label: 'Access log', icon: ScrollText },
       { href: '/manage/entry-photos', label: 'Entry photos', icon: Camera },
       { href: '/manage/keys', label: 'Active keys', icon: KeyRound },
+      { href: '/manage/api-keys', label: 'API keys', icon: Plug },
     ],
   },
 ];

@@ -29,12 +29,12 @@ const NOTES = [
   {
     icon: ShieldCheck,
     title: 'Only what Foyer needs',
-    text: 'Units, names, emails and phone numbers are kept. Rents, balances and birth dates are never stored.',
+    text: 'Units, names, contact details and move dates are kept. Rents, balances and birth dates are never stored.',
   },
   {
     icon: RefreshCw,
     title: 'Safe to repeat',
-    text: 'An import adds only what is new. It moves nobody out, and invites nobody until you say so.',
+    text: 'Import it again each month. Foyer finds the move-outs and transfers, and changes only what you tick.',
   },
 ];
 

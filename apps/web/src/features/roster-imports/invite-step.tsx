@@ -3,10 +3,11 @@ import { Button } from '@foyer/web-ui/button';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
-import { ArrowRight, Check, Mail, Printer } from 'lucide-react';
+import { Check, Mail, Printer } from 'lucide-react';
 import Link from 'next/link';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { formatCount } from '../../components/text-format';
+import { EmailAllDialog } from '../invites/bulk-invite-dialogs';
 import { formatAdditions } from './format-additions';
 import { StepHeading } from './step-heading';
 
@@ -16,7 +17,8 @@ interface InviteStepProps {
 }
 
 export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement {
-  const { addedUnitCount, addedResidentCount, addedEmailCount } = result;
+  const { addedUnitCount, addedResidentCount, addedEmailCount, appliedChangeCount } = result;
+  const [isInviting, setIsInviting] = useState(false);
   const additions = formatAdditions(addedUnitCount, addedResidentCount);
   const channels = [
     { icon: Mail, count: addedEmailCount, text: 'to invite by email' },
@@ -29,9 +31,9 @@ export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement
       <div className="space-y-1">
         <StepHeading className="text-xl">Roster imported</StepHeading>
         <p className="text-sm text-text-muted">
-          {additions
-            ? `Added ${additions}. No invitations have been sent.`
-            : 'Everything in the file was already in Foyer.'}
+          {additions && `Added ${additions}. `}
+          {appliedChangeCount > 0 && `Applied ${formatCount(appliedChangeCount, 'change')}. `}
+          No invitations have been sent.
         </p>
       </div>
       <ul className="flex max-w-full flex-wrap justify-center gap-3 empty:hidden">
@@ -54,11 +56,14 @@ export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement
         <Button variant="secondary" onClick={onRestart}>
           Import another file
         </Button>
-        <Link href="/manage/units" className={getButtonClasses()}>
-          Invite residents
-          <ArrowRight aria-hidden />
+        <Link href="/manage/units" className={getButtonClasses({ variant: 'secondary' })}>
+          See units and letters
         </Link>
+        <Button icon={<Mail aria-hidden />} onClick={() => setIsInviting(true)}>
+          Invite by email
+        </Button>
       </div>
+      {isInviting && <EmailAllDialog onClose={() => setIsInviting(false)} />}
     </Card>
   );
 }

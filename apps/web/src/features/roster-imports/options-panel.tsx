@@ -33,11 +33,13 @@ export function OptionsPanel({
   const { data: buildings = [] } = useBuildings(useCommunity().id);
   const buildingListId = useId();
   const questionCodes = preview.questions.map((question) => question.code);
-  const hasDateControl = 'dateOrder' in options || questionCodes.includes('date_order_required');
+  const hasDateControl = 'dateOrder' in options || preview.hasAmbiguousDate;
+  const hasApplicantControl =
+    'includesApplicants' in options || preview.skippedRows.some(({ code }) => code === 'applicant');
   const hasMatchControl = 'matchByLabel' in options || questionCodes.includes('building_required');
   const hasBuildingControl =
     'defaultBuilding' in options || preview.units.some((unit) => unit.building === '');
-  if (!hasDateControl && !hasBuildingControl) return null;
+  if (!hasDateControl && !hasBuildingControl && !hasApplicantControl) return null;
 
   function applyBuilding(input: HTMLInputElement): void {
     const defaultBuilding = input.value.trim();
@@ -77,6 +79,13 @@ export function OptionsPanel({
           label="These are the units already in Foyer"
           checked={options.matchByLabel ?? false}
           onChange={(event) => onChange({ matchByLabel: event.target.checked })}
+        />
+      )}
+      {hasApplicantControl && (
+        <Checkbox
+          label="The applicants with a move-in date are future residents"
+          checked={options.includesApplicants ?? false}
+          onChange={(event) => onChange({ includesApplicants: event.target.checked })}
         />
       )}
     </Card>

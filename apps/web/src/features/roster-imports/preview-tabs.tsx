@@ -1,4 +1,5 @@
 import {
+  formatRosterDate,
   formatRowLocation,
   type RosterPreview,
   type RowNote,
@@ -24,8 +25,14 @@ const RESIDENT_COLUMNS: TableColumn<RosterPreview['residents'][number]>[] = [
   { header: 'Name', stackedAs: 'title', renderCell: (row) => row.displayName },
   {
     header: 'Unit',
-
-    renderCell: ({ building, unitLabel }) => formatUnitName({ building, label: unitLabel }),
+    renderCell: ({ building, unitLabel, moveInDate }) => (
+      <>
+        <p>{formatUnitName({ building, label: unitLabel })}</p>
+        {moveInDate && (
+          <p className="text-text-muted text-xs">Moves in on {formatRosterDate(moveInDate)}</p>
+        )}
+      </>
+    ),
   },
   {
     header: 'Contact',
@@ -124,7 +131,8 @@ export function PreviewTabs({ preview }: { preview: RosterPreview }): ReactEleme
             icon: CircleCheck,
             tone: 'success',
             title: 'Nothing to check',
-            message: 'An email, phone number or floor that looks wrong would be listed here.',
+            message:
+              'A column, email, phone number or floor that looks wrong would be listed here.',
           }}
         />
       ),

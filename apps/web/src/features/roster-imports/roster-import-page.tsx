@@ -4,9 +4,11 @@ import type { RosterImportResult, RosterPreview } from '@foyer/contracts/roster-
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { type ReactElement, useState } from 'react';
 import { FileStep } from './file-step';
+import { ImportHistory } from './import-history';
 import { InviteStep } from './invite-step';
 import { ReviewStep } from './review-step';
 import { StepList } from './step-list';
+import { WaitingChanges } from './waiting-changes';
 
 type ImportState =
   | { step: 'file' }
@@ -24,12 +26,14 @@ export function RosterImportPage(): ReactElement {
     <>
       <PageHeader
         title="Import roster"
-        description="Add units and residents from a spreadsheet or your property system’s export."
+        description="Keep units and residents in step with a spreadsheet or your property system’s export."
       />
+      {state.step === 'file' && <WaitingChanges />}
       <StepList currentStep={state.step} />
       {state.step === 'file' && (
         <FileStep onPreview={(file, preview) => setState({ step: 'review', file, preview })} />
       )}
+      {state.step === 'file' && <ImportHistory />}
       {state.step === 'review' && (
         <ReviewStep
           file={state.file}

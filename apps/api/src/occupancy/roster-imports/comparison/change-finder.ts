@@ -1,5 +1,5 @@
 import { getBuildingKey } from '@foyer/contracts/building-name';
-import type { RosterWarning } from '@foyer/contracts/roster-imports';
+import { formatRosterDate, type RosterWarning } from '@foyer/contracts/roster-imports';
 import { isStaffRole } from '@foyer/contracts/users';
 import { normalizeName } from '#occupancy/expected-residents/resident-matching';
 import type { ParsedRoster } from '../parsing/parse-roster';
@@ -23,7 +23,6 @@ import {
   proposeTransfer,
 } from './proposals';
 import { createChangeId, type Proposal, type ProposedChange } from './proposed-change';
-import { formatRosterDate } from './roster-dates';
 
 const UNREADABLE_UNIT_CODES = ['extra_cells', 'invalid_unit', 'ambiguous_unit'];
 

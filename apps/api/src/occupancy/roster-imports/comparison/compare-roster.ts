@@ -71,17 +71,22 @@ export function compareRoster(
     skippedRows.push({ ...row.location, summary, code: status, reason: SKIP_REASONS[status] });
   }
 
+  const units = roster.units.map((unit) => ({
+    ...unit,
+    isNew: unitIndex.findCandidates(unit.building, unit.label).length === 0,
+  }));
+  // Splitting labels that Foyer already has whole would duplicate their units.
+  const hasKnownUnit = units.some((unit) => !unit.isNew);
+  const fileWarnings = roster.warnings.filter(({ correction }) => !(correction && hasKnownUnit));
+
   const preview = {
     columns: roster.columns,
-    units: roster.units.map((unit) => ({
-      ...unit,
-      isNew: unitIndex.findCandidates(unit.building, unit.label).length === 0,
-    })),
+    units,
     residents,
     ...createChangeList(changes, community.residents),
     renamedBuildings: renames,
     skippedRows: [...skippedRows, ...roster.skippedRows],
-    warnings: [...roster.warnings, ...warnings],
+    warnings: [...fileWarnings, ...warnings],
     hasAmbiguousDate: roster.hasAmbiguousDate,
     questions: [
       ...roster.questions,

@@ -1,9 +1,9 @@
-import { formatRowLocation } from '@foyer/contracts/roster-imports';
+import { formatRosterDate, formatRowLocation } from '@foyer/contracts/roster-imports';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import type { CurrentResident } from './current-residents.repository';
 import { type FileRow, hasSharedContact } from './match-residents';
 import type { Proposal } from './proposed-change';
-import { formatRosterDate, getDayEnd, getDayStart, toRosterDate } from './roster-dates';
+import { getDayEnd, getDayStart, toRosterDate } from './roster-dates';
 
 const IMMEDIATE_MOVE_OUT = { action: { kind: 'move_out' }, effect: 'Access ends now.' } as const;
 

@@ -1,8 +1,6 @@
 import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { millisecondsInDay } from 'date-fns/constants';
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 
 // A roster's dates are YYYY-MM-DD in the community's time zone.
 
@@ -17,9 +15,4 @@ export function getDayStart(date: string, timeZone: string): Date {
 /** The midnight that ends `date`. */
 export function getDayEnd(date: string, timeZone: string): Date {
   return fromWallClock(new Date(Date.parse(date) + millisecondsInDay), timeZone);
-}
-
-/** "Mar 5, 2027" */
-export function formatRosterDate(date: string): string {
-  return format(parseISO(date), 'MMM d, yyyy');
 }
