@@ -12,6 +12,7 @@ import { createRowFactories, getInstant, ROUTE_POINTS } from './sample-rows';
 const TRANSCODE_TIMEOUT_MS = 120_000;
 
 const CONSTANT_SAMPLES: SampleValues = {
+  acceptedChangeIds: [],
   audience: 'building',
   building: 'North',
   callPhone: '+14155552671',
@@ -69,6 +70,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'POST …/notices/{noticeId}/check-in': factories.createEvent,
     'POST …/roster-imports': getRosterSamples,
     'POST …/roster-imports/preview': getRosterSamples,
+    'POST …/roster-imports/{importId}/undo': factories.createRosterImport,
     'POST …/tickets/{ticketId}/rating': () => factories.createTicket(['in_progress', 'resolved']),
     'POST …/tickets/{ticketId}/transitions': async () => ({
       ...(await factories.createTicket()),
@@ -89,6 +91,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'DELETE /auth/sessions/{sessionId}': factories.createResidentAsSender,
     'DELETE /users/me': factories.createResidentAsSender,
     'DELETE …/access-groups/{groupId}': factories.createAccessGroup,
+    'DELETE …/api-keys/{apiKeyId}': factories.createApiKey,
     'DELETE …/building-routes/{routeId}': factories.createBuildingRoute,
     'DELETE …/coupons/{couponId}': factories.createCoupon,
     'DELETE …/doors/{doorId}': factories.createDoor,
@@ -102,6 +105,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'DELETE …/kiosks/{kioskId}/device': factories.createKiosk,
     'DELETE …/memberships/{membershipId}': factories.createMembership,
     'DELETE …/notices/{noticeId}': factories.createEvent,
+    'DELETE …/units/{unitId}': factories.createEmptyUnit,
     'DELETE …/videos/{videoId}': factories.createVideo,
   };
 }

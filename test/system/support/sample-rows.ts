@@ -42,6 +42,22 @@ export async function createRowFactories(
         groupId: await createId('/access-groups', { name: randomUUID(), doorIds: [door.id] }),
       };
     },
+    async createApiKey() {
+      // A community has a limited number of keys, so the previous sample is revoked first.
+      const [previousKey] = (await manager.get(`${path}/api-keys`)).body.items;
+      if (previousKey) await manager.delete(`${path}/api-keys/${previousKey.id}`);
+      return { apiKeyId: await createId('/api-keys', { name: 'Leasing system', role: 'manager' }) };
+    },
+    async createRosterImport() {
+      const file = Buffer.from(`Unit\n1${randomUUID().slice(0, 8)}`);
+      const { body } = await manager
+        .post(`${path}/roster-imports`)
+        .attach('file', file, 'roster.csv');
+      return { importId: body.id };
+    },
+    async createEmptyUnit() {
+      return { unitId: await createId('/units', { label: randomUUID().slice(0, 8) }) };
+    },
     async createBuilding() {
       const building = randomUUID();
       await createResource('/units', { label: '1', building });

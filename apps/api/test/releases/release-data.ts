@@ -15,6 +15,7 @@ import {
   redeemReward,
 } from '../support/perks-factories';
 import { addResident, moveOut } from '../support/resident-factories';
+import { createApiKey, importRoster } from '../support/roster-factories';
 import { createPairedKiosk, enterPin, placeCall } from '../support/test-kiosks';
 import { createTicket, uploadPhoto } from '../support/ticket-factories';
 import { createClip, uploadClip } from '../support/video-clips';
@@ -77,6 +78,8 @@ async function createHouseholdData(community, resident) {
     displayName: 'Noor Haddad',
     email: 'noor@example.com',
   });
+  const rosterLines = ['Building,Unit,Name', 'North,1,Ada Obi'];
+  await importRoster(community, rosterLines, {}, await createApiKey(community)).expect(201);
   await resident.put('/push-token', { token: randomUUID() });
   await resident.patch('/notification-settings', { type: 'reward', isEnabled: false });
   const invite = await manager.post(`${path}/invites`, { role: 'resident', unitId: unit.id });

@@ -3,6 +3,9 @@ export const ROLES_BY_ROUTE = {
   'GET …/audit-events': ['manager'],
   'GET …/audit-events/filter-options': ['manager'],
   'GET …/audit-events/export': ['manager'],
+  'GET …/api-keys': ['manager'],
+  'POST …/api-keys': ['manager'],
+  'DELETE …/api-keys/:apiKeyId': ['manager'],
   'GET …/buildings': ['manager', 'concierge'],
   'PATCH …/buildings/:buildingId': ['manager'],
   'GET …': ['resident', 'manager', 'concierge', 'technician'],
@@ -12,5 +15,6 @@ export const ROLES_BY_ROUTE = {
   'DELETE …/memberships/:membershipId': ['manager'],
   'GET …/units': ['manager', 'concierge'],
   'POST …/units': ['manager'],
+  'DELETE …/units/:unitId': ['manager'],
   'PATCH …/units/:unitId': ['manager'],
 };

@@ -24,5 +24,9 @@ export const ROLES_BY_ROUTE = {
   'POST …/invites': ['manager'],
   'DELETE …/invites/:inviteId': ['manager'],
   'POST …/roster-imports/preview': ['manager'],
+  'GET …/roster-imports': ['manager'],
   'POST …/roster-imports': ['manager'],
+  'POST …/roster-imports/:importId/undo': ['manager'],
+  'GET …/roster-proposals': ['manager'],
+  'POST …/roster-proposals/decision': ['manager'],
 };

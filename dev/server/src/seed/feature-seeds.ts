@@ -8,6 +8,7 @@ import { seedKeys } from './keys';
 import { seedNotices } from './notices';
 import { seedReadNotifications } from './notifications';
 import { seedPerks } from './perks';
+import { seedRosterImports } from './roster-imports';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
 import { seedTickets } from './tickets';
@@ -29,6 +30,7 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedPerks,
   seedEventCheckIn,
   seedHouseholds,
+  seedRosterImports,
   // Stays last, because the seeds above create the notifications.
   seedReadNotifications,
 ];

@@ -1,6 +1,6 @@
 import type { ApiKey, CreateApiKeyInput, CreatedApiKey } from '@foyer/contracts/api-keys';
 import { idSchema, type Page, type PageQuery } from '@foyer/contracts/common';
-import { hasPermission } from '@foyer/contracts/permissions';
+import { listRolesWithPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import {
@@ -45,7 +45,8 @@ export class ApiKeysService implements OnModuleInit {
       this.revokeCreatorKeys(transaction, membership),
     );
     this.memberships.roleChanged.addHandler(async (transaction, membership) => {
-      if (hasPermission(membership, 'api_keys.manage')) return;
+      // The role alone decides: a manager who has yet to set up an authenticator keeps their keys.
+      if (listRolesWithPermission('api_keys.manage').includes(membership.role)) return;
       await this.revokeCreatorKeys(transaction, membership);
     });
   }

@@ -31,7 +31,7 @@ describe('deleting a unit', () => {
 
     await deleteUnit(unit).expect(204);
 
-    expect((await joinWithCode(api, inviteCode)).ok).toBe(false);
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
   });
 
   it('is refused after its resident has moved out', async () => {

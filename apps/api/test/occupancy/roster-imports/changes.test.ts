@@ -122,7 +122,7 @@ describe('a move-out', () => {
 
     await acceptAllChanges(['Elm,1,Ada Obi']);
 
-    expect((await joinWithCode(api, inviteCode)).ok).toBe(false);
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
   });
 
   it('keeps an older file from listing the person again', async () => {
@@ -232,7 +232,7 @@ describe('a contact change', () => {
 
     await acceptAllChanges(ROWS);
 
-    expect((await joinWithCode(api, inviteCode)).ok).toBe(false);
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
   });
 
   it('is not proposed by an empty cell', async () => {

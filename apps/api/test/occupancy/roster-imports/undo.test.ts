@@ -62,7 +62,9 @@ describe('undoing an import', () => {
 
     await undoImport(rosterImport).expect(200);
 
-    expect((await joinWithCode(api, letter.inviteCode, { displayName: 'Ada Obi' })).ok).toBe(false);
+    expect((await joinWithCode(api, letter.inviteCode, { displayName: 'Ada Obi' })).body.code).toBe(
+      'invalid_invite_code',
+    );
   });
 
   it('does not find another community’s import', async () => {

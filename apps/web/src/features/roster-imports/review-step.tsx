@@ -81,7 +81,8 @@ export function ReviewStep({
     units.filter((unit) => unit.isNew).length,
     residents.filter((resident) => resident.isNew).length,
   );
-  const hasWork = additions !== '' || tickedChanges.length > 0;
+  const hasWork =
+    additions !== '' || tickedChanges.length > 0 || preview.renamedBuildings.length > 0;
   const isOutdated = hasErrorCode(importRoster.error, OUTDATED_CHANGES_CODE);
   const contents = `${formatCount(units.length, 'unit')} and ${formatCount(residents.length, 'resident')} found. Nothing is saved yet.`;
 
@@ -131,7 +132,7 @@ export function ReviewStep({
         </Banner>
       )}
       <ReviewBanners preview={preview} options={options} onChange={updateOptions} />
-      {!additions && units.length > 0 && changes.length === 0 && questions.length === 0 && (
+      {!hasWork && units.length > 0 && changes.length === 0 && questions.length === 0 && (
         <Banner tone="success" title="Nothing new to add">
           The units and residents found in this file are already in Foyer.
         </Banner>
