@@ -5,12 +5,7 @@ import {
 } from '@foyer/contracts/membership-period';
 import { hasPermission, type Permission, UNIT_PERMISSIONS } from '@foyer/contracts/permissions';
 import { createForbiddenError } from '../errors/api-error';
-import type {
-  ApiKeyPrincipal,
-  CommunityPrincipal,
-  MemberPrincipal,
-  PermissionAccess,
-} from './principals';
+import type { ApiKeyPrincipal, MemberPrincipal, PermissionAccess } from './principals';
 
 export function createPermissionError(): Error {
   return createForbiddenError('managers_only', 'Only managers can do this');
@@ -20,7 +15,7 @@ function createUnitRequiredError(): Error {
   return createForbiddenError('unit_required', 'Only residents of a unit can do this');
 }
 
-export function requirePermission(member: CommunityPrincipal, permission: Permission): void {
+export function requirePermission(member: MemberPrincipal, permission: Permission): void {
   if (hasPermission(member, permission)) return;
   if (member.needsAuthenticator && hasPermission({ role: member.role }, permission)) {
     throw createForbiddenError(
@@ -35,7 +30,7 @@ export function requireApiKeyAccess(apiKey: ApiKeyPrincipal, access: PermissionA
   if (!access.allowsApiKey) {
     throw createForbiddenError('api_key_not_allowed', 'An API key cannot do this');
   }
-  requirePermission(apiKey, access.permission);
+  if (!hasPermission(apiKey, access.permission)) throw createPermissionError();
 }
 
 /** Throws 403 for a future resident, unless `permission` applies before the move-in. */
