@@ -20,6 +20,9 @@ const nextConfig: NextConfig = {
   // .ci/check-bundles.ts reads each bundle's modules from its source map.
   productionBrowserSourceMaps: true,
   headers: async () => [{ source: '/:path*', headers: SECURITY_HEADERS }],
+  redirects: async () => [
+    { source: '/manage/managers', destination: '/manage/staff', permanent: true },
+  ],
 };
 
 export default nextConfig;

@@ -54,7 +54,7 @@ test('the code screen has no axe violation with its error', async ({ page, backe
 
 test('the screen for non-managers has no axe violation', async ({ page, backend }) => {
   await openPortal(page, await backend.createUser());
-  await page.getByLabel('Manager invite code').waitFor();
+  await page.getByLabel('Staff invite code').waitFor();
 
   expect(await findAxeViolations(page)).toEqual([]);
 });
@@ -86,7 +86,7 @@ test('a resident who signs in after a manager sees no portal', async ({ page, ba
 
   await signIn(page, backend, await community.createResident());
 
-  await expect(getTitle(page)).toHaveText('This portal is for managers');
+  await expect(getTitle(page)).toHaveText('This portal is for staff');
 });
 
 test('a manager invite code opens the portal', async ({ page, backend }) => {
@@ -94,7 +94,7 @@ test('a manager invite code opens the portal', async ({ page, backend }) => {
   const { body: invite } = await manager.post(`${path}/invites`, { role: 'manager' }).expect(201);
   await openPortal(page, await backend.createUser());
 
-  await page.getByLabel('Manager invite code').fill(invite.inviteCode);
+  await page.getByLabel('Staff invite code').fill(invite.inviteCode);
   await clickButton(page, 'Join');
 
   await expect(getTitle(page)).toHaveText('Overview');

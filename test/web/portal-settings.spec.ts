@@ -32,7 +32,7 @@ test('a failed save keeps the typed values', async ({ page, backend }) => {
 
 test.describe('with unsaved edits', () => {
   test.beforeEach(async ({ page, backend }) => {
-    await openPortal(page, (await backend.createCommunity()).manager, '/manage/managers');
+    await openPortal(page, (await backend.createCommunity()).manager, '/manage/staff');
     await followSidebarLink(page, 'Settings');
     await page.getByLabel('Street address').click();
     await page.getByLabel('Street address').fill('7 Willow Lane');
@@ -56,7 +56,7 @@ test.describe('with unsaved edits', () => {
     await page.evaluate(() => history.back());
     await clickButton(page, 'Discard');
 
-    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Managers');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Staff');
   });
 
   test('closing the tab opens the browser’s confirmation', async ({ page }) => {

@@ -71,6 +71,22 @@ describe('sign in', () => {
     expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
   });
 
+  it('asks for an authenticator code when the API answers with a challenge', async () => {
+    const error = { code: 'authenticator_code_required', reason: 'One more', challenge: 'abc' };
+    await renderSignedOut({
+      replies: {
+        'POST /auth/sessions': createErrorReply(403, error),
+        'POST /auth/authenticator/sessions': { token: 'new-token', user: createUser() },
+      },
+    });
+    await signIn();
+
+    await enterText('Authenticator code', '654 321');
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Main entrance')).toBeOnTheScreen();
+  });
+
   it('refuses an empty identifier without a request', async () => {
     const { api } = await renderSignedOut();
 

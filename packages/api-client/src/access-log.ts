@@ -4,14 +4,12 @@ import type {
   AccessLogOptions,
 } from '@foyer/contracts/access-events';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { createFinalURL, createQuerySerializer, defaultPathSerializer } from 'openapi-fetch';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import type { paths } from './generated/openapi';
+import { getDownloadPath } from './download-path';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const LOG_PATH = '/api/v1/communities/{communityId}/access-events';
-const EXPORT_PATH: keyof paths = `${LOG_PATH}/export`;
 
 export function useAccessLog(
   communityId: string,
@@ -36,12 +34,6 @@ export function useAccessLogOptions(communityId: string): UseQueryResult<AccessL
   });
 }
 
-/** The target of a download link, which lets the browser stream the file to disk. */
 export function getAccessLogExportPath(communityId: string, filter: AccessLogFilter): string {
-  return createFinalURL(EXPORT_PATH, {
-    baseUrl: '',
-    params: { path: { communityId }, query: filter },
-    querySerializer: createQuerySerializer(),
-    pathSerializer: defaultPathSerializer,
-  });
+  return getDownloadPath(`${LOG_PATH}/export`, communityId, filter);
 }

@@ -11,15 +11,21 @@ export class ApiError extends Error {
   readonly reason: string;
   /** Messages by field path. Empty unless the input was invalid. */
   readonly fieldErrors: Record<string, string>;
+  /** Set when a sign-in continues with an authenticator code. */
+  readonly challenge: string | undefined;
   /** The HTTP status, or null when no response arrived. */
   readonly status: number | null;
 
-  constructor({ code, reason, fieldErrors = {} }: ErrorResponse, status: number | null = null) {
+  constructor(
+    { code, reason, fieldErrors = {}, challenge }: ErrorResponse,
+    status: number | null = null,
+  ) {
     super(reason);
     this.name = 'ApiError';
     this.code = code;
     this.reason = reason;
     this.fieldErrors = fieldErrors;
+    this.challenge = challenge;
     this.status = status;
   }
 }

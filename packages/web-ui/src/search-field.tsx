@@ -8,6 +8,7 @@ interface SearchFieldProps {
   label: string;
   placeholder: string;
   maxLength: number;
+  defaultValue?: string;
   /** Receives the trimmed text, debounced. */
   onSearch: (searchText: string) => void;
 }
@@ -16,6 +17,7 @@ export function SearchField({
   label,
   placeholder,
   maxLength,
+  defaultValue,
   onSearch,
 }: SearchFieldProps): ReactElement {
   const [typedText, setTypedText] = useState<string>();
@@ -35,6 +37,7 @@ export function SearchField({
         isLabelHidden
         placeholder={placeholder}
         maxLength={maxLength}
+        defaultValue={defaultValue}
         inputClassName="text-ellipsis pl-10"
         onChange={(event) => setTypedText(event.target.value)}
       />

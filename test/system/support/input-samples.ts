@@ -47,6 +47,11 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
   return {
     'POST /auth/sessions': factories.createSignInCode,
     'POST /auth/cookie-sessions': factories.createSignInCode,
+    'POST /auth/authenticator/sessions': factories.createChallenge,
+    'POST /auth/authenticator/cookie-sessions': factories.createChallenge,
+    'POST /users/me/authenticator/setup': factories.createAuthenticatorOwnerAsSender,
+    'POST /users/me/authenticator/remove': factories.createAuthenticatorOwnerAsSender,
+    'PUT /users/me/authenticator': factories.createAuthenticatorOwnerAsSender,
     'POST /memberships': async () => ({
       ...(await factories.createResidentAsSender()),
       ...(await factories.createInvite()),

@@ -30,7 +30,10 @@ export class LogAudit {
   }
 
   findLoggedSecrets(): string[] {
-    const output = this.processes.map((child) => child.output).join('\n');
+    return this.findSecrets(this.processes.map((child) => child.output).join('\n'));
+  }
+
+  findSecrets(output: string): string[] {
     // A PIN's digits can occur by chance inside a timestamp or an id.
     return [...this.secrets].filter((secret) =>
       /^\d+$/.test(secret) ? new RegExp(`\\b${secret}\\b`).test(output) : output.includes(secret),

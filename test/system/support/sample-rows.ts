@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addAuthenticator, createTotpCode } from '@foyer/api/test/authenticator-factories';
 import { placeCall } from '@foyer/api/test/test-kiosks';
 import { createClip, uploadClip } from '@foyer/api/test/video-clips';
 import { vi } from 'vitest';
@@ -36,6 +37,14 @@ export async function createRowFactories(
     return { requestId };
   }
 
+  async function createTechnician() {
+    const email = createEmail();
+    const { inviteCode } = await createResource('/invites', { role: 'technician' });
+    const technician = await deployment.signIn(nodeA.url, email);
+    await technician.post('/memberships', { inviteCode }).expect(201);
+    return Object.assign(technician, { email });
+  }
+
   const factories = {
     async createAccessGroup() {
       return {
@@ -57,6 +66,20 @@ export async function createRowFactories(
     },
     async createEmptyUnit() {
       return { unitId: await createId('/units', { label: randomUUID().slice(0, 8) }) };
+    },
+    async createAuthenticatorOwnerAsSender() {
+      const sender = await createTechnician();
+      const { recoveryCodes } = await addAuthenticator(sender);
+      const { secret } = (await sender.post('/users/me/authenticator/setup')).body;
+      return { sender, authenticatorCode: recoveryCodes[0], setupCode: createTotpCode(secret) };
+    },
+    async createChallenge() {
+      const { sender, authenticatorCode } = await factories.createAuthenticatorOwnerAsSender();
+      const identifier = sender.email;
+      await sender.post('/auth/codes', { identifier }).expect(200);
+      const code = deployment.outbox.findSignInCode(identifier);
+      const { challenge } = (await sender.post('/auth/sessions', { identifier, code })).body;
+      return { challenge, authenticatorCode };
     },
     async createBuilding() {
       const building = randomUUID();

@@ -2,11 +2,12 @@ import { io, type Socket } from 'socket.io-client';
 
 /** Connects once. It rejects with the handshake's error, whose `data` is an ErrorResponse. */
 export function connectSocket(
-  { origin, token }: { origin: string; token?: string },
+  { origin, token, headers }: { origin: string; token?: string; headers?: Record<string, string> },
   namespace = '/',
 ): Promise<Socket> {
   const socket = io(`${origin}${namespace}`, {
     auth: { token },
+    extraHeaders: headers,
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

@@ -1,15 +1,30 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../features/memberships/current-membership';
 import { getTabOptions, TabNavigator } from './tab-navigator';
 
 export function ManagerTabs(): ReactElement {
+  const membership = useCurrentMembership();
+
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
-      <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
-      <Tabs.Screen name="posts" options={getTabOptions('Posts', 'megaphone-outline')} />
-      <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
-      <Tabs.Screen name="entry-photos" options={getTabOptions('Entry photos', 'images-outline')} />
+      <Tabs.Protected guard={hasPermission(membership, 'tickets.work')}>
+        <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={hasPermission(membership, 'notices.post')}>
+        <Tabs.Screen name="posts" options={getTabOptions('Posts', 'megaphone-outline')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={hasPermission(membership, 'rewards.hand_over')}>
+        <Tabs.Screen name="perks" options={getTabOptions('Perks', 'gift-outline')} />
+      </Tabs.Protected>
+      <Tabs.Protected guard={hasPermission(membership, 'entry_photos.recall')}>
+        <Tabs.Screen
+          name="entry-photos"
+          options={getTabOptions('Entry photos', 'images-outline')}
+        />
+      </Tabs.Protected>
     </TabNavigator>
   );
 }

@@ -1,8 +1,13 @@
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Icon, MIN_TOUCH_TARGET, SpringPressable } from '@foyer/mobile-ui';
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MembershipProvider } from '../features/memberships/current-membership';
+import {
+  MembershipProvider,
+  useCurrentMembership,
+} from '../features/memberships/current-membership';
+import { PERMISSION_BY_STAFF_ROUTE } from './staff-routes';
 
 const DETAIL_OPTIONS: NativeStackNavigationOptions = {
   // Each screen sets its own title. The default would show the route's file name.
@@ -39,11 +44,26 @@ function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   return isModalRoute(routeName) ? MODAL_OPTIONS : DETAIL_OPTIONS;
 }
 
-/** The stack of one view. A route's directory decides its presentation, so none is listed here. */
-export function MemberStack(): ReactElement {
+function ViewStack({ segment }: { segment: string }): ReactElement {
+  const membership = useCurrentMembership();
+  const guardedRoutes = segment === '(manager)' ? Object.entries(PERMISSION_BY_STAFF_ROUTE) : [];
+  return (
+    <Stack screenOptions={({ route }) => getScreenOptions(route.name)}>
+      <Stack.Screen name="(tabs)" />
+      {guardedRoutes.map(([routeName, permission]) => (
+        <Stack.Protected key={routeName} guard={hasPermission(membership, permission)}>
+          <Stack.Screen name={routeName} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}
+
+/** The stack of the view whose route group is `segment`. A route's directory decides its presentation. */
+export function MemberStack({ segment }: { segment: string }): ReactElement {
   return (
     <MembershipProvider>
-      <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
+      <ViewStack segment={segment} />
     </MembershipProvider>
   );
 }

@@ -28,7 +28,8 @@ export async function startSimulatedController(
     // The controller prefers a saved pairing to a code, even when the API no longer knows it.
     await rm(stateDirectory, { recursive: true, force: true });
     const controllers = app.get(DoorControllersService);
-    pairingCode = (await controllers.createPairingCode(door.communityId, door.doorId)).pairingCode;
+    const operator = { communityId: door.communityId, isOperator: true } as const;
+    pairingCode = (await controllers.createPairingCode(operator, door.doorId)).pairingCode;
   }
 
   const relay = new FakeRelay();

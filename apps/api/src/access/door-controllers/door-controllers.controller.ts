@@ -27,7 +27,7 @@ export class DoorControllersController {
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
   ): Promise<PairingCode> {
-    return this.controllers.createPairingCode(manager.communityId, doorId);
+    return this.controllers.createPairingCode(manager, doorId);
   }
 
   @Delete('communities/:communityId/doors/:doorId/controller')
@@ -36,7 +36,7 @@ export class DoorControllersController {
     @Principal() manager: MemberPrincipal,
     @IdParam('doorId') doorId: string,
   ): Promise<void> {
-    return this.controllers.unpairController(manager.communityId, doorId);
+    return this.controllers.unpairController(manager, doorId);
   }
 
   @Post('door-controllers')

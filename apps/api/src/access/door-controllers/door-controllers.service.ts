@@ -10,6 +10,7 @@ import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import type { Logger } from 'pino';
 import * as z from 'zod';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import {
   AccessLossesService,
   type AccessLossKind,
@@ -46,6 +47,7 @@ export class DoorControllersService implements OnModuleInit {
     private readonly controllerSockets: ControllerSockets,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
+    private readonly audit: AuditService,
   ) {}
 
   onModuleInit(): void {
@@ -58,9 +60,20 @@ export class DoorControllersService implements OnModuleInit {
     });
   }
 
-  async createPairingCode(communityId: string, doorId: string): Promise<PairingCode> {
+  async createPairingCode(actor: AuditActor, doorId: string): Promise<PairingCode> {
+    const { communityId } = actor;
     const door = await this.doors.getDoor(communityId, doorId);
-    return this.pairing.createCode({ targetKind: 'door', targetId: door.id, communityId });
+    return this.database.runTransaction(async (transaction) => {
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'controller.pairing_code_created',
+        subject: door,
+      });
+      return this.pairing.createCode(transaction, {
+        targetKind: 'door',
+        targetId: door.id,
+        communityId,
+      });
+    });
   }
 
   pairController(pairingCode: string, ipAddress: string): Promise<ControllerPairing> {
@@ -74,11 +87,15 @@ export class DoorControllersService implements OnModuleInit {
     );
   }
 
-  async unpairController(communityId: string, doorId: string): Promise<void> {
-    const door = await this.doors.getDoor(communityId, doorId);
-    await this.database.runTransaction((transaction) =>
-      this.removeController(transaction, door.id),
-    );
+  async unpairController(actor: AuditActor, doorId: string): Promise<void> {
+    const door = await this.doors.getDoor(actor.communityId, doorId);
+    await this.database.runTransaction(async (transaction) => {
+      await this.removeController(transaction, door.id);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'controller.unpaired',
+        subject: door,
+      });
+    });
   }
 
   async authenticateToken(token: string): Promise<ControllerPrincipal> {

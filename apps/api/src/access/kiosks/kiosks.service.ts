@@ -91,7 +91,11 @@ export class KiosksService implements OnModuleInit {
 
   async createPairingCode(communityId: string, kioskId: string): Promise<PairingCode> {
     const kiosk = await this.getKiosk(communityId, kioskId);
-    return this.pairing.createCode({ targetKind: 'kiosk', targetId: kiosk.id, communityId });
+    return this.pairing.createCode(this.database, {
+      targetKind: 'kiosk',
+      targetId: kiosk.id,
+      communityId,
+    });
   }
 
   async unpairKiosk(communityId: string, kioskId: string): Promise<void> {

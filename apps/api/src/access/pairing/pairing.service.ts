@@ -3,7 +3,7 @@ import { PAIRING_CODE_LIFETIME_MINUTES, type PairingCode } from '@foyer/contract
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Clock } from '#platform/adapters/clock';
-import { Database, type Transaction } from '#platform/database/database';
+import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { type ApiError, createFieldError } from '#platform/errors/api-error';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';
@@ -49,10 +49,10 @@ export class PairingService {
     private readonly secrets: SecretsService,
   ) {}
 
-  async createCode(target: PairingTarget): Promise<PairingCode> {
+  async createCode(executor: Executor, target: PairingTarget): Promise<PairingCode> {
     const code = createOneTimeCode();
     const expiresAt = addMinutes(this.clock.getNow(), PAIRING_CODE_LIFETIME_MINUTES);
-    await repository.upsertCode(this.database, {
+    await repository.upsertCode(executor, {
       ...target,
       codeHash: this.hashCode(code),
       expiresAt,

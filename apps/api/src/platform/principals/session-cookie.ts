@@ -4,6 +4,6 @@ import type { Request } from 'express';
 export const SESSION_COOKIE_NAME = 'foyer_session';
 
 /** Does not check the request's origin, so the result must not authenticate it. */
-export function findSessionCookie(request: Request): string | undefined {
+export function findSessionCookie(request: Pick<Request, 'headers'>): string | undefined {
   return parseCookie(request.headers.cookie ?? '')[SESSION_COOKIE_NAME];
 }

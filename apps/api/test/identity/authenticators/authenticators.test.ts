@@ -329,6 +329,18 @@ describe('reset-authenticator', () => {
 });
 
 describe('a portal session', () => {
+  function connectWithCookie(response, origin) {
+    return connectSocket({ origin: api.url, headers: { origin, cookie: getCookie(response) } });
+  }
+
+  it('opens no socket for a page of another origin', async () => {
+    const response = await submitSignInCode(await createUser(api), 'cookie-sessions');
+
+    await expect(connectWithCookie(response, 'https://other.test')).rejects.toMatchObject({
+      data: { code: 'unauthenticated' },
+    });
+  });
+
   it('ends after 30 days, however recently it was used', async () => {
     api.clock.setTime(new Date());
     const cookie = getCookie(await submitSignInCode(await createUser(api), 'cookie-sessions'));
@@ -347,10 +359,7 @@ describe('a portal session', () => {
       recoveryCodes[0],
       'cookie-sessions',
     );
-    const socket = await connectSocket({
-      origin: api.url,
-      token: getCookie(response).split('=')[1],
-    });
+    const socket = await connectWithCookie(response, api.config.PUBLIC_URL);
     onTestFinished(() => socket.disconnect());
     const disconnection = waitForEvent(socket, 'disconnect');
 

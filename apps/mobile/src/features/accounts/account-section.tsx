@@ -2,6 +2,7 @@ import { Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
+import { AuthenticatorRow } from '../authenticators/authenticator-row';
 
 export function AccountSection(): ReactElement {
   return (
@@ -14,6 +15,7 @@ export function AccountSection(): ReactElement {
           icon="phone-portrait-outline"
           onPress={() => router.navigate('/devices')}
         />
+        <AuthenticatorRow />
         <Row
           title="Delete account"
           icon="trash-outline"

@@ -1,3 +1,5 @@
+import { useMemberships } from '@foyer/api-client/memberships';
+import { isStaffRole } from '@foyer/contracts/users';
 import { Banner, Button, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -5,6 +7,7 @@ import { useAccountDeletion } from './use-account-deletion';
 
 export function DeleteAccountScreen(): ReactElement {
   const { confirmDeletion, isDeleting } = useAccountDeletion();
+  const { data: memberships = [] } = useMemberships();
   return (
     <DetailScreen
       footer={
@@ -44,6 +47,14 @@ export function DeleteAccountScreen(): ReactElement {
           icon="business-outline"
           tone="neutral"
         />
+        {memberships.some(({ role }) => isStaffRole(role)) && (
+          <Row
+            title="The audit log"
+            subtitle="Changes that you made as staff, with your name"
+            icon="time-outline"
+            tone="neutral"
+          />
+        )}
       </RowGroup>
     </DetailScreen>
   );

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useCreateSession } from '@foyer/api-client/auth';
+import { findChallenge } from '@foyer/api-client/authenticators';
 import {
   type CodeDelivery,
   createSessionSchema,
@@ -16,6 +17,7 @@ import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
 import { AuthHeader } from './auth-header';
+import { ChallengeForm } from './challenge-form';
 import { ResendCodeButton } from './resend-code-button';
 import { useStartSession } from './session';
 
@@ -23,6 +25,7 @@ const codeFormSchema = createSessionSchema.pick({ code: true });
 
 export function CodeScreen(): ReactElement {
   const { identifier } = useLocalSearchParams<CodeDelivery>();
+  const deviceName = modelName?.slice(0, MAX_DEVICE_NAME_LENGTH);
   const createSession = useCreateSession();
   const startSession = useStartSession();
   const [usesLongCode, setUsesLongCode] = useState(false);
@@ -32,7 +35,6 @@ export function CodeScreen(): ReactElement {
     defaultValues: { code: '' },
     errorField: 'code',
     onSubmit: async ({ code }) => {
-      const deviceName = modelName?.slice(0, MAX_DEVICE_NAME_LENGTH);
       await startSession(await createSession.mutateAsync({ identifier, code, deviceName }));
     },
   });
@@ -47,6 +49,8 @@ export function CodeScreen(): ReactElement {
   }
 
   if (!identifier) return <Redirect href="/sign-in" />;
+  const challenge = findChallenge(createSession.error);
+  if (challenge) return <ChallengeForm challenge={challenge} deviceName={deviceName} />;
 
   return (
     <FormScreen {...screenProps} submitLabel="Sign in" hasNativeHeader={false}>

@@ -1,8 +1,10 @@
 import { useCurrentUser } from '@foyer/api-client/users';
+import { hasPermission } from '@foyer/contracts/permissions';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
+import { AuthenticatorBanner } from '../authenticators/authenticator-banner';
 import { AutoUnlockBanner } from '../ble/auto-unlock-banner';
 import { DoorsSection } from '../doors/doors-section';
 import { WaitingRequestsRow } from '../household-requests/waiting-requests-row';
@@ -47,7 +49,9 @@ export function HomeScreen(): ReactElement {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
       <LockdownBanner />
-      {hasMovedIn ? <DoorsSection /> : <MoveInCard />}
+      <AuthenticatorBanner />
+      {hasMovedIn && hasPermission(membership, 'doors.open') && <DoorsSection />}
+      {!hasMovedIn && <MoveInCard />}
       <MoveOutBanner />
       <MissedCallsBanner />
       <AutoUnlockBanner />

@@ -2,6 +2,7 @@ import { useMemberships } from '@foyer/api-client/memberships';
 import type { AppView } from '@foyer/contracts/app-views';
 import type { Membership } from '@foyer/contracts/memberships';
 import { hasPermission, type Permission } from '@foyer/contracts/permissions';
+import { isStaffRole } from '@foyer/contracts/users';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { useSessionToken } from '../auth/session-store';
 import { usePreferredView, useSelectionStore } from './selection-store';
@@ -20,7 +21,7 @@ function useSelectedMembership(): Membership | undefined {
 function listAvailableViews(membership: Membership): AppView[] {
   const views: AppView[] = [];
   if (membership.unit) views.push('resident');
-  if (hasPermission(membership, 'community.manage')) views.push('manager');
+  if (isStaffRole(membership.role)) views.push('manager');
   return views;
 }
 

@@ -11,7 +11,7 @@ export function ViewSwitchRow(): ReactElement | null {
 
   return (
     <Row
-      title={`Switch to ${otherView} view`}
+      title={otherView === 'resident' ? 'Switch to resident view' : 'Switch to staff view'}
       subtitle={
         otherView === 'resident' ? getMembershipLabel(membership) : membership.community.name
       }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SegmentedTabScreen, type Segments } from '../../navigation/segmented-tab-screen';
+import { useHasStaffPermission } from '../memberships/current-membership';
 import { ManagerVideoList } from '../videos/manager-video-list';
 import { NoticeList } from './notice-list';
 
-const SEGMENTS: Segments = [
+const NOTICE_SEGMENTS: Segments = [
   {
     value: 'notices',
     label: 'Notices',
@@ -30,9 +31,14 @@ const SEGMENTS: Segments = [
       />
     ),
   },
+];
+
+const ALL_SEGMENTS: Segments = [
+  ...NOTICE_SEGMENTS,
   { value: 'videos', label: 'Videos', List: ManagerVideoList },
 ];
 
 export function PostsScreen(): ReactElement {
-  return <SegmentedTabScreen label="Community" title="Posts" segments={SEGMENTS} />;
+  const segments = useHasStaffPermission('videos.manage') ? ALL_SEGMENTS : NOTICE_SEGMENTS;
+  return <SegmentedTabScreen label="Community" title="Posts" segments={segments} />;
 }

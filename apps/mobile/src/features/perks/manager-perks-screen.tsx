@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { SegmentedTabScreen, type Segments } from '../../navigation/segmented-tab-screen';
 import { ManagedCouponList } from '../coupons/managed-coupon-list';
+import { useHasStaffPermission } from '../memberships/current-membership';
 import { ResidentBalanceList } from '../points/resident-balance-list';
 import { HandOverList } from '../rewards/hand-over-list';
 import { ManagedRewardList } from '../rewards/managed-reward-list';
+
+const TAB_HEADER = { label: 'Management', title: 'Perks' };
 
 const SEGMENTS: Segments = [
   { value: 'coupons', label: 'Coupons', List: ManagedCouponList },
@@ -13,5 +16,7 @@ const SEGMENTS: Segments = [
 ];
 
 export function ManagerPerksScreen(): ReactElement {
-  return <SegmentedTabScreen label="Management" title="Perks" segments={SEGMENTS} />;
+  const canManagePerks = useHasStaffPermission('perks.manage');
+  if (!canManagePerks) return <HandOverList tabHeader={TAB_HEADER} header={null} />;
+  return <SegmentedTabScreen {...TAB_HEADER} segments={SEGMENTS} />;
 }

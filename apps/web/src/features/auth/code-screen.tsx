@@ -1,5 +1,6 @@
 import { getErrorReason, hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
+import { findChallenge } from '@foyer/api-client/authenticators';
 import { useCreateCookieSession } from '@foyer/api-client/cookie-sessions';
 import {
   createSessionSchema,
@@ -14,6 +15,7 @@ import { type ReactElement, useState } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
 import { AuthLayout } from './auth-layout';
+import { ChallengeScreen } from './challenge-screen';
 
 const DEVICE_NAME = 'Management portal';
 const codeFormSchema = createSessionSchema.pick({ code: true });
@@ -48,6 +50,17 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
     );
   }
 
+  const challenge = findChallenge(createSession.error);
+  if (challenge) {
+    return (
+      <ChallengeScreen
+        challenge={challenge}
+        deviceName={DEVICE_NAME}
+        onSignedIn={onSignedIn}
+        onBack={onBack}
+      />
+    );
+  }
   return (
     <AuthLayout
       title="Enter your code"

@@ -19,7 +19,7 @@ export function NameScreen(): ReactElement {
   return (
     <AuthLayout
       title="What’s your name?"
-      message="Residents and other managers see it beside what you do."
+      message="Residents and other staff see it beside what you do."
     >
       <Form {...formProps}>
         <TextField

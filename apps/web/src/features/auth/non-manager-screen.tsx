@@ -26,8 +26,8 @@ export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): Re
 
   return (
     <AuthLayout
-      title="This portal is for managers"
-      message={`You’re signed in as ${user.email ?? user.phone}, which doesn’t manage a community. Residents use the Foyer app on their phone.`}
+      title="This portal is for staff"
+      message={`You’re signed in as ${user.email ?? user.phone}, which isn’t on a community’s staff. Residents use the Foyer app on their phone.`}
     >
       {acceptInvite.data?.unit && !canUsePortal(acceptInvite.data) && (
         <Banner tone="success" title={`You joined ${acceptInvite.data.community.name}`}>
@@ -36,7 +36,7 @@ export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): Re
       )}
       <Form {...formProps}>
         <TextField
-          label="Manager invite code"
+          label="Staff invite code"
           hint="A manager of your community can send you one."
           autoComplete="off"
           spellCheck={false}

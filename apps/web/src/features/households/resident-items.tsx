@@ -1,13 +1,12 @@
 import { useRemoveExpectedResident } from '@foyer/api-client/households';
 import { useInviteResident } from '@foyer/api-client/invites';
-import { useChangeRole } from '@foyer/api-client/members';
 import type {
   ExpectedResident,
   HouseholdMember,
   JoinStatus,
   Member,
 } from '@foyer/contracts/households';
-import { hasPermission } from '@foyer/contracts/permissions';
+import { isStaffRole } from '@foyer/contracts/users';
 import { Button } from '@foyer/web-ui/button';
 import { toast } from '@foyer/web-ui/toaster';
 import { CalendarClock } from 'lucide-react';
@@ -15,7 +14,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { DialogButton } from '../../components/dialog-button';
 import { formatPhone } from '../../components/text-format';
-import { useCommunity } from '../portal/community-context';
+import { useCommunity, useHasPermission } from '../portal/community-context';
+import { ChangeRoleButton } from '../staff/change-role-button';
 import { AccountlessResidentDialog, InviteToAppDialog } from './accountless-dialogs';
 import { JoinStatusChip } from './join-status-chip';
 import { MemberFormDialog } from './member-form-dialog';
@@ -35,6 +35,7 @@ interface PersonItemProps {
 
 function PersonItem({ person, status, note, children }: PersonItemProps): ReactElement {
   const { timezone } = useCommunity();
+  const canManageResidents = useHasPermission('residents.manage');
   const callPhone = 'callPhone' in person ? formatPhone(person.callPhone) : null;
   return (
     <li aria-label={getPersonName(person)} className="space-y-3 rounded-panel border p-4">
@@ -54,8 +55,8 @@ function PersonItem({ person, status, note, children }: PersonItemProps): ReactE
           {dateNote}
         </p>
       ))}
-      {note && <p className="text-text-muted">{note}</p>}
-      <div className="flex flex-wrap gap-2 max-sm:*:grow">{children}</div>
+      {canManageResidents && note && <p className="text-text-muted">{note}</p>}
+      {canManageResidents && <div className="flex flex-wrap gap-2 max-sm:*:grow">{children}</div>}
     </li>
   );
 }
@@ -67,17 +68,17 @@ export function MemberItem({
   unitId: string;
   member: HouseholdMember;
 }): ReactElement {
-  const community = useCommunity();
-  const promoteMember = useChangeRole(community.id, member.id, 'manager');
   const { listing } = member;
-  const name = getPersonName(member);
-  const managesCommunity = hasPermission(member, 'community.manage');
 
   return (
     <PersonItem
       person={member}
       status={member.hasAccount ? 'joined' : 'no_account'}
-      note={managesCommunity ? 'Also a manager. A move-out ends that role too.' : undefined}
+      note={
+        isStaffRole(member.role)
+          ? `Also a ${member.role}. A move-out ends that role too.`
+          : undefined
+      }
     >
       <DialogButton
         renderDialog={(onClose) => <MemberFormDialog member={member} hasUnit onClose={onClose} />}
@@ -100,16 +101,7 @@ export function MemberItem({
           Invite to the app
         </DialogButton>
       )}
-      {member.hasAccount && !managesCommunity && (
-        <ConfirmedActionButton
-          label="Make manager"
-          title={`Make ${name} a manager?`}
-          description="Managers open every door, see the access log and entry photos, and add or remove anyone."
-          isDestructive={false}
-          successMessage={`${name} is now a manager`}
-          onConfirm={promoteMember.mutateAsync}
-        />
-      )}
+      {member.hasAccount && <ChangeRoleButton member={member} hasUnit />}
       {member.hasAccount && <SignOutDevicesButton member={member} />}
       <PersonMoveOutButtons unitId={unitId} person={member} />
     </PersonItem>

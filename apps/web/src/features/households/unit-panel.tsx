@@ -11,7 +11,7 @@ import { Pencil, Plus, Printer } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { InviteList } from '../invites/invite-list';
-import { useCommunity } from '../portal/community-context';
+import { useCommunity, useHasPermission } from '../portal/community-context';
 import { DeleteUnitButton } from './delete-unit-button';
 import { HouseholdMoveOutButtons } from './move-out-buttons';
 import { getPersonName } from './person-labels';
@@ -21,13 +21,16 @@ import { UnitFormDialog } from './unit-form-dialog';
 
 function ResidentsSection({ unit, members, expectedResidents }: Household): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
+  const canManageResidents = useHasPermission('residents.manage');
   return (
     <DetailSection
       title="Residents"
       action={
-        <Button variant="ghost" icon={<Plus aria-hidden />} onClick={() => setIsAdding(true)}>
-          Add resident
-        </Button>
+        canManageResidents && (
+          <Button variant="ghost" icon={<Plus aria-hidden />} onClick={() => setIsAdding(true)}>
+            Add resident
+          </Button>
+        )
       }
     >
       {members.length + expectedResidents.length === 0 && (
@@ -41,11 +44,13 @@ function ResidentsSection({ unit, members, expectedResidents }: Household): Reac
           <ExpectedResidentItem key={resident.id} unitId={unit.id} resident={resident} />
         ))}
       </ul>
-      <HouseholdMoveOutButtons
-        unitId={unit.id}
-        members={members}
-        expectedResidents={expectedResidents}
-      />
+      {canManageResidents && (
+        <HouseholdMoveOutButtons
+          unitId={unit.id}
+          members={members}
+          expectedResidents={expectedResidents}
+        />
+      )}
       {isAdding && <ResidentFormDialog unitId={unit.id} onClose={() => setIsAdding(false)} />}
     </DetailSection>
   );
@@ -53,6 +58,7 @@ function ResidentsSection({ unit, members, expectedResidents }: Household): Reac
 
 function DetailsSection({ unit }: { unit: Unit }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const canManageUnits = useHasPermission('units.manage');
   const closeForm = (): void => setIsEditing(false);
   const directions = (
     <span className="whitespace-pre-line">{unit.directionsText || 'Not set'}</span>
@@ -61,9 +67,11 @@ function DetailsSection({ unit }: { unit: Unit }): ReactElement {
     <DetailSection
       title="Details"
       action={
-        <Button variant="ghost" icon={<Pencil aria-hidden />} onClick={() => setIsEditing(true)}>
-          Edit unit
-        </Button>
+        canManageUnits && (
+          <Button variant="ghost" icon={<Pencil aria-hidden />} onClick={() => setIsEditing(true)}>
+            Edit unit
+          </Button>
+        )
       }
     >
       <DetailList
@@ -105,6 +113,8 @@ interface UnitPanelProps {
 export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): ReactElement {
   const community = useCommunity();
   const query = useHousehold(community.id, unit.id);
+  const canManageResidents = useHasPermission('residents.manage');
+  const canManageUnits = useHasPermission('units.manage');
   const createLetters = useCreateLetters(community.id);
   const printButton = (
     <Button
@@ -123,15 +133,17 @@ export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): 
         {(household) => (
           <>
             <ResidentsSection {...household} />
-            <DetailSection title="Invites" action={printButton}>
-              <InviteList filter={{ unitId: unit.id }} />
-              <p className="text-text-muted text-xs">
-                A new letter replaces the unit’s earlier one.
-              </p>
-            </DetailSection>
+            {canManageResidents && (
+              <DetailSection title="Invites" action={printButton}>
+                <InviteList filter={{ unitId: unit.id }} />
+                <p className="text-text-muted text-xs">
+                  A new letter replaces the unit’s earlier one.
+                </p>
+              </DetailSection>
+            )}
             <DetailsSection unit={household.unit} />
             {household.moveOuts.length > 0 && <MoveOutsSection moveOuts={household.moveOuts} />}
-            <DeleteUnitButton household={household} onDeleted={onClose} />
+            {canManageUnits && <DeleteUnitButton household={household} onDeleted={onClose} />}
           </>
         )}
       </QueryView>

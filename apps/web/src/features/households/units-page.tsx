@@ -10,6 +10,7 @@ import { BuildingsPanel } from '../buildings/buildings-panel';
 import { PendingRequests } from '../household-requests/pending-requests';
 import { EmailAllDialog, PrintLettersDialog } from '../invites/bulk-invite-dialogs';
 import { LettersView } from '../invites/letters-view';
+import { useHasPermission } from '../portal/community-context';
 import { UnitFormDialog } from './unit-form-dialog';
 import { UnitPanel } from './unit-panel';
 import { UnitsTable } from './units-table';
@@ -21,6 +22,7 @@ type View =
 
 export function UnitsPage(): ReactElement {
   const [view, setView] = useState<View>({ name: 'list' });
+  const canManageResidents = useHasPermission('residents.manage');
   const showList = (): void => setView({ name: 'list' });
   const showLetters = (letters: InviteLetter[]): void => setView({ name: 'letters', letters });
 
@@ -31,35 +33,37 @@ export function UnitsPage(): ReactElement {
         title="Units and residents"
         description="Who lives where, and who has joined."
         actions={
-          <>
-            <Button
-              variant="secondary"
-              icon={<Building2 aria-hidden />}
-              onClick={() => setView({ name: 'buildings' })}
-            >
-              Buildings
-            </Button>
-            <Button
-              variant="secondary"
-              icon={<Plus aria-hidden />}
-              onClick={() => setView({ name: 'new_unit' })}
-            >
-              Add unit
-            </Button>
-            <Button
-              variant="secondary"
-              icon={<Printer aria-hidden />}
-              onClick={() => setView({ name: 'print_letters' })}
-            >
-              Print letters
-            </Button>
-            <Button icon={<Mail aria-hidden />} onClick={() => setView({ name: 'email_all' })}>
-              Invite by email
-            </Button>
-          </>
+          canManageResidents && (
+            <>
+              <Button
+                variant="secondary"
+                icon={<Building2 aria-hidden />}
+                onClick={() => setView({ name: 'buildings' })}
+              >
+                Buildings
+              </Button>
+              <Button
+                variant="secondary"
+                icon={<Plus aria-hidden />}
+                onClick={() => setView({ name: 'new_unit' })}
+              >
+                Add unit
+              </Button>
+              <Button
+                variant="secondary"
+                icon={<Printer aria-hidden />}
+                onClick={() => setView({ name: 'print_letters' })}
+              >
+                Print letters
+              </Button>
+              <Button icon={<Mail aria-hidden />} onClick={() => setView({ name: 'email_all' })}>
+                Invite by email
+              </Button>
+            </>
+          )
         }
       />
-      <PendingRequests />
+      {canManageResidents && <PendingRequests />}
       <UnitsTable onSelect={(unit) => setView({ name: 'unit', unit })} />
       {view.name === 'buildings' && <BuildingsPanel onClose={showList} />}
       {view.name === 'new_unit' && (

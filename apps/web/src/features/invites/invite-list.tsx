@@ -1,6 +1,7 @@
 import { useInvites, useRevokeInvite } from '@foyer/api-client/invites';
 import type { Invite, InviteQuery } from '@foyer/contracts/invites';
 import { formatDate } from '@foyer/contracts/time-format';
+import { isStaffRole, ROLE_LABELS } from '@foyer/contracts/users';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { FileText, KeyRound, Mail } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -31,6 +32,7 @@ function InviteItem({ invite }: { invite: Invite }): ReactElement {
       <div className="min-w-0 flex-1 basis-[7em]">
         <p className="font-semibold">{invite.email ?? label}</p>
         <p className="text-text-muted">
+          {isStaffRole(invite.role) && `${ROLE_LABELS[invite.role]} · `}
           {status} · Expires {formatDate(invite.expiresAt, community.timezone)}
         </p>
       </div>

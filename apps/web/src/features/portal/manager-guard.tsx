@@ -9,7 +9,7 @@ import { MessagePage } from '../../components/message-page';
 import { RetryButton } from '../../components/retry-button';
 import { NameScreen } from '../auth/name-screen';
 import { NonManagerScreen } from '../auth/non-manager-screen';
-import { CommunityContext } from './community-context';
+import { MembershipContext } from './community-context';
 import { canUsePortal } from './portal-access';
 import { PortalShell } from './portal-shell';
 import { useSelectedCommunity } from './selected-community';
@@ -28,7 +28,7 @@ function LoadingScreen(): ReactElement {
   );
 }
 
-/** Renders `children` in the shell once the user is known to manage a community. */
+/** Renders `children` in the shell once the user is known to be on a community's staff. */
 export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): ReactElement {
   const userQuery = useCurrentUser();
   const membershipsQuery = useMemberships();
@@ -54,16 +54,18 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
   }
 
   const { user, memberships } = accountQuery.data;
-  const communities = memberships.filter(canUsePortal).map((membership) => membership.community);
-  const community = communities.find(({ id }) => id === communityId) ?? communities[0];
-  if (!community) return <NonManagerScreen user={user} onSignOut={signOut} />;
+  const staffMemberships = memberships.filter(canUsePortal);
+  const communities = staffMemberships.map(({ community }) => community);
+  const membership =
+    staffMemberships.find((item) => item.communityId === communityId) ?? staffMemberships[0];
+  if (!membership) return <NonManagerScreen user={user} onSignOut={signOut} />;
   if (!user.displayName) return <NameScreen />;
 
   return (
-    <CommunityContext value={community}>
+    <MembershipContext value={membership}>
       <PortalShell user={user} communities={communities} onSignOut={signOut}>
         {children}
       </PortalShell>
-    </CommunityContext>
+    </MembershipContext>
   );
 }

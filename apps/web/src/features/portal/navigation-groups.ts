@@ -1,8 +1,10 @@
+import type { Permission } from '@foyer/contracts/permissions';
 import {
   Building2,
   Camera,
   DoorOpen,
   FileUp,
+  History,
   KeyRound,
   LayoutDashboard,
   type LucideIcon,
@@ -14,37 +16,83 @@ import {
   UsersRound,
 } from 'lucide-react';
 
-interface NavigationGroup {
+export interface NavigationGroup {
   title: string;
-  links: { href: string; label: string; icon: LucideIcon }[];
+  links: { href: string; label: string; icon: LucideIcon; permission: Permission }[];
 }
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
     title: 'Community',
     links: [
-      { href: '/manage', label: 'Overview', icon: LayoutDashboard },
-      { href: '/manage/doors', label: 'Doors and kiosks', icon: DoorOpen },
-      { href: '/manage/directions', label: 'Directions', icon: Route },
-      { href: '/manage/settings', label: 'Settings', icon: Settings },
+      { href: '/manage', label: 'Overview', icon: LayoutDashboard, permission: 'overview.read' },
+      {
+        href: '/manage/doors',
+        label: 'Doors and kiosks',
+        icon: DoorOpen,
+        permission: 'doors.manage',
+      },
+      {
+        href: '/manage/directions',
+        label: 'Directions',
+        icon: Route,
+        permission: 'directions.manage',
+      },
+      {
+        href: '/manage/settings',
+        label: 'Settings',
+        icon: Settings,
+        permission: 'community.manage',
+      },
     ],
   },
   {
     title: 'People',
     links: [
-      { href: '/manage/units', label: 'Units and residents', icon: Building2 },
-      { href: '/manage/access-groups', label: 'Access groups', icon: UsersRound },
-      { href: '/manage/import', label: 'Import roster', icon: FileUp },
-      { href: '/manage/managers', label: 'Managers', icon: ShieldCheck },
+      {
+        href: '/manage/units',
+        label: 'Units and residents',
+        icon: Building2,
+        permission: 'residents.read',
+      },
+      {
+        href: '/manage/access-groups',
+        label: 'Access groups',
+        icon: UsersRound,
+        permission: 'access_groups.manage',
+      },
+      {
+        href: '/manage/import',
+        label: 'Import roster',
+        icon: FileUp,
+        permission: 'rosters.import',
+      },
+      { href: '/manage/staff', label: 'Staff', icon: ShieldCheck, permission: 'staff.manage' },
     ],
   },
   {
     title: 'Security',
     links: [
-      { href: '/manage/access-log', label: 'Access log', icon: ScrollText },
-      { href: '/manage/entry-photos', label: 'Entry photos', icon: Camera },
-      { href: '/manage/keys', label: 'Active keys', icon: KeyRound },
-      { href: '/manage/api-keys', label: 'API keys', icon: Plug },
+      {
+        href: '/manage/access-log',
+        label: 'Access log',
+        icon: ScrollText,
+        permission: 'access_log.read',
+      },
+      {
+        href: '/manage/audit-log',
+        label: 'Audit log',
+        icon: History,
+        permission: 'audit_log.read',
+      },
+      {
+        href: '/manage/entry-photos',
+        label: 'Entry photos',
+        icon: Camera,
+        permission: 'entry_photos.recall',
+      },
+      { href: '/manage/keys', label: 'Active keys', icon: KeyRound, permission: 'keys.manage' },
+      { href: '/manage/api-keys', label: 'API keys', icon: Plug, permission: 'api_keys.manage' },
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import type { Membership } from '@foyer/contracts/memberships';
-import { hasPermission } from '@foyer/contracts/permissions';
+import { isStaffRole } from '@foyer/contracts/users';
 
 export function canUsePortal(membership: Membership): boolean {
-  return hasPermission(membership, 'community.manage');
+  return isStaffRole(membership.role);
 }

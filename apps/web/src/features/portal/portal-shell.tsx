@@ -6,7 +6,9 @@ import { Menu } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useCommunity } from './community-context';
 import { NavigationGuardDialog } from './navigation-guard';
+import { PageGuard } from './page-guard';
 import { Sidebar, type SidebarProps } from './sidebar';
+import { usePortalSocket } from './use-portal-socket';
 
 const MAIN_ELEMENT_ID = 'content';
 
@@ -17,6 +19,7 @@ interface PortalShellProps extends SidebarProps {
 export function PortalShell({ children, ...sidebarProps }: PortalShellProps): ReactElement {
   const community = useCommunity();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  usePortalSocket();
 
   return (
     <>
@@ -58,7 +61,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           key={community.id}
           className="mx-auto flex max-w-7xl flex-col gap-6 p-5 lg:p-8 print:block print:max-w-none print:p-0"
         >
-          {children}
+          <PageGuard>{children}</PageGuard>
         </div>
       </main>
     </>

@@ -4,29 +4,29 @@ import { Button } from '@foyer/web-ui/button';
 import { Select } from '@foyer/web-ui/select';
 import { LogOut, Plus } from 'lucide-react';
 import Link from 'next/link';
-import { useRouter, useSelectedLayoutSegment } from 'next/navigation';
+import { useRouter } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
-import { useCommunity } from './community-context';
+import { useMembership } from './community-context';
 import { JoinCommunityDialog } from './join-community-dialog';
-import { NAVIGATION_GROUPS } from './navigation-groups';
 import { confirmNavigation, hasUnsavedEdits } from './navigation-guard';
+import { ACCOUNT_HREF, listPermittedGroups, useCurrentHref } from './portal-pages';
 import { selectCommunity } from './selected-community';
 import { ThemeSwitch } from './theme-switch';
 
 export interface SidebarProps {
   user: User;
-  /** Every community that `user` manages. */
+  /** Every community whose staff `user` is on. */
   communities: Community[];
   onSignOut: () => void;
   onNavigate?: () => void;
 }
 
 export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarProps): ReactElement {
-  const community = useCommunity();
+  const membership = useMembership();
+  const { community } = membership;
   const router = useRouter();
-  const segment = useSelectedLayoutSegment();
-  const currentHref = segment ? `/manage/${segment}` : '/manage';
+  const currentHref = useCurrentHref();
 
   function handleNavigate(event: { preventDefault: () => void }, href: string): void {
     onNavigate?.();
@@ -51,7 +51,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
         </p>
       )}
       <nav aria-label="Portal" className="flex-1 space-y-4">
-        {NAVIGATION_GROUPS.map(({ title, links }) => (
+        {listPermittedGroups(membership).map(({ title, links }) => (
           <div key={title}>
             <p className="px-3 pb-1 font-bold text-[0.6875rem] text-text-muted uppercase tracking-wider">
               {title}
@@ -83,11 +83,17 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
         Join a community
       </DialogButton>
       <ThemeSwitch />
-      <div className="flex items-center gap-2 border-t pt-3 pl-3">
-        <div className="min-w-0 flex-1">
+      <div className="flex items-center gap-2 border-t pt-2">
+        <Link
+          href={ACCOUNT_HREF}
+          aria-current={currentHref === ACCOUNT_HREF ? 'page' : undefined}
+          className="min-w-0 flex-1 rounded-panel px-3 py-1.5 hover:bg-surface-muted focus-visible:-outline-offset-2"
+          onNavigate={(event) => handleNavigate(event, ACCOUNT_HREF)}
+        >
+          <p className="sr-only">Your account</p>
           <p className="truncate font-semibold text-sm">{user.displayName}</p>
           <p className="truncate text-text-muted text-xs">{user.email ?? user.phone}</p>
-        </div>
+        </Link>
         <Button
           variant="ghost"
           size="icon"

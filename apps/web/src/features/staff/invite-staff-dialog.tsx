@@ -1,17 +1,19 @@
 import { useInviteManager } from '@foyer/api-client/invites';
 import { inviteManagerSchema } from '@foyer/contracts/invites';
+import { STAFF_ROLES } from '@foyer/contracts/users';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
+import { RoleSelect } from './role-select';
 
-export function InviteManagerDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function InviteStaffDialog({ onClose }: { onClose: () => void }): ReactElement {
   const inviteManager = useInviteManager(useCommunity().id);
-  const { formProps, registerField } = useApiForm({
+  const { form, formProps, registerField } = useApiForm({
     schema: inviteManagerSchema,
-    defaultValues: { email: '' },
+    defaultValues: { email: '', role: 'concierge' },
     onSubmit: async (input) => {
       await inviteManager.mutateAsync(input);
       toast.success(`Sending an invite to ${input.email}`);
@@ -21,13 +23,18 @@ export function InviteManagerDialog({ onClose }: { onClose: () => void }): React
 
   return (
     <FormDialog
-      title="Invite a manager"
-      description="They get the same rights as you. To promote a resident, open their unit instead."
+      title="Invite staff"
+      description="To give a resident a role, open their unit instead."
       submitLabel="Send invite"
       onClose={onClose}
       {...formProps}
     >
       <TextField label="Email" type="email" autoComplete="off" {...registerField('email')} />
+      <RoleSelect
+        roles={STAFF_ROLES}
+        selectedRole={form.watch('role')}
+        {...registerField('role')}
+      />
     </FormDialog>
   );
 }

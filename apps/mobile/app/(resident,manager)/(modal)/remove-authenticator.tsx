@@ -1,0 +1,1 @@
+export { RemoveAuthenticatorScreen as default } from '../../../src/features/authenticators/remove-authenticator-screen';

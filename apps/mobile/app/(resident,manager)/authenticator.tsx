@@ -1,0 +1,1 @@
+export { AuthenticatorScreen as default } from '../../src/features/authenticators/authenticator-screen';

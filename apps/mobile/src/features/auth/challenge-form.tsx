@@ -1,0 +1,48 @@
+import { useAnswerChallenge } from '@foyer/api-client/authenticators';
+import { authenticatorProofSchema } from '@foyer/contracts/authenticators';
+import { Button, FormScreen } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormTextField } from '../../forms/form-text-field';
+import { useApiForm } from '../../forms/use-api-form';
+import { AUTHENTICATOR_CODE_PROPS } from '../authenticators/authenticator-code-props';
+import { AuthHeader } from './auth-header';
+import { useStartSession } from './session';
+
+interface ChallengeFormProps {
+  challenge: string;
+  deviceName: string | undefined;
+}
+
+export function ChallengeForm({ challenge, deviceName }: ChallengeFormProps): ReactElement {
+  const answerChallenge = useAnswerChallenge();
+  const startSession = useStartSession();
+  const { form, screenProps } = useApiForm({
+    schema: authenticatorProofSchema,
+    defaultValues: { authenticatorCode: '' },
+    errorField: 'authenticatorCode',
+    onSubmit: async ({ authenticatorCode }) => {
+      await startSession(
+        await answerChallenge.mutateAsync({ challenge, authenticatorCode, deviceName }),
+      );
+    },
+  });
+
+  return (
+    <FormScreen {...screenProps} submitLabel="Sign in" hasNativeHeader={false}>
+      <AuthHeader
+        title="One more step"
+        subtitle="Enter the code for Foyer from your authenticator app."
+        action={
+          <Button label="Back" variant="secondary" size="small" onPress={() => router.back()} />
+        }
+      />
+      <FormTextField
+        {...AUTHENTICATOR_CODE_PROPS}
+        control={form.control}
+        autoFocus
+        onSubmitEditing={screenProps.onSubmit}
+      />
+    </FormScreen>
+  );
+}

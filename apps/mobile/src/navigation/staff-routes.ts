@@ -1,0 +1,19 @@
+import type { Permission } from '@foyer/contracts/permissions';
+
+/** Every route in `app/(manager)` other than the tabs, which ManagerTabs guards. */
+export const PERMISSION_BY_STAFF_ROUTE: Record<string, Permission> = {
+  '(modal)/adjust-points/[id]': 'perks.manage',
+  '(modal)/coupons/[id]': 'perks.manage',
+  '(modal)/coupons/new': 'perks.manage',
+  '(modal)/edit-post': 'notices.post',
+  '(modal)/new-post': 'notices.post',
+  '(modal)/new-video': 'videos.manage',
+  '(modal)/rewards/[id]': 'perks.manage',
+  '(modal)/rewards/new': 'perks.manage',
+  '(modal)/smart-home-settings': 'community.manage',
+  'household-requests/[id]': 'residents.manage',
+  'household-requests/index': 'residents.manage',
+  lockdown: 'doors.lock_down',
+  'recall-log': 'entry_photos.recall',
+  'recalled-photos': 'entry_photos.recall',
+};
