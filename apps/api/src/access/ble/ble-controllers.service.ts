@@ -1,16 +1,20 @@
 import { findDoorRuleDenial } from '@foyer/contracts/access-decision';
 import type { BleAttempt, BleDenialCode, BleRevocation, BleSyncReply } from '@foyer/contracts/ble';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { min } from 'date-fns/min';
+import { MembershipsService } from '#identity/memberships/memberships.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createForbiddenError, createNotFoundError } from '#platform/errors/api-error';
 import { createAccessEventRow } from '../access-events/access-event-row';
 import { AccessEventsService } from '../access-events/access-events.service';
-import type { ControllerPrincipal } from '../door-controllers/controller-sockets';
+import {
+  type ControllerPrincipal,
+  ControllerSockets,
+} from '../door-controllers/controller-sockets';
 import { canEnforceRules } from '../door-controllers/controller-status';
 import { createDigest } from '../door-controllers/create-digest';
-import { findDoor } from '../doors/doors.repository';
+import { findDoor, selectDoors } from '../doors/doors.repository';
 import { DoorsService } from '../doors/doors.service';
 import * as repository from './ble-controllers.repository';
 import { selectGrantedDoors } from './ble-grants.repository';
@@ -28,14 +32,25 @@ const DENIAL_REASONS: Record<BleDenialCode, string> = {
 
 /** Sends controllers what they verify credentials with, and stores the attempts that they report. */
 @Injectable()
-export class BleControllersService {
+export class BleControllersService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly accessEvents: AccessEventsService,
+    private readonly controllerSockets: ControllerSockets,
     private readonly doors: DoorsService,
+    private readonly memberships: MembershipsService,
     private readonly signer: CredentialSigner,
   ) {}
+
+  onModuleInit(): void {
+    // A role decides whom the rules exempt from hours and lockdowns.
+    this.memberships.roleChanged.addHandler(async (transaction, { communityId }) => {
+      for (const { id } of await selectDoors(transaction, communityId)) {
+        transaction.onCommit(() => this.controllerSockets.announceRules(id));
+      }
+    });
+  }
 
   async getSyncReply(
     controller: ControllerPrincipal,

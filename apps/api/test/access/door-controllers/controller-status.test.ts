@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createResident, createTestCommunity } from '../../support/factories';
+import { createManager, createResident, createTestCommunity } from '../../support/factories';
 import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { connectSocket, waitForEvent } from '../../support/test-sockets';
@@ -97,6 +97,20 @@ describe('rules', () => {
     const reply = await controller.reportStatus({ rulesDigest: digest });
 
     expect(reply.data.rules).toBeNull();
+  });
+
+  it('stop exempting a manager from a lockdown when their role changes', async () => {
+    const { community, manager, controller, lockDown } = await createFixture();
+    const { membershipId } = await createManager(community);
+    await Promise.all([waitForEvent(controller.socket, 'rules:changed'), lockDown()]);
+    const announcement = waitForEvent(controller.socket, 'rules:changed');
+
+    await manager.patch(`${community.path}/memberships/${membershipId}`, { role: 'concierge' });
+
+    await announcement;
+    expect((await controller.sendHeartbeat()).data.rules.restrictions).toMatchObject([
+      { code: 'locked_down', exemptMembershipIds: [manager.membershipId] },
+    ]);
   });
 
   it('count as received only once the controller has acknowledged their version', async () => {
