@@ -22,3 +22,13 @@ it.each([
 it('describes a key event that has a visit as a PIN', () => {
   expect(describeAccessMethod({ method: 'key', visitId: 'visit-id' })).toBe('Key PIN');
 });
+
+it('says that a released door did not move', () => {
+  const entry = { method: 'tap', relayStatus: 'pulsed', doorMovement: 'stayed_closed' };
+
+  expect(describeAccessOutcome(entry)).toBe('Unlocked, but the door did not move');
+});
+
+it('does not describe the end of a hold as a failure', () => {
+  expect(describeAccessOutcome({ method: 'hold_end', relayStatus: 'not_pulsed' })).toBeNull();
+});
