@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createTestDatabase } from '@foyer/api/test/databases';
 import { TestClient } from '@foyer/api/test/test-client';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { installController } from '../support/controller-process';
@@ -72,6 +73,21 @@ describe('API startup', () => {
     );
 
     expect(responses.map((response) => response.body.channel)).toEqual(['email', 'email']);
+  });
+
+  it('reapplies a sign-out before it serves an older copy of the database', async () => {
+    const firstApi = await deployment.startApi();
+    const { token } = await deployment.signIn(firstApi.url, MANAGER_EMAIL);
+    await firstApi.stop();
+    const backup = await createTestDatabase(new URL(deployment.databaseUrl).pathname.slice(1));
+    deployment.cleanup.addCallback(backup.drop);
+    const secondApi = await deployment.startApi();
+    await new TestClient(secondApi.url, token).delete('/auth/sessions/current').expect(204);
+    await secondApi.stop();
+
+    const restoredApi = await deployment.startApi({ DATABASE_URL: backup.url });
+
+    expect((await new TestClient(restoredApi.url, token).get('/users/me')).status).toBe(401);
   });
 
   it('reports an FFmpeg without zscale', async () => {

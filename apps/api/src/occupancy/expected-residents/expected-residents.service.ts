@@ -40,6 +40,8 @@ async function getUnitName(
 @Injectable()
 export class ExpectedResidentsService implements OnModuleInit {
   readonly residentRemoved = new TransactionalEvent<ExpectedResidentRow>();
+  /** Their ids. Unlike residentRemoved, it is also published when an import is undone. */
+  readonly residentsDeleted = new TransactionalEvent<string[]>();
   readonly residentTransferred = new TransactionalEvent<
     ExpectedResidentRow & { previousUnitId: string }
   >();
@@ -199,8 +201,9 @@ export class ExpectedResidentsService implements OnModuleInit {
   }
 
   /** Reverses addExpectedResidents. Unlike a move-out, it lets a later import list the people again. */
-  deleteResidents(transaction: Transaction, residentIds: string[]): Promise<void> {
-    return repository.deleteResidents(transaction, residentIds);
+  async deleteResidents(transaction: Transaction, residentIds: string[]): Promise<void> {
+    await repository.deleteResidents(transaction, residentIds);
+    await this.residentsDeleted.runHandlers(transaction, residentIds);
   }
 
   async removeDueResidents(transaction: Transaction, communityId: string): Promise<void> {
@@ -245,7 +248,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     transaction: Transaction,
     resident: ExpectedResidentRow,
   ): Promise<void> {
-    await repository.deleteResidents(transaction, [resident.id]);
+    await this.deleteResidents(transaction, [resident.id]);
     await this.knownResidents.recordFormerResidents(transaction, [resident]);
     await this.residentRemoved.runHandlers(transaction, resident);
   }

@@ -21,6 +21,7 @@ import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-li
 import type { ListedResident } from '../expected-residents/expected-residents.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { toAuditSubject } from '../expected-residents/resident-audit';
+import { InviteLossesService } from './invite-losses.service';
 import { InviteOutboxService } from './invite-outbox.service';
 import * as recipients from './invite-recipients.repository';
 import * as revocations from './invite-revocations.repository';
@@ -43,6 +44,7 @@ export class InviteDeliveriesService {
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly inviteLosses: InviteLossesService,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly invites: InvitesService,
     private readonly outbox: InviteOutboxService,
@@ -67,7 +69,12 @@ export class InviteDeliveriesService {
     await this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, manager.communityId);
       await lockMembership(transaction, manager);
-      await revocations.revokeStaffInvitesByEmail(transaction, { communityId, email }, createdAt);
+      const revokedIds = await revocations.revokeStaffInvitesByEmail(
+        transaction,
+        { communityId, email },
+        createdAt,
+      );
+      await this.inviteLosses.recordEnds(transaction, revokedIds);
       await this.audit.recordEvent(transaction, manager, {
         action: 'invite.emailed',
         subject: { name: email },
@@ -130,7 +137,12 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     await runInBatches(residents, async (batch) => {
       const residentIds = batch.map(({ id }) => id);
-      await revocations.revokeResidentInvites(transaction, residentIds, origin.createdAt);
+      const revokedIds = await revocations.revokeResidentInvites(
+        transaction,
+        residentIds,
+        origin.createdAt,
+      );
+      await this.inviteLosses.recordEnds(transaction, revokedIds);
       const inviteIds = await insertInvites(
         transaction,
         batch.map(({ id, unitId, email }) => ({
@@ -164,7 +176,8 @@ export class InviteDeliveriesService {
         maxUses: Math.max(recipientIds.length, 1),
       }));
       const unitIds = units.map(({ id }) => id);
-      await revocations.revokeLetters(transaction, unitIds, now);
+      const revokedIds = await revocations.revokeLetters(transaction, unitIds, now);
+      await this.inviteLosses.recordEnds(transaction, revokedIds);
       await insertInvites(
         transaction,
         letters.map(({ unit, codeHash, recipientIds, maxUses }) => ({

@@ -14,6 +14,7 @@ import { selectInvitableResidents } from '../expected-residents/expected-residen
 import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
 import { type ContactDetails, findSamePerson } from '../expected-residents/resident-matching';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
+import { InviteLossesService } from './invite-losses.service';
 import * as repository from './invites.repository';
 import { InvitesService } from './invites.service';
 import type { InviteRow } from './invites.tables';
@@ -67,6 +68,7 @@ export class InviteRedemptionsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly inviteLosses: InviteLossesService,
     private readonly invites: InvitesService,
     private readonly memberships: MembershipsService,
     private readonly rateLimits: RateLimitsService,
@@ -74,9 +76,14 @@ export class InviteRedemptionsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.residentMemberships.residentJoined.addHandler((transaction, resident) =>
-      repository.spendRecipientUse(transaction, resident, this.clock.getNow()),
-    );
+    this.residentMemberships.residentJoined.addHandler(async (transaction, resident) => {
+      const usedIds = await repository.spendRecipientUse(
+        transaction,
+        resident,
+        this.clock.getNow(),
+      );
+      await this.inviteLosses.recordEnds(transaction, usedIds);
+    });
   }
 
   async acceptInvite(userId: string, inviteCode: string, ipAddress: string): Promise<Membership> {
@@ -95,8 +102,9 @@ export class InviteRedemptionsService implements OnModuleInit {
   }
 
   /** Follows the approval of a JoinApplication. */
-  spendUse(transaction: Transaction, inviteId: string): Promise<void> {
-    return repository.spendUse(transaction, inviteId, this.clock.getNow());
+  async spendUse(transaction: Transaction, inviteId: string): Promise<void> {
+    const usedIds = await repository.spendUse(transaction, inviteId, this.clock.getNow());
+    await this.inviteLosses.recordEnds(transaction, usedIds);
   }
 
   /** Returns undefined if a manager has to approve the user first. */

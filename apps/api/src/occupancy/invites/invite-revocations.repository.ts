@@ -22,15 +22,26 @@ export async function revokeInvite(
   return row;
 }
 
+/** Returns the ids of the revoked invites, as do its callers. */
 async function revokeUsableInvites(
   { orm }: Executor,
   condition: SQL | undefined,
   now: Date,
-): Promise<void> {
-  await orm
+): Promise<string[]> {
+  const rows = await orm
     .update(invites)
     .set({ revokedAt: now, nextSendAt: null })
-    .where(and(condition, isUsableInvite(now)));
+    .where(and(condition, isUsableInvite(now)))
+    .returning({ id: invites.id });
+  return rows.map(({ id }) => id);
+}
+
+export function revokeInvites(
+  executor: Executor,
+  inviteIds: string[],
+  now: Date,
+): Promise<string[]> {
+  return revokeUsableInvites(executor, inArray(invites.id, inviteIds), now);
 }
 
 /** A person who no longer lives in `unitId`. */
@@ -46,7 +57,11 @@ export interface Leaver {
  * Revokes the unit's codes that the leaver could know: letters, codes to pass on, and invites sent
  * to their address. A code that was dated for the next household while they lived there survives.
  */
-export function revokeLeaverInvites(executor: Executor, leaver: Leaver, now: Date): Promise<void> {
+export function revokeLeaverInvites(
+  executor: Executor,
+  leaver: Leaver,
+  now: Date,
+): Promise<string[]> {
   const isForNextHousehold = sql`coalesce(${invites.startsAt} > ${invites.createdAt}, false)
     and ${invites.createdAt} >= ${leaver.movedInAt}`;
   const isSharedCode = and(ne(invites.delivery, 'email'), sql`not (${isForNextHousehold})`);
@@ -66,18 +81,19 @@ export async function revokeLetters(
   transaction: Transaction,
   unitIds: string[],
   now: Date,
-): Promise<void> {
-  await runInBatches(unitIds, (batch) => {
+): Promise<string[]> {
+  const idBatches = await runInBatches(unitIds, (batch) => {
     const condition = and(inArray(invites.unitId, batch), eq(invites.delivery, 'letter'));
     return revokeUsableInvites(transaction, condition, now);
   });
+  return idBatches.flat();
 }
 
 export function revokeResidentInvites(
   executor: Executor,
   residentIds: string[],
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   return revokeUsableInvites(executor, inArray(invites.expectedResidentId, residentIds), now);
 }
 
@@ -85,7 +101,7 @@ export function revokeStaffInvitesByEmail(
   executor: Executor,
   { communityId, email }: { communityId: string; email: string },
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   const condition = and(
     eq(invites.communityId, communityId),
     isStaffInvite,
@@ -102,7 +118,7 @@ export function revokeFormerManagerInvites(
   executor: Executor,
   { communityId, userId }: { communityId: string; userId: string },
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   const userEmail = executor.orm
     .select({ email: users.email })
     .from(users)

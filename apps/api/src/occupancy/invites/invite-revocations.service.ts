@@ -10,6 +10,7 @@ import { findLinkedResident } from '../expected-residents/expected-residents.rep
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
+import { InviteLossesService } from './invite-losses.service';
 import * as repository from './invite-revocations.repository';
 import { transferResidentInvites } from './invites.repository';
 
@@ -18,6 +19,7 @@ import { transferResidentInvites } from './invites.repository';
 export class InviteRevocationsService implements OnModuleInit {
   constructor(
     private readonly clock: Clock,
+    private readonly inviteLosses: InviteLossesService,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly residentMemberships: ResidentMembershipsService,
@@ -26,12 +28,11 @@ export class InviteRevocationsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.memberships.membershipEnded.addHandler(async (transaction, membership) => {
-      const now = this.clock.getNow();
       const listing = await findLinkedResident(transaction, membership.id);
       if (listing) await this.revokeResidentInvites(transaction, [listing.id]);
       if (membership.unitId)
         await this.revokeMemberCodes(transaction, membership, membership.unitId, listing);
-      await repository.revokeFormerManagerInvites(transaction, membership, now);
+      await this.revokeManagerCodes(transaction, membership);
     });
     this.memberships.unitChanged.addHandler(async (transaction, membership) => {
       const { id, unitId, previousUnitId } = membership;
@@ -42,7 +43,7 @@ export class InviteRevocationsService implements OnModuleInit {
     this.memberships.roleChanged.addHandler(async (transaction, membership) => {
       const wasManager = hasPermission({ role: membership.previousRole }, 'staff.manage');
       if (wasManager && !hasPermission(membership, 'staff.manage')) {
-        await repository.revokeFormerManagerInvites(transaction, membership, this.clock.getNow());
+        await this.revokeManagerCodes(transaction, membership);
       }
     });
     this.residentMemberships.residentJoined.addHandler((transaction, { id }) =>
@@ -62,8 +63,10 @@ export class InviteRevocationsService implements OnModuleInit {
     this.users.accountDeleted.addHandler(repository.deleteAccountInvites);
   }
 
-  revokeResidentInvites(transaction: Transaction, residentIds: string[]): Promise<void> {
-    return repository.revokeResidentInvites(transaction, residentIds, this.clock.getNow());
+  async revokeResidentInvites(transaction: Transaction, residentIds: string[]): Promise<void> {
+    const now = this.clock.getNow();
+    const revokedIds = await repository.revokeResidentInvites(transaction, residentIds, now);
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
   }
 
   async revokeInvite(
@@ -71,7 +74,18 @@ export class InviteRevocationsService implements OnModuleInit {
     communityId: string,
     inviteId: string,
   ): Promise<void> {
-    await repository.revokeInvite(transaction, { communityId, inviteId }, this.clock.getNow());
+    const key = { communityId, inviteId };
+    const invite = await repository.revokeInvite(transaction, key, this.clock.getNow());
+    if (invite) await this.inviteLosses.recordEnds(transaction, [invite.id]);
+  }
+
+  private async revokeManagerCodes(
+    transaction: Transaction,
+    membership: MembershipRow,
+  ): Promise<void> {
+    const now = this.clock.getNow();
+    const revokedIds = await repository.revokeFormerManagerInvites(transaction, membership, now);
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
   }
 
   private async revokeMemberCodes(
@@ -88,16 +102,18 @@ export class InviteRevocationsService implements OnModuleInit {
       leftAt: endedAt ?? now,
       emails: [user?.email, listing?.email],
     };
-    await repository.revokeLeaverInvites(transaction, leaver, now);
+    const revokedIds = await repository.revokeLeaverInvites(transaction, leaver, now);
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
   }
 
-  private revokeListedPersonCodes(
+  private async revokeListedPersonCodes(
     transaction: Transaction,
     { startsAt, createdAt, email }: ExpectedResidentRow,
     unitId: string,
   ): Promise<void> {
     const now = this.clock.getNow();
     const leaver = { unitId, movedInAt: startsAt ?? createdAt, leftAt: now, emails: [email] };
-    return repository.revokeLeaverInvites(transaction, leaver, now);
+    const revokedIds = await repository.revokeLeaverInvites(transaction, leaver, now);
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
   }
 }

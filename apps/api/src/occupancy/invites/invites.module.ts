@@ -6,6 +6,7 @@ import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { InviteDeliveriesController } from './invite-deliveries.controller';
 import { InviteDeliveriesService } from './invite-deliveries.service';
+import { InviteLossesService } from './invite-losses.service';
 import { InviteOutboxService } from './invite-outbox.service';
 import { InviteRedemptionsService } from './invite-redemptions.service';
 import { InviteRevocationsService } from './invite-revocations.service';
@@ -17,6 +18,7 @@ import { InvitesService } from './invites.service';
   controllers: [InviteDeliveriesController, InvitesController],
   providers: [
     InviteDeliveriesService,
+    InviteLossesService,
     InviteOutboxService,
     InviteRedemptionsService,
     InviteRevocationsService,

@@ -68,19 +68,22 @@ export async function lockUsableInvite(
   return row;
 }
 
+/** Returns the ids of the used invites, as do its callers. */
 async function incrementUseCount(
   { orm }: Executor,
   condition: SQL | undefined,
   now: Date,
-): Promise<void> {
-  await orm
+): Promise<string[]> {
+  const rows = await orm
     .update(invites)
     .set({ useCount: sql`${invites.useCount} + 1` })
-    .where(and(condition, isUsableInvite(now)));
+    .where(and(condition, isUsableInvite(now)))
+    .returning({ id: invites.id });
+  return rows.map(({ id }) => id);
 }
 
 /** Does nothing to a letter with recipients, whose uses spendRecipientUse counts. */
-export function spendUse(executor: Executor, inviteId: string, now: Date): Promise<void> {
+export function spendUse(executor: Executor, inviteId: string, now: Date): Promise<string[]> {
   const hasNoRecipients = sql`cardinality(${invites.recipientIds}) = 0`;
   return incrementUseCount(executor, and(eq(invites.id, inviteId), hasNoRecipients), now);
 }
@@ -90,7 +93,7 @@ export function spendRecipientUse(
   executor: Executor,
   resident: { id: string; unitId: string },
   now: Date,
-): Promise<void> {
+): Promise<string[]> {
   const condition = and(
     eq(invites.unitId, resident.unitId),
     arrayContains(invites.recipientIds, [resident.id]),

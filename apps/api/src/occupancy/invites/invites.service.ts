@@ -24,6 +24,7 @@ import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createOneTimeCode } from '#platform/secrets/tokens';
+import { InviteLossesService } from './invite-losses.service';
 import { revokeInvite } from './invite-revocations.repository';
 import * as repository from './invites.repository';
 import type { InviteRow } from './invites.tables';
@@ -62,6 +63,7 @@ export class InvitesService {
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly inviteLosses: InviteLossesService,
     private readonly secrets: SecretsService,
     private readonly units: UnitsService,
   ) {}
@@ -115,6 +117,7 @@ export class InvitesService {
     return this.database.runTransaction(async (transaction) => {
       const invite = await revokeInvite(transaction, key, this.clock.getNow());
       if (!invite) throw createNotFoundError('invite');
+      await this.inviteLosses.recordEnds(transaction, [invite.id]);
       await this.audit.recordEvent(transaction, manager, {
         action: 'invite.revoked',
         ...(await loadAuditSubject(transaction, invite)),
