@@ -32,6 +32,14 @@ test('signing in shows the page that was requested', async ({ page, backend }) =
   await expect(getTitle(page)).toHaveText('Settings');
 });
 
+test('a refused code leads on to the long code', async ({ page, backend }) => {
+  await submitWrongCode(page, backend);
+
+  await page.getByRole('button', { name: 'Use the long code' }).click();
+
+  await expect(page.getByLabel('Long code')).toBeEmpty();
+});
+
 test('a wrong code is explained at its field', async ({ page, backend }) => {
   await submitWrongCode(page, backend);
 

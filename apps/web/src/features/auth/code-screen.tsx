@@ -30,7 +30,7 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
   const createSession = useCreateCookieSession();
   const requestCode = useRequestCode();
   const [usesLongCode, setUsesLongCode] = useState(false);
-  const { formProps, registerField } = useApiForm({
+  const { form, formProps, registerField } = useApiForm({
     schema: usesLongCode ? longCodeFormSchema : codeFormSchema,
     defaultValues: { code: '' },
     errorField: 'code',
@@ -39,6 +39,12 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
       onSignedIn();
     },
   });
+
+  function toggleLongCode(): void {
+    setUsesLongCode(!usesLongCode);
+    form.resetField('code');
+    form.setFocus('code');
+  }
 
   function resendCode(): void {
     requestCode.mutate(
@@ -85,7 +91,7 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
       </Form>
       <div className="-my-2 flex flex-wrap justify-center gap-2">
         {hasErrorCode(createSession.error, 'invalid_code') && (
-          <Button variant="ghost" onClick={() => setUsesLongCode(!usesLongCode)}>
+          <Button variant="ghost" onClick={toggleLongCode}>
             {usesLongCode ? 'Use the short code' : 'Use the long code'}
           </Button>
         )}
