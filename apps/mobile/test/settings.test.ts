@@ -19,6 +19,65 @@ async function signOut() {
   await screen.findByText('Welcome to Foyer');
 }
 
+describe('adding a phone number', () => {
+  const CONFIRM_ROUTE = 'POST /users/me/contact-changes/change-1/confirm';
+
+  async function requestCodes(confirmReply) {
+    const app = await renderApp({
+      path: '/settings',
+      replies: {
+        'POST /users/me/contact-changes': {
+          id: 'change-1',
+          identifier: '+14155550134',
+          approvingIdentifier: 'ana@example.com',
+        },
+        [CONFIRM_ROUTE]: confirmReply,
+      },
+    });
+    await pressButton(/^Phone number/);
+    await enterText('New mobile number', '415 555 0134');
+    await pressButton('Send codes');
+    return app;
+  }
+
+  async function enterCodes() {
+    await enterText('Code sent to +14155550134', '111111');
+    await enterText('Code sent to ana@example.com', '222222');
+    await pressButton('Confirm');
+  }
+
+  it('shows the number in Settings after both codes', async () => {
+    const changedUser = createUser({ phone: '+14155550134' });
+    const { api } = await requestCodes(changedUser);
+    api.setReply('GET /users/me', changedUser);
+
+    await enterCodes();
+
+    expect(await screen.findByText('+14155550134')).toBeOnTheScreen();
+    expect(Alert.alert).not.toHaveBeenCalled();
+  });
+
+  it('keeps the right code when the other is wrong', async () => {
+    const fieldErrors = { approvalCode: 'That code is wrong.' };
+    await requestCodes(
+      createErrorReply(400, { code: 'invalid_code', reason: 'Wrong', fieldErrors }),
+    );
+
+    await enterCodes();
+
+    expect(await screen.findByText('That code is wrong.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Code sent to +14155550134')).toHaveDisplayValue('111111');
+  });
+
+  it('returns to the typed number, to correct it', async () => {
+    await requestCodes(createUser());
+
+    await pressButton('Use a different number');
+
+    expect(await screen.findByLabelText('New mobile number')).toHaveDisplayValue('415 555 0134');
+  });
+});
+
 describe('profile', () => {
   it('refreshes the profile when Settings opens from Home', async () => {
     const { api } = await renderApp();

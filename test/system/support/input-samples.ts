@@ -59,6 +59,12 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'POST /call/answer': factories.createCallLink,
     'POST /call/reply': factories.createCallLink,
     'POST /call/unlock': factories.createCallLink,
+    'POST /users/me/contact-changes': async () => ({
+      ...(await factories.createResidentAsSender()),
+      channel: 'email',
+      identifier: `${randomUUID()}@example.com`,
+    }),
+    'POST /users/me/contact-changes/{contactChangeId}/confirm': factories.createContactChange,
     'POST /door-controllers': factories.createDoorPairingCode,
     'POST /kiosk-devices': factories.createKioskPairingCode,
     'POST /kiosk/calls/{visitId}/hang-up': factories.createVisit,

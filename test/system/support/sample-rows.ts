@@ -101,6 +101,17 @@ export async function createRowFactories(
       );
       return { sender: nodeA.createClient({ token }) };
     },
+    async createContactChange() {
+      const sender = await community.createResident(nodeA);
+      const input = { channel: 'email', identifier: createEmail() };
+      const { body } = await sender.post('/users/me/contact-changes', input);
+      return {
+        sender,
+        contactChangeId: body.id,
+        code: deployment.outbox.findSignInCode(body.identifier),
+        approvalCode: deployment.outbox.findSignInCode(body.approvingIdentifier),
+      };
+    },
     async createCoupon() {
       const input = { businessName: 'Corner Cafe', title: 'Coffee', expiresAt: getInstant(24) };
       return { couponId: await createId('/coupons', input) };

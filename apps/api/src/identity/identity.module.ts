@@ -6,6 +6,7 @@ import { AuthModule } from './auth/auth.module';
 import { AuthenticatorsModule } from './authenticators/authenticators.module';
 import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
+import { ContactChangesModule } from './contact-changes/contact-changes.module';
 import { MembershipsModule } from './memberships/memberships.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
 import { UnitDeletionModule } from './units/unit-deletion.module';
@@ -21,6 +22,7 @@ import { UsersModule } from './users/users.module';
     AuthenticatorsModule,
     BuildingsModule,
     CommunitiesModule,
+    ContactChangesModule,
     MembershipsModule,
     ProvisioningModule,
     UnitDeletionModule,

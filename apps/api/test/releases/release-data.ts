@@ -147,6 +147,8 @@ export async function createReleaseData(api) {
   await api.app.get(RestoreRecoveryService).reapplyLosses();
   await api.app.get(OutboxService).resumeSending();
   await enqueueJobs(community, resident);
+  const newContact = { channel: 'phone', identifier: '+14155550134' };
+  await resident.post('/users/me/contact-changes', newContact).expect(201);
   await api.anonymous.post('/auth/codes', { identifier: resident.email }).expect(200);
 
   return {

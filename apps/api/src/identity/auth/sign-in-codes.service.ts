@@ -3,20 +3,16 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@foyer/contracts/auth';
-import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
-import type { Logger } from 'pino';
 import { Clock } from '#platform/adapters/clock';
-import { Mailer } from '#platform/adapters/mailer';
-import { SmsGateway } from '#platform/adapters/sms-gateway';
 import { Database } from '#platform/database/database';
-import { createUnavailableError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
-import { LOGGER } from '#platform/logging/logger';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createNumericCode } from '#platform/secrets/tokens';
 import type { Identifier } from '../users/identifier';
+import { IdentifierMessagesService } from '../users/identifier-messages.service';
 import { UsersService } from '../users/users.service';
 import * as repository from './sign-in-codes.repository';
 import * as limits from './sign-in-limits';
@@ -28,12 +24,10 @@ import * as limits from './sign-in-limits';
 @Injectable()
 export class SignInCodesService implements OnModuleInit {
   constructor(
-    @Inject(LOGGER) private readonly logger: Logger,
-    @Inject(SmsGateway) private readonly smsGateway: SmsGateway | null,
-    private readonly mailer: Mailer,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly messages: IdentifierMessagesService,
     private readonly rateLimits: RateLimitsService,
     private readonly secrets: SecretsService,
     private readonly users: UsersService,
@@ -54,12 +48,8 @@ export class SignInCodesService implements OnModuleInit {
     try {
       await this.sendCodes(identifier, code, longCode);
     } catch (error) {
-      this.logger.error({ error, channel: identifier.channel }, 'Sign-in code was not sent');
       for (const limit of usedLimits) await this.rateLimits.refundAttempt(limit, identifier.value);
-      throw createUnavailableError(
-        'code_not_sent',
-        'We could not send your code. Try again in a few minutes.',
-      );
+      throw error;
     }
     await repository.upsertCode(this.database, {
       identifier: identifier.value,
@@ -103,17 +93,12 @@ export class SignInCodesService implements OnModuleInit {
     return this.secrets.hashCode('sign_in_code', `${identifier.value}:${code}`);
   }
 
-  private async sendCodes(
-    { channel, value: to }: Identifier,
-    code: string,
-    longCode: string,
-  ): Promise<void> {
+  private async sendCodes(identifier: Identifier, code: string, longCode: string): Promise<void> {
     const subject = `Your Foyer sign-in code is ${code}`;
     const text = [
       `${subject}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Never share it: it gives access to your doors.`,
       `Long code, if needed: ${longCode.replace(/\d{4}\B/g, '$& ')}`,
     ].join('\n\n');
-    if (channel === 'email') await this.mailer.sendMail({ to, subject, text });
-    else await this.smsGateway?.sendSms({ to, text });
+    await this.messages.sendCode(identifier, { subject, text });
   }
 }

@@ -54,6 +54,17 @@ export async function insertAccountlessUser({ orm }: Executor, now: Date): Promi
   return getOnlyRow(rows).id;
 }
 
+export async function updateContact(
+  { orm }: Transaction,
+  userId: string,
+  { channel, value }: Identifier,
+): Promise<void> {
+  await orm
+    .update(users)
+    .set({ [channel]: value })
+    .where(eq(users.id, userId));
+}
+
 export async function updateDisplayName(
   { orm }: Executor,
   userId: string,

@@ -3,7 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { createUnauthenticatedError } from '#platform/errors/api-error';
+import { createConflictError, createUnauthenticatedError } from '#platform/errors/api-error';
+import { isConstraintViolation } from '#platform/errors/database-errors';
 import { getBroaderRole } from '../memberships/role-precedence';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
@@ -30,7 +31,10 @@ async function loadUser(executor: Executor, row: repository.ProfileRow | undefin
 
 @Injectable()
 export class UsersService {
-  /** Every module that stores a user's text, files or contact details must handle this event. */
+  /**
+   * Every module that stores a user's text, files or contact details must handle this event. It is
+   * repeated with each email address and phone number that the account has replaced.
+   */
   readonly accountDeleted = new TransactionalEvent<DeletedAccount>();
   readonly nameChanged = new TransactionalEvent<Pick<User, 'id' | 'displayName'>>();
 
@@ -58,6 +62,23 @@ export class UsersService {
   async eraseUser(transaction: Transaction, account: DeletedAccount): Promise<void> {
     await this.accountDeleted.runHandlers(transaction, account);
     await repository.anonymizeUser(transaction, account.userId);
+  }
+
+  /** The caller has locked the account. The error is safe only for the owner of `identifier`. */
+  async setContact(
+    transaction: Transaction,
+    userId: string,
+    identifier: Identifier,
+  ): Promise<void> {
+    try {
+      await repository.updateContact(transaction, userId, identifier);
+    } catch (error) {
+      if (!isConstraintViolation(error, `users_${identifier.channel}_unique`)) throw error;
+      throw createConflictError(
+        'contact_in_use',
+        `${identifier.value} has its own Foyer account. To use it here, sign in with it and delete that account first.`,
+      );
+    }
   }
 
   updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {

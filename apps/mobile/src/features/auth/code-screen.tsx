@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@foyer/api-client/api-error';
-import { useCreateSession } from '@foyer/api-client/auth';
+import { useCreateSession, useRequestCode } from '@foyer/api-client/auth';
 import { findChallenge } from '@foyer/api-client/authenticators';
 import {
   type CodeDelivery,
@@ -27,6 +27,7 @@ export function CodeScreen(): ReactElement {
   const { identifier } = useLocalSearchParams<CodeDelivery>();
   const deviceName = modelName?.slice(0, MAX_DEVICE_NAME_LENGTH);
   const createSession = useCreateSession();
+  const requestCode = useRequestCode();
   const startSession = useStartSession();
   const [usesLongCode, setUsesLongCode] = useState(false);
   const schema = usesLongCode ? longCodeFormSchema : codeFormSchema;
@@ -79,7 +80,10 @@ export function CodeScreen(): ReactElement {
           onPress={toggleLongCode}
         />
       )}
-      <ResendCodeButton identifier={identifier} onSent={() => form.reset()} />
+      <ResendCodeButton
+        requestCode={() => requestCode.mutateAsync({ identifier })}
+        onSent={() => form.reset()}
+      />
     </FormScreen>
   );
 }

@@ -1,24 +1,24 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
-import { useRequestCode } from '@foyer/api-client/auth';
 import { Button, showToast } from '@foyer/mobile-ui';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useCountdown } from '../../use-countdown';
 
 const RESEND_DELAY_MS = 30_000;
 
 interface ResendCodeButtonProps {
-  identifier: string;
+  requestCode: () => Promise<unknown>;
   onSent: () => void;
 }
 
-export function ResendCodeButton({ identifier, onSent }: ResendCodeButtonProps): ReactElement {
-  const requestCode = useRequestCode();
+export function ResendCodeButton({ requestCode, onSent }: ResendCodeButtonProps): ReactElement {
+  const resendMutation = useMutation({ mutationFn: requestCode, meta: { hasInlineError: true } });
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const remainingSeconds = useCountdown(sentAtMs + RESEND_DELAY_MS);
 
   async function resendCode(): Promise<void> {
     try {
-      await requestCode.mutateAsync({ identifier });
+      await resendMutation.mutateAsync();
       setSentAtMs(Date.now());
       onSent();
       showToast('success', 'We sent you a new code');
@@ -32,7 +32,7 @@ export function ResendCodeButton({ identifier, onSent }: ResendCodeButtonProps):
       label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
       variant="ghost"
       disabled={remainingSeconds > 0}
-      isLoading={requestCode.isPending}
+      isLoading={resendMutation.isPending}
       onPress={resendCode}
     />
   );

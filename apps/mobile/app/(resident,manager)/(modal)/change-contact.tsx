@@ -1,0 +1,1 @@
+export { ChangeContactScreen as default } from '../../../src/features/contact-changes/change-contact-screen';

@@ -1,0 +1,40 @@
+import type {
+  ConfirmContactChangeInput,
+  ContactChange,
+  RequestContactChangeInput,
+} from '@foyer/contracts/contact-changes';
+import type { User } from '@foyer/contracts/users';
+import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import { unwrapResponse } from './client';
+import { useApiClient } from './context';
+
+export function useRequestContactChange(): UseMutationResult<
+  ContactChange,
+  Error,
+  RequestContactChangeInput
+> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (body) => unwrapResponse(api.POST('/api/v1/users/me/contact-changes', { body })),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useConfirmContactChange(
+  contactChangeId: string,
+): UseMutationResult<User, Error, ConfirmContactChangeInput> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) =>
+      unwrapResponse(
+        api.POST('/api/v1/users/me/contact-changes/{contactChangeId}/confirm', {
+          params: { path: { contactChangeId } },
+          body,
+        }),
+      ),
+    // The profile, the household and the call settings of every community show the contact.
+    onSuccess: () => queryClient.invalidateQueries(),
+    meta: { hasInlineError: true },
+  });
+}
