@@ -8,6 +8,7 @@ const BUNDLE_DIRECTORIES = [
   'apps/door-controller/dist',
   'apps/mobile/dist/_expo/static/js/android',
   'apps/mobile/dist/_expo/static/js/ios',
+  'apps/telephone-gateway/dist',
   'apps/web/.next/server',
   'apps/web/.next/static',
 ];

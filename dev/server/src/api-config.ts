@@ -3,6 +3,8 @@ import { type Config, parseConfig } from '@foyer/api/platform/config/config';
 import { getDatabaseName } from './database/postgres-server';
 import { LOOPBACK_ADDRESS, type Ports } from './settings';
 
+export const TELEPHONE_GATEWAY_TOKEN = 'development-token-of-the-stand-in-telephone';
+
 export interface ApiSettings {
   databaseUrl: string;
   /** Holds one subdirectory per database, with its uploads and controller state. */
@@ -28,6 +30,7 @@ export function createDevConfig(settings: ApiSettings): Config {
     HOST: LOOPBACK_ADDRESS,
     PORT: String(settings.ports.api),
     TRUSTED_PROXY_COUNT: '1',
+    TELEPHONE_GATEWAY_TOKEN,
     MAPBOX_TOKEN: process.env.MAPBOX_TOKEN,
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });

@@ -16,6 +16,7 @@ import type { ApiApp } from './seed/seed-context';
 import { getServiceLinks } from './service-links';
 import { LOOPBACK_ADDRESS } from './settings';
 import { startSmtpInbox } from './smtp-inbox';
+import { StandInTelephone } from './telephone/stand-in-telephone';
 
 interface BackendOptions extends ApiSettings {
   /** This machine's address for phones. Without it, the proxy listens only on loopback. */
@@ -50,6 +51,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 
   const doorSimulator = new DoorSimulator(api, join(getDatabaseDirectory(options), 'controllers'));
   await doorSimulator.start();
+  const telephone = await StandInTelephone.start(api.url);
 
   const proxy = createProxyServer({
     apiUrl: api.url,
@@ -61,12 +63,13 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const proxyPort = await listenOnPort(proxy, ports.proxy, lanHost ? '0.0.0.0' : LOOPBACK_ADDRESS);
 
   const { shortcuts } = getOnlyRow(await api.app.get(Database).orm.select().from(seeds));
-  const dashboard = createDashboardServer(doorSimulator, async () => ({
+  const dashboard = createDashboardServer(doorSimulator, telephone, async () => ({
     publicUrl,
     links: getServiceLinks(publicUrl, lanHost ?? 'localhost', ports),
     shortcuts,
     messages: messageLog.messages,
     doors: await doorSimulator.listDoorStatuses(),
+    telephoneCalls: telephone.listCalls(),
   }));
   const dashboardPort = await listenOnPort(dashboard, ports.dashboard, LOOPBACK_ADDRESS);
 
@@ -78,6 +81,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     async stop(): Promise<void> {
       closeServer(dashboard);
       closeServer(proxy);
+      await telephone.stop();
       await doorSimulator.stop();
       await api.app.close();
       await inbox.stop();

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { TestClient } from '@foyer/api/test/test-client';
+import { createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
 import { connectSocket } from '@foyer/api/test/test-sockets';
 import { afterAll, describe, expect, it } from 'vitest';
 import { TEST_LOGINS } from '../src/seed/test-logins';
@@ -155,6 +156,31 @@ describe('dashboard', () => {
     const [response] = await once(request, 'response');
 
     expect(response.statusCode).toBe(403);
+  });
+});
+
+describe('the stand-in telephone', () => {
+  async function pressButton(actionName: string) {
+    const actionPath = new RegExp(`/telephone-calls/\\w+/${actionName}`);
+    await expect.poll(readDashboard).toMatch(actionPath);
+    const [path] = (await readDashboard()).match(actionPath);
+    const headers = { Origin: backend.dashboardUrl };
+    await fetch(`${backend.dashboardUrl}${path}`, { method: 'POST', headers });
+  }
+
+  it('rings for a seeded resident, and opens the door with 9', async () => {
+    const doorId = await createSimulatedDoor('Side gate');
+    const kiosk = await createPairedKiosk(manager, { id: doorId, communityId, name: 'Side gate' });
+    const priya = await signIn(TEST_LOGINS.priya.identifier);
+    await placeCall(kiosk, (await priya.get('/memberships')).body.items[0].unit.id, null);
+
+    await pressButton('pick-up');
+    await pressButton('open');
+
+    const logPath = `/communities/${communityId}/access-events?doorId=${doorId}`;
+    await expect
+      .poll(async () => (await manager.get(logPath)).body.items)
+      .toMatchObject([{ method: 'kiosk', relayStatus: 'pulsed' }]);
   });
 });
 

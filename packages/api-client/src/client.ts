@@ -60,7 +60,7 @@ async function fetchWithTimeout(sendRequest: FetchFunction, request: Request): P
 
 /** A reverse proxy answers with its own error page while the API is down. */
 export async function readApiError(response: Response): Promise<ApiError> {
-  const body: Partial<ErrorResponse> | null = await response.json().catch(() => null);
+  const body = (await response.json().catch(() => null)) as Partial<ErrorResponse> | null;
   if (!body?.code || !body.reason) return new ApiError(UNAVAILABLE_ERROR, response.status);
   return new ApiError({ ...body, code: body.code, reason: body.reason }, response.status);
 }

@@ -5,6 +5,7 @@ import { TestClient } from '@foyer/api/test/test-client';
 import { startSmtpInbox } from '@foyer/dev-server/smtp-inbox';
 import { afterAll, afterEach, expect } from 'vitest';
 import { Deployment } from '../../support/deployment';
+import { GATEWAY_TOKEN_ENVIRONMENT } from '../../support/gateway-process';
 import { FaultProxy } from './fault-proxy';
 import { LogAudit } from './log-audit';
 
@@ -39,6 +40,7 @@ export async function setUpCluster(
     const startProcess = async (port: string) =>
       logAudit.addProcess(
         await deployment.startApi({
+          ...GATEWAY_TOKEN_ENVIRONMENT,
           PORT: port,
           DATABASE_URL: databaseProxy.url,
           DATABASE_POOL_SIZE: '4',

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
 import { KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
 import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
+import { TELEPHONE_GATEWAY_NAMESPACE } from '@foyer/contracts/telephone-gateways';
 import { vi } from 'vitest';
+import { GATEWAY_TOKEN_ENVIRONMENT } from '../../support/gateway-process';
 import type { Cluster } from './cluster';
 import { createClusterCommunity } from './cluster-community';
 import type { SampleValues } from './input-cases';
@@ -199,6 +201,9 @@ export async function createInputSamples(cluster: Cluster) {
       '/': resident,
       [KIOSK_NAMESPACE]: kiosk,
       [DOOR_CONTROLLER_NAMESPACE]: nodeB.createClient({ token: controllerToken }),
+      [TELEPHONE_GATEWAY_NAMESPACE]: nodeB.createClient({
+        token: GATEWAY_TOKEN_ENVIRONMENT.TELEPHONE_GATEWAY_TOKEN,
+      }),
     },
   };
 }

@@ -7,6 +7,8 @@ import { openPreview, signInToPreview, startPreviewServer } from '../../support/
 import { startWebsite } from '../../support/website';
 
 interface WorkerFixtures {
+  /** Further variables for the API. A file that sets them gets a worker of its own. */
+  apiEnvironment: NodeJS.ProcessEnv;
   services: { backend: Backend; publicUrl: string; previewUrl: string };
 }
 
@@ -20,12 +22,17 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  apiEnvironment: [{}, { scope: 'worker' }],
+
   services: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright parses this pattern for dependencies.
-    async ({}, provideFixture) => {
+    async ({ apiEnvironment }, provideFixture) => {
       const preview = await startPreviewServer();
       const publicUrl = getLoopbackUrl(await findFreePort());
-      const backend = await startBackend({ PUBLIC_URL: publicUrl, TRUSTED_PROXY_COUNT: '1' });
+      const backend = await startBackend({
+        PUBLIC_URL: publicUrl,
+        TRUSTED_PROXY_COUNT: '1',
+        ...apiEnvironment,
+      });
       const previewUrl = preview.url;
       const website = await startWebsite({ publicUrl, apiUrl: backend.apiUrl, previewUrl });
       await provideFixture({ backend, publicUrl, previewUrl });

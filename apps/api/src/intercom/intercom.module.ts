@@ -3,9 +3,17 @@ import { EntryPhotosModule } from './entry-photos/entry-photos.module';
 import { ParticipantsModule } from './participants/participants.module';
 import { PinEntriesModule } from './pin-entries/pin-entries.module';
 import { RingingModule } from './ringing/ringing.module';
+import { TelephoneModule } from './telephone/telephone.module';
 import { VisitsModule } from './visits/visits.module';
 
 @Module({
-  imports: [EntryPhotosModule, ParticipantsModule, PinEntriesModule, RingingModule, VisitsModule],
+  imports: [
+    EntryPhotosModule,
+    ParticipantsModule,
+    PinEntriesModule,
+    RingingModule,
+    TelephoneModule,
+    VisitsModule,
+  ],
 })
 export class IntercomModule {}

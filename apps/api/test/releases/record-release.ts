@@ -31,7 +31,9 @@ async function dumpDatabase(databaseUrl) {
 await mkdir(outputDirectory);
 const database = await createTestDatabase();
 await migrateDatabase(database.url, createLogger('error'));
-const api = await startTestApi(database.url);
+const api = await startTestApi(database.url, {
+  environment: { TELEPHONE_GATEWAY_TOKEN: 'gateway-token-of-at-least-32-characters' },
+});
 try {
   const clientState = await createReleaseData(api);
   await assertNoEmptyTable(api);

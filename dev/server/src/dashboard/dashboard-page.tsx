@@ -4,9 +4,11 @@ import type { DoorStatus } from '../doors/door-simulator';
 import type { LoggedMessage } from '../message-log';
 import type { Shortcut } from '../seed/seed-context';
 import type { ServiceLink } from '../service-links';
+import type { TelephoneCallStatus } from '../telephone/stand-in-telephone';
 import { DoorsPanel } from './doors-panel';
 import { OtherMessagesPanel, SignInCodesPanel } from './message-panels';
 import { ShortcutsPanel, TestLoginsPanel } from './seed-panels';
+import { TelephonePanel } from './telephone-panel';
 
 export interface DashboardState {
   publicUrl: string;
@@ -14,6 +16,7 @@ export interface DashboardState {
   shortcuts: Shortcut[];
   messages: LoggedMessage[];
   doors: DoorStatus[];
+  telephoneCalls: TelephoneCallStatus[];
 }
 
 function ServiceLinks({ links }: { links: ServiceLink[] }): ReactElement {
@@ -36,6 +39,7 @@ function DashboardPage({
   shortcuts,
   messages,
   doors,
+  telephoneCalls,
 }: DashboardState): ReactElement {
   return (
     <html lang="en">
@@ -67,6 +71,7 @@ function DashboardPage({
             <ShortcutsPanel shortcuts={shortcuts} publicUrl={publicUrl} />
           </div>
           <div className="column">
+            <TelephonePanel calls={telephoneCalls} />
             <DoorsPanel doors={doors} />
             <OtherMessagesPanel messages={messages} />
           </div>

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { createRequire } from 'node:module';
 import type { DoorSimulator } from '../doors/door-simulator';
+import type { StandInTelephone } from '../telephone/stand-in-telephone';
 import { type DashboardState, renderDashboardPage } from './dashboard-page';
 import { createMarkSvg, createThemeCss } from './theme';
 
@@ -9,6 +10,7 @@ import { createMarkSvg, createThemeCss } from './theme';
 const LOOPBACK_HOST_HEADER = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const DOOR_ACTION_PATH = /^\/doors\/([\w-]+)\/(prop|close)$/;
+const TELEPHONE_ACTION_PATH = /^\/telephone-calls\/(\w+)\/([\w-]+)$/;
 
 const FONT_PATH = createRequire(import.meta.url).resolve(
   '@fontsource-variable/plus-jakarta-sans/files/plus-jakarta-sans-latin-wght-normal.woff2',
@@ -26,6 +28,7 @@ function createFileResource(contentType: string, path: string | URL): Resource {
 /** The caller must listen on loopback, since the page shows sign-in codes. */
 export function createDashboardServer(
   doorSimulator: DoorSimulator,
+  telephone: StandInTelephone,
   getState: () => Promise<DashboardState>,
 ): Server {
   const resourceByPath: Record<string, Resource> = {
@@ -41,8 +44,10 @@ export function createDashboardServer(
   };
 
   /** Returns the status. After a 204, the browser stays on the page that sent the form. */
-  function applyDoorAction({ url = '', headers }: IncomingMessage): number {
+  function applyFormAction({ url = '', headers }: IncomingMessage): number {
     if (headers.origin !== `http://${headers.host}`) return 403;
+    const [, callId, actionName = ''] = url.match(TELEPHONE_ACTION_PATH) ?? [];
+    if (callId) return telephone.applyAction(callId, actionName) ? 204 : 404;
     const [, doorId, action] = url.match(DOOR_ACTION_PATH) ?? [];
     return doorId && doorSimulator.setDoorPropped(doorId, action === 'prop') ? 204 : 404;
   }
@@ -53,7 +58,7 @@ export function createDashboardServer(
       return;
     }
     if (request.method === 'POST') {
-      response.writeHead(applyDoorAction(request)).end();
+      response.writeHead(applyFormAction(request)).end();
       return;
     }
     const resource = resourceByPath[new URL(request.url ?? '/', 'http://localhost').pathname];

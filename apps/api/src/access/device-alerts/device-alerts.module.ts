@@ -8,5 +8,6 @@ import { DoorAlertsService } from './door-alerts.service';
 @Module({
   imports: [NotificationsModule, OutboxModule],
   providers: [AlertMailService, DeviceAlertsService, DoorAlertsService],
+  exports: [AlertMailService, DeviceAlertsService],
 })
 export class DeviceAlertsModule {}

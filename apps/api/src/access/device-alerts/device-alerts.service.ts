@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
+import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import { AlertMailService, type AlertText } from './alert-mail.service';
 import type { Outage } from './device-alerts.repository';
@@ -40,6 +41,9 @@ function getAlertText({ targetKind, name }: Outage): AlertText {
 /** Notifies managers once per outage of a paired door controller or kiosk. */
 @Injectable()
 export class DeviceAlertsService implements OnModuleInit {
+  /** Lets higher modules check devices of their own. Checks never run concurrently. */
+  readonly devicesChecked = new TransactionalEvent<{ now: Date }>();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -73,6 +77,7 @@ export class DeviceAlertsService implements OnModuleInit {
         const communityOutages = outages.filter((outage) => outage.communityId === communityId);
         await this.reportOutages(transaction, communityId, communityOutages);
       }
+      await this.devicesChecked.runHandlers(transaction, { now });
     });
   }
 

@@ -9,6 +9,7 @@ export interface MemberContact {
   membershipId: string;
   email: string | null;
   phone: string | null;
+  callPhone: string | null;
 }
 
 export function buildMemberCondition({ communityId, membershipId }: MemberFilter): SQL | undefined {
@@ -34,10 +35,15 @@ export function selectLatestDevices(
     .orderBy(memberships.id, desc(sessions.lastUsedAt));
 }
 
-/** The email address and phone number that each member has verified. */
+/** Each member's verified email address and phone number, and the number that a manager entered. */
 export function selectContacts({ orm }: Executor, filter: MemberFilter): Promise<MemberContact[]> {
   return orm
-    .select({ membershipId: memberships.id, email: users.email, phone: users.phone })
+    .select({
+      membershipId: memberships.id,
+      email: users.email,
+      phone: users.phone,
+      callPhone: memberships.callPhone,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(buildMemberCondition(filter));

@@ -82,6 +82,7 @@ const configSchema = z.object({
     .optional(),
   TURN_URLS: iceUrlListSchema.optional(),
   TURN_SECRET: z.string().optional(),
+  TELEPHONE_GATEWAY_TOKEN: z.string().min(32, 'must be at least 32 characters').optional(),
   DEFAULT_PHONE_COUNTRY: countrySchema.default('US'),
   CALL_COUNTRIES: countryListSchema.optional(),
   CALL_HOURLY_LIMIT_PER_MEMBER: z.coerce.number().int().min(1).default(20),

@@ -194,6 +194,16 @@ button.button {
   cursor: pointer;
 }
 
+.actions {
+  display: flex;
+  gap: 8px;
+}
+
+.actions button.button {
+  min-width: 0;
+  white-space: nowrap;
+}
+
 .sign-in-code {
   padding-block: 4px;
   font-size: 1.5rem;

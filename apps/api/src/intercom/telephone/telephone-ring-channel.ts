@@ -1,0 +1,88 @@
+import type { PromptLanguage, TestCallCommand } from '@foyer/contracts/telephone-gateways';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database } from '#platform/database/database';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { CallTokensService } from '../participants/call-tokens.service';
+import { selectContacts } from '../ringing/destinations.repository';
+import { OutboundLimitsService } from '../ringing/outbound-limits.service';
+import { ParticipantSockets } from '../ringing/participant-sockets';
+import {
+  type MemberFilter,
+  type RingChannel,
+  RingChannels,
+  type RingDestination,
+  type StopCause,
+} from '../ringing/ring-channel';
+import type { Recipient } from '../visits/recipients.repository';
+import type { VisitWithKiosk } from '../visits/visits.repository';
+import { TelephoneGatewaySockets } from './telephone-gateway-sockets';
+
+const PROMPT_LANGUAGE: PromptLanguage = 'en';
+
+/** Has the telephone gateway dial a member's number. */
+@Injectable()
+export class TelephoneRingChannel implements RingChannel, OnModuleInit {
+  readonly name = 'telephone';
+
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly callTokens: CallTokensService,
+    private readonly channels: RingChannels,
+    private readonly gatewaySockets: TelephoneGatewaySockets,
+    private readonly limits: OutboundLimitsService,
+    private readonly participantSockets: ParticipantSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.channels.registerChannel(this);
+  }
+
+  async isAvailable(): Promise<boolean> {
+    return this.config.TELEPHONE_GATEWAY_TOKEN !== undefined;
+  }
+
+  /** The number that a manager entered for calls, or else the one that the member verified. */
+  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
+    const contacts = await selectContacts(this.database, filter);
+    return contacts.flatMap(({ membershipId, callPhone, phone }) => {
+      const destination = [callPhone, phone].find(
+        (phoneNumber) => phoneNumber && this.limits.isAllowedNumber(phoneNumber),
+      );
+      return destination ? { membershipId, destination } : [];
+    });
+  }
+
+  async startRinging(visit: VisitWithKiosk, recipient: Recipient): Promise<void> {
+    const member = { communityId: visit.communityId, membershipId: recipient.membershipId };
+    const call = await this.reserveCall(member);
+    if (!call) return;
+    const callToken = await this.callTokens.issueToken(visit, recipient, this.name);
+    if (!callToken) return;
+    const command = { ...call.command, visitId: visit.id, callToken };
+    this.gatewaySockets.emitToGateway(call.socketId, 'telephone:dial', command);
+  }
+
+  stopRinging(visit: VisitWithKiosk, participantIds: string[], cause: StopCause): void {
+    this.participantSockets.emitStop(visit, participantIds, cause);
+  }
+
+  async placeTestCall(member: MemberPrincipal): Promise<boolean> {
+    const call = await this.reserveCall(member);
+    if (call) this.gatewaySockets.emitToGateway(call.socketId, 'telephone:test-call', call.command);
+    return call !== undefined;
+  }
+
+  /** Counts a call toward the hourly caps. Returns undefined if the member cannot be dialed now. */
+  private async reserveCall(
+    member: Required<MemberFilter>,
+  ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {
+    if (!(await this.isAvailable())) return undefined;
+    const [row] = await this.listDestinations(member);
+    if (!row) return undefined;
+    const socketId = await this.gatewaySockets.findDialingSocketId();
+    if (!socketId || !(await this.limits.tryConsumeAttempt('telephone', member))) return undefined;
+    return { socketId, command: { phoneNumber: row.destination, language: PROMPT_LANGUAGE } };
+  }
+}
