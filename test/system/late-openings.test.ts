@@ -89,21 +89,17 @@ describe('a request that arrives after the phone’s timeout', () => {
 });
 
 describe('a command that a stalled link delivers late', () => {
-  async function getControllerStatus() {
-    return (await community.manager.get(`${community.path}/doors`)).body.items[0].controller;
-  }
-
   async function expectDroppedCommand(node) {
-    const requestId = randomUUID();
-    const getOutcomeCode = async () =>
-      (await resident.get(`${community.path}/unlocks/${requestId}`)).body.code;
-    await expect.poll(getControllerStatus).toMatchObject({ online: true, fault: null });
-
+    const pulseCount = door.pulseTimesMs.length;
     controllerProxy.link.pauseToClient();
-    await door.requestUnlock(node.createClient(resident), requestId).expect(503);
+    const response = await door.requestUnlock(node.createClient(resident));
+    expect(response.body.code).toBe('door_timeout');
+
     controllerProxy.restoreConnections();
 
-    await expect.poll(getOutcomeCode).toBe('relay_failed');
+    // The controller handles commands in order, so it has handled the late one before this one.
+    await door.requestUnlock(resident).expect(200);
+    expect(door.pulseTimesMs).toHaveLength(pulseCount + 1);
   }
 
   it('is dropped although its process is ahead', () => expectDroppedCommand(aheadNode));

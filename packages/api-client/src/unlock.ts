@@ -2,6 +2,7 @@
 import type { AccessEvent, UnlockRequestInput } from '@foyer/contracts/access-events';
 import {
   DOOR_TIMEOUT_REASON,
+  getMsUntilRelock,
   REQUEST_EXPIRED_CODE,
   UNLOCK_NOT_FOUND_CODE,
   UNLOCK_REQUEST_LIFETIME_MS,
@@ -57,7 +58,7 @@ function isRecordedError(error: unknown): boolean {
 /** For how much longer a screen shows "Open" after a late result. 0 once the door has relocked. */
 export function getRemainingOpenMs(api: ApiClient, { at, openDurationMs }: Opening): number {
   const now = api.serverClock.findServerTime() ?? new Date();
-  return Math.max(openDurationMs - Math.abs(now.getTime() - Date.parse(at)), 0);
+  return getMsUntilRelock(new Date(at), now, openDurationMs);
 }
 
 /** One tap. It has one requestId and one deadline, however many requests it takes. */

@@ -30,10 +30,14 @@ export function getOpenDurationMs({ pulseDurationMs }: { pulseDurationMs: number
  * A controller may report a pulse long after the door has relocked. `pulsedAt` and `now` can come
  * from different clocks, so a `pulsedAt` far in the future does not count as open either.
  */
+export function getMsUntilRelock(pulsedAt: Date, now: Date, openDurationMs: number): number {
+  return Math.max(openDurationMs - Math.abs(now.getTime() - pulsedAt.getTime()), 0);
+}
+
 export function isDoorStillOpen(
   pulsedAt: Date,
   now: Date,
   openDurationMs = DOOR_OPEN_DURATION_MS,
 ): boolean {
-  return Math.abs(now.getTime() - pulsedAt.getTime()) < openDurationMs;
+  return getMsUntilRelock(pulsedAt, now, openDurationMs) > 0;
 }

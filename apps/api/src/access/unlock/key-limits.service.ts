@@ -27,6 +27,10 @@ const RECORDED_OVERUSES: RateLimit = {
   windowSeconds: 60 * 60,
 };
 
+export function getOpeningWindowSeconds(door: Pick<DoorRow, 'pulseDurationMs'>): number {
+  return RELEASE_TIMES_PER_WINDOW * Math.ceil(getOpenDurationMs(door) / 1000);
+}
+
 /** Keeps one key from occupying a relay, keeping a door released or flooding the access log. */
 @Injectable()
 export class KeyLimitsService {
@@ -34,7 +38,7 @@ export class KeyLimitsService {
 
   /** Counts a command that is about to be sent. Returns KEY_OVERUSED past the limit. */
   async countOpening(keyId: string, door: DoorRow): Promise<ErrorResponse | null> {
-    const windowSeconds = RELEASE_TIMES_PER_WINDOW * Math.ceil(getOpenDurationMs(door) / 1000);
+    const windowSeconds = getOpeningWindowSeconds(door);
     const limit: RateLimit = {
       name: `key_openings_${windowSeconds}`,
       maxAttempts: MAX_OPENINGS_PER_WINDOW,

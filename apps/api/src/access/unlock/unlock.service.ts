@@ -126,7 +126,7 @@ export class UnlockService {
       denial = await this.keyLimits.countOpening(actor.keyId, door);
     }
     if (denial && !(await this.keyLimits.countDenial(actor.keyId, denial))) {
-      throw createDenialError(denial);
+      throw createDenialError(denial, door);
     }
     return denial;
   }

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { AccessLossesService } from '#platform/access-losses/access-losses.service';
 import { createAccessGroup } from '../../support/access-group-factories';
 import {
   createDoor,
@@ -35,6 +36,10 @@ async function createFixture() {
 
 function removeMember({ manager, group, resident }) {
   return manager.delete(`${group.path}/members/${resident.membershipId}`).expect(204);
+}
+
+function removeDoor({ manager, group }) {
+  return manager.patch(group.path, { doorIds: [] }).expect(200);
 }
 
 describe('a group’s door', () => {
@@ -74,10 +79,7 @@ describe('a group’s door', () => {
 
 describe.each([
   ['leaving the group', removeMember],
-  [
-    'removing the door',
-    ({ manager, group }) => manager.patch(group.path, { doorIds: [] }).expect(200),
-  ],
+  ['removing the door', removeDoor],
   ['deleting the group', ({ manager, group }) => manager.delete(group.path).expect(204)],
 ])('%s', (_title, removeAccess) => {
   it('takes the door off shared keys', async () => {
@@ -98,6 +100,34 @@ describe.each([
 
     const { data } = await fixture.controller.socket.emitWithAck('ble:sync', { digest: null });
     expect(data.configuration.revocations).not.toEqual([]);
+  });
+});
+
+describe('after a restore', () => {
+  it.each([
+    [
+      'a member',
+      removeMember,
+      ({ manager, group, resident }) =>
+        manager.put(`${group.path}/members/${resident.membershipId}`).expect(204),
+    ],
+    [
+      'a door',
+      removeDoor,
+      ({ manager, group, door }) => manager.patch(group.path, { doorIds: [door.id] }).expect(200),
+    ],
+  ])('the removal of %s is applied again', async (_title, removeAccess, restoreAccess) => {
+    const fixture = await createFixture();
+    await removeAccess(fixture);
+    const [loss] = await api.runQuery(
+      `select * from access_losses where payload ->> 'groupId' = $1`,
+      [fixture.group.id],
+    );
+    await restoreAccess(fixture);
+
+    await api.app.get(AccessLossesService).runHandler(loss);
+
+    await tapDoor(fixture.resident, fixture.door).expect(403);
   });
 });
 

@@ -33,7 +33,7 @@ export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): Re
   const state = useKeyState(sharedKey);
   const { data: doors } = useDoors(sharedKey.communityId);
   const doorNames = doors
-    ?.filter((door) => sharedKey.doorIds.includes(door.id))
+    ?.filter((door) => door.isShareable && sharedKey.doorIds.includes(door.id))
     .map((door) => door.name);
   const deliveryText =
     state === 'active' && sharedKey.usedAt
