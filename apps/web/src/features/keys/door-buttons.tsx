@@ -54,6 +54,7 @@ export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): 
     <ul aria-label="Doors" aria-live="polite" className="space-y-3">
       {guestKey.doors.map((door) => {
         const doorAttempt = attempt?.doorId === door.id ? attempt : undefined;
+        const idleVariant = door.closedReason ? 'secondary' : 'primary';
         const message = doorAttempt?.failureReason ?? door.closedReason;
         return (
           <li key={door.id}>
@@ -64,7 +65,7 @@ export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): 
               aria-disabled={isDisabled}
               onClick={isDisabled ? undefined : () => onUnlock(door.id)}
               className={getButtonClasses({
-                variant: doorAttempt?.status === 'open' ? 'success' : 'primary',
+                variant: doorAttempt?.status === 'open' ? 'success' : idleVariant,
                 size: 'large',
                 className: 'relative w-full overflow-hidden',
               })}
