@@ -34,7 +34,7 @@ export async function createRowFactories(
     // An earlier route's valid input may have started a lockdown.
     await manager.delete(`${path}/lockdown`);
     await client.post(`${pathPrefix}/doors/${door.id}/unlock`, { requestId }).expect(200);
-    return { requestId };
+    return { requestId, sender: client };
   }
 
   async function createTechnician() {
