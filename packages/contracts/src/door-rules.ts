@@ -28,7 +28,7 @@ export interface DoorRules {
   lockdown: DoorOverride | null;
 }
 
-export interface ResolvedDoorRules {
+interface ResolvedDoorRules {
   /** The door opens only if isExemptFromLockdown. */
   lockdownIntervals: Interval[];
   /** A closure, or the time outside opening hours. The door opens only if isExemptFromHours. */

@@ -9,7 +9,7 @@ export function LockdownRow(): ReactElement | null {
     <RowGroup>
       <Row
         title="Lock down doors"
-        subtitle="In an emergency, let only managers in"
+        subtitle="Let only managers in"
         icon="shield-outline"
         tone="danger"
         onPress={() => router.navigate('/lockdown')}
