@@ -9,21 +9,21 @@ export async function markFormerMember({ orm }: Transaction, unitId: string): Pr
 }
 
 /**
- * Deletes those of `unitIds` that never had a member, and returns their number. Listed people and
+ * Deletes those of `unitIds` that never had a member, and returns their ids. Listed people and
  * invites follow by cascade. Any other foreign key to a unit, such as a call's, is history: it
  * cancels the statement, and the result is undefined.
  */
 export async function tryDeleteUnits(
   { orm }: Transaction,
   unitIds: string[],
-): Promise<number | undefined> {
+): Promise<string[] | undefined> {
   const unitMemberships = orm
     .select({ id: memberships.id })
     .from(memberships)
     .where(eq(memberships.unitId, units.id));
   await orm.execute(sql`savepoint delete_units`);
   try {
-    const { rowCount } = await orm
+    const rows = await orm
       .delete(units)
       .where(
         and(
@@ -31,8 +31,9 @@ export async function tryDeleteUnits(
           eq(units.hasFormerMember, false),
           notExists(unitMemberships),
         ),
-      );
-    return rowCount ?? 0;
+      )
+      .returning({ id: units.id });
+    return rows.map(({ id }) => id);
   } catch (error) {
     if (!isForeignKeyViolation(error)) throw error;
     await orm.execute(sql`rollback to savepoint delete_units`);

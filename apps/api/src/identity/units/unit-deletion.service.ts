@@ -1,5 +1,11 @@
+import { idSchema } from '@foyer/contracts/common';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
+import {
+  AccessLossesService,
+  type AccessLossKind,
+} from '#platform/access-losses/access-losses.service';
 import { Database, type Transaction } from '#platform/database/database';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -9,15 +15,27 @@ import { MembershipsService } from '../memberships/memberships.service';
 import * as repository from './unit-deletion.repository';
 import { findUnit } from './units.repository';
 
+/** A restored unit would bring back its invites. */
+const UNITS_DELETED: AccessLossKind<{ unitIds: string[] }> = {
+  name: 'units_deleted',
+  payloadSchema: z.object({ unitIds: z.array(idSchema) }),
+};
+
 @Injectable()
 export class UnitDeletionService implements OnModuleInit {
   constructor(
+    private readonly accessLosses: AccessLossesService,
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly memberships: MembershipsService,
   ) {}
 
   onModuleInit(): void {
+    this.accessLosses.registerHandler(UNITS_DELETED, ({ unitIds }) =>
+      this.database.runTransaction((transaction) =>
+        this.deleteUnitsWithoutHistory(transaction, unitIds),
+      ),
+    );
     this.memberships.unitChanged.addHandler((transaction, { previousUnitId }) =>
       repository.markFormerMember(transaction, previousUnitId),
     );
@@ -44,8 +62,11 @@ export class UnitDeletionService implements OnModuleInit {
 
   /** Returns the number of deleted units. The caller holds lockCommunity. */
   async deleteUnitsWithoutHistory(transaction: Transaction, unitIds: string[]): Promise<number> {
-    const deletedCount = await repository.tryDeleteUnits(transaction, unitIds);
-    if (deletedCount !== undefined || unitIds.length === 1) return deletedCount ?? 0;
+    const deletedIds = await repository.tryDeleteUnits(transaction, unitIds);
+    if (deletedIds?.length) {
+      await this.accessLosses.recordLoss(transaction, UNITS_DELETED, { unitIds: deletedIds });
+    }
+    if (deletedIds || unitIds.length === 1) return deletedIds?.length ?? 0;
     // One unit's history cancels the whole statement, so bisection finds the deletable ones.
     const middleIndex = Math.floor(unitIds.length / 2);
     return (

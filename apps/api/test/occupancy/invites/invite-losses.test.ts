@@ -40,12 +40,14 @@ it.each([
 
 it.each([
   ['a new invite', (resident) => emailResident(community, resident)],
+  ['the unit’s deletion', (_resident, unit) => manager.delete(`${path}/units/${unit.id}`)],
   ['the person’s removal', (resident) => manager.delete(resident.path)],
 ])('an email invite that %s has ended stays invalid after a restore', async (_title, endInvite) => {
-  const resident = await addResident(community, await createUnit(community));
+  const unit = await createUnit(community);
+  const resident = await addResident(community, unit);
   const inviteCode = await emailResident(community, resident);
   const backup = await createBackup(api);
-  await endInvite(resident);
+  await endInvite(resident, unit);
 
   await backup.restoreAndRecover();
 
