@@ -3,7 +3,7 @@ import { INSTANT } from '#platform/database/columns';
 import { messageChannelEnum } from '#platform/sent-messages/sent-messages.tables';
 
 /** In sending order. */
-export const OUTBOX_PRIORITIES = ['urgent', 'routine'] as const;
+const OUTBOX_PRIORITIES = ['urgent', 'routine'] as const;
 export type OutboxPriority = (typeof OUTBOX_PRIORITIES)[number];
 
 export const outboxPriorityEnum = pgEnum('outbox_priority', OUTBOX_PRIORITIES);
