@@ -98,5 +98,6 @@ test('the resident’s hang-up ends the kiosk’s call', async ({ page, baresip,
 
   baresip.sendCommand('hangup');
 
+  // After 15 s, the API's disconnect timeout would end the call even without the hang-up.
   await expect(getHeading(page, 'Call ended')).toBeVisible({ timeout: 10_000 });
 });
