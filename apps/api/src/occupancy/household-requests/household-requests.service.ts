@@ -200,7 +200,7 @@ export class HouseholdRequestsService implements OnModuleInit {
       return;
     if (letterRequests.length >= MAX_REQUESTS_PER_LETTER) {
       throw createConflictError(
-        'too_many_requests',
+        'letter_request_limit',
         'Too many people have asked to join with this letter. Ask your manager for a new one.',
       );
     }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { HouseholdMovesService } from './household-moves.service';
 import { HouseholdsController } from './households.controller';
@@ -9,7 +10,13 @@ import { HouseholdsService } from './households.service';
 import { MoveNotificationsService } from './move-notifications.service';
 
 @Module({
-  imports: [ExpectedResidentsModule, MembershipsModule, NotificationsModule, UnitsModule],
+  imports: [
+    ExpectedResidentsModule,
+    MembershipsModule,
+    NotificationsModule,
+    OutboxModule,
+    UnitsModule,
+  ],
   controllers: [HouseholdsController],
   providers: [HouseholdMovesService, HouseholdsService, MoveNotificationsService],
 })

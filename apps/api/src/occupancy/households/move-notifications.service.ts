@@ -1,18 +1,35 @@
+import { idSchema } from '@foyer/contracts/common';
 import { hasMovedIn } from '@foyer/contracts/membership-period';
 import type { Notification } from '@foyer/contracts/notifications';
 import { formatFullDateTime } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
 import { selectCommunity } from '#identity/communities/communities.repository';
+import { findCurrentMembership } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import type { Period } from '#identity/memberships/period-fields';
 import { findUnit } from '#identity/units/units.repository';
+import { findUser } from '#identity/users/users.repository';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import { Clock } from '#platform/adapters/clock';
-import type { Transaction } from '#platform/database/database';
+import { Mailer } from '#platform/adapters/mailer';
+import { Database, type Transaction } from '#platform/database/database';
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
+
+const moveOutMailSchema = z.object({ communityId: idSchema, membershipId: idSchema });
+type MoveOutMail = z.infer<typeof moveOutMailSchema>;
+
+/** A move-out is also mailed, because a notification does not reach a closed app. */
+const MOVE_OUT_MAIL: OutboxMessageKind<MoveOutMail> = {
+  name: 'move_out',
+  channel: 'email',
+  priority: 'routine',
+  payloadSchema: moveOutMailSchema,
+};
 
 function describeMoveOut({ endsAt }: Period, timeZone: string): NotificationText {
   if (!endsAt) return { title: 'Your move-out was cancelled', body: 'Your access continues.' };
@@ -33,12 +50,18 @@ function describeMoveIn({ startsAt }: Period, timeZone: string, now: Date): Noti
 @Injectable()
 export class MoveNotificationsService implements OnModuleInit {
   constructor(
+    private readonly database: Database,
     private readonly clock: Clock,
+    private readonly mailer: Mailer,
     private readonly memberships: MembershipsService,
     private readonly notifications: NotificationsService,
+    private readonly outbox: OutboxService,
   ) {}
 
   onModuleInit(): void {
+    this.outbox.registerHandler(MOVE_OUT_MAIL, {
+      sendMessage: (payload) => this.sendMoveOutMail(payload),
+    });
     this.memberships.periodChanged.addHandler((transaction, membership) =>
       this.announcePeriod(transaction, membership, membership.previousPeriod),
     );
@@ -62,7 +85,26 @@ export class MoveNotificationsService implements OnModuleInit {
     }
     if (membership.endsAt?.getTime() !== previousPeriod.endsAt?.getTime()) {
       await this.notifyMember(transaction, membership, describeMoveOut(membership, timezone));
+      const { id: membershipId, communityId } = membership;
+      await this.outbox.enqueueMessages(transaction, MOVE_OUT_MAIL, [
+        { communityId, membershipId },
+      ]);
     }
+  }
+
+  /** Describes the move-out as it is when the message is sent. */
+  private async sendMoveOutMail(key: MoveOutMail): Promise<void> {
+    const membership = await findCurrentMembership(this.database, key);
+    if (!membership) return;
+    const user = await findUser(this.database, membership.userId);
+    if (!user?.email) return;
+    const community = await selectCommunity(this.database, key.communityId);
+    const { title, body } = describeMoveOut(membership, community.timezone);
+    await this.mailer.sendMail({
+      to: user.email,
+      subject: `${community.name}: ${title}`,
+      text: `${body}\n\nIf this isn’t right, tell your manager.`,
+    });
   }
 
   private async announceTransfer(

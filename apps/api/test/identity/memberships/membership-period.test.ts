@@ -39,6 +39,23 @@ async function getBleConfiguration(controller) {
   return (await controller.socket.emitWithAck('ble:sync', { digest: null })).data.configuration;
 }
 
+/** The claims of a new credential for `door`, as its controller reads them. */
+async function requestClaims(member, { door, controller }) {
+  const { credential } = (await requestCredentials(member)).find(
+    ({ doorId }) => doorId === door.id,
+  );
+  const { issuerPublicKey } = await getBleConfiguration(controller);
+  return verifyCredential(decodeBase64(credential), decodeBase64(issuerPublicKey));
+}
+
+async function isRevoked(claims, { controller }) {
+  const { revocations } = await getBleConfiguration(controller);
+  return revocations.some(
+    ({ grantId, serialNumber }) =>
+      grantId === claims.grantId && serialNumber >= claims.serialNumber,
+  );
+}
+
 async function createKiosk() {
   return createPairedKiosk(manager, await createDoor(community));
 }
@@ -206,24 +223,43 @@ describe('a scheduled move-out', () => {
 
   it('is the expiry of new Bluetooth credentials', async () => {
     const ana = await createResident(community);
-    const { controller } = await createOnlineDoor(community);
     const endsAt = await scheduleMoveOut(ana);
 
-    const [{ credential }] = await requestCredentials(ana);
+    const claims = await requestClaims(ana, await createOnlineDoor(community));
 
-    const { issuerPublicKey } = await getBleConfiguration(controller);
-    const claims = verifyCredential(decodeBase64(credential), decodeBase64(issuerPublicKey));
     expect(claims.expiresAtMs).toBe(new Date(endsAt).setMilliseconds(0));
   });
 
   it('revokes a Bluetooth credential that would outlive it', async () => {
     const ana = await createResident(community);
-    const { controller } = await createOnlineDoor(community);
-    await requestCredentials(ana);
+    const entrance = await createOnlineDoor(community);
+    const claims = await requestClaims(ana, entrance);
 
     await scheduleMoveOut(ana);
 
-    expect((await getBleConfiguration(controller)).revocations).toHaveLength(1);
+    expect(await isRevoked(claims, entrance)).toBe(true);
+  });
+
+  it('lets the phone replace that credential with a valid one', async () => {
+    const ana = await createResident(community);
+    const entrance = await createOnlineDoor(community);
+    await requestCredentials(ana);
+    await scheduleMoveOut(ana);
+
+    const claims = await requestClaims(ana, entrance);
+
+    expect(await isRevoked(claims, entrance)).toBe(false);
+  });
+
+  it('is mailed to the resident', async () => {
+    const ana = await createResident(community);
+    await scheduleMoveOut(ana);
+
+    await api.runDueJobs();
+
+    expect(api.outbox.findLastMessage(ana.email)).toMatchObject({
+      subject: 'Maple Court: Your move-out is scheduled',
+    });
   });
 
   it('is announced to the resident in the community’s time zone', async () => {
@@ -340,15 +376,12 @@ describe('a transfer', () => {
 
   it('revokes the Bluetooth credential for the old building', async () => {
     const ana = await createResident(community);
-    const { controller } = await createOnlineDoor(community, {
-      audience: 'building',
-      building: 'North',
-    });
-    await requestCredentials(ana);
+    const entrance = await createOnlineDoor(community, { audience: 'building', building: 'North' });
+    const claims = await requestClaims(ana, entrance);
 
     await transferToSouth(ana);
 
-    expect((await getBleConfiguration(controller)).revocations).toHaveLength(1);
+    expect(await isRevoked(claims, entrance)).toBe(true);
   });
 
   it('refuses a unit of another community', async () => {

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { KnownResidentsService } from '#occupancy/expected-residents/known-residents.service';
 import { createResident, createTestCommunity, createUnit } from '../../support/factories';
 import {
   addResident,
@@ -104,10 +103,11 @@ it('makes imports skip a removed person who never joined', async () => {
 
   await manager.delete(hannah.path).expect(204);
 
-  const getStatus = await api.app
-    .get(KnownResidentsService)
-    .loadStatusLookup(api.database, community.id);
-  expect(getStatus({ ...hannah, unitId: unit.id })).toBe('moved_out');
+  const roster = `Building,Unit,Name,Email\nNorth,${unit.label},Hannah Weiss,${hannah.email}\n`;
+  const response = await manager
+    .post(`${path}/roster-imports`)
+    .attach('file', Buffer.from(roster), 'roster.csv');
+  expect(response.body).toMatchObject({ addedResidentCount: 0 });
 });
 
 describe.each([
