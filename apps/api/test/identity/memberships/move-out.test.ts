@@ -103,7 +103,9 @@ describe('a move-out', () => {
     await moveOut(community, ana);
 
     const { data } = await controller.socket.emitWithAck('ble:sync', { digest: null });
-    expect(data.configuration.revocations).toHaveLength(1);
+    expect(data.configuration.revocations).toContainEqual(
+      expect.objectContaining({ grantId: ana.membershipId }),
+    );
   });
 
   it.each([
