@@ -2,19 +2,20 @@ import type { Page } from '@playwright/test';
 
 export const MAX_KEY_PAGE_SCRIPT_KILOBYTES = 180;
 
-interface KeyPageLoad {
-  /** From the start of the navigation until an Open button is in the document. */
+interface PageLoad {
+  /** From the start of the navigation until the page is ready to open a door. */
   durationMs: number;
   /** As transferred: compressed, and with response headers. */
   scriptKilobytes: number;
 }
 
-/** `page` must have an empty cache, and `url` must be the link of an active key. */
-export async function measureKeyPageLoad(page: Page, url: string): Promise<KeyPageLoad> {
+async function measurePageLoad(
+  page: Page,
+  url: string,
+  readyExpression: string,
+): Promise<PageLoad> {
   await page.goto(url, { waitUntil: 'commit' });
-  const duration = await page.waitForFunction(
-    `document.querySelector('[aria-label=Doors] button') && performance.now()`,
-  );
+  const duration = await page.waitForFunction(`${readyExpression} && performance.now()`);
   const scripts = (await page.requests()).filter((request) => request.resourceType() === 'script');
   const sizes = await Promise.all(scripts.map((request) => request.sizes()));
   const byteCount = sizes.reduce(
@@ -22,4 +23,18 @@ export async function measureKeyPageLoad(page: Page, url: string): Promise<KeyPa
     0,
   );
   return { durationMs: Number(await duration.jsonValue()), scriptKilobytes: byteCount / 1000 };
+}
+
+/** `page` must have an empty cache, and `url` must be the link of an active key. */
+export function measureKeyPageLoad(page: Page, url: string): Promise<PageLoad> {
+  return measurePageLoad(page, url, `document.querySelector('[aria-label=Doors] button')`);
+}
+
+/** Likewise for the link of a ringing call. Its photo loads after Open door has appeared. */
+export function measureCallPageLoad(page: Page, url: string): Promise<PageLoad> {
+  return measurePageLoad(
+    page,
+    url,
+    `document.querySelector('img')?.naturalHeight && document.querySelector('img').complete`,
+  );
 }

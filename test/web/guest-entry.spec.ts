@@ -35,11 +35,47 @@ test('the key page’s PIN opens the kiosk’s door and leaves a photo', async (
 
   await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
   expect(await gate.getPulseCount()).toBe(1);
-  const { body } = await community.manager
-    .get(`${community.path}/entry-photos`)
-    .query({ kioskId: kiosk.id, from: key.startsAt, to: key.endsAt });
-  expect(body.items).toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
+  const range = { kioskId: kiosk.id, from: key.startsAt, to: key.endsAt };
+  await expect
+    .poll(
+      async () =>
+        (await community.manager.get(`${community.path}/entry-photos`).query(range)).body.items,
+    )
+    .toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
 });
+
+test('a PIN typed on the start keypad is masked, and opens the door without its photo', async ({
+  backend,
+  page,
+}) => {
+  const { kiosk, key } = await createGuestKey(backend);
+  await page.route('**/photo', () => {});
+  await page.goto(`/kiosk#token=${kiosk.token}`);
+
+  for (const digit of key.pin.slice(0, 7)) await clickButton(page, digit);
+  await expect(page.getByRole('textbox')).toHaveCSS('-webkit-text-security', 'disc');
+  await clickButton(page, key.pin[7]);
+
+  await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
+});
+
+for (const [screenName, isKeypadOnly] of [
+  ['the start screen', false],
+  ['a keypad-only kiosk', true],
+]) {
+  test(`${screenName} takes a PIN from a hardware keyboard`, async ({ backend, page }) => {
+    const { community, kiosk, key } = await createGuestKey(backend);
+    await community.manager.patch(`${community.path}/kiosks/${kiosk.id}`, { isKeypadOnly });
+    await page.goto(`/kiosk#token=${kiosk.token}`);
+    await page
+      .getByRole('heading', { name: isKeypadOnly ? 'Enter your PIN' : 'Welcome' })
+      .waitFor();
+
+    await page.keyboard.type(`${key.pin}\n`);
+
+    await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
+  });
+}
 
 test('the kiosk’s denial of a revoked key’s PIN has no axe violation', async ({
   backend,

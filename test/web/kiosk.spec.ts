@@ -5,6 +5,7 @@ import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
+import { openPortal } from './support/portal';
 
 test('pairs with a manager’s code and stays paired after a reload', async ({ backend, page }) => {
   const community = await backend.createCommunity();
@@ -50,7 +51,12 @@ test('the keypad lists the exact unit first', async ({ backend, page }) => {
 test('search ignores case, accents and punctuation', async ({ backend, page }) => {
   const { updateSettings } = await openKiosk(backend, page);
   await updateSettings({ listedInDirectory: true });
-  const expectedUnitByQuery = { "jose o'neill": /North 204/, 'Apt #3b': /North 3-B/ };
+  const expectedUnitByQuery = {
+    "jose o'neill": /North 204/,
+    'Apt #3b': /North 3-B/,
+    Apt1204: /East 1204/,
+    'N-204': /North 204/,
+  };
 
   for (const [query, expectedUnit] of Object.entries(expectedUnitByQuery)) {
     await page.getByLabel('Who are you visiting?').fill(query);
@@ -184,3 +190,37 @@ for (const [action, interruptCall] of Object.entries({
     await expect.poll(listCalls).toMatchObject({ activeCalls: [], missedCalls: [{}] });
   });
 }
+
+test('a second tap on Cancel call does not reach the start screen', async ({ backend, page }) => {
+  await page.clock.install();
+  await openKiosk(backend, page);
+  const unitButton = await page.getByRole('button', { name: 'Call East 1204' }).boundingBox();
+  await clickButton(page, 'Call North 204');
+  await page.getByRole('button', { name: 'Cancel call' }).hover();
+  await page.clock.pauseAt(Date.now() + 10_000);
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await getStartHeading(page).waitFor();
+  await page.mouse.click(unitButton.x + 50, unitButton.y + 50);
+
+  await expect(getStartHeading(page)).toBeVisible();
+});
+
+test('a missing microphone is shown to the visitor and in the portal', async ({
+  backend,
+  page,
+  context,
+}) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('No device'));
+  });
+  const { community } = await openKiosk(backend, page);
+  const portal = await context.newPage();
+
+  await clickButton(page, 'Call North 204');
+  await expect(page.getByText('This kiosk’s microphone is off')).toBeVisible();
+  await openPortal(portal, community.manager, '/manage/doors');
+
+  await expect(portal.getByText('No microphone')).toBeVisible();
+});

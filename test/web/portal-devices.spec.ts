@@ -179,7 +179,7 @@ test.describe('a paired kiosk', () => {
   });
 
   test('is renamed', async ({ page }) => {
-    await clickButton(page, 'Rename');
+    await clickButton(page, 'Edit');
     await page.getByRole('textbox', { name: 'Name' }).fill('Side gate');
     await clickButton(page, 'Save');
 

@@ -29,6 +29,15 @@ describe('Accept', () => {
     expect(callMedia.startAudio).not.toHaveBeenCalled();
   });
 
+  it('is not followed by Mute at a double tap', async () => {
+    await renderRingingApp();
+    jest.useFakeTimers();
+
+    await pressButton('Accept');
+
+    expect(await screen.findByRole('button', { name: 'Mute', busy: false })).toBeDisabled();
+  });
+
   it('explains a denied microphone', async () => {
     const { callMedia } = await renderRingingApp();
     callMedia.startAudio.mockRejectedValue(new Error('Permission denied'));

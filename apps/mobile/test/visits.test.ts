@@ -81,6 +81,47 @@ describe('a ringing call', () => {
     expect(queryButton('Accept')).toBeNull();
   });
 
+  it('is confirmed to the server', async () => {
+    const { socket, visitId } = await renderRingingApp();
+
+    expect(socket.emit).toHaveBeenCalledWith('call:ringing', { visitId });
+  });
+
+  it('shows a photo that follows the ring', async () => {
+    const { socket, visitId } = await renderRingingApp({
+      call: { ...createCall(), photoUrl: null },
+    });
+
+    await socket.simulateEvent('call:photo', { visitId, photoUrl: '/api/v1/files/grant/full.jpg' });
+
+    expect(screen.getByLabelText('Entry photo')).toBeOnTheScreen();
+  });
+
+  it('says that the kiosk has no microphone', async () => {
+    await renderRingingApp({ call: createCall({ hasMicrophone: false }) });
+
+    expect(screen.getByText(/^The kiosk’s microphone is off/)).toBeOnTheScreen();
+  });
+
+  it('stops at a reply, and says what the kiosk shows', async () => {
+    const { callMedia } = await renderRingingApp({
+      replies: { [`${VISIT_ROUTE}/reply`]: undefined },
+    });
+
+    await pressButton('Coming down');
+
+    expect(await screen.findByText('The kiosk shows “Coming down”')).toBeOnTheScreen();
+    expect(callMedia.isRinging).toBe(false);
+  });
+
+  it('names the kiosk at which a second visitor waits', async () => {
+    const { socket } = await renderRingingApp();
+
+    await socket.simulateEvent('call:ring', createCall({ kioskName: 'Garage gate' }));
+
+    expect(screen.getByText(/^Another visitor is waiting at Garage gate/)).toBeOnTheScreen();
+  });
+
   it('shows a second kiosk’s call after the first', async () => {
     const { socket } = await renderRingingApp();
     await socket.simulateEvent('call:ring', createCall({ kioskName: 'Garage gate' }));
@@ -101,6 +142,19 @@ describe('the end of a call', () => {
     await pressButton('Decline');
 
     expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [400, 1],
+    [700, 0],
+  ])('after %i ms, has %i views that block presses', async (elapsedMs, expectedCount) => {
+    const { socket, visitId } = await renderRingingApp();
+    jest.useFakeTimers();
+
+    await socket.simulateEvent('call:ended', { visitId, callState: 'answered' });
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByTestId('press-blocker')).toHaveLength(expectedCount);
   });
 
   it('leaves a form open', async () => {
@@ -258,4 +312,63 @@ it('lists the resident’s name at the kiosk from Settings', async () => {
   await toggleSwitch('Show my name');
 
   expect((await api.waitForRequest(route)).body).toEqual({ listedInDirectory: true });
+});
+
+describe('the settings for calls', () => {
+  const SETTINGS_PATH = '/communities/{communityId}/ring-settings';
+
+  it('say how the resident is reached', async () => {
+    await renderApp({ path: '/settings' });
+
+    expect(await screen.findByText(/When it can’t ring, you get a link/)).toBeOnTheScreen();
+    expect(screen.getByText('By text to +15105550101')).toBeOnTheScreen();
+  });
+
+  it('warn a resident whom nothing rings', async () => {
+    const channels = [{ channel: 'app', isEnabled: false, destination: 'Test phone' }];
+
+    await renderApp({ path: '/settings', replies: { [`GET ${SETTINGS_PATH}`]: { channels } } });
+
+    expect(await screen.findByText(/^Visitors can’t reach you/)).toBeOnTheScreen();
+  });
+
+  it('switch a channel off', async () => {
+    const route = `PATCH ${SETTINGS_PATH}`;
+    const { api } = await renderApp({ path: '/settings', replies: { [route]: { channels: [] } } });
+
+    await toggleSwitch('Send me a link');
+
+    expect((await api.waitForRequest(route)).body).toEqual({ channel: 'link', isEnabled: false });
+  });
+
+  it('name the channel on which a test call failed', async () => {
+    await renderApp({
+      path: '/settings',
+      replies: { 'POST /communities/{communityId}/test-calls': { rungChannels: ['app'] } },
+    });
+
+    await pressButton(/Place a test call/);
+
+    expect(await screen.findByText('The link couldn’t be sent')).toBeOnTheScreen();
+  });
+});
+
+describe('a test call', () => {
+  it('rings without offering to open a door', async () => {
+    const { socket, adapters } = await renderApp();
+
+    await socket.simulateEvent('call:ring', createCall({ kind: 'test' }));
+
+    expect(adapters.callMedia.isRinging).toBe(true);
+    expect(queryButton('Open door')).toBeNull();
+  });
+
+  it('gives way to a visitor', async () => {
+    const { socket } = await renderApp();
+    await socket.simulateEvent('call:ring', createCall({ kind: 'test' }));
+
+    await socket.simulateEvent('call:ring', createCall());
+
+    expect(screen.getByText('Visitor calling')).toBeOnTheScreen();
+  });
 });

@@ -6,7 +6,7 @@ const VIDEO_STYLE: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
+  objectFit: 'contain',
 };
 
 const remoteAudio = new Audio();

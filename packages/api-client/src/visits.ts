@@ -1,3 +1,4 @@
+import type { CallReply } from '@foyer/contracts/call-replies';
 import type { UserCalls } from '@foyer/contracts/visits';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { type ApiClient, unwrapResponse } from './client';
@@ -19,6 +20,19 @@ export function useAnswerCall(path: VisitPath): UseMutationResult<unknown, Error
   return useMutation({
     mutationFn: () =>
       api.POST('/api/v1/communities/{communityId}/visits/{visitId}/answer', { params: { path } }),
+    meta: { hasInlineError: true },
+  });
+}
+
+/** A reply also answers a ringing call. */
+export function useSendReply(path: VisitPath): UseMutationResult<unknown, Error, CallReply> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (reply) =>
+      api.POST('/api/v1/communities/{communityId}/visits/{visitId}/reply', {
+        params: { path },
+        body: { reply },
+      }),
     meta: { hasInlineError: true },
   });
 }

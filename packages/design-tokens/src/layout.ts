@@ -12,3 +12,6 @@ export const SPACING = {
 export const RADII = { small: 8, panel: 12, control: 16, card: 24, full: 999 } as const;
 
 export const MIN_TOUCH_TARGET = 44;
+
+/** For how long a control that has appeared under a finger ignores presses. */
+export const PRESS_GUARD_DURATION_MS = 700;

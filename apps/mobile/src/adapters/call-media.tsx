@@ -1,4 +1,4 @@
-import type { PeerConnection } from '@foyer/api-client/peer-link';
+import type { MediaConnection, ParticipantMedia } from '@foyer/api-client/call-media-session';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { IceServer } from '@foyer/contracts/visits';
 import type { ComponentType, ReactElement } from 'react';
@@ -6,24 +6,11 @@ import { StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { type MediaStream, mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 
-export interface MediaConnection {
-  peerConnection: PeerConnection;
-  /** Adds audio to the next offer: two-way if the microphone is open, otherwise receive-only. */
-  addAudio(): void;
-}
-
-/** WebRTC and call audio. It offers no access to the camera. */
-export interface CallMedia {
-  /** The connection only receives video until addAudio is called. */
-  createConnection(iceServers: IceServer[], onVideo: (streamUrl: string) => void): MediaConnection;
-  /** Fills its parent with the stream that onVideo reported. */
+export interface CallMedia extends ParticipantMedia {
+  /** Fits the whole frame of the stream that onVideo reported into its parent. */
   RemoteVideo: ComponentType<{ streamUrl: string }>;
   startRinging(): void;
   stopRinging(): void;
-  /** Starts call audio and opens the microphone. Rejects when only the microphone fails. */
-  startAudio(): Promise<void>;
-  stopAudio(): void;
-  setMuted(isMuted: boolean): void;
   setSpeakerOn(isSpeakerOn: boolean): void;
 }
 
@@ -54,7 +41,7 @@ function createConnection(
 }
 
 function RemoteVideo({ streamUrl }: { streamUrl: string }): ReactElement {
-  return <RTCView streamURL={streamUrl} objectFit="cover" style={StyleSheet.absoluteFill} />;
+  return <RTCView streamURL={streamUrl} objectFit="contain" style={StyleSheet.absoluteFill} />;
 }
 
 export const nativeCallMedia: CallMedia = {

@@ -28,6 +28,12 @@ export function createFakeApp({
   api.setReply('POST /communities/{communityId}/ble-credentials', (request) =>
     createPage(listDoors(request).map(createBleCredential)),
   );
+  api.setReply('GET /communities/{communityId}/ring-settings', {
+    channels: [
+      { channel: 'app', isEnabled: true, destination: 'Test phone' },
+      { channel: 'link', isEnabled: true, destination: '+15105550101' },
+    ],
+  });
   api.setReply('GET /calls', { activeCalls: [], missedCalls: [] });
   api.setReply('DELETE /auth/sessions/current', undefined);
   for (const [route, reply] of Object.entries(replies)) api.setReply(route, reply);

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { PRESS_GUARD_DURATION_MS } from '@foyer/design-tokens';
 import { screen } from '@testing-library/react-native';
 import { COMMUNITY_ID, createAccessEvent } from './factories';
+import { advanceTime } from './interactions';
 import { renderApp } from './render-app';
 
 export const VISIT_ROUTE = 'POST /communities/{communityId}/visits/{visitId}';
@@ -8,10 +10,16 @@ export const ANSWER_ROUTE = `${VISIT_ROUTE}/answer`;
 export const HANG_UP_ROUTE = `${VISIT_ROUTE}/hang-up`;
 export const UNLOCK_ROUTE = `${VISIT_ROUTE}/unlock`;
 
-export function createCall({ communityId = COMMUNITY_ID, kioskName = 'Front gate' } = {}) {
+export function createCall({
+  communityId = COMMUNITY_ID,
+  kioskName = 'Front gate',
+  kind = 'unit',
+  hasMicrophone = true,
+} = {}) {
   return {
+    kind,
     visit: { id: randomUUID(), communityId, callState: 'ringing' },
-    kiosk: { id: randomUUID(), doorId: randomUUID(), name: kioskName },
+    kiosk: { id: randomUUID(), doorId: randomUUID(), name: kioskName, hasMicrophone },
     photoUrl: '/api/v1/files/grant/full.jpg',
     iceServers: [],
     remainingMs: 30_000,
@@ -28,11 +36,15 @@ export async function renderRingingApp({ call = createCall(), replies, ...option
       ...replies,
     },
   });
+  jest.useFakeTimers();
   await socket.simulateEvent('call:ring', call);
+  await advanceTime(PRESS_GUARD_DURATION_MS);
+  jest.useRealTimers();
   await screen.findByText('Visitor calling');
 
   const visitId = call.visit.id;
-  const listSignals = () => socket.emit.mock.calls.map(([, message]) => message);
+  const listSignals = () =>
+    socket.emit.mock.calls.filter(([name]) => name === 'call:signal').map(([, message]) => message);
   return {
     adapters,
     api,

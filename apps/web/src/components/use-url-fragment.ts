@@ -13,3 +13,8 @@ export function useUrlFragment(): string | undefined {
     () => undefined,
   );
 }
+
+/** Ignores punctuation that a messaging app has included at the end of the link. */
+export function parseLinkToken(fragment: string): string | undefined {
+  return fragment.match(/^[\w-]+/)?.[0];
+}

@@ -12,6 +12,7 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
+import { RingSettingsSection } from '../ringing/ring-settings-section';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileRow } from '../users/profile-row';
 
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
         {hasMovedIn && <HouseholdRow />}
         <ViewSwitchRow />
       </RowGroup>
+      <RingSettingsSection />
       <AutoUnlockSection />
       {unit && (
         <>

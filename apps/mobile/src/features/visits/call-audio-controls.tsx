@@ -1,10 +1,14 @@
+import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { Button } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { CallButton } from './call-button';
-import type { CallMediaState } from './call-media-session';
 
-export function MuteButton({ audio }: Pick<CallMediaState, 'audio'>): ReactElement {
+interface MuteButtonProps extends Pick<CallMediaState, 'audio'> {
+  disabled: boolean;
+}
+
+export function MuteButton({ audio, disabled }: MuteButtonProps): ReactElement {
   const { callMedia } = useAdapters();
   const [isMuted, setMuted] = useState(false);
   const isSilent = isMuted || audio === 'receive_only';
@@ -20,7 +24,7 @@ export function MuteButton({ audio }: Pick<CallMediaState, 'audio'>): ReactEleme
       icon={isSilent ? 'mic-off-outline' : 'mic-outline'}
       tone={isSilent ? 'warning' : 'neutral'}
       isBusy={audio === 'starting'}
-      disabled={audio === 'receive_only'}
+      disabled={disabled || audio === 'receive_only'}
       onPress={toggleMute}
     />
   );

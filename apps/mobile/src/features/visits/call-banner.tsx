@@ -1,23 +1,42 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
+import type { CallMediaState } from '@foyer/api-client/call-media-session';
+import { CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
 import { Banner } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import type { DoorActivity } from '../doors/door-activity-store';
-import type { CallMediaState } from './call-media-session';
+import { useWaitingCall } from './call-store';
 
 const MICROPHONE_MESSAGE =
   'The visitor can’t hear you. Allow the microphone for Foyer in your phone’s settings.';
+const KIOSK_MICROPHONE_MESSAGE = 'The kiosk’s microphone is off, so you can’t hear the visitor.';
 
 interface CallBannerProps extends Pick<CallMediaState, 'audio'> {
   door: DoorActivity | undefined;
-  answerError: Error | null;
+  error: Error | null;
+  sentReply: CallReply | undefined;
+  hasKioskMicrophone: boolean;
 }
 
 /** Shows one message at most, so that the visitor stays visible. The door's messages expire. */
-export function CallBanner({ door, answerError, audio }: CallBannerProps): ReactElement | null {
+export function CallBanner({
+  door,
+  error,
+  sentReply,
+  audio,
+  hasKioskMicrophone,
+}: CallBannerProps): ReactElement | null {
+  const waitingCall = useWaitingCall();
   if (door?.status === 'open') return <Banner tone="success" message="Your visitor can come in" />;
   if (door?.status === 'failed') return <Banner tone="danger" message={door.reason} />;
   if (door?.status === 'relocked') return <Banner message={door.reason} />;
-  if (answerError) return <Banner tone="danger" message={getErrorReason(answerError)} />;
+  if (waitingCall) {
+    const message = `Another visitor is waiting at ${waitingCall.kiosk.name}. End this call to answer.`;
+    return <Banner icon="call-outline" message={message} />;
+  }
+  if (error) return <Banner tone="danger" message={getErrorReason(error)} />;
+  if (sentReply)
+    return <Banner tone="success" message={`The kiosk shows “${CALL_REPLY_TEXTS[sentReply]}”`} />;
   if (audio === 'receive_only') return <Banner tone="warning" message={MICROPHONE_MESSAGE} />;
+  if (!hasKioskMicrophone) return <Banner tone="warning" message={KIOSK_MICROPHONE_MESSAGE} />;
   return null;
 }

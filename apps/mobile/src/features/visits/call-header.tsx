@@ -1,3 +1,4 @@
+import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { useMemberships } from '@foyer/api-client/memberships';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { Text } from '@foyer/mobile-ui';
@@ -5,7 +6,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
 import { getMembershipLabel } from '../memberships/membership-label';
-import type { CallMediaState } from './call-media-session';
 
 /** A longer kiosk name is set smaller, so that it is shown in full without covering the visitor. */
 const MAX_TITLE_NAME_LENGTH = 18;
@@ -16,7 +16,9 @@ interface CallHeaderProps {
 }
 
 function getStatusLabel({ call, media }: CallHeaderProps): string {
-  if (call.visit.callState === 'ringing') return 'Visitor calling';
+  if (call.visit.callState === 'ringing') {
+    return call.kind === 'office' ? 'Visitor calling the office' : 'Visitor calling';
+  }
   if (media.audio === 'off') return 'Tap Accept to talk';
   return media.connection === 'connected' ? 'Connected' : 'Connecting audio…';
 }

@@ -1,13 +1,13 @@
+import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
 import { SignedImage } from '../photos/signed-image';
-import type { CallMediaState } from './call-media-session';
 
 const PHOTO_ASPECT_RATIO = 4 / 3;
 
-/** The entry photo over live video. */
+/** The entry photo beside live video. */
 export function CallPhotoInset({ photoUrl }: { photoUrl: string }): ReactElement {
   const styles = useStyles();
   return <SignedImage path={photoUrl} accessibilityLabel="Entry photo" style={styles.inset} />;
@@ -53,7 +53,7 @@ export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElemen
 
 const useStyles = createThemedStyles((colors) => ({
   inset: {
-    width: 112,
+    width: 96,
     aspectRatio: PHOTO_ASPECT_RATIO,
     marginLeft: 'auto',
     borderRadius: RADII.control,

@@ -13,6 +13,11 @@ export function useCurrentCall(): IncomingCall | undefined {
   return useCallStore((state) => state.calls[0]);
 }
 
+/** The next call, which rings unseen while another one is on screen. */
+export function useWaitingCall(): IncomingCall | undefined {
+  return useCallStore((state) => state.calls[1]);
+}
+
 /** true from the first ring until the call leaves the screen. */
 export function useIsCallActive(): boolean {
   return useCallStore((state) => state.calls.length > 0);
@@ -32,7 +37,14 @@ export function wasCallRemoved(visitId: string): boolean {
 
 export function addCall(call: IncomingCall): void {
   if (findCall(call.visit.id) || wasCallRemoved(call.visit.id)) return;
-  useCallStore.setState({ calls: [...getCalls(), call] });
+  const visitorCalls = getCalls().filter(({ kind }) => kind !== 'test');
+  useCallStore.setState({ calls: [...visitorCalls, call] });
+}
+
+export function setCallPhoto({ visitId, photoUrl }: { visitId: string; photoUrl: string }): void {
+  useCallStore.setState(({ calls }) => ({
+    calls: calls.map((call) => (call.visit.id === visitId ? { ...call, photoUrl } : call)),
+  }));
 }
 
 export function markCallAnswered(visitId: string): void {

@@ -1,8 +1,17 @@
 import { useApiClient } from '@foyer/api-client/context';
 import { fetchUserCalls, useHangUpCall } from '@foyer/api-client/visits';
+import type { IncomingCall } from '@foyer/contracts/visits';
 import { useEffect, useEffectEvent } from 'react';
+import { AppState, Platform } from 'react-native';
 import { useSocket, useSocketEvent } from '../../api/socket';
-import { addCall, getCalls, markCallAnswered, setMissedCalls, wasCallRemoved } from './call-store';
+import {
+  addCall,
+  getCalls,
+  markCallAnswered,
+  setCallPhoto,
+  setMissedCalls,
+  wasCallRemoved,
+} from './call-store';
 import { finishCall } from './finish-call';
 
 /** Keeps the call store equal to the server: by socket events, and by a request after each connect. */
@@ -10,6 +19,13 @@ export function useCallEvents(): void {
   const api = useApiClient();
   const socket = useSocket();
   const hangUpCall = useHangUpCall();
+
+  function receiveCall(call: IncomingCall): void {
+    addCall(call);
+    // iOS plays no ringtone in the background, so the link or the telephone must ring instead.
+    const isAudible = Platform.OS !== 'ios' || AppState.currentState === 'active';
+    if (isAudible) socket.emit('call:ringing', { visitId: call.visit.id });
+  }
 
   async function syncCalls(): Promise<void> {
     // A call that starts ringing during the request may be absent from its response.
@@ -29,7 +45,8 @@ export function useCallEvents(): void {
       const { id: visitId, communityId, callState } = call.visit;
       // The user hung up while offline, so the server has not heard of it.
       if (wasCallRemoved(visitId)) hangUpCall.mutate({ communityId, visitId });
-      else addCall(call);
+      else receiveCall(call);
+      if (call.photoUrl) setCallPhoto({ visitId, photoUrl: call.photoUrl });
       if (callState === 'answered') markCallAnswered(visitId);
     }
   }
@@ -41,7 +58,8 @@ export function useCallEvents(): void {
   }, [socket]);
 
   useSocketEvent('connect', () => void syncCalls());
-  useSocketEvent('call:ring', addCall);
+  useSocketEvent('call:ring', receiveCall);
+  useSocketEvent('call:photo', setCallPhoto);
   useSocketEvent('call:answered', ({ visitId, isAnsweringDevice }) => {
     if (isAnsweringDevice) markCallAnswered(visitId);
     else finishCall(visitId, 'answered_elsewhere');

@@ -1,13 +1,16 @@
+import {
+  CallMediaSession,
+  type CallMediaState,
+  INITIAL_MEDIA_STATE,
+} from '@foyer/api-client/call-media-session';
 import type { IncomingCall } from '@foyer/contracts/visits';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useSocket, useSocketEvent } from '../../api/socket';
 import { setBackgroundTask } from '../../background-tasks';
-import { CallMediaSession, type CallMediaState } from './call-media-session';
 
-const INITIAL_STATE: CallMediaState = { connection: 'connecting', streamUrl: null, audio: 'off' };
-
-/** Rings and receives the kiosk's video while mounted. Audio stays off until `startAudio`. */
+/** Receives the kiosk's video while mounted. Audio stays off until `startAudio`. */
 export function useCallMedia({ visit, iceServers }: IncomingCall): {
   media: CallMediaState;
   startAudio: () => void;
@@ -15,13 +18,13 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
   const adapters = useAdapters();
   const { callMedia, crashReporter } = adapters;
   const socket = useSocket();
-  const [media, setMedia] = useState(INITIAL_STATE);
+  const [media, setMedia] = useState(INITIAL_MEDIA_STATE);
   const sessionRef = useRef<CallMediaSession>(null);
-  const isRinging = visit.callState === 'ringing';
 
   useEffect(() => {
     const session = new CallMediaSession({
       callMedia,
+      createUuid: randomUUID,
       visitId: visit.id,
       iceServers,
       sendSignal: (message) => {
@@ -38,12 +41,6 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
   }, [callMedia, crashReporter, socket, visit.id, iceServers]);
 
   useEffect(() => {
-    if (!isRinging) return;
-    callMedia.startRinging();
-    return () => callMedia.stopRinging();
-  }, [callMedia, isRinging]);
-
-  useEffect(() => {
     if (media.audio !== 'on') return;
     void setBackgroundTask(adapters, 'call', ['microphone']);
     return () => void setBackgroundTask(adapters, 'call', []);
@@ -52,5 +49,11 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
   useSocketEvent('call:signal', (message) => sessionRef.current?.receiveSignal(message));
   useSocketEvent('connect', () => sessionRef.current?.restoreConnection());
 
-  return { media, startAudio: () => void sessionRef.current?.startAudio() };
+  function startAudio(): void {
+    // Stopping the ringtone later would deactivate the call's audio session on iOS.
+    callMedia.stopRinging();
+    void sessionRef.current?.startAudio();
+  }
+
+  return { media, startAudio };
 }

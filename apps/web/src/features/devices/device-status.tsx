@@ -6,15 +6,23 @@ import {
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { StateChip } from '@foyer/web-ui/state-chip';
-import { TriangleAlert, Unplug, Wifi, WifiOff } from 'lucide-react';
+import { MicOff, TriangleAlert, Unplug, Wifi, WifiOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 /** null while no controller or tablet is paired. */
 export type DeviceStatus =
-  (Pick<ControllerStatus, 'online' | 'lastSeenAt'> & { fault?: DoorFault | null }) | null;
+  | (Pick<ControllerStatus, 'online' | 'lastSeenAt'> & {
+      fault?: DoorFault | null;
+      isMicrophoneMissing?: boolean;
+    })
+  | null;
+
+export function isMicrophoneMissing({ online, isKeypadOnly, hasMicrophone }: Kiosk): boolean {
+  return online && !isKeypadOnly && !hasMicrophone;
+}
 
 export function getKioskStatus(kiosk: Kiosk): DeviceStatus {
-  return kiosk.isPaired ? kiosk : null;
+  return kiosk.isPaired ? { ...kiosk, isMicrophoneMissing: isMicrophoneMissing(kiosk) } : null;
 }
 
 export function formatLastSeen(status: DeviceStatus, timeZone: string): string | null {
@@ -37,6 +45,14 @@ export function DeviceStatusChip({ status }: { status: DeviceStatus }): ReactEle
       <StateChip tone="danger">
         <TriangleAlert aria-hidden />
         {DOOR_FAULT_TEXTS[status.fault].label}
+      </StateChip>
+    );
+  }
+  if (status.isMicrophoneMissing) {
+    return (
+      <StateChip tone="warning">
+        <MicOff aria-hidden />
+        No microphone
       </StateChip>
     );
   }

@@ -1,6 +1,7 @@
 import { useCreateKiosk, useUpdateKiosk } from '@foyer/api-client/kiosk-management';
 import type { Door } from '@foyer/contracts/doors';
-import { createKioskSchema, type Kiosk, updateKioskSchema } from '@foyer/contracts/kiosks';
+import { createKioskSchema, type Kiosk, kioskSettingsSchema } from '@foyer/contracts/kiosks';
+import { Checkbox } from '@foyer/web-ui/checkbox';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
@@ -18,6 +19,15 @@ const NAME_FIELD_PROPS = {
   autoComplete: 'off',
 };
 
+const PHONE_FIELD_PROPS = {
+  label: 'After-hours number (optional)',
+  hint: 'Visitors see it when they call the office.',
+  type: 'tel',
+  autoComplete: 'off',
+};
+
+const KEYPAD_ONLY_LABEL = 'Keypad only: takes PINs, with no directory or calls';
+
 interface AddKioskDialogProps {
   /** The doors that have no kiosk. */
   doors: Door[];
@@ -29,7 +39,7 @@ export function AddKioskDialog({ doors, onCreated, onClose }: AddKioskDialogProp
   const createKiosk = useCreateKiosk(useCommunity().id);
   const { form, formProps, registerField } = useApiForm({
     schema: createKioskSchema,
-    defaultValues: { name: '', doorId: doors[0]?.id },
+    defaultValues: { name: '', doorId: doors[0]?.id, afterHoursPhone: '', isKeypadOnly: false },
     onSubmit: async (input) => onCreated(await createKiosk.mutateAsync(input)),
   });
   const kioskName = useWatch({ control: form.control, name: 'name' });
@@ -44,32 +54,40 @@ export function AddKioskDialog({ doors, onCreated, onClose }: AddKioskDialogProp
         options={doors.map(({ id, name }) => ({ value: id, label: name }))}
         {...registerField('doorId')}
       />
+      <TextField {...PHONE_FIELD_PROPS} {...registerField('afterHoursPhone')} />
+      <Checkbox label={KEYPAD_ONLY_LABEL} {...form.register('isKeypadOnly')} />
     </FormDialog>
   );
 }
 
-interface RenameKioskDialogProps {
+interface EditKioskDialogProps {
   kiosk: Kiosk;
   onClose: () => void;
 }
 
-export function RenameKioskDialog({ kiosk, onClose }: RenameKioskDialogProps): ReactElement {
+export function EditKioskDialog({ kiosk, onClose }: EditKioskDialogProps): ReactElement {
   const updateKiosk = useUpdateKiosk(kiosk);
   const { form, formProps, registerField } = useApiForm({
-    schema: updateKioskSchema,
-    defaultValues: { name: kiosk.name },
+    schema: kioskSettingsSchema,
+    defaultValues: {
+      name: kiosk.name,
+      afterHoursPhone: kiosk.afterHoursPhone,
+      isKeypadOnly: kiosk.isKeypadOnly,
+    },
     onSubmit: async (input) => {
       await updateKiosk.mutateAsync(input);
-      toast.success('Kiosk renamed');
+      toast.success('Kiosk saved. Its tablet follows within a minute.');
       onClose();
     },
   });
   const kioskName = useWatch({ control: form.control, name: 'name' });
 
   return (
-    <FormDialog title="Rename kiosk" submitLabel="Save" onClose={onClose} {...formProps}>
+    <FormDialog title="Edit kiosk" submitLabel="Save" onClose={onClose} {...formProps}>
       <TextField {...NAME_FIELD_PROPS} {...registerField('name')} />
       <DuplicateNameWarning list="kiosks" deviceId={kiosk.id} name={kioskName} />
+      <TextField {...PHONE_FIELD_PROPS} {...registerField('afterHoursPhone')} />
+      <Checkbox label={KEYPAD_ONLY_LABEL} {...form.register('isKeypadOnly')} />
     </FormDialog>
   );
 }

@@ -5,12 +5,13 @@ import {
 } from '@foyer/api-client/kiosk-management';
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
+import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
 import { type ReactElement, useState } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
-import { getKioskStatus } from './device-status';
-import { RenameKioskDialog } from './kiosk-form-dialogs';
+import { getKioskStatus, isMicrophoneMissing } from './device-status';
+import { EditKioskDialog } from './kiosk-form-dialogs';
 import { PairingSection } from './pairing-section';
 
 interface KioskPanelProps {
@@ -23,7 +24,7 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
   const retireKiosk = useRetireKiosk(kiosk);
   const createCode = useCreateKioskPairingCode(kiosk);
   const unpairMutation = useUnpairKiosk(kiosk);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <DetailPanel
@@ -39,13 +40,24 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
             successMessage={`${kiosk.name} retired`}
             onConfirm={retireKiosk.mutateAsync}
           />
-          <Button variant="secondary" onClick={() => setIsRenaming(true)}>
-            Rename
+          <Button variant="secondary" onClick={() => setIsEditing(true)}>
+            Edit
           </Button>
         </>
       }
     >
-      <DetailList items={[{ label: 'Door', value: door?.name }]} />
+      {isMicrophoneMissing(kiosk) && (
+        <Banner tone="warning" title="Nobody can hear visitors">
+          The tablet’s microphone is off. Allow it for this site in the tablet’s browser.
+        </Banner>
+      )}
+      <DetailList
+        items={[
+          { label: 'Door', value: door?.name },
+          { label: 'Offers', value: kiosk.isKeypadOnly ? 'PINs only' : 'Calls and PINs' },
+          { label: 'After-hours number', value: kiosk.afterHoursPhone || 'None' },
+        ]}
+      />
       <PairingSection
         title="Tablet"
         status={getKioskStatus(kiosk)}
@@ -58,7 +70,7 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
         createCode={createCode}
         unpair={unpairMutation}
       />
-      {isRenaming && <RenameKioskDialog kiosk={kiosk} onClose={() => setIsRenaming(false)} />}
+      {isEditing && <EditKioskDialog kiosk={kiosk} onClose={() => setIsEditing(false)} />}
     </DetailPanel>
   );
 }

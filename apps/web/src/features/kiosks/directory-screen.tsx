@@ -1,5 +1,7 @@
 import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
+import { Button } from '@foyer/web-ui/button';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
+import { Headset, KeyRound, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from './camera-notice';
 import { DoorNotice } from './door-notice';
@@ -9,19 +11,43 @@ import { UnitFinder } from './unit-finder';
 import { useAutoUpdate } from './use-auto-update';
 import { useIdleState } from './use-idle-state';
 
+interface StartButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onClick: () => void;
+}
+
+function StartButton({ icon: Icon, label, onClick }: StartButtonProps): ReactElement {
+  return (
+    <Button
+      variant="secondary"
+      size="extraLarge"
+      className="rounded-card border-accent small-kiosk:px-2 text-accent small-kiosk:portrait:flex-col small-kiosk:portrait:gap-1 small-kiosk:portrait:text-base"
+      icon={<Icon aria-hidden />}
+      onClick={onClick}
+    >
+      {label}
+    </Button>
+  );
+}
+
 interface DirectoryScreenProps {
   directory: KioskDirectory;
   doorNotice: string | null;
   cameraStream: CameraStream;
   onSearchStart: () => void;
   onCall: (unit: DirectoryUnit) => void;
+  onOfficeCall: () => void;
   onPinEntryStart: () => void;
+  onPinSubmit: (pin: string) => void;
 }
 
 export function DirectoryScreen({
   directory,
   doorNotice,
   cameraStream,
+  onOfficeCall,
+  onPinEntryStart,
   ...finderProps
 }: DirectoryScreenProps): ReactElement {
   const { isIdle, idleCount } = useIdleState();
@@ -44,6 +70,10 @@ export function DirectoryScreen({
       {doorNotice && <DoorNotice notice={doorNotice} />}
       {/* The key clears the search, the scroll position and the keyboard for the next visitor. */}
       <UnitFinder key={idleCount} units={directory.units} {...finderProps} />
+      <div className="grid auto-cols-fr grid-flow-col gap-4 small-kiosk:gap-2">
+        <StartButton icon={KeyRound} label="I have a PIN" onClick={onPinEntryStart} />
+        <StartButton icon={Headset} label="Call the office" onClick={onOfficeCall} />
+      </div>
     </KioskLayout>
   );
 }

@@ -13,6 +13,11 @@ const PHOTO_QUALITY = 0.85;
 /** undefined until the first attempt to open the camera has settled, and null after a failure. */
 export type CameraStream = MediaStream | null | undefined;
 
+export interface MediaState {
+  cameraStream: CameraStream;
+  hasMicrophone: boolean;
+}
+
 async function openStream(): Promise<MediaStream> {
   for (const constraints of CAPTURE_CONSTRAINTS) {
     // navigator.mediaDevices is undefined on a page that is not served over HTTPS.
@@ -51,7 +56,7 @@ export class KioskMedia {
   private retryTimer: ReturnType<typeof setInterval> | undefined;
   private isOpening = false;
 
-  constructor(private readonly onCameraChange: (stream: CameraStream) => void) {}
+  constructor(private readonly onChange: (state: MediaState) => void) {}
 
   startCapture(): void {
     this.retryTimer = setInterval(() => void this.openFailedDevices(), RETRY_INTERVAL_MS);
@@ -97,9 +102,17 @@ export class KioskMedia {
     this.video.srcObject = stream;
     // A rejection leaves the element paused, which the next retry detects.
     this.video.play().catch(() => undefined);
-    const [cameraTrack] = stream.getVideoTracks();
     // Without this, the preview would keep showing the last frame until the next retry.
-    cameraTrack?.addEventListener('ended', () => this.onCameraChange(null));
-    this.onCameraChange(cameraTrack ? stream : null);
+    for (const track of stream.getTracks())
+      track.addEventListener('ended', () => this.reportState());
+    this.reportState();
+  }
+
+  private reportState(): void {
+    const isLive = (track: MediaStreamTrack): boolean => track.readyState === 'live';
+    this.onChange({
+      cameraStream: this.stream.getVideoTracks().some(isLive) ? this.stream : null,
+      hasMicrophone: this.stream.getAudioTracks().some(isLive),
+    });
   }
 }

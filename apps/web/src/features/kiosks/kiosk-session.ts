@@ -7,20 +7,19 @@ import {
 } from '@foyer/contracts/call-sockets';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
-import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
+import type { KioskDirectory } from '@foyer/contracts/kiosks';
 import { createStore } from 'zustand';
 import { fetchLatestCall, requestHangUp } from '../visits/call-requests';
 import { requestPinUnlock } from '../visits/pin-request';
-import { type CallView, VisitorCall } from '../visits/visitor-call';
-import { type CameraStream, KioskMedia } from './kiosk-media';
+import { type Callee, type CallView, VisitorCall } from '../visits/visitor-call';
+import { KioskMedia, type MediaState } from './kiosk-media';
 
 const DIRECTORY_MAX_AGE_MS = 60_000;
 
-interface KioskState {
+interface KioskState extends MediaState {
   isOffline: boolean;
   directory: KioskDirectory | null;
   doorNotice: string | null;
-  cameraStream: CameraStream;
   call: CallView | null;
 }
 
@@ -31,9 +30,13 @@ export class KioskSession {
     directory: null,
     doorNotice: null,
     cameraStream: undefined,
+    hasMicrophone: true,
     call: null,
   }));
-  private readonly media = new KioskMedia((cameraStream) => this.store.setState({ cameraStream }));
+  private readonly media = new KioskMedia((mediaState) => {
+    this.store.setState(mediaState);
+    this.sendMediaStatus();
+  });
   private readonly api: ApiClient;
   private readonly connection: SocketConnection<ServerToKioskEvents, KioskToServerEvents>;
   private call: VisitorCall | undefined;
@@ -52,6 +55,8 @@ export class KioskSession {
       .on('call:update', (update) => this.call?.applyUpdate(update))
       .on('call:signal', (message) => this.call?.receiveSignal(message))
       .on('call:peers-removed', (removal) => this.call?.removePeers(removal))
+      .on('call:reply', ({ visitId, reply }) => this.call?.showNotice(visitId, reply))
+      .on('call:door-failed', ({ visitId }) => this.call?.showNotice(visitId, 'door_failed'))
       .on('call:door-opened', ({ visitId }) => this.call?.showOpenDoor(visitId));
   }
 
@@ -69,11 +74,11 @@ export class KioskSession {
     clearTimeout(this.disconnectTimer);
   }
 
-  startCall(unit: DirectoryUnit): void {
+  startCall(callee: Callee): void {
     this.closeCall();
     const { socket } = this.connection;
     this.call = new VisitorCall({
-      unit,
+      callee,
       api: this.api,
       media: this.media,
       sendSignal: (message) => {
@@ -89,8 +94,8 @@ export class KioskSession {
     this.call = undefined;
   }
 
-  unlockWithPin(pin: string): Promise<void> {
-    return requestPinUnlock(this.api, pin, this.media.takePhoto());
+  unlockWithPin(pin: string, onLateOpening: (remainingOpenMs: number) => void): Promise<number> {
+    return requestPinUnlock(this.api, { pin, photo: this.media.takePhoto(), onLateOpening });
   }
 
   async refreshDirectory(): Promise<void> {
@@ -109,6 +114,7 @@ export class KioskSession {
     this.store.setState({ isOffline: false });
     this.directoryExpiresAtMs = 0;
     this.sendHeartbeat();
+    this.sendMediaStatus();
     void this.syncCall();
   }
 
@@ -131,6 +137,12 @@ export class KioskSession {
     } catch {
       // The next heartbeat tries again.
     }
+  }
+
+  private sendMediaStatus(): void {
+    const { cameraStream, hasMicrophone } = this.store.getState();
+    if (cameraStream === undefined || !this.connection.socket.connected) return;
+    this.connection.socket.emit('kiosk:media', { hasMicrophone });
   }
 
   /** Catches up on the call's state, and ends a call that a reload or an outage left behind. */

@@ -1,11 +1,57 @@
+import { PressGuard } from '@foyer/web-ui/press-guard';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { CallScreen } from '../visits/call-screen';
 import { PinScreen } from '../visits/pin-screen';
+import { usePinEntry } from '../visits/use-pin-entry';
 import { DirectoryScreen } from './directory-screen';
+import { KeypadOnlyScreen } from './keypad-only-screen';
 import { KioskSession } from './kiosk-session';
 import { OUT_OF_SERVICE_CONTENT, StartingScreen, StatusScreen } from './status-screen';
 import { useWakeLock } from './use-wake-lock';
+
+function CurrentScreen({ session }: { session: KioskSession }): ReactElement {
+  const { call, directory, doorNotice, isOffline, cameraStream, hasMicrophone } = useStore(
+    session.store,
+  );
+  const pinEntry = usePinEntry((pin, onLateOpening) => session.unlockWithPin(pin, onLateOpening));
+
+  if (call) {
+    return (
+      <CallScreen
+        call={call}
+        cameraStream={cameraStream}
+        hasMicrophone={hasMicrophone}
+        afterHoursPhone={directory?.afterHoursPhone}
+        onClose={() => session.closeCall()}
+        onCallAgain={() => session.startCall(call.callee)}
+      />
+    );
+  }
+  if (isOffline && !pinEntry.isInUse) return <StatusScreen {...OUT_OF_SERVICE_CONTENT} />;
+  if (!directory) return <StartingScreen />;
+
+  const pinScreenProps = {
+    entry: pinEntry,
+    kioskName: directory.kioskName,
+    doorNotice,
+    cameraStream,
+  };
+  if (directory.isKeypadOnly) return <KeypadOnlyScreen {...pinScreenProps} />;
+  if (pinEntry.isInUse) return <PinScreen {...pinScreenProps} onBack={pinEntry.resetEntry} />;
+  return (
+    <DirectoryScreen
+      directory={directory}
+      doorNotice={doorNotice}
+      cameraStream={cameraStream}
+      onSearchStart={() => void session.refreshDirectory()}
+      onCall={(unit) => session.startCall(unit)}
+      onOfficeCall={() => session.startCall('office')}
+      onPinEntryStart={() => pinEntry.changePin('')}
+      onPinSubmit={pinEntry.submitPin}
+    />
+  );
+}
 
 interface PairedKioskProps {
   token: string;
@@ -14,43 +60,16 @@ interface PairedKioskProps {
 
 export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactElement {
   const [session] = useState(() => new KioskSession(token, onUnpaired));
-  const { call, directory, doorNotice, isOffline, cameraStream } = useStore(session.store);
-  const [isEnteringPin, setIsEnteringPin] = useState(false);
+  const callPhase = useStore(session.store, ({ call }) => call?.phase);
   useWakeLock();
   useEffect(() => {
     session.startSession();
     return () => session.stopSession();
   }, [session]);
 
-  if (call) {
-    return (
-      <CallScreen
-        call={call}
-        cameraStream={cameraStream}
-        onClose={() => session.closeCall()}
-        onCallAgain={() => session.startCall(call.unit)}
-      />
-    );
-  }
-  if (isEnteringPin) {
-    return (
-      <PinScreen
-        cameraStream={cameraStream}
-        onUnlock={(pin) => session.unlockWithPin(pin)}
-        onClose={() => setIsEnteringPin(false)}
-      />
-    );
-  }
-  if (isOffline) return <StatusScreen {...OUT_OF_SERVICE_CONTENT} />;
-  if (!directory) return <StartingScreen />;
   return (
-    <DirectoryScreen
-      directory={directory}
-      doorNotice={doorNotice}
-      cameraStream={cameraStream}
-      onSearchStart={() => void session.refreshDirectory()}
-      onCall={(unit) => session.startCall(unit)}
-      onPinEntryStart={() => setIsEnteringPin(true)}
-    />
+    <PressGuard contentKey={callPhase}>
+      <CurrentScreen session={session} />
+    </PressGuard>
   );
 }

@@ -2,6 +2,7 @@ import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { foldAccents } from '@foyer/contracts/text-folding';
 
 const IGNORED_WORDS = ['unit', 'apt', 'apartment'];
+const LETTERS_OR_DIGITS = /\p{L}+|\p{N}+/gu;
 
 /** Drops case, accents and punctuation, so that "jose" finds "José" and "4b" finds "4-B". */
 function normalizeText(text: string): string {
@@ -15,23 +16,29 @@ export function createDirectorySearch(units: DirectoryUnit[]): (query: string) =
   const entries = units.map((unit) => ({
     unit,
     label: normalizeText(unit.label),
+    building: normalizeText(unit.building),
     text: [unit.building + unit.label, ...unit.residentNames].map(normalizeText).join(' '),
   }));
 
-  return (query) => {
-    const words = query
-      .split(/\s+/)
-      .map(normalizeText)
-      .filter((word) => word !== '' && !IGNORED_WORDS.includes(word));
+  function findUnits(queryWords: string[]): DirectoryUnit[] {
+    const words = queryWords.filter((word) => word !== '' && !IGNORED_WORDS.includes(word));
 
-    function getRank(label: string): number {
-      if (words.includes(label)) return 0;
-      return words.some((word) => label.startsWith(word)) ? 1 : 2;
+    function getRank({ label, building }: { label: string; building: string }): number {
+      if (words.includes(label)) return words.some((word) => building.startsWith(word)) ? 0 : 1;
+      return words.some((word) => label.startsWith(word)) ? 2 : 3;
     }
 
     return entries
       .filter(({ text }) => words.every((word) => text.includes(word)))
-      .sort((firstEntry, secondEntry) => getRank(firstEntry.label) - getRank(secondEntry.label))
+      .sort((firstEntry, secondEntry) => getRank(firstEntry) - getRank(secondEntry))
       .map(({ unit }) => unit);
+  }
+
+  return (query) => {
+    const words = query.split(/\s+/).map(normalizeText);
+    const matches = findUnits(words);
+    if (matches.length > 0) return matches;
+    // "Apt204" and "A-204" are two words, unless a unit is labelled so.
+    return findUnits(words.flatMap((word) => word.match(LETTERS_OR_DIGITS) ?? []));
   };
 }

@@ -28,12 +28,14 @@ export const OUT_OF_SERVICE_CONTENT: StatusContent = {
   icon: WifiOff,
   tone: 'warning',
   title: 'Out of service',
-  message: 'This kiosk can’t place calls right now. Please phone the person you are visiting.',
+  message: 'This kiosk isn’t working right now. Please phone the person you are visiting.',
 };
 
 interface StatusScreenProps extends StatusContent {
   /** Replaces the icon. */
   graphic?: ReactNode;
+  /** Warnings and phone numbers, below the message. */
+  notes?: string[];
   /** The screen's buttons. */
   children?: ReactNode;
 }
@@ -45,6 +47,7 @@ export function StatusScreen({
   message,
   hasSuccessBackground,
   graphic,
+  notes = [],
   children,
 }: StatusScreenProps): ReactElement {
   return (
@@ -67,6 +70,14 @@ export function StatusScreen({
         >
           {message}
         </p>
+        {notes.map((note) => (
+          <p
+            key={note}
+            className="mx-auto w-fit max-w-3xl text-balance rounded-card bg-surface px-6 py-3 font-semibold text-text text-xl shadow-card"
+          >
+            {note}
+          </p>
+        ))}
       </div>
       {children && <div className="flex flex-wrap justify-center gap-4 *:min-w-56">{children}</div>}
     </KioskLayout>

@@ -1,8 +1,9 @@
+import { PIN_LENGTH } from '@foyer/contracts/key-pin';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
-import { Phone, SearchX } from 'lucide-react';
+import { KeyRound, type LucideIcon, Phone, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 const MAX_LISTED_UNITS = 100;
@@ -10,7 +11,24 @@ const MAX_LISTED_UNITS = 100;
 interface UnitListProps {
   units: DirectoryUnit[];
   query: string;
+  isTypingPin: boolean;
   onCall: (unit: DirectoryUnit) => void;
+}
+
+function getEmptyContent(
+  query: string,
+  isTypingPin: boolean,
+): { icon: LucideIcon; title: string; message: string } {
+  if (isTypingPin) {
+    const message = `Enter all ${PIN_LENGTH} digits to open the door.`;
+    return { icon: KeyRound, title: 'Keep typing your PIN', message };
+  }
+  if (query) {
+    const message = 'Try the unit number. Some residents aren’t listed by name.';
+    return { icon: SearchX, title: `No match for “${query}”`, message };
+  }
+  const message = 'Please phone the person you are visiting.';
+  return { icon: SearchX, title: 'No units are listed yet', message };
 }
 
 function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => void }): ReactElement {
@@ -34,7 +52,8 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
   );
 }
 
-export function UnitList({ units, query, onCall }: UnitListProps): ReactElement {
+export function UnitList({ units, query, isTypingPin, onCall }: UnitListProps): ReactElement {
+  const { icon, title, message } = getEmptyContent(query, isTypingPin);
   return (
     <Card className="overflow-y-auto overscroll-contain p-0 landscape:row-span-2">
       {units.length === 0 && (
@@ -42,15 +61,9 @@ export function UnitList({ units, query, onCall }: UnitListProps): ReactElement 
           role="status"
           className="flex min-h-full flex-col small-kiosk:p-4 items-center justify-center gap-2 p-8 text-center"
         >
-          <IconCircle icon={SearchX} tone="neutral" className="mb-3 size-20 small-kiosk:size-12" />
-          <p className="max-w-full font-bold text-2xl">
-            {query ? `No match for “${query}”` : 'No units are listed yet'}
-          </p>
-          <p className="text-lg text-text-muted">
-            {query
-              ? 'Try the unit number. Some residents aren’t listed by name.'
-              : 'Please phone the person you are visiting.'}
-          </p>
+          <IconCircle icon={icon} tone="neutral" className="mb-3 size-20 small-kiosk:size-12" />
+          <p className="max-w-full font-bold text-2xl">{title}</p>
+          <p className="text-lg text-text-muted">{message}</p>
         </div>
       )}
       <ul aria-label="Units" className="divide-y">

@@ -1,20 +1,25 @@
 import { type ApiClient, unwrapResponse } from '@foyer/api-client/client';
 import type { KioskCall, PlacedCall } from '@foyer/contracts/visits';
+import { uploadEntryPhoto } from './photo-upload';
 
-export function requestCall(
+/** Resolves before the photo has been uploaded. A null `unitId` calls the office. */
+export async function requestCall(
   api: ApiClient,
-  unitId: string,
+  unitId: string | null,
   photo: Blob | null,
 ): Promise<PlacedCall> {
-  const form = new FormData();
-  if (photo) form.append('file', photo, 'entry-photo.jpg');
-  return unwrapResponse(
-    api.POST('/api/v1/kiosk/units/{unitId}/calls', {
-      params: { path: { unitId } },
-      // The generated type of a file part is string, so the serializer supplies the real body.
-      ...(photo && { body: {}, bodySerializer: () => form }),
-    }),
+  const call = await unwrapResponse(
+    unitId
+      ? api.POST('/api/v1/kiosk/units/{unitId}/calls', { params: { path: { unitId } } })
+      : api.POST('/api/v1/kiosk/office/calls'),
   );
+  if (photo) {
+    const params = { path: { visitId: call.visitId } };
+    void uploadEntryPhoto(photo, (options) =>
+      api.PUT('/api/v1/kiosk/calls/{visitId}/photo', { params, ...options }),
+    );
+  }
+  return call;
 }
 
 /** A failure is ignored: the kiosk hangs up again after it reconnects, and the call times out. */

@@ -1,46 +1,81 @@
 import { formatPin, PIN_LENGTH } from '@foyer/contracts/key-pin';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
+import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { ArrowLeft, LockOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from '../kiosks/camera-notice';
+import { DoorNotice } from '../kiosks/door-notice';
 import { Keypad } from '../kiosks/keypad';
 import { KioskLayout } from '../kiosks/kiosk-layout';
 import type { CameraStream } from '../kiosks/kiosk-media';
 import { DOOR_OPEN_CONTENT, StatusScreen } from '../kiosks/status-screen';
+import { useKeyDown } from '../kiosks/use-key-down';
 import { useCallTones } from './use-call-tones';
-import { type PinEntryOptions, usePinEntry } from './use-pin-entry';
+import type { PinEntry } from './use-pin-entry';
 
 function DoorOpenScreen(): ReactElement {
   useCallTones('door_open');
   return <StatusScreen {...DOOR_OPEN_CONTENT} />;
 }
 
-interface PinScreenProps extends PinEntryOptions {
+export interface PinScreenProps {
+  entry: PinEntry;
+  kioskName: string;
+  doorNotice: string | null;
   cameraStream: CameraStream;
+  /** Returns to the directory. Without it, the header names the kiosk. */
+  onBack?: () => void;
 }
 
-export function PinScreen({ cameraStream, onUnlock, onClose }: PinScreenProps): ReactElement {
-  const { pin, status, failureReason, changePin, submitPin } = usePinEntry({ onUnlock, onClose });
-  if (status === 'open') return <DoorOpenScreen />;
+export function PinScreen({
+  entry,
+  kioskName,
+  doorNotice,
+  cameraStream,
+  onBack,
+}: PinScreenProps): ReactElement {
+  const { pin, attempt, changePin, submitPin } = entry;
+  useKeyDown((event) => {
+    if (/^\d$/.test(event.key)) changePin(pin + event.key);
+    if (event.key === 'Backspace') changePin(pin.slice(0, -1));
+    if (event.key === 'Escape') entry.resetEntry();
+    if (event.key === 'Enter' && pin.length === PIN_LENGTH) {
+      // Enter would also press whichever button has the focus.
+      event.preventDefault();
+      void submitPin(pin);
+    }
+  });
+  if (attempt?.status === 'open') return <DoorOpenScreen />;
 
-  const enteredText = formatPin(pin);
-  const placeholderText = formatPin(pin.padEnd(PIN_LENGTH, '–')).slice(enteredText.length);
+  const failureReason = attempt?.status === 'failed' && attempt.reason;
+  const enteredText = formatPin('•'.repeat(pin.length));
+  const placeholderText = formatPin('–'.repeat(PIN_LENGTH)).slice(enteredText.length);
 
   return (
     <KioskLayout>
       <header className="flex items-center justify-between gap-5">
-        <Button
-          variant="secondary"
-          size="extraLarge"
-          className="shrink-0 small-kiosk:px-5"
-          icon={<ArrowLeft aria-hidden />}
-          onClick={onClose}
-        >
-          <span className="small-kiosk:portrait:sr-only">Call a unit instead</span>
-        </Button>
+        {onBack ? (
+          <Button
+            variant="secondary"
+            size="extraLarge"
+            className="shrink-0 small-kiosk:px-5"
+            icon={<ArrowLeft aria-hidden />}
+            onClick={onBack}
+          >
+            <span className="small-kiosk:portrait:sr-only">Call a unit instead</span>
+          </Button>
+        ) : (
+          <div className="flex items-center gap-5">
+            <FoyerMark className="size-16 small-kiosk:size-12" />
+            <p className="line-clamp-2 font-bold text-2xl small-kiosk:portrait:sr-only">
+              {kioskName}
+            </p>
+          </div>
+        )}
         <CameraNotice stream={cameraStream} text="Entering a PIN takes your photo" />
       </header>
+      {doorNotice && <DoorNotice notice={doorNotice} />}
       <div className="grid flex-1 grid-cols-1 gap-x-12 gap-y-6 small-kiosk:gap-y-2 portrait:grid-rows-[1fr_2fr_auto] small-kiosk:portrait:grid-rows-[auto_1fr_auto] landscape:grid-cols-2 landscape:grid-rows-[1fr_auto]">
         <div className="flex flex-col justify-center gap-3 small-kiosk:portrait:gap-1 landscape:row-span-2">
           <h1 className="font-bold text-5xl small-kiosk:portrait:text-4xl tracking-tight">
@@ -73,8 +108,8 @@ export function PinScreen({ cameraStream, onUnlock, onClose }: PinScreenProps): 
           size="extraLarge"
           icon={<LockOpen aria-hidden />}
           disabled={pin.length < PIN_LENGTH}
-          isLoading={status === 'unlocking'}
-          onClick={submitPin}
+          isLoading={attempt?.status === 'unlocking'}
+          onClick={() => submitPin(pin)}
         >
           Open door
         </Button>

@@ -1,52 +1,51 @@
-import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import { PIN_LENGTH } from '@foyer/contracts/key-pin';
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { IDLE_TIMEOUT_MS } from '../kiosks/use-idle-state';
+import { type DoorAttempt, useDoorAttempt } from './use-door-attempt';
 
-interface PinEntry {
+type PinSender = (pin: string, onLateOpening: (remainingOpenMs: number) => void) => Promise<number>;
+
+export interface PinEntry {
+  /** false once the door has relocked, or the visitor has left. */
+  isInUse: boolean;
   pin: string;
-  status: 'typing' | 'unlocking' | 'open';
-  failureReason?: string;
-}
-
-export interface PinEntryOptions {
-  onUnlock: (pin: string) => Promise<void>;
-  onClose: () => void;
-}
-
-interface PinEntryControls extends PinEntry {
+  attempt: DoorAttempt | undefined;
   changePin: (pin: string) => void;
-  submitPin: () => Promise<void>;
+  submitPin: (pin: string) => Promise<void>;
+  resetEntry: () => void;
 }
 
-/** Calls onClose once the door has relocked, or the visitor has left. */
-export function usePinEntry({ onUnlock, onClose }: PinEntryOptions): PinEntryControls {
-  const [entry, setEntry] = useState<PinEntry>({ pin: '', status: 'typing' });
-  const closeScreen = useEffectEvent(onClose);
+export function usePinEntry(sendPin: PinSender): PinEntry {
+  const [typedPin, setTypedPin] = useState<string>();
+  const { attempt, unlockDoor, clearAttempt } = useDoorAttempt();
+  const isEditable = !attempt || attempt.status === 'failed';
 
+  function resetEntry(): void {
+    setTypedPin(undefined);
+    clearAttempt();
+  }
+
+  const handleIdleTimeout = useEffectEvent(resetEntry);
   useEffect(() => {
-    const timeoutMs = entry.status === 'open' ? DOOR_OPEN_DURATION_MS : IDLE_TIMEOUT_MS;
-    const timer = setTimeout(() => closeScreen(), timeoutMs);
+    if (typedPin === undefined && !attempt) return;
+    const timer = setTimeout(() => handleIdleTimeout(), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [entry]);
+  }, [typedPin, attempt]);
 
   function changePin(pin: string): void {
-    if (entry.status !== 'typing') return;
-    setEntry({ pin: pin.slice(0, PIN_LENGTH), status: 'typing' });
+    if (!isEditable) return;
+    clearAttempt();
+    setTypedPin(pin.slice(0, PIN_LENGTH));
   }
 
-  async function submitPin(): Promise<void> {
-    if (entry.status !== 'typing') return;
-    setEntry({ pin: entry.pin, status: 'unlocking' });
-    try {
-      await onUnlock(entry.pin);
-      setEntry({ pin: '', status: 'open' });
-    } catch (error) {
-      // The PIN may work later, so it must not stay on screen for the next visitor.
-      setEntry({ pin: '', status: 'typing', failureReason: getUnlockFailureReason(error) });
-    }
+  async function submitPin(pin: string): Promise<void> {
+    if (!isEditable) return;
+    setTypedPin(pin);
+    await unlockDoor((onLateOpening) => sendPin(pin, onLateOpening));
+    // A refused PIN may work later, so it must not wait for the next visitor either.
+    setTypedPin(undefined);
   }
 
-  return { ...entry, changePin, submitPin };
+  const isInUse = typedPin !== undefined || attempt !== undefined;
+  return { isInUse, pin: typedPin ?? '', attempt, changePin, submitPin, resetEntry };
 }

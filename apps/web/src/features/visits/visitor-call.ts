@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@foyer/api-client/api-error';
 import type { ApiClient } from '@foyer/api-client/client';
+import type { CallReply } from '@foyer/contracts/call-replies';
 import type { KioskSignal } from '@foyer/contracts/call-signals';
 import { MAX_CALL_DURATION_MS, RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
@@ -10,12 +11,19 @@ import { CallPeers, type PeerSignal } from './call-peers';
 import { requestCall, requestHangUp } from './call-requests';
 
 const RESULT_DURATION_MS = 8000;
+const NOTICE_DURATION_MS = 12_000;
 
 export type CallPhase = KioskCall['status'] | 'door_open' | 'rate_limited' | 'failed';
 
+export type Callee = DirectoryUnit | 'office';
+
+export type CallNotice = CallReply | 'door_failed';
+
 export interface CallView {
-  unit: DirectoryUnit;
+  callee: Callee;
   phase: CallPhase;
+  /** The callee's latest reply or failed Open door. It stays on screen after the call has ended. */
+  notice: CallNotice | null;
 }
 
 /** The server ends `calling` and `connected` sooner. Their durations cover a lost event. */
@@ -31,7 +39,7 @@ const PHASE_DURATIONS_MS: Record<CallPhase, number> = {
 };
 
 interface VisitorCallOptions {
-  unit: DirectoryUnit;
+  callee: Callee;
   api: ApiClient;
   media: KioskMedia;
   sendSignal: (message: KioskSignal) => void;
@@ -44,6 +52,7 @@ export class VisitorCall {
   private readonly placement: Promise<PlacedCall | null>;
   private readonly peers: CallPeers;
   private phase: CallPhase | null = null;
+  private notice: CallNotice | null = null;
   private phaseTimer: ReturnType<typeof setTimeout> | undefined;
   private isEnded = false;
 
@@ -72,8 +81,15 @@ export class VisitorCall {
   }
 
   async showOpenDoor(visitId: string): Promise<void> {
-    const call = await this.placement;
-    if (call?.visitId === visitId && this.phase !== null) this.setPhase('door_open');
+    if ((await this.placement)?.visitId !== visitId || this.phase === null) return;
+    this.notice = null;
+    this.setPhase('door_open');
+  }
+
+  async showNotice(visitId: string, notice: CallNotice): Promise<void> {
+    if ((await this.placement)?.visitId !== visitId || this.phase === null) return;
+    this.notice = notice;
+    this.setPhase(this.phase);
   }
 
   /** Returns to the start screen, and hangs up if the call is still open. */
@@ -86,9 +102,9 @@ export class VisitorCall {
   }
 
   private async placeCall(): Promise<PlacedCall | null> {
-    const { api, media, unit } = this.options;
+    const { api, media, callee } = this.options;
     try {
-      return await requestCall(api, unit.id, media.takePhoto());
+      return await requestCall(api, callee === 'office' ? null : callee.id, media.takePhoto());
     } catch (error) {
       if (this.isEnded) return null;
       this.endMedia();
@@ -111,14 +127,18 @@ export class VisitorCall {
 
   private setPhase(phase: CallPhase | null): void {
     this.phase = phase;
-    this.options.onChange(phase && { unit: this.options.unit, phase });
+    this.options.onChange(phase && { callee: this.options.callee, phase, notice: this.notice });
     clearTimeout(this.phaseTimer);
-    if (phase) this.phaseTimer = setTimeout(() => this.finishPhase(), PHASE_DURATIONS_MS[phase]);
+    if (!phase) return;
+    const durationMs =
+      phase === 'ended' && this.notice ? NOTICE_DURATION_MS : PHASE_DURATIONS_MS[phase];
+    this.phaseTimer = setTimeout(() => this.finishPhase(), durationMs);
   }
 
   private finishPhase(): void {
-    const isAudioActive = this.phase === 'door_open' && !this.isEnded && this.peers.hasRemoteAudio;
-    if (isAudioActive) this.setPhase('connected');
+    const shouldResumeCall =
+      this.phase === 'door_open' && (this.peers.hasRemoteAudio || this.notice);
+    if (shouldResumeCall) this.setPhase(this.isEnded ? 'ended' : 'connected');
     else this.closeCall();
   }
 }

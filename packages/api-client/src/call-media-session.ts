@@ -1,10 +1,24 @@
-import { PeerLink } from '@foyer/api-client/peer-link';
 import type { CallSignal } from '@foyer/contracts/call-signals';
 import type { IceServer } from '@foyer/contracts/visits';
-import { randomUUID } from 'expo-crypto';
-import type { CallMedia, MediaConnection } from '../../adapters/call-media';
+import { type PeerConnection, PeerLink } from './peer-link';
 
 const CONNECTION_CHECK_INTERVAL_MS = 8000;
+
+export interface MediaConnection {
+  peerConnection: PeerConnection;
+  /** Adds audio to the next offer: two-way if the microphone is open, otherwise receive-only. */
+  addAudio(): void;
+}
+
+/** A phone's or a browser's WebRTC and call audio. It offers no access to the camera. */
+export interface ParticipantMedia {
+  /** The connection only receives video until addAudio is called. */
+  createConnection(iceServers: IceServer[], onVideo: (streamUrl: string) => void): MediaConnection;
+  /** Starts call audio and opens the microphone. Rejects when only the microphone fails. */
+  startAudio(): Promise<void>;
+  stopAudio(): void;
+  setMuted(isMuted: boolean): void;
+}
 
 export interface CallMediaState {
   connection: 'connecting' | 'connected' | 'failed';
@@ -13,8 +27,15 @@ export interface CallMediaState {
   audio: 'off' | 'starting' | 'on' | 'receive_only';
 }
 
+export const INITIAL_MEDIA_STATE: CallMediaState = {
+  connection: 'connecting',
+  streamUrl: null,
+  audio: 'off',
+};
+
 interface CallMediaSessionOptions {
-  callMedia: CallMedia;
+  callMedia: ParticipantMedia;
+  createUuid: () => string;
   visitId: string;
   iceServers: IceServer[];
   sendSignal: (message: CallSignal) => void;
@@ -36,7 +57,7 @@ export class CallMediaSession {
     this.currentPeer?.link.closeConnection();
     onChange({ streamUrl: null });
 
-    const connectionId = randomUUID();
+    const connectionId = this.options.createUuid();
     const connection = callMedia.createConnection(iceServers, (streamUrl) =>
       onChange({ streamUrl }),
     );
@@ -70,8 +91,6 @@ export class CallMediaSession {
     if (this.isClosed || this.audio !== 'off') return;
     const { callMedia } = this.options;
     this.setAudio('starting');
-    // Stopping the ringtone later would deactivate the call's audio session on iOS.
-    callMedia.stopRinging();
     try {
       await callMedia.startAudio();
       this.setAudio('on');

@@ -1,0 +1,118 @@
+import {
+  usePlaceTestCall,
+  useRingSettings,
+  useUpdateRingSetting,
+} from '@foyer/api-client/ring-settings';
+import { hasPermission } from '@foyer/contracts/permissions';
+import type { ChannelSetting, RingChannelName, TestCall } from '@foyer/contracts/ring-settings';
+import {
+  Banner,
+  type IconName,
+  QueryState,
+  Row,
+  RowGroup,
+  SectionHeader,
+  SwitchRow,
+  showToast,
+  Text,
+} from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { describeDestination, describeRinging, listRungChannels } from './ring-summary';
+
+const CHANNEL_APPEARANCES: Record<
+  RingChannelName,
+  { title: string; icon: IconName; testFailure: string }
+> = {
+  app: {
+    title: 'Ring in the app',
+    icon: 'phone-portrait-outline',
+    testFailure: 'The app couldn’t be rung',
+  },
+  link: { title: 'Send me a link', icon: 'link-outline', testFailure: 'The link couldn’t be sent' },
+  telephone: {
+    title: 'Telephone me',
+    icon: 'call-outline',
+    testFailure: 'The telephone call couldn’t be placed',
+  },
+};
+
+function RingSummary({ channels }: { channels: ChannelSetting[] }): ReactElement {
+  const { dnd } = useCurrentMembership();
+  const summary = describeRinging(channels);
+  if (!summary)
+    return (
+      <Banner
+        tone="warning"
+        message="Visitors can’t reach you. Turn on a way to be called below."
+      />
+    );
+  if (dnd) return <Banner message="Do Not Disturb is on, so no visitor’s call reaches you." />;
+  return (
+    <Text variant="secondary" color="textMuted">
+      {summary}
+    </Text>
+  );
+}
+
+function ChannelRow({ setting }: { setting: ChannelSetting }): ReactElement {
+  const update = useUpdateRingSetting(useCurrentMembership().communityId);
+  const { title, icon } = CHANNEL_APPEARANCES[setting.channel];
+  return (
+    <SwitchRow
+      title={title}
+      subtitle={describeDestination(setting)}
+      icon={icon}
+      value={update.isPending ? update.variables.isEnabled : setting.isEnabled}
+      onValueChange={(isEnabled) => update.mutate({ channel: setting.channel, isEnabled })}
+    />
+  );
+}
+
+function TestCallRow({ channels }: { channels: ChannelSetting[] }): ReactElement {
+  const placeTestCall = usePlaceTestCall(useCurrentMembership().communityId);
+  const expectedChannels = listRungChannels(channels);
+
+  function showResult({ rungChannels }: TestCall): void {
+    const failedChannel = expectedChannels.find((channel) => !rungChannels.includes(channel));
+    if (failedChannel) showToast('error', CHANNEL_APPEARANCES[failedChannel].testFailure);
+    else showToast('success', 'Test call placed');
+  }
+
+  return (
+    <Row
+      title="Place a test call"
+      subtitle="Tries everything that is switched on, all at once"
+      icon="notifications-outline"
+      trailing={null}
+      disabled={placeTestCall.isPending || expectedChannels.length === 0}
+      onPress={() => placeTestCall.mutate(undefined, { onSuccess: showResult })}
+    />
+  );
+}
+
+function ChannelSettings(): ReactElement {
+  const settings = useRingSettings(useCurrentMembership().communityId);
+  return (
+    <>
+      <SectionHeader title="Visitor calls" />
+      <QueryState query={settings}>
+        {({ channels }) => (
+          <>
+            <RingSummary channels={channels} />
+            <RowGroup>
+              {channels.map((setting) => (
+                <ChannelRow key={setting.channel} setting={setting} />
+              ))}
+              <TestCallRow channels={channels} />
+            </RowGroup>
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+export function RingSettingsSection(): ReactElement | null {
+  return hasPermission(useCurrentMembership(), 'calls.answer') ? <ChannelSettings /> : null;
+}

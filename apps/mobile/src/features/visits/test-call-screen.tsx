@@ -1,0 +1,42 @@
+import { Icon, SPACING, Text } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CallButton, HangUpIcon } from './call-button';
+import { CallLayout } from './call-layout';
+import type { CallScreenProps } from './call-screen';
+import { removeCall } from './call-store';
+import { useCallExpiry } from './use-call-expiry';
+import { useRingtone } from './use-ringtone';
+
+export function TestCallScreen({ call, isPressGuarded }: CallScreenProps): ReactElement {
+  useRingtone(true);
+  useCallExpiry(call);
+
+  return (
+    <CallLayout
+      buttons={
+        <CallButton
+          label="End test call"
+          icon={<HangUpIcon />}
+          tone="danger"
+          disabled={isPressGuarded}
+          onPress={() => removeCall(call.visit.id)}
+        />
+      }
+    >
+      <View style={styles.message}>
+        <Icon name="notifications-outline" size={64} color="success" />
+        <Text role="heading" variant="title" align="center">
+          Test call
+        </Text>
+        <Text color="textMuted" align="center">
+          This is how a visitor’s call rings. If you hear nothing, check your phone’s ring volume.
+        </Text>
+      </View>
+    </CallLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});

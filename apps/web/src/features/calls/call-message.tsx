@@ -1,0 +1,60 @@
+import { CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
+import type { IncomingCall } from '@foyer/contracts/visits';
+import type { Tone } from '@foyer/design-tokens';
+import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
+import type { ReactElement } from 'react';
+import type { DoorAttempt } from '../visits/use-door-attempt';
+import type { CallMediaControls } from './use-call-media';
+
+interface CallMessageProps extends Pick<CallMediaControls, 'audio'> {
+  call: IncomingCall;
+  waitingCall: IncomingCall | undefined;
+  door: DoorAttempt | undefined;
+  failureReason?: string;
+  sentReply?: CallReply;
+}
+
+function findMessage({
+  call,
+  waitingCall,
+  door,
+  failureReason,
+  sentReply,
+  audio,
+}: CallMessageProps): [Tone, string] | null {
+  if (door?.status === 'open') return ['success', 'Your visitor can come in'];
+  if (failureReason) return ['danger', failureReason];
+  if (door?.status === 'failed') return ['danger', door.reason];
+  if (waitingCall) {
+    return [
+      'info',
+      `Another visitor is waiting at ${waitingCall.kiosk.name}. End this call to answer.`,
+    ];
+  }
+  if (sentReply) return ['success', `The kiosk shows “${CALL_REPLY_TEXTS[sentReply]}”`];
+  if (audio === 'receive_only') {
+    return [
+      'warning',
+      'The visitor can’t hear you. Allow the microphone in your browser’s settings.',
+    ];
+  }
+  if (!call.kiosk.hasMicrophone) {
+    return ['warning', 'The kiosk’s microphone is off, so you can’t hear the visitor.'];
+  }
+  return null;
+}
+
+/** Shows one message at most, so that the visitor stays visible. */
+export function CallMessage(props: CallMessageProps): ReactElement | null {
+  const message = findMessage(props);
+  if (!message) return null;
+  const [tone, text] = message;
+  return (
+    <p
+      role="alert"
+      className={`rounded-control p-3 text-center font-semibold text-sm ${TONE_CLASSES[tone]}`}
+    >
+      {text}
+    </p>
+  );
+}

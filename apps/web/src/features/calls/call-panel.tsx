@@ -1,0 +1,141 @@
+import { getErrorReason } from '@foyer/api-client/api-error';
+import { CALL_REPLIES, CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
+import type { IncomingCall } from '@foyer/contracts/visits';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import { PressGuard } from '@foyer/web-ui/press-guard';
+import { DoorOpen, LockOpen, Mic, MicOff, Phone, PhoneOff } from 'lucide-react';
+import { type ReactElement, useState, useTransition } from 'react';
+import { type UnlockSender, useDoorAttempt } from '../visits/use-door-attempt';
+import { CallMessage } from './call-message';
+import { CallPicture } from './call-picture';
+import { RoundButton } from './round-button';
+import type { CallSocket } from './use-active-calls';
+import { type CallMediaControls, useCallMedia } from './use-call-media';
+
+/** A call's requests, sent with a link's token or with the portal's session. */
+export interface CallRequests {
+  answerCall: () => Promise<unknown>;
+  sendReply: (reply: CallReply) => Promise<unknown>;
+  sendUnlock: UnlockSender;
+  hangUpCall: () => void;
+}
+
+interface CallPanelProps {
+  call: IncomingCall;
+  waitingCall?: IncomingCall;
+  socket: CallSocket;
+  requests: CallRequests;
+  headingTag: 'h1' | 'h2';
+}
+
+function getStatusLabel({ kind, visit }: IncomingCall, media: CallMediaControls): string {
+  if (media.audio !== 'off')
+    return media.connection === 'connected' ? 'Connected' : 'Connecting audio…';
+  if (visit.callState !== 'ringing') return 'Press Accept to talk';
+  return kind === 'office' ? 'Visitor calling the office' : 'Visitor calling';
+}
+
+/** One call, on the call page or in the portal. Its parent must be a flex column. */
+export function CallPanel({
+  call,
+  waitingCall,
+  socket,
+  requests,
+  headingTag: Heading,
+}: CallPanelProps): ReactElement {
+  const media = useCallMedia(call, socket);
+  const { attempt: door, unlockDoor, clearAttempt } = useDoorAttempt();
+  const [isAccepting, startAccepting] = useTransition();
+  const [result, setResult] = useState<{ sentReply?: CallReply; failureReason?: string }>({});
+  const isDoorOpen = door?.status === 'open';
+
+  function showFailure(error: unknown): void {
+    setResult({ failureReason: getErrorReason(error) });
+  }
+
+  function handleAccept(): void {
+    setResult({});
+    startAccepting(() => requests.answerCall().then(media.startAudio, showFailure));
+  }
+
+  function handleReply(reply: CallReply): void {
+    if (door?.status === 'failed') clearAttempt();
+    requests.sendReply(reply).then(() => setResult({ sentReply: reply }), showFailure);
+  }
+
+  function handleOpenDoor(): void {
+    if (isDoorOpen) return;
+    setResult({});
+    void unlockDoor(requests.sendUnlock);
+  }
+
+  return (
+    <>
+      <div className="text-center">
+        <p
+          aria-live="polite"
+          className="font-bold text-text-muted text-xs uppercase tracking-widest"
+        >
+          {getStatusLabel(call, media)}
+        </p>
+        <Heading className="text-balance font-bold text-2xl tracking-tight">
+          {call.kiosk.name}
+        </Heading>
+      </div>
+      <CallPicture photoUrl={call.photoUrl} videoStream={media.videoStream} />
+      <CallMessage
+        call={call}
+        waitingCall={waitingCall}
+        door={door}
+        audio={media.audio}
+        {...result}
+      />
+      <fieldset aria-label="Send a reply" className="flex flex-wrap gap-2 *:grow">
+        {CALL_REPLIES.map((reply) => (
+          <button
+            key={reply}
+            type="button"
+            onClick={() => handleReply(reply)}
+            className={getButtonClasses({ variant: 'secondary', className: 'px-2!' })}
+          >
+            {CALL_REPLY_TEXTS[reply]}
+          </button>
+        ))}
+      </fieldset>
+      <div className="flex">
+        <RoundButton
+          label={call.visit.callState === 'ringing' ? 'Decline' : 'Hang up'}
+          icon={PhoneOff}
+          tone="danger"
+          onClick={requests.hangUpCall}
+        />
+        <RoundButton
+          label={isDoorOpen ? 'Door open' : 'Open door'}
+          icon={isDoorOpen ? DoorOpen : LockOpen}
+          tone={isDoorOpen ? 'success' : 'info'}
+          isBusy={door?.status === 'unlocking'}
+          onClick={handleOpenDoor}
+        />
+        <PressGuard contentKey={media.audio === 'off'}>
+          {media.audio === 'off' ? (
+            <RoundButton
+              label="Accept"
+              icon={Phone}
+              tone="success"
+              isBusy={isAccepting}
+              onClick={handleAccept}
+            />
+          ) : (
+            <RoundButton
+              label={media.isMuted ? 'Unmute' : 'Mute'}
+              icon={media.isMuted ? MicOff : Mic}
+              tone="neutral"
+              isBusy={media.audio === 'starting'}
+              onClick={media.toggleMute}
+            />
+          )}
+        </PressGuard>
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { UserRound } from 'lucide-react';
+import { type ReactElement, useEffect, useRef } from 'react';
+
+const FULL_SIZE_CLASSES = 'absolute inset-0 size-full object-contain';
+const INSET_CLASSES = 'absolute right-2 bottom-2 w-1/5 rounded-small border-2 border-on-overlay';
+
+function LiveVideo({ stream }: { stream: MediaStream }): ReactElement {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  useEffect(() => {
+    if (videoRef.current) videoRef.current.srcObject = stream;
+  }, [stream]);
+  return (
+    <video
+      ref={videoRef}
+      aria-label="Live video"
+      autoPlay
+      muted
+      playsInline
+      className={FULL_SIZE_CLASSES}
+    />
+  );
+}
+
+interface CallPictureProps {
+  photoUrl: string | null;
+  videoStream: MediaStream | null;
+}
+
+/** The entry photo, which moves to a corner once the video is live. Neither is cropped. */
+export function CallPicture({ photoUrl, videoStream }: CallPictureProps): ReactElement {
+  return (
+    <div className="relative grid min-h-40 flex-1 place-items-center overflow-hidden rounded-card bg-surface">
+      {!photoUrl && !videoStream && <UserRound aria-hidden className="size-16 text-text-muted" />}
+      {videoStream && <LiveVideo stream={videoStream} />}
+      {photoUrl && (
+        <img
+          src={photoUrl}
+          alt="The visitor"
+          className={videoStream ? INSET_CLASSES : FULL_SIZE_CLASSES}
+        />
+      )}
+    </div>
+  );
+}
