@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
 import { OutboxService } from '#messaging/outbox/outbox.service';
 import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
@@ -38,7 +39,10 @@ async function createEntryData(community, resident) {
   await resident.post(`${(await issueKey(resident, [door])).path}/revoke`).expect(200);
 
   const { visitId } = (await placeCall(kiosk, resident.unit.id).expect(201)).body;
+  // The link's token is stored after the response.
+  while (!community.api.outbox.findCallToken(resident.email)) await setTimeout(10);
   await kiosk.post(`/kiosk/calls/${visitId}/hang-up`);
+  await resident.patch(`${path}/ring-settings`, { channel: 'telephone', isEnabled: false });
   await manager
     .get(`${path}/entry-photos`)
     .query({ kioskId: kiosk.id, from: key.startsAt, to: key.endsAt });

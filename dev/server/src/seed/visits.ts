@@ -28,17 +28,28 @@ const OUTCOMES = [
   { callState: 'dnd_skipped', openedDoor: false, state: 'skipped' },
 ] as const;
 
-async function createPairedKiosk({ app, addShortcut }: SeedContext, door: Door): Promise<Kiosk> {
+async function createPairedKiosk(
+  { app, members, addShortcut }: SeedContext,
+  door: Door,
+  { isKeypadOnly = false } = {},
+): Promise<Kiosk> {
   const kiosks = app.get(KiosksService);
-  const kiosk = await kiosks.createKiosk(door.communityId, { doorId: door.id, name: door.name });
-  const { pairingCode } = await kiosks.createPairingCode(door.communityId, kiosk.id);
+  const kiosk = await kiosks.createKiosk(members.manager, {
+    doorId: door.id,
+    name: door.name,
+    isKeypadOnly,
+    afterHoursPhone: '(510) 555-0199',
+  });
+  const { pairingCode } = await kiosks.createPairingCode(members.manager, kiosk.id);
   // The link carries the token, because a pairing code works once and for an hour.
   const { token } = await app
     .get(KioskDevicesService)
     .pairDevice(normalizeOneTimeCode(pairingCode), '127.0.0.1');
   addShortcut({
     label: `Kiosk: ${door.name}`,
-    description: 'Call Alder 204 to ring Ana and Marco in the preview',
+    description: isKeypadOnly
+      ? 'Keypad only: it takes PINs, and has no directory'
+      : 'Call Alder 204 to ring Ana and Marco in the preview, or by a link in the inbox',
     path: `/kiosk#token=${token}`,
   });
   return kiosk;
@@ -91,11 +102,12 @@ async function insertPastVisit(
   );
 }
 
-/** Two paired kiosks, and three visits per resident over the last four days. */
+/** Three paired kiosks, and three visits per resident over the last four days. */
 export async function seedVisits(context: SeedContext): Promise<void> {
   const { app, doors, members } = context;
   const entranceKiosk = await createPairedKiosk(context, doors.mainEntrance);
   const garageKiosk = await createPairedKiosk(context, doors.garage);
+  await createPairedKiosk(context, doors.packageRoom, { isKeypadOnly: true });
   const residents = [members.ana, members.priya, ...members.neighbors, members.marco];
 
   // The last three keep the default, so the directory also shows units without a name.

@@ -45,7 +45,7 @@ export class KiosksController {
     @Principal() manager: MemberPrincipal,
     @Body({ schema: createKioskSchema }) input: CreateKioskInput,
   ): Promise<Kiosk> {
-    return this.kiosks.createKiosk(manager.communityId, input);
+    return this.kiosks.createKiosk(manager, input);
   }
 
   @Patch(':kioskId')
@@ -59,7 +59,7 @@ export class KiosksController {
     @IdParam('kioskId') kioskId: string,
     @Body({ schema: updateKioskSchema }) input: UpdateKioskInput,
   ): Promise<Kiosk> {
-    return this.kiosks.updateKiosk(manager.communityId, kioskId, input);
+    return this.kiosks.updateKiosk(manager, kioskId, input);
   }
 
   @Delete(':kioskId')
@@ -68,7 +68,7 @@ export class KiosksController {
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
   ): Promise<void> {
-    return this.kiosks.retireKiosk(manager.communityId, kioskId);
+    return this.kiosks.retireKiosk(manager, kioskId);
   }
 
   @Post(':kioskId/pairing-codes')
@@ -82,7 +82,7 @@ export class KiosksController {
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
   ): Promise<PairingCode> {
-    return this.kiosks.createPairingCode(manager.communityId, kioskId);
+    return this.kiosks.createPairingCode(manager, kioskId);
   }
 
   @Delete(':kioskId/device')
@@ -91,6 +91,6 @@ export class KiosksController {
     @Principal() manager: MemberPrincipal,
     @IdParam('kioskId') kioskId: string,
   ): Promise<void> {
-    return this.kiosks.unpairKiosk(manager.communityId, kioskId);
+    return this.kiosks.unpairKiosk(manager, kioskId);
   }
 }

@@ -9,6 +9,7 @@ import type {
 import type { PairingCode } from '@foyer/contracts/pairing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
+import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import {
   AccessLossesService,
   type AccessLossKind,
@@ -40,6 +41,7 @@ export class KiosksService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly accessLosses: AccessLossesService,
+    private readonly audit: AuditService,
     private readonly devices: KioskDevicesService,
     private readonly doors: DoorsService,
     private readonly pairing: PairingService,
@@ -59,50 +61,75 @@ export class KiosksService implements OnModuleInit {
     return rows.filter((row) => scope === 'all' || !row.retiredAt).map((row) => this.toKiosk(row));
   }
 
-  async createKiosk(communityId: string, input: CreateKioskInput): Promise<Kiosk> {
+  async createKiosk(actor: AuditActor, { doorId, ...settings }: CreateKioskInput): Promise<Kiosk> {
+    const { communityId } = actor;
     const row = await this.database.runTransaction(async (transaction) => {
-      const isInService = await this.doors.lockDoorInService(
-        transaction,
-        communityId,
-        input.doorId,
-      );
+      const isInService = await this.doors.lockDoorInService(transaction, communityId, doorId);
       if (!isInService) throw createNotFoundError('door');
-      return repository
-        .insertKiosk(transaction, { communityId, ...input })
+      const kiosk = await repository
+        .insertKiosk(transaction, { communityId, doorId, ...settings })
         .catch(translateDuplicateDoor);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'kiosk.created',
+        subject: kiosk,
+        after: settings,
+      });
+      return kiosk;
     });
     this.doors.emitDoorsUpdate(communityId);
     return this.toKiosk({ ...row, device: null });
   }
 
-  async updateKiosk(communityId: string, kioskId: string, input: UpdateKioskInput): Promise<Kiosk> {
-    const kiosk = await this.getKiosk(communityId, kioskId);
-    await repository.updateKiosk(this.database, kiosk.id, input);
+  async updateKiosk(actor: AuditActor, kioskId: string, input: UpdateKioskInput): Promise<Kiosk> {
+    const kiosk = await this.getKiosk(actor.communityId, kioskId);
+    await this.database.runTransaction(async (transaction) => {
+      await repository.updateKiosk(transaction, kiosk.id, input);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'kiosk.updated',
+        subject: kiosk,
+        before: kiosk,
+        after: input,
+      });
+    });
     return { ...kiosk, ...input };
   }
 
-  async retireKiosk(communityId: string, kioskId: string): Promise<void> {
-    const wasRetired = await this.database.runTransaction((transaction) =>
-      this.retireAndUnpair(transaction, { communityId, kioskId }),
-    );
-    if (!wasRetired) throw createNotFoundError('kiosk');
+  async retireKiosk(actor: AuditActor, kioskId: string): Promise<void> {
+    const { communityId } = actor;
+    const kiosk = await this.getKiosk(communityId, kioskId);
+    await this.database.runTransaction(async (transaction) => {
+      const wasRetired = await this.retireAndUnpair(transaction, { communityId, kioskId });
+      if (!wasRetired) throw createNotFoundError('kiosk');
+      await this.audit.recordEvent(transaction, actor, { action: 'kiosk.retired', subject: kiosk });
+    });
     this.doors.emitDoorsUpdate(communityId);
   }
 
-  async createPairingCode(communityId: string, kioskId: string): Promise<PairingCode> {
+  async createPairingCode(actor: AuditActor, kioskId: string): Promise<PairingCode> {
+    const { communityId } = actor;
     const kiosk = await this.getKiosk(communityId, kioskId);
-    return this.pairing.createCode(this.database, {
-      targetKind: 'kiosk',
-      targetId: kiosk.id,
-      communityId,
+    return this.database.runTransaction(async (transaction) => {
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'kiosk.pairing_code_created',
+        subject: kiosk,
+      });
+      return this.pairing.createCode(transaction, {
+        targetKind: 'kiosk',
+        targetId: kiosk.id,
+        communityId,
+      });
     });
   }
 
-  async unpairKiosk(communityId: string, kioskId: string): Promise<void> {
-    const kiosk = await this.getKiosk(communityId, kioskId);
-    await this.database.runTransaction((transaction) =>
-      this.devices.removeDevice(transaction, kiosk.id),
-    );
+  async unpairKiosk(actor: AuditActor, kioskId: string): Promise<void> {
+    const kiosk = await this.getKiosk(actor.communityId, kioskId);
+    await this.database.runTransaction(async (transaction) => {
+      await this.devices.removeDevice(transaction, kiosk.id);
+      await this.audit.recordEvent(transaction, actor, {
+        action: 'kiosk.unpaired',
+        subject: kiosk,
+      });
+    });
   }
 
   private async getKiosk(communityId: string, kioskId: string): Promise<Kiosk> {

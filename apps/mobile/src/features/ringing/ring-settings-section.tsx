@@ -16,6 +16,7 @@ import {
   showToast,
   Text,
 } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { describeDestination, describeRinging, listRungChannels } from './ring-summary';
@@ -104,6 +105,15 @@ function ChannelSettings(): ReactElement {
               {channels.map((setting) => (
                 <ChannelRow key={setting.channel} setting={setting} />
               ))}
+              {channels.some(({ destination }) => destination === null) && (
+                <Row
+                  title="Add a phone number"
+                  icon="add-outline"
+                  onPress={() =>
+                    router.navigate({ pathname: '/change-contact', params: { channel: 'phone' } })
+                  }
+                />
+              )}
               <TestCallRow channels={channels} />
             </RowGroup>
           </>

@@ -8,6 +8,7 @@ import {
   KeyRound,
   LayoutDashboard,
   type LucideIcon,
+  PhoneOff,
   Plug,
   Route,
   ScrollText,
@@ -53,6 +54,12 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         href: '/manage/units',
         label: 'Units and residents',
         icon: Building2,
+        permission: 'residents.read',
+      },
+      {
+        href: '/manage/unreachable-units',
+        label: 'Unreachable units',
+        icon: PhoneOff,
         permission: 'residents.read',
       },
       {

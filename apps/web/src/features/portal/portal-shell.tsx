@@ -4,6 +4,7 @@ import { Dialog } from '@foyer/web-ui/dialog';
 import { FoyerLogo, FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { Menu } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { OfficeCalls } from '../calls/office-calls';
 import { useCommunity } from './community-context';
 import { NavigationGuardDialog } from './navigation-guard';
 import { PageGuard } from './page-guard';
@@ -19,7 +20,7 @@ interface PortalShellProps extends SidebarProps {
 export function PortalShell({ children, ...sidebarProps }: PortalShellProps): ReactElement {
   const community = useCommunity();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  usePortalSocket();
+  const socket = usePortalSocket();
 
   return (
     <>
@@ -64,6 +65,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           <PageGuard>{children}</PageGuard>
         </div>
       </main>
+      {socket && <OfficeCalls socket={socket} />}
     </>
   );
 }

@@ -1,26 +1,34 @@
 import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
 import { createSocketConnection } from '@foyer/api-client/socket';
+import type { UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import type { CallSocket } from '../calls/use-active-calls';
 
 /** Applies a change of role, a removal or a sign-out to the open page at once. */
-export function usePortalSocket(): void {
+export function usePortalSocket(): CallSocket | undefined {
   const queryClient = useQueryClient();
+  const [currentSocket, setCurrentSocket] = useState<CallSocket>();
   useEffect(() => {
     // If the session has ended, this request's 401 shows the sign-in screen.
     function refetchMemberships(): void {
       void queryClient.invalidateQueries({ queryKey: MEMBERSHIPS_QUERY_KEY });
     }
 
-    const { socket, connect, disconnect } = createSocketConnection<ServerToUserEvents, object>({
+    const { socket, connect, disconnect } = createSocketConnection<
+      ServerToUserEvents,
+      UserToServerCallEvents
+    >({
       origin: '',
       onUnauthenticated: refetchMemberships,
     });
     socket.on('memberships:update', refetchMemberships);
     // The API closes a removed member's sockets, which then connect again.
     socket.on('connect', refetchMemberships);
+    setCurrentSocket(socket);
     connect();
     return disconnect;
   }, [queryClient]);
+  return currentSocket;
 }
