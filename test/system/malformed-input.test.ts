@@ -2,6 +2,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { TestClient } from '@foyer/api/test/test-client';
 import { connectSocket, waitForEvent } from '@foyer/api/test/test-sockets';
+import { CALL_NAMESPACE } from '@foyer/contracts/call-sockets';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { connectClient, connectKioskClient } from './support/client-socket';
 import { setUpCluster } from './support/cluster';
@@ -102,10 +103,12 @@ describe('HTTP', () => {
 
 describe('socket events', () => {
   /** Ids of a call that both senders are in, and of the controller's own door. */
-  async function createEventSamples() {
+  async function createEventSamples(namespace) {
     await connectKioskClient(inputs.clientByPrincipal.kiosk);
     await connectClient(inputs.clientByPrincipal.user);
     await resetRateLimits();
+    if (namespace === CALL_NAMESPACE)
+      return { ...inputs.samples, ...(await inputs.createCallLink()) };
     const [session] = (await inputs.clientByPrincipal.user.get('/auth/sessions')).body.items;
     const { visitId } = await inputs.createVisit();
     return { ...inputs.samples, visitId, peerId: session.id, doorId: inputs.controllerDoorId };
@@ -120,8 +123,11 @@ describe('socket events', () => {
   it.each(socketEvents)(
     '$eventName in $namespace refuses malformed input, and never with an internal error',
     async ({ namespace, eventName, schema }) => {
-      const samples = await createEventSamples();
-      const { socket } = await connectClient(inputs.clientByNamespace[namespace], namespace);
+      const samples = await createEventSamples(namespace);
+      const { socket } = await connectClient(
+        samples.sender ?? inputs.clientByNamespace[namespace],
+        namespace,
+      );
       const failures: string[] = [];
 
       for (const { description, value, expectedOutcome } of listPayloadCases(schema, samples)) {

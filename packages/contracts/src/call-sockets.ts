@@ -31,7 +31,7 @@ export interface ServerToKioskEvents {
   'call:signal': (message: KioskSignal & { isAnsweringPeer: boolean }) => void;
   /** These devices have lost the right to the call's video. */
   'call:peers-removed': (removal: { visitId: string; peerIds: string[] }) => void;
-  'call:door-opened': (opening: { visitId: string }) => void;
+  'call:door-opened': (opening: { visitId: string; openDurationMs: number }) => void;
   /** A participant pressed Open door, and the relay is not known to have pulsed. */
   'call:door-failed': (failure: { visitId: string }) => void;
   'call:reply': (message: { visitId: string; reply: CallReply }) => void;

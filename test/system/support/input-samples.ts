@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
-import { KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
+import { CALL_NAMESPACE, KIOSK_NAMESPACE } from '@foyer/contracts/call-sockets';
 import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
 import { TELEPHONE_GATEWAY_NAMESPACE } from '@foyer/contracts/telephone-gateways';
 import { vi } from 'vitest';
@@ -98,6 +98,10 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'PATCH …/memberships/{membershipId}': factories.createLeavingHousehold,
     'PATCH …/notices/{noticeId}': factories.createEvent,
     'PATCH …/rewards/{rewardId}': factories.createReward,
+    'PUT /kiosk/calls/{visitId}/photo': factories.createVisit,
+    'PUT /kiosk/unlocks/{requestId}/photo': factories.createPinEntry,
+    'GET /call/unlocks/{requestId}': factories.createCallLinkUnlock,
+    'GET /kiosk/unlocks/{requestId}': factories.createPinEntry,
     'GET /key/unlocks/{requestId}': factories.createKeyUnlock,
     'GET …/unlocks/{requestId}': factories.createUnlock,
     'DELETE /auth/sessions/current': factories.createResidentAsSender,
@@ -182,6 +186,7 @@ export async function createInputSamples(cluster: Cluster) {
   return {
     samples,
     controllerDoorId,
+    createCallLink: factories.createCallLink,
     createVisit: factories.createVisit,
     hasOwnSamples: (route: Route) => route.name in routeFactories,
     createRouteSamples: async (route: Route): Promise<SampleValues> => ({
@@ -199,6 +204,7 @@ export async function createInputSamples(cluster: Cluster) {
     },
     clientByNamespace: {
       '/': resident,
+      [CALL_NAMESPACE]: callLink,
       [KIOSK_NAMESPACE]: kiosk,
       [DOOR_CONTROLLER_NAMESPACE]: nodeB.createClient({ token: controllerToken }),
       [TELEPHONE_GATEWAY_NAMESPACE]: nodeB.createClient({

@@ -29,11 +29,11 @@ export async function createRowFactories(
   const createEmail = () => `${randomUUID()}@example.com`;
   const clip = await createClip({ size: '64x36' });
 
-  async function openDoor(client, pathPrefix) {
+  async function openDoor(client, unlockPath, fields = {}) {
     const requestId = randomUUID();
     // An earlier route's valid input may have started a lockdown.
     await manager.delete(`${path}/lockdown`);
-    await client.post(`${pathPrefix}/doors/${door.id}/unlock`, { requestId }).expect(200);
+    await client.post(unlockPath, { ...fields, requestId }).expect(200);
     return { requestId, sender: client };
   }
 
@@ -94,12 +94,20 @@ export async function createRowFactories(
     /** `sender` has the link of a call to a resident without a socket. */
     async createCallLink() {
       const { email, unitId } = await community.createResident(nodeA);
-      await placeCall(kiosk, unitId).expect(201);
+      const { visitId } = (await placeCall(kiosk, unitId).expect(201)).body;
       const token = await vi.waitUntil(
         () => deployment.outbox.findCallToken(email),
         LINK_TIMEOUT_MS,
       );
-      return { sender: nodeA.createClient({ token }) };
+      return { sender: nodeA.createClient({ token }), visitId };
+    },
+    async createCallLinkUnlock() {
+      const { sender } = await factories.createCallLink();
+      return { sender, ...(await openDoor(sender, '/call/unlock')) };
+    },
+    async createPinEntry() {
+      const { pin } = await community.createKey(await community.createResident(nodeA), door);
+      return openDoor(kiosk, '/kiosk/unlock', { pin });
     },
     async createContactChange() {
       const sender = await community.createResident(nodeA);
@@ -119,9 +127,9 @@ export async function createRowFactories(
     async createDoor() {
       return { doorId: (await community.createDoor()).id };
     },
-    createUnlock: () => openDoor(resident, path),
+    createUnlock: () => openDoor(resident, `${path}/doors/${door.id}/unlock`),
     createKeyUnlock: async () =>
-      openDoor((await community.createKey(resident, door)).holder, '/key'),
+      openDoor((await community.createKey(resident, door)).holder, `/key/doors/${door.id}/unlock`),
     async createDoorPairingCode() {
       const { doorId } = await factories.createDoor();
       const { pairingCode } = await createResource(`/doors/${doorId}/pairing-codes`);
@@ -210,7 +218,7 @@ export async function createRowFactories(
       return { videoId: (await uploadClip(community, clip).expect(201)).body.id };
     },
     async createVisit() {
-      return { visitId: (await placeCall(kiosk, resident.unitId).expect(201)).body.visitId };
+      return { visitId: (await placeCall(kiosk, resident.unitId, null).expect(201)).body.visitId };
     },
   };
   return factories;

@@ -1,7 +1,7 @@
 import { DENIAL_BY_CALL_PARTICIPATION } from '@foyer/contracts/access-decision';
 import type { AccessEvent } from '@foyer/contracts/access-events';
 import type { ErrorResponse } from '@foyer/contracts/common';
-import { isDoorStillOpen } from '@foyer/contracts/unlock-timing';
+import { getOpenDurationMs, isDoorStillOpen } from '@foyer/contracts/unlock-timing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AccessEventsService } from '#access/access-events/access-events.service';
 import type { AccessEventRow } from '#access/access-events/access-events.tables';
@@ -76,13 +76,14 @@ export class CallUnlockService implements OnModuleInit {
 
   private async recordDoorOpening(
     transaction: Transaction,
-    { visitId, relayStatus, at }: AccessEventRow,
+    { visitId, relayStatus, at, pulseDurationMs }: AccessEventRow,
   ): Promise<void> {
     if (!visitId || relayStatus !== 'pulsed') return;
     const kioskId = await markDoorOpened(transaction, visitId);
-    if (!kioskId || !isDoorStillOpen(at, this.clock.getNow())) return;
+    const openDurationMs = getOpenDurationMs({ pulseDurationMs });
+    if (!kioskId || !isDoorStillOpen(at, this.clock.getNow(), openDurationMs)) return;
     transaction.onCommit(() =>
-      this.kioskSockets.emitToKiosk(kioskId, 'call:door-opened', { visitId }),
+      this.kioskSockets.emitToKiosk(kioskId, 'call:door-opened', { visitId, openDurationMs }),
     );
   }
 }

@@ -67,7 +67,7 @@ export class PinEntryController {
     } finally {
       const image = await upload.catch(() => null);
       const filter = { kioskId: kiosk.kioskId, requestId: input.requestId };
-      if (image) await this.visitPhotos.addPhoto(filter, image);
+      if (image) await this.visitPhotos.ignoreFailure(this.visitPhotos.addPhoto(filter, image));
     }
   }
 

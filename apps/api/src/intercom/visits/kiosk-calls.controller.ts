@@ -50,7 +50,7 @@ export class KioskCallsController {
     if (!request.is('multipart')) return this.kioskCalls.callUnit(kiosk, unitId, null);
 
     const storage = readPhotoUpload(request, response).then((image) =>
-      this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image),
+      this.visitPhotos.ignoreFailure(this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image)),
     );
     const earlyPhotoId = await Promise.race([storage, setTimeout(INLINE_PHOTO_TIMEOUT_MS, null)]);
     const call = await this.kioskCalls.callUnit(kiosk, unitId, earlyPhotoId);

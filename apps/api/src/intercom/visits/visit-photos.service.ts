@@ -40,18 +40,20 @@ export class VisitPhotosService {
   async addPhoto(filter: KioskVisitFilter, image: PhotoSource): Promise<void> {
     const since = subMinutes(this.clock.getNow(), PHOTO_DEADLINE_MINUTES);
     const visitId = await findVisitIdWithoutPhoto(this.database, filter, since);
-    if (!visitId) return;
-    const photoId = await this.storeEntryPhoto(filter.kioskId, image);
-    if (photoId) await this.attachPhoto(visitId, photoId);
+    if (visitId) await this.attachPhoto(visitId, await this.storeEntryPhoto(filter.kioskId, image));
   }
 
-  /** Returns null for an unreadable image or a storage failure, which must not stop the visit. */
-  async storeEntryPhoto(kioskId: string, image: PhotoSource): Promise<string | null> {
+  storeEntryPhoto(kioskId: string, image: PhotoSource): Promise<string> {
     const expiresAt = addDays(this.clock.getNow(), ENTRY_PHOTO_RETENTION_DAYS);
+    return this.photos.storePhoto(kioskId, image, expiresAt);
+  }
+
+  /** For a photo inside a call's or a PIN's request, whose failure must not fail that request. */
+  async ignoreFailure<Result>(photoWork: Promise<Result>): Promise<Result | null> {
     try {
-      return await this.photos.storePhoto(kioskId, image, expiresAt);
+      return await photoWork;
     } catch (error) {
-      this.logger.warn({ error, kioskId }, 'Entry photo was not stored');
+      this.logger.warn({ error }, 'Entry photo was not stored');
       return null;
     }
   }

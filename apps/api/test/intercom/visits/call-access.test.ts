@@ -57,7 +57,7 @@ describe('Open door', () => {
 
     await expect
       .poll(() => kiosk.listEvents('call:door-opened'))
-      .toEqual([{ visitId: call.visitId }]);
+      .toEqual([{ visitId: call.visitId, openDurationMs: 5000 }]);
   });
 
   it('sends one command when two residents press it at once', async () => {

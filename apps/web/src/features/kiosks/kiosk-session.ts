@@ -57,7 +57,9 @@ export class KioskSession {
       .on('call:peers-removed', (removal) => this.call?.removePeers(removal))
       .on('call:reply', ({ visitId, reply }) => this.call?.showNotice(visitId, reply))
       .on('call:door-failed', ({ visitId }) => this.call?.showNotice(visitId, 'door_failed'))
-      .on('call:door-opened', ({ visitId }) => this.call?.showOpenDoor(visitId));
+      .on('call:door-opened', ({ visitId, openDurationMs }) =>
+        this.call?.showOpenDoor(visitId, openDurationMs),
+      );
   }
 
   startSession(): void {

@@ -4,7 +4,6 @@ import type { CallReply } from '@foyer/contracts/call-replies';
 import type { KioskSignal } from '@foyer/contracts/call-signals';
 import { MAX_CALL_DURATION_MS, RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
-import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import type { KioskCall, PlacedCall } from '@foyer/contracts/visits';
 import type { KioskMedia } from '../kiosks/kiosk-media';
 import { CallPeers, type PeerSignal } from './call-peers';
@@ -27,10 +26,9 @@ export interface CallView {
 }
 
 /** The server ends `calling` and `connected` sooner. Their durations cover a lost event. */
-const PHASE_DURATIONS_MS: Record<CallPhase, number> = {
+const PHASE_DURATIONS_MS: Record<Exclude<CallPhase, 'door_open'>, number> = {
   calling: 2 * RING_TIMEOUT_MS,
   connected: MAX_CALL_DURATION_MS,
-  door_open: DOOR_OPEN_DURATION_MS,
   ended: RESULT_DURATION_MS / 2,
   unavailable: RESULT_DURATION_MS,
   no_answer: RESULT_DURATION_MS,
@@ -53,6 +51,7 @@ export class VisitorCall {
   private readonly peers: CallPeers;
   private phase: CallPhase | null = null;
   private notice: CallNotice | null = null;
+  private openDurationMs = 0;
   private phaseTimer: ReturnType<typeof setTimeout> | undefined;
   private isEnded = false;
 
@@ -80,9 +79,10 @@ export class VisitorCall {
     if (await this.findOpenCall(visitId)) this.peers.removePeers(peerIds);
   }
 
-  async showOpenDoor(visitId: string): Promise<void> {
+  async showOpenDoor(visitId: string, openDurationMs: number): Promise<void> {
     if ((await this.placement)?.visitId !== visitId || this.phase === null) return;
     this.notice = null;
+    this.openDurationMs = openDurationMs;
     this.setPhase('door_open');
   }
 
@@ -129,10 +129,12 @@ export class VisitorCall {
     this.phase = phase;
     this.options.onChange(phase && { callee: this.options.callee, phase, notice: this.notice });
     clearTimeout(this.phaseTimer);
-    if (!phase) return;
-    const durationMs =
-      phase === 'ended' && this.notice ? NOTICE_DURATION_MS : PHASE_DURATIONS_MS[phase];
-    this.phaseTimer = setTimeout(() => this.finishPhase(), durationMs);
+    if (phase) this.phaseTimer = setTimeout(() => this.finishPhase(), this.getDurationMs(phase));
+  }
+
+  private getDurationMs(phase: CallPhase): number {
+    if (phase === 'door_open') return this.openDurationMs;
+    return phase === 'ended' && this.notice ? NOTICE_DURATION_MS : PHASE_DURATIONS_MS[phase];
   }
 
   private finishPhase(): void {
