@@ -52,9 +52,10 @@ export async function createRowFactories(
       };
     },
     async createApiKey() {
-      // A community has a limited number of keys, so the previous sample is revoked first.
-      const [previousKey] = (await manager.get(`${path}/api-keys`)).body.items;
-      if (previousKey) await manager.delete(`${path}/api-keys/${previousKey.id}`);
+      // A community has a limited number of keys, so earlier samples are revoked first.
+      for (const { id, revokedAt } of (await manager.get(`${path}/api-keys`)).body.items) {
+        if (!revokedAt) await manager.delete(`${path}/api-keys/${id}`);
+      }
       return { apiKeyId: await createId('/api-keys', { name: 'Leasing system', role: 'manager' }) };
     },
     async createRosterImport() {

@@ -57,10 +57,7 @@ export class RosterImportsController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<RosterPreview> {
     await this.countUpload(actor);
-    return this.rosterImports.previewRoster(
-      actor.communityId,
-      await readRosterUpload(request, response),
-    );
+    return this.rosterImports.previewRoster(actor, await readRosterUpload(request, response));
   }
 
   @Post()

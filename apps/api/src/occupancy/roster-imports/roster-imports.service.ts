@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { RosterImportResult, RosterPreview } from '@foyer/contracts/roster-imports';
+import type {
+  RosterImportResult,
+  RosterOptions,
+  RosterPreview,
+} from '@foyer/contracts/roster-imports';
 import { Inject, Injectable } from '@nestjs/common';
 import { ApiKeyPrincipalsService } from '#identity/api-keys/api-key-principals.service';
 import { AuditService } from '#identity/audit-events/audit.service';
@@ -75,20 +79,21 @@ export class RosterImportsService {
     private readonly units: UnitsService,
   ) {}
 
-  async previewRoster(communityId: string, upload: RosterUpload): Promise<RosterPreview> {
+  async previewRoster(actor: CommunityPrincipal, upload: RosterUpload): Promise<RosterPreview> {
+    const { communityId } = actor;
     const roster = await this.parseUpload(communityId, upload);
     const { preview } = await this.comparisons.compareWithCommunity(
       this.database,
       communityId,
       roster,
-      upload.options,
+      await this.getOptions(actor, upload),
     );
     return preview;
   }
 
   async importRoster(actor: CommunityPrincipal, upload: RosterUpload): Promise<RosterImportResult> {
     const { communityId } = actor;
-    const { options } = upload;
+    const options = await this.getOptions(actor, upload);
     if (isApiKey(actor) && options.acceptedChangeIds?.length) {
       throw createForbiddenError(
         'manager_approval_required',
@@ -111,6 +116,17 @@ export class RosterImportsService {
       if (question) throw createConflictError(question.code, question.reason);
       return this.saveImport(transaction, actor, comparison, options.acceptedChangeIds);
     });
+  }
+
+  /** For an API key, a dismissed transfer counts as rejected, or its namesake would never be added. */
+  private async getOptions(
+    actor: CommunityPrincipal,
+    { options }: RosterUpload,
+  ): Promise<RosterOptions> {
+    if (!isApiKey(actor)) return options;
+    const { rejectedTransferIds = [] } = options;
+    const dismissedIds = await this.proposals.listDismissedIds(this.database, actor.communityId);
+    return { ...options, rejectedTransferIds: [...rejectedTransferIds, ...dismissedIds] };
   }
 
   private async parseUpload(communityId: string, upload: RosterUpload): Promise<ParsedRoster> {

@@ -96,6 +96,15 @@ describe('a waiting proposal', () => {
     expect(await listProposals()).toEqual([]);
   });
 
+  it('of a transfer, once dismissed, lets the next file add the namesake', async () => {
+    await pushRoster(['Elm,2,Ada Obi']);
+    await decideAll('dismissedChangeIds');
+
+    await pushRoster(['Elm,2,Ada Obi']);
+
+    expect(await listOccupants(community)).toEqual(['1/Ada Obi', '2/Ada Obi']);
+  });
+
   it('returns after a dismissal when there is new evidence', async () => {
     await pushRoster(['Elm,2,Bo Lee']);
     await decideAll('dismissedChangeIds');

@@ -66,6 +66,11 @@ export class RosterProposalsService implements OnModuleInit {
     });
   }
 
+  async listDismissedIds(executor: Executor, communityId: string): Promise<string[]> {
+    const rows = await repository.selectProposals(executor, communityId);
+    return rows.filter((row) => row.isDismissed).map((row) => row.changeId);
+  }
+
   /** For the buildings that it covers, the newest file replaces what earlier ones proposed. */
   async discardSuperseded(
     transaction: Transaction,
