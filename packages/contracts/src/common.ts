@@ -67,6 +67,21 @@ export function createPageSchema<ItemSchema extends z.ZodType>(
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
+export interface CountedPage<Item> extends Page<Item> {
+  /** The number of items on all pages. */
+  totalCount: number;
+}
+
+export function createCountedPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{
+  items: z.ZodArray<ItemSchema>;
+  nextCursor: z.ZodNullable<z.ZodString>;
+  totalCount: z.ZodInt;
+}> {
+  return z.object({ ...createPageSchema(itemSchema).shape, totalCount: z.int() });
+}
+
 /** Body of a request that spends or opens something. A repeated requestId returns the first result. */
 export const idempotentRequestSchema = z.object({ requestId: idSchema });
 export type IdempotentRequest = z.infer<typeof idempotentRequestSchema>;

@@ -4,12 +4,15 @@ import type { ReactElement, ReactNode } from 'react';
 interface TabsProps {
   label: string;
   /** The first is selected initially. Only the selected tab's content is mounted. */
-  tabs: { label: string; content: ReactNode }[];
+  tabs: { value?: string; label: string; content: ReactNode }[];
+  /** Controls the selection. Each tab then needs a `value`. */
+  value?: string;
+  onValueChange?: (value: string) => void;
 }
 
-export function Tabs({ label, tabs }: TabsProps): ReactElement {
+export function Tabs({ label, tabs, ...selectionProps }: TabsProps): ReactElement {
   return (
-    <RadixTabs.Root defaultValue="0" className="space-y-6">
+    <RadixTabs.Root defaultValue="0" className="space-y-6" {...selectionProps}>
       <RadixTabs.List
         aria-label={label}
         className="grid grid-cols-2 sm:flex sm:flex-wrap sm:gap-x-6 sm:border-b print:hidden"
@@ -17,7 +20,7 @@ export function Tabs({ label, tabs }: TabsProps): ReactElement {
         {tabs.map((tab, index) => (
           <RadixTabs.Trigger
             key={tab.label}
-            value={String(index)}
+            value={tab.value ?? String(index)}
             className="-mb-px min-h-11 sm:not-aria-selected:border-transparent border-b-2 font-semibold text-sm text-text-muted hover:text-text aria-selected:border-accent aria-selected:text-accent"
           >
             {tab.label}
@@ -25,7 +28,7 @@ export function Tabs({ label, tabs }: TabsProps): ReactElement {
         ))}
       </RadixTabs.List>
       {tabs.map((tab, index) => (
-        <RadixTabs.Content key={tab.label} value={String(index)} className="space-y-6">
+        <RadixTabs.Content key={tab.label} value={tab.value ?? String(index)} className="space-y-6">
           {tab.content}
         </RadixTabs.Content>
       ))}

@@ -8,11 +8,14 @@ interface QueryTableProps<Row> extends Pick<TableProps<Row>, 'label' | 'columns'
   /** The result of useQuery or usePagedQuery. */
   query: QueryState<readonly Row[]> & PagingState;
   empty: EmptyStateProps;
+  /** Shown above the table, such as "12 notices". */
+  totalLabel?: string;
 }
 
 export function QueryTable<Row extends { id: string }>({
   query,
   empty,
+  totalLabel,
   ...tableProps
 }: QueryTableProps<Row>): ReactElement {
   const loadMoreButton = query.hasNextPage && <LoadMoreButton query={query} />;
@@ -23,7 +26,19 @@ export function QueryTable<Row extends { id: string }>({
         rows.length === 0 && !query.hasNextPage ? (
           <EmptyCard {...empty} />
         ) : (
-          <Table rows={rows} getRowKey={(row) => row.id} footer={loadMoreButton} {...tableProps} />
+          <div className="space-y-2">
+            {totalLabel && (
+              <p aria-live="polite" className="text-sm text-text-muted">
+                {totalLabel}
+              </p>
+            )}
+            <Table
+              rows={rows}
+              getRowKey={(row) => row.id}
+              footer={loadMoreButton}
+              {...tableProps}
+            />
+          </div>
         )
       }
     </QueryView>

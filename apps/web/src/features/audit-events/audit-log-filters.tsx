@@ -9,8 +9,9 @@ import { Select } from '@foyer/web-ui/select';
 import type { ReactElement } from 'react';
 import { LocalTimeField } from '../../components/local-time-field';
 import { RetryButton } from '../../components/retry-button';
+import { setSearchParam } from '../../components/search-params';
 import { useCommunity } from '../portal/community-context';
-import { clearFilter, setFilterValue, useAuditFilter } from './use-audit-filter';
+import { clearFilter, useAuditFilter } from './use-audit-filter';
 
 const TIME_FIELDS = [
   { name: 'from', label: 'From' },
@@ -43,7 +44,7 @@ export function AuditLogFilters(): ReactElement {
           placeholder="Search for a person, door or title"
           maxLength={MAX_AUDIT_SEARCH_LENGTH}
           defaultValue={values.search ?? ''}
-          onSearch={(search) => setFilterValue('search', search)}
+          onSearch={(search) => setSearchParam('search', search)}
         />
         {Object.keys(values).length > 0 && (
           <Button type="reset" variant="ghost">
@@ -55,13 +56,13 @@ export function AuditLogFilters(): ReactElement {
             label="Who"
             value={values.actorId ?? ''}
             options={[{ value: '', label: 'Everyone' }, ...actorOptions]}
-            onChange={(event) => setFilterValue('actorId', event.target.value)}
+            onChange={(event) => setSearchParam('actorId', event.target.value)}
           />
           <Select
             label="Action"
             value={values.action ?? ''}
             options={[{ value: '', label: 'All actions' }, ...actionOptions]}
-            onChange={(event) => setFilterValue('action', event.target.value)}
+            onChange={(event) => setSearchParam('action', event.target.value)}
           />
           {TIME_FIELDS.map(({ name, label }) => (
             <LocalTimeField
@@ -70,7 +71,7 @@ export function AuditLogFilters(): ReactElement {
               defaultValue={values[name] ?? ''}
               inputClassName={values[name] ? undefined : 'not-focus:text-text-muted'}
               error={errors[name]?.[0]}
-              onChange={(event) => setFilterValue(name, event.target.value)}
+              onChange={(event) => setSearchParam(name, event.target.value)}
             />
           ))}
         </div>

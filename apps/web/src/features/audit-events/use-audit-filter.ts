@@ -24,13 +24,6 @@ export function useAuditFilter(): AuditFilterState {
   return { values, filter: data, errors: error ? z.flattenError(error).fieldErrors : {} };
 }
 
-export function setFilterValue(name: FilterName, value: string): void {
-  const url = new URL(window.location.href);
-  if (value) url.searchParams.set(name, value);
-  else url.searchParams.delete(name);
-  window.history.replaceState(null, '', url);
-}
-
 export function clearFilter(): void {
   window.history.replaceState(null, '', window.location.pathname);
 }
