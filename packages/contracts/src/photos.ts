@@ -11,3 +11,15 @@ export const photoSchema = z
   .object({ id: idSchema, url: z.string(), thumbnailUrl: z.string() })
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** The `id` of the caller's upload, or null for no picture. A form holds '' during the upload. */
+export const pictureIdSchema = z
+  .uuid('Wait until the picture has uploaded')
+  .toLowerCase()
+  .nullable();
+
+/** The response fields of a post, coupon or reward. */
+export const pictureFieldsSchema = z.object({
+  pictureId: idSchema.nullable(),
+  picture: photoSchema.nullable(),
+});

@@ -30,6 +30,13 @@ export interface TableColumn<Row> {
   renderCell: (row: Row) => ReactNode;
 }
 
+/** Adds a checkbox to each row, for bulk actions. */
+interface TableSelection<Row> {
+  checkedRows: readonly Row[];
+  onChange: (checkedRows: readonly Row[]) => void;
+  getCheckboxLabel: (row: Row) => string;
+}
+
 export interface TableProps<Row> {
   label: string;
   columns: TableColumn<Row>[];
@@ -37,14 +44,37 @@ export interface TableProps<Row> {
   getRowKey: (row: Row, index: number) => Key;
   /** Turns the first cell into a button whose click target covers the row. */
   onRowSelect?: (row: Row) => void;
+  selection?: TableSelection<Row>;
   footer?: ReactNode;
 }
 
-interface TableRowProps<Row> extends Pick<TableProps<Row>, 'columns' | 'onRowSelect'> {
+interface RowCheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+/** Stays above the click target with which onRowSelect covers the row. */
+function RowCheckbox({ label, isChecked, onChange }: RowCheckboxProps): ReactElement {
+  return (
+    <label className="relative z-10 flex size-11 cursor-pointer items-center justify-center">
+      <input
+        type="checkbox"
+        aria-label={label}
+        checked={isChecked}
+        className="size-5 accent-accent"
+        onChange={(event) => onChange(event.target.checked)}
+      />
+    </label>
+  );
+}
+
+interface TableRowProps<Row>
+  extends Pick<TableProps<Row>, 'columns' | 'onRowSelect' | 'selection'> {
   row: Row;
 }
 
-function TableRow<Row>({ row, columns, onRowSelect }: TableRowProps<Row>): ReactElement {
+function TableRow<Row>({ row, columns, onRowSelect, selection }: TableRowProps<Row>): ReactElement {
   return (
     <tr
       className={mergeClassNames(
@@ -55,6 +85,18 @@ function TableRow<Row>({ row, columns, onRowSelect }: TableRowProps<Row>): React
         onRowSelect && 'stacked:pr-7 not-stacked:hover:bg-background active:opacity-70',
       )}
     >
+      {selection && (
+        <td className="stacked:-mx-3 w-11 not-stacked:pl-2">
+          <RowCheckbox
+            label={selection.getCheckboxLabel(row)}
+            isChecked={selection.checkedRows.includes(row)}
+            onChange={(isChecked) => {
+              const otherRows = selection.checkedRows.filter((checkedRow) => checkedRow !== row);
+              selection.onChange(isChecked ? [...otherRows, row] : otherRows);
+            }}
+          />
+        </td>
+      )}
       {columns.map(({ header, stackedAs = 'detail', className, renderCell }, columnIndex) => (
         <td
           key={header}
@@ -98,6 +140,7 @@ export function Table<Row>({
   rows,
   getRowKey,
   onRowSelect,
+  selection,
   footer,
 }: TableProps<Row>): ReactElement {
   // The container's font size sets the width below which rows stack, and no text inherits it.
@@ -108,6 +151,15 @@ export function Table<Row>({
       <table aria-label={label} className="stacked:block w-full text-left text-sm">
         <thead className="stacked:sr-only text-text-muted text-xs">
           <tr>
+            {selection && (
+              <td className="stacked:hidden pl-2">
+                <RowCheckbox
+                  label="Select all"
+                  isChecked={selection.checkedRows.length === rows.length}
+                  onChange={(isChecked) => selection.onChange(isChecked ? rows : [])}
+                />
+              </td>
+            )}
             {columns.map(({ header, isHeaderHidden, stackedAs }) => (
               <th
                 key={header}
@@ -131,6 +183,7 @@ export function Table<Row>({
               row={row}
               columns={columns}
               onRowSelect={onRowSelect}
+              selection={selection}
             />
           ))}
         </tbody>

@@ -25,7 +25,8 @@ export class PhotosController {
   @Post()
   @Endpoint({
     permission: 'photos.upload',
-    summary: 'Upload a photo, which is deleted unless a ticket lists its url within 24 hours',
+    summary:
+      'Upload a photo, which is deleted unless a ticket, post or perk uses it within 24 hours',
     response: photoSchema,
     status: HttpStatus.CREATED,
   })

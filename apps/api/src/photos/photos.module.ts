@@ -4,11 +4,12 @@ import { FilesModule } from '#platform/files/files.module';
 import { PhotoErasureService } from './photo-erasure.service';
 import { PhotosController } from './photos.controller';
 import { PhotosService } from './photos.service';
+import { PicturesService } from './pictures.service';
 
 @Module({
   imports: [FilesModule, UsersModule],
   controllers: [PhotosController],
-  providers: [PhotoErasureService, PhotosService],
-  exports: [PhotosService],
+  providers: [PhotoErasureService, PhotosService, PicturesService],
+  exports: [PhotosService, PicturesService],
 })
 export class PhotosModule {}

@@ -24,6 +24,14 @@ export async function clearPhotoExpiry(
   return rowCount ?? 0;
 }
 
+export async function updatePhoto(
+  { orm }: Executor,
+  photoId: string,
+  changes: Partial<PhotoRow>,
+): Promise<void> {
+  await orm.update(photos).set(changes).where(eq(photos.id, photoId));
+}
+
 export async function selectExpiredPhotoIds(
   { orm }: Executor,
   now: Date,

@@ -6,7 +6,7 @@ export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey(),
-    /** The membership or kiosk that uploaded the photo. */
+    /** The membership or kiosk that uploaded the photo, or the community that owns a picture. */
     uploaderId: uuid().notNull(),
     createdAt: timestamp(INSTANT).notNull(),
     /** When the row and its files are deleted. null keeps them. */

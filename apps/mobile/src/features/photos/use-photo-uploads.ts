@@ -1,12 +1,10 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
+import { PHOTO_UPLOAD_TIMEOUT_MS } from '@foyer/api-client/photos';
 import type { Photo } from '@foyer/contracts/photos';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { FileUpload, LocalFile } from '../../adapters/file-uploader';
 import { useFileUpload } from '../../api/use-file-upload';
-
-/** A stalled upload must fail, so that its photo offers Retry. */
-const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface DraftPhoto {
   id: string;
@@ -20,13 +18,13 @@ export type UploadStatus =
 
 export interface PhotoUploads {
   statusById: Record<string, UploadStatus>;
-  /** Resolves with the photo's URL. It reuses an upload that is running or has succeeded. */
-  uploadPhoto: (photo: DraftPhoto) => Promise<string>;
+  /** Reuses an upload that is running or has succeeded. */
+  uploadPhoto: (photo: DraftPhoto) => Promise<Photo>;
   cancelUpload: (photo: DraftPhoto) => void;
 }
 
 interface Upload {
-  url: Promise<string>;
+  result: Promise<Photo>;
   controller: AbortController;
 }
 
@@ -55,30 +53,30 @@ export function usePhotoUploads(communityId: string): PhotoUploads {
     setStatusById((statuses) => ({ ...statuses, [id]: status }));
   }
 
-  function startUpload({ id, file }: DraftPhoto): Promise<string> {
+  function startUpload({ id, file }: DraftPhoto): Promise<Photo> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), UPLOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), PHOTO_UPLOAD_TIMEOUT_MS);
     setStatus(id, { state: 'uploading', progress: 0 });
-    const url = sendPhoto({
+    const result = sendPhoto({
       file,
       signal: controller.signal,
       onProgress: (progress) => setStatus(id, { state: 'uploading', progress }),
-    }).then((photo) => photo.url);
-    uploadById.set(id, { url, controller });
+    });
+    uploadById.set(id, { result, controller });
 
-    url
+    result
       .then(() => setStatus(id, { state: 'uploaded' }))
       .catch((error) => {
         uploadById.delete(id);
         setStatus(id, { state: 'failed', reason: getErrorReason(error) });
       })
       .finally(() => clearTimeout(timer));
-    return url;
+    return result;
   }
 
   return {
     statusById,
-    uploadPhoto: (photo) => uploadById.get(photo.id)?.url ?? startUpload(photo),
+    uploadPhoto: (photo) => uploadById.get(photo.id)?.result ?? startUpload(photo),
     cancelUpload: (photo) => uploadById.get(photo.id)?.controller.abort(),
   };
 }

@@ -28,8 +28,10 @@ export function NewTicketScreen(): ReactElement {
   const { form, screenProps } = useModalForm({
     schema: draftSchema,
     defaultValues: { category: undefined, description: '', photos: [], permissionToEnter: false },
-    onSubmit: async ({ photos, ...fields }) =>
-      createTicket({ ...fields, photoUrls: await Promise.all(photos.map(uploads.uploadPhoto)) }),
+    onSubmit: async ({ photos, ...fields }) => {
+      const uploadedPhotos = await Promise.all(photos.map(uploads.uploadPhoto));
+      return createTicket({ ...fields, photoUrls: uploadedPhotos.map((photo) => photo.url) });
+    },
     onSaved: () => {
       router.back();
       showToast('success', 'Request sent');
