@@ -55,6 +55,15 @@ test('logs one recall for each submission', async ({ page }) => {
   await expect(getRecallRows(page)).toHaveCount(2);
 });
 
+test('logs one recall for a double click', async ({ page }) => {
+  await page.getByRole('button', { name: 'Show photos' }).dblclick({ delay: 20 });
+  await getTiles(page).waitFor();
+
+  await page.reload();
+
+  await expect(getRecallRows(page)).toHaveCount(1);
+});
+
 test('refuses a range of more than 7 days', async ({ page }) => {
   await page.getByLabel('From').fill('2021-03-01T09:00');
   await page.getByLabel('Until').fill('2021-03-08T09:01');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
@@ -36,6 +37,11 @@ function renderAsManager(path) {
   });
 }
 
+function renderNoticeBody(body) {
+  const replies = { [`GET ${NOTICE_PATH}`]: createNotice({ body }) };
+  return renderApp({ path: `/notices/${NOTICE_ID}`, replies });
+}
+
 async function writePost() {
   await enterText('Title', 'Potluck');
   await enterText('Message', 'Bring a dish.');
@@ -59,6 +65,34 @@ describe('a resident', () => {
 
     expect(await screen.findByText('Mar 5, 2040 at 6:00 PM')).toBeOnTheScreen();
     expect(screen.queryByText('Water off')).not.toBeOnTheScreen();
+  });
+
+  it('marks a notice as read by opening it', async () => {
+    const readRoute = 'POST /communities/{communityId}/notifications/read';
+    const home = { latestNotice: createNotice(), unreadNotificationCount: 1 };
+    const { api } = await renderApp({
+      replies: { ...REPLIES, 'GET /communities/{communityId}/home': home, [readRoute]: undefined },
+    });
+
+    await pressButton(/Water off/);
+
+    expect((await api.waitForRequest(readRoute)).query).toEqual({ subjectId: NOTICE_ID });
+  });
+
+  it('opens a link in a notice', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderNoticeBody('Sign up at example.com/potluck.');
+
+    await pressControl('link', 'example.com/potluck');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/potluck');
+  });
+
+  it('gets no link for an address with another scheme', async () => {
+    await renderNoticeBody('Open ftp://example.com/menu');
+
+    await screen.findByText('Open ftp://example.com/menu');
+    expect(screen.queryByRole('link')).toBeNull();
   });
 
   it('is told when the open notice is deleted', async () => {
@@ -129,7 +163,7 @@ describe('a manager', () => {
     });
   });
 
-  it('edits a post', async () => {
+  it('sends only the edited field of a post', async () => {
     const { api } = await renderAsManager(`/notices/${NOTICE_ID}`);
     await pressButton('Edit post');
 
@@ -137,11 +171,18 @@ describe('a manager', () => {
     await pressButton('Save');
 
     expect((await api.waitForRequest(`PATCH ${NOTICE_PATH}`)).body).toEqual({
-      kind: 'maintenance',
       title: 'Water off on Monday',
-      body: 'From nine until noon.',
-      startsAt: null,
     });
+  });
+
+  it('closes an unedited post without a request', async () => {
+    const { api } = await renderAsManager(`/notices/${NOTICE_ID}`);
+    await pressButton('Edit post');
+
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Edit post' });
+    expect(api.getRequests(`PATCH ${NOTICE_PATH}`)).toEqual([]);
   });
 
   it.each([

@@ -1,11 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { COMMUNITY_ID, createManagerMembership, createMembership } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
 import { scanQrCode } from './support/fake-qr-scanner';
-import { enterText, pressAlertButton, pressButton } from './support/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+} from './support/interactions';
+import { openRoute } from './support/launch-app';
 import { renderApp } from './support/render-app';
 
 const REDEEM_ROUTE = 'POST /communities/{communityId}/rewards/{rewardId}/redeem';
+const REDEMPTIONS_ROUTE = 'GET /communities/{communityId}/membership/redemptions';
+const COUPONS_ROUTE = 'GET /communities/{communityId}/coupons';
 const CREATE_REWARD_ROUTE = 'POST /communities/{communityId}/rewards';
 const CHECK_IN_ROUTE = 'POST /communities/{communityId}/notices/{noticeId}/check-in';
 
@@ -18,6 +28,33 @@ const REWARD = {
   redemptionCount: 0,
 };
 
+const REDEMPTION = {
+  id: 'redemption-1',
+  rewardId: REWARD.id,
+  rewardTitle: 'Tote bag',
+  pointsCost: 50,
+  claimCode: 'ABCD-EFGH',
+  redeemedAt: '2027-01-05T18:00:00.000Z',
+  handedOverAt: null,
+};
+
+it('shows a manager a new claim without a notification', async () => {
+  const claimsRoute = 'GET /communities/{communityId}/redemptions';
+  const claim = { ...REDEMPTION, displayName: 'Ana Silva', building: 'North', unitLabel: '101' };
+  const { api } = await renderApp({
+    memberships: [createManagerMembership()],
+    replies: { [claimsRoute]: createPage([]) },
+  });
+  jest.useFakeTimers();
+  await openRoute('/perks?segment=hand-over');
+  await screen.findByText('Nothing to hand over');
+  api.setReply(claimsRoute, createPage([claim]));
+
+  await advanceTime(3000);
+
+  expect(await screen.findByText('ABCD-EFGH')).toBeOnTheScreen();
+});
+
 it('shows the balance on Home', async () => {
   await renderApp({ memberships: [createMembership({ pointsBalance: 1250 })] });
 
@@ -28,7 +65,12 @@ describe('a reward', () => {
   function renderRewards(reward = REWARD) {
     return renderApp({
       path: '/perks?segment=rewards',
-      replies: { 'GET /communities/{communityId}/rewards': createPage([reward]) },
+      memberships: [createMembership({ pointsBalance: 200 })],
+      replies: {
+        'GET /communities/{communityId}/rewards': createPage([reward]),
+        [COUPONS_ROUTE]: createPage([]),
+        [REDEMPTIONS_ROUTE]: createPage([]),
+      },
     });
   }
 
@@ -38,6 +80,43 @@ describe('a reward', () => {
     await pressAlertButton('Redeem');
     await screen.findByText(reason);
   }
+
+  async function redeemWithLostResponse(api) {
+    await redeemWithFailure(api, 'Lost response');
+    const [{ body }] = api.getRequests(REDEEM_ROUTE);
+    api.setReply(REDEMPTIONS_ROUTE, createPage([{ ...REDEMPTION, requestId: body.requestId }]));
+  }
+
+  it('is refused without a confirmation when it costs more than the balance', async () => {
+    await renderRewards({ ...REWARD, pointsCost: 201 });
+
+    await pressButton('Redeem Tote bag');
+
+    expect(await screen.findByText('Not enough points')).toBeOnTheScreen();
+  });
+
+  it('is not redeemed again by a retry after a lost response', async () => {
+    const { api } = await renderRewards();
+    await redeemWithLostResponse(api);
+
+    await pressButton('Redeem Tote bag');
+
+    expect(await screen.findByText(/^Your earlier attempt went through/)).toBeOnTheScreen();
+    expect(api.getRequests(REDEEM_ROUTE)).toHaveLength(1);
+  });
+
+  it('gets a new requestId once the claim code of a lost response was shown', async () => {
+    const { api } = await renderRewards();
+    await redeemWithLostResponse(api);
+    await pressButton('My claim codes');
+    await screen.findByText('ABCD-EFGH');
+    await act(async () => router.back());
+
+    await redeemWithFailure(api, 'Second timeout');
+
+    const [firstRequest, secondRequest] = api.getRequests(REDEEM_ROUTE);
+    expect(secondRequest.body.requestId).not.toBe(firstRequest.body.requestId);
+  });
 
   it('cannot be redeemed when out of stock', async () => {
     await renderRewards({ ...REWARD, stock: 0 });
@@ -54,10 +133,12 @@ describe('a reward', () => {
     expect(api.getRequests(REDEEM_ROUTE)).toEqual([]);
   });
 
-  it('keeps its requestId for a retry', async () => {
+  it('keeps its requestId for a retry after leaving the list', async () => {
     const { api } = await renderRewards();
 
     await redeemWithFailure(api, 'First timeout');
+    await pressControl('tab', 'Coupons');
+    await pressControl('tab', 'Rewards');
     await redeemWithFailure(api, 'Second timeout');
 
     const [firstRequest, secondRequest] = api.getRequests(REDEEM_ROUTE);

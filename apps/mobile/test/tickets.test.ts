@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 import { Alert } from 'react-native';
 import { COMMUNITY_ID, createMembership } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+} from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
 
@@ -117,6 +123,20 @@ describe('transitions', () => {
 
     const { body } = await api.waitForRequest(TRANSITION_ROUTE);
     expect(body).toEqual({ state: 'cancelled', fromState: 'submitted' });
+  });
+
+  it('ignore the second tap of a double tap on Start work', async () => {
+    const { api } = await renderDetail('manager');
+    await screen.findByText('Timeline');
+    const startedTicket = createTicket({ state: 'in_progress' });
+    api.setReply(TRANSITION_ROUTE, startedTicket);
+    api.setReply(DETAIL_ROUTE, startedTicket);
+    jest.useFakeTimers();
+
+    await pressButton('Start work');
+    await advanceTime(300);
+
+    expect(await screen.findByRole('button', { name: 'Mark resolved' })).toBeDisabled();
   });
 
   it('show the reason and the current state after a conflict', async () => {

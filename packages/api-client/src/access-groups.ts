@@ -12,6 +12,7 @@ import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const COMMUNITY_PATH = '/api/v1/communities/{communityId}';
 const GROUPS_PATH = `${COMMUNITY_PATH}/access-groups`;
@@ -30,7 +31,7 @@ export function useAccessGroups(communityId: string): PagedQueryResult<AccessGro
   return usePagedQuery({
     queryKey: getGroupsQueryKey(communityId),
     fetchPage: () => api.GET(GROUPS_PATH, { params: { path: { communityId } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -15,7 +15,11 @@ export interface ApiFormOptions<Input extends FieldValues, Output, Result = unkn
   schema: z.ZodType<Output, Input>;
   /** Must name every field that the form shows. */
   defaultValues: NoInfer<DefaultValues<Input>>;
-  onSubmit: (values: Output) => Promise<Result>;
+  /**
+   * `changes` holds the edited fields, and is undefined if there are none. An edit form sends only
+   * these, which preserves another person's concurrent changes to the other fields.
+   */
+  onSubmit: (values: Output, changes: Partial<Output> | undefined) => Promise<Result>;
   /** Shows a failure without fieldErrors under this field. For a form that has only one. */
   errorField?: NoInfer<Path<Input>>;
 }
@@ -40,6 +44,18 @@ export function useValidatedForm<Input extends FieldValues, Output>(
     return name in defaultValues;
   }
 
+  function pickChanges(values: Output): Partial<Output> | undefined {
+    // formState.dirtyFields omits a field that was changed with setValue.
+    const initialInput: FieldValues = form.formState.defaultValues ?? {};
+    const currentInput: FieldValues = form.getValues();
+    const changes: Partial<Output> = {};
+    for (const name in values) {
+      const isEdited = JSON.stringify(currentInput[name]) !== JSON.stringify(initialInput[name]);
+      if (isEdited) changes[name] = values[name];
+    }
+    return Object.keys(changes).length > 0 ? changes : undefined;
+  }
+
   function showFailure(error: unknown): void {
     if (!(error instanceof ApiError)) onUnexpectedError(error);
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
@@ -55,7 +71,7 @@ export function useValidatedForm<Input extends FieldValues, Output>(
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await form.handleSubmit((values) => onSubmit(values))();
+      await form.handleSubmit((values) => onSubmit(values, pickChanges(values)))();
     } catch (error) {
       showFailure(error);
     } finally {

@@ -4,6 +4,7 @@ import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const API_KEYS_PATH = '/api/v1/communities/{communityId}/api-keys';
 
@@ -17,7 +18,7 @@ export function useApiKeys(communityId: string): PagedQueryResult<ApiKey> {
     queryKey: getApiKeysQueryKey(communityId),
     fetchPage: (cursor) =>
       api.GET(API_KEYS_PATH, { params: { path: { communityId }, query: { cursor } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

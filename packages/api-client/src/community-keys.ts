@@ -3,6 +3,7 @@ import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const KEYS_PATH = '/api/v1/communities/{communityId}/active-keys';
 
@@ -17,7 +18,7 @@ export function useCommunityKeys(communityId: string): PagedQueryResult<Communit
     queryKey: getCommunityKeysQueryKey(communityId),
     fetchPage: (cursor) =>
       api.GET(KEYS_PATH, { params: { path: { communityId }, query: { cursor } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -8,6 +8,7 @@ import {
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
+import { POLLING_OPTIONS } from './polling';
 
 const ENTRANCE_PATH = '/api/v1/communities/{communityId}/doors/{doorId}/entrance';
 const ROUTES_PATH = '/api/v1/communities/{communityId}/building-routes';
@@ -24,7 +25,7 @@ export function useCommunityMap(communityId: string): UseQueryResult<CommunityMa
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/map', { params: { path: { communityId } } }),
       ),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -11,6 +11,7 @@ import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
+import { POLLING_OPTIONS } from './polling';
 
 export function useCoupons(
   communityId: string,
@@ -23,8 +24,8 @@ export function useCoupons(
       api.GET('/api/v1/communities/{communityId}/coupons', {
         params: { path: { communityId }, query: { cursor, scope } },
       }),
-    // Other members' uses change useCount without a socket event.
-    staleTime: 0,
+    // The manager's list shows useCount, which changes without a socket event.
+    ...(scope === 'all' ? POLLING_OPTIONS : { staleTime: 0 }),
   });
 }
 

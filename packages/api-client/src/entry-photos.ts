@@ -6,9 +6,6 @@ import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
 const PAGE_SIZE = 24;
 
-/** Each refetch is logged as a recall, so results are kept for most of their URLs' lifetime. */
-const STALE_TIME_MS = 10 * 60_000;
-
 function getRecallsQueryKey(communityId: string): QueryKey {
   return ['photo-recalls', communityId];
 }
@@ -16,7 +13,6 @@ function getRecallsQueryKey(communityId: string): QueryKey {
 export function useEntryPhotos(
   communityId: string,
   filter: RecallFilter,
-  { staleTime = STALE_TIME_MS }: { staleTime?: number } = {},
 ): PagedQueryResult<EntryPhoto> {
   const api = useApiClient();
   const queryClient = useQueryClient();
@@ -31,7 +27,8 @@ export function useEntryPhotos(
       void queryClient.invalidateQueries({ queryKey: getRecallsQueryKey(communityId) });
       return response;
     },
-    staleTime,
+    // A refetch is logged as a recall, so no reconnection, focus or invalidation may cause one.
+    staleTime: 'static',
   });
 }
 

@@ -10,6 +10,7 @@ import { useApiClient } from './context';
 import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 export function useOwnHousehold(communityId: string): UseQueryResult<OwnHousehold> {
   const api = useApiClient();
@@ -21,7 +22,7 @@ export function useOwnHousehold(communityId: string): UseQueryResult<OwnHousehol
           params: { path: { communityId } },
         }),
       ),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 
@@ -52,7 +53,7 @@ export function useHouseholdRequest(
           params: { path: { communityId, householdRequestId } },
         }),
       ),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

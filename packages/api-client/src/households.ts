@@ -14,6 +14,7 @@ import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 export function useHouseholds(
   communityId: string,
@@ -26,7 +27,7 @@ export function useHouseholds(
       api.GET('/api/v1/communities/{communityId}/households', {
         params: { path: { communityId }, query: { ...query, cursor } },
       }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 
@@ -40,7 +41,7 @@ export function useHousehold(communityId: string, unitId: string): UseQueryResul
           params: { path: { communityId, unitId } },
         }),
       ),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

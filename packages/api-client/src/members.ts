@@ -7,6 +7,7 @@ import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 export function useManagers(communityId: string): PagedQueryResult<Manager> {
   const api = useApiClient();
@@ -14,7 +15,7 @@ export function useManagers(communityId: string): PagedQueryResult<Manager> {
     queryKey: getHouseholdsQueryKey(communityId, 'managers'),
     fetchPage: () =>
       api.GET('/api/v1/communities/{communityId}/managers', { params: { path: { communityId } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

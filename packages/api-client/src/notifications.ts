@@ -64,6 +64,17 @@ export function useMarkInboxRead(communityId: string): UseMutationResult<unknown
   });
 }
 
+export function useMarkSubjectRead(communityId: string): UseMutationResult<unknown, Error, string> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getInboxQueryKeys(communityId), {
+    mutationFn: (subjectId) =>
+      api.POST('/api/v1/communities/{communityId}/notifications/read', {
+        params: { path: { communityId }, query: { subjectId } },
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
 export function useRegisterPushToken(): UseMutationResult<unknown, Error, string> {
   const api = useApiClient();
   return useMutation({

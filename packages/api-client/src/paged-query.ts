@@ -19,7 +19,7 @@ interface PagedQueryOptions<Item, ItemPage = Page<Item>> {
   /** `cursor` is undefined for the first page. */
   fetchPage: (cursor: string | undefined) => Promise<{ data?: ItemPage }>;
   enabled?: boolean;
-  staleTime?: number;
+  staleTime?: number | 'static';
   refetchInterval?: number | false;
 }
 
@@ -29,11 +29,15 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 
 export function usePagedQuery<Item>({
   fetchPage,
+  refetchInterval = false,
   ...options
 }: PagedQueryOptions<Item>): PagedQueryResult<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     ...options,
     queryFn: ({ pageParam }) => unwrapResponse(fetchPage(pageParam)),
+    // A refetch requests every loaded page, so this keeps the request rate constant.
+    refetchInterval: ({ state }) =>
+      refetchInterval && refetchInterval * (state.data?.pages.length ?? 1),
     initialPageParam: undefined,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages,

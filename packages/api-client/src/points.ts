@@ -5,6 +5,7 @@ import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
+import { POLLING_OPTIONS } from './polling';
 
 export function usePointsEntries(communityId: string): PagedQueryResult<PointsEntry> {
   const api = useApiClient();
@@ -45,7 +46,7 @@ export function useResidentBalance(
           params: { path: { communityId, membershipId } },
         }),
       ),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

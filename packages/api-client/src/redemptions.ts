@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@foyer/contracts/common';
 import type {
   CommunityRedemption,
   RedeemRewardInput,
@@ -10,15 +11,35 @@ import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
+import { POLLING_OPTIONS } from './polling';
+
+const OWN_REDEMPTIONS_PATH = '/api/v1/communities/{communityId}/membership/redemptions';
 
 export function useOwnRedemptions(communityId: string): PagedQueryResult<Redemption> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: getPerksQueryKey(communityId, 'own-redemptions'),
     fetchPage: (cursor) =>
-      api.GET('/api/v1/communities/{communityId}/membership/redemptions', {
+      api.GET(OWN_REDEMPTIONS_PATH, {
         params: { path: { communityId }, query: { cursor } },
       }),
+  });
+}
+
+/** Whether `requestId` made one of the caller's latest redemptions. It spends nothing. */
+export function useCheckRedemptionRequest(
+  communityId: string,
+): UseMutationResult<boolean, Error, string> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
+    mutationFn: async (requestId) => {
+      const { items } = await unwrapResponse(
+        api.GET(OWN_REDEMPTIONS_PATH, {
+          params: { path: { communityId }, query: { limit: MAX_PAGE_SIZE } },
+        }),
+      );
+      return items.some((redemption) => redemption.requestId === requestId);
+    },
   });
 }
 
@@ -33,7 +54,7 @@ export function useCommunityRedemptions(
       api.GET('/api/v1/communities/{communityId}/redemptions', {
         params: { path: { communityId }, query: { ...filter, cursor } },
       }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const SESSIONS_QUERY_KEY = ['sessions'];
 
@@ -11,7 +12,7 @@ export function useSessions(): PagedQueryResult<Session> {
   return usePagedQuery({
     queryKey: SESSIONS_QUERY_KEY,
     fetchPage: (cursor) => api.GET('/api/v1/auth/sessions', { params: { query: { cursor } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -8,6 +8,7 @@ import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
+import { POLLING_OPTIONS } from './polling';
 
 export function useTicketRatingStatus(
   communityId: string,
@@ -22,6 +23,7 @@ export function useTicketRatingStatus(
           params: { path: { communityId, ticketId } },
         }),
       ),
+    ...POLLING_OPTIONS,
   });
 }
 

@@ -1,4 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { endOfMinute } from 'date-fns/endOfMinute';
+import { min } from 'date-fns/min';
 import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
 import { CALL_STATES } from './visits';
@@ -30,6 +32,12 @@ export const recallFilterSchema = z
     }
   });
 export type RecallFilter = z.infer<typeof recallFilterSchema>;
+
+/** Extends a range entered in minutes to the end of its last minute, within MAX_RECALL_DAYS. */
+export function includeLastMinute<Range extends { from: string; to: string }>(range: Range): Range {
+  const latestEnd = Date.parse(range.from) + MAX_RECALL_DAYS * millisecondsInDay;
+  return { ...range, to: min([endOfMinute(range.to), latestEnd]).toISOString() };
+}
 
 export const entryPhotoQuerySchema = recallFilterSchema.safeExtend(pageQuerySchema.shape);
 export type EntryPhotoQuery = z.infer<typeof entryPhotoQuerySchema>;

@@ -84,6 +84,11 @@ export const notificationSchema = z
   .meta({ id: 'Notification' });
 export type Notification = z.infer<typeof notificationSchema>;
 
+export const markInboxReadQuerySchema = z.object({
+  subjectId: idSchema.optional().describe('Marks only the notifications about this subject.'),
+});
+export type MarkInboxReadQuery = z.infer<typeof markInboxReadQuerySchema>;
+
 export const registerPushTokenSchema = z.object({ token: idSchema });
 export type RegisterPushTokenInput = z.infer<typeof registerPushTokenSchema>;
 

@@ -61,6 +61,7 @@ export type RedeemRewardInput = z.infer<typeof redeemRewardSchema>;
 export const redemptionSchema = z
   .object({
     id: idSchema,
+    requestId: idSchema.describe('The request that made this redemption.'),
     rewardId: idSchema,
     rewardTitle: z.string(),
     pointsCost: z.int(),

@@ -14,7 +14,7 @@ interface IdempotentRequestOptions<Request, Result> {
   sendRequest: (request: Request) => Promise<Result>;
   /** Whether `result` holds `input`. Omit it only if no edit is possible, or `sendRequest` applies it. */
   matchesInput?: (result: Result, input: Input<Request>) => boolean;
-  /** Inputs with different item ids are separate writes, such as two rewards of a list. */
+  /** Inputs with different item ids are separate writes, such as two files chosen in one form. */
   getItemId?: (input: Input<Request>) => string;
 }
 

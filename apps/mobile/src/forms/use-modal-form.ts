@@ -20,7 +20,8 @@ export function useModalForm<Input extends FieldValues, Output, Result>({
   const [savedSubmission, setSavedSubmission] = useState<{ result: Result }>();
   const apiForm = useApiForm<Input, Output>({
     ...options,
-    onSubmit: async (values) => setSavedSubmission({ result: await onSubmit(values) }),
+    onSubmit: async (values, changes) =>
+      setSavedSubmission({ result: await onSubmit(values, changes) }),
   });
   useDiscardPrompt(apiForm.form.formState.isDirty && !savedSubmission);
 

@@ -4,7 +4,12 @@ import {
   type PageQuery,
   pageQuerySchema,
 } from '@foyer/contracts/common';
-import { type Notification, notificationSchema } from '@foyer/contracts/notifications';
+import {
+  type MarkInboxReadQuery,
+  markInboxReadQuerySchema,
+  type Notification,
+  notificationSchema,
+} from '@foyer/contracts/notifications';
 import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
@@ -30,9 +35,15 @@ export class InboxController {
   }
 
   @Post('read')
-  @Endpoint({ permission: 'notifications.read', summary: 'Mark every notification as read' })
-  markInboxRead(@Principal() member: MemberPrincipal): Promise<void> {
-    return this.inbox.markInboxRead(member);
+  @Endpoint({
+    permission: 'notifications.read',
+    summary: 'Mark every notification, or those about one subject, as read',
+  })
+  markInboxRead(
+    @Principal() member: MemberPrincipal,
+    @Query({ schema: markInboxReadQuerySchema }) { subjectId }: MarkInboxReadQuery,
+  ): Promise<void> {
+    return this.inbox.markInboxRead(member, subjectId);
   }
 
   @Post(':notificationId/read')

@@ -36,7 +36,15 @@ export async function markNotificationRead(
   return rowCount === 1;
 }
 
-export async function markInboxRead({ orm }: Executor, membershipId: string): Promise<void> {
-  const isUnread = and(eq(notifications.membershipId, membershipId), not(notifications.isRead));
+export async function markInboxRead(
+  { orm }: Executor,
+  membershipId: string,
+  subjectId?: string,
+): Promise<void> {
+  const isUnread = and(
+    eq(notifications.membershipId, membershipId),
+    not(notifications.isRead),
+    subjectId ? eq(notifications.subjectId, subjectId) : undefined,
+  );
   await orm.update(notifications).set({ isRead: true }).where(skipLockedNotifications(isUnread));
 }

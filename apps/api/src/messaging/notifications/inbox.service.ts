@@ -34,8 +34,8 @@ export class InboxService {
     this.emitInboxUpdate(member);
   }
 
-  async markInboxRead(member: MemberPrincipal): Promise<void> {
-    await repository.markInboxRead(this.database, member.membershipId);
+  async markInboxRead(member: MemberPrincipal, subjectId?: string): Promise<void> {
+    await repository.markInboxRead(this.database, member.membershipId, subjectId);
     this.emitInboxUpdate(member);
   }
 

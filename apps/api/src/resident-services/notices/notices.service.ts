@@ -46,6 +46,13 @@ function parseOptionalInstant(instant: string | null | undefined): Date | null |
   return typeof instant === 'string' ? new Date(instant) : instant;
 }
 
+/** An event that is over would not be listed under Events. */
+function assertEventNotOver({ kind, startsAt }: NoticeRow, now: Date): void {
+  if (kind === 'event' && startsAt && startsAt < subHours(now, EVENT_DURATION_HOURS)) {
+    throw createFieldError('startsAt', 'That time has passed. Choose a time in the future.');
+  }
+}
+
 @Injectable()
 export class NoticesService {
   constructor(
@@ -98,6 +105,7 @@ export class NoticesService {
       });
       const isRepeatedRequest = row.id !== id;
       if (isRepeatedRequest) return toNotice(row);
+      assertEventNotOver(row, row.createdAt);
       await this.audit.recordEvent(transaction, manager, {
         action: 'notice.posted',
         subject: { id, name: row.title },
@@ -125,6 +133,9 @@ export class NoticesService {
         const previousRow = await repository.lockNotice(transaction, key);
         if (!previousRow) throw createNotFoundError('post');
         const row = await repository.updateNotice(transaction, key, changes);
+        const isRescheduled = row.startsAt?.getTime() !== previousRow.startsAt?.getTime();
+        if (isRescheduled || row.kind !== previousRow.kind)
+          assertEventNotOver(row, changes.editedAt);
         await this.audit.recordEvent(transaction, manager, {
           action: 'notice.edited',
           subject: { id, name: row.title },

@@ -9,6 +9,7 @@ import { type RedemptionRow, redemptions } from './rewards.tables';
 
 const SUMMARY_COLUMNS = {
   id: redemptions.id,
+  requestId: redemptions.requestId,
   rewardId: redemptions.rewardId,
   rewardTitle: redemptions.rewardTitle,
   pointsCost: redemptions.pointsCost,

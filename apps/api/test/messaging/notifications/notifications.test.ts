@@ -108,6 +108,17 @@ describe('the inbox', () => {
     expect([await getUnreadCount(resident), await getUnreadCount(roommate)]).toEqual([0, 2]);
   });
 
+  it('marks only the notifications about one subject as read', async () => {
+    const resident = await createResident(community);
+    const subject = { kind: 'notice', id: randomUUID() };
+    await Promise.all([notifyMember(resident), notifyMember(resident, { subject })]);
+
+    await resident.post(`${community.path}/notifications/read?subjectId=${subject.id}`);
+
+    const notifications = await listNotifications(community, resident);
+    expect(notifications.filter(({ isRead }) => isRead)).toMatchObject([{ subject }]);
+  });
+
   it('marks all as read without waiting for a deletion in progress', async () => {
     const resident = await createResident(community);
     const subject = { kind: 'ticket', id: randomUUID() };

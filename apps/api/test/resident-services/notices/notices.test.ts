@@ -94,6 +94,11 @@ describe('posting', () => {
 
   it.each([
     ['an event without a start', { kind: 'event' }, { startsAt: 'Choose when the event starts' }],
+    [
+      'an event in the past',
+      { kind: 'event', startsAt: '2020-03-05T17:00:00Z' },
+      { startsAt: 'That time has passed. Choose a time in the future.' },
+    ],
     ['a blank title', { title: '  ' }, { title: 'Enter a title' }],
     [
       'a body of 4,001 characters',
@@ -132,11 +137,24 @@ describe('editing and deleting', () => {
 
   it('refuses to remove the start time of an event', async () => {
     const { manager, path, postNotice } = await createNoticeFixture();
-    const event = await postNotice({ kind: 'event', startsAt: '2027-03-05T17:00:00Z' });
+    const event = await postNotice({ kind: 'event', startsAt: api.clock.getNow() });
 
     const response = await manager.patch(`${path}/notices/${event.id}`, { startsAt: null });
 
     expect(response.body.fieldErrors).toEqual({ startsAt: 'Choose when the event starts' });
+  });
+
+  it('refuses to move an event into the past', async () => {
+    const { manager, path, postNotice } = await createNoticeFixture();
+    const event = await postNotice({ kind: 'event', startsAt: api.clock.getNow() });
+
+    const response = await manager.patch(`${path}/notices/${event.id}`, {
+      startsAt: '2020-03-05T17:00:00Z',
+    });
+
+    expect(response.body.fieldErrors).toEqual({
+      startsAt: 'That time has passed. Choose a time in the future.',
+    });
   });
 
   it('removes a deleted notice from the list', async () => {
@@ -175,9 +193,10 @@ describe('editing and deleting', () => {
 
 describe('listing', () => {
   async function createMixedPosts() {
-    api.clock.setTime('2027-03-05T12:00:00Z');
+    api.clock.setTime('2027-03-05T04:00:00Z');
     const fixture = await createNoticeFixture();
     await fixture.postNotice({ kind: 'event', title: 'Ended', startsAt: '2027-03-05T05:00:00Z' });
+    api.clock.setTime('2027-03-05T12:00:00Z');
     await fixture.postNotice({
       kind: 'event',
       title: 'Tomorrow',

@@ -3,6 +3,7 @@ import {
   type CreateCouponInput,
   couponFieldsSchema,
   MAX_COUPON_DETAILS_LENGTH,
+  type UpdateCouponInput,
 } from '@foyer/contracts/coupons';
 import { FormScreen } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
@@ -23,7 +24,7 @@ const couponFormSchema = couponFieldsSchema.extend({
 interface CouponFormProps {
   /** Omitted for a new coupon. */
   coupon?: Coupon;
-  onSubmit: (input: CreateCouponInput) => Promise<Coupon>;
+  onSubmit: (input: CreateCouponInput, changes: UpdateCouponInput | undefined) => Promise<unknown>;
 }
 
 export function CouponForm({ coupon, onSubmit }: CouponFormProps): ReactElement {

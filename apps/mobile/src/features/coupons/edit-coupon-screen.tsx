@@ -12,7 +12,12 @@ export function EditCouponScreen(): ReactElement {
   const updateCoupon = useUpdateCoupon(communityId, id);
   return (
     <ScreenLoader title="Edit coupon" notFoundTitle="This coupon was removed" query={query}>
-      {(coupon) => <CouponForm coupon={coupon} onSubmit={updateCoupon.mutateAsync} />}
+      {(coupon) => (
+        <CouponForm
+          coupon={coupon}
+          onSubmit={async (_input, changes) => changes && updateCoupon.mutateAsync(changes)}
+        />
+      )}
     </ScreenLoader>
   );
 }

@@ -1,6 +1,11 @@
-import { MAX_RECALL_DAYS, recallFilterSchema } from '@foyer/contracts/entry-photos';
+import {
+  includeLastMinute,
+  MAX_RECALL_DAYS,
+  recallFilterSchema,
+} from '@foyer/contracts/entry-photos';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { Button, ChipGroup, type ChoiceOption, DateTimeField } from '@foyer/mobile-ui';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { subHours } from 'date-fns/subHours';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -18,9 +23,8 @@ const PERIOD_OPTIONS: ChoiceOption<Period>[] = [
   { value: 'custom', label: 'Choose dates' },
 ];
 
-function getRangeUntilNow(hours: number): { from: string; to: string } {
-  const now = new Date();
-  return { from: subHours(now, hours).toISOString(), to: now.toISOString() };
+function getRangeUntil(end: Date, hours: number): { from: string; to: string } {
+  return { from: subHours(end, hours).toISOString(), to: end.toISOString() };
 }
 
 function toKioskOption({ id, name, retiredAt }: Kiosk): ChoiceOption<string> {
@@ -33,12 +37,15 @@ export function RecallForm({ kiosks }: { kiosks: Kiosk[] }): ReactElement {
     (kiosks.find((kiosk) => !kiosk.retiredAt) ?? kiosks[0])?.id,
   );
   const [period, setPeriod] = useState<Period>(DEFAULT_PERIOD_HOURS);
-  const [customRange, setCustomRange] = useState(() => getRangeUntilNow(DEFAULT_PERIOD_HOURS));
+  const [customRange, setCustomRange] = useState(() =>
+    getRangeUntil(startOfMinute(new Date()), DEFAULT_PERIOD_HOURS),
+  );
   const rangeError = recallFilterSchema.safeParse({ kioskId, ...customRange }).error?.issues[0]
     ?.message;
 
   function showPhotos(): void {
-    const range = period === 'custom' ? customRange : getRangeUntilNow(period);
+    const range =
+      period === 'custom' ? includeLastMinute(customRange) : getRangeUntil(new Date(), period);
     router.navigate({ pathname: '/recalled-photos', params: { kioskId, ...range } });
   }
 

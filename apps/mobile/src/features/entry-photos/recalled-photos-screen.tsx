@@ -2,10 +2,10 @@ import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import { useKiosks } from '@foyer/api-client/kiosks';
 import type { EntryPhoto, RecallFilter } from '@foyer/contracts/entry-photos';
 import { formatDateTimeRange } from '@foyer/contracts/time-format';
-import { IconText, PagedList, SPACING } from '@foyer/mobile-ui';
+import { IconText, PagedList, SPACING, showAlert } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Alert, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createDayFormatter } from '../../day-formatter';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoViewer } from '../photos/photo-viewer';
@@ -27,10 +27,11 @@ export function RecalledPhotosScreen(): ReactElement {
       : [];
   });
   const openIndex = viewerPhotos.findIndex(({ id }) => id === openPhotoId);
+  const canLoadMore = photos.hasNextPage && !photos.isFetching && !photos.isFetchNextPageError;
 
   function openPhoto(photo: EntryPhoto): void {
     if (photo.photoUrl) setOpenPhotoId(photo.id);
-    else Alert.alert('The kiosk couldn’t take a photo', describeVisit(photo, timezone));
+    else showAlert('The kiosk couldn’t take a photo', describeVisit(photo, timezone));
   }
 
   return (
@@ -67,6 +68,7 @@ export function RecalledPhotosScreen(): ReactElement {
         <PhotoViewer
           photos={viewerPhotos}
           initialIndex={openIndex}
+          onEndReached={canLoadMore ? photos.fetchNextPage : undefined}
           onClose={() => setOpenPhotoId(undefined)}
         />
       )}

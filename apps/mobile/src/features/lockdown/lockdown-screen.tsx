@@ -1,5 +1,6 @@
 import { useLockDownAllDoors, useSetDoorMode } from '@foyer/api-client/door-modes';
 import { useDoors } from '@foyer/api-client/doors';
+import { POLLING_OPTIONS } from '@foyer/api-client/polling';
 import { type Door, type LockdownInput, lockdownSchema } from '@foyer/contracts/doors';
 import { confirmAction, DetailScreen, FormScreen, Row, RowGroup } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
@@ -8,9 +9,6 @@ import { useApiForm } from '../../forms/use-api-form';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { LockedDoors } from './locked-doors';
-
-/** No event announces that a controller has received the lockdown. */
-const POLLING_OPTIONS = { refetchInterval: 2000, staleTime: 0 };
 
 interface LockdownFormProps {
   lockedDoors: Door[];

@@ -15,7 +15,7 @@ function EditPostForm({ notice }: { notice: Notice }): ReactElement {
       submitLabel="Save"
       hint="Residents aren’t notified again."
       defaultValues={{ kind, title, body, startsAt }}
-      onSubmit={(input) => updateNotice.mutateAsync(input)}
+      onSubmit={async (_input, changes) => changes && updateNotice.mutateAsync(changes)}
     />
   );
 }

@@ -3,6 +3,7 @@ import {
   createNoticeSchema,
   MAX_NOTICE_BODY_LENGTH,
   type NoticeKind,
+  type UpdateNoticeInput,
 } from '@foyer/contracts/notices';
 import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { ChipGroup, DateTimeField, FormScreen, RowGroup, SwitchRow } from '@foyer/mobile-ui';
@@ -30,7 +31,7 @@ interface NoticeFormProps {
   /** Tells the manager whether residents will be notified. */
   hint: string;
   defaultValues: CreateNoticeInput;
-  onSubmit: (input: CreateNoticeInput) => Promise<unknown>;
+  onSubmit: (input: CreateNoticeInput, changes: UpdateNoticeInput | undefined) => Promise<unknown>;
 }
 
 export function NoticeForm({

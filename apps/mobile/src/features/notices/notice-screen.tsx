@@ -2,7 +2,7 @@ import { useNotice } from '@foyer/api-client/notices';
 import type { Notice } from '@foyer/contracts/notices';
 import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
 import { toWallClock } from '@foyer/contracts/wall-clock';
-import { Card, DetailScreen, SPACING, StateChip, Text } from '@foyer/mobile-ui';
+import { Card, DetailScreen, LinkedText, SPACING, StateChip, Text } from '@foyer/mobile-ui';
 import { format } from 'date-fns/format';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ import {
   useHasStaffPermission,
   useTimeZone,
 } from '../memberships/current-membership';
+import { useReadReceipt } from '../notifications/use-read-receipt';
 import { DateBadge } from './date-badge';
 import { NoticeActions } from './notice-actions';
 import { NOTICE_KIND_CHIPS } from './notice-kinds';
@@ -54,7 +55,7 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
         </Text>
       </View>
       {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
-      <Text selectable>{notice.body}</Text>
+      <LinkedText>{notice.body}</LinkedText>
       {notice.kind === 'event' && <EventCheckInCard noticeId={notice.id} />}
       {canEditNotice && <NoticeActions notice={notice} />}
     </DetailScreen>
@@ -64,6 +65,7 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
 export function NoticeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useNotice({ id, communityId: useCurrentMembership().communityId });
+  useReadReceipt(query.data?.id);
   return (
     <ScreenLoader
       title={query.data?.kind === 'event' ? 'Event' : 'Notice'}

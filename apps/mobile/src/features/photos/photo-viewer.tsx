@@ -1,7 +1,7 @@
 import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import { IconButton, MAX_FONT_SCALE, SPACING, Text, ThemeProvider } from '@foyer/mobile-ui';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,8 @@ import { ZoomableView } from './zoomable-view';
 interface PhotoViewerProps {
   photos: readonly { url: string; thumbnailUrl?: string; caption?: string }[];
   initialIndex?: number;
+  /** Called while the last of `photos` is shown. Pass it only when more can be loaded. */
+  onEndReached?: () => void;
   onClose: () => void;
 }
 
@@ -18,11 +20,18 @@ interface PhotoViewerProps {
 export function PhotoViewer({
   photos,
   initialIndex = 0,
+  onEndReached,
   onClose,
 }: PhotoViewerProps): ReactElement | null {
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index];
+  const isLastPhoto = index === photos.length - 1;
+
+  useEffect(() => {
+    if (isLastPhoto) onEndReached?.();
+  }, [isLastPhoto, onEndReached]);
+
   if (!photo) return null;
 
   function moveIndex(offset: number): void {
@@ -74,7 +83,7 @@ export function PhotoViewer({
                 <IconButton
                   icon="chevron-forward"
                   accessibilityLabel="Next photo"
-                  disabled={index === photos.length - 1}
+                  disabled={isLastPhoto}
                   onPress={() => moveIndex(1)}
                 />
               </View>

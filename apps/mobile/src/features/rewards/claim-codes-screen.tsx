@@ -4,12 +4,19 @@ import type { Redemption } from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { Card, CardHeader, CodePanel, PagedList, Text } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
+import { deleteUnconfirmedRequest } from './unconfirmed-requests';
 
 function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElement {
   const timeZone = useTimeZone();
+  const membershipId = useCurrentMembership().id;
   const isPending = redemption.handedOverAt === null;
+
+  useEffect(() => {
+    void deleteUnconfirmedRequest(membershipId, redemption);
+  }, [membershipId, redemption]);
+
   return (
     <Card>
       <CardHeader

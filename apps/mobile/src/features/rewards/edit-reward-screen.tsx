@@ -17,11 +17,16 @@ function RewardEditor({ reward, refetchReward }: RewardEditorProps): ReactElemen
   // The stock that the manager was last shown. Background refetches must not change it.
   const [expectedStock, setExpectedStock] = useState(reward.stock);
 
-  async function saveReward({ stock, ...fields }: CreateRewardInput): Promise<Reward> {
-    // An unedited stock is left out, so that redemptions made during the edit stay counted.
-    const changes = stock === expectedStock ? fields : { ...fields, stock, expectedStock };
+  async function saveReward(
+    { stock }: CreateRewardInput,
+    changes: Partial<CreateRewardInput> | undefined,
+  ): Promise<void> {
+    const isStockEdited = stock !== expectedStock;
+    const { stock: _editedStock, ...fields } = changes ?? {};
+    if (!isStockEdited && Object.keys(fields).length === 0) return;
     try {
-      return await updateReward.mutateAsync(changes);
+      // An unedited stock is left out, so that redemptions made during the edit stay counted.
+      await updateReward.mutateAsync(isStockEdited ? { ...fields, stock, expectedStock } : fields);
     } catch (error) {
       if (hasErrorCode(error, STOCK_CHANGED_CODE)) {
         const { data: currentReward } = await refetchReward();

@@ -13,7 +13,10 @@ const rewardFormSchema = createRewardSchema.extend({
 interface RewardFormProps {
   /** Omitted for a new reward. */
   reward?: Reward;
-  onSubmit: (input: CreateRewardInput) => Promise<Reward>;
+  onSubmit: (
+    input: CreateRewardInput,
+    changes: Partial<CreateRewardInput> | undefined,
+  ) => Promise<unknown>;
 }
 
 export function RewardForm({ reward, onSubmit }: RewardFormProps): ReactElement {

@@ -1,10 +1,17 @@
-import { useRedeemReward } from '@foyer/api-client/redemptions';
+import { ApiError } from '@foyer/api-client/api-error';
+import { useCheckRedemptionRequest, useRedeemReward } from '@foyer/api-client/redemptions';
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
-import { confirmAction } from '@foyer/mobile-ui';
+import { confirmAction, showToast } from '@foyer/mobile-ui';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useIdempotentRequest } from '../../api/use-idempotent-request';
+import { useRef } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
+import {
+  deleteUnconfirmedRequest,
+  readUnconfirmedRequestId,
+  saveUnconfirmedRequest,
+} from './unconfirmed-requests';
 
 interface RedeemPrompt {
   /** Asks, redeems, then opens the claim code. */
@@ -13,29 +20,49 @@ interface RedeemPrompt {
 }
 
 export function useRedeemPrompt(): RedeemPrompt {
-  const { communityId, pointsBalance } = useCurrentMembership();
+  const { id: membershipId, communityId, pointsBalance } = useCurrentMembership();
   const redeemReward = useRedeemReward(communityId);
-  const sendRedemption = useIdempotentRequest({
-    sendRequest: redeemReward.mutateAsync,
-    getItemId: ({ rewardId }) => rewardId,
-  });
+  const checkRequest = useCheckRedemptionRequest(communityId);
+  const isRunningRef = useRef(false);
 
-  async function confirmRedemption(reward: Reward): Promise<void> {
-    const isConfirmed = await confirmAction({
+  async function confirmCost(reward: Reward): Promise<boolean> {
+    if (pointsBalance < reward.pointsCost) {
+      showToast('error', 'Not enough points');
+      return false;
+    }
+    return confirmAction({
       title: `Redeem “${reward.title}”?`,
       message: `It costs ${formatPoints(reward.pointsCost)}. You have ${formatPoints(pointsBalance)}.`,
       confirmLabel: 'Redeem',
       isDestructive: false,
     });
-    if (!isConfirmed) return;
+  }
 
-    try {
-      await sendRedemption({ rewardId: reward.id, expectedPointsCost: reward.pointsCost });
-    } catch {
-      // The mutation cache has shown the reason in a toast.
-      return;
+  async function runRedemption(reward: Reward): Promise<void> {
+    const earlierRequestId = await readUnconfirmedRequestId(membershipId, reward.id);
+    const request = { rewardId: reward.id, requestId: earlierRequestId ?? randomUUID() };
+    if (earlierRequestId && (await checkRequest.mutateAsync(earlierRequestId))) {
+      showToast('success', 'Your earlier attempt went through. You weren’t charged again.');
+    } else {
+      if (!(await confirmCost(reward))) return;
+      await saveUnconfirmedRequest(membershipId, request);
+      await redeemReward.mutateAsync({ ...request, expectedPointsCost: reward.pointsCost });
     }
+    await deleteUnconfirmedRequest(membershipId, request);
     router.navigate('/claim-codes');
+  }
+
+  async function confirmRedemption(reward: Reward): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    try {
+      await runRedemption(reward);
+    } catch (error) {
+      // The mutation cache has shown an ApiError's reason in a toast.
+      if (!(error instanceof ApiError)) throw error;
+    } finally {
+      isRunningRef.current = false;
+    }
   }
 
   return {

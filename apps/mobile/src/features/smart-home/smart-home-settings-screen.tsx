@@ -17,7 +17,7 @@ export function SmartHomeSettingsScreen(): ReactElement {
       smartHomeEnabled: community.smartHomeEnabled,
       smartHomeUrl: community.smartHomeUrl ?? '',
     },
-    onSubmit: (settings) => updateCommunity.mutateAsync(settings),
+    onSubmit: async (_settings, changes) => changes && updateCommunity.mutateAsync(changes),
   });
   const { field } = useController({ control: form.control, name: 'smartHomeEnabled' });
 

@@ -5,7 +5,7 @@ import {
   type TicketState,
 } from '@foyer/contracts/ticket-states';
 import type { TicketDetail } from '@foyer/contracts/tickets';
-import { Button, confirmAction, SPACING } from '@foyer/mobile-ui';
+import { Button, confirmAction, SPACING, usePressGuard } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
@@ -39,6 +39,8 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
     isCreator: ticket.creatorId === userId,
   };
   const transition = useTransitionTicket(communityId, ticket.id);
+  // The next step's button takes the place of the one that was just pressed.
+  const isGuarded = usePressGuard(ticket.state);
   const transitionStates = getAllowedTransitions(ticket, actor, new Date());
   // Workflow order puts the step back before the step forward.
   const allowedStates = TICKET_STATES.filter((state) => transitionStates.includes(state));
@@ -63,7 +65,7 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
             label={label}
             variant={variant}
             isLoading={isLoading}
-            disabled={transition.isPending && !isLoading}
+            disabled={isGuarded || (transition.isPending && !isLoading)}
             onPress={() => requestTransition(state)}
             style={styles.button}
           />

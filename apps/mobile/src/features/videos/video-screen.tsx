@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
+import { useReadReceipt } from '../notifications/use-read-receipt';
 import { VideoCardSkeleton } from './video-card';
 import { VideoPlayback } from './video-playback';
 
@@ -13,6 +14,7 @@ export function VideoScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { community } = useCurrentMembership();
   const query = usePlayableVideo(community.id, id);
+  useReadReceipt(query.data?.id);
 
   return (
     <ScreenLoader

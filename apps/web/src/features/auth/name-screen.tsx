@@ -13,7 +13,7 @@ export function NameScreen(): ReactElement {
     schema: updateUserSchema,
     defaultValues: { displayName: '' },
     errorField: 'displayName',
-    onSubmit: updateUser.mutateAsync,
+    onSubmit: (input) => updateUser.mutateAsync(input),
   });
 
   return (

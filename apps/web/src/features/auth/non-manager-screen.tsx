@@ -21,7 +21,7 @@ export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): Re
     schema: acceptInviteSchema,
     defaultValues: { inviteCode: '' },
     errorField: 'inviteCode',
-    onSubmit: acceptInvite.mutateAsync,
+    onSubmit: (input) => acceptInvite.mutateAsync(input),
   });
 
   return (

@@ -22,7 +22,7 @@ export function SetupDialog({ setup, isReplacement, onClose }: SetupDialogProps)
   const { formProps, registerField } = useApiForm({
     schema: confirmAuthenticatorSchema,
     defaultValues: { setupCode: '', authenticatorCode: undefined },
-    onSubmit: confirmSetup.mutateAsync,
+    onSubmit: (input) => confirmSetup.mutateAsync(input),
   });
 
   if (confirmSetup.data) return <RecoveryCodesDialog {...confirmSetup.data} onClose={onClose} />;

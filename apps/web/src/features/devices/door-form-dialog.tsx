@@ -12,7 +12,6 @@ import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
-import { pickDirtyFields } from '../../components/pick-dirty-fields';
 import { useApiForm } from '../../components/use-api-form';
 import { BuildingField } from '../buildings/building-field';
 import { AUDIENCE_LABELS } from './door-audience';
@@ -28,7 +27,7 @@ const KIND_OPTIONS = DOOR_KINDS.map((value) => ({
 interface DoorFormDialogProps {
   /** Omitted for a new door. */
   door?: Door;
-  onSubmit: (input: CreateDoorInput, changes: UpdateDoorInput) => Promise<void>;
+  onSubmit: (input: CreateDoorInput, changes: UpdateDoorInput | undefined) => Promise<void>;
   onClose: () => void;
 }
 
@@ -42,13 +41,12 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
       audience: door?.audience ?? 'all_residents',
       building: door?.building ?? '',
     },
-    onSubmit: (input): Promise<void> => onSubmit(input, pickDirtyFields(input, dirtyFields)),
+    onSubmit,
   });
   const { field: buildingField, fieldState: buildingState } = useController({
     control: form.control,
     name: 'building',
   });
-  const { dirtyFields } = form.formState;
   const [doorName, audience] = useWatch({ control: form.control, name: ['name', 'audience'] });
 
   return (

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { FormDialog } from '../../components/form-dialog';
-import { pickDirtyFields } from '../../components/pick-dirty-fields';
 import { useApiForm } from '../../components/use-api-form';
 import { useSaveDoor } from './use-save-door';
 
@@ -37,9 +36,9 @@ export function LockSettingsDialog({ door, onClose }: LockSettingsDialogProps): 
       hasSensor: door.hasSensor,
       maxOpenSeconds: String(door.maxOpenSeconds),
     },
-    onSubmit: (input): Promise<void> => saveDoor(pickDirtyFields(input, dirtyFields)),
+    onSubmit: (_input, changes) => saveDoor(changes),
   });
-  const { dirtyFields, errors } = form.formState;
+  const { errors } = form.formState;
   const { field: dutyField } = useController({ control: form.control, name: 'isContinuousDuty' });
   const { field: sensorField } = useController({ control: form.control, name: 'hasSensor' });
 

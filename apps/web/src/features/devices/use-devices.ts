@@ -1,13 +1,11 @@
 import { useDoors } from '@foyer/api-client/doors';
 import { useKiosks } from '@foyer/api-client/kiosks';
+import { POLLING_OPTIONS } from '@foyer/api-client/polling';
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { combineQueries } from '../../components/combine-queries';
 import type { QueryState } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
-
-/** A device also goes offline by timeout, for which the API emits no event. */
-const POLLING_OPTIONS = { refetchInterval: 3000, staleTime: 0 };
 
 export interface Devices {
   doors: Door[];

@@ -6,10 +6,10 @@ import { toast } from '@foyer/web-ui/toaster';
 export function useSaveDoor(
   door: Door,
   onSaved: () => void,
-): (changes: UpdateDoorInput) => Promise<void> {
+): (changes: UpdateDoorInput | undefined) => Promise<void> {
   const updateDoor = useUpdateDoor(door);
   return async (changes) => {
-    if (Object.keys(changes).length > 0) await updateDoor.mutateAsync(changes);
+    if (changes) await updateDoor.mutateAsync(changes);
     toast.success('Door saved');
     onSaved();
   };

@@ -7,6 +7,7 @@ import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { EmptyState } from '@foyer/web-ui/empty-state';
 import { PageHeader } from '@foyer/web-ui/page-header';
+import { PressGuard } from '@foyer/web-ui/press-guard';
 import { Tablet } from 'lucide-react';
 import Link from 'next/link';
 import { type ReactElement, useState } from 'react';
@@ -32,10 +33,12 @@ export function EntryPhotosPage(): ReactElement {
         {(kiosks) => (
           <Card variant="panel">
             {kiosks.length > 0 ? (
-              <RecallForm
-                kiosks={kiosks}
-                onSubmit={(filter) => setRecall({ filter, submittedAtMs: Date.now() })}
-              />
+              <PressGuard contentKey={recall}>
+                <RecallForm
+                  kiosks={kiosks}
+                  onSubmit={(filter) => setRecall({ filter, submittedAtMs: Date.now() })}
+                />
+              </PressGuard>
             ) : (
               <EmptyState
                 icon={Tablet}

@@ -11,8 +11,7 @@ import { PhotoTile } from './photo-tile';
 
 /** Each mount is logged as a recall. */
 export function PhotoGrid({ filter }: { filter: RecallFilter }): ReactElement {
-  // A refetch on window focus would log a recall that the manager did not request.
-  const photosQuery = useEntryPhotos(useCommunity().id, filter, { staleTime: Infinity });
+  const photosQuery = useEntryPhotos(useCommunity().id, filter);
   return (
     <PageSection title="Photos">
       <QueryView query={photosQuery}>

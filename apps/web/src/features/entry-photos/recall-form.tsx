@@ -1,4 +1,5 @@
 import {
+  includeLastMinute,
   MAX_RECALL_DAYS,
   type RecallFilter,
   recallFilterSchema,
@@ -39,7 +40,7 @@ export function RecallForm({ kiosks, onSubmit }: RecallFormProps): ReactElement 
       from: formatLocalTime(defaultFrom, timezone),
       to: formatLocalTime(defaultTo, timezone),
     },
-    onSubmit: async (filter) => onSubmit(filter),
+    onSubmit: async (filter) => onSubmit(includeLastMinute(filter)),
   });
   const kioskOptions = kiosks.map(({ id, name, retiredAt }) => ({
     value: id,

@@ -34,8 +34,8 @@ export function CommunityDetailsForm(): ReactElement {
   const { form, formProps, registerField } = useApiForm({
     schema: communityDetailsSchema,
     defaultValues: getFormValues(community),
-    onSubmit: async (details) => {
-      form.reset(getFormValues(await updateCommunity.mutateAsync(details)));
+    onSubmit: async (_details, changes) => {
+      form.reset(getFormValues(changes ? await updateCommunity.mutateAsync(changes) : community));
       toast.success('Community details saved');
     },
   });

@@ -24,8 +24,9 @@ export function SmartHomeForm(): ReactElement {
   const { form, formProps, registerField } = useApiForm({
     schema: smartHomeFormSchema,
     defaultValues: getFormValues(community),
-    onSubmit: async (settings) => {
-      form.reset(getFormValues(await updateCommunity.mutateAsync(settings)));
+    onSubmit: async (_values, changes) => {
+      const settings = changes ? await updateCommunity.mutateAsync(changes) : community;
+      form.reset(getFormValues(settings));
       toast.success(`The Smart home tab is ${settings.smartHomeEnabled ? 'shown' : 'hidden'}`);
     },
   });

@@ -1,11 +1,24 @@
 import { Alert } from 'react-native';
 
+export type AlertPresenter = Pick<typeof Alert, 'alert'>;
+
 interface ConfirmActionOptions {
   title: string;
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+}
+
+let alertPresenter: AlertPresenter = Alert;
+
+/** The app's root calls this once, with its adapter. */
+export function setAlertPresenter(presenter: AlertPresenter): void {
+  alertPresenter = presenter;
+}
+
+export function showAlert(title: string, message: string): void {
+  alertPresenter.alert(title, message);
 }
 
 /** Shows a native alert. Resolves to true only when the user presses `confirmLabel`. */
@@ -17,7 +30,7 @@ export function confirmAction({
   isDestructive = true,
 }: ConfirmActionOptions): Promise<boolean> {
   return new Promise((resolve) => {
-    Alert.alert(
+    alertPresenter.alert(
       title,
       message,
       [

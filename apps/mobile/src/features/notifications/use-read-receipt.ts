@@ -1,0 +1,15 @@
+import { useHomeSummary } from '@foyer/api-client/home';
+import { useMarkSubjectRead } from '@foyer/api-client/notifications';
+import { useEffect } from 'react';
+import { useCurrentMembership } from '../memberships/current-membership';
+
+/** Marks the notifications about `subjectId` as read. Pass undefined until the subject is shown. */
+export function useReadReceipt(subjectId: string | undefined): void {
+  const { communityId } = useCurrentMembership();
+  const hasUnreadNotifications = Boolean(useHomeSummary(communityId).data?.unreadNotificationCount);
+  const { mutate: markSubjectRead } = useMarkSubjectRead(communityId);
+
+  useEffect(() => {
+    if (subjectId && hasUnreadNotifications) markSubjectRead(subjectId);
+  }, [subjectId, hasUnreadNotifications, markSubjectRead]);
+}
