@@ -14,16 +14,16 @@ export async function openPortal(
   user: Pick<TestUser, 'token'>,
   path = '/manage',
 ): Promise<void> {
-  await page.context().addCookies([
-    {
+  await page.context().addCookies(
+    ['/api', '/socket.io'].map((cookiePath) => ({
       name: 'foyer_session',
       value: user.token,
       domain: LOOPBACK_HOST,
-      path: '/api',
+      path: cookiePath,
       httpOnly: true,
       sameSite: 'Strict',
-    },
-  ]);
+    })),
+  );
   await page.goto(path);
   await waitForPortalPage(page);
 }

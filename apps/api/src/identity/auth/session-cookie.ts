@@ -6,12 +6,15 @@ import { findSessionCookie, SESSION_COOKIE_NAME } from '#platform/principals/ses
 /** An office computer is shared, so its session ends however often it is used. */
 export const COOKIE_SESSION_LIFETIME_MS = 30 * millisecondsInDay;
 
-function getCookieOptions(publicUrl: string): CookieOptions {
+/** One cookie per path of the API. A single one for `/` would also reach the web server. */
+const COOKIE_PATHS = ['/api', '/socket.io'];
+
+function getCookieOptions(publicUrl: string, path: string): CookieOptions {
   return {
     httpOnly: true,
     sameSite: 'strict',
     secure: publicUrl.startsWith('https:'),
-    path: '/api',
+    path,
   };
 }
 
@@ -35,12 +38,16 @@ export function findCookieToken(request: Request, publicUrl: string): string | u
 }
 
 export function setSessionCookie(response: Response, token: string, publicUrl: string): void {
-  response.cookie(SESSION_COOKIE_NAME, token, {
-    ...getCookieOptions(publicUrl),
-    maxAge: COOKIE_SESSION_LIFETIME_MS,
-  });
+  for (const path of COOKIE_PATHS) {
+    response.cookie(SESSION_COOKIE_NAME, token, {
+      ...getCookieOptions(publicUrl, path),
+      maxAge: COOKIE_SESSION_LIFETIME_MS,
+    });
+  }
 }
 
 export function clearSessionCookie(response: Response, publicUrl: string): void {
-  response.clearCookie(SESSION_COOKIE_NAME, getCookieOptions(publicUrl));
+  for (const path of COOKIE_PATHS) {
+    response.clearCookie(SESSION_COOKIE_NAME, getCookieOptions(publicUrl, path));
+  }
 }

@@ -25,7 +25,7 @@ export interface CallActor {
 }
 
 /** Compares expiresAt itself, so that a timeout holds before CallTimeoutsService records it. */
-export function isCallInProgress(visit: VisitRow, now: Date): boolean {
+function isCallInProgress(visit: VisitRow, now: Date): boolean {
   return visit.endedAt === null && now < visit.expiresAt;
 }
 

@@ -82,6 +82,15 @@ describe('a cookie session', () => {
     expect(response.headers['set-cookie'][0]).toMatch(/HttpOnly; Secure; SameSite=Strict$/);
   });
 
+  it('is sent only to the API’s routes and its socket', async () => {
+    const response = await signInWithCookie();
+
+    expect(response.headers['set-cookie']).toEqual([
+      expect.stringContaining('Path=/api;'),
+      expect.stringContaining('Path=/socket.io;'),
+    ]);
+  });
+
   it('cannot be created from another origin', async () => {
     expect((await signInWithCookie('https://other.test')).status).toBe(403);
   });

@@ -16,7 +16,7 @@ export type CallPhase = KioskCall['status'] | 'door_open' | 'rate_limited' | 'fa
 
 export type Callee = DirectoryUnit | 'office';
 
-export type CallNotice = CallReply | 'door_failed';
+type CallNotice = CallReply | 'door_failed';
 
 export interface CallView {
   callee: Callee;
