@@ -5,6 +5,7 @@ import {
   isEntitledToDoor,
   isExemptFromHours,
   isExemptFromLockdown,
+  isResidentDoor,
   type MemberAccess,
 } from './door-access';
 import { type DoorRules, getDoorStatus } from './door-rules';
@@ -16,9 +17,16 @@ import { hasMovedIn, hasMovedOut, NOT_MOVED_IN } from './membership-period';
 /** Whether one device takes part in a call, or why it does not. */
 export type CallParticipation = 'active' | 'not_called' | 'ended' | 'answered_elsewhere';
 
+interface KeyDoors {
+  doorIds: string[];
+  /** The doors of a pass that were managers-only when it was issued. */
+  restrictedDoorIds: string[];
+}
+
 interface IssuedKey {
-  key: KeySchedule & { doorIds: string[]; delivery: boolean; revokedAt: Date | null };
-  issuer: MemberAccess;
+  key: KeySchedule & KeyDoors & { delivery: boolean; revokedAt: Date | null };
+  /** null for a pass, which belongs to the community. */
+  issuer: MemberAccess | null;
   /** The community's time zone, in which the key's weekly hours apply. */
   timeZone: string;
 }
@@ -94,16 +102,35 @@ export function findDoorRuleDenial(
   };
 }
 
-/** A key loses a door when its issuer does, and when the door stops being shareable. */
+/** A resident's guest has no exemption. A pass is denied only by a lockdown. */
+export function findKeyRuleDenial(
+  { issuer }: Pick<IssuedKey, 'issuer'>,
+  door: DoorRules,
+  now: Date,
+): ErrorResponse | null {
+  const denial = findDoorRuleDenial(null, door, now);
+  return issuer || denial?.code === DENIAL_CODE_BY_DOOR_STATE.locked_down ? denial : null;
+}
+
+/** A pass loses a door that is restricted to managers after the pass was issued. */
+export function isPassDoor(pass: KeyDoors, door: DoorAccessPolicy): boolean {
+  return (isResidentDoor(door) ? pass.doorIds : pass.restrictedDoorIds).includes(door.id);
+}
+
+/** A resident's key loses a door when its issuer does, and when the door stops being shareable. */
 export function isKeyDoor({ key, issuer }: IssuedKey, door: KeyDoorPolicy): boolean {
+  if (!issuer) return isPassDoor(key, door);
   return key.doorIds.includes(door.id) && door.isShareable && isEntitledToDoor(issuer, door);
 }
 
-/** A key ends with its issuer's membership, whether or not its revokedAt has been set. */
-export function getIssuedKeyState({ key, issuer }: IssuedKey, now: Date): KeyState {
-  const state = getKeyState(key, now);
-  const hasIssuerLeft = !isCurrentMember(issuer) || hasMovedOut(issuer, now);
-  return isValidKeyState(state) && hasIssuerLeft ? 'revoked' : state;
+export function hasIssuerLeft({ issuer }: Pick<IssuedKey, 'issuer'>, now: Date): boolean {
+  return issuer !== null && (!isCurrentMember(issuer) || hasMovedOut(issuer, now));
+}
+
+/** A resident's key ends with their membership, whether or not its revokedAt has been set. */
+export function getIssuedKeyState(issuedKey: IssuedKey, now: Date): KeyState {
+  const state = getKeyState(issuedKey.key, issuedKey.timeZone, now);
+  return isValidKeyState(state) && hasIssuerLeft(issuedKey, now) ? 'revoked' : state;
 }
 
 function findMemberDenial(
@@ -123,7 +150,7 @@ function findKeyDenial(issuedKey: IssuedKey, door: KeyDoorPolicy, now: Date): Er
   if (!period || now < period.startsAt) {
     return { code: 'outside_hours', reason: 'This key doesn’t work at this time' };
   }
-  if (!isKeyDoor(issuedKey, door) || !hasMovedIn(issuer, now)) {
+  if (!isKeyDoor(issuedKey, door) || (issuer && !hasMovedIn(issuer, now))) {
     return { code: DOOR_NOT_ALLOWED.code, reason: 'This key doesn’t open this door' };
   }
   return null;
@@ -142,9 +169,13 @@ function findSubjectDenial({ subject, door, now }: AccessRequest): ErrorResponse
   }
 }
 
+function findRuleDenial({ subject, door, now }: AccessRequest): ErrorResponse | null {
+  return subject.kind === 'key'
+    ? findKeyRuleDenial(subject, door, now)
+    : findDoorRuleDenial(subject.member, door, now);
+}
+
 /** The API's only decision on whether `subject` may open `door` at `now`. */
 export function decideAccess(request: AccessRequest): AccessDecision {
-  const { subject, door, now } = request;
-  const member = subject.kind === 'key' ? null : subject.member;
-  return { denial: findSubjectDenial(request) ?? findDoorRuleDenial(member, door, now) };
+  return { denial: findSubjectDenial(request) ?? findRuleDenial(request) };
 }

@@ -4,7 +4,7 @@ import { idempotentRequestSchema, idSchema, instantSchema, pageQuerySchema } fro
 /** Events that a controller reports by itself. They name no person. */
 export const HOLD_METHODS = ['hold_start', 'hold_end'] as const;
 
-export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key', ...HOLD_METHODS] as const;
+export const ACCESS_METHODS = ['tap', 'ble', 'kiosk', 'key', 'pin', ...HOLD_METHODS] as const;
 export type AccessMethod = (typeof ACCESS_METHODS)[number];
 
 export function isHoldMethod(method: AccessMethod): boolean {
@@ -48,7 +48,7 @@ export type AccessEvent = z.infer<typeof accessEventSchema>;
 export const accessLogEntrySchema = accessEventSchema
   .omit({ openDurationMs: true })
   .extend({
-    visitId: idSchema.nullable().describe('Set for a kiosk call, and for a key’s PIN.'),
+    visitId: idSchema.nullable().describe('Set for a kiosk call, and for a PIN.'),
     doorName: z.string(),
     userName: z.string().nullable(),
     holderName: z.string().nullable().describe('The guest whose key was used.'),

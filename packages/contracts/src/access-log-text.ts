@@ -5,6 +5,7 @@ export const ACCESS_METHOD_LABELS: Record<AccessMethod, string> = {
   ble: 'Bluetooth',
   kiosk: 'Kiosk call',
   key: 'Shared key',
+  pin: 'Personal PIN',
   hold_start: 'Hold started',
   hold_end: 'Hold ended',
 };

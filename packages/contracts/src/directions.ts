@@ -20,7 +20,10 @@ export const mapboxTokenSchema = z
 
 export const directionsSchema = z
   .object({
-    entrance: coordinatesSchema.extend({ name: z.string() }).nullable(),
+    entrance: coordinatesSchema
+      .extend({ name: z.string() })
+      .nullable()
+      .describe('With a route, the door at its first point.'),
     route: z.array(coordinatesSchema).describe('Empty when the building has no route.'),
     building: z.string(),
     floor: z.int().nullable(),

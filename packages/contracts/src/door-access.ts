@@ -36,10 +36,23 @@ export function isEntitledToDoor(member: MemberAccess, door: DoorAccessPolicy): 
   if (hasPermission(member, 'doors.open_all')) return true;
   if (!hasPermission(member, 'doors.open')) return false;
   if (door.audience === 'all_residents' || member.groupDoorIds.includes(door.id)) return true;
-  if (door.audience === 'managers') return false;
+  if (!isResidentDoor(door)) return false;
   if (hasPermission(member, 'doors.open_every_building')) return true;
   if (!member.building) return false;
   return member.building.toLowerCase() === door.building?.toLowerCase();
+}
+
+/** Whether the door is shared by the residents of the community, or of one of its buildings. */
+export function isResidentDoor(door: Pick<DoorAccessPolicy, 'audience'>): boolean {
+  return door.audience !== 'managers';
+}
+
+/** For a member with `passes.issue`. The doors of their access groups are theirs alone. */
+export function canIssuePassFor(
+  issuer: PermissionHolder,
+  door: Pick<DoorAccessPolicy, 'audience'>,
+): boolean {
+  return isResidentDoor(door) || hasPermission(issuer, 'doors.open_all');
 }
 
 /** Whether the member opens their doors outside opening hours and during a closure. */

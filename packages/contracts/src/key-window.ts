@@ -1,4 +1,7 @@
-import { addDays } from 'date-fns/addDays';
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import { max } from 'date-fns/max';
+import { sub } from 'date-fns/sub';
 import { fromWallClock, toWallClock } from './wall-clock';
 
 export const MAX_KEY_WINDOW_DAYS = 30;
@@ -8,9 +11,25 @@ export interface KeyWindow {
   endsAt: Date;
 }
 
+export interface WindowLimit {
+  maxDuration: Duration;
+  /** The error for a longer window. */
+  message: string;
+}
+
+export const KEY_WINDOW_LIMIT: WindowLimit = {
+  maxDuration: { days: MAX_KEY_WINDOW_DAYS },
+  message: `A key can last at most ${MAX_KEY_WINDOW_DAYS} days`,
+};
+
+export const PASS_WINDOW_LIMIT: WindowLimit = {
+  maxDuration: { years: 1 },
+  message: 'A pass can last at most a year',
+};
+
 /** Counts calendar days in `timeZone`, so a daylight-saving change does not shift the limit's hour. */
-export function getLatestKeyEnd(startsAt: Date, timeZone: string): Date {
-  return fromWallClock(addDays(toWallClock(startsAt, timeZone), MAX_KEY_WINDOW_DAYS), timeZone);
+export function getLatestKeyEnd(startsAt: Date, timeZone: string, limit = KEY_WINDOW_LIMIT): Date {
+  return fromWallClock(add(toWallClock(startsAt, timeZone), limit.maxDuration), timeZone);
 }
 
 /** Returns the message for the endsAt field, or undefined for an acceptable window. */
@@ -18,11 +37,23 @@ export function findKeyWindowError(
   { startsAt, endsAt }: KeyWindow,
   timeZone: string,
   now: Date,
+  limit = KEY_WINDOW_LIMIT,
 ): string | undefined {
   if (endsAt <= startsAt) return 'The end must be after the start';
   if (endsAt <= now) return 'This time has already passed';
-  if (endsAt > getLatestKeyEnd(startsAt, timeZone)) {
-    return `A key can last at most ${MAX_KEY_WINDOW_DAYS} days`;
-  }
+  if (endsAt > getLatestKeyEnd(startsAt, timeZone, limit)) return limit.message;
   return undefined;
+}
+
+/** Moves startsAt forward as far as `limit` requires for the new endsAt. */
+export function trimKeyWindow(
+  { startsAt, endsAt }: KeyWindow,
+  timeZone: string,
+  limit: WindowLimit,
+): KeyWindow {
+  const earliestStart = fromWallClock(
+    sub(toWallClock(endsAt, timeZone), limit.maxDuration),
+    timeZone,
+  );
+  return { startsAt: max([startsAt, earliestStart]), endsAt };
 }

@@ -19,7 +19,7 @@ const keyFieldsSchema = z.object({
   id: idSchema,
   issuerId: idSchema,
   communityId: idSchema,
-  unitId: idSchema,
+  unitId: idSchema.nullable().describe('null for a pass.'),
   holderName: z.string(),
   doorIds: z.array(idSchema),
   startsAt: instantSchema,
@@ -46,10 +46,10 @@ export const sharedKeySchema = keyFieldsSchema
 export type SharedKey = z.infer<typeof sharedKeySchema>;
 
 /** A key as managers see it: with its issuer, and without its link or PIN. */
-export const communityKeySchema = keyFieldsSchema
+export const activeKeySchema = keyFieldsSchema
   .extend({ issuerName: z.string(), unitLabel: z.string(), unitBuilding: z.string() })
-  .meta({ id: 'CommunityKey' });
-export type CommunityKey = z.infer<typeof communityKeySchema>;
+  .meta({ id: 'ActiveKey' });
+export type ActiveKey = z.infer<typeof activeKeySchema>;
 
 /** findKeyWindowError and findWeeklyHoursError hold the rules that depend on the time zone. */
 export const createKeySchema = z
@@ -73,16 +73,27 @@ export const createKeySchema = z
   });
 export type CreateKeyInput = z.infer<typeof createKeySchema>;
 
+export const renewKeySchema = z.object({
+  endsAt: instantSchema.describe('At most 30 days from now for a key, and a year for a pass.'),
+});
+export type RenewKeyInput = z.infer<typeof renewKeySchema>;
+
 export const keyOpeningSchema = accessEventSchema
   .pick({ id: true, result: true, reason: true, relayStatus: true, at: true })
   .extend({ doorName: z.string() })
   .meta({ id: 'KeyOpening' });
 export type KeyOpening = z.infer<typeof keyOpeningSchema>;
 
+const guestEntrySchema = z
+  .object({ doorName: z.string(), at: instantSchema })
+  .describe('The key’s latest confirmed opening, for 30 minutes.');
+export type GuestEntry = z.infer<typeof guestEntrySchema>;
+
 const validGuestKeySchema = z.object({
   state: z.enum(VALID_KEY_STATES).describe('"scheduled" also between a key’s weekly hours.'),
   holderName: z.string(),
-  issuerName: z.string(),
+  isPass: z.boolean(),
+  issuerName: z.string().describe('Empty for a pass.'),
   community: z.object({ name: z.string(), address: z.string(), timezone: z.string() }),
   startsAt: instantSchema,
   endsAt: instantSchema,
@@ -105,14 +116,23 @@ const validGuestKeySchema = z.object({
         .describe('Set while the door’s hours or mode keep guests out.'),
     }),
   ),
-  directions: directionsSchema.nullable().describe('null until the key is active.'),
+  entry: guestEntrySchema.nullable(),
+  directions: directionsSchema
+    .nullable()
+    .describe('Set while a resident’s key is active or has an entry.'),
   mapboxToken: mapboxTokenSchema,
   serverTime: instantSchema,
 });
 export type ValidGuestKey = z.infer<typeof validGuestKeySchema>;
 
-/** A key as its holder sees it. An ended key reveals only its state. */
+/** Without a recent entry, an ended key reveals only its state. */
+const endedGuestKeySchema = validGuestKeySchema
+  .pick({ entry: true, directions: true, mapboxToken: true })
+  .partial()
+  .extend({ state: z.enum(ENDED_KEY_STATES) });
+
+/** A key as its holder sees it. */
 export const guestKeySchema = z
-  .discriminatedUnion('state', [validGuestKeySchema, z.object({ state: z.enum(ENDED_KEY_STATES) })])
+  .discriminatedUnion('state', [validGuestKeySchema, endedGuestKeySchema])
   .meta({ id: 'GuestKey' });
 export type GuestKey = z.infer<typeof guestKeySchema>;

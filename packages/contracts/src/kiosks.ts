@@ -57,7 +57,7 @@ export type KioskPairing = z.infer<typeof kioskPairingSchema>;
 export const kioskMediaStatusSchema = z.object({ hasMicrophone: z.boolean() });
 export type KioskMediaStatus = z.infer<typeof kioskMediaStatusSchema>;
 
-const directoryUnitSchema = z
+export const directoryUnitSchema = z
   .object({
     id: z.string(),
     label: z.string(),

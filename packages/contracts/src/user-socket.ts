@@ -23,6 +23,6 @@ export interface ServerToUserEvents extends ServerToUserCallEvents {
   'perks:update': (update: { communityId: string }) => void;
   /** The user's points balance in a community changed. */
   'points:update': (update: { communityId: string }) => void;
-  /** One of the user's keys was created, tried at a door or revoked. */
+  /** One of the user's keys changed or was tried at a door, or a pass that they may see changed. */
   'keys:update': (update: { communityId: string }) => void;
 }

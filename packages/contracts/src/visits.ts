@@ -4,7 +4,7 @@ import { CALL_REPLIES } from './call-replies';
 import { idSchema, instantSchema } from './common';
 import { PIN_LENGTH } from './key-pin';
 
-/** "pin" marks a visit without a call: the visitor entered a key's PIN. */
+/** "pin" marks a visit without a call: the visitor entered a PIN. */
 export const CALL_STATES = [
   'ringing',
   'answered',

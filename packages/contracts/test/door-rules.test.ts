@@ -93,21 +93,22 @@ describe('decideAccess', () => {
     technician: { kind: 'member', member: createMember('technician') },
     manager: { kind: 'member', member: createMember('manager') },
     managerGuest: { kind: 'key', key, issuer: createMember('manager'), timeZone: 'UTC' },
+    pass: { kind: 'key', key, issuer: null, timeZone: 'UTC' },
   };
 
   it.each([
-    ['without rules', {}, ['resident', 'call', 'technician', 'manager', 'managerGuest']],
+    ['without rules', {}, ['resident', 'call', 'technician', 'manager', 'managerGuest', 'pass']],
     [
       'that is not shareable',
       { isShareable: false },
-      ['resident', 'call', 'technician', 'manager'],
+      ['resident', 'call', 'technician', 'manager', 'pass'],
     ],
     [
       'outside its hours',
       { openingHours: [createDailyHours('06:00', '22:00')] },
-      ['technician', 'manager'],
+      ['technician', 'manager', 'pass'],
     ],
-    ['that is closed', { closure: indefinitely }, ['technician', 'manager']],
+    ['that is closed', { closure: indefinitely }, ['technician', 'manager', 'pass']],
     ['that is locked down', { lockdown: indefinitely }, ['manager']],
   ])('admits the right subjects at a door %s', (_title, rules, expectedNames) => {
     const admittedNames = Object.keys(subjects).filter(

@@ -8,6 +8,8 @@ import { DoorControllersModule } from './door-controllers/door-controllers.modul
 import { DoorsModule } from './doors/doors.module';
 import { KeysModule } from './keys/keys.module';
 import { KiosksModule } from './kiosks/kiosks.module';
+import { PassesModule } from './passes/passes.module';
+import { PinsModule } from './pins/pins.module';
 import { UnlockModule } from './unlock/unlock.module';
 
 @Module({
@@ -21,6 +23,8 @@ import { UnlockModule } from './unlock/unlock.module';
     DoorsModule,
     KeysModule,
     KiosksModule,
+    PassesModule,
+    PinsModule,
     UnlockModule,
   ],
 })

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { EntryPhotosModule } from './entry-photos/entry-photos.module';
+import { ParcelsModule } from './parcels/parcels.module';
 import { ParticipantsModule } from './participants/participants.module';
 import { PinEntriesModule } from './pin-entries/pin-entries.module';
 import { RingingModule } from './ringing/ringing.module';
@@ -9,6 +10,7 @@ import { VisitsModule } from './visits/visits.module';
 @Module({
   imports: [
     EntryPhotosModule,
+    ParcelsModule,
     ParticipantsModule,
     PinEntriesModule,
     RingingModule,

@@ -7,7 +7,7 @@ import { createAccessGroup } from '../support/access-group-factories';
 import { addAuthenticator } from '../support/authenticator-factories';
 import { createDoor, createResident, createTestCommunity, createUnit } from '../support/factories';
 import { createOnlineDoor, createPairingCode, tapDoor } from '../support/fake-door-controller';
-import { issueKey, unlockWithKey } from '../support/key-factories';
+import { createPersonalPin, issueKey, issuePass, unlockWithKey } from '../support/key-factories';
 import {
   createCoupon,
   createEvent,
@@ -37,6 +37,12 @@ async function createEntryData(community, resident) {
   await unlockWithKey(key, door).expect(200);
   await enterPin(kiosk, key.pin).expect(204);
   await resident.post(`${(await issueKey(resident, [door])).path}/revoke`).expect(200);
+  const pass = await issuePass(manager, [door], { purpose: 'carrier' });
+  const deliveryId = randomUUID();
+  await enterPin(kiosk, pass.pin, deliveryId).expect(204);
+  await kiosk
+    .post(`/kiosk/unlocks/${deliveryId}/parcels`, { unitIds: [resident.unit.id] })
+    .expect(204);
 
   const { visitId } = (await placeCall(kiosk, resident.unit.id).expect(201)).body;
   // The link's token is stored after the response.
@@ -62,6 +68,8 @@ async function createEntryData(community, resident) {
     keyId: key.id,
     keyUrl: key.url,
     keyPin: key.pin,
+    passPin: pass.pin,
+    personalPin: await createPersonalPin(community, resident),
     bleCredential: credential,
     pairingCode: await createPairingCode(community, unpairedDoor),
   };

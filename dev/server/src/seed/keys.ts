@@ -124,7 +124,7 @@ export async function seedKeys(context: SeedContext): Promise<void> {
     startOffsetHours: -52,
     durationHours: 4,
   });
-  await context.app.get(KeysService).revokeMemberKey(context.members.ana, revokedKey.id);
+  await context.app.get(KeysService).revokeKey(context.members.ana, revokedKey.id);
 
   const expiredKey = await createKey(context, {
     holderName: 'Sam Okafor',

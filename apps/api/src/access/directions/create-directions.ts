@@ -1,25 +1,33 @@
 import type { Directions } from '@foyer/contracts/directions';
 import { parseDirectionSteps } from '@foyer/contracts/directions-text';
 import { getDistanceMeters } from '@foyer/contracts/route-geometry';
-import type { UnitSite } from './directions.repository';
+import type { Site, SiteDoor } from './directions.repository';
 
-/** Of the doors with coordinates: the nearest to the route's start, or the first without a route. */
-function selectEntrance({ doors, route }: UnitSite): Directions['entrance'] {
-  const candidates = doors.flatMap(({ name, entrance }) => (entrance ? { name, ...entrance } : []));
-  const routeStart = route?.[0];
-  if (routeStart) {
-    candidates.sort(
-      (first, second) =>
-        getDistanceMeters(routeStart, first) - getDistanceMeters(routeStart, second),
-    );
-  }
-  return candidates[0] ?? null;
+/** A door farther than this from a route's first point is not where the route starts. */
+const MAX_ENTRANCE_OFFSET_METERS = 30;
+
+type Entrance = NonNullable<Directions['entrance']>;
+
+function listEntrances(doors: SiteDoor[]): Entrance[] {
+  return doors.flatMap(({ name, entrance }) => (entrance ? { name, ...entrance } : []));
 }
 
-/** `site.doors` must hold only the doors that the reader can open. */
-export function createDirections(site: UnitSite): Directions {
+/** The door at the route's first point, or without a route the first that the reader can open. */
+function findEntrance({ doors, route }: Site, readerDoors: SiteDoor[]): Entrance | null {
+  const routeStart = route?.[0];
+  if (!routeStart) return listEntrances(readerDoors)[0] ?? null;
+  const getOffset = (entrance: Entrance): number => getDistanceMeters(routeStart, entrance);
+  const [nearest] = listEntrances(doors)
+    .filter((entrance) => getOffset(entrance) <= MAX_ENTRANCE_OFFSET_METERS)
+    .sort((first, second) => getOffset(first) - getOffset(second));
+  return nearest ? { name: nearest.name, ...routeStart } : null;
+}
+
+/** Returns null for a site without a unit. */
+export function createDirections(site: Site, readerDoors: SiteDoor[]): Directions | null {
+  if (!site.unit) return null;
   return {
-    entrance: selectEntrance(site),
+    entrance: findEntrance(site, readerDoors),
     route: site.route ?? [],
     building: site.unit.building,
     floor: site.unit.floor,

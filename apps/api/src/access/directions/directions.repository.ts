@@ -8,19 +8,22 @@ import { communities } from '#identity/communities/communities.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { doors, isDoorInService } from '../doors/doors.tables';
 import { isKioskInService, kiosks } from '../kiosks/kiosks.tables';
 import { buildingRoutes, entrances } from './directions.tables';
 
-interface SiteDoor extends KeyDoorPolicy, DoorRules {
+export interface SiteDoor extends KeyDoorPolicy, DoorRules {
   name: string;
   hasKiosk: boolean;
   entrance: Coordinates | null;
 }
 
-/** A unit with its community, the route to its building and the community's doors. */
-export interface UnitSite {
-  unit: Unit;
+export type SiteKey = { communityId: string; unitId: string | null };
+
+/** A community with its doors, and optionally one unit with the route to its building. */
+export interface Site {
+  unit: Unit | null;
   community: Pick<Community, 'name' | 'address' | 'timezone'>;
   route: Coordinates[] | null;
   doors: SiteDoor[];
@@ -49,11 +52,11 @@ const siteDoors = sql<SiteDoor[]>`(
       from ${entrances} where ${entrances.doorId} = ${doors.id}
     )
   ) order by ${doors.sortOrder}), '[]')
-  from ${doors} where ${doors.communityId} = ${units.communityId} and ${isDoorInService}
+  from ${doors} where ${doors.communityId} = ${communities.id} and ${isDoorInService}
 )`;
 
-export async function selectUnitSite({ orm }: Executor, unitId: string): Promise<UnitSite> {
-  const rows = await orm
+const siteQuery = prepareQuery('site', (orm, getPlaceholder: PlaceholderFactory<SiteKey>) =>
+  orm
     .select({
       unit: units,
       community: {
@@ -64,8 +67,8 @@ export async function selectUnitSite({ orm }: Executor, unitId: string): Promise
       route: buildingRoutes.points,
       doors: siteDoors,
     })
-    .from(units)
-    .innerJoin(communities, eq(communities.id, units.communityId))
+    .from(communities)
+    .leftJoin(units, eq(units.id, getPlaceholder('unitId')))
     .leftJoin(
       buildingRoutes,
       and(
@@ -73,8 +76,14 @@ export async function selectUnitSite({ orm }: Executor, unitId: string): Promise
         eq(buildingRoutes.building, units.building),
       ),
     )
-    .where(eq(units.id, unitId));
-  return getOnlyRow(rows);
+    .where(eq(communities.id, getPlaceholder('communityId'))),
+);
+
+export async function selectSite(
+  executor: Executor,
+  { communityId, unitId }: SiteKey,
+): Promise<Site> {
+  return getOnlyRow(await siteQuery(executor, { communityId, unitId }));
 }
 
 export function selectEntrances({ orm }: Executor, communityId: string): Promise<Entrance[]> {

@@ -4,10 +4,11 @@ import { Injectable } from '@nestjs/common';
 import { lockMembership } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
 import { Database } from '#platform/database/database';
+import { createNotFoundError } from '#platform/errors/api-error';
 import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { createDirections } from './create-directions';
-import { selectUnitSite, type UnitSite } from './directions.repository';
+import { type Site, type SiteKey, selectSite } from './directions.repository';
 
 @Injectable()
 export class DirectionsService {
@@ -16,14 +17,16 @@ export class DirectionsService {
     private readonly units: UnitsService,
   ) {}
 
-  getUnitSite(unitId: string): Promise<UnitSite> {
-    return selectUnitSite(this.database, unitId);
+  getSite(siteKey: SiteKey): Promise<Site> {
+    return selectSite(this.database, siteKey);
   }
 
   async getDirections(member: MemberPrincipal): Promise<Directions> {
-    const site = await this.getUnitSite(requireUnitId(member));
+    const site = await this.getSite(member);
     const doors = site.doors.filter((door) => isEntitledToDoor(member, door));
-    return createDirections({ ...site, doors });
+    const directions = createDirections(site, doors);
+    if (!directions) throw createNotFoundError('unit');
+    return directions;
   }
 
   async updateDirections(

@@ -1,9 +1,9 @@
-import { getKeyState } from '@foyer/contracts/key-state';
+import { getKeyState, isValidKeyState } from '@foyer/contracts/key-state';
 import type { KeyFields } from '@foyer/contracts/keys';
 import type { KeyWithoutSecrets } from './keys.tables';
 
-export function toKeyFields(row: KeyWithoutSecrets, now: Date): KeyFields {
-  const state = getKeyState(row, now);
+export function toKeyFields(row: KeyWithoutSecrets, timeZone: string, now: Date): KeyFields {
+  const state = getKeyState(row, timeZone, now);
   return {
     id: row.id,
     issuerId: row.issuerId,
@@ -22,4 +22,9 @@ export function toKeyFields(row: KeyWithoutSecrets, now: Date): KeyFields {
     revokedAt: row.revokedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+/** Whether the key opens doors now, will later, or may again once its door has reported. */
+export function isCurrentKey({ state, isUsePending }: KeyFields): boolean {
+  return isValidKeyState(state) || isUsePending;
 }

@@ -1,44 +1,74 @@
 import type { MemberAccess } from '@foyer/contracts/door-access';
-import { type Column, eq } from 'drizzle-orm';
+import { and, desc, eq, gt } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import { memberSelection } from '#identity/memberships/member-selection';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
+import { accessEvents } from '../access-events/access-events.tables';
+import { doors } from '../doors/doors.tables';
 import type { ZonedKey } from './key-use.repository';
 import { sharedKeys } from './keys.tables';
 
-/** The bearer of a key's token or PIN, in any state of the key, with the issuer's current rights. */
-export interface KeyHolderPrincipal extends ZonedKey {
-  issuer: MemberAccess & { unitId: string | null };
-  issuerName: string;
+/** The bearer of a key's token or PIN, in any state of the key. */
+export interface KeyHolder extends ZonedKey {
+  /** The issuer's current rights, or null for a pass. */
+  issuer: MemberAccess | null;
 }
 
-type HolderLookup = (executor: Executor, hash: string) => Promise<KeyHolderPrincipal | undefined>;
-
-function prepareHolderLookup(statementName: string, hashColumn: Column): HolderLookup {
-  const selectHolders = prepareQuery(
-    statementName,
-    (orm, getPlaceholder: PlaceholderFactory<{ hash: string }>) =>
-      orm
-        .select({
-          key: sharedKeys,
-          timeZone: communities.timezone,
-          issuer: memberSelection,
-          issuerName: users.displayName,
-        })
-        .from(sharedKeys)
-        .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
-        .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
-        .innerJoin(users, eq(users.id, sharedKeys.issuerId))
-        .where(eq(hashColumn, getPlaceholder('hash'))),
-  );
-  return async (executor, hash) => {
-    const [holder] = await selectHolders(executor, { hash });
-    return holder;
-  };
+export interface KeyHolderPrincipal extends KeyHolder {
+  issuerName: string | null;
 }
 
-export const findHolderByToken = prepareHolderLookup('key_holder_by_token', sharedKeys.tokenHash);
-export const findHolderByPin = prepareHolderLookup('key_holder_by_pin', sharedKeys.pinHash);
+const holderByTokenQuery = prepareQuery(
+  'key_holder_by_token',
+  (orm, getPlaceholder: PlaceholderFactory<{ tokenHash: string }>) =>
+    orm
+      .select({
+        key: sharedKeys,
+        timeZone: communities.timezone,
+        issuer: memberSelection,
+        issuerName: users.displayName,
+      })
+      .from(sharedKeys)
+      .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
+      .leftJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
+      .leftJoin(users, eq(users.id, memberships.userId))
+      .where(eq(sharedKeys.tokenHash, getPlaceholder('tokenHash'))),
+);
+
+export async function findHolderByToken(
+  executor: Executor,
+  tokenHash: string,
+): Promise<KeyHolderPrincipal | undefined> {
+  const [holder] = await holderByTokenQuery(executor, { tokenHash });
+  return holder;
+}
+
+const latestEntryQuery = prepareQuery(
+  'latest_key_entry',
+  (orm, getPlaceholder: PlaceholderFactory<{ keyId: string; after: Date }>) =>
+    orm
+      .select({ doorName: doors.name, at: accessEvents.at })
+      .from(accessEvents)
+      .innerJoin(doors, eq(doors.id, accessEvents.doorId))
+      .where(
+        and(
+          eq(accessEvents.keyId, getPlaceholder('keyId')),
+          gt(accessEvents.at, getPlaceholder('after')),
+          eq(accessEvents.relayStatus, 'pulsed'),
+        ),
+      )
+      .orderBy(desc(accessEvents.at), desc(accessEvents.id))
+      .limit(1),
+);
+
+export async function findLatestEntry(
+  executor: Executor,
+  keyId: string,
+  after: Date,
+): Promise<{ doorName: string; at: Date } | undefined> {
+  const [entry] = await latestEntryQuery(executor, { keyId, after });
+  return entry;
+}

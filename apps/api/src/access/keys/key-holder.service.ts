@@ -1,8 +1,14 @@
-import { findDoorRuleDenial, getIssuedKeyState, isKeyDoor } from '@foyer/contracts/access-decision';
+import {
+  findKeyRuleDenial,
+  getIssuedKeyState,
+  hasIssuerLeft,
+  isKeyDoor,
+} from '@foyer/contracts/access-decision';
 import { findKeyPeriod } from '@foyer/contracts/key-period';
 import { isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
-import type { GuestKey } from '@foyer/contracts/keys';
+import type { GuestEntry, GuestKey } from '@foyer/contracts/keys';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Request } from 'express';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -13,8 +19,15 @@ import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
 import { hashToken } from '#platform/secrets/tokens';
 import { createDirections } from '../directions/create-directions';
 import { DirectionsService } from '../directions/directions.service';
-import { findHolderByToken, type KeyHolderPrincipal } from './key-holder.repository';
+import {
+  findHolderByToken,
+  findLatestEntry,
+  type KeyHolderPrincipal,
+} from './key-holder.repository';
 import { KeyPinsService } from './key-pins.service';
+
+/** How long after an entry the key page confirms it and shows the directions. */
+const ENTRY_DISPLAY_MINUTES = 30;
 
 /** Authenticates a key's token and decides what its holder may see. */
 @Injectable()
@@ -36,17 +49,23 @@ export class KeyHolderService implements OnModuleInit {
     const { key, issuerName, timeZone } = holder;
     const now = this.clock.getNow();
     const keyState = getIssuedKeyState(holder, now);
-    if (!isValidKeyState(keyState)) return { state: keyState };
-    const period = findKeyPeriod(key, timeZone, now);
-    if (!period) return { state: 'expired' };
+    const entry = await this.findRecentEntry(holder, now);
+    if (!isValidKeyState(keyState) && !entry) return { state: keyState };
 
-    const state = now < period.startsAt ? 'scheduled' : 'active';
-    const site = await this.directions.getUnitSite(key.unitId);
+    const site = await this.directions.getSite(key);
     const doors = site.doors.filter((door) => isKeyDoor(holder, door));
+    const directions = createDirections(site, doors);
+    const mapboxToken = this.config.MAPBOX_TOKEN ?? null;
+    if (!isValidKeyState(keyState)) return { state: keyState, entry, directions, mapboxToken };
+
+    // A valid key always has a period left.
+    const period = findKeyPeriod(key, timeZone, now) ?? key;
+    const state = now < period.startsAt ? 'scheduled' : 'active';
     return {
       state,
       holderName: key.holderName,
-      issuerName,
+      isPass: key.purpose !== null,
+      issuerName: issuerName ?? '',
       community: site.community,
       startsAt: key.startsAt.toISOString(),
       endsAt: key.endsAt.toISOString(),
@@ -58,12 +77,21 @@ export class KeyHolderService implements OnModuleInit {
       pin: doors.some((door) => door.hasKiosk) ? this.keyPins.getPin(key) : null,
       doors: doors.map((door) => ({
         ...door,
-        closedReason: findDoorRuleDenial(null, door, now)?.reason ?? null,
+        closedReason: findKeyRuleDenial(holder, door, now)?.reason ?? null,
       })),
-      directions: state === 'active' ? createDirections({ ...site, doors }) : null,
-      mapboxToken: this.config.MAPBOX_TOKEN ?? null,
+      entry,
+      directions: state === 'active' || entry ? directions : null,
+      mapboxToken,
       serverTime: now.toISOString(),
     };
+  }
+
+  /** A revocation or the issuer's move-out hides the entry, and the directions with it. */
+  private async findRecentEntry(holder: KeyHolderPrincipal, now: Date): Promise<GuestEntry | null> {
+    const { id, arrivedAt, revokedAt } = holder.key;
+    if (!arrivedAt || revokedAt || hasIssuerLeft(holder, now)) return null;
+    const entry = await findLatestEntry(this.database, id, subMinutes(now, ENTRY_DISPLAY_MINUTES));
+    return entry ? { ...entry, at: entry.at.toISOString() } : null;
   }
 
   /** An ended key resolves too, so that its denied attempts reach the access log. */

@@ -1,42 +1,52 @@
-import { PIN_LENGTH } from '@foyer/contracts/key-pin';
-import { Injectable } from '@nestjs/common';
-import { Database } from '#platform/database/database';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import * as z from 'zod';
+import {
+  AccessLossesService,
+  type AccessLossKind,
+} from '#platform/access-losses/access-losses.service';
+import { Database, type Transaction } from '#platform/database/database';
 import { decryptText, encryptText } from '#platform/secrets/encryption';
 import { SecretsService } from '#platform/secrets/secrets.service';
-import { createNumericCode } from '#platform/secrets/tokens';
-import { findHolderByPin, type KeyHolderPrincipal } from './key-holder.repository';
+import { PinsService } from '../pins/pins.service';
+import { removeKeyPin, updateKey } from './keys.repository';
 import type { KeyRow } from './keys.tables';
 
-const HASH_PURPOSE = 'shared-key-pin-hash';
 const ENCRYPTION_PURPOSE = 'shared-key-pin';
+
+const KEY_PIN_REPLACED: AccessLossKind<{ pinHash: string }> = {
+  name: 'key_pin_replaced',
+  payloadSchema: z.object({ pinHash: z.string() }),
+};
 
 type StoredPin = Pick<KeyRow, 'pinHash' | 'encryptedPin'>;
 
 @Injectable()
-export class KeyPinsService {
+export class KeyPinsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
+    private readonly accessLosses: AccessLossesService,
+    private readonly pins: PinsService,
     private readonly secrets: SecretsService,
   ) {}
 
-  createStoredPin(communityId: string): StoredPin {
-    const pin = createNumericCode(PIN_LENGTH);
-    return {
-      pinHash: this.hashPin(communityId, pin),
-      encryptedPin: encryptText(this.secrets.deriveKey(ENCRYPTION_PURPOSE), pin),
-    };
+  onModuleInit(): void {
+    this.accessLosses.registerHandler(KEY_PIN_REPLACED, ({ pinHash }) =>
+      removeKeyPin(this.database, pinHash),
+    );
+  }
+
+  async createStoredPin(transaction: Transaction, communityId: string): Promise<StoredPin> {
+    const { pin, pinHash } = await this.pins.issuePin(transaction, communityId);
+    return { pinHash, encryptedPin: encryptText(this.secrets.deriveKey(ENCRYPTION_PURPOSE), pin) };
   }
 
   getPin({ encryptedPin }: StoredPin): string | null {
     return encryptedPin && decryptText(this.secrets.deriveKey(ENCRYPTION_PURPOSE), encryptedPin);
   }
 
-  /** An ended key resolves too, so that its denied attempts reach the access log. */
-  findHolder(communityId: string, pin: string): Promise<KeyHolderPrincipal | undefined> {
-    return findHolderByPin(this.database, this.hashPin(communityId, pin));
-  }
-
-  private hashPin(communityId: string, pin: string): string {
-    return this.secrets.hashCode(HASH_PURPOSE, `${communityId}:${pin}`);
+  async replacePin(transaction: Transaction, lockedKey: KeyRow): Promise<void> {
+    const { id, communityId, pinHash } = lockedKey;
+    if (pinHash) await this.accessLosses.recordLoss(transaction, KEY_PIN_REPLACED, { pinHash });
+    await updateKey(transaction, id, await this.createStoredPin(transaction, communityId));
   }
 }

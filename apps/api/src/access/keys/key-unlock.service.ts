@@ -2,7 +2,7 @@ import type { AccessEvent } from '@foyer/contracts/access-events';
 import { Injectable } from '@nestjs/common';
 import { DoorsService } from '../doors/doors.service';
 import { type DoorTap, UnlockService } from '../unlock/unlock.service';
-import type { KeyHolderPrincipal } from './key-holder.repository';
+import type { KeyHolder } from './key-holder.repository';
 import { createUseClaim } from './key-use';
 
 interface KeyUnlock extends DoorTap {
@@ -19,7 +19,7 @@ export class KeyUnlockService {
   ) {}
 
   async unlockWithKey(
-    { key, issuer, timeZone }: KeyHolderPrincipal,
+    { key, issuer, timeZone }: KeyHolder,
     { doorId, requestId, expiresAt, receivedAt, visitId }: KeyUnlock,
   ): Promise<AccessEvent> {
     return this.unlock.unlockDoor({
@@ -30,7 +30,7 @@ export class KeyUnlockService {
       subject: { kind: 'key', key, issuer, timeZone },
       method: 'key',
       actor: { keyId: key.id, membershipId: key.membershipId, unitId: key.unitId, visitId },
-      claimAccess: createUseClaim(key, receivedAt),
+      claimAccess: createUseClaim({ key, timeZone }, receivedAt),
     });
   }
 }

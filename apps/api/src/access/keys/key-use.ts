@@ -6,7 +6,7 @@ import { min } from 'date-fns/min';
 import type { Transaction } from '#platform/database/database';
 import type { AccessClaim } from '../access-events/access-events.service';
 import type { AccessEventRow } from '../access-events/access-events.tables';
-import type { KeyUse } from './key-use.repository';
+import type { KeyUse, ZonedKey } from './key-use.repository';
 import * as repository from './key-use.repository';
 import type { KeyRow } from './keys.tables';
 
@@ -34,12 +34,12 @@ async function getDeliveryUse(transaction: Transaction, lockedKey: KeyRow): Prom
 
 async function claimDelivery(
   transaction: Transaction,
-  keyId: string,
+  zonedKey: ZonedKey,
   receivedAt: Date,
 ): Promise<ErrorResponse | null> {
-  const key = await repository.lockKey(transaction, keyId);
+  const key = await repository.lockKey(transaction, zonedKey.key.id);
   if (!key) return DENIAL_BY_KEY_STATE.revoked;
-  const denial = DENIAL_BY_KEY_STATE[getKeyState(key, receivedAt)];
+  const denial = DENIAL_BY_KEY_STATE[getKeyState(key, zonedKey.timeZone, receivedAt)];
   if (denial) return denial;
   await repository.updateUse(transaction, { ...key, ...(await getDeliveryUse(transaction, key)) });
   return null;
@@ -56,9 +56,10 @@ async function claimSingleUse(
 }
 
 /** Returns undefined when an opening spends nothing. */
-export function createUseClaim(key: KeyRow, receivedAt: Date): AccessClaim | undefined {
+export function createUseClaim(zonedKey: ZonedKey, receivedAt: Date): AccessClaim | undefined {
+  const { key } = zonedKey;
   if (!canChangeUse(key, receivedAt)) return undefined;
-  if (key.delivery) return (transaction) => claimDelivery(transaction, key.id, receivedAt);
+  if (key.delivery) return (transaction) => claimDelivery(transaction, zonedKey, receivedAt);
   return (transaction, eventId) =>
     claimSingleUse(transaction, key.id, { usedAt: receivedAt, pendingEventId: eventId });
 }

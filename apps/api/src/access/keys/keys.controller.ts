@@ -9,6 +9,8 @@ import {
   createKeySchema,
   type KeyOpening,
   keyOpeningSchema,
+  type RenewKeyInput,
+  renewKeySchema,
   type SharedKey,
   sharedKeySchema,
 } from '@foyer/contracts/keys';
@@ -20,7 +22,7 @@ import { Principal } from '#platform/principals/request.decorators';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { KeysService } from './keys.service';
 
-const KEYS_PER_MEMBER: RateLimit = {
+export const KEYS_PER_MEMBER: RateLimit = {
   name: 'keys_per_member',
   maxAttempts: 200,
   windowSeconds: 3600,
@@ -88,6 +90,20 @@ export class KeysController {
     return this.keys.listOpenings(member, keyId, query);
   }
 
+  @Post(':keyId/renew')
+  @Endpoint({
+    permission: 'keys.share',
+    summary: 'Extend one of the member’s valid keys, which keeps its link and PIN',
+    response: sharedKeySchema,
+  })
+  renewKey(
+    @Principal() member: MemberPrincipal,
+    @IdParam('keyId') keyId: string,
+    @Body({ schema: renewKeySchema }) input: RenewKeyInput,
+  ): Promise<SharedKey> {
+    return this.keys.renewKey(member, keyId, input);
+  }
+
   @Post(':keyId/revoke')
   @Endpoint({
     permission: 'keys.share',
@@ -98,6 +114,6 @@ export class KeysController {
     @Principal() member: MemberPrincipal,
     @IdParam('keyId') keyId: string,
   ): Promise<SharedKey> {
-    return this.keys.revokeMemberKey(member, keyId);
+    return this.keys.revokeKey(member, keyId);
   }
 }

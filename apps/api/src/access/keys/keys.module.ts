@@ -6,15 +6,21 @@ import { NotificationsModule } from '#messaging/notifications/notifications.modu
 import { AccessEventsModule } from '../access-events/access-events.module';
 import { DirectionsModule } from '../directions/directions.module';
 import { DoorsModule } from '../doors/doors.module';
+import { PinsModule } from '../pins/pins.module';
 import { UnlockModule } from '../unlock/unlock.module';
-import { CommunityKeysController } from './community-keys.controller';
+import { ActiveKeysController } from './active-keys.controller';
+import { ActiveKeysService } from './active-keys.service';
 import { KeyErasureService } from './key-erasure.service';
 import { KeyHolderController } from './key-holder.controller';
 import { KeyHolderService } from './key-holder.service';
+import { KeyLifecycleService } from './key-lifecycle.service';
 import { KeyLinksService } from './key-links.service';
 import { KeyLossesService } from './key-losses.service';
+import { KeyNotificationsService } from './key-notifications.service';
 import { KeyOutcomesService } from './key-outcomes.service';
+import { KeyOveruseService } from './key-overuse.service';
 import { KeyPinsService } from './key-pins.service';
+import { KeyRemindersService } from './key-reminders.service';
 import { KeyUnlockService } from './key-unlock.service';
 import { KeysController } from './keys.controller';
 import { KeysService } from './keys.service';
@@ -27,20 +33,26 @@ import { KeysService } from './keys.service';
     DoorsModule,
     MembershipsModule,
     NotificationsModule,
+    PinsModule,
     UnlockModule,
     UsersModule,
   ],
-  controllers: [CommunityKeysController, KeyHolderController, KeysController],
+  controllers: [ActiveKeysController, KeyHolderController, KeysController],
   providers: [
+    ActiveKeysService,
     KeyErasureService,
     KeyHolderService,
+    KeyLifecycleService,
     KeyLinksService,
     KeyLossesService,
+    KeyNotificationsService,
     KeyOutcomesService,
+    KeyOveruseService,
     KeyPinsService,
+    KeyRemindersService,
     KeyUnlockService,
     KeysService,
   ],
-  exports: [KeyPinsService, KeyUnlockService],
+  exports: [KeyLifecycleService, KeyPinsService, KeyUnlockService],
 })
 export class KeysModule {}

@@ -1,23 +1,28 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import type { CommunityKey, KeyOpening } from '@foyer/contracts/keys';
-import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import type { ActiveKey, KeyOpening } from '@foyer/contracts/keys';
+import { and, desc, eq, getTableColumns, isNull, lte, not, type SQL } from 'drizzle-orm';
+import { communities } from '#identity/communities/communities.tables';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
-import type { Executor } from '#platform/database/database';
+import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { accessEvents } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
+import type { ZonedKey } from './key-use.repository';
 import { isKeyValid, type KeyRow, type KeyWithoutSecrets, sharedKeys } from './keys.tables';
 
 export type NewKey = typeof sharedKeys.$inferInsert;
 
 /** A key as its issuer or as a manager of its community may address it. */
-export type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
+type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
 
-type CommunityKeyRow = KeyWithoutSecrets &
-  Pick<CommunityKey, 'issuerName' | 'unitLabel' | 'unitBuilding'>;
+type ActiveKeyRow = KeyWithoutSecrets &
+  Pick<ActiveKey, 'issuerName' | 'unitLabel' | 'unitBuilding'> & { timeZone: string };
 type KeyOpeningRow = Omit<KeyOpening, 'at'> & { at: Date };
+
+const zonedKeySelection = { key: sharedKeys, timeZone: communities.timezone };
+const isKeyCommunity = eq(communities.id, sharedKeys.communityId);
 
 function buildKeyCondition(filter: KeyFilter): SQL | undefined {
   return and(
@@ -32,8 +37,23 @@ export async function insertKey({ orm }: Executor, newKey: NewKey): Promise<KeyR
   return getOnlyRow(await orm.insert(sharedKeys).values(newKey).returning());
 }
 
-export async function findKey({ orm }: Executor, filter: KeyFilter): Promise<KeyRow | undefined> {
-  const [row] = await orm.select().from(sharedKeys).where(buildKeyCondition(filter));
+/** The transaction must hold the key's lock. */
+export async function updateKey(
+  { orm }: Transaction,
+  keyId: string,
+  changes: Partial<NewKey>,
+): Promise<KeyRow> {
+  return getOnlyRow(
+    await orm.update(sharedKeys).set(changes).where(eq(sharedKeys.id, keyId)).returning(),
+  );
+}
+
+export async function findKey({ orm }: Executor, filter: KeyFilter): Promise<ZonedKey | undefined> {
+  const [row] = await orm
+    .select(zonedKeySelection)
+    .from(sharedKeys)
+    .innerJoin(communities, isKeyCommunity)
+    .where(buildKeyCondition(filter));
   return row;
 }
 
@@ -49,22 +69,26 @@ export async function findKeyByRequestId(
   return row;
 }
 
-export function countValidKeys(
+export function selectValidKeys(
   { orm }: Executor,
   membershipId: string,
   now: Date,
-): Promise<number> {
-  return orm.$count(sharedKeys, and(eq(sharedKeys.membershipId, membershipId), isKeyValid(now)));
+): Promise<KeyRow[]> {
+  return orm
+    .select()
+    .from(sharedKeys)
+    .where(and(eq(sharedKeys.membershipId, membershipId), isKeyValid(now)));
 }
 
 export function selectMemberKeyPage(
   { orm }: Executor,
   membershipId: string,
   { cursor, limit }: PageQuery,
-): Promise<KeyRow[]> {
+): Promise<ZonedKey[]> {
   return orm
-    .select()
+    .select(zonedKeySelection)
     .from(sharedKeys)
+    .innerJoin(communities, isKeyCommunity)
     .where(
       and(
         eq(sharedKeys.membershipId, membershipId),
@@ -75,21 +99,23 @@ export function selectMemberKeyPage(
     .limit(limit + 1);
 }
 
-export function selectCommunityKeyPage(
+export function selectActiveKeyPage(
   { orm }: Executor,
   { communityId, now }: { communityId: string; now: Date },
   { cursor, limit }: PageQuery,
-): Promise<CommunityKeyRow[]> {
+): Promise<ActiveKeyRow[]> {
   const { tokenHash, encryptedToken, pinHash, encryptedPin, ...columns } =
     getTableColumns(sharedKeys);
   return orm
     .select({
       ...columns,
+      timeZone: communities.timezone,
       issuerName: memberships.nameOnRecord,
       unitLabel: units.label,
       unitBuilding: units.building,
     })
     .from(sharedKeys)
+    .innerJoin(communities, isKeyCommunity)
     .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
     .innerJoin(units, eq(units.id, sharedKeys.unitId))
     .where(
@@ -130,18 +156,33 @@ export function selectOpeningPage(
     .limit(limit + 1);
 }
 
-/** Returns undefined when no valid key matches `filter`. */
-export async function revokeKey(
+export function selectDueReminders({ orm }: Executor, now: Date): Promise<ZonedKey[]> {
+  return orm
+    .select(zonedKeySelection)
+    .from(sharedKeys)
+    .innerJoin(communities, isKeyCommunity)
+    .where(and(lte(sharedKeys.remindAt, now), not(sharedKeys.isReminded)));
+}
+
+/** Returns undefined when the key has been renewed, or its reminder sent, in the meantime. */
+export async function markReminded(
   { orm }: Executor,
-  filter: KeyFilter,
+  keyId: string,
   now: Date,
 ): Promise<KeyRow | undefined> {
-  const [row] = await orm
+  const [key] = await orm
     .update(sharedKeys)
-    .set({ revokedAt: now })
-    .where(and(buildKeyCondition(filter), isKeyValid(now)))
+    .set({ isReminded: true })
+    .where(and(eq(sharedKeys.id, keyId), lte(sharedKeys.remindAt, now), not(sharedKeys.isReminded)))
     .returning();
-  return row;
+  return key;
+}
+
+export async function removeKeyPin({ orm }: Executor, pinHash: string): Promise<void> {
+  await orm
+    .update(sharedKeys)
+    .set({ pinHash: null, encryptedPin: null })
+    .where(eq(sharedKeys.pinHash, pinHash));
 }
 
 export async function updateKeyEnd(

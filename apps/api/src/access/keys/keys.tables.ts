@@ -1,10 +1,12 @@
+import { PASS_PURPOSES } from '@foyer/contracts/passes';
 import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
-import { and, gt, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, gt, isNotNull, isNull, lte, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
   jsonb,
+  pgEnum,
   pgTable,
   text,
   timestamp,
@@ -14,23 +16,27 @@ import {
 import { memberships } from '#identity/memberships/memberships.tables';
 import { INSTANT } from '#platform/database/columns';
 
-export const KEY_PIN_CONSTRAINT = 'shared_keys_pin_hash_unique';
+export const passPurposeEnum = pgEnum('pass_purpose', PASS_PURPOSES);
 
-/** A key belongs to a membership. issuerId, communityId and unitId are copied from that row. */
+/**
+ * A resident's key belongs to a membership, from which issuerId, communityId and unitId are copied.
+ * A pass belongs to the community: it has a purpose, and neither a membership nor a unit.
+ */
 export const sharedKeys = pgTable(
   'shared_keys',
   {
     id: uuid().primaryKey().defaultRandom(),
-    membershipId: uuid()
-      .notNull()
-      .references(() => memberships.id),
+    membershipId: uuid().references(() => memberships.id),
     /** The client's id for the creation, so that a repeated request adds no key. */
     requestId: uuid(),
     issuerId: uuid().notNull(),
     communityId: uuid().notNull(),
-    unitId: uuid().notNull(),
+    unitId: uuid(),
+    purpose: passPurposeEnum(),
     holderName: text().notNull(),
     doorIds: uuid().array().notNull(),
+    /** The doors of a pass that were managers-only when it was issued. */
+    restrictedDoorIds: uuid().array().notNull().default([]),
     startsAt: timestamp(INSTANT).notNull(),
     endsAt: timestamp(INSTANT).notNull(),
     singleUse: boolean().notNull(),
@@ -39,7 +45,7 @@ export const sharedKeys = pgTable(
     tokenHash: text().notNull().unique('shared_keys_token_hash_unique'),
     /** Lets the issuer share the link again. Its encryption key is derived from APP_SECRET. */
     encryptedToken: text().notNull(),
-    /** A keyed hash of communityId and the PIN. An ended key keeps it, so no PIN is issued twice. */
+    /** As in issued_pins. An ended key keeps it, so that its denied attempts reach the access log. */
     pinHash: text(),
     encryptedPin: text(),
     /** For a delivery key, the end of the time that its first opening started. */
@@ -49,6 +55,9 @@ export const sharedKeys = pgTable(
     /** The opening that began the holder's latest visit. */
     arrivedAt: timestamp(INSTANT),
     revokedAt: timestamp(INSTANT),
+    /** From this time the key counts as about to end. null for a key that gets no reminder. */
+    remindAt: timestamp(INSTANT),
+    isReminded: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
     /** When the key ends or ended irreversibly. Descending order lists valid keys before ended ones. */
     validUntil: timestamp(INSTANT)
@@ -60,10 +69,23 @@ export const sharedKeys = pgTable(
   (table) => [
     index('shared_keys_membership_index').on(table.membershipId, table.validUntil, table.id),
     index('shared_keys_community_index').on(table.communityId, table.validUntil, table.id),
-    uniqueIndex(KEY_PIN_CONSTRAINT).on(table.pinHash).where(isNotNull(table.pinHash)),
+    uniqueIndex('shared_keys_pin_hash_unique').on(table.pinHash).where(isNotNull(table.pinHash)),
     uniqueIndex('shared_keys_request_id_unique')
       .on(table.membershipId, table.requestId)
       .where(isNotNull(table.requestId)),
+    index('shared_keys_pass_index')
+      .on(table.communityId, table.validUntil, table.id)
+      .where(isNotNull(table.purpose)),
+    uniqueIndex('shared_keys_pass_request_id_unique')
+      .on(table.communityId, table.requestId)
+      .where(isNotNull(table.purpose)),
+    index('shared_keys_reminder_index')
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null and not ${table.isReminded}`),
+    check(
+      'shared_keys_has_one_owner',
+      sql`(${table.membershipId} is null) = (${table.purpose} is not null)`,
+    ),
     check('shared_keys_window_is_ordered', sql`${table.startsAt} < ${table.endsAt}`),
   ],
 );
@@ -74,7 +96,14 @@ export type KeyWithoutSecrets = Omit<
   'tokenHash' | 'encryptedToken' | 'pinHash' | 'encryptedPin'
 >;
 
-/** Scheduled, active, or used pending confirmation. */
+/** Scheduled, active, or used pending confirmation. It ignores weekly hours, unlike getKeyState. */
 export function isKeyValid(now: Date): SQL | undefined {
   return and(gt(sharedKeys.validUntil, now), isNull(sharedKeys.revokedAt));
+}
+
+export const isPass = isNotNull(sharedKeys.purpose);
+
+/** Valid, and past the time of its reminder. */
+export function isKeyEndingSoon(now: Date): SQL | undefined {
+  return and(isKeyValid(now), lte(sharedKeys.remindAt, now));
 }

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
+import { DoorsModule } from '#access/doors/doors.module';
 import { KeysModule } from '#access/keys/keys.module';
+import { PinsModule } from '#access/pins/pins.module';
 import { UnlockModule } from '#access/unlock/unlock.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { VisitsModule } from '../visits/visits.module';
@@ -8,7 +10,7 @@ import { PinEntryService } from './pin-entry.service';
 import { PinGuessesService } from './pin-guesses.service';
 
 @Module({
-  imports: [KeysModule, NotificationsModule, UnlockModule, VisitsModule],
+  imports: [DoorsModule, KeysModule, NotificationsModule, PinsModule, UnlockModule, VisitsModule],
   controllers: [PinEntryController],
   providers: [PinEntryService, PinGuessesService],
 })

@@ -41,11 +41,31 @@ describe('directions', () => {
     });
   });
 
-  it('start at one of the key’s own doors for a guest', async () => {
+  it('start where the route starts, whichever doors a key has', async () => {
     const { resident, lobby } = await createMappedCommunity();
     const key = await issueKey(resident, [lobby]);
 
-    expect((await key.holder.get('/key')).body.directions.entrance.name).toBe('Lobby');
+    expect((await key.holder.get('/key')).body.directions.entrance).toEqual({
+      name: 'Gate',
+      ...GATE,
+    });
+  });
+
+  it('name no entrance that is far from the route’s start', async () => {
+    const { resident, manager, path, gate } = await createMappedCommunity();
+
+    await manager.delete(`${path}/doors/${gate.id}/entrance`);
+
+    expect((await resident.get(`${path}/directions`)).body.entrance).toBeNull();
+  });
+
+  it('start at one of the key’s own doors without a route', async () => {
+    const { resident, manager, path, gate, route } = await createMappedCommunity();
+    const key = await issueKey(resident, [gate]);
+
+    await manager.delete(`${path}/building-routes/${route.id}`);
+
+    expect((await key.holder.get('/key')).body.directions.entrance.name).toBe('Gate');
   });
 
   it('keep their text after the entrances and route are removed', async () => {

@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { KeyOveruseService } from '#access/keys/key-overuse.service';
 import { createResident } from '../../support/factories';
 import { requestKey, unlockWithKey } from '../../support/key-factories';
 import { sendBeforeCommit } from '../../support/races';
 import { setUpTestApi } from '../../support/set-up-test-api';
+import { enterPin } from '../../support/test-kiosks';
 import { waitForEvent } from '../../support/test-sockets';
 import { createGuestFixture } from './guest-fixture';
 
@@ -120,6 +122,83 @@ describe('a weekly key', () => {
 
     expect((await key.holder.get('/key')).body).toEqual({ state: 'expired' });
   });
+
+  it('reads as expired for its issuer after its last period', async () => {
+    const { resident, key, setTime } = await createGuestFixture(api, WEEKLY_KEY);
+
+    await setTime(getLocalTime('14:00:00', '06'));
+
+    expect((await resident.get(key.path)).body).toMatchObject({ state: 'expired', url: null });
+  });
+
+  it('leaves the manager’s list after its last period', async () => {
+    const { community, setTime, listItems } = await createGuestFixture(api, WEEKLY_KEY);
+
+    await setTime(getLocalTime('14:00:00', '06'));
+
+    expect(await listItems(community.manager, 'active-keys')).toEqual([]);
+  });
+});
+
+describe('after an entry, the key page’s data', () => {
+  const ENTRY = { entry: { doorName: 'Gate' }, directions: { building: 'North' } };
+  const SINGLE_USE_KEY = { ...WINDOW, singleUse: true };
+
+  it('has the entry and the directions after a single use by PIN', async () => {
+    const { key, kiosk, setTime } = await createGuestFixture(api, SINGLE_USE_KEY);
+    await enterPin(kiosk, key.pin).expect(204);
+
+    await setTime(getLocalTime('12:29:59'));
+
+    expect((await key.holder.get('/key')).body).toMatchObject({ state: 'used', ...ENTRY });
+  });
+
+  it('has only the state 30 minutes later', async () => {
+    const { key, gate, setTime } = await createGuestFixture(api, SINGLE_USE_KEY);
+    await unlockWithKey(key, gate.door).expect(200);
+
+    await setTime(getLocalTime('12:30:00'));
+
+    expect((await key.holder.get('/key')).body).toEqual({ state: 'used' });
+  });
+
+  it('keeps them through the key’s expiry', async () => {
+    const endsAt = getLocalTime('12:05:00');
+    const { key, gate, setTime } = await createGuestFixture(api, { ...WINDOW, endsAt });
+    await unlockWithKey(key, gate.door).expect(200);
+
+    await setTime(endsAt);
+
+    expect((await key.holder.get('/key')).body).toMatchObject({ state: 'expired', ...ENTRY });
+  });
+
+  it('keeps them past the end of a weekly period', async () => {
+    const { key, gate, setTime } = await createGuestFixture(api, WEEKLY_KEY);
+    await setTime(getLocalTime('13:59:00'));
+    await unlockWithKey(key, gate.door).expect(200);
+
+    await setTime(getLocalTime('14:10:00'));
+
+    expect((await key.holder.get('/key')).body).toMatchObject({ state: 'scheduled', ...ENTRY });
+  });
+
+  it('loses them with a revocation', async () => {
+    const { resident, key, gate } = await createGuestFixture(api, WINDOW);
+    await unlockWithKey(key, gate.door).expect(200);
+
+    await resident.post(`${key.path}/revoke`).expect(200);
+
+    expect((await key.holder.get('/key')).body).toEqual({ state: 'revoked' });
+  });
+
+  it('has no entry when the relay did not pulse', async () => {
+    const { key, gate } = await createGuestFixture(api, WINDOW);
+    gate.controller.reportedStatus = 'not_pulsed';
+
+    await unlockWithKey(key, gate.door).expect(503);
+
+    expect((await key.holder.get('/key')).body.entry).toBeNull();
+  });
 });
 
 it.each([
@@ -137,6 +216,27 @@ it.each([
 
   expect(response.body).toMatchObject({ code: 'invalid_input', reason: expectedReason });
 });
+
+it.each([
+  [19, []],
+  [20, [{ title: 'A shared key keeps opening Gate' }]],
+])(
+  'after %i openings, one a minute, alerts managers with %j',
+  async (openingCount, expectedAlerts) => {
+    const { community, key, gate, setTime, listItems } = await createGuestFixture(api, WINDOW);
+    for (let index = 0; index < openingCount; index++) {
+      await setTime(getLocalTime(`12:${10 + index}:00`));
+      // The rate limiter reads the system clock.
+      await api.runQuery('delete from rate_limits');
+      await unlockWithKey(key, gate.door).expect(200);
+    }
+
+    await api.app.get(KeyOveruseService).reportOveruses();
+    await api.app.get(KeyOveruseService).reportOveruses();
+
+    expect(await listItems(community.manager, 'notifications')).toMatchObject(expectedAlerts);
+  },
+);
 
 describe('the arrival notification', () => {
   it('is sent once for two doors opened concurrently', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import { KeyPinsService } from '#access/keys/key-pins.service';
-import { issueKey, unlockWithKey } from '../../support/key-factories';
+import { PinsService } from '#access/pins/pins.service';
+import { createPersonalPin, issueKey, unlockWithKey } from '../../support/key-factories';
 import { sendBeforeCommit } from '../../support/races';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createPairedKiosk, enterPin, placeCall } from '../../support/test-kiosks';
@@ -44,14 +44,15 @@ describe('issuing', () => {
     expect(JSON.stringify(rows)).not.toContain(key.pin);
   });
 
-  it('generates another PIN after a collision', async () => {
-    const createStoredPin = vi.spyOn(api.app.get(KeyPinsService), 'createStoredPin');
-    const { resident, gate, key } = await createGuestFixture(api);
-    createStoredPin.mockReturnValueOnce(createStoredPin.mock.results[0].value);
+  it('generates another PIN after a collision with a personal PIN', async () => {
+    const { community, resident, gate, kiosk } = await createGuestFixture(api);
+    const pins = api.app.get(PinsService);
+    const takenHash = pins.hashPin(community.id, await createPersonalPin(community, resident));
+    vi.spyOn(pins, 'hashPin').mockReturnValueOnce(takenHash);
 
-    const secondKey = await issueKey(resident, [gate.door]);
+    const key = await issueKey(resident, [gate.door]);
 
-    expect(secondKey.pin).not.toBe(key.pin);
+    expect((await enterPin(kiosk, key.pin)).status).toBe(204);
   });
 });
 

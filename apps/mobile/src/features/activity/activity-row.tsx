@@ -8,6 +8,7 @@ import { useTimeZone } from '../memberships/current-membership';
 const KIND_APPEARANCES: Record<ActivityItem['kind'], { icon: IconName; tone: Tone }> = {
   tap: { icon: 'lock-open-outline', tone: 'neutral' },
   ble: { icon: 'bluetooth-outline', tone: 'neutral' },
+  pin: { icon: 'keypad-outline', tone: 'neutral' },
   key_link: { icon: 'key-outline', tone: 'success' },
   key_pin: { icon: 'keypad-outline', tone: 'success' },
   call: { icon: 'call-outline', tone: 'accent' },
@@ -26,6 +27,8 @@ function getTitle({ kind, holderName, callState, openedDoor }: ActivityItem): st
       return 'You came in';
     case 'ble':
       return 'You came in by Bluetooth';
+    case 'pin':
+      return 'You came in with your PIN';
     case 'key_link':
       return `${holderName} came in`;
     case 'key_pin':

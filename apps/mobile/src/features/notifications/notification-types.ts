@@ -19,6 +19,15 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
   missed_call: { label: 'Missed calls', icon: 'call-outline', tone: 'accent' },
   guest_arrival: { label: 'Guest arrivals', icon: 'key-outline', tone: 'success' },
   key_overuse: { label: 'Keys used unusually often', icon: 'key-outline', tone: 'warning' },
+  key_ending: { label: 'Keys that end or are revoked', icon: 'key-outline', tone: 'warning' },
+  pass_ending: {
+    label: 'Passes about to end',
+    icon: 'id-card-outline',
+    tone: 'warning',
+    isStaffOnly: true,
+  },
+  parcel: { label: 'Parcels', icon: 'cube-outline', tone: 'success' },
+  personal_pin: { label: 'Changes to your PIN', icon: 'keypad-outline', tone: 'warning' },
   maintenance_notice: { label: 'Building maintenance', icon: 'hammer-outline', tone: 'warning' },
   event_notice: { label: 'Events', icon: 'calendar-outline', tone: 'accent' },
   general_notice: { label: 'General notices', icon: 'megaphone-outline', tone: 'info' },
@@ -80,6 +89,10 @@ export function getSubjectRoute({ role: view, subject }: Notification): Href {
       return '/';
     case 'key':
       return `/keys/${subject.id}`;
+    case 'pass':
+      return `/passes/${subject.id}`;
+    case 'personal_pin':
+      return '/personal-pin';
     case 'kiosk':
       return '/entry-photos';
     case 'household_request':

@@ -1,6 +1,6 @@
 'use client';
 
-import { useCommunityKeys } from '@foyer/api-client/community-keys';
+import { useActiveKeys } from '@foyer/api-client/active-keys';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { describeKeyLimits } from '@foyer/contracts/key-text';
 import { formatDateTimeRange } from '@foyer/contracts/time-format';
@@ -16,7 +16,7 @@ import { KeyPanel } from './key-panel';
 
 export function ActiveKeysPage(): ReactElement {
   const community = useCommunity();
-  const keysQuery = useCommunityKeys(community.id);
+  const keysQuery = useActiveKeys(community.id);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedKey = keysQuery.data?.find(({ id }) => id === selectedId);
 

@@ -1,8 +1,8 @@
-import { useRevokeCommunityKey } from '@foyer/api-client/community-keys';
+import { useRevokeActiveKey } from '@foyer/api-client/active-keys';
 import { useDoors } from '@foyer/api-client/doors';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { describeKeyLimits } from '@foyer/contracts/key-text';
-import type { CommunityKey } from '@foyer/contracts/keys';
+import type { ActiveKey } from '@foyer/contracts/keys';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
@@ -15,14 +15,14 @@ import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
 
 interface KeyPanelProps {
-  sharedKey: CommunityKey;
+  sharedKey: ActiveKey;
   onClose: () => void;
 }
 
 export function KeyPanel({ sharedKey, onClose }: KeyPanelProps): ReactElement {
   const { timezone } = useCommunity();
   const doorsQuery = useDoors(sharedKey.communityId);
-  const revokeKey = useRevokeCommunityKey(sharedKey);
+  const revokeKey = useRevokeActiveKey(sharedKey);
   const { holderName, issuerName, unitLabel, unitBuilding, doorIds } = sharedKey;
   const chip = KEY_STATE_CHIPS[sharedKey.state];
 

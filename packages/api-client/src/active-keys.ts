@@ -1,4 +1,4 @@
-import type { CommunityKey } from '@foyer/contracts/keys';
+import type { ActiveKey } from '@foyer/contracts/keys';
 import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
@@ -7,27 +7,27 @@ import { POLLING_OPTIONS } from './polling';
 
 const KEYS_PATH = '/api/v1/communities/{communityId}/active-keys';
 
-function getCommunityKeysQueryKey(communityId: string): QueryKey {
-  return ['community-keys', communityId];
+function getActiveKeysQueryKey(communityId: string): QueryKey {
+  return ['active-keys', communityId];
 }
 
 /** Every resident's active and scheduled keys, for a manager. */
-export function useCommunityKeys(communityId: string): PagedQueryResult<CommunityKey> {
+export function useActiveKeys(communityId: string): PagedQueryResult<ActiveKey> {
   const api = useApiClient();
   return usePagedQuery({
-    queryKey: getCommunityKeysQueryKey(communityId),
+    queryKey: getActiveKeysQueryKey(communityId),
     fetchPage: (cursor) =>
       api.GET(KEYS_PATH, { params: { path: { communityId }, query: { cursor } } }),
     ...POLLING_OPTIONS,
   });
 }
 
-export function useRevokeCommunityKey({
+export function useRevokeActiveKey({
   communityId,
   id,
-}: CommunityKey): UseMutationResult<unknown, Error, void> {
+}: ActiveKey): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  return useInvalidatingMutation([getCommunityKeysQueryKey(communityId)], {
+  return useInvalidatingMutation([getActiveKeysQueryKey(communityId)], {
     mutationFn: () =>
       api.POST(`${KEYS_PATH}/{keyId}/revoke`, { params: { path: { communityId, keyId: id } } }),
   });

@@ -4,34 +4,34 @@ import {
   type PageQuery,
   pageQuerySchema,
 } from '@foyer/contracts/common';
-import { type CommunityKey, communityKeySchema } from '@foyer/contracts/keys';
+import { type ActiveKey, activeKeySchema } from '@foyer/contracts/keys';
 import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
-import { KeysService } from './keys.service';
+import { ActiveKeysService } from './active-keys.service';
 
 @Controller('communities/:communityId/active-keys')
-export class CommunityKeysController {
-  constructor(private readonly keys: KeysService) {}
+export class ActiveKeysController {
+  constructor(private readonly activeKeys: ActiveKeysService) {}
 
   @Get()
   @Endpoint({
     permission: 'keys.manage',
     summary: 'List the community’s active and scheduled keys, without their links',
-    response: createPageSchema(communityKeySchema),
+    response: createPageSchema(activeKeySchema),
   })
   listKeys(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<CommunityKey>> {
-    return this.keys.listCommunityKeys(manager.communityId, query);
+  ): Promise<Page<ActiveKey>> {
+    return this.activeKeys.listKeys(manager.communityId, query);
   }
 
   @Post(':keyId/revoke')
   @Endpoint({ permission: 'keys.manage', summary: 'Revoke any resident’s key' })
   revokeKey(@Principal() manager: MemberPrincipal, @IdParam('keyId') keyId: string): Promise<void> {
-    return this.keys.revokeCommunityKey(manager, keyId);
+    return this.activeKeys.revokeKey(manager, keyId);
   }
 }

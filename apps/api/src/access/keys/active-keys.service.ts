@@ -1,0 +1,66 @@
+import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { ActiveKey } from '@foyer/contracts/keys';
+import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
+import { tryLockMembership } from '#identity/locks';
+import { Clock } from '#platform/adapters/clock';
+import { Database } from '#platform/database/database';
+import { createPage } from '#platform/database/pagination';
+import { createNotFoundError } from '#platform/errors/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { isCurrentKey, toKeyFields } from './key-fields';
+import { KeyLifecycleService } from './key-lifecycle.service';
+import { KeyNotificationsService } from './key-notifications.service';
+import { lockKey } from './key-use.repository';
+import { findKey, selectActiveKeyPage } from './keys.repository';
+import { KeysService } from './keys.service';
+
+/** What managers do with residents' keys. */
+@Injectable()
+export class ActiveKeysService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly audit: AuditService,
+    private readonly keyNotifications: KeyNotificationsService,
+    private readonly keys: KeysService,
+    private readonly lifecycle: KeyLifecycleService,
+  ) {}
+
+  async listKeys(communityId: string, query: PageQuery): Promise<Page<ActiveKey>> {
+    const now = this.clock.getNow();
+    const rows = await selectActiveKeyPage(this.database, { communityId, now }, query);
+    const page = createPage(rows, {
+      limit: query.limit,
+      getSortKey: (row) => [row.validUntil, row.id],
+      toItem: (row) => ({
+        issuerName: row.issuerName,
+        unitLabel: row.unitLabel,
+        unitBuilding: row.unitBuilding,
+        ...toKeyFields(row, row.timeZone, now),
+      }),
+    });
+    // SQL cannot tell that a weekly key is past its last period.
+    return { ...page, items: page.items.filter(isCurrentKey) };
+  }
+
+  async revokeKey(manager: MemberPrincipal, keyId: string): Promise<void> {
+    const zonedKey = await findKey(this.database, { communityId: manager.communityId, keyId });
+    const membershipId = zonedKey?.key.membershipId;
+    if (!membershipId) throw createNotFoundError('key');
+
+    await this.database.runTransaction(async (transaction) => {
+      await tryLockMembership(transaction, membershipId);
+      const key = await lockKey(transaction, keyId);
+      if (!key || key.revokedAt) return;
+      await this.lifecycle.revokeKey(transaction, key);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'key.revoked',
+        subject: { id: key.id, name: key.holderName },
+        personIds: [key.id, membershipId],
+      });
+      await this.keyNotifications.notifyRevocation(transaction, key);
+      transaction.onCommit(() => this.keys.emitKeysUpdate(key));
+    });
+  }
+}

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { idSchema } from './common';
+import { directoryUnitSchema } from './kiosks';
+
+const MAX_PARCEL_UNIT_COUNT = 500;
+
+export const NOT_A_DELIVERY_CODE = 'not_a_delivery';
+
+export const parcelUnitsSchema = z
+  .object({ units: z.array(directoryUnitSchema) })
+  .meta({ id: 'ParcelUnits' });
+export type ParcelUnits = z.infer<typeof parcelUnitsSchema>;
+
+export const reportParcelsSchema = z.object({
+  unitIds: z
+    .array(idSchema, 'Choose at least one unit')
+    .min(1)
+    .max(MAX_PARCEL_UNIT_COUNT, `Choose at most ${MAX_PARCEL_UNIT_COUNT} units`),
+});
+export type ReportParcelsInput = z.infer<typeof reportParcelsSchema>;
