@@ -104,7 +104,7 @@ test('a 250-unit building goes live from an empty database', async ({
   const [door] = (await resident.get(doorsPath).expect(200)).body.items;
 
   await test.step('the manager moves the resident out', async () => {
-    await page.reload();
+    await page.goto(new URL('/manage/units', page.url()).href);
     await clickButton(await openUnitPanel(page), /^Move out/);
     await clickButton(page.getByRole('alertdialog'), 'Move out');
 

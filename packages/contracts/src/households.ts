@@ -51,7 +51,7 @@ const contactSchema = z.object({
 });
 
 /** `id` is that of the membership, and `displayName` is the name on record. */
-const memberSchema = contactSchema
+export const memberSchema = contactSchema
   .extend({
     role: roleSchema,
     joinedAt: instantSchema,

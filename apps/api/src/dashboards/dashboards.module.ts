@@ -3,6 +3,7 @@ import { ActivityModule } from './activity/activity.module';
 import { HomeModule } from './home/home.module';
 import { MetricsModule } from './metrics/metrics.module';
 import { OverviewModule } from './overview/overview.module';
+import { PeopleModule } from './people/people.module';
 
-@Module({ imports: [ActivityModule, HomeModule, MetricsModule, OverviewModule] })
+@Module({ imports: [ActivityModule, HomeModule, MetricsModule, OverviewModule, PeopleModule] })
 export class DashboardsModule {}

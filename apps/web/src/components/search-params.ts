@@ -5,3 +5,7 @@ export function setSearchParam(name: string, value: string): void {
   else url.searchParams.delete(name);
   window.history.replaceState(null, '', url);
 }
+
+export function clearSearchParams(): void {
+  window.history.replaceState(null, '', window.location.pathname);
+}

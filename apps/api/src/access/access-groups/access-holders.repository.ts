@@ -1,39 +1,21 @@
 import type { AccessHolder, AccessHolderQuery } from '@foyer/contracts/access-groups';
-import { createVerbatimTextSchema, idSchema } from '@foyer/contracts/common';
 import type { MemberAccess } from '@foyer/contracts/door-access';
-import { and, eq, like, type SQL, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   type AccessGroupRow,
   accessGroupMembers,
   accessGroups,
 } from '#identity/memberships/access-groups.tables';
-import { memberSearchText, parseSearch } from '#identity/memberships/household-search';
+import {
+  isAfterMemberCursor,
+  matchesMemberSearch,
+  memberSortKey,
+} from '#identity/memberships/member-list';
 import { memberSelection } from '#identity/memberships/member-selection';
 import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import { decodeCursor } from '#platform/database/pagination';
-
-const MAX_SORT_NAME_LENGTH = 500;
-const sortKeySchema = z.tuple([createVerbatimTextSchema(MAX_SORT_NAME_LENGTH), idSchema]);
-
-function buildSearchCondition(search = ''): SQL | undefined {
-  const patterns = parseSearch(search);
-  if (!patterns) return undefined;
-  const holderText = sql`concat_ws(' ', ${units.searchText}, ${memberSearchText})`;
-  return and(
-    ...patterns.wordPatterns.map((pattern) => like(holderText, pattern)),
-    ...patterns.unitNumberPatterns.map((pattern) => like(units.searchText, pattern)),
-  );
-}
-
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
-  if (!cursor) return undefined;
-  const [name, id] = decodeCursor(cursor, sortKeySchema);
-  return sql`(lower(${memberships.nameOnRecord}), ${memberships.id}) > (lower(${name}), ${id})`;
-}
 
 export function selectHolderPage(
   { orm }: Executor,
@@ -59,11 +41,11 @@ export function selectHolderPage(
       and(
         isCommunityMember(communityId),
         groupId ? sql`${groupId} in ${groupIds}` : undefined,
-        buildSearchCondition(search),
-        buildCursorCondition(cursor),
+        matchesMemberSearch(search),
+        isAfterMemberCursor(cursor),
       ),
     )
-    .orderBy(sql`lower(${memberships.nameOnRecord})`, memberships.id)
+    .orderBy(memberSortKey)
     .limit(limit + 1);
 }
 

@@ -19,7 +19,7 @@ export type ListedRow = Omit<ExpectedResident, keyof Period> & Period & { unitId
 
 type MoveOutRow = Omit<MoveOut, 'endedAt'> & { endedAt: Date };
 
-const MEMBER_COLUMNS = {
+export const MEMBER_COLUMNS = {
   id: memberships.id,
   unitId: memberships.unitId,
   displayName: memberships.nameOnRecord,

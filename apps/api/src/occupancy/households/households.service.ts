@@ -19,7 +19,7 @@ import * as repository from './households.repository';
 
 type ResidentSummary = HouseholdSummary['residents'][number] & { unitId: string | null };
 
-function toMember(row: repository.MemberRow): Member {
+export function toMember(row: repository.MemberRow): Member {
   return { ...row, ...formatPeriod(row), joinedAt: row.joinedAt.toISOString() };
 }
 

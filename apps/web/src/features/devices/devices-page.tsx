@@ -5,8 +5,10 @@ import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
 import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { ArrowUpDown, Plus, ShieldAlert } from 'lucide-react';
+import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
+import { setSearchParam } from '../../components/search-params';
 import { LockdownBanner } from '../door-rules/lockdown-banner';
 import { LockdownDialog } from '../door-rules/lockdown-dialog';
 import { useCommunity } from '../portal/community-context';
@@ -22,7 +24,8 @@ export function DevicesPage(): ReactElement {
   const devicesQuery = useDevices();
   const createDoor = useCreateDoor(useCommunity().id);
   const [openForm, setOpenForm] = useState<'door' | 'kiosk' | 'order' | 'lockdown' | null>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedId = useSearchParams().get('device');
+  const closePanel = (): void => setSearchParam('device', '');
 
   const { doors = [], kiosks = [] } = devicesQuery.data ?? {};
   const doorsWithoutKiosk = doors.filter((door) => door.kioskId === null);
@@ -31,7 +34,7 @@ export function DevicesPage(): ReactElement {
 
   function selectDevice({ id }: { id: string }): void {
     setOpenForm(null);
-    setSelectedId(id);
+    setSearchParam('device', id);
   }
 
   return (
@@ -95,12 +98,12 @@ export function DevicesPage(): ReactElement {
       )}
       {openForm === 'order' && <DoorOrderDialog doors={doors} onClose={() => setOpenForm(null)} />}
       {openForm === 'lockdown' && <LockdownDialog onClose={() => setOpenForm(null)} />}
-      {selectedDoor && <DoorPanel door={selectedDoor} onClose={() => setSelectedId(null)} />}
+      {selectedDoor && <DoorPanel door={selectedDoor} onClose={closePanel} />}
       {selectedKiosk && (
         <KioskPanel
           kiosk={selectedKiosk}
           door={doors.find(({ id }) => id === selectedKiosk.doorId)}
-          onClose={() => setSelectedId(null)}
+          onClose={closePanel}
         />
       )}
     </>

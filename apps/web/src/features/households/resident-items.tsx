@@ -15,6 +15,7 @@ import { ConfirmedActionButton } from '../../components/confirmed-action-button'
 import { DialogButton } from '../../components/dialog-button';
 import { formatPhone } from '../../components/text-format';
 import { useCommunity, useHasPermission } from '../portal/community-context';
+import { PersonLink } from '../portal/portal-link';
 import { ChangeRoleButton } from '../staff/change-role-button';
 import { AccountlessResidentDialog, InviteToAppDialog } from './accountless-dialogs';
 import { JoinStatusChip } from './join-status-chip';
@@ -36,12 +37,13 @@ interface PersonItemProps {
 function PersonItem({ person, status, note, children }: PersonItemProps): ReactElement {
   const { timezone } = useCommunity();
   const canManageResidents = useHasPermission('residents.manage');
+  const name = getPersonName(person);
   const callPhone = 'callPhone' in person ? formatPhone(person.callPhone) : null;
   return (
-    <li aria-label={getPersonName(person)} className="space-y-3 rounded-panel border p-4">
+    <li aria-label={name} className="space-y-3 rounded-panel border p-4">
       <div className="flex flex-wrap items-start gap-x-3 gap-y-0.5">
         <p className="min-w-0 flex-1 basis-[8em] font-semibold text-base">
-          {getPersonName(person)}
+          {'role' in person ? <PersonLink id={person.id} name={name} /> : name}
         </p>
         <JoinStatusChip status={status} />
         {status !== 'no_account' && (

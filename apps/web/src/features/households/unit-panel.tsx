@@ -12,6 +12,7 @@ import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity, useHasPermission } from '../portal/community-context';
+import { PersonLink } from '../portal/portal-link';
 import { DeleteUnitButton } from './delete-unit-button';
 import { HouseholdMoveOutButtons } from './move-out-buttons';
 import { getPersonName } from './person-labels';
@@ -92,7 +93,9 @@ function MoveOutsSection({ moveOuts }: { moveOuts: MoveOut[] }): ReactElement {
       <ul className="space-y-3">
         {moveOuts.map((moveOut) => (
           <li key={moveOut.id}>
-            <p className="font-semibold">{getPersonName(moveOut)}</p>
+            <p className="font-semibold">
+              <PersonLink id={moveOut.id} name={getPersonName(moveOut)} />
+            </p>
             <p className="text-text-muted">
               {formatDateTime(moveOut.endedAt, timezone)}
               {moveOut.endedByName && ` · Moved out by ${moveOut.endedByName}`}
@@ -105,14 +108,14 @@ function MoveOutsSection({ moveOuts }: { moveOuts: MoveOut[] }): ReactElement {
 }
 
 interface UnitPanelProps {
-  unit: Pick<Unit, 'id' | 'building' | 'label'>;
+  unitId: string;
   onLettersCreated: (letters: InviteLetter[]) => void;
   onClose: () => void;
 }
 
-export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): ReactElement {
+export function UnitPanel({ unitId, onLettersCreated, onClose }: UnitPanelProps): ReactElement {
   const community = useCommunity();
-  const query = useHousehold(community.id, unit.id);
+  const query = useHousehold(community.id, unitId);
   const canManageResidents = useHasPermission('residents.manage');
   const canManageUnits = useHasPermission('units.manage');
   const createLetters = useCreateLetters(community.id);
@@ -121,21 +124,21 @@ export function UnitPanel({ unit, onLettersCreated, onClose }: UnitPanelProps): 
       variant="ghost"
       icon={<Printer aria-hidden />}
       isLoading={createLetters.isPending}
-      onClick={() => createLetters.mutate({ unitId: unit.id }, { onSuccess: onLettersCreated })}
+      onClick={() => createLetters.mutate({ unitId }, { onSuccess: onLettersCreated })}
     >
       Print letter
     </Button>
   );
 
   return (
-    <DetailPanel title={formatUnitName(query.data?.unit ?? unit)} onClose={onClose}>
+    <DetailPanel title={query.data ? formatUnitName(query.data.unit) : 'Unit'} onClose={onClose}>
       <QueryView query={query}>
         {(household) => (
           <>
             <ResidentsSection {...household} />
             {canManageResidents && (
               <DetailSection title="Invites" action={printButton}>
-                <InviteList filter={{ unitId: unit.id }} />
+                <InviteList filter={{ unitId }} />
                 <p className="text-text-muted text-xs">
                   A new letter replaces the unit’s earlier one.
                 </p>

@@ -1,11 +1,12 @@
 'use client';
 
 import type { InviteLetter } from '@foyer/contracts/invites';
-import type { Unit } from '@foyer/contracts/units';
 import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Building2, Mail, Plus, Printer } from 'lucide-react';
+import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
+import { setSearchParam } from '../../components/search-params';
 import { BuildingsPanel } from '../buildings/buildings-panel';
 import { PendingRequests } from '../household-requests/pending-requests';
 import { EmailAllDialog, PrintLettersDialog } from '../invites/bulk-invite-dialogs';
@@ -17,14 +18,24 @@ import { UnitsTable } from './units-table';
 
 type View =
   | { name: 'list' | 'buildings' | 'new_unit' | 'email_all' | 'print_letters' }
-  | { name: 'unit'; unit: Pick<Unit, 'id' | 'building' | 'label'> }
   | { name: 'letters'; letters: InviteLetter[] };
 
 export function UnitsPage(): ReactElement {
   const [view, setView] = useState<View>({ name: 'list' });
   const canManageResidents = useHasPermission('residents.manage');
   const showList = (): void => setView({ name: 'list' });
-  const showLetters = (letters: InviteLetter[]): void => setView({ name: 'letters', letters });
+  const openUnitId = useSearchParams().get('unit');
+  const closeUnit = (): void => setSearchParam('unit', '');
+
+  function openUnit({ id }: { id: string }): void {
+    showList();
+    setSearchParam('unit', id);
+  }
+
+  function showLetters(letters: InviteLetter[]): void {
+    closeUnit();
+    setView({ name: 'letters', letters });
+  }
 
   if (view.name === 'letters') return <LettersView letters={view.letters} onClose={showList} />;
   return (
@@ -64,17 +75,15 @@ export function UnitsPage(): ReactElement {
         }
       />
       {canManageResidents && <PendingRequests />}
-      <UnitsTable onSelect={(unit) => setView({ name: 'unit', unit })} />
+      <UnitsTable onSelect={openUnit} />
       {view.name === 'buildings' && <BuildingsPanel onClose={showList} />}
-      {view.name === 'new_unit' && (
-        <UnitFormDialog onSaved={(unit) => setView({ name: 'unit', unit })} onClose={showList} />
-      )}
+      {view.name === 'new_unit' && <UnitFormDialog onSaved={openUnit} onClose={showList} />}
       {view.name === 'email_all' && <EmailAllDialog onClose={showList} />}
       {view.name === 'print_letters' && (
         <PrintLettersDialog onCreated={showLetters} onClose={showList} />
       )}
-      {view.name === 'unit' && (
-        <UnitPanel unit={view.unit} onLettersCreated={showLetters} onClose={showList} />
+      {openUnitId && (
+        <UnitPanel unitId={openUnitId} onLettersCreated={showLetters} onClose={closeUnit} />
       )}
     </>
   );

@@ -14,6 +14,7 @@ import {
   ScrollText,
   Settings,
   ShieldCheck,
+  UserSearch,
   UsersRound,
 } from 'lucide-react';
 
@@ -54,6 +55,12 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         href: '/manage/units',
         label: 'Units and residents',
         icon: Building2,
+        permission: 'residents.read',
+      },
+      {
+        href: '/manage/people',
+        label: 'Find a person',
+        icon: UserSearch,
         permission: 'residents.read',
       },
       {

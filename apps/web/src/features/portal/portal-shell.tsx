@@ -6,6 +6,7 @@ import { Menu } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { OfficeCalls } from '../calls/office-calls';
 import { useCommunity } from './community-context';
+import { LinkedCommunityGuard } from './linked-community-guard';
 import { NavigationGuardDialog } from './navigation-guard';
 import { PageGuard } from './page-guard';
 import { Sidebar, type SidebarProps } from './sidebar';
@@ -62,7 +63,9 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           key={community.id}
           className="mx-auto flex max-w-7xl flex-col gap-6 p-5 lg:p-8 print:block print:max-w-none print:p-0"
         >
-          <PageGuard>{children}</PageGuard>
+          <LinkedCommunityGuard>
+            <PageGuard>{children}</PageGuard>
+          </LinkedCommunityGuard>
         </div>
       </main>
       {socket && <OfficeCalls socket={socket} />}

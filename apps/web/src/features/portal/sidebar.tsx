@@ -7,6 +7,7 @@ import Link from 'next/link';
 import { useRouter } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
+import { clearSearchParams } from '../../components/search-params';
 import { useMembership } from './community-context';
 import { JoinCommunityDialog } from './join-community-dialog';
 import { confirmNavigation, hasUnsavedEdits } from './navigation-guard';
@@ -20,6 +21,12 @@ export interface SidebarProps {
   communities: Community[];
   onSignOut: () => void;
   onNavigate?: () => void;
+}
+
+function switchCommunity(communityId: string): void {
+  // The filters and the open panel name records of the previous community.
+  clearSearchParams();
+  selectCommunity(communityId);
 }
 
 export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarProps): ReactElement {
@@ -43,7 +50,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
           isLabelHidden
           value={community.id}
           options={communities.map(({ id, name }) => ({ value: id, label: name }))}
-          onChange={({ target: { value } }) => confirmNavigation(() => selectCommunity(value))}
+          onChange={({ target: { value } }) => confirmNavigation(() => switchCommunity(value))}
         />
       ) : (
         <p className="rounded-panel bg-background px-3 py-2.5 font-semibold text-sm">

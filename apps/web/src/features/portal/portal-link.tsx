@@ -1,0 +1,36 @@
+import { formatUnitName } from '@foyer/contracts/unit-name';
+import type { Unit } from '@foyer/contracts/units';
+import Link from 'next/link';
+import type { ReactElement, ReactNode } from 'react';
+import { useMembership } from './community-context';
+import { getPersonHref, getUnitHref } from './portal-hrefs';
+import { canOpenPage } from './portal-pages';
+
+/** A link within text or a table cell. It is plain text for a role that may not open the page. */
+export function PortalLink({ href, children }: { href: string; children: ReactNode }): ReactNode {
+  const { pathname } = new URL(href, window.location.origin);
+  if (!canOpenPage(useMembership(), pathname)) return children;
+  return (
+    <Link
+      href={href}
+      // A table would otherwise send one request per link.
+      prefetch={false}
+      className="pointer-events-auto relative rounded-sm underline decoration-border-strong underline-offset-4 hover:text-accent"
+    >
+      {children}
+    </Link>
+  );
+}
+
+/** `id` is that of the membership. */
+export function PersonLink({ id, name }: { id: string; name: string }): ReactElement {
+  return <PortalLink href={getPersonHref(id)}>{name}</PortalLink>;
+}
+
+export function UnitLink({
+  unit,
+}: {
+  unit: Pick<Unit, 'id' | 'building' | 'label'>;
+}): ReactElement {
+  return <PortalLink href={getUnitHref(unit.id)}>{formatUnitName(unit)}</PortalLink>;
+}
