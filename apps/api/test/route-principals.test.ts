@@ -69,9 +69,10 @@ function isAuthorizationError({ body }) {
 
 async function listAdmittedCallers({ method, path, principal }) {
   const admittedCallers = [];
+  // Some of these routes end the caller's session or membership.
+  const needsNewCaller = principal === 'user' || path.endsWith('/membership');
   for (const [name, createCaller] of Object.entries(callerFactories)) {
-    // Some user routes end the caller's session.
-    const caller = principal === 'user' ? await createCaller() : sharedCallers[name];
+    const caller = needsNewCaller ? await createCaller() : sharedCallers[name];
     const response = await caller.sendRequest(method, fillPathParameters(path, community.id));
     if (!isAuthorizationError(response)) admittedCallers.push(name);
   }
@@ -101,6 +102,7 @@ it('has only the reviewed public routes', () => {
     'get /files/:grant/*key',
     'get /health',
     'get /openapi.json',
+    'get /privacy-policy',
     'get /time',
     'post /auth/authenticator/cookie-sessions',
     'post /auth/authenticator/sessions',

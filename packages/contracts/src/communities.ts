@@ -8,6 +8,7 @@ import {
   longitudeSchema,
   MAX_NAME_LENGTH,
 } from './common';
+import { retentionDaysSchema } from './retention';
 import { findTimeZoneName } from './time-zone-names';
 
 const timeZoneSchema = z
@@ -27,6 +28,14 @@ export const communitySchema = z
     smartHomeEnabled: z.boolean(),
     smartHomeUrl: z.string().nullable(),
     requiresAuthenticator: z.boolean().describe('Whether staff need an authenticator app.'),
+    accessLogRetentionDays: z
+      .int()
+      .nullable()
+      .describe('After this, records no longer identify anyone. null means no limit.'),
+    isRetentionChosen: z
+      .boolean()
+      .describe('false after an upgrade, until a manager sets accessLogRetentionDays.'),
+    privacyContact: z.string().describe('Whom the privacy page tells people to ask.'),
   })
   .meta({ id: 'Community' });
 export type Community = z.infer<typeof communitySchema>;
@@ -53,10 +62,14 @@ export const smartHomeSettingsSchema = z.object({
     .nullable(),
 });
 
+export const privacyContactSchema = z.object({ privacyContact: createTextSchema(200) });
+
 export const updateCommunitySchema = createPatchSchema(
   communityDetailsSchema.extend({
     ...smartHomeSettingsSchema.shape,
+    ...privacyContactSchema.shape,
     requiresAuthenticator: z.boolean(),
+    accessLogRetentionDays: retentionDaysSchema.nullable(),
   }),
 );
 export type UpdateCommunityInput = z.infer<typeof updateCommunitySchema>;

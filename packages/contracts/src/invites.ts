@@ -48,7 +48,15 @@ export type CreateInviteInput = z.infer<typeof createInviteSchema>;
 /** The error code of a join that waits for a manager's approval. */
 export const APPROVAL_REQUIRED_CODE = 'approval_required';
 
-export const acceptInviteSchema = z.object({ inviteCode: oneTimeCodeSchema });
+export const inviteCodeSchema = z.object({ inviteCode: oneTimeCodeSchema });
+export type InviteCodeInput = z.infer<typeof inviteCodeSchema>;
+
+export const acceptInviteSchema = inviteCodeSchema.extend({
+  acceptsPrivacyPolicy: z
+    .boolean()
+    .optional()
+    .describe('Without it, the app asks the member later.'),
+});
 export type AcceptInviteInput = z.infer<typeof acceptInviteSchema>;
 
 export const inviteQuerySchema = pageQuerySchema.extend({

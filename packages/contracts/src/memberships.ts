@@ -36,6 +36,9 @@ export const membershipSchema = z
     ...membershipPeriodSchema.shape,
     nameOnRecord: z.string().describe('The name that staff see. Only a manager changes it.'),
     pointsBalance: z.int(),
+    privacyAcceptedAt: instantSchema
+      .nullable()
+      .describe('When the member accepted the privacy page. Doors open without it.'),
     needsAuthenticator: z
       .boolean()
       .describe('The staff role grants nothing until the user adds an authenticator app.'),

@@ -34,6 +34,7 @@ const PERMISSIONS = [
   'perks.use',
   'photos.upload',
   'posts.read',
+  'privacy.manage',
   'residents.manage',
   'residents.read',
   'rewards.hand_over',

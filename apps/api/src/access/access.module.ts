@@ -9,12 +9,14 @@ import { DoorsModule } from './doors/doors.module';
 import { KeysModule } from './keys/keys.module';
 import { KiosksModule } from './kiosks/kiosks.module';
 import { PassesModule } from './passes/passes.module';
+import { AccessExportModule } from './personal-data/access-export.module';
 import { PinsModule } from './pins/pins.module';
 import { UnlockModule } from './unlock/unlock.module';
 
 @Module({
   imports: [
     AccessEventsModule,
+    AccessExportModule,
     AccessGroupsModule,
     BleModule,
     DeviceAlertsModule,

@@ -8,7 +8,9 @@ import { BuildingsModule } from './buildings/buildings.module';
 import { CommunitiesModule } from './communities/communities.module';
 import { ContactChangesModule } from './contact-changes/contact-changes.module';
 import { MembershipsModule } from './memberships/memberships.module';
+import { PersonalDataModule } from './personal-data/personal-data.module';
 import { ProvisioningModule } from './provisioning/provisioning.module';
+import { RetentionModule } from './retention/retention.module';
 import { UnitDeletionModule } from './units/unit-deletion.module';
 import { UnitsModule } from './units/units.module';
 import { UsersModule } from './users/users.module';
@@ -24,7 +26,9 @@ import { UsersModule } from './users/users.module';
     CommunitiesModule,
     ContactChangesModule,
     MembershipsModule,
+    PersonalDataModule,
     ProvisioningModule,
+    RetentionModule,
     UnitDeletionModule,
     UnitsModule,
     UsersModule,

@@ -14,17 +14,31 @@ import { isActiveAccount, users } from './users/users.tables';
 // A transaction takes the locks that it needs in this file's order, and before any other row's.
 // FOR UPDATE is never used here, because foreign key checks would wait for it.
 
+/** Serializes the batches that apply a community's retention period with changes to its holds. */
+export function lockRetention(transaction: Transaction, communityId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'retention', communityId);
+}
+
 /** Serializes a user's sign-ins, sign-outs, joins and deletion. Throws if the account is deleted. */
 export async function lockAccount(
-  { orm }: Transaction,
+  transaction: Transaction,
   userId: string,
 ): Promise<typeof users.$inferSelect> {
+  const user = await tryLockAccount(transaction, userId);
+  if (!user) throw createUnauthenticatedError();
+  return user;
+}
+
+/** lockAccount for work that is not the user's request. Returns undefined if nobody can sign in. */
+export async function tryLockAccount(
+  { orm }: Transaction,
+  userId: string,
+): Promise<typeof users.$inferSelect | undefined> {
   const [user] = await orm
     .select()
     .from(users)
     .where(and(eq(users.id, userId), isActiveAccount))
     .for('no key update');
-  if (!user) throw createUnauthenticatedError();
   return user;
 }
 

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { EntryPhotosModule } from './entry-photos/entry-photos.module';
 import { ParcelsModule } from './parcels/parcels.module';
 import { ParticipantsModule } from './participants/participants.module';
+import { IntercomExportModule } from './personal-data/intercom-export.module';
 import { PinEntriesModule } from './pin-entries/pin-entries.module';
 import { RingingModule } from './ringing/ringing.module';
 import { TelephoneModule } from './telephone/telephone.module';
@@ -11,6 +12,7 @@ import { VisitsModule } from './visits/visits.module';
   imports: [
     EntryPhotosModule,
     ParcelsModule,
+    IntercomExportModule,
     ParticipantsModule,
     PinEntriesModule,
     RingingModule,

@@ -3,6 +3,8 @@ import { ExpectedResidentsModule } from './expected-residents/expected-residents
 import { HouseholdRequestsModule } from './household-requests/household-requests.module';
 import { HouseholdsModule } from './households/households.module';
 import { InvitesModule } from './invites/invites.module';
+import { OccupancyExportModule } from './personal-data/occupancy-export.module';
+import { OccupancyRetentionModule } from './retention/occupancy-retention.module';
 import { RosterImportsModule } from './roster-imports/roster-imports.module';
 
 @Module({
@@ -11,6 +13,8 @@ import { RosterImportsModule } from './roster-imports/roster-imports.module';
     HouseholdRequestsModule,
     HouseholdsModule,
     InvitesModule,
+    OccupancyExportModule,
+    OccupancyRetentionModule,
     RosterImportsModule,
   ],
 })

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { UsersModule } from '#identity/users/users.module';
 import { FilesModule } from '#platform/files/files.module';
 import { PhotoErasureService } from './photo-erasure.service';
 import { PhotosController } from './photos.controller';
@@ -7,9 +6,9 @@ import { PhotosService } from './photos.service';
 import { PicturesService } from './pictures.service';
 
 @Module({
-  imports: [FilesModule, UsersModule],
+  imports: [FilesModule],
   controllers: [PhotosController],
   providers: [PhotoErasureService, PhotosService, PicturesService],
-  exports: [PhotosService, PicturesService],
+  exports: [PhotoErasureService, PhotosService, PicturesService],
 })
 export class PhotosModule {}

@@ -40,7 +40,7 @@ export async function selectExpiredPhotoIds(
   const rows = await orm
     .select({ id: photos.id })
     .from(photos)
-    .where(lte(photos.expiresAt, now))
+    .where(and(lte(photos.expiresAt, now), eq(photos.isHeld, false)))
     .limit(rowLimit);
   return rows.map((row) => row.id);
 }

@@ -1,5 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
 
 export const photos = pgTable(
@@ -11,6 +11,8 @@ export const photos = pgTable(
     createdAt: timestamp(INSTANT).notNull(),
     /** When the row and its files are deleted. null keeps them. */
     expiresAt: timestamp(INSTANT),
+    /** An incident hold postpones the deletion. */
+    isHeld: boolean().notNull().default(false),
   },
   (table) => [
     index('photos_uploader_index').on(table.uploaderId),
@@ -18,4 +20,4 @@ export const photos = pgTable(
   ],
 );
 
-export type PhotoRow = typeof photos.$inferSelect;
+export type PhotoRow = typeof photos.$inferInsert;

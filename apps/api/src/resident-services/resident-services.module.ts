@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CouponsModule } from './coupons/coupons.module';
 import { EventCheckInsModule } from './event-check-ins/event-check-ins.module';
 import { NoticesModule } from './notices/notices.module';
+import { ResidentServicesExportModule } from './personal-data/resident-services-export.module';
 import { PointsModule } from './points/points.module';
 import { RewardsModule } from './rewards/rewards.module';
 import { TicketRatingsModule } from './ticket-ratings/ticket-ratings.module';
@@ -14,6 +15,7 @@ import { VideosModule } from './videos/videos.module';
     EventCheckInsModule,
     NoticesModule,
     PointsModule,
+    ResidentServicesExportModule,
     RewardsModule,
     TicketRatingsModule,
     TicketsModule,

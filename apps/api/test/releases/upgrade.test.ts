@@ -47,6 +47,13 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
     }
   });
 
+  it('the community has no retention period until a manager chooses one', async () => {
+    expect((await resident.get(path)).body).toMatchObject({
+      accessLogRetentionDays: null,
+      isRetentionChosen: false,
+    });
+  });
+
   it('unsent mail is in the outbox', () => {
     const kinds = migratedTables['public.outbox_messages'].map(({ kind }) => kind);
 

@@ -18,6 +18,10 @@ export const accessMethodEnum = pgEnum('access_method', ACCESS_METHODS);
 export const accessResultEnum = pgEnum('access_result', ACCESS_RESULTS);
 export const relayStatusEnum = pgEnum('relay_status', RELAY_STATUSES);
 
+/** Matches an event that still names a person, a unit or a guest. */
+export const isIdentifiedEvent = sql`coalesce(access_events.user_id, access_events.membership_id,
+  access_events.unit_id, access_events.key_id, access_events.visit_id) is not null`;
+
 /** Only doorId is a foreign key: the log outlives the controllers, keys and visits that it names. */
 export const accessEvents = pgTable(
   'access_events',
@@ -69,6 +73,9 @@ export const accessEvents = pgTable(
     index('access_events_membership_index')
       .on(table.membershipId, table.at, table.id)
       .where(sql`${table.relayStatus} = 'pulsed'`),
+    index('access_events_identified_index')
+      .on(table.communityId, table.at)
+      .where(isIdentifiedEvent),
     index('access_events_unreported_index')
       .on(table.controllerId)
       .where(sql`${table.relayStatus} = 'unconfirmed' and not ${table.isReported}`),

@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Transaction } from '#platform/database/database';
-import { UsersService } from '../users/users.service';
+import { PersonalDataService } from '../personal-data/personal-data.service';
 import * as repository from './audit-erasure.repository';
 
 /**
@@ -9,13 +9,13 @@ import * as repository from './audit-erasure.repository';
  */
 @Injectable()
 export class AuditErasureService implements OnModuleInit {
-  constructor(private readonly users: UsersService) {}
+  constructor(private readonly personalData: PersonalDataService) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(async (transaction, account) => {
-      await this.erasePeople(transaction, account.membershipIds);
-      for (const contact of [account.email, account.phone]) {
-        if (contact) await repository.eraseContact(transaction, account.communityIds, contact);
+    this.personalData.personErased.addHandler(async (transaction, person) => {
+      await this.erasePeople(transaction, person.membershipIds);
+      for (const contact of [person.email, person.phone]) {
+        if (contact) await repository.eraseContact(transaction, person.communityIds, contact);
       }
     });
   }

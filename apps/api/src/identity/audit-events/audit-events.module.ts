@@ -1,5 +1,4 @@
 import { Global, Module } from '@nestjs/common';
-import { UsersModule } from '../users/users.module';
 import { AuditService } from './audit.service';
 import { AuditErasureService } from './audit-erasure.service';
 import { AuditLogController } from './audit-log.controller';
@@ -8,7 +7,6 @@ import { AuditLogService } from './audit-log.service';
 /** Global, because every module with a staff route records events. */
 @Global()
 @Module({
-  imports: [UsersModule],
   controllers: [AuditLogController],
   providers: [AuditErasureService, AuditLogService, AuditService],
   exports: [AuditErasureService, AuditService],

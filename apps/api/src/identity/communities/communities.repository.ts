@@ -1,8 +1,4 @@
-import type {
-  Community,
-  CommunityDetails,
-  UpdateCommunityInput,
-} from '@foyer/contracts/communities';
+import type { Community, CommunityDetails } from '@foyer/contracts/communities';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -22,7 +18,7 @@ export async function insertCommunity(
 export async function updateCommunity(
   { orm }: Executor,
   communityId: string,
-  changes: UpdateCommunityInput,
+  changes: Partial<Community>,
 ): Promise<Community> {
   return getOnlyRow(
     await orm.update(communities).set(changes).where(eq(communities.id, communityId)).returning(),

@@ -18,6 +18,7 @@ export class CommunitiesService {
     manager: MemberPrincipal;
     isRequired: boolean;
   }>();
+  readonly retentionChosen = new TransactionalEvent<Community>();
 
   constructor(
     private readonly database: Database,
@@ -39,7 +40,12 @@ export class CommunitiesService {
       await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
       const before = await repository.selectCommunity(transaction, communityId);
-      const community = await repository.updateCommunity(transaction, communityId, input);
+      const choosesRetention = input.accessLogRetentionDays !== undefined;
+      const community = await repository.updateCommunity(transaction, communityId, {
+        ...input,
+        isRetentionChosen: before.isRetentionChosen || choosesRetention,
+      });
+      if (choosesRetention) await this.retentionChosen.runHandlers(transaction, community);
       const isRequired = community.requiresAuthenticator;
       if (isRequired !== before.requiresAuthenticator) {
         await this.authenticatorRequirementChanged.runHandlers(transaction, {

@@ -6,16 +6,19 @@ import { MembershipLossesService } from './membership-losses.service';
 import { MembershipsController } from './memberships.controller';
 import { MembershipsService } from './memberships.service';
 import { MovesService } from './moves.service';
+import { OwnMembershipController } from './own-membership.controller';
+import { OwnMembershipService } from './own-membership.service';
 import { PointsBalancesService } from './points-balances.service';
 
 @Module({
   imports: [UnitsModule, UsersModule],
-  controllers: [MembershipsController],
+  controllers: [MembershipsController, OwnMembershipController],
   providers: [
-    MembershipLossesService,
     MembersService,
+    MembershipLossesService,
     MembershipsService,
     MovesService,
+    OwnMembershipService,
     PointsBalancesService,
   ],
   exports: [MembersService, MembershipsService, MovesService, PointsBalancesService],

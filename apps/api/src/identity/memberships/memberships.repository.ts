@@ -5,7 +5,6 @@ import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { communities } from '../communities/communities.tables';
 import { units } from '../units/units.tables';
-import { DELETED_ACCOUNT_NAME } from '../users/users.tables';
 import {
   hasNotMovedOut,
   isActiveMembership,
@@ -138,11 +137,4 @@ export async function fillMissingNames(
     .update(memberships)
     .set({ nameOnRecord })
     .where(and(eq(memberships.userId, userId), eq(memberships.nameOnRecord, '')));
-}
-
-export async function anonymizeMemberships({ orm }: Executor, userId: string): Promise<void> {
-  await orm
-    .update(memberships)
-    .set({ nameOnRecord: DELETED_ACCOUNT_NAME })
-    .where(eq(memberships.userId, userId));
 }

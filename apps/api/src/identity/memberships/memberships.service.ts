@@ -53,7 +53,8 @@ function mergeGrant(
 /** Before the move-in, the unit's directions are left out: the outgoing household may have written them. */
 function toMembership(row: repository.UserMembershipRow, now: Date): Membership {
   const unit = row.unit && !hasMovedIn(row, now) ? { ...row.unit, directionsText: '' } : row.unit;
-  return { ...row, ...formatPeriod(row), unit };
+  const privacyAcceptedAt = row.privacyAcceptedAt?.toISOString() ?? null;
+  return { ...row, ...formatPeriod(row), privacyAcceptedAt, unit };
 }
 
 function hasSamePeriod(first: MembershipRow, second: MembershipRow): boolean {
@@ -92,9 +93,6 @@ export class MembershipsService implements OnModuleInit {
     // The first name of a user who joined without one, such as a community's first manager.
     this.users.nameChanged.addHandler((transaction, { id, displayName }) =>
       repository.fillMissingNames(transaction, id, displayName),
-    );
-    this.users.accountDeleted.addHandler((transaction, { userId }) =>
-      repository.anonymizeMemberships(transaction, userId),
     );
   }
 
@@ -163,6 +161,16 @@ export class MembershipsService implements OnModuleInit {
     await repository.updateMembership(this.database, membershipId, input);
     this.userSockets.emitToUsers([userId], 'memberships:update');
     return this.getMembership(userId, membershipId);
+  }
+
+  /** A repeated acceptance keeps the time of the first. */
+  async acceptPrivacyPolicy(
+    transaction: Transaction,
+    { id, userId, privacyAcceptedAt }: MembershipRow,
+  ): Promise<void> {
+    if (privacyAcceptedAt) return;
+    await repository.updateMembership(transaction, id, { privacyAcceptedAt: this.clock.getNow() });
+    transaction.onCommit(() => this.userSockets.emitToUsers([userId], 'memberships:update'));
   }
 
   /** The caller has locked the community. */

@@ -63,6 +63,9 @@ export const memberships = pgTable(
     endedAt: timestamp(INSTANT),
     /** Who ended the membership or scheduled its end. */
     endedByUserId: uuid().references(() => users.id),
+    privacyAcceptedAt: timestamp(INSTANT),
+    /** Once it is set, the community must not see the user, whose account may still be in use. */
+    erasedAt: timestamp(INSTANT),
   },
   (table) => [
     uniqueIndex('memberships_current_unique')

@@ -9,14 +9,7 @@ import { getBroaderRole } from '../memberships/role-precedence';
 import type { Identifier } from './identifier';
 import * as repository from './users.repository';
 
-/** The ids cover current and ended memberships. */
-export type DeletedAccount = Pick<User, 'displayName' | 'email' | 'phone'> & {
-  userId: string;
-  membershipIds: string[];
-  communityIds: string[];
-  /** One for each membership that had a unit. */
-  residences: { unitId: string; nameOnRecord: string }[];
-};
+export type DeletedAccount = Pick<User, 'email' | 'phone'> & { userId: string };
 
 /** User.role grants nothing: permissions come only from a membership's role. */
 const ROLE_WITHOUT_MEMBERSHIP: Role = 'resident';
@@ -32,8 +25,8 @@ async function loadUser(executor: Executor, row: repository.ProfileRow | undefin
 @Injectable()
 export class UsersService {
   /**
-   * Every module that stores a user's text, files or contact details must handle this event. It is
-   * repeated with each email address and phone number that the account has replaced.
+   * For data that belongs to no community: the rest goes with PersonalDataService.personErased.
+   * It is repeated with each email address and phone number that the account has replaced.
    */
   readonly accountDeleted = new TransactionalEvent<DeletedAccount>();
   readonly nameChanged = new TransactionalEvent<Pick<User, 'id' | 'displayName'>>();
@@ -58,7 +51,7 @@ export class UsersService {
     return repository.insertAccountlessUser(executor, this.clock.getNow());
   }
 
-  /** The caller has locked the account and ended its memberships in `transaction`. */
+  /** The caller has locked the account and erased its memberships in `transaction`. */
   async eraseUser(transaction: Transaction, account: DeletedAccount): Promise<void> {
     await this.accountDeleted.runHandlers(transaction, account);
     await repository.anonymizeUser(transaction, account.userId);

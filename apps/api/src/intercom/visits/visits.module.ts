@@ -12,6 +12,7 @@ import { CallTimeoutsService } from './call-timeouts.service';
 import { CallsService } from './calls.service';
 import { KioskCallsController } from './kiosk-calls.controller';
 import { KioskCallsService } from './kiosk-calls.service';
+import { VisitErasureService } from './visit-erasure.service';
 import { VisitPhotosService } from './visit-photos.service';
 
 @Module({
@@ -31,8 +32,9 @@ import { VisitPhotosService } from './visit-photos.service';
     CallTimeoutsService,
     CallsService,
     KioskCallsService,
+    VisitErasureService,
     VisitPhotosService,
   ],
-  exports: [CallRingingService, CallsService, VisitPhotosService],
+  exports: [CallRingingService, CallsService, VisitErasureService, VisitPhotosService],
 })
 export class VisitsModule {}

@@ -1,5 +1,5 @@
 import { CALL_STATES } from '@foyer/contracts/visits';
-import { isNotNull, isNull } from 'drizzle-orm';
+import { isNotNull, isNull, not } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -49,6 +49,8 @@ export const visits = pgTable(
     /** When an API process last held the answering participant's socket. */
     residentSeenAt: timestamp(INSTANT),
     endedAt: timestamp(INSTANT),
+    /** Set when the retention period removes the visit's unit, people and photo. */
+    isAnonymized: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex('visits_open_call_unique').on(table.kioskId).where(isNull(table.endedAt)),
@@ -56,6 +58,9 @@ export const visits = pgTable(
       .on(table.kioskId, table.requestId)
       .where(isNotNull(table.requestId)),
     index('visits_kiosk_index').on(table.kioskId, table.startedAt, table.id),
+    index('visits_identified_index')
+      .on(table.communityId, table.startedAt)
+      .where(not(table.isAnonymized)),
     index('visits_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
   ],
 );

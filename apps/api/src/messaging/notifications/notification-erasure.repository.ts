@@ -5,6 +5,7 @@ import {
   memberships,
   needsAuthenticator,
 } from '#identity/memberships/memberships.tables';
+import type { RetentionBatch } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
 import { mutedNotificationTypes, notifications } from './notifications.tables';
 import { skipLockedNotifications } from './skip-locked';
@@ -46,4 +47,21 @@ export async function deleteNotificationsBefore({ orm }: Executor, cutoff: Date)
   await orm
     .delete(notifications)
     .where(skipLockedNotifications(lt(notifications.createdAt, cutoff)));
+}
+
+/** A notification may say who called or arrived, and when. */
+export async function deleteExpiredNotifications(
+  { orm }: Executor,
+  { communityId, cutoff, batchSize }: RetentionBatch,
+): Promise<number> {
+  const notificationIds = orm
+    .select({ id: notifications.id })
+    .from(notifications)
+    .innerJoin(memberships, eq(memberships.id, notifications.membershipId))
+    .where(and(eq(memberships.communityId, communityId), lt(notifications.createdAt, cutoff)))
+    .limit(batchSize);
+  const { rowCount } = await orm
+    .delete(notifications)
+    .where(skipLockedNotifications(inArray(notifications.id, notificationIds)));
+  return rowCount ?? 0;
 }

@@ -2,10 +2,12 @@ import { idSchema } from '@foyer/contracts/common';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { MembershipsService } from '#identity/memberships/memberships.service';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { UsersService } from '#identity/users/users.service';
 import { Database, type Transaction } from '#platform/database/database';
 import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import {
+  deleteExpiredNotifications,
   deleteMutedTypes,
   deleteUnauthorizedNotifications,
 } from './notification-erasure.repository';
@@ -23,10 +25,12 @@ export class NotificationErasureService implements OnModuleInit {
     private readonly database: Database,
     private readonly jobs: JobsService,
     private readonly memberships: MembershipsService,
+    private readonly personalData: PersonalDataService,
     private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
+    this.personalData.registerRetentionRule({ eraseBatch: deleteExpiredNotifications });
     this.users.accountDeleted.addHandler((transaction, { userId }) =>
       deleteMutedTypes(transaction, userId),
     );

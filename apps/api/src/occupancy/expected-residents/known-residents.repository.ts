@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
+import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
 import { units } from '#identity/units/units.tables';
-import type { DeletedAccount } from '#identity/users/users.service';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
 import {
@@ -65,9 +65,9 @@ export async function insertIdentityHashes({ orm }: Executor, rows: HashRow[]): 
 }
 
 /** Deletes the rows linked to the account, and unlinked rows with its name on record in its units. */
-export function deleteAccountListings(
+export function deletePersonListings(
   { orm }: Executor,
-  { membershipIds, residences }: DeletedAccount,
+  { membershipIds, residences }: ErasedPerson,
 ): Promise<ExpectedResidentRow[]> {
   const duplicateConditions = residences.map(({ unitId, nameOnRecord }) =>
     and(
@@ -83,9 +83,9 @@ export function deleteAccountListings(
 }
 
 /** A housemate's row may hold the account's email address or phone number. */
-export async function clearAccountContacts(
+export async function clearPersonContacts(
   { orm }: Executor,
-  { communityIds, email, phone }: DeletedAccount,
+  { communityIds, email, phone }: ErasedPerson,
 ): Promise<void> {
   const isInCommunities = inArray(expectedResidents.communityId, communityIds);
   if (email) {

@@ -1,6 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditErasureService } from '#identity/audit-events/audit-erasure.service';
-import { type DeletedAccount, UsersService } from '#identity/users/users.service';
+import {
+  type ErasedPerson,
+  PersonalDataService,
+} from '#identity/personal-data/personal-data.service';
 import type { Executor, Transaction } from '#platform/database/database';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import * as repository from './known-residents.repository';
@@ -14,12 +17,12 @@ export class KnownResidentsService implements OnModuleInit {
   constructor(
     private readonly auditErasure: AuditErasureService,
     private readonly secrets: SecretsService,
-    private readonly users: UsersService,
+    private readonly personalData: PersonalDataService,
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler((transaction, account) =>
-      this.replaceWithHashes(transaction, account),
+    this.personalData.personErased.addHandler((transaction, person) =>
+      this.replaceWithHashes(transaction, person),
     );
   }
 
@@ -68,18 +71,15 @@ export class KnownResidentsService implements OnModuleInit {
     );
   }
 
-  private async replaceWithHashes(
-    transaction: Transaction,
-    account: DeletedAccount,
-  ): Promise<void> {
-    const listings = await repository.deleteAccountListings(transaction, account);
+  private async replaceWithHashes(transaction: Transaction, person: ErasedPerson): Promise<void> {
+    const listings = await repository.deletePersonListings(transaction, person);
     await this.auditErasure.erasePeople(
       transaction,
       listings.map(({ id }) => id),
     );
-    await repository.clearAccountContacts(transaction, account);
+    await repository.clearPersonContacts(transaction, person);
     await this.recordFormerResidents(transaction, listings);
-    const { email, phone, residences } = account;
+    const { email, phone, residences } = person;
     await this.insertHashes(
       transaction,
       residences.map(({ unitId, nameOnRecord }) => ({

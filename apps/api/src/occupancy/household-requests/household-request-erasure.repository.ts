@@ -1,6 +1,7 @@
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
-import type { DeletedAccount } from '#identity/users/users.service';
+import { and, eq, inArray, isNull, lt, or, type SQL } from 'drizzle-orm';
+import type { ErasedPerson, RetentionScope } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
+import { expectedResidents } from '../expected-residents/expected-residents.tables';
 import {
   type HouseholdRequestRow,
   householdRequests as requests,
@@ -31,6 +32,18 @@ export function deleteRequestsForResident(
   return deleteRequests(executor, eq(requests.expectedResidentId, residentId));
 }
 
+/** Deletes the requests through which these members, who may have no account, were listed. */
+export function deleteRequestsForMembers(
+  executor: Executor,
+  membershipIds: string[],
+): Promise<HouseholdRequestRow[]> {
+  const residentIds = executor.orm
+    .select({ id: expectedResidents.id })
+    .from(expectedResidents)
+    .where(inArray(expectedResidents.membershipId, membershipIds));
+  return deleteRequests(executor, inArray(requests.expectedResidentId, residentIds));
+}
+
 export function deletePendingJoinRequests(
   executor: Executor,
   { userId, communityId }: { userId: string; communityId: string },
@@ -43,12 +56,33 @@ export function deletePendingJoinRequests(
   return deleteRequests(executor, condition);
 }
 
-export function deleteRequestsForAccount(
+export function deleteRequestsByApplicant(
   executor: Executor,
-  { userId, communityIds, email }: DeletedAccount,
+  userId: string,
 ): Promise<HouseholdRequestRow[]> {
-  const namesAccount = email
-    ? and(inArray(requests.communityId, communityIds), eq(requests.email, email))
-    : undefined;
-  return deleteRequests(executor, or(eq(requests.applicantUserId, userId), namesAccount));
+  return deleteRequests(executor, eq(requests.applicantUserId, userId));
+}
+
+export function deleteRequestsForPerson(
+  executor: Executor,
+  { userId, communityIds, email }: ErasedPerson,
+): Promise<HouseholdRequestRow[]> {
+  const namesPerson = or(
+    eq(requests.applicantUserId, userId),
+    email ? eq(requests.email, email) : undefined,
+  );
+  return deleteRequests(executor, and(inArray(requests.communityId, communityIds), namesPerson));
+}
+
+/** Deletes old requests that were declined, or whose person is no longer listed. */
+export function deleteExpiredRequests(
+  executor: Executor,
+  { communityId, cutoff }: RetentionScope,
+): Promise<HouseholdRequestRow[]> {
+  const condition = and(
+    eq(requests.communityId, communityId),
+    lt(requests.decidedAt, cutoff),
+    isNull(requests.expectedResidentId),
+  );
+  return deleteRequests(executor, condition);
 }

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditErasureService } from '#identity/audit-events/audit-erasure.service';
 import { MembershipsService } from '#identity/memberships/memberships.service';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { UsersService } from '#identity/users/users.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { Transaction } from '#platform/database/database';
@@ -19,6 +20,7 @@ export class HouseholdRequestErasureService implements OnModuleInit {
     private readonly inviteRevocations: InviteRevocationsService,
     private readonly memberships: MembershipsService,
     private readonly notifications: NotificationsService,
+    private readonly personalData: PersonalDataService,
     private readonly residentMemberships: ResidentMembershipsService,
     private readonly users: UsersService,
   ) {}
@@ -39,14 +41,36 @@ export class HouseholdRequestErasureService implements OnModuleInit {
       const requests = await repository.deleteRequestsForResident(transaction, id);
       await this.deleteNotifications(transaction, requests);
     });
-    this.users.accountDeleted.addHandler(async (transaction, account) => {
-      const requests = await repository.deleteRequestsForAccount(transaction, account);
-      await this.auditErasure.erasePeople(
-        transaction,
-        requests.map(({ id }) => id),
-      );
-      await this.deleteNotifications(transaction, requests);
+    // personErased deletes the listings by which these requests are found.
+    this.personalData.erasureStarted.addHandler(async (transaction, { membershipIds }) => {
+      const requests = await repository.deleteRequestsForMembers(transaction, membershipIds);
+      await this.eraseCopies(transaction, requests);
     });
+    this.personalData.personErased.addHandler(async (transaction, person) => {
+      const requests = await repository.deleteRequestsForPerson(transaction, person);
+      await this.eraseCopies(transaction, requests);
+    });
+    this.users.accountDeleted.addHandler(async (transaction, { userId }) => {
+      const requests = await repository.deleteRequestsByApplicant(transaction, userId);
+      await this.eraseCopies(transaction, requests);
+    });
+    this.personalData.registerRetentionRule({
+      eraseBatch: async (transaction, scope) => {
+        const requests = await repository.deleteExpiredRequests(transaction, scope);
+        await this.eraseCopies(transaction, requests);
+        return requests.length;
+      },
+    });
+  }
+
+  /** Audit events and notifications repeat the names in deleted requests. */
+  private async eraseCopies(
+    transaction: Transaction,
+    requests: HouseholdRequestRow[],
+  ): Promise<void> {
+    const requestIds = requests.map(({ id }) => id);
+    await this.auditErasure.erasePeople(transaction, requestIds);
+    await this.deleteNotifications(transaction, requests);
   }
 
   /** The leaver chose the addresses of the invites that they asked for, and may be able to read them. */

@@ -1,4 +1,4 @@
-import { APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
+import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { lockAccount, lockCommunity } from '#identity/locks';
@@ -86,11 +86,14 @@ export class InviteRedemptionsService implements OnModuleInit {
     });
   }
 
-  async acceptInvite(userId: string, inviteCode: string, ipAddress: string): Promise<Membership> {
+  async acceptInvite(
+    userId: string,
+    input: AcceptInviteInput,
+    ipAddress: string,
+  ): Promise<Membership> {
     await this.rateLimits.consumeAttempt(ATTEMPTS_PER_ADDRESS, ipAddress);
-    const codeHash = this.invites.hashCode(inviteCode);
     const membership = await this.rateLimits.limitFailures(FAILURES_PER_USER, userId, () =>
-      this.database.runTransaction((transaction) => this.redeemCode(transaction, userId, codeHash)),
+      this.database.runTransaction((transaction) => this.redeemCode(transaction, userId, input)),
     );
     if (!membership) {
       throw createConflictError(
@@ -99,6 +102,20 @@ export class InviteRedemptionsService implements OnModuleInit {
       );
     }
     return this.memberships.getMembership(userId, membership.id);
+  }
+
+  /** Spends no use. It shares the limits of acceptInvite, because it also tells whether a code is valid. */
+  async getInviteCommunityId(
+    userId: string,
+    inviteCode: string,
+    ipAddress: string,
+  ): Promise<string> {
+    await this.rateLimits.consumeAttempt(ATTEMPTS_PER_ADDRESS, ipAddress);
+    const codeHash = this.invites.hashCode(inviteCode);
+    const invite = await this.rateLimits.limitFailures(FAILURES_PER_USER, userId, () =>
+      this.database.runTransaction((transaction) => this.lockInvite(transaction, codeHash)),
+    );
+    return invite.communityId;
   }
 
   /** Follows the approval of a JoinApplication. */
@@ -111,10 +128,10 @@ export class InviteRedemptionsService implements OnModuleInit {
   private async redeemCode(
     transaction: Transaction,
     userId: string,
-    codeHash: string,
+    { inviteCode, acceptsPrivacyPolicy }: AcceptInviteInput,
   ): Promise<MembershipRow | undefined> {
     const user = await lockAccount(transaction, userId);
-    const invite = await this.lockInvite(transaction, codeHash);
+    const invite = await this.lockInvite(transaction, this.invites.hashCode(inviteCode));
     const { id: inviteId, communityId, role, unitId, startsAt } = invite;
     const grant = { userId, communityId, role, unitId, startsAt };
     const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
@@ -137,6 +154,7 @@ export class InviteRedemptionsService implements OnModuleInit {
     }
     await this.spendUse(transaction, inviteId);
     const membership = await this.residentMemberships.admitUser(transaction, grant, resident);
+    if (acceptsPrivacyPolicy) await this.memberships.acceptPrivacyPolicy(transaction, membership);
     await this.inviteAccepted.runHandlers(transaction, membership);
     return membership;
   }

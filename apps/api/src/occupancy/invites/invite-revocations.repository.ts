@@ -1,6 +1,6 @@
 import { isStaffRole, ROLES } from '@foyer/contracts/users';
 import { and, eq, inArray, lte, ne, or, type SQL, sql } from 'drizzle-orm';
-import type { DeletedAccount } from '#identity/users/users.service';
+import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { runInBatches } from '#platform/database/run-in-batches';
@@ -132,9 +132,9 @@ export function revokeFormerManagerInvites(
   return revokeUsableInvites(executor, condition, now);
 }
 
-export async function deleteAccountInvites(
+export async function deletePersonInvites(
   { orm }: Executor,
-  { communityIds, email }: DeletedAccount,
+  { communityIds, email }: ErasedPerson,
 ): Promise<void> {
   if (!email) return;
   await orm

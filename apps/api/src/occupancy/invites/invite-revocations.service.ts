@@ -2,8 +2,8 @@ import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { findUser } from '#identity/users/users.repository';
-import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
 import type { Transaction } from '#platform/database/database';
 import { findLinkedResident } from '../expected-residents/expected-residents.repository';
@@ -23,7 +23,7 @@ export class InviteRevocationsService implements OnModuleInit {
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly memberships: MembershipsService,
     private readonly residentMemberships: ResidentMembershipsService,
-    private readonly users: UsersService,
+    private readonly personalData: PersonalDataService,
   ) {}
 
   onModuleInit(): void {
@@ -60,7 +60,7 @@ export class InviteRevocationsService implements OnModuleInit {
       await transferResidentInvites(transaction, resident);
       await this.revokeListedPersonCodes(transaction, resident, resident.previousUnitId);
     });
-    this.users.accountDeleted.addHandler(repository.deleteAccountInvites);
+    this.personalData.personErased.addHandler(repository.deletePersonInvites);
   }
 
   async revokeResidentInvites(transaction: Transaction, residentIds: string[]): Promise<void> {

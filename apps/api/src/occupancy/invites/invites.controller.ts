@@ -77,6 +77,6 @@ export class InvitesController {
     @Body({ schema: acceptInviteSchema }) input: AcceptInviteInput,
     @Ip() ipAddress: string,
   ): Promise<Membership> {
-    return this.redemptions.acceptInvite(user.userId, input.inviteCode, ipAddress);
+    return this.redemptions.acceptInvite(user.userId, input, ipAddress);
   }
 }

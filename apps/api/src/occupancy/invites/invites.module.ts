@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitsModule } from '#identity/units/units.module';
-import { UsersModule } from '#identity/users/users.module';
 import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { InviteDeliveriesController } from './invite-deliveries.controller';
@@ -14,7 +13,7 @@ import { InvitesController } from './invites.controller';
 import { InvitesService } from './invites.service';
 
 @Module({
-  imports: [ExpectedResidentsModule, MembershipsModule, OutboxModule, UnitsModule, UsersModule],
+  imports: [ExpectedResidentsModule, MembershipsModule, OutboxModule, UnitsModule],
   controllers: [InviteDeliveriesController, InvitesController],
   providers: [
     InviteDeliveriesService,

@@ -4,7 +4,6 @@ import { BuildingsModule } from '#identity/buildings/buildings.module';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitDeletionModule } from '#identity/units/unit-deletion.module';
 import { UnitsModule } from '#identity/units/units.module';
-import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
@@ -28,7 +27,6 @@ import { RosterParserService } from './roster-parser.service';
     OutboxModule,
     UnitDeletionModule,
     UnitsModule,
-    UsersModule,
   ],
   controllers: [RosterImportsController, RosterProposalsController],
   providers: [

@@ -1,12 +1,12 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { UsersService } from '#identity/users/users.service';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { redactAdjustmentNotes } from './points-erasure.repository';
 
 @Injectable()
 export class PointsErasureService implements OnModuleInit {
-  constructor(private readonly users: UsersService) {}
+  constructor(private readonly personalData: PersonalDataService) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(redactAdjustmentNotes);
+    this.personalData.personErased.addHandler(redactAdjustmentNotes);
   }
 }

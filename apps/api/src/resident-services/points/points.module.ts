@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
-import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { AdjustmentsService } from './adjustments.service';
 import { PointsController } from './points.controller';
@@ -8,7 +7,7 @@ import { PointsService } from './points.service';
 import { PointsErasureService } from './points-erasure.service';
 
 @Module({
-  imports: [MembershipsModule, NotificationsModule, UsersModule],
+  imports: [MembershipsModule, NotificationsModule],
   controllers: [PointsController],
   providers: [AdjustmentsService, PointsErasureService, PointsService],
   exports: [PointsService],

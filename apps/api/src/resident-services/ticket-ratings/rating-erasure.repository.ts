@@ -1,12 +1,12 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import type { DeletedAccount } from '#identity/users/users.service';
+import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
 import { tickets } from '../tickets/tickets.tables';
 import { ticketRatings } from './ticket-ratings.tables';
 
 export async function redactRatingComments(
   { orm }: Executor,
-  { membershipIds }: DeletedAccount,
+  { membershipIds }: ErasedPerson,
 ): Promise<void> {
   await orm
     .update(ticketRatings)

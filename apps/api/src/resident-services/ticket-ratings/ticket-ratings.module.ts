@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { UsersModule } from '#identity/users/users.module';
 import { PointsModule } from '../points/points.module';
 import { RatingErasureService } from './rating-erasure.service';
 import { TicketRatingsController } from './ticket-ratings.controller';
 import { TicketRatingsService } from './ticket-ratings.service';
 
 @Module({
-  imports: [PointsModule, UsersModule],
+  imports: [PointsModule],
   controllers: [TicketRatingsController],
   providers: [RatingErasureService, TicketRatingsService],
 })

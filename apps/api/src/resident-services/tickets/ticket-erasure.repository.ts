@@ -1,10 +1,27 @@
-import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
-import type { Executor } from '#platform/database/database';
-import { ticketEntries, tickets } from './tickets.tables';
+import { REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, inArray, isNotNull, lt, ne, or, type SQL } from 'drizzle-orm';
+import { memberships } from '#identity/memberships/memberships.tables';
+import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
+import type { Executor, Transaction } from '#platform/database/database';
+import { type TicketRow, ticketEntries, tickets } from './tickets.tables';
 
-const REDACTED_DESCRIPTION = 'Removed when the resident deleted their account.';
+const REDACTED_DESCRIPTION = 'Removed with the resident’s personal data.';
 
 const isComment = isNotNull(ticketEntries.body);
+
+export interface TicketScope {
+  membershipIds?: string[];
+  ticketId?: string;
+}
+
+/** Closed, cancelled, or resolved too long ago to be reopened. */
+function isFinished(now: Date): SQL | undefined {
+  return or(
+    inArray(tickets.state, ['closed', 'cancelled']),
+    lt(tickets.resolvedAt, subDays(now, REOPEN_WINDOW_DAYS)),
+  );
+}
 
 export async function clearPermissionToEnter(
   { orm }: Executor,
@@ -16,27 +33,55 @@ export async function clearPermissionToEnter(
     .where(eq(tickets.membershipId, membershipId));
 }
 
-/** Returns the ids of the changed tickets. */
-export async function redactTickets({ orm }: Executor, membershipIds: string[]): Promise<string[]> {
-  const rows = await orm
-    .update(tickets)
-    .set({ description: REDACTED_DESCRIPTION, photoIds: [] })
-    .where(inArray(tickets.membershipId, membershipIds))
-    .returning({ id: tickets.id });
-  return rows.map((row) => row.id);
+/** Locks the finished tickets of erased residents that still have their description. */
+export function lockRedactableTickets(
+  { orm }: Transaction,
+  { membershipIds, ticketId }: TicketScope,
+  now: Date,
+): Promise<Pick<TicketRow, 'id' | 'photoIds'>[]> {
+  return orm
+    .select({ id: tickets.id, photoIds: tickets.photoIds })
+    .from(tickets)
+    .innerJoin(memberships, eq(memberships.id, tickets.membershipId))
+    .where(
+      and(
+        membershipIds && inArray(tickets.membershipId, membershipIds),
+        ticketId ? eq(tickets.id, ticketId) : undefined,
+        isNotNull(memberships.erasedAt),
+        isFinished(now),
+        ne(tickets.description, REDACTED_DESCRIPTION),
+      ),
+    )
+    .orderBy(tickets.id)
+    .for('no key update', { of: tickets });
 }
 
-/** Deletes the user's comments and the replies on their tickets. Returns the affected tickets' ids. */
-export async function deleteAccountComments(
+export async function redactTickets({ orm }: Executor, ticketIds: string[]): Promise<void> {
+  await orm
+    .update(tickets)
+    .set({ description: REDACTED_DESCRIPTION, photoIds: [] })
+    .where(inArray(tickets.id, ticketIds));
+}
+
+/** Deletes what the person wrote on their own tickets, and returns the ids of all of those tickets. */
+export async function deleteResidentComments(
   { orm }: Executor,
-  { userId, ownTicketIds }: { userId: string; ownTicketIds: string[] },
+  { userId, membershipIds }: ErasedPerson,
 ): Promise<string[]> {
-  const isByUser = eq(ticketEntries.authorId, userId);
-  const deletedComments = await orm
+  const ownTickets = await orm
+    .select({ id: tickets.id })
+    .from(tickets)
+    .where(inArray(tickets.membershipId, membershipIds));
+  const ticketIds = ownTickets.map(({ id }) => id);
+  await orm
     .delete(ticketEntries)
-    .where(and(isComment, or(isByUser, inArray(ticketEntries.ticketId, ownTicketIds))))
-    .returning({ ticketId: ticketEntries.ticketId });
-  const ticketIds = [...new Set(deletedComments.map((comment) => comment.ticketId))];
+    .where(
+      and(
+        isComment,
+        eq(ticketEntries.authorId, userId),
+        inArray(ticketEntries.ticketId, ticketIds),
+      ),
+    );
   const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isComment);
   await orm
     .update(tickets)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { UsersService } from '#identity/users/users.service';
+import { TicketErasureService } from '#resident-services/tickets/ticket-erasure.service';
 import { createCallFixture } from '../../intercom/visits/call-fixture';
 import { findTablesContaining } from '../../support/database-search';
 import { createResident, createTestCommunity, createUser } from '../../support/factories';
@@ -21,6 +22,13 @@ const { manager, path } = community;
 
 function deleteAccount(user) {
   return user.delete('/users/me').expect(204);
+}
+
+async function closeTickets({ membershipId }) {
+  await api.runQuery("update tickets set state = 'closed' where membership_id = $1", [
+    membershipId,
+  ]);
+  await api.app.get(TicketErasureService).redactAllFinishedTickets();
 }
 
 async function sendDuringDeletion(user, sendRequest) {
@@ -68,6 +76,7 @@ describe.each([
       () => sendText(fixture).expect(201),
       () => deleteAccount(fixture.ana),
     );
+    await closeTickets(fixture.ana);
 
     expect(await findTablesContaining(api, [fixture.text])).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
-import type { DeletedAccount } from '#identity/users/users.service';
+import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
 import type { Executor, Transaction } from '#platform/database/database';
 import { insertRows } from '#platform/database/insert-rows';
 import { runInBatches } from '#platform/database/run-in-batches';
@@ -48,9 +48,9 @@ export async function dismissProposals(
 }
 
 /** A housemate's proposal may quote the account's email address or phone number. */
-export async function deleteAccountProposals(
+export async function deletePersonProposals(
   { orm }: Transaction,
-  { communityIds, email, phone }: DeletedAccount,
+  { communityIds, email, phone }: ErasedPerson,
 ): Promise<void> {
   const hasText = (text: string | null): SQL =>
     sql`strpos(${rosterProposals.proposal}::text, ${text}) > 0`;

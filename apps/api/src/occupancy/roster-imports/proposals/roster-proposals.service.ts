@@ -2,7 +2,7 @@ import type { RosterChangeList, RosterDecision } from '@foyer/contracts/roster-c
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockCommunity, lockMembership } from '#identity/locks';
-import { UsersService } from '#identity/users/users.service';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import type { ApiKeyPrincipal, MemberPrincipal } from '#platform/principals/principals';
@@ -30,11 +30,11 @@ export class RosterProposalsService implements OnModuleInit {
     private readonly changes: RosterChangesService,
     private readonly clock: Clock,
     private readonly database: Database,
-    private readonly users: UsersService,
+    private readonly personalData: PersonalDataService,
   ) {}
 
   onModuleInit(): void {
-    this.users.accountDeleted.addHandler(repository.deleteAccountProposals);
+    this.personalData.personErased.addHandler(repository.deletePersonProposals);
   }
 
   async listProposals(communityId: string): Promise<RosterChangeList> {
