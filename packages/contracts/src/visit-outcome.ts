@@ -11,7 +11,10 @@ const CALL_STATE_LABELS: Record<CallState, string> = {
   pin: 'PIN entered, door not opened',
 };
 
-export function describeVisitOutcome({ openedDoor, callState }: EntryPhoto): string {
+export function describeVisitOutcome({
+  openedDoor,
+  callState,
+}: Pick<EntryPhoto, 'openedDoor' | 'callState'>): string {
   if (!openedDoor) return CALL_STATE_LABELS[callState];
   return callState === 'pin' ? 'Opened with a PIN' : 'Door opened';
 }

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { EntryPhotosModule } from './entry-photos/entry-photos.module';
+import { IncidentHoldsModule } from './incident-holds/incident-holds.module';
 import { ParcelsModule } from './parcels/parcels.module';
 import { ParticipantsModule } from './participants/participants.module';
 import { IntercomExportModule } from './personal-data/intercom-export.module';
@@ -11,8 +12,9 @@ import { VisitsModule } from './visits/visits.module';
 @Module({
   imports: [
     EntryPhotosModule,
-    ParcelsModule,
+    IncidentHoldsModule,
     IntercomExportModule,
+    ParcelsModule,
     ParticipantsModule,
     PinEntriesModule,
     RingingModule,

@@ -5,6 +5,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addHours } from 'date-fns/addHours';
 import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
+import type { FileContent } from '#platform/adapters/file-storage';
 import { Database, type Transaction } from '#platform/database/database';
 import { FilesService } from '#platform/files/files.service';
 import { SignedUrlsService } from '#platform/files/signed-urls.service';
@@ -96,6 +97,11 @@ export class PhotosService implements OnModuleInit {
   signPhoto(photoId: string, minLifetimeSeconds: number = URL_LIFETIME_SECONDS): Photo {
     const path = this.signedUrls.signPath(getPhotoPrefix(photoId), minLifetimeSeconds);
     return { id: photoId, url: `${path}/full.jpg`, thumbnailUrl: `${path}/thumbnail.jpg` };
+  }
+
+  /** Does no access check. Returns undefined if the file is missing. */
+  readPhoto(photoId: string): Promise<FileContent | undefined> {
+    return this.files.readFile(`${getPhotoPrefix(photoId)}/full.jpg`);
   }
 
   async deleteExpiredPhotos(): Promise<void> {

@@ -1,5 +1,10 @@
 export const ROLES_BY_ROUTE = {
   'GET …/entry-photos': ['manager'],
+  'GET …/incident-holds': ['manager'],
+  'POST …/incident-holds': ['manager'],
+  'PATCH …/incident-holds/:holdId': ['manager'],
+  'DELETE …/incident-holds/:holdId': ['manager'],
+  'GET …/incident-holds/:holdId/export': ['manager'],
   'GET …/photo-recalls': ['manager'],
   'GET …/ring-settings': ['resident', 'manager', 'concierge'],
   'PATCH …/ring-settings': ['resident', 'manager', 'concierge'],

@@ -9,6 +9,6 @@ import { EventErasureService } from './event-erasure.service';
   imports: [CommunitiesModule],
   controllers: [AccessLogController],
   providers: [AccessEventsService, AccessLogService, EventErasureService],
-  exports: [AccessEventsService],
+  exports: [AccessEventsService, AccessLogService],
 })
 export class AccessEventsModule {}

@@ -24,7 +24,7 @@ export function toCsvRow(entry: AccessLogEntry, timeZone: string): string[] {
   return [
     formatTimestamp(entry.at, timeZone),
     escapeUserText(entry.doorName),
-    escapeUserText(entry.userName ?? entry.holderName),
+    escapeUserText(entry.userName ?? entry.holderName ?? (entry.method === 'key' ? 'Guest' : null)),
     escapeUserText(entry.unitBuilding),
     escapeUserText(entry.unitLabel),
     describeAccessMethod(entry),

@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CommunitiesModule } from '#identity/communities/communities.module';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
-import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { AccessEventsModule } from '../access-events/access-events.module';
 import { DirectionsModule } from '../directions/directions.module';
@@ -35,7 +34,6 @@ import { KeysService } from './keys.service';
     NotificationsModule,
     PinsModule,
     UnlockModule,
-    UsersModule,
   ],
   controllers: [ActiveKeysController, KeyHolderController, KeysController],
   providers: [

@@ -9,6 +9,7 @@ export class AccessExportModule implements OnModuleInit {
   onModuleInit(): void {
     this.personalData.registerExport('accessEvents', repository.selectAccessEvents);
     this.personalData.registerExport('accessGroups', repository.selectAccessGroups);
+    this.personalData.registerExport('personalPins', repository.selectPersonalPins);
     this.personalData.registerExport('keys', repository.selectKeys);
   }
 }

@@ -5,6 +5,7 @@ import type { Executor } from '#platform/database/database';
 import { accessEvents, isIdentifiedEvent } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
 import { sharedKeys } from '../keys/keys.tables';
+import { issuedPins } from '../pins/pins.tables';
 
 /** The person's own attempts, and those made with the keys that they shared. */
 export function selectAccessEvents(
@@ -55,4 +56,14 @@ export function selectKeys({ orm }: Executor, { membershipIds }: DataSubject): P
     .from(sharedKeys)
     .where(inArray(sharedKeys.membershipId, membershipIds))
     .orderBy(sharedKeys.createdAt);
+}
+
+export function selectPersonalPins(
+  { orm }: Executor,
+  { membershipIds }: DataSubject,
+): Promise<object[]> {
+  return orm
+    .select({ createdAt: issuedPins.createdAt })
+    .from(issuedPins)
+    .where(inArray(issuedPins.membershipId, membershipIds));
 }

@@ -4,7 +4,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership, lockMemberships } from '#identity/locks';
-import { UsersService } from '#identity/users/users.service';
+import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import {
   AccessLossesService,
@@ -51,14 +51,14 @@ export class PersonalPinsService implements OnModuleInit {
     private readonly audit: AuditService,
     private readonly notifications: NotificationsService,
     private readonly pins: PinsService,
-    private readonly users: UsersService,
+    private readonly personalData: PersonalDataService,
   ) {}
 
   onModuleInit(): void {
     this.accessLosses.registerHandler(PERSONAL_PIN_ENDED, ({ pinHash }) =>
       repository.endPersonalPin(this.database, pinHash),
     );
-    this.users.accountDeleted.addHandler(async (transaction, { membershipIds }) => {
+    this.personalData.personErased.addHandler(async (transaction, { membershipIds }) => {
       await repository.endMemberPins(transaction, membershipIds);
     });
   }

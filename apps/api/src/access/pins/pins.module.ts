@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
-import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { PersonalPinsController } from './personal-pins.controller';
 import { PersonalPinsService } from './personal-pins.service';
 import { PinsService } from './pins.service';
 
 @Module({
-  imports: [NotificationsModule, UsersModule],
+  imports: [NotificationsModule],
   controllers: [PersonalPinsController],
   providers: [PersonalPinsService, PinsService],
   exports: [PinsService],

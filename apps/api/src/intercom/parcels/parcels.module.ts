@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { VisitsModule } from '../visits/visits.module';
+import { ParcelErasureService } from './parcel-erasure.service';
 import { ParcelsController } from './parcels.controller';
 import { ParcelsService } from './parcels.service';
 
 @Module({
-  imports: [NotificationsModule],
+  imports: [NotificationsModule, VisitsModule],
   controllers: [ParcelsController],
-  providers: [ParcelsService],
+  providers: [ParcelErasureService, ParcelsService],
 })
 export class ParcelsModule {}

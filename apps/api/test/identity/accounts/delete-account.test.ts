@@ -138,6 +138,7 @@ describe('tickets', () => {
 
     await setState('resolved');
     await setState('closed');
+    await api.app.get(TicketErasureService).redactAllFinishedTickets();
     await api.runDueJobs();
 
     expect((await getTicket()).description).toBe('Removed with the resident’s personal data.');
