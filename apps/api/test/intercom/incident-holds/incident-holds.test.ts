@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import unzipper from 'unzipper-esm';
+import { Open } from 'unzipper-esm';
 import { describe, expect, it } from 'vitest';
 import { IncidentHoldsService } from '#intercom/incident-holds/incident-holds.service';
 import { findTablesContaining } from '../../support/database-search';
@@ -45,7 +45,7 @@ async function createIncident({ displayName, holderName = 'Jordan Lee' } = {}) {
 async function downloadArchive({ manager }, holdPath) {
   const { body } = await manager.get(`${holdPath}/export`).responseType('blob').expect(200);
   const contentByPath = {};
-  for (const file of (await unzipper.Open.buffer(body)).files) {
+  for (const file of (await Open.buffer(body)).files) {
     contentByPath[file.path] = (await file.buffer()).toString('latin1');
   }
   return contentByPath;
