@@ -3,11 +3,7 @@ import './src/preview.css';
 import { AppRoot } from '@foyer/mobile/src/app-root';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-import { Alert } from 'react-native';
-import { showBrowserAlert } from './src/alert';
 import { createBrowserAdapters } from './src/browser-adapters';
-
-Alert.alert = showBrowserAlert;
 
 const adapters = createBrowserAdapters();
 

@@ -86,6 +86,7 @@ it('opens a door while the API is stopped, and logs one event after the controll
 it('denies the offline phone of a resident who moved out while the controller was down', async () => {
   const { community, resident, door, adapters, listEvents } = await renderPhoneAtDoor();
   adapters.apiTransport.createSocketConnection.mock.results.at(-1).value.disconnect();
+  adapters.apiTransport.fetch.mockRejectedValue(new TypeError('fetch failed'));
   await door.stopController();
   await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
   await door.startController();

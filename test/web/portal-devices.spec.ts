@@ -1,3 +1,4 @@
+import { TestClient } from '@foyer/api/test/test-client';
 import { createPairedKiosk } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
@@ -128,6 +129,37 @@ test('a door’s status follows its controller without a reload', async ({ page,
   await door.stopController();
 
   await expect(row).toContainText(/Offline(Today|Yesterday) at/);
+});
+
+test('a replacement pairing code disappears once it is used', async ({ page, backend }) => {
+  await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
+  const community = await backend.createCommunity();
+  await createPairedKiosk(community.manager, await community.createDoor(), 'Lobby tablet');
+  const panel = await openDevicePanel(page, community, 'Lobby tablet');
+  await clickButton(panel, 'Replace tablet');
+  const codeFigure = panel.getByRole('figure', { name: 'Pairing code' });
+
+  await new TestClient(backend.apiUrl)
+    .post('/kiosk-devices', { pairingCode: await codeFigure.innerText() })
+    .expect(201);
+
+  await expect(codeFigure).toBeHidden();
+});
+
+test('the second click of a double click does not confirm the dialog that the first opened', async ({
+  page,
+  backend,
+}) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Garage' });
+  await openDevicePanel(page, community, 'Garage');
+  await clickButton(page, 'Retire door');
+  const dialog = page.getByRole('alertdialog');
+
+  await dialog.getByRole('button', { name: 'Retire door' }).dispatchEvent('click', { detail: 2 });
+  await clickButton(dialog, 'Cancel');
+
+  expect((await community.manager.get(`${community.path}/doors`)).body.items).toHaveLength(1);
 });
 
 test('a controller is unpaired after confirmation', async ({ page, backend }) => {

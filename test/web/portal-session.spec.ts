@@ -81,10 +81,25 @@ test('a session that is revoked elsewhere returns to sign-in', async ({ page, ba
   await shortenIntervals(page, [PORTAL_POLL_INTERVAL_MS]);
   const { manager } = await backend.createCommunity();
   await openPortal(page, manager);
+  await expect(getTitle(page)).toHaveText('Overview');
 
   await manager.delete('/auth/sessions/current').expect(204);
 
   await expect(getTitle(page)).toHaveText('Sign in');
+  await expect(page.getByText('You were signed out')).toBeVisible();
+});
+
+test('a removal from the staff is explained', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const colleague = await community.createManager();
+  await openPortal(page, colleague);
+  await expect(getTitle(page)).toHaveText('Overview');
+
+  await community.manager
+    .delete(`${community.path}/memberships/${colleague.membershipId}`)
+    .expect(204);
+
+  await expect(page.getByText(/^Your access to the portal of .+ has ended$/)).toBeVisible();
 });
 
 test('a resident who signs in after a manager sees no portal', async ({ page, backend }) => {

@@ -19,6 +19,21 @@ test('the details and time zone are saved', async ({ page, backend }) => {
   });
 });
 
+test('a save keeps a concurrent change to another field', async ({ page, backend }) => {
+  const { manager, path } = await backend.createCommunity();
+  await openPortal(page, manager, '/manage/settings');
+  await page.getByLabel('Street address').fill('7 Willow Lane');
+  await manager.patch(path, { name: 'Willow Yard' }).expect(200);
+
+  await clickButton(page, 'Save details');
+
+  await page.getByText('Community details saved').waitFor();
+  expect((await manager.get(path)).body).toMatchObject({
+    name: 'Willow Yard',
+    address: '7 Willow Lane',
+  });
+});
+
 test('a failed save keeps the typed values', async ({ page, backend }) => {
   await openPortal(page, (await backend.createCommunity()).manager, '/manage/settings');
   await page.getByLabel('Street address').fill('7 Willow Lane');
@@ -80,7 +95,7 @@ test.describe('with unsaved edits', () => {
 test('the smart-home tab needs an address', async ({ page, backend }) => {
   await openPortal(page, (await backend.createCommunity()).manager, '/manage/settings');
 
-  await page.getByRole('switch').press('Space');
+  await page.getByRole('switch', { name: 'Show the Smart home tab' }).press('Space');
   await clickButton(page, 'Save smart home');
 
   await expect(page.getByLabel('Web address')).toHaveAccessibleDescription(

@@ -31,6 +31,16 @@ test('a manager changes a colleague’s role', async ({ page, backend }) => {
   await expect(page.getByRole('definition').first()).toHaveText('Technician');
 });
 
+test('the open page lists a manager who joins', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await openPortal(page, community.manager, '/manage/staff');
+  await page.getByRole('row', { name: 'Morgan Reyes' }).waitFor();
+
+  await community.createManager({ displayName: 'Sam Ito' });
+
+  await expect(page.getByRole('row', { name: 'Sam Ito' })).toBeVisible();
+});
+
 test('the last manager cannot be removed', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await community.createManager({ displayName: 'Sam Ito' });

@@ -1,6 +1,7 @@
+import { InlinePickerContext, setAlertPresenter } from '@foyer/mobile-ui';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { type Adapters, AdaptersContext } from './adapters/adapters';
 import { routeContext } from './routes';
 
@@ -8,9 +9,13 @@ import { routeContext } from './routes';
 void preventAutoHideAsync();
 
 export function AppRoot({ adapters }: { adapters: Adapters }): ReactElement {
+  useEffect(() => setAlertPresenter(adapters.alertPresenter), [adapters]);
+
   return (
     <AdaptersContext value={adapters}>
-      <ExpoRoot context={routeContext} />
+      <InlinePickerContext value={adapters.InlinePicker}>
+        <ExpoRoot context={routeContext} />
+      </InlinePickerContext>
     </AdaptersContext>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BleServices } from './features/ble/ble-services';
 import { DoorResultsListener } from './features/doors/door-results-listener';
+import { DoorsPreloader } from './features/doors/doors-preloader';
 import { MembershipProvider } from './features/memberships/current-membership';
 import { NotificationsListener } from './features/notifications/notifications-listener';
 import { CallOverlay } from './features/visits/call-overlay';
@@ -13,6 +14,7 @@ export function MemberServices(): ReactElement {
       <BleServices />
       <MembershipProvider>
         <DoorResultsListener />
+        <DoorsPreloader />
         <NotificationsListener />
         <CallOverlay />
       </MembershipProvider>

@@ -195,7 +195,7 @@ describe('invite code', () => {
     await enterText('Invite code', 'abcd-efgh 2345');
     await pressButton('Join');
 
-    expect(await screen.findByText('Unit 4B · Alder Court')).toBeOnTheScreen();
+    expect(await screen.findByText('North 4B · Alder Court')).toBeOnTheScreen();
     expect(api.getRequests(JOIN_ROUTE)[0].body).toEqual({ inviteCode: 'ABCDEFGH2345' });
   });
 

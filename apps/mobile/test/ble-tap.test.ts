@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { writeSessionToken } from '../src/features/auth/session-storage';
 import { COMMUNITY_ID, createDoor } from './support/factories';
-import { createErrorReply, createPage } from './support/fake-api';
+import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { createFakeBleDoor } from './support/fake-ble-door';
 import { advanceTime, pressButton, simulateAppState } from './support/interactions';
 import { relaunchApp } from './support/launch-app';
@@ -38,6 +38,19 @@ describe('an offline tap', () => {
     await advanceTime(3000);
 
     expect(screen.getByText('Out of range. Move closer to the door.')).toBeOnTheScreen();
+  });
+
+  it('opens the door over BLE when the network drops requests silently', async () => {
+    const { api, socket, peripheral } = await renderBleApp();
+    api.setReply('GET /time', withholdReply);
+    await socket.simulateDisconnect();
+    jest.useFakeTimers();
+
+    await tapDoor();
+    await advanceTime(2000);
+
+    await screen.findByText('Open');
+    expect(peripheral.pulseCount).toBe(1);
   });
 
   it('says that Bluetooth permission is missing', async () => {

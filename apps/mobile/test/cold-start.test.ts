@@ -207,7 +207,7 @@ describe('the storage that release 0.1.0 wrote', () => {
     await launchWithReleasedStorage();
 
     expect(await screen.findByText('Hi, Ana')).toBeOnTheScreen();
-    expect(screen.getByText('Unit 1001 · Maple Court')).toBeOnTheScreen();
+    expect(screen.getByText('North 1001 · Maple Court')).toBeOnTheScreen();
     expect(screen.getByText('Main entrance')).toBeOnTheScreen();
     expect(screen.getByText('Pool closed')).toBeOnTheScreen();
   });

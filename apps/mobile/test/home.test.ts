@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { getGreetingName } from '../src/features/home/greeting-name';
 import {
   COMMUNITY_ID,
   createAccessEvent,
@@ -30,7 +31,7 @@ describe('door list', () => {
     await renderHome();
 
     expect(screen.getByText('Hi, Ana')).toBeOnTheScreen();
-    expect(screen.getByText('Unit 4B · Alder Court')).toBeOnTheScreen();
+    expect(screen.getByText('North 4B · Alder Court')).toBeOnTheScreen();
   });
 
   it('shows an empty state without doors', async () => {
@@ -272,13 +273,24 @@ describe('offline', () => {
 
   it('does not send an offline tap after reconnecting', async () => {
     const { api, socket } = await renderHome();
+    api.isReachable = false;
     await socket.simulateDisconnect();
 
     await tapDoor();
+    api.isReachable = true;
     await socket.simulateConnect();
 
     await waitFor(() => expect(api.getRequests(DOORS_ROUTE)).toHaveLength(2));
     expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
+  });
+
+  it('opens a door over HTTP while only the socket is down', async () => {
+    const { socket } = await renderHome();
+    await socket.simulateDisconnect();
+
+    await tapDoor();
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
 
   it('blocks a write with a message', async () => {
@@ -345,4 +357,14 @@ describe('Do Not Disturb', () => {
 
     expect(screen.queryByText('Do Not Disturb')).toBeNull();
   });
+});
+
+it.each([
+  ['Maya Chen', 'Maya'],
+  ['Maya', 'Maya'],
+  ['Dr. Maya Chen', 'Maya'],
+  ['Mrs Chen', 'Mrs Chen'],
+  ['J. R. Chen', 'J. R. Chen'],
+])('greets %s as %s', (displayName, expectedName) => {
+  expect(getGreetingName(displayName)).toBe(expectedName);
 });

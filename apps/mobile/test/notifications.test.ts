@@ -171,6 +171,21 @@ describe('a tap', () => {
     expect(await findNoticeHeading()).toBeOnTheScreen();
   });
 
+  it('closes a form, after asking, instead of opening tabs above it', async () => {
+    const { adapters } = await renderWithNotice({
+      path: '/edit-profile',
+      replies: { 'GET /communities/{communityId}/points/entries': createPage([]) },
+    });
+    await enterText('Full name', 'Ana Ortiz');
+    const subject = { kind: 'points', id: NOTICE_ID };
+
+    await adapters.notifications.simulateTap(createNotification({ type: 'reward', subject }));
+    await pressAlertButton('Discard');
+
+    await screen.findByText('No points yet');
+    expect(screen.getAllByLabelText('Home', { hidden: true })).toHaveLength(1);
+  });
+
   it('explains a notification from a community that the user has left', async () => {
     const { adapters } = await renderWithNotice();
 

@@ -156,9 +156,9 @@ describe('profile', () => {
 });
 
 describe('communities', () => {
-  function renderWithBirchLofts(overrides = {}) {
+  function renderWithBirchLofts(overrides = {}, path = '/settings') {
     return renderApp({
-      path: '/settings',
+      path,
       memberships: [createMembership(), createMembership({ community: BIRCH_LOFTS, ...overrides })],
       doors: [createDoor(), createDoor({ communityId: BIRCH_LOFTS.id, name: 'Loft lobby' })],
     });
@@ -187,7 +187,60 @@ describe('communities', () => {
 
     await relaunchApp(adapters);
 
-    expect(await screen.findByText('Unit 4B · Birch Lofts')).toBeOnTheScreen();
+    expect(await screen.findByText('North 4B · Birch Lofts')).toBeOnTheScreen();
+  });
+
+  it('switches community from Home’s header', async () => {
+    await renderWithBirchLofts({}, '/');
+
+    await pressButton('North 4B · Alder Court, Switch community');
+    await pressButton(/Birch Lofts/);
+
+    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
+  });
+
+  it('blocks the door tiles for a moment after a switch', async () => {
+    await renderWithBirchLofts();
+    await waitFor(() => expect(screen.queryByTestId('press-blocker', { hidden: true })).toBeNull());
+    jest.useFakeTimers();
+
+    await pressButton(/Birch Lofts/);
+
+    expect(await screen.findByTestId('press-blocker')).toBeOnTheScreen();
+  });
+
+  it('shows the doors of a community that is first opened offline', async () => {
+    const { api, socket } = await renderWithBirchLofts();
+    await api.waitForRequest(`GET /communities/${BIRCH_LOFTS.id}/doors`);
+    api.isReachable = false;
+    await socket.simulateDisconnect();
+
+    await pressButton(/Birch Lofts/);
+
+    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
+  });
+
+  it('closes an open form after a move-out from its community', async () => {
+    const { api, socket } = await renderWithBirchLofts({}, '/edit-directions');
+    await enterText('Steps to your door', 'Second door on the left');
+    api.setReply('GET /memberships', createPage([createMembership({ community: BIRCH_LOFTS })]));
+
+    await socket.simulateEvent('memberships:update');
+
+    await screen.findByText('Loft lobby');
+    expect(screen.queryByText('Save', { hidden: true })).toBeNull();
+  });
+
+  it.each([
+    ['another community remains', [createMembership({ community: BIRCH_LOFTS })]],
+    ['no community remains', []],
+  ])('explains a move-out when %s', async (_description, remainingMemberships) => {
+    const { api, socket } = await renderWithBirchLofts();
+    api.setReply('GET /memberships', createPage(remainingMemberships));
+
+    await socket.simulateEvent('memberships:update');
+
+    expect(await screen.findByText('Your access to Alder Court has ended')).toBeOnTheScreen();
   });
 
   it('joins another community and switches to it', async () => {
@@ -200,7 +253,7 @@ describe('communities', () => {
     await enterText('Invite code', 'ABCD-EFGH-2345');
     await pressButton('Join');
 
-    expect(await screen.findByText('Unit 4B · Birch Lofts')).toBeOnTheScreen();
+    expect(await screen.findByText('North 4B · Birch Lofts')).toBeOnTheScreen();
   });
 });
 
@@ -236,6 +289,22 @@ describe('sign out', () => {
     await signOut();
 
     expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+
+  it('is explained when the API ended the session', async () => {
+    const { socket } = await renderApp();
+
+    await socket.simulateRejectedToken();
+
+    expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+  });
+
+  it('is not explained when the user chose it', async () => {
+    await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    expect(screen.queryByText('You were signed out')).toBeNull();
   });
 
   it('leaves nothing about the user in storage', async () => {

@@ -59,7 +59,7 @@ describe('a ringing call', () => {
       call: createCall({ communityId: community.id }),
     });
 
-    expect(screen.getByText('Unit 4B · Cedar Flats')).toBeOnTheScreen();
+    expect(screen.getByText('North 4B · Cedar Flats')).toBeOnTheScreen();
   });
 
   it('stops at Decline', async () => {

@@ -1,9 +1,11 @@
 import type { Adapters } from '@foyer/mobile/src/adapters/adapters';
 import { createApiTransport } from '@foyer/mobile/src/adapters/api-transport';
 import { readBuildConfig } from '@foyer/mobile/src/build-config';
+import { showBrowserAlert } from './alert';
 import { browserBleCentral } from './ble-central';
 import { browserCallMedia } from './call-media';
 import { browserFileUploader } from './file-uploader';
+import { BrowserInlinePicker } from './inline-picker';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
 import { browserNotificationCenter } from './notification-center';
@@ -14,6 +16,7 @@ import { BrowserWebView } from './web-view';
 
 export function createBrowserAdapters(): Adapters {
   return {
+    alertPresenter: { alert: showBrowserAlert },
     // Browser tests set this key, so that one export serves an API on any port.
     apiTransport: createApiTransport(
       sessionStorage.getItem('foyer.apiUrl') ?? readBuildConfig().apiUrl,
@@ -33,6 +36,7 @@ export function createBrowserAdapters(): Adapters {
     notifications: browserNotificationCenter,
     qrScanner: browserQrScanner,
     secureStorage: browserSecureStorage,
+    InlinePicker: BrowserInlinePicker,
     VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,
   };

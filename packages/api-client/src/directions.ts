@@ -10,6 +10,7 @@ import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
+import { POLLING_OPTIONS } from './polling';
 
 function getDirectionsQueryKey(communityId: string): QueryKey {
   return ['directions', communityId];
@@ -26,6 +27,7 @@ export function useDirections(communityId: string): UseQueryResult<Directions> {
           params: { path: { communityId } },
         }),
       ),
+    ...POLLING_OPTIONS,
   });
 }
 

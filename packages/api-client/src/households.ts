@@ -6,7 +6,7 @@ import type {
   HouseholdSummary,
   MoveOutInput,
 } from '@foyer/contracts/households';
-import type { Unit, UnitFormInput } from '@foyer/contracts/units';
+import type { Unit, UnitFormInput, UpdateUnitInput } from '@foyer/contracts/units';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
@@ -45,24 +45,31 @@ export function useHousehold(communityId: string, unitId: string): UseQueryResul
   });
 }
 
-/** Creates a unit when `unitId` is undefined. */
-export function useSaveUnit(
-  communityId: string,
-  unitId: string | undefined,
-): UseMutationResult<Unit, Error, UnitFormInput> {
+export function useCreateUnit(communityId: string): UseMutationResult<Unit, Error, UnitFormInput> {
   const api = useApiClient();
   return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
     mutationFn: (body) =>
-      unwrapResponse<Unit>(
-        unitId
-          ? api.PATCH('/api/v1/communities/{communityId}/units/{unitId}', {
-              params: { path: { communityId, unitId } },
-              body,
-            })
-          : api.POST('/api/v1/communities/{communityId}/units', {
-              params: { path: { communityId } },
-              body,
-            }),
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/units', {
+          params: { path: { communityId } },
+          body,
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useUpdateUnit(
+  communityId: string,
+): UseMutationResult<Unit, Error, UpdateUnitInput & { unitId: string }> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: ({ unitId, ...body }) =>
+      unwrapResponse(
+        api.PATCH('/api/v1/communities/{communityId}/units/{unitId}', {
+          params: { path: { communityId, unitId } },
+          body,
+        }),
       ),
     meta: { hasInlineError: true },
   });

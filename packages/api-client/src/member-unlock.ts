@@ -29,6 +29,6 @@ export function useMemberUnlock(
           }),
         onLateResult: (event) => unlock.onLateOpening?.(getRemainingOpenMs(api, event)),
       }),
-    meta: { hasInlineError: true },
+    meta: { hasInlineError: true, isAllowedOffline: true },
   });
 }

@@ -10,6 +10,8 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** The caller renders the failure, so the app shows no toast for it. */
       hasInlineError?: boolean;
+      /** The phone app sends it even while its socket is down. */
+      isAllowedOffline?: boolean;
     };
   }
 }

@@ -37,8 +37,14 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .check(storableTextCheck);
 }
 
+// U+2800 is the blank Braille pattern.
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]+$/u;
+
+/** Text without a visible character counts as empty. */
 export function createRequiredTextSchema(maxLength: number, emptyMessage: string): z.ZodString {
-  return createTextSchema(maxLength).min(1, emptyMessage);
+  return createTextSchema(maxLength)
+    .min(1, emptyMessage)
+    .refine((text) => !INVISIBLE_TEXT_PATTERN.test(text), emptyMessage);
 }
 
 /** Body of a PATCH: any of the fields of `schema`, and at least one. */

@@ -36,6 +36,7 @@ export type SensorState = (typeof SENSOR_STATES)[number];
 export const controllerStatusSchema = z
   .object({
     online: z.boolean(),
+    pairedAt: instantSchema,
     lastSeenAt: instantSchema.nullable(),
     version: z.string().nullable().describe('null before its first connection, and up to 0.2.0.'),
     canEnforceRules: z.boolean().describe('false for a controller that must be upgraded first.'),

@@ -21,6 +21,7 @@ export const kioskSchema = z
     hasMicrophone: z.boolean().describe('As its tablet last reported.'),
     isPaired: z.boolean(),
     online: z.boolean(),
+    pairedAt: instantSchema.nullable(),
     lastSeenAt: instantSchema.nullable(),
     retiredAt: instantSchema.nullable(),
   })

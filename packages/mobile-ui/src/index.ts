@@ -24,6 +24,7 @@ export * from './feedback/toast';
 export * from './inputs/choice-chip';
 export * from './inputs/date-time-field';
 export * from './inputs/field';
+export * from './inputs/inline-picker';
 export * from './inputs/segmented-control';
 export * from './inputs/text-field';
 export * from './screens/detail-screen';

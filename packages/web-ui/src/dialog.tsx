@@ -1,3 +1,4 @@
+import { PRESS_GUARD_DURATION_MS } from '@foyer/design-tokens';
 import { X } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
@@ -37,6 +38,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   // Radix restores focus only to its own Trigger component, which a mounted-on-demand dialog lacks.
   const [opener] = useState(() => document.activeElement);
+  const [openedAtMs] = useState(() => performance.now());
   const contentRef = useRef<HTMLDivElement>(null);
 
   /** The default target is the first button, where a repeated Enter could run a destructive action. */
@@ -46,6 +48,11 @@ export function Dialog({
       ':is(input, select, textarea):enabled:not([aria-hidden])',
     );
     (firstField ?? contentRef.current)?.focus();
+  }
+
+  /** A double click on the opener ends on the backdrop. */
+  function preventEarlyDismissal(event: Event): void {
+    if (performance.now() - openedAtMs < PRESS_GUARD_DURATION_MS) event.preventDefault();
   }
 
   function restoreFocus(): void {
@@ -64,6 +71,7 @@ export function Dialog({
           aria-modal
           {...(description ? {} : { 'aria-describedby': undefined })}
           onOpenAutoFocus={setInitialFocus}
+          onPointerDownOutside={preventEarlyDismissal}
           onCloseAutoFocus={restoreFocus}
           className={mergeClassNames(
             'fixed z-40 flex flex-col overflow-y-auto bg-surface starting:opacity-0 shadow-card outline-none motion-safe:transition-opacity print:hidden',

@@ -1,3 +1,4 @@
+import type { AlertPresenter, InlinePickerProps } from '@foyer/mobile-ui';
 import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { BleCentral } from './ble-central';
@@ -16,6 +17,7 @@ import type { WebViewProps } from './web-view';
 
 /** Device capabilities and outside services. Each entry point passes its own to AppRoot. */
 export interface Adapters {
+  alertPresenter: AlertPresenter;
   apiTransport: ApiTransport;
   bleCentral: BleCentral;
   callMedia: CallMedia;
@@ -28,6 +30,7 @@ export interface Adapters {
   notifications: NotificationCenter;
   qrScanner: QrScanner;
   secureStorage: SecureStorage;
+  InlinePicker: ComponentType<InlinePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -1,3 +1,5 @@
+import { NativeInlinePicker } from '@foyer/mobile-ui';
+import { Alert } from 'react-native';
 import { readBuildConfig } from '../build-config';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
@@ -18,6 +20,7 @@ import { NativeWebView } from './web-view';
 export function createNativeAdapters(): Adapters {
   const config = readBuildConfig();
   return {
+    alertPresenter: Alert,
     apiTransport: createApiTransport(config.apiUrl),
     bleCentral: nativeBleCentral,
     callMedia: nativeCallMedia,
@@ -30,6 +33,7 @@ export function createNativeAdapters(): Adapters {
     notifications: createNativeNotificationCenter(),
     qrScanner: nativeQrScanner,
     secureStorage: nativeSecureStorage,
+    InlinePicker: NativeInlinePicker,
     VideoPlayer: NativeVideoPlayer,
     WebView: NativeWebView,
   };

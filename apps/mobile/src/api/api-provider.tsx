@@ -11,7 +11,7 @@ import { useSocketLifecycle } from './use-socket-lifecycle';
 export function ApiProvider({ children }: PropsWithChildren): ReactElement {
   const { origin, fetch, createSocketConnection } = useAdapters().apiTransport;
   const token = useSessionToken() ?? undefined;
-  const signOut = useSignOut();
+  const signOut = useSignOut({ isRemote: true });
 
   const apiClient = useMemo(
     () => createApiClient({ origin, fetch, token, onUnauthenticated: signOut }),

@@ -7,8 +7,8 @@ import { useConnectivityStore } from './connectivity';
 export function createMutationCache(): MutationCache {
   return new MutationCache({
     // An error thrown here fails the mutation before its mutationFn runs.
-    onMutate: () => {
-      if (useConnectivityStore.getState().isOffline) {
+    onMutate: (_variables, mutation) => {
+      if (useConnectivityStore.getState().isOffline && !mutation.meta?.isAllowedOffline) {
         throw new ApiError({ code: 'offline', reason: 'You’re offline. Reconnect and try again.' });
       }
     },

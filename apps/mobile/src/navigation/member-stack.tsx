@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import {
   MembershipProvider,
   useCurrentMembership,
+  useHasSelectionEnded,
 } from '../features/memberships/current-membership';
 import { PERMISSION_BY_STAFF_ROUTE } from './staff-routes';
 
@@ -60,7 +61,8 @@ function ViewStack({ segment }: { segment: string }): ReactElement {
 }
 
 /** The stack of the view whose route group is `segment`. A route's directory decides its presentation. */
-export function MemberStack({ segment }: { segment: string }): ReactElement {
+export function MemberStack({ segment }: { segment: string }): ReactElement | null {
+  if (useHasSelectionEnded()) return null;
   return (
     <MembershipProvider>
       <ViewStack segment={segment} />

@@ -9,6 +9,7 @@ import { MemberServices } from '../member-services';
 import { LaunchLinkNavigator } from './launch-link-navigator';
 import { NavigationThemeProvider } from './navigation-theme-provider';
 import { RootNavigator } from './root-navigator';
+import { ScreenChangeGuardProvider } from './screen-change-guard';
 import { StartupLoader } from './startup-loader';
 
 export function RootLayout(): ReactElement {
@@ -20,7 +21,9 @@ export function RootLayout(): ReactElement {
             <StartupLoader>
               <ApiProvider>
                 <NavigationThemeProvider>
-                  <RootNavigator />
+                  <ScreenChangeGuardProvider>
+                    <RootNavigator />
+                  </ScreenChangeGuardProvider>
                 </NavigationThemeProvider>
                 <LaunchLinkNavigator />
                 <MemberServices />

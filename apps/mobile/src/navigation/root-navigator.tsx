@@ -6,7 +6,11 @@ import type { ReactElement } from 'react';
 import { useLiveUpdates } from '../api/use-live-updates';
 import { useSessionRevocation } from '../features/auth/session-revocation';
 import { useSessionToken } from '../features/auth/session-store';
-import { useActiveView } from '../features/memberships/current-membership';
+import {
+  useActiveView,
+  useHasSelectionEnded,
+  useSelectionReconciliation,
+} from '../features/memberships/current-membership';
 
 type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | AppView;
 
@@ -15,10 +19,11 @@ function useAccountState(): AccountState {
   const { data: user } = useCurrentUser({ enabled: isSignedIn });
   const { data: memberships } = useMemberships({ enabled: isSignedIn });
   const activeView = useActiveView();
+  const hasSelectionEnded = useHasSelectionEnded();
 
   if (!isSignedIn) return 'signed_out';
   if (user?.displayName === '') return 'needs_name';
-  if (!user || !memberships) return 'loading';
+  if (!user || !memberships || hasSelectionEnded) return 'loading';
   return activeView ?? 'needs_invite';
 }
 
@@ -26,6 +31,7 @@ function useAccountState(): AccountState {
 export function RootNavigator(): ReactElement {
   const accountState = useAccountState();
   useLiveUpdates();
+  useSelectionReconciliation();
   useSessionRevocation();
 
   return (

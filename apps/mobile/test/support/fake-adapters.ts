@@ -1,4 +1,6 @@
+import { NativeInlinePicker } from '@foyer/mobile-ui';
 import { act } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 import { FakeBleCentral } from './fake-ble-central';
 import { createFakeCallMedia } from './fake-call-media';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
@@ -50,6 +52,7 @@ function createFakeForegroundService() {
 /** Every adapter except `apiTransport`, which is fake in screen tests and real in acceptance tests. */
 export function createFakeDeviceAdapters() {
   return {
+    alertPresenter: Alert,
     bleCentral: new FakeBleCentral(),
     callMedia: createFakeCallMedia(),
     crashReporter: { reportError: jest.fn() },
@@ -61,6 +64,7 @@ export function createFakeDeviceAdapters() {
     notifications: createFakeNotificationCenter(),
     qrScanner: createFakeQrScanner(),
     secureStorage: createFakeSecureStorage(),
+    InlinePicker: NativeInlinePicker,
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,
   };

@@ -1,18 +1,15 @@
 import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
 import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { SPACING } from '@foyer/design-tokens';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, use, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { SpringPressable } from '../actions/spring-pressable';
 import { Icon } from '../content/icon';
 import { Text } from '../content/text';
-import { useTheme } from '../theme/theme-provider';
 import { Field, type FieldText } from './field';
+import { InlinePickerContext, PICKER_TIME_ZONE } from './inline-picker';
 import { useInputStyles } from './input-styles';
-
-// The phone's own time-zone rules may be stale, so the picker edits a wall-clock value in UTC.
-const PICKER_TIME_ZONE = 'UTC';
 
 interface DateTimeFieldProps extends FieldText {
   label: string;
@@ -34,18 +31,17 @@ export function DateTimeField({
   maximumDate,
   ...fieldText
 }: DateTimeFieldProps): ReactElement {
-  const { scheme } = useTheme();
+  const InlinePicker = use(InlinePickerContext);
   const inputStyles = useInputStyles();
   const [isInlinePickerOpen, setIsInlinePickerOpen] = useState(false);
   const valueText = mode === 'time' ? formatTime(value, timeZone) : formatDateTime(value, timeZone);
   const pickerProps = {
     value: toWallClock(value, timeZone),
-    timeZoneName: PICKER_TIME_ZONE,
     minimumDate: minimumDate && toWallClock(minimumDate, timeZone),
     maximumDate: maximumDate && toWallClock(maximumDate, timeZone),
   };
 
-  function handlePickerChange(_event: unknown, wallClock: Date): void {
+  function handlePickerChange(wallClock: Date): void {
     onChange(fromWallClock(wallClock, timeZone));
   }
 
@@ -54,7 +50,7 @@ export function DateTimeField({
       mode: 'time',
       value: wallClock,
       timeZoneName: PICKER_TIME_ZONE,
-      onValueChange: handlePickerChange,
+      onValueChange: (_event, date) => handlePickerChange(date),
     });
   }
 
@@ -63,6 +59,7 @@ export function DateTimeField({
     DateTimePickerAndroid.open({
       mode: 'date',
       ...pickerProps,
+      timeZoneName: PICKER_TIME_ZONE,
       onValueChange: (_event, date) => openAndroidTimeDialog(date),
     });
   }
@@ -100,15 +97,7 @@ export function DateTimeField({
         />
       </SpringPressable>
       {isInlinePickerOpen && (
-        <DateTimePicker
-          testID="date-time-picker"
-          mode={mode}
-          display="spinner"
-          {...pickerProps}
-          themeVariant={scheme}
-          onValueChange={handlePickerChange}
-          style={styles.picker}
-        />
+        <InlinePicker mode={mode} {...pickerProps} onChange={handlePickerChange} />
       )}
     </Field>
   );
@@ -117,5 +106,4 @@ export function DateTimeField({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   value: { flex: 1 },
-  picker: { alignSelf: 'center' },
 });

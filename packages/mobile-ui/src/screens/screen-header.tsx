@@ -1,6 +1,9 @@
-import { SPACING } from '@foyer/design-tokens';
+import { MIN_TOUCH_TARGET, SPACING } from '@foyer/design-tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ButtonAction } from '../actions/button';
+import { SpringPressable } from '../actions/spring-pressable';
+import { Icon } from '../content/icon';
 import { Text } from '../content/text';
 import { MAX_FONT_SCALE } from '../theme/fonts';
 
@@ -13,6 +16,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** Keeps the subtitle to one line, so that it never pushes the content off the screen. */
   isSubtitleCompact?: boolean;
+  /** Makes the subtitle a button. Screen readers announce `label` after it. */
+  subtitleAction?: ButtonAction;
   action?: ReactNode;
 }
 
@@ -21,8 +26,15 @@ export function ScreenHeader({
   title,
   subtitle,
   isSubtitleCompact,
+  subtitleAction,
   action,
 }: ScreenHeaderProps): ReactElement {
+  const subtitleText = subtitle ? (
+    <Text color="textMuted" style={styles.subtitle} {...(isSubtitleCompact && COMPACT_LINE_PROPS)}>
+      {subtitle}
+    </Text>
+  ) : null;
+
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
@@ -38,11 +50,18 @@ export function ScreenHeader({
         </View>
         {action ? <View style={styles.actions}>{action}</View> : null}
       </View>
-      {subtitle ? (
-        <Text color="textMuted" {...(isSubtitleCompact && COMPACT_LINE_PROPS)}>
-          {subtitle}
-        </Text>
-      ) : null}
+      {subtitleAction ? (
+        <SpringPressable
+          aria-label={`${subtitle}, ${subtitleAction.label}`}
+          onPress={subtitleAction.onPress}
+          style={styles.subtitleButton}
+        >
+          {subtitleText}
+          <Icon name="chevron-down" size={18} color="accent" />
+        </SpringPressable>
+      ) : (
+        subtitleText
+      )}
     </View>
   );
 }
@@ -58,5 +77,15 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  subtitle: { flexShrink: 1 },
+  subtitleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACING.xxs,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    marginVertical: -SPACING.xs,
+  },
   actions: { flexDirection: 'row', gap: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { type DoorControllerRow, doorControllers } from './door-controllers.tabl
 export const controllerSelection = {
   id: doorControllers.id,
   socketId: doorControllers.socketId,
+  pairedAt: doorControllers.pairedAt,
   lastSeenAt: doorControllers.lastSeenAt,
   version: doorControllers.version,
   rulesVersion: doorControllers.rulesVersion,
@@ -31,6 +32,7 @@ export function toControllerStatus(
   const sensorState = online ? controller.sensorState : 'unknown';
   return {
     online,
+    pairedAt: controller.pairedAt.toISOString(),
     lastSeenAt: controller.lastSeenAt?.toISOString() ?? null,
     version: controller.version,
     canEnforceRules: canEnforceRules(controller),

@@ -6,7 +6,7 @@ import { getOnlyRow } from '#platform/database/get-only-row';
 import { isKioskInService, type KioskRow, kioskDevices, kiosks } from './kiosks.tables';
 
 export interface KioskWithDevice extends KioskRow {
-  device: (DevicePresence & { id: string }) | null;
+  device: (DevicePresence & { id: string; pairedAt: Date }) | null;
 }
 
 export type KioskFilter = { communityId: string } & ({ kioskId: string } | { doorId: string });
@@ -16,6 +16,7 @@ const kioskSelection = {
   device: {
     id: kioskDevices.id,
     socketId: kioskDevices.socketId,
+    pairedAt: kioskDevices.pairedAt,
     lastSeenAt: kioskDevices.lastSeenAt,
   },
 };

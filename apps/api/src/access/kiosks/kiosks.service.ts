@@ -153,6 +153,7 @@ export class KiosksService implements OnModuleInit {
       ...kiosk,
       isPaired: device !== null,
       online: device !== null && isDeviceOnline(device, this.clock.getNow()),
+      pairedAt: device?.pairedAt.toISOString() ?? null,
       lastSeenAt: device?.lastSeenAt?.toISOString() ?? null,
       retiredAt: retiredAt?.toISOString() ?? null,
     };

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import type { DeletedAccount } from '../users/users.service';
 import { signInCodes } from './auth.tables';
@@ -31,6 +31,11 @@ export async function countAttempt({ orm }: Executor, attempt: CodeAttempt): Pro
     .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
     .where(and(isUnexpiredCode(attempt), lt(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE)));
   return rowCount === 1;
+}
+
+export async function isCodeExhausted({ orm }: Executor, attempt: CodeAttempt): Promise<boolean> {
+  const hasNoAttemptsLeft = gte(signInCodes.attemptCount, MAX_ATTEMPTS_PER_CODE);
+  return (await orm.$count(signInCodes, and(isUnexpiredCode(attempt), hasNoAttemptsLeft))) > 0;
 }
 
 /** Returns whether `attempt` matched the short or the long code. */

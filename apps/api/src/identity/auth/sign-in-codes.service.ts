@@ -17,6 +17,8 @@ import { UsersService } from '../users/users.service';
 import * as repository from './sign-in-codes.repository';
 import * as limits from './sign-in-limits';
 
+export type CodeOutcome = 'valid' | 'invalid' | 'exhausted' | 'daily_limit_reached';
+
 /**
  * Each message has a short and a long code. Anyone can use up the short code's attempts, so the long
  * one, which cannot be guessed, has no such limit: it keeps the mailbox's owner able to sign in.
@@ -60,22 +62,28 @@ export class SignInCodesService implements OnModuleInit {
     });
   }
 
-  /** Returns whether `code` was valid, which ends both codes. Call it outside transactions. */
-  async consumeCode(identifier: Identifier, code: string): Promise<boolean> {
+  /** A valid `code` ends both codes. Call it outside transactions. */
+  async consumeCode(identifier: Identifier, code: string): Promise<CodeOutcome> {
     const attempt = {
       identifier: identifier.value,
       codeHash: this.hashCode(identifier, code),
       now: this.clock.getNow(),
     };
     if (code.length === LONG_SIGN_IN_CODE_LENGTH) {
-      return repository.deleteMatchingCode(this.database, attempt);
+      return (await repository.deleteMatchingCode(this.database, attempt)) ? 'valid' : 'invalid';
     }
-    const isValid =
-      (await repository.countAttempt(this.database, attempt)) &&
-      (await this.rateLimits.tryConsumeAttempt(limits.DAILY_WRONG_CODES, identifier.value)) &&
-      (await repository.deleteMatchingCode(this.database, attempt));
-    if (isValid) await this.rateLimits.refundAttempt(limits.DAILY_WRONG_CODES, identifier.value);
-    return isValid;
+    if (await repository.countAttempt(this.database, attempt)) {
+      const isWithinDailyLimit = await this.rateLimits.tryConsumeAttempt(
+        limits.DAILY_WRONG_CODES,
+        identifier.value,
+      );
+      if (!isWithinDailyLimit) return 'daily_limit_reached';
+      if (await repository.deleteMatchingCode(this.database, attempt)) {
+        await this.rateLimits.refundAttempt(limits.DAILY_WRONG_CODES, identifier.value);
+        return 'valid';
+      }
+    }
+    return (await repository.isCodeExhausted(this.database, attempt)) ? 'exhausted' : 'invalid';
   }
 
   /** Returns the limits that the request has counted against. */

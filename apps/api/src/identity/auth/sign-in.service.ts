@@ -14,8 +14,15 @@ import { type Identifier, parseIdentifier } from '../users/identifier';
 import { UsersService } from '../users/users.service';
 import { SessionsService } from './sessions.service';
 import { SignInChallengesService } from './sign-in-challenges.service';
-import { SignInCodesService } from './sign-in-codes.service';
+import { type CodeOutcome, SignInCodesService } from './sign-in-codes.service';
 import * as limits from './sign-in-limits';
+
+const REFUSAL_REASONS: Record<Exclude<CodeOutcome, 'valid'>, string> = {
+  invalid: 'That code is wrong, has expired or was already used. Check it, or request a new one.',
+  exhausted: 'That code is used up after too many tries. Request a new one, or use the long code.',
+  daily_limit_reached:
+    'Too many wrong codes were tried today. Use the long code in the same message.',
+};
 
 @Injectable()
 export class SignInService {
@@ -48,14 +55,9 @@ export class SignInService {
 
     // Outside the transaction, so that a wrong attempt stays counted, and so that the code's row is
     // unlocked before the account's is locked.
-    const isValid = await this.codes.consumeCode(identifier, input.code);
-    if (!isValid) {
-      throw createFieldError(
-        'code',
-        'That code is wrong or has expired. Check it, or request a new one.',
-        'invalid_code',
-      );
-    }
+    const outcome = await this.codes.consumeCode(identifier, input.code);
+    if (outcome !== 'valid')
+      throw createFieldError('code', REFUSAL_REASONS[outcome], 'invalid_code');
     return this.database.runTransaction(async (transaction) => {
       const user = await this.users.getOrCreateUser(transaction, identifier);
       await this.challenges.assertNoAuthenticator(transaction, user.id);

@@ -135,6 +135,14 @@ describe('a sign-in code', () => {
     expect((await submitCode(email, code)).status).toBe(expectedStatus);
   });
 
+  it('is reported as used up after 5 wrong attempts', async () => {
+    const code = await receiveCode();
+
+    await submitWrongCodes(code, 5);
+
+    expect((await submitCode(email, code)).body.reason).toMatch(/^That code is used up/);
+  });
+
   it('does not work for another identifier', async () => {
     const response = await submitCode('other@example.com', await receiveCode());
 

@@ -188,9 +188,9 @@ describe('recipients', () => {
   });
 
   it('throws when staff are addressed with a type that has no permission', async () => {
-    const write = notifyRecipients({ role: 'manager' }, { type: 'missed_call' });
+    const write = notifyRecipients({ role: 'manager' }, { type: 'guest_arrival' });
 
-    await expect(write).rejects.toThrow('type must have a staff permission, got missed_call');
+    await expect(write).rejects.toThrow('type must have a staff permission, got guest_arrival');
   });
 
   it('counts a manager as a resident only if they have a unit', async () => {

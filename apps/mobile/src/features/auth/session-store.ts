@@ -7,11 +7,14 @@ interface SessionState {
   /** `unreadable` means that storage failed. It is not a sign-out, and the read can be retried. */
   storageStatus: 'loading' | 'loaded' | 'unreadable';
   token: string | null;
+  /** Whether the API, and not the user on this phone, ended the last session. */
+  wasEndedRemotely: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   storageStatus: 'loading',
   token: null,
+  wasEndedRemotely: false,
 }));
 
 export function useSessionToken(): string | null {

@@ -39,16 +39,16 @@ async function clearStoredData(adapters: Adapters, token: string): Promise<void>
 }
 
 /** The returned function ends only the session that it was created for. It needs no network. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut({ isRemote = false } = {}): () => Promise<void> {
   const adapters = useAdapters();
   const queryClient = useQueryClient();
   const token = useSessionToken();
 
   return useCallback(async () => {
     if (token === null || token !== useSessionStore.getState().token) return;
-    useSessionStore.setState({ token: null });
+    useSessionStore.setState({ token: null, wasEndedRemotely: isRemote });
     queryClient.clear();
     await clearStoredData(adapters, token);
     await revokeEndedSessions(adapters);
-  }, [adapters, queryClient, token]);
+  }, [adapters, isRemote, queryClient, token]);
 }

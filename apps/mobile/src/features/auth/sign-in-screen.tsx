@@ -1,15 +1,17 @@
 import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
 import { requestCodeSchema, SIGN_IN_CODE_LENGTH } from '@foyer/contracts/auth';
-import { Button, FormScreen } from '@foyer/mobile-ui';
+import { Banner, Button, FormScreen } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
 import { AuthHeader } from './auth-header';
+import { useSessionStore } from './session-store';
 import { WelcomeIllustration } from './welcome-illustration';
 
 export function SignInScreen(): ReactElement {
+  const wasEndedRemotely = useSessionStore((state) => state.wasEndedRemotely);
   const requestCode = useRequestCode();
   const { form, screenProps } = useApiForm({
     schema: requestCodeSchema,
@@ -28,6 +30,13 @@ export function SignInScreen(): ReactElement {
         title="Welcome to Foyer"
         subtitle="Your doors, guests and building, all on your phone."
       />
+      {wasEndedRemotely && (
+        <Banner
+          tone="info"
+          title="You were signed out"
+          message="This phone was signed out from another device or by a manager, or its sign-in expired. Sign in again to continue."
+        />
+      )}
       <FormTextField
         control={form.control}
         name="identifier"

@@ -14,7 +14,7 @@ export function EditDirectionsScreen(): ReactElement {
   const { form, screenProps } = useModalForm({
     schema: updateDirectionsSchema,
     defaultValues: { directionsText: unit?.directionsText ?? '' },
-    onSubmit: (input) => updateDirections.mutateAsync(input),
+    onSubmit: async (input, changes) => changes && updateDirections.mutateAsync(input),
   });
 
   return (

@@ -4,6 +4,7 @@ import { hasPermission } from '@foyer/contracts/permissions';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { storeOpenDurations } from './door-activity-store';
 import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
@@ -51,6 +52,7 @@ export function DoorsSection(): ReactElement {
               <DoorTile door={door} maxNameLength={getMaxNameLength(doors)} />
             </View>
           ))}
+          <ScreenChangeGuard />
         </View>
       )}
     </QueryState>

@@ -1,7 +1,9 @@
+import { useMemberships } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
 import { AuthenticatorBanner } from '../authenticators/authenticator-banner';
@@ -17,13 +19,19 @@ import {
 } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
-import { MoveInCard, MoveOutBanner } from '../memberships/move-notices';
+import { AccessEndedBanner, MoveInCard, MoveOutBanner } from '../memberships/move-notices';
 import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PointsBalanceRow } from '../points/points-balance-row';
 import { SettingsButton } from '../settings/settings-button';
 import { MissedCallsBanner } from '../visits/missed-calls-banner';
+import { getGreetingName } from './greeting-name';
+
+const SWITCH_COMMUNITY_ACTION = {
+  label: 'Switch community',
+  onPress: () => router.navigate('/switch-community'),
+};
 
 export function HomeScreen(): ReactElement {
   const queryClient = useQueryClient();
@@ -32,14 +40,15 @@ export function HomeScreen(): ReactElement {
   const hasMovedIn = useHasMovedIn();
   const canDecideRequests = useHasStaffPermission('residents.manage');
   const { data: user } = useCurrentUser();
-  const firstName = user?.displayName.split(' ')[0] ?? '';
+  const { data: memberships = [] } = useMemberships();
 
   return (
     <TabScreen
       label={activeView === 'manager' ? 'Management' : 'Welcome home'}
-      title={`Hi, ${firstName}`}
+      title={`Hi, ${getGreetingName(user?.displayName ?? '')}`}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
       isSubtitleCompact
+      subtitleAction={memberships.length > 1 ? SWITCH_COMMUNITY_ACTION : undefined}
       action={
         <>
           <NotificationsButton />
@@ -48,6 +57,7 @@ export function HomeScreen(): ReactElement {
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >
+      <AccessEndedBanner />
       <LockdownBanner />
       <AuthenticatorBanner />
       {hasMovedIn && hasPermission(membership, 'doors.open') && <DoorsSection />}

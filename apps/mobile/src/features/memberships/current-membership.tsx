@@ -3,9 +3,9 @@ import type { AppView } from '@foyer/contracts/app-views';
 import type { Membership } from '@foyer/contracts/memberships';
 import { hasPermission, type Permission } from '@foyer/contracts/permissions';
 import { isStaffRole } from '@foyer/contracts/users';
-import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use, useEffect } from 'react';
 import { useSessionToken } from '../auth/session-store';
-import { usePreferredView, useSelectionStore } from './selection-store';
+import { reconcileSelection, usePreferredView, useSelectionStore } from './selection-store';
 
 const MembershipContext = createContext<Membership | null>(null);
 
@@ -16,6 +16,26 @@ function useSelectedMembership(): Membership | undefined {
   const communityId = useSelectionStore((state) => state.communityId);
   if (!isSignedIn) return undefined;
   return memberships?.find((item) => item.communityId === communityId) ?? memberships?.[0];
+}
+
+/**
+ * true from the end of the selected membership until another is selected. Every screen unmounts
+ * meanwhile, so that no open form is sent to another community.
+ */
+export function useHasSelectionEnded(): boolean {
+  const membership = useSelectedMembership();
+  const communityId = useSelectionStore((state) => state.communityId);
+  return membership !== undefined && communityId !== null && membership.communityId !== communityId;
+}
+
+export function useSelectionReconciliation(): void {
+  const isSignedIn = useSessionToken() !== null;
+  const { data: memberships } = useMemberships({ enabled: isSignedIn });
+  const communityId = useSelectionStore((state) => state.communityId);
+
+  useEffect(() => {
+    if (isSignedIn && memberships) reconcileSelection(memberships, communityId);
+  }, [isSignedIn, memberships, communityId]);
 }
 
 function listAvailableViews(membership: Membership): AppView[] {

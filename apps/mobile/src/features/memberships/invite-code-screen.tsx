@@ -7,6 +7,7 @@ import { useAccountDeletion } from '../accounts/use-account-deletion';
 import { AuthHeader } from '../auth/auth-header';
 import { SignOutButton } from '../auth/sign-out-controls';
 import { InviteCodeField } from './invite-code-field';
+import { AccessEndedBanner } from './move-notices';
 import { useJoinCommunity } from './use-join-community';
 
 export function InviteCodeScreen(): ReactElement {
@@ -27,6 +28,7 @@ export function InviteCodeScreen(): ReactElement {
         subtitle="Ask your manager for an invite code"
         action={<SignOutButton />}
       />
+      <AccessEndedBanner />
       {approvalMessage && (
         <Banner
           tone="info"

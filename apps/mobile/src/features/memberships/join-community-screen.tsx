@@ -26,7 +26,7 @@ export function JoinCommunityScreen(): ReactElement {
     <FormScreen {...screenProps} submitLabel="Join">
       <Stack.Screen options={{ title: 'Join a community' }} />
       <Text color="textMuted">
-        Ask its manager for an invite code. You can switch between your communities in Settings.
+        Ask its manager for an invite code. You can switch between your communities on Home.
       </Text>
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
     </FormScreen>

@@ -2,6 +2,7 @@ import { formatFullDateTime } from '@foyer/contracts/time-format';
 import { Banner, Card, CardHeader, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from './current-membership';
+import { dismissEndedCommunity, useSelectionStore } from './selection-store';
 
 /** Takes the place of the doors until the move-in. */
 export function MoveInCard(): ReactElement | null {
@@ -28,6 +29,20 @@ export function MoveOutBanner(): ReactElement | null {
       icon="calendar-outline"
       title="Your move-out is scheduled"
       message={`Your access and the keys you shared end on ${formatFullDateTime(endsAt, community.timezone)}.`}
+    />
+  );
+}
+
+export function AccessEndedBanner(): ReactElement | null {
+  const communityName = useSelectionStore((state) => state.endedCommunityName);
+  if (!communityName) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="exit-outline"
+      title={`Your access to ${communityName} has ended`}
+      message="Its doors and the keys you shared there no longer work. If you didn’t expect this, ask its manager."
+      onDismiss={dismissEndedCommunity}
     />
   );
 }

@@ -1,15 +1,25 @@
 import type { AppView } from '@foyer/contracts/app-views';
+import type { Membership } from '@foyer/contracts/memberships';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface Selection {
   communityId: string | null;
+  /** The API no longer returns this name once the membership has ended. */
+  communityName: string | null;
+  /** The previously selected community, from the end of its membership until the user dismisses it. */
+  endedCommunityName: string | null;
   /** The view that a member who has several chose last. The name is part of the stored format. */
   preferredRole: AppView;
 }
 
-const DEFAULT_SELECTION: Selection = { communityId: null, preferredRole: 'manager' };
+const DEFAULT_SELECTION: Selection = {
+  communityId: null,
+  communityName: null,
+  endedCommunityName: null,
+  preferredRole: 'manager',
+};
 
 export const useSelectionStore = create<Selection>()(
   persist(() => DEFAULT_SELECTION, {
@@ -23,6 +33,30 @@ export const useSelectionStore = create<Selection>()(
 
 export function selectCommunity(communityId: string): void {
   useSelectionStore.setState({ communityId });
+}
+
+/** Selects the first of `memberships` if none is selected, or the selected one has ended. */
+export function reconcileSelection(
+  memberships: Membership[],
+  selectedCommunityId: string | null,
+): void {
+  const previousName = useSelectionStore.getState().communityName;
+  const { community } =
+    memberships.find((item) => item.communityId === selectedCommunityId) ?? memberships[0] ?? {};
+  const communityId = community?.id ?? null;
+  const communityName = community?.name ?? null;
+  if (communityId === selectedCommunityId && communityName === previousName) return;
+
+  const hasEnded = selectedCommunityId !== null && communityId !== selectedCommunityId;
+  useSelectionStore.setState({
+    communityId,
+    communityName,
+    endedCommunityName: hasEnded ? previousName : null,
+  });
+}
+
+export function dismissEndedCommunity(): void {
+  useSelectionStore.setState({ endedCommunityName: null });
 }
 
 export function usePreferredView(): AppView {

@@ -3,7 +3,7 @@ import { useMarkNotificationRead } from '@foyer/api-client/notifications';
 import type { Notification } from '@foyer/contracts/notifications';
 import { showToast } from '@foyer/mobile-ui';
 import { router, useNavigationContainerRef, useSegments } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
+import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import {
   canSwitchView,
@@ -17,7 +17,10 @@ import { clearTappedNotification } from './tap-store';
 type Step =
   'wait_for_routes' | 'discard_tap' | 'close_screens' | 'switch_selection' | 'open_subject';
 
-function useNextStep({ communityId, role: view }: Notification): Step {
+const TAB_ROUTE_PATTERN = /^\/(community|entry-photos|keys|maintenance|perks|posts|tickets)?(\?|$)/;
+
+function useNextStep(notification: Notification): Step {
+  const { communityId, role: view } = notification;
   const { data: memberships = [] } = useMemberships();
   const membership = useCurrentMembership();
   const activeView = useActiveView();
@@ -26,9 +29,14 @@ function useNextStep({ communityId, role: view }: Notification): Step {
   if (!segments.includes(`(${activeView})`)) return 'wait_for_routes';
   if (!memberships.some((item) => item.communityId === communityId)) return 'discard_tap';
   const isViewSelected = activeView === view || !canSwitchView(membership);
-  if (membership.communityId === communityId && isViewSelected) return 'open_subject';
+  const areTabsShown = segments.includes('(tabs)');
+  if (membership.communityId === communityId && isViewSelected) {
+    // Navigating to a tab from a screen above the tabs would push a second tab navigator.
+    const opensTab = TAB_ROUTE_PATTERN.test(String(getSubjectRoute(notification)));
+    return opensTab && !areTabsShown ? 'close_screens' : 'open_subject';
+  }
   // A form that refuses to close delays the switch, so that it never submits to another community.
-  return segments.includes('(tabs)') ? 'switch_selection' : 'close_screens';
+  return areTabsShown ? 'switch_selection' : 'close_screens';
 }
 
 /** Opens the subject of `notification`, after selecting its community and view. */
@@ -49,8 +57,8 @@ export function TapNavigator({ notification }: { notification: Notification }): 
         router.dismissAll();
         break;
       case 'switch_selection':
-        // The reset remounts the tabs, so that no screen keeps state of the previous community.
-        navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+        // This remounts the tabs, so that no screen keeps state of the previous community.
+        navigation.dispatch(StackActions.replace('(tabs)'));
         selectCommunity(notification.communityId);
         selectView(notification.role);
         break;

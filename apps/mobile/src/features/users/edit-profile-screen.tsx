@@ -12,7 +12,7 @@ export function EditProfileScreen(): ReactElement {
   const { form, screenProps } = useModalForm({
     schema: updateUserSchema,
     defaultValues: { displayName: user?.displayName },
-    onSubmit: (input) => updateUser.mutateAsync(input),
+    onSubmit: async (input, changes) => changes && updateUser.mutateAsync(input),
   });
 
   return (

@@ -8,7 +8,7 @@ import type { Door } from '@foyer/contracts/doors';
 import { Banner } from '@foyer/web-ui/banner';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { TextField } from '@foyer/web-ui/text-field';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
@@ -17,7 +17,10 @@ interface GroupFormDialogProps {
   /** Omitted for a new group. */
   group?: AccessGroup;
   doors: Door[];
-  onSubmit: (input: CreateAccessGroupInput, changes: UpdateAccessGroupInput) => Promise<void>;
+  onSubmit: (
+    input: CreateAccessGroupInput,
+    changes: UpdateAccessGroupInput | undefined,
+  ) => Promise<void>;
   onClose: () => void;
 }
 
@@ -27,12 +30,10 @@ export function GroupFormDialog({
   onSubmit,
   onClose,
 }: GroupFormDialogProps): ReactElement {
-  // A rename must not give back a door that someone else has removed meanwhile.
-  const [hasEditedDoors, setHasEditedDoors] = useState(false);
   const { form, formProps, registerField } = useApiForm({
     schema: createAccessGroupSchema,
     defaultValues: { name: group?.name ?? '', doorIds: group?.doorIds ?? [] },
-    onSubmit: (input) => onSubmit(input, hasEditedDoors ? input : { name: input.name }),
+    onSubmit,
   });
   const { field, fieldState } = useController({ control: form.control, name: 'doorIds' });
   const sharedDoor = doors.find(
@@ -43,7 +44,6 @@ export function GroupFormDialog({
     field.onChange(
       isSelected ? [...field.value, doorId] : field.value.filter((id) => id !== doorId),
     );
-    setHasEditedDoors(true);
   }
 
   return (

@@ -68,8 +68,8 @@ export function GroupPanel({ group, doors, onClose }: GroupPanelProps): ReactEle
   const deleteGroup = useDeleteAccessGroup(group);
   const [openDialog, setOpenDialog] = useState<'edit' | 'members' | null>(null);
 
-  async function saveGroup(changes: UpdateAccessGroupInput): Promise<void> {
-    await updateGroup.mutateAsync(changes);
+  async function saveGroup(changes: UpdateAccessGroupInput | undefined): Promise<void> {
+    if (changes) await updateGroup.mutateAsync(changes);
     toast.success('Group saved');
     setOpenDialog(null);
   }

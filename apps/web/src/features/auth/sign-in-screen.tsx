@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@foyer/api-client/api-error';
 import { useRequestCode } from '@foyer/api-client/auth';
 import { requestCodeSchema } from '@foyer/contracts/auth';
+import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +10,13 @@ import { useApiForm } from '../../components/use-api-form';
 import { AuthLayout } from './auth-layout';
 import { CodeScreen } from './code-screen';
 
-export function SignInScreen({ onSignedIn }: { onSignedIn: () => void }): ReactElement {
+interface SignInScreenProps {
+  /** Whether the API, and not the user in this tab, ended the last session. */
+  wasEndedRemotely: boolean;
+  onSignedIn: () => void;
+}
+
+export function SignInScreen({ wasEndedRemotely, onSignedIn }: SignInScreenProps): ReactElement {
   const requestCode = useRequestCode();
   const [identifier, setIdentifier] = useState<string>();
   const { formProps, registerField } = useApiForm({
@@ -30,6 +37,11 @@ export function SignInScreen({ onSignedIn }: { onSignedIn: () => void }): ReactE
   }
   return (
     <AuthLayout title="Sign in" message="We’ll send you a code. There’s no password to remember.">
+      {wasEndedRemotely && (
+        <Banner tone="info" title="You were signed out">
+          Your sign-in expired, or was ended in another tab, on another device or by a manager.
+        </Banner>
+      )}
       <Form {...formProps}>
         <TextField
           label="Email or phone number"

@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 /** null while no controller or tablet is paired. */
 export type DeviceStatus =
   | (Pick<ControllerStatus, 'online' | 'lastSeenAt'> & {
+      pairedAt?: string | null;
       fault?: DoorFault | null;
       isMicrophoneMissing?: boolean;
     })

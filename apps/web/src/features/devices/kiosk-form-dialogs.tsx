@@ -74,8 +74,8 @@ export function EditKioskDialog({ kiosk, onClose }: EditKioskDialogProps): React
       afterHoursPhone: kiosk.afterHoursPhone,
       isKeypadOnly: kiosk.isKeypadOnly,
     },
-    onSubmit: async (input) => {
-      await updateKiosk.mutateAsync(input);
+    onSubmit: async (_input, changes) => {
+      if (changes) await updateKiosk.mutateAsync(changes);
       toast.success('Kiosk saved. Its tablet follows within a minute.');
       onClose();
     },

@@ -28,12 +28,13 @@ export function PairingSection({
   const { timezone } = useCommunity();
   const deviceNoun = title.toLowerCase();
   const { data: code, reset: clearCode } = createCode;
-  const isOnline = status?.online;
+  const pairedAt = status?.pairedAt;
   const pairLabel = `${status ? 'Replace' : 'Pair'} ${deviceNoun}`;
 
+  // A new pairing time means that the code was used.
   useEffect(() => {
-    if (isOnline) clearCode();
-  }, [isOnline, clearCode]);
+    if (pairedAt) clearCode();
+  }, [pairedAt, clearCode]);
 
   return (
     <DetailSection title={title}>

@@ -66,7 +66,7 @@ function DoorHoursDialog({
   const { form, formProps } = useApiForm({
     schema: hoursFormSchema,
     defaultValues: { periods: door[setting] ?? [] },
-    onSubmit: ({ periods }) => saveDoor(toChanges(periods)),
+    onSubmit: ({ periods }, changes) => saveDoor(changes && toChanges(periods)),
   });
   const typedPeriods = weeklyPeriodsSchema.safeParse(
     useWatch({ control: form.control, name: 'periods' }),

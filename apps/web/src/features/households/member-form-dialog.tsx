@@ -33,14 +33,11 @@ export function MemberFormDialog({
       listedInDirectory: member.listedInDirectory,
       startsAt: formatMoveInValue(member.startsAt, timezone),
     },
-    onSubmit: async (input): Promise<void> => {
-      // An unchanged field is not sent, because someone may have changed it meanwhile.
-      const changes = Object.entries(input).filter(([name]) => name in dirtyFields);
-      if (changes.length > 0) await updateMember.mutateAsync(Object.fromEntries(changes));
+    onSubmit: async (_input, changes) => {
+      if (changes) await updateMember.mutateAsync(changes);
       onClose();
     },
   });
-  const { dirtyFields } = form.formState;
 
   return (
     <FormDialog title="Edit details" submitLabel="Save" onClose={onClose} {...formProps}>

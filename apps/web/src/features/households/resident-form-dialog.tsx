@@ -21,16 +21,20 @@ export function ResidentFormDialog({
 }: ResidentFormDialogProps): ReactElement {
   const { id: communityId, timezone } = useCommunity();
   const saveResident = useSaveExpectedResident(communityId, unitId, resident?.id);
+  const contactDetails = {
+    displayName: resident?.displayName ?? '',
+    email: resident?.email ?? '',
+    phone: resident?.phone ?? '',
+  };
   const { formProps, registerField } = useApiForm({
     schema: expectedResidentInputSchema.extend({ startsAt: createMoveInSchema(timezone) }),
     defaultValues: {
-      displayName: resident?.displayName ?? '',
-      email: resident?.email ?? '',
-      phone: resident?.phone ?? '',
+      ...contactDetails,
       startsAt: formatMoveInValue(resident?.startsAt, timezone),
     },
-    onSubmit: async (input) => {
-      await saveResident.mutateAsync(input);
+    onSubmit: async (_input, changes) => {
+      // The route replaces all contact details, so unedited ones are sent as last polled.
+      if (changes) await saveResident.mutateAsync({ ...contactDetails, ...changes });
       onClose();
     },
   });

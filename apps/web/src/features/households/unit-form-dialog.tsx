@@ -1,4 +1,4 @@
-import { useSaveUnit } from '@foyer/api-client/households';
+import { useCreateUnit, useUpdateUnit } from '@foyer/api-client/households';
 import { type Unit, unitFormSchema } from '@foyer/contracts/units';
 import { TextArea } from '@foyer/web-ui/text-area';
 import { TextField } from '@foyer/web-ui/text-field';
@@ -22,15 +22,16 @@ function parseFloor(value: string | number | null): number | null {
 }
 
 export function UnitFormDialog({ unit, onSaved, onClose }: UnitFormDialogProps): ReactElement {
-  const saveUnit = useSaveUnit(useCommunity().id, unit?.id);
+  const communityId = useCommunity().id;
+  const createUnit = useCreateUnit(communityId);
+  const updateUnit = useUpdateUnit(communityId);
   const { form, formProps, registerField } = useApiForm({
     schema: unitFormSchema,
     defaultValues: unit ?? { label: '', building: '', floor: null, directionsText: '' },
-    onSubmit: async (input): Promise<void> => {
-      // An unchanged name is not sent, because someone may have renamed the building meanwhile.
-      const building = buildingState.isDirty ? input.building : undefined;
-      const isNewBuilding = buildingState.isDirty ? input.isNewBuilding : undefined;
-      onSaved(await saveUnit.mutateAsync({ ...input, building, isNewBuilding }));
+    onSubmit: async (input, changes) => {
+      if (!unit) onSaved(await createUnit.mutateAsync(input));
+      else if (changes) onSaved(await updateUnit.mutateAsync({ unitId: unit.id, ...changes }));
+      else onSaved(unit);
     },
   });
   const { field: buildingField, fieldState: buildingState } = useController({

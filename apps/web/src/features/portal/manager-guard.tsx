@@ -13,6 +13,7 @@ import { MembershipContext } from './community-context';
 import { canUsePortal } from './portal-access';
 import { PortalShell } from './portal-shell';
 import { useSelectedCommunity } from './selected-community';
+import { useAccessLossToast } from './use-access-loss-toast';
 
 interface ManagerGuardProps {
   onSignedOut: () => void;
@@ -34,6 +35,9 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
   const membershipsQuery = useMemberships();
   const deleteSession = useDeleteCookieSession();
   const { communityId } = useSelectedCommunity();
+  const staffMemberships = membershipsQuery.data?.filter(canUsePortal) ?? [];
+  const communities = staffMemberships.map(({ community }) => community);
+  useAccessLossToast(communities);
 
   function signOut(): void {
     deleteSession.mutate(undefined, { onSuccess: onSignedOut });
@@ -41,8 +45,7 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
 
   const accountQuery = combineQueries(
     [userQuery, membershipsQuery],
-    userQuery.data &&
-      membershipsQuery.data && { user: userQuery.data, memberships: membershipsQuery.data },
+    membershipsQuery.data && userQuery.data,
   );
   if (!accountQuery.data) {
     if (!accountQuery.error) return <LoadingScreen />;
@@ -53,9 +56,7 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
     );
   }
 
-  const { user, memberships } = accountQuery.data;
-  const staffMemberships = memberships.filter(canUsePortal);
-  const communities = staffMemberships.map(({ community }) => community);
+  const user = accountQuery.data;
   const membership =
     staffMemberships.find((item) => item.communityId === communityId) ?? staffMemberships[0];
   if (!membership) return <NonManagerScreen user={user} onSignOut={signOut} />;

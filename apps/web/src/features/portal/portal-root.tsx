@@ -4,12 +4,16 @@ import { getErrorReason } from '@foyer/api-client/api-error';
 import { createApiClient } from '@foyer/api-client/client';
 import { ApiClientContext } from '@foyer/api-client/context';
 import { createQueryClient } from '@foyer/api-client/query-client';
+import { CURRENT_USER_QUERY_KEY } from '@foyer/api-client/users';
 import { Toaster, toast } from '@foyer/web-ui/toaster';
 import { MutationCache, type QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { ThemeProvider } from 'next-themes';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { SignInScreen } from '../auth/sign-in-screen';
 import { ManagerGuard } from './manager-guard';
+import { useDoubleClickGuard } from './use-double-click-guard';
+
+type SessionState = 'signed_in' | 'signed_out' | 'rejected';
 
 function createPortalQueryClient(): QueryClient {
   return createQueryClient(
@@ -24,26 +28,37 @@ function createPortalQueryClient(): QueryClient {
 /** Sign-in replaces the requested page without navigating, so a deep link survives it. */
 export function PortalRoot({ children }: { children: ReactNode }): ReactElement {
   // The session cookie is HttpOnly, so the portal assumes a session until the API refuses one.
-  const [isSignedOut, setIsSignedOut] = useState(false);
+  const [sessionState, setSessionState] = useState<SessionState>('signed_in');
   const [queryClient, setQueryClient] = useState(createPortalQueryClient);
   const [apiClient] = useState(() =>
-    createApiClient({ origin: '', onUnauthenticated: () => setIsSignedOut(true) }),
+    createApiClient({
+      origin: '',
+      onUnauthenticated: () =>
+        setSessionState((state) => (state === 'signed_in' ? 'rejected' : state)),
+    }),
   );
+  const hadSession = queryClient.getQueryData(CURRENT_USER_QUERY_KEY) !== undefined;
+  useDoubleClickGuard();
 
   function startSession(): void {
     // A new cache, so that the next user sees nothing of the previous one.
     setQueryClient(createPortalQueryClient());
-    setIsSignedOut(false);
+    setSessionState('signed_in');
   }
 
   return (
     <ThemeProvider storageKey="foyer.theme" enableColorScheme={false} disableTransitionOnChange>
       <ApiClientContext value={apiClient}>
         <QueryClientProvider client={queryClient}>
-          {isSignedOut ? (
-            <SignInScreen onSignedIn={startSession} />
+          {sessionState !== 'signed_in' ? (
+            <SignInScreen
+              wasEndedRemotely={sessionState === 'rejected' && hadSession}
+              onSignedIn={startSession}
+            />
           ) : (
-            <ManagerGuard onSignedOut={() => setIsSignedOut(true)}>{children}</ManagerGuard>
+            <ManagerGuard onSignedOut={() => setSessionState('signed_out')}>
+              {children}
+            </ManagerGuard>
           )}
         </QueryClientProvider>
       </ApiClientContext>

@@ -20,11 +20,13 @@ export function StaffSignInForm(): ReactElement {
   const { form, formProps } = useApiForm({
     schema: formSchema,
     defaultValues: { requiresAuthenticator: community.requiresAuthenticator },
-    onSubmit: async (settings) => {
-      await updateCommunity.mutateAsync(settings);
-      form.reset(settings);
+    onSubmit: async (_settings, changes) => {
+      const { requiresAuthenticator } = changes
+        ? await updateCommunity.mutateAsync(changes)
+        : community;
+      form.reset({ requiresAuthenticator });
       toast.success(
-        settings.requiresAuthenticator
+        requiresAuthenticator
           ? 'Staff now need an authenticator app'
           : 'An authenticator app is now optional',
       );

@@ -1,0 +1,1 @@
+export { SwitchCommunityScreen as default } from '../../../src/features/memberships/switch-community-screen';

@@ -1,0 +1,19 @@
+import { PressBlocker, usePressGuard } from '@foyer/mobile-ui';
+import { useSegments } from 'expo-router';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
+
+const IsGuardedContext = createContext(false);
+
+/** A launch and a change of tab start no guard, because neither replaces the control under a finger. */
+export function ScreenChangeGuardProvider({ children }: PropsWithChildren): ReactElement {
+  const segments: string[] = useSegments();
+  const isMemberRoute = segments.includes('(resident)') || segments.includes('(manager)');
+  const stackRoute =
+    isMemberRoute && !segments.includes('(tabs)') ? segments.slice(1).join('/') : '';
+  return <IsGuardedContext value={usePressGuard(stackRoute)}>{children}</IsGuardedContext>;
+}
+
+/** Blocks its parent for a moment after a screen opens or closes. For controls that act without asking. */
+export function ScreenChangeGuard(): ReactElement | null {
+  return use(IsGuardedContext) ? <PressBlocker /> : null;
+}
