@@ -1,9 +1,10 @@
 import type { ErrorResponse } from '@foyer/contracts/common';
+import { i18n } from '@foyer/contracts/i18n';
+import { renderMessage } from '@foyer/contracts/messages';
 import { DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
 
 export const NETWORK_ERROR_CODE = 'network_error';
 export const TIMEOUT_ERROR_CODE = 'timeout';
-const UNEXPECTED_ERROR_REASON = 'Something went wrong. Please try again.';
 
 /** An error from the API, or a request that got no response. `reason` is shown to users as is. */
 export class ApiError extends Error {
@@ -23,7 +24,8 @@ export class ApiError extends Error {
     super(reason);
     this.name = 'ApiError';
     this.code = code;
-    this.reason = reason;
+    // The API has translated its own reasons. This translates those that a client creates.
+    this.reason = renderMessage(i18n, reason);
     this.fieldErrors = fieldErrors;
     this.challenge = challenge;
     this.status = status;
@@ -32,7 +34,9 @@ export class ApiError extends Error {
 
 /** Returns a sentence for users. Messages of other errors are for programmers and stay hidden. */
 export function getErrorReason(error: unknown): string {
-  return error instanceof ApiError ? error.reason : UNEXPECTED_ERROR_REASON;
+  return error instanceof ApiError
+    ? error.reason
+    : i18n.t('Something went wrong. Please try again.');
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
@@ -40,5 +44,7 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 }
 
 export function getUnlockFailureReason(error: unknown): string {
-  return hasErrorCode(error, TIMEOUT_ERROR_CODE) ? DOOR_TIMEOUT_REASON : getErrorReason(error);
+  return hasErrorCode(error, TIMEOUT_ERROR_CODE)
+    ? i18n.t(DOOR_TIMEOUT_REASON)
+    : getErrorReason(error);
 }

@@ -1,3 +1,5 @@
+import { i18n } from '@foyer/contracts/i18n';
+import { renderMessage } from '@foyer/contracts/messages';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import {
@@ -31,12 +33,28 @@ export interface FormSubmission {
   error: string | undefined;
 }
 
+/** `errors` nests as the form's values do. A `ref` is the field's element. */
+function translateErrors(errors: object): void {
+  for (const [name, error] of Object.entries(errors)) {
+    if (name === 'ref' || typeof error !== 'object') continue;
+    if (typeof error.message === 'string') error.message = renderMessage(i18n, error.message);
+    translateErrors(error);
+  }
+}
+
 /** Validates, submits once at a time, and shows a failure on its fields. Typed values are kept. */
 export function useValidatedForm<Input extends FieldValues, Output>(
   { schema, defaultValues, onSubmit, errorField }: ApiFormOptions<Input, Output>,
   onUnexpectedError: (error: unknown) => void,
 ): { form: UseFormReturn<Input, unknown, Output>; submission: FormSubmission } {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: async (values, context, options) => {
+      const result = await zodResolver(schema)(values, context, options);
+      translateErrors(result.errors);
+      return result;
+    },
+  });
   // formState.isSubmitting changes only at the next render, which a double tap can precede.
   const isSubmittingRef = useRef(false);
 

@@ -1,5 +1,6 @@
 // The key page has a JavaScript budget, so this module imports neither React, Zod nor Socket.IO.
 import type { ErrorResponse } from '@foyer/contracts/common';
+import { i18n } from '@foyer/contracts/i18n';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import createClient, { type Client } from 'openapi-fetch';
@@ -11,15 +12,15 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 
 export const NETWORK_ERROR: ErrorResponse = {
   code: NETWORK_ERROR_CODE,
-  reason: 'Can’t reach Foyer. Check your connection and try again.',
+  reason: /* i18n */ 'Can’t reach Foyer. Check your connection and try again.',
 };
 const TIMEOUT_ERROR: ErrorResponse = {
   code: TIMEOUT_ERROR_CODE,
-  reason: 'Foyer took too long to answer. Please try again.',
+  reason: /* i18n */ 'Foyer took too long to answer. Please try again.',
 };
 const UNAVAILABLE_ERROR: ErrorResponse = {
   code: 'unavailable',
-  reason: 'Foyer is unavailable right now. Please try again in a moment.',
+  reason: /* i18n */ 'Foyer is unavailable right now. Please try again in a moment.',
 };
 
 export type ApiClient = Client<paths> & { serverClock: ServerClock };
@@ -72,6 +73,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     baseUrl: options.origin,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
     fetch: async (request) => {
+      request.headers.set('Accept-Language', i18n.locale);
       const sentAtMs = performance.now();
       const response = await fetchWithTimeout(options.fetch ?? fetch, request);
       const serverTime = response.headers.get(SERVER_TIME_HEADER);

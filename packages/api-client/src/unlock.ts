@@ -19,7 +19,7 @@ const OUTCOME_POLL_DURATION_MS = 30_000;
 /** The API's answers to a permitted request whose relay certainly did not pulse. */
 const NOT_PULSED_CODES = ['door_offline', 'relay_failed', REQUEST_EXPIRED_CODE];
 
-export const RELOCKED_REASON = 'The door opened, and has locked again';
+export const RELOCKED_REASON = /* i18n */ 'The door opened, and has locked again';
 
 type Opening = Pick<AccessEvent, 'at' | 'openDurationMs'>;
 

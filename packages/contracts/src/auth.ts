@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema } from './common';
+import { registerValidationMessage } from './messages';
 import { normalizeOneTimeCode } from './one-time-codes';
 import { userSchema } from './users';
 
@@ -9,8 +10,18 @@ export const LONG_SIGN_IN_CODE_LENGTH = 16;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_DEVICE_NAME_LENGTH = 100;
 
+const INVALID_CODE_MESSAGE = registerValidationMessage(
+  /* i18n */ { id: 'Enter the {length}-digit code', values: { length: SIGN_IN_CODE_LENGTH } },
+);
+const INVALID_LONG_CODE_MESSAGE = registerValidationMessage(
+  /* i18n */ {
+    id: 'Enter the {length}-digit code at the end of the message',
+    values: { length: LONG_SIGN_IN_CODE_LENGTH },
+  },
+);
+
 export const requestCodeSchema = z.object({
-  identifier: createRequiredTextSchema(254, 'Enter your email or phone number'),
+  identifier: createRequiredTextSchema(254, /* i18n */ 'Enter your email or phone number'),
 });
 export type RequestCodeInput = z.infer<typeof requestCodeSchema>;
 
@@ -24,7 +35,7 @@ export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
 
 export const createSessionSchema = requestCodeSchema.extend({
   code: z
-    .string(`Enter the ${SIGN_IN_CODE_LENGTH}-digit code`)
+    .string(INVALID_CODE_MESSAGE)
     .overwrite(normalizeOneTimeCode)
     .regex(new RegExp(`^(\\d{${SIGN_IN_CODE_LENGTH}}|\\d{${LONG_SIGN_IN_CODE_LENGTH}})$`)),
   deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
@@ -33,7 +44,7 @@ export type CreateSessionInput = z.infer<typeof createSessionSchema>;
 
 export const longCodeFormSchema = z.object({
   code: z
-    .string(`Enter the ${LONG_SIGN_IN_CODE_LENGTH}-digit code at the end of the message`)
+    .string(INVALID_LONG_CODE_MESSAGE)
     .overwrite(normalizeOneTimeCode)
     .regex(new RegExp(`^\\d{${LONG_SIGN_IN_CODE_LENGTH}}$`)),
 });

@@ -3,6 +3,6 @@ export const CALL_REPLIES = ['coming_down', 'leave_at_door'] as const;
 export type CallReply = (typeof CALL_REPLIES)[number];
 
 export const CALL_REPLY_TEXTS: Record<CallReply, string> = {
-  coming_down: 'Coming down',
-  leave_at_door: 'Please leave it at the door',
+  coming_down: /* i18n */ 'Coming down',
+  leave_at_door: /* i18n */ 'Please leave it at the door',
 };

@@ -1,17 +1,22 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { format } from 'date-fns/format';
+import { type DateStyle, formatDateValue, toDateValue } from './date-values';
+import { i18n } from './i18n';
 import { type Instant, toWallClock } from './wall-clock';
 
 const RELATIVE_DAY_NAMES = new Map([
-  [-1, 'Yesterday'],
-  [0, 'Today'],
-  [1, 'Tomorrow'],
+  [-1, /* i18n */ 'Yesterday'],
+  [0, /* i18n */ 'Today'],
+  [1, /* i18n */ 'Tomorrow'],
 ]);
+
+export function formatInstant(instant: Instant, timeZone: string, style: DateStyle): string {
+  return formatDateValue(i18n, toDateValue(instant, timeZone, style));
+}
 
 /** "3:05 PM" */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return format(toWallClock(instant, timeZone), 'h:mm a');
+  return formatInstant(instant, timeZone, 'time');
 }
 
 /** "Today", "Fri, Mar 5", or "Mar 5, 2026" outside the year of `now`. */
@@ -19,18 +24,21 @@ export function formatDate(instant: Instant, timeZone: string, now: Date = new D
   const date = toWallClock(instant, timeZone);
   const today = toWallClock(now, timeZone);
   const relativeDayName = RELATIVE_DAY_NAMES.get(differenceInCalendarDays(date, today));
-  if (relativeDayName) return relativeDayName;
-  return format(date, date.getFullYear() === today.getFullYear() ? 'EEE, MMM d' : 'MMM d, yyyy');
+  if (relativeDayName) return i18n.t(relativeDayName);
+  const isSameYear = date.getFullYear() === today.getFullYear();
+  return formatInstant(instant, timeZone, isSameYear ? 'weekdayDate' : 'shortDate');
 }
 
 /** "Today at 3:05 PM" */
 export function formatDateTime(instant: Instant, timeZone: string, now: Date = new Date()): string {
-  return `${formatDate(instant, timeZone, now)} at ${formatTime(instant, timeZone)}`;
+  const date = formatDate(instant, timeZone, now);
+  return i18n.t('{date} at {time}', { date, time: formatTime(instant, timeZone) });
 }
 
 /** "Friday, March 5, 2027 at 3:05 PM", for text that may be read on a later day. */
 export function formatFullDateTime(instant: Instant, timeZone: string): string {
-  return format(toWallClock(instant, timeZone), "EEEE, MMMM d, yyyy 'at' h:mm a");
+  const date = formatInstant(instant, timeZone, 'fullDate');
+  return i18n.t('{date} at {time}', { date, time: formatTime(instant, timeZone) });
 }
 
 /** "Today, 10:00 AM – 12:00 PM", or both dates when the range spans several days. */
@@ -39,18 +47,23 @@ export function formatDateTimeRange(
   timeZone: string,
   now: Date = new Date(),
 ): string {
-  const startDate = formatDate(range.startsAt, timeZone, now);
-  const endDate = formatDate(range.endsAt, timeZone, now);
-  const start = `${startDate}, ${formatTime(range.startsAt, timeZone)}`;
-  const endTime = formatTime(range.endsAt, timeZone);
-  return startDate === endDate ? `${start} – ${endTime}` : `${start} – ${endDate}, ${endTime}`;
+  const values = {
+    startDate: formatDate(range.startsAt, timeZone, now),
+    startTime: formatTime(range.startsAt, timeZone),
+    endDate: formatDate(range.endsAt, timeZone, now),
+    endTime: formatTime(range.endsAt, timeZone),
+  };
+  return values.startDate === values.endDate
+    ? i18n.t('{startDate}, {startTime} – {endTime}', values)
+    : i18n.t('{startDate}, {startTime} – {endDate}, {endTime}', values);
 }
 
 /** "Just now", "5 min ago", "3 hr ago", then the date. */
 export function formatTimeAgo(instant: Instant, timeZone: string, now: Date = new Date()): string {
-  const elapsedMinutes = differenceInMinutes(now, instant);
-  if (elapsedMinutes < 1) return 'Just now';
-  if (elapsedMinutes < 60) return `${elapsedMinutes} min ago`;
-  if (elapsedMinutes < 24 * 60) return `${Math.floor(elapsedMinutes / 60)} hr ago`;
+  const minuteCount = differenceInMinutes(now, instant);
+  const hourCount = Math.floor(minuteCount / 60);
+  if (minuteCount < 1) return i18n.t('Just now');
+  if (hourCount < 1) return i18n.t('{minuteCount} min ago', { minuteCount });
+  if (hourCount < 24) return i18n.t('{hourCount} hr ago', { hourCount });
   return formatDate(instant, timeZone, now);
 }

@@ -16,7 +16,7 @@ export const UNLOCK_REQUEST_TIMEOUT_MS = 5000;
 /** A door's default release time, and the shortest time for which a screen shows "Open". */
 export const DOOR_OPEN_DURATION_MS = 5000;
 
-export const DOOR_TIMEOUT_REASON = 'Door did not respond';
+export const DOOR_TIMEOUT_REASON = /* i18n */ 'Door did not respond';
 export const REQUEST_EXPIRED_CODE = 'request_expired';
 /** The API has recorded no attempt with the requestId, although one may still arrive. */
 export const UNLOCK_NOT_FOUND_CODE = 'unlock_not_found';

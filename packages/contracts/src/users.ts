@@ -25,7 +25,7 @@ export function isStaffRole(role: Role): boolean {
 }
 
 export const MAX_EMAIL_LENGTH = 254;
-export const INVALID_EMAIL_MESSAGE = 'Enter a valid email address';
+export const INVALID_EMAIL_MESSAGE = /* i18n */ 'Enter a valid email address';
 
 /** Accepts any letter case and surrounding spaces, and outputs the lowercase address. */
 export const emailSchema = createTextSchema(MAX_EMAIL_LENGTH)
@@ -45,6 +45,6 @@ export const userSchema = z
 export type User = z.infer<typeof userSchema>;
 
 export const updateUserSchema = z.object({
-  displayName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter your name'),
+  displayName: createRequiredTextSchema(MAX_NAME_LENGTH, /* i18n */ 'Enter your name'),
 });
 export type UpdateUserInput = z.infer<typeof updateUserSchema>;

@@ -3,6 +3,7 @@ import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import type { Metadata, Viewport } from 'next';
 import localFont from 'next/font/local';
 import type { ReactElement, ReactNode } from 'react';
+import { LanguageProvider } from '../features/languages/language-provider';
 
 const plusJakartaSans = localFont({
   src: '../../../../node_modules/@fontsource-variable/plus-jakarta-sans/files/plus-jakarta-sans-latin-wght-normal.woff2',
@@ -22,12 +23,14 @@ export const viewport: Viewport = {
   ],
 };
 
-/** The key page downloads whatever this layout imports, so client providers go in nested layouts. */
+/** The key page downloads whatever this layout imports, so other providers go in nested layouts. */
 export default function RootLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     // A nested layout's theme switch may set data-theme on this element before hydration.
     <html lang="en" className={plusJakartaSans.variable} suppressHydrationWarning>
-      <body>{children}</body>
+      <body>
+        <LanguageProvider>{children}</LanguageProvider>
+      </body>
     </html>
   );
 }

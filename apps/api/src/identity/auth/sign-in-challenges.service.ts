@@ -23,7 +23,7 @@ export class SignInChallengesService {
     const expiresAtMs = this.clock.getNow().getTime() + CHALLENGE_LIFETIME_MS;
     throw new ApiError(HttpStatus.FORBIDDEN, {
       code: 'authenticator_code_required',
-      reason: 'This account also needs a code from its authenticator app',
+      reason: /* i18n */ 'This account also needs a code from its authenticator app',
       challenge: encryptText(this.getEncryptionKey(), `${userId} ${expiresAtMs}`),
     });
   }
@@ -32,7 +32,10 @@ export class SignInChallengesService {
   getUserId(challenge: string): string {
     const [userId, expiresAtMs] = decryptText(this.getEncryptionKey(), challenge)?.split(' ') ?? [];
     if (userId && this.clock.getNow().getTime() < Number(expiresAtMs)) return userId;
-    throw createForbiddenError('challenge_expired', 'This sign-in took too long. Start again.');
+    throw createForbiddenError(
+      'challenge_expired',
+      /* i18n */ 'This sign-in took too long. Start again.',
+    );
   }
 
   private getEncryptionKey(): Buffer {

@@ -35,7 +35,7 @@ export class IdentifierMessagesService {
       this.logger.error({ error, channel: identifier.channel }, 'Code was not sent');
       throw createUnavailableError(
         'code_not_sent',
-        'We could not send your code. Try again in a few minutes.',
+        /* i18n */ 'We could not send your code. Try again in a few minutes.',
       );
     }
   }

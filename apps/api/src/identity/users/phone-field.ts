@@ -10,6 +10,6 @@ export function parsePhoneField(
 ): string | null {
   if (!text) return null;
   const phoneNumber = normalizePhoneNumber(text, defaultCountry);
-  if (!phoneNumber) throw createFieldError(fieldName, 'Enter a valid phone number');
+  if (!phoneNumber) throw createFieldError(fieldName, /* i18n */ 'Enter a valid phone number');
   return phoneNumber;
 }

@@ -2,6 +2,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, Inject } from '@nestjs
 import type { Response } from 'express';
 import type { Logger } from 'pino';
 import { DatabaseHealthService } from '../database/database-health.service';
+import { getRequestI18n } from '../languages/request-language';
 import { LOGGER } from '../logging/logger';
 import { toApiError } from './to-api-error';
 
@@ -14,10 +15,11 @@ export class ErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     this.databaseHealth.reportError(error);
-    const { statusCode, headers, body } = toApiError(error, this.logger);
+    const apiError = toApiError(error, this.logger);
     const response = host.switchToHttp().getResponse<Response>();
+    const body = apiError.renderBody(getRequestI18n(response.req));
     response.locals.errorCode = body.code;
     if (response.headersSent) response.destroy();
-    else response.status(statusCode).set(headers).json(body);
+    else response.status(apiError.statusCode).set(apiError.headers).json(body);
   }
 }

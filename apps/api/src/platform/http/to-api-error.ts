@@ -18,12 +18,15 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   const status = getFrameworkStatus(error);
   if (status === HttpStatus.NOT_FOUND) return createNotFoundError('address');
   if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
-    return new ApiError(status, { code: 'payload_too_large', reason: 'This request is too large' });
+    return new ApiError(status, {
+      code: 'payload_too_large',
+      reason: /* i18n */ 'This request is too large',
+    });
   }
   if (status < HttpStatus.INTERNAL_SERVER_ERROR) {
     return new ApiError(status, {
       code: 'malformed_request',
-      reason: 'This request could not be read',
+      reason: /* i18n */ 'This request could not be read',
     });
   }
 
@@ -31,11 +34,11 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   if (isConnectionError(error) || isWriteFailure(error)) {
     return createUnavailableError(
       'service_unavailable',
-      'Foyer is unavailable right now. Try again in a moment.',
+      /* i18n */ 'Foyer is unavailable right now. Try again in a moment.',
     );
   }
   return new ApiError(HttpStatus.INTERNAL_SERVER_ERROR, {
     code: 'internal_error',
-    reason: 'Something went wrong. Try again.',
+    reason: /* i18n */ 'Something went wrong. Try again.',
   });
 }

@@ -11,7 +11,7 @@ function createValidationError(issues: readonly ValidationIssue[]): ApiError {
   for (const { path, message } of issues) {
     if (path?.length) fieldErrors[path.join('.')] ??= message;
   }
-  const reason = issues[0]?.message ?? 'This request could not be read';
+  const reason = issues[0]?.message ?? /* i18n */ 'This request could not be read';
   return new ApiError(HttpStatus.BAD_REQUEST, { code: 'invalid_input', reason, fieldErrors });
 }
 

@@ -1,12 +1,42 @@
+import type { Message } from '@foyer/contracts/messages';
 import { HttpStatus } from '@nestjs/common';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInSecond,
+} from 'date-fns/constants';
 import { ApiError } from '../errors/api-error';
 
+const SECONDS_REASON = {
+  unitMs: millisecondsInSecond,
+  id: /* i18n */ 'Too many attempts. Try again in {count, plural, one {# second} other {# seconds}}.',
+};
+const LARGER_UNIT_REASONS = [
+  {
+    unitMs: millisecondsInDay,
+    id: /* i18n */ 'Too many attempts. Try again in {count, plural, one {# day} other {# days}}.',
+  },
+  {
+    unitMs: millisecondsInHour,
+    id: /* i18n */ 'Too many attempts. Try again in {count, plural, one {# hour} other {# hours}}.',
+  },
+  {
+    unitMs: millisecondsInMinute,
+    id: /* i18n */ 'Too many attempts. Try again in {count, plural, one {# minute} other {# minutes}}.',
+  },
+];
+
+function createReason(retryAfterMs: number): Message {
+  const { id, unitMs } =
+    LARGER_UNIT_REASONS.find((reason) => retryAfterMs >= reason.unitMs) ?? SECONDS_REASON;
+  return { id, values: { count: Math.ceil(retryAfterMs / unitMs) } };
+}
+
 export function createRateLimitError(retryAfterMs: number): ApiError {
-  const delay = formatDistanceStrict(0, retryAfterMs, { roundingMethod: 'ceil' });
   return new ApiError(
     HttpStatus.TOO_MANY_REQUESTS,
-    { code: 'rate_limited', reason: `Too many attempts. Try again in ${delay}.` },
-    { 'Retry-After': String(Math.ceil(retryAfterMs / 1000)) },
+    { code: 'rate_limited', reason: createReason(retryAfterMs) },
+    { 'Retry-After': String(Math.ceil(retryAfterMs / millisecondsInSecond)) },
   );
 }

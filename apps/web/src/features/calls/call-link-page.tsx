@@ -5,9 +5,11 @@ import { createSocketConnection } from '@foyer/api-client/socket';
 import { TEST_CALL_TOKEN } from '@foyer/contracts/call-links';
 import { CALL_NAMESPACE, type UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
+import { useLingui } from '@lingui/react';
 import { CircleCheck, type LucideIcon, PhoneCall, PhoneOff, WifiOff } from 'lucide-react';
 import { type ReactElement, useEffect, useState } from 'react';
 import { parseLinkToken, useUrlFragment } from '../../components/use-url-fragment';
+import { usePageLanguage } from '../languages/use-page-language';
 import { CallPanel } from './call-panel';
 import { createLinkRequests, fetchLinkCalls } from './link-requests';
 import { useActiveCalls } from './use-active-calls';
@@ -18,25 +20,27 @@ interface StatusProps {
   message?: string;
 }
 
-const LOADING_STATUS: StatusProps = { icon: PhoneCall, title: 'Opening the call…' };
-const ENDED_STATUS: StatusProps = { icon: PhoneOff, title: 'This call has ended' };
+const LOADING_STATUS: StatusProps = { icon: PhoneCall, title: /* i18n */ 'Opening the call…' };
+const ENDED_STATUS: StatusProps = { icon: PhoneOff, title: /* i18n */ 'This call has ended' };
 const FAILED_STATUS: StatusProps = {
   icon: WifiOff,
-  title: 'The call didn’t load',
-  message: 'Check your signal. This page keeps trying.',
+  title: /* i18n */ 'The call didn’t load',
+  message: /* i18n */ 'Check your signal. This page keeps trying.',
 };
 const TEST_STATUS: StatusProps = {
   icon: CircleCheck,
-  title: 'Call links reach you',
-  message: 'When a visitor calls, this page shows them, and you can talk and open the door.',
+  title: /* i18n */ 'Call links reach you',
+  message:
+    /* i18n */ 'When a visitor calls, this page shows them, and you can talk and open the door.',
 };
 
 function Status({ icon: Icon, title, message }: StatusProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <div role="status" className="my-auto space-y-3 text-balance text-center">
       <Icon aria-hidden className="mx-auto size-12 text-text-muted" strokeWidth={1.75} />
-      <h1 className="font-bold text-2xl tracking-tight">{title}</h1>
-      {message && <p className="text-text-muted">{message}</p>}
+      <h1 className="font-bold text-2xl tracking-tight">{i18n.t(title)}</h1>
+      {message && <p className="text-text-muted">{i18n.t(message)}</p>}
     </div>
   );
 }
@@ -79,6 +83,7 @@ function PageContent(): ReactElement {
 
 /** It has the key page's JavaScript budget, so it uses neither TanStack Query nor mergeClassNames. */
 export function CallLinkPage(): ReactElement {
+  usePageLanguage({ page: 'call', title: /* i18n */ 'A visitor is calling' });
   return (
     <div data-theme="dark" className="bg-background text-text">
       <main className="mx-auto flex min-h-dvh max-w-xl flex-col gap-3 p-4">

@@ -1,4 +1,5 @@
 import { CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
+import { i18n } from '@foyer/contracts/i18n';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import type { Tone } from '@foyer/design-tokens';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
@@ -22,24 +23,29 @@ function findMessage({
   sentReply,
   audio,
 }: CallMessageProps): [Tone, string] | null {
-  if (door?.status === 'open') return ['success', 'Your visitor can come in'];
+  if (door?.status === 'open') return ['success', i18n.t('Your visitor can come in')];
   if (failureReason) return ['danger', failureReason];
   if (door?.status === 'failed') return ['danger', door.reason];
   if (waitingCall) {
     return [
       'info',
-      `Another visitor is waiting at ${waitingCall.kiosk.name}. End this call to answer.`,
+      i18n.t('Another visitor is waiting at {kioskName}. End this call to answer.', {
+        kioskName: waitingCall.kiosk.name,
+      }),
     ];
   }
-  if (sentReply) return ['success', `The kiosk shows “${CALL_REPLY_TEXTS[sentReply]}”`];
+  if (sentReply) {
+    const reply = i18n.t(CALL_REPLY_TEXTS[sentReply]);
+    return ['success', i18n.t('The kiosk shows “{reply}”', { reply })];
+  }
   if (audio === 'receive_only') {
     return [
       'warning',
-      'The visitor can’t hear you. Allow the microphone in your browser’s settings.',
+      i18n.t('The visitor can’t hear you. Allow the microphone in your browser’s settings.'),
     ];
   }
   if (!call.kiosk.hasMicrophone) {
-    return ['warning', 'The kiosk’s microphone is off, so you can’t hear the visitor.'];
+    return ['warning', i18n.t('The kiosk’s microphone is off, so you can’t hear the visitor.')];
   }
   return null;
 }

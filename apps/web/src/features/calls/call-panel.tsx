@@ -3,6 +3,7 @@ import { CALL_REPLIES, CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { PressGuard } from '@foyer/web-ui/press-guard';
+import { useLingui } from '@lingui/react';
 import { DoorOpen, LockOpen, Mic, MicOff, Phone, PhoneOff } from 'lucide-react';
 import { type ReactElement, useState, useTransition } from 'react';
 import { type UnlockSender, useDoorAttempt } from '../visits/use-door-attempt';
@@ -30,9 +31,11 @@ interface CallPanelProps {
 
 function getStatusLabel({ kind, visit }: IncomingCall, media: CallMediaControls): string {
   if (media.audio !== 'off')
-    return media.connection === 'connected' ? 'Connected' : 'Connecting audio…';
-  if (visit.callState !== 'ringing') return 'Press Accept to talk';
-  return kind === 'office' ? 'Visitor calling the office' : 'Visitor calling';
+    return media.connection === 'connected'
+      ? /* i18n */ 'Connected'
+      : /* i18n */ 'Connecting audio…';
+  if (visit.callState !== 'ringing') return /* i18n */ 'Press Accept to talk';
+  return kind === 'office' ? /* i18n */ 'Visitor calling the office' : /* i18n */ 'Visitor calling';
 }
 
 /** One call, on the call page or in the portal. Its parent must be a flex column. */
@@ -43,6 +46,7 @@ export function CallPanel({
   requests,
   headingTag: Heading,
 }: CallPanelProps): ReactElement {
+  const { i18n } = useLingui();
   const media = useCallMedia(call, socket);
   const { attempt: door, unlockDoor, clearAttempt } = useDoorAttempt();
   const [isAccepting, startAccepting] = useTransition();
@@ -76,7 +80,7 @@ export function CallPanel({
           aria-live="polite"
           className="font-bold text-text-muted text-xs uppercase tracking-widest"
         >
-          {getStatusLabel(call, media)}
+          {i18n.t(getStatusLabel(call, media))}
         </p>
         <Heading className="text-balance font-bold text-2xl tracking-tight">
           {call.kiosk.name}
@@ -90,7 +94,7 @@ export function CallPanel({
         audio={media.audio}
         {...result}
       />
-      <fieldset aria-label="Send a reply" className="flex flex-wrap gap-2 *:grow">
+      <fieldset aria-label={i18n.t('Send a reply')} className="flex flex-wrap gap-2 *:grow">
         {CALL_REPLIES.map((reply) => (
           <button
             key={reply}
@@ -98,19 +102,19 @@ export function CallPanel({
             onClick={() => handleReply(reply)}
             className={getButtonClasses({ variant: 'secondary', className: 'px-2!' })}
           >
-            {CALL_REPLY_TEXTS[reply]}
+            {i18n.t(CALL_REPLY_TEXTS[reply])}
           </button>
         ))}
       </fieldset>
       <div className="flex">
         <RoundButton
-          label={call.visit.callState === 'ringing' ? 'Decline' : 'Hang up'}
+          label={call.visit.callState === 'ringing' ? i18n.t('Decline') : i18n.t('Hang up')}
           icon={PhoneOff}
           tone="danger"
           onClick={requests.hangUpCall}
         />
         <RoundButton
-          label={isDoorOpen ? 'Door open' : 'Open door'}
+          label={isDoorOpen ? i18n.t('Door open') : i18n.t('Open door')}
           icon={isDoorOpen ? DoorOpen : LockOpen}
           tone={isDoorOpen ? 'success' : 'info'}
           isBusy={door?.status === 'unlocking'}
@@ -119,7 +123,7 @@ export function CallPanel({
         <PressGuard contentKey={media.audio === 'off'}>
           {media.audio === 'off' ? (
             <RoundButton
-              label="Accept"
+              label={i18n.t('Accept')}
               icon={Phone}
               tone="success"
               isBusy={isAccepting}
@@ -127,7 +131,7 @@ export function CallPanel({
             />
           ) : (
             <RoundButton
-              label={media.isMuted ? 'Unmute' : 'Mute'}
+              label={media.isMuted ? i18n.t('Unmute') : i18n.t('Mute')}
               icon={media.isMuted ? MicOff : Mic}
               tone="neutral"
               isBusy={media.audio === 'starting'}

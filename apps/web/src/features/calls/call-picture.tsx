@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react';
 import { UserRound } from 'lucide-react';
 import { type ReactElement, useEffect, useRef } from 'react';
 
@@ -5,6 +6,7 @@ const FULL_SIZE_CLASSES = 'absolute inset-0 size-full object-contain';
 const INSET_CLASSES = 'absolute right-2 bottom-2 w-1/5 rounded-small border-2 border-on-overlay';
 
 function LiveVideo({ stream }: { stream: MediaStream }): ReactElement {
+  const { i18n } = useLingui();
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = stream;
@@ -12,7 +14,7 @@ function LiveVideo({ stream }: { stream: MediaStream }): ReactElement {
   return (
     <video
       ref={videoRef}
-      aria-label="Live video"
+      aria-label={i18n.t('Live video')}
       autoPlay
       muted
       playsInline
@@ -28,6 +30,7 @@ interface CallPictureProps {
 
 /** The entry photo, which moves to a corner once the video is live. Neither is cropped. */
 export function CallPicture({ photoUrl, videoStream }: CallPictureProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <div className="relative grid min-h-40 flex-1 place-items-center overflow-hidden rounded-card bg-surface">
       {!photoUrl && !videoStream && <UserRound aria-hidden className="size-16 text-text-muted" />}
@@ -35,7 +38,7 @@ export function CallPicture({ photoUrl, videoStream }: CallPictureProps): ReactE
       {photoUrl && (
         <img
           src={photoUrl}
-          alt="The visitor"
+          alt={i18n.t('The visitor')}
           className={videoStream ? INSET_CLASSES : FULL_SIZE_CLASSES}
         />
       )}

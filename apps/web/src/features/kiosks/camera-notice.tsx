@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react';
 import { VideoOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from './camera-preview';
@@ -12,10 +13,11 @@ interface CameraNoticeProps {
 }
 
 export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <div className="flex min-w-0 items-center justify-between gap-4 small-kiosk:portrait:grow">
       <p className="max-w-[13em] text-balance text-right text-base text-text-muted small-kiosk:portrait:max-w-none small-kiosk:portrait:text-left leading-snug">
-        {stream === null ? 'The camera is off. Calls and PINs still work.' : text}
+        {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}
       </p>
       {stream ? (
         <CameraPreview stream={stream} className={FRAME_CLASSES} />

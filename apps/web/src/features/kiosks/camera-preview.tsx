@@ -1,4 +1,5 @@
 import { mergeClassNames } from '@foyer/web-ui/class-names';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useEffect, useRef } from 'react';
 
 interface CameraPreviewProps {
@@ -8,6 +9,7 @@ interface CameraPreviewProps {
 
 /** The local camera stream, mirrored. */
 export function CameraPreview({ stream, className }: CameraPreviewProps): ReactElement {
+  const { i18n } = useLingui();
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     const video = videoRef.current;
@@ -22,7 +24,7 @@ export function CameraPreview({ stream, className }: CameraPreviewProps): ReactE
   return (
     <video
       ref={videoRef}
-      aria-label="Your camera picture"
+      aria-label={i18n.t('Your camera picture')}
       autoPlay
       muted
       playsInline

@@ -1,5 +1,6 @@
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
+import { useLingui } from '@lingui/react';
 import { Delete } from 'lucide-react';
 import type { ReactElement } from 'react';
 
@@ -12,6 +13,7 @@ interface KeypadProps {
 }
 
 export function Keypad({ value, className, onChange }: KeypadProps): ReactElement {
+  const { i18n } = useLingui();
   function renderDigitKey(digit: string): ReactElement {
     return (
       <Button
@@ -28,7 +30,7 @@ export function Keypad({ value, className, onChange }: KeypadProps): ReactElemen
 
   return (
     <fieldset
-      aria-label="Keypad"
+      aria-label={i18n.t('Keypad')}
       className={mergeClassNames(
         'grid auto-rows-fr grid-cols-3 gap-3 small-kiosk:gap-2',
         className,
@@ -42,14 +44,14 @@ export function Keypad({ value, className, onChange }: KeypadProps): ReactElemen
         disabled={value === ''}
         onClick={() => onChange('')}
       >
-        Clear
+        {i18n.t('Clear')}
       </Button>
       {renderDigitKey('0')}
       <Button
         variant="ghost"
         size="extraLarge"
         className={`${KEY_CLASSES} [&_svg]:size-8`}
-        aria-label="Delete"
+        aria-label={i18n.t('Delete')}
         icon={<Delete aria-hidden />}
         disabled={value === ''}
         onClick={() => onChange(value.slice(0, -1))}

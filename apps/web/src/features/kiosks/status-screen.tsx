@@ -1,7 +1,9 @@
+import { type Message, renderMessage } from '@foyer/contracts/messages';
 import type { Tone } from '@foyer/design-tokens';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Spinner } from '@foyer/web-ui/spinner';
+import { useLingui } from '@lingui/react';
 import { DoorOpen, type LucideIcon, WifiOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { MessagePage } from '../../components/message-page';
@@ -10,8 +12,8 @@ import { KioskLayout } from './kiosk-layout';
 export interface StatusContent {
   icon: LucideIcon;
   tone: Tone;
-  title: string;
-  message: string;
+  title: Message;
+  message: Message;
   /** Fills the display with the success colour, which a visitor sees from the door. */
   hasSuccessBackground?: boolean;
 }
@@ -19,16 +21,17 @@ export interface StatusContent {
 export const DOOR_OPEN_CONTENT: StatusContent = {
   icon: DoorOpen,
   tone: 'success',
-  title: 'The door is open',
-  message: 'Come on in. It locks again in a few seconds.',
+  title: /* i18n */ 'The door is open',
+  message: /* i18n */ 'Come on in. It locks again in a few seconds.',
   hasSuccessBackground: true,
 };
 
 export const OUT_OF_SERVICE_CONTENT: StatusContent = {
   icon: WifiOff,
   tone: 'warning',
-  title: 'Out of service',
-  message: 'This kiosk isn’t working right now. Please phone the person you are visiting.',
+  title: /* i18n */ 'Out of service',
+  message:
+    /* i18n */ 'This kiosk isn’t working right now. Please phone the person you are visiting.',
 };
 
 interface StatusScreenProps extends StatusContent {
@@ -50,6 +53,7 @@ export function StatusScreen({
   notes = [],
   children,
 }: StatusScreenProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <KioskLayout
       className={mergeClassNames(
@@ -60,7 +64,7 @@ export function StatusScreen({
       {graphic || <IconCircle icon={icon} tone={tone} className="size-44 small-kiosk:size-28" />}
       <div aria-live="assertive" aria-atomic className="w-full max-w-6xl space-y-4">
         <h1 className="text-balance font-bold text-5xl small-kiosk:text-4xl leading-tight tracking-tight">
-          {title}
+          {renderMessage(i18n, title)}
         </h1>
         <p
           className={mergeClassNames(
@@ -68,7 +72,7 @@ export function StatusScreen({
             !hasSuccessBackground && 'text-text-muted',
           )}
         >
-          {message}
+          {renderMessage(i18n, message)}
         </p>
         {notes.map((note) => (
           <p
@@ -85,8 +89,9 @@ export function StatusScreen({
 }
 
 export function StartingScreen(): ReactElement {
+  const { i18n } = useLingui();
   return (
-    <MessagePage title="Starting the kiosk" message="This takes a moment.">
+    <MessagePage title={i18n.t('Starting the kiosk')} message={i18n.t('This takes a moment.')}>
       <Spinner className="size-8 text-accent" />
     </MessagePage>
   );

@@ -1,8 +1,11 @@
 import { PIN_LENGTH } from '@foyer/contracts/key-pin';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import { formatList } from '@foyer/contracts/list-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import { KeyRound, type LucideIcon, Phone, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
 
@@ -16,22 +19,24 @@ interface UnitListProps {
 }
 
 function getEmptyContent(
+  i18n: I18n,
   query: string,
   isTypingPin: boolean,
 ): { icon: LucideIcon; title: string; message: string } {
   if (isTypingPin) {
-    const message = `Enter all ${PIN_LENGTH} digits to open the door.`;
-    return { icon: KeyRound, title: 'Keep typing your PIN', message };
+    const message = i18n.t('Enter all {length} digits to open the door.', { length: PIN_LENGTH });
+    return { icon: KeyRound, title: i18n.t('Keep typing your PIN'), message };
   }
   if (query) {
-    const message = 'Try the unit number. Some residents aren’t listed by name.';
-    return { icon: SearchX, title: `No match for “${query}”`, message };
+    const message = i18n.t('Try the unit number. Some residents aren’t listed by name.');
+    return { icon: SearchX, title: i18n.t('No match for “{query}”', { query }), message };
   }
-  const message = 'Please phone the person you are visiting.';
-  return { icon: SearchX, title: 'No units are listed yet', message };
+  const message = i18n.t('Please phone the person you are visiting.');
+  return { icon: SearchX, title: i18n.t('No units are listed yet'), message };
 }
 
 function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => void }): ReactElement {
+  const { i18n } = useLingui();
   return (
     <button
       type="button"
@@ -40,12 +45,12 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
     >
       <span className="flex h-14 small-kiosk:h-11 small-kiosk:px-4 shrink-0 items-center gap-2.5 rounded-full bg-accent px-6 font-semibold text-on-accent text-lg">
         <Phone aria-hidden className="size-5" />
-        Call
+        {i18n.t('Call')}
       </span>
       <span className="flex min-w-0 flex-1 flex-col">
         <span className="font-bold text-2xl">{formatUnitName(unit)}</span>
         {unit.residentNames.length > 0 && (
-          <span className="text-lg text-text-muted">{unit.residentNames.join(', ')}</span>
+          <span className="text-lg text-text-muted">{formatList(unit.residentNames)}</span>
         )}
       </span>
     </button>
@@ -53,7 +58,8 @@ function UnitButton({ unit, onClick }: { unit: DirectoryUnit; onClick: () => voi
 }
 
 export function UnitList({ units, query, isTypingPin, onCall }: UnitListProps): ReactElement {
-  const { icon, title, message } = getEmptyContent(query, isTypingPin);
+  const { i18n } = useLingui();
+  const { icon, title, message } = getEmptyContent(i18n, query, isTypingPin);
   return (
     <Card className="overflow-y-auto overscroll-contain p-0 landscape:row-span-2">
       {units.length === 0 && (
@@ -66,7 +72,7 @@ export function UnitList({ units, query, isTypingPin, onCall }: UnitListProps): 
           <p className="text-lg text-text-muted">{message}</p>
         </div>
       )}
-      <ul aria-label="Units" className="divide-y">
+      <ul aria-label={i18n.t('Units')} className="divide-y">
         {units.slice(0, MAX_LISTED_UNITS).map((unit) => (
           <li key={unit.id}>
             <UnitButton unit={unit} onClick={() => onCall(unit)} />
@@ -75,7 +81,7 @@ export function UnitList({ units, query, isTypingPin, onCall }: UnitListProps): 
       </ul>
       {units.length > MAX_LISTED_UNITS && (
         <p className="border-t p-6 text-center text-lg text-text-muted">
-          Enter a unit number or name to find the rest.
+          {i18n.t('Enter a unit number or name to find the rest.')}
         </p>
       )}
     </Card>

@@ -1,6 +1,7 @@
 import { CALL_REPLY_TEXTS } from '@foyer/contracts/call-replies';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
-import { formatUnitName } from '@foyer/contracts/unit-name';
+import type { Message } from '@foyer/contracts/messages';
+import { createUnitNameMessage } from '@foyer/contracts/unit-name';
 import {
   DoorClosed,
   Hourglass,
@@ -15,33 +16,34 @@ import { DOOR_OPEN_CONTENT, type StatusContent } from '../kiosks/status-screen';
 import type { Callee, CallPhase, CallView } from './visitor-call';
 
 const OFFICE_TEXTS = {
-  calling: 'Calling the office',
-  connected: 'Connected to the office',
-  answered: 'The office has answered your call.',
-  replied: 'The office sent you this reply.',
-  unavailable: 'The office is unavailable',
-  declined: 'Nobody in the office can take your call right now.',
-  missed: 'Nobody in the office picked up.',
+  calling: /* i18n */ 'Calling the office',
+  connected: /* i18n */ 'Connected to the office',
+  answered: /* i18n */ 'The office has answered your call.',
+  replied: /* i18n */ 'The office sent you this reply.',
+  unavailable: /* i18n */ 'The office is unavailable',
+  declined: /* i18n */ 'Nobody in the office can take your call right now.',
+  missed: /* i18n */ 'Nobody in the office picked up.',
 };
 
 const DOOR_FAILED_CONTENT: StatusContent = {
   icon: DoorClosed,
   tone: 'danger',
-  title: 'The door didn’t open',
-  message: 'The person you called tried to let you in. Please wait for them, or phone them.',
+  title: /* i18n */ 'The door didn’t open',
+  message:
+    /* i18n */ 'The person you called tried to let you in. Please wait for them, or phone them.',
 };
 
-function getCalleeTexts(callee: Callee): typeof OFFICE_TEXTS {
+function getCalleeTexts(callee: Callee): Record<keyof typeof OFFICE_TEXTS, Message> {
   if (callee === 'office') return OFFICE_TEXTS;
-  const unitName = formatUnitName(callee);
+  const values = { unitName: createUnitNameMessage(callee) };
   return {
-    calling: `Calling ${unitName}`,
-    connected: `Connected to ${unitName}`,
-    answered: 'The resident has answered your call.',
-    replied: `${unitName} sent you this reply.`,
-    unavailable: 'The resident is unavailable',
-    declined: `${unitName} can’t take your call right now.`,
-    missed: `Nobody in ${unitName} picked up.`,
+    calling: /* i18n */ { id: 'Calling {unitName}', values },
+    connected: /* i18n */ { id: 'Connected to {unitName}', values },
+    answered: /* i18n */ 'The resident has answered your call.',
+    replied: /* i18n */ { id: '{unitName} sent you this reply.', values },
+    unavailable: /* i18n */ 'The resident is unavailable',
+    declined: /* i18n */ { id: '{unitName} can’t take your call right now.', values },
+    missed: /* i18n */ { id: 'Nobody in {unitName} picked up.', values },
   };
 }
 
@@ -58,14 +60,17 @@ export function getCallContent({ callee, phase, notice }: CallView): StatusConte
       icon: PhoneCall,
       tone: 'accent',
       title: texts.calling,
-      message: `Please wait here. This can take up to ${RING_TIMEOUT_MS / 1000} seconds.`,
+      message: /* i18n */ {
+        id: 'Please wait here. This can take up to {secondCount} seconds.',
+        values: { secondCount: RING_TIMEOUT_MS / 1000 },
+      },
     },
     connected: { icon: Mic, tone: 'success', title: texts.connected, message: texts.answered },
     ended: {
       icon: PhoneOff,
       tone: 'neutral',
-      title: 'Call ended',
-      message: 'Thanks for visiting.',
+      title: /* i18n */ 'Call ended',
+      message: /* i18n */ 'Thanks for visiting.',
     },
     unavailable: {
       icon: PhoneOff,
@@ -73,18 +78,23 @@ export function getCallContent({ callee, phase, notice }: CallView): StatusConte
       title: texts.unavailable,
       message: texts.declined,
     },
-    no_answer: { icon: PhoneMissed, tone: 'warning', title: 'No answer', message: texts.missed },
+    no_answer: {
+      icon: PhoneMissed,
+      tone: 'warning',
+      title: /* i18n */ 'No answer',
+      message: texts.missed,
+    },
     rate_limited: {
       icon: Hourglass,
       tone: 'warning',
-      title: 'Too many calls',
-      message: 'Please wait a few seconds before you call again.',
+      title: /* i18n */ 'Too many calls',
+      message: /* i18n */ 'Please wait a few seconds before you call again.',
     },
     failed: {
       icon: TriangleAlert,
       tone: 'danger',
-      title: 'The call didn’t go through',
-      message: 'Try again, or phone the person you are visiting.',
+      title: /* i18n */ 'The call didn’t go through',
+      message: /* i18n */ 'Try again, or phone the person you are visiting.',
     },
   };
   return contentByPhase[phase];

@@ -1,5 +1,6 @@
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
+import { useLingui } from '@lingui/react';
 import { PhoneCall, PhoneOff } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraPreview } from '../kiosks/camera-preview';
@@ -9,7 +10,7 @@ import { getCallContent } from './call-content';
 import { useCallTones } from './use-call-tones';
 import type { CallView } from './visitor-call';
 
-const NO_MICROPHONE_NOTE = 'This kiosk’s microphone is off, so you can’t be heard.';
+const NO_MICROPHONE_NOTE = /* i18n */ 'This kiosk’s microphone is off, so you can’t be heard.';
 
 interface CallScreenProps {
   call: CallView;
@@ -28,15 +29,16 @@ export function CallScreen({
   onClose,
   onCallAgain,
 }: CallScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const { callee, phase } = call;
   useCallTones(phase);
 
   const isInCall = phase === 'calling' || phase === 'connected';
   const wasAnswered = phase === 'connected' || phase === 'door_open' || phase === 'ended';
   const notes: string[] = [];
-  if (isInCall && !hasMicrophone) notes.push(NO_MICROPHONE_NOTE);
+  if (isInCall && !hasMicrophone) notes.push(i18n.t(NO_MICROPHONE_NOTE));
   if (callee === 'office' && afterHoursPhone && !wasAnswered)
-    notes.push(`After hours, phone ${afterHoursPhone}`);
+    notes.push(i18n.t('After hours, phone {afterHoursPhone}', { afterHoursPhone }));
 
   if (isInCall) {
     const cameraPreview = cameraStream && (
@@ -61,7 +63,7 @@ export function CallScreen({
           icon={<PhoneOff aria-hidden />}
           onClick={onClose}
         >
-          {phase === 'calling' ? 'Cancel call' : 'End call'}
+          {phase === 'calling' ? i18n.t('Cancel call') : i18n.t('End call')}
         </Button>
       </StatusScreen>
     );
@@ -70,11 +72,11 @@ export function CallScreen({
   return (
     <StatusScreen {...getCallContent(call)} notes={notes}>
       <Button variant="secondary" size="extraLarge" onClick={onClose}>
-        Done
+        {i18n.t('Done')}
       </Button>
       {(phase === 'no_answer' || phase === 'failed') && (
         <Button size="extraLarge" icon={<PhoneCall aria-hidden />} onClick={onCallAgain}>
-          Call again
+          {i18n.t('Call again')}
         </Button>
       )}
     </StatusScreen>

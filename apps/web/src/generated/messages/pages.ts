@@ -1,0 +1,1 @@
+export type PageName = 'call' | 'home' | 'join' | 'key' | 'kiosk';
