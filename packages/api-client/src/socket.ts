@@ -1,6 +1,6 @@
 import { type BackoffPolicy, getBackoffDelayMs } from '@foyer/contracts/backoff';
 import type { ErrorResponse } from '@foyer/contracts/common';
-import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
+import { HEARTBEATS, type HeartbeatName, UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { io, type Socket } from 'socket.io-client';
 
 const CONNECT_TIMEOUT_MS = 8000;
@@ -21,6 +21,10 @@ export interface SocketConnection<ServerEvents extends object, ClientEvents exte
   /** Connects, and reconnects after every failure until `disconnect` is called. */
   connect: () => void;
   disconnect: () => void;
+  /** Applies from the next connect. */
+  setHeartbeat: (heartbeatName: HeartbeatName) => void;
+  /** Goes by the wall clock, because Socket.IO's ping timer stands still while a phone sleeps. */
+  isPingOverdue: () => boolean;
 }
 
 export function createSocketConnection<ServerEvents extends object, ClientEvents extends object>({
@@ -38,6 +42,8 @@ export function createSocketConnection<ServerEvents extends object, ClientEvents
     reconnectionDelay: RECONNECT_BACKOFF.initialDelayMs,
     reconnectionDelayMax: RECONNECT_BACKOFF.maxDelayMs,
   });
+  let heartbeat = HEARTBEATS.fast;
+  let lastPingAtMs = 0;
   let retryCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -53,6 +59,10 @@ export function createSocketConnection<ServerEvents extends object, ClientEvents
 
   socket.on('connect', () => {
     retryCount = 0;
+    lastPingAtMs = Date.now();
+  });
+  socket.io.on('ping', () => {
+    lastPingAtMs = Date.now();
   });
   socket.on('connect_error', (error: Error & { data?: ErrorResponse }) => {
     if (error.data?.code === UNAUTHENTICATED_CODE) onUnauthenticated();
@@ -71,5 +81,10 @@ export function createSocketConnection<ServerEvents extends object, ClientEvents
       clearTimeout(reconnectTimer);
       socket.disconnect();
     },
+    setHeartbeat: (heartbeatName) => {
+      heartbeat = HEARTBEATS[heartbeatName];
+      socket.io.opts.query = { heartbeat: heartbeatName };
+    },
+    isPingOverdue: () => Date.now() - lastPingAtMs > heartbeat.pingInterval + heartbeat.pingTimeout,
   };
 }

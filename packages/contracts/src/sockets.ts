@@ -11,3 +11,13 @@ export type Acknowledge<Data = null> = (acknowledgement: Acknowledgement<Data>) 
  * Clients retry every other handshake error.
  */
 export const UNAUTHENTICATED_CODE = 'unauthenticated';
+
+/**
+ * A socket names its heartbeat in the query parameter `heartbeat`, whose default is `fast`. Each
+ * ping wakes a phone's radio, so one that waits for calls in the background asks for `slow`.
+ */
+export const HEARTBEATS = {
+  fast: { pingInterval: 10_000, pingTimeout: 8000 },
+  slow: { pingInterval: 180_000, pingTimeout: 30_000 },
+};
+export type HeartbeatName = keyof typeof HEARTBEATS;
