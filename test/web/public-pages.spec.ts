@@ -19,6 +19,24 @@ test('the join page shows the code of its link', async ({ page }) => {
   await expect(page.getByText('ABCD-EFGH-JKMN')).toBeVisible();
 });
 
+test('the join page links to the operator’s store listing', async ({ page }) => {
+  await page.goto('/join#abcd-efgh-jkmn');
+
+  await expect(page.getByRole('link', { name: 'For iPhone' })).toHaveAttribute(
+    'href',
+    'https://apps.example.com/app/foyer/id1234567890',
+  );
+});
+
+test('the join page hands its link to the app', async ({ page }) => {
+  await page.goto('/join#ABCD-EFGH-JKMN');
+
+  await expect(page.getByRole('link', { name: 'Open the Foyer app' })).toHaveAttribute(
+    'href',
+    `foyer:///join?link=${encodeURIComponent(page.url())}`,
+  );
+});
+
 test('the join page explains a truncated link', async ({ page }) => {
   await page.goto('/join#ABCD-EF');
 

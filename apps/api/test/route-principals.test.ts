@@ -103,6 +103,7 @@ it('has only the reviewed public routes', () => {
     'get /health',
     'get /openapi.json',
     'get /privacy-policy',
+    'get /store-links',
     'get /time',
     'post /auth/authenticator/cookie-sessions',
     'post /auth/authenticator/sessions',

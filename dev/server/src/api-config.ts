@@ -31,6 +31,8 @@ export function createDevConfig(settings: ApiSettings): Config {
     PORT: String(settings.ports.api),
     TRUSTED_PROXY_COUNT: '1',
     TELEPHONE_GATEWAY_TOKEN,
+    APP_STORE_URL: 'https://apps.example.com/app/foyer/id1234567890',
+    PLAY_STORE_URL: 'https://play.example.com/store/apps/details?id=app.foyer.mobile',
     MAPBOX_TOKEN: process.env.MAPBOX_TOKEN,
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   });

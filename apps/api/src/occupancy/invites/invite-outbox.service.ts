@@ -46,7 +46,7 @@ export class InviteOutboxService implements OnModuleInit {
     if (!invite) return;
     const { inviteCode, codeHash } = this.invites.createCode();
     await repository.updateCodeHash(this.database, inviteId, codeHash);
-    await this.mailer.sendMail(createInviteMail(invite, inviteCode, this.config.PUBLIC_URL));
+    await this.mailer.sendMail(createInviteMail(invite, inviteCode, this.config));
     await repository.saveSendResult(this.database, inviteId, this.clock.getNow());
   }
 }

@@ -11,10 +11,11 @@ import { InviteRedemptionsService } from './invite-redemptions.service';
 import { InviteRevocationsService } from './invite-revocations.service';
 import { InvitesController } from './invites.controller';
 import { InvitesService } from './invites.service';
+import { StoreLinksController } from './store-links.controller';
 
 @Module({
   imports: [ExpectedResidentsModule, MembershipsModule, OutboxModule, UnitsModule],
-  controllers: [InviteDeliveriesController, InvitesController],
+  controllers: [InviteDeliveriesController, InvitesController, StoreLinksController],
   providers: [
     InviteDeliveriesService,
     InviteLossesService,

@@ -76,6 +76,8 @@ const configSchema = z.object({
   SMS_FROM: z.string().optional(),
   SMS_LIMIT_PER_MINUTE: messageLimitSchema.default(60),
   SMS_LIMIT_PER_DAY: messageLimitSchema.default(1000),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
   MAPBOX_TOKEN: z
     .string()
     .startsWith('pk.', 'must be a public token, which starts with pk.')

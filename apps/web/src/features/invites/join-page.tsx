@@ -1,13 +1,47 @@
 'use client';
 
-import { parseInviteCode } from '@foyer/contracts/invite-links';
+import { buildAppInviteLink, parseInviteCode } from '@foyer/contracts/invite-links';
 import { Button } from '@foyer/web-ui/button';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { Copy } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { MessagePage } from '../../components/message-page';
 import { useUrlFragment } from '../../components/use-url-fragment';
 import { JoinSteps } from './join-steps';
+import { useStoreLinks } from './use-store-links';
+
+function StoreButtons(): ReactElement | null {
+  const { appStoreUrl, playStoreUrl } = useStoreLinks() ?? {};
+  if (!appStoreUrl && !playStoreUrl) return null;
+
+  const className = getButtonClasses({ variant: 'secondary', className: 'flex-1' });
+  return (
+    <div className="flex flex-wrap gap-2">
+      {appStoreUrl && (
+        <a href={appStoreUrl} target="_blank" rel="noreferrer" className={className}>
+          For iPhone
+        </a>
+      )}
+      {playStoreUrl && (
+        <a href={playStoreUrl} target="_blank" rel="noreferrer" className={className}>
+          For Android
+        </a>
+      )}
+    </div>
+  );
+}
+
+function OpenAppButton({ inviteCode }: { inviteCode: string }): ReactElement {
+  return (
+    <a
+      href={buildAppInviteLink({ origin: window.location.origin, inviteCode })}
+      className={getButtonClasses({ size: 'large', className: 'w-full' })}
+    >
+      Open the Foyer app
+    </a>
+  );
+}
 
 export function JoinPage(): ReactElement {
   const fragment = useUrlFragment();
@@ -37,6 +71,16 @@ export function JoinPage(): ReactElement {
       message="Join your community and open its doors from your phone."
     >
       <Card className="w-full space-y-5">
+        <JoinSteps
+          steps={[
+            { text: 'Install the Foyer app.', details: <StoreButtons /> },
+            {
+              text: 'Come back to this page on your phone.',
+              details: inviteCode && <OpenAppButton inviteCode={inviteCode} />,
+            },
+            { text: 'Sign in. Your invite code is filled in for you.' },
+          ]}
+        />
         <div className="rounded-control bg-surface-muted px-2 py-4">
           <p className="text-sm text-text-muted">Your invite code</p>
           <p className="min-h-lh select-all font-bold text-xl tracking-wider sm:text-2xl">
@@ -45,7 +89,7 @@ export function JoinPage(): ReactElement {
         </div>
         <div>
           <Button
-            size="large"
+            variant="secondary"
             className="w-full"
             icon={<Copy aria-hidden />}
             onClick={() => inviteCode && copyCode(inviteCode)}
@@ -56,7 +100,6 @@ export function JoinPage(): ReactElement {
             {copyStatus}
           </p>
         </div>
-        <JoinSteps lastStep="Paste your invite code." />
       </Card>
       <p className="text-sm text-text-muted">Keep this code as you would a key.</p>
     </MessagePage>

@@ -1,19 +1,26 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-/** `lastStep` says how to enter the code, which differs between paper and screen. */
-export function JoinSteps({ lastStep }: { lastStep: string }): ReactElement {
-  const steps = ['Install the Foyer app.', 'Sign in with your email.', lastStep];
+interface JoinStep {
+  text: string;
+  /** Shown below `text`. */
+  details?: ReactNode;
+}
+
+export function JoinSteps({ steps }: { steps: JoinStep[] }): ReactElement {
   return (
     <ol className="space-y-4 text-left">
-      {steps.map((step, index) => (
-        <li key={step} className="flex items-center gap-3">
+      {steps.map(({ text, details }, index) => (
+        <li key={text} className="flex gap-3">
           <span
             aria-hidden
             className="grid size-[2rem] shrink-0 place-items-center rounded-full bg-accent-subtle font-bold text-accent text-sm"
           >
             {index + 1}
           </span>
-          {step}
+          <div className="min-w-0 flex-1 space-y-2 pt-1">
+            <p>{text}</p>
+            {details}
+          </div>
         </li>
       ))}
     </ol>

@@ -1,4 +1,5 @@
 import type { InviteLetter } from '@foyer/contracts/invites';
+import type { StoreLinks } from '@foyer/contracts/store-links';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
@@ -8,8 +9,22 @@ import type { ReactElement } from 'react';
 import { useCommunity } from '../portal/community-context';
 import { JoinSteps } from './join-steps';
 
+function StoreAddresses({ appStoreUrl, playStoreUrl }: StoreLinks): ReactElement {
+  return (
+    <div className="break-all text-sm text-text-muted empty:hidden">
+      {appStoreUrl && <p>iPhone: {appStoreUrl}</p>}
+      {playStoreUrl && <p>Android: {playStoreUrl}</p>}
+    </div>
+  );
+}
+
+interface LetterSheetProps {
+  letter: InviteLetter;
+  storeLinks: StoreLinks | undefined;
+}
+
 /** Fits one page of Letter or A4 paper. */
-export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement {
+export function LetterSheet({ letter, storeLinks }: LetterSheetProps): ReactElement {
   const community = useCommunity();
   const unitName = formatUnitName(letter.unit);
   const expiryDate = format(toWallClock(letter.expiresAt, community.timezone), 'MMMM d, yyyy');
@@ -18,7 +33,7 @@ export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement 
     <article
       aria-label={`Letter for ${unitName}`}
       data-theme="light"
-      className="mx-auto w-full max-w-2xl break-inside-avoid not-last:break-after-page space-y-8 rounded-panel border bg-surface p-6 text-text shadow-card [print-color-adjust:exact] sm:p-12 print:border-0 print:shadow-none"
+      className="mx-auto w-full max-w-2xl break-inside-avoid not-last:break-after-page space-y-6 rounded-panel border bg-surface p-6 text-text shadow-card [print-color-adjust:exact] sm:p-12 print:border-0 print:shadow-none"
     >
       <div className="flex flex-wrap items-center gap-6 border-b pb-6">
         <FoyerLogo />
@@ -54,7 +69,16 @@ export function LetterSheet({ letter }: { letter: InviteLetter }): ReactElement 
           </p>
         </div>
       </div>
-      <JoinSteps lastStep="Scan the QR code in the app, or type the invite code." />
+      <JoinSteps
+        steps={[
+          {
+            text: 'Point your phone’s camera at the QR code, and install the Foyer app.',
+            details: storeLinks && <StoreAddresses {...storeLinks} />,
+          },
+          { text: `Sign in. If the app asks for an address, it is ${new URL(letter.url).host}.` },
+          { text: 'Scan the QR code in the app, or type the invite code.' },
+        ]}
+      />
       <p className="border-t pt-6 text-sm text-text-muted">
         Use the name that is on your lease. With another name, management has to approve you first.
         Keep this letter as you would a key. If it gets lost, tell management. To add someone to

@@ -7,6 +7,7 @@ import type { DiscardText } from '../../components/discard-dialog';
 import { formatCount } from '../../components/text-format';
 import { confirmNavigation, useNavigationGuard } from '../portal/navigation-guard';
 import { LetterSheet } from './letter-sheet';
+import { useStoreLinks } from './use-store-links';
 
 const LEAVE_WARNING: DiscardText = {
   title: 'Have you printed these letters?',
@@ -22,6 +23,7 @@ interface LettersViewProps {
 }
 
 export function LettersView({ letters, onClose }: LettersViewProps): ReactElement {
+  const storeLinks = useStoreLinks();
   // A browser does not report whether its print dialog was cancelled, so the guard stays on.
   useNavigationGuard(letters.length > 0, LEAVE_WARNING);
   return (
@@ -34,14 +36,19 @@ export function LettersView({ letters, onClose }: LettersViewProps): ReactElemen
             <Button variant="secondary" onClick={() => confirmNavigation(onClose)}>
               Back to units
             </Button>
-            <Button autoFocus icon={<Printer aria-hidden />} onClick={() => window.print()}>
+            <Button
+              autoFocus
+              isLoading={!storeLinks}
+              icon={<Printer aria-hidden />}
+              onClick={() => window.print()}
+            >
               Print
             </Button>
           </>
         }
       />
       {letters.map((letter) => (
-        <LetterSheet key={letter.unit.id} letter={letter} />
+        <LetterSheet key={letter.unit.id} letter={letter} storeLinks={storeLinks} />
       ))}
     </>
   );
