@@ -26,10 +26,10 @@ function readVariantName(): VariantName {
   throw new Error(`FOYER_VARIANT must be "development" or "release", got "${value}"`);
 }
 
-/** A development build may omit it, because it reads its configuration from Metro at launch. */
+/** Without it, the app asks its user for the server. */
 function readApiUrl(variantName: VariantName): string | undefined {
   const value = process.env.FOYER_API_URL?.trim() ?? '';
-  if (value === '' && variantName === 'development') return undefined;
+  if (value === '') return undefined;
 
   const protocols = variantName === 'release' ? ['https:'] : ['http:', 'https:'];
   const url = URL.canParse(value) ? new URL(value) : undefined;
@@ -87,10 +87,15 @@ export default function createAppConfig(): ExpoConfig {
         backgroundColor: COLORS.accent,
       },
       permissions: ['android.permission.VIBRATE'],
-      blockedPermissions:
-        variantName === 'release' ? ['android.permission.SYSTEM_ALERT_WINDOW'] : [],
+      blockedPermissions: [
+        // Android 14 introduced it, and the service has the type "location" only before Android 12.
+        'android.permission.FOREGROUND_SERVICE_LOCATION',
+        ...(variantName === 'release' ? ['android.permission.SYSTEM_ALERT_WINDOW'] : []),
+      ],
     },
     plugins: [
+      // Built with Xcode 27, an app without scene support stops at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { sitemap: false }],
       ['expo-dev-client', { addGeneratedScheme: variantName === 'development' }],
       // Changes run in reverse order, so this plugin must precede expo-notifications.
@@ -121,7 +126,18 @@ export default function createAppConfig(): ExpoConfig {
       ],
       '@rnmapbox/maps',
       './plugins/with-ble',
-      './plugins/with-foreground-service',
+      [
+        'react-native-notify-kit',
+        {
+          android: {
+            foregroundService: {
+              types: ['connectedDevice', 'dataSync', 'location', 'microphone', 'specialUse'],
+              specialUseSubtype:
+                'Keeps a connection to the building’s own server, so that door intercom calls ring',
+            },
+          },
+        },
+      ],
       [
         'expo-splash-screen',
         {

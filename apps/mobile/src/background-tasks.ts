@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { AppState, type NativeEventSubscription, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Adapters } from './adapters/adapters';
 import type {
   ForegroundService,
@@ -8,49 +8,45 @@ import type {
 } from './adapters/foreground-service';
 
 /** The service shows the notification of the first of these that is active. */
-const TASK_NAMES = ['call', 'autoUnlock'] as const;
+const TASK_NAMES = ['call', 'upload', 'ringing', 'autoUnlock'] as const;
 type TaskName = (typeof TASK_NAMES)[number];
+
+/** These come back after a process kill and after a reboot. */
+const PERSISTENT_TASK_NAMES: TaskName[] = ['ringing', 'autoUnlock'];
 
 const NOTIFICATIONS: Record<TaskName, ServiceNotification> = {
   call: { title: 'Talking to a visitor', body: 'Tap to return to the call.' },
+  upload: { title: 'Uploading a video', body: 'Tap to see its progress.' },
+  ringing: { title: 'Ready for visitors', body: 'This phone rings when someone calls you.' },
   autoUnlock: { title: 'Auto-unlock is on', body: 'Doors open as you walk up to them.' },
 };
 
-const typesByTaskName: Record<TaskName, ForegroundServiceType[]> = { call: [], autoUnlock: [] };
-let runningTypes: ForegroundServiceType[] = [];
-let appStateSubscription: NativeEventSubscription | undefined;
+const typesByTaskName = new Map<TaskName, ForegroundServiceType[]>();
 const enqueueUpdate = pLimit(1);
 
-async function stopService(service: ForegroundService): Promise<void> {
-  if (runningTypes.length > 0) await service.stopService();
-  runningTypes = [];
+async function updateWake(service: ForegroundService): Promise<void> {
+  const taskName = PERSISTENT_TASK_NAMES.find((name) => typesByTaskName.has(name));
+  if (taskName) await service.scheduleWake(NOTIFICATIONS[taskName]);
+  else await service.cancelWake();
 }
 
-async function updateService(adapters: Adapters): Promise<void> {
-  const service = adapters.foregroundService;
-  const taskName = TASK_NAMES.find((name) => typesByTaskName[name].length > 0);
-  const requiredTypes = Object.values(typesByTaskName).flat();
-  appStateSubscription?.remove();
+async function updateService(service: ForegroundService): Promise<void> {
+  await updateWake(service);
+  const taskName = TASK_NAMES.find((name) => typesByTaskName.has(name));
+  if (!taskName) return service.stopService();
 
-  if (!taskName) {
-    await stopService(service);
-  } else if (requiredTypes.join() === runningTypes.join()) {
-    await service.updateNotification(NOTIFICATIONS[taskName]);
-  } else if (AppState.currentState === 'active') {
-    await stopService(service);
-    await service.startService(requiredTypes, NOTIFICATIONS[taskName]);
-    runningTypes = requiredTypes;
-  } else {
-    // Changing the types takes a restart, which Android refuses in the background.
-    appStateSubscription = AppState.addEventListener('change', () =>
-      scheduleServiceUpdate(adapters),
-    );
-    if (runningTypes.length > 0) await service.updateNotification(NOTIFICATIONS[taskName]);
-  }
+  const types = TASK_NAMES.flatMap((name) => typesByTaskName.get(name) ?? []);
+  // Android crashes an app that asks for the microphone type in the background.
+  if (types.includes('microphone') && AppState.currentState !== 'active') return;
+  await service.runService(types, NOTIFICATIONS[taskName]);
 }
 
-function scheduleServiceUpdate(adapters: Adapters): Promise<void> {
-  return enqueueUpdate(() => updateService(adapters)).catch(adapters.crashReporter.reportError);
+/** The runtime calls it at each wake and each return to the foreground. */
+export async function refreshForegroundService(adapters: Adapters): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await enqueueUpdate(() => updateService(adapters.foregroundService)).catch(
+    adapters.crashReporter.reportError,
+  );
 }
 
 /**
@@ -62,7 +58,8 @@ export async function setBackgroundTask(
   taskName: TaskName,
   types: ForegroundServiceType[],
 ): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  typesByTaskName[taskName] = types;
-  await scheduleServiceUpdate(adapters);
+  if (types.join() === (typesByTaskName.get(taskName) ?? []).join()) return;
+  if (types.length > 0) typesByTaskName.set(taskName, types);
+  else typesByTaskName.delete(taskName);
+  await refreshForegroundService(adapters);
 }

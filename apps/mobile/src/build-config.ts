@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import * as z from 'zod';
 
 const buildConfigSchema = z.object({
-  apiUrl: z.string('extra.apiUrl is missing: set FOYER_API_URL for the bundler'),
+  apiUrl: z.string().optional(),
   bugsnagApiKey: z.string().optional(),
   mapboxToken: z.string().optional(),
 });

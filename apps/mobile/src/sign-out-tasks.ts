@@ -3,6 +3,8 @@ import { clearBleData } from './features/ble/ble-runtime';
 import { clearDoorActivity } from './features/doors/door-activity-store';
 import { resetSelection } from './features/memberships/selection-store';
 import { clearNotifications } from './features/notifications/clear-notifications';
+import { resetRingPhoneChoice } from './features/ringing/ring-phone-store';
+import { clearDoorShortcuts } from './features/shortcuts/door-usage-store';
 import { clearCalls } from './features/visits/call-store';
 
 type SignOutTask = (adapters: Adapters) => void | Promise<void>;
@@ -13,7 +15,9 @@ type SignOutTask = (adapters: Adapters) => void | Promise<void>;
  */
 export const SIGN_OUT_TASKS: SignOutTask[] = [
   resetSelection,
+  resetRingPhoneChoice,
   clearDoorActivity,
+  clearDoorShortcuts,
   clearNotifications,
   clearBleData,
   clearCalls,

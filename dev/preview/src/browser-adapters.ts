@@ -5,6 +5,11 @@ import { showBrowserAlert } from './alert';
 import { browserBleCentral } from './ble-central';
 import { browserCallMedia } from './call-media';
 import { browserFileUploader } from './file-uploader';
+import {
+  inertCallNotifier,
+  inertForegroundService,
+  inertLauncherShortcuts,
+} from './inert-adapters';
 import { BrowserInlinePicker } from './inline-picker';
 import { browserMediaPicker } from './media-picker';
 import { browserNetworkMonitor } from './network-monitor';
@@ -23,13 +28,11 @@ export function createBrowserAdapters(): Adapters {
     ),
     bleCentral: browserBleCentral,
     callMedia: browserCallMedia,
+    callNotifier: inertCallNotifier,
     crashReporter: { reportError: (error) => console.error(error) },
     fileUploader: browserFileUploader,
-    foregroundService: {
-      startService: async () => {},
-      updateNotification: async () => {},
-      stopService: async () => {},
-    },
+    foregroundService: inertForegroundService,
+    launcherShortcuts: inertLauncherShortcuts,
     mapRenderer: { TileMap: null },
     mediaPicker: browserMediaPicker,
     networkMonitor: browserNetworkMonitor,

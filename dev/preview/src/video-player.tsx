@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 export function BrowserVideoPlayer({
   url,
   startPositionS,
+  isInterrupted,
   onLoad,
   onProgress,
   onError,
@@ -22,6 +23,14 @@ export function BrowserVideoPlayer({
     if (videoRef.current) hls.attachMedia(videoRef.current);
     return () => hls.destroy();
   }, [url, startPositionS]);
+
+  useEffect(() => {
+    const video = videoRef.current;
+    if (!isInterrupted || !video) return;
+    video.pause();
+    // play() rejects once the element has been removed.
+    return () => void video.play().catch(() => {});
+  }, [isInterrupted]);
 
   return (
     // biome-ignore lint/a11y/useMediaCaption: uploaded videos have no caption track.

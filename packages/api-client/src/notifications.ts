@@ -11,7 +11,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { unwrapResponse } from './client';
+import { type ApiClient, unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { getHomeQueryKey } from './home';
 import { useInvalidatingMutation } from './invalidation';
@@ -37,6 +37,21 @@ export function useNotifications(communityId: string): PagedQueryResult<Notifica
         params: { path: { communityId }, query: { cursor } },
       }),
   });
+}
+
+/** The first page of the user's inbox in each of their communities. */
+export async function fetchLatestNotifications(api: ApiClient): Promise<Notification[]> {
+  const memberships = await unwrapResponse(api.GET('/api/v1/memberships'));
+  const pages = await Promise.all(
+    memberships.items.map(({ communityId }) =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/notifications', {
+          params: { path: { communityId } },
+        }),
+      ),
+    ),
+  );
+  return pages.flatMap((page) => page.items);
 }
 
 export function useMarkNotificationRead({

@@ -38,12 +38,15 @@ export function useSendReply(path: VisitPath): UseMutationResult<unknown, Error,
 }
 
 /** Declines a ringing call, or ends one that this device answered. */
+export function hangUpCall(api: ApiClient, path: VisitPath): Promise<unknown> {
+  return api.POST('/api/v1/communities/{communityId}/visits/{visitId}/hang-up', {
+    params: { path },
+  });
+}
+
 export function useHangUpCall(): UseMutationResult<unknown, Error, VisitPath> {
   const api = useApiClient();
-  return useMutation({
-    mutationFn: (path) =>
-      api.POST('/api/v1/communities/{communityId}/visits/{visitId}/hang-up', { params: { path } }),
-  });
+  return useMutation({ mutationFn: (path) => hangUpCall(api, path) });
 }
 
 export function useUnlockKioskDoor(path: VisitPath): UnlockMutation {

@@ -10,15 +10,15 @@ import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 export type UserSocketConnection = SocketConnection<ServerToUserEvents, UserToServerCallEvents>;
 
 export interface ApiTransport {
-  /** Scheme, host and port of the API. */
-  origin: string;
+  /** The only server that this build uses. Without one, the user chooses the server. */
+  fixedOrigin: string | undefined;
   fetch: FetchFunction;
   createSocketConnection: (options: SocketOptions) => UserSocketConnection;
 }
 
-export function createApiTransport(origin: string): ApiTransport {
+export function createApiTransport(fixedOrigin: string | undefined): ApiTransport {
   return {
-    origin,
+    fixedOrigin,
     // The app authenticates by bearer token. A stored cookie would outlive sign-out.
     fetch: (request, init) => fetch(request, { ...init, credentials: 'omit' }),
     createSocketConnection,

@@ -7,6 +7,9 @@ export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported';
 /** "nearbyDevices" exists on Android 12 and later. */
 export type BlePermission = 'nearbyDevices' | 'location';
 
+/** Android's low-power scan listens about a tenth of the time. iOS has no modes. */
+export type BleScanMode = 'lowPower' | 'lowLatency';
+
 export interface ScanResult extends AdvertisementFields {
   /** Valid for connecting. It does not identify a door. */
   deviceId: string;
@@ -33,7 +36,7 @@ export interface BleCentral {
   hasPermission: (permission: BlePermission) => Promise<boolean>;
   requestPermission: (permission: BlePermission) => Promise<boolean>;
   isLocationEnabled: () => Promise<boolean>;
-  startScan: (serviceUuids: string[], listener: ScanListener) => Promise<void>;
+  startScan: (serviceUuids: string[], listener: ScanListener, mode: BleScanMode) => Promise<void>;
   stopScan: () => Promise<void>;
   connectDevice: (deviceId: string, serviceUuid: string) => Promise<BleConnection>;
 }

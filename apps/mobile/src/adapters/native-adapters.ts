@@ -4,14 +4,17 @@ import { readBuildConfig } from '../build-config';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
 import { nativeCallMedia } from './call-media';
+import { nativeCallNotifier } from './call-notifier';
 import { createNativeCrashReporter } from './crash-reporter';
 import { nativeFileUploader } from './file-uploader';
-import { nativeForegroundService } from './foreground-service';
+import { createNativeForegroundService } from './foreground-service';
+import { nativeLauncherShortcuts } from './launcher-shortcuts';
 import { createNativeMapRenderer } from './map-renderer';
 import { nativeMediaPicker } from './media-picker';
 import { nativeBleCentral } from './native-ble-central';
 import { nativeNetworkMonitor } from './network-monitor';
 import { createNativeNotificationCenter } from './notification-center';
+import { registerNotifyKitHandlers } from './notify-kit';
 import { nativeQrScanner } from './qr-scanner';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeVideoPlayer } from './video-player';
@@ -19,14 +22,17 @@ import { NativeWebView } from './web-view';
 
 export function createNativeAdapters(): Adapters {
   const config = readBuildConfig();
+  registerNotifyKitHandlers();
   return {
     alertPresenter: Alert,
     apiTransport: createApiTransport(config.apiUrl),
     bleCentral: nativeBleCentral,
     callMedia: nativeCallMedia,
+    callNotifier: nativeCallNotifier,
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
     fileUploader: nativeFileUploader,
-    foregroundService: nativeForegroundService,
+    foregroundService: createNativeForegroundService(),
+    launcherShortcuts: nativeLauncherShortcuts,
     mapRenderer: createNativeMapRenderer(config.mapboxToken),
     mediaPicker: nativeMediaPicker,
     networkMonitor: nativeNetworkMonitor,

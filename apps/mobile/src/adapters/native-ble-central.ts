@@ -3,7 +3,13 @@ import { CHARACTERISTIC_UUIDS } from '@foyer/ble-protocol/exchange';
 import * as Location from 'expo-location';
 import { PermissionsAndroid } from 'react-native';
 import { BleManager, type Device, ScanMode, State } from 'react-native-ble-plx';
-import type { BleCentral, BleConnection, BluetoothState, ScanListener } from './ble-central';
+import type {
+  BleCentral,
+  BleConnection,
+  BleScanMode,
+  BluetoothState,
+  ScanListener,
+} from './ble-central';
 
 const CONNECT_TIMEOUT_MS = 5000;
 /** Carries the longest message in one packet. With a smaller MTU, the system splits the write. */
@@ -52,9 +58,13 @@ function getState(): Promise<BluetoothState> {
   });
 }
 
-function startScan(serviceUuids: string[], { onResult, onError }: ScanListener): Promise<void> {
-  // Android's other scan modes pause for longer than the 2 s that the signal must stay strong.
-  const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
+function startScan(
+  serviceUuids: string[],
+  { onResult, onError }: ScanListener,
+  mode: BleScanMode,
+): Promise<void> {
+  const scanMode = mode === 'lowPower' ? ScanMode.LowPower : ScanMode.LowLatency;
+  const options = { allowDuplicates: true, scanMode };
   return getManager().startDeviceScan(serviceUuids, options, (error, device) => {
     if (error) onError(error);
     if (!device?.manufacturerData || device.rssi === null) return;

@@ -1,30 +1,17 @@
-import { createApiClient } from '@foyer/api-client/client';
 import { ApiClientContext } from '@foyer/api-client/context';
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { useAdapters } from '../adapters/adapters';
-import { useSignOut } from '../features/auth/session';
-import { useSessionToken } from '../features/auth/session-store';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useConnectionStore } from './connection-store';
 import { SocketContext } from './socket';
-import { useSocketLifecycle } from './use-socket-lifecycle';
+import { useRefetchOnConnect } from './use-refetch-on-connect';
 
-/** Provides the session's HTTP client and socket. Only a token that the API rejects signs out. */
+/** Provides the runtime's HTTP client and socket. */
 export function ApiProvider({ children }: PropsWithChildren): ReactElement {
-  const { origin, fetch, createSocketConnection } = useAdapters().apiTransport;
-  const token = useSessionToken() ?? undefined;
-  const signOut = useSignOut({ isRemote: true });
-
-  const apiClient = useMemo(
-    () => createApiClient({ origin, fetch, token, onUnauthenticated: signOut }),
-    [origin, fetch, token, signOut],
-  );
-  const connection = useMemo(
-    () => createSocketConnection({ origin, token, onUnauthenticated: signOut }),
-    [createSocketConnection, origin, token, signOut],
-  );
-  useSocketLifecycle(connection, token !== undefined);
+  const connection = useConnectionStore((state) => state.connection);
+  if (!connection) throw new Error('ApiProvider requires startRuntime and a selected server');
+  useRefetchOnConnect(connection);
 
   return (
-    <ApiClientContext value={apiClient}>
+    <ApiClientContext value={connection.api}>
       <SocketContext value={connection.socket}>{children}</SocketContext>
     </ApiClientContext>
   );

@@ -7,7 +7,8 @@ import {
   type PersistQueryClientOptions,
   PersistQueryClientProvider,
 } from '@tanstack/react-query-persist-client';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useSessionStore } from '../features/auth/session-store';
 import { createMutationCache } from './mutation-cache';
 
 /** Increment it when the data of a persisted query changes shape. Older caches are discarded. */
@@ -36,6 +37,14 @@ function createPersistOptions(): Omit<PersistQueryClientOptions, 'queryClient'> 
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(() => createQueryClient(createMutationCache()));
   const [persistOptions] = useState(createPersistOptions);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ token }, previousSession) => {
+        if (token === null && previousSession.token !== null) queryClient.clear();
+      }),
+    [queryClient],
+  );
 
   // Restored data is shown at once, and refreshed at every launch however recent it is. The user
   // rarely changes and is refreshed by Settings, which saves Home a request.

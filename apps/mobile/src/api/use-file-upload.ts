@@ -2,7 +2,7 @@ import { ApiError } from '@foyer/api-client/api-error';
 import { NETWORK_ERROR, readApiError } from '@foyer/api-client/client';
 import { useAdapters } from '../adapters/adapters';
 import type { FileUpload } from '../adapters/file-uploader';
-import { useSessionToken } from '../features/auth/session-store';
+import { useServerOrigin, useSessionToken } from '../features/auth/session-store';
 
 interface UploadOptions extends Pick<FileUpload, 'file' | 'encoding' | 'onProgress' | 'signal'> {
   /** Relative to the API's origin. */
@@ -12,7 +12,8 @@ interface UploadOptions extends Pick<FileUpload, 'file' | 'encoding' | 'onProgre
 
 /** Like the API client, the returned function resolves with the body or rejects with an ApiError. */
 export function useFileUpload(): <Result>(options: UploadOptions) => Promise<Result> {
-  const { apiTransport, fileUploader } = useAdapters();
+  const { fileUploader } = useAdapters();
+  const origin = useServerOrigin();
   const token = useSessionToken();
 
   return async ({ path, method = 'POST', ...upload }) => {
@@ -20,7 +21,7 @@ export function useFileUpload(): <Result>(options: UploadOptions) => Promise<Res
     if (upload.encoding === 'raw') headers['Content-Type'] = upload.file.mimeType;
 
     const { status, body } = await fileUploader
-      .uploadFile({ ...upload, url: `${apiTransport.origin}${path}`, method, headers })
+      .uploadFile({ ...upload, url: `${origin}${path}`, method, headers })
       .catch(() => {
         throw new ApiError(NETWORK_ERROR);
       });

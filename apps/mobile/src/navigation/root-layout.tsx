@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ApiProvider } from '../api/api-provider';
 import { QueryProvider } from '../api/query-provider';
+import { InviteLinkNavigator } from '../features/invites/invite-link-navigator';
 import { MemberServices } from '../member-services';
 import { LaunchLinkNavigator } from './launch-link-navigator';
 import { NavigationThemeProvider } from './navigation-theme-provider';
@@ -26,6 +27,7 @@ export function RootLayout(): ReactElement {
                   </ScreenChangeGuardProvider>
                 </NavigationThemeProvider>
                 <LaunchLinkNavigator />
+                <InviteLinkNavigator />
                 <MemberServices />
               </ApiProvider>
             </StartupLoader>

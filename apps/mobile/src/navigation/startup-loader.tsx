@@ -4,21 +4,20 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useAdapters } from '../adapters/adapters';
-import { restoreSession, useSessionStore } from '../features/auth/session-store';
+import { restoreSession } from '../features/auth/session';
+import { useSessionStore } from '../features/auth/session-store';
+import { ServerScreen } from '../features/servers/server-screen';
 import { FailureScreen } from './failure-screen';
 
 /** Keeps the splash screen until the fonts, session and cache are loaded. None needs the network. */
 export function StartupLoader({ children }: PropsWithChildren): ReactNode {
   const adapters = useAdapters();
   const storageStatus = useSessionStore((state) => state.storageStatus);
+  const hasServer = useSessionStore((state) => state.origin !== null);
   const isRestoringCache = useIsRestoring();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading =
     storageStatus === 'loading' || isRestoringCache || (!areFontsLoaded && !fontError);
-
-  useEffect(() => {
-    void restoreSession(adapters);
-  }, [adapters]);
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();
@@ -34,5 +33,5 @@ export function StartupLoader({ children }: PropsWithChildren): ReactNode {
       />
     );
   }
-  return children;
+  return hasServer ? children : <ServerScreen />;
 }

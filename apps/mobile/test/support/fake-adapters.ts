@@ -7,6 +7,11 @@ import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
 import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
 import { createFakeNotificationCenter } from './fake-notification-center';
 import { createFakeQrScanner } from './fake-qr-scanner';
+import {
+  createFakeCallNotifier,
+  createFakeForegroundService,
+  createFakeLauncherShortcuts,
+} from './fake-system-services';
 
 function createFakeSecureStorage() {
   const items = new Map();
@@ -25,28 +30,11 @@ function createFakeNetworkMonitor() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    simulateChange: (hasNetwork) =>
+    simulateChange: (hasNetwork, networkType) =>
       act(async () => {
-        for (const listener of listeners) listener(hasNetwork);
+        for (const listener of listeners) listener(hasNetwork, networkType);
       }),
   };
-}
-
-function createFakeForegroundService() {
-  const service = {
-    /** `{ types, title }`, or null while the service is stopped. */
-    status: null,
-    startService: async (types, { title }) => {
-      service.status = { types, title };
-    },
-    updateNotification: async ({ title }) => {
-      service.status.title = title;
-    },
-    stopService: async () => {
-      service.status = null;
-    },
-  };
-  return service;
 }
 
 /** Every adapter except `apiTransport`, which is fake in screen tests and real in acceptance tests. */
@@ -55,9 +43,11 @@ export function createFakeDeviceAdapters() {
     alertPresenter: Alert,
     bleCentral: new FakeBleCentral(),
     callMedia: createFakeCallMedia(),
+    callNotifier: createFakeCallNotifier(),
     crashReporter: { reportError: jest.fn() },
     fileUploader: createFakeFileUploader(),
     foregroundService: createFakeForegroundService(),
+    launcherShortcuts: createFakeLauncherShortcuts(),
     mapRenderer: { TileMap: null },
     mediaPicker: createFakeMediaPicker(),
     networkMonitor: createFakeNetworkMonitor(),

@@ -54,7 +54,7 @@ function createResponse(reply, serverTime) {
 
 /** Stands in for the API at the fetch level. A route without a reply answers 404. */
 export class FakeApi {
-  /** Every request so far, as `{ method, path, query, body, token }`. */
+  /** Every request so far, as `{ method, origin, path, query, body, token }`. */
   requests = [];
   /** While false, every request fails as it does without a network. */
   isReachable = true;
@@ -96,6 +96,7 @@ export class FakeApi {
     const url = new URL(httpRequest.url);
     const request = {
       method: httpRequest.method,
+      origin: url.origin,
       path: url.pathname.replace(ROUTE_PREFIX, ''),
       query: Object.fromEntries(url.searchParams),
       body: await readBody(httpRequest),

@@ -38,8 +38,8 @@ export class FakeBleCentral {
   }
 
   /** Reports each peripheral once, as iOS does in the background. */
-  async startScan(serviceUuids, listener) {
-    this.scan = { serviceUuids, listener };
+  async startScan(serviceUuids, listener, mode) {
+    this.scan = { serviceUuids, listener, mode };
     this.scanStartCount += 1;
     this.simulateAdvertisements();
   }

@@ -6,6 +6,9 @@ export class FakeSocket {
   connected = false;
   /** The options of the app's latest connection, including its `token`. */
   options = undefined;
+  heartbeat = 'fast';
+  isPingOverdue = false;
+  connectAttemptCount = 0;
   emitter = new EventEmitter().setMaxListeners(0);
 
   emit = jest.fn();
@@ -24,7 +27,13 @@ export class FakeSocket {
     this.options = options;
     return {
       socket: this,
-      connect: () => {},
+      connect: () => {
+        this.connectAttemptCount += 1;
+      },
+      setHeartbeat: (heartbeat) => {
+        this.heartbeat = heartbeat;
+      },
+      isPingOverdue: () => this.isPingOverdue,
       disconnect: () => {
         this.connected = false;
       },

@@ -3,16 +3,26 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { AppRoot } from '../../src/app-root';
-import { writeSessionToken } from '../../src/features/auth/session-storage';
+import { writeSession } from '../../src/features/auth/session-storage';
 import { useSessionStore } from '../../src/features/auth/session-store';
+import { setPendingInvite } from '../../src/features/invites/pending-invite';
+import { clearCalls } from '../../src/features/visits/call-store';
+import { startRuntime } from '../../src/runtime';
 import { SIGN_OUT_TASKS } from '../../src/sign-out-tasks';
 import { createFakeDeviceAdapters } from './fake-adapters';
 
+let stopRuntime;
+
 /** Resets module-level stores, as the end of a process would, and keeps what was stored. */
 async function terminateApp() {
+  // A process that ends hangs up nothing, unlike an unmount.
+  await act(async () => clearCalls());
   if (!screen.isDetached) await screen.unmountAsync();
+  stopRuntime?.();
+  stopRuntime = undefined;
+  setPendingInvite(null);
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await Promise.all(SIGN_OUT_TASKS.map((runTask) => runTask(createFakeDeviceAdapters())));
   useSessionStore.setState(useSessionStore.getInitialState());
@@ -25,12 +35,26 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Mounts the whole app and resolves when the splash screen has been hidden. */
-export async function launchApp(adapters, token) {
-  if (token) await writeSessionToken(adapters.secureStorage, token);
+/** Mounts the components and resolves when the splash screen has been hidden. */
+export async function mountApp(adapters) {
   hideSplashScreen.mockClear();
   render(<AppRoot adapters={adapters} />);
   await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+}
+
+/** Does what the entry point does. */
+export async function launchApp(adapters, token) {
+  if (token) await writeSession(adapters, { origin: adapters.apiTransport.fixedOrigin, token });
+  stopRuntime = startRuntime(adapters);
+  await mountApp(adapters);
+}
+
+/** Ends the process, and starts it as the foreground service does: no component is mounted. */
+export async function relaunchInBackground(adapters) {
+  await terminateApp();
+  AppState.currentState = 'background';
+  stopRuntime = startRuntime(adapters);
+  await waitFor(() => expect(useSessionStore.getState().storageStatus).toBe('loaded'));
 }
 
 /** A cold start with whatever the previous launch stored. */

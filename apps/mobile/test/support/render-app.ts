@@ -42,7 +42,7 @@ export function createFakeApp({
   const adapters = {
     ...createFakeDeviceAdapters(),
     apiTransport: {
-      origin: 'https://foyer.test',
+      fixedOrigin: 'https://foyer.test',
       fetch: api.fetch,
       createSocketConnection: socket.createConnection,
     },

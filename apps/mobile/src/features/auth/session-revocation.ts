@@ -1,30 +1,33 @@
-import { ApiError, hasErrorCode } from '@foyer/api-client/api-error';
+import { hasErrorCode } from '@foyer/api-client/api-error';
 import { createApiClient } from '@foyer/api-client/client';
 import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { useEffect } from 'react';
 import { type Adapters, useAdapters } from '../../adapters/adapters';
 import type { ApiTransport } from '../../adapters/api-transport';
-import { readUnrevokedTokens, removeUnrevokedToken } from './session-storage';
+import { readUnrevokedSessions, removeUnrevokedSession } from './session-storage';
+import type { Session } from './session-store';
 
 const RETRY_INTERVAL_MS = 60_000;
 
-async function revokeSession({ origin, fetch }: ApiTransport, token: string): Promise<void> {
+/** Resolves with whether the session's server has confirmed that its token is no longer valid. */
+async function revokeSession({ fetch }: ApiTransport, session: Session): Promise<boolean> {
   try {
-    await createApiClient({ origin, fetch, token }).DELETE('/api/v1/auth/sessions/current');
+    await createApiClient({ ...session, fetch }).DELETE('/api/v1/auth/sessions/current');
+    return true;
   } catch (error) {
-    if (!hasErrorCode(error, UNAUTHENTICATED_CODE)) throw error;
+    return hasErrorCode(error, UNAUTHENTICATED_CODE);
   }
 }
 
-/** A token stays queued until the API has confirmed that it is no longer valid. */
+/** A session stays queued until its server has confirmed the revocation. */
 export async function revokeEndedSessions(adapters: Adapters): Promise<void> {
   try {
-    for (const token of await readUnrevokedTokens(adapters.secureStorage)) {
-      await revokeSession(adapters.apiTransport, token);
-      await removeUnrevokedToken(adapters.secureStorage, token);
+    for (const session of await readUnrevokedSessions(adapters)) {
+      const isRevoked = await revokeSession(adapters.apiTransport, session);
+      if (isRevoked) await removeUnrevokedSession(adapters, session);
     }
   } catch (error) {
-    if (!(error instanceof ApiError)) adapters.crashReporter.reportError(error);
+    adapters.crashReporter.reportError(error);
   }
 }
 

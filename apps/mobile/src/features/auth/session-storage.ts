@@ -1,52 +1,83 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { SecureStorage } from '../../adapters/secure-storage';
+import type { Adapters } from '../../adapters/adapters';
+import type { Session } from './session-store';
 
 const TOKEN_KEY = 'foyer.sessionToken';
-const UNREVOKED_TOKENS_KEY = 'foyer.unrevokedTokens';
+const ORIGIN_KEY = 'foyer.sessionOrigin';
+const UNREVOKED_SESSIONS_KEY = 'foyer.unrevokedTokens';
 // The iOS keychain survives a reinstall and AsyncStorage does not, so a token counts only
 // while this marker exists.
 const SIGNED_IN_MARKER_KEY = 'foyer.isSignedIn';
 
-export async function readSessionToken(secureStorage: SecureStorage): Promise<string | null> {
-  const [token, marker] = await Promise.all([
-    secureStorage.getItem(TOKEN_KEY),
-    AsyncStorage.getItem(SIGNED_IN_MARKER_KEY),
-  ]);
-  if (marker) return token;
-  if (token) await queueTokenRevocation(secureStorage, token);
-  return null;
+/** Keeps the stored list under 2 KB when a server never comes back. */
+const MAX_UNREVOKED_SESSION_COUNT = 10;
+
+interface StoredSession {
+  token: string;
+  /** undefined when the token's issuer is unknown. */
+  origin: string | undefined;
+  isFromThisInstallation: boolean;
 }
 
-export async function writeSessionToken(
-  secureStorage: SecureStorage,
-  token: string,
-): Promise<void> {
-  await secureStorage.setItem(TOKEN_KEY, token);
+/** Up to release 0.2.0, every build had a fixed origin and stored its tokens without one. */
+export async function readSession({
+  secureStorage,
+  apiTransport,
+}: Adapters): Promise<StoredSession | null> {
+  const [token, storedOrigin, marker] = await Promise.all([
+    secureStorage.getItem(TOKEN_KEY),
+    secureStorage.getItem(ORIGIN_KEY),
+    AsyncStorage.getItem(SIGNED_IN_MARKER_KEY),
+  ]);
+  if (token === null) return null;
+  const origin = storedOrigin ?? apiTransport.fixedOrigin;
+  if (origin && !storedOrigin) await secureStorage.setItem(ORIGIN_KEY, origin);
+  return { token, origin, isFromThisInstallation: marker !== null };
+}
+
+export async function writeSession({ secureStorage }: Adapters, session: Session): Promise<void> {
+  // An interrupted write must not leave an earlier token beside the new origin.
+  await secureStorage.removeItem(TOKEN_KEY);
+  await secureStorage.setItem(ORIGIN_KEY, session.origin);
+  await secureStorage.setItem(TOKEN_KEY, session.token);
   await AsyncStorage.setItem(SIGNED_IN_MARKER_KEY, 'true');
 }
 
-/** Tokens of sessions that ended on this phone and that the API has not revoked yet. */
-export async function readUnrevokedTokens(secureStorage: SecureStorage): Promise<string[]> {
-  return JSON.parse((await secureStorage.getItem(UNREVOKED_TOKENS_KEY)) ?? '[]');
-}
-
-/** Moves the session's token to the unrevoked tokens. */
-export async function queueTokenRevocation(
-  secureStorage: SecureStorage,
-  token: string,
-): Promise<void> {
-  const tokens = await readUnrevokedTokens(secureStorage);
-  await secureStorage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify([...tokens, token]));
-  await secureStorage.removeItem(TOKEN_KEY);
-}
-
-export async function removeUnrevokedToken(
-  secureStorage: SecureStorage,
-  token: string,
-): Promise<void> {
-  const tokens = (await readUnrevokedTokens(secureStorage)).filter(
-    (storedToken) => storedToken !== token,
+/** Sessions that ended on this phone and that their server has not revoked yet. */
+export async function readUnrevokedSessions({
+  secureStorage,
+  apiTransport: { fixedOrigin },
+}: Adapters): Promise<Session[]> {
+  const entries: (Session | string)[] = JSON.parse(
+    (await secureStorage.getItem(UNREVOKED_SESSIONS_KEY)) ?? '[]',
   );
-  if (tokens.length === 0) await secureStorage.removeItem(UNREVOKED_TOKENS_KEY);
-  else await secureStorage.setItem(UNREVOKED_TOKENS_KEY, JSON.stringify(tokens));
+  return entries.flatMap((entry) => {
+    if (typeof entry !== 'string') return entry;
+    return fixedOrigin ? { origin: fixedOrigin, token: entry } : [];
+  });
+}
+
+function writeUnrevokedSessions({ secureStorage }: Adapters, sessions: Session[]): Promise<void> {
+  if (sessions.length === 0) return secureStorage.removeItem(UNREVOKED_SESSIONS_KEY);
+  const latestSessions = sessions.slice(-MAX_UNREVOKED_SESSION_COUNT);
+  return secureStorage.setItem(UNREVOKED_SESSIONS_KEY, JSON.stringify(latestSessions));
+}
+
+/** Moves the stored session to the unrevoked ones. A token of an unknown issuer is only deleted. */
+export async function queueSessionRevocation(adapters: Adapters): Promise<void> {
+  const { origin, token } = (await readSession(adapters)) ?? {};
+  if (origin && token) {
+    const sessions = await readUnrevokedSessions(adapters);
+    await writeUnrevokedSessions(adapters, [...sessions, { origin, token }]);
+  }
+  await adapters.secureStorage.removeItem(TOKEN_KEY);
+  await adapters.secureStorage.removeItem(ORIGIN_KEY);
+}
+
+export async function removeUnrevokedSession(adapters: Adapters, session: Session): Promise<void> {
+  const sessions = await readUnrevokedSessions(adapters);
+  await writeUnrevokedSessions(
+    adapters,
+    sessions.filter(({ token }) => token !== session.token),
+  );
 }

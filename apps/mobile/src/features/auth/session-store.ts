@@ -1,11 +1,16 @@
 import { create } from 'zustand';
-import type { Adapters } from '../../adapters/adapters';
-import { useSelectionStore } from '../memberships/selection-store';
-import { readSessionToken } from './session-storage';
+
+/** A token and the server that issued it, which is the only one that may receive it. */
+export interface Session {
+  origin: string;
+  token: string;
+}
 
 interface SessionState {
   /** `unreadable` means that storage failed. It is not a sign-out, and the read can be retried. */
   storageStatus: 'loading' | 'loaded' | 'unreadable';
+  /** The selected server. It changes only while `token` is null. */
+  origin: string | null;
   token: string | null;
   /** Whether the API, and not the user on this phone, ended the last session. */
   wasEndedRemotely: boolean;
@@ -13,6 +18,7 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({
   storageStatus: 'loading',
+  origin: null,
   token: null,
   wasEndedRemotely: false,
 }));
@@ -21,15 +27,9 @@ export function useSessionToken(): string | null {
   return useSessionStore((state) => state.token);
 }
 
-export async function restoreSession({ secureStorage, crashReporter }: Adapters): Promise<void> {
-  try {
-    const [token] = await Promise.all([
-      readSessionToken(secureStorage),
-      useSelectionStore.persist.rehydrate(),
-    ]);
-    useSessionStore.setState({ storageStatus: 'loaded', token });
-  } catch (error) {
-    crashReporter.reportError(error);
-    useSessionStore.setState({ storageStatus: 'unreadable' });
-  }
+/** Scheme, host and port of the API. */
+export function useServerOrigin(): string {
+  const origin = useSessionStore((state) => state.origin);
+  if (origin === null) throw new Error('useServerOrigin requires a selected server');
+  return origin;
 }

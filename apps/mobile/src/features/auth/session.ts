@@ -2,35 +2,26 @@ import { CURRENT_USER_QUERY_KEY } from '@foyer/api-client/users';
 import type { SignInResult } from '@foyer/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { type Adapters, useAdapters } from '../../adapters/adapters';
 import { SIGN_OUT_TASKS } from '../../sign-out-tasks';
+import { useSelectionStore } from '../memberships/selection-store';
+import { useRingPhoneStore } from '../ringing/ring-phone-store';
+import { SERVER_ORIGIN_KEY } from '../servers/server-selection';
+import { useDoorUsageStore } from '../shortcuts/door-usage-store';
 import { revokeEndedSessions } from './session-revocation';
-import { queueTokenRevocation, writeSessionToken } from './session-storage';
-import { useSessionStore, useSessionToken } from './session-store';
-
-export function useStartSession(): (result: SignInResult) => Promise<void> {
-  const { secureStorage } = useAdapters();
-  const queryClient = useQueryClient();
-
-  return async ({ token, user }) => {
-    await writeSessionToken(secureStorage, token);
-    // A write of the previous user may have completed, and filled the cache, after sign-out.
-    queryClient.removeQueries();
-    queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
-    useSessionStore.setState({ token });
-  };
-}
+import { queueSessionRevocation, readSession, writeSession } from './session-storage';
+import { useServerOrigin, useSessionStore, useSessionToken } from './session-store';
 
 async function clearAsyncStorage(): Promise<void> {
-  await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key !== SERVER_ORIGIN_KEY));
 }
 
 /** A step that fails is reported and does not stop the others. */
-async function clearStoredData(adapters: Adapters, token: string): Promise<void> {
+async function clearStoredData(adapters: Adapters): Promise<void> {
   const results = await Promise.allSettled([
     ...SIGN_OUT_TASKS.map(async (runTask) => runTask(adapters)),
-    queueTokenRevocation(adapters.secureStorage, token),
+    queueSessionRevocation(adapters),
     clearAsyncStorage(),
   ]);
   for (const result of results) {
@@ -38,17 +29,56 @@ async function clearStoredData(adapters: Adapters, token: string): Promise<void>
   }
 }
 
-/** The returned function ends only the session that it was created for. It needs no network. */
-export function useSignOut({ isRemote = false } = {}): () => Promise<void> {
-  const adapters = useAdapters();
-  const queryClient = useQueryClient();
-  const token = useSessionToken();
+/** A session of an earlier installation, or of another server than the build's, is ended instead. */
+export async function restoreSession(adapters: Adapters): Promise<void> {
+  try {
+    const [session, selectedOrigin] = await Promise.all([
+      readSession(adapters),
+      AsyncStorage.getItem(SERVER_ORIGIN_KEY),
+      useSelectionStore.persist.rehydrate(),
+      useRingPhoneStore.persist.rehydrate(),
+      useDoorUsageStore.persist.rehydrate(),
+    ]);
+    const origin = adapters.apiTransport.fixedOrigin ?? session?.origin ?? selectedOrigin;
+    const token =
+      session?.isFromThisInstallation && session.origin === origin ? session.token : null;
+    if (session && token === null) await clearStoredData(adapters);
+    useSessionStore.setState({ storageStatus: 'loaded', origin, token });
+  } catch (error) {
+    adapters.crashReporter.reportError(error);
+    useSessionStore.setState({ storageStatus: 'unreadable' });
+  }
+}
 
-  return useCallback(async () => {
-    if (token === null || token !== useSessionStore.getState().token) return;
-    useSessionStore.setState({ token: null, wasEndedRemotely: isRemote });
-    queryClient.clear();
-    await clearStoredData(adapters, token);
-    await revokeEndedSessions(adapters);
-  }, [adapters, isRemote, queryClient, token]);
+export function useStartSession(): (result: SignInResult) => Promise<void> {
+  const adapters = useAdapters();
+  const origin = useServerOrigin();
+  const queryClient = useQueryClient();
+
+  return async ({ token, user }) => {
+    await writeSession(adapters, { origin, token });
+    // A write of the previous user may have completed, and filled the cache, after sign-out.
+    queryClient.removeQueries();
+    queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
+    useSessionStore.setState({ origin, token });
+  };
+}
+
+/** Does nothing unless `token` is the current session's. It needs no network. */
+export async function endSession(
+  adapters: Adapters,
+  token: string | null,
+  { isRemote = false } = {},
+): Promise<void> {
+  if (token === null || token !== useSessionStore.getState().token) return;
+  useSessionStore.setState({ token: null, wasEndedRemotely: isRemote });
+  await clearStoredData(adapters);
+  void revokeEndedSessions(adapters);
+}
+
+/** The returned function ends only the session that it was created for. */
+export function useSignOut(): () => Promise<void> {
+  const adapters = useAdapters();
+  const token = useSessionToken();
+  return () => endSession(adapters, token);
 }

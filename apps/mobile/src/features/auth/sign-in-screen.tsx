@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
+import { ServerRow } from '../servers/server-row';
 import { AuthHeader } from './auth-header';
 import { useSessionStore } from './session-store';
 import { WelcomeIllustration } from './welcome-illustration';
@@ -56,6 +57,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => router.push({ pathname: '/code', params: requestCode.variables })}
         />
       )}
+      <ServerRow />
     </FormScreen>
   );
 }

@@ -142,7 +142,6 @@ export class AutoUnlockService {
   }
 
   private readonly handleAppStateChange = (status: AppStateStatus): void => {
-    if (status === 'active') void this.updateMonitoring();
     // In the background, iOS does not report a door that the running scan has already reported.
     const isIosBackground = Platform.OS === 'ios' && status === 'background';
     if (isIosBackground && this.monitoredDoors.length > 0) this.scanner.restartScan();

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { ProximityState } from './proximity-rule';
 
-// iOS may terminate the app and relaunch it at a door, where nothing else has been loaded.
+// The system may restart the app in the background, where nothing else has been loaded.
 const COMMUNITY_IDS_KEY = 'foyer.ble.autoUnlockCommunityIds';
 const COOLDOWNS_KEY = 'foyer.ble.cooldowns';
 

@@ -41,16 +41,21 @@ export class AutoUnlocker {
   constructor(private readonly options: AutoUnlockerOptions) {}
 
   async handleReading(door: Door, { beacon, deviceId, rssi }: BeaconReading): Promise<void> {
-    const { central, tracker } = this.options;
+    const { central, scanner, tracker } = this.options;
     const openConnection = (): Promise<BleConnection> =>
       central.connectDevice(deviceId, beacon.beaconUuid);
     this.refreshCredentials(door.communityId);
     if (this.backgroundDoorIds.has(door.doorId)) return;
 
+    if (this.isDwellPossible(door, rssi)) scanner.requestLowLatency();
     if (tracker.recordSample(door.doorId, rssi)) await this.unlockDoor(door, openConnection);
     if (Platform.OS === 'ios' && AppState.currentState === 'background') {
       await this.handleBackgroundWake(door, rssi, openConnection);
     }
+  }
+
+  private isDwellPossible(door: Door, rssi: number): boolean {
+    return rssi > RANGE_THRESHOLD_DBM && this.options.tracker.isDoorArmed(door.doorId);
   }
 
   private refreshCredentials(communityId: string): void {
@@ -69,16 +74,15 @@ export class AutoUnlocker {
     rssi: number,
     openConnection: () => Promise<BleConnection>,
   ): Promise<void> {
-    const { scanner, tracker } = this.options;
     this.backgroundDoorIds.add(door.doorId);
-    const shouldPoll = rssi > RANGE_THRESHOLD_DBM && tracker.isDoorArmed(door.doorId);
+    const shouldPoll = this.isDwellPossible(door, rssi);
     // A connection that fails is left to the next wake.
     await Promise.allSettled([
       waitForDuration(RESCAN_DELAY_MS),
       shouldPoll && this.pollRssi(door, openConnection),
     ]);
     this.backgroundDoorIds.delete(door.doorId);
-    scanner.restartScan();
+    this.options.scanner.restartScan();
   }
 
   private async pollRssi(door: Door, openConnection: () => Promise<BleConnection>): Promise<void> {

@@ -1,10 +1,12 @@
 import { type Beacon, decodeBeacon } from '@foyer/ble-protocol/advertisement';
 import pLimit from 'p-limit';
-import type { BleCentral, ScanResult } from '../../adapters/ble-central';
+import { Platform } from 'react-native';
+import type { BleCentral, BleScanMode, ScanResult } from '../../adapters/ble-central';
 
 /** Android lowers the duty cycle of a scan that has run for long. */
 const RESTART_INTERVAL_MS = 4 * 60_000;
-/** Android refuses a sixth scan start within 30 s, which both delays stay clear of. */
+/** Android refuses a sixth scan start within 30 s, which these delays stay clear of. */
+const LOW_LATENCY_DURATION_MS = 20_000;
 const STOP_DELAY_MS = 10_000;
 const RETRY_DELAY_MS = 10_000;
 
@@ -22,13 +24,25 @@ export class BeaconScanner {
   private scannedServiceUuids: string[] = [];
   private readonly enqueueScanChange = pLimit(1);
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private scanMode: BleScanMode = 'lowPower';
+  private lowLatencyEndsAtMs = 0;
 
   constructor(private readonly central: BleCentral) {}
 
   /** Adding a listener again replaces its `serviceUuids`. */
   addListener(listener: ReadingListener, serviceUuids: string[]): void {
     this.serviceUuidsByListener.set(listener, serviceUuids);
-    if (serviceUuids.some((uuid) => !this.scannedServiceUuids.includes(uuid))) this.restartScan();
+    const hasNewUuid = serviceUuids.some((uuid) => !this.scannedServiceUuids.includes(uuid));
+    if (hasNewUuid || this.scanMode !== this.getRequiredMode()) this.restartScan();
+  }
+
+  /** Scans without pauses for a while. A low-power scan pauses for longer than a tap or a dwell. */
+  requestLowLatency(): void {
+    if (Platform.OS !== 'android') return;
+    this.lowLatencyEndsAtMs = Date.now() + LOW_LATENCY_DURATION_MS;
+    if (this.scannedServiceUuids.length === 0) return;
+    if (this.scanMode === 'lowPower') this.restartScan();
+    else this.scheduleRestart(LOW_LATENCY_DURATION_MS);
   }
 
   removeListener(listener: ReadingListener): void {
@@ -40,8 +54,10 @@ export class BeaconScanner {
   restartScan(): void {
     const serviceUuids = [...new Set([...this.serviceUuidsByListener.values()].flat())];
     this.scannedServiceUuids = serviceUuids;
+    this.scanMode = this.getRequiredMode();
     clearTimeout(this.timer);
-    if (serviceUuids.length > 0) this.scheduleRestart(RESTART_INTERVAL_MS);
+    const delayMs = this.scanMode === 'lowPower' ? RESTART_INTERVAL_MS : LOW_LATENCY_DURATION_MS;
+    if (serviceUuids.length > 0) this.scheduleRestart(delayMs);
     void this.enqueueScanChange(() => this.replaceScan(serviceUuids).catch(this.handleScanFailure));
   }
 
@@ -51,13 +67,15 @@ export class BeaconScanner {
     if (this.scannedServiceUuids.length > 0) this.restartScan();
   }
 
+  private getRequiredMode(): BleScanMode {
+    return Date.now() < this.lowLatencyEndsAtMs ? 'lowLatency' : 'lowPower';
+  }
+
   private async replaceScan(serviceUuids: string[]): Promise<void> {
     await this.central.stopScan();
     if (serviceUuids.length === 0) return;
-    await this.central.startScan(serviceUuids, {
-      onResult: this.handleScanResult,
-      onError: this.handleScanFailure,
-    });
+    const listener = { onResult: this.handleScanResult, onError: this.handleScanFailure };
+    await this.central.startScan(serviceUuids, listener, this.scanMode);
   }
 
   private scheduleRestart(delayMs: number): void {

@@ -9,6 +9,7 @@ import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import { getRandomValues } from 'expo-crypto';
 import pLimit from 'p-limit';
 import type { Adapters } from '../../adapters/adapters';
+import type { Session } from '../auth/session-store';
 import {
   readCredentials,
   readKeyPair,
@@ -42,7 +43,7 @@ export class CredentialCache {
 
   constructor(
     private readonly adapters: Adapters,
-    private readonly token: string,
+    private readonly session: Session,
     private readonly onChange: () => void,
   ) {}
 
@@ -114,7 +115,7 @@ export class CredentialCache {
     const { secureStorage } = this.adapters;
     const keyPair = await readKeyPair(secureStorage);
     // The iOS keychain survives a reinstall, so it can hold another session's credentials.
-    if (!keyPair || !this.token.endsWith(keyPair.tokenSuffix)) return;
+    if (!keyPair || !this.session.token.endsWith(keyPair.tokenSuffix)) return;
     this.credentials = await readCredentials(secureStorage);
     this.keyPair = keyPair;
     for (const { communityId, requestedAtMs } of this.credentials) {
@@ -138,7 +139,7 @@ export class CredentialCache {
     // getRandomBytes falls back to Math.random in a development build.
     const secretKey = getRandomValues(new Uint8Array(KEY_BYTE_LENGTH));
     this.keyPair = {
-      tokenSuffix: this.token.slice(-TOKEN_SUFFIX_LENGTH),
+      tokenSuffix: this.session.token.slice(-TOKEN_SUFFIX_LENGTH),
       secretKey: encodeBase64(secretKey),
       publicKey: encodeBase64(derivePublicKey(secretKey)),
     };
@@ -146,8 +147,7 @@ export class CredentialCache {
   }
 
   private async requestCredentials(communityId: string): Promise<BleCredential[]> {
-    const { origin, fetch } = this.adapters.apiTransport;
-    const api = createApiClient({ origin, fetch, token: this.token });
+    const api = createApiClient({ ...this.session, fetch: this.adapters.apiTransport.fetch });
     try {
       return await requestBleCredentials(api, communityId, this.getOrCreateKeyPair().publicKey);
     } catch (error) {

@@ -25,6 +25,7 @@ function findDeviceId(scanner: BeaconScanner, beacon: Beacon): Promise<string | 
     }
 
     const timer = setTimeout(() => finishScan(null), SCAN_TIMEOUT_MS);
+    scanner.requestLowLatency();
     scanner.addListener(handleReading, [beacon.beaconUuid]);
   });
 }

@@ -30,8 +30,12 @@ export function useDoorActivity(doorId: string): DoorActivity | undefined {
   return useDoorActivityStore((activities) => activities[doorId]);
 }
 
+export function getDoorActivity(doorId: string): DoorActivity | undefined {
+  return useDoorActivityStore.getState()[doorId];
+}
+
 export function getDoorStatus(doorId: string): DoorActivity['status'] | undefined {
-  return useDoorActivityStore.getState()[doorId]?.status;
+  return getDoorActivity(doorId)?.status;
 }
 
 export function markDoorUnlocking(doorId: string): void {

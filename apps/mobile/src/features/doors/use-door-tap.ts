@@ -10,6 +10,7 @@ import { useIsOffline } from '../../api/connectivity';
 import { getBleRuntime } from '../ble/ble-runtime';
 import { BLE_FAILURE_REASONS } from '../ble/failure-reasons';
 import { unlockOverBle } from '../ble/tap-unlock';
+import { recordDoorTap } from '../shortcuts/door-usage-store';
 import { type Opening, runDoorUnlock } from './run-door-unlock';
 
 /** The longest delay that a dead network adds to a BLE unlock. */
@@ -50,6 +51,7 @@ export function useDoorTap(door: Door): () => Promise<void> {
   }
 
   return () => {
+    recordDoorTap(door.id);
     getBleRuntime(adapters)?.autoUnlock.startCooldown(door.id);
     return runDoorUnlock(door, isOffline ? unlockOffline : unlockOnline);
   };

@@ -1,10 +1,13 @@
-import { parseInviteCode } from '@foyer/contracts/invite-links';
+import { parseInviteCode, parseInviteLink } from '@foyer/contracts/invite-links';
 import type { AcceptInviteInput } from '@foyer/contracts/invites';
 import { Button } from '@foyer/mobile-ui';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useAdapters } from '../../adapters/adapters';
 import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
 import { FormTextField } from '../../forms/form-text-field';
+import { useServerOrigin } from '../auth/session-store';
+import { setPendingInvite, usePendingInvite } from '../invites/pending-invite';
 import { ScannerPanel } from '../qr-codes/scanner-panel';
 
 interface InviteCodeFieldProps {
@@ -15,17 +18,33 @@ interface InviteCodeFieldProps {
 /** Takes a typed code, a pasted invite link or a scanned QR code. A scan submits the form. */
 export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): ReactElement {
   const { field } = useController({ control, name: 'inviteCode' });
+  const { fixedOrigin } = useAdapters().apiTransport;
+  const origin = useServerOrigin();
+  const pendingInvite = usePendingInvite();
   const [isScanning, setIsScanning] = useState(false);
 
-  function submitScannedCode(inviteCode: string): void {
+  useEffect(() => {
+    if (pendingInvite?.origin !== origin) return;
+    field.onChange(pendingInvite.inviteCode);
+    setPendingInvite(null);
+  }, [pendingInvite, origin, field.onChange]);
+
+  /** Returns false for another server's link, whose code this server must not receive. */
+  function fillInCode(linkOrCode: string): boolean {
+    const invite = parseInviteLink(linkOrCode);
+    const isForOtherServer = !fixedOrigin && invite !== null && invite.origin !== origin;
+    field.onChange(isForOtherServer ? '' : parseInviteCode(linkOrCode));
+    if (isForOtherServer) setPendingInvite(invite);
+    return !isForOtherServer;
+  }
+
+  function submitScannedCode(text: string): void {
     setIsScanning(false);
-    field.onChange(inviteCode);
-    onSubmit();
+    if (fillInCode(text)) onSubmit();
   }
 
   function extractCodeFromLink(text: string): void {
-    const inviteCode = text.includes('#') && parseInviteCode(text);
-    if (inviteCode) field.onChange(inviteCode);
+    if (parseInviteLink(text)) fillInCode(text);
   }
 
   if (isScanning) {
@@ -33,7 +52,7 @@ export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): Re
       <>
         <ScannerPanel
           instruction="Point the camera at your invite."
-          parseCode={parseInviteCode}
+          parseCode={(text) => (parseInviteCode(text) ? text : null)}
           mismatchMessage="That QR code isn’t a Foyer invite."
           onCode={submitScannedCode}
         />

@@ -2,6 +2,7 @@ import { getErrorReason, hasErrorCode } from '@foyer/api-client/api-error';
 import { useAcceptInvite } from '@foyer/api-client/memberships';
 import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
+import { useOfferRingPhone } from '../ringing/use-ring-phone';
 
 interface CommunityJoin {
   /** Resolves to undefined if a manager has to approve the user first. */
@@ -16,8 +17,13 @@ function ignoreApprovalRequired(error: unknown): undefined {
 
 export function useJoinCommunity(): CommunityJoin {
   const { mutateAsync, error } = useAcceptInvite();
+  const offerRingPhone = useOfferRingPhone();
   return {
-    submitCode: (input) => mutateAsync(input).catch(ignoreApprovalRequired),
+    submitCode: async (input) => {
+      const membership = await mutateAsync(input).catch(ignoreApprovalRequired);
+      if (membership) void offerRingPhone(membership);
+      return membership;
+    },
     approvalMessage: hasErrorCode(error, APPROVAL_REQUIRED_CODE)
       ? getErrorReason(error)
       : undefined,

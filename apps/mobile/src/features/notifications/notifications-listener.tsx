@@ -1,8 +1,6 @@
 import { notificationSchema } from '@foyer/contracts/notifications';
 import { type ReactElement, useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters';
-import { useSocketEvent } from '../../api/socket';
-import { showNotificationOnce } from './show-notification-once';
 import { TapNavigator } from './tap-navigator';
 import { openNotification, useTapStore } from './tap-store';
 import { usePushRegistration } from './use-push-registration';
@@ -19,9 +17,6 @@ export function NotificationsListener(): ReactElement | null {
 
   usePushRegistration();
   useEffect(() => adapters.notifications.addTapListener(handleTap), [adapters]);
-  useSocketEvent('notification:push', (notification) =>
-    showNotificationOnce(adapters, notification),
-  );
 
   return (
     tappedNotification && (

@@ -17,7 +17,7 @@ async function showIfNew({ notifications }: Adapters, notification: Notification
   await AsyncStorage.setItem(SHOWN_IDS_KEY, recentIds.join(','));
 }
 
-/** The API repeats a push when it stopped before recording the delivery. */
+/** A reconnect lists pushes that have arrived, and the API repeats one that it failed to record. */
 export function showNotificationOnce(adapters: Adapters, notification: Notification): void {
   enqueueNotification(() => showIfNew(adapters, notification)).catch((error) =>
     adapters.crashReporter.reportError(error),

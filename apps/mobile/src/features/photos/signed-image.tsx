@@ -2,7 +2,7 @@ import { createThemedStyles, Icon } from '@foyer/mobile-ui';
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useAdapters } from '../../adapters/adapters';
+import { useServerOrigin } from '../auth/session-store';
 import { removeSignature } from './signed-path';
 
 interface SignedImageProps {
@@ -18,7 +18,7 @@ interface SignedImageProps {
 
 /** The cache key omits the signature, so a file that is signed again is not downloaded again. */
 function createSource(origin: string, path: string): ImageSource {
-  return { uri: `${origin}${path}`, cacheKey: removeSignature(path) };
+  return { uri: `${origin}${path}`, cacheKey: `${origin}${removeSignature(path)}` };
 }
 
 export function SignedImage({
@@ -29,7 +29,7 @@ export function SignedImage({
   style,
 }: SignedImageProps): ReactElement {
   const styles = useStyles();
-  const { origin } = useAdapters().apiTransport;
+  const origin = useServerOrigin();
   const [failedPath, setFailedPath] = useState<string>();
 
   return (

@@ -19,6 +19,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
+import { RingPhoneSetting } from './ring-phone-controls';
 import { describeDestination, describeRinging, listRungChannels } from './ring-summary';
 
 const CHANNEL_APPEARANCES: Record<
@@ -119,6 +120,7 @@ function ChannelSettings(): ReactElement {
           </>
         )}
       </QueryState>
+      <RingPhoneSetting />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountSection } from '../accounts/account-section';
+import { useServerOrigin } from '../auth/session-store';
 import { AutoUnlockSection } from '../ble/auto-unlock-section';
 import { DirectionsRows } from '../directions/directions-rows';
 import { HouseholdRow } from '../household-requests/household-row';
@@ -13,12 +14,14 @@ import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { RingSettingsSection } from '../ringing/ring-settings-section';
+import { getServerHost } from '../servers/server-address';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileRow } from '../users/profile-row';
 
 export function SettingsScreen(): ReactElement {
   const { unit } = useCurrentMembership();
   const hasMovedIn = useHasMovedIn();
+  const serverHost = getServerHost(useServerOrigin());
 
   return (
     <DetailScreen>
@@ -44,7 +47,7 @@ export function SettingsScreen(): ReactElement {
       <CommunitiesSection />
       <AccountSection />
       <Text variant="caption" color="textMuted" align="center">
-        Foyer {nativeApplicationVersion}
+        Foyer {nativeApplicationVersion} · {serverHost}
       </Text>
     </DetailScreen>
   );

@@ -9,7 +9,8 @@ import {
 } from '@foyer/mobile-ui';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { BackHandler, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/adapters';
 import type { WebViewHandle } from '../../adapters/web-view';
@@ -68,7 +69,12 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
           />
         </ScrollView>
       ) : (
-        <View style={styles.page}>
+        // keyboard-controller turns off Android's window resizing. The iOS web view scrolls by itself.
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={Platform.OS === 'android'}
+          style={styles.page}
+        >
           <WebView
             ref={webViewRef}
             url={url}
@@ -81,7 +87,7 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
               <SkeletonCards />
             </View>
           )}
-        </View>
+        </KeyboardAvoidingView>
       )}
     </View>
   );

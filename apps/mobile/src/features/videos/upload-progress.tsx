@@ -1,6 +1,8 @@
 import { Button, Card, CardHeader, ProgressBar } from '@foyer/mobile-ui';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useAdapters } from '../../adapters/adapters';
+import { setBackgroundTask } from '../../background-tasks';
 
 interface UploadProgressProps {
   progress: number;
@@ -9,6 +11,13 @@ interface UploadProgressProps {
 
 export function UploadProgress({ progress, onCancel }: UploadProgressProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // Android has no background upload session, and freezes an app that runs no service.
+  const adapters = useAdapters();
+  useEffect(() => {
+    void setBackgroundTask(adapters, 'upload', ['dataSync']);
+    return () => void setBackgroundTask(adapters, 'upload', []);
+  }, [adapters]);
 
   return (
     <Card>

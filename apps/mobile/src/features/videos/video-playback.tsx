@@ -6,6 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import type { VideoPlayerProps } from '../../adapters/video-player';
+import { useServerOrigin } from '../auth/session-store';
 import { SignedImage } from '../photos/signed-image';
 import { useIsCallActive } from '../visits/call-store';
 
@@ -21,10 +22,11 @@ function PlayerSession({
   startPositionS,
   ...playerProps
 }: PlayerSessionProps): ReactElement {
-  const { VideoPlayer, apiTransport } = useAdapters();
+  const { VideoPlayer } = useAdapters();
+  const origin = useServerOrigin();
   const { colors } = useTheme();
   const styles = useStyles();
-  const [source] = useState({ url: `${apiTransport.origin}${video.playbackUrl}`, startPositionS });
+  const [source] = useState({ url: `${origin}${video.playbackUrl}`, startPositionS });
   const [hasLoaded, setHasLoaded] = useState(false);
 
   return (
@@ -67,10 +69,10 @@ export function VideoPlayback({ video, refetchVideo }: VideoPlaybackProps): Reac
     setHasFailed(false);
   }
 
-  // The player resets the audio session, so it must not be mounted during a call. It leaves full
-  // screen first, because unmounting it would leave its full-screen window open.
   const isInterrupted = isCallActive || !isFocused || hasFailed;
-  const isPlayerMounted = !isInterrupted || isFullScreen;
+  // A call only pauses the player: unmounting it deactivates the iOS audio session, which stops the
+  // ringtone. It leaves full screen before it unmounts, or its full-screen window would stay open.
+  const isPlayerMounted = (isFocused && !hasFailed) || isFullScreen;
   const height = Math.min(
     windowSize.width / Math.min(video.aspectRatio, 16 / 9),
     windowSize.height * MAX_WINDOW_HEIGHT_FRACTION,

@@ -5,16 +5,14 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { CallScreen } from './call-screen';
 import { useCurrentCall } from './call-store';
 import { TestCallScreen } from './test-call-screen';
-import { useCallEvents } from './use-call-events';
+import { useHangUpOnUnmount } from './use-hang-up-on-unmount';
 import { useHomeAfterCall } from './use-home-after-call';
-import { useRingNotification } from './use-ring-notification';
 
-/** Listens for kiosk calls, and shows the current one above every screen and modal. */
+/** Shows the current call above every screen and modal. */
 export function CallOverlay(): ReactElement | null {
-  useCallEvents();
+  useHangUpOnUnmount();
   useHomeAfterCall();
   const call = useCurrentCall();
-  useRingNotification(call);
   const isPressGuarded = usePressGuard(call?.visit.id);
   if (!call && !isPressGuarded) return null;
 

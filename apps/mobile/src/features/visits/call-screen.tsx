@@ -24,7 +24,7 @@ import { CallReplies } from './call-replies';
 import { markCallAnswered, removeCall } from './call-store';
 import { useCallExpiry } from './use-call-expiry';
 import { useCallMedia } from './use-call-media';
-import { useRingtone } from './use-ringtone';
+import { useRequestedAnswer } from './use-requested-answer';
 
 const COUNTDOWN_SIZE = 52;
 
@@ -48,7 +48,7 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
   const liveStreamUrl = media.connection === 'connected' ? media.streamUrl : null;
   const hasLiveVideo = liveStreamUrl !== null;
 
-  useRingtone(visit.callState === 'ringing');
+  useRequestedAnswer(visit.id, handleAccept);
   useCallExpiry(call);
   useKeepAwake(visit.id, { suppressDeactivateWarnings: true });
   useEffect(() => Keyboard.dismiss(), []);
@@ -56,6 +56,7 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
   function handleAccept(): void {
     answerCall.mutate(undefined, {
       onSuccess: () => {
+        // This stops the ringtone. A later stop would deactivate the call's audio session on iOS.
         markCallAnswered(visit.id);
         startAudio();
       },

@@ -1,13 +1,25 @@
 import type { IncomingCall, MissedCall } from '@foyer/contracts/visits';
 import { create } from 'zustand';
 
+export interface ReceivedCall extends IncomingCall {
+  /** `remainingMs` counts from this instant. */
+  receivedAtMs: number;
+}
+
 const useCallStore = create(() => ({
   /** Calls that ring on this device or that it answered. The first is on screen; the rest wait. */
-  calls: [] as IncomingCall[],
+  calls: [] as ReceivedCall[],
   /** Keeps a late ring or a stale response from bringing back a call that has left the screen. */
   removedVisitIds: [] as string[],
   missedCalls: [] as MissedCall[],
+  /** The call whose notification's Answer was pressed. */
+  requestedVisitId: null as string | null,
 }));
+
+/** Returns a function that removes `listener`. */
+export function subscribeToCalls(listener: () => void): () => void {
+  return useCallStore.subscribe(listener);
+}
 
 export function useCurrentCall(): IncomingCall | undefined {
   return useCallStore((state) => state.calls[0]);
@@ -23,7 +35,7 @@ export function useIsCallActive(): boolean {
   return useCallStore((state) => state.calls.length > 0);
 }
 
-export function getCalls(): IncomingCall[] {
+export function getCalls(): ReceivedCall[] {
   return useCallStore.getState().calls;
 }
 
@@ -38,13 +50,21 @@ export function wasCallRemoved(visitId: string): boolean {
 export function addCall(call: IncomingCall): void {
   if (findCall(call.visit.id) || wasCallRemoved(call.visit.id)) return;
   const visitorCalls = getCalls().filter(({ kind }) => kind !== 'test');
-  useCallStore.setState({ calls: [...visitorCalls, call] });
+  useCallStore.setState({ calls: [...visitorCalls, { ...call, receivedAtMs: Date.now() }] });
 }
 
 export function setCallPhoto({ visitId, photoUrl }: { visitId: string; photoUrl: string }): void {
   useCallStore.setState(({ calls }) => ({
     calls: calls.map((call) => (call.visit.id === visitId ? { ...call, photoUrl } : call)),
   }));
+}
+
+export function requestAnswer(visitId: string): void {
+  useCallStore.setState({ requestedVisitId: visitId });
+}
+
+export function useIsAnswerRequested(visitId: string): boolean {
+  return useCallStore((state) => state.requestedVisitId === visitId);
 }
 
 export function markCallAnswered(visitId: string): void {

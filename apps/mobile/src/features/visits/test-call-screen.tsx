@@ -5,13 +5,8 @@ import { CallButton, HangUpIcon } from './call-button';
 import { CallLayout } from './call-layout';
 import type { CallScreenProps } from './call-screen';
 import { removeCall } from './call-store';
-import { useCallExpiry } from './use-call-expiry';
-import { useRingtone } from './use-ringtone';
 
 export function TestCallScreen({ call, isPressGuarded }: CallScreenProps): ReactElement {
-  useRingtone(true);
-  useCallExpiry(call);
-
   return (
     <CallLayout
       buttons={

@@ -49,11 +49,5 @@ export function useCallMedia({ visit, iceServers }: IncomingCall): {
   useSocketEvent('call:signal', (message) => sessionRef.current?.receiveSignal(message));
   useSocketEvent('connect', () => sessionRef.current?.restoreConnection());
 
-  function startAudio(): void {
-    // Stopping the ringtone later would deactivate the call's audio session on iOS.
-    callMedia.stopRinging();
-    void sessionRef.current?.startAudio();
-  }
-
-  return { media, startAudio };
+  return { media, startAudio: () => void sessionRef.current?.startAudio() };
 }

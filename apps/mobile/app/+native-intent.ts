@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '../src/features/invites/pending-invite';

@@ -1,0 +1,70 @@
+import { Banner, RowGroup, SwitchRow } from '@foyer/mobile-ui';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { type Adapters, useAdapters } from '../../adapters/adapters';
+import { useCurrentMembership } from '../memberships/current-membership';
+import { setRingPhoneChoice, useRingPhoneChoice } from './ring-phone-store';
+import { canRingPhone, RING_PHONE_TEXTS, useEnableRingPhone } from './use-ring-phone';
+
+async function findRingBlocker({
+  callNotifier,
+  foregroundService,
+}: Adapters): Promise<'notifications_off' | 'battery_optimized' | null> {
+  if (!(await callNotifier.canRing())) return 'notifications_off';
+  return (await foregroundService.isBatteryOptimized()) ? 'battery_optimized' : null;
+}
+
+function RingBlockerBanner(): ReactElement | null {
+  const adapters = useAdapters();
+  // A stale query is read again when the user returns from the system's settings.
+  const { data: blocker } = useQuery({
+    queryKey: ['ring-blocker'],
+    queryFn: () => findRingBlocker(adapters),
+    staleTime: 0,
+  });
+  if (!blocker) return null;
+  return (
+    <Banner
+      {...RING_PHONE_TEXTS[blocker]}
+      tone="warning"
+      action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
+    />
+  );
+}
+
+/** On Home: the offer until it is decided, and then whatever keeps the phone from ringing. */
+export function RingPhoneBanner(): ReactElement | null {
+  const choice = useRingPhoneChoice();
+  const enableRingPhone = useEnableRingPhone();
+  if (!canRingPhone(useCurrentMembership()) || choice === 'off') return null;
+  if (choice === 'on') return <RingBlockerBanner />;
+  return (
+    <Banner
+      {...RING_PHONE_TEXTS.offer}
+      icon="call-outline"
+      action={{ label: 'Ring this phone', onPress: enableRingPhone }}
+      onDismiss={() => setRingPhoneChoice('off')}
+    />
+  );
+}
+
+export function RingPhoneSetting(): ReactElement | null {
+  const isOn = useRingPhoneChoice() === 'on';
+  const enableRingPhone = useEnableRingPhone();
+  if (!canRingPhone(useCurrentMembership())) return null;
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title="Ring this phone"
+          subtitle="Even when Foyer is closed or the phone is locked"
+          icon="volume-high-outline"
+          value={isOn}
+          onValueChange={(value) => (value ? enableRingPhone() : setRingPhoneChoice('off'))}
+        />
+      </RowGroup>
+      {isOn && <RingBlockerBanner />}
+    </>
+  );
+}

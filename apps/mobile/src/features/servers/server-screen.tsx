@@ -1,0 +1,28 @@
+import { parseInviteLink } from '@foyer/contracts/invite-links';
+import { type ReactElement, useState } from 'react';
+import { setPendingInvite, usePendingInvite } from '../invites/pending-invite';
+import { AddressForm } from './address-form';
+import { parseServerOrigin } from './server-address';
+import { ServerConfirmation } from './server-confirmation';
+
+/** The first screen of a build without a fixed origin. */
+export function ServerScreen(): ReactElement {
+  const invite = usePendingInvite();
+  const [address, setAddress] = useState('');
+  const [isAddressSubmitted, setIsAddressSubmitted] = useState(false);
+  const origin = parseServerOrigin(invite?.origin ?? (isAddressSubmitted ? address : ''));
+
+  function submitAddress(text: string): void {
+    setPendingInvite(parseInviteLink(text));
+    setAddress(text);
+    setIsAddressSubmitted(true);
+  }
+
+  function editAddress(): void {
+    setPendingInvite(null);
+    setIsAddressSubmitted(false);
+  }
+
+  if (origin) return <ServerConfirmation key={origin} origin={origin} onCancel={editAddress} />;
+  return <AddressForm initialAddress={address} onSubmit={submitAddress} />;
+}
