@@ -32,7 +32,6 @@ beforeAll(async () => {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         FOYER_VARIANT: 'release',
-        FOYER_API_URL: 'https://foyer.test',
       },
     },
   );
@@ -68,6 +67,10 @@ describe('the prebuilt Info.plist', () => {
     expect(infoPlist).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>[^<]*kiosk/);
   });
 
+  it('declares a scene, without which iOS 27 stops the app at launch', () => {
+    expect(infoPlist).toMatch(/UIApplicationSceneManifest<.*<string>EXExpoAppSceneDelegate</s);
+  });
+
   it('refuses plain HTTP outside the local network', () => {
     expect(infoPlist).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
   });
@@ -84,6 +87,16 @@ describe('the prebuilt Info.plist', () => {
 });
 
 describe('the prebuilt iOS project', () => {
+  it('leaves the start of React Native to the scene delegate', async () => {
+    const appDelegate = await readFile(
+      join(projectDirectory, 'ios/Foyer/AppDelegate.swift'),
+      'utf8',
+    );
+
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   it('needs no entitlement', async () => {
     const path = join(projectDirectory, 'ios/Foyer/Foyer.entitlements');
 
@@ -104,6 +117,8 @@ describe('the prebuilt Android project', () => {
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_CONNECTED_DEVICE',
     'FOREGROUND_SERVICE_MICROPHONE',
+    'FOREGROUND_SERVICE_DATA_SYNC',
+    'FOREGROUND_SERVICE_SPECIAL_USE',
     'WAKE_LOCK',
     'CAMERA',
     'RECORD_AUDIO',
@@ -122,14 +137,61 @@ describe('the prebuilt Android project', () => {
   });
 
   it('declares the types of the foreground service', () => {
-    const pattern = /RNBackgroundActionsTask"[^>]*foregroundServiceType="([^"]*)"/g;
+    const pattern = /core\.ForegroundService"[^>]*foregroundServiceType="([^"]*)"/g;
 
-    expect(listMatches(androidManifest, pattern)).toEqual(['connectedDevice|location|microphone']);
+    expect(listMatches(androidManifest, pattern)).toEqual([
+      'connectedDevice|dataSync|location|microphone|specialUse',
+    ]);
   });
 
-  it('has the icon of the service’s notification', async () => {
-    const fileNames = await readdir(join(projectDirectory, 'android/app/src/main/res/mipmap-hdpi'));
-
-    expect(fileNames).toContain('ic_launcher_monochrome.webp');
+  it('explains the service’s special use', () => {
+    expect(androidManifest).toMatch(/PROPERTY_SPECIAL_USE_FGS_SUBTYPE" android:value="[^"]*calls/);
   });
+
+  it('shows no activity over the lock screen, so opening a door needs the phone unlocked', () => {
+    expect(androidManifest).not.toMatch(/showWhenLocked|showOnLockScreen/);
+  });
+
+  it('has the icon of the service’s and the calls’ notifications', async () => {
+    const directory = join(projectDirectory, 'android/app/src/main/res/drawable-hdpi');
+
+    expect(await readdir(directory)).toContain('notification_icon.png');
+  });
+});
+
+describe('react-native-notify-kit', () => {
+  async function listLinkedLibraries(platform: string) {
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      [
+        join(EXPO_DIRECTORY, 'bin/autolinking'),
+        'react-native-config',
+        '--json',
+        '--platform',
+        platform,
+      ],
+      { cwd: getRepositoryPath('apps/mobile') },
+    );
+    return Object.keys(JSON.parse(stdout).dependencies);
+  }
+
+  it('is linked on Android', async () => {
+    expect(await listLinkedLibraries('android')).toContain('react-native-notify-kit');
+  });
+
+  it('is not linked on iOS, where it would take over notification taps', async () => {
+    const libraries = await listLinkedLibraries('ios');
+
+    expect(libraries).toContain('react-native-ble-plx');
+    expect(libraries).not.toContain('react-native-notify-kit');
+  });
+
+  it.each(['permission.RECEIVE_BOOT_COMPLETED', 'action.BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM'])(
+    'merges %s into the manifest, which the service’s restart needs',
+    async (name) => {
+      const path = 'node_modules/react-native-notify-kit/android/src/main/AndroidManifest.xml';
+
+      expect(await readFile(getRepositoryPath(path), 'utf8')).toContain(name);
+    },
+  );
 });

@@ -1,11 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
-import { useSessionStore } from '../src/features/auth/session-store';
-import { clearBleData, resumeAutoUnlock } from '../src/features/ble/ble-runtime';
 import { createAccessEvent } from './support/factories';
-import { createFakeDeviceAdapters } from './support/fake-adapters';
 import { createPage } from './support/fake-api';
 import { isSwitchOn, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
+import { relaunchInBackground } from './support/launch-app';
 import { renderBleApp } from './support/render-ble-app';
 import { MEMBERSHIP_ROUTE, tapDoor, UNLOCK_ROUTE } from './support/render-home';
 
@@ -52,15 +50,6 @@ async function simulateAdvertising(central, durationMs) {
       jest.advanceTimersByTime(ADVERTISING_INTERVAL_MS);
     });
   }
-}
-
-/** Ends the app, and starts only what the entry point starts: no component is mounted. */
-async function relaunchInBackground(adapters) {
-  await screen.unmountAsync();
-  await clearBleData(createFakeDeviceAdapters());
-  useSessionStore.setState(useSessionStore.getInitialState());
-  AppState.currentState = 'background';
-  await resumeAutoUnlock(adapters);
 }
 
 describe.each(SYSTEMS)(
@@ -236,3 +225,37 @@ describe('beside a door', () => {
     await waitUntilStopped(adapters);
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('the scan mode', () => {
+    async function scanAtRssi(rssi) {
+      const { central, peripheral } = await renderBleApp({ path: '/settings' });
+      peripheral.rssi = rssi;
+      await toggleSwitch('Auto-unlock');
+      await waitFor(() => expect(central.scan).not.toBeNull());
+      jest.useFakeTimers();
+      await simulateAdvertising(central, 1000);
+      return { central, peripheral };
+    }
+
+    it('is low power while the door is far', async () => {
+      const { central } = await scanAtRssi(-95);
+
+      expect(central.scan.mode).toBe('lowPower');
+    });
+
+    it('is low latency once the door is near', async () => {
+      const { central } = await scanAtRssi(-80);
+
+      expect(central.scan.mode).toBe('lowLatency');
+    });
+
+    it('returns to low power beside a door that has opened', async () => {
+      const { central } = await scanAtRssi(-60);
+
+      await simulateAdvertising(central, 25_000);
+
+      expect(central.scan.mode).toBe('lowPower');
+    });
+  });
+}

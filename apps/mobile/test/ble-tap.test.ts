@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { writeSessionToken } from '../src/features/auth/session-storage';
+import { writeSession } from '../src/features/auth/session-storage';
 import { COMMUNITY_ID, createDoor } from './support/factories';
 import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { createFakeBleDoor } from './support/fake-ble-door';
@@ -173,7 +173,7 @@ describe('credentials', () => {
 
   it('are not used by another session that finds them in the keychain', async () => {
     const { adapters } = await renderOfflineApp();
-    await writeSessionToken(adapters.secureStorage, 'token-after-reinstall');
+    await writeSession(adapters, { origin: 'https://foyer.test', token: 'token-after-reinstall' });
     await relaunchApp(adapters);
     await adapters.networkMonitor.simulateChange(false);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { COMMUNITY_ID, createCommunity, createMembership } from './support/factories';
 import { createErrorReply } from './support/fake-api';
 import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
@@ -173,27 +174,38 @@ describe('a call’s notification', () => {
     const call = createCall();
     await simulateAppState(status);
     await socket.simulateEvent('call:ring', call);
-    return { socket, visitId: call.visit.id, ...adapters.notifications };
+    const notifier = Platform.OS === 'android' ? adapters.callNotifier : adapters.notifications;
+    return { socket, visitId: call.visit.id, notifier };
   }
 
   it('is shown while the app is in the background', async () => {
-    const { shownNotifications } = await ringInAppState('background');
+    const { notifier } = await ringInAppState('background');
 
-    expect(shownNotifications).toMatchObject([{ title: 'Visitor calling', body: 'Front gate' }]);
+    expect(notifier.shownNotifications).toMatchObject([
+      { title: 'Visitor calling', body: 'Front gate' },
+    ]);
   });
 
   it('is not shown over the call screen', async () => {
-    const { shownNotifications } = await ringInAppState('active');
+    const { notifier } = await ringInAppState('active');
 
-    expect(shownNotifications).toEqual([]);
+    expect(notifier.shownNotifications).toEqual([]);
+  });
+
+  it('is shown when the phone locks during the ring', async () => {
+    const { notifier, visitId } = await ringInAppState('active');
+
+    await simulateAppState('background');
+
+    expect(notifier.shownNotifications).toMatchObject([{ id: visitId }]);
   });
 
   it('is dismissed when the ringing ends', async () => {
-    const { socket, visitId, shownNotifications } = await ringInAppState('background');
+    const { socket, visitId, notifier } = await ringInAppState('background');
 
     await socket.simulateEvent('call:ended', { visitId, callState: 'missed' });
 
-    expect(shownNotifications).toEqual([]);
+    expect(notifier.shownNotifications).toEqual([]);
   });
 });
 

@@ -13,7 +13,7 @@ import { startRuntime } from '../../src/runtime';
 import { SIGN_OUT_TASKS } from '../../src/sign-out-tasks';
 import { createFakeDeviceAdapters } from './fake-adapters';
 
-let stopRuntime;
+let stopRuntime: (() => void) | undefined;
 
 /** Resets module-level stores, as the end of a process would, and keeps what was stored. */
 async function terminateApp() {

@@ -1,5 +1,5 @@
 import { createApiClient, unwrapResponse } from '@foyer/api-client/client';
-import { Button, FormScreen, Row, RowGroup, usePressGuard } from '@foyer/mobile-ui';
+import { Button, FormScreen, Row, RowGroup } from '@foyer/mobile-ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters';
@@ -17,14 +17,17 @@ async function assertFoyerServer({ fetch }: ApiTransport, origin: string): Promi
 
 interface ServerConfirmationProps {
   origin: string;
+  isPressGuarded: boolean;
   onCancel: () => void;
 }
 
 /** Nothing is sent to `origin` before the user has agreed. */
-export function ServerConfirmation({ origin, onCancel }: ServerConfirmationProps): ReactElement {
+export function ServerConfirmation({
+  origin,
+  isPressGuarded,
+  onCancel,
+}: ServerConfirmationProps): ReactElement {
   const { apiTransport } = useAdapters();
-  // Connect takes the position of Continue.
-  const isPressGuarded = usePressGuard(origin);
   const serverCheck = useMutation({
     mutationFn: () => assertFoyerServer(apiTransport, origin),
     meta: { hasInlineError: true },

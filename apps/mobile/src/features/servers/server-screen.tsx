@@ -1,4 +1,5 @@
 import { parseInviteLink } from '@foyer/contracts/invite-links';
+import { usePressGuard } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { setPendingInvite, usePendingInvite } from '../invites/pending-invite';
 import { AddressForm } from './address-form';
@@ -11,6 +12,8 @@ export function ServerScreen(): ReactElement {
   const [address, setAddress] = useState('');
   const [isAddressSubmitted, setIsAddressSubmitted] = useState(false);
   const origin = parseServerOrigin(invite?.origin ?? (isAddressSubmitted ? address : ''));
+  // Connect takes the position of Continue.
+  const isPressGuarded = usePressGuard(origin);
 
   function submitAddress(text: string): void {
     setPendingInvite(parseInviteLink(text));
@@ -23,6 +26,13 @@ export function ServerScreen(): ReactElement {
     setIsAddressSubmitted(false);
   }
 
-  if (origin) return <ServerConfirmation key={origin} origin={origin} onCancel={editAddress} />;
-  return <AddressForm initialAddress={address} onSubmit={submitAddress} />;
+  if (!origin) return <AddressForm initialAddress={address} onSubmit={submitAddress} />;
+  return (
+    <ServerConfirmation
+      key={origin}
+      origin={origin}
+      isPressGuarded={isPressGuarded}
+      onCancel={editAddress}
+    />
+  );
 }

@@ -1,0 +1,340 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { createAccessEvent, createDoor, createMembership } from './support/factories';
+import { createPage } from './support/fake-api';
+import {
+  enterText,
+  pressAlertButton,
+  pressButton,
+  simulateAppState,
+  toggleSwitch,
+} from './support/interactions';
+import {
+  mountApp,
+  openRoute,
+  relaunchApp,
+  relaunchAppWithLink,
+  relaunchInBackground,
+  waitForTabs,
+} from './support/launch-app';
+import { createNotification } from './support/notice-factories';
+import { renderApp } from './support/render-app';
+import { UNLOCK_ROUTE } from './support/render-home';
+import {
+  ANSWER_ROUTE,
+  createCall,
+  HANG_UP_ROUTE,
+  renderRingingApp,
+} from './support/render-ringing-app';
+
+describe('the socket', () => {
+  it('reconnects when the phone moves from Wi-Fi to mobile data', async () => {
+    const { adapters, socket } = await renderApp();
+    await adapters.networkMonitor.simulateChange(true, 'WIFI');
+
+    await adapters.networkMonitor.simulateChange(true, 'CELLULAR');
+
+    expect(socket.connectAttemptCount).toBe(2);
+  });
+
+  it('reconnects on return to the foreground when its pings have stopped', async () => {
+    const { socket } = await renderApp();
+    socket.isPingOverdue = true;
+
+    await simulateAppState('active');
+
+    expect(socket.connectAttemptCount).toBe(2);
+  });
+
+  it('shows the recent unread notifications after a reconnect', async () => {
+    const createdAt = new Date().toISOString();
+    const missedNotification = createNotification({ createdAt });
+    const { adapters, socket } = await renderApp({
+      replies: {
+        'GET /communities/{communityId}/notifications': createPage([
+          createNotification({ createdAt, isRead: true }),
+          missedNotification,
+          createNotification({ createdAt: '2020-01-01T00:00:00Z' }),
+        ]),
+      },
+    });
+    await socket.simulateDisconnect();
+
+    await socket.simulateConnect();
+
+    await waitFor(() =>
+      expect(adapters.notifications.shownNotifications).toEqual([missedNotification]),
+    );
+  });
+});
+
+describe('after the app is swiped away', () => {
+  it('a push is still shown', async () => {
+    const { adapters, socket } = await renderApp();
+    await screen.unmountAsync();
+
+    await socket.simulateEvent('notification:push', createNotification());
+
+    await waitFor(() => expect(adapters.notifications.shownNotifications).toHaveLength(1));
+  });
+
+  it('an answered call is hung up', async () => {
+    const { api, visitId } = await renderRingingApp();
+    await pressButton('Accept');
+    await screen.findByRole('button', { name: 'Hang up' });
+
+    await screen.unmountAsync();
+
+    expect((await api.waitForRequest(HANG_UP_ROUTE)).path).toContain(visitId);
+  });
+});
+
+if (Platform.OS === 'android') {
+  describe('Ring this phone', () => {
+    const SERVICE_STATUS = { types: ['specialUse'], title: 'Ready for visitors' };
+
+    async function renderWithRinging() {
+      const app = await renderApp();
+      await pressButton('Ring this phone');
+      const service = app.adapters.foregroundService;
+      await waitFor(() => expect(service.status).toEqual(SERVICE_STATUS));
+      return { ...app, service };
+    }
+
+    it('is offered right after joining', async () => {
+      const membership = createMembership();
+      const { adapters, api } = await renderApp({
+        memberships: [],
+        replies: { 'POST /memberships': membership },
+      });
+      await enterText('Invite code', 'ABCD-2345-WXYZ');
+      api.setReply('GET /memberships', createPage([membership]));
+      await pressButton('Join');
+      await waitForTabs();
+
+      await pressAlertButton('Ring this phone');
+
+      await waitFor(() => expect(adapters.foregroundService.status).toEqual(SERVICE_STATUS));
+    });
+
+    it('leads to the battery setting that a restart needs', async () => {
+      const { adapters } = await renderApp();
+      adapters.foregroundService.isBatteryOptimized.mockResolvedValue(true);
+      const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+      await pressButton('Ring this phone');
+
+      await pressAlertButton('Open phone settings');
+
+      expect(openSettings).toHaveBeenCalledTimes(1);
+    });
+
+    it('warns while call notifications are off', async () => {
+      const { adapters } = await renderApp();
+      adapters.callNotifier.canRing.mockResolvedValue(false);
+
+      await pressButton('Ring this phone');
+
+      expect(await screen.findByText('Calls can’t ring on this phone')).toBeOnTheScreen();
+    });
+
+    it('schedules the next wake at each wake', async () => {
+      const { service } = await renderWithRinging();
+
+      await service.simulateWake();
+
+      await waitFor(() => expect(service.isWakeScheduled).toBe(true));
+    });
+
+    it('rings after a restart that mounts nothing', async () => {
+      const { adapters, service, socket } = await renderWithRinging();
+      await relaunchInBackground(adapters);
+
+      await socket.simulateEvent('call:ring', createCall());
+
+      await waitFor(() => expect(service.status).toEqual(SERVICE_STATUS));
+      expect(adapters.callNotifier.shownNotifications).toHaveLength(1);
+    });
+
+    it('ends the service and its wake when switched off', async () => {
+      const { service } = await renderWithRinging();
+      await openRoute('/settings');
+
+      await toggleSwitch('Ring this phone');
+
+      await waitFor(() => expect(service).toMatchObject({ status: null, isWakeScheduled: false }));
+    });
+
+    it('ends them when the token is rejected with nothing mounted', async () => {
+      const { service, socket } = await renderWithRinging();
+      await screen.unmountAsync();
+
+      await socket.simulateRejectedToken();
+
+      await waitFor(() => expect(service).toMatchObject({ status: null, isWakeScheduled: false }));
+    });
+  });
+
+  describe('the heartbeat', () => {
+    async function wakeInBackground({ foregroundService }) {
+      await simulateAppState('background');
+      await foregroundService.simulateWake();
+    }
+
+    it('slows down in the background', async () => {
+      const { adapters, socket } = await renderApp();
+
+      await wakeInBackground(adapters);
+
+      expect(socket.heartbeat).toBe('slow');
+    });
+
+    it('speeds up again in the foreground', async () => {
+      const { adapters, socket } = await renderApp();
+      await wakeInBackground(adapters);
+      await socket.simulateConnect();
+
+      await simulateAppState('active');
+
+      expect(socket.heartbeat).toBe('fast');
+    });
+
+    it('does not change during a call', async () => {
+      const { adapters, socket } = await renderRingingApp();
+
+      await wakeInBackground(adapters);
+
+      expect(socket.connectAttemptCount).toBe(1);
+    });
+  });
+
+  describe('a call to a closed app', () => {
+    async function ringClosedApp({ canRing = true } = {}) {
+      const app = await renderApp({
+        replies: { [ANSWER_ROUTE]: undefined, [HANG_UP_ROUTE]: undefined },
+      });
+      app.adapters.callNotifier.canRing.mockResolvedValue(canRing);
+      await simulateAppState('background');
+      await screen.unmountAsync();
+      const call = createCall();
+      await app.socket.simulateEvent('call:ring', call);
+      return { ...app, notifier: app.adapters.callNotifier, visitId: call.visit.id };
+    }
+
+    it('is confirmed to the server', async () => {
+      const { socket, visitId } = await ringClosedApp();
+
+      expect(socket.emit).toHaveBeenCalledWith('call:ringing', { visitId });
+    });
+
+    it('is left to the other channels while call notifications are off', async () => {
+      const { socket } = await ringClosedApp({ canRing: false });
+
+      expect(socket.emit).not.toHaveBeenCalled();
+    });
+
+    it('is declined from its notification', async () => {
+      const { api, notifier, visitId } = await ringClosedApp();
+
+      await notifier.simulateAction('decline', visitId);
+
+      expect((await api.waitForRequest(HANG_UP_ROUTE)).path).toContain(visitId);
+      expect(notifier.shownNotifications).toEqual([]);
+    });
+
+    it('is answered from its notification once the phone is unlocked', async () => {
+      const { adapters, api, notifier, visitId } = await ringClosedApp();
+      await notifier.simulateAction('answer', visitId);
+      await mountApp(adapters);
+      await screen.findByText('Visitor calling');
+      expect(api.getRequests(ANSWER_ROUTE)).toEqual([]);
+
+      await simulateAppState('active');
+
+      expect(await screen.findByRole('button', { name: 'Mute' })).toBeOnTheScreen();
+    });
+  });
+}
+
+describe('launcher shortcuts', () => {
+  async function renderWithShortcuts() {
+    const app = await renderApp({
+      doors: [createDoor({ id: 'main-entrance' }), createDoor({ id: 'garage', name: 'Garage' })],
+      replies: { [UNLOCK_ROUTE]: createAccessEvent() },
+    });
+    const launcher = app.adapters.launcherShortcuts;
+    await waitFor(() => expect(launcher.shortcuts).toHaveLength(2));
+    return { ...app, launcher, garageShortcut: launcher.shortcuts[1] };
+  }
+
+  function waitForNewToken(launcher, { token }) {
+    return waitFor(() => expect(launcher.shortcuts[0].token).not.toBe(token));
+  }
+
+  it('list the most tapped door first', async () => {
+    const { launcher } = await renderWithShortcuts();
+
+    await pressButton(/^Garage/);
+
+    const titles = launcher.shortcuts.map(({ title }) => title);
+    expect(titles).toEqual(['Open Garage', 'Open Main entrance']);
+  });
+
+  it('open their door in one press', async () => {
+    const { launcher, garageShortcut } = await renderWithShortcuts();
+
+    await launcher.simulatePress(garageShortcut);
+
+    expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
+  });
+
+  it('open their door when the press starts the app', async () => {
+    const { adapters, launcher, garageShortcut } = await renderWithShortcuts();
+    launcher.launchPress = garageShortcut;
+
+    await relaunchApp(adapters);
+
+    expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
+  });
+
+  it('open nothing when a later start repeats the press', async () => {
+    const { adapters, api, launcher, garageShortcut } = await renderWithShortcuts();
+    await launcher.simulatePress(garageShortcut);
+    await screen.findByText('Garage is open');
+    const [currentShortcut] = launcher.shortcuts;
+    launcher.launchPress = garageShortcut;
+
+    await relaunchApp(adapters);
+
+    await waitForNewToken(launcher, currentShortcut);
+    expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
+  });
+
+  it('open nothing for a press without their token', async () => {
+    const { api, launcher, garageShortcut } = await renderWithShortcuts();
+
+    await launcher.simulatePress({ id: 'garage', token: undefined });
+
+    await waitForNewToken(launcher, garageShortcut);
+    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
+  });
+
+  it('have no link that opens a door', async () => {
+    const { adapters, api, garageShortcut } = await renderWithShortcuts();
+
+    await relaunchAppWithLink(
+      adapters,
+      `foyer:///doors/garage/unlock?token=${garageShortcut.token}`,
+    );
+
+    await screen.findByText('This link leads nowhere');
+    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
+  });
+
+  it('are removed at sign-out', async () => {
+    const { launcher, socket } = await renderWithShortcuts();
+
+    await socket.simulateRejectedToken();
+
+    expect(launcher.shortcuts).toEqual([]);
+  });
+});
