@@ -1,6 +1,6 @@
 import { buildAppInviteLink } from '@foyer/contracts/invite-links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { redirectSystemPath } from '../src/features/invites/pending-invite';
 import { parseServerOrigin } from '../src/features/servers/server-address';
 import releasedStorage from './fixtures/storage-0.1.0.json';
