@@ -1,6 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
+import { AppRegistry, Platform, TurboModuleRegistry } from 'react-native';
+import { nativeCallNotifier } from '../src/adapters/call-notifier';
 import { nativeFileUploader } from '../src/adapters/file-uploader';
+import { createNativeForegroundService } from '../src/adapters/foreground-service';
 import { NativeVideoPlayer } from '../src/adapters/video-player';
 
 jest.mock('react-native-video', () => 'Video');
@@ -50,3 +53,62 @@ describe('nativeFileUploader', () => {
     );
   });
 });
+
+if (Platform.OS === 'android') {
+  // The library's own JavaScript validates every option. Only its native module is a mock.
+  describe('on react-native-notify-kit', () => {
+    const SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
+    const CONTENT = { title: 'Ready for visitors', body: 'This phone rings.' };
+    const nativeModule = {
+      addListener: jest.fn(),
+      removeListeners: jest.fn(),
+      createChannel: jest.fn(async () => {}),
+      createTriggerNotification: jest.fn(async () => {}),
+      displayNotification: jest.fn(async () => {}),
+    };
+
+    beforeAll(
+      () => void jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue(nativeModule),
+    );
+
+    async function showCall(body) {
+      await nativeCallNotifier.showCall({
+        id: 'visit',
+        title: 'Visitor calling',
+        body,
+        timeoutMs: 30_000,
+      });
+      return nativeModule.displayNotification.mock.lastCall[0];
+    }
+
+    it('a call rings on its own channel until it times out', async () => {
+      const { android } = await showCall('Front gate');
+
+      expect(android).toMatchObject({ channelId: 'calls', loopSound: true, timeoutAfter: 30_000 });
+    });
+
+    it('a kiosk’s name is not parsed as HTML', async () => {
+      expect((await showCall('<b>Gate</b> & yard')).body).toBe('&lt;b>Gate&lt;/b> &amp; yard');
+    });
+
+    it('a wake starts the service by an exact alarm and by a periodic job', async () => {
+      await createNativeForegroundService().scheduleWake(CONTENT);
+
+      expect(nativeModule.createTriggerNotification.mock.calls).toMatchObject([
+        [{ android: { asForegroundService: true } }, { alarmManager: { type: 3 } }],
+        [{ android: { asForegroundService: true } }, { interval: 15, timeUnit: 'MINUTES' }],
+      ]);
+    });
+
+    it('a service that a wake has started is updated under that notification’s id', async () => {
+      const service = createNativeForegroundService();
+      AppRegistry.startHeadlessTask(1, SERVICE_TASK_KEY, { notification: { id: 'service-alarm' } });
+
+      await service.runService(['specialUse', 'connectedDevice'], CONTENT);
+
+      expect(nativeModule.displayNotification.mock.calls).toMatchObject([
+        [{ id: 'service-alarm' }],
+      ]);
+    });
+  });
+}
