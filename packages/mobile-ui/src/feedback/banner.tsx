@@ -18,6 +18,8 @@ interface BannerProps {
   action?: ButtonAction;
   /** Adds a close button. */
   onDismiss?: () => void;
+  /** The close button's accessibility label. */
+  dismissLabel?: string;
 }
 
 export function Banner({
@@ -27,6 +29,7 @@ export function Banner({
   icon,
   action,
   onDismiss,
+  dismissLabel = 'Dismiss',
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { solid, subtle } = TONES[tone];
@@ -53,7 +56,7 @@ export function Banner({
           <IconButton
             variant="ghost"
             icon="close"
-            accessibilityLabel="Dismiss"
+            accessibilityLabel={dismissLabel}
             onPress={onDismiss}
           />
         </View>

@@ -44,6 +44,7 @@ export function RingPhoneBanner(): ReactElement | null {
       {...RING_PHONE_TEXTS.offer}
       icon="call-outline"
       action={{ label: 'Ring this phone', onPress: enableRingPhone }}
+      dismissLabel="No thanks"
       onDismiss={() => setRingPhoneChoice('off')}
     />
   );
