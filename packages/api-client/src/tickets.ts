@@ -6,7 +6,7 @@ import type {
   TicketComment,
   TicketCounts,
   TicketDetail,
-  TicketListQuery,
+  TicketFilter,
   TicketTransitionInput,
 } from '@foyer/contracts/tickets';
 import {
@@ -37,10 +37,7 @@ export function getTicketQueryKeys(communityId: string, ticketId: string): Query
   return [getListsQueryKey(communityId), getDetailQueryKey(communityId, ticketId)];
 }
 
-export function useTickets(
-  communityId: string,
-  filter: Pick<TicketListQuery, 'scope' | 'state' | 'category'>,
-): PagedQueryResult<Ticket> {
+export function useTickets(communityId: string, filter: TicketFilter): PagedQueryResult<Ticket> {
   const api = useApiClient();
   return usePagedQuery({
     queryKey: [...getListsQueryKey(communityId), 'list', filter],

@@ -8,7 +8,8 @@ import {
   MAX_NAME_LENGTH,
   pageQuerySchema,
 } from './common';
-import { createPointCountSchema } from './points';
+import { pictureFieldsSchema, pictureIdSchema } from './photos';
+import { createPointCountSchema, MAX_PERKS_SEARCH_LENGTH } from './points';
 
 export const MAX_COUPON_DETAILS_LENGTH = 500;
 const MAX_COUPON_TITLE_LENGTH = 100;
@@ -24,6 +25,7 @@ export const couponSchema = z
     code: z.string(),
     expiresAt: instantSchema,
     pointsOnUse: z.int(),
+    ...pictureFieldsSchema.shape,
     useCount: z.int(),
     usedAt: instantSchema.nullable().describe('When the caller used the coupon.'),
   })
@@ -37,6 +39,7 @@ export const couponFieldsSchema = z.object({
   code: createTextSchema(MAX_COUPON_CODE_LENGTH).describe('Generated when empty.'),
   expiresAt: instantSchema,
   pointsOnUse: createPointCountSchema(0),
+  pictureId: pictureIdSchema,
 });
 
 export const createCouponSchema = couponFieldsSchema
@@ -44,6 +47,7 @@ export const createCouponSchema = couponFieldsSchema
     details: true,
     code: true,
     pointsOnUse: true,
+    pictureId: true,
   })
   .extend({ requestId: idSchema.optional().describe('A repeat returns the first coupon.') });
 export type CreateCouponInput = z.infer<typeof createCouponSchema>;
@@ -53,6 +57,9 @@ export type UpdateCouponInput = z.infer<typeof updateCouponSchema>;
 
 export const couponQuerySchema = pageQuerySchema.extend({
   scope: z.enum(['current', 'all']).default('current').describe('"all" includes expired coupons.'),
+  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+    .default('')
+    .describe('Words of the business’s name or the offer.'),
 });
 export type CouponQuery = z.infer<typeof couponQuerySchema>;
 

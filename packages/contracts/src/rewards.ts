@@ -9,6 +9,7 @@ import {
   pageQuerySchema,
 } from './common';
 import { normalizeOneTimeCode } from './one-time-codes';
+import { pictureFieldsSchema, pictureIdSchema } from './photos';
 import { createPointCountSchema, MAX_PERKS_SEARCH_LENGTH } from './points';
 
 export const STOCK_CHANGED_CODE = 'stock_changed';
@@ -23,15 +24,22 @@ export const rewardSchema = z
     title: z.string(),
     pointsCost: z.int(),
     stock: z.int(),
+    ...pictureFieldsSchema.shape,
     redemptionCount: z.int(),
   })
   .meta({ id: 'Reward' });
 export type Reward = z.infer<typeof rewardSchema>;
 
+export const rewardQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH).default('').describe('Words of the title.'),
+});
+export type RewardQuery = z.infer<typeof rewardQuerySchema>;
+
 const rewardFieldsSchema = z.object({
   title: createRequiredTextSchema(MAX_REWARD_TITLE_LENGTH, 'Name the reward'),
   pointsCost: createPointCountSchema(1),
   stock: stockSchema,
+  pictureId: pictureIdSchema.optional(),
 });
 
 export const createRewardSchema = rewardFieldsSchema.extend({
@@ -68,6 +76,7 @@ export const redemptionSchema = z
     claimCode: z.string(),
     redeemedAt: instantSchema,
     handedOverAt: instantSchema.nullable(),
+    voidedAt: instantSchema.nullable(),
   })
   .meta({ id: 'Redemption' });
 export type Redemption = z.infer<typeof redemptionSchema>;
@@ -82,10 +91,13 @@ export const communityRedemptionSchema = redemptionSchema
 export type CommunityRedemption = z.infer<typeof communityRedemptionSchema>;
 
 export const redemptionQuerySchema = pageQuerySchema.extend({
-  state: z.enum(['pending', 'handed_over']).default('pending'),
+  state: z.enum(['pending', 'handed_over', 'voided']).default('pending'),
   claimCode: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .overwrite(normalizeOneTimeCode)
     .default('')
-    .describe('The start of a claim code. It matches redemptions in either state.'),
+    .describe('The start of a claim code. It matches redemptions in any state.'),
+  search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
+    .default('')
+    .describe('Like claimCode, but it also matches words of the resident’s name or unit.'),
 });
 export type RedemptionQuery = z.infer<typeof redemptionQuerySchema>;

@@ -1,4 +1,4 @@
-/** The forward order, followed by the state of a request that its creator withdrew. */
+/** The forward order, followed by the state of a request that was withdrawn. */
 export const TICKET_STATES = [
   'submitted',
   'assigned',
@@ -11,6 +11,10 @@ export type TicketState = (typeof TICKET_STATES)[number];
 
 /** States in which a ticket still needs work. */
 export const OPEN_TICKET_STATES = ['submitted', 'assigned', 'in_progress'] as const;
+
+export function isTicketOpen({ state }: { state: TicketState }): boolean {
+  return OPEN_TICKET_STATES.some((openState) => openState === state);
+}
 
 export const REOPEN_WINDOW_DAYS = 14;
 const REOPEN_WINDOW_MS = REOPEN_WINDOW_DAYS * 24 * 60 * 60 * 1000;
@@ -41,6 +45,11 @@ function canReopenTicket({ state, resolvedAt }: TicketProgress, now: Date): bool
   return now.getTime() - new Date(resolvedAt).getTime() <= REOPEN_WINDOW_MS;
 }
 
+/** A cancellation that needs no reason. Any other is made by staff, who must give one. */
+export function canWithdrawTicket({ state }: TicketProgress, actor: TicketActor): boolean {
+  return actor.isCreator && state === 'submitted';
+}
+
 /** The states to which `actor` may move `ticket` at `now`. */
 export function getAllowedTransitions(
   ticket: TicketProgress,
@@ -49,6 +58,8 @@ export function getAllowedTransitions(
 ): TicketState[] {
   const states = actor.canWorkTickets ? [...FORWARD_STATES[ticket.state]] : [];
   if (actor.canWorkTickets && canReopenTicket(ticket, now)) states.push('in_progress');
-  if (actor.isCreator && ticket.state === 'submitted') states.push('cancelled');
+  const canCancel =
+    canWithdrawTicket(ticket, actor) || (actor.canWorkTickets && isTicketOpen(ticket));
+  if (canCancel) states.push('cancelled');
   return states;
 }

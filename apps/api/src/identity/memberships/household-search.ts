@@ -21,7 +21,7 @@ export interface SearchPatterns {
   longestPattern: SQL;
 }
 
-function matchesAllPatterns(text: SQLWrapper, patterns: SQL[]): SQL {
+export function matchesAllPatterns(text: SQLWrapper, patterns: SQL[]): SQL {
   return sql`${text} like all(array[${sql.join(patterns, sql`, `)}]::text[])`;
 }
 

@@ -1,4 +1,10 @@
-import { idSchema, instantSchema, type Page } from '@foyer/contracts/common';
+import {
+  type CountedPage,
+  idSchema,
+  instantSchema,
+  type Page,
+  type PageQuery,
+} from '@foyer/contracts/common';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { createFieldError } from '../errors/api-error';
@@ -22,6 +28,16 @@ export function createPage<Row, Item>(
       ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url')
       : null,
   };
+}
+
+/** Skips `countItems` when `page` is the whole list. */
+export async function addTotalCount<Item>(
+  page: Page<Item>,
+  { cursor }: PageQuery,
+  countItems: () => Promise<number>,
+): Promise<CountedPage<Item>> {
+  const isWholeList = !cursor && !page.nextCursor;
+  return { ...page, totalCount: isWholeList ? page.items.length : await countItems() };
 }
 
 export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {

@@ -1,4 +1,4 @@
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import {
   type Coupon,
   type CouponQuery,
@@ -26,12 +26,12 @@ export class CouponsController {
   @Endpoint({
     permission: 'perks.read',
     summary: 'List coupons, newest first',
-    response: createPageSchema(couponSchema),
+    response: createCountedPageSchema(couponSchema),
   })
   listCoupons(
     @Principal() member: MemberPrincipal,
     @Query({ schema: couponQuerySchema }) query: CouponQuery,
-  ): Promise<Page<Coupon>> {
+  ): Promise<CountedPage<Coupon>> {
     return this.coupons.listCoupons(member, query);
   }
 

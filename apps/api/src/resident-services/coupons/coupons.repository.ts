@@ -1,12 +1,15 @@
 import type { CouponQuery } from '@foyer/contracts/coupons';
 import { and, desc, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import { foldSearchExpression } from '#platform/database/search-text';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
 type CouponKey = { communityId: string; couponId: string };
+type CouponViewer = { communityId: string; userId: string; now: Date };
 
 export type CouponWithUseRow = CouponRow & { usedAt: Date | null };
 
@@ -24,24 +27,44 @@ function isUseByUser(userId: string): SQL | undefined {
   return and(eq(couponUses.couponId, coupons.id), eq(couponUses.userId, userId));
 }
 
+function matchesCouponQuery(
+  { communityId, now }: CouponViewer,
+  { scope, search }: CouponQuery,
+): SQL | undefined {
+  const patterns = parseSearch(search);
+  const searchText = foldSearchExpression(sql`${coupons.businessName} || ' ' || ${coupons.title}`);
+  return and(
+    isListedInCommunity(communityId),
+    scope === 'all' ? undefined : gt(coupons.expiresAt, now),
+    patterns && matchesAllPatterns(searchText, patterns.wordPatterns),
+  );
+}
+
+export function countCoupons(
+  { orm }: Executor,
+  viewer: CouponViewer,
+  query: CouponQuery,
+): Promise<number> {
+  return orm.$count(coupons, matchesCouponQuery(viewer, query));
+}
+
 export function selectCouponPage(
   { orm }: Executor,
-  { communityId, userId, now }: { communityId: string; userId: string; now: Date },
-  { scope, cursor, limit }: CouponQuery,
+  viewer: CouponViewer,
+  query: CouponQuery,
 ): Promise<CouponWithUseRow[]> {
   return orm
     .select(COUPON_WITH_USE_COLUMNS)
     .from(coupons)
-    .leftJoin(couponUses, isUseByUser(userId))
+    .leftJoin(couponUses, isUseByUser(viewer.userId))
     .where(
       and(
-        isListedInCommunity(communityId),
-        scope === 'all' ? undefined : gt(coupons.expiresAt, now),
-        buildCursorCondition(cursor, coupons.createdAt, coupons.id),
+        matchesCouponQuery(viewer, query),
+        buildCursorCondition(query.cursor, coupons.createdAt, coupons.id),
       ),
     )
     .orderBy(desc(coupons.createdAt), desc(coupons.id))
-    .limit(limit + 1);
+    .limit(query.limit + 1);
 }
 
 export async function findCoupon(

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@foyer/contracts/common';
+import type { CountedPage } from '@foyer/contracts/common';
 import {
   type Coupon,
   type CouponQuery,
@@ -11,9 +11,10 @@ import {
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
+import { PicturesService } from '#photos/pictures.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import {
   createConflictError,
   createFieldError,
@@ -25,14 +26,6 @@ import { PointsService } from '../points/points.service';
 import { createShortCode } from '../points/short-code';
 import * as repository from './coupons.repository';
 import type { CouponRow } from './coupons.tables';
-
-function toCoupon(row: repository.CouponWithUseRow): Coupon {
-  return {
-    ...row,
-    expiresAt: row.expiresAt.toISOString(),
-    usedAt: row.usedAt?.toISOString() ?? null,
-  };
-}
 
 function toAuditValues({
   businessName,
@@ -51,25 +44,27 @@ export class CouponsService {
     private readonly clock: Clock,
     private readonly userSockets: UserSockets,
     private readonly points: PointsService,
+    private readonly pictures: PicturesService,
     private readonly audit: AuditService,
   ) {}
 
   async listCoupons(
     { communityId, userId }: MemberPrincipal,
     query: CouponQuery,
-  ): Promise<Page<Coupon>> {
-    const filter = { communityId, userId, now: this.clock.getNow() };
-    return createPage(await repository.selectCouponPage(this.database, filter, query), {
+  ): Promise<CountedPage<Coupon>> {
+    const viewer = { communityId, userId, now: this.clock.getNow() };
+    const page = createPage(await repository.selectCouponPage(this.database, viewer, query), {
       limit: query.limit,
       getSortKey: (row) => [row.createdAt, row.id],
-      toItem: toCoupon,
+      toItem: (row) => this.toCoupon(row),
     });
+    return addTotalCount(page, query, () => repository.countCoupons(this.database, viewer, query));
   }
 
   async getCoupon({ communityId, userId }: MemberPrincipal, couponId: string): Promise<Coupon> {
     const row = await repository.findCoupon(this.database, { communityId, couponId }, userId);
     if (!row) throw createNotFoundError('coupon');
-    return toCoupon(row);
+    return this.toCoupon(row);
   }
 
   async createCoupon(manager: MemberPrincipal, input: CreateCouponInput): Promise<Coupon> {
@@ -89,6 +84,7 @@ export class CouponsService {
       const coupon = await repository.insertCoupon(transaction, values);
       const isRepeatedRequest = coupon.id !== values.id;
       if (isRepeatedRequest) return coupon;
+      await this.pictures.replacePicture(transaction, manager, { nextId: input.pictureId });
       await this.audit.recordEvent(transaction, manager, {
         action: 'coupon.added',
         subject: { id: coupon.id, name: coupon.title },
@@ -97,7 +93,7 @@ export class CouponsService {
       return coupon;
     });
     this.emitUpdate(communityId);
-    return toCoupon({ ...row, usedAt: null });
+    return this.toCoupon({ ...row, usedAt: null });
   }
 
   async updateCoupon(
@@ -115,6 +111,10 @@ export class CouponsService {
       const previousRow = await repository.lockCoupon(transaction, { communityId, couponId });
       if (!previousRow) throw createNotFoundError('coupon');
       const row = await repository.updateCoupon(transaction, couponId, changes);
+      await this.pictures.replacePicture(transaction, manager, {
+        previousId: previousRow.pictureId,
+        nextId: input.pictureId,
+      });
       await this.audit.recordEvent(transaction, manager, {
         action: 'coupon.changed',
         subject: { id: couponId, name: row.title },
@@ -132,7 +132,14 @@ export class CouponsService {
     await this.database.runTransaction(async (transaction) => {
       const row = await repository.lockCoupon(transaction, { communityId, couponId });
       if (!row) throw createNotFoundError('coupon');
-      await repository.updateCoupon(transaction, couponId, { removedAt: this.clock.getNow() });
+      await repository.updateCoupon(transaction, couponId, {
+        removedAt: this.clock.getNow(),
+        pictureId: null,
+      });
+      await this.pictures.replacePicture(transaction, manager, {
+        previousId: row.pictureId,
+        nextId: null,
+      });
       await this.audit.recordEvent(transaction, manager, {
         action: 'coupon.removed',
         subject: { id: couponId, name: row.title },
@@ -170,6 +177,15 @@ export class CouponsService {
       }
       return { couponId, userId, usedAt: usedAt.toISOString(), pointsEarned: coupon.pointsOnUse };
     });
+  }
+
+  private toCoupon(row: repository.CouponWithUseRow): Coupon {
+    return {
+      ...row,
+      picture: this.pictures.signPicture(row.pictureId),
+      expiresAt: row.expiresAt.toISOString(),
+      usedAt: row.usedAt?.toISOString() ?? null,
+    };
   }
 
   private emitUpdate(communityId: string): void {

@@ -29,6 +29,7 @@ export const coupons = pgTable(
     code: text().notNull(),
     expiresAt: timestamp(INSTANT).notNull(),
     pointsOnUse: integer().notNull().default(0),
+    pictureId: uuid(),
     useCount: integer().notNull().default(0),
     createdAt: timestamp(INSTANT).notNull(),
     removedAt: timestamp(INSTANT),

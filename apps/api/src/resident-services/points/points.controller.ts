@@ -1,4 +1,6 @@
 import {
+  type CountedPage,
+  createCountedPageSchema,
   createPageSchema,
   type Page,
   type PageQuery,
@@ -46,12 +48,12 @@ export class PointsController {
   @Endpoint({
     permission: 'perks.manage',
     summary: 'List or search residents with their balances',
-    response: createPageSchema(residentBalanceSchema),
+    response: createCountedPageSchema(residentBalanceSchema),
   })
   listBalances(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: balanceQuerySchema }) query: BalanceQuery,
-  ): Promise<Page<ResidentBalance>> {
+  ): Promise<CountedPage<ResidentBalance>> {
     return this.points.listBalances(manager.communityId, query);
   }
 

@@ -1,6 +1,6 @@
 import { createTextSchema, idSchema, type PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, ResidentBalance } from '@foyer/contracts/points';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import {
   buildMemberUnitIdQuery,
@@ -16,6 +16,7 @@ import {
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition, decodeCursor } from '#platform/database/pagination';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
 
@@ -105,6 +106,21 @@ export function selectBalancePage(
     )
     .orderBy(unitSortKey, memberships.id)
     .limit(limit + 1);
+}
+
+/** Without a search, PostgreSQL drops the left joins and reads one index. */
+export async function countBalances(
+  { orm }: Executor,
+  communityId: string,
+  { search }: BalanceQuery,
+): Promise<number> {
+  const rows = await orm
+    .select({ rowCount: count(memberships.unitId) })
+    .from(memberships)
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .where(and(isCommunityMember(communityId), buildMemberSearchCondition(communityId, search)));
+  return getOnlyRow(rows).rowCount;
 }
 
 export async function findBalance(

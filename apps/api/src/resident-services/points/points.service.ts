@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { CountedPage, Page, PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, PointsEntry, ResidentBalance } from '@foyer/contracts/points';
 import { Injectable } from '@nestjs/common';
 import { PointsBalancesService } from '#identity/memberships/points-balances.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
@@ -59,13 +59,19 @@ export class PointsService {
     });
   }
 
-  async listBalances(communityId: string, query: BalanceQuery): Promise<Page<ResidentBalance>> {
+  async listBalances(
+    communityId: string,
+    query: BalanceQuery,
+  ): Promise<CountedPage<ResidentBalance>> {
     const rows = await repository.selectBalancePage(this.database, communityId, query);
-    return createPage(rows, {
+    const page = createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.building, row.unitLabel, row.id],
       toItem: (row) => row,
     });
+    return addTotalCount(page, query, () =>
+      repository.countBalances(this.database, communityId, query),
+    );
   }
 
   async getBalance(

@@ -1,4 +1,6 @@
 import {
+  type CountedPage,
+  createCountedPageSchema,
   createPageSchema,
   type Page,
   type PageQuery,
@@ -19,11 +21,15 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
+import { ClaimsService } from './claims.service';
 import { RedemptionsService } from './redemptions.service';
 
 @Controller('communities/:communityId')
 export class RedemptionsController {
-  constructor(private readonly redemptions: RedemptionsService) {}
+  constructor(
+    private readonly redemptions: RedemptionsService,
+    private readonly claims: ClaimsService,
+  ) {}
 
   @Post('rewards/:rewardId/redeem')
   @Endpoint({
@@ -56,13 +62,13 @@ export class RedemptionsController {
   @Endpoint({
     permission: 'rewards.hand_over',
     summary: 'List or search the community’s redemptions, newest first',
-    response: createPageSchema(communityRedemptionSchema),
+    response: createCountedPageSchema(communityRedemptionSchema),
   })
   listCommunityRedemptions(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: redemptionQuerySchema }) query: RedemptionQuery,
-  ): Promise<Page<CommunityRedemption>> {
-    return this.redemptions.listCommunityRedemptions(manager.communityId, query);
+  ): Promise<CountedPage<CommunityRedemption>> {
+    return this.claims.listCommunityRedemptions(manager.communityId, query);
   }
 
   @Post('redemptions/:redemptionId/hand-over')
@@ -75,6 +81,19 @@ export class RedemptionsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('redemptionId') redemptionId: string,
   ): Promise<Redemption> {
-    return this.redemptions.markHandedOver(manager, redemptionId);
+    return this.claims.markHandedOver(manager, redemptionId);
+  }
+
+  @Post('redemptions/:redemptionId/void')
+  @Endpoint({
+    permission: 'perks.manage',
+    summary: 'Void a pending redemption, refund its points and restock its reward',
+    response: redemptionSchema,
+  })
+  voidRedemption(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('redemptionId') redemptionId: string,
+  ): Promise<Redemption> {
+    return this.claims.voidRedemption(manager, redemptionId);
   }
 }

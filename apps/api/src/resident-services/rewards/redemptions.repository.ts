@@ -1,9 +1,12 @@
 import type { PageQuery } from '@foyer/contracts/common';
+import { normalizeOneTimeCode } from '@foyer/contracts/one-time-codes';
 import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
-import { and, desc, eq, isNotNull, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { type RedemptionRow, redemptions } from './rewards.tables';
 
@@ -16,6 +19,7 @@ const SUMMARY_COLUMNS = {
   claimCode: redemptions.claimCode,
   redeemedAt: redemptions.redeemedAt,
   handedOverAt: redemptions.handedOverAt,
+  voidedAt: redemptions.voidedAt,
 };
 
 export type RedemptionSummaryRow = Pick<RedemptionRow, keyof typeof SUMMARY_COLUMNS>;
@@ -23,18 +27,32 @@ export type RedemptionSummaryRow = Pick<RedemptionRow, keyof typeof SUMMARY_COLU
 type CommunityRedemptionRow = RedemptionSummaryRow &
   Pick<CommunityRedemption, 'displayName' | 'building' | 'unitLabel'>;
 
-type RedemptionKey = { communityId: string; redemptionId: string };
+export type RedemptionKey = { communityId: string; redemptionId: string };
 
 function matchesRedemptionKey({ communityId, redemptionId }: RedemptionKey): SQL | undefined {
   return and(eq(redemptions.id, redemptionId), eq(redemptions.communityId, communityId));
 }
 
-/** A search by `claimCode` covers both states. */
-function matchesRedemptionQuery({ claimCode, state }: RedemptionQuery): SQL {
-  if (claimCode) return sql`starts_with(${redemptions.claimCode}, ${claimCode})`;
-  return state === 'pending'
-    ? isNull(redemptions.handedOverAt)
-    : isNotNull(redemptions.handedOverAt);
+const CONDITION_BY_STATE = {
+  pending: and(isNull(redemptions.handedOverAt), isNull(redemptions.voidedAt)),
+  handed_over: isNotNull(redemptions.handedOverAt),
+  voided: isNotNull(redemptions.voidedAt),
+};
+
+function hasClaimCodePrefix(prefix: string): SQL {
+  return sql`starts_with(${redemptions.claimCode}, ${prefix})`;
+}
+
+/** For a query that joins `memberships` and `units`. A search covers every state. */
+function matchesRedemptionQuery({ claimCode, search, state }: RedemptionQuery): SQL | undefined {
+  if (claimCode) return hasClaimCodePrefix(claimCode);
+  const patterns = parseSearch(search);
+  if (!patterns) return CONDITION_BY_STATE[state];
+  const residentText = sql`concat_ws(' ', ${memberships.searchText}, ${units.searchText})`;
+  return or(
+    hasClaimCodePrefix(normalizeOneTimeCode(search)),
+    matchesAllPatterns(residentText, patterns.wordPatterns),
+  );
 }
 
 export async function insertRedemption({ orm }: Transaction, row: RedemptionRow): Promise<void> {
@@ -53,8 +71,12 @@ export async function findRedemptionByRequest(
   return row;
 }
 
-export async function hasRedemption({ orm }: Executor, key: RedemptionKey): Promise<boolean> {
-  return (await orm.$count(redemptions, matchesRedemptionKey(key))) > 0;
+export async function findRedemption(
+  { orm }: Executor,
+  key: RedemptionKey,
+): Promise<RedemptionRow | undefined> {
+  const [row] = await orm.select().from(redemptions).where(matchesRedemptionKey(key));
+  return row;
 }
 
 export function selectOwnPage(
@@ -101,6 +123,34 @@ export function selectCommunityPage(
     .limit(query.limit + 1);
 }
 
+export async function countCommunityRedemptions(
+  { orm }: Executor,
+  communityId: string,
+  query: RedemptionQuery,
+): Promise<number> {
+  const rows = await orm
+    .select({ rowCount: count() })
+    .from(redemptions)
+    .leftJoin(memberships, eq(memberships.id, redemptions.membershipId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(and(eq(redemptions.communityId, communityId), matchesRedemptionQuery(query)));
+  return getOnlyRow(rows).rowCount;
+}
+
+/** Returns undefined unless the redemption was pending. */
+export async function markVoided(
+  { orm }: Transaction,
+  key: RedemptionKey,
+  now: Date,
+): Promise<RedemptionRow | undefined> {
+  const [row] = await orm
+    .update(redemptions)
+    .set({ voidedAt: now })
+    .where(and(matchesRedemptionKey(key), CONDITION_BY_STATE.pending))
+    .returning();
+  return row;
+}
+
 /** Returns undefined unless the redemption was pending. `userId` is the member who redeemed. */
 export async function markHandedOver(
   { orm }: Executor,
@@ -114,7 +164,7 @@ export async function markHandedOver(
     .where(
       and(
         matchesRedemptionKey(key),
-        isNull(redemptions.handedOverAt),
+        CONDITION_BY_STATE.pending,
         eq(memberships.id, redemptions.membershipId),
       ),
     )

@@ -2,14 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
 import { formatPoints } from '@foyer/contracts/points';
-import type {
-  CommunityRedemption,
-  RedeemRewardInput,
-  Redemption,
-  RedemptionQuery,
-} from '@foyer/contracts/rewards';
+import type { RedeemRewardInput, Redemption } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
-import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
@@ -17,19 +11,19 @@ import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { UserSockets } from '#platform/realtime/user-sockets';
 import { PointsService } from '../points/points.service';
 import { createShortCode } from '../points/short-code';
 import * as repository from './redemptions.repository';
 import { decrementStock, findReward, type RewardKey } from './rewards.repository';
 import type { RewardRow } from './rewards.tables';
 
-function toRedemption(row: repository.RedemptionSummaryRow): Redemption {
+export function toRedemption(row: repository.RedemptionSummaryRow): Redemption {
   return {
     ...row,
     claimCode: formatOneTimeCode(row.claimCode),
     redeemedAt: row.redeemedAt.toISOString(),
     handedOverAt: row.handedOverAt?.toISOString() ?? null,
+    voidedAt: row.voidedAt?.toISOString() ?? null,
   };
 }
 
@@ -58,10 +52,8 @@ export class RedemptionsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly userSockets: UserSockets,
     private readonly notifications: NotificationsService,
     private readonly points: PointsService,
-    private readonly audit: AuditService,
   ) {}
 
   async redeemReward(
@@ -100,45 +92,6 @@ export class RedemptionsService {
     });
   }
 
-  async listCommunityRedemptions(
-    communityId: string,
-    query: RedemptionQuery,
-  ): Promise<Page<CommunityRedemption>> {
-    return createPage(await repository.selectCommunityPage(this.database, communityId, query), {
-      limit: query.limit,
-      getSortKey: (row) => [row.redeemedAt, row.id],
-      toItem: (row) => ({ ...row, ...toRedemption(row) }),
-    });
-  }
-
-  async markHandedOver(
-    { communityId, userId }: MemberPrincipal,
-    redemptionId: string,
-  ): Promise<Redemption> {
-    const key = { communityId, redemptionId };
-    const handOver = { managerUserId: userId, now: this.clock.getNow() };
-    const row = await this.database.runTransaction(async (transaction) => {
-      const redemption = await repository.markHandedOver(transaction, key, handOver);
-      if (!redemption) {
-        throw (await repository.hasRedemption(transaction, key))
-          ? createConflictError('already_handed_over', 'This reward was already handed over')
-          : createNotFoundError('claim');
-      }
-      await this.audit.recordEvent(
-        transaction,
-        { communityId, userId },
-        {
-          action: 'reward.handed_over',
-          subject: { membershipId: redemption.membershipId },
-          after: { reward: redemption.rewardTitle },
-        },
-      );
-      return redemption;
-    });
-    this.userSockets.emitToUsers([row.userId], 'perks:update', { communityId });
-    return toRedemption(row);
-  }
-
   private async createRedemption(
     transaction: Transaction,
     member: MemberPrincipal,
@@ -159,6 +112,7 @@ export class RedemptionsService {
       redeemedAt: this.clock.getNow(),
       handedOverAt: null,
       handedOverByUserId: null,
+      voidedAt: null,
     };
     await repository.insertRedemption(transaction, row);
     await this.points.addEntry(transaction, member, {

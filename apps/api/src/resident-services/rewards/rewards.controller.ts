@@ -1,13 +1,10 @@
-import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '@foyer/contracts/common';
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import {
   type CreateRewardInput,
   createRewardSchema,
   type Reward,
+  type RewardQuery,
+  rewardQuerySchema,
   rewardSchema,
   type UpdateRewardInput,
   updateRewardSchema,
@@ -27,12 +24,12 @@ export class RewardsController {
   @Endpoint({
     permission: 'perks.read',
     summary: 'List rewards, newest first',
-    response: createPageSchema(rewardSchema),
+    response: createCountedPageSchema(rewardSchema),
   })
   listRewards(
     @Principal() member: MemberPrincipal,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<Reward>> {
+    @Query({ schema: rewardQuerySchema }) query: RewardQuery,
+  ): Promise<CountedPage<Reward>> {
     return this.rewards.listRewards(member.communityId, query);
   }
 

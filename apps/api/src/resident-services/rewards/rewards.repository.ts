@@ -1,10 +1,11 @@
-import type { PageQuery } from '@foyer/contracts/common';
-import type { UpdateRewardInput } from '@foyer/contracts/rewards';
+import type { RewardQuery, UpdateRewardInput } from '@foyer/contracts/rewards';
 import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import { foldSearchExpression } from '#platform/database/search-text';
 import { type RewardRow, rewards } from './rewards.tables';
 
 export type RewardKey = { communityId: string; rewardId: string };
@@ -17,17 +18,34 @@ function matchesRewardKey({ communityId, rewardId }: RewardKey): SQL | undefined
   return and(eq(rewards.id, rewardId), isListedInCommunity(communityId));
 }
 
+function matchesRewardSearch(communityId: string, search: string): SQL | undefined {
+  const patterns = parseSearch(search);
+  const searchText = foldSearchExpression(sql`${rewards.title}`);
+  return and(
+    isListedInCommunity(communityId),
+    patterns && matchesAllPatterns(searchText, patterns.wordPatterns),
+  );
+}
+
+export function countRewards(
+  { orm }: Executor,
+  communityId: string,
+  { search }: RewardQuery,
+): Promise<number> {
+  return orm.$count(rewards, matchesRewardSearch(communityId, search));
+}
+
 export function selectRewardPage(
   { orm }: Executor,
   communityId: string,
-  { cursor, limit }: PageQuery,
+  { search, cursor, limit }: RewardQuery,
 ): Promise<RewardRow[]> {
   return orm
     .select()
     .from(rewards)
     .where(
       and(
-        isListedInCommunity(communityId),
+        matchesRewardSearch(communityId, search),
         buildCursorCondition(cursor, rewards.createdAt, rewards.id),
       ),
     )
@@ -80,17 +98,8 @@ export async function updateReward(
   return row;
 }
 
-export async function removeReward(
-  { orm }: Executor,
-  key: RewardKey,
-  now: Date,
-): Promise<RewardRow | undefined> {
-  const [row] = await orm
-    .update(rewards)
-    .set({ removedAt: now })
-    .where(matchesRewardKey(key))
-    .returning();
-  return row;
+export async function removeReward({ orm }: Transaction, key: RewardKey, now: Date): Promise<void> {
+  await orm.update(rewards).set({ removedAt: now, pictureId: null }).where(matchesRewardKey(key));
 }
 
 /** Returns undefined if there is no such reward, or if its stock is 0. */
@@ -107,4 +116,12 @@ export async function decrementStock(
     .where(and(matchesRewardKey(key), gt(rewards.stock, 0)))
     .returning();
   return row;
+}
+
+/** Reverses decrementStock. */
+export async function incrementStock({ orm }: Transaction, rewardId: string): Promise<void> {
+  await orm
+    .update(rewards)
+    .set({ stock: sql`${rewards.stock} + 1`, redemptionCount: sql`${rewards.redemptionCount} - 1` })
+    .where(eq(rewards.id, rewardId));
 }

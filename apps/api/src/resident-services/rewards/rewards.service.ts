@@ -1,21 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { CountedPage } from '@foyer/contracts/common';
 import {
   type CreateRewardInput,
   type Reward,
+  type RewardQuery,
   STOCK_CHANGED_CODE,
   type UpdateRewardInput,
 } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
-import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
+import { AuditService } from '#identity/audit-events/audit.service';
+import { PicturesService } from '#photos/pictures.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import * as repository from './rewards.repository';
+import type { RewardRow } from './rewards.tables';
 
-function toAuditValues({ title, pointsCost, stock }: Reward): object {
+function toAuditValues({ title, pointsCost, stock }: RewardRow): object {
   return { title, pointsCost, stock };
 }
 
@@ -25,41 +29,50 @@ export class RewardsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly userSockets: UserSockets,
+    private readonly pictures: PicturesService,
     private readonly audit: AuditService,
   ) {}
 
-  async listRewards(communityId: string, query: PageQuery): Promise<Page<Reward>> {
-    return createPage(await repository.selectRewardPage(this.database, communityId, query), {
+  async listRewards(communityId: string, query: RewardQuery): Promise<CountedPage<Reward>> {
+    const page = createPage(await repository.selectRewardPage(this.database, communityId, query), {
       limit: query.limit,
       getSortKey: (row) => [row.createdAt, row.id],
-      toItem: (row) => row,
+      toItem: (row) => this.toReward(row),
     });
+    return addTotalCount(page, query, () =>
+      repository.countRewards(this.database, communityId, query),
+    );
   }
 
   async getReward(communityId: string, rewardId: string): Promise<Reward> {
     const row = await repository.findReward(this.database, { communityId, rewardId });
     if (!row) throw createNotFoundError('reward');
-    return row;
+    return this.toReward(row);
   }
 
-  createReward(actor: AuditActor, input: CreateRewardInput): Promise<Reward> {
+  createReward(actor: MemberPrincipal, input: CreateRewardInput): Promise<Reward> {
     const { communityId } = actor;
     const values = { ...input, id: randomUUID(), communityId, createdAt: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
       const row = await repository.insertReward(transaction, values);
       const isRepeatedRequest = row.id !== values.id;
-      if (isRepeatedRequest) return row;
+      if (isRepeatedRequest) return this.toReward(row);
+      await this.pictures.replacePicture(transaction, actor, { nextId: input.pictureId });
       await this.audit.recordEvent(transaction, actor, {
         action: 'reward.added',
         subject: { id: row.id, name: row.title },
         after: toAuditValues(row),
       });
       this.emitUpdateOnCommit(transaction, communityId);
-      return row;
+      return this.toReward(row);
     });
   }
 
-  updateReward(actor: AuditActor, rewardId: string, input: UpdateRewardInput): Promise<Reward> {
+  updateReward(
+    actor: MemberPrincipal,
+    rewardId: string,
+    input: UpdateRewardInput,
+  ): Promise<Reward> {
     const key = { communityId: actor.communityId, rewardId };
     return this.database.runTransaction(async (transaction) => {
       const previousRow = await repository.lockReward(transaction, key);
@@ -71,6 +84,10 @@ export class RewardsService {
           `The stock changed to ${previousRow.stock} while you were editing. Check your number and save again.`,
         );
       }
+      await this.pictures.replacePicture(transaction, actor, {
+        previousId: previousRow.pictureId,
+        nextId: input.pictureId,
+      });
       await this.audit.recordEvent(transaction, actor, {
         action: 'reward.changed',
         subject: { id: rewardId, name: row.title },
@@ -78,15 +95,20 @@ export class RewardsService {
         after: toAuditValues(row),
       });
       this.emitUpdateOnCommit(transaction, actor.communityId);
-      return row;
+      return this.toReward(row);
     });
   }
 
-  removeReward(actor: AuditActor, rewardId: string): Promise<void> {
+  removeReward(actor: MemberPrincipal, rewardId: string): Promise<void> {
     const key = { communityId: actor.communityId, rewardId };
     return this.database.runTransaction(async (transaction) => {
-      const row = await repository.removeReward(transaction, key, this.clock.getNow());
+      const row = await repository.lockReward(transaction, key);
       if (!row) throw createNotFoundError('reward');
+      await repository.removeReward(transaction, key, this.clock.getNow());
+      await this.pictures.replacePicture(transaction, actor, {
+        previousId: row.pictureId,
+        nextId: null,
+      });
       await this.audit.recordEvent(transaction, actor, {
         action: 'reward.removed',
         subject: { id: rewardId, name: row.title },
@@ -94,6 +116,10 @@ export class RewardsService {
       });
       this.emitUpdateOnCommit(transaction, actor.communityId);
     });
+  }
+
+  private toReward(row: RewardRow): Reward {
+    return { ...row, picture: this.pictures.signPicture(row.pictureId) };
   }
 
   private emitUpdateOnCommit(transaction: Transaction, communityId: string): void {

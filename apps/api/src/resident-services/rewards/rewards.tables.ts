@@ -27,6 +27,7 @@ export const rewards = pgTable(
     title: text().notNull(),
     pointsCost: integer().notNull(),
     stock: integer().notNull(),
+    pictureId: uuid(),
     redemptionCount: integer().notNull().default(0),
     createdAt: timestamp(INSTANT).notNull(),
     removedAt: timestamp(INSTANT),
@@ -62,6 +63,7 @@ export const redemptions = pgTable(
     redeemedAt: timestamp(INSTANT).notNull(),
     handedOverAt: timestamp(INSTANT),
     handedOverByUserId: uuid().references(() => users.id),
+    voidedAt: timestamp(INSTANT),
   },
   (table) => [
     uniqueIndex('redemptions_request_unique').on(table.membershipId, table.requestId),
@@ -76,6 +78,10 @@ export const redemptions = pgTable(
     index('redemptions_handed_over_index')
       .on(table.communityId, table.redeemedAt, table.id)
       .where(isNotNull(table.handedOverAt)),
+    check(
+      'redemptions_one_outcome',
+      sql`num_nonnulls(${table.handedOverAt}, ${table.voidedAt}) <= 1`,
+    ),
   ],
 );
 

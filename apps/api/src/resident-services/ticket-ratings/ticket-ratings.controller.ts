@@ -33,7 +33,7 @@ export class TicketRatingsController {
   @Post()
   @Endpoint({
     permission: 'tickets.submit',
-    summary: 'Rate one’s own resolved ticket and earn points, once',
+    summary: 'Rate one’s own ticket, once per resolution. Only the first rating earns points',
     response: ticketRatingSchema,
     status: HttpStatus.CREATED,
   })

@@ -1,45 +1,53 @@
-import { and, eq } from 'drizzle-orm';
+import { hasPermission } from '@foyer/contracts/permissions';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import type { MemberPrincipal } from '#platform/principals/principals';
 import { type TicketEntryRow, ticketEntries, tickets } from './tickets.tables';
 
-interface TimelineEntryRow extends Omit<TicketEntryRow, 'requestId' | 'ticketId'> {
-  authorName: string;
-}
-
-/** Oldest first. */
+/** The entries that `member` may read, oldest first. */
 export function selectTimelineEntries(
   { orm }: Executor,
+  member: MemberPrincipal,
   ticketId: string,
-): Promise<TimelineEntryRow[]> {
+): Promise<(TicketEntryRow & { authorName: string })[]> {
+  const isReadable = hasPermission(member, 'tickets.work')
+    ? undefined
+    : eq(ticketEntries.isInternal, false);
   return orm
     .select({
-      id: ticketEntries.id,
-      authorId: ticketEntries.authorId,
+      ...getTableColumns(ticketEntries),
       authorName: buildNameOnRecord(ticketEntries.authorId, tickets.communityId),
-      state: ticketEntries.state,
-      body: ticketEntries.body,
-      at: ticketEntries.at,
     })
     .from(ticketEntries)
     .innerJoin(tickets, eq(tickets.id, ticketEntries.ticketId))
-    .where(eq(ticketEntries.ticketId, ticketId))
+    .where(and(eq(ticketEntries.ticketId, ticketId), isReadable))
     .orderBy(ticketEntries.sequenceNumber);
 }
 
-export async function insertEntry({ orm }: Executor, row: TicketEntryRow): Promise<void> {
-  await orm.insert(ticketEntries).values(row);
+export async function insertEntry(
+  { orm }: Executor,
+  row: typeof ticketEntries.$inferInsert,
+): Promise<TicketEntryRow> {
+  return getOnlyRow(await orm.insert(ticketEntries).values(row).returning());
 }
 
-export async function selectEntryByRequestId(
+export async function findEntryByRequestId(
   { orm }: Executor,
   ticketId: string,
   requestId: string,
-): Promise<TicketEntryRow> {
-  const rows = await orm
+): Promise<TicketEntryRow | undefined> {
+  const [row] = await orm
     .select()
     .from(ticketEntries)
     .where(and(eq(ticketEntries.ticketId, ticketId), eq(ticketEntries.requestId, requestId)));
-  return getOnlyRow(rows);
+  return row;
+}
+
+export function countInternalComments({ orm }: Executor, ticketId: string): Promise<number> {
+  return orm.$count(
+    ticketEntries,
+    and(eq(ticketEntries.ticketId, ticketId), eq(ticketEntries.isInternal, true)),
+  );
 }

@@ -1,11 +1,20 @@
+import { formatTicketLocation } from '@foyer/contracts/ticket-labels';
+import type { TicketRating } from '@foyer/contracts/ticket-ratings';
 import type { TicketState } from '@foyer/contracts/ticket-states';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
+import type { RecipientFilter } from '#messaging/notifications/recipients.repository';
 import type { Transaction } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
-import { selectViewerUserIds, type TicketWithUnit } from './tickets.repository';
+import {
+  selectPermittedMembers,
+  selectViewers,
+  type TicketViewerRow,
+} from './ticket-members.repository';
+import type { TicketViewRow } from './tickets.repository';
+
+const MAX_LOW_RATING_SCORE = 2;
 
 const TITLE_BY_STATE: Record<TicketState, string> = {
   submitted: 'Your request was submitted',
@@ -21,6 +30,17 @@ interface NotificationText {
   body: string;
 }
 
+export interface TicketChange {
+  transaction: Transaction;
+  /** The ticket after the change. */
+  ticket: TicketViewRow;
+  actor: MemberPrincipal;
+}
+
+function isByCreator({ ticket, actor }: TicketChange): boolean {
+  return actor.membershipId === ticket.membershipId;
+}
+
 /** Decides who is notified of a change, and emits ticket:update once it is committed. */
 @Injectable()
 export class TicketUpdatesService {
@@ -29,73 +49,160 @@ export class TicketUpdatesService {
     private readonly userSockets: UserSockets,
   ) {}
 
-  async publishSubmission(transaction: Transaction, ticket: TicketWithUnit): Promise<void> {
-    const title = `New request from ${formatUnitName(ticket.unit)}`;
-    await this.notifyStaff(transaction, ticket, { title, body: ticket.description });
-    await this.emitUpdateOnCommit(transaction, ticket);
+  async publishSubmission(change: TicketChange): Promise<void> {
+    const { ticket } = change;
+    const location = formatTicketLocation(ticket);
+    const title = ticket.isFiledByStaff
+      ? `New request for ${location}`
+      : `New request from ${location}`;
+    await this.emitToViewers(change);
+    await this.notifyStaff(change, { title, body: ticket.description });
   }
 
-  async publishStateChange(transaction: Transaction, ticket: TicketWithUnit): Promise<void> {
-    const body = ticket.description;
-    await this.notifyCreator(transaction, ticket, { title: TITLE_BY_STATE[ticket.state], body });
-    if (ticket.state === 'cancelled') {
-      const title = `${formatUnitName(ticket.unit)} cancelled a request`;
-      await this.notifyStaff(transaction, ticket, { title, body });
-    }
-    await this.emitUpdateOnCommit(transaction, ticket);
-  }
+  async publishStateChange(change: TicketChange, reason: string | undefined): Promise<void> {
+    const { ticket } = change;
+    const viewers = await this.emitToViewers(change);
+    const body = reason ?? ticket.description;
+    await this.notifyCreator(change, viewers, { title: TITLE_BY_STATE[ticket.state], body });
+    if (ticket.state !== 'cancelled') return;
 
-  async publishComment(
-    transaction: Transaction,
-    ticket: TicketWithUnit,
-    author: MemberPrincipal,
-    body: string,
-  ): Promise<void> {
-    if (author.membershipId === ticket.membershipId) {
-      const title = `New comment from ${formatUnitName(ticket.unit)}`;
-      await this.notifyStaff(transaction, ticket, { title, body });
+    const location = formatTicketLocation(ticket);
+    if (isByCreator(change) && !ticket.isFiledByStaff) {
+      await this.notifyStaff(change, { title: `${location} cancelled a request`, body });
     } else {
-      await this.notifyCreator(transaction, ticket, { title: 'New comment on your request', body });
+      const title = `The request for ${location} was cancelled`;
+      await this.notifyAssignee(change, viewers, { title, body });
     }
-    await this.emitUpdateOnCommit(transaction, ticket);
   }
 
-  private notifyCreator(
-    transaction: Transaction,
-    { id, communityId, membershipId }: TicketWithUnit,
-    text: NotificationText,
+  async publishEdit(change: TicketChange, previousTicket: TicketViewRow): Promise<void> {
+    const { ticket } = change;
+    const viewers = await this.emitToViewers(change);
+    const location = formatTicketLocation(ticket);
+    const body = ticket.description;
+    if (ticket.state !== previousTicket.state) {
+      await this.notifyCreator(change, viewers, { title: TITLE_BY_STATE[ticket.state], body });
+    }
+    if (ticket.assigneeId !== previousTicket.assigneeId) {
+      await this.notifyAssignee(change, viewers, { title: `Assigned to you: ${location}`, body });
+    } else if (ticket.priority === 'urgent' && previousTicket.priority !== 'urgent') {
+      await this.notifyAssignee(change, viewers, { title: `Now urgent: ${location}`, body });
+    }
+    if (ticket.permissionToEnter !== previousTicket.permissionToEnter) {
+      const title = ticket.permissionToEnter
+        ? `${location} gave permission to enter`
+        : `${location} withdrew the permission to enter`;
+      await this.notifyStaff(change, { title, body });
+    }
+  }
+
+  async publishComment(change: TicketChange, body: string): Promise<void> {
+    const { ticket } = change;
+    const viewers = await this.emitToViewers(change);
+    const location = formatTicketLocation(ticket);
+    const staffCommentTitle = `New comment about ${location}`;
+    if (isByCreator(change)) {
+      const title = ticket.isFiledByStaff ? staffCommentTitle : `New comment from ${location}`;
+      await this.notifyStaff(change, { title, body });
+      return;
+    }
+    await this.notifyCreator(change, viewers, { title: 'New comment on your request', body });
+    if (ticket.assigneeId !== ticket.creatorId) {
+      await this.notifyAssignee(change, viewers, { title: staffCommentTitle, body });
+    }
+  }
+
+  /** Reaches only members with tickets.work. */
+  async publishInternalComment(change: TicketChange, body: string): Promise<void> {
+    const { transaction, ticket, actor } = change;
+    const viewers = await selectViewers(transaction, ticket);
+    const staffViewers = viewers.filter((viewer) => viewer.canWorkTickets);
+    this.emitOnCommit(change, staffViewers);
+    const text = { title: `Internal comment about ${formatTicketLocation(ticket)}`, body };
+    if (ticket.assigneeId && ticket.assigneeId !== actor.userId) {
+      await this.notifyAssignee(change, staffViewers, text);
+    } else {
+      await this.notifyStaff(change, text);
+    }
+  }
+
+  async publishRating(
+    change: TicketChange,
+    { score, comment }: Pick<TicketRating, 'score' | 'comment'>,
   ): Promise<void> {
-    return this.notifications.notifyMembers(
-      transaction,
-      { communityId, role: 'resident', membershipIds: [membershipId] },
-      { ...text, type: 'ticket_update', subject: { kind: 'ticket', id } },
+    const { transaction, ticket, actor } = change;
+    await this.emitToViewers(change);
+    if (score > MAX_LOW_RATING_SCORE) return;
+    const managers = await selectPermittedMembers(transaction, ticket.communityId, 'staff.manage');
+    const membershipIds = managers.map((manager) => manager.membershipId);
+    await this.notifyMembers(
+      change,
+      { role: 'manager', membershipIds, excludedUserId: actor.userId },
+      {
+        title: `${score}-star rating from ${formatTicketLocation(ticket)}`,
+        body: comment || ticket.description,
+      },
     );
   }
 
-  private notifyStaff(
-    transaction: Transaction,
-    { id, communityId, creatorId }: TicketWithUnit,
+  private async notifyCreator(
+    change: TicketChange,
+    viewers: TicketViewerRow[],
     text: NotificationText,
   ): Promise<void> {
-    return this.notifications.notifyMembers(
-      transaction,
-      { communityId, role: 'manager', excludedUserId: creatorId },
-      { ...text, type: 'ticket_update', subject: { kind: 'ticket', id } },
+    const { membershipId, isFiledByStaff } = change.ticket;
+    if (!viewers.some((viewer) => viewer.membershipId === membershipId)) return;
+    if (isFiledByStaff && isByCreator(change)) return;
+    const role = isFiledByStaff ? 'manager' : 'resident';
+    await this.notifyMembers(change, { role, membershipIds: [membershipId] }, text);
+  }
+
+  private async notifyAssignee(
+    change: TicketChange,
+    viewers: TicketViewerRow[],
+    text: NotificationText,
+  ): Promise<void> {
+    const assignee = viewers.find((viewer) => viewer.userId === change.ticket.assigneeId);
+    if (!assignee || assignee.userId === change.actor.userId) return;
+    await this.notifyMembers(
+      change,
+      { role: 'manager', membershipIds: [assignee.membershipId] },
+      text,
     );
   }
 
-  private async emitUpdateOnCommit(
-    transaction: Transaction,
-    ticket: TicketWithUnit,
+  private notifyStaff(change: TicketChange, text: NotificationText): Promise<void> {
+    return this.notifyMembers(
+      change,
+      { role: 'manager', excludedUserId: change.actor.userId },
+      text,
+    );
+  }
+
+  private async notifyMembers(
+    { transaction, ticket }: TicketChange,
+    filter: Omit<RecipientFilter, 'communityId'>,
+    text: NotificationText,
   ): Promise<void> {
+    await this.notifications.notifyMembers(
+      transaction,
+      { ...filter, communityId: ticket.communityId },
+      { ...text, type: 'ticket_update', subject: { kind: 'ticket', id: ticket.id } },
+    );
+  }
+
+  /** Returns the viewers, who are the only members that a notification may reach. */
+  private async emitToViewers(change: TicketChange): Promise<TicketViewerRow[]> {
+    const viewers = await selectViewers(change.transaction, change.ticket);
+    this.emitOnCommit(change, viewers);
+    return viewers;
+  }
+
+  private emitOnCommit({ transaction, ticket }: TicketChange, viewers: TicketViewerRow[]): void {
     const { id: ticketId, communityId, state } = ticket;
-    const viewerUserIds = await selectViewerUserIds(transaction, ticket);
+    const userIds = viewers.map((viewer) => viewer.userId);
     transaction.onCommit(() =>
-      this.userSockets.emitToUsers(viewerUserIds, 'ticket:update', {
-        communityId,
-        ticketId,
-        state,
-      }),
+      this.userSockets.emitToUsers(userIds, 'ticket:update', { communityId, ticketId, state }),
     );
   }
 }

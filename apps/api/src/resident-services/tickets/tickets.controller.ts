@@ -1,16 +1,23 @@
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type CountedPage,
+  createCountedPageSchema,
+  createPageSchema,
+  type Page,
+} from '@foyer/contracts/common';
 import {
   type CreateTicketCommentInput,
   type CreateTicketInput,
   createTicketCommentSchema,
   createTicketSchema,
   type Ticket,
+  type TicketAssignee,
   type TicketComment,
   type TicketCounts,
   type TicketCountsQuery,
   type TicketDetail,
   type TicketListQuery,
   type TicketTransitionInput,
+  ticketAssigneeSchema,
   ticketCommentSchema,
   ticketCountsQuerySchema,
   ticketCountsSchema,
@@ -18,14 +25,18 @@ import {
   ticketListQuerySchema,
   ticketSchema,
   ticketTransitionSchema,
+  type UpdateTicketInput,
+  updateTicketSchema,
 } from '@foyer/contracts/tickets';
-import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, HttpStatus, Patch, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { TicketCommentsService } from './ticket-comments.service';
+import { TicketEditsService } from './ticket-edits.service';
+import { TicketReadsService } from './ticket-reads.service';
 import { TicketsService } from './tickets.service';
 
 const TICKETS_PER_MEMBER: RateLimit = {
@@ -43,6 +54,8 @@ const COMMENTS_PER_MEMBER: RateLimit = {
 export class TicketsController {
   constructor(
     private readonly tickets: TicketsService,
+    private readonly reads: TicketReadsService,
+    private readonly edits: TicketEditsService,
     private readonly comments: TicketCommentsService,
     private readonly rateLimits: RateLimitsService,
   ) {}
@@ -50,14 +63,14 @@ export class TicketsController {
   @Get('tickets')
   @Endpoint({
     permission: 'tickets.participate',
-    summary: 'List tickets, newest first. A resident gets only their own',
-    response: createPageSchema(ticketSchema),
+    summary: 'List or search tickets. Without tickets.work, only the caller’s own',
+    response: createCountedPageSchema(ticketSchema),
   })
   listTickets(
     @Principal() member: MemberPrincipal,
     @Query({ schema: ticketListQuerySchema }) query: TicketListQuery,
-  ): Promise<Page<Ticket>> {
-    return this.tickets.listTickets(member, query);
+  ): Promise<CountedPage<Ticket>> {
+    return this.reads.listTickets(member, query);
   }
 
   @Get('ticket-counts')
@@ -70,13 +83,24 @@ export class TicketsController {
     @Principal() manager: MemberPrincipal,
     @Query({ schema: ticketCountsQuerySchema }) query: TicketCountsQuery,
   ): Promise<TicketCounts> {
-    return this.tickets.countTickets(manager.communityId, query);
+    return this.reads.countTickets(manager, query);
+  }
+
+  @Get('ticket-assignees')
+  @Endpoint({
+    permission: 'tickets.work',
+    summary: 'List the staff to whom a ticket can be assigned, by name',
+    response: createPageSchema(ticketAssigneeSchema),
+  })
+  listAssignees(@Principal() { communityId }: MemberPrincipal): Promise<Page<TicketAssignee>> {
+    return this.edits.listAssignees(communityId);
   }
 
   @Post('tickets')
   @Endpoint({
     permission: 'tickets.submit',
-    summary: 'Submit a maintenance request for the caller’s unit',
+    summary:
+      'Submit a maintenance request for the caller’s unit, or as staff for any unit or a common area',
     response: ticketSchema,
     status: HttpStatus.CREATED,
   })
@@ -98,13 +122,28 @@ export class TicketsController {
     @Principal() member: MemberPrincipal,
     @IdParam('ticketId') ticketId: string,
   ): Promise<TicketDetail> {
-    return this.tickets.getTicketDetail(member, ticketId);
+    return this.reads.getTicketDetail(member, ticketId);
+  }
+
+  @Patch('tickets/:ticketId')
+  @Endpoint({
+    permission: 'tickets.participate',
+    summary:
+      'Change an open ticket’s assignee or priority, or as its creator the permission to enter',
+    response: ticketSchema,
+  })
+  updateTicket(
+    @Principal() member: MemberPrincipal,
+    @IdParam('ticketId') ticketId: string,
+    @Body({ schema: updateTicketSchema }) input: UpdateTicketInput,
+  ): Promise<Ticket> {
+    return this.edits.updateTicket(member, ticketId, input);
   }
 
   @Post('tickets/:ticketId/transitions')
   @Endpoint({
     permission: 'tickets.participate',
-    summary: 'Change a ticket’s state. Its creator cancels, and a manager does the rest',
+    summary: 'Change a ticket’s state. Without tickets.work, its creator can only cancel it',
     response: ticketSchema,
   })
   transitionTicket(

@@ -1,142 +1,126 @@
 import { hasPermission } from '@foyer/contracts/permissions';
-import type { TicketState } from '@foyer/contracts/ticket-states';
-import type { Ticket, TicketCountsQuery, TicketListQuery } from '@foyer/contracts/tickets';
-import { and, count, desc, eq, getTableColumns, or, type SQL, sql } from 'drizzle-orm';
-import {
-  isCommunityMember,
-  isGrantedPermission,
-  memberships,
-} from '#identity/memberships/memberships.tables';
+import type { Ticket } from '@foyer/contracts/tickets';
+import { and, eq, getTableColumns, notInArray, type SQL, sql } from 'drizzle-orm';
+import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { buildUnitNameField } from '#identity/units/units.repository';
-import type { Executor } from '#platform/database/database';
+import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { buildCursorCondition } from '#platform/database/pagination';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type TicketRow, tickets } from './tickets.tables';
 
-export interface TicketWithUnit extends TicketRow {
-  unit: Ticket['unit'];
+export interface TicketViewRow
+  extends TicketRow,
+    Pick<Ticket, 'creatorName' | 'assigneeName' | 'hasMovedOut'> {
+  unit: Ticket['unit'] | null;
 }
 
-const TICKET_WITH_UNIT_COLUMNS = {
+export const isCreatorMembership = eq(memberships.id, tickets.membershipId);
+
+const isCreatorInUnit = and(
+  isCreatorMembership,
+  isCurrentMembership,
+  eq(memberships.unitId, tickets.unitId),
+);
+
+export const TICKET_VIEW_COLUMNS = {
   ...getTableColumns(tickets),
   unit: buildUnitNameField(tickets.unitId),
+  creatorName: sql<string>`(select ${memberships.nameOnRecord} from ${memberships}
+    where ${isCreatorMembership})`,
+  assigneeName: buildNameOnRecord(tickets.assigneeId, tickets.communityId),
+  hasMovedOut: sql<boolean>`not ${tickets.isFiledByStaff}
+    and not exists (select from ${memberships} where ${isCreatorInUnit})`,
 };
 
-export function isVisibleTicket(member: MemberPrincipal): SQL {
-  return hasPermission(member, 'tickets.work')
-    ? eq(tickets.communityId, member.communityId)
-    : eq(tickets.membershipId, member.membershipId);
+/** The member's requests for their own unit. */
+export function isOwnRequest({ membershipId }: MemberPrincipal): SQL | undefined {
+  return and(eq(tickets.membershipId, membershipId), eq(tickets.isFiledByStaff, false));
 }
 
-export function selectTicketPage(
-  { orm }: Executor,
-  member: MemberPrincipal,
-  { scope, state, category, cursor, limit }: TicketListQuery,
-): Promise<TicketWithUnit[]> {
-  return orm
-    .select(TICKET_WITH_UNIT_COLUMNS)
-    .from(tickets)
-    .where(
-      and(
-        scope === 'own' ? eq(tickets.membershipId, member.membershipId) : isVisibleTicket(member),
-        state && eq(tickets.state, state),
-        category && eq(tickets.category, category),
-        buildCursorCondition(cursor, tickets.createdAt, tickets.id),
-      ),
-    )
-    .orderBy(desc(tickets.createdAt), desc(tickets.id))
-    .limit(limit + 1);
-}
-
-export function selectStateCounts(
-  { orm }: Executor,
-  communityId: string,
-  { category }: TicketCountsQuery,
-): Promise<{ state: TicketState; ticketCount: number }[]> {
-  return orm
-    .select({ state: tickets.state, ticketCount: count() })
-    .from(tickets)
-    .where(and(eq(tickets.communityId, communityId), category && eq(tickets.category, category)))
-    .groupBy(tickets.state);
+/** Former staff lose the tickets that they filed, because those concern other people's units. */
+export function isVisibleTicket(member: MemberPrincipal): SQL | undefined {
+  if (hasPermission(member, 'tickets.work')) return eq(tickets.communityId, member.communityId);
+  return hasPermission(member, 'tickets.submit_as_staff')
+    ? eq(tickets.membershipId, member.membershipId)
+    : isOwnRequest(member);
 }
 
 export async function findVisibleTicket(
   { orm }: Executor,
   member: MemberPrincipal,
   ticketId: string,
-): Promise<(TicketWithUnit & { creatorName: string }) | undefined> {
+): Promise<TicketViewRow | undefined> {
   const [row] = await orm
-    .select({ ...TICKET_WITH_UNIT_COLUMNS, creatorName: memberships.nameOnRecord })
+    .select(TICKET_VIEW_COLUMNS)
     .from(tickets)
-    .innerJoin(memberships, eq(memberships.id, tickets.membershipId))
     .where(and(eq(tickets.id, ticketId), isVisibleTicket(member)));
+  return row;
+}
+
+export async function lockVisibleTicket(
+  { orm }: Transaction,
+  member: MemberPrincipal,
+  ticketId: string,
+): Promise<TicketViewRow | undefined> {
+  const [row] = await orm
+    .select(TICKET_VIEW_COLUMNS)
+    .from(tickets)
+    .where(and(eq(tickets.id, ticketId), isVisibleTicket(member)))
+    .for('no key update');
   return row;
 }
 
 export async function selectTicketByRequestId(
   { orm }: Executor,
   { membershipId, requestId }: Pick<TicketRow, 'membershipId' | 'requestId'>,
-): Promise<TicketWithUnit> {
+): Promise<TicketViewRow> {
   const rows = await orm
-    .select(TICKET_WITH_UNIT_COLUMNS)
+    .select(TICKET_VIEW_COLUMNS)
     .from(tickets)
     .where(and(eq(tickets.membershipId, membershipId), eq(tickets.requestId, requestId)));
   return getOnlyRow(rows);
 }
 
-/** The members who work on tickets, and the creator unless they have moved out. */
-export async function selectViewerUserIds({ orm }: Executor, ticket: TicketRow): Promise<string[]> {
-  const rows = await orm
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        isCommunityMember(ticket.communityId),
-        or(eq(memberships.id, ticket.membershipId), isGrantedPermission('tickets.work')),
-      ),
-    );
-  return rows.map((row) => row.userId);
-}
-
 /** Returns undefined when the membership has a ticket with the same requestId. */
 export async function insertTicket(
   { orm }: Executor,
-  row: TicketRow,
-): Promise<TicketWithUnit | undefined> {
+  row: typeof tickets.$inferInsert,
+): Promise<TicketViewRow | undefined> {
   const [ticket] = await orm
     .insert(tickets)
     .values(row)
     .onConflictDoNothing()
-    .returning(TICKET_WITH_UNIT_COLUMNS);
+    .returning(TICKET_VIEW_COLUMNS);
   return ticket;
 }
 
-/** Returns undefined when the stored state is no longer `ticket.state`. */
-export async function updateTicketState(
-  { orm }: Executor,
-  ticket: TicketRow,
-  changes: Pick<TicketRow, 'state' | 'updatedAt' | 'resolvedAt'>,
-): Promise<TicketWithUnit | undefined> {
-  const [row] = await orm
+export async function updateTicket(
+  { orm }: Transaction,
+  ticketId: string,
+  changes: Partial<typeof tickets.$inferInsert>,
+): Promise<TicketViewRow> {
+  const rows = await orm
     .update(tickets)
     .set(changes)
-    .where(and(eq(tickets.id, ticket.id), eq(tickets.state, ticket.state)))
-    .returning(TICKET_WITH_UNIT_COLUMNS);
-  return row;
+    .where(eq(tickets.id, ticketId))
+    .returning(TICKET_VIEW_COLUMNS);
+  return getOnlyRow(rows);
 }
 
-/** Returns undefined unless `member` may see the ticket. */
-export async function incrementCommentCount(
-  { orm }: Executor,
-  member: MemberPrincipal,
-  ticketId: string,
-  now: Date,
-): Promise<TicketWithUnit | undefined> {
-  const [row] = await orm
+/** A closed or cancelled ticket keeps its assignee, as the record of who did the work. */
+export async function unassignTickets(
+  { orm }: Transaction,
+  { userId, communityId }: { userId: string; communityId: string },
+): Promise<void> {
+  await orm
     .update(tickets)
-    .set({ commentCount: sql`${tickets.commentCount} + 1`, updatedAt: now })
-    .where(and(eq(tickets.id, ticketId), isVisibleTicket(member)))
-    .returning(TICKET_WITH_UNIT_COLUMNS);
-  return row;
+    .set({ assigneeId: null })
+    .where(
+      and(
+        eq(tickets.assigneeId, userId),
+        eq(tickets.communityId, communityId),
+        notInArray(tickets.state, ['closed', 'cancelled']),
+      ),
+    );
 }

@@ -1,42 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@foyer/contracts/common';
-import { OPEN_TICKET_STATES, type TicketState } from '@foyer/contracts/ticket-states';
-import type {
-  CreateTicketInput,
-  Ticket,
-  TicketCounts,
-  TicketCountsQuery,
-  TicketDetail,
-  TicketListQuery,
-  TicketTimelineEntry,
-  TicketTransitionInput,
-} from '@foyer/contracts/tickets';
+import { hasPermission } from '@foyer/contracts/permissions';
+import type { TicketState } from '@foyer/contracts/ticket-states';
+import type { CreateTicketInput, Ticket, TicketTransitionInput } from '@foyer/contracts/tickets';
 import { Injectable } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
-import { findPhotoId, PhotosService } from '#photos/photos.service';
+import { findUnit } from '#identity/units/units.repository';
+import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
-import { requireUnitId } from '#platform/principals/member-requirements';
+import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { insertEntry, selectTimelineEntries } from './ticket-entries.repository';
+import { toAuditSubject } from './audit-subject';
+import { insertEntry } from './ticket-entries.repository';
+import { parsePhotoIds, throwUnavailablePhotoError } from './ticket-photos';
+import { toTicket } from './ticket-responses';
 import { TicketUpdatesService } from './ticket-updates.service';
 import * as repository from './tickets.repository';
 import type { TicketRow } from './tickets.tables';
-import { createTicketChangedError, validateTransition } from './validate-transition';
-
-function throwUnavailablePhotoError(): never {
-  throw createFieldError(
-    'photoUrls',
-    'A photo is no longer available. Remove the photos and add them again.',
-    'photo_unavailable',
-  );
-}
+import { validateTransition } from './validate-transition';
 
 function getResolvedAt(ticket: TicketRow, nextState: TicketState, now: Date): Date | null {
   if (nextState === 'resolved') return now;
   return nextState === 'closed' ? ticket.resolvedAt : null;
+}
+
+/** Whoever takes up an unassigned ticket becomes its assignee. */
+function getAssigneeId(ticket: TicketRow, nextState: TicketState, actorId: string): string | null {
+  const startsWork = nextState === 'assigned' || nextState === 'in_progress';
+  return ticket.assigneeId ?? (startsWork ? actorId : null);
 }
 
 @Injectable()
@@ -46,55 +39,31 @@ export class TicketsService {
     private readonly clock: Clock,
     private readonly photos: PhotosService,
     private readonly updates: TicketUpdatesService,
+    private readonly audit: AuditService,
   ) {}
 
-  async listTickets(member: MemberPrincipal, query: TicketListQuery): Promise<Page<Ticket>> {
-    return createPage(await repository.selectTicketPage(this.database, member, query), {
-      limit: query.limit,
-      getSortKey: (row) => [row.createdAt, row.id],
-      toItem: (row) => this.toTicket(row),
-    });
-  }
-
-  async countTickets(communityId: string, query: TicketCountsQuery): Promise<TicketCounts> {
-    const rows = await repository.selectStateCounts(this.database, communityId, query);
-    const counts = {
-      submitted: 0,
-      assigned: 0,
-      in_progress: 0,
-      resolved: 0,
-      closed: 0,
-      cancelled: 0,
-    };
-    for (const { state, ticketCount } of rows) counts[state] = ticketCount;
-    const openCount = OPEN_TICKET_STATES.reduce((total, state) => total + counts[state], 0);
-    return { ...counts, open: openCount };
-  }
-
-  async getTicketDetail(member: MemberPrincipal, ticketId: string): Promise<TicketDetail> {
-    const row = await repository.findVisibleTicket(this.database, member, ticketId);
-    if (!row) throw createNotFoundError('request');
-    const entries = await selectTimelineEntries(this.database, ticketId);
-    const ticket = this.toTicket(row);
-    const submission: TicketTimelineEntry = {
-      id: row.id,
-      authorId: row.creatorId,
-      authorName: row.creatorName,
-      state: 'submitted',
-      body: null,
-      at: ticket.createdAt,
-    };
-    return {
-      ...ticket,
-      creatorName: row.creatorName,
-      thumbnailUrls: row.photoIds.map((photoId) => this.photos.signPhoto(photoId).thumbnailUrl),
-      resolvedAt: row.resolvedAt?.toISOString() ?? null,
-      timeline: [submission, ...entries.map((entry) => ({ ...entry, at: entry.at.toISOString() }))],
-    };
-  }
-
   async createTicket(member: MemberPrincipal, input: CreateTicketInput): Promise<Ticket> {
-    const row = this.createTicketRow(member, input);
+    const unitId = await this.resolveUnitId(member, input);
+    if (input.priority) requirePermission(member, 'tickets.submit_as_staff');
+    const now = this.clock.getNow();
+    const row = {
+      id: randomUUID(),
+      requestId: input.requestId ?? randomUUID(),
+      membershipId: member.membershipId,
+      communityId: member.communityId,
+      creatorId: member.userId,
+      isFiledByStaff: unitId === null || unitId !== member.unitId,
+      unitId,
+      location: input.location,
+      category: input.category,
+      description: input.description,
+      photoIds: parsePhotoIds(input.photoUrls),
+      permissionToEnter: input.permissionToEnter,
+      state: 'submitted' as const,
+      priority: input.priority,
+      createdAt: now,
+      updatedAt: now,
+    };
     const savedTicket = await this.database.runTransaction(async (transaction) => {
       await lockMembership(transaction, member);
       const ticket = await repository.insertTicket(transaction, row);
@@ -105,10 +74,16 @@ export class TicketsService {
         row.photoIds,
       );
       if (!isAttached) throwUnavailablePhotoError();
-      await this.updates.publishSubmission(transaction, ticket);
+      if (ticket.isFiledByStaff) {
+        await this.audit.recordEvent(transaction, member, {
+          action: 'ticket.filed',
+          subject: toAuditSubject(ticket),
+        });
+      }
+      await this.updates.publishSubmission({ transaction, ticket, actor: member });
       return ticket;
     });
-    return this.toTicket(savedTicket);
+    return toTicket(savedTicket, this.photos);
   }
 
   async transitionTicket(
@@ -116,67 +91,57 @@ export class TicketsService {
     ticketId: string,
     input: TicketTransitionInput,
   ): Promise<Ticket> {
-    const ticket = await repository.findVisibleTicket(this.database, member, ticketId);
-    if (!ticket) throw createNotFoundError('request');
-    const now = this.clock.getNow();
-    validateTransition(ticket, member, input, now);
-
-    const { state } = input;
-    const changes = { state, updatedAt: now, resolvedAt: getResolvedAt(ticket, state, now) };
+    // Without fromState, the request refers to the state at its arrival, not after a concurrent change.
+    const fromState =
+      input.fromState ??
+      (await repository.findVisibleTicket(this.database, member, ticketId))?.state;
+    const { state, reason } = input;
     return this.database.runTransaction(async (transaction) => {
       await lockMembership(transaction, member);
-      const changedTicket = await repository.updateTicketState(transaction, ticket, changes);
-      if (!changedTicket) throw createTicketChangedError();
-      await insertEntry(transaction, {
-        id: randomUUID(),
-        requestId: null,
-        ticketId,
-        authorId: member.userId,
+      const previousTicket = await repository.lockVisibleTicket(transaction, member, ticketId);
+      if (!previousTicket) throw createNotFoundError('request');
+      const now = this.clock.getNow();
+      validateTransition(previousTicket, member, { ...input, fromState }, now);
+
+      const ticket = await repository.updateTicket(transaction, ticketId, {
         state,
-        body: null,
-        at: now,
+        assigneeId: getAssigneeId(previousTicket, state, member.userId),
+        commentCount: previousTicket.commentCount + (reason ? 1 : 0),
+        hasNewComment: false,
+        updatedAt: now,
+        resolvedAt: getResolvedAt(previousTicket, state, now),
       });
-      await this.updates.publishStateChange(transaction, changedTicket);
-      return this.toTicket(changedTicket);
+      const entry = { ticketId, authorId: member.userId, at: now };
+      await insertEntry(transaction, { ...entry, id: randomUUID(), state });
+      if (reason) await insertEntry(transaction, { ...entry, id: randomUUID(), body: reason });
+      if (hasPermission(member, 'tickets.work')) {
+        await this.audit.recordEvent(transaction, member, {
+          action: 'ticket.changed',
+          subject: toAuditSubject(ticket),
+          before: previousTicket,
+          after: { state },
+        });
+      }
+      await this.updates.publishStateChange({ transaction, ticket, actor: member }, reason);
+      return toTicket(ticket, this.photos);
     });
   }
 
-  private createTicketRow(member: MemberPrincipal, input: CreateTicketInput): TicketRow {
-    const unitId = requireUnitId(member);
-    const now = this.clock.getNow();
-    const photoIds = input.photoUrls.map((url) => findPhotoId(url) ?? throwUnavailablePhotoError());
-    return {
-      id: randomUUID(),
-      requestId: input.requestId ?? randomUUID(),
-      membershipId: member.membershipId,
-      communityId: member.communityId,
-      creatorId: member.userId,
-      unitId,
-      category: input.category,
-      description: input.description,
-      photoIds: [...new Set(photoIds)],
-      permissionToEnter: input.permissionToEnter,
-      state: 'submitted',
-      commentCount: 0,
-      createdAt: now,
-      updatedAt: now,
-      resolvedAt: null,
-    };
-  }
+  /** Returns null for a common area. Anything but the member's own unit is for staff. */
+  private async resolveUnitId(
+    member: MemberPrincipal,
+    input: CreateTicketInput,
+  ): Promise<string | null> {
+    const { location, unitId = location ? null : member.unitId } = input;
+    if (unitId && location) {
+      throw createFieldError('location', 'Choose either a unit or a common area');
+    }
+    if (unitId && unitId === member.unitId) return unitId;
 
-  private toTicket(row: repository.TicketWithUnit): Ticket {
-    return {
-      id: row.id,
-      unitId: row.unitId,
-      unit: row.unit,
-      creatorId: row.creatorId,
-      category: row.category,
-      description: row.description,
-      photoUrls: row.photoIds.map((photoId) => this.photos.signPhoto(photoId).url),
-      permissionToEnter: row.permissionToEnter,
-      state: row.state,
-      createdAt: row.createdAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
-    };
+    requirePermission(member, 'tickets.submit_as_staff');
+    if (unitId && !(await findUnit(this.database, member.communityId, unitId))) {
+      throw createFieldError('unitId', 'This unit could not be found');
+    }
+    return unitId;
   }
 }

@@ -1,40 +1,40 @@
 import { hasPermission } from '@foyer/contracts/permissions';
 import { TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
-import { getAllowedTransitions, REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
-import type { TicketTransitionInput } from '@foyer/contracts/tickets';
 import {
-  type ApiError,
+  canWithdrawTicket,
+  getAllowedTransitions,
+  REOPEN_WINDOW_DAYS,
+} from '@foyer/contracts/ticket-states';
+import { MISSING_REASON_MESSAGE, type TicketTransitionInput } from '@foyer/contracts/tickets';
+import {
   createConflictError,
+  createFieldError,
   createForbiddenError,
 } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { TicketRow } from './tickets.tables';
 
-export function createTicketChangedError(): ApiError {
-  return createConflictError(
-    'ticket_changed',
-    'Someone else just updated this request. Check it and try again.',
-  );
-}
-
 /** getAllowedTransitions decides. The rest of this function only chooses the error. */
 export function validateTransition(
   ticket: TicketRow,
   member: MemberPrincipal,
-  { state, fromState = ticket.state }: TicketTransitionInput,
+  { state, fromState, reason }: TicketTransitionInput,
   now: Date,
 ): void {
-  if (fromState !== ticket.state) throw createTicketChangedError();
-  const canWorkTickets = hasPermission(member, 'tickets.work');
-  const isCreator = member.membershipId === ticket.membershipId;
-  if (getAllowedTransitions(ticket, { canWorkTickets, isCreator }, now).includes(state)) return;
-
-  if (state === 'cancelled' && !isCreator) {
-    throw createForbiddenError(
-      'creator_only',
-      'Only the resident who made a request can cancel it',
+  if (fromState !== ticket.state) {
+    throw createConflictError(
+      'ticket_changed',
+      'Someone else just updated this request. Check it and try again.',
     );
   }
+  const canWorkTickets = hasPermission(member, 'tickets.work');
+  const actor = { canWorkTickets, isCreator: member.membershipId === ticket.membershipId };
+  if (getAllowedTransitions(ticket, actor, now).includes(state)) {
+    const needsReason = state === 'cancelled' && !canWithdrawTicket(ticket, actor);
+    if (needsReason && !reason) throw createFieldError('reason', MISSING_REASON_MESSAGE);
+    return;
+  }
+
   if (state !== 'cancelled' && !canWorkTickets) {
     throw createForbiddenError('managers_only', 'Only a manager can update a request');
   }

@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createResident, createTestCommunity } from '../../support/factories';
 import { countOutcomes, listEntries, sendConcurrently } from '../../support/perks-factories';
+import { listNotifications } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createTicket } from '../../support/ticket-factories';
 
@@ -48,13 +49,53 @@ it('refuses a rating of a reopened ticket', async () => {
   expect((await rateTicket(resident, ticket)).body.code).toBe('ticket_not_resolved');
 });
 
-it('refuses a second rating after the ticket is reopened and resolved again', async () => {
-  const { resident, ticket } = await createFixture();
-  await rateTicket(resident, ticket);
-  await community.manager.post(`${ticket.path}/transitions`, { state: 'in_progress' });
-  await community.manager.post(`${ticket.path}/transitions`, { state: 'resolved' });
+describe('after a rated ticket is reopened and resolved again', () => {
+  async function createResolvedAgainFixture() {
+    const { resident, ticket } = await createFixture();
+    await rateTicket(resident, ticket, { score: 3 });
+    api.clock.advanceBy({ minutes: 1 });
+    await community.manager.post(`${ticket.path}/transitions`, { state: 'in_progress' });
+    await community.manager.post(`${ticket.path}/transitions`, { state: 'resolved' });
+    return { resident, ticket };
+  }
 
-  expect((await rateTicket(resident, ticket)).body.code).toBe('already_rated');
+  it('one new rating replaces the first', async () => {
+    const { resident, ticket } = await createResolvedAgainFixture();
+
+    await rateTicket(resident, ticket, { score: 5 });
+
+    expect((await resident.get(`${ticket.path}/rating`)).body).toMatchObject({
+      rating: { score: 5 },
+      canRate: false,
+    });
+  });
+
+  it('the new rating earns no points', async () => {
+    const { resident, ticket } = await createResolvedAgainFixture();
+
+    await rateTicket(resident, ticket).expect(201);
+
+    expect(await listEntries(community, resident)).toMatchObject([{ delta: 10 }]);
+  });
+});
+
+it.each([
+  [2, true],
+  [3, false],
+])('for the score %i, notifying managers is %s', async (score, isNotified) => {
+  const { resident, ticket } = await createFixture();
+  const comment = `It deserves ${score} stars`;
+
+  await rateTicket(resident, ticket, { score, comment });
+
+  const notifications = await listNotifications(community, community.manager);
+  expect(notifications.some(({ body }) => body === comment)).toBe(isNotified);
+});
+
+it('refuses a rating of a ticket that staff filed', async () => {
+  const ticket = await createTicket(community, community.manager, { state: 'resolved' });
+
+  expect((await rateTicket(community.manager, ticket)).body.code).toBe('creator_only');
 });
 
 it.each([0, 6, 2.5])('refuses the score %d', async (score) => {

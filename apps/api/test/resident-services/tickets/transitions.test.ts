@@ -49,7 +49,7 @@ it.each([
     409,
     'This request is assigned, so it can’t be marked cancelled',
   ],
-  ['manager', 'submitted', 'cancelled', 403, 'Only the resident who made a request can cancel it'],
+  ['manager', 'submitted', 'cancelled', 400, 'Say why this request is being cancelled'],
   ['manager', 'closed', 'closed', 409, 'This request is already closed'],
   ['neighbor', 'submitted', 'cancelled', 404, 'This request could not be found'],
 ])('tells the %s why %s cannot become %s', async (role, fromState, state, ...expected) => {
