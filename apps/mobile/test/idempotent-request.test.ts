@@ -1,6 +1,6 @@
 import { ApiError } from '@foyer/api-client/api-error';
+import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { renderHook } from '@testing-library/react-native';
-import { hasFieldValues } from '../src/api/has-field-values';
 import { useIdempotentRequest } from '../src/api/use-idempotent-request';
 
 /** The API saves each requestId once, and answers a repeat with its first result. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { CouponsService } from '@foyer/api/resident-services/coupons/coupons.service';
 import { AdjustmentsService } from '@foyer/api/resident-services/points/adjustments.service';
+import { ClaimsService } from '@foyer/api/resident-services/rewards/claims.service';
 import { RedemptionsService } from '@foyer/api/resident-services/rewards/redemptions.service';
 import { RewardsService } from '@foyer/api/resident-services/rewards/rewards.service';
 import type { CreateCouponInput } from '@foyer/contracts/coupons';
@@ -106,7 +107,7 @@ async function seedRewards({ app, clock, members }: SeedContext): Promise<void> 
     for (const name of redeemedBy) {
       const request = { requestId: randomUUID() };
       const { id } = await redemptions.redeemReward(members[name], reward.id, request);
-      if (isHandedOver) await redemptions.markHandedOver(members.manager, id);
+      if (isHandedOver) await app.get(ClaimsService).markHandedOver(members.manager, id);
     }
   }
 }

@@ -1,5 +1,5 @@
 import { TICKET_STATES } from '@foyer/contracts/ticket-states';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createManager, createResident, createTestCommunity } from '../../support/factories';
 import { sendBeforeCommit } from '../../support/races';
 import { setUpTestApi } from '../../support/set-up-test-api';
@@ -8,9 +8,15 @@ import { createTicket } from '../../support/ticket-factories';
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
 const { manager } = community;
-const creator = await createResident(community);
-const actors = { manager, creator, neighbor: await createResident(community) };
+const neighbor = await createResident(community);
+let creator: Awaited<ReturnType<typeof createResident>>;
 
+// One creator for all tests would exceed the hourly limit on tickets.
+beforeEach(async () => {
+  creator = await createResident(community);
+});
+
+const getActor = (role) => ({ manager, creator, neighbor })[role];
 const moveTicket = (actor, ticket, body) => actor.post(`${ticket.path}/transitions`, body);
 
 async function listAcceptedStates(actor, fromState) {
@@ -37,7 +43,7 @@ it.each([
   ['creator', 'cancelled', []],
   ['neighbor', 'submitted', []],
 ])('lets the %s move a ticket from %s to exactly %j', async (role, fromState, expectedStates) => {
-  expect(await listAcceptedStates(actors[role], fromState)).toEqual(expectedStates);
+  expect(await listAcceptedStates(getActor(role), fromState)).toEqual(expectedStates);
 });
 
 it.each([
@@ -55,7 +61,7 @@ it.each([
 ])('tells the %s why %s cannot become %s', async (role, fromState, state, ...expected) => {
   const ticket = await createTicket(community, creator, { state: fromState });
 
-  const response = await moveTicket(actors[role], ticket, { state });
+  const response = await moveTicket(getActor(role), ticket, { state });
 
   expect([response.status, response.body.reason]).toEqual(expected);
 });

@@ -1,7 +1,7 @@
 import { useCreateCoupon } from '@foyer/api-client/coupons';
+import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { hasFieldValues } from '../../api/has-field-values';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { CouponForm } from './coupon-form';

@@ -1,3 +1,4 @@
+import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { useCreateKey } from '@foyer/api-client/keys';
 import type { Door } from '@foyer/contracts/doors';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
@@ -7,7 +8,6 @@ import { findWeeklyHoursError, type WeeklyHours } from '@foyer/contracts/weekly-
 import { FormScreen, MultiChipGroup, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { hasFieldValues } from '../../api/has-field-values';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';

@@ -1,9 +1,9 @@
+import { removeSignature } from '@foyer/api-client/signed-path';
 import { createThemedStyles, Icon } from '@foyer/mobile-ui';
 import { Image, type ImageSource } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useServerOrigin } from '../auth/session-store';
-import { removeSignature } from './signed-path';
 
 interface SignedImageProps {
   /** A signed path from the API. */

@@ -33,6 +33,11 @@ const EMPTY_STATES: Record<RedemptionState | 'search', EmptyStateProps> = {
     title: 'Nothing handed over yet',
     message: 'Rewards move here once you mark them handed over.',
   },
+  voided: {
+    icon: 'close-circle-outline',
+    title: 'Nothing voided',
+    message: 'Claims move here once a manager voids them.',
+  },
   search: {
     icon: 'search-outline',
     title: 'No matching claims',

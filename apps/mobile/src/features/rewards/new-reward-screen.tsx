@@ -1,7 +1,7 @@
+import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { useCreateReward } from '@foyer/api-client/rewards';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { hasFieldValues } from '../../api/has-field-values';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { RewardForm } from './reward-form';

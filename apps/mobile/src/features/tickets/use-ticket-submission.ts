@@ -1,8 +1,8 @@
+import { hasFieldValues } from '@foyer/api-client/has-field-values';
+import { removeSignature } from '@foyer/api-client/signed-path';
 import { useCreateTicket } from '@foyer/api-client/tickets';
 import type { CreateTicketInput, Ticket } from '@foyer/contracts/tickets';
-import { hasFieldValues } from '../../api/has-field-values';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
-import { removeSignature } from '../photos/signed-path';
 
 function matchesInput(ticket: Ticket, { photoUrls, ...fields }: CreateTicketInput): boolean {
   return (
