@@ -22,7 +22,7 @@ function postInternalComment(author, ticket, fields = {}) {
 describe.each(['resident', 'concierge'])('a creator who is a %s with a unit', (role) => {
   async function createFixture() {
     const creator = await createResident(community);
-    await manager.patch(`${path}/memberships/${creator.membershipId}`, { role }).expect(200);
+    await manager.patch(`${path}/memberships/${creator.membershipId}`, { role }).expect(204);
     return { creator, ticket: await createTicket(community, creator) };
   }
 

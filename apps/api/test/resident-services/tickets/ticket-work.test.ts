@@ -137,7 +137,7 @@ describe('the permission to enter', () => {
   it('cannot be given after a transfer to another unit', async () => {
     const { resident, ticket } = await createFixture();
     const unitId = (await createUnit(community)).id;
-    await manager.patch(`${path}/memberships/${resident.membershipId}`, { unitId }).expect(200);
+    await manager.patch(`${path}/memberships/${resident.membershipId}`, { unitId }).expect(204);
 
     expect((await resident.patch(ticket.path, { permissionToEnter: true })).status).toBe(403);
   });
