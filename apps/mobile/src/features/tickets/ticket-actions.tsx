@@ -8,6 +8,7 @@ import type { TicketDetail } from '@foyer/contracts/tickets';
 import { Button, confirmAction, SPACING, usePressGuard } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 
 interface TransitionAction {
@@ -71,6 +72,7 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
           />
         );
       })}
+      <ScreenChangeGuard />
     </View>
   );
 }
