@@ -6,12 +6,15 @@ const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: 
 
 // iOS shows one description per permission, so each names every feature that uses it.
 const USAGE_DESCRIPTIONS = {
+  calendar: 'Foyer adds the events that you choose to your calendar.',
   camera:
     'Foyer uses the camera to scan invite and event check-in codes, and to take photos for maintenance requests.',
   localNetwork: 'Foyer connects directly to the entrance kiosk when you’re on the same network.',
   microphone: 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
   photos:
     'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
+  // expo-calendar links the Reminders API, and the App Store requires a description for it.
+  reminders: 'Foyer only adds calendar events, and doesn’t use your reminders.',
 };
 
 const VARIANTS = {
@@ -90,6 +93,9 @@ export default function createAppConfig(): ExpoConfig {
       blockedPermissions: [
         // Android 14 introduced it, and the service has the type "location" only before Android 12.
         'android.permission.FOREGROUND_SERVICE_LOCATION',
+        // The system's form for a new event needs neither.
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
         ...(variantName === 'release' ? ['android.permission.SYSTEM_ALERT_WINDOW'] : []),
       ],
     },
@@ -102,6 +108,13 @@ export default function createAppConfig(): ExpoConfig {
       './plugins/without-push-entitlement',
       ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.accent }],
       ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: USAGE_DESCRIPTIONS.calendar,
+          remindersPermission: USAGE_DESCRIPTIONS.reminders,
+        },
+      ],
       [
         'expo-camera',
         {

@@ -3,7 +3,13 @@ import { Linking } from 'react-native';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createManagerMembership } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
+import {
+  enterText,
+  pressAlertButton,
+  pressButton,
+  pressControl,
+  toggleSwitch,
+} from './support/interactions';
 import { createNotice, NOTICE_ID } from './support/notice-factories';
 import { renderApp } from './support/render-app';
 
@@ -27,6 +33,11 @@ const REPLIES = {
   [`GET ${NOTICE_PATH}`]: createNotice(),
   [`PATCH ${NOTICE_PATH}`]: ({ body }) => createNotice(body),
   [`DELETE ${NOTICE_PATH}`]: undefined,
+  [`POST ${NOTICE_PATH}/cancel`]: EVENT,
+  [`GET ${NOTICE_PATH}/reach`]: { householdCount: 221, sentCount: 7, readCount: 3, queuedCount: 0 },
+  'GET /communities/{communityId}/buildings': {
+    buildings: ['North', 'South'].map((name) => ({ id: name, name, unitCount: 10 })),
+  },
 };
 
 function renderAsManager(path) {
@@ -67,9 +78,9 @@ describe('a resident', () => {
     expect(screen.queryByText('Water off')).not.toBeOnTheScreen();
   });
 
-  it('marks a notice as read by opening it', async () => {
+  it('reports an opened notice as read, even without a notification', async () => {
     const readRoute = 'POST /communities/{communityId}/notifications/read';
-    const home = { latestNotice: createNotice(), unreadNotificationCount: 1 };
+    const home = { latestNotice: createNotice(), unreadNotificationCount: 0 };
     const { api } = await renderApp({
       replies: { ...REPLIES, 'GET /communities/{communityId}/home': home, [readRoute]: undefined },
     });
@@ -77,6 +88,24 @@ describe('a resident', () => {
     await pressButton(/Water off/);
 
     expect((await api.waitForRequest(readRoute)).query).toEqual({ subjectId: NOTICE_ID });
+  });
+
+  it('adds an event to the calendar', async () => {
+    const event = { ...EVENT, endsAt: '2040-03-06T04:00:00.000Z', location: 'Courtyard' };
+    const { adapters } = await renderApp({
+      path: `/notices/${NOTICE_ID}`,
+      replies: { [`GET ${NOTICE_PATH}`]: event },
+    });
+
+    await pressButton('Add to calendar');
+
+    expect(adapters.calendar.openEventEditor).toHaveBeenCalledWith({
+      title: 'Potluck',
+      notes: 'From nine until noon.',
+      location: expect.stringMatching(/^Courtyard, /),
+      startDate: new Date('2040-03-06T02:00:00Z'),
+      endDate: new Date('2040-03-06T04:00:00Z'),
+    });
   });
 
   it('opens a link in a notice', async () => {
@@ -122,6 +151,63 @@ describe('a manager', () => {
       body: 'Bring a dish.',
       startsAt: '2040-03-06T02:00:00.000Z',
     });
+  });
+
+  it('keeps an event’s length when its start moves', async () => {
+    const { api } = await renderAsManager('/new-post?kind=event');
+    await writePost();
+    await toggleSwitch('Add an end time');
+
+    selectDateTime('Starts', '2040-03-05T18:00');
+    await pressButton('Post');
+
+    expect((await api.waitForRequest(`POST ${LIST_PATH}`)).body.endsAt).toBe(
+      '2040-03-06T04:00:00.000Z',
+    );
+  });
+
+  it('posts an urgent notice to one building', async () => {
+    const { api } = await renderAsManager('/new-post');
+    await writePost();
+
+    await toggleSwitch('South');
+    await toggleSwitch('Urgent');
+    await pressButton('Post');
+
+    expect((await api.waitForRequest(`POST ${LIST_PATH}`)).body).toMatchObject({
+      buildings: ['South'],
+      isUrgent: true,
+    });
+  });
+
+  it('is told when an earlier attempt was posted without the urgency', async () => {
+    const { api } = await renderAsManager('/new-post');
+    api.setReply(`POST ${LIST_PATH}`, ({ body }) => createNotice({ ...body, isUrgent: false }));
+    await writePost();
+    await toggleSwitch('Urgent');
+
+    await pressButton('Post');
+
+    expect(await screen.findByText(/Your earlier attempt went through/)).toBeOnTheScreen();
+  });
+
+  it('sees how many households a post has not reached', async () => {
+    await renderAsManager(`/notices/${NOTICE_ID}`);
+
+    expect(await screen.findByText('214')).toBeOnTheScreen();
+  });
+
+  it('cancels an event after a confirmation', async () => {
+    const { api } = await renderApp({
+      path: `/notices/${NOTICE_ID}`,
+      replies: { ...REPLIES, [`GET ${NOTICE_PATH}`]: EVENT },
+      memberships: [createManagerMembership()],
+    });
+
+    await pressButton('Mark as cancelled');
+    await pressAlertButton('Tell residents');
+
+    expect(api.getRequests(`POST ${NOTICE_PATH}/cancel`)).toHaveLength(1);
   });
 
   it('sees what is missing from an empty post', async () => {

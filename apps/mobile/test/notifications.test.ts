@@ -238,6 +238,25 @@ describe('settings', () => {
     });
   });
 
+  it('turns a type’s emails on', async () => {
+    const route = 'PATCH /notification-settings';
+    const { api } = await renderApp({
+      path: '/settings',
+      replies: {
+        'GET /notification-settings': { mutedTypes: [], emailedTypes: [] },
+        [route]: { mutedTypes: [], emailedTypes: ['event_notice'] },
+      },
+    });
+    await pressButton('Email notifications');
+
+    await toggleSwitch('Events');
+
+    expect((await api.waitForRequest(route)).body).toEqual({
+      type: 'event_notice',
+      isEmailed: true,
+    });
+  });
+
   it('explains a denied system permission', async () => {
     const notifications = createFakeNotificationCenter({ isPermitted: false });
 

@@ -27,6 +27,10 @@ export function createBrowserAdapters(): Adapters {
       sessionStorage.getItem('foyer.apiUrl') ?? readBuildConfig().apiUrl,
     ),
     bleCentral: browserBleCentral,
+    calendar: {
+      openEventEditor: async ({ title }) =>
+        window.alert(`A phone opens its calendar with “${title}”.`),
+    },
     callMedia: browserCallMedia,
     callNotifier: inertCallNotifier,
     crashReporter: { reportError: (error) => console.error(error) },

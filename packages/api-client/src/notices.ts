@@ -1,5 +1,7 @@
+import type { NoticeReach, UnreadUnit } from '@foyer/contracts/notice-reach';
 import type {
   CreateNoticeInput,
+  ManagedNoticeQuery,
   Notice,
   NoticeListQuery,
   UpdateNoticeInput,
@@ -10,25 +12,59 @@ import {
   type UseQueryResult,
   useQuery,
 } from '@tanstack/react-query';
+import { ApiError } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { getInboxQueryKeys } from './notifications';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const NOTICES_PATH = '/api/v1/communities/{communityId}/notices';
 const NOTICE_PATH = '/api/v1/communities/{communityId}/notices/{noticeId}';
-const CONTENT_FIELDS = ['kind', 'title', 'body', 'startsAt'] as const;
+const CONTENT_FIELDS = [
+  'kind',
+  'title',
+  'body',
+  'startsAt',
+  'endsAt',
+  'location',
+  'pictureId',
+] as const;
+const DELIVERY_NOT_CHANGED_ERROR = {
+  code: 'request_id_reused',
+  reason: 'Your earlier attempt was posted, with other buildings or another urgency.',
+};
 
 type NoticeKey = Pick<Notice, 'id' | 'communityId'>;
 
 function hasContent(notice: Notice, input: CreateNoticeInput): boolean {
-  return CONTENT_FIELDS.every((name) => notice[name] === (input[name] ?? null));
+  return CONTENT_FIELDS.every((name) => (notice[name] || null) === (input[name] || null));
+}
+
+function hasDelivery(
+  notice: Notice,
+  { buildings = [], isUrgent = false }: CreateNoticeInput,
+): boolean {
+  return (
+    notice.isUrgent === isUrgent &&
+    notice.buildings.length === buildings.length &&
+    buildings.every((name) => notice.buildings.includes(name))
+  );
+}
+
+export function getNoticeKeyPrefix(communityId: string): QueryKey {
+  return ['notices', communityId];
 }
 
 /** Lists, details, the inbox and Home, all of which show notices. */
 export function getNoticeQueryKeys(communityId: string): QueryKey[] {
-  return [['notices', communityId], ...getInboxQueryKeys(communityId)];
+  return [getNoticeKeyPrefix(communityId), ...getInboxQueryKeys(communityId)];
 }
 
 export function useNotices(
@@ -40,6 +76,44 @@ export function useNotices(
     queryKey: ['notices', communityId, 'list', section],
     fetchPage: (cursor) =>
       api.GET(NOTICES_PATH, { params: { path: { communityId }, query: { section, cursor } } }),
+  });
+}
+
+export function useManagedNotices(
+  communityId: string,
+  filter: Pick<ManagedNoticeQuery, 'section' | 'search'>,
+): CountedPagedQueryResult<Notice> {
+  const api = useApiClient();
+  return useCountedPagedQuery({
+    queryKey: ['notices', communityId, 'managed', filter],
+    fetchPage: (cursor) =>
+      api.GET('/api/v1/communities/{communityId}/managed-notices', {
+        params: { path: { communityId }, query: { ...filter, cursor } },
+      }),
+    // pushSent changes as emails and texts leave the outbox.
+    ...POLLING_OPTIONS,
+  });
+}
+
+export function useNoticeReach({ id, communityId }: NoticeKey): UseQueryResult<NoticeReach> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['notices', communityId, 'reach', id],
+    queryFn: () =>
+      unwrapResponse(
+        api.GET(`${NOTICE_PATH}/reach`, { params: { path: { communityId, noticeId: id } } }),
+      ),
+    ...POLLING_OPTIONS,
+  });
+}
+
+export function useUnreadUnits({ id, communityId }: NoticeKey): PagedQueryResult<UnreadUnit> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: ['notices', communityId, 'unread-units', id],
+    fetchPage: () =>
+      api.GET(`${NOTICE_PATH}/unread-units`, { params: { path: { communityId, noticeId: id } } }),
+    staleTime: 0,
   });
 }
 
@@ -61,6 +135,7 @@ export function useCreateNotice(
       const notice = await unwrapResponse(
         api.POST(NOTICES_PATH, { params: { path: { communityId } }, body }),
       );
+      if (!hasDelivery(notice, body)) throw new ApiError(DELIVERY_NOT_CHANGED_ERROR);
       if (hasContent(notice, body)) return notice;
       // An attempt whose response was lost has posted it, and the text was changed before this retry.
       return unwrapResponse(
@@ -82,6 +157,17 @@ export function useUpdateNotice({
         api.PATCH(NOTICE_PATH, { params: { path: { communityId, noticeId: id } }, body }),
       ),
     meta: { hasInlineError: true },
+  });
+}
+
+export function useCancelNotice({
+  id,
+  communityId,
+}: NoticeKey): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
+    mutationFn: () =>
+      api.POST(`${NOTICE_PATH}/cancel`, { params: { path: { communityId, noticeId: id } } }),
   });
 }
 

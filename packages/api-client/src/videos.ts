@@ -8,7 +8,12 @@ import {
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
 
 /** The prefix of every video query of a community. */
 export function getVideosQueryKey(communityId: string): QueryKey {
@@ -28,13 +33,16 @@ export function useVideos(communityId: string): PagedQueryResult<Video> {
 }
 
 /** Videos in every state, for managers. */
-export function useVideoUploads(communityId: string): PagedQueryResult<Video> {
+export function useVideoUploads(
+  communityId: string,
+  search?: string,
+): CountedPagedQueryResult<Video> {
   const api = useApiClient();
-  return usePagedQuery({
-    queryKey: [...getVideosQueryKey(communityId), 'uploads'],
+  return useCountedPagedQuery({
+    queryKey: [...getVideosQueryKey(communityId), 'uploads', search],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/video-uploads', {
-        params: { path: { communityId }, query: { cursor } },
+        params: { path: { communityId }, query: { cursor, search } },
       }),
   });
 }

@@ -102,14 +102,26 @@ export type MarkInboxReadQuery = z.infer<typeof markInboxReadQuerySchema>;
 export const registerPushTokenSchema = z.object({ token: idSchema });
 export type RegisterPushTokenInput = z.infer<typeof registerPushTokenSchema>;
 
-/** Whether the user receives each type, in all of their communities. */
+/** A resident's notification is emailed once it has been unread for this long. */
+export const EMAIL_DELAY_MINUTES = 15;
+
+/** How the user receives each type, in all of their communities. */
 export const notificationSettingsSchema = z
-  .object({ mutedTypes: z.array(notificationTypeSchema) })
+  .object({
+    mutedTypes: z.array(notificationTypeSchema),
+    emailedTypes: z.array(notificationTypeSchema).describe('Emailed if unread, unless muted.'),
+  })
   .meta({ id: 'NotificationSettings' });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
-export const updateNotificationSettingSchema = z.object({
-  type: notificationTypeSchema,
-  isEnabled: z.boolean(),
-});
+export const updateNotificationSettingSchema = z
+  .object({
+    type: notificationTypeSchema,
+    isEnabled: z.boolean().optional(),
+    isEmailed: z.boolean().optional(),
+  })
+  .refine(
+    ({ isEnabled, isEmailed }) => (isEnabled ?? isEmailed) !== undefined,
+    'There is nothing to change',
+  );
 export type UpdateNotificationSettingInput = z.infer<typeof updateNotificationSettingSchema>;

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { createRequiredTextSchema, idSchema, instantSchema } from './common';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './common';
 
 export const MAX_VIDEO_BYTE_COUNT = 2 * 1024 ** 3;
 export const MAX_VIDEO_TITLE_LENGTH = 100;
@@ -37,3 +43,17 @@ export const uploadVideoSchema = z.object({
   requestId: idSchema.optional(),
 });
 export type UploadVideoInput = z.infer<typeof uploadVideoSchema>;
+
+export const videoUploadQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_VIDEO_TITLE_LENGTH).optional(),
+});
+export type VideoUploadQuery = z.infer<typeof videoUploadQuerySchema>;
+
+export function createVideoFileSchema<VideoFile extends { byteCount: number }>(): z.ZodType<
+  VideoFile,
+  VideoFile
+> {
+  return z
+    .custom<VideoFile>(Boolean, 'Choose a video to upload')
+    .refine((file) => file.byteCount <= MAX_VIDEO_BYTE_COUNT, VIDEO_TOO_LARGE_REASON);
+}

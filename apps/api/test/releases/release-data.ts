@@ -49,6 +49,7 @@ async function createEntryData(community, resident) {
   while (!community.api.outbox.findCallToken(resident.email)) await setTimeout(10);
   await kiosk.post(`/kiosk/calls/${visitId}/hang-up`);
   await resident.patch(`${path}/ring-settings`, { channel: 'telephone', isEnabled: false });
+  await resident.patch('/notification-settings', { type: 'video', isEmailed: true });
   await manager
     .get(`${path}/entry-photos`)
     .query({ kioskId: kiosk.id, from: key.startsAt, to: key.endsAt });

@@ -2,6 +2,7 @@ import type { AlertPresenter, InlinePickerProps } from '@foyer/mobile-ui';
 import { type ComponentType, createContext, use } from 'react';
 import type { ApiTransport } from './api-transport';
 import type { BleCentral } from './ble-central';
+import type { Calendar } from './calendar';
 import type { CallMedia } from './call-media';
 import type { CallNotifier } from './call-notifier';
 import type { CrashReporter } from './crash-reporter';
@@ -22,6 +23,7 @@ export interface Adapters {
   alertPresenter: AlertPresenter;
   apiTransport: ApiTransport;
   bleCentral: BleCentral;
+  calendar: Calendar;
   callMedia: CallMedia;
   callNotifier: CallNotifier;
   crashReporter: CrashReporter;

@@ -3,6 +3,7 @@ import { Alert } from 'react-native';
 import { readBuildConfig } from '../build-config';
 import type { Adapters } from './adapters';
 import { createApiTransport } from './api-transport';
+import { nativeCalendar } from './calendar';
 import { nativeCallMedia } from './call-media';
 import { nativeCallNotifier } from './call-notifier';
 import { createNativeCrashReporter } from './crash-reporter';
@@ -27,6 +28,7 @@ export function createNativeAdapters(): Adapters {
     alertPresenter: Alert,
     apiTransport: createApiTransport(config.apiUrl),
     bleCentral: nativeBleCentral,
+    calendar: nativeCalendar,
     callMedia: nativeCallMedia,
     callNotifier: nativeCallNotifier,
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),

@@ -42,6 +42,7 @@ export function createFakeDeviceAdapters() {
   return {
     alertPresenter: Alert,
     bleCentral: new FakeBleCentral(),
+    calendar: { openEventEditor: jest.fn() },
     callMedia: createFakeCallMedia(),
     callNotifier: createFakeCallNotifier(),
     crashReporter: { reportError: jest.fn() },

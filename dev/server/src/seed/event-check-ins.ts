@@ -8,7 +8,6 @@ import type { SeedContext } from './seed-context';
 export async function seedEventCheckIn({
   app,
   clock,
-  community,
   members,
   addShortcut,
 }: SeedContext): Promise<void> {
@@ -21,7 +20,7 @@ export async function seedEventCheckIn({
     startsAt: startOfHour(now).toISOString(),
   });
   await app.get(NoticeFanOutService).sendUnsentNotices();
-  const { code } = await app.get(EventCheckInsService).getCheckInCode(community.id, event.id);
+  const { code } = await app.get(EventCheckInsService).getCheckInCode(members.manager, event.id);
   addShortcut({
     label: 'Check-in QR content',
     description: `Paste into the preview’s scanner for “${event.title}”, which starts at seeding`,

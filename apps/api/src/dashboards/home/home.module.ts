@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
+import { NoticesModule } from '#resident-services/notices/notices.module';
 import { HomeController } from './home.controller';
 import { HomeService } from './home.service';
 
-@Module({ controllers: [HomeController], providers: [HomeService] })
+@Module({ imports: [NoticesModule], controllers: [HomeController], providers: [HomeService] })
 export class HomeModule {}

@@ -3,18 +3,24 @@ import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { toNotice } from '#resident-services/notices/notices.service';
-import { countUnreadNotifications, findLatestNotice } from './home.repository';
+import { NoticeQueriesService } from '#resident-services/notices/notice-queries.service';
+import { countUnreadNotifications } from './home.repository';
 
 @Injectable()
 export class HomeService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly notices: NoticeQueriesService,
+  ) {}
 
   async getHomeSummary(member: MemberPrincipal): Promise<HomeSummary> {
-    const { communityId, membershipId } = member;
-    const notice =
-      hasPermission(member, 'posts.read') && (await findLatestNotice(this.database, communityId));
-    const unreadNotificationCount = await countUnreadNotifications(this.database, membershipId);
-    return { latestNotice: notice ? toNotice(notice) : null, unreadNotificationCount };
+    const notice = hasPermission(member, 'posts.read')
+      ? await this.notices.findLatestNotice(member)
+      : undefined;
+    const unreadNotificationCount = await countUnreadNotifications(
+      this.database,
+      member.membershipId,
+    );
+    return { latestNotice: notice ?? null, unreadNotificationCount };
   }
 }

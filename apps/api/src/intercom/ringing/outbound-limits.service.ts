@@ -1,8 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
-// Only this metadata set knows which numbers are premium-rate.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Logger } from 'pino';
+import { isAllowedNumber } from '#identity/users/allowed-number';
 import { CONFIG, type Config } from '#platform/config/config';
 import { LOGGER } from '#platform/logging/logger';
 import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';
@@ -20,12 +19,8 @@ export class OutboundLimitsService {
     private readonly rateLimits: RateLimitsService,
   ) {}
 
-  /** Whether an E.164 number is in an allowed country, and not premium-rate. */
   isAllowedNumber(phoneNumber: string): boolean {
-    const { DEFAULT_PHONE_COUNTRY, CALL_COUNTRIES = [DEFAULT_PHONE_COUNTRY] } = this.config;
-    const parsedNumber = parsePhoneNumberFromString(phoneNumber);
-    if (!parsedNumber?.country || parsedNumber.getType() === 'PREMIUM_RATE') return false;
-    return CALL_COUNTRIES.includes(parsedNumber.country);
+    return isAllowedNumber(this.config, phoneNumber);
   }
 
   /** Counts one message or call, and returns false past a cap. Call it outside transactions. */

@@ -23,17 +23,18 @@ export function selectInboxPage(
     .limit(limit + 1);
 }
 
-/** Returns whether the membership has such a notification. */
+/** Returns its subjectId, or undefined if the membership has no such notification. */
 export async function markNotificationRead(
   { orm }: Executor,
   membershipId: string,
   notificationId: string,
-): Promise<boolean> {
-  const { rowCount } = await orm
+): Promise<string | undefined> {
+  const [row] = await orm
     .update(notifications)
     .set({ isRead: true })
-    .where(and(eq(notifications.membershipId, membershipId), eq(notifications.id, notificationId)));
-  return rowCount === 1;
+    .where(and(eq(notifications.membershipId, membershipId), eq(notifications.id, notificationId)))
+    .returning({ subjectId: notifications.subjectId });
+  return row?.subjectId;
 }
 
 export async function markInboxRead(

@@ -3,6 +3,7 @@ import type { Notification } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
+import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
@@ -11,6 +12,9 @@ import { toNotification } from './to-notification';
 
 @Injectable()
 export class InboxService {
+  /** Published when a member opens a subject or its notification, and not for "Mark all read". */
+  readonly subjectRead = new TransactionalEvent<{ member: MemberPrincipal; subjectId: string }>();
+
   constructor(
     private readonly database: Database,
     private readonly userSockets: UserSockets,
@@ -25,18 +29,26 @@ export class InboxService {
   }
 
   async markNotificationRead(member: MemberPrincipal, notificationId: string): Promise<void> {
-    const isFound = await repository.markNotificationRead(
+    const subjectId = await repository.markNotificationRead(
       this.database,
       member.membershipId,
       notificationId,
     );
-    if (!isFound) throw createNotFoundError('notification');
+    if (!subjectId) throw createNotFoundError('notification');
+    await this.publishSubjectRead(member, subjectId);
     this.emitInboxUpdate(member);
   }
 
   async markInboxRead(member: MemberPrincipal, subjectId?: string): Promise<void> {
     await repository.markInboxRead(this.database, member.membershipId, subjectId);
+    if (subjectId) await this.publishSubjectRead(member, subjectId);
     this.emitInboxUpdate(member);
+  }
+
+  private publishSubjectRead(member: MemberPrincipal, subjectId: string): Promise<void> {
+    return this.database.runTransaction((transaction) =>
+      this.subjectRead.runHandlers(transaction, { member, subjectId }),
+    );
   }
 
   private emitInboxUpdate({ userId, communityId }: MemberPrincipal): void {

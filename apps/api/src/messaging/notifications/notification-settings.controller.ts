@@ -32,7 +32,8 @@ export class NotificationSettingsController {
   @Get('notification-settings')
   @Endpoint({
     principal: 'user',
-    summary: 'Get the notification types that the caller has turned off',
+    summary:
+      'Get the notification types that the caller has turned off, and those that are emailed',
     response: notificationSettingsSchema,
   })
   getSettings(@Principal() user: UserPrincipal): Promise<NotificationSettings> {
@@ -42,7 +43,7 @@ export class NotificationSettingsController {
   @Patch('notification-settings')
   @Endpoint({
     principal: 'user',
-    summary: 'Turn a notification type on or off',
+    summary: 'Turn a notification type, or its emails, on or off',
     response: notificationSettingsSchema,
   })
   updateSetting(

@@ -61,7 +61,7 @@ export async function markPushesSent({ orm }: Executor, notificationIds: string[
 
 export async function updateSubjectNotifications(
   { orm }: Executor,
-  subjectId: string,
+  previous: Pick<NotificationRow, 'subjectId' | 'title'>,
   { title, body }: Pick<NotificationRow, 'title' | 'body'>,
 ): Promise<void> {
   await orm
@@ -69,7 +69,8 @@ export async function updateSubjectNotifications(
     .set({ title, body })
     .where(
       and(
-        eq(notifications.subjectId, subjectId),
+        eq(notifications.subjectId, previous.subjectId),
+        eq(notifications.title, previous.title),
         or(ne(notifications.title, title), ne(notifications.body, body)),
       ),
     );

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { JobsService } from '#platform/jobs/jobs.service';
+import { truncateText } from '../truncate-text';
 import {
   deleteNotificationsBefore,
   deleteSubjectNotifications,
@@ -17,12 +18,6 @@ const RETENTION_DAYS = 90;
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
 type NotificationContent = NotificationText & Pick<Notification, 'type' | 'subject'>;
-
-function truncateBody(body: string): string {
-  const codePoints = [...body];
-  if (codePoints.length <= MAX_BODY_LENGTH) return body;
-  return `${codePoints.slice(0, MAX_BODY_LENGTH - 1).join('')}…`;
-}
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
@@ -57,15 +52,17 @@ export class NotificationsService implements OnModuleInit {
       role: filter.role,
       type: content.type,
       title: content.title,
-      body: truncateBody(content.body),
+      body: truncateText(content.body, MAX_BODY_LENGTH),
       subjectKind: content.subject.kind,
       subjectId: content.subject.id,
       createdAt: this.clock.getNow(),
     };
-    const rows = recipients.map(({ membershipId, hasPushToken }) => ({
+    const allowsEmail = filter.role === 'resident' && !filter.isUrgent;
+    const rows = recipients.map(({ membershipId, hasPushToken, isEmailed }) => ({
       ...sharedFields,
       membershipId,
       isPushPending: hasPushToken,
+      isEmailPending: allowsEmail && isEmailed,
     }));
     await repository.insertNotifications(transaction, rows);
     if (rows.some((row) => row.isPushPending)) {
@@ -73,15 +70,15 @@ export class NotificationsService implements OnModuleInit {
     }
   }
 
-  /** Corrects the inbox items of an edited subject, without a new push. */
+  /** Corrects the inbox items that have an edited subject's previous title, without a new push. */
   updateNotifications(
     transaction: Transaction,
-    subjectId: string,
+    previous: { subjectId: string; title: string },
     { title, body }: NotificationText,
   ): Promise<void> {
-    return repository.updateSubjectNotifications(transaction, subjectId, {
+    return repository.updateSubjectNotifications(transaction, previous, {
       title,
-      body: truncateBody(body),
+      body: truncateText(body, MAX_BODY_LENGTH),
     });
   }
 

@@ -36,6 +36,8 @@ export const notifications = pgTable(
     isPushPending: boolean().notNull().default(false),
     /** Set while a worker sends the push. If that worker dies, another takes over afterwards. */
     pushLeaseExpiresAt: timestamp(INSTANT),
+    /** Set until EMAIL_DELAY_MINUTES have passed, if the member has this type emailed. */
+    isEmailPending: boolean().notNull().default(false),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
@@ -44,6 +46,9 @@ export const notifications = pgTable(
     index('notifications_subject_index').on(table.subjectId),
     index('notifications_created_at_index').on(table.createdAt),
     index('notifications_pending_index').on(table.createdAt).where(sql`${table.isPushPending}`),
+    index('notifications_email_pending_index')
+      .on(table.createdAt)
+      .where(sql`${table.isEmailPending}`),
   ],
 );
 
@@ -56,6 +61,19 @@ export const mutedNotificationTypes = pgTable(
       .notNull()
       .references(() => users.id),
     type: notificationTypeEnum().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.type] })],
+);
+
+/** A type without a row follows isEmailedByDefault. */
+export const notificationEmailSettings = pgTable(
+  'notification_email_settings',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    type: notificationTypeEnum().notNull(),
+    isEmailed: boolean().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.type] })],
 );

@@ -12,6 +12,7 @@ import {
 } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
 import { pushTokens } from '../push/push.tables';
+import { isTypeEmailed } from './email-settings.repository';
 import { mutedNotificationTypes } from './notifications.tables';
 
 export interface RecipientFilter {
@@ -25,6 +26,8 @@ export interface RecipientFilter {
   membershipIds?: string[];
   /** The user whose action is being announced. */
   excludedUserId?: string;
+  /** Includes the users who muted the type. No email follows, because the caller sends its own. */
+  isUrgent?: boolean;
 }
 
 function buildAudienceCondition(
@@ -44,7 +47,7 @@ export function selectRecipients(
   filter: RecipientFilter,
   type: NotificationType,
   now: Date,
-): Promise<{ membershipId: string; hasPushToken: boolean }[]> {
+): Promise<{ membershipId: string; hasPushToken: boolean; isEmailed: boolean }[]> {
   const userTokens = orm.select().from(pushTokens).where(eq(pushTokens.userId, memberships.userId));
   const userMutes = orm
     .select()
@@ -56,7 +59,11 @@ export function selectRecipients(
       ),
     );
   return orm
-    .select({ membershipId: memberships.id, hasPushToken: exists(userTokens).mapWith(Boolean) })
+    .select({
+      membershipId: memberships.id,
+      hasPushToken: exists(userTokens).mapWith(Boolean),
+      isEmailed: isTypeEmailed(memberships.userId, type),
+    })
     .from(memberships)
     .where(
       and(
@@ -64,7 +71,7 @@ export function selectRecipients(
         filter.membershipIds ? hasNotMovedOut(now) : isActiveMembership(now),
         buildAudienceCondition(filter, type),
         filter.excludedUserId ? ne(memberships.userId, filter.excludedUserId) : undefined,
-        notExists(userMutes),
+        filter.isUrgent ? undefined : notExists(userMutes),
       ),
     );
 }

@@ -9,5 +9,6 @@ export class MessagingExportModule implements OnModuleInit {
   onModuleInit(): void {
     this.personalData.registerExport('notifications', repository.selectNotifications);
     this.personalData.registerAccountExport('mutedNotificationTypes', repository.selectMutedTypes);
+    this.personalData.registerAccountExport('emailSettings', repository.selectEmailSettings);
   }
 }

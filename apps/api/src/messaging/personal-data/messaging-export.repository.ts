@@ -1,7 +1,11 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { DataSubject } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
-import { mutedNotificationTypes, notifications } from '../notifications/notifications.tables';
+import {
+  mutedNotificationTypes,
+  notificationEmailSettings,
+  notifications,
+} from '../notifications/notifications.tables';
 
 /** Staff notifications and the answers to household requests are about other people. */
 export function selectNotifications(
@@ -27,4 +31,12 @@ export function selectMutedTypes({ orm }: Executor, { userId }: DataSubject): Pr
     .select({ type: mutedNotificationTypes.type })
     .from(mutedNotificationTypes)
     .where(eq(mutedNotificationTypes.userId, userId));
+}
+
+export function selectEmailSettings({ orm }: Executor, { userId }: DataSubject): Promise<object[]> {
+  const { type, isEmailed } = notificationEmailSettings;
+  return orm
+    .select({ type, isEmailed })
+    .from(notificationEmailSettings)
+    .where(eq(notificationEmailSettings.userId, userId));
 }

@@ -27,7 +27,7 @@ export class EventCheckInsController {
     @Principal() manager: MemberPrincipal,
     @IdParam('noticeId') noticeId: string,
   ): Promise<CheckInCode> {
-    return this.checkIns.getCheckInCode(manager.communityId, noticeId);
+    return this.checkIns.getCheckInCode(manager, noticeId);
   }
 
   @Get('check-in')

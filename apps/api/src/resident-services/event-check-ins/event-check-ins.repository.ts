@@ -1,28 +1,31 @@
 import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { isVisibleToMember } from '../notices/notice-selection';
 import { notices } from '../notices/notices.tables';
+import type { EventTimes } from './check-in-window';
 import { type EventCheckInRow, eventCheckIns } from './event-check-ins.tables';
 
-type EventKey = { communityId: string; noticeId: string };
+type EventKey = { member: MemberPrincipal; noticeId: string };
 
-// The constraint notices_event_has_start makes startsAt non-null for an event.
-const startsAt = sql`${notices.startsAt}`.mapWith(notices.startsAt);
+const timeSelection = {
+  // The constraint notices_event_has_start makes startsAt non-null for an event.
+  startsAt: sql`${notices.startsAt}`.mapWith(notices.startsAt),
+  endsAt: notices.endsAt,
+  cancelledAt: notices.cancelledAt,
+};
 
-function matchesEventKey({ communityId, noticeId }: EventKey): SQL | undefined {
-  return and(
-    eq(notices.id, noticeId),
-    eq(notices.communityId, communityId),
-    eq(notices.kind, 'event'),
-  );
+function matchesEventKey({ member, noticeId }: EventKey): SQL | undefined {
+  return and(eq(notices.id, noticeId), isVisibleToMember(member), eq(notices.kind, 'event'));
 }
 
 export async function findEventWithCheckIn(
   { orm }: Executor,
   key: EventKey,
   userId: string,
-): Promise<{ startsAt: Date; checkedInAt: Date | null } | undefined> {
+): Promise<(EventTimes & { checkedInAt: Date | null }) | undefined> {
   const [row] = await orm
-    .select({ startsAt, checkedInAt: eventCheckIns.checkedInAt })
+    .select({ ...timeSelection, checkedInAt: eventCheckIns.checkedInAt })
     .from(notices)
     .leftJoin(
       eventCheckIns,
@@ -35,9 +38,9 @@ export async function findEventWithCheckIn(
 export async function findEventWithCount(
   { orm }: Executor,
   key: EventKey,
-): Promise<{ startsAt: Date; checkInCount: number } | undefined> {
+): Promise<(EventTimes & { checkInCount: number }) | undefined> {
   const [row] = await orm
-    .select({ startsAt, checkInCount: count(eventCheckIns.userId) })
+    .select({ ...timeSelection, checkInCount: count(eventCheckIns.userId) })
     .from(notices)
     .leftJoin(eventCheckIns, eq(eventCheckIns.noticeId, notices.id))
     .where(matchesEventKey(key))
@@ -49,9 +52,9 @@ export async function findEventWithCount(
 export async function lockEvent(
   { orm }: Transaction,
   key: EventKey,
-): Promise<{ startsAt: Date; title: string } | undefined> {
+): Promise<(EventTimes & { title: string }) | undefined> {
   const [row] = await orm
-    .select({ startsAt, title: notices.title })
+    .select({ ...timeSelection, title: notices.title })
     .from(notices)
     .where(matchesEventKey(key))
     .for('key share');

@@ -39,27 +39,24 @@ export class EventCheckInsService {
     private readonly points: PointsService,
   ) {}
 
-  async getCheckInStatus(
-    { communityId, userId }: MemberPrincipal,
-    noticeId: string,
-  ): Promise<CheckInStatus> {
+  async getCheckInStatus(member: MemberPrincipal, noticeId: string): Promise<CheckInStatus> {
     const event = await repository.findEventWithCheckIn(
       this.database,
-      { communityId, noticeId },
-      userId,
+      { member, noticeId },
+      member.userId,
     );
     if (!event) throw createNotFoundError('event');
     return {
-      ...getCheckInWindow(event.startsAt, this.clock.getNow()),
+      ...getCheckInWindow(event, this.clock.getNow()),
       checkedInAt: event.checkedInAt?.toISOString() ?? null,
     };
   }
 
-  async getCheckInCode(communityId: string, noticeId: string): Promise<CheckInCode> {
-    const event = await repository.findEventWithCount(this.database, { communityId, noticeId });
+  async getCheckInCode(member: MemberPrincipal, noticeId: string): Promise<CheckInCode> {
+    const event = await repository.findEventWithCount(this.database, { member, noticeId });
     if (!event) throw createNotFoundError('event');
     return {
-      ...getCheckInWindow(event.startsAt, this.clock.getNow()),
+      ...getCheckInWindow(event, this.clock.getNow()),
       code: this.deriveCode(noticeId),
       checkInCount: event.checkInCount,
     };
@@ -78,13 +75,13 @@ export class EventCheckInsService {
         'invalid_check_in_code',
       );
     }
-    const { communityId, userId } = member;
+    const { userId } = member;
     const checkedInAt = this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
       await lockMembership(transaction, member);
-      const event = await repository.lockEvent(transaction, { communityId, noticeId });
+      const event = await repository.lockEvent(transaction, { member, noticeId });
       if (!event) throw createNotFoundError('event');
-      const checkInWindow = getCheckInWindow(event.startsAt, checkedInAt);
+      const checkInWindow = getCheckInWindow(event, checkedInAt);
       assertWindowIsOpen(checkInWindow);
       const isFirstCheckIn = await repository.insertCheckIn(transaction, {
         noticeId,

@@ -1,4 +1,6 @@
 import type { PageQuery } from '@foyer/contracts/common';
+import { DEFAULT_DURATION_HOURS, type ManagedNoticeQuery } from '@foyer/contracts/notices';
+import { subHours } from 'date-fns/subHours';
 import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -8,6 +10,9 @@ import {
   timeSortKeySchema,
 } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { buildTextSearchCondition } from '../text-search';
+import { isVisibleToMember, noticeSelection, type SelectedNotice } from './notice-selection';
 import { type NoticeRow, notices } from './notices.tables';
 
 export type NoticeKey = Pick<NoticeRow, 'id' | 'communityId'>;
@@ -16,8 +21,25 @@ function matchesNoticeKey({ id, communityId }: NoticeKey): SQL | undefined {
   return and(eq(notices.communityId, communityId), eq(notices.id, id));
 }
 
-function isUpcomingEvent(eventCutoff: Date): SQL {
-  return sql`(${notices.kind} = 'event' and ${notices.startsAt} > ${eventCutoff})`;
+interface NoticeFilter extends Pick<ManagedNoticeQuery, 'section' | 'search'> {
+  member: MemberPrincipal;
+  now: Date;
+}
+
+function matchesFilter({ member, section, search, now }: NoticeFilter): SQL | undefined {
+  const isUpcomingEvent = sql`(${notices.kind} = 'event' and coalesce(
+    ${notices.endsAt} > ${now}, ${notices.startsAt} > ${subHours(now, DEFAULT_DURATION_HOURS)}))`;
+  const conditionBySection = {
+    all: undefined,
+    upcoming_events: isUpcomingEvent,
+    notices: not(isUpcomingEvent),
+  };
+  const searchedText = sql`concat_ws(' ', ${notices.title}, ${notices.body}, ${notices.location})`;
+  return and(
+    isVisibleToMember(member),
+    conditionBySection[section],
+    buildTextSearchCondition(searchedText, search),
+  );
 }
 
 function startsAfterCursor(cursor: string): SQL {
@@ -25,44 +47,46 @@ function startsAfterCursor(cursor: string): SQL {
   return sql`(${notices.startsAt}, ${notices.id}) > (${cursorTime}, ${cursorId})`;
 }
 
-/** Newest first. With `eventCutoff`, it omits the events that start after that instant. */
-export function selectNoticePage(
+export function selectPageByCreation(
   { orm }: Executor,
-  { communityId, eventCutoff }: { communityId: string; eventCutoff?: Date },
+  filter: NoticeFilter,
   { cursor, limit }: PageQuery,
-): Promise<NoticeRow[]> {
+): Promise<SelectedNotice[]> {
   return orm
-    .select()
+    .select(noticeSelection)
     .from(notices)
-    .where(
-      and(
-        eq(notices.communityId, communityId),
-        eventCutoff && not(isUpcomingEvent(eventCutoff)),
-        buildCursorCondition(cursor, notices.createdAt, notices.id),
-      ),
-    )
+    .where(and(matchesFilter(filter), buildCursorCondition(cursor, notices.createdAt, notices.id)))
     .orderBy(desc(notices.createdAt), desc(notices.id))
     .limit(limit + 1);
 }
 
-/** The events that start after `eventCutoff`, earliest first. */
-export function selectUpcomingEventPage(
+export function selectPageByStart(
   { orm }: Executor,
-  { communityId, eventCutoff }: { communityId: string; eventCutoff: Date },
+  filter: NoticeFilter,
   { cursor, limit }: PageQuery,
-): Promise<NoticeRow[]> {
+): Promise<SelectedNotice[]> {
   return orm
-    .select()
+    .select(noticeSelection)
     .from(notices)
-    .where(
-      and(
-        eq(notices.communityId, communityId),
-        isUpcomingEvent(eventCutoff),
-        cursor ? startsAfterCursor(cursor) : undefined,
-      ),
-    )
+    .where(and(matchesFilter(filter), cursor ? startsAfterCursor(cursor) : undefined))
     .orderBy(notices.startsAt, notices.id)
     .limit(limit + 1);
+}
+
+export function countNotices({ orm }: Executor, filter: NoticeFilter): Promise<number> {
+  return orm.$count(notices, matchesFilter(filter));
+}
+
+export async function findVisibleNotice(
+  { orm }: Executor,
+  member: MemberPrincipal,
+  noticeId: string,
+): Promise<SelectedNotice | undefined> {
+  const [row] = await orm
+    .select(noticeSelection)
+    .from(notices)
+    .where(and(eq(notices.id, noticeId), isVisibleToMember(member)));
+  return row;
 }
 
 export async function findNotice(
@@ -77,20 +101,24 @@ export async function findNotice(
 export async function insertNotice(
   { orm }: Executor,
   row: typeof notices.$inferInsert,
-): Promise<NoticeRow> {
+): Promise<SelectedNotice> {
   const rows = await orm
     .insert(notices)
     .values(row)
     .onConflictDoUpdate(buildRepeatedRequestClause(notices))
-    .returning();
+    .returning(noticeSelection);
   return getOnlyRow(rows);
 }
 
 export async function lockNotice(
   { orm }: Transaction,
   key: NoticeKey,
-): Promise<NoticeRow | undefined> {
-  const [row] = await orm.select().from(notices).where(matchesNoticeKey(key)).for('no key update');
+): Promise<SelectedNotice | undefined> {
+  const [row] = await orm
+    .select(noticeSelection)
+    .from(notices)
+    .where(matchesNoticeKey(key))
+    .for('no key update');
   return row;
 }
 
@@ -98,30 +126,30 @@ export async function updateNotice(
   { orm }: Transaction,
   key: NoticeKey,
   changes: Partial<NoticeRow>,
-): Promise<NoticeRow> {
+): Promise<SelectedNotice> {
   return getOnlyRow(
-    await orm.update(notices).set(changes).where(matchesNoticeKey(key)).returning(),
+    await orm.update(notices).set(changes).where(matchesNoticeKey(key)).returning(noticeSelection),
   );
 }
 
 export async function deleteNotice(
   { orm }: Executor,
   key: NoticeKey,
-): Promise<NoticeRow | undefined> {
-  const [row] = await orm.delete(notices).where(matchesNoticeKey(key)).returning();
+): Promise<SelectedNotice | undefined> {
+  const [row] = await orm.delete(notices).where(matchesNoticeKey(key)).returning(noticeSelection);
   return row;
 }
 
-/** Sets pushSent. Returns nothing if it was set already, or if the notice was deleted. */
+/** Sets isFannedOut. Returns nothing if it was set already, or if the notice was deleted. */
 export async function claimUnsentNotice(
   { orm }: Executor,
   noticeId: string,
-): Promise<NoticeRow | undefined> {
+): Promise<SelectedNotice | undefined> {
   const [row] = await orm
     .update(notices)
-    .set({ pushSent: true })
-    .where(and(eq(notices.id, noticeId), not(notices.pushSent)))
-    .returning();
+    .set({ isFannedOut: true })
+    .where(and(eq(notices.id, noticeId), not(notices.isFannedOut)))
+    .returning(noticeSelection);
   return row;
 }
 
@@ -129,7 +157,7 @@ export async function selectUnsentNoticeIds({ orm }: Executor): Promise<string[]
   const rows = await orm
     .select({ id: notices.id })
     .from(notices)
-    .where(not(notices.pushSent))
+    .where(not(notices.isFannedOut))
     .orderBy(notices.createdAt);
   return rows.map((row) => row.id);
 }

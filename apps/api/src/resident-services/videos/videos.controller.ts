@@ -1,4 +1,6 @@
 import {
+  type CountedPage,
+  createCountedPageSchema,
   createPageSchema,
   type Page,
   type PageQuery,
@@ -9,9 +11,10 @@ import {
   playableVideoSchema,
   type UploadVideoInput,
   uploadVideoSchema,
-  VIDEO_STATES,
   type Video,
+  type VideoUploadQuery,
   videoSchema,
+  videoUploadQuerySchema,
 } from '@foyer/contracts/videos';
 import { Controller, Delete, Get, HttpStatus, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
@@ -39,20 +42,20 @@ export class VideosController {
     @Principal() member: MemberPrincipal,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<Video>> {
-    return this.videos.listVideos(member.communityId, ['ready'], query);
+    return this.videos.listVideos({ communityId: member.communityId, states: ['ready'] }, query);
   }
 
   @Get('video-uploads')
   @Endpoint({
     permission: 'videos.manage',
     summary: 'List all videos, including those that are processing or have failed',
-    response: createPageSchema(videoSchema),
+    response: createCountedPageSchema(videoSchema),
   })
   listVideoUploads(
     @Principal() manager: MemberPrincipal,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<Video>> {
-    return this.videos.listVideos(manager.communityId, VIDEO_STATES, query);
+    @Query({ schema: videoUploadQuerySchema }) query: VideoUploadQuery,
+  ): Promise<CountedPage<Video>> {
+    return this.videos.listUploads(manager.communityId, query);
   }
 
   @Post('videos')

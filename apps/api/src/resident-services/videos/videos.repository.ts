@@ -1,27 +1,40 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { VideoState } from '@foyer/contracts/videos';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
+import { buildTextSearchCondition } from '../text-search';
 import { type VideoRow, videos } from './videos.tables';
+
+export interface VideoFilter {
+  communityId: string;
+  states: readonly VideoState[];
+  search?: string;
+}
+
+function matchesFilter({ communityId, states, search }: VideoFilter): SQL | undefined {
+  return and(
+    eq(videos.communityId, communityId),
+    inArray(videos.state, states),
+    buildTextSearchCondition(videos.title, search),
+  );
+}
+
+export function countVideos({ orm }: Executor, filter: VideoFilter): Promise<number> {
+  return orm.$count(videos, matchesFilter(filter));
+}
 
 export function selectVideoPage(
   { orm }: Executor,
-  { communityId, states }: { communityId: string; states: readonly VideoState[] },
+  filter: VideoFilter,
   { cursor, limit }: PageQuery,
 ): Promise<VideoRow[]> {
   return orm
     .select()
     .from(videos)
-    .where(
-      and(
-        eq(videos.communityId, communityId),
-        inArray(videos.state, states),
-        buildCursorCondition(cursor, videos.createdAt, videos.id),
-      ),
-    )
+    .where(and(matchesFilter(filter), buildCursorCondition(cursor, videos.createdAt, videos.id)))
     .orderBy(desc(videos.createdAt), desc(videos.id))
     .limit(limit + 1);
 }

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import type { Page, PageQuery } from '@foyer/contracts/common';
-import type { PlayableVideo, UploadVideoInput, Video, VideoState } from '@foyer/contracts/videos';
+import type { CountedPage, Page, PageQuery } from '@foyer/contracts/common';
+import {
+  type PlayableVideo,
+  type UploadVideoInput,
+  VIDEO_STATES,
+  type Video,
+  type VideoUploadQuery,
+} from '@foyer/contracts/videos';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
@@ -42,17 +48,19 @@ export class VideosService {
     private readonly audit: AuditService,
   ) {}
 
-  async listVideos(
-    communityId: string,
-    states: readonly VideoState[],
-    query: PageQuery,
-  ): Promise<Page<Video>> {
-    const rows = await repository.selectVideoPage(this.database, { communityId, states }, query);
+  async listVideos(filter: repository.VideoFilter, query: PageQuery): Promise<Page<Video>> {
+    const rows = await repository.selectVideoPage(this.database, filter, query);
     return createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.createdAt, row.id],
       toItem: (row) => this.toVideo(row),
     });
+  }
+
+  async listUploads(communityId: string, query: VideoUploadQuery): Promise<CountedPage<Video>> {
+    const filter = { communityId, states: VIDEO_STATES, search: query.search };
+    const page = await this.listVideos(filter, query);
+    return { ...page, totalCount: await repository.countVideos(this.database, filter) };
   }
 
   async getPlayableVideo(communityId: string, videoId: string): Promise<PlayableVideo> {

@@ -248,6 +248,17 @@ describe('listing', () => {
     expect((await listNotices()).items).toHaveLength(6);
   });
 
+  it('counts every match of a staff search, beyond the page', async () => {
+    const { manager, path, postNotice } = await createNoticeFixture();
+    await postNotice({ title: 'Café closed' });
+    await postNotice({ title: 'Quiz night', location: 'Cafe' });
+    await postNotice({ title: 'New bins' });
+
+    const response = await manager.get(`${path}/managed-notices?search=CAFE&limit=1`);
+
+    expect(response.body).toMatchObject({ items: [{ title: 'Quiz night' }], totalCount: 2 });
+  });
+
   it('gives Home the latest post', async () => {
     const { resident, path } = await createMixedPosts();
 

@@ -1,4 +1,5 @@
 import { useCheckInCode } from '@foyer/api-client/event-check-ins';
+import { formatCheckInWindow } from '@foyer/contracts/check-in-text';
 import { EVENT_CHECK_IN_POINTS } from '@foyer/contracts/event-check-ins';
 import { formatPoints } from '@foyer/contracts/points';
 import {
@@ -14,7 +15,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
 import { QrCode } from '../qr-codes/qr-code';
-import { formatCheckInWindow } from './format-check-in-window';
 
 const QR_CODE_SIZE = 208;
 

@@ -1,4 +1,5 @@
 import { useCheckInStatus } from '@foyer/api-client/event-check-ins';
+import { formatCheckInWindow } from '@foyer/contracts/check-in-text';
 import { type CheckInStatus, EVENT_CHECK_IN_POINTS } from '@foyer/contracts/event-check-ins';
 import { formatPoints } from '@foyer/contracts/points';
 import { formatDateTime } from '@foyer/contracts/time-format';
@@ -6,7 +7,6 @@ import { Button, Card, CardHeader, QueryState, SkeletonCards, Text } from '@foye
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
-import { formatCheckInWindow } from './format-check-in-window';
 
 interface StatusContentProps {
   noticeId: string;

@@ -11,7 +11,7 @@ export function DateBadge({ instant }: { instant: string }): ReactElement {
   const date = toWallClock(instant, useTimeZone());
   return (
     <View aria-hidden style={styles.badge}>
-      <Text variant="overline" color="accent">
+      <Text variant="overline" color="info">
         {format(date, 'MMM')}
       </Text>
       <Text variant="heading">{format(date, 'd')}</Text>
@@ -25,6 +25,6 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 56,
     padding: SPACING.xs,
     borderRadius: RADII.control,
-    backgroundColor: colors.accentSubtle,
+    backgroundColor: colors.infoSubtle,
   },
 }));

@@ -1,4 +1,5 @@
 import { useNotice, useUpdateNotice } from '@foyer/api-client/notices';
+import { getEditableValues } from '@foyer/contracts/notice-form';
 import type { Notice } from '@foyer/contracts/notices';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,13 +9,10 @@ import { NoticeForm } from './notice-form';
 
 function EditPostForm({ notice }: { notice: Notice }): ReactElement {
   const updateNotice = useUpdateNotice(notice);
-  const { kind, title, body, startsAt } = notice;
   return (
     <NoticeForm
-      title="Edit post"
-      submitLabel="Save"
-      hint="Residents aren’t notified again."
-      defaultValues={{ kind, title, body, startsAt }}
+      notice={notice}
+      defaultValues={getEditableValues(notice)}
       onSubmit={async (_input, changes) => changes && updateNotice.mutateAsync(changes)}
     />
   );

@@ -1,11 +1,13 @@
 import { useCreateNotice } from '@foyer/api-client/notices';
+import { getNewPostValues } from '@foyer/contracts/notice-form';
 import type { CreateNoticeInput } from '@foyer/contracts/notices';
 import { showToast } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { getDefaultStart, NoticeForm } from './notice-form';
+import { NoticeForm } from './notice-form';
+import { getDefaultStart } from './schedule-fields';
 
 export function NewPostScreen(): ReactElement {
   const { community } = useCurrentMembership();
@@ -19,18 +21,8 @@ export function NewPostScreen(): ReactElement {
     showToast('success', input.kind === 'event' ? 'Posted to Events' : 'Posted to Notices');
   }
 
-  return (
-    <NoticeForm
-      title="New post"
-      submitLabel="Post"
-      hint="Residents are notified once."
-      defaultValues={{
-        kind: isEvent ? 'event' : 'general',
-        title: '',
-        body: '',
-        startsAt: isEvent ? getDefaultStart(community.timezone) : null,
-      }}
-      onSubmit={postNotice}
-    />
-  );
+  const defaultValues = isEvent
+    ? getNewPostValues('event', getDefaultStart(community.timezone))
+    : getNewPostValues('general', null);
+  return <NoticeForm defaultValues={defaultValues} onSubmit={postNotice} />;
 }

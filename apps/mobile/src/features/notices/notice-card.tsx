@@ -1,12 +1,13 @@
 import type { Notice } from '@foyer/contracts/notices';
 import { formatDateTime, formatTimeAgo } from '@foyer/contracts/time-format';
-import { Card, SPACING, StateChip, Text } from '@foyer/mobile-ui';
+import { Card, SPACING, Text } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
+import { Picture } from '../photos/picture';
 import { DateBadge } from './date-badge';
-import { NOTICE_KIND_CHIPS } from './notice-kinds';
+import { NoticeChips } from './notice-chips';
 
 interface NoticeCardProps {
   notice: Notice;
@@ -19,9 +20,12 @@ export function NoticeCard({ notice, isKindHidden = false }: NoticeCardProps): R
   const { startsAt } = notice;
   return (
     <Card onPress={() => router.navigate(`/notices/${notice.id}`)}>
-      {!isKindHidden && (
+      <Picture picture={notice.picture} />
+      {isKindHidden ? (
+        <NoticeChips notice={notice} isKindHidden />
+      ) : (
         <View style={styles.kindRow}>
-          <StateChip {...NOTICE_KIND_CHIPS[notice.kind]} />
+          <NoticeChips notice={notice} />
           <Text variant="caption" color="textMuted">
             {formatTimeAgo(notice.createdAt, timeZone)}
           </Text>
@@ -32,10 +36,11 @@ export function NoticeCard({ notice, isKindHidden = false }: NoticeCardProps): R
         <View style={styles.titles}>
           <Text variant="bodyStrong">{notice.title}</Text>
           {startsAt !== null && (
-            <Text variant="label" color="accent">
+            <Text variant="label" color="info">
               {formatDateTime(startsAt, timeZone)}
             </Text>
           )}
+          {notice.location ? <Text variant="secondary">{notice.location}</Text> : null}
         </View>
       </View>
       <Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.body}>

@@ -1,52 +1,36 @@
+import { EDIT_HINT, NOTICE_KIND_OPTIONS } from '@foyer/contracts/notice-text';
 import {
   type CreateNoticeInput,
   createNoticeSchema,
   MAX_NOTICE_BODY_LENGTH,
+  type Notice,
   type NoticeKind,
   type UpdateNoticeInput,
 } from '@foyer/contracts/notices';
-import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
-import { ChipGroup, DateTimeField, FormScreen, RowGroup, SwitchRow } from '@foyer/mobile-ui';
-import { addDays } from 'date-fns/addDays';
-import { startOfHour } from 'date-fns/startOfHour';
+import { ChipGroup, FormScreen } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useTimeZone } from '../memberships/current-membership';
-import { NOTICE_KIND_CHIPS } from './notice-kinds';
-
-const KIND_ORDER: NoticeKind[] = ['general', 'maintenance', 'event'];
-const KIND_OPTIONS = KIND_ORDER.map((value) => ({ value, label: NOTICE_KIND_CHIPS[value].label }));
-
-export function getDefaultStart(timeZone: string): string {
-  const tomorrow = addDays(toWallClock(new Date(), timeZone), 1);
-  return fromWallClock(startOfHour(tomorrow), timeZone).toISOString();
-}
+import { PictureField } from '../photos/picture-field';
+import { DeliveryFields } from './delivery-fields';
+import { getDefaultStart, ScheduleFields } from './schedule-fields';
 
 interface NoticeFormProps {
-  title: string;
-  submitLabel: string;
-  /** Tells the manager whether residents will be notified. */
-  hint: string;
+  /** Omitted for a new post. */
+  notice?: Notice;
   defaultValues: CreateNoticeInput;
   onSubmit: (input: CreateNoticeInput, changes: UpdateNoticeInput | undefined) => Promise<unknown>;
 }
 
-export function NoticeForm({
-  title,
-  submitLabel,
-  hint,
-  ...formOptions
-}: NoticeFormProps): ReactElement {
+export function NoticeForm({ notice, ...formOptions }: NoticeFormProps): ReactElement {
   const timeZone = useTimeZone();
   const { form, screenProps } = useModalForm({ schema: createNoticeSchema, ...formOptions });
   const { field: kind } = useController({ control: form.control, name: 'kind' });
-  const { field: startsAt, fieldState: startsAtState } = useController({
-    control: form.control,
-    name: 'startsAt',
-  });
+  const { field: startsAt } = useController({ control: form.control, name: 'startsAt' });
+  const pictureId = useController({ control: form.control, name: 'pictureId' });
 
   function selectKind(selectedKind: NoticeKind): void {
     kind.onChange(selectedKind);
@@ -54,9 +38,14 @@ export function NoticeForm({
   }
 
   return (
-    <FormScreen {...screenProps} submitLabel={submitLabel}>
-      <Stack.Screen options={{ title }} />
-      <ChipGroup label="Kind" options={KIND_OPTIONS} value={kind.value} onChange={selectKind} />
+    <FormScreen {...screenProps} submitLabel={notice ? 'Save' : 'Post'}>
+      <Stack.Screen options={{ title: notice ? 'Edit post' : 'New post' }} />
+      <ChipGroup
+        label="Kind"
+        options={NOTICE_KIND_OPTIONS}
+        value={kind.value}
+        onChange={selectKind}
+      />
       <FormTextField
         control={form.control}
         name="title"
@@ -69,30 +58,17 @@ export function NoticeForm({
         control={form.control}
         name="body"
         label="Message"
-        hint={hint}
+        hint={notice && EDIT_HINT}
         multiline
         counterLimit={MAX_NOTICE_BODY_LENGTH}
       />
-      {kind.value !== 'event' && (
-        <RowGroup>
-          <SwitchRow
-            title="Add a start time"
-            value={Boolean(startsAt.value)}
-            onValueChange={(hasStart) =>
-              startsAt.onChange(hasStart ? getDefaultStart(timeZone) : null)
-            }
-          />
-        </RowGroup>
-      )}
-      {startsAt.value ? (
-        <DateTimeField
-          label="Starts"
-          value={new Date(startsAt.value)}
-          timeZone={timeZone}
-          error={startsAtState.error?.message}
-          onChange={(date) => startsAt.onChange(date.toISOString())}
-        />
-      ) : null}
+      <ScheduleFields control={form.control} />
+      {!notice && <DeliveryFields control={form.control} />}
+      <PictureField
+        initialPicture={notice?.picture ?? null}
+        error={pictureId.fieldState.error?.message}
+        onChange={pictureId.field.onChange}
+      />
     </FormScreen>
   );
 }

@@ -1,9 +1,8 @@
 import { useNotice } from '@foyer/api-client/notices';
+import { describeAudience } from '@foyer/contracts/notice-text';
 import type { Notice } from '@foyer/contracts/notices';
-import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
-import { toWallClock } from '@foyer/contracts/wall-clock';
-import { Card, DetailScreen, LinkedText, SPACING, StateChip, Text } from '@foyer/mobile-ui';
-import { format } from 'date-fns/format';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { DetailScreen, LinkedText, SPACING, Text } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,35 +14,23 @@ import {
   useTimeZone,
 } from '../memberships/current-membership';
 import { useReadReceipt } from '../notifications/use-read-receipt';
-import { DateBadge } from './date-badge';
+import { Picture } from '../photos/picture';
 import { NoticeActions } from './notice-actions';
-import { NOTICE_KIND_CHIPS } from './notice-kinds';
+import { NoticeChips } from './notice-chips';
+import { ReachSection } from './reach-section';
+import { ScheduleCard } from './schedule-card';
 
 /** A longer title would fill half of a small screen in the large style. */
 const MAX_LARGE_TITLE_LENGTH = 50;
-
-function StartCard({ startsAt }: { startsAt: string }): ReactElement {
-  const timeZone = useTimeZone();
-  return (
-    <Card style={styles.startCard}>
-      <DateBadge instant={startsAt} />
-      <View style={styles.startText}>
-        <Text variant="bodyStrong">{format(toWallClock(startsAt, timeZone), 'EEEE, MMMM d')}</Text>
-        <Text variant="secondary" color="textMuted">
-          From {formatTime(startsAt, timeZone)}
-        </Text>
-      </View>
-    </Card>
-  );
-}
 
 function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
   const timeZone = useTimeZone();
   const canEditNotice = useHasStaffPermission('notices.post');
   return (
     <DetailScreen>
+      <Picture picture={notice.picture} />
       <View style={styles.heading}>
-        {notice.kind !== 'event' && <StateChip {...NOTICE_KIND_CHIPS[notice.kind]} />}
+        <NoticeChips notice={notice} isKindHidden={notice.kind === 'event'} />
         <Text
           role="heading"
           variant={notice.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
@@ -53,10 +40,14 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
         <Text variant="secondary" color="textMuted">
           {`${notice.editedAt ? 'Edited' : 'Posted'} · ${formatDateTime(notice.editedAt ?? notice.createdAt, timeZone)}`}
         </Text>
+        {!notice.isCommunityWide && (
+          <Text variant="secondary" color="textMuted">{`For: ${describeAudience(notice)}`}</Text>
+        )}
       </View>
-      {notice.startsAt !== null && <StartCard startsAt={notice.startsAt} />}
+      <ScheduleCard notice={notice} />
       <LinkedText>{notice.body}</LinkedText>
-      {notice.kind === 'event' && <EventCheckInCard noticeId={notice.id} />}
+      {notice.kind === 'event' && !notice.cancelledAt && <EventCheckInCard noticeId={notice.id} />}
+      {canEditNotice && <ReachSection notice={notice} />}
       {canEditNotice && <NoticeActions notice={notice} />}
     </DetailScreen>
   );
@@ -65,7 +56,8 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
 export function NoticeScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useNotice({ id, communityId: useCurrentMembership().communityId });
-  useReadReceipt(query.data?.id);
+  // The author's read count includes residents who got no notification.
+  useReadReceipt(query.data?.id, { isAlwaysSent: true });
   return (
     <ScreenLoader
       title={query.data?.kind === 'event' ? 'Event' : 'Notice'}
@@ -79,6 +71,4 @@ export function NoticeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.xs },
-  startCard: { flexDirection: 'row', alignItems: 'center' },
-  startText: { flex: 1, gap: 2 },
 });

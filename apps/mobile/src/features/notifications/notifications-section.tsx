@@ -1,39 +1,14 @@
 import { useMemberships } from '@foyer/api-client/memberships';
-import {
-  useNotificationSettings,
-  useUpdateNotificationSetting,
-} from '@foyer/api-client/notifications';
-import {
-  listStaffNotificationTypes,
-  NOTIFICATION_TYPES,
-  type NotificationType,
-} from '@foyer/contracts/notifications';
-import { Banner, QueryState, RowGroup, SectionHeader, SwitchRow } from '@foyer/mobile-ui';
+import { useNotificationSettings } from '@foyer/api-client/notifications';
+import { listStaffNotificationTypes, NOTIFICATION_TYPES } from '@foyer/contracts/notifications';
+import { Banner, QueryState, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import { NOTIFICATION_APPEARANCES } from './notification-types';
-
-function TypeSwitchRow({
-  type,
-  isEnabled,
-}: {
-  type: NotificationType;
-  isEnabled: boolean;
-}): ReactElement {
-  const update = useUpdateNotificationSetting();
-  const { label, icon, tone } = NOTIFICATION_APPEARANCES[type];
-  return (
-    <SwitchRow
-      title={label}
-      icon={icon}
-      tone={tone}
-      value={update.isPending ? update.variables.isEnabled : isEnabled}
-      onValueChange={(value) => update.mutate({ type, isEnabled: value })}
-    />
-  );
-}
+import { TypeSwitchRow } from './type-switch-row';
 
 function PermissionBanner(): ReactElement | null {
   const { notifications } = useAdapters();
@@ -71,8 +46,21 @@ export function NotificationsSection(): ReactElement {
         {({ mutedTypes }) => (
           <RowGroup>
             {types.map((type) => (
-              <TypeSwitchRow key={type} type={type} isEnabled={!mutedTypes.includes(type)} />
+              <TypeSwitchRow
+                key={type}
+                type={type}
+                setting="isEnabled"
+                value={!mutedTypes.includes(type)}
+              />
             ))}
+            {hasUnit && (
+              <Row
+                title="Email notifications"
+                icon="mail-outline"
+                tone="info"
+                onPress={() => router.navigate('/email-notifications')}
+              />
+            )}
           </RowGroup>
         )}
       </QueryState>

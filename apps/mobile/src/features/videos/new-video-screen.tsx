@@ -1,32 +1,33 @@
+import { useVideoUpload } from '@foyer/api-client/video-upload';
 import {
-  MAX_VIDEO_BYTE_COUNT,
+  createVideoFileSchema,
   MAX_VIDEO_TITLE_LENGTH,
   uploadVideoSchema,
-  VIDEO_TOO_LARGE_REASON,
 } from '@foyer/contracts/videos';
 import { FormScreen, showToast } from '@foyer/mobile-ui';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import * as z from 'zod';
 import type { LocalVideo } from '../../adapters/media-picker';
+import { useFileUpload } from '../../api/use-file-upload';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { UploadProgress } from './upload-progress';
-import { useVideoUpload } from './use-video-upload';
 import { VideoField } from './video-field';
 
-const newVideoSchema = uploadVideoSchema.extend({
-  file: z
-    .custom<LocalVideo>(Boolean, 'Choose a video to upload')
-    .refine((file) => file.byteCount <= MAX_VIDEO_BYTE_COUNT, VIDEO_TOO_LARGE_REASON),
-});
+const newVideoSchema = uploadVideoSchema.extend({ file: createVideoFileSchema<LocalVideo>() });
 
 export function NewVideoScreen(): ReactElement {
   const { communityId } = useCurrentMembership();
-  const { uploadVideo, cancelUpload, progress } = useVideoUpload(communityId);
+  const uploadFile = useFileUpload();
+  const { requestOptions, cancelUpload, progress } = useVideoUpload<LocalVideo>(
+    communityId,
+    (upload) => uploadFile({ ...upload, encoding: 'raw' }),
+  );
+  const uploadVideo = useIdempotentRequest(requestOptions);
   const { form, screenProps } = useModalForm({
     schema: newVideoSchema,
     defaultValues: { file: undefined, title: '' },

@@ -1,4 +1,5 @@
 import { formatDate } from '@foyer/contracts/time-format';
+import { formatVideoDuration } from '@foyer/contracts/video-text';
 import type { Video } from '@foyer/contracts/videos';
 import {
   Card,
@@ -15,7 +16,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
 import { SignedImage } from '../photos/signed-image';
-import { formatVideoDuration } from './video-format';
 
 export function VideoCard({ video }: { video: Video }): ReactElement {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import { formatFileSize, formatVideoDuration } from '@foyer/contracts/video-text';
 import {
   createThemedStyles,
   Field,
@@ -13,7 +14,6 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
 import type { LocalVideo } from '../../adapters/media-picker';
-import { formatFileSize, formatVideoDuration } from './video-format';
 
 interface VideoFieldProps {
   value: LocalVideo | undefined;

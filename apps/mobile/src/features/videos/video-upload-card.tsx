@@ -1,15 +1,16 @@
 import { formatDate } from '@foyer/contracts/time-format';
+import { formatVideoDuration, getVideoNote, VIDEO_STATE_CHIPS } from '@foyer/contracts/video-text';
 import type { Video, VideoState } from '@foyer/contracts/videos';
 import {
   Card,
   createThemedStyles,
   Icon,
   IconButton,
+  type IconName,
   RADII,
   SPACING,
   SpringPressable,
   StateChip,
-  type StateChipProps,
   Text,
   useHasLargeText,
 } from '@foyer/mobile-ui';
@@ -18,14 +19,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
 import { SignedImage } from '../photos/signed-image';
-import { formatVideoDuration } from './video-format';
 
-const CHIP_BY_STATE: Record<VideoState, StateChipProps> = {
-  processing: { label: 'Processing', tone: 'info', icon: 'hourglass-outline' },
-  ready: { label: 'Ready', tone: 'success', icon: 'checkmark-circle-outline' },
-  failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
+const ICON_BY_STATE: Record<VideoState, IconName> = {
+  processing: 'hourglass-outline',
+  ready: 'checkmark-circle-outline',
+  failed: 'alert-circle-outline',
 };
-const PROCESSING_NOTE = 'Residents are notified when it’s ready.';
 
 function VideoSummary({ video }: { video: Video }): ReactElement {
   const styles = useStyles();
@@ -60,7 +59,7 @@ interface VideoUploadCardProps {
 
 export function VideoUploadCard({ video, onDelete }: VideoUploadCardProps): ReactElement {
   const styles = useStyles();
-  const note = video.state === 'processing' ? PROCESSING_NOTE : video.failureReason;
+  const note = getVideoNote(video);
 
   return (
     <Card style={styles.card}>
@@ -81,7 +80,7 @@ export function VideoUploadCard({ video, onDelete }: VideoUploadCardProps): Reac
       ) : null}
       <View style={styles.footer}>
         <View>
-          <StateChip {...CHIP_BY_STATE[video.state]} />
+          <StateChip {...VIDEO_STATE_CHIPS[video.state]} icon={ICON_BY_STATE[video.state]} />
         </View>
         <IconButton
           icon="trash-outline"

@@ -8,6 +8,7 @@ import {
   KeyRound,
   LayoutDashboard,
   type LucideIcon,
+  Megaphone,
   PhoneOff,
   Plug,
   Route,
@@ -83,6 +84,10 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
       },
       { href: '/manage/staff', label: 'Staff', icon: ShieldCheck, permission: 'staff.manage' },
     ],
+  },
+  {
+    title: 'Resident services',
+    links: [{ href: '/manage/posts', label: 'Posts', icon: Megaphone, permission: 'notices.post' }],
   },
   {
     title: 'Security',

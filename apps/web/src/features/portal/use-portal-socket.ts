@@ -1,5 +1,7 @@
 import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
+import { getNoticeKeyPrefix } from '@foyer/api-client/notices';
 import { createSocketConnection } from '@foyer/api-client/socket';
+import { getVideosQueryKey } from '@foyer/api-client/videos';
 import type { UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import { useQueryClient } from '@tanstack/react-query';
@@ -26,6 +28,12 @@ export function usePortalSocket(): CallSocket | undefined {
     socket.on('memberships:update', refetchMemberships);
     // The API closes a removed member's sockets, which then connect again.
     socket.on('connect', refetchMemberships);
+    socket.on('notices:update', ({ communityId }) =>
+      queryClient.invalidateQueries({ queryKey: getNoticeKeyPrefix(communityId) }),
+    );
+    socket.on('videos:update', ({ communityId }) =>
+      queryClient.invalidateQueries({ queryKey: getVideosQueryKey(communityId) }),
+    );
     setCurrentSocket(socket);
     connect();
     return disconnect;

@@ -1,3 +1,15 @@
+import type { Video, VideoState } from './videos';
+
+export const VIDEO_STATE_CHIPS = {
+  processing: { label: 'Processing', tone: 'info' },
+  ready: { label: 'Ready', tone: 'success' },
+  failed: { label: 'Failed', tone: 'danger' },
+} as const satisfies Record<VideoState, object>;
+
+export function getVideoNote({ state, failureReason }: Video): string | null {
+  return state === 'processing' ? 'Residents are notified when it’s ready.' : failureReason;
+}
+
 const BYTES_PER_MEGABYTE = 1024 ** 2;
 
 function padToTwoDigits(value: number): string {

@@ -1,5 +1,5 @@
-import type { CheckInWindow } from '@foyer/contracts/event-check-ins';
-import { formatDateTime } from '@foyer/contracts/time-format';
+import type { CheckInWindow } from './event-check-ins';
+import { formatDateTime } from './time-format';
 
 export function formatCheckInWindow(
   { state, opensAt, closesAt }: CheckInWindow,

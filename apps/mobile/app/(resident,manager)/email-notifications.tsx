@@ -1,0 +1,1 @@
+export { EmailNotificationsScreen as default } from '../../src/features/notifications/email-notifications-screen';

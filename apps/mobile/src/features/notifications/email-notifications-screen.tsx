@@ -1,0 +1,50 @@
+import { useNotificationSettings } from '@foyer/api-client/notifications';
+import { useCurrentUser } from '@foyer/api-client/users';
+import { EMAIL_DELAY_MINUTES, NOTIFICATION_TYPES } from '@foyer/contracts/notifications';
+import { Banner, DetailScreen, QueryState, RowGroup, Text } from '@foyer/mobile-ui';
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NOTIFICATION_APPEARANCES } from './notification-types';
+import { TypeSwitchRow } from './type-switch-row';
+
+const RESIDENT_TYPES = NOTIFICATION_TYPES.filter(
+  (type) => !NOTIFICATION_APPEARANCES[type].isStaffOnly,
+);
+
+export function EmailNotificationsScreen(): ReactElement {
+  const settings = useNotificationSettings();
+  const { data: user } = useCurrentUser();
+  return (
+    <DetailScreen>
+      <Stack.Screen options={{ title: 'Email notifications' }} />
+      <Text color="textMuted">
+        {`Get an email when a notification stays unread for ${EMAIL_DELAY_MINUTES} minutes. Urgent notices are always sent.`}
+      </Text>
+      {user?.email === null && (
+        <Banner
+          tone="warning"
+          message="Your account has no email address."
+          action={{
+            label: 'Add an email address',
+            onPress: () =>
+              router.navigate({ pathname: '/change-contact', params: { channel: 'email' } }),
+          }}
+        />
+      )}
+      <QueryState query={settings}>
+        {({ mutedTypes, emailedTypes }) => (
+          <RowGroup>
+            {RESIDENT_TYPES.filter((type) => !mutedTypes.includes(type)).map((type) => (
+              <TypeSwitchRow
+                key={type}
+                type={type}
+                setting="isEmailed"
+                value={emailedTypes.includes(type)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,108 @@
+'use client';
+
+import { useNotice } from '@foyer/api-client/notices';
+import { MAX_POST_SEARCH_LENGTH } from '@foyer/contracts/notices';
+import { FilterBar } from '@foyer/web-ui/filter-bar';
+import { PageHeader } from '@foyer/web-ui/page-header';
+import { SearchField } from '@foyer/web-ui/search-field';
+import { Tabs } from '@foyer/web-ui/tabs';
+import { Plus, Upload } from 'lucide-react';
+import { useSearchParams } from 'next/navigation';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
+import { QueryView } from '../../components/query-view';
+import { setSearchParam } from '../../components/search-params';
+import { CheckInPoster } from '../event-check-ins/check-in-poster';
+import { useCommunity, useHasPermission } from '../portal/community-context';
+import { UploadVideoDialog } from '../videos/upload-video-dialog';
+import { VideosTable } from '../videos/videos-table';
+import { DoorSlipsView } from './door-slips-view';
+import { NewNoticeDialog } from './notice-dialogs';
+import { NoticePanel } from './notice-panel';
+import { NoticesTable } from './notices-table';
+
+function PrintView({
+  noticeId,
+  documentName,
+}: {
+  noticeId: string;
+  documentName: string;
+}): ReactElement {
+  const query = useNotice({ id: noticeId, communityId: useCommunity().id });
+  const Document = documentName === 'check-in' ? CheckInPoster : DoorSlipsView;
+  return <QueryView query={query}>{(notice) => <Document notice={notice} />}</QueryView>;
+}
+
+export function PostsPage(): ReactElement {
+  const {
+    tab,
+    search,
+    post: noticeId,
+    print: documentName,
+  } = Object.fromEntries(useSearchParams());
+  const canManageVideos = useHasPermission('videos.manage');
+  if (noticeId && documentName)
+    return <PrintView noticeId={noticeId} documentName={documentName} />;
+
+  const tabs = [
+    {
+      value: 'notices',
+      label: 'Notices',
+      content: <NoticesTable section="notices" search={search} />,
+    },
+    {
+      value: 'events',
+      label: 'Events',
+      content: <NoticesTable section="upcoming_events" search={search} />,
+    },
+  ];
+  if (canManageVideos) {
+    tabs.push({ value: 'videos', label: 'Videos', content: <VideosTable search={search} /> });
+  }
+
+  return (
+    <>
+      <PageHeader
+        title="Posts"
+        description="What residents see under Community in the app."
+        actions={
+          <>
+            {canManageVideos && (
+              <DialogButton
+                icon={<Upload aria-hidden />}
+                renderDialog={(onClose) => <UploadVideoDialog onClose={onClose} />}
+              >
+                Upload video
+              </DialogButton>
+            )}
+            <DialogButton
+              variant="primary"
+              icon={<Plus aria-hidden />}
+              renderDialog={(onClose) => (
+                <NewNoticeDialog kind={tab === 'events' ? 'event' : 'general'} onClose={onClose} />
+              )}
+            >
+              New post
+            </DialogButton>
+          </>
+        }
+      />
+      <FilterBar>
+        <SearchField
+          label="Search posts"
+          placeholder="Title, message or place"
+          maxLength={MAX_POST_SEARCH_LENGTH}
+          defaultValue={search}
+          onSearch={(text) => setSearchParam('search', text)}
+        />
+      </FilterBar>
+      <Tabs
+        label="Kinds of post"
+        tabs={tabs}
+        value={tabs.find(({ value }) => value === tab)?.value ?? 'notices'}
+        onValueChange={(value) => setSearchParam('tab', value)}
+      />
+      {noticeId && <NoticePanel noticeId={noticeId} onClose={() => setSearchParam('post', '')} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { isUpcomingEvent, type Notice, type NoticeKind } from './notices';
+import { formatFullDateTime } from './time-format';
+import type { Instant } from './wall-clock';
+
+export const NOTICE_KIND_LABELS: Record<NoticeKind, string> = {
+  general: 'General',
+  maintenance: 'Maintenance',
+  event: 'Event',
+};
+
+const KIND_ORDER: NoticeKind[] = ['general', 'maintenance', 'event'];
+export const NOTICE_KIND_OPTIONS = KIND_ORDER.map((value) => ({
+  value,
+  label: NOTICE_KIND_LABELS[value],
+}));
+
+export const URGENT_HINT =
+  'It can’t be muted. It also goes by email or text, even to residents who haven’t joined.';
+export const EDIT_HINT = 'Residents are notified again only if the time or place changes.';
+
+export function getAudienceHint(buildingNames: string[]): string {
+  return buildingNames.length === 0
+    ? 'It goes to everyone, unless you choose buildings.'
+    : 'Residents of other buildings won’t see it.';
+}
+
+export const CANCELLATION_PROMPT = {
+  title: 'Mark this as cancelled?',
+  message: 'Residents are told. The post stays visible, and can no longer be edited.',
+};
+
+export function getDeletionPrompt(notice: Notice): { title: string; message: string } {
+  return {
+    title: 'Delete this post?',
+    message: isUpcomingEvent(notice, new Date())
+      ? 'It disappears from Community, and residents are told that it’s cancelled.'
+      : 'It disappears from Community.',
+  };
+}
+
+export function describeAudience({ isCommunityWide, buildings }: Notice): string {
+  if (isCommunityWide) return 'Everyone';
+  return buildings.join(', ') || 'A building that was removed';
+}
+
+export interface NoticeSchedule {
+  startsAt: Instant | null;
+  endsAt: Instant | null;
+  location: string;
+}
+
+/** For text that may be read on a later day, such as an email or a door slip. */
+export function listScheduleLines(
+  { startsAt, endsAt, location }: NoticeSchedule,
+  timeZone: string,
+): string[] {
+  const lines = [];
+  if (startsAt) lines.push(`Starts: ${formatFullDateTime(startsAt, timeZone)}`);
+  if (endsAt) lines.push(`Ends: ${formatFullDateTime(endsAt, timeZone)}`);
+  if (location) lines.push(`Place: ${location}`);
+  return lines;
+}
