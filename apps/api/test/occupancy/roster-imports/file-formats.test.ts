@@ -22,6 +22,7 @@ describe('a text file', () => {
     ['blank rows', TEXT.replaceAll('\n', '\n,,\n\n')],
     ['uppercase titles', TEXT.replace('Unit,Name,Email', 'UNIT,NAME,EMAIL')],
     ['commas in a title row', `Residents, June 1, 2027\n${TEXT.replaceAll(',', ';')}`],
+    ['a title that starts like a bitmap file', `BMC Properties\n${TEXT}`],
     ['a formula that keeps leading zeros', TEXT.replace('007', '="007"')],
     ['full-width digits', TEXT.replace('007', '００７')],
     ['a space before a quoted cell', TEXT.replace('Renée Dupré', ' "Dupré, Renée"')],

@@ -31,9 +31,7 @@ function detectEncoding(bytes: Buffer): string {
     includeEncodings: DETECTED_ENCODINGS,
     maxBytes: MAX_ROSTER_BYTES,
   });
-  // A binary file has no encoding.
-  if (!encoding) throw createUnreadableError();
-  return encoding;
+  return encoding ?? 'utf-8';
 }
 
 export function readCsv(bytes: Buffer, encoding = detectEncoding(bytes)): Sheet {
@@ -42,6 +40,7 @@ export function readCsv(bytes: Buffer, encoding = detectEncoding(bytes)): Sheet 
     .replace(/\r\n?/g, '\n')
     // Papa Parse recognizes an opening quote only directly after the delimiter.
     .replace(/([,;\t|\n]) +"/g, '$1"');
+  if (text.includes('\0') || text.startsWith('%PDF')) throw createUnreadableError();
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;
