@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
 import { UsersModule } from '../users/users.module';
 import { ContactChangesController } from './contact-changes.controller';
 import { ContactChangesService } from './contact-changes.service';
+import { ContactLossesService } from './contact-losses.service';
 
 @Module({
-  imports: [UsersModule],
+  imports: [AuthModule, UsersModule],
   controllers: [ContactChangesController],
-  providers: [ContactChangesService],
+  providers: [ContactChangesService, ContactLossesService],
   exports: [ContactChangesService],
 })
 export class ContactChangesModule {}

@@ -1,5 +1,5 @@
 import type { Role, User } from '@foyer/contracts/users';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
@@ -63,6 +63,19 @@ export async function updateContact(
     .update(users)
     .set({ [channel]: value })
     .where(eq(users.id, userId));
+}
+
+export async function clearContact(
+  { orm }: Transaction,
+  userId: string,
+  channel: Identifier['channel'],
+): Promise<{ canSignIn: boolean }> {
+  const [user] = await orm
+    .update(users)
+    .set({ [channel]: null })
+    .where(eq(users.id, userId))
+    .returning({ canSignIn: sql<boolean>`${isActiveAccount}` });
+  return user ?? { canSignIn: false };
 }
 
 export async function updateDisplayName(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { createBackup } from '../../support/backups';
 import { readAllTables } from '../../support/database-search';
 import {
   createResident,
@@ -253,5 +254,27 @@ describe('requesting', () => {
     const { body } = await user.post(PATH, { channel: 'phone', identifier: createPhoneNumber() });
 
     expect(body.code).toBe('sms_not_configured');
+  });
+});
+
+describe('a restore of an earlier backup', () => {
+  it('does not let a replaced address sign in to the account', async () => {
+    const user = await createUser(api);
+    const backup = await createBackup(api);
+    const { id } = await changeContact(user);
+
+    await backup.restoreAndRecover();
+
+    expect((await signIn(user.email)).id).not.toBe(id);
+  });
+
+  it('keeps the address that approved an added phone number', async () => {
+    const user = await createUser(api);
+    const backup = await createBackup(api);
+    const { id } = await changeContact(user, createPhoneNumber());
+
+    await backup.restoreAndRecover();
+
+    expect((await signIn(user.email)).id).toBe(id);
   });
 });
