@@ -24,7 +24,7 @@ interface KeyDoors {
 }
 
 interface IssuedKey {
-  key: KeySchedule & KeyDoors & { delivery: boolean; revokedAt: Date | null };
+  key: KeySchedule & KeyDoors & { singleUse: boolean; delivery: boolean; revokedAt: Date | null };
   /** null for a pass, which belongs to the community. */
   issuer: MemberAccess | null;
   /** The community's time zone, in which the key's weekly hours apply. */

@@ -62,6 +62,10 @@ function findOnlineControllerId({
   return controller && isDeviceOnline(controller, receivedAt) ? controller.id : null;
 }
 
+function isSingleUse(subject: AccessSubject): boolean {
+  return subject.kind === 'key' && subject.key.singleUse && !subject.key.delivery;
+}
+
 function requirePulse(event: AccessEventRow): AccessEvent {
   if (event.relayStatus !== 'pulsed') throw createUnlockError(event);
   return toAccessEvent(event);
@@ -122,7 +126,7 @@ export class UnlockService {
     const { subject, door, receivedAt, actor } = request;
     let { denial } = decideAccess({ subject, door, now: receivedAt });
     if (!actor.keyId) return denial;
-    if (!denial && findOnlineControllerId(request)) {
+    if (!denial && !isSingleUse(subject) && findOnlineControllerId(request)) {
       denial = await this.keyLimits.countOpening(actor.keyId, door);
     }
     if (denial && !(await this.keyLimits.countDenial(actor.keyId, denial))) {
