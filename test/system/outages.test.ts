@@ -145,7 +145,9 @@ describe('while one process has no database connection', () => {
 });
 
 describe('the job worker', () => {
-  function inviteManager(email = `${randomUUID()}@example.com`) {
+  async function inviteManager(email = `${randomUUID()}@example.com`) {
+    // An interrupted send pauses the outbox for a minute.
+    await runQuery('update outbox_channels set paused_until = null');
     return community.createResource('/manager-invites', { email });
   }
 
@@ -173,7 +175,7 @@ describe('the job worker', () => {
   it('completes a job that a killed process had locked', async () => {
     await startStalledJob();
     const [{ id }] = await runQuery(
-      "select id from graphile_worker.jobs where locked_by is not null and task_identifier ~ 'invite' order by id desc",
+      "select id from graphile_worker.jobs where locked_by is not null and task_identifier ~ 'outbox_message' order by id desc",
     );
 
     await nodeA.killProcess();

@@ -87,6 +87,7 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'POST …/roster-imports': getRosterSamples,
     'POST …/roster-imports/preview': getRosterSamples,
     'POST …/roster-imports/{importId}/undo': factories.createRosterImport,
+    'POST …/roster-proposals/decision': factories.createRosterProposal,
     'POST …/tickets/{ticketId}/rating': () => factories.createTicket(['in_progress', 'resolved']),
     'POST …/tickets/{ticketId}/transitions': async () => ({
       ...(await factories.createTicket()),

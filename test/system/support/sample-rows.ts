@@ -65,6 +65,19 @@ export async function createRowFactories(
         .attach('file', file, 'roster.csv');
       return { importId: body.id };
     },
+    async createRosterProposal() {
+      const row = `1${randomUUID().slice(0, 8)},Ada Obi`;
+      const apiKey = await manager.post(`${path}/api-keys`, { name: 'Roster', role: 'manager' });
+      for (const status of ['Current', 'Past']) {
+        await nodeA
+          .createClient(apiKey.body)
+          .post(`${path}/roster-imports`)
+          .attach('file', Buffer.from(`Unit,Name,Status\n${row},${status}`), 'roster.csv');
+      }
+      await manager.delete(`${path}/api-keys/${apiKey.body.id}`);
+      const { changes } = (await manager.get(`${path}/roster-proposals`)).body;
+      return { dismissedChangeIds: changes.map(({ id }) => id) };
+    },
     async createEmptyUnit() {
       return { unitId: await createId('/units', { label: randomUUID().slice(0, 8) }) };
     },
