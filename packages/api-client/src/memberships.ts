@@ -1,3 +1,4 @@
+import { useInvalidatingMutation } from './invalidation';
 import type { AcceptInviteInput } from '@foyer/contracts/invites';
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
 import {
@@ -62,5 +63,22 @@ export function useUpdateMembership(
     onSuccess: (membership) => cacheMembership(queryClient, membership),
     // Mutations of one scope run in order, so the last change of a switch is the one that is saved.
     scope: { id: `membership:${communityId}` },
+  });
+}
+
+export function useAcceptPrivacyPolicy(communityId: string): UseMutationResult<Membership, Error, void> {
+  const api = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      unwrapResponse(api.PUT('/api/v1/communities/{communityId}/membership/privacy-acceptance', { params: { path: { communityId } } })),
+    onSuccess: (membership) => cacheMembership(queryClient, membership),
+  });
+}
+
+export function useLeaveCommunity(communityId: string): UseMutationResult<unknown, Error, void> {
+  const api = useApiClient();
+  return useInvalidatingMutation([MEMBERSHIPS_QUERY_KEY], {
+    mutationFn: () => api.DELETE('/api/v1/communities/{communityId}/membership', { params: { path: { communityId } } }),
   });
 }

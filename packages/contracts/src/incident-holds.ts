@@ -5,7 +5,7 @@ import { createRequiredTextSchema, idSchema, instantSchema } from './common';
 export const MAX_HOLD_RANGE_DAYS = 31;
 export const MAX_HOLD_YEARS = 5;
 export const MAX_HOLD_COUNT = 100;
-export const MAX_HOLD_REASON_LENGTH = 200;
+const MAX_HOLD_REASON_LENGTH = 200;
 
 export const incidentHoldSchema = z
   .object({

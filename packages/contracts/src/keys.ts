@@ -94,6 +94,7 @@ const validGuestKeySchema = z.object({
   holderName: z.string(),
   isPass: z.boolean(),
   issuerName: z.string().describe('Empty for a pass.'),
+  communityId: idSchema,
   community: z.object({ name: z.string(), address: z.string(), timezone: z.string() }),
   startsAt: instantSchema,
   endsAt: instantSchema,

@@ -71,6 +71,7 @@ export type DirectoryUnit = z.infer<typeof directoryUnitSchema>;
 export const kioskDirectorySchema = z
   .object({
     kioskName: z.string(),
+    communityId: z.string(),
     communityName: z.string(),
     isKeypadOnly: z.boolean(),
     afterHoursPhone: z.string(),

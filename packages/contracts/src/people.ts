@@ -24,6 +24,8 @@ export type PersonSummary = z.infer<typeof personSummarySchema>;
 
 export const personSchema = personSummarySchema
   .extend({
+    privacyAcceptedAt: instantSchema.nullable(),
+    isErased: z.boolean(),
     groupNames: z.array(z.string()),
     otherMemberships: z
       .array(z.object({ id: idSchema, joinedAt: instantSchema }))

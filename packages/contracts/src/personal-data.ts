@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { instantSchema } from './common';
 
+export const DATA_EXPORT_FILE_NAME = 'foyer-data.json';
 export const EXPORT_PHOTO_LINK_HOURS = 24;
 
 /** Every other field is a list of records, such as `memberships`, `accessEvents` or `tickets`. */

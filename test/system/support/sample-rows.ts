@@ -183,6 +183,16 @@ export async function createRowFactories(
         .expect(204);
       return { unitId, membershipId, 'membershipIds[]': membershipId, residentIds: [] };
     },
+    async createFormerMember() {
+      const { membershipId } = await factories.createMembership();
+      await manager.delete(`${path}/memberships/${membershipId}`).expect(204);
+      return { membershipId };
+    },
+    async createIncidentHold() {
+      const range = { doorId: door.id, from: getInstant(-1), to: getInstant(1) };
+      const input = { ...range, reason: 'Case 114', endsAt: getInstant(24) };
+      return { holdId: await createId('/incident-holds', input) };
+    },
     async createInvite() {
       const { id, inviteCode } = await createResource('/invites', { role: 'manager' });
       return { inviteId: id, inviteCode };

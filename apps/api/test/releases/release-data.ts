@@ -15,7 +15,7 @@ import {
   markCouponUsed,
   redeemReward,
 } from '../support/perks-factories';
-import { addResident, moveOut } from '../support/resident-factories';
+import { addResident, getFutureInstant, moveOut } from '../support/resident-factories';
 import { createApiKey, importRoster } from '../support/roster-factories';
 import { createPairedKiosk, enterPin, placeCall } from '../support/test-kiosks';
 import { createTicket, uploadPhoto } from '../support/ticket-factories';
@@ -85,6 +85,17 @@ async function createHouseholdData(community, resident) {
   const unit = await createUnit(community);
   const { email } = await addResident(community, unit);
   const deletedResident = await createResident(community, { unit, email });
+  const { door } = await createOnlineDoor(community, { name: 'Bike room' });
+  await tapDoor(deletedResident, door).expect(200);
+  await manager
+    .post(`${path}/incident-holds`, {
+      doorId: door.id,
+      from: getFutureInstant(community.api, -60),
+      to: getFutureInstant(community.api, 60),
+      reason: 'Police report 27-114',
+      endsAt: getFutureInstant(community.api, 24 * 60),
+    })
+    .expect(201);
   await deletedResident.delete('/users/me').expect(204);
 
   await resident.post(`${path}/household-requests`, {

@@ -8,6 +8,7 @@ import { seedKeys } from './keys';
 import { seedNotices } from './notices';
 import { seedReadNotifications } from './notifications';
 import { seedPerks } from './perks';
+import { seedPrivacy } from './privacy';
 import { seedRosterImports } from './roster-imports';
 import type { FeatureSeed } from './seed-context';
 import { seedSmartHome } from './smart-home';
@@ -30,6 +31,7 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedPerks,
   seedEventCheckIn,
   seedHouseholds,
+  seedPrivacy,
   seedRosterImports,
   // Stays last, because the seeds above create the notifications.
   seedReadNotifications,

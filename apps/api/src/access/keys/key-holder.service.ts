@@ -66,6 +66,7 @@ export class KeyHolderService implements OnModuleInit {
       holderName: key.holderName,
       isPass: key.purpose !== null,
       issuerName: issuerName ?? '',
+      communityId: key.communityId,
       community: site.community,
       startsAt: key.startsAt.toISOString(),
       endsAt: key.endsAt.toISOString(),

@@ -19,10 +19,17 @@ export class DirectoryService {
   ) {}
 
   async getDirectory(kiosk: KioskPrincipal): Promise<KioskDirectory> {
-    const { kioskName, isKeypadOnly, afterHoursPhone } = kiosk;
-    const community = await this.communities.getCommunity(kiosk.communityId);
+    const { kioskName, communityId, isKeypadOnly, afterHoursPhone } = kiosk;
+    const community = await this.communities.getCommunity(communityId);
     const units = isKeypadOnly ? [] : await this.listCallableUnits(kiosk);
-    return { kioskName, communityName: community.name, isKeypadOnly, afterHoursPhone, units };
+    return {
+      kioskName,
+      communityId,
+      communityName: community.name,
+      isKeypadOnly,
+      afterHoursPhone,
+      units,
+    };
   }
 
   /**

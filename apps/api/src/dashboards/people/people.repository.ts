@@ -1,11 +1,15 @@
 import type { PeopleQuery, PersonSummary } from '@foyer/contracts/people';
-import { and, count, desc, eq, isNotNull, ne, not, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import {
   isAfterMemberCursor,
   matchesMemberSearch,
   memberSortKey,
 } from '#identity/memberships/member-list';
-import { hasNotMovedOut, memberships } from '#identity/memberships/memberships.tables';
+import {
+  hasNotMovedOut,
+  type MembershipRow,
+  memberships,
+} from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import { MEMBER_COLUMNS, type MemberRow } from '#occupancy/households/households.repository';
@@ -21,7 +25,8 @@ export interface Visibility {
 }
 
 export type PersonRow = MemberRow &
-  Pick<PersonSummary, 'unit'> & { userId: string; endedAt: Date | null };
+  Pick<PersonSummary, 'unit'> &
+  Pick<MembershipRow, 'userId' | 'endedAt' | 'erasedAt' | 'privacyAcceptedAt'>;
 
 function isVisible({ communityId, includesStaff }: Visibility): SQL | undefined {
   return and(
@@ -53,6 +58,8 @@ function selectPeople(
     .select({
       ...MEMBER_COLUMNS,
       userId: memberships.userId,
+      erasedAt: memberships.erasedAt,
+      privacyAcceptedAt: memberships.privacyAcceptedAt,
       endedAt: endedAt.mapWith(memberships.endedAt),
       unit: { id: units.id, building: units.building, label: units.label },
     })
@@ -104,6 +111,13 @@ export function selectOtherMemberships(
   return orm
     .select({ id: memberships.id, joinedAt: memberships.createdAt })
     .from(memberships)
-    .where(and(isVisible(visibility), eq(memberships.userId, userId), ne(memberships.id, id)))
+    .where(
+      and(
+        isVisible(visibility),
+        eq(memberships.userId, userId),
+        ne(memberships.id, id),
+        isNull(memberships.erasedAt),
+      ),
+    )
     .orderBy(desc(memberships.createdAt));
 }

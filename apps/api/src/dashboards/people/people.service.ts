@@ -41,9 +41,14 @@ export class PeopleService {
     const row = await repository.findPerson(this.database, visibility, membershipId);
     if (!row) throw createNotFoundError('person');
     const groups = row.endedAt ? [] : await selectMemberGroups(this.database, membershipId);
-    const otherRows = await repository.selectOtherMemberships(this.database, visibility, row);
+    // A link to a later membership would name the erased person.
+    const otherRows = row.erasedAt
+      ? []
+      : await repository.selectOtherMemberships(this.database, visibility, row);
     return {
       ...toPersonSummary(row),
+      privacyAcceptedAt: row.privacyAcceptedAt?.toISOString() ?? null,
+      isErased: row.erasedAt !== null,
       groupNames: groups.map(({ name }) => name),
       otherMemberships: otherRows.map(({ id, joinedAt }) => ({
         id,

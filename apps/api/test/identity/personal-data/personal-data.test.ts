@@ -78,6 +78,21 @@ describe('a manager’s erasure', () => {
     });
   });
 
+  it('is not undone when the person joins again', async () => {
+    const community = await createTestCommunity(api);
+    const resident = await createResident(community);
+    await createResident(await createTestCommunity(api), { email: resident.email });
+    const ticket = await createTicket(community, resident, { state: 'cancelled' });
+    await moveOut(community, resident);
+    await eraseMember(community, resident).expect(204);
+
+    await createResident(community, { email: resident.email });
+
+    const person = await community.manager.get(`${community.path}/people/${resident.membershipId}`);
+    expect(person.body).toMatchObject({ displayName: 'Former member', otherMemberships: [] });
+    expect((await community.manager.get(ticket.path).expect(200)).text).not.toContain('Ana Silva');
+  });
+
   it('is recorded once for two simultaneous requests', async () => {
     const { community, resident } = await createFormerResident();
 

@@ -1,3 +1,4 @@
+import { ERASED_WITH_ACCOUNT, listKeptRecords } from '@foyer/contracts/account-deletion-text';
 import { useMemberships } from '@foyer/api-client/memberships';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Banner, Button, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
@@ -8,6 +9,7 @@ import { useAccountDeletion } from './use-account-deletion';
 export function DeleteAccountScreen(): ReactElement {
   const { confirmDeletion, isDeleting } = useAccountDeletion();
   const { data: memberships = [] } = useMemberships();
+  const isStaff = memberships.some(({ role }) => isStaffRole(role));
   return (
     <DetailScreen
       footer={
@@ -27,34 +29,15 @@ export function DeleteAccountScreen(): ReactElement {
       />
       <SectionHeader title="What you lose" />
       <RowGroup>
-        <Row title="Your profile" subtitle="Name, email and phone number" icon="person-outline" />
-        <Row
-          title="Keys and points"
-          subtitle="Your guests’ links stop working"
-          icon="key-outline"
-        />
-        <Row
-          title="What you wrote"
-          subtitle="Request details, comments and photos"
-          icon="chatbubble-outline"
-        />
+        {ERASED_WITH_ACCOUNT.map(({ title, description }) => (
+          <Row key={title} title={title} subtitle={description} icon="trash-outline" />
+        ))}
       </RowGroup>
       <SectionHeader title="What stays" />
       <RowGroup>
-        <Row
-          title="The building’s records"
-          subtitle="Door entries, repairs and community posts, without your name"
-          icon="business-outline"
-          tone="neutral"
-        />
-        {memberships.some(({ role }) => isStaffRole(role)) && (
-          <Row
-            title="The audit log"
-            subtitle="Changes that you made as staff, with your name"
-            icon="time-outline"
-            tone="neutral"
-          />
-        )}
+        {listKeptRecords(isStaff).map(({ title, description }) => (
+          <Row key={title} title={title} subtitle={description} icon="business-outline" tone="neutral" />
+        ))}
       </RowGroup>
     </DetailScreen>
   );

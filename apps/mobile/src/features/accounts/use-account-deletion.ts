@@ -1,3 +1,4 @@
+import { DELETION_CONFIRMATION } from '@foyer/contracts/account-deletion-text';
 import { useDeleteAccount } from '@foyer/api-client/accounts';
 import { confirmAction, showToast } from '@foyer/mobile-ui';
 import { useSignOut } from '../auth/session';
@@ -16,11 +17,7 @@ export function useAccountDeletion(): AccountDeletion {
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete your account?',
-      message:
-        'Your personal data and your access to every door are removed. This can’t be undone.',
-      confirmLabel: 'Delete',
+    const isConfirmed = await confirmAction({ ...DELETION_CONFIRMATION, confirmLabel: 'Delete',
     });
     if (isConfirmed) deleteAccount.mutate();
   }

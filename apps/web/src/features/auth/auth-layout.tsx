@@ -1,6 +1,9 @@
 import { Card } from '@foyer/web-ui/card';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+
+/** Says what the user is signing in for. */
+export const AuthLabelContext = createContext('Management portal');
 
 interface AuthLayoutProps {
   title: string;
@@ -15,7 +18,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
       <Card className="flex w-full flex-col gap-6 sm:p-10">
         <div className="space-y-2">
           <p className="font-bold text-accent text-xs uppercase tracking-wider">
-            Management portal
+            {use(AuthLabelContext)}{' '}
           </p>
           <h1 className="font-bold text-3xl tracking-tight">{title}</h1>
           <p className="text-pretty text-text-muted">{message}</p>

@@ -1,3 +1,4 @@
+import { DELETE_ACCOUNT_PATH } from '@foyer/contracts/privacy-links';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
@@ -59,6 +60,11 @@ export function HomePage(): ReactElement {
           ))}
         </div>
       </main>
+      <footer className="flex justify-center">
+        <a href={DELETE_ACCOUNT_PATH} className={getButtonClasses({ variant: 'ghost' })}>
+          Download or delete your data
+        </a>
+      </footer>
     </div>
   );
 }

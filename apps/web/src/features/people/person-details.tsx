@@ -23,6 +23,7 @@ export function PersonDetails({ person }: { person: Person }): ReactElement {
     { label: 'Phone', value: formatPhone(person.phone) },
     { label: 'Telephone for calls', value: formatPhone(person.callPhone) },
     { label: 'Joined', value: formatInstant(person.joinedAt) },
+    { label: 'Accepted the privacy page', value: formatInstant(person.privacyAcceptedAt) },
     { label: 'Access from', value: formatInstant(startsAt) },
     { label: 'Access until', value: formatInstant(endedAt ?? endsAt) },
     {

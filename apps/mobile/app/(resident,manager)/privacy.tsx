@@ -1,0 +1,1 @@
+export { PrivacyScreen as default } from '../../src/features/privacy-policies/privacy-screen';

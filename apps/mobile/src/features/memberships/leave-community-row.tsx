@@ -1,0 +1,22 @@
+import { useLeaveCommunity } from '@foyer/api-client/memberships';
+import { confirmAction, Row } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useCurrentMembership } from './current-membership';
+
+export function LeaveCommunityRow(): ReactElement {
+  const { community } = useCurrentMembership();
+  const leaveCommunity = useLeaveCommunity(community.id);
+
+  async function confirmLeaving(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Leave ${community.name}?`,
+      message: 'Its doors stop opening for you and your guests, and you lose your points there. To come back, you’ll need a new invite.',
+      confirmLabel: 'Leave',
+    });
+    if (isConfirmed) leaveCommunity.mutate();
+  }
+
+  return (
+    <Row title="Leave this community" icon="exit-outline" tone="neutral" trailing={null} disabled={leaveCommunity.isPending} onPress={confirmLeaving} />
+  );
+}

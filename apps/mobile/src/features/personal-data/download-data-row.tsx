@@ -1,0 +1,23 @@
+import { useExportOwnData } from '@foyer/api-client/personal-data';
+import { DATA_EXPORT_FILE_NAME, formatDataExport } from '@foyer/contracts/personal-data';
+import { Row } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { useAdapters } from '../../adapters/adapters';
+
+/** Needs no membership, so that someone who has moved out can use it too. */
+export function DownloadDataRow(): ReactElement {
+  const { fileSharer } = useAdapters();
+  const exportData = useExportOwnData((dataExport) =>
+    fileSharer.shareFile({ fileName: DATA_EXPORT_FILE_NAME, mimeType: 'application/json', content: formatDataExport(dataExport) }),
+  );
+  return (
+    <Row
+      title="Download my data"
+      subtitle={exportData.isPending ? 'Preparing your file…' : 'Everything Foyer holds about you'}
+      icon="download-outline"
+      trailing={null}
+      disabled={exportData.isPending}
+      onPress={() => exportData.mutate()}
+    />
+  );
+}

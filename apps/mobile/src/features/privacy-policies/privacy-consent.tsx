@@ -1,0 +1,37 @@
+import { useLookUpPrivacyPolicy } from '@foyer/api-client/privacy-policies';
+import { type AcceptInviteInput, inviteCodeSchema } from '@foyer/contracts/invites';
+import { getPrivacyPagePath } from '@foyer/contracts/privacy-links';
+import { showToast, Text, TextButton } from '@foyer/mobile-ui';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useServerOrigin } from '../auth/session-store';
+
+/** Belongs on every form that joins a community. The invite code says whose page it is. */
+export function PrivacyConsent({ control }: { control: Control<AcceptInviteInput> }): ReactElement {
+  const origin = useServerOrigin();
+  const inviteCode = useWatch({ control, name: 'inviteCode' });
+  const lookUpPolicy = useLookUpPrivacyPolicy();
+
+  function openPrivacyPage(): void {
+    const { data: input } = inviteCodeSchema.safeParse({ inviteCode });
+    if (!input) {
+      showToast('error', 'Enter your invite code first');
+      return;
+    }
+    lookUpPolicy.mutate(input, {
+      onSuccess: ({ communityId }) => openURL(origin + getPrivacyPagePath(communityId)),
+    });
+  }
+
+  return (
+    <View>
+      <Text variant="caption" color="textMuted">
+        By joining, you accept the community’s privacy page. Foyer records which doors you open and
+        when, and its managers can see that.
+      </Text>
+      <TextButton label="Read the privacy page" onPress={openPrivacyPage} />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import { getPrivacyPagePath } from '@foyer/contracts/privacy-links';
+import type { ReactElement } from 'react';
+
+/** Opens a new tab, so that a call or an unlock continues. */
+export function PrivacyLink({ communityId }: { communityId: string }): ReactElement {
+  return (
+    <a href={getPrivacyPagePath(communityId)} target="_blank" className="flex min-h-11 items-center self-center px-4 text-sm text-text-muted underline">
+      Privacy
+    </a>
+  );
+}

@@ -1,0 +1,119 @@
+import { json } from 'node:stream/consumers';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { clickButton, confirmAction } from './support/buttons';
+import { test } from './support/fixtures';
+import { createKeyWithDirections } from './support/key-fixtures';
+import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
+import { openPortal, signInToPortal } from './support/portal';
+
+async function createFormerResident(backend) {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident();
+  await community.manager.delete(`${community.path}/memberships/${resident.membershipId}`);
+  return { community, resident };
+}
+
+test('the key page links to a privacy page with the community’s settings', async ({
+  page,
+  backend,
+}) => {
+  const { community, key } = await createKeyWithDirections(backend);
+  await community.manager.patch(community.path, { accessLogRetentionDays: 30 });
+  await page.goto(key.url);
+
+  const [privacyPage] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('link', { name: 'Privacy' }).click(),
+  ]);
+
+  await expect(getHeading(privacyPage, 'Privacy at Maple Court')).toBeVisible();
+  await expect(privacyPage.getByText('After 30 days, entries and visits lose')).toBeVisible();
+  expect(await findAxeViolations(privacyPage)).toEqual([]);
+});
+
+test('the kiosk shows the privacy page without navigating', async ({ page, backend }) => {
+  await openKiosk(backend, page);
+
+  await clickButton(page, 'Privacy');
+  await expect(page.getByText('Kiosk photos are deleted after 90 days.')).toBeVisible();
+  await clickButton(page, 'Done');
+
+  await expect(getStartHeading(page)).toBeVisible();
+});
+
+test('Overview asks an upgraded community for a period, and counts what it erases', async ({
+  page,
+  backend,
+}) => {
+  const { community } = await createFormerResident(backend);
+  await backend.runQuery(
+    'update communities set access_log_retention_days = null, is_retention_chosen = false where id = $1',
+    [community.id],
+  );
+  await backend.runQuery(
+    "update memberships set ended_at = ended_at - interval '1 year' where community_id = $1",
+    [community.id],
+  );
+  await openPortal(page, community.manager);
+
+  await clickButton(page, 'Choose a period');
+  await clickButton(page, 'Review');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Former residents' })).toContainText(
+    '1',
+  );
+  await clickButton(page, 'Save and erase');
+
+  await expect(page.getByText('Choose how long names stay in the log')).toBeHidden();
+  expect((await community.manager.get(community.path)).body.accessLogRetentionDays).toBe(90);
+});
+
+test('a manager holds a door’s records and downloads them', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Garage' });
+  await openPortal(page, community.manager, '/manage/privacy');
+  await clickButton(page, 'Hold records');
+  await page.getByLabel('Door', { exact: true }).selectOption('Garage');
+  await page.getByLabel('Reason').fill('Police report 27-114');
+  await clickButton(page, 'Create hold');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('link', { name: 'Download' }).press('Enter'),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/^incident-.+\.zip$/);
+  expect(await download.failure()).toBeNull();
+});
+
+test('a manager exports and then erases a former resident', async ({ page, backend }) => {
+  const { community, resident } = await createFormerResident(backend);
+  await openPortal(page, community.manager, `/manage/people?person=${resident.membershipId}`);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Export data'),
+  ]);
+  await confirmAction(page, 'Erase data');
+
+  expect(await json(await download.createReadStream())).toMatchObject({
+    account: { email: resident.email },
+  });
+  await expect(getHeading(page, 'Former member')).toBeVisible();
+});
+
+test('a resident deletes their account without the app', async ({ page, backend }) => {
+  const resident = await (await backend.createCommunity()).createResident();
+  await page.goto('/delete-account');
+  await signInToPortal(page, resident.email, () => backend.getSignInCode(resident.email));
+  await expect(
+    page.getByText('Their description and photos stay until they are closed'),
+  ).toBeVisible();
+  expect(await findAxeViolations(page)).toEqual([]);
+
+  await clickButton(page, 'Delete my account');
+  await clickButton(page.getByRole('alertdialog'), 'Delete');
+
+  await expect(getHeading(page, 'Your account was deleted')).toBeVisible();
+  expect((await resident.get('/users/me')).status).toBe(401);
+});
