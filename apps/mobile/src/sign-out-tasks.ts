@@ -21,4 +21,6 @@ export const SIGN_OUT_TASKS: SignOutTask[] = [
   clearNotifications,
   clearBleData,
   clearCalls,
+  ({ cookieStore }) => cookieStore.clearCookies(),
+  ({ fileSharer }) => fileSharer.deleteSharedFiles(),
 ];

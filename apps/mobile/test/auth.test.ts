@@ -196,7 +196,10 @@ describe('invite code', () => {
     await pressButton('Join');
 
     expect(await screen.findByText('North 4B · Alder Court')).toBeOnTheScreen();
-    expect(api.getRequests(JOIN_ROUTE)[0].body).toEqual({ inviteCode: 'ABCDEFGH2345' });
+    expect(api.getRequests(JOIN_ROUTE)[0].body).toEqual({
+      inviteCode: 'ABCDEFGH2345',
+      acceptsPrivacyPolicy: true,
+    });
   });
 
   it('returns to the invite code from any screen when the last membership ends', async () => {

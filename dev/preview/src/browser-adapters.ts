@@ -4,6 +4,7 @@ import { readBuildConfig } from '@foyer/mobile/src/build-config';
 import { showBrowserAlert } from './alert';
 import { browserBleCentral } from './ble-central';
 import { browserCallMedia } from './call-media';
+import { browserFileSharer } from './file-sharer';
 import { browserFileUploader } from './file-uploader';
 import {
   inertCallNotifier,
@@ -33,7 +34,10 @@ export function createBrowserAdapters(): Adapters {
     },
     callMedia: browserCallMedia,
     callNotifier: inertCallNotifier,
+    // A page cannot reach the cookies of a cross-origin frame.
+    cookieStore: { clearCookies: async () => {} },
     crashReporter: { reportError: (error) => console.error(error) },
+    fileSharer: browserFileSharer,
     fileUploader: browserFileUploader,
     foregroundService: inertForegroundService,
     launcherShortcuts: inertLauncherShortcuts,

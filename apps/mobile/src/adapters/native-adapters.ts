@@ -6,7 +6,9 @@ import { createApiTransport } from './api-transport';
 import { nativeCalendar } from './calendar';
 import { nativeCallMedia } from './call-media';
 import { nativeCallNotifier } from './call-notifier';
+import { nativeCookieStore } from './cookie-store';
 import { createNativeCrashReporter } from './crash-reporter';
+import { nativeFileSharer } from './file-sharer';
 import { nativeFileUploader } from './file-uploader';
 import { createNativeForegroundService } from './foreground-service';
 import { nativeLauncherShortcuts } from './launcher-shortcuts';
@@ -31,7 +33,9 @@ export function createNativeAdapters(): Adapters {
     calendar: nativeCalendar,
     callMedia: nativeCallMedia,
     callNotifier: nativeCallNotifier,
+    cookieStore: nativeCookieStore,
     crashReporter: createNativeCrashReporter(config.bugsnagApiKey),
+    fileSharer: nativeFileSharer,
     fileUploader: nativeFileUploader,
     foregroundService: createNativeForegroundService(),
     launcherShortcuts: nativeLauncherShortcuts,

@@ -52,6 +52,7 @@ export function createMembership({
     endsAt: null,
     nameOnRecord: 'Ana Silva',
     pointsBalance: 0,
+    privacyAcceptedAt: '2027-01-01T18:00:00.000Z',
     community,
     unit,
     ...overrides,

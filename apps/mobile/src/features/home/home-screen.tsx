@@ -24,6 +24,7 @@ import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PointsBalanceRow } from '../points/points-balance-row';
+import { PrivacyBanner } from '../privacy-policies/privacy-banner';
 import { RingPhoneBanner } from '../ringing/ring-phone-controls';
 import { SettingsButton } from '../settings/settings-button';
 import { MissedCallsBanner } from '../visits/missed-calls-banner';
@@ -66,6 +67,7 @@ export function HomeScreen(): ReactElement {
       <MoveOutBanner />
       <MissedCallsBanner />
       <AutoUnlockBanner />
+      <PrivacyBanner />
       <RingPhoneBanner />
       {hasMovedIn && canDecideRequests && <WaitingRequestsRow />}
       <LockdownRow />

@@ -6,6 +6,8 @@ import { useApiForm } from '../../forms/use-api-form';
 import { useAccountDeletion } from '../accounts/use-account-deletion';
 import { AuthHeader } from '../auth/auth-header';
 import { SignOutButton } from '../auth/sign-out-controls';
+import { DownloadDataRow } from '../personal-data/download-data-row';
+import { PrivacyConsent } from '../privacy-policies/privacy-consent';
 import { InviteCodeField } from './invite-code-field';
 import { AccessEndedBanner } from './move-notices';
 import { useJoinCommunity } from './use-join-community';
@@ -38,6 +40,7 @@ export function InviteCodeScreen(): ReactElement {
         />
       )}
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
+      <PrivacyConsent control={form.control} />
       <SectionHeader title="Your account" />
       <RowGroup>
         {user && (
@@ -48,6 +51,7 @@ export function InviteCodeScreen(): ReactElement {
             tone="neutral"
           />
         )}
+        <DownloadDataRow />
         <Row
           title="Delete my account"
           icon="trash-outline"

@@ -3,6 +3,7 @@ import { FormScreen, showToast, Text } from '@foyer/mobile-ui';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useModalForm } from '../../forms/use-modal-form';
+import { PrivacyConsent } from '../privacy-policies/privacy-consent';
 import { InviteCodeField } from './invite-code-field';
 import { useJoinCommunity } from './use-join-community';
 import { useSwitchCommunity } from './use-switch-community';
@@ -29,6 +30,7 @@ export function JoinCommunityScreen(): ReactElement {
         Ask its manager for an invite code. You can switch between your communities on Home.
       </Text>
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
+      <PrivacyConsent control={form.control} />
     </FormScreen>
   );
 }

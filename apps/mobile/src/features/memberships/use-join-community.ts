@@ -15,12 +15,15 @@ function ignoreApprovalRequired(error: unknown): undefined {
   if (!hasErrorCode(error, APPROVAL_REQUIRED_CODE)) throw error;
 }
 
+/** Joining accepts the privacy page, so the form must show PrivacyConsent. */
 export function useJoinCommunity(): CommunityJoin {
   const { mutateAsync, error } = useAcceptInvite();
   const offerRingPhone = useOfferRingPhone();
   return {
     submitCode: async (input) => {
-      const membership = await mutateAsync(input).catch(ignoreApprovalRequired);
+      const membership = await mutateAsync({ ...input, acceptsPrivacyPolicy: true }).catch(
+        ignoreApprovalRequired,
+      );
       if (membership) void offerRingPhone(membership);
       return membership;
     },

@@ -13,6 +13,7 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
+import { YourDataSection } from '../personal-data/your-data-section';
 import { RingSettingsSection } from '../ringing/ring-settings-section';
 import { getServerHost } from '../servers/server-address';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactElement {
       <NotificationsSection />
       <SmartHomeSection />
       <CommunitiesSection />
+      <YourDataSection />
       <AccountSection />
       <Text variant="caption" color="textMuted" align="center">
         Foyer {nativeApplicationVersion} · {serverHost}
