@@ -3,6 +3,7 @@ export * from './actions/button';
 export * from './actions/icon-button';
 export * from './actions/press-guard';
 export * from './actions/spring-pressable';
+export { TextButton } from './actions/text-button';
 export * from './content/card';
 export * from './content/code-panel';
 export * from './content/foyer-mark';

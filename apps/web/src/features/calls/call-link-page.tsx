@@ -1,5 +1,6 @@
 'use client';
 
+import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { createApiClient } from '@foyer/api-client/client';
 import { createSocketConnection } from '@foyer/api-client/socket';
 import { TEST_CALL_TOKEN } from '@foyer/contracts/call-links';
@@ -69,7 +70,7 @@ function LinkedCall({ token }: { token: string }): ReactElement {
   if (hasEnded) return <Status {...ENDED_STATUS} />;
   if (!call) return <Status {...(hasFailed ? FAILED_STATUS : LOADING_STATUS)} />;
   const requests = createLinkRequests(api, () => removeCall(call.visit.id));
-  return <CallPanel call={call} socket={socket} requests={requests} headingTag="h1" />;
+  return (<><CallPanel call={call} socket={socket} requests={requests} headingTag="h1" /><PrivacyLink communityId={call.visit.communityId} /></>);
 }
 
 function PageContent(): ReactElement {

@@ -37,7 +37,7 @@ export function HoldsSection(): ReactElement {
   const columns: TableColumn<IncidentHold>[] = [
     { header: 'Reason', stackedAs: 'title', renderCell: (hold) => hold.reason },
     { header: 'Door', renderCell: (hold) => hold.doorName },
-    { header: 'Time', renderCell: (hold) => formatDateTimeRange(hold.from, hold.to, timezone) },
+    { header: 'Time', renderCell: (hold) => formatDateTimeRange({ startsAt: hold.from, endsAt: hold.to }, timezone) },
     { header: 'Kept until', renderCell: (hold) => formatDate(hold.endsAt, timezone) },
     { header: 'Actions', isHeaderHidden: true, className: 'w-0 whitespace-nowrap', renderCell: (hold) => <HoldActions hold={hold} /> },
   ];

@@ -1,3 +1,4 @@
+import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { createApiClient } from '@foyer/api-client/client';
 import { type ReactElement, useState } from 'react';
 import { DirectionsDisclosure } from './directions-disclosure';
@@ -68,6 +69,7 @@ export function KeyContent({ token }: { token: string }): ReactElement {
         />
       )}
       {validKey && <PinCard guestKey={validKey} />}
+      {validKey && <PrivacyLink communityId={validKey.communityId} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
+import { PrivacyDialogContext } from './privacy-dialog';
 import { useLingui } from '@lingui/react';
 import { VideoOff } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { CameraPreview } from './camera-preview';
 import type { CameraStream } from './kiosk-media';
 
@@ -14,10 +15,12 @@ interface CameraNoticeProps {
 
 export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement {
   const { i18n } = useLingui();
+  const openPrivacyDialog = use(PrivacyDialogContext);
   return (
-    <div className="flex min-w-0 items-center justify-between gap-4 small-kiosk:portrait:grow">
+    <div className="relative flex min-w-0 items-center justify-between gap-4 small-kiosk:portrait:grow">
       <p className="max-w-[13em] text-balance text-right text-base text-text-muted small-kiosk:portrait:max-w-none small-kiosk:portrait:text-left leading-snug">
-        {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}
+        {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}{' '}
+<span aria-hidden className="font-semibold text-accent underline">Privacy</span>
       </p>
       {stream ? (
         <CameraPreview stream={stream} className={FRAME_CLASSES} />
@@ -26,6 +29,7 @@ export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement 
           {stream === null && <VideoOff aria-hidden className="size-6" />}
         </span>
       )}
+      <button type="button" aria-label="Privacy" className="absolute inset-0 rounded-control" onClick={openPrivacyDialog} />
     </div>
   );
 }

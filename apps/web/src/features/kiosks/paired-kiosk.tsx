@@ -1,3 +1,4 @@
+import { PrivacyDialogProvider } from './privacy-dialog';
 import { PressGuard } from '@foyer/web-ui/press-guard';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -61,6 +62,7 @@ interface PairedKioskProps {
 export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactElement {
   const [session] = useState(() => new KioskSession(token, onUnpaired));
   const callPhase = useStore(session.store, ({ call }) => call?.phase);
+  const communityId = useStore(session.store, ({ directory }) => directory?.communityId);
   useWakeLock();
   useEffect(() => {
     session.startSession();
@@ -68,8 +70,8 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
   }, [session]);
 
   return (
-    <PressGuard contentKey={callPhase}>
+    <PrivacyDialogProvider communityId={communityId}><PressGuard contentKey={callPhase}>
       <CurrentScreen session={session} />
-    </PressGuard>
+    </PressGuard></PrivacyDialogProvider>
   );
 }

@@ -1,5 +1,6 @@
 'use client';
 
+import { RetentionPrompt } from '../retention/retention-prompt';
 import { useOverview } from '@foyer/api-client/overview';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import type { ReactElement } from 'react';
@@ -29,6 +30,7 @@ export function OverviewPage(): ReactElement {
     <>
       <PageHeader title="Overview" description={`${community.name} · ${community.address}`} />
       <WaitingChangesBanner />
+      <RetentionPrompt />
       <QueryView query={query}>
         {({ overview, devices }) => {
           const pairedDevices = listPairedDevices(devices);

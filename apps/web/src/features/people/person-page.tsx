@@ -1,3 +1,4 @@
+import { PersonDataSection } from '../personal-data/person-data-section';
 import { usePerson } from '@foyer/api-client/people';
 import type { Person } from '@foyer/contracts/people';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
@@ -36,6 +37,7 @@ function PersonContent({ person }: { person: Person }): ReactElement {
           </PageSection>
         )}
       </div>
+      <PersonDataSection person={person} />
     </>
   );
 }
