@@ -19,11 +19,13 @@ const POLICY = {
 };
 
 it('a member who was never asked reads and accepts the privacy page from Home', async () => {
+  const membership = createMembership({ privacyAcceptedAt: null });
   await renderApp({
-    memberships: [createMembership({ privacyAcceptedAt: null })],
+    memberships: [membership],
     replies: {
       'GET /privacy-policy': POLICY,
       'PUT /communities/{communityId}/membership/privacy-acceptance': createMembership({
+        ...membership,
         privacyAcceptedAt: '2027-01-08T18:00:00.000Z',
       }),
     },

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { DataSubject } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
 import { coupons, couponUses } from '../coupons/coupons.tables';
@@ -8,6 +8,11 @@ import { pointsEntries } from '../points/points.tables';
 import { redemptions } from '../rewards/rewards.tables';
 import { ticketRatings } from '../ticket-ratings/ticket-ratings.tables';
 import { ticketEntries, tickets } from '../tickets/tickets.tables';
+
+/** A ticket that staff filed may be about someone else's unit. */
+function isOwnTicket(membershipIds: string[]): SQL | undefined {
+  return and(inArray(tickets.membershipId, membershipIds), eq(tickets.isFiledByStaff, false));
+}
 
 export function selectTickets(
   { orm }: Executor,
@@ -28,11 +33,11 @@ export function selectTickets(
     })
     .from(tickets)
     .leftJoin(ticketRatings, eq(ticketRatings.ticketId, id))
-    .where(inArray(tickets.membershipId, membershipIds))
+    .where(isOwnTicket(membershipIds))
     .orderBy(createdAt);
 }
 
-/** The timelines of the person's tickets, without the names of staff. */
+/** The timelines of the person's tickets, without internal comments or the names of staff. */
 export function selectTicketEntries(
   { orm }: Executor,
   { userId, membershipIds }: DataSubject,
@@ -42,7 +47,7 @@ export function selectTicketEntries(
     .select({ ticketId, at, state, body, isOwn: eq(authorId, userId) })
     .from(ticketEntries)
     .innerJoin(tickets, eq(tickets.id, ticketId))
-    .where(inArray(tickets.membershipId, membershipIds))
+    .where(and(isOwnTicket(membershipIds), eq(ticketEntries.isInternal, false)))
     .orderBy(ticketEntries.sequenceNumber);
 }
 

@@ -1,5 +1,6 @@
 import { hasPermission } from '@foyer/contracts/permissions';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { memberships } from '#identity/memberships/memberships.tables';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -7,6 +8,12 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { type TicketEntryRow, ticketEntries, tickets } from './tickets.tables';
 
 /** The entries that `member` may read, oldest first. */
+/** The creator is named by the ticket's own membership, because a later one would undo an erasure. */
+const authorName = sql<string>`case when ${eq(ticketEntries.authorId, tickets.creatorId)}
+  then (select ${memberships.nameOnRecord} from ${memberships}
+    where ${eq(memberships.id, tickets.membershipId)})
+  else ${buildNameOnRecord(ticketEntries.authorId, tickets.communityId)} end`;
+
 export function selectTimelineEntries(
   { orm }: Executor,
   member: MemberPrincipal,
@@ -18,7 +25,7 @@ export function selectTimelineEntries(
   return orm
     .select({
       ...getTableColumns(ticketEntries),
-      authorName: buildNameOnRecord(ticketEntries.authorId, tickets.communityId),
+      authorName,
     })
     .from(ticketEntries)
     .innerJoin(tickets, eq(tickets.id, ticketEntries.ticketId))

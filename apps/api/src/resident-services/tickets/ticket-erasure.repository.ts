@@ -8,7 +8,8 @@ import { type TicketRow, ticketEntries, tickets } from './tickets.tables';
 
 const REDACTED_DESCRIPTION = 'Removed with the resident’s personal data.';
 
-const isComment = isNotNull(ticketEntries.body);
+const isFiledByResident = eq(tickets.isFiledByStaff, false);
+const isPublicComment = and(isNotNull(ticketEntries.body), eq(ticketEntries.isInternal, false));
 
 export interface TicketScope {
   membershipIds?: string[];
@@ -48,6 +49,7 @@ export function lockRedactableTickets(
         membershipIds && inArray(tickets.membershipId, membershipIds),
         ticketId ? eq(tickets.id, ticketId) : undefined,
         isNotNull(memberships.erasedAt),
+        isFiledByResident,
         isFinished(now),
         ne(tickets.description, REDACTED_DESCRIPTION),
       ),
@@ -71,21 +73,21 @@ export async function deleteResidentComments(
   const ownTickets = await orm
     .select({ id: tickets.id })
     .from(tickets)
-    .where(inArray(tickets.membershipId, membershipIds));
+    .where(and(inArray(tickets.membershipId, membershipIds), isFiledByResident));
   const ticketIds = ownTickets.map(({ id }) => id);
   await orm
     .delete(ticketEntries)
     .where(
       and(
-        isComment,
+        isPublicComment,
         eq(ticketEntries.authorId, userId),
         inArray(ticketEntries.ticketId, ticketIds),
       ),
     );
-  const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isComment);
+  const isTicketComment = and(eq(ticketEntries.ticketId, tickets.id), isPublicComment);
   await orm
     .update(tickets)
-    .set({ commentCount: orm.$count(ticketEntries, isTicketComment) })
+    .set({ commentCount: orm.$count(ticketEntries, isTicketComment), hasNewComment: false })
     .where(inArray(tickets.id, ticketIds));
   return ticketIds;
 }

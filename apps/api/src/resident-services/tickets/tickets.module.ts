@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
-import { UsersModule } from '#identity/users/users.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { PhotosModule } from '#photos/photos.module';
 import { TicketCommentsService } from './ticket-comments.service';
@@ -12,7 +11,7 @@ import { TicketsController } from './tickets.controller';
 import { TicketsService } from './tickets.service';
 
 @Module({
-  imports: [MembershipsModule, NotificationsModule, PhotosModule, UsersModule],
+  imports: [MembershipsModule, NotificationsModule, PhotosModule],
   controllers: [TicketsController],
   providers: [
     TicketCommentsService,

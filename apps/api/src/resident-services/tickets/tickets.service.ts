@@ -14,6 +14,7 @@ import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { toAuditSubject } from './audit-subject';
 import { insertEntry } from './ticket-entries.repository';
+import { TicketErasureService } from './ticket-erasure.service';
 import { parsePhotoIds, throwUnavailablePhotoError } from './ticket-photos';
 import { toTicket } from './ticket-responses';
 import { TicketUpdatesService } from './ticket-updates.service';
@@ -37,6 +38,7 @@ export class TicketsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly erasure: TicketErasureService,
     private readonly photos: PhotosService,
     private readonly updates: TicketUpdatesService,
     private readonly audit: AuditService,
@@ -123,6 +125,7 @@ export class TicketsService {
         });
       }
       await this.updates.publishStateChange({ transaction, ticket, actor: member }, reason);
+      await this.erasure.redactFinishedTickets(transaction, { ticketId });
       return toTicket(ticket, this.photos);
     });
   }

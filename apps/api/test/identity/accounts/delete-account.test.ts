@@ -138,7 +138,6 @@ describe('tickets', () => {
 
     await setState('resolved');
     await setState('closed');
-    await api.app.get(TicketErasureService).redactAllFinishedTickets();
     await api.runDueJobs();
 
     expect((await getTicket()).description).toBe('Removed with the resident’s personal data.');
@@ -153,6 +152,17 @@ describe('tickets', () => {
     await api.app.get(TicketErasureService).redactAllFinishedTickets();
 
     expect((await getTicket()).description).toBe('Removed with the resident’s personal data.');
+  });
+
+  it('a closed ticket that staff filed outlasts their account', async () => {
+    const sam = await createManager(community);
+    const ticket = await createTicket(community, sam, { unitId: null, state: 'closed' });
+
+    await deleteAccount(sam);
+
+    expect((await community.manager.get(ticket.path)).body.description).toBe(
+      'The kitchen faucet drips',
+    );
   });
 
   it('a manager’s comments outlast their account', async () => {

@@ -207,6 +207,20 @@ describe('a resident’s own export', () => {
     expect(otherTexts.filter((otherText) => text.includes(otherText))).toEqual([]);
   });
 
+  it('has the replies to her request, but no internal comment', async () => {
+    const community = await createTestCommunity(api);
+    const resident = await createResident(community);
+    const commentsPath = `${(await createTicket(community, resident)).path}/comments`;
+    await community.manager.post(commentsPath, { body: 'Plumber booked' }).expect(201);
+    await community.manager
+      .post(commentsPath, { body: 'Bill the owner', isInternal: true })
+      .expect(201);
+
+    const { body } = await resident.get('/users/me/export');
+
+    expect(body.ticketEntries).toMatchObject([{ body: 'Plumber booked' }]);
+  });
+
   it('has nothing that opens a door', async () => {
     const { zelda, key } = await createResidentWithData(await createTestCommunity(api));
 

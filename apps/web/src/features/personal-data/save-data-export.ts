@@ -1,9 +1,11 @@
-import { DATA_EXPORT_FILE_NAME, type DataExport, formatDataExport } from '@foyer/contracts/personal-data';
+import {
+  DATA_EXPORT_FILE_NAME,
+  type DataExport,
+  formatDataExport,
+} from '@foyer/contracts/personal-data';
+import { saveFile } from '../../components/save-file';
 
 export function saveDataExport(dataExport: DataExport): void {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([formatDataExport(dataExport)], { type: 'application/json' }));
-  link.download = DATA_EXPORT_FILE_NAME;
-  link.click();
-  URL.revokeObjectURL(link.href);
+  const content = formatDataExport(dataExport);
+  saveFile(new File([content], DATA_EXPORT_FILE_NAME, { type: 'application/json' }));
 }
