@@ -1,5 +1,14 @@
-import type { CreateIncidentHoldInput, IncidentHold, UpdateIncidentHoldInput } from '@foyer/contracts/incident-holds';
-import { type QueryKey, type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import type {
+  CreateIncidentHoldInput,
+  IncidentHold,
+  UpdateIncidentHoldInput,
+} from '@foyer/contracts/incident-holds';
+import {
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+  useQuery,
+} from '@tanstack/react-query';
 import { defaultPathSerializer } from 'openapi-fetch';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
@@ -22,15 +31,21 @@ export function useIncidentHolds(communityId: string): UseQueryResult<IncidentHo
   });
 }
 
-export function useCreateIncidentHold(communityId: string): UseMutationResult<IncidentHold, Error, CreateIncidentHoldInput> {
+export function useCreateIncidentHold(
+  communityId: string,
+): UseMutationResult<IncidentHold, Error, CreateIncidentHoldInput> {
   const api = useApiClient();
   return useInvalidatingMutation([getHoldsQueryKey(communityId)], {
-    mutationFn: (body) => unwrapResponse(api.POST(HOLDS_PATH, { params: { path: { communityId } }, body })),
+    mutationFn: (body) =>
+      unwrapResponse(api.POST(HOLDS_PATH, { params: { path: { communityId } }, body })),
     meta: { hasInlineError: true },
   });
 }
 
-export function useUpdateIncidentHold(communityId: string, holdId: string): UseMutationResult<IncidentHold, Error, UpdateIncidentHoldInput> {
+export function useUpdateIncidentHold(
+  communityId: string,
+  holdId: string,
+): UseMutationResult<IncidentHold, Error, UpdateIncidentHoldInput> {
   const api = useApiClient();
   const params = { path: { communityId, holdId } };
   return useInvalidatingMutation([getHoldsQueryKey(communityId)], {
@@ -39,7 +54,10 @@ export function useUpdateIncidentHold(communityId: string, holdId: string): UseM
   });
 }
 
-export function useEndIncidentHold(communityId: string, holdId: string): UseMutationResult<unknown, Error, void> {
+export function useEndIncidentHold(
+  communityId: string,
+  holdId: string,
+): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
   const params = { path: { communityId, holdId } };
   return useInvalidatingMutation([getHoldsQueryKey(communityId)], {

@@ -1,4 +1,3 @@
-import { useInvalidatingMutation } from './invalidation';
 import type { AcceptInviteInput } from '@foyer/contracts/invites';
 import type { Membership, UpdateMembershipInput } from '@foyer/contracts/memberships';
 import {
@@ -11,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { useInvalidatingMutation } from './invalidation';
 
 export const MEMBERSHIPS_QUERY_KEY = ['memberships'];
 
@@ -66,12 +66,18 @@ export function useUpdateMembership(
   });
 }
 
-export function useAcceptPrivacyPolicy(communityId: string): UseMutationResult<Membership, Error, void> {
+export function useAcceptPrivacyPolicy(
+  communityId: string,
+): UseMutationResult<Membership, Error, void> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      unwrapResponse(api.PUT('/api/v1/communities/{communityId}/membership/privacy-acceptance', { params: { path: { communityId } } })),
+      unwrapResponse(
+        api.PUT('/api/v1/communities/{communityId}/membership/privacy-acceptance', {
+          params: { path: { communityId } },
+        }),
+      ),
     onSuccess: (membership) => cacheMembership(queryClient, membership),
   });
 }
@@ -79,6 +85,9 @@ export function useAcceptPrivacyPolicy(communityId: string): UseMutationResult<M
 export function useLeaveCommunity(communityId: string): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
   return useInvalidatingMutation([MEMBERSHIPS_QUERY_KEY], {
-    mutationFn: () => api.DELETE('/api/v1/communities/{communityId}/membership', { params: { path: { communityId } } }),
+    mutationFn: () =>
+      api.DELETE('/api/v1/communities/{communityId}/membership', {
+        params: { path: { communityId } },
+      }),
   });
 }

@@ -15,7 +15,11 @@ export function useExportOwnData(saveExport: ExportSaver): UseMutationResult<voi
   });
 }
 
-export function useExportMemberData(communityId: string, membershipId: string, saveExport: ExportSaver): UseMutationResult<void, Error, void> {
+export function useExportMemberData(
+  communityId: string,
+  membershipId: string,
+  saveExport: ExportSaver,
+): UseMutationResult<void, Error, void> {
   const api = useApiClient();
   const params = { path: { communityId, membershipId } };
   return useMutation({
@@ -23,7 +27,10 @@ export function useExportMemberData(communityId: string, membershipId: string, s
   });
 }
 
-export function useEraseMemberData(communityId: string, membershipId: string): UseMutationResult<unknown, Error, void> {
+export function useEraseMemberData(
+  communityId: string,
+  membershipId: string,
+): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const params = { path: { communityId, membershipId } };

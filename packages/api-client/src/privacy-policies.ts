@@ -1,6 +1,11 @@
 import type { InviteCodeInput } from '@foyer/contracts/invites';
 import type { PrivacyPolicy } from '@foyer/contracts/privacy-policies';
-import { type UseMutationResult, type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 
@@ -8,7 +13,8 @@ export function usePrivacyPolicy(communityId: string): UseQueryResult<PrivacyPol
   const api = useApiClient();
   return useQuery({
     queryKey: ['privacy-policy', communityId],
-    queryFn: () => unwrapResponse(api.GET('/api/v1/privacy-policy', { params: { query: { communityId } } })),
+    queryFn: () =>
+      unwrapResponse(api.GET('/api/v1/privacy-policy', { params: { query: { communityId } } })),
     staleTime: 0,
   });
 }

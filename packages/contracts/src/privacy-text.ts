@@ -7,17 +7,22 @@ export interface PrivacySection {
 }
 
 const SERVICE_STATEMENTS: Record<OutsideService, string> = {
-  email: 'An email provider gets your email address and the messages sent to it, such as sign-in codes, invites and notices.',
+  email:
+    'An email provider gets your email address and the messages sent to it, such as sign-in codes, invites and notices.',
   sms: 'A text message provider gets your phone number and the texts sent to it.',
-  telephone: 'A telephone company gets your number, and carries the sound of a visitor’s call to your telephone.',
-  call_relay: 'A relay server may carry a video call. It sees both sides’ internet addresses, but cannot watch or listen.',
+  telephone:
+    'A telephone company gets your number, and carries the sound of a visitor’s call to your telephone.',
+  call_relay:
+    'A relay server may carry a video call. It sees both sides’ internet addresses, but cannot watch or listen.',
   file_storage: 'A storage provider holds the photos and videos.',
   maps: 'When you open a map, Mapbox gets your internet address and the area shown. In a web browser, it also gets data on how the map is used.',
-  smart_home: 'The smart-home provider sees what you do in the Smart home tab. Foyer tells it nothing about you.',
+  smart_home:
+    'The smart-home provider sees what you do in the Smart home tab. Foyer tells it nothing about you.',
 };
 
 function listCollectedData({ hasKiosk }: PrivacyPolicy): string[] {
-  const kioskStatement = 'Each use of a kiosk: a photo of the visitor, the time, the unit and what happened. Sound and video are never recorded.';
+  const kioskStatement =
+    'Each use of a kiosk: a photo of the visitor, the time, the unit and what happened. Sound and video are never recorded.';
   return [
     'A resident’s name, email address, phone number, unit and move-in and move-out dates, and the devices they sign in on.',
     'Each attempt to open a door with Foyer: who, which door, when, how, and whether it opened. Leaving is not recorded.',
@@ -29,8 +34,10 @@ function listCollectedData({ hasKiosk }: PrivacyPolicy): string[] {
 }
 
 function listViewers({ hasKiosk, hasApiKey }: PrivacyPolicy): string[] {
-  const kioskStatement = 'Whoever is called sees the visitor during the call. Afterwards only a manager can look up the photo, and each lookup is logged. A kiosk shows a resident’s name only if they choose.';
-  const apiKeyStatement = 'Management has connected other software, which may read the list of residents and the door log, and keep its own copy.';
+  const kioskStatement =
+    'Whoever is called sees the visitor during the call. Afterwards only a manager can look up the photo, and each lookup is logged. A kiosk shows a resident’s name only if they choose.';
+  const apiKeyStatement =
+    'Management has connected other software, which may read the list of residents and the door log, and keep its own copy.';
   return [
     'Managers can see the door log, residents’ details, requests and points. Their changes and downloads are logged.',
     'The front desk can see residents’ names, units and contact details. Maintenance staff can see requests and how to reach whoever sent them.',
@@ -43,7 +50,9 @@ function listViewers({ hasKiosk, hasApiKey }: PrivacyPolicy): string[] {
 
 function listPeriodStatements(dayCount: number | null): string[] {
   if (dayCount === null) {
-    return ['This community has set no time limit. Entries, visits, guests’ names and former residents’ details are kept until it sets one.'];
+    return [
+      'This community has set no time limit. Entries, visits, guests’ names and former residents’ details are kept until it sets one.',
+    ];
   }
   return [
     dayCount === 1
@@ -55,7 +64,10 @@ function listPeriodStatements(dayCount: number | null): string[] {
 
 function listRetentionStatements({ accessLogRetentionDays, hasKiosk }: PrivacyPolicy): string[] {
   const photoDayCount = Math.min(accessLogRetentionDays ?? Infinity, ENTRY_PHOTO_RETENTION_DAYS);
-  const photoStatement = photoDayCount === 1 ? 'Kiosk photos are deleted after 1 day.' : `Kiosk photos are deleted after ${photoDayCount} days.`;
+  const photoStatement =
+    photoDayCount === 1
+      ? 'Kiosk photos are deleted after 1 day.'
+      : `Kiosk photos are deleted after ${photoDayCount} days.`;
   return [
     ...listPeriodStatements(accessLogRetentionDays),
     ...(hasKiosk ? [photoStatement] : []),
@@ -64,7 +76,11 @@ function listRetentionStatements({ accessLogRetentionDays, hasKiosk }: PrivacyPo
   ];
 }
 
-function listContactStatements({ privacyContact, communityName, address }: PrivacyPolicy): string[] {
+function listContactStatements({
+  privacyContact,
+  communityName,
+  address,
+}: PrivacyPolicy): string[] {
   const officeStatement = `The management of ${communityName}, at ${address}, is responsible for this data.`;
   return privacyContact ? [privacyContact, officeStatement] : [officeStatement];
 }

@@ -8,7 +8,9 @@ import type { SeedContext } from './seed-context';
 export async function seedPrivacy({ app, clock, doors, members }: SeedContext): Promise<void> {
   const { manager, concierge, technician, ana, priya, neighbors } = members;
   const now = clock.getNow();
-  await app.get(CommunitiesService).updateCommunity(manager, { privacyContact: 'The leasing office: office@example.com' });
+  await app
+    .get(CommunitiesService)
+    .updateCommunity(manager, { privacyContact: 'The leasing office: office@example.com' });
   for (const member of [manager, concierge, technician, ana, priya, ...neighbors]) {
     await app.get(OwnMembershipService).acceptPrivacyPolicy(member);
   }

@@ -1,5 +1,5 @@
-import { ERASED_WITH_ACCOUNT, listKeptRecords } from '@foyer/contracts/account-deletion-text';
 import { useMemberships } from '@foyer/api-client/memberships';
+import { ERASED_WITH_ACCOUNT, listKeptRecords } from '@foyer/contracts/account-deletion-text';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Banner, Button, DetailScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
@@ -36,7 +36,13 @@ export function DeleteAccountScreen(): ReactElement {
       <SectionHeader title="What stays" />
       <RowGroup>
         {listKeptRecords(isStaff).map(({ title, description }) => (
-          <Row key={title} title={title} subtitle={description} icon="business-outline" tone="neutral" />
+          <Row
+            key={title}
+            title={title}
+            subtitle={description}
+            icon="business-outline"
+            tone="neutral"
+          />
         ))}
       </RowGroup>
     </DetailScreen>

@@ -1,5 +1,5 @@
-import { DELETION_CONFIRMATION } from '@foyer/contracts/account-deletion-text';
 import { useDeleteAccount } from '@foyer/api-client/accounts';
+import { DELETION_CONFIRMATION } from '@foyer/contracts/account-deletion-text';
 import { confirmAction, showToast } from '@foyer/mobile-ui';
 import { useSignOut } from '../auth/session';
 
@@ -17,8 +17,7 @@ export function useAccountDeletion(): AccountDeletion {
   });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({ ...DELETION_CONFIRMATION, confirmLabel: 'Delete',
-    });
+    const isConfirmed = await confirmAction({ ...DELETION_CONFIRMATION, confirmLabel: 'Delete' });
     if (isConfirmed) deleteAccount.mutate();
   }
 

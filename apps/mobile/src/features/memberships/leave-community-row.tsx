@@ -10,13 +10,21 @@ export function LeaveCommunityRow(): ReactElement {
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Leave ${community.name}?`,
-      message: 'Its doors stop opening for you and your guests, and you lose your points there. To come back, you’ll need a new invite.',
+      message:
+        'Its doors stop opening for you and your guests, and you lose your points there. To come back, you’ll need a new invite.',
       confirmLabel: 'Leave',
     });
     if (isConfirmed) leaveCommunity.mutate();
   }
 
   return (
-    <Row title="Leave this community" icon="exit-outline" tone="neutral" trailing={null} disabled={leaveCommunity.isPending} onPress={confirmLeaving} />
+    <Row
+      title="Leave this community"
+      icon="exit-outline"
+      tone="neutral"
+      trailing={null}
+      disabled={leaveCommunity.isPending}
+      onPress={confirmLeaving}
+    />
   );
 }

@@ -8,7 +8,11 @@ import { useAdapters } from '../../adapters/adapters';
 export function DownloadDataRow(): ReactElement {
   const { fileSharer } = useAdapters();
   const exportData = useExportOwnData((dataExport) =>
-    fileSharer.shareFile({ fileName: DATA_EXPORT_FILE_NAME, mimeType: 'application/json', content: formatDataExport(dataExport) }),
+    fileSharer.shareFile({
+      fileName: DATA_EXPORT_FILE_NAME,
+      mimeType: 'application/json',
+      content: formatDataExport(dataExport),
+    }),
   );
   return (
     <Row

@@ -9,7 +9,12 @@ export function YourDataSection(): ReactElement {
     <>
       <SectionHeader title="Your data" />
       <RowGroup>
-        <Row title="Privacy" subtitle="What is kept, and who sees it" icon="shield-checkmark-outline" onPress={() => router.navigate('/privacy')} />
+        <Row
+          title="Privacy"
+          subtitle="What is kept, and who sees it"
+          icon="shield-checkmark-outline"
+          onPress={() => router.navigate('/privacy')}
+        />
         <DownloadDataRow />
         <LeaveCommunityRow />
       </RowGroup>

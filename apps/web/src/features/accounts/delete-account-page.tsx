@@ -10,12 +10,19 @@ import { DeletionScreen } from './deletion-screen';
 export function DeleteAccountPage(): ReactElement {
   const [isDeleted, setIsDeleted] = useState(false);
   if (isDeleted) {
-    return <MessagePage title="Your account was deleted" message="You are signed out everywhere. To come back, ask your manager for a new invite." />;
+    return (
+      <MessagePage
+        title="Your account was deleted"
+        message="You are signed out everywhere. To come back, ask your manager for a new invite."
+      />
+    );
   }
   return (
     <AuthLabelContext value="Delete your Foyer account">
       <SessionRoot>
-        {(onSignedOut) => <DeletionScreen onDeleted={() => setIsDeleted(true)} onSignedOut={onSignedOut} />}
+        {(onSignedOut) => (
+          <DeletionScreen onDeleted={() => setIsDeleted(true)} onSignedOut={onSignedOut} />
+        )}
       </SessionRoot>
     </AuthLabelContext>
   );

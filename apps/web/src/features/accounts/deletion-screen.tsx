@@ -3,7 +3,12 @@ import { useDeleteCookieSession } from '@foyer/api-client/cookie-sessions';
 import { useMemberships } from '@foyer/api-client/memberships';
 import { useExportOwnData } from '@foyer/api-client/personal-data';
 import { useCurrentUser } from '@foyer/api-client/users';
-import { DELETION_CONFIRMATION, type DeletionEffect, ERASED_WITH_ACCOUNT, listKeptRecords } from '@foyer/contracts/account-deletion-text';
+import {
+  DELETION_CONFIRMATION,
+  type DeletionEffect,
+  ERASED_WITH_ACCOUNT,
+  listKeptRecords,
+} from '@foyer/contracts/account-deletion-text';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
@@ -14,7 +19,13 @@ import { QueryView } from '../../components/query-view';
 import { AuthLayout } from '../auth/auth-layout';
 import { saveDataExport } from '../personal-data/save-data-export';
 
-function EffectList({ heading, effects }: { heading: string; effects: DeletionEffect[] }): ReactElement {
+function EffectList({
+  heading,
+  effects,
+}: {
+  heading: string;
+  effects: DeletionEffect[];
+}): ReactElement {
   return (
     <section className="space-y-2">
       <h2 className="font-bold text-lg">{heading}</h2>
@@ -43,22 +54,34 @@ export function DeletionScreen({ onDeleted, onSignedOut }: DeletionScreenProps):
   const exportData = useExportOwnData(saveDataExport);
   const accountQuery = combineQueries(
     [userQuery, membershipsQuery],
-    userQuery.data && membershipsQuery.data && { user: userQuery.data, memberships: membershipsQuery.data },
+    userQuery.data &&
+      membershipsQuery.data && { user: userQuery.data, memberships: membershipsQuery.data },
   );
 
   return (
-    <AuthLayout title="Before you go" message="Your phone will stop opening doors. To come back, you’ll need a new invite from your manager.">
+    <AuthLayout
+      title="Before you go"
+      message="Your phone will stop opening doors. To come back, you’ll need a new invite from your manager."
+    >
       <QueryView query={accountQuery}>
         {({ user, memberships }) => (
           <>
-            <Banner title={`You’re signed in as ${user.email ?? user.phone}`} className="wrap-anywhere">
+            <Banner
+              title={`You’re signed in as ${user.email ?? user.phone}`}
+              className="wrap-anywhere"
+            >
               {memberships.map(({ community }) => community.name).join(', ') ||
                 'This account belongs to no community. If yours does, sign in with your other email address or phone number.'}
             </Banner>
             <EffectList heading="What you lose" effects={ERASED_WITH_ACCOUNT} />
             <EffectList heading="What stays" effects={listKeptRecords(isStaffRole(user.role))} />
             <div className="flex flex-col gap-2">
-              <Button variant="secondary" size="large" isLoading={exportData.isPending} onClick={() => exportData.mutate()}>
+              <Button
+                variant="secondary"
+                size="large"
+                isLoading={exportData.isPending}
+                onClick={() => exportData.mutate()}
+              >
                 Download my data
               </Button>
               <ConfirmedActionButton
@@ -69,7 +92,10 @@ export function DeletionScreen({ onDeleted, onSignedOut }: DeletionScreenProps):
                 successMessage="Your account was deleted"
                 onConfirm={deleteAccount.mutateAsync}
               />
-              <Button variant="ghost" onClick={() => deleteSession.mutate(undefined, { onSuccess: onSignedOut })}>
+              <Button
+                variant="ghost"
+                onClick={() => deleteSession.mutate(undefined, { onSuccess: onSignedOut })}
+              >
                 Sign out
               </Button>
             </div>

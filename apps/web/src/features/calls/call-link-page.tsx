@@ -1,6 +1,5 @@
 'use client';
 
-import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { createApiClient } from '@foyer/api-client/client';
 import { createSocketConnection } from '@foyer/api-client/socket';
 import { TEST_CALL_TOKEN } from '@foyer/contracts/call-links';
@@ -11,6 +10,7 @@ import { CircleCheck, type LucideIcon, PhoneCall, PhoneOff, WifiOff } from 'luci
 import { type ReactElement, useEffect, useState } from 'react';
 import { parseLinkToken, useUrlFragment } from '../../components/use-url-fragment';
 import { usePageLanguage } from '../languages/use-page-language';
+import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { CallPanel } from './call-panel';
 import { createLinkRequests, fetchLinkCalls } from './link-requests';
 import { useActiveCalls } from './use-active-calls';
@@ -70,7 +70,12 @@ function LinkedCall({ token }: { token: string }): ReactElement {
   if (hasEnded) return <Status {...ENDED_STATUS} />;
   if (!call) return <Status {...(hasFailed ? FAILED_STATUS : LOADING_STATUS)} />;
   const requests = createLinkRequests(api, () => removeCall(call.visit.id));
-  return (<><CallPanel call={call} socket={socket} requests={requests} headingTag="h1" /><PrivacyLink communityId={call.visit.communityId} /></>);
+  return (
+    <>
+      <CallPanel call={call} socket={socket} requests={requests} headingTag="h1" />
+      <PrivacyLink communityId={call.visit.communityId} />
+    </>
+  );
 }
 
 function PageContent(): ReactElement {

@@ -1,7 +1,11 @@
 import { useAccessLogOptions } from '@foyer/api-client/access-log';
 import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { useCreateIncidentHold } from '@foyer/api-client/incident-holds';
-import { type CreateIncidentHoldInput, createIncidentHoldSchema, MAX_HOLD_RANGE_DAYS } from '@foyer/contracts/incident-holds';
+import {
+  type CreateIncidentHoldInput,
+  createIncidentHoldSchema,
+  MAX_HOLD_RANGE_DAYS,
+} from '@foyer/contracts/incident-holds';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
@@ -44,7 +48,10 @@ interface CreateHoldDialogProps {
 export function CreateHoldDialog({ initialScope, onClose }: CreateHoldDialogProps): ReactElement {
   const { id: communityId, timezone } = useCommunity();
   const optionsQuery = useAccessLogOptions(communityId);
-  const createHold = useIdempotentRequest({ sendRequest: useCreateIncidentHold(communityId).mutateAsync, matchesInput: hasFieldValues });
+  const createHold = useIdempotentRequest({
+    sendRequest: useCreateIncidentHold(communityId).mutateAsync,
+    matchesInput: hasFieldValues,
+  });
   const [now] = useState(() => new Date());
   const { formProps, registerField } = useApiForm({
     schema: createFormSchema(timezone),
@@ -76,7 +83,10 @@ export function CreateHoldDialog({ initialScope, onClose }: CreateHoldDialogProp
             label="Door"
             options={[
               { value: '', label: 'Choose a door' },
-              ...doors.map(({ id, name, isRetired }) => ({ value: id, label: isRetired ? `${name} (retired)` : name })),
+              ...doors.map(({ id, name, isRetired }) => ({
+                value: id,
+                label: isRetired ? `${name} (retired)` : name,
+              })),
             ]}
             {...registerField('doorId')}
           />
@@ -84,7 +94,12 @@ export function CreateHoldDialog({ initialScope, onClose }: CreateHoldDialogProp
       </QueryView>
       <LocalTimeField label="From" {...registerField('from')} />
       <LocalTimeField label="Until" {...registerField('to')} />
-      <TextField label="Reason" hint="The audit log keeps it, so give a case number rather than a name." autoComplete="off" {...registerField('reason')} />
+      <TextField
+        label="Reason"
+        hint="The audit log keeps it, so give a case number rather than a name."
+        autoComplete="off"
+        {...registerField('reason')}
+      />
       <HoldEndField {...registerField('endsAt')} />
     </FormDialog>
   );

@@ -8,7 +8,10 @@ import { CreateHoldDialog, type HoldScope } from './create-hold-dialog';
 export function HoldButton(initialScope: HoldScope): ReactElement | null {
   if (!useHasPermission('privacy.manage')) return null;
   return (
-    <DialogButton icon={<Archive aria-hidden />} renderDialog={(onClose) => <CreateHoldDialog initialScope={initialScope} onClose={onClose} />}>
+    <DialogButton
+      icon={<Archive aria-hidden />}
+      renderDialog={(onClose) => <CreateHoldDialog initialScope={initialScope} onClose={onClose} />}
+    >
       Hold records
     </DialogButton>
   );

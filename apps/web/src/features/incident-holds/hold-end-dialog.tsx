@@ -27,7 +27,13 @@ export function HoldEndDialog({ hold, onClose }: HoldEndDialogProps): ReactEleme
   });
 
   return (
-    <FormDialog title="Change the hold’s end" description={hold.reason} submitLabel="Save" onClose={onClose} {...formProps}>
+    <FormDialog
+      title="Change the hold’s end"
+      description={hold.reason}
+      submitLabel="Save"
+      onClose={onClose}
+      {...formProps}
+    >
       <HoldEndField {...registerField('endsAt')} />
     </FormDialog>
   );

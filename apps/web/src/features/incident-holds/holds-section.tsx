@@ -1,4 +1,8 @@
-import { getHoldArchivePath, useEndIncidentHold, useIncidentHolds } from '@foyer/api-client/incident-holds';
+import {
+  getHoldArchivePath,
+  useEndIncidentHold,
+  useIncidentHolds,
+} from '@foyer/api-client/incident-holds';
 import type { IncidentHold } from '@foyer/contracts/incident-holds';
 import { formatDate, formatDateTimeRange } from '@foyer/contracts/time-format';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
@@ -18,8 +22,16 @@ function HoldActions({ hold }: { hold: IncidentHold }): ReactElement {
   const endHold = useEndIncidentHold(communityId, hold.id);
   return (
     <div className="flex stacked:flex-wrap gap-2">
-      <a href={getHoldArchivePath(communityId, hold.id)} download className={getButtonClasses({ variant: 'secondary' })}>Download</a>
-      <DialogButton renderDialog={(onClose) => <HoldEndDialog hold={hold} onClose={onClose} />}>Change end</DialogButton>
+      <a
+        href={getHoldArchivePath(communityId, hold.id)}
+        download
+        className={getButtonClasses({ variant: 'secondary' })}
+      >
+        Download
+      </a>
+      <DialogButton renderDialog={(onClose) => <HoldEndDialog hold={hold} onClose={onClose} />}>
+        Change end
+      </DialogButton>
       <ConfirmedActionButton
         label="End hold"
         title={`End the hold on ${hold.doorName}?`}
@@ -37,16 +49,25 @@ export function HoldsSection(): ReactElement {
   const columns: TableColumn<IncidentHold>[] = [
     { header: 'Reason', stackedAs: 'title', renderCell: (hold) => hold.reason },
     { header: 'Door', renderCell: (hold) => hold.doorName },
-    { header: 'Time', renderCell: (hold) => formatDateTimeRange({ startsAt: hold.from, endsAt: hold.to }, timezone) },
+    {
+      header: 'Time',
+      renderCell: (hold) => formatDateTimeRange({ startsAt: hold.from, endsAt: hold.to }, timezone),
+    },
     { header: 'Kept until', renderCell: (hold) => formatDate(hold.endsAt, timezone) },
-    { header: 'Actions', isHeaderHidden: true, className: 'w-0 whitespace-nowrap', renderCell: (hold) => <HoldActions hold={hold} /> },
+    {
+      header: 'Actions',
+      isHeaderHidden: true,
+      className: 'w-0 whitespace-nowrap',
+      renderCell: (hold) => <HoldActions hold={hold} />,
+    },
   ];
 
   return (
     <PageSection title="Incident holds">
       <div className="flex flex-wrap items-center justify-between gap-4">
         <p className="min-w-0 flex-1 basis-64 text-pretty text-sm text-text-muted">
-          A hold keeps a door’s entries and photos past their retention period. A download is logged as a photo recall.
+          A hold keeps a door’s entries and photos past their retention period. A download is logged
+          as a photo recall.
         </p>
         <HoldButton />
       </div>
@@ -54,7 +75,11 @@ export function HoldsSection(): ReactElement {
         label="Incident holds"
         query={query}
         columns={columns}
-        empty={{ icon: Archive, title: 'No holds', message: 'After an incident, hold its records before they are erased.' }}
+        empty={{
+          icon: Archive,
+          title: 'No holds',
+          message: 'After an incident, hold its records before they are erased.',
+        }}
       />
     </PageSection>
   );

@@ -1,6 +1,6 @@
-import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { createApiClient } from '@foyer/api-client/client';
 import { type ReactElement, useState } from 'react';
+import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { DirectionsDisclosure } from './directions-disclosure';
 import { DoorButtons } from './door-buttons';
 import type { LoadedKey } from './guest-key-api';

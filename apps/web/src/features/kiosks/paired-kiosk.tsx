@@ -1,4 +1,3 @@
-import { PrivacyDialogProvider } from './privacy-dialog';
 import { PressGuard } from '@foyer/web-ui/press-guard';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { usePinEntry } from '../visits/use-pin-entry';
 import { DirectoryScreen } from './directory-screen';
 import { KeypadOnlyScreen } from './keypad-only-screen';
 import { KioskSession } from './kiosk-session';
+import { PrivacyDialogProvider } from './privacy-dialog';
 import { OUT_OF_SERVICE_CONTENT, StartingScreen, StatusScreen } from './status-screen';
 import { useWakeLock } from './use-wake-lock';
 
@@ -70,8 +70,10 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
   }, [session]);
 
   return (
-    <PrivacyDialogProvider communityId={communityId}><PressGuard contentKey={callPhase}>
-      <CurrentScreen session={session} />
-    </PressGuard></PrivacyDialogProvider>
+    <PrivacyDialogProvider communityId={communityId}>
+      <PressGuard contentKey={callPhase}>
+        <CurrentScreen session={session} />
+      </PressGuard>
+    </PrivacyDialogProvider>
   );
 }

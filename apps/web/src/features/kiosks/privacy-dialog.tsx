@@ -12,19 +12,36 @@ const CLOSE_TIMEOUT_MS = 90_000;
 /** Its value opens the dialog. */
 export const PrivacyDialogContext = createContext<(() => void) | undefined>(undefined);
 
-function PrivacyDialog({ communityId, onClose }: { communityId: string; onClose: () => void }): ReactElement {
+function PrivacyDialog({
+  communityId,
+  onClose,
+}: {
+  communityId: string;
+  onClose: () => void;
+}): ReactElement {
   return (
     <Dialog
       title="Privacy"
       className="sm:max-w-3xl"
       onClose={onClose}
-      footer={<Button size="extraLarge" onClick={onClose}>Done</Button>}
+      footer={
+        <Button size="extraLarge" onClick={onClose}>
+          Done
+        </Button>
+      }
     >
       <div className="mb-6 flex items-center gap-5">
-        <QRCodeSVG value={window.location.origin + getPrivacyPagePath(communityId)} marginSize={4} title="QR code of the privacy page" className="size-36 shrink-0 rounded-small" />
+        <QRCodeSVG
+          value={window.location.origin + getPrivacyPagePath(communityId)}
+          marginSize={4}
+          title="QR code of the privacy page"
+          className="size-36 shrink-0 rounded-small"
+        />
         <p className="text-balance font-semibold text-xl">Scan to read this on your own phone.</p>
       </div>
-      <PolicyLoader communityId={communityId}>{(policy) => <PolicySections policy={policy} />}</PolicyLoader>
+      <PolicyLoader communityId={communityId}>
+        {(policy) => <PolicySections policy={policy} />}
+      </PolicyLoader>
     </Dialog>
   );
 }
@@ -36,7 +53,10 @@ interface PrivacyDialogProviderProps {
 }
 
 /** A link would take the tablet away from the kiosk, so the privacy page opens in a dialog. */
-export function PrivacyDialogProvider({ communityId, children }: PrivacyDialogProviderProps): ReactElement {
+export function PrivacyDialogProvider({
+  communityId,
+  children,
+}: PrivacyDialogProviderProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => {
     if (!isOpen) return;
@@ -47,7 +67,9 @@ export function PrivacyDialogProvider({ communityId, children }: PrivacyDialogPr
   return (
     <PrivacyDialogContext value={() => setIsOpen(true)}>
       {children}
-      {isOpen && communityId && <PrivacyDialog communityId={communityId} onClose={() => setIsOpen(false)} />}
+      {isOpen && communityId && (
+        <PrivacyDialog communityId={communityId} onClose={() => setIsOpen(false)} />
+      )}
     </PrivacyDialogContext>
   );
 }

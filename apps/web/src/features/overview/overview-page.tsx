@@ -1,6 +1,5 @@
 'use client';
 
-import { RetentionPrompt } from '../retention/retention-prompt';
 import { useOverview } from '@foyer/api-client/overview';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import type { ReactElement } from 'react';
@@ -8,6 +7,7 @@ import { combineQueries } from '../../components/combine-queries';
 import { QueryView } from '../../components/query-view';
 import { useDevices } from '../devices/use-devices';
 import { useCommunity } from '../portal/community-context';
+import { RetentionPrompt } from '../retention/retention-prompt';
 import { WaitingChangesBanner } from '../roster-imports/waiting-changes-banner';
 import { DoorWarnings } from './door-warnings';
 import { EntriesChart } from './entries-chart';

@@ -1,4 +1,3 @@
-import { PersonDataSection } from '../personal-data/person-data-section';
 import { usePerson } from '@foyer/api-client/people';
 import type { Person } from '@foyer/contracts/people';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
@@ -11,6 +10,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '../../components/query-view';
 import { EntitlementList } from '../access-groups/entitlement-list';
 import { getPersonName } from '../households/person-labels';
+import { PersonDataSection } from '../personal-data/person-data-section';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { PersonDetails } from './person-details';
 

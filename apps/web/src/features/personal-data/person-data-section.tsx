@@ -27,13 +27,22 @@ export function PersonDataSection({ person }: { person: Person }): ReactElement 
         <p className="min-w-0 flex-1 basis-64 text-pretty text-sm text-text-muted">
           If they ask, send them a copy of their data or erase it. Make sure that it is really them.
         </p>
-        <Button variant="secondary" icon={<Download aria-hidden />} isLoading={exportData.isPending} onClick={() => exportData.mutate()}>
+        <Button
+          variant="secondary"
+          icon={<Download aria-hidden />}
+          isLoading={exportData.isPending}
+          onClick={() => exportData.mutate()}
+        >
           Export data
         </Button>
         <ConfirmedActionButton
           label={isCurrent ? 'Move out and erase' : 'Erase data'}
           buttonProps={{ variant: 'danger' }}
-          title={isCurrent ? `Move out and erase ${getPersonName(person)}?` : `Erase ${getPersonName(person)}?`}
+          title={
+            isCurrent
+              ? `Move out and erase ${getPersonName(person)}?`
+              : `Erase ${getPersonName(person)}?`
+          }
           description={ERASURE_DESCRIPTION}
           successMessage="Their data was erased"
           onConfirm={eraseData.mutateAsync}

@@ -13,7 +13,10 @@ import { PolicySections } from './policy-sections';
 
 function YourDataLink(): ReactElement {
   return (
-    <a href={DELETE_ACCOUNT_PATH} className={getButtonClasses({ variant: 'secondary', className: 'self-center' })}>
+    <a
+      href={DELETE_ACCOUNT_PATH}
+      className={getButtonClasses({ variant: 'secondary', className: 'self-center' })}
+    >
       Download or delete your data
     </a>
   );
@@ -25,7 +28,10 @@ export function PolicyPage(): ReactElement | null {
   const { data: communityId } = idSchema.safeParse(parseLinkToken(fragment));
   if (!communityId) {
     return (
-      <MessagePage title="Each community has its own privacy page" message="Open yours from Settings in the Foyer app, from your key, or at the building’s kiosk.">
+      <MessagePage
+        title="Each community has its own privacy page"
+        message="Open yours from Settings in the Foyer app, from your key, or at the building’s kiosk."
+      >
         <YourDataLink />
       </MessagePage>
     );
@@ -37,8 +43,12 @@ export function PolicyPage(): ReactElement | null {
         {(policy) => (
           <>
             <header className="space-y-2">
-              <h1 className="text-balance font-bold text-3xl tracking-tight">Privacy at {policy.communityName}</h1>
-              <p className="text-text-muted">What the building’s door system knows about residents, guests and visitors.</p>
+              <h1 className="text-balance font-bold text-3xl tracking-tight">
+                Privacy at {policy.communityName}
+              </h1>
+              <p className="text-text-muted">
+                What the building’s door system knows about residents, guests and visitors.
+              </p>
             </header>
             <Card className="sm:p-8">
               <PolicySections policy={policy} />

@@ -27,7 +27,12 @@ export function PrivacyContactForm(): ReactElement {
       submitLabel="Save contact"
       {...formProps}
     >
-      <TextField label="Privacy contact" hint="A name with an email address or a phone number. It is public." autoComplete="off" {...registerField('privacyContact')} />
+      <TextField
+        label="Privacy contact"
+        hint="A name with an email address or a phone number. It is public."
+        autoComplete="off"
+        {...registerField('privacyContact')}
+      />
     </SettingsForm>
   );
 }

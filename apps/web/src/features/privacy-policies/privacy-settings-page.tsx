@@ -18,7 +18,12 @@ export function PrivacySettingsPage(): ReactElement {
         title="Privacy"
         description="Residents, guests and visitors can read these settings on your privacy page."
         actions={
-          <a href={getPrivacyPagePath(community.id)} target="_blank" className={getButtonClasses({ variant: 'secondary' })}>
+          <a
+            href={getPrivacyPagePath(community.id)}
+            target="_blank"
+            className={getButtonClasses({ variant: 'secondary' })}
+            rel="noopener"
+          >
             <ExternalLink aria-hidden />
             View privacy page
           </a>

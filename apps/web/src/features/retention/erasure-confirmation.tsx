@@ -11,10 +11,22 @@ import { formatCount, formatNumber } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
 
 const EFFECTS: { fieldName: keyof RetentionPreview; title: string; description: string }[] = [
-  { fieldName: 'accessEventCount', title: 'Door entries', description: 'Lose their person, guest and unit' },
+  {
+    fieldName: 'accessEventCount',
+    title: 'Door entries',
+    description: 'Lose their person, guest and unit',
+  },
   { fieldName: 'visitCount', title: 'Kiosk visits', description: 'Lose their unit and photo' },
-  { fieldName: 'keyCount', title: 'Ended keys and passes', description: 'Are deleted with the holder’s name' },
-  { fieldName: 'formerResidentCount', title: 'Former residents', description: 'Lose their name, contact details and what they put in closed requests' },
+  {
+    fieldName: 'keyCount',
+    title: 'Ended keys and passes',
+    description: 'Are deleted with the holder’s name',
+  },
+  {
+    fieldName: 'formerResidentCount',
+    title: 'Former residents',
+    description: 'Lose their name, contact details and what they put in closed requests',
+  },
 ];
 
 function PreviewList({ preview }: { preview: RetentionPreview }): ReactElement {
@@ -26,7 +38,9 @@ function PreviewList({ preview }: { preview: RetentionPreview }): ReactElement {
             <p className="font-semibold">{title}</p>
             <p className="text-text-muted">{description}</p>
           </div>
-          <span className="shrink-0 font-bold text-lg tabular-nums">{formatNumber(preview[fieldName])}</span>
+          <span className="shrink-0 font-bold text-lg tabular-nums">
+            {formatNumber(preview[fieldName])}
+          </span>
         </li>
       ))}
     </ul>
@@ -39,7 +53,11 @@ interface ErasureConfirmationProps {
   onClose: () => void;
 }
 
-export function ErasureConfirmation({ dayCount, onSaved, onClose }: ErasureConfirmationProps): ReactElement {
+export function ErasureConfirmation({
+  dayCount,
+  onSaved,
+  onClose,
+}: ErasureConfirmationProps): ReactElement {
   const { id: communityId } = useCommunity();
   const previewQuery = useRetentionPreview(communityId, dayCount);
   const updateCommunity = useUpdateCommunity(communityId);
@@ -65,7 +83,9 @@ export function ErasureConfirmation({ dayCount, onSaved, onClose }: ErasureConfi
       onConfirm={savePeriod}
       onClose={onClose}
     >
-      {updateCommunity.error && <Banner tone="danger">{getErrorReason(updateCommunity.error)}</Banner>}
+      {updateCommunity.error && (
+        <Banner tone="danger">{getErrorReason(updateCommunity.error)}</Banner>
+      )}
       <QueryView query={previewQuery}>{(preview) => <PreviewList preview={preview} />}</QueryView>
     </ConfirmDialog>
   );

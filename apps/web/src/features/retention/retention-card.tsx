@@ -11,16 +11,24 @@ export function RetentionCard(): ReactElement {
     <Card variant="panel" className="grid grid-cols-1 gap-x-10 gap-y-5 md:grid-cols-3 md:p-6">
       <div className="space-y-1">
         <h2 className="font-bold text-xl tracking-tight">Retention</h2>
-        <p className="text-pretty text-sm text-text-muted">How long Foyer remembers who opened a door, visited or used to live here.</p>
+        <p className="text-pretty text-sm text-text-muted">
+          How long Foyer remembers who opened a door, visited or used to live here.
+        </p>
       </div>
       <div className="flex flex-wrap items-center justify-between gap-4 md:col-span-2">
         <div className="min-w-0 flex-1 basis-48 space-y-1">
-          <p className="font-bold text-2xl tracking-tight">{dayCount === null ? 'No limit' : formatCount(dayCount, 'day')}</p>
+          <p className="font-bold text-2xl tracking-tight">
+            {dayCount === null ? 'No limit' : formatCount(dayCount, 'day')}
+          </p>
           <p className="text-sm text-text-muted">
-            {dayCount === null ? 'Names stay in the log until you choose a period.' : 'After that, only the door, time, method and result stay.'}
+            {dayCount === null
+              ? 'Names stay in the log until you choose a period.'
+              : 'After that, only the door, time, method and result stay.'}
           </p>
         </div>
-        <DialogButton renderDialog={(onClose) => <RetentionDialog onClose={onClose} />}>Change period</DialogButton>
+        <DialogButton renderDialog={(onClose) => <RetentionDialog onClose={onClose} />}>
+          Change period
+        </DialogButton>
       </div>
     </Card>
   );

@@ -13,12 +13,23 @@ import { useCommunity } from '../portal/community-context';
 import { ErasureConfirmation } from './erasure-confirmation';
 
 const CHOICES = [
-  { value: 'limited', label: 'Erase after a period', description: 'The charts keep each entry’s door, time, method and result.' },
-  { value: 'unlimited', label: 'Keep without a limit', description: 'Your privacy page will say so. Local law may set a limit.' },
+  {
+    value: 'limited',
+    label: 'Erase after a period',
+    description: 'The charts keep each entry’s door, time, method and result.',
+  },
+  {
+    value: 'unlimited',
+    label: 'Keep without a limit',
+    description: 'Your privacy page will say so. Local law may set a limit.',
+  },
 ];
 
 const formSchema = z.discriminatedUnion('choice', [
-  z.object({ choice: z.literal('limited'), dayCount: z.string().transform(Number).pipe(retentionDaysSchema) }),
+  z.object({
+    choice: z.literal('limited'),
+    dayCount: z.string().transform(Number).pipe(retentionDaysSchema),
+  }),
   z.object({ choice: z.literal('unlimited'), dayCount: z.string() }),
 ]);
 
@@ -49,10 +60,25 @@ export function RetentionDialog({ onClose }: { onClose: () => void }): ReactElem
       onClose={onClose}
       {...formProps}
     >
-      <RadioGroup label="Names in entries, visits, ended keys and former residents’ records" options={CHOICES} {...registerField('choice')} />
-      {isLimited && <TextField label="Days to keep" inputMode="numeric" autoComplete="off" {...registerField('dayCount')} />}
+      <RadioGroup
+        label="Names in entries, visits, ended keys and former residents’ records"
+        options={CHOICES}
+        {...registerField('choice')}
+      />
+      {isLimited && (
+        <TextField
+          label="Days to keep"
+          inputMode="numeric"
+          autoComplete="off"
+          {...registerField('dayCount')}
+        />
+      )}
       {unconfirmedDayCount !== undefined && (
-        <ErasureConfirmation dayCount={unconfirmedDayCount} onSaved={onClose} onClose={() => setUnconfirmedDayCount(undefined)} />
+        <ErasureConfirmation
+          dayCount={unconfirmedDayCount}
+          onSaved={onClose}
+          onClose={() => setUnconfirmedDayCount(undefined)}
+        />
       )}
     </FormDialog>
   );

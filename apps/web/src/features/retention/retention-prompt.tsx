@@ -12,9 +12,14 @@ export function RetentionPrompt(): ReactElement | null {
   return (
     <Banner
       title="Choose how long names stay in the log"
-      action={<DialogButton renderDialog={(onClose) => <RetentionDialog onClose={onClose} />}>Choose a period</DialogButton>}
+      action={
+        <DialogButton renderDialog={(onClose) => <RetentionDialog onClose={onClose} />}>
+          Choose a period
+        </DialogButton>
+      }
     >
-      New communities erase who opened a door, guests’ names and former residents’ details after {DEFAULT_RETENTION_DAYS} days. Yours keeps everything until you choose.
+      New communities erase who opened a door, guests’ names and former residents’ details after{' '}
+      {DEFAULT_RETENTION_DAYS} days. Yours keeps everything until you choose.
     </Banner>
   );
 }
