@@ -78,6 +78,18 @@ describe('after the app is swiped away', () => {
     await waitFor(() => expect(adapters.notifications.shownNotifications).toHaveLength(1));
   });
 
+  it('a remote sign-out is announced', async () => {
+    const { adapters, socket } = await renderApp();
+    await simulateAppState('background');
+    await screen.unmountAsync();
+
+    await socket.simulateRejectedToken();
+
+    expect(adapters.notifications.shownNotifications).toMatchObject([
+      { title: 'This phone was signed out' },
+    ]);
+  });
+
   it('an answered call is hung up', async () => {
     const { api, visitId } = await renderRingingApp();
     await pressButton('Accept');

@@ -2,6 +2,7 @@ import { CURRENT_USER_QUERY_KEY } from '@foyer/api-client/users';
 import type { SignInResult } from '@foyer/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { type Adapters, useAdapters } from '../../adapters/adapters';
 import { SIGN_OUT_TASKS } from '../../sign-out-tasks';
 import { useSelectionStore } from '../memberships/selection-store';
@@ -11,6 +12,12 @@ import { useDoorUsageStore } from '../shortcuts/door-usage-store';
 import { revokeEndedSessions } from './session-revocation';
 import { queueSessionRevocation, readSession, writeSession } from './session-storage';
 import { useServerOrigin, useSessionStore, useSessionToken } from './session-store';
+
+const SIGNED_OUT_NOTIFICATION = {
+  id: 'signed-out',
+  title: 'This phone was signed out',
+  body: 'It won’t ring or open doors until you sign in to Foyer again.',
+};
 
 async function clearAsyncStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
@@ -74,6 +81,10 @@ export async function endSession(
   useSessionStore.setState({ token: null, wasEndedRemotely: isRemote });
   await clearStoredData(adapters);
   void revokeEndedSessions(adapters);
+  // A phone in a pocket would otherwise stop ringing unnoticed.
+  if (isRemote && AppState.currentState === 'background') {
+    await adapters.notifications.showNotification(SIGNED_OUT_NOTIFICATION);
+  }
 }
 
 /** The returned function ends only the session that it was created for. */
