@@ -62,6 +62,7 @@ if (Platform.OS === 'android') {
     const nativeModule = {
       addListener: jest.fn(),
       removeListeners: jest.fn(),
+      cancelAllNotificationsWithIds: jest.fn(async () => {}),
       createChannel: jest.fn(async () => {}),
       createTriggerNotification: jest.fn(async () => {}),
       displayNotification: jest.fn(async () => {}),

@@ -114,6 +114,8 @@ async function scheduleWake(content: ServiceNotification): Promise<void> {
     },
   );
   // It covers a wake that scheduled no next alarm, and a phone that was off for over a day.
+  // Cancelling restarts its interval, so that it cannot take a call's microphone type away.
+  await notifyKit.cancelTriggerNotifications([PERIODIC_JOB_ID]);
   await notifyKit.createTriggerNotification(
     { ...notification, id: PERIODIC_JOB_ID },
     {
