@@ -60,6 +60,7 @@ if (Platform.OS === 'android') {
     const SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';
     const CONTENT = { title: 'Ready for visitors', body: 'This phone rings.' };
     const nativeModule = {
+      getConstants: () => ({ ANDROID_API_LEVEL: 34 }),
       addListener: jest.fn(),
       removeListeners: jest.fn(),
       cancelAllNotificationsWithIds: jest.fn(async () => {}),
