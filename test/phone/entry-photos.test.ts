@@ -1,4 +1,4 @@
-import { connectKiosk, createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
+import { connectKiosk, createPairedKiosk, enterPin, placeCall } from '@foyer/api/test/test-kiosks';
 import { formatLocalTime } from '@foyer/contracts/local-time';
 import { selectDateTime } from '@foyer/mobile/test/support/date-time-picker';
 import { pressButton, pressControl } from '@foyer/mobile/test/support/interactions';
@@ -75,13 +75,28 @@ it('acceptance 7: a manager who requests 3 days sees only the photos of that ran
   expect(tiles[1]).toHaveAccessibleName(/North 103/);
 });
 
-it('shows the time, unit and outcome in the full view', async () => {
+it('shows the time, unit, outcome and kiosk in the full view', async () => {
   await openEntryPhotosAsManager();
   await pressButton('Show photos');
 
   await pressButton(/North 101/);
 
-  expect(await screen.findByText(/at \d+:\d\d [AP]M\sNorth 101 · No answer/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/at \d+:\d\d [AP]M\sNorth 101 · No answer\sFront gate · /),
+  ).toBeOnTheScreen();
+});
+
+it('opens the photos of a wrong-PIN alert', async () => {
+  const community = await backend.createCommunity();
+  await createPairedKiosk(community.manager, await community.createDoor());
+  const kiosk = await createPairedKiosk(community.manager, await community.createDoor(), 'Garage');
+  for (let index = 0; index < 5; index++) await enterPin(kiosk, '00000000').expect(403);
+  await renderPhone(backend, { user: community.manager });
+  await openRoute('/notifications');
+
+  await pressButton(/Wrong PINs at Garage/);
+
+  expect(await screen.findAllByRole('button', { name: /Keypad · Wrong PIN/ })).toHaveLength(5);
 });
 
 it('lists a recall in the log', async () => {

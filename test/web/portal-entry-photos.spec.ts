@@ -59,7 +59,7 @@ test('logs one recall for a double click', async ({ page }) => {
   await page.getByRole('button', { name: 'Show photos' }).dblclick({ delay: 20 });
   await getTiles(page).waitFor();
 
-  await page.reload();
+  await page.goto('/manage/entry-photos');
 
   await expect(getRecallRows(page)).toHaveCount(1);
 });
@@ -84,6 +84,20 @@ test('loads the full photo in a dialog', async ({ page }) => {
     'naturalWidth',
     0,
   );
+});
+
+test('goes to the next photo and downloads it', async ({ page }) => {
+  const fiveDaysAgo = new Date(Date.now() - 5 * 24 * 3_600_000).toISOString().slice(0, 16);
+  await page.getByLabel('From').fill(fiveDaysAgo);
+  await submitRecall(page);
+  await getTiles(page).first().press('Enter');
+
+  await pressButton(page, 'Next');
+  await expect(page.getByRole('dialog')).toContainText(/North 102 · No answerFront gate · /);
+  const download = page.waitForEvent('download');
+  await page.getByRole('link', { name: 'Download' }).press('Enter');
+
+  expect((await download).suggestedFilename()).toMatch(/^entry-photo-[\d-]+\.jpg$/);
 });
 
 test('says what to do when a photo fails to load', async ({ page }) => {

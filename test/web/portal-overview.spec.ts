@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { moveOut } from '@foyer/api/test/resident-factories';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
@@ -50,7 +51,23 @@ test('only paired devices are listed as offline', async ({ page, backend }) => {
 
   await door.stopController();
 
-  await expect(getList(page, 'Offline devices').getByRole('listitem')).toHaveText([/Garage/]);
+  await expect(getList(page, 'Needs attention').getByRole('listitem')).toHaveText([
+    /Garage is offline/,
+  ]);
+});
+
+test('another community’s item opens in that community', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  const otherCommunity = await backend.createCommunity({ name: 'Willow Yard' });
+  await otherCommunity.createManager({ email: manager.email });
+  const unit = await otherCommunity.createUnit({ label: '4B' });
+  await moveOut(otherCommunity, await otherCommunity.createResident({ unit }));
+  await openPortal(page, manager);
+
+  const card = page.getByRole('group', { name: 'Willow Yard' });
+  await card.getByRole('link', { name: 'Move-out: Ana Silva' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'North 4B' })).toContainText('Ana Silva');
 });
 
 test.describe('in a browser in another time zone', () => {

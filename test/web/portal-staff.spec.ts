@@ -102,7 +102,7 @@ test('the audit log exports what its filter shows', async ({ page, backend }) =>
   await page.getByLabel('Action').selectOption('Settings changed');
   await expect(page.locator('tbody tr')).toHaveText([/Name: Maple Court → Oak Court/]);
   const download = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Export CSV' }).click();
+  await clickButton(page, 'Export CSV');
 
   const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
   expect(lines.slice(1)).toEqual([expect.stringContaining('Settings changed')]);

@@ -122,7 +122,7 @@ test('a key from the portal sends changes, which the manager applies', async ({
   );
 
   await followSidebarLink(page, 'Overview');
-  await page.getByRole('link', { name: 'Review', exact: true }).click();
+  await page.getByRole('link', { name: '1 roster change to review' }).click();
   await clickButton(page, 'Apply 1 change');
 
   await expect.poll(() => listOccupants(community)).toEqual([]);

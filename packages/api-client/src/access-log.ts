@@ -3,24 +3,30 @@ import type {
   AccessLogFilter,
   AccessLogOptions,
 } from '@foyer/contracts/access-events';
-import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getDownloadPath } from './download-path';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { readAttachment } from './downloads';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
+import { POLLING_OPTIONS } from './polling';
 
 const LOG_PATH = '/api/v1/communities/{communityId}/access-events';
 
 export function useAccessLog(
   communityId: string,
   filter: AccessLogFilter,
-): PagedQueryResult<AccessLogEntry> {
+): CountedPagedQueryResult<AccessLogEntry> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: ['access-log', communityId, filter],
     fetchPage: (cursor) =>
       api.GET(LOG_PATH, { params: { path: { communityId }, query: { ...filter, cursor } } }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 
@@ -34,6 +40,18 @@ export function useAccessLogOptions(communityId: string): UseQueryResult<AccessL
   });
 }
 
-export function getAccessLogExportPath(communityId: string, filter: AccessLogFilter): string {
-  return getDownloadPath(`${LOG_PATH}/export`, communityId, filter);
+export function useExportAccessLog(
+  communityId: string,
+): UseMutationResult<File, Error, AccessLogFilter> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (query) =>
+      readAttachment(
+        api.GET(`${LOG_PATH}/export`, {
+          params: { path: { communityId }, query },
+          parseAs: 'stream',
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
 }

@@ -1,18 +1,23 @@
 import type { AuditEvent, AuditLogFilter, AuditLogOptions } from '@foyer/contracts/audit-events';
-import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
-import { getDownloadPath } from './download-path';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { readAttachment } from './downloads';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 
 const LOG_PATH = '/api/v1/communities/{communityId}/audit-events';
 
 export function useAuditLog(
   communityId: string,
   filter: AuditLogFilter,
-): PagedQueryResult<AuditEvent> {
+): CountedPagedQueryResult<AuditEvent> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: ['audit-log', communityId, filter],
     fetchPage: (cursor) =>
       api.GET(LOG_PATH, { params: { path: { communityId }, query: { ...filter, cursor } } }),
@@ -30,6 +35,18 @@ export function useAuditLogOptions(communityId: string): UseQueryResult<AuditLog
   });
 }
 
-export function getAuditLogExportPath(communityId: string, filter: AuditLogFilter): string {
-  return getDownloadPath(`${LOG_PATH}/export`, communityId, filter);
+export function useExportAuditLog(
+  communityId: string,
+): UseMutationResult<File, Error, AuditLogFilter> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (query) =>
+      readAttachment(
+        api.GET(`${LOG_PATH}/export`, {
+          params: { path: { communityId }, query },
+          parseAs: 'stream',
+        }),
+      ),
+    meta: { hasInlineError: true },
+  });
 }

@@ -1,6 +1,12 @@
 import type { EntryPhoto, PhotoRecall, RecallFilter } from '@foyer/contracts/entry-photos';
-import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  type UseQueryResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useState } from 'react';
+import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { type PagedQueryResult, usePagedQuery } from './paged-query';
 
@@ -28,6 +34,22 @@ export function useEntryPhotos(
       return response;
     },
     // A refetch is logged as a recall, so no reconnection, focus or invalidation may cause one.
+    staleTime: 'static',
+  });
+}
+
+/** Logs one recall per visit and mount. */
+export function useEntryPhoto(communityId: string, visitId: string): UseQueryResult<EntryPhoto> {
+  const api = useApiClient();
+  const [mountedAt] = useState(Date.now);
+  return useQuery({
+    queryKey: ['entry-photos', communityId, visitId, mountedAt],
+    queryFn: () =>
+      unwrapResponse(
+        api.GET('/api/v1/communities/{communityId}/entry-photos/{visitId}', {
+          params: { path: { communityId, visitId } },
+        }),
+      ),
     staleTime: 'static',
   });
 }

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { idempotentRequestSchema, idSchema, instantSchema, pageQuerySchema } from './common';
+import {
+  createTextSchema,
+  idempotentRequestSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './common';
 
 /** Events that a controller reports by itself. They name no person. */
 export const HOLD_METHODS = ['hold_start', 'hold_end'] as const;
@@ -49,9 +55,12 @@ export const accessLogEntrySchema = accessEventSchema
   .omit({ openDurationMs: true })
   .extend({
     visitId: idSchema.nullable().describe('Set for a kiosk call, and for a PIN.'),
+    membershipId: idSchema.nullable().describe('The person’s, or that of a key’s issuer.'),
+    unitId: idSchema.nullable(),
     doorName: z.string(),
     userName: z.string().nullable(),
     holderName: z.string().nullable().describe('The guest whose key was used.'),
+    issuerName: z.string().nullable().describe('The resident who shared that key.'),
     reasonText: z.string().nullable().describe('The sentence that accompanied `reason`.'),
     doorMovement: z.enum(DOOR_MOVEMENTS).nullable().describe('null unless a sensor saw the door.'),
     unitLabel: z.string().nullable(),
@@ -60,12 +69,19 @@ export const accessLogEntrySchema = accessEventSchema
   .meta({ id: 'AccessLogEntry' });
 export type AccessLogEntry = z.infer<typeof accessLogEntrySchema>;
 
+export const MAX_ACCESS_LOG_SEARCH_LENGTH = 100;
+
 /** The range includes `from` and excludes `to`. */
 export const accessLogFilterSchema = z.object({
   doorId: idSchema.optional(),
   unitId: idSchema.optional(),
+  membershipId: idSchema.optional().describe('One person and their guests.'),
+  search: createTextSchema(MAX_ACCESS_LOG_SEARCH_LENGTH)
+    .optional()
+    .describe('Words of userName, holderName or issuerName.'),
   method: z.enum(ACCESS_METHODS).optional(),
   result: z.enum(ACCESS_RESULTS).optional(),
+  relayStatus: z.enum(RELAY_STATUSES).optional(),
   from: instantSchema.optional(),
   to: instantSchema.optional(),
 });

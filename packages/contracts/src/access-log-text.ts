@@ -15,7 +15,7 @@ export const ACCESS_RESULT_LABELS: Record<AccessLogEntry['result'], string> = {
   denied: 'Denied',
 };
 
-const RELAY_STATUS_LABELS: Record<RelayStatus, string> = {
+export const RELAY_STATUS_LABELS: Record<RelayStatus, string> = {
   pulsed: 'Opened',
   not_pulsed: 'Not opened',
   unconfirmed: 'Unconfirmed',
@@ -51,12 +51,28 @@ const DENIAL_DESCRIPTIONS: Record<string, string> = {
   unauthenticated: 'The device had signed out',
 };
 
-export function describeAccessMethod({ method, visitId }: AccessLogEntry): string {
-  if (method !== 'key') return ACCESS_METHOD_LABELS[method];
+/** null for a hold, and once the retention period has removed the person. */
+export function getEntryPersonName({
+  method,
+  userName,
+  holderName,
+}: Pick<AccessLogEntry, 'method' | 'userName' | 'holderName'>): string | null {
+  return userName ?? holderName ?? (method === 'key' ? 'Guest' : null);
+}
+
+export function describeAccessMethod({
+  method,
+  keyId,
+  visitId,
+}: Pick<AccessLogEntry, 'method' | 'keyId' | 'visitId'>): string {
+  if (!keyId) return ACCESS_METHOD_LABELS[method];
   return visitId ? 'Key PIN' : 'Key link';
 }
 
-export function describeRelayStatus({ method, relayStatus }: AccessLogEntry): string {
+export function describeRelayStatus({
+  method,
+  relayStatus,
+}: Pick<AccessLogEntry, 'method' | 'relayStatus'>): string {
   return method === 'hold_end' ? 'Locked' : RELAY_STATUS_LABELS[relayStatus];
 }
 

@@ -78,6 +78,9 @@ export interface CountedPage<Item> extends Page<Item> {
   totalCount: number;
 }
 
+/** A log stops counting one row past this, so a greater totalCount means "more than this". */
+export const MAX_EXACT_LOG_COUNT = 1000;
+
 export function createCountedPageSchema<ItemSchema extends z.ZodType>(
   itemSchema: ItemSchema,
 ): z.ZodObject<{

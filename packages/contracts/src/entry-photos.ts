@@ -45,14 +45,18 @@ export type EntryPhotoQuery = z.infer<typeof entryPhotoQuerySchema>;
 export const entryPhotoSchema = z
   .object({
     id: idSchema.describe('The id of the visit.'),
+    kioskId: idSchema,
+    kioskName: z.string(),
     photoUrl: z.string().nullable().describe('null when the kiosk’s camera failed.'),
     thumbnailUrl: z.string().nullable(),
     unit: z
       .object({ label: z.string(), building: z.string() })
       .nullable()
-      .describe('null for a visit to the office.'),
+      .describe('null for a call to the office, and for a PIN that belongs to no unit.'),
     callState: z.enum(CALL_STATES),
     openedDoor: z.boolean(),
+    openerName: z.string().nullable().describe('Who let the visitor in, or whose PIN did.'),
+    isWrongPin: z.boolean(),
     startedAt: instantSchema,
   })
   .meta({ id: 'EntryPhoto' });

@@ -30,7 +30,7 @@ function formatOffset(offsetMinutes: number): string {
 
 /** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
 export function formatTimestamp(instant: Instant, timeZone: string): string {
-  const localTime = toWallClock(instant, timeZone).toISOString().slice(0, 19);
+  const localTime = toWallClock(instant, timeZone).toISOString();
   const offsetMinutes = getOffsetMinutes(instant, timeZone);
-  return `${localTime.replace('T', ' ')} ${formatOffset(offsetMinutes)}`;
+  return `${localTime.slice(0, 10)} ${localTime.slice(11, 19)} ${formatOffset(offsetMinutes)}`;
 }

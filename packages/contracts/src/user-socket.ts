@@ -1,6 +1,7 @@
 import type { AccessEvent } from './access-events';
 import type { ServerToUserCallEvents } from './call-sockets';
 import type { Notification } from './notifications';
+import type { PinAlert } from './pin-alerts';
 import type { TicketState } from './ticket-states';
 
 /** Events that the API sends to a signed-in user's devices, on the default namespace. */
@@ -15,6 +16,8 @@ export interface ServerToUserEvents extends ServerToUserCallEvents {
   'notification:push': (notification: Notification) => void;
   /** The user read notifications on one of their devices. */
   'notifications:update': (update: { communityId: string }) => void;
+  /** Several wrong PINs were entered at a kiosk. Sent to those who may recall its photos. */
+  'pins:alert': (alert: PinAlert) => void;
   /** A video was uploaded, finished processing or was removed. */
   'videos:update': (update: { communityId: string }) => void;
   /** A ticket was created, changed state or got a comment. Sent to its creator and to managers. */

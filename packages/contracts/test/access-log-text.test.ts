@@ -20,7 +20,13 @@ it.each([
 });
 
 it('describes a key event that has a visit as a PIN', () => {
-  expect(describeAccessMethod({ method: 'key', visitId: 'visit-id' })).toBe('Key PIN');
+  expect(describeAccessMethod({ method: 'key', keyId: 'key-id', visitId: 'visit-id' })).toBe(
+    'Key PIN',
+  );
+});
+
+it('describes an anonymized key event as neither a link nor a PIN', () => {
+  expect(describeAccessMethod({ method: 'key', keyId: null, visitId: null })).toBe('Shared key');
 });
 
 it('says that a released door did not move', () => {

@@ -1,5 +1,6 @@
 export const ROLES_BY_ROUTE = {
   'GET …/entry-photos': ['manager'],
+  'GET …/entry-photos/:visitId': ['manager'],
   'GET …/incident-holds': ['manager'],
   'POST …/incident-holds': ['manager'],
   'PATCH …/incident-holds/:holdId': ['manager'],

@@ -1,9 +1,15 @@
-/** Changes the URL's query without a new history entry. An empty `value` removes the parameter. */
-export function setSearchParam(name: string, value: string): void {
+/** Changes the URL's query without a new history entry. An empty value removes its parameter. */
+export function setSearchParams(valueByName: Record<string, string | undefined>): void {
   const url = new URL(window.location.href);
-  if (value) url.searchParams.set(name, value);
-  else url.searchParams.delete(name);
+  for (const [name, value] of Object.entries(valueByName)) {
+    if (value) url.searchParams.set(name, value);
+    else url.searchParams.delete(name);
+  }
   window.history.replaceState(null, '', url);
+}
+
+export function setSearchParam(name: string, value: string): void {
+  setSearchParams({ [name]: value });
 }
 
 export function clearSearchParams(): void {

@@ -12,7 +12,7 @@ import type { ApiApp, SeedContext, SeededResident } from './seed-context';
 
 const ARRIVAL_INTERVAL_MINUTES = 137;
 
-async function recordAttempt(
+export async function recordAttempt(
   app: ApiApp,
   resident: SeededResident,
   door: Door,

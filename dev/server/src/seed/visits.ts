@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { KioskDevicesService } from '@foyer/api/access/kiosks/kiosk-devices.service';
 import { KiosksService } from '@foyer/api/access/kiosks/kiosks.service';
 import { MembershipsService } from '@foyer/api/identity/memberships/memberships.service';
+import { PinAlertsService } from '@foyer/api/intercom/pin-entries/pin-alerts.service';
 import { visitRecipients, visits } from '@foyer/api/intercom/visits/visits.tables';
 import { PhotosService } from '@foyer/api/photos/photos.service';
 import { Database } from '@foyer/api/platform/database/database';
@@ -13,10 +14,12 @@ import { toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subMinutes } from 'date-fns/subMinutes';
+import { recordAttempt } from './access-events';
 import type { SeedContext, SeededResident } from './seed-context';
 import { drawVisitorPicture } from './visitor-pictures';
 
 const VISIT_INTERVAL_MINUTES = 163;
+const WRONG_PIN_COUNT = 5;
 const ADMITTED_CALL = { callState: 'answered', openedDoor: true, state: 'called' } as const;
 const OUTCOMES = [
   ADMITTED_CALL,
@@ -59,31 +62,41 @@ interface PastVisit {
   /** Counts visits back from now, and selects the outcome and the picture. */
   index: number;
   kiosk: Kiosk;
-  unitId: string;
+  door: Door;
+  /** Answers the call, if anybody does. */
+  host: SeededResident;
   residents: SeededResident[];
 }
 
+async function storeVisitorPhoto(
+  { app, community }: SeedContext,
+  kiosk: Kiosk,
+  pictureIndex: number,
+  takenAt: Date,
+): Promise<string> {
+  const hour = toWallClock(takenAt, community.timezone).getHours();
+  const picture = await drawVisitorPicture(pictureIndex, hour < 7 || hour >= 19);
+  const expiresAt = addDays(takenAt, ENTRY_PHOTO_RETENTION_DAYS);
+  return app.get(PhotosService).storePhoto(kiosk.id, picture, expiresAt);
+}
+
 async function insertPastVisit(
-  { app, clock, community }: SeedContext,
-  { index, kiosk, unitId, residents }: PastVisit,
+  context: SeedContext,
+  { index, kiosk, door, host, residents }: PastVisit,
 ): Promise<void> {
+  const { app, clock, community } = context;
   const { orm } = app.get(Database);
   const { callState, openedDoor, state } = OUTCOMES[index % OUTCOMES.length] ?? ADMITTED_CALL;
   const visitId = randomUUID();
   const startedAt = subMinutes(clock.getNow(), 20 + index * VISIT_INTERVAL_MINUTES);
   const endedAt = addSeconds(startedAt, 30);
-  const hour = toWallClock(startedAt, community.timezone).getHours();
-  const picture = await drawVisitorPicture(index, hour < 7 || hour >= 19);
-  const photoId = await app
-    .get(PhotosService)
-    .storePhoto(kiosk.id, picture, addDays(startedAt, ENTRY_PHOTO_RETENTION_DAYS));
 
   await orm.insert(visits).values({
     id: visitId,
     communityId: community.id,
     kioskId: kiosk.id,
-    unitId,
-    photoId,
+    unitId: host.unitId,
+    photoId: await storeVisitorPhoto(context, kiosk, index, startedAt),
     callState,
     hasRung: state !== 'skipped',
     openedDoor,
@@ -100,6 +113,33 @@ async function insertPastVisit(
       startedAt,
     })),
   );
+  if (openedDoor) {
+    const actor = { ...host, visitId };
+    await recordAttempt(app, host, door, endedAt, { method: 'kiosk', actor });
+  }
+}
+
+/** Enough guesses, a minute apart, to alert the managers. */
+async function seedWrongPins(context: SeedContext, kiosk: Kiosk): Promise<void> {
+  const { app, clock, community } = context;
+  const source = { communityId: community.id, kioskId: kiosk.id };
+  for (let minutesAgo = WRONG_PIN_COUNT; minutesAgo > 0; minutesAgo--) {
+    const startedAt = subMinutes(clock.getNow(), minutesAgo);
+    await app
+      .get(Database)
+      .orm.insert(visits)
+      .values({
+        ...source,
+        photoId: await storeVisitorPhoto(context, kiosk, WRONG_PIN_COUNT, startedAt),
+        callState: 'pin',
+        isWrongPin: true,
+        hasRung: false,
+        startedAt,
+        expiresAt: startedAt,
+        endedAt: startedAt,
+      });
+    await app.get(PinAlertsService).reportGuess({ ...source, kioskName: kiosk.name });
+  }
 }
 
 /** Three paired kiosks, and three visits per resident over the last four days. */
@@ -115,13 +155,15 @@ export async function seedVisits(context: SeedContext): Promise<void> {
     await app.get(MembershipsService).updateSettings(resident, { listedInDirectory: true });
 
   await Promise.all(
-    [...residents, ...residents, ...residents].map(({ unitId }, index) =>
+    [...residents, ...residents, ...residents].map((host, index) =>
       insertPastVisit(context, {
         index,
         kiosk: index % 4 === 3 ? garageKiosk : entranceKiosk,
-        unitId,
-        residents: residents.filter((resident) => resident.unitId === unitId),
+        door: index % 4 === 3 ? doors.garage : doors.mainEntrance,
+        host,
+        residents: residents.filter(({ unitId }) => unitId === host.unitId),
       }),
     ),
   );
+  await seedWrongPins(context, garageKiosk);
 }

@@ -66,13 +66,12 @@ export const accessEvents = pgTable(
     index('access_events_key_index')
       .on(table.keyId, table.at, table.id)
       .where(isNotNull(table.keyId)),
+    index('access_events_visit_index').on(table.visitId).where(isNotNull(table.visitId)),
     // Lets the entries per day be counted from the index alone.
     index('access_events_pulsed_index')
       .on(table.communityId, table.at)
       .where(sql`${table.relayStatus} = 'pulsed'`),
-    index('access_events_membership_index')
-      .on(table.membershipId, table.at, table.id)
-      .where(sql`${table.relayStatus} = 'pulsed'`),
+    index('access_events_membership_index').on(table.membershipId, table.at, table.id),
     index('access_events_identified_index')
       .on(table.communityId, table.at)
       .where(isIdentifiedEvent),

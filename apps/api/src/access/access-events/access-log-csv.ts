@@ -4,9 +4,11 @@ import {
   describeAccessMethod,
   describeAccessOutcome,
   describeRelayStatus,
+  getEntryPersonName,
 } from '@foyer/contracts/access-log-text';
 import { formatTimestamp } from '@foyer/contracts/local-time';
 import { escapeUserText } from '#platform/csv/csv-export';
+import type { ExportRow } from './access-log.repository';
 
 export const CSV_COLUMN_NAMES = [
   'Time',
@@ -20,11 +22,11 @@ export const CSV_COLUMN_NAMES = [
   'Details',
 ];
 
-export function toCsvRow(entry: AccessLogEntry, timeZone: string): string[] {
+export function toCsvRow(entry: ExportRow | AccessLogEntry, timeZone: string): string[] {
   return [
-    formatTimestamp(entry.at, timeZone),
+    formatTimestamp(new Date(entry.at), timeZone),
     escapeUserText(entry.doorName),
-    escapeUserText(entry.userName ?? entry.holderName ?? (entry.method === 'key' ? 'Guest' : null)),
+    escapeUserText(getEntryPersonName(entry)),
     escapeUserText(entry.unitBuilding),
     escapeUserText(entry.unitLabel),
     describeAccessMethod(entry),

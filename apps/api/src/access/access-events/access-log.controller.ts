@@ -8,7 +8,7 @@ import {
   accessLogOptionsSchema,
   accessLogQuerySchema,
 } from '@foyer/contracts/access-events';
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { sendCsvExport } from '#platform/csv/csv-export';
@@ -26,12 +26,12 @@ export class AccessLogController {
     permission: 'access_log.read',
     allowsApiKey: true,
     summary: 'List access events, newest first',
-    response: createPageSchema(accessLogEntrySchema),
+    response: createCountedPageSchema(accessLogEntrySchema),
   })
   listAccessLog(
     @Principal() { communityId }: CommunityPrincipal,
     @Query({ schema: accessLogQuerySchema }) query: AccessLogQuery,
-  ): Promise<Page<AccessLogEntry>> {
+  ): Promise<CountedPage<AccessLogEntry>> {
     return this.accessLog.listEntries(communityId, query);
   }
 

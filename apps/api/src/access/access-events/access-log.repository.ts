@@ -1,74 +1,138 @@
 import type {
   AccessLogEntry,
+  AccessLogFilter,
   AccessLogOptions,
-  AccessLogQuery,
 } from '@foyer/contracts/access-events';
-import { and, desc, eq, gte, isNotNull, lt, type SQL } from 'drizzle-orm';
+import type { PageQuery } from '@foyer/contracts/common';
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  isNotNull,
+  isNull,
+  lt,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
-import { buildCursorCondition } from '#platform/database/pagination';
+import { buildCursorCondition, countLogRows } from '#platform/database/pagination';
 import { doorMovements } from '../door-controllers/door-controllers.tables';
 import { doors } from '../doors/doors.tables';
 import { sharedKeys } from '../keys/keys.tables';
 import { accessEvents } from './access-events.tables';
 
-type AccessLogRow = Omit<AccessLogEntry, 'at'> & { at: Date };
+/** `at` is in milliseconds since the epoch. */
+type EntryRow = Omit<AccessLogEntry, 'at'> & { at: number };
+export type ExportRow = Pick<EntryRow, keyof typeof EXPORT_COLUMNS>;
 
-/** An index scan starts at only one upper bound, so the cursor replaces `to` after the first page. */
-function buildUpperBound({ to, cursor }: AccessLogQuery): SQL | undefined {
-  if (to && !cursor) return lt(accessEvents.at, new Date(to));
-  return buildCursorCondition(cursor, accessEvents.at, accessEvents.id);
+export interface LogScope extends Omit<AccessLogFilter, 'search'> {
+  communityId: string;
+  /** The result of resolvePersonSearch. */
+  searchCondition: SQL | undefined;
 }
 
-export function selectLogPage(
+const EXPORT_COLUMNS = {
+  id: accessEvents.id,
+  at: sql`round(date_part('epoch', ${accessEvents.at}) * 1000)`,
+  keyId: accessEvents.keyId,
+  visitId: accessEvents.visitId,
+  method: accessEvents.method,
+  result: accessEvents.result,
+  reason: accessEvents.reason,
+  reasonText: accessEvents.reasonText,
+  relayStatus: accessEvents.relayStatus,
+  doorMovement: doorMovements.movement,
+  doorName: doors.name,
+  userName: sql`case when ${isNotNull(accessEvents.userId)} then ${memberships.nameOnRecord} end`,
+  holderName: sharedKeys.holderName,
+  unitLabel: units.label,
+  unitBuilding: units.building,
+};
+
+const ENTRY_COLUMNS = {
+  ...EXPORT_COLUMNS,
+  doorId: accessEvents.doorId,
+  userId: accessEvents.userId,
+  membershipId: accessEvents.membershipId,
+  unitId: accessEvents.unitId,
+  issuerName: sql`case when ${isNull(accessEvents.userId)} then ${memberships.nameOnRecord} end`,
+};
+
+function isInScope(scope: LogScope): SQL | undefined {
+  const { doorId, unitId, membershipId, method, result, relayStatus, from, to } = scope;
+  return and(
+    eq(accessEvents.communityId, scope.communityId),
+    doorId ? eq(accessEvents.doorId, doorId) : undefined,
+    unitId ? eq(accessEvents.unitId, unitId) : undefined,
+    membershipId ? eq(accessEvents.membershipId, membershipId) : undefined,
+    method ? eq(accessEvents.method, method) : undefined,
+    result ? eq(accessEvents.result, result) : undefined,
+    relayStatus ? eq(accessEvents.relayStatus, relayStatus) : undefined,
+    from ? gte(accessEvents.at, new Date(from)) : undefined,
+    to ? lt(accessEvents.at, new Date(to)) : undefined,
+    scope.searchCondition,
+  );
+}
+
+/** Returns the driver's rows. Drizzle's mapping of each field would double the time of an export. */
+async function selectRows<FieldName extends keyof EntryRow>(
   { orm }: Executor,
-  communityId: string,
-  query: AccessLogQuery,
-): Promise<AccessLogRow[]> {
-  const { doorId, unitId, method, result, from, limit } = query;
-  return orm
-    .select({
-      id: accessEvents.id,
-      doorId: accessEvents.doorId,
-      userId: accessEvents.userId,
-      keyId: accessEvents.keyId,
-      visitId: accessEvents.visitId,
-      method: accessEvents.method,
-      result: accessEvents.result,
-      reason: accessEvents.reason,
-      reasonText: accessEvents.reasonText,
-      relayStatus: accessEvents.relayStatus,
-      doorMovement: doorMovements.movement,
-      at: accessEvents.at,
-      doorName: doors.name,
-      userName: memberships.nameOnRecord,
-      holderName: sharedKeys.holderName,
-      unitLabel: units.label,
-      unitBuilding: units.building,
-    })
+  columnByFieldName: Record<FieldName, SQLWrapper>,
+  scope: LogScope,
+  { cursor, limit }: PageQuery,
+): Promise<Pick<EntryRow, FieldName>[]> {
+  const newestFirst = sql`${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
+  // With the limit inside the joins, the planner can hash the names instead of looking up each row's.
+  const pageEvents = orm
+    .select()
     .from(accessEvents)
-    .innerJoin(doors, eq(doors.id, accessEvents.doorId))
-    .leftJoin(
-      memberships,
-      and(eq(memberships.id, accessEvents.membershipId), isNotNull(accessEvents.userId)),
-    )
-    .leftJoin(doorMovements, eq(doorMovements.eventId, accessEvents.id))
-    .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
-    .leftJoin(units, eq(units.id, accessEvents.unitId))
     .where(
       and(
-        eq(accessEvents.communityId, communityId),
-        doorId ? eq(accessEvents.doorId, doorId) : undefined,
-        unitId ? eq(accessEvents.unitId, unitId) : undefined,
-        method ? eq(accessEvents.method, method) : undefined,
-        result ? eq(accessEvents.result, result) : undefined,
-        from ? gte(accessEvents.at, new Date(from)) : undefined,
-        buildUpperBound(query),
+        // An index scan starts at only one upper bound, so the cursor replaces `to`.
+        isInScope(cursor ? { ...scope, to: undefined } : scope),
+        buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
       ),
     )
-    .orderBy(desc(accessEvents.at), desc(accessEvents.id))
+    .orderBy(newestFirst)
     .limit(limit + 1);
+  const fields = Object.entries<SQLWrapper>(columnByFieldName).map(
+    ([fieldName, column]) => sql`${column} as ${sql.identifier(fieldName)}`,
+  );
+  const { rows } = await orm.execute<EntryRow>(sql`
+    select ${sql.join(fields, sql`, `)} from ${pageEvents} as ${accessEvents}
+    join ${doors} on ${eq(doors.id, accessEvents.doorId)}
+    left join ${memberships} on ${eq(memberships.id, accessEvents.membershipId)}
+      and ${eq(memberships.communityId, scope.communityId)}
+    left join ${units} on ${eq(units.id, accessEvents.unitId)}
+      and ${eq(units.communityId, scope.communityId)}
+    left join ${sharedKeys} on ${eq(sharedKeys.id, accessEvents.keyId)}
+    left join ${doorMovements} on ${eq(doorMovements.eventId, accessEvents.id)}
+    order by ${newestFirst}`);
+  return rows;
+}
+
+export function selectEntryPage(
+  executor: Executor,
+  scope: LogScope,
+  query: PageQuery,
+): Promise<EntryRow[]> {
+  return selectRows(executor, ENTRY_COLUMNS, scope, query);
+}
+
+export function selectExportPage(
+  executor: Executor,
+  scope: LogScope,
+  query: PageQuery,
+): Promise<ExportRow[]> {
+  return selectRows(executor, EXPORT_COLUMNS, scope, query);
+}
+
+export function countEntries(executor: Executor, scope: LogScope): Promise<number> {
+  return countLogRows(executor, accessEvents, isInScope(scope));
 }
 
 export async function selectFilterOptions(

@@ -4,7 +4,7 @@ import type {
   AccessLogOptions,
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
-import type { Page } from '@foyer/contracts/common';
+import type { CountedPage, Page } from '@foyer/contracts/common';
 import { Injectable } from '@nestjs/common';
 import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { CommunitiesService } from '#identity/communities/communities.service';
@@ -14,6 +14,14 @@ import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import * as repository from './access-log.repository';
 import { CSV_COLUMN_NAMES, toCsvRow } from './access-log-csv';
+import { resolvePersonSearch } from './person-search.repository';
+
+/** Each query hashes the community's names anew. Larger pages reach V8's old space and grow the heap. */
+const EXPORT_PAGE_SIZE = 2500;
+
+function getSortKey({ at, id }: repository.ExportRow): [Date, string] {
+  return [new Date(at), id];
+}
 
 @Injectable()
 export class AccessLogService {
@@ -24,12 +32,21 @@ export class AccessLogService {
     private readonly audit: AuditService,
   ) {}
 
-  async listEntries(communityId: string, query: AccessLogQuery): Promise<Page<AccessLogEntry>> {
-    return createPage(await repository.selectLogPage(this.database, communityId, query), {
+  async listEntries(
+    communityId: string,
+    query: AccessLogQuery,
+  ): Promise<CountedPage<AccessLogEntry>> {
+    const scope = await this.resolveScope(communityId, query);
+    const page = createPage(await repository.selectEntryPage(this.database, scope, query), {
       limit: query.limit,
-      getSortKey: (row) => [row.at, row.id],
-      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
+      getSortKey,
+      toItem: (row) => ({ ...row, at: new Date(row.at).toISOString() }),
     });
+    const isOnlyPage = !query.cursor && !page.nextCursor;
+    const totalCount = isOnlyPage
+      ? page.items.length
+      : await repository.countEntries(this.database, scope);
+    return { ...page, totalCount };
   }
 
   getFilterOptions(communityId: string): Promise<AccessLogOptions> {
@@ -43,13 +60,31 @@ export class AccessLogService {
       subject: { name: 'Access log' },
       after: filter,
     });
+    const scope = await this.resolveScope(actor.communityId, filter);
     return {
       fileName: formatCsvFileName('access-log', this.clock.getNow(), timezone),
       chunks: generateCsvChunks(
         CSV_COLUMN_NAMES,
-        (query) => this.listEntries(actor.communityId, { ...filter, ...query }),
-        (entry) => toCsvRow(entry, timezone),
+        ({ cursor }) => this.loadExportPage(scope, cursor),
+        (row) => toCsvRow(row, timezone),
       ),
     };
+  }
+
+  private async loadExportPage(
+    scope: repository.LogScope,
+    cursor: string | undefined,
+  ): Promise<Page<repository.ExportRow>> {
+    const limit = EXPORT_PAGE_SIZE;
+    const rows = await repository.selectExportPage(this.database, scope, { cursor, limit });
+    return createPage(rows, { limit, getSortKey, toItem: (row) => row });
+  }
+
+  private async resolveScope(
+    communityId: string,
+    { search, ...filter }: AccessLogFilter,
+  ): Promise<repository.LogScope> {
+    const searchCondition = await resolvePersonSearch(this.database, communityId, search);
+    return { ...filter, communityId, searchCondition };
   }
 }

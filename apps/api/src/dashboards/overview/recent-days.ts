@@ -11,15 +11,19 @@ export interface CalendarDay {
   endsAt: Date;
 }
 
-/** Oldest first, ending with the day of `now`. Not in SQL, whose time-zone rules may differ. */
+/** The day `dayOffset` days after that of `now`. Not in SQL, whose time-zone rules may differ. */
+export function getCalendarDay(now: Date, timeZone: string, dayOffset = 0): CalendarDay {
+  const day = addDays(startOfDay(toWallClock(now, timeZone)), dayOffset);
+  return {
+    date: formatISO(day, { representation: 'date' }),
+    startsAt: fromWallClock(day, timeZone),
+    endsAt: fromWallClock(addDays(day, 1), timeZone),
+  };
+}
+
+/** Oldest first, ending with the day of `now`. */
 export function getRecentDays(now: Date, timeZone: string): CalendarDay[] {
-  const today = startOfDay(toWallClock(now, timeZone));
-  return Array.from({ length: OVERVIEW_DAY_COUNT }, (_, index) => {
-    const day = addDays(today, index + 1 - OVERVIEW_DAY_COUNT);
-    return {
-      date: formatISO(day, { representation: 'date' }),
-      startsAt: fromWallClock(day, timeZone),
-      endsAt: fromWallClock(addDays(day, 1), timeZone),
-    };
-  });
+  return Array.from({ length: OVERVIEW_DAY_COUNT }, (_, index) =>
+    getCalendarDay(now, timeZone, index + 1 - OVERVIEW_DAY_COUNT),
+  );
 }

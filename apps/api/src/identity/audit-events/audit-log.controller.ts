@@ -8,7 +8,7 @@ import {
   auditLogOptionsSchema,
   auditLogQuerySchema,
 } from '@foyer/contracts/audit-events';
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { sendCsvExport } from '#platform/csv/csv-export';
@@ -25,12 +25,12 @@ export class AuditLogController {
   @Endpoint({
     permission: 'audit_log.read',
     summary: 'List the changes and exports of staff and API keys, newest first',
-    response: createPageSchema(auditEventSchema),
+    response: createCountedPageSchema(auditEventSchema),
   })
   listEvents(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: auditLogQuerySchema }) query: AuditLogQuery,
-  ): Promise<Page<AuditEvent>> {
+  ): Promise<CountedPage<AuditEvent>> {
     return this.auditLog.listEvents(manager.communityId, query);
   }
 

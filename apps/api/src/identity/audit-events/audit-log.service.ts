@@ -4,7 +4,7 @@ import type {
   AuditLogOptions,
   AuditLogQuery,
 } from '@foyer/contracts/audit-events';
-import type { Page } from '@foyer/contracts/common';
+import type { CountedPage, Page } from '@foyer/contracts/common';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { type CsvExport, formatCsvFileName, generateCsvChunks } from '#platform/csv/csv-export';
@@ -23,12 +23,9 @@ export class AuditLogService {
     private readonly audit: AuditService,
   ) {}
 
-  async listEvents(communityId: string, query: AuditLogQuery): Promise<Page<AuditEvent>> {
-    return createPage(await repository.selectEventPage(this.database, communityId, query), {
-      limit: query.limit,
-      getSortKey: (row) => [row.at, row.sequenceNumber],
-      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
-    });
+  async listEvents(communityId: string, query: AuditLogQuery): Promise<CountedPage<AuditEvent>> {
+    const page = await this.loadPage(communityId, query);
+    return { ...page, totalCount: await repository.countEvents(this.database, communityId, query) };
   }
 
   async getFilterOptions(communityId: string): Promise<AuditLogOptions> {
@@ -50,9 +47,17 @@ export class AuditLogService {
       fileName: formatCsvFileName('audit-log', this.clock.getNow(), timezone),
       chunks: generateCsvChunks(
         CSV_COLUMN_NAMES,
-        (query) => this.listEvents(actor.communityId, { ...filter, ...query }),
+        (query) => this.loadPage(actor.communityId, { ...filter, ...query }),
         (event) => toCsvRow(event, timezone),
       ),
     };
+  }
+
+  private async loadPage(communityId: string, query: AuditLogQuery): Promise<Page<AuditEvent>> {
+    return createPage(await repository.selectEventPage(this.database, communityId, query), {
+      limit: query.limit,
+      getSortKey: (row) => [row.at, row.sequenceNumber],
+      toItem: (row) => ({ ...row, at: row.at.toISOString() }),
+    });
   }
 }

@@ -14,6 +14,7 @@ import {
 } from '@foyer/contracts/entry-photos';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
+import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { EntryPhotosService } from './entry-photos.service';
@@ -33,6 +34,19 @@ export class EntryPhotosController {
     @Query({ schema: entryPhotoQuerySchema }) query: EntryPhotoQuery,
   ): Promise<Page<EntryPhoto>> {
     return this.entryPhotos.recallEntryPhotos(manager, query);
+  }
+
+  @Get('entry-photos/:visitId')
+  @Endpoint({
+    permission: 'entry_photos.recall',
+    summary: 'Recall one visit’s entry photo. The recall is logged',
+    response: entryPhotoSchema,
+  })
+  recallVisitPhoto(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('visitId') visitId: string,
+  ): Promise<EntryPhoto> {
+    return this.entryPhotos.recallVisitPhoto(manager, visitId);
   }
 
   @Get('photo-recalls')

@@ -1,21 +1,24 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { EntryPhoto } from '@foyer/contracts/entry-photos';
-import { and, between, desc, eq, gt } from 'drizzle-orm';
+import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
+import { subDays } from 'date-fns/subDays';
+import { and, between, desc, eq, gt, gte, isNotNull, not, or, type SQL, sql } from 'drizzle-orm';
+import { accessEvents } from '#access/access-events/access-events.tables';
+import { sharedKeys } from '#access/keys/keys.tables';
 import { kiosks } from '#access/kiosks/kiosks.tables';
+import { memberships } from '#identity/memberships/memberships.tables';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { units } from '#identity/units/units.tables';
+import { photos } from '#photos/photos.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { type VisitRow, visits } from '../visits/visits.tables';
 import { type PhotoRecallRow, photoRecalls } from './entry-photos.tables';
 
-type NewRecall = Omit<PhotoRecallRow, 'id'>;
+export type NewRecall = Omit<PhotoRecallRow, 'id'>;
 
-export type RecalledVisit = Pick<
-  VisitRow,
-  'id' | 'photoId' | 'callState' | 'openedDoor' | 'startedAt'
-> &
-  Pick<EntryPhoto, 'unit'>;
+export type RecalledVisit = Pick<VisitRow, 'photoId' | 'startedAt'> &
+  Omit<EntryPhoto, 'photoUrl' | 'thumbnailUrl' | 'startedAt'>;
 
 interface RecallLogRow
   extends Pick<PhotoRecallRow, 'id' | 'rangeStart' | 'rangeEnd' | 'recalledAt'> {
@@ -23,31 +26,72 @@ interface RecallLogRow
   kioskName: string;
 }
 
-export function selectVisitPage(
+/** The deletion job runs hourly, and a photo past its retention must not be returned before it. */
+function isRecallable(now: Date): SQL | undefined {
+  const isWithinRetention = gte(visits.startedAt, subDays(now, ENTRY_PHOTO_RETENTION_DAYS));
+  return and(not(visits.isAnonymized), or(isWithinRetention, eq(photos.isHeld, true)));
+}
+
+function selectVisits(
   { orm }: Executor,
-  { kioskId, rangeStart, rangeEnd }: Pick<NewRecall, 'kioskId' | 'rangeStart' | 'rangeEnd'>,
-  query: PageQuery,
+  condition: SQL | undefined,
+  now: Date,
+  limit: number,
 ): Promise<RecalledVisit[]> {
+  const openerName = orm
+    .select({ name: sql`coalesce(${memberships.nameOnRecord}, ${sharedKeys.holderName})` })
+    .from(accessEvents)
+    .leftJoin(
+      memberships,
+      and(eq(memberships.id, accessEvents.membershipId), isNotNull(accessEvents.userId)),
+    )
+    .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
+    .where(and(eq(accessEvents.visitId, visits.id), eq(accessEvents.relayStatus, 'pulsed')))
+    .orderBy(accessEvents.at)
+    .limit(1);
   return orm
     .select({
       id: visits.id,
+      kioskId: visits.kioskId,
+      kioskName: kiosks.name,
       photoId: visits.photoId,
       callState: visits.callState,
       openedDoor: visits.openedDoor,
+      openerName: sql<string | null>`${openerName}`,
+      isWrongPin: visits.isWrongPin,
       startedAt: visits.startedAt,
       unit: { label: units.label, building: units.building },
     })
     .from(visits)
+    .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
+    .leftJoin(photos, eq(photos.id, visits.photoId))
     .leftJoin(units, eq(units.id, visits.unitId))
-    .where(
-      and(
-        eq(visits.kioskId, kioskId),
-        between(visits.startedAt, rangeStart, rangeEnd),
-        buildCursorCondition(query.cursor, visits.startedAt, visits.id),
-      ),
-    )
+    .where(and(condition, isRecallable(now)))
     .orderBy(desc(visits.startedAt), desc(visits.id))
-    .limit(query.limit + 1);
+    .limit(limit);
+}
+
+export function selectVisitPage(
+  executor: Executor,
+  { kioskId, rangeStart, rangeEnd, recalledAt }: NewRecall,
+  { cursor, limit }: PageQuery,
+): Promise<RecalledVisit[]> {
+  const condition = and(
+    eq(visits.kioskId, kioskId),
+    between(visits.startedAt, rangeStart, rangeEnd),
+    buildCursorCondition(cursor, visits.startedAt, visits.id),
+  );
+  return selectVisits(executor, condition, recalledAt, limit + 1);
+}
+
+export async function findVisit(
+  executor: Executor,
+  { communityId, visitId }: { communityId: string; visitId: string },
+  now: Date,
+): Promise<RecalledVisit | undefined> {
+  const condition = and(eq(visits.id, visitId), eq(visits.communityId, communityId));
+  const [visit] = await selectVisits(executor, condition, now, 1);
+  return visit;
 }
 
 /** Includes a retired kiosk, whose photos can still be recalled. */

@@ -1,16 +1,13 @@
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import type { EntryPhoto, EntryPhotoQuery, PhotoRecall } from '@foyer/contracts/entry-photos';
-import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
-import { Injectable } from '@nestjs/common';
-import { max } from 'date-fns/max';
-import { subDays } from 'date-fns/subDays';
+import { HttpStatus, Injectable } from '@nestjs/common';
 import { subMinutes } from 'date-fns/subMinutes';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
-import { createNotFoundError } from '#platform/errors/api-error';
+import { ApiError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import * as repository from './entry-photos.repository';
 
@@ -54,25 +51,35 @@ export class EntryPhotosService {
         recall,
         subMinutes(now, PAGING_WINDOW_MINUTES),
       ));
-    if (!isContinuation) {
-      await this.database.runTransaction(async (transaction) => {
-        await repository.insertRecall(transaction, recall);
-        await this.audit.recordEvent(transaction, manager, {
-          action: 'entry_photos.recalled',
-          subject: { id: query.kioskId, name: 'Entry photos' },
-          after: { from: query.from, to: query.to },
-        });
-      });
-    }
+    if (!isContinuation) await this.recordRecall(manager, recall);
 
-    // The deletion job runs hourly, and a photo past its retention must not be returned before it.
-    const rangeStart = max([recall.rangeStart, subDays(now, ENTRY_PHOTO_RETENTION_DAYS)]);
-    const rows = await repository.selectVisitPage(this.database, { ...recall, rangeStart }, query);
+    const rows = await repository.selectVisitPage(this.database, recall, query);
     return createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.startedAt, row.id],
       toItem: (row) => this.toEntryPhoto(row),
     });
+  }
+
+  async recallVisitPhoto(manager: MemberPrincipal, visitId: string): Promise<EntryPhoto> {
+    const { communityId, userId } = manager;
+    const now = this.clock.getNow();
+    const visit = await repository.findVisit(this.database, { communityId, visitId }, now);
+    if (!visit) {
+      throw new ApiError(HttpStatus.NOT_FOUND, {
+        code: 'not_found',
+        reason: 'This photo is no longer kept',
+      });
+    }
+    await this.recordRecall(manager, {
+      communityId,
+      userId,
+      kioskId: visit.kioskId,
+      rangeStart: visit.startedAt,
+      rangeEnd: visit.startedAt,
+      recalledAt: now,
+    });
+    return this.toEntryPhoto(visit);
   }
 
   async listRecalls(communityId: string, query: PageQuery): Promise<Page<PhotoRecall>> {
@@ -85,6 +92,17 @@ export class EntryPhotosService {
         recalledAt: recalledAt.toISOString(),
         ...row,
       }),
+    });
+  }
+
+  private recordRecall(manager: MemberPrincipal, recall: repository.NewRecall): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      await repository.insertRecall(transaction, recall);
+      await this.audit.recordEvent(transaction, manager, {
+        action: 'entry_photos.recalled',
+        subject: { id: recall.kioskId, name: 'Entry photos' },
+        after: { from: recall.rangeStart, to: recall.rangeEnd },
+      });
     });
   }
 

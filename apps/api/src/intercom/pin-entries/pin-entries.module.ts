@@ -4,14 +4,24 @@ import { KeysModule } from '#access/keys/keys.module';
 import { PinsModule } from '#access/pins/pins.module';
 import { UnlockModule } from '#access/unlock/unlock.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
+import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { VisitsModule } from '../visits/visits.module';
+import { PinAlertsService } from './pin-alerts.service';
 import { PinEntryController } from './pin-entry.controller';
 import { PinEntryService } from './pin-entry.service';
 import { PinGuessesService } from './pin-guesses.service';
 
 @Module({
-  imports: [DoorsModule, KeysModule, NotificationsModule, PinsModule, UnlockModule, VisitsModule],
+  imports: [
+    DoorsModule,
+    KeysModule,
+    NotificationsModule,
+    OutboxModule,
+    PinsModule,
+    UnlockModule,
+    VisitsModule,
+  ],
   controllers: [PinEntryController],
-  providers: [PinEntryService, PinGuessesService],
+  providers: [PinAlertsService, PinEntryService, PinGuessesService],
 })
 export class PinEntriesModule {}

@@ -11,6 +11,7 @@ import { PinsService } from '#access/pins/pins.service';
 import { type DoorTap, UnlockService } from '#access/unlock/unlock.service';
 import { Database } from '#platform/database/database';
 import { ApiError, createForbiddenError } from '#platform/errors/api-error';
+import { PinAlertsService } from './pin-alerts.service';
 import { PinGuessesService } from './pin-guesses.service';
 import { lookUpPin, type PinHolder } from './pin-holders.repository';
 import { insertPinVisit } from './pin-visits.repository';
@@ -26,6 +27,10 @@ function concealDenial(error: unknown): never {
   throw createForbiddenError(INVALID_PIN_CODE, INVALID_PIN_REASON);
 }
 
+function getUnitId(holder: PinHolder): string | null {
+  return holder.kind === 'key' ? holder.key.unitId : holder.member.unitId;
+}
+
 /** Opens a kiosk's door for the PIN of a key, a pass or a member. */
 @Injectable()
 export class PinEntryService {
@@ -33,6 +38,7 @@ export class PinEntryService {
     private readonly database: Database,
     private readonly doors: DoorsService,
     private readonly keyUnlock: KeyUnlockService,
+    private readonly pinAlerts: PinAlertsService,
     private readonly pinGuesses: PinGuessesService,
     private readonly pins: PinsService,
     private readonly unlock: UnlockService,
@@ -43,16 +49,18 @@ export class PinEntryService {
     const pinHash = this.pins.hashPin(communityId, pin);
     const { holder, wasIssued } = await lookUpPin(this.database, { communityId, pinHash });
     await this.pinGuesses.admitPin(kioskId, { isGuess: !wasIssued });
-    if (!wasIssued) await this.pinGuesses.reportGuess(kiosk);
-    if (!holder) throw createForbiddenError(INVALID_PIN_CODE, INVALID_PIN_REASON);
+    // A wrong PIN gets a visit too, to which the kiosk then adds its photo.
     const visitId = await insertPinVisit(this.database, {
       id: randomUUID(),
       communityId,
       kioskId,
-      unitId: holder.kind === 'key' ? holder.key.unitId : holder.member.unitId,
+      unitId: holder && getUnitId(holder),
+      isWrongPin: !holder,
       requestId: tap.requestId,
       startedAt: tap.receivedAt,
     });
+    if (!wasIssued) await this.pinAlerts.reportGuess(kiosk);
+    if (!holder) throw createForbiddenError(INVALID_PIN_CODE, INVALID_PIN_REASON);
     await this.unlockDoor(holder, { ...tap, doorId }, visitId).catch(concealDenial);
   }
 

@@ -6,7 +6,7 @@ import { type VisitRow, visits } from '../visits/visits.tables';
 
 type PinVisit = Pick<
   VisitRow,
-  'id' | 'communityId' | 'kioskId' | 'unitId' | 'requestId' | 'startedAt'
+  'id' | 'communityId' | 'kioskId' | 'unitId' | 'requestId' | 'isWrongPin' | 'startedAt'
 >;
 
 const insertPinVisitQuery = prepareQuery(
@@ -21,6 +21,7 @@ const insertPinVisitQuery = prepareQuery(
         unitId: getPlaceholder('unitId'),
         requestId: getPlaceholder('requestId'),
         callState: 'pin',
+        isWrongPin: getPlaceholder('isWrongPin'),
         hasRung: false,
         startedAt: getPlaceholder('startedAt'),
         expiresAt: getPlaceholder('startedAt'),

@@ -35,6 +35,8 @@ export const visits = pgTable(
     callState: callStateEnum().notNull(),
     /** The kiosk's id for a PIN entry, so that a repeated request adds no visit. null for a call. */
     requestId: uuid(),
+    /** The visitor entered a PIN that nobody has. */
+    isWrongPin: boolean().notNull().default(false),
     /** false when nobody could be called: the unit is vacant, or all have Do Not Disturb on. */
     hasRung: boolean().notNull().default(true),
     openedDoor: boolean().notNull().default(false),

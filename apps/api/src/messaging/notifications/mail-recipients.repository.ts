@@ -15,6 +15,7 @@ import { mutedNotificationTypes } from './notifications.tables';
 
 export interface MailRecipient {
   membershipId: string;
+  userId: string;
   email: string | null;
   communityName: string;
 }
@@ -28,7 +29,12 @@ export function selectStaffMailRecipients(
   const permission = STAFF_PERMISSION_BY_NOTIFICATION_TYPE[type];
   if (!permission) throw new RangeError(`type must have a staff permission, got ${type}`);
   return orm
-    .select({ membershipId: memberships.id, email: users.email, communityName: communities.name })
+    .select({
+      membershipId: memberships.id,
+      userId: users.id,
+      email: users.email,
+      communityName: communities.name,
+    })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(communities, eq(communities.id, memberships.communityId))

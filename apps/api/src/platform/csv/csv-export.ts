@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { format } from 'date-fns/format';
@@ -8,8 +9,8 @@ import { ignoreClientDisconnect } from '../http/client-disconnect';
 
 const LINE_BREAK = '\r\n';
 
-/** Formatting a batch blocks the event loop, so a larger one would delay unlocks. */
-const EXPORT_BATCH_SIZE = 500;
+/** Mapping or formatting a batch blocks the event loop, so a larger one would delay unlocks. */
+const BATCH_SIZE = 500;
 
 /** Text that a spreadsheet would evaluate or convert, even in quotes. */
 const CONVERTIBLE_TEXT_PATTERNS = [
@@ -21,7 +22,7 @@ const CONVERTIBLE_TEXT_PATTERNS = [
 
 export interface CsvExport {
   fileName: string;
-  chunks: AsyncIterable<string>;
+  chunks: AsyncGenerator<string>;
 }
 
 function formatCsvLines(rows: string[][]): string {
@@ -37,23 +38,39 @@ export function formatCsvFileName(prefix: string, now: Date, timeZone: string): 
   return `${prefix}-${format(toWallClock(now, timeZone), 'yyyy-MM-dd')}.csv`;
 }
 
-/** One query per batch, so that a slow download holds no connection and only one batch. */
+/**
+ * One query per page, so that a slow download holds no connection and at most two pages. PostgreSQL
+ * reads the next page while the current one is formatted.
+ */
 export async function* generateCsvChunks<Item>(
   columnNames: string[],
   loadPage: (query: PageQuery) => Promise<Page<Item>>,
   toRow: (item: Item) => string[],
 ): AsyncGenerator<string> {
+  let page: Page<Item> | null = await loadPage({ limit: BATCH_SIZE });
   // Excel decodes a file as UTF-8 only if it starts with a byte order mark.
   yield `${Papa.BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
-  let cursor: string | undefined;
-  do {
-    const page = await loadPage({ cursor, limit: EXPORT_BATCH_SIZE });
-    if (page.items.length > 0) yield formatCsvLines(page.items.map(toRow));
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  while (page) {
+    const { items, nextCursor }: Page<Item> = page;
+    const nextPage: Promise<Page<Item>> | null = nextCursor
+      ? loadPage({ cursor: nextCursor, limit: BATCH_SIZE })
+      : null;
+    // Until it is awaited below, a failure must not count as an unhandled rejection.
+    nextPage?.catch(() => undefined);
+    for (let index = 0; index < items.length; index += BATCH_SIZE) {
+      await setImmediate();
+      yield formatCsvLines(items.slice(index, index + BATCH_SIZE).map(toRow));
+    }
+    page = await nextPage;
+  }
 }
 
-export async function sendCsvExport(response: Response, csvExport: CsvExport): Promise<void> {
-  response.attachment(csvExport.fileName);
-  await pipeline(csvExport.chunks, response).catch(ignoreClientDisconnect);
+export async function sendCsvExport(
+  response: Response,
+  { fileName, chunks }: CsvExport,
+): Promise<void> {
+  // Read before any header is set, so that a failed first query gets an ordinary error response.
+  const { value: firstChunk } = await chunks.next();
+  response.attachment(fileName).write(firstChunk);
+  await pipeline(chunks, response).catch(ignoreClientDisconnect);
 }

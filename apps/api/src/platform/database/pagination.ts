@@ -2,12 +2,15 @@ import {
   type CountedPage,
   idSchema,
   instantSchema,
+  MAX_EXACT_LOG_COUNT,
   type Page,
   type PageQuery,
 } from '@foyer/contracts/common';
 import { type Column, type SQL, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import { createFieldError } from '../errors/api-error';
+import type { Executor } from './database';
 
 interface PageOptions<Row, Item> {
   limit: number;
@@ -59,4 +62,15 @@ export function buildCursorCondition(
   if (!cursor) return undefined;
   const [cursorTime, cursorId] = decodeCursor(cursor, timeSortKeySchema);
   return sql`(${timeColumn}, ${idColumn}) < (${cursorTime}, ${cursorId})`;
+}
+
+/** Stops past MAX_EXACT_LOG_COUNT, so that its time does not grow with the log. */
+export function countLogRows(
+  { orm }: Executor,
+  table: PgTable,
+  condition: SQL | undefined,
+): Promise<number> {
+  return orm.$count(
+    sql`(select from ${table} where ${condition} limit ${MAX_EXACT_LOG_COUNT + 1}) as log_rows`,
+  );
 }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import {
   createDoor,
   createResident,
@@ -79,16 +79,36 @@ it.each(['Zoë Ñúñez', '李明', 'Lee, "Jo"', 'May Chen'])(
   },
 );
 
-it('applies the filter to every batch of a long log', async () => {
+async function createLongLog() {
   const community = await createCommunityWithTap();
   await api.runQuery(
     `insert into access_events (id, request_id, community_id, door_id, method, result, relay_status, is_reported, at)
-     select gen_random_uuid(), gen_random_uuid(), $1, $2, 'ble', 'granted', 'pulsed', true, '2020-02-01T00:00:00Z'
-     from generate_series(1, 1201)`,
+     select gen_random_uuid(), gen_random_uuid(), $1, $2, 'ble', 'granted', 'pulsed', true, '2020-02-01T00:00:00.123Z'
+     from generate_series(1, 3101)`,
     [community.id, community.door.id],
   );
+  return community;
+}
 
-  expect(await exportRows(community, { method: 'ble' })).toHaveLength(1201);
+it('applies the filter to every page of a long log', async () => {
+  expect(await exportRows(await createLongLog(), { method: 'ble' })).toHaveLength(3101);
+});
+
+it('is the only way to count a long log, whose list stops past 1,000', async () => {
+  const { manager, path } = await createLongLog();
+
+  expect((await manager.get(`${path}/access-events`)).body.totalCount).toBe(1001);
+});
+
+it('applies a search', async () => {
+  expect(await exportRows(await createCommunityWithTap(), { search: 'marco' })).toEqual([]);
+});
+
+it('answers with a reason when its first query fails', async () => {
+  const community = await createCommunityWithTap();
+  vi.spyOn(api.database.orm, 'execute').mockRejectedValueOnce(new Error('Query failed'));
+
+  expect((await requestExport(community).expect(500)).body.reason).toEqual(expect.any(String));
 });
 
 it('holds no event of another community', async () => {

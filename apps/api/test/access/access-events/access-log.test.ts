@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   createDoor,
   createResident,
@@ -7,6 +7,7 @@ import {
 } from '../../support/factories';
 import { tapDoor } from '../../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../../support/key-factories';
+import { moveOut } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
 const api = await setUpTestApi();
@@ -24,6 +25,7 @@ for (const [door, time] of [
   api.clock.setTime(time);
   await tapDoor(resident, door);
 }
+api.clock.setTime(new Date());
 
 async function getLogPage(query, { manager, path } = community) {
   return (await manager.get(`${path}/access-events`).query(query)).body;
@@ -47,6 +49,8 @@ it('pages through events that share a timestamp', async () => {
 it.each([
   [{ result: 'denied' }, 1],
   [{ method: 'ble' }, 0],
+  [{ relayStatus: 'pulsed' }, 0],
+  [{ relayStatus: 'not_pulsed' }, 3],
   [{ method: 'tap', result: 'granted' }, 2],
   [{ from: '2020-01-02T10:00:00Z' }, 1],
   [{ to: '2020-01-02T10:00:00Z' }, 2],
@@ -75,6 +79,38 @@ it('names the guest who used a key', async () => {
   await unlockWithKey(await issueKey(await createResident(keyCommunity), [door]), door);
 
   expect((await getLogPage({}, keyCommunity)).items).toMatchObject([{ holderName: 'Jordan Lee' }]);
+});
+
+it('counts the events on all pages', async () => {
+  expect((await getLogPage({ result: 'granted', limit: 1 })).totalCount).toBe(2);
+});
+
+describe('people', async () => {
+  const otherCommunity = await createTestCommunity(api);
+  const door = await createDoor(otherCommunity);
+  const host = await createResident(otherCommunity, { displayName: 'Marco Díaz' });
+  const formerResident = await createResident(otherCommunity, { displayName: 'Priya Rao' });
+  await unlockWithKey(await issueKey(host, [door], { holderName: 'Søren Berg' }), door);
+  await tapDoor(formerResident, door);
+  await moveOut(otherCommunity, formerResident);
+
+  it.each([
+    ['RAO pri', [{ userName: 'Priya Rao', issuerName: null }]],
+    ['soren', [{ holderName: 'Søren Berg' }]],
+    ['diaz', [{ userName: null, issuerName: 'Marco Díaz' }]],
+    ['Silva', []],
+    ['%', []],
+  ])('are found by "%s": %j', async (search, expectedItems) => {
+    expect((await getLogPage({ search }, otherCommunity)).items).toMatchObject(expectedItems);
+  });
+
+  it('are selected by their membership', async () => {
+    const { membershipId } = formerResident;
+
+    expect((await getLogPage({ membershipId }, otherCommunity)).items).toMatchObject([
+      { userName: 'Priya Rao' },
+    ]);
+  });
 });
 
 it('offers a retired door as a filter option', async () => {

@@ -1,7 +1,7 @@
 import { useEntryPhotos } from '@foyer/api-client/entry-photos';
 import { useKiosks } from '@foyer/api-client/kiosks';
 import type { EntryPhoto, RecallFilter } from '@foyer/contracts/entry-photos';
-import { formatDateTimeRange } from '@foyer/contracts/time-format';
+import { formatPhotoFileName, formatRecallRange } from '@foyer/contracts/visit-outcome';
 import { IconText, PagedList, SPACING, showAlert } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { createDayFormatter } from '../../day-formatter';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { PhotoViewer } from '../photos/photo-viewer';
+import { DownloadPhotoButton } from './download-photo-button';
 import { describeVisit } from './entry-photo-text';
 import { EntryPhotoTile } from './entry-photo-tile';
 
@@ -19,12 +20,15 @@ export function RecalledPhotosScreen(): ReactElement {
   const photos = useEntryPhotos(communityId, { kioskId, from, to });
   const [openPhotoId, setOpenPhotoId] = useState<string>();
   const formatDay = createDayFormatter(timezone);
+  const rangeLabel = formatRecallRange({ from, to }, timezone);
 
   const viewerPhotos = (photos.data ?? []).flatMap((photo) => {
     const { id, photoUrl: url, thumbnailUrl } = photo;
-    return url && thumbnailUrl
-      ? [{ id, url, thumbnailUrl, caption: describeVisit(photo, timezone) }]
-      : [];
+    if (!url || !thumbnailUrl) return [];
+    const caption = `${describeVisit(photo, timezone)}\n${photo.kioskName} · ${rangeLabel}`;
+    const fileName = formatPhotoFileName(photo, timezone);
+    const action = <DownloadPhotoButton path={url} fileName={fileName} />;
+    return { id, url, thumbnailUrl, caption, action };
   });
   const openIndex = viewerPhotos.findIndex(({ id }) => id === openPhotoId);
   const canLoadMore = photos.hasNextPage && !photos.isFetching && !photos.isFetchNextPageError;
@@ -43,10 +47,7 @@ export function RecalledPhotosScreen(): ReactElement {
         header={
           <View style={styles.summary}>
             {kiosk && <IconText icon="location-outline" text={kiosk.name} color="text" />}
-            <IconText
-              icon="time-outline"
-              text={formatDateTimeRange({ startsAt: from, endsAt: to }, timezone)}
-            />
+            <IconText icon="time-outline" text={rangeLabel} />
             {photos.data?.some((photo) => photo.openedDoor) && (
               <IconText
                 icon="lock-open-outline"

@@ -1,4 +1,5 @@
 import type { Notification, NotificationType } from '@foyer/contracts/notifications';
+import { getPinAlertFilter } from '@foyer/contracts/pin-alerts';
 import type { IconName, Tone } from '@foyer/mobile-ui';
 import type { Href } from 'expo-router';
 
@@ -69,7 +70,7 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, TypeAppearance> 
   },
 };
 
-export function getSubjectRoute({ role: view, subject }: Notification): Href {
+export function getSubjectRoute({ role: view, subject, createdAt }: Notification): Href {
   switch (subject.kind) {
     case 'ticket':
       return `/tickets/${subject.id}`;
@@ -94,7 +95,10 @@ export function getSubjectRoute({ role: view, subject }: Notification): Href {
     case 'personal_pin':
       return '/personal-pin';
     case 'kiosk':
-      return '/entry-photos';
+      return {
+        pathname: '/recalled-photos',
+        params: getPinAlertFilter({ kioskId: subject.id, alertedAt: createdAt }),
+      };
     case 'household_request':
       return view === 'manager' ? `/household-requests/${subject.id}` : '/household';
   }

@@ -9,7 +9,12 @@ import { SignedImage } from './signed-image';
 import { ZoomableView } from './zoomable-view';
 
 interface PhotoViewerProps {
-  photos: readonly { url: string; thumbnailUrl?: string; caption?: string }[];
+  photos: readonly {
+    url: string;
+    thumbnailUrl?: string;
+    caption?: string;
+    action?: ReactElement;
+  }[];
   initialIndex?: number;
   /** Called while the last of `photos` is shown. Pass it only when more can be loaded. */
   onEndReached?: () => void;
@@ -63,6 +68,7 @@ export function PhotoViewer({
           <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
             <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
           </View>
+          <View style={[styles.action, { top: insets.top + SPACING.sm }]}>{photo.action}</View>
           <View style={[styles.toolbar, { paddingBottom: insets.bottom + SPACING.md }]}>
             <Text
               variant="label"
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLOR_SCHEMES.dark.background,
   },
   closeButton: { position: 'absolute', left: SPACING.lg },
+  action: { position: 'absolute', right: SPACING.lg },
   toolbar: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

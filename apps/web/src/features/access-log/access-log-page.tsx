@@ -1,50 +1,25 @@
 'use client';
 
-import { getAccessLogExportPath } from '@foyer/api-client/access-log';
-import { getButtonClasses } from '@foyer/web-ui/button-classes';
-import { EmptyCard } from '@foyer/web-ui/empty-state';
-import { PageHeader } from '@foyer/web-ui/page-header';
-import { CalendarClock, Download } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import { useExportAccessLog } from '@foyer/api-client/access-log';
+import { accessLogFilterSchema } from '@foyer/contracts/access-events';
+import type { ReactElement } from 'react';
+import { LogPage } from '../logs/log-page';
+import { useLogFilter } from '../logs/use-log-filter';
 import { useCommunity } from '../portal/community-context';
-import { formatTimeZoneNote } from '../portal/time-zone-note';
 import { AccessLogFilters } from './access-log-filters';
 import { AccessLogTable } from './access-log-table';
-import { type FilterValues, parseFilterValues } from './filter-form';
 
 export function AccessLogPage(): ReactElement {
-  const community = useCommunity();
-  const [values, setValues] = useState<FilterValues>({});
-  const { filter, errors } = parseFilterValues(values, community.timezone);
-
+  const filter = useLogFilter(accessLogFilterSchema);
+  const exportLog = useExportAccessLog(useCommunity().id);
   return (
-    <>
-      <PageHeader
-        title="Access log"
-        description={`Every attempt to open a door, newest first. ${formatTimeZoneNote(community.timezone)}`}
-        actions={
-          filter && (
-            <a
-              download
-              href={getAccessLogExportPath(community.id, filter)}
-              className={getButtonClasses()}
-            >
-              <Download aria-hidden />
-              Export CSV
-            </a>
-          )
-        }
-      />
-      <AccessLogFilters values={values} errors={errors} onChange={setValues} />
-      {filter ? (
-        <AccessLogTable filter={filter} />
-      ) : (
-        <EmptyCard
-          icon={CalendarClock}
-          title="Check the time range"
-          message="Correct the times above, or clear the filters."
-        />
-      )}
-    </>
+    <LogPage
+      title="Access log"
+      description="Every attempt to open a door, as it happens."
+      filter={filter}
+      filterControls={<AccessLogFilters />}
+      exportLog={exportLog}
+      renderTable={(validFilter) => <AccessLogTable filter={validFilter} />}
+    />
   );
 }

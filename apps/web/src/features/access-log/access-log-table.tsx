@@ -9,15 +9,22 @@ import {
   describeAccessMethod,
   describeAccessOutcome,
   describeRelayStatus,
+  getEntryPersonName,
 } from '@foyer/contracts/access-log-text';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
+import { Button } from '@foyer/web-ui/button';
 import { StateChip } from '@foyer/web-ui/state-chip';
-import { ScrollText, SearchX } from 'lucide-react';
-import type { ReactElement } from 'react';
+import { Camera, ScrollText, SearchX } from 'lucide-react';
+import { useSearchParams } from 'next/navigation';
+import type { ReactElement, ReactNode } from 'react';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam } from '../../components/search-params';
+import { VisitPhotoDialog } from '../entry-photos/visit-photo-dialog';
+import { formatLogTotal } from '../logs/format-log-total';
+import { hasFilterValues } from '../logs/use-log-filter';
 import { useCommunity } from '../portal/community-context';
-import { countFilterValues } from './filter-form';
+import { getDeviceHref } from '../portal/portal-hrefs';
+import { PersonLink, PortalLink, UnitLink } from '../portal/portal-link';
 
 const EMPTY_LOG = {
   icon: ScrollText,
@@ -36,10 +43,20 @@ function getGrantTone({ method, relayStatus }: AccessLogEntry): 'neutral' | 'suc
   return relayStatus === 'pulsed' ? 'success' : 'warning';
 }
 
-function getPersonName({ method, userName, holderName }: AccessLogEntry): string {
-  if (isHoldMethod(method)) return 'Door controller';
-  // Deleting an account also deletes its keys, and with them their holders' names.
-  return userName ?? holderName ?? 'Guest';
+function PersonCell({ entry }: { entry: AccessLogEntry }): ReactNode {
+  const { membershipId, userName, issuerName } = entry;
+  if (isHoldMethod(entry.method)) return 'Door controller';
+  if (membershipId && userName) return <PersonLink id={membershipId} name={userName} />;
+  return (
+    <>
+      {getEntryPersonName(entry)}
+      {membershipId && issuerName && (
+        <p className="font-normal text-text-muted text-xs">
+          <PersonLink id={membershipId} name={`Guest of ${issuerName}`} />
+        </p>
+      )}
+    </>
+  );
 }
 
 function ResultCell({ entry }: { entry: AccessLogEntry }): ReactElement {
@@ -57,45 +74,79 @@ function ResultCell({ entry }: { entry: AccessLogEntry }): ReactElement {
   );
 }
 
+function PhotoButton({ visitId }: { visitId: string }): ReactElement {
+  return (
+    <Button
+      variant="ghost"
+      aria-haspopup="dialog"
+      icon={<Camera aria-hidden />}
+      className="-mx-2 whitespace-nowrap px-2"
+      onClick={() => setSearchParam('photo', visitId)}
+    >
+      Photo
+    </Button>
+  );
+}
+
 export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactElement {
   const community = useCommunity();
   const logQuery = useAccessLog(community.id, filter);
+  const openVisitId = useSearchParams().get('photo');
+  const visitIds = new Set(logQuery.data?.flatMap(({ visitId }) => visitId ?? []));
+
   return (
-    <QueryTable
-      label="Access log"
-      query={logQuery}
-      empty={countFilterValues(filter) > 0 ? EMPTY_RESULT : EMPTY_LOG}
-      columns={[
-        {
-          header: 'Time',
-          stackedAs: 'line',
-          className: 'wrap-normal @3xl:whitespace-nowrap',
-          renderCell: (entry) => formatDateTime(entry.at, community.timezone),
-        },
-        {
-          header: 'Person',
-          stackedAs: 'title',
-          renderCell: getPersonName,
-        },
-        {
-          header: 'Unit',
-
-          renderCell: ({ unitLabel, unitBuilding }) =>
-            unitLabel && formatUnitName({ label: unitLabel, building: unitBuilding ?? '' }),
-        },
-        {
-          header: 'Door',
-
-          renderCell: (entry) => entry.doorName,
-        },
-        { header: 'Method', className: 'whitespace-nowrap', renderCell: describeAccessMethod },
-        {
-          header: 'Result',
-          stackedAs: 'status',
-          className: '@3xl:w-44',
-          renderCell: (entry) => <ResultCell entry={entry} />,
-        },
-      ]}
-    />
+    <>
+      <QueryTable
+        label="Access log"
+        query={logQuery}
+        totalLabel={formatLogTotal(logQuery.totalCount)}
+        empty={hasFilterValues({ ...filter, membershipId: undefined }) ? EMPTY_RESULT : EMPTY_LOG}
+        columns={[
+          {
+            header: 'Time',
+            stackedAs: 'line',
+            className: 'wrap-normal @3xl:whitespace-nowrap',
+            renderCell: (entry) => formatDateTime(entry.at, community.timezone),
+          },
+          {
+            header: 'Person',
+            stackedAs: 'title',
+            renderCell: (entry) => <PersonCell entry={entry} />,
+          },
+          {
+            header: 'Unit',
+            renderCell: ({ unitId: id, unitLabel: label, unitBuilding }) =>
+              id && label && <UnitLink unit={{ id, label, building: unitBuilding ?? '' }} />,
+          },
+          {
+            header: 'Door',
+            renderCell: ({ doorId, doorName }) => (
+              <PortalLink href={getDeviceHref(doorId)}>{doorName}</PortalLink>
+            ),
+          },
+          { header: 'Method', className: 'whitespace-nowrap', renderCell: describeAccessMethod },
+          {
+            header: 'Result',
+            stackedAs: 'status',
+            className: '@3xl:w-40',
+            renderCell: (entry) => <ResultCell entry={entry} />,
+          },
+          {
+            header: 'Photo',
+            stackedAs: 'line',
+            renderCell: ({ visitId }) => visitId && <PhotoButton visitId={visitId} />,
+          },
+        ]}
+      />
+      {openVisitId && (
+        <VisitPhotoDialog
+          visitId={openVisitId}
+          visitIds={[...visitIds]}
+          paging={logQuery}
+          onSelect={(visitId) => setSearchParam('photo', visitId)}
+          onClose={() => setSearchParam('photo', '')}
+        />
+      )}
+    </>
   );
 }

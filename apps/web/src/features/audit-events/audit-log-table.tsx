@@ -3,9 +3,13 @@ import type { AuditEvent, AuditLogFilter } from '@foyer/contracts/audit-events';
 import { formatAuditActor, formatIdentifier, listAuditChanges } from '@foyer/contracts/audit-text';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { History, SearchX } from 'lucide-react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { QueryTable } from '../../components/query-table';
+import { formatLogTotal } from '../logs/format-log-total';
+import { hasFilterValues } from '../logs/use-log-filter';
 import { useCommunity } from '../portal/community-context';
+import { PersonLink, PortalLink } from '../portal/portal-link';
+import { getSubjectHref } from './subject-href';
 
 const EMPTY_LOG = {
   icon: History,
@@ -18,6 +22,16 @@ const EMPTY_RESULT = {
   title: 'No changes match',
   message: 'Try a longer time range, or clear the filters.',
 };
+
+function ActorCell({ event }: { event: AuditEvent }): ReactNode {
+  const name = formatAuditActor(event);
+  return event.actorMembershipId ? <PersonLink id={event.actorMembershipId} name={name} /> : name;
+}
+
+function SubjectCell({ event }: { event: AuditEvent }): ReactNode {
+  const href = getSubjectHref(event);
+  return href ? <PortalLink href={href}>{event.subjectName}</PortalLink> : event.subjectName;
+}
 
 function ChangeList({ event }: { event: AuditEvent }): ReactElement {
   const { timezone } = useCommunity();
@@ -42,7 +56,8 @@ export function AuditLogTable({ filter }: { filter: AuditLogFilter }): ReactElem
     <QueryTable
       label="Audit log"
       query={logQuery}
-      empty={Object.keys(filter).length > 0 ? EMPTY_RESULT : EMPTY_LOG}
+      totalLabel={formatLogTotal(logQuery.totalCount)}
+      empty={hasFilterValues(filter) ? EMPTY_RESULT : EMPTY_LOG}
       columns={[
         {
           header: 'Time',
@@ -50,14 +65,22 @@ export function AuditLogTable({ filter }: { filter: AuditLogFilter }): ReactElem
           className: 'wrap-normal @3xl:whitespace-nowrap',
           renderCell: (event) => formatDateTime(event.at, community.timezone),
         },
-        { header: 'Who', className: '@3xl:min-w-36', renderCell: formatAuditActor },
+        {
+          header: 'Who',
+          className: '@3xl:min-w-36',
+          renderCell: (event) => <ActorCell event={event} />,
+        },
         {
           header: 'Action',
           stackedAs: 'title',
           className: '@3xl:min-w-40',
           renderCell: (event) => formatIdentifier(event.action),
         },
-        { header: 'Subject', className: '@3xl:min-w-36', renderCell: (event) => event.subjectName },
+        {
+          header: 'Subject',
+          className: '@3xl:min-w-36',
+          renderCell: (event) => <SubjectCell event={event} />,
+        },
         {
           header: 'Changes',
           stackedAs: 'line',

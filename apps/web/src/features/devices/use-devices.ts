@@ -13,10 +13,13 @@ export interface Devices {
 }
 
 /** The doors and kiosks in service, polled while the browser tab is visible. */
-export function useDevices(): QueryState<Devices> {
+export function useDevices(
+  refetchInterval: number = POLLING_OPTIONS.refetchInterval,
+): QueryState<Devices> {
   const community = useCommunity();
-  const doors = useDoors(community.id, POLLING_OPTIONS);
-  const kiosks = useKiosks(community.id, 'in_service', POLLING_OPTIONS);
+  const options = { ...POLLING_OPTIONS, refetchInterval };
+  const doors = useDoors(community.id, options);
+  const kiosks = useKiosks(community.id, 'in_service', options);
   return combineQueries(
     [doors, kiosks],
     doors.data && kiosks.data && { doors: doors.data, kiosks: kiosks.data },

@@ -1,7 +1,7 @@
 'use client';
 
 import { useKiosks } from '@foyer/api-client/kiosks';
-import type { RecallFilter } from '@foyer/contracts/entry-photos';
+import { type RecallFilter, recallFilterSchema } from '@foyer/contracts/entry-photos';
 import { ENTRY_PHOTO_RETENTION_DAYS } from '@foyer/contracts/visits';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
@@ -10,8 +10,10 @@ import { PageHeader } from '@foyer/web-ui/page-header';
 import { PressGuard } from '@foyer/web-ui/press-guard';
 import { Tablet } from 'lucide-react';
 import Link from 'next/link';
+import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
+import { setSearchParams } from '../../components/search-params';
 import { useCommunity } from '../portal/community-context';
 import { formatTimeZoneNote } from '../portal/time-zone-note';
 import { PhotoGrid } from './photo-grid';
@@ -21,7 +23,17 @@ import { RecallLog } from './recall-log';
 export function EntryPhotosPage(): ReactElement {
   const community = useCommunity();
   const kiosksQuery = useKiosks(community.id, 'all', { staleTime: 0 });
-  const [recall, setRecall] = useState<{ filter: RecallFilter; submittedAtMs: number }>();
+  const searchParams = useSearchParams();
+  const [submittedFilter, setSubmittedFilter] = useState<RecallFilter>();
+  const filter = recallFilterSchema.safeParse(Object.fromEntries(searchParams)).data;
+  const kiosk = kiosksQuery.data?.find(({ id }) => id === filter?.kioskId);
+  const isOpenedByLink = filter && !searchParams.has('submittedAt');
+
+  function submitRecall(newFilter: RecallFilter): void {
+    setSubmittedFilter(newFilter);
+    // submittedAt makes a repeated submission a new recall, with newly signed photo URLs.
+    setSearchParams({ ...newFilter, submittedAt: String(Date.now()) });
+  }
 
   return (
     <>
@@ -33,10 +45,12 @@ export function EntryPhotosPage(): ReactElement {
         {(kiosks) => (
           <Card variant="panel">
             {kiosks.length > 0 ? (
-              <PressGuard contentKey={recall}>
+              <PressGuard contentKey={submittedFilter}>
                 <RecallForm
+                  key={isOpenedByLink ? searchParams.toString() : undefined}
                   kiosks={kiosks}
-                  onSubmit={(filter) => setRecall({ filter, submittedAtMs: Date.now() })}
+                  initialFilter={kiosk && filter}
+                  onSubmit={submitRecall}
                 />
               </PressGuard>
             ) : (
@@ -54,7 +68,9 @@ export function EntryPhotosPage(): ReactElement {
           </Card>
         )}
       </QueryView>
-      {recall && <PhotoGrid key={recall.submittedAtMs} filter={recall.filter} />}
+      {filter && kiosk && (
+        <PhotoGrid key={searchParams.toString()} filter={filter} kioskName={kiosk.name} />
+      )}
       <RecallLog />
     </>
   );

@@ -22,10 +22,11 @@ import { useCommunity } from '../portal/community-context';
 
 interface RecallFormProps {
   kiosks: Kiosk[];
+  initialFilter: RecallFilter | undefined;
   onSubmit: (filter: RecallFilter) => void;
 }
 
-export function RecallForm({ kiosks, onSubmit }: RecallFormProps): ReactElement {
+export function RecallForm({ kiosks, initialFilter, onSubmit }: RecallFormProps): ReactElement {
   const { timezone } = useCommunity();
   const timeSchema = createLocalTimeSchema(timezone);
   const today = toWallClock(new Date(), timezone);
@@ -36,9 +37,9 @@ export function RecallForm({ kiosks, onSubmit }: RecallFormProps): ReactElement 
       .object({ kioskId: z.string(), from: timeSchema, to: timeSchema })
       .pipe(recallFilterSchema),
     defaultValues: {
-      kioskId: kiosks[0]?.id,
-      from: formatLocalTime(defaultFrom, timezone),
-      to: formatLocalTime(defaultTo, timezone),
+      kioskId: initialFilter?.kioskId ?? kiosks[0]?.id,
+      from: formatLocalTime(initialFilter?.from ?? defaultFrom, timezone),
+      to: formatLocalTime(initialFilter?.to ?? defaultTo, timezone),
     },
     onSubmit: async (filter) => onSubmit(includeLastMinute(filter)),
   });

@@ -1,5 +1,6 @@
 import { usePhotoRecalls } from '@foyer/api-client/entry-photos';
-import { formatDateTime, formatDateTimeRange } from '@foyer/contracts/time-format';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { formatRecallRange } from '@foyer/contracts/visit-outcome';
 import { PageSection } from '@foyer/web-ui/page-section';
 import { History } from 'lucide-react';
 import type { ReactElement } from 'react';
@@ -36,8 +37,7 @@ export function RecallLog(): ReactElement {
             header: 'Time range',
             stackedAs: 'line',
             className: 'min-w-44 text-balance',
-            renderCell: ({ from, to }) =>
-              formatDateTimeRange({ startsAt: from, endsAt: to }, timezone),
+            renderCell: (recall) => formatRecallRange(recall, timezone),
           },
         ]}
       />

@@ -4,6 +4,7 @@ import { EmptyState } from '@foyer/web-ui/empty-state';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { ChartColumn } from 'lucide-react';
+import Link from 'next/link';
 import type { ReactElement } from 'react';
 import { formatNumber } from '../../components/text-format';
 
@@ -16,16 +17,22 @@ function DayBar({ date, entryCount, maxEntryCount }: DayBarProps): ReactElement 
   // `date` has no offset, so parsing and formatting it in the browser's zone keeps the day.
   const day = parseISO(date);
   return (
-    <li className="group flex flex-1 items-center gap-2 text-text-muted text-xs last:font-bold last:text-text md:flex-col-reverse">
+    <li className="group relative flex flex-1 items-center gap-2 text-text-muted text-xs last:font-bold last:text-text md:flex-col-reverse">
       <time dateTime={date} className="whitespace-nowrap max-md:w-[5rem] md:text-center">
         <span className="md:block">{format(day, 'EEE')}</span> {format(day, 'MMM d')}
       </time>{' '}
       <div className="flex flex-1 items-center gap-1.5 md:h-44 md:w-full md:flex-none md:flex-col-reverse md:border-b">
         <div
-          className="shrink-0 bg-accent/75 forced-color-adjust-none group-last:bg-accent max-md:h-4 max-md:rounded-r-sm md:w-3/5 md:rounded-t-md"
+          className="shrink-0 bg-info/60 forced-color-adjust-none group-last:bg-info group-hover:bg-info max-md:h-4 max-md:rounded-r-sm md:w-3/5 md:rounded-t-md"
           style={{ flexBasis: `calc((100% - 2rem) * ${entryCount / maxEntryCount})` }}
         />
-        <span className="whitespace-nowrap tabular-nums">{formatNumber(entryCount)}</span>
+        <Link
+          href={`/manage/access-log?from=${date}&to=${date}&relayStatus=pulsed`}
+          prefetch={false}
+          className="whitespace-nowrap tabular-nums after:absolute after:inset-0"
+        >
+          {formatNumber(entryCount)}
+        </Link>
       </div>
     </li>
   );

@@ -13,6 +13,7 @@ import { getPersonName } from '../households/person-labels';
 import { PersonDataSection } from '../personal-data/person-data-section';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { PersonDetails } from './person-details';
+import { PersonEntries } from './person-entries';
 
 function PersonContent({ person }: { person: Person }): ReactElement {
   const canSeeDoors = useHasPermission('access_groups.manage');
@@ -38,6 +39,7 @@ function PersonContent({ person }: { person: Person }): ReactElement {
         )}
       </div>
       <PersonDataSection person={person} />
+      <PersonEntries membershipId={person.id} />
     </>
   );
 }

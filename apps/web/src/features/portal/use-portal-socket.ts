@@ -7,6 +7,7 @@ import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { CallSocket } from '../calls/use-active-calls';
+import { showPinAlertToast } from '../entry-photos/pin-alert-toast';
 
 /** Applies a change of role, a removal or a sign-out to the open page at once. */
 export function usePortalSocket(): CallSocket | undefined {
@@ -26,6 +27,7 @@ export function usePortalSocket(): CallSocket | undefined {
       onUnauthenticated: refetchMemberships,
     });
     socket.on('memberships:update', refetchMemberships);
+    socket.on('pins:alert', showPinAlertToast);
     // The API closes a removed member's sockets, which then connect again.
     socket.on('connect', refetchMemberships);
     socket.on('notices:update', ({ communityId }) =>

@@ -1,0 +1,104 @@
+import { idSchema } from '@foyer/contracts/common';
+import {
+  getPinAlertHref,
+  PIN_ALERT_INTERVAL_MINUTES,
+  PIN_FAILURE_WINDOW_MINUTES,
+  type PinAlert,
+  pinAlertSchema,
+} from '@foyer/contracts/pin-alerts';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { secondsInMinute } from 'date-fns/constants';
+import type * as z from 'zod';
+import { selectStaffMailRecipients } from '#messaging/notifications/mail-recipients.repository';
+import { NotificationsService } from '#messaging/notifications/notifications.service';
+import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
+import { Clock } from '#platform/adapters/clock';
+import { Mailer } from '#platform/adapters/mailer';
+import { CONFIG, type Config } from '#platform/config/config';
+import { Database, type Transaction } from '#platform/database/database';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { UserSockets } from '#platform/realtime/user-sockets';
+
+const UNREPORTED_FAILURES: RateLimit = {
+  name: 'unreported_pin_failures',
+  maxAttempts: 4,
+  windowSeconds: PIN_FAILURE_WINDOW_MINUTES * secondsInMinute,
+};
+const ALERTS_PER_KIOSK: RateLimit = {
+  name: 'pin_alerts',
+  maxAttempts: 1,
+  windowSeconds: PIN_ALERT_INTERVAL_MINUTES * secondsInMinute,
+};
+
+const ALERT_BODY = 'Several PINs were refused within a few minutes. Someone may be guessing.';
+
+const alertMailSchema = pinAlertSchema.extend({ membershipId: idSchema });
+type AlertMail = z.infer<typeof alertMailSchema>;
+
+const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
+  name: 'pin_alert',
+  channel: 'email',
+  priority: 'urgent',
+  payloadSchema: alertMailSchema,
+};
+
+/** Tells managers of guessing at a kiosk: in the app, in the portal and by email. */
+@Injectable()
+export class PinAlertsService implements OnModuleInit {
+  constructor(
+    @Inject(CONFIG) private readonly config: Config,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly mailer: Mailer,
+    private readonly notifications: NotificationsService,
+    private readonly outbox: OutboxService,
+    private readonly rateLimits: RateLimitsService,
+    private readonly userSockets: UserSockets,
+  ) {}
+
+  onModuleInit(): void {
+    this.outbox.registerHandler(ALERT_MAIL, { sendMessage: (payload) => this.sendMail(payload) });
+  }
+
+  async reportGuess({
+    kioskId,
+    kioskName,
+    communityId,
+  }: Omit<PinAlert, 'alertedAt'>): Promise<void> {
+    if (await this.rateLimits.tryConsumeAttempt(UNREPORTED_FAILURES, kioskId)) return;
+    if (!(await this.rateLimits.tryConsumeAttempt(ALERTS_PER_KIOSK, kioskId))) return;
+    const alert = { communityId, kioskId, kioskName, alertedAt: this.clock.getNow().toISOString() };
+    await this.database.runTransaction((transaction) => this.alertManagers(transaction, alert));
+  }
+
+  private async alertManagers(transaction: Transaction, alert: PinAlert): Promise<void> {
+    const { communityId, kioskId, kioskName } = alert;
+    await this.notifications.notifyMembers(
+      transaction,
+      { communityId, role: 'manager' },
+      {
+        type: 'pin_failures',
+        title: `Wrong PINs at ${kioskName}`,
+        body: ALERT_BODY,
+        subject: { kind: 'kiosk', id: kioskId },
+      },
+    );
+    const recipients = await selectStaffMailRecipients(transaction, communityId, 'pin_failures');
+    const payloads = recipients.map(({ membershipId }) => ({ ...alert, membershipId }));
+    await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
+    const userIds = recipients.map(({ userId }) => userId);
+    transaction.onCommit(() => this.userSockets.emitToUsers(userIds, 'pins:alert', alert));
+  }
+
+  private async sendMail({ membershipId, ...alert }: AlertMail): Promise<void> {
+    const { communityId, kioskName } = alert;
+    const recipients = await selectStaffMailRecipients(this.database, communityId, 'pin_failures');
+    const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
+    if (!recipient?.email) return;
+    await this.mailer.sendMail({
+      to: recipient.email,
+      subject: `Wrong PINs at ${kioskName}, ${recipient.communityName}`,
+      text: `${ALERT_BODY}\n\nSee the photos: ${this.config.PUBLIC_URL}${getPinAlertHref(alert)}`,
+    });
+  }
+}

@@ -1,0 +1,23 @@
+import { getPinAlertHref, type PinAlert } from '@foyer/contracts/pin-alerts';
+import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import { toast } from '@foyer/web-ui/toaster';
+import Link from 'next/link';
+
+/** Overview lists the alert for whoever misses the toast. */
+const TOAST_DURATION_MS = 30_000;
+
+export function showPinAlertToast(alert: PinAlert): void {
+  toast.error(`Wrong PINs at ${alert.kioskName}`, {
+    id: alert.kioskId,
+    duration: TOAST_DURATION_MS,
+    action: (
+      <Link
+        href={getPinAlertHref(alert)}
+        className={getButtonClasses({ variant: 'secondary', className: 'ml-auto shrink-0' })}
+        onClick={() => toast.dismiss(alert.kioskId)}
+      >
+        See photos
+      </Link>
+    ),
+  });
+}
