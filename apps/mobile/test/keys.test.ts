@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
-import { getPresetWindow } from '../src/features/keys/key-presets';
 import { selectDateTime } from './support/date-time-picker';
 import { COMMUNITY_ID, createCommunity, createDoor, createMembership } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
@@ -54,30 +53,6 @@ function renderWithKey(path, overrides = {}, community = createCommunity()) {
     },
   });
 }
-
-describe('presets', () => {
-  it.each([
-    ['two_hours', '2027-03-10T18:20:45-08:00', '2027-03-10T18:20-08:00', '2027-03-10T20:20-08:00'],
-    ['today', '2027-03-10T18:20-08:00', '2027-03-10T18:20-08:00', '2027-03-10T23:59:59.999-08:00'],
-    [
-      'weekend',
-      '2027-03-10T18:20-08:00',
-      '2027-03-13T00:00-08:00',
-      '2027-03-14T23:59:59.999-07:00',
-    ],
-    [
-      'weekend',
-      '2027-03-14T18:20-07:00',
-      '2027-03-14T18:20-07:00',
-      '2027-03-14T23:59:59.999-07:00',
-    ],
-  ])('%s at %s runs from %s to %s', (preset, now, startsAt, endsAt) => {
-    expect(getPresetWindow(preset, 'America/Los_Angeles', new Date(now))).toEqual({
-      startsAt: new Date(startsAt),
-      endsAt: new Date(endsAt),
-    });
-  });
-});
 
 describe('the Keys tab', () => {
   it('shows "No keys yet" without keys', async () => {

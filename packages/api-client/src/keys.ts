@@ -1,4 +1,4 @@
-import type { CreateKeyInput, KeyOpening, SharedKey } from '@foyer/contracts/keys';
+import type { CreateKeyInput, KeyOpening, RenewKeyInput, SharedKey } from '@foyer/contracts/keys';
 import {
   type QueryKey,
   type UseMutationResult,
@@ -62,6 +62,21 @@ export function useCreateKey(
           body,
         }),
       ),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useRenewKey({
+  communityId,
+  id: keyId,
+}: SharedKey): UseMutationResult<unknown, Error, RenewKeyInput> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getKeysQueryKey(communityId)], {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/keys/{keyId}/renew', {
+        params: { path: { communityId, keyId } },
+        body,
+      }),
     meta: { hasInlineError: true },
   });
 }

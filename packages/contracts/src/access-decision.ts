@@ -10,8 +10,8 @@ import {
 } from './door-access';
 import { type DoorRules, getDoorStatus } from './door-rules';
 import { describeDoorStatus } from './door-status-text';
-import { findKeyPeriod, type KeySchedule } from './key-period';
-import { getKeyState, isValidKeyState, KEY_INVALID_REASON, type KeyState } from './key-state';
+import { findKeyPeriod, getKeyState, type KeySchedule } from './key-period';
+import { isValidKeyState, KEY_INVALID_REASON, type KeyState } from './key-state';
 import { hasMovedIn, hasMovedOut, NOT_MOVED_IN } from './membership-period';
 
 /** Whether one device takes part in a call, or why it does not. */

@@ -55,6 +55,13 @@ export function getDistanceMeters(origin: Coordinates, target: Coordinates): num
   return Math.hypot(x, y);
 }
 
+export function getRouteLengthMeters(route: Coordinates[]): number {
+  return route.reduce(
+    (total, point, index) => total + getDistanceMeters(route[index - 1] ?? point, point),
+    0,
+  );
+}
+
 export function hasCoordinates(geometry: RouteGeometry): boolean {
   return listCoordinates(geometry).length > 0;
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { parseDirectionSteps } from '../src/directions-text';
 import { projectOntoDiagram } from '../src/route-geometry';
+import { createRouteMapContent } from '../src/route-map';
 
 describe('parseDirectionSteps', () => {
   it('numbers the lines that are not blank', () => {
@@ -47,5 +48,35 @@ describe('projectOntoDiagram', () => {
     expect(projectOntoDiagram({ entrance: null, route }).polylinePoints).toBe(
       '108,152 212,152 212,48',
     );
+  });
+});
+
+describe('createRouteMapContent', () => {
+  const route = [
+    { lat: 37, lng: -122 },
+    { lat: 37.001, lng: -122 },
+  ];
+  const directions = {
+    entrance: { name: 'Gate', ...route[0] },
+    route,
+    building: 'North',
+    unitLabel: '4B',
+  };
+
+  it('labels both ends of the route, away from its line', () => {
+    expect(createRouteMapContent(directions).labels).toEqual([
+      { text: 'Gate', x: 160, y: 172 },
+      { text: 'North 4B', x: 160, y: 31 },
+    ]);
+  });
+
+  it('states the length of the route', () => {
+    expect(createRouteMapContent(directions).distanceText).toBe('About 370 ft (110 m)');
+  });
+
+  it('pins the start of a route that has no entrance', () => {
+    const { geometry } = createRouteMapContent({ ...directions, entrance: null });
+
+    expect(geometry.entrance).toEqual({ lat: 37, lng: -122 });
   });
 });

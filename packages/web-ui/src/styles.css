@@ -66,3 +66,10 @@
     @apply cursor-pointer;
   }
 }
+
+@media print {
+  /* While a child of the body has this attribute, nothing else is printed. */
+  body:has(> [data-print-only]) > :not([data-print-only]) {
+    display: none;
+  }
+}

@@ -1,4 +1,5 @@
-import { getKeyState, isValidKeyState } from '@foyer/contracts/key-state';
+import { getKeyState } from '@foyer/contracts/key-period';
+import { isValidKeyState } from '@foyer/contracts/key-state';
 import type { KeyFields } from '@foyer/contracts/keys';
 import type { KeyWithoutSecrets } from './keys.tables';
 

@@ -1,4 +1,5 @@
-import { getKeyState, isValidKeyState } from '@foyer/contracts/key-state';
+import { getKeyState } from '@foyer/contracts/key-period';
+import { isValidKeyState } from '@foyer/contracts/key-state';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';

@@ -1,6 +1,7 @@
 import { DENIAL_BY_KEY_STATE } from '@foyer/contracts/access-decision';
 import type { ErrorResponse } from '@foyer/contracts/common';
-import { DELIVERY_DURATION_MINUTES, getKeyState } from '@foyer/contracts/key-state';
+import { getKeyState } from '@foyer/contracts/key-period';
+import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import { addMinutes } from 'date-fns/addMinutes';
 import { min } from 'date-fns/min';
 import type { Transaction } from '#platform/database/database';

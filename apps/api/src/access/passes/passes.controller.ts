@@ -1,4 +1,4 @@
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import { type RenewKeyInput, renewKeySchema } from '@foyer/contracts/keys';
 import {
   type CreatePassInput,
@@ -28,12 +28,12 @@ export class PassesController {
   @Endpoint({
     permission: 'passes.issue',
     summary: 'List the passes whose doors the member may issue, the latest end first',
-    response: createPageSchema(passSchema),
+    response: createCountedPageSchema(passSchema),
   })
   listPasses(
     @Principal() member: MemberPrincipal,
     @Query({ schema: passQuerySchema }) query: PassQuery,
-  ): Promise<Page<Pass>> {
+  ): Promise<CountedPage<Pass>> {
     return this.passes.listPasses(member, query);
   }
 

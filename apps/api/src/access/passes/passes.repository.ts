@@ -30,10 +30,31 @@ function buildSearchCondition(search: string): SQL {
 }
 
 /** A pass's link and PIN open its doors, so `reader` gets only passes that they could have issued. */
+function buildPassCondition(
+  reader: MemberPrincipal,
+  { passId, search }: PassFilter,
+): SQL | undefined {
+  return and(
+    isPass,
+    eq(sharedKeys.communityId, reader.communityId),
+    hasPermission(reader, 'doors.open_all') ? undefined : hasOnlyResidentDoors,
+    passId ? eq(sharedKeys.id, passId) : undefined,
+    search ? buildSearchCondition(search) : undefined,
+  );
+}
+
+export function countPasses(
+  { orm }: Executor,
+  reader: MemberPrincipal,
+  filter: PassFilter,
+): Promise<number> {
+  return orm.$count(sharedKeys, buildPassCondition(reader, filter));
+}
+
 export function selectPassPage(
   { orm }: Executor,
   reader: MemberPrincipal,
-  { passId, search, cursor, limit }: PassFilter,
+  filter: PassFilter,
   now: Date,
 ): Promise<PassRow[]> {
   return orm
@@ -48,16 +69,12 @@ export function selectPassPage(
     .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
     .where(
       and(
-        isPass,
-        eq(sharedKeys.communityId, reader.communityId),
-        hasPermission(reader, 'doors.open_all') ? undefined : hasOnlyResidentDoors,
-        passId ? eq(sharedKeys.id, passId) : undefined,
-        search ? buildSearchCondition(search) : undefined,
-        buildCursorCondition(cursor, sharedKeys.validUntil, sharedKeys.id),
+        buildPassCondition(reader, filter),
+        buildCursorCondition(filter.cursor, sharedKeys.validUntil, sharedKeys.id),
       ),
     )
     .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
-    .limit(limit + 1);
+    .limit(filter.limit + 1);
 }
 
 export async function findPassIdByRequestId(

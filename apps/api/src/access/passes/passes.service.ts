@@ -1,5 +1,5 @@
 import { DOOR_NOT_ALLOWED } from '@foyer/contracts/access-decision';
-import type { Page } from '@foyer/contracts/common';
+import type { CountedPage } from '@foyer/contracts/common';
 import { canIssuePassFor, isResidentDoor } from '@foyer/contracts/door-access';
 import type { Door } from '@foyer/contracts/doors';
 import { isValidKeyState } from '@foyer/contracts/key-state';
@@ -21,7 +21,12 @@ import { lockKey, type ZonedKey } from '../keys/key-use.repository';
 import { insertKey } from '../keys/keys.repository';
 import type { KeyRow } from '../keys/keys.tables';
 import { selectPassStaff } from '../keys/pass-staff.repository';
-import { findPassIdByRequestId, type PassRow, selectPassPage } from './passes.repository';
+import {
+  countPasses,
+  findPassIdByRequestId,
+  type PassRow,
+  selectPassPage,
+} from './passes.repository';
 
 type PassChange = Pick<AuditEntry, 'action' | 'before' | 'after'>;
 
@@ -63,12 +68,14 @@ export class PassesService {
     return this.getPass(issuer, passId);
   }
 
-  async listPasses(reader: MemberPrincipal, query: PassQuery): Promise<Page<Pass>> {
-    return createPage(await selectPassPage(this.database, reader, query, this.clock.getNow()), {
+  async listPasses(reader: MemberPrincipal, query: PassQuery): Promise<CountedPage<Pass>> {
+    const rows = await selectPassPage(this.database, reader, query, this.clock.getNow());
+    const page = createPage(rows, {
       limit: query.limit,
       getSortKey: ({ key }) => [key.validUntil, key.id],
       toItem: (row) => this.toPass(row),
     });
+    return { ...page, totalCount: await countPasses(this.database, reader, query) };
   }
 
   async getPass(reader: MemberPrincipal, passId: string): Promise<Pass> {

@@ -1,10 +1,11 @@
 import type { Directions } from '@foyer/contracts/directions';
 import { listDestinationFields } from '@foyer/contracts/directions-text';
-import { hasCoordinates } from '@foyer/contracts/route-geometry';
+import { createRouteMapContent } from '@foyer/contracts/route-map';
 import {
   Card,
   createThemedStyles,
   Icon,
+  IconText,
   MAX_FONT_SCALE,
   RADII,
   SPACING,
@@ -16,10 +17,12 @@ import { RouteMap } from './route-map';
 
 export function DirectionsCard({ directions }: { directions: Directions }): ReactElement {
   const styles = useStyles();
-  const { entrance, route, steps } = directions;
+  const { entrance, steps } = directions;
+  const mapContent = createRouteMapContent(directions);
   return (
     <Card style={styles.card}>
-      {hasCoordinates(directions) && <RouteMap entrance={entrance} route={route} />}
+      {mapContent && <RouteMap {...mapContent} />}
+      {mapContent?.distanceText && <IconText icon="walk-outline" text={mapContent.distanceText} />}
       {entrance && (
         <View style={styles.entrance}>
           <Icon name="location-outline" color="accent" />

@@ -1,10 +1,11 @@
-import { DIAGRAM, projectOntoDiagram, type RouteGeometry } from '@foyer/contracts/route-geometry';
-import { useTheme } from '@foyer/mobile-ui';
+import { DIAGRAM, projectOntoDiagram } from '@foyer/contracts/route-geometry';
+import { LABEL_FONT_SIZE, type RouteMapContent } from '@foyer/contracts/route-map';
+import { FONT_FAMILIES, useTheme } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 
-export function RouteDiagram(geometry: RouteGeometry): ReactElement {
+export function RouteDiagram({ geometry, labels }: RouteMapContent): ReactElement {
   const { colors } = useTheme();
   const { pin, destination, polylinePoints } = projectOntoDiagram(geometry);
   return (
@@ -46,6 +47,19 @@ export function RouteDiagram(geometry: RouteGeometry): ReactElement {
             fillRule="evenodd"
           />
         )}
+        {labels.map(({ text, x, y }) => (
+          <Text
+            key={y}
+            x={x}
+            y={y}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILIES.semibold}
+            fontSize={LABEL_FONT_SIZE}
+            fill={colors.text}
+          >
+            {text}
+          </Text>
+        ))}
       </Svg>
     </View>
   );

@@ -1,4 +1,5 @@
-import { DIAGRAM, type RouteGeometry } from '@foyer/contracts/route-geometry';
+import { DIAGRAM } from '@foyer/contracts/route-geometry';
+import type { RouteMapContent } from '@foyer/contracts/route-map';
 import { createThemedStyles, RADII } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ const MAP_LOAD_TIMEOUT_MS = 10_000;
 type MapStatus = 'loading' | 'loaded' | 'failed';
 
 /** Shows the diagram at once, and replaces it with a map if the tiles load. */
-export function RouteMap(geometry: RouteGeometry): ReactElement {
+export function RouteMap(content: RouteMapContent): ReactElement {
   const styles = useStyles();
   const { TileMap } = useAdapters().mapRenderer;
   const [status, setStatus] = useState<MapStatus>(TileMap ? 'loading' : 'failed');
@@ -26,13 +27,13 @@ export function RouteMap(geometry: RouteGeometry): ReactElement {
       {TileMap && status !== 'failed' && (
         <View style={[StyleSheet.absoluteFill, status === 'loading' && styles.transparent]}>
           <TileMap
-            {...geometry}
+            {...content.geometry}
             onLoad={() => setStatus('loaded')}
             onError={() => setStatus('failed')}
           />
         </View>
       )}
-      {status !== 'loaded' && <RouteDiagram {...geometry} />}
+      {status !== 'loaded' && <RouteDiagram {...content} />}
     </View>
   );
 }

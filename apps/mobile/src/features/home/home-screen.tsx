@@ -23,6 +23,7 @@ import { AccessEndedBanner, MoveInCard, MoveOutBanner } from '../memberships/mov
 import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
+import { PassesRow } from '../passes/passes-row';
 import { PointsBalanceRow } from '../points/points-balance-row';
 import { PrivacyBanner } from '../privacy-policies/privacy-banner';
 import { RingPhoneBanner } from '../ringing/ring-phone-controls';
@@ -70,6 +71,7 @@ export function HomeScreen(): ReactElement {
       <PrivacyBanner />
       <RingPhoneBanner />
       {hasMovedIn && canDecideRequests && <WaitingRequestsRow />}
+      {hasMovedIn && <PassesRow />}
       <LockdownRow />
       {hasMovedIn && membership.unit && (
         <RowGroup>

@@ -1,31 +1,31 @@
+import { suggestRenewalEnd } from '@foyer/contracts/key-presets';
 import { isValidKeyState } from '@foyer/contracts/key-state';
+import { KEY_WINDOW_LIMIT } from '@foyer/contracts/key-window';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { Banner, Button, Row, RowGroup } from '@foyer/mobile-ui';
+import { Banner, Row, RowGroup } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useCurrentMembership } from '../memberships/current-membership';
-import { copyKeyLink, openKeyLink, shareKeyLink } from './key-link-actions';
+import { useTimeZone } from '../memberships/current-membership';
+import { copyKeyLink, openKeyLink } from './key-link-actions';
+import { ShareKeyButton } from './share-key-button';
 import { useKeyRevocation } from './use-key-revocation';
 import { useKeyState } from './use-key-state';
 
-export function KeyActions({ sharedKey }: { sharedKey: SharedKey }): ReactElement | null {
-  const { community } = useCurrentMembership();
+export function KeyActions({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const timeZone = useTimeZone();
   const state = useKeyState(sharedKey);
   const { canRevoke, isRevoking, requestRevocation } = useKeyRevocation(sharedKey);
-  if (!canRevoke) return null;
   const url = isValidKeyState(state) ? sharedKey.url : null;
+  const canRenew =
+    isValidKeyState(state) &&
+    suggestRenewalEnd(sharedKey, timeZone, new Date(), KEY_WINDOW_LIMIT) !== null;
 
   return (
     <>
       {sharedKey.isUsePending && (
         <Banner message="The door hasn’t confirmed that it opened. If it didn’t, this key will work again." />
       )}
-      {url !== null && (
-        <Button
-          label="Share again"
-          icon="share-outline"
-          onPress={() => shareKeyLink(sharedKey, community)}
-        />
-      )}
+      {url !== null && <ShareKeyButton sharedKey={sharedKey} />}
       <RowGroup>
         {url !== null && (
           <>
@@ -38,14 +38,30 @@ export function KeyActions({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
             <Row title="View as guest" icon="eye-outline" onPress={() => openKeyLink(url)} />
           </>
         )}
+        {canRenew && (
+          <Row
+            title="Renew"
+            subtitle="More time, with the same link and PIN"
+            icon="time-outline"
+            onPress={() => router.navigate(`/renew-key?id=${sharedKey.id}`)}
+          />
+        )}
         <Row
-          title="Revoke"
-          icon="close-circle-outline"
-          tone="danger"
-          trailing={null}
-          disabled={isRevoking}
-          onPress={requestRevocation}
+          title="Repeat"
+          subtitle="A new key like this one"
+          icon="duplicate-outline"
+          onPress={() => router.navigate(`/repeat-key?id=${sharedKey.id}`)}
         />
+        {canRevoke && (
+          <Row
+            title="Revoke"
+            icon="close-circle-outline"
+            tone="danger"
+            trailing={null}
+            disabled={isRevoking}
+            onPress={requestRevocation}
+          />
+        )}
       </RowGroup>
     </>
   );

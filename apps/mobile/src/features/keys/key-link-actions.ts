@@ -23,7 +23,9 @@ function createShareMessage(sharedKey: SharedKey, community: Community): string 
   const start = formatAbsoluteTime(sharedKey.startsAt, community.timezone);
   const end = formatAbsoluteTime(sharedKey.endsAt, community.timezone);
   const lines = [
-    `Here’s your key to ${community.name}, ${community.address}.`,
+    'purpose' in sharedKey
+      ? `Here’s your pass to ${community.name}, ${community.address}.`
+      : `Here’s your key to ${community.name}, ${community.address}.`,
     singleUse
       ? `It works once, between ${start} and ${end}.`
       : `It works from ${start} until ${end}.`,

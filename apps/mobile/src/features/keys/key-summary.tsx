@@ -1,7 +1,11 @@
 import { useDoors } from '@foyer/api-client/doors';
+import { isPassDoor } from '@foyer/contracts/access-decision';
+import type { Door } from '@foyer/contracts/doors';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
+import { getPassChip } from '@foyer/contracts/pass-presets';
+import type { Pass } from '@foyer/contracts/passes';
 import {
   formatDate,
   formatDateTime,
@@ -22,19 +26,24 @@ function formatWindow({ startsAt, endsAt }: SharedKey, timeZone: string): string
   return `${formatDateTime(startsAt, timeZone)} –\n${formatDateTime(endsAt, timeZone)}`;
 }
 
+function opensDoor(sharedKey: SharedKey | Pass, door: Door): boolean {
+  if ('purpose' in sharedKey) return isPassDoor(sharedKey, door);
+  return door.isShareable && sharedKey.doorIds.includes(door.id);
+}
+
 interface KeySummaryProps {
-  sharedKey: SharedKey;
+  sharedKey: SharedKey | Pass;
   maxDoorLineCount?: number;
 }
 
-/** The content of a key's card, in the list and on the detail screen. */
+/** The content of a key's or pass's card, in the list and on the detail screen. */
 export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): ReactElement {
   const timeZone = useTimeZone();
   const state = useKeyState(sharedKey);
   const { data: doors } = useDoors(sharedKey.communityId);
-  const doorNames = doors
-    ?.filter((door) => door.isShareable && sharedKey.doorIds.includes(door.id))
-    .map((door) => door.name);
+  const doorNames = doors?.filter((door) => opensDoor(sharedKey, door)).map((door) => door.name);
+  const chip =
+    'purpose' in sharedKey ? getPassChip({ ...sharedKey, state }) : KEY_STATE_CHIPS[state];
   const deliveryText =
     state === 'active' && sharedKey.usedAt
       ? `Delivery, works until ${formatTime(sharedKey.usedAt, timeZone)}`
@@ -42,7 +51,7 @@ export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): Re
 
   return (
     <>
-      <CardHeader title={sharedKey.holderName} chip={KEY_STATE_CHIPS[state]} />
+      <CardHeader title={sharedKey.holderName} chip={chip} />
       <View style={styles.lines}>
         <IconText icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
         {sharedKey.weeklyHours && (

@@ -1,61 +1,52 @@
-import { getLatestKeyEnd, type KeyWindow, MAX_KEY_WINDOW_DAYS } from '@foyer/contracts/key-window';
-import { ChipGroup, DateTimeField } from '@foyer/mobile-ui';
+import type { WindowPreset } from '@foyer/contracts/key-presets';
+import { getLatestKeyEnd, type KeyWindow, type WindowLimit } from '@foyer/contracts/key-window';
+import { DateTimeField } from '@foyer/mobile-ui';
+import { min } from 'date-fns/min';
 import type { ReactElement } from 'react';
-import { useCurrentMembership } from '../memberships/current-membership';
-import { getPresetWindow, KEY_PRESETS, type KeyPreset } from './key-presets';
+import { useTimeZone } from '../memberships/current-membership';
 
-interface KeyWindowFieldsProps {
+export interface KeyWindowControls {
   value: KeyWindow;
-  /** The preset that `value` came from, if any. */
-  preset: KeyPreset | null;
-  onChange: (value: KeyWindow, preset: KeyPreset | null) => void;
-  hasPresets: boolean;
+  /** null once a time has been edited. */
+  preset: WindowPreset | null;
+  limit: WindowLimit;
   error: string | undefined;
+  setWindow: (value: KeyWindow) => void;
+  applyPreset: (preset: WindowPreset) => void;
 }
 
-export function KeyWindowFields({
-  value,
-  preset,
-  onChange,
-  hasPresets,
-  error,
-}: KeyWindowFieldsProps): ReactElement {
-  const { name: communityName, timezone } = useCurrentMembership().community;
+interface KeyWindowFieldsProps {
+  controls: KeyWindowControls;
+  hint: string;
+}
 
-  function applyPreset(newPreset: KeyPreset): void {
-    onChange(getPresetWindow(newPreset, timezone, new Date()), newPreset);
-  }
+export function KeyWindowFields({ controls, hint }: KeyWindowFieldsProps): ReactElement {
+  const { value, limit, error, setWindow } = controls;
+  const timeZone = useTimeZone();
 
   /** Keeps the window's duration, as calendar apps do. */
   function changeStart(startsAt: Date): void {
     const durationMs = value.endsAt.getTime() - value.startsAt.getTime();
     const endsAt = durationMs > 0 ? new Date(startsAt.getTime() + durationMs) : value.endsAt;
-    onChange({ startsAt, endsAt }, null);
-  }
-
-  function changeEnd(endsAt: Date): void {
-    onChange({ startsAt: value.startsAt, endsAt }, null);
+    setWindow({ startsAt, endsAt: min([endsAt, getLatestKeyEnd(startsAt, timeZone, limit)]) });
   }
 
   return (
     <>
-      {hasPresets && (
-        <ChipGroup label="When" options={KEY_PRESETS} value={preset} onChange={applyPreset} />
-      )}
       <DateTimeField
         label="Starts"
         value={value.startsAt}
         onChange={changeStart}
-        timeZone={timezone}
+        timeZone={timeZone}
       />
       <DateTimeField
         label="Ends"
         value={value.endsAt}
-        onChange={changeEnd}
-        timeZone={timezone}
+        onChange={(endsAt) => setWindow({ ...value, endsAt })}
+        timeZone={timeZone}
         minimumDate={value.startsAt}
-        maximumDate={getLatestKeyEnd(value.startsAt, timezone)}
-        hint={`Up to ${MAX_KEY_WINDOW_DAYS} days, in local time at ${communityName}.`}
+        maximumDate={getLatestKeyEnd(value.startsAt, timeZone, limit)}
+        hint={hint}
         error={error}
       />
     </>

@@ -5,18 +5,19 @@ import type { ReactElement } from 'react';
 import { useIsOffline } from '../../api/connectivity';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { KeyCard } from './key-card';
+import { useKeySections } from './use-key-sections';
 
 function openNewKey(): void {
   router.navigate('/new-key');
 }
 
 export function KeysScreen(): ReactElement {
-  const keysQuery = useSharedKeys(useCurrentMembership().communityId);
+  const sectionProps = useKeySections(useSharedKeys(useCurrentMembership().communityId));
   const isOffline = useIsOffline();
 
   return (
     <PagedList
-      query={keysQuery}
+      {...sectionProps}
       tabHeader={{
         label: 'Guests',
         title: 'Keys',

@@ -1,158 +1,124 @@
-import { hasFieldValues } from '@foyer/api-client/has-field-values';
 import { useCreateKey } from '@foyer/api-client/keys';
 import type { Door } from '@foyer/contracts/doors';
-import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
-import { findKeyWindowError, getLatestKeyEnd, type KeyWindow } from '@foyer/contracts/key-window';
-import { createKeySchema } from '@foyer/contracts/keys';
-import { findWeeklyHoursError, type WeeklyHours } from '@foyer/contracts/weekly-hours';
-import { FormScreen, MultiChipGroup, RowGroup, SwitchRow } from '@foyer/mobile-ui';
+import {
+  getPresetWindow,
+  KEY_PRESETS,
+  listEntryDoors,
+  type WindowPreset,
+} from '@foyer/contracts/key-presets';
+import { KEY_WINDOW_LIMIT, MAX_KEY_WINDOW_DAYS } from '@foyer/contracts/key-window';
+import type { SharedKey } from '@foyer/contracts/keys';
+import { Banner, ChipGroup, FormScreen } from '@foyer/mobile-ui';
+import { minutesInDay } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
-import { useIdempotentRequest } from '../../api/use-idempotent-request';
-import { FormTextField } from '../../forms/form-text-field';
-import { useModalForm } from '../../forms/use-modal-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { shareKeyLink } from './key-link-actions';
-import { getPresetWindow, type KeyPreset } from './key-presets';
+import { HolderAndDoorFields } from './holder-and-door-fields';
+import {
+  getKeyKind,
+  getKindFields,
+  KEY_KIND_HINTS,
+  KEY_KIND_OPTIONS,
+  type KeyKind,
+} from './key-kinds';
 import { KeyWindowFields } from './key-window-fields';
+import { useKeyForm } from './use-key-form';
 import { WeeklyHoursFields } from './weekly-hours-fields';
 
-const INITIAL_PRESET: KeyPreset = 'two_hours';
-const INITIAL_WEEKLY_HOURS: WeeklyHours = { weekdays: [], startTime: '09:00', endTime: '17:00' };
-
-function parseWindow(startsAt: string, endsAt: string): KeyWindow {
-  return { startsAt: new Date(startsAt), endsAt: new Date(endsAt) };
+interface NewKeyFormProps {
+  doors: Door[];
+  /** A key whose holder, doors, kind and length the new one takes. */
+  repeatedKey?: SharedKey;
 }
 
-function createFormSchema(timeZone: string): typeof createKeySchema {
-  return createKeySchema.superRefine(({ startsAt, endsAt, weeklyHours }, context) => {
-    const keyWindow = parseWindow(startsAt, endsAt);
-    const messageByField = {
-      endsAt: findKeyWindowError(keyWindow, timeZone, new Date()),
-      weeklyHours: findWeeklyHoursError(weeklyHours, keyWindow, timeZone, new Date()),
-    };
-    for (const [fieldName, message] of Object.entries(messageByField)) {
-      if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
-    }
-  });
+function getKindPreset(kind: KeyKind): WindowPreset {
+  return kind === 'weekly' ? KEY_WINDOW_LIMIT.maxDuration : 'two_hours';
 }
 
-export function NewKeyForm({ doors }: { doors: Door[] }): ReactElement {
+function getRepeatedPreset({ startsAt, endsAt }: SharedKey): WindowPreset {
+  const minuteCount = differenceInMinutes(endsAt, startsAt, { roundingMethod: 'ceil' });
+  return { minutes: Math.min(minuteCount, MAX_KEY_WINDOW_DAYS * minutesInDay) };
+}
+
+function listInitialDoors({ doors, repeatedKey }: NewKeyFormProps): Door[] {
+  if (repeatedKey) return doors.filter((door) => repeatedKey.doorIds.includes(door.id));
+  return doors.length === 1 ? doors : listEntryDoors(doors);
+}
+
+export function NewKeyForm({ doors, repeatedKey }: NewKeyFormProps): ReactElement {
   const { community } = useCurrentMembership();
-  const createKey = useIdempotentRequest({
+  const [kind, setKind] = useState<KeyKind>(repeatedKey ? getKeyKind(repeatedKey) : 'visit');
+  const { form, screenProps, windowControls } = useKeyForm({
+    initialValues: {
+      holderName: repeatedKey?.holderName ?? '',
+      doorIds: listInitialDoors({ doors, repeatedKey }).map((door) => door.id),
+      ...getKindFields(kind, repeatedKey?.weeklyHours),
+    },
+    initialPreset: repeatedKey ? getRepeatedPreset(repeatedKey) : getKindPreset(kind),
+    limit: KEY_WINDOW_LIMIT,
     sendRequest: useCreateKey(community.id).mutateAsync,
-    matchesInput: hasFieldValues,
-  });
-  const [preset, setPreset] = useState<KeyPreset | null>(INITIAL_PRESET);
-  const [initialWindow] = useState(() =>
-    getPresetWindow(INITIAL_PRESET, community.timezone, new Date()),
-  );
-  const { form, screenProps } = useModalForm({
-    schema: createFormSchema(community.timezone),
-    defaultValues: {
-      holderName: '',
-      doorIds: doors.slice(0, 1).map((door) => door.id),
-      startsAt: initialWindow.startsAt.toISOString(),
-      endsAt: initialWindow.endsAt.toISOString(),
-      singleUse: false,
-    },
-    onSubmit: async (input) => {
-      const sharedKey = await createKey(input);
-      // iOS presents the share sheet from this modal, and closing the modal would dismiss both.
-      await shareKeyLink(sharedKey, community);
-    },
+    onSaved: ({ id }) => router.replace(`/keys/${id}?isNew=true`),
   });
   const { control } = form;
-  const doorIds = useController({ control, name: 'doorIds' });
-  const startsAt = useController({ control, name: 'startsAt' });
-  const endsAt = useController({ control, name: 'endsAt' });
-  const singleUse = useController({ control, name: 'singleUse' });
-  const delivery = useController({ control, name: 'delivery' });
+  const { preset } = windowControls;
+  const doorIds = useWatch({ control, name: 'doorIds' });
   const weeklyHours = useController({ control, name: 'weeklyHours' });
-  const keyWindow = parseWindow(startsAt.field.value, endsAt.field.value);
 
-  function changeWindow(newWindow: KeyWindow, newPreset: KeyPreset | null): void {
-    setPreset(newPreset);
-    startsAt.field.onChange(newWindow.startsAt.toISOString());
-    endsAt.field.onChange(newWindow.endsAt.toISOString());
+  /** Keeps a start that the resident has chosen. */
+  function setWindowLength(lengthPreset: WindowPreset): void {
+    if (preset) windowControls.applyPreset(lengthPreset);
+    else
+      windowControls.setWindow(
+        getPresetWindow(lengthPreset, community.timezone, windowControls.value.startsAt),
+      );
   }
 
-  function toggleSingleUse(isOn: boolean): void {
-    if (delivery.field.value) delivery.field.onChange(false);
-    singleUse.field.onChange(isOn);
-  }
-
-  function toggleDelivery(isOn: boolean): void {
-    if (singleUse.field.value) singleUse.field.onChange(false);
-    delivery.field.onChange(isOn);
-  }
-
-  function toggleWeeklyHours(isOn: boolean): void {
-    weeklyHours.field.onChange(isOn ? INITIAL_WEEKLY_HOURS : null);
-    if (!preset) return;
-    // No preset lasts a week, so weekly hours extend its window for as long as they are on.
-    const presetWindow = getPresetWindow(preset, community.timezone, new Date());
-    const latestEnd = getLatestKeyEnd(presetWindow.startsAt, community.timezone);
-    changeWindow(isOn ? { ...presetWindow, endsAt: latestEnd } : presetWindow, preset);
+  function changeKind(newKind: KeyKind): void {
+    const fields = getKindFields(newKind, weeklyHours.field.value);
+    setKind(newKind);
+    form.setValue('singleUse', fields.singleUse);
+    form.setValue('delivery', fields.delivery);
+    weeklyHours.field.onChange(fields.weeklyHours);
+    if (getKindPreset(newKind) !== getKindPreset(kind)) setWindowLength(getKindPreset(newKind));
   }
 
   return (
     <FormScreen {...screenProps} submitLabel="Create and share">
-      <FormTextField
-        control={control}
-        name="holderName"
-        label="Who is it for?"
-        placeholder="Guest or company name"
-        autoCapitalize="words"
-        autoComplete="off"
-        returnKeyType="done"
+      <ChipGroup
+        label="What kind of key?"
+        options={KEY_KIND_OPTIONS}
+        value={kind}
+        onChange={changeKind}
+        hint={KEY_KIND_HINTS[kind]}
       />
-      <MultiChipGroup
-        label="Doors"
-        options={doors.map((door) => ({ value: door.id, label: door.name }))}
-        values={doorIds.field.value}
-        onChange={doorIds.field.onChange}
-        error={doorIds.fieldState.error?.message}
-      />
-      <KeyWindowFields
-        value={keyWindow}
-        onChange={changeWindow}
-        preset={preset}
-        hasPresets={!weeklyHours.field.value}
-        error={endsAt.fieldState.error?.message}
-      />
-      <RowGroup>
-        <SwitchRow
-          title="Weekly hours"
-          subtitle="Works only on the days and hours you choose"
-          icon="repeat-outline"
-          value={Boolean(weeklyHours.field.value)}
-          onValueChange={toggleWeeklyHours}
+      <HolderAndDoorFields control={control} doors={doors} />
+      {kind === 'single_use' && doorIds.length > 1 && (
+        <Banner
+          tone="warning"
+          message="A single-use key opens only one of these doors. A Delivery key lets someone through all of them."
+          action={{ label: 'Make it a Delivery key', onPress: () => changeKind('delivery') }}
         />
-      </RowGroup>
-      {weeklyHours.field.value && (
+      )}
+      {weeklyHours.field.value ? (
         <WeeklyHoursFields
           value={weeklyHours.field.value}
           onChange={weeklyHours.field.onChange}
           error={weeklyHours.fieldState.error?.message}
         />
+      ) : (
+        <ChipGroup
+          label="When"
+          options={KEY_PRESETS}
+          value={typeof preset === 'string' ? preset : null}
+          onChange={windowControls.applyPreset}
+        />
       )}
-      <RowGroup>
-        <SwitchRow
-          title="Single use"
-          subtitle="Opens one door, one time"
-          icon="flash-outline"
-          value={singleUse.field.value ?? false}
-          onValueChange={toggleSingleUse}
-        />
-        <SwitchRow
-          title="Delivery"
-          subtitle={`Ends ${DELIVERY_DURATION_MINUTES} minutes after the first door opens`}
-          icon="cube-outline"
-          value={delivery.field.value ?? false}
-          onValueChange={toggleDelivery}
-        />
-      </RowGroup>
+      <KeyWindowFields
+        controls={windowControls}
+        hint={`Up to ${MAX_KEY_WINDOW_DAYS} days, in local time at ${community.name}.`}
+      />
     </FormScreen>
   );
 }

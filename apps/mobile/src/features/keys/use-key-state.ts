@@ -1,4 +1,5 @@
-import { getKeyState, type KeyState } from '@foyer/contracts/key-state';
+import { getKeyState } from '@foyer/contracts/key-period';
+import type { KeyState } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
 import { useSyncExternalStore } from 'react';
 import { subscribeToTicks } from '../../clock-ticks';

@@ -14,6 +14,7 @@ import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { ViewSwitchRow } from '../memberships/view-switch-row';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { YourDataSection } from '../personal-data/your-data-section';
+import { PersonalPinRow } from '../pins/personal-pin-row';
 import { RingSettingsSection } from '../ringing/ring-settings-section';
 import { getServerHost } from '../servers/server-address';
 import { SmartHomeSection } from '../smart-home/smart-home-section';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
       <RowGroup>
         <ProfileRow />
         {hasMovedIn && <HouseholdRow />}
+        <PersonalPinRow />
         <ViewSwitchRow />
       </RowGroup>
       <RingSettingsSection />

@@ -1,40 +1,8 @@
 import { Button } from '@foyer/web-ui/button';
 import { Dialog } from '@foyer/web-ui/dialog';
-import { TextField } from '@foyer/web-ui/text-field';
-import { toast } from '@foyer/web-ui/toaster';
-import { Copy } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { CopyField } from '../../components/copy-field';
 import { useCommunity } from '../portal/community-context';
-
-interface CopyFieldProps {
-  label: string;
-  buttonLabel: string;
-  value: string;
-}
-
-function CopyField({ label, buttonLabel, value }: CopyFieldProps): ReactElement {
-  async function copyValue(): Promise<void> {
-    try {
-      await navigator.clipboard.writeText(value);
-      toast.success('Copied');
-    } catch {
-      toast.error('Select the text and copy it yourself');
-    }
-  }
-
-  return (
-    <div className="grid grid-cols-[minmax(0,1fr)_auto] items-end gap-3">
-      <TextField label={label} value={value} readOnly onFocus={({ target }) => target.select()} />
-      <Button
-        variant="secondary"
-        size="icon"
-        aria-label={buttonLabel}
-        icon={<Copy aria-hidden />}
-        onClick={copyValue}
-      />
-    </div>
-  );
-}
 
 export function TokenDialog({
   token,

@@ -1,6 +1,6 @@
 import type { Directions } from '@foyer/contracts/directions';
 import { listDestinationFields } from '@foyer/contracts/directions-text';
-import { hasCoordinates } from '@foyer/contracts/route-geometry';
+import { createRouteMapContent } from '@foyer/contracts/route-map';
 import { MapPin } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { RouteMap } from './route-map';
@@ -11,12 +11,11 @@ export interface DirectionsPanelProps {
 }
 
 export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProps): ReactElement {
-  const { entrance, route, steps } = directions;
+  const { entrance, steps } = directions;
+  const mapContent = createRouteMapContent(directions);
   return (
     <div className="space-y-4">
-      {hasCoordinates(directions) && (
-        <RouteMap geometry={{ entrance, route }} mapboxToken={mapboxToken} />
-      )}
+      {mapContent && <RouteMap {...mapContent} mapboxToken={mapboxToken} />}
       {entrance && (
         <p className="flex gap-2 font-semibold">
           <MapPin aria-hidden className="h-lh w-5 shrink-0 text-accent" />

@@ -1,7 +1,13 @@
 import { DIAGRAM, projectOntoDiagram, type RouteGeometry } from '@foyer/contracts/route-geometry';
+import { type DiagramLabel, LABEL_FONT_SIZE } from '@foyer/contracts/route-map';
 import type { ReactElement } from 'react';
 
-export function RouteDiagram({ geometry }: { geometry: RouteGeometry }): ReactElement {
+interface RouteDiagramProps {
+  geometry: RouteGeometry;
+  labels?: DiagramLabel[];
+}
+
+export function RouteDiagram({ geometry, labels = [] }: RouteDiagramProps): ReactElement {
   const { pin, destination, polylinePoints } = projectOntoDiagram(geometry);
   return (
     <svg
@@ -35,6 +41,18 @@ export function RouteDiagram({ geometry }: { geometry: RouteGeometry }): ReactEl
           fillRule="evenodd"
         />
       )}
+      {labels.map(({ text, x, y }) => (
+        <text
+          key={y}
+          x={x}
+          y={y}
+          textAnchor="middle"
+          fontSize={LABEL_FONT_SIZE}
+          className="fill-text font-semibold"
+        >
+          {text}
+        </text>
+      ))}
     </svg>
   );
 }

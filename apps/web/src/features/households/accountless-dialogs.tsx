@@ -38,7 +38,7 @@ export function AccountlessResidentDialog({
   return (
     <FormDialog
       title={`Add ${resident.displayName} without an account`}
-      description="For a child, or someone who doesn’t use the app. You can still invite them later."
+      description="For a child, or someone who doesn’t use the app. Next, give them a personal PIN. You can still invite them later."
       submitLabel="Add as resident"
       onClose={onClose}
       {...formProps}

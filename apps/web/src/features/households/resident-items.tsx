@@ -14,6 +14,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { DialogButton } from '../../components/dialog-button';
 import { formatPhone } from '../../components/text-format';
+import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { PersonLink } from '../portal/portal-link';
 import { ChangeRoleButton } from '../staff/change-role-button';
@@ -94,6 +95,7 @@ export function MemberItem({
       >
         Transfer
       </DialogButton>
+      <PersonalPinButton member={member} />
       {listing && (
         <DialogButton
           renderDialog={(onClose) => (

@@ -1,11 +1,22 @@
 import { ChevronDown, MapPin } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { DirectionsPanel, type DirectionsPanelProps } from '../directions/directions-panel';
 import { CARD_CLASSES } from './card-classes';
 
+interface DirectionsDisclosureProps extends DirectionsPanelProps {
+  hasEntered: boolean;
+}
+
 /** The panel mounts only when expanded, so the map is not downloaded until it is requested. */
-export function DirectionsDisclosure(panelProps: DirectionsPanelProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function DirectionsDisclosure({
+  hasEntered,
+  ...panelProps
+}: DirectionsDisclosureProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(hasEntered);
+  useEffect(() => {
+    if (hasEntered) setIsExpanded(true);
+  }, [hasEntered]);
+
   return (
     <section className={CARD_CLASSES}>
       <h2>

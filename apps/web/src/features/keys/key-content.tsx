@@ -1,16 +1,17 @@
 import { createApiClient } from '@foyer/api-client/client';
 import { type ReactElement, useState } from 'react';
 import { PrivacyLink } from '../privacy-policies/privacy-link';
-import { DirectionsDisclosure } from './directions-disclosure';
 import { DoorButtons } from './door-buttons';
 import type { LoadedKey } from './guest-key-api';
 import { KeyHeader } from './key-header';
 import {
   EndedKeyMessage,
+  EntryMessage,
   KeySkeleton,
   LoadFailureMessage,
-  ScheduledKeyMessage,
+  WarningNote,
 } from './key-messages';
+import { LazyKeyDetails } from './lazy-key-details';
 import { PinCard } from './pin-card';
 import { useGuestKey } from './use-guest-key';
 import { type UnlockAttempt, useUnlockAttempt } from './use-unlock-attempt';
@@ -20,6 +21,18 @@ function getDisplayedKey(latestKey: LoadedKey, attempt: UnlockAttempt | undefine
   if (attempt?.status === 'unlocking' || attempt?.status === 'open') return attempt.guestKey;
   if (attempt?.status === 'relocked' && attempt.guestKey.singleUse) return { state: 'used' };
   return latestKey;
+}
+
+/** The signal may be lost indoors, so an opening on this page counts before the API repeats it. */
+function findEnteredDoorName(
+  latestKey: LoadedKey,
+  attempt: UnlockAttempt | undefined,
+  isOffline: boolean,
+): string | undefined {
+  const hasOpened = attempt?.status === 'open' || (attempt?.status === 'relocked' && isOffline);
+  if (hasOpened && 'doors' in latestKey)
+    return latestKey.doors.find(({ id }) => id === attempt.doorId)?.name;
+  return 'entry' in latestKey ? latestKey.entry?.doorName : undefined;
 }
 
 export function KeyContent({ token }: { token: string }): ReactElement {
@@ -36,20 +49,12 @@ export function KeyContent({ token }: { token: string }): ReactElement {
 
   const displayedKey = getDisplayedKey(guestKey, attempt);
   const validKey = 'doors' in displayedKey ? displayedKey : undefined;
-  // Whoever has used the key on this page still needs the way to the unit.
-  const directionsKey = displayedKey.state === 'used' ? attempt?.guestKey : validKey;
+  const { directions = null, mapboxToken = null } = 'directions' in guestKey ? guestKey : {};
+  const enteredDoorName = findEnteredDoorName(guestKey, attempt, errorReason !== undefined);
 
   return (
     <>
-      {validKey ? (
-        <KeyHeader guestKey={validKey} />
-      ) : (
-        <EndedKeyMessage
-          isUsed={displayedKey.state === 'used'}
-          failureReason={attempt?.failureReason}
-        />
-      )}
-      {validKey?.state === 'scheduled' && <ScheduledKeyMessage guestKey={validKey} />}
+      {validKey && <KeyHeader guestKey={validKey} />}
       {validKey?.state === 'active' && (
         <DoorButtons
           guestKey={validKey}
@@ -58,17 +63,27 @@ export function KeyContent({ token }: { token: string }): ReactElement {
         />
       )}
       {validKey && errorReason && (
-        <p role="status" className="rounded-control bg-warning-subtle p-4 text-sm">
+        <WarningNote>
           Your connection is weak or offline. Opening a door from this page needs a signal.
-        </p>
+        </WarningNote>
       )}
-      {directionsKey?.directions && (
-        <DirectionsDisclosure
-          directions={directionsKey.directions}
-          mapboxToken={directionsKey.mapboxToken}
+      {enteredDoorName && !attempt?.failureReason && <EntryMessage doorName={enteredDoorName} />}
+      {(validKey || directions) && (
+        <LazyKeyDetails
+          validKey={validKey}
+          directions={directions}
+          mapboxToken={mapboxToken}
+          hasEntered={enteredDoorName !== undefined}
         />
       )}
-      {validKey && <PinCard guestKey={validKey} />}
+      {validKey ? (
+        <PinCard guestKey={validKey} />
+      ) : (
+        <EndedKeyMessage
+          isUsed={displayedKey.state === 'used'}
+          failureReason={attempt?.failureReason}
+        />
+      )}
       {validKey && <PrivacyLink communityId={validKey.communityId} />}
     </>
   );

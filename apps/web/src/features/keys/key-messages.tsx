@@ -1,16 +1,14 @@
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import { KEY_INVALID_REASON } from '@foyer/contracts/key-state';
-import type { ValidGuestKey } from '@foyer/contracts/keys';
-import { formatDateTime } from '@foyer/contracts/time-format';
 import { DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
 import type { Tone } from '@foyer/design-tokens';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
-import { Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
+import { CircleCheck, Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
 import { type ReactElement, type ReactNode, useTransition } from 'react';
 import { CARD_CLASSES } from './card-classes';
 
-const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
+export const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
 
 interface MessageCardProps {
   icon: LucideIcon;
@@ -18,7 +16,7 @@ interface MessageCardProps {
   children: ReactNode;
 }
 
-function MessageCard({ icon: Icon, tone, children }: MessageCardProps): ReactElement {
+export function MessageCard({ icon: Icon, tone, children }: MessageCardProps): ReactElement {
   return (
     <div
       role="status"
@@ -51,16 +49,23 @@ export function KeySkeleton(): ReactElement {
   );
 }
 
-export function ScheduledKeyMessage({ guestKey }: { guestKey: ValidGuestKey }): ReactElement {
-  const { period, weeklyHours, community, serverTime } = guestKey;
+export function EntryMessage({ doorName }: { doorName: string }): ReactElement {
   return (
-    <MessageCard icon={Clock} tone="info">
-      <p>{weeklyHours ? 'This key next works' : 'This key starts working'}</p>
-      <h2 className={TITLE_CLASSES}>
-        {formatDateTime(period.startsAt, community.timezone, new Date(serverTime))}
-      </h2>
-      <p className="text-sm">Keep this link. Your doors will appear here at that time.</p>
-    </MessageCard>
+    <div role="status" className="flex items-center gap-3 rounded-card bg-success-subtle p-4">
+      <CircleCheck aria-hidden className="size-8 shrink-0 text-success" />
+      <div className="min-w-0">
+        <p className={TITLE_CLASSES}>You’re in</p>
+        <p className="text-sm">You opened {doorName}.</p>
+      </div>
+    </div>
+  );
+}
+
+export function WarningNote({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <p role="status" className="rounded-control bg-warning-subtle p-4 text-sm">
+      {children}
+    </p>
   );
 }
 

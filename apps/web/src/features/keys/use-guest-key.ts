@@ -17,6 +17,7 @@ function getRefetchDelayMs({ guestKey, errorReason }: GuestKeyResult): number | 
   if (errorReason) return RETRY_DELAY_MS;
   // A used key becomes active again if its door reports that it did not open.
   if (guestKey?.state === 'used') return POLL_INTERVAL_MS;
+  if (guestKey?.state === 'expired' && guestKey.entry) return POLL_INTERVAL_MS;
   if (guestKey?.state !== 'scheduled' && guestKey?.state !== 'active') return undefined;
   const { startsAt, endsAt } = guestKey.period;
   const nextChangeAt = guestKey.state === 'scheduled' ? startsAt : endsAt;

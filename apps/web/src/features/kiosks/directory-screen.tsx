@@ -1,7 +1,7 @@
 import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { Button } from '@foyer/web-ui/button';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
-import { Headset, KeyRound, type LucideIcon } from 'lucide-react';
+import { Headset, KeyRound, type LucideIcon, Package } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from './camera-notice';
 import { DoorNotice } from './door-notice';
@@ -22,7 +22,7 @@ function StartButton({ icon: Icon, label, onClick }: StartButtonProps): ReactEle
     <Button
       variant="secondary"
       size="extraLarge"
-      className="rounded-card border-accent small-kiosk:px-2 text-accent small-kiosk:portrait:flex-col small-kiosk:portrait:gap-1 small-kiosk:portrait:text-base"
+      className="rounded-card border-accent px-4 small-kiosk:px-2 text-accent small-kiosk:portrait:flex-col small-kiosk:portrait:gap-1 small-kiosk:portrait:text-base"
       icon={<Icon aria-hidden />}
       onClick={onClick}
     >
@@ -39,6 +39,7 @@ interface DirectoryScreenProps {
   onCall: (unit: DirectoryUnit) => void;
   onOfficeCall: () => void;
   onPinEntryStart: () => void;
+  onDeliveryStart: () => void;
   onPinSubmit: (pin: string) => void;
 }
 
@@ -48,6 +49,7 @@ export function DirectoryScreen({
   cameraStream,
   onOfficeCall,
   onPinEntryStart,
+  onDeliveryStart,
   ...finderProps
 }: DirectoryScreenProps): ReactElement {
   const { isIdle, idleCount } = useIdleState();
@@ -72,6 +74,7 @@ export function DirectoryScreen({
       <UnitFinder key={idleCount} units={directory.units} {...finderProps} />
       <div className="grid auto-cols-fr grid-flow-col gap-4 small-kiosk:gap-2">
         <StartButton icon={KeyRound} label="I have a PIN" onClick={onPinEntryStart} />
+        <StartButton icon={Package} label="Delivery" onClick={onDeliveryStart} />
         <StartButton icon={Headset} label="Call the office" onClick={onOfficeCall} />
       </div>
     </KioskLayout>

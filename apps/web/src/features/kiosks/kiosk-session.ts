@@ -10,7 +10,7 @@ import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
 import type { KioskDirectory } from '@foyer/contracts/kiosks';
 import { createStore } from 'zustand';
 import { fetchLatestCall, requestHangUp } from '../visits/call-requests';
-import { requestPinUnlock } from '../visits/pin-request';
+import { type PinUnlock, requestPinUnlock } from '../visits/pin-request';
 import { type Callee, type CallView, VisitorCall } from '../visits/visitor-call';
 import { KioskMedia, type MediaState } from './kiosk-media';
 
@@ -37,7 +37,7 @@ export class KioskSession {
     this.store.setState(mediaState);
     this.sendMediaStatus();
   });
-  private readonly api: ApiClient;
+  readonly api: ApiClient;
   private readonly connection: SocketConnection<ServerToKioskEvents, KioskToServerEvents>;
   private call: VisitorCall | undefined;
   private directoryExpiresAtMs = 0;
@@ -96,8 +96,8 @@ export class KioskSession {
     this.call = undefined;
   }
 
-  unlockWithPin(pin: string, onLateOpening: (remainingOpenMs: number) => void): Promise<number> {
-    return requestPinUnlock(this.api, { pin, photo: this.media.takePhoto(), onLateOpening });
+  unlockWithPin(unlock: Omit<PinUnlock, 'photo'>): Promise<number> {
+    return requestPinUnlock(this.api, { ...unlock, photo: this.media.takePhoto() });
   }
 
   async refreshDirectory(): Promise<void> {

@@ -1,6 +1,7 @@
 import { PressGuard } from '@foyer/web-ui/press-guard';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { DeliveryScreen } from '../parcels/delivery-screen';
 import { CallScreen } from '../visits/call-screen';
 import { PinScreen } from '../visits/pin-screen';
 import { usePinEntry } from '../visits/use-pin-entry';
@@ -11,11 +12,25 @@ import { PrivacyDialogProvider } from './privacy-dialog';
 import { OUT_OF_SERVICE_CONTENT, StartingScreen, StatusScreen } from './status-screen';
 import { useWakeLock } from './use-wake-lock';
 
-function CurrentScreen({ session }: { session: KioskSession }): ReactElement {
+interface CurrentScreenProps {
+  session: KioskSession;
+  /** The unlock request of the delivery in progress. */
+  deliveryRequestId: string | undefined;
+  setDeliveryRequestId: (requestId: string | undefined) => void;
+}
+
+function CurrentScreen({
+  session,
+  deliveryRequestId,
+  setDeliveryRequestId,
+}: CurrentScreenProps): ReactElement {
   const { call, directory, doorNotice, isOffline, cameraStream, hasMicrophone } = useStore(
     session.store,
   );
-  const pinEntry = usePinEntry((pin, onLateOpening) => session.unlockWithPin(pin, onLateOpening));
+  const pinEntry = usePinEntry({
+    sendPin: (unlock) => session.unlockWithPin(unlock),
+    onDelivery: setDeliveryRequestId,
+  });
 
   if (call) {
     return (
@@ -29,6 +44,16 @@ function CurrentScreen({ session }: { session: KioskSession }): ReactElement {
       />
     );
   }
+  if (deliveryRequestId) {
+    return (
+      <DeliveryScreen
+        api={session.api}
+        requestId={deliveryRequestId}
+        isDoorOpen={pinEntry.attempt?.status === 'open'}
+        onClose={() => setDeliveryRequestId(undefined)}
+      />
+    );
+  }
   if (isOffline && !pinEntry.isInUse) return <StatusScreen {...OUT_OF_SERVICE_CONTENT} />;
   if (!directory) return <StartingScreen />;
 
@@ -38,7 +63,8 @@ function CurrentScreen({ session }: { session: KioskSession }): ReactElement {
     doorNotice,
     cameraStream,
   };
-  if (directory.isKeypadOnly) return <KeypadOnlyScreen {...pinScreenProps} />;
+  if (directory.isKeypadOnly && !pinEntry.isDelivery)
+    return <KeypadOnlyScreen {...pinScreenProps} />;
   if (pinEntry.isInUse) return <PinScreen {...pinScreenProps} onBack={pinEntry.resetEntry} />;
   return (
     <DirectoryScreen
@@ -63,6 +89,7 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
   const [session] = useState(() => new KioskSession(token, onUnpaired));
   const callPhase = useStore(session.store, ({ call }) => call?.phase);
   const communityId = useStore(session.store, ({ directory }) => directory?.communityId);
+  const [deliveryRequestId, setDeliveryRequestId] = useState<string>();
   useWakeLock();
   useEffect(() => {
     session.startSession();
@@ -71,8 +98,12 @@ export function PairedKiosk({ token, onUnpaired }: PairedKioskProps): ReactEleme
 
   return (
     <PrivacyDialogProvider communityId={communityId}>
-      <PressGuard contentKey={callPhase}>
-        <CurrentScreen session={session} />
+      <PressGuard contentKey={callPhase ?? deliveryRequestId}>
+        <CurrentScreen
+          session={session}
+          deliveryRequestId={deliveryRequestId}
+          setDeliveryRequestId={setDeliveryRequestId}
+        />
       </PressGuard>
     </PrivacyDialogProvider>
   );

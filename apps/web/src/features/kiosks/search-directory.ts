@@ -1,6 +1,8 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { foldAccents } from '@foyer/contracts/text-folding';
 
+export const MAX_QUERY_LENGTH = 60;
+
 const IGNORED_WORDS = ['unit', 'apt', 'apartment'];
 const LETTERS_OR_DIGITS = /\p{L}+|\p{N}+/gu;
 

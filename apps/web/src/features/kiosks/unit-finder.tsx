@@ -4,11 +4,10 @@ import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { TextField } from '@foyer/web-ui/text-field';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keypad } from './keypad';
-import { createDirectorySearch } from './search-directory';
+import { createDirectorySearch, MAX_QUERY_LENGTH } from './search-directory';
 import { UnitList } from './unit-list';
 import { useKeyDown } from './use-key-down';
 
-const MAX_QUERY_LENGTH = 60;
 /** More digits than a unit number usually has. */
 const PIN_PREFIX_PATTERN = /^\d{5,}$/;
 

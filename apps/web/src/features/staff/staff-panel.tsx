@@ -10,6 +10,7 @@ import { DialogButton } from '../../components/dialog-button';
 import { MemberFormDialog } from '../households/member-form-dialog';
 import { formatContact, getPersonName } from '../households/person-labels';
 import { SignOutDevicesButton } from '../households/sign-out-devices-button';
+import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity } from '../portal/community-context';
 import { ChangeRoleButton } from './change-role-button';
 
@@ -62,6 +63,7 @@ export function StaffPanel({ member, isOnlyManager, onClose }: StaffPanelProps):
         >
           Edit
         </DialogButton>
+        <PersonalPinButton member={member} />
         {!isOnlyManager && (
           <>
             <ChangeRoleButton member={member} hasUnit={hasUnit} />

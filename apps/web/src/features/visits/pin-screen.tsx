@@ -2,7 +2,7 @@ import { formatPin, PIN_LENGTH } from '@foyer/contracts/key-pin';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
-import { ArrowLeft, LockOpen } from 'lucide-react';
+import { ArrowLeft, LockOpen, Package } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from '../kiosks/camera-notice';
 import { DoorNotice } from '../kiosks/door-notice';
@@ -14,7 +14,7 @@ import { useKeyDown } from '../kiosks/use-key-down';
 import { useCallTones } from './use-call-tones';
 import type { PinEntry } from './use-pin-entry';
 
-function DoorOpenScreen(): ReactElement {
+export function DoorOpenScreen(): ReactElement {
   useCallTones('door_open');
   return <StatusScreen {...DOOR_OPEN_CONTENT} />;
 }
@@ -24,7 +24,7 @@ export interface PinScreenProps {
   kioskName: string;
   doorNotice: string | null;
   cameraStream: CameraStream;
-  /** Returns to the directory. Without it, the header names the kiosk. */
+  /** Returns to the start screen. Without it, the header names the kiosk and offers Delivery. */
   onBack?: () => void;
 }
 
@@ -63,14 +63,25 @@ export function PinScreen({
             icon={<ArrowLeft aria-hidden />}
             onClick={onBack}
           >
-            <span className="small-kiosk:portrait:sr-only">Call a unit instead</span>
+            <span className="small-kiosk:portrait:sr-only">
+              {entry.isDelivery ? 'Back' : 'Call a unit instead'}
+            </span>
           </Button>
         ) : (
           <div className="flex items-center gap-5">
-            <FoyerMark className="size-16 small-kiosk:size-12" />
+            <FoyerMark className="size-16 small-kiosk:size-12 small-kiosk:portrait:hidden" />
             <p className="line-clamp-2 font-bold text-2xl small-kiosk:portrait:sr-only">
               {kioskName}
             </p>
+            <Button
+              variant="secondary"
+              size="extraLarge"
+              className="shrink-0 small-kiosk:px-3 small-kiosk:text-base"
+              icon={<Package aria-hidden />}
+              onClick={entry.startDelivery}
+            >
+              Delivery
+            </Button>
           </div>
         )}
         <CameraNotice stream={cameraStream} text="Entering a PIN takes your photo" />
@@ -79,10 +90,12 @@ export function PinScreen({
       <div className="grid flex-1 grid-cols-1 gap-x-12 gap-y-6 small-kiosk:gap-y-2 portrait:grid-rows-[1fr_2fr_auto] small-kiosk:portrait:grid-rows-[auto_1fr_auto] landscape:grid-cols-2 landscape:grid-rows-[1fr_auto]">
         <div className="flex flex-col justify-center gap-3 small-kiosk:portrait:gap-1 landscape:row-span-2">
           <h1 className="font-bold text-5xl small-kiosk:portrait:text-4xl tracking-tight">
-            Enter your PIN
+            {entry.isDelivery ? 'Enter your delivery PIN' : 'Enter your PIN'}
           </h1>
           <p className="text-text-muted text-xl small-kiosk:portrait:text-base">
-            It’s the {PIN_LENGTH} digits in the message with your key.
+            {entry.isDelivery
+              ? 'Carriers get one from the office.'
+              : `It’s the ${PIN_LENGTH} digits on your card or with your key.`}
           </p>
           <output
             aria-label="PIN"

@@ -1,24 +1,34 @@
 import { PIN_LENGTH } from '@foyer/contracts/key-pin';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { IDLE_TIMEOUT_MS } from '../kiosks/use-idle-state';
+import type { PinUnlock } from './pin-request';
 import { type DoorAttempt, useDoorAttempt } from './use-door-attempt';
 
-type PinSender = (pin: string, onLateOpening: (remainingOpenMs: number) => void) => Promise<number>;
+interface PinEntryOptions {
+  sendPin: (unlock: Omit<PinUnlock, 'photo'>) => Promise<number>;
+  /** A PIN that was entered under Delivery has opened the door. */
+  onDelivery: (requestId: string) => void;
+}
 
 export interface PinEntry {
   /** false once the door has relocked, or the visitor has left. */
   isInUse: boolean;
+  isDelivery: boolean;
   pin: string;
   attempt: DoorAttempt | undefined;
   changePin: (pin: string) => void;
   submitPin: (pin: string) => Promise<void>;
+  startDelivery: () => void;
   resetEntry: () => void;
 }
 
-export function usePinEntry(sendPin: PinSender): PinEntry {
+export function usePinEntry({ sendPin, onDelivery }: PinEntryOptions): PinEntry {
   const [typedPin, setTypedPin] = useState<string>();
+  const [isDelivery, setIsDelivery] = useState(false);
   const { attempt, unlockDoor, clearAttempt } = useDoorAttempt();
   const isEditable = !attempt || attempt.status === 'failed';
+  const isInUse = typedPin !== undefined || attempt !== undefined;
+  if (isDelivery && !isInUse) setIsDelivery(false);
 
   function resetEntry(): void {
     setTypedPin(undefined);
@@ -41,11 +51,25 @@ export function usePinEntry(sendPin: PinSender): PinEntry {
   async function submitPin(pin: string): Promise<void> {
     if (!isEditable) return;
     setTypedPin(pin);
-    await unlockDoor((onLateOpening) => sendPin(pin, onLateOpening));
+    const onOpening = isDelivery ? onDelivery : undefined;
+    await unlockDoor((onLateOpening) => sendPin({ pin, onLateOpening, onOpening }));
     // A refused PIN may work later, so it must not wait for the next visitor either.
     setTypedPin(undefined);
   }
 
-  const isInUse = typedPin !== undefined || attempt !== undefined;
-  return { isInUse, pin: typedPin ?? '', attempt, changePin, submitPin, resetEntry };
+  function startDelivery(): void {
+    changePin('');
+    setIsDelivery(true);
+  }
+
+  return {
+    isInUse,
+    isDelivery,
+    startDelivery,
+    pin: typedPin ?? '',
+    attempt,
+    changePin,
+    submitPin,
+    resetEntry,
+  };
 }

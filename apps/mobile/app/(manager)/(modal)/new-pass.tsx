@@ -1,0 +1,1 @@
+export { NewPassScreen as default } from '../../../src/features/passes/new-pass-screen';

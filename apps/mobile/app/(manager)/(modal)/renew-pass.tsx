@@ -1,0 +1,1 @@
+export { RenewPassScreen as default } from '../../../src/features/passes/renew-pass-screen';

@@ -1,0 +1,1 @@
+export { PassScreen as default } from '../../../src/features/passes/pass-screen';

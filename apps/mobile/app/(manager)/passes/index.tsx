@@ -1,0 +1,1 @@
+export { PassesScreen as default } from '../../../src/features/passes/passes-screen';

@@ -1,0 +1,1 @@
+export { RenewKeyScreen as default } from '../../../src/features/keys/renew-key-screen';

@@ -1,0 +1,1 @@
+export { RepeatKeyScreen as default } from '../../../src/features/keys/repeat-key-screen';

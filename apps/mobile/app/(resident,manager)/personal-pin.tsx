@@ -1,0 +1,1 @@
+export { PersonalPinScreen as default } from '../../src/features/pins/personal-pin-screen';

@@ -1,0 +1,36 @@
+import type { Door } from '@foyer/contracts/doors';
+import type { CreateKeyInput } from '@foyer/contracts/keys';
+import { MultiChipGroup } from '@foyer/mobile-ui';
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { FormTextField } from '../../forms/form-text-field';
+import type { KeyFormValues } from './use-key-form';
+
+interface HolderAndDoorFieldsProps {
+  control: Control<KeyFormValues, unknown, CreateKeyInput>;
+  doors: Door[];
+}
+
+export function HolderAndDoorFields({ control, doors }: HolderAndDoorFieldsProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'doorIds' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="holderName"
+        label="Who is it for?"
+        placeholder="Person or company"
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <MultiChipGroup
+        label="Doors"
+        options={doors.map((door) => ({ value: door.id, label: door.name }))}
+        values={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+    </>
+  );
+}

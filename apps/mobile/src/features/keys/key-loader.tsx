@@ -1,0 +1,20 @@
+import { useSharedKey } from '@foyer/api-client/keys';
+import type { SharedKey } from '@foyer/contracts/keys';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScreenLoader } from '../../navigation/screen-loader';
+import { useCurrentMembership } from '../memberships/current-membership';
+
+interface KeyLoaderProps {
+  title: string;
+  children: (sharedKey: SharedKey) => ReactElement;
+}
+
+/** Loads the key that the route's `id` names. */
+export function KeyLoader(props: KeyLoaderProps): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const keyQuery = useSharedKey(useCurrentMembership().communityId, id);
+  return (
+    <ScreenLoader notFoundTitle="This key is no longer available" query={keyQuery} {...props} />
+  );
+}

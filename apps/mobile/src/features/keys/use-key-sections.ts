@@ -1,0 +1,34 @@
+import { getKeyState } from '@foyer/contracts/key-period';
+import { isValidKeyState } from '@foyer/contracts/key-state';
+import type { SharedKey } from '@foyer/contracts/keys';
+import type { PagedQueryResult } from '@foyer/mobile-ui';
+import { useSyncExternalStore } from 'react';
+import { subscribeToTicks } from '../../clock-ticks';
+import { useTimeZone } from '../memberships/current-membership';
+
+interface KeySections<Key> {
+  query: PagedQueryResult<Key>;
+  getSectionTitle: (key: Key) => string;
+}
+
+/** PagedList props that put current keys before past ones. A key moves down when it ends. */
+export function useKeySections<Key extends SharedKey>(
+  query: PagedQueryResult<Key>,
+): KeySections<Key> {
+  const timeZone = useTimeZone();
+  const keys = query.data ?? [];
+  // A snapshot must be comparable with Object.is, so the ids are joined.
+  const currentIds = useSyncExternalStore(subscribeToTicks, () =>
+    keys
+      .filter((key) => key.isUsePending || isValidKeyState(getKeyState(key, timeZone, new Date())))
+      .map((key) => key.id)
+      .join(),
+  );
+  const isCurrent = (key: Key): boolean => currentIds.includes(key.id);
+  const sortedKeys = [...keys.filter(isCurrent), ...keys.filter((key) => !isCurrent(key))];
+
+  return {
+    query: { ...query, data: query.data && sortedKeys },
+    getSectionTitle: (key) => (isCurrent(key) ? 'Current' : 'Past'),
+  };
+}

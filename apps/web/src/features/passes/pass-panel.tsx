@@ -1,0 +1,129 @@
+import { usePass, useReplacePassPin, useRevokePass } from '@foyer/api-client/passes';
+import { isPassDoor } from '@foyer/contracts/access-decision';
+import type { Door } from '@foyer/contracts/doors';
+import { suggestRenewalEnd } from '@foyer/contracts/key-presets';
+import { isValidKeyState } from '@foyer/contracts/key-state';
+import { describeKeyLimits } from '@foyer/contracts/key-text';
+import { PASS_WINDOW_LIMIT } from '@foyer/contracts/key-window';
+import { PASS_PRESETS } from '@foyer/contracts/pass-presets';
+import type { Pass } from '@foyer/contracts/passes';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { Banner } from '@foyer/web-ui/banner';
+import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
+import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { CopyField } from '../../components/copy-field';
+import { DialogButton } from '../../components/dialog-button';
+import { QueryView } from '../../components/query-view';
+import { PrintablePinCard } from '../pins/printable-pin-card';
+import { useCommunity } from '../portal/community-context';
+import { PassChip } from './pass-chip';
+import { RenewPassDialog } from './renew-pass-dialog';
+
+function PassButtons({ pass }: { pass: Pass }): ReactElement {
+  const replacePin = useReplacePassPin(pass);
+  const revokePass = useRevokePass(pass);
+  const renewalEnd = suggestRenewalEnd(
+    pass,
+    useCommunity().timezone,
+    new Date(),
+    PASS_WINDOW_LIMIT,
+  );
+  const isValid = isValidKeyState(pass.state);
+
+  return (
+    <>
+      {(isValid || pass.isUsePending) && (
+        <ConfirmedActionButton
+          label="Revoke pass"
+          buttonProps={{ variant: 'danger' }}
+          title={`Revoke the pass for ${pass.holderName}?`}
+          description="Its link and PIN stop working at once, and can’t be restored."
+          successMessage="Pass revoked"
+          onConfirm={revokePass.mutateAsync}
+        />
+      )}
+      {isValid && (
+        <ConfirmedActionButton
+          label="New PIN"
+          title={`Give ${pass.holderName} a new PIN?`}
+          description="The old PIN stops working at once. The link keeps working and shows the new PIN, so revoke the pass if the link has leaked."
+          successMessage="The pass has a new PIN"
+          onConfirm={replacePin.mutateAsync}
+        />
+      )}
+      {renewalEnd && (
+        <DialogButton
+          renderDialog={(onClose) => (
+            <RenewPassDialog pass={pass} suggestedEnd={renewalEnd} onClose={onClose} />
+          )}
+        >
+          Renew
+        </DialogButton>
+      )}
+    </>
+  );
+}
+
+function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactElement {
+  const { timezone } = useCommunity();
+  const passDoors = doors.filter((door) => isPassDoor(pass, door));
+
+  return (
+    <>
+      <DetailList
+        items={[
+          { label: 'Status', value: <PassChip pass={pass} /> },
+          { label: 'Kind', value: PASS_PRESETS[pass.purpose].label },
+          { label: 'Doors', value: passDoors.map((door) => door.name).join(', ') || 'None' },
+          { label: 'Starts', value: formatDateTime(pass.startsAt, timezone) },
+          { label: 'Ends', value: formatDateTime(pass.endsAt, timezone) },
+          { label: 'Limits', value: describeKeyLimits(pass).join(' · ') || 'None' },
+          { label: 'Issued by', value: pass.issuerName || 'A former member of staff' },
+          {
+            label: 'Last visit',
+            value: pass.arrivedAt ? formatDateTime(pass.arrivedAt, timezone) : 'None yet',
+          },
+        ]}
+      />
+      {pass.url && (
+        <DetailSection title="For the holder">
+          <CopyField label="Link" buttonLabel="Copy the link" value={pass.url} />
+          {!passDoors.some((door) => door.kioskId) && (
+            <Banner>None of this pass’s doors has a kiosk, so only its link opens them.</Banner>
+          )}
+          {pass.pin && (
+            <PrintablePinCard
+              holderName={pass.holderName}
+              pin={pass.pin}
+              instructions={
+                pass.purpose === 'carrier'
+                  ? 'On the kiosk, press Delivery and type this PIN. Then tick the units that got a parcel.'
+                  : 'Type this PIN on the kiosk’s keypad. If the card gets lost, tell the office.'
+              }
+            />
+          )}
+        </DetailSection>
+      )}
+    </>
+  );
+}
+
+interface PassPanelProps {
+  passId: string;
+  doors: Door[];
+  onClose: () => void;
+}
+
+export function PassPanel({ passId, doors, onClose }: PassPanelProps): ReactElement {
+  const passQuery = usePass(useCommunity().id, passId);
+  return (
+    <DetailPanel
+      title={passQuery.data?.holderName ?? 'Pass'}
+      footer={passQuery.data && !passQuery.data.revokedAt && <PassButtons pass={passQuery.data} />}
+      onClose={onClose}
+    >
+      <QueryView query={passQuery}>{(pass) => <PassDetails pass={pass} doors={doors} />}</QueryView>
+    </DetailPanel>
+  );
+}
