@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 
 export const MAX_KEY_PAGE_SCRIPT_KILOBYTES = 180;
 
@@ -13,10 +13,13 @@ async function measurePageLoad(
   page: Page,
   url: string,
   readyExpression: string,
+  selectRequests = (requests: Request[]) => requests,
 ): Promise<PageLoad> {
   await page.goto(url, { waitUntil: 'commit' });
   const duration = await page.waitForFunction(`${readyExpression} && performance.now()`);
-  const scripts = (await page.requests()).filter((request) => request.resourceType() === 'script');
+  const scripts = selectRequests(await page.requests()).filter(
+    (request) => request.resourceType() === 'script',
+  );
   const sizes = await Promise.all(scripts.map((request) => request.sizes()));
   const byteCount = sizes.reduce(
     (totalBytes, size) => totalBytes + size.responseHeadersSize + size.responseBodySize,
@@ -25,9 +28,22 @@ async function measurePageLoad(
   return { durationMs: Number(await duration.jsonValue()), scriptKilobytes: byteCount / 1000 };
 }
 
+/** The Open buttons render from the key's response. Later scripts are not waited for. */
+function omitLazyRequests(requests: Request[]): Request[] {
+  return requests.slice(
+    0,
+    requests.findIndex((request) => request.url().endsWith('/api/v1/key')),
+  );
+}
+
 /** `page` must have an empty cache, and `url` must be the link of an active key. */
 export function measureKeyPageLoad(page: Page, url: string): Promise<PageLoad> {
-  return measurePageLoad(page, url, `document.querySelector('[aria-label=Doors] button')`);
+  return measurePageLoad(
+    page,
+    url,
+    `document.querySelector('[aria-label=Doors] button')`,
+    omitLazyRequests,
+  );
 }
 
 /** Likewise for the link of a ringing call. Its photo loads after Open door has appeared. */

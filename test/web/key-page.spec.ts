@@ -133,15 +133,62 @@ test('loading the link leaves a single-use key unused', async ({ page, backend }
   expect(await door.getPulseCount()).toBe(0);
 });
 
-test('keeps the directions on screen after a single-use key is used', async ({ page, backend }) => {
+test('confirms a single use with the directions open, also after a reload', async ({
+  page,
+  backend,
+}) => {
   const { key } = await createKeyWithDirections(backend, { singleUse: true });
   await page.goto(key.url);
-  await clickButton(page, 'Directions to unit');
+  await getOpenButton(page).click();
+  await page.getByText('Take the elevator').waitFor();
+
+  await page.reload();
+
+  await expect(page.getByRole('main')).toContainText(
+    /You’re in.*Take the elevator.*This key is no longer valid/,
+  );
+  await expect(getOpenButton(page)).toHaveCount(0);
+});
+
+test('keeps the directions when the signal is lost after a single use', async ({
+  page,
+  backend,
+}) => {
+  const { key } = await createKeyWithDirections(backend, { singleUse: true });
+  await page.goto(key.url);
+  await getOpenButton(page).waitFor();
+  await page.route('**/api/v1/key', (route) => route.abort());
 
   await getOpenButton(page).click();
 
-  await expect(page.getByText(INVALID_TEXT)).toBeVisible();
-  await expect(page.getByText('Take the elevator')).toBeVisible();
+  await expect(page.getByRole('main')).toContainText(
+    /You’re in.*Take the elevator.*This key is no longer valid/,
+  );
+});
+
+test('opens a door although no script loads after the key', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+  await page.route('**/api/v1/key', async (route) => {
+    await page.route('**/*.js*', (scriptRoute) => scriptRoute.abort());
+    await route.continue();
+  });
+  await page.goto(key.url);
+  await page.getByText('The times and directions didn’t load').waitFor();
+
+  await getOpenButton(page).click();
+
+  await expect(page.getByText('Gate is open')).toBeVisible();
+});
+
+test('links the address to a maps app', async ({ page, backend }) => {
+  const { key } = await createKeyWithDirections(backend);
+
+  await page.goto(key.url);
+
+  await expect(page.getByRole('link', { name: '100 Maple Street' })).toHaveAttribute(
+    'href',
+    /maps.+=100%20Maple%20Street/,
+  );
 });
 
 test('keeps a single-use key usable while its door is offline', async ({ page, backend }) => {
@@ -201,8 +248,8 @@ test('accepts a link with trailing punctuation', async ({ page, backend }) => {
   await expect(getOpenButton(page)).toBeVisible();
 });
 
-test('explains a link without a token', async ({ page }) => {
-  await page.goto('/key');
+test('explains a truncated link', async ({ page }) => {
+  await page.goto(`/key#${'a'.repeat(42)}`);
 
   await expect(page.getByText('This link is incomplete')).toBeVisible();
 });
@@ -212,7 +259,7 @@ test('replaces the key when another link opens in the same tab', async ({ page, 
   await page.goto(key.url);
   await getOpenButton(page).waitFor();
 
-  await page.goto('/key#unknown-token');
+  await page.goto(`/key#${'a'.repeat(43)}`);
 
   await expect(page.getByText(INVALID_TEXT)).toBeVisible();
 });

@@ -11,7 +11,6 @@ import {
   pressAlertButton,
   pressButton,
   pressControl,
-  toggleSwitch,
 } from './support/interactions';
 import { openRoute } from './support/launch-app';
 import { renderApp } from './support/render-app';
@@ -19,9 +18,10 @@ import { renderApp } from './support/render-app';
 const KEYS_PATH = '/communities/{communityId}/keys';
 const CREATE_ROUTE = `POST ${KEYS_PATH}`;
 const REVOKE_ROUTE = `POST ${KEYS_PATH}/{keyId}/revoke`;
+const RENEW_ROUTE = `POST ${KEYS_PATH}/{keyId}/renew`;
 const KEY_ID = '00000000-0000-4000-8000-0000000000c1';
 const KEY_URL = 'https://foyer.test/key#secret';
-const DOORS = [createDoor(), createDoor({ name: 'Garage' })];
+const DOORS = [createDoor(), createDoor({ name: 'Garage', kind: 'garage' })];
 
 jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
@@ -49,6 +49,7 @@ function renderWithKey(path, overrides = {}, community = createCommunity()) {
       [`GET ${KEYS_PATH}/{keyId}`]: key,
       [`GET ${KEYS_PATH}/{keyId}/openings`]: createPage([]),
       [CREATE_ROUTE]: key,
+      [RENEW_ROUTE]: key,
       [REVOKE_ROUTE]: () => Object.assign(key, { revokedAt: new Date().toISOString(), url: null }),
     },
   });
@@ -79,6 +80,20 @@ describe('the Keys tab', () => {
     expect(screen.getByText('Active')).toBeOnTheScreen();
   });
 
+  it('lists a weekly key past its last period as Expired, under Past', async () => {
+    const weeklyHours = { weekdays: ['fri'], startTime: '09:00', endTime: '11:00' };
+    await renderWithKey(undefined, { weeklyHours });
+    jest.useFakeTimers();
+    await openRoute('/keys');
+    await screen.findByText('Current');
+
+    jest.setSystemTime(new Date('2100-06-04T18:00:00Z'));
+    await advanceTime(2000);
+
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
+    expect(screen.getByText('Past')).toBeOnTheScreen();
+  });
+
   it('revokes a key after a swipe and a confirmation', async () => {
     await renderWithKey('/keys');
     const card = await screen.findByText('Jordan');
@@ -96,7 +111,7 @@ describe('New key', () => {
     await enterText('Who is it for?', ' Jordan ');
     await pressControl('checkbox', 'Garage');
     selectDateTime('Starts', '2100-06-04T10:00');
-    await toggleSwitch('Single use');
+    await pressControl('radio', 'Single use');
 
     await pressButton('Create and share');
 
@@ -107,16 +122,19 @@ describe('New key', () => {
       startsAt: '2100-06-04T17:00:00.000Z',
       endsAt: '2100-06-04T19:00:00.000Z',
       singleUse: true,
+      delivery: false,
+      weeklyHours: null,
     });
   });
 
-  it('opens the share sheet with the link in the message', async () => {
+  it('opens the share sheet over the key’s screen, with the link in the message', async () => {
     await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
 
     await pressButton('Create and share');
 
     await waitFor(() => expect(Share.share).toHaveBeenCalled());
+    expect(screen.getByText('Openings')).toBeOnTheScreen();
     expect(Share.share.mock.lastCall[0].message.split('\n')).toEqual([
       'Here’s your key to Alder Court, 120 Alder Street, Oakland, CA.',
       'It works from Fri, Jun 4 at 10:00 AM until Fri, Jun 4 at 12:00 PM.',
@@ -124,11 +142,12 @@ describe('New key', () => {
     ]);
   });
 
-  it('turns Single use off when Delivery is turned on', async () => {
+  it('points from Single use with several doors to Delivery', async () => {
     const { api } = await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
-    await toggleSwitch('Single use');
-    await toggleSwitch('Delivery');
+    await pressControl('radio', 'Single use');
+    await pressControl('checkbox', 'Garage');
+    await pressButton('Make it a Delivery key');
 
     await pressButton('Create and share');
 
@@ -138,10 +157,11 @@ describe('New key', () => {
     });
   });
 
-  it('sends weekly hours, in a window of 30 days', async () => {
+  it('sends weekly hours, for 30 days from a start that was set first', async () => {
     const { api } = await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
-    await toggleSwitch('Weekly hours');
+    selectDateTime('Starts', '2100-06-04T10:00');
+    await pressControl('radio', 'Weekly');
     await pressControl('checkbox', 'Tue');
     selectDateTime('Until', '2001-01-01T14:00');
 
@@ -152,10 +172,23 @@ describe('New key', () => {
     expect(Math.round((Date.parse(endsAt) - Date.parse(startsAt)) / 86_400_000)).toBe(30);
   });
 
+  it('counts a preset from Create', async () => {
+    const { api } = await renderWithKey('/new-key');
+    await enterText('Who is it for?', 'Jordan');
+    jest.useFakeTimers({ now: new Date('2099-01-05T17:00:00Z'), advanceTimers: true });
+
+    await pressButton('Create and share');
+
+    expect((await api.waitForRequest(CREATE_ROUTE)).body).toMatchObject({
+      startsAt: '2099-01-05T17:00:00.000Z',
+      endsAt: '2099-01-05T19:00:00.000Z',
+    });
+  });
+
   it('asks for a day when weekly hours have none', async () => {
     await renderWithKey('/new-key');
     await enterText('Who is it for?', 'Jordan');
-    await toggleSwitch('Weekly hours');
+    await pressControl('radio', 'Weekly');
 
     await pressButton('Create and share');
 
@@ -210,7 +243,10 @@ describe('a key’s detail screen', () => {
     ['Once you open a door, you have 15 minutes for the rest.', { delivery: true }],
     [
       'Hours: Tue, Thu, 10:00 PM – 6:00 AM next day.',
-      { weeklyHours: { weekdays: ['thu', 'tue'], startTime: '22:00', endTime: '06:00' } },
+      {
+        endsAt: '2100-06-14T19:00:00.000Z',
+        weeklyHours: { weekdays: ['thu', 'tue'], startTime: '22:00', endTime: '06:00' },
+      },
     ],
   ])('shares "%s"', async (expectedLine, overrides) => {
     await renderWithKey(`/keys/${KEY_ID}`, overrides);
@@ -218,6 +254,33 @@ describe('a key’s detail screen', () => {
     await pressButton('Share again');
 
     expect(Share.share.mock.lastCall[0].message.split('\n')).toContain(expectedLine);
+  });
+
+  it('repeats an ended key with its holder, doors and kind', async () => {
+    const endedKey = { delivery: true, doorIds: [DOORS[1].id], usedAt: '2020-01-01T00:00:00.000Z' };
+    const { api } = await renderWithKey(`/keys/${KEY_ID}`, endedKey);
+
+    await pressButton(/^Repeat/);
+    await pressButton('Create and share');
+
+    expect((await api.waitForRequest(CREATE_ROUTE)).body).toMatchObject({
+      holderName: 'Jordan',
+      doorIds: [DOORS[1].id],
+      delivery: true,
+    });
+  });
+
+  it('renews a valid key by its own length', async () => {
+    const { api } = await renderWithKey();
+    jest.useFakeTimers({ now: new Date('2100-06-04T18:00:00Z'), advanceTimers: true });
+    await openRoute(`/keys/${KEY_ID}`);
+
+    await pressButton(/^Renew/);
+    await pressButton('Save new end');
+
+    expect((await api.waitForRequest(RENEW_ROUTE)).body).toEqual({
+      endsAt: '2100-06-04T21:00:00.000Z',
+    });
   });
 
   it('copies the link', async () => {

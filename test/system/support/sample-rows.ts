@@ -119,6 +119,21 @@ export async function createRowFactories(
       const { sender } = await factories.createCallLink();
       return { sender, ...(await openDoor(sender, '/call/unlock')) };
     },
+    async createPass() {
+      const input = {
+        purpose: 'carrier',
+        holderName: 'City Mail',
+        doorIds: [door.id],
+        startsAt: getInstant(-1),
+        endsAt: getInstant(1),
+      };
+      const { id, pin } = await createResource('/community-keys', input);
+      return { passId: id, pin };
+    },
+    async createDelivery() {
+      const { pin } = await factories.createPass();
+      return { ...(await openDoor(kiosk, '/kiosk/unlock', { pin })), 'unitIds[]': resident.unitId };
+    },
     async createPinEntry() {
       const { pin } = await community.createKey(await community.createResident(nodeA), door);
       return openDoor(kiosk, '/kiosk/unlock', { pin });
@@ -217,6 +232,10 @@ export async function createRowFactories(
     async createResidentAsSender() {
       const sender = await community.createResident(nodeA);
       return { sender, sessionId: (await sender.get('/auth/sessions')).body.items[0].id };
+    },
+    async createPinOwnerAsSender() {
+      const sender = await community.createResident(nodeA);
+      return { sender, membershipId: sender.membershipId };
     },
     async createMembership() {
       return { membershipId: (await community.createResident(nodeA)).membershipId };

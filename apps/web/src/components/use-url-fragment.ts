@@ -14,7 +14,10 @@ export function useUrlFragment(): string | undefined {
   );
 }
 
-/** Ignores punctuation that a messaging app has included at the end of the link. */
+/** 32 bytes in base64url. */
+const TOKEN_PATTERN = /^[\w-]{43}/;
+
+/** Returns undefined for a truncated link. Ignores what a messaging app has appended to a whole one. */
 export function parseLinkToken(fragment: string): string | undefined {
-  return fragment.match(/^[\w-]+/)?.[0];
+  return fragment.match(TOKEN_PATTERN)?.[0];
 }

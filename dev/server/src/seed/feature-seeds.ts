@@ -7,6 +7,7 @@ import { seedInvites } from './invites';
 import { seedKeys } from './keys';
 import { seedNotices } from './notices';
 import { seedReadNotifications } from './notifications';
+import { seedPassesAndPins } from './passes';
 import { seedPerks } from './perks';
 import { seedPrivacy } from './privacy';
 import { seedRosterImports } from './roster-imports';
@@ -27,6 +28,7 @@ export const FEATURE_SEEDS: FeatureSeed[] = [
   seedNotices,
   seedDirections,
   seedKeys,
+  seedPassesAndPins,
   seedTickets,
   seedPerks,
   seedEventCheckIn,

@@ -53,7 +53,7 @@ export function RouteDiagram({ geometry, labels }: RouteMapContent): ReactElemen
             x={x}
             y={y}
             textAnchor="middle"
-            fontFamily={FONT_FAMILIES.semibold}
+            fontFamily={FONT_FAMILIES[600]}
             fontSize={LABEL_FONT_SIZE}
             fill={colors.text}
           >

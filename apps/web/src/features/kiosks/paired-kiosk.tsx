@@ -75,6 +75,7 @@ function CurrentScreen({
       onCall={(unit) => session.startCall(unit)}
       onOfficeCall={() => session.startCall('office')}
       onPinEntryStart={() => pinEntry.changePin('')}
+      onDeliveryStart={pinEntry.startDelivery}
       onPinSubmit={pinEntry.submitPin}
     />
   );

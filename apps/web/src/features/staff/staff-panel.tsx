@@ -28,7 +28,7 @@ function RemoveStaffButton({ member }: { member: Manager }): ReactElement {
     <ConfirmedActionButton
       label="Remove"
       title={`Remove ${name} from the staff?`}
-      description={`${consequence} Staff invites that they sent stop working.`}
+      description={`${consequence} Staff invites that they sent stop working. Passes keep working, so revoke any whose link or PIN they may have kept.`}
       successMessage={`${name} is no longer on the staff`}
       onConfirm={member.unit ? demoteMember.mutateAsync : endMembership.mutateAsync}
     />

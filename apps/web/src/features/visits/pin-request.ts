@@ -1,4 +1,4 @@
-import type { ApiClient } from '@foyer/api-client/client';
+import { type ApiClient, unwrapResponse } from '@foyer/api-client/client';
 import { getRemainingOpenMs, sendUnlock } from '@foyer/api-client/unlock';
 import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import type { PinOpening } from '@foyer/contracts/visits';
