@@ -34,7 +34,7 @@ export function getPresetWindow(preset: WindowPreset, timeZone: string, now: Dat
   if (preset === 'two_hours')
     return { startsAt: currentMinute, endsAt: addHours(currentMinute, 2) };
 
-  const wallClock = toWallClock(now, timeZone);
+  const wallClock = toWallClock(currentMinute, timeZone);
   if (typeof preset === 'object') {
     return { startsAt: currentMinute, endsAt: fromWallClock(add(wallClock, preset), timeZone) };
   }

@@ -6,6 +6,7 @@ import { listPresetDoorIds } from '../src/pass-presets';
 describe('the preset window', () => {
   it.each([
     ['two_hours', '2027-03-10T18:20:45-08:00', '2027-03-10T18:20-08:00', '2027-03-10T20:20-08:00'],
+    [{ days: 30 }, '2027-03-10T18:20:45-08:00', '2027-03-10T18:20-08:00', '2027-04-09T18:20-07:00'],
     ['today', '2027-03-10T18:20-08:00', '2027-03-10T18:20-08:00', '2027-03-10T23:59:59.999-08:00'],
     [
       'weekend',
@@ -19,7 +20,7 @@ describe('the preset window', () => {
       '2027-03-14T18:20-07:00',
       '2027-03-14T23:59:59.999-07:00',
     ],
-  ])('%s at %s runs from %s to %s', (preset, now, startsAt, endsAt) => {
+  ])('%j at %s runs from %s to %s', (preset, now, startsAt, endsAt) => {
     expect(getPresetWindow(preset, 'America/Los_Angeles', new Date(now))).toEqual({
       startsAt: new Date(startsAt),
       endsAt: new Date(endsAt),

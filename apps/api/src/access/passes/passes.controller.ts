@@ -13,9 +13,11 @@ import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
-import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';
+import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { KEYS_PER_MEMBER } from '../keys/keys.controller';
 import { PassesService } from './passes.service';
+
+const NEW_PINS_PER_MEMBER: RateLimit = { ...KEYS_PER_MEMBER, name: 'pass_pins_per_member' };
 
 @Controller('communities/:communityId/community-keys')
 export class PassesController {
@@ -78,7 +80,7 @@ export class PassesController {
     @Principal() member: MemberPrincipal,
     @IdParam('passId') passId: string,
   ): Promise<Pass> {
-    await this.rateLimits.consumeAttempt(KEYS_PER_MEMBER, member.membershipId);
+    await this.rateLimits.consumeAttempt(NEW_PINS_PER_MEMBER, member.membershipId);
     return this.passes.replacePin(member, passId);
   }
 
