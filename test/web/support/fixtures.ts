@@ -31,6 +31,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       const backend = await startBackend({
         PUBLIC_URL: publicUrl,
         TRUSTED_PROXY_COUNT: '1',
+        APP_STORE_URL: 'https://apps.example.com/app/foyer/id1234567890',
+        PLAY_STORE_URL: 'https://play.example.com/store/apps/details?id=app.foyer.mobile',
         ...apiEnvironment,
       });
       const previewUrl = preview.url;
