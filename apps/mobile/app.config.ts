@@ -1,20 +1,30 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import promptTranslations from './src/generated/messages/permission-prompts.json';
 
 // Expo cannot import the TypeScript of @foyer/design-tokens here. A test keeps these equal to it.
 const COLORS = { accent: '#C2402F', lightBackground: '#FFF8F4', darkBackground: '#0C1626' };
 
+const CALENDAR_DESCRIPTION = /* i18n */ 'Foyer adds the events that you choose to your calendar.';
+// Never shown. expo-calendar links the Reminders API, for which the App Store requires one.
+const REMINDERS_DESCRIPTION = 'Foyer only adds calendar events, and doesn’t use your reminders.';
+
 // iOS shows one description per permission, so each names every feature that uses it.
 const USAGE_DESCRIPTIONS = {
-  calendar: 'Foyer adds the events that you choose to your calendar.',
-  camera:
-    'Foyer uses the camera to scan invite and event check-in codes, and to take photos for maintenance requests.',
-  localNetwork: 'Foyer connects directly to the entrance kiosk when you’re on the same network.',
-  microphone: 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
-  photos:
-    'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
-  // expo-calendar links the Reminders API, and the App Store requires a description for it.
-  reminders: 'Foyer only adds calendar events, and doesn’t use your reminders.',
+  NSCameraUsageDescription:
+    /* i18n */ 'Foyer uses the camera to scan invite and event check-in codes, and to take photos for maintenance requests.',
+  NSLocalNetworkUsageDescription:
+    /* i18n */ 'Foyer connects directly to the entrance kiosk when you’re on the same network.',
+  NSMicrophoneUsageDescription:
+    /* i18n */ 'Foyer uses the microphone so that you can talk to visitors at the entrance.',
+  NSPhotoLibraryUsageDescription:
+    /* i18n */ 'Foyer uses the photos and videos that you choose for maintenance requests and community posts.',
+  NSBluetoothAlwaysUsageDescription:
+    /* i18n */ 'Foyer uses Bluetooth to open your doors hands-free and when you’re offline.',
+  NSLocationWhenInUseUsageDescription:
+    /* i18n */ 'Auto-unlock needs this to notice when you’re at a door. Foyer never reads your position.',
+  NSCalendarsUsageDescription: CALENDAR_DESCRIPTION,
+  NSCalendarsFullAccessUsageDescription: CALENDAR_DESCRIPTION,
 };
 
 const VARIANTS = {
@@ -49,6 +59,19 @@ function readMapboxToken(): string | undefined {
   throw new Error('MAPBOX_TOKEN must be a public token, which starts with "pk."');
 }
 
+/** Android words its permission prompts itself. */
+function translateUsageDescriptions(): ExpoConfig['locales'] {
+  const locales: ExpoConfig['locales'] = { en: { ios: USAGE_DESCRIPTIONS } };
+  for (const [locale, translations] of Object.entries<Record<string, string>>(promptTranslations)) {
+    const descriptions = Object.entries(USAGE_DESCRIPTIONS).map(([key, text]) => [
+      key,
+      translations[text] || text,
+    ]);
+    locales[locale] = { ios: Object.fromEntries(descriptions) };
+  }
+  return locales;
+}
+
 export default function createAppConfig(): ExpoConfig {
   const variantName = readVariantName();
   const { name, applicationIdSuffix, scheme } = VARIANTS[variantName];
@@ -69,6 +92,7 @@ export default function createAppConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    locales: translateUsageDescriptions(),
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(buildNumber),
@@ -76,7 +100,7 @@ export default function createAppConfig(): ExpoConfig {
         // An accepted call continues while the screen is locked.
         UIBackgroundModes: ['audio'],
         // WebRTC tries the kiosk's local address first.
-        NSLocalNetworkUsageDescription: USAGE_DESCRIPTIONS.localNetwork,
+        NSLocalNetworkUsageDescription: USAGE_DESCRIPTIONS.NSLocalNetworkUsageDescription,
       },
     },
     android: {
@@ -111,34 +135,35 @@ export default function createAppConfig(): ExpoConfig {
       [
         'expo-calendar',
         {
-          calendarPermission: USAGE_DESCRIPTIONS.calendar,
-          remindersPermission: USAGE_DESCRIPTIONS.reminders,
+          calendarPermission: CALENDAR_DESCRIPTION,
+          remindersPermission: REMINDERS_DESCRIPTION,
         },
       ],
       [
         'expo-camera',
         {
-          cameraPermission: USAGE_DESCRIPTIONS.camera,
-          microphonePermission: USAGE_DESCRIPTIONS.microphone,
+          cameraPermission: USAGE_DESCRIPTIONS.NSCameraUsageDescription,
+          microphonePermission: USAGE_DESCRIPTIONS.NSMicrophoneUsageDescription,
         },
       ],
       [
         'expo-image-picker',
         {
-          cameraPermission: USAGE_DESCRIPTIONS.camera,
-          microphonePermission: USAGE_DESCRIPTIONS.microphone,
-          photosPermission: USAGE_DESCRIPTIONS.photos,
+          cameraPermission: USAGE_DESCRIPTIONS.NSCameraUsageDescription,
+          microphonePermission: USAGE_DESCRIPTIONS.NSMicrophoneUsageDescription,
+          photosPermission: USAGE_DESCRIPTIONS.NSPhotoLibraryUsageDescription,
         },
       ],
       [
         '@config-plugins/react-native-webrtc',
         {
-          cameraPermission: USAGE_DESCRIPTIONS.camera,
-          microphonePermission: USAGE_DESCRIPTIONS.microphone,
+          cameraPermission: USAGE_DESCRIPTIONS.NSCameraUsageDescription,
+          microphonePermission: USAGE_DESCRIPTIONS.NSMicrophoneUsageDescription,
         },
       ],
       '@rnmapbox/maps',
-      './plugins/with-ble',
+      ['./plugins/with-ble', USAGE_DESCRIPTIONS],
+      ['expo-localization', { supportedLocales: ['en', ...Object.keys(promptTranslations)] }],
       [
         'react-native-notify-kit',
         {

@@ -11,8 +11,8 @@ function withoutDuplicateLocationPermissions(config) {
   });
 }
 
-/** @type {import('expo/config-plugins').ConfigPlugin} */
-module.exports = function withBle(config) {
+/** @type {import('expo/config-plugins').ConfigPlugin<Record<string, string>>} */
+module.exports = function withBle(config, usageDescriptions) {
   return withPlugins(config, [
     // Manifest changes run in reverse order, so this one sees those of the libraries.
     withoutDuplicateLocationPermissions,
@@ -21,15 +21,13 @@ module.exports = function withBle(config) {
       {
         modes: ['central'],
         neverForLocation: true,
-        bluetoothAlwaysPermission:
-          'Foyer uses Bluetooth to open your doors hands-free and when you’re offline.',
+        bluetoothAlwaysPermission: usageDescriptions.NSBluetoothAlwaysUsageDescription,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Auto-unlock needs this to notice when you’re at a door. Foyer never reads your position.',
+        locationWhenInUsePermission: usageDescriptions.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // Never shown. expo-location links CoreMotion, for which the App Store expects a description.

@@ -1,4 +1,6 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { InlinePickerContext, setAlertPresenter } from '@foyer/mobile-ui';
+import { I18nProvider } from '@lingui/react';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
@@ -14,7 +16,9 @@ export function AppRoot({ adapters }: { adapters: Adapters }): ReactElement {
   return (
     <AdaptersContext value={adapters}>
       <InlinePickerContext value={adapters.InlinePicker}>
-        <ExpoRoot context={routeContext} />
+        <I18nProvider i18n={i18n}>
+          <ExpoRoot context={routeContext} />
+        </I18nProvider>
       </InlinePickerContext>
     </AdaptersContext>
   );

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from './common';
+import type { Denial } from './denial';
 import {
   type DoorAccessPolicy,
   isCurrentMember,
@@ -9,9 +9,9 @@ import {
   type MemberAccess,
 } from './door-access';
 import { type DoorRules, getDoorStatus } from './door-rules';
-import { describeDoorStatus } from './door-status-text';
+import { createDoorStatusMessage } from './door-status-text';
 import { findKeyPeriod, getKeyState, type KeySchedule } from './key-period';
-import { isValidKeyState, KEY_INVALID_REASON, type KeyState } from './key-state';
+import { isValidKeyState, type KeyState } from './key-state';
 import { hasMovedIn, hasMovedOut, NOT_MOVED_IN } from './membership-period';
 
 /** Whether one device takes part in a call, or why it does not. */
@@ -49,29 +49,49 @@ interface AccessRequest {
 
 interface AccessDecision {
   /** null when access is granted. */
-  denial: ErrorResponse | null;
+  denial: Denial | null;
 }
 
-export const DOOR_NOT_ALLOWED: ErrorResponse = {
+export const DOOR_NOT_ALLOWED: Denial = {
   code: 'door_not_allowed',
-  reason: 'You don’t have access to this door',
+  reason: /* i18n */ {
+    id: 'denial.door_not_allowed',
+    message: 'You don’t have access to this door',
+  },
 };
 
-export const DENIAL_BY_KEY_STATE: Record<KeyState, ErrorResponse | null> = {
-  active: null,
-  scheduled: { code: 'scheduled', reason: 'This key isn’t active yet' },
-  used: { code: 'used', reason: KEY_INVALID_REASON },
-  expired: { code: 'expired', reason: KEY_INVALID_REASON },
-  revoked: { code: 'revoked', reason: KEY_INVALID_REASON },
+const INVALID_KEY_MESSAGE = /* i18n */ {
+  id: 'denial.key_invalid',
+  message: 'This key is no longer valid',
 };
 
-export const DENIAL_BY_CALL_PARTICIPATION: Record<CallParticipation, ErrorResponse | null> = {
+export const DENIAL_BY_KEY_STATE: Record<KeyState, Denial | null> = {
   active: null,
-  not_called: { code: 'not_found', reason: 'This call could not be found' },
-  ended: { code: 'call_ended', reason: 'This call has ended' },
+  scheduled: {
+    code: 'scheduled',
+    reason: /* i18n */ { id: 'denial.key_scheduled', message: 'This key isn’t active yet' },
+  },
+  used: { code: 'used', reason: INVALID_KEY_MESSAGE },
+  expired: { code: 'expired', reason: INVALID_KEY_MESSAGE },
+  revoked: { code: 'revoked', reason: INVALID_KEY_MESSAGE },
+};
+
+export const DENIAL_BY_CALL_PARTICIPATION: Record<CallParticipation, Denial | null> = {
+  active: null,
+  not_called: {
+    code: 'not_found',
+    reason: /* i18n */ { id: 'denial.call_not_found', message: 'This call could not be found' },
+  },
+  ended: {
+    code: 'call_ended',
+    reason: /* i18n */ { id: 'denial.call_ended', message: 'This call has ended' },
+  },
   answered_elsewhere: {
     code: 'answered_elsewhere',
-    reason: 'This call was answered on another device',
+    reason: /* i18n */ {
+      id: 'denial.answered_elsewhere',
+      message: 'This call was answered on another device',
+    },
   },
 };
 
@@ -91,14 +111,14 @@ export function findDoorRuleDenial(
   member: MemberAccess | null,
   door: DoorRules,
   now: Date,
-): ErrorResponse | null {
+): Denial | null {
   const status = getDoorStatus(door, now);
   if (status.state === 'normal' || status.state === 'held_open') return null;
   const isExempt = status.state === 'locked_down' ? isExemptFromLockdown : isExemptFromHours;
   if (member && isExempt(member)) return null;
   return {
     code: DENIAL_CODE_BY_DOOR_STATE[status.state],
-    reason: describeDoorStatus(status, door.timeZone, now),
+    reason: createDoorStatusMessage(status, door.timeZone, now),
   };
 }
 
@@ -107,7 +127,7 @@ export function findKeyRuleDenial(
   { issuer }: Pick<IssuedKey, 'issuer'>,
   door: DoorRules,
   now: Date,
-): ErrorResponse | null {
+): Denial | null {
   const denial = findDoorRuleDenial(null, door, now);
   return issuer || denial?.code === DENIAL_CODE_BY_DOOR_STATE.locked_down ? denial : null;
 }
@@ -133,30 +153,38 @@ export function getIssuedKeyState(issuedKey: IssuedKey, now: Date): KeyState {
   return isValidKeyState(state) && hasIssuerLeft(issuedKey, now) ? 'revoked' : state;
 }
 
-function findMemberDenial(
-  member: MemberAccess,
-  door: DoorAccessPolicy,
-  now: Date,
-): ErrorResponse | null {
+function findMemberDenial(member: MemberAccess, door: DoorAccessPolicy, now: Date): Denial | null {
   if (!hasMovedIn(member, now)) return NOT_MOVED_IN;
   return isEntitledToDoor(member, door) && !hasMovedOut(member, now) ? null : DOOR_NOT_ALLOWED;
 }
 
-function findKeyDenial(issuedKey: IssuedKey, door: KeyDoorPolicy, now: Date): ErrorResponse | null {
+function findKeyDenial(issuedKey: IssuedKey, door: KeyDoorPolicy, now: Date): Denial | null {
   const { key, issuer, timeZone } = issuedKey;
   const stateDenial = DENIAL_BY_KEY_STATE[getIssuedKeyState(issuedKey, now)];
   if (stateDenial) return stateDenial;
   const period = findKeyPeriod(key, timeZone, now);
   if (!period || now < period.startsAt) {
-    return { code: 'outside_hours', reason: 'This key doesn’t work at this time' };
+    return {
+      code: 'outside_hours',
+      reason: /* i18n */ {
+        id: 'denial.key_outside_hours',
+        message: 'This key doesn’t work at this time',
+      },
+    };
   }
   if (!isKeyDoor(issuedKey, door) || (issuer && !hasMovedIn(issuer, now))) {
-    return { code: DOOR_NOT_ALLOWED.code, reason: 'This key doesn’t open this door' };
+    return {
+      code: DOOR_NOT_ALLOWED.code,
+      reason: /* i18n */ {
+        id: 'denial.key_door_not_allowed',
+        message: 'This key doesn’t open this door',
+      },
+    };
   }
   return null;
 }
 
-function findSubjectDenial({ subject, door, now }: AccessRequest): ErrorResponse | null {
+function findSubjectDenial({ subject, door, now }: AccessRequest): Denial | null {
   switch (subject.kind) {
     case 'member':
       return findMemberDenial(subject.member, door, now);
@@ -169,7 +197,7 @@ function findSubjectDenial({ subject, door, now }: AccessRequest): ErrorResponse
   }
 }
 
-function findRuleDenial({ subject, door, now }: AccessRequest): ErrorResponse | null {
+function findRuleDenial({ subject, door, now }: AccessRequest): Denial | null {
   return subject.kind === 'key'
     ? findKeyRuleDenial(subject, door, now)
     : findDoorRuleDenial(subject.member, door, now);

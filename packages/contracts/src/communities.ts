@@ -8,6 +8,7 @@ import {
   longitudeSchema,
   MAX_NAME_LENGTH,
 } from './common';
+import { LOCALES } from './locales';
 import { retentionDaysSchema } from './retention';
 import { findTimeZoneName } from './time-zone-names';
 
@@ -25,6 +26,7 @@ export const communitySchema = z
     lat: z.number(),
     lng: z.number(),
     timezone: z.string(),
+    locale: z.enum(LOCALES).describe('For the kiosks, and for people whose language is unknown.'),
     smartHomeEnabled: z.boolean(),
     smartHomeUrl: z.string().nullable(),
     requiresAuthenticator: z.boolean().describe('Whether staff need an authenticator app.'),
@@ -67,6 +69,7 @@ export const privacyContactSchema = z.object({ privacyContact: createTextSchema(
 export const updateCommunitySchema = createPatchSchema(
   communityDetailsSchema.extend({
     ...smartHomeSettingsSchema.shape,
+    locale: z.enum(LOCALES),
     ...privacyContactSchema.shape,
     requiresAuthenticator: z.boolean(),
     accessLogRetentionDays: retentionDaysSchema.nullable(),

@@ -7,6 +7,7 @@ import {
   MAX_NAME_LENGTH,
   pageQuerySchema,
 } from './common';
+import { LOCALES } from './locales';
 import { memberRecordSchema, membershipPeriodSchema, phoneInputSchema } from './memberships';
 import { unitSchema } from './units';
 import { emailSchema, INVALID_EMAIL_MESSAGE, MAX_EMAIL_LENGTH, roleSchema } from './users';
@@ -78,7 +79,13 @@ const householdMemberSchema = memberSchema.extend({
 });
 export type HouseholdMember = z.infer<typeof householdMemberSchema>;
 
+const listingLocaleSchema = z
+  .enum(LOCALES)
+  .nullable()
+  .describe('null for the community’s language.');
+
 const expectedResidentSchema = contactSchema.extend({
+  locale: listingLocaleSchema,
   status: joinStatusSchema,
   ...membershipPeriodSchema.shape,
 });
@@ -102,7 +109,7 @@ export const householdSchema = z
   .meta({ id: 'Household' });
 export type Household = z.infer<typeof householdSchema>;
 
-/** An empty `email` or `phone` means that the person has none. An omitted date stays as it is. */
+/** An empty `email` or `phone` means that the person has none. Other omitted fields stay. */
 export const expectedResidentInputSchema = z.object({
   displayName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter the resident’s name'),
   email: createTextSchema(MAX_EMAIL_LENGTH)
@@ -110,6 +117,7 @@ export const expectedResidentInputSchema = z.object({
     .refine((email) => email === '' || emailSchema.safeParse(email).success, INVALID_EMAIL_MESSAGE)
     .optional(),
   phone: phoneInputSchema.optional(),
+  locale: listingLocaleSchema.optional(),
   ...membershipPeriodSchema.partial().shape,
 });
 export type ExpectedResidentInput = z.infer<typeof expectedResidentInputSchema>;

@@ -7,6 +7,7 @@ import {
   instantSchema,
   MAX_NAME_LENGTH,
 } from './common';
+import { LOCALES } from './locales';
 
 const MAX_PHONE_LENGTH = 30;
 
@@ -73,6 +74,7 @@ export const kioskDirectorySchema = z
     kioskName: z.string(),
     communityId: z.string(),
     communityName: z.string(),
+    locale: z.enum(LOCALES),
     isKeypadOnly: z.boolean(),
     afterHoursPhone: z.string(),
     units: z

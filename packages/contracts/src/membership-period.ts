@@ -1,4 +1,4 @@
-import type { ErrorResponse } from './common';
+import type { Denial } from './denial';
 import type { Permission } from './permissions';
 import type { Instant } from './wall-clock';
 
@@ -8,9 +8,9 @@ export interface MembershipPeriod {
   endsAt: Instant | null;
 }
 
-export const NOT_MOVED_IN: ErrorResponse = {
+export const NOT_MOVED_IN: Denial = {
   code: 'not_moved_in',
-  reason: 'Your access hasn’t started yet',
+  reason: /* i18n */ { id: 'denial.not_moved_in', message: 'Your access hasn’t started yet' },
 };
 
 /** `doors.open` is included so that an early tap reaches decideAccess, and with it the access log. */

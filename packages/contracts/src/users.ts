@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import {
+  createPatchSchema,
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
   instantSchema,
   MAX_NAME_LENGTH,
 } from './common';
+import { LOCALES } from './locales';
 
 export const STAFF_ROLES = ['manager', 'concierge', 'technician'] as const;
 export const ROLES = ['resident', ...STAFF_ROLES] as const;
@@ -39,12 +41,18 @@ export const userSchema = z
     phone: z.string().nullable(),
     displayName: z.string().describe('Empty until the user has entered a name.'),
     role: roleSchema.describe('The broadest role among the current memberships.'),
+    locale: z.enum(LOCALES).nullable().describe('The language that the user chose, if any.'),
+    deviceLocale: z.enum(LOCALES).nullable().describe('Used for mail and calls without `locale`.'),
     createdAt: instantSchema,
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
-export const updateUserSchema = z.object({
-  displayName: createRequiredTextSchema(MAX_NAME_LENGTH, /* i18n */ 'Enter your name'),
-});
+export const updateUserSchema = createPatchSchema(
+  z.object({
+    displayName: createRequiredTextSchema(MAX_NAME_LENGTH, /* i18n */ 'Enter your name'),
+    locale: z.enum(LOCALES).nullable(),
+    deviceLocale: z.enum(LOCALES),
+  }),
+);
 export type UpdateUserInput = z.infer<typeof updateUserSchema>;

@@ -45,6 +45,11 @@
     overscroll-behavior: none;
   }
 
+  /* The typeface has no Chinese characters. */
+  [lang|="zh"] {
+    font-family: system-ui, sans-serif;
+  }
+
   body {
     @apply bg-background font-medium text-text wrap-break-word antialiased;
     /* The typeface's own word space is too narrow at small sizes. */

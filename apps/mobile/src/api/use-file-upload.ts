@@ -1,5 +1,6 @@
 import { ApiError } from '@foyer/api-client/api-error';
 import { NETWORK_ERROR, readApiError } from '@foyer/api-client/client';
+import { i18n } from '@foyer/contracts/i18n';
 import { useAdapters } from '../adapters/adapters';
 import type { FileUpload } from '../adapters/file-uploader';
 import { useServerOrigin, useSessionToken } from '../features/auth/session-store';
@@ -17,7 +18,10 @@ export function useFileUpload(): <Result>(options: UploadOptions) => Promise<Res
   const token = useSessionToken();
 
   return async ({ path, method = 'POST', ...upload }) => {
-    const headers: Record<string, string> = { Authorization: `Bearer ${token}` };
+    const headers: Record<string, string> = {
+      Authorization: `Bearer ${token}`,
+      'Accept-Language': i18n.locale,
+    };
     if (upload.encoding === 'raw') headers['Content-Type'] = upload.file.mimeType;
 
     const { status, body } = await fileUploader

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ApiProvider } from '../api/api-provider';
 import { QueryProvider } from '../api/query-provider';
 import { InviteLinkNavigator } from '../features/invites/invite-link-navigator';
+import { LanguageSync } from '../features/languages/language-sync';
 import { MemberServices } from '../member-services';
 import { LaunchLinkNavigator } from './launch-link-navigator';
 import { NavigationThemeProvider } from './navigation-theme-provider';
@@ -28,6 +29,7 @@ export function RootLayout(): ReactElement {
                 </NavigationThemeProvider>
                 <LaunchLinkNavigator />
                 <InviteLinkNavigator />
+                <LanguageSync />
                 <MemberServices />
               </ApiProvider>
             </StartupLoader>

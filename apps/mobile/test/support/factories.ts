@@ -11,6 +11,8 @@ export function createUser(overrides = {}) {
     phone: null,
     displayName: 'Ana Reyes',
     role: 'resident',
+    locale: null,
+    deviceLocale: 'en',
     createdAt: '2026-01-05T17:00:00.000Z',
     ...overrides,
   };

@@ -37,6 +37,11 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [{ languageTag: 'en-US' }]);
+  return { getLocales, useLocales: getLocales };
+});
+
 // require.context exists only in Metro. This equivalent loads a route when it is first shown.
 jest.mock('../../src/routes', () => {
   const { requireContext } = require('expo-router/internal/testing');

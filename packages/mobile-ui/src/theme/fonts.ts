@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { i18n } from '@foyer/contracts/i18n';
 import { type FontWeight, type TextVariant, TYPE_SCALE } from '@foyer/design-tokens';
 import type { TextStyle } from 'react-native';
 
@@ -26,7 +27,8 @@ export const MAX_FONT_SCALE = { content: 2, heading: 1.7, compact: 1.4 } as cons
 export function getTextStyle(variant: TextVariant, fontScale = 1): TextStyle {
   const { fontWeight, fontSize, lineHeight, letterSpacing } = TYPE_SCALE[variant];
   return {
-    fontFamily: FONT_FAMILIES[fontWeight],
+    // The typeface has no Chinese characters, so Chinese is set in the system's font throughout.
+    ...(i18n.locale === 'zh-Hans' ? { fontWeight } : { fontFamily: FONT_FAMILIES[fontWeight] }),
     fontSize: fontSize * fontScale,
     lineHeight: lineHeight * fontScale,
     letterSpacing,

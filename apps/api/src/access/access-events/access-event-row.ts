@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AccessEvent, AccessMethod, RelayStatus } from '@foyer/contracts/access-events';
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import { getOpenDurationMs } from '@foyer/contracts/unlock-timing';
+import { toStoredMessage } from '#platform/languages/stored-message';
 import type { AccessEventRow } from './access-events.tables';
 
 /** Whom the access log names for an attempt. */
@@ -17,7 +18,7 @@ export interface AccessAttempt {
   door: { id: string; communityId: string; pulseDurationMs: number };
   method: AccessMethod;
   actor: AccessActor;
-  denial: ErrorResponse | null;
+  denial: Denial | null;
   /** null when the door has no online controller. */
   controllerId: string | null;
   /** Set when the controller has already reported, as with BLE. */
@@ -25,12 +26,12 @@ export interface AccessAttempt {
 }
 
 export function getDenialColumns(
-  denial: ErrorResponse,
-): Pick<AccessEventRow, 'result' | 'reason' | 'reasonText' | 'relayStatus' | 'controllerId'> {
+  denial: Denial,
+): Pick<AccessEventRow, 'result' | 'reason' | 'reasonMessage' | 'relayStatus' | 'controllerId'> {
   return {
     result: 'denied',
     reason: denial.code,
-    reasonText: denial.reason,
+    reasonMessage: toStoredMessage(denial.reason),
     relayStatus: 'not_pulsed',
     controllerId: null,
   };
@@ -53,6 +54,7 @@ export function createAccessEventRow(attempt: AccessAttempt): AccessEventRow {
     pulseDurationMs: door.pulseDurationMs,
     result: 'granted',
     reason: null,
+    reasonMessage: null,
     reasonText: null,
     relayStatus: reportedStatus ?? (controllerId ? 'unconfirmed' : 'not_pulsed'),
     isReported: reportedStatus !== undefined,

@@ -28,6 +28,7 @@ const insertEventQuery = prepareQuery(
         pulseDurationMs: getPlaceholder('pulseDurationMs'),
         result: getPlaceholder('result'),
         reason: getPlaceholder('reason'),
+        reasonMessage: getPlaceholder('reasonMessage'),
         reasonText: getPlaceholder('reasonText'),
         relayStatus: getPlaceholder('relayStatus'),
         isReported: getPlaceholder('isReported'),

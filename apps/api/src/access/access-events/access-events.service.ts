@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
 import { UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
 import { Injectable } from '@nestjs/common';
@@ -11,10 +11,7 @@ import * as repository from './access-events.repository';
 import type { AccessEventRow } from './access-events.tables';
 
 /** Spends a limited right, such as a single use. Returns a denial if another request was first. */
-export type AccessClaim = (
-  transaction: Transaction,
-  eventId: string,
-) => Promise<ErrorResponse | null>;
+export type AccessClaim = (transaction: Transaction, eventId: string) => Promise<Denial | null>;
 
 @Injectable()
 export class AccessEventsService {

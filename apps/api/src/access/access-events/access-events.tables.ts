@@ -1,10 +1,12 @@
 import { ACCESS_METHODS, ACCESS_RESULTS, RELAY_STATUSES } from '@foyer/contracts/access-events';
+import type { MessageDescriptor } from '@foyer/contracts/messages';
 import { DOOR_OPEN_DURATION_MS } from '@foyer/contracts/unlock-timing';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -47,6 +49,8 @@ export const accessEvents = pgTable(
     result: accessResultEnum().notNull(),
     reason: text(),
     /** The sentence that accompanied `reason`, returned again when requestId is repeated. */
+    reasonMessage: jsonb().$type<MessageDescriptor>(),
+    /** The English sentence of an event that has no reasonMessage. */
     reasonText: text(),
     relayStatus: relayStatusEnum().notNull(),
     /** Whether relayStatus came from the controller. */

@@ -4,6 +4,8 @@ import type {
   AccessLogOptions,
 } from '@foyer/contracts/access-events';
 import type { PageQuery } from '@foyer/contracts/common';
+import { SOURCE_LOCALE } from '@foyer/contracts/locales';
+import { type Message, renderMessage } from '@foyer/contracts/messages';
 import {
   and,
   desc,
@@ -20,6 +22,7 @@ import { memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { buildCursorCondition, countLogRows } from '#platform/database/pagination';
+import { getI18n } from '#platform/languages/catalogs';
 import { doorMovements } from '../door-controllers/door-controllers.tables';
 import { doors } from '../doors/doors.tables';
 import { sharedKeys } from '../keys/keys.tables';
@@ -27,6 +30,7 @@ import { accessEvents } from './access-events.tables';
 
 /** `at` is in milliseconds since the epoch. */
 type EntryRow = Omit<AccessLogEntry, 'at'> & { at: number };
+type StoredRow = Omit<EntryRow, 'reasonText'> & { reasonText: Message | null };
 export type ExportRow = Pick<EntryRow, keyof typeof EXPORT_COLUMNS>;
 
 export interface LogScope extends Omit<AccessLogFilter, 'search'> {
@@ -43,7 +47,7 @@ const EXPORT_COLUMNS = {
   method: accessEvents.method,
   result: accessEvents.result,
   reason: accessEvents.reason,
-  reasonText: accessEvents.reasonText,
+  reasonText: sql`coalesce(${accessEvents.reasonMessage}, to_jsonb(${accessEvents.reasonText}))`,
   relayStatus: accessEvents.relayStatus,
   doorMovement: doorMovements.movement,
   doorName: doors.name,
@@ -85,6 +89,7 @@ async function selectRows<FieldName extends keyof EntryRow>(
   scope: LogScope,
   { cursor, limit }: PageQuery,
 ): Promise<Pick<EntryRow, FieldName>[]> {
+  const i18n = getI18n(SOURCE_LOCALE);
   const newestFirst = sql`${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
   // With the limit inside the joins, the planner can hash the names instead of looking up each row's.
   const pageEvents = orm
@@ -102,7 +107,7 @@ async function selectRows<FieldName extends keyof EntryRow>(
   const fields = Object.entries<SQLWrapper>(columnByFieldName).map(
     ([fieldName, column]) => sql`${column} as ${sql.identifier(fieldName)}`,
   );
-  const { rows } = await orm.execute<EntryRow>(sql`
+  const { rows } = await orm.execute<StoredRow>(sql`
     select ${sql.join(fields, sql`, `)} from ${pageEvents} as ${accessEvents}
     join ${doors} on ${eq(doors.id, accessEvents.doorId)}
     left join ${memberships} on ${eq(memberships.id, accessEvents.membershipId)}
@@ -112,7 +117,12 @@ async function selectRows<FieldName extends keyof EntryRow>(
     left join ${sharedKeys} on ${eq(sharedKeys.id, accessEvents.keyId)}
     left join ${doorMovements} on ${eq(doorMovements.eventId, accessEvents.id)}
     order by ${newestFirst}`);
-  return rows;
+  return rows.map(
+    (row): EntryRow => ({
+      ...row,
+      reasonText: row.reasonText && renderMessage(i18n, row.reasonText),
+    }),
+  );
 }
 
 export function selectEntryPage(

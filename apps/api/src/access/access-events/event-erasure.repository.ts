@@ -38,6 +38,7 @@ export async function anonymizeExpiredEvents(
       // The person's device chose the old value, and a visit may hold it too.
       requestId: sql`gen_random_uuid()`,
       // The sentence was addressed to the person, and may quote a manager's note.
+      reasonMessage: null,
       reasonText: null,
     })
     .where(inArray(accessEvents.id, eventIds));

@@ -6,6 +6,8 @@ import type {
 } from '@foyer/contracts/access-groups';
 import type { Page } from '@foyer/contracts/common';
 import { isEntitledToDoor } from '@foyer/contracts/door-access';
+import { i18n } from '@foyer/contracts/i18n';
+import { renderMessage } from '@foyer/contracts/messages';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
@@ -41,6 +43,7 @@ export class AccessHoldersService {
     return doors
       .filter((door) => isEntitledToDoor(member, door))
       .map((door) => {
+        const { denial } = decideAccess({ subject: { kind: 'member', member }, door, now });
         const isEntitledWithoutGroups = isEntitledToDoor({ ...member, groupDoorIds: [] }, door);
         return {
           ...door,
@@ -49,7 +52,7 @@ export class AccessHoldersService {
           groupNames: groups
             .filter(({ doorIds }) => doorIds.includes(door.id))
             .map(({ name }) => name),
-          denial: decideAccess({ subject: { kind: 'member', member }, door, now }).denial,
+          denial: denial && { code: denial.code, reason: renderMessage(i18n, denial.reason) },
         };
       });
   }

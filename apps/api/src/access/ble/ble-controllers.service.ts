@@ -1,5 +1,6 @@
 import { findDoorRuleDenial } from '@foyer/contracts/access-decision';
 import type { BleAttempt, BleDenialCode, BleRevocation, BleSyncReply } from '@foyer/contracts/ble';
+import type { CodedMessage } from '@foyer/contracts/messages';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { min } from 'date-fns/min';
 import { MembershipsService } from '#identity/memberships/memberships.service';
@@ -21,13 +22,25 @@ import { selectGrantedDoors } from './ble-grants.repository';
 import { CredentialSigner } from './credential-signer';
 import { createRevocation } from './serial-numbers';
 
-const DENIAL_REASONS: Record<BleDenialCode, string> = {
-  wrong_door: 'The phone’s Bluetooth access is for another door',
-  revoked: 'The phone’s Bluetooth access was removed',
-  expired: 'The phone’s Bluetooth access had expired',
-  clock_behind: 'The door’s clock was wrong',
-  locked_down: 'The door was locked down',
-  door_closed: 'The door was closed or outside its opening hours',
+const DENIAL_REASONS: Record<BleDenialCode, CodedMessage> = {
+  wrong_door: /* i18n */ {
+    id: 'ble_denial.wrong_door',
+    message: 'The phone’s Bluetooth access is for another door',
+  },
+  revoked: /* i18n */ {
+    id: 'ble_denial.revoked',
+    message: 'The phone’s Bluetooth access was removed',
+  },
+  expired: /* i18n */ {
+    id: 'ble_denial.expired',
+    message: 'The phone’s Bluetooth access had expired',
+  },
+  clock_behind: /* i18n */ { id: 'ble_denial.clock_behind', message: 'The door’s clock was wrong' },
+  locked_down: /* i18n */ { id: 'ble_denial.locked_down', message: 'The door was locked down' },
+  door_closed: /* i18n */ {
+    id: 'ble_denial.door_closed',
+    message: 'The door was closed or outside its opening hours',
+  },
 };
 
 /** Sends controllers what they verify credentials with, and stores the attempts that they report. */

@@ -1,7 +1,10 @@
 import { findDoorRuleDenial } from '@foyer/contracts/access-decision';
 import { type DoorNotice, doorNoticeSchema } from '@foyer/contracts/doors';
+import { renderMessage } from '@foyer/contracts/messages';
+import type { I18n } from '@lingui/core';
 import { Controller, Get } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
+import { RequestI18n } from '#platform/languages/request-language';
 import { Principal, ReceivedAt } from '#platform/principals/request.decorators';
 import type { KioskPrincipal } from '../kiosks/kiosk-sockets';
 import { DoorsService } from './doors.service';
@@ -19,8 +22,10 @@ export class DoorNoticeController {
   async getDoorNotice(
     @Principal() { communityId, doorId }: KioskPrincipal,
     @ReceivedAt() receivedAt: Date,
+    @RequestI18n() i18n: I18n,
   ): Promise<DoorNotice> {
     const door = await this.doors.getDoor(communityId, doorId);
-    return { notice: findDoorRuleDenial(null, door, receivedAt)?.reason ?? null };
+    const denial = findDoorRuleDenial(null, door, receivedAt);
+    return { notice: denial && renderMessage(i18n, denial.reason) };
   }
 }

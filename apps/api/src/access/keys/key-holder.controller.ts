@@ -5,9 +5,11 @@ import {
   unlockRequestSchema,
 } from '@foyer/contracts/access-events';
 import { type GuestKey, guestKeySchema } from '@foyer/contracts/keys';
+import type { I18n } from '@lingui/core';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
+import { RequestI18n } from '#platform/languages/request-language';
 import { Principal, ReceivedAt } from '#platform/principals/request.decorators';
 import { UnlockService } from '../unlock/unlock.service';
 import type { KeyHolderPrincipal } from './key-holder.repository';
@@ -29,8 +31,11 @@ export class KeyHolderController {
     summary: 'Read the key whose token is the bearer; changes nothing',
     response: guestKeySchema,
   })
-  getGuestKey(@Principal() holder: KeyHolderPrincipal): Promise<GuestKey> {
-    return this.keyHolders.getGuestKey(holder);
+  getGuestKey(
+    @Principal() holder: KeyHolderPrincipal,
+    @RequestI18n() i18n: I18n,
+  ): Promise<GuestKey> {
+    return this.keyHolders.getGuestKey(holder, i18n);
   }
 
   @Post('doors/:doorId/unlock')

@@ -7,6 +7,8 @@ import {
 import { findKeyPeriod } from '@foyer/contracts/key-period';
 import { isValidKeyState, KEY_INVALID_REASON } from '@foyer/contracts/key-state';
 import type { GuestEntry, GuestKey } from '@foyer/contracts/keys';
+import { renderMessage } from '@foyer/contracts/messages';
+import type { I18n } from '@lingui/core';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Request } from 'express';
@@ -45,7 +47,7 @@ export class KeyHolderService implements OnModuleInit {
     this.resolvers.registerResolver('key_holder', (request) => this.resolveKeyHolder(request));
   }
 
-  async getGuestKey(holder: KeyHolderPrincipal): Promise<GuestKey> {
+  async getGuestKey(holder: KeyHolderPrincipal, i18n: I18n): Promise<GuestKey> {
     const { key, issuerName, timeZone } = holder;
     const now = this.clock.getNow();
     const keyState = getIssuedKeyState(holder, now);
@@ -76,10 +78,10 @@ export class KeyHolderService implements OnModuleInit {
       usedAt: key.usedAt?.toISOString() ?? null,
       period: { startsAt: period.startsAt.toISOString(), endsAt: period.endsAt.toISOString() },
       pin: doors.some((door) => door.hasKiosk) ? this.keyPins.getPin(key) : null,
-      doors: doors.map((door) => ({
-        ...door,
-        closedReason: findKeyRuleDenial(holder, door, now)?.reason ?? null,
-      })),
+      doors: doors.map((door) => {
+        const denial = findKeyRuleDenial(holder, door, now);
+        return { ...door, closedReason: denial && renderMessage(i18n, denial.reason) };
+      }),
       entry,
       directions: state === 'active' || entry ? directions : null,
       mapboxToken,

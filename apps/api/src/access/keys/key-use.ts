@@ -1,5 +1,5 @@
 import { DENIAL_BY_KEY_STATE } from '@foyer/contracts/access-decision';
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import { getKeyState } from '@foyer/contracts/key-period';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import { addMinutes } from 'date-fns/addMinutes';
@@ -37,7 +37,7 @@ async function claimDelivery(
   transaction: Transaction,
   zonedKey: ZonedKey,
   receivedAt: Date,
-): Promise<ErrorResponse | null> {
+): Promise<Denial | null> {
   const key = await repository.lockKey(transaction, zonedKey.key.id);
   if (!key) return DENIAL_BY_KEY_STATE.revoked;
   const denial = DENIAL_BY_KEY_STATE[getKeyState(key, zonedKey.timeZone, receivedAt)];
@@ -50,7 +50,7 @@ async function claimSingleUse(
   transaction: Transaction,
   keyId: string,
   keyUse: KeyUse,
-): Promise<ErrorResponse | null> {
+): Promise<Denial | null> {
   if (await repository.claimSingleUse(transaction, keyId, keyUse)) return null;
   const key = await repository.lockKey(transaction, keyId);
   return !key || key.revokedAt ? DENIAL_BY_KEY_STATE.revoked : DENIAL_BY_KEY_STATE.used;

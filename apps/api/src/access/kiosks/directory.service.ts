@@ -26,6 +26,7 @@ export class DirectoryService {
       kioskName,
       communityId,
       communityName: community.name,
+      locale: community.locale,
       isKeypadOnly,
       afterHoursPhone,
       units,

@@ -1,12 +1,15 @@
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import { getOpenDurationMs } from '@foyer/contracts/unlock-timing';
 import { Injectable } from '@nestjs/common';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import type { DoorRow } from '../doors/doors.tables';
 
-export const KEY_OVERUSED: ErrorResponse = {
+export const KEY_OVERUSED: Denial = {
   code: 'rate_limited',
-  reason: 'This key has opened the door many times. Try again in a few minutes.',
+  reason: /* i18n */ {
+    id: 'denial.key_overused',
+    message: 'This key has opened the door many times. Try again in a few minutes.',
+  },
 };
 
 const MAX_OPENINGS_PER_WINDOW = 10;
@@ -37,7 +40,7 @@ export class KeyLimitsService {
   constructor(private readonly rateLimits: RateLimitsService) {}
 
   /** Counts a command that is about to be sent. Returns KEY_OVERUSED past the limit. */
-  async countOpening(keyId: string, door: DoorRow): Promise<ErrorResponse | null> {
+  async countOpening(keyId: string, door: DoorRow): Promise<Denial | null> {
     const windowSeconds = getOpeningWindowSeconds(door);
     const limit: RateLimit = {
       name: `key_openings_${windowSeconds}`,
@@ -49,7 +52,7 @@ export class KeyLimitsService {
   }
 
   /** Counts a denial. Returns whether it may be recorded. */
-  countDenial(keyId: string, { code }: ErrorResponse): Promise<boolean> {
+  countDenial(keyId: string, { code }: Denial): Promise<boolean> {
     const limit = code === KEY_OVERUSED.code ? RECORDED_OVERUSES : RECORDED_DENIALS;
     return this.rateLimits.tryConsumeAttempt(limit, `${keyId}:${code}`);
   }

@@ -1,6 +1,6 @@
 import { type AccessSubject, decideAccess } from '@foyer/contracts/access-decision';
 import type { AccessEvent, AccessMethod, UnlockRequestInput } from '@foyer/contracts/access-events';
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import {
   DOOR_TIMEOUT_REASON,
@@ -122,7 +122,7 @@ export class UnlockService {
   }
 
   /** Throws the denial instead when the key has had too many for it to be recorded. */
-  private async findDenial(request: UnlockRequest): Promise<ErrorResponse | null> {
+  private async findDenial(request: UnlockRequest): Promise<Denial | null> {
     const { subject, door, receivedAt, actor } = request;
     let { denial } = decideAccess({ subject, door, now: receivedAt });
     if (!actor.keyId) return denial;
@@ -138,7 +138,7 @@ export class UnlockService {
   /** Returns undefined when the requestId is already recorded. */
   private commitEvent(
     request: UnlockRequest,
-    denial: ErrorResponse | null,
+    denial: Denial | null,
   ): Promise<AccessEventRow | undefined> {
     const { requestId, receivedAt, door, method, actor, claimAccess } = request;
     const event = createAccessEventRow({

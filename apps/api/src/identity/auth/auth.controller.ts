@@ -17,6 +17,7 @@ import {
   pageQuerySchema,
 } from '@foyer/contracts/common';
 import { type User, userSchema } from '@foyer/contracts/users';
+import type { I18n } from '@lingui/core';
 import {
   Body,
   Controller,
@@ -34,6 +35,7 @@ import type { Request, Response } from 'express';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
+import { RequestI18n } from '#platform/languages/request-language';
 import type { UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import {
@@ -58,8 +60,9 @@ export class AuthController {
   requestCode(
     @Body({ schema: requestCodeSchema }) input: RequestCodeInput,
     @Ip() ipAddress: string,
+    @RequestI18n() i18n: I18n,
   ): Promise<CodeDelivery> {
-    return this.signIn.requestCode(input, ipAddress);
+    return this.signIn.requestCode(input, ipAddress, i18n);
   }
 
   @Post('sessions')

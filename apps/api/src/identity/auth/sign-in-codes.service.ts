@@ -3,6 +3,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@foyer/contracts/auth';
+import type { I18n } from '@lingui/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Clock } from '#platform/adapters/clock';
@@ -43,12 +44,12 @@ export class SignInCodesService implements OnModuleInit {
   }
 
   /** A failed send uses no quota, and leaves the previous codes valid. */
-  async issueCodes(identifier: Identifier): Promise<void> {
+  async issueCodes(identifier: Identifier, i18n: I18n): Promise<void> {
     const usedLimits = await this.consumeRequestLimits(identifier);
     const code = createNumericCode(SIGN_IN_CODE_LENGTH);
     const longCode = createNumericCode(LONG_SIGN_IN_CODE_LENGTH);
     try {
-      await this.sendCodes(identifier, code, longCode);
+      await this.sendCodes(identifier, code, longCode, i18n);
     } catch (error) {
       for (const limit of usedLimits) await this.rateLimits.refundAttempt(limit, identifier.value);
       throw error;
@@ -101,11 +102,19 @@ export class SignInCodesService implements OnModuleInit {
     return this.secrets.hashCode('sign_in_code', `${identifier.value}:${code}`);
   }
 
-  private async sendCodes(identifier: Identifier, code: string, longCode: string): Promise<void> {
-    const subject = `Your Foyer sign-in code is ${code}`;
+  private async sendCodes(
+    identifier: Identifier,
+    code: string,
+    longCode: string,
+    i18n: I18n,
+  ): Promise<void> {
+    const subject = i18n.t('Your Foyer sign-in code is {code}', { code });
     const text = [
-      `${subject}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Never share it: it gives access to your doors.`,
-      `Long code, if needed: ${longCode.replace(/\d{4}\B/g, '$& ')}`,
+      i18n.t(
+        'Your Foyer sign-in code is {code}. It works for {minuteCount} minutes. Never share it: it gives access to your doors.',
+        { code, minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES },
+      ),
+      i18n.t('Long code, if needed: {longCode}', { longCode: longCode.replace(/\d{4}\B/g, '$& ') }),
     ].join('\n\n');
     await this.messages.sendCode(identifier, { subject, text });
   }

@@ -4,6 +4,7 @@ import {
   type RequestCodeInput,
   type SignInResult,
 } from '@foyer/contracts/auth';
+import type { I18n } from '@lingui/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { SmsGateway } from '#platform/adapters/sms-gateway';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -18,10 +19,12 @@ import { type CodeOutcome, SignInCodesService } from './sign-in-codes.service';
 import * as limits from './sign-in-limits';
 
 const REFUSAL_REASONS: Record<Exclude<CodeOutcome, 'valid'>, string> = {
-  invalid: 'That code is wrong, has expired or was already used. Check it, or request a new one.',
-  exhausted: 'That code is used up after too many tries. Request a new one, or use the long code.',
+  invalid:
+    /* i18n */ 'That code is wrong, has expired or was already used. Check it, or request a new one.',
+  exhausted:
+    /* i18n */ 'That code is used up after too many tries. Request a new one, or use the long code.',
   daily_limit_reached:
-    'Too many wrong codes were tried today. Use the long code in the same message.',
+    /* i18n */ 'Too many wrong codes were tried today. Use the long code in the same message.',
 };
 
 @Injectable()
@@ -38,10 +41,10 @@ export class SignInService {
   ) {}
 
   /** Never reads `users`, so neither the answer nor its timing reveals whether an account exists. */
-  async requestCode(input: RequestCodeInput, ipAddress: string): Promise<CodeDelivery> {
+  async requestCode(input: RequestCodeInput, ipAddress: string, i18n: I18n): Promise<CodeDelivery> {
     const identifier = this.validateIdentifier(input.identifier);
     await this.rateLimits.consumeAttempt(limits.CODES_PER_ADDRESS, ipAddress);
-    await this.codes.issueCodes(identifier);
+    await this.codes.issueCodes(identifier, i18n);
     return { channel: identifier.channel, identifier: identifier.value };
   }
 
@@ -75,11 +78,14 @@ export class SignInService {
   private validateIdentifier(input: string): Identifier {
     const identifier = parseIdentifier(input, this.config.DEFAULT_PHONE_COUNTRY);
     if (!identifier)
-      throw createFieldError('identifier', 'Enter a valid email address or phone number');
+      throw createFieldError(
+        'identifier',
+        /* i18n */ 'Enter a valid email address or phone number',
+      );
     if (identifier.channel === 'phone' && !this.smsGateway) {
       throw createFieldError(
         'identifier',
-        'Sign-in by text message is not available. Use your email address.',
+        /* i18n */ 'Sign-in by text message is not available. Use your email address.',
         'sms_not_configured',
       );
     }

@@ -1,3 +1,4 @@
+import { LOCALES } from '@foyer/contracts/locales';
 import { DEFAULT_RETENTION_DAYS } from '@foyer/contracts/retention';
 import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -8,6 +9,7 @@ export const communities = pgTable('communities', {
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   timezone: text().notNull(),
+  locale: text({ enum: LOCALES }).notNull().default('en'),
   smartHomeEnabled: boolean().notNull().default(false),
   smartHomeUrl: text(),
   requiresAuthenticator: boolean().notNull().default(false),

@@ -23,7 +23,7 @@ export class UsersController {
   @Patch()
   @Endpoint({
     principal: 'user',
-    summary: 'Change the signed-in user’s name',
+    summary: 'Change the signed-in user’s name or language',
     response: userSchema,
   })
   updateUser(

@@ -1,5 +1,5 @@
-import type { Role, User } from '@foyer/contracts/users';
-import { and, eq, sql } from 'drizzle-orm';
+import type { Role, UpdateUserInput, User } from '@foyer/contracts/users';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
@@ -13,6 +13,8 @@ const PROFILE_COLUMNS = {
   email: users.email,
   phone: users.phone,
   displayName: users.displayName,
+  locale: users.locale,
+  deviceLocale: users.deviceLocale,
   createdAt: users.createdAt,
 };
 
@@ -78,14 +80,29 @@ export async function clearContact(
   return user ?? { canSignIn: false };
 }
 
-export async function updateDisplayName(
+/** Does nothing for a member who has an account. */
+export async function updateAccountlessLocale(
+  { orm }: Executor,
+  membershipId: string,
+  locale: User['locale'],
+): Promise<void> {
+  await orm
+    .update(users)
+    .set({ locale })
+    .from(memberships)
+    .where(
+      and(eq(memberships.id, membershipId), eq(users.id, memberships.userId), not(isActiveAccount)),
+    );
+}
+
+export async function updateProfile(
   { orm }: Executor,
   userId: string,
-  displayName: string,
+  changes: UpdateUserInput,
 ): Promise<ProfileRow | undefined> {
   const [row] = await orm
     .update(users)
-    .set({ displayName })
+    .set(changes)
     .where(and(eq(users.id, userId), isActiveAccount))
     .returning(PROFILE_COLUMNS);
   return row;
@@ -95,6 +112,12 @@ export async function updateDisplayName(
 export async function anonymizeUser({ orm }: Transaction, userId: string): Promise<void> {
   await orm
     .update(users)
-    .set({ displayName: DELETED_ACCOUNT_NAME, email: null, phone: null })
+    .set({
+      displayName: DELETED_ACCOUNT_NAME,
+      email: null,
+      phone: null,
+      locale: null,
+      deviceLocale: null,
+    })
     .where(eq(users.id, userId));
 }

@@ -74,11 +74,20 @@ export class UsersService {
     }
   }
 
-  updateUser(userId: string, { displayName }: UpdateUserInput): Promise<User> {
+  /** A resident without an account cannot choose a language, so their listing sets it. */
+  setAccountlessLocale(
+    executor: Executor,
+    membershipId: string,
+    locale: User['locale'],
+  ): Promise<void> {
+    return repository.updateAccountlessLocale(executor, membershipId, locale);
+  }
+
+  updateUser(userId: string, changes: UpdateUserInput): Promise<User> {
     return this.database.runTransaction(async (transaction) => {
-      const row = await repository.updateDisplayName(transaction, userId, displayName);
+      const row = await repository.updateProfile(transaction, userId, changes);
       const user = await loadUser(transaction, row);
-      await this.nameChanged.runHandlers(transaction, user);
+      if (changes.displayName) await this.nameChanged.runHandlers(transaction, user);
       return user;
     });
   }

@@ -1,3 +1,4 @@
+import { LOCALES } from '@foyer/contracts/locales';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT } from '#platform/database/columns';
@@ -10,6 +11,9 @@ export const users = pgTable(
     email: text().unique(),
     phone: text().unique(),
     displayName: text().notNull().default(''),
+    /** Chosen in Settings. A resident without an account has the one on their listing. */
+    locale: text({ enum: LOCALES }),
+    deviceLocale: text({ enum: LOCALES }),
     searchText: text().notNull().generatedAlwaysAs(contactSearchExpression),
     createdAt: timestamp(INSTANT).notNull(),
   },

@@ -2,7 +2,7 @@ import type { CallReply } from '@foyer/contracts/call-replies';
 import { Injectable } from '@nestjs/common';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { createNotFoundError } from '#platform/errors/api-error';
-import { type CallActor, findRecipient } from '../visits/call-rules';
+import { type CallActor, createAnswerError, findRecipient } from '../visits/call-rules';
 import { CallsService } from '../visits/calls.service';
 
 /** What a participant of any channel can do in a call, besides opening the door. */
@@ -16,7 +16,7 @@ export class CallActionsService {
   answerCall(actor: CallActor): Promise<void> {
     return this.calls.changeCall(actor.visitId, async (transaction, call) => {
       const denial = await this.calls.answerCall(transaction, call, actor);
-      if (denial) throw denial;
+      if (denial) throw createAnswerError(denial);
     });
   }
 
@@ -34,7 +34,7 @@ export class CallActionsService {
   sendReply(actor: CallActor, reply: CallReply): Promise<void> {
     return this.calls.changeCall(actor.visitId, async (transaction, call) => {
       const denial = await this.calls.answerCall(transaction, call, actor);
-      if (denial) throw denial;
+      if (denial) throw createAnswerError(denial);
       const { id: visitId, kioskId } = call.visit;
       transaction.onCommit(() =>
         this.kioskSockets.emitToKiosk(kioskId, 'call:reply', { visitId, reply }),

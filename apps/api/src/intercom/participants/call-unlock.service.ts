@@ -1,6 +1,6 @@
 import { DENIAL_BY_CALL_PARTICIPATION } from '@foyer/contracts/access-decision';
 import type { AccessEvent } from '@foyer/contracts/access-events';
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Denial } from '@foyer/contracts/denial';
 import { getOpenDurationMs, isDoorStillOpen } from '@foyer/contracts/unlock-timing';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AccessEventsService } from '#access/access-events/access-events.service';
@@ -65,13 +65,9 @@ export class CallUnlockService implements OnModuleInit {
   }
 
   /** Opening the door answers a ringing call, so another participant's answer may still win here. */
-  private async claimCall(
-    transaction: Transaction,
-    actor: CallActor,
-  ): Promise<ErrorResponse | null> {
+  private async claimCall(transaction: Transaction, actor: CallActor): Promise<Denial | null> {
     const call = await this.calls.lockCall(transaction, actor.visitId);
-    const denial = await this.calls.answerCall(transaction, call, actor);
-    return denial?.body ?? null;
+    return this.calls.answerCall(transaction, call, actor);
   }
 
   private async recordDoorOpening(

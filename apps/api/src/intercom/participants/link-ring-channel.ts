@@ -1,11 +1,13 @@
 import { TEST_CALL_TOKEN } from '@foyer/contracts/call-links';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import type { MessageDescriptor } from '@foyer/contracts/messages';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Logger } from 'pino';
 import { Mailer } from '#platform/adapters/mailer';
 import { SmsGateway } from '#platform/adapters/sms-gateway';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import { LOGGER } from '#platform/logging/logger';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type MemberContact, selectContacts } from '../ringing/destinations.repository';
@@ -25,16 +27,21 @@ import { CallTokensService } from './call-tokens.service';
 interface LinkMessage {
   subject: string;
   text: string;
+  values: MessageDescriptor['values'];
 }
 
+const UNIT_CALL_TEXTS = {
+  subject: /* i18n */ 'A visitor is calling you from {kioskName}',
+  text: /* i18n */ 'A visitor is calling you from {kioskName}. Answer in Foyer within {secondCount} seconds: {url}',
+};
+const OFFICE_CALL_TEXTS = {
+  subject: /* i18n */ 'A visitor is calling the office from {kioskName}',
+  text: /* i18n */ 'A visitor is calling the office from {kioskName}. Answer in Foyer within {secondCount} seconds: {url}',
+};
+
 function createCallMessage({ unitId, kioskName }: VisitWithKiosk, url: string): LinkMessage {
-  const subject = unitId
-    ? `A visitor is calling you from ${kioskName}`
-    : `A visitor is calling the office from ${kioskName}`;
-  return {
-    subject,
-    text: `${subject}. Answer in Foyer within ${RING_TIMEOUT_MS / 1000} seconds: ${url}`,
-  };
+  const texts = unitId ? UNIT_CALL_TEXTS : OFFICE_CALL_TEXTS;
+  return { ...texts, values: { kioskName, url, secondCount: RING_TIMEOUT_MS / 1000 } };
 }
 
 /** Sends a link to the call page by text, or by email when no text can be sent. */
@@ -82,8 +89,9 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
 
   placeTestCall(member: MemberPrincipal): Promise<boolean> {
     return this.sendMessage(member, {
-      subject: 'Your Foyer test call',
-      text: `This is your Foyer test call. A visitor's call brings a link like this one: ${this.createUrl(TEST_CALL_TOKEN)}`,
+      subject: /* i18n */ 'Your Foyer test call',
+      text: /* i18n */ "This is your Foyer test call. A visitor's call brings a link like this one: {url}",
+      values: { url: this.createUrl(TEST_CALL_TOKEN) },
     });
   }
 
@@ -103,17 +111,20 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
   ): Promise<boolean> {
     const [contact] = await selectContacts(this.database, member);
     if (!contact) return false;
+    const i18n = getI18n(contact.locale);
+    const subject = i18n.t(message.subject, message.values);
+    const text = i18n.t(message.text, message.values);
     const phoneNumber = this.findTextNumber(contact);
     if (phoneNumber && (await this.limits.tryConsumeAttempt('text', member))) {
       try {
-        await this.smsGateway?.sendSms({ to: phoneNumber, text: message.text });
+        await this.smsGateway?.sendSms({ to: phoneNumber, text });
         return true;
       } catch (error) {
         this.logger.warn({ error }, 'Call link was not sent by text');
       }
     }
     if (!contact.email || !(await this.limits.tryConsumeAttempt('email', member))) return false;
-    await this.mailer.sendMail({ to: contact.email, ...message });
+    await this.mailer.sendMail({ to: contact.email, subject, text });
     return true;
   }
 }

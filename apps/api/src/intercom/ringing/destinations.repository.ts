@@ -1,5 +1,7 @@
+import type { Locale } from '@foyer/contracts/locales';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
+import { memberLocale } from '#identity/memberships/member-locale';
 import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
@@ -10,6 +12,7 @@ export interface MemberContact {
   email: string | null;
   phone: string | null;
   callPhone: string | null;
+  locale: Locale;
 }
 
 export function buildMemberCondition({ communityId, membershipId }: MemberFilter): SQL | undefined {
@@ -43,6 +46,7 @@ export function selectContacts({ orm }: Executor, filter: MemberFilter): Promise
       email: users.email,
       phone: users.phone,
       callPhone: memberships.callPhone,
+      locale: memberLocale,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))

@@ -1,10 +1,10 @@
-import type { PromptLanguage, TestCallCommand } from '@foyer/contracts/telephone-gateways';
+import type { TestCallCommand } from '@foyer/contracts/telephone-gateways';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { CallTokensService } from '../participants/call-tokens.service';
-import { selectContacts } from '../ringing/destinations.repository';
+import { type MemberContact, selectContacts } from '../ringing/destinations.repository';
 import { OutboundLimitsService } from '../ringing/outbound-limits.service';
 import { ParticipantSockets } from '../ringing/participant-sockets';
 import {
@@ -17,8 +17,6 @@ import {
 import type { Recipient } from '../visits/recipients.repository';
 import type { VisitWithKiosk } from '../visits/visits.repository';
 import { TelephoneGatewaySockets } from './telephone-gateway-sockets';
-
-const PROMPT_LANGUAGE: PromptLanguage = 'en';
 
 /** Has the telephone gateway dial a member's number. */
 @Injectable()
@@ -43,14 +41,11 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     return this.config.TELEPHONE_GATEWAY_TOKEN !== undefined;
   }
 
-  /** The number that a manager entered for calls, or else the one that the member verified. */
   async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
     const contacts = await selectContacts(this.database, filter);
-    return contacts.flatMap(({ membershipId, callPhone, phone }) => {
-      const destination = [callPhone, phone].find(
-        (phoneNumber) => phoneNumber && this.limits.isAllowedNumber(phoneNumber),
-      );
-      return destination ? { membershipId, destination } : [];
+    return contacts.flatMap((contact) => {
+      const destination = this.findCallNumber(contact);
+      return destination ? { membershipId: contact.membershipId, destination } : [];
     });
   }
 
@@ -75,14 +70,22 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
   }
 
   /** Counts a call toward the hourly caps. Returns undefined if the member cannot be dialed now. */
+  /** The number that a manager entered for calls, or else the one that the member verified. */
+  private findCallNumber({ callPhone, phone }: MemberContact): string | null {
+    return (
+      [callPhone, phone].find((number) => number && this.limits.isAllowedNumber(number)) ?? null
+    );
+  }
+
   private async reserveCall(
     member: Required<MemberFilter>,
   ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {
     if (!(await this.isAvailable())) return undefined;
-    const [row] = await this.listDestinations(member);
-    if (!row) return undefined;
+    const [contact] = await selectContacts(this.database, member);
+    const phoneNumber = contact && this.findCallNumber(contact);
+    if (!phoneNumber) return undefined;
     const socketId = await this.gatewaySockets.findDialingSocketId();
     if (!socketId || !(await this.limits.tryConsumeAttempt('telephone', member))) return undefined;
-    return { socketId, command: { phoneNumber: row.destination, language: PROMPT_LANGUAGE } };
+    return { socketId, command: { phoneNumber, language: contact.locale } };
   }
 }

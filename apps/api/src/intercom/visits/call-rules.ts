@@ -3,7 +3,9 @@ import {
   DENIAL_BY_CALL_PARTICIPATION,
 } from '@foyer/contracts/access-decision';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
+import type { Denial } from '@foyer/contracts/denial';
 import type { RingChannelName } from '@foyer/contracts/ring-settings';
+import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import type { KioskCall } from '@foyer/contracts/visits';
 import { HttpStatus } from '@nestjs/common';
 import { ApiError } from '#platform/errors/api-error';
@@ -79,11 +81,19 @@ export function findAnswerDenial(
   memberVisit: MemberVisit,
   participantId: string,
   now: Date,
-): ApiError | null {
-  const participation = getCallParticipation(memberVisit, participantId, now);
-  const denial = DENIAL_BY_CALL_PARTICIPATION[participation];
-  const statusCode = participation === 'not_called' ? HttpStatus.NOT_FOUND : HttpStatus.CONFLICT;
-  return denial && new ApiError(statusCode, denial);
+): Denial | null {
+  return DENIAL_BY_CALL_PARTICIPATION[getCallParticipation(memberVisit, participantId, now)];
+}
+
+export const SIGNED_OUT: Denial = {
+  code: UNAUTHENTICATED_CODE,
+  reason: /* i18n */ { id: 'denial.signed_out', message: 'Sign in to continue' },
+};
+
+export function createAnswerError(denial: Denial): ApiError {
+  if (denial === SIGNED_OUT) return new ApiError(HttpStatus.UNAUTHORIZED, denial);
+  const isNotCalled = denial === DENIAL_BY_CALL_PARTICIPATION.not_called;
+  return new ApiError(isNotCalled ? HttpStatus.NOT_FOUND : HttpStatus.CONFLICT, denial);
 }
 
 function getKioskCallStatus({ callState, hasRung, endedAt }: VisitRow): KioskCall['status'] {

@@ -1,4 +1,5 @@
 import { MAX_CALL_DURATION_MS } from '@foyer/contracts/call-timing';
+import type { Denial } from '@foyer/contracts/denial';
 import { Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
@@ -6,11 +7,7 @@ import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import {
-  type ApiError,
-  createNotFoundError,
-  createUnauthenticatedError,
-} from '#platform/errors/api-error';
+import { createNotFoundError } from '#platform/errors/api-error';
 import { ParticipantSockets } from '../ringing/participant-sockets';
 import { RingChannels, type StopCause } from '../ringing/ring-channel';
 import {
@@ -21,6 +18,7 @@ import {
   getCalledRecipients,
   getParticipantIds,
   isCallRinging,
+  SIGNED_OUT,
   toKioskCall,
 } from './call-rules';
 import {
@@ -64,12 +62,12 @@ export class CallsService {
     transaction: Transaction,
     call: Call,
     { member, participantId }: CallActor,
-  ): Promise<ApiError | null> {
+  ): Promise<Denial | null> {
     const now = this.clock.getNow();
     const recipient = findRecipient(call, member.membershipId);
     // A device that signed out during its request would take the call and never connect.
     if (recipient && !recipient.participants.some(({ id }) => id === participantId)) {
-      return createUnauthenticatedError();
+      return SIGNED_OUT;
     }
     const recipientState = recipient?.state ?? null;
     const denial = findAnswerDenial({ visit: call.visit, recipientState }, participantId, now);
@@ -148,8 +146,14 @@ export class CallsService {
       { communityId, role: unitId ? 'resident' : 'manager', membershipIds },
       {
         type: 'missed_call',
-        title: unitId ? 'Missed call' : 'Missed call to the office',
-        body: `A visitor called from ${kioskName}.`,
+        title: unitId
+          ? /* i18n */ { id: 'missed_call.title', message: 'Missed call' }
+          : /* i18n */ { id: 'missed_call.office_title', message: 'Missed call to the office' },
+        body: /* i18n */ {
+          id: 'missed_call.body',
+          message: 'A visitor called from {kioskName}.',
+          values: { kioskName },
+        },
         subject: { kind: 'visit', id },
       },
     );

@@ -4,6 +4,7 @@ import {
   type PageQuery,
   pageQuerySchema,
 } from '@foyer/contracts/common';
+import type { Locale } from '@foyer/contracts/locales';
 import {
   type MarkInboxReadQuery,
   markInboxReadQuerySchema,
@@ -13,6 +14,7 @@ import {
 import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
+import { RequestLocale } from '#platform/languages/request-language';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { InboxService } from './inbox.service';
@@ -30,8 +32,9 @@ export class InboxController {
   listNotifications(
     @Principal() member: MemberPrincipal,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @RequestLocale() locale: Locale | undefined,
   ): Promise<Page<Notification>> {
-    return this.inbox.listNotifications(member, query);
+    return this.inbox.listNotifications(member, query, locale);
   }
 
   @Post('read')

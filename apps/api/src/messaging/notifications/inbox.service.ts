@@ -1,6 +1,8 @@
 import type { Page, PageQuery } from '@foyer/contracts/common';
+import type { Locale } from '@foyer/contracts/locales';
 import type { Notification } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
+import { selectMemberLocale } from '#identity/memberships/member-locale';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
@@ -20,11 +22,16 @@ export class InboxService {
     private readonly userSockets: UserSockets,
   ) {}
 
-  async listNotifications(member: MemberPrincipal, query: PageQuery): Promise<Page<Notification>> {
+  async listNotifications(
+    member: MemberPrincipal,
+    query: PageQuery,
+    requestLocale?: Locale,
+  ): Promise<Page<Notification>> {
+    const locale = requestLocale ?? (await selectMemberLocale(this.database, member.membershipId));
     return createPage(await repository.selectInboxPage(this.database, member.membershipId, query), {
       limit: query.limit,
       getSortKey: (row) => [row.createdAt, row.id],
-      toItem: (row) => toNotification(row, member.communityId),
+      toItem: (row) => toNotification(row, member.communityId, locale),
     });
   }
 

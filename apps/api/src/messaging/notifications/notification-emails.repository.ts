@@ -1,5 +1,7 @@
+import type { Locale } from '@foyer/contracts/locales';
 import { and, eq, lte, not, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
+import { memberLocale } from '#identity/memberships/member-locale';
 import { hasNotMovedOut, memberships } from '#identity/memberships/memberships.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
@@ -10,6 +12,7 @@ interface UnreadNotification {
   notification: NotificationRow;
   user: { id: string; email: string | null };
   community: { id: string; name: string };
+  locale: Locale;
 }
 
 export function claimPendingEmails(
@@ -37,6 +40,7 @@ export async function findUnreadNotification(
       notification: notifications,
       user: { id: users.id, email: users.email },
       community: { id: communities.id, name: communities.name },
+      locale: memberLocale,
     })
     .from(notifications)
     .innerJoin(memberships, eq(memberships.id, notifications.membershipId))

@@ -8,9 +8,11 @@ import { Clock } from '#platform/adapters/clock';
 import { Mailer } from '#platform/adapters/mailer';
 import { Database } from '#platform/database/database';
 import { JobsService } from '#platform/jobs/jobs.service';
+import { getI18n } from '#platform/languages/catalogs';
 import { type OutboxMessageKind, OutboxService } from '../outbox/outbox.service';
 import { deleteEmailSettings, selectEmailedTypes } from './email-settings.repository';
 import * as repository from './notification-emails.repository';
+import { renderNotificationText } from './notification-text';
 import type { NotificationRow } from './notifications.tables';
 
 const NOTIFICATION_EMAIL: OutboxMessageKind<{ notificationId: string }> = {
@@ -21,7 +23,7 @@ const NOTIFICATION_EMAIL: OutboxMessageKind<{ notificationId: string }> = {
 };
 
 const FOOTER =
-  'Open the Foyer app for more. To stop these emails, open Settings there and choose Email notifications.';
+  /* i18n */ 'Open the Foyer app for more. To stop these emails, open Settings there and choose Email notifications.';
 
 type SubjectKind = NotificationRow['subjectKind'];
 
@@ -74,16 +76,17 @@ export class NotificationEmailsService implements OnModuleInit {
     const now = this.clock.getNow();
     const row = await repository.findUnreadNotification(this.database, notificationId, now);
     if (!row?.user.email) return;
-    const { notification, community } = row;
+    const { notification, community, locale } = row;
     const emailedTypes = await selectEmailedTypes(this.database, row.user.id);
     if (!emailedTypes.includes(notification.type)) return;
 
     const lookUpText = this.textLookupByKind.get(notification.subjectKind);
     const fullText = await lookUpText?.({ id: notification.subjectId, communityId: community.id });
+    const { title, body } = renderNotificationText(notification, locale);
     await this.mailer.sendMail({
       to: row.user.email,
-      subject: `${community.name}: ${notification.title}`,
-      text: `${fullText ?? notification.body}\n\n${FOOTER}`,
+      subject: `${community.name}: ${title}`,
+      text: `${fullText ?? body}\n\n${getI18n(locale).t(FOOTER)}`,
     });
   }
 }

@@ -1,4 +1,6 @@
+import type { Locale } from '@foyer/contracts/locales';
 import { and, eq, inArray, isNull, lte, ne, or, sql } from 'drizzle-orm';
+import { memberLocale } from '#identity/memberships/member-locale';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { insertRows } from '#platform/database/insert-rows';
@@ -9,6 +11,7 @@ interface PendingPush {
   notification: NotificationRow;
   userId: string;
   communityId: string;
+  locale: Locale;
 }
 
 export async function insertNotifications(
@@ -49,6 +52,7 @@ export function claimPendingPushes(
       notification: notifications,
       userId: memberships.userId,
       communityId: memberships.communityId,
+      locale: memberLocale,
     });
 }
 

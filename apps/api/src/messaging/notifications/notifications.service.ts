@@ -9,6 +9,7 @@ import {
   deleteNotificationsBefore,
   deleteSubjectNotifications,
 } from './notification-erasure.repository';
+import { type NotificationMessages, toTextColumns } from './notification-text';
 import * as repository from './notifications.repository';
 import { SEND_PUSHES_JOB } from './push-job';
 import { type RecipientFilter, selectRecipients } from './recipients.repository';
@@ -17,7 +18,7 @@ const MAX_BODY_LENGTH = 200;
 const RETENTION_DAYS = 90;
 
 type NotificationText = Pick<Notification, 'title' | 'body'>;
-type NotificationContent = NotificationText & Pick<Notification, 'type' | 'subject'>;
+type NotificationContent = NotificationMessages & Pick<Notification, 'type' | 'subject'>;
 
 @Injectable()
 export class NotificationsService implements OnModuleInit {
@@ -35,13 +36,14 @@ export class NotificationsService implements OnModuleInit {
 
   /**
    * Stores one notification per recipient and pushes it after the commit. Ended memberships and
-   * users who muted `content.type` are skipped.
+   * users who muted its type are skipped.
    */
   async notifyMembers(
     transaction: Transaction,
     filter: RecipientFilter,
-    content: NotificationContent,
+    notification: NotificationContent,
   ): Promise<void> {
+    const content = { ...notification, ...toTextColumns(notification) };
     const recipients = await selectRecipients(
       transaction,
       filter,
@@ -49,6 +51,8 @@ export class NotificationsService implements OnModuleInit {
       this.clock.getNow(),
     );
     const sharedFields = {
+      titleMessage: content.titleMessage,
+      bodyMessage: content.bodyMessage,
       role: filter.role,
       type: content.type,
       title: content.title,

@@ -1,9 +1,11 @@
 import type { AppView } from '@foyer/contracts/app-views';
+import type { MessageDescriptor } from '@foyer/contracts/messages';
 import { NOTIFICATION_TYPES, SUBJECT_KINDS } from '@foyer/contracts/notifications';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -28,8 +30,11 @@ export const notifications = pgTable(
       .references(() => memberships.id),
     role: roleEnum().$type<AppView>().notNull(),
     type: notificationTypeEnum().notNull(),
+    /** `title` and `body` are each empty where the row has the message. */
     title: text().notNull(),
     body: text().notNull(),
+    titleMessage: jsonb().$type<MessageDescriptor>(),
+    bodyMessage: jsonb().$type<MessageDescriptor>(),
     subjectKind: subjectKindEnum().notNull(),
     subjectId: uuid().notNull(),
     isRead: boolean().notNull().default(false),

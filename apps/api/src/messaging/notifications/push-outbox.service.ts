@@ -44,9 +44,9 @@ export class PushOutboxService implements OnModuleInit {
     });
     const sentIds: string[] = [];
     // One at a time, so that unlock commands never queue behind a large fan-out.
-    for (const { notification, userId, communityId } of pushes) {
+    for (const { notification, userId, communityId, locale } of pushes) {
       try {
-        await this.pushGateway.send(userId, toNotification(notification, communityId));
+        await this.pushGateway.send(userId, toNotification(notification, communityId, locale));
         sentIds.push(notification.id);
       } catch (error) {
         this.logger.warn({ error, notificationId: notification.id }, 'PushGateway.send failed');

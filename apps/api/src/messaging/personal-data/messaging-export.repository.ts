@@ -1,6 +1,9 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
+import { memberLocale } from '#identity/memberships/member-locale';
+import { memberships } from '#identity/memberships/memberships.tables';
 import type { DataSubject } from '#identity/personal-data/personal-data.service';
 import type { Executor } from '#platform/database/database';
+import { renderNotificationText } from '../notifications/notification-text';
 import {
   mutedNotificationTypes,
   notificationEmailSettings,
@@ -8,14 +11,15 @@ import {
 } from '../notifications/notifications.tables';
 
 /** Staff notifications and the answers to household requests are about other people. */
-export function selectNotifications(
+export async function selectNotifications(
   { orm }: Executor,
   { membershipIds }: DataSubject,
 ): Promise<object[]> {
-  const { createdAt, type, title, body, isRead } = notifications;
-  return orm
-    .select({ createdAt, type, title, body, isRead })
+  const { createdAt, type, isRead } = notifications;
+  const rows = await orm
+    .select({ createdAt, type, isRead, text: notifications, locale: memberLocale })
     .from(notifications)
+    .innerJoin(memberships, eq(memberships.id, notifications.membershipId))
     .where(
       and(
         inArray(notifications.membershipId, membershipIds),
@@ -24,6 +28,10 @@ export function selectNotifications(
       ),
     )
     .orderBy(createdAt);
+  return rows.map(({ text, locale, ...row }) => ({
+    ...row,
+    ...renderNotificationText(text, locale),
+  }));
 }
 
 export function selectMutedTypes({ orm }: Executor, { userId }: DataSubject): Promise<object[]> {

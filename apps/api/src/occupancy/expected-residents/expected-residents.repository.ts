@@ -14,7 +14,7 @@ import {
 export type ResidentKey = { communityId: string; residentId: string };
 
 export type ResidentChanges = Partial<
-  Pick<ExpectedResidentRow, 'displayName' | 'email' | 'phone' | 'startsAt' | 'endsAt'>
+  Pick<ExpectedResidentRow, 'displayName' | 'email' | 'phone' | 'locale' | 'startsAt' | 'endsAt'>
 >;
 
 export async function insertResidents(

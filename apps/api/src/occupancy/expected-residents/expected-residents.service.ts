@@ -9,6 +9,7 @@ import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
 import { findUnit } from '#identity/units/units.repository';
 import { parsePhoneField } from '#identity/users/phone-field';
+import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
@@ -55,6 +56,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     private readonly jobs: JobsService,
     private readonly knownResidents: KnownResidentsService,
     private readonly memberships: MembershipsService,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
@@ -84,7 +86,7 @@ export class ExpectedResidentsService implements OnModuleInit {
   ): Promise<ListedResident> {
     const { communityId } = manager;
     const period = applyPeriodFields(OPEN_PERIOD, input, this.clock.getNow());
-    const details = { ...this.toContactDetails(input), ...period };
+    const details = { ...this.toContactDetails(input), ...period, locale: input.locale };
     const resident = { ...details, unitId, id: randomUUID() };
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
@@ -110,7 +112,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     input: ExpectedResidentInput,
   ): Promise<ListedResident> {
     const { communityId } = manager;
-    const details = this.toContactDetails(input);
+    const details = { ...this.toContactDetails(input), locale: input.locale };
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
@@ -147,6 +149,8 @@ export class ExpectedResidentsService implements OnModuleInit {
     const resident = await repository.updateResident(transaction, residentId, changes);
     if (resident.email !== previous.email)
       await this.emailChanged.runHandlers(transaction, resident);
+    if (resident.membershipId && resident.locale !== previous.locale)
+      await this.users.setAccountlessLocale(transaction, resident.membershipId, resident.locale);
     await this.audit.recordEvent(transaction, manager, {
       action: 'resident.updated',
       ...toAuditSubject(resident),

@@ -1,3 +1,4 @@
+import { LOCALES } from '@foyer/contracts/locales';
 import { isNull, type SQL, sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { communities } from '#identity/communities/communities.tables';
@@ -21,6 +22,8 @@ export const expectedResidents = pgTable(
     displayName: text().notNull(),
     email: text(),
     phone: text(),
+    /** null for the community's language. */
+    locale: text({ enum: LOCALES }),
     searchText: text().notNull().generatedAlwaysAs(contactSearchExpression),
     membershipId: uuid()
       .unique('expected_residents_membership_unique')

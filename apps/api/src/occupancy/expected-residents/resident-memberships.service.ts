@@ -79,6 +79,7 @@ export class ResidentMembershipsService {
     const key = { communityId: manager.communityId, residentId };
     const resident = await this.expectedResidents.getInvitableResident(transaction, key);
     const membership = await this.getOrCreateAccountless(transaction, resident);
+    await this.users.setAccountlessLocale(transaction, membership.id, resident.locale);
     await this.audit.recordEvent(transaction, manager, {
       action: 'member.added_without_account',
       subject: { membershipId: membership.id },

@@ -63,6 +63,7 @@ export function selectExpectedResidents(
       phone,
       startsAt,
       endsAt,
+      locale: expectedResidents.locale,
       status: buildJoinStatus(scope),
     })
     .from(expectedResidents)

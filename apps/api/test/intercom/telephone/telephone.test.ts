@@ -149,6 +149,16 @@ describe('a visitor’s call', () => {
 });
 
 describe('a test call', () => {
+  it('speaks the resident’s language', async () => {
+    const gateway = await connectGateway();
+    const { resident, placeTestCall } = await createFixture();
+    await resident.patch('/users/me', { locale: 'es' });
+
+    await placeTestCall();
+
+    expect((await gateway.waitForCommand('telephone:test-call')).language).toBe('es');
+  });
+
   it('dials the number', async () => {
     const gateway = await connectGateway();
 

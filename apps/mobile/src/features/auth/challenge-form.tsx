@@ -1,6 +1,7 @@
 import { useAnswerChallenge } from '@foyer/api-client/authenticators';
 import { authenticatorProofSchema } from '@foyer/contracts/authenticators';
 import { Button, FormScreen } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
@@ -15,6 +16,7 @@ interface ChallengeFormProps {
 }
 
 export function ChallengeForm({ challenge, deviceName }: ChallengeFormProps): ReactElement {
+  const { i18n } = useLingui();
   const answerChallenge = useAnswerChallenge();
   const startSession = useStartSession();
   const { form, screenProps } = useApiForm({
@@ -29,12 +31,17 @@ export function ChallengeForm({ challenge, deviceName }: ChallengeFormProps): Re
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Sign in" hasNativeHeader={false}>
+    <FormScreen {...screenProps} submitLabel={i18n.t('Sign in')} hasNativeHeader={false}>
       <AuthHeader
-        title="One more step"
-        subtitle="Enter the code for Foyer from your authenticator app."
+        title={i18n.t('One more step')}
+        subtitle={i18n.t('Enter the code for Foyer from your authenticator app.')}
         action={
-          <Button label="Back" variant="secondary" size="small" onPress={() => router.back()} />
+          <Button
+            label={i18n.t('Back')}
+            variant="secondary"
+            size="small"
+            onPress={() => router.back()}
+          />
         }
       />
       <FormTextField

@@ -10,6 +10,7 @@ import {
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@foyer/contracts/auth';
 import { Button, FormScreen } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { modelName } from 'expo-device';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -24,6 +25,7 @@ import { useStartSession } from './session';
 const codeFormSchema = createSessionSchema.pick({ code: true });
 
 export function CodeScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { identifier } = useLocalSearchParams<CodeDelivery>();
   const deviceName = modelName?.slice(0, MAX_DEVICE_NAME_LENGTH);
   const createSession = useCreateSession();
@@ -54,19 +56,32 @@ export function CodeScreen(): ReactElement {
   if (challenge) return <ChallengeForm challenge={challenge} deviceName={deviceName} />;
 
   return (
-    <FormScreen {...screenProps} submitLabel="Sign in" hasNativeHeader={false}>
+    <FormScreen {...screenProps} submitLabel={i18n.t('Sign in')} hasNativeHeader={false}>
       <AuthHeader
-        title={identifier.includes('@') ? 'Check your email' : 'Check your messages'}
-        subtitle={`We sent a code to ${identifier}.`}
+        title={
+          identifier.includes('@') ? i18n.t('Check your email') : i18n.t('Check your messages')
+        }
+        subtitle={i18n.t('We sent a code to {identifier}.', { identifier })}
         action={
-          <Button label="Back" variant="secondary" size="small" onPress={() => router.back()} />
+          <Button
+            label={i18n.t('Back')}
+            variant="secondary"
+            size="small"
+            onPress={() => router.back()}
+          />
         }
       />
       <FormTextField
         control={form.control}
         name="code"
-        label={usesLongCode ? 'Long code' : `${SIGN_IN_CODE_LENGTH}-digit code`}
-        hint={`It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+        label={
+          usesLongCode
+            ? i18n.t('Long code')
+            : i18n.t('{length}-digit code', { length: SIGN_IN_CODE_LENGTH })
+        }
+        hint={i18n.t('It works for {minuteCount} minutes.', {
+          minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES,
+        })}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
@@ -75,7 +90,7 @@ export function CodeScreen(): ReactElement {
       />
       {hasErrorCode(createSession.error, 'invalid_code') && (
         <Button
-          label={usesLongCode ? 'Use the short code' : 'Use the long code'}
+          label={usesLongCode ? i18n.t('Use the short code') : i18n.t('Use the long code')}
           variant="ghost"
           onPress={toggleLongCode}
         />

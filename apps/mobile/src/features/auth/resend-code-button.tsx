@@ -1,5 +1,6 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
 import { Button, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useCountdown } from '../../use-countdown';
@@ -12,6 +13,7 @@ interface ResendCodeButtonProps {
 }
 
 export function ResendCodeButton({ requestCode, onSent }: ResendCodeButtonProps): ReactElement {
+  const { i18n } = useLingui();
   const resendMutation = useMutation({ mutationFn: requestCode, meta: { hasInlineError: true } });
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const remainingSeconds = useCountdown(sentAtMs + RESEND_DELAY_MS);
@@ -21,7 +23,7 @@ export function ResendCodeButton({ requestCode, onSent }: ResendCodeButtonProps)
       await resendMutation.mutateAsync();
       setSentAtMs(Date.now());
       onSent();
-      showToast('success', 'We sent you a new code');
+      showToast('success', i18n.t('We sent you a new code'));
     } catch (error) {
       showToast('error', getErrorReason(error));
     }
@@ -29,7 +31,11 @@ export function ResendCodeButton({ requestCode, onSent }: ResendCodeButtonProps)
 
   return (
     <Button
-      label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
+      label={
+        remainingSeconds > 0
+          ? i18n.t('Resend code in {remainingSeconds} s', { remainingSeconds })
+          : i18n.t('Resend code')
+      }
       variant="ghost"
       disabled={remainingSeconds > 0}
       isLoading={resendMutation.isPending}

@@ -5,6 +5,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { type Adapters, useAdapters } from '../../adapters/adapters';
 import { SIGN_OUT_TASKS } from '../../sign-out-tasks';
+import { restoreLanguage } from '../languages/app-language';
 import { useSelectionStore } from '../memberships/selection-store';
 import { useRingPhoneStore } from '../ringing/ring-phone-store';
 import { SERVER_ORIGIN_KEY } from '../servers/server-selection';
@@ -42,6 +43,7 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
     const [session, selectedOrigin] = await Promise.all([
       readSession(adapters),
       AsyncStorage.getItem(SERVER_ORIGIN_KEY),
+      restoreLanguage(),
       useSelectionStore.persist.rehydrate(),
       useRingPhoneStore.persist.rehydrate(),
       useDoorUsageStore.persist.rehydrate(),

@@ -8,6 +8,7 @@ import { AutoUnlockSection } from '../ble/auto-unlock-section';
 import { DirectionsRows } from '../directions/directions-rows';
 import { HouseholdRow } from '../household-requests/household-row';
 import { DirectoryListingRow } from '../kiosks/directory-listing-row';
+import { LanguageSection } from '../languages/language-section';
 import { CommunitiesSection } from '../memberships/communities-section';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { useHasMovedIn } from '../memberships/use-has-moved-in';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
         </>
       )}
       <NotificationsSection />
+      <LanguageSection />
       <SmartHomeSection />
       <CommunitiesSection />
       <YourDataSection />

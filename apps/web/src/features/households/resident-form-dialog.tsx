@@ -1,9 +1,11 @@
 import { useSaveExpectedResident } from '@foyer/api-client/households';
 import { type ExpectedResident, expectedResidentInputSchema } from '@foyer/contracts/households';
+import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
+import { LOCALE_OPTIONS } from '../languages/locale-options';
 import { useCommunity } from '../portal/community-context';
 import { createMoveInSchema, formatMoveInValue, MoveInField } from './move-in-field';
 
@@ -30,6 +32,7 @@ export function ResidentFormDialog({
     schema: expectedResidentInputSchema.extend({ startsAt: createMoveInSchema(timezone) }),
     defaultValues: {
       ...contactDetails,
+      locale: resident?.locale ?? null,
       startsAt: formatMoveInValue(resident?.startsAt, timezone),
     },
     onSubmit: async (_input, changes) => {
@@ -63,6 +66,12 @@ export function ResidentFormDialog({
         type="tel"
         autoComplete="off"
         {...registerField('phone')}
+      />
+      <Select
+        label="Language"
+        hint="For their invite, letter, PIN card, notices and calls until they use the app."
+        options={[{ value: '', label: 'Same as the community' }, ...LOCALE_OPTIONS]}
+        {...registerField('locale', { setValueAs: (value) => value || null })}
       />
       <MoveInField {...registerField('startsAt')} />
     </FormDialog>

@@ -7,6 +7,7 @@ import { CameraNotice } from './camera-notice';
 import { DoorNotice } from './door-notice';
 import { KioskLayout } from './kiosk-layout';
 import type { CameraStream } from './kiosk-media';
+import { LanguageSwitch } from './language-switch';
 import { UnitFinder } from './unit-finder';
 import { useAutoUpdate } from './use-auto-update';
 import { useIdleState } from './use-idle-state';
@@ -77,6 +78,7 @@ export function DirectoryScreen({
         <StartButton icon={Package} label="Delivery" onClick={onDeliveryStart} />
         <StartButton icon={Headset} label="Call the office" onClick={onOfficeCall} />
       </div>
+      <LanguageSwitch />
     </KioskLayout>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '@foyer/contracts/call-sockets';
 import { CALL_DISCONNECT_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
+import { i18n } from '@foyer/contracts/i18n';
 import type { KioskDirectory } from '@foyer/contracts/kiosks';
 import { createStore } from 'zustand';
 import { fetchLatestCall, requestHangUp } from '../visits/call-requests';
@@ -41,6 +42,7 @@ export class KioskSession {
   private readonly connection: SocketConnection<ServerToKioskEvents, KioskToServerEvents>;
   private call: VisitorCall | undefined;
   private directoryExpiresAtMs = 0;
+  private removeLanguageListener: (() => void) | undefined;
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private disconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -65,6 +67,7 @@ export class KioskSession {
   startSession(): void {
     this.connection.connect();
     this.media.startCapture();
+    this.removeLanguageListener = i18n.on('change', () => void this.refreshDoorNotice());
     this.heartbeatTimer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
   }
 
@@ -72,6 +75,7 @@ export class KioskSession {
     this.closeCall();
     this.connection.disconnect();
     this.media.stopCapture();
+    this.removeLanguageListener?.();
     clearInterval(this.heartbeatTimer);
     clearTimeout(this.disconnectTimer);
   }

@@ -10,6 +10,7 @@ import { KeypadOnlyScreen } from './keypad-only-screen';
 import { KioskSession } from './kiosk-session';
 import { PrivacyDialogProvider } from './privacy-dialog';
 import { OUT_OF_SERVICE_CONTENT, StartingScreen, StatusScreen } from './status-screen';
+import { useKioskLanguage } from './use-kiosk-language';
 import { useWakeLock } from './use-wake-lock';
 
 interface CurrentScreenProps {
@@ -32,6 +33,7 @@ function CurrentScreen({
     onDelivery: setDeliveryRequestId,
   });
 
+  useKioskLanguage(directory?.locale, call !== null || pinEntry.attempt?.status === 'open');
   if (call) {
     return (
       <CallScreen

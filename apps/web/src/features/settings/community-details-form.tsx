@@ -1,20 +1,25 @@
 import { useUpdateCommunity } from '@foyer/api-client/communities';
 import {
   type Community,
-  type CommunityDetails,
   communityDetailsSchema,
+  communitySchema,
 } from '@foyer/contracts/communities';
 import { listTimeZoneNames } from '@foyer/contracts/time-zone-names';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
+import type * as z from 'zod';
 import { useApiForm } from '../../components/use-api-form';
+import { LOCALE_OPTIONS } from '../languages/locale-options';
 import { useCommunity } from '../portal/community-context';
 import { SettingsForm } from './settings-form';
 
-function getFormValues({ name, address, lat, lng, timezone }: Community): CommunityDetails {
-  return { name, address, lat, lng, timezone };
+const formSchema = communityDetailsSchema.extend({ locale: communitySchema.shape.locale });
+
+function getFormValues(community: Community): z.input<typeof formSchema> {
+  const { name, address, lat, lng, timezone, locale } = community;
+  return { name, address, lat, lng, timezone, locale };
 }
 
 /** Labels start with the city, which is what a user types to find an option. */
@@ -32,7 +37,7 @@ export function CommunityDetailsForm(): ReactElement {
   const community = useCommunity();
   const updateCommunity = useUpdateCommunity(community.id);
   const { form, formProps, registerField } = useApiForm({
-    schema: communityDetailsSchema,
+    schema: formSchema,
     defaultValues: getFormValues(community),
     onSubmit: async (_details, changes) => {
       form.reset(getFormValues(changes ? await updateCommunity.mutateAsync(changes) : community));
@@ -68,6 +73,12 @@ export function CommunityDetailsForm(): ReactElement {
         hint="Every time in Foyer is entered and shown in this zone."
         options={getTimeZoneOptions(community.timezone)}
         {...registerField('timezone')}
+      />
+      <Select
+        label="Language"
+        hint="Kiosks start in this language. It is also used for residents whose own language isn’t known."
+        options={LOCALE_OPTIONS}
+        {...registerField('locale')}
       />
     </SettingsForm>
   );

@@ -9,6 +9,7 @@ import { DoorNotice } from '../kiosks/door-notice';
 import { Keypad } from '../kiosks/keypad';
 import { KioskLayout } from '../kiosks/kiosk-layout';
 import type { CameraStream } from '../kiosks/kiosk-media';
+import { LanguageSwitch } from '../kiosks/language-switch';
 import { DOOR_OPEN_CONTENT, StatusScreen } from '../kiosks/status-screen';
 import { useKeyDown } from '../kiosks/use-key-down';
 import { useCallTones } from './use-call-tones';
@@ -127,6 +128,7 @@ export function PinScreen({
           Open door
         </Button>
       </div>
+      {!onBack && <LanguageSwitch />}
     </KioskLayout>
   );
 }
