@@ -13,6 +13,8 @@ export const dataExportSchema = z
         displayName: z.string(),
         email: z.string().nullable(),
         phone: z.string().nullable(),
+        locale: z.string().nullable(),
+        deviceLocale: z.string().nullable(),
         createdAt: instantSchema,
       })
       .nullable()

@@ -11,9 +11,9 @@ export function selectListings(
   { orm }: Executor,
   { membershipIds }: DataSubject,
 ): Promise<{ id: string }[]> {
-  const { id, displayName, email, phone, createdAt } = expectedResidents;
+  const { id, displayName, email, phone, locale, createdAt } = expectedResidents;
   return orm
-    .select({ id, displayName, email, phone, createdAt })
+    .select({ id, displayName, email, phone, locale, createdAt })
     .from(expectedResidents)
     .where(inArray(expectedResidents.membershipId, membershipIds))
     .orderBy(createdAt);
