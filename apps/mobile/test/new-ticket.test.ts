@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
+import { createMembership } from './support/factories';
 import { createErrorReply, createPage, withholdReply } from './support/fake-api';
 import { createLocalPhoto } from './support/fake-media';
 import { enterText, pressButton, pressControl, toggleSwitch } from './support/interactions';
@@ -193,5 +194,24 @@ describe('photos', () => {
 
     expect(await screen.findByText(/isn’t allowed to use the camera/)).toBeOnTheScreen();
     expect(adapters.mediaPicker.takePhoto).not.toHaveBeenCalled();
+  });
+});
+
+it('lets a concierge file a ticket for a common area', async () => {
+  const { api } = await renderApp({
+    path: '/tickets',
+    memberships: [createMembership({ role: 'concierge', unit: null })],
+    replies: { [LIST_ROUTE]: createPage([]), [CREATE_ROUTE]: createTicket() },
+  });
+  await pressButton('New ticket');
+  await enterText('Where (optional)', 'Lobby');
+  await pressControl('radio', 'Electrical');
+  await enterText('Description', 'A ceiling light flickers');
+
+  await pressButton('Send request');
+
+  expect((await api.waitForRequest(CREATE_ROUTE)).body).toMatchObject({
+    unitId: null,
+    location: 'Lobby',
   });
 });

@@ -211,3 +211,21 @@ describe('the check-in screen', () => {
     expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
   });
 });
+
+it('adds a reward with a picture', async () => {
+  const picture = { id: '00000000-0000-4000-8000-0000000000b1', url: '/a/full.jpg' };
+  const { api } = await renderApp({
+    path: '/rewards/new',
+    memberships: [createManagerMembership()],
+    replies: { 'POST /communities/{communityId}/photos': picture, [CREATE_REWARD_ROUTE]: REWARD },
+  });
+  await enterText('Reward', 'Tote bag');
+  await enterText('Cost in points', '50');
+  await enterText('Stock', '9');
+  await pressButton('Add picture');
+  await screen.findByText('Replace picture');
+
+  await pressButton('Add reward');
+
+  expect((await api.waitForRequest(CREATE_REWARD_ROUTE)).body.pictureId).toBe(picture.id);
+});

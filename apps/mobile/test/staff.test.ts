@@ -15,7 +15,7 @@ function createStaffMembership(role, overrides = {}) {
 
 it.each([
   ['manager', ['Home', 'Tickets', 'Posts', 'Perks', 'Entry photos']],
-  ['concierge', ['Home', 'Posts', 'Perks']],
+  ['concierge', ['Home', 'Tickets', 'Posts', 'Perks']],
   ['technician', ['Home', 'Tickets']],
 ])('shows a %s only their tabs', async (role, expectedLabels) => {
   await renderApp({ memberships: [createStaffMembership(role)] });

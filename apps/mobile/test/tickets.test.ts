@@ -9,6 +9,7 @@ import {
   pressAlertButton,
   pressButton,
   pressControl,
+  toggleSwitch,
 } from './support/interactions';
 import { renderApp } from './support/render-app';
 import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
@@ -18,16 +19,10 @@ const COUNTS_ROUTE = 'GET /communities/{communityId}/ticket-counts';
 const DETAIL_ROUTE = 'GET /communities/{communityId}/tickets/{ticketId}';
 const TRANSITION_ROUTE = 'POST /communities/{communityId}/tickets/{ticketId}/transitions';
 const COMMENT_ROUTE = 'POST /communities/{communityId}/tickets/{ticketId}/comments';
+const UPDATE_ROUTE = 'PATCH /communities/{communityId}/tickets/{ticketId}';
 const COUNTS = { submitted: 1, assigned: 0, in_progress: 4, resolved: 0, closed: 9, cancelled: 0 };
 const UPDATE = { communityId: COMMUNITY_ID, ticketId: TICKET_ID, state: 'in_progress' };
-const ACTION_LABELS = [
-  'Mark assigned',
-  'Start work',
-  'Mark resolved',
-  'Close request',
-  'Reopen',
-  'Cancel request',
-];
+const ACTION_LABELS = ['Start work', 'Mark resolved', 'Close request', 'Reopen', 'Cancel request'];
 
 const getInstantDaysAgo = (dayCount) => new Date(Date.now() - dayCount * 86_400_000).toISOString();
 
@@ -44,6 +39,10 @@ function renderTickets(role, path, ticketOverrides = {}) {
       [`${DETAIL_ROUTE}/rating`]: { rating: null, canRate: false },
       [TRANSITION_ROUTE]: ticket,
       [COMMENT_ROUTE]: {},
+      [UPDATE_ROUTE]: ticket,
+      'GET /communities/{communityId}/ticket-assignees': createPage([
+        { id: 'theo', name: 'Theo Novak' },
+      ]),
     },
   });
 }
@@ -83,7 +82,7 @@ describe('the board', () => {
 
     await screen.findByText('North 4B');
     expect(api.getRequests(LIST_ROUTE).at(-1).query).toEqual({
-      scope: 'community',
+      sort: 'priority',
       state: 'in_progress',
       category: 'hvac',
     });
@@ -104,8 +103,8 @@ describe('transitions', () => {
   it.each([
     ['resident', 'submitted', ['Cancel request'], null],
     ['resident', 'assigned', [], null],
-    ['manager', 'submitted', ['Mark assigned', 'Start work'], null],
-    ['manager', 'in_progress', ['Mark resolved'], null],
+    ['manager', 'submitted', ['Start work', 'Cancel request'], null],
+    ['manager', 'in_progress', ['Mark resolved', 'Cancel request'], null],
     ['manager', 'resolved', ['Close request', 'Reopen'], getInstantDaysAgo(13)],
     ['manager', 'resolved', ['Close request'], getInstantDaysAgo(15)],
   ])('for a %s in state %s can be %j', async (role, state, expectedLabels, resolvedAt) => {
@@ -153,6 +152,56 @@ describe('transitions', () => {
     expect(await screen.findByText('Just updated')).toBeOnTheScreen();
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
+});
+
+describe('staff', () => {
+  it('see only their open tickets under My work', async () => {
+    const { api } = await renderTickets('manager', '/tickets?segment=assigned');
+
+    expect((await api.waitForRequest(LIST_ROUTE)).query).toMatchObject({
+      assignee: 'me',
+      state: 'open',
+    });
+  });
+
+  it('assign a ticket', async () => {
+    const { api } = await renderDetail('manager');
+
+    await pressControl('radio', 'Theo Novak');
+
+    expect((await api.waitForRequest(UPDATE_ROUTE)).body).toEqual({ assigneeId: 'theo' });
+  });
+
+  it('write an internal comment', async () => {
+    const { api } = await renderDetail('manager');
+    await pressControl('radio', 'Internal');
+    await enterText('Comment', 'Bring a ladder');
+
+    await pressButton('Send comment');
+
+    expect((await api.waitForRequest(COMMENT_ROUTE)).body.isInternal).toBe(true);
+  });
+
+  it('cancel a ticket with a reason', async () => {
+    const { api } = await renderDetail('manager');
+    await pressButton('Cancel request');
+    await enterText('Reason', 'A duplicate');
+
+    await pressButton('Cancel request');
+
+    expect((await api.waitForRequest(TRANSITION_ROUTE)).body).toEqual({
+      state: 'cancelled',
+      reason: 'A duplicate',
+    });
+  });
+});
+
+it('lets a resident withdraw the permission to enter', async () => {
+  const { api } = await renderDetail('resident');
+
+  await toggleSwitch('Permission to enter');
+
+  expect((await api.waitForRequest(UPDATE_ROUTE)).body).toEqual({ permissionToEnter: false });
 });
 
 describe('leaving a rating’s unsent feedback', () => {

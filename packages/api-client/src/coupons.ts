@@ -8,21 +8,23 @@ import type {
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { hasFieldValues } from './has-field-values';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 import { POLLING_OPTIONS } from './polling';
 
 export function useCoupons(
   communityId: string,
   scope: CouponQuery['scope'],
-): PagedQueryResult<Coupon> {
+  search?: string,
+): CountedPagedQueryResult<Coupon> {
   const api = useApiClient();
-  return usePagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'coupons', scope),
+  return useCountedPagedQuery({
+    queryKey: getPerksQueryKey(communityId, 'coupons', scope, search),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/coupons', {
-        params: { path: { communityId }, query: { cursor, scope } },
+        params: { path: { communityId }, query: { cursor, scope, search } },
       }),
     // The manager's list shows useCount, which changes without a socket event.
     ...(scope === 'all' ? POLLING_OPTIONS : { staleTime: 0 }),
@@ -99,4 +101,9 @@ export function useMarkCouponUsed(
         }),
       ),
   });
+}
+
+/** The API replaces an empty code with a generated one. */
+export function matchesCouponInput(coupon: Coupon, input: CreateCouponInput): boolean {
+  return hasFieldValues(coupon, { ...input, code: input.code || coupon.code });
 }

@@ -3,7 +3,12 @@ import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 import { POLLING_OPTIONS } from './polling';
 
@@ -21,9 +26,9 @@ export function usePointsEntries(communityId: string): PagedQueryResult<PointsEn
 export function useResidentBalances(
   communityId: string,
   searchText: string,
-): PagedQueryResult<ResidentBalance> {
+): CountedPagedQueryResult<ResidentBalance> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: getPerksQueryKey(communityId, 'balances', searchText),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/points/balances', {
@@ -64,4 +69,11 @@ export function useAdjustPoints(
       ),
     meta: { hasInlineError: true },
   });
+}
+
+export function matchesAdjustmentInput(
+  entry: PointsEntry,
+  { delta, note }: Pick<AdjustPointsInput, 'delta' | 'note'>,
+): boolean {
+  return entry.delta === delta && entry.description === note;
 }

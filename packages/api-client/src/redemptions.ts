@@ -9,7 +9,12 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 import { POLLING_OPTIONS } from './polling';
 
@@ -45,10 +50,10 @@ export function useCheckRedemptionRequest(
 
 export function useCommunityRedemptions(
   communityId: string,
-  filter: Pick<RedemptionQuery, 'state' | 'claimCode'>,
-): PagedQueryResult<CommunityRedemption> {
+  filter: Pick<RedemptionQuery, 'state' | 'search'>,
+): CountedPagedQueryResult<CommunityRedemption> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: getPerksQueryKey(communityId, 'redemptions', filter),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/redemptions', {
@@ -81,6 +86,20 @@ export function useMarkHandedOver(
     mutationFn: (redemptionId) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/redemptions/{redemptionId}/hand-over', {
+          params: { path: { communityId, redemptionId } },
+        }),
+      ),
+  });
+}
+
+export function useVoidRedemption(
+  communityId: string,
+): UseMutationResult<Redemption, Error, string> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
+    mutationFn: (redemptionId) =>
+      unwrapResponse(
+        api.POST('/api/v1/communities/{communityId}/redemptions/{redemptionId}/void', {
           params: { path: { communityId, redemptionId } },
         }),
       ),

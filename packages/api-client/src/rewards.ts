@@ -1,18 +1,26 @@
-import type { CreateRewardInput, Reward, UpdateRewardInput } from '@foyer/contracts/rewards';
+import {
+  type CreateRewardInput,
+  type Reward,
+  STOCK_CHANGED_CODE,
+  type UpdateRewardInput,
+} from '@foyer/contracts/rewards';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { hasErrorCode } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { hasFieldValues } from './has-field-values';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
-export function useRewards(communityId: string): PagedQueryResult<Reward> {
+export function useRewards(communityId: string, search?: string): CountedPagedQueryResult<Reward> {
   const api = useApiClient();
-  return usePagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'rewards'),
+  return useCountedPagedQuery({
+    queryKey: getPerksQueryKey(communityId, 'rewards', search),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/rewards', {
-        params: { path: { communityId }, query: { cursor } },
+        params: { path: { communityId }, query: { cursor, search } },
       }),
     // Other members' redemptions change the stock without a socket event.
     staleTime: 0,
@@ -50,7 +58,7 @@ export function useCreateReward(
   });
 }
 
-export function useUpdateReward(
+function useUpdateReward(
   communityId: string,
   rewardId: string,
 ): UseMutationResult<Reward, Error, UpdateRewardInput> {
@@ -75,4 +83,38 @@ export function useRemoveReward(communityId: string): UseMutationResult<unknown,
         params: { path: { communityId, rewardId } },
       }),
   });
+}
+
+/** Residents may have redeemed the reward since the earlier attempt. */
+export function matchesRewardInput(reward: Reward, input: CreateRewardInput): boolean {
+  return hasFieldValues({ ...reward, stock: reward.stock + reward.redemptionCount }, input);
+}
+
+export type RewardSubmitHandler = (
+  input: CreateRewardInput,
+  changes: Partial<CreateRewardInput> | undefined,
+) => Promise<unknown>;
+
+/** Returns the onSubmit of a form that edits `reward`. */
+export function useSaveReward(reward: Reward): RewardSubmitHandler {
+  const { refetch } = useReward(reward.communityId, reward.id);
+  const updateReward = useUpdateReward(reward.communityId, reward.id);
+  // The stock that the manager was last shown. Background refetches must not change it.
+  const [expectedStock, setExpectedStock] = useState(reward.stock);
+
+  return async ({ stock }, changes) => {
+    const isStockEdited = stock !== expectedStock;
+    const { stock: _editedStock, ...fields } = changes ?? {};
+    if (!isStockEdited && Object.keys(fields).length === 0) return;
+    try {
+      // An unedited stock is left out, so that redemptions made during the edit stay counted.
+      await updateReward.mutateAsync(isStockEdited ? { ...fields, stock, expectedStock } : fields);
+    } catch (error) {
+      if (hasErrorCode(error, STOCK_CHANGED_CODE)) {
+        const { data: currentReward } = await refetch();
+        if (currentReward) setExpectedStock(currentReward.stock);
+      }
+      throw error;
+    }
+  };
 }

@@ -7,8 +7,9 @@ import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
+import { getPerksAndBalanceQueryKeys } from './perks-cache';
 import { POLLING_OPTIONS } from './polling';
+import { getDetailQueryKey } from './tickets';
 
 export function useTicketRatingStatus(
   communityId: string,
@@ -16,7 +17,7 @@ export function useTicketRatingStatus(
 ): UseQueryResult<TicketRatingStatus> {
   const api = useApiClient();
   return useQuery({
-    queryKey: getPerksQueryKey(communityId, 'rating', ticketId),
+    queryKey: [...getDetailQueryKey(communityId, ticketId), 'rating'],
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {
@@ -32,7 +33,11 @@ export function useRateTicket(
   ticketId: string,
 ): UseMutationResult<TicketRating, Error, RateTicketInput> {
   const api = useApiClient();
-  return useInvalidatingMutation(getPerksAndBalanceQueryKeys(communityId), {
+  const staleQueryKeys = [
+    ...getPerksAndBalanceQueryKeys(communityId),
+    getDetailQueryKey(communityId, ticketId),
+  ];
+  return useInvalidatingMutation(staleQueryKeys, {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {

@@ -2,12 +2,14 @@ import type {
   CreateTicketCommentInput,
   CreateTicketInput,
   Ticket,
-  TicketCategory,
+  TicketAssignee,
   TicketComment,
   TicketCounts,
+  TicketCountsQuery,
   TicketDetail,
   TicketFilter,
   TicketTransitionInput,
+  UpdateTicketInput,
 } from '@foyer/contracts/tickets';
 import {
   type QueryKey,
@@ -17,8 +19,15 @@ import {
 } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { hasFieldValues } from './has-field-values';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
+import { removeSignature } from './signed-path';
 
 /** Shorter than the lifetime of the photos' signed URLs. */
 const DETAIL_REFETCH_INTERVAL_MS = 10 * 60_000;
@@ -28,7 +37,7 @@ function getListsQueryKey(communityId: string): QueryKey {
   return ['tickets', communityId];
 }
 
-function getDetailQueryKey(communityId: string, ticketId: string): QueryKey {
+export function getDetailQueryKey(communityId: string, ticketId: string): QueryKey {
   return ['ticket', communityId, ticketId];
 }
 
@@ -37,9 +46,12 @@ export function getTicketQueryKeys(communityId: string, ticketId: string): Query
   return [getListsQueryKey(communityId), getDetailQueryKey(communityId, ticketId)];
 }
 
-export function useTickets(communityId: string, filter: TicketFilter): PagedQueryResult<Ticket> {
+export function useTickets(
+  communityId: string,
+  filter: TicketFilter,
+): CountedPagedQueryResult<Ticket> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: [...getListsQueryKey(communityId), 'list', filter],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/tickets', {
@@ -48,18 +60,18 @@ export function useTickets(communityId: string, filter: TicketFilter): PagedQuer
   });
 }
 
-/** For managers only. */
+/** Needs tickets.work. */
 export function useTicketCounts(
   communityId: string,
-  category?: TicketCategory,
+  filter: TicketCountsQuery,
 ): UseQueryResult<TicketCounts> {
   const api = useApiClient();
   return useQuery({
-    queryKey: [...getListsQueryKey(communityId), 'counts', category],
+    queryKey: [...getListsQueryKey(communityId), 'counts', filter],
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/ticket-counts', {
-          params: { path: { communityId }, query: { category } },
+          params: { path: { communityId }, query: filter },
         }),
       ),
   });
@@ -95,6 +107,37 @@ export function useCreateTicket(
   });
 }
 
+export function useTicketAssignees(communityId: string): PagedQueryResult<TicketAssignee> {
+  const api = useApiClient();
+  return usePagedQuery({
+    queryKey: ['ticket-assignees', communityId],
+    fetchPage: () =>
+      api.GET('/api/v1/communities/{communityId}/ticket-assignees', {
+        params: { path: { communityId } },
+      }),
+    staleTime: 0,
+  });
+}
+
+/** Applies the changes to each of `ticketIds` in turn, and stops at the first failure. */
+export function useUpdateTickets(
+  communityId: string,
+  ticketIds: string[],
+): UseMutationResult<void, Error, UpdateTicketInput> {
+  const api = useApiClient();
+  const detailQueryKeys = ticketIds.map((ticketId) => getDetailQueryKey(communityId, ticketId));
+  return useInvalidatingMutation([getListsQueryKey(communityId), ...detailQueryKeys], {
+    mutationFn: async (body) => {
+      for (const ticketId of ticketIds) {
+        await api.PATCH('/api/v1/communities/{communityId}/tickets/{ticketId}', {
+          params: { path: { communityId, ticketId } },
+          body,
+        });
+      }
+    },
+  });
+}
+
 export function useTransitionTicket(
   communityId: string,
   ticketId: string,
@@ -126,4 +169,23 @@ export function useCreateTicketComment(
       ),
     meta: { hasInlineError: true },
   });
+}
+
+function hasSamePhotos(savedUrls: string[], sentUrls: string[]): boolean {
+  return savedUrls.map(removeSignature).join() === sentUrls.map(removeSignature).join();
+}
+
+export function matchesTicketInput(
+  ticket: Ticket,
+  { photoUrls, ...fields }: CreateTicketInput,
+): boolean {
+  return hasFieldValues(ticket, fields) && hasSamePhotos(ticket.photoUrls, photoUrls);
+}
+
+export function matchesCommentInput(
+  comment: TicketComment,
+  { photoUrls = [], ...fields }: CreateTicketCommentInput,
+): boolean {
+  const savedUrls = comment.photos.map((photo) => photo.url);
+  return hasFieldValues(comment, fields) && hasSamePhotos(savedUrls, photoUrls);
 }

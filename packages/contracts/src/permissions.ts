@@ -40,6 +40,7 @@ const PERMISSIONS = [
   'rewards.hand_over',
   'rosters.import',
   'staff.manage',
+  'tickets.open_board',
   'tickets.participate',
   'tickets.submit',
   'tickets.submit_as_staff',
@@ -90,6 +91,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
     'posts.read',
     'residents.read',
     'rewards.hand_over',
+    'tickets.open_board',
     'tickets.submit',
     'tickets.submit_as_staff',
     'units.read',
@@ -99,6 +101,7 @@ const PERMISSIONS_BY_ROLE: Record<Role, readonly Permission[]> = {
     'doors.monitor',
     'doors.open_after_hours',
     'doors.open_every_building',
+    'tickets.open_board',
     'tickets.work',
   ],
 };

@@ -90,8 +90,11 @@ export const communityRedemptionSchema = redemptionSchema
   .meta({ id: 'CommunityRedemption' });
 export type CommunityRedemption = z.infer<typeof communityRedemptionSchema>;
 
+export const REDEMPTION_STATES = ['pending', 'handed_over', 'voided'] as const;
+export type RedemptionState = (typeof REDEMPTION_STATES)[number];
+
 export const redemptionQuerySchema = pageQuerySchema.extend({
-  state: z.enum(['pending', 'handed_over', 'voided']).default('pending'),
+  state: z.enum(REDEMPTION_STATES).default('pending'),
   claimCode: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .overwrite(normalizeOneTimeCode)
     .default('')

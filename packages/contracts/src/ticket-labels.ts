@@ -1,5 +1,11 @@
 import type { TicketState } from './ticket-states';
-import type { Ticket, TicketCategory, TicketPriority } from './tickets';
+import {
+  TICKET_CATEGORIES,
+  TICKET_PRIORITIES,
+  type Ticket,
+  type TicketCategory,
+  type TicketPriority,
+} from './tickets';
 import { formatUnitName } from './unit-name';
 
 export const TICKET_STATE_LABELS: Record<TicketState, string> = {
@@ -38,3 +44,18 @@ export function formatTicketLocation(
     ? formatUnitName(ticket.unit)
     : formatCommonAreaName(ticket.location);
 }
+
+export const TICKET_CATEGORY_OPTIONS = TICKET_CATEGORIES.map((value) => ({
+  value,
+  label: TICKET_CATEGORY_LABELS[value],
+}));
+
+export const TICKET_PRIORITY_OPTIONS = TICKET_PRIORITIES.map((value) => ({
+  value,
+  label: TICKET_PRIORITY_LABELS[value],
+}));
+
+export const TICKET_TARGET_OPTIONS = [
+  { value: 'common_area', label: 'Common area' },
+  { value: 'unit', label: 'Unit' },
+] as const;

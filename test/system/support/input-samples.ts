@@ -15,6 +15,7 @@ const TRANSCODE_TIMEOUT_MS = 120_000;
 
 const CONSTANT_SAMPLES: SampleValues = {
   acceptedChangeIds: [],
+  assigneeId: undefined,
   audience: 'building',
   building: 'North',
   buildings: [],
@@ -46,7 +47,7 @@ const CONSTANT_SAMPLES: SampleValues = {
 const ROSTER_FILE = new Blob(['Unit,Name,Email\n101,Ana Silva,ana@example.com\n']);
 
 /** For the routes that use up their row, or need other values than the shared ones. */
-function listRouteFactories(factories): Record<string, () => Promise<SampleValues>> {
+function listRouteFactories(factories, { manager, resident, path }): Record<string, () => Promise<SampleValues>> {
   const getRosterSamples = async () => ({ file: ROSTER_FILE });
   return {
     'POST /auth/sessions': factories.createSignInCode,
@@ -92,10 +93,12 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'POST …/kiosks': factories.createDoor,
     'POST …/notices/{noticeId}/cancel': factories.createEvent,
     'POST …/notices/{noticeId}/check-in': factories.createEvent,
+    'POST …/redemptions/{redemptionId}/void': factories.createRedemption,
     'POST …/roster-imports': getRosterSamples,
     'POST …/roster-imports/preview': getRosterSamples,
     'POST …/roster-imports/{importId}/undo': factories.createRosterImport,
     'POST …/roster-proposals/decision': factories.createRosterProposal,
+    'POST …/tickets': async () => ({ sender: manager, location: '' }),
     'POST …/tickets/{ticketId}/rating': () => factories.createTicket(['in_progress', 'resolved']),
     'POST …/tickets/{ticketId}/transitions': async () => ({
       ...(await factories.createTicket()),
@@ -111,6 +114,12 @@ function listRouteFactories(factories): Record<string, () => Promise<SampleValue
     'PATCH …/memberships/{membershipId}': factories.createLeavingHousehold,
     'PATCH …/notices/{noticeId}': factories.createEvent,
     'PATCH …/rewards/{rewardId}': factories.createReward,
+    // Only a manager who filed the ticket may change all of its fields.
+    'PATCH …/tickets/{ticketId}': async () => {
+      const input = { category: 'other', description: 'A light flickers', unitId: resident.unitId };
+      const { body } = await manager.post(`${path}/tickets`, input).expect(201);
+      return { sender: manager, ticketId: body.id };
+    },
     'PUT /kiosk/calls/{visitId}/photo': factories.createVisit,
     'PUT /kiosk/unlocks/{requestId}/photo': factories.createPinEntry,
     'GET /call/unlocks/{requestId}': factories.createCallLinkUnlock,
@@ -159,7 +168,7 @@ export async function createInputSamples(cluster: Cluster) {
   const kiosk = await community.createKiosk(nodeA, door);
   const key = await community.createKey(resident, door);
   const factories = await createRowFactories(cluster, community, { resident, kiosk, door });
-  const routeFactories = listRouteFactories(factories);
+  const routeFactories = listRouteFactories(factories, { manager, resident, path });
 
   const { videoId } = await factories.createVideo();
   const { controllerToken, doorId: controllerDoorId } = await factories.createPairedEntrance();

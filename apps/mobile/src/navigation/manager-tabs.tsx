@@ -10,7 +10,7 @@ export function ManagerTabs(): ReactElement {
   return (
     <TabNavigator>
       <Tabs.Screen name="index" options={getTabOptions('Home', 'home-outline')} />
-      <Tabs.Protected guard={hasPermission(membership, 'tickets.work')}>
+      <Tabs.Protected guard={hasPermission(membership, 'tickets.open_board')}>
         <Tabs.Screen name="tickets" options={getTabOptions('Tickets', 'construct-outline')} />
       </Tabs.Protected>
       <Tabs.Protected guard={hasPermission(membership, 'notices.post')}>

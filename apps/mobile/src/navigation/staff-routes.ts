@@ -3,6 +3,7 @@ import type { Permission } from '@foyer/contracts/permissions';
 /** Every route in `app/(manager)` other than the tabs, which ManagerTabs guards. */
 export const PERMISSION_BY_STAFF_ROUTE: Record<string, Permission> = {
   '(modal)/adjust-points/[id]': 'perks.manage',
+  '(modal)/cancel-ticket/[id]': 'tickets.work',
   '(modal)/coupons/[id]': 'perks.manage',
   '(modal)/coupons/new': 'perks.manage',
   '(modal)/edit-post': 'notices.post',
@@ -10,9 +11,11 @@ export const PERMISSION_BY_STAFF_ROUTE: Record<string, Permission> = {
   '(modal)/new-post': 'notices.post',
   '(modal)/new-video': 'videos.manage',
   '(modal)/renew-pass': 'passes.issue',
+  '(modal)/new-ticket': 'tickets.submit_as_staff',
   '(modal)/rewards/[id]': 'perks.manage',
   '(modal)/rewards/new': 'perks.manage',
   '(modal)/smart-home-settings': 'community.manage',
+  '(modal)/ticket-photos/[id]': 'tickets.work',
   'household-requests/[id]': 'residents.manage',
   'household-requests/index': 'residents.manage',
   lockdown: 'doors.lock_down',

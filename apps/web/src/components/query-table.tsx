@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { LoadMoreButton, type PagingState } from './load-more-button';
 import { type QueryState, QueryView } from './query-view';
 
-interface QueryTableProps<Row> extends Pick<TableProps<Row>, 'label' | 'columns' | 'onRowSelect'> {
+interface QueryTableProps<Row>
+  extends Pick<TableProps<Row>, 'label' | 'columns' | 'onRowSelect' | 'selection'> {
   /** The result of useQuery or usePagedQuery. */
   query: QueryState<readonly Row[]> & PagingState;
   empty: EmptyStateProps;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PhotosService } from '@foyer/api/photos/photos.service';
 import { CouponsService } from '@foyer/api/resident-services/coupons/coupons.service';
 import { AdjustmentsService } from '@foyer/api/resident-services/points/adjustments.service';
 import { ClaimsService } from '@foyer/api/resident-services/rewards/claims.service';
@@ -10,6 +11,7 @@ import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { subDays } from 'date-fns/subDays';
+import { drawSamplePicture, type PictureName } from './sample-pictures';
 import type { SeedContext } from './seed-context';
 
 const RESIDENT_NAMES = ['ana', 'marco', 'priya'] as const;
@@ -17,12 +19,14 @@ type ResidentName = (typeof RESIDENT_NAMES)[number];
 
 interface SeededCoupon extends Omit<CreateCouponInput, 'expiresAt'> {
   expiryDayOffset: number;
+  picture?: PictureName;
   usedBy: ResidentName[];
 }
 
 interface SeededReward extends CreateRewardInput {
   redeemedBy: ResidentName[];
   isHandedOver?: boolean;
+  picture?: PictureName;
 }
 
 const COUPONS: SeededCoupon[] = [
@@ -54,6 +58,7 @@ const COUPONS: SeededCoupon[] = [
     title: '20% off any drink',
     details: 'Weekdays before 11 AM, at the shop on the corner.',
     code: 'JUNIPER20',
+    picture: 'coffee',
     pointsOnUse: 50,
     expiryDayOffset: 14,
     usedBy: ['marco', 'priya'],
@@ -70,8 +75,20 @@ const REWARDS: SeededReward[] = [
   },
   { title: 'Rooftop lounge for an evening', pointsCost: 500, stock: 8, redeemedBy: [] },
   { title: 'Guest parking for a weekend', pointsCost: 150, stock: 4, redeemedBy: ['priya'] },
-  { title: '$10 Juniper Coffee gift card', pointsCost: 100, stock: 25, redeemedBy: ['ana'] },
+  {
+    title: '$10 Juniper Coffee gift card',
+    pointsCost: 100,
+    stock: 25,
+    picture: 'coffee',
+    redeemedBy: ['ana'],
+  },
 ];
+
+async function uploadPicture({ app, members }: SeedContext, name: PictureName): Promise<string> {
+  return app
+    .get(PhotosService)
+    .storePhoto(members.manager.membershipId, await drawSamplePicture(name));
+}
 
 async function seedWelcomePoints({ app, members }: SeedContext): Promise<void> {
   for (const name of RESIDENT_NAMES) {
@@ -84,26 +101,29 @@ async function seedWelcomePoints({ app, members }: SeedContext): Promise<void> {
   }
 }
 
-async function seedCoupons(
-  { app, clock, community, members }: SeedContext,
-  now: Date,
-): Promise<void> {
+async function seedCoupons(context: SeedContext, now: Date): Promise<void> {
+  const { app, clock, community, members } = context;
   const coupons = app.get(CouponsService);
   const endOfToday = endOfDay(toWallClock(now, community.timezone));
-  for (const { expiryDayOffset, usedBy, ...fields } of COUPONS) {
+  for (const { expiryDayOffset, usedBy, picture, ...fields } of COUPONS) {
     clock.advanceBy({ days: 2 });
     const endOfLastDay = addDays(endOfToday, expiryDayOffset);
     const expiresAt = fromWallClock(endOfLastDay, community.timezone).toISOString();
-    const { id } = await coupons.createCoupon(members.manager, { ...fields, expiresAt });
+    const pictureId = picture && (await uploadPicture(context, picture));
+    const { id } = await coupons.createCoupon(members.manager, { ...fields, expiresAt, pictureId });
     for (const name of usedBy) await coupons.markCouponUsed(members[name], id);
   }
 }
 
-async function seedRewards({ app, clock, members }: SeedContext): Promise<void> {
+async function seedRewards(context: SeedContext): Promise<void> {
+  const { app, clock, members } = context;
   const redemptions = app.get(RedemptionsService);
-  for (const { redeemedBy, isHandedOver, ...fields } of REWARDS) {
+  for (const { redeemedBy, isHandedOver, picture, ...fields } of REWARDS) {
     clock.advanceBy({ days: 1 });
-    const reward = await app.get(RewardsService).createReward(members.manager, fields);
+    const pictureId = picture && (await uploadPicture(context, picture));
+    const reward = await app
+      .get(RewardsService)
+      .createReward(members.manager, { ...fields, pictureId });
     for (const name of redeemedBy) {
       const request = { requestId: randomUUID() };
       const { id } = await redemptions.redeemReward(members[name], reward.id, request);

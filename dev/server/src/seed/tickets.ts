@@ -1,18 +1,23 @@
 import { PhotosService } from '@foyer/api/photos/photos.service';
+import type { MemberPrincipal } from '@foyer/api/platform/principals/principals';
 import { TicketCommentsService } from '@foyer/api/resident-services/tickets/ticket-comments.service';
+import { TicketEditsService } from '@foyer/api/resident-services/tickets/ticket-edits.service';
 import { TicketsService } from '@foyer/api/resident-services/tickets/tickets.service';
 import type { TicketState } from '@foyer/contracts/ticket-states';
-import type { TicketCategory } from '@foyer/contracts/tickets';
+import type { TicketCategory, TicketPriority } from '@foyer/contracts/tickets';
 import { subHours } from 'date-fns/subHours';
-import type { SeedContext, SeededMembers, SeededResident } from './seed-context';
-import { drawTicketPicture, type PictureName } from './ticket-pictures';
+import { drawSamplePicture, type PictureName } from './sample-pictures';
+import type { SeedContext, SeededMembers } from './seed-context';
 
 const MINUTES_BETWEEN_STEPS = 47;
 
-type TicketStep = { state: TicketState } | { author: 'manager' | 'creator'; body: string };
+type TicketStep =
+  { state: TicketState } | { author: 'manager' | 'creator'; body: string; isInternal?: boolean };
 
 interface SampleTicket {
-  creator: SeededResident;
+  creator: MemberPrincipal;
+  location?: string;
+  priority?: TicketPriority;
   ageHours: number;
   category: TicketCategory;
   description: string;
@@ -21,8 +26,18 @@ interface SampleTicket {
   steps?: TicketStep[];
 }
 
-function listSampleTickets({ ana, marco, priya }: SeededMembers): SampleTicket[] {
+function listSampleTickets({ ana, marco, priya, concierge }: SeededMembers): SampleTicket[] {
   return [
+    {
+      creator: concierge,
+      ageHours: 5,
+      location: 'Garage',
+      priority: 'urgent',
+      category: 'electrical',
+      description: 'All the lights on the lower level are out.',
+      permissionToEnter: false,
+      steps: [{ state: 'assigned' }],
+    },
     {
       creator: ana,
       ageHours: 27,
@@ -34,6 +49,11 @@ function listSampleTickets({ ana, marco, priya }: SeededMembers): SampleTicket[]
         { state: 'assigned' },
         { author: 'manager', body: 'Our plumber will stop by. Could you clear out the cabinet?' },
         { author: 'creator', body: 'Done. The cat is friendly, but please keep the door closed.' },
+        {
+          author: 'manager',
+          body: 'Third leak here this year. Replace the whole faucet.',
+          isInternal: true,
+        },
         { state: 'in_progress' },
       ],
     },
@@ -93,14 +113,17 @@ async function seedTicket(
 
   const photoUrls: string[] = [];
   for (const name of pictures) {
-    const photoId = await photos.storePhoto(creator.membershipId, await drawTicketPicture(name));
+    const photoId = await photos.storePhoto(creator.membershipId, await drawSamplePicture(name));
     photoUrls.push(photos.signPhoto(photoId).url);
   }
   const { id } = await tickets.createTicket(creator, { ...fields, photoUrls });
 
   for (const step of steps) {
     clock.advanceBy({ minutes: MINUTES_BETWEEN_STEPS });
-    if ('state' in step) {
+    if ('state' in step && step.state === 'assigned') {
+      const changes = { assigneeId: members.technician.userId };
+      await app.get(TicketEditsService).updateTicket(members.manager, id, changes);
+    } else if ('state' in step) {
       await tickets.transitionTicket(members.manager, id, step);
     } else {
       const author = step.author === 'manager' ? members.manager : creator;

@@ -4,6 +4,7 @@ import { formatDateTime } from '@foyer/contracts/time-format';
 import { Button, Card, CardHeader, IconText, type StateChipProps, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
+import { Picture } from '../photos/picture';
 import { CouponCodePanel } from './coupon-code-panel';
 import { formatExpiry } from './format-expiry';
 
@@ -26,6 +27,7 @@ export function CouponCard({ coupon, isMarking, onMarkUsed }: CouponCardProps): 
   const isUsable = !coupon.usedAt && !isExpired;
   return (
     <Card>
+      <Picture picture={coupon.picture} />
       <CardHeader
         title={coupon.title}
         subtitle={coupon.businessName}

@@ -1,25 +1,18 @@
 import {
   type Coupon,
   type CreateCouponInput,
-  couponFieldsSchema,
   MAX_COUPON_DETAILS_LENGTH,
   type UpdateCouponInput,
 } from '@foyer/contracts/coupons';
+import { couponFormSchema, getCouponFormValues } from '@foyer/contracts/perk-forms';
 import { FormScreen } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
-import { createIntegerTextSchema } from '../../forms/integer-text-schema';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useTimeZone } from '../memberships/current-membership';
-import { ExpiryField, getPresetExpiry } from './expiry-field';
-
-const DEFAULT_LIFETIME_DAYS = 30;
-const DEFAULT_POINTS_ON_USE = 10;
-
-const couponFormSchema = couponFieldsSchema.extend({
-  pointsOnUse: createIntegerTextSchema(couponFieldsSchema.shape.pointsOnUse),
-});
+import { PictureField } from '../photos/picture-field';
+import { ExpiryField } from './expiry-field';
 
 interface CouponFormProps {
   /** Omitted for a new coupon. */
@@ -31,14 +24,7 @@ export function CouponForm({ coupon, onSubmit }: CouponFormProps): ReactElement 
   const timeZone = useTimeZone();
   const { form, screenProps } = useModalForm({
     schema: couponFormSchema,
-    defaultValues: {
-      businessName: coupon?.businessName ?? '',
-      title: coupon?.title ?? '',
-      details: coupon?.details ?? '',
-      code: coupon?.code ?? '',
-      expiresAt: coupon?.expiresAt ?? getPresetExpiry(DEFAULT_LIFETIME_DAYS, timeZone),
-      pointsOnUse: String(coupon?.pointsOnUse ?? DEFAULT_POINTS_ON_USE),
-    },
+    defaultValues: getCouponFormValues(coupon, timeZone),
     onSubmit,
   });
   const { control } = form;
@@ -87,6 +73,17 @@ export function CouponForm({ coupon, onSubmit }: CouponFormProps): ReactElement 
         placeholder="Conditions, address or opening hours"
         counterLimit={MAX_COUPON_DETAILS_LENGTH}
         multiline
+      />
+      <Controller
+        control={control}
+        name="pictureId"
+        render={({ field, fieldState }) => (
+          <PictureField
+            initialPicture={coupon?.picture}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
       />
     </FormScreen>
   );

@@ -1,7 +1,5 @@
-import { fromWallClock, toWallClock } from '@foyer/contracts/wall-clock';
+import { getPresetExpiry } from '@foyer/contracts/perk-forms';
 import { ChipGroup, DateTimeField, SPACING } from '@foyer/mobile-ui';
-import { addDays } from 'date-fns/addDays';
-import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -13,12 +11,6 @@ interface ExpiryFieldProps {
   value: string;
   onChange: (value: string) => void;
   error: string | undefined;
-}
-
-/** The end of the day that is `dayCount` days from today in `timeZone`. */
-export function getPresetExpiry(dayCount: number, timeZone: string): string {
-  const lastDay = addDays(toWallClock(new Date(), timeZone), dayCount);
-  return fromWallClock(endOfDay(lastDay), timeZone).toISOString();
 }
 
 export function ExpiryField({ value, onChange, error }: ExpiryFieldProps): ReactElement {

@@ -1,5 +1,6 @@
 import { useCoupons, useRemoveCoupon } from '@foyer/api-client/coupons';
 import { type Coupon, isCouponExpired } from '@foyer/contracts/coupons';
+import { COUPON_REMOVAL_TEXT } from '@foyer/contracts/perk-text';
 import { Button, confirmAction, PagedList, type StateChipProps, showToast } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -27,7 +28,7 @@ export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactEl
   async function confirmRemoval(coupon: Coupon): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Remove “${coupon.title}”?`,
-      message: 'Residents won’t see it any more. They keep the points that they earned with it.',
+      message: COUPON_REMOVAL_TEXT,
       confirmLabel: 'Remove',
     });
     if (!isConfirmed) return;
@@ -44,6 +45,7 @@ export function ManagedCouponList({ tabHeader, header }: SegmentLayout): ReactEl
       query={coupons}
       renderItem={(coupon) => (
         <ManagedPerkCard
+          picture={coupon.picture}
           title={coupon.title}
           subtitle={`${coupon.businessName}\n${formatExpiry(coupon, timeZone)}`}
           chip={getChip(coupon)}

@@ -1,5 +1,4 @@
-import { useCreateCoupon } from '@foyer/api-client/coupons';
-import { hasFieldValues } from '@foyer/api-client/has-field-values';
+import { matchesCouponInput, useCreateCoupon } from '@foyer/api-client/coupons';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
@@ -9,9 +8,7 @@ import { CouponForm } from './coupon-form';
 export function NewCouponScreen(): ReactElement {
   const createCoupon = useIdempotentRequest({
     sendRequest: useCreateCoupon(useCurrentMembership().communityId).mutateAsync,
-    // The API replaces an empty code with a generated one.
-    matchesInput: (coupon, input) =>
-      hasFieldValues(coupon, { ...input, code: input.code || coupon.code }),
+    matchesInput: matchesCouponInput,
   });
   return (
     <>

@@ -1,8 +1,11 @@
+import type { Photo } from '@foyer/contracts/photos';
 import { Card, CardHeader, IconButton, SPACING, type StateChipProps, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Picture } from '../photos/picture';
 
 interface ManagedPerkCardProps {
+  picture: Photo | null;
   title: string;
   subtitle: string;
   chip?: StateChipProps;
@@ -12,6 +15,7 @@ interface ManagedPerkCardProps {
 }
 
 export function ManagedPerkCard({
+  picture,
   statistics,
   onEdit,
   onRemove,
@@ -19,6 +23,7 @@ export function ManagedPerkCard({
 }: ManagedPerkCardProps): ReactElement {
   return (
     <Card>
+      <Picture picture={picture} />
       <CardHeader {...headerProps} />
       <View style={styles.footer}>
         <View style={styles.statistics}>

@@ -1,47 +1,40 @@
-import { useAdjustPoints, useResidentBalance } from '@foyer/api-client/points';
 import {
-  adjustPointsSchema,
-  createPointCountSchema,
+  matchesAdjustmentInput,
+  useAdjustPoints,
+  useResidentBalance,
+} from '@foyer/api-client/points';
+import { ADJUSTMENT_DIRECTIONS, adjustmentFormSchema } from '@foyer/contracts/perk-forms';
+import { describeAdjustment, getResidentName, getResidentUnit } from '@foyer/contracts/perk-text';
+import {
   formatPoints,
   MAX_ADJUSTMENT_NOTE_LENGTH,
   type ResidentBalance,
 } from '@foyer/contracts/points';
 import { FormScreen, Row, RowGroup, SegmentedControl, showToast } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
-import { createIntegerTextSchema } from '../../forms/integer-text-schema';
 import { useModalForm } from '../../forms/use-modal-form';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { getResidentName, getResidentUnit } from './resident-label';
-
-const DIRECTIONS = [
-  { value: 'credit', label: 'Add' },
-  { value: 'debit', label: 'Deduct' },
-] as const;
-
-const adjustmentFormSchema = adjustPointsSchema
-  .pick({ note: true })
-  .extend({ pointCount: createIntegerTextSchema(createPointCountSchema(1)) });
 
 function AdjustmentForm({ resident }: { resident: ResidentBalance }): ReactElement {
   const adjustPoints = useIdempotentRequest({
     sendRequest: useAdjustPoints(useCurrentMembership().communityId).mutateAsync,
-    matchesInput: (entry, { delta, note }) => entry.delta === delta && entry.description === note,
+    matchesInput: matchesAdjustmentInput,
   });
-  const [direction, setDirection] = useState<'credit' | 'debit'>('credit');
-  const isCredit = direction === 'credit';
   const { form, screenProps } = useModalForm({
     schema: adjustmentFormSchema,
-    defaultValues: { pointCount: '', note: '' },
-    onSubmit: async ({ pointCount, note }) => {
-      const delta = isCredit ? pointCount : -pointCount;
+    defaultValues: { direction: 'credit', pointCount: '', note: '' },
+    onSubmit: async ({ delta, note }) => {
       await adjustPoints({ membershipId: resident.id, delta, note });
-      showToast('success', `${formatPoints(pointCount)} ${isCredit ? 'added' : 'deducted'}`);
+      showToast('success', describeAdjustment(delta));
     },
   });
+  const direction = useController({ control: form.control, name: 'direction' }).field;
+  const isCredit = direction.value === 'credit';
 
   return (
     <FormScreen {...screenProps} submitLabel={isCredit ? 'Add points' : 'Deduct points'}>
@@ -53,7 +46,11 @@ function AdjustmentForm({ resident }: { resident: ResidentBalance }): ReactEleme
           icon="person-outline"
         />
       </RowGroup>
-      <SegmentedControl options={DIRECTIONS} value={direction} onChange={setDirection} />
+      <SegmentedControl
+        options={ADJUSTMENT_DIRECTIONS}
+        value={direction.value}
+        onChange={direction.onChange}
+      />
       <FormTextField
         control={form.control}
         name="pointCount"

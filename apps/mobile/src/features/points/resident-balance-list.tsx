@@ -1,12 +1,12 @@
 import { useResidentBalances } from '@foyer/api-client/points';
-import { formatPoints } from '@foyer/contracts/points';
+import { getResidentName, getResidentUnit } from '@foyer/contracts/perk-text';
+import { formatPoints, MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
 import { type EmptyStateProps, PagedList, Row } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { SearchField } from '../../forms/search-field';
 import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { SearchField } from '../perks/search-field';
-import { getResidentName, getResidentUnit } from './resident-label';
 
 const NO_RESIDENTS: EmptyStateProps = {
   icon: 'people-outline',
@@ -28,7 +28,11 @@ export function ResidentBalanceList({ tabHeader, header }: SegmentLayout): React
       header={
         <>
           {header}
-          <SearchField label="Search by name or unit" onSearch={setSearchText} />
+          <SearchField
+            label="Search by name or unit"
+            maxLength={MAX_PERKS_SEARCH_LENGTH}
+            onSearch={setSearchText}
+          />
         </>
       }
       layout="rows"

@@ -1,17 +1,31 @@
 import { useOwnRedemptions } from '@foyer/api-client/redemptions';
+import { getRedemptionState } from '@foyer/contracts/perk-text';
 import { formatPoints } from '@foyer/contracts/points';
-import type { Redemption } from '@foyer/contracts/rewards';
+import type { Redemption, RedemptionState } from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { Card, CardHeader, CodePanel, PagedList, Text } from '@foyer/mobile-ui';
+import {
+  Card,
+  CardHeader,
+  CodePanel,
+  PagedList,
+  type StateChipProps,
+  Text,
+} from '@foyer/mobile-ui';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
 import { deleteUnconfirmedRequest } from './unconfirmed-requests';
 
+const STATE_CHIPS: Record<RedemptionState, StateChipProps> = {
+  pending: { label: 'Ready', tone: 'success' },
+  handed_over: { label: 'Collected' },
+  voided: { label: 'Refunded' },
+};
+
 function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElement {
   const timeZone = useTimeZone();
   const membershipId = useCurrentMembership().id;
-  const isPending = redemption.handedOverAt === null;
+  const state = getRedemptionState(redemption);
 
   useEffect(() => {
     void deleteUnconfirmedRequest(membershipId, redemption);
@@ -22,9 +36,9 @@ function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElemen
       <CardHeader
         title={redemption.rewardTitle}
         subtitle={`${formatPoints(redemption.pointsCost)} · ${formatDateTime(redemption.redeemedAt, timeZone)}`}
-        chip={isPending ? { label: 'Ready', tone: 'success' } : { label: 'Collected' }}
+        chip={STATE_CHIPS[state]}
       />
-      {isPending && (
+      {state === 'pending' && (
         <>
           <CodePanel label="Claim code" code={redemption.claimCode} />
           <Text variant="secondary" color="textMuted" align="center">

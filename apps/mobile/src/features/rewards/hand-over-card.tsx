@@ -1,23 +1,27 @@
+import { getRedemptionState, getResidentName, getResidentUnit } from '@foyer/contracts/perk-text';
 import type { CommunityRedemption } from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { Button, Card, CardHeader, CodePanel, Text } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { useTimeZone } from '../memberships/current-membership';
-import { getResidentName, getResidentUnit } from '../points/resident-label';
+import { useHasStaffPermission, useTimeZone } from '../memberships/current-membership';
 
 interface HandOverCardProps {
   redemption: CommunityRedemption;
   isSaving: boolean;
   onHandOver: () => void;
+  onVoid: () => void;
 }
 
 export function HandOverCard({
   redemption,
   isSaving,
   onHandOver,
+  onVoid,
 }: HandOverCardProps): ReactElement {
   const timeZone = useTimeZone();
-  const { rewardTitle, claimCode, redeemedAt, handedOverAt } = redemption;
+  const { rewardTitle, claimCode, redeemedAt, handedOverAt, voidedAt } = redemption;
+  const isPending = getRedemptionState(redemption) === 'pending';
+  const canVoid = useHasStaffPermission('perks.manage');
   const resident = `${getResidentName(redemption)} · ${getResidentUnit(redemption)}`;
   return (
     <Card>
@@ -26,12 +30,19 @@ export function HandOverCard({
         subtitle={`${resident}\nRedeemed: ${formatDateTime(redeemedAt, timeZone)}`}
       />
       <CodePanel label="Claim code" code={claimCode} />
-      {handedOverAt ? (
+      {voidedAt && (
+        <Text
+          variant="label"
+          color="textMuted"
+        >{`Voided: ${formatDateTime(voidedAt, timeZone)}`}</Text>
+      )}
+      {handedOverAt && (
         <Text
           variant="label"
           color="success"
         >{`Handed over: ${formatDateTime(handedOverAt, timeZone)}`}</Text>
-      ) : (
+      )}
+      {isPending && (
         <Button
           variant="tonal"
           size="small"
@@ -39,6 +50,15 @@ export function HandOverCard({
           accessibilityLabel={`Mark handed over: ${claimCode}`}
           isLoading={isSaving}
           onPress={onHandOver}
+        />
+      )}
+      {isPending && canVoid && (
+        <Button
+          variant="secondary"
+          size="small"
+          label="Void and refund"
+          accessibilityLabel={`Void and refund: ${claimCode}`}
+          onPress={onVoid}
         />
       )}
     </Card>

@@ -1,26 +1,36 @@
-import { useCommunityRedemptions, useMarkHandedOver } from '@foyer/api-client/redemptions';
-import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
+import {
+  useCommunityRedemptions,
+  useMarkHandedOver,
+  useVoidRedemption,
+} from '@foyer/api-client/redemptions';
+import {
+  describeHandOver,
+  describeVoiding,
+  REDEMPTION_STATE_LABELS,
+} from '@foyer/contracts/perk-text';
+import { MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
+import {
+  type CommunityRedemption,
+  REDEMPTION_STATES,
+  type RedemptionState,
+} from '@foyer/contracts/rewards';
 import {
   ChipGroup,
-  type ChoiceOption,
   confirmAction,
   type EmptyStateProps,
   PagedList,
   showToast,
 } from '@foyer/mobile-ui';
 import { type ReactElement, useState } from 'react';
+import { SearchField } from '../../forms/search-field';
 import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { SearchField } from '../perks/search-field';
-import { getResidentName } from '../points/resident-label';
 import { HandOverCard } from './hand-over-card';
 
-type RedemptionState = RedemptionQuery['state'];
-
-const STATE_OPTIONS: ChoiceOption<RedemptionState>[] = [
-  { value: 'pending', label: 'To hand over' },
-  { value: 'handed_over', label: 'Handed over' },
-];
+const STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
+  value,
+  label: REDEMPTION_STATE_LABELS[value],
+}));
 
 const EMPTY_STATES: Record<RedemptionState | 'search', EmptyStateProps> = {
   pending: {
@@ -41,21 +51,32 @@ const EMPTY_STATES: Record<RedemptionState | 'search', EmptyStateProps> = {
   search: {
     icon: 'search-outline',
     title: 'No matching claims',
-    message: 'Check the code on the resident’s phone.',
+    message: 'Try the resident’s name, their unit or the code on their phone.',
   },
 };
 
 export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement {
   const { communityId } = useCurrentMembership();
   const [state, setState] = useState<RedemptionState>('pending');
-  const [claimCode, setClaimCode] = useState('');
-  const redemptions = useCommunityRedemptions(communityId, { state, claimCode });
+  const [search, setSearch] = useState('');
+  const redemptions = useCommunityRedemptions(communityId, { state, search });
   const markHandedOver = useMarkHandedOver(communityId);
+  const voidRedemption = useVoidRedemption(communityId);
+
+  async function confirmVoiding(redemption: CommunityRedemption): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: `Void the claim for “${redemption.rewardTitle}”?`,
+      message: describeVoiding(redemption),
+      confirmLabel: 'Void and refund',
+    });
+    if (!isConfirmed) return;
+    voidRedemption.mutate(redemption.id, { onSuccess: () => showToast('success', 'Claim voided') });
+  }
 
   async function confirmHandOver(redemption: CommunityRedemption): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Hand over “${redemption.rewardTitle}”?`,
-      message: `Check that ${getResidentName(redemption)} shows the code ${redemption.claimCode}.`,
+      message: describeHandOver(redemption),
       confirmLabel: 'Hand over',
       isDestructive: false,
     });
@@ -71,9 +92,13 @@ export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement
       header={
         <>
           {header}
-          <SearchField label="Find a claim code" onSearch={setClaimCode} />
-          {claimCode === '' && (
-            <ChipGroup options={STATE_OPTIONS} value={state} onChange={setState} />
+          <SearchField
+            label="Name, unit or claim code"
+            maxLength={MAX_PERKS_SEARCH_LENGTH}
+            onSearch={setSearch}
+          />
+          {search === '' && (
+            <ChipGroup isScrollable options={STATE_OPTIONS} value={state} onChange={setState} />
           )}
         </>
       }
@@ -83,9 +108,10 @@ export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement
           redemption={redemption}
           isSaving={markHandedOver.isPending && markHandedOver.variables === redemption.id}
           onHandOver={() => confirmHandOver(redemption)}
+          onVoid={() => confirmVoiding(redemption)}
         />
       )}
-      empty={EMPTY_STATES[claimCode ? 'search' : state]}
+      empty={EMPTY_STATES[search ? 'search' : state]}
     />
   );
 }

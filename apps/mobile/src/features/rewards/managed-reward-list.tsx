@@ -1,4 +1,5 @@
 import { useRemoveReward, useRewards } from '@foyer/api-client/rewards';
+import { REWARD_REMOVAL_TEXT } from '@foyer/contracts/perk-text';
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
 import { Button, confirmAction, PagedList, showToast } from '@foyer/mobile-ui';
@@ -21,7 +22,7 @@ export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactEl
   async function confirmRemoval(reward: Reward): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Remove “${reward.title}”?`,
-      message: 'Residents won’t see it any more. Claim codes that they already have stay valid.',
+      message: REWARD_REMOVAL_TEXT,
       confirmLabel: 'Remove',
     });
     if (!isConfirmed) return;
@@ -38,6 +39,7 @@ export function ManagedRewardList({ tabHeader, header }: SegmentLayout): ReactEl
       query={rewards}
       renderItem={(reward) => (
         <ManagedPerkCard
+          picture={reward.picture}
           title={reward.title}
           subtitle={formatPoints(reward.pointsCost)}
           chip={getStockChip(reward.stock)}

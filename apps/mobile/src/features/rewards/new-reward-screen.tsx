@@ -1,5 +1,4 @@
-import { hasFieldValues } from '@foyer/api-client/has-field-values';
-import { useCreateReward } from '@foyer/api-client/rewards';
+import { matchesRewardInput, useCreateReward } from '@foyer/api-client/rewards';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
@@ -9,9 +8,7 @@ import { RewardForm } from './reward-form';
 export function NewRewardScreen(): ReactElement {
   const createReward = useIdempotentRequest({
     sendRequest: useCreateReward(useCurrentMembership().communityId).mutateAsync,
-    // Residents may have redeemed it since the earlier attempt.
-    matchesInput: (reward, input) =>
-      hasFieldValues({ ...reward, stock: reward.stock + reward.redemptionCount }, input),
+    matchesInput: matchesRewardInput,
   });
   return (
     <>

@@ -4,6 +4,7 @@ import { Button, Card, CardHeader, ProgressBar, SPACING, Text } from '@foyer/mob
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
+import { Picture } from '../photos/picture';
 import { getStockChip } from './stock-chip';
 
 interface RewardCardProps {
@@ -18,6 +19,7 @@ export function RewardCard({ reward, isRedeeming, onRedeem }: RewardCardProps): 
   const isAffordable = missingPointCount <= 0;
   return (
     <Card>
+      <Picture picture={reward.picture} />
       <CardHeader title={reward.title} chip={getStockChip(reward.stock)} />
       {!isAffordable && reward.stock > 0 && (
         <ProgressBar

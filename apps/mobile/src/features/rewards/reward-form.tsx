@@ -1,32 +1,23 @@
-import { type CreateRewardInput, createRewardSchema, type Reward } from '@foyer/contracts/rewards';
+import type { RewardSubmitHandler } from '@foyer/api-client/rewards';
+import { getRewardFormValues, rewardFormSchema } from '@foyer/contracts/perk-forms';
+import type { Reward } from '@foyer/contracts/rewards';
 import { FormScreen } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
-import { createIntegerTextSchema } from '../../forms/integer-text-schema';
 import { useModalForm } from '../../forms/use-modal-form';
-
-const rewardFormSchema = createRewardSchema.extend({
-  pointsCost: createIntegerTextSchema(createRewardSchema.shape.pointsCost),
-  stock: createIntegerTextSchema(createRewardSchema.shape.stock),
-});
+import { PictureField } from '../photos/picture-field';
 
 interface RewardFormProps {
   /** Omitted for a new reward. */
   reward?: Reward;
-  onSubmit: (
-    input: CreateRewardInput,
-    changes: Partial<CreateRewardInput> | undefined,
-  ) => Promise<unknown>;
+  onSubmit: RewardSubmitHandler;
 }
 
 export function RewardForm({ reward, onSubmit }: RewardFormProps): ReactElement {
   const { form, screenProps } = useModalForm({
     schema: rewardFormSchema,
-    defaultValues: {
-      title: reward?.title ?? '',
-      pointsCost: String(reward?.pointsCost ?? ''),
-      stock: String(reward?.stock ?? ''),
-    },
+    defaultValues: getRewardFormValues(reward),
     onSubmit,
   });
   const { control } = form;
@@ -54,6 +45,17 @@ export function RewardForm({ reward, onSubmit }: RewardFormProps): ReactElement 
         label="Stock"
         hint="How many can still be redeemed."
         keyboardType="number-pad"
+      />
+      <Controller
+        control={control}
+        name="pictureId"
+        render={({ field, fieldState }) => (
+          <PictureField
+            initialPicture={reward?.picture}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
       />
     </FormScreen>
   );

@@ -14,14 +14,25 @@ import { useDiscardPrompt } from '../../forms/use-discard-prompt';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { StarInput } from './stars';
 
-export function RatingForm({ ticketId }: { ticketId: string }): ReactElement {
+interface RatingFormProps {
+  ticketId: string;
+  /** Only the first rating of a ticket earns points. */
+  isFirstRating: boolean;
+}
+
+export function RatingForm({ ticketId, isFirstRating }: RatingFormProps): ReactElement {
   const rateTicket = useRateTicket(useCurrentMembership().communityId, ticketId);
   const { form, screenProps } = useApiForm({
     schema: rateTicketSchema,
     defaultValues: { score: 0, comment: '' },
     onSubmit: async (input) => {
       await rateTicket.mutateAsync(input);
-      showToast('success', `Thank you. You earned ${formatPoints(TICKET_RATING_POINTS)}.`);
+      showToast(
+        'success',
+        isFirstRating
+          ? `Thank you. You earned ${formatPoints(TICKET_RATING_POINTS)}.`
+          : 'Thank you.',
+      );
     },
   });
   const { field: scoreField } = useController({ control: form.control, name: 'score' });
@@ -31,7 +42,11 @@ export function RatingForm({ ticketId }: { ticketId: string }): ReactElement {
     <Card>
       <CardHeader
         title="How was the repair?"
-        chip={{ label: `+${formatPoints(TICKET_RATING_POINTS)}`, tone: 'accent' }}
+        chip={
+          isFirstRating
+            ? { label: `+${formatPoints(TICKET_RATING_POINTS)}`, tone: 'success' }
+            : undefined
+        }
       />
       <StarInput value={scoreField.value} onChange={scoreField.onChange} />
       {scoreField.value > 0 && (

@@ -23,7 +23,7 @@ export function TicketRatingCard({ ticketId }: { ticketId: string }): ReactEleme
       />
     );
   }
-  if (status?.canRate) return <RatingForm ticketId={ticketId} />;
+  if (status?.canRate) return <RatingForm ticketId={ticketId} isFirstRating={!status.rating} />;
   if (!status?.rating) return null;
   return (
     <Card>

@@ -1,37 +1,55 @@
+import { matchesTicketInput, useCreateTicket } from '@foyer/api-client/tickets';
+import { TICKET_PRIORITY_OPTIONS, TICKET_TARGET_OPTIONS } from '@foyer/contracts/ticket-labels';
 import {
   createTicketSchema,
   MAX_DESCRIPTION_LENGTH,
   MAX_TICKET_PHOTOS,
 } from '@foyer/contracts/tickets';
-import { ChipGroup, FormScreen, RowGroup, SwitchRow, showToast } from '@foyer/mobile-ui';
+import {
+  ChipGroup,
+  FormScreen,
+  RowGroup,
+  SegmentedControl,
+  SwitchRow,
+  showToast,
+} from '@foyer/mobile-ui';
 import { router, Stack } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
+import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
-import { useCurrentMembership } from '../memberships/current-membership';
-import { type PhotoSource, PhotosField } from '../photos/photos-field';
-import { type DraftPhoto, usePhotoUploads } from '../photos/use-photo-uploads';
+import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
+import { PhotosField } from '../photos/photos-field';
+import { draftPhotosSchema, useDraftPhotos } from '../photos/use-draft-photos';
 import { CATEGORY_OPTIONS } from './ticket-appearance';
-import { useTicketSubmission } from './use-ticket-submission';
+import { UnitField } from './unit-field';
 
 const draftSchema = createTicketSchema
   .omit({ photoUrls: true })
-  .extend({ photos: z.custom<DraftPhoto[]>() });
+  .extend({ photos: draftPhotosSchema });
+
+const STAFF_DEFAULTS = { unitId: null, location: '', priority: 'normal' } as const;
 
 export function NewTicketScreen(): ReactElement {
-  const { communityId } = useCurrentMembership();
-  const createTicket = useTicketSubmission(communityId);
-  const uploads = usePhotoUploads(communityId);
-  const [pendingSource, setPendingSource] = useState<PhotoSource | null>(null);
+  const isFilingAsStaff = useHasStaffPermission('tickets.submit_as_staff');
+  const createTicket = useIdempotentRequest({
+    sendRequest: useCreateTicket(useCurrentMembership().communityId).mutateAsync,
+    matchesInput: matchesTicketInput,
+  });
+  const draftPhotos = useDraftPhotos();
   const { form, screenProps } = useModalForm({
     schema: draftSchema,
-    defaultValues: { category: undefined, description: '', photos: [], permissionToEnter: false },
-    onSubmit: async ({ photos, ...fields }) => {
-      const uploadedPhotos = await Promise.all(photos.map(uploads.uploadPhoto));
-      return createTicket({ ...fields, photoUrls: uploadedPhotos.map((photo) => photo.url) });
+    defaultValues: {
+      category: undefined,
+      description: '',
+      photos: [],
+      permissionToEnter: false,
+      ...(isFilingAsStaff && STAFF_DEFAULTS),
     },
+    onSubmit: async ({ photos, ...fields }) =>
+      createTicket({ ...fields, photoUrls: await draftPhotos.getPhotoUrls(photos) }),
     onSaved: () => {
       router.back();
       showToast('success', 'Request sent');
@@ -41,14 +59,51 @@ export function NewTicketScreen(): ReactElement {
   const category = useController({ control, name: 'category' });
   const photos = useController({ control, name: 'photos' }).field;
   const permissionToEnter = useController({ control, name: 'permissionToEnter' }).field;
+  const unitId = useController({ control, name: 'unitId' });
+  const priority = useController({ control, name: 'priority' }).field;
+  const isCommonArea = unitId.field.value === null;
+
+  function selectTarget(target: string): void {
+    unitId.field.onChange(target === 'unit' ? '' : null);
+    form.setValue('location', '');
+  }
 
   return (
     <FormScreen
       {...screenProps}
       submitLabel="Send request"
-      isSubmitDisabled={pendingSource !== null}
+      isSubmitDisabled={draftPhotos.isPicking}
     >
       <Stack.Screen options={{ title: 'New request' }} />
+      {isFilingAsStaff && (
+        <>
+          <SegmentedControl
+            options={TICKET_TARGET_OPTIONS}
+            value={isCommonArea ? 'common_area' : 'unit'}
+            onChange={selectTarget}
+          />
+          {isCommonArea ? (
+            <FormTextField
+              control={control}
+              name="location"
+              label="Where (optional)"
+              placeholder="Lobby, garage, pool"
+            />
+          ) : (
+            <UnitField
+              value={unitId.field.value}
+              onChange={unitId.field.onChange}
+              error={unitId.fieldState.error?.message}
+            />
+          )}
+          <ChipGroup
+            label="Priority"
+            options={TICKET_PRIORITY_OPTIONS}
+            value={priority.value}
+            onChange={priority.onChange}
+          />
+        </>
+      )}
       <ChipGroup
         label="Category"
         options={CATEGORY_OPTIONS}
@@ -67,20 +122,24 @@ export function NewTicketScreen(): ReactElement {
       <PhotosField
         photos={photos.value}
         onChange={photos.onChange}
-        pendingSource={pendingSource}
-        onPendingSourceChange={setPendingSource}
-        uploads={uploads}
+        {...draftPhotos.fieldProps}
         maxCount={MAX_TICKET_PHOTOS}
         disabled={screenProps.isSubmitting}
       />
-      <RowGroup>
-        <SwitchRow
-          title="Permission to enter"
-          subtitle="Staff may come in while you’re out"
-          value={permissionToEnter.value === true}
-          onValueChange={permissionToEnter.onChange}
-        />
-      </RowGroup>
+      {!isCommonArea && (
+        <RowGroup>
+          <SwitchRow
+            title="Permission to enter"
+            subtitle={
+              isFilingAsStaff
+                ? 'The resident said that staff may come in while they’re out'
+                : 'Staff may come in while you’re out'
+            }
+            value={permissionToEnter.value === true}
+            onValueChange={permissionToEnter.onChange}
+          />
+        </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -1,37 +1,12 @@
 import { useTransitionTicket } from '@foyer/api-client/tickets';
-import {
-  getAllowedTransitions,
-  TICKET_STATES,
-  type TicketState,
-} from '@foyer/contracts/ticket-states';
+import { listTicketActions, type TicketAction } from '@foyer/contracts/ticket-text';
 import type { TicketDetail } from '@foyer/contracts/tickets';
 import { Button, confirmAction, SPACING, usePressGuard } from '@foyer/mobile-ui';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
-
-interface TransitionAction {
-  label: string;
-  variant: 'primary' | 'secondary' | 'danger';
-  /** Set for a final state. */
-  confirmation?: { title: string; message: string };
-}
-
-function getTransitionAction(fromState: TicketState, state: TicketState): TransitionAction {
-  if (state === 'assigned') return { label: 'Mark assigned', variant: 'secondary' };
-  if (state === 'resolved') return { label: 'Mark resolved', variant: 'primary' };
-  if (state === 'closed') {
-    const confirmation = { title: 'Close this request?', message: 'It can’t be reopened later.' };
-    return { label: 'Close request', variant: 'primary', confirmation };
-  }
-  if (state === 'cancelled') {
-    const confirmation = { title: 'Cancel this request?', message: 'Nobody will come to fix it.' };
-    return { label: 'Cancel request', variant: 'danger', confirmation };
-  }
-  if (fromState === 'resolved') return { label: 'Reopen', variant: 'secondary' };
-  return { label: 'Start work', variant: 'primary' };
-}
 
 export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElement | null {
   const { communityId, userId } = useCurrentMembership();
@@ -42,13 +17,16 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
   const transition = useTransitionTicket(communityId, ticket.id);
   // The next step's button takes the place of the one that was just pressed.
   const isGuarded = usePressGuard(ticket.state);
-  const transitionStates = getAllowedTransitions(ticket, actor, new Date());
-  // Workflow order puts the step back before the step forward.
-  const allowedStates = TICKET_STATES.filter((state) => transitionStates.includes(state));
-  if (allowedStates.length === 0) return null;
+  const actions = listTicketActions(ticket, actor);
+  if (actions.length === 0) return null;
 
-  async function requestTransition(state: TicketState): Promise<void> {
-    const { label, confirmation } = getTransitionAction(ticket.state, state);
+  async function requestTransition({
+    state,
+    label,
+    confirmation,
+    needsReason,
+  }: TicketAction): Promise<void> {
+    if (needsReason) return router.navigate(`/cancel-ticket/${ticket.id}`);
     const isConfirmed =
       !confirmation ||
       (await confirmAction({ ...confirmation, confirmLabel: label, cancelLabel: 'Not now' }));
@@ -57,8 +35,8 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
 
   return (
     <View style={styles.row}>
-      {allowedStates.map((state) => {
-        const { label, variant } = getTransitionAction(ticket.state, state);
+      {actions.map((action) => {
+        const { state, label, variant } = action;
         const isLoading = transition.isPending && transition.variables.state === state;
         return (
           <Button
@@ -67,7 +45,7 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
             variant={variant}
             isLoading={isLoading}
             disabled={isGuarded || (transition.isPending && !isLoading)}
-            onPress={() => requestTransition(state)}
+            onPress={() => requestTransition(action)}
             style={styles.button}
           />
         );

@@ -1,6 +1,7 @@
-import { TICKET_CATEGORY_LABELS, TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
+import { TICKET_CATEGORY_OPTIONS, TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
 import type { TicketState } from '@foyer/contracts/ticket-states';
-import { TICKET_CATEGORIES, type TicketCategory } from '@foyer/contracts/tickets';
+import { TICKET_STATE_TONES } from '@foyer/contracts/ticket-text';
+import type { TicketCategory } from '@foyer/contracts/tickets';
 import type { ChoiceOption, IconName, StateChipProps, Tone } from '@foyer/mobile-ui';
 
 export const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
@@ -11,21 +12,19 @@ export const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
   other: 'hammer-outline',
 };
 
-export const CATEGORY_OPTIONS: ChoiceOption<TicketCategory>[] = TICKET_CATEGORIES.map((value) => ({
-  value,
-  label: TICKET_CATEGORY_LABELS[value],
-  icon: CATEGORY_ICONS[value],
-}));
+export const CATEGORY_OPTIONS: ChoiceOption<TicketCategory>[] = TICKET_CATEGORY_OPTIONS.map(
+  (option) => ({ ...option, icon: CATEGORY_ICONS[option.value] }),
+);
 
-export const STATE_APPEARANCES: Record<TicketState, { icon: IconName; tone: Tone }> = {
-  submitted: { icon: 'paper-plane-outline', tone: 'accent' },
-  assigned: { icon: 'person-outline', tone: 'info' },
-  in_progress: { icon: 'construct-outline', tone: 'warning' },
-  resolved: { icon: 'checkmark-outline', tone: 'success' },
-  closed: { icon: 'archive-outline', tone: 'neutral' },
-  cancelled: { icon: 'close-outline', tone: 'neutral' },
+export const STATE_ICONS: Record<TicketState, IconName> = {
+  submitted: 'paper-plane-outline',
+  assigned: 'person-outline',
+  in_progress: 'construct-outline',
+  resolved: 'checkmark-outline',
+  closed: 'archive-outline',
+  cancelled: 'close-outline',
 };
 
 export function getStateChip(state: TicketState): StateChipProps {
-  return { label: TICKET_STATE_LABELS[state], tone: STATE_APPEARANCES[state].tone };
+  return { label: TICKET_STATE_LABELS[state], tone: TICKET_STATE_TONES[state] };
 }

@@ -1,23 +1,16 @@
-import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import { formatTicketLocation, TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import { formatTicketAge } from '@foyer/contracts/ticket-text';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Card, CardHeader, IconText, Text } from '@foyer/mobile-ui';
-import { differenceInDays } from 'date-fns/differenceInDays';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
 import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
-import { PermissionFact, TicketFacts } from './ticket-facts';
+import { AssigneeFact, PermissionFact, TicketFacts, TicketMarks } from './ticket-facts';
 
 interface TicketCardProps {
   ticket: Ticket;
-}
-
-function formatTicketAge({ createdAt }: Ticket, timeZone: string): string {
-  const dayCount = differenceInDays(new Date(), createdAt);
-  if (dayCount < 1) return formatTimeAgo(createdAt, timeZone);
-  return dayCount === 1 ? '1 day ago' : `${dayCount} days ago`;
 }
 
 function PhotoCountFact({ ticket }: TicketCardProps): ReactElement | null {
@@ -50,13 +43,15 @@ export function BoardTicketCard({ ticket }: TicketCardProps): ReactElement {
     <Card onPress={() => router.navigate(`/tickets/${ticket.id}`)}>
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
-        title={formatUnitName(ticket.unit)}
+        title={formatTicketLocation(ticket)}
         subtitle={`${TICKET_CATEGORY_LABELS[ticket.category]} · ${formatTicketAge(ticket, timeZone)}`}
         chip={getStateChip(ticket.state)}
       />
       <Text numberOfLines={2}>{ticket.description}</Text>
+      <TicketMarks ticket={ticket} />
       <TicketFacts>
-        <PermissionFact isGranted={ticket.permissionToEnter} />
+        <AssigneeFact ticket={ticket} />
+        <PermissionFact ticket={ticket} />
         <PhotoCountFact ticket={ticket} />
       </TicketFacts>
     </Card>

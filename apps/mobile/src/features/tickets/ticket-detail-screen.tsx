@@ -1,24 +1,27 @@
 import { useTicket } from '@foyer/api-client/tickets';
-import { TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
-import type { TicketDetail } from '@foyer/contracts/tickets';
-import { formatUnitName } from '@foyer/contracts/unit-name';
+import { formatTicketLocation, TICKET_CATEGORY_LABELS } from '@foyer/contracts/ticket-labels';
+import { isTicketOpen } from '@foyer/contracts/ticket-states';
+import { canChangePermissionToEnter, type TicketDetail } from '@foyer/contracts/tickets';
 import { Card, CardHeader, DetailScreen, IconText, SectionHeader, Text } from '@foyer/mobile-ui';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ScreenLoader } from '../../navigation/screen-loader';
-import { useCurrentMembership } from '../memberships/current-membership';
+import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 import { PhotoThumbnails } from '../photos/photo-thumbnails';
 import { TicketRatingCard } from '../ticket-ratings/ticket-rating-card';
 import { CommentComposer } from './comment-composer';
 import { TicketActions } from './ticket-actions';
 import { CATEGORY_ICONS, getStateChip } from './ticket-appearance';
-import { PermissionFact, TicketFacts } from './ticket-facts';
+import { TicketContacts } from './ticket-contacts';
+import { AssignmentCard, PermissionSwitch } from './ticket-controls';
+import { AssigneeFact, PermissionFact, TicketFacts, TicketMarks } from './ticket-facts';
 import { TicketTimeline } from './ticket-timeline';
 
 function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
   const { userId } = useCurrentMembership();
+  const canWorkTickets = useHasStaffPermission('tickets.work');
   const photos = ticket.photoUrls.map((url, index) => ({
     url,
     thumbnailUrl: ticket.thumbnailUrls[index],
@@ -29,14 +32,16 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
         title={TICKET_CATEGORY_LABELS[ticket.category]}
-        subtitle={formatUnitName(ticket.unit)}
+        subtitle={formatTicketLocation(ticket)}
         chip={getStateChip(ticket.state)}
       />
       <Text selectable>{ticket.description}</Text>
       {photos.length > 0 && <PhotoThumbnails photos={photos} />}
+      {canWorkTickets && <TicketMarks ticket={ticket} />}
       <TicketFacts>
         {showsCreator && <IconText icon="person-outline" text={ticket.creatorName} />}
-        <PermissionFact isGranted={ticket.permissionToEnter} />
+        <AssigneeFact ticket={ticket} />
+        {!canChangePermissionToEnter(ticket, userId) && <PermissionFact ticket={ticket} />}
       </TicketFacts>
     </Card>
   );
@@ -45,6 +50,7 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
 export function TicketDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { communityId, userId } = useCurrentMembership();
+  const canWorkTickets = useHasStaffPermission('tickets.work');
   const ticketQuery = useTicket(communityId, id);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const entryCountRef = useRef(Number.POSITIVE_INFINITY);
@@ -70,7 +76,10 @@ export function TicketDetailScreen(): ReactElement {
           footer={<CommentComposer key={id} ticketId={id} />}
         >
           <TicketSummary ticket={ticket} />
+          {canChangePermissionToEnter(ticket, userId) && <PermissionSwitch ticket={ticket} />}
           <TicketActions ticket={ticket} />
+          {canWorkTickets && isTicketOpen(ticket) && <AssignmentCard ticket={ticket} />}
+          {canWorkTickets && <TicketContacts contacts={ticket.contacts} />}
           {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
           <SectionHeader title="Timeline" />
           <View onLayout={() => revealOwnNewComment(ticket)}>

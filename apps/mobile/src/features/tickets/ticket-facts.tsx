@@ -1,13 +1,33 @@
-import { IconText, SPACING } from '@foyer/mobile-ui';
+import { listTicketMarks } from '@foyer/contracts/ticket-text';
+import type { Ticket } from '@foyer/contracts/tickets';
+import { IconText, SPACING, StateChip } from '@foyer/mobile-ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export function PermissionFact({ isGranted }: { isGranted: boolean }): ReactElement {
-  return isGranted ? (
+export function PermissionFact({ ticket }: { ticket: Ticket }): ReactElement | null {
+  if (!ticket.unitId) return null;
+  return ticket.permissionToEnter ? (
     <IconText icon="lock-open-outline" text="Permission to enter" color="success" />
   ) : (
     <IconText icon="lock-closed-outline" text="Ask before entering" color="warning" />
   );
+}
+
+export function TicketMarks({ ticket }: { ticket: Ticket }): ReactElement | null {
+  const marks = listTicketMarks(ticket);
+  if (marks.length === 0) return null;
+  return (
+    <View style={styles.marks}>
+      {marks.map((mark) => (
+        <StateChip key={mark.label} {...mark} />
+      ))}
+    </View>
+  );
+}
+
+export function AssigneeFact({ ticket }: { ticket: Ticket }): ReactElement | null {
+  if (!ticket.assigneeName) return null;
+  return <IconText icon="construct-outline" text={`Assigned to ${ticket.assigneeName}`} />;
 }
 
 export function TicketFacts({ children }: { children: ReactNode }): ReactElement {
@@ -15,5 +35,6 @@ export function TicketFacts({ children }: { children: ReactNode }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xxs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xxs },
 });

@@ -1,29 +1,42 @@
-import { TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
+import { getTimelineEntryTitle, TICKET_STATE_TONES } from '@foyer/contracts/ticket-text';
 import type { TicketTimelineEntry } from '@foyer/contracts/tickets';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { Card, createThemedStyles, IconCircle, InsetPanel, SPACING, Text } from '@foyer/mobile-ui';
+import {
+  Card,
+  createThemedStyles,
+  IconCircle,
+  type IconName,
+  InsetPanel,
+  SPACING,
+  Text,
+  type Tone,
+} from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
-import { STATE_APPEARANCES } from './ticket-appearance';
+import { PhotoThumbnails } from '../photos/photo-thumbnails';
+import { STATE_ICONS } from './ticket-appearance';
 
-const COMMENT_APPEARANCE = { icon: 'chatbubble-outline', tone: 'neutral' } as const;
+function getAppearance({ state, isInternal }: TicketTimelineEntry): { icon: IconName; tone: Tone } {
+  if (state) return { icon: STATE_ICONS[state], tone: TICKET_STATE_TONES[state] };
+  return isInternal
+    ? { icon: 'lock-closed-outline', tone: 'warning' }
+    : { icon: 'chatbubble-outline', tone: 'neutral' };
+}
 
 interface TimelineItemProps {
   entry: TicketTimelineEntry;
-  isAfterResolution: boolean;
+  title: string;
   isLast: boolean;
 }
 
-function TimelineItem({ entry, isAfterResolution, isLast }: TimelineItemProps): ReactElement {
+function TimelineItem({ entry, title, isLast }: TimelineItemProps): ReactElement {
   const styles = useStyles();
   const { userId, community } = useCurrentMembership();
-  const { state, body } = entry;
-  const { icon, tone } = state ? STATE_APPEARANCES[state] : COMMENT_APPEARANCE;
+  const { body, photos } = entry;
+  const { icon, tone } = getAppearance(entry);
   const author = entry.authorId === userId ? 'You' : entry.authorName;
   const time = formatDateTime(entry.at, community.timezone);
-  const isReopening = state === 'in_progress' && isAfterResolution;
-  const title = state ? TICKET_STATE_LABELS[state] : 'Comment';
 
   return (
     <View accessible style={styles.item}>
@@ -33,7 +46,7 @@ function TimelineItem({ entry, isAfterResolution, isLast }: TimelineItemProps): 
       </View>
       <View style={[styles.content, !isLast && styles.spaced]}>
         <Text variant="label">
-          {isReopening ? 'Reopened' : title}
+          {title}
           {author ? <Text variant="secondary" color="textMuted">{` · ${author}`}</Text> : null}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -42,6 +55,7 @@ function TimelineItem({ entry, isAfterResolution, isLast }: TimelineItemProps): 
         {body ? (
           <InsetPanel style={styles.comment}>
             <Text selectable>{body}</Text>
+            {photos.length > 0 && <PhotoThumbnails photos={photos} />}
           </InsetPanel>
         ) : null}
       </View>
@@ -51,14 +65,13 @@ function TimelineItem({ entry, isAfterResolution, isLast }: TimelineItemProps): 
 
 export function TicketTimeline({ entries }: { entries: TicketTimelineEntry[] }): ReactElement {
   const styles = useStyles();
-  const resolutionIndex = entries.findIndex((entry) => entry.state === 'resolved');
   return (
     <Card style={styles.card}>
       {entries.map((entry, index) => (
         <TimelineItem
           key={entry.id}
           entry={entry}
-          isAfterResolution={resolutionIndex !== -1 && index > resolutionIndex}
+          title={getTimelineEntryTitle(entry, entries)}
           isLast={index === entries.length - 1}
         />
       ))}
@@ -73,5 +86,5 @@ const useStyles = createThemedStyles((colors) => ({
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   content: { flex: 1 },
   spaced: { paddingBottom: SPACING.lg },
-  comment: { marginTop: SPACING.xs, padding: SPACING.sm },
+  comment: { gap: SPACING.xs, marginTop: SPACING.xs, padding: SPACING.sm },
 }));

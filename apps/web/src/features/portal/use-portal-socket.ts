@@ -2,6 +2,7 @@ import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
 import { getNoticeKeyPrefix } from '@foyer/api-client/notices';
 import { createSocketConnection } from '@foyer/api-client/socket';
 import { getVideosQueryKey } from '@foyer/api-client/videos';
+import { getTicketQueryKeys } from '@foyer/api-client/tickets';
 import type { UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import { useQueryClient } from '@tanstack/react-query';
@@ -36,6 +37,11 @@ export function usePortalSocket(): CallSocket | undefined {
     socket.on('videos:update', ({ communityId }) =>
       queryClient.invalidateQueries({ queryKey: getVideosQueryKey(communityId) }),
     );
+    socket.on('ticket:update', ({ communityId, ticketId }) => {
+      for (const queryKey of getTicketQueryKeys(communityId, ticketId)) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    });
     setCurrentSocket(socket);
     connect();
     return disconnect;

@@ -1,4 +1,3 @@
-import { MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
 import { MAX_FONT_SCALE, TextField } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
@@ -6,11 +5,12 @@ const DEBOUNCE_DELAY_MS = 250;
 
 interface SearchFieldProps {
   label: string;
+  maxLength: number;
   /** Called once typing has paused. */
   onSearch: (searchText: string) => void;
 }
 
-export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
+export function SearchField({ label, maxLength, onSearch }: SearchFieldProps): ReactElement {
   const [text, setText] = useState('');
   const handleSearch = useEffectEvent(onSearch);
 
@@ -29,7 +29,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
       value={text}
       onChangeText={setText}
-      maxLength={MAX_PERKS_SEARCH_LENGTH}
+      maxLength={maxLength}
       autoCapitalize="none"
       autoCorrect={false}
       clearButtonMode="while-editing"

@@ -30,6 +30,14 @@ const PICTURES = {
     <path d="M426 230h108M426 390h108M860 256v108" stroke="#CFC9BF" stroke-width="40"/>
     ${createDrop(575, 630)}
     <ellipse cx="575" cy="790" rx="230" ry="46" fill="#7DBDE8"/>`,
+  coffee: `
+    <rect width="1200" height="900" fill="#E9D8C3"/>
+    <rect y="640" width="1200" height="260" fill="#A9794F"/>
+    <ellipse cx="600" cy="670" rx="270" ry="44" fill="#F6F1E8"/>
+    <circle cx="780" cy="500" r="70" fill="none" stroke="#3F6B57" stroke-width="36"/>
+    <path d="M420 400h360v110a160 160 0 0 1-160 160h-40a160 160 0 0 1-160-160Z" fill="#3F6B57"/>
+    <ellipse cx="600" cy="400" rx="172" ry="34" fill="#6B4226" stroke="#F6F1E8" stroke-width="16"/>
+    <path d="M550 320q-34-44 0-80t0-70M650 320q-34-44 0-80t0-70" fill="none" stroke="#FBF7F0" stroke-width="18" stroke-linecap="round"/>`,
   outlet: `
     <rect width="1200" height="900" fill="#C9D3C0"/>
     <rect y="800" width="1200" height="100" fill="#F4F1EA"/>
@@ -41,7 +49,7 @@ const PICTURES = {
 
 export type PictureName = keyof typeof PICTURES;
 
-export function drawTicketPicture(name: PictureName): Promise<Buffer> {
+export function drawSamplePicture(name: PictureName): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">${PICTURES[name]}</svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }

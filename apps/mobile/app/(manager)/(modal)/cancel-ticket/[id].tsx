@@ -1,0 +1,1 @@
+export { CancelTicketScreen as default } from '../../../../src/features/tickets/cancel-ticket-screen';

@@ -1,0 +1,1 @@
+export { NewTicketScreen as default } from '../../../src/features/tickets/new-ticket-screen';

@@ -1,0 +1,1 @@
+export { TicketPhotosScreen as default } from '../../../../src/features/tickets/ticket-photos-screen';

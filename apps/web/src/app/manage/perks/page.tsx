@@ -1,0 +1,5 @@
+import type { Metadata } from 'next';
+
+export { PerksPage as default } from '../../../features/perks/perks-page';
+
+export const metadata: Metadata = { title: 'Perks' };

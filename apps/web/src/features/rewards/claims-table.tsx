@@ -1,0 +1,126 @@
+import {
+  useCommunityRedemptions,
+  useMarkHandedOver,
+  useVoidRedemption,
+} from '@foyer/api-client/redemptions';
+import {
+  describeHandOver,
+  describeVoiding,
+  getRedemptionState,
+  getResidentName,
+  getResidentUnit,
+  REDEMPTION_STATE_LABELS,
+} from '@foyer/contracts/perk-text';
+import { type CommunityRedemption, REDEMPTION_STATES } from '@foyer/contracts/rewards';
+import { formatDateTime } from '@foyer/contracts/time-format';
+import { Select } from '@foyer/web-ui/select';
+import { StateChip } from '@foyer/web-ui/state-chip';
+import { PackageCheck } from 'lucide-react';
+import { useSearchParams } from 'next/navigation';
+import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { QueryTable } from '../../components/query-table';
+import { setSearchParam } from '../../components/search-params';
+import { formatCount } from '../../components/text-format';
+import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
+import { useCommunity, useHasPermission } from '../portal/community-context';
+
+const STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
+  value,
+  label: REDEMPTION_STATE_LABELS[value],
+}));
+
+const EMPTY_STATE = {
+  icon: PackageCheck,
+  title: 'No claims here',
+  message: 'A claim appears when a resident redeems a reward.',
+};
+
+function ClaimStatus({ claim }: { claim: CommunityRedemption }): ReactElement {
+  const communityId = useCommunity().id;
+  const markHandedOver = useMarkHandedOver(communityId);
+  const voidRedemption = useVoidRedemption(communityId);
+  const canVoid = useHasPermission('perks.manage');
+  const state = getRedemptionState(claim);
+  if (state !== 'pending') {
+    return (
+      <StateChip tone={state === 'voided' ? 'neutral' : 'success'}>
+        {REDEMPTION_STATE_LABELS[state]}
+      </StateChip>
+    );
+  }
+  return (
+    <div className="flex stacked:flex-wrap gap-2 whitespace-nowrap">
+      <ConfirmedActionButton
+        label="Hand over"
+        buttonProps={{ variant: 'tonal', 'aria-label': `Hand over ${claim.claimCode}` }}
+        title={`Hand over “${claim.rewardTitle}”?`}
+        description={describeHandOver(claim)}
+        isDestructive={false}
+        successMessage="Reward handed over"
+        onConfirm={() => markHandedOver.mutateAsync(claim.id)}
+      />
+      {canVoid && (
+        <ConfirmedActionButton
+          label="Void and refund"
+          buttonProps={{ children: 'Void', 'aria-label': `Void ${claim.claimCode}` }}
+          title={`Void the claim for “${claim.rewardTitle}”?`}
+          description={describeVoiding(claim)}
+          successMessage="Claim voided"
+          onConfirm={() => voidRedemption.mutateAsync(claim.id)}
+        />
+      )}
+    </div>
+  );
+}
+
+export function ClaimsTable(): ReactElement {
+  const community = useCommunity();
+  const search = usePerkSearch();
+  const requestedState = useSearchParams().get('state');
+  const state = REDEMPTION_STATES.find((value) => value === requestedState) ?? 'pending';
+  const claimsQuery = useCommunityRedemptions(community.id, { state, search });
+
+  return (
+    <>
+      <PerkSearchBar placeholder="Name, unit or claim code">
+        {!search && (
+          <Select
+            label="State"
+            isLabelHidden
+            options={STATE_OPTIONS}
+            value={state}
+            onChange={(event) => setSearchParam('state', event.target.value)}
+          />
+        )}
+      </PerkSearchBar>
+      <QueryTable
+        label="Claims"
+        query={claimsQuery}
+        totalLabel={formatCount(claimsQuery.totalCount, 'claim')}
+        empty={search ? NO_MATCHES : EMPTY_STATE}
+        columns={[
+          { header: 'Reward', stackedAs: 'title', renderCell: (claim) => claim.rewardTitle },
+          { header: 'Resident', renderCell: getResidentName },
+          { header: 'Unit', renderCell: getResidentUnit },
+          {
+            header: 'Code',
+            className: 'whitespace-nowrap',
+            renderCell: (claim) => claim.claimCode,
+          },
+          {
+            header: 'Redeemed',
+            renderCell: (claim) => formatDateTime(claim.redeemedAt, community.timezone),
+          },
+          {
+            header: 'Status',
+            isHeaderHidden: true,
+            stackedAs: 'line',
+            className: 'w-px',
+            renderCell: (claim) => <ClaimStatus claim={claim} />,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { createMember } from '@foyer/api/test/factories';
+import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
+import { createTicket } from '@foyer/api/test/ticket-factories';
+import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/axe';
+import { clickButton } from './support/buttons';
+import { test } from './support/fixtures';
+import { openPortal } from './support/portal';
+
+test('a concierge files a ticket for a unit, with a photo', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createUnit({ label: '101' });
+  await openPortal(page, await createMember(community, 'concierge'), '/manage/tickets');
+
+  await clickButton(page, 'New ticket');
+  await page.getByLabel('For', { exact: true }).selectOption('Unit');
+  await page.getByLabel('Unit', { exact: true }).selectOption('North 101');
+  await page.getByLabel('Description').fill('Water is coming through the ceiling');
+  await page
+    .locator('[type=file]')
+    .setInputFiles({ name: 'leak.jpg', mimeType: 'image/jpeg', buffer: ENTRY_PHOTO });
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  await clickButton(page, 'File ticket');
+
+  await expect(
+    page.getByRole('dialog', { name: 'North 101' }).getByRole('link', { name: 'Open photo 1' }),
+  ).toBeVisible();
+});
+
+test('a manager assigns two tickets that arrive while the page is open', async ({
+  page,
+  backend,
+}) => {
+  const community = await backend.createCommunity();
+  await createMember(community, 'technician', { displayName: 'Theo Novak' });
+  await openPortal(page, community.manager, '/manage/tickets');
+  await createTicket(community, await community.createResident());
+  await createTicket(community, community.manager, { location: 'Lobby', priority: 'urgent' });
+  await expect(page.getByText('2 tickets')).toBeVisible();
+
+  await page.getByLabel('Select all').check();
+  await clickButton(page, 'Assign or prioritize');
+  await page.getByLabel('Assignee').selectOption('Theo Novak');
+  await clickButton(page, 'Save');
+
+  await expect(page.locator('tbody tr')).toHaveText([
+    /Assigned.*Theo Novak/,
+    /Assigned.*Theo Novak/,
+  ]);
+});
+
+test('a technician writes an internal comment', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const ticket = await createTicket(community, await community.createResident());
+  await openPortal(
+    page,
+    await createMember(community, 'technician'),
+    `/manage/tickets?ticket=${ticket.id}`,
+  );
+
+  await page.getByLabel('Comment').fill('Bring a new cartridge');
+  await page.getByLabel('Internal').check();
+  await clickButton(page, 'Add internal comment');
+
+  await expect(page.getByRole('dialog').locator('ol li').last()).toHaveText(
+    /^Internal comment.*Bring a new cartridge/,
+  );
+  expect(await findAxeViolations(page)).toEqual([]);
+});
