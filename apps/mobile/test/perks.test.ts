@@ -169,6 +169,7 @@ describe('the reward form', () => {
     expect((await api.waitForRequest(CREATE_REWARD_ROUTE)).body).toEqual({
       requestId: expect.any(String),
       title: 'Tote bag',
+      pictureId: null,
       pointsCost: 1500,
       stock: 9,
     });

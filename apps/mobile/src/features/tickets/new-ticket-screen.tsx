@@ -16,7 +16,6 @@ import {
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import * as z from 'zod';
 import { useIdempotentRequest } from '../../api/use-idempotent-request';
 import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';

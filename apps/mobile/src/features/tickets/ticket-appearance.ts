@@ -2,7 +2,7 @@ import { TICKET_CATEGORY_OPTIONS, TICKET_STATE_LABELS } from '@foyer/contracts/t
 import type { TicketState } from '@foyer/contracts/ticket-states';
 import { TICKET_STATE_TONES } from '@foyer/contracts/ticket-text';
 import type { TicketCategory } from '@foyer/contracts/tickets';
-import type { ChoiceOption, IconName, StateChipProps, Tone } from '@foyer/mobile-ui';
+import type { ChoiceOption, IconName, StateChipProps } from '@foyer/mobile-ui';
 
 export const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
   plumbing: 'water-outline',
