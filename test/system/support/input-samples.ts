@@ -47,7 +47,10 @@ const CONSTANT_SAMPLES: SampleValues = {
 const ROSTER_FILE = new Blob(['Unit,Name,Email\n101,Ana Silva,ana@example.com\n']);
 
 /** For the routes that use up their row, or need other values than the shared ones. */
-function listRouteFactories(factories, { manager, resident, path }): Record<string, () => Promise<SampleValues>> {
+function listRouteFactories(
+  factories,
+  { manager, resident, path },
+): Record<string, () => Promise<SampleValues>> {
   const getRosterSamples = async () => ({ file: ROSTER_FILE });
   return {
     'POST /auth/sessions': factories.createSignInCode,

@@ -5,6 +5,7 @@ import {
   DoorOpen,
   EyeOff,
   FileUp,
+  Gift,
   History,
   IdCard,
   KeyRound,
@@ -19,6 +20,7 @@ import {
   ShieldCheck,
   UserSearch,
   UsersRound,
+  Wrench,
 } from 'lucide-react';
 
 export interface NavigationGroup {
@@ -90,7 +92,11 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
   },
   {
     title: 'Resident services',
-    links: [{ href: '/manage/posts', label: 'Posts', icon: Megaphone, permission: 'notices.post' }],
+    links: [
+      { href: '/manage/tickets', label: 'Tickets', icon: Wrench, permission: 'tickets.open_board' },
+      { href: '/manage/perks', label: 'Perks', icon: Gift, permission: 'rewards.hand_over' },
+      { href: '/manage/posts', label: 'Posts', icon: Megaphone, permission: 'notices.post' },
+    ],
   },
   {
     title: 'Security',

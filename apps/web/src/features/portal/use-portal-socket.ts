@@ -1,8 +1,8 @@
 import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
 import { getNoticeKeyPrefix } from '@foyer/api-client/notices';
 import { createSocketConnection } from '@foyer/api-client/socket';
-import { getVideosQueryKey } from '@foyer/api-client/videos';
 import { getTicketQueryKeys } from '@foyer/api-client/tickets';
+import { getVideosQueryKey } from '@foyer/api-client/videos';
 import type { UserToServerCallEvents } from '@foyer/contracts/call-sockets';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import { useQueryClient } from '@tanstack/react-query';
