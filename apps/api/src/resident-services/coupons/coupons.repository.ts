@@ -1,11 +1,10 @@
 import type { CouponQuery } from '@foyer/contracts/coupons';
 import { and, desc, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
-import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
-import { foldSearchExpression } from '#platform/database/search-text';
+import { buildTextSearchCondition } from '../text-search';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
 
 type CouponKey = { communityId: string; couponId: string };
@@ -31,12 +30,11 @@ function matchesCouponQuery(
   { communityId, now }: CouponViewer,
   { scope, search }: CouponQuery,
 ): SQL | undefined {
-  const patterns = parseSearch(search);
-  const searchText = foldSearchExpression(sql`${coupons.businessName} || ' ' || ${coupons.title}`);
+  const searchText = sql`${coupons.businessName} || ' ' || ${coupons.title}`;
   return and(
     isListedInCommunity(communityId),
     scope === 'all' ? undefined : gt(coupons.expiresAt, now),
-    patterns && matchesAllPatterns(searchText, patterns.wordPatterns),
+    buildTextSearchCondition(searchText, search),
   );
 }
 

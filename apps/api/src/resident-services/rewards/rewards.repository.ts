@@ -1,11 +1,10 @@
 import type { RewardQuery, UpdateRewardInput } from '@foyer/contracts/rewards';
 import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
-import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
-import { foldSearchExpression } from '#platform/database/search-text';
+import { buildTextSearchCondition } from '../text-search';
 import { type RewardRow, rewards } from './rewards.tables';
 
 export type RewardKey = { communityId: string; rewardId: string };
@@ -19,12 +18,7 @@ function matchesRewardKey({ communityId, rewardId }: RewardKey): SQL | undefined
 }
 
 function matchesRewardSearch(communityId: string, search: string): SQL | undefined {
-  const patterns = parseSearch(search);
-  const searchText = foldSearchExpression(sql`${rewards.title}`);
-  return and(
-    isListedInCommunity(communityId),
-    patterns && matchesAllPatterns(searchText, patterns.wordPatterns),
-  );
+  return and(isListedInCommunity(communityId), buildTextSearchCondition(rewards.title, search));
 }
 
 export function countRewards(
