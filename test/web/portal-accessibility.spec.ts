@@ -7,7 +7,7 @@ import { test } from './support/fixtures';
 import { findHorizontalOverflow } from './support/overflow';
 import { followSidebarLink, openPortal } from './support/portal';
 
-const PAGE_COUNT = 18;
+const PAGE_COUNT = 20;
 const MAX_TAB_PRESS_COUNT = 200;
 const LONG_NAME = 'The Residences at North Maple Court and Lakeshore Promenade';
 

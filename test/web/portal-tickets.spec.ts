@@ -1,4 +1,3 @@
-import { createMember } from '@foyer/api/test/factories';
 import { ENTRY_PHOTO } from '@foyer/api/test/test-kiosks';
 import { createTicket } from '@foyer/api/test/ticket-factories';
 import { expect } from '@playwright/test';
@@ -7,10 +6,17 @@ import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
+async function createStaffMember(community, role, options = {}) {
+  const member = await community.createManager(options);
+  const memberPath = `${community.path}/memberships/${member.membershipId}`;
+  await community.manager.patch(memberPath, { role }).expect(204);
+  return member;
+}
+
 test('a concierge files a ticket for a unit, with a photo', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await community.createUnit({ label: '101' });
-  await openPortal(page, await createMember(community, 'concierge'), '/manage/tickets');
+  await openPortal(page, await createStaffMember(community, 'concierge'), '/manage/tickets');
 
   await clickButton(page, 'New ticket');
   await page.getByLabel('For', { exact: true }).selectOption('Unit');
@@ -32,7 +38,7 @@ test('a manager assigns two tickets that arrive while the page is open', async (
   backend,
 }) => {
   const community = await backend.createCommunity();
-  await createMember(community, 'technician', { displayName: 'Theo Novak' });
+  await createStaffMember(community, 'technician', { displayName: 'Theo Novak' });
   await openPortal(page, community.manager, '/manage/tickets');
   await createTicket(community, await community.createResident());
   await createTicket(community, community.manager, { location: 'Lobby', priority: 'urgent' });
@@ -54,7 +60,7 @@ test('a technician writes an internal comment', async ({ page, backend }) => {
   const ticket = await createTicket(community, await community.createResident());
   await openPortal(
     page,
-    await createMember(community, 'technician'),
+    await createStaffMember(community, 'technician'),
     `/manage/tickets?ticket=${ticket.id}`,
   );
 
