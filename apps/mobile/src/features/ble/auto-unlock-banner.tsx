@@ -1,4 +1,5 @@
 import { Banner } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useAdapters } from '../../adapters/adapters';
@@ -7,29 +8,31 @@ import { useAutoUnlockBlocker } from './auto-unlock-service';
 import type { BleBlocker } from './ble-requirements';
 import { getBleRuntime } from './ble-runtime';
 
-const BLUETOOTH_PERMISSION_NAME = Platform.OS === 'android' ? 'Nearby devices' : 'Bluetooth';
-
 const BANNER_TEXTS: Record<BleBlocker, { title: string; message: string }> = {
   bluetooth_permission: {
-    title: 'Auto-unlock needs Bluetooth permission',
-    message: `Foyer uses Bluetooth to reach the door as you walk up. Allow ${BLUETOOTH_PERMISSION_NAME} for Foyer in your phone’s settings.`,
+    title: /* i18n */ 'Auto-unlock needs Bluetooth permission',
+    message:
+      Platform.OS === 'android'
+        ? /* i18n */ 'Foyer uses Bluetooth to reach the door as you walk up. Allow Nearby devices for Foyer in your phone’s settings.'
+        : /* i18n */ 'Foyer uses Bluetooth to reach the door as you walk up. Allow Bluetooth for Foyer in your phone’s settings.',
   },
   location_permission: {
-    title: 'Auto-unlock needs location permission',
+    title: /* i18n */ 'Auto-unlock needs location permission',
     message:
-      'It lets your phone notice a nearby door. Foyer never reads your position. Allow Location for Foyer in your phone’s settings.',
+      /* i18n */ 'It lets your phone notice a nearby door. Foyer never reads your position. Allow Location for Foyer in your phone’s settings.',
   },
   bluetooth_off: {
-    title: 'Bluetooth is off',
-    message: 'Auto-unlock can’t find your doors until you turn Bluetooth on.',
+    title: /* i18n */ 'Bluetooth is off',
+    message: /* i18n */ 'Auto-unlock can’t find your doors until you turn Bluetooth on.',
   },
   location_off: {
-    title: 'Location is off',
-    message: 'On this version of Android, auto-unlock finds doors only while Location is on.',
+    title: /* i18n */ 'Location is off',
+    message:
+      /* i18n */ 'On this version of Android, auto-unlock finds doors only while Location is on.',
   },
   unsupported: {
-    title: 'Auto-unlock isn’t available on this phone',
-    message: 'It doesn’t have Bluetooth Low Energy. You can still open doors from Home.',
+    title: /* i18n */ 'Auto-unlock isn’t available on this phone',
+    message: /* i18n */ 'It doesn’t have Bluetooth Low Energy. You can still open doors from Home.',
   },
 };
 
@@ -45,7 +48,9 @@ function openSystemSettings(blocker: BleBlocker): Promise<void> {
 }
 
 export function BlockerBanner({ blocker }: { blocker: BleBlocker }): ReactElement {
+  const { i18n } = useLingui();
   const adapters = useAdapters();
+  const { title, message } = BANNER_TEXTS[blocker];
 
   // A second phone inherits the setting, and iOS lists no permission that was never requested.
   async function resolveBlocker(): Promise<void> {
@@ -54,12 +59,13 @@ export function BlockerBanner({ blocker }: { blocker: BleBlocker }): ReactElemen
   }
 
   const action = {
-    label: 'Open phone settings',
+    label: i18n.t('Open phone settings'),
     onPress: () => resolveBlocker().catch(adapters.crashReporter.reportError),
   };
   return (
     <Banner
-      {...BANNER_TEXTS[blocker]}
+      title={i18n.t(title)}
+      message={i18n.t(message)}
       tone="warning"
       action={blocker === 'unsupported' ? undefined : action}
     />

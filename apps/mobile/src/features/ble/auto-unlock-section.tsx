@@ -1,4 +1,5 @@
 import { Row, RowGroup, SectionHeader, SwitchRow } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useMembershipSetting } from '../memberships/use-membership-setting';
@@ -8,6 +9,7 @@ import { isTransientBlocker } from './ble-requirements';
 import { getBleRuntime } from './ble-runtime';
 
 export function AutoUnlockSection(): ReactElement {
+  const { i18n } = useLingui();
   const adapters = useAdapters();
   const setting = useMembershipSetting('bleAutoUnlock');
   const blocker = useAutoUnlockBlocker();
@@ -21,11 +23,11 @@ export function AutoUnlockSection(): ReactElement {
 
   return (
     <>
-      <SectionHeader title="Doors" />
+      <SectionHeader title={i18n.t('Doors')} />
       <RowGroup>
         <SwitchRow
-          title="Auto-unlock"
-          subtitle="Doors open over Bluetooth as you walk up"
+          title={i18n.t('Auto-unlock')}
+          subtitle={i18n.t('Doors open over Bluetooth as you walk up')}
           icon="bluetooth-outline"
           tone="info"
           value={setting.value && !isOverridden}
@@ -33,8 +35,8 @@ export function AutoUnlockSection(): ReactElement {
         />
         {isOverridden && (
           <Row
-            title="Stop using auto-unlock"
-            subtitle="On all your phones"
+            title={i18n.t('Stop using auto-unlock')}
+            subtitle={i18n.t('On all your phones')}
             icon="close-outline"
             tone="neutral"
             trailing={null}

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AppState, Platform } from 'react-native';
 import type { BleCentral, BleConnection } from '../../adapters/ble-central';
@@ -115,7 +116,7 @@ export class AutoUnlocker {
       void notificationAsync(NotificationFeedbackType.Success);
       return;
     }
-    markDoorFailed(doorId, BLE_FAILURE_REASONS[outcome]);
+    markDoorFailed(doorId, i18n.t(BLE_FAILURE_REASONS[outcome]));
     // The door received no proof, so a phone that is still there may complete another dwell.
     if (outcome === 'connection_failed' || isAwaitingRefresh) tracker.resetDoor(doorId);
   }

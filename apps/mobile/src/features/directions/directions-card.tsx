@@ -11,11 +11,13 @@ import {
   SPACING,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RouteMap } from './route-map';
 
 export function DirectionsCard({ directions }: { directions: Directions }): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const { entrance, steps } = directions;
   const mapContent = createRouteMapContent(directions);
@@ -27,7 +29,7 @@ export function DirectionsCard({ directions }: { directions: Directions }): Reac
         <View style={styles.entrance}>
           <Icon name="location-outline" color="accent" />
           <Text variant="bodyStrong" style={styles.rowText}>
-            Start at {entrance.name}
+            {i18n.t('Start at {entranceName}', { entranceName: entrance.name })}
           </Text>
         </View>
       )}

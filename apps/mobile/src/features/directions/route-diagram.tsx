@@ -1,18 +1,20 @@
 import { DIAGRAM, projectOntoDiagram } from '@foyer/contracts/route-geometry';
 import { LABEL_FONT_SIZE, type RouteMapContent } from '@foyer/contracts/route-map';
 import { FONT_FAMILIES, useTheme } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Text } from 'react-native-svg';
 
 export function RouteDiagram({ geometry, labels }: RouteMapContent): ReactElement {
+  const { i18n } = useLingui();
   const { colors } = useTheme();
   const { pin, destination, polylinePoints } = projectOntoDiagram(geometry);
   return (
     <View
       accessible
       role="img"
-      aria-label="Diagram of the entrance and route"
+      aria-label={i18n.t('Diagram of the entrance and route')}
       style={StyleSheet.absoluteFill}
     >
       <Svg

@@ -1,5 +1,6 @@
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import type { Door } from '@foyer/contracts/doors';
+import { i18n } from '@foyer/contracts/i18n';
 import { DOOR_OPEN_DURATION_MS, getOpenDurationMs } from '@foyer/contracts/unlock-timing';
 import { create } from 'zustand';
 
@@ -57,7 +58,8 @@ export function markDoorOpen(
 }
 
 export function markDoorRelocked(doorId: string): void {
-  setDoorActivity(doorId, { status: 'relocked', reason: RELOCKED_REASON }, FAILURE_DURATION_MS);
+  const reason = i18n.t(RELOCKED_REASON);
+  setDoorActivity(doorId, { status: 'relocked', reason }, FAILURE_DURATION_MS);
 }
 
 export function markDoorFailed(doorId: string, reason: string): void {

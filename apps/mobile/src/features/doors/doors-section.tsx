@@ -2,6 +2,7 @@ import { useDoors } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
@@ -16,6 +17,7 @@ function getMaxNameLength(doors: Door[]): number {
 }
 
 export function DoorsSection(): ReactElement {
+  const { i18n } = useLingui();
   const membership = useCurrentMembership();
   const doorsQuery = useDoors(membership.communityId);
   const hasLargeText = useHasLargeText();
@@ -30,13 +32,13 @@ export function DoorsSection(): ReactElement {
       query={doorsQuery}
       empty={{
         icon: 'lock-closed-outline',
-        title: 'No doors yet',
+        title: i18n.t('No doors yet'),
         message: hasPermission(membership, 'doors.manage')
-          ? 'Add your first door in the management portal.'
-          : 'They’ll appear here once your manager has set them up.',
+          ? i18n.t('Add your first door in the management portal.')
+          : i18n.t('They’ll appear here once your manager has set them up.'),
       }}
       skeleton={
-        <View accessible aria-busy aria-label="Loading doors" style={styles.grid}>
+        <View accessible aria-busy aria-label={i18n.t('Loading doors')} style={styles.grid}>
           {SKELETON_KEYS.map((key) => (
             <View key={key} style={cellStyle}>
               <Skeleton height={DOOR_TILE_HEIGHT} radius={RADII.card} />

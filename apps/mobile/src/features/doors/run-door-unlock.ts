@@ -2,6 +2,7 @@ import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import type { MemberUnlock } from '@foyer/api-client/member-unlock';
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import type { Door } from '@foyer/contracts/doors';
+import { i18n } from '@foyer/contracts/i18n';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
@@ -22,7 +23,7 @@ export interface Opening {
 function showUnlockSuccess(door: NamedDoor, openDurationMs: number): void {
   markDoorOpen(door.id, openDurationMs);
   void notificationAsync(NotificationFeedbackType.Success);
-  AccessibilityInfo.announceForAccessibility(`${door.name} is open`);
+  AccessibilityInfo.announceForAccessibility(i18n.t('{doorName} is open', { doorName: door.name }));
 }
 
 function isDoorBusy(door: NamedDoor): boolean {
@@ -42,7 +43,7 @@ function showLateOpening(door: NamedDoor, remainingOpenMs: number): void {
     showUnlockSuccess(door, remainingOpenMs);
   } else if (!isDoorBusy(door)) {
     markDoorRelocked(door.id);
-    AccessibilityInfo.announceForAccessibility(RELOCKED_REASON);
+    AccessibilityInfo.announceForAccessibility(i18n.t(RELOCKED_REASON));
   }
 }
 

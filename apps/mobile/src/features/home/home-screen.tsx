@@ -2,6 +2,7 @@ import { useMemberships } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -31,12 +32,8 @@ import { SettingsButton } from '../settings/settings-button';
 import { MissedCallsBanner } from '../visits/missed-calls-banner';
 import { getGreetingName } from './greeting-name';
 
-const SWITCH_COMMUNITY_ACTION = {
-  label: 'Switch community',
-  onPress: () => router.navigate('/switch-community'),
-};
-
 export function HomeScreen(): ReactElement {
+  const { i18n } = useLingui();
   const queryClient = useQueryClient();
   const membership = useCurrentMembership();
   const activeView = useActiveView();
@@ -44,14 +41,18 @@ export function HomeScreen(): ReactElement {
   const canDecideRequests = useHasStaffPermission('residents.manage');
   const { data: user } = useCurrentUser();
   const { data: memberships = [] } = useMemberships();
+  const switchCommunityAction = {
+    label: i18n.t('Switch community'),
+    onPress: () => router.navigate('/switch-community'),
+  };
 
   return (
     <TabScreen
-      label={activeView === 'manager' ? 'Management' : 'Welcome home'}
-      title={`Hi, ${getGreetingName(user?.displayName ?? '')}`}
+      label={activeView === 'manager' ? i18n.t('Management') : i18n.t('Welcome home')}
+      title={i18n.t('Hi, {name}', { name: getGreetingName(user?.displayName ?? '') })}
       subtitle={`${getMembershipLabel(membership)} · ${membership.community.name}`}
       isSubtitleCompact
-      subtitleAction={memberships.length > 1 ? SWITCH_COMMUNITY_ACTION : undefined}
+      subtitleAction={memberships.length > 1 ? switchCommunityAction : undefined}
       action={
         <>
           <NotificationsButton />

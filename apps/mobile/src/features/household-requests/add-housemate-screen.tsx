@@ -1,6 +1,7 @@
 import { useCreateHouseholdRequest } from '@foyer/api-client/household-requests';
 import { createHouseholdRequestSchema } from '@foyer/contracts/household-requests';
 import { ChipGroup, FormScreen, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,12 +9,8 @@ import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership } from '../memberships/current-membership';
 
-const KIND_OPTIONS = [
-  { value: 'invite', label: 'With the app' },
-  { value: 'no_account', label: 'Without an account' },
-] as const;
-
 export function AddHousemateScreen(): ReactElement {
+  const { i18n } = useLingui();
   const createRequest = useCreateHouseholdRequest(useCurrentMembership().communityId);
   const { form, screenProps } = useModalForm({
     schema: createHouseholdRequestSchema,
@@ -24,23 +21,30 @@ export function AddHousemateScreen(): ReactElement {
   const needsEmail = kindField.value === 'invite';
 
   return (
-    <FormScreen {...screenProps} submitLabel="Send request">
-      <Stack.Screen options={{ title: 'Add someone' }} />
+    <FormScreen {...screenProps} submitLabel={i18n.t('Send request')}>
+      <Stack.Screen options={{ title: i18n.t('Add someone') }} />
       <ChipGroup
-        label="How will they get in?"
-        options={KIND_OPTIONS}
+        label={i18n.t('How will they get in?')}
+        options={[
+          { value: 'invite', label: i18n.t('With the app') },
+          { value: 'no_account', label: i18n.t('Without an account') },
+        ]}
         value={kindField.value}
         onChange={kindField.onChange}
       />
       <Text color="textMuted">
         {needsEmail
-          ? 'For someone who lives with you. Once your manager approves, they get an invite by email.'
-          : 'For a child, or someone who lives with you and doesn’t use the app. Once your manager approves, they’re a resident.'}
+          ? i18n.t(
+              'For someone who lives with you. Once your manager approves, they get an invite by email.',
+            )
+          : i18n.t(
+              'For a child, or someone who lives with you and doesn’t use the app. Once your manager approves, they’re a resident.',
+            )}
       </Text>
       <FormTextField
         control={form.control}
         name="displayName"
-        label="Their name"
+        label={i18n.t('Their name')}
         autoComplete="off"
         autoCapitalize="words"
         returnKeyType={needsEmail ? 'next' : 'send'}
@@ -51,7 +55,7 @@ export function AddHousemateScreen(): ReactElement {
         <FormTextField
           control={form.control}
           name="email"
-          label="Their email"
+          label={i18n.t('Their email')}
           keyboardType="email-address"
           autoComplete="off"
           autoCapitalize="none"

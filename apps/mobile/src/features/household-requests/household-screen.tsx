@@ -9,12 +9,14 @@ import {
   SectionHeader,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { OwnRequestCard } from './own-request-card';
 
 export function HouseholdScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { id: membershipId, communityId, unit } = useCurrentMembership();
   const query = useOwnHousehold(communityId);
 
@@ -23,13 +25,13 @@ export function HouseholdScreen(): ReactElement {
       onRefresh={query.refetch}
       footer={
         <Button
-          label="Add someone"
+          label={i18n.t('Add someone')}
           icon="person-add-outline"
           onPress={() => router.navigate('/add-housemate')}
         />
       }
     >
-      <Stack.Screen options={{ title: 'Household' }} />
+      <Stack.Screen options={{ title: i18n.t('Household') }} />
       <QueryState query={query}>
         {({ members, requests }) => (
           <>
@@ -40,15 +42,16 @@ export function HouseholdScreen(): ReactElement {
                   key={id}
                   title={displayName}
                   icon="person-outline"
-                  value={id === membershipId ? 'You' : undefined}
+                  value={id === membershipId ? i18n.t('You') : undefined}
                 />
               ))}
             </RowGroup>
             <Text variant="secondary" color="textMuted">
-              Everyone here opens the doors and gets your unit’s calls. If someone has left, tell
-              your manager.
+              {i18n.t(
+                'Everyone here opens the doors and gets your unit’s calls. If someone has left, tell your manager.',
+              )}
             </Text>
-            {requests.length > 0 && <SectionHeader title="Your requests" />}
+            {requests.length > 0 && <SectionHeader title={i18n.t('Your requests')} />}
             {requests.map((request) => (
               <OwnRequestCard key={request.id} request={request} />
             ))}

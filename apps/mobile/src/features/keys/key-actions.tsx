@@ -3,6 +3,7 @@ import { isValidKeyState } from '@foyer/contracts/key-state';
 import { KEY_WINDOW_LIMIT } from '@foyer/contracts/key-window';
 import type { SharedKey } from '@foyer/contracts/keys';
 import { Banner, Row, RowGroup } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
@@ -12,6 +13,7 @@ import { useKeyRevocation } from './use-key-revocation';
 import { useKeyState } from './use-key-state';
 
 export function KeyActions({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const state = useKeyState(sharedKey);
   const { canRevoke, isRevoking, requestRevocation } = useKeyRevocation(sharedKey);
@@ -23,38 +25,46 @@ export function KeyActions({ sharedKey }: { sharedKey: SharedKey }): ReactElemen
   return (
     <>
       {sharedKey.isUsePending && (
-        <Banner message="The door hasn’t confirmed that it opened. If it didn’t, this key will work again." />
+        <Banner
+          message={i18n.t(
+            'The door hasn’t confirmed that it opened. If it didn’t, this key will work again.',
+          )}
+        />
       )}
       {url !== null && <ShareKeyButton sharedKey={sharedKey} />}
       <RowGroup>
         {url !== null && (
           <>
             <Row
-              title="Copy link"
+              title={i18n.t('Copy link')}
               icon="copy-outline"
               trailing={null}
               onPress={() => copyKeyLink(url)}
             />
-            <Row title="View as guest" icon="eye-outline" onPress={() => openKeyLink(url)} />
+            <Row
+              title={i18n.t('View as guest')}
+              icon="eye-outline"
+              onPress={() => openKeyLink(url)}
+            />
           </>
         )}
         {canRenew && (
           <Row
-            title="Renew"
-            subtitle="More time, with the same link and PIN"
+            title={i18n.t('Renew')}
+            subtitle={i18n.t('More time, with the same link and PIN')}
             icon="time-outline"
             onPress={() => router.navigate(`/renew-key?id=${sharedKey.id}`)}
           />
         )}
         <Row
-          title="Repeat"
-          subtitle="A new key like this one"
+          title={i18n.t('Repeat')}
+          subtitle={i18n.t('A new key like this one')}
           icon="duplicate-outline"
           onPress={() => router.navigate(`/repeat-key?id=${sharedKey.id}`)}
         />
         {canRevoke && (
           <Row
-            title="Revoke"
+            title={i18n.t('Revoke')}
             icon="close-circle-outline"
             tone="danger"
             trailing={null}

@@ -1,5 +1,6 @@
 import type { SharedKey } from '@foyer/contracts/keys';
 import { Card, createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
@@ -7,21 +8,21 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { KeySummary } from './key-summary';
 import { useKeyRevocation } from './use-key-revocation';
 
-const REVOKE_ACTIONS = [{ name: 'revoke', label: 'Revoke' }];
-
 function RevokePanel(): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.revokePanel}>
       <Icon name="close-circle-outline" color="onDanger" />
       <Text variant="label" color="onDanger">
-        Revoke
+        {i18n.t('Revoke')}
       </Text>
     </View>
   );
 }
 
 export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
@@ -54,7 +55,7 @@ export function KeyCard({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
     >
       <Card
         onPress={handlePress}
-        accessibilityActions={canRevoke ? REVOKE_ACTIONS : []}
+        accessibilityActions={canRevoke ? [{ name: 'revoke', label: i18n.t('Revoke') }] : []}
         onAccessibilityAction={requestRevocation}
       >
         <KeySummary sharedKey={sharedKey} maxDoorLineCount={2} />

@@ -1,5 +1,6 @@
 import { useKeyOpenings, useSharedKey } from '@foyer/api-client/keys';
 import { Card, PagedList, SectionHeader } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScreenLoader } from '../../navigation/screen-loader';
@@ -10,6 +11,7 @@ import { KeyPinPanel } from './key-pin-panel';
 import { KeySummary } from './key-summary';
 
 export function KeyDetailScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { communityId } = useCurrentMembership();
   const keyQuery = useSharedKey(communityId, id);
@@ -20,7 +22,11 @@ export function KeyDetailScreen(): ReactElement {
   }
 
   return (
-    <ScreenLoader title="Key" notFoundTitle="This key is no longer available" query={keyQuery}>
+    <ScreenLoader
+      title={i18n.t('Key')}
+      notFoundTitle={i18n.t('This key is no longer available')}
+      query={keyQuery}
+    >
       {(sharedKey) => (
         <PagedList
           query={{ ...openingsQuery, refetch: refetchQueries }}
@@ -32,14 +38,14 @@ export function KeyDetailScreen(): ReactElement {
                 <KeyPinPanel sharedKey={sharedKey} />
               </Card>
               <KeyActions sharedKey={sharedKey} />
-              <SectionHeader title="Openings" />
+              <SectionHeader title={i18n.t('Openings')} />
             </>
           }
           renderItem={(opening) => <KeyOpeningRow opening={opening} />}
           empty={{
             icon: 'footsteps-outline',
-            title: 'No openings',
-            message: 'Each use of this key is listed here.',
+            title: i18n.t('No openings'),
+            message: i18n.t('Each use of this key is listed here.'),
           }}
         />
       )}

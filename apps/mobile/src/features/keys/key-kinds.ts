@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import type { CreateKeyInput } from '@foyer/contracts/keys';
 import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
@@ -5,19 +6,27 @@ import type { WeeklyHours } from '@foyer/contracts/weekly-hours';
 const INITIAL_WEEKLY_HOURS: WeeklyHours = { weekdays: [], startTime: '09:00', endTime: '17:00' };
 
 export const KEY_KIND_OPTIONS = [
-  { value: 'visit', label: 'Visit', icon: 'person-outline' },
-  { value: 'delivery', label: 'Delivery', icon: 'cube-outline' },
-  { value: 'weekly', label: 'Weekly', icon: 'repeat-outline' },
-  { value: 'single_use', label: 'Single use', icon: 'flash-outline' },
+  { value: 'visit', label: /* i18n */ 'Visit', icon: 'person-outline' },
+  { value: 'delivery', label: /* i18n */ 'Delivery', icon: 'cube-outline' },
+  { value: 'weekly', label: /* i18n */ 'Weekly', icon: 'repeat-outline' },
+  { value: 'single_use', label: /* i18n */ 'Single use', icon: 'flash-outline' },
 ] as const;
 export type KeyKind = (typeof KEY_KIND_OPTIONS)[number]['value'];
 
-export const KEY_KIND_HINTS: Record<KeyKind, string> = {
-  visit: 'Your guest can come and go until the key ends.',
-  delivery: `Ends ${DELIVERY_DURATION_MINUTES} minutes after the first door opens.`,
-  weekly: 'Works every week, on the days and hours you choose.',
-  single_use: 'Opens one door, one time.',
-};
+export function describeKeyKind(kind: KeyKind): string {
+  switch (kind) {
+    case 'visit':
+      return i18n.t('Your guest can come and go until the key ends.');
+    case 'delivery':
+      return i18n.t('Ends {minuteCount} minutes after the first door opens.', {
+        minuteCount: DELIVERY_DURATION_MINUTES,
+      });
+    case 'weekly':
+      return i18n.t('Works every week, on the days and hours you choose.');
+    case 'single_use':
+      return i18n.t('Opens one door, one time.');
+  }
+}
 
 type KindFields = Pick<CreateKeyInput, 'singleUse' | 'delivery' | 'weeklyHours'>;
 

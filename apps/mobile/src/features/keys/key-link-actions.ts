@@ -1,11 +1,11 @@
 import type { Community } from '@foyer/contracts/communities';
+import { i18n } from '@foyer/contracts/i18n';
 import { formatPin } from '@foyer/contracts/key-pin';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { toWallClock } from '@foyer/contracts/wall-clock';
+import { formatInstant, formatTime } from '@foyer/contracts/time-format';
 import { showToast } from '@foyer/mobile-ui';
-import { format } from 'date-fns/format';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
@@ -15,23 +15,28 @@ import { Share } from 'react-native';
 
 /** The message may be read on another day, so it never says "Today". */
 function formatAbsoluteTime(instant: string, timeZone: string): string {
-  return format(toWallClock(instant, timeZone), "EEE, MMM d 'at' h:mm a");
+  const date = formatInstant(instant, timeZone, 'weekdayDate');
+  return i18n.t('{date} at {time}', { date, time: formatTime(instant, timeZone) });
 }
 
 function createShareMessage(sharedKey: SharedKey, community: Community): string {
   const { singleUse, delivery, weeklyHours, pin, url } = sharedKey;
   const start = formatAbsoluteTime(sharedKey.startsAt, community.timezone);
   const end = formatAbsoluteTime(sharedKey.endsAt, community.timezone);
+  const communityValues = { communityName: community.name, address: community.address };
   const lines = [
     'purpose' in sharedKey
-      ? `Here’s your pass to ${community.name}, ${community.address}.`
-      : `Here’s your key to ${community.name}, ${community.address}.`,
+      ? i18n.t('Here’s your pass to {communityName}, {address}.', communityValues)
+      : i18n.t('Here’s your key to {communityName}, {address}.', communityValues),
     singleUse
-      ? `It works once, between ${start} and ${end}.`
-      : `It works from ${start} until ${end}.`,
-    weeklyHours && `Hours: ${formatWeeklyHours(weeklyHours)}.`,
-    delivery && `Once you open a door, you have ${DELIVERY_DURATION_MINUTES} minutes for the rest.`,
-    pin && `No signal? Enter PIN ${formatPin(pin)} at the kiosk.`,
+      ? i18n.t('It works once, between {start} and {end}.', { start, end })
+      : i18n.t('It works from {start} until {end}.', { start, end }),
+    weeklyHours && i18n.t('Hours: {hours}.', { hours: formatWeeklyHours(weeklyHours) }),
+    delivery &&
+      i18n.t('Once you open a door, you have {minuteCount} minutes for the rest.', {
+        minuteCount: DELIVERY_DURATION_MINUTES,
+      }),
+    pin && i18n.t('No signal? Enter PIN {pin} at the kiosk.', { pin: formatPin(pin) }),
     // Android drops Share's `url` option, so the link is part of the message.
     url,
   ];
@@ -42,20 +47,20 @@ export async function shareKeyLink(sharedKey: SharedKey, community: Community): 
   try {
     await Share.share({ message: createShareMessage(sharedKey, community) });
   } catch {
-    showToast('error', 'Sharing didn’t open. Copy the link instead.');
+    showToast('error', i18n.t('Sharing didn’t open. Copy the link instead.'));
   }
 }
 
 export async function copyKeyLink(url: string): Promise<void> {
   const wasCopied = await setStringAsync(url).catch(() => false);
-  if (wasCopied) showToast('success', 'Link copied');
-  else showToast('error', 'The link couldn’t be copied. Share it instead.');
+  if (wasCopied) showToast('success', i18n.t('Link copied'));
+  else showToast('error', i18n.t('The link couldn’t be copied. Share it instead.'));
 }
 
 export async function openKeyLink(url: string): Promise<void> {
   try {
     await openURL(url);
   } catch {
-    showToast('error', 'Your browser didn’t open. Copy the link instead.');
+    showToast('error', i18n.t('Your browser didn’t open. Copy the link instead.'));
   }
 }

@@ -4,6 +4,7 @@ import type { Door } from '@foyer/contracts/doors';
 import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
+import { formatList } from '@foyer/contracts/list-format';
 import { getPassChip } from '@foyer/contracts/pass-presets';
 import type { Pass } from '@foyer/contracts/passes';
 import {
@@ -13,6 +14,7 @@ import {
   formatTime,
 } from '@foyer/contracts/time-format';
 import { CardHeader, IconText, SPACING } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -38,6 +40,7 @@ interface KeySummaryProps {
 
 /** The content of a key's or pass's card, in the list and on the detail screen. */
 export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const state = useKeyState(sharedKey);
   const { data: doors } = useDoors(sharedKey.communityId);
@@ -46,12 +49,12 @@ export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): Re
     'purpose' in sharedKey ? getPassChip({ ...sharedKey, state }) : KEY_STATE_CHIPS[state];
   const deliveryText =
     state === 'active' && sharedKey.usedAt
-      ? `Delivery, works until ${formatTime(sharedKey.usedAt, timeZone)}`
-      : 'Delivery';
+      ? i18n.t('Delivery, works until {time}', { time: formatTime(sharedKey.usedAt, timeZone) })
+      : i18n.t('Delivery');
 
   return (
     <>
-      <CardHeader title={sharedKey.holderName} chip={chip} />
+      <CardHeader title={sharedKey.holderName} chip={{ ...chip, label: i18n.t(chip.label) }} />
       <View style={styles.lines}>
         <IconText icon="time-outline" text={formatWindow(sharedKey, timeZone)} />
         {sharedKey.weeklyHours && (
@@ -61,10 +64,10 @@ export function KeySummary({ sharedKey, maxDoorLineCount }: KeySummaryProps): Re
           <IconText
             icon="lock-open-outline"
             numberOfLines={maxDoorLineCount}
-            text={doorNames.join(', ') || 'Its doors are no longer available'}
+            text={formatList(doorNames) || i18n.t('Its doors are no longer available')}
           />
         )}
-        {sharedKey.singleUse && <IconText icon="flash-outline" text="Single use" />}
+        {sharedKey.singleUse && <IconText icon="flash-outline" text={i18n.t('Single use')} />}
         {sharedKey.delivery && <IconText icon="cube-outline" text={deliveryText} />}
       </View>
     </>

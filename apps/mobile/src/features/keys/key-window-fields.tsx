@@ -1,6 +1,7 @@
 import type { WindowPreset } from '@foyer/contracts/key-presets';
 import { getLatestKeyEnd, type KeyWindow, type WindowLimit } from '@foyer/contracts/key-window';
 import { DateTimeField } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { min } from 'date-fns/min';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
@@ -21,6 +22,7 @@ interface KeyWindowFieldsProps {
 }
 
 export function KeyWindowFields({ controls, hint }: KeyWindowFieldsProps): ReactElement {
+  const { i18n } = useLingui();
   const { value, limit, error, setWindow } = controls;
   const timeZone = useTimeZone();
 
@@ -34,13 +36,13 @@ export function KeyWindowFields({ controls, hint }: KeyWindowFieldsProps): React
   return (
     <>
       <DateTimeField
-        label="Starts"
+        label={i18n.t('Starts')}
         value={value.startsAt}
         onChange={changeStart}
         timeZone={timeZone}
       />
       <DateTimeField
-        label="Ends"
+        label={i18n.t('Ends')}
         value={value.endsAt}
         onChange={(endsAt) => setWindow({ ...value, endsAt })}
         timeZone={timeZone}

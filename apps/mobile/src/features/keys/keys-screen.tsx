@@ -1,5 +1,6 @@
 import { useSharedKeys } from '@foyer/api-client/keys';
 import { Banner, Button, PagedList } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useIsOffline } from '../../api/connectivity';
@@ -12,6 +13,7 @@ function openNewKey(): void {
 }
 
 export function KeysScreen(): ReactElement {
+  const { i18n } = useLingui();
   const sectionProps = useKeySections(useSharedKeys(useCurrentMembership().communityId));
   const isOffline = useIsOffline();
 
@@ -19,25 +21,27 @@ export function KeysScreen(): ReactElement {
     <PagedList
       {...sectionProps}
       tabHeader={{
-        label: 'Guests',
-        title: 'Keys',
-        action: <Button label="New key" size="small" onPress={openNewKey} />,
+        label: i18n.t('Guests'),
+        title: i18n.t('Keys'),
+        action: <Button label={i18n.t('New key')} size="small" onPress={openNewKey} />,
       }}
       header={
         isOffline && (
           <Banner
             tone="warning"
             icon="cloud-offline-outline"
-            message="Keys you’ve shared keep working while you’re offline."
+            message={i18n.t('Keys you’ve shared keep working while you’re offline.')}
           />
         )
       }
       renderItem={(sharedKey) => <KeyCard sharedKey={sharedKey} />}
       empty={{
         icon: 'key-outline',
-        title: 'No keys yet',
-        message: 'Send a guest or courier a link that opens your doors. They don’t need the app.',
-        action: { label: 'Share a key', onPress: openNewKey },
+        title: i18n.t('No keys yet'),
+        message: i18n.t(
+          'Send a guest or courier a link that opens your doors. They don’t need the app.',
+        ),
+        action: { label: i18n.t('Share a key'), onPress: openNewKey },
       }}
     />
   );

@@ -9,6 +9,7 @@ import {
 import { KEY_WINDOW_LIMIT, MAX_KEY_WINDOW_DAYS } from '@foyer/contracts/key-window';
 import type { SharedKey } from '@foyer/contracts/keys';
 import { Banner, ChipGroup, FormScreen } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { minutesInDay } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
@@ -17,9 +18,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { HolderAndDoorFields } from './holder-and-door-fields';
 import {
+  describeKeyKind,
   getKeyKind,
   getKindFields,
-  KEY_KIND_HINTS,
   KEY_KIND_OPTIONS,
   type KeyKind,
 } from './key-kinds';
@@ -48,6 +49,7 @@ function listInitialDoors({ doors, repeatedKey }: NewKeyFormProps): Door[] {
 }
 
 export function NewKeyForm({ doors, repeatedKey }: NewKeyFormProps): ReactElement {
+  const { i18n } = useLingui();
   const { community } = useCurrentMembership();
   const [kind, setKind] = useState<KeyKind>(repeatedKey ? getKeyKind(repeatedKey) : 'visit');
   const { form, screenProps, windowControls } = useKeyForm({
@@ -85,20 +87,25 @@ export function NewKeyForm({ doors, repeatedKey }: NewKeyFormProps): ReactElemen
   }
 
   return (
-    <FormScreen {...screenProps} submitLabel="Create and share">
+    <FormScreen {...screenProps} submitLabel={i18n.t('Create and share')}>
       <ChipGroup
-        label="What kind of key?"
-        options={KEY_KIND_OPTIONS}
+        label={i18n.t('What kind of key?')}
+        options={KEY_KIND_OPTIONS.map((option) => ({ ...option, label: i18n.t(option.label) }))}
         value={kind}
         onChange={changeKind}
-        hint={KEY_KIND_HINTS[kind]}
+        hint={describeKeyKind(kind)}
       />
       <HolderAndDoorFields control={control} doors={doors} />
       {kind === 'single_use' && doorIds.length > 1 && (
         <Banner
           tone="warning"
-          message="A single-use key opens only one of these doors. A Delivery key lets someone through all of them."
-          action={{ label: 'Make it a Delivery key', onPress: () => changeKind('delivery') }}
+          message={i18n.t(
+            'A single-use key opens only one of these doors. A Delivery key lets someone through all of them.',
+          )}
+          action={{
+            label: i18n.t('Make it a Delivery key'),
+            onPress: () => changeKind('delivery'),
+          }}
         />
       )}
       {weeklyHours.field.value ? (
@@ -109,15 +116,18 @@ export function NewKeyForm({ doors, repeatedKey }: NewKeyFormProps): ReactElemen
         />
       ) : (
         <ChipGroup
-          label="When"
-          options={KEY_PRESETS}
+          label={i18n.t('When')}
+          options={KEY_PRESETS.map((option) => ({ ...option, label: i18n.t(option.label) }))}
           value={typeof preset === 'string' ? preset : null}
           onChange={windowControls.applyPreset}
         />
       )}
       <KeyWindowFields
         controls={windowControls}
-        hint={`Up to ${MAX_KEY_WINDOW_DAYS} days, in local time at ${community.name}.`}
+        hint={i18n.t('Up to {dayCount} days, in local time at {communityName}.', {
+          dayCount: MAX_KEY_WINDOW_DAYS,
+          communityName: community.name,
+        })}
       />
     </FormScreen>
   );

@@ -2,6 +2,7 @@ import { suggestRenewalEnd } from '@foyer/contracts/key-presets';
 import { getLatestKeyEnd, type WindowLimit } from '@foyer/contracts/key-window';
 import { type RenewKeyInput, renewKeySchema, type SharedKey } from '@foyer/contracts/keys';
 import { Card, DateTimeField, FormScreen, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -22,6 +23,7 @@ export function RenewalForm({
   hint,
   sendRequest,
 }: RenewalFormProps): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const now = new Date();
   const { form, screenProps } = useModalForm({
@@ -31,19 +33,19 @@ export function RenewalForm({
     },
     onSubmit: (input) => sendRequest(input),
     onSaved: () => {
-      showToast('success', 'Renewed, with the same link and PIN');
+      showToast('success', i18n.t('Renewed, with the same link and PIN'));
       router.back();
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'endsAt' });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Save new end">
+    <FormScreen {...screenProps} submitLabel={i18n.t('Save new end')}>
       <Card>
         <KeySummary sharedKey={sharedKey} />
       </Card>
       <DateTimeField
-        label="New end"
+        label={i18n.t('New end')}
         value={new Date(field.value)}
         onChange={(endsAt) => field.onChange(endsAt.toISOString())}
         timeZone={timeZone}

@@ -1,5 +1,6 @@
 import type { SharedKey } from '@foyer/contracts/keys';
 import { Button } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -10,6 +11,7 @@ const MODAL_DISMISSAL_MS = 600;
 
 /** Also opens the share sheet by itself on the screen of a key that has just been created. */
 export function ShareKeyButton({ sharedKey }: { sharedKey: SharedKey }): ReactElement {
+  const { i18n } = useLingui();
   const { isNew } = useLocalSearchParams<{ isNew?: string }>();
   const { community } = useCurrentMembership();
   const shareKey = (): Promise<void> => shareKeyLink(sharedKey, community);
@@ -21,5 +23,5 @@ export function ShareKeyButton({ sharedKey }: { sharedKey: SharedKey }): ReactEl
     return () => clearTimeout(timer);
   }, [isNew]);
 
-  return <Button label="Share again" icon="share-outline" onPress={shareKey} />;
+  return <Button label={i18n.t('Share again')} icon="share-outline" onPress={shareKey} />;
 }

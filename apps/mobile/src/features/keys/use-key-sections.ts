@@ -2,6 +2,7 @@ import { getKeyState } from '@foyer/contracts/key-period';
 import { isValidKeyState } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
 import type { PagedQueryResult } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useSyncExternalStore } from 'react';
 import { subscribeToTicks } from '../../clock-ticks';
 import { useTimeZone } from '../memberships/current-membership';
@@ -15,6 +16,7 @@ interface KeySections<Key> {
 export function useKeySections<Key extends SharedKey>(
   query: PagedQueryResult<Key>,
 ): KeySections<Key> {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const keys = query.data ?? [];
   // A snapshot must be comparable with Object.is, so the ids are joined.
@@ -29,6 +31,9 @@ export function useKeySections<Key extends SharedKey>(
 
   return {
     query: { ...query, data: query.data && sortedKeys },
-    getSectionTitle: (key) => (isCurrent(key) ? 'Current' : 'Past'),
+    getSectionTitle: (key) =>
+      isCurrent(key)
+        ? i18n.t({ id: 'key_section.current', message: 'Current' })
+        : i18n.t({ id: 'key_section.past', message: 'Past' }),
   };
 }

@@ -7,10 +7,10 @@ import {
   type WeeklyHours,
 } from '@foyer/contracts/weekly-hours';
 import { DateTimeField, MultiChipGroup } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 
-const WEEKDAY_OPTIONS = WEEKDAYS.map((value) => ({ value, label: WEEKDAY_LABELS[value] }));
 // The picker needs a date. A day in UTC has every time of day exactly once.
 const PICKER_TIME_ZONE = 'UTC';
 const PICKER_MIDNIGHT_MS = Date.UTC(2001, 0, 1);
@@ -34,29 +34,30 @@ export function WeeklyHoursFields({
   onChange,
   error,
 }: WeeklyHoursFieldsProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <>
       <MultiChipGroup
-        label="Days"
-        options={WEEKDAY_OPTIONS}
+        label={i18n.t('Days')}
+        options={WEEKDAYS.map((value) => ({ value, label: i18n.t(WEEKDAY_LABELS[value]) }))}
         values={value.weekdays}
         onChange={(weekdays) => onChange({ ...value, weekdays })}
         error={error}
       />
       <DateTimeField
-        label="From"
+        label={i18n.t('From')}
         mode="time"
         value={toPickerDate(value.startTime)}
         onChange={(date) => onChange({ ...value, startTime: toTimeOfDay(date) })}
         timeZone={PICKER_TIME_ZONE}
       />
       <DateTimeField
-        label="Until"
+        label={i18n.t('Until')}
         mode="time"
         value={toPickerDate(value.endTime)}
         onChange={(date) => onChange({ ...value, endTime: toTimeOfDay(date) })}
         timeZone={PICKER_TIME_ZONE}
-        hint={isOvernight(value) ? 'On the next day.' : undefined}
+        hint={isOvernight(value) ? i18n.t('On the next day.') : undefined}
       />
     </>
   );

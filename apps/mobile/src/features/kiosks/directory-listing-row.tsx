@@ -1,17 +1,19 @@
 import { SwitchRow } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useMembershipSetting } from '../memberships/use-membership-setting';
 
 export function DirectoryListingRow(): ReactElement {
+  const { i18n } = useLingui();
   const { value, setValue } = useMembershipSetting('listedInDirectory');
 
   return (
     <SwitchRow
-      title="Show my name"
+      title={i18n.t('Show my name')}
       subtitle={
         value
-          ? 'Visitors can find you by name at the kiosk'
-          : 'The kiosk shows only your unit number'
+          ? i18n.t('Visitors can find you by name at the kiosk')
+          : i18n.t('The kiosk shows only your unit number')
       }
       icon="tablet-portrait-outline"
       value={value}

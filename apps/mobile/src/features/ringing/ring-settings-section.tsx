@@ -16,6 +16,7 @@ import {
   showToast,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -27,29 +28,35 @@ const CHANNEL_APPEARANCES: Record<
   { title: string; icon: IconName; testFailure: string }
 > = {
   app: {
-    title: 'Ring in the app',
+    title: /* i18n */ 'Ring in the app',
     icon: 'phone-portrait-outline',
-    testFailure: 'The app couldn’t be rung',
+    testFailure: /* i18n */ 'The app couldn’t be rung',
   },
-  link: { title: 'Send me a link', icon: 'link-outline', testFailure: 'The link couldn’t be sent' },
+  link: {
+    title: /* i18n */ 'Send me a link',
+    icon: 'link-outline',
+    testFailure: /* i18n */ 'The link couldn’t be sent',
+  },
   telephone: {
-    title: 'Telephone me',
+    title: /* i18n */ 'Telephone me',
     icon: 'call-outline',
-    testFailure: 'The telephone call couldn’t be placed',
+    testFailure: /* i18n */ 'The telephone call couldn’t be placed',
   },
 };
 
 function RingSummary({ channels }: { channels: ChannelSetting[] }): ReactElement {
+  const { i18n } = useLingui();
   const { dnd } = useCurrentMembership();
   const summary = describeRinging(channels);
   if (!summary)
     return (
       <Banner
         tone="warning"
-        message="Visitors can’t reach you. Turn on a way to be called below."
+        message={i18n.t('Visitors can’t reach you. Turn on a way to be called below.')}
       />
     );
-  if (dnd) return <Banner message="Do Not Disturb is on, so no visitor’s call reaches you." />;
+  if (dnd)
+    return <Banner message={i18n.t('Do Not Disturb is on, so no visitor’s call reaches you.')} />;
   return (
     <Text variant="secondary" color="textMuted">
       {summary}
@@ -58,11 +65,12 @@ function RingSummary({ channels }: { channels: ChannelSetting[] }): ReactElement
 }
 
 function ChannelRow({ setting }: { setting: ChannelSetting }): ReactElement {
+  const { i18n } = useLingui();
   const update = useUpdateRingSetting(useCurrentMembership().communityId);
   const { title, icon } = CHANNEL_APPEARANCES[setting.channel];
   return (
     <SwitchRow
-      title={title}
+      title={i18n.t(title)}
       subtitle={describeDestination(setting)}
       icon={icon}
       value={update.isPending ? update.variables.isEnabled : setting.isEnabled}
@@ -72,19 +80,20 @@ function ChannelRow({ setting }: { setting: ChannelSetting }): ReactElement {
 }
 
 function TestCallRow({ channels }: { channels: ChannelSetting[] }): ReactElement {
+  const { i18n } = useLingui();
   const placeTestCall = usePlaceTestCall(useCurrentMembership().communityId);
   const expectedChannels = listRungChannels(channels);
 
   function showResult({ rungChannels }: TestCall): void {
     const failedChannel = expectedChannels.find((channel) => !rungChannels.includes(channel));
-    if (failedChannel) showToast('error', CHANNEL_APPEARANCES[failedChannel].testFailure);
-    else showToast('success', 'Test call placed');
+    if (failedChannel) showToast('error', i18n.t(CHANNEL_APPEARANCES[failedChannel].testFailure));
+    else showToast('success', i18n.t('Test call placed'));
   }
 
   return (
     <Row
-      title="Place a test call"
-      subtitle="Tries everything that is switched on, all at once"
+      title={i18n.t('Place a test call')}
+      subtitle={i18n.t('Tries everything that is switched on, all at once')}
       icon="notifications-outline"
       trailing={null}
       disabled={placeTestCall.isPending || expectedChannels.length === 0}
@@ -94,10 +103,11 @@ function TestCallRow({ channels }: { channels: ChannelSetting[] }): ReactElement
 }
 
 function ChannelSettings(): ReactElement {
+  const { i18n } = useLingui();
   const settings = useRingSettings(useCurrentMembership().communityId);
   return (
     <>
-      <SectionHeader title="Visitor calls" />
+      <SectionHeader title={i18n.t('Visitor calls')} />
       <QueryState query={settings}>
         {({ channels }) => (
           <>
@@ -108,7 +118,7 @@ function ChannelSettings(): ReactElement {
               ))}
               {channels.some(({ destination }) => destination === null) && (
                 <Row
-                  title="Add a phone number"
+                  title={i18n.t('Add a phone number')}
                   icon="add-outline"
                   onPress={() =>
                     router.navigate({ pathname: '/change-contact', params: { channel: 'phone' } })

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import type { ChannelSetting, RingChannelName } from '@foyer/contracts/ring-settings';
 
 export function listRungChannels(settings: ChannelSetting[]): RingChannelName[] {
@@ -12,25 +13,29 @@ export function describeRinging(settings: ChannelSetting[]): string | null {
 
   if (isRung('link') && isRung('telephone')) {
     return isRung('app')
-      ? 'Calls ring in this app. When it can’t ring, you get a link and a telephone call.'
-      : 'When a visitor calls, you get a link and a telephone call.';
+      ? i18n.t('Calls ring in this app. When it can’t ring, you get a link and a telephone call.')
+      : i18n.t('When a visitor calls, you get a link and a telephone call.');
   }
   if (isRung('link')) {
     return isRung('app')
-      ? 'Calls ring in this app. When it can’t ring, you get a link that opens the call.'
-      : 'When a visitor calls, you get a link that opens the call.';
+      ? i18n.t('Calls ring in this app. When it can’t ring, you get a link that opens the call.')
+      : i18n.t('When a visitor calls, you get a link that opens the call.');
   }
   if (isRung('telephone')) {
     return isRung('app')
-      ? 'Calls ring in this app. When it can’t ring, you get a telephone call.'
-      : 'When a visitor calls, you get a telephone call.';
+      ? i18n.t('Calls ring in this app. When it can’t ring, you get a telephone call.')
+      : i18n.t('When a visitor calls, you get a telephone call.');
   }
-  return isRung('app') ? 'Calls ring only in this app. You miss them when it can’t ring.' : null;
+  return isRung('app')
+    ? i18n.t('Calls ring only in this app. You miss them when it can’t ring.')
+    : null;
 }
 
 export function describeDestination({ channel, destination }: ChannelSetting): string {
-  if (channel === 'app') return 'On every device where you are signed in';
-  if (destination === null) return 'Needs a phone number that Foyer can reach';
-  if (channel === 'telephone') return `To ${destination}`;
-  return destination.includes('@') ? `By email to ${destination}` : `By text to ${destination}`;
+  if (channel === 'app') return i18n.t('On every device where you are signed in');
+  if (destination === null) return i18n.t('Needs a phone number that Foyer can reach');
+  if (channel === 'telephone') return i18n.t('To {destination}', { destination });
+  return destination.includes('@')
+    ? i18n.t('By email to {destination}', { destination })
+    : i18n.t('By text to {destination}', { destination });
 }

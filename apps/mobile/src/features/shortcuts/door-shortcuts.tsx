@@ -1,5 +1,6 @@
 import { useDoors } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
+import { i18n } from '@foyer/contracts/i18n';
 import { showToast } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
@@ -19,7 +20,8 @@ function ShortcutUnlock({ door, onFinish }: { door: Door; onFinish: () => void }
   const unlockDoor = useEffectEvent(async (): Promise<void> => {
     await tapDoor();
     const activity = getDoorActivity(door.id);
-    if (activity?.status === 'open') showToast('success', `${door.name} is open`);
+    if (activity?.status === 'open')
+      showToast('success', i18n.t('{doorName} is open', { doorName: door.name }));
     if (activity?.status === 'failed') showToast('error', activity.reason);
     onFinish();
   });
@@ -39,12 +41,21 @@ export function DoorShortcuts(): ReactElement | null {
   );
 
   useEffect(() => {
-    if (!doors || !token) return;
-    const shortcuts = [...doors]
-      .sort((first, second) => (tapCounts[second.id] ?? 0) - (tapCounts[first.id] ?? 0))
-      .slice(0, MAX_SHORTCUT_COUNT)
-      .map(({ id, name }) => ({ id, title: `Open ${name}`, token }));
-    launcherShortcuts.setShortcuts(shortcuts).catch(crashReporter.reportError);
+    function updateShortcuts(): void {
+      if (!doors || !token) return;
+      const shortcuts = [...doors]
+        .sort((first, second) => (tapCounts[second.id] ?? 0) - (tapCounts[first.id] ?? 0))
+        .slice(0, MAX_SHORTCUT_COUNT)
+        .map(({ id, name }) => ({
+          id,
+          title: i18n.t('Open {doorName}', { doorName: name }),
+          token,
+        }));
+      launcherShortcuts.setShortcuts(shortcuts).catch(crashReporter.reportError);
+    }
+
+    updateShortcuts();
+    return i18n.on('change', updateShortcuts);
   }, [doors, tapCounts, token, launcherShortcuts, crashReporter]);
 
   if (!pressedDoor) return null;

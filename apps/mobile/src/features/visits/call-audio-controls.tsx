@@ -1,5 +1,6 @@
 import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { Button } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { CallButton } from './call-button';
@@ -9,6 +10,7 @@ interface MuteButtonProps extends Pick<CallMediaState, 'audio'> {
 }
 
 export function MuteButton({ audio, disabled }: MuteButtonProps): ReactElement {
+  const { i18n } = useLingui();
   const { callMedia } = useAdapters();
   const [isMuted, setMuted] = useState(false);
   const isSilent = isMuted || audio === 'receive_only';
@@ -20,7 +22,7 @@ export function MuteButton({ audio, disabled }: MuteButtonProps): ReactElement {
 
   return (
     <CallButton
-      label={isSilent ? 'Unmute' : 'Mute'}
+      label={isSilent ? i18n.t('Unmute') : i18n.t('Mute')}
       icon={isSilent ? 'mic-off-outline' : 'mic-outline'}
       tone={isSilent ? 'warning' : 'neutral'}
       isBusy={audio === 'starting'}
@@ -31,6 +33,7 @@ export function MuteButton({ audio, disabled }: MuteButtonProps): ReactElement {
 }
 
 export function SpeakerButton(): ReactElement {
+  const { i18n } = useLingui();
   const { callMedia } = useAdapters();
   const [isSpeakerOn, setSpeakerOn] = useState(true);
 
@@ -43,7 +46,7 @@ export function SpeakerButton(): ReactElement {
     <Button
       variant="secondary"
       size="small"
-      label={isSpeakerOn ? 'Speaker on' : 'Speaker off'}
+      label={isSpeakerOn ? i18n.t('Speaker on') : i18n.t('Speaker off')}
       icon={isSpeakerOn ? 'volume-high-outline' : 'ear-outline'}
       onPress={toggleSpeaker}
     />

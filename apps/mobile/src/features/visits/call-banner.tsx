@@ -2,13 +2,15 @@ import { getErrorReason } from '@foyer/api-client/api-error';
 import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
 import { Banner } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import type { DoorActivity } from '../doors/door-activity-store';
 import { useWaitingCall } from './call-store';
 
 const MICROPHONE_MESSAGE =
-  'The visitor can’t hear you. Allow the microphone for Foyer in your phone’s settings.';
-const KIOSK_MICROPHONE_MESSAGE = 'The kiosk’s microphone is off, so you can’t hear the visitor.';
+  /* i18n */ 'The visitor can’t hear you. Allow the microphone for Foyer in your phone’s settings.';
+const KIOSK_MICROPHONE_MESSAGE =
+  /* i18n */ 'The kiosk’s microphone is off, so you can’t hear the visitor.';
 
 interface CallBannerProps extends Pick<CallMediaState, 'audio'> {
   door: DoorActivity | undefined;
@@ -25,18 +27,26 @@ export function CallBanner({
   audio,
   hasKioskMicrophone,
 }: CallBannerProps): ReactElement | null {
+  const { i18n } = useLingui();
   const waitingCall = useWaitingCall();
-  if (door?.status === 'open') return <Banner tone="success" message="Your visitor can come in" />;
+  if (door?.status === 'open')
+    return <Banner tone="success" message={i18n.t('Your visitor can come in')} />;
   if (door?.status === 'failed') return <Banner tone="danger" message={door.reason} />;
   if (door?.status === 'relocked') return <Banner message={door.reason} />;
   if (waitingCall) {
-    const message = `Another visitor is waiting at ${waitingCall.kiosk.name}. End this call to answer.`;
+    const message = i18n.t('Another visitor is waiting at {kioskName}. End this call to answer.', {
+      kioskName: waitingCall.kiosk.name,
+    });
     return <Banner icon="call-outline" message={message} />;
   }
   if (error) return <Banner tone="danger" message={getErrorReason(error)} />;
-  if (sentReply)
-    return <Banner tone="success" message={`The kiosk shows “${CALL_REPLY_TEXTS[sentReply]}”`} />;
-  if (audio === 'receive_only') return <Banner tone="warning" message={MICROPHONE_MESSAGE} />;
-  if (!hasKioskMicrophone) return <Banner tone="warning" message={KIOSK_MICROPHONE_MESSAGE} />;
+  if (sentReply) {
+    const reply = i18n.t(CALL_REPLY_TEXTS[sentReply]);
+    return <Banner tone="success" message={i18n.t('The kiosk shows “{reply}”', { reply })} />;
+  }
+  if (audio === 'receive_only')
+    return <Banner tone="warning" message={i18n.t(MICROPHONE_MESSAGE)} />;
+  if (!hasKioskMicrophone)
+    return <Banner tone="warning" message={i18n.t(KIOSK_MICROPHONE_MESSAGE)} />;
   return null;
 }

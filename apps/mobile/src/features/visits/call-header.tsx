@@ -2,6 +2,8 @@ import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { useMemberships } from '@foyer/api-client/memberships';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { Text } from '@foyer/mobile-ui';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
@@ -15,15 +17,18 @@ interface CallHeaderProps {
   media: CallMediaState;
 }
 
-function getStatusLabel({ call, media }: CallHeaderProps): string {
+function getStatusLabel(i18n: I18n, { call, media }: CallHeaderProps): string {
   if (call.visit.callState === 'ringing') {
-    return call.kind === 'office' ? 'Visitor calling the office' : 'Visitor calling';
+    return call.kind === 'office'
+      ? i18n.t('Visitor calling the office')
+      : i18n.t('Visitor calling');
   }
-  if (media.audio === 'off') return 'Tap Accept to talk';
-  return media.connection === 'connected' ? 'Connected' : 'Connecting audio…';
+  if (media.audio === 'off') return i18n.t('Tap Accept to talk');
+  return media.connection === 'connected' ? i18n.t('Connected') : i18n.t('Connecting audio…');
 }
 
 export function CallHeader({ call, media }: CallHeaderProps): ReactElement {
+  const { i18n } = useLingui();
   const isOffline = useIsOffline();
   // The call may be for another community than the selected one.
   const membership = useMemberships().data?.find(
@@ -33,7 +38,7 @@ export function CallHeader({ call, media }: CallHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text variant="overline" color="onOverlay" align="center" aria-live="polite">
-        {isOffline ? 'Reconnecting…' : getStatusLabel({ call, media })}
+        {isOffline ? i18n.t('Reconnecting…') : getStatusLabel(i18n, { call, media })}
       </Text>
       <Text
         role="heading"

@@ -1,5 +1,7 @@
 import type { CallMediaState } from '@foyer/api-client/call-media-session';
 import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsOffline } from '../../api/connectivity';
@@ -9,23 +11,31 @@ const PHOTO_ASPECT_RATIO = 4 / 3;
 
 /** The entry photo beside live video. */
 export function CallPhotoInset({ photoUrl }: { photoUrl: string }): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
-  return <SignedImage path={photoUrl} accessibilityLabel="Entry photo" style={styles.inset} />;
+  return (
+    <SignedImage path={photoUrl} accessibilityLabel={i18n.t('Entry photo')} style={styles.inset} />
+  );
 }
 
 interface CallPhotoProps extends Pick<CallMediaState, 'connection'> {
   photoUrl: string | null;
 }
 
-function getCaption(connection: CallMediaState['connection'], isOffline: boolean): string {
-  if (isOffline) return 'You need a connection to talk or open the door.';
+function getCaption(
+  i18n: I18n,
+  connection: CallMediaState['connection'],
+  isOffline: boolean,
+): string {
+  if (isOffline) return i18n.t('You need a connection to talk or open the door.');
   return connection === 'connecting'
-    ? 'Starting live video…'
-    : 'No live video. You can still open the door.';
+    ? i18n.t('Starting live video…')
+    : i18n.t('No live video. You can still open the door.');
 }
 
 /** The entry photo in place of live video. It shrinks to the height that the controls leave. */
 export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const frameWidth = useWindowDimensions().width - 2 * SPACING.lg;
@@ -35,7 +45,7 @@ export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElemen
       {photoUrl ? (
         <SignedImage
           path={photoUrl}
-          accessibilityLabel="Entry photo"
+          accessibilityLabel={i18n.t('Entry photo')}
           contentFit="contain"
           style={frameStyle}
         />
@@ -45,7 +55,7 @@ export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElemen
         </View>
       )}
       <Text variant="secondary" color="textMuted" align="center" aria-live="polite">
-        {getCaption(connection, isOffline)}
+        {getCaption(i18n, connection, isOffline)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { CALL_REPLIES, CALL_REPLY_TEXTS, type CallReply } from '@foyer/contracts/call-replies';
 import { Button, SPACING } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ interface CallRepliesProps {
 }
 
 export function CallReplies({ disabled, onReply }: CallRepliesProps): ReactElement {
+  const { i18n } = useLingui();
   return (
     <View style={styles.row}>
       {CALL_REPLIES.map((reply) => (
@@ -16,7 +18,7 @@ export function CallReplies({ disabled, onReply }: CallRepliesProps): ReactEleme
           key={reply}
           variant="secondary"
           size="small"
-          label={CALL_REPLY_TEXTS[reply]}
+          label={i18n.t(CALL_REPLY_TEXTS[reply])}
           disabled={disabled}
           onPress={() => onReply(reply)}
           style={styles.button}

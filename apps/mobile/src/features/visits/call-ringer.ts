@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import type { Adapters } from '../../adapters/adapters';
@@ -20,7 +21,7 @@ export async function isRingAudible({ callNotifier }: Adapters): Promise<boolean
 function startAlert(adapters: Adapters, call: ReceivedCall, timeoutMs: number): () => void {
   const { callMedia, callNotifier, crashReporter, notifications } = adapters;
   const { id } = call.visit;
-  const title = call.kind === 'test' ? 'Test call' : 'Visitor calling';
+  const title = call.kind === 'test' ? i18n.t('Test call') : i18n.t('Visitor calling');
   const notification = { id, title, body: call.kiosk.name };
   const isInBackground = AppState.currentState === 'background';
 

@@ -7,6 +7,7 @@ import {
 import type { CallReply } from '@foyer/contracts/call-replies';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { SPACING, usePressGuard } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -35,6 +36,7 @@ export interface CallScreenProps {
 }
 
 export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const { visit, kiosk } = call;
   const visitPath = { communityId: visit.communityId, visitId: visit.id };
   const { RemoteVideo } = useAdapters().callMedia;
@@ -79,14 +81,14 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
   const buttons = (
     <>
       <CallButton
-        label={visit.callState === 'ringing' ? 'Decline' : 'Hang up'}
+        label={visit.callState === 'ringing' ? i18n.t('Decline') : i18n.t('Hang up')}
         icon={<HangUpIcon />}
         tone="danger"
         disabled={isPressGuarded}
         onPress={handleHangUp}
       />
       <CallButton
-        label={door?.status === 'open' ? 'Door open' : 'Open door'}
+        label={door?.status === 'open' ? i18n.t('Door open') : i18n.t('Open door')}
         icon={
           door?.status === 'open' ? (
             <RelockCountdown relocksAtMs={door.relocksAtMs} size={COUNTDOWN_SIZE} />
@@ -102,7 +104,7 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
       {/* Mute takes Accept's position, so that a second tap never lands on Open door. */}
       {media.audio === 'off' ? (
         <CallButton
-          label="Accept"
+          label={i18n.t('Accept')}
           icon="call-outline"
           tone="success"
           isBusy={answerCall.isPending}

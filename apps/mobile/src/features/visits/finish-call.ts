@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { showToast } from '@foyer/mobile-ui';
 import { removeCall } from './call-store';
 
@@ -9,9 +10,9 @@ export function finishCall(
   const call = removeCall(visitId);
   if (!call) return;
   const messageByCause = {
-    missed: `Missed call from ${call.kiosk.name}`,
-    ended: 'Call ended',
-    answered_elsewhere: 'Answered on another device',
+    missed: i18n.t('Missed call from {kioskName}', { kioskName: call.kiosk.name }),
+    ended: i18n.t('Call ended'),
+    answered_elsewhere: i18n.t('Answered on another device'),
   };
   showToast('info', messageByCause[cause]);
 }
