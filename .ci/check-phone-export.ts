@@ -5,7 +5,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { basename, extname, join } from 'node:path';
 
 const EXPORT_DIRECTORY = 'apps/mobile/dist';
-const MAX_BYTECODE_BYTE_COUNT = 9_000_000;
+const MAX_BYTECODE_BYTE_COUNT = 7_100_000;
 
 const EXPECTED_FONT_PATHS = [
   '@expo-google-fonts/plus-jakarta-sans/500Medium/PlusJakartaSans_500Medium.ttf',

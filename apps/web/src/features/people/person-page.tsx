@@ -11,15 +11,20 @@ import { QueryView } from '../../components/query-view';
 import { EntitlementList } from '../access-groups/entitlement-list';
 import { getPersonName } from '../households/person-labels';
 import { PersonDataSection } from '../personal-data/person-data-section';
+import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { PersonDetails } from './person-details';
 import { PersonEntries } from './person-entries';
 
 function PersonContent({ person }: { person: Person }): ReactElement {
   const canSeeDoors = useHasPermission('access_groups.manage');
+  const canManagePin = useHasPermission('residents.manage') && !person.endedAt;
   return (
     <>
-      <PageHeader title={getPersonName(person)} />
+      <PageHeader
+        title={getPersonName(person)}
+        actions={canManagePin && <PersonalPinButton member={person} />}
+      />
       <div className="grid grid-cols-1 items-start gap-6 xl:grid-cols-2">
         <PageSection title="Details">
           <Card variant="panel" className="wrap-anywhere">

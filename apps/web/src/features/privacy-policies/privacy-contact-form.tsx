@@ -23,7 +23,7 @@ export function PrivacyContactForm(): ReactElement {
   return (
     <SettingsForm
       title="Whom to ask"
-      description="When a former resident asks for their data or its erasure, open their page under People."
+      description="When a former resident asks for their data or its erasure, open their page under Find a person."
       submitLabel="Save contact"
       {...formProps}
     >
