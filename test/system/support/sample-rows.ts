@@ -33,7 +33,8 @@ export async function createRowFactories(
     const requestId = randomUUID();
     // An earlier route's valid input may have started a lockdown.
     await manager.delete(`${path}/lockdown`);
-    await client.post(unlockPath, { ...fields, requestId }).expect(200);
+    const response = await client.post(unlockPath, { ...fields, requestId });
+    if (!response.ok) throw new Error(`${unlockPath} answered ${response.status}`);
     return { requestId, sender: client };
   }
 

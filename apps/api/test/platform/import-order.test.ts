@@ -6,7 +6,8 @@ const PLATFORM_DIRECTORY = join(import.meta.dirname, '../../src/platform');
 
 function listImportedDirectories(directoryName) {
   const directory = join(PLATFORM_DIRECTORY, directoryName);
-  const sources = readdirSync(directory).map((name) => readFileSync(join(directory, name), 'utf8'));
+  const fileNames = readdirSync(directory).filter((name) => name.endsWith('.ts'));
+  const sources = fileNames.map((name) => readFileSync(join(directory, name), 'utf8'));
   return [...sources.join().matchAll(/from '\.\.\/([\w-]+)\//g)].map((match) => match[1]);
 }
 

@@ -67,7 +67,9 @@ export async function startTestApi(databaseUrl: string, options: TestApiOptions 
       (await database.pool.query(text, values)).rows,
     runDueJobs: () => app.get(JobsService).runDueJobs(),
     stop: async () => {
-      await app.close();
+      // A connection that becomes idle during close() would stay open for its keep-alive timeout.
+      const timer = setInterval(() => app.getHttpServer().closeIdleConnections(), 50);
+      await app.close().finally(() => clearInterval(timer));
       await rm(storageDirectory, { recursive: true, force: true });
     },
   };

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { SessionsService } from '#identity/auth/sessions.service';
+import { issueBleCredential } from '../../support/ble-credentials';
 import {
   createManager,
   createResident,
@@ -55,13 +56,12 @@ describe('a manager’s sign-out of a resident', () => {
   ])('revokes their BLE credentials in %s', async (_name, doorCommunity) => {
     const ana = await createResident(community);
     await createResident(otherCommunity, { email: ana.email });
-    const { controller } = await createOnlineDoor(doorCommunity);
-    await requestCredentials(ana, doorCommunity);
+    const onlineDoor = await createOnlineDoor(doorCommunity);
+    const credential = await issueBleCredential(ana, doorCommunity, onlineDoor);
 
     await signOutMember(ana).expect(204);
 
-    const { data } = await controller.socket.emitWithAck('ble:sync', { digest: null });
-    expect(data.configuration.revocations).toHaveLength(1);
+    expect(await credential.isRevoked()).toBe(true);
   });
 
   it('keeps the membership for their next sign-in', async () => {

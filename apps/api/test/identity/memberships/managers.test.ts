@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { issueBleCredential } from '../../support/ble-credentials';
 import {
   createManager,
   createResident,
@@ -73,14 +73,12 @@ it('refuses a demoted manager at once', async () => {
 
 it('revokes a demoted manager’s BLE credential for a managers-only door', async () => {
   const { community, sam } = await createFixture();
-  const { controller } = await createOnlineDoor(community, { audience: 'managers' });
-  const publicKey = randomBytes(32).toString('base64');
-  await sam.post(`${community.path}/ble-credentials`, { publicKey }).expect(200);
+  const onlineDoor = await createOnlineDoor(community, { audience: 'managers' });
+  const credential = await issueBleCredential(sam, community, onlineDoor);
 
   await changeRole(community, sam, 'resident').expect(204);
 
-  const { data } = await controller.socket.emitWithAck('ble:sync', { digest: null });
-  expect(data.configuration.revocations).toHaveLength(1);
+  expect(await credential.isRevoked()).toBe(true);
 });
 
 it.each([

@@ -14,18 +14,21 @@ import { setUpTestApi } from '../../support/set-up-test-api';
 import { collectEvents, connectSocket, waitForEvent } from '../../support/test-sockets';
 import { createTicket } from '../../support/ticket-factories';
 
-const REFUSAL_CODES = ['managers_only', 'unit_required', 'authenticator_required'];
+const AUTHORIZATION_ERROR_CODES = ['managers_only', 'unit_required', 'authenticator_required'];
 
 const api = await setUpTestApi();
-const memberRoutes = (await listRegisteredRoutes(api)).filter((route) => route.permission);
+const formatRoute = (route) => `${route.method} ${route.path}`;
+// Leaving the community would end the membership that calls the remaining routes.
+const memberRoutes = (await listRegisteredRoutes(api)).filter(
+  (route) =>
+    route.permission && formatRoute(route) !== 'delete /communities/:communityId/membership',
+);
 const community = await createTestCommunity(api);
 const { manager, path } = community;
 await createUnit(community, { building: 'South' });
 await createDoor(community, { name: 'Gate' });
 const southDoor = await createDoor(community, { name: 'South lobby', building: 'South' });
 const officeDoor = await createDoor(community, { name: 'Office', audience: 'managers' });
-
-const formatRoute = (route) => `${route.method} ${route.path}`;
 
 async function listAdmittedRoutes(member, communityId) {
   const admittedRoutes = [];
@@ -34,7 +37,7 @@ async function listAdmittedRoutes(member, communityId) {
       route.method,
       fillPathParameters(route.path, communityId),
     );
-    if (!REFUSAL_CODES.includes(body.code)) admittedRoutes.push(formatRoute(route));
+    if (!AUTHORIZATION_ERROR_CODES.includes(body.code)) admittedRoutes.push(formatRoute(route));
   }
   return admittedRoutes;
 }
@@ -159,6 +162,7 @@ describe('a change of role', () => {
     const member = await createMember(community, 'manager', { unit: await createUnit(community) });
     const publicKey = Buffer.alloc(32, 1).toString('base64');
     await member.post(`${path}/ble-credentials`, { publicKey }).expect(200);
+    await api.runQuery('delete from ble_revocations');
 
     await changeRole(member, 'concierge').expect(204);
 
