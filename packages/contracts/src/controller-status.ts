@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { instantSchema } from './common';
+import type { CodedMessage } from './messages';
 
 export const DOOR_FAULTS = [
   'relay_unresponsive',
@@ -10,23 +11,35 @@ export const DOOR_FAULTS = [
 export type DoorFault = (typeof DOOR_FAULTS)[number];
 
 /** For staff, in the portal and in alerts. */
-export const DOOR_FAULT_TEXTS: Record<DoorFault, { label: string; advice: string }> = {
+export const DOOR_FAULT_TEXTS: Record<DoorFault, { label: string; advice: CodedMessage }> = {
   relay_unresponsive: {
     label: 'Relay not responding',
-    advice: 'Its relay isn’t responding. Check the relay’s power and network.',
+    advice: /* i18n */ {
+      id: 'door_fault.relay_unresponsive',
+      message: 'Its relay isn’t responding. Check the relay’s power and network.',
+    },
   },
   relay_refusing: {
     label: 'Relay refusing',
-    advice: 'Its relay refuses the controller. Ask the installer to run the relay check.',
+    advice: /* i18n */ {
+      id: 'door_fault.relay_refusing',
+      message: 'Its relay refuses the controller. Ask the installer to run the relay check.',
+    },
   },
   storage_failed: {
     label: 'Storage full or failing',
-    advice:
-      'Its controller’s storage is full or failing. Ask the installer to clear or replace it.',
+    advice: /* i18n */ {
+      id: 'door_fault.storage_failed',
+      message:
+        'Its controller’s storage is full or failing. Ask the installer to clear or replace it.',
+    },
   },
   slow_link: {
     label: 'Connection too slow',
-    advice: 'Its internet connection is too slow to open it in time. Check the network.',
+    advice: /* i18n */ {
+      id: 'door_fault.slow_link',
+      message: 'Its internet connection is too slow to open it in time. Check the network.',
+    },
   },
 };
 

@@ -1,5 +1,7 @@
+import { i18n } from './i18n';
+import { type CodedMessage, renderMessage } from './messages';
 import { isUpcomingEvent, type Notice, type NoticeKind } from './notices';
-import { formatFullDateTime } from './time-format';
+import { createFullDateTimeMessage } from './time-format';
 import type { Instant } from './wall-clock';
 
 export const NOTICE_KIND_LABELS: Record<NoticeKind, string> = {
@@ -50,13 +52,26 @@ export interface NoticeSchedule {
 }
 
 /** For text that may be read on a later day, such as an email or a door slip. */
-export function listScheduleLines(
+export function createScheduleMessages(
   { startsAt, endsAt, location }: NoticeSchedule,
   timeZone: string,
-): string[] {
-  const lines = [];
-  if (startsAt) lines.push(`Starts: ${formatFullDateTime(startsAt, timeZone)}`);
-  if (endsAt) lines.push(`Ends: ${formatFullDateTime(endsAt, timeZone)}`);
-  if (location) lines.push(`Place: ${location}`);
+): CodedMessage[] {
+  const lines: CodedMessage[] = [];
+  if (startsAt) {
+    const values = { startsAt: createFullDateTimeMessage(startsAt, timeZone) };
+    lines.push(/* i18n */ { id: 'post_schedule.start', message: 'Starts: {startsAt}', values });
+  }
+  if (endsAt) {
+    const values = { endsAt: createFullDateTimeMessage(endsAt, timeZone) };
+    lines.push(/* i18n */ { id: 'post_schedule.end', message: 'Ends: {endsAt}', values });
+  }
+  if (location) {
+    const values = { location };
+    lines.push(/* i18n */ { id: 'post_schedule.location', message: 'Place: {location}', values });
+  }
   return lines;
+}
+
+export function listScheduleLines(schedule: NoticeSchedule, timeZone: string): string[] {
+  return createScheduleMessages(schedule, timeZone).map((line) => renderMessage(i18n, line));
 }

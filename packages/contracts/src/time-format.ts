@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { type DateStyle, formatDateValue, toDateValue } from './date-values';
 import { i18n } from './i18n';
+import { type CodedMessage, renderMessage } from './messages';
 import { type Instant, toWallClock } from './wall-clock';
 
 const RELATIVE_DAY_NAMES = new Map([
@@ -36,9 +37,16 @@ export function formatDateTime(instant: Instant, timeZone: string, now: Date = n
 }
 
 /** "Friday, March 5, 2027 at 3:05 PM", for text that may be read on a later day. */
+export function createFullDateTimeMessage(instant: Instant, timeZone: string): CodedMessage {
+  const values = {
+    date: toDateValue(instant, timeZone, 'fullDate'),
+    time: toDateValue(instant, timeZone, 'time'),
+  };
+  return /* i18n */ { id: 'date_time.full', message: '{date} at {time}', values };
+}
+
 export function formatFullDateTime(instant: Instant, timeZone: string): string {
-  const date = formatInstant(instant, timeZone, 'fullDate');
-  return i18n.t('{date} at {time}', { date, time: formatTime(instant, timeZone) });
+  return renderMessage(i18n, createFullDateTimeMessage(instant, timeZone));
 }
 
 /** "Today, 10:00 AM – 12:00 PM", or both dates when the range spans several days. */

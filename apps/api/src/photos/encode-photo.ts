@@ -1,3 +1,4 @@
+import type { Message } from '@foyer/contracts/messages';
 import { MAX_PHOTO_MEGAPIXELS, STORED_PHOTO_SIZE } from '@foyer/contracts/photos';
 import { HttpStatus } from '@nestjs/common';
 import sharp from 'sharp';
@@ -21,7 +22,7 @@ interface EncodedPhoto {
 function throwInvalidPhotoError(): never {
   throw createFieldError(
     'file',
-    'This file could not be read as a photo. Choose a JPEG, PNG or WebP image.',
+    /* i18n */ 'This file could not be read as a photo. Choose a JPEG, PNG or WebP image.',
     'invalid_photo',
   );
 }
@@ -36,7 +37,7 @@ function encodeJpeg(image: PhotoSource, maxSize: number): Promise<Buffer> {
     .toBuffer();
 }
 
-function createTooLargeError(reason: string): ApiError {
+function createTooLargeError(reason: Message): ApiError {
   return new ApiError(HttpStatus.PAYLOAD_TOO_LARGE, { code: 'photo_too_large', reason });
 }
 
@@ -48,13 +49,16 @@ export async function encodePhoto(image: PhotoSource): Promise<EncodedPhoto> {
   if (!ACCEPTED_FORMATS.includes(metadata.format)) throwInvalidPhotoError();
   if (metadata.width * metadata.height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
     throw createTooLargeError(
-      `This photo is over ${MAX_PHOTO_MEGAPIXELS} megapixels. Choose a smaller one.`,
+      /* i18n */ {
+        id: 'This photo is over {megapixelCount} megapixels. Choose a smaller one.',
+        values: { megapixelCount: MAX_PHOTO_MEGAPIXELS },
+      },
     );
   }
   const enqueue = findPhotoQueue(metadata);
   if (!enqueue) {
     throw createTooLargeError(
-      'This photo has too many pixels for its format. Choose a smaller one.',
+      /* i18n */ 'This photo has too many pixels for its format. Choose a smaller one.',
     );
   }
 

@@ -5,7 +5,10 @@ export const readPhotoUpload = createFileReader({
   maxBytes: MAX_PHOTO_MEGABYTES * 1024 * 1024,
   tooLargeResponse: {
     code: 'photo_too_large',
-    reason: `This photo is over ${MAX_PHOTO_MEGABYTES} MB. Choose a smaller one.`,
+    reason: /* i18n */ {
+      id: 'This photo is over {megabyteCount} MB. Choose a smaller one.',
+      values: { megabyteCount: MAX_PHOTO_MEGABYTES },
+    },
   },
-  missingFileReason: 'The photo did not arrive. Try again.',
+  missingFileReason: /* i18n */ 'The photo did not arrive. Try again.',
 });

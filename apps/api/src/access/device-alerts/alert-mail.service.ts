@@ -1,14 +1,19 @@
 import { idSchema } from '@foyer/contracts/common';
+import { renderMessage } from '@foyer/contracts/messages';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
+import {
+  type NotificationMessages,
+  renderNotificationMessages,
+} from '#messaging/notifications/notification-text';
 import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import { Mailer } from '#platform/adapters/mailer';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import { selectMailRecipients } from './device-alerts.repository';
 
 const alertTextSchema = z.object({ title: z.string(), body: z.string() });
-export type AlertText = z.infer<typeof alertTextSchema>;
 
 const alertMailSchema = z.object({
   communityId: idSchema,
@@ -25,16 +30,12 @@ const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
   payloadSchema: alertMailSchema,
 };
 
-function getSubject({ alerts, condition }: AlertMail, communityName: string): string {
-  if (condition === 'fault') {
-    return alerts.length === 1
-      ? `A door is not working at ${communityName}`
-      : `${alerts.length} doors are not working at ${communityName}`;
-  }
-  return alerts.length === 1
-    ? `A device is offline at ${communityName}`
-    : `${alerts.length} devices are offline at ${communityName}`;
-}
+const SUBJECT_BY_CONDITION: Record<AlertMail['condition'], string> = {
+  fault:
+    /* i18n */ '{count, plural, one {A door is not working at {communityName}} other {# doors are not working at {communityName}}}',
+  offline:
+    /* i18n */ '{count, plural, one {A device is offline at {communityName}} other {# devices are offline at {communityName}}}',
+};
 
 /** Reaches managers whose app is closed. Outages found by one check share a message. */
 @Injectable()
@@ -53,31 +54,37 @@ export class AlertMailService implements OnModuleInit {
   async enqueueMail(
     transaction: Transaction,
     communityId: string,
-    alerts: AlertText[],
+    alerts: NotificationMessages[],
     condition: AlertMail['condition'] = 'offline',
   ): Promise<void> {
     const recipients = await selectMailRecipients(transaction, communityId);
-    const payloads = recipients.map(({ membershipId }) => ({
+    const payloads = recipients.map(({ membershipId, locale }) => ({
       communityId,
       membershipId,
-      alerts,
+      alerts: alerts.map((alert) => renderNotificationMessages(alert, locale)),
       condition,
     }));
     await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
   }
 
-  private async sendMail(mail: AlertMail): Promise<void> {
-    const { communityId, membershipId, alerts } = mail;
+  private async sendMail({
+    communityId,
+    membershipId,
+    alerts,
+    condition,
+  }: AlertMail): Promise<void> {
     const recipients = await selectMailRecipients(this.database, communityId);
     const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
     if (!recipient?.email) return;
 
+    const i18n = getI18n(recipient.locale);
+    const values = { count: alerts.length, communityName: recipient.communityName };
     await this.mailer.sendMail({
       to: recipient.email,
-      subject: getSubject(mail, recipient.communityName),
+      subject: renderMessage(i18n, { id: SUBJECT_BY_CONDITION[condition], values }),
       text: [
         ...alerts.map(({ title, body }) => `${title}\n${body}`),
-        `See the current status: ${this.config.PUBLIC_URL}/manage/doors`,
+        i18n.t('See the current status: {url}', { url: `${this.config.PUBLIC_URL}/manage/doors` }),
       ].join('\n\n'),
     });
   }

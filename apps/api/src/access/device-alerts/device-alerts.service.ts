@@ -3,12 +3,13 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { subMinutes } from 'date-fns/subMinutes';
 import * as z from 'zod';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
-import { AlertMailService, type AlertText } from './alert-mail.service';
+import { AlertMailService } from './alert-mail.service';
 import type { Outage } from './device-alerts.repository';
 import * as repository from './device-alerts.repository';
 import { DoorAlertsService } from './door-alerts.service';
@@ -25,16 +26,31 @@ const CHECK_DEVICES_JOB: JobDefinition<object> = {
   maxAttempts: 3,
 };
 
-function getAlertText({ targetKind, name }: Outage): AlertText {
+function getAlertText({ targetKind, name }: Outage): NotificationMessages {
   if (targetKind === 'kiosk') {
     return {
-      title: `Kiosk offline: ${name}`,
-      body: 'Visitors can’t call from it. Check the tablet’s power and network, and that the kiosk page is open.',
+      title: /* i18n */ {
+        id: 'kiosk_offline.title',
+        message: 'Kiosk offline: {name}',
+        values: { name },
+      },
+      body: /* i18n */ {
+        id: 'kiosk_offline.body',
+        message:
+          'Visitors can’t call from it. Check the tablet’s power and network, and that the kiosk page is open.',
+      },
     };
   }
   return {
-    title: `Door offline: ${name}`,
-    body: 'It can’t be opened over the internet. Check its controller’s power and network.',
+    title: /* i18n */ {
+      id: 'door_offline.title',
+      message: 'Door offline: {name}',
+      values: { name },
+    },
+    body: /* i18n */ {
+      id: 'door_offline.body',
+      message: 'It can’t be opened over the internet. Check its controller’s power and network.',
+    },
   };
 }
 

@@ -4,11 +4,12 @@ import type { NotificationType } from '@foyer/contracts/notifications';
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { Transaction } from '#platform/database/database';
 import { toControllerStatus } from '../door-controllers/controller-status';
 import type { DoorRow } from '../doors/doors.tables';
-import { AlertMailService, type AlertText } from './alert-mail.service';
+import { AlertMailService } from './alert-mail.service';
 import type { ControlledDoor } from './door-alerts.repository';
 import * as repository from './door-alerts.repository';
 
@@ -21,7 +22,7 @@ export class DoorAlertsService {
   ) {}
 
   async checkDoors(transaction: Transaction, now: Date): Promise<void> {
-    const faultAlertsByCommunityId = new Map<string, AlertText[]>();
+    const faultAlertsByCommunityId = new Map<string, NotificationMessages[]>();
     for (const controlledDoor of await repository.selectFaultyOrProppedDoors(transaction)) {
       await this.reportProppedDoor(transaction, controlledDoor, now);
       const alert = await this.reportFault(transaction, controlledDoor, now);
@@ -40,7 +41,7 @@ export class DoorAlertsService {
     transaction: Transaction,
     { door, controller }: ControlledDoor,
     now: Date,
-  ): Promise<AlertText | null> {
+  ): Promise<NotificationMessages | null> {
     const { fault } = toControllerStatus(controller, door, now);
     const startedAt = controller.faultSince;
     if (!fault || !startedAt || now < addMinutes(startedAt, OFFLINE_ALERT_DELAY_MINUTES)) {
@@ -53,7 +54,14 @@ export class DoorAlertsService {
     });
     if (!isNew) return null;
 
-    const alert = { title: `Door not working: ${door.name}`, body: DOOR_FAULT_TEXTS[fault].advice };
+    const alert = {
+      title: /* i18n */ {
+        id: 'door_fault.title',
+        message: 'Door not working: {doorName}',
+        values: { doorName: door.name },
+      },
+      body: DOOR_FAULT_TEXTS[fault].advice,
+    };
     await this.notifyStaff(transaction, door, 'device_offline', alert);
     return alert;
   }
@@ -74,8 +82,15 @@ export class DoorAlertsService {
     if (!isNew) return;
 
     await this.notifyStaff(transaction, door, 'door_left_open', {
-      title: `Door left open: ${door.name}`,
-      body: 'It has stood open for too long. Check whether something is propping it.',
+      title: /* i18n */ {
+        id: 'door_left_open.title',
+        message: 'Door left open: {doorName}',
+        values: { doorName: door.name },
+      },
+      body: /* i18n */ {
+        id: 'door_left_open.body',
+        message: 'It has stood open for too long. Check whether something is propping it.',
+      },
     });
   }
 
@@ -83,7 +98,7 @@ export class DoorAlertsService {
     transaction: Transaction,
     { id, communityId }: DoorRow,
     type: NotificationType,
-    alert: AlertText,
+    alert: NotificationMessages,
   ): Promise<void> {
     return this.notifications.notifyMembers(
       transaction,

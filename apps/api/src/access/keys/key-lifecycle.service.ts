@@ -31,7 +31,7 @@ function getWindowLimit(purpose: PassPurpose | null): WindowLimit {
 }
 
 export function createKeyEndedError({ purpose }: KeyRow): Error {
-  const reason = purpose ? 'This pass has already ended' : 'This key has already ended';
+  const reason = purpose ? 'This pass has already ended' : /* i18n */ 'This key has already ended';
   return createConflictError('key_ended', reason);
 }
 
@@ -82,9 +82,9 @@ export class KeyLifecycleService {
     const { key, timeZone } = lockedKey;
     const now = this.clock.getNow();
     const limit = getWindowLimit(key.purpose);
-    if (endsAt <= now) throw createFieldError('endsAt', 'This time has already passed');
+    if (endsAt <= now) throw createFieldError('endsAt', /* i18n */ 'This time has already passed');
     if (endsAt < key.endsAt)
-      throw createFieldError('endsAt', 'Choose a time after the current end');
+      throw createFieldError('endsAt', /* i18n */ 'Choose a time after the current end');
     if (endsAt.getTime() === key.endsAt.getTime()) return key;
     if (endsAt > getLatestKeyEnd(now, timeZone, limit))
       throw createFieldError('endsAt', limit.message);

@@ -1,9 +1,10 @@
 import type { Notification } from '@foyer/contracts/notifications';
-import { formatFullDateTime } from '@foyer/contracts/time-format';
 import { Injectable } from '@nestjs/common';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import type { Transaction } from '#platform/database/database';
+import * as messages from './key-messages';
 import type { KeyOveruse } from './key-overuse.repository';
 import { getEffectiveEnd } from './key-reminder';
 import type { ZonedKey } from './key-use.repository';
@@ -21,16 +22,14 @@ export class KeyNotificationsService {
   notifyArrival(transaction: Transaction, key: KeyRow, doorName: string): Promise<void> {
     return this.notifyResident(transaction, key, {
       type: 'guest_arrival',
-      title: `${key.holderName} has arrived`,
-      body: `They opened ${doorName} with your key.`,
+      ...messages.describeArrival(key, doorName),
     });
   }
 
   notifyRevocation(transaction: Transaction, key: KeyRow): Promise<void> {
     return this.notifyResident(transaction, key, {
       type: 'key_ending',
-      title: `A manager revoked your key for ${key.holderName}`,
-      body: 'Its link and PIN no longer open any door.',
+      ...messages.describeRevocation(key),
     });
   }
 
@@ -39,36 +38,25 @@ export class KeyNotificationsService {
     { key, door }: KeyOveruse,
     { isPaused }: { isPaused: boolean },
   ): Promise<void> {
+    const overuse = { key, doorName: door.name, isPaused };
     await this.notifyResident(transaction, key, {
       type: 'key_overuse',
-      title: `${key.holderName} keeps opening ${door.name}`,
-      body: isPaused
-        ? 'The key is paused at this door for a few minutes. Revoke it if you didn’t expect this.'
-        : 'Revoke the key if you didn’t expect this.',
+      ...messages.describeOveruseForIssuer(overuse),
     });
     await this.notifications.notifyMembers(
       transaction,
       { communityId: key.communityId, role: 'manager' },
       {
         type: 'key_overuse',
-        title: key.purpose
-          ? `A pass keeps opening ${door.name}`
-          : `A shared key keeps opening ${door.name}`,
-        body: isPaused
-          ? 'It is paused at this door for a few minutes. The access log shows whose it is.'
-          : 'The access log shows whose it is.',
+        ...messages.describeOveruseForStaff(overuse),
         subject: { kind: 'door', id: door.id },
       },
     );
   }
 
   async notifyEnding(transaction: Transaction, { key, timeZone }: ZonedKey): Promise<void> {
-    const endText = formatFullDateTime(getEffectiveEnd(key, timeZone), timeZone);
-    const body = `It works until ${endText}. Renew it to keep the same link and PIN.`;
-    if (!key.purpose) {
-      const title = `Your weekly key for ${key.holderName} ends soon`;
-      return this.notifyResident(transaction, key, { type: 'key_ending', title, body });
-    }
+    const text = messages.describeEnding(key, getEffectiveEnd(key, timeZone), timeZone);
+    if (!key.purpose) return this.notifyResident(transaction, key, { type: 'key_ending', ...text });
     const staff = await selectPassStaff(transaction, key, this.clock.getNow());
     await this.notifications.notifyMembers(
       transaction,
@@ -77,12 +65,7 @@ export class KeyNotificationsService {
         role: 'manager',
         membershipIds: staff.map(({ membershipId }) => membershipId),
       },
-      {
-        type: 'pass_ending',
-        title: `The pass for ${key.holderName} ends soon`,
-        body,
-        subject: { kind: 'pass', id: key.id },
-      },
+      { type: 'pass_ending', ...text, subject: { kind: 'pass', id: key.id } },
     );
   }
 
@@ -90,7 +73,7 @@ export class KeyNotificationsService {
   private async notifyResident(
     transaction: Transaction,
     { id, communityId, membershipId }: KeyRow,
-    content: Pick<Notification, 'type' | 'title' | 'body'>,
+    content: NotificationMessages & Pick<Notification, 'type'>,
   ): Promise<void> {
     if (!membershipId) return;
     await this.notifications.notifyMembers(

@@ -146,14 +146,17 @@ export class KeysService implements OnModuleInit {
       if (!door) {
         throw createFieldError(
           'doorIds',
-          'Choose only doors that you can open',
+          /* i18n */ 'Choose only doors that you can open',
           DOOR_NOT_ALLOWED.code,
         );
       }
       if (!door.isShareable) {
         throw createFieldError(
           'doorIds',
-          `${door.name} can’t be shared with guests`,
+          /* i18n */ {
+            id: '{doorName} can’t be shared with guests',
+            values: { doorName: door.name },
+          },
           'door_not_shareable',
         );
       }
@@ -172,7 +175,10 @@ export class KeysService implements OnModuleInit {
     if (currentKeys.length < MAX_VALID_KEY_COUNT) return;
     throw createConflictError(
       'key_limit_reached',
-      `You can have ${MAX_VALID_KEY_COUNT} active or scheduled keys. Revoke one to make another.`,
+      /* i18n */ {
+        id: 'You can have {keyCount} active or scheduled keys. Revoke one to make another.',
+        values: { keyCount: MAX_VALID_KEY_COUNT },
+      },
     );
   }
 }

@@ -18,7 +18,7 @@ import * as repository from './kiosk-devices.repository';
 import { type KioskPrincipal, KioskSockets } from './kiosk-sockets';
 import { lockKioskInService, updateKiosk } from './kiosks.repository';
 
-const UNPAIRED_REASON = 'This kiosk is not paired';
+const UNPAIRED_REASON = /* i18n */ 'This kiosk is not paired';
 
 const KIOSK_UNPAIRED: AccessLossKind<{ kioskId: string }> = {
   name: 'kiosk_unpaired',

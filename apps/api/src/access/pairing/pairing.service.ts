@@ -31,12 +31,15 @@ interface PairingSteps<Result> {
   replaceDevice(transaction: Transaction, targetId: string): Promise<Result>;
 }
 
-function createInvalidCodeError(cause: string): ApiError {
-  return createFieldError(
-    'pairingCode',
-    `${cause} Ask a manager for a new one.`,
-    'invalid_pairing_code',
-  );
+const INVALID_CODE_REASON =
+  /* i18n */ 'That pairing code is wrong, used or expired. Ask a manager for a new one.';
+const RETIRED_REASON_BY_KIND: Record<PairingTarget['targetKind'], string> = {
+  door: 'That code belongs to a door that was retired. Ask a manager for a new one.',
+  kiosk: /* i18n */ 'That code belongs to a kiosk that was retired. Ask a manager for a new one.',
+};
+
+function createInvalidCodeError(reason: string): ApiError {
+  return createFieldError('pairingCode', reason, 'invalid_pairing_code');
 }
 
 /** Single-use codes with which a door controller or a kiosk obtains its token. */
@@ -69,9 +72,9 @@ export class PairingService {
     return this.rateLimits.limitFailures(FAILURES_PER_ADDRESS, ipAddress, () =>
       this.database.runTransaction(async (transaction) => {
         const target = await repository.claimCode(transaction, code, this.clock.getNow());
-        if (!target) throw createInvalidCodeError('That pairing code is wrong, used or expired.');
+        if (!target) throw createInvalidCodeError(INVALID_CODE_REASON);
         if (!(await steps.lockTarget(transaction, target))) {
-          throw createInvalidCodeError(`That code belongs to a ${targetKind} that was retired.`);
+          throw createInvalidCodeError(RETIRED_REASON_BY_KIND[targetKind]);
         }
         return steps.replaceDevice(transaction, target.targetId);
       }),

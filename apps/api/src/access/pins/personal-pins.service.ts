@@ -27,16 +27,26 @@ const PERSONAL_PIN_ENDED: AccessLossKind<{ pinHash: string }> = {
 
 const NOTIFICATION_BY_CHANGE = {
   created: {
-    title: 'A manager made you a personal PIN',
-    body: 'It opens your doors at a kiosk. If you didn’t ask for it, replace or remove it.',
+    title: /* i18n */ { id: 'pin_created.title', message: 'A manager made you a personal PIN' },
+    body: /* i18n */ {
+      id: 'pin_created.body',
+      message: 'It opens your doors at a kiosk. If you didn’t ask for it, replace or remove it.',
+    },
   },
   replaced: {
-    title: 'A manager replaced your personal PIN',
-    body: 'Your old PIN no longer works. If you didn’t ask for a new one, replace or remove it.',
+    title: /* i18n */ { id: 'pin_replaced.title', message: 'A manager replaced your personal PIN' },
+    body: /* i18n */ {
+      id: 'pin_replaced.body',
+      message:
+        'Your old PIN no longer works. If you didn’t ask for a new one, replace or remove it.',
+    },
   },
   removed: {
-    title: 'A manager removed your personal PIN',
-    body: 'It no longer opens any door. You can make a new one.',
+    title: /* i18n */ { id: 'pin_removed.title', message: 'A manager removed your personal PIN' },
+    body: /* i18n */ {
+      id: 'pin_removed.body',
+      message: 'It no longer opens any door. You can make a new one.',
+    },
   },
 };
 type PinChange = keyof typeof NOTIFICATION_BY_CHANGE;

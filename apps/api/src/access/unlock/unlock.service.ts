@@ -179,7 +179,7 @@ export class UnlockService {
     if (!event) {
       throw createConflictError(
         REQUEST_EXPIRED_CODE,
-        'That took too long, so the door stayed locked. Try again.',
+        /* i18n */ 'That took too long, so the door stayed locked. Try again.',
       );
     }
     const isSameActor =
@@ -187,7 +187,7 @@ export class UnlockService {
     if (!isSameActor || event.doorId !== door.id) {
       throw createConflictError(
         'request_id_reused',
-        'This request was already used for something else. Try again.',
+        /* i18n */ 'This request was already used for something else. Try again.',
       );
     }
     return this.waitForRelayStatus(event);

@@ -81,7 +81,7 @@ export class AuthenticatorCodesService {
     if (isValid) return;
     throw createFieldError(
       'authenticatorCode',
-      'That code is wrong or already used. Wait for the next one, or use a recovery code.',
+      /* i18n */ 'That code is wrong or already used. Wait for the next one, or use a recovery code.',
       'invalid_authenticator_code',
     );
   }

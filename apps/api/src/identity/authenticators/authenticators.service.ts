@@ -70,7 +70,10 @@ export class AuthenticatorsService implements OnModuleInit {
   async startSetup(userId: string): Promise<AuthenticatorSetup> {
     const user = await this.users.getUser(userId);
     if (!isStaffRole(user.role)) {
-      throw createForbiddenError('staff_only', 'Only staff can add an authenticator app');
+      throw createForbiddenError(
+        'staff_only',
+        /* i18n */ 'Only staff can add an authenticator app',
+      );
     }
     const { secret, encryptedSecret } = this.codes.createSecret();
     await repository.upsertSetup(this.database, { userId, encryptedSecret });

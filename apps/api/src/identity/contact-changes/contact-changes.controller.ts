@@ -7,9 +7,11 @@ import {
   requestContactChangeSchema,
 } from '@foyer/contracts/contact-changes';
 import { type User, userSchema } from '@foyer/contracts/users';
+import type { I18n } from '@lingui/core';
 import { Body, Controller, HttpStatus, Post } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
+import { RequestI18n } from '#platform/languages/request-language';
 import type { UserPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { ContactChangesService } from './contact-changes.service';
@@ -28,8 +30,9 @@ export class ContactChangesController {
   requestContactChange(
     @Principal() user: UserPrincipal,
     @Body({ schema: requestContactChangeSchema }) input: RequestContactChangeInput,
+    @RequestI18n() i18n: I18n,
   ): Promise<ContactChange> {
-    return this.contactChanges.requestChange(user.userId, input);
+    return this.contactChanges.requestChange(user.userId, input, i18n);
   }
 
   @Post(':contactChangeId/confirm')

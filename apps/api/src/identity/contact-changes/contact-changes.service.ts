@@ -6,6 +6,7 @@ import type {
   RequestContactChangeInput,
 } from '@foyer/contracts/contact-changes';
 import { INVALID_EMAIL_MESSAGE, type User } from '@foyer/contracts/users';
+import type { I18n } from '@lingui/core';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
@@ -22,6 +23,7 @@ import { lockAccount } from '../locks';
 import { type Identifier, parseIdentifier } from '../users/identifier';
 import { IdentifierMessagesService } from '../users/identifier-messages.service';
 import { type DeletedAccount, UsersService } from '../users/users.service';
+import { createApprovalMessage, createConfirmationMessage } from './code-messages';
 import * as repository from './contact-changes.repository';
 import type { ContactChangeRow } from './contact-changes.tables';
 
@@ -42,7 +44,10 @@ const CHANGES_PER_IDENTIFIER: RateLimit = {
 };
 
 function createExpiredError(): ApiError {
-  return createConflictError('code_expired', 'These codes no longer work. Request new ones.');
+  return createConflictError(
+    'code_expired',
+    /* i18n */ 'These codes no longer work. Request new ones.',
+  );
 }
 
 /**
@@ -74,7 +79,11 @@ export class ContactChangesService implements OnModuleInit {
   }
 
   /** Reads no other account, so neither the answer nor its timing reveals who has the contact. */
-  async requestChange(userId: string, input: RequestContactChangeInput): Promise<ContactChange> {
+  async requestChange(
+    userId: string,
+    input: RequestContactChangeInput,
+    i18n: I18n,
+  ): Promise<ContactChange> {
     const identifier = this.validateIdentifier(input);
     await this.rateLimits.consumeAttempt(CHANGES_PER_USER, userId);
     await this.rateLimits.consumeAttempt(CHANGES_PER_IDENTIFIER, identifier.value);
@@ -87,7 +96,7 @@ export class ContactChangesService implements OnModuleInit {
       const approvingContact = this.selectApprover(user, identifier);
       const replacedValue = user[identifier.channel];
       if (replacedValue === identifier.value) {
-        throw createFieldError('identifier', 'Your account already has this one');
+        throw createFieldError('identifier', /* i18n */ 'Your account already has this one');
       }
       await repository.replaceUnconfirmedChange(transaction, {
         id,
@@ -103,14 +112,14 @@ export class ContactChangesService implements OnModuleInit {
       return approvingContact;
     });
 
-    await this.messages.sendCode(identifier, {
-      subject: `Your Foyer confirmation code is ${code}`,
-      text: `Your Foyer confirmation code is ${code}. It adds ${identifier.value} to a Foyer account, and works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Never share it.`,
-    });
-    await this.messages.sendCode(approver, {
-      subject: `Your Foyer approval code is ${approvalCode}`,
-      text: `Your Foyer approval code is ${approvalCode}. It lets ${identifier.value} sign in to your account. Never share it. If you didn't ask for this, open Settings in Foyer and sign out your other devices.`,
-    });
+    await this.messages.sendCode(
+      identifier,
+      createConfirmationMessage(code, identifier.value, i18n),
+    );
+    await this.messages.sendCode(
+      approver,
+      createApprovalMessage(approvalCode, identifier.value, i18n),
+    );
     return { id, identifier: identifier.value, approvingIdentifier: approver.value };
   }
 
@@ -152,13 +161,13 @@ export class ContactChangesService implements OnModuleInit {
       const isEmail = input.channel === 'email';
       throw createFieldError(
         'identifier',
-        isEmail ? INVALID_EMAIL_MESSAGE : 'Enter a valid phone number',
+        isEmail ? INVALID_EMAIL_MESSAGE : /* i18n */ 'Enter a valid phone number',
       );
     }
     if (!this.messages.canSendTo(identifier)) {
       throw createFieldError(
         'identifier',
-        'Foyer can’t send texts here, so it can’t confirm a number. Ask the office to add yours for visitors’ calls.',
+        /* i18n */ 'Foyer can’t send texts here, so it can’t confirm a number. Ask the office to add yours for visitors’ calls.',
         'sms_not_configured',
       );
     }
@@ -174,7 +183,7 @@ export class ContactChangesService implements OnModuleInit {
     }
     throw createConflictError(
       'sms_not_configured',
-      'Foyer can’t send texts here, so your phone number can’t approve this change.',
+      /* i18n */ 'Foyer can’t send texts here, so your phone number can’t approve this change.',
     );
   }
 
@@ -182,7 +191,7 @@ export class ContactChangesService implements OnModuleInit {
     if (change.attemptCount > MAX_ATTEMPTS_PER_CHANGE || change.expiresAt <= this.clock.getNow()) {
       throw createExpiredError();
     }
-    const reason = 'That code is wrong. Check it, or request new ones.';
+    const reason = /* i18n */ 'That code is wrong. Check it, or request new ones.';
     if (this.hashCode(change.id, input.code) !== change.codeHash) {
       throw createFieldError('code', reason, 'invalid_code');
     }

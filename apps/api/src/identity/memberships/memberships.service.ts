@@ -20,7 +20,7 @@ import { formatPeriod, type Period } from './period-fields';
 import { getBroaderRole } from './role-precedence';
 
 function createAlreadyMemberError(): Error {
-  return createConflictError('already_member', 'You already belong to this community');
+  return createConflictError('already_member', /* i18n */ 'You already belong to this community');
 }
 
 /** A grant can change a member's role or give them a unit. It never demotes or transfers. */
@@ -32,7 +32,7 @@ function mergeGrant(
   if (membership.unitId && grant.unitId && membership.unitId !== grant.unitId) {
     throw createConflictError(
       'already_in_another_unit',
-      'You already belong to another unit here. Ask your manager to move you out of it first.',
+      /* i18n */ 'You already belong to another unit here. Ask your manager to move you out of it first.',
     );
   }
   const role = getBroaderRole(membership.role, grant.role);
@@ -44,7 +44,7 @@ function mergeGrant(
   if (!hasMovedIn({ startsAt: grant.startsAt ?? null }, now)) {
     throw createConflictError(
       'starts_later',
-      'You already belong to this community, and this invite starts later. Enter it on that day.',
+      /* i18n */ 'You already belong to this community, and this invite starts later. Enter it on that day.',
     );
   }
   return { role, unitId };
@@ -263,7 +263,10 @@ export class MembershipsService implements OnModuleInit {
     const { name: communityName } = await selectCommunity(transaction, communityId);
     throw createConflictError(
       'last_manager',
-      `${communityName} needs at least one manager. Add another manager first.`,
+      /* i18n */ {
+        id: '{communityName} needs at least one manager. Add another manager first.',
+        values: { communityName },
+      },
     );
   }
 }

@@ -17,9 +17,13 @@ export class PointsBalancesService {
   ): Promise<void> {
     const membership = await lockMembership(transaction, { membershipId });
     const pointsBalance = membership.pointsBalance + delta;
-    if (pointsBalance < 0) throw createConflictError('insufficient_points', 'Not enough points');
+    if (pointsBalance < 0)
+      throw createConflictError('insufficient_points', /* i18n */ 'Not enough points');
     if (pointsBalance > MAX_POINTS_BALANCE) {
-      throw createConflictError('points_limit', 'This balance can’t hold any more points');
+      throw createConflictError(
+        'points_limit',
+        /* i18n */ 'This balance can’t hold any more points',
+      );
     }
     await updateMembership(transaction, membershipId, { pointsBalance });
   }

@@ -69,7 +69,10 @@ export class UsersService {
       if (!isConstraintViolation(error, `users_${identifier.channel}_unique`)) throw error;
       throw createConflictError(
         'contact_in_use',
-        `${identifier.value} has its own Foyer account. To use it here, sign in with it and delete that account first.`,
+        /* i18n */ {
+          id: '{identifier} has its own Foyer account. To use it here, sign in with it and delete that account first.',
+          values: { identifier: identifier.value },
+        },
       );
     }
   }

@@ -56,8 +56,12 @@ export class ParcelsService {
         { communityId, role: 'resident', membershipIds },
         {
           type: 'parcel',
-          title: 'A parcel has arrived',
-          body: `${carrierName} came in at ${doorName} with a parcel for your unit.`,
+          title: /* i18n */ { id: 'parcel.title', message: 'A parcel has arrived' },
+          body: /* i18n */ {
+            id: 'parcel.body',
+            message: '{carrierName} came in at {doorName} with a parcel for your unit.',
+            values: { carrierName, doorName },
+          },
           subject: { kind: 'visit', id: visitId },
         },
       );
@@ -68,6 +72,9 @@ export class ParcelsService {
     const after = subMinutes(this.clock.getNow(), REPORT_WINDOW_MINUTES);
     const delivery = await repository.findDelivery(this.database, { kioskId, requestId, after });
     if (delivery) return delivery;
-    throw createForbiddenError(NOT_A_DELIVERY_CODE, 'Enter a carrier’s PIN to report parcels');
+    throw createForbiddenError(
+      NOT_A_DELIVERY_CODE,
+      /* i18n */ 'Enter a carrier’s PIN to report parcels',
+    );
   }
 }

@@ -71,7 +71,7 @@ export class CallTokensService implements OnModuleInit {
     const actor =
       token &&
       (await repository.findTokenActor(this.database, hashToken(token), this.clock.getNow()));
-    if (!actor) throw createUnauthenticatedError('This call has ended');
+    if (!actor) throw createUnauthenticatedError(/* i18n */ 'This call has ended');
     return actor;
   }
 

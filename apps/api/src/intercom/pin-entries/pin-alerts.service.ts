@@ -1,4 +1,5 @@
 import { idSchema } from '@foyer/contracts/common';
+import { renderMessage } from '@foyer/contracts/messages';
 import {
   getPinAlertHref,
   PIN_ALERT_INTERVAL_MINUTES,
@@ -16,6 +17,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Mailer } from '#platform/adapters/mailer';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { UserSockets } from '#platform/realtime/user-sockets';
 
@@ -30,7 +32,10 @@ const ALERTS_PER_KIOSK: RateLimit = {
   windowSeconds: PIN_ALERT_INTERVAL_MINUTES * secondsInMinute,
 };
 
-const ALERT_BODY = 'Several PINs were refused within a few minutes. Someone may be guessing.';
+const ALERT_BODY = /* i18n */ {
+  id: 'pin_failures.body',
+  message: 'Several PINs were refused within a few minutes. Someone may be guessing.',
+};
 
 const alertMailSchema = pinAlertSchema.extend({ membershipId: idSchema });
 type AlertMail = z.infer<typeof alertMailSchema>;
@@ -78,7 +83,11 @@ export class PinAlertsService implements OnModuleInit {
       { communityId, role: 'manager' },
       {
         type: 'pin_failures',
-        title: `Wrong PINs at ${kioskName}`,
+        title: /* i18n */ {
+          id: 'pin_failures.title',
+          message: 'Wrong PINs at {kioskName}',
+          values: { kioskName },
+        },
         body: ALERT_BODY,
         subject: { kind: 'kiosk', id: kioskId },
       },
@@ -95,10 +104,18 @@ export class PinAlertsService implements OnModuleInit {
     const recipients = await selectStaffMailRecipients(this.database, communityId, 'pin_failures');
     const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
     if (!recipient?.email) return;
+    const i18n = getI18n(recipient.locale);
+    const url = `${this.config.PUBLIC_URL}${getPinAlertHref(alert)}`;
     await this.mailer.sendMail({
       to: recipient.email,
-      subject: `Wrong PINs at ${kioskName}, ${recipient.communityName}`,
-      text: `${ALERT_BODY}\n\nSee the photos: ${this.config.PUBLIC_URL}${getPinAlertHref(alert)}`,
+      subject: renderMessage(
+        i18n,
+        /* i18n */ {
+          id: 'Wrong PINs at {kioskName}, {communityName}',
+          values: { kioskName, communityName: recipient.communityName },
+        },
+      ),
+      text: `${renderMessage(i18n, ALERT_BODY)}\n\n${i18n.t('See the photos: {url}', { url })}`,
     });
   }
 }

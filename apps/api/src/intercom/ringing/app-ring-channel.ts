@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { IncomingCall } from '@foyer/contracts/visits';
+import type { I18n } from '@lingui/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { selectMemberLocale } from '#identity/memberships/member-locale';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { getParticipantIds } from '../visits/call-rules';
@@ -20,8 +23,13 @@ import {
   type StopCause,
 } from './ring-channel';
 
-function createTestCall({ communityId, unitId }: MemberPrincipal, now: Date): IncomingCall {
-  const kiosk = { id: randomUUID(), doorId: randomUUID(), name: 'Test call', hasMicrophone: true };
+function createTestCall(
+  { communityId, unitId }: MemberPrincipal,
+  now: Date,
+  i18n: I18n,
+): IncomingCall {
+  const name = i18n.t('Test call');
+  const kiosk = { id: randomUUID(), doorId: randomUUID(), name, hasMicrophone: true };
   return {
     kind: 'test',
     visit: {
@@ -85,7 +93,8 @@ export class AppRingChannel implements RingChannel, OnModuleInit {
   }
 
   async placeTestCall(member: MemberPrincipal): Promise<boolean> {
-    const call = createTestCall(member, this.clock.getNow());
+    const i18n = getI18n(await selectMemberLocale(this.database, member.membershipId));
+    const call = createTestCall(member, this.clock.getNow(), i18n);
     this.userSockets.emitToUsers([member.userId], 'call:ring', call);
     return true;
   }

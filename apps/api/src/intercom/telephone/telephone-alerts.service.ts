@@ -2,8 +2,9 @@ import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
 import { isDeviceOnline } from '@foyer/contracts/device-presence';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { AlertMailService, type AlertText } from '#access/device-alerts/alert-mail.service';
+import { AlertMailService } from '#access/device-alerts/alert-mail.service';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { CONFIG, type Config } from '#platform/config/config';
 import type { Transaction } from '#platform/database/database';
@@ -11,17 +12,28 @@ import * as repository from './telephone.repository';
 import type { GatewayRow } from './telephone.tables';
 
 /** Returns undefined while telephone calls work. */
-function findOutageText(gateway: GatewayRow | undefined, now: Date): AlertText | undefined {
+function findOutageText(
+  gateway: GatewayRow | undefined,
+  now: Date,
+): NotificationMessages | undefined {
   if (!gateway || !isDeviceOnline(gateway, now)) {
     return {
-      title: 'Telephone gateway offline',
-      body: 'Visitors’ calls don’t ring telephones. The app and call links still work. Ask whoever runs your Foyer server to check the telephone gateway.',
+      title: /* i18n */ { id: 'gateway_offline.title', message: 'Telephone gateway offline' },
+      body: /* i18n */ {
+        id: 'gateway_offline.body',
+        message:
+          'Visitors’ calls don’t ring telephones. The app and call links still work. Ask whoever runs your Foyer server to check the telephone gateway.',
+      },
     };
   }
   if (gateway.trunkStatus === 'available') return undefined;
   return {
-    title: 'Telephone line not working',
-    body: 'Visitors’ calls don’t ring telephones. The app and call links still work. Ask whoever runs your Foyer server to check the account with the telephone provider.',
+    title: /* i18n */ { id: 'trunk_unavailable.title', message: 'Telephone line not working' },
+    body: /* i18n */ {
+      id: 'trunk_unavailable.body',
+      message:
+        'Visitors’ calls don’t ring telephones. The app and call links still work. Ask whoever runs your Foyer server to check the account with the telephone provider.',
+    },
   };
 }
 

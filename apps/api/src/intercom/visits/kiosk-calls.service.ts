@@ -64,7 +64,8 @@ export class KioskCallsService {
 
   /** Throws unless the kiosk may place a call now. It comes before any work on a photo. */
   async admitCall({ kioskId, isKeypadOnly }: KioskPrincipal): Promise<void> {
-    if (isKeypadOnly) throw createForbiddenError('keypad_only', 'This kiosk takes PINs only');
+    if (isKeypadOnly)
+      throw createForbiddenError('keypad_only', /* i18n */ 'This kiosk takes PINs only');
     await this.rateLimits.consumeAttempt(CALLS_PER_KIOSK, kioskId);
   }
 

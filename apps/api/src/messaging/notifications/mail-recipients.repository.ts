@@ -1,9 +1,11 @@
+import type { Locale } from '@foyer/contracts/locales';
 import {
   type NotificationType,
   STAFF_PERMISSION_BY_NOTIFICATION_TYPE,
 } from '@foyer/contracts/notifications';
 import { and, eq, isNull } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
+import { memberLocale } from '#identity/memberships/member-locale';
 import {
   isCommunityMember,
   isGrantedPermission,
@@ -18,6 +20,7 @@ export interface MailRecipient {
   userId: string;
   email: string | null;
   communityName: string;
+  locale: Locale;
 }
 
 /** The staff who receive notifications of `type` and have not muted it. */
@@ -34,6 +37,7 @@ export function selectStaffMailRecipients(
       userId: users.id,
       email: users.email,
       communityName: communities.name,
+      locale: memberLocale,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))

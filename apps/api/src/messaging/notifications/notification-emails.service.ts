@@ -1,5 +1,6 @@
 import { idSchema } from '@foyer/contracts/common';
 import { EMAIL_DELAY_MINUTES } from '@foyer/contracts/notifications';
+import type { I18n } from '@lingui/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMinutes } from 'date-fns/subMinutes';
 import * as z from 'zod';
@@ -28,7 +29,10 @@ const FOOTER =
 type SubjectKind = NotificationRow['subjectKind'];
 
 /** Returns a subject's whole text, of which its notification holds only the start. */
-type TextLookup = (subject: { id: string; communityId: string }) => Promise<string | undefined>;
+type TextLookup = (
+  subject: { id: string; communityId: string },
+  i18n: I18n,
+) => Promise<string | undefined>;
 
 /** Emails residents the notifications that they have left unread. */
 @Injectable()
@@ -80,13 +84,15 @@ export class NotificationEmailsService implements OnModuleInit {
     const emailedTypes = await selectEmailedTypes(this.database, row.user.id);
     if (!emailedTypes.includes(notification.type)) return;
 
+    const i18n = getI18n(locale);
     const lookUpText = this.textLookupByKind.get(notification.subjectKind);
-    const fullText = await lookUpText?.({ id: notification.subjectId, communityId: community.id });
+    const subject = { id: notification.subjectId, communityId: community.id };
+    const fullText = await lookUpText?.(subject, i18n);
     const { title, body } = renderNotificationText(notification, locale);
     await this.mailer.sendMail({
       to: row.user.email,
       subject: `${community.name}: ${title}`,
-      text: `${fullText ?? body}\n\n${getI18n(locale).t(FOOTER)}`,
+      text: `${fullText ?? body}\n\n${i18n.t(FOOTER)}`,
     });
   }
 }

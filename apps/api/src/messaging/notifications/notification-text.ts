@@ -6,7 +6,7 @@ import type { NotificationRow } from './notifications.tables';
 
 type TextColumns = Pick<NotificationRow, 'title' | 'titleMessage' | 'body' | 'bodyMessage'>;
 
-/** A string is stored and read as written: what someone typed, or English for staff. */
+/** A string is stored and read as written, so it must be what someone typed. */
 export type NotificationMessages = Record<'title' | 'body', string | CodedMessage>;
 
 export function toTextColumns({ title, body }: NotificationMessages): TextColumns {
@@ -27,4 +27,12 @@ export function renderNotificationText(
     title: titleMessage ? renderMessage(i18n, titleMessage) : title,
     body: bodyMessage ? renderMessage(i18n, bodyMessage) : body,
   };
+}
+
+/** For an email or a text that repeats a notification. */
+export function renderNotificationMessages(
+  messages: NotificationMessages,
+  locale: Locale,
+): { title: string; body: string } {
+  return renderNotificationText(toTextColumns(messages), locale);
 }

@@ -1,4 +1,6 @@
+import type { Locale } from '@foyer/contracts/locales';
 import { and, eq, sql } from 'drizzle-orm';
+import { memberLocale } from '#identity/memberships/member-locale';
 import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { isActiveAccount, users } from '#identity/users/users.tables';
@@ -12,6 +14,7 @@ export interface ResidentContact {
   building: string;
   email: string | null;
   phone: string | null;
+  locale: Locale;
 }
 
 /** Selects the people who live in the community at `now`. */
@@ -33,6 +36,7 @@ export function selectAccountContacts(
       building: units.building,
       email: users.email,
       phone: users.phone,
+      locale: memberLocale,
     })
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))

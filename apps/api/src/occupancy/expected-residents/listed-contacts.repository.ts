@@ -1,4 +1,5 @@
 import { and, eq, or, sql } from 'drizzle-orm';
+import { communities } from '#identity/communities/communities.tables';
 import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type {
@@ -7,6 +8,7 @@ import type {
 } from '#messaging/resident-contacts/resident-contacts.repository';
 import type { Executor } from '#platform/database/database';
 import { expectedResidents, hasNoAccount, hasNotJoined } from './expected-residents.tables';
+import { listingLocale } from './listing-locale';
 
 /** The listed people who have not joined, and the residents without an account. */
 export function selectListedContacts(
@@ -21,8 +23,10 @@ export function selectListedContacts(
       building: units.building,
       email: expectedResidents.email,
       phone: sql<string | null>`coalesce(${expectedResidents.phone}, ${memberships.callPhone})`,
+      locale: listingLocale,
     })
     .from(expectedResidents)
+    .innerJoin(communities, eq(communities.id, expectedResidents.communityId))
     .innerJoin(units, eq(units.id, expectedResidents.unitId))
     .leftJoin(memberships, eq(memberships.id, expectedResidents.membershipId))
     .where(

@@ -21,6 +21,7 @@ import { type DetailedRequestRow, updateRequest } from './household-requests.rep
 import { HouseholdRequestsService } from './household-requests.service';
 import type { HouseholdRequestRow } from './household-requests.tables';
 import { assertPending, resolveApprovedResident } from './request-conflicts';
+import { describeDecision } from './request-messages';
 
 /** The rows that an approval links to its request. */
 type ApprovalResult = Partial<Pick<HouseholdRequestRow, 'expectedResidentId' | 'membershipId'>>;
@@ -28,23 +29,6 @@ type ApprovalResult = Partial<Pick<HouseholdRequestRow, 'expectedResidentId' | '
 /** A deleted applicant's 401 would sign the manager out. */
 function translateDeletedApplicant(error: unknown): never {
   throw isUnauthenticatedError(error) ? createNotFoundError('request') : error;
-}
-
-function describeDecision({ kind, state, displayName }: HouseholdRequestRow): {
-  title: string;
-  body: string;
-} {
-  if (state === 'declined') {
-    return {
-      title: 'Household request declined',
-      body: `${displayName} was not added. Ask your manager for details.`,
-    };
-  }
-  const body =
-    kind === 'invite'
-      ? `An invite is on its way to ${displayName}`
-      : `${displayName} is now part of your household`;
-  return { title: 'Household request approved', body };
 }
 
 @Injectable()

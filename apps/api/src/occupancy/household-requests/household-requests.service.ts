@@ -6,7 +6,6 @@ import type {
 } from '@foyer/contracts/household-requests';
 import { INVITE_LIFETIME_DAYS } from '@foyer/contracts/invites';
 import { hasMovedIn } from '@foyer/contracts/membership-period';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
 import { lockCommunity, lockMembership } from '#identity/locks';
@@ -39,6 +38,7 @@ import {
   type RequestReview,
   reviewRequest,
 } from './request-conflicts';
+import { describeRequest } from './request-messages';
 
 const REQUESTS_PER_MEMBER: RateLimit = {
   name: 'household_requests_per_member',
@@ -162,7 +162,7 @@ export class HouseholdRequestsService implements OnModuleInit {
     { membershipId, unitId }: { membershipId: string; unitId: string },
     input: CreateHouseholdRequestInput,
   ): Promise<void> {
-    const reason = 'You have already asked to add this person';
+    const reason = /* i18n */ 'You have already asked to add this person';
     const unitRequests = await repository.selectPendingRequests(transaction, [unitId]);
     const ownRequests = unitRequests.filter((request) => request.membershipId === membershipId);
     if (input.kind === 'no_account') {
@@ -180,7 +180,7 @@ export class HouseholdRequestsService implements OnModuleInit {
     if (members.some((member) => member.email === input.email && hasMovedIn(member, now))) {
       throw createFieldError(
         'email',
-        'Someone in your household already uses this address',
+        /* i18n */ 'Someone in your household already uses this address',
         'already_member',
       );
     }
@@ -201,7 +201,7 @@ export class HouseholdRequestsService implements OnModuleInit {
     if (letterRequests.length >= MAX_REQUESTS_PER_LETTER) {
       throw createConflictError(
         'letter_request_limit',
-        'Too many people have asked to join with this letter. Ask your manager for a new one.',
+        /* i18n */ 'Too many people have asked to join with this letter. Ask your manager for a new one.',
       );
     }
     await this.submitRequest(transaction, {
@@ -227,11 +227,7 @@ export class HouseholdRequestsService implements OnModuleInit {
       { communityId, role: 'manager' },
       {
         type: 'household_request',
-        title: `Household request from ${formatUnitName(row.unit)}`,
-        body:
-          row.kind === 'join'
-            ? `${row.displayName} asks to join with the unit’s letter`
-            : `${row.requesterName} asks to add ${row.displayName}`,
+        ...describeRequest(row),
         subject: { kind: 'household_request', id },
       },
     );

@@ -29,8 +29,8 @@ export function assertPending({ state }: HouseholdRequestRow): void {
   if (state === 'pending') return;
   const reason =
     state === 'approved'
-      ? 'This request was already approved'
-      : 'This request was already declined';
+      ? /* i18n */ 'This request was already approved'
+      : /* i18n */ 'This request was already declined';
   throw createConflictError('already_decided', reason);
 }
 

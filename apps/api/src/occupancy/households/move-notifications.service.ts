@@ -1,24 +1,25 @@
 import { idSchema } from '@foyer/contracts/common';
-import { hasMovedIn } from '@foyer/contracts/membership-period';
-import type { Notification } from '@foyer/contracts/notifications';
-import { formatFullDateTime } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { selectCommunity } from '#identity/communities/communities.repository';
+import { selectMemberLocale } from '#identity/memberships/member-locale';
 import { findCurrentMembership } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import type { Period } from '#identity/memberships/period-fields';
 import { findUnit } from '#identity/units/units.repository';
 import { findUser } from '#identity/users/users.repository';
+import {
+  type NotificationMessages,
+  renderNotificationMessages,
+} from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import { Clock } from '#platform/adapters/clock';
 import { Mailer } from '#platform/adapters/mailer';
 import { Database, type Transaction } from '#platform/database/database';
-
-type NotificationText = Pick<Notification, 'title' | 'body'>;
+import { getI18n } from '#platform/languages/catalogs';
+import { describeMoveIn, describeMoveOut, describeTransfer } from './move-messages';
 
 const moveOutMailSchema = z.object({ communityId: idSchema, membershipId: idSchema });
 type MoveOutMail = z.infer<typeof moveOutMailSchema>;
@@ -30,21 +31,6 @@ const MOVE_OUT_MAIL: OutboxMessageKind<MoveOutMail> = {
   priority: 'routine',
   payloadSchema: moveOutMailSchema,
 };
-
-function describeMoveOut({ endsAt }: Period, timeZone: string): NotificationText {
-  if (!endsAt) return { title: 'Your move-out was cancelled', body: 'Your access continues.' };
-  return {
-    title: 'Your move-out is scheduled',
-    body: `Your access and the keys you shared end on ${formatFullDateTime(endsAt, timeZone)}.`,
-  };
-}
-
-function describeMoveIn({ startsAt }: Period, timeZone: string, now: Date): NotificationText {
-  const title = 'Your move-in date has changed';
-  if (!startsAt || hasMovedIn({ startsAt }, now))
-    return { title, body: 'Your access has started.' };
-  return { title, body: `Your access starts on ${formatFullDateTime(startsAt, timeZone)}.` };
-}
 
 /** Tells a member when a manager changes their dates or their unit. */
 @Injectable()
@@ -99,11 +85,14 @@ export class MoveNotificationsService implements OnModuleInit {
     const user = await findUser(this.database, membership.userId);
     if (!user?.email) return;
     const community = await selectCommunity(this.database, key.communityId);
-    const { title, body } = describeMoveOut(membership, community.timezone);
+    const locale = await selectMemberLocale(this.database, membership.id);
+    const messages = describeMoveOut(membership, community.timezone);
+    const { title, body } = renderNotificationMessages(messages, locale);
+    const i18n = getI18n(locale);
     await this.mailer.sendMail({
       to: user.email,
       subject: `${community.name}: ${title}`,
-      text: `${body}\n\nIf this isn’t right, tell your manager.`,
+      text: `${body}\n\n${i18n.t('If this isn’t right, tell your manager.')}`,
     });
   }
 
@@ -114,16 +103,13 @@ export class MoveNotificationsService implements OnModuleInit {
     const unit =
       membership.unitId && (await findUnit(transaction, membership.communityId, membership.unitId));
     if (!unit) return;
-    await this.notifyMember(transaction, membership, {
-      title: `Your unit is now ${formatUnitName(unit)}`,
-      body: 'Your points, requests and keys came with you. A key no longer opens a door that you can’t open yourself.',
-    });
+    await this.notifyMember(transaction, membership, describeTransfer(unit));
   }
 
   private notifyMember(
     transaction: Transaction,
     { id, communityId, unitId }: MembershipRow,
-    text: NotificationText,
+    text: NotificationMessages,
   ): Promise<void> {
     return this.notifications.notifyMembers(
       transaction,

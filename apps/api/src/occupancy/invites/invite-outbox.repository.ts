@@ -1,8 +1,11 @@
+import type { Locale } from '@foyer/contracts/locales';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import type { UnitName } from '#identity/units/units.repository';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
+import { expectedResidents } from '../expected-residents/expected-residents.tables';
+import { listingLocale } from '../expected-residents/listing-locale';
 import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
 export interface UnsentInvite {
@@ -10,6 +13,7 @@ export interface UnsentInvite {
   role: InviteRow['role'];
   communityName: string;
   unit: UnitName | null;
+  locale: Locale;
 }
 
 export async function findUnsentInvite(
@@ -23,10 +27,12 @@ export async function findUnsentInvite(
       role: invites.role,
       communityName: communities.name,
       unit: { building: units.building, label: units.label },
+      locale: listingLocale,
     })
     .from(invites)
     .innerJoin(communities, eq(communities.id, invites.communityId))
     .leftJoin(units, eq(units.id, invites.unitId))
+    .leftJoin(expectedResidents, eq(expectedResidents.id, invites.expectedResidentId))
     .where(and(eq(invites.id, inviteId), isNotNull(invites.nextSendAt), isUsableInvite(now)));
   return invite;
 }

@@ -41,7 +41,7 @@ export interface JoinApplication {
 function createInvalidCodeError(): ApiError {
   return createFieldError(
     'inviteCode',
-    'That invite code is wrong, used or expired. Check it, or ask your manager for a new one.',
+    /* i18n */ 'That invite code is wrong, used or expired. Check it, or ask your manager for a new one.',
     'invalid_invite_code',
   );
 }
@@ -98,7 +98,7 @@ export class InviteRedemptionsService implements OnModuleInit {
     if (!membership) {
       throw createConflictError(
         APPROVAL_REQUIRED_CODE,
-        'Your name isn’t on the list for this unit, so a manager has been asked to approve you. You’ll join as soon as they do.',
+        /* i18n */ 'Your name isn’t on the list for this unit, so a manager has been asked to approve you. You’ll join as soon as they do.',
       );
     }
     return this.memberships.getMembership(userId, membership.id);

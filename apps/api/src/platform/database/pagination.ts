@@ -47,7 +47,7 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw createFieldError('cursor', 'This list has changed. Reload it and try again.');
+    throw createFieldError('cursor', /* i18n */ 'This list has changed. Reload it and try again.');
   }
 }
 

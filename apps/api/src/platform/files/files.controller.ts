@@ -69,7 +69,10 @@ export class FilesController {
     if (ranges === -1) {
       throw new ApiError(
         HttpStatus.REQUESTED_RANGE_NOT_SATISFIABLE,
-        { code: 'range_not_satisfiable', reason: 'This part of the file does not exist' },
+        {
+          code: 'range_not_satisfiable',
+          reason: /* i18n */ 'This part of the file does not exist',
+        },
         { 'Content-Range': `bytes */${fileSize}` },
       );
     }

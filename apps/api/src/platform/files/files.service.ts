@@ -50,7 +50,7 @@ export class FilesService {
     this.logger.error({ error }, 'File storage failed');
     throw createUnavailableError(
       'storage_unavailable',
-      'Photos and videos are unavailable right now. Try again in a moment.',
+      /* i18n */ 'Photos and videos are unavailable right now. Try again in a moment.',
     );
   }
 }

@@ -44,7 +44,10 @@ export class SignedUrlsService {
 
     const remainingSeconds = Number(expiry) - this.getNowSeconds();
     if (remainingSeconds <= 0) {
-      throw createForbiddenError('link_expired', 'This link has expired. Reload and try again.');
+      throw createForbiddenError(
+        'link_expired',
+        /* i18n */ 'This link has expired. Reload and try again.',
+      );
     }
     return remainingSeconds;
   }

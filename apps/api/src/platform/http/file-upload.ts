@@ -3,7 +3,7 @@ import { rm } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { finished } from 'node:stream';
 import { promisify } from 'node:util';
-import type { ErrorResponse } from '@foyer/contracts/common';
+import type { Message } from '@foyer/contracts/messages';
 import { applyDecorators, HttpStatus } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
@@ -16,7 +16,7 @@ const FILE_START_EVENT = Symbol('fileStart');
 
 interface FileReaderOptions {
   maxBytes: number;
-  tooLargeResponse: ErrorResponse;
+  tooLargeResponse: { code: string; reason: Message };
   missingFileReason: string;
 }
 

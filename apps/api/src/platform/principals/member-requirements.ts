@@ -8,11 +8,11 @@ import { createForbiddenError } from '../errors/api-error';
 import type { ApiKeyPrincipal, MemberPrincipal, PermissionAccess } from './principals';
 
 export function createPermissionError(): Error {
-  return createForbiddenError('managers_only', 'Only managers can do this');
+  return createForbiddenError('managers_only', /* i18n */ 'Only managers can do this');
 }
 
 function createUnitRequiredError(): Error {
-  return createForbiddenError('unit_required', 'Only residents of a unit can do this');
+  return createForbiddenError('unit_required', /* i18n */ 'Only residents of a unit can do this');
 }
 
 export function requirePermission(member: MemberPrincipal, permission: Permission): void {
@@ -20,7 +20,7 @@ export function requirePermission(member: MemberPrincipal, permission: Permissio
   if (member.needsAuthenticator && hasPermission({ role: member.role }, permission)) {
     throw createForbiddenError(
       'authenticator_required',
-      'This community requires an authenticator app for staff. Add one to continue.',
+      /* i18n */ 'This community requires an authenticator app for staff. Add one to continue.',
     );
   }
   throw UNIT_PERMISSIONS.includes(permission) ? createUnitRequiredError() : createPermissionError();

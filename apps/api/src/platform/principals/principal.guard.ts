@@ -23,7 +23,8 @@ export class PrincipalGuard implements CanActivate {
       ROUTE_ACCESS_METADATA,
       context.getHandler(),
     );
-    if (!access) throw createForbiddenError('undeclared_principal', 'This action is not available');
+    if (!access)
+      throw createForbiddenError('undeclared_principal', /* i18n */ 'This action is not available');
 
     const request = context.switchToHttp().getRequest<GuardedRequest>();
     request.receivedAt = this.clock.getNow();

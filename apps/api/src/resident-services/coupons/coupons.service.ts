@@ -157,7 +157,7 @@ export class CouponsService {
       const coupon = await repository.incrementUseCount(transaction, { communityId, couponId });
       if (!coupon) throw createNotFoundError('coupon');
       if (isCouponExpired(coupon, usedAt)) {
-        throw createConflictError('coupon_expired', 'This coupon has expired');
+        throw createConflictError('coupon_expired', /* i18n */ 'This coupon has expired');
       }
       const isFirstUse = await repository.insertCouponUse(transaction, {
         couponId,
@@ -165,7 +165,10 @@ export class CouponsService {
         usedAt,
       });
       if (!isFirstUse) {
-        throw createConflictError('coupon_already_used', 'You’ve already used this coupon');
+        throw createConflictError(
+          'coupon_already_used',
+          /* i18n */ 'You’ve already used this coupon',
+        );
       }
       if (coupon.pointsOnUse > 0) {
         await this.points.addEntry(transaction, member, {

@@ -26,8 +26,9 @@ const SIGNATURE_LENGTH = 22;
 
 function assertWindowIsOpen({ state }: CheckInWindow): void {
   if (state === 'upcoming')
-    throw createConflictError('check_in_not_open', 'Check-in hasn’t opened yet');
-  if (state === 'closed') throw createConflictError('check_in_closed', 'Check-in has closed');
+    throw createConflictError('check_in_not_open', /* i18n */ 'Check-in hasn’t opened yet');
+  if (state === 'closed')
+    throw createConflictError('check_in_closed', /* i18n */ 'Check-in has closed');
 }
 
 @Injectable()
@@ -71,7 +72,7 @@ export class EventCheckInsService {
     if (hashToken(code) !== hashToken(this.deriveCode(noticeId))) {
       throw createFieldError(
         'code',
-        'That isn’t this event’s check-in code',
+        /* i18n */ 'That isn’t this event’s check-in code',
         'invalid_check_in_code',
       );
     }
@@ -89,7 +90,7 @@ export class EventCheckInsService {
         checkedInAt,
       });
       if (!isFirstCheckIn)
-        throw createConflictError('already_checked_in', 'You’re already checked in');
+        throw createConflictError('already_checked_in', /* i18n */ 'You’re already checked in');
       await this.points.addEntry(transaction, member, {
         delta: EVENT_CHECK_IN_POINTS,
         reason: 'event',

@@ -1,8 +1,10 @@
 import { idSchema } from '@foyer/contracts/common';
+import type { I18n } from '@lingui/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { selectCommunity } from '#identity/communities/communities.repository';
 import { NotificationEmailsService } from '#messaging/notifications/notification-emails.service';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { ResidentContact } from '#messaging/resident-contacts/resident-contacts.repository';
 import { ResidentContactsService } from '#messaging/resident-contacts/resident-contacts.service';
@@ -10,7 +12,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { type JobDefinition, JobsService } from '#platform/jobs/jobs.service';
 import { UserSockets } from '#platform/realtime/user-sockets';
-import { describePost, type NoticeText } from './notice-messages';
+import { describePost } from './notice-messages';
 import { insertReceipts, selectNotifiedMembershipIds } from './notice-receipts.repository';
 import type { SelectedNotice } from './notice-selection';
 import * as repository from './notices.repository';
@@ -20,6 +22,9 @@ const FAN_OUT_JOB: JobDefinition<{ noticeId: string }> = {
   name: 'fan_out_notice',
   payloadSchema: z.object({ noticeId: idSchema }),
 };
+
+/** A post whose title and body are those of its notification. */
+type AnnouncedNotice = Omit<SelectedNotice, 'title' | 'body'> & NotificationMessages;
 
 function getUnitIds(contacts: ResidentContact[]): Set<string> {
   return new Set(contacts.map(({ unitId }) => unitId));
@@ -43,7 +48,9 @@ export class NoticeFanOutService implements OnModuleInit {
     this.jobs.registerHandler(FAN_OUT_JOB, ({ noticeId }) => this.sendNotice(noticeId));
     // A failed job is retried with exponential backoff. This limits a notice's delay to a minute.
     this.jobs.registerSchedule('send_unsent_notices', '* * * * *', () => this.sendUnsentNotices());
-    this.notificationEmails.registerTextLookup('notice', (key) => this.findFullText(key));
+    this.notificationEmails.registerTextLookup('notice', (key, i18n) =>
+      this.findFullText(key, i18n),
+    );
   }
 
   enqueueFanOut(transaction: Transaction, noticeId: string): Promise<void> {
@@ -60,7 +67,7 @@ export class NoticeFanOutService implements OnModuleInit {
     transaction: Transaction,
     notice: SelectedNotice,
     actorId: string,
-    describeChange: (notice: SelectedNotice, timeZone: string) => NoticeText,
+    describeChange: (notice: SelectedNotice, timeZone: string) => NotificationMessages,
   ): Promise<void> {
     if (!notice.isFannedOut) return;
     const { timezone } = await selectCommunity(transaction, notice.communityId);
@@ -101,7 +108,7 @@ export class NoticeFanOutService implements OnModuleInit {
 
   private notifyMembers(
     transaction: Transaction,
-    { id, communityId, kind, title, body, isUrgent }: SelectedNotice,
+    { id, communityId, kind, title, body, isUrgent }: AnnouncedNotice,
     contacts: ResidentContact[],
     excludedUserId: string,
   ): Promise<void> {
@@ -132,10 +139,10 @@ export class NoticeFanOutService implements OnModuleInit {
     await insertReceipts(transaction, receipts);
   }
 
-  private async findFullText(key: repository.NoticeKey): Promise<string | undefined> {
+  private async findFullText(key: repository.NoticeKey, i18n: I18n): Promise<string | undefined> {
     const notice = await repository.findNotice(this.database, key);
     if (!notice || notice.cancelledAt) return undefined;
     const { timezone } = await selectCommunity(this.database, key.communityId);
-    return describePost(notice, timezone).body;
+    return describePost(notice, timezone, i18n).body;
   }
 }

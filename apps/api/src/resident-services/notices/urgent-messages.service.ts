@@ -1,15 +1,23 @@
 import { idSchema } from '@foyer/contracts/common';
+import type { Locale } from '@foyer/contracts/locales';
+import { renderMessage } from '@foyer/contracts/messages';
+import type { I18n } from '@lingui/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { selectCommunity } from '#identity/communities/communities.repository';
 import type { Identifier } from '#identity/users/identifier';
 import { IdentifierMessagesService } from '#identity/users/identifier-messages.service';
+import {
+  type NotificationMessages,
+  renderNotificationMessages,
+} from '#messaging/notifications/notification-text';
 import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
 import type { ResidentContact } from '#messaging/resident-contacts/resident-contacts.repository';
 import { ResidentContactsService } from '#messaging/resident-contacts/resident-contacts.service';
 import { truncateText } from '#messaging/truncate-text';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import { describePost, type NoticeText } from './notice-messages';
 import { saveMessageResult } from './notice-receipts.repository';
 import { findNotice, type NoticeKey } from './notices.repository';
@@ -34,6 +42,7 @@ const KIND_BY_CHANNEL: Record<Identifier['channel'], OutboxMessageKind<Payload>>
 
 interface Recipient extends Pick<Payload, 'unitId' | 'contactId'> {
   channel: Identifier['channel'];
+  locale: Locale;
 }
 
 /** Emails or texts an urgent post, and later changes of its time or place. */
@@ -62,13 +71,19 @@ export class UrgentMessagesService implements OnModuleInit {
     transaction: Transaction,
     { id: noticeId, communityId }: NoticeKey,
     contacts: ResidentContact[],
-    change?: NoticeText,
+    change?: NotificationMessages,
   ): Promise<Map<string, number>> {
     const recipients = this.listRecipients(contacts);
     for (const [channel, kind] of Object.entries(KIND_BY_CHANNEL)) {
       const payloads = recipients
         .filter((recipient) => recipient.channel === channel)
-        .map(({ unitId, contactId }) => ({ communityId, noticeId, unitId, contactId, change }));
+        .map(({ unitId, contactId, locale }) => ({
+          communityId,
+          noticeId,
+          unitId,
+          contactId,
+          change: change && renderNotificationMessages(change, locale),
+        }));
       await this.outbox.enqueueMessages(transaction, kind, payloads);
     }
     const countByUnitId = new Map<string, number>();
@@ -82,13 +97,14 @@ export class UrgentMessagesService implements OnModuleInit {
   private listRecipients(contacts: ResidentContact[]): Recipient[] {
     const recipientByKey = new Map<string, Recipient>();
     for (const contact of contacts) {
-      const { id: contactId, unitId } = contact;
+      const { id: contactId, unitId, locale } = contact;
       const address = this.residentContacts.findAddress(contact);
       if (!address) continue;
       recipientByKey.set(`${unitId} ${address.value}`, {
         unitId,
         contactId,
         channel: address.channel,
+        locale,
       });
     }
     return [...recipientByKey.values()];
@@ -100,14 +116,22 @@ export class UrgentMessagesService implements OnModuleInit {
     const filter = { communityId, unitId, now: this.clock.getNow() };
     const contacts = await this.residentContacts.listContacts(this.database, filter);
     const contact = contacts.find(({ id }) => id === contactId);
-    const address = contact && this.residentContacts.findAddress(contact);
+    if (!contact) return false;
+    const address = this.residentContacts.findAddress(contact);
     if (!address) return false;
 
+    const i18n = getI18n(contact.locale);
     const community = await selectCommunity(this.database, communityId);
-    const content = payload.change ?? (await this.findPostText(payload, community.timezone));
+    const content = payload.change ?? (await this.findPostText(payload, community.timezone, i18n));
     if (!content) return false;
 
-    const subject = `Urgent notice from ${community.name}: ${content.title}`;
+    const subject = renderMessage(
+      i18n,
+      /* i18n */ {
+        id: 'Urgent notice from {communityName}: {title}',
+        values: { communityName: community.name, title: content.title },
+      },
+    );
     const text = `${subject}\n\n${content.body}`;
     await this.messages.sendMessage(address, {
       subject,
@@ -119,11 +143,12 @@ export class UrgentMessagesService implements OnModuleInit {
   private async findPostText(
     { communityId, noticeId }: Payload,
     timeZone: string,
+    i18n: I18n,
   ): Promise<NoticeText | undefined> {
     const notice = await findNotice(this.database, { communityId, id: noticeId });
     if (!notice || notice.cancelledAt) return undefined;
     const hasEnded = notice.endsAt !== null && notice.endsAt <= this.clock.getNow();
-    return hasEnded ? undefined : describePost(notice, timeZone);
+    return hasEnded ? undefined : describePost(notice, timeZone, i18n);
   }
 
   private async saveResult(payload: Payload, result: { wasSent: boolean }): Promise<void> {

@@ -1,4 +1,5 @@
-import { type AdjustPointsInput, formatPoints, type PointsEntry } from '@foyer/contracts/points';
+import type { CodedMessage } from '@foyer/contracts/messages';
+import { type AdjustPointsInput, type PointsEntry } from '@foyer/contracts/points';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
@@ -9,8 +10,19 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { findAdjustment } from './points.repository';
 import { PointsService, toPointsEntry } from './points.service';
 
-function getNotificationTitle(delta: number): string {
-  return `${formatPoints(Math.abs(delta))} ${delta > 0 ? 'added to' : 'deducted from'} your balance`;
+function getNotificationTitle(delta: number): CodedMessage {
+  const values = { count: Math.abs(delta) };
+  return delta > 0
+    ? /* i18n */ {
+        id: 'points_added.title',
+        message: '{count, plural, one {# point} other {# points}} added to your balance',
+        values,
+      }
+    : /* i18n */ {
+        id: 'points_deducted.title',
+        message: '{count, plural, one {# point} other {# points}} deducted from your balance',
+        values,
+      };
 }
 
 @Injectable()

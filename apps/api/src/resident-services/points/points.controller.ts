@@ -16,9 +16,11 @@ import {
   type ResidentBalance,
   residentBalanceSchema,
 } from '@foyer/contracts/points';
+import type { I18n } from '@lingui/core';
 import { Body, Controller, Get, HttpStatus, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
+import { RequestI18n } from '#platform/languages/request-language';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { Principal } from '#platform/principals/request.decorators';
 import { AdjustmentsService } from './adjustments.service';
@@ -40,8 +42,9 @@ export class PointsController {
   listEntries(
     @Principal() member: MemberPrincipal,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @RequestI18n() i18n: I18n,
   ): Promise<Page<PointsEntry>> {
-    return this.points.listEntries(member, query);
+    return this.points.listEntries(member, query, i18n);
   }
 
   @Get('balances')

@@ -1,6 +1,6 @@
 import { createTextSchema, idSchema, type PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, ResidentBalance } from '@foyer/contracts/points';
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import {
   buildMemberUnitIdQuery,
@@ -18,8 +18,10 @@ import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition, decodeCursor } from '#platform/database/pagination';
+import { redemptions } from '../rewards/rewards.tables';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
 
+export type ListedEntryRow = PointsEntryRow & { refundedRewardTitle: string | null };
 export type ResidentBalanceRow = ResidentBalance & { userId: string };
 
 const balanceSortKeySchema = z.tuple([createTextSchema(200), createTextSchema(200), idSchema]);
@@ -41,10 +43,14 @@ export function selectEntryPage(
   { orm }: Executor,
   membershipId: string,
   { cursor, limit }: PageQuery,
-): Promise<PointsEntryRow[]> {
+): Promise<ListedEntryRow[]> {
   return orm
-    .select()
+    .select({ ...getTableColumns(pointsEntries), refundedRewardTitle: redemptions.rewardTitle })
     .from(pointsEntries)
+    .leftJoin(
+      redemptions,
+      and(eq(pointsEntries.reason, 'adjust'), eq(redemptions.id, pointsEntries.refId)),
+    )
     .where(
       and(
         eq(pointsEntries.membershipId, membershipId),

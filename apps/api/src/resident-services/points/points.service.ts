@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CountedPage, Page, PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, PointsEntry, ResidentBalance } from '@foyer/contracts/points';
+import type { I18n } from '@lingui/core';
 import { Injectable } from '@nestjs/common';
 import { PointsBalancesService } from '#identity/memberships/points-balances.service';
 import { Clock } from '#platform/adapters/clock';
@@ -9,6 +10,7 @@ import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { describeEntry } from './entry-descriptions';
 import * as repository from './points.repository';
 import type { PointsEntryRow } from './points.tables';
 
@@ -50,12 +52,17 @@ export class PointsService {
     return toPointsEntry(row, userId);
   }
 
-  async listEntries(member: MemberPrincipal, query: PageQuery): Promise<Page<PointsEntry>> {
+  async listEntries(
+    member: MemberPrincipal,
+    query: PageQuery,
+    i18n: I18n,
+  ): Promise<Page<PointsEntry>> {
     const rows = await repository.selectEntryPage(this.database, member.membershipId, query);
     return createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.at, row.id],
-      toItem: (row) => toPointsEntry(row, member.userId),
+      toItem: (row) =>
+        toPointsEntry({ ...row, description: describeEntry(row, i18n) }, member.userId),
     });
   }
 

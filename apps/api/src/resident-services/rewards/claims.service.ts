@@ -1,5 +1,5 @@
 import type { CountedPage } from '@foyer/contracts/common';
-import { formatPoints } from '@foyer/contracts/points';
+import { SOURCE_LOCALE } from '@foyer/contracts/locales';
 import type { CommunityRedemption, Redemption, RedemptionQuery } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
@@ -9,8 +9,10 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import { getI18n } from '#platform/languages/catalogs';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
+import { describeRefund } from '../points/entry-descriptions';
 import { PointsService } from '../points/points.service';
 import * as repository from './redemptions.repository';
 import { toRedemption } from './redemptions.service';
@@ -117,7 +119,7 @@ export class ClaimsService {
         delta: pointsCost,
         reason: 'adjust',
         refId: id,
-        description: `Refund: ${rewardTitle}`,
+        description: describeRefund(rewardTitle, getI18n(SOURCE_LOCALE)),
         adjustedByUserId: manager.userId,
       },
     );
@@ -126,8 +128,16 @@ export class ClaimsService {
       { communityId, role: 'resident', membershipIds: [membershipId] },
       {
         type: 'reward',
-        title: `${formatPoints(pointsCost)} refunded`,
-        body: `Your claim for “${rewardTitle}” was voided.`,
+        title: /* i18n */ {
+          id: 'claim_voided.title',
+          message: '{count, plural, one {# point} other {# points}} refunded',
+          values: { count: pointsCost },
+        },
+        body: /* i18n */ {
+          id: 'claim_voided.body',
+          message: 'Your claim for “{rewardTitle}” was voided.',
+          values: { rewardTitle },
+        },
         subject: { kind: 'points', id: entry.id },
       },
     );

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { formatOneTimeCode } from '@foyer/contracts/one-time-codes';
-import { formatPoints } from '@foyer/contracts/points';
 import type { RedeemRewardInput, Redemption } from '@foyer/contracts/rewards';
 import { Injectable } from '@nestjs/common';
 import { lockMembership } from '#identity/locks';
@@ -35,13 +34,16 @@ async function reserveReward(
   const reward = await decrementStock(transaction, key);
   if (!reward) {
     throw (await findReward(transaction, key))
-      ? createConflictError('out_of_stock', 'This reward is out of stock')
+      ? createConflictError('out_of_stock', /* i18n */ 'This reward is out of stock')
       : createNotFoundError('reward');
   }
   if (expectedPointsCost !== undefined && expectedPointsCost !== reward.pointsCost) {
     throw createConflictError(
       'cost_changed',
-      `This reward now costs ${formatPoints(reward.pointsCost)}`,
+      /* i18n */ {
+        id: 'This reward now costs {count, plural, one {# point} other {# points}}',
+        values: { count: reward.pointsCost },
+      },
     );
   }
   return reward;
@@ -77,7 +79,7 @@ export class RedemptionsService {
       if (firstRedemption.rewardId !== rewardId) {
         throw createConflictError(
           'request_id_reused',
-          'This request already redeemed another reward',
+          /* i18n */ 'This request already redeemed another reward',
         );
       }
       return toRedemption(firstRedemption);
@@ -127,8 +129,12 @@ export class RedemptionsService {
       { communityId, role: 'manager', excludedUserId: userId },
       {
         type: 'reward',
-        title: 'Reward to hand over',
-        body: `${reward.title}, claim code ${redemption.claimCode}`,
+        title: /* i18n */ { id: 'reward_claimed.title', message: 'Reward to hand over' },
+        body: /* i18n */ {
+          id: 'reward_claimed.body',
+          message: '{rewardTitle}, claim code {claimCode}',
+          values: { rewardTitle: reward.title, claimCode: redemption.claimCode },
+        },
         subject: { kind: 'reward', id: row.id },
       },
     );

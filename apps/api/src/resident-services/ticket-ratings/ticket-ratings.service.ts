@@ -15,6 +15,7 @@ import {
   createNotFoundError,
 } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import { RATING_DESCRIPTION } from '../points/entry-descriptions';
 import { PointsService } from '../points/points.service';
 import { TicketUpdatesService } from '../tickets/ticket-updates.service';
 import { findVisibleTicket, lockVisibleTicket } from '../tickets/tickets.repository';
@@ -35,17 +36,17 @@ function findRatingRefusal(
   if (ticket.membershipId !== member.membershipId || ticket.isFiledByStaff) {
     return createForbiddenError(
       'creator_only',
-      'Only the resident who made this request can rate it',
+      /* i18n */ 'Only the resident who made this request can rate it',
     );
   }
   if (!ticket.resolvedAt) {
     return createConflictError(
       'ticket_not_resolved',
-      'You can rate this request once it’s resolved',
+      /* i18n */ 'You can rate this request once it’s resolved',
     );
   }
   if (rating && rating.ratedAt >= ticket.resolvedAt) {
-    return createConflictError('already_rated', 'You’ve already rated this request');
+    return createConflictError('already_rated', /* i18n */ 'You’ve already rated this request');
   }
   return undefined;
 }
@@ -89,7 +90,7 @@ export class TicketRatingsService {
           delta: TICKET_RATING_POINTS,
           reason: 'maintenance_feedback',
           refId: ticketId,
-          description: 'Rated a repair',
+          description: RATING_DESCRIPTION,
         });
       }
       await this.updates.publishRating({ transaction, ticket, actor: member }, row);

@@ -35,7 +35,10 @@ async function assertCommentCapacity(
   if (commentCount >= MAX_COMMENTS_PER_TICKET) {
     throw createConflictError(
       'too_many_comments',
-      `A request holds at most ${MAX_COMMENTS_PER_TICKET} comments`,
+      /* i18n */ {
+        id: 'A request holds at most {commentCount} comments',
+        values: { commentCount: MAX_COMMENTS_PER_TICKET },
+      },
     );
   }
 }
@@ -65,7 +68,10 @@ export class TicketCommentsService {
       return earlierEntry || this.addComment({ transaction, ticket, actor: author }, input);
     });
     if (entry.authorId !== author.userId) {
-      throw createConflictError('request_id_reused', 'This comment couldn’t be sent. Try again.');
+      throw createConflictError(
+        'request_id_reused',
+        /* i18n */ 'This comment couldn’t be sent. Try again.',
+      );
     }
     return {
       ...entry,

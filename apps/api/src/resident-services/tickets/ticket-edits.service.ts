@@ -60,13 +60,13 @@ function validateEdit(
   if (!isTicketOpen(ticket)) {
     throw createConflictError(
       'ticket_not_open',
-      'This request is no longer open, so it can’t be changed',
+      /* i18n */ 'This request is no longer open, so it can’t be changed',
     );
   }
   if (input.permissionToEnter !== undefined && !canChangePermissionToEnter(ticket, member.userId)) {
     throw createForbiddenError(
       'creator_only',
-      'Only the person who made this request for the unit can change the permission to enter',
+      /* i18n */ 'Only the person who made this request for the unit can change the permission to enter',
     );
   }
 }

@@ -4,7 +4,7 @@ import { createFieldError } from '#platform/errors/api-error';
 export function throwUnavailablePhotoError(): never {
   throw createFieldError(
     'photoUrls',
-    'A photo is no longer available. Remove the photos and add them again.',
+    /* i18n */ 'A photo is no longer available. Remove the photos and add them again.',
     'photo_unavailable',
   );
 }

@@ -1,7 +1,6 @@
-import { formatTicketLocation } from '@foyer/contracts/ticket-labels';
 import type { TicketRating } from '@foyer/contracts/ticket-ratings';
-import type { TicketState } from '@foyer/contracts/ticket-states';
 import { Injectable } from '@nestjs/common';
+import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { RecipientFilter } from '#messaging/notifications/recipients.repository';
 import type { Transaction } from '#platform/database/database';
@@ -12,23 +11,15 @@ import {
   selectViewers,
   type TicketViewerRow,
 } from './ticket-members.repository';
+import {
+  CREATOR_COMMENT_TITLE,
+  CREATOR_TITLE_BY_STATE,
+  createRatingTitle,
+  createStaffTitle,
+} from './ticket-titles';
 import type { TicketViewRow } from './tickets.repository';
 
 const MAX_LOW_RATING_SCORE = 2;
-
-const TITLE_BY_STATE: Record<TicketState, string> = {
-  submitted: 'Your request was submitted',
-  assigned: 'Your request was assigned',
-  in_progress: 'Your request is in progress',
-  resolved: 'Your request was resolved',
-  closed: 'Your request was closed',
-  cancelled: 'Your request was cancelled',
-};
-
-interface NotificationText {
-  title: string;
-  body: string;
-}
 
 export interface TicketChange {
   transaction: Transaction;
@@ -51,10 +42,9 @@ export class TicketUpdatesService {
 
   async publishSubmission(change: TicketChange): Promise<void> {
     const { ticket } = change;
-    const location = formatTicketLocation(ticket);
     const title = ticket.isFiledByStaff
-      ? `New request for ${location}`
-      : `New request from ${location}`;
+      ? createStaffTitle(ticket, 'filed_by_staff')
+      : createStaffTitle(ticket, 'filed_by_resident');
     await this.emitToViewers(change);
     await this.notifyStaff(change, { title, body: ticket.description });
   }
@@ -63,14 +53,16 @@ export class TicketUpdatesService {
     const { ticket } = change;
     const viewers = await this.emitToViewers(change);
     const body = reason ?? ticket.description;
-    await this.notifyCreator(change, viewers, { title: TITLE_BY_STATE[ticket.state], body });
+    await this.notifyCreator(change, viewers, {
+      title: CREATOR_TITLE_BY_STATE[ticket.state],
+      body,
+    });
     if (ticket.state !== 'cancelled') return;
 
-    const location = formatTicketLocation(ticket);
     if (isByCreator(change) && !ticket.isFiledByStaff) {
-      await this.notifyStaff(change, { title: `${location} cancelled a request`, body });
+      await this.notifyStaff(change, { title: createStaffTitle(ticket, 'withdrawn'), body });
     } else {
-      const title = `The request for ${location} was cancelled`;
+      const title = createStaffTitle(ticket, 'cancelled');
       await this.notifyAssignee(change, viewers, { title, body });
     }
   }
@@ -78,20 +70,28 @@ export class TicketUpdatesService {
   async publishEdit(change: TicketChange, previousTicket: TicketViewRow): Promise<void> {
     const { ticket } = change;
     const viewers = await this.emitToViewers(change);
-    const location = formatTicketLocation(ticket);
     const body = ticket.description;
     if (ticket.state !== previousTicket.state) {
-      await this.notifyCreator(change, viewers, { title: TITLE_BY_STATE[ticket.state], body });
+      await this.notifyCreator(change, viewers, {
+        title: CREATOR_TITLE_BY_STATE[ticket.state],
+        body,
+      });
     }
     if (ticket.assigneeId !== previousTicket.assigneeId) {
-      await this.notifyAssignee(change, viewers, { title: `Assigned to you: ${location}`, body });
+      await this.notifyAssignee(change, viewers, {
+        title: createStaffTitle(ticket, 'assigned'),
+        body,
+      });
     } else if (ticket.priority === 'urgent' && previousTicket.priority !== 'urgent') {
-      await this.notifyAssignee(change, viewers, { title: `Now urgent: ${location}`, body });
+      await this.notifyAssignee(change, viewers, {
+        title: createStaffTitle(ticket, 'urgent'),
+        body,
+      });
     }
     if (ticket.permissionToEnter !== previousTicket.permissionToEnter) {
       const title = ticket.permissionToEnter
-        ? `${location} gave permission to enter`
-        : `${location} withdrew the permission to enter`;
+        ? createStaffTitle(ticket, 'entry_permitted')
+        : createStaffTitle(ticket, 'entry_refused');
       await this.notifyStaff(change, { title, body });
     }
   }
@@ -99,14 +99,15 @@ export class TicketUpdatesService {
   async publishComment(change: TicketChange, body: string): Promise<void> {
     const { ticket } = change;
     const viewers = await this.emitToViewers(change);
-    const location = formatTicketLocation(ticket);
-    const staffCommentTitle = `New comment about ${location}`;
+    const staffCommentTitle = createStaffTitle(ticket, 'staff_comment');
     if (isByCreator(change)) {
-      const title = ticket.isFiledByStaff ? staffCommentTitle : `New comment from ${location}`;
+      const title = ticket.isFiledByStaff
+        ? staffCommentTitle
+        : createStaffTitle(ticket, 'resident_comment');
       await this.notifyStaff(change, { title, body });
       return;
     }
-    await this.notifyCreator(change, viewers, { title: 'New comment on your request', body });
+    await this.notifyCreator(change, viewers, { title: CREATOR_COMMENT_TITLE, body });
     if (ticket.assigneeId !== ticket.creatorId) {
       await this.notifyAssignee(change, viewers, { title: staffCommentTitle, body });
     }
@@ -118,7 +119,7 @@ export class TicketUpdatesService {
     const viewers = await selectViewers(transaction, ticket);
     const staffViewers = viewers.filter((viewer) => viewer.canWorkTickets);
     this.emitOnCommit(change, staffViewers);
-    const text = { title: `Internal comment about ${formatTicketLocation(ticket)}`, body };
+    const text = { title: createStaffTitle(ticket, 'internal_comment'), body };
     if (ticket.assigneeId && ticket.assigneeId !== actor.userId) {
       await this.notifyAssignee(change, staffViewers, text);
     } else {
@@ -139,7 +140,7 @@ export class TicketUpdatesService {
       change,
       { role: 'manager', membershipIds, excludedUserId: actor.userId },
       {
-        title: `${score}-star rating from ${formatTicketLocation(ticket)}`,
+        title: createRatingTitle(ticket, score),
         body: comment || ticket.description,
       },
     );
@@ -148,7 +149,7 @@ export class TicketUpdatesService {
   private async notifyCreator(
     change: TicketChange,
     viewers: TicketViewerRow[],
-    text: NotificationText,
+    text: NotificationMessages,
   ): Promise<void> {
     const { membershipId, isFiledByStaff } = change.ticket;
     if (!viewers.some((viewer) => viewer.membershipId === membershipId)) return;
@@ -160,7 +161,7 @@ export class TicketUpdatesService {
   private async notifyAssignee(
     change: TicketChange,
     viewers: TicketViewerRow[],
-    text: NotificationText,
+    text: NotificationMessages,
   ): Promise<void> {
     const assignee = viewers.find((viewer) => viewer.userId === change.ticket.assigneeId);
     if (!assignee || assignee.userId === change.actor.userId) return;
@@ -171,7 +172,7 @@ export class TicketUpdatesService {
     );
   }
 
-  private notifyStaff(change: TicketChange, text: NotificationText): Promise<void> {
+  private notifyStaff(change: TicketChange, text: NotificationMessages): Promise<void> {
     return this.notifyMembers(
       change,
       { role: 'manager', excludedUserId: change.actor.userId },
@@ -182,7 +183,7 @@ export class TicketUpdatesService {
   private async notifyMembers(
     { transaction, ticket }: TicketChange,
     filter: Omit<RecipientFilter, 'communityId'>,
-    text: NotificationText,
+    text: NotificationMessages,
   ): Promise<void> {
     await this.notifications.notifyMembers(
       transaction,

@@ -10,6 +10,7 @@ import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { NOT_FOUND_REASONS } from '#platform/errors/not-found-reasons';
 import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { toAuditSubject } from './audit-subject';
@@ -137,13 +138,13 @@ export class TicketsService {
   ): Promise<string | null> {
     const { location, unitId = location ? null : member.unitId } = input;
     if (unitId && location) {
-      throw createFieldError('location', 'Choose either a unit or a common area');
+      throw createFieldError('location', /* i18n */ 'Choose either a unit or a common area');
     }
     if (unitId && unitId === member.unitId) return unitId;
 
     requirePermission(member, 'tickets.submit_as_staff');
     if (unitId && !(await findUnit(this.database, member.communityId, unitId))) {
-      throw createFieldError('unitId', 'This unit could not be found');
+      throw createFieldError('unitId', NOT_FOUND_REASONS.unit);
     }
     return unitId;
   }

@@ -123,7 +123,12 @@ export class VideosService {
         await this.notifications.notifyMembers(
           transaction,
           { communityId, role: 'resident' },
-          { type: 'video', title: 'New video', body: title, subject: { kind: 'video', id } },
+          {
+            type: 'video',
+            title: /* i18n */ { id: 'video.title', message: 'New video' },
+            body: title,
+            subject: { kind: 'video', id },
+          },
         );
       }
       await this.videoFiles.enqueueCleanup(transaction, playbackId);

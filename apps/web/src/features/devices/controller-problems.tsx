@@ -9,7 +9,7 @@ export function ControllerProblems({ door: { controller } }: { door: Door }): Re
     const { label, advice } = DOOR_FAULT_TEXTS[controller.fault];
     return (
       <Banner tone="danger" title={label}>
-        {advice}
+        {advice.message}
       </Banner>
     );
   }

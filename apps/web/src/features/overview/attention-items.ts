@@ -51,7 +51,7 @@ function listDeviceItems({ community, devices }: CommunityStatus): AttentionItem
   return listPairedDevices(devices).flatMap(({ id, name, kindLabel, status }) => {
     const item = { id, tone: 'danger', href: getDeviceHref(id) } as const;
     if (status.fault) {
-      const detail = DOOR_FAULT_TEXTS[status.fault].advice;
+      const detail = DOOR_FAULT_TEXTS[status.fault].advice.message;
       return { ...item, icon: TriangleAlert, title: `${name} is out of order`, detail };
     }
     if (status.online) return [];

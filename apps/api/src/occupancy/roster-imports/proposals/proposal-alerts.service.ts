@@ -1,4 +1,5 @@
 import { idSchema } from '@foyer/contracts/common';
+import { renderMessage } from '@foyer/contracts/messages';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { selectStaffMailRecipients } from '#messaging/notifications/mail-recipients.repository';
@@ -7,6 +8,7 @@ import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.
 import { Mailer } from '#platform/adapters/mailer';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
+import { getI18n } from '#platform/languages/catalogs';
 import type { ApiKeyPrincipal } from '#platform/principals/principals';
 
 const proposalMailSchema = z.object({
@@ -45,19 +47,28 @@ export class ProposalAlertsService implements OnModuleInit {
     { communityId, name }: ApiKeyPrincipal,
     importId: string,
   ): Promise<void> {
-    const body = `${name} sent a roster that differs from Foyer. Nobody’s access changes until you review it in the portal, under Import roster.`;
+    const body = /* i18n */ {
+      id: 'roster_changes.body',
+      message:
+        '{name} sent a roster that differs from Foyer. Nobody’s access changes until you review it in the portal, under Import roster.',
+      values: { name },
+    };
     await this.notifications.notifyMembers(
       transaction,
       { communityId, role: 'manager' },
       {
         type: 'roster_changes',
-        title: 'Roster changes to review',
+        title: /* i18n */ { id: 'roster_changes.title', message: 'Roster changes to review' },
         body,
         subject: { kind: 'roster_import', id: importId },
       },
     );
     const recipients = await selectStaffMailRecipients(transaction, communityId, 'roster_changes');
-    const payloads = recipients.map(({ membershipId }) => ({ communityId, membershipId, body }));
+    const payloads = recipients.map(({ membershipId, locale }) => ({
+      communityId,
+      membershipId,
+      body: renderMessage(getI18n(locale), body),
+    }));
     await this.outbox.enqueueMessages(transaction, PROPOSAL_MAIL, payloads);
   }
 
@@ -71,7 +82,13 @@ export class ProposalAlertsService implements OnModuleInit {
     if (!recipient?.email) return;
     await this.mailer.sendMail({
       to: recipient.email,
-      subject: `Roster changes to review at ${recipient.communityName}`,
+      subject: renderMessage(
+        getI18n(recipient.locale),
+        /* i18n */ {
+          id: 'Roster changes to review at {communityName}',
+          values: { communityName: recipient.communityName },
+        },
+      ),
       text: `${body}\n\n${this.config.PUBLIC_URL}/manage/import`,
     });
   }
