@@ -3,7 +3,7 @@ import { ApiError } from './api-error';
 
 const INTERRUPTED_ERROR: ErrorResponse = {
   code: 'download_interrupted',
-  reason: 'The connection was lost before the file was complete. Please try again.',
+  reason: /* i18n */ 'The connection was lost before the file was complete. Please try again.',
 };
 
 /** Reads an attachment that was requested with `parseAs: 'stream'`. It never returns part of one. */

@@ -4,7 +4,8 @@ import { ApiError, hasErrorCode } from './api-error';
 
 const EDIT_NOT_SAVED_ERROR = {
   code: 'request_id_reused',
-  reason: 'Your earlier attempt went through, without these changes. Sending again adds another.',
+  reason:
+    /* i18n */ 'Your earlier attempt went through, without these changes. Sending again adds another.',
 };
 
 type Input<Request> = Omit<Request, 'requestId'>;

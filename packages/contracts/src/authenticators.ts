@@ -6,7 +6,7 @@ export const TOTP_CODE_PATTERN = /^\d{6}$/;
 
 /** A TOTP code or a recovery code, in any letter case and with any spaces or dashes. */
 const authenticatorCodeSchema = z
-  .string('Enter the 6-digit code from your authenticator app, or a recovery code')
+  .string(/* i18n */ 'Enter the 6-digit code from your authenticator app, or a recovery code')
   .overwrite(normalizeOneTimeCode)
   .regex(new RegExp(`${TOTP_CODE_PATTERN.source}|^[0-9A-Z]{${ONE_TIME_CODE_LENGTH}}$`));
 

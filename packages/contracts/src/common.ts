@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { registerValidationMessage } from './messages';
 
 export const DEFAULT_PAGE_SIZE = 25;
 export const MAX_PAGE_SIZE = 200;
@@ -6,13 +7,12 @@ export const MAX_NAME_LENGTH = 60;
 
 export const idSchema = z.uuid().toLowerCase();
 
+const INVALID_INSTANT_MESSAGE = /* i18n */ 'Enter a valid date and time';
+
 /** The pattern limits the year to 1900–2999 and the offset to ±15:59, which PostgreSQL accepts. */
 export const instantSchema = z.iso
-  .datetime({ offset: true, error: 'Enter a valid date and time' })
-  .refine(
-    (text) => /^(19|2).+(Z|[+-](0\d|1[0-5]):\d\d)$/.test(text),
-    'Enter a valid date and time',
-  );
+  .datetime({ offset: true, error: INVALID_INSTANT_MESSAGE })
+  .refine((text) => /^(19|2).+(Z|[+-](0\d|1[0-5]):\d\d)$/.test(text), INVALID_INSTANT_MESSAGE);
 
 export const latitudeSchema = z.number('Enter a latitude from -90 to 90').min(-90).max(90);
 export const longitudeSchema = z.number('Enter a longitude from -180 to 180').min(-180).max(180);
@@ -20,7 +20,7 @@ export const longitudeSchema = z.number('Enter a longitude from -180 to 180').mi
 // PostgreSQL stores neither NUL nor an unpaired UTF-16 surrogate.
 const storableTextCheck = z.refine<string>(
   (text) => !text.includes('\0') && !/[\ud800-\udfff]/u.test(text),
-  'This text contains a character that cannot be saved',
+  /* i18n */ 'This text contains a character that cannot be saved',
 );
 
 /** Text that a program wrote, such as SDP, and that must not be trimmed. */
@@ -31,9 +31,14 @@ export function createVerbatimTextSchema(maxLength: number): z.ZodString {
 /** Trimmed text that may be empty. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
-    .string('This field is required')
+    .string(/* i18n */ 'This field is required')
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`)
+    .max(
+      maxLength,
+      registerValidationMessage(
+        /* i18n */ { id: 'Use at most {maxLength} characters', values: { maxLength } },
+      ),
+    )
     .check(storableTextCheck);
 }
 
@@ -53,7 +58,7 @@ export function createPatchSchema<Shape extends z.ZodRawShape>(
 ): z.ZodObject<{ -readonly [Key in keyof Shape]: z.ZodOptional<Shape[Key]> }> {
   return schema
     .partial()
-    .refine((changes) => Object.keys(changes).length > 0, 'There is nothing to change');
+    .refine((changes) => Object.keys(changes).length > 0, /* i18n */ 'There is nothing to change');
 }
 
 export const pageQuerySchema = z.object({

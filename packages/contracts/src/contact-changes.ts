@@ -5,7 +5,10 @@ import { MAX_EMAIL_LENGTH } from './users';
 
 export const requestContactChangeSchema = z.object({
   channel: codeDeliverySchema.shape.channel,
-  identifier: createRequiredTextSchema(MAX_EMAIL_LENGTH, 'Enter the new address or number'),
+  identifier: createRequiredTextSchema(
+    MAX_EMAIL_LENGTH,
+    /* i18n */ 'Enter the new address or number',
+  ),
 });
 export type RequestContactChangeInput = z.infer<typeof requestContactChangeSchema>;
 export type ContactChannel = RequestContactChangeInput['channel'];

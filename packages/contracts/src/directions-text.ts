@@ -1,4 +1,5 @@
 import type { Directions } from './directions';
+import { i18n } from './i18n';
 
 const LIST_MARKER = /^(\d{1,2}[.)]|[-*•])(\s+|$)/;
 
@@ -18,8 +19,8 @@ export function listDestinationFields({
   unitLabel,
 }: Directions): { label: string; value: string }[] {
   return [
-    { label: 'Building', value: building },
-    { label: 'Floor', value: floor?.toString() ?? '' },
-    { label: 'Unit', value: unitLabel },
+    { label: i18n.t('Building'), value: building },
+    { label: i18n.t('Floor'), value: floor?.toString() ?? '' },
+    { label: i18n.t('Unit'), value: unitLabel },
   ].filter(({ value }) => value !== '');
 }

@@ -23,7 +23,10 @@ export const checkInCodeSchema = checkInWindowSchema
 export type CheckInCode = z.infer<typeof checkInCodeSchema>;
 
 export const createCheckInSchema = z.object({
-  code: createRequiredTextSchema(MAX_CHECK_IN_CODE_LENGTH, 'Scan the event’s check-in code'),
+  code: createRequiredTextSchema(
+    MAX_CHECK_IN_CODE_LENGTH,
+    /* i18n */ 'Scan the event’s check-in code',
+  ),
 });
 export type CreateCheckInInput = z.infer<typeof createCheckInSchema>;
 

@@ -15,7 +15,7 @@ export const HOUSEHOLD_REQUEST_KINDS = ['invite', 'no_account', 'join'] as const
 const kindSchema = z.enum(HOUSEHOLD_REQUEST_KINDS);
 export type HouseholdRequestKind = z.infer<typeof kindSchema>;
 
-const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter their name');
+const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH, /* i18n */ 'Enter their name');
 
 export const createHouseholdRequestSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('invite').optional(), displayName: nameSchema, email: emailSchema }),

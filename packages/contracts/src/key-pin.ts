@@ -2,7 +2,7 @@ export const PIN_LENGTH = 8;
 
 /** The one denial for a PIN that is wrong, ended, not yet active or for another door. */
 export const INVALID_PIN_CODE = 'invalid_pin';
-export const INVALID_PIN_REASON = 'That PIN doesn’t open this door right now';
+export const INVALID_PIN_REASON = /* i18n */ 'That PIN doesn’t open this door right now';
 
 /** "1234 5678" */
 export function formatPin(pin: string): string {

@@ -18,9 +18,9 @@ import { fromWallClock, toWallClock } from './wall-clock';
 const CLOCK_TOLERANCE_MINUTES = 5;
 
 export const KEY_PRESETS = [
-  { value: 'two_hours', label: '2 hours' },
-  { value: 'today', label: 'Today' },
-  { value: 'weekend', label: 'This weekend' },
+  { value: 'two_hours', label: /* i18n */ '2 hours' },
+  { value: 'today', label: /* i18n */ 'Today' },
+  { value: 'weekend', label: /* i18n */ 'This weekend' },
 ] as const;
 
 /** A window that is relative to the key's creation. */

@@ -9,14 +9,14 @@ export const MAX_VALID_KEY_COUNT = 20;
 /** How long a delivery key stays active after its first opening. */
 export const DELIVERY_DURATION_MINUTES = 15;
 
-export const KEY_INVALID_REASON = 'This key is no longer valid';
+export const KEY_INVALID_REASON = /* i18n */ 'This key is no longer valid';
 
 export const KEY_STATE_CHIPS = {
-  scheduled: { label: 'Scheduled', tone: 'info' },
-  active: { label: 'Active', tone: 'success' },
-  used: { label: 'Used', tone: 'neutral' },
-  expired: { label: 'Expired', tone: 'neutral' },
-  revoked: { label: 'Revoked', tone: 'danger' },
+  scheduled: { label: /* i18n */ 'Scheduled', tone: 'info' },
+  active: { label: /* i18n */ 'Active', tone: 'success' },
+  used: { label: /* i18n */ 'Used', tone: 'neutral' },
+  expired: { label: /* i18n */ 'Expired', tone: 'neutral' },
+  revoked: { label: /* i18n */ 'Revoked', tone: 'danger' },
 } as const;
 
 export function isValidKeyState(state: KeyState): state is (typeof VALID_KEY_STATES)[number] {

@@ -2,6 +2,7 @@ import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 import { max } from 'date-fns/max';
 import { sub } from 'date-fns/sub';
+import { registerValidationMessage } from './messages';
 import { fromWallClock, toWallClock } from './wall-clock';
 
 export const MAX_KEY_WINDOW_DAYS = 30;
@@ -19,12 +20,17 @@ export interface WindowLimit {
 
 export const KEY_WINDOW_LIMIT: WindowLimit = {
   maxDuration: { days: MAX_KEY_WINDOW_DAYS },
-  message: `A key can last at most ${MAX_KEY_WINDOW_DAYS} days`,
+  message: registerValidationMessage(
+    /* i18n */ {
+      id: 'A key can last at most {dayCount} days',
+      values: { dayCount: MAX_KEY_WINDOW_DAYS },
+    },
+  ),
 };
 
 export const PASS_WINDOW_LIMIT: WindowLimit = {
   maxDuration: { years: 1 },
-  message: 'A pass can last at most a year',
+  message: /* i18n */ 'A pass can last at most a year',
 };
 
 /** Counts calendar days in `timeZone`, so a daylight-saving change does not shift the limit's hour. */
@@ -39,8 +45,8 @@ export function findKeyWindowError(
   now: Date,
   limit = KEY_WINDOW_LIMIT,
 ): string | undefined {
-  if (endsAt <= startsAt) return 'The end must be after the start';
-  if (endsAt <= now) return 'This time has already passed';
+  if (endsAt <= startsAt) return /* i18n */ 'The end must be after the start';
+  if (endsAt <= now) return /* i18n */ 'This time has already passed';
   if (endsAt > getLatestKeyEnd(startsAt, timeZone, limit)) return limit.message;
   return undefined;
 }

@@ -3,14 +3,18 @@ import { accessEventSchema } from './access-events';
 import { createRequiredTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
 import { directionsSchema, mapboxTokenSchema } from './directions';
 import { ENDED_KEY_STATES, KEY_STATES, VALID_KEY_STATES } from './key-state';
+import { registerValidationMessage } from './messages';
 import { WEEKDAYS } from './weekly-hours';
 
 const MAX_KEY_DOOR_COUNT = 200;
 
-const timeOfDaySchema = z.iso.time({ precision: -1, error: 'Enter a time such as 14:30' });
+const timeOfDaySchema = z.iso.time({
+  precision: -1,
+  error: /* i18n */ 'Enter a time such as 14:30',
+});
 
 export const weeklyHoursSchema = z.object({
-  weekdays: z.array(z.enum(WEEKDAYS, 'Choose days of the week')).max(WEEKDAYS.length),
+  weekdays: z.array(z.enum(WEEKDAYS, /* i18n */ 'Choose days of the week')).max(WEEKDAYS.length),
   startTime: timeOfDaySchema.describe('HH:mm in the community’s time zone.'),
   endTime: timeOfDaySchema.describe('On the next day if it is not after startTime.'),
 });
@@ -54,11 +58,19 @@ export type ActiveKey = z.infer<typeof activeKeySchema>;
 /** findKeyWindowError and findWeeklyHoursError hold the rules that depend on the time zone. */
 export const createKeySchema = z
   .object({
-    holderName: createRequiredTextSchema(MAX_NAME_LENGTH, 'Enter who the key is for'),
+    holderName: createRequiredTextSchema(MAX_NAME_LENGTH, /* i18n */ 'Enter who the key is for'),
     doorIds: z
-      .array(idSchema, 'Choose at least one door')
+      .array(idSchema, /* i18n */ 'Choose at least one door')
       .min(1)
-      .max(MAX_KEY_DOOR_COUNT, `Choose at most ${MAX_KEY_DOOR_COUNT} doors`),
+      .max(
+        MAX_KEY_DOOR_COUNT,
+        registerValidationMessage(
+          /* i18n */ {
+            id: 'Choose at most {maxCount} doors',
+            values: { maxCount: MAX_KEY_DOOR_COUNT },
+          },
+        ),
+      ),
     startsAt: instantSchema,
     endsAt: instantSchema,
     singleUse: z.boolean().default(false),
@@ -69,7 +81,7 @@ export const createKeySchema = z
   })
   .refine(({ singleUse, delivery }) => !(singleUse && delivery), {
     path: ['delivery'],
-    error: 'Choose either single use or delivery',
+    error: /* i18n */ 'Choose either single use or delivery',
   });
 export type CreateKeyInput = z.infer<typeof createKeySchema>;
 

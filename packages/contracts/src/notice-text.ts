@@ -1,13 +1,14 @@
 import { i18n } from './i18n';
+import { formatList } from './list-format';
 import { type CodedMessage, renderMessage } from './messages';
 import { isUpcomingEvent, type Notice, type NoticeKind } from './notices';
 import { createFullDateTimeMessage } from './time-format';
 import type { Instant } from './wall-clock';
 
 export const NOTICE_KIND_LABELS: Record<NoticeKind, string> = {
-  general: 'General',
-  maintenance: 'Maintenance',
-  event: 'Event',
+  general: /* i18n */ 'General',
+  maintenance: /* i18n */ 'Maintenance',
+  event: /* i18n */ 'Event',
 };
 
 const KIND_ORDER: NoticeKind[] = ['general', 'maintenance', 'event'];
@@ -41,8 +42,8 @@ export function getDeletionPrompt(notice: Notice): { title: string; message: str
 }
 
 export function describeAudience({ isCommunityWide, buildings }: Notice): string {
-  if (isCommunityWide) return 'Everyone';
-  return buildings.join(', ') || 'A building that was removed';
+  if (isCommunityWide) return i18n.t('Everyone');
+  return formatList(buildings) || i18n.t('A building that was removed');
 }
 
 export interface NoticeSchedule {

@@ -122,6 +122,6 @@ export const updateNotificationSettingSchema = z
   })
   .refine(
     ({ isEnabled, isEmailed }) => (isEnabled ?? isEmailed) !== undefined,
-    'There is nothing to change',
+    /* i18n */ 'There is nothing to change',
   );
 export type UpdateNotificationSettingInput = z.infer<typeof updateNotificationSettingSchema>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { registerValidationMessage } from './messages';
 
 /** Invite and pairing codes omit 0, 1, I, L, O and U, which are misread on paper. */
 export const ONE_TIME_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -12,8 +13,15 @@ export function formatOneTimeCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
 
+const CODE_FORMAT_MESSAGE = registerValidationMessage(
+  /* i18n */ {
+    id: 'Enter the {length} letters and digits of the code',
+    values: { length: ONE_TIME_CODE_LENGTH },
+  },
+);
+
 /** Accepts any letter case, spaces and dashes, and outputs the normalized code. */
 export const oneTimeCodeSchema = z
-  .string(`Enter the ${ONE_TIME_CODE_LENGTH} letters and digits of the code`)
+  .string(CODE_FORMAT_MESSAGE)
   .overwrite(normalizeOneTimeCode)
   .length(ONE_TIME_CODE_LENGTH);

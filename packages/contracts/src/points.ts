@@ -7,6 +7,7 @@ import {
   instantSchema,
   pageQuerySchema,
 } from './common';
+import { i18n } from './i18n';
 
 const MAX_POINTS_PER_ENTRY = 100_000;
 export const MAX_ADJUSTMENT_NOTE_LENGTH = 200;
@@ -23,7 +24,7 @@ export type PointsReason = (typeof POINTS_REASONS)[number];
 
 /** "1 point", "1,250 points" */
 export function formatPoints(pointCount: number): string {
-  return `${pointCount.toLocaleString('en-US')} ${pointCount === 1 ? 'point' : 'points'}`;
+  return i18n.t('{pointCount, plural, one {# point} other {# points}}', { pointCount });
 }
 
 export function createPointCountSchema(minPoints: number): z.ZodInt {

@@ -1,4 +1,5 @@
 import type { Directions } from './directions';
+import { i18n } from './i18n';
 import {
   DIAGRAM,
   getRouteLengthMeters,
@@ -48,7 +49,7 @@ function listLabels(directions: Directions, geometry: RouteGeometry): DiagramLab
   if (!pin) return [];
   const isPinAbove = destination !== undefined && pin.y < destination.y;
   const pinLabel = createLabel(
-    directions.entrance?.name ?? 'Start',
+    directions.entrance?.name ?? i18n.t({ id: 'route_map.start', message: 'Start' }),
     pin.x,
     pin.y + (isPinAbove ? -37 : 20),
   );
@@ -61,7 +62,10 @@ function listLabels(directions: Directions, geometry: RouteGeometry): DiagramLab
 function formatDistance(meters: number): string {
   const roundToStep = (value: number, step: number): number =>
     Math.max(Math.round(value / step), 1) * step;
-  return `About ${roundToStep(meters * FEET_PER_METER, 10)} ft (${roundToStep(meters, 5)} m)`;
+  return i18n.t('About {feet} ft ({meters} m)', {
+    feet: roundToStep(meters * FEET_PER_METER, 10),
+    meters: roundToStep(meters, 5),
+  });
 }
 
 /** Returns null when there is nothing to draw. */

@@ -9,27 +9,27 @@ import {
 import { formatUnitName } from './unit-name';
 
 export const TICKET_STATE_LABELS: Record<TicketState, string> = {
-  submitted: 'Submitted',
-  assigned: 'Assigned',
-  in_progress: 'In progress',
-  resolved: 'Resolved',
-  closed: 'Closed',
-  cancelled: 'Cancelled',
+  submitted: /* i18n */ 'Submitted',
+  assigned: /* i18n */ 'Assigned',
+  in_progress: /* i18n */ 'In progress',
+  resolved: /* i18n */ 'Resolved',
+  closed: /* i18n */ 'Closed',
+  cancelled: /* i18n */ 'Cancelled',
 };
 
 export const TICKET_CATEGORY_LABELS: Record<TicketCategory, string> = {
-  plumbing: 'Plumbing',
-  electrical: 'Electrical',
-  appliance: 'Appliance',
-  hvac: 'Heat & AC',
-  other: 'Other',
+  plumbing: /* i18n */ 'Plumbing',
+  electrical: /* i18n */ 'Electrical',
+  appliance: /* i18n */ 'Appliance',
+  hvac: /* i18n */ 'Heat & AC',
+  other: /* i18n */ 'Other',
 };
 
 export const TICKET_PRIORITY_LABELS: Record<TicketPriority, string> = {
-  urgent: 'Urgent',
-  high: 'High',
-  normal: 'Normal',
-  low: 'Low',
+  urgent: /* i18n */ 'Urgent',
+  high: /* i18n */ 'High',
+  normal: /* i18n */ 'Normal',
+  low: /* i18n */ 'Low',
 };
 
 export function formatCommonAreaName(location: string): string {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { createTextSchema, instantSchema } from './common';
+import { registerValidationMessage } from './messages';
 
 export const TICKET_RATING_POINTS = 10;
 export const MAX_RATING_SCORE = 5;
@@ -18,8 +19,12 @@ export const ticketRatingStatusSchema = z
   .meta({ id: 'TicketRatingStatus' });
 export type TicketRatingStatus = z.infer<typeof ticketRatingStatusSchema>;
 
+const INVALID_SCORE_MESSAGE = registerValidationMessage(
+  /* i18n */ { id: 'Choose from 1 to {maxScore} stars', values: { maxScore: MAX_RATING_SCORE } },
+);
+
 export const rateTicketSchema = z.object({
-  score: z.int(`Choose from 1 to ${MAX_RATING_SCORE} stars`).min(1).max(MAX_RATING_SCORE),
+  score: z.int(INVALID_SCORE_MESSAGE).min(1).max(MAX_RATING_SCORE),
   comment: createTextSchema(MAX_RATING_COMMENT_LENGTH).optional(),
 });
 export type RateTicketInput = z.infer<typeof rateTicketSchema>;

@@ -1,4 +1,5 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
+import { i18n } from './i18n';
 import { TICKET_STATE_LABELS } from './ticket-labels';
 import {
   canWithdrawTicket,
@@ -25,35 +26,40 @@ interface TicketMark {
 }
 
 const PRIORITY_MARKS: Record<TicketPriority, TicketMark[]> = {
-  urgent: [{ label: 'Urgent', tone: 'danger' }],
-  high: [{ label: 'High priority', tone: 'warning' }],
+  urgent: [{ label: /* i18n */ 'Urgent', tone: 'danger' }],
+  high: [{ label: /* i18n */ 'High priority', tone: 'warning' }],
   normal: [],
-  low: [{ label: 'Low priority', tone: 'neutral' }],
+  low: [{ label: /* i18n */ 'Low priority', tone: 'neutral' }],
 };
 
 export function listTicketMarks(ticket: Ticket): TicketMark[] {
-  const marks = [...PRIORITY_MARKS[ticket.priority]];
-  if (ticket.hasNewComment) marks.push({ label: 'New comment', tone: 'info' });
-  if (ticket.hasMovedOut) marks.push({ label: 'Moved out', tone: 'neutral' });
+  const marks = PRIORITY_MARKS[ticket.priority].map(({ label, tone }) => ({
+    label: i18n.t(label),
+    tone,
+  }));
+  if (ticket.hasNewComment) marks.push({ label: i18n.t('New comment'), tone: 'info' });
+  if (ticket.hasMovedOut) marks.push({ label: i18n.t('Moved out'), tone: 'neutral' });
   return marks;
 }
 
 export function formatTicketAge({ createdAt }: Ticket, timeZone: string): string {
   const dayCount = differenceInDays(new Date(), createdAt);
   if (dayCount < 1) return formatTimeAgo(createdAt, timeZone);
-  return dayCount === 1 ? '1 day ago' : `${dayCount} days ago`;
+  return i18n.t('{dayCount, plural, one {# day ago} other {# days ago}}', { dayCount });
 }
 
 export function getTimelineEntryTitle(
   entry: TicketTimelineEntry,
   timeline: TicketTimelineEntry[],
 ): string {
-  if (!entry.state) return entry.isInternal ? 'Internal comment' : 'Comment';
+  if (!entry.state) {
+    return entry.isInternal ? i18n.t('Internal comment') : i18n.t('Comment');
+  }
   const earlierEntries = timeline.slice(0, timeline.indexOf(entry));
   const wasResolved = earlierEntries.some(({ state }) => state === 'resolved');
   return wasResolved && entry.state === 'in_progress'
-    ? 'Reopened'
-    : TICKET_STATE_LABELS[entry.state];
+    ? i18n.t('Reopened')
+    : i18n.t(TICKET_STATE_LABELS[entry.state]);
 }
 
 export interface TicketAction {
@@ -70,20 +76,26 @@ function getTicketAction(
   actor: TicketActor,
   state: TicketState,
 ): TicketAction {
-  if (state === 'resolved') return { state, label: 'Mark resolved', variant: 'primary' };
+  if (state === 'resolved') return { state, label: i18n.t('Mark resolved'), variant: 'primary' };
   if (state === 'closed') {
-    const confirmation = { title: 'Close this request?', message: 'It can’t be reopened later.' };
-    return { state, label: 'Close request', variant: 'primary', confirmation };
+    const confirmation = {
+      title: i18n.t('Close this request?'),
+      message: i18n.t('It can’t be reopened later.'),
+    };
+    return { state, label: i18n.t('Close request'), variant: 'primary', confirmation };
   }
   if (state === 'cancelled') {
-    const action: TicketAction = { state, label: 'Cancel request', variant: 'secondary' };
-    const confirmation = { title: 'Cancel this request?', message: 'Nobody will come to fix it.' };
+    const action: TicketAction = { state, label: i18n.t('Cancel request'), variant: 'secondary' };
+    const confirmation = {
+      title: i18n.t('Cancel this request?'),
+      message: i18n.t('Nobody will come to fix it.'),
+    };
     return canWithdrawTicket(ticket, actor)
       ? { ...action, confirmation }
       : { ...action, needsReason: true };
   }
-  if (ticket.state === 'resolved') return { state, label: 'Reopen', variant: 'secondary' };
-  return { state, label: 'Start work', variant: 'primary' };
+  if (ticket.state === 'resolved') return { state, label: i18n.t('Reopen'), variant: 'secondary' };
+  return { state, label: i18n.t('Start work'), variant: 'primary' };
 }
 
 /** The ticket's buttons, in workflow order. Choosing an assignee is what moves it to `assigned`. */

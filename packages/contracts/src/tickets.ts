@@ -8,6 +8,7 @@ import {
   MAX_NAME_LENGTH,
   pageQuerySchema,
 } from './common';
+import { registerValidationMessage } from './messages';
 import { photoSchema } from './photos';
 import { isTicketOpen, TICKET_STATES } from './ticket-states';
 
@@ -24,15 +25,20 @@ const MAX_COMMENT_LENGTH = 1000;
 export const MAX_TICKET_PHOTOS = 3;
 export const MAX_TICKET_SEARCH_LENGTH = 100;
 
-const categorySchema = z.enum(TICKET_CATEGORIES, 'Choose a category');
+const categorySchema = z.enum(TICKET_CATEGORIES, /* i18n */ 'Choose a category');
 const stateSchema = z.enum(TICKET_STATES, 'Choose a state');
 export const ticketPrioritySchema = z.enum(TICKET_PRIORITIES, 'Choose a priority');
-const permissionToEnterSchema = z.boolean('Say whether staff may enter');
+const permissionToEnterSchema = z.boolean(/* i18n */ 'Say whether staff may enter');
 
 /** The `url` of each photo that the caller uploaded. */
 const photoUrlsSchema = z
   .array(z.string().max(500))
-  .max(MAX_TICKET_PHOTOS, `Add at most ${MAX_TICKET_PHOTOS} photos`);
+  .max(
+    MAX_TICKET_PHOTOS,
+    registerValidationMessage(
+      /* i18n */ { id: 'Add at most {maxCount} photos', values: { maxCount: MAX_TICKET_PHOTOS } },
+    ),
+  );
 
 export const ticketSchema = z
   .object({
@@ -121,7 +127,12 @@ export const createTicketSchema = z.object({
   category: categorySchema,
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(
     MIN_DESCRIPTION_LENGTH,
-    `Describe the problem in at least ${MIN_DESCRIPTION_LENGTH} characters`,
+    registerValidationMessage(
+      /* i18n */ {
+        id: 'Describe the problem in at least {minLength} characters',
+        values: { minLength: MIN_DESCRIPTION_LENGTH },
+      },
+    ),
   ),
   photoUrls: photoUrlsSchema.default([]),
   permissionToEnter: permissionToEnterSchema.default(false),
@@ -157,7 +168,7 @@ export const ticketAssigneeSchema = z
   .meta({ id: 'TicketAssignee' });
 export type TicketAssignee = z.infer<typeof ticketAssigneeSchema>;
 
-export const MISSING_REASON_MESSAGE = 'Say why this request is being cancelled';
+export const MISSING_REASON_MESSAGE = /* i18n */ 'Say why this request is being cancelled';
 
 export const ticketCancellationSchema = z.object({
   reason: createRequiredTextSchema(MAX_COMMENT_LENGTH, MISSING_REASON_MESSAGE),
@@ -176,7 +187,7 @@ export type TicketTransitionInput = z.infer<typeof ticketTransitionSchema>;
 export const createTicketCommentSchema = z.object({
   /** A repeated requestId returns the comment that it created first. */
   requestId: idSchema.optional(),
-  body: createRequiredTextSchema(MAX_COMMENT_LENGTH, 'Write a comment'),
+  body: createRequiredTextSchema(MAX_COMMENT_LENGTH, /* i18n */ 'Write a comment'),
   isInternal: z
     .boolean()
     .optional()

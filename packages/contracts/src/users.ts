@@ -15,10 +15,10 @@ export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 export const ROLE_LABELS: Record<Role, string> = {
-  resident: 'Resident',
-  manager: 'Manager',
-  concierge: 'Concierge',
-  technician: 'Technician',
+  resident: /* i18n */ 'Resident',
+  manager: /* i18n */ 'Manager',
+  concierge: /* i18n */ 'Concierge',
+  technician: /* i18n */ 'Technician',
 };
 
 /** Staff work for the community, and so need no unit in it. */

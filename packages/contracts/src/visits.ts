@@ -3,6 +3,7 @@ import { accessEventSchema, unlockRequestSchema } from './access-events';
 import { CALL_REPLIES } from './call-replies';
 import { idSchema, instantSchema } from './common';
 import { PIN_LENGTH } from './key-pin';
+import { registerValidationMessage } from './messages';
 
 /** "pin" marks a visit without a call: the visitor entered a PIN. */
 export const CALL_STATES = [
@@ -109,7 +110,9 @@ export const latestCallSchema = z
   .meta({ id: 'LatestCall' });
 export type LatestCall = z.infer<typeof latestCallSchema>;
 
-const PIN_FORMAT_MESSAGE = `Enter the ${PIN_LENGTH}-digit PIN`;
+const PIN_FORMAT_MESSAGE = registerValidationMessage(
+  /* i18n */ { id: 'Enter the {length}-digit PIN', values: { length: PIN_LENGTH } },
+);
 
 export const pinEntrySchema = unlockRequestSchema.extend({
   pin: z

@@ -64,7 +64,7 @@ export function findWeeklyHoursError(
   now: Date,
 ): string | undefined {
   if (!hours) return undefined;
-  if (hours.weekdays.length === 0) return 'Choose at least one day';
+  if (hours.weekdays.length === 0) return /* i18n */ 'Choose at least one day';
   if (findWeeklyPeriod(hours, window, timeZone, now)) return undefined;
-  return 'The key ends before these days and hours come around';
+  return /* i18n */ 'The key ends before these days and hours come around';
 }
