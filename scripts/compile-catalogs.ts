@@ -12,11 +12,21 @@ const WEB_OUTPUT_DIRECTORY = 'apps/web/src/generated/messages';
 /** The entry modules of each translated page, relative to apps/web/src. */
 const MODULES_BY_PAGE = {
   call: ['app/call/page.tsx', 'app/error.tsx'],
+  'delete-account': ['app/delete-account/page.tsx', 'app/error.tsx'],
   home: ['app/page.tsx', 'app/not-found.tsx', 'app/error.tsx'],
   join: ['app/join/page.tsx', 'app/error.tsx'],
   key: ['app/key/page.tsx', 'app/error.tsx'],
   kiosk: ['app/kiosk/page.tsx', 'app/kiosk/error.tsx'],
+  privacy: ['app/privacy/page.tsx', 'app/error.tsx'],
 };
+
+/** What the portal prints for residents. One print job can hold several languages. */
+const PRINTOUT_MODULES = [
+  'features/event-check-ins/check-in-sheet.tsx',
+  'features/invites/letter-sheet.tsx',
+  'features/notices/door-slip.tsx',
+  'features/pins/printable-pin-card.tsx',
+];
 
 const WORKSPACE_IMPORT = /^([.#/]|@foyer\/)/;
 const IMPORT_WITHOUT_MESSAGES = /\/generated\/|\.(css|json|png)$/;
@@ -95,16 +105,21 @@ function writeEnglish(path: string, catalogDirectory: string): void {
   writeModule(path, 'Messages', formatMessages(entries, SOURCE_LOCALE));
 }
 
+function selectWebEntries(modules: string[]): Promise<CatalogEntry[]> {
+  return selectImportedEntries(modules.map((path) => `apps/web/src/${path}`));
+}
+
 async function writeWebPages(): Promise<void> {
   rmSync(WEB_OUTPUT_DIRECTORY, { recursive: true, force: true });
   writeEnglish(`${WEB_OUTPUT_DIRECTORY}/en.ts`, 'apps/web/');
+  writeAllLocales(`${WEB_OUTPUT_DIRECTORY}/printouts.ts`, await selectWebEntries(PRINTOUT_MODULES));
   const pageNames = Object.keys(MODULES_BY_PAGE).map((page) => `'${page}'`);
   writeOutput(
     `${WEB_OUTPUT_DIRECTORY}/pages.ts`,
     `export type PageName = ${pageNames.join(' | ')};`,
   );
   for (const [page, modules] of Object.entries(MODULES_BY_PAGE)) {
-    const entries = await selectImportedEntries(modules.map((path) => `apps/web/src/${path}`));
+    const entries = await selectWebEntries(modules);
     for (const locale of TARGET_LOCALES) {
       const path = `${WEB_OUTPUT_DIRECTORY}/${page}/${locale}.ts`;
       writeModule(path, 'Messages', formatMessages(entries, locale));

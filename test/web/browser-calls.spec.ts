@@ -1,4 +1,5 @@
 import { createPairedKiosk, placeCall } from '@foyer/api/test/test-kiosks';
+import { LOCALES } from '@foyer/contracts/locales';
 import { expect } from '@playwright/test';
 import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureCallPageLoad } from '../support/key-page-load';
 import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
@@ -78,20 +79,26 @@ test.describe('a call link', () => {
     expect(await findAxeViolations(phone)).toEqual([]);
   });
 
-  test('shows the photo within the key page’s JavaScript budget', async ({ backend, page }) => {
-    const community = await backend.createCommunity();
-    const resident = await community.createResident();
-    const kiosk = await createPairedKiosk(community.manager, await community.createDoor());
-    await placeCall(kiosk, resident.unit.id).expect(201);
+  for (const locale of LOCALES) {
+    test.describe(`in ${locale}`, () => {
+      test.use({ locale });
 
-    const { scriptKilobytes } = await measureCallPageLoad(
-      page,
-      await waitForLink(backend, resident),
-    );
+      test('shows the photo within the key page’s JavaScript budget', async ({ backend, page }) => {
+        const community = await backend.createCommunity();
+        const resident = await community.createResident();
+        const kiosk = await createPairedKiosk(community.manager, await community.createDoor());
+        await placeCall(kiosk, resident.unit.id).expect(201);
 
-    expect(scriptKilobytes).toBeGreaterThan(0);
-    expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
-  });
+        const { scriptKilobytes } = await measureCallPageLoad(
+          page,
+          await waitForLink(backend, resident),
+        );
+
+        expect(scriptKilobytes).toBeGreaterThan(0);
+        expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
+      });
+    });
+  }
 });
 
 test.describe('a call to the office', () => {

@@ -13,9 +13,9 @@ function expandDirections(page) {
 }
 
 /** Opens a key page that has a Mapbox token. Requests to Mapbox are answered locally. */
-async function openKeyWithMap(page, backend, tileStatus = 200) {
+async function openKeyWithMap(page, backend, tileStatus = 200, overrides = {}) {
   const { key } = await createKeyWithDirections(backend);
-  const json = { ...(await key.holder.get('/key')).body, mapboxToken: MAPBOX_TOKEN };
+  const json = { ...(await key.holder.get('/key')).body, mapboxToken: MAPBOX_TOKEN, ...overrides };
   await page.route('**/api/v1/key', (route) => route.fulfill({ json }));
   const mapRequests = await interceptMapbox(page, tileStatus);
   await page.goto(key.url);
@@ -68,4 +68,16 @@ test('sends the key’s token in no style, tile or telemetry request', async ({ 
     await expect.poll(() => JSON.stringify(mapRequests)).toContain(expectedText);
   }
   expect(JSON.stringify(mapRequests)).not.toContain(key.holder.token);
+});
+
+test('after an entry, downloads the street map only on request', async ({ page, backend }) => {
+  const entry = { doorName: 'Gate', at: new Date().toISOString() };
+  const { mapRequests } = await openKeyWithMap(page, backend, 200, { entry });
+  await getDiagram(page).waitFor();
+  await page.waitForLoadState('networkidle');
+  expect(mapRequests).toEqual([]);
+
+  await clickButton(page, 'Show the street map');
+
+  await expect.poll(() => mapRequests.length).toBeGreaterThan(0);
 });

@@ -1,3 +1,4 @@
+import { LOCALES } from '@foyer/contracts/locales';
 import { expect } from '@playwright/test';
 import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureKeyPageLoad } from '../support/key-page-load';
 import { findAxeViolations } from './support/axe';
@@ -288,11 +289,17 @@ test('fits its window at 200% text size', async ({ page, context, backend }) => 
   expect(await findHorizontalOverflow(page)).toEqual([]);
 });
 
-test('stays within its JavaScript budget until Open works', async ({ page, backend }) => {
-  const { key } = await createKeyWithDirections(backend);
+for (const locale of LOCALES) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
 
-  const { scriptKilobytes } = await measureKeyPageLoad(page, key.url);
+    test('stays within its JavaScript budget', async ({ page, backend }) => {
+      const { key } = await createKeyWithDirections(backend);
 
-  expect(scriptKilobytes).toBeGreaterThan(0);
-  expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
-});
+      const { scriptKilobytes } = await measureKeyPageLoad(page, key.url);
+
+      expect(scriptKilobytes).toBeGreaterThan(0);
+      expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
+    });
+  });
+}

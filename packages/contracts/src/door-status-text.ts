@@ -1,5 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { type DateValue, toDateValue } from './date-values';
+import type { DateValue } from './date-styles';
+import { toDateValue } from './date-values';
 import type { DoorStatus } from './door-rules';
 import { i18n } from './i18n';
 import { type CodedMessage, renderMessage } from './messages';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, instantSchema, pageQuerySchema } from './common';
+import { LOCALES } from './locales';
 import { oneTimeCodeSchema } from './one-time-codes';
 import { unitSchema } from './units';
 import { emailSchema, isStaffRole, ROLES, roleSchema, STAFF_ROLES } from './users';
@@ -124,6 +125,7 @@ export const inviteLetterSchema = z
     url: z.string(),
     maxUses: z.int(),
     expiresAt: instantSchema,
+    locales: z.array(z.enum(LOCALES)).describe('The languages on its recipients’ listings.'),
   })
   .meta({ id: 'InviteLetter' });
 export type InviteLetter = z.infer<typeof inviteLetterSchema>;

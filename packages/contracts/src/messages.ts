@@ -1,5 +1,5 @@
 import type { I18n } from '@lingui/core';
-import { type DateValue, formatDateValue } from './date-values';
+import { type DateValue, formatDateValue } from './date-styles';
 import { createI18n } from './i18n';
 import { SOURCE_LOCALE } from './locales';
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { createPageSchema, idSchema } from './common';
+import { LOCALES } from './locales';
 
 export const noticeReachSchema = z
   .object({
@@ -23,6 +24,7 @@ const unreadUnitSchema = z
     building: z.string(),
     label: z.string(),
     status: z.enum(UNREAD_STATUSES),
+    locales: z.array(z.enum(LOCALES)).describe('The languages of its residents.'),
   })
   .meta({ id: 'UnreadUnit' });
 export type UnreadUnit = z.infer<typeof unreadUnitSchema>;

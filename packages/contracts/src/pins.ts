@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { instantSchema } from './common';
+import { LOCALES } from './locales';
 
 export const personalPinStatusSchema = z
   .object({
@@ -10,6 +11,9 @@ export const personalPinStatusSchema = z
 export type PersonalPinStatus = z.infer<typeof personalPinStatusSchema>;
 
 export const personalPinSchema = personalPinStatusSchema
-  .extend({ pin: z.string().describe('Returned only once.') })
+  .extend({
+    pin: z.string().describe('Returned only once.'),
+    locale: z.enum(LOCALES).describe('The language of its owner.'),
+  })
   .meta({ id: 'PersonalPin' });
 export type PersonalPin = z.infer<typeof personalPinSchema>;

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { type DateStyle, formatDateValue, toDateValue } from './date-values';
+import { type DateStyle, formatDateValue } from './date-styles';
+import { toDateValue } from './date-values';
 import { i18n } from './i18n';
 import { type CodedMessage, renderMessage } from './messages';
 import { type Instant, toWallClock } from './wall-clock';

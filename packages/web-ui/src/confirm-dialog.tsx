@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './button';
 import { Dialog } from './dialog';
@@ -20,7 +21,7 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = i18n.t('Cancel'),
   isDestructive = true,
   isConfirmDisabled,
   isLoading,

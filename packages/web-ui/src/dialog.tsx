@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { PRESS_GUARD_DURATION_MS } from '@foyer/design-tokens';
 import { X } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
@@ -100,7 +101,7 @@ export function Dialog({
           <Button
             variant="ghost"
             size="icon"
-            aria-label="Close"
+            aria-label={i18n.t('Close')}
             icon={<X aria-hidden />}
             className="absolute top-4 right-4 text-text-muted hover:bg-surface-muted"
             onClick={() => onClose()}

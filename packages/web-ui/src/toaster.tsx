@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { CircleAlert, CircleCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Toaster as SonnerToaster } from 'sonner';
@@ -7,6 +8,7 @@ export { toast } from 'sonner';
 export function Toaster(): ReactElement {
   return (
     <SonnerToaster
+      customAriaLabel={i18n.t('Notifications')}
       position="bottom-center"
       // Clears the buttons of a bottom sheet.
       mobileOffset={{ bottom: 88 }}

@@ -2,8 +2,8 @@ import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import type { ReactElement, ReactNode } from 'react';
 
 interface MessagePageProps {
-  title: string;
-  message: string;
+  title: ReactNode;
+  message: ReactNode;
   children?: ReactNode;
 }
 

@@ -3,6 +3,7 @@ import { Banner } from '@foyer/web-ui/banner';
 import { Card } from '@foyer/web-ui/card';
 import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { Skeleton } from '@foyer/web-ui/skeleton';
+import { useLingui } from '@lingui/react';
 import { CloudOff } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { RetryButton } from './retry-button';
@@ -21,8 +22,15 @@ interface QueryViewProps<Data> {
 }
 
 function LoadingCard(): ReactElement {
+  const { i18n } = useLingui();
   return (
-    <Card variant="panel" role="status" aria-label="Loading" aria-busy className="space-y-6">
+    <Card
+      variant="panel"
+      role="status"
+      aria-label={i18n.t('Loading')}
+      aria-busy
+      className="space-y-6"
+    >
       {SKELETON_WIDTH_CLASSES.map((widthClass) => (
         <Skeleton key={widthClass} className={widthClass} />
       ))}
@@ -32,6 +40,7 @@ function LoadingCard(): ReactElement {
 
 /** Renders a skeleton, an error with Retry, or the data. A failed refetch keeps the last data. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+  const { i18n } = useLingui();
   const { data, error } = query;
   const retryButton = <RetryButton query={query} />;
 
@@ -39,7 +48,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     return (
       <>
         {error && (
-          <Banner tone="warning" title="This may be out of date" action={retryButton}>
+          <Banner tone="warning" title={i18n.t('This may be out of date')} action={retryButton}>
             {getErrorReason(error)}
           </Banner>
         )}
@@ -52,7 +61,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     <EmptyCard
       icon={CloudOff}
       tone="danger"
-      title="This didn’t load"
+      title={i18n.t('This didn’t load')}
       message={getErrorReason(error)}
       action={retryButton}
     />

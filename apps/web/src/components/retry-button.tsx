@@ -1,4 +1,5 @@
 import { Button } from '@foyer/web-ui/button';
+import { useLingui } from '@lingui/react';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 interface RetryButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'size'> {
@@ -6,6 +7,7 @@ interface RetryButtonProps extends Pick<ComponentProps<typeof Button>, 'variant'
 }
 
 export function RetryButton({ query, ...buttonProps }: RetryButtonProps): ReactElement {
+  const { i18n } = useLingui();
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryQuery(): Promise<void> {
@@ -16,7 +18,7 @@ export function RetryButton({ query, ...buttonProps }: RetryButtonProps): ReactE
 
   return (
     <Button variant="secondary" isLoading={isRetrying} onClick={retryQuery} {...buttonProps}>
-      Retry
+      {i18n.t('Retry')}
     </Button>
   );
 }

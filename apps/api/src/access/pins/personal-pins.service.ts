@@ -4,6 +4,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership, lockMemberships } from '#identity/locks';
+import { selectMemberLocale } from '#identity/memberships/member-locale';
 import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import {
@@ -91,7 +92,8 @@ export class PersonalPinsService implements OnModuleInit {
       await this.reportChange(transaction, caller, owner, hadPin ? 'replaced' : 'created');
       return this.pins.issuePin(transaction, owner.communityId, membershipId);
     });
-    return { pin, ...(await this.getStatus(caller, membershipId)) };
+    const locale = await selectMemberLocale(this.database, membershipId);
+    return { pin, locale, ...(await this.getStatus(caller, membershipId)) };
   }
 
   /** Succeeds without a PIN too, so that a request whose response was lost can be repeated. */

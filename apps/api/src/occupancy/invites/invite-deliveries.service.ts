@@ -169,9 +169,10 @@ export class InviteDeliveriesService {
       await lockMembership(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
-      const letters = units.map(({ recipientIds, ...unit }) => ({
+      const letters = units.map(({ recipientIds, locales, ...unit }) => ({
         ...this.invites.createCode(),
         unit,
+        locales,
         recipientIds,
         maxUses: Math.max(recipientIds.length, 1),
       }));
@@ -198,8 +199,9 @@ export class InviteDeliveriesService {
           units: units.slice(0, MAX_AUDITED_UNIT_COUNT).map(formatUnitName),
         },
       });
-      return letters.map(({ unit, inviteCode, maxUses }) => ({
+      return letters.map(({ unit, locales, inviteCode, maxUses }) => ({
         unit,
+        locales,
         inviteCode,
         maxUses,
         url: buildInviteLink(this.config.PUBLIC_URL, inviteCode),

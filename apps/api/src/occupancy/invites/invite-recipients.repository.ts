@@ -1,4 +1,5 @@
 import type { CreateLettersInput, EmailRecipient, InviteCounts } from '@foyer/contracts/invites';
+import type { Locale } from '@foyer/contracts/locales';
 import type { Unit } from '@foyer/contracts/units';
 import { and, count, countDistinct, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { unitSortKey, units } from '#identity/units/units.tables';
@@ -18,7 +19,10 @@ import {
   wasListedBeforeMoveOut,
 } from './join-status';
 
-type LetterUnit = Pick<Unit, 'id' | 'building' | 'label'> & { recipientIds: string[] };
+type LetterUnit = Pick<Unit, 'id' | 'building' | 'label'> & {
+  recipientIds: string[];
+  locales: Locale[];
+};
 
 function isNotInvited(scope: InviteScope): SQL {
   return sql`(${buildJoinStatus(scope)}) = 'not_invited'`;
@@ -89,8 +93,11 @@ export function selectLetterUnits(
     : isNotInvited(scope);
   const hasLetterRecipient = sql`${filterAggregate(count(expectedResidents.id), needsLetter)} > 0`;
   const recipientIds = sql<string[]>`array_remove(array_agg(${expectedResidents.id}), null)`;
+  const locales = sql<
+    Locale[]
+  >`array_remove(array_agg(distinct ${expectedResidents.locale}), null)`;
   return orm
-    .select({ id: units.id, building: units.building, label: units.label, recipientIds })
+    .select({ id: units.id, building: units.building, label: units.label, recipientIds, locales })
     .from(units)
     .leftJoin(
       expectedResidents,

@@ -1,7 +1,9 @@
+import { LOCALES } from '@foyer/contracts/locales';
 import { isWithinPeriod } from '@foyer/contracts/membership-period';
 import type { NoticeReach, UnreadUnit } from '@foyer/contracts/notice-reach';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InboxService } from '#messaging/notifications/inbox.service';
+import { ResidentContactsService } from '#messaging/resident-contacts/resident-contacts.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError } from '#platform/errors/api-error';
@@ -16,6 +18,7 @@ export class NoticeReachService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly inbox: InboxService,
+    private readonly residentContacts: ResidentContactsService,
   ) {}
 
   onModuleInit(): void {
@@ -45,7 +48,14 @@ export class NoticeReachService implements OnModuleInit {
 
   async listUnreadUnits(key: NoticeKey): Promise<UnreadUnit[]> {
     await this.assertNoticeExists(key);
-    return repository.selectUnreadUnits(this.database, key.id);
+    const units = await repository.selectUnreadUnits(this.database, key.id);
+    const filter = { communityId: key.communityId, now: this.clock.getNow() };
+    const contacts = await this.residentContacts.listContacts(this.database, filter);
+    const unitLocalePairs = new Set(contacts.map(({ unitId, locale }) => `${unitId} ${locale}`));
+    return units.map((unit) => ({
+      ...unit,
+      locales: LOCALES.filter((locale) => unitLocalePairs.has(`${unit.id} ${locale}`)),
+    }));
   }
 
   private async assertNoticeExists(key: NoticeKey): Promise<void> {

@@ -92,7 +92,10 @@ export async function selectReach({ orm }: Executor, noticeId: string): Promise<
   return getOnlyRow(rows);
 }
 
-export function selectUnreadUnits({ orm }: Executor, noticeId: string): Promise<UnreadUnit[]> {
+export function selectUnreadUnits(
+  { orm }: Executor,
+  noticeId: string,
+): Promise<Omit<UnreadUnit, 'locales'>[]> {
   const status = sql<UnreadStatus>`case ${noticeReceipts.isSent}
     when true then 'sent' when false then 'not_sent' else 'vacant' end`;
   return orm

@@ -9,9 +9,11 @@ import {
   ERASED_WITH_ACCOUNT,
   listKeptRecords,
 } from '@foyer/contracts/account-deletion-text';
+import { formatList } from '@foyer/contracts/list-format';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { combineQueries } from '../../components/combine-queries';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
@@ -26,14 +28,15 @@ function EffectList({
   heading: string;
   effects: DeletionEffect[];
 }): ReactElement {
+  const { i18n } = useLingui();
   return (
     <section className="space-y-2">
       <h2 className="font-bold text-lg">{heading}</h2>
       <dl className="space-y-2 text-sm">
         {effects.map(({ title, description }) => (
           <div key={title}>
-            <dt className="font-semibold">{title}</dt>
-            <dd className="text-text-muted">{description}</dd>
+            <dt className="font-semibold">{i18n.t(title)}</dt>
+            <dd className="text-text-muted">{i18n.t(description)}</dd>
           </div>
         ))}
       </dl>
@@ -47,6 +50,7 @@ interface DeletionScreenProps {
 }
 
 export function DeletionScreen({ onDeleted, onSignedOut }: DeletionScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const userQuery = useCurrentUser();
   const membershipsQuery = useMemberships();
   const deleteAccount = useDeleteAccount(onDeleted);
@@ -60,21 +64,30 @@ export function DeletionScreen({ onDeleted, onSignedOut }: DeletionScreenProps):
 
   return (
     <AuthLayout
-      title="Before you go"
-      message="Your phone will stop opening doors. To come back, you’ll need a new invite from your manager."
+      title={i18n.t('Before you go')}
+      message={i18n.t(
+        'Your phone will stop opening doors. To come back, you’ll need a new invite from your manager.',
+      )}
     >
       <QueryView query={accountQuery}>
         {({ user, memberships }) => (
           <>
             <Banner
-              title={`You’re signed in as ${user.email ?? user.phone}`}
+              title={i18n.t('You’re signed in as {identifier}', {
+                identifier: user.email ?? user.phone,
+              })}
               className="wrap-anywhere"
             >
-              {memberships.map(({ community }) => community.name).join(', ') ||
-                'This account belongs to no community. If yours does, sign in with your other email address or phone number.'}
+              {formatList(memberships.map(({ community }) => community.name)) ||
+                i18n.t(
+                  'This account belongs to no community. If yours does, sign in with your other email address or phone number.',
+                )}
             </Banner>
-            <EffectList heading="What you lose" effects={ERASED_WITH_ACCOUNT} />
-            <EffectList heading="What stays" effects={listKeptRecords(isStaffRole(user.role))} />
+            <EffectList heading={i18n.t('What you lose')} effects={ERASED_WITH_ACCOUNT} />
+            <EffectList
+              heading={i18n.t('What stays')}
+              effects={listKeptRecords(isStaffRole(user.role))}
+            />
             <div className="flex flex-col gap-2">
               <Button
                 variant="secondary"
@@ -82,21 +95,25 @@ export function DeletionScreen({ onDeleted, onSignedOut }: DeletionScreenProps):
                 isLoading={exportData.isPending}
                 onClick={() => exportData.mutate()}
               >
-                Download my data
+                {i18n.t('Download my data')}
               </Button>
               <ConfirmedActionButton
-                label="Delete"
-                buttonProps={{ variant: 'danger', size: 'large', children: 'Delete my account' }}
-                title={DELETION_CONFIRMATION.title}
-                description={DELETION_CONFIRMATION.message}
-                successMessage="Your account was deleted"
+                label={i18n.t('Delete')}
+                buttonProps={{
+                  variant: 'danger',
+                  size: 'large',
+                  children: i18n.t('Delete my account'),
+                }}
+                title={i18n.t(DELETION_CONFIRMATION.title)}
+                description={i18n.t(DELETION_CONFIRMATION.message)}
+                successMessage={i18n.t('Your account was deleted')}
                 onConfirm={deleteAccount.mutateAsync}
               />
               <Button
                 variant="ghost"
                 onClick={() => deleteSession.mutate(undefined, { onSuccess: onSignedOut })}
               >
-                Sign out
+                {i18n.t('Sign out')}
               </Button>
             </div>
           </>

@@ -18,7 +18,7 @@ export function AuthLayout({ title, message, children }: AuthLayoutProps): React
       <Card className="flex w-full flex-col gap-6 sm:p-10">
         <div className="space-y-2">
           <p className="font-bold text-accent text-xs uppercase tracking-wider">
-            {use(AuthLabelContext)}{' '}
+            {use(AuthLabelContext)}
           </p>
           <h1 className="font-bold text-3xl tracking-tight">{title}</h1>
           <p className="text-pretty text-text-muted">{message}</p>

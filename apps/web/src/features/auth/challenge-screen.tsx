@@ -1,6 +1,7 @@
 import { useAnswerCookieChallenge } from '@foyer/api-client/authenticators';
 import { authenticatorProofSchema } from '@foyer/contracts/authenticators';
 import { Button } from '@foyer/web-ui/button';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
@@ -20,6 +21,7 @@ export function ChallengeScreen({
   onSignedIn,
   onBack,
 }: ChallengeScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const answerChallenge = useAnswerCookieChallenge();
   const { formProps, registerField } = useApiForm({
     schema: authenticatorProofSchema,
@@ -33,8 +35,8 @@ export function ChallengeScreen({
 
   return (
     <AuthLayout
-      title="One more step"
-      message="Enter the code for Foyer from your authenticator app."
+      title={i18n.t('One more step')}
+      message={i18n.t('Enter the code for Foyer from your authenticator app.')}
     >
       <Form {...formProps}>
         <AuthenticatorCodeField
@@ -43,11 +45,11 @@ export function ChallengeScreen({
           {...registerField('authenticatorCode')}
         />
         <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
-          Sign in
+          {i18n.t('Sign in')}
         </Button>
       </Form>
       <Button variant="ghost" className="-my-2" onClick={onBack}>
-        Start again
+        {i18n.t('Start again')}
       </Button>
     </AuthLayout>
   );

@@ -11,6 +11,7 @@ import {
 import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
@@ -27,6 +28,7 @@ interface CodeScreenProps {
 }
 
 export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const createSession = useCreateCookieSession();
   const requestCode = useRequestCode();
   const [usesLongCode, setUsesLongCode] = useState(false);
@@ -50,7 +52,7 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
     requestCode.mutate(
       { identifier },
       {
-        onSuccess: () => toast.success('We sent a new code'),
+        onSuccess: () => toast.success(i18n.t('We sent a new code')),
         onError: (error) => toast.error(getErrorReason(error)),
       },
     );
@@ -69,12 +71,19 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
   }
   return (
     <AuthLayout
-      title="Enter your code"
-      message={`We sent it to ${identifier}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+      title={i18n.t('Enter your code')}
+      message={i18n.t('We sent it to {identifier}. It works for {minuteCount} minutes.', {
+        identifier,
+        minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES,
+      })}
     >
       <Form {...formProps}>
         <TextField
-          label={usesLongCode ? 'Long code' : `${SIGN_IN_CODE_LENGTH}-digit code`}
+          label={
+            usesLongCode
+              ? i18n.t('Long code')
+              : i18n.t('{length}-digit code', { length: SIGN_IN_CODE_LENGTH })
+          }
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -86,20 +95,20 @@ export function CodeScreen({ identifier, onSignedIn, onBack }: CodeScreenProps):
           {...registerField('code')}
         />
         <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
-          Sign in
+          {i18n.t('Sign in')}
         </Button>
       </Form>
       <div className="-my-2 flex flex-wrap justify-center gap-2">
         {hasErrorCode(createSession.error, 'invalid_code') && (
           <Button variant="ghost" onClick={toggleLongCode}>
-            {usesLongCode ? 'Use the short code' : 'Use the long code'}
+            {usesLongCode ? i18n.t('Use the short code') : i18n.t('Use the long code')}
           </Button>
         )}
         <Button variant="ghost" isLoading={requestCode.isPending} onClick={resendCode}>
-          Send a new code
+          {i18n.t('Send a new code')}
         </Button>
         <Button variant="ghost" onClick={onBack}>
-          Use another account
+          {i18n.t('Use another account')}
         </Button>
       </div>
     </AuthLayout>

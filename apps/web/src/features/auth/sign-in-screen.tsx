@@ -4,6 +4,7 @@ import { requestCodeSchema } from '@foyer/contracts/auth';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { Form } from '../../components/form';
 import { useApiForm } from '../../components/use-api-form';
@@ -17,6 +18,7 @@ interface SignInScreenProps {
 }
 
 export function SignInScreen({ wasEndedRemotely, onSignedIn }: SignInScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const requestCode = useRequestCode();
   const [identifier, setIdentifier] = useState<string>();
   const { formProps, registerField } = useApiForm({
@@ -36,15 +38,20 @@ export function SignInScreen({ wasEndedRemotely, onSignedIn }: SignInScreenProps
     );
   }
   return (
-    <AuthLayout title="Sign in" message="We’ll send you a code. There’s no password to remember.">
+    <AuthLayout
+      title={i18n.t('Sign in')}
+      message={i18n.t('We’ll send you a code. There’s no password to remember.')}
+    >
       {wasEndedRemotely && (
-        <Banner tone="info" title="You were signed out">
-          Your sign-in expired, or was ended in another tab, on another device or by a manager.
+        <Banner tone="info" title={i18n.t('You were signed out')}>
+          {i18n.t(
+            'Your sign-in expired, or was ended in another tab, on another device or by a manager.',
+          )}
         </Banner>
       )}
       <Form {...formProps}>
         <TextField
-          label="Email or phone number"
+          label={i18n.t('Email or phone number')}
           autoComplete="username"
           autoCapitalize="none"
           spellCheck={false}
@@ -52,12 +59,12 @@ export function SignInScreen({ wasEndedRemotely, onSignedIn }: SignInScreenProps
           {...registerField('identifier')}
         />
         <Button type="submit" size="large" isLoading={formProps.isSubmitting}>
-          Send code
+          {i18n.t('Send code')}
         </Button>
       </Form>
       {hasErrorCode(requestCode.error, 'rate_limited') && (
         <Button variant="ghost" onClick={() => setIdentifier(requestCode.variables?.identifier)}>
-          Enter the last code we sent
+          {i18n.t('Enter the last code we sent')}
         </Button>
       )}
     </AuthLayout>

@@ -1,6 +1,7 @@
 import type { Directions } from '@foyer/contracts/directions';
 import { listDestinationFields } from '@foyer/contracts/directions-text';
 import { createRouteMapContent } from '@foyer/contracts/route-map';
+import { useLingui } from '@lingui/react';
 import { MapPin } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { RouteMap } from './route-map';
@@ -11,6 +12,7 @@ export interface DirectionsPanelProps {
 }
 
 export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProps): ReactElement {
+  const { i18n } = useLingui();
   const { entrance, steps } = directions;
   const mapContent = createRouteMapContent(directions);
   return (
@@ -19,7 +21,9 @@ export function DirectionsPanel({ directions, mapboxToken }: DirectionsPanelProp
       {entrance && (
         <p className="flex gap-2 font-semibold">
           <MapPin aria-hidden className="h-lh w-5 shrink-0 text-accent" />
-          <span className="min-w-0">Start at {entrance.name}</span>
+          <span className="min-w-0">
+            {i18n.t('Start at {entranceName}', { entranceName: entrance.name })}
+          </span>
         </p>
       )}
       <dl className="flex flex-wrap gap-2">

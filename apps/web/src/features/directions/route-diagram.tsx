@@ -1,5 +1,6 @@
 import { DIAGRAM, projectOntoDiagram, type RouteGeometry } from '@foyer/contracts/route-geometry';
 import { type DiagramLabel, LABEL_FONT_SIZE } from '@foyer/contracts/route-map';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 
 interface RouteDiagramProps {
@@ -8,11 +9,12 @@ interface RouteDiagramProps {
 }
 
 export function RouteDiagram({ geometry, labels = [] }: RouteDiagramProps): ReactElement {
+  const { i18n } = useLingui();
   const { pin, destination, polylinePoints } = projectOntoDiagram(geometry);
   return (
     <svg
       role="img"
-      aria-label="Diagram of the entrance and route"
+      aria-label={i18n.t('Diagram of the entrance and route')}
       viewBox={`0 0 ${DIAGRAM.width} ${DIAGRAM.height}`}
       fill="none"
       strokeLinecap="round"

@@ -1,4 +1,5 @@
 // Import this module only dynamically, through useTileMap: Mapbox GL exceeds the key page's budget.
+import { i18n } from '@foyer/contracts/i18n';
 import 'mapbox-gl/dist/mapbox-gl.css';
 import {
   DIAGRAM,
@@ -36,6 +37,13 @@ function createMap({ container, accessToken, initialGeometry }: TileMapOptions):
     bounds: [southWest, northEast],
     fitBoundsOptions: { padding: DIAGRAM.padding, maxZoom: MAX_INITIAL_ZOOM },
     cooperativeGestures: true,
+    locale: {
+      'AttributionControl.ToggleAttribution': i18n.t('Toggle attribution'),
+      'Map.Title': i18n.t('Map'),
+      'ScrollZoomBlocker.CmdMessage': i18n.t('Use ⌘ + scroll to zoom the map'),
+      'ScrollZoomBlocker.CtrlMessage': i18n.t('Use ctrl + scroll to zoom the map'),
+      'TouchPanBlocker.Message': i18n.t('Use two fingers to move the map'),
+    },
     performanceMetricsCollection: false,
     // A URL-restricted access token needs a Referer header, and the site's policy sends none.
     transformRequest: (url) => ({ url, referrerPolicy: 'origin' }),

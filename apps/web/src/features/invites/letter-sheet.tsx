@@ -1,11 +1,13 @@
+import { formatDateValue } from '@foyer/contracts/date-styles';
+import { toDateValue } from '@foyer/contracts/date-values';
 import type { InviteLetter } from '@foyer/contracts/invites';
+import { renderMessage } from '@foyer/contracts/messages';
 import type { StoreLinks } from '@foyer/contracts/store-links';
-import { formatUnitName } from '@foyer/contracts/unit-name';
-import { toWallClock } from '@foyer/contracts/wall-clock';
+import { createUnitNameMessage } from '@foyer/contracts/unit-name';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
-import { format } from 'date-fns/format';
 import { QRCodeSVG } from 'qrcode.react';
 import type { ReactElement } from 'react';
+import { createPrintI18n, pickHouseholdLocale } from '../languages/print-i18n';
 import { useCommunity } from '../portal/community-context';
 import { JoinSteps } from './join-steps';
 
@@ -26,12 +28,17 @@ interface LetterSheetProps {
 /** Fits one page of Letter or A4 paper. */
 export function LetterSheet({ letter, storeLinks }: LetterSheetProps): ReactElement {
   const community = useCommunity();
-  const unitName = formatUnitName(letter.unit);
-  const expiryDate = format(toWallClock(letter.expiresAt, community.timezone), 'MMMM d, yyyy');
+  const i18n = createPrintI18n(pickHouseholdLocale(letter.locales, community.locale));
+  const unitName = renderMessage(i18n, createUnitNameMessage(letter.unit));
+  const expiryDate = formatDateValue(
+    i18n,
+    toDateValue(letter.expiresAt, community.timezone, 'longDate'),
+  );
 
   return (
     <article
-      aria-label={`Letter for ${unitName}`}
+      lang={i18n.locale}
+      aria-label={i18n.t('Letter for {unitName}', { unitName })}
       data-theme="light"
       className="mx-auto w-full max-w-2xl break-inside-avoid not-last:break-after-page space-y-6 rounded-panel border bg-surface p-6 text-text shadow-card [print-color-adjust:exact] sm:p-12 print:border-0 print:shadow-none"
     >
@@ -44,12 +51,14 @@ export function LetterSheet({ letter, storeLinks }: LetterSheetProps): ReactElem
       </div>
       <div className="space-y-3">
         <p className="font-bold text-accent text-sm uppercase tracking-wider">
-          To the residents of {unitName}
+          {i18n.t('To the residents of {unitName}', { unitName })}
         </p>
-        <h2 className="font-bold text-4xl tracking-tight">Your phone is your key</h2>
+        <h2 className="font-bold text-4xl tracking-tight">{i18n.t('Your phone is your key')}</h2>
         <p className="text-text-muted">
-          {community.name} uses Foyer. With it you open the doors, see who is visiting, share keys
-          with guests and request repairs.
+          {i18n.t(
+            '{communityName} uses Foyer. With it you open the doors, see who is visiting, share keys with guests and request repairs.',
+            { communityName: community.name },
+          )}
         </p>
       </div>
       <div className="flex flex-wrap items-center gap-6 rounded-panel border p-4">
@@ -58,31 +67,37 @@ export function LetterSheet({ letter, storeLinks }: LetterSheetProps): ReactElem
           size={176}
           marginSize={4}
           level="M"
-          title={`Invite QR code for ${unitName}`}
+          title={i18n.t('Invite QR code for {unitName}', { unitName })}
         />
         <div className="min-w-0 flex-1 basis-60 space-y-1">
-          <p className="text-sm text-text-muted">Your invite code</p>
+          <p className="text-sm text-text-muted">{i18n.t('Your invite code')}</p>
           <p className="font-bold text-2xl tracking-wider">{letter.inviteCode}</p>
           <p className="text-sm text-text-muted">
-            For {letter.maxUses === 1 ? 'one person' : `${letter.maxUses} people`}. Use it before{' '}
-            {expiryDate}.
+            {i18n.t(
+              '{personCount, plural, one {For one person.} other {For # people.}} Use it before {expiryDate}.',
+              { personCount: letter.maxUses, expiryDate },
+            )}
           </p>
         </div>
       </div>
       <JoinSteps
         steps={[
           {
-            text: 'Point your phone’s camera at the QR code, and install the Foyer app.',
+            text: i18n.t('Point your phone’s camera at the QR code, and install the Foyer app.'),
             details: storeLinks && <StoreAddresses {...storeLinks} />,
           },
-          { text: `Sign in. If the app asks for an address, it is ${new URL(letter.url).host}.` },
-          { text: 'Scan the QR code in the app, or type the invite code.' },
+          {
+            text: i18n.t('Sign in. If the app asks for an address, it is {host}.', {
+              host: new URL(letter.url).host,
+            }),
+          },
+          { text: i18n.t('Scan the QR code in the app, or type the invite code.') },
         ]}
       />
       <p className="border-t pt-6 text-sm text-text-muted">
-        Use the name that is on your lease. With another name, management has to approve you first.
-        Keep this letter as you would a key. If it gets lost, tell management. To add someone to
-        your unit later, open Settings in the app and choose Household.
+        {i18n.t(
+          'Use the name that is on your lease. With another name, management has to approve you first. Keep this letter as you would a key. If it gets lost, tell management. To add someone to your unit later, open Settings in the app and choose Household.',
+        )}
       </p>
     </article>
   );

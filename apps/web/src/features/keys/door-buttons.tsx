@@ -1,5 +1,6 @@
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
+import { useLingui } from '@lingui/react';
 import { Check, CircleAlert, LoaderCircle, LockOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { NoDoorsMessage } from './key-messages';
@@ -20,11 +21,12 @@ interface DoorLabelProps {
 }
 
 function DoorLabel({ doorName, attempt }: DoorLabelProps): ReactElement {
+  const { i18n } = useLingui();
   if (attempt?.status === 'unlocking') {
     return (
       <>
         <LoaderCircle aria-hidden className="motion-safe:animate-spin" />
-        <span className="min-w-0">Opening {doorName}…</span>
+        <span className="min-w-0">{i18n.t('Opening {doorName}…', { doorName })}</span>
       </>
     );
   }
@@ -33,7 +35,11 @@ function DoorLabel({ doorName, attempt }: DoorLabelProps): ReactElement {
   return (
     <>
       {isOpen ? <Check aria-hidden /> : <LockOpen aria-hidden />}
-      <span className="min-w-0">{isOpen ? `${doorName} is open` : `Open ${doorName}`}</span>
+      <span className="min-w-0">
+        {isOpen
+          ? i18n.t('{doorName} is open', { doorName })
+          : i18n.t('Open {doorName}', { doorName })}
+      </span>
       {isOpen && <RelockCountdown attempt={attempt} />}
     </>
   );
@@ -46,16 +52,17 @@ interface DoorButtonsProps {
 }
 
 export function DoorButtons({ guestKey, attempt, onUnlock }: DoorButtonsProps): ReactElement {
+  const { i18n } = useLingui();
   if (guestKey.doors.length === 0) return <NoDoorsMessage />;
   const isUsed = guestKey.singleUse && attempt?.status === 'open';
   const isDisabled = isUsed || attempt?.status === 'unlocking';
 
   return (
-    <ul aria-label="Doors" aria-live="polite" className="space-y-3">
+    <ul aria-label={i18n.t('Doors')} aria-live="polite" className="space-y-3">
       {guestKey.doors.map((door) => {
         const doorAttempt = attempt?.doorId === door.id ? attempt : undefined;
         const idleVariant = door.closedReason ? 'secondary' : 'primary';
-        const message = doorAttempt?.failureReason ?? door.closedReason;
+        const message = doorAttempt?.failure?.reason ?? door.closedReason;
         return (
           <li key={door.id}>
             {/* The tapped button is only aria-disabled, because a disabled one loses focus. */}

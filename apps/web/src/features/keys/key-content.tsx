@@ -1,4 +1,5 @@
 import { createApiClient } from '@foyer/api-client/client';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { DoorButtons } from './door-buttons';
@@ -36,6 +37,7 @@ function findEnteredDoorName(
 }
 
 export function KeyContent({ token }: { token: string }): ReactElement {
+  const { i18n } = useLingui();
   const [api] = useState(() => createApiClient({ origin: '', token }));
   const { guestKey, errorReason, refetchKey } = useGuestKey(api);
   const { attempt, unlockDoor } = useUnlockAttempt(api, refetchKey);
@@ -64,10 +66,12 @@ export function KeyContent({ token }: { token: string }): ReactElement {
       )}
       {validKey && errorReason && (
         <WarningNote>
-          Your connection is weak or offline. Opening a door from this page needs a signal.
+          {i18n.t(
+            'Your connection is weak or offline. Opening a door from this page needs a signal.',
+          )}
         </WarningNote>
       )}
-      {enteredDoorName && !attempt?.failureReason && <EntryMessage doorName={enteredDoorName} />}
+      {enteredDoorName && !attempt?.failure && <EntryMessage doorName={enteredDoorName} />}
       {(validKey || directions) && (
         <LazyKeyDetails
           validKey={validKey}
@@ -81,7 +85,7 @@ export function KeyContent({ token }: { token: string }): ReactElement {
       ) : (
         <EndedKeyMessage
           isUsed={displayedKey.state === 'used'}
-          failureReason={attempt?.failureReason}
+          failureCode={attempt?.failure?.code}
         />
       )}
       {validKey && <PrivacyLink communityId={validKey.communityId} />}

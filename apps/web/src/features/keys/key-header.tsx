@@ -1,6 +1,7 @@
 import { DELIVERY_DURATION_MINUTES, KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
+import { useLingui } from '@lingui/react';
 import { MapPin, Package, Zap } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DetailLine } from './detail-line';
@@ -14,23 +15,26 @@ function getMapsUrl(address: string): string {
 }
 
 export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactElement {
+  const { i18n } = useLingui();
   const { label, tone } = KEY_STATE_CHIPS[guestKey.state];
-  const { holderName, community } = guestKey;
+  const { holderName, issuerName, community } = guestKey;
   return (
     <header className="mt-3 mb-1">
       <div className="flex flex-wrap-reverse items-center gap-x-3 gap-y-2">
         <p className="min-w-0 flex-1 basis-[12em] font-bold text-accent text-xs uppercase tracking-wider">
-          {guestKey.isPass ? `Pass for ${holderName}` : `Key for ${holderName}`}
+          {guestKey.isPass
+            ? i18n.t('Pass for {holderName}', { holderName })
+            : i18n.t('Key for {holderName}', { holderName })}
         </p>
         <span
           className={`shrink-0 rounded-full px-3 py-1 font-semibold text-xs ${TONE_CLASSES[tone]}`}
         >
-          {label}
+          {i18n.t(label)}
         </span>
       </div>
       <h1 className="mt-1 font-bold text-3xl tracking-tight">{community.name}</h1>
-      {guestKey.issuerName && (
-        <p className="mt-1 text-text-muted">Shared by {guestKey.issuerName}</p>
+      {issuerName && (
+        <p className="mt-1 text-text-muted">{i18n.t('Shared by {issuerName}', { issuerName })}</p>
       )}
       <ul className="mt-4 space-y-2 text-sm">
         <DetailLine icon={MapPin}>
@@ -46,13 +50,15 @@ export function KeyHeader({ guestKey }: { guestKey: ValidGuestKey }): ReactEleme
         {guestKey.singleUse && (
           <DetailLine icon={Zap}>
             {guestKey.doors.length > 1
-              ? 'Opens one of these doors, once. Tap when you’re at the door.'
-              : 'Works once. Tap when you’re at the door.'}
+              ? i18n.t('Opens one of these doors, once. Tap when you’re at the door.')
+              : i18n.t('Works once. Tap when you’re at the door.')}
           </DetailLine>
         )}
         {guestKey.delivery && (
           <DetailLine icon={Package}>
-            Works for {DELIVERY_DURATION_MINUTES} minutes after you open the first door.
+            {i18n.t('Works for {minuteCount} minutes after you open the first door.', {
+              minuteCount: DELIVERY_DURATION_MINUTES,
+            })}
           </DetailLine>
         )}
       </ul>

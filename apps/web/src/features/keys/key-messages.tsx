@@ -4,9 +4,11 @@ import { DOOR_TIMEOUT_REASON } from '@foyer/contracts/unlock-timing';
 import type { Tone } from '@foyer/design-tokens';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
+import { useLingui } from '@lingui/react';
 import { CircleCheck, Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
 import { type ReactElement, type ReactNode, useTransition } from 'react';
 import { CARD_CLASSES } from './card-classes';
+import type { UnlockFailure } from './use-unlock-attempt';
 
 export const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
 
@@ -33,8 +35,9 @@ export function MessageCard({ icon: Icon, tone, children }: MessageCardProps): R
 }
 
 export function KeySkeleton(): ReactElement {
+  const { i18n } = useLingui();
   return (
-    <div role="status" aria-label="Loading your key" className="mt-4 space-y-6">
+    <div role="status" aria-label={i18n.t('Loading your key')} className="mt-4 space-y-6">
       <div className="space-y-4 motion-safe:animate-pulse">
         <div className="h-4 w-32 rounded-small bg-border" />
         <div className="h-9 w-64 rounded-small bg-border" />
@@ -43,19 +46,20 @@ export function KeySkeleton(): ReactElement {
       </div>
       {/* The delay is in CSS, so the hint also appears when the scripts fail to download. */}
       <p className="animate-delayed-reveal text-balance text-center text-sm text-text-muted">
-        This is taking longer than usual. Check your signal, then reload the page.
+        {i18n.t('This is taking longer than usual. Check your signal, then reload the page.')}
       </p>
     </div>
   );
 }
 
 export function EntryMessage({ doorName }: { doorName: string }): ReactElement {
+  const { i18n } = useLingui();
   return (
     <div role="status" className="flex items-center gap-3 rounded-card bg-success-subtle p-4">
       <CircleCheck aria-hidden className="size-8 shrink-0 text-success" />
       <div className="min-w-0">
-        <p className={TITLE_CLASSES}>You’re in</p>
-        <p className="text-sm">You opened {doorName}.</p>
+        <p className={TITLE_CLASSES}>{i18n.t('You’re in')}</p>
+        <p className="text-sm">{i18n.t('You opened {doorName}.', { doorName })}</p>
       </div>
     </div>
   );
@@ -72,17 +76,19 @@ export function WarningNote({ children }: { children: ReactNode }): ReactElement
 interface EndedKeyMessageProps {
   isUsed: boolean;
   /** Why the latest attempt on this page failed, if it did. */
-  failureReason: string | undefined;
+  failureCode: UnlockFailure['code'] | undefined;
 }
 
-export function EndedKeyMessage({ isUsed, failureReason }: EndedKeyMessageProps): ReactElement {
-  if (isUsed && failureReason === DOOR_TIMEOUT_REASON) {
+export function EndedKeyMessage({ isUsed, failureCode }: EndedKeyMessageProps): ReactElement {
+  const { i18n } = useLingui();
+  if (isUsed && failureCode === 'timeout') {
     return (
       <MessageCard icon={Clock} tone="warning">
-        <h1 className={TITLE_CLASSES}>{DOOR_TIMEOUT_REASON}</h1>
+        <h1 className={TITLE_CLASSES}>{i18n.t(DOOR_TIMEOUT_REASON)}</h1>
         <p>
-          Your key will come back here if the door reports that it didn’t open. If you can’t wait,
-          ask the person who sent it for a new one.
+          {i18n.t(
+            'Your key will come back here if the door reports that it didn’t open. If you can’t wait, ask the person who sent it for a new one.',
+          )}
         </p>
       </MessageCard>
     );
@@ -90,30 +96,35 @@ export function EndedKeyMessage({ isUsed, failureReason }: EndedKeyMessageProps)
   return (
     <MessageCard icon={KeyRound} tone="neutral">
       <h1 className={TITLE_CLASSES}>
-        {failureReason === RELOCKED_REASON ? RELOCKED_REASON : KEY_INVALID_REASON}
+        {i18n.t(failureCode === 'relocked' ? RELOCKED_REASON : KEY_INVALID_REASON)}
       </h1>
       <p>
-        {isUsed && 'It has been used. '}
-        If you still need to get in, ask the person who sent it for a new one.
+        {isUsed
+          ? i18n.t(
+              'It has been used. If you still need to get in, ask the person who sent it for a new one.',
+            )
+          : i18n.t('If you still need to get in, ask the person who sent it for a new one.')}
       </p>
     </MessageCard>
   );
 }
 
 export function NoDoorsMessage(): ReactElement {
+  const { i18n } = useLingui();
   return (
     <MessageCard icon={KeyRound} tone="warning">
-      <h2 className={TITLE_CLASSES}>This key’s doors are no longer available</h2>
-      <p>Ask the person who sent it for a new one.</p>
+      <h2 className={TITLE_CLASSES}>{i18n.t('This key’s doors are no longer available')}</h2>
+      <p>{i18n.t('Ask the person who sent it for a new one.')}</p>
     </MessageCard>
   );
 }
 
 export function IncompleteLinkMessage(): ReactElement {
+  const { i18n } = useLingui();
   return (
     <MessageCard icon={KeyRound} tone="warning">
-      <h1 className={TITLE_CLASSES}>This link is incomplete</h1>
-      <p>Open it again from the message you received, or copy the whole link.</p>
+      <h1 className={TITLE_CLASSES}>{i18n.t('This link is incomplete')}</h1>
+      <p>{i18n.t('Open it again from the message you received, or copy the whole link.')}</p>
     </MessageCard>
   );
 }
@@ -124,18 +135,19 @@ interface LoadFailureMessageProps {
 }
 
 export function LoadFailureMessage({ reason, onRetry }: LoadFailureMessageProps): ReactElement {
+  const { i18n } = useLingui();
   const [isRetrying, startRetry] = useTransition();
 
   return (
     <MessageCard icon={WifiOff} tone="warning">
-      <h1 className={TITLE_CLASSES}>Your key didn’t load</h1>
+      <h1 className={TITLE_CLASSES}>{i18n.t('Your key didn’t load')}</h1>
       <p>{reason}</p>
       <button
         type="button"
         onClick={() => startRetry(onRetry)}
         className={getButtonClasses({ size: 'large', className: 'mt-3' })}
       >
-        {isRetrying ? 'Trying…' : 'Try again'}
+        {isRetrying ? i18n.t('Trying…') : i18n.t('Try again')}
       </button>
     </MessageCard>
   );

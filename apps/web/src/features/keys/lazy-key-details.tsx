@@ -1,11 +1,13 @@
+import { useLingui } from '@lingui/react';
 import { type ComponentType, lazy, type ReactElement, Suspense } from 'react';
 import type { KeyDetailsProps } from './key-details';
 import { WarningNote } from './key-messages';
 
 function LoadFailureNote(): ReactElement {
+  const { i18n } = useLingui();
   return (
     <WarningNote>
-      The times and directions didn’t load. Check your signal, then reload the page.
+      {i18n.t('The times and directions didn’t load. Check your signal, then reload the page.')}
     </WarningNote>
   );
 }

@@ -1,14 +1,28 @@
-import { getUnlockFailureReason } from '@foyer/api-client/api-error';
+import {
+  getUnlockFailureReason,
+  hasErrorCode,
+  TIMEOUT_ERROR_CODE,
+} from '@foyer/api-client/api-error';
 import type { ApiClient } from '@foyer/api-client/client';
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
+import { i18n } from '@foyer/contracts/i18n';
 import type { ValidGuestKey } from '@foyer/contracts/keys';
 import { useEffect, useRef, useState } from 'react';
 import { requestUnlock } from './guest-key-api';
 
+/** The client's timeout and the API's. After either, the door may or may not have opened. */
+const TIMEOUT_CODES = [TIMEOUT_ERROR_CODE, 'door_timeout'];
+
+export interface UnlockFailure {
+  /** "relocked": the opening was confirmed only after the door had locked again. */
+  code: 'timeout' | 'relocked' | 'other';
+  reason: string;
+}
+
 interface UnlockProgress {
   status: 'unlocking' | 'open' | 'relocked' | 'failed';
   openDurationMs?: number;
-  failureReason?: string;
+  failure?: UnlockFailure;
 }
 
 export interface UnlockAttempt extends UnlockProgress {
@@ -21,6 +35,11 @@ interface UnlockControls {
   /** The latest attempt on this page. */
   attempt: UnlockAttempt | undefined;
   unlockDoor: (guestKey: ValidGuestKey, doorId: string) => Promise<void>;
+}
+
+function toUnlockFailure(error: unknown): UnlockFailure {
+  const isTimeout = TIMEOUT_CODES.some((code) => hasErrorCode(error, code));
+  return { code: isTimeout ? 'timeout' : 'other', reason: getUnlockFailureReason(error) };
 }
 
 export function useUnlockAttempt(api: ApiClient, onSettled: () => void): UnlockControls {
@@ -44,15 +63,19 @@ export function useUnlockAttempt(api: ApiClient, onSettled: () => void): UnlockC
     }
 
     function showOpening(openDurationMs: number): void {
-      if (openDurationMs > 0) showProgress({ status: 'open', openDurationMs });
-      else showProgress({ status: 'relocked', failureReason: RELOCKED_REASON });
+      if (openDurationMs > 0) {
+        showProgress({ status: 'open', openDurationMs });
+      } else {
+        const reason = i18n.t(RELOCKED_REASON);
+        showProgress({ status: 'relocked', failure: { code: 'relocked', reason } });
+      }
     }
 
     showProgress({ status: 'unlocking' });
     try {
       showOpening((await requestUnlock(api, doorId, showOpening)).openDurationMs);
     } catch (error) {
-      showProgress({ status: 'failed', failureReason: getUnlockFailureReason(error) });
+      showProgress({ status: 'failed', failure: toUnlockFailure(error) });
     }
     onSettled();
   }

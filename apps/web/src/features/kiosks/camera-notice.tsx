@@ -21,7 +21,7 @@ export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement 
       <p className="max-w-[13em] text-balance text-right text-base text-text-muted small-kiosk:portrait:max-w-none small-kiosk:portrait:text-left leading-snug">
         {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}{' '}
         <span aria-hidden className="font-semibold text-accent underline">
-          Privacy
+          {i18n.t('Privacy')}
         </span>
       </p>
       {stream ? (
@@ -33,7 +33,7 @@ export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement 
       )}
       <button
         type="button"
-        aria-label="Privacy"
+        aria-label={i18n.t('Privacy')}
         className="absolute inset-0 rounded-control"
         onClick={openPrivacyDialog}
       />

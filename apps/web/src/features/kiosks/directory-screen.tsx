@@ -1,6 +1,7 @@
 import type { DirectoryUnit, KioskDirectory } from '@foyer/contracts/kiosks';
 import { Button } from '@foyer/web-ui/button';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
+import { useLingui } from '@lingui/react';
 import { Headset, KeyRound, type LucideIcon, Package } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from './camera-notice';
@@ -53,6 +54,7 @@ export function DirectoryScreen({
   onDeliveryStart,
   ...finderProps
 }: DirectoryScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const { isIdle, idleCount } = useIdleState();
   useAutoUpdate(isIdle);
 
@@ -65,18 +67,21 @@ export function DirectoryScreen({
             {directory.kioskName}
           </p>
           <h1 className="line-clamp-3 small-kiosk:line-clamp-2 font-bold text-3xl small-kiosk:text-2xl leading-tight tracking-tight landscape:text-4xl">
-            Welcome to {directory.communityName}
+            {i18n.t('Welcome to {communityName}', { communityName: directory.communityName })}
           </h1>
         </div>
-        <CameraNotice stream={cameraStream} text="Calling takes your photo and shares live video" />
+        <CameraNotice
+          stream={cameraStream}
+          text={i18n.t('Calling takes your photo and shares live video')}
+        />
       </header>
       {doorNotice && <DoorNotice notice={doorNotice} />}
       {/* The key clears the search, the scroll position and the keyboard for the next visitor. */}
       <UnitFinder key={idleCount} units={directory.units} {...finderProps} />
       <div className="grid auto-cols-fr grid-flow-col gap-4 small-kiosk:gap-2">
-        <StartButton icon={KeyRound} label="I have a PIN" onClick={onPinEntryStart} />
-        <StartButton icon={Package} label="Delivery" onClick={onDeliveryStart} />
-        <StartButton icon={Headset} label="Call the office" onClick={onOfficeCall} />
+        <StartButton icon={KeyRound} label={i18n.t('I have a PIN')} onClick={onPinEntryStart} />
+        <StartButton icon={Package} label={i18n.t('Delivery')} onClick={onDeliveryStart} />
+        <StartButton icon={Headset} label={i18n.t('Call the office')} onClick={onOfficeCall} />
       </div>
       <LanguageSwitch />
     </KioskLayout>

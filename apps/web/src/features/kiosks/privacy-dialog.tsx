@@ -1,6 +1,7 @@
 import { getPrivacyPagePath } from '@foyer/contracts/privacy-links';
 import { Button } from '@foyer/web-ui/button';
 import { Dialog } from '@foyer/web-ui/dialog';
+import { useLingui } from '@lingui/react';
 import { QRCodeSVG } from 'qrcode.react';
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { PolicyLoader } from '../privacy-policies/policy-loader';
@@ -19,14 +20,15 @@ function PrivacyDialog({
   communityId: string;
   onClose: () => void;
 }): ReactElement {
+  const { i18n } = useLingui();
   return (
     <Dialog
-      title="Privacy"
+      title={i18n.t('Privacy')}
       className="sm:max-w-3xl"
       onClose={onClose}
       footer={
         <Button size="extraLarge" onClick={onClose}>
-          Done
+          {i18n.t('Done')}
         </Button>
       }
     >
@@ -34,10 +36,12 @@ function PrivacyDialog({
         <QRCodeSVG
           value={window.location.origin + getPrivacyPagePath(communityId)}
           marginSize={4}
-          title="QR code of the privacy page"
+          title={i18n.t('QR code of the privacy page')}
           className="size-36 shrink-0 rounded-small"
         />
-        <p className="text-balance font-semibold text-xl">Scan to read this on your own phone.</p>
+        <p className="text-balance font-semibold text-xl">
+          {i18n.t('Scan to read this on your own phone.')}
+        </p>
       </div>
       <PolicyLoader communityId={communityId}>
         {(policy) => <PolicySections policy={policy} />}

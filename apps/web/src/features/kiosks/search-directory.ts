@@ -1,9 +1,15 @@
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import type { Locale } from '@foyer/contracts/locales';
 import { foldAccents } from '@foyer/contracts/text-folding';
 
 export const MAX_QUERY_LENGTH = 60;
 
-const IGNORED_WORDS = ['unit', 'apt', 'apartment'];
+const UNIT_WORDS_BY_LOCALE: Record<Locale, string[]> = {
+  en: ['unit', 'apt', 'apartment'],
+  es: ['unidad', 'apto', 'apartamento', 'depto', 'departamento'],
+  'zh-Hans': ['室', '房', '号', '房号'],
+};
+const IGNORED_WORDS = Object.values(UNIT_WORDS_BY_LOCALE).flat();
 const LETTERS_OR_DIGITS = /\p{L}+|\p{N}+/gu;
 
 /** Drops case, accents and punctuation, so that "jose" finds "José" and "4b" finds "4-B". */

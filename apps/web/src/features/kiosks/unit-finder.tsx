@@ -2,6 +2,7 @@ import { PIN_LENGTH } from '@foyer/contracts/key-pin';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { TextField } from '@foyer/web-ui/text-field';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { Keypad } from './keypad';
 import { createDirectorySearch, MAX_QUERY_LENGTH } from './search-directory';
@@ -26,6 +27,7 @@ export function UnitFinder({
   onCall,
   onPinSubmit,
 }: UnitFinderProps): ReactElement {
+  const { i18n } = useLingui();
   const [query, setQuery] = useState('');
   const inputRef = useRef<HTMLInputElement>(null);
   const searchDirectory = useMemo(() => createDirectorySearch(units), [units]);
@@ -50,8 +52,8 @@ export function UnitFinder({
     <div className="grid min-h-0 flex-1 grid-cols-1 grid-rows-[auto_minmax(0,1fr)] gap-x-8 gap-y-4 small-kiosk:gap-3 landscape:grid-cols-[minmax(0,2fr)_minmax(0,3fr)]">
       <TextField
         ref={inputRef}
-        label="Who are you visiting?"
-        placeholder="Unit number or name"
+        label={i18n.t('Who are you visiting?')}
+        placeholder={i18n.t('Unit number or name')}
         autoComplete="off"
         autoCorrect="off"
         spellCheck={false}

@@ -1,8 +1,6 @@
 import { useUnreadUnits } from '@foyer/api-client/notices';
 import { UNREAD_STATUSES, type UnreadStatus, type UnreadUnit } from '@foyer/contracts/notice-reach';
-import { listScheduleLines } from '@foyer/contracts/notice-text';
 import type { Notice } from '@foyer/contracts/notices';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { EmptyCard } from '@foyer/web-ui/empty-state';
 import { PageHeader } from '@foyer/web-ui/page-header';
@@ -10,8 +8,7 @@ import { CircleCheck } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { formatCount, formatNumber } from '../../components/text-format';
-import { useCommunity } from '../portal/community-context';
-import { NoticeChip } from './notice-chip';
+import { DoorSlip } from './door-slip';
 import { PrintActions } from './print-actions';
 
 const STATUS_LABELS: Record<UnreadStatus, string> = {
@@ -19,31 +16,6 @@ const STATUS_LABELS: Record<UnreadStatus, string> = {
   sent: 'Sent, but not read in the app',
   vacant: 'Nobody listed in the unit',
 };
-
-function DoorSlip({ notice, unit }: { notice: Notice; unit: UnreadUnit }): ReactElement {
-  const community = useCommunity();
-  const unitName = formatUnitName(unit);
-  return (
-    <article
-      aria-label={`Slip for ${unitName}`}
-      data-theme="light"
-      className="break-inside-avoid space-y-3 border border-border-strong border-dashed bg-surface p-6 text-text not-first:border-t-0 [print-color-adjust:exact]"
-    >
-      <div className="flex flex-wrap items-center justify-between gap-3">
-        <p className="font-bold text-sm uppercase tracking-wider">To the residents of {unitName}</p>
-        <NoticeChip notice={notice} />
-      </div>
-      <h2 className="font-bold text-2xl tracking-tight">
-        {notice.cancelledAt ? `Cancelled: ${notice.title}` : notice.title}
-      </h2>
-      <p className="whitespace-pre-wrap font-semibold empty:hidden">
-        {listScheduleLines(notice, community.timezone).join('\n')}
-      </p>
-      <p className="whitespace-pre-wrap">{notice.body}</p>
-      <p className="text-sm text-text-muted">From the management of {community.name}</p>
-    </article>
-  );
-}
 
 function DoorSlips({ notice, units }: { notice: Notice; units: UnreadUnit[] }): ReactElement {
   const [isIncludedByStatus, setIsIncludedByStatus] = useState({

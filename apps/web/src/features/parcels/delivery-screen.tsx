@@ -3,6 +3,7 @@ import { type ApiClient, unwrapResponse } from '@foyer/api-client/client';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { NOT_A_DELIVERY_CODE } from '@foyer/contracts/parcels';
 import { Button } from '@foyer/web-ui/button';
+import { useLingui } from '@lingui/react';
 import { PackageCheck, WifiOff } from 'lucide-react';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StatusScreen } from '../kiosks/status-screen';
@@ -32,6 +33,7 @@ export function DeliveryScreen({
   isDoorOpen,
   onClose,
 }: DeliveryScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const [step, setStep] = useState<DeliveryStep>({ status: 'loading' });
   const params = { path: { requestId } };
 
@@ -78,8 +80,8 @@ export function DeliveryScreen({
       <StatusScreen
         icon={PackageCheck}
         tone="success"
-        title="Thank you"
-        message="Those units are being told about their parcels."
+        title={/* i18n */ 'Thank you'}
+        message={/* i18n */ 'Those units are being told about their parcels.'}
       />
     );
   }
@@ -88,18 +90,20 @@ export function DeliveryScreen({
     <StatusScreen
       icon={WifiOff}
       tone="warning"
-      title="The list of units hasn’t loaded"
-      message={step.status === 'failed' ? step.reason : 'This is taking longer than usual.'}
+      title={/* i18n */ 'The list of units hasn’t loaded'}
+      message={
+        step.status === 'failed' ? step.reason : /* i18n */ 'This is taking longer than usual.'
+      }
     >
       <Button variant="secondary" size="extraLarge" onClick={onClose}>
-        Close
+        {i18n.t('Close')}
       </Button>
       <Button
         size="extraLarge"
         isLoading={step.status === 'loading'}
         onClick={() => setStep({ status: 'loading' })}
       >
-        Try again
+        {i18n.t('Try again')}
       </Button>
     </StatusScreen>
   );

@@ -1,10 +1,12 @@
 import { getErrorReason } from '@foyer/api-client/api-error';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
+import { formatList } from '@foyer/contracts/list-format';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { TextField } from '@foyer/web-ui/text-field';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useMemo, useState, useTransition } from 'react';
 import { KioskLayout } from '../kiosks/kiosk-layout';
 import { createDirectorySearch, MAX_QUERY_LENGTH } from '../kiosks/search-directory';
@@ -26,7 +28,7 @@ function UnitCheckbox({ unit, isChecked, onChange }: UnitCheckboxProps): ReactEl
       />
       <span className="min-w-0">
         <span className="block font-bold text-2xl">{formatUnitName(unit)}</span>
-        <span className="line-clamp-2 text-text-muted">{unit.residentNames.join(', ')}</span>
+        <span className="line-clamp-2 text-text-muted">{formatList(unit.residentNames)}</span>
       </span>
     </label>
   );
@@ -50,6 +52,7 @@ export function ParcelChecklist({
   onSubmit,
   onClose,
 }: ParcelChecklistProps): ReactElement {
+  const { i18n } = useLingui();
   const [query, setQuery] = useState('');
   const [failureReason, setFailureReason] = useState<string>();
   const [isSubmitting, startSubmitting] = useTransition();
@@ -73,16 +76,16 @@ export function ParcelChecklist({
           isDoorOpen ? 'bg-success text-on-success' : 'bg-surface-muted text-text-muted',
         )}
       >
-        {isDoorOpen ? 'The door is open' : 'The door has locked again'}
+        {isDoorOpen ? i18n.t('The door is open') : i18n.t('The door has locked again')}
       </p>
       <header className="flex flex-wrap items-center justify-between gap-x-8 gap-y-3">
         <h1 className="font-bold text-4xl small-kiosk:text-2xl tracking-tight">
-          Which units got a parcel?
+          {i18n.t('Which units got a parcel?')}
         </h1>
         <TextField
-          label="Find a unit"
+          label={i18n.t('Find a unit')}
           isLabelHidden
-          placeholder="Unit number or name"
+          placeholder={i18n.t('Unit number or name')}
           autoComplete="off"
           spellCheck={false}
           maxLength={MAX_QUERY_LENGTH}
@@ -104,7 +107,7 @@ export function ParcelChecklist({
         ))}
         {matches.length === 0 && (
           <p className="col-span-full p-6 text-center text-text-muted text-xl">
-            No unit matches. Try the unit number.
+            {i18n.t('No unit matches. Try the unit number.')}
           </p>
         )}
       </Card>
@@ -115,7 +118,7 @@ export function ParcelChecklist({
       )}
       <div className="grid grid-cols-[1fr_2fr] gap-4 small-kiosk:gap-2 small-kiosk:*:px-3">
         <Button variant="secondary" size="extraLarge" onClick={onClose}>
-          Close
+          {i18n.t('Close')}
         </Button>
         <Button
           size="extraLarge"
@@ -123,7 +126,9 @@ export function ParcelChecklist({
           isLoading={isSubmitting}
           onClick={submitUnits}
         >
-          {unitIds.length === 1 ? 'Notify 1 unit' : `Notify ${unitIds.length} units`}
+          {i18n.t('{unitCount, plural, one {Notify # unit} other {Notify # units}}', {
+            unitCount: unitIds.length,
+          })}
         </Button>
       </div>
     </KioskLayout>

@@ -66,7 +66,7 @@ function PassButtons({ pass }: { pass: Pass }): ReactElement {
 }
 
 function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactElement {
-  const { timezone } = useCommunity();
+  const { timezone, locale } = useCommunity();
   const passDoors = doors.filter((door) => isPassDoor(pass, door));
 
   return (
@@ -96,11 +96,8 @@ function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactEleme
             <PrintablePinCard
               holderName={pass.holderName}
               pin={pass.pin}
-              instructions={
-                pass.purpose === 'carrier'
-                  ? 'On the kiosk, press Delivery and type this PIN. Then tick the units that got a parcel.'
-                  : 'Type this PIN on the kiosk’s keypad. If the card gets lost, tell the office.'
-              }
+              kind={pass.purpose === 'carrier' ? 'carrier' : 'pass'}
+              locale={locale}
             />
           )}
         </DetailSection>

@@ -70,7 +70,8 @@ function PersonalPinDialog({
           <PrintablePinCard
             holderName={member.displayName}
             pin={newPin.pin}
-            instructions="Type this PIN on the kiosk’s keypad. Keep it as you would a key. If the card gets lost, tell the office."
+            kind="personal"
+            locale={newPin.locale}
           />
           <Banner>Print it or write it down now. It isn’t shown again.</Banner>
         </>

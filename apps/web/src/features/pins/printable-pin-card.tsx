@@ -1,21 +1,34 @@
 import { formatPin } from '@foyer/contracts/key-pin';
+import type { Locale } from '@foyer/contracts/locales';
 import { Button } from '@foyer/web-ui/button';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { Printer } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
+import { createPrintI18n } from '../languages/print-i18n';
+
+const INSTRUCTIONS_BY_KIND = {
+  personal:
+    /* i18n */ 'Type this PIN on the kiosk’s keypad. Keep it as you would a key. If the card gets lost, tell the office.',
+  pass: /* i18n */ 'Type this PIN on the kiosk’s keypad. If the card gets lost, tell the office.',
+  carrier:
+    /* i18n */ 'On the kiosk, press Delivery and type this PIN. Then tick the units that got a parcel.',
+};
 
 interface PinCardProps {
   holderName: string;
   pin: string;
-  instructions: string;
+  kind: keyof typeof INSTRUCTIONS_BY_KIND;
+  locale: Locale;
 }
 
 /** The size of a bank card. It names no building or unit, so whoever finds it cannot tell what it opens. */
-function PinCard({ holderName, pin, instructions }: PinCardProps): ReactElement {
+function PinCard({ holderName, pin, kind, locale }: PinCardProps): ReactElement {
+  const i18n = createPrintI18n(locale);
   return (
     <article
-      aria-label={`PIN card for ${holderName}`}
+      lang={locale}
+      aria-label={i18n.t('PIN card for {holderName}', { holderName })}
       data-theme="light"
       className="flex min-h-[54mm] w-[86mm] max-w-full flex-col justify-between gap-2 rounded-panel border border-border-strong bg-surface p-4 text-text [print-color-adjust:exact]"
     >
@@ -24,7 +37,7 @@ function PinCard({ holderName, pin, instructions }: PinCardProps): ReactElement 
         <p className="min-w-0 font-semibold text-sm">{holderName}</p>
       </div>
       <p className="text-center font-bold text-4xl tabular-nums tracking-wider">{formatPin(pin)}</p>
-      <p className="text-xs">{instructions}</p>
+      <p className="text-xs">{i18n.t(INSTRUCTIONS_BY_KIND[kind])}</p>
     </article>
   );
 }

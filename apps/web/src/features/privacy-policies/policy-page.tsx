@@ -5,32 +5,39 @@ import { DELETE_ACCOUNT_PATH } from '@foyer/contracts/privacy-links';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { Card } from '@foyer/web-ui/card';
 import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { MessagePage } from '../../components/message-page';
 import { parseLinkToken, useUrlFragment } from '../../components/use-url-fragment';
+import { usePageLanguage } from '../languages/use-page-language';
 import { PolicyLoader } from './policy-loader';
 import { PolicySections } from './policy-sections';
 
 function YourDataLink(): ReactElement {
+  const { i18n } = useLingui();
   return (
     <a
       href={DELETE_ACCOUNT_PATH}
       className={getButtonClasses({ variant: 'secondary', className: 'self-center' })}
     >
-      Download or delete your data
+      {i18n.t('Download or delete your data')}
     </a>
   );
 }
 
 export function PolicyPage(): ReactElement | null {
+  const { i18n } = useLingui();
+  usePageLanguage({ page: 'privacy', title: /* i18n */ 'Privacy' });
   const fragment = useUrlFragment();
   if (fragment === undefined) return null;
   const { data: communityId } = idSchema.safeParse(parseLinkToken(fragment));
   if (!communityId) {
     return (
       <MessagePage
-        title="Each community has its own privacy page"
-        message="Open yours from Settings in the Foyer app, from your key, or at the building’s kiosk."
+        title={i18n.t('Each community has its own privacy page')}
+        message={i18n.t(
+          'Open yours from Settings in the Foyer app, from your key, or at the building’s kiosk.',
+        )}
       >
         <YourDataLink />
       </MessagePage>
@@ -44,10 +51,12 @@ export function PolicyPage(): ReactElement | null {
           <>
             <header className="space-y-2">
               <h1 className="text-balance font-bold text-3xl tracking-tight">
-                Privacy at {policy.communityName}
+                {i18n.t('Privacy at {communityName}', { communityName: policy.communityName })}
               </h1>
               <p className="text-text-muted">
-                What the building’s door system knows about residents, guests and visitors.
+                {i18n.t(
+                  'What the building’s door system knows about residents, guests and visitors.',
+                )}
               </p>
             </header>
             <Card className="sm:p-8">

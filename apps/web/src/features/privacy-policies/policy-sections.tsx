@@ -1,8 +1,11 @@
 import type { PrivacyPolicy } from '@foyer/contracts/privacy-policies';
 import { listPrivacySections } from '@foyer/contracts/privacy-text';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 
 export function PolicySections({ policy }: { policy: PrivacyPolicy }): ReactElement {
+  // listPrivacySections reads the active language, so a change of it must render this again.
+  useLingui();
   return (
     <div className="divide-y">
       {listPrivacySections(policy).map(({ title, statements }) => (

@@ -2,6 +2,7 @@ import { formatPin, PIN_LENGTH } from '@foyer/contracts/key-pin';
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { FoyerMark } from '@foyer/web-ui/foyer-mark';
+import { useLingui } from '@lingui/react';
 import { ArrowLeft, LockOpen, Package } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { CameraNotice } from '../kiosks/camera-notice';
@@ -36,6 +37,7 @@ export function PinScreen({
   cameraStream,
   onBack,
 }: PinScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const { pin, attempt, changePin, submitPin } = entry;
   useKeyDown((event) => {
     if (/^\d$/.test(event.key)) changePin(pin + event.key);
@@ -65,7 +67,7 @@ export function PinScreen({
             onClick={onBack}
           >
             <span className="small-kiosk:portrait:sr-only">
-              {entry.isDelivery ? 'Back' : 'Call a unit instead'}
+              {entry.isDelivery ? i18n.t('Back') : i18n.t('Call a unit instead')}
             </span>
           </Button>
         ) : (
@@ -81,25 +83,27 @@ export function PinScreen({
               icon={<Package aria-hidden />}
               onClick={entry.startDelivery}
             >
-              Delivery
+              {i18n.t('Delivery')}
             </Button>
           </div>
         )}
-        <CameraNotice stream={cameraStream} text="Entering a PIN takes your photo" />
+        <CameraNotice stream={cameraStream} text={i18n.t('Entering a PIN takes your photo')} />
       </header>
       {doorNotice && <DoorNotice notice={doorNotice} />}
       <div className="grid flex-1 grid-cols-1 gap-x-12 gap-y-6 small-kiosk:gap-y-2 portrait:grid-rows-[1fr_2fr_auto] small-kiosk:portrait:grid-rows-[auto_1fr_auto] landscape:grid-cols-2 landscape:grid-rows-[1fr_auto]">
         <div className="flex flex-col justify-center gap-3 small-kiosk:portrait:gap-1 landscape:row-span-2">
           <h1 className="font-bold text-5xl small-kiosk:portrait:text-4xl tracking-tight">
-            {entry.isDelivery ? 'Enter your delivery PIN' : 'Enter your PIN'}
+            {entry.isDelivery ? i18n.t('Enter your delivery PIN') : i18n.t('Enter your PIN')}
           </h1>
           <p className="text-text-muted text-xl small-kiosk:portrait:text-base">
             {entry.isDelivery
-              ? 'Carriers get one from the office.'
-              : `It’s the ${PIN_LENGTH} digits on your card or with your key.`}
+              ? i18n.t('Carriers get one from the office.')
+              : i18n.t('It’s the {length} digits on your card or with your key.', {
+                  length: PIN_LENGTH,
+                })}
           </p>
           <output
-            aria-label="PIN"
+            aria-label={i18n.t('PIN')}
             className={mergeClassNames(
               'mt-4 small-kiosk:portrait:mt-1 flex min-h-24 small-kiosk:portrait:min-h-14 items-center justify-center whitespace-pre rounded-card border border-border-strong bg-surface font-bold text-5xl tabular-nums tracking-widest',
               failureReason && 'border-danger',
@@ -125,7 +129,7 @@ export function PinScreen({
           isLoading={attempt?.status === 'unlocking'}
           onClick={() => submitPin(pin)}
         >
-          Open door
+          {i18n.t('Open door')}
         </Button>
       </div>
       {!onBack && <LanguageSwitch />}

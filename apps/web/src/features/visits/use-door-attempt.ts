@@ -1,5 +1,6 @@
 import { getUnlockFailureReason } from '@foyer/api-client/api-error';
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
+import { i18n } from '@foyer/contracts/i18n';
 import { useEffect, useRef, useState } from 'react';
 
 export type DoorAttempt =
@@ -34,7 +35,7 @@ export function useDoorAttempt(): DoorAttemptControls {
     function showOpening(openDurationMs: number): void {
       if (attemptNumber !== attemptCountRef.current) return;
       if (openDurationMs > 0) setAttempt({ status: 'open', openDurationMs });
-      else setAttempt({ status: 'failed', reason: RELOCKED_REASON });
+      else setAttempt({ status: 'failed', reason: i18n.t(RELOCKED_REASON) });
     }
 
     setAttempt({ status: 'unlocking' });

@@ -1,1 +1,1 @@
-export type PageName = 'call' | 'home' | 'join' | 'key' | 'kiosk';
+export type PageName = 'call' | 'delete-account' | 'home' | 'join' | 'key' | 'kiosk' | 'privacy';
