@@ -104,7 +104,7 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
       {/* Mute takes Accept's position, so that a second tap never lands on Open door. */}
       {media.audio === 'off' ? (
         <CallButton
-          label={i18n.t('Accept')}
+          label={i18n.t({ id: 'call.accept', message: 'Accept' })}
           icon="call-outline"
           tone="success"
           isBusy={answerCall.isPending}
