@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import type { Adapters } from './adapters/adapters';
@@ -15,18 +16,29 @@ type TaskName = (typeof TASK_NAMES)[number];
 const PERSISTENT_TASK_NAMES: TaskName[] = ['ringing', 'autoUnlock'];
 
 const NOTIFICATIONS: Record<TaskName, ServiceNotification> = {
-  call: { title: 'Talking to a visitor', body: 'Tap to return to the call.' },
-  upload: { title: 'Uploading a video', body: 'Tap to see its progress.' },
-  ringing: { title: 'Ready for visitors', body: 'This phone rings when someone calls you.' },
-  autoUnlock: { title: 'Auto-unlock is on', body: 'Doors open as you walk up to them.' },
+  call: { title: /* i18n */ 'Talking to a visitor', body: /* i18n */ 'Tap to return to the call.' },
+  upload: { title: /* i18n */ 'Uploading a video', body: /* i18n */ 'Tap to see its progress.' },
+  ringing: {
+    title: /* i18n */ 'Ready for visitors',
+    body: /* i18n */ 'This phone rings when someone calls you.',
+  },
+  autoUnlock: {
+    title: /* i18n */ 'Auto-unlock is on',
+    body: /* i18n */ 'Doors open as you walk up to them.',
+  },
 };
 
 const typesByTaskName = new Map<TaskName, ForegroundServiceType[]>();
 const enqueueUpdate = pLimit(1);
 
+function getNotification(taskName: TaskName): ServiceNotification {
+  const { title, body } = NOTIFICATIONS[taskName];
+  return { title: i18n.t(title), body: i18n.t(body) };
+}
+
 async function updateWake(service: ForegroundService): Promise<void> {
   const taskName = PERSISTENT_TASK_NAMES.find((name) => typesByTaskName.has(name));
-  if (taskName) await service.scheduleWake(NOTIFICATIONS[taskName]);
+  if (taskName) await service.scheduleWake(getNotification(taskName));
   else await service.cancelWake();
 }
 
@@ -38,7 +50,7 @@ async function updateService(service: ForegroundService): Promise<void> {
   const types = TASK_NAMES.flatMap((name) => typesByTaskName.get(name) ?? []);
   // Android crashes an app that asks for the microphone type in the background.
   if (types.includes('microphone') && AppState.currentState !== 'active') return;
-  await service.runService(types, NOTIFICATIONS[taskName]);
+  await service.runService(types, getNotification(taskName));
 }
 
 /** The runtime calls it at each wake and each return to the foreground. */

@@ -7,6 +7,8 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   /** "Fri, Mar 5" */
   weekdayDate: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** "Friday, March 5" */
+  longWeekdayDate: { weekday: 'long', month: 'long', day: 'numeric' },
   /** "Mar 5, 2027" */
   shortDate: { month: 'short', day: 'numeric', year: 'numeric' },
   /** "March 5, 2027" */

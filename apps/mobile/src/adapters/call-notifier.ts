@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import notifyKit, {
   AndroidCategory,
   AndroidImportance,
@@ -34,7 +35,7 @@ export interface CallNotifier {
 function createChannel(): Promise<string> {
   return notifyKit.createChannel({
     id: 'calls',
-    name: 'Visitor calls',
+    name: i18n.t('Visitor calls'),
     importance: AndroidImportance.HIGH,
     visibility: AndroidVisibility.PUBLIC,
     sound: RINGTONE_URI,
@@ -72,9 +73,9 @@ async function showCall({ id, title, body, timeoutMs }: CallNotification): Promi
       autoCancel: false,
       timeoutAfter: timeoutMs,
       actions: [
-        { title: 'Decline', pressAction: { id: 'decline' } },
+        { title: i18n.t('Decline'), pressAction: { id: 'decline' } },
         // Android has the phone unlocked before it shows the activity.
-        { title: 'Answer', pressAction: { id: 'answer', launchActivity: 'default' } },
+        { title: i18n.t('Answer'), pressAction: { id: 'answer', launchActivity: 'default' } },
       ],
     },
   });

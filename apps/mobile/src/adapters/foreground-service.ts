@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { Platform } from 'react-native';
 import notifyKit, {
   AlarmType,
@@ -91,7 +92,7 @@ async function runService(
   if (runningNotificationId === undefined) {
     await notifyKit.createChannel({
       id: CHANNEL_ID,
-      name: 'Running in the background',
+      name: i18n.t('Running in the background'),
       importance: AndroidImportance.LOW,
       badge: false,
     });

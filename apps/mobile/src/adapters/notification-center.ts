@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -28,7 +29,7 @@ async function requestPermission(): Promise<void> {
   // Android 13 and later show the permission prompt only once a channel exists.
   if (Platform.OS === 'android') {
     await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: 'Community updates',
+      name: i18n.t('Community updates'),
       importance: ExpoNotifications.AndroidImportance.HIGH,
     });
   }

@@ -9,7 +9,10 @@ export function createMutationCache(): MutationCache {
     // An error thrown here fails the mutation before its mutationFn runs.
     onMutate: (_variables, mutation) => {
       if (useConnectivityStore.getState().isOffline && !mutation.meta?.isAllowedOffline) {
-        throw new ApiError({ code: 'offline', reason: 'You’re offline. Reconnect and try again.' });
+        throw new ApiError({
+          code: 'offline',
+          reason: /* i18n */ 'You’re offline. Reconnect and try again.',
+        });
       }
     },
     onError: (error, _variables, _onMutateResult, mutation) => {

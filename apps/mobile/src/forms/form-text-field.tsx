@@ -2,7 +2,7 @@ import { TextField, type TextFieldProps } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 
-interface FormTextFieldProps<Input extends FieldValues, Output>
+export interface FormTextFieldProps<Input extends FieldValues, Output>
   extends Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'> {
   control: Control<Input, unknown, Output>;
   name: Path<Input>;

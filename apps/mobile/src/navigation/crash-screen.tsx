@@ -1,4 +1,5 @@
 import { ThemeProvider } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useAdapters } from '../adapters/adapters';
@@ -6,6 +7,7 @@ import { FailureScreen } from './failure-screen';
 
 /** Replaces the root layout after a render error, so none of that layout's providers exist here. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { i18n } = useLingui();
   const { crashReporter } = useAdapters();
 
   useEffect(() => {
@@ -15,8 +17,8 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <ThemeProvider>
       <FailureScreen
-        title="Something went wrong"
-        message="Foyer ran into a problem on this screen."
+        title={i18n.t('Something went wrong')}
+        message={i18n.t('Foyer ran into a problem on this screen.')}
         onRetry={retry}
       />
     </ThemeProvider>

@@ -1,4 +1,5 @@
 import { createThemedStyles, EmptyState, SPACING } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -9,6 +10,7 @@ interface FailureScreenProps {
 }
 
 export function FailureScreen({ title, message, onRetry }: FailureScreenProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
@@ -16,7 +18,7 @@ export function FailureScreen({ title, message, onRetry }: FailureScreenProps): 
         icon="alert-circle-outline"
         title={title}
         message={message}
-        action={{ label: 'Retry', onPress: onRetry }}
+        action={{ label: i18n.t('Retry'), onPress: onRetry }}
       />
     </ScrollView>
   );

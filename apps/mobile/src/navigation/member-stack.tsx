@@ -1,5 +1,7 @@
 import { hasPermission } from '@foyer/contracts/permissions';
 import { Icon, MIN_TOUCH_TARGET, SpringPressable } from '@foyer/mobile-ui';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,9 +27,11 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 };
 
 function CloseButton(): ReactElement {
+  const { i18n } = useLingui();
+
   return (
     <SpringPressable
-      accessibilityLabel="Close"
+      accessibilityLabel={i18n.t('Close')}
       onPress={() => router.back()}
       style={styles.closeButton}
     >
@@ -40,16 +44,17 @@ function isModalRoute(routeName: string): boolean {
   return routeName.startsWith('(modal)/');
 }
 
-function getScreenOptions(routeName: string): NativeStackNavigationOptions {
-  if (routeName === '(tabs)') return { headerShown: false, title: 'Back' };
+function getScreenOptions(i18n: I18n, routeName: string): NativeStackNavigationOptions {
+  if (routeName === '(tabs)') return { headerShown: false, title: i18n.t('Back') };
   return isModalRoute(routeName) ? MODAL_OPTIONS : DETAIL_OPTIONS;
 }
 
 function ViewStack({ segment }: { segment: string }): ReactElement {
+  const { i18n } = useLingui();
   const membership = useCurrentMembership();
   const guardedRoutes = segment === '(manager)' ? Object.entries(PERMISSION_BY_STAFF_ROUTE) : [];
   return (
-    <Stack screenOptions={({ route }) => getScreenOptions(route.name)}>
+    <Stack screenOptions={({ route }) => getScreenOptions(i18n, route.name)}>
       <Stack.Screen name="(tabs)" />
       {guardedRoutes.map(([routeName, permission]) => (
         <Stack.Protected key={routeName} guard={hasPermission(membership, permission)}>

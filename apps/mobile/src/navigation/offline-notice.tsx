@@ -1,10 +1,12 @@
 import { CompactTextProvider, createThemedStyles, IconText, SPACING } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOffline } from '../api/connectivity';
 
 /** Sits above the tab bar, because every tab keeps showing its cached data while offline. */
 export function OfflineNotice(): ReactElement | null {
+  const { i18n } = useLingui();
   const styles = useStyles();
   if (!useIsOffline()) return null;
 
@@ -13,7 +15,7 @@ export function OfflineNotice(): ReactElement | null {
       <CompactTextProvider>
         <IconText
           icon="cloud-offline-outline"
-          text="No connection. Reconnecting…"
+          text={i18n.t('No connection. Reconnecting…')}
           color="warning"
         />
       </CompactTextProvider>

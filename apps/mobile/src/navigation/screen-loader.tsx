@@ -6,6 +6,7 @@ import {
   QueryState,
   SkeletonDetail,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -23,6 +24,7 @@ function ScreenContent<Data>({
   skeleton = <SkeletonDetail />,
   children,
 }: ScreenContentProps<Data>): ReactElement {
+  const { i18n } = useLingui();
   if (hasErrorCode(query.error, 'not_found')) {
     return (
       <DetailScreen>
@@ -30,7 +32,7 @@ function ScreenContent<Data>({
           icon="file-tray-outline"
           tone="neutral"
           title={notFoundTitle}
-          action={{ label: 'Go back', onPress: () => router.back() }}
+          action={{ label: i18n.t('Go back'), onPress: () => router.back() }}
         />
       </DetailScreen>
     );

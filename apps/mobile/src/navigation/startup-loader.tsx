@@ -1,4 +1,5 @@
 import { FONT_ASSETS } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useIsRestoring } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -11,6 +12,7 @@ import { FailureScreen } from './failure-screen';
 
 /** Keeps the splash screen until the fonts, session and cache are loaded. None needs the network. */
 export function StartupLoader({ children }: PropsWithChildren): ReactNode {
+  const { i18n } = useLingui();
   const adapters = useAdapters();
   const storageStatus = useSessionStore((state) => state.storageStatus);
   const hasServer = useSessionStore((state) => state.origin !== null);
@@ -27,8 +29,10 @@ export function StartupLoader({ children }: PropsWithChildren): ReactNode {
   if (storageStatus === 'unreadable') {
     return (
       <FailureScreen
-        title="Foyer couldn’t start"
-        message="Your sign-in couldn’t be read from this phone. You haven’t been signed out."
+        title={i18n.t('Foyer couldn’t start')}
+        message={i18n.t(
+          'Your sign-in couldn’t be read from this phone. You haven’t been signed out.',
+        )}
         onRetry={() => restoreSession(adapters)}
       />
     );

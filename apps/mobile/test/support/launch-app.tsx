@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
@@ -77,7 +78,7 @@ export async function relaunchAppWithLink(adapters, url) {
 
 export async function waitForTabs() {
   // Every test waits here, and a role query costs many times as much.
-  await screen.findByLabelText('Home', { includeHiddenElements: true });
+  await screen.findByLabelText(i18n.t('Home'), { includeHiddenElements: true });
 }
 
 export async function openRoute(path) {

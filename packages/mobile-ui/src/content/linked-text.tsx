@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { type MultiToken, tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
 import { Linking, Text as NativeText } from 'react-native';
@@ -14,7 +15,9 @@ function getLinkUrl(token: MultiToken): string | undefined {
 }
 
 function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast('error', 'No app on this phone can open that link.'));
+  Linking.openURL(url).catch(() =>
+    showToast('error', i18n.t('No app on this phone can open that link.')),
+  );
 }
 
 /** Selectable body text whose web and email addresses can be tapped. */

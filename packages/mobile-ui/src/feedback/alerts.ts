@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { Alert } from 'react-native';
 
 export type AlertPresenter = Pick<typeof Alert, 'alert'>;
@@ -26,7 +27,7 @@ export function confirmAction({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = i18n.t('Cancel'),
   isDestructive = true,
 }: ConfirmActionOptions): Promise<boolean> {
   return new Promise((resolve) => {

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { RADII, SPACING, TONES, type Tone } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ export function Banner({
   icon,
   action,
   onDismiss,
-  dismissLabel = 'Dismiss',
+  dismissLabel = i18n.t('Dismiss'),
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { solid, subtle } = TONES[tone];

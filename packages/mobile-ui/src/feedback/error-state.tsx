@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import type { ReactElement } from 'react';
 import { EmptyState } from './empty-state';
 
@@ -8,8 +9,8 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title = 'That didn’t load',
-  message = 'Check your connection and try again.',
+  title = i18n.t('That didn’t load'),
+  message = i18n.t('Check your connection and try again.'),
   onRetry,
 }: ErrorStateProps): ReactElement {
   return (
@@ -18,7 +19,7 @@ export function ErrorState({
       tone="neutral"
       title={title}
       message={message}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: i18n.t('Retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { RADII, SPACING } from '@foyer/design-tokens';
 import { type ReactElement, useEffect } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
@@ -58,7 +59,7 @@ export function SkeletonRow(): ReactElement {
 /** One card with a heading and a paragraph. */
 export function SkeletonDetail(): ReactElement {
   return (
-    <Card accessible aria-busy aria-label="Loading" style={styles.card}>
+    <Card accessible aria-busy aria-label={i18n.t('Loading')} style={styles.card}>
       <SkeletonRow />
       <Skeleton height={12} />
       <Skeleton height={12} />
@@ -70,7 +71,7 @@ export function SkeletonDetail(): ReactElement {
 export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
   const cardKeys = Array.from({ length: count }, (_, index) => `skeleton-${index}`);
   return (
-    <View accessible aria-busy aria-label="Loading" style={styles.cards}>
+    <View accessible aria-busy aria-label={i18n.t('Loading')} style={styles.cards}>
       {cardKeys.map((cardKey) => (
         <Card key={cardKey} style={styles.card}>
           <SkeletonRow />

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ComponentType, createContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -23,6 +24,7 @@ export function NativeInlinePicker({ onChange, ...pickerProps }: InlinePickerPro
       display="spinner"
       {...pickerProps}
       timeZoneName={PICKER_TIME_ZONE}
+      locale={i18n.locale}
       themeVariant={scheme}
       onValueChange={(_event, value) => onChange(value)}
       style={styles.picker}

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { RADII, SPACING } from '@foyer/design-tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +26,7 @@ export function PagedListSkeleton({ layout }: { layout: PagedListLayout }): Reac
   if (layout === 'cards') return <SkeletonCards />;
   if (layout === 'rows') {
     return (
-      <Card accessible aria-busy aria-label="Loading" style={styles.rows}>
+      <Card accessible aria-busy aria-label={i18n.t('Loading')} style={styles.rows}>
         {PLACEHOLDER_KEYS.map((key) => (
           <SkeletonRow key={key} />
         ))}
@@ -33,7 +34,7 @@ export function PagedListSkeleton({ layout }: { layout: PagedListLayout }): Reac
     );
   }
   return (
-    <View accessible aria-busy aria-label="Loading" style={styles.rows}>
+    <View accessible aria-busy aria-label={i18n.t('Loading')} style={styles.rows}>
       {PLACEHOLDER_KEYS.map((key) => (
         <TileRow key={key} />
       ))}

@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { SPACING } from '@foyer/design-tokens';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
@@ -49,7 +50,7 @@ function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactE
   if (query.isFetching)
     return (
       <ActivityIndicator
-        accessibilityLabel="Loading more"
+        accessibilityLabel={i18n.t('Loading more')}
         color={colors.accent}
         style={styles.nextPage}
       />
@@ -60,11 +61,11 @@ function NextPageStatus({ query }: { query: PagedQueryResult<unknown> }): ReactE
       {query.isFetchNextPageError ? (
         <Banner
           tone="warning"
-          message="The rest of the list didn’t load."
-          action={{ label: 'Retry', onPress: query.fetchNextPage }}
+          message={i18n.t('The rest of the list didn’t load.')}
+          action={{ label: i18n.t('Retry'), onPress: query.fetchNextPage }}
         />
       ) : (
-        <Button variant="ghost" label="Show more" onPress={query.fetchNextPage} />
+        <Button variant="ghost" label={i18n.t('Show more')} onPress={query.fetchNextPage} />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SignOutRow } from '../auth/sign-out-controls';
@@ -6,21 +7,23 @@ import { AuthenticatorRow } from '../authenticators/authenticator-row';
 import { ContactRow } from '../contact-changes/contact-row';
 
 export function AccountSection(): ReactElement {
+  const { i18n } = useLingui();
+
   return (
     <>
-      <SectionHeader title="Account" />
+      <SectionHeader title={i18n.t('Account')} />
       <RowGroup>
         <ContactRow channel="email" />
         <ContactRow channel="phone" />
         <Row
-          title="Signed-in devices"
-          subtitle="Sign out a lost phone"
+          title={i18n.t('Signed-in devices')}
+          subtitle={i18n.t('Sign out a lost phone')}
           icon="phone-portrait-outline"
           onPress={() => router.navigate('/devices')}
         />
         <AuthenticatorRow />
         <Row
-          title="Delete account"
+          title={i18n.t('Delete account')}
           icon="trash-outline"
           tone="neutral"
           onPress={() => router.navigate('/delete-account')}

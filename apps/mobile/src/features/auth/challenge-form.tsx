@@ -4,9 +4,8 @@ import { Button, FormScreen } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
-import { AUTHENTICATOR_CODE_PROPS } from '../authenticators/authenticator-code-props';
+import { AuthenticatorCodeField } from '../authenticators/authenticator-code-field';
 import { AuthHeader } from './auth-header';
 import { useStartSession } from './session';
 
@@ -44,9 +43,9 @@ export function ChallengeForm({ challenge, deviceName }: ChallengeFormProps): Re
           />
         }
       />
-      <FormTextField
-        {...AUTHENTICATOR_CODE_PROPS}
+      <AuthenticatorCodeField
         control={form.control}
+        name="authenticatorCode"
         autoFocus
         onSubmitEditing={screenProps.onSubmit}
       />

@@ -1,5 +1,6 @@
 import { CURRENT_USER_QUERY_KEY } from '@foyer/api-client/users';
 import type { SignInResult } from '@foyer/contracts/auth';
+import { i18n } from '@foyer/contracts/i18n';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -13,12 +14,6 @@ import { useDoorUsageStore } from '../shortcuts/door-usage-store';
 import { revokeEndedSessions } from './session-revocation';
 import { queueSessionRevocation, readSession, writeSession } from './session-storage';
 import { useServerOrigin, useSessionStore, useSessionToken } from './session-store';
-
-const SIGNED_OUT_NOTIFICATION = {
-  id: 'signed-out',
-  title: 'This phone was signed out',
-  body: 'It won’t ring or open doors until you sign in to Foyer again.',
-};
 
 async function clearAsyncStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
@@ -85,7 +80,11 @@ export async function endSession(
   void revokeEndedSessions(adapters);
   // A phone in a pocket would otherwise stop ringing unnoticed.
   if (isRemote && AppState.currentState === 'background') {
-    await adapters.notifications.showNotification(SIGNED_OUT_NOTIFICATION);
+    await adapters.notifications.showNotification({
+      id: 'signed-out',
+      title: i18n.t('This phone was signed out'),
+      body: i18n.t('It won’t ring or open doors until you sign in to Foyer again.'),
+    });
   }
 }
 

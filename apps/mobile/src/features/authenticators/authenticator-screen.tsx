@@ -4,6 +4,7 @@ import {
 } from '@foyer/api-client/authenticators';
 import type { AuthenticatorStatus } from '@foyer/contracts/authenticators';
 import { Button, Card, CardHeader, DetailScreen, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScreenLoader } from '../../navigation/screen-loader';
@@ -11,6 +12,7 @@ import { useCurrentMembership } from '../memberships/current-membership';
 import { SetupForm } from './setup-form';
 
 function AuthenticatorDetails({ isEnabled, recoveryCodeCount }: AuthenticatorStatus): ReactElement {
+  const { i18n } = useLingui();
   const { community } = useCurrentMembership();
   const startSetup = useStartAuthenticatorSetup();
   if (startSetup.data) {
@@ -23,23 +25,39 @@ function AuthenticatorDetails({ isEnabled, recoveryCodeCount }: AuthenticatorSta
       <Card>
         <CardHeader
           icon="shield-checkmark-outline"
-          title="Two-step sign-in"
-          chip={isEnabled ? { label: 'On', tone: 'success' } : { label: 'Off', tone: 'neutral' }}
+          title={i18n.t('Two-step sign-in')}
+          chip={
+            isEnabled
+              ? { label: i18n.t({ id: 'authenticator_state.on', message: 'On' }), tone: 'success' }
+              : {
+                  label: i18n.t({ id: 'authenticator_state.off', message: 'Off' }),
+                  tone: 'neutral',
+                }
+          }
         />
         <Text color="textMuted">
           {isEnabled
-            ? `Recovery codes left: ${recoveryCodeCount}. Replacing the app gives you new ones.`
-            : 'Signing in will also take a code from an authenticator app, so someone who gets into your mailbox can’t open the doors.'}
+            ? i18n.t(
+                'Recovery codes left: {recoveryCodeCount}. Replacing the app gives you new ones.',
+                { recoveryCodeCount },
+              )
+            : i18n.t(
+                'Signing in will also take a code from an authenticator app, so someone who gets into your mailbox can’t open the doors.',
+              )}
         </Text>
         <Button
-          label={isEnabled ? 'Replace' : 'Set up'}
+          label={
+            isEnabled
+              ? i18n.t({ id: 'authenticator.replace', message: 'Replace' })
+              : i18n.t('Set up')
+          }
           variant={isEnabled ? 'secondary' : 'primary'}
           isLoading={startSetup.isPending}
           onPress={() => startSetup.mutate()}
         />
         {isEnabled && !community.requiresAuthenticator && (
           <Button
-            label="Remove"
+            label={i18n.t('Remove')}
             variant="danger"
             onPress={() => router.navigate('/remove-authenticator')}
           />
@@ -50,11 +68,13 @@ function AuthenticatorDetails({ isEnabled, recoveryCodeCount }: AuthenticatorSta
 }
 
 export function AuthenticatorScreen(): ReactElement {
+  const { i18n } = useLingui();
+
   return (
     <ScreenLoader
-      title="Authenticator app"
+      title={i18n.t('Authenticator app')}
       query={useAuthenticatorStatus()}
-      notFoundTitle="This isn’t available"
+      notFoundTitle={i18n.t('This isn’t available')}
     >
       {(status) => <AuthenticatorDetails {...status} />}
     </ScreenLoader>

@@ -1,13 +1,14 @@
 import { useRemoveAuthenticator } from '@foyer/api-client/authenticators';
 import { authenticatorProofSchema } from '@foyer/contracts/authenticators';
 import { FormScreen, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FormTextField } from '../../forms/form-text-field';
 import { useModalForm } from '../../forms/use-modal-form';
-import { AUTHENTICATOR_CODE_PROPS } from './authenticator-code-props';
+import { AuthenticatorCodeField } from './authenticator-code-field';
 
 export function RemoveAuthenticatorScreen(): ReactElement {
+  const { i18n } = useLingui();
   const removeAuthenticator = useRemoveAuthenticator();
   const { form, screenProps } = useModalForm({
     schema: authenticatorProofSchema,
@@ -16,10 +17,12 @@ export function RemoveAuthenticatorScreen(): ReactElement {
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Remove authenticator">
-      <Stack.Screen options={{ title: 'Remove authenticator' }} />
-      <Text color="textMuted">The code that we send you will be enough to sign in.</Text>
-      <FormTextField {...AUTHENTICATOR_CODE_PROPS} control={form.control} autoFocus />
+    <FormScreen {...screenProps} submitLabel={i18n.t('Remove authenticator')}>
+      <Stack.Screen options={{ title: i18n.t('Remove authenticator') }} />
+      <Text color="textMuted">
+        {i18n.t('The code that we send you will be enough to sign in.')}
+      </Text>
+      <AuthenticatorCodeField control={form.control} name="authenticatorCode" autoFocus />
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useRequestContactChange } from '@foyer/api-client/contact-changes';
 import type { ContactChange } from '@foyer/contracts/contact-changes';
+import { useLingui } from '@lingui/react';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ContactCodesForm } from './contact-codes-form';
@@ -7,6 +8,7 @@ import { CONTACT_TEXTS } from './contact-texts';
 import { NewContactForm } from './new-contact-form';
 
 export function ChangeContactScreen(): ReactElement {
+  const { i18n } = useLingui();
   const channel = useLocalSearchParams().channel === 'phone' ? 'phone' : 'email';
   const requestChange = useRequestContactChange();
   const [typedIdentifier, setTypedIdentifier] = useState('');
@@ -19,7 +21,7 @@ export function ChangeContactScreen(): ReactElement {
 
   return (
     <>
-      <Stack.Screen options={{ title: CONTACT_TEXTS[channel].title }} />
+      <Stack.Screen options={{ title: i18n.t(CONTACT_TEXTS[channel].title) }} />
       {change ? (
         <ContactCodesForm
           channel={channel}

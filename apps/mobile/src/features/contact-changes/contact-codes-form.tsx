@@ -6,6 +6,7 @@ import {
   confirmContactChangeSchema,
 } from '@foyer/contracts/contact-changes';
 import { Button, FormScreen, showToast, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
@@ -27,26 +28,29 @@ export function ContactCodesForm({
   onResend,
   onCorrect,
 }: ContactCodesFormProps): ReactElement {
+  const { i18n } = useLingui();
   const confirmChange = useConfirmContactChange(change.id);
   const { form, screenProps } = useModalForm({
     schema: confirmContactChangeSchema,
     defaultValues: { code: '', approvalCode: '' },
     onSubmit: (codes) => confirmChange.mutateAsync(codes),
     onSaved: () => {
-      showToast('success', CONTACT_TEXTS[channel].savedMessage);
+      showToast('success', i18n.t(CONTACT_TEXTS[channel].savedMessage));
       router.back();
     },
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Confirm">
+    <FormScreen {...screenProps} submitLabel={i18n.t('Confirm')}>
       <Text color="textMuted">
-        {`We sent two codes. They work for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+        {i18n.t('We sent two codes. They work for {minuteCount} minutes.', {
+          minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES,
+        })}
       </Text>
       <FormTextField
         control={form.control}
         name="code"
-        label={`Code sent to ${change.identifier}`}
+        label={i18n.t('Code sent to {identifier}', { identifier: change.identifier })}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus
@@ -55,14 +59,18 @@ export function ContactCodesForm({
       <FormTextField
         control={form.control}
         name="approvalCode"
-        label={`Code sent to ${change.approvingIdentifier}`}
-        hint="Can’t get this one any more? Ask the office for a new invite."
+        label={i18n.t('Code sent to {identifier}', { identifier: change.approvingIdentifier })}
+        hint={i18n.t('Can’t get this one any more? Ask the office for a new invite.')}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         style={CODE_INPUT_STYLE}
       />
       <ResendCodeButton requestCode={onResend} onSent={() => form.reset()} />
-      <Button label={CONTACT_TEXTS[channel].correctionLabel} variant="ghost" onPress={onCorrect} />
+      <Button
+        label={i18n.t(CONTACT_TEXTS[channel].correctionLabel)}
+        variant="ghost"
+        onPress={onCorrect}
+      />
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { type ContactChannel, requestContactChangeSchema } from '@foyer/contracts/contact-changes';
 import { FormScreen, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
@@ -19,6 +20,7 @@ export function NewContactForm({
   defaultIdentifier,
   onSubmit,
 }: NewContactFormProps): ReactElement {
+  const { i18n } = useLingui();
   const { form, screenProps } = useApiForm({
     schema: formSchema,
     defaultValues: { identifier: defaultIdentifier },
@@ -28,12 +30,12 @@ export function NewContactForm({
   useDiscardPrompt(form.formState.isDirty);
 
   return (
-    <FormScreen {...screenProps} submitLabel="Send codes">
+    <FormScreen {...screenProps} submitLabel={i18n.t('Send codes')}>
       <FormTextField
         control={form.control}
         name="identifier"
-        label={CONTACT_TEXTS[channel].fieldLabel}
-        hint={CONTACT_TEXTS[channel].fieldHint}
+        label={i18n.t(CONTACT_TEXTS[channel].fieldLabel)}
+        hint={i18n.t(CONTACT_TEXTS[channel].fieldHint)}
         keyboardType={channel === 'email' ? 'email-address' : 'phone-pad'}
         autoComplete={channel === 'email' ? 'email' : 'tel'}
         autoCapitalize="none"
@@ -43,8 +45,9 @@ export function NewContactForm({
         onSubmitEditing={screenProps.onSubmit}
       />
       <Text color="textMuted">
-        We’ll send one code there. To check that it’s you, a second goes to an address or number
-        that your account already has.
+        {i18n.t(
+          'We’ll send one code there. To check that it’s you, a second goes to an address or number that your account already has.',
+        )}
       </Text>
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import type { Coupon } from '@foyer/contracts/coupons';
 import { InsetPanel, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QrCode } from '../qr-codes/qr-code';
@@ -11,6 +12,7 @@ const STACKED_QR_CODE_SIZE = 160;
 const MAX_INLINE_CODE_LENGTH = 10;
 
 export function CouponCodePanel({ coupon }: { coupon: Coupon }): ReactElement {
+  const { i18n } = useLingui();
   const isStacked = coupon.code.length * useWindowDimensions().fontScale > MAX_INLINE_CODE_LENGTH;
   const textAlignment = isStacked ? 'center' : 'left';
   return (
@@ -18,11 +20,11 @@ export function CouponCodePanel({ coupon }: { coupon: Coupon }): ReactElement {
       <QrCode
         value={coupon.code}
         size={isStacked ? STACKED_QR_CODE_SIZE : INLINE_QR_CODE_SIZE}
-        accessibilityLabel={`QR code for ${coupon.title}`}
+        accessibilityLabel={i18n.t('QR code for {title}', { title: coupon.title })}
       />
       <View style={isStacked ? styles.stackedText : styles.inlineText}>
         <Text variant="caption" color="textMuted" align={textAlignment}>
-          Show at checkout
+          {i18n.t('Show at checkout')}
         </Text>
         <Text variant="heading" align={textAlignment} selectable>
           {coupon.code}

@@ -1,8 +1,11 @@
 import { type Coupon, isCouponExpired } from '@foyer/contracts/coupons';
+import { i18n } from '@foyer/contracts/i18n';
 import { formatDateTime } from '@foyer/contracts/time-format';
 
 /** "Expires: Tomorrow at 11:59 PM" */
 export function formatExpiry(coupon: Coupon, timeZone: string): string {
-  const label = isCouponExpired(coupon, new Date()) ? 'Expired' : 'Expires';
-  return `${label}: ${formatDateTime(coupon.expiresAt, timeZone)}`;
+  const dateTime = formatDateTime(coupon.expiresAt, timeZone);
+  return isCouponExpired(coupon, new Date())
+    ? i18n.t('Expired: {dateTime}', { dateTime })
+    : i18n.t('Expires: {dateTime}', { dateTime });
 }

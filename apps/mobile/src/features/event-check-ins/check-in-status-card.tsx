@@ -4,6 +4,7 @@ import { type CheckInStatus, EVENT_CHECK_IN_POINTS } from '@foyer/contracts/even
 import { formatPoints } from '@foyer/contracts/points';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { Button, Card, CardHeader, QueryState, SkeletonCards, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
@@ -14,6 +15,7 @@ interface StatusContentProps {
 }
 
 function StatusContent({ noticeId, status }: StatusContentProps): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const pointsLabel = `+${formatPoints(EVENT_CHECK_IN_POINTS)}`;
   const windowText = formatCheckInWindow(status, timeZone);
@@ -21,24 +23,27 @@ function StatusContent({ noticeId, status }: StatusContentProps): ReactElement {
   if (status.checkedInAt) {
     return (
       <CardHeader
-        title="You’re checked in"
+        title={i18n.t('You’re checked in')}
         subtitle={formatDateTime(status.checkedInAt, timeZone)}
         chip={{ label: pointsLabel, tone: 'success', icon: 'checkmark' }}
       />
     );
   }
-  if (status.state === 'closed') return <CardHeader title="Check-in" subtitle={windowText} />;
+  if (status.state === 'closed')
+    return <CardHeader title={i18n.t('Check-in')} subtitle={windowText} />;
   return (
     <>
       <CardHeader
-        title="Check-in"
+        title={i18n.t('Check-in')}
         subtitle={windowText}
         chip={{ label: pointsLabel, tone: 'accent' }}
       />
-      <Text variant="secondary">Scan the QR code that your manager shows at the event.</Text>
+      <Text variant="secondary">
+        {i18n.t('Scan the QR code that your manager shows at the event.')}
+      </Text>
       <Button
         icon="qr-code-outline"
-        label="Scan to check in"
+        label={i18n.t('Scan to check in')}
         disabled={status.state === 'upcoming'}
         onPress={() => router.navigate(`/check-in/${noticeId}`)}
       />

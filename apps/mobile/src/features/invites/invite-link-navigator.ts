@@ -1,5 +1,6 @@
 import type { ServerInvite } from '@foyer/contracts/invite-links';
 import { confirmAction, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../../adapters/adapters';
@@ -12,6 +13,7 @@ import { setPendingInvite, usePendingInvite } from './pending-invite';
 
 /** Leads a pending invite to its form. It never submits the code. */
 export function InviteLinkNavigator(): null {
+  const { i18n } = useLingui();
   const { fixedOrigin } = useAdapters().apiTransport;
   const invite = usePendingInvite();
   const origin = useServerOrigin();
@@ -25,13 +27,16 @@ export function InviteLinkNavigator(): null {
     setPendingInvite(null);
     const otherOrigin = parseServerOrigin(otherInvite.origin);
     if (fixedOrigin || !otherOrigin) {
-      showToast('error', 'This invite is for a building that uses another Foyer app');
+      showToast('error', i18n.t('This invite is for a building that uses another Foyer app'));
       return;
     }
     const isConfirmed = await confirmAction({
-      title: `Leave ${getServerHost(origin)}?`,
-      message: `This invite is for ${getServerHost(otherOrigin)}. Foyer uses one address at a time, so this phone will be signed out of the current one.`,
-      confirmLabel: 'Leave',
+      title: i18n.t('Leave {name}?', { name: getServerHost(origin) }),
+      message: i18n.t(
+        'This invite is for {host}. Foyer uses one address at a time, so this phone will be signed out of the current one.',
+        { host: getServerHost(otherOrigin) },
+      ),
+      confirmLabel: i18n.t('Leave'),
     });
     if (!isConfirmed) return;
     await signOut();

@@ -1,5 +1,6 @@
 import { useMemberships } from '@foyer/api-client/memberships';
 import { Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from './current-membership';
@@ -7,13 +8,14 @@ import { getMembershipLabel } from './membership-label';
 import { useSwitchCommunity } from './use-switch-community';
 
 export function CommunitiesSection(): ReactElement {
+  const { i18n } = useLingui();
   const { data: memberships = [] } = useMemberships();
   const currentMembership = useCurrentMembership();
   const switchCommunity = useSwitchCommunity();
 
   return (
     <>
-      <SectionHeader title="Communities" />
+      <SectionHeader title={i18n.t('Communities')} />
       <RowGroup>
         {memberships.map((membership) => (
           <Row
@@ -26,7 +28,7 @@ export function CommunitiesSection(): ReactElement {
           />
         ))}
         <Row
-          title="Join another community"
+          title={i18n.t('Join another community')}
           icon="add-outline"
           tone="neutral"
           onPress={() => router.navigate('/join-community')}

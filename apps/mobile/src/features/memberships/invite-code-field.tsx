@@ -1,6 +1,7 @@
 import { parseInviteCode, parseInviteLink } from '@foyer/contracts/invite-links';
 import type { AcceptInviteInput } from '@foyer/contracts/invites';
 import { Button } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useAdapters } from '../../adapters/adapters';
@@ -17,6 +18,7 @@ interface InviteCodeFieldProps {
 
 /** Takes a typed code, a pasted invite link or a scanned QR code. A scan submits the form. */
 export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): ReactElement {
+  const { i18n } = useLingui();
   const { field } = useController({ control, name: 'inviteCode' });
   const { fixedOrigin } = useAdapters().apiTransport;
   const origin = useServerOrigin();
@@ -51,14 +53,14 @@ export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): Re
     return (
       <>
         <ScannerPanel
-          instruction="Point the camera at your invite."
+          instruction={i18n.t('Point the camera at your invite.')}
           parseCode={(text) => (parseInviteCode(text) ? text : null)}
-          mismatchMessage="That QR code isn’t a Foyer invite."
+          mismatchMessage={i18n.t('That QR code isn’t a Foyer invite.')}
           onCode={submitScannedCode}
         />
         <Button
           variant="secondary"
-          label="Type the code instead"
+          label={i18n.t('Type the code instead')}
           onPress={() => setIsScanning(false)}
         />
       </>
@@ -69,8 +71,8 @@ export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): Re
       <FormTextField
         control={control}
         name="inviteCode"
-        label="Invite code"
-        hint="It’s in your welcome email or letter."
+        label={i18n.t('Invite code')}
+        hint={i18n.t('It’s in your welcome email or letter.')}
         placeholder="XXXX-XXXX-XXXX"
         autoComplete="off"
         autoCapitalize="characters"
@@ -85,7 +87,7 @@ export function InviteCodeField({ control, onSubmit }: InviteCodeFieldProps): Re
       <Button
         variant="secondary"
         icon="qr-code-outline"
-        label="Scan QR code"
+        label={i18n.t('Scan QR code')}
         onPress={() => setIsScanning(true)}
       />
     </>

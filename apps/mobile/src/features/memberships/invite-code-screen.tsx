@@ -1,6 +1,7 @@
 import { useCurrentUser } from '@foyer/api-client/users';
 import { acceptInviteSchema } from '@foyer/contracts/invites';
 import { Banner, FormScreen, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useApiForm } from '../../forms/use-api-form';
 import { useAccountDeletion } from '../accounts/use-account-deletion';
@@ -13,6 +14,7 @@ import { AccessEndedBanner } from './move-notices';
 import { useJoinCommunity } from './use-join-community';
 
 export function InviteCodeScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { data: user } = useCurrentUser();
   const { confirmDeletion, isDeleting } = useAccountDeletion();
   const { submitCode, approvalMessage } = useJoinCommunity();
@@ -24,10 +26,10 @@ export function InviteCodeScreen(): ReactElement {
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Join" hasNativeHeader={false}>
+    <FormScreen {...screenProps} submitLabel={i18n.t('Join')} hasNativeHeader={false}>
       <AuthHeader
-        title="Join your community"
-        subtitle="Ask your manager for an invite code"
+        title={i18n.t('Join your community')}
+        subtitle={i18n.t('Ask your manager for an invite code')}
         action={<SignOutButton />}
       />
       <AccessEndedBanner />
@@ -35,13 +37,13 @@ export function InviteCodeScreen(): ReactElement {
         <Banner
           tone="info"
           icon="time-outline"
-          title="Waiting for approval"
+          title={i18n.t('Waiting for approval')}
           message={approvalMessage}
         />
       )}
       <InviteCodeField control={form.control} onSubmit={screenProps.onSubmit} />
       <PrivacyConsent control={form.control} />
-      <SectionHeader title="Your account" />
+      <SectionHeader title={i18n.t('Your account')} />
       <RowGroup>
         {user && (
           <Row
@@ -53,7 +55,7 @@ export function InviteCodeScreen(): ReactElement {
         )}
         <DownloadDataRow />
         <Row
-          title="Delete my account"
+          title={i18n.t('Delete my account')}
           icon="trash-outline"
           tone="neutral"
           trailing={null}

@@ -1,5 +1,6 @@
 import { getEffectiveEnd, type Notice } from '@foyer/contracts/notices';
 import { Button, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -9,6 +10,7 @@ export function AddToCalendarButton({
 }: {
   notice: Notice & { startsAt: string };
 }): ReactElement {
+  const { i18n } = useLingui();
   const { calendar } = useAdapters();
   const { community } = useCurrentMembership();
   const [isEditorOpen, setIsEditorOpen] = useState(false);
@@ -24,14 +26,14 @@ export function AddToCalendarButton({
         endDate: getEffectiveEnd(notice),
       });
     } catch {
-      showToast('error', 'Your calendar didn’t open. Check that Foyer may use it.');
+      showToast('error', i18n.t('Your calendar didn’t open. Check that Foyer may use it.'));
     }
     setIsEditorOpen(false);
   }
 
   return (
     <Button
-      label="Add to calendar"
+      label={i18n.t('Add to calendar')}
       variant="secondary"
       size="small"
       icon="calendar-outline"

@@ -1,6 +1,6 @@
+import { formatInstant } from '@foyer/contracts/time-format';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { createThemedStyles, RADII, SPACING, Text } from '@foyer/mobile-ui';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -8,13 +8,13 @@ import { useTimeZone } from '../memberships/current-membership';
 /** Hidden from screen readers: adjacent text states the date in full. */
 export function DateBadge({ instant }: { instant: string }): ReactElement {
   const styles = useStyles();
-  const date = toWallClock(instant, useTimeZone());
+  const timeZone = useTimeZone();
   return (
     <View aria-hidden style={styles.badge}>
       <Text variant="overline" color="info">
-        {format(date, 'MMM')}
+        {formatInstant(instant, timeZone, 'month')}
       </Text>
-      <Text variant="heading">{format(date, 'd')}</Text>
+      <Text variant="heading">{toWallClock(instant, timeZone).getDate()}</Text>
     </View>
   );
 }

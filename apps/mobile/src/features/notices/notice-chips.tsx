@@ -1,6 +1,7 @@
 import { NOTICE_KIND_LABELS } from '@foyer/contracts/notice-text';
 import type { Notice, NoticeKind } from '@foyer/contracts/notices';
 import { SPACING, StateChip, type StateChipProps } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,16 +17,21 @@ interface NoticeChipsProps {
 }
 
 export function NoticeChips({ notice, isKindHidden }: NoticeChipsProps): ReactElement | null {
+  const { i18n } = useLingui();
   const { kind, isUrgent, cancelledAt } = notice;
   if (isKindHidden && !isUrgent && !cancelledAt) return null;
   return (
     <View style={styles.row}>
       {cancelledAt ? (
-        <StateChip label="Cancelled" icon="close-circle-outline" tone="danger" />
+        <StateChip
+          label={i18n.t({ id: 'notice_state.cancelled', message: 'Cancelled' })}
+          icon="close-circle-outline"
+          tone="danger"
+        />
       ) : null}
-      {isUrgent && <StateChip label="Urgent" icon="alert-circle-outline" tone="danger" />}
+      {isUrgent && <StateChip label={i18n.t('Urgent')} icon="alert-circle-outline" tone="danger" />}
       {!isKindHidden && (
-        <StateChip label={NOTICE_KIND_LABELS[kind]} {...APPEARANCE_BY_KIND[kind]} />
+        <StateChip label={i18n.t(NOTICE_KIND_LABELS[kind])} {...APPEARANCE_BY_KIND[kind]} />
       )}
     </View>
   );

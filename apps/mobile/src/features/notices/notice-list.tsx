@@ -1,5 +1,6 @@
 import { useNotices } from '@foyer/api-client/notices';
-import { Button, type ButtonAction, type EmptyStateProps, PagedList } from '@foyer/mobile-ui';
+import { Button, type ButtonAction, type IconName, PagedList } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -7,16 +8,16 @@ import { NoticeCard } from './notice-card';
 
 type NoticeSection = 'notices' | 'upcoming_events';
 
-const EMPTY_STATES: Record<NoticeSection, EmptyStateProps> = {
+const EMPTY_STATES: Record<NoticeSection, { icon: IconName; title: string; message: string }> = {
   notices: {
     icon: 'megaphone-outline',
-    title: 'No notices yet',
-    message: 'News and planned maintenance will appear here.',
+    title: /* i18n */ 'No notices yet',
+    message: /* i18n */ 'News and planned maintenance will appear here.',
   },
   upcoming_events: {
     icon: 'calendar-outline',
-    title: 'No upcoming events',
-    message: 'The next get-together will appear here.',
+    title: /* i18n */ 'No upcoming events',
+    message: /* i18n */ 'The next get-together will appear here.',
   },
 };
 
@@ -32,7 +33,9 @@ export function NoticeList({
   tabHeader,
   header,
 }: NoticeListProps): ReactElement {
+  const { i18n } = useLingui();
   const notices = useNotices(useCurrentMembership().communityId, section);
+  const { icon, title, message } = EMPTY_STATES[section];
   const action = createAction && <Button size="small" {...createAction} />;
   return (
     <PagedList
@@ -43,7 +46,9 @@ export function NoticeList({
         <NoticeCard notice={notice} isKindHidden={section === 'upcoming_events'} />
       )}
       empty={{
-        ...EMPTY_STATES[section],
+        icon,
+        title: i18n.t(title),
+        message: i18n.t(message),
         action: createAction && { ...createAction, label: 'Write a post' },
       }}
     />

@@ -3,6 +3,7 @@ import { describeAudience } from '@foyer/contracts/notice-text';
 import type { Notice } from '@foyer/contracts/notices';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { DetailScreen, LinkedText, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,8 +25,10 @@ import { ScheduleCard } from './schedule-card';
 const MAX_LARGE_TITLE_LENGTH = 50;
 
 function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const canEditNotice = useHasStaffPermission('notices.post');
+  const dateTime = formatDateTime(notice.editedAt ?? notice.createdAt, timeZone);
   return (
     <DetailScreen>
       <Picture picture={notice.picture} />
@@ -38,10 +41,14 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
           {notice.title}
         </Text>
         <Text variant="secondary" color="textMuted">
-          {`${notice.editedAt ? 'Edited' : 'Posted'} · ${formatDateTime(notice.editedAt ?? notice.createdAt, timeZone)}`}
+          {notice.editedAt
+            ? i18n.t('Edited · {dateTime}', { dateTime })
+            : i18n.t('Posted · {dateTime}', { dateTime })}
         </Text>
         {!notice.isCommunityWide && (
-          <Text variant="secondary" color="textMuted">{`For: ${describeAudience(notice)}`}</Text>
+          <Text variant="secondary" color="textMuted">
+            {i18n.t('For: {audience}', { audience: describeAudience(notice) })}
+          </Text>
         )}
       </View>
       <ScheduleCard notice={notice} />
@@ -54,14 +61,15 @@ function NoticeDetails({ notice }: { notice: Notice }): ReactElement {
 }
 
 export function NoticeScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useNotice({ id, communityId: useCurrentMembership().communityId });
   // The author's read count includes residents who got no notification.
   useReadReceipt(query.data?.id, { isAlwaysSent: true });
   return (
     <ScreenLoader
-      title={query.data?.kind === 'event' ? 'Event' : 'Notice'}
-      notFoundTitle="This post was removed"
+      title={query.data?.kind === 'event' ? i18n.t('Event') : i18n.t('Notice')}
+      notFoundTitle={i18n.t('This post was removed')}
       query={query}
     >
       {(notice) => <NoticeDetails notice={notice} />}

@@ -1,8 +1,9 @@
 import { isScheduled, type Notice } from '@foyer/contracts/notices';
-import { formatDateTime, formatTime } from '@foyer/contracts/time-format';
+import { formatDateTime, formatInstant, formatTime } from '@foyer/contracts/time-format';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { Card, SPACING, Text } from '@foyer/mobile-ui';
-import { format } from 'date-fns/format';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +11,21 @@ import { useTimeZone } from '../memberships/current-membership';
 import { AddToCalendarButton } from './add-to-calendar-button';
 import { DateBadge } from './date-badge';
 
-function formatTimes(startsAt: string, endsAt: string | null, timeZone: string): string {
+function formatTimes(
+  i18n: I18n,
+  startsAt: string,
+  endsAt: string | null,
+  timeZone: string,
+): string {
   const startTime = formatTime(startsAt, timeZone);
-  if (!endsAt) return `From ${startTime}`;
+  if (!endsAt) return i18n.t('From {startTime}', { startTime });
   const endsOnSameDay = isSameDay(toWallClock(startsAt, timeZone), toWallClock(endsAt, timeZone));
   const formatEnd = endsOnSameDay ? formatTime : formatDateTime;
   return `${startTime} – ${formatEnd(endsAt, timeZone)}`;
 }
 
 export function ScheduleCard({ notice }: { notice: Notice }): ReactElement | null {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const { startsAt, endsAt, location } = notice;
   if (!startsAt && !location) return null;
@@ -28,16 +35,14 @@ export function ScheduleCard({ notice }: { notice: Notice }): ReactElement | nul
         <View style={styles.dateRow}>
           <DateBadge instant={startsAt} />
           <View style={styles.dateText}>
-            <Text variant="bodyStrong">
-              {format(toWallClock(startsAt, timeZone), 'EEEE, MMMM d')}
-            </Text>
+            <Text variant="bodyStrong">{formatInstant(startsAt, timeZone, 'longWeekdayDate')}</Text>
             <Text variant="secondary" color="textMuted">
-              {formatTimes(startsAt, endsAt, timeZone)}
+              {formatTimes(i18n, startsAt, endsAt, timeZone)}
             </Text>
           </View>
         </View>
       )}
-      {location !== '' && <Text>{`Place: ${location}`}</Text>}
+      {location !== '' && <Text>{i18n.t('Place: {location}', { location })}</Text>}
       {startsAt !== null && isScheduled(notice, new Date()) && (
         <AddToCalendarButton notice={{ ...notice, startsAt }} />
       )}

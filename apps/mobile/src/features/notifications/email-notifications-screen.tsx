@@ -2,6 +2,7 @@ import { useNotificationSettings } from '@foyer/api-client/notifications';
 import { useCurrentUser } from '@foyer/api-client/users';
 import { EMAIL_DELAY_MINUTES, NOTIFICATION_TYPES } from '@foyer/contracts/notifications';
 import { Banner, DetailScreen, QueryState, RowGroup, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NOTIFICATION_APPEARANCES } from './notification-types';
@@ -12,20 +13,24 @@ const RESIDENT_TYPES = NOTIFICATION_TYPES.filter(
 );
 
 export function EmailNotificationsScreen(): ReactElement {
+  const { i18n } = useLingui();
   const settings = useNotificationSettings();
   const { data: user } = useCurrentUser();
   return (
     <DetailScreen>
-      <Stack.Screen options={{ title: 'Email notifications' }} />
+      <Stack.Screen options={{ title: i18n.t('Email notifications') }} />
       <Text color="textMuted">
-        {`Get an email when a notification stays unread for ${EMAIL_DELAY_MINUTES} minutes. Urgent notices are always sent.`}
+        {i18n.t(
+          'Get an email when a notification stays unread for {minuteCount} minutes. Urgent notices are always sent.',
+          { minuteCount: EMAIL_DELAY_MINUTES },
+        )}
       </Text>
       {user?.email === null && (
         <Banner
           tone="warning"
-          message="Your account has no email address."
+          message={i18n.t('Your account has no email address.')}
           action={{
-            label: 'Add an email address',
+            label: i18n.t('Add an email address'),
             onPress: () =>
               router.navigate({ pathname: '/change-contact', params: { channel: 'email' } }),
           }}

@@ -8,6 +8,7 @@ import {
   Text,
   useHasLargeText,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTimeZone } from '../memberships/current-membership';
@@ -15,16 +16,18 @@ import { NOTIFICATION_APPEARANCES } from './notification-types';
 import { openNotification } from './tap-store';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { title, body, isRead } = notification;
   const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
   const timeAgo = formatTimeAgo(notification.createdAt, useTimeZone());
+  const summary = `${title}, ${body}, ${timeAgo}`;
 
   return (
     <Pressable
       role="button"
-      aria-label={`${isRead ? '' : 'Unread, '}${title}, ${body}, ${timeAgo}`}
+      aria-label={isRead ? summary : i18n.t('Unread, {summary}', { summary })}
       onPress={() => openNotification(notification)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

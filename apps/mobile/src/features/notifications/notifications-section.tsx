@@ -2,6 +2,7 @@ import { useMemberships } from '@foyer/api-client/memberships';
 import { useNotificationSettings } from '@foyer/api-client/notifications';
 import { listStaffNotificationTypes, NOTIFICATION_TYPES } from '@foyer/contracts/notifications';
 import { Banner, QueryState, Row, RowGroup, SectionHeader } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { NOTIFICATION_APPEARANCES } from './notification-types';
 import { TypeSwitchRow } from './type-switch-row';
 
 function PermissionBanner(): ReactElement | null {
+  const { i18n } = useLingui();
   const { notifications } = useAdapters();
   // A stale query is read again when the user returns from the system's settings.
   const { data: hasPermission = true } = useQuery({
@@ -22,14 +24,15 @@ function PermissionBanner(): ReactElement | null {
   return (
     <Banner
       tone="warning"
-      title="Alerts are off on this phone"
-      message="Updates still appear under the bell on Home."
-      action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
+      title={i18n.t('Alerts are off on this phone')}
+      message={i18n.t('Updates still appear under the bell on Home.')}
+      action={{ label: i18n.t('Open phone settings'), onPress: () => Linking.openSettings() }}
     />
   );
 }
 
 export function NotificationsSection(): ReactElement {
+  const { i18n } = useLingui();
   const settings = useNotificationSettings();
   const { data: memberships = [] } = useMemberships();
   const hasUnit = memberships.some((membership) => membership.unit);
@@ -40,7 +43,7 @@ export function NotificationsSection(): ReactElement {
 
   return (
     <>
-      <SectionHeader title="Notifications" />
+      <SectionHeader title={i18n.t('Notifications')} />
       <PermissionBanner />
       <QueryState query={settings}>
         {({ mutedTypes }) => (
@@ -55,7 +58,7 @@ export function NotificationsSection(): ReactElement {
             ))}
             {hasUnit && (
               <Row
-                title="Email notifications"
+                title={i18n.t('Email notifications')}
                 icon="mail-outline"
                 tone="info"
                 onPress={() => router.navigate('/email-notifications')}

@@ -2,6 +2,7 @@ import { useMemberships } from '@foyer/api-client/memberships';
 import { useMarkNotificationRead } from '@foyer/api-client/notifications';
 import type { Notification } from '@foyer/contracts/notifications';
 import { showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, useNavigationContainerRef, useSegments } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
@@ -41,6 +42,7 @@ function useNextStep(notification: Notification): Step {
 
 /** Opens the subject of `notification`, after selecting its community and view. */
 export function TapNavigator({ notification }: { notification: Notification }): null {
+  const { i18n } = useLingui();
   const navigation = useNavigationContainerRef();
   const markRead = useMarkNotificationRead(notification);
   const nextStep = useNextStep(notification);
@@ -50,7 +52,7 @@ export function TapNavigator({ notification }: { notification: Notification }): 
       case 'wait_for_routes':
         break;
       case 'discard_tap':
-        showToast('error', 'You no longer belong to that community');
+        showToast('error', i18n.t('You no longer belong to that community'));
         clearTappedNotification();
         break;
       case 'close_screens':

@@ -7,6 +7,7 @@ import {
   SPACING,
   SpringPressable,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,12 +31,13 @@ export function DraftPhotoTile({
   onRetry,
   onRemove,
 }: DraftPhotoTileProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   return (
     <View style={[styles.tile, status?.state === 'failed' && styles.failed]}>
       <Image
         accessible
-        accessibilityLabel={`Photo ${photoNumber}`}
+        accessibilityLabel={i18n.t('Photo {photoNumber}', { photoNumber })}
         source={{ uri }}
         cachePolicy="none"
         style={StyleSheet.absoluteFill}
@@ -44,7 +46,7 @@ export function DraftPhotoTile({
         <View style={styles.scrim}>
           <ProgressBar
             progress={status.progress}
-            accessibilityLabel={`Uploading photo ${photoNumber}`}
+            accessibilityLabel={i18n.t('Uploading photo {photoNumber}', { photoNumber })}
           />
         </View>
       )}
@@ -53,13 +55,13 @@ export function DraftPhotoTile({
           <IconButton
             variant="primary"
             icon="refresh"
-            accessibilityLabel={`Retry photo ${photoNumber}`}
+            accessibilityLabel={i18n.t('Retry photo {photoNumber}', { photoNumber })}
             onPress={onRetry}
           />
         </View>
       )}
       <SpringPressable
-        accessibilityLabel={`Remove photo ${photoNumber}`}
+        accessibilityLabel={i18n.t('Remove photo {photoNumber}', { photoNumber })}
         disabled={disabled}
         onPress={onRemove}
         style={styles.removeButton}

@@ -1,4 +1,5 @@
 import { RADII, SPACING, SpringPressable } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoViewer } from './photo-viewer';
@@ -10,6 +11,7 @@ interface PhotoThumbnailsProps {
 
 /** One row of thumbnails, each of which opens the viewer. */
 export function PhotoThumbnails({ photos }: PhotoThumbnailsProps): ReactElement {
+  const { i18n } = useLingui();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const aspectRatio = photos.length === 1 ? 16 / 9 : 1;
   return (
@@ -17,7 +19,7 @@ export function PhotoThumbnails({ photos }: PhotoThumbnailsProps): ReactElement 
       {photos.map((photo, index) => (
         <SpringPressable
           key={photo.url}
-          accessibilityLabel={`Open photo ${index + 1}`}
+          accessibilityLabel={i18n.t('Open photo {photoNumber}', { photoNumber: index + 1 })}
           onPress={() => setOpenIndex(index)}
           style={styles.button}
         >

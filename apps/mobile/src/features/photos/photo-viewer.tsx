@@ -1,5 +1,6 @@
 import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import { IconButton, MAX_FONT_SCALE, SPACING, Text, ThemeProvider } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -28,6 +29,7 @@ export function PhotoViewer({
   onEndReached,
   onClose,
 }: PhotoViewerProps): ReactElement | null {
+  const { i18n } = useLingui();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index];
@@ -43,7 +45,12 @@ export function PhotoViewer({
     if (photos[index + offset]) setIndex(index + offset);
   }
 
-  const caption = photo.caption ?? `Photo ${index + 1} of ${photos.length}`;
+  const caption =
+    photo.caption ??
+    i18n.t('Photo {photoNumber} of {photoCount}', {
+      photoNumber: index + 1,
+      photoCount: photos.length,
+    });
 
   return (
     <Modal
@@ -66,7 +73,7 @@ export function PhotoViewer({
             />
           </ZoomableView>
           <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
-            <IconButton icon="close" accessibilityLabel="Close photo" onPress={onClose} />
+            <IconButton icon="close" accessibilityLabel={i18n.t('Close photo')} onPress={onClose} />
           </View>
           <View style={[styles.action, { top: insets.top + SPACING.sm }]}>{photo.action}</View>
           <View style={[styles.toolbar, { paddingBottom: insets.bottom + SPACING.md }]}>
@@ -82,13 +89,13 @@ export function PhotoViewer({
               <View style={styles.arrows}>
                 <IconButton
                   icon="chevron-back"
-                  accessibilityLabel="Previous photo"
+                  accessibilityLabel={i18n.t('Previous photo')}
                   disabled={index === 0}
                   onPress={() => moveIndex(-1)}
                 />
                 <IconButton
                   icon="chevron-forward"
-                  accessibilityLabel="Next photo"
+                  accessibilityLabel={i18n.t('Next photo')}
                   disabled={isLastPhoto}
                   onPress={() => moveIndex(1)}
                 />

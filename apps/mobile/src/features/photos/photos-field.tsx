@@ -1,4 +1,5 @@
 import { Banner, Button, Field, SPACING, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
@@ -31,6 +32,7 @@ export function PhotosField({
   maxCount,
   disabled,
 }: PhotosFieldProps): ReactElement {
+  const { i18n } = useLingui();
   const { mediaPicker, crashReporter } = useAdapters();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const remainingCount = maxCount - photos.length;
@@ -55,7 +57,7 @@ export function PhotosField({
       for (const photo of addedPhotos) void uploads.uploadPhoto(photo);
     } catch (error) {
       crashReporter.reportError(error);
-      showToast('error', 'That photo couldn’t be opened. Try another one.');
+      showToast('error', i18n.t('That photo couldn’t be opened. Try another one.'));
     } finally {
       onPendingSourceChange(null);
     }
@@ -68,9 +70,9 @@ export function PhotosField({
 
   return (
     <Field
-      label="Photos"
-      hint={`Optional, up to ${maxCount}`}
-      error={failure && `A photo didn’t upload. ${failure.reason}`}
+      label={i18n.t('Photos')}
+      hint={i18n.t('Optional, up to {maxCount}', { maxCount })}
+      error={failure && i18n.t('A photo didn’t upload. {reason}', { reason: failure.reason })}
     >
       {photos.length > 0 && (
         <View style={styles.tiles}>
@@ -93,7 +95,7 @@ export function PhotosField({
             variant="secondary"
             size="small"
             icon="camera-outline"
-            label="Take photo"
+            label={i18n.t('Take photo')}
             isLoading={pendingSource === 'camera'}
             disabled={disabled || pendingSource === 'library'}
             onPress={() => addPhotos('camera')}
@@ -103,7 +105,7 @@ export function PhotosField({
             variant="secondary"
             size="small"
             icon="images-outline"
-            label="Choose photos"
+            label={i18n.t('Choose photos')}
             isLoading={pendingSource === 'library'}
             disabled={disabled || pendingSource === 'camera'}
             onPress={() => addPhotos('library')}
@@ -114,8 +116,10 @@ export function PhotosField({
       {isCameraDenied && (
         <Banner
           tone="warning"
-          message="Foyer isn’t allowed to use the camera. Allow it in your phone’s settings, or choose a photo instead."
-          action={{ label: 'Open phone settings', onPress: openSettings }}
+          message={i18n.t(
+            'Foyer isn’t allowed to use the camera. Allow it in your phone’s settings, or choose a photo instead.',
+          )}
+          action={{ label: i18n.t('Open phone settings'), onPress: openSettings }}
         />
       )}
     </Field>

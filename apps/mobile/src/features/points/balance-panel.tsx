@@ -1,17 +1,23 @@
 import { formatPoints } from '@foyer/contracts/points';
 import { createThemedStyles, Icon, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
 
 export function BalancePanel(): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const balanceText = formatPoints(useCurrentMembership().pointsBalance);
   return (
-    <View accessible aria-label={`Your balance: ${balanceText}`} style={styles.panel}>
+    <View
+      accessible
+      aria-label={i18n.t('Your balance: {points}', { points: balanceText })}
+      style={styles.panel}
+    >
       <View style={styles.text}>
         <Text variant="label" color="onAccent">
-          Your balance
+          {i18n.t('Your balance')}
         </Text>
         <Text variant="title" color="onAccent">
           {balanceText}

@@ -11,11 +11,13 @@ import {
   showToast,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 
 export function PrivacyScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { community, privacyAcceptedAt } = useCurrentMembership();
   const policyQuery = usePrivacyPolicy(community.id);
   const acceptPolicy = useAcceptPrivacyPolicy(community.id);
@@ -23,7 +25,7 @@ export function PrivacyScreen(): ReactElement {
 
   function submitAcceptance(): void {
     acceptPolicy.mutate(undefined, {
-      onSuccess: () => showToast('success', 'Privacy page accepted'),
+      onSuccess: () => showToast('success', i18n.t('Privacy page accepted')),
     });
   }
 
@@ -31,17 +33,26 @@ export function PrivacyScreen(): ReactElement {
     <DetailScreen
       footer={
         canAccept && (
-          <Button label="Accept" isLoading={acceptPolicy.isPending} onPress={submitAcceptance} />
+          <Button
+            label={i18n.t({ id: 'privacy.accept', message: 'Accept' })}
+            isLoading={acceptPolicy.isPending}
+            onPress={submitAcceptance}
+          />
         )
       }
     >
-      <Stack.Screen options={{ title: 'Privacy' }} />
-      <Text color="textMuted">{`What ${community.name} knows about you through Foyer.`}</Text>
+      <Stack.Screen options={{ title: i18n.t('Privacy') }} />
+      <Text color="textMuted">
+        {i18n.t('What {communityName} knows about you through Foyer.', {
+          communityName: community.name,
+        })}
+      </Text>
       {privacyAcceptedAt && (
-        <Text
-          variant="caption"
-          color="textMuted"
-        >{`You accepted this on ${formatFullDateTime(privacyAcceptedAt, community.timezone)}.`}</Text>
+        <Text variant="caption" color="textMuted">
+          {i18n.t('You accepted this on {dateTime}.', {
+            dateTime: formatFullDateTime(privacyAcceptedAt, community.timezone),
+          })}
+        </Text>
       )}
       <QueryState query={policyQuery}>
         {(policy) =>

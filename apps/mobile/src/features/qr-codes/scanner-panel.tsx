@@ -1,4 +1,5 @@
 import { Banner, createThemedStyles, RADII, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactElement, useRef, useState } from 'react';
 import { Linking, View } from 'react-native';
@@ -20,6 +21,7 @@ export function ScannerPanel({
   mismatchMessage,
   onCode,
 }: ScannerPanelProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const { Viewfinder } = useAdapters().qrScanner;
   const permission = useCameraPermission();
@@ -42,9 +44,9 @@ export function ScannerPanel({
       <Banner
         tone="warning"
         icon="camera-outline"
-        title="Camera access is off"
-        message="Allow Foyer to use the camera to scan a QR code."
-        action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
+        title={i18n.t('Camera access is off')}
+        message={i18n.t('Allow Foyer to use the camera to scan a QR code.')}
+        action={{ label: i18n.t('Open phone settings'), onPress: () => Linking.openSettings() }}
       />
     );
   }
@@ -52,8 +54,8 @@ export function ScannerPanel({
     return (
       <Banner
         tone="danger"
-        message="The camera didn’t start."
-        action={{ label: 'Retry', onPress: () => setHasCameraError(false) }}
+        message={i18n.t('The camera didn’t start.')}
+        action={{ label: i18n.t('Retry'), onPress: () => setHasCameraError(false) }}
       />
     );
   }

@@ -11,18 +11,29 @@ import {
   type StateChipProps,
   Text,
 } from '@foyer/mobile-ui';
+import type { I18n } from '@lingui/core';
+import { useLingui } from '@lingui/react';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useCurrentMembership, useTimeZone } from '../memberships/current-membership';
 import { deleteUnconfirmedRequest } from './unconfirmed-requests';
 
-const STATE_CHIPS: Record<RedemptionState, StateChipProps> = {
-  pending: { label: 'Ready', tone: 'success' },
-  handed_over: { label: 'Collected' },
-  voided: { label: 'Refunded' },
-};
+function getStateChip(i18n: I18n, state: RedemptionState): StateChipProps {
+  switch (state) {
+    case 'pending':
+      return {
+        label: i18n.t({ id: 'redemption_state.pending', message: 'Ready' }),
+        tone: 'success',
+      };
+    case 'handed_over':
+      return { label: i18n.t({ id: 'redemption_state.handed_over', message: 'Collected' }) };
+    case 'voided':
+      return { label: i18n.t({ id: 'redemption_state.voided', message: 'Refunded' }) };
+  }
+}
 
 function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const membershipId = useCurrentMembership().id;
   const state = getRedemptionState(redemption);
@@ -36,13 +47,13 @@ function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElemen
       <CardHeader
         title={redemption.rewardTitle}
         subtitle={`${formatPoints(redemption.pointsCost)} · ${formatDateTime(redemption.redeemedAt, timeZone)}`}
-        chip={STATE_CHIPS[state]}
+        chip={getStateChip(i18n, state)}
       />
       {state === 'pending' && (
         <>
-          <CodePanel label="Claim code" code={redemption.claimCode} />
+          <CodePanel label={i18n.t('Claim code')} code={redemption.claimCode} />
           <Text variant="secondary" color="textMuted" align="center">
-            Show this to your manager to collect it.
+            {i18n.t('Show this to your manager to collect it.')}
           </Text>
         </>
       )}
@@ -51,17 +62,18 @@ function RedemptionCard({ redemption }: { redemption: Redemption }): ReactElemen
 }
 
 export function ClaimCodesScreen(): ReactElement {
+  const { i18n } = useLingui();
   const redemptions = useOwnRedemptions(useCurrentMembership().communityId);
   return (
     <>
-      <Stack.Screen options={{ title: 'My claim codes' }} />
+      <Stack.Screen options={{ title: i18n.t('My claim codes') }} />
       <PagedList
         query={redemptions}
         renderItem={(redemption) => <RedemptionCard redemption={redemption} />}
         empty={{
           icon: 'ticket-outline',
-          title: 'No claim codes yet',
-          message: 'Redeem a reward to get a code for collecting it.',
+          title: i18n.t('No claim codes yet'),
+          message: i18n.t('Redeem a reward to get a code for collecting it.'),
         }}
       />
     </>

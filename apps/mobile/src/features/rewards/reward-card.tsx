@@ -1,6 +1,7 @@
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
 import { Button, Card, CardHeader, ProgressBar, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -14,6 +15,7 @@ interface RewardCardProps {
 }
 
 export function RewardCard({ reward, isRedeeming, onRedeem }: RewardCardProps): ReactElement {
+  const { i18n } = useLingui();
   const { pointsBalance } = useCurrentMembership();
   const missingPointCount = reward.pointsCost - pointsBalance;
   const isAffordable = missingPointCount <= 0;
@@ -24,24 +26,23 @@ export function RewardCard({ reward, isRedeeming, onRedeem }: RewardCardProps): 
       {!isAffordable && reward.stock > 0 && (
         <ProgressBar
           progress={pointsBalance / reward.pointsCost}
-          accessibilityLabel={`Points toward ${reward.title}`}
+          accessibilityLabel={i18n.t('Points toward {title}', { title: reward.title })}
         />
       )}
       <View style={styles.footer}>
         <View style={styles.cost}>
           <Text variant="heading">{formatPoints(reward.pointsCost)}</Text>
           {!isAffordable && (
-            <Text
-              variant="secondary"
-              color="textMuted"
-            >{`${formatPoints(missingPointCount)} to go`}</Text>
+            <Text variant="secondary" color="textMuted">
+              {i18n.t('{points} to go', { points: formatPoints(missingPointCount) })}
+            </Text>
           )}
         </View>
         <Button
           variant={isAffordable ? 'tonal' : 'secondary'}
           size="small"
-          label="Redeem"
-          accessibilityLabel={`Redeem ${reward.title}`}
+          label={i18n.t('Redeem')}
+          accessibilityLabel={i18n.t('Redeem {title}', { title: reward.title })}
           disabled={reward.stock === 0}
           isLoading={isRedeeming}
           onPress={onRedeem}

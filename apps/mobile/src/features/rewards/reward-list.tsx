@@ -1,5 +1,6 @@
 import { useRewards } from '@foyer/api-client/rewards';
 import { PagedList, Row, RowGroup } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
@@ -8,6 +9,7 @@ import { RewardCard } from './reward-card';
 import { useRedeemPrompt } from './use-redeem-prompt';
 
 export function RewardList({ tabHeader, header }: SegmentLayout): ReactElement {
+  const { i18n } = useLingui();
   const rewards = useRewards(useCurrentMembership().communityId);
   const { confirmRedemption, pendingRewardId } = useRedeemPrompt();
   return (
@@ -18,7 +20,7 @@ export function RewardList({ tabHeader, header }: SegmentLayout): ReactElement {
           {header}
           <RowGroup>
             <Row
-              title="My claim codes"
+              title={i18n.t('My claim codes')}
               icon="ticket-outline"
               onPress={() => router.navigate('/claim-codes')}
             />
@@ -35,8 +37,8 @@ export function RewardList({ tabHeader, header }: SegmentLayout): ReactElement {
       )}
       empty={{
         icon: 'gift-outline',
-        title: 'No rewards yet',
-        message: 'Your points don’t expire, so keep earning them.',
+        title: i18n.t('No rewards yet'),
+        message: i18n.t('Your points don’t expire, so keep earning them.'),
       }}
     />
   );

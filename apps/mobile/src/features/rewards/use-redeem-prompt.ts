@@ -3,6 +3,7 @@ import { useCheckRedemptionRequest, useRedeemReward } from '@foyer/api-client/re
 import { formatPoints } from '@foyer/contracts/points';
 import type { Reward } from '@foyer/contracts/rewards';
 import { confirmAction, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useRef } from 'react';
@@ -20,6 +21,7 @@ interface RedeemPrompt {
 }
 
 export function useRedeemPrompt(): RedeemPrompt {
+  const { i18n } = useLingui();
   const { id: membershipId, communityId, pointsBalance } = useCurrentMembership();
   const redeemReward = useRedeemReward(communityId);
   const checkRequest = useCheckRedemptionRequest(communityId);
@@ -27,13 +29,16 @@ export function useRedeemPrompt(): RedeemPrompt {
 
   async function confirmCost(reward: Reward): Promise<boolean> {
     if (pointsBalance < reward.pointsCost) {
-      showToast('error', 'Not enough points');
+      showToast('error', i18n.t('Not enough points'));
       return false;
     }
     return confirmAction({
-      title: `Redeem “${reward.title}”?`,
-      message: `It costs ${formatPoints(reward.pointsCost)}. You have ${formatPoints(pointsBalance)}.`,
-      confirmLabel: 'Redeem',
+      title: i18n.t('Redeem “{title}”?', { title: reward.title }),
+      message: i18n.t('It costs {cost}. You have {balance}.', {
+        cost: formatPoints(reward.pointsCost),
+        balance: formatPoints(pointsBalance),
+      }),
+      confirmLabel: i18n.t('Redeem'),
       isDestructive: false,
     });
   }
@@ -42,7 +47,7 @@ export function useRedeemPrompt(): RedeemPrompt {
     const earlierRequestId = await readUnconfirmedRequestId(membershipId, reward.id);
     const request = { rewardId: reward.id, requestId: earlierRequestId ?? randomUUID() };
     if (earlierRequestId && (await checkRequest.mutateAsync(earlierRequestId))) {
-      showToast('success', 'Your earlier attempt went through. You weren’t charged again.');
+      showToast('success', i18n.t('Your earlier attempt went through. You weren’t charged again.'));
     } else {
       if (!(await confirmCost(reward))) return;
       await saveUnconfirmedRequest(membershipId, request);

@@ -1,5 +1,6 @@
 import { parseInviteLink } from '@foyer/contracts/invite-links';
 import { Button, FormScreen } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
 import { FormTextField } from '../../forms/form-text-field';
@@ -11,10 +12,10 @@ import { parseServerOrigin } from './server-address';
 const addressSchema = z.object({
   address: z
     .string()
-    .refine((text) => !/^\s*http:/i.test(text), 'Foyer connects only to https addresses')
+    .refine((text) => !/^\s*http:/i.test(text), /* i18n */ 'Foyer connects only to https addresses')
     .refine(
       parseServerOrigin,
-      'Paste your invite’s link, or type an address like foyer.example.com',
+      /* i18n */ 'Paste your invite’s link, or type an address like foyer.example.com',
     ),
 });
 
@@ -29,6 +30,7 @@ interface AddressFormProps {
 }
 
 export function AddressForm({ initialAddress, onSubmit }: AddressFormProps): ReactElement {
+  const { i18n } = useLingui();
   const [isScanning, setIsScanning] = useState(false);
   const { form, screenProps } = useApiForm({
     schema: addressSchema,
@@ -37,31 +39,31 @@ export function AddressForm({ initialAddress, onSubmit }: AddressFormProps): Rea
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel="Continue" hasNativeHeader={false}>
+    <FormScreen {...screenProps} submitLabel={i18n.t('Continue')} hasNativeHeader={false}>
       <AuthHeader
-        title="Find your building"
-        subtitle="Scan the QR code on your letter, or use the link in your invite email."
+        title={i18n.t('Find your building')}
+        subtitle={i18n.t('Scan the QR code on your letter, or use the link in your invite email.')}
       />
       {isScanning ? (
         <ScannerPanel
-          instruction="Point the camera at your invite."
+          instruction={i18n.t('Point the camera at your invite.')}
           parseCode={parseScannedLink}
-          mismatchMessage="That QR code isn’t a Foyer invite."
+          mismatchMessage={i18n.t('That QR code isn’t a Foyer invite.')}
           onCode={onSubmit}
         />
       ) : (
         <Button
           variant="secondary"
           icon="qr-code-outline"
-          label="Scan QR code"
+          label={i18n.t('Scan QR code')}
           onPress={() => setIsScanning(true)}
         />
       )}
       <FormTextField
         control={form.control}
         name="address"
-        label="Invite link or address"
-        hint="Your manager can tell you the address."
+        label={i18n.t('Invite link or address')}
+        hint={i18n.t('Your manager can tell you the address.')}
         placeholder="foyer.example.com"
         keyboardType="url"
         autoComplete="off"

@@ -1,5 +1,6 @@
 import { createApiClient, unwrapResponse } from '@foyer/api-client/client';
 import { Button, FormScreen, Row, RowGroup } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters';
@@ -8,7 +9,8 @@ import { AuthHeader } from '../auth/auth-header';
 import { getServerHost } from './server-address';
 import { selectServer } from './server-selection';
 
-const NO_SERVER_MESSAGE = 'Foyer didn’t answer there. Check the address and your connection.';
+const NO_SERVER_MESSAGE =
+  /* i18n */ 'Foyer didn’t answer there. Check the address and your connection.';
 
 async function assertFoyerServer({ fetch }: ApiTransport, origin: string): Promise<void> {
   const { status } = await unwrapResponse(createApiClient({ origin, fetch }).GET('/api/v1/health'));
@@ -27,6 +29,7 @@ export function ServerConfirmation({
   isPressGuarded,
   onCancel,
 }: ServerConfirmationProps): ReactElement {
+  const { i18n } = useLingui();
   const { apiTransport } = useAdapters();
   const serverCheck = useMutation({
     mutationFn: () => assertFoyerServer(apiTransport, origin),
@@ -35,21 +38,21 @@ export function ServerConfirmation({
 
   return (
     <FormScreen
-      submitLabel="Connect"
+      submitLabel={i18n.t('Connect')}
       onSubmit={() => serverCheck.mutate(undefined, { onSuccess: () => selectServer(origin) })}
       isSubmitting={serverCheck.isPending}
       isSubmitDisabled={isPressGuarded}
-      error={serverCheck.isError ? NO_SERVER_MESSAGE : undefined}
+      error={serverCheck.isError ? i18n.t(NO_SERVER_MESSAGE) : undefined}
       hasNativeHeader={false}
     >
       <AuthHeader
-        title="Is this your building’s address?"
-        subtitle="Connect only if you got it from your building’s management."
+        title={i18n.t('Is this your building’s address?')}
+        subtitle={i18n.t('Connect only if you got it from your building’s management.')}
       />
       <RowGroup>
         <Row title={getServerHost(origin)} icon="globe-outline" tone="neutral" />
       </RowGroup>
-      <Button variant="ghost" label="Use another address" onPress={onCancel} />
+      <Button variant="ghost" label={i18n.t('Use another address')} onPress={onCancel} />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { Row, RowGroup } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useAdapters } from '../../adapters/adapters';
 import { useServerOrigin } from '../auth/session-store';
@@ -13,6 +14,7 @@ function changeServer(): Promise<void> {
 
 /** Names the server that the user is about to sign in to, unless the build has only one. */
 export function ServerRow(): ReactElement | null {
+  const { i18n } = useLingui();
   const { fixedOrigin } = useAdapters().apiTransport;
   const origin = useServerOrigin();
   if (fixedOrigin) return null;
@@ -20,7 +22,7 @@ export function ServerRow(): ReactElement | null {
     <RowGroup>
       <Row
         title={getServerHost(origin)}
-        subtitle="Change address"
+        subtitle={i18n.t('Change address')}
         icon="globe-outline"
         tone="neutral"
         onPress={changeServer}

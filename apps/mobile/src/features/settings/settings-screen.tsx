@@ -1,4 +1,5 @@
 import { DetailScreen, RowGroup, SectionHeader, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { nativeApplicationVersion } from 'expo-application';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -22,13 +23,14 @@ import { SmartHomeSection } from '../smart-home/smart-home-section';
 import { ProfileRow } from '../users/profile-row';
 
 export function SettingsScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { unit } = useCurrentMembership();
   const hasMovedIn = useHasMovedIn();
   const serverHost = getServerHost(useServerOrigin());
 
   return (
     <DetailScreen>
-      <Stack.Screen options={{ title: 'Settings' }} />
+      <Stack.Screen options={{ title: i18n.t('Settings') }} />
       <RowGroup>
         <ProfileRow />
         {hasMovedIn && <HouseholdRow />}
@@ -39,7 +41,7 @@ export function SettingsScreen(): ReactElement {
       <AutoUnlockSection />
       {unit && (
         <>
-          <SectionHeader title="Guests" />
+          <SectionHeader title={i18n.t('Guests')} />
           <RowGroup>
             {hasMovedIn && <DirectionsRows />}
             <DirectoryListingRow />

@@ -7,6 +7,7 @@ import {
   SkeletonCards,
   SPACING,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
@@ -23,6 +24,7 @@ interface SmartHomeBrowserProps {
 }
 
 export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProps): ReactElement {
+  const { i18n } = useLingui();
   const { WebView } = useAdapters();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -48,11 +50,11 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
       {canGoBack && (
         <IconButton
           icon="chevron-back"
-          accessibilityLabel="Previous page"
+          accessibilityLabel={i18n.t('Previous page')}
           onPress={() => webViewRef.current?.goBack()}
         />
       )}
-      <IconButton icon="refresh-outline" accessibilityLabel="Reload" onPress={onReload} />
+      <IconButton icon="refresh-outline" accessibilityLabel={i18n.t('Reload')} onPress={onReload} />
     </>
   );
 
@@ -64,7 +66,7 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
       {hasFailed ? (
         <ScrollView contentContainerStyle={styles.content}>
           <ErrorState
-            title={isOffline ? 'You’re offline' : 'The controls didn’t load'}
+            title={isOffline ? i18n.t('You’re offline') : i18n.t('The controls didn’t load')}
             onRetry={onReload}
           />
         </ScrollView>

@@ -6,6 +6,7 @@ import {
   TICKET_RATING_POINTS,
 } from '@foyer/contracts/ticket-ratings';
 import { Banner, Button, Card, CardHeader, showToast } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/form-text-field';
@@ -21,6 +22,7 @@ interface RatingFormProps {
 }
 
 export function RatingForm({ ticketId, isFirstRating }: RatingFormProps): ReactElement {
+  const { i18n } = useLingui();
   const rateTicket = useRateTicket(useCurrentMembership().communityId, ticketId);
   const { form, screenProps } = useApiForm({
     schema: rateTicketSchema,
@@ -30,8 +32,10 @@ export function RatingForm({ ticketId, isFirstRating }: RatingFormProps): ReactE
       showToast(
         'success',
         isFirstRating
-          ? `Thank you. You earned ${formatPoints(TICKET_RATING_POINTS)}.`
-          : 'Thank you.',
+          ? i18n.t('Thank you. You earned {points}.', {
+              points: formatPoints(TICKET_RATING_POINTS),
+            })
+          : i18n.t('Thank you.'),
       );
     },
   });
@@ -41,7 +45,7 @@ export function RatingForm({ ticketId, isFirstRating }: RatingFormProps): ReactE
   return (
     <Card>
       <CardHeader
-        title="How was the repair?"
+        title={i18n.t('How was the repair?')}
         chip={
           isFirstRating
             ? { label: `+${formatPoints(TICKET_RATING_POINTS)}`, tone: 'success' }
@@ -54,13 +58,13 @@ export function RatingForm({ ticketId, isFirstRating }: RatingFormProps): ReactE
           <FormTextField
             control={form.control}
             name="comment"
-            label="Feedback (optional)"
+            label={i18n.t('Feedback (optional)')}
             counterLimit={MAX_RATING_COMMENT_LENGTH}
             multiline
           />
           {screenProps.error ? <Banner tone="danger" message={screenProps.error} /> : null}
           <Button
-            label="Send rating"
+            label={i18n.t('Send rating')}
             isLoading={screenProps.isSubmitting}
             onPress={screenProps.onSubmit}
           />

@@ -1,5 +1,6 @@
 import { MAX_RATING_SCORE } from '@foyer/contracts/ticket-ratings';
 import { Icon, MIN_TOUCH_TARGET, SPACING, SpringPressable } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,11 +17,16 @@ function Star({ isFilled, size }: { isFilled: boolean; size: number }): ReactEle
 }
 
 export function StarScore({ score }: { score: number }): ReactElement {
+  const { i18n } = useLingui();
+
   return (
     <View
       accessible
       role="img"
-      aria-label={`Rated ${score} of ${MAX_RATING_SCORE} stars`}
+      aria-label={i18n.t('Rated {score} of {maxScore} stars', {
+        score,
+        maxScore: MAX_RATING_SCORE,
+      })}
       style={styles.stars}
     >
       {SCORES.map((starScore) => (
@@ -36,13 +42,15 @@ interface StarInputProps {
 }
 
 export function StarInput({ value, onChange }: StarInputProps): ReactElement {
+  const { i18n } = useLingui();
+
   return (
-    <View role="radiogroup" aria-label="Rating" style={[styles.stars, styles.input]}>
+    <View role="radiogroup" aria-label={i18n.t('Rating')} style={[styles.stars, styles.input]}>
       {SCORES.map((score) => (
         <SpringPressable
           key={score}
           accessibilityRole="radio"
-          aria-label={`${score} of ${MAX_RATING_SCORE} stars`}
+          aria-label={i18n.t('{score} of {maxScore} stars', { score, maxScore: MAX_RATING_SCORE })}
           aria-checked={score === value}
           onPress={() => onChange(score)}
           style={styles.target}

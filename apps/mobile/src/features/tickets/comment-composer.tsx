@@ -1,6 +1,7 @@
 import { matchesCommentInput, useCreateTicketComment } from '@foyer/api-client/tickets';
 import { createTicketCommentSchema } from '@foyer/contracts/tickets';
 import { ChipGroup, IconButton, SPACING } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,6 +20,7 @@ const VISIBILITY_OPTIONS = [
 ] as const;
 
 export function CommentComposer({ ticketId }: { ticketId: string }): ReactElement {
+  const { i18n } = useLingui();
   const { communityId } = useCurrentMembership();
   const canWorkTickets = useHasStaffPermission('tickets.work');
   const [visibility, setVisibility] = useState<'public' | 'internal'>('public');
@@ -58,9 +60,9 @@ export function CommentComposer({ ticketId }: { ticketId: string }): ReactElemen
         <FormTextField
           control={form.control}
           name="body"
-          label="Comment"
+          label={i18n.t('Comment')}
           isLabelHidden
-          placeholder={isInternal ? 'The resident won’t see this' : 'Write a comment'}
+          placeholder={isInternal ? 'The resident won’t see this' : i18n.t('Write a comment')}
           multiline
           style={styles.input}
         />
@@ -69,7 +71,7 @@ export function CommentComposer({ ticketId }: { ticketId: string }): ReactElemen
         <IconButton
           variant="primary"
           icon="arrow-up"
-          accessibilityLabel="Send comment"
+          accessibilityLabel={i18n.t('Send comment')}
           disabled={!hasText || screenProps.isSubmitting}
           onPress={screenProps.onSubmit}
         />

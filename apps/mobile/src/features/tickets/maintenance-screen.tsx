@@ -1,5 +1,6 @@
 import { useTickets } from '@foyer/api-client/tickets';
 import { Button, PagedList } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -10,6 +11,7 @@ function openNewRequest(): void {
 }
 
 export function MaintenanceScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { communityId } = useCurrentMembership();
   const ticketsQuery = useTickets(communityId, { scope: 'own' });
 
@@ -17,16 +19,24 @@ export function MaintenanceScreen(): ReactElement {
     <PagedList
       query={ticketsQuery}
       tabHeader={{
-        label: 'Your requests',
-        title: 'Maintenance',
-        action: <Button size="small" label="New request" onPress={openNewRequest} />,
+        label: i18n.t({ id: 'tickets.own', message: 'Your requests' }),
+        title: i18n.t({ id: 'tickets.tab', message: 'Maintenance' }),
+        action: (
+          <Button
+            size="small"
+            label={i18n.t({ id: 'tickets.new', message: 'New request' })}
+            onPress={openNewRequest}
+          />
+        ),
       }}
       renderItem={(ticket) => <ResidentTicketCard ticket={ticket} />}
       empty={{
         icon: 'construct-outline',
-        title: 'No requests yet',
-        message: 'When something needs fixing, send a request and follow its progress here.',
-        action: { label: 'Report a problem', onPress: openNewRequest },
+        title: i18n.t({ id: 'tickets.empty', message: 'No requests yet' }),
+        message: i18n.t(
+          'When something needs fixing, send a request and follow its progress here.',
+        ),
+        action: { label: i18n.t('Report a problem'), onPress: openNewRequest },
       }}
     />
   );

@@ -13,6 +13,7 @@ import {
   SwitchRow,
   showToast,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -22,7 +23,7 @@ import { useModalForm } from '../../forms/use-modal-form';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 import { PhotosField } from '../photos/photos-field';
 import { draftPhotosSchema, useDraftPhotos } from '../photos/use-draft-photos';
-import { CATEGORY_OPTIONS } from './ticket-appearance';
+import { listCategoryOptions } from './ticket-appearance';
 import { UnitField } from './unit-field';
 
 const draftSchema = createTicketSchema
@@ -32,6 +33,7 @@ const draftSchema = createTicketSchema
 const STAFF_DEFAULTS = { unitId: null, location: '', priority: 'normal' } as const;
 
 export function NewTicketScreen(): ReactElement {
+  const { i18n } = useLingui();
   const isFilingAsStaff = useHasStaffPermission('tickets.submit_as_staff');
   const createTicket = useIdempotentRequest({
     sendRequest: useCreateTicket(useCurrentMembership().communityId).mutateAsync,
@@ -51,7 +53,7 @@ export function NewTicketScreen(): ReactElement {
       createTicket({ ...fields, photoUrls: await draftPhotos.getPhotoUrls(photos) }),
     onSaved: () => {
       router.back();
-      showToast('success', 'Request sent');
+      showToast('success', i18n.t({ id: 'tickets.sent', message: 'Request sent' }));
     },
   });
   const { control } = form;
@@ -70,10 +72,10 @@ export function NewTicketScreen(): ReactElement {
   return (
     <FormScreen
       {...screenProps}
-      submitLabel="Send request"
+      submitLabel={i18n.t({ id: 'tickets.send', message: 'Send request' })}
       isSubmitDisabled={draftPhotos.isPicking}
     >
-      <Stack.Screen options={{ title: 'New request' }} />
+      <Stack.Screen options={{ title: i18n.t({ id: 'tickets.new', message: 'New request' }) }} />
       {isFilingAsStaff && (
         <>
           <SegmentedControl
@@ -104,8 +106,8 @@ export function NewTicketScreen(): ReactElement {
         </>
       )}
       <ChipGroup
-        label="Category"
-        options={CATEGORY_OPTIONS}
+        label={i18n.t('Category')}
+        options={listCategoryOptions()}
         value={category.field.value}
         error={category.fieldState.error?.message}
         onChange={category.field.onChange}
@@ -113,8 +115,8 @@ export function NewTicketScreen(): ReactElement {
       <FormTextField
         control={control}
         name="description"
-        label="Description"
-        placeholder="What’s wrong, where, and since when?"
+        label={i18n.t('Description')}
+        placeholder={i18n.t('What’s wrong, where, and since when?')}
         multiline
         counterLimit={MAX_DESCRIPTION_LENGTH}
       />
@@ -128,11 +130,11 @@ export function NewTicketScreen(): ReactElement {
       {!isCommonArea && (
         <RowGroup>
           <SwitchRow
-            title="Permission to enter"
+            title={i18n.t('Permission to enter')}
             subtitle={
               isFilingAsStaff
                 ? 'The resident said that staff may come in while they’re out'
-                : 'Staff may come in while you’re out'
+                : i18n.t('Staff may come in while you’re out')
             }
             value={permissionToEnter.value === true}
             onValueChange={permissionToEnter.onChange}

@@ -2,6 +2,7 @@ import { useTransitionTicket } from '@foyer/api-client/tickets';
 import { listTicketActions, type TicketAction } from '@foyer/contracts/ticket-text';
 import type { TicketDetail } from '@foyer/contracts/tickets';
 import { Button, confirmAction, SPACING, usePressGuard } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 
 export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElement | null {
+  const { i18n } = useLingui();
   const { communityId, userId } = useCurrentMembership();
   const actor = {
     canWorkTickets: useHasStaffPermission('tickets.work'),
@@ -29,7 +31,11 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
     if (needsReason) return router.navigate(`/cancel-ticket/${ticket.id}`);
     const isConfirmed =
       !confirmation ||
-      (await confirmAction({ ...confirmation, confirmLabel: label, cancelLabel: 'Not now' }));
+      (await confirmAction({
+        ...confirmation,
+        confirmLabel: label,
+        cancelLabel: i18n.t('Not now'),
+      }));
     if (isConfirmed) transition.mutate({ state, fromState: ticket.state });
   }
 

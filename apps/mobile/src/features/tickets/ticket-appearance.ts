@@ -1,3 +1,4 @@
+import { i18n } from '@foyer/contracts/i18n';
 import { TICKET_CATEGORY_OPTIONS, TICKET_STATE_LABELS } from '@foyer/contracts/ticket-labels';
 import type { TicketState } from '@foyer/contracts/ticket-states';
 import { TICKET_STATE_TONES } from '@foyer/contracts/ticket-text';
@@ -12,9 +13,13 @@ export const CATEGORY_ICONS: Record<TicketCategory, IconName> = {
   other: 'hammer-outline',
 };
 
-export const CATEGORY_OPTIONS: ChoiceOption<TicketCategory>[] = TICKET_CATEGORY_OPTIONS.map(
-  (option) => ({ ...option, icon: CATEGORY_ICONS[option.value] }),
-);
+export function listCategoryOptions(): ChoiceOption<TicketCategory>[] {
+  return TICKET_CATEGORY_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: i18n.t(label),
+    icon: CATEGORY_ICONS[value],
+  }));
+}
 
 export const STATE_ICONS: Record<TicketState, IconName> = {
   submitted: 'paper-plane-outline',
@@ -26,5 +31,5 @@ export const STATE_ICONS: Record<TicketState, IconName> = {
 };
 
 export function getStateChip(state: TicketState): StateChipProps {
-  return { label: TICKET_STATE_LABELS[state], tone: TICKET_STATE_TONES[state] };
+  return { label: i18n.t(TICKET_STATE_LABELS[state]), tone: TICKET_STATE_TONES[state] };
 }

@@ -22,14 +22,11 @@ import {
   type Segments,
 } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
-import { CATEGORY_OPTIONS, STATE_ICONS } from './ticket-appearance';
+import { listCategoryOptions, STATE_ICONS } from './ticket-appearance';
 import { BoardTicketCard } from './ticket-card';
 import { TicketStateSelector } from './ticket-state-selector';
 
-const FILTER_OPTIONS: ChoiceOption<TicketCategory | 'all'>[] = [
-  { value: 'all', label: 'All' },
-  ...CATEGORY_OPTIONS,
-];
+const ALL_CATEGORIES_OPTION: ChoiceOption<'all'> = { value: 'all', label: 'All' };
 
 const EMPTY_TEXTS: Record<TicketState, { title: string; message: string }> = {
   submitted: { title: 'No new requests', message: 'Requests appear here as residents send them.' },
@@ -89,7 +86,7 @@ function CommunityTicketList({ tabHeader, header }: SegmentLayout): ReactElement
           <TicketStateSelector counts={countsQuery.data} value={state} onChange={setState} />
           <ChipGroup
             isScrollable
-            options={FILTER_OPTIONS}
+            options={[ALL_CATEGORIES_OPTION, ...listCategoryOptions()]}
             value={category ?? 'all'}
             onChange={(value) => setCategory(value === 'all' ? undefined : value)}
           />

@@ -3,6 +3,7 @@ import { formatTicketAge } from '@foyer/contracts/ticket-text';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
 import { Card, CardHeader, IconText, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTimeZone } from '../memberships/current-membership';
@@ -14,20 +15,25 @@ interface TicketCardProps {
 }
 
 function PhotoCountFact({ ticket }: TicketCardProps): ReactElement | null {
+  const { i18n } = useLingui();
   const photoCount = ticket.photoUrls.length;
   if (photoCount === 0) return null;
   return (
-    <IconText icon="image-outline" text={photoCount === 1 ? '1 photo' : `${photoCount} photos`} />
+    <IconText
+      icon="image-outline"
+      text={i18n.t('{photoCount, plural, one {# photo} other {# photos}}', { photoCount })}
+    />
   );
 }
 
 export function ResidentTicketCard({ ticket }: TicketCardProps): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   return (
     <Card onPress={() => router.navigate(`/tickets/${ticket.id}`)}>
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
-        title={TICKET_CATEGORY_LABELS[ticket.category]}
+        title={i18n.t(TICKET_CATEGORY_LABELS[ticket.category])}
         subtitle={formatTimeAgo(ticket.createdAt, timeZone)}
         chip={getStateChip(ticket.state)}
       />
@@ -38,13 +44,14 @@ export function ResidentTicketCard({ ticket }: TicketCardProps): ReactElement {
 }
 
 export function BoardTicketCard({ ticket }: TicketCardProps): ReactElement {
+  const { i18n } = useLingui();
   const timeZone = useTimeZone();
   return (
     <Card onPress={() => router.navigate(`/tickets/${ticket.id}`)}>
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
         title={formatTicketLocation(ticket)}
-        subtitle={`${TICKET_CATEGORY_LABELS[ticket.category]} · ${formatTicketAge(ticket, timeZone)}`}
+        subtitle={`${i18n.t(TICKET_CATEGORY_LABELS[ticket.category])} · ${formatTicketAge(ticket, timeZone)}`}
         chip={getStateChip(ticket.state)}
       />
       <Text numberOfLines={2}>{ticket.description}</Text>

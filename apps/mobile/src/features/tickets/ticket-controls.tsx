@@ -2,6 +2,7 @@ import { useTicketAssignees, useUpdateTickets } from '@foyer/api-client/tickets'
 import { TICKET_PRIORITY_OPTIONS } from '@foyer/contracts/ticket-labels';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { Card, ChipGroup, QueryState, RowGroup, SwitchRow } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
@@ -39,14 +40,15 @@ export function AssignmentCard({ ticket }: { ticket: Ticket }): ReactElement {
 }
 
 export function PermissionSwitch({ ticket }: { ticket: Ticket }): ReactElement {
+  const { i18n } = useLingui();
   const update = useUpdateTickets(useCurrentMembership().communityId, [ticket.id]);
   const { permissionToEnter } = { ...ticket, ...(update.isPending && update.variables) };
   return (
     <View>
       <RowGroup>
         <SwitchRow
-          title="Permission to enter"
-          subtitle="Staff may come in while nobody is home"
+          title={i18n.t('Permission to enter')}
+          subtitle={i18n.t('Staff may come in while nobody is home')}
           value={permissionToEnter}
           disabled={update.isPending}
           onValueChange={(value) => update.mutate({ permissionToEnter: value })}

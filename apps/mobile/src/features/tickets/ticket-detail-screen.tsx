@@ -3,6 +3,7 @@ import { formatTicketLocation, TICKET_CATEGORY_LABELS } from '@foyer/contracts/t
 import { isTicketOpen } from '@foyer/contracts/ticket-states';
 import { canChangePermissionToEnter, type TicketDetail } from '@foyer/contracts/tickets';
 import { Card, CardHeader, DetailScreen, IconText, SectionHeader, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import { AssigneeFact, PermissionFact, TicketFacts, TicketMarks } from './ticket
 import { TicketTimeline } from './ticket-timeline';
 
 function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
+  const { i18n } = useLingui();
   const { userId } = useCurrentMembership();
   const canWorkTickets = useHasStaffPermission('tickets.work');
   const photos = ticket.photoUrls.map((url, index) => ({
@@ -31,7 +33,7 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
     <Card>
       <CardHeader
         icon={CATEGORY_ICONS[ticket.category]}
-        title={TICKET_CATEGORY_LABELS[ticket.category]}
+        title={i18n.t(TICKET_CATEGORY_LABELS[ticket.category])}
         subtitle={formatTicketLocation(ticket)}
         chip={getStateChip(ticket.state)}
       />
@@ -48,6 +50,7 @@ function TicketSummary({ ticket }: { ticket: TicketDetail }): ReactElement {
 }
 
 export function TicketDetailScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { communityId, userId } = useCurrentMembership();
   const canWorkTickets = useHasStaffPermission('tickets.work');
@@ -65,8 +68,11 @@ export function TicketDetailScreen(): ReactElement {
 
   return (
     <ScreenLoader
-      title="Request"
-      notFoundTitle="This request is no longer available"
+      title={i18n.t({ id: 'tickets.detail', message: 'Request' })}
+      notFoundTitle={i18n.t({
+        id: 'tickets.not_found',
+        message: 'This request is no longer available',
+      })}
       query={ticketQuery}
     >
       {(ticket) => (
@@ -81,7 +87,7 @@ export function TicketDetailScreen(): ReactElement {
           {canWorkTickets && isTicketOpen(ticket) && <AssignmentCard ticket={ticket} />}
           {canWorkTickets && <TicketContacts contacts={ticket.contacts} />}
           {ticket.resolvedAt !== null && <TicketRatingCard ticketId={ticket.id} />}
-          <SectionHeader title="Timeline" />
+          <SectionHeader title={i18n.t('Timeline')} />
           <View onLayout={() => revealOwnNewComment(ticket)}>
             <TicketTimeline entries={ticket.timeline} />
           </View>

@@ -10,6 +10,7 @@ import {
   SpringPressable,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 
 interface TicketStateSelectorProps {
@@ -24,12 +25,13 @@ export function TicketStateSelector({
   value,
   onChange,
 }: TicketStateSelectorProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   return (
     <Card role="radiogroup" style={styles.grid}>
       {TICKET_STATES.map((state) => {
         const isSelected = state === value;
-        const label = TICKET_STATE_LABELS[state];
+        const label = i18n.t(TICKET_STATE_LABELS[state]);
         return (
           <SpringPressable
             key={state}

@@ -11,6 +11,7 @@ import {
   Text,
   type Tone,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -31,11 +32,12 @@ interface TimelineItemProps {
 }
 
 function TimelineItem({ entry, title, isLast }: TimelineItemProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const { userId, community } = useCurrentMembership();
   const { body, photos } = entry;
   const { icon, tone } = getAppearance(entry);
-  const author = entry.authorId === userId ? 'You' : entry.authorName;
+  const author = entry.authorId === userId ? i18n.t('You') : entry.authorName;
   const time = formatDateTime(entry.at, community.timezone);
 
   return (

@@ -11,6 +11,7 @@ import {
   SPACING,
   Text,
 } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +19,18 @@ import { useTimeZone } from '../memberships/current-membership';
 import { SignedImage } from '../photos/signed-image';
 
 export function VideoCard({ video }: { video: Video }): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const date = formatDate(video.createdAt, useTimeZone());
   const duration = formatVideoDuration(video.durationS ?? 0);
 
   return (
     <Card
-      accessibilityLabel={`Play ${video.title}, ${duration}, ${date}`}
+      accessibilityLabel={i18n.t('Play {title}, {duration}, {date}', {
+        title: video.title,
+        duration,
+        date,
+      })}
       onPress={() => router.navigate(`/videos/${video.id}`)}
       style={styles.card}
     >
@@ -49,9 +55,10 @@ export function VideoCard({ video }: { video: Video }): ReactElement {
 }
 
 export function VideoCardSkeleton(): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   return (
-    <Card accessible aria-busy aria-label="Loading" style={styles.card}>
+    <Card accessible aria-busy aria-label={i18n.t('Loading')} style={styles.card}>
       <Skeleton height={180} radius={RADII.control} />
       <View style={styles.details}>
         <Skeleton width="70%" />

@@ -1,6 +1,7 @@
 import type { PlayableVideo } from '@foyer/contracts/videos';
 import { COLOR_SCHEMES } from '@foyer/design-tokens';
 import { Card, createThemedStyles, ErrorState, SPACING, useTheme } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { Stack, useIsFocused } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -22,6 +23,7 @@ function PlayerSession({
   startPositionS,
   ...playerProps
 }: PlayerSessionProps): ReactElement {
+  const { i18n } = useLingui();
   const { VideoPlayer } = useAdapters();
   const origin = useServerOrigin();
   const { colors } = useTheme();
@@ -38,7 +40,7 @@ function PlayerSession({
       {!hasLoaded && (
         <View style={styles.loadingOverlay}>
           <ActivityIndicator
-            accessibilityLabel="Loading video"
+            accessibilityLabel={i18n.t('Loading video')}
             size="large"
             color={colors.onOverlay}
           />
@@ -55,6 +57,7 @@ interface VideoPlaybackProps {
 }
 
 export function VideoPlayback({ video, refetchVideo }: VideoPlaybackProps): ReactElement {
+  const { i18n } = useLingui();
   const styles = useStyles();
   const windowSize = useWindowDimensions();
   const isCallActive = useIsCallActive();
@@ -83,7 +86,7 @@ export function VideoPlayback({ video, refetchVideo }: VideoPlaybackProps): Reac
       <Stack.Screen options={{ orientation: isFullScreen ? 'all' : 'portrait_up' }} />
       {hasFailed && !isPlayerMounted ? (
         <Card>
-          <ErrorState title="The video didn’t play" onRetry={retryPlayback} />
+          <ErrorState title={i18n.t('The video didn’t play')} onRetry={retryPlayback} />
         </Card>
       ) : (
         <View style={[styles.frame, { height }]}>

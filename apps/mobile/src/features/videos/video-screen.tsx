@@ -1,6 +1,7 @@
 import { usePlayableVideo } from '@foyer/api-client/videos';
 import { formatDate } from '@foyer/contracts/time-format';
 import { DetailScreen, SPACING, Text } from '@foyer/mobile-ui';
+import { useLingui } from '@lingui/react';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { VideoCardSkeleton } from './video-card';
 import { VideoPlayback } from './video-playback';
 
 export function VideoScreen(): ReactElement {
+  const { i18n } = useLingui();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { community } = useCurrentMembership();
   const query = usePlayableVideo(community.id, id);
@@ -18,8 +20,8 @@ export function VideoScreen(): ReactElement {
 
   return (
     <ScreenLoader
-      title="Media Center"
-      notFoundTitle="This video is no longer available"
+      title={i18n.t('Media Center')}
+      notFoundTitle={i18n.t('This video is no longer available')}
       query={query}
       skeleton={<VideoCardSkeleton />}
     >
