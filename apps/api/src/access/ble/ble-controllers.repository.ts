@@ -1,5 +1,5 @@
 import type { BleConfiguration } from '@foyer/contracts/ble';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
@@ -21,10 +21,18 @@ export async function upsertRevocations(
         target: [bleRevocations.doorId, bleRevocations.grantId],
         set: {
           serialNumber: sql`greatest(${bleRevocations.serialNumber}, excluded.serial_number)`,
-          expiresAt: sql`excluded.expires_at`,
+          expiresAt: sql`greatest(${bleRevocations.expiresAt}, excluded.expires_at)`,
         },
       }),
   );
+}
+
+export async function selectExistingDoorIds(
+  { orm }: Executor,
+  doorIds: string[],
+): Promise<string[]> {
+  const rows = await orm.select({ id: doors.id }).from(doors).where(inArray(doors.id, doorIds));
+  return rows.map(({ id }) => id);
 }
 
 export async function deleteExpiredRevocations({ orm }: Executor, now: Date): Promise<void> {

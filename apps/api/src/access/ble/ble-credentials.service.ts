@@ -1,7 +1,6 @@
 import { CREDENTIAL_LIFETIME_MS } from '@foyer/ble-protocol/credential';
 import type { BleCredential } from '@foyer/contracts/ble';
-import { isEntitledToDoor, type MemberAccess } from '@foyer/contracts/door-access';
-import { hasMovedIn } from '@foyer/contracts/membership-period';
+import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
@@ -18,16 +17,12 @@ import { deleteExpiredRevocations } from './ble-controllers.repository';
 import type { GrantedDoor, GrantScope } from './ble-grants.repository';
 import * as repository from './ble-grants.repository';
 import { BleRevocationsService } from './ble-revocations.service';
+import { coversLifetime } from './credential-lifetime';
 import { CredentialSigner } from './credential-signer';
 import { getClockSerialNumber } from './serial-numbers';
 
 function isAccessAllowed({ isSignedIn, member, door }: GrantedDoor): boolean {
   return isSignedIn && !door.retiredAt && isEntitledToDoor(member, door);
-}
-
-/** A controller may be offline at the move-out, so no credential is valid outside the membership. */
-function coversLifetime(member: MemberAccess, now: Date, expiresAt: Date): boolean {
-  return hasMovedIn(member, now) && (!member.endsAt || expiresAt <= member.endsAt);
 }
 
 /** Issues credentials, and revokes those whose holder loses access. */

@@ -1,6 +1,6 @@
 import type { Beacon } from '@foyer/ble-protocol/advertisement';
-import type { MemberAccess } from '@foyer/contracts/door-access';
-import { and, eq, isNotNull, lte, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import type { DoorAccessPolicy, MemberAccess } from '@foyer/contracts/door-access';
+import { and, eq, isNotNull, isNull, lte, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
 import { memberSelection } from '#identity/memberships/member-selection';
 import { memberships } from '#identity/memberships/memberships.tables';
@@ -130,16 +130,32 @@ export function selectUserDoors({ orm }: Executor, userId: string): Promise<{ id
     .where(eq(memberships.userId, userId));
 }
 
-/** Pairs the membership with every door in service in its community. */
+/** One membership, even an ended one, or the current members of a unit or of a door's community. */
+export type MemberDoorScope = { membershipId: string } | { unitId: string } | { doorId: string };
+
+function buildScopeCondition(scope: MemberDoorScope): SQL | undefined {
+  if ('membershipId' in scope) return eq(memberships.id, scope.membershipId);
+  return and(
+    isNull(memberships.endedAt),
+    'unitId' in scope ? eq(memberships.unitId, scope.unitId) : eq(doors.id, scope.doorId),
+  );
+}
+
+/** Pairs memberships with the doors in service in their community. */
 export function selectMemberDoors(
   { orm }: Executor,
-  membershipId: string,
-): Promise<Pick<GrantedDoor, 'member' | 'door'>[]> {
+  scope: MemberDoorScope,
+): Promise<{ membershipId: string; member: MemberAccess; door: DoorAccessPolicy }[]> {
+  const { id, communityId, audience, building } = doors;
   return orm
-    .select({ member: memberSelection, door: doors })
+    .select({
+      membershipId: memberships.id,
+      member: memberSelection,
+      door: { id, communityId, audience, building },
+    })
     .from(memberships)
     .innerJoin(doors, and(eq(doors.communityId, memberships.communityId), isDoorInService))
-    .where(eq(memberships.id, membershipId));
+    .where(buildScopeCondition(scope));
 }
 
 export async function deleteExpiredGrants({ orm }: Executor, now: Date): Promise<void> {

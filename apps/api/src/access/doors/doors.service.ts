@@ -43,6 +43,8 @@ function translateDuplicateBeacon(error: unknown): never {
 export class DoorsService implements OnModuleInit {
   /** A door was retired, or its mode or any setting other than DISPLAY_SETTINGS changed. */
   readonly doorUpdated = new TransactionalEvent<DoorRow>();
+  /** A door's audience or building changed. It follows doorUpdated. */
+  readonly audienceChanged = new TransactionalEvent<DoorRow>();
 
   constructor(
     private readonly database: Database,
@@ -195,6 +197,9 @@ export class DoorsService implements OnModuleInit {
       rulesVersion,
     });
     await this.doorUpdated.runHandlers(transaction, row);
+    if (row.audience !== lockedDoor.audience || row.building !== lockedDoor.building) {
+      await this.audienceChanged.runHandlers(transaction, row);
+    }
     return this.toDoor({ ...lockedDoor, ...row });
   }
 
