@@ -1,6 +1,5 @@
 import { connect, createServer, type Socket } from 'node:net';
-import { onTestFinished } from 'vitest';
-import { LOOPBACK_HOST, listenOnLoopback } from '../../support/loopback';
+import { LOOPBACK_HOST, listenOnLoopback } from './loopback';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
@@ -53,10 +52,9 @@ export class FaultProxy {
 
   private constructor(public serverUrl: string) {}
 
-  /** By default the proxy closes when the current test finishes. */
   static async start(
     serverUrl: string,
-    addCleanupCallback: (callback: () => void) => void = onTestFinished,
+    addCleanupCallback: (callback: () => void) => void,
   ): Promise<FaultProxy> {
     const proxy = new FaultProxy(serverUrl);
     const url = new URL(serverUrl);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@foyer/api-client/client';
 import { sendUnlock } from '@foyer/api-client/unlock';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { FaultProxy } from '../support/fault-proxy';
 import { setUpCluster } from './support/cluster';
 import { createClusterCommunity } from './support/cluster-community';
-import { FaultProxy } from './support/fault-proxy';
 
 function createSkewEnvironment(skewMs) {
   return {
@@ -65,7 +65,7 @@ describe('processes whose clocks are 5 minutes apart', () => {
 
 describe('a request that arrives after the phone’s timeout', () => {
   it('opens nothing after being held in the network', async () => {
-    const phoneProxy = await FaultProxy.start(behindNode.url);
+    const phoneProxy = await FaultProxy.start(behindNode.url, onTestFinished);
     const api = await connectPhone(phoneProxy.url);
     phoneProxy.stallConnections();
     const { requests, outcome } = tapDoor(api);

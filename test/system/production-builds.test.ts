@@ -6,7 +6,7 @@ import { TestClient } from '@foyer/api/test/test-client';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { installController } from '../support/controller-process';
 import { Deployment } from '../support/deployment';
-import { FaultProxy } from './support/fault-proxy';
+import { FaultProxy } from '../support/fault-proxy';
 
 const MANAGER_EMAIL = 'morgan@example.com';
 

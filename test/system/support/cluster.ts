@@ -5,8 +5,8 @@ import { TestClient } from '@foyer/api/test/test-client';
 import { startSmtpInbox } from '@foyer/dev-server/smtp-inbox';
 import { afterAll, afterEach, expect } from 'vitest';
 import { Deployment } from '../../support/deployment';
+import { FaultProxy } from '../../support/fault-proxy';
 import { GATEWAY_TOKEN_ENVIRONMENT } from '../../support/gateway-process';
-import { FaultProxy } from './fault-proxy';
 import { LogAudit } from './log-audit';
 
 export type Cluster = Awaited<ReturnType<typeof setUpCluster>>;

@@ -9,7 +9,7 @@ import { FakeRelay } from '@foyer/door-controller/test/fake-relay';
 import { InMemoryPeripheral } from '@foyer/door-controller/test/in-memory-peripheral';
 import { createStateDirectory } from '@foyer/door-controller/test/state-directory';
 import { expect, onTestFinished } from 'vitest';
-import { FaultProxy } from './fault-proxy';
+import { FaultProxy } from '../../support/fault-proxy';
 
 /** A door in a new community, with a resident and a real controller behind a FaultProxy. */
 export async function createControlledDoor(
@@ -22,7 +22,7 @@ export async function createControlledDoor(
   const door = await createDoor(community, input);
   const { id } = door;
   const stateDirectory = await createStateDirectory();
-  const proxy = await FaultProxy.start(api.url);
+  const proxy = await FaultProxy.start(api.url, onTestFinished);
   const peripheral = new InMemoryPeripheral();
   const logMessages: string[] = [];
   const logger = createLogger('warn', { write: (line) => logMessages.push(JSON.parse(line).msg) });
