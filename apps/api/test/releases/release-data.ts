@@ -69,6 +69,7 @@ async function createEntryData(community, resident) {
     keyId: key.id,
     keyUrl: key.url,
     keyPin: key.pin,
+    passUrl: pass.url,
     passPin: pass.pin,
     personalPin: await createPersonalPin(community, resident),
     bleCredential: credential,
@@ -103,11 +104,12 @@ async function createHouseholdData(community, resident) {
     email: 'noor@example.com',
   });
   const rosterLines = ['Building,Unit,Name', 'North,1,Ada Obi'];
-  await importRoster(community, rosterLines, {}, await createApiKey(community)).expect(201);
+  const apiKey = await createApiKey(community);
+  await importRoster(community, rosterLines, {}, apiKey).expect(201);
   await resident.put('/push-token', { token: randomUUID() });
   await resident.patch('/notification-settings', { type: 'reward', isEnabled: false });
   const invite = await manager.post(`${path}/invites`, { role: 'resident', unitId: unit.id });
-  return { inviteCode: invite.body.inviteCode };
+  return { inviteCode: invite.body.inviteCode, apiKeyToken: apiKey.token };
 }
 
 async function createServiceData(community, resident) {
@@ -165,7 +167,7 @@ export async function createReleaseData(api) {
     ...(await createHouseholdData(community, resident)),
     ...(await createServiceData(community, resident)),
   };
-  await addAuthenticator(community.manager, api.clock.getNow());
+  const { secret } = await addAuthenticator(community.manager, api.clock.getNow());
   await community.manager.post('/users/me/authenticator/setup').expect(201);
   await api.runDueJobs();
   await api.app.get(RestoreRecoveryService).reapplyLosses();
@@ -179,6 +181,7 @@ export async function createReleaseData(api) {
     recordedAt: api.clock.getNow().toISOString(),
     appSecret: api.config.APP_SECRET,
     ...clientState,
+    authenticator: { identifier: community.manager.email, secret },
     signIn: { identifier: resident.email, code: api.outbox.findSignInCode(resident.email) },
   };
 }

@@ -3,6 +3,7 @@ import { decodeBase64 } from '@foyer/ble-protocol/bytes';
 import { verifyCredential } from '@foyer/ble-protocol/credential';
 import { DOOR_CONTROLLER_NAMESPACE } from '@foyer/contracts/door-controllers';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createTotpCode } from '../support/authenticator-factories';
 import { FakeDoorController } from '../support/fake-door-controller';
 import { joinWithCode } from '../support/resident-factories';
 import { TestClient } from '../support/test-client';
@@ -10,6 +11,7 @@ import { enterPin } from '../support/test-kiosks';
 import { connectSocket } from '../support/test-sockets';
 import { RELEASE_VERSIONS, setUpUpgradedApi } from './set-up-upgraded-api';
 
+const VERSIONS_BEFORE_0_3 = ['0.1.0', '0.2.0'];
 const MAIL_JOB_NAMES = ['send_next_invite', 'send_device_alert_mail'];
 
 /** Each value that a migration moves has a test of its own below. */
@@ -30,6 +32,8 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
   const { api, clientState, storedTables, migratedTables } = await setUpUpgradedApi(version);
   const resident = new TestClient(api.url, clientState.residentToken);
   const path = `/communities/${clientState.communityId}`;
+  /** A release has no secret of a feature that came after it. */
+  const isRecorded = (secretName) => secretName in clientState;
   let controller: FakeDoorController;
 
   beforeAll(async () => {
@@ -47,18 +51,20 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
     }
   });
 
-  it('the community has no retention period until a manager chooses one', async () => {
-    expect((await resident.get(path)).body).toMatchObject({
-      accessLogRetentionDays: null,
-      isRetentionChosen: false,
+  if (VERSIONS_BEFORE_0_3.includes(version)) {
+    it('the community has no retention period until a manager chooses one', async () => {
+      expect((await resident.get(path)).body).toMatchObject({
+        accessLogRetentionDays: null,
+        isRetentionChosen: false,
+      });
     });
-  });
 
-  it('unsent mail is in the outbox', () => {
-    const kinds = migratedTables['public.outbox_messages'].map(({ kind }) => kind);
+    it('unsent mail is in the outbox', () => {
+      const kinds = migratedTables['public.outbox_messages'].map(({ kind }) => kind);
 
-    expect(kinds).toEqual(['invite', 'device_alert']);
-  });
+      expect(kinds).toEqual(['invite', 'device_alert']);
+    });
+  }
 
   it('a stored session opens a door through its paired controller', async () => {
     const response = await resident.post(`${path}/doors/${clientState.doorId}/unlock`, {
@@ -68,8 +74,8 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
     expect(response.body).toMatchObject({ result: 'granted', relayStatus: 'pulsed' });
   });
 
-  it('a key link opens its door', async () => {
-    const holder = new TestClient(api.url, new URL(clientState.keyUrl).hash.slice(1));
+  it.each(['keyUrl', 'passUrl'].filter(isRecorded))('%s opens its door', async (secretName) => {
+    const holder = new TestClient(api.url, new URL(clientState[secretName]).hash.slice(1));
 
     const response = await holder.post(`/key/doors/${clientState.doorId}/unlock`, {
       requestId: randomUUID(),
@@ -78,11 +84,14 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
     expect(response.status).toBe(200);
   });
 
-  it('a paired kiosk accepts a key’s PIN', async () => {
-    const kiosk = new TestClient(api.url, clientState.kioskToken);
+  it.each(['keyPin', 'passPin', 'personalPin'].filter(isRecorded))(
+    'a paired kiosk accepts %s',
+    async (secretName) => {
+      const kiosk = new TestClient(api.url, clientState.kioskToken);
 
-    expect((await enterPin(kiosk, clientState.keyPin)).status).toBe(204);
-  });
+      expect((await enterPin(kiosk, clientState[secretName])).status).toBe(204);
+    },
+  );
 
   it('a key’s link and PIN decrypt for its issuer', async () => {
     const response = await resident.get(`${path}/keys/${clientState.keyId}`);
@@ -106,6 +115,30 @@ describe.each(RELEASE_VERSIONS)('after an upgrade from release %s', async (versi
 
     expect(response.body.user).toMatchObject({ displayName: 'Zoë O’Neill' });
   });
+
+  if (isRecorded('authenticator')) {
+    it('an authenticator’s code is accepted', async () => {
+      const { identifier, secret } = clientState.authenticator;
+      await api.anonymous.post('/auth/codes', { identifier }).expect(200);
+      const code = api.outbox.findSignInCode(identifier);
+      const { challenge } = (await api.anonymous.post('/auth/sessions', { identifier, code })).body;
+
+      const response = await api.anonymous.post('/auth/authenticator/sessions', {
+        challenge,
+        authenticatorCode: createTotpCode(secret, api.clock.getNow()),
+      });
+
+      expect(response.status).toBe(201);
+    });
+  }
+
+  if (isRecorded('apiKeyToken')) {
+    it('an API key is accepted', async () => {
+      const program = new TestClient(api.url, clientState.apiKeyToken);
+
+      expect((await program.get(`${path}/units`)).status).toBe(200);
+    });
+  }
 
   it('an invite code is accepted', async () => {
     expect((await joinWithCode(api, clientState.inviteCode)).status).toBe(201);
