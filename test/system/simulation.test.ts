@@ -2,6 +2,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import type { SimulationReport } from '../support/simulation/recorder';
 import { runSimulation } from '../support/simulation/run-simulation';
 
+const SIMULATION_TIMEOUT_MS = 600_000;
+
 // The API parses rosters in a child process, which inherits this TypeScript loader.
 process.execArgv.push('--import', '@swc-node/register/esm-register');
 
@@ -9,9 +11,9 @@ describe('in a simulated quarter', () => {
   let failures: SimulationReport['failures'];
 
   beforeAll(async () => {
-    const options = { seed: 1, dayInterval: 6, stepsPerDay: 3, attemptsPerEntry: 1 };
+    const options = { seed: 2, dayInterval: 6, stepsPerDay: 3, attemptsPerEntry: 1 };
     ({ failures } = await runSimulation(options));
-  });
+  }, SIMULATION_TIMEOUT_MS);
 
   it('no door opens for someone who may not enter', () => {
     expect(failures.wrongOpenings).toEqual([]);

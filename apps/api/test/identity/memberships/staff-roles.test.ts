@@ -166,9 +166,12 @@ describe('a change of role', () => {
 
     await changeRole(member, 'concierge').expect(204);
 
-    const revokedDoorIds = (await api.runQuery('select door_id from ble_revocations')).map(
-      (row) => row.door_id,
+    const revocations = await api.runQuery(
+      `select door_id from ble_revocations
+       where grant_id = $1 or grant_id in (select id from ble_grants where membership_id = $1)`,
+      [member.membershipId],
     );
+    const revokedDoorIds = revocations.map((row) => row.door_id);
     expect(revokedDoorIds).toContain(officeDoor.id);
     expect(revokedDoorIds).not.toContain(southDoor.id);
   });
