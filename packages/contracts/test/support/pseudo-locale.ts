@@ -4,7 +4,8 @@
  */
 export const PSEUDO_LOCALE = 'zh-Hans';
 
-const PROPER_NAME = /\b(Android|API|English|Español|Foyer|iOS|iPhone|JSON|PIN|Wi-Fi|[GM]B)\b/g;
+const PROPER_NAME =
+  /\b(Android|API|Bugsnag|English|Español|Foyer|iOS|iPhone|JSON|PIN|Wi-Fi|[GM]B)\b/g;
 const ADDRESS_OR_CODE = /https?:\/\/[!-~]+|[\w.+-]+@[\w.-]+|[A-Z\d]{4}(-[A-Z\d]{4})+/g;
 const ENUM_VALUE = /^[a-z_]*$/;
 
