@@ -11,8 +11,7 @@ describe('in a simulated quarter', () => {
   let failures: SimulationReport['failures'];
 
   beforeAll(async () => {
-    const options = { seed: 2, dayInterval: 6, stepsPerDay: 3, attemptsPerEntry: 1 };
-    ({ failures } = await runSimulation(options));
+    ({ failures } = await runSimulation({ seed: 2, dayInterval: 6, stepsPerDay: 3 }));
   }, SIMULATION_TIMEOUT_MS);
 
   it('no door opens for someone who may not enter', () => {
