@@ -210,6 +210,14 @@ describe('the inbox', () => {
     expect(await findNoticeHeading()).toBeOnTheScreen();
   });
 
+  it('shows a notification of a type that only a newer server knows', async () => {
+    const inbox = createPage([createNotification({ type: 'unknown_type' })]);
+
+    await renderApp({ path: '/notifications', replies: { ...replies, [INBOX_ROUTE]: inbox } });
+
+    expect(await screen.findByRole('button', { name: /^Unread, Water off/ })).toBeOnTheScreen();
+  });
+
   it('marks everything as read', async () => {
     const { api } = await renderApp({ path: '/notifications', replies });
     await screen.findByRole('button', { name: /^Unread, Water off/ });

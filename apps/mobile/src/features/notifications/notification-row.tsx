@@ -20,7 +20,9 @@ export function NotificationRow({ notification }: { notification: Notification }
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const { title, body, isRead } = notification;
-  const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
+  // A newer server can send a type that this build does not know.
+  const { icon, tone } =
+    NOTIFICATION_APPEARANCES[notification.type] ?? NOTIFICATION_APPEARANCES.general_notice;
   const timeAgo = formatTimeAgo(notification.createdAt, useTimeZone());
   const summary = `${title}, ${body}, ${timeAgo}`;
 
