@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addResident } from '@foyer/api/test/resident-factories';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
 import { clickButton, confirmAction } from './support/buttons';
@@ -12,13 +13,11 @@ async function waitForInviteCode(backend, email) {
 }
 
 async function createListedUnit(community, label, email = '') {
-  const unit = await community.createUnit({ label });
-  await community.manager
-    .post(`${community.path}/units/${unit.id}/expected-residents`, {
-      displayName: 'Hannah Weiss',
-      email,
-    })
-    .expect(201);
+  return addResident(community, await community.createUnit({ label }), { email });
+}
+
+function openUnit(page, community, unit) {
+  return openPortal(page, community.manager, `/manage/units?unit=${unit.id}`);
 }
 
 test('a partner who is approved in the portal joins and opens the door', async ({
@@ -64,21 +63,67 @@ test('a request that is declined in the portal shows as declined to the resident
   ]);
 });
 
-test('a manager adds a unit and a resident, then sends and revokes an invite', async ({
-  page,
-  backend,
-}) => {
+test('a new unit opens in its panel', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  const hannah = await backend.createUser();
   await openPortal(page, community.manager, '/manage/units');
+
   await clickButton(page, 'Add unit');
   await page.getByLabel('Unit number').fill('007');
   await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog', { name: '007' })).toContainText('Add resident');
+});
+
+test('a manager adds a resident to a unit', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await openUnit(page, community, await community.createUnit({ label: '101' }));
+
   await clickButton(page, 'Add resident');
   await page.getByLabel('Name', { exact: true }).fill('Hannah Weiss');
-  await page.getByLabel('Email (optional)').fill(hannah.email);
+  await page.getByLabel('Email (optional)').fill('hannah@example.com');
   await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('dialog', { name: 'North 101' })).toContainText(
+    /Hannah Weiss.*hannah@example\.com/,
+  );
+});
+
+test('an edit keeps a colleague’s change to another field', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const unit = await community.createUnit({ label: '101' });
+  const hannah = await addResident(community, unit);
+  await openUnit(page, community, unit);
+  await clickButton(page.getByRole('listitem').filter({ hasText: 'Hannah Weiss' }), 'Edit');
+  await page.getByLabel('Name', { exact: true }).fill('Hannah Berg');
+
+  await community.manager.patch(hannah.path, { email: 'berg@example.com' }).expect(200);
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('dialog', { name: 'North 101' })).toContainText(
+    /Hannah Berg.*berg@example\.com/,
+  );
+});
+
+test('Send invite emails a code that joins the unit', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const unit = await community.createUnit();
+  const hannah = await backend.createUser();
+  await addResident(community, unit, { email: hannah.email });
+  await openUnit(page, community, unit);
+
   await clickButton(page, 'Send invite');
+
+  const inviteCode = await waitForInviteCode(backend, hannah.email);
+  expect((await hannah.post('/memberships', { inviteCode })).body.unitId).toBe(unit.id);
+});
+
+test('a revoked invite stops working', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const unit = await community.createUnit();
+  const hannah = await backend.createUser();
+  const { path } = await addResident(community, unit, { email: hannah.email });
+  await community.manager.post(`${path}/invite`).expect(204);
+  await openUnit(page, community, unit);
   const inviteCode = await waitForInviteCode(backend, hannah.email);
 
   await confirmAction(page, 'Revoke');
@@ -87,17 +132,21 @@ test('a manager adds a unit and a resident, then sends and revokes an invite', a
   expect((await hannah.post('/memberships', { inviteCode })).body.code).toBe('invalid_invite_code');
 });
 
-test('a resident found by search is moved out and appears in the unit’s log', async ({
-  page,
-  backend,
-}) => {
+test('a search finds a unit by its resident’s name', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await community.createUnit({ label: '101' });
   await community.createResident({ unit: await community.createUnit({ label: '204' }) });
   await openPortal(page, community.manager, '/manage/units');
+
   await page.getByRole('searchbox').fill('silva');
-  await expect(page.getByRole('row')).toHaveCount(2);
-  await clickButton(page, 'North 204');
+
+  await expect(page.locator('tbody tr')).toHaveText([/North 204/]);
+});
+
+test('a move-out appears in the unit’s log', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident();
+  await openUnit(page, community, resident.unit);
 
   await confirmAction(page, 'Move out');
 
@@ -106,11 +155,8 @@ test('a resident found by search is moved out and appears in the unit’s log', 
 
 test('a manager signs a resident out of a lost phone', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  const resident = await community.createResident({
-    unit: await community.createUnit({ label: '204' }),
-  });
-  await openPortal(page, community.manager, '/manage/units');
-  await clickButton(page, 'North 204');
+  const resident = await community.createResident();
+  await openUnit(page, community, resident.unit);
 
   await confirmAction(page, 'Sign out devices');
   await page.getByText('Ana Silva is signed out of every device').waitFor();

@@ -5,6 +5,7 @@ import type {
   HouseholdFilter,
   HouseholdSummary,
   MoveOutInput,
+  UpdateExpectedResidentInput,
 } from '@foyer/contracts/households';
 import type { Unit, UnitFormInput, UpdateUnitInput } from '@foyer/contracts/units';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
@@ -75,29 +76,33 @@ export function useUpdateUnit(
   });
 }
 
-/** Adds a person to the unit when `residentId` is undefined. */
-export function useSaveExpectedResident(
+export function useAddExpectedResident(
   communityId: string,
   unitId: string,
-  residentId: string | undefined,
 ): UseMutationResult<unknown, Error, ExpectedResidentInput> {
   const api = useApiClient();
-  return useInvalidatingMutation<unknown, ExpectedResidentInput>(
-    [getHouseholdsQueryKey(communityId)],
-    {
-      mutationFn: (body) =>
-        residentId
-          ? api.PUT('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
-              params: { path: { communityId, residentId } },
-              body,
-            })
-          : api.POST('/api/v1/communities/{communityId}/units/{unitId}/expected-residents', {
-              params: { path: { communityId, unitId } },
-              body,
-            }),
-      meta: { hasInlineError: true },
-    },
-  );
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: (body) =>
+      api.POST('/api/v1/communities/{communityId}/units/{unitId}/expected-residents', {
+        params: { path: { communityId, unitId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useUpdateExpectedResident(
+  communityId: string,
+): UseMutationResult<unknown, Error, UpdateExpectedResidentInput & { residentId: string }> {
+  const api = useApiClient();
+  return useInvalidatingMutation([getHouseholdsQueryKey(communityId)], {
+    mutationFn: ({ residentId, ...body }) =>
+      api.PATCH('/api/v1/communities/{communityId}/expected-residents/{residentId}', {
+        params: { path: { communityId, residentId } },
+        body,
+      }),
+    meta: { hasInlineError: true },
+  });
 }
 
 export function useRemoveExpectedResident(

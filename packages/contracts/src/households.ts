@@ -122,6 +122,10 @@ export const expectedResidentInputSchema = z.object({
 });
 export type ExpectedResidentInput = z.infer<typeof expectedResidentInputSchema>;
 
+/** An omitted field stays. An empty `email` or `phone` is removed. */
+export const updateExpectedResidentSchema = expectedResidentInputSchema.partial();
+export type UpdateExpectedResidentInput = z.infer<typeof updateExpectedResidentSchema>;
+
 export const savedResidentSchema = contactSchema.meta({ id: 'SavedResident' });
 export type SavedResident = z.infer<typeof savedResidentSchema>;
 

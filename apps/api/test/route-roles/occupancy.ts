@@ -1,6 +1,7 @@
 export const ROLES_BY_ROUTE = {
   'POST …/units/:unitId/expected-residents': ['manager'],
   'PUT …/expected-residents/:residentId': ['manager'],
+  'PATCH …/expected-residents/:residentId': ['manager'],
   'POST …/expected-residents/:residentId/membership': ['manager'],
   'DELETE …/expected-residents/:residentId': ['manager'],
   'GET …/household': ['resident'],

@@ -5,9 +5,11 @@ import {
   expectedResidentInputSchema,
   type SavedResident,
   savedResidentSchema,
+  type UpdateExpectedResidentInput,
+  updateExpectedResidentSchema,
 } from '@foyer/contracts/households';
 import { type Membership, membershipSchema } from '@foyer/contracts/memberships';
-import { Body, Controller, Delete, HttpStatus, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, HttpStatus, Patch, Post, Put } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -43,10 +45,24 @@ export class ExpectedResidentsController {
     summary: 'Replace the details of a person who has not joined',
     response: savedResidentSchema,
   })
-  updateResident(
+  replaceResident(
     @Principal() manager: MemberPrincipal,
     @IdParam('residentId') residentId: string,
     @Body({ schema: expectedResidentInputSchema }) input: ExpectedResidentInput,
+  ): Promise<SavedResident> {
+    return this.residents.updateResident(manager, residentId, { email: '', phone: '', ...input });
+  }
+
+  @Patch('expected-residents/:residentId')
+  @Endpoint({
+    permission: 'residents.manage',
+    summary: 'Change some details of a person who has not joined',
+    response: savedResidentSchema,
+  })
+  updateResident(
+    @Principal() manager: MemberPrincipal,
+    @IdParam('residentId') residentId: string,
+    @Body({ schema: updateExpectedResidentSchema }) input: UpdateExpectedResidentInput,
   ): Promise<SavedResident> {
     return this.residents.updateResident(manager, residentId, input);
   }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { ExpectedResidentInput } from '@foyer/contracts/households';
+import type {
+  ExpectedResidentInput,
+  UpdateExpectedResidentInput,
+} from '@foyer/contracts/households';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
@@ -109,10 +112,13 @@ export class ExpectedResidentsService implements OnModuleInit {
   updateResident(
     manager: MemberPrincipal,
     residentId: string,
-    input: ExpectedResidentInput,
+    input: UpdateExpectedResidentInput,
   ): Promise<ListedResident> {
     const { communityId } = manager;
-    const details = { ...this.toContactDetails(input), locale: input.locale };
+    const { displayName, email, phone, locale } = input;
+    const details: ResidentChanges = { displayName, locale };
+    if (email !== undefined) details.email = email || null;
+    if (phone !== undefined) details.phone = this.parsePhone(phone);
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
       await lockMembership(transaction, manager);
@@ -271,7 +277,10 @@ export class ExpectedResidentsService implements OnModuleInit {
   }
 
   private toContactDetails({ displayName, email, phone }: ExpectedResidentInput): ContactDetails {
-    const phoneNumber = parsePhoneField('phone', phone, this.config.DEFAULT_PHONE_COUNTRY);
-    return { displayName, email: email || null, phone: phoneNumber };
+    return { displayName, email: email || null, phone: this.parsePhone(phone) };
+  }
+
+  private parsePhone(phone: string | undefined): string | null {
+    return parsePhoneField('phone', phone, this.config.DEFAULT_PHONE_COUNTRY);
   }
 }

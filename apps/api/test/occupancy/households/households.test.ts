@@ -151,6 +151,20 @@ describe('an expected resident', async () => {
     expect(response.body.code).toBe('already_listed');
   });
 
+  it.each([
+    ['patch', { displayName: 'Hannah Berg' }, { displayName: 'Hannah Berg' }],
+    ['patch', { phone: '' }, { phone: null }],
+    ['patch', {}, {}],
+    ['put', { displayName: 'Hannah Weiss' }, { email: null, phone: null }],
+  ])('answers a %s of %j by changing only %j', async (method, input, expectedChanges) => {
+    const details = { displayName: 'Hannah Weiss', email: 'hw@example.org', phone: '+15105550142' };
+    const resident = await addResident(community, await createUnit(community), details);
+
+    const response = await manager[method](resident.path, input);
+
+    expect(response.body).toMatchObject({ ...details, ...expectedChanges });
+  });
+
   it('can be someone who once moved out', async () => {
     const resident = await createResident(community, { displayName: 'Hannah Weiss' });
     await moveOut(community, resident);
@@ -176,10 +190,11 @@ describe('an expected resident', async () => {
       ),
       otherCommunity.manager.post(`${otherCommunity.path}/invite-letters`, { unitId: unit.id }),
       otherCommunity.manager.put(`${otherCommunity.path}/expected-residents/${id}`, input),
+      otherCommunity.manager.patch(`${otherCommunity.path}/expected-residents/${id}`, input),
       otherCommunity.manager.post(`${otherCommunity.path}/expected-residents/${id}/invite`),
       otherCommunity.manager.delete(`${otherCommunity.path}/expected-residents/${id}`),
     ]);
 
-    expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404]);
+    expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404, 404]);
   });
 });

@@ -1,6 +1,6 @@
 import {
   useCreateAccountlessMembership,
-  useSaveExpectedResident,
+  useUpdateExpectedResident,
 } from '@foyer/api-client/households';
 import { useInviteResident } from '@foyer/api-client/invites';
 import { accountlessMembershipSchema, type SavedResident } from '@foyer/contracts/households';
@@ -49,23 +49,15 @@ export function AccountlessResidentDialog({
   );
 }
 
-export function InviteToAppDialog({
-  unitId,
-  resident,
-  onClose,
-}: ResidentDialogProps & { unitId: string }): ReactElement {
+export function InviteToAppDialog({ resident, onClose }: ResidentDialogProps): ReactElement {
   const community = useCommunity();
-  const saveResident = useSaveExpectedResident(community.id, unitId, resident.id);
+  const updateResident = useUpdateExpectedResident(community.id);
   const inviteResident = useInviteResident(community.id, resident.id);
   const { formProps, registerField } = useApiForm({
     schema: z.object({ email: emailSchema }),
     defaultValues: { email: resident.email ?? '' },
     onSubmit: async ({ email }) => {
-      await saveResident.mutateAsync({
-        displayName: resident.displayName,
-        phone: resident.phone ?? '',
-        email,
-      });
+      await updateResident.mutateAsync({ residentId: resident.id, email });
       await inviteResident.mutateAsync();
       toast.success(`Sending an invite to ${email}`);
       onClose();

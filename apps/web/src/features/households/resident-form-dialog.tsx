@@ -1,4 +1,4 @@
-import { useSaveExpectedResident } from '@foyer/api-client/households';
+import { useAddExpectedResident, useUpdateExpectedResident } from '@foyer/api-client/households';
 import { type ExpectedResident, expectedResidentInputSchema } from '@foyer/contracts/households';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
@@ -22,22 +22,20 @@ export function ResidentFormDialog({
   onClose,
 }: ResidentFormDialogProps): ReactElement {
   const { id: communityId, timezone } = useCommunity();
-  const saveResident = useSaveExpectedResident(communityId, unitId, resident?.id);
-  const contactDetails = {
-    displayName: resident?.displayName ?? '',
-    email: resident?.email ?? '',
-    phone: resident?.phone ?? '',
-  };
+  const addResident = useAddExpectedResident(communityId, unitId);
+  const updateResident = useUpdateExpectedResident(communityId);
   const { formProps, registerField } = useApiForm({
     schema: expectedResidentInputSchema.extend({ startsAt: createMoveInSchema(timezone) }),
     defaultValues: {
-      ...contactDetails,
+      displayName: resident?.displayName ?? '',
+      email: resident?.email ?? '',
+      phone: resident?.phone ?? '',
       locale: resident?.locale ?? null,
       startsAt: formatMoveInValue(resident?.startsAt, timezone),
     },
-    onSubmit: async (_input, changes) => {
-      // The route replaces all contact details, so unedited ones are sent as last polled.
-      if (changes) await saveResident.mutateAsync({ ...contactDetails, ...changes });
+    onSubmit: async (input, changes) => {
+      if (!resident) await addResident.mutateAsync(input);
+      else if (changes) await updateResident.mutateAsync({ residentId: resident.id, ...changes });
       onClose();
     },
   });

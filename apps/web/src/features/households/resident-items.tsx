@@ -98,9 +98,7 @@ export function MemberItem({
       <PersonalPinButton member={member} />
       {listing && (
         <DialogButton
-          renderDialog={(onClose) => (
-            <InviteToAppDialog unitId={unitId} resident={listing} onClose={onClose} />
-          )}
+          renderDialog={(onClose) => <InviteToAppDialog resident={listing} onClose={onClose} />}
         >
           Invite to the app
         </DialogButton>
