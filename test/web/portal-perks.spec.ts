@@ -40,6 +40,22 @@ test('a manager finds a claim by name and voids it with a refund', async ({ page
   expect(await getBalance(resident)).toBe(50);
 });
 
+test('a claim links to its resident and their unit', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const resident = await community.createResident();
+  await adjustPoints(community, resident, 50);
+  await redeemReward(resident, await createReward(community));
+
+  await openPortal(page, community.manager, '/manage/perks?tab=claims');
+
+  const links = page.getByRole('table', { name: 'Claims' }).getByRole('link');
+  await expect(links.first()).toHaveAttribute(
+    'href',
+    `/manage/people?person=${resident.membershipId}`,
+  );
+  await expect(links.last()).toHaveAttribute('href', `/manage/units?unit=${resident.unit.id}`);
+});
+
 test('a manager adds points to a balance', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await community.createResident({ displayName: 'Sam Ito' });

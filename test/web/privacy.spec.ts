@@ -86,6 +86,20 @@ test('a manager holds a door’s records and downloads them', async ({ page, bac
   expect(await download.failure()).toBeNull();
 });
 
+test('a hold from the access log takes the filter’s door and range', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const door = await community.createDoor();
+  const logPath = `/manage/access-log?doorId=${door.id}&from=2026-03-02&to=2026-03-03`;
+  await openPortal(page, community.manager, logPath);
+
+  await clickButton(page, 'Hold records');
+
+  const dialog = page.getByRole('dialog');
+  await expect(dialog.getByLabel('Door', { exact: true })).toHaveValue(door.id);
+  await expect(dialog.getByLabel('From', { exact: true })).toHaveValue('2026-03-02T00:00');
+  await expect(dialog.getByLabel('Until', { exact: true })).toHaveValue('2026-03-04T00:00');
+});
+
 test('a manager exports and then erases a former resident', async ({ page, backend }) => {
   const { community, resident } = await createFormerResident(backend);
   await openPortal(page, community.manager, `/manage/people?person=${resident.membershipId}`);

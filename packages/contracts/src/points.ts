@@ -54,6 +54,7 @@ export const residentBalanceSchema = z
   .object({
     id: idSchema.describe('The membership’s id.'),
     displayName: z.string(),
+    unitId: idSchema,
     building: z.string(),
     unitLabel: z.string(),
     pointsBalance: z.int(),

@@ -83,7 +83,9 @@ export type Redemption = z.infer<typeof redemptionSchema>;
 
 export const communityRedemptionSchema = redemptionSchema
   .extend({
+    membershipId: idSchema,
     displayName: z.string(),
+    unitId: idSchema.nullable(),
     building: z.string().nullable(),
     unitLabel: z.string().nullable(),
   })

@@ -108,6 +108,7 @@ export type TicketContact = z.infer<typeof ticketContactSchema>;
 
 export const ticketDetailSchema = ticketSchema
   .extend({
+    creatorMembershipId: idSchema,
     contacts: z
       .array(ticketContactSchema)
       .describe('Empty without tickets.work, and once the ticket is closed or cancelled.'),

@@ -30,6 +30,7 @@ const BALANCE_COLUMNS = {
   id: memberships.id,
   userId: memberships.userId,
   displayName: memberships.nameOnRecord,
+  unitId: units.id,
   building: units.building,
   unitLabel: units.label,
   pointsBalance: memberships.pointsBalance,

@@ -25,7 +25,7 @@ const SUMMARY_COLUMNS = {
 export type RedemptionSummaryRow = Pick<RedemptionRow, keyof typeof SUMMARY_COLUMNS>;
 
 type CommunityRedemptionRow = RedemptionSummaryRow &
-  Pick<CommunityRedemption, 'displayName' | 'building' | 'unitLabel'>;
+  Pick<CommunityRedemption, 'membershipId' | 'displayName' | 'unitId' | 'building' | 'unitLabel'>;
 
 export type RedemptionKey = { communityId: string; redemptionId: string };
 
@@ -105,7 +105,9 @@ export function selectCommunityPage(
   return orm
     .select({
       ...SUMMARY_COLUMNS,
+      membershipId: memberships.id,
       displayName: memberships.nameOnRecord,
+      unitId: units.id,
       building: units.building,
       unitLabel: units.label,
     })

@@ -60,6 +60,7 @@ export class TicketReadsService {
     if (!row) throw createNotFoundError('request');
     return {
       ...toTicket(row, this.photos),
+      creatorMembershipId: row.membershipId,
       thumbnailUrls: row.photoIds.map((photoId) => this.photos.signPhoto(photoId).thumbnailUrl),
       resolvedAt: row.resolvedAt?.toISOString() ?? null,
       contacts: await this.listContacts(member, row),

@@ -3,6 +3,7 @@
 import { useExportAccessLog } from '@foyer/api-client/access-log';
 import { accessLogFilterSchema } from '@foyer/contracts/access-events';
 import type { ReactElement } from 'react';
+import { HoldButton } from '../incident-holds/hold-button';
 import { LogPage } from '../logs/log-page';
 import { useLogFilter } from '../logs/use-log-filter';
 import { useCommunity } from '../portal/community-context';
@@ -18,6 +19,7 @@ export function AccessLogPage(): ReactElement {
       description="Every attempt to open a door, as it happens."
       filter={filter}
       filterControls={<AccessLogFilters />}
+      secondaryAction={<HoldButton doorId={filter?.doorId} from={filter?.from} to={filter?.to} />}
       exportLog={exportLog}
       renderTable={(validFilter) => <AccessLogTable filter={validFilter} />}
     />

@@ -17,7 +17,7 @@ import { Building2, SearchX } from 'lucide-react';
 import Link from 'next/link';
 import { type ReactElement, useState } from 'react';
 import { QueryTable } from '../../components/query-table';
-import { useCommunity } from '../portal/community-context';
+import { useCommunity, useHasPermission } from '../portal/community-context';
 import { UnitStatusChip } from './join-status-chip';
 import { formatNameWithDates } from './person-labels';
 
@@ -56,6 +56,10 @@ const NO_MATCHES: EmptyStateProps = {
 const NO_UNITS: EmptyStateProps = {
   icon: Building2,
   title: 'No units yet',
+  message: 'They appear here once a manager adds them.',
+};
+const NO_UNITS_WITH_IMPORT: EmptyStateProps = {
+  ...NO_UNITS,
   message: 'Import the roster from your property system, or add units one by one.',
   action: (
     <Link href="/manage/import" className={getButtonClasses()}>
@@ -72,6 +76,7 @@ export function UnitsTable({
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<HouseholdFilter>('all');
   const query = useHouseholds(useCommunity().id, { search: searchText, filter });
+  const noUnitsState = useHasPermission('rosters.import') ? NO_UNITS_WITH_IMPORT : NO_UNITS;
 
   return (
     <>
@@ -96,7 +101,7 @@ export function UnitsTable({
         label="Units"
         query={query}
         columns={COLUMNS}
-        empty={searchText || filter !== 'all' ? NO_MATCHES : NO_UNITS}
+        empty={searchText || filter !== 'all' ? NO_MATCHES : noUnitsState}
         onRowSelect={onSelect}
       />
     </>

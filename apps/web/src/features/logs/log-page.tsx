@@ -16,6 +16,7 @@ interface LogPageProps<Filter> {
   /** The result of useLogFilter. */
   filter: Filter | undefined;
   filterControls: ReactNode;
+  secondaryAction?: ReactNode;
   exportLog: UseMutationResult<File, Error, Filter>;
   renderTable: (filter: Filter) => ReactNode;
 }
@@ -25,6 +26,7 @@ export function LogPage<Filter>({
   description,
   filter,
   filterControls,
+  secondaryAction,
   exportLog,
   renderTable,
 }: LogPageProps<Filter>): ReactElement {
@@ -35,14 +37,17 @@ export function LogPage<Filter>({
         title={title}
         description={`${description} ${formatTimeZoneNote(timezone)}`}
         actions={
-          <Button
-            icon={<Download aria-hidden />}
-            disabled={!filter}
-            isLoading={exportLog.isPending}
-            onClick={() => filter && exportLog.mutate(filter, { onSuccess: saveFile })}
-          >
-            Export CSV
-          </Button>
+          <>
+            {secondaryAction}
+            <Button
+              icon={<Download aria-hidden />}
+              disabled={!filter}
+              isLoading={exportLog.isPending}
+              onClick={() => filter && exportLog.mutate(filter, { onSuccess: saveFile })}
+            >
+              Export CSV
+            </Button>
+          </>
         }
       />
       {exportLog.error && (

@@ -11,7 +11,6 @@ import {
   LogIn,
   LogOut,
   type LucideIcon,
-  ShieldAlert,
   TriangleAlert,
   UserCheck,
   WifiOff,
@@ -30,21 +29,6 @@ export interface AttentionItem {
   title: string;
   detail: string;
   href: string;
-}
-
-function listLockdownItems({ devices }: CommunityStatus): AttentionItem[] {
-  const lockedDoors = devices.doors.filter(({ mode }) => mode === 'locked_down');
-  if (lockedDoors.length === 0) return [];
-  return [
-    {
-      id: 'lockdown',
-      icon: ShieldAlert,
-      tone: 'danger',
-      title: 'A lockdown is in force',
-      detail: formatCount(lockedDoors.length, 'door'),
-      href: '/manage/doors',
-    },
-  ];
 }
 
 function listDeviceItems({ community, devices }: CommunityStatus): AttentionItem[] {
@@ -134,7 +118,6 @@ function listPassItems({ community, attention }: CommunityStatus): AttentionItem
 
 /** Most urgent first. A feature adds its function here. */
 const ITEM_SOURCES = [
-  listLockdownItems,
   listDeviceItems,
   listPinAlertItems,
   listWaitingItems,

@@ -33,6 +33,7 @@ interface CommunityCardProps {
 function CommunityCard({ communityCount, isSelected }: CommunityCardProps): ReactElement {
   const { id, name } = useCommunity();
   const statusQuery = useCommunityStatus(communityCount);
+  const hasLockdown = statusQuery.data?.devices.doors.some(({ mode }) => mode === 'locked_down');
   return (
     <Card variant="panel" role="group" aria-label={name} className="overflow-hidden p-0">
       <div className="flex items-start justify-between gap-3 px-5 pt-4 pb-3">
@@ -40,6 +41,8 @@ function CommunityCard({ communityCount, isSelected }: CommunityCardProps): Reac
           <PortalLink href={addCommunityToHref('/manage', id)}>{name}</PortalLink>
         </h3>
         {isSelected && <StateChip tone="info">Selected</StateChip>}
+        {/* The page's banner shows the lockdown of the selected community. */}
+        {!isSelected && hasLockdown && <StateChip tone="danger">Locked down</StateChip>}
       </div>
       <QueryView query={statusQuery}>
         {(status) => (

@@ -1,9 +1,13 @@
+import { getResidentUnit } from '@foyer/contracts/perk-text';
 import type { Photo } from '@foyer/contracts/photos';
+import type { CommunityRedemption } from '@foyer/contracts/rewards';
 import type { LucideIcon } from 'lucide-react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { DialogButton } from '../../components/dialog-button';
 import { PictureThumbnail } from '../photos/picture';
+import { getUnitHref } from '../portal/portal-hrefs';
+import { PortalLink } from '../portal/portal-link';
 
 interface PerkTitleProps {
   perk: { title: string; picture: Photo | null };
@@ -21,6 +25,16 @@ export function PerkTitle({ perk, icon, subtitle }: PerkTitleProps): ReactElemen
       </span>
     </span>
   );
+}
+
+interface ResidentUnitLinkProps {
+  resident: Pick<CommunityRedemption, 'displayName' | 'unitId' | 'building' | 'unitLabel'>;
+}
+
+export function ResidentUnitLink({ resident }: ResidentUnitLinkProps): ReactNode {
+  const unitName = getResidentUnit(resident);
+  if (!resident.unitId) return unitName;
+  return <PortalLink href={getUnitHref(resident.unitId)}>{unitName}</PortalLink>;
 }
 
 interface PerkActionsProps {

@@ -1,11 +1,12 @@
 import { useResidentBalances } from '@foyer/api-client/points';
-import { getResidentName, getResidentUnit } from '@foyer/contracts/perk-text';
+import { getResidentName } from '@foyer/contracts/perk-text';
 import { formatPoints } from '@foyer/contracts/points';
 import { Coins } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
 import { QueryTable } from '../../components/query-table';
 import { formatCount } from '../../components/text-format';
+import { ResidentUnitLink } from '../perks/perk-cells';
 import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
 import { useCommunity } from '../portal/community-context';
 import { PersonLink } from '../portal/portal-link';
@@ -36,7 +37,7 @@ export function BalancesTable(): ReactElement {
               <PersonLink id={resident.id} name={getResidentName(resident)} />
             ),
           },
-          { header: 'Unit', renderCell: getResidentUnit },
+          { header: 'Unit', renderCell: (resident) => <ResidentUnitLink resident={resident} /> },
           { header: 'Balance', renderCell: (resident) => formatPoints(resident.pointsBalance) },
           {
             header: 'Actions',

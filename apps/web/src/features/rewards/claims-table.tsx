@@ -8,7 +8,6 @@ import {
   describeVoiding,
   getRedemptionState,
   getResidentName,
-  getResidentUnit,
   REDEMPTION_STATE_LABELS,
 } from '@foyer/contracts/perk-text';
 import { type CommunityRedemption, REDEMPTION_STATES } from '@foyer/contracts/rewards';
@@ -22,8 +21,10 @@ import { ConfirmedActionButton } from '../../components/confirmed-action-button'
 import { QueryTable } from '../../components/query-table';
 import { setSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
+import { ResidentUnitLink } from '../perks/perk-cells';
 import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
 import { useCommunity, useHasPermission } from '../portal/community-context';
+import { PersonLink } from '../portal/portal-link';
 
 const STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
   value,
@@ -101,8 +102,13 @@ export function ClaimsTable(): ReactElement {
         empty={search ? NO_MATCHES : EMPTY_STATE}
         columns={[
           { header: 'Reward', stackedAs: 'title', renderCell: (claim) => claim.rewardTitle },
-          { header: 'Resident', renderCell: getResidentName },
-          { header: 'Unit', renderCell: getResidentUnit },
+          {
+            header: 'Resident',
+            renderCell: (claim) => (
+              <PersonLink id={claim.membershipId} name={getResidentName(claim)} />
+            ),
+          },
+          { header: 'Unit', renderCell: (claim) => <ResidentUnitLink resident={claim} /> },
           {
             header: 'Code',
             className: 'whitespace-nowrap',

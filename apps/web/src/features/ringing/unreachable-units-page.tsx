@@ -13,6 +13,7 @@ import { PhoneCall } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
+import { UnitLink } from '../portal/portal-link';
 
 const MAX_ROW_COUNT = 200;
 
@@ -40,7 +41,7 @@ function UnitsTable({ units }: { units: UnreachableUnit[] }): ReactElement {
         rows={rows}
         getRowKey={(unit) => unit.id}
         columns={[
-          { header: 'Unit', stackedAs: 'title', renderCell: formatUnitName },
+          { header: 'Unit', stackedAs: 'title', renderCell: (unit) => <UnitLink unit={unit} /> },
           {
             header: 'Why',
             stackedAs: 'line',

@@ -68,7 +68,10 @@ function RatingSection({ ticketId }: { ticketId: string }): ReactElement {
 
 function listFacts(ticket: TicketDetail): { label: string; value: ReactNode }[] {
   const facts = [
-    { label: 'From', value: ticket.creatorName },
+    {
+      label: 'From',
+      value: <PersonLink id={ticket.creatorMembershipId} name={ticket.creatorName} />,
+    },
     { label: 'Assigned to', value: ticket.assigneeName ?? 'Nobody' },
   ];
   if (!ticket.unitId) return facts;
