@@ -11,11 +11,12 @@ interface TabsProps {
 }
 
 export function Tabs({ label, tabs, ...selectionProps }: TabsProps): ReactElement {
+  const columnsClass = tabs.length === 3 ? 'grid-cols-3' : 'grid-cols-2';
   return (
     <RadixTabs.Root defaultValue="0" className="space-y-6" {...selectionProps}>
       <RadixTabs.List
         aria-label={label}
-        className="grid grid-cols-2 sm:flex sm:flex-wrap sm:gap-x-6 sm:border-b print:hidden"
+        className={`grid sm:flex sm:flex-wrap sm:gap-x-6 sm:border-b print:hidden ${columnsClass}`}
       >
         {tabs.map((tab, index) => (
           <RadixTabs.Trigger

@@ -58,7 +58,7 @@ export function AccessLogFilters(): ReactElement {
       <LogFilters
         search={{
           label: 'Search by person',
-          placeholder: 'Search for a resident or guest',
+          placeholder: 'Resident or guest',
           maxLength: MAX_ACCESS_LOG_SEARCH_LENGTH,
         }}
         selects={[

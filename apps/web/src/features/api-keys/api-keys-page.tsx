@@ -35,7 +35,11 @@ export function ApiKeysPage(): ReactElement {
 
   const columns: TableColumn<ApiKey>[] = [
     { header: 'Name', stackedAs: 'title', renderCell: (apiKey) => apiKey.name },
-    { header: 'Role', renderCell: (apiKey) => ROLE_LABELS[apiKey.role] },
+    {
+      header: 'Role',
+      className: 'whitespace-nowrap',
+      renderCell: (apiKey) => ROLE_LABELS[apiKey.role],
+    },
     { header: 'Created by', renderCell: (apiKey) => apiKey.createdByName },
     {
       header: 'Last used',

@@ -28,7 +28,7 @@ export function AuditLogFilters(): ReactElement {
       <LogFilters
         search={{
           label: 'Search subjects',
-          placeholder: 'Search for a person, door or title',
+          placeholder: 'Person, door or title',
           maxLength: MAX_AUDIT_SEARCH_LENGTH,
         }}
         selects={[

@@ -12,7 +12,7 @@ import { type CommunityStatus, useCommunityStatus } from './use-community-status
 
 function FigureList({ status }: { status: CommunityStatus }): ReactElement {
   return (
-    <dl className="flex flex-wrap gap-x-8 gap-y-2 border-b px-5 pb-4">
+    <dl className="flex flex-wrap gap-x-5 gap-y-2 border-b px-5 pb-4 sm:gap-x-8">
       {listSummaries(status).map(({ title, value, href }) => (
         <div key={title}>
           <dt className="text-text-muted text-xs">{title}</dt>

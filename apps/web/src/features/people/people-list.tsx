@@ -38,7 +38,7 @@ const COLUMNS: TableColumn<PersonSummary>[] = [
     renderCell: (person) => <PersonLink id={person.id} name={getPersonName(person)} />,
   },
   { header: 'Unit', renderCell: ({ unit }) => unit && <UnitLink unit={unit} /> },
-  { header: 'Role', renderCell: ({ role }) => ROLE_LABELS[role] },
+  { header: 'Role', className: 'whitespace-nowrap', renderCell: ({ role }) => ROLE_LABELS[role] },
   {
     header: 'Status',
     stackedAs: 'status',

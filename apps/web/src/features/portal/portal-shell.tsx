@@ -32,7 +32,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
         >
           Skip to content
         </a>
-        <div className="fixed inset-y-0 left-0 flex w-64 flex-col gap-4 overflow-y-auto border-r bg-surface p-4 max-lg:hidden">
+        <div className="fixed inset-y-0 left-0 flex w-64 scroll-pb-16 flex-col gap-4 overflow-y-auto border-r bg-surface p-4 max-lg:hidden">
           <FoyerLogo />
           <Sidebar {...sidebarProps} />
         </div>

@@ -69,7 +69,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
                   <Link
                     href={href}
                     aria-current={href === currentHref ? 'page' : undefined}
-                    className="flex min-h-9 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 py-2 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
+                    className="flex min-h-8 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 py-1.5 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
                     onNavigate={(event) => handleNavigate(event, href)}
                   >
                     <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />
@@ -90,7 +90,7 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
         Join a community
       </DialogButton>
       <ThemeSwitch />
-      <div className="flex items-center gap-2 border-t pt-2">
+      <div className="flex items-center gap-2 border-t pt-2 lg:sticky lg:-bottom-4 lg:-mb-4 lg:bg-surface lg:pb-2">
         <Link
           href={ACCOUNT_HREF}
           aria-current={currentHref === ACCOUNT_HREF ? 'page' : undefined}

@@ -29,7 +29,7 @@ function AuthenticatorChip({ member }: { member: Manager }): ReactElement {
 
 const COLUMNS: TableColumn<Manager>[] = [
   { header: 'Name', stackedAs: 'title', renderCell: getPersonName },
-  { header: 'Role', renderCell: ({ role }) => ROLE_LABELS[role] },
+  { header: 'Role', className: 'whitespace-nowrap', renderCell: ({ role }) => ROLE_LABELS[role] },
   { header: 'Contact', renderCell: formatContact },
   { header: 'Unit', renderCell: ({ unit }) => unit && formatUnitName(unit) },
   {
