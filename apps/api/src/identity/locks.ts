@@ -4,6 +4,8 @@ import { acquireAdvisoryLock } from '#platform/database/advisory-lock';
 import type { Transaction } from '#platform/database/database';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { createPermissionError } from '#platform/principals/member-requirements';
+import type { MemberPrincipal } from '#platform/principals/principals';
+import { findCurrentMembership } from './memberships/memberships.repository';
 import {
   isCurrentMembership,
   type MembershipRow,
@@ -47,6 +49,25 @@ export function lockCommunity(transaction: Transaction, communityId: string): Pr
   return acquireAdvisoryLock(transaction, 'memberships', communityId);
 }
 
+function requireMembership(membership: MembershipRow | undefined, role?: Role): MembershipRow {
+  if (!membership) throw createNotFoundError('membership');
+  if (role && membership.role !== role) throw createPermissionError();
+  return membership;
+}
+
+/**
+ * lockCommunity for a member's request. It throws like lockMembership, and needs no row lock because
+ * every move-out and change of role takes the community's. A call locks its recipients' rows, so a
+ * lock on the member's row would make it wait, or deadlock with a change to another recipient.
+ */
+export async function lockCommunityAsMember(
+  transaction: Transaction,
+  { communityId, membershipId, role }: MemberPrincipal,
+): Promise<void> {
+  await lockCommunity(transaction, communityId);
+  requireMembership(await findCurrentMembership(transaction, { communityId, membershipId }), role);
+}
+
 /**
  * Serializes a member's writes with their move-out, change of role and account deletion. Throws if
  * the membership has ended, or no longer has the `role` with which the request was authorized.
@@ -55,10 +76,7 @@ export async function lockMembership(
   transaction: Transaction,
   { membershipId, role }: { membershipId: string; role?: Role },
 ): Promise<MembershipRow> {
-  const membership = await tryLockMembership(transaction, membershipId);
-  if (!membership) throw createNotFoundError('membership');
-  if (role && membership.role !== role) throw createPermissionError();
-  return membership;
+  return requireMembership(await tryLockMembership(transaction, membershipId), role);
 }
 
 /** lockMembership for work that is not the member's request. Returns undefined if it has ended. */

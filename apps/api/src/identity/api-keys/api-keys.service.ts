@@ -15,7 +15,7 @@ import { API_KEY_PREFIX } from '#platform/principals/bearer-token';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockMembership } from '../locks';
+import { lockCommunity, lockCommunityAsMember } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MembershipRow } from '../memberships/memberships.tables';
 import * as repository from './api-keys.repository';
@@ -74,8 +74,7 @@ export class ApiKeysService implements OnModuleInit {
     const { communityId } = manager;
     const token = `${API_KEY_PREFIX}${createToken()}`;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const unrevokedKeys = await repository.selectUnrevokedApiKeys(transaction, communityId);
       if (unrevokedKeys.length >= MAX_UNREVOKED_KEYS) {
         const reason = `A community can have ${MAX_UNREVOKED_KEYS} API keys. Revoke one first.`;

@@ -9,7 +9,7 @@ import { TransactionalEvent } from '#platform/database/transactional-event';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockMembership } from '../locks';
+import { lockCommunityAsMember } from '../locks';
 import * as repository from './communities.repository';
 
 @Injectable()
@@ -37,8 +37,7 @@ export class CommunitiesService {
   updateCommunity(manager: MemberPrincipal, input: UpdateCommunityInput): Promise<Community> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const before = await repository.selectCommunity(transaction, communityId);
       const choosesRetention = input.accessLogRetentionDays !== undefined;
       const community = await repository.updateCommunity(transaction, communityId, {

@@ -1,5 +1,5 @@
 import type { UpdateMemberInput } from '@foyer/contracts/memberships';
-import type { Role } from '@foyer/contracts/users';
+import { isStaffRole, type Role } from '@foyer/contracts/users';
 import { Inject, Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -8,13 +8,18 @@ import { createFieldError } from '#platform/errors/api-error';
 import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockMembership } from '../locks';
+import { lockCommunityAsMember } from '../locks';
 import { parsePhoneField } from '../users/phone-field';
 import { findUser } from '../users/users.repository';
+import { MembershipLossesService } from './membership-losses.service';
 import { MembershipsService } from './memberships.service';
 import type { MembershipRow } from './memberships.tables';
 import { MovesService } from './moves.service';
 import { applyPeriodFields } from './period-fields';
+
+async function hasAccount(transaction: Transaction, { userId }: MembershipRow): Promise<boolean> {
+  return (await findUser(transaction, userId)) !== undefined;
+}
 
 /** A manager's changes to one member. */
 @Injectable()
@@ -24,6 +29,7 @@ export class MembersService {
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly membershipLosses: MembershipLossesService,
     private readonly memberships: MembershipsService,
     private readonly moves: MovesService,
   ) {}
@@ -37,8 +43,7 @@ export class MembersService {
     if (role) requirePermission(manager, 'staff.manage');
     const key = { communityId: manager.communityId, membershipId };
     await this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const loadMembership = (): Promise<MembershipRow> =>
         this.memberships.getCurrentMembership(transaction, key);
 
@@ -58,8 +63,7 @@ export class MembersService {
 
   moveOutMember(manager: MemberPrincipal, membershipId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       await this.moves.moveOutMember(transaction, manager, membershipId);
     });
   }
@@ -79,13 +83,16 @@ export class MembersService {
       changes.callPhone === undefined
         ? membership.callPhone
         : parsePhoneField('callPhone', changes.callPhone, this.config.DEFAULT_PHONE_COUNTRY);
-    const hasAccount = (await findUser(transaction, membership.userId)) !== undefined;
-    if (hasAccount && listedInDirectory !== membership.listedInDirectory) {
+    const changesListing = listedInDirectory !== membership.listedInDirectory;
+    if (changesListing && (await hasAccount(transaction, membership))) {
       const reason = 'A resident with an account chooses this in the app';
       throw createFieldError('listedInDirectory', reason, 'has_account');
     }
     const record = { nameOnRecord, callPhone, listedInDirectory };
     await this.memberships.saveChanges(transaction, membership, record);
+    if (membership.callPhone && callPhone !== membership.callPhone) {
+      await this.membershipLosses.recordCallPhoneRemoval(transaction, membership);
+    }
     await this.audit.recordEvent(transaction, manager, {
       action: 'member.updated',
       subject: { membershipId: membership.id },
@@ -100,6 +107,11 @@ export class MembersService {
     membership: MembershipRow,
     role: Role,
   ): Promise<void> {
+    // Such a manager could not sign in, and would still count in assertNotLastManager.
+    if (isStaffRole(role) && !(await hasAccount(transaction, membership))) {
+      const reason = 'Staff need an account. Invite this person to the app first.';
+      throw createFieldError('role', reason, 'account_required');
+    }
     await this.memberships.changeRole(transaction, membership, role);
     await this.audit.recordEvent(transaction, manager, {
       action: 'member.role_changed',

@@ -10,7 +10,7 @@ import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError } from '#platform/errors/api-error';
 import { lockCommunity } from '../locks';
 import { findUnit } from '../units/units.repository';
-import { findCurrentMembership } from './memberships.repository';
+import { findCurrentMembership, updateMembership } from './memberships.repository';
 import { MembershipsService } from './memberships.service';
 import type { MembershipRow } from './memberships.tables';
 
@@ -34,6 +34,12 @@ const MEMBERSHIP_ENDED: AccessLossKind<MembershipKey> = {
 const MEMBERSHIP_CHANGED: AccessLossKind<MembershipChange> = {
   name: 'membership_changed',
   payloadSchema: changeSchema,
+};
+
+/** A telephone can open a door during a call. The new number is personal data, so it is not recorded. */
+const CALL_PHONE_REMOVED: AccessLossKind<MembershipKey> = {
+  name: 'call_phone_removed',
+  payloadSchema: keySchema,
 };
 
 async function lockCurrentMembership(
@@ -72,6 +78,15 @@ export class MembershipLossesService implements OnModuleInit {
     this.accessLosses.registerHandler(MEMBERSHIP_CHANGED, (change, lostAt) =>
       this.reapplyChange(change, lostAt),
     );
+    this.accessLosses.registerHandler(CALL_PHONE_REMOVED, (key) => this.removeCallPhone(key));
+  }
+
+  recordCallPhoneRemoval(
+    transaction: Transaction,
+    { id, communityId }: MembershipRow,
+  ): Promise<void> {
+    const key = { communityId, membershipId: id };
+    return this.accessLosses.recordLoss(transaction, CALL_PHONE_REMOVED, key);
   }
 
   private recordChange(
@@ -80,6 +95,13 @@ export class MembershipLossesService implements OnModuleInit {
   ): Promise<void> {
     const change = { communityId, membershipId: id, role, unitId, startsAt, endsAt };
     return this.accessLosses.recordLoss(transaction, MEMBERSHIP_CHANGED, change);
+  }
+
+  private removeCallPhone(key: MembershipKey): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const { id } = await lockCurrentMembership(transaction, key);
+      await updateMembership(transaction, id, { callPhone: null });
+    });
   }
 
   private reapplyEnd(key: MembershipKey, endedAt: Date): Promise<void> {

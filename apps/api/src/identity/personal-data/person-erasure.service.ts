@@ -9,7 +9,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockMembership, tryLockAccount } from '../locks';
+import { lockCommunity, lockCommunityAsMember, tryLockAccount } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MembershipRow } from '../memberships/memberships.tables';
 import { type DeletedAccount, UsersService } from '../users/users.service';
@@ -48,8 +48,7 @@ export class PersonErasureService implements OnModuleInit {
     const { userId } = await getMembership(this.database, { communityId, membershipId });
     await this.database.runTransaction(async (transaction) => {
       const account = await tryLockAccount(transaction, userId);
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const membership = await getMembership(transaction, { communityId, membershipId });
       if (membership.erasedAt) return;
       // userId changes when a resident without an account accepts an invite.

@@ -10,7 +10,7 @@ import { Database, type Transaction } from '#platform/database/database';
 import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockMembership } from '../locks';
+import { lockCommunityAsMember } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import * as repository from './unit-deletion.repository';
 import { findUnit } from './units.repository';
@@ -43,8 +43,7 @@ export class UnitDeletionService implements OnModuleInit {
 
   deleteUnit(manager: MemberPrincipal, unitId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const unit = await findUnit(transaction, manager.communityId, unitId);
       if (!unit) throw createNotFoundError('unit');
       if ((await this.deleteUnitsWithoutHistory(transaction, [unitId])) === 0) {

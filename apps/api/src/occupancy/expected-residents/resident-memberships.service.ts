@@ -2,7 +2,7 @@ import type { AccountlessMembershipInput } from '@foyer/contracts/households';
 import type { Membership } from '@foyer/contracts/memberships';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunityAsMember } from '#identity/locks';
 import { MembersService } from '#identity/memberships/members.service';
 import type { MembershipGrant } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
@@ -63,8 +63,7 @@ export class ResidentMembershipsService {
     input: AccountlessMembershipInput,
   ): Promise<Membership> {
     const { id, userId } = await this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       return this.admitWithoutAccount(transaction, manager, residentId, input);
     });
     return this.memberships.getMembership(userId, id);

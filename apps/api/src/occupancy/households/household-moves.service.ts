@@ -1,6 +1,6 @@
 import type { CancelMoveOutQuery, MoveOutInput } from '@foyer/contracts/households';
 import { Injectable } from '@nestjs/common';
-import { lockCommunity, lockMembership, lockMemberships } from '#identity/locks';
+import { lockCommunityAsMember, lockMemberships } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { MovesService } from '#identity/memberships/moves.service';
 import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
@@ -91,8 +91,7 @@ export class HouseholdMovesService {
     unitId: string,
   ): Promise<UnitPeople> {
     const { communityId } = manager;
-    await lockCommunity(transaction, communityId);
-    await lockMembership(transaction, manager);
+    await lockCommunityAsMember(transaction, manager);
     if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
     const now = this.clock.getNow();
     const members = await repository.selectUnitMembers(transaction, [unitId], now);

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@foyer/contracts/common';
 import type { RosterImport, RosterUndoResult } from '@foyer/contracts/roster-imports';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunityAsMember } from '#identity/locks';
 import { UnitDeletionService } from '#identity/units/unit-deletion.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -39,8 +39,7 @@ export class RosterHistoryService {
   /** Reverses an import's additions as far as they are unused. Its accepted changes stay. */
   undoImport(manager: MemberPrincipal, importId: string): Promise<RosterUndoResult> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const rosterImport = await repository.findImport(transaction, manager.communityId, importId);
       if (!rosterImport) throw createNotFoundError('import');
       if (rosterImport.undoneAt) return { removedUnitCount: 0, removedResidentCount: 0 };

@@ -9,7 +9,7 @@ import { ApiKeyPrincipalsService } from '#identity/api-keys/api-key-principals.s
 import { AuditService } from '#identity/audit-events/audit.service';
 import { BuildingsService } from '#identity/buildings/buildings.service';
 import { selectCommunity } from '#identity/communities/communities.repository';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunity, lockCommunityAsMember } from '#identity/locks';
 import { UnitsService } from '#identity/units/units.service';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
@@ -103,9 +103,12 @@ export class RosterImportsService {
     const roster = await this.parseUpload(communityId, upload);
     return this.database.runTransaction(async (transaction) => {
       // The lock serializes imports and move-outs, so each compares against the last one's result.
-      await lockCommunity(transaction, communityId);
-      if (isApiKey(actor)) await this.apiKeys.assertNotRevoked(transaction, actor);
-      else await lockMembership(transaction, actor);
+      if (isApiKey(actor)) {
+        await lockCommunity(transaction, communityId);
+        await this.apiKeys.assertNotRevoked(transaction, actor);
+      } else {
+        await lockCommunityAsMember(transaction, actor);
+      }
       const comparison = await this.comparisons.compareWithCommunity(
         transaction,
         communityId,

@@ -1,5 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { createTestCommunity } from '../../support/factories';
+import { importRoster } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { connectDevice, createCallFixture } from './call-fixture';
 
@@ -11,6 +13,7 @@ async function createOfficeFixture() {
   const fixture = await createCallFixture(community);
   return {
     ...fixture,
+    community,
     manager,
     path,
     callOffice: () => fixture.startCall({ unitId: null }),
@@ -33,6 +36,19 @@ describe('a call to the office', () => {
     const call = await callOffice();
 
     expect((await call.unlockAs(manager)).body.relayStatus).toBe('pulsed');
+  });
+
+  it('does not wait for a manager’s roster import', async () => {
+    const { community, callOffice } = await createOfficeFixture();
+    // The audit event is the last statement of the import's transaction.
+    const recordEvent = vi.spyOn(api.app.get(AuditService), 'recordEvent');
+    recordEvent.mockImplementationOnce(callOffice);
+
+    await importRoster(community, ['Building,Unit,Name', 'North,1,Ada Obi']).expect(201);
+
+    expect(recordEvent.mock.settledResults).toMatchObject([
+      { value: { body: { status: 'calling' } } },
+    ]);
   });
 
   it('notifies managers when it is missed', async () => {

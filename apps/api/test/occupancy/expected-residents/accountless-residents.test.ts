@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createBackup } from '../../support/backups';
 import { findTablesContaining } from '../../support/database-search';
 import {
   createDoor,
@@ -126,4 +127,22 @@ it('is the only kind of member whom a manager can put in the directory', async (
   });
 
   expect(response.body.code).toBe('has_account');
+});
+
+it('cannot be given a staff role', async () => {
+  const response = await updateMember(community, await createAccountlessResident(), {
+    role: 'manager',
+  });
+
+  expect(response.body.code).toBe('account_required');
+});
+
+it('does not get a replaced telephone number back from a restore', async () => {
+  const hannah = await createAccountlessResident({ callPhone: '+15105550131' });
+  const backup = await createBackup(api);
+  await updateMember(community, hannah, { callPhone: '+15105550132' }).expect(204);
+
+  await backup.restoreAndRecover();
+
+  expect((await getHousehold(community, hannah.unit)).members).toMatchObject([{ callPhone: null }]);
 });

@@ -1,7 +1,7 @@
 import type { RosterChangeList, RosterDecision } from '@foyer/contracts/roster-changes';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunityAsMember } from '#identity/locks';
 import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
@@ -48,8 +48,7 @@ export class RosterProposalsService implements OnModuleInit {
   ): Promise<void> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const { changes } = await this.loadWaitingChanges(transaction, communityId);
       const acceptedChanges = getAcceptedChanges(changes, acceptedChangeIds);
       await this.changes.applyChanges(transaction, manager, acceptedChanges);
