@@ -18,7 +18,7 @@ export const dataExportSchema = z
         createdAt: instantSchema,
       })
       .nullable()
-      .describe('null for a resident without an account.'),
+      .describe('null in a manager’s export.'),
   })
   .meta({ id: 'DataExport' });
 export type DataExport = z.infer<typeof dataExportSchema>;

@@ -30,9 +30,12 @@ export class DataExportService implements OnModuleInit {
   async exportAccount(userId: string): Promise<DataExport> {
     const { accountExports, communityExports } = this.personalData;
     const subject = toDataSubject(userId, await selectMembershipHistory(this.database, userId));
-    return this.createExport(subject, new Map([...communityExports, ...accountExports]));
+    const user = await findUser(this.database, userId);
+    const account = user ? { ...user, createdAt: user.createdAt.toISOString() } : null;
+    return this.createExport(subject, account, new Map([...communityExports, ...accountExports]));
   }
 
+  /** Omits the account, whose contact details may be newer than the move-out. */
   async exportMember(manager: MemberPrincipal, membershipId: string): Promise<DataExport> {
     const membership = await getMembership(this.database, {
       communityId: manager.communityId,
@@ -49,18 +52,19 @@ export class DataExportService implements OnModuleInit {
     });
     return this.createExport(
       toDataSubject(membership.userId, history),
+      null,
       this.personalData.communityExports,
     );
   }
 
   private async createExport(
     subject: DataSubject,
+    account: DataExport['account'],
     loaders: Map<string, ExportLoader>,
   ): Promise<DataExport> {
-    const user = await findUser(this.database, subject.userId);
     const dataExport: DataExport = {
       exportedAt: this.clock.getNow().toISOString(),
-      account: user ? { ...user, createdAt: user.createdAt.toISOString() } : null,
+      account,
     };
     for (const [sectionName, loadRows] of loaders) {
       dataExport[sectionName] = await loadRows(this.database, subject);

@@ -69,7 +69,6 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     return call !== undefined;
   }
 
-  /** Counts a call toward the hourly caps. Returns undefined if the member cannot be dialed now. */
   /** The number that a manager entered for calls, or else the one that the member verified. */
   private findCallNumber({ callPhone, phone }: MemberContact): string | null {
     return (
@@ -77,6 +76,7 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     );
   }
 
+  /** Counts a call toward the hourly caps. Returns undefined if the member cannot be dialed now. */
   private async reserveCall(
     member: Required<MemberFilter>,
   ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {

@@ -1,4 +1,5 @@
 import type { AccountlessMembershipInput } from '@foyer/contracts/households';
+import { hasMovedIn } from '@foyer/contracts/membership-period';
 import type { Membership } from '@foyer/contracts/memberships';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
@@ -10,6 +11,7 @@ import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { MovesService } from '#identity/memberships/moves.service';
 import { OPEN_PERIOD } from '#identity/memberships/period-fields';
 import { UsersService } from '#identity/users/users.service';
+import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -25,6 +27,7 @@ export class ResidentMembershipsService {
 
   constructor(
     private readonly audit: AuditService,
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly members: MembersService,
@@ -48,7 +51,9 @@ export class ResidentMembershipsService {
     grant: MembershipGrant,
     resident: ExpectedResidentRow | undefined,
   ): Promise<MembershipRow> {
-    if (!resident) return this.memberships.grantMembership(transaction, grant);
+    if (!resident || (await this.isInEarlierHousehold(transaction, resident, grant))) {
+      return this.memberships.grantMembership(transaction, grant);
+    }
     const membership = resident.membershipId
       ? await this.memberships.attachAccount(transaction, resident.membershipId, grant)
       : await this.grantListedMembership(transaction, grant, resident);
@@ -87,6 +92,18 @@ export class ResidentMembershipsService {
       await this.members.changeRecord(transaction, manager, membership, input);
     }
     return membership;
+  }
+
+  /** A grant that starts later must not take over a membership that already opens doors. */
+  private async isInEarlierHousehold(
+    transaction: Transaction,
+    { communityId, membershipId }: ExpectedResidentRow,
+    { startsAt = null }: MembershipGrant,
+  ): Promise<boolean> {
+    const now = this.clock.getNow();
+    if (!membershipId || hasMovedIn({ startsAt }, now)) return false;
+    const key = { communityId, membershipId };
+    return hasMovedIn(await this.memberships.getCurrentMembership(transaction, key), now);
   }
 
   private async getOrCreateAccountless(

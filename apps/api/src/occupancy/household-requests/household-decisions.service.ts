@@ -3,9 +3,10 @@ import type { HouseholdDecision, HouseholdRequest } from '@foyer/contracts/house
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockAccount, lockCommunity, lockMembership } from '#identity/locks';
+import { lockAccount, lockCommunityAsMember } from '#identity/locks';
 import type { MembershipGrant } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
+import { OPEN_PERIOD } from '#identity/memberships/period-fields';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
@@ -17,6 +18,7 @@ import { ResidentMembershipsService } from '../expected-residents/resident-membe
 import { InviteDeliveriesService } from '../invites/invite-deliveries.service';
 import { InviteRedemptionsService } from '../invites/invite-redemptions.service';
 import { InviteRevocationsService } from '../invites/invite-revocations.service';
+import { selectLetterPeriod } from '../invites/letter-period.repository';
 import { type DetailedRequestRow, updateRequest } from './household-requests.repository';
 import { HouseholdRequestsService } from './household-requests.service';
 import type { HouseholdRequestRow } from './household-requests.tables';
@@ -89,8 +91,7 @@ export class HouseholdDecisionsService {
     );
     if (applicantUserId)
       await lockAccount(transaction, applicantUserId).catch(translateDeletedApplicant);
-    await lockCommunity(transaction, communityId);
-    await lockMembership(transaction, manager);
+    await lockCommunityAsMember(transaction, manager);
     await this.residentMemberships.completeDueMoveOuts(transaction, communityId);
     return this.requests.getRow(transaction, communityId, id);
   }
@@ -126,6 +127,9 @@ export class HouseholdDecisionsService {
     userId: string,
     listedResident: ExpectedResidentRow | undefined,
   ): Promise<ApprovalResult> {
+    // A listed person has dates of their own. Anyone else shares those of the letter's household.
+    const period =
+      inviteId && !listedResident ? await selectLetterPeriod(transaction, inviteId) : OPEN_PERIOD;
     // The name on record is the one that the manager approved, even if the user has changed theirs.
     const grant: MembershipGrant = {
       userId,
@@ -133,6 +137,7 @@ export class HouseholdDecisionsService {
       unitId,
       role: 'resident',
       nameOnRecord: displayName,
+      ...period,
     };
     const membership = await this.residentMemberships.admitUser(transaction, grant, listedResident);
     if (inviteId) await this.inviteRedemptions.spendUse(transaction, inviteId);

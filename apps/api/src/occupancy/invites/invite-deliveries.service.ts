@@ -10,7 +10,7 @@ import type {
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Inject, Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunityAsMember } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
@@ -67,8 +67,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt } = origin;
     await this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const revokedIds = await revocations.revokeStaffInvitesByEmail(
         transaction,
         { communityId, email },
@@ -90,8 +89,7 @@ export class InviteDeliveriesService {
   async emailResident(manager: MemberPrincipal, residentId: string): Promise<void> {
     await this.rateLimits.consumeAttempt(EMAILS_PER_MANAGER, manager.userId);
     await this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const key = { communityId: manager.communityId, residentId };
       const resident = await this.expectedResidents.getInvitableResident(transaction, key);
       if (!resident.email) {
@@ -114,8 +112,7 @@ export class InviteDeliveriesService {
     const chosenIds = residentIds && new Set(residentIds);
     const filter = { communityId: manager.communityId, now: this.clock.getNow() };
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const waitingResidents = await recipients.selectEmailRecipients(transaction, filter);
       const residents = waitingResidents.filter(({ id }) => !chosenIds || chosenIds.has(id));
       if (residents.length > 0) await this.queueResidentEmails(transaction, manager, residents);
@@ -165,8 +162,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     const { communityId, createdAt: now } = origin;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const units = await recipients.selectLetterUnits(transaction, { ...input, communityId, now });
       if (input.unitId && units.length === 0) throw createNotFoundError('unit');
       const letters = units.map(({ recipientIds, locales, ...unit }) => ({

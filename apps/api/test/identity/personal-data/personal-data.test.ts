@@ -151,6 +151,14 @@ describe('a manager’s export', () => {
     });
   });
 
+  it('omits the present contact details of a former resident’s account', async () => {
+    const { community, resident } = await createFormerResident();
+
+    const { text } = await exportMember(community, resident).expect(200);
+
+    expect(text).not.toContain(resident.email);
+  });
+
   it('has nothing about the person’s other communities or devices', async () => {
     const { community, resident } = await createFormerResident();
     await createResident(await createTestCommunity(api, { name: 'Cedar Lofts' }), {
