@@ -1,9 +1,8 @@
+import { findInsecureApiUrlError } from '@foyer/contracts/insecure-urls';
 import * as z from 'zod';
 import { normalizeFingerprint } from './relay/relay-connection';
 import type { ShellyConfig } from './relay/shelly-relay';
 import { SetupError } from './setup-error';
-
-const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const originSchema = z
   .url({ protocol: /^https?$/, error: 'must be an https:// or http:// origin' })
@@ -70,21 +69,15 @@ export function parseRelayConfig(environment: NodeJS.ProcessEnv): ShellyConfig {
 
 export function parseConfig(environment: NodeJS.ProcessEnv): ServiceConfig {
   const variables = parseVariables(environment, serviceVariablesSchema);
-  const { protocol, hostname, origin } = variables.API_URL;
-  const isApiUrlSecure = protocol === 'https:' || LOOPBACK_HOSTNAME.test(hostname);
-  if (!isApiUrlSecure && !variables.ALLOW_INSECURE_API_URL) {
-    throw new SetupError(
-      `API_URL must start with https://, got ${origin}. Over http://, anyone on the network path ` +
-        'can open the door. Set ALLOW_INSECURE_API_URL=true if a VPN encrypts that path.',
-    );
-  }
+  const apiUrlError = findInsecureApiUrlError(variables);
+  if (apiUrlError) throw new SetupError(apiUrlError);
   if (variables.RELAY_URL.protocol === 'https:' && !variables.RELAY_CERTIFICATE_SHA256) {
     throw new SetupError(
       'RELAY_CERTIFICATE_SHA256 is required for an https:// RELAY_URL. check-relay prints it.',
     );
   }
   return {
-    apiUrl: origin,
+    apiUrl: variables.API_URL.origin,
     stateDirectory: variables.STATE_DIRECTORY,
     pairingCode: variables.PAIRING_CODE,
     relay: parseRelayConfig(environment),

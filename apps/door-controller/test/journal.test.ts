@@ -81,6 +81,18 @@ describe('recovery', () => {
     expect(await readdir(stateDirectory)).toContainEqual(expect.stringContaining('.corrupt-'));
   });
 
+  it.each([
+    ['corrupt\n', true],
+    ['{"type":"torn', false],
+  ])('after %j and two restarts, isDamaged is %s', async (text, isDamaged) => {
+    const { stateDirectory, path } = await createJournal();
+    await appendFile(path, text);
+
+    await openJournal(stateDirectory);
+
+    expect((await openJournal(stateDirectory)).isDamaged).toBe(isDamaged);
+  });
+
   it('refuses a file of another format version without changing it', async () => {
     const { stateDirectory, path } = await createJournal();
     await writeFile(path, '{"formatVersion":2}\n');

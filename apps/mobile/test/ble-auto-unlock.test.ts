@@ -216,6 +216,26 @@ describe('beside a door', () => {
     expect(peripheral.pulseCount).toBe(1);
   });
 
+  it.each([
+    [0, 1],
+    [50, 2],
+  ])(
+    'after %i s out of range and a minute without Bluetooth, has pulsed %i times',
+    async (outOfRangeS, expectedPulseCount) => {
+      const { central, peripheral } = await renderScanningApp();
+      jest.useFakeTimers();
+      await simulateAdvertising(central, 3000);
+      await act(() => jest.advanceTimersByTimeAsync(outOfRangeS * 1000));
+
+      await act(async () => central.simulateState('off'));
+      await act(() => jest.advanceTimersByTimeAsync(60_000));
+      await act(async () => central.simulateState('on'));
+      await simulateAdvertising(central, 5000);
+
+      expect(peripheral.pulseCount).toBe(expectedPulseCount);
+    },
+  );
+
   it('stops scanning after the last membership has ended', async () => {
     const { adapters, api, socket } = await renderScanningApp();
     api.setReply('GET /memberships', createPage([]));

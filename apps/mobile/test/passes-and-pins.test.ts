@@ -78,7 +78,7 @@ describe('a concierge’s passes', () => {
   it('get a new PIN after a confirmation', async () => {
     await renderWithPass(`/passes/${PASS_ID}`);
 
-    await pressButton('New PIN');
+    await pressButton('New PIN and link');
     await pressAlertButton('Replace');
 
     expect(await screen.findByText('3333 4444')).toBeOnTheScreen();

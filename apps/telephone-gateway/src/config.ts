@@ -1,3 +1,4 @@
+import { findInsecureApiUrlError } from '@foyer/contracts/insecure-urls';
 import * as z from 'zod';
 import { PORTS_PER_CALL, type PortRange } from './call/media-port-pool';
 import { SetupError } from './setup-error';
@@ -25,7 +26,10 @@ const callerIdSchema = z
   .pipe(z.string().regex(/^\+?\d+$/, 'must be a number such as +14155550100, or an extension'));
 
 const environmentSchema = z.object({
-  API_URL: z.url({ protocol: /^https?$/, error: 'must be an https:// or http:// origin' }),
+  API_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an https:// or http:// origin' })
+    .transform((url) => new URL(url)),
+  ALLOW_INSECURE_API_URL: z.stringbool('must be true or false').default(false),
   TELEPHONE_GATEWAY_TOKEN: z.string('must equal the value that the API has'),
   SIP_URL: z.url({
     protocol: /^(tls|tcp)$/,
@@ -79,10 +83,12 @@ export function parseConfig(environment: NodeJS.ProcessEnv): GatewayConfig & { s
     const problems = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
     throw new SetupError(`Invalid configuration: ${problems.join('; ')}`);
   }
+  const apiUrlError = findInsecureApiUrlError(data);
+  if (apiUrlError) throw new SetupError(apiUrlError);
   const sipUrl = new URL(data.SIP_URL);
   const isTls = sipUrl.protocol === 'tls:';
   return {
-    apiUrl: new URL(data.API_URL).origin,
+    apiUrl: data.API_URL.origin,
     token: data.TELEPHONE_GATEWAY_TOKEN,
     media: {
       publicAddress: data.MEDIA_ADDRESS,

@@ -25,7 +25,14 @@ describe('parseConfig', () => {
     });
   });
 
+  it('accepts an http:// API_URL with ALLOW_INSECURE_API_URL', () => {
+    const variables = { API_URL: 'http://foyer.example', ALLOW_INSECURE_API_URL: 'true' };
+
+    expect(parseConfig({ ...ENVIRONMENT, ...variables }).apiUrl).toBe('http://foyer.example');
+  });
+
   it.each([
+    ['API_URL', 'http://foyer.example'],
     ['SIP_URL', 'udp://trunk.example'],
     ['SIP_CALLER_ID', 'Front desk'],
     ['MEDIA_ADDRESS', 'gateway.example'],

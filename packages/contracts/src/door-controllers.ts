@@ -50,6 +50,8 @@ export const controllerHeartbeatSchema = z.object({
    * will never be executed. null while the journal holds an unacknowledged command.
    */
   reportedThrough: instantSchema.nullable(),
+  /** The journal has lost lines, so a command without a report may have been executed after all. */
+  isJournalDamaged: z.boolean().optional(),
   version: createVerbatimTextSchema(40).optional(),
   fault: z.enum(DOOR_FAULTS).nullish(),
   sensorState: z.enum(SENSOR_STATES).optional(),

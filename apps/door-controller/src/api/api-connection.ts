@@ -130,7 +130,12 @@ export class ApiConnection {
       .getUnacknowledgedEntries()
       .some(({ type }) => type === 'command');
     const reportedThrough = areCommandsReported ? (this.serverClock?.sampledTime ?? null) : null;
-    return { reportedThrough, version: CONTROLLER_VERSION, ...door.getStatus() };
+    return {
+      reportedThrough,
+      isJournalDamaged: journal.isDamaged,
+      version: CONTROLLER_VERSION,
+      ...door.getStatus(),
+    };
   }
 
   private async sendHeartbeat(): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, type FileHandle, open, rm, writeFile } from 'node:fs/promises';
+import { copyFile, type FileHandle, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { RelayStatus } from '@foyer/contracts/access-events';
 import type { BleAttempt } from '@foyer/contracts/ble';
@@ -17,6 +17,7 @@ import {
 import { readStateFile, replaceStateFile } from './state-files';
 
 const FILE_NAME = 'journal.jsonl';
+const BACKUP_PREFIX = `${FILE_NAME}.corrupt-`;
 const APPENDS_PER_COMPACTION = 1000;
 /** One file system block, which a full disk cannot allocate. */
 const PROBE_BYTE_LENGTH = 4096;
@@ -39,6 +40,8 @@ export class Journal {
   private constructor(
     private readonly path: string,
     entries: JournalEntry[],
+    /** True for as long as the state directory holds the backup of a corrupt journal. */
+    readonly isDamaged: boolean,
   ) {
     this.entriesByEventId = new Map(entries.map((entry) => [entry.eventId, entry]));
   }
@@ -54,12 +57,14 @@ export class Journal {
       );
     }
     if (corruptLineCount > 0) {
-      const backupPath = `${path}.corrupt-${Date.now()}`;
+      const backupPath = join(stateDirectory, `${BACKUP_PREFIX}${Date.now()}`);
       await copyFile(path, backupPath);
       logger.error({ corruptLineCount, backupPath }, 'Corrupt journal lines skipped');
     }
 
-    const journal = new Journal(path, entries);
+    const fileNames = await readdir(stateDirectory);
+    const isDamaged = fileNames.some((name) => name.startsWith(BACKUP_PREFIX));
+    const journal = new Journal(path, entries, isDamaged);
     await journal.compactFile();
     return journal;
   }

@@ -10,6 +10,13 @@ import { getDenialColumns, toAccessEvent } from './access-event-row';
 import * as repository from './access-events.repository';
 import type { AccessEventRow } from './access-events.tables';
 
+interface JournalStatus {
+  controllerId: string;
+  doorId: string;
+  reportedThrough: Date;
+  isJournalDamaged: boolean;
+}
+
 /** Spends a limited right, such as a single use. Returns a denial if another request was first. */
 export type AccessClaim = (transaction: Transaction, eventId: string) => Promise<Denial | null>;
 
@@ -72,15 +79,25 @@ export class AccessEventsService {
     return event;
   }
 
-  /** Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported. */
-  async settleLostCommands(controllerId: string, reportedThrough: Date): Promise<void> {
+  /**
+   * Marks as not_pulsed the commands that expired by `reportedThrough` and were never reported.
+   * They stay unconfirmed if the journal is damaged, because it may have lost their reports.
+   */
+  async settleLostCommands({
+    controllerId,
+    doorId,
+    reportedThrough,
+    isJournalDamaged,
+  }: JournalStatus): Promise<void> {
     const lostEvents = await repository.selectUnreportedEvents(this.database, {
       controllerId,
       sentThrough: subMilliseconds(reportedThrough, UNLOCK_COMMAND_LIFETIME_MS),
     });
     for (const { id } of lostEvents) {
       await this.settleAttempt((transaction) =>
-        repository.markUnreportedEventNotPulsed(transaction, id),
+        isJournalDamaged
+          ? repository.applyReport(transaction, doorId, { eventId: id, relayStatus: 'unconfirmed' })
+          : repository.markUnreportedEventNotPulsed(transaction, id),
       );
     }
   }

@@ -26,7 +26,7 @@ type AlertMail = z.infer<typeof alertMailSchema>;
 const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
   name: 'device_alert',
   channel: 'email',
-  priority: 'urgent',
+  priority: 'alert',
   payloadSchema: alertMailSchema,
 };
 

@@ -109,7 +109,7 @@ export class DoorControllersService implements OnModuleInit {
     socketId: string,
     heartbeat: ControllerHeartbeat,
   ): Promise<HeartbeatReply> {
-    const { reportedThrough, rulesDigest } = heartbeat;
+    const { reportedThrough, rulesDigest, isJournalDamaged = false } = heartbeat;
     const now = this.clock.getNow();
     const door = await findDoor(this.database, communityId, doorId);
     if (door?.controller?.id !== controllerId) throw createUnauthenticatedError(UNPAIRED_REASON);
@@ -125,7 +125,12 @@ export class DoorControllersService implements OnModuleInit {
     if (reportedThrough) {
       // The next heartbeat retries. Refusing this one would take the door offline.
       await this.accessEvents
-        .settleLostCommands(controllerId, min([reportedThrough, now]))
+        .settleLostCommands({
+          controllerId,
+          doorId,
+          reportedThrough: min([reportedThrough, now]),
+          isJournalDamaged,
+        })
         .catch((error: unknown) =>
           this.logger.error({ error, controllerId }, 'Lost commands were not settled'),
         );

@@ -109,6 +109,12 @@ export class KeyLifecycleService {
     return key;
   }
 
+  /** The link is replaced too, because its page shows the PIN. */
+  async replacePinAndLink(transaction: Transaction, lockedKey: KeyRow): Promise<void> {
+    await this.keyPins.replacePin(transaction, lockedKey);
+    await this.keyLinks.replaceLink(transaction, lockedKey);
+  }
+
   /** Throws 409 unless the key is active or scheduled. */
   assertValid({ key, timeZone }: ZonedKey): void {
     const state = getKeyState(key, timeZone, this.clock.getNow());

@@ -185,6 +185,14 @@ export async function removeKeyPin({ orm }: Executor, pinHash: string): Promise<
     .where(eq(sharedKeys.pinHash, pinHash));
 }
 
+export async function replaceKeyToken(
+  { orm }: Executor,
+  previousTokenHash: string,
+  newToken: Pick<KeyRow, 'tokenHash' | 'encryptedToken'>,
+): Promise<void> {
+  await orm.update(sharedKeys).set(newToken).where(eq(sharedKeys.tokenHash, previousTokenHash));
+}
+
 export async function updateKeyEnd(
   { orm }: Executor,
   { id, usedAt, revokedAt }: Pick<KeyRow, 'id' | 'usedAt' | 'revokedAt'>,

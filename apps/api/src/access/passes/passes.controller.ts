@@ -75,13 +75,17 @@ export class PassesController {
   }
 
   @Post(':passId/pin')
-  @Endpoint({ permission: 'passes.issue', summary: 'Replace a pass’s PIN', response: passSchema })
-  async replacePin(
+  @Endpoint({
+    permission: 'passes.issue',
+    summary: 'Replace a pass’s PIN and link',
+    response: passSchema,
+  })
+  async replacePinAndLink(
     @Principal() member: MemberPrincipal,
     @IdParam('passId') passId: string,
   ): Promise<Pass> {
     await this.rateLimits.consumeAttempt(NEW_PINS_PER_MEMBER, member.membershipId);
-    return this.passes.replacePin(member, passId);
+    return this.passes.replacePinAndLink(member, passId);
   }
 
   @Post(':passId/revoke')

@@ -97,10 +97,10 @@ export class PassesService {
     });
   }
 
-  replacePin(member: MemberPrincipal, passId: string): Promise<Pass> {
+  replacePinAndLink(member: MemberPrincipal, passId: string): Promise<Pass> {
     return this.changePass(member, passId, async (transaction, lockedPass) => {
       this.lifecycle.assertValid(lockedPass);
-      await this.keyPins.replacePin(transaction, lockedPass.key);
+      await this.lifecycle.replacePinAndLink(transaction, lockedPass.key);
       return { action: 'pass.pin_replaced' };
     });
   }

@@ -27,16 +27,12 @@ export async function findDoorName(
   return door?.name;
 }
 
-export async function insertHold({ orm }: Executor, row: IncidentHoldRow): Promise<void> {
-  await orm.insert(incidentHolds).values(row);
-}
-
-export async function updateHoldEnd(
-  { orm }: Executor,
-  holdId: string,
-  endsAt: Date,
-): Promise<void> {
-  await orm.update(incidentHolds).set({ endsAt }).where(eq(incidentHolds.id, holdId));
+/** Changes only endsAt of an existing hold. */
+export async function upsertHold({ orm }: Executor, row: IncidentHoldRow): Promise<void> {
+  await orm
+    .insert(incidentHolds)
+    .values(row)
+    .onConflictDoUpdate({ target: incidentHolds.id, set: { endsAt: row.endsAt } });
 }
 
 export async function deleteHold({ orm }: Executor, holdId: string): Promise<void> {

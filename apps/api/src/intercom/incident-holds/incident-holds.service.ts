@@ -12,6 +12,7 @@ import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership, lockRetention } from '#identity/locks';
 import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { PhotoErasureService } from '#photos/photo-erasure.service';
+import { AccessLossesService } from '#platform/access-losses/access-losses.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import {
@@ -26,7 +27,10 @@ import {
   copyHeldNames,
   deleteReleasedNames,
 } from './held-records.repository';
+import { HOLD_ENDED, HOLD_SAVED, type SavedHold, savedHoldSchema } from './hold-losses';
 import * as repository from './incident-holds.repository';
+
+const RESTORED_HOLD_REASON = 'The reason was lost when a backup was restored.';
 
 function toIncidentHold(row: repository.HoldWithDoor): IncidentHold {
   return {
@@ -54,6 +58,7 @@ function parseHoldEnd(text: string, now: Date): Date {
 @Injectable()
 export class IncidentHoldsService implements OnModuleInit {
   constructor(
+    private readonly accessLosses: AccessLossesService,
     private readonly audit: AuditService,
     private readonly clock: Clock,
     private readonly database: Database,
@@ -66,6 +71,10 @@ export class IncidentHoldsService implements OnModuleInit {
     // Otherwise a person could remove their name from an incident by deleting their account.
     this.personalData.erasureStarted.addHandler(copyHeldNames);
     this.jobs.registerSchedule('refresh_incident_holds', '2 * * * *', () => this.refreshHolds());
+    this.accessLosses.registerHandler(HOLD_SAVED, (hold) => this.restoreHold(hold));
+    this.accessLosses.registerHandler(HOLD_ENDED, ({ id, communityId }) =>
+      this.runHoldTransaction(communityId, (transaction) => repository.deleteHold(transaction, id)),
+    );
   }
 
   async listHolds(communityId: string): Promise<IncidentHold[]> {
@@ -111,7 +120,7 @@ export class IncidentHoldsService implements OnModuleInit {
         endsAt,
         createdAt: now,
       };
-      await repository.insertHold(transaction, hold);
+      await this.saveHold(transaction, hold);
       await this.audit.recordEvent(transaction, manager, {
         action: 'incident_hold.created',
         subject: { id: hold.id, name: doorName },
@@ -129,7 +138,7 @@ export class IncidentHoldsService implements OnModuleInit {
     const endsAt = parseHoldEnd(input.endsAt, this.clock.getNow());
     return this.changeHolds(manager, async (transaction) => {
       const hold = await this.getHold(transaction, manager.communityId, holdId);
-      await repository.updateHoldEnd(transaction, holdId, endsAt);
+      await this.saveHold(transaction, { ...hold, endsAt });
       await this.audit.recordEvent(transaction, manager, {
         action: 'incident_hold.changed',
         subject: { id: holdId, name: hold.doorName },
@@ -144,6 +153,10 @@ export class IncidentHoldsService implements OnModuleInit {
     return this.changeHolds(manager, async (transaction) => {
       const hold = await this.getHold(transaction, manager.communityId, holdId);
       await repository.deleteHold(transaction, holdId);
+      await this.accessLosses.recordLoss(transaction, HOLD_ENDED, {
+        id: holdId,
+        communityId: hold.communityId,
+      });
       await this.audit.recordEvent(transaction, manager, {
         action: 'incident_hold.ended',
         subject: { id: holdId, name: hold.doorName },
@@ -155,23 +168,47 @@ export class IncidentHoldsService implements OnModuleInit {
   /** Releases the holds that have ended, and holds the photos taken since a hold was created. */
   async refreshHolds(): Promise<void> {
     for (const communityId of await repository.selectCommunityIdsWithHolds(this.database)) {
-      await this.database.runTransaction(async (transaction) => {
-        await lockRetention(transaction, communityId);
-        await repository.deleteEndedHolds(transaction, communityId, this.clock.getNow());
-        await this.updateHeldRecords(transaction, communityId);
-      });
+      await this.runHoldTransaction(communityId, (transaction) =>
+        repository.deleteEndedHolds(transaction, communityId, this.clock.getNow()),
+      );
     }
+  }
+
+  private async saveHold(transaction: Transaction, hold: repository.HoldWithDoor): Promise<void> {
+    await repository.upsertHold(transaction, hold);
+    await this.accessLosses.recordLoss(transaction, HOLD_SAVED, savedHoldSchema.parse(hold));
+  }
+
+  private restoreHold(hold: SavedHold): Promise<void> {
+    return this.runHoldTransaction(hold.communityId, async (transaction) => {
+      const doorName = await repository.findDoorName(transaction, hold.communityId, hold.doorId);
+      if (doorName === undefined) throw createNotFoundError('door');
+      await repository.upsertHold(transaction, {
+        ...hold,
+        requestId: null,
+        reason: RESTORED_HOLD_REASON,
+      });
+    });
   }
 
   private changeHolds<Result>(
     manager: MemberPrincipal,
     applyChange: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.runTransaction(async (transaction) => {
-      await lockRetention(transaction, manager.communityId);
+    return this.runHoldTransaction(manager.communityId, async (transaction) => {
       await lockMembership(transaction, manager);
+      return applyChange(transaction);
+    });
+  }
+
+  private runHoldTransaction<Result>(
+    communityId: string,
+    applyChange: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.database.runTransaction(async (transaction) => {
+      await lockRetention(transaction, communityId);
       const result = await applyChange(transaction);
-      await this.updateHeldRecords(transaction, manager.communityId);
+      await this.updateHeldRecords(transaction, communityId);
       return result;
     });
   }

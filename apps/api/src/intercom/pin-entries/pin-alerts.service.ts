@@ -43,7 +43,7 @@ type AlertMail = z.infer<typeof alertMailSchema>;
 const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
   name: 'pin_alert',
   channel: 'email',
-  priority: 'urgent',
+  priority: 'alert',
   payloadSchema: alertMailSchema,
 };
 

@@ -2,8 +2,8 @@ import { index, integer, jsonb, pgEnum, pgTable, text, timestamp, uuid } from 'd
 import { INSTANT } from '#platform/database/columns';
 import { messageChannelEnum } from '#platform/sent-messages/sent-messages.tables';
 
-/** In sending order. */
-const OUTBOX_PRIORITIES = ['urgent', 'routine'] as const;
+/** In sending order. Alerts to staff come first, because one urgent post can use its whole quota. */
+const OUTBOX_PRIORITIES = ['alert', 'urgent', 'routine'] as const;
 export type OutboxPriority = (typeof OUTBOX_PRIORITIES)[number];
 
 export const outboxPriorityEnum = pgEnum('outbox_priority', OUTBOX_PRIORITIES);

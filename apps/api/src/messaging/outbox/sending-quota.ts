@@ -6,7 +6,7 @@ import type { OutboxMessageRow, OutboxPriority } from './outbox.tables';
  * The fraction of the account's limits up to which the outbox sends. The rest is for sign-in codes
  * and call links: each invite, for one, leads to a code.
  */
-const QUOTA_FRACTIONS: Record<OutboxPriority, number> = { urgent: 0.8, routine: 0.5 };
+const QUOTA_FRACTIONS: Record<OutboxPriority, number> = { alert: 0.9, urgent: 0.8, routine: 0.5 };
 
 /** A message waits while its channel has sent this many, of any kind. */
 export function getSendingQuota(

@@ -43,14 +43,22 @@ export function listIdentityKeys({
   return [...values].filter(Boolean).map((value) => `${unitId}:${value}`);
 }
 
-/** Matches by name, or else by an email address or phone number that only one candidate has. */
+/** Matches by an email address or phone number that only one candidate has. */
+export function findSameContact<Candidate extends ContactDetails>(
+  person: ContactDetails,
+  candidates: Candidate[],
+): Candidate | undefined {
+  const matches = candidates.filter(
+    ({ email, phone }) => (email && email === person.email) || (phone && phone === person.phone),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Matches by name, or else by contact. */
 export function findSamePerson<Candidate extends ContactDetails>(
   person: ContactDetails,
   candidates: Candidate[],
 ): Candidate | undefined {
   const nameMatch = candidates.find((candidate) => hasSameName(candidate, person));
-  const contactMatches = candidates.filter(
-    ({ email, phone }) => (email && email === person.email) || (phone && phone === person.phone),
-  );
-  return nameMatch ?? (contactMatches.length === 1 ? contactMatches[0] : undefined);
+  return nameMatch ?? findSameContact(person, candidates);
 }

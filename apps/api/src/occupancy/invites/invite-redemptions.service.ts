@@ -1,8 +1,12 @@
 import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
+import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { lockAccount, lockCommunity } from '#identity/locks';
-import { selectUnitUserIds } from '#identity/memberships/memberships.repository';
+import {
+  findCurrentMembership,
+  selectUnitUserIds,
+} from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { Clock } from '#platform/adapters/clock';
@@ -12,7 +16,11 @@ import { type ApiError, createConflictError, createFieldError } from '#platform/
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
 import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
-import { type ContactDetails, findSamePerson } from '../expected-residents/resident-matching';
+import {
+  type ContactDetails,
+  findSameContact,
+  findSamePerson,
+} from '../expected-residents/resident-matching';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import { InviteLossesService } from './invite-losses.service';
 import * as repository from './invites.repository';
@@ -30,7 +38,7 @@ const ATTEMPTS_PER_ADDRESS: RateLimit = {
   windowSeconds: 3600,
 };
 
-/** A user who entered a letter's code, and is none of the people for whom it was printed. */
+/** A user who entered a letter's code, and was not recognized as one of the people for whom it was printed. */
 export interface JoinApplication {
   communityId: string;
   unitId: string;
@@ -46,18 +54,24 @@ function createInvalidCodeError(): ApiError {
   );
 }
 
+/** Whether it is a letter whose code and names a former manager knows from printing it. */
+async function isExposedLetter(transaction: Transaction, invite: InviteRow): Promise<boolean> {
+  if (invite.delivery !== 'letter') return false;
+  const { communityId, createdByUserId: userId } = invite;
+  const creator = await findCurrentMembership(transaction, { communityId, userId });
+  return !creator || !hasPermission(creator, 'residents.manage');
+}
+
 /** An email invite names its person. A letter is for its recipients, and a code for anyone listed. */
 function findInvitedResident(
-  { delivery, expectedResidentId, recipientIds }: InviteRow,
+  { delivery, expectedResidentId, recipientIds, isExposed }: InviteRow & { isExposed: boolean },
   user: ContactDetails,
   residents: ExpectedResidentRow[],
 ): ExpectedResidentRow | undefined {
   if (expectedResidentId) return residents.find(({ id }) => id === expectedResidentId);
   if (delivery !== 'letter') return findSamePerson(user, residents);
-  return findSamePerson(
-    user,
-    residents.filter(({ id }) => recipientIds.includes(id)),
-  );
+  const recipients = residents.filter(({ id }) => recipientIds.includes(id));
+  return isExposed ? findSameContact(user, recipients) : findSamePerson(user, recipients);
 }
 
 @Injectable()
@@ -98,7 +112,7 @@ export class InviteRedemptionsService implements OnModuleInit {
     if (!membership) {
       throw createConflictError(
         APPROVAL_REQUIRED_CODE,
-        /* i18n */ 'Your name isn’t on the list for this unit, so a manager has been asked to approve you. You’ll join as soon as they do.',
+        /* i18n */ 'We couldn’t confirm that you live in this unit, so a manager has been asked to approve you. You’ll join as soon as they do.',
       );
     }
     return this.memberships.getMembership(userId, membership.id);
@@ -135,13 +149,14 @@ export class InviteRedemptionsService implements OnModuleInit {
     const { id: inviteId, communityId, role, unitId, startsAt } = invite;
     const grant = { userId, communityId, role, unitId, startsAt };
     const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
-    const resident = findInvitedResident(invite, user, residents);
+    const isExposed = await isExposedLetter(transaction, invite);
+    const resident = findInvitedResident({ ...invite, isExposed }, user, residents);
     if (invite.expectedResidentId && !resident) throw createInvalidCodeError();
 
     if (unitId && invite.delivery === 'letter' && !resident) {
       // In a unit with nobody listed there is no name to compare, so its letter works like a code.
       const personCount = residents.length + (await selectUnitUserIds(transaction, unitId)).length;
-      if (personCount > 0) {
+      if (personCount > 0 || isExposed) {
         await this.memberships.assertGrantable(transaction, grant);
         await this.approvalRequired.runHandlers(transaction, {
           communityId,

@@ -1,3 +1,4 @@
+import { isLoopbackUrl } from '@foyer/contracts/insecure-urls';
 import { createTransport, type Transporter } from 'nodemailer';
 import { SenderUnavailableError } from './sender-unavailable-error';
 
@@ -32,6 +33,12 @@ function translateSmtpError(error: SmtpError): never {
   throw isMessageRejection(error) ? error : new SenderUnavailableError(error.message);
 }
 
+/** By default, Nodemailer sends in plain text to a server that offers no STARTTLS. */
+export function isTlsRequired(smtpUrl: URL): boolean {
+  const setting = smtpUrl.searchParams.get('requireTLS');
+  return setting === null ? !isLoopbackUrl(smtpUrl) : setting !== 'false';
+}
+
 export class SmtpMailer implements Mailer {
   private readonly transporter: Transporter;
 
@@ -41,6 +48,7 @@ export class SmtpMailer implements Mailer {
   ) {
     this.transporter = createTransport({
       url: smtpUrl,
+      requireTLS: isTlsRequired(new URL(smtpUrl)),
       pool: true,
       // A message that queued for a connection would learn of an outage several timeouts late.
       maxConnections: Number.POSITIVE_INFINITY,

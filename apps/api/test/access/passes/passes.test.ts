@@ -178,6 +178,35 @@ describe('a new PIN', () => {
     expect((await enterPin(kiosk, body.pin)).status).toBe(204);
   });
 
+  it('comes with a new link, which opens the door', async () => {
+    const { manager, door, pass } = await createPassFixture();
+
+    const { body } = await manager.post(`${pass.path}/pin`).expect(200);
+
+    const response = await unlockWithKey(pass, door).auth(new URL(body.url).hash.slice(1), {
+      type: 'bearer',
+    });
+    expect(response.ok).toBe(true);
+  });
+
+  it('ends the old link', async () => {
+    const { manager, pass } = await createPassFixture();
+
+    await manager.post(`${pass.path}/pin`).expect(200);
+
+    expect((await pass.holder.get('/key')).status).toBe(401);
+  });
+
+  it('keeps the old link ended after a restore', async () => {
+    const { manager, pass } = await createPassFixture();
+    const backup = await createBackup(api);
+    await manager.post(`${pass.path}/pin`).expect(200);
+
+    await backup.restoreAndRecover();
+
+    expect((await pass.holder.get('/key')).status).toBe(401);
+  });
+
   it('keeps the old one ended after a restore', async () => {
     const { manager, kiosk, pass } = await createPassFixture();
     const backup = await createBackup(api);

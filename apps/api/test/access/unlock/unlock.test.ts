@@ -198,4 +198,16 @@ describe('a command without a report', () => {
 
     expect(await listEvents(door)).toMatchObject([{ relayStatus: expectedStatus }]);
   });
+
+  it('stays unconfirmed for good when a damaged journal lacks it', async () => {
+    const { door, controller } = await startUnreportedUnlock();
+    api.clock.advanceBy({ seconds: 4 });
+
+    for (const isJournalDamaged of [true, false]) {
+      controller.status = { ...controller.status, isJournalDamaged };
+      await controller.sendHeartbeat(api.clock.getNow());
+    }
+
+    expect(await listEvents(door)).toMatchObject([{ relayStatus: 'unconfirmed' }]);
+  });
 });

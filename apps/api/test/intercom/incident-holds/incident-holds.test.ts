@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Open } from 'unzipper-esm';
 import { describe, expect, it } from 'vitest';
 import { IncidentHoldsService } from '#intercom/incident-holds/incident-holds.service';
+import { createBackup } from '../../support/backups';
 import { findTablesContaining } from '../../support/database-search';
 import { createDoor, createResident, createTestCommunity } from '../../support/factories';
 import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
@@ -211,4 +212,55 @@ it.each([
   const response = await requestHold({ [fieldName]: getFutureInstant(api, minuteCount) });
 
   expect(response.body.fieldErrors).toEqual({ [fieldName]: expectedMessage });
+});
+
+describe('after the restore of an older backup', () => {
+  const listHolds = async ({ manager, path }) =>
+    (await manager.get(`${path}/incident-holds`)).body.items;
+
+  it('a later hold still keeps its photos', async () => {
+    const { community, photo, placeHold } = await createIncident();
+    const backup = await createBackup(api);
+    await placeHold();
+
+    await backup.restoreAndRecover();
+    await applyRetentionAfter(community, { days: 91 });
+
+    expect(await listStoredPhotoIds(api)).toContain(photo.id);
+  });
+
+  it('a later hold lacks its reason, which file storage never gets', async () => {
+    const { community, placeHold } = await createIncident();
+    const backup = await createBackup(api);
+    await placeHold();
+
+    await backup.restoreAndRecover();
+
+    expect(await listHolds(community)).toMatchObject([
+      { reason: 'The reason was lost when a backup was restored.' },
+    ]);
+  });
+
+  it('an extended hold has its later end', async () => {
+    const { community, placeHold } = await createIncident();
+    const holdPath = await placeHold();
+    const backup = await createBackup(api);
+    const endsAt = getFutureInstant(api, 300 * DAY_MINUTES);
+    await community.manager.patch(holdPath, { endsAt }).expect(200);
+
+    await backup.restoreAndRecover();
+
+    expect(await listHolds(community)).toMatchObject([{ reason: 'Police report 27-114', endsAt }]);
+  });
+
+  it('an ended hold stays ended', async () => {
+    const { community, placeHold } = await createIncident();
+    const holdPath = await placeHold();
+    const backup = await createBackup(api);
+    await community.manager.delete(holdPath).expect(204);
+
+    await backup.restoreAndRecover();
+
+    expect(await listHolds(community)).toEqual([]);
+  });
 });

@@ -19,6 +19,7 @@ const ROUTINE_MAIL = {
   payloadSchema,
 } as const;
 const URGENT_MAIL = { ...ROUTINE_MAIL, name: 'urgent_mail', priority: 'urgent' } as const;
+const ALERT_MAIL = { ...ROUTINE_MAIL, name: 'alert_mail', priority: 'alert' } as const;
 const ROUTINE_TEXT = { ...ROUTINE_MAIL, name: 'routine_text', channel: 'sms' } as const;
 
 const sendMail = vi.fn(({ text }) =>
@@ -27,6 +28,7 @@ const sendMail = vi.fn(({ text }) =>
 const onFailure = vi.fn();
 outbox.registerHandler(ROUTINE_MAIL, { sendMessage: sendMail, onFailure });
 outbox.registerHandler(URGENT_MAIL, { sendMessage: sendMail });
+outbox.registerHandler(ALERT_MAIL, { sendMessage: sendMail });
 outbox.registerHandler(ROUTINE_TEXT, {
   sendMessage: ({ text }) => api.app.get(SmsGateway).sendSms({ to: '+14155550134', text }),
 });
@@ -104,6 +106,16 @@ it('sends urgent mail before earlier routine mail', async () => {
   await api.runDueJobs();
 
   expect(listSentTexts()).toEqual(['urgent_mail', 'routine_mail']);
+});
+
+it('sends an alert while urgent mail waits at its daily limit', async () => {
+  await enqueueMessages(URGENT_MAIL, 10);
+  await runSchedule(4);
+
+  await enqueueMessages(ALERT_MAIL, 1);
+  await runSchedule(1);
+
+  expect(listSentTexts().at(-1)).toBe('alert_mail');
 });
 
 it('sends a message once when two processes resume together', async () => {

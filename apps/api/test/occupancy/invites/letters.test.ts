@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../support/database-search';
-import { createTestCommunity, createUnit, createUser } from '../../support/factories';
+import {
+  createManager,
+  createTestCommunity,
+  createUnit,
+  createUser,
+} from '../../support/factories';
 import {
   addResident,
   createLetters,
@@ -8,6 +13,7 @@ import {
   getHousehold,
   joinWithCode,
   listNotifications,
+  moveOut,
 } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
@@ -131,5 +137,36 @@ describe('joining under an unlisted name', () => {
     await applicant.delete('/users/me').expect(204);
 
     expect(await findTablesContaining(api, [applicant.email])).toEqual([]);
+  });
+});
+
+describe('a letter that a former manager printed', () => {
+  async function replaceManager(community) {
+    await createManager(community);
+    await moveOut(community, community.manager);
+  }
+
+  it('admits a listed person by their email address', async () => {
+    const { community, hannah, inviteCode } = await createFixture();
+    await replaceManager(community);
+
+    expect((await joinWithCode(api, inviteCode, { email: hannah.email })).status).toBe(201);
+  });
+
+  it('needs approval for a listed name alone', async () => {
+    const { community, inviteCode } = await createFixture();
+    await replaceManager(community);
+
+    const response = await joinWithCode(api, inviteCode, { displayName: 'Jonas Weiss' });
+
+    expect(response.body.code).toBe('approval_required');
+  });
+
+  it('needs approval in a unit with nobody listed', async () => {
+    const community = await createTestCommunity(api);
+    const [letter] = await createLetters(community, { unitId: (await createUnit(community)).id });
+    await replaceManager(community);
+
+    expect((await joinWithCode(api, letter.inviteCode)).body.code).toBe('approval_required');
   });
 });

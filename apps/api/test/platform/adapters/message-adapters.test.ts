@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
-import { SmtpMailer } from '#platform/adapters/mailer';
+import { isTlsRequired, SmtpMailer } from '#platform/adapters/mailer';
 import { SenderUnavailableError } from '#platform/adapters/sender-unavailable-error';
 import { WebhookSmsGateway } from '#platform/adapters/sms-gateway';
 
@@ -62,6 +62,15 @@ it('delivers mail over SMTP', async () => {
   expect(mails).toMatchObject([
     { from: { text: 'foyer@example.com' }, to: { text: 'ana@example.com' }, subject: 'Hi' },
   ]);
+});
+
+it.each([
+  ['smtp://user:password@mail.example:587', true],
+  ['smtp://mail.example?requireTLS=false', false],
+  ['smtp://localhost', false],
+  ['smtp://localhost?requireTLS=true', true],
+])('%s requires TLS: %s', (url, isRequired) => {
+  expect(isTlsRequired(new URL(url))).toBe(isRequired);
 });
 
 it('sends consecutive messages over one connection', async () => {

@@ -127,11 +127,13 @@ export class AutoUnlockService {
     const wasMonitoring = this.monitoredDoors.length > 0;
     this.monitoredDoors = blocker ? [] : doors;
     if (this.monitoredDoors.length > 0) {
+      this.tracker.recordScanStart();
       this.scanner.addListener(
         this.handleReading,
         doors.map(({ beacon }) => beacon.beaconUuid),
       );
     } else if (wasMonitoring) {
+      this.tracker.recordScanPause();
       this.scanner.removeListener(this.handleReading);
       this.scanner.restartScan();
     }

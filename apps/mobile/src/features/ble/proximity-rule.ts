@@ -60,6 +60,19 @@ export function startCooldown(state: ProximityState, doorId: string, atMs: numbe
   return setCooldown(state, doorId, { startedAtMs: atMs, lastInRangeAtMs: atMs });
 }
 
+/** A door cannot be heard while the scan is paused, so that time does not count as out of range. */
+export function excludeScanPause(
+  state: ProximityState,
+  pausedAtMs: number,
+  nowMs: number,
+): ProximityState {
+  const cooldownEntries = Object.entries(state.cooldowns).map(([doorId, cooldown]) => {
+    const outOfRangeMs = Math.max(0, pausedAtMs - cooldown.lastInRangeAtMs);
+    return [doorId, { ...cooldown, lastInRangeAtMs: nowMs - outOfRangeMs }];
+  });
+  return { ...state, cooldowns: Object.fromEntries(cooldownEntries) };
+}
+
 /** Arms the door again. It still needs a whole new dwell. */
 export function resetDoor(state: ProximityState, doorId: string): ProximityState {
   const { [doorId]: _signal, ...signals } = state.signals;

@@ -10,6 +10,7 @@ export class ProximityTracker {
   private savedCooldowns = this.state.cooldowns;
   private savedAtMs = 0;
   private isRestored = false;
+  private scanPausedAtMs: number | null = null;
 
   constructor(private readonly crashReporter: CrashReporter) {}
 
@@ -40,6 +41,16 @@ export class ProximityTracker {
 
   startCooldown(doorId: string): void {
     this.state = rule.startCooldown(this.state, doorId, Date.now());
+  }
+
+  recordScanPause(): void {
+    this.scanPausedAtMs = Date.now();
+  }
+
+  recordScanStart(): void {
+    if (this.scanPausedAtMs === null) return;
+    this.state = rule.excludeScanPause(this.state, this.scanPausedAtMs, Date.now());
+    this.scanPausedAtMs = null;
   }
 
   resetDoor(doorId: string): void {

@@ -30,13 +30,13 @@ function ValidPassRows({ pass }: { pass: Pass }): ReactElement {
 
   async function requestNewPin(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: 'Replace this PIN?',
-      message: 'The old PIN stops working at once. The link keeps working and shows the new PIN.',
+      title: 'Replace the PIN and link?',
+      message: 'The old PIN and link stop working at once, so send the holder the new ones.',
       confirmLabel: 'Replace',
     });
     if (isConfirmed)
       replacePin.mutate(undefined, {
-        onSuccess: () => showToast('success', 'The pass has a new PIN'),
+        onSuccess: () => showToast('success', 'The pass has a new PIN and link'),
       });
   }
 
@@ -60,7 +60,7 @@ function ValidPassRows({ pass }: { pass: Pass }): ReactElement {
         />
       )}
       <Row
-        title="New PIN"
+        title="New PIN and link"
         icon="keypad-outline"
         trailing={null}
         disabled={replacePin.isPending}

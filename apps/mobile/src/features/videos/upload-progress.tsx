@@ -24,7 +24,7 @@ export function UploadProgress({ progress, onCancel }: UploadProgressProps): Rea
       <CardHeader
         title="Uploading"
         subtitle="Keep Foyer open until it finishes."
-        chip={{ label: `${Math.floor(progress * 100)}%`, tone: 'accent' }}
+        chip={{ label: `${Math.floor(progress * 100)}%`, tone: 'info' }}
       />
       <ProgressBar progress={progress} accessibilityLabel="Upload progress" />
       <Button variant="secondary" size="small" label="Cancel upload" onPress={onCancel} />

@@ -26,7 +26,7 @@ export function SetupChecklist({ overview, devices }: SetupChecklistProps): Reac
     <Card variant="panel" className="p-0">
       <div className="flex flex-wrap items-center justify-between gap-3 p-5">
         <h2 className="font-bold text-xl tracking-tight">Bring your building live</h2>
-        <StateChip tone="accent">{formatCount(remainingSteps.length, 'step')} to go</StateChip>
+        <StateChip tone="info">{formatCount(remainingSteps.length, 'step')} to go</StateChip>
       </div>
       <ol aria-label="Set-up checklist">
         {steps.map((step, index) => (

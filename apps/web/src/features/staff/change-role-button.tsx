@@ -9,6 +9,7 @@ import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { getPersonName } from '../households/person-labels';
 import { useCommunity } from '../portal/community-context';
+import { ExposedPassesBanner } from './exposed-passes-banner';
 import { RoleSelect } from './role-select';
 
 const roleFormSchema = z.object({ role: roleSchema });
@@ -49,6 +50,7 @@ function ChangeRoleDialog({
         selectedRole={form.watch('role')}
         {...registerField('role')}
       />
+      <ExposedPassesBanner previousRole={member.role} newRole={form.watch('role')} />
     </FormDialog>
   );
 }

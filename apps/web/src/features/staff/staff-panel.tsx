@@ -13,6 +13,7 @@ import { SignOutDevicesButton } from '../households/sign-out-devices-button';
 import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity } from '../portal/community-context';
 import { ChangeRoleButton } from './change-role-button';
+import { ExposedPassesBanner } from './exposed-passes-banner';
 
 /** A member of staff who has a unit stays as its resident. */
 function RemoveStaffButton({ member }: { member: Manager }): ReactElement {
@@ -28,10 +29,12 @@ function RemoveStaffButton({ member }: { member: Manager }): ReactElement {
     <ConfirmedActionButton
       label="Remove"
       title={`Remove ${name} from the staff?`}
-      description={`${consequence} Staff invites that they sent stop working. Passes keep working, so revoke any whose link or PIN they may have kept.`}
+      description={`${consequence} Staff invites that they sent stop working.`}
       successMessage={`${name} is no longer on the staff`}
       onConfirm={member.unit ? demoteMember.mutateAsync : endMembership.mutateAsync}
-    />
+    >
+      <ExposedPassesBanner previousRole={member.role} newRole="resident" />
+    </ConfirmedActionButton>
   );
 }
 

@@ -21,7 +21,7 @@ type ProposalMail = z.infer<typeof proposalMailSchema>;
 const PROPOSAL_MAIL: OutboxMessageKind<ProposalMail> = {
   name: 'roster_changes',
   channel: 'email',
-  priority: 'urgent',
+  priority: 'alert',
   payloadSchema: proposalMailSchema,
 };
 

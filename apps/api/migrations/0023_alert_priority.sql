@@ -1,0 +1,1 @@
+ALTER TYPE "public"."outbox_priority" ADD VALUE 'alert' BEFORE 'urgent';
