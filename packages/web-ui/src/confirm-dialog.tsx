@@ -38,7 +38,7 @@ export function ConfirmDialog({
             {cancelLabel}
           </Button>
           <Button
-            variant={isDestructive ? 'solidDanger' : 'primary'}
+            variant={isDestructive ? 'danger' : 'primary'}
             disabled={isConfirmDisabled}
             isLoading={isLoading}
             onClick={() => onConfirm()}

@@ -25,7 +25,7 @@ function getChip(i18n: I18n, coupon: Coupon, isExpired: boolean): StateChipProps
     };
   if (isExpired) return { label: i18n.t({ id: 'coupon_state.expired', message: 'Expired' }) };
   if (coupon.pointsOnUse === 0) return undefined;
-  return { label: `+${formatPoints(coupon.pointsOnUse)}`, tone: 'accent' };
+  return { label: `+${formatPoints(coupon.pointsOnUse)}`, tone: 'info' };
 }
 
 export function CouponCard({ coupon, isMarking, onMarkUsed }: CouponCardProps): ReactElement {

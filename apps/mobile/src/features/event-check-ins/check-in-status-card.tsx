@@ -36,7 +36,7 @@ function StatusContent({ noticeId, status }: StatusContentProps): ReactElement {
       <CardHeader
         title={i18n.t('Check-in')}
         subtitle={windowText}
-        chip={{ label: pointsLabel, tone: 'accent' }}
+        chip={{ label: pointsLabel, tone: 'info' }}
       />
       <Text variant="secondary">
         {i18n.t('Scan the QR code that your manager shows at the event.')}

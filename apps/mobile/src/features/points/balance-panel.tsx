@@ -16,14 +16,14 @@ export function BalancePanel(): ReactElement {
       style={styles.panel}
     >
       <View style={styles.text}>
-        <Text variant="label" color="onAccent">
+        <Text variant="label" color="onInfo">
           {i18n.t('Your balance')}
         </Text>
-        <Text variant="title" color="onAccent">
+        <Text variant="title" color="onInfo">
           {balanceText}
         </Text>
       </View>
-      <Icon name="sparkles-outline" size={32} color="onAccent" />
+      <Icon name="sparkles-outline" size={32} color="onInfo" />
     </View>
   );
 }
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.md,
     borderRadius: RADII.card,
     borderCurve: 'continuous',
-    backgroundColor: colors.accent,
+    backgroundColor: colors.info,
   },
   text: { flex: 1 },
 }));

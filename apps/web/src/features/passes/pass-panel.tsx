@@ -45,10 +45,10 @@ function PassButtons({ pass }: { pass: Pass }): ReactElement {
       )}
       {isValid && (
         <ConfirmedActionButton
-          label="New PIN"
-          title={`Give ${pass.holderName} a new PIN?`}
-          description="The old PIN stops working at once. The link keeps working and shows the new PIN, so revoke the pass if the link has leaked."
-          successMessage="The pass has a new PIN"
+          label="New PIN and link"
+          title={`Give ${pass.holderName} a new PIN and link?`}
+          description="The old PIN and link stop working at once, so send the holder the new ones."
+          successMessage="The pass has a new PIN and link"
           onConfirm={replacePin.mutateAsync}
         />
       )}
