@@ -1,10 +1,10 @@
+import { DELETED_ACCOUNT_NAME } from '@foyer/contracts/erased-names';
 import { Injectable } from '@nestjs/common';
 import { Database } from '#platform/database/database';
 import { lockAccount } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import { PersonErasureService } from '../personal-data/person-erasure.service';
 import { UsersService } from '../users/users.service';
-import { DELETED_ACCOUNT_NAME } from '../users/users.tables';
 
 @Injectable()
 export class AccountsService {

@@ -1,4 +1,5 @@
 import { idSchema } from '@foyer/contracts/common';
+import { ERASED_MEMBER_NAME } from '@foyer/contracts/erased-names';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
 import {
@@ -16,8 +17,6 @@ import { type DeletedAccount, UsersService } from '../users/users.service';
 import { assertHasLeft, getMembership, toDataSubject } from './data-subject';
 import * as repository from './personal-data.repository';
 import { type ErasedPerson, PersonalDataService } from './personal-data.service';
-
-const ERASED_MEMBER_NAME = 'Former member';
 
 const PERSON_ERASED: AccessLossKind<repository.PersonKey> = {
   name: 'person_erased',

@@ -1,10 +1,11 @@
+import { DELETED_ACCOUNT_NAME } from '@foyer/contracts/erased-names';
 import type { Role, UpdateUserInput, User } from '@foyer/contracts/users';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { isCurrentMembership, memberships } from '../memberships/memberships.tables';
 import type { Identifier } from './identifier';
-import { DELETED_ACCOUNT_NAME, isActiveAccount, users } from './users.tables';
+import { isActiveAccount, users } from './users.tables';
 
 export type ProfileRow = Omit<User, 'role' | 'createdAt'> & { createdAt: Date };
 

@@ -20,7 +20,5 @@ export const users = pgTable(
   (table) => [index('users_search_index').on(table.id, table.searchText)],
 );
 
-export const DELETED_ACCOUNT_NAME = 'Deleted account';
-
 /** A deleted account, like a resident without one, has a row without an email address or phone number. */
 export const isActiveAccount = sql`coalesce(${users.email}, ${users.phone}) is not null`;

@@ -1,3 +1,4 @@
+import { formatStoredName } from '@foyer/contracts/erased-names';
 import { getTimelineEntryTitle, TICKET_STATE_TONES } from '@foyer/contracts/ticket-text';
 import type { TicketTimelineEntry } from '@foyer/contracts/tickets';
 import { formatDateTime } from '@foyer/contracts/time-format';
@@ -37,7 +38,7 @@ function TimelineItem({ entry, title, isLast }: TimelineItemProps): ReactElement
   const { userId, community } = useCurrentMembership();
   const { body, photos } = entry;
   const { icon, tone } = getAppearance(entry);
-  const author = entry.authorId === userId ? i18n.t('You') : entry.authorName;
+  const author = entry.authorId === userId ? i18n.t('You') : formatStoredName(entry.authorName);
   const time = formatDateTime(entry.at, community.timezone);
 
   return (
