@@ -63,6 +63,7 @@ test('a manager’s own panel does not offer Sign out devices', async ({ page, b
 
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
     'Edit',
+    'Personal PIN',
     'Change role',
     'Remove',
     '',
