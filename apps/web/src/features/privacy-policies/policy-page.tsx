@@ -8,7 +8,7 @@ import { FoyerLogo } from '@foyer/web-ui/foyer-mark';
 import { useLingui } from '@lingui/react';
 import type { ReactElement } from 'react';
 import { MessagePage } from '../../components/message-page';
-import { parseLinkToken, useUrlFragment } from '../../components/use-url-fragment';
+import { useUrlFragment } from '../../components/use-url-fragment';
 import { usePageLanguage } from '../languages/use-page-language';
 import { PolicyLoader } from './policy-loader';
 import { PolicySections } from './policy-sections';
@@ -30,7 +30,7 @@ export function PolicyPage(): ReactElement | null {
   usePageLanguage({ page: 'privacy', title: /* i18n */ 'Privacy' });
   const fragment = useUrlFragment();
   if (fragment === undefined) return null;
-  const { data: communityId } = idSchema.safeParse(parseLinkToken(fragment));
+  const { data: communityId } = idSchema.safeParse(fragment);
   if (!communityId) {
     return (
       <MessagePage
