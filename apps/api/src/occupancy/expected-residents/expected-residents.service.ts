@@ -6,7 +6,7 @@ import type {
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockCommunity, lockMembership } from '#identity/locks';
+import { lockCommunity, lockCommunityAsMember } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
@@ -92,8 +92,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     const details = { ...this.toContactDetails(input), ...period, locale: input.locale };
     const resident = { ...details, unitId, id: randomUUID() };
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const unitName = await getUnitName(transaction, communityId, unitId);
       if (await this.knownResidents.isListed(transaction, resident)) {
         const reason = 'This unit already has a resident with that name, email or phone number';
@@ -120,8 +119,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     if (email !== undefined) details.email = email || null;
     if (phone !== undefined) details.phone = this.parsePhone(phone);
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       const resident = await this.getInvitableResident(transaction, { communityId, residentId });
       // Once there is a membership, it alone holds the dates.
       const period = resident.membershipId
@@ -133,8 +131,7 @@ export class ExpectedResidentsService implements OnModuleInit {
 
   removeResident(manager: MemberPrincipal, residentId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, manager.communityId);
-      await lockMembership(transaction, manager);
+      await lockCommunityAsMember(transaction, manager);
       await this.moveOutResident(transaction, manager, residentId);
     });
   }

@@ -203,6 +203,7 @@ describe('a letter', () => {
     expect(letter).toEqual({
       unit: { id: unit.id, building: 'North', label: '204' },
       inviteCode: expect.any(String),
+      locales: [],
       url: `https://foyer.test/join#${letter.inviteCode}`,
       maxUses: 2,
       expiresAt: expect.any(String),
