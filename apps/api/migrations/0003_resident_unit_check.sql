@@ -1,2 +1,0 @@
-ALTER TABLE "memberships" DROP CONSTRAINT "memberships_resident_has_unit";--> statement-breakpoint
-ALTER TABLE "memberships" ADD CONSTRAINT "memberships_resident_has_unit" CHECK ("memberships"."role" <> 'resident' or "memberships"."unit_id" is not null);

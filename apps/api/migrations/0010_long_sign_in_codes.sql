@@ -1,1 +1,0 @@
-ALTER TABLE "sign_in_codes" ADD COLUMN "long_code_hash" text;

@@ -1,1 +1,0 @@
-ALTER TYPE "public"."outbox_priority" ADD VALUE 'alert' BEFORE 'urgent';
