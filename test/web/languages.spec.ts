@@ -56,7 +56,7 @@ test.describe('in the pseudo-locale', () => {
     const resident = await (await backend.createCommunity()).createResident();
 
     await openPortal(page, resident, '/delete-account');
-    await clickButton(page, '删除我的账号');
+    await clickButton(page, '删除我的账户');
 
     expect(await findUntranslatedPageTexts(page, ['Maple Court'])).toEqual([]);
   });

@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    rowGap: SPACING.xs,
     columnGap: SPACING.sm,
   },
   titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },

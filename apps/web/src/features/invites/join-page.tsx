@@ -18,7 +18,7 @@ function StoreButtons(): ReactElement | null {
   const { appStoreUrl, playStoreUrl } = useStoreLinks() ?? {};
   if (!appStoreUrl && !playStoreUrl) return null;
 
-  const className = getButtonClasses({ variant: 'secondary', className: 'flex-1' });
+  const className = getButtonClasses({ variant: 'secondary', className: 'grow' });
   return (
     <div className="flex flex-wrap gap-2">
       {appStoreUrl && (

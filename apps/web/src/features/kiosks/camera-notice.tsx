@@ -19,8 +19,8 @@ export function CameraNotice({ stream, text }: CameraNoticeProps): ReactElement 
   return (
     <div className="relative flex min-w-0 items-center justify-between gap-4 small-kiosk:portrait:grow">
       <p className="max-w-[13em] text-balance text-right text-base text-text-muted small-kiosk:portrait:max-w-none small-kiosk:portrait:text-left leading-snug">
-        {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}{' '}
-        <span aria-hidden className="font-semibold text-accent underline">
+        {stream === null ? i18n.t('The camera is off. Calls and PINs still work.') : text}
+        <span aria-hidden className="block font-semibold text-accent underline">
           {i18n.t('Privacy')}
         </span>
       </p>
