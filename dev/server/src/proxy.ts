@@ -1,5 +1,6 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { MAX_REQUEST_DURATION_MS } from '@foyer/api/platform/http/body-timeout';
+import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import cors from 'cors';
 import { ProxyServer } from 'http-proxy-3';
 
@@ -26,7 +27,7 @@ export function createProxyServer({ apiUrl, webUrl, allowedOrigins }: ProxyOptio
   const proxy = new ProxyServer({ xfwd: true });
   // http-proxy-3 re-emits the errors of a client's WebSocket here, even when a callback is given.
   proxy.on('error', (_error, _request, socket) => socket.destroy());
-  const applyCors = cors({ origin: allowedOrigins });
+  const applyCors = cors({ origin: allowedOrigins, exposedHeaders: SERVER_TIME_HEADER });
   const getTarget = ({ url = '' }: IncomingMessage): string =>
     API_PATH.test(url) ? apiUrl : webUrl;
 

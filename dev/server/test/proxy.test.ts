@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
+import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import { expect, it, onTestFinished } from 'vitest';
 import { listenOnPort } from '../src/listen';
 import { createProxyServer } from '../src/proxy';
@@ -23,4 +24,14 @@ it('keeps serving after a client resets its WebSocket', async () => {
   await once(apiSocket.resume(), 'end');
 
   expect(await (await fetch(`${url}/api/`)).text()).toBe('ok');
+});
+
+it('exposes the server time, which an unlock needs, to an allowed origin', async () => {
+  const origin = 'http://preview.example.com';
+  const apiUrl = await startServer(createServer((_request, response) => response.end()));
+  const proxy = createProxyServer({ apiUrl, webUrl: apiUrl, allowedOrigins: [origin] });
+
+  const response = await fetch(`${await startServer(proxy)}/api/`, { headers: { origin } });
+
+  expect(response.headers.get('access-control-expose-headers')).toBe(SERVER_TIME_HEADER);
 });
