@@ -225,7 +225,10 @@ describe('beside a door', () => {
       const { central, peripheral } = await renderScanningApp();
       jest.useFakeTimers();
       await simulateAdvertising(central, 3000);
+      const nearRssi = peripheral.rssi;
+      peripheral.rssi = -100;
       await act(() => jest.advanceTimersByTimeAsync(outOfRangeS * 1000));
+      peripheral.rssi = nearRssi;
 
       await act(async () => central.simulateState('off'));
       await act(() => jest.advanceTimersByTimeAsync(60_000));
