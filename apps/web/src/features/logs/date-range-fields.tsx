@@ -12,6 +12,7 @@ import { setSearchParam, setSearchParams } from '../../components/search-params'
 import { useCommunity } from '../portal/community-context';
 import { useDateRange } from './use-log-filter';
 
+const MIN_DATE = '2000-01-01';
 /** Without a maximum, Chromium accepts six digits for the year. */
 const MAX_DATE = '2099-12-31';
 
@@ -19,13 +20,14 @@ interface RangeField {
   name: keyof DateRangeFields;
   label: string;
   type: 'date' | 'time';
+  min?: string;
   max?: string;
 }
 
 const RANGE_FIELDS: RangeField[] = [
-  { name: 'from', label: 'From date', type: 'date', max: MAX_DATE },
+  { name: 'from', label: 'From date', type: 'date', min: MIN_DATE, max: MAX_DATE },
   { name: 'fromTime', label: 'From time (optional)', type: 'time' },
-  { name: 'to', label: 'Until date', type: 'date', max: MAX_DATE },
+  { name: 'to', label: 'Until date', type: 'date', min: MIN_DATE, max: MAX_DATE },
   { name: 'toTime', label: 'Until time (optional)', type: 'time' },
 ];
 
@@ -76,9 +78,15 @@ function RangeInput({ name, ...fieldProps }: RangeField): ReactElement {
       defaultValue={value}
       inputClassName={value ? undefined : 'not-focus:text-text-muted'}
       error={isIncomplete && !value ? 'Complete or clear this field' : errors[name]?.[0]}
-      onChange={(event) => setSearchParam(name, event.target.value)}
-      // Typing part of a value fires no change event.
-      onBlur={(event) => setIsIncomplete(event.target.validity.badInput)}
+      onChange={({ target }) => {
+        // Typing the year 2027 passes through 0002, 0020 and 0202.
+        if (!target.validity.rangeUnderflow) setSearchParam(name, target.value);
+      }}
+      onBlur={({ target }) => {
+        if (target.validity.rangeUnderflow) setSearchParam(name, target.value);
+        // Typing part of a value fires no change event.
+        setIsIncomplete(target.validity.badInput);
+      }}
     />
   );
 }
