@@ -14,7 +14,7 @@ let androidManifest: string;
 
 // `expo prebuild` writes into its project, so it runs on a copy.
 beforeAll(async () => {
-  for (const name of ['app.config.ts', 'assets', 'package.json', 'plugins']) {
+  for (const name of ['app.config.ts', 'assets', 'package.json', 'plugins', 'src/generated']) {
     await cp(getRepositoryPath(`apps/mobile/${name}`), join(projectDirectory, name), {
       recursive: true,
     });
