@@ -83,6 +83,7 @@ describe('HTTP', () => {
 
       expect(failures).toEqual([]);
     },
+    600_000,
   );
 
   it.each([

@@ -159,7 +159,10 @@ export async function createRowFactories(
     },
     createUnlock: () => openDoor(resident, `${path}/doors/${door.id}/unlock`),
     createKeyUnlock: async () =>
-      openDoor((await community.createKey(resident, door)).holder, `/key/doors/${door.id}/unlock`),
+      openDoor(
+        (await community.createKey(await community.createResident(nodeA), door)).holder,
+        `/key/doors/${door.id}/unlock`,
+      ),
     async createDoorPairingCode() {
       const { doorId } = await factories.createDoor();
       const { pairingCode } = await createResource(`/doors/${doorId}/pairing-codes`);
