@@ -9,7 +9,9 @@ async function openDoorPanel(page, backend, input) {
   await community.createDoor({ name: 'Lobby', ...input });
   await openPortal(page, community.manager, '/manage/doors');
   await clickButton(page, 'Lobby');
-  return page.getByRole('dialog', { name: 'Lobby', exact: true });
+  const panel = page.getByRole('dialog', { name: 'Lobby', exact: true });
+  await expect(panel).toBeFocused();
+  return panel;
 }
 
 test('hours for the only entrance are saved after a warning', async ({ page, backend }) => {
