@@ -12,6 +12,7 @@ import { parseLinkToken, useUrlFragment } from '../../components/use-url-fragmen
 import { usePageLanguage } from '../languages/use-page-language';
 import { PrivacyLink } from '../privacy-policies/privacy-link';
 import { CallPanel } from './call-panel';
+import { CallPrefetch } from './call-prefetch';
 import { createLinkRequests, fetchLinkCalls } from './link-requests';
 import { useActiveCalls } from './use-active-calls';
 
@@ -94,6 +95,7 @@ export function CallLinkPage(): ReactElement {
     <div data-theme="dark" className="bg-background text-text">
       <main className="mx-auto flex min-h-dvh max-w-xl flex-col gap-3 p-4">
         <noscript>Turn on JavaScript in your browser to answer this call.</noscript>
+        <CallPrefetch />
         <PageContent />
       </main>
     </div>

@@ -5,9 +5,12 @@ import { UNAUTHENTICATED_CODE } from '@foyer/contracts/sockets';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { v4 as createUuid } from 'uuid';
 import type { CallRequests } from './call-panel';
+import { takePrefetchedCall } from './call-prefetch';
 
 /** The link's one call, or none once it has ended. */
 export async function fetchLinkCalls(api: ApiClient): Promise<IncomingCall[]> {
+  const prefetchedCall = await takePrefetchedCall();
+  if (prefetchedCall) return [prefetchedCall];
   try {
     const { call } = await unwrapResponse(api.GET('/api/v1/call'));
     return call ? [call] : [];
