@@ -1,4 +1,5 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
@@ -22,15 +23,24 @@ export function formatLocalTime(instant: Instant, timeZone: string): string {
   return format(toWallClock(instant, timeZone), "yyyy-MM-dd'T'HH:mm");
 }
 
+function padDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
 function formatOffset(offsetMinutes: number): string {
-  const hours = String(Math.trunc(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
-  const minutes = String(Math.trunc(Math.abs(offsetMinutes) % 60)).padStart(2, '0');
+  const hours = padDigits(Math.trunc(Math.abs(offsetMinutes) / 60));
+  const minutes = padDigits(Math.trunc(Math.abs(offsetMinutes) % 60));
   return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
-/** "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. */
+/**
+ * "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. An export
+ * calls this for each row, where date-fns and toISOString would take most of its time.
+ */
 export function formatTimestamp(instant: Instant, timeZone: string): string {
-  const localTime = toWallClock(instant, timeZone).toISOString();
   const offsetMinutes = getOffsetMinutes(instant, timeZone);
-  return `${localTime.slice(0, 10)} ${localTime.slice(11, 19)} ${formatOffset(offsetMinutes)}`;
+  const clock = new Date(new Date(instant).getTime() + offsetMinutes * millisecondsInMinute);
+  const date = `${clock.getUTCFullYear()}-${padDigits(clock.getUTCMonth() + 1)}-${padDigits(clock.getUTCDate())}`;
+  const time = `${padDigits(clock.getUTCHours())}:${padDigits(clock.getUTCMinutes())}:${padDigits(clock.getUTCSeconds())}`;
+  return `${date} ${time} ${formatOffset(offsetMinutes)}`;
 }

@@ -4,10 +4,10 @@ import type { Page, PageQuery } from '@foyer/contracts/common';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { format } from 'date-fns/format';
 import type { Response } from 'express';
-import Papa from 'papaparse';
 import { ignoreClientDisconnect } from '../http/client-disconnect';
 
 const LINE_BREAK = '\r\n';
+const BYTE_ORDER_MARK = '\ufeff';
 
 /** Mapping or formatting a batch blocks the event loop, so a larger one would delay unlocks. */
 const BATCH_SIZE = 500;
@@ -25,8 +25,13 @@ export interface CsvExport {
   chunks: AsyncGenerator<string>;
 }
 
+function escapeQuotes(cell: string): string {
+  return cell.includes('"') ? cell.replaceAll('"', '""') : cell;
+}
+
+/** Quotes every cell. Papa Parse's writer does the same, in more than twice the time. */
 function formatCsvLines(rows: string[][]): string {
-  return Papa.unparse(rows, { quotes: true, newline: LINE_BREAK }) + LINE_BREAK;
+  return rows.map((cells) => `"${cells.map(escapeQuotes).join('","')}"${LINE_BREAK}`).join('');
 }
 
 export function escapeUserText(text: string | null): string {
@@ -49,7 +54,7 @@ export async function* generateCsvChunks<Item>(
 ): AsyncGenerator<string> {
   let page: Page<Item> | null = await loadPage({ limit: BATCH_SIZE });
   // Excel decodes a file as UTF-8 only if it starts with a byte order mark.
-  yield `${Papa.BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
+  yield `${BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
   while (page) {
     const { items, nextCursor }: Page<Item> = page;
     const nextPage: Promise<Page<Item>> | null = nextCursor
