@@ -15,8 +15,10 @@ const LOCKOUT_PAUSE_MS = 16_000;
 const WRONG_PASSWORD_PAUSE_MS = 60_000;
 const MAX_PAUSE_MS = 305_000;
 
-const errorFrameSchema = z.object({ error: z.object({ code: z.number(), message: z.string() }) });
-const resultFrameSchema = z.object({ result: z.looseObject({}) });
+const responseFrameSchema = z.object({
+  error: z.object({ code: z.number(), message: z.string() }).optional(),
+  result: z.unknown().optional(),
+});
 
 export interface ShellyAddress {
   url: string;
@@ -45,9 +47,9 @@ export class ShellyRpcClient {
   async callMethod<Result>(request: RpcRequest, resultSchema: z.ZodType<Result>): Promise<Result> {
     const { method } = request;
     const { status, body } = await this.enqueueRequest(() => this.postWithLogin(request));
-    const errorFrame = parseJson(body, errorFrameSchema);
-    if (errorFrame) {
-      const { code, message } = errorFrame.error;
+    const frame = parseJson(body, responseFrameSchema);
+    if (frame?.error) {
+      const { code, message } = frame.error;
       throw new RelayRefusedError(`${method} failed with code ${code}: ${message}`);
     }
     if (status >= 300 && status < 400) {
@@ -58,7 +60,7 @@ export class ShellyRpcClient {
     if (status >= 400 && status < 500) {
       throw new RelayRefusedError(`${method} was refused with status ${status}`);
     }
-    const result = resultSchema.safeParse(parseJson(body, resultFrameSchema)?.result);
+    const result = resultSchema.safeParse(frame?.result);
     if (status === 200 && result.success) return result.data;
     throw new Error(`${method} returned status ${status} without the expected result`);
   }
