@@ -1,11 +1,5 @@
-import {
-  type DynamicModule,
-  Global,
-  Module,
-  type Provider,
-  StandardSchemaSerializerInterceptor,
-} from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { type DynamicModule, Global, Module, type Provider } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { SocketPushGateway } from '#messaging/push/socket-push-gateway';
 import { AccessLossFilesService } from '#platform/access-losses/access-loss-files.service';
 import { AccessLossesService } from '#platform/access-losses/access-losses.service';
@@ -44,7 +38,6 @@ import { SentMessagesService } from '#platform/sent-messages/sent-messages.servi
     RequestLimitsService,
     { provide: APP_GUARD, useClass: EndpointGuard },
     { provide: APP_PIPE, useValue: validationPipe },
-    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
     { provide: APP_FILTER, useClass: ErrorFilter },
   ],
 })

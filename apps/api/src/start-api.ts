@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { type AddressInfo, isIPv6 } from 'node:net';
-import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { MetricsService } from '#dashboards/metrics/metrics.service';
 import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
 import { ClockSyncService } from '#platform/clock/clock-sync.service';
@@ -12,20 +10,8 @@ import { migrateDatabase } from './migrate-database';
 const LISTEN_BACKLOG = 4096;
 
 export interface RunningApi {
-  app: NestExpressApplication;
+  app: NestFastifyApplication;
   url: string;
-}
-
-/** Returns the server's URL. Nest's own `listen` has no parameter for the backlog. */
-async function listenOnPort(
-  app: NestExpressApplication,
-  port: number,
-  host: string,
-): Promise<string> {
-  const server = app.getHttpServer().listen({ port, host, backlog: LISTEN_BACKLOG });
-  await once(server, 'listening');
-  const address = server.address() as AddressInfo;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
 }
 
 /** Migrates the database, then serves requests and runs jobs until `app.close()`. */
@@ -36,7 +22,8 @@ export async function startApi({ config, adapters }: AppOptions): Promise<Runnin
   await app.get(ClockSyncService).startSync();
   await app.get(RestoreRecoveryService).reapplyLosses();
   await app.get(MetricsService).startServer();
-  const url = await listenOnPort(app, config.PORT, config.HOST);
+  await app.listen(config.PORT, config.HOST, LISTEN_BACKLOG);
+  const url = await app.getUrl();
   await app.get(JobsService).startWorker();
   adapters.logger.info({ url }, 'API is listening');
   return { app, url };

@@ -99,7 +99,7 @@ it('has only the reviewed public routes', () => {
   const publicRoutes = routes.filter((route) => route.principal === 'public');
 
   expect(publicRoutes.map(({ method, path }) => `${method} ${path}`).sort()).toEqual([
-    'get /files/:grant/*key',
+    'get /files/:grant/:path',
     'get /health',
     'get /openapi.json',
     'get /privacy-policy',

@@ -1,6 +1,6 @@
 import { type Photo, photoSchema } from '@foyer/contracts/photos';
 import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { ApiFileBody } from '#platform/http/file-upload';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -33,11 +33,11 @@ export class PhotosController {
   @ApiFileBody()
   async uploadPhoto(
     @Principal() { membershipId }: MemberPrincipal,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Photo> {
     await this.rateLimits.consumeAttempt(UPLOADS_PER_MEMBER, membershipId);
-    const image = await readPhotoUpload(request, response);
+    const image = await readPhotoUpload(request, reply);
     return this.photos.storeMemberPhoto(membershipId, image);
   }
 }

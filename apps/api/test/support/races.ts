@@ -26,13 +26,15 @@ export async function sendUntilBlocked(api, sendRequest) {
  * finished or waits for a lock. Resolves with both responses.
  */
 export async function sendBeforeCommit(api, sendFirstRequest, sendSecondRequest) {
-  const runTransaction = api.database.runTransaction.bind(api.database);
   let secondResponse: Promise<Response> | undefined;
-  vi.spyOn(api.database, 'runTransaction').mockImplementationOnce((callback) =>
-    runTransaction(async (transaction) => {
-      const result = await callback(transaction);
-      secondResponse = (await sendUntilBlocked(api, sendSecondRequest)).response;
-      return result;
+  const spies = [api.database, api.database.entryPath].map((executor) =>
+    vi.spyOn(executor, 'runTransaction').mockImplementation((callback) => {
+      for (const spy of spies) spy.mockRestore();
+      return executor.runTransaction(async (transaction) => {
+        const result = await callback(transaction);
+        secondResponse = (await sendUntilBlocked(api, sendSecondRequest)).response;
+        return result;
+      });
     }),
   );
   const firstResponse = await sendFirstRequest();

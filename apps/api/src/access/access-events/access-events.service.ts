@@ -1,3 +1,4 @@
+import type { AccessMethod } from '@foyer/contracts/access-events';
 import type { Denial } from '@foyer/contracts/denial';
 import type { RelayReport } from '@foyer/contracts/door-controllers';
 import { UNLOCK_COMMAND_LIFETIME_MS } from '@foyer/contracts/unlock-timing';
@@ -25,7 +26,7 @@ export class AccessEventsService {
   /**
    * An attempt by any method has its outcome: it was denied, found the door offline, was reported or
    * was lost. A late report that confirms a loss or corrects the outcome publishes it again.
-   * For a reported tap, the handlers may run after the commit.
+   * For a reported tap or personal PIN, the handlers may run after the commit.
    */
   readonly attemptSettled = new TransactionalEvent<AccessEventRow>();
 
@@ -47,8 +48,8 @@ export class AccessEventsService {
     event: AccessEventRow,
     claimAccess: AccessClaim | undefined,
   ): Promise<AccessEventRow | undefined> {
-    if (!claimAccess) return repository.insertEvent(this.database, event);
-    return this.database.runTransaction(async (transaction) => {
+    if (!claimAccess) return repository.insertEvent(this.database.entryPath, event);
+    return this.database.entryPath.runTransaction(async (transaction) => {
       if (!(await repository.insertEvent(transaction, event))) return undefined;
       const denial = await claimAccess(transaction, event.id);
       if (!denial) return event;
@@ -63,17 +64,25 @@ export class AccessEventsService {
   }
 
   findEventByRequestId(requestId: string): Promise<AccessEventRow | undefined> {
-    return repository.findEventByRequestId(this.database, requestId);
+    return repository.findEventByRequestId(this.database.entryPath, requestId);
   }
 
-  /** Returns undefined when the report changed no event. */
-  applyRelayReport(doorId: string, report: RelayReport): Promise<AccessEventRow | undefined> {
-    return this.settleAttempt((transaction) => repository.applyReport(transaction, doorId, report));
-  }
-
-  /** applyRelayReport for a tap. No key or visit changes with it, so it needs no transaction. */
-  async applyTapReport(doorId: string, report: RelayReport): Promise<AccessEventRow | undefined> {
-    const autocommit: Transaction = { orm: this.database.orm, onCommit: (callback) => callback() };
+  /** Returns undefined when the report changed no event. `method` is the event's, if it is known. */
+  async applyRelayReport(
+    doorId: string,
+    report: RelayReport,
+    method?: AccessMethod,
+  ): Promise<AccessEventRow | undefined> {
+    if (method !== 'tap' && method !== 'pin') {
+      return this.settleAttempt((transaction) =>
+        repository.applyReport(transaction, doorId, report),
+      );
+    }
+    // No key or call changes with a tap or a personal PIN, so the report needs no transaction.
+    const autocommit: Transaction = {
+      orm: this.database.entryPath.orm,
+      onCommit: (callback) => callback(),
+    };
     const event = await repository.applyReport(autocommit, doorId, report);
     if (event) await this.publishOutcome(autocommit, event);
     return event;
@@ -89,7 +98,7 @@ export class AccessEventsService {
     reportedThrough,
     isJournalDamaged,
   }: JournalStatus): Promise<void> {
-    const lostEvents = await repository.selectUnreportedEvents(this.database, {
+    const lostEvents = await repository.selectUnreportedEvents(this.database.entryPath, {
       controllerId,
       sentThrough: subMilliseconds(reportedThrough, UNLOCK_COMMAND_LIFETIME_MS),
     });
@@ -112,7 +121,7 @@ export class AccessEventsService {
   private settleAttempt(
     writeOutcome: (transaction: Transaction) => Promise<AccessEventRow | undefined>,
   ): Promise<AccessEventRow | undefined> {
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.entryPath.runTransaction(async (transaction) => {
       const event = await writeOutcome(transaction);
       if (event) await this.publishOutcome(transaction, event);
       return event;

@@ -10,7 +10,7 @@ import {
 } from '@foyer/contracts/access-events';
 import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { sendCsvExport } from '#platform/csv/csv-export';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import type { CommunityPrincipal, MemberPrincipal } from '#platform/principals/principals';
@@ -54,8 +54,8 @@ export class AccessLogController {
   async exportAccessLog(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: accessLogFilterSchema }) filter: AccessLogFilter,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    await sendCsvExport(response, await this.accessLog.createExport(manager, filter));
+    await sendCsvExport(reply, await this.accessLog.createExport(manager, filter));
   }
 }

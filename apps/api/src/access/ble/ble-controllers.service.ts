@@ -71,7 +71,7 @@ export class BleControllersService implements OnModuleInit {
   ): Promise<BleSyncReply> {
     const now = this.clock.getNow();
     const doorConfiguration = await repository.findDoorConfiguration(
-      this.database,
+      this.database.entryPath,
       controller.doorId,
       now,
     );
@@ -99,7 +99,11 @@ export class BleControllersService implements OnModuleInit {
       throw createForbiddenError('wrong_door', 'This controller is paired with another door');
     }
     // A member of another community stays anonymous in this community's log.
-    const actor = await repository.findActor(this.database, communityId, attempt.membershipId);
+    const actor = await repository.findActor(
+      this.database.entryPath,
+      communityId,
+      attempt.membershipId,
+    );
     const event = createAccessEventRow({
       eventId,
       requestId: eventId,
@@ -119,10 +123,10 @@ export class BleControllersService implements OnModuleInit {
     { communityId, doorId }: ControllerPrincipal,
     now: Date,
   ): Promise<BleRevocation[]> {
-    const door = await findDoor(this.database, communityId, doorId);
+    const door = await findDoor(this.database.entryPath, communityId, doorId);
     if (!door?.controller || canEnforceRules(door.controller)) return [];
     if (!findDoorRuleDenial(null, door, now)) return [];
-    return (await selectGrantedDoors(this.database, { communityId, doorId }))
+    return (await selectGrantedDoors(this.database.entryPath, { communityId, doorId }))
       .filter(({ member }) => findDoorRuleDenial(member, door, now))
       .map((grantedDoor) => createRevocation(grantedDoor, now))
       .map(({ grantId, serialNumber }) => ({ grantId, serialNumber }));

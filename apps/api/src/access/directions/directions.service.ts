@@ -18,7 +18,7 @@ export class DirectionsService {
   ) {}
 
   getSite(siteKey: SiteKey): Promise<Site> {
-    return selectSite(this.database, siteKey);
+    return selectSite(this.database.entryPath, siteKey);
   }
 
   async getDirections(member: MemberPrincipal): Promise<Directions> {

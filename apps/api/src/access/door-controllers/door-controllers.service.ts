@@ -99,7 +99,10 @@ export class DoorControllersService implements OnModuleInit {
   }
 
   async authenticateToken(token: string): Promise<ControllerPrincipal> {
-    const controller = await repository.findControllerByToken(this.database, hashToken(token));
+    const controller = await repository.findControllerByToken(
+      this.database.entryPath,
+      hashToken(token),
+    );
     if (!controller) throw createUnauthenticatedError(UNPAIRED_REASON);
     return controller;
   }
@@ -111,12 +114,12 @@ export class DoorControllersService implements OnModuleInit {
   ): Promise<HeartbeatReply> {
     const { reportedThrough, rulesDigest, isJournalDamaged = false } = heartbeat;
     const now = this.clock.getNow();
-    const door = await findDoor(this.database, communityId, doorId);
+    const door = await findDoor(this.database.entryPath, communityId, doorId);
     if (door?.controller?.id !== controllerId) throw createUnauthenticatedError(UNPAIRED_REASON);
 
     // The version is stored first, because a controller that is present without one is outdated.
     await this.saveStatus(communityId, door.controller, heartbeat);
-    const isPaired = await repository.updatePresence(this.database, {
+    const isPaired = await repository.updatePresence(this.database.entryPath, {
       deviceId: controllerId,
       socketId,
       now,
@@ -136,13 +139,13 @@ export class DoorControllersService implements OnModuleInit {
         );
     }
 
-    const staff = await repository.selectStaff(this.database, { communityId });
+    const staff = await repository.selectStaff(this.database.entryPath, { communityId });
     const rules = resolveControllerRules(door, staff, now);
     return { serverTime: now.toISOString(), rules: rules.digest === rulesDigest ? null : rules };
   }
 
   recordDisconnect(controllerId: string, socketId: string): Promise<void> {
-    return repository.clearPresence(this.database, controllerId, socketId);
+    return repository.clearPresence(this.database.entryPath, controllerId, socketId);
   }
 
   private async saveStatus(
@@ -152,7 +155,7 @@ export class DoorControllersService implements OnModuleInit {
   ): Promise<void> {
     const columns = getReportedColumns(controller, heartbeat, this.clock.getNow());
     if (isDeepStrictEqual({ ...controller, ...columns }, controller)) return;
-    await repository.updateController(this.database, controller.id, columns);
+    await repository.updateController(this.database.entryPath, controller.id, columns);
     // Tiles show only the fault. Every phone would otherwise reload whenever a door moves.
     if (columns.fault !== controller.fault) this.doors.emitDoorsUpdate(communityId);
   }

@@ -38,6 +38,6 @@ export class DoorReportsService {
   }
 
   recordMovement({ doorId }: ControllerPrincipal, report: MovementReport): Promise<void> {
-    return insertMovement(this.database, doorId, report);
+    return insertMovement(this.database.entryPath, doorId, report);
   }
 }

@@ -66,7 +66,7 @@ export class DoorsService implements OnModuleInit {
   }
 
   async getDoor(communityId: string, doorId: string): Promise<DoorWithController> {
-    const door = await repository.findDoor(this.database, communityId, doorId);
+    const door = await repository.findDoor(this.database.entryPath, communityId, doorId);
     if (!door) throw createNotFoundError('door');
     return door;
   }

@@ -27,7 +27,6 @@ export class KeyHolderController {
   @Get()
   @Endpoint({
     principal: 'key_holder',
-    isEntryPath: true,
     summary: 'Read the key whose token is the bearer; changes nothing',
     response: guestKeySchema,
   })
@@ -41,7 +40,6 @@ export class KeyHolderController {
   @Post('doors/:doorId/unlock')
   @Endpoint({
     principal: 'key_holder',
-    isEntryPath: true,
     summary: 'Open a door with a shared key; succeeds only if its relay pulsed',
     response: accessEventSchema,
   })
@@ -57,7 +55,6 @@ export class KeyHolderController {
   @Get('unlocks/:requestId')
   @Endpoint({
     principal: 'key_holder',
-    isEntryPath: true,
     summary: 'Read the outcome of the key’s unlock request; opens nothing',
     response: accessEventSchema,
   })

@@ -11,7 +11,7 @@ import { renderMessage } from '@foyer/contracts/messages';
 import type { I18n } from '@lingui/core';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMinutes } from 'date-fns/subMinutes';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
@@ -93,14 +93,18 @@ export class KeyHolderService implements OnModuleInit {
   private async findRecentEntry(holder: KeyHolderPrincipal, now: Date): Promise<GuestEntry | null> {
     const { id, arrivedAt, revokedAt } = holder.key;
     if (!arrivedAt || revokedAt || hasIssuerLeft(holder, now)) return null;
-    const entry = await findLatestEntry(this.database, id, subMinutes(now, ENTRY_DISPLAY_MINUTES));
+    const entry = await findLatestEntry(
+      this.database.entryPath,
+      id,
+      subMinutes(now, ENTRY_DISPLAY_MINUTES),
+    );
     return entry ? { ...entry, at: entry.at.toISOString() } : null;
   }
 
   /** An ended key resolves too, so that its denied attempts reach the access log. */
-  private async resolveKeyHolder(request: Request): Promise<KeyHolderPrincipal> {
+  private async resolveKeyHolder(request: FastifyRequest): Promise<KeyHolderPrincipal> {
     const token = findBearerToken(request);
-    const holder = token && (await findHolderByToken(this.database, hashToken(token)));
+    const holder = token && (await findHolderByToken(this.database.entryPath, hashToken(token)));
     if (!holder) throw createUnauthenticatedError(KEY_INVALID_REASON);
     return holder;
   }

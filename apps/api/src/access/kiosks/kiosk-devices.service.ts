@@ -73,23 +73,28 @@ export class KioskDevicesService implements OnModuleInit {
   }
 
   async authenticateToken(token: string | undefined): Promise<KioskPrincipal> {
-    const kiosk = token && (await repository.findKioskByToken(this.database, hashToken(token)));
+    const kiosk =
+      token && (await repository.findKioskByToken(this.database.entryPath, hashToken(token)));
     if (!kiosk) throw createUnauthenticatedError(UNPAIRED_REASON);
     return kiosk;
   }
 
   async recordHeartbeat(deviceId: string, socketId: string): Promise<void> {
     const now = this.clock.getNow();
-    const isPaired = await repository.updatePresence(this.database, { deviceId, socketId, now });
+    const isPaired = await repository.updatePresence(this.database.entryPath, {
+      deviceId,
+      socketId,
+      now,
+    });
     if (!isPaired) throw createUnauthenticatedError(UNPAIRED_REASON);
   }
 
   recordMediaStatus(kioskId: string, status: KioskMediaStatus): Promise<void> {
-    return updateKiosk(this.database, kioskId, status);
+    return updateKiosk(this.database.entryPath, kioskId, status);
   }
 
   recordDisconnect(deviceId: string, socketId: string): Promise<void> {
-    return repository.clearPresence(this.database, deviceId, socketId);
+    return repository.clearPresence(this.database.entryPath, deviceId, socketId);
   }
 
   private async replaceDevice(transaction: Transaction, kioskId: string): Promise<KioskPairing> {

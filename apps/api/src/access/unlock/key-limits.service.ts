@@ -21,6 +21,7 @@ const RECORDED_DENIALS: RateLimit = {
   name: 'key_denial',
   maxAttempts: 10,
   windowSeconds: 24 * 60 * 60,
+  isEntryPath: true,
 };
 
 /** Each recorded KEY_OVERUSED denial notifies the key's issuer and staff. */
@@ -28,6 +29,7 @@ const RECORDED_OVERUSES: RateLimit = {
   name: 'key_overuse',
   maxAttempts: 1,
   windowSeconds: 60 * 60,
+  isEntryPath: true,
 };
 
 export function getOpeningWindowSeconds(door: Pick<DoorRow, 'pulseDurationMs'>): number {
@@ -46,6 +48,7 @@ export class KeyLimitsService {
       name: `key_openings_${windowSeconds}`,
       maxAttempts: MAX_OPENINGS_PER_WINDOW,
       windowSeconds,
+      isEntryPath: true,
     };
     const isWithinLimit = await this.rateLimits.tryConsumeAttempt(limit, `${keyId}:${door.id}`);
     return isWithinLimit ? null : KEY_OVERUSED;

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { RelayStatus } from '@foyer/contracts/access-events';
+import type { AccessMethod, RelayStatus } from '@foyer/contracts/access-events';
 import {
   DOOR_CONTROLLER_NAMESPACE,
   type RelayReport,
@@ -29,7 +29,7 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     Record<string, [RelayStatus]>
   >().setMaxListeners(0);
   private readonly pendingReports = new Set<Promise<unknown>>();
-  private readonly pendingTapIds = new Set<string>();
+  private readonly methodByAwaitedEventId = new Map<string, AccessMethod>();
 
   constructor(
     private readonly accessEvents: AccessEventsService,
@@ -50,9 +50,8 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     @MessageBody({ schema: relayReportSchema }) report: RelayReport,
   ): Promise<void> {
     const { doorId } = socket.data;
-    const settledEvent = this.pendingTapIds.has(report.eventId)
-      ? await this.accessEvents.applyTapReport(doorId, report)
-      : await this.accessEvents.applyRelayReport(doorId, report);
+    const method = this.methodByAwaitedEventId.get(report.eventId);
+    const settledEvent = await this.accessEvents.applyRelayReport(doorId, report, method);
     if (!settledEvent) return;
     const hadLocalListener = this.reportEmitter.emit(report.eventId, report.relayStatus);
     if (!hadLocalListener) socket.nsp.serverSideEmit(FORWARDED_REPORT_EVENT, report);
@@ -63,13 +62,13 @@ export class RelayReportsGateway implements OnGatewayInit, BeforeApplicationShut
     { id: eventId, method }: AccessEventRow,
     timeoutMs: number,
   ): Promise<RelayStatus | undefined> {
-    if (method === 'tap') this.pendingTapIds.add(eventId);
+    this.methodByAwaitedEventId.set(eventId, method);
     const pendingReport = new Promise<RelayStatus | undefined>((resolve) => {
       const finishWaiting = (relayStatus?: RelayStatus): void => {
         clearTimeout(timer);
         this.reportEmitter.off(eventId, finishWaiting);
         this.pendingReports.delete(pendingReport);
-        this.pendingTapIds.delete(eventId);
+        this.methodByAwaitedEventId.delete(eventId);
         resolve(relayStatus);
       };
       const timer = setTimeout(finishWaiting, timeoutMs);

@@ -18,7 +18,6 @@ export class UnlockController {
   @Post('doors/:doorId/unlock')
   @Endpoint({
     permission: 'doors.open',
-    isEntryPath: true,
     summary: 'Open a door; succeeds only if its relay pulsed',
     response: accessEventSchema,
   })
@@ -34,7 +33,6 @@ export class UnlockController {
   @Get('unlocks/:requestId')
   @Endpoint({
     permission: 'doors.open',
-    isEntryPath: true,
     summary: 'Read the outcome of the member’s unlock request; opens nothing',
     response: accessEventSchema,
   })

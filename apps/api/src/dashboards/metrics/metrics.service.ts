@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { HttpStatus, Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
-import type { RequestHandler } from 'express';
+import type { onRequestHookHandler } from 'fastify';
 import type { Logger } from 'pino';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { Clock } from '#platform/adapters/clock';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database } from '#platform/database/database';
 import { DatabaseHealthService } from '#platform/database/database-health.service';
+import { findErrorCode } from '#platform/http/error.filter';
 import { LOGGER } from '#platform/logging/logger';
 import { collectDatabaseGauges } from './database-gauges';
 
@@ -51,16 +52,16 @@ export class MetricsService implements OnModuleDestroy {
     this.server.close();
   }
 
-  /** A middleware, so that it also sees the unlocks that fail before they reach UnlockService. */
-  readonly measureUnlock: RequestHandler = (request, response, next) => {
-    if (request.method !== 'POST' || !request.path.endsWith('/unlock')) return next();
+  /** A hook, so that it also sees the unlocks that fail before they reach UnlockService. */
+  readonly measureUnlock: onRequestHookHandler = (request, reply, done) => {
+    const route = request.method === 'POST' ? request.routeOptions.url : undefined;
+    if (!route?.endsWith('/unlock')) return done();
     const stopTimer = this.unlockDuration.startTimer();
-    response.once('close', () => {
-      if (!request.route) return;
-      const outcome = response.writableEnded ? (response.locals.errorCode ?? 'opened') : 'aborted';
-      stopTimer({ route: request.route.path, outcome });
+    reply.raw.once('close', () => {
+      const outcome = reply.raw.writableEnded ? (findErrorCode(reply) ?? 'opened') : 'aborted';
+      stopTimer({ route, outcome });
     });
-    next();
+    done();
   };
 
   private async handleScrape(request: IncomingMessage, response: ServerResponse): Promise<void> {

@@ -1,12 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import type { Request } from 'express';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
-import type { ApiKeyPrincipal } from '#platform/principals/principals';
+import type { ApiKeyPrincipal, GuardedRequest } from '#platform/principals/principals';
 import { hashToken } from '#platform/secrets/tokens';
 import * as repository from './api-keys.repository';
 
@@ -30,7 +29,7 @@ export class ApiKeyPrincipalsService implements OnModuleInit {
     if (!apiKey || apiKey.revokedAt) throw createUnauthenticatedError(INVALID_KEY_REASON);
   }
 
-  private async resolveApiKey(request: Request): Promise<ApiKeyPrincipal> {
+  private async resolveApiKey(request: GuardedRequest): Promise<ApiKeyPrincipal> {
     const now = this.clock.getNow();
     const tokenHash = hashToken(findBearerToken(request) ?? '');
     const apiKey = await repository.findUsableApiKey(this.database, tokenHash, now);

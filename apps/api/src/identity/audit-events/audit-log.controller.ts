@@ -10,7 +10,7 @@ import {
 } from '@foyer/contracts/audit-events';
 import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { sendCsvExport } from '#platform/csv/csv-export';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -53,8 +53,8 @@ export class AuditLogController {
   async exportEvents(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: auditLogFilterSchema }) filter: AuditLogFilter,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    await sendCsvExport(response, await this.auditLog.createExport(manager, filter));
+    await sendCsvExport(reply, await this.auditLog.createExport(manager, filter));
   }
 }

@@ -31,7 +31,7 @@ import {
   Req,
   Res,
 } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
@@ -89,8 +89,8 @@ export class AuthController {
   async createCookieSession(
     @Body({ schema: createSessionSchema }) input: CreateSessionInput,
     @Ip() ipAddress: string,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<User> {
     assertSameOrigin(request, this.config.PUBLIC_URL);
     const { token, user } = await this.signIn.verifyCode(
@@ -98,7 +98,7 @@ export class AuthController {
       ipAddress,
       COOKIE_SESSION_LIFETIME_MS,
     );
-    setSessionCookie(response, token, this.config.PUBLIC_URL);
+    setSessionCookie(reply, token, this.config.PUBLIC_URL);
     return user;
   }
 
@@ -119,10 +119,10 @@ export class AuthController {
   @Endpoint({ principal: 'user', summary: 'Sign out' })
   async revokeCurrentSession(
     @Principal() user: UserPrincipal,
-    @Res({ passthrough: true }) response: Response,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<void> {
     await this.sessions.revokeSession(user);
-    clearSessionCookie(response, this.config.PUBLIC_URL);
+    clearSessionCookie(reply, this.config.PUBLIC_URL);
   }
 
   @Delete('sessions/:sessionId')

@@ -1,10 +1,9 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import type { Request } from 'express';
 import { CONFIG, type Config } from '#platform/config/config';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { findBearerToken } from '#platform/principals/bearer-token';
 import { PrincipalResolvers } from '#platform/principals/principal-resolvers';
-import type { MemberPrincipal } from '#platform/principals/principals';
+import type { GuardedRequest, MemberPrincipal } from '#platform/principals/principals';
 import { findCookieToken } from './session-cookie';
 import { type AuthenticatedSession, SessionsService } from './sessions.service';
 
@@ -25,13 +24,13 @@ export class SessionPrincipalsService implements OnModuleInit {
     this.resolvers.registerResolver('member', (request) => this.resolveMember(request));
   }
 
-  private resolveSession(request: Request): Promise<AuthenticatedSession> {
+  private resolveSession(request: GuardedRequest): Promise<AuthenticatedSession> {
     const token = findBearerToken(request) ?? findCookieToken(request, this.config.PUBLIC_URL);
     if (!token) throw createUnauthenticatedError();
     return this.sessions.authenticateToken(token);
   }
 
-  private async resolveMember(request: Request): Promise<MemberPrincipal> {
+  private async resolveMember(request: GuardedRequest): Promise<MemberPrincipal> {
     const { memberships } = await this.resolveSession(request);
     const communityId = String(request.params.communityId).toLowerCase();
     const member = memberships.find((membership) => membership.communityId === communityId);

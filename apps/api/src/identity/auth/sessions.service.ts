@@ -80,14 +80,16 @@ export class SessionsService implements OnModuleInit {
 
   /** Reads the database on every call, so a revocation or a move-out takes effect at once. */
   async authenticateToken(token: string): Promise<AuthenticatedSession> {
-    const rows = await selectSessionMemberships(this.database, { tokenHash: hashToken(token) });
+    const rows = await selectSessionMemberships(this.database.entryPath, {
+      tokenHash: hashToken(token),
+    });
     const [session] = rows;
     if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
 
     const now = this.clock.getNow();
     if (session.expiresAt && session.expiresAt <= now) throw createUnauthenticatedError();
     if (now.getTime() - session.lastUsedAt.getTime() >= LAST_USED_RESOLUTION_MS) {
-      await repository.updateLastUsedAt(this.database, session.sessionId, now);
+      await repository.updateLastUsedAt(this.database.entryPath, session.sessionId, now);
     }
     const user = { userId: session.userId, sessionId: session.sessionId };
     const memberships = rows.flatMap(({ membership }) =>

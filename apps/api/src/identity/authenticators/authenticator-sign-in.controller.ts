@@ -2,7 +2,7 @@ import { type SignInResult, signInResultSchema } from '@foyer/contracts/auth';
 import { type AnswerChallengeInput, answerChallengeSchema } from '@foyer/contracts/authenticators';
 import { type User, userSchema } from '@foyer/contracts/users';
 import { Body, Controller, HttpStatus, Inject, Post, Req, Res } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import {
@@ -41,12 +41,12 @@ export class AuthenticatorSignInController {
   })
   async createCookieSession(
     @Body({ schema: answerChallengeSchema }) input: AnswerChallengeInput,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<User> {
     assertSameOrigin(request, this.config.PUBLIC_URL);
     const { token, user } = await this.signIn.answerChallenge(input, COOKIE_SESSION_LIFETIME_MS);
-    setSessionCookie(response, token, this.config.PUBLIC_URL);
+    setSessionCookie(reply, token, this.config.PUBLIC_URL);
     return user;
   }
 }

@@ -56,7 +56,7 @@ function selectVisits(
       kioskName: kiosks.name,
       photoId: visits.photoId,
       callState: visits.callState,
-      openedDoor: visits.openedDoor,
+      openedDoor: sql<boolean>`${visits.openedDoor} or exists ${openerName}`,
       openerName: sql<string | null>`${openerName}`,
       isWrongPin: visits.isWrongPin,
       startedAt: visits.startedAt,

@@ -8,7 +8,7 @@ import {
   updateIncidentHoldSchema,
 } from '@foyer/contracts/incident-holds';
 import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Res } from '@nestjs/common';
-import type { Response } from 'express';
+import type { FastifyReply } from 'fastify';
 import { sendZipArchive } from '#platform/files/zip-archive';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
@@ -81,8 +81,8 @@ export class IncidentHoldsController {
   async exportIncidentHold(
     @Principal() manager: MemberPrincipal,
     @IdParam('holdId') holdId: string,
-    @Res() response: Response,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    await sendZipArchive(response, await this.archives.createArchive(manager, holdId));
+    await sendZipArchive(reply, await this.archives.createArchive(manager, holdId));
   }
 }

@@ -35,7 +35,7 @@ export class CallSignalsService {
   }
 
   private async getParticipantVisit(visitId: string, participantId: string): Promise<VisitRow> {
-    const visit = await findParticipantVisit(this.database, visitId, participantId);
+    const visit = await findParticipantVisit(this.database.entryPath, visitId, participantId);
     if (!visit || !isParticipantInCall(visit, participantId, this.clock.getNow())) {
       throw createNotFoundError('call');
     }

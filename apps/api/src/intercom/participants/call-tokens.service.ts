@@ -70,13 +70,17 @@ export class CallTokensService implements OnModuleInit {
   async authenticateToken(token: string | undefined): Promise<CallActor> {
     const actor =
       token &&
-      (await repository.findTokenActor(this.database, hashToken(token), this.clock.getNow()));
+      (await repository.findTokenActor(
+        this.database.entryPath,
+        hashToken(token),
+        this.clock.getNow(),
+      ));
     if (!actor) throw createUnauthenticatedError(/* i18n */ 'This call has ended');
     return actor;
   }
 
   async getCall({ visitId, participantId, member }: CallActor): Promise<ParticipantCall> {
-    const call = await findMemberVisit(this.database, { ...member, visitId });
+    const call = await findMemberVisit(this.database.entryPath, { ...member, visitId });
     const isActive =
       call && getCallParticipation(call, participantId, this.clock.getNow()) === 'active';
     return { call: isActive ? this.incomingCalls.toIncomingCall(call.visit) : null };

@@ -43,7 +43,7 @@ export class CallUnlockService implements OnModuleInit {
 
   async unlockDoor(actor: CallActor, tap: Omit<DoorTap, 'doorId'>): Promise<AccessEvent> {
     const { visitId, participantId, member } = actor;
-    const call = await findMemberVisit(this.database, { ...member, visitId });
+    const call = await findMemberVisit(this.database.entryPath, { ...member, visitId });
     if (!call) throw createNotFoundError('call');
     const participation = getCallParticipation(call, participantId, tap.receivedAt);
     const isRinging = call.visit.callState === 'ringing';
@@ -72,9 +72,9 @@ export class CallUnlockService implements OnModuleInit {
 
   private async recordDoorOpening(
     transaction: Transaction,
-    { visitId, relayStatus, at, pulseDurationMs }: AccessEventRow,
+    { method, visitId, relayStatus, at, pulseDurationMs }: AccessEventRow,
   ): Promise<void> {
-    if (!visitId || relayStatus !== 'pulsed') return;
+    if (method !== 'kiosk' || !visitId || relayStatus !== 'pulsed') return;
     const kioskId = await markDoorOpened(transaction, visitId);
     const openDurationMs = getOpenDurationMs({ pulseDurationMs });
     if (!kioskId || !isDoorStillOpen(at, this.clock.getNow(), openDurationMs)) return;

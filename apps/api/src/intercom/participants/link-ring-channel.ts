@@ -109,7 +109,7 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
     member: Required<MemberFilter>,
     message: LinkMessage,
   ): Promise<boolean> {
-    const [contact] = await selectContacts(this.database, member);
+    const [contact] = await selectContacts(this.database.entryPath, member);
     if (!contact) return false;
     const i18n = getI18n(contact.locale);
     const subject = i18n.t(message.subject, message.values);

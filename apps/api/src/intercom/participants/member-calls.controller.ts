@@ -37,7 +37,6 @@ export class MemberCallsController {
   @Get('calls')
   @Endpoint({
     principal: 'user',
-    isEntryPath: true,
     summary: 'List the user’s active and missed calls, in all their communities',
     response: userCallsSchema,
   })
@@ -48,7 +47,6 @@ export class MemberCallsController {
   @Post(`${VISIT_PATH}/answer`)
   @Endpoint({
     permission: 'calls.answer',
-    isEntryPath: true,
     summary: 'Answer a ringing call; the first device wins',
   })
   answerCall(
@@ -61,7 +59,6 @@ export class MemberCallsController {
   @Post(`${VISIT_PATH}/hang-up`)
   @Endpoint({
     permission: 'calls.answer',
-    isEntryPath: true,
     summary: 'Decline a ringing call, or end one that this device answered',
   })
   hangUpCall(
@@ -74,7 +71,6 @@ export class MemberCallsController {
   @Post(`${VISIT_PATH}/reply`)
   @Endpoint({
     permission: 'calls.answer',
-    isEntryPath: true,
     summary: 'Show a short reply on the kiosk, which answers a ringing call',
   })
   sendReply(
@@ -88,7 +84,6 @@ export class MemberCallsController {
   @Post(`${VISIT_PATH}/unlock`)
   @Endpoint({
     permission: 'calls.answer',
-    isEntryPath: true,
     summary: 'Open the calling kiosk’s door, which answers a ringing call',
     response: accessEventSchema,
   })

@@ -27,7 +27,7 @@ export class MemberCallsService {
 
   async listCalls({ userId, sessionId }: UserPrincipal): Promise<UserCalls> {
     const now = this.clock.getNow();
-    const visits = await selectUserVisits(this.database, {
+    const visits = await selectUserVisits(this.database.entryPath, {
       userId,
       since: subHours(now, MISSED_CALL_MAX_AGE_HOURS),
       rowLimit: MAX_LISTED_CALLS,

@@ -32,7 +32,6 @@ export class TokenCallController {
   @Get()
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Read the call whose token is the bearer; changes nothing',
     response: participantCallSchema,
   })
@@ -43,7 +42,6 @@ export class TokenCallController {
   @Post('answer')
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Answer the ringing call; the first participant wins',
   })
   answerTokenCall(@Principal() actor: CallActor): Promise<void> {
@@ -53,7 +51,6 @@ export class TokenCallController {
   @Post('hang-up')
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Decline the ringing call, or end it if this participant answered',
   })
   hangUpTokenCall(@Principal() actor: CallActor): Promise<void> {
@@ -63,7 +60,6 @@ export class TokenCallController {
   @Post('reply')
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Show a short reply on the kiosk, which answers the ringing call',
   })
   sendTokenReply(
@@ -76,7 +72,6 @@ export class TokenCallController {
   @Post('unlock')
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Open the calling kiosk’s door, which answers the ringing call',
     response: accessEventSchema,
   })
@@ -91,7 +86,6 @@ export class TokenCallController {
   @Get('unlocks/:requestId')
   @Endpoint({
     principal: 'call_participant',
-    isEntryPath: true,
     summary: 'Read the outcome of the participant’s unlock request; opens nothing',
     response: accessEventSchema,
   })

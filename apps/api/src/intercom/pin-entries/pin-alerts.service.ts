@@ -25,11 +25,13 @@ const UNREPORTED_FAILURES: RateLimit = {
   name: 'unreported_pin_failures',
   maxAttempts: 4,
   windowSeconds: PIN_FAILURE_WINDOW_MINUTES * secondsInMinute,
+  isEntryPath: true,
 };
 const ALERTS_PER_KIOSK: RateLimit = {
   name: 'pin_alerts',
   maxAttempts: 1,
   windowSeconds: PIN_ALERT_INTERVAL_MINUTES * secondsInMinute,
+  isEntryPath: true,
 };
 
 const ALERT_BODY = /* i18n */ {
@@ -73,7 +75,9 @@ export class PinAlertsService implements OnModuleInit {
     if (await this.rateLimits.tryConsumeAttempt(UNREPORTED_FAILURES, kioskId)) return;
     if (!(await this.rateLimits.tryConsumeAttempt(ALERTS_PER_KIOSK, kioskId))) return;
     const alert = { communityId, kioskId, kioskName, alertedAt: this.clock.getNow().toISOString() };
-    await this.database.runTransaction((transaction) => this.alertManagers(transaction, alert));
+    await this.database.entryPath.runTransaction((transaction) =>
+      this.alertManagers(transaction, alert),
+    );
   }
 
   private async alertManagers(transaction: Transaction, alert: PinAlert): Promise<void> {

@@ -6,11 +6,16 @@ import {
 } from '@foyer/contracts/visits';
 import { Controller, Get, Post, Put, Req, Res } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
 import { readPhotoUpload } from '#photos/photo-upload';
 import { Endpoint } from '#platform/http/endpoint.decorator';
-import { ApiFileBody, waitForFileStart } from '#platform/http/file-upload';
+import {
+  ApiFileBody,
+  getMultipartFields,
+  isMultipart,
+  waitForFileStart,
+} from '#platform/http/file-upload';
 import { IdParam } from '#platform/http/id-param.decorator';
 import { validationPipe } from '#platform/http/validation';
 import { Principal, ReceivedAt } from '#platform/principals/request.decorators';
@@ -18,8 +23,8 @@ import { VisitPhotosService } from '../visits/visit-photos.service';
 import { PinEntryService } from './pin-entry.service';
 
 // A @Body parameter would be validated before the multipart fields have been read.
-function parsePinEntry(request: Request): Promise<PinEntryInput> {
-  return validationPipe.transform(request.body, { type: 'body', schema: pinEntrySchema });
+function parsePinEntry(body: unknown): Promise<PinEntryInput> {
+  return validationPipe.transform(body as PinEntryInput, { type: 'body', schema: pinEntrySchema });
 }
 
 @Controller('kiosk')
@@ -32,7 +37,6 @@ export class PinEntryController {
   @Post('unlock')
   @Endpoint({
     principal: 'kiosk',
-    isEntryPath: true,
     summary: 'Open the kiosk’s door with a PIN: as JSON, or as multipart with the entry photo last',
   })
   @ApiConsumes('multipart/form-data', 'application/json')
@@ -51,17 +55,18 @@ export class PinEntryController {
   async unlockWithPin(
     @Principal() kiosk: KioskPrincipal,
     @ReceivedAt() receivedAt: Date,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<void> {
-    if (!request.is('multipart')) {
-      return this.pinEntry.unlockWithPin(kiosk, { ...(await parsePinEntry(request)), receivedAt });
+    if (!isMultipart(request)) {
+      const input = await parsePinEntry(request.body);
+      return this.pinEntry.unlockWithPin(kiosk, { ...input, receivedAt });
     }
     // The door opens on the fields, while a photo that follows them is still arriving.
-    const upload = readPhotoUpload(request, response);
+    const upload = readPhotoUpload(request, reply);
     await Promise.race([waitForFileStart(request), upload]);
-    if (!pinEntrySchema.safeParse(request.body).success) await upload;
-    const input = await parsePinEntry(request);
+    if (!pinEntrySchema.safeParse(getMultipartFields(request)).success) await upload;
+    const input = await parsePinEntry(getMultipartFields(request));
     try {
       await this.pinEntry.unlockWithPin(kiosk, { ...input, receivedAt });
     } finally {
@@ -74,7 +79,6 @@ export class PinEntryController {
   @Get('unlocks/:requestId')
   @Endpoint({
     principal: 'kiosk',
-    isEntryPath: true,
     summary: 'Read the outcome of a PIN entry; opens nothing',
     response: pinOpeningSchema,
   })
@@ -94,12 +98,9 @@ export class PinEntryController {
   async addPinPhoto(
     @Principal() { kioskId }: KioskPrincipal,
     @IdParam('requestId') requestId: string,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<void> {
-    await this.visitPhotos.addPhoto(
-      { kioskId, requestId },
-      await readPhotoUpload(request, response),
-    );
+    await this.visitPhotos.addPhoto({ kioskId, requestId }, await readPhotoUpload(request, reply));
   }
 }

@@ -47,10 +47,13 @@ export class PinEntryService {
   async unlockWithPin(kiosk: KioskPrincipal, { pin, ...tap }: PinEntry): Promise<void> {
     const { communityId, kioskId, doorId } = kiosk;
     const pinHash = this.pins.hashPin(communityId, pin);
-    const { holder, wasIssued } = await lookUpPin(this.database, { communityId, pinHash });
+    const { holder, wasIssued } = await lookUpPin(this.database.entryPath, {
+      communityId,
+      pinHash,
+    });
     await this.pinGuesses.admitPin(kioskId, { isGuess: !wasIssued });
     // A wrong PIN gets a visit too, to which the kiosk then adds its photo.
-    const visitId = await insertPinVisit(this.database, {
+    const visitId = await insertPinVisit(this.database.entryPath, {
       id: randomUUID(),
       communityId,
       kioskId,

@@ -22,14 +22,14 @@ export class PinGuessesService {
    */
   async admitPin(kioskId: string, { isGuess }: { isGuess: boolean }): Promise<void> {
     const now = this.clock.getNow();
-    const isAdmitted = await extendEndedPause(this.database, {
+    const isAdmitted = await extendEndedPause(this.database.entryPath, {
       kioskId,
       now,
       earliestEnd: subSeconds(now, (GUESS_BURST_COUNT - 1) * SECONDS_PER_GUESS),
       addedSeconds: isGuess ? SECONDS_PER_GUESS : 0,
     });
     if (isAdmitted) return;
-    const pauseEnd = await selectPauseEnd(this.database, kioskId);
+    const pauseEnd = await selectPauseEnd(this.database.entryPath, kioskId);
     throw createRateLimitError(pauseEnd.getTime() - now.getTime());
   }
 }

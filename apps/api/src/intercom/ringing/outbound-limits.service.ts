@@ -48,7 +48,12 @@ export class OutboundLimitsService {
   }
 
   private countAttempt(name: string, maxAttempts: number, subject: string): Promise<boolean> {
-    const limit = { name: `call_${name}`, maxAttempts, windowSeconds: secondsInHour };
+    const limit = {
+      name: `call_${name}`,
+      maxAttempts,
+      windowSeconds: secondsInHour,
+      isEntryPath: true,
+    };
     return this.rateLimits.tryConsumeAttempt(limit, subject);
   }
 }

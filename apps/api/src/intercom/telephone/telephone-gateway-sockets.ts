@@ -57,14 +57,14 @@ export class TelephoneGatewaySockets implements OnGatewayInit, OnGatewayDisconne
     @MessageBody({ schema: gatewayHeartbeatSchema }) { trunkStatus }: GatewayHeartbeat,
   ): Promise<void> {
     const presence = { socketId: socket.id, lastSeenAt: this.clock.getNow() };
-    await repository.upsertGateway(this.database, { ...presence, trunkStatus });
+    await repository.upsertGateway(this.database.entryPath, { ...presence, trunkStatus });
     // The heartbeat's write can land after that of a concurrent disconnect.
     if (socket.disconnected) await this.handleDisconnect(socket);
   }
 
   async handleDisconnect(socket: Socket): Promise<void> {
     try {
-      await repository.clearSocketId(this.database, socket.id);
+      await repository.clearSocketId(this.database.entryPath, socket.id);
     } catch (error) {
       this.logger.warn({ error }, 'Disconnect was not recorded; the heartbeat timeout applies');
     }
@@ -72,7 +72,7 @@ export class TelephoneGatewaySockets implements OnGatewayInit, OnGatewayDisconne
 
   /** Returns null unless the gateway is online and reaches its trunk. */
   async findDialingSocketId(): Promise<string | null> {
-    const gateway = await repository.findGateway(this.database);
+    const gateway = await repository.findGateway(this.database.entryPath);
     if (!gateway || gateway.trunkStatus === 'unreachable') return null;
     return isDeviceOnline(gateway, this.clock.getNow()) ? gateway.socketId : null;
   }

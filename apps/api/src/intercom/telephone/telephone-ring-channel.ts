@@ -81,7 +81,7 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     member: Required<MemberFilter>,
   ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {
     if (!(await this.isAvailable())) return undefined;
-    const [contact] = await selectContacts(this.database, member);
+    const [contact] = await selectContacts(this.database.entryPath, member);
     const phoneNumber = contact && this.findCallNumber(contact);
     if (!phoneNumber) return undefined;
     const socketId = await this.gatewaySockets.findDialingSocketId();

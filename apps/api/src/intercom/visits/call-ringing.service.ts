@@ -52,12 +52,15 @@ export class CallRingingService implements OnModuleDestroy {
   }
 
   confirmRing(visitId: string, participantId: string): Promise<void> {
-    return cancelFallback(this.database, visitId, participantId);
+    return cancelFallback(this.database.entryPath, visitId, participantId);
   }
 
   /** Covers the calls whose process stopped before their fallback was due. */
   async startDueFallbacks(): Promise<void> {
-    for (const visitId of await selectFallbackVisitIds(this.database, this.clock.getNow())) {
+    for (const visitId of await selectFallbackVisitIds(
+      this.database.entryPath,
+      this.clock.getNow(),
+    )) {
       await this.startFallback(visitId, []);
     }
   }

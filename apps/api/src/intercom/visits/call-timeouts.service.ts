@@ -8,7 +8,6 @@ import type { Logger } from 'pino';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { runOnEntryPath } from '#platform/database/entry-path';
 import { LOGGER } from '#platform/logging/logger';
 import { ParticipantSockets } from '../ringing/participant-sockets';
 import { CallRingingService } from './call-ringing.service';
@@ -50,7 +49,7 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
 
   async sweepCalls(): Promise<void> {
     const now = this.clock.getNow();
-    const visits = await selectOpenVisits(this.database);
+    const visits = await selectOpenVisits(this.database.entryPath);
     for (const visit of visits) await this.recordLocalParticipants(visit, now);
     for (const { id } of visits.filter((visit) => isCallOverdue(visit, now))) {
       await this.calls.changeCall(id, async (transaction, call) => {
@@ -62,7 +61,7 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
   }
 
   private startSweep(): void {
-    this.pendingSweep ??= runOnEntryPath(() => this.sweepCalls())
+    this.pendingSweep ??= this.sweepCalls()
       .catch((error: unknown) => this.logger.warn({ error }, 'Calls were not swept'))
       .finally(() => {
         this.pendingSweep = undefined;
@@ -74,13 +73,13 @@ export class CallTimeoutsService implements OnApplicationBootstrap, OnModuleDest
     now: Date,
   ): Promise<void> {
     if (this.kioskSockets.hasLocalKiosk(kioskId)) {
-      await updateSeenAt(this.database, id, { kioskSeenAt: now });
+      await updateSeenAt(this.database.entryPath, id, { kioskSeenAt: now });
     }
     if (
       answeringParticipantId &&
       this.participantSockets.hasLocalParticipant(answeringParticipantId)
     ) {
-      await updateSeenAt(this.database, id, { residentSeenAt: now });
+      await updateSeenAt(this.database.entryPath, id, { residentSeenAt: now });
     }
   }
 }

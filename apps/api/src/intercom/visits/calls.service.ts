@@ -52,7 +52,7 @@ export class CallsService {
     visitId: string,
     applyChange: (transaction: Transaction, call: Call) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.runTransaction(async (transaction) =>
+    return this.database.entryPath.runTransaction(async (transaction) =>
       applyChange(transaction, await this.lockCall(transaction, visitId)),
     );
   }

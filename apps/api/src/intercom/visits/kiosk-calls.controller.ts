@@ -7,11 +7,11 @@ import {
 } from '@foyer/contracts/visits';
 import { Controller, Get, HttpStatus, Post, Put, Req, Res } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { KioskPrincipal } from '#access/kiosks/kiosk-sockets';
 import { readPhotoUpload } from '#photos/photo-upload';
 import { Endpoint } from '#platform/http/endpoint.decorator';
-import { ApiFileBody } from '#platform/http/file-upload';
+import { ApiFileBody, isMultipart } from '#platform/http/file-upload';
 import { IdParam } from '#platform/http/id-param.decorator';
 import { Principal } from '#platform/principals/request.decorators';
 import { KioskCallsService } from './kiosk-calls.service';
@@ -30,7 +30,6 @@ export class KioskCallsController {
   @Post('units/:unitId/calls')
   @Endpoint({
     principal: 'kiosk',
-    isEntryPath: true,
     summary: 'Call a unit. The entry photo is the body, or follows in a request of its own',
     response: placedCallSchema,
     status: HttpStatus.CREATED,
@@ -43,13 +42,13 @@ export class KioskCallsController {
   async placeCall(
     @Principal() kiosk: KioskPrincipal,
     @IdParam('unitId') unitId: string,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<PlacedCall> {
     await this.kioskCalls.admitCall(kiosk);
-    if (!request.is('multipart')) return this.kioskCalls.callUnit(kiosk, unitId, null);
+    if (!isMultipart(request)) return this.kioskCalls.callUnit(kiosk, unitId, null);
 
-    const storage = readPhotoUpload(request, response).then((image) =>
+    const storage = readPhotoUpload(request, reply).then((image) =>
       this.visitPhotos.ignoreFailure(this.visitPhotos.storeEntryPhoto(kiosk.kioskId, image)),
     );
     const earlyPhotoId = await Promise.race([storage, setTimeout(INLINE_PHOTO_TIMEOUT_MS, null)]);
@@ -63,7 +62,6 @@ export class KioskCallsController {
   @Post('office/calls')
   @Endpoint({
     principal: 'kiosk',
-    isEntryPath: true,
     summary: 'Call the staff who answer for the office',
     response: placedCallSchema,
     status: HttpStatus.CREATED,
@@ -79,16 +77,15 @@ export class KioskCallsController {
   async addCallPhoto(
     @Principal() { kioskId }: KioskPrincipal,
     @IdParam('visitId') visitId: string,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<void> {
-    await this.visitPhotos.addPhoto({ kioskId, visitId }, await readPhotoUpload(request, response));
+    await this.visitPhotos.addPhoto({ kioskId, visitId }, await readPhotoUpload(request, reply));
   }
 
   @Get('calls/latest')
   @Endpoint({
     principal: 'kiosk',
-    isEntryPath: true,
     summary: 'Read the kiosk’s latest call, to catch up after a reconnect',
     response: latestCallSchema,
   })
@@ -97,7 +94,7 @@ export class KioskCallsController {
   }
 
   @Post('calls/:visitId/hang-up')
-  @Endpoint({ principal: 'kiosk', isEntryPath: true, summary: 'Cancel or end the kiosk’s call' })
+  @Endpoint({ principal: 'kiosk', summary: 'Cancel or end the kiosk’s call' })
   endKioskCall(
     @Principal() kiosk: KioskPrincipal,
     @IdParam('visitId') visitId: string,

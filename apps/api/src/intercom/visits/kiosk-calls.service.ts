@@ -22,7 +22,12 @@ import * as repository from './kiosk-calls.repository';
 import { insertRecipients, selectRecipients } from './recipients.repository';
 
 // Faster than a person can call and cancel, so that no visitor can lock out the next one.
-const CALLS_PER_KIOSK: RateLimit = { name: 'calls_per_kiosk', maxAttempts: 20, windowSeconds: 20 };
+const CALLS_PER_KIOSK: RateLimit = {
+  name: 'calls_per_kiosk',
+  maxAttempts: 20,
+  windowSeconds: 20,
+  isEntryPath: true,
+};
 
 // A call that rings nobody lasts as long as a decline takes, so that timing does not reveal it.
 const MIN_SILENT_CALL_MS = 2500;
@@ -75,10 +80,10 @@ export class KioskCallsService {
     unitId: string,
     photoId: string | null,
   ): Promise<PlacedCall> {
-    const unit = await repository.findUnit(this.database, kiosk.communityId, unitId);
+    const unit = await repository.findUnit(this.database.entryPath, kiosk.communityId, unitId);
     if (!unit) throw createNotFoundError('unit');
     const door = await this.doors.getDoor(kiosk.communityId, kiosk.doorId);
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.entryPath.runTransaction(async (transaction) => {
       const residents = await repository.lockUnitResidents(
         transaction,
         unitId,
@@ -92,7 +97,7 @@ export class KioskCallsService {
   }
 
   callOffice(kiosk: KioskPrincipal): Promise<PlacedCall> {
-    return this.database.runTransaction(async (transaction) => {
+    return this.database.entryPath.runTransaction(async (transaction) => {
       const callees = await repository.lockOfficeStaff(
         transaction,
         kiosk.communityId,
@@ -103,7 +108,7 @@ export class KioskCallsService {
   }
 
   async getLatestCall({ kioskId }: KioskPrincipal): Promise<LatestCall> {
-    const visit = await repository.findLatestKioskVisit(this.database, kioskId);
+    const visit = await repository.findLatestKioskVisit(this.database.entryPath, kioskId);
     return { call: visit ? toKioskCall(visit) : null };
   }
 

@@ -39,6 +39,7 @@ export const visits = pgTable(
     isWrongPin: boolean().notNull().default(false),
     /** false when nobody could be called: the unit is vacant, or all have Do Not Disturb on. */
     hasRung: boolean().notNull().default(true),
+    /** Kept for a call. Whether a PIN opened the door is in its access event. */
     openedDoor: boolean().notNull().default(false),
     answeringMembershipId: uuid(),
     /** The id of a session or of a row in call_tokens. */

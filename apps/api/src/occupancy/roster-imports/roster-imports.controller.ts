@@ -15,7 +15,7 @@ import {
   rosterUndoResultSchema,
 } from '@foyer/contracts/roster-imports';
 import { Controller, Get, HttpStatus, Post, Query, Req, Res } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
 import {
@@ -53,11 +53,11 @@ export class RosterImportsController {
   @ApiRosterBody()
   async previewRoster(
     @Principal() actor: CommunityPrincipal,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<RosterPreview> {
     await this.countUpload(actor);
-    return this.rosterImports.previewRoster(actor, await readRosterUpload(request, response));
+    return this.rosterImports.previewRoster(actor, await readRosterUpload(request, reply));
   }
 
   @Post()
@@ -71,11 +71,11 @@ export class RosterImportsController {
   @ApiRosterBody()
   async importRoster(
     @Principal() actor: CommunityPrincipal,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
+    @Req() request: FastifyRequest,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<RosterImportResult> {
     await this.countUpload(actor);
-    return this.rosterImports.importRoster(actor, await readRosterUpload(request, response));
+    return this.rosterImports.importRoster(actor, await readRosterUpload(request, reply));
   }
 
   @Get()

@@ -5,9 +5,9 @@ import {
   type RosterOptions,
   rosterOptionsSchema,
 } from '@foyer/contracts/roster-imports';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { createFieldError } from '#platform/errors/api-error';
-import { ApiFileBody, createFileReader } from '#platform/http/file-upload';
+import { ApiFileBody, createFileReader, getMultipartFields } from '#platform/http/file-upload';
 
 export interface RosterUpload {
   bytes: Buffer;
@@ -30,18 +30,18 @@ export function ApiRosterBody(): MethodDecorator {
   });
 }
 
-function parseOptions(json = '{}'): RosterOptions {
+function parseOptions(json: unknown = '{}'): RosterOptions {
   try {
-    return rosterOptionsSchema.parse(JSON.parse(json));
+    return rosterOptionsSchema.parse(JSON.parse(String(json)));
   } catch {
     throw createFieldError('options', 'The import’s options could not be read');
   }
 }
 
 export async function readRosterUpload(
-  request: Request,
-  response: Response,
+  request: FastifyRequest,
+  reply: FastifyReply,
 ): Promise<RosterUpload> {
-  const bytes = await readFile(await readRosterFile(request, response));
-  return { bytes, options: parseOptions(request.body.options) };
+  const bytes = await readFile(await readRosterFile(request, reply));
+  return { bytes, options: parseOptions(getMultipartFields(request).options) };
 }

@@ -3,7 +3,6 @@ import { type BeforeApplicationShutdown, Inject, Injectable } from '@nestjs/comm
 import type { Logger } from 'pino';
 import { Clock, MAX_CLOCK_CORRECTION_MS } from '../adapters/clock';
 import { Database } from '../database/database';
-import { runOnEntryPath } from '../database/entry-path';
 import { getOnlyRow } from '../database/get-only-row';
 import { LOGGER } from '../logging/logger';
 
@@ -46,7 +45,7 @@ export class ClockSyncService implements BeforeApplicationShutdown {
     if (this.isSampling) return;
     this.isSampling = true;
     try {
-      const { offsetMs, roundTripMs } = await runOnEntryPath(() => this.sampleDatabaseClock());
+      const { offsetMs, roundTripMs } = await this.sampleDatabaseClock();
       if (this.offsetMs === undefined || roundTripMs <= MAX_ROUND_TRIP_MS) {
         this.applySample(offsetMs, roundTripMs);
         this.logHostSkew(Math.round(Date.now() - performance.now() - offsetMs));
@@ -60,7 +59,7 @@ export class ClockSyncService implements BeforeApplicationShutdown {
 
   private async sampleDatabaseClock(): Promise<{ offsetMs: number; roundTripMs: number }> {
     // Connecting first keeps the wait for a connection out of the round trip.
-    const client = await this.database.pool.connect();
+    const client = await this.database.entryPath.pool.connect();
     try {
       const sentAtMs = performance.now();
       const { rows } = await client.query<{ now: Date }>('select clock_timestamp() as now');

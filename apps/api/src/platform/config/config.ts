@@ -93,7 +93,7 @@ const configSchema = z.object({
   PORT: portSchema.default(4000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   DATABASE_ENTRY_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -1,10 +1,9 @@
-import { pipeline } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { Page, PageQuery } from '@foyer/contracts/common';
 import { toWallClock } from '@foyer/contracts/wall-clock';
 import { format } from 'date-fns/format';
-import type { Response } from 'express';
-import { ignoreClientDisconnect } from '../http/client-disconnect';
+import type { FastifyReply } from 'fastify';
+import { sendStream, setAttachment } from '../http/send-stream';
 
 const LINE_BREAK = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
@@ -71,11 +70,14 @@ export async function* generateCsvChunks<Item>(
 }
 
 export async function sendCsvExport(
-  response: Response,
+  reply: FastifyReply,
   { fileName, chunks }: CsvExport,
 ): Promise<void> {
   // Read before any header is set, so that a failed first query gets an ordinary error response.
   const { value: firstChunk } = await chunks.next();
-  response.attachment(fileName).write(firstChunk);
-  await pipeline(chunks, response).catch(ignoreClientDisconnect);
+  setAttachment(reply, fileName, 'text/csv; charset=utf-8');
+  await sendStream(reply, async function* () {
+    yield firstChunk;
+    yield* chunks;
+  });
 }

@@ -31,7 +31,7 @@ export class DatabaseHealthService {
       throw this.lastFailure.error;
     }
     if (!this.lastProbe || this.getAgeMs(this.lastProbe) >= PROBE_LIFETIME_MS) {
-      const result = this.database.pool.query(PROBE_STATEMENT);
+      const result = this.database.entryPath.pool.query(PROBE_STATEMENT);
       this.lastProbe = { atMs: this.clock.getNow().getTime(), result };
     }
     await this.lastProbe.result;

@@ -5,9 +5,8 @@ import type { Logger } from 'pino';
 import { CONFIG, type Config } from '../config/config';
 import { LOGGER } from '../logging/logger';
 import { createPool } from './create-pool';
-import { isOnEntryPath } from './entry-path';
 
-/** Where a statement runs: the pool (Database) or an open Transaction. */
+/** Where a statement runs: a pool (Database or its entryPath) or an open Transaction. */
 export interface Executor {
   readonly orm: NodePgDatabase;
 }
@@ -17,26 +16,13 @@ export interface Transaction extends Executor {
   onCommit(callback: () => void): void;
 }
 
-/** The entry path has a pool of its own, so that doors open while other work exhausts the general one. */
-@Injectable()
-export class Database implements Executor, OnApplicationShutdown {
-  private readonly entryPool: Pool;
-  private readonly generalPool: Pool;
+class PooledExecutor implements Executor {
+  readonly orm: NodePgDatabase;
   // prepareQuery caches its statements per instance.
   private readonly ormByClient = new WeakMap<Pool | PoolClient, NodePgDatabase>();
 
-  constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
-    const options = { databaseUrl: config.DATABASE_URL, logger };
-    this.entryPool = createPool({ ...options, maxConnections: config.DATABASE_ENTRY_POOL_SIZE });
-    this.generalPool = createPool({ ...options, maxConnections: config.DATABASE_POOL_SIZE });
-  }
-
-  get pool(): Pool {
-    return isOnEntryPath() ? this.entryPool : this.generalPool;
-  }
-
-  get orm(): NodePgDatabase {
-    return this.getOrm(this.pool);
+  constructor(readonly pool: Pool) {
+    this.orm = this.getOrm(pool);
   }
 
   /**
@@ -60,13 +46,27 @@ export class Database implements Executor, OnApplicationShutdown {
     }
   }
 
-  async onApplicationShutdown(): Promise<void> {
-    await Promise.all([this.entryPool.end(), this.generalPool.end()]);
-  }
-
   private getOrm(client: Pool | PoolClient): NodePgDatabase {
     const orm = this.ormByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
     this.ormByClient.set(client, orm);
     return orm;
+  }
+}
+
+@Injectable()
+export class Database extends PooledExecutor implements OnApplicationShutdown {
+  /** A reserved pool, so that doors open while other work exhausts the general one. */
+  readonly entryPath: PooledExecutor;
+
+  constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
+    const options = { databaseUrl: config.DATABASE_URL, logger };
+    super(createPool({ ...options, maxConnections: config.DATABASE_POOL_SIZE }));
+    this.entryPath = new PooledExecutor(
+      createPool({ ...options, maxConnections: config.DATABASE_ENTRY_POOL_SIZE }),
+    );
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await Promise.all([this.pool.end(), this.entryPath.pool.end()]);
   }
 }

@@ -1,11 +1,12 @@
 import { extname } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { Controller, Get, HttpStatus, Param, Req, Res } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import { ApiParam } from '@nestjs/swagger';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import parseRange from 'range-parser';
 import type { ByteRange } from '../adapters/file-storage';
 import { ApiError, createNotFoundError } from '../errors/api-error';
-import { ignoreClientDisconnect } from '../http/client-disconnect';
 import { Endpoint } from '../http/endpoint.decorator';
+import { sendStream } from '../http/send-stream';
 import { FilesService } from './files.service';
 import { SignedUrlsService } from './signed-urls.service';
 
@@ -24,19 +25,19 @@ export class FilesController {
     private readonly signedUrls: SignedUrlsService,
   ) {}
 
-  @Get(':grant/*key')
+  @Get(':grant/*')
   @Endpoint({
     principal: 'public',
     summary: 'Download a file, or a byte range of it, by a signed URL',
     status: HttpStatus.OK,
   })
+  @ApiParam({ name: 'grant', type: String })
+  @ApiParam({ name: 'path', type: String })
   async downloadFile(
-    @Param('grant') grant: string,
-    @Param('key') keySegments: string[],
-    @Req() request: Request,
-    @Res() response: Response,
+    @Param() { grant, '*': key }: { grant: string; '*': string },
+    @Req() request: FastifyRequest,
+    @Res() reply: FastifyReply,
   ): Promise<void> {
-    const key = keySegments.join('/');
     const remainingSeconds = this.signedUrls.verifyGrant(grant, key);
     const rangeRequest = await this.findRequestedRange(request, key);
     const content = await this.files.readFile(key, rangeRequest?.range);
@@ -44,28 +45,28 @@ export class FilesController {
 
     if (rangeRequest) {
       const { range, fileSize } = rangeRequest;
-      response.status(HttpStatus.PARTIAL_CONTENT);
-      response.set('Content-Range', `bytes ${range.start}-${range.end}/${fileSize}`);
+      reply.status(HttpStatus.PARTIAL_CONTENT);
+      reply.header('Content-Range', `bytes ${range.start}-${range.end}/${fileSize}`);
     }
-    response.set({
+    reply.headers({
       'Accept-Ranges': 'bytes',
       'Cache-Control': `private, max-age=${remainingSeconds}, immutable`,
       'Content-Length': String(content.byteLength),
       'Content-Type': CONTENT_TYPE_BY_EXTENSION[extname(key)] ?? 'application/octet-stream',
     });
-    await pipeline(content.stream, response).catch(ignoreClientDisconnect);
+    await sendStream(reply, content.stream);
   }
 
   /** A malformed Range header, or one with several ranges, gets the whole file (RFC 9110, 14.2). */
   private async findRequestedRange(
-    request: Request,
+    request: FastifyRequest,
     key: string,
   ): Promise<{ range: ByteRange; fileSize: number } | undefined> {
     if (!request.headers.range?.startsWith('bytes=')) return undefined;
     const fileSize = await this.files.findFileSize(key);
     if (fileSize === undefined) throw createNotFoundError('file');
 
-    const ranges = request.range(fileSize, { combine: true });
+    const ranges = parseRange(fileSize, request.headers.range, { combine: true });
     if (ranges === -1) {
       throw new ApiError(
         HttpStatus.REQUESTED_RANGE_NOT_SATISFIABLE,

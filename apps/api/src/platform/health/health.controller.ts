@@ -17,7 +17,6 @@ export class HealthController {
   @Get()
   @Endpoint({
     principal: 'public',
-    isEntryPath: true,
     summary: 'Check that this process can record an unlock and reach controllers',
     response: healthSchema,
   })

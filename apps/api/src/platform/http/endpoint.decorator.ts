@@ -5,30 +5,23 @@ import {
   HttpStatus,
   SerializeOptions,
   SetMetadata,
+  StandardSchemaSerializerInterceptor,
   UseInterceptors,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiOperation, ApiParam, ApiResponse } from '@nestjs/swagger';
 import type * as z from 'zod';
 import { ROUTE_ACCESS_METADATA, type RouteAccess } from '../principals/principals';
-import { entryPathInterceptor } from './entry-path.interceptor';
 
-export const ROUTE_CAPACITY_METADATA = 'foyer:routeCapacity';
+export const REQUEST_LIMIT_METADATA = 'foyer:maxRequestsPerMinute';
 
-export interface RouteCapacity {
-  /** Someone at a door waits for the route, so it and its token check use the reserved connections. */
-  isEntryPath?: boolean;
-  /** Replaces the default limit per token. */
-  maxRequestsPerMinute?: number;
-}
-
-type EndpointOptions = RouteAccess & RouteCapacity & RouteDescription;
-
-type RouteDescription = {
+type EndpointOptions = RouteAccess & {
   summary: string;
   /** Documents the response and strips every field that it does not declare. */
   response?: z.ZodType;
   /** Defaults to 200 with `response`, and to 204 without. */
   status?: HttpStatus;
+  /** Replaces the default limit per token. */
+  maxRequestsPerMinute?: number;
 };
 
 function describeAccess(access: RouteAccess): string {
@@ -42,20 +35,23 @@ export function Endpoint({
   summary,
   response,
   status = response ? HttpStatus.OK : HttpStatus.NO_CONTENT,
-  isEntryPath,
   maxRequestsPerMinute,
   ...access
 }: EndpointOptions): MethodDecorator {
   const decorators: MethodDecorator[] = [
     SetMetadata(ROUTE_ACCESS_METADATA, access),
-    SetMetadata(ROUTE_CAPACITY_METADATA, { isEntryPath, maxRequestsPerMinute }),
+    SetMetadata(REQUEST_LIMIT_METADATA, maxRequestsPerMinute),
     HttpCode(status),
     ApiOperation({ summary, description: describeAccess(access) }),
     ApiResponse({ status, description: 'Success', ...(response && { standardSchema: response }) }),
     ApiResponse({ status: 'default', description: 'Error', standardSchema: errorResponseSchema }),
   ];
-  if (isEntryPath) decorators.push(UseInterceptors(entryPathInterceptor));
-  if (response) decorators.push(SerializeOptions({ schema: response }));
+  if (response) {
+    decorators.push(
+      UseInterceptors(StandardSchemaSerializerInterceptor),
+      SerializeOptions({ schema: response }),
+    );
+  }
   if ('permission' in access) {
     decorators.push(
       ApiBearerAuth(),

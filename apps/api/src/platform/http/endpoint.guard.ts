@@ -1,9 +1,8 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { runOnEntryPath } from '../database/entry-path';
 import { PrincipalGuard } from '../principals/principal.guard';
 import { RequestLimitsService } from '../rate-limits/request-limits.service';
-import { ROUTE_CAPACITY_METADATA, type RouteCapacity } from './endpoint.decorator';
+import { REQUEST_LIMIT_METADATA } from './endpoint.decorator';
 
 /** Enforces what @Endpoint declares: first the rate limit, which needs no query, then the principal. */
 @Injectable()
@@ -15,14 +14,14 @@ export class EndpointGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const authorize = (): Promise<boolean> => this.principalGuard.canActivate(context);
-    const capacity = this.reflector.get<RouteCapacity | undefined>(
-      ROUTE_CAPACITY_METADATA,
+    // A socket is authenticated and limited by its namespace's middleware.
+    if (context.getType() === 'ws') return true;
+
+    const maxRequestsPerMinute = this.reflector.get<number | undefined>(
+      REQUEST_LIMIT_METADATA,
       context.getHandler(),
     );
-    if (!capacity) return authorize();
-
-    await this.requestLimits.countRequest(context, capacity.maxRequestsPerMinute);
-    return capacity.isEntryPath ? runOnEntryPath(authorize) : authorize();
+    await this.requestLimits.countRequest(context, maxRequestsPerMinute);
+    return this.principalGuard.canActivate(context);
   }
 }

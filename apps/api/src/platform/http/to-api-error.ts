@@ -3,11 +3,12 @@ import type { Logger } from 'pino';
 import { ApiError, createNotFoundError, createUnavailableError } from '../errors/api-error';
 import { isConnectionError, isWriteFailure } from '../errors/database-errors';
 
-/** Reads the status of an error raised by Nest, Express or the body parser. */
+/** Reads the status of an error raised by Nest or Fastify. */
 function getFrameworkStatus(error: unknown): number {
   if (error instanceof HttpException) return error.getStatus();
-  if (error instanceof Error && 'status' in error && typeof error.status === 'number')
-    return error.status;
+  if (error instanceof Error && 'statusCode' in error && typeof error.statusCode === 'number') {
+    return error.statusCode;
+  }
   return HttpStatus.INTERNAL_SERVER_ERROR;
 }
 

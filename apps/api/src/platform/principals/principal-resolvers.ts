@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Request } from 'express';
-import type { ApiKeyPrincipal, MemberPrincipal, PrincipalKind } from './principals';
+import type { ApiKeyPrincipal, GuardedRequest, MemberPrincipal, PrincipalKind } from './principals';
 
 type PrincipalOfKind<Kind> = Kind extends 'member'
   ? MemberPrincipal
@@ -10,7 +9,7 @@ type PrincipalOfKind<Kind> = Kind extends 'member'
 
 /** Each resolver returns the caller's principal, or throws an ApiError. */
 type ResolverByKind = {
-  [Kind in PrincipalKind]?: (request: Request) => Promise<PrincipalOfKind<Kind>>;
+  [Kind in PrincipalKind]?: (request: GuardedRequest) => Promise<PrincipalOfKind<Kind>>;
 };
 
 /** The module that issues a kind of token registers its resolver here. */
@@ -24,7 +23,7 @@ export class PrincipalResolvers {
 
   resolvePrincipal<Kind extends PrincipalKind>(
     kind: Kind,
-    request: Request,
+    request: GuardedRequest,
   ): Promise<PrincipalOfKind<Kind>> {
     const resolver = this.resolverByKind[kind];
     if (!resolver) throw new Error(`No resolver is registered for principal kind "${kind}"`);

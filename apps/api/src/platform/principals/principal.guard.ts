@@ -16,9 +16,6 @@ export class PrincipalGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    // A socket is authenticated once, in its namespace's handshake middleware.
-    if (context.getType() === 'ws') return true;
-
     const access = this.reflector.get<RouteAccess | undefined>(
       ROUTE_ACCESS_METADATA,
       context.getHandler(),

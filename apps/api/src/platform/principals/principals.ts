@@ -1,7 +1,7 @@
 import type { MemberAccess } from '@foyer/contracts/door-access';
 import type { Permission } from '@foyer/contracts/permissions';
 import type { Role } from '@foyer/contracts/users';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 
 export const ROUTE_ACCESS_METADATA = 'foyer:routeAccess';
 
@@ -44,7 +44,7 @@ export function isApiKey(principal: CommunityPrincipal): principal is ApiKeyPrin
   return 'apiKeyId' in principal;
 }
 
-export interface GuardedRequest extends Request {
+export interface GuardedRequest extends FastifyRequest<{ Params: { communityId?: string } }> {
   principal?: object;
   receivedAt?: Date;
 }

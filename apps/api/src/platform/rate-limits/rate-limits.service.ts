@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { getTableName } from 'drizzle-orm';
-import type { QueryConfig } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Database } from '../database/database';
 import { hashToken } from '../secrets/tokens';
@@ -11,6 +10,8 @@ export interface RateLimit {
   name: string;
   maxAttempts: number;
   windowSeconds: number;
+  /** Counts on the entry path's reserved connections. */
+  isEntryPath?: boolean;
 }
 
 /** Counts attempts in PostgreSQL, so limits hold across processes. Call it outside transactions. */
@@ -61,12 +62,16 @@ export class RateLimitsService {
     }
   }
 
-  private getLimiter({ name, maxAttempts, windowSeconds }: RateLimit): RateLimiterPostgres {
+  private getLimiter({
+    name,
+    maxAttempts,
+    windowSeconds,
+    isEntryPath,
+  }: RateLimit): RateLimiterPostgres {
     const limiter =
       this.limiterByName.get(name) ??
       new RateLimiterPostgres({
-        // The pool depends on the caller, so it is chosen for each statement.
-        storeClient: { query: (query: QueryConfig) => this.database.pool.query(query) },
+        storeClient: isEntryPath ? this.database.entryPath.pool : this.database.pool,
         storeType: 'pool',
         tableName: getTableName(rateLimits),
         tableCreated: true,

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { type ExecutionContext, HttpStatus, Injectable } from '@nestjs/common';
 import { secondsInMinute } from 'date-fns/constants';
-import type { Request, Response } from 'express';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { findBearerToken } from '../principals/bearer-token';
 import { findSessionCookie } from '../principals/session-cookie';
@@ -34,7 +34,7 @@ export class RequestLimitsService {
     context: ExecutionContext,
     maxRequestsPerMinute: number = DEFAULT_MAX_REQUESTS_PER_MINUTE,
   ): Promise<void> {
-    const request = context.switchToHttp().getRequest<Request>();
+    const request = context.switchToHttp().getRequest<FastifyRequest>();
     const token = findBearerToken(request) ?? findSessionCookie(request);
     if (!token) return;
 
@@ -43,9 +43,9 @@ export class RequestLimitsService {
     const { isFirstInDuration } = await limiter.consume(tokenHash).catch(refuseRequest);
     if (!isFirstInDuration) return;
     // Counts of invented tokens would fill the memory.
-    const response = context.switchToHttp().getResponse<Response>();
-    response.once('close', () => {
-      if (response.statusCode === HttpStatus.UNAUTHORIZED) void limiter.delete(tokenHash);
+    const reply = context.switchToHttp().getResponse<FastifyReply>();
+    reply.raw.once('close', () => {
+      if (reply.statusCode === HttpStatus.UNAUTHORIZED) void limiter.delete(tokenHash);
     });
   }
 

@@ -15,7 +15,6 @@ import { SubscribeMessage } from '@nestjs/websockets';
 import type { Logger } from 'pino';
 import { map, type Observable } from 'rxjs';
 import type { ApiError } from '../errors/api-error';
-import { entryPathInterceptor } from '../http/entry-path.interceptor';
 import { toApiError } from '../http/to-api-error';
 import { LOGGER } from '../logging/logger';
 
@@ -41,14 +40,11 @@ class ErrorFilter implements WsExceptionFilter {
   }
 }
 
-/**
- * Subscribes to a client event, and acknowledges it with the handler's result or error. Clients emit
- * only heartbeats, reports and call signals, so every handler is on the entry path.
- */
+/** Subscribes to a client event, and acknowledges it with the handler's result or error. */
 export function SocketEvent(eventName: string): MethodDecorator {
   return applyDecorators(
     SubscribeMessage(eventName),
-    UseInterceptors(entryPathInterceptor, successInterceptor),
+    UseInterceptors(successInterceptor),
     UseFilters(ErrorFilter),
   );
 }

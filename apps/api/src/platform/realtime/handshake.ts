@@ -2,7 +2,6 @@ import type { ErrorResponse } from '@foyer/contracts/common';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Namespace, Socket } from 'socket.io';
-import { runOnEntryPath } from '../database/entry-path';
 import {
   type ApiError,
   createUnauthenticatedError,
@@ -62,7 +61,7 @@ export function authenticateNamespace(
   function checkToken(socket: Socket): Promise<void> {
     return limitConcurrency(() => {
       upToDateSockets.add(socket);
-      return runOnEntryPath(() => identifySocket(socket, resolveIdentity));
+      return identifySocket(socket, resolveIdentity);
     });
   }
 

@@ -1,11 +1,11 @@
 import { MAX_VIDEO_BYTE_COUNT, VIDEO_TOO_LARGE_REASON } from '@foyer/contracts/videos';
 import { HttpStatus } from '@nestjs/common';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '#platform/errors/api-error';
 
 /** Node's parser ends a body at Content-Length, so checking the header enforces the size limit. */
-export function validateUploadHeaders(request: Request): void {
-  const byteCount = Number(request.headers['content-length'] ?? 0);
+export function validateUploadHeaders({ headers, mediaType = '' }: FastifyRequest): void {
+  const byteCount = Number(headers['content-length'] ?? 0);
   if (byteCount === 0) {
     throw new ApiError(HttpStatus.LENGTH_REQUIRED, {
       code: 'length_required',
@@ -18,7 +18,7 @@ export function validateUploadHeaders(request: Request): void {
       reason: VIDEO_TOO_LARGE_REASON,
     });
   }
-  if (!request.is(['application/octet-stream', 'video/*'])) {
+  if (mediaType !== 'application/octet-stream' && !mediaType.startsWith('video/')) {
     throw new ApiError(HttpStatus.UNSUPPORTED_MEDIA_TYPE, {
       code: 'unsupported_media_type',
       reason: 'Send the video file itself as the request body',

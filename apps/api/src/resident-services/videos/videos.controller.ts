@@ -18,7 +18,7 @@ import {
 } from '@foyer/contracts/videos';
 import { Controller, Delete, Get, HttpStatus, Post, Query, Req } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import type { Request } from 'express';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '#platform/errors/api-error';
 import { allowSlowBody } from '#platform/http/body-timeout';
 import { Endpoint } from '#platform/http/endpoint.decorator';
@@ -70,14 +70,14 @@ export class VideosController {
   async uploadVideo(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: uploadVideoSchema }) input: UploadVideoInput,
-    @Req() request: Request,
+    @Req() request: FastifyRequest,
   ): Promise<Video> {
     validateUploadHeaders(request);
-    allowSlowBody(request);
+    allowSlowBody(request.raw);
     try {
-      return await this.videos.uploadVideo(manager, input, request);
+      return await this.videos.uploadVideo(manager, input, request.raw);
     } catch (error) {
-      if (error instanceof ApiError || !request.readableAborted) throw error;
+      if (error instanceof ApiError || !request.raw.readableAborted) throw error;
       throw createInterruptedUploadError();
     }
   }

@@ -14,7 +14,7 @@ function startIncompleteRequest() {
   vi.useFakeTimers();
   const request = new IncomingMessage(new Socket());
   request.headers = { 'content-length': '100' };
-  startBodyTimeout(request, undefined, vi.fn());
+  startBodyTimeout({ raw: request }, undefined, vi.fn());
   return request;
 }
 
