@@ -26,6 +26,20 @@ describe('the heartbeat', () => {
     await waitForFault(api, null);
   });
 
+  it('reports a relay that answers probes and fails two pulses, until a pulse succeeds', async () => {
+    const api = await MockApi.start();
+    const { relay } = await startOnlineController(api);
+    relay.mode = 'fail';
+
+    api.sendCommand();
+    api.sendCommand();
+
+    await waitForFault(api, 'relay_unresponsive');
+    relay.mode = 'succeed';
+    api.sendCommand();
+    await waitForFault(api, null);
+  });
+
   it('reports storage_failed until the journal can be written', async () => {
     const api = await MockApi.start();
     await startOnlineController(api);

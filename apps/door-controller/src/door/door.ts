@@ -94,9 +94,11 @@ export class Door {
     try {
       await this.lock.releaseLock(pulse);
       this.sensor.watchRelease(eventId, durationMs);
+      this.faultMonitor.recordPulse();
       return 'pulsed';
     } catch (error) {
       this.options.logger.error({ err: error, eventId }, 'Relay request failed');
+      this.faultMonitor.recordPulseFailure(error);
       return error instanceof RelayNotPulsedError ? 'not_pulsed' : 'unconfirmed';
     }
   }

@@ -24,10 +24,14 @@ interface FaultMonitorOptions {
 }
 
 /** In order of precedence: a slow link comes last, because Bluetooth still works. */
-const COMPONENTS = ['relay', 'storage', 'link'] as const;
+const COMPONENTS = ['relay', 'pulse', 'storage', 'link'] as const;
 type Component = (typeof COMPONENTS)[number];
 
-/** Finds out, without a pulse, why the next unlock would fail. */
+function getRelayFault(error: unknown): DoorFault {
+  return error instanceof RelayRefusedError ? 'relay_refusing' : 'relay_unresponsive';
+}
+
+/** Finds out why the next unlock would fail. It never pulses the relay itself. */
 export class FaultMonitor {
   fault: DoorFault | null = null;
   private readonly failuresByComponent = new Map<Component, { fault: DoorFault; count: number }>();
@@ -43,6 +47,15 @@ export class FaultMonitor {
   requestProbes(): void {
     this.relayTask.skipDelay();
     this.storageTask.skipDelay();
+  }
+
+  recordPulse(): void {
+    this.recordSuccess('pulse');
+  }
+
+  /** A relay can answer every probe and still fail to switch. Only a pulse clears that fault. */
+  recordPulseFailure(error: unknown): void {
+    this.recordFailure('pulse', getRelayFault(error), error);
   }
 
   recordRoundTrip(roundTripMs: number): void {
@@ -64,8 +77,9 @@ export class FaultMonitor {
       this.recordSuccess('relay');
       return { delayMs: RELAY_PROBE_INTERVAL_MS };
     } catch (error) {
-      const fault = error instanceof RelayRefusedError ? 'relay_refusing' : 'relay_unresponsive';
-      this.recordFailure('relay', fault, error);
+      // This explains the failed pulses too, so the next successful probe clears the fault.
+      this.failuresByComponent.delete('pulse');
+      this.recordFailure('relay', getRelayFault(error), error);
       return { delayMs: FAILED_PROBE_INTERVAL_MS };
     }
   }
