@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-import { HEARTBEAT_INTERVAL_MS } from '@foyer/contracts/device-presence';
 import {
   type ControllerHeartbeat,
   type RelayReport,
@@ -18,10 +17,7 @@ import {
 } from './api-socket';
 import { BleSync } from './ble-sync';
 import { EntryReporter, type EntryReporterOptions } from './entry-reporter';
-
-/** A heartbeat's round trip shortens every command's lifetime, so a slow one is repeated early. */
-const SLOW_ROUND_TRIP_MS = 500;
-const RESAMPLE_DELAY_MS = 500;
+import { HeartbeatSchedule } from './heartbeat-schedule';
 
 const FLUSH_TIMEOUT_MS = 2000;
 
@@ -72,11 +68,13 @@ export class ApiConnection {
   /** Rejects when the socket disconnects or a heartbeat fails. */
   async runHeartbeatLoop(): Promise<never> {
     this.options.door.events.on('pendingEntry', this.entryReporter.reportEntries);
+    const schedule = new HeartbeatSchedule();
     while (true) {
       // Entries and the BLE sync are not awaited: a backlog must not delay a heartbeat.
       void this.entryReporter.reportEntries();
-      const isSlow = (this.serverClock?.roundTripMs ?? 0) > SLOW_ROUND_TRIP_MS;
-      await this.heartbeatDelay.waitFor(isSlow ? RESAMPLE_DELAY_MS : HEARTBEAT_INTERVAL_MS);
+      await this.heartbeatDelay.waitFor(
+        schedule.getNextDelayMs(this.serverClock?.roundTripMs ?? 0),
+      );
       this.abortController.signal.throwIfAborted();
       void this.bleSync?.syncConfiguration();
       await Promise.all([this.sendHeartbeat(), this.sendPendingReports()]);
