@@ -1,3 +1,4 @@
+import { HOLD_METHODS } from '@foyer/contracts/access-events';
 import type { Overview } from '@foyer/contracts/overview';
 import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
 import { and, countDistinct, eq, exists, inArray, isNotNull, sql } from 'drizzle-orm';
@@ -55,13 +56,22 @@ export function selectDailyEntries(
 ): Promise<Overview['dailyEntries']> {
   const dayTable = sql`json_to_recordset(${JSON.stringify(days)})
     as days (date text, "startsAt" timestamptz, "endsAt" timestamptz)`;
-  const isEntryOfDay = and(
+  const isPulseOfDay = and(
     eq(accessEvents.communityId, communityId),
     eq(accessEvents.relayStatus, 'pulsed'),
     sql`${accessEvents.at} >= days."startsAt" and ${accessEvents.at} < days."endsAt"`,
   );
+  // Holds are subtracted, because access_events_pulsed_index lacks the method.
+  const pulseCount = orm.$count(accessEvents, isPulseOfDay);
+  const holdCount = orm.$count(
+    accessEvents,
+    and(isPulseOfDay, inArray(accessEvents.method, HOLD_METHODS)),
+  );
   return orm
-    .select({ date: sql<string>`days.date`, entryCount: orm.$count(accessEvents, isEntryOfDay) })
+    .select({
+      date: sql<string>`days.date`,
+      entryCount: sql`${pulseCount} - ${holdCount}`.mapWith(Number),
+    })
     .from(dayTable)
     .orderBy(sql`days.date`);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   createDoor,
@@ -112,6 +113,16 @@ describe('entries per day', () => {
     api.clock.advanceBy({ seconds: 1 });
 
     expect((await getOverview(community)).dailyEntries.at(-1).date).toBe('2027-03-02');
+  });
+
+  it.each(['hold_start', 'hold_end'])('omit a %s event', async (method) => {
+    const community = await createTestCommunity(api);
+    const { controller } = await createOnlineDoor(community);
+    const event = { eventId: randomUUID(), method, relayStatus: 'pulsed', at: api.clock.getNow() };
+
+    expect(await controller.socket.emitWithAck('door:hold', event)).toMatchObject({ ok: true });
+
+    expect(await listDaysWithEntries(community)).toEqual([]);
   });
 
   it('omit unlocks that did not open the door', async () => {
