@@ -34,8 +34,9 @@ async function getAssignee(
   transaction: Transaction,
   communityId: string,
   userId: string,
+  now: Date,
 ): Promise<StaffMemberRow> {
-  const candidates = await selectPermittedMembers(transaction, communityId, 'tickets.work');
+  const candidates = await selectPermittedMembers(transaction, communityId, 'tickets.work', now);
   const assignee = candidates.find((candidate) => candidate.userId === userId);
   if (!assignee) throw createFieldError('assigneeId', 'Choose someone who works on tickets');
   return assignee;
@@ -46,10 +47,11 @@ async function lockAssignee(
   transaction: Transaction,
   actor: MemberPrincipal,
   assigneeId: string,
+  now: Date,
 ): Promise<StaffMemberRow> {
-  const { membershipId } = await getAssignee(transaction, actor.communityId, assigneeId);
+  const { membershipId } = await getAssignee(transaction, actor.communityId, assigneeId, now);
   await lockMemberships(transaction, [actor.membershipId, membershipId]);
-  return getAssignee(transaction, actor.communityId, assigneeId);
+  return getAssignee(transaction, actor.communityId, assigneeId, now);
 }
 
 function validateEdit(
@@ -85,6 +87,11 @@ export class TicketEditsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.memberships.membershipEnded.addHandler(repository.unassignTickets);
+    // A former resident cannot consent to an entry on behalf of the unit's next resident.
+    this.memberships.membershipEnded.addHandler(repository.clearPermissionToEnter);
+    this.memberships.unitChanged.addHandler((transaction, { previousUnitId, ...membership }) =>
+      repository.clearPermissionToEnter(transaction, { ...membership, unitId: previousUnitId }),
+    );
     this.memberships.roleChanged.addHandler(async (transaction, membership) => {
       if (hasPermission({ role: membership.role }, 'tickets.work')) return;
       await repository.unassignTickets(transaction, membership);
@@ -92,7 +99,8 @@ export class TicketEditsService implements OnModuleInit {
   }
 
   async listAssignees(communityId: string): Promise<Page<TicketAssignee>> {
-    const rows = await selectPermittedMembers(this.database, communityId, 'tickets.work');
+    const now = this.clock.getNow();
+    const rows = await selectPermittedMembers(this.database, communityId, 'tickets.work', now);
     return { items: rows.map(({ userId, name }) => ({ id: userId, name })), nextCursor: null };
   }
 
@@ -105,15 +113,15 @@ export class TicketEditsService implements OnModuleInit {
     if (isStaffEdit) requirePermission(member, 'tickets.work');
 
     return this.database.runTransaction(async (transaction) => {
+      const now = this.clock.getNow();
       const assignee = input.assigneeId
-        ? await lockAssignee(transaction, member, input.assigneeId)
+        ? await lockAssignee(transaction, member, input.assigneeId, now)
         : undefined;
       await lockMembership(transaction, member);
       const previousTicket = await repository.lockVisibleTicket(transaction, member, ticketId);
       if (!previousTicket) throw createNotFoundError('request');
       validateEdit(previousTicket, member, input);
 
-      const now = this.clock.getNow();
       const state =
         assignee && previousTicket.state === 'submitted' ? 'assigned' : previousTicket.state;
       const ticket = await repository.updateTicket(transaction, ticketId, {

@@ -7,13 +7,13 @@ import { getOnlyRow } from '#platform/database/get-only-row';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { type TicketEntryRow, ticketEntries, tickets } from './tickets.tables';
 
-/** The entries that `member` may read, oldest first. */
 /** The creator is named by the ticket's own membership, because a later one would undo an erasure. */
 const authorName = sql<string>`case when ${eq(ticketEntries.authorId, tickets.creatorId)}
   then (select ${memberships.nameOnRecord} from ${memberships}
     where ${eq(memberships.id, tickets.membershipId)})
   else ${buildNameOnRecord(ticketEntries.authorId, tickets.communityId)} end`;
 
+/** The entries that `member` may read, oldest first. */
 export function selectTimelineEntries(
   { orm }: Executor,
   member: MemberPrincipal,

@@ -24,16 +24,6 @@ function isFinished(now: Date): SQL | undefined {
   );
 }
 
-export async function clearPermissionToEnter(
-  { orm }: Executor,
-  membershipId: string,
-): Promise<void> {
-  await orm
-    .update(tickets)
-    .set({ permissionToEnter: false })
-    .where(eq(tickets.membershipId, membershipId));
-}
-
 /** Locks the finished tickets of erased residents that still have their description. */
 export function lockRedactableTickets(
   { orm }: Transaction,

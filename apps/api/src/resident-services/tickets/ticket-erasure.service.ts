@@ -1,5 +1,4 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { MembershipsService } from '#identity/memberships/memberships.service';
 import { PersonalDataService } from '#identity/personal-data/personal-data.service';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { PhotoErasureService } from '#photos/photo-erasure.service';
@@ -18,20 +17,12 @@ export class TicketErasureService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly jobs: JobsService,
-    private readonly memberships: MembershipsService,
     private readonly notifications: NotificationsService,
     private readonly personalData: PersonalDataService,
     private readonly photoErasure: PhotoErasureService,
   ) {}
 
   onModuleInit(): void {
-    // A former resident cannot consent to an entry on behalf of the unit's next resident.
-    this.memberships.membershipEnded.addHandler((transaction, { id }) =>
-      repository.clearPermissionToEnter(transaction, id),
-    );
-    this.memberships.unitChanged.addHandler((transaction, { id }) =>
-      repository.clearPermissionToEnter(transaction, id),
-    );
     this.personalData.personErased.addHandler(async (transaction, person) => {
       const ticketIds = await repository.deleteResidentComments(transaction, person);
       await this.redactFinishedTickets(transaction, person);

@@ -1,9 +1,8 @@
 import type { Permission } from '@foyer/contracts/permissions';
 import type { TicketContact } from '@foyer/contracts/tickets';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import {
   isActiveMembership,
-  isCommunityMember,
   isGrantedPermission,
   memberships,
 } from '#identity/memberships/memberships.tables';
@@ -24,10 +23,15 @@ export interface TicketViewerRow {
   canWorkTickets: boolean;
 }
 
+function isActiveMember(communityId: string, now: Date): SQL | undefined {
+  return and(eq(memberships.communityId, communityId), isActiveMembership(now));
+}
+
 export function selectPermittedMembers(
   { orm }: Executor,
   communityId: string,
   permission: Permission,
+  now: Date,
 ): Promise<StaffMemberRow[]> {
   return orm
     .select({
@@ -36,12 +40,16 @@ export function selectPermittedMembers(
       name: memberships.nameOnRecord,
     })
     .from(memberships)
-    .where(and(isCommunityMember(communityId), isGrantedPermission(permission)))
+    .where(and(isActiveMember(communityId, now), isGrantedPermission(permission)))
     .orderBy(memberships.searchText);
 }
 
-/** The current members for whom isVisibleTicket holds. */
-export function selectViewers({ orm }: Executor, ticket: TicketRow): Promise<TicketViewerRow[]> {
+/** The members for whom isVisibleTicket holds. */
+export function selectViewers(
+  { orm }: Executor,
+  ticket: TicketRow,
+  now: Date,
+): Promise<TicketViewerRow[]> {
   const canWorkTickets = isGrantedPermission('tickets.work');
   const isPermittedCreator = and(
     eq(memberships.id, ticket.membershipId),
@@ -54,7 +62,7 @@ export function selectViewers({ orm }: Executor, ticket: TicketRow): Promise<Tic
       canWorkTickets: sql<boolean>`${canWorkTickets}`,
     })
     .from(memberships)
-    .where(and(isCommunityMember(ticket.communityId), or(isPermittedCreator, canWorkTickets)));
+    .where(and(isActiveMember(ticket.communityId, now), or(isPermittedCreator, canWorkTickets)));
 }
 
 /** The creator if they live in the ticket's unit, and otherwise whoever lives there now. */

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { NotificationMessages } from '#messaging/notifications/notification-text';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import type { RecipientFilter } from '#messaging/notifications/recipients.repository';
+import { Clock } from '#platform/adapters/clock';
 import type { Transaction } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
@@ -36,6 +37,7 @@ function isByCreator({ ticket, actor }: TicketChange): boolean {
 @Injectable()
 export class TicketUpdatesService {
   constructor(
+    private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly userSockets: UserSockets,
   ) {}
@@ -116,7 +118,7 @@ export class TicketUpdatesService {
   /** Reaches only members with tickets.work. */
   async publishInternalComment(change: TicketChange, body: string): Promise<void> {
     const { transaction, ticket, actor } = change;
-    const viewers = await selectViewers(transaction, ticket);
+    const viewers = await selectViewers(transaction, ticket, this.clock.getNow());
     const staffViewers = viewers.filter((viewer) => viewer.canWorkTickets);
     this.emitOnCommit(change, staffViewers);
     const text = { title: createStaffTitle(ticket, 'internal_comment'), body };
@@ -134,7 +136,12 @@ export class TicketUpdatesService {
     const { transaction, ticket, actor } = change;
     await this.emitToViewers(change);
     if (score > MAX_LOW_RATING_SCORE) return;
-    const managers = await selectPermittedMembers(transaction, ticket.communityId, 'staff.manage');
+    const managers = await selectPermittedMembers(
+      transaction,
+      ticket.communityId,
+      'staff.manage',
+      this.clock.getNow(),
+    );
     const membershipIds = managers.map((manager) => manager.membershipId);
     await this.notifyMembers(
       change,
@@ -194,7 +201,7 @@ export class TicketUpdatesService {
 
   /** Returns the viewers, who are the only members that a notification may reach. */
   private async emitToViewers(change: TicketChange): Promise<TicketViewerRow[]> {
-    const viewers = await selectViewers(change.transaction, change.ticket);
+    const viewers = await selectViewers(change.transaction, change.ticket, this.clock.getNow());
     this.emitOnCommit(change, viewers);
     return viewers;
   }

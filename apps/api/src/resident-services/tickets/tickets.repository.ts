@@ -1,7 +1,12 @@
 import { hasPermission } from '@foyer/contracts/permissions';
+import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
 import type { Ticket } from '@foyer/contracts/tickets';
-import { and, eq, getTableColumns, notInArray, type SQL, sql } from 'drizzle-orm';
-import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import { and, eq, getTableColumns, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import {
+  isCurrentMembership,
+  type MembershipRow,
+  memberships,
+} from '#identity/memberships/memberships.tables';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { buildUnitNameField } from '#identity/units/units.repository';
 import type { Executor, Transaction } from '#platform/database/database';
@@ -123,4 +128,23 @@ export async function unassignTickets(
         notInArray(tickets.state, ['closed', 'cancelled']),
       ),
     );
+}
+
+/** Covers the member's own tickets, and the unfinished ones that staff filed for `unitId`. */
+export async function clearPermissionToEnter(
+  { orm }: Transaction,
+  { id, communityId, unitId }: Pick<MembershipRow, 'id' | 'communityId' | 'unitId'>,
+): Promise<void> {
+  const isFiledForUnit = unitId
+    ? and(
+        eq(tickets.communityId, communityId),
+        inArray(tickets.state, [...OPEN_TICKET_STATES, 'resolved']),
+        eq(tickets.unitId, unitId),
+        eq(tickets.isFiledByStaff, true),
+      )
+    : undefined;
+  await orm
+    .update(tickets)
+    .set({ permissionToEnter: false })
+    .where(or(eq(tickets.membershipId, id), isFiledForUnit));
 }

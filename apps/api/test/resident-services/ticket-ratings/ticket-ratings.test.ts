@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { createResident, createTestCommunity } from '../../support/factories';
+import { createManager, createResident, createTestCommunity } from '../../support/factories';
 import { countOutcomes, listEntries, sendConcurrently } from '../../support/perks-factories';
-import { listNotifications } from '../../support/resident-factories';
+import {
+  getFutureInstant,
+  listNotifications,
+  updateMember,
+} from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createTicket } from '../../support/ticket-factories';
 
@@ -90,6 +94,17 @@ it.each([
 
   const notifications = await listNotifications(community, community.manager);
   expect(notifications.some(({ body }) => body === comment)).toBe(isNotified);
+});
+
+it('keeps a low rating from a manager who has not started', async () => {
+  const { resident, ticket } = await createFixture();
+  const manager = await createManager(community);
+  await updateMember(community, manager, { startsAt: getFutureInstant(api, 60) }).expect(204);
+
+  await rateTicket(resident, ticket, { score: 1 }).expect(201);
+
+  const notifications = await listNotifications(community, manager);
+  expect(notifications.filter(({ type }) => type === 'ticket_update')).toEqual([]);
 });
 
 it('refuses a rating of a ticket that staff filed', async () => {

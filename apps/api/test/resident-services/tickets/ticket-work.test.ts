@@ -6,7 +6,11 @@ import {
   createUnit,
 } from '../../support/factories';
 import { sendBeforeCommit } from '../../support/races';
-import { listNotifications } from '../../support/resident-factories';
+import {
+  getFutureInstant,
+  listNotifications,
+  updateMember,
+} from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createTicket, TICKET_INPUT } from '../../support/ticket-factories';
 
@@ -25,6 +29,10 @@ const assignTicket = (ticket, member) => manager.patch(ticket.path, { assigneeId
 const removeMember = (member) => manager.delete(`${path}/memberships/${member.membershipId}`);
 const readTicket = async (ticket, member = manager) => (await member.get(ticket.path)).body;
 const fileTicket = (member, input) => member.post(`${path}/tickets`, { ...TICKET_INPUT, ...input });
+
+async function transferMember(member) {
+  await updateMember(community, member, { unitId: (await createUnit(community)).id }).expect(204);
+}
 
 async function listTitles(member) {
   return (await listNotifications(community, member)).map(({ title }) => title);
@@ -58,6 +66,14 @@ describe('assigning', () => {
     expect((await assignTicket(ticket, concierge)).body.fieldErrors).toEqual({
       assigneeId: 'Choose someone who works on tickets',
     });
+  });
+
+  it('refuses a technician who has not started', async () => {
+    const { ticket } = await createFixture();
+    const technician = await createTechnician();
+    await updateMember(community, technician, { startsAt: getFutureInstant(api, 60) }).expect(204);
+
+    expect((await assignTicket(ticket, technician)).status).toBe(400);
   });
 
   it('refuses a closed ticket', async () => {
@@ -128,6 +144,19 @@ describe('the permission to enter', () => {
     ]);
   });
 
+  it.each([
+    ['move-out', removeMember],
+    ['transfer', transferMember],
+  ])('that staff recorded for a resident ends with their %s', async (_title, leaveUnit) => {
+    const resident = await createResident(community);
+    const input = { unitId: resident.unit.id, permissionToEnter: true };
+    const ticket = await createTicket(community, concierge, input);
+
+    await leaveUnit(resident);
+
+    expect((await readTicket(ticket)).permissionToEnter).toBe(false);
+  });
+
   it('cannot be given by a manager', async () => {
     const { ticket } = await createFixture();
 
@@ -136,8 +165,7 @@ describe('the permission to enter', () => {
 
   it('cannot be given after a transfer to another unit', async () => {
     const { resident, ticket } = await createFixture();
-    const unitId = (await createUnit(community)).id;
-    await manager.patch(`${path}/memberships/${resident.membershipId}`, { unitId }).expect(204);
+    await transferMember(resident);
 
     expect((await resident.patch(ticket.path, { permissionToEnter: true })).status).toBe(403);
   });
