@@ -1,4 +1,3 @@
-import { idSchema } from '@foyer/contracts/common';
 import { renderMessage } from '@foyer/contracts/messages';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
@@ -6,28 +5,22 @@ import {
   type NotificationMessages,
   renderNotificationMessages,
 } from '#messaging/notifications/notification-text';
-import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
-import { Mailer } from '#platform/adapters/mailer';
+import { type StaffMailKind, StaffMailService } from '#messaging/notifications/staff-mail.service';
 import { CONFIG, type Config } from '#platform/config/config';
-import { Database, type Transaction } from '#platform/database/database';
-import { getI18n } from '#platform/languages/catalogs';
-import { selectMailRecipients } from './device-alerts.repository';
+import { type Transaction } from '#platform/database/database';
 
 const alertTextSchema = z.object({ title: z.string(), body: z.string() });
 
 const alertMailSchema = z.object({
-  communityId: idSchema,
-  membershipId: idSchema,
   alerts: z.array(alertTextSchema),
   condition: z.enum(['offline', 'fault']).default('offline'),
 });
 type AlertMail = z.infer<typeof alertMailSchema>;
 
-const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
+const ALERT_MAIL: StaffMailKind<AlertMail> = {
   name: 'device_alert',
-  channel: 'email',
-  priority: 'alert',
-  payloadSchema: alertMailSchema,
+  notificationType: 'device_offline',
+  contentSchema: alertMailSchema,
 };
 
 const SUBJECT_BY_CONDITION: Record<AlertMail['condition'], string> = {
@@ -37,18 +30,26 @@ const SUBJECT_BY_CONDITION: Record<AlertMail['condition'], string> = {
     /* i18n */ '{count, plural, one {A device is offline at {communityName}} other {# devices are offline at {communityName}}}',
 };
 
-/** Reaches managers whose app is closed. Outages found by one check share a message. */
+/** The outages or faults that one check finds share a message. */
 @Injectable()
 export class AlertMailService implements OnModuleInit {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
-    private readonly database: Database,
-    private readonly mailer: Mailer,
-    private readonly outbox: OutboxService,
+    private readonly staffMail: StaffMailService,
   ) {}
 
   onModuleInit(): void {
-    this.outbox.registerHandler(ALERT_MAIL, { sendMessage: (payload) => this.sendMail(payload) });
+    const url = `${this.config.PUBLIC_URL}/manage/doors`;
+    this.staffMail.registerRenderer(ALERT_MAIL, (mail, { i18n, communityName }) => ({
+      subject: renderMessage(i18n, {
+        id: SUBJECT_BY_CONDITION[mail.condition],
+        values: { count: mail.alerts.length, communityName },
+      }),
+      text: [
+        ...mail.alerts.map(({ title, body }) => `${title}\n${body}`),
+        i18n.t('See the current status: {url}', { url }),
+      ].join('\n\n'),
+    }));
   }
 
   async enqueueMail(
@@ -57,35 +58,9 @@ export class AlertMailService implements OnModuleInit {
     alerts: NotificationMessages[],
     condition: AlertMail['condition'] = 'offline',
   ): Promise<void> {
-    const recipients = await selectMailRecipients(transaction, communityId);
-    const payloads = recipients.map(({ membershipId, locale }) => ({
-      communityId,
-      membershipId,
+    await this.staffMail.enqueueMail(transaction, ALERT_MAIL, communityId, (locale) => ({
       alerts: alerts.map((alert) => renderNotificationMessages(alert, locale)),
       condition,
     }));
-    await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
-  }
-
-  private async sendMail({
-    communityId,
-    membershipId,
-    alerts,
-    condition,
-  }: AlertMail): Promise<void> {
-    const recipients = await selectMailRecipients(this.database, communityId);
-    const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
-    if (!recipient?.email) return;
-
-    const i18n = getI18n(recipient.locale);
-    const values = { count: alerts.length, communityName: recipient.communityName };
-    await this.mailer.sendMail({
-      to: recipient.email,
-      subject: renderMessage(i18n, { id: SUBJECT_BY_CONDITION[condition], values }),
-      text: [
-        ...alerts.map(({ title, body }) => `${title}\n${body}`),
-        i18n.t('See the current status: {url}', { url: `${this.config.PUBLIC_URL}/manage/doors` }),
-      ].join('\n\n'),
-    });
   }
 }

@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
-import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { AlertMailService } from './alert-mail.service';
 import { DeviceAlertsService } from './device-alerts.service';
 import { DoorAlertsService } from './door-alerts.service';
 
 @Module({
-  imports: [NotificationsModule, OutboxModule],
+  imports: [NotificationsModule],
   providers: [AlertMailService, DeviceAlertsService, DoorAlertsService],
   exports: [AlertMailService, DeviceAlertsService],
 })

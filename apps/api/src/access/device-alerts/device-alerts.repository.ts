@@ -1,8 +1,4 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import {
-  type MailRecipient,
-  selectStaffMailRecipients,
-} from '#messaging/notifications/mail-recipients.repository';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { doorControllers } from '../door-controllers/door-controllers.tables';
@@ -92,12 +88,4 @@ export async function upsertAlert(
     .insert(deviceAlerts)
     .values({ targetId, offlineSince })
     .onConflictDoUpdate({ target: deviceAlerts.targetId, set: { offlineSince } });
-}
-
-/** The members who manage the community's devices and have not muted the alert. */
-export function selectMailRecipients(
-  executor: Executor,
-  communityId: string,
-): Promise<MailRecipient[]> {
-  return selectStaffMailRecipients(executor, communityId, 'device_offline');
 }

@@ -1,4 +1,3 @@
-import { idSchema } from '@foyer/contracts/common';
 import { renderMessage } from '@foyer/contracts/messages';
 import {
   getPinAlertHref,
@@ -9,15 +8,11 @@ import {
 } from '@foyer/contracts/pin-alerts';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { secondsInMinute } from 'date-fns/constants';
-import type * as z from 'zod';
-import { selectStaffMailRecipients } from '#messaging/notifications/mail-recipients.repository';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
-import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
+import { type StaffMailKind, StaffMailService } from '#messaging/notifications/staff-mail.service';
 import { Clock } from '#platform/adapters/clock';
-import { Mailer } from '#platform/adapters/mailer';
 import { CONFIG, type Config } from '#platform/config/config';
 import { Database, type Transaction } from '#platform/database/database';
-import { getI18n } from '#platform/languages/catalogs';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { UserSockets } from '#platform/realtime/user-sockets';
 
@@ -39,14 +34,10 @@ const ALERT_BODY = /* i18n */ {
   message: 'Several PINs were refused within a few minutes. Someone may be guessing.',
 };
 
-const alertMailSchema = pinAlertSchema.extend({ membershipId: idSchema });
-type AlertMail = z.infer<typeof alertMailSchema>;
-
-const ALERT_MAIL: OutboxMessageKind<AlertMail> = {
+const ALERT_MAIL: StaffMailKind<PinAlert> = {
   name: 'pin_alert',
-  channel: 'email',
-  priority: 'alert',
-  payloadSchema: alertMailSchema,
+  notificationType: 'pin_failures',
+  contentSchema: pinAlertSchema,
 };
 
 /** Tells managers of guessing at a kiosk: in the app, in the portal and by email. */
@@ -56,15 +47,27 @@ export class PinAlertsService implements OnModuleInit {
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly mailer: Mailer,
     private readonly notifications: NotificationsService,
-    private readonly outbox: OutboxService,
     private readonly rateLimits: RateLimitsService,
+    private readonly staffMail: StaffMailService,
     private readonly userSockets: UserSockets,
   ) {}
 
   onModuleInit(): void {
-    this.outbox.registerHandler(ALERT_MAIL, { sendMessage: (payload) => this.sendMail(payload) });
+    this.staffMail.registerRenderer(ALERT_MAIL, (alert, { i18n, communityName }) => {
+      const { kioskName } = alert;
+      const url = `${this.config.PUBLIC_URL}${getPinAlertHref(alert)}`;
+      return {
+        subject: renderMessage(
+          i18n,
+          /* i18n */ {
+            id: 'Wrong PINs at {kioskName}, {communityName}',
+            values: { kioskName, communityName },
+          },
+        ),
+        text: `${renderMessage(i18n, ALERT_BODY)}\n\n${i18n.t('See the photos: {url}', { url })}`,
+      };
+    });
   }
 
   async reportGuess({
@@ -96,30 +99,12 @@ export class PinAlertsService implements OnModuleInit {
         subject: { kind: 'kiosk', id: kioskId },
       },
     );
-    const recipients = await selectStaffMailRecipients(transaction, communityId, 'pin_failures');
-    const payloads = recipients.map(({ membershipId }) => ({ ...alert, membershipId }));
-    await this.outbox.enqueueMessages(transaction, ALERT_MAIL, payloads);
-    const userIds = recipients.map(({ userId }) => userId);
+    const userIds = await this.staffMail.enqueueMail(
+      transaction,
+      ALERT_MAIL,
+      communityId,
+      () => alert,
+    );
     transaction.onCommit(() => this.userSockets.emitToUsers(userIds, 'pins:alert', alert));
-  }
-
-  private async sendMail({ membershipId, ...alert }: AlertMail): Promise<void> {
-    const { communityId, kioskName } = alert;
-    const recipients = await selectStaffMailRecipients(this.database, communityId, 'pin_failures');
-    const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
-    if (!recipient?.email) return;
-    const i18n = getI18n(recipient.locale);
-    const url = `${this.config.PUBLIC_URL}${getPinAlertHref(alert)}`;
-    await this.mailer.sendMail({
-      to: recipient.email,
-      subject: renderMessage(
-        i18n,
-        /* i18n */ {
-          id: 'Wrong PINs at {kioskName}, {communityName}',
-          values: { kioskName, communityName: recipient.communityName },
-        },
-      ),
-      text: `${renderMessage(i18n, ALERT_BODY)}\n\n${i18n.t('See the photos: {url}', { url })}`,
-    });
   }
 }

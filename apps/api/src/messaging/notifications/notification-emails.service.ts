@@ -70,7 +70,6 @@ export class NotificationEmailsService implements OnModuleInit {
     return this.database.runTransaction(async (transaction) => {
       const rows = await repository.claimPendingEmails(transaction, createdBefore);
       const payloads = rows.filter((row) => !row.isRead).map((row) => ({ notificationId: row.id }));
-      if (payloads.length === 0) return;
       await this.outbox.enqueueMessages(transaction, NOTIFICATION_EMAIL, payloads);
     });
   }

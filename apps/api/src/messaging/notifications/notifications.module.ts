@@ -10,6 +10,7 @@ import { NotificationSettingsController } from './notification-settings.controll
 import { NotificationSettingsService } from './notification-settings.service';
 import { NotificationsService } from './notifications.service';
 import { PushOutboxService } from './push-outbox.service';
+import { StaffMailService } from './staff-mail.service';
 
 @Module({
   imports: [MembershipsModule, OutboxModule, UsersModule],
@@ -21,7 +22,8 @@ import { PushOutboxService } from './push-outbox.service';
     NotificationSettingsService,
     NotificationsService,
     PushOutboxService,
+    StaffMailService,
   ],
-  exports: [InboxService, NotificationEmailsService, NotificationsService],
+  exports: [InboxService, NotificationEmailsService, NotificationsService, StaffMailService],
 })
 export class NotificationsModule {}

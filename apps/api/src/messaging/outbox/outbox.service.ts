@@ -80,6 +80,7 @@ export class OutboxService implements OnModuleInit {
     { name, channel, priority }: OutboxMessageKind<Payload>,
     payloads: Payload[],
   ): Promise<void> {
+    if (payloads.length === 0) return;
     const fields = { kind: name, channel, priority, nextAttemptAt: this.clock.getNow() };
     await repository.insertMessages(
       transaction,

@@ -5,7 +5,6 @@ import { MembershipsModule } from '#identity/memberships/memberships.module';
 import { UnitDeletionModule } from '#identity/units/unit-deletion.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
-import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { RosterComparisonService } from './comparison/roster-comparison.service';
 import { ProposalAlertsService } from './proposals/proposal-alerts.service';
@@ -24,7 +23,6 @@ import { RosterParserService } from './roster-parser.service';
     ExpectedResidentsModule,
     MembershipsModule,
     NotificationsModule,
-    OutboxModule,
     UnitDeletionModule,
     UnitsModule,
   ],

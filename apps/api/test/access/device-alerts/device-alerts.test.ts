@@ -1,7 +1,13 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DeviceAlertsService } from '#access/device-alerts/device-alerts.service';
-import { createDoor, createResident, createTestCommunity } from '../../support/factories';
+import {
+  createDoor,
+  createManager,
+  createResident,
+  createTestCommunity,
+} from '../../support/factories';
 import { createOnlineDoor } from '../../support/fake-door-controller';
+import { getFutureInstant, updateMember } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { startTestApi } from '../../support/test-api';
 import { createPairedKiosk } from '../../support/test-kiosks';
@@ -151,6 +157,16 @@ describe('alert mail', () => {
     await runChecks({ seconds: 200 });
 
     expect(await listMailSubjects(community)).toEqual(['2 devices are offline at Maple Court']);
+  });
+
+  it('is not sent to a manager who has not started', async () => {
+    const { community } = await createFixture();
+    const manager = await createManager(community);
+    await updateMember(community, manager, { startsAt: getFutureInstant(api, 60) }).expect(204);
+
+    await runChecks({ seconds: 120 });
+
+    expect(await listMailSubjects({ manager })).not.toContain('A device is offline at Maple Court');
   });
 
   it('is not sent to a manager who muted the alert', async () => {

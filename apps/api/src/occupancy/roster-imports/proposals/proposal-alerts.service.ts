@@ -1,28 +1,17 @@
-import { idSchema } from '@foyer/contracts/common';
 import { renderMessage } from '@foyer/contracts/messages';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
-import { selectStaffMailRecipients } from '#messaging/notifications/mail-recipients.repository';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
-import { type OutboxMessageKind, OutboxService } from '#messaging/outbox/outbox.service';
-import { Mailer } from '#platform/adapters/mailer';
+import { type StaffMailKind, StaffMailService } from '#messaging/notifications/staff-mail.service';
 import { CONFIG, type Config } from '#platform/config/config';
-import { Database, type Transaction } from '#platform/database/database';
+import { type Transaction } from '#platform/database/database';
 import { getI18n } from '#platform/languages/catalogs';
 import type { ApiKeyPrincipal } from '#platform/principals/principals';
 
-const proposalMailSchema = z.object({
-  communityId: idSchema,
-  membershipId: idSchema,
-  body: z.string(),
-});
-type ProposalMail = z.infer<typeof proposalMailSchema>;
-
-const PROPOSAL_MAIL: OutboxMessageKind<ProposalMail> = {
+const PROPOSAL_MAIL: StaffMailKind<{ body: string }> = {
   name: 'roster_changes',
-  channel: 'email',
-  priority: 'alert',
-  payloadSchema: proposalMailSchema,
+  notificationType: 'roster_changes',
+  contentSchema: z.object({ body: z.string() }),
 };
 
 /** Tells managers in the app, and by email for those who use only the portal. */
@@ -30,16 +19,18 @@ const PROPOSAL_MAIL: OutboxMessageKind<ProposalMail> = {
 export class ProposalAlertsService implements OnModuleInit {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
-    private readonly database: Database,
-    private readonly mailer: Mailer,
     private readonly notifications: NotificationsService,
-    private readonly outbox: OutboxService,
+    private readonly staffMail: StaffMailService,
   ) {}
 
   onModuleInit(): void {
-    this.outbox.registerHandler(PROPOSAL_MAIL, {
-      sendMessage: (payload) => this.sendMail(payload),
-    });
+    this.staffMail.registerRenderer(PROPOSAL_MAIL, ({ body }, { i18n, communityName }) => ({
+      subject: renderMessage(
+        i18n,
+        /* i18n */ { id: 'Roster changes to review at {communityName}', values: { communityName } },
+      ),
+      text: `${body}\n\n${this.config.PUBLIC_URL}/manage/import`,
+    }));
   }
 
   async alertManagers(
@@ -63,33 +54,8 @@ export class ProposalAlertsService implements OnModuleInit {
         subject: { kind: 'roster_import', id: importId },
       },
     );
-    const recipients = await selectStaffMailRecipients(transaction, communityId, 'roster_changes');
-    const payloads = recipients.map(({ membershipId, locale }) => ({
-      communityId,
-      membershipId,
+    await this.staffMail.enqueueMail(transaction, PROPOSAL_MAIL, communityId, (locale) => ({
       body: renderMessage(getI18n(locale), body),
     }));
-    await this.outbox.enqueueMessages(transaction, PROPOSAL_MAIL, payloads);
-  }
-
-  private async sendMail({ communityId, membershipId, body }: ProposalMail): Promise<void> {
-    const recipients = await selectStaffMailRecipients(
-      this.database,
-      communityId,
-      'roster_changes',
-    );
-    const recipient = recipients.find((candidate) => candidate.membershipId === membershipId);
-    if (!recipient?.email) return;
-    await this.mailer.sendMail({
-      to: recipient.email,
-      subject: renderMessage(
-        getI18n(recipient.locale),
-        /* i18n */ {
-          id: 'Roster changes to review at {communityName}',
-          values: { communityName: recipient.communityName },
-        },
-      ),
-      text: `${body}\n\n${this.config.PUBLIC_URL}/manage/import`,
-    });
   }
 }
