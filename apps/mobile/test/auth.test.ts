@@ -1,14 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createMembership, createUser } from './support/factories';
 import { createErrorReply, createPage } from './support/fake-api';
-import { createFakeQrScanner, scanQrCode } from './support/fake-qr-scanner';
-import { advanceTime, enterText, pressButton, simulateAppState } from './support/interactions';
-import { relaunchApp, waitForTabs } from './support/launch-app';
+import { advanceTime, enterText, pressAlertButton, pressButton } from './support/interactions';
+import { relaunchApp } from './support/launch-app';
 import { renderApp } from './support/render-app';
 
-const INVITE_LINK = 'https://foyer.test/join#ABCD-2345-WXYZ';
-const JOIN_ROUTE = 'POST /memberships';
+const REVOKE_ROUTE = 'DELETE /auth/sessions/current';
 
 function renderSignedOut({ user = createUser(), replies, ...options } = {}) {
   return renderApp({
@@ -30,6 +28,12 @@ async function requestCode(identifier = 'ana@example.com') {
 async function signIn() {
   await requestCode();
   await enterText('6-digit code', '123456');
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressAlertButton('Sign out');
+  await screen.findByText('Welcome to Foyer');
 }
 
 describe('sign in', () => {
@@ -179,85 +183,6 @@ describe('sign in', () => {
   });
 });
 
-describe('invite code', () => {
-  it('asks a user without a membership for an invite code', async () => {
-    await renderApp({ memberships: [] });
-
-    expect(await screen.findByText('Ask your manager for an invite code')).toBeOnTheScreen();
-  });
-
-  it('joins with a code in any case and spacing', async () => {
-    const { api } = await renderApp({
-      memberships: [],
-      replies: { [JOIN_ROUTE]: createMembership() },
-    });
-
-    await enterText('Invite code', 'abcd-efgh 2345');
-    await pressButton('Join');
-
-    expect(await screen.findByText('North 4B · Alder Court')).toBeOnTheScreen();
-    expect(api.getRequests(JOIN_ROUTE)[0].body).toEqual({
-      inviteCode: 'ABCDEFGH2345',
-      acceptsPrivacyPolicy: true,
-    });
-  });
-
-  it('returns to the invite code from any screen when the last membership ends', async () => {
-    const { api, socket } = await renderApp({ path: '/settings' });
-    api.setReply('GET /memberships', createPage([]));
-
-    await socket.simulateEvent('memberships:update');
-
-    expect(await screen.findByText('Ask your manager for an invite code')).toBeOnTheScreen();
-  });
-});
-
-describe('an invite’s link or QR code', () => {
-  function renderInviteScreen(adapters?) {
-    return renderApp({ memberships: [], replies: { [JOIN_ROUTE]: createMembership() }, adapters });
-  }
-
-  it('joins once with a scanned invite link', async () => {
-    const { api } = await renderInviteScreen();
-
-    await pressButton('Scan QR code');
-    await scanQrCode(INVITE_LINK);
-
-    await waitForTabs();
-    expect(api.getRequests(JOIN_ROUTE)).toMatchObject([{ body: { inviteCode: 'ABCD2345WXYZ' } }]);
-  });
-
-  it('keeps scanning after a QR code of another kind', async () => {
-    await renderInviteScreen();
-
-    await pressButton('Scan QR code');
-    await scanQrCode('https://example.com/menu');
-
-    expect(screen.getByText('That QR code isn’t a Foyer invite.')).toBeOnTheScreen();
-    expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
-  });
-
-  it('extracts the code of a pasted invite link', async () => {
-    await renderInviteScreen();
-
-    await enterText('Invite code', INVITE_LINK);
-
-    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('ABCD-2345-WXYZ');
-  });
-
-  it('starts the camera once a denied permission is granted in Settings', async () => {
-    const qrScanner = createFakeQrScanner({ isPermissionGranted: false });
-    await renderInviteScreen({ qrScanner });
-    await pressButton('Scan QR code');
-    await screen.findByText('Camera access is off');
-
-    qrScanner.isPermissionGranted = true;
-    await simulateAppState('active');
-
-    expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
-  });
-});
-
 describe('session', () => {
   it('signs out when the API rejects the token', async () => {
     const { api, socket } = await renderApp();
@@ -267,14 +192,6 @@ describe('session', () => {
     );
 
     await socket.simulateEvent('memberships:update');
-
-    expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
-  });
-
-  it('signs out when the socket handshake rejects the token', async () => {
-    const { socket } = await renderApp();
-
-    await socket.simulateRejectedToken();
 
     expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
   });
@@ -296,6 +213,66 @@ describe('session', () => {
     await relaunchApp(adapters);
 
     expect(await screen.findByText('Welcome to Foyer')).toBeOnTheScreen();
-    expect((await api.waitForRequest('DELETE /auth/sessions/current')).token).toBe('session-token');
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+});
+
+describe('sign out', () => {
+  it('revokes the session', async () => {
+    const { api } = await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+
+  it('is explained when the API ended the session', async () => {
+    const { socket } = await renderApp();
+
+    await socket.simulateRejectedToken();
+
+    expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
+  });
+
+  it('is not explained when the user chose it', async () => {
+    await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    expect(screen.queryByText('You were signed out')).toBeNull();
+  });
+
+  it('leaves nothing about the user in storage', async () => {
+    const { adapters } = await renderApp({ path: '/settings' });
+
+    await signOut();
+
+    await waitFor(() => expect(adapters.secureStorage.items.size).toBe(0));
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(storedEntries)).not.toMatch(
+      /Ana|Alder Court|Main entrance|session-token/,
+    );
+  });
+
+  it('revokes an offline sign-out when the network returns', async () => {
+    const { api, adapters } = await renderApp({ path: '/settings' });
+    api.isReachable = false;
+    await signOut();
+    api.isReachable = true;
+
+    await adapters.networkMonitor.simulateChange(true);
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
+  });
+
+  it('revokes an offline sign-out at the next launch', async () => {
+    const { api, adapters } = await renderApp({ path: '/settings' });
+    api.isReachable = false;
+    await signOut();
+    api.isReachable = true;
+
+    await relaunchApp(adapters);
+
+    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
   });
 });

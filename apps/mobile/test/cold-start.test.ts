@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import releasedStorage from './fixtures/storage-0.1.0.json';
 import {
   COMMUNITY_ID,
   createCommunity,
@@ -220,5 +219,25 @@ describe('the storage that release 0.1.0 wrote', () => {
     await act(async () => bleCentral.simulateAdvertisements());
 
     expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+});
+
+describe('fallback screens', () => {
+  it('explains an unknown link', async () => {
+    await renderApp({ path: '/no-such-screen' });
+
+    expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
+  });
+
+  it('reports a render error and shows a screen with Retry', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { api, socket, adapters } = await renderApp();
+    api.setReply('GET /memberships', createPage([{ ...createMembership(), community: null }]));
+
+    await socket.simulateEvent('memberships:update');
+
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+    expect(adapters.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
+    consoleError.mockRestore();
   });
 });

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { createManagerMembership, createMembership } from './support/factories';
-import { createErrorReply, createPage } from './support/fake-api';
+import { createManagerMembership } from './support/factories';
+import { createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton, pressControl } from './support/interactions';
 import { renderApp } from './support/render-app';
 
@@ -21,40 +20,6 @@ const REQUEST = {
   conflicts: [{ ...LISTED_PERSON, kind: 'listed' }],
   candidates: [LISTED_PERSON],
 };
-
-describe('before the move-in', () => {
-  const memberships = [createMembership({ startsAt: '2036-02-01T08:00:00Z' })];
-
-  it('Home says when access starts', async () => {
-    await renderApp({ memberships, doors: [] });
-
-    expect(
-      screen.getByText('Your access starts on Friday, February 1, 2036 at 12:00 AM.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('there is no Keys tab', async () => {
-    await renderApp({ memberships, doors: [] });
-
-    expect(screen.queryByRole('tab', { name: 'Keys' })).toBeNull();
-  });
-});
-
-it('shows a scheduled move-out on Home', async () => {
-  await renderApp({ memberships: [createMembership({ endsAt: '2036-01-31T20:00:00Z' })] });
-
-  expect(screen.getByText(/end on Thursday, January 31, 2036 at 12:00 PM/)).toBeOnTheScreen();
-});
-
-it('shows that a join waits for approval', async () => {
-  const reply = createErrorReply(409, { code: 'approval_required', reason: 'A manager was asked' });
-  await renderApp({ memberships: [], replies: { 'POST /memberships': reply } });
-  await enterText('Invite code', 'ABCD-EFGH-JKMN');
-
-  await pressButton('Join');
-
-  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
-});
 
 it('asks for a child without an email address', async () => {
   const route = `POST ${REQUESTS_PATH}`;

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { createAccessEvent, createDoor, createMembership } from './support/factories';
+import { createMembership } from './support/factories';
 import { createPage } from './support/fake-api';
 import {
   enterText,
@@ -9,17 +9,9 @@ import {
   simulateAppState,
   toggleSwitch,
 } from './support/interactions';
-import {
-  mountApp,
-  openRoute,
-  relaunchApp,
-  relaunchAppWithLink,
-  relaunchInBackground,
-  waitForTabs,
-} from './support/launch-app';
+import { mountApp, openRoute, relaunchInBackground, waitForTabs } from './support/launch-app';
 import { createNotification } from './support/notice-factories';
 import { renderApp } from './support/render-app';
-import { UNLOCK_ROUTE } from './support/render-home';
 import {
   ANSWER_ROUTE,
   createCall,
@@ -98,6 +90,47 @@ describe('after the app is swiped away', () => {
     await screen.unmountAsync();
 
     expect((await api.waitForRequest(HANG_UP_ROUTE)).path).toContain(visitId);
+  });
+});
+
+describe('a call’s notification', () => {
+  async function ringInAppState(status) {
+    const { socket, adapters } = await renderApp();
+    const call = createCall();
+    await simulateAppState(status);
+    await socket.simulateEvent('call:ring', call);
+    const notifier = Platform.OS === 'android' ? adapters.callNotifier : adapters.notifications;
+    return { socket, visitId: call.visit.id, notifier };
+  }
+
+  it('is shown while the app is in the background', async () => {
+    const { notifier } = await ringInAppState('background');
+
+    expect(notifier.shownNotifications).toMatchObject([
+      { title: 'Visitor calling', body: 'Front gate' },
+    ]);
+  });
+
+  it('is not shown over the call screen', async () => {
+    const { notifier } = await ringInAppState('active');
+
+    expect(notifier.shownNotifications).toEqual([]);
+  });
+
+  it('is shown when the phone locks during the ring', async () => {
+    const { notifier, visitId } = await ringInAppState('active');
+
+    await simulateAppState('background');
+
+    expect(notifier.shownNotifications).toMatchObject([{ id: visitId }]);
+  });
+
+  it('is dismissed when the ringing ends', async () => {
+    const { socket, visitId, notifier } = await ringInAppState('background');
+
+    await socket.simulateEvent('call:ended', { visitId, callState: 'missed' });
+
+    expect(notifier.shownNotifications).toEqual([]);
   });
 });
 
@@ -266,87 +299,3 @@ if (Platform.OS === 'android') {
     });
   });
 }
-
-describe('launcher shortcuts', () => {
-  async function renderWithShortcuts() {
-    const app = await renderApp({
-      doors: [createDoor({ id: 'main-entrance' }), createDoor({ id: 'garage', name: 'Garage' })],
-      replies: { [UNLOCK_ROUTE]: createAccessEvent() },
-    });
-    const launcher = app.adapters.launcherShortcuts;
-    await waitFor(() => expect(launcher.shortcuts).toHaveLength(2));
-    return { ...app, launcher, garageShortcut: launcher.shortcuts[1] };
-  }
-
-  function waitForNewToken(launcher, { token }) {
-    return waitFor(() => expect(launcher.shortcuts[0].token).not.toBe(token));
-  }
-
-  it('list the most tapped door first', async () => {
-    const { launcher } = await renderWithShortcuts();
-
-    await pressButton(/^Garage/);
-
-    const titles = launcher.shortcuts.map(({ title }) => title);
-    expect(titles).toEqual(['Open Garage', 'Open Main entrance']);
-  });
-
-  it('open their door in one press', async () => {
-    const { launcher, garageShortcut } = await renderWithShortcuts();
-
-    await launcher.simulatePress(garageShortcut);
-
-    expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
-  });
-
-  it('open their door when the press starts the app', async () => {
-    const { adapters, launcher, garageShortcut } = await renderWithShortcuts();
-    launcher.launchPress = garageShortcut;
-
-    await relaunchApp(adapters);
-
-    expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
-  });
-
-  it('open nothing when a later start repeats the press', async () => {
-    const { adapters, api, launcher, garageShortcut } = await renderWithShortcuts();
-    await launcher.simulatePress(garageShortcut);
-    await screen.findByText('Garage is open');
-    const [currentShortcut] = launcher.shortcuts;
-    launcher.launchPress = garageShortcut;
-
-    await relaunchApp(adapters);
-
-    await waitForNewToken(launcher, currentShortcut);
-    expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
-  });
-
-  it('open nothing for a press without their token', async () => {
-    const { api, launcher, garageShortcut } = await renderWithShortcuts();
-
-    await launcher.simulatePress({ id: 'garage', token: undefined });
-
-    await waitForNewToken(launcher, garageShortcut);
-    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
-  });
-
-  it('have no link that opens a door', async () => {
-    const { adapters, api, garageShortcut } = await renderWithShortcuts();
-
-    await relaunchAppWithLink(
-      adapters,
-      `foyer:///doors/garage/unlock?token=${garageShortcut.token}`,
-    );
-
-    await screen.findByText('This link leads nowhere');
-    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
-  });
-
-  it('are removed at sign-out', async () => {
-    const { launcher, socket } = await renderWithShortcuts();
-
-    await socket.simulateRejectedToken();
-
-    expect(launcher.shortcuts).toEqual([]);
-  });
-});

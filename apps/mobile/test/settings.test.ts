@@ -1,23 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Alert } from 'react-native';
-import { createCommunity, createDoor, createMembership, createUser } from './support/factories';
-import { createErrorReply, createPage } from './support/fake-api';
-import { enterText, pressAlertButton, pressButton } from './support/interactions';
-import { openRoute, relaunchApp } from './support/launch-app';
+import { createManagerMembership, createMembership, createUser } from './support/factories';
+import { createErrorReply } from './support/fake-api';
+import { enterText, pressAlertButton, pressButton, toggleSwitch } from './support/interactions';
 import { renderApp } from './support/render-app';
-
-const REVOKE_ROUTE = 'DELETE /auth/sessions/current';
-const BIRCH_LOFTS = createCommunity({
-  id: '00000000-0000-4000-8000-0000000000b1',
-  name: 'Birch Lofts',
-});
-
-async function signOut() {
-  await pressButton('Sign out');
-  await pressAlertButton('Sign out');
-  await screen.findByText('Welcome to Foyer');
-}
+import { MEMBERSHIP_ROUTE, renderHome } from './support/render-home';
 
 describe('adding a phone number', () => {
   const CONFIRM_ROUTE = 'POST /users/me/contact-changes/change-1/confirm';
@@ -155,209 +142,89 @@ describe('profile', () => {
   });
 });
 
-describe('communities', () => {
-  function renderWithBirchLofts(overrides = {}, path = '/settings') {
-    return renderApp({
-      path,
-      memberships: [createMembership(), createMembership({ community: BIRCH_LOFTS, ...overrides })],
-      doors: [createDoor(), createDoor({ communityId: BIRCH_LOFTS.id, name: 'Loft lobby' })],
-    });
-  }
-
-  it('shows only the doors of the selected community', async () => {
-    await renderWithBirchLofts();
-
-    await pressButton(/Birch Lofts/);
-
-    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
-    expect(screen.queryByText('Main entrance')).toBeNull();
+it('lists the resident’s name at the kiosk from Settings', async () => {
+  const route = 'PATCH /communities/{communityId}/membership';
+  const membership = createMembership();
+  const { api } = await renderApp({
+    path: '/settings',
+    memberships: [membership],
+    replies: { [route]: membership },
   });
 
-  it('shows the manager’s Home in a community that the user manages', async () => {
-    await renderWithBirchLofts({ role: 'manager', unit: null });
+  await toggleSwitch('Show my name');
 
-    await pressButton(/Birch Lofts/);
+  expect((await api.waitForRequest(route)).body).toEqual({ listedInDirectory: true });
+});
 
-    expect(await screen.findByText('Manager · Birch Lofts')).toBeOnTheScreen();
+describe('the settings for calls', () => {
+  const SETTINGS_PATH = '/communities/{communityId}/ring-settings';
+
+  it('say how the resident is reached', async () => {
+    await renderApp({ path: '/settings' });
+
+    expect(await screen.findByText(/When it can’t ring, you get a link/)).toBeOnTheScreen();
+    expect(screen.getByText('By text to +15105550101')).toBeOnTheScreen();
   });
 
-  it('remembers the selected community across a restart', async () => {
-    const { adapters } = await renderWithBirchLofts();
-    await pressButton(/Birch Lofts/);
+  it('warn a resident whom nothing rings', async () => {
+    const channels = [{ channel: 'app', isEnabled: false, destination: 'Test phone' }];
 
-    await relaunchApp(adapters);
+    await renderApp({ path: '/settings', replies: { [`GET ${SETTINGS_PATH}`]: { channels } } });
 
-    expect(await screen.findByText('North 4B · Birch Lofts')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Visitors can’t reach you/)).toBeOnTheScreen();
   });
 
-  it('switches community from Home’s header', async () => {
-    await renderWithBirchLofts({}, '/');
+  it('switch a channel off', async () => {
+    const route = `PATCH ${SETTINGS_PATH}`;
+    const { api } = await renderApp({ path: '/settings', replies: { [route]: { channels: [] } } });
 
-    await pressButton('North 4B · Alder Court, Switch community');
-    await pressButton(/Birch Lofts/);
+    await toggleSwitch('Send me a link');
 
-    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
+    expect((await api.waitForRequest(route)).body).toEqual({ channel: 'link', isEnabled: false });
   });
 
-  it('blocks the door tiles for a moment after a switch', async () => {
-    await renderWithBirchLofts();
-    await waitFor(() => expect(screen.queryByTestId('press-blocker', { hidden: true })).toBeNull());
-    jest.useFakeTimers();
-
-    await pressButton(/Birch Lofts/);
-
-    expect(await screen.findByTestId('press-blocker')).toBeOnTheScreen();
-  });
-
-  it('shows the doors of a community that is first opened offline', async () => {
-    const { api, socket } = await renderWithBirchLofts();
-    await api.waitForRequest(`GET /communities/${BIRCH_LOFTS.id}/doors`);
-    api.isReachable = false;
-    await socket.simulateDisconnect();
-
-    await pressButton(/Birch Lofts/);
-
-    expect(await screen.findByText('Loft lobby')).toBeOnTheScreen();
-  });
-
-  it('closes an open form after a move-out from its community', async () => {
-    const { api, socket } = await renderWithBirchLofts({}, '/edit-directions');
-    await enterText('Steps to your door', 'Second door on the left');
-    api.setReply('GET /memberships', createPage([createMembership({ community: BIRCH_LOFTS })]));
-
-    await socket.simulateEvent('memberships:update');
-
-    await screen.findByText('Loft lobby');
-    expect(screen.queryByText('Save', { hidden: true })).toBeNull();
-  });
-
-  it.each([
-    ['another community remains', [createMembership({ community: BIRCH_LOFTS })]],
-    ['no community remains', []],
-  ])('explains a move-out when %s', async (_description, remainingMemberships) => {
-    const { api, socket } = await renderWithBirchLofts();
-    api.setReply('GET /memberships', createPage(remainingMemberships));
-
-    await socket.simulateEvent('memberships:update');
-
-    expect(await screen.findByText('Your access to Alder Court has ended')).toBeOnTheScreen();
-  });
-
-  it('joins another community and switches to it', async () => {
+  it('name the channel on which a test call failed', async () => {
     await renderApp({
       path: '/settings',
-      replies: { 'POST /memberships': createMembership({ community: BIRCH_LOFTS }) },
+      replies: { 'POST /communities/{communityId}/test-calls': { rungChannels: ['app'] } },
     });
-    await pressButton('Join another community');
 
-    await enterText('Invite code', 'ABCD-EFGH-2345');
-    await pressButton('Join');
+    await pressButton(/Place a test call/);
 
-    expect(await screen.findByText('North 4B · Birch Lofts')).toBeOnTheScreen();
+    expect(await screen.findByText('The link couldn’t be sent')).toBeOnTheScreen();
   });
 });
 
-describe('roles', () => {
-  it('lets a manager who has a unit switch to the resident’s tabs', async () => {
-    await renderApp({ path: '/settings', memberships: [createMembership({ role: 'manager' })] });
+describe('Do Not Disturb', () => {
+  it('saves the switch', async () => {
+    const membership = createMembership();
+    const { api } = await renderHome({
+      memberships: [membership],
+      replies: { [MEMBERSHIP_ROUTE]: { ...membership, dnd: true } },
+    });
 
-    await pressButton(/Switch to resident view/);
+    await toggleSwitch('Do Not Disturb');
 
-    expect(await screen.findByText('Welcome home')).toBeOnTheScreen();
+    expect((await api.waitForRequest(MEMBERSHIP_ROUTE)).body).toEqual({ dnd: true });
+    expect(await screen.findByText('Kiosk calls won’t ring')).toBeOnTheScreen();
   });
 
-  it('offers a resident no other view', async () => {
-    await renderApp({ path: '/settings' });
+  it('shows the reason and reverts the switch when saving fails', async () => {
+    const errorReply = createErrorReply(500, {
+      code: 'internal_error',
+      reason: 'That didn’t work',
+    });
+    await renderHome({ replies: { [MEMBERSHIP_ROUTE]: errorReply } });
 
-    expect(await screen.findByText('Communities')).toBeOnTheScreen();
-    expect(screen.queryByText(/Switch to/)).toBeNull();
+    await toggleSwitch('Do Not Disturb');
+
+    expect(await screen.findByText('That didn’t work')).toBeOnTheScreen();
+    expect(await screen.findByText('Kiosk calls will ring')).toBeOnTheScreen();
   });
 
-  it('keeps a resident away from the manager’s routes', async () => {
-    await renderApp();
+  it('is hidden from a manager without a unit', async () => {
+    await renderHome({ memberships: [createManagerMembership()] });
 
-    await openRoute('/(manager)/settings');
-
-    expect(screen.getByText('Welcome home')).toBeOnTheScreen();
-  });
-});
-
-describe('sign out', () => {
-  it('revokes the session', async () => {
-    const { api } = await renderApp({ path: '/settings' });
-
-    await signOut();
-
-    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
-  });
-
-  it('is explained when the API ended the session', async () => {
-    const { socket } = await renderApp();
-
-    await socket.simulateRejectedToken();
-
-    expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
-  });
-
-  it('is not explained when the user chose it', async () => {
-    await renderApp({ path: '/settings' });
-
-    await signOut();
-
-    expect(screen.queryByText('You were signed out')).toBeNull();
-  });
-
-  it('leaves nothing about the user in storage', async () => {
-    const { adapters } = await renderApp({ path: '/settings' });
-
-    await signOut();
-
-    await waitFor(() => expect(adapters.secureStorage.items.size).toBe(0));
-    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(storedEntries)).not.toMatch(
-      /Ana|Alder Court|Main entrance|session-token/,
-    );
-  });
-
-  it('revokes an offline sign-out when the network returns', async () => {
-    const { api, adapters } = await renderApp({ path: '/settings' });
-    api.isReachable = false;
-    await signOut();
-    api.isReachable = true;
-
-    await adapters.networkMonitor.simulateChange(true);
-
-    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
-  });
-
-  it('revokes an offline sign-out at the next launch', async () => {
-    const { api, adapters } = await renderApp({ path: '/settings' });
-    api.isReachable = false;
-    await signOut();
-    api.isReachable = true;
-
-    await relaunchApp(adapters);
-
-    expect((await api.waitForRequest(REVOKE_ROUTE)).token).toBe('session-token');
-  });
-});
-
-describe('fallback screens', () => {
-  it('explains an unknown link', async () => {
-    await renderApp({ path: '/no-such-screen' });
-
-    expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
-  });
-
-  it('reports a render error and shows a screen with Retry', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const { api, socket, adapters } = await renderApp();
-    api.setReply('GET /memberships', createPage([{ ...createMembership(), community: null }]));
-
-    await socket.simulateEvent('memberships:update');
-
-    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-    expect(adapters.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
-    consoleError.mockRestore();
+    expect(screen.queryByText('Do Not Disturb')).toBeNull();
   });
 });

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { COMMUNITY_ID, createCommunity, createMembership } from './support/factories';
 import { createErrorReply } from './support/fake-api';
-import { advanceTime, pressButton, simulateAppState, toggleSwitch } from './support/interactions';
+import { advanceTime, pressButton } from './support/interactions';
 import { renderApp } from './support/render-app';
 import {
   createCall,
@@ -168,47 +167,6 @@ describe('the end of a call', () => {
   });
 });
 
-describe('a call’s notification', () => {
-  async function ringInAppState(status) {
-    const { socket, adapters } = await renderApp();
-    const call = createCall();
-    await simulateAppState(status);
-    await socket.simulateEvent('call:ring', call);
-    const notifier = Platform.OS === 'android' ? adapters.callNotifier : adapters.notifications;
-    return { socket, visitId: call.visit.id, notifier };
-  }
-
-  it('is shown while the app is in the background', async () => {
-    const { notifier } = await ringInAppState('background');
-
-    expect(notifier.shownNotifications).toMatchObject([
-      { title: 'Visitor calling', body: 'Front gate' },
-    ]);
-  });
-
-  it('is not shown over the call screen', async () => {
-    const { notifier } = await ringInAppState('active');
-
-    expect(notifier.shownNotifications).toEqual([]);
-  });
-
-  it('is shown when the phone locks during the ring', async () => {
-    const { notifier, visitId } = await ringInAppState('active');
-
-    await simulateAppState('background');
-
-    expect(notifier.shownNotifications).toMatchObject([{ id: visitId }]);
-  });
-
-  it('is dismissed when the ringing ends', async () => {
-    const { socket, visitId, notifier } = await ringInAppState('background');
-
-    await socket.simulateEvent('call:ended', { visitId, callState: 'missed' });
-
-    expect(notifier.shownNotifications).toEqual([]);
-  });
-});
-
 describe('Open door', () => {
   it('ignores a tap that was meant for the previous screen', async () => {
     const { socket } = await renderApp();
@@ -310,59 +268,6 @@ it('dismisses a missed call on Home', async () => {
   await pressButton('Dismiss');
 
   await waitFor(() => expect(screen.queryByText('Missed call')).toBeNull());
-});
-
-it('lists the resident’s name at the kiosk from Settings', async () => {
-  const route = 'PATCH /communities/{communityId}/membership';
-  const membership = createMembership();
-  const { api } = await renderApp({
-    path: '/settings',
-    memberships: [membership],
-    replies: { [route]: membership },
-  });
-
-  await toggleSwitch('Show my name');
-
-  expect((await api.waitForRequest(route)).body).toEqual({ listedInDirectory: true });
-});
-
-describe('the settings for calls', () => {
-  const SETTINGS_PATH = '/communities/{communityId}/ring-settings';
-
-  it('say how the resident is reached', async () => {
-    await renderApp({ path: '/settings' });
-
-    expect(await screen.findByText(/When it can’t ring, you get a link/)).toBeOnTheScreen();
-    expect(screen.getByText('By text to +15105550101')).toBeOnTheScreen();
-  });
-
-  it('warn a resident whom nothing rings', async () => {
-    const channels = [{ channel: 'app', isEnabled: false, destination: 'Test phone' }];
-
-    await renderApp({ path: '/settings', replies: { [`GET ${SETTINGS_PATH}`]: { channels } } });
-
-    expect(await screen.findByText(/^Visitors can’t reach you/)).toBeOnTheScreen();
-  });
-
-  it('switch a channel off', async () => {
-    const route = `PATCH ${SETTINGS_PATH}`;
-    const { api } = await renderApp({ path: '/settings', replies: { [route]: { channels: [] } } });
-
-    await toggleSwitch('Send me a link');
-
-    expect((await api.waitForRequest(route)).body).toEqual({ channel: 'link', isEnabled: false });
-  });
-
-  it('name the channel on which a test call failed', async () => {
-    await renderApp({
-      path: '/settings',
-      replies: { 'POST /communities/{communityId}/test-calls': { rungChannels: ['app'] } },
-    });
-
-    await pressButton(/Place a test call/);
-
-    expect(await screen.findByText('The link couldn’t be sent')).toBeOnTheScreen();
-  });
 });
 
 describe('a test call', () => {
