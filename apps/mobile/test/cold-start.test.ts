@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import releasedStorage from './fixtures/storage-0.1.0.json';
 import {
   COMMUNITY_ID,
   createCommunity,
