@@ -1,4 +1,6 @@
 import { errorResponseSchema } from '@foyer/contracts/common';
+import { hasPermission } from '@foyer/contracts/permissions';
+import { STAFF_ROLES } from '@foyer/contracts/users';
 import {
   applyDecorators,
   HttpCode,
@@ -25,9 +27,11 @@ type EndpointOptions = RouteAccess & {
 };
 
 function describeAccess(access: RouteAccess): string {
-  return 'permission' in access
-    ? `Permission: ${access.permission}`
-    : `Principal: ${access.principal}`;
+  if ('principal' in access) return `Principal: ${access.principal}`;
+  const { permission, allowsApiKey } = access;
+  if (!allowsApiKey) return `Permission: ${permission}`;
+  const apiKeyRoles = STAFF_ROLES.filter((role) => hasPermission({ role }, permission));
+  return `Permission: ${permission}; API key roles: ${apiKeyRoles.join(', ')}`;
 }
 
 /** Declares who may call a route, and its response. PrincipalGuard refuses a route without it. */

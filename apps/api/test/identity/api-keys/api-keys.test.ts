@@ -24,35 +24,46 @@ beforeEach(async () => {
 
 const getStatus = async (apiKey) => (await apiKey.get(community.path)).status;
 
+const formatRoute = ({ method, path }) =>
+  `${method} ${path.replace('/communities/:communityId', '…')}`;
+
 async function listAdmittedRoutes(apiKey) {
   const admittedRoutes = [];
   for (const { method, path } of routes.filter((route) => route.principal !== 'public')) {
     const { status } = await apiKey.sendRequest(method, fillPathParameters(path, community.id));
     if (status === 401 || status === 403) continue;
-    admittedRoutes.push(`${method} ${path.replace('/communities/:communityId', '…')}`);
+    admittedRoutes.push(formatRoute({ method, path }));
   }
   return admittedRoutes.sort();
 }
 
-describe('an API key', () => {
-  it.each([
+describe.each([
+  [
+    'manager',
     [
-      'manager',
-      [
-        ...DIRECTORY_ROUTES,
-        'get …/access-events',
-        'post …/roster-imports',
-        'post …/roster-imports/preview',
-      ],
+      ...DIRECTORY_ROUTES,
+      'get …/access-events',
+      'post …/roster-imports',
+      'post …/roster-imports/preview',
     ],
-    ['concierge', DIRECTORY_ROUTES],
-    ['technician', ['get …']],
-  ])('with the role %s reaches only its documented routes', async (role, expectedRoutes) => {
+  ],
+  ['concierge', DIRECTORY_ROUTES],
+  ['technician', ['get …']],
+])('an API key with the role %s', (role, expectedRoutes) => {
+  it('reaches only its routes', async () => {
     expect(await listAdmittedRoutes(await createApiKey(community, role))).toEqual(
       expectedRoutes.toSorted(),
     );
   });
 
+  it('has those routes marked in the OpenAPI document', () => {
+    const markedRoutes = routes.filter(({ apiKeyRoles }) => apiKeyRoles.includes(role));
+
+    expect(markedRoutes.map(formatRoute).sort()).toEqual(expectedRoutes.toSorted());
+  });
+});
+
+describe('an API key', () => {
   it('does not find another community', async () => {
     expect(await getStatus(await createApiKey(await createTestCommunity(api)))).toBe(404);
   });
