@@ -5,7 +5,10 @@ import type { Transaction } from '#platform/database/database';
 import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { createPermissionError } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { findCurrentMembership } from './memberships/memberships.repository';
+import {
+  findCurrentMembership,
+  selectMembershipHistory,
+} from './memberships/memberships.repository';
 import {
   isCurrentMembership,
   type MembershipRow,
@@ -47,6 +50,13 @@ export async function tryLockAccount(
 /** Serializes changes to a community's buildings, members, expected residents and invites. */
 export function lockCommunity(transaction: Transaction, communityId: string): Promise<void> {
   return acquireAdvisoryLock(transaction, 'memberships', communityId);
+}
+
+/** lockCommunity for every community that the user has belonged to, in the order of their ids. */
+export async function lockUserCommunities(transaction: Transaction, userId: string): Promise<void> {
+  for (const { communityId } of await selectMembershipHistory(transaction, userId)) {
+    await lockCommunity(transaction, communityId);
+  }
 }
 
 function requireMembership(membership: MembershipRow | undefined, role?: Role): MembershipRow {

@@ -9,11 +9,16 @@ import { doors } from '../doors/doors.tables';
 import { type BleRevocationRow, bleRevocations } from './ble.tables';
 import { beaconSelection } from './ble-grants.repository';
 
+/** Locks the rows in a fixed order, because a sign-out and a change of a door can share several. */
 export async function upsertRevocations(
   { orm }: Transaction,
   rows: BleRevocationRow[],
 ): Promise<void> {
-  await runInBatches(rows, (batch) =>
+  const sortedRows = rows.toSorted(
+    (first, second) =>
+      first.doorId.localeCompare(second.doorId) || first.grantId.localeCompare(second.grantId),
+  );
+  await runInBatches(sortedRows, (batch) =>
     orm
       .insert(bleRevocations)
       .values(batch)

@@ -42,8 +42,8 @@ export class BleCredentialsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.sessions.sessionRevoked.addHandler((transaction, { sessionId }) =>
-      this.recheckCredentials(transaction, { sessionId }),
+    this.sessions.sessionsRevoked.addHandler((transaction, { sessionIds }) =>
+      this.recheckCredentials(transaction, { sessionIds }),
     );
     this.memberships.membershipEnded.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, membershipId: id }),
@@ -89,7 +89,7 @@ export class BleCredentialsService implements OnModuleInit {
       await repository.upsertGrant(transaction, grant);
       // Access is read again under the lock. A concurrent change has either committed by now, or
       // its recheckCredentials will find the grant and revoke it.
-      return repository.selectGrantedDoors(transaction, { sessionId, membershipId });
+      return repository.selectGrantedDoors(transaction, { sessionIds: [sessionId], membershipId });
     });
 
     const phonePublicKey = Buffer.from(publicKey, 'base64');

@@ -1,6 +1,16 @@
 import type { Beacon } from '@foyer/ble-protocol/advertisement';
 import type { DoorAccessPolicy, MemberAccess } from '@foyer/contracts/door-access';
-import { and, eq, isNotNull, isNull, lte, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lte,
+  type SQL,
+  type SQLWrapper,
+  sql,
+} from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
 import { memberSelection } from '#identity/memberships/member-selection';
 import { memberships } from '#identity/memberships/memberships.tables';
@@ -19,13 +29,13 @@ export interface GrantedDoor extends BleRevocationRow {
 
 /** The credentials that a change can affect. */
 export type GrantScope =
-  | { sessionId: string }
+  | { sessionIds: string[] }
   | { communityId: string; membershipId: string }
   | { communityId: string; unitId: string }
   | { communityId: string; doorId: string };
 
 interface GrantFilter {
-  sessionId?: string;
+  sessionIds?: string[];
   communityId?: string;
   membershipId?: string;
   unitId?: string;
@@ -40,13 +50,13 @@ export const beaconSelection = {
 
 const GRANTS_LOCK_NAME = 'ble_grants';
 
-/** Waits for every issuance of the session or community, and blocks new ones until the commit. */
-export function lockGrantsForRevocation(
+/** Waits for every issuance of the sessions or community, and blocks new ones until the commit. */
+export async function lockGrantsForRevocation(
   transaction: Transaction,
   scope: GrantScope,
 ): Promise<void> {
-  const scopeId = 'sessionId' in scope ? scope.sessionId : scope.communityId;
-  return acquireAdvisoryLock(transaction, GRANTS_LOCK_NAME, scopeId);
+  const scopeIds = 'sessionIds' in scope ? scope.sessionIds : [scope.communityId];
+  for (const scopeId of scopeIds) await acquireAdvisoryLock(transaction, GRANTS_LOCK_NAME, scopeId);
 }
 
 /** Excludes revocations in the community and the session, but not other issuances. */
@@ -93,7 +103,7 @@ export async function upsertGrant(
  */
 export function selectGrantedDoors(
   { orm }: Executor,
-  { sessionId, communityId, membershipId, unitId, doorId }: GrantFilter,
+  { sessionIds, communityId, membershipId, unitId, doorId }: GrantFilter,
 ): Promise<GrantedDoor[]> {
   return orm
     .select({
@@ -112,7 +122,7 @@ export function selectGrantedDoors(
     .leftJoin(sessions, eq(sessions.id, bleGrants.sessionId))
     .where(
       and(
-        sessionId ? eq(bleGrants.sessionId, sessionId) : undefined,
+        sessionIds ? inArray(bleGrants.sessionId, sessionIds) : undefined,
         communityId ? eq(bleGrants.communityId, communityId) : undefined,
         membershipId ? eq(bleGrants.membershipId, membershipId) : undefined,
         unitId ? eq(memberships.unitId, unitId) : undefined,

@@ -60,9 +60,11 @@ export class BleRevocationsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.sessions.sessionRevoked.addHandler(async (transaction, { sessionId, userId }) => {
+    this.sessions.sessionsRevoked.addHandler(async (transaction, { sessionIds, userId }) => {
       const doors = await selectUserDoors(transaction, userId);
-      const targets = doors.map(({ id }) => ({ doorId: id, grantId: sessionId }));
+      const targets = doors.flatMap(({ id }) =>
+        sessionIds.map((grantId) => ({ doorId: id, grantId })),
+      );
       await this.revokeCredentials(transaction, targets);
     });
     const { membershipEnded, periodChanged, roleChanged, unitChanged } = this.memberships;

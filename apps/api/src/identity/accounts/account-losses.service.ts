@@ -35,9 +35,11 @@ export class AccountLossesService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.sessions.sessionRevoked.addHandler((transaction, { userId, sessionId }) =>
-      this.accessLosses.recordLoss(transaction, SESSION_REVOKED, { userId, sessionId }),
-    );
+    this.sessions.sessionsRevoked.addHandler(async (transaction, { userId, sessionIds }) => {
+      for (const sessionId of sessionIds) {
+        await this.accessLosses.recordLoss(transaction, SESSION_REVOKED, { userId, sessionId });
+      }
+    });
     this.accessLosses.registerHandler(SESSION_REVOKED, (user) => this.sessions.revokeSession(user));
 
     this.users.accountDeleted.addHandler((transaction, { userId }) =>

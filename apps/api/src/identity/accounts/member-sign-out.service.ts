@@ -6,6 +6,7 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { AuditService } from '../audit-events/audit.service';
 import { SessionsService } from '../auth/sessions.service';
+import { lockCommunityAsMember, lockUserCommunities, tryLockAccount } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 
 /** Keeps one community's managers from locking a user out of another by repetition. */
@@ -34,14 +35,16 @@ export class MemberSignOutService {
     const { userId } = await this.memberships.getCurrentMembership(this.database, key);
     await this.assertAuthority(manager, userId);
     await this.rateLimits.consumeAttempt(SIGN_OUTS_PER_MEMBER, membershipId);
-    // Each session ends in a transaction of its own, so the record comes first.
-    await this.database.runTransaction((transaction) =>
-      this.audit.recordEvent(transaction, manager, {
+    await this.database.runTransaction(async (transaction) => {
+      await tryLockAccount(transaction, userId);
+      await lockUserCommunities(transaction, userId);
+      await lockCommunityAsMember(transaction, manager);
+      await this.sessions.revokeSessions(transaction, userId);
+      await this.audit.recordEvent(transaction, manager, {
         action: 'member.signed_out',
         subject: { membershipId },
-      }),
-    );
-    await this.sessions.revokeUserSessions(userId);
+      });
+    });
   }
 
   /** `manager` must manage every community that the user manages. */

@@ -24,14 +24,6 @@ export function selectSessionPage(
     .limit(limit + 1);
 }
 
-export async function selectSessionIds({ orm }: Executor, userId: string): Promise<string[]> {
-  const rows = await orm
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(eq(sessions.userId, userId));
-  return rows.map((row) => row.id);
-}
-
 export function selectExpiredSessions({ orm }: Executor, now: Date): Promise<UserPrincipal[]> {
   return orm
     .select({ userId: sessions.userId, sessionId: sessions.id })

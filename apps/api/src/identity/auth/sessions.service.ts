@@ -8,16 +8,12 @@ import { Clock } from '#platform/adapters/clock';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import {
-  createNotFoundError,
-  createUnauthenticatedError,
-  isUnauthenticatedError,
-} from '#platform/errors/api-error';
+import { createNotFoundError, createUnauthenticatedError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal, UserPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { createToken, hashToken } from '#platform/secrets/tokens';
-import { lockAccount } from '../locks';
+import { tryLockAccount } from '../locks';
 import { UsersService } from '../users/users.service';
 import { selectSessionMemberships } from './session-memberships.repository';
 import * as repository from './sessions.repository';
@@ -32,9 +28,15 @@ export interface AuthenticatedSession {
   memberships: MemberPrincipal[];
 }
 
+export interface RevokedSessions {
+  userId: string;
+  sessionIds: string[];
+}
+
 @Injectable()
 export class SessionsService implements OnModuleInit {
-  readonly sessionRevoked = new TransactionalEvent<UserPrincipal>();
+  /** One event covers all sessions, so that a handler can lock their rows in a fixed order. */
+  readonly sessionsRevoked = new TransactionalEvent<RevokedSessions>();
 
   constructor(
     private readonly database: Database,
@@ -118,16 +120,6 @@ export class SessionsService implements OnModuleInit {
     if (!wasDeleted) throw createNotFoundError('device');
   }
 
-  /**
-   * One transaction per session. A single one would lock BLE revocations session by session, and
-   * could deadlock with a move-out or a door update that locks them in another order.
-   */
-  async revokeUserSessions(userId: string): Promise<void> {
-    for (const sessionId of await repository.selectSessionIds(this.database, userId)) {
-      await this.deleteSession({ userId, sessionId });
-    }
-  }
-
   /** The caller has locked the account and its communities. */
   async revokeSessions(
     transaction: Transaction,
@@ -135,9 +127,7 @@ export class SessionsService implements OnModuleInit {
     keptSessionId?: string,
   ): Promise<void> {
     const sessionIds = await repository.deleteUserSessions(transaction, userId, keptSessionId);
-    for (const sessionId of sessionIds) {
-      await this.publishRevocation(transaction, { userId, sessionId });
-    }
+    if (sessionIds.length > 0) await this.publishRevocation(transaction, { userId, sessionIds });
   }
 
   async revokeExpiredSessions(): Promise<void> {
@@ -146,24 +136,21 @@ export class SessionsService implements OnModuleInit {
   }
 
   /** Returns whether the user had such a session. */
-  private async deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
-    try {
-      return await this.database.runTransaction(async (transaction) => {
-        await lockAccount(transaction, userId);
-        const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
-        if (wasDeleted) await this.publishRevocation(transaction, { userId, sessionId });
-        return wasDeleted;
-      });
-    } catch (error) {
-      // The account was deleted meanwhile. The caller may be a manager, whom a 401 would sign out.
-      if (isUnauthenticatedError(error)) return false;
-      throw error;
-    }
+  private deleteSession({ userId, sessionId }: UserPrincipal): Promise<boolean> {
+    return this.database.runTransaction(async (transaction) => {
+      await tryLockAccount(transaction, userId);
+      const wasDeleted = await repository.deleteSession(transaction, userId, sessionId);
+      if (wasDeleted)
+        await this.publishRevocation(transaction, { userId, sessionIds: [sessionId] });
+      return wasDeleted;
+    });
   }
 
-  private async publishRevocation(transaction: Transaction, user: UserPrincipal): Promise<void> {
-    await this.sessionRevoked.runHandlers(transaction, user);
-    transaction.onCommit(() => this.userSockets.disconnectSession(user.sessionId));
+  private async publishRevocation(transaction: Transaction, event: RevokedSessions): Promise<void> {
+    await this.sessionsRevoked.runHandlers(transaction, event);
+    for (const sessionId of event.sessionIds) {
+      transaction.onCommit(() => this.userSockets.disconnectSession(sessionId));
+    }
   }
 
   private getIdleCutoff(): Date {

@@ -12,8 +12,7 @@ import { createFieldError, createForbiddenError } from '#platform/errors/api-err
 import type { UserPrincipal } from '#platform/principals/principals';
 import { type AuditEntry, AuditService } from '../audit-events/audit.service';
 import { SessionsService } from '../auth/sessions.service';
-import { lockAccount, lockCommunity } from '../locks';
-import { selectMembershipHistory } from '../memberships/memberships.repository';
+import { lockAccount, lockUserCommunities } from '../locks';
 import type { MembershipRow } from '../memberships/memberships.tables';
 import type { Identifier } from '../users/identifier';
 import { UsersService } from '../users/users.service';
@@ -36,9 +35,7 @@ async function lockStaffAccount(
   userId: string,
 ): Promise<MembershipRow[]> {
   await lockAccount(transaction, userId);
-  for (const { communityId } of await selectMembershipHistory(transaction, userId)) {
-    await lockCommunity(transaction, communityId);
-  }
+  await lockUserCommunities(transaction, userId);
   return repository.lockStaffMemberships(transaction, { userId });
 }
 

@@ -21,6 +21,12 @@ import { PointsBalancesService } from './points-balances.service';
     OwnMembershipService,
     PointsBalancesService,
   ],
-  exports: [MembersService, MembershipsService, MovesService, PointsBalancesService],
+  exports: [
+    MembersService,
+    MembershipsService,
+    MovesService,
+    OwnMembershipService,
+    PointsBalancesService,
+  ],
 })
 export class MembershipsModule {}

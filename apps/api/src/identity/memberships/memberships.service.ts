@@ -10,7 +10,7 @@ import { createConflictError, createNotFoundError } from '#platform/errors/api-e
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { selectCommunity } from '../communities/communities.repository';
-import { lockAccount, lockCommunity } from '../locks';
+import { lockAccount } from '../locks';
 import { UnitsService } from '../units/units.service';
 import { UsersService } from '../users/users.service';
 import type { MembershipGrant } from './memberships.repository';
@@ -184,24 +184,6 @@ export class MembershipsService implements OnModuleInit {
       );
     }
     await this.saveChanges(transaction, membership, { role });
-  }
-
-  /** Returns every membership that the user ever had. The caller has locked the account. */
-  async endUserMemberships(transaction: Transaction, userId: string): Promise<MembershipRow[]> {
-    const history = await repository.selectMembershipHistory(transaction, userId);
-    // `history` is ordered by communityId, so concurrent callers lock in the same order.
-    for (const { communityId } of history) await lockCommunity(transaction, communityId);
-    for (const { id: membershipId, communityId } of history) {
-      const key = { communityId, membershipId };
-      const membership = await repository.findCurrentMembership(transaction, key);
-      if (!membership) continue;
-      await this.assertNotLastManager(transaction, membership);
-      await this.endMembership(transaction, membership, {
-        endedAt: this.clock.getNow(),
-        endedByUserId: userId,
-      });
-    }
-    return history;
   }
 
   /** Publishes the events that `changes` cause. The caller has locked the community. */

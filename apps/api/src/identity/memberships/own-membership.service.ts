@@ -2,11 +2,12 @@ import type { Membership } from '@foyer/contracts/memberships';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
 import { lockCommunity, lockMembership } from '../locks';
 import { MembershipsService } from './memberships.service';
+import type { MembershipRow } from './memberships.tables';
 
 /** A member's own decisions about belonging to a community. */
 @Injectable()
@@ -29,18 +30,22 @@ export class OwnMembershipService {
   leaveCommunity(member: MemberPrincipal): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, member.communityId);
-      const membership = await lockMembership(transaction, member);
-      await this.memberships.assertNotLastManager(transaction, membership);
-      await this.memberships.endMembership(transaction, membership, {
-        endedAt: this.clock.getNow(),
-        endedByUserId: member.userId,
-      });
-      // The audit log never erases an actor's name, so a resident must not appear as one.
-      if (!isStaffRole(membership.role)) return;
-      await this.audit.recordEvent(transaction, member, {
-        action: 'member.left',
-        subject: { membershipId: membership.id },
-      });
+      await this.endOwnMembership(transaction, await lockMembership(transaction, member));
+    });
+  }
+
+  /** The caller has locked the community. */
+  async endOwnMembership(transaction: Transaction, membership: MembershipRow): Promise<void> {
+    await this.memberships.assertNotLastManager(transaction, membership);
+    await this.memberships.endMembership(transaction, membership, {
+      endedAt: this.clock.getNow(),
+      endedByUserId: membership.userId,
+    });
+    // The audit log never erases an actor's name, so a resident must not appear as one.
+    if (!isStaffRole(membership.role)) return;
+    await this.audit.recordEvent(transaction, membership, {
+      action: 'member.left',
+      subject: { membershipId: membership.id },
     });
   }
 }

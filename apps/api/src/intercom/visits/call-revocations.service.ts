@@ -2,11 +2,10 @@ import { hasPermission } from '@foyer/contracts/permissions';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { KioskDevicesService } from '#access/kiosks/kiosk-devices.service';
 import { KioskSockets } from '#access/kiosks/kiosk-sockets';
-import { SessionsService } from '#identity/auth/sessions.service';
+import { type RevokedSessions, SessionsService } from '#identity/auth/sessions.service';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import type { Transaction } from '#platform/database/database';
-import type { UserPrincipal } from '#platform/principals/principals';
 import { type Call, findRecipient } from './call-rules';
 import { CallsService } from './calls.service';
 import { KioskCallsService } from './kiosk-calls.service';
@@ -38,8 +37,8 @@ export class CallRevocationsService implements OnModuleInit {
         this.removeMember(transaction, membership),
       );
     }
-    this.sessions.sessionRevoked.addHandler((transaction, user) =>
-      this.removeSession(transaction, user),
+    this.sessions.sessionsRevoked.addHandler((transaction, sessions) =>
+      this.removeSessions(transaction, sessions),
     );
     this.kioskDevices.kioskUnpaired.addHandler((transaction, { kioskId }) =>
       this.kioskCalls.endOpenCall(transaction, kioskId),
@@ -65,15 +64,15 @@ export class CallRevocationsService implements OnModuleInit {
     }
   }
 
-  private async removeSession(
+  private async removeSessions(
     transaction: Transaction,
-    { userId, sessionId }: UserPrincipal,
+    { userId, sessionIds }: RevokedSessions,
   ): Promise<void> {
     for (const visitId of await selectOpenVisitIds(transaction, { userId })) {
       const call = await this.calls.lockCall(transaction, visitId);
-      if (call.visit.answeringParticipantId === sessionId)
-        await this.calls.endCall(transaction, call);
-      else this.removePeers(transaction, call, [sessionId]);
+      const hasAnswered = sessionIds.some((id) => id === call.visit.answeringParticipantId);
+      if (hasAnswered) await this.calls.endCall(transaction, call);
+      else this.removePeers(transaction, call, sessionIds);
     }
   }
 

@@ -1,7 +1,9 @@
 import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
 import { hasPermission } from '@foyer/contracts/permissions';
+import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { AuditService } from '#identity/audit-events/audit.service';
 import { lockAccount, lockCommunity } from '#identity/locks';
 import {
   findCurrentMembership,
@@ -80,6 +82,7 @@ export class InviteRedemptionsService implements OnModuleInit {
   readonly approvalRequired = new TransactionalEvent<JoinApplication>();
 
   constructor(
+    private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly inviteLosses: InviteLossesService,
@@ -171,6 +174,13 @@ export class InviteRedemptionsService implements OnModuleInit {
     const membership = await this.residentMemberships.admitUser(transaction, grant, resident);
     if (acceptsPrivacyPolicy) await this.memberships.acceptPrivacyPolicy(transaction, membership);
     await this.inviteAccepted.runHandlers(transaction, membership);
+    if (isStaffRole(role)) {
+      await this.audit.recordEvent(transaction, membership, {
+        action: 'member.added_to_staff',
+        subject: { membershipId: membership.id },
+        after: { role: membership.role },
+      });
+    }
     return membership;
   }
 

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { diffValues } from '#identity/audit-events/audit-values';
+import { parseCommand } from '../../../src/cli-commands';
 import { createManager, createResident, createTestCommunity } from '../../support/factories';
 import { listRegisteredRoutes } from '../../support/registered-routes';
+import { joinWithCode, moveOut } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
 const api = await setUpTestApi();
@@ -106,6 +108,63 @@ describe('the list', () => {
     await postNotice({ ...community, manager: colleague }, '50% off');
 
     expect(await listSubjectNames(community, createQuery(colleague))).toEqual(['50% off']);
+  });
+});
+
+describe('a change of the staff', () => {
+  it('names who accepted an invite', async () => {
+    const community = await createTestCommunity(api);
+    const invite = await community.manager.post(`${community.path}/invites`, { role: 'concierge' });
+
+    await joinWithCode(api, invite.body.inviteCode, { displayName: 'Sam Lee' });
+
+    expect(await listEvents(community, { action: 'member.added_to_staff' })).toMatchObject([
+      { subjectName: 'Sam Lee', after: { role: 'concierge' } },
+    ]);
+  });
+
+  it('names the operator who ran add-manager', async () => {
+    const community = await createTestCommunity(api);
+
+    await parseCommand(['add-manager', community.id, 'office@example.com'])(api.app);
+
+    expect(await listEvents(community)).toMatchObject([
+      { actorKind: 'operator', subjectName: 'office@example.com', after: { role: 'manager' } },
+    ]);
+  });
+
+  it('names a manager who deleted their account', async () => {
+    const community = await createTestCommunity(api);
+    const colleague = await createManager(community, { displayName: 'Sam Lee' });
+
+    await colleague.delete('/users/me').expect(204);
+
+    expect(await listEvents(community)).toMatchObject([
+      { action: 'member.left', actorName: 'Sam Lee' },
+    ]);
+  });
+});
+
+describe('a page', async () => {
+  const community = await createTestCommunity(api);
+  const { manager, path } = community;
+  await moveOut(community, await createResident(community));
+  await moveOut(community, await createResident(community));
+  await manager.post(`${path}/units`, { label: '9A', building: 'North' });
+  await manager.patch(path, { name: 'Oak Court' });
+
+  it('counts the matching events on all pages', async () => {
+    const { body } = await manager.get(`${path}/audit-events?action=member.moved_out&limit=1`);
+
+    expect(body.totalCount).toBe(2);
+  });
+
+  it.each([
+    ['member.moved_out', 'member'],
+    ['unit.created', 'unit'],
+    ['settings.changed', null],
+  ])('gives the subject of %s the kind %s', async (action, expectedKind) => {
+    expect((await listEvents(community, { action }))[0].subjectKind).toBe(expectedKind);
   });
 });
 
