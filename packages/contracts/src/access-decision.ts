@@ -144,7 +144,9 @@ export function isKeyDoor({ key, issuer }: IssuedKey, door: KeyDoorPolicy): bool
 }
 
 export function hasIssuerLeft({ issuer }: Pick<IssuedKey, 'issuer'>, now: Date): boolean {
-  return issuer !== null && (!isCurrentMember(issuer) || hasMovedOut(issuer, now));
+  if (!issuer) return false;
+  const hasLeftUnit = hasMovedOut({ endsAt: issuer.residencyEndsAt ?? null }, now);
+  return !isCurrentMember(issuer) || hasMovedOut(issuer, now) || hasLeftUnit;
 }
 
 /** A resident's key ends with their membership, whether or not its revokedAt has been set. */

@@ -13,6 +13,8 @@ export interface MemberAccess extends PermissionHolder {
   /** The move-in and the scheduled move-out. They decide when the member's doors open, not which. */
   startsAt: Date | null;
   endsAt: Date | null;
+  /** When a member of staff leaves their unit. Their keys end then, and their own doors stay. */
+  residencyEndsAt?: Date | null;
   endedAt: Date | null;
 }
 

@@ -25,13 +25,13 @@ export const APPROVAL_EXPLANATIONS: Record<HouseholdRequestKind, string> = {
   invite:
     'Approving emails them an invite. Once they join, they open the same doors as the rest of the household.',
   no_account: 'Approving makes them a resident without an account.',
-  join: 'They entered the code of the unit’s letter under a name that it wasn’t printed for. Approving lets them open the doors.',
+  join: 'They entered the unit’s code, but Foyer couldn’t confirm who they are. Approving lets them open the doors.',
 };
 
 export const DECLINE_EXPLANATIONS: Record<HouseholdRequestKind, string> = {
   invite: 'The resident is told, and no invite is sent.',
   no_account: 'The resident is told, and nobody is added.',
-  join: 'They get no access. The unit’s letter stops working, because they know its code.',
+  join: 'They get no access. The letter or code that they used stops working.',
 };
 
 export function formatRequestSummary({

@@ -61,8 +61,11 @@ export const memberRecordSchema = z.object({
 export const updateMemberSchema = createPatchSchema(
   z.object({
     role: roleSchema,
-    unitId: idSchema.describe('Transfers the member to this unit.'),
-    ...membershipPeriodSchema.shape,
+    unitId: idSchema.describe(
+      'Transfers the member to this unit, and cancels a scheduled move-out.',
+    ),
+    startsAt: membershipPeriodSchema.shape.startsAt,
+    endsAt: instantSchema.nullable().describe('When the membership ends, with any staff role.'),
     ...memberRecordSchema.shape,
   }),
 );

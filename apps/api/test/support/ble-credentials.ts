@@ -12,6 +12,7 @@ export async function issueBleCredential(member, { path }, { door, controller })
     Buffer.from((await fetchConfiguration()).issuerPublicKey, 'base64'),
   );
   return {
+    claims,
     isRevoked: async () => isCredentialRevoked(claims, (await fetchConfiguration()).revocations),
   };
 }

@@ -56,3 +56,10 @@ export function updateMember(community, { membershipId }, changes) {
 export function getFutureInstant(api, minuteCount) {
   return new Date(api.clock.getNow().getTime() + minuteCount * 60_000).toISOString();
 }
+
+/** Approves the community's newest household request. */
+export async function approvePendingRequest({ manager, path }, choice = {}) {
+  const [request] = (await manager.get(`${path}/household-requests`)).body.items;
+  const decision = { state: 'approved', ...choice };
+  await manager.post(`${path}/household-requests/${request.id}/decision`, decision).expect(200);
+}

@@ -44,6 +44,7 @@ export class KeysService implements OnModuleInit {
     );
     this.memberships.unitChanged.addHandler(async (transaction, { id, unitId }) => {
       if (unitId) await repository.transferKeys(transaction, id, unitId);
+      else await repository.revokeMembershipKeys(transaction, id, this.clock.getNow());
     });
   }
 

@@ -2,7 +2,7 @@ import type { MemberAccess } from '@foyer/contracts/door-access';
 import type { DirectoryUnit } from '@foyer/contracts/kiosks';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { memberSelection } from '#identity/memberships/member-selection';
-import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
+import { isActiveResidency, memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
@@ -25,7 +25,7 @@ export function selectDirectoryUnits(
     .where(
       and(
         eq(memberships.communityId, communityId),
-        isActiveMembership(now),
+        isActiveResidency(now),
         eq(memberships.listedInDirectory, true),
       ),
     )
@@ -53,5 +53,5 @@ export function selectResidentAccess(
     .select(memberSelection)
     .from(memberships)
     .innerJoin(units, eq(units.id, memberships.unitId))
-    .where(and(eq(memberships.communityId, communityId), isActiveMembership(now)));
+    .where(and(eq(memberships.communityId, communityId), isActiveResidency(now)));
 }

@@ -15,7 +15,11 @@ import {
 import { isKeyEndingSoon, isPass, type KeyRow, sharedKeys } from '#access/keys/keys.tables';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import { communities } from '#identity/communities/communities.tables';
-import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
+import {
+  isCurrentMembership,
+  memberships,
+  moveOutTime,
+} from '#identity/memberships/memberships.tables';
 import type { Period } from '#identity/memberships/period-fields';
 import { units } from '#identity/units/units.tables';
 import { photoRecalls } from '#intercom/entry-photos/entry-photos.tables';
@@ -100,7 +104,7 @@ export function selectMovingMembers(
   day: CalendarDay,
 ): Promise<MoverRow[]> {
   const moveIn = sql`case when ${isCurrentMembership} then ${memberships.startsAt} end`;
-  const moveOut = sql`coalesce(${memberships.endedAt}, ${memberships.endsAt})`;
+  const moveOut = sql`coalesce(${memberships.endedAt}, ${moveOutTime})`;
   const startsAt = buildInstantOnDay(moveIn, day);
   const endsAt = buildInstantOnDay(moveOut, day);
   const { id, nameOnRecord: displayName } = memberships;

@@ -21,5 +21,6 @@ export const memberSelection = {
     select ${units.building} from ${units} where ${eq(units.id, memberships.unitId)})`,
   startsAt: memberships.startsAt,
   endsAt: memberships.endsAt,
+  residencyEndsAt: memberships.residencyEndsAt,
   endedAt: memberships.endedAt,
 };

@@ -51,9 +51,8 @@ export class MembersService {
       if (unitId) await this.moves.transferMember(transaction, manager, membershipId, unitId);
       if (role) await this.changeRole(transaction, manager, await loadMembership(), role);
       if (startsAt !== undefined || endsAt !== undefined) {
-        const membership = await loadMembership();
-        const period = applyPeriodFields(membership, input, this.clock.getNow());
-        await this.moves.changePeriod(transaction, manager, membership, period);
+        const period = applyPeriodFields(await loadMembership(), input, this.clock.getNow());
+        await this.moves.changeDates(transaction, manager, membershipId, period);
       }
       if (Object.keys(recordChanges).length > 0) {
         await this.changeRecord(transaction, manager, await loadMembership(), recordChanges);
@@ -61,10 +60,10 @@ export class MembersService {
     });
   }
 
-  moveOutMember(manager: MemberPrincipal, membershipId: string): Promise<void> {
+  removeMember(manager: MemberPrincipal, membershipId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       await lockCommunityAsMember(transaction, manager);
-      await this.moves.moveOutMember(transaction, manager, membershipId);
+      await this.moves.removeMember(transaction, manager, membershipId);
     });
   }
 

@@ -22,6 +22,7 @@ const changeSchema = keySchema.extend({
   unitId: idSchema.nullable(),
   startsAt: z.coerce.date().nullable(),
   endsAt: z.coerce.date().nullable(),
+  residencyEndsAt: z.coerce.date().nullable().default(null),
 });
 type MembershipChange = z.infer<typeof changeSchema>;
 
@@ -91,9 +92,17 @@ export class MembershipLossesService implements OnModuleInit {
 
   private recordChange(
     transaction: Transaction,
-    { id, communityId, role, unitId, startsAt, endsAt }: MembershipRow,
+    { id, communityId, role, unitId, startsAt, endsAt, residencyEndsAt }: MembershipRow,
   ): Promise<void> {
-    const change = { communityId, membershipId: id, role, unitId, startsAt, endsAt };
+    const change = {
+      communityId,
+      membershipId: id,
+      role,
+      unitId,
+      startsAt,
+      endsAt,
+      residencyEndsAt,
+    };
     return this.accessLosses.recordLoss(transaction, MEMBERSHIP_CHANGED, change);
   }
 
@@ -120,13 +129,13 @@ export class MembershipLossesService implements OnModuleInit {
   ): Promise<void> {
     const key = { communityId, membershipId };
     const isUnitMissing = unitId !== null && !(await findUnit(this.database, communityId, unitId));
-    // The new unit is younger than the backup, and the resident must not stay in the old one.
+    // The new unit is younger than the backup, and the member must not stay in the old one.
     if (isUnitMissing && !isStaffRole(changes.role)) return this.reapplyEnd(key, lostAt);
     await this.database.runTransaction(async (transaction) => {
       const membership = await lockCurrentMembership(transaction, key);
       await this.memberships.saveChanges(transaction, membership, {
         ...changes,
-        unitId: isUnitMissing ? membership.unitId : unitId,
+        unitId: isUnitMissing ? null : unitId,
       });
     });
   }

@@ -59,11 +59,11 @@ export class MembershipsController {
   }
 
   @Delete('communities/:communityId/memberships/:membershipId')
-  @Endpoint({ permission: 'residents.manage', summary: 'Move a member out' })
+  @Endpoint({ permission: 'residents.manage', summary: 'End a membership, with any staff role' })
   endMembership(
     @Principal() manager: MemberPrincipal,
     @IdParam('membershipId') membershipId: string,
   ): Promise<void> {
-    return this.members.moveOutMember(manager, membershipId);
+    return this.members.removeMember(manager, membershipId);
   }
 }

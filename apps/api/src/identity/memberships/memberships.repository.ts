@@ -1,6 +1,6 @@
 import type { Membership } from '@foyer/contracts/memberships';
 import { listRolesWithPermission, type Permission } from '@foyer/contracts/permissions';
-import { and, eq, getTableColumns, inArray, isNull, lte, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, lte, ne, or } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { communities } from '../communities/communities.tables';
@@ -102,11 +102,8 @@ export function selectDueMemberships(
   { communityId, now }: { communityId?: string; now: Date },
 ): Promise<MembershipRow[]> {
   const isInScope = communityId ? isCommunityMember(communityId) : isCurrentMembership;
-  return orm
-    .select()
-    .from(memberships)
-    .where(and(isInScope, lte(memberships.endsAt, now)))
-    .orderBy(memberships.id);
+  const isDue = or(lte(memberships.endsAt, now), lte(memberships.residencyEndsAt, now));
+  return orm.select().from(memberships).where(and(isInScope, isDue)).orderBy(memberships.id);
 }
 
 export async function insertMembership(

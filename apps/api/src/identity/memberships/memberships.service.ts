@@ -16,7 +16,8 @@ import { UsersService } from '../users/users.service';
 import type { MembershipGrant } from './memberships.repository';
 import * as repository from './memberships.repository';
 import type { MembershipRow } from './memberships.tables';
-import { formatPeriod, type Period } from './period-fields';
+import { getMoveOutColumns, getRoleColumns } from './move-out-schedule';
+import { formatPeriod } from './period-fields';
 import { getBroaderRole } from './role-precedence';
 
 function createAlreadyMemberError(): Error {
@@ -28,7 +29,7 @@ function mergeGrant(
   membership: MembershipRow,
   grant: MembershipGrant,
   now: Date,
-): Pick<MembershipRow, 'role' | 'unitId'> {
+): Partial<MembershipRow> {
   if (membership.unitId && grant.unitId && membership.unitId !== grant.unitId) {
     throw createConflictError(
       'already_in_another_unit',
@@ -47,7 +48,8 @@ function mergeGrant(
       /* i18n */ 'You already belong to this community, and this invite starts later. Enter it on that day.',
     );
   }
-  return { role, unitId };
+  const moveOut = membership.unitId ? {} : getMoveOutColumns(role, grant.endsAt ?? null);
+  return { ...getRoleColumns(membership, role), unitId, ...moveOut };
 }
 
 /** Before the move-in, the unit's directions are left out: the outgoing household may have written them. */
@@ -58,9 +60,8 @@ function toMembership(row: repository.UserMembershipRow, now: Date): Membership 
 }
 
 function hasSamePeriod(first: MembershipRow, second: MembershipRow): boolean {
-  return (
-    first.startsAt?.getTime() === second.startsAt?.getTime() &&
-    first.endsAt?.getTime() === second.endsAt?.getTime()
+  return (['startsAt', 'endsAt', 'residencyEndsAt'] as const).every(
+    (name) => first[name]?.getTime() === second[name]?.getTime(),
   );
 }
 
@@ -72,10 +73,10 @@ export class MembershipsService implements OnModuleInit {
    * published, with an unchanged role, when `needsAuthenticator` may have changed.
    */
   readonly roleChanged = new TransactionalEvent<MembershipRow & { previousRole: Role }>();
-  /** Published by a transfer from one unit to another. */
+  /** Published by a transfer, and with a null unitId by the move-out of a member of staff. */
   readonly unitChanged = new TransactionalEvent<MembershipRow & { previousUnitId: string }>();
   /** Published when a move-in date or a scheduled move-out is set, changed or removed. */
-  readonly periodChanged = new TransactionalEvent<MembershipRow & { previousPeriod: Period }>();
+  readonly periodChanged = new TransactionalEvent<MembershipRow & { previous: MembershipRow }>();
 
   constructor(
     private readonly database: Database,
@@ -151,7 +152,10 @@ export class MembershipsService implements OnModuleInit {
     }
     const membership = await this.getCurrentMembership(transaction, { communityId, membershipId });
     transaction.onCommit(() => this.userSockets.joinCommunityRoom(userId, communityId));
-    return this.saveChanges(transaction, membership, { userId, role });
+    return this.saveChanges(transaction, membership, {
+      userId,
+      ...getRoleColumns(membership, role),
+    });
   }
 
   async updateSettings(
@@ -183,7 +187,7 @@ export class MembershipsService implements OnModuleInit {
         'This person has no unit here, so they cannot stay as a resident. Remove them instead.',
       );
     }
-    await this.saveChanges(transaction, membership, { role });
+    await this.saveChanges(transaction, membership, getRoleColumns(membership, role));
   }
 
   /** Publishes the events that `changes` cause. The caller has locked the community. */
@@ -207,10 +211,7 @@ export class MembershipsService implements OnModuleInit {
       });
     }
     if (!hasSamePeriod(membership, previous)) {
-      await this.periodChanged.runHandlers(transaction, {
-        ...membership,
-        previousPeriod: previous,
-      });
+      await this.periodChanged.runHandlers(transaction, { ...membership, previous });
     }
     transaction.onCommit(() =>
       this.userSockets.emitToUsers([membership.userId], 'memberships:update'),

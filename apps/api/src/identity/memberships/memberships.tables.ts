@@ -58,8 +58,10 @@ export const memberships = pgTable(
     createdAt: timestamp(INSTANT).notNull(),
     /** The move-in. null means createdAt. */
     startsAt: timestamp(INSTANT),
-    /** The scheduled move-out. Access ends at this instant, and a job then copies it to endedAt. */
+    /** The scheduled end of the membership. Access ends at this instant, and a job then copies it to endedAt. */
     endsAt: timestamp(INSTANT),
+    /** The scheduled move-out of a member of staff. It ends their residency, and they keep the role. */
+    residencyEndsAt: timestamp(INSTANT),
     endedAt: timestamp(INSTANT),
     /** Who ended the membership or scheduled its end. */
     endedByUserId: uuid().references(() => users.id),
@@ -87,6 +89,9 @@ export const memberships = pgTable(
     index('memberships_ending_index')
       .on(table.endsAt)
       .where(sql`${table.endsAt} is not null and ${table.endedAt} is null`),
+    index('memberships_residency_ending_index')
+      .on(table.residencyEndsAt)
+      .where(isNotNull(table.residencyEndsAt)),
     check(
       'memberships_resident_has_unit',
       sql`${table.role} <> 'resident' or ${table.unitId} is not null`,
@@ -109,6 +114,15 @@ export function hasNotMovedOut(now: Date | SQL): SQL {
 export function isActiveMembership(now: Date | SQL): SQL {
   return sql`(${hasNotMovedOut(now)} and coalesce(${memberships.startsAt} <= ${now}, true))`;
 }
+
+/** Matches the active members who have not left their unit at `now`. */
+export function isActiveResidency(now: Date | SQL): SQL {
+  return sql`(${isActiveMembership(now)} and coalesce(${memberships.residencyEndsAt} > ${now}, true))`;
+}
+
+/** getMoveOutTime as an expression on `memberships`. */
+export const moveOutTime: SQL<Date | null> =
+  sql`least(${memberships.endsAt}, ${memberships.residencyEndsAt})`.mapWith(memberships.endsAt);
 
 export function isCommunityMember(communityId: string | SQLWrapper): SQL {
   return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;

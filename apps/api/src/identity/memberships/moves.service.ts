@@ -1,18 +1,33 @@
-import { hasMovedIn } from '@foyer/contracts/membership-period';
+import { hasMovedIn, hasMovedOut } from '@foyer/contracts/membership-period';
 import { formatUnitName } from '@foyer/contracts/unit-name';
+import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
 import { lockCommunity, lockMemberships } from '../locks';
-import { findUnit } from '../units/units.repository';
+import { getUnit } from '../units/get-unit';
 import { selectDueMemberships } from './memberships.repository';
 import { MembershipsService } from './memberships.service';
 import type { MembershipRow } from './memberships.tables';
+import {
+  getMoveOutColumns,
+  getMoveOutTime,
+  type MoveOutSchedule,
+  NO_MOVE_OUT,
+} from './move-out-schedule';
 import type { Period } from './period-fields';
+
+const NO_RESIDENCY = { unitId: null, residencyEndsAt: null };
+
+async function findUnitName(
+  transaction: Transaction,
+  { communityId, unitId }: MembershipRow,
+): Promise<string | null> {
+  return unitId && formatUnitName(await getUnit(transaction, communityId, unitId));
+}
 
 /** Move-ins, move-outs and transfers. A method that takes a transaction needs the community's lock. */
 @Injectable()
@@ -31,26 +46,40 @@ export class MovesService implements OnModuleInit {
     );
   }
 
-  /** Schedules the move-out if `endsAt` is in the future, and otherwise carries it out now. */
+  /**
+   * Schedules the move-out if `movesOutAt` is in the future, and otherwise carries it out now. A
+   * member of staff loses only the unit.
+   */
   async moveOutMember(
     transaction: Transaction,
     manager: MemberPrincipal,
     membershipId: string,
-    endsAt?: Date,
+    movesOutAt?: Date,
   ): Promise<void> {
-    const key = { communityId: manager.communityId, membershipId };
-    const membership = await this.memberships.getCurrentMembership(transaction, key);
-    const now = this.clock.getNow();
-    if (endsAt && endsAt > now) {
-      await this.changePeriod(transaction, manager, membership, {
-        startsAt: membership.startsAt,
-        endsAt,
-      });
-      return;
+    const membership = await this.getMembership(transaction, manager, membershipId);
+    if (movesOutAt && movesOutAt > this.clock.getNow()) {
+      const dates = getMoveOutColumns(membership.role, movesOutAt);
+      return this.changeDates(transaction, manager, membershipId, dates);
     }
+    if (!isStaffRole(membership.role)) return this.removeMember(transaction, manager, membershipId);
+    await this.memberships.saveChanges(transaction, membership, NO_RESIDENCY);
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'member.left_unit',
+      subject: { membershipId },
+      before: { unit: await findUnitName(transaction, membership) },
+    });
+  }
+
+  /** Ends the membership now, with any staff role. */
+  async removeMember(
+    transaction: Transaction,
+    manager: MemberPrincipal,
+    membershipId: string,
+  ): Promise<void> {
+    const membership = await this.getMembership(transaction, manager, membershipId);
     await this.memberships.assertNotLastManager(transaction, membership);
     await this.memberships.endMembership(transaction, membership, {
-      endedAt: now,
+      endedAt: this.clock.getNow(),
       endedByUserId: manager.userId,
     });
     await this.audit.recordEvent(transaction, manager, {
@@ -59,61 +88,67 @@ export class MovesService implements OnModuleInit {
     });
   }
 
-  /** The membership keeps its id, and with it its points, tickets and keys. */
+  /**
+   * The membership keeps its id, and with it its points, tickets and keys. A move-out that was
+   * scheduled for the previous unit is cancelled.
+   */
   async transferMember(
     transaction: Transaction,
     manager: MemberPrincipal,
     membershipId: string,
     unitId: string,
   ): Promise<void> {
-    const { communityId } = manager;
-    const membership = await this.memberships.getCurrentMembership(transaction, {
-      communityId,
-      membershipId,
-    });
-    const unit = await findUnit(transaction, communityId, unitId);
-    if (!unit) throw createNotFoundError('unit');
-    const previousUnit =
-      membership.unitId && (await findUnit(transaction, communityId, membership.unitId));
+    const membership = await this.getMembership(transaction, manager, membershipId);
+    if (membership.unitId === unitId) return;
+    const unit = await getUnit(transaction, manager.communityId, unitId);
     await this.memberships.saveChanges(transaction, membership, { unitId });
     await this.audit.recordEvent(transaction, manager, {
       action: 'member.transferred',
       subject: { membershipId },
-      before: { unit: previousUnit ? formatUnitName(previousUnit) : null },
+      before: { unit: await findUnitName(transaction, membership) },
       after: { unit: formatUnitName(unit) },
     });
+    if (membership.unitId && getMoveOutTime(membership)) {
+      await this.changeDates(transaction, manager, membershipId, NO_MOVE_OUT);
+    }
   }
 
-  async changePeriod(
+  async changeDates(
     transaction: Transaction,
     manager: MemberPrincipal,
-    membership: MembershipRow,
-    period: Period,
+    membershipId: string,
+    dates: Partial<Period & MoveOutSchedule>,
   ): Promise<void> {
+    const membership = await this.getMembership(transaction, manager, membershipId);
+    const period = { ...membership, ...dates };
     if (period.endsAt || !hasMovedIn(period, this.clock.getNow())) {
       await this.memberships.assertNotLastManager(transaction, membership);
     }
     const endedByUserId = period.endsAt ? manager.userId : null;
-    await this.memberships.saveChanges(transaction, membership, { ...period, endedByUserId });
+    await this.memberships.saveChanges(transaction, membership, { ...dates, endedByUserId });
     await this.audit.recordEvent(transaction, manager, {
       action: 'member.dates_changed',
-      subject: { membershipId: membership.id },
+      subject: { membershipId },
       before: membership,
-      after: period,
+      after: dates,
     });
   }
 
-  /** Access has already ended at endsAt. This does the rest of each move-out. */
+  /** Access has already ended at the scheduled time. This does the rest of each move-out. */
   async endDueMemberships(transaction: Transaction, communityId: string): Promise<void> {
-    const scope = { communityId, now: this.clock.getNow() };
-    const dueMemberships = await selectDueMemberships(transaction, scope);
+    const now = this.clock.getNow();
+    const dueMemberships = await selectDueMemberships(transaction, { communityId, now });
     await lockMemberships(
       transaction,
       dueMemberships.map(({ id }) => id),
     );
     for (const membership of dueMemberships) {
       const { endsAt: endedAt, endedByUserId } = membership;
-      await this.memberships.endMembership(transaction, membership, { endedAt, endedByUserId });
+      if (hasMovedOut(membership, now)) {
+        await this.memberships.endMembership(transaction, membership, { endedAt, endedByUserId });
+      } else {
+        await this.memberships.saveChanges(transaction, membership, NO_RESIDENCY);
+      }
     }
   }
 
@@ -125,5 +160,13 @@ export class MovesService implements OnModuleInit {
         await this.endDueMemberships(transaction, communityId);
       });
     }
+  }
+
+  private getMembership(
+    transaction: Transaction,
+    { communityId }: MemberPrincipal,
+    membershipId: string,
+  ): Promise<MembershipRow> {
+    return this.memberships.getCurrentMembership(transaction, { communityId, membershipId });
   }
 }

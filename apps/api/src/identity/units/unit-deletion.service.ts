@@ -7,13 +7,13 @@ import {
   type AccessLossKind,
 } from '#platform/access-losses/access-losses.service';
 import { Database, type Transaction } from '#platform/database/database';
-import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { AuditService } from '../audit-events/audit.service';
 import { lockCommunityAsMember } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
+import { getUnit } from './get-unit';
 import * as repository from './unit-deletion.repository';
-import { findUnit } from './units.repository';
 
 /** A restored unit would bring back its invites. */
 const UNITS_DELETED: AccessLossKind<{ unitIds: string[] }> = {
@@ -44,8 +44,7 @@ export class UnitDeletionService implements OnModuleInit {
   deleteUnit(manager: MemberPrincipal, unitId: string): Promise<void> {
     return this.database.runTransaction(async (transaction) => {
       await lockCommunityAsMember(transaction, manager);
-      const unit = await findUnit(transaction, manager.communityId, unitId);
-      if (!unit) throw createNotFoundError('unit');
+      const unit = await getUnit(transaction, manager.communityId, unitId);
       if ((await this.deleteUnitsWithoutHistory(transaction, [unitId])) === 0) {
         throw createConflictError(
           'unit_has_history',

@@ -86,14 +86,8 @@ export function selectUnitNames(
 
 export async function updateUnit(
   { orm }: Executor,
-  communityId: string,
   unitId: string,
   changes: Partial<CreateUnitInput>,
-): Promise<Unit | undefined> {
-  const [unit] = await orm
-    .update(units)
-    .set(changes)
-    .where(and(eq(units.id, unitId), eq(units.communityId, communityId)))
-    .returning();
-  return unit;
+): Promise<Unit> {
+  return getOnlyRow(await orm.update(units).set(changes).where(eq(units.id, unitId)).returning());
 }

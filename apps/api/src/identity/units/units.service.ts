@@ -5,11 +5,12 @@ import { Injectable } from '@nestjs/common';
 import { Database, type Executor, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
-import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
+import { type ApiError, createFieldError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { type AuditActor, AuditService } from '../audit-events/audit.service';
 import { BuildingsService } from '../buildings/buildings.service';
 import { lockCommunity } from '../locks';
+import { getUnit } from './get-unit';
 import type { DirectionsAuthor } from './unit-directions.repository';
 import * as directionsRepository from './unit-directions.repository';
 import * as repository from './units.repository';
@@ -56,12 +57,6 @@ export class UnitsService {
       getSortKey: (unit) => [unit.building, unit.label],
       toItem: (unit) => unit,
     });
-  }
-
-  async getUnit(communityId: string, unitId: string): Promise<Unit> {
-    const unit = await repository.findUnit(this.database, communityId, unitId);
-    if (!unit) throw createNotFoundError('unit');
-    return unit;
   }
 
   createUnit(actor: AuditActor, input: CreateUnitInput): Promise<Unit> {
@@ -128,8 +123,7 @@ export class UnitsService {
     const { isNewBuilding = false, ...changes } = input;
     return this.database.runTransaction(async (transaction) => {
       await lockCommunity(transaction, communityId);
-      const previousUnit = await repository.findUnit(transaction, communityId, unitId);
-      if (!previousUnit) throw createNotFoundError('unit');
+      const previousUnit = await getUnit(transaction, communityId, unitId);
       if (changes.building !== undefined) {
         const change = { unit: previousUnit, buildingName: changes.building, isNewBuilding };
         changes.building = await this.resolveBuildingChange(transaction, actor, change);
@@ -142,9 +136,8 @@ export class UnitsService {
         );
       }
       const unit = await repository
-        .updateUnit(transaction, communityId, unitId, changes)
+        .updateUnit(transaction, unitId, changes)
         .catch(translateDuplicateLabel);
-      if (!unit) throw createNotFoundError('unit');
       await this.unitUpdated.runHandlers(transaction, unit);
       if (changes.building !== undefined) await this.buildingChanged.runHandlers(transaction, unit);
       // The previous directions are omitted, because a resident may have written them.

@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 import { memberSelection } from '#identity/memberships/member-selection';
 import {
   isActiveMembership,
+  isActiveResidency,
   isGrantedPermission,
   memberships,
 } from '#identity/memberships/memberships.tables';
@@ -64,7 +65,7 @@ const lockUnitResidentsQuery = prepareQuery(
       .where(
         and(
           eq(memberships.unitId, getPlaceholder('unitId')),
-          isActiveMembership(getPlaceholder('now')),
+          isActiveResidency(getPlaceholder('now')),
         ),
       )
       .orderBy(memberships.id)

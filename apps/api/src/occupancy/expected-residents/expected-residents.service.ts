@@ -10,7 +10,7 @@ import { lockCommunity, lockCommunityAsMember } from '#identity/locks';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
-import { findUnit } from '#identity/units/units.repository';
+import { getUnit } from '#identity/units/get-unit';
 import { parsePhoneField } from '#identity/users/phone-field';
 import { UsersService } from '#identity/users/users.service';
 import { Clock } from '#platform/adapters/clock';
@@ -35,9 +35,7 @@ async function getUnitName(
   communityId: string,
   unitId: string,
 ): Promise<string> {
-  const unit = await findUnit(transaction, communityId, unitId);
-  if (!unit) throw createNotFoundError('unit');
-  return formatUnitName(unit);
+  return formatUnitName(await getUnit(transaction, communityId, unitId));
 }
 
 /** A method that takes a transaction requires its caller to have locked the community. */
@@ -64,7 +62,7 @@ export class ExpectedResidentsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.memberships.unitChanged.addHandler((transaction, membership) =>
-      this.followTransfer(transaction, membership),
+      this.followUnitChange(transaction, membership),
     );
     this.jobs.registerSchedule('remove_due_residents', '* * * * *', () =>
       this.removeAllDueResidents(),
@@ -183,7 +181,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     });
   }
 
-  /** Moves a person who has not joined. Their email invite then leads to the new unit. */
+  /** MovesService.transferMember for a person who has not joined. Their email invite follows them. */
   async transferResident(
     transaction: Transaction,
     manager: MemberPrincipal,
@@ -205,6 +203,8 @@ export class ExpectedResidentsService implements OnModuleInit {
       ...resident,
       previousUnitId: previous.unitId,
     });
+    if (previous.endsAt)
+      await this.changeResident(transaction, manager, residentId, { endsAt: null });
   }
 
   /** Reverses addExpectedResidents. Unlike a move-out, it lets a later import list the people again. */
@@ -260,7 +260,7 @@ export class ExpectedResidentsService implements OnModuleInit {
     await this.residentRemoved.runHandlers(transaction, resident);
   }
 
-  private async followTransfer(
+  private async followUnitChange(
     transaction: Transaction,
     { id, unitId, previousUnitId, nameOnRecord }: MembershipRow & { previousUnitId: string },
   ): Promise<void> {
@@ -269,6 +269,10 @@ export class ExpectedResidentsService implements OnModuleInit {
     if (listing && unitId) {
       formerResidents.push(listing);
       await repository.updateResident(transaction, listing.id, { unitId });
+    } else if (listing) {
+      // A member of staff has left the unit, and their membership continues without a listing.
+      await repository.updateResident(transaction, listing.id, { membershipId: null });
+      await this.removeListing(transaction, listing);
     }
     await this.knownResidents.recordFormerResidents(transaction, formerResidents);
   }

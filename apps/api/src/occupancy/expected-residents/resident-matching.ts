@@ -7,6 +7,8 @@ export interface ContactDetails {
   phone: string | null;
 }
 
+type Contact = Pick<ContactDetails, 'email' | 'phone'>;
+
 export interface ResidentIdentity extends ContactDetails {
   unitId: string;
 }
@@ -30,6 +32,13 @@ export function hasSameName(
   return normalizeName(first.displayName) === normalizeName(second.displayName);
 }
 
+export function hasSameContact(first: Contact, second: Contact | null | undefined): boolean {
+  return Boolean(
+    (first.email && first.email === second?.email) ||
+      (first.phone && first.phone === second?.phone),
+  );
+}
+
 /** Two records that share a key are the same resident of the same unit. */
 export function listIdentityKeys({
   unitId,
@@ -48,9 +57,7 @@ export function findSameContact<Candidate extends ContactDetails>(
   person: ContactDetails,
   candidates: Candidate[],
 ): Candidate | undefined {
-  const matches = candidates.filter(
-    ({ email, phone }) => (email && email === person.email) || (phone && phone === person.phone),
-  );
+  const matches = candidates.filter((candidate) => hasSameContact(person, candidate));
   return matches.length === 1 ? matches[0] : undefined;
 }
 

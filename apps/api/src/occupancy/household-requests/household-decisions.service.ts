@@ -3,22 +3,21 @@ import type { HouseholdDecision, HouseholdRequest } from '@foyer/contracts/house
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
-import { lockAccount, lockCommunityAsMember } from '#identity/locks';
+import { lockCommunityAsMember, tryLockAccount } from '#identity/locks';
 import type { MembershipGrant } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import { OPEN_PERIOD } from '#identity/memberships/period-fields';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createNotFoundError, isUnauthenticatedError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
 import { InviteDeliveriesService } from '../invites/invite-deliveries.service';
+import { selectInvitePeriod } from '../invites/invite-period.repository';
 import { InviteRedemptionsService } from '../invites/invite-redemptions.service';
 import { InviteRevocationsService } from '../invites/invite-revocations.service';
-import { selectLetterPeriod } from '../invites/letter-period.repository';
 import { type DetailedRequestRow, updateRequest } from './household-requests.repository';
 import { HouseholdRequestsService } from './household-requests.service';
 import type { HouseholdRequestRow } from './household-requests.tables';
@@ -27,11 +26,6 @@ import { describeDecision } from './request-messages';
 
 /** The rows that an approval links to its request. */
 type ApprovalResult = Partial<Pick<HouseholdRequestRow, 'expectedResidentId' | 'membershipId'>>;
-
-/** A deleted applicant's 401 would sign the manager out. */
-function translateDeletedApplicant(error: unknown): never {
-  throw isUnauthenticatedError(error) ? createNotFoundError('request') : error;
-}
 
 @Injectable()
 export class HouseholdDecisionsService {
@@ -64,7 +58,7 @@ export class HouseholdDecisionsService {
       const result = isApproved
         ? await this.approveRequest(transaction, manager, request, decision)
         : {};
-      // A declined applicant knows the letter's code, and could enter it again under a listed name.
+      // A declined applicant knows the code, and could enter it again under a listed name.
       if (!isApproved && request.inviteId) {
         await this.inviteRevocations.revokeInvite(
           transaction,
@@ -89,8 +83,7 @@ export class HouseholdDecisionsService {
       manager.communityId,
       id,
     );
-    if (applicantUserId)
-      await lockAccount(transaction, applicantUserId).catch(translateDeletedApplicant);
+    if (applicantUserId) await tryLockAccount(transaction, applicantUserId);
     await lockCommunityAsMember(transaction, manager);
     await this.residentMemberships.completeDueMoveOuts(transaction, communityId);
     return this.requests.getRow(transaction, communityId, id);
@@ -127,9 +120,9 @@ export class HouseholdDecisionsService {
     userId: string,
     listedResident: ExpectedResidentRow | undefined,
   ): Promise<ApprovalResult> {
-    // A listed person has dates of their own. Anyone else shares those of the letter's household.
+    // A listed person has dates of their own. Anyone else shares those of the invite.
     const period =
-      inviteId && !listedResident ? await selectLetterPeriod(transaction, inviteId) : OPEN_PERIOD;
+      inviteId && !listedResident ? await selectInvitePeriod(transaction, inviteId) : OPEN_PERIOD;
     // The name on record is the one that the manager approved, even if the user has changed theirs.
     const grant: MembershipGrant = {
       userId,

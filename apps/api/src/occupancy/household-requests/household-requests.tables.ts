@@ -26,7 +26,7 @@ export const householdRequests = pgTable(
     kind: householdRequestKindEnum().notNull().default('invite'),
     /** The requester's membership. A join has none until it is approved. */
     membershipId: uuid().references(() => memberships.id),
-    /** For a join, the user who asks and the letter whose code they entered. */
+    /** For a join, the user who asks and the invite whose code they entered. */
     applicantUserId: uuid().references(() => users.id),
     inviteId: uuid().references(() => invites.id, { onDelete: 'cascade' }),
     unitId: uuid()

@@ -1,13 +1,13 @@
 import type { CancelMoveOutQuery, MoveOutInput } from '@foyer/contracts/households';
 import { Injectable } from '@nestjs/common';
 import { lockCommunityAsMember, lockMemberships } from '#identity/locks';
-import { MembershipsService } from '#identity/memberships/memberships.service';
+import { NO_MOVE_OUT } from '#identity/memberships/move-out-schedule';
 import { MovesService } from '#identity/memberships/moves.service';
 import { applyPeriodFields, OPEN_PERIOD, type Period } from '#identity/memberships/period-fields';
-import { findUnit } from '#identity/units/units.repository';
+import { getUnit } from '#identity/units/get-unit';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createConflictError, createNotFoundError } from '#platform/errors/api-error';
+import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import * as repository from './households.repository';
@@ -28,7 +28,6 @@ export class HouseholdMovesService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly expectedResidents: ExpectedResidentsService,
-    private readonly memberships: MembershipsService,
     private readonly moves: MovesService,
   ) {}
 
@@ -61,7 +60,6 @@ export class HouseholdMovesService {
     unitId: string,
     { personId }: CancelMoveOutQuery,
   ): Promise<void> {
-    const { communityId } = manager;
     const isCancellable = ({ id, endsAt }: Period & { id: string }): boolean =>
       (!personId || id === personId) && endsAt !== null && endsAt > this.clock.getNow();
     return this.database.runTransaction(async (transaction) => {
@@ -72,12 +70,8 @@ export class HouseholdMovesService {
           'This move-out has already happened or been cancelled',
         );
       }
-      for (const { id: membershipId, startsAt } of members.filter(isCancellable)) {
-        const membership = await this.memberships.getCurrentMembership(transaction, {
-          communityId,
-          membershipId,
-        });
-        await this.moves.changePeriod(transaction, manager, membership, { startsAt, endsAt: null });
+      for (const { id } of members.filter(isCancellable)) {
+        await this.moves.changeDates(transaction, manager, id, NO_MOVE_OUT);
       }
       for (const { id } of residents.filter(isCancellable)) {
         await this.expectedResidents.changeResident(transaction, manager, id, { endsAt: null });
@@ -92,7 +86,7 @@ export class HouseholdMovesService {
   ): Promise<UnitPeople> {
     const { communityId } = manager;
     await lockCommunityAsMember(transaction, manager);
-    if (!(await findUnit(transaction, communityId, unitId))) throw createNotFoundError('unit');
+    await getUnit(transaction, communityId, unitId);
     const now = this.clock.getNow();
     const members = await repository.selectUnitMembers(transaction, [unitId], now);
     await lockMemberships(

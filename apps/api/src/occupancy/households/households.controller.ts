@@ -59,7 +59,7 @@ export class HouseholdsController {
   @Post('households/:unitId/move-out')
   @Endpoint({
     permission: 'residents.manage',
-    summary: 'Move people out of a unit, now or at a set time',
+    summary: 'Move people out of a unit, now or at a set time. Staff keep their role',
   })
   moveOutHousehold(
     @Principal() manager: MemberPrincipal,

@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
-import { UnitsModule } from '#identity/units/units.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
@@ -10,13 +9,7 @@ import { HouseholdsService } from './households.service';
 import { MoveNotificationsService } from './move-notifications.service';
 
 @Module({
-  imports: [
-    ExpectedResidentsModule,
-    MembershipsModule,
-    NotificationsModule,
-    OutboxModule,
-    UnitsModule,
-  ],
+  imports: [ExpectedResidentsModule, MembershipsModule, NotificationsModule, OutboxModule],
   controllers: [HouseholdsController],
   providers: [HouseholdMovesService, HouseholdsService, MoveNotificationsService],
 })

@@ -3,7 +3,7 @@ import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, desc, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { hasAuthenticator } from '#identity/authenticators/authenticators.tables';
-import { hasNotMovedOut, memberships } from '#identity/memberships/memberships.tables';
+import { hasNotMovedOut, memberships, moveOutTime } from '#identity/memberships/memberships.tables';
 import { buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Period } from '#identity/memberships/period-fields';
 import { units } from '#identity/units/units.tables';
@@ -28,7 +28,7 @@ export const MEMBER_COLUMNS = {
   role: memberships.role,
   joinedAt: memberships.createdAt,
   startsAt: memberships.startsAt,
-  endsAt: memberships.endsAt,
+  endsAt: moveOutTime,
   hasAccount: sql<boolean>`${isActiveAccount}`,
   callPhone: memberships.callPhone,
   listedInDirectory: memberships.listedInDirectory,

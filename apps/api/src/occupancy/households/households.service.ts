@@ -9,7 +9,7 @@ import type {
 } from '@foyer/contracts/households';
 import { Injectable } from '@nestjs/common';
 import { formatPeriod } from '#identity/memberships/period-fields';
-import { UnitsService } from '#identity/units/units.service';
+import { getUnit } from '#identity/units/get-unit';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
@@ -33,7 +33,6 @@ export class HouseholdsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly units: UnitsService,
   ) {}
 
   async listHouseholds(
@@ -54,7 +53,7 @@ export class HouseholdsService {
   }
 
   async getHousehold(communityId: string, unitId: string): Promise<Household> {
-    const unit = await this.units.getUnit(communityId, unitId);
+    const unit = await getUnit(this.database, communityId, unitId);
     const scope = { communityId, now: this.clock.getNow() };
     const members = await repository.selectUnitMembers(this.database, [unitId], scope.now);
     const moveOuts = await repository.selectMoveOuts(this.database, unitId, scope.now);

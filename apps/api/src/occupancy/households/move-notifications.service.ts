@@ -6,8 +6,8 @@ import { selectMemberLocale } from '#identity/memberships/member-locale';
 import { findCurrentMembership } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
-import type { Period } from '#identity/memberships/period-fields';
-import { findUnit } from '#identity/units/units.repository';
+import { getMoveOutTime } from '#identity/memberships/move-out-schedule';
+import { getUnit } from '#identity/units/get-unit';
 import { findUser } from '#identity/users/users.repository';
 import {
   type NotificationMessages,
@@ -49,7 +49,7 @@ export class MoveNotificationsService implements OnModuleInit {
       sendMessage: (payload) => this.sendMoveOutMail(payload),
     });
     this.memberships.periodChanged.addHandler((transaction, membership) =>
-      this.announcePeriod(transaction, membership, membership.previousPeriod),
+      this.announcePeriod(transaction, membership, membership.previous),
     );
     this.memberships.unitChanged.addHandler((transaction, membership) =>
       this.announceTransfer(transaction, membership),
@@ -59,17 +59,17 @@ export class MoveNotificationsService implements OnModuleInit {
   private async announcePeriod(
     transaction: Transaction,
     membership: MembershipRow,
-    previousPeriod: Period,
+    previous: MembershipRow,
   ): Promise<void> {
     const { timezone } = await selectCommunity(transaction, membership.communityId);
-    if (membership.startsAt?.getTime() !== previousPeriod.startsAt?.getTime()) {
+    if (membership.startsAt?.getTime() !== previous.startsAt?.getTime()) {
       await this.notifyMember(
         transaction,
         membership,
         describeMoveIn(membership, timezone, this.clock.getNow()),
       );
     }
-    if (membership.endsAt?.getTime() !== previousPeriod.endsAt?.getTime()) {
+    if (getMoveOutTime(membership)?.getTime() !== getMoveOutTime(previous)?.getTime()) {
       await this.notifyMember(transaction, membership, describeMoveOut(membership, timezone));
       const { id: membershipId, communityId } = membership;
       await this.outbox.enqueueMessages(transaction, MOVE_OUT_MAIL, [
@@ -100,9 +100,8 @@ export class MoveNotificationsService implements OnModuleInit {
     transaction: Transaction,
     membership: MembershipRow,
   ): Promise<void> {
-    const unit =
-      membership.unitId && (await findUnit(transaction, membership.communityId, membership.unitId));
-    if (!unit) return;
+    if (!membership.unitId) return;
+    const unit = await getUnit(transaction, membership.communityId, membership.unitId);
     await this.notifyMember(transaction, membership, describeTransfer(unit));
   }
 

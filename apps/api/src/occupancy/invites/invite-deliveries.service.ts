@@ -21,10 +21,9 @@ import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-li
 import type { ListedResident } from '../expected-residents/expected-residents.service';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
 import { toAuditSubject } from '../expected-residents/resident-audit';
-import { InviteLossesService } from './invite-losses.service';
 import { InviteOutboxService } from './invite-outbox.service';
 import * as recipients from './invite-recipients.repository';
-import * as revocations from './invite-revocations.repository';
+import { InviteRevocationsService } from './invite-revocations.service';
 import { insertInvites } from './invites.repository';
 import { InvitesService } from './invites.service';
 
@@ -44,11 +43,11 @@ export class InviteDeliveriesService {
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly inviteLosses: InviteLossesService,
     private readonly expectedResidents: ExpectedResidentsService,
     private readonly invites: InvitesService,
     private readonly outbox: InviteOutboxService,
     private readonly rateLimits: RateLimitsService,
+    private readonly revocations: InviteRevocationsService,
   ) {}
 
   getCounts(communityId: string): Promise<InviteCounts> {
@@ -68,12 +67,7 @@ export class InviteDeliveriesService {
     const { communityId, createdAt } = origin;
     await this.database.runTransaction(async (transaction) => {
       await lockCommunityAsMember(transaction, manager);
-      const revokedIds = await revocations.revokeStaffInvitesByEmail(
-        transaction,
-        { communityId, email },
-        createdAt,
-      );
-      await this.inviteLosses.recordEnds(transaction, revokedIds);
+      await this.revocations.revokeStaffInvites(transaction, { communityId, email });
       await this.audit.recordEvent(transaction, manager, {
         action: 'invite.emailed',
         subject: { name: email },
@@ -134,12 +128,7 @@ export class InviteDeliveriesService {
     const origin = this.invites.createOrigin(manager);
     await runInBatches(residents, async (batch) => {
       const residentIds = batch.map(({ id }) => id);
-      const revokedIds = await revocations.revokeResidentInvites(
-        transaction,
-        residentIds,
-        origin.createdAt,
-      );
-      await this.inviteLosses.recordEnds(transaction, revokedIds);
+      await this.revocations.revokeResidentInvites(transaction, residentIds);
       const inviteIds = await insertInvites(
         transaction,
         batch.map(({ id, unitId, email }) => ({
@@ -173,8 +162,7 @@ export class InviteDeliveriesService {
         maxUses: Math.max(recipientIds.length, 1),
       }));
       const unitIds = units.map(({ id }) => id);
-      const revokedIds = await revocations.revokeLetters(transaction, unitIds, now);
-      await this.inviteLosses.recordEnds(transaction, revokedIds);
+      await this.revocations.revokeLetters(transaction, unitIds);
       await insertInvites(
         transaction,
         letters.map(({ unit, codeHash, recipientIds, maxUses }) => ({

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { type AcceptInviteInput, APPROVAL_REQUIRED_CODE } from '@foyer/contracts/invites';
 import type { Membership } from '@foyer/contracts/memberships';
 import { hasPermission } from '@foyer/contracts/permissions';
@@ -5,10 +6,7 @@ import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockAccount, lockCommunity } from '#identity/locks';
-import {
-  findCurrentMembership,
-  selectUnitUserIds,
-} from '#identity/memberships/memberships.repository';
+import { findCurrentMembership } from '#identity/memberships/memberships.repository';
 import { MembershipsService } from '#identity/memberships/memberships.service';
 import type { MembershipRow } from '#identity/memberships/memberships.tables';
 import { Clock } from '#platform/adapters/clock';
@@ -17,13 +15,9 @@ import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type ApiError, createConflictError, createFieldError } from '#platform/errors/api-error';
 import { type RateLimit, RateLimitsService } from '#platform/rate-limits/rate-limits.service';
 import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
-import type { ExpectedResidentRow } from '../expected-residents/expected-residents.tables';
-import {
-  type ContactDetails,
-  findSameContact,
-  findSamePerson,
-} from '../expected-residents/resident-matching';
+import { type ContactDetails } from '../expected-residents/resident-matching';
 import { ResidentMembershipsService } from '../expected-residents/resident-memberships.service';
+import { type Admission, decideCodeAdmission, decideLetterAdmission } from './invite-admission';
 import { InviteLossesService } from './invite-losses.service';
 import * as repository from './invites.repository';
 import { InvitesService } from './invites.service';
@@ -40,7 +34,7 @@ const ATTEMPTS_PER_ADDRESS: RateLimit = {
   windowSeconds: 3600,
 };
 
-/** A user who entered a letter's code, and was not recognized as one of the people for whom it was printed. */
+/** A user who entered a unit's code, and whom a manager has to identify. */
 export interface JoinApplication {
   communityId: string;
   unitId: string;
@@ -56,24 +50,28 @@ function createInvalidCodeError(): ApiError {
   );
 }
 
-/** Whether it is a letter whose code and names a former manager knows from printing it. */
-async function isExposedLetter(transaction: Transaction, invite: InviteRow): Promise<boolean> {
-  if (invite.delivery !== 'letter') return false;
-  const { communityId, createdByUserId: userId } = invite;
+/** Whether a former manager knows the letter's code and names from printing it. */
+async function isExposedLetter(transaction: Transaction, letter: InviteRow): Promise<boolean> {
+  const { communityId, createdByUserId: userId } = letter;
   const creator = await findCurrentMembership(transaction, { communityId, userId });
   return !creator || !hasPermission(creator, 'residents.manage');
 }
 
-/** An email invite names its person. A letter is for its recipients, and a code for anyone listed. */
-function findInvitedResident(
-  { delivery, expectedResidentId, recipientIds, isExposed }: InviteRow & { isExposed: boolean },
+async function loadAdmission(
+  transaction: Transaction,
+  invite: InviteRow,
   user: ContactDetails,
-  residents: ExpectedResidentRow[],
-): ExpectedResidentRow | undefined {
-  if (expectedResidentId) return residents.find(({ id }) => id === expectedResidentId);
-  if (delivery !== 'letter') return findSamePerson(user, residents);
-  const recipients = residents.filter(({ id }) => recipientIds.includes(id));
-  return isExposed ? findSameContact(user, recipients) : findSamePerson(user, recipients);
+): Promise<Admission> {
+  const { unitId, delivery, expectedResidentId } = invite;
+  const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
+  if (delivery === 'letter') {
+    const isExposed = await isExposedLetter(transaction, invite);
+    return decideLetterAdmission({ ...invite, isExposed }, user, residents);
+  }
+  if (!expectedResidentId) return decideCodeAdmission(invite, user, residents);
+  const resident = residents.find(({ id }) => id === expectedResidentId);
+  if (!resident) throw createInvalidCodeError();
+  return { needsApproval: false, resident };
 }
 
 @Injectable()
@@ -151,27 +149,19 @@ export class InviteRedemptionsService implements OnModuleInit {
     const invite = await this.lockInvite(transaction, this.invites.hashCode(inviteCode));
     const { id: inviteId, communityId, role, unitId, startsAt } = invite;
     const grant = { userId, communityId, role, unitId, startsAt };
-    const residents = unitId ? await selectInvitableResidents(transaction, [unitId]) : [];
-    const isExposed = await isExposedLetter(transaction, invite);
-    const resident = findInvitedResident({ ...invite, isExposed }, user, residents);
-    if (invite.expectedResidentId && !resident) throw createInvalidCodeError();
-
-    if (unitId && invite.delivery === 'letter' && !resident) {
-      // In a unit with nobody listed there is no name to compare, so its letter works like a code.
-      const personCount = residents.length + (await selectUnitUserIds(transaction, unitId)).length;
-      if (personCount > 0 || isExposed) {
-        await this.memberships.assertGrantable(transaction, grant);
-        await this.approvalRequired.runHandlers(transaction, {
-          communityId,
-          unitId,
-          inviteId,
-          user,
-        });
-        return undefined;
-      }
+    const admission = await loadAdmission(transaction, invite, user);
+    if (admission.needsApproval) {
+      assert(unitId, `Invite ${inviteId} needs approval, but its unitId is null`);
+      await this.memberships.assertGrantable(transaction, grant);
+      await this.approvalRequired.runHandlers(transaction, { communityId, unitId, inviteId, user });
+      return undefined;
     }
     await this.spendUse(transaction, inviteId);
-    const membership = await this.residentMemberships.admitUser(transaction, grant, resident);
+    const membership = await this.residentMemberships.admitUser(
+      transaction,
+      grant,
+      admission.resident,
+    );
     if (acceptsPrivacyPolicy) await this.memberships.acceptPrivacyPolicy(transaction, membership);
     await this.inviteAccepted.runHandlers(transaction, membership);
     if (isStaffRole(role)) {

@@ -1,4 +1,4 @@
-import { isStaffRole, ROLES } from '@foyer/contracts/users';
+import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, eq, inArray, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { ErasedPerson } from '#identity/personal-data/personal-data.service';
 import { users } from '#identity/users/users.tables';
@@ -6,7 +6,7 @@ import type { Executor, Transaction } from '#platform/database/database';
 import { runInBatches } from '#platform/database/run-in-batches';
 import { type InviteRow, invites, isUsableInvite } from './invites.tables';
 
-const isStaffInvite = inArray(invites.role, ROLES.filter(isStaffRole));
+const isStaffInvite = inArray(invites.role, STAFF_ROLES);
 
 /** Returns undefined unless the community has such an invite. */
 export async function revokeInvite(

@@ -13,8 +13,9 @@ import { ResidentMembershipsService } from '../expected-residents/resident-membe
 import { InviteLossesService } from './invite-losses.service';
 import * as repository from './invite-revocations.repository';
 import { transferResidentInvites } from './invites.repository';
+import type { InviteRow } from './invites.tables';
 
-/** Revokes the codes known to a person who may no longer join with them. */
+/** Every revocation of an invite goes through here, so that each is recorded for a restore. */
 @Injectable()
 export class InviteRevocationsService implements OnModuleInit {
   constructor(
@@ -69,14 +70,30 @@ export class InviteRevocationsService implements OnModuleInit {
     await this.inviteLosses.recordEnds(transaction, revokedIds);
   }
 
+  async revokeLetters(transaction: Transaction, unitIds: string[]): Promise<void> {
+    const revokedIds = await repository.revokeLetters(transaction, unitIds, this.clock.getNow());
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
+  }
+
+  async revokeStaffInvites(
+    transaction: Transaction,
+    recipient: { communityId: string; email: string },
+  ): Promise<void> {
+    const now = this.clock.getNow();
+    const revokedIds = await repository.revokeStaffInvitesByEmail(transaction, recipient, now);
+    await this.inviteLosses.recordEnds(transaction, revokedIds);
+  }
+
+  /** Returns undefined unless the community has such an invite. */
   async revokeInvite(
     transaction: Transaction,
     communityId: string,
     inviteId: string,
-  ): Promise<void> {
+  ): Promise<InviteRow | undefined> {
     const key = { communityId, inviteId };
     const invite = await repository.revokeInvite(transaction, key, this.clock.getNow());
     if (invite) await this.inviteLosses.recordEnds(transaction, [invite.id]);
+    return invite;
   }
 
   private async revokeManagerCodes(

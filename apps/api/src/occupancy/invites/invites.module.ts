@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { MembershipsModule } from '#identity/memberships/memberships.module';
-import { UnitsModule } from '#identity/units/units.module';
 import { OutboxModule } from '#messaging/outbox/outbox.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
 import { InviteDeliveriesController } from './invite-deliveries.controller';
@@ -14,7 +13,7 @@ import { InvitesService } from './invites.service';
 import { StoreLinksController } from './store-links.controller';
 
 @Module({
-  imports: [ExpectedResidentsModule, MembershipsModule, OutboxModule, UnitsModule],
+  imports: [ExpectedResidentsModule, MembershipsModule, OutboxModule],
   controllers: [InviteDeliveriesController, InvitesController, StoreLinksController],
   providers: [
     InviteDeliveriesService,

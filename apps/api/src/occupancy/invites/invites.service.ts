@@ -14,8 +14,7 @@ import { addHours } from 'date-fns/addHours';
 import type { AuditEntry } from '#identity/audit-events/audit.service';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
-import { findUnit } from '#identity/units/units.repository';
-import { UnitsService } from '#identity/units/units.service';
+import { getUnit } from '#identity/units/get-unit';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
@@ -24,8 +23,7 @@ import { requirePermission } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { SecretsService } from '#platform/secrets/secrets.service';
 import { createOneTimeCode } from '#platform/secrets/tokens';
-import { InviteLossesService } from './invite-losses.service';
-import { revokeInvite } from './invite-revocations.repository';
+import { InviteRevocationsService } from './invite-revocations.service';
 import * as repository from './invites.repository';
 import type { InviteRow } from './invites.tables';
 
@@ -52,7 +50,7 @@ async function loadAuditSubject(
   transaction: Transaction,
   { id, communityId, unitId, email, role, expectedResidentId }: InviteRow,
 ): Promise<Pick<AuditEntry, 'subject' | 'personIds'>> {
-  const unit = unitId && (await findUnit(transaction, communityId, unitId));
+  const unit = unitId && (await getUnit(transaction, communityId, unitId));
   const name = email ?? (unit ? formatUnitName(unit) : ROLE_LABELS[role]);
   return { subject: { id, name }, personIds: expectedResidentId ? [expectedResidentId] : [] };
 }
@@ -63,9 +61,8 @@ export class InvitesService {
     private readonly audit: AuditService,
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly inviteLosses: InviteLossesService,
+    private readonly revocations: InviteRevocationsService,
     private readonly secrets: SecretsService,
-    private readonly units: UnitsService,
   ) {}
 
   async listInvites(communityId: string, query: InviteQuery): Promise<Page<Invite>> {
@@ -83,7 +80,7 @@ export class InvitesService {
 
   async createInvite(manager: MemberPrincipal, input: CreateInviteInput): Promise<CreatedInvite> {
     if (isStaffRole(input.role)) requirePermission(manager, 'staff.manage');
-    if (input.unitId) await this.units.getUnit(manager.communityId, input.unitId);
+    if (input.unitId) await getUnit(this.database, manager.communityId, input.unitId);
     const { inviteCode, codeHash } = this.createCode();
     const startsAt = input.startsAt ? new Date(input.startsAt) : null;
     const values = { ...this.createOrigin(manager), ...input, startsAt, codeHash };
@@ -113,11 +110,13 @@ export class InvitesService {
   }
 
   revokeInvite(manager: MemberPrincipal, inviteId: string): Promise<void> {
-    const key = { communityId: manager.communityId, inviteId };
     return this.database.runTransaction(async (transaction) => {
-      const invite = await revokeInvite(transaction, key, this.clock.getNow());
+      const invite = await this.revocations.revokeInvite(
+        transaction,
+        manager.communityId,
+        inviteId,
+      );
       if (!invite) throw createNotFoundError('invite');
-      await this.inviteLosses.recordEnds(transaction, [invite.id]);
       await this.audit.recordEvent(transaction, manager, {
         action: 'invite.revoked',
         ...(await loadAuditSubject(transaction, invite)),

@@ -1,9 +1,7 @@
 import { OUTDATED_CHANGES_CODE } from '@foyer/contracts/roster-changes';
 import { Injectable } from '@nestjs/common';
 import { lockMemberships } from '#identity/locks';
-import { MembershipsService } from '#identity/memberships/memberships.service';
 import { MovesService } from '#identity/memberships/moves.service';
-import type { Period } from '#identity/memberships/period-fields';
 import type { Transaction } from '#platform/database/database';
 import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -32,7 +30,6 @@ export function getAcceptedChanges<Change extends ProposedChange>(
 export class RosterChangesService {
   constructor(
     private readonly expectedResidents: ExpectedResidentsService,
-    private readonly memberships: MembershipsService,
     private readonly moves: MovesService,
   ) {}
 
@@ -73,19 +70,15 @@ export class RosterChangesService {
       : this.expectedResidents.moveOutResident(transaction, manager, id, endsAt);
   }
 
-  /** A move-out that was scheduled for the previous unit is cancelled. */
-  private async applyTransfer(
+  private applyTransfer(
     transaction: Transaction,
     manager: MemberPrincipal,
-    person: CurrentResident,
+    { id, membership }: CurrentResident,
     unitId: string,
   ): Promise<void> {
-    if (person.membership) {
-      await this.moves.transferMember(transaction, manager, person.membership.id, unitId);
-    } else {
-      await this.expectedResidents.transferResident(transaction, manager, person.id, unitId);
-    }
-    if (person.endsAt) await this.changePeriod(transaction, manager, person, { endsAt: null });
+    return membership
+      ? this.moves.transferMember(transaction, manager, membership.id, unitId)
+      : this.expectedResidents.transferResident(transaction, manager, id, unitId);
   }
 
   private async applyDetails(
@@ -100,23 +93,16 @@ export class RosterChangesService {
         phone,
       });
     }
-    if (startsAt)
-      await this.changePeriod(transaction, manager, person, { startsAt: new Date(startsAt) });
+    if (startsAt) await this.applyMoveIn(transaction, manager, person, new Date(startsAt));
   }
 
-  private async changePeriod(
+  private async applyMoveIn(
     transaction: Transaction,
     manager: MemberPrincipal,
-    person: CurrentResident,
-    dates: Partial<Period>,
+    { id, membership }: CurrentResident,
+    startsAt: Date,
   ): Promise<void> {
-    if (!person.membership) {
-      await this.expectedResidents.changeResident(transaction, manager, person.id, dates);
-      return;
-    }
-    const key = { communityId: manager.communityId, membershipId: person.membership.id };
-    const membership = await this.memberships.getCurrentMembership(transaction, key);
-    const { startsAt, endsAt } = { ...membership, ...dates };
-    await this.moves.changePeriod(transaction, manager, membership, { startsAt, endsAt });
+    if (membership) await this.moves.changeDates(transaction, manager, membership.id, { startsAt });
+    else await this.expectedResidents.changeResident(transaction, manager, id, { startsAt });
   }
 }

@@ -10,7 +10,7 @@ import { createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { ExpectedResidentsService } from '../expected-residents/expected-residents.service';
-import { revokeLetters } from '../invites/invite-revocations.repository';
+import { InviteRevocationsService } from '../invites/invite-revocations.service';
 import * as repository from './roster-imports.repository';
 import type { RosterImportRow } from './roster-imports.tables';
 
@@ -21,6 +21,7 @@ export class RosterHistoryService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly expectedResidents: ExpectedResidentsService,
+    private readonly inviteRevocations: InviteRevocationsService,
     private readonly unitDeletion: UnitDeletionService,
   ) {}
 
@@ -68,7 +69,7 @@ export class RosterHistoryService {
     );
     // The people's own invites follow by cascade, but they may also have received a letter.
     const letterUnitIds = new Set(addedListings.map(({ unitId }) => unitId));
-    await revokeLetters(transaction, [...letterUnitIds], this.clock.getNow());
+    await this.inviteRevocations.revokeLetters(transaction, [...letterUnitIds]);
 
     const listedUnitIds = new Set(
       listings.filter(({ id }) => !addedIds.has(id)).map(({ unitId }) => unitId),

@@ -6,6 +6,7 @@ import { UnitDeletionModule } from '#identity/units/unit-deletion.module';
 import { UnitsModule } from '#identity/units/units.module';
 import { NotificationsModule } from '#messaging/notifications/notifications.module';
 import { ExpectedResidentsModule } from '../expected-residents/expected-residents.module';
+import { InvitesModule } from '../invites/invites.module';
 import { RosterComparisonService } from './comparison/roster-comparison.service';
 import { ProposalAlertsService } from './proposals/proposal-alerts.service';
 import { RosterProposalsController } from './proposals/roster-proposals.controller';
@@ -21,6 +22,7 @@ import { RosterParserService } from './roster-parser.service';
     ApiKeysModule,
     BuildingsModule,
     ExpectedResidentsModule,
+    InvitesModule,
     MembershipsModule,
     NotificationsModule,
     UnitDeletionModule,

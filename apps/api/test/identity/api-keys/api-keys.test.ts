@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../support/database-search';
 import { createManager, createTestCommunity } from '../../support/factories';
 import { fillPathParameters, listRegisteredRoutes } from '../../support/registered-routes';
-import { moveOut } from '../../support/resident-factories';
+import { moveOut, updateMember } from '../../support/resident-factories';
 import { createApiKey } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
@@ -114,9 +114,7 @@ describe('an API key', () => {
     const creator = await createManager(community);
     const apiKey = await createApiKey(community, 'manager', creator);
 
-    await community.manager.patch(`${community.path}/memberships/${creator.membershipId}`, {
-      role: 'concierge',
-    });
+    await updateMember(community, creator, { role: 'concierge' });
 
     expect(await getStatus(apiKey)).toBe(401);
   });

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { SessionsService } from '#identity/auth/sessions.service';
 import { createUser } from '../../support/factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
-import { connectSocket } from '../../support/test-sockets';
+import { connectSocket, waitForEvent } from '../../support/test-sockets';
 
 const api = await setUpTestApi();
 
@@ -76,6 +77,43 @@ describe('a cookie session', () => {
       .set('Origin', origin);
   }
 
+  async function createSessionCookie() {
+    return (await signInWithCookie()).headers['set-cookie'][0].split(';')[0];
+  }
+
+  async function connectFromPage(origin) {
+    return connectSocket({
+      origin: api.url,
+      headers: { origin, cookie: await createSessionCookie() },
+    });
+  }
+
+  it('ends after 30 days, however recently it was used', async () => {
+    api.clock.setTime(new Date());
+    const cookie = await createSessionCookie();
+    api.clock.advanceBy({ days: 30, seconds: -1 });
+    await api.anonymous.get('/users/me').set('Cookie', cookie).expect(200);
+
+    api.clock.advanceBy({ seconds: 1 });
+
+    expect((await api.anonymous.get('/users/me').set('Cookie', cookie)).status).toBe(401);
+  });
+
+  it('loses its sockets when it ends', async () => {
+    const disconnection = waitForEvent(await connectFromPage('https://foyer.test'), 'disconnect');
+
+    api.clock.advanceBy({ days: 30 });
+    await api.app.get(SessionsService).revokeExpiredSessions();
+
+    expect(await disconnection).toBe('io server disconnect');
+  });
+
+  it('opens no socket for a page of another origin', async () => {
+    await expect(connectFromPage('https://other.test')).rejects.toMatchObject({
+      data: { code: 'unauthenticated' },
+    });
+  });
+
   it('is hidden from scripts and from other sites', async () => {
     const response = await signInWithCookie();
 
@@ -100,7 +138,7 @@ describe('a cookie session', () => {
     [{ Origin: 'https://other.test' }, 403],
     [{}, 403],
   ])('answers a write with headers %j with status %i', async (headers, expectedStatus) => {
-    const [cookie] = (await signInWithCookie()).headers['set-cookie'][0].split(';');
+    const cookie = await createSessionCookie();
 
     const response = await api.anonymous
       .patch('/users/me', { displayName: 'Ana' })
@@ -117,7 +155,7 @@ describe('a cookie session', () => {
     [{ 'Sec-Fetch-Site': 'cross-site' }, 403],
     [{ Origin: 'https://other.test' }, 403],
   ])('answers a read with headers %j with status %i', async (headers, expectedStatus) => {
-    const [cookie] = (await signInWithCookie()).headers['set-cookie'][0].split(';');
+    const cookie = await createSessionCookie();
 
     const response = await api.anonymous.get('/users/me').set({ Cookie: cookie, ...headers });
 

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createUser } from '../../support/factories';
+import { createEmail } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { startTestApi } from '../../support/test-api';
 import { TestClient } from '../../support/test-client';
@@ -9,7 +9,7 @@ const api = await setUpTestApi();
 let email: string;
 
 beforeEach(() => {
-  email = `${randomUUID()}@example.com`;
+  email = createEmail();
 });
 
 const requestCode = (identifier) => api.anonymous.post('/auth/codes', { identifier });

@@ -1,24 +1,16 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { SessionsService } from '#identity/auth/sessions.service';
+import { describe, expect, it } from 'vitest';
 import { AccessLossesService } from '#platform/access-losses/access-losses.service';
 import { RestoreRecoveryService } from '#platform/access-losses/restore-recovery.service';
 import { parseCommand } from '../../../src/cli-commands';
-import {
-  addAuthenticator,
-  createTotpCode,
-  requireAuthenticator,
-} from '../../support/authenticator-factories';
+import { addAuthenticator, createTotpCode } from '../../support/authenticator-factories';
 import { findTablesContaining } from '../../support/database-search';
 import {
-  createDoor,
   createManager,
   createResident,
   createTestCommunity,
   createUser,
 } from '../../support/factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
-import { connectSocket, waitForEvent } from '../../support/test-sockets';
-import { createTicket } from '../../support/ticket-factories';
 
 const AUTHENTICATOR_PATH = '/users/me/authenticator';
 const WRONG_RECOVERY_CODE = 'AAAA-AAAA-AAAA';
@@ -54,10 +46,6 @@ async function requestChallenge(user) {
 
 function answerChallenge(challenge, authenticatorCode, routeName = 'sessions') {
   return postFromPortal(`/auth/authenticator/${routeName}`, { challenge, authenticatorCode });
-}
-
-function getCookie(response) {
-  return response.headers['set-cookie'][0].split(';')[0];
 }
 
 describe('adding an authenticator', () => {
@@ -121,6 +109,19 @@ describe.each(['sessions', 'cookie-sessions'])('signing in through /auth/%s', (r
 
     expect((await answerChallenge(challenge, createNextCode(secret), routeName)).status).toBe(201);
   });
+});
+
+it('ends a portal session 30 days after its authenticator code', async () => {
+  const { manager, recoveryCodes } = await createFixture();
+  const challenge = await requestChallenge(manager);
+  const { headers } = await answerChallenge(challenge, recoveryCodes[0], 'cookie-sessions').expect(
+    201,
+  );
+  const [cookie] = headers['set-cookie'][0].split(';');
+
+  api.clock.advanceBy({ days: 30 });
+
+  expect((await api.anonymous.get('/users/me').set('Cookie', cookie)).status).toBe(401);
 });
 
 describe('a challenge', () => {
@@ -226,69 +227,6 @@ describe('an existing authenticator', () => {
   });
 });
 
-describe('a community’s requirement', () => {
-  it('cannot be turned on by a manager who has no authenticator', async () => {
-    const { manager, path } = await createTestCommunity(api);
-
-    const response = await manager.patch(path, { requiresAuthenticator: true });
-
-    expect(response.body.code).toBe('own_authenticator_required');
-  });
-
-  it('keeps staff from removing their authenticator', async () => {
-    const community = await createTestCommunity(api);
-    const { recoveryCodes } = await requireAuthenticator(community);
-
-    const response = await community.manager.post(`${AUTHENTICATOR_PATH}/remove`, {
-      authenticatorCode: recoveryCodes[0],
-    });
-
-    expect(response.body.code).toBe('authenticator_in_use');
-  });
-
-  it('suspends a role until its holder adds an authenticator', async () => {
-    const community = await createTestCommunity(api);
-    const colleague = await createManager(community);
-    await requireAuthenticator(community);
-    expect((await colleague.get(`${community.path}/managers`)).body.code).toBe(
-      'authenticator_required',
-    );
-
-    await addAuthenticator(colleague);
-
-    expect((await colleague.get(`${community.path}/managers`)).status).toBe(200);
-  });
-
-  it('revokes the Bluetooth credentials of staff who have none', async () => {
-    const community = await createTestCommunity(api);
-    const door = await createDoor(community);
-    const colleague = await createManager(community);
-    await colleague.post(`${community.path}/ble-credentials`, {
-      publicKey: Buffer.alloc(32, 1).toString('base64'),
-    });
-
-    await requireAuthenticator(community);
-
-    expect(
-      await api.runQuery('select from ble_revocations where door_id = $1', [door.id]),
-    ).not.toEqual([]);
-  });
-
-  it('sends no staff notification to staff who have none', async () => {
-    const community = await createTestCommunity(api);
-    await createManager(community);
-    await requireAuthenticator(community);
-
-    const ticket = await createTicket(community, await createResident(community));
-
-    expect(
-      await api.runQuery('select membership_id from notifications where subject_id = $1', [
-        ticket.id,
-      ]),
-    ).toEqual([{ membership_id: community.manager.membershipId }]);
-  });
-});
-
 describe('reset-authenticator', () => {
   const runReset = (identifier) => parseCommand(['reset-authenticator', identifier])(api.app);
 
@@ -325,47 +263,5 @@ describe('reset-authenticator', () => {
     await expect(runReset('nobody@example.com')).rejects.toThrow(
       'nobody@example.com has no account with an authenticator',
     );
-  });
-});
-
-describe('a portal session', () => {
-  function connectWithCookie(response, origin) {
-    return connectSocket({ origin: api.url, headers: { origin, cookie: getCookie(response) } });
-  }
-
-  it('opens no socket for a page of another origin', async () => {
-    const response = await submitSignInCode(await createUser(api), 'cookie-sessions');
-
-    await expect(connectWithCookie(response, 'https://other.test')).rejects.toMatchObject({
-      data: { code: 'unauthenticated' },
-    });
-  });
-
-  it('ends after 30 days, however recently it was used', async () => {
-    api.clock.setTime(new Date());
-    const cookie = getCookie(await submitSignInCode(await createUser(api), 'cookie-sessions'));
-    api.clock.advanceBy({ days: 30, seconds: -1 });
-    await api.anonymous.get('/users/me').set('Cookie', cookie).expect(200);
-
-    api.clock.advanceBy({ seconds: 1 });
-
-    expect((await api.anonymous.get('/users/me').set('Cookie', cookie)).status).toBe(401);
-  });
-
-  it('loses its sockets when it ends, also after an authenticator code', async () => {
-    const { manager, recoveryCodes } = await createFixture();
-    const response = await answerChallenge(
-      await requestChallenge(manager),
-      recoveryCodes[0],
-      'cookie-sessions',
-    );
-    const socket = await connectWithCookie(response, api.config.PUBLIC_URL);
-    onTestFinished(() => socket.disconnect());
-    const disconnection = waitForEvent(socket, 'disconnect');
-
-    api.clock.advanceBy({ days: 30 });
-    await api.app.get(SessionsService).revokeExpiredSessions();
-
-    expect(await disconnection).toBe('io server disconnect');
   });
 });

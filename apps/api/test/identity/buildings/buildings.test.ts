@@ -1,6 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createCsv } from '../../occupancy/roster-imports/roster-files';
+import { issueBleCredential } from '../../support/ble-credentials';
 import {
   createDoor,
   createResident,
@@ -10,6 +9,7 @@ import {
 import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../../support/key-factories';
 import { sendBeforeCommit } from '../../support/races';
+import { importRoster } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { connectSocket, waitForEvent } from '../../support/test-sockets';
 
@@ -112,10 +112,9 @@ describe('a name in another case and spacing', () => {
   });
 
   it('imports a roster into the existing building', async () => {
-    await community.manager
-      .post(`${community.path}/roster-imports`)
-      .field('options', JSON.stringify({ defaultBuilding: 'elm  COURT' }))
-      .attach('file', createCsv(['Unit,Name', '1,Ada Obi', '2,Bo Park']), 'roster.csv');
+    await importRoster(community, ['Unit,Name', '1,Ada Obi', '2,Bo Park'], {
+      defaultBuilding: 'elm  COURT',
+    });
 
     expect((await getBody('/households')).items).toMatchObject([
       { building: 'Elm Court', label: '1', residents: [{ displayName: 'Ada Obi' }] },
@@ -193,14 +192,12 @@ describe('a rename', () => {
   });
 
   it('revokes no Bluetooth credential', async () => {
-    const { resident, controller } = await createNorthLobby();
-    const publicKey = randomBytes(32).toString('base64');
-    await resident.post(`${community.path}/ble-credentials`, { publicKey }).expect(200);
+    const lobby = await createNorthLobby();
+    const credential = await issueBleCredential(lobby.resident, community, lobby);
 
     expect((await renameBuilding('North', 'Harbor')).status).toBe(200);
 
-    const { data } = await controller.socket.emitWithAck('ble:sync', { digest: null });
-    expect(data.configuration.revocations).toEqual([]);
+    expect(await credential.isRevoked()).toBe(false);
   });
 
   it('tells phones to reload their memberships', async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createBackup } from '../../support/backups';
 import { readAllTables } from '../../support/database-search';
@@ -8,7 +7,7 @@ import {
   createUnit,
   createUser,
 } from '../../support/factories';
-import { addResident } from '../../support/resident-factories';
+import { addResident, createEmail } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { startTestApi } from '../../support/test-api';
 import { TestClient } from '../../support/test-client';
@@ -17,10 +16,6 @@ const PATH = '/users/me/contact-changes';
 
 const api = await setUpTestApi();
 let phoneNumberCount = 0;
-
-function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 function createPhoneNumber() {
   phoneNumberCount += 1;

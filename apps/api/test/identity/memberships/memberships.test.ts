@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createResident, createTestCommunity } from '../../support/factories';
+import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
+import { issueKey, unlockWithKey } from '../../support/key-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { collectEvents, connectSocket } from '../../support/test-sockets';
 
@@ -46,4 +48,43 @@ it('tells a resident’s devices when their unit changes', async () => {
   await community.manager.patch(`${community.path}/units/${resident.unit.id}`, { floor: 7 });
 
   await expect.poll(() => updates.length).toBeGreaterThan(0);
+});
+
+describe('leaving a community', () => {
+  it('ends the resident’s taps', async () => {
+    const resident = await createResident(community);
+    const { door } = await createOnlineDoor(community);
+
+    await resident.delete(`${community.path}/membership`).expect(204);
+
+    expect((await tapDoor(resident, door)).status).toBe(404);
+  });
+
+  it('revokes the resident’s keys', async () => {
+    const resident = await createResident(community);
+    const { door } = await createOnlineDoor(community);
+    const key = await issueKey(resident, [door]);
+
+    await resident.delete(`${community.path}/membership`).expect(204);
+
+    expect((await unlockWithKey(key, door)).body.code).toBe('revoked');
+  });
+
+  it('keeps the account and its other communities', async () => {
+    const otherCommunity = await createTestCommunity(api);
+    const resident = await createResident(community);
+    await createResident(otherCommunity, { email: resident.email });
+
+    await resident.delete(`${community.path}/membership`).expect(204);
+
+    expect((await resident.get('/memberships')).body.items).toMatchObject([
+      { communityId: otherCommunity.id },
+    ]);
+  });
+
+  it('is refused for the last manager', async () => {
+    const { manager, path } = await createTestCommunity(api);
+
+    expect((await manager.delete(`${path}/membership`)).body.code).toBe('last_manager');
+  });
 });

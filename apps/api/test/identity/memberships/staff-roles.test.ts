@@ -1,5 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { requireAuthenticator } from '../../support/authenticator-factories';
+import { issueBleCredential } from '../../support/ble-credentials';
 import {
   createDoor,
   createMember,
@@ -8,7 +9,9 @@ import {
   createUnit,
   createUser,
 } from '../../support/factories';
+import { createOnlineDoor } from '../../support/fake-door-controller';
 import { fillPathParameters, listRegisteredRoutes } from '../../support/registered-routes';
+import { updateMember } from '../../support/resident-factories';
 import { getExpectedRoles } from '../../support/route-roles';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { collectEvents, connectSocket, waitForEvent } from '../../support/test-sockets';
@@ -27,8 +30,8 @@ const community = await createTestCommunity(api);
 const { manager, path } = community;
 await createUnit(community, { building: 'South' });
 await createDoor(community, { name: 'Gate' });
-const southDoor = await createDoor(community, { name: 'South lobby', building: 'South' });
-const officeDoor = await createDoor(community, { name: 'Office', audience: 'managers' });
+await createDoor(community, { name: 'South lobby', building: 'South' });
+await createDoor(community, { name: 'Office', audience: 'managers' });
 
 async function listAdmittedRoutes(member, communityId) {
   const admittedRoutes = [];
@@ -46,10 +49,6 @@ function listRoutesOfRoles(roles) {
   return memberRoutes
     .filter((route) => getExpectedRoles(route).some((role) => roles.includes(role)))
     .map(formatRoute);
-}
-
-function changeRole({ membershipId }, role) {
-  return manager.patch(`${path}/memberships/${membershipId}`, { role });
 }
 
 async function acceptInvite(user, role) {
@@ -158,23 +157,22 @@ describe('a staff invite', () => {
 });
 
 describe('a change of role', () => {
-  it('revokes the Bluetooth credentials of the doors that the new role lacks', async () => {
-    const member = await createMember(community, 'manager', { unit: await createUnit(community) });
-    const publicKey = Buffer.alloc(32, 1).toString('base64');
-    await member.post(`${path}/ble-credentials`, { publicKey }).expect(200);
-    await api.runQuery('delete from ble_revocations');
+  it.each([
+    ['managers', true],
+    ['all_residents', false],
+  ])(
+    'to concierge leaves a credential for a door of %s with isRevoked %s',
+    async (audience, expectedRevoked) => {
+      const otherCommunity = await createTestCommunity(api);
+      const member = await createMember(otherCommunity, 'manager');
+      const onlineDoor = await createOnlineDoor(otherCommunity, { audience });
+      const credential = await issueBleCredential(member, otherCommunity, onlineDoor);
 
-    await changeRole(member, 'concierge').expect(204);
+      await updateMember(otherCommunity, member, { role: 'concierge' }).expect(204);
 
-    const revocations = await api.runQuery(
-      `select door_id from ble_revocations
-       where grant_id = $1 or grant_id in (select id from ble_grants where membership_id = $1)`,
-      [member.membershipId],
-    );
-    const revokedDoorIds = revocations.map((row) => row.door_id);
-    expect(revokedDoorIds).toContain(officeDoor.id);
-    expect(revokedDoorIds).not.toContain(southDoor.id);
-  });
+      expect(await credential.isRevoked()).toBe(expectedRevoked);
+    },
+  );
 
   it('ends the ticket events on an open socket', async () => {
     const technician = await createMember(community, 'technician');
@@ -182,7 +180,7 @@ describe('a change of role', () => {
     onTestFinished(() => socket.disconnect());
     const ticketEvents = collectEvents(socket, 'ticket:update');
 
-    await changeRole(technician, 'concierge').expect(204);
+    await updateMember(community, technician, { role: 'concierge' }).expect(204);
     await createTicket(community, await createResident(community));
     // Events arrive in order, so a ticket event would precede this one.
     await Promise.all([
@@ -194,12 +192,11 @@ describe('a change of role', () => {
   });
 
   it('cannot make the last manager a concierge', async () => {
-    const { manager: onlyManager, path: otherPath } = await createTestCommunity(api);
+    const otherCommunity = await createTestCommunity(api);
 
-    const response = await onlyManager.patch(
-      `${otherPath}/memberships/${onlyManager.membershipId}`,
-      { role: 'concierge' },
-    );
+    const response = await updateMember(otherCommunity, otherCommunity.manager, {
+      role: 'concierge',
+    });
 
     expect(response.body.code).toBe('last_manager');
   });

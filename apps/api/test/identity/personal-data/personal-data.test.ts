@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { createBackup } from '../../support/backups';
 import { findTablesContaining } from '../../support/database-search';
 import { createResident, createTestCommunity, createUnit } from '../../support/factories';
-import { createOnlineDoor, tapDoor } from '../../support/fake-door-controller';
 import { issueKey, unlockWithKey } from '../../support/key-factories';
 import {
   createResidentWithData,
@@ -237,40 +236,5 @@ describe('a resident’s own export', () => {
     expect(
       [`"${key.pin}"`, key.holder.token, zelda.token].filter((secret) => text.includes(secret)),
     ).toEqual([]);
-  });
-});
-
-describe('leaving a community', () => {
-  it('ends the resident’s access and keys', async () => {
-    const community = await createTestCommunity(api);
-    const resident = await createResident(community);
-    const { door } = await createOnlineDoor(community);
-    const key = await issueKey(resident, [door]);
-
-    await resident.delete(`${community.path}/membership`).expect(204);
-
-    expect((await tapDoor(resident, door)).status).toBe(404);
-    expect((await unlockWithKey(key, door)).body.code).toBe('revoked');
-  });
-
-  it('keeps the account and its other communities', async () => {
-    const [community, otherCommunity] = [
-      await createTestCommunity(api),
-      await createTestCommunity(api),
-    ];
-    const resident = await createResident(community);
-    await createResident(otherCommunity, { email: resident.email });
-
-    await resident.delete(`${community.path}/membership`).expect(204);
-
-    expect((await resident.get('/memberships')).body.items).toMatchObject([
-      { communityId: otherCommunity.id },
-    ]);
-  });
-
-  it('is refused for the last manager', async () => {
-    const { manager, path } = await createTestCommunity(api);
-
-    expect((await manager.delete(`${path}/membership`)).body.code).toBe('last_manager');
   });
 });

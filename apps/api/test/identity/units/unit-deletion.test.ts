@@ -7,6 +7,7 @@ import {
   emailResident,
   joinWithCode,
   moveOut,
+  updateMember,
 } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
@@ -44,7 +45,7 @@ describe('deleting a unit', () => {
   it('is refused after its resident was transferred', async () => {
     const resident = await createResident(community);
     const { id: unitId } = await createUnit(community);
-    await manager.patch(`${path}/memberships/${resident.membershipId}`, { unitId });
+    await updateMember(community, resident, { unitId });
 
     expect((await deleteUnit(resident.unit)).body.code).toBe('unit_has_history');
   });

@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { listDirectoryNames } from '../../identity/memberships/kiosk-queries';
 import { createBackup } from '../../support/backups';
 import { findTablesContaining } from '../../support/database-search';
 import {
-  createDoor,
   createResident,
   createTestCommunity,
   createUnit,
@@ -10,6 +10,7 @@ import {
 } from '../../support/factories';
 import {
   addResident,
+  approvePendingRequest,
   createLetters,
   emailResident,
   getHousehold,
@@ -18,7 +19,6 @@ import {
   updateMember,
 } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
-import { createPairedKiosk } from '../../support/test-kiosks';
 
 const api = await setUpTestApi();
 const community = await createTestCommunity(api);
@@ -29,6 +29,15 @@ async function createAccountlessResident(input = undefined) {
   const hannah = await addResident(community, unit);
   const { body } = await manager.post(`${hannah.path}/membership`, input).expect(201);
   return { ...hannah, unit, membershipId: body.id };
+}
+
+async function createUnitCode({ unit }, role = 'resident') {
+  const { body } = await manager.post(`${community.path}/invites`, { role, unitId: unit.id });
+  return body.inviteCode;
+}
+
+async function createLetterCode({ unit }) {
+  return (await createLetters(community, { unitId: unit.id }))[0].inviteCode;
 }
 
 it('is a member of the unit, with the telephone number that the manager typed', async () => {
@@ -64,27 +73,62 @@ it.each([
   [{ listedInDirectory: true }, ['Hannah Weiss']],
 ])('with the input %j has the directory names %j', async (input, expectedNames) => {
   const { unit } = await createAccountlessResident(input);
-  const kiosk = await createPairedKiosk(manager, await createDoor(community));
 
-  const { body } = await kiosk.get('/kiosk/directory');
-
-  expect(body.units.find(({ id }) => id === unit.id).residentNames).toEqual(expectedNames);
+  expect(await listDirectoryNames(community, unit)).toEqual(expectedNames);
 });
 
-it.each([
-  ['an email invite', (hannah) => emailResident(community, hannah)],
-  [
-    'a letter',
-    async ({ unit }) => (await createLetters(community, { unitId: unit.id }))[0].inviteCode,
-  ],
-])('keeps the membership after joining with %s', async (_name, createCode) => {
+it('keeps the membership after joining with an email invite', async () => {
   const hannah = await createAccountlessResident();
 
-  const response = await joinWithCode(api, await createCode(hannah), {
+  const response = await joinWithCode(api, await emailResident(community, hannah));
+
+  expect(response.body.id).toBe(hannah.membershipId);
+});
+
+describe.each([
+  ['letter', createLetterCode],
+  ['code', createUnitCode],
+])('the unit’s %s', (_name, createCode) => {
+  it('gives the membership to a user with the listed email address', async () => {
+    const hannah = await createAccountlessResident();
+
+    const response = await joinWithCode(api, await createCode(hannah), { email: hannah.email });
+
+    expect(response.body.id).toBe(hannah.membershipId);
+  });
+
+  it('needs approval for the name alone', async () => {
+    const inviteCode = await createCode(await createAccountlessResident());
+
+    const response = await joinWithCode(api, inviteCode, { displayName: 'Hannah Weiss' });
+
+    expect(response.body.code).toBe('approval_required');
+  });
+
+  it('gives the membership to a user whom the manager approves as that person', async () => {
+    const hannah = await createAccountlessResident();
+    const user = await createUser(api, { displayName: 'Hannah Weiss' });
+    await user.post('/memberships', { inviteCode: await createCode(hannah) });
+
+    await approvePendingRequest(community, { residentId: hannah.id });
+
+    expect((await user.get('/memberships')).body.items).toMatchObject([
+      { id: hannah.membershipId },
+    ]);
+  });
+});
+
+it('keeps the membership from a namesake with a staff code for the unit', async () => {
+  const hannah = await createAccountlessResident();
+
+  await joinWithCode(api, await createUnitCode(hannah, 'concierge'), {
     displayName: 'Hannah Weiss',
   });
 
-  expect(response.body.id).toBe(hannah.membershipId);
+  expect((await getHousehold(community, hannah.unit)).members).toMatchObject([
+    { id: hannah.membershipId, hasAccount: false },
+    { role: 'concierge' },
+  ]);
 });
 
 it('takes their invite along in a transfer', async () => {

@@ -10,6 +10,7 @@ import {
   moveOut,
   updateMember,
 } from '../../support/resident-factories';
+import { importRoster } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 
 const api = await setUpTestApi();
@@ -103,10 +104,10 @@ it('makes imports skip a removed person who never joined', async () => {
 
   await manager.delete(hannah.path).expect(204);
 
-  const roster = `Building,Unit,Name,Email\nNorth,${unit.label},Hannah Weiss,${hannah.email}\n`;
-  const response = await manager
-    .post(`${path}/roster-imports`)
-    .attach('file', Buffer.from(roster), 'roster.csv');
+  const response = await importRoster(community, [
+    'Building,Unit,Name,Email',
+    `North,${unit.label},Hannah Weiss,${hannah.email}`,
+  ]);
   expect(response.body).toMatchObject({ addedResidentCount: 0 });
 });
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createTestCommunity, createUnit, createUser } from '../../support/factories';
 import {
   addResident,
+  approvePendingRequest,
   createLetters,
   getFutureInstant,
   joinWithCode,
@@ -20,13 +21,15 @@ async function createLetterCode(people) {
   return (await createLetters(community, { unitId: unit.id }))[0].inviteCode;
 }
 
+async function createDatedCode(unit) {
+  const input = { role: 'resident', unitId: unit.id, startsAt: tomorrow };
+  return (await manager.post(`${path}/invites`, input).expect(201)).body.inviteCode;
+}
+
 async function joinAsNewPerson(inviteCode) {
   const applicant = await createUser(api, { displayName: 'Noor Aziz' });
   await applicant.post('/memberships', { inviteCode }).expect(409);
-  const [request] = (await manager.get(`${path}/household-requests`)).body.items;
-  await manager
-    .post(`${path}/household-requests/${request.id}/decision`, { state: 'approved' })
-    .expect(200);
+  await approvePendingRequest(community, { isNewPerson: true });
   return (await applicant.get('/memberships')).body.items[0];
 }
 
@@ -47,14 +50,23 @@ describe('a new person who is approved after entering a letter’s code', () => 
   });
 });
 
-describe('a dated code, entered under the name of a resident without an account', () => {
+it('gives a new person who is approved after entering a dated code its date', async () => {
+  const unit = await createUnit(community);
+  const namesake = await addResident(community, unit, { displayName: 'Noor Aziz' });
+  await manager.post(`${namesake.path}/membership`).expect(201);
+
+  const membership = await joinAsNewPerson(await createDatedCode(unit));
+
+  expect(membership.startsAt).toBe(tomorrow);
+});
+
+describe('a dated code, entered with the address of a resident without an account', () => {
   async function joinAsAccountlessResident(fields) {
     const unit = await createUnit(community);
     const resident = await addResident(community, unit, fields);
     const accountless = (await manager.post(`${resident.path}/membership`).expect(201)).body;
-    const input = { role: 'resident', unitId: unit.id, startsAt: tomorrow };
-    const { inviteCode } = (await manager.post(`${path}/invites`, input).expect(201)).body;
-    const { body } = await joinWithCode(api, inviteCode, { displayName: resident.displayName });
+    const inviteCode = await createDatedCode(unit);
+    const { body } = await joinWithCode(api, inviteCode, { email: resident.email });
     return { accountless, membership: body };
   }
 

@@ -8,6 +8,7 @@ import {
 } from '../../support/factories';
 import {
   addResident,
+  approvePendingRequest,
   createLetters,
   emailResident,
   getHousehold,
@@ -67,6 +68,30 @@ it('does not invite a person who is listed after it', async () => {
 
   const { expectedResidents } = await getHousehold(community, unit);
   expect(expectedResidents.find(({ id }) => id === rosa.id).status).toBe('not_invited');
+});
+
+describe('a letter for a unit with nobody listed', () => {
+  async function enterLetterCode() {
+    const community = await createTestCommunity(api);
+    const [{ inviteCode }] = await createLetters(community, {
+      unitId: (await createUnit(community)).id,
+    });
+    return { community, inviteCode, response: await joinWithCode(api, inviteCode) };
+  }
+
+  it('needs approval', async () => {
+    const { response } = await enterLetterCode();
+
+    expect(response.body.code).toBe('approval_required');
+  });
+
+  it('is spent by the approval', async () => {
+    const { community, inviteCode } = await enterLetterCode();
+
+    await approvePendingRequest(community);
+
+    expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
+  });
 });
 
 describe('joining under an unlisted name', () => {
@@ -160,13 +185,5 @@ describe('a letter that a former manager printed', () => {
     const response = await joinWithCode(api, inviteCode, { displayName: 'Jonas Weiss' });
 
     expect(response.body.code).toBe('approval_required');
-  });
-
-  it('needs approval in a unit with nobody listed', async () => {
-    const community = await createTestCommunity(api);
-    const [letter] = await createLetters(community, { unitId: (await createUnit(community)).id });
-    await replaceManager(community);
-
-    expect((await joinWithCode(api, letter.inviteCode)).body.code).toBe('approval_required');
   });
 });

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ExpectedResidentsService } from '#occupancy/expected-residents/expected-residents.service';
 import { expectedResidents } from '#occupancy/expected-residents/expected-residents.tables';
 import { createResident, createTestCommunity, createUnit } from '../../support/factories';
+import { moveOut } from '../../support/resident-factories';
 import { importRoster, listUnitNames, previewRoster } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createWorkbookFromXml, listSkippedRows } from './roster-files';
@@ -29,13 +30,18 @@ const listStoredResidents = () =>
     .orderBy(expectedResidents.displayName);
 
 describe('a preview', () => {
-  it('lists the units and residents', async () => {
+  it('lists the units', async () => {
     const { body } = await previewRoster(community, LINES).expect(200);
 
     expect(body.units).toEqual([
       { building: 'Elm', label: '01', floor: 1, isNew: true },
       { building: 'Oak', label: '01', floor: null, isNew: true },
     ]);
+  });
+
+  it('lists the residents', async () => {
+    const { body } = await previewRoster(community, LINES).expect(200);
+
     expect(body.residents).toMatchObject([
       { building: 'Elm', unitLabel: '01', displayName: 'Ada Obi', email: 'ada@example.com' },
       { building: 'Elm', unitLabel: '01', displayName: 'Bo Park', email: null, phone: null },
@@ -162,8 +168,7 @@ describe('an import', () => {
 
   it('skips a person who was moved out in Foyer', async () => {
     const unit = await createUnit(community, { building: 'Elm', label: '01' });
-    const { membershipId } = await createResident(community, { unit, displayName: 'Ada Obi' });
-    await community.manager.delete(`${community.path}/memberships/${membershipId}`);
+    await moveOut(community, await createResident(community, { unit, displayName: 'Ada Obi' }));
 
     const { body } = await previewRoster(community, LINES);
 

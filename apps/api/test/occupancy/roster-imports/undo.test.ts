@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createResident, createTestCommunity, createUnit } from '../../support/factories';
+import { createBackup } from '../../support/backups';
+import { createTestCommunity, createUnit } from '../../support/factories';
 import { addResident, createLetters, joinWithCode } from '../../support/resident-factories';
 import { importRoster, listOccupants, listUnitNames } from '../../support/roster-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
@@ -53,18 +54,31 @@ describe('undoing an import', () => {
     expect(await listOccupants(community)).toEqual(['1/Cy Roy']);
   });
 
-  it('stops the letter of a unit that stays', async () => {
-    await createResident(community, {
-      unit: await createUnit(community, { building: 'Elm', label: '1' }),
+  describe('for a unit that stays', () => {
+    async function createImportWithLetter() {
+      await createUnit(community, { building: 'Elm', label: '1' });
+      const rosterImport = await createImport();
+      const [{ inviteCode }] = await createLetters(community);
+      return { rosterImport, inviteCode };
+    }
+
+    it('revokes its letter', async () => {
+      const { rosterImport, inviteCode } = await createImportWithLetter();
+
+      await undoImport(rosterImport).expect(200);
+
+      expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
     });
-    const rosterImport = await createImport();
-    const [letter] = await createLetters(community);
 
-    await undoImport(rosterImport).expect(200);
+    it('keeps its letter revoked after the restore of an older backup', async () => {
+      const { rosterImport, inviteCode } = await createImportWithLetter();
+      const backup = await createBackup(api);
+      await undoImport(rosterImport).expect(200);
 
-    expect((await joinWithCode(api, letter.inviteCode, { displayName: 'Ada Obi' })).body.code).toBe(
-      'invalid_invite_code',
-    );
+      await backup.restoreAndRecover();
+
+      expect((await joinWithCode(api, inviteCode)).body.code).toBe('invalid_invite_code');
+    });
   });
 
   it('does not find another community’s import', async () => {

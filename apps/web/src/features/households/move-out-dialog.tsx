@@ -2,6 +2,8 @@ import { useMoveOutHousehold } from '@foyer/api-client/households';
 import type { ExpectedResident, Member } from '@foyer/contracts/households';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
 import { hasMovedIn } from '@foyer/contracts/membership-period';
+import { isStaffRole } from '@foyer/contracts/users';
+import { Banner } from '@foyer/web-ui/banner';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { RadioGroup, type RadioOption } from '@foyer/web-ui/radio-group';
@@ -54,6 +56,7 @@ export function MoveOutDialog({
   });
   const listChosenIds = (group: { id: string }[]): string[] =>
     group.map(({ id }) => id).filter((id) => chosenIds.includes(id));
+  const includesStaff = members.some(({ id, role }) => chosenIds.includes(id) && isStaffRole(role));
 
   const { form, formProps, registerField } = useApiForm({
     schema: z.discriminatedUnion('timing', [
@@ -105,6 +108,11 @@ export function MoveOutDialog({
               />
             ))}
           </fieldset>
+        )}
+        {includesStaff && (
+          <Banner>
+            Staff keep their role and its doors. To end those too, remove them under Staff.
+          </Banner>
         )}
         <RadioGroup label="When" options={TIMING_OPTIONS} {...registerField('timing')} />
         {isScheduled && (

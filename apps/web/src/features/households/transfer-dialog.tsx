@@ -50,7 +50,7 @@ export function TransferDialog({
     schema: transferFormSchema,
     defaultValues: { unitId: '' },
     onSubmit: async ({ unitId }) => {
-      await updateMember.mutateAsync(member.endsAt ? { unitId, endsAt: null } : { unitId });
+      await updateMember.mutateAsync({ unitId });
       toast.success(`${name} was transferred`);
       onClose();
     },

@@ -29,7 +29,7 @@ const GROUPS: Group[] = [
   {
     bases: ['staff_member'],
     title: 'Staff who live here',
-    hint: 'Tick only those who have also stopped working here.',
+    hint: 'Tick those who have moved out. They keep their role.',
   },
   {
     bases: ['listed_elsewhere'],

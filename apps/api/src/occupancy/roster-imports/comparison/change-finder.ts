@@ -21,6 +21,7 @@ import {
   proposeContactChange,
   proposeMoveOut,
   proposeTransfer,
+  toStaffMoveOut,
 } from './proposals';
 import { createChangeId, type Proposal, type ProposedChange } from './proposed-change';
 
@@ -147,12 +148,8 @@ export class ChangeFinder {
   }
 
   private addMoveOut(person: CurrentResident, proposal: Proposal | undefined): void {
-    if (proposal && person.membership && isStaffRole(person.membership.role)) {
-      const effect = `${proposal.effect} This also ends their staff role.`;
-      this.addChange(person, { ...proposal, basis: 'staff_member', effect, isPreselected: false });
-    } else {
-      this.addChange(person, proposal);
-    }
+    const isStaff = person.membership && isStaffRole(person.membership.role);
+    this.addChange(person, proposal && isStaff ? toStaffMoveOut(proposal) : proposal);
   }
 
   private addChange(person: CurrentResident, proposal: Proposal | undefined): void {

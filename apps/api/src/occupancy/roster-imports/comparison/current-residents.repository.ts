@@ -1,6 +1,6 @@
 import type { Role } from '@foyer/contracts/users';
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
-import { hasNotMovedOut, memberships } from '#identity/memberships/memberships.tables';
+import { hasNotMovedOut, memberships, moveOutTime } from '#identity/memberships/memberships.tables';
 import type { Period } from '#identity/memberships/period-fields';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
@@ -46,7 +46,7 @@ export async function selectCurrentResidents(
       ...sharedSelection,
       displayName: memberships.nameOnRecord,
       startsAt: memberships.startsAt,
-      endsAt: memberships.endsAt,
+      endsAt: moveOutTime,
       membership: { id: memberships.id, role: memberships.role },
       account: { email: users.email, phone: users.phone },
     })

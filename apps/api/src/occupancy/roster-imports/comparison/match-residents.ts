@@ -1,5 +1,4 @@
-import { normalizeName } from '#occupancy/expected-residents/resident-matching';
-import type { Contact } from '../parsing/parse-contacts';
+import { hasSameContact, normalizeName } from '#occupancy/expected-residents/resident-matching';
 import type { ParsedRoster } from '../parsing/parse-roster';
 import { getUnitKey } from '../parsing/parse-unit';
 import type { ParsedResident, SkippedPerson } from '../parsing/roster-builder';
@@ -27,14 +26,8 @@ export function listNames({ displayName, listing }: CurrentResident): string[] {
   return [...new Set([displayName, listing?.displayName ?? displayName])];
 }
 
-function isSameContact(row: Contact, contact: Contact | null | undefined): boolean {
-  return Boolean(
-    (row.email && row.email === contact?.email) || (row.phone && row.phone === contact?.phone),
-  );
-}
-
 export function hasSharedContact({ account, listing }: CurrentResident, row: FileRow): boolean {
-  return isSameContact(row, account) || isSameContact(row, listing);
+  return hasSameContact(row, account) || hasSameContact(row, listing);
 }
 
 function findRowByName(person: CurrentResident, rows: FileRow[]): FileRow | undefined {
@@ -65,7 +58,7 @@ export function matchResidents(
       : rowsByUnitKey.get(getUnitKey('', unitLabel));
     const rows = rowsByUnitKey.get(getUnitKey(building, unitLabel)) ?? rowsWithoutBuilding ?? [];
     const row =
-      findRowByName(person, rows) ?? rows.find((item) => isSameContact(item, person.account));
+      findRowByName(person, rows) ?? rows.find((item) => hasSameContact(item, person.account));
     return { person, row };
   });
 }

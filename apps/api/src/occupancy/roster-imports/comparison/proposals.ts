@@ -60,6 +60,12 @@ export function proposeMoveOut(
   };
 }
 
+/** A rent roll often omits staff housing, so the move-out is never preselected. */
+export function toStaffMoveOut(moveOut: Proposal): Proposal {
+  const effect = `${moveOut.effect} That is only as a resident: they stay on the staff.`;
+  return { ...moveOut, basis: 'staff_member', effect, isPreselected: false };
+}
+
 /** A transfer gives another unit's doors, so a name alone never preselects it. */
 export function proposeTransfer(
   person: CurrentResident,

@@ -1,5 +1,6 @@
 import { createConflictError } from '#platform/errors/api-error';
 import { getUnitKey, type UnitName } from '../parsing/parse-unit';
+import { groupByKey } from './group-by-key';
 
 export interface ExistingUnit extends UnitName {
   id: string;
@@ -7,16 +8,12 @@ export interface ExistingUnit extends UnitName {
 
 /** Finds the community's units by the building and label that a file gives. */
 export class UnitIndex {
-  private readonly unitByKey = new Map<string, ExistingUnit>();
-  private readonly unitsByLabel = new Map<string, ExistingUnit[]>();
+  private readonly unitByKey: Map<string, ExistingUnit>;
+  private readonly unitsByLabel: Map<string, ExistingUnit[]>;
 
   constructor(units: ExistingUnit[]) {
-    for (const unit of units) {
-      this.unitByKey.set(getUnitKey(unit.building, unit.label), unit);
-      const unitsWithLabel = this.unitsByLabel.get(unit.label.toLowerCase()) ?? [];
-      unitsWithLabel.push(unit);
-      this.unitsByLabel.set(unit.label.toLowerCase(), unitsWithLabel);
-    }
+    this.unitByKey = new Map(units.map((unit) => [getUnitKey(unit.building, unit.label), unit]));
+    this.unitsByLabel = groupByKey(units, ({ label }) => label.toLowerCase());
   }
 
   hasExactMatch(building: string, label: string): boolean {

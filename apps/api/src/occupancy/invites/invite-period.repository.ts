@@ -6,9 +6,10 @@ import { getOnlyRow } from '#platform/database/get-only-row';
 import { expectedResidents } from '../expected-residents/expected-residents.tables';
 import { invites } from './invites.tables';
 
-/** From the first move-in of a letter's recipients to their last move-out. */
-export async function selectLetterPeriod({ orm }: Executor, inviteId: string): Promise<Period> {
-  const startsAt = sql`coalesce(${memberships.startsAt}, ${expectedResidents.startsAt}, '-infinity')`;
+/** From a code's date, or from the first move-in of a letter's recipients to their last move-out. */
+export async function selectInvitePeriod({ orm }: Executor, inviteId: string): Promise<Period> {
+  const startsAt = sql`coalesce(
+    ${invites.startsAt}, ${memberships.startsAt}, ${expectedResidents.startsAt}, '-infinity')`;
   const endsAt = sql`coalesce(${memberships.endsAt}, ${expectedResidents.endsAt}, 'infinity')`;
   const rows = await orm
     .select({
@@ -16,7 +17,7 @@ export async function selectLetterPeriod({ orm }: Executor, inviteId: string): P
       endsAt: sql`nullif(max(${endsAt}), 'infinity')`.mapWith(memberships.endsAt),
     })
     .from(invites)
-    .innerJoin(expectedResidents, sql`${expectedResidents.id} = any(${invites.recipientIds})`)
+    .leftJoin(expectedResidents, sql`${expectedResidents.id} = any(${invites.recipientIds})`)
     .leftJoin(memberships, eq(memberships.id, expectedResidents.membershipId))
     // isCurrentMembership also matches a recipient who has no membership.
     .where(and(eq(invites.id, inviteId), isCurrentMembership));
