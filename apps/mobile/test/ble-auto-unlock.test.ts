@@ -216,6 +216,31 @@ describe('beside a door', () => {
     expect(peripheral.pulseCount).toBe(1);
   });
 
+  it('does not open it again after an hour in which the app was not running', async () => {
+    const { adapters, central, peripheral } = await renderScanningApp();
+    jest.useFakeTimers();
+    await simulateAdvertising(central, 3000);
+    jest.setSystemTime(Date.now() + 3_600_000);
+
+    await relaunchInBackground(adapters);
+    await simulateAdvertising(central, 10_000);
+
+    expect(peripheral.pulseCount).toBe(1);
+  });
+
+  it('opens it right after a relaunch when the phone had left it before', async () => {
+    const { adapters, central, peripheral } = await renderScanningApp();
+    jest.useFakeTimers();
+    await simulateAdvertising(central, 3000);
+    jest.setSystemTime(Date.now() + 3_600_000);
+    await simulateAppState('active');
+
+    await relaunchInBackground(adapters);
+    await simulateAdvertising(central, 10_000);
+
+    expect(peripheral.pulseCount).toBe(2);
+  });
+
   it.each([
     [0, 1],
     [50, 2],

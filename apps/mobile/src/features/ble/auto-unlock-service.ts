@@ -127,7 +127,7 @@ export class AutoUnlockService {
     const wasMonitoring = this.monitoredDoors.length > 0;
     this.monitoredDoors = blocker ? [] : doors;
     if (this.monitoredDoors.length > 0) {
-      this.tracker.recordScanStart();
+      this.tracker.recordActiveScan();
       this.scanner.addListener(
         this.handleReading,
         doors.map(({ beacon }) => beacon.beaconUuid),

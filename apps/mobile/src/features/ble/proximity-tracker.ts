@@ -2,15 +2,13 @@ import type { CrashReporter } from '../../adapters/crash-reporter';
 import { readCooldowns, writeCooldowns } from './auto-unlock-storage';
 import * as rule from './proximity-rule';
 
-const SAVE_INTERVAL_MS = 5000;
-
 /** Holds the state of the proximity rule. Its cooldowns outlast a relaunch beside the door. */
 export class ProximityTracker {
   private state = rule.INITIAL_PROXIMITY_STATE;
-  private savedCooldowns = this.state.cooldowns;
-  private savedAtMs = 0;
+  private savedDoorIds: string | undefined;
   private isRestored = false;
-  private scanPausedAtMs: number | null = null;
+  /** Starts at 0, so that no time before this process's first scan counts as out of range. */
+  private scanPausedAtMs: number | null = 0;
 
   constructor(private readonly crashReporter: CrashReporter) {}
 
@@ -30,30 +28,42 @@ export class ProximityTracker {
     const atMs = Date.now();
     const { state, shouldUnlock } = rule.applySample(this.state, { doorId, rssi, atMs });
     this.state = state;
-    const isSaveDue = shouldUnlock || Math.abs(atMs - this.savedAtMs) >= SAVE_INTERVAL_MS;
-    if (isSaveDue && state.cooldowns !== this.savedCooldowns) {
-      this.savedCooldowns = state.cooldowns;
-      this.savedAtMs = atMs;
-      writeCooldowns(state.cooldowns).catch(this.crashReporter.reportError);
-    }
+    this.saveCooldowns();
     return shouldUnlock;
   }
 
   startCooldown(doorId: string): void {
     this.state = rule.startCooldown(this.state, doorId, Date.now());
+    this.saveCooldowns();
   }
 
   recordScanPause(): void {
+    this.saveCooldowns();
     this.scanPausedAtMs = Date.now();
   }
 
-  recordScanStart(): void {
-    if (this.scanPausedAtMs === null) return;
-    this.state = rule.excludeScanPause(this.state, this.scanPausedAtMs, Date.now());
-    this.scanPausedAtMs = null;
+  /** Call it also at each wake while the scan runs, which saves that the phone has left a door. */
+  recordActiveScan(): void {
+    if (this.scanPausedAtMs !== null) {
+      this.state = rule.excludeScanPause(this.state, this.scanPausedAtMs, Date.now());
+      this.scanPausedAtMs = null;
+    }
+    this.saveCooldowns();
   }
 
   resetDoor(doorId: string): void {
     this.state = rule.resetDoor(this.state, doorId);
+  }
+
+  /** Stores the cooldowns of the doors that are not armed, which is known only during a scan. */
+  private saveCooldowns(): void {
+    if (this.scanPausedAtMs !== null) return;
+    const cooldowns = Object.fromEntries(
+      Object.entries(this.state.cooldowns).filter(([doorId]) => !this.isDoorArmed(doorId)),
+    );
+    const doorIds = Object.keys(cooldowns).join();
+    if (doorIds === this.savedDoorIds) return;
+    this.savedDoorIds = doorIds;
+    writeCooldowns(cooldowns).catch(this.crashReporter.reportError);
   }
 }
