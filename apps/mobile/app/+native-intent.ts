@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '../src/features/invites/pending-invite';
+export { redirectSystemPath } from '../src/navigation/system-links';

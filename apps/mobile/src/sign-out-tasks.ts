@@ -5,6 +5,7 @@ import { resetSelection } from './features/memberships/selection-store';
 import { clearNotifications } from './features/notifications/clear-notifications';
 import { resetRingPhoneChoice } from './features/ringing/ring-phone-store';
 import { clearDoorShortcuts } from './features/shortcuts/door-usage-store';
+import { markOriginsStale } from './features/smart-home/origin-store';
 import { clearCalls } from './features/visits/call-store';
 
 type SignOutTask = (adapters: Adapters) => void | Promise<void>;
@@ -21,6 +22,7 @@ export const SIGN_OUT_TASKS: SignOutTask[] = [
   clearNotifications,
   clearBleData,
   clearCalls,
+  markOriginsStale,
   ({ cookieStore }) => cookieStore.clearCookies(),
   ({ fileSharer }) => fileSharer.deleteSharedFiles(),
 ];

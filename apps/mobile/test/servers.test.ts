@@ -1,13 +1,18 @@
 import { buildAppInviteLink } from '@foyer/contracts/invite-links';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
-import { redirectSystemPath } from '../src/features/invites/pending-invite';
+import { screen } from '@testing-library/react-native';
 import { parseServerOrigin } from '../src/features/servers/server-address';
 import releasedStorage from './fixtures/storage-0.1.0.json';
 import { createUser } from './support/factories';
 import { scanQrCode } from './support/fake-qr-scanner';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
-import { launchApp, relaunchApp, relaunchAppWithLink, waitForTabs } from './support/launch-app';
+import {
+  launchApp,
+  relaunchApp,
+  relaunchAppWithLink,
+  simulateLink,
+  waitForTabs,
+} from './support/launch-app';
 import { createFakeApp, renderApp } from './support/render-app';
 
 const FIXED_ORIGIN = 'https://foyer.test';
@@ -52,8 +57,7 @@ async function signInToMaple(options) {
 }
 
 function openAppLink(origin) {
-  const path = buildAppInviteLink({ origin, inviteCode: INVITE_CODE });
-  return act(async () => redirectSystemPath({ path }));
+  return simulateLink(buildAppInviteLink({ origin, inviteCode: INVITE_CODE }));
 }
 
 function listOrigins(requests) {

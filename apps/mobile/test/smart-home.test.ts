@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createCommunity, createManagerMembership, createMembership } from './support/factories';
+import {
+  createCommunity,
+  createManagerMembership,
+  createMembership,
+  createUser,
+} from './support/factories';
 import { createPage } from './support/fake-api';
 import { enterText, fireViewEvent, pressButton, toggleSwitch } from './support/interactions';
+import { openRoute, relaunchApp, waitForTabs } from './support/launch-app';
 import { renderApp } from './support/render-app';
 
 const SMART_HOME_URL = 'https://home.example.com/alder';
@@ -61,7 +67,7 @@ describe('the Smart home tab', () => {
 
   it('goes back in the page’s history', async () => {
     await openSmartHome();
-    await fireViewEvent('web-view', 'historyChange', true);
+    await fireViewEvent('web-view', 'navigate', { url: SMART_HOME_URL, canGoBack: true });
 
     await pressButton('Previous page');
 
@@ -72,6 +78,60 @@ describe('the Smart home tab', () => {
     await openSmartHome({ smartHomeUrl: null });
 
     expect(await screen.findByText('Not connected yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the page’s storage', () => {
+  async function visitSignInPage() {
+    const app = await openSmartHome();
+    await fireViewEvent('web-view', 'navigate', { url: 'https://login.example.com/form' });
+    app.adapters.WebStorageEraser.erasedOrigins = [];
+    return app;
+  }
+
+  async function reopenSmartHome() {
+    await waitForTabs();
+    await openRoute('/smart-home');
+    await screen.findByTestId('web-view');
+  }
+
+  it('is erased for the next account, at every visited origin', async () => {
+    const { adapters, api, socket } = await visitSignInPage();
+    await socket.simulateRejectedToken();
+    await relaunchApp(adapters);
+    api.setReply('POST /auth/codes', { channel: 'email', identifier: 'marco@example.com' });
+    api.setReply('POST /auth/sessions', { token: 'next-token', user: createUser() });
+    await enterText('Email or phone number', 'marco@example.com');
+    await pressButton('Continue');
+    await enterText('6-digit code', '123456');
+
+    await reopenSmartHome();
+
+    expect(adapters.WebStorageEraser.erasedOrigins).toEqual([
+      'https://home.example.com',
+      'https://login.example.com',
+    ]);
+  });
+
+  it('is kept for the same account after a restart', async () => {
+    const { adapters } = await visitSignInPage();
+    await relaunchApp(adapters);
+
+    await reopenSmartHome();
+
+    expect(adapters.WebStorageEraser.erasedOrigins).toEqual([]);
+  });
+
+  it('is erased before the page loads', async () => {
+    await renderApp({
+      path: '/smart-home',
+      memberships: createMemberships(),
+      adapters: { WebStorageEraser: () => null },
+    });
+
+    await screen.findByLabelText('Loading');
+
+    expect(screen.queryByTestId('web-view')).toBeNull();
   });
 });
 

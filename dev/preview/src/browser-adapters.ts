@@ -18,7 +18,7 @@ import { browserNotificationCenter } from './notification-center';
 import { browserQrScanner } from './qr-scanner';
 import { browserSecureStorage } from './secure-storage';
 import { BrowserVideoPlayer } from './video-player';
-import { BrowserWebView } from './web-view';
+import { BrowserWebView, InertWebStorageEraser } from './web-view';
 
 export function createBrowserAdapters(): Adapters {
   return {
@@ -49,6 +49,7 @@ export function createBrowserAdapters(): Adapters {
     secureStorage: browserSecureStorage,
     InlinePicker: BrowserInlinePicker,
     VideoPlayer: BrowserVideoPlayer,
+    WebStorageEraser: InertWebStorageEraser,
     WebView: BrowserWebView,
   };
 }

@@ -22,6 +22,6 @@ export const inertForegroundService: ForegroundService = {
 
 export const inertLauncherShortcuts: LauncherShortcuts = {
   setShortcuts: async () => {},
-  getLaunchPress: async () => undefined,
+  getLatestPress: () => undefined,
   addPressListener: () => () => {},
 };

@@ -18,6 +18,7 @@ import type { NotificationCenter } from './notification-center';
 import type { QrScanner } from './qr-scanner';
 import type { SecureStorage } from './secure-storage';
 import type { VideoPlayerProps } from './video-player';
+import type { WebStorageEraserProps } from './web-storage-eraser';
 import type { WebViewProps } from './web-view';
 
 /** Device capabilities and outside services. Each entry point passes its own to AppRoot. */
@@ -42,6 +43,7 @@ export interface Adapters {
   secureStorage: SecureStorage;
   InlinePicker: ComponentType<InlinePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  WebStorageEraser: ComponentType<WebStorageEraserProps>;
   WebView: ComponentType<WebViewProps>;
 }
 

@@ -21,6 +21,7 @@ import { registerNotifyKitHandlers } from './notify-kit';
 import { nativeQrScanner } from './qr-scanner';
 import { nativeSecureStorage } from './secure-storage';
 import { NativeVideoPlayer } from './video-player';
+import { NativeWebStorageEraser } from './web-storage-eraser';
 import { NativeWebView } from './web-view';
 
 export function createNativeAdapters(): Adapters {
@@ -47,6 +48,7 @@ export function createNativeAdapters(): Adapters {
     secureStorage: nativeSecureStorage,
     InlinePicker: NativeInlinePicker,
     VideoPlayer: NativeVideoPlayer,
+    WebStorageEraser: NativeWebStorageEraser,
     WebView: NativeWebView,
   };
 }

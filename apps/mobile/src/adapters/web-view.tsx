@@ -15,7 +15,7 @@ export interface WebViewProps {
   /** Android also calls it for a page that has failed. */
   onLoad: () => void;
   onError: () => void;
-  onHistoryChange: (canGoBack: boolean) => void;
+  onNavigate: (page: { url: string; canGoBack: boolean }) => void;
 }
 
 export function NativeWebView({
@@ -23,7 +23,7 @@ export function NativeWebView({
   url,
   onLoad,
   onError,
-  onHistoryChange,
+  onNavigate,
 }: WebViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
@@ -43,7 +43,7 @@ export function NativeWebView({
       }}
       onContentProcessDidTerminate={() => webViewRef.current?.reload()}
       onRenderProcessGone={onError}
-      onNavigationStateChange={({ canGoBack }) => onHistoryChange(canGoBack)}
+      onNavigationStateChange={onNavigate}
     />
   );
 }

@@ -4,7 +4,7 @@ import { Alert } from 'react-native';
 import { FakeBleCentral } from './fake-ble-central';
 import { createFakeCallMedia } from './fake-call-media';
 import { createFakeFileUploader, createFakeMediaPicker } from './fake-media';
-import { FakeVideoPlayer, FakeWebView } from './fake-media-views';
+import { createFakeWebStorageEraser, FakeVideoPlayer, FakeWebView } from './fake-media-views';
 import { createFakeNotificationCenter } from './fake-notification-center';
 import { createFakeQrScanner } from './fake-qr-scanner';
 import {
@@ -59,6 +59,7 @@ export function createFakeDeviceAdapters() {
     secureStorage: createFakeSecureStorage(),
     InlinePicker: NativeInlinePicker,
     VideoPlayer: FakeVideoPlayer,
+    WebStorageEraser: createFakeWebStorageEraser(),
     WebView: FakeWebView,
   };
 }

@@ -4,11 +4,12 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 import { AppRoot } from '../../src/app-root';
 import { writeSession } from '../../src/features/auth/session-storage';
 import { useSessionStore } from '../../src/features/auth/session-store';
 import { setPendingInvite } from '../../src/features/invites/pending-invite';
+import { useWebOriginStore } from '../../src/features/smart-home/origin-store';
 import { clearCalls } from '../../src/features/visits/call-store';
 import { startRuntime } from '../../src/runtime';
 import { SIGN_OUT_TASKS } from '../../src/sign-out-tasks';
@@ -27,6 +28,7 @@ async function terminateApp() {
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await Promise.all(SIGN_OUT_TASKS.map((runTask) => runTask(createFakeDeviceAdapters())));
   useSessionStore.setState(useSessionStore.getInitialState());
+  useWebOriginStore.setState(useWebOriginStore.getInitialState());
   await AsyncStorage.multiSet(storedEntries);
 }
 
@@ -74,6 +76,11 @@ export async function relaunchAppWithLink(adapters, url) {
     getLinkingURL.mockReturnValue(null);
     Linking.getInitialURL.mockResolvedValue(null);
   }
+}
+
+/** A link from outside that reaches the running app. */
+export async function simulateLink(url) {
+  await act(async () => DeviceEventEmitter.emit('url', { url }));
 }
 
 export async function waitForTabs() {

@@ -57,7 +57,8 @@ jest.mock('expo-splash-screen', () => ({
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `foyer://${path}`,
-  addEventListener: () => ({ remove: () => {} }),
+  addEventListener: (type, listener) =>
+    require('react-native').DeviceEventEmitter.addListener(type, listener),
   getLinkingURL: jest.fn(() => null),
   openURL: jest.fn(async () => true),
 }));

@@ -11,13 +11,16 @@ import { useSelectionStore } from '../memberships/selection-store';
 import { useRingPhoneStore } from '../ringing/ring-phone-store';
 import { SERVER_ORIGIN_KEY } from '../servers/server-selection';
 import { useDoorUsageStore } from '../shortcuts/door-usage-store';
+import { useWebOriginStore, WEB_ORIGINS_KEY } from '../smart-home/origin-store';
 import { revokeEndedSessions } from './session-revocation';
 import { queueSessionRevocation, readSession, writeSession } from './session-storage';
 import { useServerOrigin, useSessionStore, useSessionToken } from './session-store';
 
+const RETAINED_KEYS = [SERVER_ORIGIN_KEY, WEB_ORIGINS_KEY];
+
 async function clearAsyncStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key !== SERVER_ORIGIN_KEY));
+  await AsyncStorage.multiRemove(keys.filter((key) => !RETAINED_KEYS.includes(key)));
 }
 
 /** A step that fails is reported and does not stop the others. */
@@ -42,6 +45,7 @@ export async function restoreSession(adapters: Adapters): Promise<void> {
       useSelectionStore.persist.rehydrate(),
       useRingPhoneStore.persist.rehydrate(),
       useDoorUsageStore.persist.rehydrate(),
+      useWebOriginStore.persist.rehydrate(),
     ]);
     const origin = adapters.apiTransport.fixedOrigin ?? session?.origin ?? selectedOrigin;
     const token =

@@ -15,14 +15,7 @@ export function setPendingInvite(invite: ServerInvite | null): void {
   usePendingInviteStore.setState({ invite });
 }
 
-/**
- * Expo Router passes it each link from outside the app, and opens the returned path. An invite has
- * no route, because its screen depends on the server and the account.
- */
-export function redirectSystemPath({ path }: { path: string }): string | null {
-  const query = APP_INVITE_LINK_PATTERN.exec(path)?.[1];
-  const invite = parseInviteLink(new URLSearchParams(query).get('link') ?? '');
-  if (!invite) return path;
-  setPendingInvite(invite);
-  return null;
+export function parseAppInviteLink(url: string): ServerInvite | null {
+  const query = APP_INVITE_LINK_PATTERN.exec(url)?.[1];
+  return parseInviteLink(new URLSearchParams(query).get('link') ?? '');
 }

@@ -6,6 +6,7 @@ import { useLingui } from '@lingui/react';
 import { router, useNavigationContainerRef, useSegments } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
+import { isTabPath } from '../../navigation/tab-paths';
 import {
   canSwitchView,
   useActiveView,
@@ -17,8 +18,6 @@ import { clearTappedNotification } from './tap-store';
 
 type Step =
   'wait_for_routes' | 'discard_tap' | 'close_screens' | 'switch_selection' | 'open_subject';
-
-const TAB_ROUTE_PATTERN = /^\/(community|entry-photos|keys|maintenance|perks|posts|tickets)?(\?|$)/;
 
 function useNextStep(notification: Notification): Step {
   const { communityId, role: view } = notification;
@@ -32,8 +31,7 @@ function useNextStep(notification: Notification): Step {
   const isViewSelected = activeView === view || !canSwitchView(membership);
   const areTabsShown = segments.includes('(tabs)');
   if (membership.communityId === communityId && isViewSelected) {
-    // Navigating to a tab from a screen above the tabs would push a second tab navigator.
-    const opensTab = TAB_ROUTE_PATTERN.test(String(getSubjectRoute(notification)));
+    const opensTab = isTabPath(String(getSubjectRoute(notification)));
     return opensTab && !areTabsShown ? 'close_screens' : 'open_subject';
   }
   // A form that refuses to close delays the switch, so that it never submits to another community.

@@ -4,6 +4,7 @@ import { i18n } from '@foyer/contracts/i18n';
 import { showToast } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
+import type { ShortcutPress } from '../../adapters/launcher-shortcuts';
 import { getDoorActivity } from '../doors/door-activity-store';
 import { useDoorTap } from '../doors/use-door-tap';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -12,18 +13,34 @@ import { useShortcutToken } from './use-shortcut-token';
 
 /** Neither system's launcher shows more. */
 const MAX_SHORTCUT_COUNT = 4;
+/** Covers a slow cold start. Later, the resident may no longer be at the door. */
+const MAX_PRESS_AGE_MS = 10_000;
+
+interface ShortcutUnlockProps {
+  door: Door;
+  pressedAtMs: number;
+  /** Must unmount the component, so that no remount repeats the tap. */
+  onStart: () => void;
+}
 
 /** Taps `door` once. A toast gives the result, since its tile may not be on screen. */
-function ShortcutUnlock({ door, onFinish }: { door: Door; onFinish: () => void }): null {
+function ShortcutUnlock({ door, pressedAtMs, onStart }: ShortcutUnlockProps): null {
   const tapDoor = useDoorTap(door);
 
   const unlockDoor = useEffectEvent(async (): Promise<void> => {
+    onStart();
+    if (Date.now() - pressedAtMs > MAX_PRESS_AGE_MS) {
+      showToast(
+        'error',
+        i18n.t('That took too long. Tap {doorName} to open it.', { doorName: door.name }),
+      );
+      return;
+    }
     await tapDoor();
     const activity = getDoorActivity(door.id);
     if (activity?.status === 'open')
       showToast('success', i18n.t('{doorName} is open', { doorName: door.name }));
     if (activity?.status === 'failed') showToast('error', activity.reason);
-    onFinish();
   });
 
   useEffect(() => void unlockDoor(), []);
@@ -35,10 +52,9 @@ export function DoorShortcuts(): ReactElement | null {
   const { launcherShortcuts, crashReporter } = useAdapters();
   const { data: doors } = useDoors(useCurrentMembership().communityId);
   const tapCounts = useDoorUsageStore((state) => state.tapCountsByDoorId);
-  const [pressedDoor, setPressedDoor] = useState<Door>();
-  const token = useShortcutToken((doorId) =>
-    setPressedDoor(doors?.find((door) => door.id === doorId)),
-  );
+  const [press, setPress] = useState<ShortcutPress>();
+  const token = useShortcutToken(setPress);
+  const pressedDoor = doors?.find((door) => door.id === press?.id);
 
   useEffect(() => {
     function updateShortcuts(): void {
@@ -58,12 +74,13 @@ export function DoorShortcuts(): ReactElement | null {
     return i18n.on('change', updateShortcuts);
   }, [doors, tapCounts, token, launcherShortcuts, crashReporter]);
 
-  if (!pressedDoor) return null;
+  if (!press || !pressedDoor) return null;
   return (
     <ShortcutUnlock
-      key={pressedDoor.id}
+      key={press.token}
       door={pressedDoor}
-      onFinish={() => setPressedDoor(undefined)}
+      pressedAtMs={press.pressedAtMs}
+      onStart={() => setPress(undefined)}
     />
   );
 }

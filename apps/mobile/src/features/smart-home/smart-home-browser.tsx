@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/adapters';
 import type { WebViewHandle } from '../../adapters/web-view';
 import { useIsOffline } from '../../api/connectivity';
+import { markOriginCurrent, useOriginToErase } from './origin-store';
 
 interface SmartHomeBrowserProps {
   url: string;
@@ -25,7 +26,8 @@ interface SmartHomeBrowserProps {
 
 export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProps): ReactElement {
   const { i18n } = useLingui();
-  const { WebView } = useAdapters();
+  const { WebStorageEraser, WebView } = useAdapters();
+  const originToErase = useOriginToErase(url);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -77,13 +79,25 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
           enabled={Platform.OS === 'android'}
           style={styles.page}
         >
-          <WebView
-            ref={webViewRef}
-            url={url}
-            onLoad={() => setHasLoaded(true)}
-            onError={() => setHasFailed(true)}
-            onHistoryChange={setHasHistory}
-          />
+          {originToErase ? (
+            <WebStorageEraser
+              key={originToErase}
+              origin={originToErase}
+              onErase={() => markOriginCurrent(originToErase)}
+              onError={() => setHasFailed(true)}
+            />
+          ) : (
+            <WebView
+              ref={webViewRef}
+              url={url}
+              onLoad={() => setHasLoaded(true)}
+              onError={() => setHasFailed(true)}
+              onNavigate={(page) => {
+                markOriginCurrent(page.url);
+                setHasHistory(page.canGoBack);
+              }}
+            />
+          )}
           {!hasLoaded && (
             <View style={[styles.content, styles.placeholder]}>
               <SkeletonCards />

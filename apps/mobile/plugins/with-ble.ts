@@ -1,7 +1,8 @@
-const { withAndroidManifest, withPlugins } = require('expo/config-plugins');
+import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withPlugins } from 'expo/config-plugins';
 
 /** react-native-ble-plx repeats expo-location's permissions with a conflicting maxSdkVersion. */
-function withoutDuplicateLocationPermissions(config) {
+function withoutDuplicateLocationPermissions(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(config, (manifestConfig) => {
     const { manifest } = manifestConfig.modResults;
     manifest['uses-permission-sdk-23'] = (manifest['uses-permission-sdk-23'] ?? []).filter(
@@ -11,8 +12,10 @@ function withoutDuplicateLocationPermissions(config) {
   });
 }
 
-/** @type {import('expo/config-plugins').ConfigPlugin<Record<string, string>>} */
-module.exports = function withBle(config, usageDescriptions) {
+export default function withBle(
+  config: ExpoConfig,
+  usageDescriptions: Record<string, string>,
+): ExpoConfig {
   return withPlugins(config, [
     // Manifest changes run in reverse order, so this one sees those of the libraries.
     withoutDuplicateLocationPermissions,
@@ -35,4 +38,4 @@ module.exports = function withBle(config, usageDescriptions) {
       },
     ],
   ]);
-};
+}
