@@ -94,9 +94,6 @@ export function getLockdownChanges(
 function validateHold(door: DoorWithController, { endsAt }: DoorOverride, now: Date): void {
   if (!door.isContinuousDuty)
     throw createConflictError(CONTINUOUS_DUTY_CODE, CONTINUOUS_DUTY_REASON);
-  if (getDoorStatus(door, now).state === 'locked_down') {
-    throw createConflictError('locked_down', 'End the lockdown before you hold this door open');
-  }
   if (!endsAt) throw createFieldError('endsAt', 'Choose when the door locks again');
   if (new Date(endsAt) > addHours(now, MAX_HOLD_DURATION_HOURS)) {
     throw createFieldError(
@@ -118,6 +115,9 @@ export function getModeChanges(
       'mode_changed',
       'This door has just changed. Check it and try again.',
     );
+  }
+  if (currentMode === 'locked_down' && (input.mode === 'held_open' || input.mode === 'closed')) {
+    throw createConflictError('locked_down', 'End this door’s lockdown first');
   }
   const endsAt = input.endsAt ? new Date(input.endsAt) : null;
   if (endsAt && endsAt <= now) throw createFieldError('endsAt', 'This time has already passed');

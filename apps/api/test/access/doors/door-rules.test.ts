@@ -201,6 +201,13 @@ describe('a lockdown', () => {
     );
   });
 
+  it.each(['held_open', 'closed'])('is not ended by the mode %s', async (mode) => {
+    const { setMode } = await createFixture({ isContinuousDuty: true });
+    await setMode({ mode: 'locked_down' });
+
+    expect((await setMode({ mode, endsAt: IN_ONE_HOUR })).body.code).toBe('locked_down');
+  });
+
   it('shows its note on the kiosk', async () => {
     const { manager, door, setMode } = await createFixture();
     const kiosk = await createPairedKiosk(manager, door);
