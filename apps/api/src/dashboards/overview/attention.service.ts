@@ -1,3 +1,5 @@
+import { getKeyState } from '@foyer/contracts/key-period';
+import { isValidKeyState } from '@foyer/contracts/key-state';
 import { type Attention, type Move, OVERVIEW_DAY_COUNT } from '@foyer/contracts/overview';
 import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns/subDays';
@@ -38,11 +40,14 @@ export class AttentionService {
         alertedAt: alert.alertedAt.toISOString(),
       })),
       moves: await this.listMoves(communityId, getCalendarDay(now, timezone)),
-      endingPasses: passes.map((pass) => ({
-        id: pass.id,
-        holderName: pass.holderName,
-        endsAt: getEffectiveEnd(pass, timezone).toISOString(),
-      })),
+      // SQL cannot tell that a weekly pass is past its last period.
+      endingPasses: passes
+        .filter((pass) => isValidKeyState(getKeyState(pass, timezone, now)))
+        .map((pass) => ({
+          id: pass.id,
+          holderName: pass.holderName,
+          endsAt: getEffectiveEnd(pass, timezone).toISOString(),
+        })),
     };
   }
 

@@ -53,6 +53,18 @@ it('lists a pass only when it is about to end', async () => {
   ]);
 });
 
+it('omits a weekly pass after its last period', async () => {
+  await issuePass(community.manager, [await createDoor(community)], {
+    startsAt: '2027-03-01T17:00:00Z',
+    endsAt: '2027-03-21T17:00:00Z',
+    weeklyHours: { weekdays: ['mon'], startTime: '10:00', endTime: '12:00' },
+  });
+
+  api.clock.setTime('2027-03-16T17:00:00Z');
+
+  expect((await getAttention()).endingPasses).toEqual([]);
+});
+
 it('holds nothing of another community', async () => {
   const resident = await createResident(community);
   await createTicket(community, resident);
