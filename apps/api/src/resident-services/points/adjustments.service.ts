@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { createConflictError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { findAdjustment } from './points.repository';
@@ -36,62 +36,58 @@ export class AdjustmentsService {
 
   async adjustPoints(manager: MemberPrincipal, input: AdjustPointsInput): Promise<PointsEntry> {
     const { userId } = await this.points.getBalance(manager.communityId, input.membershipId);
-    try {
-      return await this.createAdjustment(manager, userId, input);
-    } catch (error) {
-      // A repeated requestId always fails: on the balance, or on points_entries_ref_unique.
-      const firstEntry = await findAdjustment(this.database, input);
-      if (!firstEntry) throw error;
-      if (firstEntry.delta !== input.delta) {
+    return this.database.runTransaction(async (transaction) => {
+      await lockMembership(transaction, { membershipId: input.membershipId });
+      const earlierEntry = await findAdjustment(transaction, input);
+      if (!earlierEntry) return this.createAdjustment(transaction, manager, userId, input);
+      if (earlierEntry.delta !== input.delta) {
         throw createConflictError(
           'request_id_reused',
           'This adjustment was already saved with a different number of points',
         );
       }
-      return toPointsEntry(firstEntry, userId);
-    }
+      return toPointsEntry(earlierEntry, userId);
+    });
   }
 
-  private createAdjustment(
+  private async createAdjustment(
+    transaction: Transaction,
     manager: MemberPrincipal,
     userId: string,
     { requestId, membershipId, delta, note }: AdjustPointsInput,
   ): Promise<PointsEntry> {
     const { communityId } = manager;
-    return this.database.runTransaction(async (transaction) => {
-      await lockMembership(transaction, { membershipId });
-      const entry = await this.points.addEntry(
-        transaction,
-        { userId, membershipId, communityId },
-        {
-          delta,
-          reason: 'adjust',
-          refId: requestId,
-          description: note,
-          adjustedByUserId: manager.userId,
-        },
-      );
-      await this.notifications.notifyMembers(
-        transaction,
-        {
-          communityId,
-          role: 'resident',
-          membershipIds: [membershipId],
-          excludedUserId: manager.userId,
-        },
-        {
-          type: 'reward',
-          title: getNotificationTitle(delta),
-          body: note,
-          subject: { kind: 'points', id: entry.id },
-        },
-      );
-      await this.audit.recordEvent(transaction, manager, {
-        action: 'points.adjusted',
-        subject: { membershipId },
-        after: { points: delta, note },
-      });
-      return entry;
+    const entry = await this.points.addEntry(
+      transaction,
+      { userId, membershipId, communityId },
+      {
+        delta,
+        reason: 'adjust',
+        refId: requestId,
+        description: note,
+        adjustedByUserId: manager.userId,
+      },
+    );
+    await this.notifications.notifyMembers(
+      transaction,
+      {
+        communityId,
+        role: 'resident',
+        membershipIds: [membershipId],
+        excludedUserId: manager.userId,
+      },
+      {
+        type: 'reward',
+        title: getNotificationTitle(delta),
+        body: note,
+        subject: { kind: 'points', id: entry.id },
+      },
+    );
+    await this.audit.recordEvent(transaction, manager, {
+      action: 'points.adjusted',
+      subject: { membershipId },
+      after: { points: delta, note },
     });
+    return entry;
   }
 }

@@ -58,32 +58,27 @@ export class RedemptionsService {
     private readonly points: PointsService,
   ) {}
 
-  async redeemReward(
+  redeemReward(
     member: MemberPrincipal,
     rewardId: string,
     input: RedeemRewardInput,
   ): Promise<Redemption> {
-    try {
-      return await this.database.runTransaction(async (transaction) => {
-        await lockMembership(transaction, member);
-        return this.createRedemption(transaction, member, rewardId, input);
-      });
-    } catch (error) {
-      // A repeated requestId always fails: on the reward's state, or on redemptions_request_unique.
-      const firstRedemption = await repository.findRedemptionByRequest(
-        this.database,
+    return this.database.runTransaction(async (transaction) => {
+      await lockMembership(transaction, member);
+      const earlierRow = await repository.findRedemptionByRequest(
+        transaction,
         member.membershipId,
         input.requestId,
       );
-      if (!firstRedemption) throw error;
-      if (firstRedemption.rewardId !== rewardId) {
+      if (!earlierRow) return this.createRedemption(transaction, member, rewardId, input);
+      if (earlierRow.rewardId !== rewardId) {
         throw createConflictError(
           'request_id_reused',
           /* i18n */ 'This request already redeemed another reward',
         );
       }
-      return toRedemption(firstRedemption);
-    }
+      return toRedemption(earlierRow);
+    });
   }
 
   async listOwnRedemptions(membershipId: string, query: PageQuery): Promise<Page<Redemption>> {
