@@ -6,7 +6,7 @@ import type {
 } from '@foyer/contracts/access-groups';
 import type { Page } from '@foyer/contracts/common';
 import { isEntitledToDoor } from '@foyer/contracts/door-access';
-import { i18n } from '@foyer/contracts/i18n';
+import { SOURCE_LOCALE } from '@foyer/contracts/locales';
 import { renderMessage } from '@foyer/contracts/messages';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
@@ -14,6 +14,7 @@ import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
+import { getI18n } from '#platform/languages/catalogs';
 import { selectDoors } from '../doors/doors.repository';
 import * as repository from './access-holders.repository';
 
@@ -39,6 +40,7 @@ export class AccessHoldersService {
     const groups = await repository.selectMemberGroups(this.database, membershipId);
     const doors = await selectDoors(this.database, communityId);
     const now = this.clock.getNow();
+    const i18n = getI18n(SOURCE_LOCALE);
 
     return doors
       .filter((door) => isEntitledToDoor(member, door))

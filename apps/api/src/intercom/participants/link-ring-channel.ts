@@ -65,7 +65,7 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
     this.channels.registerChannel(this);
   }
 
-  async isAvailable(): Promise<boolean> {
+  isAvailable(): boolean {
     return true;
   }
 

@@ -68,7 +68,7 @@ export class AppRingChannel implements RingChannel, OnModuleInit {
     this.channels.registerChannel(this);
   }
 
-  async isAvailable(): Promise<boolean> {
+  isAvailable(): boolean {
     return true;
   }
 

@@ -23,7 +23,7 @@ export interface RingDestination {
 export interface RingChannel {
   readonly name: RingChannelName;
   /** Whether the operator has set the channel up. Settings lists it only then. */
-  isAvailable(communityId: string): Promise<boolean>;
+  isAvailable(): boolean;
   /** The members whom the channel can ring, whether or not they have switched it off. */
   listDestinations(filter: MemberFilter): Promise<RingDestination[]>;
   /** Runs outside transactions and beside the other channels. A rejection is logged. */

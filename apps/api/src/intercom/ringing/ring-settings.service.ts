@@ -32,7 +32,7 @@ export class RingSettingsService {
   async getSettings(member: MemberPrincipal): Promise<RingSettings> {
     const disabledRows = await repository.selectDisabledChannels(this.database, member);
     const settings: ChannelSetting[] = [];
-    for (const channel of await this.listAvailableChannels(member.communityId)) {
+    for (const channel of this.listAvailableChannels()) {
       const [row] = await channel.listDestinations(member);
       settings.push({
         channel: channel.name,
@@ -57,7 +57,7 @@ export class RingSettingsService {
   async placeTestCall(member: MemberPrincipal): Promise<TestCall> {
     await this.rateLimits.consumeAttempt(TEST_CALLS, member.membershipId);
     const disabledRows = await repository.selectDisabledChannels(this.database, member);
-    const channels = (await this.listAvailableChannels(member.communityId)).filter(
+    const channels = this.listAvailableChannels().filter(
       ({ name }) => !disabledRows.some((row) => row.channel === name),
     );
     const results = await Promise.all(channels.map((channel) => this.tryTestCall(channel, member)));
@@ -80,7 +80,7 @@ export class RingSettingsService {
   private async findReachableMembers(communityId: string): Promise<Set<string>> {
     const disabledRows = await repository.selectDisabledChannels(this.database, { communityId });
     const reachableIds = new Set<string>();
-    for (const channel of await this.listAvailableChannels(communityId)) {
+    for (const channel of this.listAvailableChannels()) {
       const disabledIds = new Set(
         disabledRows.filter((row) => row.channel === channel.name).map((row) => row.membershipId),
       );
@@ -91,10 +91,8 @@ export class RingSettingsService {
     return reachableIds;
   }
 
-  private async listAvailableChannels(communityId: string): Promise<RingChannel[]> {
-    const channels = this.channels.listChannels();
-    const results = await Promise.all(channels.map((channel) => channel.isAvailable(communityId)));
-    return channels.filter((_, index) => results[index]);
+  private listAvailableChannels(): RingChannel[] {
+    return this.channels.listChannels().filter((channel) => channel.isAvailable());
   }
 
   private async tryTestCall(channel: RingChannel, member: MemberPrincipal): Promise<boolean> {

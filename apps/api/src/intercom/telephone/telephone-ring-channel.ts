@@ -37,7 +37,7 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     this.channels.registerChannel(this);
   }
 
-  async isAvailable(): Promise<boolean> {
+  isAvailable(): boolean {
     return this.config.TELEPHONE_GATEWAY_TOKEN !== undefined;
   }
 
@@ -80,7 +80,7 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
   private async reserveCall(
     member: Required<MemberFilter>,
   ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {
-    if (!(await this.isAvailable())) return undefined;
+    if (!this.isAvailable()) return undefined;
     const [contact] = await selectContacts(this.database.entryPath, member);
     const phoneNumber = contact && this.findCallNumber(contact);
     if (!phoneNumber) return undefined;

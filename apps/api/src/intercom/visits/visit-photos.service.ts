@@ -33,10 +33,7 @@ export class VisitPhotosService {
     private readonly photos: PhotosService,
   ) {}
 
-  /**
-   * Discards the image unless `filter` matches a recent visit without a photo. An error would tell
-   * the kiosk whether a refused PIN belongs to a key.
-   */
+  /** Discards the image unless `filter` matches a recent visit without a photo. */
   async addPhoto(filter: KioskVisitFilter, image: PhotoSource): Promise<void> {
     const since = subMinutes(this.clock.getNow(), PHOTO_DEADLINE_MINUTES);
     const visitId = await findVisitIdWithoutPhoto(this.database, filter, since);

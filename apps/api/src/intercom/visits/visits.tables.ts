@@ -28,7 +28,7 @@ export const visits = pgTable(
     kioskId: uuid()
       .notNull()
       .references(() => kiosks.id),
-    /** null for a visit to the office. */
+    /** null for a call to the office, and for a PIN that is wrong or belongs to no unit. */
     unitId: uuid().references(() => units.id),
     /** null when the camera failed, and after the photo's retention period. */
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),

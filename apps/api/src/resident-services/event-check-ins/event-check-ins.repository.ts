@@ -22,14 +22,13 @@ function matchesEventKey({ member, noticeId }: EventKey): SQL | undefined {
 export async function findEventWithCheckIn(
   { orm }: Executor,
   key: EventKey,
-  userId: string,
 ): Promise<(EventTimes & { checkedInAt: Date | null }) | undefined> {
   const [row] = await orm
     .select({ ...timeSelection, checkedInAt: eventCheckIns.checkedInAt })
     .from(notices)
     .leftJoin(
       eventCheckIns,
-      and(eq(eventCheckIns.noticeId, notices.id), eq(eventCheckIns.userId, userId)),
+      and(eq(eventCheckIns.noticeId, notices.id), eq(eventCheckIns.userId, key.member.userId)),
     )
     .where(matchesEventKey(key));
   return row;

@@ -41,11 +41,7 @@ export class EventCheckInsService {
   ) {}
 
   async getCheckInStatus(member: MemberPrincipal, noticeId: string): Promise<CheckInStatus> {
-    const event = await repository.findEventWithCheckIn(
-      this.database,
-      { member, noticeId },
-      member.userId,
-    );
+    const event = await repository.findEventWithCheckIn(this.database, { member, noticeId });
     if (!event) throw createNotFoundError('event');
     return {
       ...getCheckInWindow(event, this.clock.getNow()),

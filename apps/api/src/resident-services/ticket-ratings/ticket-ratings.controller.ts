@@ -20,7 +20,7 @@ export class TicketRatingsController {
   @Get()
   @Endpoint({
     permission: 'tickets.participate',
-    summary: 'Get a ticket’s rating, as its creator or a manager',
+    summary: 'Get a ticket’s rating, as its creator or with tickets.work',
     response: ticketRatingStatusSchema,
   })
   getRatingStatus(

@@ -115,7 +115,7 @@ export class TicketsController {
   @Get('tickets/:ticketId')
   @Endpoint({
     permission: 'tickets.participate',
-    summary: 'Read a ticket and its timeline, as its creator or a manager',
+    summary: 'Read a ticket and its timeline, as its creator or with tickets.work',
     response: ticketDetailSchema,
   })
   getTicketDetail(
@@ -157,7 +157,7 @@ export class TicketsController {
   @Post('tickets/:ticketId/comments')
   @Endpoint({
     permission: 'tickets.participate',
-    summary: 'Comment on a ticket, as its creator or a manager',
+    summary: 'Comment on a ticket, as its creator or with tickets.work',
     response: ticketCommentSchema,
     status: HttpStatus.CREATED,
   })
