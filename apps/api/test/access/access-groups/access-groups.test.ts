@@ -159,12 +159,18 @@ describe('a group', () => {
     expect(response.body.code).toBe('duplicate_access_group');
   });
 
-  it('takes neither a door nor a person of another community', async () => {
+  it('takes no door of another community', async () => {
     const { manager, group } = await createFixture();
-    const other = await createFixture();
+    const otherDoor = await createDoor(await createTestCommunity(api));
 
-    await manager.patch(group.path, { doorIds: [other.door.id] }).expect(400);
-    await manager.put(`${group.path}/members/${other.resident.membershipId}`).expect(404);
+    expect((await manager.patch(group.path, { doorIds: [otherDoor.id] })).status).toBe(400);
+  });
+
+  it('takes no person of another community', async () => {
+    const { manager, group } = await createFixture();
+    const { membershipId } = await createResident(await createTestCommunity(api));
+
+    expect((await manager.put(`${group.path}/members/${membershipId}`)).status).toBe(404);
   });
 });
 

@@ -1,103 +1,44 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { isCredentialRevoked, verifyCredential } from '@foyer/ble-protocol/credential';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { createAccessGroup } from '../../support/access-group-factories';
-import { createBackup } from '../../support/backups';
-import {
-  createDoor,
-  createResident,
-  createTestCommunity,
-  createUnit,
-  createUser,
-} from '../../support/factories';
-import { createOnlineDoor } from '../../support/fake-door-controller';
+import { createDoor, createResident, createTestCommunity } from '../../support/factories';
 import { sendBeforeCommit } from '../../support/races';
-import { getFutureInstant, moveOut, updateMember } from '../../support/resident-factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { waitForEvent } from '../../support/test-sockets';
+import {
+  ACCESS_LOSSES,
+  createBleFixture,
+  getConfiguration,
+  isRevoked,
+  issueClaims,
+  PHONE_PUBLIC_KEY,
+  requestCredentials,
+  signOut,
+  transferResident,
+  updateDoor,
+} from './ble-fixture';
 
 const api = await setUpTestApi();
-const phonePublicKey = randomBytes(32);
-
-function requestCredentials(member, community, publicKey = phonePublicKey.toString('base64')) {
-  return member.post(`${community.path}/ble-credentials`, { publicKey });
-}
-
-async function getConfiguration(controller, digest = null) {
-  return (await controller.socket.emitWithAck('ble:sync', { digest })).data.configuration;
-}
-
-async function createFixture() {
-  const community = await createTestCommunity(api);
-  const resident = await createResident(community);
-  await createUnit(community, { building: 'South' });
-  const { door, controller } = await createOnlineDoor(community, { building: 'North' });
-  const otherDevice = await createUser(api, resident);
-  return { community, manager: community.manager, resident, otherDevice, door, controller };
-}
-
-async function issueClaims({ resident, community, controller }) {
-  const [{ credential }] = (await requestCredentials(resident, community).expect(200)).body.items;
-  const { issuerPublicKey } = await getConfiguration(controller);
-  return verifyCredential(
-    Buffer.from(credential, 'base64'),
-    Buffer.from(issuerPublicKey, 'base64'),
-  );
-}
-
-async function isRevoked({ controller }, claims) {
-  return isCredentialRevoked(claims, (await getConfiguration(controller)).revocations);
-}
-
-function signOut({ resident }) {
-  return resident.delete('/auth/sessions/current').expect(204);
-}
 
 function retireDoor({ manager, community, door }) {
   return manager.delete(`${community.path}/doors/${door.id}`).expect(204);
 }
 
-function updateDoor({ manager, community, door }, changes) {
-  return manager.patch(`${community.path}/doors/${door.id}`, changes).expect(200);
-}
-
-async function transferResident({ manager, community, resident }, building) {
-  const { id: unitId } = await createUnit(community, { building });
-  const path = `${community.path}/memberships/${resident.membershipId}`;
-  await manager.patch(path, { unitId }).expect(204);
-}
-
-const ACCESS_LOSSES = [
-  ['a sign-out', signOut],
-  [
-    'a session’s revocation from another device',
-    ({ resident, otherDevice }) => otherDevice.delete(`/auth/sessions/${resident.sessionId}`),
-  ],
-  ['a move-out', ({ community, resident }) => moveOut(community, resident)],
-  [
-    'a change of the unit’s building',
-    ({ manager, community, resident }) =>
-      manager.patch(`${community.path}/units/${resident.unit.id}`, { building: 'South' }),
-  ],
-  ['a change to a narrower audience', (fixture) => updateDoor(fixture, { audience: 'managers' })],
-];
-
 describe('issuing', () => {
   it('binds a credential to the door, membership, session and key for 24 hours', async () => {
     api.clock.setTime('2027-03-01T12:00:00Z');
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
 
     expect(await issueClaims(fixture)).toMatchObject({
       doorId: fixture.door.id,
       membershipId: fixture.resident.membershipId,
       sessionId: fixture.resident.sessionId,
-      phonePublicKey,
+      phonePublicKey: PHONE_PUBLIC_KEY,
       expiresAtMs: Date.parse('2027-03-02T12:00:00Z'),
     });
   });
 
   it('leaves out the doors that the member may not open', async () => {
-    const { community, resident, door } = await createFixture();
+    const { community, resident, door } = await createBleFixture(api);
     await createDoor(community, { audience: 'managers' });
 
     const response = await requestCredentials(resident, community);
@@ -112,7 +53,7 @@ describe('issuing', () => {
   });
 
   it('refuses a public key of the wrong length', async () => {
-    const { community, resident } = await createFixture();
+    const { community, resident } = await createBleFixture(api);
 
     const response = await requestCredentials(resident, community, 'AAAA');
 
@@ -124,7 +65,7 @@ describe('issuing', () => {
   it.each([...ACCESS_LOSSES, ['the door’s retirement', retireDoor]])(
     'signs nothing during %s',
     async (_name, applyChange) => {
-      const fixture = await createFixture();
+      const fixture = await createBleFixture(api);
 
       const [, response] = await sendBeforeCommit(
         api,
@@ -139,7 +80,7 @@ describe('issuing', () => {
 
 describe('revocation', () => {
   it.each(ACCESS_LOSSES)('reaches a connected controller after %s', async (_name, applyChange) => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const { grantId, serialNumber } = await issueClaims(fixture);
     const changeMessage = waitForEvent(fixture.controller.socket, 'ble:changed');
 
@@ -151,7 +92,7 @@ describe('revocation', () => {
   });
 
   it('is stored for a retired door', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const { grantId } = await issueClaims(fixture);
 
     await retireDoor(fixture);
@@ -164,7 +105,7 @@ describe('revocation', () => {
   });
 
   it('covers every refresh of a session', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const refreshes = await Promise.all([1, 2, 3].map(() => issueClaims(fixture)));
 
     await updateDoor(fixture, { audience: 'managers' });
@@ -173,7 +114,7 @@ describe('revocation', () => {
   });
 
   it('excludes the member’s other device', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const claims = await issueClaims({ ...fixture, resident: fixture.otherDevice });
 
     await signOut(fixture);
@@ -182,7 +123,7 @@ describe('revocation', () => {
   });
 
   it('excludes a credential issued after access was restored', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const oldClaims = await issueClaims(fixture);
     await updateDoor(fixture, { audience: 'managers' });
     await updateDoor(fixture, { audience: 'all_residents' });
@@ -194,7 +135,7 @@ describe('revocation', () => {
   });
 
   it('excludes a first credential issued after a transfer away and back', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     await transferResident(fixture, 'South');
     await transferResident(fixture, 'North');
 
@@ -202,7 +143,7 @@ describe('revocation', () => {
   });
 
   it('leaves the configuration unchanged after a door is renamed', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     await issueClaims(fixture);
     const { digest } = await getConfiguration(fixture.controller);
 
@@ -212,7 +153,7 @@ describe('revocation', () => {
   });
 
   it('is dropped once its credentials have expired', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     await issueClaims(fixture);
     await signOut(fixture);
 
@@ -222,82 +163,13 @@ describe('revocation', () => {
   });
 });
 
-describe('after a restore from a backup', () => {
-  function scheduleMoveOut({ community, resident }) {
-    return updateMember(community, resident, { endsAt: getFutureInstant(api, 60) }).expect(204);
-  }
-
-  async function issueUnrecordedClaims(fixture) {
-    const claims = await issueClaims(fixture);
-    await api.runQuery('delete from ble_grants where id = $1', [claims.grantId]);
-    return claims;
-  }
-
-  it.each([
-    ...ACCESS_LOSSES,
-    ['a transfer', (fixture) => transferResident(fixture, 'South')],
-    ['a move-out that is scheduled within a day', scheduleMoveOut],
-  ])('%s revokes a grant that the backup lacks', async (_name, applyChange) => {
-    const fixture = await createFixture();
-    const claims = await issueUnrecordedClaims(fixture);
-
-    await applyChange(fixture);
-
-    expect(await isRevoked(fixture, claims)).toBe(true);
-  });
-
-  it('a removal from a group revokes a grant that the backup lacks', async () => {
-    const fixture = await createFixture();
-    const { community, manager, door, resident } = fixture;
-    const group = await createAccessGroup(community, [door], [resident]);
-    await updateDoor(fixture, { audience: 'managers' });
-    const claims = await issueUnrecordedClaims(fixture);
-
-    await manager.delete(`${group.path}/members/${resident.membershipId}`).expect(204);
-
-    expect(await isRevoked(fixture, claims)).toBe(true);
-  });
-
-  it.each(ACCESS_LOSSES)(
-    '%s still binds a member whom the backup lacks',
-    async (_name, applyChange) => {
-      const fixture = await createFixture();
-      const backup = await createBackup(api);
-      fixture.resident = await createResident(fixture.community);
-      fixture.otherDevice = await createUser(api, fixture.resident);
-      const claims = await issueClaims(fixture);
-      await applyChange(fixture);
-
-      await backup.restoreAndRecover();
-
-      expect(await isRevoked(fixture, claims)).toBe(true);
-    },
-  );
-
-  it('a revocation covers the refreshes that the backup lacks', async () => {
-    const fixture = await createFixture();
-    const backup = await issueClaims(fixture);
-    api.clock.advanceBy({ hours: 30 });
-    const claims = await issueClaims(fixture);
-    await api.runQuery('update ble_grants set serial_number = $2, expires_at = $3 where id = $1', [
-      backup.grantId,
-      backup.serialNumber,
-      new Date(backup.expiresAtMs),
-    ]);
-
-    await updateDoor(fixture, { audience: 'managers' });
-
-    expect(await isRevoked(fixture, claims)).toBe(true);
-  });
-});
-
 describe('a lockdown at a controller of version 0.2.0', () => {
   function setMode({ manager, community, door }, mode) {
     return manager.put(`${community.path}/doors/${door.id}/mode`, { mode }).expect(200);
   }
 
   async function createLockedFixture() {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     await fixture.controller.reportStatus({ version: undefined });
     await setMode(fixture, 'locked_down');
     return fixture;
@@ -342,7 +214,7 @@ describe('a reported attempt', () => {
   }
 
   it('becomes one event with its own time, however often it is sent', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const eventId = randomUUID();
 
     await Promise.all([reportAttempt(fixture, { eventId }), reportAttempt(fixture, { eventId })]);
@@ -353,7 +225,7 @@ describe('a reported attempt', () => {
   });
 
   it('is logged as denied with its reason', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
 
     await reportAttempt(fixture, { denialCode: 'revoked', relayStatus: 'not_pulsed' });
 
@@ -361,7 +233,7 @@ describe('a reported attempt', () => {
   });
 
   it('is refused for a door that is not the controller’s', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const otherDoor = await createDoor(fixture.community);
 
     const acknowledgement = await reportAttempt(fixture, { doorId: otherDoor.id });
@@ -371,7 +243,7 @@ describe('a reported attempt', () => {
   });
 
   it('names no member of another community', async () => {
-    const fixture = await createFixture();
+    const fixture = await createBleFixture(api);
     const { membershipId } = await createResident(await createTestCommunity(api));
 
     await reportAttempt(fixture, { membershipId });

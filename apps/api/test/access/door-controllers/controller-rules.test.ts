@@ -38,6 +38,7 @@ describe('resolveControllerRules', () => {
       (time) => resolveRules({ openingHours: DAILY_HOURS }, `2027-03-${time}:00Z`).digest,
     );
 
-    expect([morning === evening, evening === nextDay]).toEqual([true, false]);
+    expect(evening).toBe(morning);
+    expect(nextDay).not.toBe(evening);
   });
 });

@@ -7,18 +7,11 @@ import { setUpTestApi } from '../../support/set-up-test-api';
 import { enterPin } from '../../support/test-kiosks';
 import { waitForEvent } from '../../support/test-sockets';
 import { createGuestFixture } from './guest-fixture';
+import { getLocalTime, WEEKLY_KEY, WINDOW } from './key-schedules';
 
 const api = await setUpTestApi();
 
-/** June 4, 2030 is a Tuesday. */
-const getLocalTime = (time, day = '04') => `2030-06-${day}T${time}-07:00`;
-
-const WINDOW = { startsAt: getLocalTime('00:00:00'), endsAt: getLocalTime('00:00:00', '10') };
 const DELIVERY_KEY = { ...WINDOW, delivery: true };
-const WEEKLY_KEY = {
-  ...WINDOW,
-  weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
-};
 
 beforeEach(() => api.clock.setTime(getLocalTime('12:00:00')));
 
@@ -84,59 +77,6 @@ describe('a delivery key', () => {
     await resident.post(`${key.path}/revoke`).expect(200);
 
     expect((await unlockWithKey(key, lobby.door)).body.code).toBe('revoked');
-  });
-});
-
-describe('a weekly key', () => {
-  it.each([
-    ['04', '11:59:59.999', 'outside_hours'],
-    ['04', '12:00:00', 'pulsed'],
-    ['04', '14:00:00', 'outside_hours'],
-    ['05', '13:00:00', 'outside_hours'],
-    ['06', '13:59:59.999', 'pulsed'],
-  ])('on June %s at %s is %s', async (day, time, expectedOutcome) => {
-    const { key, gate, setTime } = await createGuestFixture(api, WEEKLY_KEY);
-    await setTime(getLocalTime(time, day));
-
-    const { body } = await unlockWithKey(key, gate.door);
-
-    expect(body.code ?? body.relayStatus).toBe(expectedOutcome);
-  });
-
-  it('tells its holder the next period, and no directions, outside its hours', async () => {
-    const { key, setTime } = await createGuestFixture(api, WEEKLY_KEY);
-
-    await setTime(getLocalTime('14:00:00'));
-
-    expect((await key.holder.get('/key')).body).toMatchObject({
-      state: 'scheduled',
-      period: { startsAt: '2030-06-06T19:00:00.000Z', endsAt: '2030-06-06T21:00:00.000Z' },
-      directions: null,
-    });
-  });
-
-  it('reads as expired after its last period', async () => {
-    const { key, setTime } = await createGuestFixture(api, WEEKLY_KEY);
-
-    await setTime(getLocalTime('14:00:00', '06'));
-
-    expect((await key.holder.get('/key')).body).toEqual({ state: 'expired' });
-  });
-
-  it('reads as expired for its issuer after its last period', async () => {
-    const { resident, key, setTime } = await createGuestFixture(api, WEEKLY_KEY);
-
-    await setTime(getLocalTime('14:00:00', '06'));
-
-    expect((await resident.get(key.path)).body).toMatchObject({ state: 'expired', url: null });
-  });
-
-  it('leaves the manager’s list after its last period', async () => {
-    const { community, setTime, listItems } = await createGuestFixture(api, WEEKLY_KEY);
-
-    await setTime(getLocalTime('14:00:00', '06'));
-
-    expect(await listItems(community.manager, 'active-keys')).toEqual([]);
   });
 });
 

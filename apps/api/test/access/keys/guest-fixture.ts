@@ -22,5 +22,10 @@ export async function createGuestFixture(api, keyInput, communityInput = {}) {
     return (await member.get(`${community.path}/${path}`).expect(200)).body.items;
   }
 
-  return { community, resident, gate, lobby, kiosk, key, setTime, listItems };
+  function listEntryPhotos() {
+    const query = `kioskId=${kiosk.id}&from=${key.startsAt}&to=${key.endsAt}`;
+    return listItems(community.manager, `entry-photos?${query}`);
+  }
+
+  return { community, resident, gate, lobby, kiosk, key, setTime, listItems, listEntryPhotos };
 }

@@ -4,24 +4,12 @@ import { PinsService } from '#access/pins/pins.service';
 import { createPersonalPin, issueKey, unlockWithKey } from '../../support/key-factories';
 import { sendBeforeCommit } from '../../support/races';
 import { setUpTestApi } from '../../support/set-up-test-api';
-import { createPairedKiosk, enterPin, placeCall } from '../../support/test-kiosks';
+import { createPairedKiosk, enterPin } from '../../support/test-kiosks';
 import { createGuestFixture } from './guest-fixture';
 
 const api = await setUpTestApi();
 
 const PIN_DENIAL = { code: 'invalid_pin', reason: 'That PIN doesn’t open this door right now' };
-
-function enterWrongPins({ kiosk, key }, count) {
-  const wrongPin = key.pin === '00000000' ? '11111111' : '00000000';
-  return Promise.all(Array.from({ length: count }, () => enterPin(kiosk, wrongPin)));
-}
-
-function listEntryPhotos({ community, kiosk, key, listItems }) {
-  return listItems(
-    community.manager,
-    `entry-photos?kioskId=${kiosk.id}&from=${key.startsAt}&to=${key.endsAt}`,
-  );
-}
 
 describe('issuing', () => {
   it('gives a key with a kiosk’s door 8 digits', async () => {
@@ -74,7 +62,7 @@ describe('a valid PIN', () => {
 
     await enterPin(fixture.kiosk, fixture.key.pin, requestId).expect(204);
 
-    expect(await listEntryPhotos(fixture)).toMatchObject([
+    expect(await fixture.listEntryPhotos()).toMatchObject([
       { callState: 'pin', openedDoor: true, photoUrl: expect.any(String) },
     ]);
   });
@@ -84,7 +72,7 @@ describe('a valid PIN', () => {
 
     await fixture.kiosk.post('/kiosk/unlock', { pin: fixture.key.pin, requestId: randomUUID() });
 
-    expect(await listEntryPhotos(fixture)).toMatchObject([{ openedDoor: true, photoUrl: null }]);
+    expect(await fixture.listEntryPhotos()).toMatchObject([{ openedDoor: true, photoUrl: null }]);
   });
 
   it('opens nothing after its request’s expiresAt', async () => {
@@ -203,76 +191,5 @@ describe('wrong PINs', () => {
     expect((await enterPin(kiosk, '123')).body.fieldErrors).toEqual({
       pin: 'Enter the 8-digit PIN',
     });
-  });
-
-  it('are checked only five at a time', async () => {
-    const fixture = await createGuestFixture(api);
-    api.clock.setTime(new Date());
-
-    const responses = await enterWrongPins(fixture, 12);
-
-    expect(responses.filter((response) => response.status === 403)).toHaveLength(5);
-  });
-
-  it('are then checked once every 20 seconds', async () => {
-    const fixture = await createGuestFixture(api);
-    api.clock.setTime(new Date());
-    await enterWrongPins(fixture, 5);
-    api.clock.advanceBy({ seconds: 20 });
-
-    const responses = await enterWrongPins(fixture, 3);
-
-    expect(responses.map((response) => response.status).sort()).toEqual([403, 429, 429]);
-  });
-
-  it.each([
-    [19, 429],
-    [20, 204],
-  ])('give a valid PIN after %i seconds the status %i', async (seconds, expectedStatus) => {
-    const fixture = await createGuestFixture(api);
-    api.clock.setTime(new Date());
-    await enterWrongPins(fixture, 12);
-
-    api.clock.advanceBy({ seconds });
-
-    expect((await enterPin(fixture.kiosk, fixture.key.pin)).status).toBe(expectedStatus);
-  });
-
-  it('exclude the PIN of an ended key', async () => {
-    const { resident, kiosk, key, gate } = await createGuestFixture(api);
-    await resident.post(`${key.path}/revoke`).expect(200);
-    for (let index = 0; index < 6; index++) await enterPin(kiosk, key.pin).expect(403);
-
-    expect((await enterPin(kiosk, (await issueKey(resident, [gate.door])).pin)).status).toBe(204);
-  });
-
-  it('do not block calls', async () => {
-    const fixture = await createGuestFixture(api);
-
-    await enterWrongPins(fixture, 20);
-
-    expect((await placeCall(fixture.kiosk, fixture.resident.unit.id)).status).toBe(201);
-  });
-
-  it('do not block another kiosk', async () => {
-    const fixture = await createGuestFixture(api);
-    const lobbyKiosk = await createPairedKiosk(fixture.community.manager, fixture.lobby.door);
-
-    await enterWrongPins(fixture, 6);
-
-    expect((await enterPin(lobbyKiosk, fixture.key.pin)).status).toBe(204);
-  });
-
-  it.each([
-    [4, []],
-    [12, [{ type: 'pin_failures', title: 'Wrong PINs at Front gate' }]],
-  ])('after %i give managers the alerts %j', async (count, expectedAlerts) => {
-    const fixture = await createGuestFixture(api);
-
-    await enterWrongPins(fixture, count);
-
-    expect(await fixture.listItems(fixture.community.manager, 'notifications')).toMatchObject(
-      expectedAlerts,
-    );
   });
 });

@@ -228,7 +228,7 @@ describe('directory', () => {
     expect(response.body.units).toMatchObject([{ building: 'North' }, { building: 'South' }]);
   });
 
-  it('holds every unit that the kiosk can call', async () => {
+  it('refuses a call to a unit that it omits', async () => {
     const community = await createTestCommunity(api);
     const { unit } = await createResident(community);
 

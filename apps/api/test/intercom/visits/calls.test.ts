@@ -9,7 +9,7 @@ import {
 } from '../../support/factories';
 import { setUpTestApi } from '../../support/set-up-test-api';
 import { createPairedKiosk, ENTRY_PHOTO, placeCall } from '../../support/test-kiosks';
-import { advanceAndSweep, connectDevice, createCallFixture, enableDnd } from './call-fixture';
+import { connectDevice, createCallFixture } from './call-fixture';
 
 const api = await setUpTestApi({
   environment: { TURN_URLS: 'turn:turn.foyer.test:3478', TURN_SECRET: 'turn-secret' },
@@ -151,65 +151,6 @@ describe('a reply', () => {
     await call.replyAs(ana);
 
     expect((await call.replyAs(ben)).body.code).toBe('answered_elsewhere');
-  });
-});
-
-describe('Do Not Disturb', () => {
-  it('rings only the housemate who has it off', async () => {
-    const { ana, ben, startCall } = await createCallFixture(community);
-    await enableDnd(community, ana);
-
-    await startCall();
-
-    await expect.poll(() => ben.listEvents('call:ring')).toHaveLength(1);
-    expect((await ana.get('/calls')).body.activeCalls).toEqual([]);
-    expect(ana.listEvents('call:ring')).toEqual([]);
-  });
-
-  it('records dnd_skipped with the photo when every resident has it on', async () => {
-    const { ana, ben, startCall } = await createCallFixture(community);
-    await enableDnd(community, ana);
-    await enableDnd(community, ben);
-
-    const call = await startCall({ photo: ENTRY_PHOTO });
-
-    expect(await call.getVisit()).toMatchObject({ callState: 'dnd_skipped', hasPhoto: true });
-  });
-});
-
-describe('the kiosk cannot tell why nobody answers', () => {
-  async function callWithDnd({ ana, ben, startCall }) {
-    await enableDnd(community, ana);
-    await enableDnd(community, ben);
-    return startCall();
-  }
-
-  async function callAndDecline({ ana, ben, startCall }) {
-    const call = await startCall();
-    await call.hangUpAs(ana);
-    await call.hangUpAs(ben);
-    return call;
-  }
-
-  async function callVacantUnit({ startCall }) {
-    return startCall({ unitId: (await createUnit(community)).id });
-  }
-
-  it.each([
-    ['Do Not Disturb', callWithDnd],
-    ['a decline', callAndDecline],
-    ['a vacant unit', callVacantUnit],
-  ])('it sees "calling" and then "unavailable" for %s', async (_cause, placeUnansweredCall) => {
-    const fixture = await createCallFixture(community);
-
-    const { body, visitId } = await placeUnansweredCall(fixture);
-    await advanceAndSweep(api, { seconds: 6 });
-
-    const call = { visitId, answeringPeerId: null };
-    expect(body).toEqual({ ...call, status: 'calling', iceServers: [expect.any(Object)] });
-    await expect
-      .poll(() => fixture.kiosk.listEvents('call:update'))
-      .toEqual([{ ...call, status: 'unavailable' }]);
   });
 });
 
