@@ -111,6 +111,16 @@ describe('an online tap', () => {
     expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
 
+  it('uses BLE when the network fails before an unlock request is sent', async () => {
+    const { api, adapters } = await renderBleApp();
+    api.isReachable = false;
+    await relaunchApp(adapters);
+
+    await pressButton('Main entrance, Tap to unlock');
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
   it('does not use BLE when the relay may have pulsed', async () => {
     const { api, peripheral } = await renderBleApp();
     api.setReply(UNLOCK_ROUTE, createUnlockErrorReply('door_timeout'));

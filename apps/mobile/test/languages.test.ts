@@ -170,7 +170,7 @@ it('shares a key in the resident’s language', async () => {
   await pressButton('Volver a compartir');
 
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining('Funciona desde el vie, 4 jun'),
+    message: expect.stringContaining('Funciona desde el viernes, 4 de junio de 2100'),
   });
 });
 

@@ -1,12 +1,16 @@
 import { render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { AppRegistry, Platform, TurboModuleRegistry } from 'react-native';
+import { AppRegistry, PermissionsAndroid, Platform, TurboModuleRegistry } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { nativeCallMedia } from '../src/adapters/call-media';
 import { nativeCallNotifier } from '../src/adapters/call-notifier';
 import { nativeFileUploader } from '../src/adapters/file-uploader';
 import { createNativeForegroundService } from '../src/adapters/foreground-service';
 import { NativeVideoPlayer } from '../src/adapters/video-player';
 
 jest.mock('react-native-video', () => 'Video');
+jest.mock('react-native-incall-manager', () => ({ start: jest.fn() }));
+jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
 jest.mock('expo-file-system', () => {
   class File {}
   File.prototype.upload = jest.fn();
@@ -55,6 +59,17 @@ describe('nativeFileUploader', () => {
 });
 
 if (Platform.OS === 'android') {
+  it('asks for a headset’s permission before it starts call audio on Android 12', async () => {
+    Object.defineProperty(Platform, 'Version', { configurable: true, value: 31 });
+    const steps = [];
+    jest.spyOn(PermissionsAndroid, 'request').mockImplementation(async (name) => steps.push(name));
+    InCallManager.start.mockImplementation(() => steps.push('start'));
+
+    await nativeCallMedia.startAudio();
+
+    expect(steps).toEqual(['android.permission.BLUETOOTH_CONNECT', 'start']);
+  });
+
   // The library's own JavaScript validates every option. Only its native module is a mock.
   describe('on react-native-notify-kit', () => {
     const SERVICE_TASK_KEY = 'app.notifee.foreground-service-headless-task';

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { createMembership } from './support/factories';
 import { createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
@@ -47,7 +47,7 @@ it('the privacy page opens before joining', async () => {
   await pressButton('Read the privacy page');
 
   await waitFor(() =>
-    expect(openURL).toHaveBeenCalledWith(`https://foyer.test/privacy#${communityId}`),
+    expect(Linking.openURL).toHaveBeenCalledWith(`https://foyer.test/privacy#${communityId}`),
   );
 });
 

@@ -277,6 +277,14 @@ if (Platform.OS === 'android') {
       expect(socket.emit).not.toHaveBeenCalled();
     });
 
+    it('is left to the other channels while it waits behind another call', async () => {
+      const { socket, visitId } = await ringClosedApp();
+
+      await socket.simulateEvent('call:ring', createCall());
+
+      expect(socket.emit.mock.calls).toEqual([['call:ringing', { visitId }]]);
+    });
+
     it('is declined from its notification', async () => {
       const { api, notifier, visitId } = await ringClosedApp();
 

@@ -27,6 +27,15 @@ it.each([
   );
 });
 
+it('shows staff who have not started no staff screens', async () => {
+  const membership = createStaffMembership('manager', { startsAt: '2036-02-01T08:00:00Z' });
+
+  await renderApp({ memberships: [membership] });
+
+  expect(STAFF_TAB_LABELS.filter((label) => screen.queryByLabelText(label))).toEqual(['Home']);
+  expect(screen.queryByText('Lock down doors')).toBeNull();
+});
+
 it('shows a concierge the claims, but not the rest of Perks', async () => {
   await renderApp({
     path: '/perks',

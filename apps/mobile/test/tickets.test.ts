@@ -11,6 +11,7 @@ import {
   pressControl,
   toggleSwitch,
 } from './support/interactions';
+import { openRoute } from './support/launch-app';
 import { renderApp } from './support/render-app';
 import { createTicket, createTimelineEntry, TICKET_ID } from './support/ticket-factories';
 
@@ -234,6 +235,22 @@ describe('the detail', () => {
     await socket.simulateEvent('ticket:update', UPDATE);
 
     expect(await screen.findByText('Tuesday at 9')).toBeOnTheScreen();
+  });
+
+  it('marks the ticket’s notifications as read, so that they are not emailed', async () => {
+    const readRoute = 'POST /communities/{communityId}/notifications/read';
+    const { api } = await renderApp({
+      replies: {
+        'GET /communities/{communityId}/home': { latestNotice: null, unreadNotificationCount: 1 },
+        [DETAIL_ROUTE]: createTicket(),
+        [readRoute]: undefined,
+      },
+    });
+    await screen.findByLabelText('Notifications, 1 unread');
+
+    await openRoute(`/tickets/${TICKET_ID}`);
+
+    expect((await api.waitForRequest(readRoute)).query).toEqual({ subjectId: TICKET_ID });
   });
 
   it('replaces the screen once the API no longer has the ticket', async () => {

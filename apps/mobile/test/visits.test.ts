@@ -235,8 +235,10 @@ describe('a connection loss', () => {
 
   it('sends a decline that was made offline after the reconnect', async () => {
     const { api, socket, call } = await renderRingingApp();
+    api.isReachable = false;
     await socket.simulateDisconnect();
     await pressButton('Decline');
+    api.isReachable = true;
     api.setReply('GET /calls', { activeCalls: [call], missedCalls: [] });
 
     await socket.simulateConnect();

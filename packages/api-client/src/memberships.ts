@@ -8,6 +8,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
@@ -35,6 +36,21 @@ export function useMemberships(options: { enabled?: boolean } = {}): UseQueryRes
     meta: { isPersisted: true },
     ...options,
   });
+}
+
+/** A member's role and unit decide what most queries return, so a change outdates them all. */
+export function useRefetchOnAccessChange(): void {
+  const queryClient = useQueryClient();
+  const accessKey = useMemberships({ enabled: false })
+    .data?.map(({ role, unitId, needsAuthenticator }) => [role, unitId, needsAuthenticator])
+    .join();
+  const previousKeyRef = useRef(accessKey);
+
+  useEffect(() => {
+    const previousKey = previousKeyRef.current;
+    previousKeyRef.current = accessKey;
+    if (previousKey && accessKey && previousKey !== accessKey) void queryClient.invalidateQueries();
+  }, [accessKey, queryClient]);
 }
 
 export function useAcceptInvite(): UseMutationResult<Membership, Error, AcceptInviteInput> {

@@ -9,7 +9,7 @@ import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
 import { getPerksAndBalanceQueryKeys } from './perks-cache';
 import { POLLING_OPTIONS } from './polling';
-import { getDetailQueryKey } from './tickets';
+import { getTicketDetailQueryKey } from './tickets';
 
 export function useTicketRatingStatus(
   communityId: string,
@@ -17,7 +17,7 @@ export function useTicketRatingStatus(
 ): UseQueryResult<TicketRatingStatus> {
   const api = useApiClient();
   return useQuery({
-    queryKey: [...getDetailQueryKey(communityId, ticketId), 'rating'],
+    queryKey: [...getTicketDetailQueryKey(communityId, ticketId), 'rating'],
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/tickets/{ticketId}/rating', {
@@ -35,7 +35,7 @@ export function useRateTicket(
   const api = useApiClient();
   const staleQueryKeys = [
     ...getPerksAndBalanceQueryKeys(communityId),
-    getDetailQueryKey(communityId, ticketId),
+    getTicketDetailQueryKey(communityId, ticketId),
   ];
   return useInvalidatingMutation(staleQueryKeys, {
     mutationFn: (body) =>

@@ -37,13 +37,13 @@ function getListsQueryKey(communityId: string): QueryKey {
   return ['tickets', communityId];
 }
 
-export function getDetailQueryKey(communityId: string, ticketId: string): QueryKey {
+export function getTicketDetailQueryKey(communityId: string, ticketId: string): QueryKey {
   return ['ticket', communityId, ticketId];
 }
 
 /** Every query that depends on the ticket. */
 export function getTicketQueryKeys(communityId: string, ticketId: string): QueryKey[] {
-  return [getListsQueryKey(communityId), getDetailQueryKey(communityId, ticketId)];
+  return [getListsQueryKey(communityId), getTicketDetailQueryKey(communityId, ticketId)];
 }
 
 export function useTickets(
@@ -80,7 +80,7 @@ export function useTicketCounts(
 export function useTicket(communityId: string, ticketId: string): UseQueryResult<TicketDetail> {
   const api = useApiClient();
   return useQuery({
-    queryKey: getDetailQueryKey(communityId, ticketId),
+    queryKey: getTicketDetailQueryKey(communityId, ticketId),
     queryFn: () =>
       unwrapResponse(
         api.GET('/api/v1/communities/{communityId}/tickets/{ticketId}', {
@@ -125,7 +125,9 @@ export function useUpdateTickets(
   ticketIds: string[],
 ): UseMutationResult<void, Error, UpdateTicketInput> {
   const api = useApiClient();
-  const detailQueryKeys = ticketIds.map((ticketId) => getDetailQueryKey(communityId, ticketId));
+  const detailQueryKeys = ticketIds.map((ticketId) =>
+    getTicketDetailQueryKey(communityId, ticketId),
+  );
   return useInvalidatingMutation([getListsQueryKey(communityId), ...detailQueryKeys], {
     mutationFn: async (body) => {
       for (const ticketId of ticketIds) {
@@ -135,6 +137,8 @@ export function useUpdateTickets(
         });
       }
     },
+    // Mutations of one scope run in order, so the last choice is the one that is saved.
+    scope: { id: 'ticket-updates' },
   });
 }
 

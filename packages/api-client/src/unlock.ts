@@ -33,12 +33,16 @@ export interface UnlockOptions<Result> {
   onLateResult?(result: Result): void;
 }
 
+/** The request for the server's time failed, so no unlock request was sent. */
+class UnsentUnlockError extends ApiError {}
+
 function createTimeoutError(): ApiError {
   return new ApiError({ code: TIMEOUT_ERROR_CODE, reason: DOOR_TIMEOUT_REASON });
 }
 
 /** Whether the door certainly did not open, for a cause other than a denial. */
 export function isNotPulsedError(error: unknown): boolean {
+  if (error instanceof UnsentUnlockError) return true;
   return [...NOT_PULSED_CODES, UNLOCK_NOT_FOUND_CODE].some((code) => hasErrorCode(error, code));
 }
 
@@ -80,7 +84,11 @@ class UnlockAttempt<Result> {
 
   async sendRequests(): Promise<void> {
     if (!this.api.serverClock.findServerTime()) {
-      await this.api.GET('/api/v1/time', { timeoutMs: UNLOCK_REQUEST_LIFETIME_MS });
+      await this.api
+        .GET('/api/v1/time', { timeoutMs: UNLOCK_REQUEST_LIFETIME_MS })
+        .catch((error: ApiError) => {
+          throw new UnsentUnlockError(error, error.status);
+        });
     }
     this.timeoutTimer = setTimeout(() => {
       this.state = 'timed_out';

@@ -25,7 +25,7 @@ export type AuthenticatorSetup = z.infer<typeof authenticatorSetupSchema>;
 
 export const confirmAuthenticatorSchema = z.object({
   setupCode: z
-    .string('Enter the 6-digit code from your authenticator app')
+    .string(/* i18n */ 'Enter the 6-digit code from your authenticator app')
     .overwrite(normalizeOneTimeCode)
     .regex(TOTP_CODE_PATTERN)
     .describe('A code for the secret of the latest setup.'),

@@ -81,3 +81,9 @@ export function listEntryDoors(doors: Door[]): Door[] {
         door.audience === 'building' || door === sharedDoors.find(({ kind }) => kind === door.kind),
     );
 }
+
+/** The way to a unit in `building`. Staff who live there also have the other buildings' doors. */
+export function listDefaultKeyDoors(doors: Door[], building: string | undefined): Door[] {
+  if (doors.length === 1) return doors;
+  return listEntryDoors(doors).filter((door) => !door.building || door.building === building);
+}

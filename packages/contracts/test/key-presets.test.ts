@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { getPresetWindow, listEntryDoors, suggestRenewalEnd } from '../src/key-presets';
+import {
+  getPresetWindow,
+  listDefaultKeyDoors,
+  listEntryDoors,
+  suggestRenewalEnd,
+} from '../src/key-presets';
 import { KEY_WINDOW_LIMIT } from '../src/key-window';
 import { listPresetDoorIds } from '../src/pass-presets';
 
@@ -54,6 +59,16 @@ describe('the default doors', () => {
 
   it('of a key are the way to the unit', () => {
     expect(listEntryDoors(doors).map(({ id }) => id)).toEqual(['gate', 'main', 'lobby']);
+  });
+
+  it('of a key leave out the entrance of another building', () => {
+    const lobbies = ['North', 'South'].map((building) => ({
+      kind: 'entrance',
+      audience: 'building',
+      building,
+    }));
+
+    expect(listDefaultKeyDoors(lobbies, 'South')).toMatchObject([{ building: 'South' }]);
   });
 
   it('of a carrier’s pass add the residents’ package room', () => {

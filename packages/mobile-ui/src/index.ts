@@ -1,6 +1,7 @@
 export { MIN_TOUCH_TARGET, RADII, SPACING, type Tone } from '@foyer/design-tokens';
 export * from './actions/button';
 export * from './actions/icon-button';
+export * from './actions/open-link';
 export * from './actions/press-guard';
 export * from './actions/spring-pressable';
 export { TextButton } from './actions/text-button';

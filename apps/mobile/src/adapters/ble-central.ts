@@ -1,6 +1,8 @@
 import type { AdvertisementFields } from '@foyer/ble-protocol/advertisement';
 import type { GattClient } from '@foyer/ble-protocol/exchange';
 
+export const ANDROID_12_API_LEVEL = 31;
+
 /** Only iOS reports "unauthorized". */
 export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported';
 

@@ -2,9 +2,10 @@ import type { MediaConnection, ParticipantMedia } from '@foyer/api-client/call-m
 import { RING_TIMEOUT_MS } from '@foyer/contracts/call-timing';
 import type { IceServer } from '@foyer/contracts/visits';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { type MediaStream, mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+import { ANDROID_12_API_LEVEL } from './ble-central';
 
 export interface CallMedia extends ParticipantMedia {
   /** Fits the whole frame of the stream that onVideo reported into its parent. */
@@ -40,6 +41,12 @@ function createConnection(
   };
 }
 
+/** Without it, InCallManager.start ignores a Bluetooth headset. */
+async function requestHeadsetPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL) return;
+  await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+}
+
 function RemoteVideo({ streamUrl }: { streamUrl: string }): ReactElement {
   return <RTCView streamURL={streamUrl} objectFit="contain" style={StyleSheet.absoluteFill} />;
 }
@@ -51,6 +58,7 @@ export const nativeCallMedia: CallMedia = {
     InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_SECONDS),
   stopRinging: () => InCallManager.stopRingtone(),
   startAudio: async () => {
+    await requestHeadsetPermission();
     // "video" routes to the speaker, since the resident is looking at the screen.
     InCallManager.start({ media: 'video' });
     microphoneStream = await mediaDevices.getUserMedia({ audio: true });

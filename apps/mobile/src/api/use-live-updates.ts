@@ -3,7 +3,7 @@ import { DOORS_QUERY_KEY, getDoorsQueryKey } from '@foyer/api-client/doors';
 import { getHouseholdsQueryKey } from '@foyer/api-client/households-cache';
 import { useInvalidateQueries } from '@foyer/api-client/invalidation';
 import { getKeysQueryKey } from '@foyer/api-client/keys';
-import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
+import { MEMBERSHIPS_QUERY_KEY, useRefetchOnAccessChange } from '@foyer/api-client/memberships';
 import { getNoticeQueryKeys } from '@foyer/api-client/notices';
 import { getInboxQueryKeys } from '@foyer/api-client/notifications';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from '@foyer/api-client/perks-cache';
@@ -23,7 +23,8 @@ function getSubjectQueryKeys({ communityId, subject }: Notification): QueryKey[]
 export function useLiveUpdates(): void {
   const invalidateQueries = useInvalidateQueries();
 
-  // A member's doors depend on their role and on their unit's building.
+  useRefetchOnAccessChange();
+  // A member's doors depend on their unit's building.
   useSocketEvent('memberships:update', () =>
     invalidateQueries([MEMBERSHIPS_QUERY_KEY, DOORS_QUERY_KEY]),
   );

@@ -1,4 +1,3 @@
-import { hasPermission } from '@foyer/contracts/permissions';
 import { Icon, MIN_TOUCH_TARGET, SpringPressable } from '@foyer/mobile-ui';
 import type { I18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
@@ -7,8 +6,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   MembershipProvider,
-  useCurrentMembership,
   useHasSelectionEnded,
+  usePermissionCheck,
 } from '../features/memberships/current-membership';
 import { PERMISSION_BY_STAFF_ROUTE } from './staff-routes';
 
@@ -51,13 +50,13 @@ function getScreenOptions(i18n: I18n, routeName: string): NativeStackNavigationO
 
 function ViewStack({ segment }: { segment: string }): ReactElement {
   const { i18n } = useLingui();
-  const membership = useCurrentMembership();
+  const isGranted = usePermissionCheck();
   const guardedRoutes = segment === '(manager)' ? Object.entries(PERMISSION_BY_STAFF_ROUTE) : [];
   return (
     <Stack screenOptions={({ route }) => getScreenOptions(i18n, route.name)}>
       <Stack.Screen name="(tabs)" />
       {guardedRoutes.map(([routeName, permission]) => (
-        <Stack.Protected key={routeName} guard={hasPermission(membership, permission)}>
+        <Stack.Protected key={routeName} guard={isGranted(permission)}>
           <Stack.Screen name={routeName} />
         </Stack.Protected>
       ))}

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useCurrentMembership } from '../features/memberships/current-membership';
-import { useHasMovedIn } from '../features/memberships/use-has-moved-in';
+import { useCurrentMembership, useHasMovedIn } from '../features/memberships/current-membership';
 import { getTabOptions, TabNavigator } from './tab-navigator';
 
 export function ResidentTabs(): ReactElement {

@@ -1,8 +1,7 @@
-import { i18n } from '@foyer/contracts/i18n';
 import { type MultiToken, tokenize } from 'linkifyjs';
 import type { ReactElement } from 'react';
-import { Linking, Text as NativeText } from 'react-native';
-import { showToast } from '../feedback/toast';
+import { Text as NativeText } from 'react-native';
+import { openLink } from '../actions/open-link';
 import { createThemedStyles } from '../theme/themed-styles';
 import { Text } from './text';
 
@@ -12,12 +11,6 @@ const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
 function getLinkUrl(token: MultiToken): string | undefined {
   const url = token.toHref('https');
   return token.isLink && ALLOWED_SCHEME_PATTERN.test(url) ? url : undefined;
-}
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() =>
-    showToast('error', i18n.t('No app on this phone can open that link.')),
-  );
 }
 
 /** Selectable body text whose web and email addresses can be tapped. */

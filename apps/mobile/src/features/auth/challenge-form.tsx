@@ -1,12 +1,12 @@
 import { useAnswerChallenge } from '@foyer/api-client/authenticators';
 import { authenticatorProofSchema } from '@foyer/contracts/authenticators';
-import { Button, FormScreen } from '@foyer/mobile-ui';
+import { FormScreen } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useApiForm } from '../../forms/use-api-form';
 import { AuthenticatorCodeField } from '../authenticators/authenticator-code-field';
 import { AuthHeader } from './auth-header';
+import { BackButton } from './back-button';
 import { useStartSession } from './session';
 
 interface ChallengeFormProps {
@@ -34,14 +34,7 @@ export function ChallengeForm({ challenge, deviceName }: ChallengeFormProps): Re
       <AuthHeader
         title={i18n.t('One more step')}
         subtitle={i18n.t('Enter the code for Foyer from your authenticator app.')}
-        action={
-          <Button
-            label={i18n.t('Back')}
-            variant="secondary"
-            size="small"
-            onPress={() => router.back()}
-          />
-        }
+        action={<BackButton />}
       />
       <AuthenticatorCodeField
         control={form.control}

@@ -12,12 +12,13 @@ import {
 import { Button, FormScreen } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
 import { modelName } from 'expo-device';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
 import { FormTextField } from '../../forms/form-text-field';
 import { useApiForm } from '../../forms/use-api-form';
 import { AuthHeader } from './auth-header';
+import { BackButton } from './back-button';
 import { ChallengeForm } from './challenge-form';
 import { ResendCodeButton } from './resend-code-button';
 import { useStartSession } from './session';
@@ -62,14 +63,7 @@ export function CodeScreen(): ReactElement {
           identifier.includes('@') ? i18n.t('Check your email') : i18n.t('Check your messages')
         }
         subtitle={i18n.t('We sent a code to {identifier}.', { identifier })}
-        action={
-          <Button
-            label={i18n.t('Back')}
-            variant="secondary"
-            size="small"
-            onPress={() => router.back()}
-          />
-        }
+        action={<BackButton />}
       />
       <FormTextField
         control={form.control}

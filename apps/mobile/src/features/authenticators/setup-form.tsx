@@ -4,11 +4,19 @@ import {
   confirmAuthenticatorSchema,
   type RecoveryCodes,
 } from '@foyer/contracts/authenticators';
-import { Banner, Button, Card, DetailScreen, FormScreen, showToast, Text } from '@foyer/mobile-ui';
+import {
+  Banner,
+  Button,
+  Card,
+  DetailScreen,
+  FormScreen,
+  openLink,
+  showToast,
+  Text,
+} from '@foyer/mobile-ui';
 import type { I18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { CODE_INPUT_STYLE } from '../../forms/code-input-style';
 import { FormTextField } from '../../forms/form-text-field';
@@ -23,15 +31,11 @@ async function copySecret(i18n: I18n, text: string): Promise<void> {
   else showToast('error', i18n.t('That couldn’t be copied. Write it down instead.'));
 }
 
-async function openAuthenticatorApp(i18n: I18n, uri: string): Promise<void> {
-  try {
-    await openURL(uri);
-  } catch {
-    showToast(
-      'error',
-      i18n.t('No authenticator app opened. Install one, or copy the key into yours.'),
-    );
-  }
+function openAuthenticatorApp(i18n: I18n, uri: string): Promise<void> {
+  return openLink(
+    uri,
+    i18n.t('No authenticator app opened. Install one, or copy the key into yours.'),
+  );
 }
 
 function RecoveryCodesView({

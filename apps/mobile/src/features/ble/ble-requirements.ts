@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import type { BleCentral, BlePermission } from '../../adapters/ble-central';
-
-const ANDROID_12_API_LEVEL = 31;
+import { ANDROID_12_API_LEVEL } from '../../adapters/ble-central';
 
 export type BleBlocker =
   'bluetooth_permission' | 'location_permission' | 'bluetooth_off' | 'location_off' | 'unsupported';

@@ -35,10 +35,6 @@ export function getDoorActivity(doorId: string): DoorActivity | undefined {
   return useDoorActivityStore.getState()[doorId];
 }
 
-export function getDoorStatus(doorId: string): DoorActivity['status'] | undefined {
-  return getDoorActivity(doorId)?.status;
-}
-
 export function markDoorUnlocking(doorId: string): void {
   setDoorActivity(doorId, { status: 'unlocking' });
 }
@@ -53,7 +49,7 @@ export function markDoorOpen(
   doorId: string,
   durationMs = openDurationByDoorId.get(doorId) ?? DOOR_OPEN_DURATION_MS,
 ): void {
-  if (getDoorStatus(doorId) === 'open') return;
+  if (getDoorActivity(doorId)?.status === 'open') return;
   setDoorActivity(doorId, { status: 'open', relocksAtMs: Date.now() + durationMs }, durationMs);
 }
 

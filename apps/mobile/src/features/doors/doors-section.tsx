@@ -1,12 +1,11 @@
 import { useDoors } from '@foyer/api-client/doors';
 import type { Door } from '@foyer/contracts/doors';
-import { hasPermission } from '@foyer/contracts/permissions';
 import { QueryState, RADII, Skeleton, SPACING, useHasLargeText } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScreenChangeGuard } from '../../navigation/screen-change-guard';
-import { useCurrentMembership } from '../memberships/current-membership';
+import { useCurrentMembership, useHasPermission } from '../memberships/current-membership';
 import { storeOpenDurations } from './door-activity-store';
 import { DOOR_TILE_HEIGHT, DoorTile } from './door-tile';
 
@@ -18,8 +17,8 @@ function getMaxNameLength(doors: Door[]): number {
 
 export function DoorsSection(): ReactElement {
   const { i18n } = useLingui();
-  const membership = useCurrentMembership();
-  const doorsQuery = useDoors(membership.communityId);
+  const doorsQuery = useDoors(useCurrentMembership().communityId);
+  const canManageDoors = useHasPermission('doors.manage');
   const hasLargeText = useHasLargeText();
   const cellStyle: ViewStyle = {
     width: hasLargeText ? '100%' : '50%',
@@ -33,7 +32,7 @@ export function DoorsSection(): ReactElement {
       empty={{
         icon: 'lock-closed-outline',
         title: i18n.t('No doors yet'),
-        message: hasPermission(membership, 'doors.manage')
+        message: canManageDoors
           ? i18n.t('Add your first door in the management portal.')
           : i18n.t('They’ll appear here once your manager has set them up.'),
       }}

@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import {
-  getDoorStatus,
+  getDoorActivity,
   markDoorFailed,
   markDoorOpen,
   markDoorRelocked,
@@ -27,7 +27,7 @@ function showUnlockSuccess(door: NamedDoor, openDurationMs: number): void {
 }
 
 function isDoorBusy(door: NamedDoor): boolean {
-  const status = getDoorStatus(door.id);
+  const status = getDoorActivity(door.id)?.status;
   return status === 'unlocking' || status === 'open';
 }
 
@@ -63,7 +63,7 @@ export async function runDoorUnlock(
     showUnlockSuccess(door, openDurationMs);
   } catch (error) {
     // door:result may have confirmed the pulse although the response was lost.
-    if (getDoorStatus(door.id) === 'unlocking')
+    if (getDoorActivity(door.id)?.status === 'unlocking')
       showUnlockFailure(door, getUnlockFailureReason(error));
   }
 }

@@ -5,9 +5,9 @@ import type { Door } from '@foyer/contracts/doors';
 import type { I18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
 import { useIsOffline } from '../../api/connectivity';
+import { useTimeDependentValue } from '../../use-time-dependent-value';
 import { type DoorActivity, useDoorActivity } from './door-activity-store';
 import type { TileState } from './door-tile-appearance';
-import { useTimeDependentValue } from './use-time-dependent-value';
 
 interface TileStatus {
   state: TileState;

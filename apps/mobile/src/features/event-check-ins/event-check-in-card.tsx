@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useHasStaffPermission } from '../memberships/current-membership';
+import { useHasPermission, useHasStaffPermission } from '../memberships/current-membership';
 import { CheckInCodeCard } from './check-in-code-card';
 import { CheckInStatusCard } from './check-in-status-card';
 
-/** A manager gets the QR code to show at the event, and a resident the button that scans it. */
-export function EventCheckInCard({ noticeId }: { noticeId: string }): ReactElement {
+/** Staff get the QR code to show at the event, and a resident the button that scans it. */
+export function EventCheckInCard({ noticeId }: { noticeId: string }): ReactElement | null {
   const canShowCode = useHasStaffPermission('notices.post');
-  return canShowCode ? (
-    <CheckInCodeCard noticeId={noticeId} />
-  ) : (
-    <CheckInStatusCard noticeId={noticeId} />
-  );
+  const canCheckIn = useHasPermission('perks.use');
+  if (canShowCode) return <CheckInCodeCard noticeId={noticeId} />;
+  return canCheckIn ? <CheckInStatusCard noticeId={noticeId} /> : null;
 }

@@ -1,6 +1,5 @@
 import { useMemberships } from '@foyer/api-client/memberships';
 import { useCurrentUser } from '@foyer/api-client/users';
-import { hasPermission } from '@foyer/contracts/permissions';
 import { RowGroup, TabScreen } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
 import { useQueryClient } from '@tanstack/react-query';
@@ -16,12 +15,13 @@ import { LockdownRow } from '../lockdown/lockdown-row';
 import {
   useActiveView,
   useCurrentMembership,
+  useHasMovedIn,
+  useHasPermission,
   useHasStaffPermission,
 } from '../memberships/current-membership';
 import { DoNotDisturbRow } from '../memberships/do-not-disturb-row';
 import { getMembershipLabel } from '../memberships/membership-label';
 import { AccessEndedBanner, MoveInCard, MoveOutBanner } from '../memberships/move-notices';
-import { useHasMovedIn } from '../memberships/use-has-moved-in';
 import { LatestNoticeSection } from '../notices/latest-notice-section';
 import { NotificationsButton } from '../notifications/notifications-button';
 import { PassesRow } from '../passes/passes-row';
@@ -38,6 +38,7 @@ export function HomeScreen(): ReactElement {
   const membership = useCurrentMembership();
   const activeView = useActiveView();
   const hasMovedIn = useHasMovedIn();
+  const canOpenDoors = useHasPermission('doors.open');
   const canDecideRequests = useHasStaffPermission('residents.manage');
   const { data: user } = useCurrentUser();
   const { data: memberships = [] } = useMemberships();
@@ -64,15 +65,15 @@ export function HomeScreen(): ReactElement {
       <AccessEndedBanner />
       <LockdownBanner />
       <AuthenticatorBanner />
-      {hasMovedIn && hasPermission(membership, 'doors.open') && <DoorsSection />}
+      {hasMovedIn && canOpenDoors && <DoorsSection />}
       {!hasMovedIn && <MoveInCard />}
       <MoveOutBanner />
       <MissedCallsBanner />
       <AutoUnlockBanner />
       <PrivacyBanner />
       <RingPhoneBanner />
-      {hasMovedIn && canDecideRequests && <WaitingRequestsRow />}
-      {hasMovedIn && <PassesRow />}
+      {canDecideRequests && <WaitingRequestsRow />}
+      <PassesRow />
       <LockdownRow />
       {hasMovedIn && membership.unit && (
         <RowGroup>

@@ -4,25 +4,18 @@ import { formatPin } from '@foyer/contracts/key-pin';
 import { DELIVERY_DURATION_MINUTES } from '@foyer/contracts/key-state';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { formatInstant, formatTime } from '@foyer/contracts/time-format';
-import { showToast } from '@foyer/mobile-ui';
+import { formatFullDateTime } from '@foyer/contracts/time-format';
+import { openLink, showToast } from '@foyer/mobile-ui';
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import { Share } from 'react-native';
 
 // These functions discard native errors: their messages can quote the link, and an unhandled
 // rejection would send it to the crash reporter.
 
-/** The message may be read on another day, so it never says "Today". */
-function formatAbsoluteTime(instant: string, timeZone: string): string {
-  const date = formatInstant(instant, timeZone, 'weekdayDate');
-  return i18n.t('{date} at {time}', { date, time: formatTime(instant, timeZone) });
-}
-
 function createShareMessage(sharedKey: SharedKey, community: Community): string {
   const { singleUse, delivery, weeklyHours, pin, url } = sharedKey;
-  const start = formatAbsoluteTime(sharedKey.startsAt, community.timezone);
-  const end = formatAbsoluteTime(sharedKey.endsAt, community.timezone);
+  const start = formatFullDateTime(sharedKey.startsAt, community.timezone);
+  const end = formatFullDateTime(sharedKey.endsAt, community.timezone);
   const communityValues = { communityName: community.name, address: community.address };
   const lines = [
     'purpose' in sharedKey
@@ -57,10 +50,6 @@ export async function copyKeyLink(url: string): Promise<void> {
   else showToast('error', i18n.t('The link couldn’t be copied. Share it instead.'));
 }
 
-export async function openKeyLink(url: string): Promise<void> {
-  try {
-    await openURL(url);
-  } catch {
-    showToast('error', i18n.t('Your browser didn’t open. Copy the link instead.'));
-  }
+export function openKeyLink(url: string): Promise<void> {
+  return openLink(url, i18n.t('Your browser didn’t open. Copy the link instead.'));
 }

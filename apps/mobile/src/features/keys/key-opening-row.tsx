@@ -21,6 +21,10 @@ const DENIAL_DESCRIPTIONS: Record<string, string> = {
   expired: /* i18n */ 'Key had expired',
   revoked: /* i18n */ 'Key was revoked',
   door_not_allowed: /* i18n */ 'Key doesn’t open this door',
+  rate_limited: /* i18n */ 'Key was used too often',
+  outside_opening_hours: /* i18n */ 'Outside the door’s opening hours',
+  door_closed: /* i18n */ 'Door was closed',
+  locked_down: /* i18n */ 'Door was locked down',
 };
 
 export function KeyOpeningRow({ opening }: { opening: KeyOpening }): ReactElement {

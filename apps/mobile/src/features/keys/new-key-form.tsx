@@ -3,11 +3,12 @@ import type { Door } from '@foyer/contracts/doors';
 import {
   getPresetWindow,
   KEY_PRESETS,
-  listEntryDoors,
+  listDefaultKeyDoors,
   type WindowPreset,
 } from '@foyer/contracts/key-presets';
 import { KEY_WINDOW_LIMIT, MAX_KEY_WINDOW_DAYS } from '@foyer/contracts/key-window';
 import type { SharedKey } from '@foyer/contracts/keys';
+import type { Unit } from '@foyer/contracts/units';
 import { Banner, ChipGroup, FormScreen } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
 import { minutesInDay } from 'date-fns/constants';
@@ -43,19 +44,19 @@ function getRepeatedPreset({ startsAt, endsAt }: SharedKey): WindowPreset {
   return { minutes: Math.min(minuteCount, MAX_KEY_WINDOW_DAYS * minutesInDay) };
 }
 
-function listInitialDoors({ doors, repeatedKey }: NewKeyFormProps): Door[] {
+function listInitialDoors({ doors, repeatedKey }: NewKeyFormProps, unit: Unit | null): Door[] {
   if (repeatedKey) return doors.filter((door) => repeatedKey.doorIds.includes(door.id));
-  return doors.length === 1 ? doors : listEntryDoors(doors);
+  return listDefaultKeyDoors(doors, unit?.building);
 }
 
 export function NewKeyForm({ doors, repeatedKey }: NewKeyFormProps): ReactElement {
   const { i18n } = useLingui();
-  const { community } = useCurrentMembership();
+  const { community, unit } = useCurrentMembership();
   const [kind, setKind] = useState<KeyKind>(repeatedKey ? getKeyKind(repeatedKey) : 'visit');
   const { form, screenProps, windowControls } = useKeyForm({
     initialValues: {
       holderName: repeatedKey?.holderName ?? '',
-      doorIds: listInitialDoors({ doors, repeatedKey }).map((door) => door.id),
+      doorIds: listInitialDoors({ doors, repeatedKey }, unit).map((door) => door.id),
       ...getKindFields(kind, repeatedKey?.weeklyHours),
     },
     initialPreset: repeatedKey ? getRepeatedPreset(repeatedKey) : getKindPreset(kind),

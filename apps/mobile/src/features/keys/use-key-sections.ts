@@ -3,8 +3,7 @@ import { isValidKeyState } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
 import type { PagedQueryResult } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
-import { useSyncExternalStore } from 'react';
-import { subscribeToTicks } from '../../clock-ticks';
+import { useTimeDependentValue } from '../../use-time-dependent-value';
 import { useTimeZone } from '../memberships/current-membership';
 
 interface KeySections<Key> {
@@ -19,10 +18,10 @@ export function useKeySections<Key extends SharedKey>(
   const { i18n } = useLingui();
   const timeZone = useTimeZone();
   const keys = query.data ?? [];
-  // A snapshot must be comparable with Object.is, so the ids are joined.
-  const currentIds = useSyncExternalStore(subscribeToTicks, () =>
+  // The hook compares values with Object.is, so the ids are joined.
+  const currentIds = useTimeDependentValue((now) =>
     keys
-      .filter((key) => key.isUsePending || isValidKeyState(getKeyState(key, timeZone, new Date())))
+      .filter((key) => key.isUsePending || isValidKeyState(getKeyState(key, timeZone, now)))
       .map((key) => key.id)
       .join(),
   );

@@ -1,12 +1,11 @@
 import { getKeyState } from '@foyer/contracts/key-period';
 import type { KeyState } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
-import { useSyncExternalStore } from 'react';
-import { subscribeToTicks } from '../../clock-ticks';
+import { useTimeDependentValue } from '../../use-time-dependent-value';
 import { useTimeZone } from '../memberships/current-membership';
 
-/** Derives the state from the key's timestamps, and renders again only when it changes. */
+/** `sharedKey.state` is only the state at the time of the response. */
 export function useKeyState(sharedKey: SharedKey): KeyState {
   const timeZone = useTimeZone();
-  return useSyncExternalStore(subscribeToTicks, () => getKeyState(sharedKey, timeZone, new Date()));
+  return useTimeDependentValue((now) => getKeyState(sharedKey, timeZone, now));
 }

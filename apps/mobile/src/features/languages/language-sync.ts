@@ -4,7 +4,7 @@ import { findLocale } from '@foyer/contracts/locales';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters';
-import { useConnectivityStore } from '../../api/connectivity';
+import { useIsOffline } from '../../api/connectivity';
 import { useSessionToken } from '../auth/session-store';
 import { storeChosenLocale, useDeviceLocale } from './app-language';
 
@@ -12,7 +12,7 @@ import { storeChosenLocale, useDeviceLocale } from './app-language';
 export function LanguageSync(): null {
   const { crashReporter } = useAdapters();
   const queryClient = useQueryClient();
-  const isOffline = useConnectivityStore((state) => state.isOffline);
+  const isOffline = useIsOffline();
   const isSignedIn = useSessionToken() !== null;
   const { data: cachedUser } = useCurrentUser({ enabled: isSignedIn });
   const { mutate: updateUser } = useUpdateUser();

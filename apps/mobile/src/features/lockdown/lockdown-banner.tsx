@@ -6,7 +6,7 @@ import type { I18n } from '@lingui/core';
 import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTimeDependentValue } from '../doors/use-time-dependent-value';
+import { useTimeDependentValue } from '../../use-time-dependent-value';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
 
 const EXIT_MESSAGE =

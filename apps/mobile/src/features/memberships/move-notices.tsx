@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useCurrentMembership } from './current-membership';
 import { dismissEndedCommunity, useSelectionStore } from './selection-store';
 
-/** Takes the place of the doors until the move-in. */
+/** Replaces the doors until the move-in. */
 export function MoveInCard(): ReactElement | null {
   const { i18n } = useLingui();
   const { startsAt, community } = useCurrentMembership();

@@ -23,7 +23,7 @@ const EMPTY_STATES: Record<NoticeSection, { icon: IconName; title: string; messa
 
 interface NoticeListProps extends SegmentLayout {
   section: NoticeSection;
-  /** Given to managers only. */
+  /** Set for staff who may post. */
   createAction?: ButtonAction;
 }
 

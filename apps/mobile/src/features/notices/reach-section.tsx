@@ -1,9 +1,15 @@
 import { useNoticeReach } from '@foyer/api-client/notices';
 import { listReachFigures } from '@foyer/contracts/notice-reach';
 import type { Notice } from '@foyer/contracts/notices';
-import { QueryState, Row, RowGroup, SectionHeader, SkeletonCards } from '@foyer/mobile-ui';
+import {
+  openLink,
+  QueryState,
+  Row,
+  RowGroup,
+  SectionHeader,
+  SkeletonCards,
+} from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { useServerOrigin } from '../auth/session-store';
 
 export function ReachSection({ notice }: { notice: Notice }): ReactElement {
@@ -22,7 +28,7 @@ export function ReachSection({ notice }: { notice: Notice }): ReactElement {
               title="Print door slips"
               subtitle="Opens the portal in your browser"
               onPress={() =>
-                Linking.openURL(
+                openLink(
                   `${origin}/manage/posts?community=${notice.communityId}&post=${notice.id}&print=slips`,
                 )
               }

@@ -117,5 +117,9 @@ export function getSubjectRoute({ role: view, subject, createdAt }: Notification
       };
     case 'household_request':
       return view === 'manager' ? `/household-requests/${subject.id}` : '/household';
+    default:
+      // A newer server can send a kind that this build does not know.
+      subject.kind satisfies never;
+      return '/notifications';
   }
 }

@@ -1,6 +1,6 @@
 import { useHomeSummary } from '@foyer/api-client/home';
 import { useMarkSubjectRead } from '@foyer/api-client/notifications';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useCurrentMembership } from '../memberships/current-membership';
 
 /** Marks the notifications about `subjectId` as read. Pass undefined until the subject is shown. */
@@ -8,9 +8,13 @@ export function useReadReceipt(subjectId: string | undefined, { isAlwaysSent = f
   const { communityId } = useCurrentMembership();
   const hasUnreadNotifications = Boolean(useHomeSummary(communityId).data?.unreadNotificationCount);
   const { mutate: markSubjectRead } = useMarkSubjectRead(communityId);
-  const isReceiptNeeded = isAlwaysSent || hasUnreadNotifications;
+
+  // Only opening the subject counts: its screen also stays mounted while the phone is locked.
+  const sendReceipt = useEffectEvent((id: string): void => {
+    if (isAlwaysSent || hasUnreadNotifications) markSubjectRead(id);
+  });
 
   useEffect(() => {
-    if (subjectId && isReceiptNeeded) markSubjectRead(subjectId);
-  }, [subjectId, isReceiptNeeded, markSubjectRead]);
+    if (subjectId) sendReceipt(subjectId);
+  }, [subjectId]);
 }

@@ -20,8 +20,7 @@ import { useLingui } from '@lingui/react';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityLinkRow } from '../activity/activity-link-row';
-import { useCurrentMembership } from '../memberships/current-membership';
-import { useHasMovedIn } from '../memberships/use-has-moved-in';
+import { useCurrentMembership, useHasMovedIn } from '../memberships/current-membership';
 
 export function PersonalPinScreen(): ReactElement {
   const { i18n } = useLingui();

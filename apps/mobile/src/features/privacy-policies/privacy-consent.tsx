@@ -1,9 +1,8 @@
 import { useLookUpPrivacyPolicy } from '@foyer/api-client/privacy-policies';
 import { type AcceptInviteInput, inviteCodeSchema } from '@foyer/contracts/invites';
 import { getPrivacyPagePath } from '@foyer/contracts/privacy-links';
-import { showToast, Text, TextButton } from '@foyer/mobile-ui';
+import { openLink, showToast, Text, TextButton } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -23,7 +22,7 @@ export function PrivacyConsent({ control }: { control: Control<AcceptInviteInput
       return;
     }
     lookUpPolicy.mutate(input, {
-      onSuccess: ({ communityId }) => openURL(origin + getPrivacyPagePath(communityId)),
+      onSuccess: ({ communityId }) => openLink(origin + getPrivacyPagePath(communityId)),
     });
   }
 

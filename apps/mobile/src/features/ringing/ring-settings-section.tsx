@@ -3,7 +3,6 @@ import {
   useRingSettings,
   useUpdateRingSetting,
 } from '@foyer/api-client/ring-settings';
-import { hasPermission } from '@foyer/contracts/permissions';
 import type { ChannelSetting, RingChannelName, TestCall } from '@foyer/contracts/ring-settings';
 import {
   Banner,
@@ -19,7 +18,7 @@ import {
 import { useLingui } from '@lingui/react';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useCurrentMembership } from '../memberships/current-membership';
+import { useCurrentMembership, useHasPermission } from '../memberships/current-membership';
 import { RingPhoneSetting } from './ring-phone-controls';
 import { describeDestination, describeRinging, listRungChannels } from './ring-summary';
 
@@ -130,11 +129,17 @@ function ChannelSettings(): ReactElement {
           </>
         )}
       </QueryState>
-      <RingPhoneSetting />
     </>
   );
 }
 
-export function RingSettingsSection(): ReactElement | null {
-  return hasPermission(useCurrentMembership(), 'calls.answer') ? <ChannelSettings /> : null;
+export function RingSettingsSection(): ReactElement {
+  const canAnswerCalls = useHasPermission('calls.answer');
+
+  return (
+    <>
+      {canAnswerCalls && <ChannelSettings />}
+      <RingPhoneSetting />
+    </>
+  );
 }

@@ -17,7 +17,7 @@ export function TicketActions({ ticket }: { ticket: TicketDetail }): ReactElemen
     isCreator: ticket.creatorId === userId,
   };
   const transition = useTransitionTicket(communityId, ticket.id);
-  // The next step's button takes the place of the one that was just pressed.
+  // The next step's button replaces the one that was just pressed.
   const isGuarded = usePressGuard(ticket.state);
   const actions = listTicketActions(ticket, actor);
   if (actions.length === 0) return null;

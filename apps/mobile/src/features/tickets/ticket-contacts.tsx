@@ -1,6 +1,5 @@
 import type { TicketContact } from '@foyer/contracts/tickets';
-import { type IconName, Row, RowGroup, showToast } from '@foyer/mobile-ui';
-import { openURL } from 'expo-linking';
+import { type IconName, openLink, Row, RowGroup } from '@foyer/mobile-ui';
 import type { ReactElement } from 'react';
 
 interface ContactLink {
@@ -27,10 +26,6 @@ function listContactLinks({ name, phone, email }: TicketContact): ContactLink[] 
       url: `mailto:${email}`,
     });
   return links;
-}
-
-function openLink(url: string): void {
-  openURL(url).catch(() => showToast('error', 'No app on this device can do that.'));
 }
 
 export function TicketContacts({ contacts }: { contacts: TicketContact[] }): ReactElement | null {

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ScreenLoader } from '../../navigation/screen-loader';
 import { useCurrentMembership, useHasStaffPermission } from '../memberships/current-membership';
+import { useReadReceipt } from '../notifications/use-read-receipt';
 import { PhotoThumbnails } from '../photos/photo-thumbnails';
 import { TicketRatingCard } from '../ticket-ratings/ticket-rating-card';
 import { CommentComposer } from './comment-composer';
@@ -57,6 +58,8 @@ export function TicketDetailScreen(): ReactElement {
   const ticketQuery = useTicket(communityId, id);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const entryCountRef = useRef(Number.POSITIVE_INFINITY);
+
+  useReadReceipt(ticketQuery.data?.id);
 
   function revealOwnNewComment({ timeline }: TicketDetail): void {
     const newEntries = timeline.slice(entryCountRef.current);

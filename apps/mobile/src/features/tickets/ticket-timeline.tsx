@@ -42,7 +42,8 @@ function TimelineItem({ entry, title, isLast }: TimelineItemProps): ReactElement
   const time = formatDateTime(entry.at, community.timezone);
 
   return (
-    <View accessible style={styles.item}>
+    // A screen reader cannot reach the photos' buttons inside an accessible view.
+    <View accessible={photos.length === 0} style={styles.item}>
       <View style={styles.marker}>
         <IconCircle name={icon} tone={tone} size={32} />
         {!isLast && <View style={styles.connector} />}

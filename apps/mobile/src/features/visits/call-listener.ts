@@ -1,27 +1,22 @@
-import type { ApiClient } from '@foyer/api-client/client';
-import { fetchUserCalls, hangUpCall } from '@foyer/api-client/visits';
+import { fetchUserCalls } from '@foyer/api-client/visits';
 import type { ServerToUserEvents } from '@foyer/contracts/user-socket';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import type { Adapters } from '../../adapters/adapters';
 import type { CallAction } from '../../adapters/call-notifier';
 import type { ServerConnection } from '../../api/connection-store';
-import { isRingAudible } from './call-ringer';
+import { isUserAlerted } from './call-ringer';
 import {
   addCall,
+  findCall,
   getCalls,
   markCallAnswered,
-  removeCall,
   requestAnswer,
   setCallPhoto,
   setMissedCalls,
   wasCallRemoved,
 } from './call-store';
 import { finishCall } from './finish-call';
-
-/** After a failure, syncCalls sends it again at the next connect. */
-export function sendHangUp(api: ApiClient, { visit }: IncomingCall): void {
-  hangUpCall(api, { communityId: visit.communityId, visitId: visit.id }).catch(() => {});
-}
+import { hangUpAndRemoveCall } from './hang-up';
 
 const handleAnswered: ServerToUserEvents['call:answered'] = ({ visitId, isAnsweringDevice }) => {
   if (isAnsweringDevice) markCallAnswered(visitId);
@@ -39,7 +34,8 @@ export function startCallListener(
   async function receiveCall(call: IncomingCall): Promise<void> {
     addCall(call);
     // Without this confirmation, the API rings by link and telephone instead.
-    if (await isRingAudible(adapters)) socket.emit('call:ringing', { visitId: call.visit.id });
+    if (await isUserAlerted(adapters, call))
+      socket.emit('call:ringing', { visitId: call.visit.id });
   }
 
   async function syncCalls(): Promise<void> {
@@ -59,7 +55,7 @@ export function startCallListener(
     for (const call of calls.activeCalls) {
       const { id: visitId, callState } = call.visit;
       // The user hung up while offline, so the server has not heard of it.
-      if (wasCallRemoved(visitId)) sendHangUp(api, call);
+      if (wasCallRemoved(visitId)) hangUpAndRemoveCall(api, call);
       else void receiveCall(call);
       if (call.photoUrl) setCallPhoto({ visitId, photoUrl: call.photoUrl });
       if (callState === 'answered') markCallAnswered(visitId);
@@ -76,8 +72,8 @@ export function startCallListener(
       requestAnswer(visitId);
       return;
     }
-    const call = removeCall(visitId);
-    if (call && call.kind !== 'test') sendHangUp(api, call);
+    const call = findCall(visitId);
+    if (call) hangUpAndRemoveCall(api, call);
   }
 
   socket.on('connect', syncCalls);

@@ -22,7 +22,7 @@ export function CallOverlay(): ReactElement | null {
       <Screen key={call.visit.id} call={call} isPressGuarded={isPressGuarded} />
     </ThemeProvider>
   ) : (
-    // A late tap on Hang up must not reach the door tile that has taken its place.
+    // A late tap on Hang up must not reach the door tile that is now at its position.
     <PressBlocker />
   );
   // iOS cannot present a Modal while another one is presented.

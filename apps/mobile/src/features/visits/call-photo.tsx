@@ -33,7 +33,7 @@ function getCaption(
     : i18n.t('No live video. You can still open the door.');
 }
 
-/** The entry photo in place of live video. It shrinks to the height that the controls leave. */
+/** The entry photo while there is no live video. It shrinks to the height that the controls leave. */
 export function CallPhoto({ photoUrl, connection }: CallPhotoProps): ReactElement {
   const { i18n } = useLingui();
   const styles = useStyles();

@@ -1,4 +1,5 @@
 import { i18n } from '@foyer/contracts/i18n';
+import type { IncomingCall } from '@foyer/contracts/visits';
 import pLimit from 'p-limit';
 import { AppState, Platform } from 'react-native';
 import type { Adapters } from '../../adapters/adapters';
@@ -12,8 +13,13 @@ const SERVER_EVENT_ALLOWANCE_MS = 2000;
 const enqueueNotificationChange = pLimit(1);
 
 /** iOS plays no ringtone in the background, and Android's comes from the notification. */
-export async function isRingAudible({ callNotifier }: Adapters): Promise<boolean> {
+export async function isUserAlerted(
+  { callNotifier }: Adapters,
+  call: IncomingCall,
+): Promise<boolean> {
   if (AppState.currentState === 'active') return true;
+  // A call that waits behind another is announced only on the call screen.
+  if (getCalls()[0]?.visit.id !== call.visit.id) return false;
   return Platform.OS === 'android' ? callNotifier.canRing() : Platform.OS !== 'ios';
 }
 

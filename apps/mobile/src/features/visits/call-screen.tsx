@@ -1,9 +1,5 @@
-import {
-  useAnswerCall,
-  useHangUpCall,
-  useSendReply,
-  useUnlockKioskDoor,
-} from '@foyer/api-client/visits';
+import { useApiClient } from '@foyer/api-client/context';
+import { useAnswerCall, useSendReply, useUnlockKioskDoor } from '@foyer/api-client/visits';
 import type { CallReply } from '@foyer/contracts/call-replies';
 import type { IncomingCall } from '@foyer/contracts/visits';
 import { SPACING, usePressGuard } from '@foyer/mobile-ui';
@@ -22,7 +18,8 @@ import { CallHeader } from './call-header';
 import { CallLayout } from './call-layout';
 import { CallPhoto, CallPhotoInset } from './call-photo';
 import { CallReplies } from './call-replies';
-import { markCallAnswered, removeCall } from './call-store';
+import { markCallAnswered } from './call-store';
+import { hangUpAndRemoveCall } from './hang-up';
 import { useCallExpiry } from './use-call-expiry';
 import { useCallMedia } from './use-call-media';
 import { useRequestedAnswer } from './use-requested-answer';
@@ -39,10 +36,10 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
   const { i18n } = useLingui();
   const { visit, kiosk } = call;
   const visitPath = { communityId: visit.communityId, visitId: visit.id };
+  const api = useApiClient();
   const { RemoteVideo } = useAdapters().callMedia;
   const { media, startAudio } = useCallMedia(call);
   const answerCall = useAnswerCall(visitPath);
-  const hangUpCall = useHangUpCall();
   const sendReply = useSendReply(visitPath);
   const unlockDoor = useUnlockKioskDoor(visitPath);
   const door = useDoorActivity(kiosk.doorId);
@@ -69,11 +66,6 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
     sendReply.mutate(reply, { onSuccess: () => markCallAnswered(visit.id) });
   }
 
-  function handleHangUp(): void {
-    hangUpCall.mutate(visitPath);
-    removeCall(visit.id);
-  }
-
   function handleOpenDoor(): void {
     void runDoorUnlock({ id: kiosk.doorId, name: kiosk.name }, unlockDoor.mutateAsync);
   }
@@ -85,7 +77,7 @@ export function CallScreen({ call, isPressGuarded }: CallScreenProps): ReactElem
         icon={<HangUpIcon />}
         tone="danger"
         disabled={isPressGuarded}
-        onPress={handleHangUp}
+        onPress={() => hangUpAndRemoveCall(api, call)}
       />
       <CallButton
         label={door?.status === 'open' ? i18n.t('Door open') : i18n.t('Open door')}

@@ -39,7 +39,7 @@ export function getCalls(): ReceivedCall[] {
   return useCallStore.getState().calls;
 }
 
-function findCall(visitId: string): IncomingCall | undefined {
+export function findCall(visitId: string): IncomingCall | undefined {
   return getCalls().find((call) => call.visit.id === visitId);
 }
 

@@ -1,7 +1,7 @@
 import { useApiClient } from '@foyer/api-client/context';
 import { useEffect } from 'react';
-import { sendHangUp } from './call-listener';
-import { getCalls, removeCall } from './call-store';
+import { getCalls } from './call-store';
+import { hangUpAndRemoveCall } from './hang-up';
 
 /** Swiping the app away closes a call's media while the socket, and so the call, would go on. */
 export function useHangUpOnUnmount(): void {
@@ -10,9 +10,7 @@ export function useHangUpOnUnmount(): void {
   useEffect(
     () => () => {
       const [call] = getCalls();
-      if (call?.visit.callState !== 'answered') return;
-      removeCall(call.visit.id);
-      sendHangUp(api, call);
+      if (call?.visit.callState === 'answered') hangUpAndRemoveCall(api, call);
     },
     [api],
   );

@@ -1,4 +1,4 @@
-import { MEMBERSHIPS_QUERY_KEY } from '@foyer/api-client/memberships';
+import { MEMBERSHIPS_QUERY_KEY, useRefetchOnAccessChange } from '@foyer/api-client/memberships';
 import { getNoticeKeyPrefix } from '@foyer/api-client/notices';
 import { createSocketConnection } from '@foyer/api-client/socket';
 import { getTicketQueryKeys } from '@foyer/api-client/tickets';
@@ -14,6 +14,7 @@ import { showPinAlertToast } from '../entry-photos/pin-alert-toast';
 export function usePortalSocket(): CallSocket | undefined {
   const queryClient = useQueryClient();
   const [currentSocket, setCurrentSocket] = useState<CallSocket>();
+  useRefetchOnAccessChange();
   useEffect(() => {
     // If the session has ended, this request's 401 shows the sign-in screen.
     function refetchMemberships(): void {

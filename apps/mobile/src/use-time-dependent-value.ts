@@ -9,7 +9,7 @@ function subscribeToTicks(onTick: () => void): () => void {
 }
 
 /** Renders again only when the value changes. It uses the phone's clock while the server's is unknown. */
-export function useTimeDependentValue<Value extends string | null>(
+export function useTimeDependentValue<Value extends string | boolean | null>(
   getValue: (now: Date) => Value,
 ): Value {
   const { serverClock } = useApiClient();
