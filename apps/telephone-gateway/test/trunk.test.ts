@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { SipTrunk } from '../src/trunk/sip-trunk';
 import {
   pickUpCall,
   placeCall,
@@ -56,6 +57,17 @@ describe('dialing', () => {
       { phoneNumber: RESIDENT_NUMBER },
       { phoneNumber: '+14155550111' },
     ]);
+  });
+
+  it('spaces the calls to a visit’s numbers by more than a second', async () => {
+    const trunkCalls = vi.spyOn(SipTrunk.prototype, 'placeCall');
+    onTestFinished(() => trunkCalls.mockRestore());
+    const visitId = randomUUID();
+    const fixture = await startRingingCall({ visitId });
+
+    await placeCall(fixture, { visitId, phoneNumber: '+14155550111' });
+
+    expect(trunkCalls.mock.calls).toMatchObject([[{ delayMs: 0 }], [{ delayMs: 1100 }]]);
   });
 
   it('accepts a 200 that follows early media', async () => {

@@ -10,6 +10,9 @@ import { CallParticipant } from './call-participant';
 import { type CallPorts, MediaPortPool } from './media-port-pool';
 import { TelephoneCall } from './telephone-call';
 
+/** Many trunks allow one new call a second, and would refuse a second housemate's. */
+const HOUSEMATE_DIAL_INTERVAL_MS = 1100;
+
 interface DialerOptions {
   config: GatewayConfig;
   trunk: Trunk;
@@ -32,7 +35,8 @@ export class Dialer {
     // Residents of one unit can share a landline, which rings once for all of them.
     const callKey = `${visitId}:${phoneNumber}`;
     if (this.completionByCallKey.has(callKey)) return;
-    const dialedLine = this.dialNumber(phoneNumber);
+    const delayMs = this.countVisitCalls(visitId) * HOUSEMATE_DIAL_INTERVAL_MS;
+    const dialedLine = this.dialNumber(phoneNumber, delayMs);
     if (!dialedLine) return;
 
     const { line, ports } = dialedLine;
@@ -49,7 +53,7 @@ export class Dialer {
   }
 
   placeTestCall({ phoneNumber, language }: TestCallCommand): void {
-    const line = this.dialNumber(phoneNumber)?.line;
+    const line = this.dialNumber(phoneNumber, 0)?.line;
     if (!line) return;
     const ringTimer = setTimeout(() => line.hangUp(), RING_TIMEOUT_MS);
     line.once('end', () => clearTimeout(ringTimer));
@@ -66,7 +70,14 @@ export class Dialer {
     await Promise.all(this.completionByCallKey.values());
   }
 
-  private dialNumber(phoneNumber: string): { line: Line; ports: CallPorts } | undefined {
+  private countVisitCalls(visitId: string): number {
+    return [...this.completionByCallKey.keys()].filter((key) => key.startsWith(visitId)).length;
+  }
+
+  private dialNumber(
+    phoneNumber: string,
+    delayMs: number,
+  ): { line: Line; ports: CallPorts } | undefined {
     const { trunk, logger } = this.options;
     if (trunk.status === 'unreachable') {
       logger.warn('Call dropped: the trunk is unreachable');
@@ -77,7 +88,7 @@ export class Dialer {
       logger.warn('Call dropped: every port of MEDIA_PORTS is in use');
       return undefined;
     }
-    const line = trunk.placeCall(phoneNumber, ports.trunkPort);
+    const line = trunk.placeCall({ phoneNumber, rtpPort: ports.trunkPort, delayMs });
     line.once('end', () => this.portPool.releasePorts(ports));
     return { line, ports };
   }

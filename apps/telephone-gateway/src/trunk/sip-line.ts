@@ -1,11 +1,12 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { type Info, Inviter, type Session, SessionState, URI, type UserAgent } from 'sip.js';
 import type { AudioFrame, Codec } from '../audio/g711';
 import type { MediaConfig, SipConfig } from '../config';
 import { RtpChannel } from './rtp-channel';
 import { SdpHandler } from './sdp-handler';
-import type { Line, LineEvents } from './trunk';
+import type { CallRequest, Line, LineEvents } from './trunk';
 
 /** The body of an INFO request of type application/dtmf-relay. */
 const INFO_DIGIT_PATTERN = /^Signal\s*=\s*([\d*#])\s*$/im;
@@ -13,12 +14,10 @@ const INFO_DIGIT_PATTERN = /^Signal\s*=\s*([\d*#])\s*$/im;
 /** Responses that blame the account, the media settings or the trunk rather than the number. */
 const TRUNK_FAULT_STATUS_CODES = [401, 402, 403, 407, 488, 500, 502, 503, 606];
 
-export interface SipLineOptions {
+export interface SipLineOptions extends CallRequest {
   sip: SipConfig;
   media: MediaConfig;
   logger: Logger;
-  phoneNumber: string;
-  rtpPort: number | undefined;
   onFinalResponse: (isTrunkFault: boolean) => void;
 }
 
@@ -82,7 +81,9 @@ export class SipLine extends EventEmitter<LineEvents> implements Line {
   }
 
   private async sendInvite(): Promise<void> {
-    const { media, rtpPort, logger, onFinalResponse } = this.options;
+    const { media, rtpPort, delayMs, logger, onFinalResponse } = this.options;
+    if (delayMs > 0) await setTimeout(delayMs);
+    if (this.hasEnded) return;
     await this.rtp.bindSocket(media.bindAddress, rtpPort);
     await this.inviter.invite({
       requestDelegate: {

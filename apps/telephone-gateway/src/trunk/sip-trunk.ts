@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import type { MediaConfig, SipConfig } from '../config';
 import { SipConnection } from './sip-connection';
 import { SipLine } from './sip-line';
-import type { Line, Trunk, TrunkEvents } from './trunk';
+import type { CallRequest, Line, Trunk, TrunkEvents } from './trunk';
 
 /** The long maximum keeps a wrong password from getting the address banned. */
 const RECONNECT_BACKOFF: BackoffPolicy = { initialDelayMs: 500, maxDelayMs: 60_000 };
@@ -40,13 +40,12 @@ export class SipTrunk extends EventEmitter<TrunkEvents> implements Trunk {
     return this.rejectedNumbers.size >= MIN_REJECTED_NUMBER_COUNT ? 'rejecting' : 'available';
   }
 
-  placeCall(phoneNumber: string, rtpPort: number | undefined): Line {
+  placeCall(request: CallRequest): Line {
     if (!this.connection || !this.isReachable) throw new Error('The trunk is unreachable');
     const line = new SipLine(this.connection.userAgent, {
       ...this.options,
-      phoneNumber,
-      rtpPort,
-      onFinalResponse: (isTrunkFault) => this.recordResponse(phoneNumber, isTrunkFault),
+      ...request,
+      onFinalResponse: (isTrunkFault) => this.recordResponse(request.phoneNumber, isTrunkFault),
     });
     this.lines.add(line);
     return line.once('end', () => this.lines.delete(line));

@@ -20,6 +20,13 @@ export interface Line extends EventEmitter<LineEvents> {
   hangUp(): void;
 }
 
+export interface CallRequest {
+  phoneNumber: string;
+  rtpPort: number | undefined;
+  /** The number is dialed after this delay, unless the line has been hung up by then. */
+  delayMs: number;
+}
+
 export interface TrunkEvents {
   statusChange: [];
 }
@@ -28,6 +35,6 @@ export interface TrunkEvents {
 export interface Trunk extends EventEmitter<TrunkEvents> {
   readonly status: TrunkStatus;
   /** Throws while the trunk is unreachable. phoneNumber is in E.164 form. */
-  placeCall(phoneNumber: string, rtpPort: number | undefined): Line;
+  placeCall(request: CallRequest): Line;
   close(): Promise<void>;
 }
