@@ -11,6 +11,7 @@ import { min } from 'date-fns/min';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
+import { createUnknownTokenError } from '#identity/users/unknown-token';
 import {
   AccessLossesService,
   type AccessLossKind,
@@ -103,7 +104,7 @@ export class DoorControllersService implements OnModuleInit {
       this.database.entryPath,
       hashToken(token),
     );
-    if (!controller) throw createUnauthenticatedError(UNPAIRED_REASON);
+    if (!controller) throw await createUnknownTokenError(this.database.entryPath, UNPAIRED_REASON);
     return controller;
   }
 

@@ -2,6 +2,7 @@ import { idSchema } from '@foyer/contracts/common';
 import type { KioskMediaStatus, KioskPairing } from '@foyer/contracts/kiosks';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import * as z from 'zod';
+import { createUnknownTokenError } from '#identity/users/unknown-token';
 import {
   AccessLossesService,
   type AccessLossKind,
@@ -75,7 +76,7 @@ export class KioskDevicesService implements OnModuleInit {
   async authenticateToken(token: string | undefined): Promise<KioskPrincipal> {
     const kiosk =
       token && (await repository.findKioskByToken(this.database.entryPath, hashToken(token)));
-    if (!kiosk) throw createUnauthenticatedError(UNPAIRED_REASON);
+    if (!kiosk) throw await createUnknownTokenError(this.database.entryPath, UNPAIRED_REASON);
     return kiosk;
   }
 

@@ -14,6 +14,7 @@ import type { MemberPrincipal, UserPrincipal } from '#platform/principals/princi
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { tryLockAccount } from '../locks';
+import { createUnknownTokenError } from '../users/unknown-token';
 import { UsersService } from '../users/users.service';
 import { selectSessionMemberships } from './session-memberships.repository';
 import * as repository from './sessions.repository';
@@ -86,7 +87,8 @@ export class SessionsService implements OnModuleInit {
       tokenHash: hashToken(token),
     });
     const [session] = rows;
-    if (!session || session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
+    if (!session) throw await createUnknownTokenError(this.database.entryPath);
+    if (session.lastUsedAt <= this.getIdleCutoff()) throw createUnauthenticatedError();
 
     const now = this.clock.getNow();
     if (session.expiresAt && session.expiresAt <= now) throw createUnauthenticatedError();
