@@ -21,6 +21,7 @@ import {
 import { memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
+import { fetchRowsByColumn } from '#platform/database/fetch-by-column';
 import { buildCursorCondition, countLogRows } from '#platform/database/pagination';
 import { getI18n } from '#platform/languages/catalogs';
 import { doorMovements } from '../door-controllers/door-controllers.tables';
@@ -30,8 +31,8 @@ import { accessEvents } from './access-events.tables';
 
 /** `at` is in milliseconds since the epoch. */
 type EntryRow = Omit<AccessLogEntry, 'at'> & { at: number };
-type StoredRow = Omit<EntryRow, 'reasonText'> & { reasonText: Message | null };
 export type ExportRow = Pick<EntryRow, keyof typeof EXPORT_COLUMNS>;
+type StoredRow<Row> = Omit<Row, 'reasonText'> & { reasonText: Message | null };
 
 export interface LogScope extends Omit<AccessLogFilter, 'search'> {
   communityId: string;
@@ -40,7 +41,6 @@ export interface LogScope extends Omit<AccessLogFilter, 'search'> {
 }
 
 const EXPORT_COLUMNS = {
-  id: accessEvents.id,
   at: sql`round(date_part('epoch', ${accessEvents.at}) * 1000)`,
   keyId: accessEvents.keyId,
   visitId: accessEvents.visitId,
@@ -59,6 +59,7 @@ const EXPORT_COLUMNS = {
 
 const ENTRY_COLUMNS = {
   ...EXPORT_COLUMNS,
+  id: accessEvents.id,
   doorId: accessEvents.doorId,
   userId: accessEvents.userId,
   membershipId: accessEvents.membershipId,
@@ -82,33 +83,22 @@ function isInScope(scope: LogScope): SQL | undefined {
   );
 }
 
-/** Returns the driver's rows. Drizzle's mapping of each field would double the time of an export. */
-async function selectRows<FieldName extends keyof EntryRow>(
-  { orm }: Executor,
-  columnByFieldName: Record<FieldName, SQLWrapper>,
+function buildLogQuery(
+  columnByFieldName: Record<string, SQLWrapper>,
   scope: LogScope,
-  { cursor, limit }: PageQuery,
-): Promise<Pick<EntryRow, FieldName>[]> {
-  const i18n = getI18n(SOURCE_LOCALE);
-  const newestFirst = sql`${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
-  // With the limit inside the joins, the planner can hash the names instead of looking up each row's.
-  const pageEvents = orm
-    .select()
-    .from(accessEvents)
-    .where(
-      and(
-        // An index scan starts at only one upper bound, so the cursor replaces `to`.
-        isInScope(cursor ? { ...scope, to: undefined } : scope),
-        buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
-      ),
-    )
-    .orderBy(newestFirst)
-    .limit(limit + 1);
-  const fields = Object.entries<SQLWrapper>(columnByFieldName).map(
+  cursor?: string,
+): SQL {
+  const fields = Object.entries(columnByFieldName).map(
     ([fieldName, column]) => sql`${column} as ${sql.identifier(fieldName)}`,
   );
-  const { rows } = await orm.execute<StoredRow>(sql`
-    select ${sql.join(fields, sql`, `)} from ${pageEvents} as ${accessEvents}
+  const condition = and(
+    // An index scan starts at only one upper bound, so the cursor replaces `to`.
+    isInScope(cursor ? { ...scope, to: undefined } : scope),
+    buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
+  );
+  // With communityId in the joins, an export can hash the names instead of looking up each row's.
+  return sql`
+    select ${sql.join(fields, sql`, `)} from ${accessEvents}
     join ${doors} on ${eq(doors.id, accessEvents.doorId)}
     left join ${memberships} on ${eq(memberships.id, accessEvents.membershipId)}
       and ${eq(memberships.communityId, scope.communityId)}
@@ -116,29 +106,48 @@ async function selectRows<FieldName extends keyof EntryRow>(
       and ${eq(units.communityId, scope.communityId)}
     left join ${sharedKeys} on ${eq(sharedKeys.id, accessEvents.keyId)}
     left join ${doorMovements} on ${eq(doorMovements.eventId, accessEvents.id)}
-    order by ${newestFirst}`);
-  return rows.map(
-    (row): EntryRow => ({
-      ...row,
-      reasonText: row.reasonText && renderMessage(i18n, row.reasonText),
-    }),
-  );
+    where ${condition}
+    order by ${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
 }
 
-export function selectEntryPage(
-  executor: Executor,
+function renderReason(reason: Message | null): string | null {
+  return reason && renderMessage(getI18n(SOURCE_LOCALE), reason);
+}
+
+export async function selectEntryPage(
+  { orm }: Executor,
   scope: LogScope,
-  query: PageQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<EntryRow[]> {
-  return selectRows(executor, ENTRY_COLUMNS, scope, query);
+  const { rows } = await orm.execute<StoredRow<EntryRow>>(
+    sql`${buildLogQuery(ENTRY_COLUMNS, scope, cursor)} limit ${limit + 1}`,
+  );
+  return rows.map((row) => ({ ...row, reasonText: renderReason(row.reasonText) }));
 }
 
-export function selectExportPage(
-  executor: Executor,
+export async function selectExportRows(executor: Executor, scope: LogScope): Promise<ExportRow[]> {
+  const rows = await fetchRowsByColumn<StoredRow<ExportRow>>(
+    executor,
+    buildLogQuery(EXPORT_COLUMNS, scope),
+    Object.keys(EXPORT_COLUMNS),
+  );
+  return rows.map((row) => ({ ...row, reasonText: renderReason(row.reasonText) }));
+}
+
+/** The time of the event at `offset`, counted from the newest. */
+export async function findEventTime(
+  { orm }: Executor,
   scope: LogScope,
-  query: PageQuery,
-): Promise<ExportRow[]> {
-  return selectRows(executor, EXPORT_COLUMNS, scope, query);
+  offset: number,
+): Promise<Date | undefined> {
+  const [event] = await orm
+    .select({ at: accessEvents.at })
+    .from(accessEvents)
+    .where(isInScope(scope))
+    .orderBy(desc(accessEvents.at))
+    .offset(offset)
+    .limit(1);
+  return event?.at;
 }
 
 export function countEntries(executor: Executor, scope: LogScope): Promise<number> {

@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
 import type {
   AccessLogEntry,
   AccessLogFilter,
   AccessLogOptions,
   AccessLogQuery,
 } from '@foyer/contracts/access-events';
-import type { CountedPage, Page } from '@foyer/contracts/common';
+import type { CountedPage } from '@foyer/contracts/common';
 import { Injectable } from '@nestjs/common';
 import { type AuditActor, AuditService } from '#identity/audit-events/audit.service';
 import { CommunitiesService } from '#identity/communities/communities.service';
@@ -18,10 +19,8 @@ import { resolvePersonSearch } from './person-search.repository';
 
 /** Each query hashes the community's names anew. Larger pages reach V8's old space and grow the heap. */
 const EXPORT_PAGE_SIZE = 2500;
-
-function getSortKey({ at, id }: repository.ExportRow): [Date, string] {
-  return [new Date(at), id];
-}
+/** PostgreSQL takes longer to read a page than the API takes to format it. */
+const EXPORT_QUERY_CONCURRENCY = 2;
 
 @Injectable()
 export class AccessLogService {
@@ -39,7 +38,7 @@ export class AccessLogService {
     const scope = await this.resolveScope(communityId, query);
     const page = createPage(await repository.selectEntryPage(this.database, scope, query), {
       limit: query.limit,
-      getSortKey,
+      getSortKey: ({ at, id }) => [new Date(at), id],
       toItem: (row) => ({ ...row, at: new Date(row.at).toISOString() }),
     });
     const isOnlyPage = !query.cursor && !page.nextCursor;
@@ -63,21 +62,30 @@ export class AccessLogService {
     const scope = await this.resolveScope(actor.communityId, filter);
     return {
       fileName: formatCsvFileName('access-log', this.clock.getNow(), timezone),
-      chunks: generateCsvChunks(
-        CSV_COLUMN_NAMES,
-        ({ cursor }) => this.loadExportPage(scope, cursor),
-        (row) => toCsvRow(row, timezone),
+      chunks: generateCsvChunks(CSV_COLUMN_NAMES, this.loadExportPages(scope), (row) =>
+        toCsvRow(row, timezone),
       ),
     };
   }
 
-  private async loadExportPage(
-    scope: repository.LogScope,
-    cursor: string | undefined,
-  ): Promise<Page<repository.ExportRow>> {
-    const limit = EXPORT_PAGE_SIZE;
-    const rows = await repository.selectExportPage(this.database, scope, { cursor, limit });
-    return createPage(rows, { limit, getSortKey, toItem: (row) => row });
+  /** One query per page, so that a slow download holds no connection and only a few pages. */
+  private loadExportPages(scope: repository.LogScope): AsyncIterable<repository.ExportRow[]> {
+    return Readable.from(this.splitByTime(scope)).map(
+      (pageScope: repository.LogScope) => repository.selectExportRows(this.database, pageScope),
+      { concurrency: EXPORT_QUERY_CONCURRENCY },
+    );
+  }
+
+  /** Yields adjacent time ranges of about EXPORT_PAGE_SIZE events each, newest first. */
+  private async *splitByTime(scope: repository.LogScope): AsyncGenerator<repository.LogScope> {
+    let remainingScope = scope;
+    while (true) {
+      const time = await repository.findEventTime(this.database, remainingScope, EXPORT_PAGE_SIZE);
+      if (!time) break;
+      yield { ...remainingScope, from: time.toISOString() };
+      remainingScope = { ...scope, to: time.toISOString() };
+    }
+    yield remainingScope;
   }
 
   private async resolveScope(

@@ -7,7 +7,12 @@ import type {
 import type { CountedPage, Page } from '@foyer/contracts/common';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
-import { type CsvExport, formatCsvFileName, generateCsvChunks } from '#platform/csv/csv-export';
+import {
+  type CsvExport,
+  formatCsvFileName,
+  generateCsvChunks,
+  generatePages,
+} from '#platform/csv/csv-export';
 import { Database } from '#platform/database/database';
 import { createPage } from '#platform/database/pagination';
 import { selectCommunity } from '../communities/communities.repository';
@@ -47,7 +52,7 @@ export class AuditLogService {
       fileName: formatCsvFileName('audit-log', this.clock.getNow(), timezone),
       chunks: generateCsvChunks(
         CSV_COLUMN_NAMES,
-        (query) => this.loadPage(actor.communityId, { ...filter, ...query }),
+        generatePages((query) => this.loadPage(actor.communityId, { ...filter, ...query })),
         (event) => toCsvRow(event, timezone),
       ),
     };

@@ -10,7 +10,7 @@ import { AuditService } from '#identity/audit-events/audit.service';
 import { selectCommunity } from '#identity/communities/communities.repository';
 import { PhotosService } from '#photos/photos.service';
 import { Clock } from '#platform/adapters/clock';
-import { escapeUserText, generateCsvChunks } from '#platform/csv/csv-export';
+import { escapeUserText, generateCsvChunks, generatePages } from '#platform/csv/csv-export';
 import { Database } from '#platform/database/database';
 import type { ZipArchive, ZipEntry } from '#platform/files/zip-archive';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -104,10 +104,8 @@ export class HoldArchiveService {
     visits: HeldVisit[],
     timeZone: string,
   ): AsyncGenerator<ZipEntry> {
-    const visitChunks = generateCsvChunks(
-      VISIT_COLUMN_NAMES,
-      async () => ({ items: visits, nextCursor: null }),
-      (visit) => toVisitRow(visit, timeZone),
+    const visitChunks = generateCsvChunks(VISIT_COLUMN_NAMES, [visits], (visit) =>
+      toVisitRow(visit, timeZone),
     );
     yield { path: 'hold.txt', stream: Readable.from(describeHold(hold, timeZone)) };
     yield {
@@ -128,7 +126,7 @@ export class HoldArchiveService {
     const heldNames = await selectHeldNames(this.database, communityId);
     yield* generateCsvChunks(
       CSV_COLUMN_NAMES,
-      (query) => this.accessLog.listEntries(communityId, { ...filter, ...query }),
+      generatePages((query) => this.accessLog.listEntries(communityId, { ...filter, ...query })),
       (entry) =>
         toCsvRow({ ...entry, userName: heldNames.get(entry.id) ?? entry.userName }, timeZone),
     );

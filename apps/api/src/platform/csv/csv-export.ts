@@ -42,31 +42,34 @@ export function formatCsvFileName(prefix: string, now: Date, timeZone: string): 
   return `${prefix}-${format(toWallClock(now, timeZone), 'yyyy-MM-dd')}.csv`;
 }
 
-/**
- * One query per page, so that a slow download holds no connection and at most two pages. PostgreSQL
- * reads the next page while the current one is formatted.
- */
+/** One query per page, so that a slow download holds no connection. */
+export async function* generatePages<Item>(
+  loadPage: (query: PageQuery) => Promise<Page<Item>>,
+): AsyncGenerator<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await loadPage({ cursor, limit: BATCH_SIZE });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** The first chunk is not yielded before the first rows are loaded. */
 export async function* generateCsvChunks<Item>(
   columnNames: string[],
-  loadPage: (query: PageQuery) => Promise<Page<Item>>,
+  pages: AsyncIterable<Item[]> | Item[][],
   toRow: (item: Item) => string[],
 ): AsyncGenerator<string> {
-  let page: Page<Item> | null = await loadPage({ limit: BATCH_SIZE });
   // Excel decodes a file as UTF-8 only if it starts with a byte order mark.
-  yield `${BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
-  while (page) {
-    const { items, nextCursor }: Page<Item> = page;
-    const nextPage: Promise<Page<Item>> | null = nextCursor
-      ? loadPage({ cursor: nextCursor, limit: BATCH_SIZE })
-      : null;
-    // Until it is awaited below, a failure must not count as an unhandled rejection.
-    nextPage?.catch(() => undefined);
+  let unsentHeader = `${BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
+  for await (const items of pages) {
     for (let index = 0; index < items.length; index += BATCH_SIZE) {
       await setImmediate();
-      yield formatCsvLines(items.slice(index, index + BATCH_SIZE).map(toRow));
+      yield unsentHeader + formatCsvLines(items.slice(index, index + BATCH_SIZE).map(toRow));
+      unsentHeader = '';
     }
-    page = await nextPage;
   }
+  if (unsentHeader) yield unsentHeader;
 }
 
 export async function sendCsvExport(

@@ -79,19 +79,41 @@ it.each(['Zoë Ñúñez', '李明', 'Lee, "Jo"', 'May Chen'])(
   },
 );
 
-async function createLongLog() {
+async function createLongLog({ eventsPerSecond = 10_000 } = {}) {
   const community = await createCommunityWithTap();
   await api.runQuery(
     `insert into access_events (id, request_id, community_id, door_id, method, result, relay_status, is_reported, at)
-     select gen_random_uuid(), gen_random_uuid(), $1, $2, 'ble', 'granted', 'pulsed', true, '2020-02-01T00:00:00.123Z'
-     from generate_series(1, 3101)`,
-    [community.id, community.door.id],
+     select gen_random_uuid(), gen_random_uuid(), $1, $2, 'ble', 'granted', 'pulsed', true,
+       timestamptz '2020-02-01T08:00:00.123Z' + event_index / $3 * interval '1 second'
+     from generate_series(0, 3100) as event_index`,
+    [community.id, community.door.id, eventsPerSecond],
   );
   return community;
 }
 
 it('applies the filter to every page of a long log', async () => {
   expect(await exportRows(await createLongLog(), { method: 'ble' })).toHaveLength(3101);
+});
+
+it('lists each event of a long log once, newest first', async () => {
+  const times = (await exportRows(await createLongLog({ eventsPerSecond: 7 }))).map(
+    (row) => row.Time,
+  );
+
+  expect(times).toHaveLength(3102);
+  expect(times).toEqual(times.toSorted().reverse());
+});
+
+it('keeps to a time range that spans several pages', async () => {
+  const range = { from: '2020-02-01T08:01:00Z', to: '2020-02-01T08:51:00Z' };
+
+  expect(await exportRows(await createLongLog({ eventsPerSecond: 1 }), range)).toHaveLength(3000);
+});
+
+it('has its column names without any event', async () => {
+  const { text } = await requestExport(await createTestCommunity(api));
+
+  expect(text).toMatch(/^\uFEFF"Time",.*,"Details"\r\n$/);
 });
 
 it('is the only way to count a long log, whose list stops past 1,000', async () => {
