@@ -4,9 +4,10 @@ import type {
   RequestContactChangeInput,
 } from '@foyer/contracts/contact-changes';
 import type { User } from '@foyer/contracts/users';
-import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { ALL_QUERIES_KEY, useInvalidatingMutation } from './invalidation';
 
 export function useRequestContactChange(): UseMutationResult<
   ContactChange,
@@ -24,8 +25,8 @@ export function useConfirmContactChange(
   contactChangeId: string,
 ): UseMutationResult<User, Error, ConfirmContactChangeInput> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
+  // The profile, the household and the call settings of every community show the contact.
+  return useInvalidatingMutation([ALL_QUERIES_KEY], {
     mutationFn: (body) =>
       unwrapResponse(
         api.POST('/api/v1/users/me/contact-changes/{contactChangeId}/confirm', {
@@ -33,8 +34,6 @@ export function useConfirmContactChange(
           body,
         }),
       ),
-    // The profile, the household and the call settings of every community show the contact.
-    onSuccess: () => queryClient.invalidateQueries(),
     meta: { hasInlineError: true },
   });
 }

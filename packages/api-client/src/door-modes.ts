@@ -7,6 +7,8 @@ import { useInvalidatingMutation } from './invalidation';
 const LOCKDOWN_PATH = '/api/v1/communities/{communityId}/lockdown';
 const DOOR_PATH = '/api/v1/communities/{communityId}/doors/{doorId}';
 
+type LockdownRequest = LockdownInput & { doorId?: string };
+
 export function useSetDoorMode(
   communityId: string,
 ): UseMutationResult<unknown, Error, SetDoorModeInput & { doorId: string }> {
@@ -18,12 +20,19 @@ export function useSetDoorMode(
   });
 }
 
-export function useLockDownAllDoors(
+/** Without `doorId`, it locks down every door. */
+export function useStartLockdown(
   communityId: string,
-): UseMutationResult<unknown, Error, LockdownInput> {
+): UseMutationResult<unknown, Error, LockdownRequest> {
   const api = useApiClient();
-  return useInvalidatingMutation([getDoorsQueryKey(communityId)], {
-    mutationFn: (body) => api.PUT(LOCKDOWN_PATH, { params: { path: { communityId } }, body }),
+  return useInvalidatingMutation<unknown, LockdownRequest>([getDoorsQueryKey(communityId)], {
+    mutationFn: ({ doorId, note }) =>
+      doorId
+        ? api.PUT(`${DOOR_PATH}/mode`, {
+            params: { path: { communityId, doorId } },
+            body: { mode: 'locked_down', note },
+          })
+        : api.PUT(LOCKDOWN_PATH, { params: { path: { communityId } }, body: { note } }),
     meta: { hasInlineError: true },
   });
 }

@@ -1,7 +1,8 @@
 import type { DataExport } from '@foyer/contracts/personal-data';
-import { type UseMutationResult, useMutation, useQueryClient } from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { ALL_QUERIES_KEY, useInvalidatingMutation } from './invalidation';
 
 const MEMBER_PATH = '/api/v1/communities/{communityId}/memberships/{membershipId}';
 
@@ -32,11 +33,9 @@ export function useEraseMemberData(
   membershipId: string,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApiClient();
-  const queryClient = useQueryClient();
   const params = { path: { communityId, membershipId } };
-  return useMutation({
+  // Any query may hold the person's name.
+  return useInvalidatingMutation([ALL_QUERIES_KEY], {
     mutationFn: () => api.DELETE(`${MEMBER_PATH}/personal-data`, { params }),
-    // Any query may hold the person's name.
-    onSuccess: () => queryClient.invalidateQueries(),
   });
 }

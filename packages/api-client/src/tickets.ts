@@ -158,6 +158,22 @@ export function useTransitionTicket(
   });
 }
 
+/** For the form in which staff give their reason. */
+export function useCancelTicket(
+  communityId: string,
+  ticketId: string,
+): UseMutationResult<unknown, Error, { reason: string }> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getTicketQueryKeys(communityId, ticketId), {
+    mutationFn: ({ reason }) =>
+      api.POST('/api/v1/communities/{communityId}/tickets/{ticketId}/transitions', {
+        params: { path: { communityId, ticketId } },
+        body: { state: 'cancelled', reason },
+      }),
+    meta: { hasInlineError: true },
+  });
+}
+
 export function useCreateTicketComment(
   communityId: string,
   ticketId: string,

@@ -2,6 +2,7 @@ import type { IdempotentRequest } from '@foyer/contracts/common';
 import type { Video } from '@foyer/contracts/videos';
 import { useEffect, useRef, useState } from 'react';
 import { ApiError } from './api-error';
+import type { IdempotentRequestOptions } from './idempotent-request';
 import { useInvalidatingMutation } from './invalidation';
 import { getVideosQueryKey } from './videos';
 
@@ -23,11 +24,7 @@ interface VideoInput<VideoFile> {
 
 interface VideoUpload<VideoFile> {
   /** The argument of useIdempotentRequest. */
-  requestOptions: {
-    sendRequest: (request: VideoInput<VideoFile> & IdempotentRequest) => Promise<Video>;
-    matchesInput: (video: Video, input: VideoInput<VideoFile>) => boolean;
-    getItemId: (input: VideoInput<VideoFile>) => string;
-  };
+  requestOptions: IdempotentRequestOptions<VideoInput<VideoFile> & IdempotentRequest, Video>;
   cancelUpload: () => void;
   /** A fraction from 0 to 1, or null while nothing is being uploaded. */
   progress: number | null;

@@ -22,3 +22,11 @@ export const KEY_STATE_CHIPS = {
 export function isValidKeyState(state: KeyState): state is (typeof VALID_KEY_STATES)[number] {
   return state === 'scheduled' || state === 'active';
 }
+
+/** Whether the key may still open a door, and so can be revoked. A pending use may be undone. */
+export function isCurrentKey(
+  state: KeyState,
+  { isUsePending }: { isUsePending: boolean },
+): boolean {
+  return isValidKeyState(state) || isUsePending;
+}

@@ -5,6 +5,7 @@ import type { Door } from './doors';
 import { listEntryDoors } from './key-presets';
 import { KEY_STATE_CHIPS, type KeyState } from './key-state';
 import type { PassPurpose } from './passes';
+import { PASS_PURPOSES } from './passes';
 import { WEEKDAYS, type WeeklyHours } from './weekly-hours';
 
 interface PassPreset {
@@ -15,6 +16,13 @@ interface PassPreset {
   /** In addition to the entry doors. */
   doorKinds: DoorKind[];
 }
+
+/** A vendor's hours, and the initial ones when hours are turned on for any other pass. */
+export const DEFAULT_PASS_HOURS: WeeklyHours = {
+  weekdays: ['mon', 'tue', 'wed', 'thu', 'fri'],
+  startTime: '08:00',
+  endTime: '18:00',
+};
 
 export const PASS_PRESETS: Record<PassPurpose, PassPreset> = {
   carrier: {
@@ -28,11 +36,7 @@ export const PASS_PRESETS: Record<PassPurpose, PassPreset> = {
     label: 'Vendor',
     description: 'Working hours on weekdays, for three months.',
     duration: { months: 3 },
-    weeklyHours: {
-      weekdays: ['mon', 'tue', 'wed', 'thu', 'fri'],
-      startTime: '08:00',
-      endTime: '18:00',
-    },
+    weeklyHours: DEFAULT_PASS_HOURS,
     doorKinds: [],
   },
   tour: {
@@ -57,6 +61,11 @@ export const PASS_PRESETS: Record<PassPurpose, PassPreset> = {
     doorKinds: [],
   },
 };
+
+export const PASS_PURPOSE_OPTIONS = PASS_PURPOSES.map((value) => ({
+  value,
+  label: PASS_PRESETS[value].label,
+}));
 
 const ENDS_SOON_CHIP = { label: 'Ends soon', tone: 'warning' } as const;
 

@@ -1,5 +1,6 @@
 import { formatPoints } from './points';
 import type { CommunityRedemption, Redemption, RedemptionState } from './rewards';
+import { REDEMPTION_STATES } from './rewards';
 import { formatUnitName } from './unit-name';
 
 interface Resident {
@@ -23,6 +24,11 @@ export const REDEMPTION_STATE_LABELS: Record<RedemptionState, string> = {
   handed_over: 'Handed over',
   voided: 'Voided',
 };
+
+export const REDEMPTION_STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
+  value,
+  label: REDEMPTION_STATE_LABELS[value],
+}));
 
 export function getRedemptionState({ voidedAt, handedOverAt }: Redemption): RedemptionState {
   if (voidedAt) return 'voided';

@@ -20,7 +20,7 @@ export interface ServerToUserEvents extends ServerToUserCallEvents {
   'pins:alert': (alert: PinAlert) => void;
   /** A video was uploaded, finished processing or was removed. */
   'videos:update': (update: { communityId: string }) => void;
-  /** A ticket was created, changed state or got a comment. Sent to its creator and to managers. */
+  /** A ticket was created, changed state or got a comment. Sent to those who may read it. */
   'ticket:update': (update: { communityId: string; ticketId: string; state: TicketState }) => void;
   /** A community's coupons or rewards, or one of the user's redemptions, changed. */
   'perks:update': (update: { communityId: string }) => void;

@@ -60,7 +60,6 @@ jest.mock('expo-linking', () => ({
   addEventListener: (type, listener) =>
     require('react-native').DeviceEventEmitter.addListener(type, listener),
   getLinkingURL: jest.fn(() => null),
-  openURL: jest.fn(async () => true),
 }));
 
 // The Android picker throws on import without its native modules.

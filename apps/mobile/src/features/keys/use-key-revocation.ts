@@ -1,5 +1,5 @@
 import { useRevokeKey } from '@foyer/api-client/keys';
-import { isValidKeyState } from '@foyer/contracts/key-state';
+import { isCurrentKey } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
 import { confirmAction, showToast } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
@@ -33,7 +33,7 @@ export function useKeyRevocation(sharedKey: SharedKey): KeyRevocation {
   }
 
   return {
-    canRevoke: isValidKeyState(state) || sharedKey.isUsePending,
+    canRevoke: isCurrentKey(state, sharedKey),
     isRevoking: revokeKey.isPending,
     requestRevocation,
   };

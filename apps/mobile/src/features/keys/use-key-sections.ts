@@ -1,5 +1,5 @@
 import { getKeyState } from '@foyer/contracts/key-period';
-import { isValidKeyState } from '@foyer/contracts/key-state';
+import { isCurrentKey } from '@foyer/contracts/key-state';
 import type { SharedKey } from '@foyer/contracts/keys';
 import type { PagedQueryResult } from '@foyer/mobile-ui';
 import { useLingui } from '@lingui/react';
@@ -21,7 +21,7 @@ export function useKeySections<Key extends SharedKey>(
   // The hook compares values with Object.is, so the ids are joined.
   const currentIds = useTimeDependentValue((now) =>
     keys
-      .filter((key) => key.isUsePending || isValidKeyState(getKeyState(key, timeZone, now)))
+      .filter((key) => isCurrentKey(getKeyState(key, timeZone, now), key))
       .map((key) => key.id)
       .join(),
   );

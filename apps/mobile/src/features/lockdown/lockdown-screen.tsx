@@ -1,4 +1,4 @@
-import { useLockDownAllDoors, useSetDoorMode } from '@foyer/api-client/door-modes';
+import { useStartLockdown } from '@foyer/api-client/door-modes';
 import { useDoors } from '@foyer/api-client/doors';
 import { POLLING_OPTIONS } from '@foyer/api-client/polling';
 import { type Door, type LockdownInput, lockdownSchema } from '@foyer/contracts/doors';
@@ -16,9 +16,7 @@ interface LockdownFormProps {
 }
 
 function LockdownForm({ lockedDoors, otherDoors }: LockdownFormProps): ReactElement {
-  const { communityId } = useCurrentMembership();
-  const lockDownAllDoors = useLockDownAllDoors(communityId);
-  const setDoorMode = useSetDoorMode(communityId);
+  const startLockdown = useStartLockdown(useCurrentMembership().communityId);
   const [selectedId, setSelectedId] = useState<string>();
   const selectedDoor = otherDoors.find(({ id }) => id === selectedId);
 
@@ -28,12 +26,7 @@ function LockdownForm({ lockedDoors, otherDoors }: LockdownFormProps): ReactElem
       message: 'Holds end, and only managers can come in. Everyone can still get out.',
       confirmLabel: 'Lock down',
     });
-    if (!isConfirmed) return;
-    if (selectedDoor) {
-      await setDoorMode.mutateAsync({ doorId: selectedDoor.id, mode: 'locked_down', note });
-    } else {
-      await lockDownAllDoors.mutateAsync({ note });
-    }
+    if (isConfirmed) await startLockdown.mutateAsync({ doorId: selectedDoor?.id, note });
   }
 
   const { form, screenProps } = useApiForm({

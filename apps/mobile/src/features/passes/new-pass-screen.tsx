@@ -3,8 +3,13 @@ import { useCreatePass } from '@foyer/api-client/passes';
 import { canIssuePassFor } from '@foyer/contracts/door-access';
 import type { Door } from '@foyer/contracts/doors';
 import { PASS_WINDOW_LIMIT } from '@foyer/contracts/key-window';
-import { listPresetDoorIds, PASS_PRESETS } from '@foyer/contracts/pass-presets';
-import { PASS_PURPOSES, type PassPurpose } from '@foyer/contracts/passes';
+import {
+  DEFAULT_PASS_HOURS,
+  listPresetDoorIds,
+  PASS_PRESETS,
+  PASS_PURPOSE_OPTIONS,
+} from '@foyer/contracts/pass-presets';
+import type { PassPurpose } from '@foyer/contracts/passes';
 import { ChipGroup, FormScreen, RowGroup, SwitchRow } from '@foyer/mobile-ui';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -15,8 +20,6 @@ import { KeyWindowFields } from '../keys/key-window-fields';
 import { useKeyForm } from '../keys/use-key-form';
 import { WeeklyHoursFields } from '../keys/weekly-hours-fields';
 import { useCurrentMembership } from '../memberships/current-membership';
-
-const PURPOSE_OPTIONS = PASS_PURPOSES.map((value) => ({ value, label: PASS_PRESETS[value].label }));
 
 function NewPassForm({ doors }: { doors: Door[] }): ReactElement {
   const { community } = useCurrentMembership();
@@ -48,7 +51,7 @@ function NewPassForm({ doors }: { doors: Door[] }): ReactElement {
     <FormScreen {...screenProps} submitLabel="Issue and share">
       <ChipGroup
         label="What kind of pass?"
-        options={PURPOSE_OPTIONS}
+        options={PASS_PURPOSE_OPTIONS}
         value={purpose}
         onChange={changePurpose}
         hint={preset.description}
@@ -64,9 +67,7 @@ function NewPassForm({ doors }: { doors: Door[] }): ReactElement {
           subtitle="Works only on the days and hours you choose"
           icon="repeat-outline"
           value={Boolean(weeklyHours.field.value)}
-          onValueChange={(isOn) =>
-            weeklyHours.field.onChange(isOn ? PASS_PRESETS.vendor.weeklyHours : null)
-          }
+          onValueChange={(isOn) => weeklyHours.field.onChange(isOn ? DEFAULT_PASS_HOURS : null)}
         />
       </RowGroup>
       {weeklyHours.field.value && (

@@ -6,14 +6,10 @@ import {
 import {
   describeHandOver,
   describeVoiding,
-  REDEMPTION_STATE_LABELS,
+  REDEMPTION_STATE_OPTIONS,
 } from '@foyer/contracts/perk-text';
 import { MAX_PERKS_SEARCH_LENGTH } from '@foyer/contracts/points';
-import {
-  type CommunityRedemption,
-  REDEMPTION_STATES,
-  type RedemptionState,
-} from '@foyer/contracts/rewards';
+import type { CommunityRedemption, RedemptionState } from '@foyer/contracts/rewards';
 import {
   ChipGroup,
   confirmAction,
@@ -26,11 +22,6 @@ import { SearchField } from '../../forms/search-field';
 import type { SegmentLayout } from '../../navigation/segmented-tab-screen';
 import { useCurrentMembership } from '../memberships/current-membership';
 import { HandOverCard } from './hand-over-card';
-
-const STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
-  value,
-  label: REDEMPTION_STATE_LABELS[value],
-}));
 
 const EMPTY_STATES: Record<RedemptionState | 'search', EmptyStateProps> = {
   pending: {
@@ -98,7 +89,12 @@ export function HandOverList({ tabHeader, header }: SegmentLayout): ReactElement
             onSearch={setSearch}
           />
           {search === '' && (
-            <ChipGroup isScrollable options={STATE_OPTIONS} value={state} onChange={setState} />
+            <ChipGroup
+              isScrollable
+              options={REDEMPTION_STATE_OPTIONS}
+              value={state}
+              onChange={setState}
+            />
           )}
         </>
       }

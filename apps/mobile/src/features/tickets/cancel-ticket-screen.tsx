@@ -1,4 +1,4 @@
-import { useTransitionTicket } from '@foyer/api-client/tickets';
+import { useCancelTicket } from '@foyer/api-client/tickets';
 import { ticketCancellationSchema } from '@foyer/contracts/tickets';
 import { FormScreen } from '@foyer/mobile-ui';
 import { Stack, useLocalSearchParams } from 'expo-router';
@@ -9,11 +9,11 @@ import { useCurrentMembership } from '../memberships/current-membership';
 
 export function CancelTicketScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const transition = useTransitionTicket(useCurrentMembership().communityId, id);
+  const cancelTicket = useCancelTicket(useCurrentMembership().communityId, id);
   const { form, screenProps } = useModalForm({
     schema: ticketCancellationSchema,
     defaultValues: { reason: '' },
-    onSubmit: ({ reason }) => transition.mutateAsync({ state: 'cancelled', reason }),
+    onSubmit: (input) => cancelTicket.mutateAsync(input),
   });
 
   return (

@@ -1,4 +1,4 @@
-import { useLockDownAllDoors, useSetDoorMode } from '@foyer/api-client/door-modes';
+import { useStartLockdown } from '@foyer/api-client/door-modes';
 import { type Door, lockdownSchema } from '@foyer/contracts/doors';
 import { TextArea } from '@foyer/web-ui/text-area';
 import type { ReactElement } from 'react';
@@ -13,15 +13,12 @@ interface LockdownDialogProps {
 }
 
 export function LockdownDialog({ door, onClose }: LockdownDialogProps): ReactElement {
-  const communityId = useCommunity().id;
-  const setDoorMode = useSetDoorMode(communityId);
-  const lockDownAllDoors = useLockDownAllDoors(communityId);
+  const startLockdown = useStartLockdown(useCommunity().id);
   const { formProps, registerField } = useApiForm({
     schema: lockdownSchema,
     defaultValues: { note: '' },
     onSubmit: async ({ note }) => {
-      if (door) await setDoorMode.mutateAsync({ doorId: door.id, mode: 'locked_down', note });
-      else await lockDownAllDoors.mutateAsync({ note });
+      await startLockdown.mutateAsync({ doorId: door?.id, note });
       onClose();
     },
   });

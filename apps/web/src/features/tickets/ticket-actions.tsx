@@ -1,4 +1,4 @@
-import { useTransitionTicket } from '@foyer/api-client/tickets';
+import { useCancelTicket, useTransitionTicket } from '@foyer/api-client/tickets';
 import { listTicketActions, type TicketAction } from '@foyer/contracts/ticket-text';
 import { type TicketDetail, ticketCancellationSchema } from '@foyer/contracts/tickets';
 import { Button } from '@foyer/web-ui/button';
@@ -17,12 +17,12 @@ function CancellationDialog({
   ticketId: string;
   onClose: () => void;
 }): ReactElement {
-  const transition = useTransitionTicket(useCommunity().id, ticketId);
+  const cancelTicket = useCancelTicket(useCommunity().id, ticketId);
   const { formProps, registerField } = useApiForm({
     schema: ticketCancellationSchema,
     defaultValues: { reason: '' },
-    onSubmit: async ({ reason }) => {
-      await transition.mutateAsync({ state: 'cancelled', reason });
+    onSubmit: async (input) => {
+      await cancelTicket.mutateAsync(input);
       onClose();
     },
   });
