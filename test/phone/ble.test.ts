@@ -59,14 +59,24 @@ it('acceptance 12: without Bluetooth permission, auto-unlock shows the banner an
   expect((await resident.get('/memberships')).body.items).toMatchObject([{ bleAutoUnlock: false }]);
 });
 
-it('opens a door while the API is stopped, and logs one event after the controller restarts', async () => {
+it('opens a door while the API is stopped', async () => {
+  const { door } = await renderPhoneAtDoor();
+  await backend.stopApi();
+
+  await pressButton('Main entrance, Offline – BLE only');
+
+  await screen.findByText('Open');
+  expect(await door.getPulseCount()).toBe(1);
+});
+
+it('logs an offline opening once, with its own time, although the controller restarts', async () => {
   const { resident, door, listEvents } = await renderPhoneAtDoor();
   await backend.stopApi();
   const tappedAtMs = Date.now();
-
   await pressButton('Main entrance, Offline – BLE only');
   await screen.findByText('Open');
   const openedAtMs = Date.now();
+
   await door.startController();
   await backend.startApi();
   await waitFor(async () => expect(await listEvents()).not.toEqual([]));

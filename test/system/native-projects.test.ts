@@ -133,8 +133,11 @@ describe('the prebuilt Android project', () => {
     expect(listPermissions()).not.toContain('ACCESS_BACKGROUND_LOCATION');
   });
 
-  it('allows neither plain HTTP nor drawing over other apps', () => {
+  it('does not allow plain HTTP', () => {
     expect(androidManifest).not.toContain('usesCleartextTraffic');
+  });
+
+  it('does not ask to draw over other apps', () => {
     expect(listPermissions()).not.toContain('SYSTEM_ALERT_WINDOW');
   });
 

@@ -26,9 +26,9 @@ async function openLinkedCall(backend, page) {
 }
 
 test.describe('a call link', () => {
-  test('shows live video, and carries audio both ways after Accept', async ({ backend, page }) => {
+  test('carries audio both ways after Accept', async ({ backend, page }) => {
     const { phone } = await openLinkedCall(backend, page);
-    await expect(phone.getByLabel('Live video')).toBeVisible();
+    await phone.getByLabel('Live video').waitFor();
 
     await clickButton(phone, 'Accept');
 
@@ -39,17 +39,21 @@ test.describe('a call link', () => {
     }
   });
 
-  test('opens the door, and afterwards says only that the call has ended', async ({
-    backend,
-    page,
-  }) => {
+  test('opens the door', async ({ backend, page }) => {
     const { phone, door } = await openLinkedCall(backend, page);
 
     await clickButton(phone, 'Open door');
     await getHeading(page, 'The door is open').waitFor();
 
-    await expect(phone.getByRole('main')).toHaveText('This call has ended', { useInnerText: true });
     expect(await door.getPulseCount()).toBe(1);
+  });
+
+  test('says only that the call has ended once the door is open', async ({ backend, page }) => {
+    const { phone } = await openLinkedCall(backend, page);
+
+    await clickButton(phone, 'Open door');
+
+    await expect(phone.getByRole('main')).toHaveText('This call has ended', { useInnerText: true });
   });
 
   test('sends a reply that the kiosk shows after the hang-up', async ({ backend, page }) => {
@@ -72,7 +76,7 @@ test.describe('a call link', () => {
     await expect(phone.getByText('Door did not respond')).toBeVisible();
   });
 
-  test('has no axe violation', async ({ backend, page }) => {
+  test('has no axe violation while it shows live video', async ({ backend, page }) => {
     const { phone } = await openLinkedCall(backend, page);
     await phone.getByLabel('Live video').waitFor();
 

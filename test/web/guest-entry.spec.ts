@@ -26,8 +26,8 @@ async function enterPinAtKiosk(page, kiosk, pin) {
   await clickButton(page, 'Open door');
 }
 
-test('the key page’s PIN opens the kiosk’s door and leaves a photo', async ({ backend, page }) => {
-  const { community, gate, kiosk, key } = await createGuestKey(backend);
+test('the key page’s PIN opens the kiosk’s door', async ({ backend, page }) => {
+  const { gate, kiosk, key } = await createGuestKey(backend);
   await page.goto(key.url);
   const pin = await page.getByText(/^\d{4} \d{4}$/).innerText();
 
@@ -35,26 +35,34 @@ test('the key page’s PIN opens the kiosk’s door and leaves a photo', async (
 
   await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
   expect(await gate.getPulseCount()).toBe(1);
-  const range = { kioskId: kiosk.id, from: key.startsAt, to: key.endsAt };
-  await expect
-    .poll(
-      async () =>
-        (await community.manager.get(`${community.path}/entry-photos`).query(range)).body.items,
-    )
-    .toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
 });
 
-test('a PIN typed on the start keypad is masked, and opens the door without its photo', async ({
-  backend,
-  page,
-}) => {
+test('a PIN entry stores the camera’s photo', async ({ backend, page }) => {
+  const { community, kiosk, key } = await createGuestKey(backend);
+  const range = { kioskId: kiosk.id, from: key.startsAt, to: key.endsAt };
+  const listPhotos = async () =>
+    (await community.manager.get(`${community.path}/entry-photos`).query(range)).body.items;
+
+  await enterPinAtKiosk(page, kiosk, key.pin);
+
+  await expect.poll(listPhotos).toMatchObject([{ openedDoor: true, photoUrl: expect.any(String) }]);
+});
+
+test('the start keypad masks a PIN', async ({ backend, page }) => {
+  const { kiosk, key } = await createGuestKey(backend);
+  await page.goto(`/kiosk#token=${kiosk.token}`);
+
+  for (const digit of key.pin.slice(0, 7)) await clickButton(page, digit);
+
+  await expect(page.getByRole('textbox')).toHaveCSS('-webkit-text-security', 'disc');
+});
+
+test('a PIN opens the door although its photo’s upload stalls', async ({ backend, page }) => {
   const { kiosk, key } = await createGuestKey(backend);
   await page.route('**/photo', () => {});
   await page.goto(`/kiosk#token=${kiosk.token}`);
 
-  for (const digit of key.pin.slice(0, 7)) await clickButton(page, digit);
-  await expect(page.getByRole('textbox')).toHaveCSS('-webkit-text-security', 'disc');
-  await clickButton(page, key.pin[7]);
+  for (const digit of key.pin) await clickButton(page, digit);
 
   await expect(page.getByRole('heading', { name: 'The door is open' })).toBeVisible();
 });
@@ -90,41 +98,54 @@ test('the kiosk’s denial of a revoked key’s PIN has no axe violation', async
   expect(await findAxeViolations(page)).toEqual([]);
 });
 
-test('a delivery key opens the gate and the lobby, and ends 15 minutes later', async ({
-  backend,
-  page,
-}) => {
-  const { key } = await createGuestKey(backend, { delivery: true });
-  await page.goto(key.url);
+test.describe('a delivery key that has opened the gate', () => {
+  test.beforeEach(async ({ backend, page }) => {
+    const { key } = await createGuestKey(backend, { delivery: true });
+    await page.goto(key.url);
+    await clickButton(page, 'Open Gate');
+    await page.getByText(/^Delivery under way/).waitFor();
+  });
 
-  await clickButton(page, 'Open Gate');
-  await expect(page.getByText(/^Delivery under way/)).toBeVisible();
-  await clickButton(page, 'Open Lobby');
-  await expect(page.getByText('Lobby is open')).toBeVisible();
-  await backend.setTime(new Date(Date.now() + 15 * MINUTE_MS).toISOString());
-  await page.reload();
+  test('also opens the lobby', async ({ page }) => {
+    await clickButton(page, 'Open Lobby');
 
-  await expect(page.getByRole('heading', { name: 'This key is no longer valid' })).toBeVisible();
+    await expect(page.getByText('Lobby is open')).toBeVisible();
+  });
+
+  test('ends 15 minutes later', async ({ backend, page }) => {
+    await backend.setTime(Date.now() + 15 * MINUTE_MS);
+
+    await page.reload();
+
+    await expect(page.getByRole('heading', { name: 'This key is no longer valid' })).toBeVisible();
+  });
 });
 
-test('a weekly key says when it next works, and offers its doors then', async ({
-  backend,
-  page,
-}) => {
-  await backend.setTime('2030-06-04T14:00:00-07:00');
-  const { key } = await createGuestKey(backend, {
-    startsAt: '2030-06-01T00:00:00-07:00',
-    endsAt: '2030-06-30T00:00:00-07:00',
-    weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
+test.describe('a key for Tuesdays and Thursdays from 12:00 to 14:00', () => {
+  async function openKeyAtTime(backend, page, time) {
+    await backend.setTime(time);
+    const { key } = await createGuestKey(backend, {
+      startsAt: '2030-06-01T00:00:00-07:00',
+      endsAt: '2030-06-30T00:00:00-07:00',
+      weeklyHours: { weekdays: ['tue', 'thu'], startTime: '12:00', endTime: '14:00' },
+    });
+    await page.goto(key.url);
+  }
+
+  test('says when it next works outside those hours', async ({ backend, page }) => {
+    await openKeyAtTime(backend, page, '2030-06-04T14:00:00-07:00');
+
+    await expect(page.getByRole('status')).toContainText(
+      'This key next worksThu, Jun 6 at 12:00 PM',
+    );
+    await expect(page.getByRole('button')).toHaveCount(0);
   });
-  await page.goto(key.url);
-  await expect(page.getByRole('status')).toContainText('This key next worksThu, Jun 6 at 12:00 PM');
-  await expect(page.getByRole('button')).toHaveCount(0);
 
-  await backend.setTime('2030-06-06T12:00:00-07:00');
-  await page.reload();
+  test('offers its doors within those hours', async ({ backend, page }) => {
+    await openKeyAtTime(backend, page, '2030-06-06T12:00:00-07:00');
 
-  await expect(page.getByRole('button', { name: 'Open Gate' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Open Gate' })).toBeVisible();
+  });
 });
 
 test('a weekly key in Vancouver shows UTC-7 times in January 2027', async ({ backend, page }) => {

@@ -5,16 +5,16 @@ import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
+import { getOpenButton, INVALID_TEXT, PHONE_VIEWPORT } from './support/key-page';
 import { findHorizontalOverflow } from './support/overflow';
 
-const INVALID_TEXT = 'This key is no longer valid';
 const TODAY = '2030-06-03T18:00:00-07:00';
 const TOMORROW_WINDOW = {
   startsAt: '2030-06-04T10:00:00-07:00',
   endsAt: '2030-06-04T12:00:00-07:00',
 };
 
-test.use({ viewport: { width: 360, height: 640 } });
+test.use({ viewport: PHONE_VIEWPORT });
 
 /** Runs in the page. Playwright's own clock breaks subclasses of Date, such as UTCDateMini. */
 function setDeviceTime(timeMs) {
@@ -23,10 +23,6 @@ function setDeviceTime(timeMs) {
       Reflect.construct(target, dateArguments.length > 0 ? dateArguments : [timeMs], newTarget),
   });
   Date.now = () => timeMs;
-}
-
-function getOpenButton(page) {
-  return page.getByRole('button', { name: 'Open Gate' });
 }
 
 test('acceptance 2: a key for tomorrow shows its start time and no Open button', async ({
@@ -41,27 +37,6 @@ test('acceptance 2: a key for tomorrow shows its start time and no Open button',
   await expect(page.getByText('Scheduled')).toBeVisible();
   await expect(page.getByText('Tomorrow at 10:00 AM')).toBeVisible();
   await expect(page.getByRole('button')).toHaveCount(0);
-});
-
-test('acceptance 3: a single-use key opens once, and a second attempt is no longer valid', async ({
-  page,
-  context,
-  backend,
-}) => {
-  const { key, door } = await createKeyWithDirections(backend, { singleUse: true });
-  const secondPage = await context.newPage();
-  await secondPage.goto(key.url);
-  await getOpenButton(secondPage).waitFor();
-  // Without this, polling could remove the button before the second attempt.
-  await secondPage.route('**/api/v1/key', (route) => route.abort());
-  await page.goto(key.url);
-
-  await getOpenButton(page).click();
-  await expect(page.getByText('Gate is open')).toBeVisible();
-  await getOpenButton(secondPage).click();
-
-  await expect(secondPage.getByText(INVALID_TEXT)).toBeVisible();
-  expect(await door.getPulseCount()).toBe(1);
 });
 
 test('acceptance 4: the next open after a revocation is denied as revoked', async ({
@@ -124,49 +99,6 @@ test.describe('on a phone with another time zone and a wrong clock', () => {
   });
 });
 
-test('loading the link leaves a single-use key unused', async ({ page, backend }) => {
-  const { key, door, resident } = await createKeyWithDirections(backend, { singleUse: true });
-
-  await page.goto(key.url);
-  await getOpenButton(page).waitFor();
-
-  expect((await resident.get(key.path)).body.state).toBe('active');
-  expect(await door.getPulseCount()).toBe(0);
-});
-
-test('confirms a single use with the directions open, also after a reload', async ({
-  page,
-  backend,
-}) => {
-  const { key } = await createKeyWithDirections(backend, { singleUse: true });
-  await page.goto(key.url);
-  await getOpenButton(page).click();
-  await page.getByText('Take the elevator').waitFor();
-
-  await page.reload();
-
-  await expect(page.getByRole('main')).toContainText(
-    /You’re in.*Take the elevator.*This key is no longer valid/,
-  );
-  await expect(getOpenButton(page)).toHaveCount(0);
-});
-
-test('keeps the directions when the signal is lost after a single use', async ({
-  page,
-  backend,
-}) => {
-  const { key } = await createKeyWithDirections(backend, { singleUse: true });
-  await page.goto(key.url);
-  await getOpenButton(page).waitFor();
-  await page.route('**/api/v1/key', (route) => route.abort());
-
-  await getOpenButton(page).click();
-
-  await expect(page.getByRole('main')).toContainText(
-    /You’re in.*Take the elevator.*This key is no longer valid/,
-  );
-});
-
 test('opens a door although no script loads after the key', async ({ page, backend }) => {
   const { key } = await createKeyWithDirections(backend);
   await page.route('**/api/v1/key', async (route) => {
@@ -190,34 +122,6 @@ test('links the address to a maps app', async ({ page, backend }) => {
     'href',
     /maps.+=100%20Maple%20Street/,
   );
-});
-
-test('keeps a single-use key usable while its door is offline', async ({ page, backend }) => {
-  const { key, door } = await createKeyWithDirections(backend, { singleUse: true });
-  await door.stopController();
-  await page.goto(key.url);
-  await getOpenButton(page).click();
-  await page.getByText('Door did not respond').waitFor();
-  await door.startController();
-  await door.waitUntilOnline();
-
-  await getOpenButton(page).click();
-
-  await expect(page.getByText('Gate is open')).toBeVisible();
-});
-
-test('shows the open door although the response to a single-use opening is lost', async ({
-  page,
-  backend,
-}) => {
-  const { key } = await createKeyWithDirections(backend, { singleUse: true });
-  // The request reaches the API, and its response is withheld from the page.
-  await page.route('**/unlock', (route) => route.fetch());
-  await page.goto(key.url);
-
-  await getOpenButton(page).click();
-
-  await expect(page.getByText('Gate is open')).toBeVisible();
 });
 
 test('shows nothing about the resident or unit for an expired key', async ({ page, backend }) => {

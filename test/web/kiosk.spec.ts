@@ -1,13 +1,11 @@
 import { createUnpairedKiosk } from '@foyer/api/test/test-kiosks';
 import { expect } from '@playwright/test';
-import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
 import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
-import { openPortal } from './support/portal';
 
-test('pairs with a manager’s code and stays paired after a reload', async ({ backend, page }) => {
+test('a pairing with a manager’s code survives a reload', async ({ backend, page }) => {
   const community = await backend.createCommunity();
   const { pairingCode } = await createUnpairedKiosk(
     community.manager,
@@ -71,15 +69,6 @@ test('the directory has no axe violation', async ({ backend, page }) => {
   expect(await findAxeViolations(page)).toEqual([]);
 });
 
-test('the calling screen has no axe violation', async ({ backend, page }) => {
-  await openKiosk(backend, page);
-
-  await clickButton(page, 'Call North 204');
-  await getHeading(page, 'Calling North 204').waitFor();
-
-  expect(await findAxeViolations(page)).toEqual([]);
-});
-
 test('the PIN screen fits a display of 360 × 640', async ({ backend, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await openKiosk(backend, page);
@@ -87,140 +76,4 @@ test('the PIN screen fits a display of 360 × 640', async ({ backend, page }) =>
   await clickButton(page, 'I have a PIN');
 
   await expect(page.getByRole('button', { name: 'Open door' })).toBeInViewport({ ratio: 1 });
-});
-
-test('a call has video before Accept, and audio both ways after it', async ({
-  backend,
-  page,
-  openPhone,
-}) => {
-  const { resident } = await openKiosk(backend, page);
-  const phone = await openPhone(resident);
-  await phone.evaluate(confineWebRtc);
-
-  await clickButton(page, 'Call North 204');
-
-  await expect.poll(() => getInboundStatistic(phone, 'video', 'framesDecoded')).toBeGreaterThan(5);
-  await expect(phone.locator('video')).toBeVisible();
-  expect(await getInboundStatistic(page, 'audio', 'packetsReceived')).toBe(0);
-  expect(await getInboundStatistic(phone, 'audio', 'packetsReceived')).toBe(0);
-
-  await clickButton(phone, 'Accept');
-
-  await expect(getHeading(page, 'Connected to North 204')).toBeVisible();
-  await expect
-    .poll(() => getInboundStatistic(page, 'audio', 'totalAudioEnergy'))
-    .toBeGreaterThan(0);
-  await expect
-    .poll(() => getInboundStatistic(phone, 'audio', 'totalAudioEnergy'))
-    .toBeGreaterThan(0);
-  expect(await getInboundStatistic(page, 'video', 'packetsReceived')).toBe(0);
-});
-
-test('a visitor is let in although the camera has failed', async ({ backend, page, openPhone }) => {
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('No device'));
-  });
-  const { resident, door } = await openKiosk(backend, page);
-  const phone = await openPhone(resident);
-  await phone.evaluate(confineWebRtc);
-  await clickButton(page, 'Call North 204');
-
-  await clickButton(phone, 'Open door');
-
-  await expect(getHeading(page, 'The door is open')).toBeVisible();
-  expect(await door.getPulseCount()).toBe(1);
-});
-
-test('says "unavailable" for Do Not Disturb, then returns to the start', async ({
-  backend,
-  page,
-}) => {
-  await page.clock.install();
-  const { updateSettings } = await openKiosk(backend, page);
-  await updateSettings({ dnd: true });
-
-  await clickButton(page, 'Call North 204');
-  await expect(getHeading(page, 'The resident is unavailable')).toBeVisible();
-  await page.clock.fastForward(8000);
-
-  await expect(getStartHeading(page)).toBeVisible();
-});
-
-test('says "No answer" after 30 seconds', async ({ backend, page }) => {
-  const { listCalls } = await openKiosk(backend, page);
-  await clickButton(page, 'Call North 204');
-  await expect.poll(listCalls).toMatchObject({ activeCalls: [{}] });
-
-  await backend.setTime(Date.now() + 30_000);
-
-  await expect(getHeading(page, 'No answer')).toBeVisible();
-});
-
-test('a call carries the camera’s photo', async ({ backend, page }) => {
-  const { listCalls } = await openKiosk(backend, page);
-  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.5);
-
-  await clickButton(page, 'Call North 204');
-
-  await expect.poll(listCalls).toMatchObject({ activeCalls: [{ photoUrl: expect.any(String) }] });
-});
-
-test('a removed camera preview releases the stream', async ({ backend, page }) => {
-  await openKiosk(backend, page);
-  const preview = await page.locator('video').elementHandle();
-  await expect.poll(() => preview.evaluate((video) => video.srcObject !== null)).toBe(true);
-
-  await clickButton(page, 'Call North 204');
-
-  await expect.poll(() => preview.evaluate((video) => video.srcObject)).toBeNull();
-});
-
-for (const [action, interruptCall] of Object.entries({
-  Cancel: (page) => clickButton(page, 'Cancel call'),
-  'a reload': (page) => page.reload(),
-})) {
-  test(`${action} ends a ringing call as missed`, async ({ backend, page }) => {
-    const { listCalls } = await openKiosk(backend, page);
-    await clickButton(page, 'Call North 204');
-    await expect.poll(listCalls).toMatchObject({ activeCalls: [{}] });
-
-    await interruptCall(page);
-
-    await expect.poll(listCalls).toMatchObject({ activeCalls: [], missedCalls: [{}] });
-  });
-}
-
-test('a second tap on Cancel call does not reach the start screen', async ({ backend, page }) => {
-  await page.clock.install();
-  await openKiosk(backend, page);
-  const unitButton = await page.getByRole('button', { name: 'Call East 1204' }).boundingBox();
-  await clickButton(page, 'Call North 204');
-  await page.getByRole('button', { name: 'Cancel call' }).hover();
-  await page.clock.pauseAt(Date.now() + 10_000);
-
-  await page.mouse.down();
-  await page.mouse.up();
-  await getStartHeading(page).waitFor();
-  await page.mouse.click(unitButton.x + 50, unitButton.y + 50);
-
-  await expect(getStartHeading(page)).toBeVisible();
-});
-
-test('a missing microphone is shown to the visitor and in the portal', async ({
-  backend,
-  page,
-  context,
-}) => {
-  await page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('No device'));
-  });
-  const { community } = await openKiosk(backend, page);
-  const portal = await context.newPage();
-
-  await clickButton(page, 'Call North 204');
-  await expect(page.getByText('This kiosk’s microphone is off')).toBeVisible();
-  await openPortal(portal, community.manager, '/manage/doors');
-
-  await expect(portal.getByText('No microphone')).toBeVisible();
 });

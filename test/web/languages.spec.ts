@@ -62,18 +62,25 @@ test.describe('in the pseudo-locale', () => {
   });
 });
 
-test('the kiosk’s directory and keypad have no English in the pseudo-locale', async ({
-  backend,
-  page,
-}) => {
-  const { kiosk } = await openKiosk(backend, page);
-  const typedTexts = listUserTexts((await kiosk.get('/kiosk/directory')).body);
+test.describe('a kiosk in the pseudo-locale', () => {
+  test('has no English in its directory', async ({ backend, page }) => {
+    const { kiosk } = await openKiosk(backend, page);
+    const typedTexts = listUserTexts((await kiosk.get('/kiosk/directory')).body);
 
-  await clickButton(page, '简体中文');
-  expect(await findUntranslatedPageTexts(page, typedTexts)).toEqual([]);
+    await clickButton(page, '简体中文');
 
-  await clickButton(page, '我有 PIN 码');
-  expect(await findUntranslatedPageTexts(page, typedTexts)).toEqual([]);
+    expect(await findUntranslatedPageTexts(page, typedTexts)).toEqual([]);
+  });
+
+  test('has no English on its PIN screen', async ({ backend, page }) => {
+    const { kiosk } = await openKiosk(backend, page);
+    const typedTexts = listUserTexts((await kiosk.get('/kiosk/directory')).body);
+    await clickButton(page, '简体中文');
+
+    await clickButton(page, '我有 PIN 码');
+
+    expect(await findUntranslatedPageTexts(page, typedTexts)).toEqual([]);
+  });
 });
 
 test('each invite letter is in its listing’s language, or else the community’s', async ({

@@ -24,21 +24,29 @@ async function openUnit(page, community) {
   await clickButton(page, 'North 204');
 }
 
-test('a household’s move-out is scheduled in the community’s time zone', async ({
-  page,
-  backend,
-}) => {
-  const { community, getMembership } = await createHousehold(backend);
-  await openUnit(page, community);
-  await clickButton(page, 'Move household out');
-  await page.getByRole('radio', { name: 'At a set time' }).check();
-  await page.getByLabel('Access ends').fill('2036-01-31T12:00');
-  await expect.poll(() => findAxeViolations(page)).toEqual([]);
+test.describe('the form for a household’s move-out', () => {
+  async function fillMoveOutForm(page, community) {
+    await openUnit(page, community);
+    await clickButton(page, 'Move household out');
+    await page.getByRole('radio', { name: 'At a set time' }).check();
+    await page.getByLabel('Access ends').fill('2036-01-31T12:00');
+  }
 
-  await clickButton(page, 'Schedule move-out');
+  test('schedules it in the community’s time zone', async ({ page, backend }) => {
+    const { community, getMembership } = await createHousehold(backend);
+    await fillMoveOutForm(page, community);
 
-  await expect(page.getByText('Access ends on Thursday, January 31, 2036')).toHaveCount(2);
-  expect((await getMembership()).endsAt).toBe('2036-01-31T20:00:00.000Z');
+    await clickButton(page, 'Schedule move-out');
+
+    await expect(page.getByText('Access ends on Thursday, January 31, 2036')).toHaveCount(2);
+    expect((await getMembership()).endsAt).toBe('2036-01-31T20:00:00.000Z');
+  });
+
+  test('has no axe violation', async ({ page, backend }) => {
+    await fillMoveOutForm(page, (await createHousehold(backend)).community);
+
+    await expect.poll(() => findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('a resident is transferred to another unit', async ({ page, backend }) => {

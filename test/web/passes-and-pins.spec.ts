@@ -26,20 +26,29 @@ async function enterDeliveryPin(backend, page, purpose) {
   return { community, resident };
 }
 
-test('a pass from the portal’s tour preset opens a door with its PIN', async ({
-  page,
-  backend,
-}) => {
-  const { community, kiosk } = await createKioskCommunity(backend);
-  await openPortal(page, community.manager, '/manage/passes');
-  await clickButton(page, 'Issue a pass');
-  await page.getByLabel('Who is it for?').fill('Dana Whitfield');
-  await page.getByLabel('Kind').selectOption('Tour');
+test.describe('a pass from the portal’s tour preset', () => {
+  async function issueTourPass(page, community) {
+    await openPortal(page, community.manager, '/manage/passes');
+    await clickButton(page, 'Issue a pass');
+    await page.getByLabel('Who is it for?').fill('Dana Whitfield');
+    await page.getByLabel('Kind').selectOption('Tour');
+    await pressButton(page, 'Issue pass');
+    return getCardPin(page).innerText();
+  }
 
-  await pressButton(page, 'Issue pass');
+  test('opens a door with its PIN', async ({ page, backend }) => {
+    const { community, kiosk } = await createKioskCommunity(backend);
 
-  expect((await enterPin(kiosk, await getCardPin(page).innerText())).status).toBe(204);
-  expect(await findAxeViolations(page)).toEqual([]);
+    const pin = await issueTourPass(page, community);
+
+    expect((await enterPin(kiosk, pin)).status).toBe(204);
+  });
+
+  test('has no axe violation on its card', async ({ page, backend }) => {
+    await issueTourPass(page, (await createKioskCommunity(backend)).community);
+
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('the portal renews a pass', async ({ page, backend }) => {
@@ -55,26 +64,37 @@ test('the portal renews a pass', async ({ page, backend }) => {
   expect(Date.parse(endsAt)).toBeGreaterThan(Date.parse(pass.endsAt));
 });
 
-test('a resident’s PIN card prints alone, and its PIN opens a door', async ({ page, backend }) => {
-  const { community, kiosk } = await createKioskCommunity(backend);
-  const resident = await community.createResident();
-  await openPortal(page, community.manager, `/manage/units?unit=${resident.unit.id}`);
-  await pressButton(page, 'Personal PIN');
-  await clickButton(page, 'Create PIN');
-  const pin = await getCardPin(page).innerText();
+test.describe('a resident’s PIN card', () => {
+  async function createPinCard(page, community) {
+    const resident = await community.createResident();
+    await openPortal(page, community.manager, `/manage/units?unit=${resident.unit.id}`);
+    await pressButton(page, 'Personal PIN');
+    await clickButton(page, 'Create PIN');
+    return getCardPin(page).innerText();
+  }
 
-  await page.emulateMedia({ media: 'print' });
+  test('prints alone', async ({ page, backend }) => {
+    await createPinCard(page, (await createKioskCommunity(backend)).community);
 
-  expect(await page.locator('body').innerText()).toMatch(
-    /^Ana Silva\s+\d{4} \d{4}\s+Type this PIN.+office\.$/,
-  );
-  expect((await enterPin(kiosk, pin)).status).toBe(204);
+    await page.emulateMedia({ media: 'print' });
+
+    expect(await page.locator('body').innerText()).toMatch(
+      /^Ana Silva\s+\d{4} \d{4}\s+Type this PIN.+office\.$/,
+    );
+  });
+
+  test('shows a PIN that opens a door', async ({ page, backend }) => {
+    const { community, kiosk } = await createKioskCommunity(backend);
+
+    const pin = await createPinCard(page, community);
+
+    expect((await enterPin(kiosk, pin)).status).toBe(204);
+  });
 });
 
-test('a carrier opens the door under Delivery, and notifies a unit', async ({ page, backend }) => {
+test('a carrier who enters under Delivery notifies a unit', async ({ page, backend }) => {
   const { community, resident } = await enterDeliveryPin(backend, page, 'carrier');
   await page.getByRole('checkbox', { name: 'North 204' }).check();
-  expect(await findAxeViolations(page)).toEqual([]);
 
   await clickButton(page, 'Notify 1 unit');
   await getHeading(page, 'Thank you').waitFor();
@@ -82,6 +102,14 @@ test('a carrier opens the door under Delivery, and notifies a unit', async ({ pa
   expect((await resident.get(`${community.path}/notifications`)).body.items).toMatchObject([
     { title: 'A parcel has arrived' },
   ]);
+});
+
+test('a carrier’s list of units has no axe violation', async ({ page, backend }) => {
+  await enterDeliveryPin(backend, page, 'carrier');
+
+  await page.getByRole('checkbox', { name: 'North 204' }).check();
+
+  expect(await findAxeViolations(page)).toEqual([]);
 });
 
 test('another PIN under Delivery only opens the door', async ({ page, backend }) => {

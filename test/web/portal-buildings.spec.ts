@@ -31,24 +31,36 @@ test('a renamed building shows its new name on units and doors', async ({ page, 
   await expect(page.getByRole('row', { name: 'Lobby' })).toContainText('Residents of North Bldg');
 });
 
-test('a unit moves to an added building once it has a name', async ({ page, backend }) => {
-  const community = await openUnitsPage(page, backend);
-  await clickButton(page, 'North 101');
-  await clickButton(page, 'Edit unit');
-  await page.getByLabel('Building', { exact: true }).selectOption('Add a building…');
-  const nameField = page.getByLabel('New building’s name');
+test.describe('a building that is added in a unit’s form', () => {
+  async function startAddingBuilding(page, backend) {
+    const community = await openUnitsPage(page, backend);
+    await clickButton(page, 'North 101');
+    await clickButton(page, 'Edit unit');
+    await page.getByLabel('Building', { exact: true }).selectOption('Add a building…');
+    return { community, nameField: page.getByLabel('New building’s name') };
+  }
 
-  await clickButton(page, 'Save');
-  await expect(nameField).toHaveAccessibleDescription(/Enter the building’s name/);
-  expect(await findAxeViolations(page)).toEqual([]);
-  await nameField.fill('South');
-  await clickButton(page, 'Save');
+  test('receives the unit', async ({ page, backend }) => {
+    const { community, nameField } = await startAddingBuilding(page, backend);
 
-  await expect(page.getByRole('dialog', { name: 'South 101' })).toBeVisible();
-  expect(await listBuildings(community)).toMatchObject([
-    { name: 'North', unitCount: 0 },
-    { name: 'South', unitCount: 1 },
-  ]);
+    await nameField.fill('South');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('dialog', { name: 'South 101' })).toBeVisible();
+    expect(await listBuildings(community)).toMatchObject([
+      { name: 'North', unitCount: 0 },
+      { name: 'South', unitCount: 1 },
+    ]);
+  });
+
+  test('has an accessible error without a name', async ({ page, backend }) => {
+    const { nameField } = await startAddingBuilding(page, backend);
+
+    await clickButton(page, 'Save');
+
+    await expect(nameField).toHaveAccessibleDescription(/Enter the building’s name/);
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('saving a unit keeps a rename that happened while its form was open', async ({

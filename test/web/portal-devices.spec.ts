@@ -21,15 +21,21 @@ async function openDoorForm(page, community) {
   return dialog;
 }
 
-test('a door is added by keyboard, and focus returns to the page', async ({ page, backend }) => {
-  await openDoorForm(page, await backend.createCommunity());
+test.describe('after a door is added by keyboard', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    await openDoorForm(page, await backend.createCommunity());
+    await page.keyboard.type('Garage\n');
+    await expect(page.getByRole('dialog', { name: 'Garage' })).toBeFocused();
+    await page.keyboard.press('Escape');
+  });
 
-  await page.keyboard.type('Garage\n');
-  await expect(page.getByRole('dialog', { name: 'Garage' })).toBeFocused();
-  await page.keyboard.press('Escape');
+  test('it is listed as not paired', async ({ page }) => {
+    await expect(page.getByRole('row', { name: 'Garage' })).toContainText('Not paired');
+  });
 
-  await expect(page.getByRole('row', { name: 'Garage' })).toContainText('Not paired');
-  await expect(page.locator('main:focus-within')).toBeVisible();
+  test('focus returns to the page', async ({ page }) => {
+    await expect(page.locator('main:focus-within')).toBeVisible();
+  });
 });
 
 test('closing a panel returns focus to its row', async ({ page, backend }) => {

@@ -14,17 +14,29 @@ async function openDoorPanel(page, backend, input) {
   return panel;
 }
 
-test('hours for the only entrance are saved after a warning', async ({ page, backend }) => {
-  const panel = await openDoorPanel(page, backend);
-  await clickButton(page, 'Edit hours');
-  await clickButton(page, 'Add period');
-  await page.getByLabel('Until').fill('20:00');
-  await expect(page.getByText('residents may have no way in')).toBeVisible();
-  expect(await findAxeViolations(page)).toEqual([]);
+test.describe('the warning about hours for the only entrance', () => {
+  async function enterHours(page, backend) {
+    const panel = await openDoorPanel(page, backend);
+    await clickButton(page, 'Edit hours');
+    await clickButton(page, 'Add period');
+    await page.getByLabel('Until').fill('20:00');
+    await page.getByText('residents may have no way in').waitFor();
+    return panel;
+  }
 
-  await clickButton(page, 'Save anyway');
+  test('lets the hours be saved', async ({ page, backend }) => {
+    const panel = await enterHours(page, backend);
 
-  await expect(panel).toContainText('Daily, 6:00 AM – 8:00 PM');
+    await clickButton(page, 'Save anyway');
+
+    await expect(panel).toContainText('Daily, 6:00 AM – 8:00 PM');
+  });
+
+  test('has no axe violation', async ({ page, backend }) => {
+    await enterHours(page, backend);
+
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('a door can be held open once its lock is rated for it', async ({ page, backend }) => {

@@ -86,18 +86,25 @@ test('loads the full photo in a dialog', async ({ page }) => {
   );
 });
 
-test('goes to the next photo and downloads it', async ({ page }) => {
+test('goes to the next photo', async ({ page }) => {
   const fiveDaysAgo = new Date(Date.now() - 5 * 24 * 3_600_000).toISOString().slice(0, 16);
   await page.getByLabel('From').fill(fiveDaysAgo);
   await submitRecall(page);
   await getTiles(page).first().press('Enter');
 
   await pressButton(page, 'Next');
+
   await expect(page.getByRole('dialog')).toContainText(/North 102 · No answerFront gate · /);
-  const download = page.waitForEvent('download');
+});
+
+test('downloads a photo', async ({ page }) => {
+  await submitRecall(page);
+  await getTiles(page).press('Enter');
+  const pendingDownload = page.waitForEvent('download');
+
   await page.getByRole('link', { name: 'Download' }).press('Enter');
 
-  expect((await download).suggestedFilename()).toMatch(/^entry-photo-[\d-]+\.jpg$/);
+  expect((await pendingDownload).suggestedFilename()).toMatch(/^entry-photo-[\d-]+\.jpg$/);
 });
 
 test('says what to do when a photo fails to load', async ({ page }) => {

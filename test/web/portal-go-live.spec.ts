@@ -6,6 +6,7 @@ import { startWebsite } from '../support/website';
 import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { followSidebarLink, signInToPortal } from './support/portal';
+import { uploadRoster } from './support/roster';
 
 const MANAGER_EMAIL = 'morgan@example.com';
 const RESIDENT_EMAIL = 'ana@example.com';
@@ -13,13 +14,12 @@ const RESIDENT_EMAIL = 'ana@example.com';
 test.use({ baseURL: ({ deployment }, provideFixture) => provideFixture(deployment.publicUrl) });
 
 /** Units 101 to 350. Ana Silva lives in the last one. */
-function createRosterFile() {
+function createRosterLines() {
   const rows = Array.from(
     { length: 249 },
     (_, index) => `${index + 101},Alder,Sam Neighbor,neighbor${index}@example.com`,
   );
-  const lines = ['Unit,Building,Name,Email', ...rows, `350,Alder,Ana Silva,${RESIDENT_EMAIL}`];
-  return { name: 'roster.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+  return ['Unit,Building,Name,Email', ...rows, `350,Alder,Ana Silva,${RESIDENT_EMAIL}`];
 }
 
 async function openUnitPanel(page) {
@@ -56,7 +56,7 @@ test('a 250-unit building goes live from an empty database', async ({
 
   await test.step('the manager imports 250 units', async () => {
     await page.getByRole('link', { name: 'Import units' }).click();
-    await page.getByLabel('Roster file').setInputFiles(createRosterFile());
+    await uploadRoster(page, createRosterLines());
     await clickButton(page, /^Import 250 units/);
 
     await expect(page.getByRole('heading', { name: 'Roster imported' })).toBeVisible();

@@ -7,21 +7,28 @@ import { pressButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
 
-test('a former resident’s page leads to the photo of their guest', async ({ page, backend }) => {
-  const community = await backend.createCommunity();
-  const door = await community.createOnlineDoor();
-  const kiosk = await createPairedKiosk(community.manager, door);
-  const resident = await community.createResident();
-  await enterPin(kiosk, (await issueKey(resident, [door])).pin).expect(204);
-  await moveOut(community, resident);
-  await openPortal(page, community.manager, '/manage/people');
+test.describe('a former resident’s page', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    const door = await community.createOnlineDoor();
+    const kiosk = await createPairedKiosk(community.manager, door);
+    const resident = await community.createResident();
+    await enterPin(kiosk, (await issueKey(resident, [door])).pin).expect(204);
+    await moveOut(community, resident);
+    await openPortal(page, community.manager, '/manage/people');
+    await page.getByRole('link', { name: 'Ana Silva' }).click();
+    await page.getByRole('row', { name: /Jordan Lee/ }).waitFor();
+  });
 
-  await page.getByRole('link', { name: 'Ana Silva' }).click();
-  await page.getByRole('row', { name: /Jordan Lee/ }).waitFor();
-  expect(await findAxeViolations(page)).toEqual([]);
-  await pressButton(page, 'Photo');
+  test('leads to the photo of their guest', async ({ page }) => {
+    await pressButton(page, 'Photo');
 
-  await expect(page.getByRole('dialog')).toContainText('Opened with the PIN of Jordan Lee');
+    await expect(page.getByRole('dialog')).toContainText('Opened with the PIN of Jordan Lee');
+  });
+
+  test('has no axe violation', async ({ page }) => {
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });
 
 test('a wrong-PIN alert opens the photos of its kiosk', async ({ page, backend }) => {

@@ -26,7 +26,7 @@ test('a manager adds a coupon with a picture', async ({ page, backend }) => {
   await expect(page.getByRole('row', { name: /Juniper Coffee/ }).locator('img')).toBeVisible();
 });
 
-test('a manager finds a claim by name and voids it with a refund', async ({ page, backend }) => {
+test('a manager voids a claim with a refund', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   const resident = await community.createResident({ displayName: 'Lucía Ortega' });
   await adjustPoints(community, resident, 50);

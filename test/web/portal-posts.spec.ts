@@ -12,32 +12,42 @@ async function startPost(page, community, title) {
   await page.getByLabel('Message').fill('From nine until noon.');
 }
 
-test('an urgent notice gets door slips for the unreached households of its building', async ({
-  page,
-  backend,
-}) => {
-  const community = await backend.createCommunity();
-  await community.createResident();
-  for (const building of ['North', 'South']) {
-    const unit = await community.createUnit({ building, label: '7' });
-    await community.manager
-      .post(`${community.path}/units/${unit.id}/expected-residents`, {
-        displayName: `Hannah ${building}`,
-      })
-      .expect(201);
-  }
-  await startPost(page, community, 'Water off');
-  await page.getByRole('checkbox', { name: 'North' }).check();
-  await page.getByRole('switch', { name: 'Urgent' }).click();
-  expect(await findAxeViolations(page)).toEqual([]);
+test.describe('an urgent notice for one building', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    await community.createResident();
+    for (const building of ['North', 'South']) {
+      const unit = await community.createUnit({ building, label: '7' });
+      await community.manager
+        .post(`${community.path}/units/${unit.id}/expected-residents`, {
+          displayName: `Hannah ${building}`,
+        })
+        .expect(201);
+    }
+    await startPost(page, community, 'Water off');
+    await page.getByRole('checkbox', { name: 'North' }).check();
+    await page.getByRole('switch', { name: 'Urgent' }).click();
+  });
 
-  await clickButton(page, 'Post');
-  await expect(page.getByRole('dialog', { name: 'Water off' })).toContainText(
-    /Households\s*2\s*Sent\s*1/,
-  );
-  await clickButton(page, 'Door slips');
+  test('has no axe violation in its form', async ({ page }) => {
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 
-  await expect(page.getByRole('article')).toHaveText([/North 7\s*Urgent\s*Water off/]);
+  test('counts the households that it reached', async ({ page }) => {
+    await clickButton(page, 'Post');
+
+    await expect(page.getByRole('dialog', { name: 'Water off' })).toContainText(
+      /Households\s*2\s*Sent\s*1/,
+    );
+  });
+
+  test('gets door slips for that building’s unreached households', async ({ page }) => {
+    await clickButton(page, 'Post');
+
+    await clickButton(page, 'Door slips');
+
+    await expect(page.getByRole('article')).toHaveText([/North 7\s*Urgent\s*Water off/]);
+  });
 });
 
 test('a posted event shows its place and check-in code, also after a reload', async ({

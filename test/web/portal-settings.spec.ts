@@ -75,11 +75,11 @@ test.describe('with unsaved edits', () => {
   });
 
   test('closing the tab opens the browser’s confirmation', async ({ page }) => {
-    const dialog = page.waitForEvent('dialog');
+    const pendingDialog = page.waitForEvent('dialog');
 
     await page.close({ runBeforeUnload: true });
 
-    expect((await dialog).type()).toBe('beforeunload');
+    expect((await pendingDialog).type()).toBe('beforeunload');
   });
 
   test('a link needs no confirmation after a save', async ({ page }) => {

@@ -102,32 +102,43 @@ test('the audit log exports what its filter shows', async ({ page, backend }) =>
 
   await page.getByLabel('Action').selectOption('Settings changed');
   await expect(page.locator('tbody tr')).toHaveText([/Name: Maple Court → Oak Court/]);
-  const download = page.waitForEvent('download');
+  const pendingDownload = page.waitForEvent('download');
   await clickButton(page, 'Export CSV');
 
-  const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+  const lines = (await readFile(await (await pendingDownload).path(), 'utf8')).trim().split('\r\n');
   expect(lines.slice(1)).toEqual([expect.stringContaining('Settings changed')]);
 });
 
-test('staff regain their pages by setting up a required authenticator', async ({
-  page,
-  backend,
-}) => {
-  const community = await backend.createCommunity();
-  const colleague = await community.createManager();
-  await requireAuthenticator(community);
-  await openPortal(page, colleague);
-  await expect(getSidebarLinks(page)).toHaveCount(0);
+test.describe('staff without a required authenticator', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    const colleague = await community.createManager();
+    await requireAuthenticator(community);
+    await openPortal(page, colleague);
+  });
 
-  await clickButton(page, 'Set up');
-  const secret = await page.locator('code').innerText();
-  await expect.poll(() => findAxeViolations(page)).toEqual([]);
-  await page.getByLabel('6-digit code').fill(createTotpCode(secret));
-  await clickButton(page, 'Turn on');
-  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveCount(10);
-  await clickButton(page, 'I saved them');
+  test('have no pages', async ({ page }) => {
+    await expect(getSidebarLinks(page)).toHaveCount(0);
+  });
 
-  await expect(getSidebarLinks(page).first()).toHaveText('Overview');
+  test('get a setup dialog with no axe violation', async ({ page }) => {
+    await clickButton(page, 'Set up');
+    await page.locator('code').waitFor();
+
+    await expect.poll(() => findAxeViolations(page)).toEqual([]);
+  });
+
+  test('regain their pages by setting one up', async ({ page }) => {
+    await clickButton(page, 'Set up');
+    const secret = await page.locator('code').innerText();
+
+    await page.getByLabel('6-digit code').fill(createTotpCode(secret));
+    await clickButton(page, 'Turn on');
+    await expect(page.getByRole('dialog').getByRole('listitem')).toHaveCount(10);
+    await clickButton(page, 'I saved them');
+
+    await expect(getSidebarLinks(page).first()).toHaveText('Overview');
+  });
 });
 
 test('signing in asks for an authenticator code', async ({ page, backend }) => {

@@ -55,21 +55,28 @@ test('a manager assigns two tickets that arrive while the page is open', async (
   ]);
 });
 
-test('a technician writes an internal comment', async ({ page, backend }) => {
-  const community = await backend.createCommunity();
-  const ticket = await createTicket(community, await community.createResident());
-  await openPortal(
-    page,
-    await createStaffMember(community, 'technician'),
-    `/manage/tickets?ticket=${ticket.id}`,
-  );
+test.describe('a technician’s internal comment', () => {
+  function getLastEntry(page) {
+    return page.getByRole('dialog').locator('ol li').last();
+  }
 
-  await page.getByLabel('Comment').fill('Bring a new cartridge');
-  await page.getByLabel('Internal').check();
-  await clickButton(page, 'Add internal comment');
+  test.beforeEach(async ({ page, backend }) => {
+    const community = await backend.createCommunity();
+    const ticket = await createTicket(community, await community.createResident());
+    const technician = await createStaffMember(community, 'technician');
+    await openPortal(page, technician, `/manage/tickets?ticket=${ticket.id}`);
+    await page.getByLabel('Comment').fill('Bring a new cartridge');
+    await page.getByLabel('Internal').check();
+    await clickButton(page, 'Add internal comment');
+  });
 
-  await expect(page.getByRole('dialog').locator('ol li').last()).toHaveText(
-    /^Internal comment.*Bring a new cartridge/,
-  );
-  expect(await findAxeViolations(page)).toEqual([]);
+  test('is marked as internal in the timeline', async ({ page }) => {
+    await expect(getLastEntry(page)).toHaveText(/^Internal comment.*Bring a new cartridge/);
+  });
+
+  test('has no axe violation', async ({ page }) => {
+    await getLastEntry(page).getByText('Bring a new cartridge').waitFor();
+
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });

@@ -29,7 +29,15 @@ test('the key page links to a privacy page with the community’s settings', asy
 
   await expect(getHeading(privacyPage, 'Privacy at Maple Court')).toBeVisible();
   await expect(privacyPage.getByText('After 30 days, entries and visits lose')).toBeVisible();
-  expect(await findAxeViolations(privacyPage)).toEqual([]);
+});
+
+test('a community’s privacy page has no axe violation', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+
+  await page.goto(`/privacy#${community.id}`);
+  await getHeading(page, 'Privacy at Maple Court').waitFor();
+
+  expect(await findAxeViolations(page)).toEqual([]);
 });
 
 test('the kiosk shows the privacy page without navigating', async ({ page, backend }) => {
@@ -42,30 +50,39 @@ test('the kiosk shows the privacy page without navigating', async ({ page, backe
   await expect(getStartHeading(page)).toBeVisible();
 });
 
-test('Overview asks an upgraded community for a period, and counts what it erases', async ({
-  page,
-  backend,
-}) => {
-  const { community } = await createFormerResident(backend);
-  await backend.runQuery(
-    'update communities set access_log_retention_days = null, is_retention_chosen = false where id = $1',
-    [community.id],
-  );
-  await backend.runQuery(
-    "update memberships set ended_at = ended_at - interval '1 year' where community_id = $1",
-    [community.id],
-  );
-  await openPortal(page, community.manager);
+test.describe('the retention period that Overview proposes to an upgraded community', () => {
+  async function reviewPeriod(page, backend) {
+    const { community } = await createFormerResident(backend);
+    await backend.runQuery(
+      'update communities set access_log_retention_days = null, is_retention_chosen = false where id = $1',
+      [community.id],
+    );
+    await backend.runQuery(
+      "update memberships set ended_at = ended_at - interval '1 year' where community_id = $1",
+      [community.id],
+    );
+    await openPortal(page, community.manager);
+    await clickButton(page, 'Choose a period');
+    await clickButton(page, 'Review');
+    return community;
+  }
 
-  await clickButton(page, 'Choose a period');
-  await clickButton(page, 'Review');
-  await expect(page.getByRole('listitem').filter({ hasText: 'Former residents' })).toContainText(
-    '1',
-  );
-  await clickButton(page, 'Save and erase');
+  test('counts what it erases', async ({ page, backend }) => {
+    await reviewPeriod(page, backend);
 
-  await expect(page.getByText('Choose how long names stay in the log')).toBeHidden();
-  expect((await community.manager.get(community.path)).body.accessLogRetentionDays).toBe(90);
+    await expect(page.getByRole('listitem').filter({ hasText: 'Former residents' })).toContainText(
+      '1',
+    );
+  });
+
+  test('is no longer requested once it is saved', async ({ page, backend }) => {
+    const community = await reviewPeriod(page, backend);
+
+    await clickButton(page, 'Save and erase');
+
+    await expect(page.getByText('Choose how long names stay in the log')).toBeHidden();
+    expect((await community.manager.get(community.path)).body.accessLogRetentionDays).toBe(90);
+  });
 });
 
 test('a manager holds a door’s records and downloads them', async ({ page, backend }) => {
@@ -100,34 +117,51 @@ test('a hold from the access log takes the filter’s door and range', async ({ 
   await expect(dialog.getByLabel('Until', { exact: true })).toHaveValue('2026-03-04T00:00');
 });
 
-test('a manager exports and then erases a former resident', async ({ page, backend }) => {
-  const { community, resident } = await createFormerResident(backend);
-  await openPortal(page, community.manager, `/manage/people?person=${resident.membershipId}`);
-
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, 'Export data'),
-  ]);
-  await confirmAction(page, 'Erase data');
-
-  expect(await json(await download.createReadStream())).toMatchObject({
-    memberships: [{ nameOnRecord: 'Ruth Adler' }],
+test.describe('on a former resident’s page, a manager', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const { community, resident } = await createFormerResident(backend);
+    await openPortal(page, community.manager, `/manage/people?person=${resident.membershipId}`);
   });
-  await expect(getHeading(page, 'Former member')).toBeVisible();
+
+  test('exports their data', async ({ page }) => {
+    const pendingDownload = page.waitForEvent('download');
+
+    await clickButton(page, 'Export data');
+
+    expect(await json(await (await pendingDownload).createReadStream())).toMatchObject({
+      memberships: [{ nameOnRecord: 'Ruth Adler' }],
+    });
+  });
+
+  test('erases their data', async ({ page }) => {
+    await confirmAction(page, 'Erase data');
+
+    await expect(getHeading(page, 'Former member')).toBeVisible();
+  });
 });
 
-test('a resident deletes their account without the app', async ({ page, backend }) => {
-  const resident = await (await backend.createCommunity()).createResident();
-  await page.goto('/delete-account');
-  await signInToPortal(page, resident.email, () => backend.getSignInCode(resident.email));
-  await expect(
-    page.getByText('Their description and photos stay until they are closed'),
-  ).toBeVisible();
-  expect(await findAxeViolations(page)).toEqual([]);
+test.describe('the account deletion page', () => {
+  async function signInAsResident(page, backend) {
+    const resident = await (await backend.createCommunity()).createResident();
+    await page.goto('/delete-account');
+    await signInToPortal(page, resident.email, () => backend.getSignInCode(resident.email));
+    await page.getByText('Their description and photos stay until they are closed').waitFor();
+    return resident;
+  }
 
-  await clickButton(page, 'Delete my account');
-  await clickButton(page.getByRole('alertdialog'), 'Delete');
+  test('deletes a resident’s account', async ({ page, backend }) => {
+    const resident = await signInAsResident(page, backend);
 
-  await expect(getHeading(page, 'Your account was deleted')).toBeVisible();
-  expect((await resident.get('/users/me')).status).toBe(401);
+    await clickButton(page, 'Delete my account');
+    await clickButton(page.getByRole('alertdialog'), 'Delete');
+
+    await expect(getHeading(page, 'Your account was deleted')).toBeVisible();
+    expect((await resident.get('/users/me')).status).toBe(401);
+  });
+
+  test('has no axe violation', async ({ page, backend }) => {
+    await signInAsResident(page, backend);
+
+    expect(await findAxeViolations(page)).toEqual([]);
+  });
 });

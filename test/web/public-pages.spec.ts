@@ -2,12 +2,15 @@ import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
 import { test } from './support/fixtures';
 
-test('an unknown address answers 404 and links to the home page', async ({ page }) => {
-  const response = await page.goto('/no-such-page');
+test('an unknown address answers 404', async ({ request }) => {
+  expect((await request.get('/no-such-page')).status()).toBe(404);
+});
+
+test('an unknown address links to the home page', async ({ page }) => {
+  await page.goto('/no-such-page');
 
   await page.getByRole('link', { name: 'Go to the home page' }).click();
 
-  expect(response?.status()).toBe(404);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(
     'Your phone is the key to your building',
   );

@@ -176,20 +176,33 @@ test('a unit’s panel has no axe violation', async ({ page, backend }) => {
   await expect.poll(() => findAxeViolations(page)).toEqual([]);
 });
 
-test('Invite by email names its recipients, and sends their invites', async ({ page, backend }) => {
-  const community = await backend.createCommunity();
-  const email = `${randomUUID()}@example.com`;
-  await createListedUnit(community, '101', email);
-  await createListedUnit(community, '102');
-  await openPortal(page, community.manager, '/manage/units');
-  await clickButton(page, 'Invite by email');
-  await expect(page.getByRole('checkbox')).toHaveAccessibleName(
-    `Hannah Weiss · North 101 · ${email}`,
-  );
+test.describe('Invite by email', () => {
+  /** Resolves with the address of the only listed person who has one. */
+  async function openInviteDialog(page, backend) {
+    const community = await backend.createCommunity();
+    const email = `${randomUUID()}@example.com`;
+    await createListedUnit(community, '101', email);
+    await createListedUnit(community, '102');
+    await openPortal(page, community.manager, '/manage/units');
+    await clickButton(page, 'Invite by email');
+    return email;
+  }
 
-  await clickButton(page, 'Send invites');
+  test('names its recipients', async ({ page, backend }) => {
+    const email = await openInviteDialog(page, backend);
 
-  await expect.poll(() => backend.listMessages(email)).toHaveLength(1);
+    await expect(page.getByRole('checkbox')).toHaveAccessibleName(
+      `Hannah Weiss · North 101 · ${email}`,
+    );
+  });
+
+  test('sends the invites', async ({ page, backend }) => {
+    const email = await openInviteDialog(page, backend);
+
+    await clickButton(page, 'Send invites');
+
+    await expect.poll(() => backend.listMessages(email)).toHaveLength(1);
+  });
 });
 
 test.describe('three invite letters', () => {

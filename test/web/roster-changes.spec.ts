@@ -7,10 +7,12 @@ import {
 import { TestClient } from '@foyer/api/test/test-client';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
+import { clickButton } from './support/buttons';
 import { test } from './support/fixtures';
 import { followSidebarLink, openPortal } from './support/portal';
+import { uploadRoster } from './support/roster';
 
-const TITLES = 'Building,Unit,Name,Email,Status';
+const HEADER_LINE = 'Building,Unit,Name,Email,Status';
 const UNIT_NUMBERS = Array.from({ length: 250 }, (_, index) => index + 1);
 
 function createLine(number, { unit = number, domain = 'example.com', status = 'Current' } = {}) {
@@ -26,38 +28,38 @@ function createNextMonthLines(number) {
   return [createLine(number, { domain: number <= 17 ? 'example.org' : 'example.com' })];
 }
 
-function chooseFile(page, lines) {
-  const buffer = Buffer.from(lines.join('\n'));
-  return page
-    .getByLabel('Roster file')
-    .setInputFiles({ name: 'roster.csv', mimeType: 'text/csv', buffer });
-}
-
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
 test('next month’s roster is applied from one screen', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, ...UNIT_NUMBERS.map((number) => createLine(number))]);
-  const lines = [TITLES, ...UNIT_NUMBERS.flatMap(createNextMonthLines)];
+  await importRoster(community, [HEADER_LINE, ...UNIT_NUMBERS.map((number) => createLine(number))]);
+  const lines = [HEADER_LINE, ...UNIT_NUMBERS.flatMap(createNextMonthLines)];
   await openPortal(page, community.manager, '/manage/import');
 
-  await chooseFile(page, lines);
+  await uploadRoster(page, lines);
   await page.getByRole('region', { name: 'Missing from the file' }).getByLabel('Tick all').check();
-  expect(await findAxeViolations(page)).toEqual([]);
   await clickButton(page, 'Import and apply 17 changes');
 
   await expect(page.getByText('Added 10 residents. Applied 17 changes.')).toBeVisible();
   expect((await previewRoster(community, lines)).body.changes).toEqual([]);
 });
 
+test('the review of every kind of change has no axe violation', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  const unitNumbers = [1, 6, 7, 11, 12, 13, 18];
+  await importRoster(community, [HEADER_LINE, ...unitNumbers.map((number) => createLine(number))]);
+  await openPortal(page, community.manager, '/manage/import');
+
+  await uploadRoster(page, [HEADER_LINE, ...unitNumbers.flatMap(createNextMonthLines)]);
+  await page.getByRole('region', { name: 'Missing from the file' }).waitFor();
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
 test('an outdated preview is replaced, and keeps the other ticks', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, createLine(1), createLine(2)]);
-  const lines = [TITLES, createLine(1, { status: 'Past' })];
+  await importRoster(community, [HEADER_LINE, createLine(1), createLine(2)]);
+  const lines = [HEADER_LINE, createLine(1, { status: 'Past' })];
   await openPortal(page, community.manager, '/manage/import');
-  await chooseFile(page, lines);
+  await uploadRoster(page, lines);
   await page.getByLabel('Tenant 2').check();
   const [{ id }] = (await previewRoster(community, lines)).body.changes;
   await importRoster(community, lines, { acceptedChangeIds: [id] });
@@ -70,9 +72,9 @@ test('an outdated preview is replaced, and keeps the other ticks', async ({ page
 
 test('the review asks about a renamed building', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, 'Elm,1,Ada Obi']);
+  await importRoster(community, [HEADER_LINE, 'Elm,1,Ada Obi']);
   await openPortal(page, community.manager, '/manage/import');
-  await chooseFile(page, [TITLES, 'Elm House,1,Ada Obi']);
+  await uploadRoster(page, [HEADER_LINE, 'Elm House,1,Ada Obi']);
 
   await page.getByLabel('Is Elm House already in Foyer?').selectOption('Yes, name it Elm House');
   await clickButton(page, 'Import');
@@ -82,7 +84,7 @@ test('the review asks about a renamed building', async ({ page, backend }) => {
 
 test('an import is undone from the list of earlier ones', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, createLine(1)]);
+  await importRoster(community, [HEADER_LINE, createLine(1)]);
   await openPortal(page, community.manager, '/manage/import');
 
   await clickButton(page, 'Undo');
@@ -93,7 +95,7 @@ test('an import is undone from the list of earlier ones', async ({ page, backend
 
 test('a unit without history is deleted from its panel', async ({ page, backend }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, createLine(1)]);
+  await importRoster(community, [HEADER_LINE, createLine(1)]);
   await openPortal(page, community.manager, '/manage/units');
 
   await clickButton(page, 'Elm 1');
@@ -109,7 +111,7 @@ test('a key from the portal sends changes, which the manager applies', async ({
   backend,
 }) => {
   const community = await backend.createCommunity();
-  await importRoster(community, [TITLES, createLine(1)]);
+  await importRoster(community, [HEADER_LINE, createLine(1)]);
   await openPortal(page, community.manager, '/manage/api-keys');
   await clickButton(page, 'Create key');
   await page.getByLabel('Name').fill('Leasing system');
@@ -117,9 +119,12 @@ test('a key from the portal sends changes, which the manager applies', async ({
   const token = await page.getByLabel('Key', { exact: true }).inputValue();
   await clickButton(page, 'Done');
   const apiKey = new TestClient(new URL(page.url()).origin, token);
-  await importRoster(community, [TITLES, createLine(1, { status: 'Past' })], {}, apiKey).expect(
-    201,
-  );
+  await importRoster(
+    community,
+    [HEADER_LINE, createLine(1, { status: 'Past' })],
+    {},
+    apiKey,
+  ).expect(201);
 
   await followSidebarLink(page, 'Overview');
   await page.getByRole('link', { name: '1 roster change to review' }).click();

@@ -2,16 +2,10 @@ import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
 import { test } from './support/fixtures';
 import { openPortal } from './support/portal';
+import { uploadRoster } from './support/roster';
 
 const LINES = ['Unit,Name,Status', '1,Ada Obi,Current', '2,Bo Park,Past'];
 
-function chooseFile(page, lines) {
-  return page.getByLabel('Roster file').setInputFiles({
-    name: 'roster.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(lines.join('\n')),
-  });
-}
 function getImportButton(page) {
   return page.getByRole('button', { name: /^Import/ });
 }
@@ -22,7 +16,7 @@ test.beforeEach(async ({ page, backend }) => {
 });
 
 test('the review lists a skipped row with its reason', async ({ page }) => {
-  await chooseFile(page, LINES);
+  await uploadRoster(page, LINES);
 
   await page.getByRole('tab', { name: 'Skipped (1)' }).click();
 
@@ -30,7 +24,7 @@ test('the review lists a skipped row with its reason', async ({ page }) => {
 });
 
 test('a corrected column is used by the import', async ({ page }) => {
-  await chooseFile(page, ['Door,Name', '7,Ada Obi']);
+  await uploadRoster(page, ['Door,Name', '7,Ada Obi']);
 
   await page.getByLabel('Read “Door” as').selectOption('Unit');
   await getImportButton(page).click();
@@ -43,7 +37,7 @@ test('an ambiguous date disables the import until its order is chosen', async ({
   backend,
 }) => {
   await backend.setTime('2020-06-15T12:00:00Z');
-  await chooseFile(page, ['Unit,Name,Move in', '1,Ada Obi,01/12/2020']);
+  await uploadRoster(page, ['Unit,Name,Move in', '1,Ada Obi,01/12/2020']);
   await expect(getImportButton(page)).toBeDisabled();
 
   await page.getByLabel('Date order').selectOption('month_first');
@@ -53,13 +47,13 @@ test('an ambiguous date disables the import until its order is chosen', async ({
 });
 
 test('an unusable file shows the reason', async ({ page }) => {
-  await chooseFile(page, ['Unit,Name']);
+  await uploadRoster(page, ['Unit,Name']);
 
   await expect(page.getByText('This file lists no units.')).toBeVisible();
 });
 
 test('the review is confirmed by keyboard, and the focus follows each step', async ({ page }) => {
-  await chooseFile(page, LINES);
+  await uploadRoster(page, LINES);
   await expect(page.getByRole('heading', { name: 'roster.csv' })).toBeFocused();
 
   for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
@@ -67,13 +61,18 @@ test('the review is confirmed by keyboard, and the focus follows each step', asy
   await expect(page.getByRole('heading', { name: 'Roster imported' })).toBeFocused();
 });
 
-test('the review and the result have no axe violation', async ({ page }) => {
-  await chooseFile(page, LINES);
+test('the review has no axe violation', async ({ page }) => {
+  await uploadRoster(page, LINES);
   await expect(getImportButton(page)).toBeEnabled();
-  const reviewViolations = await findAxeViolations(page);
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('the result has no axe violation', async ({ page }) => {
+  await uploadRoster(page, LINES);
 
   await getImportButton(page).click();
   await page.getByRole('heading', { name: 'Roster imported' }).waitFor();
 
-  expect([...reviewViolations, ...(await findAxeViolations(page))]).toEqual([]);
+  expect(await findAxeViolations(page)).toEqual([]);
 });
