@@ -34,6 +34,8 @@ function createPlatformProject(platform, testDirectory) {
         require.resolve('./jest-transformer.js'),
         {
           ...babelOptions,
+          // As in Metro. Without an engine, the preset compiles down to ES5.
+          caller: { ...babelOptions.caller, engine: 'hermes' },
           cwd: MOBILE_DIRECTORY,
           configFile: path.join(MOBILE_DIRECTORY, 'babel.config.js'),
           // Every test file reads and compiles each dependency again, with its inline source map.

@@ -1,15 +1,72 @@
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
+const swc = require('@swc/core');
 const babelJest = require('babel-jest');
 
-/**
- * babel-jest, with the Jest configuration left out of its cache key, so that runs over different
- * test directories share their output. The key still covers the source and Babel's options.
- */
+/** Native component specs and hoisted mocks need a Babel plugin, and so do the app's worklets. */
+const BABEL_SOURCE_PATTERN = /codegenNativeCom\w+<|jest\.mock|EXPO_ROUTER_/;
+const WORKLET_SOURCE_PATTERN = /react-native-(reanimated|gesture-handler)/;
+
+const TRANSFORMER_HASH = hashValues([swc.version, readFileSync(__filename)]);
+
+function hashValues(values) {
+  return createHash('sha1').update(values.join('\0')).digest('hex');
+}
+
+function isDependency(sourcePath) {
+  return sourcePath.includes('node_modules');
+}
+
+function needsBabel(sourceText, sourcePath) {
+  if (BABEL_SOURCE_PATTERN.test(sourceText)) return true;
+  return !isDependency(sourcePath) && WORKLET_SOURCE_PATTERN.test(sourceText);
+}
+
+function getParserOptions(sourceText, sourcePath) {
+  if (/\.tsx?$/.test(sourcePath)) return { syntax: 'typescript', tsx: sourcePath.endsWith('.tsx') };
+  if (sourceText.includes('@flow'))
+    return { syntax: 'flow', jsx: true, components: true, enums: true };
+  return { syntax: 'ecmascript', jsx: true };
+}
+
+function transformWithSwc(sourceText, sourcePath, platform) {
+  return swc.transformSync(sourceText, {
+    filename: sourcePath,
+    swcrc: false,
+    isModule: 'unknown',
+    inputSourceMap: false,
+    sourceMaps: !isDependency(sourcePath),
+    // A dependency loads an import at its first use, as with Metro's inline requires.
+    module: { type: 'commonjs', lazy: isDependency(sourcePath) && { patterns: ['.'] } },
+    jsc: {
+      target: 'es2022',
+      parser: getParserOptions(sourceText, sourcePath),
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: {
+          simplify: false,
+          globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } },
+        },
+      },
+    },
+  });
+}
+
+/** Transforms with SWC, which is many times faster on an empty cache, unless a file needs Babel. */
 function createTransformer(babelOptions) {
-  const transformer = babelJest.createTransformer(babelOptions);
+  const babel = babelJest.createTransformer(babelOptions);
+  const { platform } = babelOptions.caller;
   return {
-    ...transformer,
+    // No key covers the Jest configuration, so runs over different test directories share output.
     getCacheKey: (sourceText, sourcePath, options) =>
-      transformer.getCacheKey(sourceText, sourcePath, { ...options, configString: '' }),
+      needsBabel(sourceText, sourcePath)
+        ? babel.getCacheKey(sourceText, sourcePath, { ...options, configString: '' })
+        : hashValues([TRANSFORMER_HASH, platform, sourcePath, sourceText]),
+    process: (sourceText, sourcePath, options) =>
+      needsBabel(sourceText, sourcePath)
+        ? babel.process(sourceText, sourcePath, options)
+        : transformWithSwc(sourceText, sourcePath, platform),
   };
 }
 
