@@ -12,7 +12,7 @@ import {
 import { NodeProcess } from './node-process';
 
 // Relative to test/, the runners' working directory: Jest has no import.meta and ESM no __dirname.
-const MAIN_PATH = 'support/backend-process/main.ts';
+const LAUNCHER_PATH = 'support/backend-process/launch.js';
 
 /**
  * Controls a child process with the real API, its job worker, its own database and real door
@@ -77,10 +77,9 @@ export class Backend {
 export async function startBackend(
   environment: NodeJS.ProcessEnv = {},
 ): Promise<Backend & { stop(): Promise<unknown> }> {
-  const backendProcess = new NodeProcess(
-    ['--import', '@swc-node/register/esm-register', MAIN_PATH, JSON.stringify(environment)],
-    { env: process.env },
-  );
+  const backendProcess = new NodeProcess([LAUNCHER_PATH, JSON.stringify(environment)], {
+    env: process.env,
+  });
   backendProcess.child.stderr.on('data', (text) => process.stderr.write(text));
   const addresses = JSON.parse(await backendProcess.waitForOutput(/(?<=Backend ready: ).+\n/));
   const backend = new Backend(addresses.apiUrl, addresses.controlUrl);

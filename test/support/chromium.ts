@@ -5,6 +5,28 @@ import { getLoopbackWebRtcArgs } from './loopback-webrtc';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These send multicast.
+  'WebRtcHideLocalIpsWithMdns',
+  'MediaRouter',
+  'DialMediaRouteProvider',
+  // These start unused renderer processes for each window, which doubles the cost of a short test.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // These are from Playwright's own list, which the --disable-features switch replaces.
+  'AimEnabled',
+  'LensOverlay',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ||
@@ -24,8 +46,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
-      // These features send multicast. The switch replaces Playwright's own list of disabled features.
-      '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      '--disable-gpu',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',

@@ -47,6 +47,9 @@ export class BackendState {
         PORT: String(this.port),
         PUBLIC_URL: this.apiUrl,
         STORAGE_DIRECTORY: join(this.directory, 'storage'),
+        // Up to two backends share PostgreSQL's 100 connections with another suite.
+        DATABASE_POOL_SIZE: '4',
+        DATABASE_ENTRY_POOL_SIZE: '4',
         ...this.environment,
       },
       adapters: { logger, clock: { getNow: () => new Date(Date.now() + this.clockOffsetMs) } },

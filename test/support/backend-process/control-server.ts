@@ -1,29 +1,21 @@
-import { readdir } from 'node:fs/promises';
 import { createServer, type Server } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { inspect } from 'node:util';
 import type { BackendState } from './backend-state';
-
-const COMMANDS_DIRECTORY = new URL('./commands/', import.meta.url);
+import * as apiCommands from './commands/api';
+import * as bleCommands from './commands/ble';
+import * as communityCommands from './commands/communities';
+import * as controllerCommands from './commands/door-controllers';
 
 type Command = (state: BackendState, ...args: unknown[]) => unknown;
 
 /** Every function that a file in commands/ exports is a command of that name. */
-async function loadCommands(): Promise<Map<string, Command>> {
-  const commands = new Map<string, Command>();
-  for (const fileName of await readdir(COMMANDS_DIRECTORY)) {
-    const module = await import(new URL(fileName, COMMANDS_DIRECTORY).href);
-    for (const [name, command] of Object.entries<Command>(module)) {
-      if (commands.has(name)) throw new Error(`${fileName} redefines the command ${name}`);
-      commands.set(name, command);
-    }
-  }
-  return commands;
-}
+const commands = new Map(
+  Object.entries({ ...apiCommands, ...bleCommands, ...communityCommands, ...controllerCommands }),
+) as Map<string, Command>;
 
 /** Answers a JSON body `{ name, args }` with `{ result }` or `{ error }`. */
-export async function createControlServer(state: BackendState): Promise<Server> {
-  const commands = await loadCommands();
+export function createControlServer(state: BackendState): Server {
   return createServer(async (request, response) => {
     response.setHeader('content-type', 'application/json');
     try {

@@ -15,7 +15,7 @@ const stopRequest = new Promise((resolve) => {
 async function serveUntilStopped(): Promise<void> {
   try {
     await state.startApi();
-    const controlUrl = getLoopbackUrl(await listenOnLoopback(await createControlServer(state)));
+    const controlUrl = getLoopbackUrl(await listenOnLoopback(createControlServer(state)));
     console.log(`Backend ready: ${JSON.stringify({ apiUrl: state.apiUrl, controlUrl })}`);
     await stopRequest;
   } finally {

@@ -8,6 +8,14 @@ async function waitForPortalPage(page: Page): Promise<void> {
   await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
 }
 
+/**
+ * Runs in the page. Prefetching every page of the sidebar triples a test's requests, and Next.js
+ * omits it for a crawler. The tests that use signInToPortal still prefetch.
+ */
+function disablePrefetching(): void {
+  Object.defineProperty(navigator, 'userAgent', { value: 'Googlebot' });
+}
+
 /** Stores the user's session in the portal's cookie, and opens `path`. */
 export async function openPortal(
   page: Page,
@@ -24,6 +32,7 @@ export async function openPortal(
       sameSite: 'Strict',
     })),
   );
+  await page.addInitScript(disablePrefetching);
   await page.goto(path);
   await waitForPortalPage(page);
 }
