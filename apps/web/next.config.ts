@@ -19,6 +19,8 @@ const nextConfig: NextConfig = {
   poweredByHeader: false,
   // .ci/check-bundles.ts reads each bundle's modules from its source map.
   productionBrowserSourceMaps: true,
+  // `npm run typecheck` checks the types, which would take a third of the build's time.
+  typescript: { ignoreBuildErrors: true },
   headers: async () => [{ source: '/:path*', headers: SECURITY_HEADERS }],
   redirects: async () => [
     { source: '/manage/managers', destination: '/manage/staff', permanent: true },

@@ -30,6 +30,8 @@ async function runMaintenanceStatement(statement: string): Promise<void> {
 export async function createTestDatabase(templateName = 'template0'): Promise<TestDatabase> {
   const name = `foyer_test_${randomBytes(6).toString('hex')}`;
   await runMaintenanceStatement(`create database ${name} template ${templateName} encoding 'UTF8'`);
+  // No test crashes PostgreSQL, so a commit need not wait for the disk.
+  await runMaintenanceStatement(`alter database ${name} set synchronous_commit = off`);
   return {
     name,
     url: getDatabaseUrl(name),
