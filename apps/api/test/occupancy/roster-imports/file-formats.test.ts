@@ -5,6 +5,7 @@ import {
   createZipEntry,
   listResidents,
   listSkippedRows,
+  listUnits,
   parseBytes,
   parseLines,
 } from './roster-files';
@@ -80,6 +81,34 @@ describe('a workbook', () => {
 
     expect(roster.units).toMatchObject([{ label: '305', floor: 3 }]);
     expect(roster.residents).toMatchObject([{ phone: '+12125550142' }]);
+  });
+
+  it.each([
+    [7, '000', '007'],
+    [1204, '000', '1204'],
+    [7, '"A"00', 'A07'],
+    [1.1, '0.00', '1.10'],
+    [101, '0.00', '101'],
+    [1204, '#,##0', '1204'],
+  ])('reads the unit %d with the format %s as %s', async (value, format, expectedLabel) => {
+    const workbook = await createWorkbook({ Sheet1: [['Unit'], [{ value, format }]] });
+
+    expect((await parseBytes(workbook)).units).toMatchObject([{ label: expectedLabel }]);
+  });
+
+  it('applies a number format only to its own cell and sheet', async () => {
+    const createRows = (firstUnit) => [[], [null, 'Unit'], [null, firstUnit], [null, 8]];
+    const workbook = await createWorkbook({
+      Elm: createRows(7),
+      'Oak & Ash': createRows({ value: 7, format: '000' }),
+    });
+
+    expect(listUnits(await parseBytes(workbook))).toEqual([
+      'Elm/7',
+      'Elm/8',
+      'Oak & Ash/007',
+      'Oak & Ash/8',
+    ]);
   });
 
   it('is refused when it inflates past the limit, whatever size it declares', async () => {

@@ -96,6 +96,10 @@ describe('buildings', () => {
       'headings with an address above the names',
       ['Name,Unit', 'Elm - 4 Mill Lane', ',1', 'Oak - 6 Mill Lane', ',1'],
     ],
+    [
+      'headings beside a remark',
+      ['Unit,Name,Remarks', 'Elm - 4 Mill Lane,,checked', '1,', 'Oak - 6 Mill Lane,,checked', '1,'],
+    ],
     ['plain headings', ['Unit,Name', 'Elm', '1,', 'Elm total,1', 'Oak', '1,']],
     ['a heading above each header', ['Elm', 'Unit,Name', '1,', 'Oak', 'Unit,Name', '1,']],
     ['total rows', ['Unit,Code,Name', '1,,', ',Total,Elm(elm)', '1,,', ',Total,Oak(oak)']],

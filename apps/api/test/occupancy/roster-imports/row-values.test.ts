@@ -74,6 +74,7 @@ it.each([
 
 it.each([
   [',Ada Obi,', 'invalid_unit'],
+  ['#REF!,Ada Obi,', 'invalid_unit'],
   ['3-Feb,Ada Obi,', 'invalid_unit'],
   [`${'9'.repeat(21)},Ada Obi,`, 'invalid_unit'],
   ['1,r00917,', 'invalid_name'],

@@ -62,6 +62,14 @@ export function findLabelledBuilding(text: string): string | undefined {
   return BUILDING_HEADINGS.find((pattern) => pattern.test(name))?.exec(name)?.[1];
 }
 
+/** Whether the text names a building, in a row whose other cells are all in ignored columns. */
+export function isBuildingHeading(text: string, values: FieldValues): boolean {
+  const hasOtherValue = Object.values(values)
+    .flat()
+    .some((cell) => cell !== text);
+  return !hasOtherValue && (hasAddress(text) || findLabelledBuilding(text) !== undefined);
+}
+
 /** With `isGroupedByBuilding`, a heading that means nothing else is a building's name. */
 export function parseHeading(heading: string, isGroupedByBuilding: boolean): Section {
   const text = heading.replace(ADDRESS_SUFFIX, '');

@@ -12,6 +12,7 @@ import {
   findLabelledBuilding,
   findTotalBuilding,
   hasAddress,
+  isBuildingHeading,
   isExplicitHeading,
   isLoneUnitLabel,
   isTotalRow,
@@ -134,7 +135,10 @@ export class SheetScanner {
       this.scanHeading(row, loneCell);
     } else if (this.section.isSummary) {
       this.skipRow(row, 'Part of the summary');
-    } else if (leadingCell && isExplicitHeading(leadingCell)) {
+    } else if (
+      leadingCell &&
+      (isExplicitHeading(leadingCell) || isBuildingHeading(leadingCell, values))
+    ) {
       this.scanHeading(row, leadingCell);
     } else {
       this.addDataRows(row, columns);

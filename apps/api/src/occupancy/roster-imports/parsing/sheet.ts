@@ -2,6 +2,7 @@ import { MAX_ROSTER_COLUMNS, MAX_ROSTER_ROWS } from '@foyer/contracts/roster-imp
 import { createContentLimitError } from './roster-file-error';
 
 const MAX_CELL_LENGTH = 500;
+const FORMULA_ERROR = /^#(n\/a|name\?|(div\/0|null|num|ref|spill|value)!)$/i;
 const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]+/g;
 
 /** Allows a heading and a subtotal beside every data row. */
@@ -31,7 +32,8 @@ function normalizeCell(text: string): string {
       .replace(/(?!\n)[\p{Cc}\p{Cs}\u200b\u200e\u200f\u202a-\u202e]/gu, '')
       // Exports write ="0101" or '0101 to keep leading zeros.
       .replace(/^="(.*)"$|^'(?=[\d+])/, '$1')
-      .replace(/^(n\/a|#n\/a|null|none|[-–—=_]+)$/i, '')
+      .replace(/^(n\/a|null|none|[-–—=_]+)$/i, '')
+      .replace(FORMULA_ERROR, '')
       .trim()
   );
 }
