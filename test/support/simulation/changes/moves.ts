@@ -44,6 +44,7 @@ async function cancelMoveOut(resident: Person, state: SimulationState): Promise<
 
 async function transferResident(resident: Person, state: SimulationState): Promise<void> {
   resident.unit = state.random.pickItem(state.units.filter((unit) => unit !== resident.unit));
+  resident.endsAtMs = Number.POSITIVE_INFINITY;
   await state.community.manager.patch(resident.path, { unitId: resident.unit.id }).expect(204);
 }
 

@@ -63,6 +63,7 @@ async function importMoveOut(resident: Person, state: SimulationState): Promise<
 
 async function importTransfer(resident: Person, state: SimulationState): Promise<void> {
   resident.unit = state.random.pickItem(state.units.filter((unit) => unit !== resident.unit));
+  resident.endsAtMs = Number.POSITIVE_INFINITY;
   await importChangedRow(state, resident, 'transfer');
 }
 
@@ -76,5 +77,5 @@ export const ROSTER_CHANGES: Record<string, Change> = {
     importMoveOut,
     (resident, state) => hasNoPendingMove(resident, state) && canMoveOut(resident, state),
   ),
-  'roster transfer': createResidentChange(importTransfer, hasNoPendingMove),
+  'roster transfer': createResidentChange(importTransfer, hasMovedIn),
 };
