@@ -15,7 +15,7 @@ import { API_KEY_PREFIX } from '#platform/principals/bearer-token';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { createToken, hashToken } from '#platform/secrets/tokens';
 import { AuditService } from '../audit-events/audit.service';
-import { lockCommunity, lockCommunityAsMember } from '../locks';
+import { lockCommunityAsMember } from '../locks';
 import { MembershipsService } from '../memberships/memberships.service';
 import type { MembershipRow } from '../memberships/memberships.tables';
 import * as repository from './api-keys.repository';
@@ -100,7 +100,7 @@ export class ApiKeysService implements OnModuleInit {
   revokeApiKey(manager: MemberPrincipal, apiKeyId: string): Promise<void> {
     const { communityId } = manager;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
+      await lockCommunityAsMember(transaction, manager);
       const apiKey = await repository.findApiKey(transaction, { communityId, apiKeyId });
       if (!apiKey) throw createNotFoundError('API key');
       if (apiKey.revokedAt) return;
@@ -114,13 +114,9 @@ export class ApiKeysService implements OnModuleInit {
 
   /** The creator has seen each token, and could otherwise keep its rights. */
   private async revokeCreatorKeys(transaction: Transaction, creator: MembershipRow): Promise<void> {
-    for (const apiKey of await repository.selectUnrevokedApiKeys(
-      transaction,
-      creator.communityId,
-    )) {
-      if (apiKey.creatorMembershipId === creator.id)
-        await this.saveRevocation(transaction, apiKey.id);
-    }
+    const apiKeys = await repository.selectUnrevokedApiKeys(transaction, creator.communityId);
+    const creatorKeys = apiKeys.filter((apiKey) => apiKey.creatorMembershipId === creator.id);
+    for (const { id } of creatorKeys) await this.saveRevocation(transaction, id);
   }
 
   private async saveRevocation(transaction: Transaction, apiKeyId: string): Promise<void> {

@@ -6,9 +6,10 @@ import { Database, type Executor, type Transaction } from '#platform/database/da
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type ApiError, createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
+import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { type AuditActor, AuditService } from '../audit-events/audit.service';
-import { lockCommunity } from '../locks';
+import { lockCommunityAsMember } from '../locks';
 import { BuildingIndex, type BuildingWithUsage } from './building-index';
 import * as repository from './buildings.repository';
 import { BUILDING_NAME_CONSTRAINT } from './buildings.tables';
@@ -84,10 +85,10 @@ export class BuildingsService {
     return buildingIndex;
   }
 
-  renameBuilding(actor: AuditActor, buildingId: string, newName: string): Promise<Building> {
+  renameBuilding(manager: MemberPrincipal, buildingId: string, newName: string): Promise<Building> {
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, actor.communityId);
-      return this.saveName(transaction, actor, buildingId, newName);
+      await lockCommunityAsMember(transaction, manager);
+      return this.saveName(transaction, manager, buildingId, newName);
     });
   }
 

@@ -7,9 +7,10 @@ import { createPage } from '#platform/database/pagination';
 import { TransactionalEvent } from '#platform/database/transactional-event';
 import { type ApiError, createFieldError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
+import type { MemberPrincipal } from '#platform/principals/principals';
 import { type AuditActor, AuditService } from '../audit-events/audit.service';
 import { BuildingsService } from '../buildings/buildings.service';
-import { lockCommunity } from '../locks';
+import { lockCommunity, lockCommunityAsMember } from '../locks';
 import { getUnit } from './get-unit';
 import type { DirectionsAuthor } from './unit-directions.repository';
 import * as directionsRepository from './unit-directions.repository';
@@ -118,15 +119,15 @@ export class UnitsService {
     return repository.selectUnitNames(executor, communityId);
   }
 
-  updateUnit(actor: AuditActor, unitId: string, input: UpdateUnitInput): Promise<Unit> {
-    const { communityId } = actor;
+  updateUnit(manager: MemberPrincipal, unitId: string, input: UpdateUnitInput): Promise<Unit> {
+    const { communityId } = manager;
     const { isNewBuilding = false, ...changes } = input;
     return this.database.runTransaction(async (transaction) => {
-      await lockCommunity(transaction, communityId);
+      await lockCommunityAsMember(transaction, manager);
       const previousUnit = await getUnit(transaction, communityId, unitId);
       if (changes.building !== undefined) {
         const change = { unit: previousUnit, buildingName: changes.building, isNewBuilding };
-        changes.building = await this.resolveBuildingChange(transaction, actor, change);
+        changes.building = await this.resolveBuildingChange(transaction, manager, change);
       }
       if (changes.directionsText !== undefined) {
         await directionsRepository.clearDirectionsAuthors(
@@ -144,7 +145,7 @@ export class UnitsService {
       const { directionsText, ...details } = changes;
       const hasNewDirections =
         directionsText !== undefined && directionsText !== previousUnit.directionsText;
-      await this.audit.recordEvent(transaction, actor, {
+      await this.audit.recordEvent(transaction, manager, {
         action: 'unit.updated',
         subject: { id: unitId, name: formatUnitName(unit) },
         before: { ...previousUnit, directionsText: undefined },

@@ -84,7 +84,7 @@ export function selectPendingRequests(
     .orderBy(requests.createdAt);
 }
 
-export function selectLetterRequests(
+export function selectInviteRequests(
   { orm }: Executor,
   inviteId: string,
 ): Promise<HouseholdRequestRow[]> {

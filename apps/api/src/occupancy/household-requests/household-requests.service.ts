@@ -47,7 +47,7 @@ const REQUESTS_PER_MEMBER: RateLimit = {
 };
 
 /** Limits the notifications that the finder of a letter can cause with new accounts. */
-const MAX_REQUESTS_PER_LETTER = 10;
+const MAX_REQUESTS_PER_INVITE = 10;
 
 /** A resident is not told who else is listed, because that may be another household. */
 const EMPTY_REVIEW: RequestReview = { conflicts: [], candidates: [] };
@@ -189,23 +189,21 @@ export class HouseholdRequestsService implements OnModuleInit {
   /** Entering the code again adds no second request. */
   private async createJoinRequest(
     transaction: Transaction,
-    { user, ...letter }: JoinApplication,
+    { user, ...invite }: JoinApplication,
   ): Promise<void> {
-    const letterRequests = await repository.selectLetterRequests(transaction, letter.inviteId);
-    if (
-      letterRequests.some(
-        ({ applicantUserId, state }) => applicantUserId === user.id && state === 'pending',
-      )
-    )
-      return;
-    if (letterRequests.length >= MAX_REQUESTS_PER_LETTER) {
+    const requests = await repository.selectInviteRequests(transaction, invite.inviteId);
+    const isPending = requests.some(
+      ({ applicantUserId, state }) => applicantUserId === user.id && state === 'pending',
+    );
+    if (isPending) return;
+    if (requests.length >= MAX_REQUESTS_PER_INVITE) {
       throw createConflictError(
         'letter_request_limit',
         /* i18n */ 'Too many people have asked to join with this letter. Ask your manager for a new one.',
       );
     }
     await this.submitRequest(transaction, {
-      ...letter,
+      ...invite,
       kind: 'join',
       applicantUserId: user.id,
       displayName: user.displayName || (user.email ?? user.phone ?? ''),

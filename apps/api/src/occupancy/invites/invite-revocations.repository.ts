@@ -4,7 +4,8 @@ import type { ErasedPerson } from '#identity/personal-data/personal-data.service
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { runInBatches } from '#platform/database/run-in-batches';
-import { type InviteRow, invites, isUsableInvite } from './invites.tables';
+import { updateUsableInvites } from './invites.repository';
+import { type InviteRow, invites } from './invites.tables';
 
 const isStaffInvite = inArray(invites.role, STAFF_ROLES);
 
@@ -23,17 +24,12 @@ export async function revokeInvite(
 }
 
 /** Returns the ids of the revoked invites, as do its callers. */
-async function revokeUsableInvites(
-  { orm }: Executor,
+function revokeUsableInvites(
+  executor: Executor,
   condition: SQL | undefined,
   now: Date,
 ): Promise<string[]> {
-  const rows = await orm
-    .update(invites)
-    .set({ revokedAt: now, nextSendAt: null })
-    .where(and(condition, isUsableInvite(now)))
-    .returning({ id: invites.id });
-  return rows.map(({ id }) => id);
+  return updateUsableInvites(executor, condition, { revokedAt: now, nextSendAt: null }, now);
 }
 
 export function revokeInvites(

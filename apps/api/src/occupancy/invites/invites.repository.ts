@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { InviteQuery } from '@foyer/contracts/invites';
 import { STAFF_ROLES } from '@foyer/contracts/users';
 import { and, arrayContains, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { insertRows } from '#platform/database/insert-rows';
@@ -68,18 +69,27 @@ export async function lockUsableInvite(
   return row;
 }
 
-/** Returns the ids of the used invites, as do its callers. */
-async function incrementUseCount(
+/** Returns the ids of the changed invites, as do its callers. */
+export async function updateUsableInvites(
   { orm }: Executor,
   condition: SQL | undefined,
+  changes: PgUpdateSetSource<typeof invites>,
   now: Date,
 ): Promise<string[]> {
   const rows = await orm
     .update(invites)
-    .set({ useCount: sql`${invites.useCount} + 1` })
+    .set(changes)
     .where(and(condition, isUsableInvite(now)))
     .returning({ id: invites.id });
   return rows.map(({ id }) => id);
+}
+
+function incrementUseCount(
+  executor: Executor,
+  condition: SQL | undefined,
+  now: Date,
+): Promise<string[]> {
+  return updateUsableInvites(executor, condition, { useCount: sql`${invites.useCount} + 1` }, now);
 }
 
 /** Does nothing to a letter with recipients, whose uses spendRecipientUse counts. */

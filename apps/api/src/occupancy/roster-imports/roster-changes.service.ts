@@ -43,11 +43,8 @@ export class RosterChangesService {
       transaction,
       changes.flatMap(({ person }) => person.membership?.id ?? []),
     );
-    for (const {
-      person,
-      proposal: { action },
-      targetUnitId,
-    } of changes) {
+    for (const { person, proposal, targetUnitId } of changes) {
+      const { action } = proposal;
       if (action.kind === 'move_out') {
         await this.applyMoveOut(transaction, manager, person, action.endsAt);
       } else if (action.kind === 'contact_change') {

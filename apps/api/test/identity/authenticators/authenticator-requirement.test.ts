@@ -28,13 +28,21 @@ describe('a community’s requirement', () => {
     expect(response.body.code).toBe('authenticator_in_use');
   });
 
-  it('suspends a role until its holder adds an authenticator', async () => {
+  it('suspends the role of staff who have none', async () => {
     const community = await createTestCommunity(api);
     const colleague = await createManager(community);
+
     await requireAuthenticator(community);
+
     expect((await colleague.get(`${community.path}/managers`)).body.code).toBe(
       'authenticator_required',
     );
+  });
+
+  it('restores the role of staff who add one', async () => {
+    const community = await createTestCommunity(api);
+    const colleague = await createManager(community);
+    await requireAuthenticator(community);
 
     await addAuthenticator(colleague);
 

@@ -138,6 +138,7 @@ describe('a manager who is being demoted', () => {
     ],
     ['invite a resident', ({ sam, hannah }) => sam.post(`${hannah.path}/invite`)],
     ['change a resident’s address', ({ sam, hannah }) => sam.put(hannah.path, JO)],
+    ['edit a unit', ({ sam }) => sam.patch(`${path}/units/${sam.unit.id}`, { building: '' })],
     ['create invite letters', ({ sam }) => sam.post(`${path}/invite-letters`, {})],
     ['approve a request', ({ sam, decisionPath }) => sam.post(decisionPath, { state: 'approved' })],
     [

@@ -93,10 +93,15 @@ describe('a preview', () => {
 });
 
 describe('an import', () => {
-  it('stores the units and residents', async () => {
+  it('stores the units', async () => {
     await importRoster(community, LINES).expect(201);
 
     expect(await listUnitNames(community)).toEqual(['Elm/01', 'Oak/01']);
+  });
+
+  it('stores the residents', async () => {
+    await importRoster(community, LINES).expect(201);
+
     expect(await listStoredResidents()).toMatchObject([
       { displayName: 'Ada Obi', email: 'ada@example.com', phone: '+12125550142' },
       { displayName: 'Bo Park', email: null, phone: null },

@@ -135,14 +135,14 @@ export class ChangeFinder {
       matches.filter(({ row }) => row && !row.skipReason).map(({ person }) => person.unitId),
     );
     // Someone whose row has an unreadable unit is in the file all the same.
-    const unplacedNames = new Set(
+    const namesWithoutUnit = new Set(
       this.roster.skippedPeople
         .filter(({ skipReason }) => UNREADABLE_UNIT_CODES.includes(skipReason.code))
         .map(({ displayName }) => normalizeName(displayName)),
     );
     for (const { person, row } of matches) {
       if (row || !this.isCovered(person)) continue;
-      if (listNames(person).some((name) => unplacedNames.has(normalizeName(name)))) continue;
+      if (listNames(person).some((name) => namesWithoutUnit.has(normalizeName(name)))) continue;
       this.addMoveOut(person, proposeAbsence(listedUnitIds.has(person.unitId)));
     }
   }

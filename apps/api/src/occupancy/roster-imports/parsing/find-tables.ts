@@ -59,7 +59,9 @@ function findHeaders(rows: SheetRow[]): SheetRow[] {
     return headers.filter((row) => !hasDataValue(row) || row.cells.join() === firstTitles);
   }
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const [fullestRow] = candidates.toSorted((a, b) => countFilledCells(b) - countFilledCells(a));
+  const [fullestRow] = candidates.toSorted(
+    (first, second) => countFilledCells(second) - countFilledCells(first),
+  );
   const header = candidates.find((row) => hasUnitTitle(row.cells)) ?? fullestRow;
   return header && !hasDataValue(header) ? [header] : [];
 }

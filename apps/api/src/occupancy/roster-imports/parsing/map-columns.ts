@@ -22,7 +22,9 @@ function detectFields(
     const personKey = personKeys[index];
     return match && personKey ? { ...match, personKey } : undefined;
   });
-  const rankedMatches = matches.filter((match) => !!match).sort((a, b) => a.rank - b.rank);
+  const rankedMatches = matches
+    .filter((match) => match !== undefined)
+    .sort((first, second) => first.rank - second.rank);
   return matches.map((match) => {
     if (!match) return null;
     const bestMatch = rankedMatches.find(
