@@ -2,7 +2,7 @@ import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { accessEvents } from '#access/access-events/access-events.tables';
 import { doors } from '#access/doors/doors.tables';
 import { sharedKeys } from '#access/keys/keys.tables';
-import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
+import { isActiveResidency, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
 import { visits } from '../visits/visits.tables';
@@ -68,6 +68,6 @@ export async function selectResidentIds(
   const rows = await orm
     .select({ id: memberships.id })
     .from(memberships)
-    .where(and(inArray(memberships.unitId, unitIds), isActiveMembership(now)));
+    .where(and(inArray(memberships.unitId, unitIds), isActiveResidency(now)));
   return rows.map(({ id }) => id);
 }

@@ -1,7 +1,7 @@
 import type { Locale } from '@foyer/contracts/locales';
 import { and, eq, sql } from 'drizzle-orm';
 import { memberLocale } from '#identity/memberships/member-locale';
-import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
+import { isActiveResidency, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { isActiveAccount, users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
@@ -45,7 +45,7 @@ export function selectAccountContacts(
       and(
         eq(memberships.communityId, communityId),
         unitId ? eq(units.id, unitId) : undefined,
-        isActiveMembership(now),
+        isActiveResidency(now),
         isActiveAccount,
       ),
     );

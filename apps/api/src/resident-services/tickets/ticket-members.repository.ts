@@ -3,6 +3,7 @@ import type { TicketContact } from '@foyer/contracts/tickets';
 import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import {
   isActiveMembership,
+  isActiveResidency,
   isGrantedPermission,
   memberships,
 } from '#identity/memberships/memberships.tables';
@@ -87,7 +88,7 @@ export async function selectContacts(
         isCreatorInUnit
           ? eq(memberships.id, ticket.membershipId)
           : eq(memberships.unitId, ticket.unitId),
-        isActiveMembership(now),
+        isActiveResidency(now),
       ),
     )
     .orderBy(memberships.createdAt);
