@@ -6,7 +6,7 @@ import { selectMemberGroups } from '#access/access-groups/access-holders.reposit
 import { toMember } from '#occupancy/households/households.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import * as repository from './people.repository';
@@ -33,7 +33,9 @@ export class PeopleService {
       getSortKey: (row) => [row.displayName, row.id],
       toItem: toPersonSummary,
     });
-    return { ...page, totalCount: await repository.countPeople(this.database, visibility, query) };
+    return addTotalCount(page, query, () =>
+      repository.countPeople(this.database, visibility, query),
+    );
   }
 
   async getPerson(caller: MemberPrincipal, membershipId: string): Promise<Person> {
