@@ -3,23 +3,14 @@ const { readFileSync } = require('node:fs');
 const swc = require('@swc/core');
 const babelJest = require('babel-jest');
 
-/** Native component specs and hoisted mocks need a Babel plugin, and so do the app's worklets. */
-const BABEL_SOURCE_PATTERN = /codegenNativeCom\w+<|jest\.mock|EXPO_ROUTER_/;
-const WORKLET_SOURCE_PATTERN = /react-native-(reanimated|gesture-handler)/;
+/** Babel plugins compile worklets and native component specs, hoist mocks, and configure the router. */
+const BABEL_SOURCE_PATTERN =
+  /from ['"]react-native-(reanimated|gesture-handler)['"]|codegenNativeCom\w+<|jest\.mock|EXPO_ROUTER_/;
 
 const TRANSFORMER_HASH = hashValues([swc.version, readFileSync(__filename)]);
 
 function hashValues(values) {
   return createHash('sha1').update(values.join('\0')).digest('hex');
-}
-
-function isDependency(sourcePath) {
-  return sourcePath.includes('node_modules');
-}
-
-function needsBabel(sourceText, sourcePath) {
-  if (BABEL_SOURCE_PATTERN.test(sourceText)) return true;
-  return !isDependency(sourcePath) && WORKLET_SOURCE_PATTERN.test(sourceText);
 }
 
 function getParserOptions(sourceText, sourcePath) {
@@ -30,14 +21,15 @@ function getParserOptions(sourceText, sourcePath) {
 }
 
 function transformWithSwc(sourceText, sourcePath, platform) {
+  const isDependency = sourcePath.includes('node_modules');
   return swc.transformSync(sourceText, {
     filename: sourcePath,
     swcrc: false,
     isModule: 'unknown',
     inputSourceMap: false,
-    sourceMaps: !isDependency(sourcePath),
+    sourceMaps: !isDependency,
     // A dependency loads an import at its first use, as with Metro's inline requires.
-    module: { type: 'commonjs', lazy: isDependency(sourcePath) && { patterns: ['.'] } },
+    module: { type: 'commonjs', lazy: isDependency && { patterns: ['.'] } },
     jsc: {
       target: 'es2022',
       parser: getParserOptions(sourceText, sourcePath),
@@ -60,11 +52,11 @@ function createTransformer(babelOptions) {
   return {
     // No key covers the Jest configuration, so runs over different test directories share output.
     getCacheKey: (sourceText, sourcePath, options) =>
-      needsBabel(sourceText, sourcePath)
+      BABEL_SOURCE_PATTERN.test(sourceText)
         ? babel.getCacheKey(sourceText, sourcePath, { ...options, configString: '' })
         : hashValues([TRANSFORMER_HASH, platform, sourcePath, sourceText]),
     process: (sourceText, sourcePath, options) =>
-      needsBabel(sourceText, sourcePath)
+      BABEL_SOURCE_PATTERN.test(sourceText)
         ? babel.process(sourceText, sourcePath, options)
         : transformWithSwc(sourceText, sourcePath, platform),
   };
