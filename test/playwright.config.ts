@@ -10,7 +10,9 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    launchOptions: getChromiumLaunchOptions(),
+    // The CPU draws every frame of an animation and of the camera's picture.
+    launchOptions: getChromiumLaunchOptions({ cameraFrameRate: 5 }),
+    contextOptions: { reducedMotion: 'reduce' },
     permissions: ['camera', 'microphone'],
     screenshot: 'only-on-failure',
   },

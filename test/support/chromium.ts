@@ -35,7 +35,7 @@ function findChromium(): string {
   return path;
 }
 
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -48,7 +48,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-quic',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
-      '--use-fake-device-for-media-stream',
+      `--use-fake-device-for-media-stream=fps=${cameraFrameRate}`,
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
       ...getLoopbackWebRtcArgs(),
