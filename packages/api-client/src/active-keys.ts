@@ -2,7 +2,7 @@ import type { ActiveKey } from '@foyer/contracts/keys';
 import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 import { POLLING_OPTIONS } from './polling';
 
 const KEYS_PATH = '/api/v1/communities/{communityId}/active-keys';
@@ -12,12 +12,15 @@ function getActiveKeysQueryKey(communityId: string): QueryKey {
 }
 
 /** Every resident's active and scheduled keys, for a manager. */
-export function useActiveKeys(communityId: string): PagedQueryResult<ActiveKey> {
+export function useActiveKeys(
+  communityId: string,
+  search: string,
+): CountedPagedQueryResult<ActiveKey> {
   const api = useApiClient();
-  return usePagedQuery({
-    queryKey: getActiveKeysQueryKey(communityId),
+  return useCountedPagedQuery({
+    queryKey: [...getActiveKeysQueryKey(communityId), search],
     fetchPage: (cursor) =>
-      api.GET(KEYS_PATH, { params: { path: { communityId }, query: { cursor } } }),
+      api.GET(KEYS_PATH, { params: { path: { communityId }, query: { search, cursor } } }),
     ...POLLING_OPTIONS,
   });
 }

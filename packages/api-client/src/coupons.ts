@@ -17,14 +17,14 @@ import { POLLING_OPTIONS } from './polling';
 export function useCoupons(
   communityId: string,
   scope: CouponQuery['scope'],
-  search?: string,
+  filter?: Pick<CouponQuery, 'search' | 'sort'>,
 ): CountedPagedQueryResult<Coupon> {
   const api = useApiClient();
   return useCountedPagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'coupons', scope, search),
+    queryKey: getPerksQueryKey(communityId, 'coupons', scope, filter),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/coupons', {
-        params: { path: { communityId }, query: { cursor, scope, search } },
+        params: { path: { communityId }, query: { ...filter, scope, cursor } },
       }),
     // The manager's list shows useCount, which changes without a socket event.
     ...(scope === 'all' ? POLLING_OPTIONS : { staleTime: 0 }),

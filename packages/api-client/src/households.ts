@@ -14,15 +14,15 @@ import { useApiClient } from './context';
 import { getHouseholdsQueryKey } from './households-cache';
 import { useInvalidatingMutation } from './invalidation';
 import { MEMBERSHIPS_QUERY_KEY } from './memberships';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 import { POLLING_OPTIONS } from './polling';
 
 export function useHouseholds(
   communityId: string,
   query: { search: string; filter: HouseholdFilter },
-): PagedQueryResult<HouseholdSummary> {
+): CountedPagedQueryResult<HouseholdSummary> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: getHouseholdsQueryKey(communityId, 'list', query),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/households', {

@@ -12,7 +12,7 @@ import {
   type UseQueryResult,
   useQuery,
 } from '@tanstack/react-query';
-import { ApiError } from './api-error';
+import { ApiError, hasErrorCode } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
@@ -81,7 +81,7 @@ export function useNotices(
 
 export function useManagedNotices(
   communityId: string,
-  filter: Pick<ManagedNoticeQuery, 'section' | 'search'>,
+  filter: Pick<ManagedNoticeQuery, 'section' | 'search' | 'sort'>,
 ): CountedPagedQueryResult<Notice> {
   const api = useApiClient();
   return useCountedPagedQuery({
@@ -180,5 +180,22 @@ export function useDeleteNotice(
   return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
     mutationFn: () => api.DELETE(NOTICE_PATH, { params: { path: { communityId, noticeId: id } } }),
     onSuccess: onDeleted,
+  });
+}
+
+/** Deletes each notice in turn, and stops at the first failure. */
+export function useDeleteNotices(communityId: string): UseMutationResult<void, Error, string[]> {
+  const api = useApiClient();
+  return useInvalidatingMutation(getNoticeQueryKeys(communityId), {
+    mutationFn: async (noticeIds) => {
+      for (const noticeId of noticeIds) {
+        try {
+          await api.DELETE(NOTICE_PATH, { params: { path: { communityId, noticeId } } });
+        } catch (error) {
+          // Someone else, or an attempt whose response was lost, may have deleted it.
+          if (!hasErrorCode(error, 'not_found')) throw error;
+        }
+      }
+    },
   });
 }

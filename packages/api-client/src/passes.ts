@@ -1,5 +1,5 @@
 import type { RenewKeyInput } from '@foyer/contracts/keys';
-import type { CreatePassInput, Pass } from '@foyer/contracts/passes';
+import type { CreatePassInput, Pass, PassQuery } from '@foyer/contracts/passes';
 import {
   type QueryKey,
   type UseMutationResult,
@@ -20,12 +20,15 @@ function getPassesQueryKey(communityId: string): QueryKey {
   return [...getKeysQueryKey(communityId), 'passes'];
 }
 
-export function usePasses(communityId: string, search = ''): CountedPagedQueryResult<Pass> {
+export function usePasses(
+  communityId: string,
+  filter?: Partial<Omit<PassQuery, 'cursor'>>,
+): CountedPagedQueryResult<Pass> {
   const api = useApiClient();
   return useCountedPagedQuery({
-    queryKey: [...getPassesQueryKey(communityId), 'list', search],
+    queryKey: [...getPassesQueryKey(communityId), 'list', filter],
     fetchPage: (cursor) =>
-      api.GET(PASSES_PATH, { params: { path: { communityId }, query: { cursor, search } } }),
+      api.GET(PASSES_PATH, { params: { path: { communityId }, query: { ...filter, cursor } } }),
     ...POLLING_OPTIONS,
   });
 }

@@ -1,4 +1,9 @@
-import type { AdjustPointsInput, PointsEntry, ResidentBalance } from '@foyer/contracts/points';
+import type {
+  AdjustPointsInput,
+  BalanceQuery,
+  PointsEntry,
+  ResidentBalance,
+} from '@foyer/contracts/points';
 import { type UseMutationResult, type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
@@ -25,16 +30,16 @@ export function usePointsEntries(communityId: string): PagedQueryResult<PointsEn
 
 export function useResidentBalances(
   communityId: string,
-  searchText: string,
+  filter: Partial<Pick<BalanceQuery, 'search' | 'sort'>>,
 ): CountedPagedQueryResult<ResidentBalance> {
   const api = useApiClient();
   return useCountedPagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'balances', searchText),
+    queryKey: getPerksQueryKey(communityId, 'balances', filter),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/points/balances', {
-        params: { path: { communityId }, query: { cursor, search: searchText } },
+        params: { path: { communityId }, query: { ...filter, cursor } },
       }),
-    staleTime: 0,
+    ...POLLING_OPTIONS,
   });
 }
 

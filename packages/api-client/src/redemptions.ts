@@ -50,7 +50,7 @@ export function useCheckRedemptionRequest(
 
 export function useCommunityRedemptions(
   communityId: string,
-  filter: Pick<RedemptionQuery, 'state' | 'search'>,
+  filter: Partial<Pick<RedemptionQuery, 'state' | 'search' | 'sort'>>,
 ): CountedPagedQueryResult<CommunityRedemption> {
   const api = useApiClient();
   return useCountedPagedQuery({

@@ -1,6 +1,7 @@
 import {
   type CreateRewardInput,
   type Reward,
+  type RewardQuery,
   STOCK_CHANGED_CODE,
   type UpdateRewardInput,
 } from '@foyer/contracts/rewards';
@@ -14,16 +15,21 @@ import { useInvalidatingMutation } from './invalidation';
 import { type CountedPagedQueryResult, useCountedPagedQuery } from './paged-query';
 import { getPerksAndBalanceQueryKeys, getPerksQueryKey } from './perks-cache';
 
-export function useRewards(communityId: string, search?: string): CountedPagedQueryResult<Reward> {
+export function useRewards(
+  communityId: string,
+  filter?: Pick<RewardQuery, 'search' | 'sort'>,
+  options?: { refetchInterval: number },
+): CountedPagedQueryResult<Reward> {
   const api = useApiClient();
   return useCountedPagedQuery({
-    queryKey: getPerksQueryKey(communityId, 'rewards', search),
+    queryKey: getPerksQueryKey(communityId, 'rewards', filter),
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/rewards', {
-        params: { path: { communityId }, query: { cursor, search } },
+        params: { path: { communityId }, query: { ...filter, cursor } },
       }),
     // Other members' redemptions change the stock without a socket event.
     staleTime: 0,
+    ...options,
   });
 }
 

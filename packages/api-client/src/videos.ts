@@ -1,4 +1,4 @@
-import type { PlayableVideo, Video } from '@foyer/contracts/videos';
+import type { PlayableVideo, Video, VideoUploadQuery } from '@foyer/contracts/videos';
 import {
   type QueryKey,
   type UseMutationResult,
@@ -35,14 +35,14 @@ export function useVideos(communityId: string): PagedQueryResult<Video> {
 /** Videos in every state, for managers. */
 export function useVideoUploads(
   communityId: string,
-  search?: string,
+  filter?: Partial<Pick<VideoUploadQuery, 'search' | 'sort'>>,
 ): CountedPagedQueryResult<Video> {
   const api = useApiClient();
   return useCountedPagedQuery({
-    queryKey: [...getVideosQueryKey(communityId), 'uploads', search],
+    queryKey: [...getVideosQueryKey(communityId), 'uploads', filter],
     fetchPage: (cursor) =>
       api.GET('/api/v1/communities/{communityId}/video-uploads', {
-        params: { path: { communityId }, query: { cursor, search } },
+        params: { path: { communityId }, query: { ...filter, cursor } },
       }),
   });
 }

@@ -55,7 +55,11 @@ export type CreateCouponInput = z.infer<typeof createCouponSchema>;
 export const updateCouponSchema = createPatchSchema(couponFieldsSchema);
 export type UpdateCouponInput = z.infer<typeof updateCouponSchema>;
 
+export const COUPON_SORTS = ['newest', 'earliest_expiry', 'most_used', 'business'] as const;
+export type CouponSort = (typeof COUPON_SORTS)[number];
+
 export const couponQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(COUPON_SORTS).default('newest'),
   scope: z.enum(['current', 'all']).default('current').describe('"all" includes expired coupons.'),
   search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .default('')

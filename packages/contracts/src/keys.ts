@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { accessEventSchema } from './access-events';
-import { createRequiredTextSchema, idSchema, instantSchema, MAX_NAME_LENGTH } from './common';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_NAME_LENGTH,
+  pageQuerySchema,
+} from './common';
 import { directionsSchema, mapboxTokenSchema } from './directions';
 import { ENDED_KEY_STATES, KEY_STATES, VALID_KEY_STATES } from './key-state';
 import { registerValidationMessage } from './messages';
@@ -51,9 +58,21 @@ export type SharedKey = z.infer<typeof sharedKeySchema>;
 
 /** A key as managers see it: with its issuer, and without its link or PIN. */
 export const activeKeySchema = keyFieldsSchema
-  .extend({ issuerName: z.string(), unitLabel: z.string(), unitBuilding: z.string() })
+  .extend({
+    issuerMembershipId: idSchema,
+    issuerName: z.string(),
+    unitLabel: z.string(),
+    unitBuilding: z.string(),
+  })
   .meta({ id: 'ActiveKey' });
 export type ActiveKey = z.infer<typeof activeKeySchema>;
+
+export const activeKeyQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_NAME_LENGTH)
+    .default('')
+    .describe('Words of the holder’s name, the issuer’s name or the unit.'),
+});
+export type ActiveKeyQuery = z.infer<typeof activeKeyQuerySchema>;
 
 /** findKeyWindowError and findWeeklyHoursError hold the rules that depend on the time zone. */
 export const createKeySchema = z

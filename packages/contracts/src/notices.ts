@@ -128,7 +128,11 @@ export const noticeListQuerySchema = pageQuerySchema.extend({
 });
 export type NoticeListQuery = z.infer<typeof noticeListQuerySchema>;
 
+export const POST_SORTS = ['newest', 'oldest', 'title'] as const;
+export type PostSort = (typeof POST_SORTS)[number];
+
 export const managedNoticeQuerySchema = noticeListQuerySchema.extend({
   search: createTextSchema(MAX_POST_SEARCH_LENGTH).optional(),
+  sort: z.enum(POST_SORTS).optional().describe('Replaces the order of the section.'),
 });
 export type ManagedNoticeQuery = z.infer<typeof managedNoticeQuerySchema>;

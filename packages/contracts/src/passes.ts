@@ -31,7 +31,15 @@ export const createPassSchema = createKeySchema.safeExtend({
 });
 export type CreatePassInput = z.infer<typeof createPassSchema>;
 
+export const PASS_SCOPES = ['all', 'valid'] as const;
+export type PassScope = (typeof PASS_SCOPES)[number];
+
+export const PASS_SORTS = ['latest_end', 'earliest_end', 'newest', 'holder'] as const;
+export type PassSort = (typeof PASS_SORTS)[number];
+
 export const passQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(PASS_SORTS).default('latest_end'),
+  scope: z.enum(PASS_SCOPES).default('all').describe('"valid" omits passes that have ended.'),
   search: createTextSchema(MAX_NAME_LENGTH).optional().describe('Part of holderName.'),
 });
 export type PassQuery = z.infer<typeof passQuerySchema>;

@@ -62,7 +62,11 @@ export const residentBalanceSchema = z
   .meta({ id: 'ResidentBalance' });
 export type ResidentBalance = z.infer<typeof residentBalanceSchema>;
 
+export const BALANCE_SORTS = ['unit', 'highest_balance'] as const;
+export type BalanceSort = (typeof BALANCE_SORTS)[number];
+
 export const balanceQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(BALANCE_SORTS).default('unit'),
   search: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .default('')
     .describe('Words of a resident’s name, email address, phone number, building or unit.'),

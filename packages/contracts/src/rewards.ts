@@ -30,7 +30,11 @@ export const rewardSchema = z
   .meta({ id: 'Reward' });
 export type Reward = z.infer<typeof rewardSchema>;
 
+export const REWARD_SORTS = ['newest', 'lowest_stock', 'lowest_cost', 'most_redeemed'] as const;
+export type RewardSort = (typeof REWARD_SORTS)[number];
+
 export const rewardQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(REWARD_SORTS).default('newest'),
   search: createTextSchema(MAX_PERKS_SEARCH_LENGTH).default('').describe('Words of the title.'),
 });
 export type RewardQuery = z.infer<typeof rewardQuerySchema>;
@@ -95,7 +99,11 @@ export type CommunityRedemption = z.infer<typeof communityRedemptionSchema>;
 export const REDEMPTION_STATES = ['pending', 'handed_over', 'voided'] as const;
 export type RedemptionState = (typeof REDEMPTION_STATES)[number];
 
+export const REDEMPTION_SORTS = ['newest', 'oldest'] as const;
+export type RedemptionSort = (typeof REDEMPTION_SORTS)[number];
+
 export const redemptionQuerySchema = pageQuerySchema.extend({
+  sort: z.enum(REDEMPTION_SORTS).default('newest'),
   state: z.enum(REDEMPTION_STATES).default('pending'),
   claimCode: createTextSchema(MAX_PERKS_SEARCH_LENGTH)
     .overwrite(normalizeOneTimeCode)

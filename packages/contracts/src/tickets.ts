@@ -53,6 +53,7 @@ export const ticketSchema = z
     isFiledByStaff: z.boolean(),
     hasMovedOut: z.boolean().describe('The resident who created it no longer lives in the unit.'),
     assigneeId: idSchema.nullable().describe('A user id, like creatorId.'),
+    assigneeMembershipId: idSchema.nullable(),
     assigneeName: z.string().nullable(),
     priority: ticketPrioritySchema,
     hasNewComment: z
@@ -88,6 +89,7 @@ const timelineEntrySchema = z
   .object({
     id: idSchema,
     authorId: idSchema,
+    authorMembershipId: idSchema,
     authorName: z.string(),
     state: stateSchema.nullable(),
     body: z.string().nullable(),

@@ -6,6 +6,7 @@ import {
   instantSchema,
   pageQuerySchema,
 } from './common';
+import { POST_SORTS } from './notices';
 
 export const MAX_VIDEO_BYTE_COUNT = 2 * 1024 ** 3;
 export const MAX_VIDEO_TITLE_LENGTH = 100;
@@ -46,6 +47,7 @@ export type UploadVideoInput = z.infer<typeof uploadVideoSchema>;
 
 export const videoUploadQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(MAX_VIDEO_TITLE_LENGTH).optional(),
+  sort: z.enum(POST_SORTS).default('newest'),
 });
 export type VideoUploadQuery = z.infer<typeof videoUploadQuerySchema>;
 

@@ -1,10 +1,10 @@
+import { type CountedPage, createCountedPageSchema } from '@foyer/contracts/common';
 import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '@foyer/contracts/common';
-import { type ActiveKey, activeKeySchema } from '@foyer/contracts/keys';
+  type ActiveKey,
+  type ActiveKeyQuery,
+  activeKeyQuerySchema,
+  activeKeySchema,
+} from '@foyer/contracts/keys';
 import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
@@ -20,12 +20,12 @@ export class ActiveKeysController {
   @Endpoint({
     permission: 'keys.manage',
     summary: 'List the community’s active and scheduled keys, without their links',
-    response: createPageSchema(activeKeySchema),
+    response: createCountedPageSchema(activeKeySchema),
   })
   listKeys(
     @Principal() manager: MemberPrincipal,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<ActiveKey>> {
+    @Query({ schema: activeKeyQuerySchema }) query: ActiveKeyQuery,
+  ): Promise<CountedPage<ActiveKey>> {
     return this.activeKeys.listKeys(manager.communityId, query);
   }
 

@@ -1,18 +1,20 @@
-import type { Page, PageQuery } from '@foyer/contracts/common';
+import { type CountedPage } from '@foyer/contracts/common';
 import type { ActiveKey } from '@foyer/contracts/keys';
+import { type ActiveKeyQuery } from '@foyer/contracts/keys';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
 import { tryLockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
+import { countActiveKeys, selectActiveKeyPage } from './active-keys.repository';
 import { isCurrentKey, toKeyFields } from './key-fields';
 import { KeyLifecycleService } from './key-lifecycle.service';
 import { KeyNotificationsService } from './key-notifications.service';
 import { lockKey } from './key-use.repository';
-import { findKey, selectActiveKeyPage } from './keys.repository';
+import { findKey } from './keys.repository';
 import { KeysService } from './keys.service';
 
 /** What managers do with residents' keys. */
@@ -27,13 +29,15 @@ export class ActiveKeysService {
     private readonly lifecycle: KeyLifecycleService,
   ) {}
 
-  async listKeys(communityId: string, query: PageQuery): Promise<Page<ActiveKey>> {
+  async listKeys(communityId: string, query: ActiveKeyQuery): Promise<CountedPage<ActiveKey>> {
     const now = this.clock.getNow();
-    const rows = await selectActiveKeyPage(this.database, { communityId, now }, query);
+    const filter = { ...query, communityId, now };
+    const rows = await selectActiveKeyPage(this.database, filter);
     const page = createPage(rows, {
       limit: query.limit,
       getSortKey: (row) => [row.validUntil, row.id],
       toItem: (row) => ({
+        issuerMembershipId: row.issuerMembershipId,
         issuerName: row.issuerName,
         unitLabel: row.unitLabel,
         unitBuilding: row.unitBuilding,
@@ -41,7 +45,8 @@ export class ActiveKeysService {
       }),
     });
     // SQL cannot tell that a weekly key is past its last period.
-    return { ...page, items: page.items.filter(isCurrentKey) };
+    const currentPage = { ...page, items: page.items.filter(isCurrentKey) };
+    return addTotalCount(currentPage, query, () => countActiveKeys(this.database, filter));
   }
 
   async revokeKey(manager: MemberPrincipal, keyId: string): Promise<void> {

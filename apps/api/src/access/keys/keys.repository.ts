@@ -1,24 +1,20 @@
 import type { PageQuery } from '@foyer/contracts/common';
-import type { ActiveKey, KeyOpening } from '@foyer/contracts/keys';
-import { and, desc, eq, getTableColumns, isNull, lte, not, type SQL } from 'drizzle-orm';
+import type { KeyOpening } from '@foyer/contracts/keys';
+import { and, desc, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
-import { memberships } from '#identity/memberships/memberships.tables';
-import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { accessEvents } from '../access-events/access-events.tables';
 import { doors } from '../doors/doors.tables';
 import type { ZonedKey } from './key-use.repository';
-import { isKeyValid, type KeyRow, type KeyWithoutSecrets, sharedKeys } from './keys.tables';
+import { isKeyValid, type KeyRow, sharedKeys } from './keys.tables';
 
 export type NewKey = typeof sharedKeys.$inferInsert;
 
 /** A key as its issuer or as a manager of its community may address it. */
 type KeyFilter = { keyId: string } & ({ membershipId: string } | { communityId: string });
 
-type ActiveKeyRow = KeyWithoutSecrets &
-  Pick<ActiveKey, 'issuerName' | 'unitLabel' | 'unitBuilding'> & { timeZone: string };
 type KeyOpeningRow = Omit<KeyOpening, 'at'> & { at: Date };
 
 const zonedKeySelection = { key: sharedKeys, timeZone: communities.timezone };
@@ -92,36 +88,6 @@ export function selectMemberKeyPage(
     .where(
       and(
         eq(sharedKeys.membershipId, membershipId),
-        buildCursorCondition(cursor, sharedKeys.validUntil, sharedKeys.id),
-      ),
-    )
-    .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
-    .limit(limit + 1);
-}
-
-export function selectActiveKeyPage(
-  { orm }: Executor,
-  { communityId, now }: { communityId: string; now: Date },
-  { cursor, limit }: PageQuery,
-): Promise<ActiveKeyRow[]> {
-  const { tokenHash, encryptedToken, pinHash, encryptedPin, ...columns } =
-    getTableColumns(sharedKeys);
-  return orm
-    .select({
-      ...columns,
-      timeZone: communities.timezone,
-      issuerName: memberships.nameOnRecord,
-      unitLabel: units.label,
-      unitBuilding: units.building,
-    })
-    .from(sharedKeys)
-    .innerJoin(communities, isKeyCommunity)
-    .innerJoin(memberships, eq(memberships.id, sharedKeys.membershipId))
-    .innerJoin(units, eq(units.id, sharedKeys.unitId))
-    .where(
-      and(
-        eq(sharedKeys.communityId, communityId),
-        isKeyValid(now),
         buildCursorCondition(cursor, sharedKeys.validUntil, sharedKeys.id),
       ),
     )

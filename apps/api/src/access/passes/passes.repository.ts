@@ -1,20 +1,28 @@
 import type { Pass, PassQuery } from '@foyer/contracts/passes';
+import { type PassSort } from '@foyer/contracts/passes';
 import { hasPermission } from '@foyer/contracts/permissions';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor } from '#platform/database/database';
-import { buildCursorCondition } from '#platform/database/pagination';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { foldSearchExpression } from '#platform/database/search-text';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { ZonedKey } from '../keys/key-use.repository';
-import { isKeyEndingSoon, isPass, sharedKeys } from '../keys/keys.tables';
+import { isKeyEndingSoon, isKeyValid, isPass, type KeyRow, sharedKeys } from '../keys/keys.tables';
 
 export type PassRow = ZonedKey & Pick<Pass, 'purpose' | 'issuerName' | 'endsSoon'>;
 
 interface PassFilter extends PassQuery {
   passId?: string;
 }
+
+export const PASS_ORDERS: Record<PassSort, ListOrder<KeyRow>> = {
+  latest_end: createListOrder(sharedKeys, 'validUntil', 'desc'),
+  earliest_end: createListOrder(sharedKeys, 'validUntil', 'asc'),
+  newest: createListOrder(sharedKeys, 'createdAt', 'desc'),
+  holder: createListOrder(sharedKeys, 'holderName', 'asc'),
+};
 
 const issuerName = sql<string>`(
   select ${memberships.nameOnRecord} from ${memberships}
@@ -32,12 +40,14 @@ function buildSearchCondition(search: string): SQL {
 /** A pass's link and PIN open its doors, so `reader` gets only passes that they could have issued. */
 function buildPassCondition(
   reader: MemberPrincipal,
-  { passId, search }: PassFilter,
+  { passId, scope, search }: PassFilter,
+  now: Date,
 ): SQL | undefined {
   return and(
     isPass,
     eq(sharedKeys.communityId, reader.communityId),
     hasPermission(reader, 'doors.open_all') ? undefined : hasOnlyResidentDoors,
+    scope === 'valid' ? isKeyValid(now) : undefined,
     passId ? eq(sharedKeys.id, passId) : undefined,
     search ? buildSearchCondition(search) : undefined,
   );
@@ -47,8 +57,9 @@ export function countPasses(
   { orm }: Executor,
   reader: MemberPrincipal,
   filter: PassFilter,
+  now: Date,
 ): Promise<number> {
-  return orm.$count(sharedKeys, buildPassCondition(reader, filter));
+  return orm.$count(sharedKeys, buildPassCondition(reader, filter, now));
 }
 
 export function selectPassPage(
@@ -57,6 +68,7 @@ export function selectPassPage(
   filter: PassFilter,
   now: Date,
 ): Promise<PassRow[]> {
+  const order = PASS_ORDERS[filter.sort];
   return orm
     .select({
       key: sharedKeys,
@@ -67,13 +79,8 @@ export function selectPassPage(
     })
     .from(sharedKeys)
     .innerJoin(communities, eq(communities.id, sharedKeys.communityId))
-    .where(
-      and(
-        buildPassCondition(reader, filter),
-        buildCursorCondition(filter.cursor, sharedKeys.validUntil, sharedKeys.id),
-      ),
-    )
-    .orderBy(desc(sharedKeys.validUntil), desc(sharedKeys.id))
+    .where(and(buildPassCondition(reader, filter, now), order.buildCursorCondition(filter.cursor)))
+    .orderBy(...order.orderBy)
     .limit(filter.limit + 1);
 }
 

@@ -10,7 +10,7 @@ import { type AuditEntry, AuditService } from '#identity/audit-events/audit.serv
 import { lockMembership } from '#identity/locks';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
@@ -24,6 +24,7 @@ import { selectPassStaff } from '../keys/pass-staff.repository';
 import {
   countPasses,
   findPassIdByRequestId,
+  PASS_ORDERS,
   type PassRow,
   selectPassPage,
 } from './passes.repository';
@@ -69,13 +70,14 @@ export class PassesService {
   }
 
   async listPasses(reader: MemberPrincipal, query: PassQuery): Promise<CountedPage<Pass>> {
-    const rows = await selectPassPage(this.database, reader, query, this.clock.getNow());
+    const now = this.clock.getNow();
+    const rows = await selectPassPage(this.database, reader, query, now);
     const page = createPage(rows, {
       limit: query.limit,
-      getSortKey: ({ key }) => [key.validUntil, key.id],
+      getSortKey: ({ key }) => PASS_ORDERS[query.sort].getSortKey(key),
       toItem: (row) => this.toPass(row),
     });
-    return { ...page, totalCount: await countPasses(this.database, reader, query) };
+    return addTotalCount(page, query, () => countPasses(this.database, reader, query, now));
   }
 
   async getPass(reader: MemberPrincipal, passId: string): Promise<Pass> {
@@ -117,7 +119,7 @@ export class PassesService {
     const [row] = await selectPassPage(
       this.database,
       reader,
-      { passId, limit: 1 },
+      { passId, scope: 'all', sort: 'latest_end', limit: 1 },
       this.clock.getNow(),
     );
     if (!row) throw createNotFoundError('pass');

@@ -61,23 +61,32 @@ function matchesFilter(communityId: string, filter: HouseholdFilter): SQL | unde
   return conditionByFilter[filter];
 }
 
+function matchesQuery(communityId: string, { search, filter }: HouseholdQuery): SQL | undefined {
+  const patterns = parseSearch(search);
+  return and(
+    eq(units.communityId, communityId),
+    matchesFilter(communityId, filter),
+    patterns && matchesSearch(communityId, patterns),
+  );
+}
+
+export function countHouseholdUnits(
+  { orm }: Executor,
+  communityId: string,
+  query: HouseholdQuery,
+): Promise<number> {
+  return orm.$count(units, matchesQuery(communityId, query));
+}
+
 export function selectHouseholdUnitPage(
   { orm }: Executor,
   communityId: string,
-  { search, filter, cursor, limit }: HouseholdQuery,
+  query: HouseholdQuery,
 ): Promise<Omit<HouseholdSummary, 'residents'>[]> {
-  const patterns = parseSearch(search);
   return orm
     .select({ id: units.id, building: units.building, label: units.label, floor: units.floor })
     .from(units)
-    .where(
-      and(
-        eq(units.communityId, communityId),
-        matchesFilter(communityId, filter),
-        patterns && matchesSearch(communityId, patterns),
-        buildUnitCursorCondition(cursor),
-      ),
-    )
+    .where(and(matchesQuery(communityId, query), buildUnitCursorCondition(query.cursor)))
     .orderBy(unitSortKey)
-    .limit(limit + 1);
+    .limit(query.limit + 1);
 }

@@ -1,4 +1,9 @@
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type CountedPage,
+  createCountedPageSchema,
+  createPageSchema,
+  type Page,
+} from '@foyer/contracts/common';
 import {
   type CancelMoveOutQuery,
   cancelMoveOutQuerySchema,
@@ -33,12 +38,12 @@ export class HouseholdsController {
     permission: 'residents.read',
     allowsApiKey: true,
     summary: 'Search units with their residents',
-    response: createPageSchema(householdSummarySchema),
+    response: createCountedPageSchema(householdSummarySchema),
   })
   listHouseholds(
     @Principal() { communityId }: CommunityPrincipal,
     @Query({ schema: householdQuerySchema }) query: HouseholdQuery,
-  ): Promise<Page<HouseholdSummary>> {
+  ): Promise<CountedPage<HouseholdSummary>> {
     return this.households.listHouseholds(communityId, query);
   }
 

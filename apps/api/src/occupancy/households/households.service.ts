@@ -1,4 +1,4 @@
-import type { Page } from '@foyer/contracts/common';
+import { type CountedPage } from '@foyer/contracts/common';
 import type {
   ExpectedResident,
   Household,
@@ -12,9 +12,9 @@ import { formatPeriod } from '#identity/memberships/period-fields';
 import { getUnit } from '#identity/units/get-unit';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { selectInvitableResidents } from '../expected-residents/expected-residents.repository';
-import { selectHouseholdUnitPage } from './household-units.repository';
+import { countHouseholdUnits, selectHouseholdUnitPage } from './household-units.repository';
 import * as repository from './households.repository';
 
 type ResidentSummary = HouseholdSummary['residents'][number] & { unitId: string | null };
@@ -38,11 +38,11 @@ export class HouseholdsService {
   async listHouseholds(
     communityId: string,
     query: HouseholdQuery,
-  ): Promise<Page<HouseholdSummary>> {
+  ): Promise<CountedPage<HouseholdSummary>> {
     const units = await selectHouseholdUnitPage(this.database, communityId, query);
     const unitIds = units.map(({ id }) => id);
     const residents = await this.listResidentSummaries(communityId, unitIds);
-    return createPage(units, {
+    const page = createPage(units, {
       limit: query.limit,
       getSortKey: (unit) => [unit.building, unit.label],
       toItem: (unit) => ({
@@ -50,6 +50,7 @@ export class HouseholdsService {
         residents: residents.filter(({ unitId }) => unitId === unit.id),
       }),
     });
+    return addTotalCount(page, query, () => countHouseholdUnits(this.database, communityId, query));
   }
 
   async getHousehold(communityId: string, unitId: string): Promise<Household> {

@@ -12,10 +12,12 @@ import * as z from 'zod';
 import { createFieldError } from '../errors/api-error';
 import type { Executor } from './database';
 
+export type SortValue = string | number | Date | null;
+
 interface PageOptions<Row, Item> {
   limit: number;
   /** The row's sort key, in ORDER BY order. */
-  getSortKey: (row: Row) => (string | number | Date)[];
+  getSortKey: (row: Row) => SortValue[];
   toItem: (row: Row) => Item;
 }
 

@@ -1,8 +1,9 @@
 import type { CouponQuery } from '@foyer/contracts/coupons';
-import { and, desc, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { type CouponSort } from '@foyer/contracts/coupons';
+import { and, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { buildCursorCondition } from '#platform/database/pagination';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import { buildTextSearchCondition } from '../text-search';
 import { type CouponRow, type CouponUseRow, coupons, couponUses } from './coupons.tables';
@@ -46,22 +47,25 @@ export function countCoupons(
   return orm.$count(coupons, matchesCouponQuery(viewer, query));
 }
 
+export const COUPON_ORDERS: Record<CouponSort, ListOrder<CouponRow>> = {
+  newest: createListOrder(coupons, 'createdAt', 'desc'),
+  earliest_expiry: createListOrder(coupons, 'expiresAt', 'asc'),
+  most_used: createListOrder(coupons, 'useCount', 'desc'),
+  business: createListOrder(coupons, 'businessName', 'asc'),
+};
+
 export function selectCouponPage(
   { orm }: Executor,
   viewer: CouponViewer,
   query: CouponQuery,
 ): Promise<CouponWithUseRow[]> {
+  const order = COUPON_ORDERS[query.sort];
   return orm
     .select(COUPON_WITH_USE_COLUMNS)
     .from(coupons)
     .leftJoin(couponUses, isUseByUser(viewer.userId))
-    .where(
-      and(
-        matchesCouponQuery(viewer, query),
-        buildCursorCondition(query.cursor, coupons.createdAt, coupons.id),
-      ),
-    )
-    .orderBy(desc(coupons.createdAt), desc(coupons.id))
+    .where(and(matchesCouponQuery(viewer, query), order.buildCursorCondition(query.cursor)))
+    .orderBy(...order.orderBy)
     .limit(query.limit + 1);
 }
 

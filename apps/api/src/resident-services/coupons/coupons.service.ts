@@ -55,7 +55,7 @@ export class CouponsService {
     const viewer = { communityId, userId, now: this.clock.getNow() };
     const page = createPage(await repository.selectCouponPage(this.database, viewer, query), {
       limit: query.limit,
-      getSortKey: (row) => [row.createdAt, row.id],
+      getSortKey: repository.COUPON_ORDERS[query.sort].getSortKey,
       toItem: (row) => this.toCoupon(row),
     });
     return addTotalCount(page, query, () => repository.countCoupons(this.database, viewer, query));

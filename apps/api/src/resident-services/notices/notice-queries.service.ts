@@ -21,16 +21,10 @@ export class NoticeQueriesService {
 
   async listNotices(member: MemberPrincipal, query: ManagedNoticeQuery): Promise<Page<Notice>> {
     const filter = { ...query, member, now: this.clock.getNow() };
-    const pageOptions = { limit: query.limit, toItem: (row: SelectedNotice) => this.toNotice(row) };
-    if (query.section === 'upcoming_events') {
-      return createPage(await repository.selectPageByStart(this.database, filter, query), {
-        ...pageOptions,
-        getSortKey: (row) => [row.startsAt ?? filter.now, row.id],
-      });
-    }
-    return createPage(await repository.selectPageByCreation(this.database, filter, query), {
-      ...pageOptions,
-      getSortKey: (row) => [row.createdAt, row.id],
+    return createPage(await repository.selectNoticePage(this.database, filter, query), {
+      limit: query.limit,
+      getSortKey: repository.getNoticeOrder(query).getSortKey,
+      toItem: (row) => this.toNotice(row),
     });
   }
 

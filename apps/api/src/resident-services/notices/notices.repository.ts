@@ -1,14 +1,13 @@
-import type { PageQuery } from '@foyer/contracts/common';
-import { DEFAULT_DURATION_HOURS, type ManagedNoticeQuery } from '@foyer/contracts/notices';
+import {
+  DEFAULT_DURATION_HOURS,
+  type ManagedNoticeQuery,
+  type PostSort,
+} from '@foyer/contracts/notices';
 import { subHours } from 'date-fns/subHours';
-import { and, desc, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import {
-  buildCursorCondition,
-  decodeCursor,
-  timeSortKeySchema,
-} from '#platform/database/pagination';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { buildTextSearchCondition } from '../text-search';
@@ -42,35 +41,29 @@ function matchesFilter({ member, section, search, now }: NoticeFilter): SQL | un
   );
 }
 
-function startsAfterCursor(cursor: string): SQL {
-  const [cursorTime, cursorId] = decodeCursor(cursor, timeSortKeySchema);
-  return sql`(${notices.startsAt}, ${notices.id}) > (${cursorTime}, ${cursorId})`;
+const NOTICE_ORDERS: Record<PostSort | 'soonest', ListOrder<SelectedNotice>> = {
+  newest: createListOrder(notices, 'createdAt', 'desc'),
+  oldest: createListOrder(notices, 'createdAt', 'asc'),
+  title: createListOrder(notices, 'title', 'asc'),
+  soonest: createListOrder(notices, 'startsAt', 'asc'),
+};
+
+export function getNoticeOrder({ section, sort }: ManagedNoticeQuery): ListOrder<SelectedNotice> {
+  return NOTICE_ORDERS[sort ?? (section === 'upcoming_events' ? 'soonest' : 'newest')];
 }
 
-export function selectPageByCreation(
+export function selectNoticePage(
   { orm }: Executor,
   filter: NoticeFilter,
-  { cursor, limit }: PageQuery,
+  query: ManagedNoticeQuery,
 ): Promise<SelectedNotice[]> {
+  const order = getNoticeOrder(query);
   return orm
     .select(noticeSelection)
     .from(notices)
-    .where(and(matchesFilter(filter), buildCursorCondition(cursor, notices.createdAt, notices.id)))
-    .orderBy(desc(notices.createdAt), desc(notices.id))
-    .limit(limit + 1);
-}
-
-export function selectPageByStart(
-  { orm }: Executor,
-  filter: NoticeFilter,
-  { cursor, limit }: PageQuery,
-): Promise<SelectedNotice[]> {
-  return orm
-    .select(noticeSelection)
-    .from(notices)
-    .where(and(matchesFilter(filter), cursor ? startsAfterCursor(cursor) : undefined))
-    .orderBy(notices.startsAt, notices.id)
-    .limit(limit + 1);
+    .where(and(matchesFilter(filter), order.buildCursorCondition(query.cursor)))
+    .orderBy(...order.orderBy)
+    .limit(query.limit + 1);
 }
 
 export function countNotices({ orm }: Executor, filter: NoticeFilter): Promise<number> {

@@ -1,6 +1,7 @@
 import { createTextSchema, idSchema, type PageQuery } from '@foyer/contracts/common';
 import type { BalanceQuery, ResidentBalance } from '@foyer/contracts/points';
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { type BalanceSort } from '@foyer/contracts/points';
+import { and, asc, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import {
   buildMemberUnitIdQuery,
@@ -17,6 +18,7 @@ import { unitSortKey, units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildCursorCondition, decodeCursor } from '#platform/database/pagination';
 import { redemptions } from '../rewards/rewards.tables';
 import { type PointsEntryRow, pointsEntries } from './points.tables';
@@ -79,7 +81,7 @@ export async function findAdjustment(
   return row;
 }
 
-function buildBalanceCursorCondition(cursor: string | undefined): SQL | undefined {
+function buildUnitCursorCondition(cursor: string | undefined): SQL | undefined {
   if (!cursor) return undefined;
   const [building, label, membershipId] = decodeCursor(cursor, balanceSortKeySchema);
   return sql`(${unitSortKey}, ${memberships.id}) >
@@ -93,12 +95,21 @@ function buildMemberSearchCondition(communityId: string, search: string): SQL | 
   return buildSearchCondition(patterns, memberSearchText, candidateUnitIds);
 }
 
-/** Current residents in unit order. The cursor holds [building, unitLabel, id]. */
+export const BALANCE_ORDERS: Record<BalanceSort, ListOrder<ResidentBalanceRow>> = {
+  unit: {
+    orderBy: [unitSortKey, asc(memberships.id)],
+    buildCursorCondition: buildUnitCursorCondition,
+    getSortKey: (row) => [row.building, row.unitLabel, row.id],
+  },
+  highest_balance: createListOrder(memberships, 'pointsBalance', 'desc'),
+};
+
 export function selectBalancePage(
   { orm }: Executor,
   communityId: string,
-  { cursor, limit, search }: BalanceQuery,
+  { cursor, limit, search, sort }: BalanceQuery,
 ): Promise<ResidentBalanceRow[]> {
+  const order = BALANCE_ORDERS[sort];
   return orm
     .select(BALANCE_COLUMNS)
     .from(units)
@@ -108,10 +119,10 @@ export function selectBalancePage(
       and(
         eq(units.communityId, communityId),
         buildMemberSearchCondition(communityId, search),
-        buildBalanceCursorCondition(cursor),
+        order.buildCursorCondition(cursor),
       ),
     )
-    .orderBy(unitSortKey, memberships.id)
+    .orderBy(...order.orderBy)
     .limit(limit + 1);
 }
 

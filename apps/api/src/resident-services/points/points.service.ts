@@ -73,7 +73,7 @@ export class PointsService {
     const rows = await repository.selectBalancePage(this.database, communityId, query);
     const page = createPage(rows, {
       limit: query.limit,
-      getSortKey: (row) => [row.building, row.unitLabel, row.id],
+      getSortKey: repository.BALANCE_ORDERS[query.sort].getSortKey,
       toItem: (row) => row,
     });
     return addTotalCount(page, query, () =>

@@ -49,7 +49,7 @@ export class ClaimsService {
     const rows = await repository.selectCommunityPage(this.database, communityId, query);
     const page = createPage(rows, {
       limit: query.limit,
-      getSortKey: (row) => [row.redeemedAt, row.id],
+      getSortKey: repository.REDEMPTION_ORDERS[query.sort].getSortKey,
       toItem: (row) => ({ ...row, ...toRedemption(row) }),
     });
     return addTotalCount(page, query, () =>

@@ -1,12 +1,14 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import { normalizeOneTimeCode } from '@foyer/contracts/one-time-codes';
 import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewards';
+import { type RedemptionSort } from '@foyer/contracts/rewards';
 import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import { memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildCursorCondition } from '#platform/database/pagination';
 import { type RedemptionRow, redemptions } from './rewards.tables';
 
@@ -97,11 +99,17 @@ export function selectOwnPage(
     .limit(limit + 1);
 }
 
+export const REDEMPTION_ORDERS: Record<RedemptionSort, ListOrder<CommunityRedemptionRow>> = {
+  newest: createListOrder(redemptions, 'redeemedAt', 'desc'),
+  oldest: createListOrder(redemptions, 'redeemedAt', 'asc'),
+};
+
 export function selectCommunityPage(
   { orm }: Executor,
   communityId: string,
   query: RedemptionQuery,
 ): Promise<CommunityRedemptionRow[]> {
+  const order = REDEMPTION_ORDERS[query.sort];
   return orm
     .select({
       ...SUMMARY_COLUMNS,
@@ -118,10 +126,10 @@ export function selectCommunityPage(
       and(
         eq(redemptions.communityId, communityId),
         matchesRedemptionQuery(query),
-        buildCursorCondition(query.cursor, redemptions.redeemedAt, redemptions.id),
+        order.buildCursorCondition(query.cursor),
       ),
     )
-    .orderBy(desc(redemptions.redeemedAt), desc(redemptions.id))
+    .orderBy(...order.orderBy)
     .limit(query.limit + 1);
 }
 

@@ -1,8 +1,9 @@
 import type { RewardQuery, UpdateRewardInput } from '@foyer/contracts/rewards';
-import { and, desc, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { type RewardSort } from '@foyer/contracts/rewards';
+import { and, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { buildCursorCondition } from '#platform/database/pagination';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import { buildTextSearchCondition } from '../text-search';
 import { type RewardRow, rewards } from './rewards.tables';
@@ -29,21 +30,24 @@ export function countRewards(
   return orm.$count(rewards, matchesRewardSearch(communityId, search));
 }
 
+export const REWARD_ORDERS: Record<RewardSort, ListOrder<RewardRow>> = {
+  newest: createListOrder(rewards, 'createdAt', 'desc'),
+  lowest_stock: createListOrder(rewards, 'stock', 'asc'),
+  lowest_cost: createListOrder(rewards, 'pointsCost', 'asc'),
+  most_redeemed: createListOrder(rewards, 'redemptionCount', 'desc'),
+};
+
 export function selectRewardPage(
   { orm }: Executor,
   communityId: string,
-  { search, cursor, limit }: RewardQuery,
+  { search, sort, cursor, limit }: RewardQuery,
 ): Promise<RewardRow[]> {
+  const order = REWARD_ORDERS[sort];
   return orm
     .select()
     .from(rewards)
-    .where(
-      and(
-        matchesRewardSearch(communityId, search),
-        buildCursorCondition(cursor, rewards.createdAt, rewards.id),
-      ),
-    )
-    .orderBy(desc(rewards.createdAt), desc(rewards.id))
+    .where(and(matchesRewardSearch(communityId, search), order.buildCursorCondition(cursor)))
+    .orderBy(...order.orderBy)
     .limit(limit + 1);
 }
 

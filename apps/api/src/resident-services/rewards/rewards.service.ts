@@ -36,7 +36,7 @@ export class RewardsService {
   async listRewards(communityId: string, query: RewardQuery): Promise<CountedPage<Reward>> {
     const page = createPage(await repository.selectRewardPage(this.database, communityId, query), {
       limit: query.limit,
-      getSortKey: (row) => [row.createdAt, row.id],
+      getSortKey: repository.REWARD_ORDERS[query.sort].getSortKey,
       toItem: (row) => this.toReward(row),
     });
     return addTotalCount(page, query, () =>

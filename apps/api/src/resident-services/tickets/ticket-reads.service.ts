@@ -85,6 +85,7 @@ export class TicketReadsService {
     const submission: TicketTimelineEntry = {
       id: ticket.id,
       authorId: ticket.creatorId,
+      authorMembershipId: ticket.membershipId,
       authorName: ticket.creatorName,
       state: 'submitted',
       body: null,

@@ -7,7 +7,7 @@ import {
   type MembershipRow,
   memberships,
 } from '#identity/memberships/memberships.tables';
-import { buildNameOnRecord } from '#identity/memberships/name-on-record';
+import { buildLatestMembershipId, buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { buildUnitNameField } from '#identity/units/units.repository';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -16,7 +16,7 @@ import { type TicketRow, tickets } from './tickets.tables';
 
 export interface TicketViewRow
   extends TicketRow,
-    Pick<Ticket, 'creatorName' | 'assigneeName' | 'hasMovedOut'> {
+    Pick<Ticket, 'creatorName' | 'assigneeName' | 'assigneeMembershipId' | 'hasMovedOut'> {
   unit: Ticket['unit'] | null;
 }
 
@@ -34,6 +34,7 @@ export const TICKET_VIEW_COLUMNS = {
   creatorName: sql<string>`(select ${memberships.nameOnRecord} from ${memberships}
     where ${isCreatorMembership})`,
   assigneeName: buildNameOnRecord(tickets.assigneeId, tickets.communityId),
+  assigneeMembershipId: buildLatestMembershipId(tickets.assigneeId, tickets.communityId),
   hasMovedOut: sql<boolean>`not ${tickets.isFiledByStaff}
     and not exists (select from ${memberships} where ${isCreatorInUnit})`,
 };

@@ -1,9 +1,10 @@
 import type { PageQuery } from '@foyer/contracts/common';
+import { type PostSort } from '@foyer/contracts/notices';
 import type { VideoState } from '@foyer/contracts/videos';
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Executor } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
-import { buildCursorCondition } from '#platform/database/pagination';
+import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import { buildTextSearchCondition } from '../text-search';
 import { type VideoRow, videos } from './videos.tables';
@@ -26,16 +27,23 @@ export function countVideos({ orm }: Executor, filter: VideoFilter): Promise<num
   return orm.$count(videos, matchesFilter(filter));
 }
 
+export const VIDEO_ORDERS: Record<PostSort, ListOrder<VideoRow>> = {
+  newest: createListOrder(videos, 'createdAt', 'desc'),
+  oldest: createListOrder(videos, 'createdAt', 'asc'),
+  title: createListOrder(videos, 'title', 'asc'),
+};
+
 export function selectVideoPage(
   { orm }: Executor,
   filter: VideoFilter,
   { cursor, limit }: PageQuery,
+  order: ListOrder<VideoRow>,
 ): Promise<VideoRow[]> {
   return orm
     .select()
     .from(videos)
-    .where(and(matchesFilter(filter), buildCursorCondition(cursor, videos.createdAt, videos.id)))
-    .orderBy(desc(videos.createdAt), desc(videos.id))
+    .where(and(matchesFilter(filter), order.buildCursorCondition(cursor)))
+    .orderBy(...order.orderBy)
     .limit(limit + 1);
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import type { CountedPage, Page, PageQuery } from '@foyer/contracts/common';
+import { type PostSort } from '@foyer/contracts/notices';
 import {
   type PlayableVideo,
   type UploadVideoInput,
@@ -48,18 +49,23 @@ export class VideosService {
     private readonly audit: AuditService,
   ) {}
 
-  async listVideos(filter: repository.VideoFilter, query: PageQuery): Promise<Page<Video>> {
-    const rows = await repository.selectVideoPage(this.database, filter, query);
+  async listVideos(
+    filter: repository.VideoFilter,
+    query: PageQuery,
+    sort: PostSort = 'newest',
+  ): Promise<Page<Video>> {
+    const order = repository.VIDEO_ORDERS[sort];
+    const rows = await repository.selectVideoPage(this.database, filter, query, order);
     return createPage(rows, {
       limit: query.limit,
-      getSortKey: (row) => [row.createdAt, row.id],
+      getSortKey: order.getSortKey,
       toItem: (row) => this.toVideo(row),
     });
   }
 
   async listUploads(communityId: string, query: VideoUploadQuery): Promise<CountedPage<Video>> {
     const filter = { communityId, states: VIDEO_STATES, search: query.search };
-    const page = await this.listVideos(filter, query);
+    const page = await this.listVideos(filter, query, query.sort);
     return { ...page, totalCount: await repository.countVideos(this.database, filter) };
   }
 

@@ -16,7 +16,14 @@ async function createCommunityWithKey() {
   const unit = await createUnit(community, { label: '4B' });
   const resident = await createResident(community, { unit });
   const key = await issueKey(resident, [door]);
-  return { manager: community.manager, path: `${community.path}/active-keys`, resident, door, key };
+  return {
+    community,
+    manager: community.manager,
+    path: `${community.path}/active-keys`,
+    resident,
+    door,
+    key,
+  };
 }
 
 it('lists scheduled and active keys with their issuer', async () => {
@@ -32,6 +39,24 @@ it('lists scheduled and active keys with their issuer', async () => {
     { state: 'scheduled' },
     { state: 'active', issuerName: 'Ana Silva', unitLabel: '4B', unitBuilding: 'North' },
   ]);
+});
+
+it.each(['PENA', 'okafor', 'north 7'])('finds a key by the search "%s"', async (search) => {
+  const { community, manager, path, door } = await createCommunityWithKey();
+  const unit = await createUnit(community, { label: '7' });
+  const issuer = await createResident(community, { unit, displayName: 'Grace Okafor' });
+  await issueKey(issuer, [door], { holderName: 'Luis Peña' });
+
+  const response = await manager.get(path).query({ search });
+
+  expect(response.body.items).toMatchObject([{ issuerMembershipId: issuer.membershipId }]);
+});
+
+it('counts the keys of all pages', async () => {
+  const { manager, path, resident, door } = await createCommunityWithKey();
+  await issueKey(resident, [door]);
+
+  expect((await manager.get(`${path}?limit=1`)).body.totalCount).toBe(2);
 });
 
 it('omits an expired key', async () => {

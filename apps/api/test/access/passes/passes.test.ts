@@ -111,6 +111,14 @@ describe('a pass', () => {
     ]);
   });
 
+  it('leaves the list of valid passes once it has ended', async () => {
+    const { manager, listPasses } = await createPassFixture();
+
+    api.clock.setTime(WINDOW.endsAt);
+
+    expect(await listPasses(manager, { scope: 'valid' })).toEqual([]);
+  });
+
   it('opens nothing once it is revoked', async () => {
     const { concierge, pass, door } = await createPassFixture();
 

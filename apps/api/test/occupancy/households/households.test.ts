@@ -62,6 +62,10 @@ describe('the list of units', async () => {
     expect(await listLabels({ filter })).toEqual(expectedLabels);
   });
 
+  it('counts the units of all pages', async () => {
+    expect((await listHouseholds({ limit: 2 })).totalCount).toBe(3);
+  });
+
   it('continues after the cursor', async () => {
     const { nextCursor } = await listHouseholds({ limit: 2 });
 

@@ -48,6 +48,7 @@ describe('assigning', () => {
     expect(await readTicket(ticket, resident)).toMatchObject({
       state: 'assigned',
       assigneeName: 'Tomas Berg',
+      assigneeMembershipId: technician.membershipId,
     });
   });
 

@@ -173,6 +173,16 @@ describe('the timeline', () => {
     ]);
   });
 
+  it('names the membership of each author', async () => {
+    const ticket = await createTicket(community, resident);
+    await community.manager.post(`${ticket.path}/comments`, { body: 'We are on our way' });
+
+    expect((await community.manager.get(ticket.path)).body.timeline).toMatchObject([
+      { authorMembershipId: resident.membershipId },
+      { authorMembershipId: community.manager.membershipId },
+    ]);
+  });
+
   it('gets one comment for a repeated requestId', async () => {
     const ticket = await createTicket(community, resident);
     const input = { requestId: randomUUID(), body: 'Mornings are best' };

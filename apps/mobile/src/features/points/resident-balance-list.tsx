@@ -21,7 +21,7 @@ const NO_MATCHES: EmptyStateProps = {
 
 export function ResidentBalanceList({ tabHeader, header }: SegmentLayout): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const balances = useResidentBalances(useCurrentMembership().communityId, searchText);
+  const balances = useResidentBalances(useCurrentMembership().communityId, { search: searchText });
   return (
     <PagedList
       tabHeader={tabHeader}
