@@ -54,7 +54,7 @@ test('a resident is transferred to another unit', async ({ page, backend }) => {
   await community.createUnit({ label: '305' });
   await openUnit(page, community);
   await clickButton(page, 'Transfer');
-  await page.getByRole('radio', { name: 'North 305' }).check();
+  await page.getByLabel('New unit').selectOption('North 305');
 
   await clickButton(page.getByRole('dialog', { name: 'Transfer Ana Silva' }), 'Transfer');
 

@@ -57,7 +57,7 @@ test('shows a key’s weekly hours', async ({ page, backend }) => {
 });
 
 test('receives no link for a key', async ({ page, backend }) => {
-  const pendingResponse = page.waitForResponse('**/active-keys');
+  const pendingResponse = page.waitForResponse('**/active-keys?*');
 
   const { key } = await openActiveKeys(page, backend);
 

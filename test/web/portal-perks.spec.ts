@@ -1,5 +1,6 @@
 import {
   adjustPoints,
+  createCoupon,
   createReward,
   getBalance,
   redeemReward,
@@ -67,4 +68,16 @@ test('a manager adds points to a balance', async ({ page, backend }) => {
   await clickButton(page, 'Save');
 
   await expect(page.locator('tbody tr')).toHaveText([/1,200 points/]);
+});
+
+test('a link opens the form of a coupon that the table does not list', async ({
+  page,
+  backend,
+}) => {
+  const community = await backend.createCommunity();
+  const coupon = await createCoupon(community);
+
+  await openPortal(page, community.manager, `/manage/perks?search=bakery&coupon=${coupon.id}`);
+
+  await expect(page.getByLabel('Business')).toHaveValue('Juniper Coffee');
 });

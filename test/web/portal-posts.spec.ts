@@ -1,9 +1,9 @@
 import { createClip } from '@foyer/api/test/video-clips';
 import { expect } from '@playwright/test';
 import { findAxeViolations } from './support/axe';
-import { clickButton } from './support/buttons';
+import { clickButton, confirmAction } from './support/buttons';
 import { test } from './support/fixtures';
-import { openPortal } from './support/portal';
+import { followSidebarLink, openPortal } from './support/portal';
 
 async function startPost(page, community, title) {
   await openPortal(page, community.manager, '/manage/posts');
@@ -91,4 +91,34 @@ test('an uploaded video becomes playable without a reload', async ({ page, backe
   await clickButton(page, 'Lobby tour');
 
   await expect(page.locator('video')).toHaveJSProperty('videoWidth', 64, { timeout: 60_000 });
+});
+
+test('a manager deletes the two oldest posts at once', async ({ page, backend }) => {
+  const { manager, path } = await backend.createCommunity();
+  for (const title of ['First', 'Second', 'Third']) {
+    await manager.post(`${path}/notices`, { kind: 'general', title, body: 'News' }).expect(201);
+  }
+  await openPortal(page, manager, '/manage/posts');
+  const rows = page.locator('tbody tr');
+  await page.getByLabel('Sort').selectOption('Oldest first');
+  await expect(rows).toHaveText([/First/, /Second/, /Third/]);
+
+  await rows.nth(0).getByRole('checkbox').check();
+  await rows.nth(1).getByRole('checkbox').check();
+  await confirmAction(page, 'Delete');
+
+  await expect(rows).toHaveText([/Third/]);
+});
+
+test('Back asks before it discards a post', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await openPortal(page, community.manager, '/manage/account');
+  await followSidebarLink(page, 'Posts');
+  await clickButton(page, 'New post');
+  await page.getByLabel('Title').fill('Water off');
+
+  await page.evaluate(() => history.back());
+  await clickButton(page, 'Keep editing');
+
+  await expect(page.getByLabel('Title')).toHaveValue('Water off');
 });

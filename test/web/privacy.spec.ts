@@ -165,3 +165,14 @@ test.describe('the account deletion page', () => {
     expect(await findAxeViolations(page)).toEqual([]);
   });
 });
+
+test('a manager accepts the privacy page in the portal', async ({ page, backend }) => {
+  const { manager } = await backend.createCommunity();
+  await openPortal(page, manager);
+
+  await clickButton(page, 'Read it');
+  await clickButton(page, 'Accept');
+
+  await expect(page.getByText('How your data is used')).toBeHidden();
+  expect((await manager.get('/memberships')).body.items[0].privacyAcceptedAt).not.toBeNull();
+});

@@ -27,6 +27,23 @@ interface FieldProps extends FieldOptions {
   children: (controlProps: ControlProps) => ReactNode;
 }
 
+interface FieldMessageProps extends Pick<FieldOptions, 'hint' | 'error'> {
+  id?: string;
+}
+
+export function FieldMessage({ id, hint, error }: FieldMessageProps): ReactElement | null {
+  if (!error && !hint) return null;
+  return (
+    <p
+      id={id}
+      role={error ? 'alert' : undefined}
+      className={error ? 'text-danger text-sm' : 'text-sm text-text-muted'}
+    >
+      {error || hint}
+    </p>
+  );
+}
+
 /** Lays out a label, a control and a message, and associates them for screen readers. */
 export function Field({
   label,
@@ -38,7 +55,7 @@ export function Field({
 }: FieldProps): ReactElement {
   const controlId = useId();
   const messageId = useId();
-  const message = error || hint;
+
   return (
     <div className={mergeClassNames('flex min-w-0 flex-col gap-2 text-left text-sm', className)}>
       <label htmlFor={controlId} className={isLabelHidden ? 'sr-only' : 'font-semibold'}>
@@ -47,17 +64,9 @@ export function Field({
       {children({
         id: controlId,
         'aria-invalid': Boolean(error),
-        'aria-describedby': message ? messageId : undefined,
+        'aria-describedby': error || hint ? messageId : undefined,
       })}
-      {message && (
-        <p
-          id={messageId}
-          role={error ? 'alert' : undefined}
-          className={error ? 'text-danger' : 'text-text-muted'}
-        >
-          {message}
-        </p>
-      )}
+      <FieldMessage id={messageId} hint={hint} error={error} />
     </div>
   );
 }

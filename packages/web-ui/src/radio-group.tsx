@@ -1,4 +1,5 @@
 import { type ComponentProps, type ReactElement, useId } from 'react';
+import { FieldMessage } from './field';
 
 export interface RadioOption {
   value: string;
@@ -23,11 +24,7 @@ export function RadioGroup({
   return (
     <fieldset aria-describedby={error ? errorId : undefined} className="min-w-0 space-y-2 text-sm">
       <legend className="font-semibold">{label}</legend>
-      {error && (
-        <p id={errorId} role="alert" className="text-danger">
-          {error}
-        </p>
-      )}
+      <FieldMessage id={errorId} error={error} />
       {options.map((option) => (
         <label
           key={option.value}

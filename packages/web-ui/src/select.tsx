@@ -3,8 +3,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { mergeClassNames } from './class-names';
 import { CONTROL_CLASSES, Field, type FieldOptions } from './field';
 
+export interface SelectOption {
+  value: string;
+  label: string;
+}
+
 interface SelectProps extends Omit<ComponentProps<'select'>, 'id' | 'children'>, FieldOptions {
-  options: readonly { value: string; label: string }[];
+  options: readonly SelectOption[];
 }
 
 export function Select({

@@ -31,7 +31,7 @@ export interface TableColumn<Row> {
 }
 
 /** Adds a checkbox to each row, for bulk actions. */
-interface TableSelection<Row> {
+export interface TableSelection<Row> {
   checkedRows: readonly Row[];
   onChange: (checkedRows: readonly Row[]) => void;
   getCheckboxLabel: (row: Row) => string;

@@ -3,6 +3,7 @@ import { Dialog } from '@foyer/web-ui/dialog';
 import { type ReactElement, type ReactNode, useId, useState } from 'react';
 import { DiscardDialog } from './discard-dialog';
 import { Form } from './form';
+import { useNavigationGuard } from './navigation-guard';
 import type { FormStatus } from './use-api-form';
 
 interface FormDialogProps extends FormStatus {
@@ -14,7 +15,7 @@ interface FormDialogProps extends FormStatus {
   children: ReactNode;
 }
 
-/** A dialog with Cancel and submit buttons. It asks before discarding edited values. */
+/** A dialog with Cancel and submit buttons. Closing it, Back and a reload ask before discarding edits. */
 export function FormDialog({
   title,
   description,
@@ -25,6 +26,7 @@ export function FormDialog({
 }: FormDialogProps): ReactElement {
   const formId = useId();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useNavigationGuard(formProps.isDirty && !formProps.isSubmitting);
 
   function requestClose(): void {
     if (formProps.isSubmitting) return;

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { create } from 'zustand';
-import { DiscardDialog, type DiscardText } from '../../components/discard-dialog';
+import { DiscardDialog, type DiscardText } from './discard-dialog';
 
 const CONFIRMED_TRAVERSAL = 'confirmed';
 

@@ -1,3 +1,19 @@
+import { useSearchParams } from 'next/navigation';
+
+/** Returns '' for a parameter that the URL's query lacks. */
+export function useSearchParam(name: string): string {
+  return useSearchParams().get(name) ?? '';
+}
+
+/** Returns the first of `values` unless the parameter is one of them. */
+export function useEnumSearchParam<Value extends string>(
+  name: string,
+  values: readonly [Value, ...Value[]],
+): Value {
+  const requestedValue = useSearchParam(name);
+  return values.find((value) => value === requestedValue) ?? values[0];
+}
+
 /** Changes the URL's query without a new history entry. An empty value removes its parameter. */
 export function setSearchParams(valueByName: Record<string, string | undefined>): void {
   const url = new URL(window.location.href);

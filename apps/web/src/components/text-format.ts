@@ -5,8 +5,8 @@ export function formatNumber(value: number): string {
   return value.toLocaleString('en-US');
 }
 
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
 /** Groups the digits of an E.164 number: "+1 510 555 0142". */

@@ -1,48 +1,73 @@
-import { getUnlockFailureReason } from '@foyer/api-client/api-error';
+import {
+  getUnlockFailureReason,
+  hasErrorCode,
+  TIMEOUT_ERROR_CODE,
+} from '@foyer/api-client/api-error';
 import { RELOCKED_REASON } from '@foyer/api-client/unlock';
 import { i18n } from '@foyer/contracts/i18n';
 import { useEffect, useRef, useState } from 'react';
 
-export type DoorAttempt =
-  | { status: 'unlocking' }
-  | { status: 'open'; openDurationMs: number }
-  | { status: 'failed'; reason: string };
+/** The client's timeout and the API's. After either, the door may or may not have opened. */
+const TIMEOUT_CODES = [TIMEOUT_ERROR_CODE, 'door_timeout'];
+
+export interface UnlockFailure {
+  /** "relocked": the opening was confirmed only after the door had locked again. */
+  code: 'timeout' | 'relocked' | 'other';
+  reason: string;
+}
+
+export interface UnlockAttempt {
+  status: 'unlocking' | 'open' | 'relocked' | 'failed';
+  openDurationMs?: number;
+  failure?: UnlockFailure;
+}
 
 /** Resolves with the milliseconds for which the door stays open. */
 export type UnlockSender = (onLateOpening: (remainingOpenMs: number) => void) => Promise<number>;
 
-interface DoorAttemptControls {
-  /** undefined before an attempt, and again once the door has relocked. */
-  attempt: DoorAttempt | undefined;
+interface UnlockControls {
+  attempt: UnlockAttempt | undefined;
   unlockDoor: (sendUnlock: UnlockSender) => Promise<void>;
   clearAttempt: () => void;
 }
 
-/** Follows the latest attempt to open a kiosk's door, by a PIN or from a call. */
-export function useDoorAttempt(): DoorAttemptControls {
-  const [attempt, setAttempt] = useState<DoorAttempt>();
+function toUnlockFailure(error: unknown): UnlockFailure {
+  const isTimeout = TIMEOUT_CODES.some((code) => hasErrorCode(error, code));
+  return { code: isTimeout ? 'timeout' : 'other', reason: getUnlockFailureReason(error) };
+}
+
+/** Follows the latest attempt to open a door, with a key, by a PIN or from a call. */
+export function useUnlockAttempt(): UnlockControls {
+  const [attempt, setAttempt] = useState<UnlockAttempt>();
   const attemptCountRef = useRef(0);
 
   useEffect(() => {
     if (attempt?.status !== 'open') return;
-    const timer = setTimeout(() => setAttempt(undefined), attempt.openDurationMs);
+    const timer = setTimeout(() => setAttempt({ status: 'relocked' }), attempt.openDurationMs);
     return () => clearTimeout(timer);
   }, [attempt]);
 
   async function unlockDoor(sendUnlock: UnlockSender): Promise<void> {
     const attemptNumber = ++attemptCountRef.current;
 
-    function showOpening(openDurationMs: number): void {
-      if (attemptNumber !== attemptCountRef.current) return;
-      if (openDurationMs > 0) setAttempt({ status: 'open', openDurationMs });
-      else setAttempt({ status: 'failed', reason: i18n.t(RELOCKED_REASON) });
+    function showProgress(progress: UnlockAttempt): void {
+      if (attemptNumber === attemptCountRef.current) setAttempt(progress);
     }
 
-    setAttempt({ status: 'unlocking' });
+    function showOpening(openDurationMs: number): void {
+      if (openDurationMs > 0) {
+        showProgress({ status: 'open', openDurationMs });
+      } else {
+        const reason = i18n.t(RELOCKED_REASON);
+        showProgress({ status: 'relocked', failure: { code: 'relocked', reason } });
+      }
+    }
+
+    showProgress({ status: 'unlocking' });
     try {
       showOpening(await sendUnlock(showOpening));
     } catch (error) {
-      setAttempt({ status: 'failed', reason: getUnlockFailureReason(error) });
+      showProgress({ status: 'failed', failure: toUnlockFailure(error) });
     }
   }
 

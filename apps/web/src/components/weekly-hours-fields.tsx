@@ -1,11 +1,6 @@
 import { WEEKDAY_LABELS } from '@foyer/contracts/key-text';
-import {
-  isOvernight,
-  WEEKDAYS,
-  type Weekday,
-  type WeeklyHours,
-} from '@foyer/contracts/weekly-hours';
-import { Checkbox } from '@foyer/web-ui/checkbox';
+import { isOvernight, WEEKDAYS, type WeeklyHours } from '@foyer/contracts/weekly-hours';
+import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 
@@ -20,30 +15,19 @@ export function WeeklyHoursFields({
   onChange,
   errors,
 }: WeeklyHoursFieldsProps): ReactElement {
-  function setWeekday(weekday: Weekday, isSelected: boolean): void {
-    const weekdays = WEEKDAYS.filter((day) =>
-      day === weekday ? isSelected : period.weekdays.includes(day),
-    );
-    onChange({ ...period, weekdays });
-  }
-
   return (
     <>
-      <div className="flex flex-wrap gap-x-5">
-        {WEEKDAYS.map((weekday) => (
-          <Checkbox
-            key={weekday}
-            label={WEEKDAY_LABELS[weekday]}
-            checked={period.weekdays.includes(weekday)}
-            onChange={(event) => setWeekday(weekday, event.target.checked)}
-          />
-        ))}
-      </div>
-      {errors?.weekdays && (
-        <p role="alert" className="text-danger text-sm">
-          {errors.weekdays.message}
-        </p>
-      )}
+      <CheckboxGroup
+        label="Days"
+        isLabelHidden
+        isInline
+        options={WEEKDAYS.map((weekday) => ({ value: weekday, label: WEEKDAY_LABELS[weekday] }))}
+        value={period.weekdays}
+        error={errors?.weekdays?.message}
+        onChange={(values) =>
+          onChange({ ...period, weekdays: WEEKDAYS.filter((weekday) => values.includes(weekday)) })
+        }
+      />
       <div className="flex flex-wrap gap-3 *:flex-1 *:basis-[8em]">
         <TextField
           type="time"

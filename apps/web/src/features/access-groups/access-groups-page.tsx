@@ -3,16 +3,18 @@
 import { useAccessGroups, useCreateAccessGroup } from '@foyer/api-client/access-groups';
 import { useDoors } from '@foyer/api-client/doors';
 import type { CreateAccessGroupInput } from '@foyer/contracts/access-groups';
-import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Plus, UsersRound } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { combineQueries } from '../../components/combine-queries';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
+import { DoorLinks } from '../portal/portal-link';
 import { GroupFormDialog } from './group-form-dialog';
-import { formatGroupDoors } from './group-labels';
+import { listGroupDoors } from './group-labels';
 import { GroupPanel } from './group-panel';
 import { HoldersSection } from './holders-section';
 
@@ -22,21 +24,23 @@ const EMPTY_STATE = {
   message: 'Add one for paid parking, the bike room or the boiler room, then add its people.',
 };
 
+function selectGroup(groupId: string): void {
+  setSearchParam('group', groupId);
+}
+
 export function AccessGroupsPage(): ReactElement {
   const communityId = useCommunity().id;
   const groupsQuery = useAccessGroups(communityId);
   const doorsQuery = useDoors(communityId, { staleTime: 0 });
   const createGroup = useCreateAccessGroup(communityId);
-  const [isAdding, setIsAdding] = useState(false);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedId = useSearchParam('group');
 
   const doors = doorsQuery.data ?? [];
   const groups = groupsQuery.data ?? [];
   const selectedGroup = groups.find(({ id }) => id === selectedId);
 
   async function addGroup(input: CreateAccessGroupInput): Promise<void> {
-    setSelectedId((await createGroup.mutateAsync(input)).id);
-    setIsAdding(false);
+    selectGroup((await createGroup.mutateAsync(input)).id);
   }
 
   return (
@@ -45,13 +49,16 @@ export function AccessGroupsPage(): ReactElement {
         title="Access groups"
         description="A group gives further doors to the residents and staff in it."
         actions={
-          <Button
+          <DialogButton
+            variant="primary"
             icon={<Plus aria-hidden />}
             disabled={!doorsQuery.data}
-            onClick={() => setIsAdding(true)}
+            renderDialog={(onClose) => (
+              <GroupFormDialog doors={doors} onSubmit={addGroup} onClose={onClose} />
+            )}
           >
             Add group
-          </Button>
+          </DialogButton>
         }
       />
       <QueryTable
@@ -69,18 +76,16 @@ export function AccessGroupsPage(): ReactElement {
             header: 'Doors',
             stackedAs: 'line',
             className: 'w-1/3',
-            renderCell: (group) => formatGroupDoors(group, doors),
+            renderCell: (group) => <DoorLinks doors={listGroupDoors(group, doors)} />,
           },
           { header: 'Members', renderCell: (group) => formatCount(group.memberCount, 'member') },
         ]}
-        onRowSelect={({ id }) => setSelectedId(id)}
+        onRowSelect={({ id }) => selectGroup(id)}
       />
       <HoldersSection groups={groups} />
-      {isAdding && (
-        <GroupFormDialog doors={doors} onSubmit={addGroup} onClose={() => setIsAdding(false)} />
-      )}
+
       {selectedGroup && (
-        <GroupPanel group={selectedGroup} doors={doors} onClose={() => setSelectedId(null)} />
+        <GroupPanel group={selectedGroup} doors={doors} onClose={() => selectGroup('')} />
       )}
     </>
   );

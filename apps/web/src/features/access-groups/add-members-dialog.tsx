@@ -2,6 +2,7 @@ import { useAccessHolders, useAddGroupMembers } from '@foyer/api-client/access-g
 import { type AccessGroup, addGroupMembersSchema } from '@foyer/contracts/access-groups';
 import { MAX_PAGE_SIZE } from '@foyer/contracts/common';
 import { Checkbox } from '@foyer/web-ui/checkbox';
+import { SearchField } from '@foyer/web-ui/search-field';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,8 +10,7 @@ import { FormDialog } from '../../components/form-dialog';
 import { LoadMoreButton } from '../../components/load-more-button';
 import { QueryView } from '../../components/query-view';
 import { useApiForm } from '../../components/use-api-form';
-import { formatHolderUnit } from './group-labels';
-import { HolderSearchField } from './holder-search-field';
+import { formatHolderUnit, HOLDER_SEARCH_PROPS } from './group-labels';
 
 interface AddMembersDialogProps {
   group: AccessGroup;
@@ -49,7 +49,7 @@ export function AddMembersDialog({ group, onClose }: AddMembersDialogProps): Rea
       {...formProps}
       error={formProps.error ?? fieldState.error?.message}
     >
-      <HolderSearchField onSearch={setSearch} />
+      <SearchField {...HOLDER_SEARCH_PROPS} onSearch={setSearch} />
       <div className="h-72 overflow-y-auto px-1 text-sm">
         <QueryView query={holdersQuery}>
           {() =>

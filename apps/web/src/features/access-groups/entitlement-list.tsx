@@ -7,8 +7,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '../../components/query-view';
 import { DOOR_KIND_APPEARANCES } from '../devices/door-kinds';
 import { useCommunity } from '../portal/community-context';
-import { getDeviceHref } from '../portal/portal-hrefs';
-import { PortalLink } from '../portal/portal-link';
+import { DeviceLink } from '../portal/portal-link';
 
 function listReasons({ isByRole, isByAudience, building, groupNames }: DoorEntitlement): string[] {
   const reasons = groupNames.map((name) => `In the group ${name}`);
@@ -35,7 +34,7 @@ export function EntitlementList({ membershipId }: { membershipId: string }): Rea
               <IconCircle icon={DOOR_KIND_APPEARANCES[door.kind].icon} className="size-9" />
               <div className="wrap-anywhere">
                 <p className="font-semibold">
-                  <PortalLink href={getDeviceHref(door.id)}>{door.name}</PortalLink>
+                  <DeviceLink id={door.id} name={door.name} />
                 </p>
                 <p className="text-text-muted">{listReasons(door).join(' · ')}</p>
                 {door.denial && <p className="text-danger">{describeDenial(door.denial)}</p>}

@@ -6,18 +6,19 @@ import {
 } from '@foyer/api-client/access-groups';
 import type { AccessGroup, UpdateAccessGroupInput } from '@foyer/contracts/access-groups';
 import type { Door } from '@foyer/contracts/doors';
-import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
+import { SearchField } from '@foyer/web-ui/search-field';
 import { toast } from '@foyer/web-ui/toaster';
 import { Plus } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DialogButton } from '../../components/dialog-button';
 import { LoadMoreButton } from '../../components/load-more-button';
 import { QueryView } from '../../components/query-view';
+import { DoorLinks, PersonLink } from '../portal/portal-link';
 import { AddMembersDialog } from './add-members-dialog';
 import { GroupFormDialog } from './group-form-dialog';
-import { formatGroupDoors, formatHolderUnit } from './group-labels';
-import { HolderSearchField } from './holder-search-field';
+import { formatHolderUnit, HOLDER_SEARCH_PROPS, listGroupDoors } from './group-labels';
 
 function GroupMembers({ group }: { group: AccessGroup }): ReactElement {
   const [search, setSearch] = useState('');
@@ -26,7 +27,7 @@ function GroupMembers({ group }: { group: AccessGroup }): ReactElement {
 
   return (
     <>
-      <HolderSearchField onSearch={setSearch} />
+      <SearchField {...HOLDER_SEARCH_PROPS} onSearch={setSearch} />
       <QueryView query={membersQuery}>
         {(members) => (
           <ul aria-label="Members" className="divide-y">
@@ -36,7 +37,9 @@ function GroupMembers({ group }: { group: AccessGroup }): ReactElement {
             {members.map((member) => (
               <li key={member.id} className="flex items-center justify-between gap-3 py-2">
                 <div className="wrap-anywhere">
-                  <p className="font-semibold">{member.displayName}</p>
+                  <p className="font-semibold">
+                    <PersonLink id={member.id} name={member.displayName} />
+                  </p>
                   <p className="text-text-muted">{formatHolderUnit(member)}</p>
                 </div>
                 <ConfirmedActionButton
@@ -66,12 +69,10 @@ interface GroupPanelProps {
 export function GroupPanel({ group, doors, onClose }: GroupPanelProps): ReactElement {
   const updateGroup = useUpdateAccessGroup(group);
   const deleteGroup = useDeleteAccessGroup(group);
-  const [openDialog, setOpenDialog] = useState<'edit' | 'members' | null>(null);
 
   async function saveGroup(changes: UpdateAccessGroupInput | undefined): Promise<void> {
     if (changes) await updateGroup.mutateAsync(changes);
     toast.success('Group saved');
-    setOpenDialog(null);
   }
 
   return (
@@ -88,19 +89,34 @@ export function GroupPanel({ group, doors, onClose }: GroupPanelProps): ReactEle
             successMessage={`${group.name} deleted`}
             onConfirm={deleteGroup.mutateAsync}
           />
-          <Button variant="secondary" onClick={() => setOpenDialog('edit')}>
+          <DialogButton
+            renderDialog={(closeDialog) => (
+              <GroupFormDialog
+                group={group}
+                doors={doors}
+                onSubmit={(_input, changes) => saveGroup(changes)}
+                onClose={closeDialog}
+              />
+            )}
+          >
             Edit group
-          </Button>
+          </DialogButton>
         </>
       }
     >
-      <DetailList items={[{ label: 'Doors', value: formatGroupDoors(group, doors) }]} />
+      <DetailList
+        items={[{ label: 'Doors', value: <DoorLinks doors={listGroupDoors(group, doors)} /> }]}
+      />
       <DetailSection
         title="Members"
         action={
-          <Button icon={<Plus aria-hidden />} onClick={() => setOpenDialog('members')}>
+          <DialogButton
+            variant="primary"
+            icon={<Plus aria-hidden />}
+            renderDialog={(closeDialog) => <AddMembersDialog group={group} onClose={closeDialog} />}
+          >
             Add people
-          </Button>
+          </DialogButton>
         }
       >
         {group.memberCount === 0 ? (
@@ -109,17 +125,6 @@ export function GroupPanel({ group, doors, onClose }: GroupPanelProps): ReactEle
           <GroupMembers group={group} />
         )}
       </DetailSection>
-      {openDialog === 'edit' && (
-        <GroupFormDialog
-          group={group}
-          doors={doors}
-          onSubmit={(_input, changes) => saveGroup(changes)}
-          onClose={() => setOpenDialog(null)}
-        />
-      )}
-      {openDialog === 'members' && (
-        <AddMembersDialog group={group} onClose={() => setOpenDialog(null)} />
-      )}
     </DetailPanel>
   );
 }

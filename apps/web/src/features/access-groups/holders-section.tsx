@@ -2,12 +2,13 @@ import { useAccessHolders } from '@foyer/api-client/access-groups';
 import type { AccessGroup, AccessHolder } from '@foyer/contracts/access-groups';
 import { PageSection } from '@foyer/web-ui/page-section';
 import { SearchX } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { SearchFilter } from '../../components/filter-bar';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { useCommunity } from '../portal/community-context';
 import { EntitlementsPanel } from './entitlements-panel';
-import { formatHolderUnit } from './group-labels';
-import { HolderSearchField } from './holder-search-field';
+import { formatHolderUnit, HOLDER_SEARCH_PROPS } from './group-labels';
 
 const EMPTY_RESULT = {
   icon: SearchX,
@@ -16,8 +17,8 @@ const EMPTY_RESULT = {
 };
 
 export function HoldersSection({ groups }: { groups: AccessGroup[] }): ReactElement {
-  const [search, setSearch] = useState('');
-  const [selectedHolder, setSelectedHolder] = useState<AccessHolder | null>(null);
+  const search = useSearchParam('search');
+  const selectedId = useSearchParam('person');
   const holdersQuery = useAccessHolders(useCommunity().id, { search });
 
   function formatGroupNames({ groupIds }: AccessHolder): string {
@@ -29,7 +30,7 @@ export function HoldersSection({ groups }: { groups: AccessGroup[] }): ReactElem
 
   return (
     <PageSection title="Who can open what">
-      <HolderSearchField onSearch={setSearch} />
+      <SearchFilter {...HOLDER_SEARCH_PROPS} />
       <QueryTable
         label="People"
         query={holdersQuery}
@@ -44,10 +45,10 @@ export function HoldersSection({ groups }: { groups: AccessGroup[] }): ReactElem
           { header: 'Unit', className: 'w-1/3', renderCell: formatHolderUnit },
           { header: 'Groups', renderCell: formatGroupNames },
         ]}
-        onRowSelect={setSelectedHolder}
+        onRowSelect={({ id }) => setSearchParam('person', id)}
       />
-      {selectedHolder && (
-        <EntitlementsPanel holder={selectedHolder} onClose={() => setSelectedHolder(null)} />
+      {selectedId && (
+        <EntitlementsPanel membershipId={selectedId} onClose={() => setSearchParam('person', '')} />
       )}
     </PageSection>
   );

@@ -9,16 +9,12 @@ import {
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Banner } from '@foyer/web-ui/banner';
 import { Button } from '@foyer/web-ui/button';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
+import { toOptions, toRecordOption } from '../../components/options';
 import { RetryButton } from '../../components/retry-button';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { LogFilters } from '../logs/log-filters';
 import { useCommunity } from '../portal/community-context';
-
-function toOptions(labelByValue: Record<string, string>): { value: string; label: string }[] {
-  return Object.entries(labelByValue).map(([value, label]) => ({ value, label }));
-}
 
 /** Shows the filter that a link from a person's page sets. */
 function PersonFilterBanner({ membershipId }: { membershipId: string }): ReactElement {
@@ -40,12 +36,9 @@ function PersonFilterBanner({ membershipId }: { membershipId: string }): ReactEl
 
 export function AccessLogFilters(): ReactElement {
   const optionsQuery = useAccessLogOptions(useCommunity().id);
-  const membershipId = useSearchParams().get('membershipId');
+  const membershipId = useSearchParam('membershipId');
   const { doors = [], units = [] } = optionsQuery.data ?? {};
-  const doorOptions = doors.map(({ id, name, isRetired }) => ({
-    value: id,
-    label: isRetired ? `${name} (retired)` : name,
-  }));
+  const doorOptions = doors.map(toRecordOption);
   const unitOptions = units.map((unit) => ({ value: unit.id, label: formatUnitName(unit) }));
 
   return (

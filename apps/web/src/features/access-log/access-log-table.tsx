@@ -15,16 +15,14 @@ import { formatDateTime } from '@foyer/contracts/time-format';
 import { Button } from '@foyer/web-ui/button';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import { Camera, ScrollText, SearchX } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { QueryTable } from '../../components/query-table';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { VisitPhotoDialog } from '../entry-photos/visit-photo-dialog';
 import { formatLogTotal } from '../logs/format-log-total';
 import { hasFilterValues } from '../logs/use-log-filter';
 import { useCommunity } from '../portal/community-context';
-import { getDeviceHref } from '../portal/portal-hrefs';
-import { PersonLink, PortalLink, UnitLink } from '../portal/portal-link';
+import { DeviceLink, PersonLink, UnitLink } from '../portal/portal-link';
 
 const EMPTY_LOG = {
   icon: ScrollText,
@@ -91,7 +89,7 @@ function PhotoButton({ visitId }: { visitId: string }): ReactElement {
 export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactElement {
   const community = useCommunity();
   const logQuery = useAccessLog(community.id, filter);
-  const openVisitId = useSearchParams().get('photo');
+  const openVisitId = useSearchParam('photo');
   const visitIds = new Set(logQuery.data?.flatMap(({ visitId }) => visitId ?? []));
 
   return (
@@ -120,9 +118,7 @@ export function AccessLogTable({ filter }: { filter: AccessLogFilter }): ReactEl
           },
           {
             header: 'Door',
-            renderCell: ({ doorId, doorName }) => (
-              <PortalLink href={getDeviceHref(doorId)}>{doorName}</PortalLink>
-            ),
+            renderCell: ({ doorId, doorName }) => <DeviceLink id={doorId} name={doorName} />,
           },
           { header: 'Method', className: 'whitespace-nowrap', renderCell: describeAccessMethod },
           {

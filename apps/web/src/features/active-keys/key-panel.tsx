@@ -1,18 +1,15 @@
 import { useRevokeActiveKey } from '@foyer/api-client/active-keys';
 import { useDoors } from '@foyer/api-client/doors';
-import { KEY_STATE_CHIPS } from '@foyer/contracts/key-state';
 import { describeKeyLimits } from '@foyer/contracts/key-text';
 import type { ActiveKey } from '@foyer/contracts/keys';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
-import { IconCircle } from '@foyer/web-ui/icon-circle';
-import { StateChip } from '@foyer/web-ui/state-chip';
-import { DoorOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
+import { DoorLinks } from '../portal/portal-link';
+import { IssuerLink, KeyChip, KeyUnitLink } from './key-cells';
 
 interface KeyPanelProps {
   sharedKey: ActiveKey;
@@ -23,8 +20,7 @@ export function KeyPanel({ sharedKey, onClose }: KeyPanelProps): ReactElement {
   const { timezone } = useCommunity();
   const doorsQuery = useDoors(sharedKey.communityId);
   const revokeKey = useRevokeActiveKey(sharedKey);
-  const { holderName, issuerName, unitLabel, unitBuilding, doorIds } = sharedKey;
-  const chip = KEY_STATE_CHIPS[sharedKey.state];
+  const { holderName, issuerName, doorIds } = sharedKey;
 
   return (
     <DetailPanel
@@ -43,9 +39,9 @@ export function KeyPanel({ sharedKey, onClose }: KeyPanelProps): ReactElement {
     >
       <DetailList
         items={[
-          { label: 'Status', value: <StateChip tone={chip.tone}>{chip.label}</StateChip> },
-          { label: 'Shared by', value: issuerName },
-          { label: 'Unit', value: formatUnitName({ label: unitLabel, building: unitBuilding }) },
+          { label: 'Status', value: <KeyChip sharedKey={sharedKey} /> },
+          { label: 'Shared by', value: <IssuerLink sharedKey={sharedKey} /> },
+          { label: 'Unit', value: <KeyUnitLink sharedKey={sharedKey} /> },
           { label: 'Created', value: formatDateTime(sharedKey.createdAt, timezone) },
           { label: 'Starts', value: formatDateTime(sharedKey.startsAt, timezone) },
           { label: 'Ends', value: formatDateTime(sharedKey.endsAt, timezone) },
@@ -55,16 +51,9 @@ export function KeyPanel({ sharedKey, onClose }: KeyPanelProps): ReactElement {
       <DetailSection title="Doors">
         <QueryView query={doorsQuery}>
           {(doors) => (
-            <ul className="space-y-3">
-              {doors
-                .filter((door) => doorIds.includes(door.id))
-                .map((door) => (
-                  <li key={door.id} className="flex items-center gap-3 font-semibold">
-                    <IconCircle icon={DoorOpen} className="size-9" />
-                    <span className="min-w-0">{door.name}</span>
-                  </li>
-                ))}
-            </ul>
+            <p>
+              <DoorLinks doors={doors.filter(({ id }) => doorIds.includes(id))} />
+            </p>
           )}
         </QueryView>
       </DetailSection>

@@ -4,13 +4,13 @@ import { useApiKeys, useRevokeApiKey } from '@foyer/api-client/api-keys';
 import type { ApiKey } from '@foyer/contracts/api-keys';
 import { formatTimeAgo } from '@foyer/contracts/time-format';
 import { ROLE_LABELS } from '@foyer/contracts/users';
-import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { Plug, Plus } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryTable } from '../../components/query-table';
 import { useCommunity } from '../portal/community-context';
 import { CreateApiKeyDialog } from './create-api-key-dialog';
@@ -31,7 +31,6 @@ function RevokeButton({ apiKey }: { apiKey: ApiKey }): ReactElement {
 export function ApiKeysPage(): ReactElement {
   const community = useCommunity();
   const query = useApiKeys(community.id);
-  const [isCreating, setIsCreating] = useState(false);
 
   const columns: TableColumn<ApiKey>[] = [
     { header: 'Name', stackedAs: 'title', renderCell: (apiKey) => apiKey.name },
@@ -62,9 +61,13 @@ export function ApiKeysPage(): ReactElement {
         title="API keys"
         description="Let your property system send its roster. A key opens no door and moves nobody out."
         actions={
-          <Button icon={<Plus aria-hidden />} onClick={() => setIsCreating(true)}>
+          <DialogButton
+            variant="primary"
+            icon={<Plus aria-hidden />}
+            renderDialog={(onClose) => <CreateApiKeyDialog onClose={onClose} />}
+          >
             Create key
-          </Button>
+          </DialogButton>
         }
       />
       <QueryTable
@@ -77,7 +80,6 @@ export function ApiKeysPage(): ReactElement {
           message: 'Create one, and give it to whoever looks after your property system.',
         }}
       />
-      {isCreating && <CreateApiKeyDialog onClose={() => setIsCreating(false)} />}
     </>
   );
 }

@@ -10,12 +10,12 @@ import { useApiForm } from '../../components/use-api-form';
 import { canUsePortal } from '../portal/portal-access';
 import { AuthLayout } from './auth-layout';
 
-interface NonManagerScreenProps {
+interface NonStaffScreenProps {
   user: User;
   onSignOut: () => void;
 }
 
-export function NonManagerScreen({ user, onSignOut }: NonManagerScreenProps): ReactElement {
+export function NonStaffScreen({ user, onSignOut }: NonStaffScreenProps): ReactElement {
   const acceptInvite = useAcceptInvite();
   const { formProps, registerField } = useApiForm({
     schema: acceptInviteSchema,

@@ -1,34 +1,30 @@
 import { useBuildings } from '@foyer/api-client/buildings';
 import type { Building } from '@foyer/contracts/buildings';
-import { Button } from '@foyer/web-ui/button';
 import { DetailPanel } from '@foyer/web-ui/detail-panel';
 import { EmptyState } from '@foyer/web-ui/empty-state';
 import { Building2, Pencil } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryView } from '../../components/query-view';
 import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
 import { RenameBuildingDialog } from './rename-building-dialog';
 
 function BuildingItem({ building }: { building: Building }): ReactElement {
-  const [isRenaming, setIsRenaming] = useState(false);
   return (
     <li className="flex flex-wrap items-center gap-3 rounded-panel border py-3 pr-2 pl-4">
       <div className="min-w-0 flex-1 basis-[8em]">
         <p className="font-semibold">{building.name}</p>
         <p className="text-sm text-text-muted">{formatCount(building.unitCount, 'unit')}</p>
       </div>
-      <Button
+      <DialogButton
         variant="ghost"
         icon={<Pencil aria-hidden />}
         aria-label={`Rename ${building.name}`}
-        onClick={() => setIsRenaming(true)}
+        renderDialog={(onClose) => <RenameBuildingDialog building={building} onClose={onClose} />}
       >
         Rename
-      </Button>
-      {isRenaming && (
-        <RenameBuildingDialog building={building} onClose={() => setIsRenaming(false)} />
-      )}
+      </DialogButton>
     </li>
   );
 }

@@ -4,13 +4,13 @@ import type { IncomingCall } from '@foyer/contracts/visits';
 import type { Tone } from '@foyer/design-tokens';
 import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
 import type { ReactElement } from 'react';
-import type { DoorAttempt } from '../visits/use-door-attempt';
+import type { UnlockAttempt } from '../../components/use-unlock-attempt';
 import type { CallMediaControls } from './use-call-media';
 
 interface CallMessageProps extends Pick<CallMediaControls, 'audio'> {
   call: IncomingCall;
   waitingCall: IncomingCall | undefined;
-  door: DoorAttempt | undefined;
+  door: UnlockAttempt | undefined;
   failureReason?: string;
   sentReply?: CallReply;
 }
@@ -25,7 +25,7 @@ function findMessage({
 }: CallMessageProps): [Tone, string] | null {
   if (door?.status === 'open') return ['success', i18n.t('Your visitor can come in')];
   if (failureReason) return ['danger', failureReason];
-  if (door?.status === 'failed') return ['danger', door.reason];
+  if (door?.failure) return ['danger', door.failure.reason];
   if (waitingCall) {
     return [
       'info',

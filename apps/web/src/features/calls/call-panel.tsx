@@ -6,7 +6,8 @@ import { PressGuard } from '@foyer/web-ui/press-guard';
 import { useLingui } from '@lingui/react';
 import { DoorOpen, LockOpen, Mic, MicOff, Phone, PhoneOff } from 'lucide-react';
 import { type ReactElement, useState, useTransition } from 'react';
-import { type UnlockSender, useDoorAttempt } from '../visits/use-door-attempt';
+import type { UnlockSender } from '../../components/use-unlock-attempt';
+import { useUnlockAttempt } from '../../components/use-unlock-attempt';
 import { CallMessage } from './call-message';
 import { CallPicture } from './call-picture';
 import { RoundButton } from './round-button';
@@ -48,7 +49,7 @@ export function CallPanel({
 }: CallPanelProps): ReactElement {
   const { i18n } = useLingui();
   const media = useCallMedia(call, socket);
-  const { attempt: door, unlockDoor, clearAttempt } = useDoorAttempt();
+  const { attempt: door, unlockDoor, clearAttempt } = useUnlockAttempt();
   const [isAccepting, startAccepting] = useTransition();
   const [result, setResult] = useState<{ sentReply?: CallReply; failureReason?: string }>({});
   const isDoorOpen = door?.status === 'open';
@@ -63,7 +64,7 @@ export function CallPanel({
   }
 
   function handleReply(reply: CallReply): void {
-    if (door?.status === 'failed') clearAttempt();
+    if (door?.failure) clearAttempt();
     requests.sendReply(reply).then(() => setResult({ sentReply: reply }), showFailure);
   }
 

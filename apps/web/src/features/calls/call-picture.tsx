@@ -1,27 +1,10 @@
 import { useLingui } from '@lingui/react';
 import { UserRound } from 'lucide-react';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { StreamVideo } from '../../components/stream-video';
 
 const FULL_SIZE_CLASSES = 'absolute inset-0 size-full object-contain';
 const INSET_CLASSES = 'absolute right-2 bottom-2 w-1/5 rounded-small border-2 border-on-overlay';
-
-function LiveVideo({ stream }: { stream: MediaStream }): ReactElement {
-  const { i18n } = useLingui();
-  const videoRef = useRef<HTMLVideoElement>(null);
-  useEffect(() => {
-    if (videoRef.current) videoRef.current.srcObject = stream;
-  }, [stream]);
-  return (
-    <video
-      ref={videoRef}
-      aria-label={i18n.t('Live video')}
-      autoPlay
-      muted
-      playsInline
-      className={FULL_SIZE_CLASSES}
-    />
-  );
-}
 
 interface CallPictureProps {
   photoUrl: string | null;
@@ -34,7 +17,13 @@ export function CallPicture({ photoUrl, videoStream }: CallPictureProps): ReactE
   return (
     <div className="relative grid min-h-40 flex-1 place-items-center overflow-hidden rounded-card bg-surface">
       {!photoUrl && !videoStream && <UserRound aria-hidden className="size-16 text-text-muted" />}
-      {videoStream && <LiveVideo stream={videoStream} />}
+      {videoStream && (
+        <StreamVideo
+          stream={videoStream}
+          label={i18n.t('Live video')}
+          className={FULL_SIZE_CLASSES}
+        />
+      )}
       {photoUrl && (
         <img
           src={photoUrl}

@@ -61,8 +61,8 @@ export function OfficeCalls({ socket }: { socket: CallSocket }): ReactElement {
     const { activeCalls } = await fetchUserCalls(api);
     const officeCalls = activeCalls.filter(({ kind }) => kind === 'office').reverse();
     for (const { visit } of officeCalls) {
-      const isNoticed = visit.callState === 'ringing' && document.hasFocus();
-      if (isNoticed) socket.emit('call:ringing', { visitId: visit.id });
+      const isAttended = visit.callState === 'ringing' && document.hasFocus();
+      if (isAttended) socket.emit('call:ringing', { visitId: visit.id });
     }
     return officeCalls;
   }

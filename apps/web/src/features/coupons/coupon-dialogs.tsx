@@ -1,4 +1,9 @@
-import { matchesCouponInput, useCreateCoupon, useUpdateCoupon } from '@foyer/api-client/coupons';
+import {
+  matchesCouponInput,
+  useCoupon,
+  useCreateCoupon,
+  useUpdateCoupon,
+} from '@foyer/api-client/coupons';
 import type { Coupon, CreateCouponInput, UpdateCouponInput } from '@foyer/contracts/coupons';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
 import { couponFormSchema, getCouponFormValues } from '@foyer/contracts/perk-forms';
@@ -9,6 +14,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
 import { LocalTimeField } from '../../components/local-time-field';
+import { RecordDialog } from '../../components/record-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { PictureField } from '../photos/picture-field';
@@ -88,7 +94,7 @@ export function NewCouponDialog({ onClose }: { onClose: () => void }): ReactElem
   return <CouponDialog onSubmit={createCoupon} onClose={onClose} />;
 }
 
-export function EditCouponDialog({
+function LoadedCouponDialog({
   coupon,
   onClose,
 }: {
@@ -102,5 +108,24 @@ export function EditCouponDialog({
       onSubmit={async (_input, changes) => changes && updateCoupon.mutateAsync(changes)}
       onClose={onClose}
     />
+  );
+}
+
+interface EditCouponDialogProps {
+  couponId: string;
+  listedRow: Coupon | undefined;
+  onClose: () => void;
+}
+
+export function EditCouponDialog({
+  couponId,
+  listedRow,
+  onClose,
+}: EditCouponDialogProps): ReactElement {
+  const query = useCoupon(useCommunity().id, couponId);
+  return (
+    <RecordDialog title="Edit coupon" query={query} listedRow={listedRow} onClose={onClose}>
+      {(coupon) => <LoadedCouponDialog coupon={coupon} onClose={onClose} />}
+    </RecordDialog>
   );
 }

@@ -1,18 +1,29 @@
 import { useCoupons, useRemoveCoupon } from '@foyer/api-client/coupons';
-import { isCouponExpired } from '@foyer/contracts/coupons';
+import type { CouponSort } from '@foyer/contracts/coupons';
+import { COUPON_SORTS, isCouponExpired } from '@foyer/contracts/coupons';
 import { COUPON_REMOVAL_TEXT } from '@foyer/contracts/perk-text';
 import { formatPoints } from '@foyer/contracts/points';
 import { formatDateTime } from '@foyer/contracts/time-format';
+import { Button } from '@foyer/web-ui/button';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import { Plus, Tags } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DialogButton } from '../../components/dialog-button';
+import { FilterBar, SortSelect } from '../../components/filter-bar';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useEnumSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
-import { PerkActions, PerkTitle } from '../perks/perk-cells';
-import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
+import { PerkActions } from '../perks/perk-cells';
+import { NO_MATCHES, PerkSearchFilter } from '../perks/perk-search';
+import { PictureTitle } from '../photos/picture';
 import { useCommunity } from '../portal/community-context';
 import { EditCouponDialog, NewCouponDialog } from './coupon-dialogs';
+
+const SORT_LABELS: Record<CouponSort, string> = {
+  newest: 'Newest first',
+  earliest_expiry: 'Earliest expiry first',
+  most_used: 'Most used first',
+  business: 'By business',
+};
 
 const EMPTY_STATE = {
   icon: Tags,
@@ -20,24 +31,31 @@ const EMPTY_STATE = {
   message: 'Share an offer from a local business with your residents.',
 };
 
+function closeDialog(): void {
+  setSearchParam('coupon', '');
+}
+
 export function CouponsTable(): ReactElement {
   const community = useCommunity();
-  const search = usePerkSearch();
-  const couponsQuery = useCoupons(community.id, 'all', search);
+  const search = useSearchParam('search');
+  const sort = useEnumSearchParam('sort', COUPON_SORTS);
+  const selectedId = useSearchParam('coupon');
+  const couponsQuery = useCoupons(community.id, 'all', { search, sort });
   const removeCoupon = useRemoveCoupon(community.id);
 
   return (
     <>
-      <PerkSearchBar placeholder="Business or offer">
-        <DialogButton
-          variant="primary"
+      <FilterBar>
+        <PerkSearchFilter placeholder="Business or offer" />
+        <SortSelect value={sort} labels={SORT_LABELS} />
+        <Button
           icon={<Plus aria-hidden />}
           className="sm:ml-auto"
-          renderDialog={(onClose) => <NewCouponDialog onClose={onClose} />}
+          onClick={() => setSearchParam('coupon', 'new')}
         >
           New coupon
-        </DialogButton>
-      </PerkSearchBar>
+        </Button>
+      </FilterBar>
       <QueryTable
         label="Coupons"
         query={couponsQuery}
@@ -48,7 +66,12 @@ export function CouponsTable(): ReactElement {
             header: 'Offer',
             stackedAs: 'title',
             renderCell: (coupon) => (
-              <PerkTitle perk={coupon} icon={Tags} subtitle={coupon.businessName} />
+              <PictureTitle
+                picture={coupon.picture}
+                title={coupon.title}
+                icon={Tags}
+                subtitle={coupon.businessName}
+              />
             ),
           },
           {
@@ -70,15 +93,21 @@ export function CouponsTable(): ReactElement {
               <PerkActions
                 title={coupon.title}
                 removalText={COUPON_REMOVAL_TEXT}
-                renderEditDialog={(onClose) => (
-                  <EditCouponDialog coupon={coupon} onClose={onClose} />
-                )}
+                onEdit={() => setSearchParam('coupon', coupon.id)}
                 onRemove={() => removeCoupon.mutateAsync(coupon.id)}
               />
             ),
           },
         ]}
       />
+      {selectedId === 'new' && <NewCouponDialog onClose={closeDialog} />}
+      {selectedId && selectedId !== 'new' && (
+        <EditCouponDialog
+          couponId={selectedId}
+          listedRow={couponsQuery.data?.find(({ id }) => id === selectedId)}
+          onClose={closeDialog}
+        />
+      )}
     </>
   );
 }

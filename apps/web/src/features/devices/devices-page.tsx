@@ -2,13 +2,12 @@
 
 import { useCreateDoor } from '@foyer/api-client/door-management';
 import { OFFLINE_ALERT_DELAY_MINUTES } from '@foyer/contracts/device-alerts';
-import { Button } from '@foyer/web-ui/button';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { ArrowUpDown, Plus, ShieldAlert } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryView } from '../../components/query-view';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { LockdownBanner } from '../door-rules/lockdown-banner';
 import { LockdownDialog } from '../door-rules/lockdown-dialog';
 import { useCommunity } from '../portal/community-context';
@@ -20,22 +19,24 @@ import { AddKioskDialog } from './kiosk-form-dialogs';
 import { KioskPanel } from './kiosk-panel';
 import { useDevices } from './use-devices';
 
+function selectDevice({ id }: { id: string }): void {
+  setSearchParam('device', id);
+}
+
+function closePanel(): void {
+  setSearchParam('device', '');
+}
+
 export function DevicesPage(): ReactElement {
   const devicesQuery = useDevices();
   const createDoor = useCreateDoor(useCommunity().id);
-  const [openForm, setOpenForm] = useState<'door' | 'kiosk' | 'order' | 'lockdown' | null>(null);
-  const selectedId = useSearchParams().get('device');
-  const closePanel = (): void => setSearchParam('device', '');
+
+  const selectedId = useSearchParam('device');
 
   const { doors = [], kiosks = [] } = devicesQuery.data ?? {};
   const doorsWithoutKiosk = doors.filter((door) => door.kioskId === null);
   const selectedDoor = doors.find(({ id }) => id === selectedId);
   const selectedKiosk = kiosks.find(({ id }) => id === selectedId);
-
-  function selectDevice({ id }: { id: string }): void {
-    setOpenForm(null);
-    setSearchParam('device', id);
-  }
 
   return (
     <>
@@ -44,33 +45,46 @@ export function DevicesPage(): ReactElement {
         description={`Status is live. Managers are notified when a device has been offline for ${OFFLINE_ALERT_DELAY_MINUTES} minutes.`}
         actions={
           <>
-            <Button
+            <DialogButton
               variant="danger"
               icon={<ShieldAlert aria-hidden />}
               disabled={doors.length === 0}
-              onClick={() => setOpenForm('lockdown')}
+              renderDialog={(onClose) => <LockdownDialog onClose={onClose} />}
             >
               Lock down all
-            </Button>
-            <Button
-              variant="secondary"
+            </DialogButton>
+            <DialogButton
               icon={<ArrowUpDown aria-hidden />}
               disabled={doors.length < 2}
-              onClick={() => setOpenForm('order')}
+              renderDialog={(onClose) => <DoorOrderDialog doors={doors} onClose={onClose} />}
             >
               Reorder
-            </Button>
-            <Button
-              variant="secondary"
+            </DialogButton>
+            <DialogButton
               icon={<Plus aria-hidden />}
               disabled={doorsWithoutKiosk.length === 0}
-              onClick={() => setOpenForm('kiosk')}
+              renderDialog={(onClose) => (
+                <AddKioskDialog
+                  doors={doorsWithoutKiosk}
+                  onCreated={selectDevice}
+                  onClose={onClose}
+                />
+              )}
             >
               Add kiosk
-            </Button>
-            <Button icon={<Plus aria-hidden />} onClick={() => setOpenForm('door')}>
+            </DialogButton>
+            <DialogButton
+              icon={<Plus aria-hidden />}
+              variant="primary"
+              renderDialog={(onClose) => (
+                <DoorFormDialog
+                  onSubmit={async (input) => selectDevice(await createDoor.mutateAsync(input))}
+                  onClose={onClose}
+                />
+              )}
+            >
               Add door
-            </Button>
+            </DialogButton>
           </>
         }
       />
@@ -83,21 +97,6 @@ export function DevicesPage(): ReactElement {
           </>
         )}
       </QueryView>
-      {openForm === 'door' && (
-        <DoorFormDialog
-          onSubmit={async (input) => selectDevice(await createDoor.mutateAsync(input))}
-          onClose={() => setOpenForm(null)}
-        />
-      )}
-      {openForm === 'kiosk' && (
-        <AddKioskDialog
-          doors={doorsWithoutKiosk}
-          onCreated={selectDevice}
-          onClose={() => setOpenForm(null)}
-        />
-      )}
-      {openForm === 'order' && <DoorOrderDialog doors={doors} onClose={() => setOpenForm(null)} />}
-      {openForm === 'lockdown' && <LockdownDialog onClose={() => setOpenForm(null)} />}
       {selectedDoor && <DoorPanel door={selectedDoor} onClose={closePanel} />}
       {selectedKiosk && (
         <KioskPanel

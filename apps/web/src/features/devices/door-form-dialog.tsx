@@ -1,4 +1,3 @@
-import { DOOR_AUDIENCES } from '@foyer/contracts/door-access';
 import { DOOR_KINDS } from '@foyer/contracts/door-settings';
 import {
   type CreateDoorInput,
@@ -12,13 +11,13 @@ import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
+import { toOptions } from '../../components/options';
 import { useApiForm } from '../../components/use-api-form';
 import { BuildingField } from '../buildings/building-field';
 import { AUDIENCE_LABELS } from './door-audience';
 import { DOOR_KIND_APPEARANCES } from './door-kinds';
 import { DuplicateNameWarning } from './duplicate-name-warning';
 
-const AUDIENCE_OPTIONS = DOOR_AUDIENCES.map((value) => ({ value, label: AUDIENCE_LABELS[value] }));
 const KIND_OPTIONS = DOOR_KINDS.map((value) => ({
   value,
   label: DOOR_KIND_APPEARANCES[value].label,
@@ -41,7 +40,7 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
       audience: door?.audience ?? 'all_residents',
       building: door?.building ?? '',
     },
-    onSubmit,
+    onSubmit: (input, changes) => onSubmit(input, changes).then(onClose),
   });
   const { field: buildingField, fieldState: buildingState } = useController({
     control: form.control,
@@ -77,7 +76,7 @@ export function DoorFormDialog({ door, onSubmit, onClose }: DoorFormDialogProps)
             ? 'A change also applies to keys already shared and to Bluetooth unlocking.'
             : 'Managers may open every door.'
         }
-        options={AUDIENCE_OPTIONS}
+        options={toOptions(AUDIENCE_LABELS)}
         {...registerField('audience')}
       />
       {audience === 'building' && (

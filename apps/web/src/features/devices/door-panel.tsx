@@ -5,10 +5,10 @@ import {
 } from '@foyer/api-client/door-management';
 import type { Door } from '@foyer/contracts/doors';
 import { Banner } from '@foyer/web-ui/banner';
-import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DialogButton } from '../../components/dialog-button';
 import { DoorHoursSection } from '../door-rules/door-hours-section';
 import { DoorModeSection } from '../door-rules/door-mode-section';
 import { ControllerProblems } from './controller-problems';
@@ -44,8 +44,8 @@ function RetireDoorButton({ door }: { door: Door }): ReactElement {
 export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }): ReactElement {
   const createCode = useCreateDoorPairingCode(door);
   const unpairMutation = useUnpairController(door);
-  const [isEditing, setIsEditing] = useState(false);
-  const saveDoor = useSaveDoor(door, () => setIsEditing(false));
+
+  const saveDoor = useSaveDoor(door);
 
   return (
     <DetailPanel
@@ -54,9 +54,17 @@ export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }
       footer={
         <>
           <RetireDoorButton door={door} />
-          <Button variant="secondary" onClick={() => setIsEditing(true)}>
+          <DialogButton
+            renderDialog={(closeDialog) => (
+              <DoorFormDialog
+                door={door}
+                onSubmit={(_input, changes) => saveDoor(changes)}
+                onClose={closeDialog}
+              />
+            )}
+          >
             Edit door
-          </Button>
+          </DialogButton>
         </>
       }
     >
@@ -89,13 +97,6 @@ export function DoorPanel({ door, onClose }: { door: Door; onClose: () => void }
       {door.isContinuousDuty && <DoorHoursSection door={door} setting="holdOpenHours" />}
       <LockSection door={door} />
       {door.controller && <TestUnlockSection door={door} />}
-      {isEditing && (
-        <DoorFormDialog
-          door={door}
-          onSubmit={(_input, changes) => saveDoor(changes)}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
     </DetailPanel>
   );
 }

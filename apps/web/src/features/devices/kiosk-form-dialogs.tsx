@@ -8,6 +8,7 @@ import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
+import { toRecordOption } from '../../components/options';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
 import { DuplicateNameWarning } from './duplicate-name-warning';
@@ -40,7 +41,10 @@ export function AddKioskDialog({ doors, onCreated, onClose }: AddKioskDialogProp
   const { form, formProps, registerField } = useApiForm({
     schema: createKioskSchema,
     defaultValues: { name: '', doorId: doors[0]?.id, afterHoursPhone: '', isKeypadOnly: false },
-    onSubmit: async (input) => onCreated(await createKiosk.mutateAsync(input)),
+    onSubmit: async (input) => {
+      onCreated(await createKiosk.mutateAsync(input));
+      onClose();
+    },
   });
   const kioskName = useWatch({ control: form.control, name: 'name' });
 
@@ -51,7 +55,7 @@ export function AddKioskDialog({ doors, onCreated, onClose }: AddKioskDialogProp
       <Select
         label="Door"
         hint="Residents open this door during a call."
-        options={doors.map(({ id, name }) => ({ value: id, label: name }))}
+        options={doors.map(toRecordOption)}
         {...registerField('doorId')}
       />
       <TextField {...PHONE_FIELD_PROPS} {...registerField('afterHoursPhone')} />

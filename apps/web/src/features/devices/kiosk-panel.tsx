@@ -6,10 +6,11 @@ import {
 import type { Door } from '@foyer/contracts/doors';
 import type { Kiosk } from '@foyer/contracts/kiosks';
 import { Banner } from '@foyer/web-ui/banner';
-import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel } from '@foyer/web-ui/detail-panel';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { DialogButton } from '../../components/dialog-button';
+import { DeviceLink } from '../portal/portal-link';
 import { getKioskStatus, isMicrophoneMissing } from './device-status';
 import { EditKioskDialog } from './kiosk-form-dialogs';
 import { PairingSection } from './pairing-section';
@@ -24,7 +25,6 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
   const retireKiosk = useRetireKiosk(kiosk);
   const createCode = useCreateKioskPairingCode(kiosk);
   const unpairMutation = useUnpairKiosk(kiosk);
-  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <DetailPanel
@@ -40,9 +40,11 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
             successMessage={`${kiosk.name} retired`}
             onConfirm={retireKiosk.mutateAsync}
           />
-          <Button variant="secondary" onClick={() => setIsEditing(true)}>
+          <DialogButton
+            renderDialog={(closeDialog) => <EditKioskDialog kiosk={kiosk} onClose={closeDialog} />}
+          >
             Edit
-          </Button>
+          </DialogButton>
         </>
       }
     >
@@ -53,7 +55,7 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
       )}
       <DetailList
         items={[
-          { label: 'Door', value: door?.name },
+          { label: 'Door', value: door && <DeviceLink id={door.id} name={door.name} /> },
           { label: 'Offers', value: kiosk.isKeypadOnly ? 'PINs only' : 'Calls and PINs' },
           { label: 'After-hours number', value: kiosk.afterHoursPhone || 'None' },
         ]}
@@ -70,7 +72,6 @@ export function KioskPanel({ kiosk, door, onClose }: KioskPanelProps): ReactElem
         createCode={createCode}
         unpair={unpairMutation}
       />
-      {isEditing && <EditKioskDialog kiosk={kiosk} onClose={() => setIsEditing(false)} />}
     </DetailPanel>
   );
 }

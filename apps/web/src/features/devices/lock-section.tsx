@@ -1,19 +1,21 @@
 import type { Door } from '@foyer/contracts/doors';
-import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailSection } from '@foyer/web-ui/detail-panel';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { formatCount } from '../../components/text-format';
 import { LockSettingsDialog } from './lock-settings-dialog';
 
 export function LockSection({ door }: { door: Door }): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
   return (
     <DetailSection
       title="Lock"
       action={
-        <Button variant="ghost" onClick={() => setIsEditing(true)}>
+        <DialogButton
+          variant="ghost"
+          renderDialog={(onClose) => <LockSettingsDialog door={door} onClose={onClose} />}
+        >
           Edit lock
-        </Button>
+        </DialogButton>
       }
     >
       <DetailList
@@ -29,7 +31,6 @@ export function LockSection({ door }: { door: Door }): ReactElement {
           },
         ]}
       />
-      {isEditing && <LockSettingsDialog door={door} onClose={() => setIsEditing(false)} />}
     </DetailSection>
   );
 }

@@ -27,7 +27,7 @@ interface LockSettingsDialogProps {
 }
 
 export function LockSettingsDialog({ door, onClose }: LockSettingsDialogProps): ReactElement {
-  const saveDoor = useSaveDoor(door, onClose);
+  const saveDoor = useSaveDoor(door);
   const { form, formProps, registerField } = useApiForm({
     schema: lockFormSchema,
     defaultValues: {
@@ -36,7 +36,7 @@ export function LockSettingsDialog({ door, onClose }: LockSettingsDialogProps): 
       hasSensor: door.hasSensor,
       maxOpenSeconds: String(door.maxOpenSeconds),
     },
-    onSubmit: (_input, changes) => saveDoor(changes),
+    onSubmit: (_input, changes) => saveDoor(changes).then(onClose),
   });
   const { errors } = form.formState;
   const { field: dutyField } = useController({ control: form.control, name: 'isContinuousDuty' });

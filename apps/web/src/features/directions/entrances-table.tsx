@@ -1,10 +1,10 @@
 import { useDeleteEntrance } from '@foyer/api-client/community-map';
 import { formatCoordinates } from '@foyer/contracts/coordinates-text';
-import { Button } from '@foyer/web-ui/button';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Table } from '@foyer/web-ui/table';
 import { MapPin } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { EntranceDialog } from './entrance-dialog';
 import { RemoveButton } from './remove-button';
 import type { SiteDoor, SitePlan } from './site-plan';
@@ -16,27 +16,26 @@ interface EntranceActionsProps {
 
 function EntranceActions({ door, mapboxToken }: EntranceActionsProps): ReactElement {
   const deleteEntrance = useDeleteEntrance(door.communityId);
-  const [isEditing, setIsEditing] = useState(false);
+
   const editLabel = door.entrance ? 'Edit location' : 'Set location';
   return (
     <div className="flex items-center gap-1 stacked:-mx-1 stacked:-my-2.5">
-      <Button
+      <DialogButton
         variant="ghost"
         className="stacked:px-1"
         aria-label={`${editLabel} of ${door.name}`}
-        onClick={() => setIsEditing(true)}
+        renderDialog={(onClose) => (
+          <EntranceDialog door={door} mapboxToken={mapboxToken} onClose={onClose} />
+        )}
       >
         {editLabel}
-      </Button>
+      </DialogButton>
       {door.entrance && (
         <RemoveButton
           subject={`the location of ${door.name}`}
           description="Directions will no longer start at this door. The door itself keeps working."
           onConfirm={() => deleteEntrance.mutateAsync(door.id)}
         />
-      )}
-      {isEditing && (
-        <EntranceDialog door={door} mapboxToken={mapboxToken} onClose={() => setIsEditing(false)} />
       )}
     </div>
   );

@@ -1,8 +1,8 @@
 import { useDeleteBuildingRoute } from '@foyer/api-client/community-map';
-import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { RouteOff } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { useCommunity } from '../portal/community-context';
 import { RemoveButton } from './remove-button';
 import { RouteDiagram } from './route-diagram';
@@ -21,7 +21,7 @@ function describeRoute({ hasUnits, route }: SiteBuilding): string {
 
 export function RouteCard({ building, plan }: RouteCardProps): ReactElement {
   const deleteRoute = useDeleteBuildingRoute(useCommunity().id);
-  const [isEditing, setIsEditing] = useState(false);
+
   const { title, route } = building;
   const editLabel = route ? 'Edit route' : 'Add route';
 
@@ -40,14 +40,16 @@ export function RouteCard({ building, plan }: RouteCardProps): ReactElement {
           <p className="text-sm text-text-muted">{describeRoute(building)}</p>
         </div>
         {building.hasUnits && (
-          <Button
+          <DialogButton
             variant="ghost"
             className="shrink-0"
             aria-label={`${editLabel} to ${title}`}
-            onClick={() => setIsEditing(true)}
+            renderDialog={(onClose) => (
+              <RouteDialog building={building} plan={plan} onClose={onClose} />
+            )}
           >
             {editLabel}
-          </Button>
+          </DialogButton>
         )}
         {route && (
           <RemoveButton
@@ -57,9 +59,6 @@ export function RouteCard({ building, plan }: RouteCardProps): ReactElement {
           />
         )}
       </div>
-      {isEditing && (
-        <RouteDialog building={building} plan={plan} onClose={() => setIsEditing(false)} />
-      )}
     </Card>
   );
 }

@@ -2,11 +2,11 @@ import { type Door, weeklyPeriodsSchema } from '@foyer/contracts/doors';
 import { formatWeeklyHours } from '@foyer/contracts/key-text';
 import { WEEKDAYS, type WeeklyHours } from '@foyer/contracts/weekly-hours';
 import { Banner } from '@foyer/web-ui/banner';
-import { Button } from '@foyer/web-ui/button';
 import { DetailSection } from '@foyer/web-ui/detail-panel';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { DialogButton } from '../../components/dialog-button';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useSaveDoor } from '../devices/use-save-door';
@@ -62,11 +62,11 @@ function DoorHoursDialog({
   onClose,
 }: DoorHoursProps & { onClose: () => void }): ReactElement {
   const { title, description, emptyText, newPeriod, toChanges } = CONTENT_BY_SETTING[setting];
-  const saveDoor = useSaveDoor(door, onClose);
+  const saveDoor = useSaveDoor(door);
   const { form, formProps } = useApiForm({
     schema: hoursFormSchema,
     defaultValues: { periods: door[setting] ?? [] },
-    onSubmit: ({ periods }, changes) => saveDoor(changes && toChanges(periods)),
+    onSubmit: ({ periods }, changes) => saveDoor(changes && toChanges(periods)).then(onClose),
   });
   const typedPeriods = weeklyPeriodsSchema.safeParse(
     useWatch({ control: form.control, name: 'periods' }),
@@ -89,22 +89,24 @@ function DoorHoursDialog({
 
 export function DoorHoursSection({ door, setting }: DoorHoursProps): ReactElement {
   const { title, editLabel, emptyText } = CONTENT_BY_SETTING[setting];
-  const [isEditing, setIsEditing] = useState(false);
+
   return (
     <DetailSection
       title={title}
       action={
-        <Button variant="ghost" onClick={() => setIsEditing(true)}>
+        <DialogButton
+          variant="ghost"
+          renderDialog={(onClose) => (
+            <DoorHoursDialog door={door} setting={setting} onClose={onClose} />
+          )}
+        >
           {editLabel}
-        </Button>
+        </DialogButton>
       }
     >
       <p className="whitespace-pre-line">
         {door[setting]?.map(formatWeeklyHours).join('\n') || emptyText}
       </p>
-      {isEditing && (
-        <DoorHoursDialog door={door} setting={setting} onClose={() => setIsEditing(false)} />
-      )}
     </DetailSection>
   );
 }

@@ -8,7 +8,7 @@ import { ChevronLeft, ChevronRight, Download } from 'lucide-react';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import type { PagingState } from '../../components/load-more-button';
 import { type QueryState, QueryView } from '../../components/query-view';
-import { useKeyDown } from '../kiosks/use-key-down';
+import { useKeyDown } from '../../components/use-key-down';
 import { useCommunity } from '../portal/community-context';
 import { EntryImage } from './entry-image';
 

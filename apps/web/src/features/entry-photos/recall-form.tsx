@@ -17,6 +17,7 @@ import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { Form } from '../../components/form';
 import { LocalTimeField } from '../../components/local-time-field';
+import { toRecordOption } from '../../components/options';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
 
@@ -43,10 +44,9 @@ export function RecallForm({ kiosks, initialFilter, onSubmit }: RecallFormProps)
     },
     onSubmit: async (filter) => onSubmit(includeLastMinute(filter)),
   });
-  const kioskOptions = kiosks.map(({ id, name, retiredAt }) => ({
-    value: id,
-    label: retiredAt ? `${name} (retired)` : name,
-  }));
+  const kioskOptions = kiosks.map(({ id, name, retiredAt }) =>
+    toRecordOption({ id, name, isRetired: retiredAt !== null }),
+  );
 
   return (
     <Form {...formProps}>

@@ -5,11 +5,12 @@ import { memberRecordSchema } from '@foyer/contracts/memberships';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
+import { formatLocalDateValue } from '../../components/local-time-field';
 import { formatPhone } from '../../components/text-format';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
 import { CallPhoneField, DirectoryCheckbox } from './member-fields';
-import { createMoveInSchema, formatMoveInValue, MoveInField } from './move-in-field';
+import { createMoveInSchema, MoveInField } from './move-in-field';
 
 interface MemberFormDialogProps {
   member: Member;
@@ -31,7 +32,7 @@ export function MemberFormDialog({
       nameOnRecord: member.displayName,
       callPhone: formatPhone(member.callPhone) ?? '',
       listedInDirectory: member.listedInDirectory,
-      startsAt: formatMoveInValue(member.startsAt, timezone),
+      startsAt: formatLocalDateValue(member.startsAt, timezone),
     },
     onSubmit: async (_input, changes) => {
       if (changes) await updateMember.mutateAsync(changes);

@@ -1,7 +1,7 @@
-import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
-import { TextField } from '@foyer/web-ui/text-field';
+import { createLocalTimeSchema } from '@foyer/contracts/local-time';
 import type { ComponentProps, ReactElement } from 'react';
 import * as z from 'zod';
+import { LocalDateField } from '../../components/local-time-field';
 
 /** Converts the value of MoveInField to the start of that day in `timeZone`, or to null. */
 export function createMoveInSchema(timeZone: string): z.ZodType<string | null, string> {
@@ -11,17 +11,11 @@ export function createMoveInSchema(timeZone: string): z.ZodType<string | null, s
     .pipe(createLocalTimeSchema(timeZone).nullable());
 }
 
-export function formatMoveInValue(startsAt: string | null | undefined, timeZone: string): string {
-  return startsAt ? formatLocalTime(startsAt, timeZone).replace(/T.*/, '') : '';
-}
-
 export function MoveInField(
-  fieldProps: Omit<ComponentProps<typeof TextField>, 'label'>,
+  fieldProps: Omit<ComponentProps<typeof LocalDateField>, 'label'>,
 ): ReactElement {
   return (
-    <TextField
-      type="date"
-      max="2999-12-31"
+    <LocalDateField
       label="Move-in date (optional)"
       hint="They can join earlier, but nothing opens or rings for them before this day."
       {...fieldProps}

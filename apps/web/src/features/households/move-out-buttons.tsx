@@ -66,7 +66,7 @@ export function PersonMoveOutButtons({
 export function HouseholdMoveOutButtons(scope: MoveOutScope): ReactElement | null {
   const people = [...scope.members, ...scope.expectedResidents];
   if (people.length < 2) return null;
-  const leaverCount = people.filter(({ endsAt }) => endsAt).length;
+  const scheduledCount = people.filter(({ endsAt }) => endsAt).length;
   return (
     <div className="flex flex-wrap gap-2 max-sm:*:grow">
       <DialogButton
@@ -77,7 +77,7 @@ export function HouseholdMoveOutButtons(scope: MoveOutScope): ReactElement | nul
       >
         Move household out
       </DialogButton>
-      {leaverCount > 1 && (
+      {scheduledCount > 1 && (
         <CancelButton
           label="Cancel all move-outs"
           title="Cancel every move-out from this unit?"

@@ -4,7 +4,7 @@ import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-t
 import { hasMovedIn } from '@foyer/contracts/membership-period';
 import { isStaffRole } from '@foyer/contracts/users';
 import { Banner } from '@foyer/web-ui/banner';
-import { Checkbox } from '@foyer/web-ui/checkbox';
+import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
 import { RadioGroup, type RadioOption } from '@foyer/web-ui/radio-group';
 import { toast } from '@foyer/web-ui/toaster';
@@ -15,6 +15,7 @@ import { Form } from '../../components/form';
 import { LocalTimeField } from '../../components/local-time-field';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
+import { formatTimeZoneNote } from '../portal/time-zone-note';
 import { formatNameWithDates } from './person-labels';
 
 const TIMING_OPTIONS: RadioOption[] = [
@@ -48,15 +49,17 @@ export function MoveOutDialog({
   const moveOut = useMoveOutHousehold(communityId, unitId);
   const people = [...members, ...expectedResidents];
   const scheduledEnd = people.find(({ endsAt }) => endsAt)?.endsAt;
-  const [chosenIds, setChosenIds] = useState(() => {
+  const [selectedIds, setSelectedIds] = useState(() => {
     // Someone who has yet to move in belongs to the next household.
     const occupants =
       people.length === 1 ? people : people.filter((person) => hasMovedIn(person, new Date()));
     return occupants.map(({ id }) => id);
   });
-  const listChosenIds = (group: { id: string }[]): string[] =>
-    group.map(({ id }) => id).filter((id) => chosenIds.includes(id));
-  const includesStaff = members.some(({ id, role }) => chosenIds.includes(id) && isStaffRole(role));
+  const includesStaff = members.some(
+    ({ id, role }) => selectedIds.includes(id) && isStaffRole(role),
+  );
+  const listSelectedIds = (group: { id: string }[]): string[] =>
+    group.map(({ id }) => id).filter((id) => selectedIds.includes(id));
 
   const { form, formProps, registerField } = useApiForm({
     schema: z.discriminatedUnion('timing', [
@@ -69,8 +72,8 @@ export function MoveOutDialog({
     },
     onSubmit: async ({ timing, endsAt }) => {
       await moveOut.mutateAsync({
-        membershipIds: listChosenIds(members),
-        residentIds: listChosenIds(expectedResidents),
+        membershipIds: listSelectedIds(members),
+        residentIds: listSelectedIds(expectedResidents),
         endsAt: timing === 'scheduled' ? endsAt : undefined,
       });
       toast.success(
@@ -81,33 +84,27 @@ export function MoveOutDialog({
   });
   const isScheduled = useWatch({ control: form.control, name: 'timing' }) === 'scheduled';
 
-  function setChosen(personId: string, isChosen: boolean): void {
-    setChosenIds(isChosen ? [...chosenIds, personId] : chosenIds.filter((id) => id !== personId));
-  }
-
   return (
     <ConfirmDialog
       title={title}
       description="Their doors, shared keys and kiosk calls end, and the unit’s letter stops working. Other people’s email invites stay valid."
       confirmLabel={isScheduled ? 'Schedule move-out' : 'Move out'}
-      isConfirmDisabled={listChosenIds(people).length === 0}
+      isConfirmDisabled={listSelectedIds(people).length === 0}
       isLoading={formProps.isSubmitting}
       onConfirm={formProps.onSubmit}
       onClose={onClose}
     >
       <Form {...formProps}>
         {people.length > 1 && (
-          <fieldset className="min-w-0">
-            <legend className="font-semibold text-sm">Who moves out</legend>
-            {people.map((person) => (
-              <Checkbox
-                key={person.id}
-                label={formatNameWithDates(person, timezone)}
-                checked={chosenIds.includes(person.id)}
-                onChange={(event) => setChosen(person.id, event.target.checked)}
-              />
-            ))}
-          </fieldset>
+          <CheckboxGroup
+            label="Who moves out"
+            options={people.map((person) => ({
+              value: person.id,
+              label: formatNameWithDates(person, timezone),
+            }))}
+            value={selectedIds}
+            onChange={setSelectedIds}
+          />
         )}
         {includesStaff && (
           <Banner>
@@ -118,7 +115,7 @@ export function MoveOutDialog({
         {isScheduled && (
           <LocalTimeField
             label="Access ends"
-            hint="In the community’s time zone."
+            hint={formatTimeZoneNote(timezone)}
             {...registerField('endsAt')}
           />
         )}

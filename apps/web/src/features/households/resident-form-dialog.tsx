@@ -4,10 +4,11 @@ import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
+import { formatLocalDateValue } from '../../components/local-time-field';
 import { useApiForm } from '../../components/use-api-form';
 import { LOCALE_OPTIONS } from '../languages/locale-options';
 import { useCommunity } from '../portal/community-context';
-import { createMoveInSchema, formatMoveInValue, MoveInField } from './move-in-field';
+import { createMoveInSchema, MoveInField } from './move-in-field';
 
 interface ResidentFormDialogProps {
   unitId: string;
@@ -31,7 +32,7 @@ export function ResidentFormDialog({
       email: resident?.email ?? '',
       phone: resident?.phone ?? '',
       locale: resident?.locale ?? null,
-      startsAt: formatMoveInValue(resident?.startsAt, timezone),
+      startsAt: formatLocalDateValue(resident?.startsAt, timezone),
     },
     onSubmit: async (input, changes) => {
       if (!resident) await addResident.mutateAsync(input);

@@ -5,20 +5,29 @@ import { SearchField } from '@foyer/web-ui/search-field';
 import { Select } from '@foyer/web-ui/select';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
-import { getPersonName } from '../households/person-labels';
 import { useCommunity } from '../portal/community-context';
+import { getPersonName } from './person-labels';
 
 interface UnitFieldProps {
+  label: string;
+  excludedUnitId?: string;
   value: string;
   onChange: (unitId: string) => void;
   error: string | undefined;
 }
 
-export function UnitField({ value, onChange, error }: UnitFieldProps): ReactElement {
+export function UnitField({
+  label,
+  excludedUnitId,
+  value,
+  onChange,
+  error,
+}: UnitFieldProps): ReactElement {
   const [search, setSearch] = useState('');
   const unitsQuery = useHouseholds(useCommunity().id, { search, filter: 'all' });
+  const units = unitsQuery.data?.filter(({ id }) => id !== excludedUnitId) ?? [];
 
-  // A unit that the new search hides must not stay chosen.
+  // A unit that the new search hides must not stay selected.
   function searchUnits(text: string): void {
     onChange('');
     setSearch(text);
@@ -33,9 +42,9 @@ export function UnitField({ value, onChange, error }: UnitFieldProps): ReactElem
         onSearch={searchUnits}
       />
       <QueryView query={unitsQuery}>
-        {(units) => (
+        {() => (
           <Select
-            label="Unit"
+            label={label}
             hint={unitsQuery.hasNextPage ? 'Search to find other units.' : undefined}
             error={error}
             value={value}

@@ -12,7 +12,7 @@ import { useCommunity } from '../portal/community-context';
 interface UnitFormDialogProps {
   /** Omitted for a new unit. */
   unit?: Unit;
-  onSaved: (unit: Unit) => void;
+  onCreated?: (unit: Unit) => void;
   onClose: () => void;
 }
 
@@ -21,7 +21,7 @@ function parseFloor(value: string | number | null): number | null {
   return String(value ?? '').trim() === '' ? null : Number(value);
 }
 
-export function UnitFormDialog({ unit, onSaved, onClose }: UnitFormDialogProps): ReactElement {
+export function UnitFormDialog({ unit, onCreated, onClose }: UnitFormDialogProps): ReactElement {
   const communityId = useCommunity().id;
   const createUnit = useCreateUnit(communityId);
   const updateUnit = useUpdateUnit(communityId);
@@ -29,9 +29,13 @@ export function UnitFormDialog({ unit, onSaved, onClose }: UnitFormDialogProps):
     schema: unitFormSchema,
     defaultValues: unit ?? { label: '', building: '', floor: null, directionsText: '' },
     onSubmit: async (input, changes) => {
-      if (!unit) onSaved(await createUnit.mutateAsync(input));
-      else if (changes) onSaved(await updateUnit.mutateAsync({ unitId: unit.id, ...changes }));
-      else onSaved(unit);
+      if (!unit) {
+        const newUnit = await createUnit.mutateAsync(input);
+        onCreated?.(newUnit);
+      } else if (changes) {
+        await updateUnit.mutateAsync({ unitId: unit.id, ...changes });
+      }
+      onClose();
     },
   });
   const { field: buildingField, fieldState: buildingState } = useController({

@@ -8,7 +8,8 @@ import type { Unit } from '@foyer/contracts/units';
 import { Button } from '@foyer/web-ui/button';
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
 import { Pencil, Plus, Printer } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryView } from '../../components/query-view';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity, useHasPermission } from '../portal/community-context';
@@ -21,16 +22,19 @@ import { ExpectedResidentItem, MemberItem } from './resident-items';
 import { UnitFormDialog } from './unit-form-dialog';
 
 function ResidentsSection({ unit, members, expectedResidents }: Household): ReactElement {
-  const [isAdding, setIsAdding] = useState(false);
   const canManageResidents = useHasPermission('residents.manage');
   return (
     <DetailSection
       title="Residents"
       action={
         canManageResidents && (
-          <Button variant="ghost" icon={<Plus aria-hidden />} onClick={() => setIsAdding(true)}>
+          <DialogButton
+            variant="ghost"
+            icon={<Plus aria-hidden />}
+            renderDialog={(onClose) => <ResidentFormDialog unitId={unit.id} onClose={onClose} />}
+          >
             Add resident
-          </Button>
+          </DialogButton>
         )
       }
     >
@@ -52,15 +56,13 @@ function ResidentsSection({ unit, members, expectedResidents }: Household): Reac
           expectedResidents={expectedResidents}
         />
       )}
-      {isAdding && <ResidentFormDialog unitId={unit.id} onClose={() => setIsAdding(false)} />}
     </DetailSection>
   );
 }
 
 function DetailsSection({ unit }: { unit: Unit }): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
   const canManageUnits = useHasPermission('units.manage');
-  const closeForm = (): void => setIsEditing(false);
+
   const directions = (
     <span className="whitespace-pre-line">{unit.directionsText || 'Not set'}</span>
   );
@@ -69,9 +71,13 @@ function DetailsSection({ unit }: { unit: Unit }): ReactElement {
       title="Details"
       action={
         canManageUnits && (
-          <Button variant="ghost" icon={<Pencil aria-hidden />} onClick={() => setIsEditing(true)}>
+          <DialogButton
+            variant="ghost"
+            icon={<Pencil aria-hidden />}
+            renderDialog={(onClose) => <UnitFormDialog unit={unit} onClose={onClose} />}
+          >
             Edit unit
-          </Button>
+          </DialogButton>
         )
       }
     >
@@ -81,7 +87,6 @@ function DetailsSection({ unit }: { unit: Unit }): ReactElement {
           { label: 'Directions', value: directions },
         ]}
       />
-      {isEditing && <UnitFormDialog unit={unit} onSaved={closeForm} onClose={closeForm} />}
     </DetailSection>
   );
 }

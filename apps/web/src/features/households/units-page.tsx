@@ -6,7 +6,8 @@ import { PageHeader } from '@foyer/web-ui/page-header';
 import { Building2, Mail, Plus, Printer } from 'lucide-react';
 import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
-import { setSearchParam } from '../../components/search-params';
+import { DialogButton } from '../../components/dialog-button';
+import { setSearchParam, setSearchParams } from '../../components/search-params';
 import { BuildingsPanel } from '../buildings/buildings-panel';
 import { PendingRequests } from '../household-requests/pending-requests';
 import { EmailAllDialog, PrintLettersDialog } from '../invites/bulk-invite-dialogs';
@@ -16,28 +17,26 @@ import { UnitFormDialog } from './unit-form-dialog';
 import { UnitPanel } from './unit-panel';
 import { UnitsTable } from './units-table';
 
-type View =
-  | { name: 'list' | 'buildings' | 'new_unit' | 'email_all' | 'print_letters' }
-  | { name: 'letters'; letters: InviteLetter[] };
+function openUnit({ id }: { id: string }): void {
+  setSearchParam('unit', id);
+}
+
+function closePanel(): void {
+  setSearchParams({ unit: '', panel: '' });
+}
 
 export function UnitsPage(): ReactElement {
-  const [view, setView] = useState<View>({ name: 'list' });
+  const { unit: openUnitId, panel } = Object.fromEntries(useSearchParams());
   const canManageResidents = useHasPermission('residents.manage');
-  const showList = (): void => setView({ name: 'list' });
-  const openUnitId = useSearchParams().get('unit');
-  const closeUnit = (): void => setSearchParam('unit', '');
+  const [letters, setLetters] = useState<InviteLetter[]>();
 
-  function openUnit({ id }: { id: string }): void {
-    showList();
-    setSearchParam('unit', id);
+  function showLetters(newLetters: InviteLetter[]): void {
+    closePanel();
+    setLetters(newLetters);
   }
 
-  function showLetters(letters: InviteLetter[]): void {
-    closeUnit();
-    setView({ name: 'letters', letters });
-  }
+  if (letters) return <LettersView letters={letters} onClose={() => setLetters(undefined)} />;
 
-  if (view.name === 'letters') return <LettersView letters={view.letters} onClose={showList} />;
   return (
     <>
       <PageHeader
@@ -49,41 +48,42 @@ export function UnitsPage(): ReactElement {
               <Button
                 variant="secondary"
                 icon={<Building2 aria-hidden />}
-                onClick={() => setView({ name: 'buildings' })}
+                onClick={() => setSearchParam('panel', 'buildings')}
               >
                 Buildings
               </Button>
-              <Button
-                variant="secondary"
+              <DialogButton
                 icon={<Plus aria-hidden />}
-                onClick={() => setView({ name: 'new_unit' })}
+                renderDialog={(onClose) => (
+                  <UnitFormDialog onCreated={openUnit} onClose={onClose} />
+                )}
               >
                 Add unit
-              </Button>
-              <Button
-                variant="secondary"
+              </DialogButton>
+              <DialogButton
                 icon={<Printer aria-hidden />}
-                onClick={() => setView({ name: 'print_letters' })}
+                renderDialog={(onClose) => (
+                  <PrintLettersDialog onCreated={showLetters} onClose={onClose} />
+                )}
               >
                 Print letters
-              </Button>
-              <Button icon={<Mail aria-hidden />} onClick={() => setView({ name: 'email_all' })}>
+              </DialogButton>
+              <DialogButton
+                variant="primary"
+                icon={<Mail aria-hidden />}
+                renderDialog={(onClose) => <EmailAllDialog onClose={onClose} />}
+              >
                 Invite by email
-              </Button>
+              </DialogButton>
             </>
           )
         }
       />
       {canManageResidents && <PendingRequests />}
       <UnitsTable onSelect={openUnit} />
-      {view.name === 'buildings' && <BuildingsPanel onClose={showList} />}
-      {view.name === 'new_unit' && <UnitFormDialog onSaved={openUnit} onClose={showList} />}
-      {view.name === 'email_all' && <EmailAllDialog onClose={showList} />}
-      {view.name === 'print_letters' && (
-        <PrintLettersDialog onCreated={showLetters} onClose={showList} />
-      )}
+      {panel === 'buildings' && <BuildingsPanel onClose={closePanel} />}
       {openUnitId && (
-        <UnitPanel unitId={openUnitId} onLettersCreated={showLetters} onClose={closeUnit} />
+        <UnitPanel unitId={openUnitId} onLettersCreated={showLetters} onClose={closePanel} />
       )}
     </>
   );

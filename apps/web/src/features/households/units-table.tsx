@@ -3,20 +3,20 @@ import {
   HOUSEHOLD_FILTERS,
   type HouseholdFilter,
   type HouseholdSummary,
-  householdQuerySchema,
   MAX_HOUSEHOLD_SEARCH_LENGTH,
 } from '@foyer/contracts/households';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import type { EmptyStateProps } from '@foyer/web-ui/empty-state';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
-import { SearchField } from '@foyer/web-ui/search-field';
-import { Select } from '@foyer/web-ui/select';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { Building2, SearchX } from 'lucide-react';
 import Link from 'next/link';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { FilterBar, SearchFilter, SelectFilter } from '../../components/filter-bar';
+import { toOptions } from '../../components/options';
 import { QueryTable } from '../../components/query-table';
+import { useEnumSearchParam, useSearchParam } from '../../components/search-params';
+import { formatCount } from '../../components/text-format';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { UnitStatusChip } from './join-status-chip';
 import { formatNameWithDates } from './person-labels';
@@ -73,35 +73,33 @@ export function UnitsTable({
 }: {
   onSelect: (unit: HouseholdSummary) => void;
 }): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<HouseholdFilter>('all');
-  const query = useHouseholds(useCommunity().id, { search: searchText, filter });
+  const search = useSearchParam('search');
+  const filter = useEnumSearchParam('filter', HOUSEHOLD_FILTERS);
+  const query = useHouseholds(useCommunity().id, { search, filter });
   const noUnitsState = useHasPermission('rosters.import') ? NO_UNITS_WITH_IMPORT : NO_UNITS;
 
   return (
     <>
       <FilterBar>
-        <SearchField
+        <SearchFilter
           label="Search units and residents"
           placeholder="Unit, name, email or phone"
           maxLength={MAX_HOUSEHOLD_SEARCH_LENGTH}
-          onSearch={setSearchText}
         />
-        <Select
+        <SelectFilter
+          name="filter"
           label="Show"
           isLabelHidden
-          options={HOUSEHOLD_FILTERS.map((value) => ({ value, label: FILTER_LABELS[value] }))}
           value={filter}
-          onChange={(event) =>
-            setFilter(householdQuerySchema.shape.filter.parse(event.target.value))
-          }
+          options={toOptions(FILTER_LABELS)}
         />
       </FilterBar>
       <QueryTable
         label="Units"
         query={query}
         columns={COLUMNS}
-        empty={searchText || filter !== 'all' ? NO_MATCHES : noUnitsState}
+        totalLabel={formatCount(query.totalCount, 'unit')}
+        empty={search || filter !== 'all' ? NO_MATCHES : noUnitsState}
         onRowSelect={onSelect}
       />
     </>

@@ -16,13 +16,14 @@ import { subDays } from 'date-fns/subDays';
 import { type ReactElement, useState } from 'react';
 import * as z from 'zod';
 import { FormDialog } from '../../components/form-dialog';
-import { LocalTimeField } from '../../components/local-time-field';
+import { formatLocalDateValue, LocalTimeField } from '../../components/local-time-field';
+import { toRecordOption } from '../../components/options';
 import { QueryView } from '../../components/query-view';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { useCommunity } from '../portal/community-context';
 import { formatTimeZoneNote } from '../portal/time-zone-note';
-import { createHoldEndSchema, formatHoldEndValue, HoldEndField } from './hold-end-field';
+import { createHoldEndSchema, HoldEndField } from './hold-end-field';
 
 export type HoldScope = Partial<Pick<CreateIncidentHoldInput, 'doorId' | 'from' | 'to'>>;
 
@@ -60,7 +61,7 @@ export function CreateHoldDialog({ initialScope, onClose }: CreateHoldDialogProp
       from: formatLocalTime(initialScope.from ?? subDays(now, 1), timezone),
       to: formatLocalTime(initialScope.to ?? addMinutes(now, 1), timezone),
       reason: '',
-      endsAt: formatHoldEndValue(addYears(now, 1), timezone),
+      endsAt: formatLocalDateValue(addYears(now, 1), timezone),
     },
     onSubmit: async (input) => {
       await createHold(input);
@@ -81,13 +82,7 @@ export function CreateHoldDialog({ initialScope, onClose }: CreateHoldDialogProp
         {({ doors }) => (
           <Select
             label="Door"
-            options={[
-              { value: '', label: 'Choose a door' },
-              ...doors.map(({ id, name, isRetired }) => ({
-                value: id,
-                label: isRetired ? `${name} (retired)` : name,
-              })),
-            ]}
+            options={[{ value: '', label: 'Choose a door' }, ...doors.map(toRecordOption)]}
             {...registerField('doorId')}
           />
         )}

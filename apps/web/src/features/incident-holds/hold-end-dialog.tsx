@@ -4,9 +4,10 @@ import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { FormDialog } from '../../components/form-dialog';
+import { formatLocalDateValue } from '../../components/local-time-field';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
-import { createHoldEndSchema, formatHoldEndValue, HoldEndField } from './hold-end-field';
+import { createHoldEndSchema, HoldEndField } from './hold-end-field';
 
 interface HoldEndDialogProps {
   hold: IncidentHold;
@@ -18,7 +19,7 @@ export function HoldEndDialog({ hold, onClose }: HoldEndDialogProps): ReactEleme
   const updateHold = useUpdateIncidentHold(communityId, hold.id);
   const { formProps, registerField } = useApiForm({
     schema: z.object({ endsAt: createHoldEndSchema(timezone) }),
-    defaultValues: { endsAt: formatHoldEndValue(hold.endsAt, timezone) },
+    defaultValues: { endsAt: formatLocalDateValue(hold.endsAt, timezone) },
     onSubmit: async (input) => {
       await updateHold.mutateAsync(input);
       toast.success('End date saved');

@@ -1,8 +1,7 @@
-import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
-import type { Instant } from '@foyer/contracts/wall-clock';
-import { TextField } from '@foyer/web-ui/text-field';
+import { createLocalTimeSchema } from '@foyer/contracts/local-time';
 import type { ComponentProps, ReactElement } from 'react';
 import * as z from 'zod';
+import { LocalDateField } from '../../components/local-time-field';
 
 /** Converts the value of HoldEndField to the last minute of that day in `timeZone`. */
 export function createHoldEndSchema(timeZone: string): z.ZodType<string, string> {
@@ -12,17 +11,11 @@ export function createHoldEndSchema(timeZone: string): z.ZodType<string, string>
     .pipe(createLocalTimeSchema(timeZone));
 }
 
-export function formatHoldEndValue(endsAt: Instant, timeZone: string): string {
-  return formatLocalTime(endsAt, timeZone).replace(/T.*/, '');
-}
-
 export function HoldEndField(
-  fieldProps: Omit<ComponentProps<typeof TextField>, 'label'>,
+  fieldProps: Omit<ComponentProps<typeof LocalDateField>, 'label'>,
 ): ReactElement {
   return (
-    <TextField
-      type="date"
-      max="2999-12-31"
+    <LocalDateField
       label="End date"
       hint="After this day, the retention period applies again."
       {...fieldProps}

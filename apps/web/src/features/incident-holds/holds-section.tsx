@@ -14,6 +14,7 @@ import { ConfirmedActionButton } from '../../components/confirmed-action-button'
 import { DialogButton } from '../../components/dialog-button';
 import { QueryTable } from '../../components/query-table';
 import { useCommunity } from '../portal/community-context';
+import { DeviceLink } from '../portal/portal-link';
 import { HoldButton } from './hold-button';
 import { HoldEndDialog } from './hold-end-dialog';
 
@@ -48,7 +49,7 @@ export function HoldsSection(): ReactElement {
   const query = useIncidentHolds(communityId);
   const columns: TableColumn<IncidentHold>[] = [
     { header: 'Reason', stackedAs: 'title', renderCell: (hold) => hold.reason },
-    { header: 'Door', renderCell: (hold) => hold.doorName },
+    { header: 'Door', renderCell: (hold) => <DeviceLink id={hold.doorId} name={hold.doorName} /> },
     {
       header: 'Time',
       renderCell: (hold) => formatDateTimeRange({ startsAt: hold.from, endsAt: hold.to }, timezone),
@@ -57,6 +58,7 @@ export function HoldsSection(): ReactElement {
     {
       header: 'Actions',
       isHeaderHidden: true,
+      stackedAs: 'line',
       className: 'w-0 whitespace-nowrap',
       renderCell: (hold) => <HoldActions hold={hold} />,
     },

@@ -11,15 +11,17 @@ import {
 } from '@foyer/contracts/invites';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { Checkbox } from '@foyer/web-ui/checkbox';
+import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
 import { ConfirmDialog } from '@foyer/web-ui/confirm-dialog';
+import type { SelectOption } from '@foyer/web-ui/select';
 import { toast } from '@foyer/web-ui/toaster';
 import { type ReactElement, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
 
-function formatRecipient({ displayName, unit, email }: EmailRecipient): string {
-  return `${displayName} · ${formatUnitName(unit)} · ${email}`;
+function toRecipientOption({ id, displayName, unit, email }: EmailRecipient): SelectOption {
+  return { value: id, label: `${displayName} · ${formatUnitName(unit)} · ${email}` };
 }
 
 export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -27,18 +29,11 @@ export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactEleme
   const recipientsQuery = useEmailRecipients(community.id);
   const inviteResidents = useInviteResidents(community.id);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
-  const chosenIds = (recipientsQuery.data ?? [])
-    .map(({ id }) => id)
-    .filter((id) => !excludedIds.includes(id));
-
-  function setChosen(residentId: string, isChosen: boolean): void {
-    setExcludedIds(
-      isChosen ? excludedIds.filter((id) => id !== residentId) : [...excludedIds, residentId],
-    );
-  }
+  const recipientIds = recipientsQuery.data?.map(({ id }) => id) ?? [];
+  const selectedIds = recipientIds.filter((id) => !excludedIds.includes(id));
 
   function sendInvites(): void {
-    inviteResidents.mutate(chosenIds, {
+    inviteResidents.mutate(selectedIds, {
       onSuccess: ({ emailCount }) => {
         toast.success(`Sending ${formatCount(emailCount, 'invite')}`);
         onClose();
@@ -53,27 +48,22 @@ export function EmailAllDialog({ onClose }: { onClose: () => void }): ReactEleme
       onClose={onClose}
       confirmLabel="Send invites"
       isDestructive={false}
-      isConfirmDisabled={chosenIds.length === 0}
+      isConfirmDisabled={selectedIds.length === 0}
       isLoading={inviteResidents.isPending}
       onConfirm={sendInvites}
     >
       <QueryView query={recipientsQuery}>
         {(recipients) => (
-          <fieldset className="min-w-0 space-y-1">
-            <legend className="font-semibold text-sm">
-              {recipients.length > 0
-                ? `This goes to ${formatCount(chosenIds.length, 'resident')} with no email invite yet.`
-                : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'}
-            </legend>
-            {recipients.map((recipient) => (
-              <Checkbox
-                key={recipient.id}
-                label={formatRecipient(recipient)}
-                checked={!excludedIds.includes(recipient.id)}
-                onChange={(event) => setChosen(recipient.id, event.target.checked)}
-              />
-            ))}
-          </fieldset>
+          <CheckboxGroup
+            label={
+              recipients.length > 0
+                ? `This goes to ${formatCount(selectedIds.length, 'resident')} with no email invite yet.`
+                : 'Nobody is waiting for an email invite. To invite someone again, open their unit.'
+            }
+            options={recipients.map(toRecipientOption)}
+            value={selectedIds}
+            onChange={(ids) => setExcludedIds(recipientIds.filter((id) => !ids.includes(id)))}
+          />
         )}
       </QueryView>
     </ConfirmDialog>

@@ -4,8 +4,8 @@ import { PageHeader } from '@foyer/web-ui/page-header';
 import { Printer } from 'lucide-react';
 import type { ReactElement } from 'react';
 import type { DiscardText } from '../../components/discard-dialog';
+import { confirmNavigation, useNavigationGuard } from '../../components/navigation-guard';
 import { formatCount } from '../../components/text-format';
-import { confirmNavigation, useNavigationGuard } from '../portal/navigation-guard';
 import { LetterSheet } from './letter-sheet';
 import { useStoreLinks } from './use-store-links';
 

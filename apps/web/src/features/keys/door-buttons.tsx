@@ -4,9 +4,9 @@ import { useLingui } from '@lingui/react';
 import { Check, CircleAlert, LoaderCircle, LockOpen } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { NoDoorsMessage } from './key-messages';
-import type { UnlockAttempt } from './use-unlock-attempt';
+import type { KeyAttempt } from './use-key-unlock';
 
-function RelockCountdown({ attempt }: { attempt: UnlockAttempt }): ReactElement {
+function RelockCountdown({ attempt }: { attempt: KeyAttempt }): ReactElement {
   return (
     <span
       style={{ transitionDuration: `${attempt.openDurationMs}ms` }}
@@ -17,7 +17,7 @@ function RelockCountdown({ attempt }: { attempt: UnlockAttempt }): ReactElement 
 
 interface DoorLabelProps {
   doorName: string;
-  attempt: UnlockAttempt | undefined;
+  attempt: KeyAttempt | undefined;
 }
 
 function DoorLabel({ doorName, attempt }: DoorLabelProps): ReactElement {
@@ -47,7 +47,7 @@ function DoorLabel({ doorName, attempt }: DoorLabelProps): ReactElement {
 
 interface DoorButtonsProps {
   guestKey: ValidGuestKey;
-  attempt: UnlockAttempt | undefined;
+  attempt: KeyAttempt | undefined;
   onUnlock: (doorId: string) => void;
 }
 

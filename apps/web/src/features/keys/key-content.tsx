@@ -15,10 +15,11 @@ import {
 import { LazyKeyDetails } from './lazy-key-details';
 import { PinCard } from './pin-card';
 import { useGuestKey } from './use-guest-key';
-import { type UnlockAttempt, useUnlockAttempt } from './use-unlock-attempt';
+import type { KeyAttempt } from './use-key-unlock';
+import { useKeyUnlock } from './use-key-unlock';
 
 /** A tapped key stays on screen until its door relocks, even if the opening has used it up. */
-function getDisplayedKey(latestKey: LoadedKey, attempt: UnlockAttempt | undefined): LoadedKey {
+function getDisplayedKey(latestKey: LoadedKey, attempt: KeyAttempt | undefined): LoadedKey {
   if (attempt?.status === 'unlocking' || attempt?.status === 'open') return attempt.guestKey;
   if (attempt?.status === 'relocked' && attempt.guestKey.singleUse) return { state: 'used' };
   return latestKey;
@@ -27,7 +28,7 @@ function getDisplayedKey(latestKey: LoadedKey, attempt: UnlockAttempt | undefine
 /** The signal may be lost indoors, so an opening on this page counts before the API repeats it. */
 function findEnteredDoorName(
   latestKey: LoadedKey,
-  attempt: UnlockAttempt | undefined,
+  attempt: KeyAttempt | undefined,
   isOffline: boolean,
 ): string | undefined {
   const hasOpened = attempt?.status === 'open' || (attempt?.status === 'relocked' && isOffline);
@@ -40,7 +41,7 @@ export function KeyContent({ token }: { token: string }): ReactElement {
   const { i18n } = useLingui();
   const [api] = useState(() => createApiClient({ origin: '', token }));
   const { guestKey, errorReason, refetchKey } = useGuestKey(api);
-  const { attempt, unlockDoor } = useUnlockAttempt(api, refetchKey);
+  const { attempt, unlockDoor } = useKeyUnlock(api, refetchKey);
   if (!guestKey) {
     return errorReason ? (
       <LoadFailureMessage reason={errorReason} onRetry={refetchKey} />

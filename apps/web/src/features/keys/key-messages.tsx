@@ -7,8 +7,8 @@ import { TONE_CLASSES } from '@foyer/web-ui/tone-classes';
 import { useLingui } from '@lingui/react';
 import { CircleCheck, Clock, KeyRound, type LucideIcon, WifiOff } from 'lucide-react';
 import { type ReactElement, type ReactNode, useTransition } from 'react';
+import type { UnlockFailure } from '../../components/use-unlock-attempt';
 import { CARD_CLASSES } from './card-classes';
-import type { UnlockFailure } from './use-unlock-attempt';
 
 export const TITLE_CLASSES = 'text-balance font-bold text-text text-xl tracking-tight';
 

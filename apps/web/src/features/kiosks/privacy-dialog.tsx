@@ -1,6 +1,7 @@
 import { getPrivacyPagePath } from '@foyer/contracts/privacy-links';
 import { Button } from '@foyer/web-ui/button';
 import { Dialog } from '@foyer/web-ui/dialog';
+import { PressGuard } from '@foyer/web-ui/press-guard';
 import { useLingui } from '@lingui/react';
 import { QRCodeSVG } from 'qrcode.react';
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
@@ -70,7 +71,7 @@ export function PrivacyDialogProvider({
 
   return (
     <PrivacyDialogContext value={() => setIsOpen(true)}>
-      {children}
+      <PressGuard contentKey={isOpen}>{children}</PressGuard>
       {isOpen && communityId && (
         <PrivacyDialog communityId={communityId} onClose={() => setIsOpen(false)} />
       )}

@@ -4,10 +4,10 @@ import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { TextField } from '@foyer/web-ui/text-field';
 import { useLingui } from '@lingui/react';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { useKeyDown } from '../../components/use-key-down';
 import { Keypad } from './keypad';
 import { createDirectorySearch, MAX_QUERY_LENGTH } from './search-directory';
 import { UnitList } from './unit-list';
-import { useKeyDown } from './use-key-down';
 
 /** More digits than a unit number usually has. */
 const PIN_PREFIX_PATTERN = /^\d{5,}$/;

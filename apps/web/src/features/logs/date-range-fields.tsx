@@ -8,6 +8,7 @@ import { Button } from '@foyer/web-ui/button';
 import { TextField } from '@foyer/web-ui/text-field';
 import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
+import { FilterInput } from '../../components/filter-bar';
 import { setSearchParam, setSearchParams } from '../../components/search-params';
 import { useCommunity } from '../portal/community-context';
 import { useDateRange } from './use-log-filter';
@@ -68,8 +69,7 @@ export function DateRangePresets(): ReactElement[] {
   });
 }
 
-function RangeInput({ name, ...fieldProps }: RangeField): ReactElement {
-  const value = useSearchParams().get(name) ?? '';
+function RangeInput({ name, value, ...fieldProps }: RangeField & { value: string }): ReactElement {
   const { errors } = useDateRange();
   const [isIncomplete, setIsIncomplete] = useState(false);
   return (
@@ -92,5 +92,13 @@ function RangeInput({ name, ...fieldProps }: RangeField): ReactElement {
 }
 
 export function DateRangeInputs(): ReactElement[] {
-  return RANGE_FIELDS.map((field) => <RangeInput key={field.name} {...field} />);
+  const searchParams = useSearchParams();
+  return RANGE_FIELDS.map((field) => {
+    const value = searchParams.get(field.name) ?? '';
+    return (
+      <FilterInput key={field.name} value={value}>
+        <RangeInput {...field} value={value} />
+      </FilterInput>
+    );
+  });
 }

@@ -1,29 +1,27 @@
 import { Button } from '@foyer/web-ui/button';
 import { mergeClassNames } from '@foyer/web-ui/class-names';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
-import { SearchField } from '@foyer/web-ui/search-field';
-import { Select } from '@foyer/web-ui/select';
+import type { SelectOption } from '@foyer/web-ui/select';
 import { ListFilter } from 'lucide-react';
 import { useSearchParams } from 'next/navigation';
 import { type ReactElement, useState } from 'react';
-import { FilterForm } from '../../components/filter-form';
-import { clearSearchParams, setSearchParam } from '../../components/search-params';
+import { FilterBar, SearchFilter, SelectFilter } from '../../components/filter-bar';
+import { clearSearchParams } from '../../components/search-params';
 import { DateRangeInputs, DateRangePresets } from './date-range-fields';
 
 const FIELD_ROW_CLASSES =
   'grid grid-cols-[repeat(auto-fit,minmax(min(9.5rem,100%),1fr))] items-start gap-3';
 
-interface SelectFilter {
+interface LogSelect {
   /** The parameter in the URL's query. */
   name: string;
   label: string;
   emptyLabel: string;
-  options: { value: string; label: string }[];
+  options: SelectOption[];
 }
 
 interface LogFiltersProps {
   search: { label: string; placeholder: string; maxLength: number };
-  selects: SelectFilter[];
+  selects: LogSelect[];
 }
 
 /** Writes what useLogFilter reads. */
@@ -39,40 +37,35 @@ export function LogFilters({ search, selects }: LogFiltersProps): ReactElement {
           Clear filters
         </Button>
       )}
-      <FilterForm className="contents">
-        <div className="max-w-full max-sm:w-full xl:ml-auto">
-          <SearchField
-            {...search}
-            defaultValue={searchParams.get('search') ?? ''}
-            onSearch={(searchText) => setSearchParam('search', searchText)}
-          />
+
+      <div className="max-w-full max-sm:w-full xl:ml-auto">
+        <SearchFilter {...search} />
+      </div>
+      <Button
+        variant="secondary"
+        className="w-full sm:hidden"
+        aria-expanded={isExpanded}
+        icon={<ListFilter aria-hidden />}
+        onClick={() => setIsExpanded(!isExpanded)}
+      >
+        {isExpanded ? 'Hide filters' : 'Show filters'}
+      </Button>
+      <div className={mergeClassNames('w-full space-y-3', !isExpanded && 'max-sm:hidden')}>
+        <div className={FIELD_ROW_CLASSES}>
+          {selects.map(({ name, label, emptyLabel, options }) => (
+            <SelectFilter
+              key={name}
+              name={name}
+              label={label}
+              value={searchParams.get(name) ?? ''}
+              options={[{ value: '', label: emptyLabel }, ...options]}
+            />
+          ))}
         </div>
-        <Button
-          variant="secondary"
-          className="w-full sm:hidden"
-          aria-expanded={isExpanded}
-          icon={<ListFilter aria-hidden />}
-          onClick={() => setIsExpanded(!isExpanded)}
-        >
-          {isExpanded ? 'Hide filters' : 'Show filters'}
-        </Button>
-        <div className={mergeClassNames('w-full space-y-3', !isExpanded && 'max-sm:hidden')}>
-          <div className={FIELD_ROW_CLASSES}>
-            {selects.map(({ name, label, emptyLabel, options }) => (
-              <Select
-                key={name}
-                label={label}
-                value={searchParams.get(name) ?? ''}
-                options={[{ value: '', label: emptyLabel }, ...options]}
-                onChange={(event) => setSearchParam(name, event.target.value)}
-              />
-            ))}
-          </div>
-          <div className={FIELD_ROW_CLASSES}>
-            <DateRangeInputs />
-          </div>
+        <div className={FIELD_ROW_CLASSES}>
+          <DateRangeInputs />
         </div>
-      </FilterForm>
+      </div>
     </FilterBar>
   );
 }

@@ -16,7 +16,7 @@ import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParams } from '../../components/search-params';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { PictureField } from '../photos/picture-field';
@@ -113,8 +113,7 @@ export function NewNoticeDialog({
     const notice = await createNotice(input);
     toast.success('Posted');
     onClose();
-    setSearchParam('tab', notice.kind === 'event' ? 'events' : 'notices');
-    setSearchParam('post', notice.id);
+    setSearchParams({ tab: notice.kind === 'event' ? 'events' : 'notices', post: notice.id });
   }
 
   return (

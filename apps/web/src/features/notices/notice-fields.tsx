@@ -2,7 +2,7 @@ import { useBuildings } from '@foyer/api-client/buildings';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
 import { getAudienceHint } from '@foyer/contracts/notice-text';
 import type { CreateNoticeInput } from '@foyer/contracts/notices';
-import { Checkbox } from '@foyer/web-ui/checkbox';
+import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
 import { type ReactElement, type SyntheticEvent, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { LocalTimeField } from '../../components/local-time-field';
@@ -48,35 +48,19 @@ export function BuildingsField({ control }: FieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'buildings' });
   const selectedNames = field.value ?? [];
 
-  function toggleBuilding(name: string, isSelected: boolean): void {
-    const otherNames = selectedNames.filter((selectedName) => selectedName !== name);
-    field.onChange(isSelected ? [...otherNames, name] : otherNames);
-  }
-
   return (
     <QueryView query={query}>
       {(buildings) =>
         buildings.length > 1 && (
-          <fieldset className="min-w-0">
-            <legend className="font-semibold text-sm">Buildings</legend>
-            <div className="flex flex-wrap gap-x-6">
-              {buildings.map(({ id, name }) => (
-                <Checkbox
-                  key={id}
-                  label={name}
-                  checked={selectedNames.includes(name)}
-                  onChange={({ target }) => toggleBuilding(name, target.checked)}
-                />
-              ))}
-            </div>
-            {fieldState.error ? (
-              <p role="alert" className="text-danger text-sm">
-                {fieldState.error.message}
-              </p>
-            ) : (
-              <p className="text-sm text-text-muted">{getAudienceHint(selectedNames)}</p>
-            )}
-          </fieldset>
+          <CheckboxGroup
+            label="Buildings"
+            isInline
+            hint={getAudienceHint(selectedNames)}
+            error={fieldState.error?.message}
+            options={buildings.map(({ name }) => ({ value: name, label: name }))}
+            value={selectedNames}
+            onChange={field.onChange}
+          />
         )
       }
     </QueryView>

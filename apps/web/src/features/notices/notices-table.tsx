@@ -1,15 +1,18 @@
-import { useManagedNotices } from '@foyer/api-client/notices';
+import { useDeleteNotices, useManagedNotices } from '@foyer/api-client/notices';
 import { describeAudience } from '@foyer/contracts/notice-text';
-import type { Notice, NoticeKind } from '@foyer/contracts/notices';
+import type { ManagedNoticeQuery, Notice, NoticeKind } from '@foyer/contracts/notices';
+import { isUpcomingEvent } from '@foyer/contracts/notices';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import type { EmptyStateProps } from '@foyer/web-ui/empty-state';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { CalendarDays, Hammer, type LucideIcon, Megaphone, SearchX } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { BulkActionBar, useRowSelection } from '../../components/bulk-actions';
+import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { QueryTable } from '../../components/query-table';
 import { setSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
-import { PictureThumbnail } from '../photos/picture';
+import { PictureTitle } from '../photos/picture';
 import { useCommunity } from '../portal/community-context';
 import { NoticeChip } from './notice-chip';
 
@@ -35,14 +38,35 @@ const NO_EVENTS: EmptyStateProps = {
   message: 'Choose New post to invite residents to a get-together.',
 };
 
-interface NoticesTableProps {
-  section: 'notices' | 'upcoming_events';
-  search: string | undefined;
+function BulkDeleteButton({ notices }: { notices: readonly Notice[] }): ReactElement {
+  const deleteNotices = useDeleteNotices(useCommunity().id);
+  const countLabel = formatCount(notices.length, 'post');
+  const hasUpcomingEvent = notices.some((notice) => isUpcomingEvent(notice, new Date()));
+  return (
+    <ConfirmedActionButton
+      label="Delete"
+      buttonProps={{ variant: 'danger' }}
+      title={`Delete ${countLabel}?`}
+      description={
+        hasUpcomingEvent
+          ? 'Each disappears from Community, and residents are told that the event is cancelled.'
+          : 'Each disappears from Community.'
+      }
+      successMessage={`${countLabel} deleted`}
+      onConfirm={() => deleteNotices.mutateAsync(notices.map(({ id }) => id))}
+    />
+  );
 }
 
-export function NoticesTable({ section, search }: NoticesTableProps): ReactElement {
+interface NoticesTableProps {
+  section: 'notices' | 'upcoming_events';
+  filter: Pick<ManagedNoticeQuery, 'search' | 'sort'>;
+}
+
+export function NoticesTable({ section, filter }: NoticesTableProps): ReactElement {
   const { id: communityId, timezone } = useCommunity();
-  const query = useManagedNotices(communityId, { section, search });
+  const query = useManagedNotices(communityId, { section, ...filter });
+  const selection = useRowSelection(query.data ?? [], ({ title }) => title);
   const isEventList = section === 'upcoming_events';
   const emptyList = isEventList ? NO_EVENTS : NO_NOTICES;
 
@@ -52,10 +76,7 @@ export function NoticesTable({ section, search }: NoticesTableProps): ReactEleme
       stackedAs: 'title',
       className: 'w-1/3',
       renderCell: ({ picture, kind, title }) => (
-        <span className="flex items-center gap-3">
-          <PictureThumbnail picture={picture} icon={ICON_BY_KIND[kind]} />
-          {title}
-        </span>
+        <PictureTitle picture={picture} icon={ICON_BY_KIND[kind]} title={title} />
       ),
     },
     isEventList
@@ -78,13 +99,19 @@ export function NoticesTable({ section, search }: NoticesTableProps): ReactEleme
   ];
 
   return (
-    <QueryTable
-      label={isEventList ? 'Events' : 'Notices'}
-      query={query}
-      columns={columns}
-      totalLabel={formatCount(query.totalCount, isEventList ? 'upcoming event' : 'post')}
-      empty={search ? NO_MATCHES : emptyList}
-      onRowSelect={({ id }) => setSearchParam('post', id)}
-    />
+    <>
+      <QueryTable
+        label={isEventList ? 'Events' : 'Notices'}
+        query={query}
+        columns={columns}
+        totalLabel={formatCount(query.totalCount, isEventList ? 'upcoming event' : 'post')}
+        selection={selection}
+        empty={filter.search ? NO_MATCHES : emptyList}
+        onRowSelect={({ id }) => setSearchParam('post', id)}
+      />
+      <BulkActionBar selection={selection}>
+        <BulkDeleteButton notices={selection.checkedRows} />
+      </BulkActionBar>
+    </>
   );
 }

@@ -1,17 +1,17 @@
 'use client';
 
 import { useNotice } from '@foyer/api-client/notices';
-import { MAX_POST_SEARCH_LENGTH } from '@foyer/contracts/notices';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
+import type { PostSort } from '@foyer/contracts/notices';
+import { MAX_POST_SEARCH_LENGTH, POST_SORTS } from '@foyer/contracts/notices';
 import { PageHeader } from '@foyer/web-ui/page-header';
-import { SearchField } from '@foyer/web-ui/search-field';
 import { Tabs } from '@foyer/web-ui/tabs';
 import { Plus, Upload } from 'lucide-react';
 import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
+import { FilterBar, SearchFilter, SortSelect } from '../../components/filter-bar';
 import { QueryView } from '../../components/query-view';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useEnumSearchParam } from '../../components/search-params';
 import { CheckInPoster } from '../event-check-ins/check-in-poster';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { UploadVideoDialog } from '../videos/upload-video-dialog';
@@ -20,6 +20,16 @@ import { DoorSlipsView } from './door-slips-view';
 import { NewNoticeDialog } from './notice-dialogs';
 import { NoticePanel } from './notice-panel';
 import { NoticesTable } from './notices-table';
+
+const TAB_NAMES = ['notices', 'events', 'videos'] as const;
+
+const SORT_LABELS: Record<PostSort, string> = {
+  newest: 'Newest first',
+  oldest: 'Oldest first',
+  title: 'By title',
+};
+/** Without a sort, the API lists events by their start. */
+const EVENT_SORT_LABELS = { '': 'Soonest first', ...SORT_LABELS };
 
 function PrintView({
   noticeId,
@@ -35,11 +45,14 @@ function PrintView({
 
 export function PostsPage(): ReactElement {
   const {
-    tab,
     search,
+    sort: requestedSort,
     post: noticeId,
     print: documentName,
   } = Object.fromEntries(useSearchParams());
+  const tab = useEnumSearchParam('tab', TAB_NAMES);
+  const sort = POST_SORTS.find((name) => name === requestedSort);
+  const filter = { search, sort };
   const canManageVideos = useHasPermission('videos.manage');
   if (noticeId && documentName)
     return <PrintView noticeId={noticeId} documentName={documentName} />;
@@ -48,16 +61,16 @@ export function PostsPage(): ReactElement {
     {
       value: 'notices',
       label: 'Notices',
-      content: <NoticesTable section="notices" search={search} />,
+      content: <NoticesTable section="notices" filter={filter} />,
     },
     {
       value: 'events',
       label: 'Events',
-      content: <NoticesTable section="upcoming_events" search={search} />,
+      content: <NoticesTable section="upcoming_events" filter={filter} />,
     },
   ];
   if (canManageVideos) {
-    tabs.push({ value: 'videos', label: 'Videos', content: <VideosTable search={search} /> });
+    tabs.push({ value: 'videos', label: 'Videos', content: <VideosTable filter={filter} /> });
   }
 
   return (
@@ -88,13 +101,16 @@ export function PostsPage(): ReactElement {
         }
       />
       <FilterBar>
-        <SearchField
+        <SearchFilter
           label="Search posts"
           placeholder="Title, message or place"
           maxLength={MAX_POST_SEARCH_LENGTH}
-          defaultValue={search}
-          onSearch={(text) => setSearchParam('search', text)}
         />
+        {tab === 'events' ? (
+          <SortSelect value={sort ?? ''} labels={EVENT_SORT_LABELS} />
+        ) : (
+          <SortSelect value={sort ?? 'newest'} labels={SORT_LABELS} />
+        )}
       </FilterBar>
       <Tabs
         label="Kinds of post"

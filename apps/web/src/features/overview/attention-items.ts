@@ -55,7 +55,7 @@ function listPinAlertItems({ community, attention }: CommunityStatus): Attention
   }));
 }
 
-function listWaitingItems({ attention, proposals }: CommunityStatus): AttentionItem[] {
+function listPendingItems({ attention, proposals }: CommunityStatus): AttentionItem[] {
   const { pendingRequestCount, unassignedTicketCount } = attention;
   const items: (AttentionItem & { count: number })[] = [
     {
@@ -120,7 +120,7 @@ function listPassItems({ community, attention }: CommunityStatus): AttentionItem
 const ITEM_SOURCES = [
   listDeviceItems,
   listPinAlertItems,
-  listWaitingItems,
+  listPendingItems,
   listPassItems,
   listMoveItems,
 ];

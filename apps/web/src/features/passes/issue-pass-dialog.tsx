@@ -11,6 +11,8 @@ import {
   type PassPurpose,
 } from '@foyer/contracts/passes';
 import { Checkbox } from '@foyer/web-ui/checkbox';
+import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
+import { FieldMessage } from '@foyer/web-ui/field';
 import { Select } from '@foyer/web-ui/select';
 import { TextField } from '@foyer/web-ui/text-field';
 import { type ReactElement, useState } from 'react';
@@ -18,6 +20,7 @@ import { useController, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { FormDialog } from '../../components/form-dialog';
 import { LocalTimeField } from '../../components/local-time-field';
+import { toRecordOption } from '../../components/options';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { WeeklyHoursFields } from '../../components/weekly-hours-fields';
@@ -90,12 +93,6 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
     setHasEditedWindow(false);
   }
 
-  function setDoorSelected(doorId: string, isSelected: boolean): void {
-    doorIds.onChange(
-      isSelected ? [...doorIds.value, doorId] : doorIds.value.filter((id) => id !== doorId),
-    );
-  }
-
   return (
     <FormDialog title="Issue a pass" submitLabel="Issue pass" onClose={onClose} {...formProps}>
       <Select
@@ -110,27 +107,15 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
         autoComplete="off"
         {...registerField('holderName')}
       />
-      <fieldset className="min-w-0 text-sm">
-        <legend className="font-semibold">Doors</legend>
-        {doors.length === 0 && (
-          <p className="mt-2 text-text-muted">There are no doors to choose from yet.</p>
-        )}
-        <div className="flex flex-wrap gap-x-6">
-          {doors.map(({ id, name }) => (
-            <Checkbox
-              key={id}
-              label={name}
-              checked={doorIds.value.includes(id)}
-              onChange={(event) => setDoorSelected(id, event.target.checked)}
-            />
-          ))}
-        </div>
-        {errors.doorIds && (
-          <p role="alert" className="text-danger">
-            {errors.doorIds.message}
-          </p>
-        )}
-      </fieldset>
+      <CheckboxGroup
+        label="Doors"
+        isInline
+        hint={doors.length === 0 ? 'There are no doors to choose from yet.' : undefined}
+        error={errors.doorIds?.message}
+        options={doors.map(toRecordOption)}
+        value={doorIds.value}
+        onChange={doorIds.onChange}
+      />
       <LocalTimeField label="Starts" {...registerField('startsAt', windowOptions)} />
       <LocalTimeField
         label="Ends"
@@ -152,11 +137,7 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
             errors={errors.weeklyHours}
           />
         )}
-        {errors.weeklyHours?.message && (
-          <p role="alert" className="text-danger text-sm">
-            {errors.weeklyHours.message}
-          </p>
-        )}
+        <FieldMessage error={errors.weeklyHours?.message} />
       </div>
     </FormDialog>
   );

@@ -1,3 +1,4 @@
+import { useDoors } from '@foyer/api-client/doors';
 import { usePass, useReplacePassPin, useRevokePass } from '@foyer/api-client/passes';
 import { isPassDoor } from '@foyer/contracts/access-decision';
 import type { Door } from '@foyer/contracts/doors';
@@ -11,12 +12,14 @@ import { formatDateTime } from '@foyer/contracts/time-format';
 import { Banner } from '@foyer/web-ui/banner';
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
 import type { ReactElement } from 'react';
+import { combineQueries } from '../../components/combine-queries';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { CopyField } from '../../components/copy-field';
 import { DialogButton } from '../../components/dialog-button';
 import { QueryView } from '../../components/query-view';
 import { PrintablePinCard } from '../pins/printable-pin-card';
 import { useCommunity } from '../portal/community-context';
+import { DoorLinks } from '../portal/portal-link';
 import { PassChip } from './pass-chip';
 import { RenewPassDialog } from './renew-pass-dialog';
 
@@ -75,7 +78,7 @@ function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactEleme
         items={[
           { label: 'Status', value: <PassChip pass={pass} /> },
           { label: 'Kind', value: PASS_PRESETS[pass.purpose].label },
-          { label: 'Doors', value: passDoors.map((door) => door.name).join(', ') || 'None' },
+          { label: 'Doors', value: <DoorLinks doors={passDoors} /> },
           { label: 'Starts', value: formatDateTime(pass.startsAt, timezone) },
           { label: 'Ends', value: formatDateTime(pass.endsAt, timezone) },
           { label: 'Limits', value: describeKeyLimits(pass).join(' · ') || 'None' },
@@ -108,19 +111,24 @@ function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactEleme
 
 interface PassPanelProps {
   passId: string;
-  doors: Door[];
   onClose: () => void;
 }
 
-export function PassPanel({ passId, doors, onClose }: PassPanelProps): ReactElement {
-  const passQuery = usePass(useCommunity().id, passId);
+export function PassPanel({ passId, onClose }: PassPanelProps): ReactElement {
+  const communityId = useCommunity().id;
+  const passQuery = usePass(communityId, passId);
+  const doorsQuery = useDoors(communityId);
+  const detailsQuery = combineQueries(
+    [passQuery, doorsQuery],
+    passQuery.data && doorsQuery.data && { pass: passQuery.data, doors: doorsQuery.data },
+  );
   return (
     <DetailPanel
       title={passQuery.data?.holderName ?? 'Pass'}
       footer={passQuery.data && !passQuery.data.revokedAt && <PassButtons pass={passQuery.data} />}
       onClose={onClose}
     >
-      <QueryView query={passQuery}>{(pass) => <PassDetails pass={pass} doors={doors} />}</QueryView>
+      <QueryView query={detailsQuery}>{(details) => <PassDetails {...details} />}</QueryView>
     </DetailPanel>
   );
 }

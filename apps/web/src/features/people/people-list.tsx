@@ -2,18 +2,15 @@ import { usePeople } from '@foyer/api-client/people';
 import { MAX_MEMBER_SEARCH_LENGTH } from '@foyer/contracts/access-groups';
 import { PEOPLE_SCOPES, type PeopleScope, type PersonSummary } from '@foyer/contracts/people';
 import { ROLE_LABELS } from '@foyer/contracts/users';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
 import { PageHeader } from '@foyer/web-ui/page-header';
-import { SearchField } from '@foyer/web-ui/search-field';
-import { Select } from '@foyer/web-ui/select';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { SearchX } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
-import { FilterForm } from '../../components/filter-form';
+import { FilterBar, SearchFilter, SelectFilter } from '../../components/filter-bar';
+import { toOptions } from '../../components/options';
 import { QueryTable } from '../../components/query-table';
-import { setSearchParam } from '../../components/search-params';
-import { formatNumber } from '../../components/text-format';
+import { useEnumSearchParam, useSearchParam } from '../../components/search-params';
+import { formatCount } from '../../components/text-format';
 import { getPersonName } from '../households/person-labels';
 import { useCommunity } from '../portal/community-context';
 import { PersonLink, UnitLink } from '../portal/portal-link';
@@ -48,37 +45,31 @@ const COLUMNS: TableColumn<PersonSummary>[] = [
 ];
 
 export function PeopleList(): ReactElement {
-  const searchParams = useSearchParams();
-  const search = searchParams.get('search') ?? '';
-  const scope = PEOPLE_SCOPES.find((name) => name === searchParams.get('scope')) ?? 'all';
+  const search = useSearchParam('search');
+  const scope = useEnumSearchParam('scope', PEOPLE_SCOPES);
   const peopleQuery = usePeople(useCommunity().id, { search, scope });
-  const { totalCount } = peopleQuery;
 
   return (
     <>
       <PageHeader title="Find a person" description="Everyone who has access here, or once had." />
-      <FilterForm>
-        <FilterBar>
-          <SearchField
-            label="Search people"
-            placeholder="Name, unit, email or phone"
-            maxLength={MAX_MEMBER_SEARCH_LENGTH}
-            defaultValue={search}
-            onSearch={(searchText) => setSearchParam('search', searchText)}
-          />
-          <Select
-            label="Show"
-            isLabelHidden
-            defaultValue={scope}
-            options={PEOPLE_SCOPES.map((value) => ({ value, label: SCOPE_LABELS[value] }))}
-            onChange={(event) => setSearchParam('scope', event.target.value)}
-          />
-        </FilterBar>
-      </FilterForm>
+      <FilterBar>
+        <SearchFilter
+          label="Search people"
+          placeholder="Name, unit, email or phone"
+          maxLength={MAX_MEMBER_SEARCH_LENGTH}
+        />
+        <SelectFilter
+          name="scope"
+          label="Show"
+          isLabelHidden
+          value={scope}
+          options={toOptions(SCOPE_LABELS)}
+        />
+      </FilterBar>
       <QueryTable
         label="People"
         query={peopleQuery}
-        totalLabel={totalCount === 1 ? '1 person' : `${formatNumber(totalCount)} people`}
+        totalLabel={formatCount(peopleQuery.totalCount, 'person', 'people')}
         empty={EMPTY_RESULT}
         columns={COLUMNS}
       />

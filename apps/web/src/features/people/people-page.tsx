@@ -1,12 +1,12 @@
 'use client';
 
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
+import { useSearchParam } from '../../components/search-params';
 import { PeopleList } from './people-list';
 import { PersonPage } from './person-page';
 
 export function PeoplePage(): ReactElement {
-  const membershipId = useSearchParams().get('person');
+  const membershipId = useSearchParam('person');
   return membershipId ? (
     <PersonPage key={membershipId} membershipId={membershipId} />
   ) : (

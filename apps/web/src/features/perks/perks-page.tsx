@@ -2,9 +2,8 @@
 
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Tabs } from '@foyer/web-ui/tabs';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
-import { clearSearchParams, setSearchParam } from '../../components/search-params';
+import { clearSearchParams, setSearchParam, useSearchParam } from '../../components/search-params';
 import { CouponsTable } from '../coupons/coupons-table';
 import { BalancesTable } from '../points/balances-table';
 import { useHasPermission } from '../portal/community-context';
@@ -24,7 +23,7 @@ function selectTab(tab: string): void {
 }
 
 export function PerksPage(): ReactElement {
-  const requestedTab = useSearchParams().get('tab');
+  const requestedTab = useSearchParam('tab');
   const tab = TABS.find(({ value }) => value === requestedTab)?.value ?? 'coupons';
   const canManagePerks = useHasPermission('perks.manage');
   return (

@@ -38,3 +38,25 @@ export function PictureThumbnail({
     </span>
   );
 }
+
+interface PictureTitleProps extends PictureThumbnailProps {
+  title: string;
+  subtitle?: string;
+}
+
+/** The first cell of a post, a video or a perk in a table. */
+export function PictureTitle({
+  title,
+  subtitle,
+  ...thumbnailProps
+}: PictureTitleProps): ReactElement {
+  return (
+    <span className="flex items-center gap-3">
+      <PictureThumbnail {...thumbnailProps} />
+      <span className="min-w-0">
+        {title}
+        {subtitle && <span className="block font-normal text-text-muted">{subtitle}</span>}
+      </span>
+    </span>
+  );
+}

@@ -1,4 +1,8 @@
-import { matchesAdjustmentInput, useAdjustPoints } from '@foyer/api-client/points';
+import {
+  matchesAdjustmentInput,
+  useAdjustPoints,
+  useResidentBalance,
+} from '@foyer/api-client/points';
 import { ADJUSTMENT_DIRECTIONS, adjustmentFormSchema } from '@foyer/contracts/perk-forms';
 import { describeAdjustment, getResidentName } from '@foyer/contracts/perk-text';
 import { formatPoints, type ResidentBalance } from '@foyer/contracts/points';
@@ -8,16 +12,17 @@ import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
+import { RecordDialog } from '../../components/record-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { useCommunity } from '../portal/community-context';
 
-interface AdjustmentDialogProps {
+interface AdjustmentFormProps {
   resident: ResidentBalance;
   onClose: () => void;
 }
 
-export function AdjustmentDialog({ resident, onClose }: AdjustmentDialogProps): ReactElement {
+function AdjustmentForm({ resident, onClose }: AdjustmentFormProps): ReactElement {
   const adjustPoints = useIdempotentRequest({
     sendRequest: useAdjustPoints(useCommunity().id).mutateAsync,
     matchesInput: matchesAdjustmentInput,
@@ -44,5 +49,24 @@ export function AdjustmentDialog({ resident, onClose }: AdjustmentDialogProps): 
       <TextField label="Number of points" inputMode="numeric" {...registerField('pointCount')} />
       <TextArea label="Note" hint="The resident sees this." rows={2} {...registerField('note')} />
     </FormDialog>
+  );
+}
+
+interface AdjustmentDialogProps {
+  membershipId: string;
+  listedRow: ResidentBalance | undefined;
+  onClose: () => void;
+}
+
+export function AdjustmentDialog({
+  membershipId,
+  listedRow,
+  onClose,
+}: AdjustmentDialogProps): ReactElement {
+  const query = useResidentBalance(useCommunity().id, membershipId);
+  return (
+    <RecordDialog title="Adjust points" query={query} listedRow={listedRow} onClose={onClose}>
+      {(resident) => <AdjustmentForm resident={resident} onClose={onClose} />}
+    </RecordDialog>
   );
 }

@@ -1,16 +1,24 @@
 import { useResidentBalances } from '@foyer/api-client/points';
 import { getResidentName } from '@foyer/contracts/perk-text';
-import { formatPoints } from '@foyer/contracts/points';
+import type { BalanceSort } from '@foyer/contracts/points';
+import { BALANCE_SORTS, formatPoints } from '@foyer/contracts/points';
+import { Button } from '@foyer/web-ui/button';
 import { Coins } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DialogButton } from '../../components/dialog-button';
+import { FilterBar, SortSelect } from '../../components/filter-bar';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useEnumSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
 import { ResidentUnitLink } from '../perks/perk-cells';
-import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
+import { NO_MATCHES, PerkSearchFilter } from '../perks/perk-search';
 import { useCommunity } from '../portal/community-context';
 import { PersonLink } from '../portal/portal-link';
 import { AdjustmentDialog } from './adjustment-dialog';
+
+const SORT_LABELS: Record<BalanceSort, string> = {
+  unit: 'By unit',
+  highest_balance: 'Highest balance first',
+};
 
 const EMPTY_STATE = {
   icon: Coins,
@@ -19,11 +27,16 @@ const EMPTY_STATE = {
 };
 
 export function BalancesTable(): ReactElement {
-  const search = usePerkSearch();
-  const balancesQuery = useResidentBalances(useCommunity().id, search);
+  const search = useSearchParam('search');
+  const sort = useEnumSearchParam('sort', BALANCE_SORTS);
+  const selectedId = useSearchParam('resident');
+  const balancesQuery = useResidentBalances(useCommunity().id, { search, sort });
   return (
     <>
-      <PerkSearchBar placeholder="Name or unit" />
+      <FilterBar>
+        <PerkSearchFilter placeholder="Name or unit" />
+        <SortSelect value={sort} labels={SORT_LABELS} />
+      </FilterBar>
       <QueryTable
         label="Balances"
         query={balancesQuery}
@@ -45,18 +58,24 @@ export function BalancesTable(): ReactElement {
             stackedAs: 'status',
             className: 'text-right',
             renderCell: (resident) => (
-              <DialogButton
+              <Button
+                variant="secondary"
                 aria-label={`Adjust the points of ${getResidentName(resident)}`}
-                renderDialog={(onClose) => (
-                  <AdjustmentDialog resident={resident} onClose={onClose} />
-                )}
+                onClick={() => setSearchParam('resident', resident.id)}
               >
                 Adjust
-              </DialogButton>
+              </Button>
             ),
           },
         ]}
       />
+      {selectedId && (
+        <AdjustmentDialog
+          membershipId={selectedId}
+          listedRow={balancesQuery.data?.find(({ id }) => id === selectedId)}
+          onClose={() => setSearchParam('resident', '')}
+        />
+      )}
     </>
   );
 }

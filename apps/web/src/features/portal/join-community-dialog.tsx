@@ -4,8 +4,8 @@ import { TextField } from '@foyer/web-ui/text-field';
 import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { FormDialog } from '../../components/form-dialog';
+import { confirmNavigation } from '../../components/navigation-guard';
 import { useApiForm } from '../../components/use-api-form';
-import { confirmNavigation } from './navigation-guard';
 import { canUsePortal } from './portal-access';
 import { selectCommunity } from './selected-community';
 

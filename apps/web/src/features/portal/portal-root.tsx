@@ -2,12 +2,12 @@
 
 import type { ReactElement, ReactNode } from 'react';
 import { SessionRoot } from '../auth/session-root';
-import { ManagerGuard } from './manager-guard';
+import { StaffGuard } from './staff-guard';
 
 export function PortalRoot({ children }: { children: ReactNode }): ReactElement {
   return (
     <SessionRoot>
-      {(onSignedOut) => <ManagerGuard onSignedOut={onSignedOut}>{children}</ManagerGuard>}
+      {(onSignedOut) => <StaffGuard onSignedOut={onSignedOut}>{children}</StaffGuard>}
     </SessionRoot>
   );
 }

@@ -4,10 +4,11 @@ import { Dialog } from '@foyer/web-ui/dialog';
 import { FoyerLogo, FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { Menu } from 'lucide-react';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { NavigationGuardDialog } from '../../components/navigation-guard';
 import { OfficeCalls } from '../calls/office-calls';
+import { PrivacyPrompt } from '../privacy-policies/privacy-prompt';
 import { useCommunity } from './community-context';
 import { LinkedCommunityGuard } from './linked-community-guard';
-import { NavigationGuardDialog } from './navigation-guard';
 import { PageGuard } from './page-guard';
 import { Sidebar, type SidebarProps } from './sidebar';
 import { usePortalSocket } from './use-portal-socket';
@@ -64,6 +65,7 @@ export function PortalShell({ children, ...sidebarProps }: PortalShellProps): Re
           className="mx-auto flex max-w-7xl flex-col gap-6 p-5 lg:p-8 print:block print:max-w-none print:p-0"
         >
           <LinkedCommunityGuard>
+            <PrivacyPrompt />
             <PageGuard>{children}</PageGuard>
           </LinkedCommunityGuard>
         </div>

@@ -8,14 +8,14 @@ import { combineQueries } from '../../components/combine-queries';
 import { MessagePage } from '../../components/message-page';
 import { RetryButton } from '../../components/retry-button';
 import { NameScreen } from '../auth/name-screen';
-import { NonManagerScreen } from '../auth/non-manager-screen';
+import { NonStaffScreen } from '../auth/non-staff-screen';
 import { MembershipContext } from './community-context';
 import { canUsePortal } from './portal-access';
 import { PortalShell } from './portal-shell';
 import { useSelectedCommunity } from './selected-community';
 import { useAccessLossToast } from './use-access-loss-toast';
 
-interface ManagerGuardProps {
+interface StaffGuardProps {
   onSignedOut: () => void;
   children: ReactNode;
 }
@@ -30,7 +30,7 @@ function LoadingScreen(): ReactElement {
 }
 
 /** Renders `children` in the shell once the user is known to be on a community's staff. */
-export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): ReactElement {
+export function StaffGuard({ onSignedOut, children }: StaffGuardProps): ReactElement {
   const userQuery = useCurrentUser();
   const membershipsQuery = useMemberships();
   const deleteSession = useDeleteCookieSession();
@@ -59,7 +59,7 @@ export function ManagerGuard({ onSignedOut, children }: ManagerGuardProps): Reac
   const user = accountQuery.data;
   const membership =
     staffMemberships.find((item) => item.communityId === communityId) ?? staffMemberships[0];
-  if (!membership) return <NonManagerScreen user={user} onSignOut={signOut} />;
+  if (!membership) return <NonStaffScreen user={user} onSignOut={signOut} />;
   if (!user.displayName) return <NameScreen />;
 
   return (

@@ -1,21 +1,18 @@
-import { Card } from '@foyer/web-ui/card';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
 import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
+import { SettingsCard } from '../settings/settings-card';
 import { RetentionDialog } from './retention-dialog';
 
 export function RetentionCard(): ReactElement {
   const { accessLogRetentionDays: dayCount } = useCommunity();
   return (
-    <Card variant="panel" className="grid grid-cols-1 gap-x-10 gap-y-5 md:grid-cols-3 md:p-6">
-      <div className="space-y-1">
-        <h2 className="font-bold text-xl tracking-tight">Retention</h2>
-        <p className="text-pretty text-sm text-text-muted">
-          How long Foyer remembers who opened a door, visited or used to live here.
-        </p>
-      </div>
-      <div className="flex flex-wrap items-center justify-between gap-4 md:col-span-2">
+    <SettingsCard
+      title="Retention"
+      description="How long Foyer remembers who opened a door, visited or used to live here."
+    >
+      <div className="flex flex-wrap items-center justify-between gap-4">
         <div className="min-w-0 flex-1 basis-48 space-y-1">
           <p className="font-bold text-2xl tracking-tight">
             {dayCount === null ? 'No limit' : formatCount(dayCount, 'day')}
@@ -30,6 +27,6 @@ export function RetentionCard(): ReactElement {
           Change period
         </DialogButton>
       </div>
-    </Card>
+    </SettingsCard>
   );
 }

@@ -10,26 +10,31 @@ import {
   getResidentName,
   REDEMPTION_STATE_LABELS,
 } from '@foyer/contracts/perk-text';
-import { type CommunityRedemption, REDEMPTION_STATES } from '@foyer/contracts/rewards';
+import type { RedemptionSort } from '@foyer/contracts/rewards';
+import {
+  type CommunityRedemption,
+  REDEMPTION_SORTS,
+  REDEMPTION_STATES,
+} from '@foyer/contracts/rewards';
 import { formatDateTime } from '@foyer/contracts/time-format';
-import { Select } from '@foyer/web-ui/select';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import { PackageCheck } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
+import { FilterBar, SelectFilter, SortSelect } from '../../components/filter-bar';
+import { toOptions } from '../../components/options';
 import { QueryTable } from '../../components/query-table';
-import { setSearchParam } from '../../components/search-params';
+import { useEnumSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
 import { ResidentUnitLink } from '../perks/perk-cells';
-import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
+import { NO_MATCHES, PerkSearchFilter } from '../perks/perk-search';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 import { PersonLink } from '../portal/portal-link';
 
-const STATE_OPTIONS = REDEMPTION_STATES.map((value) => ({
-  value,
-  label: REDEMPTION_STATE_LABELS[value],
-}));
+const SORT_LABELS: Record<RedemptionSort, string> = {
+  newest: 'Newest first',
+  oldest: 'Oldest first',
+};
 
 const EMPTY_STATE = {
   icon: PackageCheck,
@@ -77,24 +82,26 @@ function ClaimStatus({ claim }: { claim: CommunityRedemption }): ReactElement {
 
 export function ClaimsTable(): ReactElement {
   const community = useCommunity();
-  const search = usePerkSearch();
-  const requestedState = useSearchParams().get('state');
-  const state = REDEMPTION_STATES.find((value) => value === requestedState) ?? 'pending';
-  const claimsQuery = useCommunityRedemptions(community.id, { state, search });
+  const search = useSearchParam('search');
+  const state = useEnumSearchParam('state', REDEMPTION_STATES);
+  const sort = useEnumSearchParam('sort', REDEMPTION_SORTS);
+  const claimsQuery = useCommunityRedemptions(community.id, { state, search, sort });
 
   return (
     <>
-      <PerkSearchBar placeholder="Name, unit or claim code">
+      <FilterBar>
+        <PerkSearchFilter placeholder="Name, unit or claim code" />
         {!search && (
-          <Select
+          <SelectFilter
+            name="state"
             label="State"
             isLabelHidden
-            options={STATE_OPTIONS}
+            options={toOptions(REDEMPTION_STATE_LABELS)}
             value={state}
-            onChange={(event) => setSearchParam('state', event.target.value)}
           />
         )}
-      </PerkSearchBar>
+        <SortSelect value={sort} labels={SORT_LABELS} />
+      </FilterBar>
       <QueryTable
         label="Claims"
         query={claimsQuery}

@@ -2,6 +2,7 @@ import {
   matchesRewardInput,
   type RewardSubmitHandler,
   useCreateReward,
+  useReward,
   useSaveReward,
 } from '@foyer/api-client/rewards';
 import { getRewardFormValues, rewardFormSchema } from '@foyer/contracts/perk-forms';
@@ -11,6 +12,7 @@ import { toast } from '@foyer/web-ui/toaster';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
+import { RecordDialog } from '../../components/record-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { PictureField } from '../photos/picture-field';
@@ -76,7 +78,7 @@ export function NewRewardDialog({ onClose }: { onClose: () => void }): ReactElem
   return <RewardDialog onSubmit={createReward} onClose={onClose} />;
 }
 
-export function EditRewardDialog({
+function LoadedRewardDialog({
   reward,
   onClose,
 }: {
@@ -84,4 +86,23 @@ export function EditRewardDialog({
   onClose: () => void;
 }): ReactElement {
   return <RewardDialog reward={reward} onSubmit={useSaveReward(reward)} onClose={onClose} />;
+}
+
+interface EditRewardDialogProps {
+  rewardId: string;
+  listedRow: Reward | undefined;
+  onClose: () => void;
+}
+
+export function EditRewardDialog({
+  rewardId,
+  listedRow,
+  onClose,
+}: EditRewardDialogProps): ReactElement {
+  const query = useReward(useCommunity().id, rewardId);
+  return (
+    <RecordDialog title="Edit reward" query={query} listedRow={listedRow} onClose={onClose}>
+      {(reward) => <LoadedRewardDialog reward={reward} onClose={onClose} />}
+    </RecordDialog>
+  );
 }

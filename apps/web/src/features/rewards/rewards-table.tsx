@@ -1,16 +1,29 @@
+import { POLLING_OPTIONS } from '@foyer/api-client/polling';
 import { useRemoveReward, useRewards } from '@foyer/api-client/rewards';
 import { REWARD_REMOVAL_TEXT } from '@foyer/contracts/perk-text';
 import { formatPoints } from '@foyer/contracts/points';
+import type { RewardSort } from '@foyer/contracts/rewards';
+import { REWARD_SORTS } from '@foyer/contracts/rewards';
+import { Button } from '@foyer/web-ui/button';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import { Gift, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DialogButton } from '../../components/dialog-button';
+import { FilterBar, SortSelect } from '../../components/filter-bar';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useEnumSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount, formatNumber } from '../../components/text-format';
-import { PerkActions, PerkTitle } from '../perks/perk-cells';
-import { NO_MATCHES, PerkSearchBar, usePerkSearch } from '../perks/perk-search';
+import { PerkActions } from '../perks/perk-cells';
+import { NO_MATCHES, PerkSearchFilter } from '../perks/perk-search';
+import { PictureTitle } from '../photos/picture';
 import { useCommunity } from '../portal/community-context';
 import { EditRewardDialog, NewRewardDialog } from './reward-dialogs';
+
+const SORT_LABELS: Record<RewardSort, string> = {
+  newest: 'Newest first',
+  lowest_stock: 'Lowest stock first',
+  lowest_cost: 'Cheapest first',
+  most_redeemed: 'Most redeemed first',
+};
 
 const EMPTY_STATE = {
   icon: Gift,
@@ -18,24 +31,31 @@ const EMPTY_STATE = {
   message: 'Give residents something to spend their points on.',
 };
 
+function closeDialog(): void {
+  setSearchParam('reward', '');
+}
+
 export function RewardsTable(): ReactElement {
   const community = useCommunity();
-  const search = usePerkSearch();
-  const rewardsQuery = useRewards(community.id, search);
+  const search = useSearchParam('search');
+  const sort = useEnumSearchParam('sort', REWARD_SORTS);
+  const selectedId = useSearchParam('reward');
+  const rewardsQuery = useRewards(community.id, { search, sort }, POLLING_OPTIONS);
   const removeReward = useRemoveReward(community.id);
 
   return (
     <>
-      <PerkSearchBar placeholder="Name of a reward">
-        <DialogButton
-          variant="primary"
+      <FilterBar>
+        <PerkSearchFilter placeholder="Name of a reward" />
+        <SortSelect value={sort} labels={SORT_LABELS} />
+        <Button
           icon={<Plus aria-hidden />}
           className="sm:ml-auto"
-          renderDialog={(onClose) => <NewRewardDialog onClose={onClose} />}
+          onClick={() => setSearchParam('reward', 'new')}
         >
           New reward
-        </DialogButton>
-      </PerkSearchBar>
+        </Button>
+      </FilterBar>
       <QueryTable
         label="Rewards"
         query={rewardsQuery}
@@ -45,7 +65,9 @@ export function RewardsTable(): ReactElement {
           {
             header: 'Reward',
             stackedAs: 'title',
-            renderCell: (reward) => <PerkTitle perk={reward} icon={Gift} />,
+            renderCell: (reward) => (
+              <PictureTitle picture={reward.picture} title={reward.title} icon={Gift} />
+            ),
           },
           { header: 'Cost', renderCell: (reward) => formatPoints(reward.pointsCost) },
           {
@@ -65,15 +87,21 @@ export function RewardsTable(): ReactElement {
               <PerkActions
                 title={reward.title}
                 removalText={REWARD_REMOVAL_TEXT}
-                renderEditDialog={(onClose) => (
-                  <EditRewardDialog reward={reward} onClose={onClose} />
-                )}
+                onEdit={() => setSearchParam('reward', reward.id)}
                 onRemove={() => removeReward.mutateAsync(reward.id)}
               />
             ),
           },
         ]}
       />
+      {selectedId === 'new' && <NewRewardDialog onClose={closeDialog} />}
+      {selectedId && selectedId !== 'new' && (
+        <EditRewardDialog
+          rewardId={selectedId}
+          listedRow={rewardsQuery.data?.find(({ id }) => id === selectedId)}
+          onClose={closeDialog}
+        />
+      )}
     </>
   );
 }

@@ -5,20 +5,20 @@ import { MAX_NAME_LENGTH } from '@foyer/contracts/common';
 import type { UnreachableUnit } from '@foyer/contracts/ring-settings';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { EmptyCard } from '@foyer/web-ui/empty-state';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
 import { PageHeader } from '@foyer/web-ui/page-header';
-import { SearchField } from '@foyer/web-ui/search-field';
 import { Table } from '@foyer/web-ui/table';
 import { PhoneCall } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { FilterBar, SearchFilter } from '../../components/filter-bar';
 import { QueryView } from '../../components/query-view';
+import { useSearchParam } from '../../components/search-params';
 import { useCommunity } from '../portal/community-context';
 import { UnitLink } from '../portal/portal-link';
 
 const MAX_ROW_COUNT = 200;
 
 function UnitsTable({ units }: { units: UnreachableUnit[] }): ReactElement {
-  const [searchText, setSearchText] = useState('');
+  const searchText = useSearchParam('search');
   const rows = units
     .filter((unit) => formatUnitName(unit).toLowerCase().includes(searchText.toLowerCase()))
     .slice(0, MAX_ROW_COUNT);
@@ -26,11 +26,10 @@ function UnitsTable({ units }: { units: UnreachableUnit[] }): ReactElement {
   return (
     <>
       <FilterBar>
-        <SearchField
+        <SearchFilter
           label="Search units"
           placeholder="Building or unit"
           maxLength={MAX_NAME_LENGTH}
-          onSearch={setSearchText}
         />
         <p role="status" className="self-center text-sm text-text-muted">
           Showing {rows.length} of {units.length}

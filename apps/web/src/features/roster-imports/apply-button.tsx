@@ -7,28 +7,28 @@ import { formatCount, formatNumber } from '../../components/text-format';
 
 interface ApplyButtonProps
   extends Pick<ComponentProps<typeof Button>, 'children' | 'disabled' | 'isLoading'> {
-  tickedChanges: RosterChange[];
+  selectedChanges: RosterChange[];
   removalWarning: string | null;
   onApply: (acceptedChangeIds: string[]) => void;
 }
 
 /** Asks once more before move-outs from a roster that would remove a large share. */
 export function ApplyButton({
-  tickedChanges,
+  selectedChanges,
   removalWarning,
   onApply,
   ...buttonProps
 }: ApplyButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const moveOutCount = tickedChanges.filter(({ kind }) => kind === 'move_out').length;
+  const moveOutCount = selectedChanges.filter(({ kind }) => kind === 'move_out').length;
 
   function applyChanges(): void {
     setIsConfirming(false);
-    onApply(tickedChanges.map(({ id }) => id));
+    onApply(selectedChanges.map(({ id }) => id));
   }
 
   function handleClick(): void {
-    if (tickedChanges.length > MAX_ACCEPTED_CHANGES) {
+    if (selectedChanges.length > MAX_ACCEPTED_CHANGES) {
       toast.error(`Tick up to ${formatNumber(MAX_ACCEPTED_CHANGES)} changes at a time`);
     } else if (removalWarning && moveOutCount > 0) {
       setIsConfirming(true);

@@ -56,22 +56,22 @@ function ChangeItem({
 }: SelectionProps & { change: RosterChange }): ReactElement {
   const descriptionId = useId();
   const unitName = formatUnitName({ building: change.building, label: change.unitLabel });
-  const isTicked = selection.isTicked(change);
+  const isSelected = selection.isSelected(change);
   return (
     <li className="wrap-anywhere grid items-center gap-x-6 border-t px-5 py-1 md:grid-cols-[minmax(0,2fr)_minmax(0,3fr)]">
       <div className="font-semibold">
         <Checkbox
           label={`${change.displayName} · ${unitName}`}
           aria-describedby={descriptionId}
-          checked={isTicked}
-          onChange={({ target }) => selection.setTicked([change], target.checked)}
+          checked={isSelected}
+          onChange={({ target }) => selection.setSelected([change], target.checked)}
         />
       </div>
       <div className="flex flex-wrap items-center gap-x-3 text-sm max-md:pb-2 max-md:pl-8">
         <p id={descriptionId} className="flex-1 basis-[14em]">
           {change.effect} <span className="text-text-muted">{change.evidence}</span>
         </p>
-        {change.kind === 'transfer' && !isTicked && onRejectTransfer && (
+        {change.kind === 'transfer' && !isSelected && onRejectTransfer && (
           <Button variant="ghost" onClick={() => onRejectTransfer(change)}>
             Not the same person
           </Button>
@@ -86,7 +86,7 @@ function ChangeGroup({
   changes,
   ...selectionProps
 }: SelectionProps & { group: Group; changes: RosterChange[] }): ReactElement | null {
-  const { isTicked, setTicked } = selectionProps.selection;
+  const { isSelected, setSelected } = selectionProps.selection;
   if (changes.length === 0) return null;
 
   return (
@@ -102,8 +102,8 @@ function ChangeGroup({
           {changes.length > 1 && (
             <Checkbox
               label="Tick all"
-              checked={changes.every(isTicked)}
-              onChange={({ target }) => setTicked(changes, target.checked)}
+              checked={changes.every(isSelected)}
+              onChange={({ target }) => setSelected(changes, target.checked)}
             />
           )}
         </div>

@@ -5,7 +5,8 @@ import { Card } from '@foyer/web-ui/card';
 import { IconCircle } from '@foyer/web-ui/icon-circle';
 import { Check, Mail, Printer } from 'lucide-react';
 import Link from 'next/link';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { formatCount } from '../../components/text-format';
 import { EmailAllDialog } from '../invites/bulk-invite-dialogs';
 import { formatAdditions } from './format-additions';
@@ -18,7 +19,7 @@ interface InviteStepProps {
 
 export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement {
   const { addedUnitCount, addedResidentCount, addedEmailCount, appliedChangeCount } = result;
-  const [isInviting, setIsInviting] = useState(false);
+
   const additions = formatAdditions(addedUnitCount, addedResidentCount);
   const channels = [
     { icon: Mail, count: addedEmailCount, text: 'to invite by email' },
@@ -59,11 +60,14 @@ export function InviteStep({ result, onRestart }: InviteStepProps): ReactElement
         <Link href="/manage/units" className={getButtonClasses({ variant: 'secondary' })}>
           See units and letters
         </Link>
-        <Button icon={<Mail aria-hidden />} onClick={() => setIsInviting(true)}>
+        <DialogButton
+          variant="primary"
+          icon={<Mail aria-hidden />}
+          renderDialog={(onClose) => <EmailAllDialog onClose={onClose} />}
+        >
           Invite by email
-        </Button>
+        </DialogButton>
       </div>
-      {isInviting && <EmailAllDialog onClose={() => setIsInviting(false)} />}
     </Card>
   );
 }

@@ -13,15 +13,15 @@ import { useChangeSelection } from './use-change-selection';
 const NO_CHANGES: RosterChangeList = { changes: [], removalWarning: null };
 
 /** The changes that an API key's import proposed. */
-export function WaitingChanges(): ReactElement | null {
+export function PendingProposals(): ReactElement | null {
   const community = useCommunity();
   const { data: changeList = NO_CHANGES } = useRosterProposals(community.id);
   const decideProposals = useDecideProposals(community.id);
   const { changes, removalWarning } = changeList;
   const selection = useChangeSelection(changes);
-  const { tickedChanges, isTicked } = selection;
+  const { selectedChanges, isSelected } = selection;
   const dismissedChangeIds = changes
-    .filter((change) => !isTicked(change))
+    .filter((change) => !isSelected(change))
     .slice(0, MAX_ACCEPTED_CHANGES)
     .map(({ id }) => id);
   if (changes.length === 0) return null;
@@ -47,13 +47,13 @@ export function WaitingChanges(): ReactElement | null {
           onConfirm={() => decideProposals.mutateAsync({ dismissedChangeIds })}
         />
         <ApplyButton
-          tickedChanges={tickedChanges}
+          selectedChanges={selectedChanges}
           removalWarning={removalWarning}
-          disabled={tickedChanges.length === 0}
+          disabled={selectedChanges.length === 0}
           isLoading={decideProposals.isPending}
           onApply={applyChanges}
         >
-          Apply {formatCount(tickedChanges.length, 'change')}
+          Apply {formatCount(selectedChanges.length, 'change')}
         </ApplyButton>
       </div>
     </PageSection>

@@ -76,13 +76,13 @@ export function ReviewStep({
   }
 
   const { units, residents, changes, questions } = preview;
-  const { tickedChanges } = selection;
+  const { selectedChanges } = selection;
   const additions = formatAdditions(
     units.filter((unit) => unit.isNew).length,
     residents.filter((resident) => resident.isNew).length,
   );
-  const hasWork =
-    additions !== '' || tickedChanges.length > 0 || preview.renamedBuildings.length > 0;
+  const hasChanges =
+    additions !== '' || selectedChanges.length > 0 || preview.renamedBuildings.length > 0;
   const isOutdated = hasErrorCode(importRoster.error, OUTDATED_CHANGES_CODE);
   const contents = `${formatCount(units.length, 'unit')} and ${formatCount(residents.length, 'resident')} found. Nothing is saved yet.`;
 
@@ -103,13 +103,13 @@ export function ReviewStep({
           Choose another file
         </Button>
         <ApplyButton
-          tickedChanges={tickedChanges}
+          selectedChanges={selectedChanges}
           removalWarning={preview.removalWarning}
-          disabled={!hasWork || questions.length > 0 || previewRoster.isError}
+          disabled={!hasChanges || questions.length > 0 || previewRoster.isError}
           isLoading={previewRoster.isPending || importRoster.isPending}
           onApply={submitImport}
         >
-          {getSubmitLabel(additions, tickedChanges.length)}
+          {getSubmitLabel(additions, selectedChanges.length)}
         </ApplyButton>
       </Card>
       {previewRoster.error && (
@@ -132,7 +132,7 @@ export function ReviewStep({
         </Banner>
       )}
       <ReviewBanners preview={preview} options={options} onChange={updateOptions} />
-      {!hasWork && units.length > 0 && changes.length === 0 && questions.length === 0 && (
+      {!hasChanges && units.length > 0 && changes.length === 0 && questions.length === 0 && (
         <Banner tone="success" title="Nothing new to add">
           The units and residents found in this file are already in Foyer.
         </Banner>

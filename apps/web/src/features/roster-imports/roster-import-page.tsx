@@ -6,9 +6,9 @@ import { type ReactElement, useState } from 'react';
 import { FileStep } from './file-step';
 import { ImportHistory } from './import-history';
 import { InviteStep } from './invite-step';
+import { PendingProposals } from './pending-proposals';
 import { ReviewStep } from './review-step';
 import { StepList } from './step-list';
-import { WaitingChanges } from './waiting-changes';
 
 type ImportState =
   | { step: 'file' }
@@ -28,7 +28,7 @@ export function RosterImportPage(): ReactElement {
         title="Import roster"
         description="Keep units and residents in step with a spreadsheet or your property system’s export."
       />
-      {state.step === 'file' && <WaitingChanges />}
+      {state.step === 'file' && <PendingProposals />}
       <StepList currentStep={state.step} />
       {state.step === 'file' && (
         <FileStep onPreview={(file, preview) => setState({ step: 'review', file, preview })} />

@@ -2,25 +2,25 @@ import type { RosterChange } from '@foyer/contracts/roster-changes';
 import { useState } from 'react';
 
 export interface ChangeSelection {
-  tickedChanges: RosterChange[];
-  isTicked: (change: RosterChange) => boolean;
-  setTicked: (changes: RosterChange[], isTicked: boolean) => void;
+  selectedChanges: RosterChange[];
+  isSelected: (change: RosterChange) => boolean;
+  setSelected: (changes: RosterChange[], isSelected: boolean) => void;
 }
 
-/** A change keeps its id when the list is fetched again, so the manager's own ticks stay. */
+/** A change keeps its id when the list is fetched again, so the manager's own selection stays. */
 export function useChangeSelection(changes: RosterChange[]): ChangeSelection {
-  const [isTickedById, setIsTickedById] = useState<Record<string, boolean>>({});
+  const [isSelectedById, setIsSelectedById] = useState<Record<string, boolean>>({});
 
-  function isTicked({ id, isPreselected }: RosterChange): boolean {
-    return isTickedById[id] ?? isPreselected;
+  function isSelected({ id, isPreselected }: RosterChange): boolean {
+    return isSelectedById[id] ?? isPreselected;
   }
 
-  function setTicked(targets: RosterChange[], value: boolean): void {
-    setIsTickedById({
-      ...isTickedById,
+  function setSelected(targets: RosterChange[], value: boolean): void {
+    setIsSelectedById({
+      ...isSelectedById,
       ...Object.fromEntries(targets.map(({ id }) => [id, value])),
     });
   }
 
-  return { tickedChanges: changes.filter(isTicked), isTicked, setTicked };
+  return { selectedChanges: changes.filter(isSelected), isSelected, setSelected };
 }

@@ -1,9 +1,9 @@
 import { Button } from '@foyer/web-ui/button';
-import { Card } from '@foyer/web-ui/card';
 import type { ReactElement, ReactNode } from 'react';
 import { Form } from '../../components/form';
+import { useNavigationGuard } from '../../components/navigation-guard';
 import type { FormStatus } from '../../components/use-api-form';
-import { useNavigationGuard } from '../portal/navigation-guard';
+import { SettingsCard } from './settings-card';
 
 interface SettingsFormProps extends FormStatus {
   title: string;
@@ -21,12 +21,8 @@ export function SettingsForm({
 }: SettingsFormProps): ReactElement {
   useNavigationGuard(formProps.isDirty);
   return (
-    <Card variant="panel" className="grid grid-cols-1 gap-x-10 gap-y-5 md:grid-cols-3 md:p-6">
-      <div className="space-y-1">
-        <h2 className="font-bold text-xl tracking-tight">{title}</h2>
-        <p className="text-pretty text-sm text-text-muted">{description}</p>
-      </div>
-      <Form className="md:col-span-2" {...formProps}>
+    <SettingsCard title={title} description={description}>
+      <Form {...formProps}>
         {children}
         <div className="flex flex-wrap items-center justify-end gap-4">
           {formProps.isDirty && <p className="text-sm text-warning">Not saved yet</p>}
@@ -39,6 +35,6 @@ export function SettingsForm({
           </Button>
         </div>
       </Form>
-    </Card>
+    </SettingsCard>
   );
 }

@@ -1,17 +1,19 @@
 import { usePasses } from '@foyer/api-client/passes';
+import { MAX_PAGE_SIZE } from '@foyer/contracts/common';
 import { listExposedPasses, type RoleChange } from '@foyer/contracts/exposed-passes';
-import { isValidKeyState } from '@foyer/contracts/key-state';
 import { Banner } from '@foyer/web-ui/banner';
-import { Button } from '@foyer/web-ui/button';
 import type { ReactElement } from 'react';
+import { LoadMoreButton } from '../../components/load-more-button';
 import { useCommunity } from '../portal/community-context';
 
 export function ExposedPassesBanner(roleChange: RoleChange): ReactElement | null {
-  const { data: passes = [], hasNextPage, fetchNextPage } = usePasses(useCommunity().id);
-  const exposedPasses = listExposedPasses(passes, roleChange);
+  const passesQuery = usePasses(useCommunity().id, {
+    scope: 'valid',
+    sort: 'holder',
+    limit: MAX_PAGE_SIZE,
+  });
+  const exposedPasses = listExposedPasses(passesQuery.data ?? [], roleChange);
   if (exposedPasses.length === 0) return null;
-  // The list has the valid passes first.
-  const canHaveMore = hasNextPage && passes.every(({ state }) => isValidKeyState(state));
 
   return (
     <Banner tone="warning" title="They may have kept these passes">
@@ -21,11 +23,7 @@ export function ExposedPassesBanner(roleChange: RoleChange): ReactElement | null
           <li key={id}>{holderName}</li>
         ))}
       </ul>
-      {canHaveMore && (
-        <Button variant="secondary" onClick={() => fetchNextPage()}>
-          Show more
-        </Button>
-      )}
+      {passesQuery.hasNextPage && <LoadMoreButton query={passesQuery} />}
     </Banner>
   );
 }

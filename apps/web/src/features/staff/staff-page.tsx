@@ -5,15 +5,16 @@ import type { Manager } from '@foyer/contracts/households';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import { ROLE_LABELS } from '@foyer/contracts/users';
-import { Button } from '@foyer/web-ui/button';
 import { Card } from '@foyer/web-ui/card';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { PageSection } from '@foyer/web-ui/page-section';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { ShieldCheck, UserPlus } from 'lucide-react';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { DialogButton } from '../../components/dialog-button';
 import { QueryTable } from '../../components/query-table';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { formatContact, getPersonName } from '../households/person-labels';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity } from '../portal/community-context';
@@ -41,8 +42,7 @@ const COLUMNS: TableColumn<Manager>[] = [
 
 export function StaffPage(): ReactElement {
   const query = useManagers(useCommunity().id);
-  const [isInviting, setIsInviting] = useState(false);
-  const [selectedId, setSelectedId] = useState<string>();
+  const selectedId = useSearchParam('member');
   const staff = query.data ?? [];
   const selectedMember = staff.find(({ id }) => id === selectedId);
   const hasOtherManager = staff.some(
@@ -55,9 +55,13 @@ export function StaffPage(): ReactElement {
         title="Staff"
         description="Who works here. Each person sees only what their role needs."
         actions={
-          <Button icon={<UserPlus aria-hidden />} onClick={() => setIsInviting(true)}>
+          <DialogButton
+            variant="primary"
+            icon={<UserPlus aria-hidden />}
+            renderDialog={(onClose) => <InviteStaffDialog onClose={onClose} />}
+          >
             Invite staff
-          </Button>
+          </DialogButton>
         }
       />
       <QueryTable
@@ -65,19 +69,19 @@ export function StaffPage(): ReactElement {
         query={query}
         columns={COLUMNS}
         empty={{ icon: ShieldCheck, title: 'No staff', message: 'Invite someone by email.' }}
-        onRowSelect={({ id }) => setSelectedId(id)}
+        onRowSelect={({ id }) => setSearchParam('member', id)}
       />
       <PageSection title="Open invites">
         <Card variant="panel">
           <InviteList filter={{ role: 'staff' }} />
         </Card>
       </PageSection>
-      {isInviting && <InviteStaffDialog onClose={() => setIsInviting(false)} />}
+
       {selectedMember && (
         <StaffPanel
           member={selectedMember}
           isOnlyManager={!hasOtherManager}
-          onClose={() => setSelectedId(undefined)}
+          onClose={() => setSearchParam('member', '')}
         />
       )}
     </>

@@ -12,6 +12,7 @@ import { formatContact, getPersonName } from '../households/person-labels';
 import { SignOutDevicesButton } from '../households/sign-out-devices-button';
 import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity } from '../portal/community-context';
+import { PersonPageLink } from '../portal/portal-link';
 import { ChangeRoleButton } from './change-role-button';
 import { ExposedPassesBanner } from './exposed-passes-banner';
 
@@ -58,6 +59,7 @@ export function StaffPanel({ member, isOnlyManager, onClose }: StaffPanelProps):
           { label: 'Joined', value: formatDate(member.joinedAt, timezone) },
         ]}
       />
+      <PersonPageLink membershipId={member.id} />
       <div className="flex flex-wrap gap-2 max-sm:*:grow">
         <DialogButton
           renderDialog={(closeDialog) => (

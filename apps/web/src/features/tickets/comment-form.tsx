@@ -6,10 +6,10 @@ import { TextArea } from '@foyer/web-ui/text-area';
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { Form } from '../../components/form';
+import { useNavigationGuard } from '../../components/navigation-guard';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { useCommunity, useHasPermission } from '../portal/community-context';
-import { useNavigationGuard } from '../portal/navigation-guard';
 import { NO_PHOTOS, PhotosField, photosFieldSchema } from './ticket-photos';
 
 const commentFormSchema = createTicketCommentSchema.extend({ photoUrls: photosFieldSchema });

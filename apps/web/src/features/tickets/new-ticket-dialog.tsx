@@ -14,9 +14,9 @@ import { Controller, useController } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
+import { UnitField } from '../households/unit-field';
 import { useCommunity } from '../portal/community-context';
 import { NO_PHOTOS, PhotosField, photosFieldSchema } from './ticket-photos';
-import { UnitField } from './unit-field';
 
 const ticketFormSchema = createTicketSchema.extend({ photoUrls: photosFieldSchema });
 
@@ -71,6 +71,7 @@ export function NewTicketDialog({ onCreated, onClose }: NewTicketDialogProps): R
       ) : (
         <>
           <UnitField
+            label="Unit"
             value={unitId.field.value ?? ''}
             onChange={unitId.field.onChange}
             error={unitId.fieldState.error?.message}

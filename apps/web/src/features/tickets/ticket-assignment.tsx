@@ -3,16 +3,18 @@ import { TICKET_PRIORITY_OPTIONS } from '@foyer/contracts/ticket-labels';
 import type { TicketAssignee } from '@foyer/contracts/tickets';
 import { type Ticket, ticketPrioritySchema } from '@foyer/contracts/tickets';
 import { Button } from '@foyer/web-ui/button';
+import type { SelectOption } from '@foyer/web-ui/select';
 import { Select } from '@foyer/web-ui/select';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { Form } from '../../components/form';
 import { FormDialog } from '../../components/form-dialog';
+import { useNavigationGuard } from '../../components/navigation-guard';
+import { toRecordOption } from '../../components/options';
 import { QueryView } from '../../components/query-view';
 import { formatCount } from '../../components/text-format';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
-import { useNavigationGuard } from '../portal/navigation-guard';
 
 const NOBODY = 'none';
 const UNCHANGED_OPTION = { value: '', label: 'Leave unchanged' };
@@ -23,11 +25,8 @@ const assignmentFormSchema = z.object({
   priority: z.string().transform((value) => ticketPrioritySchema.safeParse(value).data),
 });
 
-function listAssigneeOptions(assignees: TicketAssignee[]): { value: string; label: string }[] {
-  return [
-    { value: NOBODY, label: 'Nobody' },
-    ...assignees.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+function listAssigneeOptions(assignees: TicketAssignee[]): SelectOption[] {
+  return [{ value: NOBODY, label: 'Nobody' }, ...assignees.map(toRecordOption)];
 }
 
 /** Saves on request, because arrow keys change a select once per option and each assignee is notified. */

@@ -11,12 +11,10 @@ import {
   ticketFilterSchema,
 } from '@foyer/contracts/tickets';
 import { Button } from '@foyer/web-ui/button';
-import { FilterBar } from '@foyer/web-ui/filter-bar';
-import { SearchField } from '@foyer/web-ui/search-field';
-import { Select } from '@foyer/web-ui/select';
 import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
-import { FilterForm } from '../../components/filter-form';
+import { FilterBar, SearchFilter, SelectFilter } from '../../components/filter-bar';
+import { toRecordOption } from '../../components/options';
 import { setSearchParam } from '../../components/search-params';
 import { useCommunity, useHasPermission } from '../portal/community-context';
 
@@ -42,80 +40,58 @@ export function useTicketFilter(): TicketFilter {
   return ticketFilterSchema.safeParse(input).data ?? DEFAULT_FILTER;
 }
 
-interface FilterSelectProps {
-  name: keyof TicketFilter;
-  label: string;
-  value: string | undefined;
-  options: { value: string; label: string }[];
-}
-
-function FilterSelect({ name, value = '', ...selectProps }: FilterSelectProps): ReactElement {
-  return (
-    <Select
-      {...selectProps}
-      className="flex-1 basis-[10em]"
-      value={value}
-      onChange={(event) => setSearchParam(name, event.target.value)}
-    />
-  );
-}
-
 function AssigneeFilter({ value }: { value: string | undefined }): ReactElement {
   const { data: assignees = [] } = useTicketAssignees(useCommunity().id);
   const options = [
     { value: '', label: 'Anyone' },
     { value: 'me', label: 'Me' },
     { value: 'none', label: 'Nobody' },
-    ...assignees.map(({ id, name }) => ({ value: id, label: name })),
+    ...assignees.map(toRecordOption),
   ];
-  return <FilterSelect name="assignee" label="Assigned to" value={value} options={options} />;
+  return <SelectFilter name="assignee" label="Assigned to" value={value} options={options} />;
 }
 
 export function TicketFilters({ filter }: { filter: TicketFilter }): ReactElement {
   const canWorkTickets = useHasPermission('tickets.work');
   const showsOwnWork = filter.assignee === 'me';
   return (
-    <FilterForm>
-      <FilterBar>
-        <SearchField
-          label="Search tickets"
-          placeholder="Unit, name or description"
-          maxLength={MAX_TICKET_SEARCH_LENGTH}
-          defaultValue={filter.search}
-          onSearch={(search) => setSearchParam('search', search)}
+    <FilterBar>
+      <SearchFilter
+        label="Search tickets"
+        placeholder="Unit, name or description"
+        maxLength={MAX_TICKET_SEARCH_LENGTH}
+      />
+      {canWorkTickets && (
+        <Button
+          variant={showsOwnWork ? 'tonal' : 'secondary'}
+          aria-pressed={showsOwnWork}
+          onClick={() => setSearchParam('assignee', showsOwnWork ? '' : 'me')}
+        >
+          My work
+        </Button>
+      )}
+      <div className="flex w-full flex-wrap gap-3 *:flex-1 *:basis-[10em]">
+        <SelectFilter
+          name="state"
+          label="State"
+          value={filter.state ?? ALL_STATES}
+          options={STATE_OPTIONS}
         />
-        {canWorkTickets && (
-          <Button
-            variant={showsOwnWork ? 'tonal' : 'secondary'}
-            aria-pressed={showsOwnWork}
-            onClick={() => setSearchParam('assignee', showsOwnWork ? '' : 'me')}
-          >
-            My work
-          </Button>
-        )}
-        <div className="flex w-full flex-wrap gap-3">
-          <FilterSelect
-            name="state"
-            label="State"
-            value={filter.state ?? ALL_STATES}
-            options={STATE_OPTIONS}
-          />
-          {canWorkTickets && <AssigneeFilter value={filter.assignee} />}
-          <FilterSelect
-            name="priority"
-            label="Priority"
-            value={filter.priority}
-            options={[{ value: '', label: 'Any priority' }, ...TICKET_PRIORITY_OPTIONS]}
-          />
-          <FilterSelect
-            name="category"
-            label="Category"
-            value={filter.category}
-            options={[{ value: '', label: 'Any category' }, ...TICKET_CATEGORY_OPTIONS]}
-          />
-          <FilterSelect name="sort" label="Sort" value={filter.sort} options={SORT_OPTIONS} />
-        </div>
-      </FilterBar>
-    </FilterForm>
+        {canWorkTickets && <AssigneeFilter value={filter.assignee} />}
+        <SelectFilter
+          name="priority"
+          label="Priority"
+          value={filter.priority}
+          options={[{ value: '', label: 'Any priority' }, ...TICKET_PRIORITY_OPTIONS]}
+        />
+        <SelectFilter
+          name="category"
+          label="Category"
+          value={filter.category}
+          options={[{ value: '', label: 'Any category' }, ...TICKET_CATEGORY_OPTIONS]}
+        />
+        <SelectFilter name="sort" label="Sort" value={filter.sort} options={SORT_OPTIONS} />
+      </div>
+    </FilterBar>
   );
 }

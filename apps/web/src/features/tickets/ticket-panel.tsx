@@ -12,11 +12,12 @@ import {
 import { DetailList, DetailPanel, DetailSection } from '@foyer/web-ui/detail-panel';
 import { Switch } from '@foyer/web-ui/switch';
 import type { ReactElement, ReactNode } from 'react';
+import { confirmNavigation } from '../../components/navigation-guard';
 import { QueryView } from '../../components/query-view';
 import { formatPhone } from '../../components/text-format';
 import { useCommunity, useHasPermission, useMembership } from '../portal/community-context';
-import { confirmNavigation } from '../portal/navigation-guard';
 import { PersonLink, UnitLink } from '../portal/portal-link';
+import { AssigneeLink } from './assignee-link';
 import { CommentForm } from './comment-form';
 import { TicketActions } from './ticket-actions';
 import { AssignmentForm } from './ticket-assignment';
@@ -66,17 +67,20 @@ function RatingSection({ ticketId }: { ticketId: string }): ReactElement {
   );
 }
 
-function listFacts(ticket: TicketDetail): { label: string; value: ReactNode }[] {
-  const facts = [
+function listDetailItems(ticket: TicketDetail): { label: string; value: ReactNode }[] {
+  const items = [
     {
       label: 'From',
       value: <PersonLink id={ticket.creatorMembershipId} name={ticket.creatorName} />,
     },
-    { label: 'Assigned to', value: ticket.assigneeName ?? 'Nobody' },
+    {
+      label: 'Assigned to',
+      value: ticket.assigneeId ? <AssigneeLink ticket={ticket} /> : 'Nobody',
+    },
   ];
-  if (!ticket.unitId) return facts;
+  if (!ticket.unitId) return items;
   return [
-    ...facts,
+    ...items,
     { label: 'Unit', value: <UnitLink unit={{ ...ticket.unit, id: ticket.unitId }} /> },
     {
       label: 'Entry',
@@ -99,7 +103,7 @@ function TicketDetails({ ticket }: { ticket: TicketDetail }): ReactElement {
       <TicketChips ticket={ticket} />
       <p className="wrap-anywhere whitespace-pre-wrap">{ticket.description}</p>
       <PhotoLinks photos={photos} />
-      <DetailList items={listFacts(ticket)} />
+      <DetailList items={listDetailItems(ticket)} />
       {canChangePermissionToEnter(ticket, userId) && (
         <Switch
           label="Staff may come in while nobody is home"

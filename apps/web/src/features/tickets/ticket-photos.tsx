@@ -3,6 +3,7 @@ import { useUploadPhoto } from '@foyer/api-client/photos';
 import type { Photo } from '@foyer/contracts/photos';
 import { MAX_TICKET_PHOTOS } from '@foyer/contracts/tickets';
 import { Button } from '@foyer/web-ui/button';
+import { FieldMessage } from '@foyer/web-ui/field';
 import { ImageIcon, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
@@ -63,32 +64,30 @@ export function PhotosField({ value, onChange, error }: PhotosFieldProps): React
   }
 
   return (
-    <div className="flex flex-wrap items-center gap-2">
-      {photos.map((photo, index) => (
-        <div key={photo.id} className="flex items-center">
-          <PictureThumbnail picture={photo} icon={ImageIcon} sizeClass="size-14" />
-          <Button
-            variant="ghost"
-            size="icon"
-            aria-label={`Remove photo ${index + 1}`}
-            icon={<X aria-hidden />}
-            disabled={isUploading}
-            onClick={() =>
-              onChange({ ...value, photos: photos.filter(({ id }) => id !== photo.id) })
-            }
-          />
-        </div>
-      ))}
-      {photos.length < MAX_TICKET_PHOTOS && (
-        <PhotoPickerButton isLoading={isUploading} onPick={addPhoto}>
-          Add photo
-        </PhotoPickerButton>
-      )}
-      {message && (
-        <p role="alert" className="basis-full text-danger text-sm">
-          {message}
-        </p>
-      )}
+    <div className="space-y-2">
+      <div className="flex flex-wrap items-center gap-2">
+        {photos.map((photo, index) => (
+          <div key={photo.id} className="flex items-center">
+            <PictureThumbnail picture={photo} icon={ImageIcon} sizeClass="size-14" />
+            <Button
+              variant="ghost"
+              size="icon"
+              aria-label={`Remove photo ${index + 1}`}
+              icon={<X aria-hidden />}
+              disabled={isUploading}
+              onClick={() =>
+                onChange({ ...value, photos: photos.filter(({ id }) => id !== photo.id) })
+              }
+            />
+          </div>
+        ))}
+        {photos.length < MAX_TICKET_PHOTOS && (
+          <PhotoPickerButton isLoading={isUploading} onPick={addPhoto}>
+            Add photo
+          </PhotoPickerButton>
+        )}
+      </div>
+      <FieldMessage error={message} />
     </div>
   );
 }

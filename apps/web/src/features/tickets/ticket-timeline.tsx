@@ -3,6 +3,7 @@ import type { TicketTimelineEntry } from '@foyer/contracts/tickets';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import type { ReactElement } from 'react';
 import { useCommunity } from '../portal/community-context';
+import { PersonLink } from '../portal/portal-link';
 import { PhotoLinks } from './ticket-photos';
 
 export function TicketTimeline({ entries }: { entries: TicketTimelineEntry[] }): ReactElement {
@@ -13,7 +14,11 @@ export function TicketTimeline({ entries }: { entries: TicketTimelineEntry[] }):
         <li key={entry.id} className="space-y-1.5">
           <p>
             <span className="font-semibold">{getTimelineEntryTitle(entry, entries)}</span>
-            <span className="text-text-muted">{` · ${entry.authorName} · ${formatDateTime(entry.at, timezone)}`}</span>
+            <span className="text-text-muted">
+              {' · '}
+              <PersonLink id={entry.authorMembershipId} name={entry.authorName} />
+              {` · ${formatDateTime(entry.at, timezone)}`}
+            </span>
           </p>
           {entry.body && (
             <p

@@ -4,10 +4,9 @@ import { idSchema } from '@foyer/contracts/common';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { PageHeader } from '@foyer/web-ui/page-header';
 import { Plus } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { useHasPermission } from '../portal/community-context';
 import { NewTicketDialog } from './new-ticket-dialog';
 import { TicketFilters, useTicketFilter } from './ticket-filters';
@@ -21,7 +20,7 @@ function openTicket(ticket: Ticket): void {
 export function TicketsPage(): ReactElement {
   const canWorkTickets = useHasPermission('tickets.work');
   const canFileTickets = useHasPermission('tickets.submit_as_staff');
-  const ticketId = idSchema.safeParse(useSearchParams().get('ticket')).data;
+  const ticketId = idSchema.safeParse(useSearchParam('ticket')).data;
   const filter = useTicketFilter();
 
   return (

@@ -4,13 +4,14 @@ import { isTicketOpen } from '@foyer/contracts/ticket-states';
 import { formatTicketAge } from '@foyer/contracts/ticket-text';
 import type { Ticket, TicketFilter } from '@foyer/contracts/tickets';
 import { Button } from '@foyer/web-ui/button';
-import { Card } from '@foyer/web-ui/card';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { Wrench } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
+import { BulkActionBar, useRowSelection } from '../../components/bulk-actions';
 import { QueryTable } from '../../components/query-table';
 import { formatCount } from '../../components/text-format';
 import { useCommunity, useHasPermission } from '../portal/community-context';
+import { AssigneeLink } from './assignee-link';
 import { BulkEditDialog } from './ticket-assignment';
 import { TicketChips } from './ticket-chips';
 
@@ -39,7 +40,7 @@ function listColumns(timeZone: string): TableColumn<Ticket>[] {
       stackedAs: 'status',
       renderCell: (ticket) => <TicketChips ticket={ticket} />,
     },
-    { header: 'Assignee', renderCell: (ticket) => ticket.assigneeName },
+    { header: 'Assignee', renderCell: (ticket) => <AssigneeLink ticket={ticket} /> },
     {
       header: 'Opened',
       className: 'whitespace-nowrap',
@@ -56,12 +57,12 @@ interface TicketsTableProps {
 export function TicketsTable({ filter, onSelect }: TicketsTableProps): ReactElement {
   const community = useCommunity();
   const ticketsQuery = useTickets(community.id, filter);
-  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+
   // The dialog keeps its own list, because each edit may remove a row from the filtered table.
   const [editedIds, setEditedIds] = useState<string[]>();
   const tickets = ticketsQuery.data ?? [];
   const canSelect = useHasPermission('tickets.work') && tickets.every(isTicketOpen);
-  const checkedTickets = tickets.filter(({ id }) => canSelect && checkedIds.includes(id));
+  const selection = useRowSelection(canSelect ? tickets : [], formatTicketLocation);
 
   return (
     <>
@@ -72,34 +73,17 @@ export function TicketsTable({ filter, onSelect }: TicketsTableProps): ReactElem
         totalLabel={formatCount(ticketsQuery.totalCount, 'ticket')}
         empty={NO_TICKETS}
         onRowSelect={onSelect}
-        selection={
-          canSelect
-            ? {
-                checkedRows: checkedTickets,
-                onChange: (rows) => setCheckedIds(rows.map(({ id }) => id)),
-                getCheckboxLabel: (ticket) => `Select ${formatTicketLocation(ticket)}`,
-              }
-            : undefined
-        }
+        selection={canSelect ? selection : undefined}
       />
-      {checkedTickets.length > 0 && (
-        <Card
-          variant="panel"
-          className="sticky bottom-4 z-20 flex flex-wrap items-center gap-3 p-3 pl-5"
-        >
-          <p className="grow font-semibold text-sm">{`${checkedTickets.length} selected`}</p>
-          <Button variant="ghost" onClick={() => setCheckedIds([])}>
-            Clear selection
-          </Button>
-          <Button onClick={() => setEditedIds(checkedTickets.map(({ id }) => id))}>
-            Assign or prioritize
-          </Button>
-        </Card>
-      )}
+      <BulkActionBar selection={selection}>
+        <Button onClick={() => setEditedIds(selection.checkedRows.map(({ id }) => id))}>
+          Assign or prioritize
+        </Button>
+      </BulkActionBar>
       {editedIds && (
         <BulkEditDialog
           ticketIds={editedIds}
-          onSaved={() => setCheckedIds([])}
+          onSaved={() => selection.onChange([])}
           onClose={() => setEditedIds(undefined)}
         />
       )}

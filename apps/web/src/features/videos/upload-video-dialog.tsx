@@ -6,11 +6,11 @@ import { toast } from '@foyer/web-ui/toaster';
 import type { ChangeEvent, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormDialog } from '../../components/form-dialog';
+import { useNavigationGuard } from '../../components/navigation-guard';
 import { setSearchParam } from '../../components/search-params';
 import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { useCommunity } from '../portal/community-context';
-import { useNavigationGuard } from '../portal/navigation-guard';
 import { sendVideoFile, type VideoFile } from './send-video-file';
 
 const newVideoSchema = uploadVideoSchema.extend({ file: createVideoFileSchema<VideoFile>() });

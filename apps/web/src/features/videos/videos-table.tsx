@@ -1,17 +1,16 @@
 import { useVideoUploads } from '@foyer/api-client/videos';
 import { formatDateTime } from '@foyer/contracts/time-format';
 import { formatVideoDuration, VIDEO_STATE_CHIPS } from '@foyer/contracts/video-text';
-import type { Video } from '@foyer/contracts/videos';
+import type { Video, VideoUploadQuery } from '@foyer/contracts/videos';
 import type { EmptyStateProps } from '@foyer/web-ui/empty-state';
 import { StateChip } from '@foyer/web-ui/state-chip';
 import type { TableColumn } from '@foyer/web-ui/table';
 import { Film, SearchX } from 'lucide-react';
-import { useSearchParams } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { QueryTable } from '../../components/query-table';
-import { setSearchParam } from '../../components/search-params';
+import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
-import { PictureThumbnail } from '../photos/picture';
+import { PictureTitle } from '../photos/picture';
 import { useCommunity } from '../portal/community-context';
 import { VideoPanel } from './video-panel';
 
@@ -26,10 +25,14 @@ const NO_VIDEOS: EmptyStateProps = {
   message: 'Choose Upload video to share a tour, a how-to or an update.',
 };
 
-export function VideosTable({ search }: { search: string | undefined }): ReactElement {
+interface VideosTableProps {
+  filter: Partial<Pick<VideoUploadQuery, 'search' | 'sort'>>;
+}
+
+export function VideosTable({ filter }: VideosTableProps): ReactElement {
   const { id: communityId, timezone } = useCommunity();
-  const query = useVideoUploads(communityId, search);
-  const selectedId = useSearchParams().get('video');
+  const query = useVideoUploads(communityId, filter);
+  const selectedId = useSearchParam('video');
   const selectedVideo = query.data?.find(({ id }) => id === selectedId);
 
   const columns: TableColumn<Video>[] = [
@@ -38,10 +41,11 @@ export function VideosTable({ search }: { search: string | undefined }): ReactEl
       stackedAs: 'title',
       className: 'w-1/2',
       renderCell: ({ posterUrl, title }) => (
-        <span className="flex items-center gap-3">
-          <PictureThumbnail picture={posterUrl ? { thumbnailUrl: posterUrl } : null} icon={Film} />
-          {title}
-        </span>
+        <PictureTitle
+          picture={posterUrl ? { thumbnailUrl: posterUrl } : null}
+          icon={Film}
+          title={title}
+        />
       ),
     },
     { header: 'Uploaded', renderCell: ({ createdAt }) => formatDateTime(createdAt, timezone) },
@@ -66,7 +70,7 @@ export function VideosTable({ search }: { search: string | undefined }): ReactEl
         query={query}
         columns={columns}
         totalLabel={formatCount(query.totalCount, 'video')}
-        empty={search ? NO_MATCHES : NO_VIDEOS}
+        empty={filter.search ? NO_MATCHES : NO_VIDEOS}
         onRowSelect={({ id }) => setSearchParam('video', id)}
       />
       {selectedVideo && (

@@ -5,6 +5,7 @@ import { FoyerMark } from '@foyer/web-ui/foyer-mark';
 import { useLingui } from '@lingui/react';
 import { ArrowLeft, LockOpen, Package } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { useKeyDown } from '../../components/use-key-down';
 import { CameraNotice } from '../kiosks/camera-notice';
 import { DoorNotice } from '../kiosks/door-notice';
 import { Keypad } from '../kiosks/keypad';
@@ -12,7 +13,6 @@ import { KioskLayout } from '../kiosks/kiosk-layout';
 import type { CameraStream } from '../kiosks/kiosk-media';
 import { LanguageSwitch } from '../kiosks/language-switch';
 import { DOOR_OPEN_CONTENT, StatusScreen } from '../kiosks/status-screen';
-import { useKeyDown } from '../kiosks/use-key-down';
 import { useCallTones } from './use-call-tones';
 import type { PinEntry } from './use-pin-entry';
 
@@ -51,7 +51,7 @@ export function PinScreen({
   });
   if (attempt?.status === 'open') return <DoorOpenScreen />;
 
-  const failureReason = attempt?.status === 'failed' && attempt.reason;
+  const failureReason = attempt?.failure?.reason;
   const enteredText = formatPin('•'.repeat(pin.length));
   const placeholderText = formatPin('–'.repeat(PIN_LENGTH)).slice(enteredText.length);
 

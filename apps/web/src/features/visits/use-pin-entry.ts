@@ -1,8 +1,9 @@
 import { PIN_LENGTH } from '@foyer/contracts/key-pin';
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { UnlockAttempt } from '../../components/use-unlock-attempt';
+import { useUnlockAttempt } from '../../components/use-unlock-attempt';
 import { IDLE_TIMEOUT_MS } from '../kiosks/use-idle-state';
 import type { PinUnlock } from './pin-request';
-import { type DoorAttempt, useDoorAttempt } from './use-door-attempt';
 
 interface PinEntryOptions {
   sendPin: (unlock: Omit<PinUnlock, 'photo'>) => Promise<number>;
@@ -15,7 +16,7 @@ export interface PinEntry {
   isInUse: boolean;
   isDelivery: boolean;
   pin: string;
-  attempt: DoorAttempt | undefined;
+  attempt: UnlockAttempt | undefined;
   changePin: (pin: string) => void;
   submitPin: (pin: string) => Promise<void>;
   startDelivery: () => void;
@@ -25,9 +26,9 @@ export interface PinEntry {
 export function usePinEntry({ sendPin, onDelivery }: PinEntryOptions): PinEntry {
   const [typedPin, setTypedPin] = useState<string>();
   const [isDelivery, setIsDelivery] = useState(false);
-  const { attempt, unlockDoor, clearAttempt } = useDoorAttempt();
-  const isEditable = !attempt || attempt.status === 'failed';
-  const isInUse = typedPin !== undefined || attempt !== undefined;
+  const { attempt, unlockDoor, clearAttempt } = useUnlockAttempt();
+  const isEditable = attempt?.status !== 'unlocking' && attempt?.status !== 'open';
+  const isInUse = typedPin !== undefined || !isEditable || attempt?.failure !== undefined;
   if (isDelivery && !isInUse) setIsDelivery(false);
 
   function resetEntry(): void {
