@@ -11,6 +11,7 @@ import {
 import { setUpTestApi } from '../../support/set-up-test-api';
 
 const api = await setUpTestApi();
+api.clock.setTime('2030-06-04T00:00:00Z');
 const community = await createTestCommunity(api);
 
 /** Each row is created an hour after the one before it. */
