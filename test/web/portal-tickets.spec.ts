@@ -80,3 +80,35 @@ test.describe('a technician’s internal comment', () => {
     expect(await findAxeViolations(page)).toEqual([]);
   });
 });
+
+async function openAssignedTicket(page, backend) {
+  const community = await backend.createCommunity();
+  const { manager } = community;
+  const ticket = await createTicket(community, await community.createResident());
+  await manager.post(`${ticket.path}/transitions`, { state: 'assigned' });
+  await openPortal(page, manager, `/manage/tickets?ticket=${ticket.id}`);
+}
+
+test('a double click on Start work sends one request', async ({ page, backend }) => {
+  await openAssignedTicket(page, backend);
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+
+  await page.getByRole('button', { name: 'Start work' }).dblclick();
+  await page.getByRole('button', { name: 'Mark resolved' }).waitFor();
+
+  expect(requestUrls.filter((url) => url.endsWith('/transitions'))).toHaveLength(1);
+});
+
+test('the link to a timeline’s author asks before it discards a comment', async ({
+  page,
+  backend,
+}) => {
+  await openAssignedTicket(page, backend);
+  await page.getByLabel('Comment', { exact: true }).fill('Ordered the part');
+
+  await page.getByRole('dialog').getByRole('link', { name: 'Morgan Reyes' }).click();
+  await clickButton(page, 'Discard');
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Morgan Reyes');
+});

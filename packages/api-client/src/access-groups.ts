@@ -11,7 +11,12 @@ import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
 import { useInvalidatingMutation } from './invalidation';
-import { type PagedQueryResult, usePagedQuery } from './paged-query';
+import {
+  type CountedPagedQueryResult,
+  type PagedQueryResult,
+  useCountedPagedQuery,
+  usePagedQuery,
+} from './paged-query';
 import { POLLING_OPTIONS } from './polling';
 
 const COMMUNITY_PATH = '/api/v1/communities/{communityId}';
@@ -38,9 +43,9 @@ export function useAccessGroups(communityId: string): PagedQueryResult<AccessGro
 export function useAccessHolders(
   communityId: string,
   filter: Partial<AccessHolderQuery>,
-): PagedQueryResult<AccessHolder> {
+): CountedPagedQueryResult<AccessHolder> {
   const api = useApiClient();
-  return usePagedQuery({
+  return useCountedPagedQuery({
     queryKey: [...getGroupsQueryKey(communityId), 'holders', filter],
     fetchPage: (cursor) =>
       api.GET(`${COMMUNITY_PATH}/access-holders`, {

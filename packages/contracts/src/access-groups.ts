@@ -49,7 +49,7 @@ export const accessHolderSchema = z
     id: idSchema,
     displayName: z.string(),
     role: z.enum(ROLES),
-    unit: z.object({ label: z.string(), building: z.string() }).nullable(),
+    unit: z.object({ id: idSchema, label: z.string(), building: z.string() }).nullable(),
     groupIds: z.array(idSchema),
   })
   .meta({ id: 'AccessHolder' });

@@ -1,8 +1,9 @@
 import type { AuditEvent } from './audit-events';
 import { instantSchema } from './common';
-import { formatTimestamp } from './local-time';
 
 const ENUM_VALUE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
+
+type InstantFormatter = (instant: string) => string;
 
 /** `before` or `after` is undefined when the event has no such value for the field. */
 export interface AuditChange {
@@ -27,29 +28,30 @@ export function formatAuditActor({
   return actorKind === 'api_key' ? `${actorName} (API key)` : actorName;
 }
 
-function formatValue(value: unknown, timeZone: string): string {
+function formatValue(value: unknown, formatInstant: InstantFormatter): string {
   if (value === null || value === '') return 'None';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (Array.isArray(value)) {
-    return value.map((item) => formatValue(item, timeZone)).join(', ') || 'None';
+    return value.map((item) => formatValue(item, formatInstant)).join(', ') || 'None';
   }
   if (typeof value === 'object') {
     const fields = Object.entries(value).map(
-      ([name, fieldValue]) => `${formatIdentifier(name)}: ${formatValue(fieldValue, timeZone)}`,
+      ([name, fieldValue]) =>
+        `${formatIdentifier(name)}: ${formatValue(fieldValue, formatInstant)}`,
     );
     return `(${fields.join('; ')})`;
   }
   const text = String(value);
-  if (instantSchema.safeParse(text).success) return formatTimestamp(text, timeZone);
+  if (instantSchema.safeParse(text).success) return formatInstant(text);
   return ENUM_VALUE_PATTERN.test(text) ? text.replaceAll('_', ' ') : text;
 }
 
 export function listAuditChanges(
   { before, after }: Pick<AuditEvent, 'before' | 'after'>,
-  timeZone: string,
+  formatInstant: InstantFormatter,
 ): AuditChange[] {
   const formatOptionalValue = (value: unknown): string | undefined =>
-    value === undefined ? undefined : formatValue(value, timeZone);
+    value === undefined ? undefined : formatValue(value, formatInstant);
   return Object.keys({ ...before, ...after }).map((name) => ({
     label: formatIdentifier(name),
     before: formatOptionalValue(before?.[name]),

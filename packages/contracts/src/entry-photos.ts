@@ -65,7 +65,9 @@ export type EntryPhoto = z.infer<typeof entryPhotoSchema>;
 export const photoRecallSchema = z
   .object({
     id: idSchema,
+    managerMembershipId: idSchema,
     managerName: z.string(),
+    kioskId: idSchema,
     kioskName: z.string(),
     from: instantSchema,
     to: instantSchema,

@@ -66,7 +66,7 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const managerSchema = memberSchema
   .extend({
-    unit: unitSchema.pick({ building: true, label: true }).nullable(),
+    unit: unitSchema.pick({ id: true, building: true, label: true }).nullable(),
     hasAuthenticator: z.boolean(),
   })
   .meta({ id: 'Manager' });

@@ -19,6 +19,7 @@ export const passSchema = sharedKeySchema
   .extend({
     purpose: passPurposeSchema,
     restrictedDoorIds: z.array(idSchema).describe('The doorIds that were managers-only at issue.'),
+    issuerMembershipId: idSchema,
     issuerName: z.string(),
     arrivedAt: instantSchema.nullable().describe('The start of the holder’s latest visit.'),
     endsSoon: z.boolean().describe('The pass is valid, and its reminder is due or has been sent.'),

@@ -1,12 +1,12 @@
 import type { VariantProps } from 'class-variance-authority';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, MouseEvent, ReactElement, ReactNode } from 'react';
 import { getButtonClasses } from './button-classes';
 import { mergeClassNames } from './class-names';
 import { Spinner } from './spinner';
 
 interface ButtonProps extends ComponentProps<'button'>, VariantProps<typeof getButtonClasses> {
   icon?: ReactNode;
-  /** Replaces `icon` with a spinner and ignores clicks. */
+  /** Set on a button that sends a request. While true, it shows a spinner and ignores clicks. */
   isLoading?: boolean;
 }
 
@@ -21,12 +21,19 @@ export function Button({
   children,
   ...buttonProps
 }: ButtonProps): ReactElement {
+  function handleClick(event: MouseEvent<HTMLButtonElement>): void {
+    // The second click of a double click can precede the render that sets isLoading.
+    const isRepeatedRequest = isLoading !== undefined && event.detail > 1;
+    if (isLoading || isRepeatedRequest) event.preventDefault();
+    else onClick?.(event);
+  }
+
   return (
     <button
       type={type}
       // Unlike `disabled`, this keeps the keyboard focus on the button while its action runs.
       aria-disabled={isLoading}
-      onClick={isLoading ? (event) => event.preventDefault() : onClick}
+      onClick={handleClick}
       aria-busy={isLoading}
       className={mergeClassNames(getButtonClasses({ variant, size }), className)}
       {...buttonProps}

@@ -86,7 +86,7 @@ function TableRow<Row>({ row, columns, onRowSelect, selection }: TableRowProps<R
       )}
     >
       {selection && (
-        <td className="stacked:-mx-3 w-11 not-stacked:pl-2">
+        <td className="stacked:-mx-3 stacked:order-first w-11 not-stacked:pl-2">
           <RowCheckbox
             label={selection.getCheckboxLabel(row)}
             isChecked={selection.checkedRows.includes(row)}

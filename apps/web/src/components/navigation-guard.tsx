@@ -1,4 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import Link from 'next/link';
+import { useRouter } from 'next/navigation';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { create } from 'zustand';
 import { DiscardDialog, type DiscardText } from './discard-dialog';
 
@@ -13,7 +15,7 @@ interface GuardState {
 
 const useGuardState = create<GuardState>(() => ({ dirtyFormCount: 0, pendingNavigation: null }));
 
-export function hasUnsavedEdits(): boolean {
+function hasUnsavedEdits(): boolean {
   return useGuardState.getState().dirtyFormCount > 0;
 }
 
@@ -54,6 +56,25 @@ export function useNavigationGuard(isDirty: boolean, dialogText?: DiscardText): 
       changeDirtyFormCount(-1);
     };
   }, [isDirty, dialogText]);
+}
+
+/** A link that asks before it discards edits. */
+export function GuardedLink({
+  href,
+  onNavigate,
+  ...linkProps
+}: ComponentProps<typeof Link> & { href: string }): ReactElement {
+  const router = useRouter();
+
+  function handleNavigate(event: { preventDefault: () => void }): void {
+    onNavigate?.(event);
+    const isCurrentUrl = href === window.location.pathname + window.location.search;
+    if (isCurrentUrl || !hasUnsavedEdits()) return;
+    event.preventDefault();
+    confirmNavigation(() => router.push(href));
+  }
+
+  return <Link href={href} onNavigate={handleNavigate} {...linkProps} />;
 }
 
 export function NavigationGuardDialog(): ReactElement | null {

@@ -6,7 +6,12 @@ import {
   type DoorEntitlement,
   doorEntitlementSchema,
 } from '@foyer/contracts/access-groups';
-import { createPageSchema, type Page } from '@foyer/contracts/common';
+import {
+  type CountedPage,
+  createCountedPageSchema,
+  createPageSchema,
+  type Page,
+} from '@foyer/contracts/common';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Endpoint } from '#platform/http/endpoint.decorator';
 import { IdParam } from '#platform/http/id-param.decorator';
@@ -22,12 +27,12 @@ export class AccessHoldersController {
   @Endpoint({
     permission: 'access_groups.manage',
     summary: 'List residents and staff by name, with their access groups',
-    response: createPageSchema(accessHolderSchema),
+    response: createCountedPageSchema(accessHolderSchema),
   })
   listHolders(
     @Principal() manager: MemberPrincipal,
     @Query({ schema: accessHolderQuerySchema }) query: AccessHolderQuery,
-  ): Promise<Page<AccessHolder>> {
+  ): Promise<CountedPage<AccessHolder>> {
     return this.holders.listHolders(manager.communityId, query);
   }
 

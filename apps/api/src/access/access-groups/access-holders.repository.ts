@@ -1,6 +1,6 @@
 import type { AccessHolder, AccessHolderQuery } from '@foyer/contracts/access-groups';
 import type { MemberAccess } from '@foyer/contracts/door-access';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, type SQL, sql } from 'drizzle-orm';
 import {
   type AccessGroupRow,
   accessGroupMembers,
@@ -16,37 +16,55 @@ import { isCommunityMember, memberships } from '#identity/memberships/membership
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
+import { getOnlyRow } from '#platform/database/get-only-row';
+
+const memberGroupIds = sql`(select ${accessGroupMembers.groupId} from ${accessGroupMembers}
+  where ${eq(accessGroupMembers.membershipId, memberships.id)})`;
+
+function matchesHolderQuery(
+  communityId: string,
+  { search, groupId }: AccessHolderQuery,
+): SQL | undefined {
+  return and(
+    isCommunityMember(communityId),
+    groupId ? sql`${groupId} in ${memberGroupIds}` : undefined,
+    matchesMemberSearch(search),
+  );
+}
+
+export async function countHolders(
+  { orm }: Executor,
+  communityId: string,
+  query: AccessHolderQuery,
+): Promise<number> {
+  const rows = await orm
+    .select({ holderCount: count() })
+    .from(memberships)
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(units, eq(units.id, memberships.unitId))
+    .where(matchesHolderQuery(communityId, query));
+  return getOnlyRow(rows).holderCount;
+}
 
 export function selectHolderPage(
   { orm }: Executor,
   communityId: string,
-  { search, groupId, cursor, limit }: AccessHolderQuery,
+  query: AccessHolderQuery,
 ): Promise<AccessHolder[]> {
-  const groupIds = orm
-    .select({ id: accessGroupMembers.groupId })
-    .from(accessGroupMembers)
-    .where(eq(accessGroupMembers.membershipId, memberships.id));
   return orm
     .select({
       id: memberships.id,
       displayName: memberships.nameOnRecord,
       role: memberships.role,
-      unit: { label: units.label, building: units.building },
-      groupIds: sql<string[]>`array${groupIds}`,
+      unit: { id: units.id, label: units.label, building: units.building },
+      groupIds: sql<string[]>`array${memberGroupIds}`,
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .leftJoin(units, eq(units.id, memberships.unitId))
-    .where(
-      and(
-        isCommunityMember(communityId),
-        groupId ? sql`${groupId} in ${groupIds}` : undefined,
-        matchesMemberSearch(search),
-        isAfterMemberCursor(cursor),
-      ),
-    )
+    .where(and(matchesHolderQuery(communityId, query), isAfterMemberCursor(query.cursor)))
     .orderBy(memberSortKey)
-    .limit(limit + 1);
+    .limit(query.limit + 1);
 }
 
 export async function findMemberAccess(

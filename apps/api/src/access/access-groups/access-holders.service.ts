@@ -4,7 +4,7 @@ import type {
   AccessHolderQuery,
   DoorEntitlement,
 } from '@foyer/contracts/access-groups';
-import type { Page } from '@foyer/contracts/common';
+import { type CountedPage } from '@foyer/contracts/common';
 import { isEntitledToDoor } from '@foyer/contracts/door-access';
 import { SOURCE_LOCALE } from '@foyer/contracts/locales';
 import { renderMessage } from '@foyer/contracts/messages';
@@ -12,7 +12,7 @@ import { isStaffRole } from '@foyer/contracts/users';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import { getI18n } from '#platform/languages/catalogs';
 import { selectDoors } from '../doors/doors.repository';
@@ -26,12 +26,18 @@ export class AccessHoldersService {
     private readonly clock: Clock,
   ) {}
 
-  async listHolders(communityId: string, query: AccessHolderQuery): Promise<Page<AccessHolder>> {
-    return createPage(await repository.selectHolderPage(this.database, communityId, query), {
+  async listHolders(
+    communityId: string,
+    query: AccessHolderQuery,
+  ): Promise<CountedPage<AccessHolder>> {
+    const page = createPage(await repository.selectHolderPage(this.database, communityId, query), {
       limit: query.limit,
       getSortKey: (holder) => [holder.displayName, holder.id],
       toItem: (holder) => holder,
     });
+    return addTotalCount(page, query, () =>
+      repository.countHolders(this.database, communityId, query),
+    );
   }
 
   async listEntitlements(communityId: string, membershipId: string): Promise<DoorEntitlement[]> {

@@ -3,7 +3,7 @@ import { type PassSort } from '@foyer/contracts/passes';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
-import { memberships } from '#identity/memberships/memberships.tables';
+import { buildLatestMembershipId, buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Executor } from '#platform/database/database';
 import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { foldSearchExpression } from '#platform/database/search-text';
@@ -11,7 +11,8 @@ import type { MemberPrincipal } from '#platform/principals/principals';
 import type { ZonedKey } from '../keys/key-use.repository';
 import { isKeyEndingSoon, isKeyValid, isPass, type KeyRow, sharedKeys } from '../keys/keys.tables';
 
-export type PassRow = ZonedKey & Pick<Pass, 'purpose' | 'issuerName' | 'endsSoon'>;
+export type PassRow = ZonedKey &
+  Pick<Pass, 'purpose' | 'issuerMembershipId' | 'issuerName' | 'endsSoon'>;
 
 interface PassFilter extends PassQuery {
   passId?: string;
@@ -23,12 +24,6 @@ export const PASS_ORDERS: Record<PassSort, ListOrder<KeyRow>> = {
   newest: createListOrder(sharedKeys, 'createdAt', 'desc'),
   holder: createListOrder(sharedKeys, 'holderName', 'asc'),
 };
-
-const issuerName = sql<string>`(
-  select ${memberships.nameOnRecord} from ${memberships}
-  where ${eq(memberships.userId, sharedKeys.issuerId)}
-    and ${eq(memberships.communityId, sharedKeys.communityId)}
-  order by ${memberships.createdAt} desc limit 1)`;
 
 const hasOnlyResidentDoors = sql`cardinality(${sharedKeys.restrictedDoorIds}) = 0`;
 
@@ -74,7 +69,8 @@ export function selectPassPage(
       key: sharedKeys,
       timeZone: communities.timezone,
       purpose: sql<Pass['purpose']>`${sharedKeys.purpose}`,
-      issuerName,
+      issuerMembershipId: buildLatestMembershipId(sharedKeys.issuerId, sharedKeys.communityId),
+      issuerName: buildNameOnRecord(sharedKeys.issuerId, sharedKeys.communityId),
       endsSoon: sql<boolean>`${isKeyEndingSoon(now)} is true`,
     })
     .from(sharedKeys)

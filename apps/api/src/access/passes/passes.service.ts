@@ -181,6 +181,7 @@ export class PassesService {
       ...sharedKey,
       purpose: row.purpose,
       restrictedDoorIds: row.key.restrictedDoorIds,
+      issuerMembershipId: row.issuerMembershipId,
       issuerName: row.issuerName,
       arrivedAt: row.key.arrivedAt?.toISOString() ?? null,
       endsSoon: row.endsSoon && isValidKeyState(sharedKey.state),

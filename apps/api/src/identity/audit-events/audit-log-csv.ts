@@ -18,7 +18,7 @@ function formatValues(changes: AuditChange[], side: 'before' | 'after'): string 
 }
 
 export function toCsvRow(event: AuditEvent, timeZone: string): string[] {
-  const changes = listAuditChanges(event, timeZone);
+  const changes = listAuditChanges(event, (instant) => formatTimestamp(instant, timeZone));
   return [
     formatTimestamp(event.at, timeZone),
     escapeUserText(formatAuditActor(event)),

@@ -7,7 +7,7 @@ import { accessEvents } from '#access/access-events/access-events.tables';
 import { sharedKeys } from '#access/keys/keys.tables';
 import { kiosks } from '#access/kiosks/kiosks.tables';
 import { memberships } from '#identity/memberships/memberships.tables';
-import { buildNameOnRecord } from '#identity/memberships/name-on-record';
+import { buildLatestMembershipId, buildNameOnRecord } from '#identity/memberships/name-on-record';
 import { units } from '#identity/units/units.tables';
 import { photos } from '#photos/photos.tables';
 import type { Executor } from '#platform/database/database';
@@ -21,7 +21,8 @@ export type RecalledVisit = Pick<VisitRow, 'photoId' | 'startedAt'> &
   Omit<EntryPhoto, 'photoUrl' | 'thumbnailUrl' | 'startedAt'>;
 
 interface RecallLogRow
-  extends Pick<PhotoRecallRow, 'id' | 'rangeStart' | 'rangeEnd' | 'recalledAt'> {
+  extends Pick<PhotoRecallRow, 'id' | 'kioskId' | 'rangeStart' | 'rangeEnd' | 'recalledAt'> {
+  managerMembershipId: string;
   managerName: string;
   kioskName: string;
 }
@@ -142,6 +143,8 @@ export function selectRecallPage(
   return orm
     .select({
       id: photoRecalls.id,
+      kioskId: kiosks.id,
+      managerMembershipId: buildLatestMembershipId(photoRecalls.userId, photoRecalls.communityId),
       managerName: buildNameOnRecord(photoRecalls.userId, photoRecalls.communityId),
       kioskName: kiosks.name,
       rangeStart: photoRecalls.rangeStart,

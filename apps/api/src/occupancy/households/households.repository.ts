@@ -102,7 +102,7 @@ export function selectManagers(
   return orm
     .select({
       ...MEMBER_COLUMNS,
-      unit: { building: units.building, label: units.label },
+      unit: { id: units.id, building: units.building, label: units.label },
       hasAuthenticator: hasAuthenticator(users.id),
     })
     .from(memberships)

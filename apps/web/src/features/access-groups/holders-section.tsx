@@ -6,9 +6,11 @@ import type { ReactElement } from 'react';
 import { SearchFilter } from '../../components/filter-bar';
 import { QueryTable } from '../../components/query-table';
 import { setSearchParam, useSearchParam } from '../../components/search-params';
+import { formatCount } from '../../components/text-format';
 import { useCommunity } from '../portal/community-context';
+import { UnitLink } from '../portal/portal-link';
 import { EntitlementsPanel } from './entitlements-panel';
-import { formatHolderUnit, HOLDER_SEARCH_PROPS } from './group-labels';
+import { HOLDER_SEARCH_PROPS } from './group-labels';
 
 const EMPTY_RESULT = {
   icon: SearchX,
@@ -34,6 +36,7 @@ export function HoldersSection({ groups }: { groups: AccessGroup[] }): ReactElem
       <QueryTable
         label="People"
         query={holdersQuery}
+        totalLabel={formatCount(holdersQuery.totalCount, 'person', 'people')}
         empty={EMPTY_RESULT}
         columns={[
           {
@@ -42,7 +45,11 @@ export function HoldersSection({ groups }: { groups: AccessGroup[] }): ReactElem
             className: 'w-1/3',
             renderCell: (holder) => holder.displayName,
           },
-          { header: 'Unit', className: 'w-1/3', renderCell: formatHolderUnit },
+          {
+            header: 'Unit',
+            className: 'w-1/3',
+            renderCell: ({ unit }) => (unit ? <UnitLink unit={unit} /> : 'Staff'),
+          },
           { header: 'Groups', renderCell: formatGroupNames },
         ]}
         onRowSelect={({ id }) => setSearchParam('person', id)}

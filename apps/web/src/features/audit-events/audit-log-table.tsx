@@ -1,7 +1,7 @@
 import { useAuditLog } from '@foyer/api-client/audit-events';
 import type { AuditEvent, AuditLogFilter } from '@foyer/contracts/audit-events';
 import { formatAuditActor, formatIdentifier, listAuditChanges } from '@foyer/contracts/audit-text';
-import { formatDateTime } from '@foyer/contracts/time-format';
+import { formatDateTime, formatFullDateTime } from '@foyer/contracts/time-format';
 import { History, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { QueryTable } from '../../components/query-table';
@@ -37,14 +37,16 @@ function ChangeList({ event }: { event: AuditEvent }): ReactElement {
   const { timezone } = useCommunity();
   return (
     <ul className="space-y-0.5 empty:hidden">
-      {listAuditChanges(event, timezone).map(({ label, before, after }) => (
-        <li key={label}>
-          <span className="text-text-muted">{label}: </span>
-          {before !== undefined && <del className="text-text-muted">{before}</del>}
-          {before !== undefined && after !== undefined && ' → '}
-          {after}
-        </li>
-      ))}
+      {listAuditChanges(event, (instant) => formatFullDateTime(instant, timezone)).map(
+        ({ label, before, after }) => (
+          <li key={label}>
+            <span className="text-text-muted">{label}: </span>
+            {before !== undefined && <del className="text-text-muted">{before}</del>}
+            {before !== undefined && after !== undefined && ' → '}
+            {after}
+          </li>
+        ),
+      )}
     </ul>
   );
 }

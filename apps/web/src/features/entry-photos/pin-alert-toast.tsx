@@ -1,7 +1,7 @@
 import { getPinAlertHref, type PinAlert } from '@foyer/contracts/pin-alerts';
 import { getButtonClasses } from '@foyer/web-ui/button-classes';
 import { toast } from '@foyer/web-ui/toaster';
-import Link from 'next/link';
+import { GuardedLink } from '../../components/navigation-guard';
 
 /** Overview lists the alert for whoever misses the toast. */
 const TOAST_DURATION_MS = 30_000;
@@ -11,13 +11,13 @@ export function showPinAlertToast(alert: PinAlert): void {
     id: alert.kioskId,
     duration: TOAST_DURATION_MS,
     action: (
-      <Link
+      <GuardedLink
         href={getPinAlertHref(alert)}
         className={getButtonClasses({ variant: 'secondary', className: 'ml-auto shrink-0' })}
         onClick={() => toast.dismiss(alert.kioskId)}
       >
         See photos
-      </Link>
+      </GuardedLink>
     ),
   });
 }

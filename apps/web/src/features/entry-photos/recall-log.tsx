@@ -6,6 +6,7 @@ import { History } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { QueryTable } from '../../components/query-table';
 import { useCommunity } from '../portal/community-context';
+import { DeviceLink, PersonLink } from '../portal/portal-link';
 
 export function RecallLog(): ReactElement {
   const { id, timezone } = useCommunity();
@@ -30,9 +31,14 @@ export function RecallLog(): ReactElement {
           {
             header: 'Manager',
             stackedAs: 'title',
-            renderCell: (recall) => recall.managerName,
+            renderCell: (recall) => (
+              <PersonLink id={recall.managerMembershipId} name={recall.managerName} />
+            ),
           },
-          { header: 'Kiosk', renderCell: (recall) => recall.kioskName },
+          {
+            header: 'Kiosk',
+            renderCell: (recall) => <DeviceLink id={recall.kioskId} name={recall.kioskName} />,
+          },
           {
             header: 'Time range',
             stackedAs: 'line',

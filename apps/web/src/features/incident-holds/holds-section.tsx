@@ -54,7 +54,11 @@ export function HoldsSection(): ReactElement {
       header: 'Time',
       renderCell: (hold) => formatDateTimeRange({ startsAt: hold.from, endsAt: hold.to }, timezone),
     },
-    { header: 'Kept until', renderCell: (hold) => formatDate(hold.endsAt, timezone) },
+    {
+      header: 'Kept until',
+      className: 'whitespace-nowrap',
+      renderCell: (hold) => formatDate(hold.endsAt, timezone),
+    },
     {
       header: 'Actions',
       isHeaderHidden: true,

@@ -8,6 +8,7 @@ import { type Control, useController } from 'react-hook-form';
 import { LocalTimeField } from '../../components/local-time-field';
 import { QueryView } from '../../components/query-view';
 import { useCommunity } from '../portal/community-context';
+import { formatTimeZoneNote } from '../portal/time-zone-note';
 
 interface FieldProps {
   control: Control<CreateNoticeInput>;
@@ -34,6 +35,7 @@ export function InstantField({ control, name, label }: InstantFieldProps): React
     <LocalTimeField
       ref={field.ref}
       label={label}
+      hint={name === 'startsAt' ? formatTimeZoneNote(timezone) : undefined}
       defaultValue={initialText}
       error={fieldState.error?.message}
       onChange={updateValue}

@@ -25,6 +25,7 @@ import { useApiForm } from '../../components/use-api-form';
 import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { WeeklyHoursFields } from '../../components/weekly-hours-fields';
 import { useCommunity } from '../portal/community-context';
+import { formatTimeZoneNote } from '../portal/time-zone-note';
 
 const PURPOSE_OPTIONS = PASS_PURPOSES.map((value) => ({ value, label: PASS_PRESETS[value].label }));
 
@@ -116,7 +117,11 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
         value={doorIds.value}
         onChange={doorIds.onChange}
       />
-      <LocalTimeField label="Starts" {...registerField('startsAt', windowOptions)} />
+      <LocalTimeField
+        label="Starts"
+        hint={formatTimeZoneNote(timezone)}
+        {...registerField('startsAt', windowOptions)}
+      />
       <LocalTimeField
         label="Ends"
         hint="Up to a year after the start."

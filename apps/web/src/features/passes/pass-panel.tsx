@@ -19,7 +19,7 @@ import { DialogButton } from '../../components/dialog-button';
 import { QueryView } from '../../components/query-view';
 import { PrintablePinCard } from '../pins/printable-pin-card';
 import { useCommunity } from '../portal/community-context';
-import { DoorLinks } from '../portal/portal-link';
+import { DoorLinks, PersonLink } from '../portal/portal-link';
 import { PassChip } from './pass-chip';
 import { RenewPassDialog } from './renew-pass-dialog';
 
@@ -82,7 +82,15 @@ function PassDetails({ pass, doors }: { pass: Pass; doors: Door[] }): ReactEleme
           { label: 'Starts', value: formatDateTime(pass.startsAt, timezone) },
           { label: 'Ends', value: formatDateTime(pass.endsAt, timezone) },
           { label: 'Limits', value: describeKeyLimits(pass).join(' · ') || 'None' },
-          { label: 'Issued by', value: pass.issuerName || 'A former member of staff' },
+          {
+            label: 'Issued by',
+            value: (
+              <PersonLink
+                id={pass.issuerMembershipId}
+                name={pass.issuerName || 'A former member of staff'}
+              />
+            ),
+          },
           {
             label: 'Last visit',
             value: pass.arrivedAt ? formatDateTime(pass.arrivedAt, timezone) : 'None yet',

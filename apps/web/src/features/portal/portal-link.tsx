@@ -1,8 +1,8 @@
 import type { Door } from '@foyer/contracts/doors';
 import { formatUnitName } from '@foyer/contracts/unit-name';
 import type { Unit } from '@foyer/contracts/units';
-import Link from 'next/link';
 import type { ReactElement, ReactNode } from 'react';
+import { GuardedLink } from '../../components/navigation-guard';
 import { useMembership } from './community-context';
 import { getDeviceHref, getPersonHref, getUnitHref } from './portal-hrefs';
 import { canOpenPage } from './portal-pages';
@@ -12,14 +12,14 @@ export function PortalLink({ href, children }: { href: string; children: ReactNo
   const { pathname } = new URL(href, window.location.origin);
   if (!canOpenPage(useMembership(), pathname)) return children;
   return (
-    <Link
+    <GuardedLink
       href={href}
       // A table would otherwise send one request per link.
       prefetch={false}
       className="pointer-events-auto relative rounded-sm underline decoration-border-strong underline-offset-4 hover:text-accent"
     >
       {children}
-    </Link>
+    </GuardedLink>
   );
 }
 

@@ -3,11 +3,9 @@ import type { User } from '@foyer/contracts/users';
 import { Button } from '@foyer/web-ui/button';
 import { Select } from '@foyer/web-ui/select';
 import { LogOut, Plus } from 'lucide-react';
-import Link from 'next/link';
-import { useRouter } from 'next/navigation';
 import type { ReactElement } from 'react';
 import { DialogButton } from '../../components/dialog-button';
-import { confirmNavigation, hasUnsavedEdits } from '../../components/navigation-guard';
+import { confirmNavigation, GuardedLink } from '../../components/navigation-guard';
 import { clearSearchParams } from '../../components/search-params';
 import { useMembership } from './community-context';
 import { JoinCommunityDialog } from './join-community-dialog';
@@ -32,15 +30,8 @@ function switchCommunity(communityId: string): void {
 export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarProps): ReactElement {
   const membership = useMembership();
   const { community } = membership;
-  const router = useRouter();
-  const currentHref = useCurrentHref();
 
-  function handleNavigate(event: { preventDefault: () => void }, href: string): void {
-    onNavigate?.();
-    if (href === currentHref || !hasUnsavedEdits()) return;
-    event.preventDefault();
-    confirmNavigation(() => router.push(href));
-  }
+  const currentHref = useCurrentHref();
 
   return (
     <div className="flex flex-1 flex-col gap-4">
@@ -66,15 +57,15 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
             <ul>
               {links.map(({ href, label, icon: Icon }) => (
                 <li key={href}>
-                  <Link
+                  <GuardedLink
                     href={href}
                     aria-current={href === currentHref ? 'page' : undefined}
                     className="flex min-h-8 pointer-coarse:min-h-11 items-center gap-3 rounded-panel px-3 py-1.5 text-sm hover:bg-surface-muted focus-visible:-outline-offset-2 aria-[current]:bg-accent-subtle aria-[current]:font-semibold aria-[current]:text-accent"
-                    onNavigate={(event) => handleNavigate(event, href)}
+                    onNavigate={onNavigate}
                   >
                     <Icon aria-hidden className="size-4.5 shrink-0" strokeWidth={1.75} />
                     {label}
-                  </Link>
+                  </GuardedLink>
                 </li>
               ))}
             </ul>
@@ -91,16 +82,16 @@ export function Sidebar({ user, communities, onSignOut, onNavigate }: SidebarPro
       </DialogButton>
       <ThemeSwitch />
       <div className="flex items-center gap-2 border-t pt-2 lg:sticky lg:-bottom-4 lg:-mb-4 lg:bg-surface lg:pb-2">
-        <Link
+        <GuardedLink
           href={ACCOUNT_HREF}
           aria-current={currentHref === ACCOUNT_HREF ? 'page' : undefined}
           className="min-w-0 flex-1 rounded-panel px-3 py-1.5 hover:bg-surface-muted focus-visible:-outline-offset-2"
-          onNavigate={(event) => handleNavigate(event, ACCOUNT_HREF)}
+          onNavigate={onNavigate}
         >
           <p className="sr-only">Your account</p>
           <p className="truncate font-semibold text-sm">{user.displayName}</p>
           <p className="truncate text-text-muted text-xs">{user.email ?? user.phone}</p>
-        </Link>
+        </GuardedLink>
         <Button
           variant="ghost"
           size="icon"

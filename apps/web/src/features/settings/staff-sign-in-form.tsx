@@ -3,9 +3,9 @@ import { useUpdateCommunity } from '@foyer/api-client/communities';
 import { communitySchema } from '@foyer/contracts/communities';
 import { Switch } from '@foyer/web-ui/switch';
 import { toast } from '@foyer/web-ui/toaster';
-import Link from 'next/link';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { GuardedLink } from '../../components/navigation-guard';
 import { useApiForm } from '../../components/use-api-form';
 import { useCommunity } from '../portal/community-context';
 import { ACCOUNT_HREF } from '../portal/portal-pages';
@@ -48,12 +48,12 @@ export function StaffSignInForm(): ReactElement {
         onCheckedChange={field.onChange}
       />
       {ownAuthenticator?.isEnabled === false && (
-        <Link
+        <GuardedLink
           href={ACCOUNT_HREF}
           className="self-start font-semibold text-accent text-sm underline"
         >
           Set up your own first
-        </Link>
+        </GuardedLink>
       )}
     </SettingsForm>
   );

@@ -3,7 +3,6 @@
 import { useManagers } from '@foyer/api-client/members';
 import type { Manager } from '@foyer/contracts/households';
 import { hasPermission } from '@foyer/contracts/permissions';
-import { formatUnitName } from '@foyer/contracts/unit-name';
 import { ROLE_LABELS } from '@foyer/contracts/users';
 import { Card } from '@foyer/web-ui/card';
 import { PageHeader } from '@foyer/web-ui/page-header';
@@ -18,6 +17,7 @@ import { setSearchParam, useSearchParam } from '../../components/search-params';
 import { formatContact, getPersonName } from '../households/person-labels';
 import { InviteList } from '../invites/invite-list';
 import { useCommunity } from '../portal/community-context';
+import { UnitLink } from '../portal/portal-link';
 import { InviteStaffDialog } from './invite-staff-dialog';
 import { StaffPanel } from './staff-panel';
 
@@ -32,7 +32,7 @@ const COLUMNS: TableColumn<Manager>[] = [
   { header: 'Name', stackedAs: 'title', renderCell: getPersonName },
   { header: 'Role', className: 'whitespace-nowrap', renderCell: ({ role }) => ROLE_LABELS[role] },
   { header: 'Contact', renderCell: formatContact },
-  { header: 'Unit', renderCell: ({ unit }) => unit && formatUnitName(unit) },
+  { header: 'Unit', renderCell: ({ unit }) => unit && <UnitLink unit={unit} /> },
   {
     header: 'Sign-in',
     stackedAs: 'status',

@@ -12,7 +12,7 @@ import { formatContact, getPersonName } from '../households/person-labels';
 import { SignOutDevicesButton } from '../households/sign-out-devices-button';
 import { PersonalPinButton } from '../pins/personal-pin-button';
 import { useCommunity } from '../portal/community-context';
-import { PersonPageLink } from '../portal/portal-link';
+import { PersonPageLink, UnitLink } from '../portal/portal-link';
 import { ChangeRoleButton } from './change-role-button';
 import { ExposedPassesBanner } from './exposed-passes-banner';
 
@@ -54,7 +54,7 @@ export function StaffPanel({ member, isOnlyManager, onClose }: StaffPanelProps):
         items={[
           { label: 'Role', value: ROLE_LABELS[member.role] },
           { label: 'Contact', value: formatContact(member) },
-          { label: 'Unit', value: member.unit ? formatUnitName(member.unit) : 'None' },
+          { label: 'Unit', value: member.unit ? <UnitLink unit={member.unit} /> : 'None' },
           { label: 'Authenticator', value: member.hasAuthenticator ? 'On' : 'Not set up' },
           { label: 'Joined', value: formatDate(member.joinedAt, timezone) },
         ]}
