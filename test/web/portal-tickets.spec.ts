@@ -107,7 +107,7 @@ test('the link to a timeline’s author asks before it discards a comment', asyn
   await openAssignedTicket(page, backend);
   await page.getByLabel('Comment', { exact: true }).fill('Ordered the part');
 
-  await page.getByRole('dialog').getByRole('link', { name: 'Morgan Reyes' }).click();
+  await page.getByRole('listitem').getByRole('link', { name: 'Morgan Reyes' }).click();
   await clickButton(page, 'Discard');
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Morgan Reyes');

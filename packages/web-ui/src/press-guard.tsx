@@ -23,6 +23,11 @@ export function PressGuard({ contentKey, children }: PressGuardProps): ReactElem
   }, [guard]);
 
   return (
-    <div className={guard.isActive ? 'pointer-events-none contents' : 'contents'}>{children}</div>
+    <div
+      data-guarded={guard.isActive || undefined}
+      className="contents data-guarded:pointer-events-none"
+    >
+      {children}
+    </div>
   );
 }

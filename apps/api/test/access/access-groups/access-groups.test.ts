@@ -193,6 +193,12 @@ describe('the list of people', () => {
     expect(await listNames(fixture, { groupId: fixture.group.id })).toEqual(['Ana Silva']);
   });
 
+  it('counts the people of all pages', async () => {
+    const { manager, path } = await createFixture();
+
+    expect((await manager.get(`${path}/access-holders?limit=1`)).body.totalCount).toBe(2);
+  });
+
   it('continues after a cursor', async () => {
     const fixture = await createFixture();
     const { nextCursor } = (await fixture.manager.get(`${fixture.path}/access-holders?limit=1`))

@@ -7,6 +7,7 @@ import {
   useUnlockKioskDoor,
 } from '@foyer/api-client/visits';
 import type { IncomingCall } from '@foyer/contracts/visits';
+import { mergeClassNames } from '@foyer/web-ui/class-names';
 import { PressGuard } from '@foyer/web-ui/press-guard';
 import type { ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
@@ -75,10 +76,13 @@ export function OfficeCalls({ socket }: { socket: CallSocket }): ReactElement {
       // An open dialog hides everything else from screen readers, except live regions.
       aria-live="polite"
       data-theme="dark"
-      hidden={!call}
       // That dialog would also take a press here for a press on its backdrop, and close.
       onPointerDown={(event) => event.nativeEvent.stopImmediatePropagation()}
-      className="pointer-events-auto fixed right-0 bottom-0 z-50 flex size-full flex-col gap-3 overflow-y-auto bg-background p-4 text-text shadow-card sm:right-5 sm:bottom-5 sm:h-[36rem] sm:max-h-[92dvh] sm:w-[24rem] sm:rounded-card sm:border print:hidden"
+      className={mergeClassNames(
+        'pointer-events-auto fixed right-0 bottom-0 z-50 flex size-full flex-col gap-3 overflow-y-auto bg-background p-4 text-text shadow-card sm:right-5 sm:bottom-5 sm:h-[36rem] sm:max-h-[92dvh] sm:w-[24rem] sm:rounded-card sm:border print:hidden',
+        // After a call, it stays transparent while PressGuard is active, and absorbs a late Hang up.
+        !call && 'not-has-data-guarded:hidden opacity-0',
+      )}
     >
       <PressGuard contentKey={call?.visit.id}>
         {call && (
