@@ -3,6 +3,7 @@ import { type PassSort } from '@foyer/contracts/passes';
 import { hasPermission } from '@foyer/contracts/permissions';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
+import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
 import { buildLatestMembershipId, buildNameOnRecord } from '#identity/memberships/name-on-record';
 import type { Executor } from '#platform/database/database';
 import { createListOrder, type ListOrder } from '#platform/database/list-order';
@@ -26,25 +27,22 @@ export const PASS_ORDERS: Record<PassSort, ListOrder<KeyRow>> = {
 };
 
 const hasOnlyResidentDoors = sql`cardinality(${sharedKeys.restrictedDoorIds}) = 0`;
-
-function buildSearchCondition(search: string): SQL {
-  const holderName = foldSearchExpression(sql`${sharedKeys.holderName}`);
-  return sql`strpos(${holderName}, ${foldSearchExpression(sql`${search}`)}) > 0`;
-}
+const holderSearchText = foldSearchExpression(sql`${sharedKeys.holderName}`);
 
 /** A pass's link and PIN open its doors, so `reader` gets only passes that they could have issued. */
 function buildPassCondition(
   reader: MemberPrincipal,
-  { passId, scope, search }: PassFilter,
+  { passId, scope, search = '' }: PassFilter,
   now: Date,
 ): SQL | undefined {
+  const patterns = parseSearch(search);
   return and(
     isPass,
     eq(sharedKeys.communityId, reader.communityId),
     hasPermission(reader, 'doors.open_all') ? undefined : hasOnlyResidentDoors,
     scope === 'valid' ? isKeyValid(now) : undefined,
     passId ? eq(sharedKeys.id, passId) : undefined,
-    search ? buildSearchCondition(search) : undefined,
+    patterns && matchesAllPatterns(holderSearchText, patterns.wordPatterns),
   );
 }
 

@@ -13,7 +13,7 @@ import { AuditService } from '#identity/audit-events/audit.service';
 import { lockMembership } from '#identity/locks';
 import { PicturesService } from '#photos/pictures.service';
 import { Clock } from '#platform/adapters/clock';
-import { Database } from '#platform/database/database';
+import { Database, type Transaction } from '#platform/database/database';
 import { addTotalCount, createPage } from '#platform/database/pagination';
 import {
   createConflictError,
@@ -80,20 +80,19 @@ export class CouponsService {
       expiresAt: new Date(input.expiresAt),
       createdAt: now,
     };
-    const row = await this.database.runTransaction(async (transaction) => {
+    return this.database.runTransaction(async (transaction) => {
       const coupon = await repository.insertCoupon(transaction, values);
       const isRepeatedRequest = coupon.id !== values.id;
-      if (isRepeatedRequest) return coupon;
+      if (isRepeatedRequest) return this.toCoupon({ ...coupon, usedAt: null });
       await this.pictures.replacePicture(transaction, manager, { nextId: input.pictureId });
       await this.audit.recordEvent(transaction, manager, {
         action: 'coupon.added',
         subject: { id: coupon.id, name: coupon.title },
         after: toAuditValues(coupon),
       });
-      return coupon;
+      this.emitUpdateOnCommit(transaction, communityId);
+      return this.toCoupon({ ...coupon, usedAt: null });
     });
-    this.emitUpdate(communityId);
-    return this.toCoupon({ ...row, usedAt: null });
   }
 
   async updateCoupon(
@@ -121,10 +120,9 @@ export class CouponsService {
         before: previousRow,
         after: toAuditValues(row),
       });
+      this.emitUpdateOnCommit(transaction, communityId);
     });
-    const coupon = await this.getCoupon(manager, couponId);
-    this.emitUpdate(communityId);
-    return coupon;
+    return this.getCoupon(manager, couponId);
   }
 
   async removeCoupon(manager: MemberPrincipal, couponId: string): Promise<void> {
@@ -145,8 +143,8 @@ export class CouponsService {
         subject: { id: couponId, name: row.title },
         before: toAuditValues(row),
       });
+      this.emitUpdateOnCommit(transaction, communityId);
     });
-    this.emitUpdate(communityId);
   }
 
   markCouponUsed(member: MemberPrincipal, couponId: string): Promise<CouponUse> {
@@ -191,7 +189,9 @@ export class CouponsService {
     };
   }
 
-  private emitUpdate(communityId: string): void {
-    this.userSockets.emitToCommunity(communityId, 'perks:update', { communityId });
+  private emitUpdateOnCommit(transaction: Transaction, communityId: string): void {
+    transaction.onCommit(() =>
+      this.userSockets.emitToCommunity(communityId, 'perks:update', { communityId }),
+    );
   }
 }

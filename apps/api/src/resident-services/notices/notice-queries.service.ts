@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { PicturesService } from '#photos/pictures.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError } from '#platform/errors/api-error';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import type { SelectedNotice } from './notice-selection';
@@ -34,7 +34,7 @@ export class NoticeQueriesService {
   ): Promise<CountedPage<Notice>> {
     const filter = { ...query, member: manager, now: this.clock.getNow() };
     const page = await this.listNotices(manager, query);
-    return { ...page, totalCount: await repository.countNotices(this.database, filter) };
+    return addTotalCount(page, query, () => repository.countNotices(this.database, filter));
   }
 
   async findLatestNotice(member: MemberPrincipal): Promise<Notice | undefined> {

@@ -1,4 +1,4 @@
-import type { RewardQuery, UpdateRewardInput } from '@foyer/contracts/rewards';
+import type { RewardQuery } from '@foyer/contracts/rewards';
 import { type RewardSort } from '@foyer/contracts/rewards';
 import { and, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '#platform/database/database';
@@ -80,24 +80,14 @@ export async function insertReward(
   return getOnlyRow(rows);
 }
 
-/** Returns undefined if there is no such reward, or if its stock differs from `expectedStock`. */
 export async function updateReward(
-  { orm }: Executor,
-  key: RewardKey,
-  { expectedStock, ...changes }: UpdateRewardInput,
-): Promise<RewardRow | undefined> {
-  const hasExpectedStock =
-    expectedStock === undefined ? undefined : eq(rewards.stock, expectedStock);
-  const [row] = await orm
-    .update(rewards)
-    .set(changes)
-    .where(and(matchesRewardKey(key), hasExpectedStock))
-    .returning();
-  return row;
-}
-
-export async function removeReward({ orm }: Transaction, key: RewardKey, now: Date): Promise<void> {
-  await orm.update(rewards).set({ removedAt: now, pictureId: null }).where(matchesRewardKey(key));
+  { orm }: Transaction,
+  rewardId: string,
+  changes: Partial<RewardRow>,
+): Promise<RewardRow> {
+  return getOnlyRow(
+    await orm.update(rewards).set(changes).where(eq(rewards.id, rewardId)).returning(),
+  );
 }
 
 /** Returns undefined if there is no such reward, or if its stock is 0. */

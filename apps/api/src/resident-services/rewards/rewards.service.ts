@@ -71,22 +71,22 @@ export class RewardsService {
   updateReward(
     actor: MemberPrincipal,
     rewardId: string,
-    input: UpdateRewardInput,
+    { expectedStock, ...changes }: UpdateRewardInput,
   ): Promise<Reward> {
     const key = { communityId: actor.communityId, rewardId };
     return this.database.runTransaction(async (transaction) => {
       const previousRow = await repository.lockReward(transaction, key);
       if (!previousRow) throw createNotFoundError('reward');
-      const row = await repository.updateReward(transaction, key, input);
-      if (!row) {
+      if (expectedStock !== undefined && expectedStock !== previousRow.stock) {
         throw createConflictError(
           STOCK_CHANGED_CODE,
           `The stock changed to ${previousRow.stock} while you were editing. Check your number and save again.`,
         );
       }
+      const row = await repository.updateReward(transaction, rewardId, changes);
       await this.pictures.replacePicture(transaction, actor, {
         previousId: previousRow.pictureId,
-        nextId: input.pictureId,
+        nextId: changes.pictureId,
       });
       await this.audit.recordEvent(transaction, actor, {
         action: 'reward.changed',
@@ -104,7 +104,10 @@ export class RewardsService {
     return this.database.runTransaction(async (transaction) => {
       const row = await repository.lockReward(transaction, key);
       if (!row) throw createNotFoundError('reward');
-      await repository.removeReward(transaction, key, this.clock.getNow());
+      await repository.updateReward(transaction, rewardId, {
+        removedAt: this.clock.getNow(),
+        pictureId: null,
+      });
       await this.pictures.replacePicture(transaction, actor, {
         previousId: row.pictureId,
         nextId: null,

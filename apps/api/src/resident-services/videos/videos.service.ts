@@ -15,7 +15,7 @@ import { lockMembership } from '#identity/locks';
 import { NotificationsService } from '#messaging/notifications/notifications.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
-import { createPage } from '#platform/database/pagination';
+import { addTotalCount, createPage } from '#platform/database/pagination';
 import { createNotFoundError, createUnavailableError } from '#platform/errors/api-error';
 import { JobsService } from '#platform/jobs/jobs.service';
 import type { MemberPrincipal } from '#platform/principals/principals';
@@ -66,7 +66,7 @@ export class VideosService {
   async listUploads(communityId: string, query: VideoUploadQuery): Promise<CountedPage<Video>> {
     const filter = { communityId, states: VIDEO_STATES, search: query.search };
     const page = await this.listVideos(filter, query, query.sort);
-    return { ...page, totalCount: await repository.countVideos(this.database, filter) };
+    return addTotalCount(page, query, () => repository.countVideos(this.database, filter));
   }
 
   async getPlayableVideo(communityId: string, videoId: string): Promise<PlayableVideo> {

@@ -102,11 +102,11 @@ describe('a pass', () => {
     expect((await issuePass(manager, [door], { ...WINDOW, requestId })).id).toBe(pass.id);
   });
 
-  it('is found by part of its holder’s name, whatever the case and accents', async () => {
+  it('is found by its holder’s name, whatever the case, accents and word order', async () => {
     const { manager, door, listPasses } = await createPassFixture();
     await issuePass(manager, [door], { ...WINDOW, holderName: 'Peña Cleaning' });
 
-    expect(await listPasses(manager, { search: 'PENA' })).toMatchObject([
+    expect(await listPasses(manager, { search: 'clean PENA' })).toMatchObject([
       { holderName: 'Peña Cleaning', issuerName: 'Morgan Reyes' },
     ]);
   });
@@ -215,7 +215,7 @@ describe('a new PIN', () => {
     expect((await pass.holder.get('/key')).status).toBe(401);
   });
 
-  it('keeps the old one ended after a restore', async () => {
+  it('keeps the old PIN ended after a restore', async () => {
     const { manager, kiosk, pass } = await createPassFixture();
     const backup = await createBackup(api);
     await manager.post(`${pass.path}/pin`).expect(200);
