@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { instantSchema } from './common';
-import { fromWallClock, getOffsetMinutes, type Instant, toWallClock } from './wall-clock';
+import { fromWallClock, getOffsetMinutes, type Instant, toEpochMs, toWallClock } from './wall-clock';
 
 function parseWallClock(text: string): Date {
   return parseISO(text, { in: (value) => new UTCDateMini(value) });
@@ -37,9 +37,9 @@ function formatOffset(offsetMinutes: number): string {
  * "2027-03-05 15:05:09 -08:00". The offset tells apart the hour that repeats when DST ends. An export
  * calls this for each row, where date-fns and toISOString would take most of its time.
  */
-export function formatTimestamp(instant: Instant, timeZone: string): string {
+export function formatTimestamp(instant: Instant | number, timeZone: string): string {
   const offsetMinutes = getOffsetMinutes(instant, timeZone);
-  const clock = new Date(new Date(instant).getTime() + offsetMinutes * millisecondsInMinute);
+  const clock = new Date(toEpochMs(instant) + offsetMinutes * millisecondsInMinute);
   const date = `${clock.getUTCFullYear()}-${padDigits(clock.getUTCMonth() + 1)}-${padDigits(clock.getUTCDate())}`;
   const time = `${padDigits(clock.getUTCHours())}:${padDigits(clock.getUTCMinutes())}:${padDigits(clock.getUTCSeconds())}`;
   return `${date} ${time} ${formatOffset(offsetMinutes)}`;

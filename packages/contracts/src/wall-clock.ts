@@ -34,14 +34,20 @@ function readPeriods(timeZone: string): OffsetPeriod[] {
 }
 
 function getPeriods(timeZone: string): OffsetPeriod[] {
-  const periods = periodsByTimeZone.get(timeZone) ?? readPeriods(timeZone);
+  const cachedPeriods = periodsByTimeZone.get(timeZone);
+  if (cachedPeriods) return cachedPeriods;
+  const periods = readPeriods(timeZone);
   periodsByTimeZone.set(timeZone, periods);
   return periods;
 }
 
+export function toEpochMs(instant: Instant | number): number {
+  return typeof instant === 'number' ? instant : new Date(instant).getTime();
+}
+
 /** Positive east of UTC, and NaN for an invalid `instant`. */
-export function getOffsetMinutes(instant: Instant, timeZone: string): number {
-  const instantMs = new Date(instant).getTime();
+export function getOffsetMinutes(instant: Instant | number, timeZone: string): number {
+  const instantMs = toEpochMs(instant);
   const period = getPeriods(timeZone).find(({ endMs }) => instantMs < endMs);
   return period ? period.offsetMs / millisecondsInMinute : NaN;
 }

@@ -24,7 +24,7 @@ export const CSV_COLUMN_NAMES = [
 
 export function toCsvRow(entry: ExportRow | AccessLogEntry, timeZone: string): string[] {
   return [
-    formatTimestamp(new Date(entry.at), timeZone),
+    formatTimestamp(entry.at, timeZone),
     escapeUserText(entry.doorName),
     escapeUserText(getEntryPersonName(entry)),
     escapeUserText(entry.unitBuilding),

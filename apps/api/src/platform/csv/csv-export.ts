@@ -11,13 +11,10 @@ const BYTE_ORDER_MARK = '\ufeff';
 /** Mapping or formatting a batch blocks the event loop, so a larger one would delay unlocks. */
 const BATCH_SIZE = 500;
 
-/** Text that a spreadsheet would evaluate or convert, even in quotes. */
-const CONVERTIBLE_TEXT_PATTERNS = [
-  // Formulas, numbers, times and numeric dates: =A1, 007, 1E3, 4 A, 3-12.
-  /^\P{L}/u,
-  /^(true|false)$/i,
-  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d/i,
-];
+/** Formulas, numbers, times and numeric dates: =A1, 007, 1E3, 4 A, 3-12. */
+const NON_LETTER_START_PATTERN = /^\P{L}/u;
+const BOOLEAN_OR_DATE_PATTERN =
+  /^(true$|false$|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\W*\d)/i;
 
 export interface CsvExport {
   fileName: string;
@@ -30,12 +27,23 @@ function escapeQuotes(cell: string): string {
 
 /** Quotes every cell. Papa Parse's writer does the same, in more than twice the time. */
 function formatCsvLines(rows: string[][]): string {
-  return rows.map((cells) => `"${cells.map(escapeQuotes).join('","')}"${LINE_BREAK}`).join('');
+  let text = '';
+  for (const cells of rows) {
+    let prefix = '"';
+    for (const cell of cells) {
+      text += prefix + escapeQuotes(cell);
+      prefix = '","';
+    }
+    text += `"${LINE_BREAK}`;
+  }
+  return text;
 }
 
+/** Marks text that a spreadsheet would evaluate or convert, even in quotes. */
 export function escapeUserText(text: string | null): string {
   if (!text) return '';
-  return CONVERTIBLE_TEXT_PATTERNS.some((pattern) => pattern.test(text)) ? `'${text}` : text;
+  const isConvertible = NON_LETTER_START_PATTERN.test(text) || BOOLEAN_OR_DATE_PATTERN.test(text);
+  return isConvertible ? `'${text}` : text;
 }
 
 export function formatCsvFileName(prefix: string, now: Date, timeZone: string): string {
