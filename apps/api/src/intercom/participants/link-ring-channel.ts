@@ -14,10 +14,10 @@ import { type MemberContact, selectContacts } from '../ringing/destinations.repo
 import { OutboundLimitsService } from '../ringing/outbound-limits.service';
 import { ParticipantSockets } from '../ringing/participant-sockets';
 import {
-  type MemberFilter,
   type RingChannel,
   RingChannels,
   type RingDestination,
+  type RungMember,
   type StopCause,
 } from '../ringing/ring-channel';
 import type { Recipient } from '../visits/recipients.repository';
@@ -69,8 +69,8 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
     return true;
   }
 
-  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
-    return (await selectContacts(this.database, filter)).flatMap((contact) => {
+  async listDestinations(membershipIds: string[]): Promise<RingDestination[]> {
+    return (await selectContacts(this.database, membershipIds)).flatMap((contact) => {
       const destination = this.findTextNumber(contact) ?? contact.email;
       return destination ? { membershipId: contact.membershipId, destination } : [];
     });
@@ -105,11 +105,8 @@ export class LinkRingChannel implements RingChannel, OnModuleInit {
   }
 
   /** Returns false if neither a text nor an email was sent. */
-  private async sendMessage(
-    member: Required<MemberFilter>,
-    message: LinkMessage,
-  ): Promise<boolean> {
-    const [contact] = await selectContacts(this.database.entryPath, member);
+  private async sendMessage(member: RungMember, message: LinkMessage): Promise<boolean> {
+    const [contact] = await selectContacts(this.database.entryPath, [member.membershipId]);
     if (!contact) return false;
     const i18n = getI18n(contact.locale);
     const subject = i18n.t(message.subject, message.values);

@@ -16,7 +16,6 @@ import { selectLatestDevices } from './destinations.repository';
 import { IncomingCallsService } from './incoming-calls.service';
 import { ParticipantSockets } from './participant-sockets';
 import {
-  type MemberFilter,
   type RingChannel,
   RingChannels,
   type RingDestination,
@@ -72,8 +71,8 @@ export class AppRingChannel implements RingChannel, OnModuleInit {
     return true;
   }
 
-  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
-    const devices = await selectLatestDevices(this.database, filter);
+  async listDestinations(membershipIds: string[]): Promise<RingDestination[]> {
+    const devices = await selectLatestDevices(this.database, membershipIds);
     return devices.map(({ membershipId, deviceName }) => ({
       membershipId,
       destination: deviceName ?? '',

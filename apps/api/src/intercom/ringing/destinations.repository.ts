@@ -1,11 +1,10 @@
 import type { Locale } from '@foyer/contracts/locales';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { sessions } from '#identity/auth/auth.tables';
 import { memberLocale } from '#identity/memberships/member-locale';
-import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
+import { isCurrentMembership, memberships } from '#identity/memberships/memberships.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
-import type { MemberFilter } from './ring-channel';
 
 export interface MemberContact {
   membershipId: string;
@@ -15,17 +14,19 @@ export interface MemberContact {
   locale: Locale;
 }
 
-export function buildMemberCondition({ communityId, membershipId }: MemberFilter): SQL | undefined {
-  return and(
-    isCommunityMember(communityId),
-    membershipId ? eq(memberships.id, membershipId) : undefined,
-  );
+function isCurrentMemberIn(membershipIds: string[]): SQL | undefined {
+  return and(inArray(memberships.id, membershipIds), isCurrentMembership);
 }
+
+const isMemberSession = eq(sessions.userId, memberships.userId);
+
+/** A condition on `memberships`. */
+export const hasSignedInDevice = sql`exists (select from ${sessions} where ${isMemberSession})`;
 
 /** The session that each member used last. */
 export function selectLatestDevices(
   { orm }: Executor,
-  filter: MemberFilter,
+  membershipIds: string[],
 ): Promise<{ membershipId: string; deviceName: string | null }[]> {
   return orm
     .selectDistinctOn([memberships.id], {
@@ -33,13 +34,16 @@ export function selectLatestDevices(
       deviceName: sessions.deviceName,
     })
     .from(memberships)
-    .innerJoin(sessions, eq(sessions.userId, memberships.userId))
-    .where(buildMemberCondition(filter))
+    .innerJoin(sessions, isMemberSession)
+    .where(isCurrentMemberIn(membershipIds))
     .orderBy(memberships.id, desc(sessions.lastUsedAt));
 }
 
 /** Each member's verified email address and phone number, and the number that a manager entered. */
-export function selectContacts({ orm }: Executor, filter: MemberFilter): Promise<MemberContact[]> {
+export function selectContacts(
+  { orm }: Executor,
+  membershipIds: string[],
+): Promise<MemberContact[]> {
   return orm
     .select({
       membershipId: memberships.id,
@@ -50,5 +54,5 @@ export function selectContacts({ orm }: Executor, filter: MemberFilter): Promise
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(buildMemberCondition(filter));
+    .where(isCurrentMemberIn(membershipIds));
 }

@@ -5,7 +5,7 @@ import { isAllowedNumber } from '#identity/users/allowed-number';
 import { CONFIG, type Config } from '#platform/config/config';
 import { LOGGER } from '#platform/logging/logger';
 import { RateLimitsService } from '#platform/rate-limits/rate-limits.service';
-import type { MemberFilter } from './ring-channel';
+import type { RungMember } from './ring-channel';
 
 /** Each is counted separately. */
 type OutboundMedium = 'text' | 'email' | 'telephone';
@@ -26,7 +26,7 @@ export class OutboundLimitsService {
   /** Counts one message or call, and returns false past a cap. Call it outside transactions. */
   async tryConsumeAttempt(
     medium: OutboundMedium,
-    { communityId, membershipId }: Required<MemberFilter>,
+    { communityId, membershipId }: RungMember,
   ): Promise<boolean> {
     const { CALL_HOURLY_LIMIT_PER_MEMBER, CALL_HOURLY_LIMIT_PER_COMMUNITY } = this.config;
     // The member's cap comes first, so that calls to one unit cannot use up the community's.

@@ -7,10 +7,9 @@ import type { VisitWithKiosk } from '../visits/visits.repository';
 /** Why participants are out of a call. After "declined" it may still ring for other recipients. */
 export type StopCause = 'answered_elsewhere' | 'declined' | 'ended';
 
-/** A community's current members, or one of them. */
-export interface MemberFilter {
+export interface RungMember {
   communityId: string;
-  membershipId?: string;
+  membershipId: string;
 }
 
 export interface RingDestination {
@@ -24,8 +23,8 @@ export interface RingChannel {
   readonly name: RingChannelName;
   /** Whether the operator has set the channel up. Settings lists it only then. */
   isAvailable(): boolean;
-  /** The members whom the channel can ring, whether or not they have switched it off. */
-  listDestinations(filter: MemberFilter): Promise<RingDestination[]>;
+  /** Those of the members whom the channel can ring, whether or not they have switched it off. */
+  listDestinations(membershipIds: string[]): Promise<RingDestination[]>;
   /** Runs outside transactions and beside the other channels. A rejection is logged. */
   startRinging(visit: VisitWithKiosk, recipient: Recipient): Promise<void>;
   /** Runs after the commit. It includes the answering participant when the call ends. */

@@ -1,10 +1,9 @@
 import type { RingChannelName } from '@foyer/contracts/ring-settings';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { isActiveMembership, memberships } from '#identity/memberships/memberships.tables';
 import { unitSortKey, units } from '#identity/units/units.tables';
 import type { Executor } from '#platform/database/database';
-import { buildMemberCondition } from './destinations.repository';
-import type { MemberFilter } from './ring-channel';
+import { hasSignedInDevice } from './destinations.repository';
 import { disabledRingChannels } from './ring-settings.tables';
 
 interface DisabledChannel {
@@ -21,13 +20,12 @@ interface UnitMembers {
 
 export function selectDisabledChannels(
   { orm }: Executor,
-  filter: MemberFilter,
+  membershipIds: string[],
 ): Promise<DisabledChannel[]> {
   return orm
-    .select({ membershipId: memberships.id, channel: disabledRingChannels.channel })
-    .from(memberships)
-    .innerJoin(disabledRingChannels, eq(disabledRingChannels.membershipId, memberships.id))
-    .where(buildMemberCondition(filter));
+    .select()
+    .from(disabledRingChannels)
+    .where(inArray(disabledRingChannels.membershipId, membershipIds));
 }
 
 export async function disableChannel({ orm }: Executor, row: DisabledChannel): Promise<void> {
@@ -48,7 +46,12 @@ export async function enableChannel(
     );
 }
 
-export function selectUnitMembers(
+const isRungInApp = sql`${hasSignedInDevice} and not exists (select from ${disabledRingChannels}
+  where ${eq(disabledRingChannels.membershipId, memberships.id)}
+    and ${eq(disabledRingChannels.channel, 'app')})`;
+
+/** The units in which the app rings for nobody, vacant ones included. */
+export function selectUnitsWithoutApp(
   { orm }: Executor,
   communityId: string,
   now: Date,
@@ -61,8 +64,16 @@ export function selectUnitMembers(
       membershipIds: sql<string[]>`array_remove(array_agg(${memberships.id}), null)`,
     })
     .from(units)
-    .leftJoin(memberships, and(eq(memberships.unitId, units.id), isActiveMembership(now)))
+    .leftJoin(
+      memberships,
+      and(
+        eq(memberships.communityId, communityId),
+        eq(memberships.unitId, units.id),
+        isActiveMembership(now),
+      ),
+    )
     .where(eq(units.communityId, communityId))
     .groupBy(units.id)
+    .having(sql`not bool_or(${isRungInApp})`)
     .orderBy(unitSortKey);
 }

@@ -30,10 +30,12 @@ export class RingSettingsService {
   ) {}
 
   async getSettings(member: MemberPrincipal): Promise<RingSettings> {
-    const disabledRows = await repository.selectDisabledChannels(this.database, member);
+    const disabledRows = await repository.selectDisabledChannels(this.database, [
+      member.membershipId,
+    ]);
     const settings: ChannelSetting[] = [];
     for (const channel of this.listAvailableChannels()) {
-      const [row] = await channel.listDestinations(member);
+      const [row] = await channel.listDestinations([member.membershipId]);
       settings.push({
         channel: channel.name,
         isEnabled: !disabledRows.some((disabledRow) => disabledRow.channel === channel.name),
@@ -56,7 +58,9 @@ export class RingSettingsService {
   /** Rings every enabled channel at once, also with Do Not Disturb on. */
   async placeTestCall(member: MemberPrincipal): Promise<TestCall> {
     await this.rateLimits.consumeAttempt(TEST_CALLS, member.membershipId);
-    const disabledRows = await repository.selectDisabledChannels(this.database, member);
+    const disabledRows = await repository.selectDisabledChannels(this.database, [
+      member.membershipId,
+    ]);
     const channels = this.listAvailableChannels().filter(
       ({ name }) => !disabledRows.some((row) => row.channel === name),
     );
@@ -66,25 +70,28 @@ export class RingSettingsService {
 
   /** Ignores Do Not Disturb, which is private to each resident. */
   async listUnreachableUnits(communityId: string): Promise<UnreachableUnit[]> {
-    const reachableIds = await this.findReachableMembers(communityId);
-    const units = await repository.selectUnitMembers(
+    const units = await repository.selectUnitsWithoutApp(
       this.database,
       communityId,
       this.clock.getNow(),
+    );
+    const reachableIds = await this.findReachableMembers(
+      units.flatMap((unit) => unit.membershipIds),
     );
     return units
       .filter(({ membershipIds }) => !membershipIds.some((id) => reachableIds.has(id)))
       .map(({ membershipIds, ...unit }) => ({ ...unit, residentCount: membershipIds.length }));
   }
 
-  private async findReachableMembers(communityId: string): Promise<Set<string>> {
-    const disabledRows = await repository.selectDisabledChannels(this.database, { communityId });
+  private async findReachableMembers(membershipIds: string[]): Promise<Set<string>> {
+    if (membershipIds.length === 0) return new Set();
+    const disabledRows = await repository.selectDisabledChannels(this.database, membershipIds);
     const reachableIds = new Set<string>();
     for (const channel of this.listAvailableChannels()) {
       const disabledIds = new Set(
         disabledRows.filter((row) => row.channel === channel.name).map((row) => row.membershipId),
       );
-      for (const { membershipId } of await channel.listDestinations({ communityId })) {
+      for (const { membershipId } of await channel.listDestinations(membershipIds)) {
         if (!disabledIds.has(membershipId)) reachableIds.add(membershipId);
       }
     }

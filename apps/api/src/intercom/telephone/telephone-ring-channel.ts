@@ -8,10 +8,10 @@ import { type MemberContact, selectContacts } from '../ringing/destinations.repo
 import { OutboundLimitsService } from '../ringing/outbound-limits.service';
 import { ParticipantSockets } from '../ringing/participant-sockets';
 import {
-  type MemberFilter,
   type RingChannel,
   RingChannels,
   type RingDestination,
+  type RungMember,
   type StopCause,
 } from '../ringing/ring-channel';
 import type { Recipient } from '../visits/recipients.repository';
@@ -41,8 +41,8 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
     return this.config.TELEPHONE_GATEWAY_TOKEN !== undefined;
   }
 
-  async listDestinations(filter: MemberFilter): Promise<RingDestination[]> {
-    const contacts = await selectContacts(this.database, filter);
+  async listDestinations(membershipIds: string[]): Promise<RingDestination[]> {
+    const contacts = await selectContacts(this.database, membershipIds);
     return contacts.flatMap((contact) => {
       const destination = this.findCallNumber(contact);
       return destination ? { membershipId: contact.membershipId, destination } : [];
@@ -78,10 +78,10 @@ export class TelephoneRingChannel implements RingChannel, OnModuleInit {
 
   /** Counts a call toward the hourly caps. Returns undefined if the member cannot be dialed now. */
   private async reserveCall(
-    member: Required<MemberFilter>,
+    member: RungMember,
   ): Promise<{ socketId: string; command: TestCallCommand } | undefined> {
     if (!this.isAvailable()) return undefined;
-    const [contact] = await selectContacts(this.database.entryPath, member);
+    const [contact] = await selectContacts(this.database.entryPath, [member.membershipId]);
     const phoneNumber = contact && this.findCallNumber(contact);
     if (!phoneNumber) return undefined;
     const socketId = await this.gatewaySockets.findDialingSocketId();
