@@ -78,7 +78,13 @@ export class CallRingingService implements OnModuleDestroy {
 
   private async ringUnconfirmedRecipients({ visit }: Call): Promise<void> {
     await setTimeout(RING_CONFIRMATION_TIMEOUT_MS, undefined, { ref: false });
-    await this.startFallback(visit.id, []);
+    // By now most calls have been confirmed, have fallen back or have ended, and need no lock.
+    const dueVisitIds = await selectFallbackVisitIds(
+      this.database.entryPath,
+      this.clock.getNow(),
+      visit.id,
+    );
+    if (dueVisitIds.length > 0) await this.startFallback(visit.id, []);
   }
 
   /** For the recipients whose fallback is due, and for the membership ids in `offlineIds`. */

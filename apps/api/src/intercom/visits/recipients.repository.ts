@@ -189,13 +189,18 @@ export async function claimFallbacks(
 }
 
 /** The ringing visits with a recipient whose fallback is due. */
-export async function selectFallbackVisitIds({ orm }: Executor, now: Date): Promise<string[]> {
+export async function selectFallbackVisitIds(
+  { orm }: Executor,
+  now: Date,
+  visitId?: string,
+): Promise<string[]> {
   const rows = await orm
     .selectDistinct({ id: visits.id })
     .from(visits)
     .innerJoin(visitRecipients, eq(visitRecipients.visitId, visits.id))
     .where(
       and(
+        visitId ? eq(visits.id, visitId) : undefined,
         isNull(visits.endedAt),
         eq(visits.callState, 'ringing'),
         lte(visitRecipients.fallbackAt, now),
