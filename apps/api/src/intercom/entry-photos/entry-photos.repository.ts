@@ -39,8 +39,11 @@ function selectVisits(
   now: Date,
   limit: number,
 ): Promise<RecalledVisit[]> {
-  const openerName = orm
-    .select({ name: sql`coalesce(${memberships.nameOnRecord}, ${sharedKeys.holderName})` })
+  const openerName = sql<
+    string | null
+  >`coalesce(${memberships.nameOnRecord}, ${sharedKeys.holderName})`;
+  const firstOpening = orm
+    .select({ eventId: accessEvents.id, openerName: openerName.as('opener_name') })
     .from(accessEvents)
     .leftJoin(
       memberships,
@@ -49,7 +52,8 @@ function selectVisits(
     .leftJoin(sharedKeys, eq(sharedKeys.id, accessEvents.keyId))
     .where(and(eq(accessEvents.visitId, visits.id), eq(accessEvents.relayStatus, 'pulsed')))
     .orderBy(accessEvents.at)
-    .limit(1);
+    .limit(1)
+    .as('first_opening');
   return orm
     .select({
       id: visits.id,
@@ -57,8 +61,8 @@ function selectVisits(
       kioskName: kiosks.name,
       photoId: visits.photoId,
       callState: visits.callState,
-      openedDoor: sql<boolean>`${visits.openedDoor} or exists ${openerName}`,
-      openerName: sql<string | null>`${openerName}`,
+      openedDoor: sql<boolean>`${visits.openedDoor} or ${isNotNull(firstOpening.eventId)}`,
+      openerName: firstOpening.openerName,
       isWrongPin: visits.isWrongPin,
       startedAt: visits.startedAt,
       unit: { label: units.label, building: units.building },
@@ -67,6 +71,7 @@ function selectVisits(
     .innerJoin(kiosks, eq(kiosks.id, visits.kioskId))
     .leftJoin(photos, eq(photos.id, visits.photoId))
     .leftJoin(units, eq(units.id, visits.unitId))
+    .leftJoinLateral(firstOpening, sql`true`)
     .where(and(condition, isRecallable(now)))
     .orderBy(desc(visits.startedAt), desc(visits.id))
     .limit(limit);
