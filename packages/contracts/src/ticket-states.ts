@@ -11,6 +11,7 @@ export type TicketState = (typeof TICKET_STATES)[number];
 
 /** States in which a ticket still needs work. */
 export const OPEN_TICKET_STATES = ['submitted', 'assigned', 'in_progress'] as const;
+export const FINAL_TICKET_STATES: TicketState[] = ['closed', 'cancelled'];
 
 export function isTicketOpen({ state }: { state: TicketState }): boolean {
   return OPEN_TICKET_STATES.some((openState) => openState === state);

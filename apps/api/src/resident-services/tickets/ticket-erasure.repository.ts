@@ -1,4 +1,4 @@
-import { REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
+import { FINAL_TICKET_STATES, REOPEN_WINDOW_DAYS } from '@foyer/contracts/ticket-states';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNotNull, lt, ne, or, type SQL } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
@@ -19,7 +19,7 @@ export interface TicketScope {
 /** Closed, cancelled, or resolved too long ago to be reopened. */
 function isFinished(now: Date): SQL | undefined {
   return or(
-    inArray(tickets.state, ['closed', 'cancelled']),
+    inArray(tickets.state, FINAL_TICKET_STATES),
     lt(tickets.resolvedAt, subDays(now, REOPEN_WINDOW_DAYS)),
   );
 }

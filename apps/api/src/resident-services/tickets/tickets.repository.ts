@@ -1,5 +1,5 @@
 import { hasPermission } from '@foyer/contracts/permissions';
-import { OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
+import { FINAL_TICKET_STATES, OPEN_TICKET_STATES } from '@foyer/contracts/ticket-states';
 import type { Ticket } from '@foyer/contracts/tickets';
 import { and, eq, getTableColumns, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import {
@@ -126,7 +126,7 @@ export async function unassignTickets(
       and(
         eq(tickets.assigneeId, userId),
         eq(tickets.communityId, communityId),
-        notInArray(tickets.state, ['closed', 'cancelled']),
+        notInArray(tickets.state, FINAL_TICKET_STATES),
       ),
     );
 }

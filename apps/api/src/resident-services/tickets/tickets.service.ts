@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hasPermission } from '@foyer/contracts/permissions';
-import type { TicketState } from '@foyer/contracts/ticket-states';
+import { FINAL_TICKET_STATES, type TicketState } from '@foyer/contracts/ticket-states';
 import type { CreateTicketInput, Ticket, TicketTransitionInput } from '@foyer/contracts/tickets';
 import { Injectable } from '@nestjs/common';
 import { AuditService } from '#identity/audit-events/audit.service';
@@ -126,7 +126,9 @@ export class TicketsService {
         });
       }
       await this.updates.publishStateChange({ transaction, ticket, actor: member }, reason);
-      await this.erasure.redactFinishedTickets(transaction, { ticketId });
+      if (FINAL_TICKET_STATES.includes(state)) {
+        await this.erasure.redactFinishedTickets(transaction, { ticketId });
+      }
       return toTicket(ticket, this.photos);
     });
   }
