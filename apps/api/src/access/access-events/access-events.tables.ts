@@ -67,6 +67,10 @@ export const accessEvents = pgTable(
     index('access_events_denied_index')
       .on(table.communityId, table.at, table.id)
       .where(sql`${table.result} = 'denied'`),
+    // An unlock that opens its door adds no entry to this index.
+    index('access_events_not_pulsed_index')
+      .on(table.communityId, table.at, table.id)
+      .where(sql`${table.relayStatus} = 'not_pulsed'`),
     index('access_events_key_index')
       .on(table.keyId, table.at, table.id)
       .where(isNotNull(table.keyId)),

@@ -14,8 +14,10 @@ const isSentToEveryHousehold = sql`(
   select ${noticeReceipts.isSent} from ${noticeReceipts}
   where ${noticeReceipts.noticeId} = ${notices.id} order by ${noticeReceipts.isSent} limit 1)`;
 
+const { searchText, ...noticeColumns } = getTableColumns(notices);
+
 export const noticeSelection = {
-  ...getTableColumns(notices),
+  ...noticeColumns,
   buildings: sql<string[]>`array(${buildingNameQuery})`,
   pushSent: sql<boolean>`${notices.isFannedOut} and coalesce(${isSentToEveryHousehold}, false)`,
 };

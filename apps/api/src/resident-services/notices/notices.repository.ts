@@ -10,7 +10,7 @@ import { getOnlyRow } from '#platform/database/get-only-row';
 import { createListOrder, type ListOrder } from '#platform/database/list-order';
 import { buildRepeatedRequestClause } from '#platform/database/repeated-request';
 import type { MemberPrincipal } from '#platform/principals/principals';
-import { buildTextSearchCondition } from '../text-search';
+import { buildFoldedSearchCondition } from '../text-search';
 import { isVisibleToMember, noticeSelection, type SelectedNotice } from './notice-selection';
 import { type NoticeRow, notices } from './notices.tables';
 
@@ -33,11 +33,10 @@ function matchesFilter({ member, section, search, now }: NoticeFilter): SQL | un
     upcoming_events: isUpcomingEvent,
     notices: not(isUpcomingEvent),
   };
-  const searchedText = sql`concat_ws(' ', ${notices.title}, ${notices.body}, ${notices.location})`;
   return and(
     isVisibleToMember(member),
     conditionBySection[section],
-    buildTextSearchCondition(searchedText, search),
+    buildFoldedSearchCondition(notices.searchText, search),
   );
 }
 

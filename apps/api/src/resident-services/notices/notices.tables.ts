@@ -17,6 +17,7 @@ import { communities } from '#identity/communities/communities.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import { INSTANT } from '#platform/database/columns';
+import { foldSearchExpression } from '#platform/database/search-text';
 
 export const noticeKindEnum = pgEnum('notice_kind', NOTICE_KINDS);
 
@@ -37,6 +38,9 @@ export const notices = pgTable(
     startsAt: timestamp(INSTANT),
     endsAt: timestamp(INSTANT),
     location: text().notNull().default(''),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(foldSearchExpression(sql`title || ' ' || body || ' ' || location`)),
     pictureId: uuid(),
     /**
      * Empty for a post to everyone. The id of a deleted building stays, so that its posts never
@@ -64,7 +68,7 @@ export const notices = pgTable(
   ],
 );
 
-export type NoticeRow = typeof notices.$inferSelect;
+export type NoticeRow = Omit<typeof notices.$inferSelect, 'searchText'>;
 
 /** One row per household of a post's audience. It names no person. */
 export const noticeReceipts = pgTable(
