@@ -91,6 +91,21 @@ describe('unreachable units', () => {
     ]);
   });
 
+  it('include one whose resident has switched every channel off', async () => {
+    const { resident, setChannel, listUnreachableUnits } = await createFixture();
+    await setChannel('app', false);
+    await setChannel('link', false);
+
+    expect(await listUnreachableUnits()).toMatchObject([{ id: resident.unit.id }]);
+  });
+
+  it('omit one whose resident is signed out but gets links', async () => {
+    const { resident, listUnreachableUnits } = await createFixture();
+    await resident.delete('/auth/sessions/current');
+
+    expect(await listUnreachableUnits()).toEqual([]);
+  });
+
   it('do not reveal Do Not Disturb', async () => {
     const { community, resident, listUnreachableUnits } = await createFixture();
     await enableDnd(community, resident);
