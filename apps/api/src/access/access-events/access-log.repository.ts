@@ -83,31 +83,28 @@ function isInScope(scope: LogScope): SQL | undefined {
   );
 }
 
+const NEWEST_FIRST = sql`${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
+
+/** Adds the names to `eventQuery`, which selects rows of access_events. */
 function buildLogQuery(
   columnByFieldName: Record<string, SQLWrapper>,
-  scope: LogScope,
-  cursor?: string,
+  communityId: string,
+  eventQuery: SQL,
 ): SQL {
   const fields = Object.entries(columnByFieldName).map(
     ([fieldName, column]) => sql`${column} as ${sql.identifier(fieldName)}`,
   );
-  const condition = and(
-    // An index scan starts at only one upper bound, so the cursor replaces `to`.
-    isInScope(cursor ? { ...scope, to: undefined } : scope),
-    buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
-  );
-  // With communityId in the joins, an export can hash the names instead of looking up each row's.
+  // With communityId in the joins, the planner can hash the names instead of looking up each row's.
   return sql`
-    select ${sql.join(fields, sql`, `)} from ${accessEvents}
+    select ${sql.join(fields, sql`, `)} from (${eventQuery}) as ${accessEvents}
     join ${doors} on ${eq(doors.id, accessEvents.doorId)}
     left join ${memberships} on ${eq(memberships.id, accessEvents.membershipId)}
-      and ${eq(memberships.communityId, scope.communityId)}
+      and ${eq(memberships.communityId, communityId)}
     left join ${units} on ${eq(units.id, accessEvents.unitId)}
-      and ${eq(units.communityId, scope.communityId)}
+      and ${eq(units.communityId, communityId)}
     left join ${sharedKeys} on ${eq(sharedKeys.id, accessEvents.keyId)}
     left join ${doorMovements} on ${eq(doorMovements.eventId, accessEvents.id)}
-    where ${condition}
-    order by ${desc(accessEvents.at)}, ${desc(accessEvents.id)}`;
+    order by ${NEWEST_FIRST}`;
 }
 
 function renderReason(reason: Message | null): string | null {
@@ -119,14 +116,23 @@ export async function selectEntryPage(
   scope: LogScope,
   { cursor, limit }: PageQuery,
 ): Promise<EntryRow[]> {
+  const condition = and(
+    // An index scan starts at only one upper bound, so the cursor replaces `to`.
+    isInScope(cursor ? { ...scope, to: undefined } : scope),
+    buildCursorCondition(cursor, accessEvents.at, accessEvents.id),
+  );
+  // With the limit outside the joins, the planner may join all of a door's events first.
+  const eventQuery = sql`
+    select * from ${accessEvents} where ${condition} order by ${NEWEST_FIRST} limit ${limit + 1}`;
   const { rows } = await orm.execute<StoredRow>(
-    sql`${buildLogQuery(ENTRY_COLUMNS, scope, cursor)} limit ${limit + 1}`,
+    buildLogQuery(ENTRY_COLUMNS, scope.communityId, eventQuery),
   );
   return rows.map((row) => ({ ...row, reasonText: renderReason(row.reasonText) }));
 }
 
 export async function selectExportRows(executor: Executor, scope: LogScope): Promise<ExportRow[]> {
-  const query = buildLogQuery(EXPORT_COLUMNS, scope);
+  const eventQuery = sql`select * from ${accessEvents} where ${isInScope(scope)}`;
+  const query = buildLogQuery(EXPORT_COLUMNS, scope.communityId, eventQuery);
   const columns = await fetchColumns(executor, query, EXPORT_COLUMNS);
   // A loop over the field names would take 15 times as long as this literal.
   const rows = columns.at.map(

@@ -12,7 +12,11 @@ import {
   memberSortKey,
 } from '#identity/memberships/member-list';
 import { memberSelection } from '#identity/memberships/member-selection';
-import { isCommunityMember, memberships } from '#identity/memberships/memberships.tables';
+import {
+  isCommunityMember,
+  isMemberUnit,
+  memberships,
+} from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import { users } from '#identity/users/users.tables';
 import type { Executor } from '#platform/database/database';
@@ -41,7 +45,7 @@ export async function countHolders(
     .select({ holderCount: count() })
     .from(memberships)
     .leftJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(units, isMemberUnit)
     .where(matchesHolderQuery(communityId, query));
   return getOnlyRow(rows).holderCount;
 }
@@ -61,7 +65,7 @@ export function selectHolderPage(
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(units, isMemberUnit)
     .where(and(matchesHolderQuery(communityId, query), isAfterMemberCursor(query.cursor)))
     .orderBy(memberSortKey)
     .limit(query.limit + 1);

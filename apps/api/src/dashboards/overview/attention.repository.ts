@@ -17,6 +17,7 @@ import { kiosks } from '#access/kiosks/kiosks.tables';
 import { communities } from '#identity/communities/communities.tables';
 import {
   isCurrentMembership,
+  isMemberUnit,
   memberships,
   moveOutTime,
 } from '#identity/memberships/memberships.tables';
@@ -111,7 +112,7 @@ export function selectMovingMembers(
   return orm
     .select({ id, displayName, unit: UNIT_COLUMNS, startsAt, endsAt })
     .from(memberships)
-    .innerJoin(units, eq(units.id, memberships.unitId))
+    .innerJoin(units, isMemberUnit)
     .where(
       and(eq(memberships.communityId, communityId), or(isNotNull(startsAt), isNotNull(endsAt))),
     );
@@ -128,7 +129,10 @@ export function selectMovingExpectedResidents(
   return orm
     .select({ id, displayName, unit: UNIT_COLUMNS, startsAt, endsAt })
     .from(expectedResidents)
-    .innerJoin(units, eq(units.id, expectedResidents.unitId))
+    .innerJoin(
+      units,
+      and(eq(units.id, expectedResidents.unitId), eq(units.communityId, communityId)),
+    )
     .where(and(isExpectedInCommunity(communityId), or(isNotNull(startsAt), isNotNull(endsAt))));
 }
 

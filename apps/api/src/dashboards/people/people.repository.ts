@@ -7,6 +7,7 @@ import {
 } from '#identity/memberships/member-list';
 import {
   hasNotMovedOut,
+  isMemberUnit,
   type MembershipRow,
   memberships,
 } from '#identity/memberships/memberships.tables';
@@ -65,7 +66,7 @@ function selectPeople(
     })
     .from(memberships)
     .leftJoin(users, isCurrentAccount(visibility))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(units, isMemberUnit)
     .where(and(isVisible(visibility), condition))
     .orderBy(memberSortKey)
     .limit(limit);
@@ -89,7 +90,7 @@ export async function countPeople(
     .select({ personCount: count() })
     .from(memberships)
     .leftJoin(users, isCurrentAccount(visibility))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(units, isMemberUnit)
     .where(and(isVisible(visibility), matchesQuery(visibility, query)));
   return getOnlyRow(rows).personCount;
 }

@@ -128,6 +128,10 @@ export function isCommunityMember(communityId: string | SQLWrapper): SQL {
   return sql`${memberships.communityId} = ${communityId} and ${isCurrentMembership}`;
 }
 
+/** Joins `units`. Without communityId, the planner may hash the units of every community. */
+export const isMemberUnit = sql`${eq(units.id, memberships.unitId)}
+  and ${eq(units.communityId, memberships.communityId)}`;
+
 const requiresAuthenticator = sql`(select ${communities.requiresAuthenticator} from ${communities}
   where ${eq(communities.id, memberships.communityId)})`;
 

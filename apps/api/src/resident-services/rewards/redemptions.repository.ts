@@ -4,7 +4,7 @@ import type { CommunityRedemption, RedemptionQuery } from '@foyer/contracts/rewa
 import { type RedemptionSort } from '@foyer/contracts/rewards';
 import { and, count, desc, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { matchesAllPatterns, parseSearch } from '#identity/memberships/household-search';
-import { memberships } from '#identity/memberships/memberships.tables';
+import { isMemberUnit, memberships } from '#identity/memberships/memberships.tables';
 import { units } from '#identity/units/units.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -30,6 +30,11 @@ type CommunityRedemptionRow = RedemptionSummaryRow &
   Pick<CommunityRedemption, 'membershipId' | 'displayName' | 'unitId' | 'building' | 'unitLabel'>;
 
 export type RedemptionKey = { communityId: string; redemptionId: string };
+
+const isRedeemer = and(
+  eq(memberships.id, redemptions.membershipId),
+  eq(memberships.communityId, redemptions.communityId),
+);
 
 function matchesRedemptionKey({ communityId, redemptionId }: RedemptionKey): SQL | undefined {
   return and(eq(redemptions.id, redemptionId), eq(redemptions.communityId, communityId));
@@ -120,8 +125,8 @@ export function selectCommunityPage(
       unitLabel: units.label,
     })
     .from(redemptions)
-    .innerJoin(memberships, eq(memberships.id, redemptions.membershipId))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .innerJoin(memberships, isRedeemer)
+    .leftJoin(units, isMemberUnit)
     .where(
       and(
         eq(redemptions.communityId, communityId),
@@ -141,8 +146,8 @@ export async function countCommunityRedemptions(
   const rows = await orm
     .select({ rowCount: count() })
     .from(redemptions)
-    .leftJoin(memberships, eq(memberships.id, redemptions.membershipId))
-    .leftJoin(units, eq(units.id, memberships.unitId))
+    .leftJoin(memberships, isRedeemer)
+    .leftJoin(units, isMemberUnit)
     .where(and(eq(redemptions.communityId, communityId), matchesRedemptionQuery(query)));
   return getOnlyRow(rows).rowCount;
 }
