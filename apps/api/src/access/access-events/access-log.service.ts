@@ -20,7 +20,7 @@ import { resolvePersonSearch } from './person-search.repository';
 /** Each query hashes the community's names anew. Larger pages reach V8's old space and grow the heap. */
 const EXPORT_PAGE_SIZE = 2500;
 /** PostgreSQL takes longer to read a page than the API takes to format it. */
-const EXPORT_QUERY_CONCURRENCY = 3;
+const EXPORT_QUERY_CONCURRENCY = 2;
 
 @Injectable()
 export class AccessLogService {
