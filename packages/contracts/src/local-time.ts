@@ -4,7 +4,13 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import { instantSchema } from './common';
-import { fromWallClock, getOffsetMinutes, type Instant, toEpochMs, toWallClock } from './wall-clock';
+import {
+  fromWallClock,
+  getOffsetMinutes,
+  type Instant,
+  toEpochMs,
+  toWallClock,
+} from './wall-clock';
 
 function parseWallClock(text: string): Date {
   return parseISO(text, { in: (value) => new UTCDateMini(value) });

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from '#identity/users/users.tables';
 import { INSTANT } from '#platform/database/columns';
 import { notices } from '../notices/notices.tables';
@@ -17,6 +17,7 @@ export const eventCheckIns = pgTable(
   },
   (table) => [
     primaryKey({ name: 'event_check_ins_pkey', columns: [table.noticeId, table.userId] }),
+    index('event_check_ins_user_index').on(table.userId),
   ],
 );
 
