@@ -77,11 +77,7 @@ export function MemberItem({
     <PersonItem
       person={member}
       status={member.hasAccount ? 'joined' : 'no_account'}
-      note={
-        isStaffRole(member.role)
-          ? `Also a ${member.role}. A move-out ends that role too.`
-          : undefined
-      }
+      note={isStaffRole(member.role) ? `Also a ${member.role}.` : undefined}
     >
       <DialogButton
         renderDialog={(onClose) => <MemberFormDialog member={member} hasUnit onClose={onClose} />}
