@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { AppRegistry, PermissionsAndroid, Platform, TurboModuleRegistry } from 'react-native';
+import { AppRegistry, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { nativeCallMedia } from '../src/adapters/call-media';
 import { nativeCallNotifier } from '../src/adapters/call-notifier';
@@ -84,9 +84,9 @@ if (Platform.OS === 'android') {
       displayNotification: jest.fn(async () => {}),
     };
 
-    beforeAll(
-      () => void jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockReturnValue(nativeModule),
-    );
+    beforeAll(() => {
+      NativeModules.NotifeeApiModule = nativeModule;
+    });
 
     async function showCall(body) {
       await nativeCallNotifier.showCall({

@@ -17,6 +17,12 @@ import { createFakeDeviceAdapters } from './fake-adapters';
 
 let stopRuntime: (() => void) | undefined;
 
+/** expo-router reads the link from expo-linking on iOS, and from Linking on Android. */
+function setLaunchLink(url) {
+  getLinkingURL.mockReturnValue(url);
+  Linking.getInitialURL.mockResolvedValue(url);
+}
+
 /** Resets module-level stores, as the end of a process would, and keeps what was stored. */
 async function terminateApp() {
   // A process that ends hangs up nothing, unlike an unmount.
@@ -24,6 +30,7 @@ async function terminateApp() {
   if (!screen.isDetached) await screen.unmountAsync();
   stopRuntime?.();
   stopRuntime = undefined;
+  setLaunchLink(null);
   setPendingInvite(null);
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await Promise.all(SIGN_OUT_TASKS.map((runTask) => runTask(createFakeDeviceAdapters())));
@@ -66,16 +73,11 @@ export async function relaunchApp(adapters) {
   await launchApp(adapters);
 }
 
-/** A cold start by a link. expo-router reads it from expo-linking on iOS and from Linking on Android. */
+/** A cold start by a link, which stays readable until the process ends. */
 export async function relaunchAppWithLink(adapters, url) {
-  getLinkingURL.mockReturnValue(url);
-  Linking.getInitialURL.mockResolvedValue(url);
-  try {
-    await relaunchApp(adapters);
-  } finally {
-    getLinkingURL.mockReturnValue(null);
-    Linking.getInitialURL.mockResolvedValue(null);
-  }
+  await terminateApp();
+  setLaunchLink(url);
+  await launchApp(adapters);
 }
 
 /** A link from outside that reaches the running app. */
