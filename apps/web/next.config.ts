@@ -1,12 +1,12 @@
 import type { NextConfig } from 'next';
 
-const SECURITY_HEADERS = [
+/** They have no effect on a script, where they would count against a page's JavaScript budget. */
+const DOCUMENT_HEADERS = [
   {
     key: 'Content-Security-Policy',
     value: "frame-ancestors 'none'; base-uri 'none'; object-src 'none'",
   },
   { key: 'Referrer-Policy', value: 'no-referrer' },
-  { key: 'X-Content-Type-Options', value: 'nosniff' },
 ];
 
 const nextConfig: NextConfig = {
@@ -21,7 +21,10 @@ const nextConfig: NextConfig = {
   productionBrowserSourceMaps: true,
   // `npm run typecheck` checks the types, which would take a third of the build's time.
   typescript: { ignoreBuildErrors: true },
-  headers: async () => [{ source: '/:path*', headers: SECURITY_HEADERS }],
+  headers: async () => [
+    { source: '/:path*', headers: [{ key: 'X-Content-Type-Options', value: 'nosniff' }] },
+    { source: '/((?!_next/static/).*)', headers: DOCUMENT_HEADERS },
+  ],
   redirects: async () => [
     { source: '/manage/managers', destination: '/manage/staff', permanent: true },
   ],
