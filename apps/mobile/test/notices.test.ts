@@ -82,9 +82,14 @@ describe('a resident', () => {
   });
 
   it('sees the new building’s notices after a transfer', async () => {
-    const { api, socket } = await renderApp({ path: '/community', replies: REPLIES });
+    const membership = createMembership();
+    const { api, socket } = await renderApp({
+      path: '/community',
+      memberships: [membership],
+      replies: REPLIES,
+    });
     await screen.findByText('Water off');
-    api.setReply('GET /memberships', createPage([createMembership({ unitId: 'other-unit' })]));
+    api.setReply('GET /memberships', createPage([{ ...membership, unitId: 'other-unit' }]));
     api.setReply(`GET ${LIST_PATH}`, createPage([createNotice({ title: 'Lift repair' })]));
 
     await socket.simulateEvent('memberships:update');

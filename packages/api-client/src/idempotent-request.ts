@@ -2,7 +2,7 @@ import type { IdempotentRequest } from '@foyer/contracts/common';
 import { useState } from 'react';
 import { ApiError, hasErrorCode } from './api-error';
 
-const EDIT_NOT_SAVED_ERROR = {
+export const EDIT_NOT_SAVED_ERROR = {
   code: 'request_id_reused',
   reason:
     /* i18n */ 'Your earlier attempt went through, without these changes. Sending again adds another.',

@@ -38,19 +38,28 @@ export function useMemberships(options: { enabled?: boolean } = {}): UseQueryRes
   });
 }
 
+function hasAccessChanged(current: Membership, previousMemberships: Membership[]): boolean {
+  const previous = previousMemberships.find(({ id }) => id === current.id) ?? current;
+  return (
+    current.role !== previous.role ||
+    current.unitId !== previous.unitId ||
+    current.needsAuthenticator !== previous.needsAuthenticator
+  );
+}
+
 /** A member's role and unit decide what most queries return, so a change outdates them all. */
 export function useRefetchOnAccessChange(): void {
   const queryClient = useQueryClient();
-  const accessKey = useMemberships({ enabled: false })
-    .data?.map(({ role, unitId, needsAuthenticator }) => [role, unitId, needsAuthenticator])
-    .join();
-  const previousKeyRef = useRef(accessKey);
+  const { data: memberships } = useMemberships({ enabled: false });
+  const previousMembershipsRef = useRef(memberships);
 
   useEffect(() => {
-    const previousKey = previousKeyRef.current;
-    previousKeyRef.current = accessKey;
-    if (previousKey && accessKey && previousKey !== accessKey) void queryClient.invalidateQueries();
-  }, [accessKey, queryClient]);
+    const previousMemberships = previousMembershipsRef.current ?? [];
+    previousMembershipsRef.current = memberships;
+    if (memberships?.some((membership) => hasAccessChanged(membership, previousMemberships))) {
+      void queryClient.invalidateQueries();
+    }
+  }, [memberships, queryClient]);
 }
 
 export function useAcceptInvite(): UseMutationResult<Membership, Error, AcceptInviteInput> {

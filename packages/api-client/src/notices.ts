@@ -15,6 +15,7 @@ import {
 import { ApiError, hasErrorCode } from './api-error';
 import { unwrapResponse } from './client';
 import { useApiClient } from './context';
+import { EDIT_NOT_SAVED_ERROR } from './idempotent-request';
 import { useInvalidatingMutation } from './invalidation';
 import { getInboxQueryKeys } from './notifications';
 import {
@@ -36,10 +37,6 @@ const CONTENT_FIELDS = [
   'location',
   'pictureId',
 ] as const;
-const DELIVERY_NOT_CHANGED_ERROR = {
-  code: 'request_id_reused',
-  reason: 'Your earlier attempt was posted, with other buildings or another urgency.',
-};
 
 type NoticeKey = Pick<Notice, 'id' | 'communityId'>;
 
@@ -135,7 +132,7 @@ export function useCreateNotice(
       const notice = await unwrapResponse(
         api.POST(NOTICES_PATH, { params: { path: { communityId } }, body }),
       );
-      if (!hasDelivery(notice, body)) throw new ApiError(DELIVERY_NOT_CHANGED_ERROR);
+      if (!hasDelivery(notice, body)) throw new ApiError(EDIT_NOT_SAVED_ERROR);
       if (hasContent(notice, body)) return notice;
       // An attempt whose response was lost has posted it, and the text was changed before this retry.
       return unwrapResponse(

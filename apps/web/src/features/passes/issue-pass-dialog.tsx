@@ -3,13 +3,13 @@ import { useCreatePass } from '@foyer/api-client/passes';
 import type { Door } from '@foyer/contracts/doors';
 import { getPresetWindow, toIsoWindow } from '@foyer/contracts/key-presets';
 import { createLocalTimeSchema, formatLocalTime } from '@foyer/contracts/local-time';
-import { listPresetDoorIds, PASS_PRESETS } from '@foyer/contracts/pass-presets';
 import {
-  type CreatePassInput,
-  createPassSchema,
-  PASS_PURPOSES,
-  type PassPurpose,
-} from '@foyer/contracts/passes';
+  DEFAULT_PASS_HOURS,
+  listPresetDoorIds,
+  PASS_PRESETS,
+  PASS_PURPOSE_OPTIONS,
+} from '@foyer/contracts/pass-presets';
+import { type CreatePassInput, createPassSchema, type PassPurpose } from '@foyer/contracts/passes';
 import { Checkbox } from '@foyer/web-ui/checkbox';
 import { CheckboxGroup } from '@foyer/web-ui/checkbox-group';
 import { FieldMessage } from '@foyer/web-ui/field';
@@ -26,8 +26,6 @@ import { useIdempotentRequest } from '../../components/use-idempotent-request';
 import { WeeklyHoursFields } from '../../components/weekly-hours-fields';
 import { useCommunity } from '../portal/community-context';
 import { formatTimeZoneNote } from '../portal/time-zone-note';
-
-const PURPOSE_OPTIONS = PASS_PURPOSES.map((value) => ({ value, label: PASS_PRESETS[value].label }));
 
 function getPresetValues(purpose: PassPurpose, doors: Door[], timeZone: string): CreatePassInput {
   const { duration, weeklyHours } = PASS_PRESETS[purpose];
@@ -99,7 +97,7 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
       <Select
         label="Kind"
         hint={purpose && PASS_PRESETS[purpose].description}
-        options={PURPOSE_OPTIONS}
+        options={PASS_PURPOSE_OPTIONS}
         {...registerField('purpose', { onChange: ({ target }) => applyPreset(target.value) })}
       />
       <TextField
@@ -132,7 +130,7 @@ export function IssuePassDialog({ doors, onIssued, onClose }: IssuePassDialogPro
           label="Only on certain days and hours"
           checked={Boolean(weeklyHours.value)}
           onChange={({ target }) =>
-            weeklyHours.onChange(target.checked ? PASS_PRESETS.vendor.weeklyHours : null)
+            weeklyHours.onChange(target.checked ? DEFAULT_PASS_HOURS : null)
           }
         />
         {weeklyHours.value && (

@@ -3,7 +3,7 @@ import { usePass, useReplacePassPin, useRevokePass } from '@foyer/api-client/pas
 import { isPassDoor } from '@foyer/contracts/access-decision';
 import type { Door } from '@foyer/contracts/doors';
 import { suggestRenewalEnd } from '@foyer/contracts/key-presets';
-import { isValidKeyState } from '@foyer/contracts/key-state';
+import { isCurrentKey, isValidKeyState } from '@foyer/contracts/key-state';
 import { describeKeyLimits } from '@foyer/contracts/key-text';
 import { PASS_WINDOW_LIMIT } from '@foyer/contracts/key-window';
 import { PASS_PRESETS } from '@foyer/contracts/pass-presets';
@@ -36,7 +36,7 @@ function PassButtons({ pass }: { pass: Pass }): ReactElement {
 
   return (
     <>
-      {(isValid || pass.isUsePending) && (
+      {isCurrentKey(pass.state, pass) && (
         <ConfirmedActionButton
           label="Revoke pass"
           buttonProps={{ variant: 'danger' }}
