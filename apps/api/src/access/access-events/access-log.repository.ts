@@ -130,14 +130,12 @@ export async function selectEntryPage(
   return rows.map((row) => ({ ...row, reasonText: renderReason(row.reasonText) }));
 }
 
-export async function selectExportRows(executor: Executor, scope: LogScope): Promise<ExportRow[]> {
-  const eventQuery = sql`select * from ${accessEvents} where ${isInScope(scope)}`;
-  const query = buildLogQuery(EXPORT_COLUMNS, scope.communityId, eventQuery);
-  const columns = await fetchColumns(executor, query, EXPORT_COLUMNS);
-  // A loop over the field names would take 15 times as long as this literal.
-  const rows = columns.at.map(
-    (at, index): Record<keyof ExportRow, unknown> => ({
-      at,
+/** Lazy, so that a row is garbage before V8 would move it to its old generation. */
+function* generateExportRows(columns: Record<keyof ExportRow, unknown[]>): Generator<ExportRow> {
+  for (let index = 0; index < columns.at.length; index += 1) {
+    // A loop over the field names would take 15 times as long as this literal.
+    const row: Record<keyof ExportRow, unknown> = {
+      at: columns.at[index],
       keyId: columns.keyId[index],
       visitId: columns.visitId[index],
       method: columns.method[index],
@@ -151,9 +149,18 @@ export async function selectExportRows(executor: Executor, scope: LogScope): Pro
       holderName: columns.holderName[index],
       unitLabel: columns.unitLabel[index],
       unitBuilding: columns.unitBuilding[index],
-    }),
-  );
-  return rows as ExportRow[];
+    };
+    yield row as ExportRow;
+  }
+}
+
+export async function selectExportRows(
+  executor: Executor,
+  scope: LogScope,
+): Promise<Iterable<ExportRow>> {
+  const eventQuery = sql`select * from ${accessEvents} where ${isInScope(scope)}`;
+  const query = buildLogQuery(EXPORT_COLUMNS, scope.communityId, eventQuery);
+  return generateExportRows(await fetchColumns(executor, query, EXPORT_COLUMNS));
 }
 
 /** The time of the event at `offset`, counted from the newest. */

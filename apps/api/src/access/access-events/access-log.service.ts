@@ -20,7 +20,7 @@ import { resolvePersonSearch } from './person-search.repository';
 /** Each query hashes the community's names anew. Larger pages reach V8's old space and grow the heap. */
 const EXPORT_PAGE_SIZE = 2500;
 /** PostgreSQL takes longer to read a page than the API takes to format it. */
-const EXPORT_QUERY_CONCURRENCY = 2;
+const EXPORT_READ_OPTIONS = { concurrency: 2, highWaterMark: 0 };
 
 @Injectable()
 export class AccessLogService {
@@ -69,10 +69,12 @@ export class AccessLogService {
   }
 
   /** One query per page, so that a slow download holds no connection and only a few pages. */
-  private loadExportPages(scope: repository.LogScope): AsyncIterable<repository.ExportRow[]> {
+  private loadExportPages(
+    scope: repository.LogScope,
+  ): AsyncIterable<Iterable<repository.ExportRow>> {
     return Readable.from(this.splitByTime(scope)).map(
       (pageScope: repository.LogScope) => repository.selectExportRows(this.database, pageScope),
-      { concurrency: EXPORT_QUERY_CONCURRENCY },
+      EXPORT_READ_OPTIONS,
     );
   }
 

@@ -5,7 +5,6 @@ import { format } from 'date-fns/format';
 import type { FastifyReply } from 'fastify';
 import { sendStream, setAttachment } from '../http/send-stream';
 
-const LINE_BREAK = '\r\n';
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** Mapping or formatting a batch blocks the event loop, so a larger one would delay unlocks. */
@@ -26,17 +25,10 @@ function escapeQuotes(cell: string): string {
 }
 
 /** Quotes every cell. Papa Parse's writer does the same, in more than twice the time. */
-function formatCsvLines(rows: string[][]): string {
-  let text = '';
-  for (const cells of rows) {
-    let prefix = '"';
-    for (const cell of cells) {
-      text += prefix + escapeQuotes(cell);
-      prefix = '","';
-    }
-    text += `"${LINE_BREAK}`;
-  }
-  return text;
+function formatCsvLine(cells: string[]): string {
+  let line = '';
+  for (const cell of cells) line += `${line ? '","' : '"'}${escapeQuotes(cell)}`;
+  return `${line}"\r\n`;
 }
 
 /** Marks text that a spreadsheet would evaluate or convert, even in quotes. */
@@ -65,19 +57,23 @@ export async function* generatePages<Item>(
 /** The first chunk is not yielded before the first rows are loaded. */
 export async function* generateCsvChunks<Item>(
   columnNames: string[],
-  pages: AsyncIterable<Item[]> | Item[][],
+  pages: AsyncIterable<Iterable<Item>> | Item[][],
   toRow: (item: Item) => string[],
 ): AsyncGenerator<string> {
   // Excel decodes a file as UTF-8 only if it starts with a byte order mark.
-  let unsentHeader = `${BYTE_ORDER_MARK}${formatCsvLines([columnNames])}`;
+  let chunk = BYTE_ORDER_MARK + formatCsvLine(columnNames);
+  let rowCount = 0;
   for await (const items of pages) {
-    for (let index = 0; index < items.length; index += BATCH_SIZE) {
+    for (const item of items) {
+      chunk += formatCsvLine(toRow(item));
+      rowCount += 1;
+      if (rowCount % BATCH_SIZE > 0) continue;
+      yield chunk;
+      chunk = '';
       await setImmediate();
-      yield unsentHeader + formatCsvLines(items.slice(index, index + BATCH_SIZE).map(toRow));
-      unsentHeader = '';
     }
   }
-  if (unsentHeader) yield unsentHeader;
+  if (chunk) yield chunk;
 }
 
 export async function sendCsvExport(
