@@ -53,7 +53,7 @@ export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<S
   }
 }
 
-export const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
+const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** Keyset condition of a list ordered by `timeColumn` and `idColumn`, both descending. */
 export function buildCursorCondition(

@@ -9,6 +9,7 @@ import {
   getRedemptionState,
   getResidentName,
   REDEMPTION_STATE_LABELS,
+  REDEMPTION_STATE_OPTIONS,
 } from '@foyer/contracts/perk-text';
 import type { RedemptionSort } from '@foyer/contracts/rewards';
 import {
@@ -22,7 +23,6 @@ import { PackageCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { ConfirmedActionButton } from '../../components/confirmed-action-button';
 import { FilterBar, SelectFilter, SortSelect } from '../../components/filter-bar';
-import { toOptions } from '../../components/options';
 import { QueryTable } from '../../components/query-table';
 import { useEnumSearchParam, useSearchParam } from '../../components/search-params';
 import { formatCount } from '../../components/text-format';
@@ -96,7 +96,7 @@ export function ClaimsTable(): ReactElement {
             name="state"
             label="State"
             isLabelHidden
-            options={toOptions(REDEMPTION_STATE_LABELS)}
+            options={REDEMPTION_STATE_OPTIONS}
             value={state}
           />
         )}
