@@ -9,6 +9,7 @@ import {
   useHasSelectionEnded,
   usePermissionCheck,
 } from '../features/memberships/current-membership';
+import { renderGuardedScreen } from './screen-change-guard';
 import { PERMISSION_BY_STAFF_ROUTE } from './staff-routes';
 
 const DETAIL_OPTIONS: NativeStackNavigationOptions = {
@@ -53,7 +54,10 @@ function ViewStack({ segment }: { segment: string }): ReactElement {
   const isGranted = usePermissionCheck();
   const guardedRoutes = segment === '(manager)' ? Object.entries(PERMISSION_BY_STAFF_ROUTE) : [];
   return (
-    <Stack screenOptions={({ route }) => getScreenOptions(i18n, route.name)}>
+    <Stack
+      screenOptions={({ route }) => getScreenOptions(i18n, route.name)}
+      screenLayout={renderGuardedScreen}
+    >
       <Stack.Screen name="(tabs)" />
       {guardedRoutes.map(([routeName, permission]) => (
         <Stack.Protected key={routeName} guard={isGranted(permission)}>

@@ -11,6 +11,7 @@ import {
   useHasSelectionEnded,
   useSelectionReconciliation,
 } from '../features/memberships/current-membership';
+import { renderGuardedScreen } from './screen-change-guard';
 
 type AccountState = 'signed_out' | 'loading' | 'needs_name' | 'needs_invite' | AppView;
 
@@ -35,7 +36,10 @@ export function RootNavigator(): ReactElement {
   useSessionRevocation();
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack
+      screenOptions={{ headerShown: false, animation: 'fade' }}
+      screenLayout={renderGuardedScreen}
+    >
       <Stack.Protected guard={accountState === 'signed_out'}>
         <Stack.Screen name="(auth)/sign-in" />
         <Stack.Screen name="(auth)/code" options={{ animation: 'default' }} />

@@ -3,21 +3,46 @@ import { useSegments } from 'expo-router';
 import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { useSelectionStore } from '../features/memberships/selection-store';
 
-const IsGuardedContext = createContext(false);
+/** Longer than a double tap, and about as long as a screen's transition, so nobody waits for it. */
+const SCREEN_GUARD_DURATION_MS = 400;
 
-/** A launch and a change of tab start no guard, because neither replaces the control under a finger. */
-export function ScreenChangeGuardProvider({ children }: PropsWithChildren): ReactElement {
-  const segments: string[] = useSegments();
-  const isMemberRoute = segments.includes('(resident)') || segments.includes('(manager)');
-  const stackRoute =
-    isMemberRoute && !segments.includes('(tabs)') ? segments.slice(1).join('/') : '';
-  // Showing or dismissing AccessEndedBanner moves the door tiles.
-  const hasAccessEnded = useSelectionStore((state) => state.endedCommunityName !== null);
-  const isGuarded = usePressGuard(`${stackRoute}:${hasAccessEnded}`);
-  return <IsGuardedContext value={isGuarded}>{children}</IsGuardedContext>;
+const IsScreenGuardedContext = createContext(false);
+const AreControlsGuardedContext = createContext(false);
+
+/** Equal for a launch and for every tab, because neither replaces the control under a finger. */
+function getScreenKey(segments: string[]): string {
+  const screenName = segments.slice(1).join('/');
+  return screenName === 'loading' || segments.includes('(tabs)') ? '' : screenName;
 }
 
-/** Blocks its parent for a moment after a screen opens or closes. For controls that act without asking. */
+export function ScreenChangeGuardProvider({ children }: PropsWithChildren): ReactElement {
+  // Showing or dismissing AccessEndedBanner moves the door tiles.
+  const hasAccessEnded = useSelectionStore((state) => state.endedCommunityName !== null);
+  const contentKey = `${getScreenKey(useSegments())}:${hasAccessEnded}`;
+  const isScreenGuarded = usePressGuard(contentKey, SCREEN_GUARD_DURATION_MS);
+  const areControlsGuarded = usePressGuard(contentKey);
+  return (
+    <IsScreenGuardedContext value={isScreenGuarded}>
+      <AreControlsGuardedContext value={areControlsGuarded}>{children}</AreControlsGuardedContext>
+    </IsScreenGuardedContext>
+  );
+}
+
+function GuardedScreen({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      {use(IsScreenGuardedContext) && <PressBlocker />}
+    </>
+  );
+}
+
+/** A stack's `screenLayout`. It keeps the second half of a double tap from the next screen. */
+export function renderGuardedScreen({ children }: PropsWithChildren): ReactElement {
+  return <GuardedScreen>{children}</GuardedScreen>;
+}
+
+/** Blocks its parent for longer than the rest of the screen. For controls that act without asking. */
 export function ScreenChangeGuard(): ReactElement | null {
-  return use(IsGuardedContext) ? <PressBlocker /> : null;
+  return use(AreControlsGuardedContext) ? <PressBlocker /> : null;
 }

@@ -3,22 +3,19 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /**
- * true for a moment after `contentKey` changes, when a press was probably meant for the earlier
+ * true for `durationMs` after `contentKey` changes, when a press was probably meant for the earlier
  * content. Pass the result to `disabled`, or render a PressBlocker.
  */
-export function usePressGuard(contentKey: unknown): boolean {
+export function usePressGuard(contentKey: unknown, durationMs = PRESS_GUARD_DURATION_MS): boolean {
   const [guard, setGuard] = useState({ contentKey, isActive: false });
   // An effect would leave the first frame of the new content unguarded.
   if (guard.contentKey !== contentKey) setGuard({ contentKey, isActive: true });
 
   useEffect(() => {
     if (!guard.isActive) return;
-    const timer = setTimeout(
-      () => setGuard({ ...guard, isActive: false }),
-      PRESS_GUARD_DURATION_MS,
-    );
+    const timer = setTimeout(() => setGuard({ ...guard, isActive: false }), durationMs);
     return () => clearTimeout(timer);
-  }, [guard]);
+  }, [guard, durationMs]);
 
   return guard.isActive;
 }

@@ -61,12 +61,6 @@ export function ScannerPanel({
   }
   return (
     <View style={styles.panel}>
-      <View style={styles.viewport}>
-        {permission === 'granted' && (
-          <Viewfinder onScan={handleScan} onError={() => setHasCameraError(true)} />
-        )}
-        <View style={styles.reticle} />
-      </View>
       {hasMismatch ? (
         <Banner tone="warning" message={mismatchMessage} />
       ) : (
@@ -74,6 +68,12 @@ export function ScannerPanel({
           {instruction}
         </Text>
       )}
+      <View style={styles.viewport}>
+        {permission === 'granted' && (
+          <Viewfinder onScan={handleScan} onError={() => setHasCameraError(true)} />
+        )}
+        <View style={styles.reticle} />
+      </View>
     </View>
   );
 }
