@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { createAccessEvent, createDoor, createUser } from './support/factories';
 import { createPage } from './support/fake-api';
@@ -9,8 +9,6 @@ import { renderApp } from './support/render-app';
 import { UNLOCK_ROUTE } from './support/render-home';
 
 describe('launcher shortcuts', () => {
-  afterEach(() => getLinkingURL.mockReturnValue(null));
-
   async function renderWithShortcuts(options?) {
     const app = await renderApp({
       doors: [createDoor({ id: 'main-entrance' }), createDoor({ id: 'garage', name: 'Garage' })],
@@ -157,6 +155,18 @@ describe('a link to a tab', () => {
 
     await screen.findByRole('tab', { name: expectedTabName, selected: true });
     expect(screen.getAllByLabelText('Home', { hidden: true })).toHaveLength(1);
+  });
+
+  it('keeps its segment through a visit to another tab', async () => {
+    await openLinkOverForm('foyer:///perks?segment=rewards');
+    await pressAlertButton('Discard');
+    await screen.findByRole('tab', { name: 'Rewards', selected: true });
+    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+    await screen.findByRole('tab', { name: 'Home', selected: true });
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Perks' }));
+
+    expect(await screen.findByRole('tab', { name: 'Rewards' })).toBeSelected();
   });
 
   it('leaves the form open after Keep editing', async () => {

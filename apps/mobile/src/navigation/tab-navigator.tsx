@@ -36,9 +36,10 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
   const maxLabelScale = Math.max(1, Math.min(meanTabWidth / MIN_MEAN_TAB_WIDTH, MAX_LABEL_SCALE));
   const hasEqualTabs = meanTabWidth >= MIN_EQUAL_TAB_WIDTH * Math.min(fontScale, maxLabelScale);
 
-  function selectTab({ key, name }: { key: string; name: string }): void {
+  function selectTab({ key, name, params }: { key: string; name: string; params?: object }): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(name);
+    // `params` holds the tab's selected segment.
+    if (!event.defaultPrevented) navigation.navigate(name, params);
   }
 
   return (
