@@ -20,7 +20,7 @@ import { resolvePersonSearch } from './person-search.repository';
 /** Each query hashes the community's names anew. Larger pages reach V8's old space and grow the heap. */
 const EXPORT_PAGE_SIZE = 2500;
 /** PostgreSQL takes longer to read a page than the API takes to format it. */
-const EXPORT_READ_OPTIONS = { concurrency: 2, highWaterMark: 0 };
+const EXPORT_READ_OPTIONS = { concurrency: 3, highWaterMark: 0 };
 
 @Injectable()
 export class AccessLogService {
