@@ -45,5 +45,8 @@ export function createHttpAdapter(config: Config, logger: Logger): FastifyAdapte
   // Middie runs Express-style middleware, and the API has only hooks.
   const adapter = new FastifyAdapter({ ...options, skipMiddie: true });
   addBodyParsers(adapter.getInstance());
+  // After an unparsable request, Fastify's handler closes the connection without announcing it, so
+  // the client's next request fails. Node's default handler sends `Connection: close`.
+  adapter.getInstance().server.removeAllListeners('clientError');
   return adapter;
 }
