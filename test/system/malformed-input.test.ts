@@ -55,7 +55,9 @@ async function findRouteFailures(route) {
   const failures: string[] = [];
   let { sender, cases } = await createRouteCases(route);
   for (const index of cases.keys()) {
-    const response = await sendRequest(route, cases[index].value, sender);
+    const response = await sendRequest(route, cases[index].value, sender).catch((cause) => {
+      throw new Error(`${route.name} with ${cases[index].description} got no response`, { cause });
+    });
     if (!isExpectedStatus(cases[index], response.status)) {
       failures.push(
         `${route.name} with ${cases[index].description}: ${response.status} ${response.text}`,

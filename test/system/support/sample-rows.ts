@@ -219,6 +219,11 @@ export async function createRowFactories(
     async createKey() {
       return { keyId: (await community.createKey(resident, door)).id };
     },
+    /** A new resident with one key, since accepted requests would reach one resident's key limit. */
+    async createKeyIssuer() {
+      const sender = await community.createResident(nodeA);
+      return { sender, keyId: (await community.createKey(sender, door)).id };
+    },
     async createKiosk() {
       return { kioskId: (await community.createKiosk(nodeA, await community.createDoor())).id };
     },
