@@ -163,7 +163,6 @@ export default function createAppConfig(): ExpoConfig {
       ],
       '@rnmapbox/maps',
       ['./plugins/with-ble', USAGE_DESCRIPTIONS],
-      './plugins/with-shortcut-links',
       ['expo-localization', { supportedLocales: ['en', ...Object.keys(promptTranslations)] }],
       [
         'react-native-notify-kit',

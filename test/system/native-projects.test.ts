@@ -12,7 +12,6 @@ const projectDirectory = await mkdtemp(join(tmpdir(), 'foyer-prebuild-'));
 let infoPlist: string;
 let androidManifest: string;
 let appDelegate: string;
-let mainActivity: string;
 
 // `expo prebuild` writes into its project, so it runs on a copy.
 beforeAll(async () => {
@@ -43,10 +42,6 @@ beforeAll(async () => {
     'utf8',
   );
   appDelegate = await readFile(join(projectDirectory, 'ios/Foyer/AppDelegate.swift'), 'utf8');
-  mainActivity = await readFile(
-    join(projectDirectory, 'android/app/src/main/java/app/foyer/mobile/MainActivity.kt'),
-    'utf8',
-  );
 }, 300_000);
 
 afterAll(() => rm(projectDirectory, { recursive: true, force: true }));
@@ -161,41 +156,6 @@ describe('the prebuilt Android project', () => {
     const directory = join(projectDirectory, 'android/app/src/main/res/drawable-hdpi');
 
     expect(await readdir(directory)).toContain('notification_icon.png');
-  });
-});
-
-describe('a launcher shortcut’s press', () => {
-  it('becomes a link in the iOS app delegate', () => {
-    expect(appDelegate).toMatch(
-      /class AppDelegate.*performActionFor.*"foyer:\/\/shortcut\?id=\\\(shortcutItem\.type\)&token=\\\(token\)&pressedAtMs=\\\(pressedAtMs\)".*class ReactNativeDelegate/s,
-    );
-  });
-
-  it('becomes a link in the Android activity', () => {
-    expect(mainActivity).toMatch(
-      /"foyer:\/\/shortcut\?id=\$\{shortcut\.id\}&token=\$token&pressedAtMs=\$pressedAtMs"/,
-    );
-  });
-
-  it.each(['onCreate', 'onNewIntent'])(
-    'is converted before super.%s reads the intent',
-    (method) => {
-      const [body] = listMatches(
-        mainActivity,
-        new RegExp(`fun ${method}(.*?)super\\.${method}`, 'gs'),
-      );
-
-      expect(body).toContain('convertShortcutToLink(intent)');
-    },
-  );
-
-  it('is read with a function that expo-quick-actions still has', async () => {
-    const path =
-      'node_modules/expo-quick-actions/android/src/main/java/expo/modules.quickactions/ExpoQuickActionsModule.kt';
-
-    expect(await readFile(getRepositoryPath(path), 'utf8')).toMatch(
-      /^ +fun convertShortcutIntent\(intent: Intent\): ActionObject\?/m,
-    );
   });
 });
 

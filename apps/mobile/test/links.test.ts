@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 import { createAccessEvent, createDoor, createUser } from './support/factories';
 import { createPage } from './support/fake-api';
 import { enterText, pressAlertButton, pressButton } from './support/interactions';
-import { mountApp, relaunchAppWithLink, simulateLink } from './support/launch-app';
+import { relaunchApp, simulateLink } from './support/launch-app';
 import { renderApp } from './support/render-app';
 import { UNLOCK_ROUTE } from './support/render-home';
 
@@ -20,15 +19,9 @@ describe('launcher shortcuts', () => {
     return { ...app, launcher, garageShortcut: launcher.shortcuts[1] };
   }
 
-  function buildPressLink({ id, token }, pressedAtMs = Date.now()) {
-    return `foyer://shortcut?id=${id}&token=${token}&pressedAtMs=${pressedAtMs}`;
-  }
-
-  /** Android creates another activity in the same process. expo-linking keeps the latest link. */
-  async function remountWithLink(adapters, url) {
-    await screen.unmountAsync();
-    getLinkingURL.mockReturnValue(url);
-    await mountApp(adapters);
+  function relaunchWithPress(adapters, press) {
+    adapters.launcherShortcuts.launchPress = press;
+    return relaunchApp(adapters);
   }
 
   function waitForNewToken(launcher, { token }) {
@@ -45,9 +38,9 @@ describe('launcher shortcuts', () => {
   });
 
   it('open their door over the current screen', async () => {
-    const { garageShortcut } = await renderWithShortcuts({ path: '/edit-profile' });
+    const { launcher, garageShortcut } = await renderWithShortcuts({ path: '/edit-profile' });
 
-    await simulateLink(buildPressLink(garageShortcut));
+    await launcher.simulatePress(garageShortcut);
 
     await screen.findByText('Garage is open');
     expect(screen.getByLabelText('Full name')).toBeVisible();
@@ -56,7 +49,7 @@ describe('launcher shortcuts', () => {
   it('open their door when the press starts the app', async () => {
     const { adapters, garageShortcut } = await renderWithShortcuts();
 
-    await relaunchAppWithLink(adapters, buildPressLink(garageShortcut));
+    await relaunchWithPress(adapters, garageShortcut);
 
     expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
   });
@@ -66,36 +59,39 @@ describe('launcher shortcuts', () => {
     await screen.unmountAsync();
     await AsyncStorage.removeItem('foyer.queryCache');
 
-    await relaunchAppWithLink(adapters, buildPressLink(garageShortcut));
-
-    expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
-  });
-
-  it('open their door after the app was swiped away', async () => {
-    const { adapters, garageShortcut } = await renderWithShortcuts();
-
-    await remountWithLink(adapters, buildPressLink(garageShortcut));
+    await relaunchWithPress(adapters, garageShortcut);
 
     expect(await screen.findByText('Garage is open')).toBeOnTheScreen();
   });
 
   it('open nothing when a later start repeats the press', async () => {
     const { adapters, api, launcher, garageShortcut } = await renderWithShortcuts();
-    const link = buildPressLink(garageShortcut);
-    await simulateLink(link);
+    await launcher.simulatePress(garageShortcut);
     await screen.findByText('Garage is open');
     const [currentShortcut] = launcher.shortcuts;
 
-    await relaunchAppWithLink(adapters, link);
+    await relaunchWithPress(adapters, garageShortcut);
 
     await waitForNewToken(launcher, currentShortcut);
     expect(api.getRequests(UNLOCK_ROUTE)).toHaveLength(1);
   });
 
-  it('open nothing after a start of 11 s', async () => {
+  it('open nothing when the doors take 11 s to load', async () => {
     const { adapters, api, garageShortcut } = await renderWithShortcuts();
+    await screen.unmountAsync();
+    await AsyncStorage.removeItem('foyer.queryCache');
+    let sendDoors: (doors: unknown) => void;
+    const doors = new Promise((resolve) => {
+      sendDoors = resolve;
+    });
+    api.setReply('GET /communities/{communityId}/doors', () => doors);
+    await relaunchWithPress(adapters, garageShortcut);
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('foyer.shortcutToken')).not.toBe(garageShortcut.token),
+    );
 
-    await relaunchAppWithLink(adapters, buildPressLink(garageShortcut, Date.now() - 11_000));
+    jest.useFakeTimers({ now: Date.now() + 11_000 });
+    sendDoors([createDoor({ id: 'garage', name: 'Garage' })]);
 
     await screen.findByText('That took too long. Tap Garage to open it.');
     expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
@@ -104,7 +100,7 @@ describe('launcher shortcuts', () => {
   it('open nothing after a sign-in that followed the press', async () => {
     const { adapters, api, launcher, socket, garageShortcut } = await renderWithShortcuts();
     await socket.simulateRejectedToken();
-    await remountWithLink(adapters, buildPressLink(garageShortcut));
+    await relaunchWithPress(adapters, garageShortcut);
     api.setReply('POST /auth/codes', { channel: 'email', identifier: 'ana@example.com' });
     api.setReply('POST /auth/sessions', { token: 'next-token', user: createUser() });
 
@@ -116,12 +112,21 @@ describe('launcher shortcuts', () => {
     expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
   });
 
-  it('open nothing for a link without their token', async () => {
+  it('open nothing for a press without their token', async () => {
     const { api, launcher, garageShortcut } = await renderWithShortcuts();
 
-    await simulateLink(`foyer://shortcut?id=garage&pressedAtMs=${Date.now()}`);
+    await launcher.simulatePress({ id: 'garage', token: undefined });
 
     await waitForNewToken(launcher, garageShortcut);
+    expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
+  });
+
+  it('have no link that opens a door', async () => {
+    const { api, garageShortcut } = await renderWithShortcuts();
+
+    await simulateLink(`foyer:///doors/garage/unlock?token=${garageShortcut.token}`);
+
+    await screen.findByText('This link leads nowhere');
     expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
   });
 

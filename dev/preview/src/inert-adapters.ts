@@ -22,6 +22,6 @@ export const inertForegroundService: ForegroundService = {
 
 export const inertLauncherShortcuts: LauncherShortcuts = {
   setShortcuts: async () => {},
-  getLatestPress: () => undefined,
+  getLaunchPress: async () => undefined,
   addPressListener: () => () => {},
 };

@@ -1,50 +1,46 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
-import { setItems } from 'expo-quick-actions';
+import type { Action } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
-/** Matches the links that plugins/with-shortcut-links.ts builds, with either variant's scheme. */
-const SHORTCUT_LINK_PATTERN = /^[\w-]+:\/\/shortcut\?(.*)$/;
-
-/** Any app or web page can send a press with any values. Only `token` authenticates it. */
 export interface ShortcutPress {
-  id: string | null;
-  token: string | null;
-  pressedAtMs: number;
+  id: string;
+  /** The shortcut's token. Another Android app can send a press with any value. */
+  token: unknown;
 }
 
 /** The menu that a long press on the app's icon opens. */
 export interface LauncherShortcuts {
   setShortcuts: (shortcuts: { id: string; title: string; token: string }[]) => Promise<void>;
-  /** The latest press in this process, which a listener may already have received. */
-  getLatestPress: () => ShortcutPress | undefined;
+  /** The press that started the app. Android repeats it when it restores the app from Recents. */
+  getLaunchPress: () => Promise<ShortcutPress | undefined>;
   /** Returns a function that removes `listener`. */
   addPressListener: (listener: (press: ShortcutPress) => void) => () => void;
 }
 
-export function parseShortcutLink(url: string): ShortcutPress | undefined {
-  const query = SHORTCUT_LINK_PATTERN.exec(url)?.[1];
-  if (query === undefined) return undefined;
-  const parameters = new URLSearchParams(query);
-  return {
-    id: parameters.get('id'),
-    token: parameters.get('token'),
-    pressedAtMs: Number(parameters.get('pressedAtMs')),
-  };
+/** The library reads the launch press once, at import. A start by the service has none yet. */
+function importLibrary(): Promise<typeof import('expo-quick-actions')> {
+  return import('expo-quick-actions');
+}
+
+function toShortcutPress({ id, params }: Action): ShortcutPress {
+  return { id, token: params?.token };
 }
 
 export const nativeLauncherShortcuts: LauncherShortcuts = {
-  setShortcuts: (shortcuts) => {
+  setShortcuts: async (shortcuts) => {
     const icon = Platform.OS === 'ios' ? 'symbol:lock.open' : 'ic_launcher';
-    return setItems(
+    const { setItems } = await importLibrary();
+    await setItems(
       shortcuts.map(({ id, title, token }) => ({ id, title, icon, params: { token } })),
     );
   },
-  getLatestPress: () => parseShortcutLink(getLinkingURL() ?? ''),
+  getLaunchPress: async () => {
+    const { initial } = await importLibrary();
+    return initial ? toShortcutPress(initial) : undefined;
+  },
   addPressListener: (listener) => {
-    const subscription = addEventListener('url', ({ url }) => {
-      const press = parseShortcutLink(url);
-      if (press) listener(press);
-    });
-    return () => subscription.remove();
+    const pendingSubscription = importLibrary().then(({ addListener }) =>
+      addListener((action) => listener(toShortcutPress(action))),
+    );
+    return () => void pendingSubscription.then((subscription) => subscription.remove());
   },
 };

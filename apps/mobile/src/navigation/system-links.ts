@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { parseShortcutLink } from '../adapters/launcher-shortcuts';
 import { parseAppInviteLink, setPendingInvite } from '../features/invites/pending-invite';
 import { isTabPath } from './tab-paths';
 
@@ -14,9 +13,6 @@ interface SystemLink {
 
 /** Expo Router passes it each link from outside the app, and opens the returned one, if any. */
 export function redirectSystemPath({ path: url, initial }: SystemLink): string | null {
-  // DoorShortcuts opens the door over the current screen.
-  if (parseShortcutLink(url)) return null;
-
   // An invite has no route, because its screen depends on the server and the account.
   const invite = parseAppInviteLink(url);
   if (invite) {

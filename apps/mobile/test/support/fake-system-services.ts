@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { nativeLauncherShortcuts } from '../../src/adapters/launcher-shortcuts';
 
 function createListenerSet() {
   const listeners = new Set();
@@ -58,14 +57,17 @@ export function createFakeCallNotifier() {
   return notifier;
 }
 
-/** Presses reach it as links, as on a phone. */
 export function createFakeLauncherShortcuts() {
+  const { addListener, emitEvent } = createListenerSet();
   const launcher = {
-    ...nativeLauncherShortcuts,
     shortcuts: [],
+    launchPress: undefined,
     setShortcuts: async (shortcuts) => {
       launcher.shortcuts = shortcuts;
     },
+    getLaunchPress: async () => launcher.launchPress,
+    addPressListener: addListener,
+    simulatePress: emitEvent,
   };
   return launcher;
 }

@@ -2,7 +2,7 @@ import { deflateRawSync } from 'node:zlib';
 import writeXlsxFile from 'write-excel-file/node';
 import { parseRoster } from '#occupancy/roster-imports/parsing/parse-roster';
 
-export const createCsv = (lines) => Buffer.from(lines.join('\n'));
+const createCsv = (lines) => Buffer.from(lines.join('\n'));
 
 export function createWorkbook(rowsBySheetName) {
   const createCell = (value) => (value instanceof Date ? { value, format: 'mm/dd/yyyy' } : value);

@@ -4,7 +4,6 @@ import { i18n } from '@foyer/contracts/i18n';
 import { showToast } from '@foyer/mobile-ui';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useAdapters } from '../../adapters/adapters';
-import type { ShortcutPress } from '../../adapters/launcher-shortcuts';
 import { getDoorActivity } from '../doors/door-activity-store';
 import { useDoorTap } from '../doors/use-door-tap';
 import { useCurrentMembership } from '../memberships/current-membership';
@@ -13,7 +12,7 @@ import { useShortcutToken } from './use-shortcut-token';
 
 /** Neither system's launcher shows more. */
 const MAX_SHORTCUT_COUNT = 4;
-/** Covers a slow cold start. Later, the resident may no longer be at the door. */
+/** How long a press waits for the doors to load. Later, the resident may no longer be at the door. */
 const MAX_PRESS_AGE_MS = 10_000;
 
 interface ShortcutUnlockProps {
@@ -52,9 +51,9 @@ export function DoorShortcuts(): ReactElement | null {
   const { launcherShortcuts, crashReporter } = useAdapters();
   const { data: doors } = useDoors(useCurrentMembership().communityId);
   const tapCounts = useDoorUsageStore((state) => state.tapCountsByDoorId);
-  const [press, setPress] = useState<ShortcutPress>();
-  const token = useShortcutToken(setPress);
-  const pressedDoor = doors?.find((door) => door.id === press?.id);
+  const [press, setPress] = useState<{ doorId: string; pressedAtMs: number }>();
+  const token = useShortcutToken((doorId) => setPress({ doorId, pressedAtMs: Date.now() }));
+  const pressedDoor = doors?.find((door) => door.id === press?.doorId);
 
   useEffect(() => {
     function updateShortcuts(): void {
@@ -77,7 +76,7 @@ export function DoorShortcuts(): ReactElement | null {
   if (!press || !pressedDoor) return null;
   return (
     <ShortcutUnlock
-      key={press.token}
+      key={press.pressedAtMs}
       door={pressedDoor}
       pressedAtMs={press.pressedAtMs}
       onStart={() => setPress(undefined)}

@@ -14,7 +14,7 @@ const enqueueRotation = pLimit(1);
  * Returns the secret that the shortcuts must carry, and calls `onPress` for a press that has it.
  * It changes at each mount and press, so neither a forged nor a repeated press opens a door.
  */
-export function useShortcutToken(onPress: (press: ShortcutPress) => void): string | undefined {
+export function useShortcutToken(onPress: (shortcutId: string) => void): string | undefined {
   const { launcherShortcuts, crashReporter } = useAdapters();
   const [token, setToken] = useState<string>();
   const handleValidPress = useEffectEvent(onPress);
@@ -25,14 +25,14 @@ export function useShortcutToken(onPress: (press: ShortcutPress) => void): strin
       const nextToken = randomUUID();
       await AsyncStorage.setItem(TOKEN_KEY, nextToken);
       setToken(nextToken);
-      if (expectedToken !== null && press?.token === expectedToken) handleValidPress(press);
+      if (expectedToken !== null && press?.token === expectedToken) handleValidPress(press.id);
     }
 
     function handlePress(press: ShortcutPress | undefined): void {
       enqueueRotation(rotateToken, press).catch(crashReporter.reportError);
     }
 
-    handlePress(launcherShortcuts.getLatestPress());
+    launcherShortcuts.getLaunchPress().then(handlePress, crashReporter.reportError);
     return launcherShortcuts.addPressListener(handlePress);
   }, [launcherShortcuts, crashReporter]);
 
