@@ -90,10 +90,12 @@ describe('launcher shortcuts', () => {
       expect(await AsyncStorage.getItem('foyer.shortcutToken')).not.toBe(garageShortcut.token),
     );
 
-    jest.useFakeTimers({ now: Date.now() + 11_000 });
+    const getNow = Date.now;
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => getNow() + 11_000);
     sendDoors([createDoor({ id: 'garage', name: 'Garage' })]);
 
     await screen.findByText('That took too long. Tap Garage to open it.');
+    clock.mockRestore();
     expect(api.getRequests(UNLOCK_ROUTE)).toEqual([]);
   });
 
