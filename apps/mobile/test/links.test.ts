@@ -92,7 +92,7 @@ describe('launcher shortcuts', () => {
 
     const getNow = Date.now;
     const clock = jest.spyOn(Date, 'now').mockImplementation(() => getNow() + 11_000);
-    sendDoors([createDoor({ id: 'garage', name: 'Garage' })]);
+    sendDoors(createPage([createDoor({ id: 'garage', name: 'Garage' })]));
 
     await screen.findByText('That took too long. Tap Garage to open it.');
     clock.mockRestore();
