@@ -31,8 +31,10 @@ export async function updateHeldPhotos(
   { uploaderIds, heldPhotoIds }: HeldPhotoSelection,
 ): Promise<void> {
   const isHeld = sql`(${inArray(photos.id, heldPhotoIds)})`;
+  // With IN, the planner joins the subquery to a scan of every photo.
+  const isFromUploaders = sql`${photos.uploaderId} = any(array${uploaderIds})`;
   await orm
     .update(photos)
     .set({ isHeld })
-    .where(and(inArray(photos.uploaderId, uploaderIds), ne(photos.isHeld, isHeld)));
+    .where(and(isFromUploaders, ne(photos.isHeld, isHeld)));
 }

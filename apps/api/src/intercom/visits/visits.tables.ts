@@ -64,6 +64,7 @@ export const visits = pgTable(
     index('visits_identified_index')
       .on(table.communityId, table.startedAt)
       .where(not(table.isAnonymized)),
+    index('visits_unit_index').on(table.unitId),
     index('visits_photo_index').on(table.photoId).where(isNotNull(table.photoId)),
   ],
 );

@@ -61,6 +61,7 @@ export const tickets = pgTable(
     uniqueIndex('tickets_request_id_unique').on(table.membershipId, table.requestId),
     index('tickets_membership_index').on(table.membershipId, table.createdAt, table.id),
     index('tickets_community_index').on(table.communityId, table.createdAt, table.id),
+    index('tickets_unit_index').on(table.unitId),
     index('tickets_assignee_index')
       .on(table.assigneeId, table.state)
       .where(isNotNull(table.assigneeId)),

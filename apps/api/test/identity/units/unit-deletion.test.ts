@@ -18,6 +18,15 @@ const { manager, path } = community;
 const deleteUnit = ({ id }) => manager.delete(`${path}/units/${id}`);
 
 describe('deleting a unit', () => {
+  it('finds the rows that refer to it by an index, in every table', async () => {
+    const unindexedKeys = await api.runQuery(`
+      select conname from pg_constraint
+      where confrelid = 'units'::regclass and not exists (
+        select from pg_index where indrelid = conrelid and indkey[0] = any(conkey))`);
+
+    expect(unindexedKeys).toEqual([]);
+  });
+
   it('removes one without history', async () => {
     const unit = await createUnit(community);
 
