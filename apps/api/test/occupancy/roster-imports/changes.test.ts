@@ -16,6 +16,7 @@ import {
   createOccupiedCommunity,
   getPreview,
   listChanges,
+  listMemberships,
 } from './roster-changes';
 
 const api = await setUpTestApi();
@@ -24,8 +25,6 @@ let { community, unit, ada } = await createOccupiedCommunity(api);
 beforeEach(async () => {
   ({ community, unit, ada } = await createOccupiedCommunity(api));
 });
-
-const listMemberships = async (member) => (await member.get('/memberships')).body.items;
 
 describe('a transfer', () => {
   it('replaces the move-out and the addition', async () => {

@@ -8,6 +8,7 @@ import {
   createOccupiedCommunity,
   getPreview,
   listChanges,
+  listMemberships,
 } from './roster-changes';
 
 const api = await setUpTestApi();
@@ -16,8 +17,6 @@ let { community, unit, ada } = await createOccupiedCommunity(api);
 beforeEach(async () => {
   ({ community, unit, ada } = await createOccupiedCommunity(api));
 });
-
-const listMemberships = async (member) => (await member.get('/memberships')).body.items;
 
 describe('a move-out', () => {
   it.each([

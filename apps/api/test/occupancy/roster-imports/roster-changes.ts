@@ -31,3 +31,5 @@ export function acceptChanges(community, rows, changes) {
 export async function acceptAllChanges(community, rows) {
   await acceptChanges(community, rows, await listChanges(community, rows)).expect(201);
 }
+
+export const listMemberships = async (member) => (await member.get('/memberships')).body.items;
