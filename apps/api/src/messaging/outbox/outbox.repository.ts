@@ -29,7 +29,9 @@ export async function findNextMessage(
 export async function updateMessage(
   { orm }: Executor,
   messageId: string,
-  changes: Partial<Pick<OutboxMessageRow, 'failedAttemptCount' | 'nextAttemptAt'>>,
+  changes: Partial<
+    Pick<OutboxMessageRow, 'failedAttemptCount' | 'deferralCount' | 'nextAttemptAt'>
+  >,
 ): Promise<void> {
   await orm.update(outboxMessages).set(changes).where(eq(outboxMessages.id, messageId));
 }

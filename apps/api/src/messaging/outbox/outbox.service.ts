@@ -18,6 +18,8 @@ import type { OutboxMessageRow, OutboxPriority } from './outbox.tables';
 import { getSendingQuota } from './sending-quota';
 
 const MAX_ATTEMPTS = 6;
+/** Their delays add up to about three and a half days. */
+const MAX_DEFERRALS = 10;
 const RETRY_DELAY_MINUTES = 5;
 const PAUSE_MINUTES = 1;
 
@@ -103,7 +105,7 @@ export class OutboxService implements OnModuleInit {
     } catch (error) {
       if (error instanceof SenderUnavailableError) {
         this.logger.warn({ error, channel }, 'Outbox is paused, because the sender is unavailable');
-        return;
+        return this.deferMessage(message);
       }
       this.logger.warn({ error, kind: message.kind }, 'Outbox message was not sent');
       await this.countFailedAttempt(message);
@@ -142,11 +144,26 @@ export class OutboxService implements OnModuleInit {
     return sent.perMinute < quota.perMinute;
   }
 
-  private async countFailedAttempt(message: OutboxMessageRow): Promise<void> {
+  /**
+   * The delay doubles each time, because a sender can answer one recipient's message as if it were
+   * down. A few such messages at a fixed delay would keep the channel paused for lower priorities.
+   */
+  private deferMessage(message: OutboxMessageRow): Promise<void> {
+    const { deferralCount } = message;
+    if (deferralCount >= MAX_DEFERRALS) return this.failMessage(message);
+    return repository.updateMessage(this.database, message.id, {
+      deferralCount: deferralCount + 1,
+      nextAttemptAt: addMinutes(this.clock.getNow(), RETRY_DELAY_MINUTES * 2 ** deferralCount),
+    });
+  }
+
+  private countFailedAttempt(message: OutboxMessageRow): Promise<void> {
     const failedAttemptCount = message.failedAttemptCount + 1;
-    if (failedAttemptCount < MAX_ATTEMPTS) {
-      return repository.updateMessage(this.database, message.id, { failedAttemptCount });
-    }
+    if (failedAttemptCount >= MAX_ATTEMPTS) return this.failMessage(message);
+    return repository.updateMessage(this.database, message.id, { failedAttemptCount });
+  }
+
+  private async failMessage(message: OutboxMessageRow): Promise<void> {
     await this.getHandler(message.kind).onFailure?.(message.payload);
     await repository.deleteMessage(this.database, message.id);
   }

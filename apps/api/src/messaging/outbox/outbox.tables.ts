@@ -18,6 +18,8 @@ export const outboxMessages = pgTable(
     priority: outboxPriorityEnum().notNull(),
     payload: jsonb().notNull(),
     failedAttemptCount: integer().notNull().default(0),
+    /** How often the sender was unavailable for this message. */
+    deferralCount: integer().notNull().default(0),
     nextAttemptAt: timestamp(INSTANT).notNull(),
   },
   (table) => [

@@ -139,12 +139,33 @@ it('tries no further mail while the server throttles', async () => {
 it('spends no attempt on throttling', async () => {
   sendMail.mockRejectedValue(new SenderUnavailableError('454 Throttled'));
   await enqueueMessages(ROUTINE_MAIL, 1);
-  await runSchedule(7, 5);
+  await runSchedule(7, 24 * 60);
   sendMail.mockReset();
 
-  await runSchedule(1, 5);
+  await runSchedule(1, 24 * 60);
 
   expect(listSentTexts()).toEqual(['routine_mail']);
+});
+
+it('sends routine mail although the server is unavailable for six urgent messages', async () => {
+  const deferredMail = { ...URGENT_MAIL, name: 'deferred_mail' };
+  const sendMessage = vi.fn().mockRejectedValue(new SenderUnavailableError('451 Local error'));
+  outbox.registerHandler(deferredMail, { sendMessage });
+  await enqueueMessages(deferredMail, 6);
+  await enqueueMessages(ROUTINE_MAIL, 1);
+
+  await runSchedule(15);
+
+  expect(listSentTexts()).toEqual(['routine_mail']);
+});
+
+it('reports a failure when the server is still unavailable after ten deferrals', async () => {
+  sendMail.mockRejectedValue(new SenderUnavailableError('451 Local error'));
+  await enqueueMessages(ROUTINE_MAIL, 1);
+
+  await runSchedule(12, 48 * 60);
+
+  expect([sendMail.mock.calls.length, onFailure.mock.calls.length]).toEqual([11, 1]);
 });
 
 it('sends texts while mail is paused', async () => {
