@@ -91,6 +91,14 @@ export function getLockdownChanges(
   return { ...getHoldEndChanges(door, now), lockdown };
 }
 
+/** A door that is added while every other one is locked down starts locked down too. */
+export function findInheritedLockdown(otherDoors: DoorRules[], now: Date): DoorOverride | null {
+  const isLockedDown = (door: DoorRules): boolean =>
+    getDoorStatus(door, now).state === 'locked_down';
+  const [firstDoor] = otherDoors;
+  return firstDoor && otherDoors.every(isLockedDown) ? firstDoor.lockdown : null;
+}
+
 function validateHold(door: DoorWithController, { endsAt }: DoorOverride, now: Date): void {
   if (!door.isContinuousDuty)
     throw createConflictError(CONTINUOUS_DUTY_CODE, CONTINUOUS_DUTY_REASON);

@@ -16,7 +16,12 @@ import { isConstraintViolation } from '#platform/errors/database-errors';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { toControllerStatus } from '../door-controllers/controller-status';
 import { detachRetiredDoors, selectDoorBuildingNames } from './door-buildings.repository';
-import { getSettingChanges, resolveAudience, resolveHolds } from './door-changes';
+import {
+  findInheritedLockdown,
+  getSettingChanges,
+  resolveAudience,
+  resolveHolds,
+} from './door-changes';
 import type { DoorChanges, DoorWithController, DoorWithDevices } from './doors.repository';
 import * as repository from './doors.repository';
 import { DOOR_BEACON_CONSTRAINT, type DoorRow } from './doors.tables';
@@ -115,11 +120,13 @@ export class DoorsService implements OnModuleInit {
     input: CreateDoorInput,
   ): Promise<Door> {
     const building = await this.resolveBuilding(transaction, communityId, input);
+    const otherDoors = await this.lockAllDoors(transaction, communityId);
     const { id } = await repository
       .insertDoor(transaction, {
         ...input,
         ...resolveAudience({ ...input, building }),
         ...resolveHolds(input),
+        lockdown: findInheritedLockdown(otherDoors, this.clock.getNow()),
         communityId,
         beaconUuid: input.beaconUuid ?? DEFAULT_BEACON_UUID,
         beaconMajor: input.beaconMajor ?? randomInt(BEACON_NUMBER_COUNT),

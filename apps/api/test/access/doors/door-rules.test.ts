@@ -169,6 +169,25 @@ describe('a lockdown', () => {
     expect(await listModes()).toEqual(['locked_down', 'locked_down']);
   });
 
+  it('of all doors includes a door that is added meanwhile', async () => {
+    const { manager, path } = await createFixture();
+    await manager.put(`${path}/lockdown`, {}).expect(200);
+
+    const response = await manager.post(`${path}/doors`, { name: 'Side gate' });
+
+    expect(response.body.mode).toBe('locked_down');
+  });
+
+  it('of one door among others does not include a door that is added meanwhile', async () => {
+    const { community, manager, path, setMode } = await createFixture();
+    await createDoor(community);
+    await setMode({ mode: 'locked_down' }).expect(200);
+
+    const response = await manager.post(`${path}/doors`, { name: 'Side gate' });
+
+    expect(response.body.mode).toBe('normal');
+  });
+
   it.each([
     ['held_open', 'normal'],
     ['closed', 'closed'],
