@@ -5,6 +5,7 @@ import { NotificationsModule } from '#messaging/notifications/notifications.modu
 import { AccessEventsModule } from '../access-events/access-events.module';
 import { DirectionsModule } from '../directions/directions.module';
 import { DoorsModule } from '../doors/doors.module';
+import { KiosksModule } from '../kiosks/kiosks.module';
 import { PinsModule } from '../pins/pins.module';
 import { UnlockModule } from '../unlock/unlock.module';
 import { ActiveKeysController } from './active-keys.controller';
@@ -30,6 +31,7 @@ import { KeysService } from './keys.service';
     CommunitiesModule,
     DirectionsModule,
     DoorsModule,
+    KiosksModule,
     MembershipsModule,
     NotificationsModule,
     PinsModule,

@@ -1,6 +1,6 @@
 import type { PageQuery } from '@foyer/contracts/common';
 import type { KeyOpening } from '@foyer/contracts/keys';
-import { and, desc, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, isNull, lte, not, type SQL } from 'drizzle-orm';
 import { communities } from '#identity/communities/communities.tables';
 import type { Executor, Transaction } from '#platform/database/database';
 import { getOnlyRow } from '#platform/database/get-only-row';
@@ -142,6 +142,26 @@ export async function markReminded(
     .where(and(eq(sharedKeys.id, keyId), lte(sharedKeys.remindAt, now), not(sharedKeys.isReminded)))
     .returning();
   return key;
+}
+
+export function lockDoorKeysWithoutPin(
+  { orm }: Transaction,
+  { communityId, doorId }: { communityId: string; doorId: string },
+  now: Date,
+): Promise<KeyRow[]> {
+  return orm
+    .select()
+    .from(sharedKeys)
+    .where(
+      and(
+        eq(sharedKeys.communityId, communityId),
+        isKeyValid(now),
+        arrayContains(sharedKeys.doorIds, [doorId]),
+        isNull(sharedKeys.pinHash),
+      ),
+    )
+    .orderBy(sharedKeys.id)
+    .for('no key update');
 }
 
 export async function removeKeyPin({ orm }: Executor, pinHash: string): Promise<void> {

@@ -18,6 +18,8 @@ import { requireUnitId } from '#platform/principals/member-requirements';
 import type { MemberPrincipal } from '#platform/principals/principals';
 import { UserSockets } from '#platform/realtime/user-sockets';
 import { DoorsService } from '../doors/doors.service';
+import { KiosksService } from '../kiosks/kiosks.service';
+import type { KioskRow } from '../kiosks/kiosks.tables';
 import { isCurrentKey, toKeyFields } from './key-fields';
 import { createKeyEndedError, KeyLifecycleService } from './key-lifecycle.service';
 import { KeyPinsService } from './key-pins.service';
@@ -33,6 +35,7 @@ export class KeysService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly doors: DoorsService,
     private readonly keyPins: KeyPinsService,
+    private readonly kiosks: KiosksService,
     private readonly lifecycle: KeyLifecycleService,
     private readonly memberships: MembershipsService,
     private readonly userSockets: UserSockets,
@@ -46,6 +49,9 @@ export class KeysService implements OnModuleInit {
       if (unitId) await repository.transferKeys(transaction, id, unitId);
       else await repository.revokeMembershipKeys(transaction, id, this.clock.getNow());
     });
+    this.kiosks.kioskCreated.addHandler((transaction, kiosk) =>
+      this.issueMissingPins(transaction, kiosk),
+    );
   }
 
   async createKey(member: MemberPrincipal, input: CreateKeyInput): Promise<SharedKey> {
@@ -116,6 +122,15 @@ export class KeysService implements OnModuleInit {
 
   emitKeysUpdate({ issuerId, communityId }: KeyRow): void {
     this.userSockets.emitToUsers([issuerId], 'keys:update', { communityId });
+  }
+
+  /** A key that was shared before any of its doors had a kiosk has no PIN yet. */
+  private async issueMissingPins(transaction: Transaction, kiosk: KioskRow): Promise<void> {
+    const keys = await repository.lockDoorKeysWithoutPin(transaction, kiosk, this.clock.getNow());
+    for (const key of keys) {
+      await this.keyPins.replacePin(transaction, key);
+      transaction.onCommit(() => this.emitKeysUpdate(key));
+    }
   }
 
   private async getOwnKey({ membershipId }: MemberPrincipal, keyId: string): Promise<ZonedKey> {

@@ -16,6 +16,7 @@ import {
 } from '#platform/access-losses/access-losses.service';
 import { Clock } from '#platform/adapters/clock';
 import { Database, type Transaction } from '#platform/database/database';
+import { TransactionalEvent } from '#platform/database/transactional-event';
 import { createFieldError, createNotFoundError } from '#platform/errors/api-error';
 import { isConstraintViolation } from '#platform/errors/database-errors';
 import { DoorsService } from '../doors/doors.service';
@@ -23,7 +24,7 @@ import { PairingService } from '../pairing/pairing.service';
 import { KioskDevicesService } from './kiosk-devices.service';
 import type { KioskFilter, KioskWithDevice } from './kiosks.repository';
 import * as repository from './kiosks.repository';
-import { KIOSK_DOOR_CONSTRAINT } from './kiosks.tables';
+import { KIOSK_DOOR_CONSTRAINT, type KioskRow } from './kiosks.tables';
 
 const KIOSK_RETIRED: AccessLossKind<{ communityId: string; kioskId: string }> = {
   name: 'kiosk_retired',
@@ -37,6 +38,8 @@ function translateDuplicateDoor(error: unknown): never {
 
 @Injectable()
 export class KiosksService implements OnModuleInit {
+  readonly kioskCreated = new TransactionalEvent<KioskRow>();
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -69,6 +72,7 @@ export class KiosksService implements OnModuleInit {
       const kiosk = await repository
         .insertKiosk(transaction, { communityId, doorId, ...settings })
         .catch(translateDuplicateDoor);
+      await this.kioskCreated.runHandlers(transaction, kiosk);
       await this.audit.recordEvent(transaction, actor, {
         action: 'kiosk.created',
         subject: kiosk,

@@ -24,6 +24,25 @@ describe('issuing', () => {
     expect((await issueKey(resident, [lobby.door])).pin).toBeNull();
   });
 
+  it('gives a key a working PIN when one of its doors gets a kiosk', async () => {
+    const { community, resident, lobby } = await createGuestFixture(api);
+    const key = await issueKey(resident, [lobby.door]);
+
+    const kiosk = await createPairedKiosk(community.manager, lobby.door);
+
+    const { pin } = (await resident.get(`${community.path}/keys/${key.id}`)).body;
+    expect((await enterPin(kiosk, pin)).status).toBe(204);
+  });
+
+  it('keeps a key’s PIN when another of its doors gets a kiosk', async () => {
+    const { community, resident, gate, lobby } = await createGuestFixture(api);
+    const key = await issueKey(resident, [gate.door, lobby.door]);
+
+    const kiosk = await createPairedKiosk(community.manager, lobby.door);
+
+    expect((await enterPin(kiosk, key.pin)).status).toBe(204);
+  });
+
   it('stores no readable PIN', async () => {
     const { key } = await createGuestFixture(api);
 
