@@ -25,4 +25,5 @@ export const SIGN_OUT_TASKS: SignOutTask[] = [
   markOriginsStale,
   ({ cookieStore }) => cookieStore.clearCookies(),
   ({ fileSharer }) => fileSharer.deleteSharedFiles(),
+  ({ mediaPicker }) => mediaPicker.deletePickedFiles(),
 ];

@@ -90,3 +90,12 @@ it('signing out clears the smart-home page’s cookies', async () => {
 
   await waitFor(() => expect(adapters.cookieStore.clearCookies).toHaveBeenCalledTimes(1));
 });
+
+it('signing out deletes the copies of picked photos and videos', async () => {
+  const { adapters } = await renderApp({ path: '/settings' });
+
+  await pressButton('Sign out');
+  await pressAlertButton('Sign out');
+
+  await waitFor(() => expect(adapters.mediaPicker.deletePickedFiles).toHaveBeenCalledTimes(1));
+});

@@ -74,6 +74,14 @@ describe('the Smart home tab', () => {
     expect(screen.getByTestId('web-view').props.goBack).toHaveBeenCalledTimes(1);
   });
 
+  it('stays open when the page reports an iframe with a malformed address', async () => {
+    await openSmartHome();
+
+    await fireViewEvent('web-view', 'frameLoad', 'https://[');
+
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
   it('explains a missing address', async () => {
     await openSmartHome({ smartHomeUrl: null });
 
@@ -95,8 +103,7 @@ describe('the page’s storage', () => {
     await screen.findByTestId('web-view');
   }
 
-  it('is erased for the next account, at every visited origin', async () => {
-    const { adapters, api, socket } = await visitSignInPage();
+  async function switchAccount({ adapters, api, socket }) {
     await socket.simulateRejectedToken();
     await relaunchApp(adapters);
     api.setReply('POST /auth/codes', { channel: 'email', identifier: 'marco@example.com' });
@@ -104,13 +111,28 @@ describe('the page’s storage', () => {
     await enterText('Email or phone number', 'marco@example.com');
     await pressButton('Continue');
     await enterText('6-digit code', '123456');
+  }
+
+  it('is erased for the next account, at every visited origin', async () => {
+    const app = await visitSignInPage();
+    await switchAccount(app);
 
     await reopenSmartHome();
 
-    expect(adapters.WebStorageEraser.erasedOrigins).toEqual([
+    expect(app.adapters.WebStorageEraser.erasedOrigins).toEqual([
       'https://home.example.com',
       'https://login.example.com',
     ]);
+  });
+
+  it('is erased for the next account at the origin of an iframe', async () => {
+    const app = await openSmartHome();
+    await fireViewEvent('web-view', 'frameLoad', 'https://locks.example.net/widget');
+    await switchAccount(app);
+
+    await reopenSmartHome();
+
+    expect(app.adapters.WebStorageEraser.erasedOrigins).toContain('https://locks.example.net');
   });
 
   it('is kept for the same account after a restart', async () => {

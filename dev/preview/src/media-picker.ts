@@ -28,4 +28,5 @@ export const browserMediaPicker: MediaPicker = {
     if (!file) return null;
     return { ...toLocalFile(file), byteCount: file.size, fileName: file.name, durationMs: null };
   },
+  deletePickedFiles: () => {},
 };

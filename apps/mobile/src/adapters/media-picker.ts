@@ -1,5 +1,5 @@
 import { STORED_PHOTO_SIZE } from '@foyer/contracts/photos';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   type ImagePickerAsset,
@@ -11,6 +11,8 @@ import {
 import type { LocalFile } from './file-uploader';
 
 const JPEG_QUALITY = 0.9;
+/** Where expo-image-picker and expo-image-manipulator write their copies, on both platforms. */
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 export interface LocalVideo extends LocalFile {
   byteCount: number;
@@ -26,6 +28,8 @@ export interface MediaPicker {
   /** `maxCount` must be positive, because the system reads 0 as unlimited. */
   pickPhotos: (maxCount: number) => Promise<LocalFile[]>;
   pickVideo: () => Promise<LocalVideo | null>;
+  /** Deletes the app's copies of everything that was picked. The user's library is not affected. */
+  deletePickedFiles: () => void;
 }
 
 /** iOS returns HEIC, which the API cannot decode. Scaling down also shortens the upload. */
@@ -75,5 +79,11 @@ export const nativeMediaPicker: MediaPicker = {
       fileName: asset.fileName ?? null,
       durationMs: asset.duration ?? null,
     };
+  },
+  deletePickedFiles: () => {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

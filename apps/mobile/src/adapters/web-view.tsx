@@ -4,6 +4,15 @@ import { WebView } from 'react-native-webview';
 /** Sign-in pages are often served with these statuses. */
 const SIGN_IN_STATUS_CODES = [401, 403];
 
+/** Android tells the library of no navigation inside an iframe, so the page reports them itself. */
+const FRAME_REPORTER_SCRIPT = `
+  new PerformanceObserver((entries) => {
+    for (const { initiatorType, name } of entries.getEntries()) {
+      if (initiatorType === 'iframe') ReactNativeWebView.postMessage(name);
+    }
+  }).observe({ type: 'resource', buffered: true });
+`;
+
 export interface WebViewHandle {
   goBack: () => void;
 }
@@ -16,6 +25,8 @@ export interface WebViewProps {
   onLoad: () => void;
   onError: () => void;
   onNavigate: (page: { url: string; canGoBack: boolean }) => void;
+  /** The page can pass any text as `url`. */
+  onFrameLoad: (url: string) => void;
 }
 
 export function NativeWebView({
@@ -24,6 +35,7 @@ export function NativeWebView({
   onLoad,
   onError,
   onNavigate,
+  onFrameLoad,
 }: WebViewProps): ReactElement {
   const webViewRef = useRef<WebView>(null);
   useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
@@ -44,6 +56,8 @@ export function NativeWebView({
       onContentProcessDidTerminate={() => webViewRef.current?.reload()}
       onRenderProcessGone={onError}
       onNavigationStateChange={onNavigate}
+      injectedJavaScript={FRAME_REPORTER_SCRIPT}
+      onMessage={({ nativeEvent }) => onFrameLoad(nativeEvent.data)}
     />
   );
 }

@@ -18,6 +18,7 @@ export function createFakeMediaPicker() {
       fileName: 'lobby.mp4',
       durationMs: 42_000,
     })),
+    deletePickedFiles: jest.fn(),
   };
 }
 

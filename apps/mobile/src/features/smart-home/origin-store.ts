@@ -29,7 +29,7 @@ export function useOriginToErase(url: string): string | undefined {
 }
 
 export function markOriginCurrent(url: string): void {
-  if (!url.startsWith('https://')) return;
+  if (!url.startsWith('https://') || !URL.canParse(url)) return;
   const { origin } = new URL(url);
   const { currentOrigins, staleOrigins } = useWebOriginStore.getState();
   if (currentOrigins.includes(origin)) return;

@@ -96,6 +96,7 @@ export function SmartHomeBrowser({ url, header, onReload }: SmartHomeBrowserProp
                 markOriginCurrent(page.url);
                 setHasHistory(page.canGoBack);
               }}
+              onFrameLoad={markOriginCurrent}
             />
           )}
           {!hasLoaded && (
