@@ -5,6 +5,4 @@ module.exports = {
   // With an empty cache, a worker's first test waits while Babel transforms the whole app.
   testTimeout: 300_000,
   maxWorkers: 2,
-  // Uncollected garbage alone exceeds 1 GB, and a new worker has to load every module again.
-  workerIdleMemoryLimit: '1.5GB',
 };

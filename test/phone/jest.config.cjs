@@ -4,6 +4,4 @@ const { createPlatformProjects } = require('@foyer/mobile/test/support/jest-proj
 module.exports = {
   ...mobileConfig,
   projects: createPlatformProjects(__dirname),
-  globalSetup: require.resolve('./support/global-setup.ts'),
-  globalTeardown: require.resolve('./support/global-teardown.ts'),
 };

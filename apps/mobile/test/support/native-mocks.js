@@ -10,6 +10,20 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+jest.mock('@rnmapbox/maps', () => ({
+  __esModule: true,
+  default: {
+    setAccessToken: jest.fn(async () => null),
+    setTelemetryEnabled: jest.fn(),
+    StyleURL: {},
+  },
+  MapView: jest.fn(() => null),
+  Camera: 'Camera',
+  LineLayer: 'LineLayer',
+  MarkerView: 'MarkerView',
+  ShapeSource: 'ShapeSource',
+}));
+
 // FlashList renders only the items that fit its measured size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

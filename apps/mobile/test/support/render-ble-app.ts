@@ -9,6 +9,12 @@ import { MEMBERSHIP_ROUTE } from './render-home';
 
 export const CREDENTIALS_ROUTE = 'POST /communities/{communityId}/ble-credentials';
 
+const versionDescriptor = Object.getOwnPropertyDescriptor(Platform, 'Version');
+
+afterEach(() => {
+  Object.defineProperty(Platform, 'Version', versionDescriptor);
+});
+
 /** Renders the app beside one door, and resolves once that door's credential is stored. */
 export async function renderBleApp({
   bleAutoUnlock = false,

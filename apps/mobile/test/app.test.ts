@@ -1,0 +1,3 @@
+import { loadTestFiles } from './support/load-test-files';
+
+loadTestFiles(`${__dirname}/app`);

@@ -1,3 +1,0 @@
-export default async function stopSharedBackend() {
-  await globalThis.sharedBackend.stop();
-}
