@@ -13,15 +13,18 @@ export type Cluster = Awaited<ReturnType<typeof setUpCluster>>;
 export type ApiNode = Cluster['nodeA'];
 
 /**
- * Starts two production API processes on one database, for all tests of a file. Every test fails
- * if a log then holds a secret that was added to `logAudit`.
+ * Starts two production API processes on one database, for all tests of a file. The file fails
+ * if a log ends up with a secret that was added to `logAudit`.
  */
 export async function setUpCluster(
   environments: Partial<Record<'nodeA' | 'nodeB', NodeJS.ProcessEnv>> = {},
 ) {
   const deployment = await Deployment.create();
-  afterAll(() => deployment.stop());
   const logAudit = new LogAudit();
+  afterAll(async () => {
+    await deployment.stop();
+    expect(logAudit.findLoggedSecrets(), 'secrets in the logs').toEqual([]);
+  });
   const addCleanupCallback = (callback) => deployment.cleanup.addCallback(callback);
 
   const inbox = await startSmtpInbox({
@@ -81,7 +84,6 @@ export async function setUpCluster(
     for (const proxy of [smtpProxy, nodeA.databaseProxy, nodeB.databaseProxy]) {
       proxy.restoreConnections();
     }
-    expect(logAudit.findLoggedSecrets(), 'secrets in the logs').toEqual([]);
   });
 
   return {
