@@ -12,7 +12,7 @@ import type { Logger } from 'pino';
 import * as z from 'zod';
 import { CONFIG, type Config } from '../config/config';
 import { createPool } from '../database/create-pool';
-import type { Executor } from '../database/database';
+import { Database, type Executor } from '../database/database';
 import { unwrapQueryError } from '../errors/database-errors';
 import { LOGGER } from '../logging/logger';
 import { JobWorker } from './job-worker';
@@ -37,6 +37,7 @@ export class JobsService implements BeforeApplicationShutdown {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     @Inject(LOGGER) private readonly logger: Logger,
+    private readonly database: Database,
   ) {}
 
   /** Call from onModuleInit. */
@@ -89,12 +90,7 @@ export class JobsService implements BeforeApplicationShutdown {
 
   /** Runs every due job and returns, for a process that has not started the worker. */
   async runDueJobs(): Promise<void> {
-    const pgPool = this.createWorkerPool();
-    try {
-      await runOnce({ ...this.getRunnerOptions(), pgPool });
-    } finally {
-      await pgPool.end();
-    }
+    await runOnce({ ...this.getRunnerOptions(), pgPool: this.database.pool });
   }
 
   async beforeApplicationShutdown(): Promise<void> {
