@@ -10,8 +10,12 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    // The CPU draws every frame of an animation and of the camera's picture.
-    launchOptions: getChromiumLaunchOptions({ cameraFrameRate: 5 }),
+    launchOptions: getChromiumLaunchOptions({
+      // The CPU draws every frame of the camera's picture, and of an animation.
+      cameraFrameRate: 5,
+      // A test's page closes before optimized code has repaid its compilation.
+      args: ['--js-flags=--disable-optimizing-compilers'],
+    }),
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['camera', 'microphone'],
     screenshot: 'only-on-failure',

@@ -3,7 +3,13 @@ import which from 'which';
 import { LOOPBACK_HOST } from './loopback';
 import { getLoopbackWebRtcArgs } from './loopback-webrtc';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell creates no browser window, which saves a third of a test's CPU time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const DISABLED_FEATURES = [
   // These send multicast.
@@ -35,7 +41,10 @@ function findChromium(): string {
   return path;
 }
 
-export function getChromiumLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchOptions {
+export function getChromiumLaunchOptions({
+  cameraFrameRate = 20,
+  args = [] as string[],
+} = {}): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -52,6 +61,7 @@ export function getChromiumLaunchOptions({ cameraFrameRate = 20 } = {}): LaunchO
       '--use-fake-ui-for-media-stream',
       '--allow-loopback-in-peer-connection',
       ...getLoopbackWebRtcArgs(),
+      ...args,
     ],
   };
 }

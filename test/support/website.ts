@@ -20,7 +20,17 @@ export async function startWebsite(options: WebsiteOptions): Promise<{ stop(): P
   assertBuildOutput('apps/web/.next/BUILD_ID');
   const nextCliPath = createRequire(WEB_DIRECTORY).resolve('next/dist/bin/next');
   const nextServer = new NodeProcess(
-    [nextCliPath, 'start', '--hostname', LOOPBACK_HOST, '--port', '0'],
+    // The default of 5 s equals the proxy's idle timeout, so the proxy could reuse a closing connection.
+    [
+      nextCliPath,
+      'start',
+      '--hostname',
+      LOOPBACK_HOST,
+      '--port',
+      '0',
+      '--keepAliveTimeout',
+      '130000',
+    ],
     {
       cwd: WEB_DIRECTORY,
       env: { PATH: process.env.PATH, NEXT_TELEMETRY_DISABLED: '1' },

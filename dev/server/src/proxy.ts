@@ -1,4 +1,10 @@
-import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+import {
+  createServer,
+  globalAgent,
+  type IncomingMessage,
+  type Server,
+  type ServerResponse,
+} from 'node:http';
 import { MAX_REQUEST_DURATION_MS } from '@foyer/api/platform/http/body-timeout';
 import { SERVER_TIME_HEADER } from '@foyer/contracts/unlock-timing';
 import cors from 'cors';
@@ -24,7 +30,8 @@ function sendBadGateway(response: ServerResponse, target: string): void {
 
 /** Serves the API and the web app on one origin, as the reverse proxy does in production. */
 export function createProxyServer({ apiUrl, webUrl, allowedOrigins }: ProxyOptions): Server {
-  const proxy = new ProxyServer({ xfwd: true });
+  // Without an agent, http-proxy-3 opens a connection for each request.
+  const proxy = new ProxyServer({ xfwd: true, agent: globalAgent });
   // http-proxy-3 re-emits the errors of a client's WebSocket here, even when a callback is given.
   proxy.on('error', (_error, _request, socket) => socket.destroy());
   const applyCors = cors({ origin: allowedOrigins, exposedHeaders: SERVER_TIME_HEADER });
