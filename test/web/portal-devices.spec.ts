@@ -38,6 +38,19 @@ test.describe('after a door is added by keyboard', () => {
   });
 });
 
+test('closing a panel after a reload moves focus to the page', async ({ page, backend }) => {
+  const community = await backend.createCommunity();
+  await community.createDoor({ name: 'Garage' });
+  const panel = await openDevicePanel(page, community, 'Garage');
+  await expect(panel).toBeFocused();
+  await page.reload();
+  await expect(panel).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.locator('main')).toBeFocused();
+});
+
 test('closing a panel returns focus to its row', async ({ page, backend }) => {
   const community = await backend.createCommunity();
   await community.createDoor({ name: 'Garage' });

@@ -57,8 +57,10 @@ export function Dialog({
   }
 
   function restoreFocus(): void {
-    // The opener is gone when it was in a previous dialog, or in a row that has been removed.
-    const target = opener?.isConnected ? opener : document.querySelector('main');
+    // The opener is gone when it was in a previous dialog, or in a row that has been removed. It is
+    // the body when nothing had the focus, as after a page load.
+    const hasOpener = opener?.isConnected && opener !== document.body;
+    const target = hasOpener ? opener : document.querySelector('main');
     if (target instanceof HTMLElement) target.focus({ preventScroll: true });
   }
 
