@@ -2,6 +2,7 @@ import type { BleConfiguration } from '@foyer/contracts/ble';
 import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { memberships } from '#identity/memberships/memberships.tables';
 import type { Executor, Transaction } from '#platform/database/database';
+import { selectFromJson } from '#platform/database/insert-rows';
 import { type PlaceholderFactory, prepareQuery } from '#platform/database/prepare-query';
 import { runInBatches } from '#platform/database/run-in-batches';
 import type { AccessActor } from '../access-events/access-event-row';
@@ -21,7 +22,7 @@ export async function upsertRevocations(
   await runInBatches(sortedRows, (batch) =>
     orm
       .insert(bleRevocations)
-      .values(batch)
+      .select(selectFromJson(bleRevocations, batch))
       .onConflictDoUpdate({
         target: [bleRevocations.doorId, bleRevocations.grantId],
         set: {

@@ -64,7 +64,10 @@ export class BleCredentialsService implements OnModuleInit {
     this.units.buildingChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, unitId: id }),
     );
-    this.doors.doorUpdated.addHandler((transaction, { id, communityId }) =>
+    this.doors.doorUpdated.addHandler(async (transaction, { id, communityId, retiredAt }) => {
+      if (retiredAt) await this.recheckCredentials(transaction, { communityId, doorId: id });
+    });
+    this.doors.audienceChanged.addHandler((transaction, { id, communityId }) =>
       this.recheckCredentials(transaction, { communityId, doorId: id }),
     );
     this.groupRemovals.accessReduced.addHandler((transaction, scope) =>
