@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { subSeconds } from 'date-fns/subSeconds';
 import { Clock } from '#platform/adapters/clock';
 import { Database } from '#platform/database/database';
-import { createRateLimitError } from '#platform/rate-limits/rate-limit-error';
+import { refuseRequest } from '#platform/rate-limits/rate-limit-error';
 import { extendEndedPause, selectPauseEnd } from './pin-guesses.repository';
 
 const GUESS_BURST_COUNT = 5;
@@ -30,6 +30,6 @@ export class PinGuessesService {
     });
     if (isAdmitted) return;
     const pauseEnd = await selectPauseEnd(this.database.entryPath, kioskId);
-    throw createRateLimitError(pauseEnd.getTime() - now.getTime());
+    await refuseRequest(pauseEnd.getTime() - now.getTime());
   }
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Message } from '@foyer/contracts/messages';
 import { HttpStatus } from '@nestjs/common';
 import {
@@ -7,6 +8,8 @@ import {
   millisecondsInSecond,
 } from 'date-fns/constants';
 import { ApiError } from '../errors/api-error';
+
+const REFUSAL_DELAY_MS = 100;
 
 const SECONDS_REASON = {
   unitMs: millisecondsInSecond,
@@ -39,4 +42,10 @@ export function createRateLimitError(retryAfterMs: number): ApiError {
     { code: 'rate_limited', reason: createReason(retryAfterMs) },
     { 'Retry-After': String(Math.ceil(retryAfterMs / millisecondsInSecond)) },
   );
+}
+
+/** Without the delay, a client that retries in a loop would fill the event loop with refusals. */
+export async function refuseRequest(retryAfterMs: number): Promise<never> {
+  await setTimeout(REFUSAL_DELAY_MS);
+  throw createRateLimitError(retryAfterMs);
 }

@@ -3,7 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Database } from '../database/database';
 import { hashToken } from '../secrets/tokens';
-import { createRateLimitError } from './rate-limit-error';
+import { refuseRequest } from './rate-limit-error';
 import { rateLimits } from './rate-limits.tables';
 
 export interface RateLimit {
@@ -24,7 +24,7 @@ export class RateLimitsService {
   /** Counts one attempt by `subject`, and throws a 429 ApiError past the limit. */
   async consumeAttempt(limit: RateLimit, subject: string): Promise<void> {
     const rejection = await this.countAttempt(limit, subject);
-    if (rejection) throw createRateLimitError(rejection.msBeforeNext);
+    if (rejection) await refuseRequest(rejection.msBeforeNext);
   }
 
   /** Counts one attempt by `subject`, and returns false past the limit. */

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { type ExecutionContext, HttpStatus, Injectable } from '@nestjs/common';
 import { secondsInMinute } from 'date-fns/constants';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -6,20 +5,12 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { findBearerToken } from '../principals/bearer-token';
 import { findSessionCookie } from '../principals/session-cookie';
 import { hashToken } from '../secrets/tokens';
-import { createRateLimitError } from './rate-limit-error';
+import { refuseRequest } from './rate-limit-error';
 
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 1000;
 
 /** For a route that a manager's script calls once per unit of the largest community. */
 export const SCRIPTED_REQUESTS_PER_MINUTE = 5000;
-
-/** Without it, a client that retries in a loop would fill the event loop with refusals. */
-const REFUSAL_DELAY_MS = 100;
-
-async function refuseRequest({ msBeforeNext }: RateLimiterRes): Promise<never> {
-  await setTimeout(REFUSAL_DELAY_MS);
-  throw createRateLimitError(msBeforeNext);
-}
 
 /**
  * Counts requests per token and route, so that a flood of one route leaves the caller's others
@@ -40,7 +31,9 @@ export class RequestLimitsService {
 
     const limiter = this.getLimiter(context.getHandler(), maxRequestsPerMinute);
     const tokenHash = hashToken(token);
-    const { isFirstInDuration } = await limiter.consume(tokenHash).catch(refuseRequest);
+    const { isFirstInDuration } = await limiter
+      .consume(tokenHash)
+      .catch(({ msBeforeNext }: RateLimiterRes) => refuseRequest(msBeforeNext));
     if (!isFirstInDuration) return;
     // Counts of invented tokens would fill the memory.
     const reply = context.switchToHttp().getResponse<FastifyReply>();
