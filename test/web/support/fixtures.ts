@@ -49,7 +49,11 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   sharedContext: [
-    ({ browser }, provideFixture) => provideFixture(new SharedContext(browser)),
+    async ({ browser }, provideFixture) => {
+      const sharedContext = new SharedContext(browser);
+      await provideFixture(sharedContext);
+      await sharedContext.closeContext();
+    },
     { scope: 'worker' },
   ],
 
