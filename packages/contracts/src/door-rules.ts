@@ -86,7 +86,7 @@ export function resolveDoorRules(rules: DoorRules, range: Interval): ResolvedDoo
   return { lockdownIntervals, closedIntervals, holdIntervals };
 }
 
-function findActiveOverride(override: DoorOverride | null, now: Date): DoorOverride | null {
+export function findActiveOverride(override: DoorOverride | null, now: Date): DoorOverride | null {
   return override?.endsAt && new Date(override.endsAt) <= now ? null : override;
 }
 

@@ -3,6 +3,7 @@ import type { DoorAudience } from '@foyer/contracts/door-access';
 import {
   type DoorOverride,
   type DoorRules,
+  findActiveOverride,
   getDoorStatus,
   toDoorMode,
 } from '@foyer/contracts/door-rules';
@@ -92,11 +93,13 @@ export function getLockdownChanges(
 }
 
 /** A door that is added while every other one is locked down starts locked down too. */
-export function findInheritedLockdown(otherDoors: DoorRules[], now: Date): DoorOverride | null {
-  const isLockedDown = (door: DoorRules): boolean =>
-    getDoorStatus(door, now).state === 'locked_down';
-  const [firstDoor] = otherDoors;
-  return firstDoor && otherDoors.every(isLockedDown) ? firstDoor.lockdown : null;
+export function findInheritedLockdown(
+  otherDoors: Pick<DoorRow, 'lockdown'>[],
+  now: Date,
+): DoorOverride | null {
+  const lockdowns = otherDoors.map(({ lockdown }) => findActiveOverride(lockdown, now));
+  if (lockdowns.includes(null)) return null;
+  return lockdowns[0] ?? null;
 }
 
 function validateHold(door: DoorWithController, { endsAt }: DoorOverride, now: Date): void {

@@ -45,13 +45,13 @@ export function selectDoors(
 }
 
 /** Locks one door against other changes, or all of the community's without `doorId`. */
-export async function lockDoors(
+export function lockDoors(
   { orm }: Transaction,
   communityId: string,
   doorId?: string,
-): Promise<void> {
-  await orm
-    .select({ id: doors.id })
+): Promise<Pick<DoorRow, 'lockdown'>[]> {
+  return orm
+    .select({ lockdown: doors.lockdown })
     .from(doors)
     .where(and(isCommunityDoor(communityId), doorId ? eq(doors.id, doorId) : undefined))
     .orderBy(doors.id)

@@ -120,7 +120,7 @@ export class DoorsService implements OnModuleInit {
     input: CreateDoorInput,
   ): Promise<Door> {
     const building = await this.resolveBuilding(transaction, communityId, input);
-    const otherDoors = await this.lockAllDoors(transaction, communityId);
+    const otherDoors = await repository.lockDoors(transaction, communityId);
     const { id } = await repository
       .insertDoor(transaction, {
         ...input,
