@@ -1,2 +1,2 @@
 /** Reported with each heartbeat. A test keeps it equal to the version in package.json. */
-export const CONTROLLER_VERSION = '0.4.0';
+export const CONTROLLER_VERSION = '0.4.1';
