@@ -13,12 +13,8 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions({
       // The CPU draws every frame of the camera's picture, and of an animation.
       cameraFrameRate: 5,
-      args: [
-        // A test's page closes before optimized code has repaid its compilation.
-        '--js-flags=--disable-optimizing-compilers',
-        // The pages of a context share a process, and with it the compiled scripts.
-        '--renderer-process-limit=1',
-      ],
+      // A test's page closes before optimized code has repaid its compilation.
+      args: ['--js-flags=--disable-optimizing-compilers'],
     }),
     contextOptions: { reducedMotion: 'reduce' },
     permissions: ['camera', 'microphone'],

@@ -5,7 +5,7 @@ import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureCallPageLoad } from '../support/k
 import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
 import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
-import { OWN_CONTEXT, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { getHeading, openKiosk } from './support/kiosk';
 import { openPortal } from './support/portal';
 
@@ -87,24 +87,20 @@ test.describe('a call link', () => {
     test.describe(`in ${locale}`, () => {
       test.use({ locale });
 
-      test(
-        'shows the photo within the key page’s JavaScript budget',
-        OWN_CONTEXT,
-        async ({ backend, page }) => {
-          const community = await backend.createCommunity();
-          const resident = await community.createResident();
-          const kiosk = await createPairedKiosk(community.manager, await community.createDoor());
-          await placeCall(kiosk, resident.unit.id).expect(201);
+      test('shows the photo within the key page’s JavaScript budget', async ({ backend, page }) => {
+        const community = await backend.createCommunity();
+        const resident = await community.createResident();
+        const kiosk = await createPairedKiosk(community.manager, await community.createDoor());
+        await placeCall(kiosk, resident.unit.id).expect(201);
 
-          const { scriptKilobytes } = await measureCallPageLoad(
-            page,
-            await waitForLink(backend, resident),
-          );
+        const { scriptKilobytes } = await measureCallPageLoad(
+          page,
+          await waitForLink(backend, resident),
+        );
 
-          expect(scriptKilobytes).toBeGreaterThan(0);
-          expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
-        },
-      );
+        expect(scriptKilobytes).toBeGreaterThan(0);
+        expect(scriptKilobytes).toBeLessThanOrEqual(MAX_KEY_PAGE_SCRIPT_KILOBYTES);
+      });
     });
   }
 });

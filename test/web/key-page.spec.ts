@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { MAX_KEY_PAGE_SCRIPT_KILOBYTES, measureKeyPageLoad } from '../support/key-page-load';
 import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
-import { OWN_CONTEXT, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
 import { getOpenButton, INVALID_TEXT, PHONE_VIEWPORT } from './support/key-page';
 import { findHorizontalOverflow } from './support/overflow';
@@ -197,7 +197,7 @@ for (const locale of LOCALES) {
   test.describe(`in ${locale}`, () => {
     test.use({ locale });
 
-    test('stays within its JavaScript budget', OWN_CONTEXT, async ({ page, backend }) => {
+    test('stays within its JavaScript budget', async ({ page, backend }) => {
       const { key } = await createKeyWithDirections(backend);
 
       const { scriptKilobytes } = await measureKeyPageLoad(page, key.url);

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { confineWebRtc, getInboundStatistic } from '../support/loopback-webrtc';
 import { findAxeViolations } from './support/axe';
 import { clickButton } from './support/buttons';
-import { OWN_CONTEXT, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { getHeading, getStartHeading, openKiosk } from './support/kiosk';
 import { openPortal } from './support/portal';
 
@@ -80,7 +80,7 @@ test.describe('without a camera and a microphone', () => {
   });
 });
 
-test.describe('a call to a resident with Do Not Disturb', OWN_CONTEXT, () => {
+test.describe('a call to a resident with Do Not Disturb', () => {
   test.beforeEach(async ({ backend, page }) => {
     await page.clock.install();
     const { updateSettings } = await openKiosk(backend, page);
@@ -154,22 +154,18 @@ for (const [action, interruptCall] of Object.entries({
   });
 }
 
-test(
-  'a second tap on Cancel call does not reach the start screen',
-  OWN_CONTEXT,
-  async ({ backend, page }) => {
-    await page.clock.install();
-    await openKiosk(backend, page);
-    const unitButton = await page.getByRole('button', { name: 'Call East 1204' }).boundingBox();
-    await clickButton(page, 'Call North 204');
-    await page.getByRole('button', { name: 'Cancel call' }).hover();
-    await page.clock.pauseAt(Date.now() + 10_000);
+test('a second tap on Cancel call does not reach the start screen', async ({ backend, page }) => {
+  await page.clock.install();
+  await openKiosk(backend, page);
+  const unitButton = await page.getByRole('button', { name: 'Call East 1204' }).boundingBox();
+  await clickButton(page, 'Call North 204');
+  await page.getByRole('button', { name: 'Cancel call' }).hover();
+  await page.clock.pauseAt(Date.now() + 10_000);
 
-    await page.mouse.down();
-    await page.mouse.up();
-    await getStartHeading(page).waitFor();
-    await page.mouse.click(unitButton.x + 50, unitButton.y + 50);
+  await page.mouse.down();
+  await page.mouse.up();
+  await getStartHeading(page).waitFor();
+  await page.mouse.click(unitButton.x + 50, unitButton.y + 50);
 
-    await expect(getStartHeading(page)).toBeVisible();
-  },
-);
+  await expect(getStartHeading(page)).toBeVisible();
+});

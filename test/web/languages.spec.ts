@@ -2,7 +2,7 @@ import { addResident } from '@foyer/api/test/resident-factories';
 import { listUserTexts, PSEUDO_LOCALE } from '@foyer/contracts/test/pseudo-locale';
 import { expect } from '@playwright/test';
 import { clickButton } from './support/buttons';
-import { OWN_CONTEXT, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { createKeyWithDirections } from './support/key-fixtures';
 import { getHeading, openKiosk } from './support/kiosk';
 import { openPortal } from './support/portal';
@@ -115,17 +115,13 @@ test('the kiosk returns to the community’s language after a call', async ({ ba
   await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hans');
 });
 
-test(
-  'the kiosk returns to the community’s language when it is idle',
-  OWN_CONTEXT,
-  async ({ backend, page }) => {
-    await page.clock.install();
-    await openKiosk(backend, page);
-    await clickButton(page, 'Español');
-    await page.locator('html[lang="es"]').waitFor();
+test('the kiosk returns to the community’s language when it is idle', async ({ backend, page }) => {
+  await page.clock.install();
+  await openKiosk(backend, page);
+  await clickButton(page, 'Español');
+  await page.locator('html[lang="es"]').waitFor();
 
-    await page.clock.fastForward(30_000);
+  await page.clock.fastForward(30_000);
 
-    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
-  },
-);
+  await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+});

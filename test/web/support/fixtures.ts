@@ -5,13 +5,11 @@ import { Deployment } from '../../support/deployment';
 import { findFreePort, getLoopbackUrl } from '../../support/loopback';
 import { openPreview, signInToPreview, startPreviewServer } from '../../support/preview';
 import { startWebsite } from '../../support/website';
-import { SharedContext } from './shared-context';
 
 interface WorkerFixtures {
   /** Further variables for the API. A file that sets them gets a worker of its own. */
   apiEnvironment: NodeJS.ProcessEnv;
   services: { backend: Backend; publicUrl: string; previewUrl: string };
-  sharedContext: SharedContext;
 }
 
 interface TestFixtures {
@@ -22,9 +20,6 @@ interface TestFixtures {
   /** An empty installation for the production entries, separate from `backend` and `baseURL`. */
   deployment: Deployment;
 }
-
-/** Details for a test or a group that needs an empty cache, or installs a clock, which is permanent. */
-export const OWN_CONTEXT = { tag: '@own-context' };
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   apiEnvironment: [{}, { scope: 'worker' }],
@@ -47,29 +42,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-
-  sharedContext: [
-    async ({ browser }, provideFixture) => {
-      const sharedContext = new SharedContext(browser);
-      await provideFixture(sharedContext);
-      await sharedContext.closeContext();
-    },
-    { scope: 'worker' },
-  ],
-
-  context: async (
-    { sharedContext, baseURL, locale, timezoneId, viewport },
-    provideFixture,
-    { tags },
-  ) => {
-    const isShared = !tags.includes(OWN_CONTEXT.tag);
-    if (!isShared) await sharedContext.closeContext();
-    await provideFixture(
-      await sharedContext.acquireContext({ baseURL, locale, timezoneId, viewport }),
-    );
-    if (isShared) await sharedContext.resetContext(baseURL);
-    else await sharedContext.closeContext();
-  },
 
   baseURL: ({ services }, provideFixture) => provideFixture(services.publicUrl),
 
